@@ -1,0 +1,32 @@
+import type { CalendarDate } from './dates';
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+function formatFor(timeZone: string): Intl.DateTimeFormat {
+  let format = formats.get(timeZone);
+  if (!format) {
+    format = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+    formats.set(timeZone, format);
+  }
+  return format;
+}
+
+/** The calendar date that an instant falls on in an IANA time zone. */
+export function dateInZone(instant: Date | number, timeZone: string): CalendarDate {
+  const [month, day, year] = formatFor(timeZone).format(instant).match(/\d+/g) ?? [];
+  return `${year}-${month}-${day}`;
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone: name });
+    return /^[A-Za-z]/.test(name);
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,50 @@
+import type { Stamped, Stamps } from '../model/rows';
+import { fieldDefaults, writableSchemas, type WritableFields, type WritableKind } from '../model/writable';
+
+export function stampOf(stamps: Stamps, field: string): number {
+  return stamps[field] ?? stamps['*'];
+}
+
+/**
+ * Last write wins, for each field; on a tie the later arrival wins.
+ * The server passes its clock as `now`, so that a device with a fast clock cannot outrank later edits.
+ */
+export function mergeFields<T extends Stamped>(row: T, fields: object, at: number, now = Infinity): T {
+  const merged: T = { ...row, stamps: { ...row.stamps } };
+  let latest = Date.parse(row.updatedAt);
+  for (const [field, value] of Object.entries(fields)) {
+    const held = stampOf(row.stamps, field);
+    if (field === 'id' || value === undefined || at < held) continue;
+    const stamp = Math.max(held, Math.min(at, now));
+    Object.assign(merged, { [field]: value });
+    merged.stamps[field] = stamp;
+    latest = Math.max(latest, stamp);
+  }
+  merged.updatedAt = new Date(latest).toISOString();
+  return merged;
+}
+
+/** The fields that a first write must name and these leave out. */
+export function missingFields(kind: WritableKind, fields: object): string[] {
+  const given: Record<string, unknown> = { ...fields };
+  return Object.keys(writableSchemas[kind].shape).filter(
+    (field) => given[field] === undefined && !(field in fieldDefaults[kind]),
+  );
+}
+
+/** A row as its first write makes it. The caller has checked `missingFields`. */
+export function firstVersion<K extends WritableKind>(
+  kind: K,
+  fields: { id: string } & Partial<WritableFields[K]>,
+  at: number,
+): Stamped & WritableFields[K] {
+  const time = new Date(at).toISOString();
+  const row: Record<string, unknown> = {
+    ...fieldDefaults[kind],
+    stamps: { '*': at },
+    createdAt: time,
+    updatedAt: time,
+  };
+  for (const [field, value] of Object.entries(fields)) if (value !== undefined) row[field] = value;
+  return row as unknown as Stamped & WritableFields[K];
+}

@@ -1,0 +1,56 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const forbidImports = (...group) => ({
+  'no-restricted-imports': [
+    'error',
+    { patterns: [{ group, message: 'mobile and server import core, and never each other.' }] },
+  ],
+});
+const app = ['@cashflow/mobile', '@cashflow/mobile/*', '**/mobile/**', '@/*'];
+const server = ['@cashflow/server', '@cashflow/server/*', '**/server/**'];
+const missingInHermes = 'Hermes, the JavaScript engine on phones, lacks this.';
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.cache', '**/.expo', 'test-results', 'mobile/ios', 'mobile/android']),
+  {
+    files: ['mobile/**'],
+    extends: [expo],
+    rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
+  },
+  { files: ['**/*.{ts,tsx,js,mjs}'], ignores: ['mobile/**'], extends: [typescript.configs.recommended] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['**/*.{test,spec}.{ts,tsx}', '**/testing/**', 'e2e/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  { files: ['core/**'], rules: forbidImports(...app, ...server) },
+  { files: ['mobile/**'], rules: forbidImports(...server) },
+  { files: ['server/**'], rules: forbidImports(...app) },
+  {
+    files: ['core/**', 'mobile/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['formatToParts', 'toSorted'].map((property) => ({ property, message: missingInHermes })),
+        ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'supportedValuesOf'].map(
+          (property) => ({ object: 'Intl', property, message: missingInHermes }),
+        ),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message: missingInHermes },
+      ],
+    },
+  },
+);
