@@ -1,0 +1,77 @@
+import type { CategoryTotal } from '../entries/totals';
+import type { EntryType } from '../model/rows';
+import { changeBetween, type Change } from './comparison';
+import { tallyOf, type Tally } from './points';
+
+export interface CategoryShare extends Tally {
+  categoryId: string | null;
+  /** Whole percentages that add up to 100. */
+  percent: number;
+}
+
+export interface Mover {
+  categoryId: string | null;
+  amountMinor: number;
+  /** Against the median of the earlier periods. */
+  change: Change;
+}
+
+type Totals = readonly CategoryTotal[];
+
+function categoriesIn(totals: Totals, type: EntryType): (string | null)[] {
+  return [...new Set(totals.filter((total) => total.type === type).map((total) => total.categoryId))];
+}
+
+/** Rounds down, then gives the points left over to the largest remainders. */
+function wholePercentages(amounts: readonly number[]): number[] {
+  const sum = amounts.reduce((total, amount) => total + amount, 0);
+  const exact = amounts.map((amount) => (amount / sum) * 100);
+  const spare = 100 - exact.reduce((total, share) => total + Math.floor(share), 0);
+  const roundedUp = exact
+    .map((share, index) => ({ index, remainder: share % 1 }))
+    .sort((a, b) => b.remainder - a.remainder)
+    .slice(0, spare)
+    .map(({ index }) => index);
+  return exact.map((share, index) => Math.floor(share) + (roundedUp.includes(index) ? 1 : 0));
+}
+
+/** The categories with entries of one type, largest first. */
+export function sharesOf(totals: Totals, type: EntryType): CategoryShare[] {
+  const rows = categoriesIn(totals, type)
+    .map((categoryId) => ({ categoryId, ...tallyOf(totals, { type, categoryId }) }))
+    .filter(({ amountMinor }) => amountMinor > 0)
+    .sort((a, b) => b.amountMinor - a.amountMinor);
+  const percentages = wholePercentages(rows.map(({ amountMinor }) => amountMinor));
+  return rows.map((row, index) => ({ ...row, percent: percentages[index] ?? 0 }));
+}
+
+export function medianOf(amounts: readonly number[]): number {
+  const sorted = [...amounts].sort((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return Math.round(((sorted[Math.floor(middle)] ?? 0) + (sorted[Math.ceil(middle)] ?? 0)) / 2);
+}
+
+const FEWEST_USUAL_PERIODS = 2;
+const MOST_MOVERS = 3;
+const LEAST_SHARE_OF_USUAL = 0.15;
+const LEAST_SHARE_OF_TOTAL = 0.02;
+
+/**
+ * The categories furthest from their usual amount. The usual is a median, so that one holiday does not
+ * make every later month look thrifty. Null when there are too few earlier periods to have a usual.
+ */
+export function moversOf(now: Totals, earlier: readonly Totals[], type: EntryType): Mover[] | null {
+  if (earlier.length < FEWEST_USUAL_PERIODS) return null;
+  const usualOf = (categoryId?: string | null): number =>
+    medianOf(earlier.map((totals) => tallyOf(totals, { type, categoryId }).amountMinor));
+  const noticeable = usualOf() * LEAST_SHARE_OF_TOTAL;
+  const size = ({ change }: Mover): number => Math.abs(change.differenceMinor);
+  return categoriesIn([now, ...earlier].flat(), type)
+    .map((categoryId): Mover => {
+      const { amountMinor } = tallyOf(now, { type, categoryId });
+      return { categoryId, amountMinor, change: changeBetween(usualOf(categoryId), amountMinor) };
+    })
+    .filter((mover) => size(mover) > Math.max(noticeable, mover.change.beforeMinor * LEAST_SHARE_OF_USUAL))
+    .sort((a, b) => size(b) - size(a))
+    .slice(0, MOST_MOVERS);
+}

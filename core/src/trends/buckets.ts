@@ -1,0 +1,96 @@
+import {
+  daysBetween,
+  earlierOf,
+  laterOf,
+  monthOf,
+  monthsBetween,
+  plusDays,
+  plusMonths,
+  toUtcDate,
+  type CalendarDate,
+  type DateRange,
+} from '../calendar/dates';
+
+/** The length of one point on a chart. */
+export type Grain = 'day' | 'week' | 'month' | 'year';
+
+/** What the figures of a ledger are read against. */
+export interface Timeline {
+  today: CalendarDate;
+  /** From the first counted entry to the last. Null when there is none. */
+  entries: DateRange | null;
+  /** 0 is Sunday. */
+  weekStartsOn: number;
+}
+
+export interface Bucket extends DateRange {
+  /** Cut short by the edge of a custom range. */
+  clipped?: boolean;
+}
+
+const MOST_MONTHS_ON_A_CHART = 180;
+const MOST_DAYS_ON_A_CHART = 93;
+
+export function lengthInDays({ start, end }: DateRange): number {
+  return daysBetween(start, end) + 1;
+}
+
+export function bucketAround(grain: Grain, date: CalendarDate, weekStartsOn: number): DateRange {
+  if (grain === 'day') return { start: date, end: date };
+  if (grain === 'month') return monthOf(date);
+  if (grain === 'year') return { start: `${date.slice(0, 4)}-01-01`, end: `${date.slice(0, 4)}-12-31` };
+  const start = plusDays(date, -((toUtcDate(date).getDay() - weekStartsOn + 7) % 7));
+  return { start, end: plusDays(start, 6) };
+}
+
+export function plusGrains(date: CalendarDate, grain: Grain, count: number): CalendarDate {
+  if (grain === 'day' || grain === 'week') return plusDays(date, grain === 'week' ? count * 7 : count);
+  return plusMonths(date, grain === 'year' ? count * 12 : count);
+}
+
+/** The whole buckets that a range touches, oldest first. */
+export function bucketsCovering(range: DateRange, grain: Grain, weekStartsOn: number): DateRange[] {
+  const buckets: DateRange[] = [];
+  for (let date = range.start; date <= range.end;) {
+    const bucket = bucketAround(grain, date, weekStartsOn);
+    buckets.push(bucket);
+    date = plusDays(bucket.end, 1);
+  }
+  return buckets;
+}
+
+/** Buckets that hold exactly the days of a range, so that their amounts add up to its total. */
+export function bucketsWithin(range: DateRange, grain: Grain, weekStartsOn: number): Bucket[] {
+  return bucketsCovering(range, grain, weekStartsOn).map((bucket) =>
+    bucket.start < range.start || bucket.end > range.end
+      ? { start: laterOf(bucket.start, range.start), end: earlierOf(bucket.end, range.end), clipped: true }
+      : bucket,
+  );
+}
+
+export function daysOf(range: DateRange): DateRange[] {
+  return bucketsCovering(range, 'day', 0);
+}
+
+/** The finest grain at which a range still reads well on a phone. */
+export function grainFor(range: DateRange): Grain {
+  if (lengthInDays(range) <= MOST_DAYS_ON_A_CHART) return 'day';
+  return monthsBetween(range.start, range.end) < MOST_MONTHS_ON_A_CHART ? 'month' : 'year';
+}
+
+/** A chart with fewer slots than this has bars too wide to read as a trend. */
+const FEWEST_SLOTS = 6;
+
+/** The last `count` buckets up to the one around `date`. Blank ones lead only to fill a sparse chart. */
+export function bucketsUpTo(
+  date: CalendarDate,
+  grain: Grain,
+  count: number,
+  timeline: Timeline,
+): DateRange[] {
+  const back = (buckets: number): CalendarDate => plusGrains(date, grain, 1 - buckets);
+  const firstEntry = timeline.entries?.start ?? date;
+  const sinceFirstEntry = earlierOf(firstEntry, back(FEWEST_SLOTS));
+  const start = Number.isFinite(count) ? laterOf(back(count), sinceFirstEntry) : sinceFirstEntry;
+  return bucketsCovering({ start, end: date }, grain, timeline.weekStartsOn);
+}

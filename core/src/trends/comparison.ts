@@ -1,0 +1,57 @@
+import {
+  daysBetween,
+  earlierOf,
+  monthEnd,
+  monthsBetween,
+  monthStart,
+  plusDays,
+  plusMonths,
+  type CalendarDate,
+  type DateRange,
+} from '../calendar/dates';
+import type { Timeline } from './buckets';
+
+export interface Change {
+  beforeMinor: number;
+  differenceMinor: number;
+  /** Rounded. Null for a rise from zero, which has no percentage. */
+  percent: number | null;
+}
+
+export function changeBetween(beforeMinor: number, nowMinor: number): Change {
+  const differenceMinor = nowMinor - beforeMinor;
+  if (differenceMinor === 0) return { beforeMinor, differenceMinor, percent: 0 };
+  const size = Math.round(Math.abs(differenceMinor / beforeMinor) * 100);
+  const percent = differenceMinor < 0 ? 0 - size : size;
+  return { beforeMinor, differenceMinor, percent: beforeMinor > 0 ? percent : null };
+}
+
+/** The part of a range that has happened. Null when it has not begun. */
+export function elapsedPart({ start, end }: DateRange, today: CalendarDate): DateRange | null {
+  return today < start ? null : { start, end: earlierOf(end, today) };
+}
+
+const isCalendarMonths = ({ start, end }: DateRange): boolean =>
+  start === monthStart(start) && end === monthEnd(end);
+
+function sameDaysIn(earlier: DateRange, current: DateRange, today: CalendarDate): DateRange {
+  if (today > current.end) return { start: earlier.start, end: earlier.end };
+  const sameDay =
+    isCalendarMonths(earlier) && isCalendarMonths(current)
+      ? plusMonths(today, monthsBetween(current.start, earlier.start))
+      : plusDays(earlier.start, daysBetween(current.start, today));
+  return { start: earlier.start, end: earlierOf(earlier.end, sameDay) };
+}
+
+/**
+ * The days of an earlier period that are a fair match for the current one: all of them once it has
+ * finished, else as many as have passed. Null when the ledger's history does not reach back to them.
+ */
+export function comparableDays(earlier: DateRange, current: DateRange, timeline: Timeline): DateRange | null {
+  const { today, entries } = timeline;
+  if (!entries || today < current.start) return null;
+  const days = sameDaysIn(earlier, current, today);
+  // A year that the ledger joined in November would make any later year look like a huge rise.
+  const covered = entries.start <= days.end && entries.start < plusMonths(days.start, 1);
+  return covered ? days : null;
+}

@@ -1,0 +1,69 @@
+import { describe, expect, it } from 'vitest';
+import { changeBetween, comparableDays } from './comparison';
+import { changeIn, planOverview } from './overview';
+import type { PeriodChoice } from './periods';
+import { recountAll, spend, timelineOf, type SampleEntry } from './testing/recount';
+
+function change(entries: SampleEntry[], today: string, choice: PeriodChoice = { kind: 'month', steps: 0 }) {
+  const { ranges } = planOverview(choice, timelineOf(entries, today));
+  return changeIn(recountAll(entries, ranges), { type: 'expense' });
+}
+
+describe('the change from the previous period', () => {
+  const entries = [spend('2025-02-10', 5_000), spend('2025-02-20', 25_000), spend('2025-03-04', 4_000)];
+
+  it('compares an unfinished month with the same days of the last', () => {
+    expect(change(entries, '2025-03-10')).toEqual({
+      beforeMinor: 5_000,
+      differenceMinor: -1_000,
+      percent: -20,
+    });
+  });
+
+  it('compares whole months once the month has finished', () => {
+    expect(change(entries, '2025-04-01', { kind: 'month', steps: -1 })?.percent).toBe(-87);
+  });
+
+  it('leaves out entries dated after today', () => {
+    expect(change([...entries, spend('2025-03-28', 90_000)], '2025-03-10')?.percent).toBe(-20);
+  });
+
+  it('has no percentage from zero', () => {
+    expect(changeBetween(0, 500)).toEqual({ beforeMinor: 0, differenceMinor: 500, percent: null });
+    expect(changeBetween(0, 0).percent).toBe(0);
+  });
+
+  it('is absent where the ledger has too little history, and for all time', () => {
+    expect(change(entries, '2025-02-21')).toBeNull();
+    expect(change(entries, '2025-03-05')).toBeNull();
+    expect(change(entries, '2026-12-01', { kind: 'year', steps: 0 })).toBeNull();
+    expect(change(entries, '2025-03-10', { kind: 'all', steps: 0 })).toBeNull();
+  });
+});
+
+describe('the same days', () => {
+  const lastOf = (earlier: [string, string], current: [string, string], today: string) =>
+    comparableDays(
+      { start: earlier[0], end: earlier[1] },
+      { start: current[0], end: current[1] },
+      timelineOf([spend('2020-01-01', 1)], today),
+    )?.end;
+
+  it('stop at the end of a shorter month', () => {
+    expect(lastOf(['2025-02-01', '2025-02-28'], ['2025-03-01', '2025-03-31'], '2025-03-30')).toBe(
+      '2025-02-28',
+    );
+  });
+
+  it('follow the calendar across a leap year', () => {
+    expect(lastOf(['2024-01-01', '2024-12-31'], ['2025-01-01', '2025-12-31'], '2025-03-10')).toBe(
+      '2024-03-10',
+    );
+  });
+
+  it('count days from payday', () => {
+    expect(lastOf(['2025-02-25', '2025-03-24'], ['2025-03-25', '2025-04-24'], '2025-04-03')).toBe(
+      '2025-03-06',
+    );
+  });
+});

@@ -1,0 +1,78 @@
+import {
+  dayOfMonth,
+  earlierOf,
+  laterOf,
+  monthEnd,
+  monthsBetween,
+  monthStart,
+  plusDays,
+  plusMonths,
+  type CalendarDate,
+  type DateRange,
+} from '../calendar/dates';
+import { bucketAround, lengthInDays, type Timeline } from './buckets';
+
+export type PeriodPreset = 'week' | 'month' | '3months' | '6months' | '12months' | 'year' | 'all';
+
+/** What the period picker holds. It is relative to today, so it stays right past midnight. */
+export type PeriodChoice =
+  { kind: PeriodPreset; steps: number } | { kind: 'custom'; steps: number; range: DateRange };
+
+const MONTHS_IN = { '3months': 3, '6months': 6, '12months': 12 };
+
+/** Today, or the last entry's date when that is later. */
+export function latestDate({ today, entries }: Timeline): CalendarDate {
+  return laterOf(today, entries?.end ?? today);
+}
+
+function presetRange(preset: PeriodPreset, timeline: Timeline): DateRange {
+  const { today, entries, weekStartsOn } = timeline;
+  if (preset === 'week' || preset === 'month' || preset === 'year') {
+    return bucketAround(preset, today, weekStartsOn);
+  }
+  if (preset === 'all') {
+    const start = monthStart(earlierOf(entries?.start ?? today, today));
+    return { start, end: monthEnd(latestDate(timeline)) };
+  }
+  return { start: plusMonths(today, 1 - MONTHS_IN[preset], 1), end: monthEnd(today) };
+}
+
+/** The months in a range such as 25 January to 24 March; null when it is no whole number of them. */
+function wholeMonthsIn({ start, end }: DateRange): number | null {
+  const next = plusDays(end, 1);
+  // Some month lacks each later day, so such ranges would not tile.
+  return dayOfMonth(start) <= 28 && dayOfMonth(next) === dayOfMonth(start)
+    ? monthsBetween(start, next)
+    : null;
+}
+
+/** The range that many of its own lengths later. One made of whole months moves by months. */
+export function shiftRange(range: DateRange, steps: number): DateRange {
+  const months = wholeMonthsIn(range);
+  const startAfter = (count: number): CalendarDate =>
+    months ? plusMonths(range.start, months * count) : plusDays(range.start, lengthInDays(range) * count);
+  return { start: startAfter(steps), end: plusDays(startAfter(steps + 1), -1) };
+}
+
+function baseRange(choice: PeriodChoice, timeline: Timeline): DateRange {
+  return choice.kind === 'custom' ? choice.range : presetRange(choice.kind, timeline);
+}
+
+export function rangeOfChoice(choice: PeriodChoice, timeline: Timeline): DateRange {
+  return shiftRange(baseRange(choice, timeline), choice.steps);
+}
+
+/** Up to `count` periods before the chosen one, nearest first. All time has none. */
+export function rangesBefore(choice: PeriodChoice, timeline: Timeline, count: number): DateRange[] {
+  const base = baseRange(choice, timeline);
+  const length = choice.kind === 'all' ? 0 : count;
+  return Array.from({ length }, (_, index) => shiftRange(base, choice.steps - index - 1));
+}
+
+/** Whether there is anything to see before and after a range. */
+export function roomAround(range: DateRange, timeline: Timeline): { earlier: boolean; later: boolean } {
+  return {
+    earlier: range.start > earlierOf(timeline.entries?.start ?? timeline.today, timeline.today),
+    later: range.end < latestDate(timeline),
+  };
+}

@@ -1,0 +1,60 @@
+import fc from 'fast-check';
+import { plusDays, rangeContains, type DateRange } from '../../calendar/dates';
+import type { CategoryTotal } from '../../entries/totals';
+import type { Bucket, Timeline } from '../buckets';
+import type { WithTotals } from '../overview';
+
+export interface SampleEntry extends Omit<CategoryTotal, 'count'> {
+  date: string;
+}
+
+export const spend = (
+  date: string,
+  amountMinor: number,
+  categoryId: string | null = 'food',
+): SampleEntry => ({
+  date,
+  amountMinor,
+  categoryId,
+  type: 'expense',
+});
+
+export const anyDate = fc.integer({ min: 0, max: 1500 }).map((days) => plusDays('2022-01-01', days));
+
+export const anyRange = fc
+  .tuple(anyDate, fc.integer({ min: 0, max: 500 }))
+  .map(([start, days]) => ({ start, end: plusDays(start, days) }));
+
+export const anyEntries = fc.array(
+  fc.record({
+    date: anyDate,
+    amountMinor: fc.integer({ min: 1, max: 5_000_000 }),
+    categoryId: fc.constantFrom(null, ...'abcdefghijk'),
+    type: fc.constantFrom('income' as const, 'expense' as const),
+  }),
+  { maxLength: 60, size: 'max' },
+);
+
+export function timelineOf(entries: SampleEntry[], today: string): Timeline {
+  const dates = entries.map(({ date }) => date).sort();
+  const [start, end] = [dates[0], dates.at(-1)];
+  return { today, entries: start && end ? { start, end } : null, weekStartsOn: 1 };
+}
+
+export function recount(entries: SampleEntry[], range?: DateRange): CategoryTotal[] {
+  return entries
+    .filter(({ date }) => !range || rangeContains(range, date))
+    .map(({ date, ...entry }) => ({ ...entry, count: 1 }));
+}
+
+export function recountAll<Ranges extends Record<string, Bucket[]>>(entries: SampleEntry[], ranges: Ranges) {
+  return Object.fromEntries(
+    Object.entries(ranges).map(([purpose, buckets]) => [
+      purpose,
+      buckets.map((range) => ({ range, totals: recount(entries, range) })),
+    ]),
+  ) as unknown as WithTotals<Ranges>;
+}
+
+export const sumOf = (rows: readonly { amountMinor: number | null }[]) =>
+  rows.reduce((sum, { amountMinor }) => sum + (amountMinor ?? 0), 0);
