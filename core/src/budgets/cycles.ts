@@ -1,0 +1,73 @@
+import {
+  daysBetween,
+  monthsBetween,
+  plusDays,
+  plusMonths,
+  type CalendarDate,
+  type DateRange,
+} from '../calendar/dates';
+
+export type PeriodKind = 'weekly' | 'monthly' | 'custom';
+
+/** How time is cut into periods. The cuts run both ways from the anchor. */
+export interface Cycle {
+  period: PeriodKind;
+  /** Set only for `custom`. */
+  customDays: number | null;
+  anchorDate: CalendarDate;
+}
+
+export function sameCycle(a: Cycle, b: Cycle): boolean {
+  return a.period === b.period && a.customDays === b.customDays && a.anchorDate === b.anchorDate;
+}
+
+export function cycleRangeAt(cycle: Cycle, date: CalendarDate): DateRange {
+  return nthRange(cycle, indexAt(cycle, date));
+}
+
+/** The whole periods that a range touches, oldest first. */
+export function cycleRangesIn(cycle: Cycle, { start, end }: DateRange): DateRange[] {
+  if (start > end) return [];
+  const first = indexAt(cycle, start);
+  return Array.from({ length: indexAt(cycle, end) - first + 1 }, (_, step) => nthRange(cycle, first + step));
+}
+
+/** The `count` periods before the one that holds `date`, oldest first. */
+export function cycleRangesBefore(cycle: Cycle, date: CalendarDate, count: number): DateRange[] {
+  const first = indexAt(cycle, date) - count;
+  return Array.from({ length: count }, (_, step) => nthRange(cycle, first + step));
+}
+
+function lengthInDays({ customDays }: Cycle): number {
+  return customDays ?? 7;
+}
+
+function indexAt(cycle: Cycle, date: CalendarDate): number {
+  if (cycle.period !== 'monthly') {
+    return Math.floor(daysBetween(cycle.anchorDate, date) / lengthInDays(cycle));
+  }
+  const index = monthsBetween(cycle.anchorDate, date);
+  return date < nthRange(cycle, index).start ? index - 1 : index;
+}
+
+// Always from the anchor: stepping from the previous period would leave the 31st at the 28th after February.
+function nthStart(cycle: Cycle, index: number): CalendarDate {
+  return cycle.period === 'monthly'
+    ? plusMonths(cycle.anchorDate, index)
+    : plusDays(cycle.anchorDate, index * lengthInDays(cycle));
+}
+
+// A ledger's budgets mostly share a cycle, and date arithmetic would otherwise dominate loading their history.
+const knownRanges = new Map<string, DateRange>();
+const MAX_KNOWN_RANGES = 20_000;
+
+function nthRange(cycle: Cycle, index: number): DateRange {
+  const key = `${cycle.anchorDate} ${cycle.customDays ?? cycle.period} ${index}`;
+  let range = knownRanges.get(key);
+  if (!range) {
+    if (knownRanges.size >= MAX_KNOWN_RANGES) knownRanges.clear();
+    range = { start: nthStart(cycle, index), end: plusDays(nthStart(cycle, index + 1), -1) };
+    knownRanges.set(key, range);
+  }
+  return range;
+}

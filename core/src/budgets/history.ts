@@ -1,0 +1,94 @@
+import { earlierOf, type CalendarDate, type DateRange } from '../calendar/dates';
+import { periodsIn, type BudgetPeriod } from './periods';
+import type { BudgetTimeline } from './timeline';
+
+export interface PeriodFigures extends BudgetPeriod {
+  spentMinor: number;
+  /** What rollover brought from the previous period; negative after overspending. */
+  carriedMinor: number;
+  /** The limit plus what was carried. Spending is measured against this. */
+  availableMinor: number;
+  /** Negative when overspent. */
+  leftMinor: number;
+}
+
+export interface BudgetHistory {
+  budget: BudgetTimeline;
+  /** Oldest first, without the periods when it was stopped. */
+  periods: PeriodFigures[];
+}
+
+/** Asks for one category's counted expenses in each of some ranges. */
+export interface SpendingQuery {
+  categoryId: string;
+  ranges: readonly DateRange[];
+}
+
+/** Answers each query with one sum for each of its ranges. The device and the server each have one. */
+export type SpendingReader = (queries: readonly SpendingQuery[]) => Promise<number[][]>;
+
+export type Usage = Pick<PeriodFigures, 'spentMinor' | 'availableMinor'>;
+
+/** Each budget's figures for the periods that a range touches, with one read of the spending. */
+export async function budgetHistories(
+  budgets: readonly BudgetTimeline[],
+  range: DateRange,
+  readSpending: SpendingReader,
+): Promise<BudgetHistory[]> {
+  const plans = budgets.map((budget) => ({ budget, periods: periodsToCount(budget, range) }));
+  const spending = await readSpending(
+    plans.map(({ budget, periods }) => ({ categoryId: budget.categoryId, ranges: periods })),
+  );
+  return plans.map(({ budget, periods }, index) => ({
+    budget,
+    periods: addFigures(periods, spending[index] ?? []).filter(
+      ({ active, end }) => active && end >= range.start,
+    ),
+  }));
+}
+
+/** The share that is spent: 1 is all of it. Infinite when rollover has left nothing to spend. */
+export function shareUsed({ spentMinor, availableMinor }: Usage): number {
+  if (availableMinor > 0) return spentMinor / availableMinor;
+  return spentMinor > availableMinor ? Infinity : 1;
+}
+
+/** Rounded down, so that 100% is never shown while something is left. Null when there is nothing to divide. */
+export function percentUsed({ spentMinor, availableMinor }: Usage): number | null {
+  return availableMinor > 0 ? Math.floor((spentMinor * 100) / availableMinor) : null;
+}
+
+/** Periods that ended before the ledger's first entry are blank: nothing is known of them. */
+export function isBlank({ end }: DateRange, firstEntryDate: CalendarDate | null): boolean {
+  return firstEntryDate === null || end < firstEntryDate;
+}
+
+/** "Kept 9 of 12": the finished periods that stayed within what was available. */
+export function keptRecord(
+  periods: readonly PeriodFigures[],
+  today: CalendarDate,
+  firstEntryDate: CalendarDate | null,
+): { kept: number; finished: number } {
+  const finished = periods.filter((period) => period.end < today && !isBlank(period, firstEntryDate));
+  return { kept: finished.filter(({ leftMinor }) => leftMinor >= 0).length, finished: finished.length };
+}
+
+// A carried amount depends on every period since rollover was turned on, however short the range.
+function periodsToCount(budget: BudgetTimeline, { start, end }: DateRange): BudgetPeriod[] {
+  if (budget.retired) return [];
+  const rolloverFrom = budget.rollover.find(({ value }) => value)?.from ?? start;
+  return periodsIn(budget, { start: earlierOf(start, rolloverFrom), end });
+}
+
+function addFigures(periods: readonly BudgetPeriod[], spending: readonly number[]): PeriodFigures[] {
+  let carryMinor = 0;
+  return periods.map(({ start, end, limitMinor, isException, active, rollover }, index) => {
+    const spentMinor = spending[index] ?? 0;
+    const carriedMinor = rollover ? carryMinor : 0;
+    const availableMinor = limitMinor + carriedMinor;
+    const leftMinor = availableMinor - spentMinor;
+    carryMinor = rollover && active ? leftMinor : 0;
+    const figures = { spentMinor, carriedMinor, availableMinor, leftMinor };
+    return { start, end, limitMinor, isException, active, rollover, ...figures };
+  });
+}

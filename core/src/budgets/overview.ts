@@ -1,0 +1,78 @@
+import { rangeContains, type CalendarDate, type DateRange } from '../calendar/dates';
+import { shareUsed, type BudgetHistory, type PeriodFigures, type Usage } from './history';
+import { periodAt, periodToEdit } from './periods';
+import type { BudgetTimeline } from './timeline';
+
+export type BudgetState = 'running' | 'upcoming' | 'stopped' | 'retired';
+
+/** A budget in one of its periods. */
+export interface BudgetProgress {
+  budget: BudgetTimeline;
+  period: PeriodFigures;
+}
+
+/** Budgets whose current periods have the same dates, so that they can be added up and stepped together. */
+export interface BudgetGroup {
+  current: DateRange;
+  /** The one with the longest history comes first, and sets the dates of past periods. */
+  budgets: [BudgetTimeline, ...BudgetTimeline[]];
+}
+
+export function budgetState(budget: BudgetTimeline, today: CalendarDate): BudgetState {
+  if (budget.retired) return 'retired';
+  if (!periodToEdit(budget, today).active) return 'stopped';
+  return today < budget.start ? 'upcoming' : 'running';
+}
+
+/** The budgets that were running on a date, with that period's figures. */
+export function progressOn(histories: readonly BudgetHistory[], date: CalendarDate): BudgetProgress[] {
+  return histories.flatMap(({ budget, periods }) => {
+    const period = periods.find((each) => rangeContains(each, date));
+    return period ? { budget, period } : [];
+  });
+}
+
+export function fullestFirst(progress: readonly BudgetProgress[]): BudgetProgress[] {
+  const share = ({ period }: BudgetProgress): number => Math.min(shareUsed(period), Number.MAX_VALUE);
+  return [...progress].sort((a, b) => share(b) - share(a));
+}
+
+/** Adds up the budgets whose period is exactly `range`. Two on one category count its spending once. */
+export function combinedUsage(progress: readonly BudgetProgress[], range: DateRange): Usage {
+  const counted = new Set<string>();
+  const usage = { spentMinor: 0, availableMinor: 0 };
+  for (const { budget, period } of progress) {
+    if (period.start !== range.start || period.end !== range.end || counted.has(budget.categoryId)) continue;
+    counted.add(budget.categoryId);
+    usage.spentMinor += period.spentMinor;
+    usage.availableMinor += period.availableMinor;
+  }
+  return usage;
+}
+
+/** The groups with a running budget, largest first. Stopped budgets stay in theirs, for past periods. */
+export function budgetGroups(budgets: readonly BudgetTimeline[], today: CalendarDate): BudgetGroup[] {
+  const groups = new Map<string, BudgetGroup>();
+  for (const budget of budgets) {
+    const period = budget.retired ? null : periodAt(budget, today);
+    if (!period) continue;
+    const key = period.start + period.end;
+    const group = groups.get(key);
+    if (!group) groups.set(key, { current: { start: period.start, end: period.end }, budgets: [budget] });
+    else if (budget.start < group.budgets[0].start) group.budgets.unshift(budget);
+    else group.budgets.push(budget);
+  }
+  return [...groups.values()]
+    .filter((group) => group.budgets.some((budget) => budgetState(budget, today) === 'running'))
+    .sort((a, b) => b.budgets.length - a.budgets.length);
+}
+
+/** The budget that speaks for a category: a running one if there is one, else its oldest. */
+export function budgetOfCategory(
+  budgets: readonly BudgetTimeline[],
+  categoryId: string,
+  today: CalendarDate,
+): BudgetTimeline | null {
+  const own = budgets.filter((budget) => budget.categoryId === categoryId && !budget.retired);
+  return own.find((budget) => budgetState(budget, today) === 'running') ?? own[0] ?? null;
+}

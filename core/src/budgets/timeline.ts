@@ -1,0 +1,112 @@
+import { laterOf, type CalendarDate } from '../calendar/dates';
+import { followForwarding } from '../model/forwarding';
+import type { Budget, BudgetRevision, Category } from '../model/rows';
+import type { Cycle } from './cycles';
+
+/** A term's value from one date on, and the revision that set it. */
+export interface Dated<T> {
+  revisionId: string;
+  from: CalendarDate;
+  value: T;
+}
+
+/** A budget with its revisions sorted by term, each list oldest first. */
+export interface BudgetTimeline extends Pick<Budget, 'id' | 'ledgerId' | 'alertPercent' | 'createdAt'> {
+  /** The category whose spending counts: its own, or the one that replaced it. */
+  categoryId: string;
+  /** Its category was deleted, and the replacement is missing or has a budget of its own. It has no figures. */
+  retired: boolean;
+  /** The first day of its first period. */
+  start: CalendarDate;
+  cycles: [Dated<Cycle>, ...Dated<Cycle>[]];
+  limits: [Dated<number>, ...Dated<number>[]];
+  /** Limits for one period only. */
+  exceptions: Dated<number>[];
+  active: Dated<boolean>[];
+  rollover: Dated<boolean>[];
+}
+
+export interface BudgetTerms extends Cycle {
+  limitMinor: number;
+  active: boolean;
+  rollover: boolean;
+}
+
+type Forwardable = Pick<Category, 'id' | 'deletedAt' | 'replacedById'>;
+
+/** A ledger's rows. Deleted categories must be among them, since they forward to their replacements. */
+export interface BudgetRecords {
+  budgets: Iterable<Budget>;
+  revisions: Iterable<BudgetRevision>;
+  categories: Iterable<Forwardable>;
+}
+
+/** The budgets that are not deleted, oldest first. */
+export function budgetTimelines({ budgets, revisions, categories }: BudgetRecords): BudgetTimeline[] {
+  const categoriesById = new Map([...categories].map((category) => [category.id, category]));
+  const held = [...budgets]
+    .filter(({ deletedAt }) => !deletedAt)
+    .sort((a, b) => compare(a.createdAt, b.createdAt) || compare(a.id, b.id));
+  const revisionsOf = new Map<string, BudgetRevision[]>(held.map(({ id }) => [id, []]));
+  for (const revision of revisions) {
+    if (!revision.deletedAt) revisionsOf.get(revision.budgetId)?.push(revision);
+  }
+
+  const budgeted = new Set(held.map(({ categoryId }) => categoryId));
+  return held.flatMap(({ id, ledgerId, alertPercent, createdAt, categoryId: ownId }) => {
+    const terms = sortByTerm(revisionsOf.get(id) ?? []);
+    if (!terms) return [];
+    const category = followForwarding(categoriesById, ownId);
+    const retired = !category || (category.id !== ownId && budgeted.has(category.id));
+    const categoryId = retired ? ownId : category.id;
+    budgeted.add(categoryId);
+    return { id, ledgerId, alertPercent, createdAt, categoryId, retired, ...terms };
+  });
+}
+
+export function valueOn<T>(list: readonly Dated<T>[], date: CalendarDate, before: T): T {
+  let value = before;
+  for (const dated of list) {
+    if (dated.from > date) break;
+    value = dated.value;
+  }
+  return value;
+}
+
+/** Today, or the day when a budget or its new cycle begins if that is still to come. */
+export function standingDate({ cycles }: BudgetTimeline, today: CalendarDate): CalendarDate {
+  return cycles.reduce((date, { from }) => laterOf(date, from), today);
+}
+
+type Terms = Pick<BudgetTimeline, 'start' | 'cycles' | 'limits' | 'exceptions' | 'active' | 'rollover'>;
+
+/** Null until a budget has both a cycle and a limit. */
+function sortByTerm(revisions: BudgetRevision[]): Terms | null {
+  revisions.sort((a, b) => compare(a.effectiveFrom, b.effectiveFrom) || compare(a.id, b.id));
+  const list = <T>(read: (revision: BudgetRevision) => T | null): Dated<T>[] =>
+    revisions.flatMap((revision) => {
+      const value = read(revision);
+      return value === null ? [] : { revisionId: revision.id, from: revision.effectiveFrom, value };
+    });
+  const [firstCycle, ...laterCycles] = list(cycleOf);
+  const [firstLimit, ...laterLimits] = list((row) => (row.scope === 'onward' ? row.limitMinor : null));
+  if (!firstCycle || !firstLimit) return null;
+  return {
+    start: firstCycle.from,
+    cycles: [firstCycle, ...laterCycles],
+    limits: [firstLimit, ...laterLimits],
+    exceptions: list((row) => (row.scope === 'once' ? row.limitMinor : null)),
+    active: list((row) => row.active),
+    rollover: list((row) => row.rollover),
+  };
+}
+
+function cycleOf({ period, customDays, anchorDate }: BudgetRevision): Cycle | null {
+  if (period === null || anchorDate === null || (period === 'custom' && customDays === null)) return null;
+  return { period, customDays: period === 'custom' ? customDays : null, anchorDate };
+}
+
+// Not localeCompare: every device and the server must agree on the order.
+function compare(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
+}
