@@ -1,0 +1,41 @@
+import { PortalProvider } from '@gorhom/portal';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ConfirmHost } from '@/components/ui/ConfirmHost';
+import { useIsOverlayOpen } from '@/components/ui/Overlay';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { COLUMN_WIDTH } from '@/lib/theme/tokens';
+import { themedStyles } from '@/lib/theme/useColors';
+
+/** The phone-width column that holds the screens, with sheets, dialogs and toasts above them. */
+export function AppFrame({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const covered = useIsOverlayOpen();
+  const wide = useWindowDimensions().width > COLUMN_WIDTH + 2;
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <View style={[styles.column, wide && styles.outlined]}>
+        <PortalProvider>
+          <View role="main" aria-hidden={covered} style={styles.screens} {...{ inert: covered }}>
+            {children}
+          </View>
+          <ConfirmHost />
+        </PortalProvider>
+        <ToastHost />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, overflow: 'hidden' },
+  outlined: {
+    maxWidth: COLUMN_WIDTH + 2,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.outline,
+  },
+  screens: { flex: 1 },
+}));

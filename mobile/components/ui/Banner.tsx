@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '@/lib/theme/tokens';
+import { themedStyles } from '@/lib/theme/useColors';
+import { Button, type Action } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  title?: string;
+  message: string;
+  tone?: 'info' | 'warning' | 'error';
+  icon?: string;
+  action?: Action;
+}
+
+const LOOKS = {
+  info: { icon: 'information-outline', ink: 'muted' },
+  warning: { icon: 'alert-outline', ink: 'warning' },
+  error: { icon: 'alert-circle-outline', ink: 'expense' },
+} as const;
+
+export function Banner({ title, message, tone = 'info', icon, action }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role={tone === 'error' ? 'alert' : 'status'} style={[styles.banner, styles[tone]]}>
+      <Icon name={icon ?? LOOKS[tone].icon} size={20} tone={LOOKS[tone].ink} />
+      <View style={styles.body}>
+        <View style={styles.words}>
+          {title ? <Text variant="strong">{title}</Text> : null}
+          <Text variant="caption">{message}</Text>
+        </View>
+        {action ? <Button compact kind="text" style={styles.action} {...action} /> : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.between,
+    paddingHorizontal: SPACE.rowX,
+    paddingVertical: 4,
+    borderRadius: RADIUS,
+  },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2, paddingVertical: SPACE.tight },
+  action: { marginRight: -SPACE.tight },
+  info: { backgroundColor: colors.fill },
+  warning: { backgroundColor: colors.warningTint },
+  error: { backgroundColor: colors.expenseTint },
+}));

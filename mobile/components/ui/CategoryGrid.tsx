@@ -1,0 +1,56 @@
+import type { Category } from '@cashflow/core/model/rows';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { textScale } from '@/lib/theme/platformText';
+import { COLUMN_WIDTH, RADIUS, SPACE } from '@/lib/theme/tokens';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  categories: readonly Pick<Category, 'id' | 'name' | 'icon' | 'color'>[];
+  value: string | null;
+  onChange: (id: string) => void;
+}
+
+/** Wide enough for "Subscriptions" on one line. */
+const CELL_WIDTH = 80;
+
+export function CategoryGrid({ categories, value, onChange }: Props): ReactNode {
+  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * SPACE.screen;
+  const columns = Math.min(4, Math.max(1, Math.floor(room / (CELL_WIDTH * textScale()))));
+  return (
+    <View role="radiogroup" aria-label="Category" style={styles.grid}>
+      {categories.map(({ id, name, icon, color }) => (
+        <Touchable
+          key={id}
+          role="radio"
+          aria-label={name}
+          aria-checked={id === value}
+          onPress={() => onChange(id)}
+          style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}
+        >
+          <View style={[styles.ring, id === value && { borderColor: color }]}>
+            <IconCircle icon={icon} color={color} size={38} solid={id === value} />
+          </View>
+          <Text
+            variant="micro"
+            align="center"
+            tone={id === value ? 'text' : 'muted'}
+            weight={id === value ? 'bold' : 'medium'}
+            style={styles.name}
+          >
+            {name}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { alignItems: 'center', paddingVertical: 2, borderRadius: RADIUS },
+  ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: 999 },
+  name: { alignSelf: 'stretch' },
+});

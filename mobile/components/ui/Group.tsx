@@ -1,0 +1,53 @@
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS } from '@/lib/theme/tokens';
+import { themedStyles } from '@/lib/theme/useColors';
+import { Card } from './Card';
+
+/** One card of rows or fields, with a line between each two. */
+export function Group({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Card flush>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <Divider />}
+            {child}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+export function Divider(): ReactNode {
+  return <View style={useStyles().divider} />;
+}
+
+/** A slice of such a card, for virtualised lists, where rows have no common parent. */
+export function GroupSlice({
+  first,
+  last,
+  children,
+}: PropsWithChildren<{ first: boolean; last: boolean }>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.slice, first && styles.first, last && styles.last]}>
+      {!first && <Divider />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  divider: { height: 1, backgroundColor: colors.divider },
+  slice: {
+    backgroundColor: colors.card,
+    borderColor: colors.outline,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    overflow: 'hidden',
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
+}));

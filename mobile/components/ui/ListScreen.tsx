@@ -1,0 +1,37 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/lib/theme/tokens';
+import { ScreenFrame, type FrameProps } from './ScreenFrame';
+
+interface Props<T> extends FrameProps {
+  list: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> };
+  /** Above the rows, scrolling with them. */
+  children?: ReactNode;
+}
+
+/** A screen whose rows are virtualised. */
+export function ListScreen<T>({ list, children, ...frame }: Props<T>): ReactNode {
+  return (
+    <ScreenFrame {...frame}>
+      {({ scrollProps, heading, endSpace }) => (
+        <FlashList
+          maintainVisibleContentPosition={{ disabled: true }}
+          {...scrollProps}
+          {...list}
+          contentContainerStyle={{ paddingHorizontal: SPACE.screen, paddingBottom: endSpace }}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {heading}
+              {children}
+            </View>
+          }
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.between, paddingBottom: SPACE.between },
+});

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
+import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface RowProps extends Pick<TouchableProps, 'aria-label' | 'aria-checked' | 'role' | 'disabled'> {
+  title: string;
+  subtitle?: string;
+  icon?: string;
+  iconColor?: string;
+  /** In place of the icon. */
+  leading?: ReactNode;
+  /** Muted text, or a figure, at the end. With large text it moves under the title. */
+  value?: ReactNode;
+  /** In place of the chevron. A row that can be pressed must not hold another control. */
+  trailing?: ReactNode;
+  /** Makes the row one of a set of choices, ticked when true. */
+  selected?: boolean;
+  destructive?: boolean;
+  onPress?: () => void;
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  iconColor,
+  leading,
+  value,
+  trailing,
+  selected,
+  destructive,
+  onPress,
+  ...props
+}: RowProps): ReactNode {
+  const isChoice = selected !== undefined;
+  const figure =
+    typeof value === 'string' ? (
+      <Text tone="muted" style={styles.value}>
+        {value}
+      </Text>
+    ) : (
+      value
+    );
+  const content = (
+    <>
+      {leading}
+      {icon && iconColor ? <IconCircle icon={icon} color={iconColor} /> : null}
+      {icon && !iconColor ? <Icon name={icon} tone={destructive ? 'expense' : 'muted'} /> : null}
+      <View style={styles.body}>
+        <Text variant="strong" tone={destructive ? 'expense' : 'text'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+        {hasLargeText() && figure}
+      </View>
+      {!hasLargeText() && figure}
+      {trailing}
+      {selected ? <Icon name="check" tone="accent" /> : null}
+      {onPress && trailing === undefined && !isChoice && !destructive ? (
+        <Icon name="chevron-right" size={20} tone="muted" />
+      ) : null}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      feedback="shade"
+      role={isChoice ? 'radio' : 'button'}
+      aria-checked={selected}
+      onPress={() => onPress()}
+      style={styles.row}
+      {...props}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.between,
+    paddingHorizontal: SPACE.rowX,
+    paddingVertical: SPACE.rowY,
+  },
+  body: { flex: 1, gap: 2 },
+  value: hasLargeText() ? {} : { maxWidth: '50%', textAlign: 'right' },
+});

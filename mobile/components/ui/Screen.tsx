@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACE } from '@/lib/theme/tokens';
+import { ScreenFrame, type FrameProps } from './ScreenFrame';
+
+interface Props extends FrameProps, PropsWithChildren {
+  /** Turn off while a drag inside the screen is under way. */
+  scrollEnabled?: boolean;
+}
+
+/** A scrolling screen. It pads its children and spaces them evenly. */
+export function Screen({ children, scrollEnabled, ...frame }: Props): ReactNode {
+  return (
+    <ScreenFrame {...frame}>
+      {({ scrollProps, heading, endSpace }) => (
+        <ScrollView
+          {...scrollProps}
+          scrollEnabled={scrollEnabled}
+          contentContainerStyle={[styles.content, { paddingBottom: endSpace }]}
+        >
+          {heading}
+          {children}
+        </ScrollView>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACE.screen, gap: SPACE.between },
+});

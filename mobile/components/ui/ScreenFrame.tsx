@@ -1,0 +1,164 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { createContext, use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/lib/navigation/goBack';
+import { withAlpha } from '@/lib/theme/colors';
+import { SPACE, TOUCH } from '@/lib/theme/tokens';
+import { themedStyles, useColors } from '@/lib/theme/useColors';
+import { ADD_BUTTON_SIZE, AddButton } from './AddButton';
+import type { Action } from './Button';
+import { IconButton, type IconAction } from './IconButton';
+import { Text } from './Text';
+
+export interface FrameProps {
+  title: string;
+  /** In place of the back button, which every screen but a tab has. */
+  leading?: IconAction;
+  actions?: readonly (IconAction | false | null | undefined)[];
+  /** Centred under the title: the ledger pill. */
+  accessory?: ReactNode;
+  /** The floating add button. */
+  add?: Action | false;
+  /** Stays in view under the content, and above the keyboard. */
+  footer?: ReactNode;
+}
+
+type ScrollProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle' | 'keyboardShouldPersistTaps'>;
+
+interface Props extends FrameProps {
+  /** Draws the scrolling part, which starts with `heading` and ends with `endSpace` left clear. */
+  children: (parts: { scrollProps: ScrollProps; heading: ReactNode; endSpace: number }) => ReactNode;
+}
+
+export const InTabsContext = createContext(false);
+
+const BAR_HEIGHT = 56;
+const COLLAPSE_DISTANCE = 40;
+const BACK: IconAction = { icon: 'arrow-left', label: 'Back', onPress: goBack };
+
+/** The title scrolls and fades with the content, while the side actions stay and become round buttons. */
+export function ScreenFrame({
+  title,
+  leading,
+  actions = [],
+  accessory,
+  add,
+  footer,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { page } = useColors();
+  const insets = useSafeAreaInsets();
+  const inTabs = use(InTabsContext);
+  const collapsed = useSharedValue(0);
+  const fadeOut = useAnimatedStyle(() => ({ opacity: 1 - collapsed.get() }));
+  const fadeIn = useAnimatedStyle(() => ({ opacity: collapsed.get() }));
+
+  const start = leading ?? (inTabs ? undefined : BACK);
+  const end = actions.filter((action) => !!action);
+  const bottom = inTabs ? 0 : insets.bottom;
+  const endSpace = SPACE.screen + (footer ? 0 : bottom) + (add ? ADD_BUTTON_SIZE + SPACE.screen : 0);
+  const scrollProps: ScrollProps = {
+    scrollEventThrottle: 16,
+    keyboardShouldPersistTaps: 'handled',
+    onScroll: ({ nativeEvent }) =>
+      collapsed.set(Math.min(1, Math.max(0, nativeEvent.contentOffset.y / COLLAPSE_DISTANCE))),
+  };
+  const heading = (
+    <View style={{ paddingTop: insets.top }}>
+      <Animated.View
+        style={[styles.title, { marginHorizontal: Math.max(1, end.length) * TOUCH - 4 }, fadeOut]}
+      >
+        <Text variant="title" role="heading" align="center" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+      </Animated.View>
+      {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
+    </View>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.bar, { paddingTop: insets.top, height: insets.top + BAR_HEIGHT }]}>
+        <Animated.View style={[styles.scrim, fadeIn]}>
+          <LinearGradient
+            colors={[page, withAlpha(page, 0.9), withAlpha(page, 0)]}
+            locations={[0, 0.6, 1]}
+            style={styles.fill}
+          />
+        </Animated.View>
+        <View>{start && <BarButton action={start} collapsed={collapsed} />}</View>
+        <View style={styles.actions}>
+          {end.map((action) => (
+            <BarButton key={action.label} action={action} collapsed={collapsed} />
+          ))}
+        </View>
+      </View>
+      <View style={styles.fill}>
+        {children({ scrollProps, heading, endSpace })}
+        {add ? (
+          <View style={[styles.add, { bottom: SPACE.screen + (footer ? 0 : bottom) }]}>
+            <AddButton {...add} />
+          </View>
+        ) : null}
+      </View>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACE.between) }]}>{footer}</View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+function BarButton({ action, collapsed }: { action: IconAction; collapsed: SharedValue<number> }): ReactNode {
+  const styles = useStyles();
+  const fadeIn = useAnimatedStyle(() => ({ opacity: collapsed.get() }));
+  return (
+    <View>
+      <Animated.View style={[styles.disc, fadeIn]} />
+      <IconButton {...action} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACE.tight,
+    pointerEvents: 'box-none',
+  },
+  scrim: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  actions: { flexDirection: 'row' },
+  disc: {
+    position: 'absolute',
+    top: 2,
+    left: 2,
+    width: 40,
+    height: 40,
+    borderRadius: 20,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  title: { minHeight: BAR_HEIGHT, justifyContent: 'center', paddingVertical: SPACE.tight },
+  accessory: { alignItems: 'center', marginTop: -SPACE.tight },
+  add: { position: 'absolute', right: SPACE.screen },
+  footer: {
+    gap: SPACE.tight,
+    paddingHorizontal: SPACE.screen,
+    paddingTop: SPACE.between,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.page,
+  },
+}));

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { SPACE } from '@/lib/theme/tokens';
+import { Button, type Action } from './Button';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
+import { messageOf } from './toast';
+
+interface EmptyProps {
+  icon: string;
+  title: string;
+  message?: string;
+  action?: Action;
+}
+
+export function Empty({ icon, title, message, action }: EmptyProps): ReactNode {
+  return (
+    <View style={styles.state}>
+      <IconCircle icon={icon} size={56} />
+      <View style={styles.words}>
+        <Text variant="heading" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text tone="muted" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action ? <Button style={styles.action} {...action} /> : null}
+    </View>
+  );
+}
+
+export function Loading({ label = 'Loading' }: { label?: string }): ReactNode {
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label={label} />
+    </View>
+  );
+}
+
+export function Failure({ error, onRetry }: { error: unknown; onRetry?: () => void }): ReactNode {
+  return (
+    <Empty
+      icon="alert-circle-outline"
+      title="This could not be loaded"
+      message={messageOf(error)}
+      action={onRetry && { label: 'Try again', onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { alignItems: 'center', gap: SPACE.between, paddingVertical: 28, paddingHorizontal: SPACE.card },
+  words: { gap: 4, maxWidth: 320, width: '100%' },
+  action: { marginTop: 4, maxWidth: '100%' },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  caption?: string;
+  /** Completes "Previous …" and "Next …". */
+  unit?: string;
+  /** An arrow without a handler is disabled. */
+  onPrevious?: () => void;
+  onNext?: () => void;
+}
+
+export function Stepper({ label, caption, unit = 'period', onPrevious, onNext }: Props): ReactNode {
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="chevron-left"
+        label={`Previous ${unit}`}
+        disabled={!onPrevious}
+        onPress={() => onPrevious?.()}
+      />
+      <View aria-live="polite" style={styles.middle}>
+        <Text variant="heading" align="center">
+          {label}
+        </Text>
+        {caption ? (
+          <Text variant="caption" tone="muted" align="center">
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton icon="chevron-right" label={`Next ${unit}`} disabled={!onNext} onPress={() => onNext?.()} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  middle: { flex: 1 },
+});

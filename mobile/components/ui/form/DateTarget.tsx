@@ -1,0 +1,81 @@
+import { EARLIEST_DATE, LATEST_DATE, fromUtcDate, type CalendarDate } from '@cashflow/core/calendar/dates';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { dateLabel } from '@/lib/locale/dates';
+import { useColors, useScheme } from '@/lib/theme/useColors';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { Touchable } from '../Touchable';
+
+export interface DateTargetProps {
+  label: string;
+  value: CalendarDate | null;
+  onChange: (date: CalendarDate) => void;
+  min?: CalendarDate;
+  max?: CalendarDate;
+}
+
+// The pickers work in instants. Noon in the device's zone is the same day whatever the clocks do.
+const atLocalNoon = (date: CalendarDate): Date => new Date(`${date}T12:00:00`);
+const localDay = (date: Date): CalendarDate =>
+  fromUtcDate(new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate())));
+
+/** Lies unseen over its parent, and opens the platform's date picker. */
+export function DateTarget({
+  label,
+  value,
+  onChange,
+  min = EARLIEST_DATE,
+  max = LATEST_DATE,
+}: DateTargetProps): ReactNode {
+  const [open, setOpen] = useState(false);
+  const { accent } = useColors();
+  const scheme = useScheme();
+  const shown = value ? atLocalNoon(value) : new Date();
+  const picker = {
+    mode: 'date',
+    value: shown,
+    minimumDate: atLocalNoon(min),
+    maximumDate: atLocalNoon(max),
+    onValueChange: (_: unknown, date: Date) => onChange(localDay(date)),
+  } as const;
+
+  function show(): void {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
+    else setOpen(true);
+  }
+
+  function accept(): void {
+    onChange(localDay(shown));
+    setOpen(false);
+  }
+
+  return (
+    <>
+      <Touchable
+        feedback="shade"
+        aria-label={value ? `${label}, ${dateLabel(value)}` : label}
+        onPress={show}
+        style={StyleSheet.absoluteFill}
+      />
+      <Sheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title={label}
+        footer={<Button label="Done" onPress={accept} />}
+      >
+        <DateTimePicker
+          {...picker}
+          display="inline"
+          accentColor={accent}
+          themeVariant={scheme}
+          style={styles.calendar}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

@@ -1,0 +1,42 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Screen } from '../Screen';
+import type { FrameProps } from '../ScreenFrame';
+import { FormButtons } from './FormButtons';
+import { useFormActions, type FormHandlers, type Outcome } from './useFormActions';
+
+interface Props<Typed extends FieldValues, Parsed>
+  extends FormHandlers<Typed, Parsed>, PropsWithChildren, Pick<FrameProps, 'title' | 'accessory'> {
+  submitLabel?: string;
+  destructive?: boolean;
+  /** A bin in the header. The form closes afterwards, unless `onPress` resolves to `false`. */
+  remove?: { label: string; onPress: () => Outcome };
+}
+
+export function FormScreen<Typed extends FieldValues, Parsed>({
+  title,
+  accessory,
+  submitLabel,
+  destructive,
+  remove,
+  children,
+  ...handlers
+}: Props<Typed, Parsed>): ReactNode {
+  const { saving, submit, finishWith } = useFormActions(handlers);
+  return (
+    <Screen
+      title={title}
+      accessory={accessory}
+      actions={[
+        remove && {
+          icon: 'trash-can-outline',
+          label: remove.label,
+          onPress: () => finishWith(remove.onPress),
+        },
+      ]}
+      footer={<FormButtons label={submitLabel} saving={saving} destructive={destructive} onSubmit={submit} />}
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { withTagNames, type TypedTags } from '@cashflow/core/entries/tagging';
+import { foldText, sameName } from '@cashflow/core/text/fold';
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/lib/theme/tokens';
+import { Chip, ChipRow } from '../Chip';
+import { Input } from '../Input';
+import { FieldFrame } from './FieldFrame';
+import type { Bound } from './useZodForm';
+
+interface RowProps {
+  /** The ledger's tags, which are offered as the user types. */
+  known: readonly { name: string }[];
+  value: TypedTags;
+  onChange: (value: TypedTags) => void;
+  error?: string;
+}
+
+const MAX_SUGGESTIONS = 8;
+
+export function TagsRow({ known, value: { names, draft }, onChange, error }: RowProps): ReactNode {
+  const typed = foldText(draft.replace(/^\s*#/, '').trim());
+  const suggestions = known
+    .map(({ name }) => name)
+    .filter((name) => foldText(name).includes(typed) && !names.some((held) => sameName(held, name)))
+    .sort((a, b) => foldText(a).indexOf(typed) - foldText(b).indexOf(typed))
+    .slice(0, MAX_SUGGESTIONS);
+  const commit = (text: string): void => onChange({ names: withTagNames(names, text), draft: '' });
+
+  return (
+    <FieldFrame label="Tags" error={error}>
+      <View style={styles.line}>
+        {names.map((name) => (
+          <Chip
+            key={name}
+            selected
+            role="button"
+            label={name}
+            trailingIcon="close"
+            aria-label={`Remove tag ${name}`}
+            onPress={() => onChange({ names: names.filter((held) => held !== name), draft })}
+          />
+        ))}
+        <Input
+          aria-label="Tags"
+          placeholder="Add a tag"
+          value={draft}
+          onChangeText={(text) => (text.includes(',') ? commit(text) : onChange({ names, draft: text }))}
+          onSubmitEditing={() => commit(draft)}
+          blurOnSubmit={draft === ''}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+          style={styles.input}
+        />
+      </View>
+      {suggestions.length > 0 && (
+        <ChipRow>
+          {suggestions.map((name) => (
+            <Chip
+              key={name}
+              icon="plus"
+              label={name}
+              aria-label={`Add tag ${name}`}
+              onPress={() => onChange({ names: [...names, name], draft: '' })}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </FieldFrame>
+  );
+}
+
+export function TagsField<Typed extends FieldValues, Parsed>({
+  control,
+  name,
+  known,
+}: Bound<Typed, Parsed> & Pick<RowProps, 'known'>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TagsRow known={known} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.tight,
+    marginVertical: -4,
+  },
+  input: { flexGrow: 1, flexBasis: 100 },
+});

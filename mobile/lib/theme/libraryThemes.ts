@@ -1,0 +1,67 @@
+import { DefaultTheme, type Theme } from 'expo-router';
+import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { COLORS, withAlpha, type Scheme } from './colors';
+import { RADIUS } from './tokens';
+import { FONTS } from './typography';
+
+/** Sets every Material role, so that none of Paper's own lavender shows through. */
+export function paperThemeFor(scheme: Scheme): MD3Theme {
+  const { page, card, raised, fill, text, muted, accent, onAccent, ...colors } = COLORS[scheme];
+  return {
+    ...MD3LightTheme,
+    dark: scheme === 'dark',
+    roundness: RADIUS / 5,
+    fonts: configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal' } }),
+    colors: {
+      primary: accent,
+      onPrimary: onAccent,
+      primaryContainer: fill,
+      onPrimaryContainer: text,
+      secondary: accent,
+      onSecondary: onAccent,
+      secondaryContainer: fill,
+      onSecondaryContainer: text,
+      tertiary: muted,
+      onTertiary: onAccent,
+      tertiaryContainer: fill,
+      onTertiaryContainer: text,
+      error: colors.expense,
+      onError: onAccent,
+      errorContainer: colors.expenseTint,
+      onErrorContainer: colors.expense,
+      background: page,
+      onBackground: text,
+      surface: card,
+      onSurface: text,
+      surfaceVariant: fill,
+      onSurfaceVariant: muted,
+      surfaceDisabled: withAlpha(text, 0.12),
+      onSurfaceDisabled: withAlpha(text, 0.38),
+      outline: colors.outline,
+      outlineVariant: colors.divider,
+      inverseSurface: accent,
+      inverseOnSurface: onAccent,
+      inversePrimary: onAccent,
+      shadow: 'transparent',
+      scrim: colors.backdrop,
+      backdrop: colors.backdrop,
+      elevation: {
+        level0: 'transparent',
+        level1: card,
+        level2: raised,
+        level3: raised,
+        level4: raised,
+        level5: raised,
+      },
+    },
+  };
+}
+
+export function navigationThemeFor(scheme: Scheme): Theme {
+  const { page, card, text, outline, accent, expense } = COLORS[scheme];
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { background: page, card, text, border: outline, primary: accent, notification: expense },
+  };
+}

@@ -1,0 +1,47 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <title>%WEB_TITLE%</title>
+    <style id="expo-reset">
+      html {
+        color-scheme: light dark;
+        -webkit-font-smoothing: antialiased;
+        -webkit-tap-highlight-color: transparent;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#f4f6f8, #121418);
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid light-dark(#2d3748, #e2e8f0);
+        outline-offset: -2px;
+      }
+      /* A caret or a backdrop already shows where the focus is. */
+      input:not([type='date']):focus-visible,
+      textarea:focus-visible,
+      [aria-modal]:focus-visible {
+        outline: none;
+      }
+      /* These lie unseen over the app's own rows, until the keyboard reaches them. */
+      select:focus-visible,
+      input[type='date']:focus-visible {
+        opacity: 1 !important;
+      }
+    </style>
+    <script src="/app/appearance.js"></script>
+  </head>
+  <body>
+    <noscript>Cashflow needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
