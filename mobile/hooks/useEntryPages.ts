@@ -1,0 +1,42 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import type { EntryFilter } from '@/lib/db/entryFilter';
+import { entryPage, type EntryPage, type PageRequest } from '@/lib/db/entryQueries';
+import { ledgerQueryKey } from '@/lib/session/queryCache';
+import { useDevice } from './useDevice';
+
+const PAGE_SIZE = 60;
+// Pages beyond these are dropped from the far end, so memory stays flat however far the list scrolls.
+const PAGES_KEPT = 8;
+
+export interface EntryPages {
+  /** Newest first; undefined while the first page loads. */
+  pages: EntryPage[] | undefined;
+  error: Error | null;
+  loadOlder(): void;
+  loadNewer(): void;
+}
+
+export function useEntryPages(ledgerId: string, filter: EntryFilter): EntryPages {
+  const device = useDevice();
+  const query = useInfiniteQuery({
+    queryKey: ledgerQueryKey(ledgerId, ['entryPages', filter]),
+    queryFn: ({ pageParam }) => entryPage(device.scope(ledgerId), filter, pageParam),
+    initialPageParam: { limit: PAGE_SIZE } as PageRequest,
+    getNextPageParam: ({ hasOlder, entries }) =>
+      hasOlder ? { limit: PAGE_SIZE, olderThan: entries.at(-1) } : null,
+    getPreviousPageParam: ({ hasNewer, entries }) =>
+      hasNewer ? { limit: PAGE_SIZE, newerThan: entries[0] } : null,
+    maxPages: PAGES_KEPT,
+    gcTime: 0,
+    enabled: useIsFocused(),
+    placeholderData: (previous, last) => (last?.queryKey[1] === ledgerId ? previous : undefined),
+  });
+  const { isFetching, hasNextPage, hasPreviousPage, fetchNextPage, fetchPreviousPage } = query;
+  return {
+    pages: query.data?.pages,
+    error: query.error,
+    loadOlder: () => void (hasNextPage && !isFetching && fetchNextPage()),
+    loadNewer: () => void (hasPreviousPage && !isFetching && fetchPreviousPage()),
+  };
+}

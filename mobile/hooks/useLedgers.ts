@@ -1,0 +1,36 @@
+import type { Ledger, RecordKind, RecordRows, User } from '@cashflow/core/model/rows';
+import { readOnlyReason, type ReadOnlyReason } from '@cashflow/core/plans/access';
+import { useSession } from '@/lib/session/store';
+import { EMPTY_BOOK, type LedgerBook } from '@/lib/sync/book';
+import { useDeviceState } from './useDevice';
+
+export function useUser(): User {
+  return useDeviceState(({ user }) => user);
+}
+
+/** In the user's order, archived ones included. */
+export function useLedgers(): Ledger[] {
+  return useDeviceState(({ ledgers }) => ledgers);
+}
+
+/** For screens behind the guard that asks for a first ledger. */
+export function useCurrentLedger(): Ledger {
+  const ledger = useDeviceState(({ currentLedger }) => currentLedger);
+  if (!ledger) throw new Error('This screen needs a ledger.');
+  return ledger;
+}
+
+export function useBook(ledgerId: string): LedgerBook {
+  return useDeviceState(({ books }) => books[ledgerId] ?? EMPTY_BOOK);
+}
+
+/** A ledger's live rows of one kind. */
+export function useRecords<K extends RecordKind>(ledgerId: string, kind: K): RecordRows[K][] {
+  return useBook(ledgerId).rows[kind];
+}
+
+/** Why edit controls are hidden in this ledger; null when they are shown. */
+export function useReadOnlyReason(ledger: Ledger): ReadOnlyReason | 'expired' | null {
+  const expired = useSession((session) => session.expired);
+  return expired ? 'expired' : readOnlyReason(ledger);
+}

@@ -1,0 +1,57 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { createTaskLine } from '@/lib/sync/taskLine';
+import { migrate, storedVersion } from './migrations';
+
+/** The little that is asked of SQLite, so that expo-sqlite and better-sqlite3 run the same queries. */
+export interface SqlDriver {
+  /** Runs one statement and returns its rows as arrays. */
+  query(statement: string, params: unknown[]): Promise<unknown[][]>;
+  script(statements: string): Promise<void>;
+}
+
+export type Db = SqliteRemoteDatabase;
+
+export interface Connection {
+  db: Db;
+  /** Inside, use only the `Db` that is passed: the outer one waits for the transaction to end. */
+  transaction<T>(work: (tx: Db) => Promise<T>): Promise<T>;
+}
+
+function drizzleOver(query: SqlDriver['query']): Db {
+  return drizzle(async (statement, params, method) => {
+    const rows = await query(statement, params);
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  });
+}
+
+// The queue is the durable record of a write, so a commit here need not wait for the disk.
+const SETTINGS = `
+  pragma journal_mode = wal; pragma synchronous = normal;
+  pragma cache_size = -48000; pragma temp_store = memory; pragma secure_delete = fast;`;
+
+export async function connect(driver: SqlDriver): Promise<Connection> {
+  // Exclusive locking lets the browser's SQLite use the write-ahead log without shared memory.
+  await driver.script('pragma locking_mode = exclusive');
+  const version = await storedVersion(driver);
+  await driver.script(SETTINGS);
+  await migrate(driver, version);
+  // One connection serves everything, so a read must not slip into another caller's transaction.
+  const inTurn = createTaskLine();
+  const tx = drizzleOver(driver.query);
+  return {
+    db: drizzleOver((statement, params) => inTurn(() => driver.query(statement, params))),
+    transaction: (work) =>
+      inTurn(async () => {
+        await driver.script('begin');
+        try {
+          const result = await work(tx);
+          await driver.script('commit');
+          return result;
+        } catch (error) {
+          // On a full disk SQLite has already rolled back, and says so with a second error.
+          await driver.script('rollback').catch(() => undefined);
+          throw error;
+        }
+      }),
+  };
+}

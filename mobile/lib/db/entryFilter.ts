@@ -1,0 +1,69 @@
+import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import type { EntryType } from '@cashflow/core/model/rows';
+import { foldText } from '@cashflow/core/text/fold';
+import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { amongJson } from './jsonLists';
+import { storedCategoryIds, storedTagIds, type LedgerScope } from './scope';
+import { entries, type Standing } from './tables';
+
+export interface EntryFilter {
+  from?: CalendarDate;
+  to?: CalendarDate;
+  /** Null is Uncategorised. */
+  categoryId?: string | null;
+  tagId?: string;
+  accountId?: string;
+  merchantKey?: string;
+  type?: EntryType;
+  /** Left out, posted and pending entries match. */
+  status?: Exclude<Standing, 'deleted'>;
+  /** Every word must occur in the note, the merchant or the bank's text, whatever its case and accents. */
+  search?: string;
+}
+
+const MAX_SEARCH_WORDS = 20;
+
+export function searchWords({ search = '' }: EntryFilter): string[] {
+  return foldText(search).split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_WORDS);
+}
+
+// The device gathers no statistics, so the narrowest index is named rather than left to the planner.
+function indexFor({ status, merchantKey, categoryId }: EntryFilter): string {
+  if (status && status !== 'posted') return 'entries_uncounted';
+  if (merchantKey !== undefined) return 'entries_by_merchant';
+  return categoryId === undefined ? 'entries_by_date' : 'entries_by_category';
+}
+
+function standingCondition({ status }: EntryFilter): SQL {
+  if (!status) return sql`standing in ('posted', 'pending')`;
+  // The second test repeats the partial index's own, which SQLite cannot infer from a parameter.
+  return status === 'posted' ? sql`standing = 'posted'` : sql`standing = ${status} and standing <> 'posted'`;
+}
+
+function categoryCondition(storedIds: string[]): SQL {
+  const [only] = storedIds;
+  // Equality lets the index give the rows in date order.
+  return only !== undefined && storedIds.length === 1
+    ? eq(entries.categoryId, only)
+    : amongJson(entries.categoryId, storedIds);
+}
+
+/** `from entries where …`, ready for a further `and`, `group by` or `order by`. */
+export function matchingEntries(scope: LedgerScope, filter: EntryFilter): SQL {
+  const given = <T>(value: T | undefined, condition: (value: T) => SQL): SQL | undefined =>
+    value === undefined ? undefined : condition(value);
+  const anyTag = (ids: string[]): SQL =>
+    sql`(${sql.join([sql`false`, ...ids.map((id) => sql`instr(tag_ids, ${id})`)], sql` or `)})`;
+  return sql`from entries indexed by ${sql.raw(indexFor(filter))} where ${and(
+    eq(entries.ledgerId, scope.ledgerId),
+    ...searchWords(filter).map((word) => sql`instr(search_text, ${word})`),
+    standingCondition(filter),
+    given(filter.from, (from) => gte(entries.date, from)),
+    given(filter.to, (to) => lte(entries.date, to)),
+    given(filter.type, (type) => eq(entries.type, type)),
+    given(filter.categoryId, (id) => categoryCondition(storedCategoryIds(scope, [id]))),
+    given(filter.tagId, (id) => anyTag(storedTagIds(scope, id))),
+    given(filter.accountId, (id) => eq(entries.accountId, id)),
+    given(filter.merchantKey, (key) => eq(entries.merchantKey, key)),
+  )}`;
+}

@@ -1,0 +1,125 @@
+import { statusOf } from '@cashflow/core/entries/status';
+import type { Transaction } from '@cashflow/core/model/rows';
+import { foldText } from '@cashflow/core/text/fold';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Db } from './connection';
+import { amongJson } from './jsonLists';
+import { entries, NO_CATEGORY, type Standing } from './tables';
+
+const NULL_FIELDS = {
+  bankText: null,
+  merchantName: null,
+  merchantLogoUrl: null,
+  externalId: null,
+  recurringId: null,
+  createdBy: null,
+  deletedAt: null,
+};
+
+function standingOf(entry: Transaction): Standing {
+  if (entry.deletedAt) return 'deleted';
+  const status = statusOf(entry);
+  return status === 'dismissed' && entry.isTransfer ? 'transfer' : status;
+}
+
+/** The values of one row, in the table's column order. */
+function toColumns(entry: Transaction & { status?: string }): unknown[] {
+  const {
+    id,
+    ledgerId,
+    date,
+    createdAt,
+    type,
+    amountMinor,
+    categoryId,
+    tagIds,
+    accountId,
+    merchantKey,
+    status,
+    ...others
+  } = entry;
+  const rest: Record<string, unknown> = {};
+  for (const [field, value] of Object.entries(others)) {
+    if (value !== null || !(field in NULL_FIELDS)) rest[field] = value;
+  }
+  const searchText = foldText([entry.note, entry.merchantName, entry.bankText].filter(Boolean).join(' '));
+  return [
+    id,
+    ledgerId,
+    date,
+    createdAt,
+    standingOf(entry),
+    type,
+    amountMinor,
+    categoryId ?? NO_CATEGORY,
+    tagIds,
+    accountId,
+    merchantKey,
+    searchText,
+    rest,
+  ];
+}
+
+const COLUMNS =
+  'id ledger_id date created_at standing type amount_minor category_id tag_ids account_id merchant_key search_text rest'.split(
+    ' ',
+  );
+const SELECT_COLUMNS = sql.raw(COLUMNS.map((_, place) => `value ->> ${place}`).join());
+const UPDATE_COLUMNS = sql.raw(
+  COLUMNS.slice(1)
+    .map((column) => `${column} = excluded.${column}`)
+    .join(),
+);
+
+export async function saveEntries(db: Db, rows: readonly Transaction[]): Promise<void> {
+  if (rows.length === 0) return;
+  await db.run(sql`insert into entries select ${SELECT_COLUMNS} from json_each(${JSON.stringify(rows.map(toColumns))})
+    where true on conflict (id) do update set ${UPDATE_COLUMNS}`);
+}
+
+export async function removeEntries(db: Db, ids: readonly string[]): Promise<void> {
+  if (ids.length > 0) await db.delete(entries).where(amongJson(entries.id, ids));
+}
+
+type PackedEntry = [
+  string,
+  string,
+  string,
+  string,
+  Transaction['type'],
+  number,
+  string,
+  string[],
+  string | null,
+  string | null,
+  Transaction,
+];
+
+/** Whole entries for a selection from the table. They cross to JavaScript as one text, which is far cheaper than cells. */
+export async function readEntries(db: Db, selection: SQL): Promise<Transaction[]> {
+  const [text] = await db.get<
+    [string]
+  >(sql`select json_group_array(json_array(id, ledger_id, date, created_at, type,
+    amount_minor, category_id, json(tag_ids), account_id, merchant_key, json(rest))) from (${selection})`);
+  return (JSON.parse(text) as PackedEntry[]).map(
+    ([id, ledgerId, date, createdAt, type, amountMinor, categoryId, tagIds, accountId, merchantKey, rest]) =>
+      Object.assign({}, NULL_FIELDS, rest, {
+        id,
+        ledgerId,
+        date,
+        createdAt,
+        type,
+        amountMinor,
+        categoryId: categoryId || null,
+        tagIds,
+        accountId,
+        merchantKey,
+      }),
+  );
+}
+
+export async function readEntriesById(db: Db, ids: readonly string[]): Promise<Transaction[]> {
+  return ids.length === 0
+    ? []
+    : readEntries(db, sql`select * from entries where ${amongJson(entries.id, ids)}`);
+}

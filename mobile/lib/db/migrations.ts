@@ -1,0 +1,59 @@
+import type { SqlDriver } from './connection';
+
+/** Adds a counted entry to its day's and its month's total, or takes it away. */
+const countEntry = (row: 'new' | 'old', sign: '+' | '-'): string => {
+  const total = (grain: string, period: string): string =>
+    `(${row}.ledger_id, '${grain}', ${period}, ${row}.category_id, ${row}.type, ${sign}${row}.amount_minor, ${sign}1)`;
+  return `insert into totals values ${total('day', `${row}.date`)}, ${total('month', `substr(${row}.date, 1, 8) || '01'`)}
+    on conflict do update set amount_minor = amount_minor + excluded.amount_minor, count = count + excluded.count;`;
+};
+
+/** Append only: a device runs the steps that it has not run yet. */
+const STEPS = [
+  `create table records (
+     kind text not null, id text not null, ledger_id text not null, body text not null, primary key (kind, id)
+   ) without rowid;
+   create table shadows (
+     kind text not null, id text not null, ledger_id text not null, body text, primary key (kind, id)
+   ) without rowid;
+   create table entries (
+     id text not null unique, ledger_id text not null, date text not null, created_at text not null,
+     standing text not null, type text not null, amount_minor integer not null, category_id text not null,
+     tag_ids text not null, account_id text, merchant_key text, search_text text not null, rest text not null
+   );
+   create index entries_by_date
+     on entries (ledger_id, date, created_at, standing, type, amount_minor, tag_ids, search_text);
+   create index entries_by_category on entries (category_id, date);
+   create index entries_by_merchant on entries (merchant_key, date) where merchant_key is not null;
+   create index entries_uncounted on entries (ledger_id, standing, date) where standing <> 'posted';
+   create table totals (
+     ledger_id text not null, grain text not null, period text not null, category_id text not null,
+     type text not null, amount_minor integer not null, count integer not null,
+     primary key (ledger_id, grain, period, category_id, type)
+   ) without rowid;
+   create trigger count_added after insert on entries when new.standing = 'posted'
+     begin ${countEntry('new', '+')} end;
+   create trigger count_edited after update on entries when new.standing = 'posted'
+     begin ${countEntry('new', '+')} end;
+   create trigger uncount_edited after update on entries when old.standing = 'posted'
+     begin ${countEntry('old', '-')} end;
+   create trigger uncount_removed after delete on entries when old.standing = 'posted'
+     begin ${countEntry('old', '-')} end;`,
+];
+
+export const NEWER_DATA_MESSAGE =
+  'A newer version of Cashflow saved the data on this device. Update the app to open it.';
+
+/** Refuses a newer file before anything has touched it. */
+export async function storedVersion(driver: SqlDriver): Promise<number> {
+  const version = Number((await driver.query('pragma user_version', []))[0]?.[0]);
+  if (version > STEPS.length) throw new Error(NEWER_DATA_MESSAGE);
+  return version;
+}
+
+export async function migrate(driver: SqlDriver, from: number): Promise<void> {
+  if (from === STEPS.length) return;
+  await driver.script(
+    `begin; ${STEPS.slice(from).join('\n')} pragma user_version = ${STEPS.length}; commit;`,
+  );
+}

@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import { plusDays, rangeContains } from '@cashflow/core/calendar/dates';
+import { countsTowardTotals } from '@cashflow/core/entries/status';
+import { change } from '@cashflow/core/sync/operations';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
+import { entriesWithIds, entryPage, findEntries, matchingIds, sumMatching } from './entryQueries';
+import { countedSpan, totalsByRange, totalsIn } from './totalsQueries';
+
+const DELETED_AT = '2025-04-01T00:00:00.000Z';
+const MARCH = { start: '2025-03-01', end: '2025-03-31' };
+const day = fc.integer({ min: 0, max: 130 }).map((offset) => plusDays('2024-12-20', offset));
+
+test('totals equal a recount of the entries, for any edits and any range', async () => {
+  const fields = fc.record({
+    amountMinor: fc.integer({ min: 1, max: 999_999_999_999 }),
+    type: fc.constantFrom('income', 'expense'),
+    date: day,
+    category: fc.constantFrom(null, 'Groceries', 'Fuel'),
+    bankState: fc.constantFrom('posted', 'posted', 'pending'),
+    reviewState: fc.constantFrom('accepted', 'accepted', 'needs_review', 'dismissed'),
+    deletedAt: fc.constantFrom(null, null, DELETED_AT),
+  });
+  const edits = fc.array(fc.tuple(fc.nat(11), fields), { maxLength: 30, size: 'max' });
+  const ranges = fc.array(fc.tuple(day, day), { minLength: 1, maxLength: 6 });
+  await fc.assert(
+    fc.asyncProperty(edits, ranges, async (writes, ends) => {
+      const { add, scope, categoryId } = await openOfflineLedger();
+      const ids = Array.from({ length: 12 }, () => randomUUID());
+      const truth = new Map();
+      for (const [slot, { category, ...rest }] of writes) {
+        truth.set(slot, { ...rest, id: ids[slot], categoryId: category && categoryId(category) });
+        await add(truth.get(slot));
+      }
+      const asked = ends.map((pair) => pair.sort()).map(([start, end]) => ({ start, end }));
+      const answers = await totalsByRange(scope(), asked);
+      asked.forEach((range, place) => {
+        const recount = {};
+        for (const entry of truth.values()) {
+          if (!countsTowardTotals(entry) || !rangeContains(range, entry.date)) continue;
+          const total = (recount[`${entry.categoryId} ${entry.type}`] ??= [0, 0]);
+          total[0] += entry.amountMinor;
+          total[1] += 1;
+        }
+        const held = answers[place].map((total) => [
+          `${total.categoryId} ${total.type}`,
+          [total.amountMinor, total.count],
+        ]);
+        expect(Object.fromEntries(held)).toEqual(recount);
+      });
+    }),
+    { numRuns: 25 },
+  );
+});
+
+test('a deleted category counts under its replacement at once', async () => {
+  const { device, ledgerId, add, scope, categoryId } = await openOfflineLedger();
+  const [cafe, food] = [categoryId('Eating out'), categoryId('Groceries')];
+  await add({ categoryId: cafe, amountMinor: 3000 }, { categoryId: food, amountMinor: 7000 });
+  await device.write([change('category', ledgerId, { id: cafe, deletedAt: DELETED_AT, replacedById: food })]);
+
+  expect(await totalsIn(scope(), MARCH, { categoryIds: [food] })).toEqual([
+    { categoryId: food, type: 'expense', amountMinor: 10_000, count: 2 },
+  ]);
+  const entries = await findEntries(scope(), { categoryId: food }, { limit: 10 });
+  expect(entries.map((entry) => entry.categoryId)).toEqual([food, food]);
+});
+
+test('search ignores case and accents, and takes wildcards as text', async () => {
+  const { add, scope } = await openOfflineLedger();
+  const [cafe, greek, percent, shop] = await add(
+    { note: 'Café Müller' },
+    { note: 'Καφές ☕' },
+    { note: '100% wool' },
+    { merchantName: 'Straße', bankText: 'POS 4411' },
+  );
+  const found = (search) => matchingIds(scope(), { search }, 10);
+  expect(await found('MULLER  cafe')).toEqual([cafe]);
+  expect(await found('ΚΑΦΕΣ')).toEqual([greek]);
+  expect(await found('%')).toEqual([percent]);
+  expect(await found('strasse 4411')).toEqual([shop]);
+  expect(await found("' or 1=1 --")).toEqual([]);
+});
+
+test('each filter narrows the list, and only posted entries add to its sum', async () => {
+  const { device, ledgerId, add, scope, categoryId } = await openOfflineLedger();
+  const [trip, holiday, account] = [randomUUID(), randomUUID(), randomUUID()];
+  await device.write([change('tag', ledgerId, { id: trip, name: 'trip' }, { id: holiday, name: 'holiday' })]);
+  const [tagged, pending, waiting, transfer, salary] = await add(
+    { tagIds: [holiday], amountMinor: 250, categoryId: categoryId('Fuel') },
+    { bankState: 'pending', accountId: account, merchantKey: 'shell', tagIds: [trip] },
+    { reviewState: 'needs_review' },
+    { reviewState: 'dismissed', isTransfer: true },
+    { type: 'income', date: '2025-04-02', amountMinor: 900 },
+  );
+  await device.write([change('tag', ledgerId, { id: holiday, deletedAt: DELETED_AT, replacedById: trip })]);
+  const found = async (filter) => (await matchingIds(scope(), filter, 10)).sort();
+
+  expect(await found({})).toEqual([tagged, pending, salary].sort());
+  expect(await found({ tagId: trip })).toEqual([tagged, pending].sort());
+  expect(await found({ categoryId: null, status: 'posted' })).toEqual([salary]);
+  expect(await found({ accountId: account })).toEqual([pending]);
+  expect(await found({ merchantKey: 'shell' })).toEqual([pending]);
+  expect(await found({ status: 'needs_review' })).toEqual([waiting]);
+  expect(await found({ status: 'transfer' })).toEqual([transfer]);
+  expect(await found({ from: '2025-04-01', type: 'income' })).toEqual([salary]);
+  expect(await sumMatching(scope(), {})).toEqual({
+    incomeMinor: 900,
+    expenseMinor: 250,
+    netMinor: 650,
+    count: 2,
+  });
+  expect(await sumMatching(scope(), { tagId: trip })).toMatchObject({ expenseMinor: 250, count: 1 });
+  expect((await entryPage(scope(), { tagId: trip }, { limit: 5 })).netByDay).toEqual({ '2025-03-10': -250 });
+  expect((await entriesWithIds(scope(), [tagged]))[0].tagIds).toEqual([trip]);
+  expect(await countedSpan(scope())).toEqual({ start: '2025-03-10', end: '2025-04-02' });
+});
+
+test('pages cover every entry once in both directions, with whole-day totals', async () => {
+  const { add, scope } = await openOfflineLedger();
+  const ids = await add(...Array.from({ length: 23 }, (_, n) => ({ date: plusDays('2025-03-01', n % 3) })));
+  const pages = [await entryPage(scope(), {}, { limit: 5 })];
+  while (pages.at(-1).hasOlder)
+    pages.push(await entryPage(scope(), {}, { limit: 5, olderThan: pages.at(-1).entries.at(-1) }));
+
+  expect(pages.flatMap(({ entries }) => entries.map(({ id }) => id)).sort()).toEqual(ids.sort());
+  expect(pages[0].netByDay).toEqual({ '2025-03-03': -700 });
+  expect(await entryPage(scope(), {}, { limit: 5, newerThan: pages[2].entries[0] })).toEqual(pages[1]);
+  expect(await entryPage(scope(), {}, { limit: 5, newerThan: pages[1].entries[0] })).toEqual(pages[0]);
+});

@@ -1,0 +1,37 @@
+import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import { followForwarding } from '@cashflow/core/model/forwarding';
+import type { LedgerBook } from '@/lib/sync/book';
+import type { Db } from './connection';
+import { NO_CATEGORY } from './tables';
+
+/** Everything that a query of one ledger needs. */
+export interface LedgerScope {
+  db: Db;
+  ledgerId: string;
+  book: LedgerBook;
+  /** Whether the device has every entry from this date on. */
+  holdsAllSince(date: CalendarDate): boolean;
+}
+
+/** Thrown in place of a total that would leave out entries which are still on their way. */
+export class StillSyncing extends Error {}
+
+export function requireAllSince(scope: LedgerScope, date: CalendarDate): void {
+  if (!scope.holdsAllSince(date)) throw new StillSyncing('This ledger is still syncing.');
+}
+
+/** The category that a stored id counts under. Rows keep a deleted category's id until the server rewrites them. */
+export function liveCategoryId({ book }: LedgerScope, storedId: string | null): string | null {
+  return followForwarding(book.categoriesById, storedId)?.id ?? null;
+}
+
+/** Every stored id that counts under one of these categories; null is Uncategorised. */
+export function storedCategoryIds(scope: LedgerScope, categoryIds: readonly (string | null)[]): string[] {
+  return [NO_CATEGORY, ...scope.book.categoriesById.keys()].filter((id) =>
+    categoryIds.includes(liveCategoryId(scope, id)),
+  );
+}
+
+export function storedTagIds({ book }: LedgerScope, tagId: string): string[] {
+  return [...book.tagsById.keys()].filter((id) => followForwarding(book.tagsById, id)?.id === tagId);
+}

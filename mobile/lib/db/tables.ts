@@ -1,0 +1,52 @@
+import type { EntryStatus } from '@cashflow/core/entries/status';
+import type { EntryType } from '@cashflow/core/model/rows';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+// For queries. migrations.ts creates these, with the indexes and the triggers that keep `totals`.
+
+/** An entry's status, with transfers and tombstones told apart. Only `posted` counts. */
+export type Standing = EntryStatus | 'transfer' | 'deleted';
+
+/** Stands for Uncategorised, because null cannot be part of a key. */
+export const NO_CATEGORY = '';
+
+export const entries = sqliteTable('entries', {
+  id: text('id').notNull(),
+  ledgerId: text('ledger_id').notNull(),
+  date: text('date').notNull(),
+  createdAt: text('created_at').notNull(),
+  standing: text('standing').$type<Standing>().notNull(),
+  type: text('type').$type<EntryType>().notNull(),
+  amountMinor: integer('amount_minor').notNull(),
+  categoryId: text('category_id').notNull(),
+  tagIds: text('tag_ids').notNull(),
+  accountId: text('account_id'),
+  merchantKey: text('merchant_key'),
+  searchText: text('search_text').notNull(),
+  /** The remaining fields as JSON, without the null ones. */
+  rest: text('rest').notNull(),
+});
+
+/** Counted entries summed by day, and by month under the month's first day. */
+export const totals = sqliteTable('totals', {
+  ledgerId: text('ledger_id').notNull(),
+  grain: text('grain').$type<'day' | 'month'>().notNull(),
+  period: text('period').notNull(),
+  categoryId: text('category_id').notNull(),
+  type: text('type').$type<EntryType>().notNull(),
+  amountMinor: integer('amount_minor').notNull(),
+  count: integer('count').notNull(),
+});
+
+const keyedJson = {
+  kind: text('kind').notNull(),
+  id: text('id').notNull(),
+  ledgerId: text('ledger_id').notNull(),
+  body: text('body'),
+};
+
+/** Every row that is not an entry. */
+export const records = sqliteTable('records', keyedJson);
+
+/** The server's version of each row that a queued write has changed; null when it has none yet. */
+export const shadows = sqliteTable('shadows', keyedJson);

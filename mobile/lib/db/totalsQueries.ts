@@ -1,0 +1,102 @@
+import {
+  dayOfMonth,
+  earlierOf,
+  LATEST_DATE,
+  monthEnd,
+  monthStart,
+  plusDays,
+  plusMonths,
+  type DateRange,
+} from '@cashflow/core/calendar/dates';
+import type { CategoryTotal } from '@cashflow/core/entries/totals';
+import type { EntryType } from '@cashflow/core/model/rows';
+import { sql } from 'drizzle-orm';
+import { amongJson } from './jsonLists';
+import { liveCategoryId, requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
+import { totals } from './tables';
+
+export interface TotalsFilter {
+  type?: EntryType;
+  /** Null is Uncategorised. */
+  categoryIds?: readonly (string | null)[];
+}
+
+type Piece = [grain: 'day' | 'month', from: string, to: string];
+
+/** Whole months come from the month totals, and only the days at either end from the day totals. */
+function piecesOf({ start, end }: DateRange): Piece[] {
+  const firstWhole = dayOfMonth(start) === 1 ? start : plusMonths(start, 1, 1);
+  const lastWhole = end === monthEnd(end) ? end : plusDays(monthStart(end), -1);
+  if (firstWhole > lastWhole) return [['day', start, end]];
+  const pieces: Piece[] = [['month', firstWhole, lastWhole]];
+  if (start < firstWhole) pieces.push(['day', start, monthEnd(start)]);
+  if (lastWhole < end) pieces.push(['day', monthStart(end), end]);
+  return pieces;
+}
+
+/** For each range, its totals by category and type. The cost follows the ranges, not the number of entries. */
+export async function totalsByRange(
+  scope: LedgerScope,
+  ranges: readonly DateRange[],
+  filter: TotalsFilter = {},
+): Promise<CategoryTotal[][]> {
+  requireAllSince(
+    scope,
+    ranges.reduce((first, { start }) => earlierOf(first, start), LATEST_DATE),
+  );
+  const pieces = ranges.flatMap((range, place) => piecesOf(range).map((piece) => [place, ...piece]));
+  const [text] = await scope.db.get<[string]>(sql`
+    with pieces as materialized (select value ->> 0 place, value ->> 1 size, value ->> 2 first, value ->> 3 last
+      from json_each(${JSON.stringify(pieces)}))
+    select json_group_array(json_array(place, category_id, type, amount, entries)) from (
+      select place, category_id, type, sum(amount_minor) amount, sum(count) entries
+      from pieces cross join totals
+        on ledger_id = ${scope.ledgerId} and grain = size and period between first and last
+      where count > 0 ${filter.type && sql`and type = ${filter.type}`}
+        ${filter.categoryIds && sql`and ${amongJson(sql`+${totals.categoryId}`, storedCategoryIds(scope, filter.categoryIds))}`}
+      group by place, category_id, type)`);
+
+  const result = ranges.map((): CategoryTotal[] => []);
+  const forwarded: [CategoryTotal[], CategoryTotal][] = [];
+  for (const [place, storedId, type, amountMinor, count] of JSON.parse(text) as [
+    number,
+    string,
+    EntryType,
+    number,
+    number,
+  ][]) {
+    const list = result[place] ?? [];
+    const total = { categoryId: liveCategoryId(scope, storedId), type, amountMinor, count };
+    if (total.categoryId === (storedId || null)) list.push(total);
+    else forwarded.push([list, total]);
+  }
+  for (const [list, total] of forwarded) addTotal(list, total);
+  return result;
+}
+
+function addTotal(list: CategoryTotal[], total: CategoryTotal): void {
+  const twin = list.find(({ categoryId, type }) => categoryId === total.categoryId && type === total.type);
+  if (!twin) {
+    list.push(total);
+    return;
+  }
+  twin.amountMinor += total.amountMinor;
+  twin.count += total.count;
+}
+
+export async function totalsIn(
+  scope: LedgerScope,
+  range: DateRange,
+  filter?: TotalsFilter,
+): Promise<CategoryTotal[]> {
+  return (await totalsByRange(scope, [range], filter))[0] ?? [];
+}
+
+/** From the first counted entry that the device holds to the last; null when there is none. */
+export async function countedSpan({ db, ledgerId }: LedgerScope): Promise<DateRange | null> {
+  const days = sql`select period from totals where ledger_id = ${ledgerId} and grain = 'day' and count > 0`;
+  const [start, end] = await db.get<(string | null)[]>(
+    sql`select (${days} order by period limit 1), (${days} order by period desc limit 1)`,
+  );
+  return start && end ? { start, end } : null;
+}

@@ -1,0 +1,119 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import type { Subscription } from 'rxjs';
+import { createApi } from '@/lib/api/client';
+import { connect, type Connection } from '@/lib/db/connection';
+import { openExpoDriver } from '@/lib/db/expoDriver';
+import { eraseEverything } from '@/lib/db/keyedRows';
+import { appActivity } from '@/lib/platform/appActivity';
+import { claimDatabase } from '@/lib/platform/databaseClaim';
+import { platformFetch } from '@/lib/platform/network';
+import { openDevice } from '@/lib/sync/device';
+import { followServer } from '@/lib/sync/liveUpdates';
+import { createTaskLine } from '@/lib/sync/taskLine';
+import { queryCache, refreshLedgerQueries } from './queryCache';
+import { forgetSession, loadServerUrl, loadSession, saveSession, type SavedSession } from './savedSession';
+import { useSession } from './store';
+
+const SESSION_ENDED = 'Your session has ended. Sign in again; anything not yet synced will be sent then.';
+
+const inTurn = createTaskLine();
+let database: Promise<Connection> | undefined;
+let started: Promise<void> | undefined;
+let following: Subscription | undefined;
+
+function openConnection(): Promise<Connection> {
+  database ??= claimDatabase(() => useSession.setState({ status: 'otherTab' }))
+    .then(openExpoDriver)
+    .then(connect);
+  return database;
+}
+
+async function enter(session: SavedSession): Promise<void> {
+  let { expiresAt } = session;
+  const device = await openDevice({
+    connection: await openConnection(),
+    storage: AsyncStorage,
+    api: createApi({ ...session, fetch: platformFetch }),
+    user: session.user,
+    now: Date.now,
+    newId: randomUUID,
+    onSessionEnded: () => void endSession({ notice: SESSION_ENDED, dropQueue: false }),
+    onSessionExtended(until) {
+      if (useSession.getState().expired) useSession.setState({ expired: false });
+      if (until.slice(0, 10) === expiresAt.slice(0, 10)) return;
+      expiresAt = until;
+      void inTurn(async () => {
+        if (await loadSession()) await saveSession({ ...session, expiresAt });
+      });
+    },
+  });
+  queryCache.clear();
+  useSession.setState({
+    status: 'signedIn',
+    notice: null,
+    device,
+    expired: Date.parse(expiresAt) < Date.now(),
+  });
+  following = followServer(device, appActivity);
+  following.add(device.ledgerChanges.subscribe(refreshLedgerQueries));
+}
+
+async function leave(): Promise<void> {
+  following?.unsubscribe();
+  await useSession.getState().device?.stop();
+}
+
+/** Opens the saved session, if there is one. The app and the background task both call it; it runs once. */
+export function startSession(): Promise<void> {
+  started ??= inTurn(async () => {
+    try {
+      await openConnection();
+      const [session, serverUrl] = await Promise.all([loadSession(), loadServerUrl()]);
+      useSession.setState({ serverUrl });
+      if (session) await enter(session);
+      else useSession.setState({ status: 'signedOut' });
+    } catch (error) {
+      useSession.setState({
+        status: 'failed',
+        notice: error instanceof Error ? error.message : String(error),
+      });
+    }
+  });
+  return started;
+}
+
+export function beginSession(session: SavedSession): Promise<void> {
+  return inTurn(async () => {
+    await leave();
+    await saveSession(session);
+    await enter(session);
+  });
+}
+
+/** Clears the user's data from the device. Unsynced writes go only with `dropQueue`, which needs the user's consent. */
+export function endSession({
+  notice,
+  dropQueue,
+}: {
+  notice: string | null;
+  dropQueue: boolean;
+}): Promise<void> {
+  return inTurn(async () => {
+    const { device } = useSession.getState();
+    await leave();
+    await forgetSession();
+    if (device && dropQueue) {
+      const { id } = device.store.getState().user;
+      await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key.includes(id)));
+    }
+    await eraseEverything((await openConnection()).db);
+    useSession.setState({ status: 'signedOut', notice, expired: false });
+    queryCache.clear();
+  });
+}
+
+/** Answers once any sign-in or sign-out under way has ended. */
+export function stillSignedIn(): Promise<boolean> {
+  return inTurn(async () => useSession.getState().status === 'signedIn');
+}

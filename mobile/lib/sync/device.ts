@@ -1,0 +1,120 @@
+import type { User } from '@cashflow/core/model/rows';
+import type { Change } from '@cashflow/core/sync/operations';
+import { Subject, type Observable } from 'rxjs';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Api } from '@/lib/api/client';
+import type { Connection } from '@/lib/db/connection';
+import type { LedgerScope } from '@/lib/db/scope';
+import { EMPTY_BOOK } from './book';
+import { LocalCopy } from './localCopy';
+import { openQueueStore, type KeyValueStorage, type QueuedOperation } from './queue';
+import { describeCopy, holdsAllSince, preferredLedger, type CopyState, type DeviceState } from './state';
+import { Syncer, type SyncHooks } from './syncer';
+
+export interface DeviceParts extends Pick<SyncHooks, 'onSessionEnded' | 'onSessionExtended'> {
+  connection: Connection;
+  storage: KeyValueStorage;
+  api: Api;
+  user: User;
+  now(): number;
+  newId(): string;
+}
+
+/** One user's data on one device. It knows nothing of React or of the platform. */
+export interface Device {
+  api: Api;
+  store: StoreApi<DeviceState>;
+  /** The id of each ledger whose rows changed, after the change can be read. */
+  ledgerChanges: Observable<string>;
+  scope(ledgerId: string): LedgerScope;
+  chooseLedger(ledgerId: string): void;
+  /** Saves one action, all or nothing, and starts sending it. Rejects with a message for the user. */
+  write(changes: readonly Change[]): Promise<void>;
+  retry(refused: QueuedOperation): Promise<void>;
+  discard(queued: QueuedOperation): Promise<void>;
+  sync(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+const chosenLedgerKey = (userId: string): string => `ledger/${userId}`;
+
+export async function openDevice(parts: DeviceParts): Promise<Device> {
+  const { connection, storage, api, user } = parts;
+  const [copy, [stored]] = await Promise.all([
+    LocalCopy.open(connection, openQueueStore(storage, user.id), user),
+    storage.multiGet([chosenLedgerKey(user.id)]),
+  ]);
+  let chosenId = stored?.[1];
+
+  function describe(shown: CopyState, previous?: DeviceState): Omit<DeviceState, 'syncProblem'> {
+    const currentLedger =
+      shown.ledgers.find(({ id }) => id === chosenId) ??
+      preferredLedger(shown) ??
+      previous?.currentLedger ??
+      null;
+    // Once a ledger is on screen, a new default chosen elsewhere must not swap it.
+    chosenId = currentLedger?.id ?? chosenId;
+    const unsyncedEntryIds =
+      previous?.queue === copy.queue
+        ? previous.unsyncedEntryIds
+        : new Set(
+            [...copy.pending.values()].filter(({ kind }) => kind === 'transaction').map(({ id }) => id),
+          );
+    return { ...shown, currentLedger, queue: copy.queue, unsyncedEntryIds };
+  }
+
+  const store = createStore<DeviceState>(() => ({
+    ...describe(describeCopy(copy.replica)),
+    syncProblem: null,
+  }));
+  const ledgerChanges = new Subject<string>();
+  copy.onChange = ({ ledgerIds, bookIds }) => {
+    store.setState((state) => describe(describeCopy(copy.replica, state, bookIds), state));
+    for (const ledgerId of ledgerIds) if (ledgerId) ledgerChanges.next(ledgerId);
+  };
+
+  const syncer = new Syncer(copy, api, {
+    ...parts,
+    currentLedgerId: () => store.getState().currentLedger?.id,
+    onProblem(syncProblem) {
+      if (syncProblem?.message !== store.getState().syncProblem?.message) store.setState({ syncProblem });
+    },
+  });
+
+  return {
+    api,
+    store,
+    ledgerChanges,
+    scope(ledgerId) {
+      const { books, progress } = store.getState();
+      return {
+        db: connection.db,
+        ledgerId,
+        book: books[ledgerId] ?? EMPTY_BOOK,
+        holdsAllSince: (date) => holdsAllSince(progress[ledgerId], date),
+      };
+    },
+    chooseLedger(ledgerId) {
+      chosenId = ledgerId;
+      store.setState((state) => describe(state, state));
+      // Forgetting the choice costs one tap, so a full disk need not be reported here.
+      storage.multiSet([[chosenLedgerKey(user.id), ledgerId]]).catch(() => undefined);
+    },
+    async write(changes) {
+      const filled = changes.filter(({ rows }) => rows.length > 0);
+      if (filled.length === 0) return;
+      await copy.write(parts.newId(), parts.now(), filled);
+      void syncer.sync();
+    },
+    async retry(refused) {
+      await copy.setRefusal(refused, null);
+      await syncer.sync();
+    },
+    discard: (queued) => copy.finish(queued),
+    sync: () => syncer.sync(),
+    async stop() {
+      syncer.stop();
+      await copy.idle();
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import type { RowKind, Rows, Stamped, User } from '@cashflow/core/model/rows';
+import { amountFieldOf, type WritableKind } from '@cashflow/core/model/writable';
+import { relabelAmount } from '@cashflow/core/money/amounts';
+import { firstVersion, mergeFields, missingFields } from '@cashflow/core/sync/merge';
+import type { Operation } from '@cashflow/core/sync/operations';
+import type { RowAddress } from '@/lib/db/keyedRows';
+
+export type AnyRow = Rows[RowKind];
+
+interface Edit {
+  at: number;
+  currency: string | undefined;
+  fields: { id: string } & Record<string, unknown>;
+}
+
+/** A row and the queued edits to it, oldest first. */
+export interface EditedRow extends RowAddress<WritableKind> {
+  edits: Edit[];
+}
+
+export const keyOf = ({ kind, id }: Pick<RowAddress, 'kind' | 'id'>): string => `${kind} ${id}`;
+
+export function editsByRow(operations: readonly Operation[]): Map<string, EditedRow> {
+  const rows = new Map<string, EditedRow>();
+  for (const { at, changes } of operations) {
+    for (const { kind, ledgerId, currency, rows: patches } of changes) {
+      for (const fields of patches) {
+        const key = keyOf({ kind, id: fields.id });
+        const row = rows.get(key) ?? { kind, id: fields.id, ledgerId: ledgerId ?? '', edits: [] };
+        row.edits.push({ at, currency, fields });
+        rows.set(key, row);
+      }
+    }
+  }
+  return rows;
+}
+
+/** What the server will add to a row that this user creates. */
+function serverFields({ kind, ledgerId }: EditedRow, user: User): object {
+  if (kind === 'ledger') return { ownerId: user.id, role: 'owner', ownerIsPro: user.isPro, locked: false };
+  if (kind === 'transaction') return { ledgerId, externalId: null, recurringId: null, createdBy: user.id };
+  return { ledgerId };
+}
+
+/** Null when the amount cannot be told in the ledger's new currency; the server refuses that edit too. */
+function inCurrency(
+  kind: WritableKind,
+  { fields, currency: from }: Edit,
+  to: string | undefined,
+): Edit['fields'] | null {
+  const field = amountFieldOf[kind];
+  const amount = field && fields[field];
+  if (!field || typeof amount !== 'number' || !from || !to || from === to) return fields;
+  const relabelled = relabelAmount(amount, from, to);
+  return relabelled === null ? null : { ...fields, [field]: relabelled };
+}
+
+/** The row as it will be once the server has taken the queued edits. */
+export function replayEdits(
+  fromServer: AnyRow | null,
+  edited: EditedRow,
+  user: User,
+  currency: string | undefined,
+): AnyRow | null {
+  let row = fromServer as Stamped | null;
+  for (const edit of edited.edits) {
+    const fields = inCurrency(edited.kind, edit, currency);
+    if (!fields) continue;
+    if (row) row = mergeFields(row, fields, edit.at);
+    else if (missingFields(edited.kind, fields).length === 0) {
+      row = { ...firstVersion(edited.kind, fields, edit.at), ...serverFields(edited, user) };
+    }
+  }
+  return row as AnyRow | null;
+}

@@ -1,0 +1,188 @@
+import type { Ledger, RowKind, RowsByKind, Transaction, User } from '@cashflow/core/model/rows';
+import type { Connection } from '@/lib/db/connection';
+import { readEntriesById, removeEntries, saveEntries } from '@/lib/db/entryRows';
+import {
+  clearLedger,
+  readKeyed,
+  removeKeyed,
+  saveKeyed,
+  type KeyedRow,
+  type RowAddress,
+} from '@/lib/db/keyedRows';
+import { records, shadows } from '@/lib/db/tables';
+import { keyOf, replayEdits, type AnyRow, type EditedRow } from './edits';
+import { RecordCache } from './recordCache';
+
+type Version = KeyedRow<RowKind, AnyRow | null>;
+
+export interface Settlement {
+  /** Every edit that is queued and not refused. */
+  pending: ReadonlyMap<string, EditedRow>;
+  /** Rows whose queued edits have changed. */
+  revisit?: Iterable<RowAddress<RowKind>>;
+  fromServer?: RowsByKind;
+  /** Ledgers whose rows are dropped first. */
+  clear?: readonly string[];
+  /** The device's own bookkeeping, saved with the rows. */
+  notes?: readonly KeyedRow[];
+}
+
+export interface Changed {
+  ledgerIds: Set<string>;
+  /** Those among them whose small tables changed. */
+  bookIds: Set<string>;
+}
+
+function addressOf(kind: RowKind, row: AnyRow): RowAddress<RowKind> {
+  if ('ledgerId' in row) return { kind, id: row.id, ledgerId: row.ledgerId };
+  return { kind, id: row.id, ledgerId: kind === 'ledger' ? row.id : '' };
+}
+
+/**
+ * The device's copy. Every row shows as the server's version with the queued edits laid over it.
+ * The server's version is kept as a shadow meanwhile, so a refused edit can be taken back exactly.
+ */
+export class Replica {
+  readonly cache = new RecordCache();
+  private readonly shadows = new Map<string, Version>();
+
+  private constructor(
+    private readonly connection: Connection,
+    /** As at sign-in; used until the copy has its own. */
+    private readonly signedIn: User,
+  ) {}
+
+  static async load(connection: Connection, user: User): Promise<Replica> {
+    const replica = new Replica(connection, user);
+    for (const row of await readKeyed(connection.db, records)) replica.cache.put(row);
+    for (const row of await readKeyed<Version>(connection.db, shadows)) replica.shadows.set(keyOf(row), row);
+    return replica;
+  }
+
+  get user(): User {
+    return this.storedUser ?? this.signedIn;
+  }
+
+  get storedUser(): User | undefined {
+    return this.cache.get({ kind: 'user', id: this.signedIn.id, ledgerId: '' });
+  }
+
+  shadowedRows(): RowAddress<RowKind>[] {
+    return [...this.shadows.values()];
+  }
+
+  /** Whether the row was made here and the server has not confirmed it yet. */
+  isUnsent(address: RowAddress): boolean {
+    return this.shadows.get(keyOf(address))?.body === null;
+  }
+
+  /** The rows as the screens see them, by key. */
+  async shown(addresses: readonly RowAddress<RowKind>[]): Promise<Map<string, AnyRow>> {
+    const entryIds = addresses.filter(({ kind }) => kind === 'transaction').map(({ id }) => id);
+    const entries = await readEntriesById(this.connection.db, entryIds);
+    const rows = new Map<string, AnyRow>(
+      entries.map((entry) => [keyOf({ kind: 'transaction', id: entry.id }), entry]),
+    );
+    for (const address of addresses) {
+      const row = this.cache.get(address);
+      if (row) rows.set(keyOf(address), row);
+    }
+    return rows;
+  }
+
+  /** Brings the copy up to date in one transaction. Callers take turns. */
+  async settle(settlement: Settlement, alreadyRead?: Map<string, AnyRow>): Promise<Changed> {
+    const { pending, clear = [], notes = [] } = settlement;
+    const bases = await this.serverVersions(settlement, alreadyRead);
+    const currencyOf = (ledgerId: string): string | undefined =>
+      (
+        (bases.get(keyOf({ kind: 'ledger', id: ledgerId }))?.body as Ledger | null) ??
+        this.cache.one('ledger', ledgerId)
+      )?.currency;
+
+    const keptShadows: Version[] = [];
+    const droppedShadows: Version[] = [];
+    const entries: Version[] = [];
+    const others: KeyedRow[] = [...notes];
+    for (const [key, base] of bases) {
+      const edited = pending.get(key);
+      if (edited) keptShadows.push(base);
+      else if (this.shadows.has(key)) droppedShadows.push(base);
+      const shown = edited
+        ? { ...base, body: replayEdits(base.body, edited, this.user, currencyOf(base.ledgerId)) }
+        : base;
+      (base.kind === 'transaction' ? entries : others).push(shown);
+    }
+    const changedRecords = others.filter((row) => clear.includes(row.ledgerId) || !this.holds(row));
+    const changed = changedLedgers(clear, entries, changedRecords);
+    if (changed.ledgerIds.size + keptShadows.length + droppedShadows.length === 0) return changed;
+
+    await this.connection.transaction(async (tx) => {
+      for (const ledgerId of clear) await clearLedger(tx, ledgerId);
+      await removeKeyed(tx, shadows, droppedShadows);
+      await saveKeyed(tx, shadows, keptShadows);
+      await removeKeyed(
+        tx,
+        records,
+        changedRecords.filter(({ body }) => body === null),
+      );
+      await saveKeyed(
+        tx,
+        records,
+        changedRecords.filter(({ body }) => body !== null),
+      );
+      await removeEntries(
+        tx,
+        entries.flatMap(({ id, body }) => (body ? [] : id)),
+      );
+      await saveEntries(
+        tx,
+        entries.flatMap(({ body }) => (body as Transaction | null) ?? []),
+      );
+    });
+
+    for (const ledgerId of clear) this.cache.clearLedger(ledgerId);
+    for (const row of changedRecords) this.cache.put(row);
+    for (const row of droppedShadows) this.shadows.delete(keyOf(row));
+    for (const row of keptShadows) this.shadows.set(keyOf(row), row);
+    return changed;
+  }
+
+  private holds(row: KeyedRow): boolean {
+    return JSON.stringify(this.cache.get(row as RowAddress<RowKind>) ?? null) === JSON.stringify(row.body);
+  }
+
+  /** The server's latest known version of each row that the settlement concerns. */
+  private async serverVersions(
+    { revisit = [], fromServer = {}, clear = [] }: Settlement,
+    alreadyRead?: Map<string, AnyRow>,
+  ): Promise<Map<string, Version>> {
+    const versions = new Map<string, Version>();
+    for (const [kind, rows] of Object.entries(fromServer) as [RowKind, AnyRow[]][]) {
+      for (const body of rows) versions.set(keyOf({ kind, id: body.id }), { ...addressOf(kind, body), body });
+    }
+    for (const [key, shadow] of clear.length > 0 ? this.shadows : []) {
+      if (clear.includes(shadow.ledgerId) && !versions.has(key)) versions.set(key, { ...shadow, body: null });
+    }
+    const unknown = [...revisit].filter((address) => !versions.has(keyOf(address)));
+    const shown =
+      alreadyRead ?? (await this.shown(unknown.filter((address) => !this.shadows.has(keyOf(address)))));
+    for (const { kind, id, ledgerId } of unknown) {
+      const key = keyOf({ kind, id });
+      versions.set(key, this.shadows.get(key) ?? { kind, id, ledgerId, body: shown.get(key) ?? null });
+    }
+    return versions;
+  }
+}
+
+function changedLedgers(
+  cleared: readonly string[],
+  entries: readonly RowAddress[],
+  others: readonly RowAddress[],
+): Changed {
+  const inBook = others.filter(({ kind }) => kind !== 'progress' && kind !== 'ledger');
+  return {
+    ledgerIds: new Set([...cleared, ...[...entries, ...others].map(({ ledgerId }) => ledgerId)]),
+    bookIds: new Set([...cleared, ...inBook.map(({ ledgerId }) => ledgerId)]),
+  };
+}

@@ -1,0 +1,68 @@
+import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import type { Ledger, User } from '@cashflow/core/model/rows';
+import { defaultLedgerOf, inUserOrder } from '@cashflow/core/plans/access';
+import { buildBook, type LedgerBook } from './book';
+import type { QueuedOperation } from './queue';
+import type { PullProgress } from './recordCache';
+import type { Replica } from './replica';
+
+export interface DeviceState {
+  user: User;
+  /** In the user's order, archived ones included. */
+  ledgers: Ledger[];
+  /** False on a new device, until the server has said which ledgers there are. */
+  ledgersKnown: boolean;
+  /** The last one stays here after it is gone, for the screens that are closing. */
+  currentLedger: Ledger | null;
+  books: Record<string, LedgerBook>;
+  progress: Record<string, PullProgress | undefined>;
+  queue: QueuedOperation[];
+  /** The entries with an edit that the server has not confirmed. */
+  unsyncedEntryIds: ReadonlySet<string>;
+  /** Why the last sync stopped short; null when it did not. */
+  syncProblem: { offline: boolean; message: string } | null;
+}
+
+export type CopyState = Pick<DeviceState, 'user' | 'ledgers' | 'ledgersKnown' | 'books' | 'progress'>;
+
+export const LISTING = { kind: 'listing', id: '', ledgerId: '' } as const;
+
+/** What the screens see of the copy. Parts that did not change keep their identity, so they do not render again. */
+export function describeCopy(
+  { cache, user }: Replica,
+  previous?: CopyState,
+  changedBooks?: ReadonlySet<string>,
+): CopyState {
+  const live = cache
+    .ledgerIds()
+    .flatMap((id) => cache.one('ledger', id) ?? [])
+    .filter(({ deletedAt }) => !deletedAt);
+  const ledgers = inUserOrder(live, user);
+  const sameLedgers =
+    previous?.ledgers.length === ledgers.length &&
+    ledgers.every((ledger, place) => ledger === previous.ledgers[place]);
+  const bookOf = (id: string): LedgerBook =>
+    (!changedBooks?.has(id) && previous?.books[id]) || buildBook((kind) => cache.all(id, kind));
+  return {
+    user,
+    ledgers: sameLedgers ? previous.ledgers : ledgers,
+    ledgersKnown: cache.get(LISTING) === true,
+    books: Object.fromEntries(ledgers.map(({ id }) => [id, bookOf(id)])),
+    progress: Object.fromEntries(ledgers.map(({ id }) => [id, cache.one('progress', id)])),
+  };
+}
+
+/** The user's default, for widgets and for a device that has not chosen a ledger. Archived ones come last. */
+export function preferredLedger({ ledgers, user }: Pick<CopyState, 'ledgers' | 'user'>): Ledger | undefined {
+  return (
+    defaultLedgerOf(
+      ledgers.filter(({ archivedAt }) => !archivedAt),
+      user,
+    ) ?? ledgers[0]
+  );
+}
+
+export function holdsAllSince(progress: PullProgress | undefined, date: CalendarDate): boolean {
+  if (!progress?.hasMore) return true;
+  return progress.completeFrom !== null && date >= progress.completeFrom;
+}

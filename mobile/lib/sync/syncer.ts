@@ -1,0 +1,129 @@
+import type { ChangesReply, LedgersReply, OperationReply } from '@cashflow/core/api/replies';
+import { ApiError, type Api } from '@/lib/api/client';
+import type { LocalCopy } from './localCopy';
+import type { QueuedOperation } from './queue';
+import type { DeviceState } from './state';
+
+const BULK = { timeoutMs: 60_000 };
+// One operation that the server keeps failing on must not hold up those behind it for good.
+const MAX_SERVER_FAULTS = 5;
+
+export interface SyncHooks {
+  currentLedgerId(): string | undefined;
+  onProblem(problem: DeviceState['syncProblem']): void;
+  onSessionExtended(expiresAt: string): void;
+  onSessionEnded(): void;
+}
+
+const isRefusal = ({ status }: ApiError): boolean =>
+  status >= 400 && status < 500 && ![401, 408, 429].includes(status);
+
+/** Sends the queue and pulls what is new. One request runs at a time, so a reply is never older than the copy. */
+export class Syncer {
+  private running: Promise<void> | null = null;
+  private listingDue = false;
+  private stopped = false;
+  private serverFaults = 0;
+  private readonly behind = new Set<string>();
+
+  constructor(
+    private readonly copy: LocalCopy,
+    private readonly api: Api,
+    private readonly hooks: SyncHooks,
+  ) {}
+
+  /** Resolves when the device has caught up, or cannot for now. It never rejects. */
+  sync(): Promise<void> {
+    this.listingDue = true;
+    this.running ??= Promise.resolve().then(() => this.run());
+    return this.running;
+  }
+
+  stop(): void {
+    this.stopped = true;
+  }
+
+  private async run(): Promise<void> {
+    try {
+      for (let step = this.nextStep(); step && !this.stopped; step = this.nextStep()) {
+        await step();
+        this.hooks.onProblem(null);
+      }
+    } catch (error) {
+      if (!this.stopped) this.report(error);
+    } finally {
+      this.running = null;
+    }
+  }
+
+  private report(error: unknown): void {
+    if (!(error instanceof ApiError)) {
+      this.hooks.onProblem({
+        offline: false,
+        message: 'This device could not store what it synced. Free some space.',
+      });
+    } else if (error.status === 401) this.hooks.onSessionEnded();
+    else this.hooks.onProblem({ offline: error.status === 0, message: error.message });
+  }
+
+  private nextStep(): (() => Promise<void>) | undefined {
+    const queued = this.copy.queue.find(({ refusal }) => !refusal);
+    if (queued) return () => this.send(queued);
+    if (this.listingDue) return () => this.list();
+    const current = this.hooks.currentLedgerId();
+    // Every ledger's first page comes before any ledger's old history.
+    const urgency = (id: string): number => (this.cursorOf(id) ? 0 : 2) + (id === current ? 1 : 0);
+    const [ledgerId] = [...this.behind].sort((a, b) => urgency(b) - urgency(a));
+    return ledgerId === undefined ? undefined : () => this.pull(ledgerId);
+  }
+
+  private cursorOf(ledgerId: string): string | null {
+    return this.copy.replica.cache.one('progress', ledgerId)?.cursor ?? null;
+  }
+
+  /** A reply that arrives after sign-out must not reach the erased copy. */
+  private async whileRunning<T>(request: Promise<T>): Promise<T> {
+    const reply = await request;
+    if (this.stopped) throw new Error('Stopped');
+    return reply;
+  }
+
+  private async send(queued: QueuedOperation): Promise<void> {
+    try {
+      const { rows } = await this.whileRunning(
+        this.api.post<OperationReply>('/operations', queued.operation, BULK),
+      );
+      await this.copy.finish(queued, rows);
+    } catch (error) {
+      if (this.stopped || !(error instanceof ApiError)) throw error;
+      if (!isRefusal(error) && !(error.status === 500 && ++this.serverFaults >= MAX_SERVER_FAULTS))
+        throw error;
+      await this.copy.setRefusal(queued, { status: error.status, message: error.message });
+    }
+    this.serverFaults = 0;
+    this.listingDue = true;
+  }
+
+  private async list(): Promise<void> {
+    this.listingDue = false;
+    const listing = await this.whileRunning(this.api.get<LedgersReply>('/ledgers'));
+    await this.copy.takeListing(listing);
+    this.hooks.onSessionExtended(listing.sessionExpiresAt);
+    this.behind.clear();
+    for (const { id, cursor } of listing.ledgers) if (cursor !== this.cursorOf(id)) this.behind.add(id);
+  }
+
+  private async pull(ledgerId: string): Promise<void> {
+    const cursor = this.cursorOf(ledgerId);
+    const path = `/ledgers/${ledgerId}/changes${cursor ? `?since=${encodeURIComponent(cursor)}` : ''}`;
+    try {
+      const page = await this.whileRunning(this.api.get<ChangesReply>(path, BULK));
+      await this.copy.takePage(ledgerId, page);
+      if (!page.hasMore) this.behind.delete(ledgerId);
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.status !== 404) throw error;
+      // Access was lost since the listing, which will now say so.
+      this.listingDue = true;
+    }
+  }
+}
