@@ -20,6 +20,9 @@ export interface IncomingRow {
   categoryName?: string;
   note?: string;
   tagNames?: string[];
+  merchantName?: string;
+  /** An export says that the row was kept out of the totals. */
+  setAside?: 'dismissed' | 'transfer';
 }
 
 export interface ExternalRef {
