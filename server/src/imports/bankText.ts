@@ -46,7 +46,8 @@ function namesIn(text: string): string[] {
 export function isSamePayee(a: string, b: string): boolean {
   const [first, second] = [namesIn(a), namesIn(b)];
   const leads = ([name]: string[], others: string[]): boolean =>
-    name !== undefined && others.some((other) => other === name || (name.length >= 5 && other.startsWith(name)));
+    name !== undefined &&
+    others.some((other) => other === name || (name.length >= 5 && other.startsWith(name)));
   return leads(first, second) || leads(second, first) || isSameLine(a, b);
 }
 

@@ -22,7 +22,8 @@ export function refKey(accountId: string | null, externalId: string | null | und
 function standingRows(rows: readonly IncomingRow[], removed: ReadonlySet<string>): IncomingRow[] {
   const byRef = new Map(rows.map((row) => [refKey(row.accountId, row.externalId), row]));
   for (const row of rows) {
-    if (row.replacesExternalId !== row.externalId) byRef.delete(refKey(row.accountId, row.replacesExternalId));
+    if (row.replacesExternalId !== row.externalId)
+      byRef.delete(refKey(row.accountId, row.replacesExternalId));
   }
   for (const ref of removed) byRef.delete(ref);
   return [...byRef.values()];
@@ -77,7 +78,9 @@ export function matchFeed(
     if (removed.has(refKey(entry.accountId, entry.externalId))) return true;
     const postedFrom = listings.get(entry.accountId);
     if (postedFrom === undefined) return false;
-    return entry.pending || (entry.linkId === origin.linkId && postedFrom !== null && entry.date >= postedFrom);
+    return (
+      entry.pending || (entry.linkId === origin.linkId && postedFrom !== null && entry.date >= postedFrom)
+    );
   };
   // While this link still lists an entry under its own id, a row with another id is another purchase.
   const isFree = (_: IncomingRow, entry: KnownEntry): boolean =>
@@ -85,7 +88,7 @@ export function matchFeed(
 
   const matcher = new Matcher(standingRows(rows, removed), history);
   claimById(matcher, entryByRef);
-  matcher.applyExact(isFree);
+  matcher.applyExact((row, entry) => isFree(row, entry) || (entry.imported && listings.has(entry.accountId)));
   matcher.applyAcrossSources((row, entry) => isFree(row, entry) && !entry.withdrawn);
   claimHolds(matcher, isGone);
   return {
