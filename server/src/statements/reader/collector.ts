@@ -1,0 +1,48 @@
+import { decimalsOf } from '@cashflow/core/money/currencies';
+import type { SkippedRow } from '@cashflow/core/statements/replies';
+import { countOf } from '@cashflow/core/text/plural';
+import { wrongCurrency } from './currencySigns';
+import { clip, oneLine } from './text';
+import type { Refusal, Statement, StatementRow } from './types';
+
+export type Outcome = (StatementRow & { rounded: boolean }) | Refusal | { foreignSign: string };
+
+/** Gathers what became of each row of a file, so that none is dropped or changed silently. */
+export class Collector {
+  private readonly rows: StatementRow[] = [];
+  private readonly skipped: SkippedRow[] = [];
+  private rounded = 0;
+  private garbled = 0;
+  private foreignSign = '';
+
+  constructor(private readonly currency: string) {}
+
+  add(row: number, source: readonly string[], outcome: Outcome): void {
+    if ('foreignSign' in outcome) {
+      this.foreignSign = outcome.foreignSign;
+      this.skip(row, source, `It is in ${outcome.foreignSign}, and the ledger is in ${this.currency}`);
+    } else if ('reason' in outcome) this.skip(row, source, outcome.reason);
+    else if (outcome.amountMinor === 0) this.skip(row, source, 'The amount is zero');
+    else {
+      const { rounded, ...read } = outcome;
+      this.rounded += Number(rounded);
+      this.garbled += Number(read.text.includes('\ufffd') || read.note.includes('\ufffd'));
+      this.rows.push(read);
+    }
+  }
+
+  private skip(row: number, source: readonly string[], reason: string): void {
+    this.skipped.push({ row, reason, text: clip(oneLine(source.filter(Boolean).join(' · ')), 120) });
+  }
+
+  finish(): Pick<Statement, 'rows' | 'skipped' | 'notices'> {
+    const { rows, skipped, rounded, garbled, currency, foreignSign } = this;
+    if (rows.length === 0 && foreignSign) throw wrongCurrency(foreignSign, currency);
+    const notices = [
+      rounded && `Rounded to ${decimalsOf(currency)} decimals: ${countOf(rounded, 'amount')}.`,
+      garbled &&
+        `Some letters could not be read in ${countOf(garbled, 'row')}. Save the file as UTF-8 to keep them.`,
+    ];
+    return { rows, skipped, notices: notices.filter((notice) => typeof notice === 'string') };
+  }
+}

@@ -1,0 +1,87 @@
+import { COLUMN_ROLES, NO_COLUMN, type StatementChoices } from '@cashflow/core/statements/choices';
+import { hasValue } from './amountCells';
+import { Collector } from './collector';
+import { findLayout, type Columns } from './columns';
+import { findDateOrder, findDecimalMark, findSpendingSign, usesMinus } from './conventions';
+import { evidenceReader, readCsvRow, type CsvFormat, type CsvRow } from './csvRows';
+import { currenciesOf, isForeign, wrongCurrency } from './currencySigns';
+import { isDate } from './dateCells';
+import { findSourceLedger, OWN_CHOICES, ownColumnsOf } from './ownExport';
+import { eachInTurns } from './pacing';
+import { readTable, shapeOf, type Table } from './table';
+import type { Finding, ReadOptions, Statement } from './types';
+import { headingRank } from './vocabulary';
+
+/** Refuses a file whose amount heading, such as "Amount (USD)", or title rows name another currency. */
+function checkStatedCurrency({ headings, above }: Table, columns: Columns, currency: string): void {
+  if (columns.currency !== undefined) return;
+  const moneyColumn = columns.amount ?? columns.moneyOut ?? columns.moneyIn ?? -1;
+  const inHeading = headings?.[moneyColumn]?.match(/\b[A-Z]{3}\b|\p{Sc}/gu) ?? [];
+  const inTitle = above.flatMap(({ cells }) => {
+    const [label = '', value = ''] = cells
+      .filter(Boolean)
+      .flatMap((cell) => cell.split(/:\s*/).filter(Boolean));
+    return headingRank(label, 'currency') === undefined ? [] : value;
+  });
+  const stated = [...inHeading, ...inTitle].find((sign) => currenciesOf(sign).length > 0);
+  if (stated && isForeign(stated, currency)) throw wrongCurrency(stated, currency);
+}
+
+function mostlyNegative(rows: readonly CsvRow[], side: 'moneyOut' | 'moneyIn'): boolean {
+  const amounts = rows.map((row) => row[side]).filter(hasValue);
+  return amounts.filter(({ sign }) => sign === '-').length > amounts.length / 2;
+}
+
+const columnChoices = (columns: Columns): StatementChoices =>
+  Object.fromEntries(
+    COLUMN_ROLES.map((role) => [role, columns[role] === undefined ? NO_COLUMN : String(columns[role] + 1)]),
+  );
+
+export async function readCsv(utf8: Buffer, options: ReadOptions): Promise<Statement> {
+  const { currency, timeZone } = options;
+  const table = await readTable(utf8);
+  const own = ownColumnsOf(table);
+  const shape = shapeOf(table);
+  const remembered = (await options.recall?.(shape)) ?? {};
+  const given = { ...(own && OWN_CHOICES), ...options.choices };
+  const choosesColumns = COLUMN_ROLES.some((role) => given[role]);
+  const { columns, all, questions } = findLayout(table, choosesColumns ? given : { ...remembered, ...given });
+  const choices = { ...given, ...columnChoices(columns) };
+  const unread: Statement = { shape, columns: all, choices, questions, rows: [], skipped: [], notices: [] };
+  function settle<K extends keyof StatementChoices>(
+    key: K,
+    { value, question }: Finding<StatementChoices[K]>,
+  ): void {
+    if (question) questions.push(question);
+    else if (value) choices[key] = value;
+  }
+
+  if (own) settle('fromLedger', findSourceLedger(table.rows, own, given.fromLedger));
+  if (questions.length > 0) return unread;
+  checkStatedCurrency(table, columns, currency);
+
+  const rows: CsvRow[] = [];
+  const readEvidence = evidenceReader(columns, timeZone);
+  await eachInTurns(table.rows, (row) => {
+    if (!own || row.cells[own.ledgerId] === choices.fromLedger) rows.push(readEvidence(row));
+  });
+  const dated = rows.filter(({ dates }) => isDate(dates));
+  if (!given.dateOrder) settle('dateOrder', findDateOrder(dated, remembered.dateOrder));
+  if (!given.decimalMark) settle('decimalMark', findDecimalMark(dated, currency, remembered.decimalMark));
+  if (!given.spending) settle('spending', findSpendingSign(dated, remembered.spending));
+  if (questions.length > 0) return unread;
+
+  const format: CsvFormat = {
+    table,
+    columns,
+    choices,
+    currency,
+    own,
+    usesMinus: usesMinus(dated),
+    outIsNegative: mostlyNegative(dated, 'moneyOut'),
+    inIsNegative: mostlyNegative(dated, 'moneyIn'),
+  };
+  const collector = new Collector(currency);
+  await eachInTurns(rows, (row) => collector.add(row.row, row.cells, readCsvRow(row, format)));
+  return { ...unread, ...collector.finish() };
+}

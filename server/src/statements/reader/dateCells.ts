@@ -1,0 +1,82 @@
+import { EARLIEST_DATE, LATEST_DATE, plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';
+import { dateInZone } from '@cashflow/core/calendar/zones';
+import type { DateOrder } from '@cashflow/core/statements/choices';
+import { foldText } from '@cashflow/core/text/fold';
+
+/** The days that a cell can mean: one for certain, or one for each order that gives a real date. */
+export type DateReadings = Partial<Record<DateOrder | 'certain', CalendarDate>>;
+
+const LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'nl', 'pt', 'sv', 'da', 'nb', 'pl', 'cs', 'fi'];
+
+const MONTHS = new Map<string, number>([['mrz', 3]]);
+for (const language of LANGUAGES.toReversed()) {
+  for (const month of ['long', 'short'] as const) {
+    const format = new Intl.DateTimeFormat(language, { day: 'numeric', month, timeZone: 'UTC' });
+    for (let index = 0; index < 12; index++) {
+      const name = format.formatToParts(Date.UTC(2001, index, 1)).find(({ type }) => type === 'month');
+      MONTHS.set(foldText(name?.value ?? '').replace('.', ''), index + 1);
+    }
+  }
+}
+
+const ZONED = /^(\d{4}-\d\d-\d\d)[t ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(z|utc|[+-]\d\d:?\d\d)$/;
+const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:t?\d{4}(?:\d\d(?:\.\d+)?)?)?\s*(?:\[.*\])?$/;
+const TIME = /(?:[ t,]+|\sat\s)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[a-z]{1,4})?(?: ?[+-][\d:]+)?/;
+const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4})([-/.]) ?(\d{1,2})\2 ?(\d{1,4})\.?$/u;
+const SERIAL = /^[2-7]\d{4}(?:[.,]\d+)?$/;
+
+function realDate(year = '', month: string | number = '', day = ''): CalendarDate | undefined {
+  if ((year.length !== 2 && year.length !== 4) || day.length > 2) return undefined;
+  const century = year.length === 4 ? '' : year < '70' ? '20' : '19';
+  const date = `${century}${year}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const exists = new Date(date).getUTCDate() === Number(day);
+  return exists && date >= EARLIEST_DATE && date <= LATEST_DATE ? date : undefined;
+}
+
+function readNamedMonth(text: string): CalendarDate | undefined {
+  const words = text.match(/\p{L}+/gu) ?? [];
+  const [first = '', second = '', ...more] = text.match(/\d+/g) ?? [];
+  // The last, since a weekday can look like a month: "mar 14 ene 2025".
+  const month = words.map((word) => MONTHS.get(word)).findLast(Boolean);
+  if (!month || more.length > 0 || words.length > 4) return undefined;
+  return first.length === 4 ? realDate(first, month, second) : realDate(second, month, first);
+}
+
+function readInstant([, day = '', time = '', zone = '']: string[], timeZone: string): DateReadings {
+  const written = realDate(...(day.split('-') as [string, string, string]));
+  // Programs write a plain date as midnight, and that must not shift.
+  if (!written || !/[1-9]/.test(time)) return { certain: written };
+  const instant = Date.parse(`${day}T${time}${/\d/.test(zone) ? zone : 'Z'}`);
+  return { certain: Number.isNaN(instant) ? written : dateInZone(instant, timeZone) };
+}
+
+export function dateReadings(cell: string, timeZone = 'UTC'): DateReadings {
+  if (cell.length < 6 || cell.length > 50) return {};
+  const text = foldText(cell);
+  const zoned = ZONED.exec(text);
+  if (zoned) return readInstant(zoned, timeZone);
+  const compact = COMPACT.exec(text);
+  if (compact) return { certain: realDate(compact[1], compact[2], compact[3]) };
+
+  const dayText = text.replace(TIME, '');
+  const [, a, separator, b, c] = NUMERIC.exec(dayText) ?? [];
+  if (a === undefined) return { certain: readNamedMonth(dayText) };
+  if (a.length === 4) return { certain: realDate(a, b, c) };
+  const dmy = realDate(c, b, a);
+  // No country writes the month first with points.
+  if (separator === '.' && dmy) return { certain: dmy };
+  const mdy = realDate(c, a, b);
+  // A short year comes first only with dashes, or when nothing else fits.
+  return { dmy, mdy, ymd: separator === '-' || !(dmy ?? mdy) ? realDate(a, b, c) : undefined };
+}
+
+/** For a column known to hold dates, where a bare number is a spreadsheet's count of days. */
+export function dateColumnReadings(cell: string, timeZone = 'UTC'): DateReadings {
+  if (!SERIAL.test(cell)) return dateReadings(cell, timeZone);
+  const date = plusDays('1899-12-30', parseInt(cell, 10));
+  return date >= EARLIEST_DATE && date <= LATEST_DATE ? { certain: date } : {};
+}
+
+export function isDate(readings: DateReadings): boolean {
+  return Object.values(readings).some(Boolean);
+}

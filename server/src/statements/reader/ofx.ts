@@ -1,0 +1,114 @@
+import { StringDecoder } from 'node:string_decoder';
+import { Parser } from 'htmlparser2';
+import { magnitudeOf, readAmountCell } from './amountCells';
+import { Collector, type Outcome } from './collector';
+import { isForeign } from './currencySigns';
+import { dateReadings } from './dateCells';
+import { checkRowCount, piecesOf } from './pacing';
+import { oneLine, quoted } from './text';
+import { unreadable, type FileAccount, type ReadOptions, type Statement } from './types';
+
+/** The values inside a statement or a transaction, by their tag in lower case. */
+type Fields = Partial<Record<string, string>>;
+
+const STATEMENTS: Partial<Record<string, FileAccount['kind']>> = {
+  stmtrs: 'depository',
+  ccstmtrs: 'credit',
+  invstmtrs: 'investment',
+};
+const ACCOUNT_NAMES = { depository: 'Account', credit: 'Card', loan: 'Loan', investment: 'Investments' };
+const MAX_DEPTH = 100;
+
+export const isOfx = (utf8: Buffer): boolean => /<OFX[\s>]/i.test(utf8.toString('utf8', 0, 4096));
+
+function accountOf({ acctid, accttype, tag = '' }: Fields): FileAccount | null {
+  if (!acctid) return null;
+  const kind = accttype === 'CREDITLINE' ? 'credit' : (STATEMENTS[tag] ?? 'depository');
+  const label = accttype === 'SAVINGS' ? 'Savings' : ACCOUNT_NAMES[kind];
+  return { key: acctid, name: `${label} ••${acctid.slice(-4)}`, kind };
+}
+
+function readTransaction(row: number, fields: Fields, statement: Fields, currency: string): Outcome {
+  const { dtposted = '', trnamt = '', name = '', memo = '' } = fields;
+  // CURRENCY means that the amount is in that currency; ORIGCURRENCY, that it was converted from it.
+  const sign = ('currency' in fields ? fields.cursym : undefined) ?? statement.curdef ?? '';
+  if (isForeign(sign, currency)) return { foreignSign: sign };
+  if (fields.correctaction) return { reason: 'It corrects an earlier transaction; change that one by hand' };
+  // The day is the bank's own, so its zone is not applied.
+  const date = dateReadings(dtposted.slice(0, 8)).certain ?? dateReadings(dtposted).certain;
+  if (!date)
+    return { reason: dtposted ? `${quoted(dtposted)} is not a date from 1970 to 2099` : 'It has no date' };
+  const amount = readAmountCell(trnamt);
+  if (!amount) return { reason: trnamt ? `${quoted(trnamt)} is not an amount` : 'It has no amount' };
+  // OFX has no thousands marks.
+  const size = magnitudeOf(amount, currency, amount.figure.includes(',') ? 'comma' : 'point');
+  if ('reason' in size) return size;
+  // NAME is cut at 32 characters, and MEMO often holds the whole of it.
+  const text = memo.startsWith(name) ? memo : name;
+  return {
+    row,
+    date,
+    amountMinor: amount.sign === '-' ? -size.minor : size.minor,
+    rounded: size.rounded,
+    text,
+    note: memo.includes(name) ? '' : memo,
+    categoryName: '',
+    tagNames: [],
+    account: accountOf(statement),
+    externalId: fields.fitid ?? null,
+    transferHint: fields.trntype === 'XFER',
+  };
+}
+
+/** Reads both dialects: XML, and the older SGML, whose values have no closing tags. */
+export async function readOfx(utf8: Buffer, { currency, choices }: ReadOptions): Promise<Statement> {
+  const collector = new Collector(currency);
+  let statement: Fields = {};
+  let transaction: Fields | null = null;
+  let [tag, value, count, depth, isComplete] = ['', '', 0, 0, false];
+
+  const keepValue = (): void => {
+    const fields = transaction ?? statement;
+    if (tag) fields[tag] ||= oneLine(value) || undefined;
+    [tag, value] = ['', ''];
+  };
+  const endTransaction = (): void => {
+    if (!transaction) return;
+    checkRowCount(++count);
+    const { dtposted = '', name = '', trnamt = '' } = transaction;
+    collector.add(count, [dtposted, name, trnamt], readTransaction(count, transaction, statement, currency));
+    transaction = null;
+  };
+  const parser = new Parser(
+    {
+      onopentagname(name) {
+        keepValue();
+        if (++depth > MAX_DEPTH) throw unreadable('This OFX file is damaged. Download it again.');
+        if (Object.hasOwn(STATEMENTS, name)) statement = { tag: name };
+        else if (name === 'stmttrn') {
+          endTransaction();
+          transaction = {};
+        } else if (name === 'invtran') {
+          collector.add(++count, [], { reason: 'It is an investment trade, not a payment' });
+        } else tag = name;
+      },
+      ontext(text) {
+        value += text;
+      },
+      onclosetag(name, isImplied) {
+        keepValue();
+        depth--;
+        if (name === 'stmttrn') endTransaction();
+        if (name === 'ofx' && !isImplied) isComplete = true;
+      },
+    },
+    { xmlMode: true, lowerCaseTags: true },
+  );
+  const decoder = new StringDecoder();
+  for await (const piece of piecesOf(utf8)) parser.write(decoder.write(piece));
+  parser.end();
+
+  if (!isComplete) throw unreadable('This OFX file ends too early. Download it again.');
+  if (count === 0) throw unreadable('This OFX file holds no transactions.');
+  return { shape: null, columns: [], choices: choices ?? {}, questions: [], ...collector.finish() };
+}

@@ -1,0 +1,55 @@
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { MAX_STATEMENT_BYTES, STATEMENT_TOO_LARGE } from '@cashflow/core/statements/choices';
+import AutoDetectDecoderStream from 'autodetect-decoder-stream';
+import JSZip from 'jszip';
+import { readCsv } from './csv';
+import { namedAccount } from './csvRows';
+import { isOfx, readOfx } from './ofx';
+import { piecesOf } from './pacing';
+import { StatementError, unreadable, type ReadOptions, type Statement } from './types';
+
+const OTHER_FORMAT =
+  'Only CSV, OFX and QFX files can be imported. Download the statement as one of those, or save it as CSV.';
+/** PDF, Excel's older format, PNG, JPEG, and JSON or a web page. */
+const OTHER_SIGNATURES =
+  /^(%PDF|\xd0\xcf\x11\xe0|\x89PNG|\xff\xd8\xff|\s*(\[\s*)?\{|\s*<(!doctype|html|table))/i;
+
+/** The transactions inside this app's zipped export. */
+async function unzipExport(bytes: Buffer): Promise<Buffer> {
+  const zip = await JSZip.loadAsync(bytes).catch(() => null);
+  const [file] = zip?.file(/(^|\/)transactions\.csv$/) ?? [];
+  if (!file) throw unreadable(OTHER_FORMAT);
+  return new Promise((resolve, reject) => {
+    const pieces: Buffer[] = [];
+    let size = 0;
+    const stream = file.nodeStream();
+    stream.on('data', (piece: Buffer) => {
+      size += piece.length;
+      if (size <= MAX_STATEMENT_BYTES) return void pieces.push(piece);
+      stream.pause();
+      reject(new StatementError('too_large', STATEMENT_TOO_LARGE));
+    });
+    stream.on('error', () => reject(unreadable('This zip file is damaged. Export it again.')));
+    stream.on('end', () => resolve(Buffer.concat(pieces)));
+  });
+}
+
+const toUtf8 = (bytes: Buffer): Promise<Buffer> =>
+  pipeline(piecesOf(bytes), new AutoDetectDecoderStream({ consumeSize: 512 * 1024 }), buffer);
+
+/** Reads a CSV, OFX or QFX file, or this app's zipped export. Throws `StatementError` when it cannot. */
+export async function readStatement(bytes: Buffer, options: ReadOptions): Promise<Statement> {
+  if (bytes.length === 0) throw unreadable('This file is empty.');
+  const opening = bytes.toString('latin1', 0, 64);
+  if (OTHER_SIGNATURES.test(opening)) throw unreadable(OTHER_FORMAT);
+  const file = opening.startsWith('PK\x03\x04') ? await unzipExport(bytes) : bytes;
+  const utf8 = await toUtf8(file).catch(() => {
+    throw unreadable('The text in this file cannot be read. Save it as UTF-8 and try again.');
+  });
+
+  const statement = await (isOfx(utf8) ? readOfx : readCsv)(utf8, options);
+  const account = namedAccount(options.choices?.accountName ?? '');
+  for (const row of statement.rows) row.account ??= account;
+  return statement;
+}
