@@ -1,0 +1,1 @@
+export { Paywall as default } from '@/components/plans/Paywall';

@@ -1,0 +1,162 @@
+import type { Cashflow } from '@cashflow/core/entries/totals';
+import type { Ledger } from '@cashflow/core/model/rows';
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Money } from '@/components/ui/Money';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useDevice } from '@/hooks/useDevice';
+import { useCurrentLedger } from '@/hooks/useLedgers';
+import { useMonthCashflows } from '@/hooks/useMonthCashflows';
+import { useNewLedger } from '@/hooks/useNewLedger';
+import { moneyLabel } from '@/lib/locale/money';
+import { textScale } from '@/lib/theme/platformText';
+import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
+import { LedgerSwitcher, useSwitchableLedgers } from './LedgerSwitcher';
+import { PageDots } from './PageDots';
+import { Pager } from './Pager';
+
+const CIRCLE = 72;
+/** How many characters of the hero figure fit on the narrowest phone. */
+const HERO_LENGTH = 14;
+
+/** Home's hero: a page for each ledger, and a last one that adds another. */
+export function LedgerCarousel(): ReactNode {
+  const device = useDevice();
+  const current = useCurrentLedger();
+  const ledgers = useSwitchableLedgers();
+  const newLedger = useNewLedger();
+  const [switching, setSwitching] = useState(false);
+  const [onLastPage, setOnLastPage] = useState(false);
+  if (!useIsFocused() && onLastPage) setOnLastPage(false);
+
+  const place = Math.max(
+    0,
+    ledgers.findIndex(({ id }) => id === current.id),
+  );
+  const page = onLastPage ? ledgers.length : place;
+  const cashflows = useMonthCashflows(ledgers.slice(Math.max(0, place - 1), place + 2));
+  const turnTo = (target: number): void => {
+    const ledger = ledgers[target];
+    setOnLastPage(!ledger);
+    if (ledger) device.chooseLedger(ledger.id);
+  };
+
+  return (
+    <View style={styles.carousel}>
+      <Pager count={ledgers.length + 1} page={page} onPage={turnTo}>
+        {(shown, swiping) => {
+          const ledger = ledgers[shown];
+          if (!ledger) return <NewLedgerPage onPress={() => swiping || newLedger()} />;
+          return (
+            <LedgerPage
+              ledger={ledger}
+              cashflow={cashflows[ledger.id]}
+              onPress={() => swiping || setSwitching(true)}
+            />
+          );
+        }}
+      </Pager>
+      <PageDots count={ledgers.length + 1} page={page} />
+      <View style={styles.arrows}>
+        <View>
+          {page > 0 && (
+            <IconButton
+              icon="chevron-left"
+              tone="muted"
+              label="Previous ledger"
+              onPress={() => turnTo(page - 1)}
+            />
+          )}
+        </View>
+        {!onLastPage && (
+          <IconButton
+            icon="chevron-right"
+            tone="muted"
+            label="Next ledger"
+            onPress={() => turnTo(page + 1)}
+          />
+        )}
+      </View>
+      <LedgerSwitcher open={switching} onClose={() => setSwitching(false)} />
+    </View>
+  );
+}
+
+interface PageProps {
+  ledger: Ledger;
+  cashflow: Cashflow | undefined;
+  onPress: () => void;
+}
+
+function LedgerPage({ ledger: { name, icon, color, currency }, cashflow, onPress }: PageProps): ReactNode {
+  const length = moneyLabel(cashflow?.netMinor ?? 0, currency, { signed: true }).length * textScale();
+  return (
+    <>
+      <Touchable aria-label={`Switch ledger, ${name}`} onPress={onPress} style={styles.identity}>
+        <IconCircle icon={icon} color={color} size={CIRCLE} />
+        <View style={styles.name}>
+          <Text variant="heading" align="center" style={styles.shrinks}>
+            {name}
+          </Text>
+          <Icon name="chevron-down" size={18} tone="muted" />
+        </View>
+      </Touchable>
+      <View style={styles.figure}>
+        {cashflow ? (
+          <Money
+            signed
+            tone="sign"
+            align="center"
+            variant={length > HERO_LENGTH * 1.5 ? 'title' : length > HERO_LENGTH ? 'figure' : 'hero'}
+            amountMinor={cashflow.netMinor}
+            currency={currency}
+          />
+        ) : (
+          <Skeleton height={32} width={160} />
+        )}
+      </View>
+      <Text variant="caption" tone="muted" align="center">
+        Net this month
+      </Text>
+    </>
+  );
+}
+
+function NewLedgerPage({ onPress }: { onPress: () => void }): ReactNode {
+  return (
+    <Touchable aria-label="New ledger" onPress={onPress} style={styles.identity}>
+      <IconCircle icon="plus" size={CIRCLE} />
+      <Text variant="heading" align="center">
+        New ledger
+      </Text>
+      <Text tone="muted" align="center" style={styles.pitch}>
+        Keep a trip, a side business or a shared home apart.
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  carousel: { gap: SPACE.between, paddingBottom: 4 },
+  identity: { alignItems: 'center', gap: SPACE.tight, maxWidth: '100%', borderRadius: RADIUS },
+  name: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 20, maxWidth: '100%' },
+  shrinks: { flexShrink: 1 },
+  figure: { minHeight: 48, justifyContent: 'center', maxWidth: '100%' },
+  // As tall as a ledger's figure and its caption, so that the screen below stays still.
+  pitch: { minHeight: 58, maxWidth: 240 },
+  arrows: {
+    position: 'absolute',
+    top: (CIRCLE - TOUCH) / 2,
+    left: -SPACE.tight,
+    right: -SPACE.tight,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,69 @@
+import type { Ledger } from '@cashflow/core/model/rows';
+import { readOnlyReason } from '@cashflow/core/plans/access';
+import { useState, type ReactNode } from 'react';
+import { Chip, ChipFace } from '@/components/ui/Chip';
+import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
+import { useCurrentLedger, useLedgers } from '@/hooks/useLedgers';
+import { ledgerCaption } from './LedgerRow';
+import { LedgerSwitcher } from './LedgerSwitcher';
+
+function Pill({ ledger, hint, onPress }: { ledger: Ledger; hint: string; onPress: () => void }): ReactNode {
+  return (
+    <Chip
+      label={ledger.name}
+      icon={ledger.icon}
+      iconColor={ledger.color}
+      trailingIcon="chevron-down"
+      aria-label={`${hint}, ${ledger.name}`}
+      onPress={onPress}
+    />
+  );
+}
+
+/** Names the current ledger and opens the switcher. */
+export function LedgerPill(): ReactNode {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Pill ledger={useCurrentLedger()} hint="Switch ledger" onPress={() => setOpen(true)} />
+      <LedgerSwitcher open={open} onClose={() => setOpen(false)} />
+    </>
+  );
+}
+
+export function useWritableLedgers(): Ledger[] {
+  return useLedgers().filter((ledger) => !readOnlyReason(ledger));
+}
+
+export function ledgerOption(ledger: Ledger): Option<string> {
+  const { id, name, icon, color } = ledger;
+  return { value: id, label: name, subtitle: ledgerCaption(ledger), icon, iconColor: color };
+}
+
+interface PickerProps {
+  ledger: Ledger;
+  /** Left out, the pill only names the ledger. */
+  onChange?: (ledger: Ledger) => void;
+}
+
+/** Chooses the ledger that a form saves to, without switching the app. */
+export function LedgerPicker({ ledger, onChange }: PickerProps): ReactNode {
+  const [open, setOpen] = useState(false);
+  const ledgers = useWritableLedgers();
+  if (!onChange || ledgers.every(({ id }) => id === ledger.id)) {
+    return <ChipFace label={ledger.name} icon={ledger.icon} iconColor={ledger.color} />;
+  }
+  return (
+    <>
+      <Pill ledger={ledger} hint="Ledger" onPress={() => setOpen(true)} />
+      <OptionSheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title="Save to"
+        options={ledgers.map(ledgerOption)}
+        value={ledger.id}
+        onChange={(id) => onChange(ledgers.find((other) => other.id === id) ?? ledger)}
+      />
+    </>
+  );
+}

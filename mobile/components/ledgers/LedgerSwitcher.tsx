@@ -1,0 +1,79 @@
+import type { Ledger } from '@cashflow/core/model/rows';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Group } from '@/components/ui/Group';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useDevice } from '@/hooks/useDevice';
+import { useCurrentLedger, useLedgers } from '@/hooks/useLedgers';
+import { useMonthCashflows } from '@/hooks/useMonthCashflows';
+import { useNewLedger } from '@/hooks/useNewLedger';
+import { SPACE } from '@/lib/theme/tokens';
+import { useColors } from '@/lib/theme/useColors';
+import { LedgerNet, LedgerRow } from './LedgerRow';
+
+/** An archived ledger is offered only while it is the one on screen. */
+export function useSwitchableLedgers(): Ledger[] {
+  const current = useCurrentLedger();
+  return useLedgers().filter(({ id, archivedAt }) => !archivedAt || id === current.id);
+}
+
+export function LedgerSwitcher({ open, onClose }: { open: boolean; onClose: () => void }): ReactNode {
+  const device = useDevice();
+  const { pressed } = useColors();
+  const current = useCurrentLedger();
+  const ledgers = useSwitchableLedgers();
+  const cashflows = useMonthCashflows(open ? ledgers : []);
+  const newLedger = useNewLedger();
+  const closeAnd = (action: () => void) => (): void => {
+    onClose();
+    action();
+  };
+
+  return (
+    <Sheet open={open} onClose={onClose} title="Ledgers">
+      <Text variant="label" tone="muted" align="right" style={styles.caption}>
+        Net this month
+      </Text>
+      <Group>
+        {ledgers.map((ledger) => {
+          const chosen = ledger.id === current.id;
+          return (
+            <View key={ledger.id} style={chosen && { backgroundColor: pressed }}>
+              <LedgerRow
+                ledger={ledger}
+                role="radio"
+                aria-checked={chosen}
+                icon={undefined}
+                leading={<IconCircle icon={ledger.icon} color={ledger.color} solid={chosen} />}
+                value={<LedgerNet ledger={ledger} cashflow={cashflows[ledger.id]} />}
+                trailing={null}
+                onPress={closeAnd(() => device.chooseLedger(ledger.id))}
+              />
+            </View>
+          );
+        })}
+      </Group>
+      <Group>
+        <Row icon="plus" title="New ledger" onPress={closeAnd(newLedger)} />
+        <Row
+          icon="view-agenda-outline"
+          title="All ledgers"
+          onPress={closeAnd(() => router.navigate('/ledgers'))}
+        />
+        <Row
+          icon="tune-variant"
+          title="Ledger settings"
+          onPress={closeAnd(() => router.navigate('/ledger/settings'))}
+        />
+      </Group>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: SPACE.rowX, marginBottom: -6 },
+});

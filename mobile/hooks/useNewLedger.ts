@@ -1,0 +1,15 @@
+import { mayAddLedger } from '@cashflow/core/plans/limits';
+import { router } from 'expo-router';
+import { openPaywall } from '@/lib/navigation/paywall';
+import { useLedgers, useUser } from './useLedgers';
+
+export function useMayAddLedger(): boolean {
+  const owned = useLedgers().filter(({ role }) => role === 'owner');
+  return mayAddLedger(useUser().isPro, owned.length);
+}
+
+/** Opens the form for a new ledger, or the paywall at the free plan's limit. */
+export function useNewLedger(): () => void {
+  const allowed = useMayAddLedger();
+  return () => (allowed ? router.push('/ledgers/new') : openPaywall('ledgers'));
+}
