@@ -1,0 +1,117 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { moneyLabel } from '@/lib/locale/money';
+import { SPACE, TOUCH } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
+import { themedStyles } from '@/lib/theme/useColors';
+import type { ChartModel, Series, Slot } from './model';
+import { SlotNote } from './Readout';
+
+const FIRST_ROWS = 12;
+
+/** The chart's figures as text, newest first. */
+export function ChartTable({ model }: { model: ChartModel }): ReactNode {
+  const styles = useStyles();
+  const [showsAll, setShowsAll] = useState(false);
+  const { series, guide, currency } = model;
+  const stacked = series.length > 2 || hasLargeText();
+  const rows = model.slots
+    .map((slot, index) => ({ slot, index }))
+    .filter(({ index }) => (series[0]?.values[index] ?? null) !== null)
+    .reverse();
+  return (
+    <View>
+      <View role="table" aria-label={model.label}>
+        {!stacked && (
+          <View role="row" style={styles.columns}>
+            {['Period', ...series.map(({ name }) => name)].map((name, column) => (
+              <View key={column} role="columnheader" style={column === 0 ? styles.title : styles.column}>
+                <Text variant="label" tone="muted" align={column === 0 ? undefined : 'right'}>
+                  {name}
+                </Text>
+              </View>
+            ))}
+          </View>
+        )}
+        {rows.slice(0, showsAll ? undefined : FIRST_ROWS).map(({ slot, index }) => (
+          <View key={index} role="row" style={[styles.row, !stacked && styles.columns]}>
+            <View role="rowheader" style={!stacked && styles.title}>
+              <Text variant="label" weight="semibold">
+                {slot.title}
+              </Text>
+              <SlotNote slot={slot} />
+            </View>
+            {series.map((each, column) => (
+              <View key={column} role="cell" style={!stacked && styles.column}>
+                <Figure series={each} slot={slot} index={index} currency={currency} named={stacked} />
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+      {rows.length > FIRST_ROWS && !showsAll && (
+        <Button compact kind="text" label={`Show all ${rows.length}`} onPress={() => setShowsAll(true)} />
+      )}
+      {guide && (
+        <Text variant="label" tone="muted" style={styles.guide}>
+          {guide.name}: {moneyLabel(guide.value, currency)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface FigureProps {
+  series: Series;
+  slot: Slot;
+  index: number;
+  currency: string;
+  named: boolean;
+}
+
+function Figure({ series: { name, values, onOpen }, slot, index, currency, named }: FigureProps): ReactNode {
+  const styles = useStyles();
+  const value = values[index] ?? null;
+  const figure = value === null ? '–' : moneyLabel(value, currency);
+  const layout = [styles.figure, named && styles.named];
+  const content = (
+    <>
+      {named && (
+        <Text variant="caption" tone="muted" style={styles.name}>
+          {name}
+        </Text>
+      )}
+      <Text variant="label" weight={onOpen ? 'bold' : 'medium'} tabular align="right" style={styles.name}>
+        {figure}
+      </Text>
+    </>
+  );
+  if (!onOpen || value === null) return <View style={layout}>{content}</View>;
+  return (
+    <Touchable aria-label={`${slot.title}, ${name}, ${figure}`} onPress={() => onOpen(index)} style={layout}>
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { borderTopWidth: 1, borderColor: colors.divider, paddingTop: SPACE.tight },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight, paddingTop: 4, paddingBottom: 4 },
+  title: { flex: 4 },
+  column: { flex: 3 },
+  figure: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.tight,
+  },
+  named: { justifyContent: 'space-between' },
+  name: { flexShrink: 1 },
+  guide: { borderTopWidth: 1, borderColor: colors.divider, paddingTop: SPACE.between },
+}));

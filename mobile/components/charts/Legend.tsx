@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { moneyLabel } from '@/lib/locale/money';
+import { SPACE, TOUCH } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
+import { useColors } from '@/lib/theme/useColors';
+import { DASHES } from './LineMarks';
+import { leadOf, type ChartModel, type PointShape } from './model';
+import { Point } from './victory';
+
+interface KeyProps {
+  name: string;
+  figure: string;
+  color: string;
+  dashes?: string;
+  shape?: PointShape;
+  onPress?: () => void;
+}
+
+/** Names each line but the lead, with its value in the slot being read. */
+export function Legend({ model, selected }: { model: ChartModel; selected: number }): ReactNode {
+  const { muted } = useColors();
+  const { guide, currency } = model;
+  const others = model.series.filter((series) => series !== leadOf(model));
+  if (others.length === 0 && !guide) return null;
+  return (
+    <View style={styles.legend}>
+      {others.map(({ name, color, mark, shape, values, onOpen }, index) => {
+        const value = values[selected] ?? null;
+        return (
+          <Key
+            key={index}
+            name={name}
+            figure={value === null ? '–' : moneyLabel(value, currency)}
+            color={color}
+            dashes={mark === 'backdrop' ? DASHES.backdrop : undefined}
+            shape={shape}
+            onPress={onOpen && value !== null ? () => onOpen(selected) : undefined}
+          />
+        );
+      })}
+      {guide && (
+        <Key
+          name={guide.name}
+          figure={moneyLabel(guide.value, currency)}
+          color={muted}
+          dashes={DASHES.guide}
+        />
+      )}
+    </View>
+  );
+}
+
+function Key({ name, figure, color, dashes, shape, onPress }: KeyProps): ReactNode {
+  const content = (
+    <>
+      <Svg width={20} height={18}>
+        <Line
+          x1={1}
+          x2={19}
+          y1={9}
+          y2={9}
+          stroke={color}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeDasharray={dashes}
+        />
+        {shape && <Point x={10} y={9} symbol={shape} size={3.75} style={{ fill: color }} />}
+      </Svg>
+      <View style={styles.words}>
+        <Text variant="caption" tone="muted">
+          {name}
+        </Text>
+        <Text variant="strong" tabular>
+          {figure}
+        </Text>
+      </View>
+    </>
+  );
+  if (!onPress) return <View style={styles.key}>{content}</View>;
+  return (
+    <Touchable aria-label={`${name}, ${figure}`} onPress={onPress} style={styles.key}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 4 },
+  key: { width: hasLargeText() ? '100%' : '49%', minHeight: TOUCH, flexDirection: 'row', gap: SPACE.tight },
+  words: { flex: 1 },
+});
