@@ -1,7 +1,7 @@
 import type { CategoryTotal } from '../entries/totals';
 import type { EntryType } from '../model/rows';
 import { changeBetween, type Change } from './comparison';
-import { tallyOf, type Tally } from './points';
+import { tallyOf, type Subject, type Tally } from './points';
 
 export interface CategoryShare extends Tally {
   categoryId: string | null;
@@ -45,7 +45,7 @@ export function sharesOf(totals: Totals, type: EntryType): CategoryShare[] {
   return rows.map((row, index) => ({ ...row, percent: percentages[index] ?? 0 }));
 }
 
-export function medianOf(amounts: readonly number[]): number {
+function medianOf(amounts: readonly number[]): number {
   const sorted = [...amounts].sort((a, b) => a - b);
   const middle = (sorted.length - 1) / 2;
   return Math.round(((sorted[Math.floor(middle)] ?? 0) + (sorted[Math.ceil(middle)] ?? 0)) / 2);
@@ -57,19 +57,25 @@ const LEAST_SHARE_OF_USUAL = 0.15;
 const LEAST_SHARE_OF_TOTAL = 0.02;
 
 /**
- * The categories furthest from their usual amount. The usual is a median, so that one holiday does not
- * make every later month look thrifty. Null when there are too few earlier periods to have a usual.
+ * A median, so that one holiday does not make every later month look thrifty.
+ * Null when there are too few earlier periods to have a usual.
  */
-export function moversOf(now: Totals, earlier: readonly Totals[], type: EntryType): Mover[] | null {
+export function usualOf(earlier: readonly Totals[], subject: Subject): number | null {
   if (earlier.length < FEWEST_USUAL_PERIODS) return null;
-  const usualOf = (categoryId?: string | null): number =>
-    medianOf(earlier.map((totals) => tallyOf(totals, { type, categoryId }).amountMinor));
-  const noticeable = usualOf() * LEAST_SHARE_OF_TOTAL;
+  return medianOf(earlier.map((totals) => tallyOf(totals, subject).amountMinor));
+}
+
+/** The categories furthest from their usual amount. Null when there is no usual yet. */
+export function moversOf(now: Totals, earlier: readonly Totals[], type: EntryType): Mover[] | null {
+  const usualTotal = usualOf(earlier, { type });
+  if (usualTotal === null) return null;
+  const noticeable = usualTotal * LEAST_SHARE_OF_TOTAL;
   const size = ({ change }: Mover): number => Math.abs(change.differenceMinor);
   return categoriesIn([now, ...earlier].flat(), type)
     .map((categoryId): Mover => {
       const { amountMinor } = tallyOf(now, { type, categoryId });
-      return { categoryId, amountMinor, change: changeBetween(usualOf(categoryId), amountMinor) };
+      const usualMinor = usualOf(earlier, { type, categoryId }) ?? 0;
+      return { categoryId, amountMinor, change: changeBetween(usualMinor, amountMinor) };
     })
     .filter((mover) => size(mover) > Math.max(noticeable, mover.change.beforeMinor * LEAST_SHARE_OF_USUAL))
     .sort((a, b) => size(b) - size(a))

@@ -79,7 +79,7 @@ export function grainFor(range: DateRange): Grain {
 }
 
 /** A chart with fewer slots than this has bars too wide to read as a trend. */
-const FEWEST_SLOTS = 6;
+export const FEWEST_SLOTS = 6;
 
 /** The last `count` buckets up to the one around `date`. Blank ones lead only to fill a sparse chart. */
 export function bucketsUpTo(
@@ -90,7 +90,6 @@ export function bucketsUpTo(
 ): DateRange[] {
   const back = (buckets: number): CalendarDate => plusGrains(date, grain, 1 - buckets);
   const firstEntry = timeline.entries?.start ?? date;
-  const sinceFirstEntry = earlierOf(firstEntry, back(FEWEST_SLOTS));
-  const start = Number.isFinite(count) ? laterOf(back(count), sinceFirstEntry) : sinceFirstEntry;
+  const start = laterOf(back(count), earlierOf(firstEntry, back(FEWEST_SLOTS)));
   return bucketsCovering({ start, end: date }, grain, timeline.weekStartsOn);
 }

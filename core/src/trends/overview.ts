@@ -28,6 +28,9 @@ export type ProgressRanges = {
   previousCourse: Bucket[];
 };
 
+/** How many earlier periods make up "the usual". */
+export const USUAL_PERIODS = 6;
+
 export type WithTotals<Ranges> = { [Purpose in keyof Ranges]: BucketTotals[] };
 export type Progress = WithTotals<ProgressRanges>;
 
@@ -68,7 +71,6 @@ export interface OverviewPlan {
   ranges: ProgressRanges & { trend: Bucket[] };
 }
 
-const USUAL_PERIODS = 6;
 const TREND_POINTS = 12;
 const LONGEST_WEEKLY_TREND_DAYS = 14;
 

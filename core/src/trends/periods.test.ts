@@ -78,7 +78,7 @@ describe('buckets', () => {
 
   it("go back to the ledger's first entry, or far enough to fill a chart", () => {
     expect(bucketsUpTo('2025-03-12', 'month', 12, timeline)).toHaveLength(12);
-    expect(bucketsUpTo('2025-03-12', 'month', Infinity, timeline)[0]?.start).toBe('2023-06-01');
+    expect(bucketsUpTo('2025-03-12', 'month', 120, timeline)[0]?.start).toBe('2023-06-01');
     expect(bucketsUpTo('2023-07-01', 'month', 12, timeline)).toHaveLength(6);
   });
 });

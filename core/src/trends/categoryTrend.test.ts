@@ -1,0 +1,85 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import type { BudgetTimeline } from '../budgets/timeline';
+import { rangeContains } from '../calendar/dates';
+import { planCategoryTrend, type TrendView } from './categoryTrend';
+import { limitOver, overspendOf } from './limits';
+import { anyDate, anyEntries, spend, timelineOf } from './testing/recount';
+
+const timeline = timelineOf([spend('2022-11-20', 1)], '2025-03-12');
+const monthly: TrendView = { grain: 'month', size: 12, date: null };
+
+const budgetFrom = (start: string) =>
+  ({
+    start,
+    cycles: [{ from: start, value: { period: 'monthly', customDays: null, anchorDate: start } }],
+    limits: [{ from: start, value: 100 }],
+    exceptions: [],
+    active: [],
+    rollover: [],
+  }) as unknown as BudgetTimeline;
+
+describe("a category's trend", () => {
+  it('ends with the current period, and compares its days with the last one', () => {
+    const plan = planCategoryTrend(monthly, null, timeline);
+    expect(plan).toMatchObject({ range: { start: '2024-04-01', end: '2025-03-31' }, focus: 11, later: null });
+    expect(plan.ranges.earlier[0]).toEqual({ start: '2025-02-01', end: '2025-02-12' });
+  });
+
+  it("follows a budget's own periods, with none before it began", () => {
+    const plan = planCategoryTrend({ ...monthly, grain: 'budget' }, budgetFrom('2025-01-25'), timeline);
+    expect(plan.ranges.trend).toEqual([
+      { start: '2025-01-25', end: '2025-02-24' },
+      { start: '2025-02-25', end: '2025-03-24' },
+    ]);
+  });
+
+  it('runs by month until the budget begins', () => {
+    const plan = planCategoryTrend({ ...monthly, grain: 'budget' }, budgetFrom('2025-04-01'), timeline);
+    expect(plan.grain).toBe('month');
+  });
+
+  it('reaches every entry by stepping back and forth', () => {
+    const grains = fc.constantFrom('week', 'month', 'year');
+    fc.assert(
+      fc.property(anyEntries, anyDate, grains, (entries, today, grain) => {
+        const plan = (view: TrendView) => planCategoryTrend(view, null, timelineOf(entries, today));
+        const home = plan({ grain, size: 36, date: null });
+        const seen = [home.range];
+        for (const way of ['earlier', 'later'] as const) {
+          for (let view = home[way]; view; view = plan(view)[way]) seen.push(plan(view).range);
+        }
+        expect(rangeContains(home.ranges.trend[home.focus]!, today)).toBe(true);
+        expect(entries.filter(({ date }) => !seen.some((range) => rangeContains(range, date)))).toEqual([]);
+      }),
+      { numRuns: 30 },
+    );
+  });
+});
+
+describe('the limit over a range', () => {
+  const periods = [
+    { start: '2025-01-01', end: '2025-01-31', limitMinor: 3100, carriedMinor: 0 },
+    { start: '2025-02-01', end: '2025-02-28', limitMinor: 5600, carriedMinor: -400 },
+  ];
+
+  it('is the one that applied then, with what rollover carried in', () => {
+    expect(limitOver(periods[0]!, periods)).toEqual({ amountMinor: 3100, exact: true });
+    expect(limitOver(periods[1]!, periods)).toEqual({ amountMinor: 5200, exact: true });
+    expect(overspendOf(5300, limitOver(periods[1]!, periods))).toBe(100);
+  });
+
+  it('counts a carry between its own periods once', () => {
+    expect(limitOver({ start: '2025-01-01', end: '2025-02-28' }, periods)?.amountMinor).toBe(8700);
+  });
+
+  it('is spread by day over part of a period, and then nothing is overspent', () => {
+    const limit = limitOver({ start: '2025-01-27', end: '2025-02-02' }, periods);
+    expect(limit).toEqual({ amountMinor: 900, exact: false });
+    expect(overspendOf(3000, limit)).toBe(0);
+  });
+
+  it('is absent where the budget did not run throughout', () => {
+    expect(limitOver({ start: '2024-12-30', end: '2025-01-05' }, periods)).toBeNull();
+  });
+});

@@ -1,0 +1,36 @@
+import type { PeriodFigures } from '../budgets/history';
+import { earlierOf, laterOf, type DateRange } from '../calendar/dates';
+import { lengthInDays } from './buckets';
+
+export interface RangeLimit {
+  amountMinor: number;
+  /** The range is made of whole budget periods. Otherwise the amount is spread by day, and binds nobody. */
+  exact: boolean;
+}
+
+type Period = Pick<PeriodFigures, 'start' | 'end' | 'limitMinor' | 'carriedMinor'>;
+
+/** The limit that applied over a range. Null unless the budget ran on every day of it. */
+export function limitOver(range: DateRange, periods: readonly Period[]): RangeLimit | null {
+  const touched = periods.filter(({ start, end }) => start <= range.end && end >= range.start);
+  let days = 0;
+  let amountMinor = 0;
+  for (const period of touched) {
+    const shared = lengthInDays({
+      start: laterOf(period.start, range.start),
+      end: earlierOf(period.end, range.end),
+    });
+    days += shared;
+    amountMinor += period.limitMinor * (shared / lengthInDays(period));
+  }
+  if (days < lengthInDays(range)) return null;
+  const exact = touched[0]?.start === range.start && touched.at(-1)?.end === range.end;
+  // Only the carry into the range is new money; later ones move it between the range's own periods.
+  const carriedMinor = exact ? (touched[0]?.carriedMinor ?? 0) : 0;
+  return { amountMinor: Math.round(amountMinor) + carriedMinor, exact };
+}
+
+/** How far an amount went past a limit that bound it; 0 when it did not. */
+export function overspendOf(amountMinor: number | null, limit: RangeLimit | null): number {
+  return amountMinor !== null && limit?.exact ? Math.max(0, amountMinor - limit.amountMinor) : 0;
+}
