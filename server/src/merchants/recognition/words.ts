@@ -1,0 +1,33 @@
+import { foldText } from '@cashflow/core/text/fold';
+
+/** What every long number and every masked one becomes. */
+const ANY_NUMBER = '0000';
+
+/**
+ * Bank text with the parts that differ on every purchase made alike, which keeps the memo small.
+ * A mask glued to a name keeps out of it, so H&MXXXX is H&M and a number.
+ */
+export function levelNumbers(text: string): string {
+  return text.replace(/\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER).trim();
+}
+
+/** Runs of letters, runs of digits, `*` and `&`, without case, accents or apostrophes. */
+export function wordsOf(text: string): string[] {
+  const words = foldText(text).replaceAll("'", '').match(/\p{L}+|\d+|[*&]/gu) ?? [];
+  return words.map((word) => (word === 'and' ? '&' : word));
+}
+
+/** Banks drop and add these freely, so they are no part of a name. */
+export function isSign(word: string | undefined): boolean {
+  return word === '*' || word === '&';
+}
+
+export function nameWords(name: string): string[] {
+  return wordsOf(levelNumbers(name)).filter((word) => !isSign(word));
+}
+
+export function isNumber(word: string | undefined): boolean {
+  return word !== undefined && word.charCodeAt(0) >= 48 && word.charCodeAt(0) <= 57;
+}
+
+export const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/));

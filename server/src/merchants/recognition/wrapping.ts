@@ -1,0 +1,57 @@
+const anyOf = (patterns: string): string => patterns.trim().split(/\s*\n\s*/).join('|');
+
+/** What banks and wallets put before the merchant, one pattern a line. */
+const BANK_WORDING = anyOf(String.raw`
+  (?:purchase|payment|return) authorized on|purchase (?:return|intl)|round-up credit from purchase
+  (?:visa |debit |credit |check(?:ing)? ?|chk )*card(?= *(?:[\d#:-]|purchase|payment|transaction|credit|adj|debit))
+  check ?card|chkcard|dbt(?: crd)?|debit|pos|pin(?= pos| pur| \()|dda|nnt|ach|eft|pur|recur(?:ring)?|pending
+  (?:mobile|online|electronic|external|bill|automatic|faster) (?:purchase|payment|withdrawal|pmt)s?(?: to)?
+  purchase(?: at| from)?|payment(?: to)?|(?:now )?withdrawal|subscription|refund(?: from)?|transaction|pre-?auth(?:orized)?
+  credit(?= -)|adjustment|signature(?= \(| pur| deb)|\(credit\)|point of sale|business to business
+  direct debit(?: to)?|standing order(?: to)?|contactless|visa(?: check)?|vis|mastercard|maestro|d\/d
+  apple ?pay|aplpay|google ?pay|gpay|samsung pay
+  kartenzahlung(?: girocard)?|(?:sepa[ -]?)?(?:basis|folge)?lastschrift|girocard|sepa(?: incasso| ideal)?
+  paiement(?: par)?(?: carte)?|achat|facture carte(?: du)?|carte(?= x?\d)|cb|prlv|prelevement|psc
+  compra(?: tarj(?:eta)?\.?)?(?: en)?|pago(?: movil)?(?: en)?|recibo|pagamento(?: presso)?|addebito
+  bea(?:, betaalpas)?|betaalautomaat|kortk[oö]p|zakup
+  \d{1,2} ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?: ?\d+)?
+  x?\d+(?:[/.:]\d+)+|[x#*]*0000[\d-]*|\/\d+
+`);
+const BANK_PREFIX = new RegExp(String.raw`^(?:(?:${BANK_WORDING})(?![\p{L}\d'])[\s:;,/#*-]*)+`, 'iu');
+
+const WEB_PREFIX = /^(?:https?:?\/*)?www\.?/i;
+
+/** Card readers of small businesses. No chain is paid through one. */
+const READER = /^(?:(?:sq|tst|iz|izettle|zettle_?|ztl|clv|cke|py) ?\*|(?:sq|tst|sp|sumup|zettle_?) )[\s*]*/i;
+
+/** Services that pass on the seller's name. */
+const PROCESSOR = new RegExp(
+  String.raw`^(?:${anyOf(String.raw`
+    paypal(?: \(?europe\)?.*?cie,? s\.?c\.?a(?:[\s./]|0000|pp\b)*| (?:des:)?inst xfer(?: 0000)?(?: id:)?|(?=[ *]))
+    (?:google|klarna|clearpay|afterpay|stripe|adyen|mollie|sumup|curve|paddle\.net) ?(?=\*)
+  `)})[\s*]*`,
+  'i',
+);
+/** The short code that other processors and card programmes put first, as in "CRV*". */
+const SHORT_CODE = /^[a-z\d]{2,3} ?\*[\s*]*/i;
+/** What follows a processor's name when no seller does. */
+const NO_SELLER = /^(?:\W*$|0000|\d+\b|(?:transfer|payment|credit|des:|inst|echeck|cashout|add to|\.com)\b)/i;
+
+export interface Unwrapped {
+  /** The text from the seller's name on. */
+  seller: string;
+  /** The text from the processor's name on, when one came before the seller. */
+  processor: string | null;
+  viaCardReader: boolean;
+}
+
+/** Takes off what the bank, the wallet and the payment processor put before the seller's name. */
+export function unwrap(text: string): Unwrapped {
+  const named = text.replace(BANK_PREFIX, '').replace(WEB_PREFIX, '') || text;
+  const reader = READER.exec(named);
+  const prefix = reader ?? PROCESSOR.exec(named) ?? SHORT_CODE.exec(named);
+  const rest = named.slice(prefix?.[0].length);
+  if (!prefix || NO_SELLER.test(rest)) return { seller: named, processor: null, viaCardReader: false };
+  const inner = unwrap(rest);
+  return { seller: inner.seller, processor: named, viaCardReader: reader !== null || inner.viaCardReader };
+}
