@@ -1,6 +1,6 @@
 import type { Merchant } from '../merchantList';
 import type { Alias, AliasIndex } from './aliasIndex';
-import { ASIDES, CITIES, FILLER, FINANCE, NO_CHAIN, PLACE_ENDINGS, TRADE_OF } from './vocabulary';
+import { ASIDES, CITIES, FILLER, FINANCE, HAS_BRANCHES, NO_CHAIN, PLACE_ENDINGS, TRADE_OF } from './vocabulary';
 import { isNumber, isSign } from './words';
 
 interface Sighting {
@@ -108,7 +108,8 @@ export function merchantWithin(index: AliasIndex, words: string[]): Merchant | n
       // A bank or payment service named here only carried the payment.
       if (alias.merchant.category === null || namesOtherTrade(alias.merchant, words, end)) continue;
       const startsName = (isNumber(before) || before === '*') && !PLACE_ENDINGS.has(words[end] ?? '');
-      if (startsName || nameStops(words, end)) return alias.merchant;
+      const isBranch = HAS_BRANCHES.has(alias.merchant.category) && nameStops(words, end);
+      if (startsName || isBranch) return alias.merchant;
     }
   }
   return null;

@@ -4,7 +4,7 @@ import { indexAliases, type AliasIndex } from './aliasIndex';
 import { merchantAfterCode, merchantAtStart, merchantWithin } from './matching';
 import { tidyName } from './tidyName';
 import { FUEL_WORDS } from './vocabulary';
-import { levelNumbers, nameWords, wordsOf } from './words';
+import { levelText, nameWords, wordsOf } from './words';
 import { unwrap } from './wrapping';
 
 /** Raise this when a change to these files should reach the transactions that are already stored. */
@@ -43,22 +43,14 @@ function recognise(index: AliasIndex, text: string): Recognition {
   if (!merchant && !viaCardReader) merchant = merchantAfterCode(index, words) ?? merchantWithin(index, words);
 
   const isForecourt = merchant?.category === 'Groceries' && words.some((word) => FUEL_WORDS.has(word));
-  let written: Recognition['written'] | undefined;
-  return {
-    merchant,
-    category: isForecourt ? 'Fuel' : (merchant?.category ?? null),
-    // Tidying costs as much as matching, and a known merchant seldom needs it.
-    get written() {
-      return (written ??= writtenSeller(seller));
-    },
-  };
+  return { merchant, category: isForecourt ? 'Fuel' : (merchant?.category ?? null), written: writtenSeller(seller) };
 }
 
 export function createRecogniser(merchants: readonly Merchant[]): Recogniser {
   const index = indexAliases(merchants);
   const memo = new QuickLRU<string, Recognition>({ maxSize: MEMO_SIZE });
   return (bankText) => {
-    const text = levelNumbers(bankText.slice(0, READ_LENGTH));
+    const text = levelText(bankText.slice(0, READ_LENGTH));
     let recognition = memo.get(text);
     if (!recognition) memo.set(text, (recognition = recognise(index, text)));
     return recognition;

@@ -5,7 +5,7 @@ export const FILLER = wordSet(`
   com co net org uk us usa gb gbr de fr es it nl be ie at ch pl eu europe intl
   plc ltd limited inc corp gmbh ag se sa sas sarl bv nv ab spa srl
   store stores superstore supermarket online web internet app fil filiale sagt danke
-  purchase card payment payments pmt pymt bill billing subscription recurring refund order autopay
+  purchase card payment payments pmt pymt bill billing billpay withdrawal debit subscription recurring refund order autopay
   des ppd id ref on cd dd clp cpm bcc
 `);
 
@@ -48,6 +48,9 @@ export const PLACE_ENDINGS = wordSet(`
 
 /** A brand named after one of these is a memo or a landmark, not the party that was paid. */
 export const ASIDES = wordSet('atm cash transfer xfer from to for near opp behind next at by via fee');
+
+/** Categories whose branches are named after a place, which may come before the brand. */
+export const HAS_BRANCHES: ReadonlySet<string | null> = new Set(['Eating out', 'Groceries', 'Fuel']);
 
 /** A supermarket's filling station. */
 export const FUEL_WORDS = wordSet('petrol petro pfs fuel gas pump tankstelle carburant essence dac');

@@ -2,19 +2,24 @@ import { foldText } from '@cashflow/core/text/fold';
 
 /** What every long number and every masked one becomes. */
 const ANY_NUMBER = '0000';
+const GLUED_WORDING = /([A-Z])(Debit|Withdrawal|Purchase|Payment)/;
+const SIGN_FOR = new Map([['and', '&'], ['@', '*']]);
 
 /**
  * Bank text with the parts that differ on every purchase made alike, which keeps the memo small.
- * A mask glued to a name keeps out of it, so H&MXXXX is H&M and a number.
+ * A mask or a bank's own word that is glued to the name comes off it: H&MXXXX, ATTWithdrawal.
  */
-export function levelNumbers(text: string): string {
-  return text.replace(/\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER).trim();
+export function levelText(text: string): string {
+  return text
+    .replace(/\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER)
+    .replace(GLUED_WORDING, '$1 $2')
+    .trim();
 }
 
 /** Runs of letters, runs of digits, `*` and `&`, without case, accents or apostrophes. */
 export function wordsOf(text: string): string[] {
-  const words = foldText(text).replaceAll("'", '').match(/\p{L}+|\d+|[*&]/gu) ?? [];
-  return words.map((word) => (word === 'and' ? '&' : word));
+  const words = foldText(text).replaceAll("'", '').match(/\p{L}+|\d+|[*&@]/gu) ?? [];
+  return words.map((word) => SIGN_FOR.get(word) ?? word);
 }
 
 /** Banks drop and add these freely, so they are no part of a name. */
@@ -23,7 +28,7 @@ export function isSign(word: string | undefined): boolean {
 }
 
 export function nameWords(name: string): string[] {
-  return wordsOf(levelNumbers(name)).filter((word) => !isSign(word));
+  return wordsOf(levelText(name)).filter((word) => !isSign(word));
 }
 
 export function isNumber(word: string | undefined): boolean {

@@ -27,7 +27,7 @@ const READER = /^(?:(?:sq|tst|iz|izettle|zettle_?|ztl|clv|cke|py) ?\*|(?:sq|tst|
 /** Services that pass on the seller's name. */
 const PROCESSOR = new RegExp(
   String.raw`^(?:${anyOf(String.raw`
-    paypal(?: \(?europe\)?.*?cie,? s\.?c\.?a(?:[\s./]|0000|pp\b)*| (?:des:)?inst xfer(?: 0000)?(?: id:)?|(?=[ *]))
+    paypal(?: \(?europe\)?.*?cie,? s\.?c\.?a(?:[\s./]|0000|pp\b)*| +(?:des:)?inst xfer(?: +0000)?(?: +id:)?|(?=[ *]))
     (?:google|klarna|clearpay|afterpay|stripe|adyen|mollie|sumup|curve|paddle\.net) ?(?=\*)
   `)})[\s*]*`,
   'i',
