@@ -32,7 +32,9 @@ async function readAll(folder: string): Promise<string[]> {
 /** Changes when a list, an icon package or this script does. */
 async function fingerprintOf(lists: string[]): Promise<string> {
   const require = createRequire(import.meta.url);
-  const icons = await Promise.all(MARK_PACKAGES.map((name) => readFile(require.resolve(`${name}/icons.json`))));
+  const icons = await Promise.all(
+    MARK_PACKAGES.map((name) => readFile(require.resolve(`${name}/icons.json`))),
+  );
   const hash = createHash('sha1');
   for (const input of [...lists, ...icons, ...(await readAll(here('.')))]) hash.update(input);
   return hash.digest('hex');

@@ -1,6 +1,15 @@
 import type { Merchant } from '../merchantList';
 import type { Alias, AliasIndex } from './aliasIndex';
-import { ASIDES, CITIES, FILLER, FINANCE, HAS_BRANCHES, NO_CHAIN, PLACE_ENDINGS, TRADE_OF } from './vocabulary';
+import {
+  ASIDES,
+  CITIES,
+  FILLER,
+  FINANCE,
+  HAS_BRANCHES,
+  NO_CHAIN,
+  PLACE_ENDINGS,
+  TRADE_OF,
+} from './vocabulary';
 import { isNumber, isSign } from './words';
 
 interface Sighting {
@@ -78,7 +87,11 @@ function holdsAtStart({ alias, end, isPartial }: Sighting, words: string[]): boo
 }
 
 /** The merchant whose name the words begin with. */
-export function merchantAtStart(index: AliasIndex, words: string[], distinctiveOnly = false): Merchant | null {
+export function merchantAtStart(
+  index: AliasIndex,
+  words: string[],
+  distinctiveOnly = false,
+): Merchant | null {
   const sighting = sightingsAt(index, words, 0).find(
     (candidate) =>
       (!distinctiveOnly || candidate.alias.strictness === 'distinctive') && holdsAtStart(candidate, words),

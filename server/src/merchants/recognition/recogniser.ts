@@ -43,7 +43,11 @@ function recognise(index: AliasIndex, text: string): Recognition {
   if (!merchant && !viaCardReader) merchant = merchantAfterCode(index, words) ?? merchantWithin(index, words);
 
   const isForecourt = merchant?.category === 'Groceries' && words.some((word) => FUEL_WORDS.has(word));
-  return { merchant, category: isForecourt ? 'Fuel' : (merchant?.category ?? null), written: writtenSeller(seller) };
+  return {
+    merchant,
+    category: isForecourt ? 'Fuel' : (merchant?.category ?? null),
+    written: writtenSeller(seller),
+  };
 }
 
 export function createRecogniser(merchants: readonly Merchant[]): Recogniser {

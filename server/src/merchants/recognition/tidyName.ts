@@ -9,7 +9,9 @@ const END_OF_NAME =
   /(?<=\S)(?:\s*[#*;,|]|\s{3}|\/\/|\s\/\s|\s*\b\p{L}?\d{3}|0000|\s+\d+[/.:]\d|\s+(?:des:|ppd\b|ccd\b|web id|id:|ref\b|conf|https?|on \d|card(?:#| purchase)|(?:cd|dda|pos|pmt|pymt)\b))/iu;
 const WEB_SUFFIX = /\.(?:com?|org|net|gov|io|de|fr|es|it|nl|ie|eu|uk)\b.*$/i;
 
-const LEGAL_FORMS = wordSet('ltd limited lt limite limit llc llp inc plc corp co gmbh kg ag bv sarl srl sl sa');
+const LEGAL_FORMS = wordSet(
+  'ltd limited lt limite limit llc llp inc plc corp co gmbh kg ag bv sarl srl sl sa',
+);
 const SMALL_WORDS = wordSet('of the and for on in at to by de la le du des del di da el en et und von van');
 const SHORT_WORDS = wordSet('st dr mr mrs my go up no do oh us we me gym');
 

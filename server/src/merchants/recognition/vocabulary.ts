@@ -24,7 +24,8 @@ const TRADES: Record<string, string> = {
   Health: 'pharmacy chemist apotheke pharmacie optical opticians medical fitness gym yoga',
   Leisure: 'cinema theatre theater museum golf arena casino festival',
   Groceries: 'grocery butchers liquor liquors farm',
-  Shopping: 'boutique gifts jewelry jewellers florist flowers furniture books shoes antiques gallery hardware',
+  Shopping:
+    'boutique gifts jewelry jewellers florist flowers furniture books shoes antiques gallery hardware',
   Bills: 'insurance',
   [FINANCE]: 'bank loan loans mortgage finance financial savings',
   [NO_CHAIN]: `atm plumbing heating roofing electrical construction builders contractors landscaping lawn
@@ -78,5 +79,9 @@ export const CITIES = wordSet(`
 `);
 
 /** The first and the last words of US cities that have two. */
-export const CITY_STARTS = wordSet('san santa los las new fort ft st saint el north south east west palo long');
-export const CITY_ENDS = wordSet('city beach park springs falls heights ridge hills valley view worth rapids');
+export const CITY_STARTS = wordSet(
+  'san santa los las new fort ft st saint el north south east west palo long',
+);
+export const CITY_ENDS = wordSet(
+  'city beach park springs falls heights ridge hills valley view worth rapids',
+);

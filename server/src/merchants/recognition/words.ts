@@ -3,7 +3,10 @@ import { foldText } from '@cashflow/core/text/fold';
 /** What every long number and every masked one becomes. */
 const ANY_NUMBER = '0000';
 const GLUED_WORDING = /([A-Z])(Debit|Withdrawal|Purchase|Payment)/;
-const SIGN_FOR = new Map([['and', '&'], ['@', '*']]);
+const SIGN_FOR = new Map([
+  ['and', '&'],
+  ['@', '*'],
+]);
 
 /**
  * Bank text with the parts that differ on every purchase made alike, which keeps the memo small.
@@ -18,7 +21,10 @@ export function levelText(text: string): string {
 
 /** Runs of letters, runs of digits, `*` and `&`, without case, accents or apostrophes. */
 export function wordsOf(text: string): string[] {
-  const words = foldText(text).replaceAll("'", '').match(/\p{L}+|\d+|[*&@]/gu) ?? [];
+  const words =
+    foldText(text)
+      .replaceAll("'", '')
+      .match(/\p{L}+|\d+|[*&@]/gu) ?? [];
   return words.map((word) => SIGN_FOR.get(word) ?? word);
 }
 

@@ -1,4 +1,8 @@
-const anyOf = (patterns: string): string => patterns.trim().split(/\s*\n\s*/).join('|');
+const anyOf = (patterns: string): string =>
+  patterns
+    .trim()
+    .split(/\s*\n\s*/)
+    .join('|');
 
 /** What banks and wallets put before the merchant, one pattern a line. */
 const BANK_WORDING = anyOf(String.raw`

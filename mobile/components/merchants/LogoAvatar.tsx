@@ -1,0 +1,79 @@
+import type { Category } from '@cashflow/core/model/rows';
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { useDevice } from '@/hooks/useDevice';
+import { useShowsLogos } from '@/hooks/useMerchants';
+import { noteLogoFailure, useRestingLogos } from '@/lib/merchants/logoFailures';
+import { withAlpha } from '@/lib/theme/colors';
+import { themedStyles } from '@/lib/theme/useColors';
+
+interface Props {
+  ledgerId: string;
+  /** A `/logos/` path of our own server. */
+  logoUrl: string | null;
+  /** Shown until the logo has loaded, and when there is none. */
+  category: Pick<Category, 'icon'> & Partial<Pick<Category, 'color'>>;
+  /** Keeps the category in view as a badge on the logo. */
+  badge?: boolean;
+  size?: number;
+}
+
+/** The only place that loads a logo, so the ledger's switch holds on every screen. */
+export function LogoAvatar({ ledgerId, logoUrl, category, badge, size = 40 }: Props): ReactNode {
+  const styles = useStyles();
+  const { api, store } = useDevice();
+  const address = useShowsLogos(ledgerId) && logoUrl !== null ? api.url(logoUrl) : null;
+  const isResting = useRestingLogos((resting) => address !== null && resting[address]);
+  const [loaded, setLoaded] = useState<string | null>(null);
+  const isWanted = address !== null && !isResting;
+  const isShown = isWanted && loaded === address;
+  const badgeSize = Math.round(10 + size / 4);
+  return (
+    <View
+      aria-hidden
+      testID={isShown ? 'merchant-logo' : 'category-icon'}
+      style={{ width: size, height: size }}
+    >
+      {!isShown && <IconCircle icon={category.icon} color={category.color} size={size} />}
+      {isWanted && (
+        <Image
+          source={{ uri: address }}
+          alt=""
+          recyclingKey={address}
+          cachePolicy="memory-disk"
+          onLoad={() => setLoaded(address)}
+          onError={() =>
+            noteLogoFailure(address, { offline: store.getState().syncProblem?.offline ?? false })
+          }
+          style={[StyleSheet.absoluteFill, { borderRadius: size / 2 }]}
+        />
+      )}
+      {isShown && <View style={[StyleSheet.absoluteFill, styles.edge]} />}
+      {isShown && badge && category.color ? (
+        <View
+          style={[styles.badge, { width: badgeSize, height: badgeSize, backgroundColor: category.color }]}
+        >
+          <Icon name={category.icon} size={Math.round(badgeSize * 0.55)} color="#FFFFFF" />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // Parts a black logo from a dark card, and a pale one from a white card.
+  edge: { borderRadius: 999, borderWidth: 1, borderColor: withAlpha(colors.text, 0.14) },
+  badge: {
+    position: 'absolute',
+    right: -4,
+    bottom: -4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 999,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
+}));

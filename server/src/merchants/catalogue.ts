@@ -1,0 +1,72 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { logoPathOf, type ArtworkCredit } from '@cashflow/core/merchants/catalogue';
+import type { Merchant } from './merchantList';
+import { folderState, logosIn, withOperatorList } from './operatorFolder';
+import { createRecogniser, RECOGNISER_VERSION, type Recogniser } from './recognition/recogniser';
+
+/** `catalogue.json`, which the build writes beside the logos. */
+export interface BuiltCatalogue {
+  fingerprint: string;
+  merchants: Merchant[];
+  credits: ArtworkCredit[];
+}
+
+export interface Catalogue {
+  /** Changes with anything that could change what a bank text is recognised as. */
+  version: string;
+  /** False while the operator's list cannot be read, and its merchants are missing. */
+  isComplete: boolean;
+  merchants: ReadonlyMap<string, Merchant>;
+  logoFiles: ReadonlyMap<string, string>;
+  credits: ArtworkCredit[];
+  recognise: Recogniser;
+  logoUrlOf(merchantId: string): string | null;
+}
+
+interface Sources {
+  builtFolder: string;
+  operatorFolder: string;
+  warn(message: string): void;
+}
+
+function loadCatalogue({ builtFolder, operatorFolder, warn }: Sources): Catalogue {
+  const built: BuiltCatalogue = JSON.parse(readFileSync(path.join(builtFolder, 'catalogue.json'), 'utf8'));
+  let { merchants } = built;
+  let isComplete = true;
+  try {
+    merchants = withOperatorList(merchants, operatorFolder);
+  } catch (error) {
+    isComplete = false;
+    warn(`merchants.csv is ignored: ${(error as Error).message}`);
+  }
+  const own = logosIn(operatorFolder);
+  own.refusals.forEach((refusal) => warn(refusal));
+  const logoFiles = new Map([...logosIn(builtFolder).files, ...own.files]);
+  const contents = JSON.stringify([RECOGNISER_VERSION, merchants, [...logoFiles.keys()].sort()]);
+  return {
+    version: createHash('sha1').update(contents).digest('hex'),
+    isComplete,
+    merchants: new Map(merchants.map((merchant) => [merchant.id, merchant])),
+    logoFiles,
+    credits: built.credits,
+    recognise: createRecogniser(merchants),
+    logoUrlOf: (id) => (logoFiles.has(id) ? logoPathOf(id) : null),
+  };
+}
+
+const LOOK_AGAIN_MS = 1_000;
+
+/** Gives the present catalogue, so that an operator's changes need no restart. */
+export function watchCatalogue(sources: Sources): () => Catalogue {
+  let loaded: { state: string; catalogue: Catalogue } | undefined;
+  let lookedAt = 0;
+  return () => {
+    if (loaded && performance.now() - lookedAt < LOOK_AGAIN_MS) return loaded.catalogue;
+    lookedAt = performance.now();
+    const state = folderState(sources.operatorFolder);
+    if (loaded?.state !== state) loaded = { state, catalogue: loadCatalogue(sources) };
+    return loaded.catalogue;
+  };
+}

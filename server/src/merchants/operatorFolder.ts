@@ -1,0 +1,67 @@
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { catalogueIdField } from '@cashflow/core/model/fields';
+import { merchantColumns, parseMerchantList, type Merchant } from './merchantList';
+
+const LIST_NAME = 'merchants.csv';
+export const MAX_LOGO_BYTES = 100 * 1024;
+
+/** No SVG: it can hold scripts, and can make the phone fetch from another host. */
+export const IMAGE_TYPES: Record<string, string | undefined> = {
+  '.png': 'image/png',
+  '.jpg': 'image/jpeg',
+  '.jpeg': 'image/jpeg',
+  '.webp': 'image/webp',
+};
+
+function filesIn(folder: string): { file: string; size: number; changedAt: number }[] {
+  if (!existsSync(folder)) return [];
+  return readdirSync(folder).flatMap((name) => {
+    const file = path.join(folder, name);
+    const stats = statSync(file, { throwIfNoEntry: false });
+    return stats?.isFile() && !name.startsWith('.')
+      ? [{ file, size: stats.size, changedAt: stats.mtimeMs }]
+      : [];
+  });
+}
+
+/** Changes whenever a file in the folder does. */
+export function folderState(folder: string): string {
+  return JSON.stringify(filesIn(folder));
+}
+
+/** The images of a folder by merchant id, and a sentence for each file that cannot be a logo. */
+export function logosIn(folder: string): { files: Map<string, string>; refusals: string[] } {
+  const files = new Map<string, string>();
+  const refusals: string[] = [];
+  for (const { file, size } of filesIn(folder)) {
+    const { name, ext, base } = path.parse(file.toLowerCase());
+    if (base === LIST_NAME) continue;
+    if (!IMAGE_TYPES[ext] || !catalogueIdField.safeParse(name).success) {
+      refusals.push(`${base} is ignored: a logo is a PNG, JPEG or WebP file named after its merchant's id.`);
+    } else if (size > MAX_LOGO_BYTES) {
+      refusals.push(`${base} is ignored: a logo can be at most ${MAX_LOGO_BYTES / 1024} kB.`);
+    } else files.set(name, file);
+  }
+  return { files, refusals };
+}
+
+/** The built-in merchants with the operator's list laid over them. Throws when that list is not valid. */
+export function withOperatorList(builtIn: readonly Merchant[], folder: string): Merchant[] {
+  const file = path.join(folder, LIST_NAME);
+  const merchants = new Map(builtIn.map((merchant) => [merchant.id, merchant]));
+  for (const row of existsSync(file) ? parseMerchantList(readFileSync(file), merchantColumns) : []) {
+    const known = merchants.get(row.id);
+    const name = row.name ?? known?.name;
+    if (name === undefined) throw new Error(`${row.id} is a new merchant, so it needs a name`);
+    // Moved to the end, where its aliases win over the built-in ones.
+    merchants.delete(row.id);
+    merchants.set(row.id, {
+      id: row.id,
+      name,
+      category: row.category ?? known?.category ?? null,
+      aliases: [...(known?.aliases ?? [`~${name}`]), ...row.aliases],
+    });
+  }
+  return [...merchants.values()];
+}
