@@ -1,0 +1,32 @@
+import type { Ledger } from '@cashflow/core/model/rows';
+import { change } from '@cashflow/core/sync/operations';
+import type { ReactNode } from 'react';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { showError } from '@/components/ui/toast';
+import { useDevice } from '@/hooks/useDevice';
+import { useReadOnlyReason } from '@/hooks/useLedgers';
+
+const MODES = [
+  { mode: 'auto', icon: 'check-all', title: 'Auto-accept', subtitle: 'Imports count as soon as they post' },
+  { mode: 'review', icon: 'inbox-arrow-down', title: 'Review first', subtitle: 'Imports wait for your approval' },
+] as const;
+
+export function ImportModeCard({ ledger }: { ledger: Ledger }): ReactNode {
+  const device = useDevice();
+  const editable = !useReadOnlyReason(ledger) && ledger.role === 'owner';
+  const choose = (importMode: Ledger['importMode']): void =>
+    void device.write([change('ledger', ledger.id, { id: ledger.id, importMode })]).catch(showError);
+  return (
+    <Group>
+      {MODES.filter(({ mode }) => editable || mode === ledger.importMode).map(({ mode, ...row }) => (
+        <Row
+          key={mode}
+          {...row}
+          selected={mode === ledger.importMode}
+          onPress={editable ? () => choose(mode) : undefined}
+        />
+      ))}
+    </Group>
+  );
+}

@@ -1,0 +1,9 @@
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+export const LINK_OPENED_FROM: 'phone' | 'web' = 'phone';
+
+/** Shows a bank's link page over the app, until its "Back to Cashflow" button or the user closes it. */
+export async function openLinkPage(getUrl: () => Promise<string>): Promise<void> {
+  // An ephemeral session shares no cookies with Safari, so iOS does not ask the user first.
+  await openAuthSessionAsync(await getUrl(), 'cashflow://bank', { preferEphemeralSession: true });
+}
