@@ -96,3 +96,19 @@ export function typedAmountField(currency: string, locale: string): z.ZodType<nu
 export function toTypedAmount(amountMinor: number, currency: string, locale: string): string {
   return toDecimalText(amountMinor, currency).replace('.', decimalMarkOf(locale));
 }
+
+/** Reads an exchange rate as people type it into plain decimal text, such as "1.085". */
+export function typedRateField(locale: string): z.ZodType<string, string> {
+  return z.string().transform((typed, context) => {
+    const figure = plainText(typed);
+    const [whole, fraction] = splitFigure(figure, locale);
+    const digits = whole.replace(/\D/g, '');
+    const mark = decimalMarkOf(locale);
+    if (figure.length > 30 || !(/^\d*$/.test(whole) || GROUPED.test(whole)) || !/[1-9]/.test(figure)) {
+      context.addIssue(`Enter a rate greater than 0, such as 1${mark}08`);
+    } else if (fraction === '' && /^\d+[.,]\d{3}$/.test(figure)) {
+      context.addIssue(`That could be ${digits} or ${figure.replace(/[.,]/, mark)}. Type the one you mean`);
+    }
+    return `${digits}.${fraction}`;
+  });
+}

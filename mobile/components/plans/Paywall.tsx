@@ -26,6 +26,7 @@ const PITCHES: Record<ProFeature, string> = {
   sharing: 'With Pro, you can invite people to a ledger and see the same figures live.',
   flow: 'With Pro, you can follow your money from income to each category.',
   locked: 'Renew Pro to edit all of your ledgers again.',
+  restore: 'The free plan has one ledger. With Pro, you can restore this one beside it.',
 };
 
 const OUTCOMES = [

@@ -1,0 +1,33 @@
+import type { Category } from '../model/rows';
+import { changeAll, type Change } from '../sync/operations';
+import { sameName } from '../text/fold';
+
+type Named = Pick<Category, 'name' | 'kind'>;
+
+/** The category of the same kind and name, whatever its case and accents. One in use beats an archived one. */
+export function namesakeOf<T extends Named & Pick<Category, 'archived'>>(
+  categories: readonly T[],
+  { name, kind }: Named,
+): T | undefined {
+  const namesakes = categories.filter((other) => other.kind === kind && sameName(other.name, name));
+  return namesakes.find(({ archived }) => !archived) ?? namesakes[0];
+}
+
+export function nextPosition(categories: readonly Pick<Category, 'position'>[]): number {
+  return categories.reduce((next, { position }) => Math.max(next, position + 1), 0);
+}
+
+/** Puts some of a ledger's categories in a new order. They swap places among themselves, and the rest stay. */
+export function reorderCategories(
+  ledgerId: string,
+  inOrder: readonly Category[],
+  reordered: readonly Category[],
+): Change {
+  const waiting = [...reordered];
+  const moving = new Set(reordered.map(({ id }) => id));
+  const rows = inOrder.flatMap((held, position) => {
+    const category = (moving.has(held.id) && waiting.shift()) || held;
+    return category.position === position ? [] : { id: category.id, position };
+  });
+  return changeAll('category', ledgerId, rows);
+}

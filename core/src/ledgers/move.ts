@@ -1,0 +1,128 @@
+import type { Category, Tag, Transaction } from '../model/rows';
+import { MAX_AMOUNT_MINOR } from '../money/amounts';
+import { convertAmount } from '../money/exchange';
+import { changeAll, type RowPatch } from '../sync/operations';
+import { nextPosition } from './categories';
+import { deleteEntries, type UndoableEdit } from './entryEdits';
+import { canMove, previewMove, type MoveSide, type Pairing } from './movePreview';
+
+/** A rate as plain decimal text or, for a single entry, its amount in the new currency. */
+export type Conversion = { rate: string } | { amountMinor: number };
+
+export interface MoveRequest {
+  entries: readonly Transaction[];
+  from: MoveSide;
+  to: MoveSide;
+  /** Needed between currencies. */
+  conversion?: Conversion;
+  /** By source category id: a category of the other ledger, or null for Uncategorised. */
+  categoryChoices?: ReadonlyMap<string, string | null>;
+  /** Leaves off the tags that the other ledger lacks, instead of adding them to it. */
+  dropUnmatchedTags?: boolean;
+}
+
+interface Placement<Row> {
+  /** From each source id to its id in the other ledger. */
+  ids: Map<string | null, string | null>;
+  created: Row[];
+}
+
+/** What an entry comes to in the other ledger. It throws a message for the user when that cannot be stored. */
+export function movedAmount(entry: Transaction, { entries, from, to, conversion }: MoveRequest): number {
+  if (from.currency === to.currency) return entry.amountMinor;
+  if (conversion && 'amountMinor' in conversion && entries.length === 1) return conversion.amountMinor;
+  if (!conversion || !('rate' in conversion))
+    throw new Error(`Enter a rate from ${from.currency} to ${to.currency}`);
+  const amountMinor = convertAmount(entry.amountMinor, from.currency, to.currency, conversion.rate);
+  if (amountMinor >= 1 && amountMinor <= MAX_AMOUNT_MINOR) return amountMinor;
+  const outcome = amountMinor < 1 ? 'round to 0' : 'be too large';
+  throw new Error(`At this rate, the transaction of ${entry.date} would ${outcome}`);
+}
+
+function placeCategories(
+  pairings: readonly Pairing<Category>[],
+  { to, categoryChoices }: MoveRequest,
+  newId: () => string,
+): Placement<RowPatch<'category'>> {
+  const placement: Placement<RowPatch<'category'>> = { ids: new Map(), created: [] };
+  for (const { source, match } of pairings) {
+    let id = categoryChoices?.has(source.id) ? categoryChoices.get(source.id) : match?.id;
+    if (id === undefined) {
+      const { name, kind, icon, color } = source;
+      const position = nextPosition(to.categories) + placement.created.length;
+      id = newId();
+      placement.created.push({ id, name, kind, icon, color, position });
+    }
+    placement.ids.set(source.id, id);
+  }
+  return placement;
+}
+
+function placeTags(
+  pairings: readonly Pairing<Tag>[],
+  { dropUnmatchedTags }: MoveRequest,
+  newId: () => string,
+): Placement<RowPatch<'tag'>> {
+  const placement: Placement<RowPatch<'tag'>> = { ids: new Map(), created: [] };
+  for (const { source, match } of pairings) {
+    if (!match && dropUnmatchedTags) continue;
+    const id = match?.id ?? newId();
+    if (!match) placement.created.push({ id, name: source.name });
+    placement.ids.set(source.id, id);
+  }
+  return placement;
+}
+
+/** What a copy keeps. Its account and its schedule belong to the ledger that it leaves. */
+function portableFields(entry: Transaction): Omit<RowPatch<'transaction'>, 'id'> {
+  const { type, date, note, source, reviewState, isTransfer } = entry;
+  const { bankText, merchantKey, merchantName, merchantLogoUrl } = entry;
+  return {
+    type,
+    date,
+    // Defaults are left out, which halves what a large move has to store and send.
+    ...(note !== '' && { note }),
+    ...(reviewState !== 'accepted' && { reviewState, isTransfer }),
+    ...(source === 'import' && { source, bankText, merchantKey, merchantName, merchantLogoUrl }),
+  };
+}
+
+/**
+ * A move is one operation: tombstones in one ledger, and copies under new ids in the other.
+ * The tombstones keep their bank ids, so a moved import stays away and an undo brings back the very same rows.
+ */
+export function planMove(request: MoveRequest, newId: () => string, now: string): UndoableEdit {
+  const { entries, from, to } = request;
+  if (from.id === to.id) throw new Error('Choose another ledger.');
+  if (!entries.every(canMove)) throw new Error('A pending transaction can be moved once it has posted.');
+
+  const preview = previewMove(entries, from, to);
+  const categories = placeCategories(preview.categories, request, newId);
+  const tags = placeTags(preview.tags, request, newId);
+  const copies = entries.map((entry) => ({
+    ...portableFields(entry),
+    id: newId(),
+    amountMinor: movedAmount(entry, request),
+    categoryId: categories.ids.get(entry.categoryId) ?? null,
+    tagIds: [...new Set(entry.tagIds.flatMap((id) => tags.ids.get(id) ?? []))],
+  }));
+  const removal = deleteEntries(from.id, entries, now);
+  const tombstones = (rows: readonly { id: string }[]): { id: string; deletedAt: string }[] =>
+    rows.map(({ id }) => ({ id, deletedAt: now }));
+
+  return {
+    count: entries.length,
+    changes: [
+      changeAll('category', to.id, categories.created),
+      changeAll('tag', to.id, tags.created),
+      { ...changeAll('transaction', to.id, copies), currency: to.currency },
+      ...removal.changes,
+    ],
+    undo: [
+      ...removal.undo,
+      changeAll('transaction', to.id, tombstones(copies)),
+      changeAll('tag', to.id, tombstones(tags.created)),
+      changeAll('category', to.id, tombstones(categories.created)),
+    ],
+  };
+}

@@ -1,0 +1,48 @@
+import type { Category, Ledger, Tag, Transaction } from '../model/rows';
+import { sameName } from '../text/fold';
+import { namesakeOf } from './categories';
+
+/** A ledger with its live categories and tags. */
+export interface MoveSide extends Pick<Ledger, 'id' | 'currency'> {
+  categories: readonly Category[];
+  tags: readonly Tag[];
+}
+
+/** A category or tag that the entries use, and its namesake in the other ledger. */
+export interface Pairing<T> {
+  source: T;
+  match: T | undefined;
+  count: number;
+}
+
+export interface MovePreview {
+  categories: Pairing<Category>[];
+  tags: Pairing<Tag>[];
+}
+
+/** The bank can still change or withdraw a pending entry, and would do so in the ledger that it left. */
+export function canMove({ bankState }: Pick<Transaction, 'bankState'>): boolean {
+  return bankState !== 'pending';
+}
+
+function pairUp<T extends { id: string }>(
+  rows: readonly T[],
+  usedIds: readonly (string | null)[],
+  matchOf: (row: T) => T | undefined,
+): Pairing<T>[] {
+  const counts = new Map<string | null, number>();
+  for (const id of usedIds) counts.set(id, (counts.get(id) ?? 0) + 1);
+  return rows.flatMap((source) => {
+    const count = counts.get(source.id);
+    return count ? { source, match: matchOf(source), count } : [];
+  });
+}
+
+export function previewMove(entries: readonly Transaction[], from: MoveSide, to: MoveSide): MovePreview {
+  const categoryIds = entries.map(({ categoryId }) => categoryId);
+  const tagIds = entries.flatMap((entry) => entry.tagIds);
+  return {
+    categories: pairUp(from.categories, categoryIds, (category) => namesakeOf(to.categories, category)),
+    tags: pairUp(from.tags, tagIds, (tag) => to.tags.find(({ name }) => sameName(name, tag.name))),
+  };
+}

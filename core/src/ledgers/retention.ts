@@ -1,0 +1,6 @@
+/** How long a deleted ledger can be restored, before it is erased for good. */
+export const RESTORE_DAYS = 30;
+
+export function daysLeftToRestore(deletedAt: string, now: number): number {
+  return Math.max(0, Math.ceil(RESTORE_DAYS - (now - Date.parse(deletedAt)) / 86_400_000));
+}

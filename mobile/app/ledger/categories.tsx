@@ -1,0 +1,1 @@
+export { CategoryManager as default } from '@/components/categories/CategoryManager';

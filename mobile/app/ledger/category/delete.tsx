@@ -1,0 +1,1 @@
+export { DeleteCategory as default } from '@/components/categories/DeleteCategory';

@@ -1,0 +1,1 @@
+export { NewCategory as default } from '@/components/categories/CategoryForm';

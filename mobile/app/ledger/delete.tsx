@@ -1,0 +1,1 @@
+export { DeleteLedger as default } from '@/components/ledgers/DeleteLedger';

@@ -1,0 +1,1 @@
+export { EditLedger as default } from '@/components/ledgers/EditLedger';

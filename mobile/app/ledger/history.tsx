@@ -1,0 +1,1 @@
+export { LedgerHistory as default } from '@/components/ledgers/LedgerHistory';

@@ -1,0 +1,1 @@
+export { LedgerSettings as default } from '@/components/ledgers/LedgerSettings';

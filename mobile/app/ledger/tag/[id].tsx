@@ -1,0 +1,1 @@
+export { EditTag as default } from '@/components/tags/EditTag';

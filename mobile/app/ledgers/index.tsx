@@ -1,0 +1,1 @@
+export { LedgerOverview as default } from '@/components/ledgers/LedgerOverview';

@@ -1,0 +1,1 @@
+export { NewLedger as default } from '@/components/ledgers/LedgerForm';

@@ -1,0 +1,87 @@
+import { reorderCategories } from '@cashflow/core/ledgers/categories';
+import type { Category, EntryType } from '@cashflow/core/model/rows';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { LedgerPill } from '@/components/ledgers/LedgerPill';
+import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
+import { Group } from '@/components/ui/Group';
+import { Note } from '@/components/ui/Note';
+import { ReorderList } from '@/components/ui/ReorderList';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Segmented } from '@/components/ui/Segmented';
+import { Empty } from '@/components/ui/States';
+import { showError } from '@/components/ui/toast';
+import { useDevice } from '@/hooks/useDevice';
+import { useCurrentLedger, useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
+import { KIND_OPTIONS } from './kinds';
+
+export function CategoryManager(): ReactNode {
+  const device = useDevice();
+  const ledger = useCurrentLedger();
+  const categories = useRecords(ledger.id, 'category');
+  const editable = !useReadOnlyReason(ledger);
+  const [kind, setKind] = useState<EntryType>('expense');
+  const [wantsReorder, setWantsReorder] = useState(false);
+  const inUse = categories.filter((category) => category.kind === kind && !category.archived);
+  const archived = categories.filter((category) => category.kind === kind && category.archived);
+  const canReorder = editable && inUse.length > 1;
+  const reordering = canReorder && wantsReorder;
+
+  const add = {
+    label: 'Add category',
+    onPress: () => router.push({ pathname: '/ledger/category/new', params: { kind } }),
+  };
+  const rowOf = ({ id, name, icon, color }: Category): ReactNode => (
+    <Row
+      key={id}
+      title={name}
+      icon={icon}
+      iconColor={color}
+      onPress={() => router.push(editable ? `/ledger/category/${id}` : `/category/${id}`)}
+    />
+  );
+  const saveOrder = (order: Category[]): void => {
+    // Read afresh: an earlier step may have been saved since this render.
+    const { category: held } = device.scope(ledger.id).book.rows;
+    device.write([reorderCategories(ledger.id, held, order)]).catch(showError);
+  };
+
+  return (
+    <Screen title="Categories" accessory={<LedgerPill />} add={editable && !reordering && add}>
+      <ReadOnlyNotice />
+      <Segmented label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      {inUse.length === 0 ? (
+        <Empty
+          icon="shape-outline"
+          title={`No ${kind} categories`}
+          message={editable ? 'Add one with the + button.' : undefined}
+        />
+      ) : (
+        <>
+          <SectionHeading
+            title="In use"
+            action={
+              canReorder
+                ? { label: reordering ? 'Done' : 'Reorder', onPress: () => setWantsReorder(!reordering) }
+                : undefined
+            }
+          />
+          {reordering ? (
+            <ReorderList key={ledger.id + kind} items={inUse} onChange={saveOrder} />
+          ) : (
+            <Group>{inUse.map(rowOf)}</Group>
+          )}
+        </>
+      )}
+      {archived.length > 0 && (
+        <>
+          <SectionHeading title="Archived" />
+          <Group>{archived.map(rowOf)}</Group>
+          <Note>These keep their transactions and trends, and are not offered for new ones.</Note>
+        </>
+      )}
+    </Screen>
+  );
+}

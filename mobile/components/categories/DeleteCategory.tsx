@@ -1,0 +1,155 @@
+import type { Category } from '@cashflow/core/model/rows';
+import { change } from '@cashflow/core/sync/operations';
+import { countOf } from '@cashflow/core/text/plural';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as z from 'zod';
+import { EditGate } from '@/components/ledgers/EditGate';
+import { Banner } from '@/components/ui/Banner';
+import { askToConfirm } from '@/components/ui/confirm';
+import { FormButtons } from '@/components/ui/form/FormButtons';
+import { OptionField } from '@/components/ui/form/OptionField';
+import { categoryOptions } from '@/components/ui/form/options';
+import { useFormActions } from '@/components/ui/form/useFormActions';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Group } from '@/components/ui/Group';
+import { Note } from '@/components/ui/Note';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Failure, Loading } from '@/components/ui/States';
+import { showToast } from '@/components/ui/toast';
+import { useCategoryUse, type CategoryUse } from '@/hooks/useCategoryUse';
+import { useDevice } from '@/hooks/useDevice';
+import { useRecords } from '@/hooks/useLedgers';
+import { useRoutedCategory } from './CategoryForm';
+
+const TITLE = 'Delete category';
+
+export function DeleteCategory(): ReactNode {
+  return (
+    <EditGate title={TITLE} subject={useRoutedCategory()}>
+      {(category) => <Counted category={category} />}
+    </EditGate>
+  );
+}
+
+function Counted({ category }: { category: Category }): ReactNode {
+  const { data: use, error } = useCategoryUse(category);
+  if (use) return <Wizard category={category} use={use} />;
+  return (
+    <Screen title={TITLE}>
+      {error ? <Failure error={error} /> : <Loading label="Counting its transactions" />}
+    </Screen>
+  );
+}
+
+function holdings({ id }: Category, { entries, rules, budgetedIds }: CategoryUse): string[] {
+  return [
+    entries > 0 && countOf(entries, 'transaction'),
+    budgetedIds.includes(id) && 'a budget',
+    rules > 0 && countOf(rules, 'schedule'),
+  ].filter((part) => part !== false);
+}
+
+function consequences(category: Category, replacement: Category, use: CategoryUse): string {
+  const { name } = replacement;
+  return [
+    use.entries > 0 && `${name} takes over ${countOf(use.entries, 'transaction')}, past months included.`,
+    use.rules > 0 && `${countOf(use.rules, 'recurring schedule')} will use ${name}.`,
+    use.budgetedIds.includes(category.id) &&
+      (use.budgetedIds.includes(replacement.id)
+        ? `${name} keeps its own budget, and the one for ${category.name} stops.`
+        : `The budget carries over to ${name}.`),
+    'This cannot be undone.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function Wizard({ category, use }: { category: Category; use: CategoryUse }): ReactNode {
+  const device = useDevice();
+  const { id, ledgerId, name, kind } = category;
+  const candidates = useRecords(ledgerId, 'category').filter(
+    (other) => other.kind === kind && other.id !== id && !other.archived,
+  );
+  const held = holdings(category, use);
+  const isKnown = (chosen: string | null): boolean => candidates.some((other) => other.id === chosen);
+  const form = useZodForm(
+    z.object({
+      replacedById: z
+        .string()
+        .nullable()
+        .refine((chosen) => held.length === 0 || isKnown(chosen), 'Choose a replacement'),
+    }),
+    { replacedById: null },
+  );
+  const chosenId = useWatch({ control: form.control, name: 'replacedById' });
+  const replacement = candidates.find((other) => other.id === chosenId);
+  const { saving, submit, finishWith } = useFormActions({
+    form,
+    async onSubmit({ replacedById }) {
+      const confirmed =
+        !replacement ||
+        (await askToConfirm({
+          title: `Delete ${name}?`,
+          message: consequences(category, replacement, use),
+          confirmLabel: 'Delete',
+          destructive: true,
+        }));
+      if (!confirmed) return false;
+      await device.write([
+        change('category', ledgerId, { id, replacedById, deletedAt: new Date().toISOString() }),
+      ]);
+      showToast(replacement ? `${name} is now part of ${replacement.name}` : `${name} is deleted`);
+    },
+  });
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={<FormButtons destructive label={TITLE} saving={saving} onSubmit={submit} />}
+    >
+      <Group>
+        <Row
+          title={name}
+          subtitle={held.join(' · ') || 'Nothing uses it'}
+          icon={category.icon}
+          iconColor={category.color}
+        />
+        {held.length > 0 && (
+          <OptionField
+            control={form.control}
+            name="replacedById"
+            label="Replace with"
+            hint="Everything in this category moves there, so your totals stay the same."
+            options={categoryOptions(candidates)}
+          />
+        )}
+      </Group>
+      {held.length === 0 && <Note>It can be deleted without a replacement.</Note>}
+      {held.length > 0 && candidates.length === 0 && (
+        <Banner
+          message={`There is no other ${kind} category to replace it with.`}
+          action={{
+            label: 'Add one',
+            onPress: () => router.push({ pathname: '/ledger/category/new', params: { kind } }),
+          }}
+        />
+      )}
+      {held.length > 0 && !category.archived && (
+        <Group>
+          <Row
+            icon="archive-outline"
+            title="Archive it instead"
+            subtitle="Its history stays as it is, and you can bring it back."
+            trailing={null}
+            onPress={() =>
+              finishWith(() => device.write([change('category', ledgerId, { id, archived: true })]))
+            }
+          />
+        </Group>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Ledger } from '@cashflow/core/model/rows';
+import { decimalsOf } from '@cashflow/core/money/currencies';
+import { useState, type ReactNode } from 'react';
+import { askToConfirm } from '@/components/ui/confirm';
+import { CURRENCY_OPTIONS } from '@/components/ui/form/options';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { Row } from '@/components/ui/Row';
+import { showError, showToast } from '@/components/ui/toast';
+import { useDevice } from '@/hooks/useDevice';
+import { moneyLabel } from '@/lib/locale/money';
+
+const hundredIn = (currency: string): string => moneyLabel(100 * 10 ** decimalsOf(currency), currency);
+
+export function CurrencyRow({ ledger, editable }: { ledger: Ledger; editable: boolean }): ReactNode {
+  const device = useDevice();
+  const [open, setOpen] = useState(false);
+
+  async function relabel(currency: string): Promise<void> {
+    if (currency === ledger.currency) return;
+    const confirmed = await askToConfirm({
+      title: `Change the currency to ${currency}?`,
+      message: `Amounts are not converted: ${hundredIn(ledger.currency)} becomes ${hundredIn(currency)}, in every transaction and budget of ${ledger.name}.`,
+      confirmLabel: 'Change currency',
+    });
+    if (!confirmed) return;
+    // The server can only vouch for the amounts that it has.
+    await device.sync();
+    if (device.store.getState().queue.some(({ refusal }) => !refusal)) {
+      throw new Error('Some changes have not synced yet. Connect, let them sync, and try again.');
+    }
+    await device.api.put(`/ledgers/${ledger.id}`, { currency });
+    await device.sync();
+    showToast(`${ledger.name} is now in ${currency}`);
+  }
+
+  return (
+    <>
+      <Row
+        icon="cash-multiple"
+        title="Currency"
+        value={ledger.currency}
+        onPress={editable ? () => setOpen(true) : undefined}
+      />
+      <OptionSheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title="Currency"
+        options={CURRENCY_OPTIONS}
+        value={ledger.currency}
+        onChange={(currency) => void relabel(currency).catch(showError)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { RESTORE_DAYS } from '@cashflow/core/ledgers/retention';
+import { change } from '@cashflow/core/sync/operations';
+import { sameName } from '@cashflow/core/text/fold';
+import { countOf } from '@cashflow/core/text/plural';
+import { Redirect, router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import * as z from 'zod';
+import { Banner } from '@/components/ui/Banner';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { TextField } from '@/components/ui/form/TextField';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Group } from '@/components/ui/Group';
+import { showToast } from '@/components/ui/toast';
+import { useDevice } from '@/hooks/useDevice';
+import { useLedgerQuery } from '@/hooks/useLedgerQuery';
+import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
+import { countMatching } from '@/lib/db/entryQueries';
+import { LedgerRow } from './LedgerRow';
+
+export function DeleteLedger(): ReactNode {
+  const device = useDevice();
+  // Held, so that the screen never turns to the ledger that becomes current next.
+  const [ledger] = useState(useCurrentLedger());
+  const { id, name } = ledger;
+  const budgets = useRecords(id, 'budget');
+  const { data: entries } = useLedgerQuery(id, ['entryCount'], (scope) => countMatching(scope, {}));
+  const form = useZodForm(
+    z.object({ typed: z.string().refine((typed) => sameName(typed, name), `Type “${name}” to confirm`) }),
+    { typed: '' },
+  );
+  if (ledger.role !== 'owner') return <Redirect href="/ledger/settings" />;
+
+  return (
+    <FormScreen
+      destructive
+      form={form}
+      title="Delete ledger"
+      submitLabel="Delete ledger"
+      onSubmit={() => device.write([change('ledger', id, { id, deletedAt: new Date().toISOString() })])}
+      onDone={() => {
+        showToast(`${name} is deleted`);
+        if (device.store.getState().ledgers.length > 0) router.dismissTo('/');
+      }}
+    >
+      <Group>
+        <LedgerRow
+          ledger={ledger}
+          subtitle={
+            entries === undefined
+              ? ' '
+              : `${countOf(entries, 'transaction')} · ${countOf(budgets.length, 'budget')}`
+          }
+        />
+      </Group>
+      <Banner
+        tone="warning"
+        message={`It goes for every member. You can restore it from All ledgers for ${RESTORE_DAYS} days; after that it is erased for good.`}
+      />
+      <Group>
+        <TextField
+          control={form.control}
+          name="typed"
+          label="Type the ledger’s name"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          placeholder={name}
+        />
+      </Group>
+    </FormScreen>
+  );
+}

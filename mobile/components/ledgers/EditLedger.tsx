@@ -1,0 +1,38 @@
+import { change } from '@cashflow/core/sync/operations';
+import { useState, type ReactNode } from 'react';
+import { LookFields } from '@/components/looks/LookFields';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { OptionField } from '@/components/ui/form/OptionField';
+import { TextField } from '@/components/ui/form/TextField';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Group } from '@/components/ui/Group';
+import { useDevice } from '@/hooks/useDevice';
+import { useCurrentLedger } from '@/hooks/useLedgers';
+import { changedFields } from '@/lib/sync/changedFields';
+import { ledgerDetailsRule, TIME_ZONE_HINT, timeZoneOptions } from './ledgerFields';
+
+export function EditLedger(): ReactNode {
+  const device = useDevice();
+  const [ledger] = useState(useCurrentLedger());
+  const { id, name, icon, color, timeZone } = ledger;
+  const form = useZodForm(ledgerDetailsRule, { name, icon, color, timeZone });
+  return (
+    <FormScreen
+      form={form}
+      title="Edit ledger"
+      onSubmit={(values) => device.write([change('ledger', id, { id, ...changedFields(ledger, values) })])}
+    >
+      <Group>
+        <TextField control={form.control} name="name" label="Name" />
+        <OptionField
+          control={form.control}
+          name="timeZone"
+          label="Time zone"
+          hint={TIME_ZONE_HINT}
+          options={timeZoneOptions(timeZone)}
+        />
+      </Group>
+      <LookFields control={form.control} />
+    </FormScreen>
+  );
+}

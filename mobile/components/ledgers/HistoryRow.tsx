@@ -1,0 +1,77 @@
+import { rangeContains, type CalendarDate } from '@cashflow/core/calendar/dates';
+import type { HistoryMonth } from '@cashflow/core/ledgers/history';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Money } from '@/components/ui/Money';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { dateLabel } from '@/lib/locale/dates';
+import { moneyLabel } from '@/lib/locale/money';
+import { SPACE } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
+import { useColors } from '@/lib/theme/useColors';
+
+interface Props {
+  month: HistoryMonth;
+  currency: string;
+  /** The longest bar of the whole history, so that months can be compared down the list. */
+  largestMinor: number;
+  today: CalendarDate;
+}
+
+/** The longest bar's share of the row. Its figure takes the rest. */
+const BAR_PERCENT = 55;
+
+export function HistoryRow({ month, currency, largestMinor, today }: Props): ReactNode {
+  const colors = useColors();
+  const { start, end, incomeMinor, expenseMinor, netMinor, count } = month;
+  const money = (amountMinor: number): string => moneyLabel(amountMinor, currency);
+  const bar = (amountMinor: number, backgroundColor: string, word: string): ReactNode => (
+    <View style={hasLargeText() ? undefined : styles.measure}>
+      <View
+        style={[styles.bar, { backgroundColor, width: `${(amountMinor / largestMinor) * BAR_PERCENT}%` }]}
+      />
+      <Text variant="caption" tone="muted" tabular style={styles.shrinks}>
+        {`${money(amountMinor)} ${word}`}
+      </Text>
+    </View>
+  );
+
+  return (
+    <Touchable
+      feedback="shade"
+      aria-label={`${dateLabel(start, 'monthYear')}: income ${money(incomeMinor)}, expense ${money(expenseMinor)}, net ${money(netMinor)}`}
+      onPress={() =>
+        router.push({ pathname: '/transactions', params: { from: start, to: end, status: 'posted' } })
+      }
+      style={styles.row}
+    >
+      <View style={styles.top}>
+        <Text variant="strong" tone={count > 0 ? 'text' : 'muted'}>
+          {dateLabel(start, 'month')}
+        </Text>
+        {rangeContains(month, today) && <Badge label="So far" />}
+        {count > 0 ? (
+          <Money signed tone="sign" amountMinor={netMinor} currency={currency} style={styles.end} />
+        ) : (
+          <Text variant="caption" tone="muted" style={styles.end}>
+            No transactions
+          </Text>
+        )}
+      </View>
+      {count > 0 && bar(incomeMinor, colors.incomeBar, 'in')}
+      {count > 0 && bar(expenseMinor, colors.expenseBar, 'out')}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.rowX, paddingVertical: SPACE.rowY, gap: 2 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.tight },
+  end: { marginLeft: 'auto' },
+  measure: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  bar: { height: 6, minWidth: 2, borderRadius: 3 },
+  shrinks: { flexShrink: 1 },
+});

@@ -1,0 +1,123 @@
+import { PALETTE } from '@cashflow/core/ledgers/categorySets';
+import { LEDGER_TEMPLATES, templateOf } from '@cashflow/core/ledgers/templates';
+import { currencyField } from '@cashflow/core/model/fields';
+import type { Ledger } from '@cashflow/core/model/rows';
+import { Redirect, router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import * as z from 'zod';
+import { LookFields } from '@/components/looks/LookFields';
+import { Button } from '@/components/ui/Button';
+import { FormButtons } from '@/components/ui/form/FormButtons';
+import { OptionField } from '@/components/ui/form/OptionField';
+import { CURRENCY_OPTIONS } from '@/components/ui/form/options';
+import { TextField } from '@/components/ui/form/TextField';
+import { useFormActions } from '@/components/ui/form/useFormActions';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Group } from '@/components/ui/Group';
+import type { IconAction } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useCreateLedger } from '@/hooks/useCreateLedger';
+import { useLedgers } from '@/hooks/useLedgers';
+import { useMayAddLedger } from '@/hooks/useNewLedger';
+import { DEVICE_CURRENCY, deviceTimeZone } from '@/lib/locale/device';
+import { paywallHref } from '@/lib/navigation/paywall';
+import { DeletedLedgers } from './DeletedLedgers';
+import { ledgerDetailsRule, TIME_ZONE_HINT, timeZoneOptions } from './ledgerFields';
+import { StartingPoint } from './StartingPoint';
+
+const rule = ledgerDetailsRule.extend({ currency: currencyField, start: z.string() });
+
+/** Ledgers are told apart by colour, so a new one takes a free colour while there is one. */
+function freeColor(wanted: string, ledgers: readonly Ledger[]): string {
+  return (
+    [wanted, ...Object.values(PALETTE)].find((color) => ledgers.every((held) => held.color !== color)) ??
+    wanted
+  );
+}
+
+export function NewLedger(): ReactNode {
+  // Asked once, since saving the form can itself reach the limit.
+  const [allowed] = useState(useMayAddLedger());
+  return allowed ? <LedgerForm /> : <Redirect href={paywallHref('ledgers')} />;
+}
+
+interface Props {
+  /** The step after the first sign-in, which has nowhere to go back to. */
+  first?: { leave: IconAction };
+}
+
+export function LedgerForm({ first }: Props): ReactNode {
+  const ledgers = useLedgers();
+  const create = useCreateLedger();
+  const [timeZone] = useState(deviceTimeZone);
+  const form = useZodForm(rule, {
+    name: '',
+    currency: ledgers[0]?.currency ?? DEVICE_CURRENCY,
+    timeZone,
+    start: 'everyday',
+    icon: LEDGER_TEMPLATES.everyday.icon,
+    color: freeColor(LEDGER_TEMPLATES.everyday.color, ledgers),
+  });
+  const { control } = form;
+  const [start, currency] = useWatch({ control, name: ['start', 'currency'] });
+  const { dirtyFields } = useFormState({ control });
+  const { saving, submit } = useFormActions({
+    form,
+    onSubmit: ({ start: from, ...details }) => create(details, from),
+    // The navigator leaves the first step by itself, once there is a ledger.
+    onDone: () => first || router.dismissTo('/'),
+  });
+
+  /** A starting point suggests a look and a currency, but never overrides what the user chose. */
+  function startFrom(next: string): void {
+    const source = ledgers.find(({ id }) => id === next);
+    const look = source ?? templateOf(next);
+    const suggested = {
+      icon: look?.icon,
+      color: look && freeColor(look.color, ledgers),
+      currency: source?.currency,
+    };
+    form.setValue('start', next);
+    for (const field of ['icon', 'color', 'currency'] as const) {
+      if (suggested[field] && !dirtyFields[field]) form.resetField(field, { defaultValue: suggested[field] });
+    }
+  }
+
+  return (
+    <Screen
+      title={first ? 'Create your first ledger' : 'New ledger'}
+      leading={first?.leave}
+      footer={
+        first ? (
+          <Button label="Create ledger" busy={saving} onPress={submit} />
+        ) : (
+          <FormButtons label="Create ledger" saving={saving} onSubmit={submit} />
+        )
+      }
+    >
+      {first && (
+        <Text tone="muted" align="center">
+          A ledger keeps one part of your life, with its own categories, budgets and history.
+        </Text>
+      )}
+      <Group>
+        <TextField control={control} name="name" label="Name" placeholder="Home, Lisbon trip, Studio…" />
+        <OptionField control={control} name="currency" label="Currency" options={CURRENCY_OPTIONS} />
+      </Group>
+      {first && <DeletedLedgers />}
+      <StartingPoint value={start} currency={currency} onChange={startFrom} />
+      <LookFields control={control} />
+      <Group>
+        <OptionField
+          control={control}
+          name="timeZone"
+          label="Time zone"
+          hint={TIME_ZONE_HINT}
+          options={timeZoneOptions(timeZone)}
+        />
+      </Group>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { budgetTimelines } from '@cashflow/core/budgets/timeline';
+import type { Category } from '@cashflow/core/model/rows';
+import { entriesInCategory } from '@/lib/db/ledgerQueries';
+import { useLedgerQuery, type LedgerResult } from './useLedgerQuery';
+
+export interface CategoryUse {
+  entries: number;
+  rules: number;
+  /** The ledger's categories that have a budget, this one perhaps among them. */
+  budgetedIds: string[];
+}
+
+/** Everything that deleting the category would touch. */
+export function useCategoryUse({ id, ledgerId }: Category): LedgerResult<CategoryUse> {
+  return useLedgerQuery(ledgerId, ['categoryUse', id], async (scope) => {
+    const { rows, categoriesById } = scope.book;
+    const budgets = budgetTimelines({
+      budgets: rows.budget,
+      revisions: rows.budgetRevision,
+      categories: categoriesById.values(),
+    });
+    return {
+      entries: await entriesInCategory(scope, id),
+      rules: rows.rule.filter(({ categoryId }) => categoryId === id).length,
+      budgetedIds: budgets.filter(({ retired }) => !retired).map(({ categoryId }) => categoryId),
+    };
+  });
+}

@@ -1,0 +1,41 @@
+import { EARLIEST_DATE, type CalendarDate } from '@cashflow/core/calendar/dates';
+import { historyYears, lifeMonths, type HistoryYear } from '@cashflow/core/ledgers/history';
+import { forwardIds } from '@cashflow/core/model/forwarding';
+import { sql } from 'drizzle-orm';
+import { amongJson } from './jsonLists';
+import { requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
+import { entries } from './tables';
+import { countedSpan, totalsByRange } from './totalsQueries';
+
+/** With no `today`, the history ends at the last entry. */
+export async function ledgerHistory(scope: LedgerScope, today: CalendarDate | null): Promise<HistoryYear[]> {
+  requireAllSince(scope, EARLIEST_DATE);
+  const span = await countedSpan(scope);
+  if (!span) return [];
+  const months = lifeMonths(span, today);
+  return historyYears(months, await totalsByRange(scope, months));
+}
+
+/** Every entry that names the category, also those that are pending, in review or dismissed. */
+export async function entriesInCategory(scope: LedgerScope, categoryId: string): Promise<number> {
+  requireAllSince(scope, EARLIEST_DATE);
+  const [count] = await scope.db.get<[number]>(sql`
+    select count(*) from entries indexed by entries_by_category
+    where ledger_id = ${scope.ledgerId} and standing <> 'deleted'
+      and ${amongJson(entries.categoryId, storedCategoryIds(scope, [categoryId]))}`);
+  return count;
+}
+
+/** By live tag id, the number of listed entries that carry it. */
+export async function tagUse(scope: LedgerScope): Promise<Record<string, number>> {
+  requireAllSince(scope, EARLIEST_DATE);
+  const tagSets = await scope.db.values<[string, number]>(sql`
+    select tag_ids, count(*) from entries
+    where ledger_id = ${scope.ledgerId} and standing in ('posted', 'pending') group by tag_ids`);
+  const use: Record<string, number> = {};
+  for (const [stored, count] of tagSets) {
+    for (const id of forwardIds(scope.book.tagsById, JSON.parse(stored) as string[]))
+      use[id] = (use[id] ?? 0) + count;
+  }
+  return use;
+}
