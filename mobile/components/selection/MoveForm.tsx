@@ -1,0 +1,168 @@
+import { cashflowOf } from '@cashflow/core/entries/totals';
+import { movedAmount, planMove, type Conversion, type MoveRequest } from '@cashflow/core/ledgers/move';
+import { previewMove } from '@cashflow/core/ledgers/movePreview';
+import type { Ledger, Transaction } from '@cashflow/core/model/rows';
+import { typedRateField } from '@cashflow/core/money/typedAmount';
+import { countOf } from '@cashflow/core/text/plural';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as z from 'zod';
+import { ledgerOption } from '@/components/ledgers/LedgerPill';
+import { LedgerRow } from '@/components/ledgers/LedgerRow';
+import { Banner } from '@/components/ui/Banner';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { OptionRow } from '@/components/ui/form/OptionField';
+import { AmountField, TextField } from '@/components/ui/form/TextField';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Group } from '@/components/ui/Group';
+import { Note } from '@/components/ui/Note';
+import { Segmented } from '@/components/ui/Segmented';
+import { messageOf } from '@/components/ui/toast';
+import { useBook } from '@/hooks/useLedgers';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
+import { DEVICE_LOCALE } from '@/lib/locale/device';
+import { amountRule, moneyLabel } from '@/lib/locale/money';
+import type { MoveSubject } from '@/lib/navigation/move';
+import { moveSideOf } from '@/lib/sync/moveSide';
+import { MoveMatches, NO_CHOICES } from './MoveMatches';
+
+interface Props {
+  subject: MoveSubject;
+  from: Ledger;
+  targets: [Ledger, ...Ledger[]];
+  entries: Transaction[];
+  /** How many of the chosen entries stay, because they have not posted. */
+  pending: number;
+}
+
+const WAYS = [
+  { value: 'amount', label: 'Enter the amount' },
+  { value: 'rate', label: 'Enter a rate' },
+] as const;
+type Way = (typeof WAYS)[number]['value'];
+
+function conversionRule(way: Way | null, currency: string): z.ZodType<Conversion | undefined, string> {
+  if (way === 'amount') return amountRule(currency).transform((amountMinor) => ({ amountMinor }));
+  if (way === 'rate') return typedRateField(DEVICE_LOCALE).transform((rate) => ({ rate }));
+  return z.string().transform(() => undefined);
+}
+
+/** "€120.00 out, €30.00 in". */
+function sumsOf(entries: readonly Pick<Transaction, 'type' | 'amountMinor'>[], currency: string): string {
+  const { expenseMinor, incomeMinor } = cashflowOf(entries);
+  return [
+    expenseMinor > 0 && `${moneyLabel(expenseMinor, currency)} out`,
+    incomeMinor > 0 && `${moneyLabel(incomeMinor, currency)} in`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function outcomeOf(request: MoveRequest): { sums?: string; problem?: string } {
+  try {
+    const moved = request.entries.map((entry) => ({
+      type: entry.type,
+      amountMinor: movedAmount(entry, request),
+    }));
+    return { sums: sumsOf(moved, request.to.currency) };
+  } catch (error) {
+    return { problem: messageOf(error) };
+  }
+}
+
+export function MoveForm({ subject, from, targets, entries, pending }: Props): ReactNode {
+  const write = useUndoableWrite();
+  const [toId, setToId] = useState(targets[0].id);
+  const [wantedWay, setWay] = useState<Way>('amount');
+  const [choices, setChoices] = useState(NO_CHOICES);
+  const to = targets.find(({ id }) => id === toId) ?? targets[0];
+  const way = from.currency === to.currency ? null : entries.length === 1 ? wantedWay : 'rate';
+  const sides = { from: moveSideOf(from, useBook(from.id)), to: moveSideOf(to, useBook(to.id)) };
+  const rule = conversionRule(way, to.currency);
+  const form = useZodForm(z.object({ conversion: rule }), { conversion: '' });
+  const conversion = rule.safeParse(useWatch({ control: form.control, name: 'conversion' })).data;
+  const request = { entries, ...sides, ...choices, conversion };
+  const outcome = conversion && outcomeOf(request);
+  const counted = countOf(entries.length, 'transaction');
+
+  async function move(): Promise<boolean> {
+    if (outcome?.problem) {
+      form.setError('conversion', { message: outcome.problem });
+      return false;
+    }
+    await write(planMove(request, randomUUID, new Date().toISOString()), `${counted} moved to ${to.name}`);
+    subject.onMoved?.();
+    return true;
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={`Move ${counted}`}
+      submitLabel={`Move ${entries.length.toLocaleString()}`}
+      onSubmit={move}
+    >
+      {pending > 0 && (
+        <Banner
+          icon="clock-outline"
+          message={`${countOf(pending, 'pending transaction')} will stay in ${from.name}. Only posted ones can move.`}
+        />
+      )}
+      <Group>
+        <LedgerRow ledger={from} title={`From ${from.name}`} subtitle={sumsOf(entries, from.currency)} />
+        <OptionRow
+          label="To"
+          options={targets.map(ledgerOption)}
+          value={to.id}
+          onChange={(id) => {
+            if (targets.find((other) => other.id === id)?.currency !== to.currency) form.reset();
+            if (id !== to.id) setChoices(NO_CHOICES);
+            setToId(id);
+          }}
+        />
+      </Group>
+      {way && entries.length === 1 && (
+        <Segmented
+          label="Convert by"
+          options={WAYS}
+          value={way}
+          onChange={(next) => {
+            if (next !== way) form.reset();
+            setWay(next);
+          }}
+        />
+      )}
+      {way && (
+        <Group>
+          {way === 'amount' ? (
+            <AmountField control={form.control} name="conversion" label="Amount" currency={to.currency} />
+          ) : (
+            <TextField
+              control={form.control}
+              name="conversion"
+              label={`Rate: 1 ${from.currency} in ${to.currency}`}
+              inputMode="decimal"
+              autoComplete="off"
+              placeholder="Exchange rate"
+              hint={
+                outcome?.sums
+                  ? `Comes to ${outcome.sums}.`
+                  : (outcome?.problem ?? 'Each amount is converted and rounded on its own.')
+              }
+            />
+          )}
+        </Group>
+      )}
+      <MoveMatches
+        preview={previewMove(entries, sides.from, sides.to)}
+        to={to}
+        choices={choices}
+        onChange={setChoices}
+      />
+      {entries.some(({ accountId }) => accountId) && (
+        <Note>{`Accounts stay in ${from.name}. Imported transactions keep their merchant, and are not imported again.`}</Note>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import { resolveTags, typedTagsField } from '@cashflow/core/entries/tagging';
+import { retagEntries, type UndoableEdit } from '@cashflow/core/ledgers/entryEdits';
+import type { Transaction } from '@cashflow/core/model/rows';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import * as z from 'zod';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { FieldFrame } from '@/components/ui/form/FieldFrame';
+import { TagsField } from '@/components/ui/form/TagsField';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Group } from '@/components/ui/Group';
+import { Sheet } from '@/components/ui/Sheet';
+import { messageOf } from '@/components/ui/toast';
+import { useRecords } from '@/hooks/useLedgers';
+
+interface Props {
+  open: boolean;
+  onClose: () => void;
+  ledgerId: string;
+  entries: readonly Transaction[];
+  onSave: (edit: UndoableEdit) => Promise<void>;
+}
+
+const rule = z.object({ names: typedTagsField });
+
+export function RetagSheet(props: Props): ReactNode {
+  return (
+    <Sheet open={props.open} onClose={props.onClose} title="Add or remove tags">
+      <RetagForm {...props} />
+    </Sheet>
+  );
+}
+
+function RetagForm({ ledgerId, entries, onSave, onClose }: Props): ReactNode {
+  const tags = useRecords(ledgerId, 'tag');
+  const form = useZodForm(rule, { names: { names: [], draft: '' } });
+  const { isSubmitting } = useFormState({ control: form.control });
+  const [remove, setRemove] = useState<string[]>([]);
+  const carried = new Set(entries.flatMap(({ tagIds }) => tagIds));
+
+  const save = form.handleSubmit(async ({ names }) => {
+    try {
+      const { tagIds: add, changes } = resolveTags(names, ledgerId, tags, randomUUID);
+      const edit = retagEntries(ledgerId, entries, { add, remove });
+      await onSave({ ...edit, changes: [...changes, ...edit.changes] });
+      onClose();
+    } catch (error) {
+      form.setError('names', { message: messageOf(error) });
+    }
+  });
+
+  return (
+    <>
+      <Group>
+        <TagsField control={form.control} name="names" known={tags} />
+        {carried.size > 0 && (
+          <FieldFrame label="Remove">
+            <ChipRow wrap>
+              {tags
+                .filter(({ id }) => carried.has(id))
+                .map(({ id, name }) => (
+                  <Chip
+                    key={id}
+                    role="checkbox"
+                    icon="minus"
+                    label={name}
+                    aria-label={`Remove ${name}`}
+                    selected={remove.includes(id)}
+                    onPress={() =>
+                      setRemove(
+                        remove.includes(id) ? remove.filter((other) => other !== id) : [...remove, id],
+                      )
+                    }
+                  />
+                ))}
+            </ChipRow>
+          </FieldFrame>
+        )}
+      </Group>
+      <Button label="Apply" busy={isSubmitting} onPress={save} />
+    </>
+  );
+}

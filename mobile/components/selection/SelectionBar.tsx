@@ -1,0 +1,137 @@
+import { deleteEntries, recategoriseEntries, type UndoableEdit } from '@cashflow/core/ledgers/entryEdits';
+import type { Transaction } from '@cashflow/core/model/rows';
+import { countOf } from '@cashflow/core/text/plural';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { askToConfirm } from '@/components/ui/confirm';
+import { Icon } from '@/components/ui/Icon';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { Text } from '@/components/ui/Text';
+import { showError } from '@/components/ui/toast';
+import { Touchable } from '@/components/ui/Touchable';
+import { useDevice } from '@/hooks/useDevice';
+import type { EntrySelection } from '@/hooks/useEntrySelection';
+import { useRecords } from '@/hooks/useLedgers';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
+import { entriesWithIds } from '@/lib/db/entryQueries';
+import { openMove } from '@/lib/navigation/move';
+import { RADIUS, TOUCH } from '@/lib/theme/tokens';
+import { RetagSheet } from './RetagSheet';
+
+const counted = (count: number): string => countOf(count, 'transaction');
+
+/** The footer of a list that is selecting. */
+export function SelectionBar({ selection }: { selection: EntrySelection }): ReactNode {
+  const device = useDevice();
+  const write = useUndoableWrite();
+  const { ledgerId, end } = selection;
+  const entryIds = [...(selection.ids ?? [])];
+  const categories = useRecords(ledgerId, 'category');
+  const [sheet, setSheet] = useState<{ name: 'category' | 'tags'; entries: Transaction[] } | null>(null);
+  const entries = sheet?.entries ?? [];
+  const types = new Set(entries.map(({ type }) => type));
+
+  const withEntries = (action: (chosen: Transaction[]) => unknown) => (): void =>
+    void entriesWithIds(device.scope(ledgerId), entryIds).then(action).catch(showError);
+  const finish = (edit: UndoableEdit, message: string): Promise<void> => write(edit, message).then(end);
+
+  function recategorise(categoryId: string): void {
+    const category = categories.find(({ id }) => id === categoryId);
+    if (!category) return;
+    const edit = recategoriseEntries(entries, category);
+    finish(edit, `${counted(edit.count)} changed to ${category.name}`).catch(showError);
+  }
+
+  async function remove(chosen: Transaction[]): Promise<void> {
+    const title = `Delete ${counted(chosen.length)}?`;
+    if (!(await askToConfirm({ title, confirmLabel: 'Delete', destructive: true }))) return;
+    await finish(
+      deleteEntries(ledgerId, chosen, new Date().toISOString()),
+      `${counted(chosen.length)} deleted`,
+    );
+  }
+
+  const actions = [
+    {
+      icon: 'shape-outline',
+      label: 'Category',
+      onPress: withEntries((chosen) => setSheet({ name: 'category', entries: chosen })),
+    },
+    {
+      icon: 'tag-outline',
+      label: 'Tags',
+      onPress: withEntries((chosen) => setSheet({ name: 'tags', entries: chosen })),
+    },
+    {
+      icon: 'folder-move-outline',
+      label: 'Move',
+      onPress: () => openMove({ ledgerId, entryIds, onMoved: end }),
+    },
+    { icon: 'trash-can-outline', label: 'Delete', onPress: withEntries(remove) },
+  ];
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.line}>
+        <Text variant="strong" role="status" style={styles.count}>
+          {`${entryIds.length.toLocaleString()} selected`}
+        </Text>
+        <Button compact kind="text" label="Select all" onPress={selection.selectAll} />
+        <Button compact kind="tonal" label="Done" onPress={end} />
+      </View>
+      <View role="toolbar" aria-label="Selected transactions" style={styles.line}>
+        {actions.map(({ icon, label, onPress }) => (
+          <Touchable
+            key={label}
+            feedback="shade"
+            disabled={entryIds.length === 0}
+            onPress={onPress}
+            style={styles.action}
+          >
+            <Icon name={icon} />
+            <Text variant="micro">{label}</Text>
+          </Touchable>
+        ))}
+      </View>
+      <OptionSheet
+        open={sheet?.name === 'category'}
+        onClose={() => setSheet(null)}
+        title="Change category"
+        onChange={recategorise}
+        options={categories
+          .filter(({ kind, archived }) => types.has(kind) && !archived)
+          .map(({ id, name, kind, icon, color }) => ({
+            value: id,
+            label: name,
+            icon,
+            iconColor: color,
+            subtitle:
+              types.size > 1 ? `Only the selected ${kind === 'income' ? 'income' : 'expenses'}` : undefined,
+          }))}
+      />
+      <RetagSheet
+        open={sheet?.name === 'tags'}
+        onClose={() => setSheet(null)}
+        ledgerId={ledgerId}
+        entries={entries}
+        onSave={(edit) => finish(edit, `Tags changed on ${counted(edit.count)}`)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 4, marginVertical: -4 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  count: { flexGrow: 1, paddingLeft: 4 },
+  action: {
+    flexGrow: 1,
+    minWidth: '25%',
+    minHeight: TOUCH + 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS,
+  },
+});

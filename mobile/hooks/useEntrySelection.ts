@@ -1,0 +1,58 @@
+import { MAX_ENTRIES_PER_ACTION } from '@cashflow/core/sync/operations';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
+import { showError } from '@/components/ui/toast';
+import type { EntryFilter } from '@/lib/db/entryFilter';
+import { matchingIds } from '@/lib/db/entryQueries';
+import { holdsAllSince } from '@/lib/sync/state';
+import { useDevice } from './useDevice';
+
+export interface EntrySelection {
+  ledgerId: string;
+  /** Null while the list is not selecting. */
+  ids: ReadonlySet<string> | null;
+  start(): void;
+  /** Starts selecting too, when the list is not yet. */
+  toggle(entryId: string): void;
+  /** Every entry that matches the filter, also those not scrolled to. */
+  selectAll(): void;
+  end(): void;
+}
+
+/** A selection belongs to one ledger and one filter, so an action never touches an entry that is not listed. */
+export function useEntrySelection(ledgerId: string, filter: EntryFilter): EntrySelection {
+  const device = useDevice();
+  const listKey = JSON.stringify([ledgerId, filter]);
+  const [held, setHeld] = useState<{ listKey: string; ids: ReadonlySet<string> } | null>(null);
+  if (held && held.listKey !== listKey) setHeld(null);
+  const ids = held?.listKey === listKey ? held.ids : null;
+  const end = (): void => setHeld(null);
+  usePreventRemove(ids !== null, end);
+
+  async function selectAll(): Promise<void> {
+    if (!holdsAllSince(device.store.getState().progress[ledgerId], filter.from ?? '')) {
+      throw new Error('Older transactions are still syncing. Try again in a moment.');
+    }
+    const all = await matchingIds(device.scope(ledgerId), filter, MAX_ENTRIES_PER_ACTION + 1);
+    if (all.length > MAX_ENTRIES_PER_ACTION) {
+      throw new Error(
+        `Up to ${MAX_ENTRIES_PER_ACTION.toLocaleString()} can be selected at once. Narrow the dates first.`,
+      );
+    }
+    setHeld({ listKey, ids: new Set(all) });
+  }
+
+  return {
+    ledgerId,
+    ids,
+    end,
+    start: () => setHeld({ listKey, ids: new Set() }),
+    selectAll: () => void selectAll().catch(showError),
+    toggle: (entryId) =>
+      setHeld((last) => {
+        const next = new Set(last?.ids);
+        if (!next.delete(entryId)) next.add(entryId);
+        return { listKey, ids: next };
+      }),
+  };
+}
