@@ -1,14 +1,21 @@
-import { Stack } from 'expo-router';
+import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { AppFrame } from '@/components/navigation/AppFrame';
+import { GuardedStack } from '@/components/navigation/GuardedStack';
+import { startSession } from '@/lib/session/lifecycle';
+import { queryCache } from '@/lib/session/queryCache';
 import { AppTheme } from '@/lib/theme/AppTheme';
+
+void startSession();
 
 export default function RootLayout(): ReactNode {
   return (
-    <AppTheme>
-      <AppFrame>
-        <Stack screenOptions={{ headerShown: false }} />
-      </AppFrame>
-    </AppTheme>
+    <QueryClientProvider client={queryCache}>
+      <AppTheme>
+        <AppFrame>
+          <GuardedStack />
+        </AppFrame>
+      </AppTheme>
+    </QueryClientProvider>
   );
 }

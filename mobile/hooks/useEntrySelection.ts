@@ -1,6 +1,6 @@
 import { MAX_ENTRIES_PER_ACTION } from '@cashflow/core/sync/operations';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { showError } from '@/components/ui/toast';
 import type { EntryFilter } from '@/lib/db/entryFilter';
 import { matchingIds } from '@/lib/db/entryQueries';
@@ -29,6 +29,17 @@ export function useEntrySelection(ledgerId: string, filter: EntryFilter): EntryS
   const end = (): void => setHeld(null);
   usePreventRemove(ids !== null, end);
 
+  // Stable, so that ticking one row does not render the others again.
+  const toggle = useCallback(
+    (entryId: string) =>
+      setHeld((last) => {
+        const next = new Set(last?.ids);
+        if (!next.delete(entryId)) next.add(entryId);
+        return { listKey, ids: next };
+      }),
+    [listKey],
+  );
+
   async function selectAll(): Promise<void> {
     if (!holdsAllSince(device.store.getState().progress[ledgerId], filter.from ?? '')) {
       throw new Error('Older transactions are still syncing. Try again in a moment.');
@@ -48,11 +59,6 @@ export function useEntrySelection(ledgerId: string, filter: EntryFilter): EntryS
     end,
     start: () => setHeld({ listKey, ids: new Set() }),
     selectAll: () => void selectAll().catch(showError),
-    toggle: (entryId) =>
-      setHeld((last) => {
-        const next = new Set(last?.ids);
-        if (!next.delete(entryId)) next.add(entryId);
-        return { listKey, ids: next };
-      }),
+    toggle,
   };
 }

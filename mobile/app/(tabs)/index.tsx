@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function HomeTab(): ReactNode {
-  return <Screen title="Home" />;
-}
+export { HomeScreen as default } from '@/components/home/HomeScreen';

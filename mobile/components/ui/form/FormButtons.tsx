@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { goBack } from '@/lib/navigation/goBack';
-import { SPACE } from '@/lib/theme/tokens';
 import { Button } from '../Button';
+import { ButtonPair } from '../ButtonPair';
 
 interface Props {
   label?: string;
@@ -13,21 +12,8 @@ interface Props {
 
 export function FormButtons({ label = 'Save', saving, destructive, onSubmit }: Props): ReactNode {
   return (
-    <View style={styles.row}>
-      <Button kind="tonal" label="Cancel" onPress={goBack} style={styles.cancel} />
-      <Button
-        label={label}
-        busy={saving}
-        destructive={destructive}
-        onPress={onSubmit}
-        style={styles.submit}
-      />
-    </View>
+    <ButtonPair secondary={{ label: 'Cancel', onPress: goBack }}>
+      <Button label={label} busy={saving} destructive={destructive} onPress={onSubmit} />
+    </ButtonPair>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
-  cancel: { flexGrow: 1 },
-  submit: { flexGrow: 6, maxWidth: '100%' },
-});

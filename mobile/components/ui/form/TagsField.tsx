@@ -5,7 +5,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/lib/theme/tokens';
 import { Chip, ChipRow } from '../Chip';
-import { Input } from '../Input';
+import { Input, type InputProps } from '../Input';
 import { FieldFrame } from './FieldFrame';
 import type { Bound } from './useZodForm';
 
@@ -14,12 +14,21 @@ interface RowProps {
   known: readonly { name: string }[];
   value: TypedTags;
   onChange: (value: TypedTags) => void;
+  onFocus?: () => void;
+  inputRef?: InputProps['ref'];
   error?: string;
 }
 
 const MAX_SUGGESTIONS = 8;
 
-export function TagsRow({ known, value: { names, draft }, onChange, error }: RowProps): ReactNode {
+export function TagsRow({
+  known,
+  value: { names, draft },
+  onChange,
+  onFocus,
+  inputRef,
+  error,
+}: RowProps): ReactNode {
   const typed = foldText(draft.replace(/^\s*#/, '').trim());
   const suggestions = known
     .map(({ name }) => name)
@@ -43,11 +52,13 @@ export function TagsRow({ known, value: { names, draft }, onChange, error }: Row
           />
         ))}
         <Input
+          ref={inputRef}
           aria-label="Tags"
           placeholder="Add a tag"
           value={draft}
           onChangeText={(text) => (text.includes(',') ? commit(text) : onChange({ names, draft: text }))}
           onSubmitEditing={() => commit(draft)}
+          onFocus={onFocus}
           blurOnSubmit={draft === ''}
           autoCapitalize="none"
           autoComplete="off"
@@ -76,11 +87,17 @@ export function TagsRow({ known, value: { names, draft }, onChange, error }: Row
 export function TagsField<Typed extends FieldValues, Parsed>({
   control,
   name,
-  known,
-}: Bound<Typed, Parsed> & Pick<RowProps, 'known'>): ReactNode {
+  ...row
+}: Bound<Typed, Parsed> & Pick<RowProps, 'known' | 'onFocus'>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
-    <TagsRow known={known} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+    <TagsRow
+      inputRef={field.ref}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...row}
+    />
   );
 }
 

@@ -16,3 +16,7 @@ export function categoryOptions(
 ): Option<string>[] {
   return categories.map(({ id, name, icon, color }) => ({ value: id, label: name, icon, iconColor: color }));
 }
+
+export function namedOptions(rows: readonly { id: string; name: string }[]): Option<string>[] {
+  return rows.map(({ id, name }) => ({ value: id, label: name }));
+}

@@ -1,0 +1,1 @@
+export { UnsyncedScreen as default } from '@/components/sync/UnsyncedScreen';

@@ -1,0 +1,81 @@
+import type { Ledger, Transaction } from '@cashflow/core/model/rows';
+import { memo, useCallback, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GroupSlice } from '@/components/ui/Group';
+import { showError } from '@/components/ui/toast';
+import { useDeleteEntries } from '@/hooks/useDeleteEntries';
+import type { EntrySelection } from '@/hooks/useEntrySelection';
+import { useReadOnlyReason } from '@/hooks/useLedgers';
+import type { DayItem } from '@/lib/entries/dayItems';
+import { SPACE } from '@/lib/theme/tokens';
+import { DayHeading } from './DayHeading';
+import { EntryRow } from './EntryRow';
+import { SwipeToDelete } from './SwipeToDelete';
+
+/** One line of a list grouped by day: a heading, or a row that can be swiped away or selected. */
+export function DayItemView({
+  item,
+  ledger,
+  selection,
+}: {
+  item: DayItem;
+  ledger: Ledger;
+  selection?: EntrySelection;
+}): ReactNode {
+  if (item.kind === 'day') return <DayHeading ledger={ledger} date={item.date} netMinor={item.netMinor} />;
+  const { entry, first, last } = item;
+  return (
+    <ListedEntry
+      entry={entry}
+      first={first}
+      last={last}
+      ledger={ledger}
+      selected={selection?.ids?.has(entry.id)}
+      onToggle={selection?.toggle}
+    />
+  );
+}
+
+interface EntryProps {
+  entry: Transaction;
+  ledger: Ledger;
+  first: boolean;
+  last: boolean;
+  selected?: boolean;
+  onToggle?: (id: string) => void;
+}
+
+const ListedEntry = memo(function ListedEntry({
+  entry,
+  ledger,
+  first,
+  last,
+  selected,
+  onToggle,
+}: EntryProps) {
+  const writable = useReadOnlyReason(ledger) === null;
+  const deleteEntries = useDeleteEntries(ledger.id);
+  const remove = useCallback(
+    () => void deleteEntries([entry.id]).catch(showError),
+    [deleteEntries, entry.id],
+  );
+  const toggle = writable && onToggle ? () => onToggle(entry.id) : undefined;
+  const selecting = selected !== undefined;
+  return (
+    <View style={last && styles.lastOfDay}>
+      <GroupSlice first={first} last={last}>
+        <SwipeToDelete enabled={writable && !selecting} onDelete={remove}>
+          <EntryRow
+            entry={entry}
+            ledger={ledger}
+            selected={selected}
+            onPress={selecting ? toggle : undefined}
+            onLongPress={toggle}
+          />
+        </SwipeToDelete>
+      </GroupSlice>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ lastOfDay: { paddingBottom: SPACE.between } });

@@ -1,0 +1,98 @@
+import { signedAmount } from '@cashflow/core/entries/totals';
+import type { Ledger, Transaction } from '@cashflow/core/model/rows';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useDeviceState } from '@/hooks/useDevice';
+import { useBook } from '@/hooks/useLedgers';
+import { useMerchantName } from '@/hooks/useMerchants';
+import { moneyLabel } from '@/lib/locale/money';
+import { SPACE } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
+import { themedStyles } from '@/lib/theme/useColors';
+import { EntryAvatar } from './EntryAvatar';
+import { entryWords, stateLabel } from './entryWords';
+
+interface Props {
+  entry: Transaction;
+  ledger: Ledger;
+  /** Opens the entry unless given. */
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** Makes the row a checkbox. */
+  selected?: boolean;
+  /** For a list whose rows all share one state, such as the review tray. */
+  hideState?: boolean;
+}
+
+export function EntryRow({ entry, ledger, onPress, onLongPress, selected, hideState }: Props): ReactNode {
+  const styles = useStyles();
+  const book = useBook(ledger.id);
+  const unsynced = useDeviceState(({ unsyncedEntryIds }) => unsyncedEntryIds.has(entry.id));
+  const merchantName = useMerchantName(entry);
+  const { title, detail } = entryWords({ ...entry, merchantName }, book);
+  const state = hideState ? null : stateLabel(entry);
+  const amount = moneyLabel(signedAmount(entry), ledger.currency, { signed: true });
+  const stacked = hasLargeText();
+  const figure = (
+    <Text
+      variant="strong"
+      weight="bold"
+      tabular
+      tone={state ? 'muted' : entry.type === 'income' ? 'income' : 'text'}
+    >
+      {amount}
+    </Text>
+  );
+
+  return (
+    <Touchable
+      feedback="shade"
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={[title, amount, detail, state, unsynced && 'Not synced'].filter(Boolean).join(', ')}
+      onPress={onPress ?? (() => router.navigate(`/entry/${entry.id}`))}
+      onLongPress={onLongPress}
+      style={[styles.row, selected && styles.selected]}
+    >
+      {selected !== undefined && (
+        <Icon name={selected ? 'check-circle' : 'circle-outline'} tone={selected ? 'accent' : 'muted'} />
+      )}
+      <EntryAvatar entry={entry} />
+      <View style={styles.body}>
+        <Text variant="strong">{title}</Text>
+        {detail ? (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+        {stacked && figure}
+        {state || unsynced ? (
+          <View style={styles.badges}>
+            {state ? <Badge label={state} tone={state === 'Pending' ? 'warning' : 'muted'} /> : null}
+            {unsynced && <Badge label="Not synced" icon="cloud-off-outline" />}
+          </View>
+        ) : null}
+      </View>
+      {!stacked && figure}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.between,
+    paddingHorizontal: SPACE.rowX,
+    paddingVertical: SPACE.rowY,
+    userSelect: 'none',
+  },
+  selected: { backgroundColor: colors.pressed },
+  body: { flex: 1, gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 2 },
+}));

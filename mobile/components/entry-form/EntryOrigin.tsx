@@ -1,0 +1,30 @@
+import { statusOf } from '@cashflow/core/entries/status';
+import type { Ledger, Transaction } from '@cashflow/core/model/rows';
+
+import type { ReactNode } from 'react';
+import { SetAsideNotice } from '@/components/review/SetAsideNotice';
+import { Banner } from '@/components/ui/Banner';
+import { FieldFrame } from '@/components/ui/form/FieldFrame';
+import { Group } from '@/components/ui/Group';
+import { Text } from '@/components/ui/Text';
+
+/** What the user did not type: why an entry does not count, and what the bank said. */
+export function EntryOrigin({ entry, ledger }: { entry: Transaction; ledger: Ledger }): ReactNode {
+  const status = statusOf(entry);
+  return (
+    <>
+      {status === 'pending' && (
+        <Banner icon="clock-outline" message="Pending. It counts once the bank posts it." />
+      )}
+      {status === 'needs_review' && <Banner message="Waiting for review. It counts once it is accepted." />}
+      <SetAsideNotice ledger={ledger} entry={entry} />
+      {entry.bankText ? (
+        <Group>
+          <FieldFrame label="The bank’s text">
+            <Text selectable>{entry.bankText}</Text>
+          </FieldFrame>
+        </Group>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { dateInZone } from '@cashflow/core/calendar/zones';
+import type { Ledger } from '@cashflow/core/model/rows';
+import { sameName } from '@cashflow/core/text/fold';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Screen } from '@/components/ui/Screen';
+import { Empty } from '@/components/ui/States';
+import { showToast } from '@/components/ui/toast';
+import { useDevice } from '@/hooks/useDevice';
+import { useCurrentLedger, useLedgers, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useToday } from '@/hooks/useToday';
+import { blankDraft, entryChanges, entrySchema, type EntryValues } from '@/lib/entries/entryDraft';
+import { amountRule } from '@/lib/locale/money';
+import { goBack } from '@/lib/navigation/goBack';
+import { EntryForm } from './EntryForm';
+
+const TITLE = 'Add transaction';
+
+export function NewEntryScreen(): ReactNode {
+  const ledger = useCurrentLedger();
+  // A form that is being filled in stays, even if the ledger turns read-only meanwhile.
+  const [readOnly] = useState(useReadOnlyReason(ledger));
+  if (!readOnly) return <NewEntryForm current={ledger} />;
+  return (
+    <Screen title={TITLE}>
+      <Empty
+        icon="lock-outline"
+        title="Read-only"
+        message={`You cannot add to ${ledger.name} at present.`}
+        action={{ label: 'Go back', onPress: goBack }}
+      />
+    </Screen>
+  );
+}
+
+function NewEntryForm({ current }: { current: Ledger }): ReactNode {
+  const device = useDevice();
+  const [id] = useState(randomUUID);
+  const [chosen, setChosen] = useState(current);
+  const ledger = useLedgers().find((other) => other.id === chosen.id) ?? chosen;
+  const today = useToday(ledger);
+  const form = useZodForm(entrySchema(amountRule(ledger.currency)), blankDraft(today));
+
+  function changeLedger(next: Ledger): void {
+    if (next.id === ledger.id) return;
+    const { categoryId, type, date } = form.getValues();
+    const name = device.scope(ledger.id).book.categoriesById.get(categoryId ?? '')?.name ?? '';
+    const twin = device
+      .scope(next.id)
+      .book.rows.category.find(
+        (category) => category.kind === type && !category.archived && sameName(category.name, name),
+      );
+    form.setValue('categoryId', twin?.id ?? null);
+    form.setValue('accountId', null);
+    if (date === today) form.setValue('date', dateInZone(new Date(), next.timeZone));
+    setChosen(next);
+  }
+
+  async function save(values: EntryValues): Promise<void> {
+    await device.write(entryChanges(values, { ...device.scope(ledger.id), id, newId: randomUUID }));
+    if (ledger.id !== current.id)
+      showToast(`Saved to ${ledger.name}`, {
+        label: 'Switch',
+        onPress: () => device.chooseLedger(ledger.id),
+      });
+  }
+
+  return (
+    <EntryForm title={TITLE} form={form} ledger={ledger} onChangeLedger={changeLedger} onSubmit={save} />
+  );
+}

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ReconnectBanner } from '@/components/banks/ReconnectBanner';
+import { ADD_ENTRY } from '@/components/entries/NoEntriesYet';
+import { LedgerCarousel } from '@/components/ledgers/LedgerCarousel';
+import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
+import { ReviewBadge } from '@/components/review/ReviewBadge';
+import { SyncBanners } from '@/components/sync/SyncBanners';
+import { Screen } from '@/components/ui/Screen';
+import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useToday } from '@/hooks/useToday';
+import { dateLabel } from '@/lib/locale/dates';
+import { MonthFigures } from './MonthFigures';
+import { RecentEntries } from './RecentEntries';
+
+const SEARCH = {
+  icon: 'magnify',
+  label: 'Search transactions',
+  onPress: () => router.navigate('/transactions'),
+};
+const SETTINGS = { icon: 'cog-outline', label: 'Settings', onPress: () => router.navigate('/settings') };
+
+export function HomeScreen(): ReactNode {
+  const ledger = useCurrentLedger();
+  const writable = useReadOnlyReason(ledger) === null;
+  const today = useToday(ledger);
+  return (
+    <Screen
+      title={dateLabel(today, 'monthYear')}
+      leading={SEARCH}
+      actions={[SETTINGS]}
+      add={writable && ADD_ENTRY}
+    >
+      <LedgerCarousel />
+      <MonthFigures ledger={ledger} />
+      <SyncBanners ledgerId={ledger.id} />
+      <ReadOnlyNotice />
+      <ReconnectBanner />
+      <ReviewBadge />
+      <RecentEntries ledger={ledger} />
+    </Screen>
+  );
+}

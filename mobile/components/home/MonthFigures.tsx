@@ -1,0 +1,68 @@
+import { monthOf } from '@cashflow/core/calendar/dates';
+import type { Ledger } from '@cashflow/core/model/rows';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Money } from '@/components/ui/Money';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useMatchingSum } from '@/hooks/useMatchingSum';
+import { useToday } from '@/hooks/useToday';
+import { transactionsHref } from '@/lib/entries/filterParams';
+import { moneyLabel } from '@/lib/locale/money';
+import { SPACE } from '@/lib/theme/tokens';
+
+const FIGURES = [
+  { label: 'Income', field: 'incomeMinor', type: 'income' },
+  { label: 'Expense', field: 'expenseMinor', type: 'expense' },
+  { label: 'Net', field: 'netMinor', type: undefined },
+] as const;
+
+/** This month's income, expense and net. Each opens the entries behind it. */
+export function MonthFigures({ ledger }: { ledger: Ledger }): ReactNode {
+  const { start, end } = monthOf(useToday(ledger));
+  const month = { from: start, to: end, status: 'posted' } as const;
+  const sum = useMatchingSum(ledger.id, month);
+  return (
+    <Card flush wash={ledger.color} style={styles.card}>
+      {FIGURES.map(({ label, field, type }) => (
+        <Touchable
+          key={label}
+          feedback="shade"
+          aria-label={`${label} this month, ${sum ? moneyLabel(sum[field], ledger.currency) : 'loading'}`}
+          onPress={() => router.navigate(transactionsHref({ ...month, type }))}
+          style={styles.figure}
+        >
+          <Text variant="label" tone="muted">
+            {label}
+          </Text>
+          {sum ? (
+            <Money
+              amountMinor={sum[field]}
+              currency={ledger.currency}
+              signed={!type}
+              tone={sum[field] === 0 ? 'text' : type}
+            />
+          ) : (
+            <Skeleton height={20} width={64} />
+          )}
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap' },
+  figure: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: SPACE.card,
+    paddingHorizontal: 4,
+  },
+});

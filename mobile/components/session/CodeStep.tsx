@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import * as z from 'zod';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/form/TextField';
+import { useSubmit } from '@/components/ui/form/useSubmit';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Group } from '@/components/ui/Group';
+import { showError, showToast } from '@/components/ui/toast';
+import { useServerConfig } from '@/hooks/useServerQuery';
+import { ApiError } from '@/lib/api/client';
+import { requestCode, signInWithCode } from '@/lib/session/signIn';
+import { WelcomeFrame } from './WelcomeFrame';
+
+const schema = z.object({
+  code: z
+    .string()
+    .transform((text) => text.normalize('NFKC').replace(/[\s-]/g, ''))
+    .pipe(z.string().regex(/^\d{6}$/, 'Enter the six digits of the code')),
+});
+
+export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }): ReactNode {
+  const inTerminal = useServerConfig().data?.mailInTerminal;
+  const form = useZodForm(schema, { code: '' });
+  const { busy, submit } = useSubmit(form, async ({ code }) => {
+    try {
+      await signInWithCode(email, code);
+    } catch (error) {
+      if (!(error instanceof ApiError) || ![400, 401].includes(error.status)) throw error;
+      form.setError('code', { message: 'Code invalid or expired' }, { shouldFocus: true });
+    }
+  });
+
+  function sendAgain(): void {
+    form.reset();
+    requestCode(email).then(
+      () => showToast('A new code is on its way'),
+      (error) => showError(error, sendAgain),
+    );
+  }
+
+  return (
+    <WelcomeFrame title="Enter your code" message={`We made a six-digit code for ${email}.`}>
+      {inTerminal && (
+        <Banner
+          icon="console"
+          message="This server sends no mail. Look for the code in the terminal where it runs."
+        />
+      )}
+      <Group>
+        <TextField
+          control={form.control}
+          name="code"
+          label="Code"
+          hint={inTerminal === false ? 'Look in your inbox, and in the spam folder.' : undefined}
+          autoFocus
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
+      </Group>
+      <Button label="Sign in" busy={busy} onPress={submit} />
+      <Button compact kind="text" label="Send a new code" onPress={sendAgain} />
+      <Button compact kind="text" label="Use another email" onPress={onChangeEmail} />
+    </WelcomeFrame>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ServerConfig } from '@cashflow/core/api/replies';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/form/TextField';
+import { useSubmit } from '@/components/ui/form/useSubmit';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Group } from '@/components/ui/Group';
+import { serverAddressField } from '@/lib/session/serverAddress';
+import { chooseServer, publicApi } from '@/lib/session/signIn';
+import { useSession } from '@/lib/session/store';
+import { WelcomeFrame } from './WelcomeFrame';
+
+const schema = z.object({ address: serverAddressField });
+
+export function ServerStep({ onDone }: { onDone: () => void }): ReactNode {
+  const serverUrl = useSession((session) => session.serverUrl);
+  const form = useZodForm(schema, { address: serverUrl ?? '' });
+  const { busy, submit } = useSubmit(form, async ({ address }) => {
+    const config = await publicApi(address)
+      .get<ServerConfig>('/config')
+      .catch(() => null);
+    if (!config?.version)
+      return form.setError('address', { message: `No Cashflow server answered at ${address}` });
+    await chooseServer(address);
+    onDone();
+  });
+
+  return (
+    <WelcomeFrame title="Your server" message="Cashflow keeps your ledgers on a server that you choose.">
+      <Group>
+        <TextField
+          control={form.control}
+          name="address"
+          label="Server address"
+          placeholder="money.example.com"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
+      </Group>
+      <Button label="Connect" busy={busy} onPress={submit} />
+      {serverUrl ? <Button kind="text" label="Cancel" onPress={onDone} /> : null}
+    </WelcomeFrame>
+  );
+}

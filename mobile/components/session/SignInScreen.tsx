@@ -1,0 +1,20 @@
+import { useState, type ReactNode } from 'react';
+import { useSession } from '@/lib/session/store';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { ServerStep } from './ServerStep';
+
+export function SignInScreen({ knownEmail = '' }: { knownEmail?: string }): ReactNode {
+  const hasServer = useSession((session) => session.serverUrl !== null);
+  const [step, setStep] = useState<'server' | 'email' | 'code'>(hasServer ? 'email' : 'server');
+  const [email, setEmail] = useState(knownEmail);
+  const askForEmail = (): void => setStep('email');
+  const askForCode = (sentTo: string): void => {
+    setEmail(sentTo);
+    setStep('code');
+  };
+
+  if (step === 'server') return <ServerStep onDone={askForEmail} />;
+  if (step === 'code') return <CodeStep email={email} onChangeEmail={askForEmail} />;
+  return <EmailStep email={email} onSent={askForCode} onChangeServer={() => setStep('server')} />;
+}

@@ -1,0 +1,80 @@
+import { countOf } from '@cashflow/core/text/plural';
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Group } from '@/components/ui/Group';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Segmented } from '@/components/ui/Segmented';
+import { useDeviceState } from '@/hooks/useDevice';
+import { useCurrentLedger, useUser } from '@/hooks/useLedgers';
+import { useSignOut } from '@/hooks/useSignOut';
+import { setAppearance, useAppearance } from '@/lib/theme/appearance';
+
+const APPEARANCES = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+const open = (path: string) => (): void => router.navigate(path);
+
+export function SettingsScreen(): ReactNode {
+  const user = useUser();
+  const ledger = useCurrentLedger();
+  const signOut = useSignOut();
+  const { appearance } = useAppearance();
+  const unsynced = useDeviceState(({ queue }) => queue.length);
+  return (
+    <Screen title="Settings">
+      <Group>
+        <Row
+          leading={<IconCircle icon="account" />}
+          title={user.displayName}
+          subtitle={user.email ?? undefined}
+        />
+        <Row
+          icon="star-four-points-outline"
+          title="Plan"
+          value={user.isPro ? 'Pro' : 'Free'}
+          onPress={open('/paywall')}
+        />
+        <Row icon="book-multiple-outline" title="All ledgers" onPress={open('/ledgers')} />
+        <Row
+          icon="cloud-sync-outline"
+          title="Sync"
+          value={unsynced > 0 ? `${countOf(unsynced, 'change')} unsynced` : 'Nothing to send'}
+          onPress={open('/unsynced')}
+        />
+      </Group>
+
+      <SectionHeading title={ledger.name} />
+      <Group>
+        <Row
+          icon="tune-variant"
+          title="Ledger settings"
+          subtitle="Categories, tags, history and members"
+          onPress={open('/ledger/settings')}
+        />
+        <Row icon="autorenew" title="Recurring" onPress={open('/recurring')} />
+        <Row icon="bank-outline" title="Bank connections" onPress={open('/bank')} />
+        <Row icon="scale-balance" title="Accounts & net worth" onPress={open('/accounts')} />
+        <Row icon="file-upload-outline" title="Import a statement" onPress={open('/import')} />
+      </Group>
+
+      <SectionHeading title="Appearance" />
+      <Segmented label="Appearance" options={APPEARANCES} value={appearance} onChange={setAppearance} />
+
+      <SectionHeading title="App" />
+      <Group>
+        <Row icon="copyright" title="Credits" onPress={open('/credits')} />
+        <Row icon="information-outline" title="Version" value={Constants.expoConfig?.version} />
+      </Group>
+      <Group>
+        <Row destructive icon="logout" title="Sign out" onPress={signOut} />
+      </Group>
+    </Screen>
+  );
+}
