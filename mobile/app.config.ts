@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
 
 const ACCENT = '#2D3748';
+const NOTIFEE_MAVEN = '../../../node_modules/@notifee/react-native/android/libs';
 
 const config: ExpoConfig = {
   name: 'Cashflow',
@@ -21,6 +22,9 @@ const config: ExpoConfig = {
   experiments: { baseUrl: process.env.EXPO_BASE_URL },
   plugins: [
     ['expo-router', { sitemap: false }],
+    'expo-background-task',
+    // Gradle does not find the library that notifee ships in its own package. The path is from android/app.
+    ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN] } }],
     'expo-font',
     'expo-localization',
     'expo-secure-store',

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { AlertDelivery } from '@/components/budgets/AlertDelivery';
 import { AppFrame } from '@/components/navigation/AppFrame';
 import { GuardedStack } from '@/components/navigation/GuardedStack';
 import { startSession } from '@/lib/session/lifecycle';
@@ -14,6 +15,7 @@ export default function RootLayout(): ReactNode {
       <AppTheme>
         <AppFrame>
           <GuardedStack />
+          <AlertDelivery />
         </AppFrame>
       </AppTheme>
     </QueryClientProvider>

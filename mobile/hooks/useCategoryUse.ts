@@ -1,5 +1,5 @@
-import { budgetTimelines } from '@cashflow/core/budgets/timeline';
 import type { Category } from '@cashflow/core/model/rows';
+import { budgetsOf } from '@/lib/db/budgetHistory';
 import { entriesInCategory } from '@/lib/db/ledgerQueries';
 import { useLedgerQuery, type LedgerResult } from './useLedgerQuery';
 
@@ -13,12 +13,8 @@ export interface CategoryUse {
 /** Everything that deleting the category would touch. */
 export function useCategoryUse({ id, ledgerId }: Category): LedgerResult<CategoryUse> {
   return useLedgerQuery(ledgerId, ['categoryUse', id], async (scope) => {
-    const { rows, categoriesById } = scope.book;
-    const budgets = budgetTimelines({
-      budgets: rows.budget,
-      revisions: rows.budgetRevision,
-      categories: categoriesById.values(),
-    });
+    const { rows } = scope.book;
+    const budgets = budgetsOf(scope.book);
     return {
       entries: await entriesInCategory(scope, id),
       rules: rows.rule.filter(({ categoryId }) => categoryId === id).length,

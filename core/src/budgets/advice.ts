@@ -1,6 +1,9 @@
-import type { CalendarDate, DateRange } from '../calendar/dates';
-import { cycleRangesBefore, type Cycle } from './cycles';
+import { dayOfMonth, plusMonths, type CalendarDate, type DateRange } from '../calendar/dates';
+import { bucketAround } from '../trends/buckets';
+import { cycleRangeAt, cycleRangesBefore, type Cycle, type PeriodKind } from './cycles';
 import { isBlank } from './history';
+import { standingTerms } from './periods';
+import type { BudgetTimeline } from './timeline';
 
 const RECENT_PERIODS = 6;
 
@@ -27,4 +30,22 @@ export function limitAdvice(spending: readonly number[], limitMinor: number | nu
     averageMinor: Math.round(totalMinor / spending.length),
     held: limitMinor === null ? null : spending.filter((spentMinor) => spentMinor <= limitMinor).length,
   };
+}
+
+/** A start that lines up with the ledger's other budgets, such as on payday, or else with the calendar. */
+export function suggestedAnchor(
+  period: PeriodKind,
+  others: readonly BudgetTimeline[],
+  today: CalendarDate,
+  weekStartsOn: number,
+): CalendarDate {
+  if (period === 'custom') return today;
+  const model = others
+    .map((budget) => standingTerms(budget, today))
+    .find((terms) => terms.active && terms.period === period);
+  if (!model) return bucketAround(period === 'weekly' ? 'week' : 'month', today, weekStartsOn).start;
+  const { start } = cycleRangeAt(model, today);
+  const payday = dayOfMonth(model.anchorDate);
+  // A start that a short month has clamped would lose the 31st for good.
+  return period === 'monthly' && dayOfMonth(start) !== payday ? plusMonths(start, -1, payday) : start;
 }

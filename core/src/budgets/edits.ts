@@ -134,9 +134,9 @@ function revise(budget: BudgetTimeline, edit: BudgetEdit, { today, now }: EditCl
     anchorDate: edit.anchorDate ?? standing.anchorDate,
     customDays: edit.customDays ?? standing.customDays,
   });
-  // An undated edit often repeats the whole budget; only what differs is meant.
+  // An edit with no date or scope often repeats the whole budget; only what differs is meant.
   const meant = <K extends keyof BudgetTerms>(term: K): BudgetEdit[K] | undefined =>
-    effectiveFrom === undefined && edit[term] === standing[term] ? undefined : edit[term];
+    !effectiveFrom && !edit.scope && edit[term] === standing[term] ? undefined : edit[term];
 
   let from = period.start;
   let active = meant('active');

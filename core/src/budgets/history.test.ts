@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { limitAdvice, recentRanges } from './advice';
-import { keptRecord, percentUsed } from './history';
+import { limitAdvice, recentRanges, suggestedAnchor } from './advice';
+import { percentUsed, recentRecord } from './history';
 import { budgetGroups, budgetState, combinedUsage, fullestFirst, progressOn } from './overview';
 import { paceOf } from './pace';
 import { BudgetBook, CAFE, FOOD } from './testing/budgetBook';
@@ -35,10 +35,9 @@ describe('rollover', () => {
 
 it('counts kept periods among those that finished since the first entry', async () => {
   const book = new BudgetBook().add().spend('2025-02-10', 100).spend('2025-04-10', 101);
-  expect(keptRecord(await book.history('2025-05-05'), '2025-05-05', '2025-02-10')).toEqual({
-    kept: 2,
-    finished: 3,
-  });
+  const { periods, ...record } = recentRecord(await book.history('2025-05-05'), '2025-05-05', '2025-02-10');
+  expect(periods.map(({ spentMinor }) => spentMinor)).toEqual([100, 0, 101]);
+  expect(record).toEqual({ kept: 2, leftMinor: 99 });
 });
 
 it('spreads what is left over the remaining days, today included', () => {
@@ -114,4 +113,12 @@ it('groups budgets by the dates of their current period, led by the longest hist
     ['2025-02-28', '2025-01-01', '2025-02-01'],
     ['2025-02-11', '2025-01-01'],
   ]);
+});
+
+it('suggests a start that lines up with the other budgets', () => {
+  const { budgets } = new BudgetBook().add({ anchorDate: '2024-10-31' });
+  expect(suggestedAnchor('monthly', [], '2025-03-05', 1)).toBe('2025-03-01');
+  expect(suggestedAnchor('weekly', budgets, '2025-03-05', 1)).toBe('2025-03-03');
+  expect(suggestedAnchor('monthly', budgets, '2025-04-05', 1)).toBe('2025-03-31');
+  expect(suggestedAnchor('monthly', budgets, '2025-03-05', 1)).toBe('2025-01-31');
 });

@@ -63,14 +63,31 @@ export function isBlank({ end }: DateRange, firstEntryDate: CalendarDate | null)
   return firstEntryDate === null || end < firstEntryDate;
 }
 
-/** "Kept 9 of 12": the finished periods that stayed within what was available. */
-export function keptRecord(
-  periods: readonly PeriodFigures[],
+export interface BudgetRecord {
+  /** The last finished periods, oldest first. */
+  periods: PeriodFigures[];
+  /** How many of them stayed within what was available. */
+  kept: number;
+  /** Their limits less their spending. */
+  leftMinor: number;
+}
+
+const RECORD_PERIODS = 12;
+
+/** "Kept 9 of 12". */
+export function recentRecord(
+  history: readonly PeriodFigures[],
   today: CalendarDate,
   firstEntryDate: CalendarDate | null,
-): { kept: number; finished: number } {
-  const finished = periods.filter((period) => period.end < today && !isBlank(period, firstEntryDate));
-  return { kept: finished.filter(({ leftMinor }) => leftMinor >= 0).length, finished: finished.length };
+): BudgetRecord {
+  const periods = history
+    .filter((period) => period.end < today && !isBlank(period, firstEntryDate))
+    .slice(-RECORD_PERIODS);
+  return {
+    periods,
+    kept: periods.filter(({ leftMinor }) => leftMinor >= 0).length,
+    leftMinor: periods.reduce((sum, { limitMinor, spentMinor }) => sum + limitMinor - spentMinor, 0),
+  };
 }
 
 // A carried amount depends on every period since rollover was turned on, however short the range.

@@ -67,12 +67,14 @@ export function budgetGroups(budgets: readonly BudgetTimeline[], today: Calendar
     .sort((a, b) => b.budgets.length - a.budgets.length);
 }
 
-/** The budget that speaks for a category: a running one if there is one, else its oldest. */
+/** The budget that speaks for a category: the one asked for, else a running one, else its oldest. */
 export function budgetOfCategory(
   budgets: readonly BudgetTimeline[],
   categoryId: string,
   today: CalendarDate,
+  askedId?: string,
 ): BudgetTimeline | null {
   const own = budgets.filter((budget) => budget.categoryId === categoryId && !budget.retired);
-  return own.find((budget) => budgetState(budget, today) === 'running') ?? own[0] ?? null;
+  const running = own.find((budget) => budgetState(budget, today) === 'running');
+  return own.find(({ id }) => id === askedId) ?? running ?? own[0] ?? null;
 }

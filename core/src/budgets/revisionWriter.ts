@@ -39,6 +39,7 @@ export class RevisionWriter {
 
   setException(period: DateRange, limitMinor: number): void {
     this.clearException(period);
+    if (limitMinor === valueOn(this.budget.limits, period.end, null)) return;
     this.write('exceptions', period.start, { limitMinor });
   }
 

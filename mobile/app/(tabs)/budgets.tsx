@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function BudgetsTab(): ReactNode {
-  return <Screen title="Budgets" />;
-}
+export { BudgetsScreen as default } from '@/components/budgets/BudgetsScreen';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ReconnectBanner } from '@/components/banks/ReconnectBanner';
+import { HomeBudgetCard } from '@/components/budgets/HomeBudgetCard';
 import { ADD_ENTRY } from '@/components/entries/NoEntriesYet';
 import { LedgerCarousel } from '@/components/ledgers/LedgerCarousel';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactNode {
       <ReadOnlyNotice />
       <ReconnectBanner />
       <ReviewBadge />
+      <HomeBudgetCard />
       <RecentEntries ledger={ledger} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { countOf } from '@cashflow/core/text/plural';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { NotificationsRow } from '@/components/budgets/NotificationsRow';
 import { Group } from '@/components/ui/Group';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
@@ -69,6 +70,7 @@ export function SettingsScreen(): ReactNode {
 
       <SectionHeading title="App" />
       <Group>
+        <NotificationsRow />
         <Row icon="copyright" title="Credits" onPress={open('/credits')} />
         <Row icon="information-outline" title="Version" value={Constants.expoConfig?.version} />
       </Group>

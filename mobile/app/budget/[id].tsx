@@ -1,0 +1,1 @@
+export { EditBudgetScreen as default } from '@/components/budgets/EditBudgetScreen';

@@ -1,0 +1,1 @@
+export { NewBudgetScreen as default } from '@/components/budgets/NewBudgetScreen';

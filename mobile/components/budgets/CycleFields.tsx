@@ -1,0 +1,88 @@
+import { suggestedAnchor } from '@cashflow/core/budgets/advice';
+import { cycleRangeAt, sameCycle, type Cycle, type PeriodKind } from '@cashflow/core/budgets/cycles';
+import { cycleChangeDate } from '@cashflow/core/budgets/edits';
+import { hasFinishedPeriod, periodToEdit, standingTerms } from '@cashflow/core/budgets/periods';
+import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
+import { laterOf, plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';
+import { useRef, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { DateRow } from '@/components/ui/form/DateField';
+import { PickerRow } from '@/components/ui/form/PickerField';
+import { TextField } from '@/components/ui/form/TextField';
+import { Group } from '@/components/ui/Group';
+import { useBudgets } from '@/hooks/useBudgets';
+import { useCurrentLedger } from '@/hooks/useLedgers';
+import { useToday } from '@/hooks/useToday';
+import { dateLabel, rangeLabel } from '@/lib/locale/dates';
+import { FIRST_WEEKDAY } from '@/lib/locale/week';
+import { typedCycle, type BudgetControl } from './formRules';
+
+const PERIODS = [
+  { value: 'monthly', label: 'Monthly' },
+  { value: 'weekly', label: 'Weekly' },
+  { value: 'custom', label: 'Custom' },
+] as const;
+
+/** What saving this cycle would do, in dates. */
+function explain(cycle: Cycle, budget: BudgetTimeline | undefined, today: CalendarDate): string {
+  if (budget && sameCycle(cycle, standingTerms(budget, today)) && budget.start <= today) {
+    return `This period: ${rangeLabel(periodToEdit(budget, today), today)}`;
+  }
+  if (!budget || !hasFinishedPeriod(budget, today)) {
+    const range = rangeLabel(cycleRangeAt(cycle, laterOf(today, cycle.anchorDate)), today);
+    return `${cycle.anchorDate > today ? 'First' : 'This'} period: ${range}`;
+  }
+  const start = cycleChangeDate(budget, cycle, today);
+  const first = rangeLabel({ start, end: cycleRangeAt(cycle, start).end }, today);
+  const handover =
+    start > periodToEdit(budget, today).start
+      ? `The old cycle and limit run until ${dateLabel(plusDays(start, -1), 'day')}. `
+      : '';
+  return `${handover}The new cycle begins with ${first}. Finished periods stay as they were.`;
+}
+
+export function CycleFields({
+  control,
+  budget,
+}: {
+  control: BudgetControl;
+  budget?: BudgetTimeline;
+}): ReactNode {
+  const today = useToday(useCurrentLedger());
+  const budgets = useBudgets();
+  const { field: period } = useController({ control, name: 'period' });
+  const { field: anchor, fieldState } = useController({ control, name: 'anchorDate' });
+  const days = useWatch({ control, name: 'days' });
+  const anchorChosen = useRef(false);
+  const cycle = typedCycle({ period: period.value, days, anchorDate: anchor.value });
+
+  function choosePeriod(kind: PeriodKind): void {
+    period.onChange(kind);
+    if (anchorChosen.current) return;
+    const saved = budget && standingTerms(budget, today);
+    anchor.onChange(
+      saved?.period === kind ? saved.anchorDate : suggestedAnchor(kind, budgets, today, FIRST_WEEKDAY),
+    );
+  }
+
+  function chooseAnchor(date: CalendarDate): void {
+    anchorChosen.current = true;
+    anchor.onChange(date);
+  }
+
+  return (
+    <Group>
+      <PickerRow label="Period" options={PERIODS} value={period.value} onChange={choosePeriod} />
+      {period.value === 'custom' && (
+        <TextField control={control} name="days" label="Days in each period" inputMode="numeric" />
+      )}
+      <DateRow
+        label="Start date"
+        value={anchor.value}
+        onChange={chooseAnchor}
+        error={fieldState.error?.message}
+        hint={cycle ? explain(cycle, budget, today) : undefined}
+      />
+    </Group>
+  );
+}

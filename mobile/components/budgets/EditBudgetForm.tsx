@@ -1,0 +1,77 @@
+import { deleteBudgetChanges, editBudgetChanges } from '@cashflow/core/budgets/edits';
+import { budgetFields } from '@cashflow/core/budgets/fields';
+import { periodToEdit } from '@cashflow/core/budgets/periods';
+import { standingDate, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
+import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import { useState, type ReactNode } from 'react';
+import { LedgerPicker } from '@/components/ledgers/LedgerPill';
+import { askToConfirm } from '@/components/ui/confirm';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { SwitchField } from '@/components/ui/form/SwitchField';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Group } from '@/components/ui/Group';
+import { showError } from '@/components/ui/toast';
+import { useBudgetWrite } from '@/hooks/useBudgets';
+import { useCurrentLedger } from '@/hooks/useLedgers';
+import { askForPushPermission } from '@/hooks/usePushPermission';
+import { useToday } from '@/hooks/useToday';
+import { amountText } from '@/lib/locale/money';
+import { BudgetFields } from './BudgetFields';
+import { budgetFormRule, editBetween, type ParsedBudget } from './formRules';
+
+/** The limit on show is the one in force, also when it was set for this period only. */
+function valuesOf(budget: BudgetTimeline, today: CalendarDate): ParsedBudget {
+  const { limitMinor, isException } = periodToEdit(budget, standingDate(budget, today));
+  return { ...budgetFields(budget, today), limitMinor, scope: isException ? 'once' : 'onward' };
+}
+
+export function EditBudgetForm({ budget }: { budget: BudgetTimeline }): ReactNode {
+  const ledger = useCurrentLedger();
+  const today = useToday(ledger);
+  const write = useBudgetWrite();
+  const [before] = useState(() => valuesOf(budget, today));
+  const { limitMinor, customDays, alertPercent, ...asTyped } = before;
+  const form = useZodForm(budgetFormRule(ledger.currency), {
+    ...asTyped,
+    limit: amountText(limitMinor, ledger.currency),
+    days: String(customDays ?? 14),
+    alert: alertPercent?.toString() ?? '',
+  });
+
+  function save(values: ParsedBudget): Promise<void> {
+    if (values.alertPercent !== null) askForPushPermission().catch(showError);
+    return write((clock) => editBudgetChanges(budget, editBetween(before, values), clock));
+  }
+
+  async function remove(): Promise<boolean> {
+    const confirmed = await askToConfirm({
+      title: 'Delete this budget?',
+      message:
+        'Its history of limits goes too; transactions stay. To keep the history, stop the budget instead.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (confirmed) await write((clock) => deleteBudgetChanges(budget, clock));
+    return confirmed;
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title="Edit budget"
+      accessory={<LedgerPicker ledger={ledger} />}
+      onSubmit={save}
+      remove={{ label: 'Delete budget', onPress: remove }}
+    >
+      <BudgetFields control={form.control} budget={budget} />
+      <Group>
+        <SwitchField
+          control={form.control}
+          name="active"
+          label="Running"
+          hint="Turn off to stop from this period on. Finished periods stay in its history."
+        />
+      </Group>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import { budgetState } from '@cashflow/core/budgets/overview';
+import { paceOf } from '@cashflow/core/budgets/pace';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Failure } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useBudgets, useCurrentProgress } from '@/hooks/useBudgets';
+import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useToday } from '@/hooks/useToday';
+import { SPACE } from '@/lib/theme/tokens';
+import { BudgetAlerts } from './BudgetAlerts';
+import { BudgetBar } from './BudgetBar';
+import { BudgetName } from './BudgetName';
+import { openBudgetTrend, openNewBudget } from './navigation';
+import { Spread } from './Spread';
+import { balanceLabel, isOver, percentLabel } from './wording';
+
+const BARS = 3;
+const BAR_ROW_HEIGHT = 64;
+
+/** The fullest budgets, under any open alert. */
+export function HomeBudgetCard(): ReactNode {
+  const ledger = useCurrentLedger();
+  const today = useToday(ledger);
+  const { categoriesById } = useBook(ledger.id);
+  const budgets = useBudgets();
+  const editable = !useReadOnlyReason(ledger);
+  const { data, error } = useCurrentProgress();
+  const running = budgets.filter((budget) => budgetState(budget, today) === 'running').length;
+
+  if (budgets.length === 0 && editable) {
+    return (
+      <Group>
+        <Row
+          icon="target"
+          title="Set a budget"
+          subtitle="See what is left to spend"
+          onPress={openNewBudget}
+        />
+      </Group>
+    );
+  }
+  if (running === 0) return null;
+
+  const rows = data?.slice(0, BARS).map(({ budget, period }) => {
+    const category = categoriesById.get(budget.categoryId);
+    if (!category) return null;
+    const figures = [balanceLabel(period, ledger.currency, false), percentLabel(period)].filter(Boolean);
+    return (
+      <Touchable
+        key={budget.id}
+        feedback="shade"
+        aria-label={`${category.name} budget, ${figures.join(', ')}`}
+        onPress={() => openBudgetTrend(budget)}
+        style={styles.row}
+      >
+        <Spread>
+          <BudgetName category={category} />
+          <Text tabular variant="label" tone={isOver(period) ? 'expense' : 'muted'} style={styles.figures}>
+            {figures.join(' · ')}
+          </Text>
+        </Spread>
+        <BudgetBar
+          label={`${category.name} budget`}
+          usage={period}
+          pace={paceOf(period, today)}
+          alertPercent={budget.alertPercent}
+        />
+      </Touchable>
+    );
+  });
+
+  return (
+    <>
+      <SectionHeading
+        title="Budgets"
+        action={{ label: 'All budgets', onPress: () => router.navigate('/budgets') }}
+      />
+      <BudgetAlerts />
+      {error ? <Failure error={error} /> : null}
+      {rows ? (
+        <Group>{rows}</Group>
+      ) : (
+        !error && <Skeleton height={Math.min(running, BARS) * BAR_ROW_HEIGHT} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.card, paddingVertical: SPACE.rowX, gap: SPACE.tight },
+  figures: { alignSelf: 'center' },
+});

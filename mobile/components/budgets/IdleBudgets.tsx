@@ -1,0 +1,70 @@
+import { deleteBudgetChanges } from '@cashflow/core/budgets/edits';
+import { budgetState } from '@cashflow/core/budgets/overview';
+import { standingTerms } from '@cashflow/core/budgets/periods';
+import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
+import type { ReactNode } from 'react';
+import { Group } from '@/components/ui/Group';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { showError } from '@/components/ui/toast';
+import { useBudgets, useBudgetWrite } from '@/hooks/useBudgets';
+import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useToday } from '@/hooks/useToday';
+import { dateLabel } from '@/lib/locale/dates';
+import { moneyLabel } from '@/lib/locale/money';
+import { openBudgetForm, openBudgetTrend } from './navigation';
+import { cycleLabel } from './wording';
+
+/** The budgets that have not started, were stopped, or lost their category. */
+export function IdleBudgets(): ReactNode {
+  const today = useToday(useCurrentLedger());
+  const idle = useBudgets().filter((budget) => budgetState(budget, today) !== 'running');
+  if (idle.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title="Not running" />
+      <Group>
+        {idle.map((budget) => (
+          <IdleBudgetRow key={budget.id} budget={budget} />
+        ))}
+      </Group>
+    </>
+  );
+}
+
+function IdleBudgetRow({ budget }: { budget: BudgetTimeline }): ReactNode {
+  const ledger = useCurrentLedger();
+  const today = useToday(ledger);
+  const editable = !useReadOnlyReason(ledger);
+  const write = useBudgetWrite();
+  const category = useBook(ledger.id).categoriesById.get(budget.categoryId);
+  if (!category) return null;
+  const row = { title: category.name, icon: category.icon, iconColor: category.color };
+
+  if (budget.retired) {
+    const remove = (): void => void write((clock) => deleteBudgetChanges(budget, clock)).catch(showError);
+    const label = `Delete the ${category.name} budget`;
+    return (
+      <Row
+        {...row}
+        subtitle="Its category was deleted"
+        trailing={
+          editable && <IconButton icon="trash-can-outline" tone="muted" label={label} onPress={remove} />
+        }
+      />
+    );
+  }
+
+  const terms = standingTerms(budget, today);
+  const startStyle = budget.start.slice(0, 4) === today.slice(0, 4) ? 'day' : 'dayYear';
+  const state = terms.active ? `Starts ${dateLabel(budget.start, startStyle)}` : 'Stopped';
+  const hasHistory = budget.start <= today;
+  return (
+    <Row
+      {...row}
+      subtitle={`${state} · ${moneyLabel(terms.limitMinor, ledger.currency)} ${cycleLabel(terms).toLowerCase()}`}
+      onPress={() => (editable && !hasHistory ? openBudgetForm(budget) : openBudgetTrend(budget))}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { suggestedAnchor } from '@cashflow/core/budgets/advice';
+import { newBudgetChanges } from '@cashflow/core/budgets/edits';
+import { mayAddBudget } from '@cashflow/core/plans/limits';
+import { randomUUID } from 'expo-crypto';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { LedgerPicker } from '@/components/ledgers/LedgerPill';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Screen } from '@/components/ui/Screen';
+import { Empty } from '@/components/ui/States';
+import { showError } from '@/components/ui/toast';
+import { useBudgetableCategories, useBudgets, useBudgetWrite } from '@/hooks/useBudgets';
+import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { askForPushPermission } from '@/hooks/usePushPermission';
+import { useToday } from '@/hooks/useToday';
+import { FIRST_WEEKDAY } from '@/lib/locale/week';
+import { paywallHref } from '@/lib/navigation/paywall';
+import { BudgetFields } from './BudgetFields';
+import { budgetFormRule, type ParsedBudget } from './formRules';
+
+const TITLE = 'New budget';
+
+export function NewBudgetScreen(): ReactNode {
+  const ledger = useCurrentLedger();
+  const readOnly = useReadOnlyReason(ledger);
+  const categories = useBudgetableCategories();
+  const held = useBudgets().length;
+  // Judged on opening: the budget that this form saves may be the last one allowed.
+  const [atOpening] = useState({ held, free: categories.length });
+
+  if (readOnly) return <Redirect href="/budgets" />;
+  if (!mayAddBudget(ledger.ownerIsPro, atOpening.held)) return <Redirect href={paywallHref('budgets')} />;
+  if (atOpening.free + categories.length > 0) return <NewBudgetForm key={ledger.id} />;
+  return (
+    <Screen title={TITLE}>
+      <Empty
+        icon="shape-outline"
+        title="No category left to budget"
+        message="Each budget needs an expense category of its own."
+        action={{ label: 'Edit categories', onPress: () => router.push('/ledger/categories') }}
+      />
+    </Screen>
+  );
+}
+
+function NewBudgetForm(): ReactNode {
+  const { categoryId } = useLocalSearchParams<{ categoryId?: string }>();
+  const ledger = useCurrentLedger();
+  const today = useToday(ledger);
+  const write = useBudgetWrite();
+  const form = useZodForm(budgetFormRule(ledger.currency), {
+    categoryId: useBudgetableCategories().find(({ id }) => id === categoryId)?.id ?? '',
+    limit: '',
+    scope: 'onward',
+    period: 'monthly',
+    days: '14',
+    anchorDate: suggestedAnchor('monthly', useBudgets(), today, FIRST_WEEKDAY),
+    alert: '',
+    rollover: false,
+    active: true,
+  });
+
+  function save(values: ParsedBudget): Promise<void> {
+    if (values.alertPercent !== null) askForPushPermission().catch(showError);
+    return write((clock) => newBudgetChanges({ ...values, id: randomUUID(), ledgerId: ledger.id }, clock));
+  }
+
+  return (
+    <FormScreen form={form} title={TITLE} accessory={<LedgerPicker ledger={ledger} />} onSubmit={save}>
+      <BudgetFields control={form.control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Cycle } from '@cashflow/core/budgets/cycles';
+import { percentUsed, type PeriodFigures, type Usage } from '@cashflow/core/budgets/history';
+import { countOf } from '@cashflow/core/text/plural';
+import { moneyLabel } from '@/lib/locale/money';
+
+export function cycleLabel({ period, customDays }: Cycle): string {
+  if (period !== 'custom') return period === 'weekly' ? 'Weekly' : 'Monthly';
+  return customDays === 1 ? 'Daily' : `Every ${customDays} days`;
+}
+
+/** "6 months", "1 week", "3 periods". */
+export function periodCount(count: number, { period }: Pick<Cycle, 'period'>): string {
+  return countOf(count, { weekly: 'week', monthly: 'month', custom: 'period' }[period]);
+}
+
+export function isOver({ spentMinor, availableMinor }: Usage): boolean {
+  return spentMinor > availableMinor;
+}
+
+export function spentLabel({ spentMinor, availableMinor }: Usage, currency: string): string {
+  return `${moneyLabel(spentMinor, currency)} of ${moneyLabel(availableMinor, currency)}`;
+}
+
+/** "€15.00 left" while a period runs, "€15.00 under" after it, or "€20.00 over". */
+export function balanceLabel(usage: Usage, currency: string, finished: boolean): string {
+  const amount = moneyLabel(Math.abs(usage.availableMinor - usage.spentMinor), currency);
+  if (isOver(usage)) return `${amount} over`;
+  return `${amount} ${finished ? 'under' : 'left'}`;
+}
+
+export function percentLabel(usage: Usage): string {
+  const percent = percentUsed(usage);
+  if (percent === null) return '';
+  return percent > 999 ? '999%+' : `${percent}%`;
+}
+
+export function carriedLabel({ limitMinor, carriedMinor }: PeriodFigures, currency: string): string | null {
+  if (carriedMinor === 0) return null;
+  const limit = moneyLabel(limitMinor, currency);
+  const carried = moneyLabel(Math.abs(carriedMinor), currency);
+  return carriedMinor > 0
+    ? `${limit} limit + ${carried} carried over`
+    : `${limit} limit − ${carried} overspent earlier`;
+}

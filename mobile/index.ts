@@ -1,0 +1,3 @@
+// Tasks that the system may run with no screen must be defined here, since routes load only when shown.
+import './lib/alerts/backgroundCheck';
+import 'expo-router/entry';

@@ -1,0 +1,72 @@
+import { recentRanges } from '@cashflow/core/budgets/advice';
+import type { Cycle } from '@cashflow/core/budgets/cycles';
+import { budgetHistories, type BudgetHistory, type SpendingQuery } from '@cashflow/core/budgets/history';
+import { fullestFirst, progressOn, type BudgetProgress } from '@cashflow/core/budgets/overview';
+import { budgetTimelines, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
+import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
+import type { LedgerBook } from '@/lib/sync/book';
+import type { LedgerScope } from './scope';
+import { countedSpan, totalsByRange } from './totalsQueries';
+
+const timelinesOfBook = new WeakMap<LedgerBook, BudgetTimeline[]>();
+
+/** A ledger's budgets, oldest first. The same book gives the same list. */
+export function budgetsOf(book: LedgerBook): BudgetTimeline[] {
+  let budgets = timelinesOfBook.get(book);
+  if (!budgets) {
+    const { budget, budgetRevision } = book.rows;
+    budgets = budgetTimelines({
+      budgets: budget,
+      revisions: budgetRevision,
+      categories: book.categoriesById.values(),
+    });
+    timelinesOfBook.set(book, budgets);
+  }
+  return budgets;
+}
+
+/** The figures of every period that a range touches, for all the ledger's budgets unless some are named. */
+export function loadBudgetHistories(
+  scope: LedgerScope,
+  range: DateRange,
+  budgetIds?: readonly string[],
+): Promise<BudgetHistory[]> {
+  const budgets = budgetsOf(scope.book).filter(({ id }) => budgetIds?.includes(id) ?? true);
+  return budgetHistories(budgets, range, (queries) => readSpending(scope, queries));
+}
+
+/** The running budgets in their current periods, fullest first. */
+export async function loadCurrentProgress(
+  scope: LedgerScope,
+  today: CalendarDate,
+): Promise<BudgetProgress[]> {
+  return fullestFirst(progressOn(await loadBudgetHistories(scope, { start: today, end: today }), today));
+}
+
+/** What a category cost in the last finished periods of a cycle, oldest first. */
+export async function loadRecentSpending(
+  scope: LedgerScope,
+  categoryId: string,
+  cycle: Cycle,
+  today: CalendarDate,
+): Promise<number[]> {
+  const ranges = recentRanges(cycle, today, (await countedSpan(scope))?.start ?? null);
+  return (await readSpending(scope, [{ categoryId, ranges }])).flat();
+}
+
+// Budgets mostly share their periods, so each distinct one is read once for all of them.
+async function readSpending(scope: LedgerScope, queries: readonly SpendingQuery[]): Promise<number[][]> {
+  const distinct: DateRange[] = [];
+  const placeByDates = new Map<string, number>();
+  const placeOf = (range: DateRange): number => {
+    const dates = range.start + range.end;
+    if (!placeByDates.has(dates)) placeByDates.set(dates, distinct.push(range) - 1);
+    return placeByDates.get(dates) as number;
+  };
+  const asked = queries.map(({ categoryId, ranges }) => ({ categoryId, places: ranges.map(placeOf) }));
+  const categoryIds = queries.map(({ categoryId }) => categoryId);
+  const totals = await totalsByRange(scope, distinct, { type: 'expense', categoryIds });
+  return asked.map(({ categoryId, places }) =>
+    places.map((place) => totals[place]?.find((total) => total.categoryId === categoryId)?.amountMinor ?? 0),
+  );
+}
