@@ -1,3 +1,4 @@
+import { isBlank } from '../budgets/history';
 import type { DateRange } from '../calendar/dates';
 import type { CategoryTotal } from '../entries/totals';
 import type { EntryType } from '../model/rows';
@@ -58,7 +59,7 @@ export function trendOf(
   return buckets.map(({ range, totals }) => {
     const { amountMinor, count } = tallyOf(totals, subject);
     const phase = phaseOf(range, timeline);
-    const beforeFirstEntry = !timeline.entries || range.end < timeline.entries.start;
+    const beforeFirstEntry = isBlank(range, timeline.entries?.start ?? null);
     const blank = count === 0 && (beforeFirstEntry || phase === 'upcoming');
     return { range, amountMinor: blank ? null : amountMinor, count, phase };
   });

@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function InsightsTab(): ReactNode {
-  return <Screen title="Insights" />;
-}
+export { InsightsScreen as default } from '@/components/insights/InsightsScreen';

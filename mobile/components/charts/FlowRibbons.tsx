@@ -1,0 +1,26 @@
+import { Fragment, type ReactNode } from 'react';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { useColors } from '@/lib/theme/useColors';
+import { BAR_WIDTH, type FlowLayout } from './flowLayout';
+
+interface Props {
+  layout: FlowLayout;
+  width: number;
+  /** For the inflows, then the outflows. */
+  colors: readonly string[];
+}
+
+export function FlowRibbons({ layout: { height, hub, inflows, outflows }, width, colors }: Props): ReactNode {
+  const { accent } = useColors();
+  return (
+    <Svg width={width} height={height}>
+      {[...inflows, ...outflows].map(({ path, ...bar }, index) => (
+        <Fragment key={index}>
+          <Path d={path} fill={colors[index]} fillOpacity={0.22} />
+          <Rect {...bar} width={BAR_WIDTH} rx={2} fill={colors[index]} />
+        </Fragment>
+      ))}
+      <Rect {...hub} width={BAR_WIDTH} rx={2} fill={accent} />
+    </Svg>
+  );
+}

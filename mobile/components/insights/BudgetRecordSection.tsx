@@ -1,0 +1,99 @@
+import { recentRecord, type BudgetRecord, type PeriodFigures } from '@cashflow/core/budgets/history';
+import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
+import { EARLIEST_DATE, earlierOf, type CalendarDate } from '@cashflow/core/calendar/dates';
+import type { Ledger } from '@cashflow/core/model/rows';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeptStrip } from '@/components/budgets/KeptStrip';
+import { openBudgetTrend, openNewBudget } from '@/components/budgets/navigation';
+import { Spread } from '@/components/budgets/Spread';
+import { balanceLabel, isOver } from '@/components/budgets/wording';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Failure } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useBudgetHistories, useBudgets } from '@/hooks/useBudgets';
+import { useCategoryLook } from '@/hooks/useCategoryLook';
+import { useReadOnlyReason } from '@/hooks/useLedgers';
+import { SPACE } from '@/lib/theme/tokens';
+import { spanLabel } from '@/lib/trends/wording';
+import type { SectionProps } from './OverviewSections';
+
+/** How each budget has held, up to the end of the chosen period. */
+export function BudgetRecordSection({ ledger, overview: { range, timeline } }: SectionProps): ReactNode {
+  const { today } = timeline;
+  const budgets = useBudgets();
+  const readOnly = useReadOnlyReason(ledger);
+  const { data, error } = useBudgetHistories(budgets, {
+    start: EARLIEST_DATE,
+    end: earlierOf(range.end, today),
+  });
+  if (error) return <Failure error={error} />;
+  if (!data) return null;
+  const rows = data.histories.flatMap(({ budget, periods }) => {
+    const latest = periods.at(-1);
+    return latest ? { budget, latest, record: recentRecord(periods, today, data.firstEntryDate) } : [];
+  });
+  return (
+    <>
+      <SectionHeading title="Budget history" />
+      <Group>
+        {rows.map((row) => (
+          <RecordRow key={row.budget.id} ledger={ledger} today={today} {...row} />
+        ))}
+        {rows.length === 0 &&
+          (budgets.length > 0 || readOnly ? (
+            <Row icon="target" title="No budget ran in this period" />
+          ) : (
+            <Row
+              icon="target"
+              title="Set a budget"
+              subtitle="See how often you keep to it"
+              onPress={() => openNewBudget()}
+            />
+          ))}
+      </Group>
+    </>
+  );
+}
+
+interface RowProps {
+  ledger: Ledger;
+  today: CalendarDate;
+  budget: BudgetTimeline;
+  latest: PeriodFigures;
+  record: BudgetRecord;
+}
+
+function RecordRow({ ledger, today, budget, latest, record }: RowProps): ReactNode {
+  const { name } = useCategoryLook(ledger.id)(budget.categoryId);
+  const finished = record.periods.length;
+  const kept = finished > 0 ? `Kept ${record.kept} of ${finished}` : 'First period';
+  const balance = `${spanLabel(latest, today)}: ${balanceLabel(latest, ledger.currency, latest.end < today)}`;
+  return (
+    <Touchable
+      feedback="shade"
+      aria-label={`${name} budget, ${kept}, ${balance}`}
+      onPress={() => openBudgetTrend(budget)}
+      style={styles.row}
+    >
+      <Spread>
+        <Text variant="strong" style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="label">{kept}</Text>
+      </Spread>
+      {finished > 0 && <KeptStrip periods={record.periods} />}
+      <Text variant="caption" tone={isOver(latest) ? 'expense' : 'muted'}>
+        {balance}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.rowX, paddingVertical: SPACE.rowY, gap: 6 },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,53 @@
+import type { EntryType, Ledger } from '@cashflow/core/model/rows';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { Segmented } from '@/components/ui/Segmented';
+import type { Overview } from '@/hooks/useOverview';
+import { TYPE_NAMES } from '@/lib/trends/wording';
+import { BreakdownSection } from './BreakdownSection';
+import { BudgetRecordSection } from './BudgetRecordSection';
+import { CompareSection } from './CompareSection';
+import { CourseCard } from './CourseCard';
+import { FlowSection } from './FlowSection';
+import { MoversSection } from './MoversSection';
+import { PeriodSummary } from './PeriodSummary';
+
+export interface SectionProps {
+  ledger: Ledger;
+  overview: Overview;
+}
+
+export interface TypedSectionProps extends SectionProps {
+  type: EntryType;
+}
+
+const TYPES = (['expense', 'income'] as const).map((value) => ({ value, label: TYPE_NAMES[value] }));
+
+export const OverviewSections = memo(function OverviewSections({
+  ledger,
+  overview,
+}: SectionProps): ReactNode {
+  const [type, setType] = useState<EntryType>('expense');
+  // What is below the first screenful is drawn after it, so that a tap is answered at once.
+  const laterOverview = useDeferredValue<Overview | null>(overview, null);
+  const laterType = useDeferredValue(type);
+  return (
+    <>
+      <PeriodSummary ledger={ledger} overview={overview} />
+      <Segmented label="Kind of transaction" options={TYPES} value={type} onChange={setType} />
+      <CourseCard ledger={ledger} overview={overview} type={type} />
+      {laterOverview && <LowerSections ledger={ledger} overview={laterOverview} type={laterType} />}
+    </>
+  );
+});
+
+const LowerSections = memo(function LowerSections({ type, ...props }: TypedSectionProps): ReactNode {
+  return (
+    <>
+      <BreakdownSection {...props} type={type} />
+      <MoversSection {...props} type={type} />
+      <CompareSection {...props} type={type} />
+      <BudgetRecordSection {...props} />
+      <FlowSection {...props} />
+    </>
+  );
+});

@@ -1,0 +1,109 @@
+import { cashflowOf } from '@cashflow/core/entries/totals';
+import { changeIn, totalsOf } from '@cashflow/core/trends/overview';
+import { tallyOf } from '@cashflow/core/trends/points';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Money } from '@/components/ui/Money';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { moneyLabel } from '@/lib/locale/money';
+import { RADIUS, SPACE } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
+import { themedStyles } from '@/lib/theme/useColors';
+import { openFigure } from '@/lib/trends/links';
+import { changePhrase, spanLabel, TYPE_NAMES } from '@/lib/trends/wording';
+import { ChangeMark } from './ChangeMark';
+import type { SectionProps, TypedSectionProps } from './OverviewSections';
+
+const LONGEST_HERO_FIGURE = 12;
+
+export function PeriodSummary({ ledger, overview }: SectionProps): ReactNode {
+  const styles = useStyles();
+  const { range, totals, timeline } = overview;
+  const { currency } = ledger;
+  const { netMinor } = cashflowOf(totalsOf(totals.whole));
+  const net = moneyLabel(netMinor, currency, { signed: true });
+  const [before] = totals.earlier;
+  const netChangeMinor =
+    cashflowOf(totalsOf(totals.elapsed)).netMinor - cashflowOf(totalsOf(totals.earlier)).netMinor;
+  const netChange =
+    before &&
+    `${netChangeMinor === 0 ? 'No change' : moneyLabel(netChangeMinor, currency, { signed: true })} against ${spanLabel(before.range, timeline.today)}`;
+  return (
+    <Card wash={ledger.color}>
+      <Touchable
+        aria-label={[`Net, ${net}`, netChange].filter(Boolean).join(', ')}
+        onPress={() => openFigure(range)}
+        style={styles.net}
+      >
+        <Text variant="label" tone="muted">
+          Net
+        </Text>
+        <Money
+          amountMinor={netMinor}
+          currency={currency}
+          signed
+          align="center"
+          variant={hasLargeText() || net.length > LONGEST_HERO_FIGURE ? 'figure' : 'hero'}
+        />
+        {netChange ? (
+          <Text variant="caption" tone="muted" align="center">
+            {netChange}
+          </Text>
+        ) : null}
+      </Touchable>
+      <View style={styles.pill}>
+        <Side ledger={ledger} overview={overview} type="income" />
+        <Side ledger={ledger} overview={overview} type="expense" />
+      </View>
+    </Card>
+  );
+}
+
+function Side({ ledger: { currency }, overview: { range, totals }, type }: TypedSectionProps): ReactNode {
+  const styles = useStyles();
+  const { amountMinor } = tallyOf(totalsOf(totals.whole), { type });
+  const change = changeIn(totals, { type });
+  const spoken = [
+    TYPE_NAMES[type],
+    moneyLabel(amountMinor, currency),
+    change && changePhrase(change, currency),
+  ];
+  return (
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => openFigure(range, { type })}
+      style={styles.side}
+    >
+      <Text variant="label" tone="muted">
+        {TYPE_NAMES[type]}
+      </Text>
+      <Money amountMinor={amountMinor} currency={currency} variant="heading" align="center" />
+      {change && <ChangeMark change={change} type={type} currency={currency} />}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  net: { alignItems: 'center' },
+  // The gap lets the outline colour through as a divider, side by side or stacked.
+  pill: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 1,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colors.outline,
+    backgroundColor: colors.outline,
+    overflow: 'hidden',
+  },
+  side: {
+    flexGrow: 1,
+    minWidth: '49%',
+    maxWidth: '100%',
+    alignItems: 'center',
+    padding: SPACE.tight,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,56 @@
+import type { CategoryShare } from '@cashflow/core/trends/breakdown';
+import { changeIn } from '@cashflow/core/trends/overview';
+import { trendOf } from '@cashflow/core/trends/points';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Sparkline } from '@/components/charts/Sparkline';
+import { Text } from '@/components/ui/Text';
+import { useCategoryLook } from '@/hooks/useCategoryLook';
+import { moneyLabel } from '@/lib/locale/money';
+import { openCategory, openFigure } from '@/lib/trends/links';
+import { changePhrase } from '@/lib/trends/wording';
+import { ChangeMark } from './ChangeMark';
+import type { TypedSectionProps } from './OverviewSections';
+import { SplitRow } from './SplitRow';
+
+export function shareLabel({ percent }: CategoryShare): string {
+  return percent === 0 ? '<1%' : `${percent}%`;
+}
+
+export function ShareRow({
+  ledger,
+  overview,
+  type,
+  share,
+}: TypedSectionProps & { share: CategoryShare }): ReactNode {
+  const { range, totals, timeline } = overview;
+  const look = useCategoryLook(ledger.id)(share.categoryId);
+  const subject = { type, categoryId: share.categoryId };
+  const change = changeIn(totals, subject);
+  const points = trendOf(totals.trend, subject, timeline);
+  const figure = moneyLabel(share.amountMinor, ledger.currency);
+  const spoken = [`${look.name} transactions`, figure, change && changePhrase(change, ledger.currency)];
+  return (
+    <SplitRow
+      look={look}
+      trend={{
+        label: `${look.name} trend, ${shareLabel(share)} of the total`,
+        onPress: () => openCategory(subject, range, timeline.today),
+      }}
+      entries={{ label: spoken.filter(Boolean).join(', '), onPress: () => openFigure(range, subject) }}
+      figure={figure}
+      underFigure={change && <ChangeMark change={change} type={type} currency={ledger.currency} />}
+    >
+      <Text variant="caption" tone="muted" tabular style={styles.share}>
+        {shareLabel(share)}
+      </Text>
+      <Sparkline
+        values={points.map(({ amountMinor }) => amountMinor)}
+        color={look.color}
+        unfinished={points.findIndex(({ phase }) => phase === 'unfinished')}
+      />
+    </SplitRow>
+  );
+}
+
+const styles = StyleSheet.create({ share: { minWidth: 32 } });

@@ -1,0 +1,77 @@
+import { EARLIEST_DATE, type DateRange } from '@cashflow/core/calendar/dates';
+import type { Bucket } from '@cashflow/core/trends/buckets';
+import type { WithTotals } from '@cashflow/core/trends/overview';
+import type { Tally } from '@cashflow/core/trends/points';
+import { forwardIds } from '@cashflow/core/model/forwarding';
+import { sql } from 'drizzle-orm';
+import { matchingEntries, type EntryFilter } from './entryFilter';
+import { requireAllSince, type LedgerScope } from './scope';
+import { countedSpan, totalsByRange, type TotalsFilter } from './totalsQueries';
+
+export interface MerchantTally extends Tally {
+  merchantKey: string;
+  merchantName: string | null;
+  merchantLogoUrl: string | null;
+}
+
+export interface TagTally extends Tally {
+  tagId: string;
+}
+
+/** Averages and blanks depend on where the ledger begins, so this waits for all of it. */
+export async function wholeSpan(scope: LedgerScope): Promise<DateRange | null> {
+  requireAllSince(scope, EARLIEST_DATE);
+  return countedSpan(scope);
+}
+
+/** The totals of several lists of ranges, in one query. */
+export async function totalsForEach<Ranges extends Record<string, Bucket[]>>(
+  scope: LedgerScope,
+  ranges: Ranges,
+  filter?: TotalsFilter,
+): Promise<WithTotals<Ranges>> {
+  const totals = await totalsByRange(scope, Object.values(ranges).flat(), filter);
+  let next = 0;
+  const lists = Object.entries(ranges).map(([purpose, buckets]) => [
+    purpose,
+    buckets.map((range) => ({ range, totals: totals[next++] })),
+  ]);
+  return Object.fromEntries(lists) as WithTotals<Ranges>;
+}
+
+const counted = (filter: EntryFilter): EntryFilter => ({ ...filter, status: 'posted' });
+
+export async function topMerchants(
+  scope: LedgerScope,
+  filter: EntryFilter,
+  limit: number,
+): Promise<MerchantTally[]> {
+  // Beside max(), SQLite takes a bare column from that same row: the name and logo are the newest.
+  const rows = await scope.db.values<[string, string | null, string | null, number, number]>(sql`
+    select merchant_key, rest ->> 'merchantName', rest ->> 'merchantLogoUrl', amount, entries from (
+      select merchant_key, rest, max(date), sum(amount_minor) amount, count(*) entries
+      ${matchingEntries(scope, counted(filter))} and merchant_key is not null
+      group by merchant_key order by amount desc, merchant_key limit ${limit})
+    order by amount desc, merchant_key`);
+  return rows.map(([merchantKey, merchantName, merchantLogoUrl, amountMinor, count]) => ({
+    merchantKey,
+    merchantName,
+    merchantLogoUrl,
+    amountMinor,
+    count,
+  }));
+}
+
+/** An entry with two tags counts in full under each. */
+export async function topTags(scope: LedgerScope, filter: EntryFilter, limit: number): Promise<TagTally[]> {
+  const combinations = await scope.db.values<[string, number, number]>(sql`
+    select tag_ids, sum(amount_minor), count(*) ${matchingEntries(scope, counted(filter))} group by tag_ids`);
+  const byTag = new Map<string, TagTally>();
+  for (const [tagIds, amountMinor, count] of combinations) {
+    for (const tagId of forwardIds(scope.book.tagsById, JSON.parse(tagIds) as string[])) {
+      const sum = byTag.get(tagId) ?? { amountMinor: 0, count: 0 };
+      byTag.set(tagId, { tagId, amountMinor: sum.amountMinor + amountMinor, count: sum.count + count });
+    }
+  }
+  return [...byTag.values()].sort((a, b) => b.amountMinor - a.amountMinor).slice(0, limit);
+}

@@ -1,0 +1,26 @@
+import { rangeContains, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import { lengthInDays } from '@cashflow/core/trends/buckets';
+import type { Subject } from '@cashflow/core/trends/points';
+import { router } from 'expo-router';
+import type { EntryFilter } from '@/lib/db/entryFilter';
+import { NO_CATEGORY_PARAM, transactionsHref } from '@/lib/entries/filterParams';
+
+/** Opens the entries that add up to a figure. */
+export function openFigure({ start, end }: DateRange, filter: EntryFilter = {}): void {
+  router.push(transactionsHref({ ...filter, from: start, to: end, status: 'posted' }));
+}
+
+/** Opens a category's screen at the period that was being looked at. */
+export function openCategory(
+  { type, categoryId }: Required<Subject>,
+  range: DateRange,
+  today: CalendarDate,
+): void {
+  const params = {
+    id: categoryId ?? NO_CATEGORY_PARAM,
+    type,
+    ...(lengthInDays(range) === 7 && { by: 'week' }),
+    ...(!rangeContains(range, today) && { date: range.end }),
+  };
+  router.push({ pathname: '/category/[id]', params });
+}

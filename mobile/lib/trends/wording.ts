@@ -1,0 +1,37 @@
+import { monthEnd, monthStart, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import type { EntryType } from '@cashflow/core/model/rows';
+import type { Change } from '@cashflow/core/trends/comparison';
+import type { Tone } from '@/components/ui/Text';
+import { dateLabel, rangeLabel } from '@/lib/locale/dates';
+import { moneyLabel } from '@/lib/locale/money';
+
+export const TYPE_NAMES: Record<EntryType, string> = { expense: 'Expenses', income: 'Income' };
+
+/** As `rangeLabel`, but a year reads "2025" and a run of months "Apr 2024 – Mar 2025". */
+export function spanLabel(range: DateRange, today: CalendarDate): string {
+  const { start, end } = range;
+  const year = start.slice(0, 4);
+  if (start === `${year}-01-01` && end === `${year}-12-31`) return year;
+  if (start !== monthStart(start) || end !== monthEnd(end) || end === monthEnd(start)) {
+    return rangeLabel(range, today);
+  }
+  const first = dateLabel(start, end.startsWith(year) ? 'shortMonth' : 'shortMonthYear');
+  return `${first} – ${dateLabel(end, 'shortMonthYear')}`;
+}
+
+/** "20%", or the amount where a percentage would mislead: from zero, or rounded to nothing. */
+export function changeSize({ percent, differenceMinor }: Change, currency: string): string {
+  return percent ? `${Math.abs(percent).toLocaleString()}%` : moneyLabel(Math.abs(differenceMinor), currency);
+}
+
+/** "20% less", "€40.00 more" or "no change". */
+export function changePhrase(change: Change, currency: string): string {
+  if (change.differenceMinor === 0) return 'no change';
+  return `${changeSize(change, currency)} ${change.differenceMinor > 0 ? 'more' : 'less'}`;
+}
+
+/** Green for less spending or more income, red for the opposite. */
+export function changeTone({ differenceMinor }: Change, type: EntryType): Extract<Tone, 'muted' | EntryType> {
+  if (differenceMinor === 0) return 'muted';
+  return differenceMinor > 0 === (type === 'income') ? 'income' : 'expense';
+}
