@@ -40,7 +40,11 @@ export function useBankActions(ledger: Ledger): BankActions {
     syncNow: ({ id }) =>
       run('sync', async () => {
         const options = { timeoutMs: SYNC_TIMEOUT_MS };
-        const { added, statusMessage } = await device.api.post<BankSyncReply>(`/connections/${id}/sync`, {}, options);
+        const { added, statusMessage } = await device.api.post<BankSyncReply>(
+          `/connections/${id}/sync`,
+          {},
+          options,
+        );
         if (statusMessage) showError(statusMessage);
         else showToast(added === 0 ? 'Up to date' : countOf(added, 'new transaction'));
       }),

@@ -34,10 +34,15 @@ export function useReviewActions(ledgerId: string): ReviewActions {
   const accepted: Review = { reviewState: 'accepted' };
   return {
     accept: ({ id }) => void decide([id], accepted, waiting, 'Accepted').catch(showError),
-    dismiss: ({ id }) => void decide([id], { reviewState: 'dismissed' }, waiting, 'Dismissed').catch(showError),
+    dismiss: ({ id }) =>
+      void decide([id], { reviewState: 'dismissed' }, waiting, 'Dismissed').catch(showError),
     async acceptAll() {
       try {
-        const ids = await matchingIds(device.scope(ledgerId), { status: 'needs_review' }, Number.MAX_SAFE_INTEGER);
+        const ids = await matchingIds(
+          device.scope(ledgerId),
+          { status: 'needs_review' },
+          Number.MAX_SAFE_INTEGER,
+        );
         await decide(ids, accepted, waiting, `Accepted ${countOf(ids.length, 'transaction')}`);
       } catch (error) {
         showError(error);

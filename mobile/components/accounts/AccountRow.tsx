@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Money } from '@/components/ui/Money';
 import { Row } from '@/components/ui/Row';
+import { transactionsHref } from '@/lib/entries/filterParams';
 
 const ICONS: Record<Account['kind'], string> = {
   depository: 'wallet-outline',
@@ -23,11 +24,13 @@ export function AccountRow({ ledger, account }: { ledger: Ledger; account: Accou
       iconColor={ledger.color}
       title={name}
       subtitle={
-        isForeign ? `In ${currency}, so left out of this ${ledger.currency} ledger` : ACCOUNT_KIND_LABELS[kind]
+        isForeign
+          ? `In ${currency}, so left out of this ${ledger.currency} ledger`
+          : ACCOUNT_KIND_LABELS[kind]
       }
       value={balance === null ? undefined : <Money amountMinor={balance} currency={currency} />}
       trailing={balance === null ? undefined : null}
-      onPress={isForeign ? undefined : () => router.push(`/transactions?accountId=${id}`)}
+      onPress={isForeign ? undefined : () => router.push(transactionsHref({ accountId: id }))}
     />
   );
 }

@@ -20,7 +20,9 @@ export function AccountsScreen(): ReactNode {
   const ledger = useCurrentLedger();
   const accounts = [...useRecords(ledger.id, 'account')].sort((a, b) => a.name.localeCompare(b.name));
   const connections = useRecords(ledger.id, 'connection').filter(({ status }) => status !== 'disconnected');
-  const unconnected = accounts.filter(({ connectionId }) => !connections.some(({ id }) => id === connectionId));
+  const unconnected = accounts.filter(
+    ({ connectionId }) => !connections.some(({ id }) => id === connectionId),
+  );
 
   const section = (key: string, title: string, listed: Account[], note: string | null): ReactNode =>
     listed.length > 0 && (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
+import { LogoSwitchCard } from '@/components/merchants/LogoSwitchCard';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Group } from '@/components/ui/Group';
@@ -11,6 +12,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Empty } from '@/components/ui/States';
 import { useCurrentLedger, useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
 import { useReviewCount } from '@/hooks/useReviewCount';
+import { transactionsHref } from '@/lib/entries/filterParams';
 import { openPaywall } from '@/lib/navigation/paywall';
 import { ConnectButton } from './ConnectButton';
 import { ConnectionCard } from './ConnectionCard';
@@ -71,12 +73,14 @@ export function BankScreen(): ReactNode {
           icon="swap-horizontal"
           title="Transfers"
           subtitle="Between your own accounts, so not counted"
-          onPress={() => router.push('/transactions?status=transfer')}
+          onPress={() => router.push(transactionsHref({ status: 'transfer' }))}
         />
       </Group>
 
       <SectionHeading title="Import mode" />
       <ImportModeCard ledger={ledger} />
+      <SectionHeading title="Appearance" />
+      <LogoSwitchCard />
     </Screen>
   );
 }

@@ -11,7 +11,12 @@ import { openPaywall } from '@/lib/navigation/paywall';
 
 const PROVIDERS: readonly Option<string>[] = [
   { value: 'simplefin', label: 'Your bank', subtitle: 'Through SimpleFIN, read-only', icon: 'bank-outline' },
-  { value: 'sandbox', label: 'Sandbox Bank', subtitle: 'Test data, to try things out', icon: 'flask-outline' },
+  {
+    value: 'sandbox',
+    label: 'Sandbox Bank',
+    subtitle: 'Test data, to try things out',
+    icon: 'flask-outline',
+  },
 ];
 
 export function ConnectButton({ ledger, another }: { ledger: Ledger; another?: boolean }): ReactNode {

@@ -20,7 +20,13 @@ const BADGES = {
   paused: { label: 'Paused', icon: 'pause', tone: 'muted' },
 } satisfies Record<string, ComponentProps<typeof Badge>>;
 
-export function ConnectionCard({ ledger, connection }: { ledger: Ledger; connection: BankConnection }): ReactNode {
+export function ConnectionCard({
+  ledger,
+  connection,
+}: {
+  ledger: Ledger;
+  connection: BankConnection;
+}): ReactNode {
   const { busy, link, syncNow, disconnect } = useBankActions(ledger);
   const { paused, mayLink, maySync, mayDisconnect } = useBankAccess(ledger);
   const [disconnecting, setDisconnecting] = useState(false);

@@ -28,7 +28,9 @@ export function DisconnectSheet({ connection, open, onClose, onDisconnect }: Pro
       open={open}
       onClose={close}
       title={`Disconnect ${connection.institutionName}?`}
-      footer={<Button destructive label={remove ? 'Disconnect and remove' : 'Disconnect'} onPress={disconnect} />}
+      footer={
+        <Button destructive label={remove ? 'Disconnect and remove' : 'Disconnect'} onPress={disconnect} />
+      }
     >
       <Text tone="muted">Syncing stops, and its balances leave your net worth.</Text>
       <Group>

@@ -9,7 +9,12 @@ import { useReadOnlyReason } from '@/hooks/useLedgers';
 
 const MODES = [
   { mode: 'auto', icon: 'check-all', title: 'Auto-accept', subtitle: 'Imports count as soon as they post' },
-  { mode: 'review', icon: 'inbox-arrow-down', title: 'Review first', subtitle: 'Imports wait for your approval' },
+  {
+    mode: 'review',
+    icon: 'inbox-arrow-down',
+    title: 'Review first',
+    subtitle: 'Imports wait for your approval',
+  },
 ] as const;
 
 export function ImportModeCard({ ledger }: { ledger: Ledger }): ReactNode {

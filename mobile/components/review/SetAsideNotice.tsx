@@ -18,6 +18,11 @@ export function SetAsideNotice({ ledger, entry }: { ledger: Ledger; entry: Trans
       action={action}
     />
   ) : (
-    <Banner icon="eye-off-outline" title="Dismissed" message="It is left out of every total." action={action} />
+    <Banner
+      icon="eye-off-outline"
+      title="Dismissed"
+      message="It is left out of every total."
+      action={action}
+    />
   );
 }

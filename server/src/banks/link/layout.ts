@@ -6,7 +6,7 @@ const STYLE = `
 :root { color-scheme: light dark; --page: #F4F6F8; --card: #FFF; --text: #1A1D21; --muted: #5C6570;
   --outline: #E2E6EA; --accent: #2D3748; --on-accent: #FFF; --good: #147A3A; --bad: #C62836; --warn: #8A5300; }
 @media (prefers-color-scheme: dark) { :root { --page: #121418; --card: #1C1F24; --text: #F0F2F5; --muted: #9AA3AD;
-  --outline: #2E3339; --accent: #E2E8F0; --on-accent: #121418; --good: #4ADE80; --bad: #F87171; --warn: #FBBF24; } }
+  --outline: #2E3339; --accent: #E2E8F0; --on-accent: #121418; --good: #4ADE80; --bad: #F87171; --warn: #F5BE5B; } }
 * { box-sizing: border-box; margin: 0; min-width: 0; }
 body { background: var(--page); color: var(--text); font: 1rem/1.4 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
 main, form, .card { display: flex; flex-direction: column; gap: 12px; }

@@ -1,0 +1,61 @@
+import type { Ledger, Transaction } from '@cashflow/core/model/rows';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EntryRow } from '@/components/entries/EntryRow';
+import { Button } from '@/components/ui/Button';
+import { GroupSlice } from '@/components/ui/Group';
+import { useReadOnlyReason } from '@/hooks/useLedgers';
+import { useMerchantName } from '@/hooks/useMerchants';
+import { useReviewActions } from '@/hooks/useReviewActions';
+import { SPACE } from '@/lib/theme/tokens';
+
+interface Props {
+  ledger: Ledger;
+  entry: Transaction;
+  first: boolean;
+  last: boolean;
+}
+
+export function ReviewItem({ ledger, entry, first, last }: Props): ReactNode {
+  const { accept, dismiss } = useReviewActions(ledger.id);
+  const readOnly = useReadOnlyReason(ledger);
+  const name = useMerchantName(entry) || entry.note || 'transaction';
+  return (
+    <View style={last && styles.lastOfDay}>
+      <GroupSlice first={first} last={last}>
+        <EntryRow entry={entry} ledger={ledger} hideState />
+        {!readOnly && (
+          <View style={styles.actions}>
+            <Button
+              compact
+              kind="text"
+              label="Dismiss"
+              aria-label={`Dismiss ${name}`}
+              onPress={() => dismiss(entry)}
+            />
+            <Button
+              compact
+              kind="tonal"
+              icon="check"
+              label="Accept"
+              aria-label={`Accept ${name}`}
+              onPress={() => accept(entry)}
+            />
+          </View>
+        )}
+      </GroupSlice>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lastOfDay: { paddingBottom: SPACE.between },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACE.tight,
+    paddingHorizontal: SPACE.rowX,
+    paddingBottom: SPACE.rowY,
+  },
+});

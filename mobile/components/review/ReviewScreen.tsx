@@ -1,0 +1,69 @@
+import { countOf } from '@cashflow/core/text/plural';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { DayHeading } from '@/components/entries/DayHeading';
+import { useEntryList } from '@/components/entries/useEntryList';
+import { LedgerPill } from '@/components/ledgers/LedgerPill';
+import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
+import { Button } from '@/components/ui/Button';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { Empty } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useReviewActions } from '@/hooks/useReviewActions';
+import { useReviewCount } from '@/hooks/useReviewCount';
+import { transactionsHref } from '@/lib/entries/filterParams';
+import { ReviewItem } from './ReviewItem';
+
+const WHEN_EMPTY = {
+  review: 'New imports will wait here for your approval.',
+  auto: 'This ledger accepts its imports automatically.',
+};
+
+export function ReviewScreen(): ReactNode {
+  const ledger = useCurrentLedger();
+  const count = useReviewCount(ledger.id) ?? 0;
+  const { acceptAll } = useReviewActions(ledger.id);
+  const [accepting, setAccepting] = useState(false);
+  const mayDecide = !useReadOnlyReason(ledger) && count > 0;
+  const empty = <Empty icon="check-all" title="All caught up" message={WHEN_EMPTY[ledger.importMode]} />;
+  const list = useEntryList(ledger, { status: 'needs_review' }, { empty });
+
+  function acceptEverything(): void {
+    setAccepting(true);
+    void acceptAll().finally(() => setAccepting(false));
+  }
+
+  return (
+    <ListScreen
+      title="Review tray"
+      accessory={<LedgerPill />}
+      actions={[
+        {
+          icon: 'eye-off-outline',
+          label: 'Dismissed transactions',
+          onPress: () => router.push(transactionsHref({ status: 'dismissed' })),
+        },
+      ]}
+      footer={
+        mayDecide ? <Button label="Accept all" busy={accepting} onPress={acceptEverything} /> : undefined
+      }
+      list={{
+        ...list,
+        renderItem: ({ item }) =>
+          item.kind === 'day' ? (
+            <DayHeading ledger={ledger} date={item.date} />
+          ) : (
+            <ReviewItem ledger={ledger} entry={item.entry} first={item.first} last={item.last} />
+          ),
+      }}
+    >
+      <ReadOnlyNotice />
+      {count > 0 && (
+        <Text variant="caption" tone="muted" align="center">
+          {countOf(count, 'transaction')} not counted yet.{mayDecide && ' Tap one to edit it first.'}
+        </Text>
+      )}
+    </ListScreen>
+  );
+}
