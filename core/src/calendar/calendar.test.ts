@@ -1,0 +1,32 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { daysBetween, monthsCovering, plusDays, plusMonths } from './dates';
+import { dateInZone, isTimeZone } from './zones';
+
+test('an instant takes the date of the zone, not of UTC', () => {
+  expect(dateInZone(Date.parse('2025-04-30T21:08:00-04:00'), 'America/New_York')).toBe('2025-04-30');
+  expect(dateInZone(Date.parse('2025-10-31T21:40:00Z'), 'Australia/Brisbane')).toBe('2025-11-01');
+});
+
+test('only IANA names are time zones', () => {
+  expect(['Europe/Berlin', 'UTC', 'Mars/Olympus', '+02:00', ''].map(isTimeZone)).toEqual([true, true, false, false, false]);
+});
+
+test('a month step clamps to the last day and returns to the day asked for', () => {
+  expect(plusMonths('2025-01-31', 1)).toBe('2025-02-28');
+  expect(plusMonths('2025-02-28', 1, 31)).toBe('2025-03-31');
+  expect(plusMonths('2024-03-30', -1)).toBe('2024-02-29');
+});
+
+test('the months of a range tile it', () => {
+  fc.assert(
+    fc.property(fc.nat(20_000), fc.nat(800), (offset, length) => {
+      const start = plusDays('1990-01-01', offset);
+      const end = plusDays(start, length);
+      const months = monthsCovering({ start, end });
+      expect(daysBetween(start, end)).toBe(length);
+      expect([months[0].start.slice(0, 7), months.at(-1).end.slice(0, 7)]).toEqual([start.slice(0, 7), end.slice(0, 7)]);
+      months.slice(1).forEach((month, place) => expect(month.start).toBe(plusDays(months[place].end, 1)));
+    }),
+  );
+});
