@@ -1,0 +1,4 @@
+import { buildWeb } from './builds.js';
+import { main } from './steps.js';
+
+await main(buildWeb);

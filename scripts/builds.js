@@ -1,0 +1,31 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { fromRoot, run, stepIfStale } from './steps.js';
+
+export function buildWeb() {
+  const inputs = ['mobile', 'core/src', 'package-lock.json', 'scripts/builds.js'];
+  return stepIfStale('Building the web app', { inputs, stamp: 'dist/web/.inputs' }, async () => {
+    await run('expo export --platform web --output-dir ../dist/web', {
+      cwd: 'mobile',
+      env: { EXPO_BASE_URL: '/app' },
+    });
+    await precompress(fromRoot('dist/web'));
+  });
+}
+
+async function precompress(folder) {
+  const names = (await readdir(folder, { recursive: true })).filter((name) =>
+    /\.(js|css|wasm|ttf)$/.test(name),
+  );
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 6 };
+  await Promise.all(
+    names.map(async (name) => {
+      const file = join(folder, name);
+      const bytes = await readFile(file);
+      await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+      await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+    }),
+  );
+}

@@ -1,0 +1,26 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Settings } from '../settings';
+
+interface RowsResult extends PgQueryResultHKT {
+  type: Record<'rows', this['row'][]>;
+}
+
+/** The database, or a transaction on it. */
+export type Db = PgDatabase<RowsResult>;
+
+/** PostgreSQL, embedded or on a server, with its migrations applied. */
+export interface Database {
+  db: Db;
+  embedded: boolean;
+  /** Plain SQL. Without `values` it may hold several statements. */
+  run: (text: string, values?: unknown[]) => Promise<{ rows: unknown[] }>;
+  /** `onGap` is called after a spell in which notifications may have been missed. */
+  listen: (channel: string, onMessage: (payload: string) => void, onGap: () => void) => Promise<void>;
+  isReady: () => Promise<boolean>;
+  close: () => Promise<void>;
+}
+
+export async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Database> {
+  if (databaseUrl) return (await import('./postgres')).openPostgres(databaseUrl);
+  return (await import('./embedded')).openEmbedded(dataDir);
+}

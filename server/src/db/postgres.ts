@@ -1,0 +1,84 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { setTimeout as delay } from 'node:timers/promises';
+import pg from 'pg';
+import { SetupError } from '../errors';
+import type { Database, Db } from './database';
+import { migrations, refuseNewerDatabase } from './migrate';
+
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+// A broken connection also fails the query that is using it, which is where it is reported.
+const ignore = (): void => {};
+
+export async function openPostgres(connectionString: string): Promise<Database> {
+  const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
+  await prepare(config);
+  const pool = new pg.Pool({ ...config, max: 10 });
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const listeners = new Set<pg.Client>();
+
+  const listen: Database['listen'] = async (channel, onMessage, onGap) => {
+    const client = new pg.Client(config).on('error', ignore);
+    client.on('notification', ({ payload }) => onMessage(payload ?? ''));
+    await client.connect();
+    await client.query(`listen ${channel}`);
+    if (pool.ending) return client.end();
+    listeners.add(client);
+    client.once('end', async () => {
+      listeners.delete(client);
+      while (!pool.ending) {
+        try {
+          await listen(channel, onMessage, onGap);
+          return onGap();
+        } catch {
+          await delay(1000);
+        }
+      }
+    });
+  };
+
+  return {
+    db: drizzle(pool) as unknown as Db,
+    embedded: false,
+    run: (text, values) => pool.query(text, values),
+    listen,
+    isReady: () => pool.query('select').then(Boolean, () => false),
+    close: async () => {
+      await Promise.all([pool.end(), ...[...listeners].map((client) => client.end())]);
+    },
+  };
+}
+
+async function prepare(config: pg.ClientConfig): Promise<void> {
+  const client = await connect(config);
+  try {
+    const owns = await client.query(
+      `select from pg_roles where rolname = 'pg_database_owner' and pg_has_role(oid, 'member')`,
+    );
+    if (owns.rowCount === 0) {
+      throw new SetupError(
+        'DATABASE_URL must name PostgreSQL 14 or later, and the user that owns the database.',
+      );
+    }
+    // Instances that start together take turns. The lock ends with the connection.
+    await client.query(`select pg_advisory_lock(hashtext('cashflow migrations'))`);
+    const db = drizzle(client);
+    await refuseNewerDatabase(db as unknown as Db);
+    await migrate(db, migrations);
+  } finally {
+    await client.end();
+  }
+}
+
+async function connect(config: pg.ClientConfig): Promise<pg.Client> {
+  try {
+    const client = new pg.Client(config).on('error', ignore);
+    await client.connect();
+    return client;
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new SetupError(`Cannot reach the database in DATABASE_URL: ${message || code}.`);
+  }
+}

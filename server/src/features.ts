@@ -1,0 +1,23 @@
+import { auth } from './auth/feature';
+import { billing } from './billing/feature';
+import { categories } from './categories/feature';
+import { upkeep } from './db/upkeep';
+import { ledgers } from './ledgers/feature';
+import type { Feature } from './services';
+import { sync } from './sync/feature';
+import { tags } from './tags/feature';
+import { transactions } from './transactions/feature';
+import { web } from './web/feature';
+
+/** Write hooks run in this order. */
+export const features: readonly Feature[] = [
+  auth,
+  billing,
+  ledgers,
+  categories,
+  tags,
+  transactions,
+  sync,
+  upkeep,
+  web,
+];

@@ -1,0 +1,21 @@
+import { and, eq, lt } from 'drizzle-orm';
+import type { Job } from '../jobs/queue';
+import { ledgers } from './tables';
+
+const RESTORABLE_DAYS = 30;
+
+/** A ledger that was deleted before this time is gone for good. */
+export function restorableSince(now: Date): string {
+  return new Date(now.getTime() - RESTORABLE_DAYS * 86_400_000).toISOString();
+}
+
+export const purgeLedgers: Job = {
+  name: 'purge-ledgers',
+  cron: '23 * * * *',
+  async run({ db, now }) {
+    const isDue = lt(ledgers.deletedAt, restorableSince(now()));
+    for (const { id } of await db.select({ id: ledgers.id }).from(ledgers).where(isDue)) {
+      await db.delete(ledgers).where(and(eq(ledgers.id, id), isDue));
+    }
+  },
+};

@@ -1,0 +1,23 @@
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { categories } from '../categories/tables';
+import { stampedColumns } from '../db/columns';
+import { ledgerPolicies } from '../db/security';
+import { sameLedger, syncedColumns } from '../ledgers/tables';
+
+export const merchantChoices = pgTable(
+  'merchant_choices',
+  {
+    ...syncedColumns(),
+    ...stampedColumns(),
+    merchantKey: text().notNull(),
+    catalogueId: text(),
+    name: text(),
+    useCategoryIcon: boolean().notNull(),
+    categoryId: uuid(),
+  },
+  (table) => [
+    index().on(table.ledgerId),
+    sameLedger(table, table.categoryId, categories),
+    ...ledgerPolicies('editors'),
+  ],
+);

@@ -1,0 +1,29 @@
+import type { EntryType, Rule } from '@cashflow/core/model/rows';
+import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { categories } from '../categories/tables';
+import { stampedColumns, uuidList, wholeNumber } from '../db/columns';
+import { ledgerPolicies } from '../db/security';
+import { sameLedger, syncedColumns } from '../ledgers/tables';
+
+export const rules = pgTable(
+  'rules',
+  {
+    ...syncedColumns(),
+    ...stampedColumns(),
+    amountMinor: wholeNumber().notNull(),
+    type: text().$type<EntryType>().notNull(),
+    categoryId: uuid(),
+    note: text().notNull(),
+    tagIds: uuidList(),
+    frequency: text().$type<Rule['frequency']>().notNull(),
+    interval: integer().notNull(),
+    nextRun: date().notNull(),
+    anchorDay: integer().notNull(),
+    endDate: date(),
+  },
+  (table) => [
+    index().on(table.ledgerId),
+    sameLedger(table, table.categoryId, categories),
+    ...ledgerPolicies('editors'),
+  ],
+);

@@ -1,0 +1,104 @@
+import type { ChangesReply } from '@cashflow/core/api/replies';
+import { plusDays } from '@cashflow/core/calendar/dates';
+import type { RecordKind } from '@cashflow/core/model/rows';
+import { sql, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
+import type { Db } from '../db/database';
+import { readAsUser } from '../db/security';
+import { forClient, requireLedger } from '../ledgers/access';
+import type { Services } from '../services';
+import { transactions } from '../transactions/tables';
+import { rowJson } from '../writes/kinds';
+import { readRowsText } from '../writes/readRows';
+import { formatCursor, parseCursor, type Cursor } from './cursor';
+
+/** Small, so that a new device shows this month at once. */
+const FIRST_PAGE_ROWS = 1_000;
+const PAGE_ROWS = 5_000;
+
+export const sinceQuery = z.object({
+  since: z.string().max(200).optional().describe("The last reply's cursor. Leave it out to start afresh."),
+});
+
+/** Values are JSON text, which goes from the database to the reply without being parsed. */
+interface ChangesText {
+  rows: Record<string, string>;
+  paging: Record<Exclude<keyof ChangesReply, 'rows'>, string>;
+}
+
+export function readChanges(
+  services: Services,
+  { userId, ledgerId, since }: { userId: string; ledgerId: string; since?: string },
+  recordKinds: readonly RecordKind[],
+): Promise<ChangesText> {
+  return readAsUser(services, userId, async (tx) => {
+    const ledger = await requireLedger(services, tx, { ledgerId, userId, need: 'read' });
+    const head: Cursor = { epoch: ledger.epoch, seq: ledger.seq };
+    const given = parseCursor(since);
+    const from = given?.epoch === head.epoch && given.seq <= head.seq ? given : undefined;
+
+    const changed = sql`"ledgerId" = ${ledgerId} and seq > ${from?.seq ?? -1}`;
+    const filters = from?.seq === head.seq ? [] : recordKinds.map((kind) => [kind, changed] as const);
+    const rows = await readRowsText(tx, filters);
+    rows.ledger = JSON.stringify([forClient(ledger)]);
+
+    const { entries, next } = await (from
+      ? laterPage(tx, ledgerId, head, from)
+      : firstPage(tx, ledgerId, head));
+    if (entries.length > 0) rows.transaction = `[${entries.map(({ json }) => json).join(',')}]`;
+    return {
+      rows,
+      paging: {
+        cursor: JSON.stringify(formatCursor(next)),
+        hasMore: String(Boolean(next.lastId ?? next.oldest)),
+        reset: String(!from),
+        completeFrom: JSON.stringify(next.oldest ? plusDays(next.oldest.date, 1) : null),
+      },
+    };
+  });
+}
+
+type Entry = { json: string; id: string; seq: number; date: string };
+
+interface Page {
+  entries: Entry[];
+  next: Cursor;
+}
+
+const NEWEST_FIRST = sql`date desc, id desc`;
+
+async function firstPage(tx: Db, ledgerId: string, head: Cursor): Promise<Page> {
+  const { entries, cutAt } = await readEntries(tx, ledgerId, sql`true`, NEWEST_FIRST, FIRST_PAGE_ROWS);
+  return { entries, next: { ...head, oldest: cutAt } };
+}
+
+/** What changed since the cursor and then, while a first sync lasts, the next older entries. */
+async function laterPage(tx: Db, ledgerId: string, head: Cursor, from: Cursor): Promise<Page> {
+  const isNews = from.lastId ? sql`(seq, id) > (${from.seq}, ${from.lastId})` : sql`seq > ${from.seq}`;
+  const news =
+    from.seq === head.seq && !from.lastId
+      ? { entries: [] }
+      : await readEntries(tx, ledgerId, isNews, sql`seq, id`, PAGE_ROWS);
+  if (news.cutAt)
+    return { entries: news.entries, next: { ...from, seq: news.cutAt.seq, lastId: news.cutAt.id } };
+
+  const room = PAGE_ROWS - news.entries.length;
+  if (!from.oldest || room === 0) return { entries: news.entries, next: { ...head, oldest: from.oldest } };
+  const isOlder = sql`(date, id) < (${from.oldest.date}, ${from.oldest.id}) and (${isNews}) is false`;
+  const older = await readEntries(tx, ledgerId, isOlder, NEWEST_FIRST, room);
+  return { entries: [...news.entries, ...older.entries], next: { ...head, oldest: older.cutAt } };
+}
+
+/** `cutAt` is the last entry, when more follow it. */
+async function readEntries(
+  tx: Db,
+  ledgerId: string,
+  where: SQL,
+  order: SQL,
+  limit: number,
+): Promise<{ entries: Entry[]; cutAt?: Entry }> {
+  const { rows } = await tx.execute<Entry>(sql`
+    select ${rowJson('transaction', 'client')}::text as json, id, seq, date from ${transactions}
+    where "ledgerId" = ${ledgerId} and ${where} order by ${order} limit ${limit + 1}`);
+  return { entries: rows.slice(0, limit), cutAt: rows.length > limit ? rows[limit - 1] : undefined };
+}

@@ -1,0 +1,14 @@
+import { pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { stampedColumns } from '../db/columns';
+import { ledgerPolicies } from '../db/security';
+import { sameLedger, syncedColumns } from '../ledgers/tables';
+
+export const tags = pgTable(
+  'tags',
+  { ...syncedColumns(), ...stampedColumns(), name: text().notNull(), replacedById: uuid() },
+  (table) => [
+    unique().on(table.ledgerId, table.id),
+    sameLedger(table, table.replacedById, table),
+    ...ledgerPolicies('editors'),
+  ],
+);

@@ -1,0 +1,54 @@
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import pg from 'pg';
+import type { Database } from '../db/database';
+import { openInMemory } from '../db/embedded';
+import { migrations } from '../db/migrate';
+import { openPostgres } from '../db/postgres';
+import { features } from '../features';
+import { shippedPath } from '../paths';
+import { startServer } from '../server';
+import { readSettings } from '../settings';
+
+/** A PostgreSQL server on which tests may create databases. Without one they run on PGlite in memory. */
+export const postgresUrl = process.env.TEST_DATABASE_URL;
+
+async function onPostgres(statement: string) {
+  const client = new pg.Client(postgresUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+export async function createPostgresDatabase() {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await onPostgres(`create database ${name}`);
+  const url = Object.assign(new URL(postgresUrl ?? ''), { pathname: name }).href;
+  return { url, drop: () => onPostgres(`drop database ${name} with (force)`) };
+}
+
+export async function openTestDatabase(): Promise<Database> {
+  if (!postgresUrl) return openInMemory(await preparedSnapshot());
+  const { url, drop } = await createPostgresDatabase();
+  const database = await openPostgres(url);
+  return { ...database, close: () => database.close().then(drop) };
+}
+
+/** An empty database with its tables and job queues, built once for each schema. */
+async function preparedSnapshot() {
+  const jobNames = features.flatMap(({ jobs = [] }) => jobs.map(({ name }) => name));
+  const key = createHash('sha256').update(JSON.stringify([readMigrationFiles(migrations), jobNames]));
+  const file = shippedPath(`node_modules/.cache/cashflow/database-${key.digest('hex').slice(0, 16)}.tar`);
+  if (!existsSync(file)) {
+    const database = await openInMemory();
+    const server = await startServer(readSettings({ PORT: '0' }), { database, workers: false });
+    const draft = `${file}.${randomUUID()}`;
+    await mkdir(dirname(file), { recursive: true });
+    await writeFile(draft, Buffer.from(await (await database.snapshot()).arrayBuffer()));
+    await rename(draft, file);
+    await server.close();
+  }
+  return new Blob([await readFile(file)]);
+}

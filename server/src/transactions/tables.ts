@@ -1,0 +1,44 @@
+import type { EntryType, Transaction } from '@cashflow/core/model/rows';
+import { sql } from 'drizzle-orm';
+import { boolean, check, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { accounts } from '../banks/tables';
+import { categories } from '../categories/tables';
+import { stampedColumns, uuidList, wholeNumber } from '../db/columns';
+import { ledgerPolicies } from '../db/security';
+import { sameLedger, syncedColumns } from '../ledgers/tables';
+
+// Each index and foreign key here costs a bulk import about a tenth of its time.
+export const transactions = pgTable(
+  'transactions',
+  {
+    ...syncedColumns(),
+    ...stampedColumns(),
+    amountMinor: wholeNumber().notNull(),
+    type: text().$type<EntryType>().notNull(),
+    date: date().notNull(),
+    categoryId: uuid(),
+    note: text().notNull(),
+    /** Held to the ledger's own tags by a trigger, since an array cannot be a foreign key. */
+    tagIds: uuidList(),
+    accountId: uuid(),
+    source: text().$type<Transaction['source']>().notNull(),
+    bankState: text().$type<Transaction['bankState']>().notNull(),
+    reviewState: text().$type<Transaction['reviewState']>().notNull(),
+    isTransfer: boolean().notNull(),
+    bankText: text(),
+    merchantKey: text(),
+    merchantName: text(),
+    merchantLogoUrl: text(),
+    externalId: text(),
+    recurringId: uuid(),
+    createdBy: uuid(),
+  },
+  (table) => [
+    index().on(table.ledgerId, table.seq, table.id),
+    index().on(table.ledgerId, table.date, table.id),
+    check('transactions_amount_positive', sql`"amountMinor" > 0`),
+    sameLedger(table, table.categoryId, categories),
+    sameLedger(table, table.accountId, accounts),
+    ...ledgerPolicies('editors'),
+  ],
+);

@@ -1,0 +1,148 @@
+import { dateInZone } from '@cashflow/core/calendar/zones';
+import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import { countsTowardTotals } from '@cashflow/core/entries/status';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { isProAt } from '../billing/entitlements';
+import type { Db } from '../db/database';
+import { actAsServer, actAsUser } from '../db/security';
+import { notFound } from '../errors';
+import { accessOf, checkAccess, type Need } from '../ledgers/access';
+import { ledgers } from '../ledgers/tables';
+import type { Services } from '../services';
+import { planEdits } from './edits';
+import { isWritable, tables, type LedgerKind, type Stored, type SyncedTable } from './kinds';
+import { forwardReferences } from './references';
+import { loadRows, storeEdits } from './store';
+import type { Edit, Patch, WriteHooks, WriteOptions } from './types';
+
+export type LedgerRecord = typeof ledgers.$inferSelect & { ownerIsPro: boolean };
+
+/** One transaction's hold on a ledger: it has the lock and a sequence number, which every row it writes gets. */
+export class LedgerWrite {
+  readonly now: Date;
+  /** The kinds written so far. */
+  readonly kinds = new Set<LedgerKind>();
+  /** An entry that counts toward totals, or did, has been written. */
+  countedEntriesChanged = false;
+
+  constructor(
+    readonly services: Services,
+    readonly tx: Db,
+    readonly ledger: LedgerRecord,
+    /** Null when the server writes on its own account. */
+    readonly userId: string | null,
+  ) {
+    this.now = services.now();
+  }
+
+  get today(): CalendarDate {
+    return dateInZone(this.now, this.ledger.timeZone);
+  }
+
+  /** Creates the rows that do not exist, and merges the named fields into those that do. */
+  async put<K extends LedgerKind>(
+    kind: K,
+    patches: readonly Patch<K>[],
+    options: WriteOptions = {},
+  ): Promise<Stored<K>[]> {
+    const ids = patches.map(({ id }) => id);
+    const existing = await loadRows(this.tx, kind, this.ledger.id, ids);
+    return this.apply(kind, planEdits(this, kind, patches, existing, options));
+  }
+
+  /** Like `put`, without the look-up, for rows that are known to be new. */
+  add<K extends LedgerKind>(
+    kind: K,
+    patches: readonly Patch<K>[],
+    options: WriteOptions = {},
+  ): Promise<Stored<K>[]> {
+    return this.apply(kind, planEdits(this, kind, patches, new Map(), options));
+  }
+
+  /** One UPDATE over the ledger's matching rows. It leaves stamps alone and runs no per-kind hooks. */
+  async update<K extends LedgerKind>(
+    kind: K,
+    values: PgUpdateSetSource<(typeof tables)[K]>,
+    where?: SQL,
+  ): Promise<void> {
+    const table: SyncedTable = tables[kind];
+    await this.tx
+      .update(table)
+      .set({ ...values, seq: this.ledger.seq })
+      .where(and(eq(table.ledgerId, this.ledger.id), where));
+    this.kinds.add(kind);
+    if (kind === 'transaction') this.countedEntriesChanged = true;
+  }
+
+  async finish(): Promise<void> {
+    for (const { hooks } of this.services.features) await hooks?.finish?.(this);
+  }
+
+  private async apply<K extends LedgerKind>(kind: K, edits: Edit<K>[]): Promise<Stored<K>[]> {
+    if (edits.length === 0) return [];
+    const hooks = this.services.features.map(({ hooks }) => hooks?.[kind] as WriteHooks['tag']);
+    const hookEdits = edits as unknown as Edit<'tag'>[];
+
+    for (const hook of hooks) await hook?.before?.(this, hookEdits);
+    await forwardReferences(this, kind, edits);
+    const actingUser = isWritable(kind) ? this.userId : null;
+    if (actingUser) await actAsUser(this.tx, actingUser, this.now);
+    await storeEdits(this.tx, kind, edits);
+    if (actingUser) await actAsServer(this.tx);
+
+    this.kinds.add(kind);
+    if (kind === 'transaction') {
+      this.countedEntriesChanged ||= (edits as Edit<'transaction'>[]).some(
+        ({ before, after }) => countsTowardTotals(after) || (before !== null && countsTowardTotals(before)),
+      );
+    }
+    for (const hook of hooks) await hook?.after?.(this, hookEdits);
+    return edits.map(({ after }) => after);
+  }
+}
+
+export interface WriteTarget {
+  ledgerId: string;
+  /** With a user, their access is checked and the database enforces it. Without, the server writes. */
+  userId?: string;
+  /** What the user must be allowed. By default, to write. */
+  need?: Need;
+  /** A transaction to join. */
+  tx?: Db;
+}
+
+/** Runs `work` under the ledger's lock, all or nothing. Devices get its rows at their next sync. */
+export async function writeLedger<T>(
+  services: Services,
+  target: WriteTarget,
+  work: (write: LedgerWrite) => Promise<T>,
+): Promise<T> {
+  if (!target.tx) return services.db.transaction((tx) => writeLedger(services, { ...target, tx }, work));
+  const write = await beginWrite(services, target.tx, target);
+  const result = await work(write);
+  await write.finish();
+  return result;
+}
+
+export async function beginWrite(
+  services: Services,
+  tx: Db,
+  { ledgerId, userId, need = 'write' }: WriteTarget,
+): Promise<LedgerWrite> {
+  const now = services.now();
+  const next = tx.update(ledgers).set({ seq: sql`${ledgers.seq} + 1` });
+  if (!userId) {
+    const [ledger] = await next
+      .where(eq(ledgers.id, ledgerId))
+      .returning({ ...getTableColumns(ledgers), ownerIsPro: isProAt(ledgers.ownerId, now) });
+    if (!ledger) throw notFound('ledger');
+    return new LedgerWrite(services, tx, ledger, null);
+  }
+  const access = accessOf(userId, now);
+  const [ledger] = await next
+    .from(access.source)
+    .where(and(eq(ledgers.id, ledgerId), access.isOfLedger))
+    .returning({ ...getTableColumns(ledgers), ...access.fields });
+  return new LedgerWrite(services, tx, checkAccess(ledger, need), userId);
+}

@@ -1,0 +1,62 @@
+import { sql } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { databaseFailureOf } from '../db/failures';
+import { isAnyOf, recordsOf } from '../db/sql';
+import { forbidden, notFound } from '../errors';
+import { columnsOf, nounOf, rowJson, tables, type LedgerKind, type Stored, type SyncedTable } from './kinds';
+import type { Edit } from './types';
+
+const BATCH_ROWS = 2_500;
+
+/** Lets other requests in between batches, since the embedded database runs on this thread. */
+async function* inBatches<T>(items: readonly T[]): AsyncGenerator<T[]> {
+  for (let start = 0; start < items.length; start += BATCH_ROWS) {
+    if (start > 0) await new Promise(setImmediate);
+    yield items.slice(start, start + BATCH_ROWS);
+  }
+}
+
+/** The rows that exist among these ids. An id that another ledger holds is refused. */
+export async function loadRows<K extends LedgerKind>(
+  tx: Db,
+  kind: K,
+  ledgerId: string,
+  ids: readonly string[],
+): Promise<Map<string, Stored<K>>> {
+  const table: SyncedTable = tables[kind];
+  const found = new Map<string, Stored<K>>();
+  for await (const batch of inBatches(ids)) {
+    // By id alone: with stale statistics, naming the ledger too can make the planner scan all of it.
+    const { rows } = await tx.execute<{ row: Stored<K> }>(
+      sql`select ${rowJson(kind, 'server')} as row from ${table} where ${isAnyOf(table.id, batch)}`,
+    );
+    for (const { row } of rows) {
+      if (row.ledgerId !== ledgerId) throw notFound(nounOf(kind));
+      found.set(row.id, row);
+    }
+  }
+  return found;
+}
+
+export async function storeEdits<K extends LedgerKind>(tx: Db, kind: K, edits: Edit<K>[]): Promise<void> {
+  const table: SyncedTable = tables[kind];
+  for await (const batch of inBatches(edits.filter(({ before }) => !before))) {
+    const rows = batch.map(({ after }) => after);
+    await tx
+      .execute(sql`insert into ${table} select * from ${recordsOf(table, rows)}`)
+      .catch((error: unknown) => {
+        throw databaseFailureOf(error)?.constraint?.endsWith('_pkey') ? notFound(nounOf(kind)) : error;
+      });
+  }
+  for await (const batch of inBatches(edits.filter(({ before }) => before))) {
+    const assignments = Object.keys(columnsOf(kind))
+      .filter((name) => name !== 'id' && name !== 'ledgerId')
+      .map((name) => `"${name}" = given."${name}"`);
+    const rows = batch.map(({ after }) => after);
+    const updated = await tx.execute<{ count: number }>(sql`with updated as (
+      update ${table} set ${sql.raw(assignments.join(', '))} from ${recordsOf(table, rows)} given
+      where ${table.id} = given.id returning 1) select count(*) from updated`);
+    // Row-level security skips the rows that a user may not update, without an error.
+    if (updated.rows[0]?.count !== rows.length) throw forbidden('You may not change this ledger.');
+  }
+}

@@ -1,0 +1,41 @@
+import type { LedgerKind, Stored } from './kinds';
+import type { LedgerWrite } from './ledgerWrite';
+
+/** The fields to set in one row. */
+export type Patch<K extends LedgerKind> = { id: string } & Partial<Omit<Stored<K>, 'ledgerId' | 'seq'>>;
+
+export interface Edit<K extends LedgerKind> {
+  /** Null for a new row. */
+  before: Stored<K> | null;
+  after: Stored<K>;
+}
+
+type Hook<K extends LedgerKind> = (write: LedgerWrite, edits: Edit<K>[]) => void | Promise<void>;
+
+/** Hooks run for users' writes and the server's alike, in the write's transaction, unrestricted. */
+export type WriteHooks = {
+  [K in LedgerKind]?: {
+    /** May refuse the write by throwing, or amend each `after`. */
+    before?: Hook<K>;
+    after?: Hook<K>;
+  };
+} & {
+  /** Once a ledger's write, when everything else is stored. See `write.kinds` and `write.countedEntriesChanged`. */
+  finish?: (write: LedgerWrite) => Promise<void>;
+};
+
+export interface WriteOptions {
+  /** When the change was made, in epoch milliseconds. By default it outranks every earlier one. */
+  at?: number;
+  /** False changes existing rows without stamping the fields, so that any user's edit still outranks it. */
+  stamp?: boolean;
+}
+
+type Deletable = { deletedAt: string | null };
+
+export const becameDeleted = ({ before, after }: { before: Deletable | null; after: Deletable }): boolean =>
+  after.deletedAt !== null && !before?.deletedAt;
+
+/** Created or restored. */
+export const becameLive = ({ before, after }: { before: Deletable | null; after: Deletable }): boolean =>
+  after.deletedAt === null && before?.deletedAt !== null;
