@@ -1,9 +1,9 @@
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GroupSlice } from '@/components/ui/Group';
 import { showError } from '@/components/ui/toast';
-import { useDeleteEntries } from '@/hooks/useDeleteEntries';
+import { useDeleteEntry } from '@/hooks/useDeleteEntry';
 import type { EntrySelection } from '@/hooks/useEntrySelection';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
 import type { DayItem } from '@/lib/entries/dayItems';
@@ -54,11 +54,8 @@ const ListedEntry = memo(function ListedEntry({
   onToggle,
 }: EntryProps) {
   const writable = useReadOnlyReason(ledger) === null;
-  const deleteEntries = useDeleteEntries(ledger.id);
-  const remove = useCallback(
-    () => void deleteEntries([entry.id]).catch(showError),
-    [deleteEntries, entry.id],
-  );
+  const deleteEntry = useDeleteEntry();
+  const remove = (): void => void deleteEntry(entry).catch(showError);
   const toggle = writable && onToggle ? () => onToggle(entry.id) : undefined;
   const selecting = selected !== undefined;
   return (

@@ -1,4 +1,4 @@
-import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -20,20 +20,16 @@ export function SwipeToDelete({
   const [swiping, setSwiping] = useState(false);
   const offset = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const swipe = useMemo(
-    () =>
-      Gesture.Pan()
-        .enabled(enabled)
-        .activeOffsetX(-16)
-        .failOffsetY([-12, 12])
-        .onStart(() => scheduleOnRN(setSwiping, true))
-        .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
-        .onEnd(({ translationX }, completed) => {
-          if (completed && translationX < -DELETE_DISTANCE) scheduleOnRN(onDelete);
-          offset.set(withTiming(0, { duration: 160 }, () => scheduleOnRN(setSwiping, false)));
-        }),
-    [enabled, offset, onDelete],
-  );
+  const swipe = Gesture.Pan()
+    .enabled(enabled)
+    .activeOffsetX(-16)
+    .failOffsetY([-12, 12])
+    .onStart(() => scheduleOnRN(setSwiping, true))
+    .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
+    .onEnd(({ translationX }, completed) => {
+      if (completed && translationX < -DELETE_DISTANCE) scheduleOnRN(onDelete);
+      offset.set(withTiming(0, { duration: 160 }, () => scheduleOnRN(setSwiping, false)));
+    });
 
   return (
     <View>

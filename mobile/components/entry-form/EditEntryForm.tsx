@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 
 import { askToConfirm } from '@/components/ui/confirm';
 import { useZodForm } from '@/components/ui/form/useZodForm';
-import { useDeleteEntries } from '@/hooks/useDeleteEntries';
+import { useDeleteEntry } from '@/hooks/useDeleteEntry';
 import { useDevice } from '@/hooks/useDevice';
 import { draftOf, entryChanges, entrySchema, type EntryValues } from '@/lib/entries/entryDraft';
 import { amountRule, amountText } from '@/lib/locale/money';
@@ -25,7 +25,7 @@ interface Props {
 export function EditEntryForm({ opened, live, ledger }: Props): ReactNode {
   const { id } = opened;
   const device = useDevice();
-  const deleteEntries = useDeleteEntries(ledger.id);
+  const deleteEntry = useDeleteEntry();
   const [draft] = useState(() =>
     draftOf(opened, amountText(opened.amountMinor, ledger.currency), device.scope(ledger.id).book),
   );
@@ -49,7 +49,7 @@ export function EditEntryForm({ opened, live, ledger }: Props): ReactNode {
       destructive: true,
     });
     setDeletedHere(confirmed);
-    if (confirmed) await deleteEntries([id]);
+    if (confirmed) await deleteEntry(opened);
     return confirmed;
   }
 
