@@ -39,7 +39,7 @@ export function DeleteLedger(): ReactNode {
       onSubmit={() => device.write([change('ledger', id, { id, deletedAt: new Date().toISOString() })])}
       onDone={() => {
         showToast(`${name} is deleted`);
-        if (device.store.getState().ledgers.length > 0) router.dismissTo('/');
+        router.dismissTo('/');
       }}
     >
       <Group>

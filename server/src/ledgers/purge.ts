@@ -1,12 +1,11 @@
+import { RESTORE_DAYS } from '@cashflow/core/ledgers/retention';
 import { and, eq, lt } from 'drizzle-orm';
 import type { Job } from '../jobs/queue';
 import { ledgers } from './tables';
 
-const RESTORABLE_DAYS = 30;
-
 /** A ledger that was deleted before this time is gone for good. */
 export function restorableSince(now: Date): string {
-  return new Date(now.getTime() - RESTORABLE_DAYS * 86_400_000).toISOString();
+  return new Date(now.getTime() - RESTORE_DAYS * 86_400_000).toISOString();
 }
 
 export const purgeLedgers: Job = {

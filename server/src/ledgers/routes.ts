@@ -1,6 +1,7 @@
 import type { LedgersReply } from '@cashflow/core/api/replies';
 import { newLedgerChanges, type LedgerDraft } from '@cashflow/core/ledgers/newLedger';
 import { inUserOrder } from '@cashflow/core/plans/access';
+import { idField } from '@cashflow/core/model/fields';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { writableSchemas } from '@cashflow/core/model/writable';
 import { change, type Change } from '@cashflow/core/sync/operations';
@@ -15,6 +16,7 @@ import { formatCursor } from '../sync/cursor';
 import { applyChanges, type Author } from '../writes/applyChanges';
 import { putFields, timeOf } from '../writes/rowRoutes';
 import { forClient, ledgersOf, requireLedger } from './access';
+import { changesToCopy } from './copy';
 import { restorableSince } from './purge';
 import { ledgers } from './tables';
 
@@ -58,17 +60,22 @@ export function ledgerRoutes(api: Api, services: Services): void {
       schema: {
         summary: 'Create a ledger with the default categories, or set the fields named',
         params: idParams,
-        body: writableSchemas.ledger.partial().extend({ updatedAt: putFields.updatedAt }),
+        body: writableSchemas.ledger.partial().extend({
+          updatedAt: putFields.updatedAt,
+          copyFrom: idField.optional().describe("For a new ledger: start from this one's categories, tags and budgets."),
+        }),
       },
     },
-    ({ userId, params: { id }, body: { updatedAt, ...fields } }) =>
+    ({ userId, params: { id }, body: { updatedAt, copyFrom, ...fields } }) =>
       services.db.transaction(async (tx) => {
         await lockUser(tx, userId);
-        const row = { ...fields, id };
+        const row = { ...fields, id } as LedgerDraft;
         const isNew = (await tx.$count(ledgers, eq(ledgers.id, id))) === 0;
-        const changes = isNew
-          ? newLedgerChanges(row as LedgerDraft, randomUUID)
-          : [change('ledger', id, row)];
+        const changes = !isNew
+          ? [change('ledger', id, row)]
+          : copyFrom
+            ? await changesToCopy(services, tx, { userId, sourceId: copyFrom }, row)
+            : newLedgerChanges(row, randomUUID);
         return save(tx, { userId, at: timeOf(updatedAt) }, id, changes);
       }),
   );

@@ -1,0 +1,140 @@
+import { planMove, type MoveRequest } from '@cashflow/core/ledgers/move';
+import type { Transaction } from '@cashflow/core/model/rows';
+import { change } from '@cashflow/core/sync/operations';
+import { serverForFile } from '@cashflow/server/testing/serverForFile';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { findEntries } from '@/lib/db/entryQueries';
+import { moveSideOf } from '@/lib/sync/moveSide';
+import { openNodeDevice } from '@/lib/sync/testing/nodeDevice';
+
+const server = await serverForFile();
+
+const IMPORTED = {
+  source: 'import',
+  bankText: 'SHELL 0412',
+  merchantKey: 'shell',
+  merchantName: 'Shell',
+  merchantLogoUrl: '/logos/shell',
+} as const;
+
+/** Home has three entries. Work has "groceries" and the tag "Trip", but neither Fuel nor the tag "car". */
+async function twoLedgers(currency = 'EUR') {
+  const user = await server.signIn({ pro: true });
+  const home = await user.createLedger();
+  const work = await user.createLedger({ name: 'Work', currency });
+  const [trip, car] = [randomUUID(), randomUUID()];
+  await user.write(
+    change('tag', home.id, { id: trip, name: 'trip' }, { id: car, name: 'car' }),
+    change('tag', work.id, { id: randomUUID(), name: 'Trip' }),
+    change('category', work.id, { id: work.category('Groceries'), name: 'groceries' }),
+    change('category', work.id, { id: work.category('Fuel'), deletedAt: new Date().toISOString() }),
+  );
+  await user.addEntries(home.id, [
+    { date: '2025-03-03', amountMinor: 1250, categoryId: home.category('Groceries'), tagIds: [trip], note: 'Lunch' },
+    { date: '2025-03-02', amountMinor: 4000, categoryId: home.category('Fuel'), tagIds: [car, trip], ...IMPORTED },
+    { date: '2025-03-01', amountMinor: 1, type: 'income' },
+  ]);
+  const device = await openNodeDevice({ serverUrl: server.url, token: user.token, user: user.session.user });
+  await device.sync();
+
+  const entriesOf = (id: string) => findEntries(device.scope(id), {}, { limit: 100 });
+  const plan = async (request: Partial<MoveRequest> = {}) =>
+    planMove(
+      {
+        entries: await entriesOf(home.id),
+        from: moveSideOf(home, device.scope(home.id).book),
+        to: moveSideOf(work, device.scope(work.id).book),
+        ...request,
+      },
+      randomUUID,
+      new Date().toISOString(),
+    );
+  const filingIn = async (id: string) => {
+    const { categoriesById, tagsById } = device.scope(id).book;
+    return (await entriesOf(id)).map(({ amountMinor, categoryId, tagIds }) => [
+      amountMinor,
+      categoriesById.get(categoryId ?? '')?.name,
+      ...tagIds.map((tagId) => tagsById.get(tagId)?.name),
+    ]);
+  };
+  const unstamped = ({ stamps, updatedAt, ...entry }: Transaction) => entry;
+  const everything = async () => ({
+    entries: [...(await entriesOf(home.id)), ...(await entriesOf(work.id))].map(unstamped),
+    categories: device.scope(work.id).book.rows.category,
+    tags: device.scope(work.id).book.rows.tag,
+  });
+  return { user, home, work, device, entriesOf, plan, filingIn, everything };
+}
+
+test('a move matches categories and tags by name, adds the rest, and keeps what a bank said', async () => {
+  const { user, home, work, device, entriesOf, plan, filingIn } = await twoLedgers();
+  await device.write((await plan()).changes);
+  await device.sync();
+
+  expect(device.store.getState().queue).toEqual([]);
+  expect(await filingIn(work.id)).toEqual([[1250, 'groceries', 'Trip'], [4000, 'Fuel', 'car', 'Trip'], [1, undefined]]);
+  expect(await entriesOf(work.id)).toMatchObject([{ note: 'Lunch' }, { ...IMPORTED, accountId: null }, { type: 'income' }]);
+  expect((await user.rows(home.id, 'transaction')).filter(({ deletedAt }) => !deletedAt)).toEqual([]);
+});
+
+test('what does not match can be filed elsewhere or left off', async () => {
+  const { home, work, device, plan, filingIn } = await twoLedgers();
+  const categoryChoices = new Map([[home.category('Fuel'), work.category('Transport')]]);
+  await device.write((await plan({ categoryChoices, dropUnmatchedTags: true })).changes);
+  expect((await filingIn(work.id))[1]).toEqual([4000, 'Transport', 'Trip']);
+  expect(device.scope(work.id).book.rows.tag).toHaveLength(1);
+});
+
+test.each([true, false])('undo restores both ledgers exactly (online: %s)', async (online) => {
+  const { device, plan, everything } = await twoLedgers();
+  const before = await everything();
+  device.network.online = online;
+  const { changes, undo } = await plan();
+  await device.write(changes);
+  await device.sync();
+  expect(await everything()).not.toEqual(before);
+
+  await device.write(undo);
+  expect(await everything()).toEqual(before);
+
+  const reopened = await device.restart();
+  reopened.network.online = true;
+  await reopened.sync();
+  expect(reopened.store.getState().queue).toEqual([]);
+  expect(await everything()).toEqual(before);
+});
+
+test('a move that the server refuses in one ledger changes neither', async () => {
+  const { user, home, device, plan, filingIn } = await twoLedgers();
+  const before = await filingIn(home.id);
+  await user.write(change('user', null, { id: user.id, defaultLedgerId: (await plan()).changes[0]!.ledgerId }));
+  await server.endPro(user);
+
+  const { changes } = await plan();
+  await device.write(changes);
+  await device.sync();
+
+  expect(device.store.getState().queue).toMatchObject([{ refusal: { status: 402 } }]);
+  expect(await filingIn(home.id)).toEqual(before);
+  expect(await user.rows(changes[0]!.ledgerId!, 'transaction')).toEqual([]);
+});
+
+test('between currencies a move needs a rate or an amount, and refuses one that rounds to nothing', async () => {
+  const { home, work, device, entriesOf, plan, filingIn } = await twoLedgers('JPY');
+  const [lunch] = await entriesOf(home.id);
+  await expect(plan()).rejects.toThrow('Enter a rate from EUR to JPY');
+  await expect(plan({ conversion: { amountMinor: 2000 } })).rejects.toThrow('Enter a rate');
+  await expect(plan({ conversion: { rate: '49' } })).rejects.toThrow('2025-03-01 would round to 0');
+
+  await device.write((await plan({ entries: [lunch!], conversion: { amountMinor: 2000 } })).changes);
+  await device.write((await plan({ conversion: { rate: '162.35' } })).changes);
+  await device.sync();
+  expect((await filingIn(work.id)).map(([amountMinor]) => amountMinor)).toEqual([2000, 6494, 2]);
+});
+
+test('a pending entry cannot move', async () => {
+  const { home, entriesOf, plan } = await twoLedgers();
+  const entries = (await entriesOf(home.id)).map((entry) => ({ ...entry, bankState: 'pending' as const }));
+  await expect(plan({ entries })).rejects.toThrow('once it has posted');
+});
