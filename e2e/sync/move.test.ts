@@ -31,8 +31,20 @@ async function twoLedgers(currency = 'EUR') {
     change('category', work.id, { id: work.category('Fuel'), deletedAt: new Date().toISOString() }),
   );
   await user.addEntries(home.id, [
-    { date: '2025-03-03', amountMinor: 1250, categoryId: home.category('Groceries'), tagIds: [trip], note: 'Lunch' },
-    { date: '2025-03-02', amountMinor: 4000, categoryId: home.category('Fuel'), tagIds: [car, trip], ...IMPORTED },
+    {
+      date: '2025-03-03',
+      amountMinor: 1250,
+      categoryId: home.category('Groceries'),
+      tagIds: [trip],
+      note: 'Lunch',
+    },
+    {
+      date: '2025-03-02',
+      amountMinor: 4000,
+      categoryId: home.category('Fuel'),
+      tagIds: [car, trip],
+      ...IMPORTED,
+    },
     { date: '2025-03-01', amountMinor: 1, type: 'income' },
   ]);
   const device = await openNodeDevice({ serverUrl: server.url, token: user.token, user: user.session.user });
@@ -73,8 +85,16 @@ test('a move matches categories and tags by name, adds the rest, and keeps what 
   await device.sync();
 
   expect(device.store.getState().queue).toEqual([]);
-  expect(await filingIn(work.id)).toEqual([[1250, 'groceries', 'Trip'], [4000, 'Fuel', 'car', 'Trip'], [1, undefined]]);
-  expect(await entriesOf(work.id)).toMatchObject([{ note: 'Lunch' }, { ...IMPORTED, accountId: null }, { type: 'income' }]);
+  expect(await filingIn(work.id)).toEqual([
+    [1250, 'groceries', 'Trip'],
+    [4000, 'Fuel', 'car', 'Trip'],
+    [1, undefined],
+  ]);
+  expect(await entriesOf(work.id)).toMatchObject([
+    { note: 'Lunch' },
+    { ...IMPORTED, accountId: null },
+    { type: 'income' },
+  ]);
   expect((await user.rows(home.id, 'transaction')).filter(({ deletedAt }) => !deletedAt)).toEqual([]);
 });
 
@@ -108,7 +128,9 @@ test.each([true, false])('undo restores both ledgers exactly (online: %s)', asyn
 test('a move that the server refuses in one ledger changes neither', async () => {
   const { user, home, device, plan, filingIn } = await twoLedgers();
   const before = await filingIn(home.id);
-  await user.write(change('user', null, { id: user.id, defaultLedgerId: (await plan()).changes[0]!.ledgerId }));
+  await user.write(
+    change('user', null, { id: user.id, defaultLedgerId: (await plan()).changes[0]!.ledgerId }),
+  );
   await server.endPro(user);
 
   const { changes } = await plan();

@@ -20,7 +20,10 @@ test('history runs to this month, keeps empty months, and skips empty years and 
   );
 
   const years = await ledgerHistory(scope(), '2025-04-10');
-  expect(years.map(({ year, netMinor }) => [year, netMinor])).toEqual([['2025', 450], ['1975', -1]]);
+  expect(years.map(({ year, netMinor }) => [year, netMinor])).toEqual([
+    ['2025', 450],
+    ['1975', -1],
+  ]);
   expect(years[0]!.months.map((month) => [month.start, month.incomeMinor, month.expenseMinor])).toEqual([
     ['2025-04-01', 0, 0],
     ['2025-03-01', 1000, 250],
@@ -38,7 +41,9 @@ test('a category is in use by uncounted entries, and by those of a category that
     { categoryId: transport, reviewState: 'needs_review' },
     { categoryId: transport, deletedAt: DELETED_AT },
   );
-  await device.write([change('category', ledgerId, { id: fuel, replacedById: transport, deletedAt: DELETED_AT })]);
+  await device.write([
+    change('category', ledgerId, { id: fuel, replacedById: transport, deletedAt: DELETED_AT }),
+  ]);
   expect(await entriesInCategory(scope(), transport)).toBe(2);
 });
 
@@ -84,7 +89,11 @@ test('bulk edits skip what they do not suit, and their undo gives each entry its
   ];
   for (const { changes } of edits) await device.write(changes);
   expect(edits.map(({ count }) => count)).toEqual([2, 2]);
-  expect(await filing()).toEqual([[travel, [fresh]], [travel, [fresh]], [categoryId('Salary'), [fresh]]]);
+  expect(await filing()).toEqual([
+    [travel, [fresh]],
+    [travel, [fresh]],
+    [categoryId('Salary'), [fresh]],
+  ]);
 
   for (const { undo } of edits) await device.write(undo);
   expect(await filing()).toEqual(before);

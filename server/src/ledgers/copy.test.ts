@@ -13,10 +13,23 @@ const server = await serverForFile({ now: clock.now });
 async function sourceLedger(budgeted = ['Fuel']) {
   const user = await server.signIn({ pro: true });
   const home = await user.createLedger();
-  const budget = { ledgerId: home.id, limitMinor: 9000, period: 'monthly', anchorDate: '2024-01-25', alertPercent: 80 } as const;
+  const budget = {
+    ledgerId: home.id,
+    limitMinor: 9000,
+    period: 'monthly',
+    anchorDate: '2024-01-25',
+    alertPercent: 80,
+  } as const;
   await user.write(
-    change('tag', home.id, { id: randomUUID(), name: 'trip' }, { id: randomUUID(), name: 'gone', deletedAt: clock.now }),
-    ...budgeted.flatMap((name) => newBudgetChanges({ ...budget, id: randomUUID(), categoryId: home.category(name) }, clock)),
+    change(
+      'tag',
+      home.id,
+      { id: randomUUID(), name: 'trip' },
+      { id: randomUUID(), name: 'gone', deletedAt: clock.now },
+    ),
+    ...budgeted.flatMap((name) =>
+      newBudgetChanges({ ...budget, id: randomUUID(), categoryId: home.category(name) }, clock),
+    ),
   );
   await user.addEntry(home.id, { categoryId: home.category('Fuel') });
   await user.delete(`/categories/${home.category('Fuel')}?replacedById=${home.category('Transport')}`);
@@ -40,7 +53,9 @@ test('a copy has the live categories, tags and budgets under new ids, and no his
   expect(categories.filter((own) => home.categories.some((theirs) => theirs.id === own.id))).toEqual([]);
   expect((await user.rows(id, 'tag')).map(({ name }) => name)).toEqual(['trip']);
   expect(await user.rows(id, 'transaction')).toEqual([]);
-  expect(budgets.map((budget) => ({ start: budget.start, ...budgetFields(budget, clock.today) }))).toMatchObject([
+  expect(
+    budgets.map((budget) => ({ start: budget.start, ...budgetFields(budget, clock.today) })),
+  ).toMatchObject([
     {
       start: '2025-02-25',
       limitMinor: 9000,
@@ -65,7 +80,11 @@ test('a member on the free plan can copy a shared ledger, up to their own budget
 test("a stranger's ledger cannot be copied", async () => {
   const { home } = await sourceLedger();
   const stranger = await server.signIn();
-  const reply = await stranger.send('PUT', `/ledgers/${randomUUID()}`, { name: 'Mine', currency: 'EUR', copyFrom: home.id });
+  const reply = await stranger.send('PUT', `/ledgers/${randomUUID()}`, {
+    name: 'Mine',
+    currency: 'EUR',
+    copyFrom: home.id,
+  });
   expect(reply.status).toBe(404);
   expect((await stranger.get('/ledgers')).ledgers).toEqual([]);
 });

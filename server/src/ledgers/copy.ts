@@ -21,9 +21,14 @@ export async function changesToCopy(
   ledger: LedgerDraft,
 ): Promise<Change[]> {
   const now = services.now();
-  const { currency, timeZone } = await requireLedger(services, tx, { ledgerId: sourceId, userId, need: 'read' });
+  const { currency, timeZone } = await requireLedger(services, tx, {
+    ledgerId: sourceId,
+    userId,
+    need: 'read',
+  });
   const { isPro } = await readUser(services, tx, userId);
-  const all = <K extends LedgerKind>(kind: K): Promise<Rows[K][]> => readRows(tx, kind, eq(tables[kind].ledgerId, sourceId));
+  const all = <K extends LedgerKind>(kind: K): Promise<Rows[K][]> =>
+    readRows(tx, kind, eq(tables[kind].ledgerId, sourceId));
 
   await actAsUser(tx, userId, now);
   const source = {

@@ -62,7 +62,9 @@ export function ledgerRoutes(api: Api, services: Services): void {
         params: idParams,
         body: writableSchemas.ledger.partial().extend({
           updatedAt: putFields.updatedAt,
-          copyFrom: idField.optional().describe("For a new ledger: start from this one's categories, tags and budgets."),
+          copyFrom: idField
+            .optional()
+            .describe("For a new ledger: start from this one's categories, tags and budgets."),
         }),
       },
     },
