@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { change, type RowPatch } from '@cashflow/core/sync/operations';
+import type { TestUser } from '@cashflow/server/testing/client';
+import { findEntries } from '@/lib/db/entryQueries';
+import type { Device } from '@/lib/sync/device';
+import { openNodeDevice, type NodeDeviceOptions } from '@/lib/sync/testing/nodeDevice';
+
+/** The app's data layer, signed in as this user. It has not synced yet. */
+export function newDevice(user: TestUser, options: Partial<NodeDeviceOptions> = {}) {
+  return openNodeDevice({ user: user.session.user, serverUrl: user.url, token: user.token, ...options });
+}
+
+export async function syncedDevice(user: TestUser, options?: Partial<NodeDeviceOptions>) {
+  const device = await newDevice(user, options);
+  await device.sync();
+  return device;
+}
+
+export function entriesOn(device: Device, ledgerId: string) {
+  return findEntries(device.scope(ledgerId), {}, { limit: 100_000 });
+}
+
+export function editEntry(device: Device, ledgerId: string, patch: RowPatch<'transaction'>) {
+  return device.write([change('transaction', ledgerId, patch)]);
+}
+
+/** An expense of 1.00 on 2025-03-10, unless told otherwise. */
+export async function addEntry(
+  device: Device,
+  ledgerId: string,
+  fields: Partial<RowPatch<'transaction'>> = {},
+) {
+  const id = fields.id ?? randomUUID();
+  await editEntry(device, ledgerId, { amountMinor: 100, type: 'expense', date: '2025-03-10', ...fields, id });
+  return id;
+}
