@@ -3,6 +3,7 @@ import { findChromium } from './scripts/chromium.js';
 
 export default defineConfig({
   testDir: 'e2e/browser',
+  globalSetup: './scripts/testSetup.js',
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

@@ -15,6 +15,18 @@ export function buildWeb() {
   });
 }
 
+export function buildLogos() {
+  const inputs = [
+    'server/catalogue',
+    'server/scripts/logos',
+    'server/src/merchants/merchantList.ts',
+    'package-lock.json',
+  ];
+  return stepIfStale('Drawing the merchant logos', { inputs, stamp: 'dist/logos/.inputs' }, () =>
+    run('tsx server/scripts/logos/buildLogos.ts'),
+  );
+}
+
 async function precompress(folder) {
   const names = (await readdir(folder, { recursive: true })).filter((name) =>
     /\.(js|css|wasm|ttf)$/.test(name),

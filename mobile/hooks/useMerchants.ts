@@ -1,6 +1,8 @@
 import type { EntryMerchant } from '@cashflow/core/merchants/choices';
-import type { MerchantChoice } from '@cashflow/core/model/rows';
+import type { MerchantChoice, Transaction } from '@cashflow/core/model/rows';
+import { typicalEntry } from '@/lib/db/merchantQueries';
 import { useDeviceState } from './useDevice';
+import { useLedgerQuery, type LedgerResult } from './useLedgerQuery';
 import { useRecords } from './useLedgers';
 
 export function useMerchantChoice(ledgerId: string, merchantKey: string | null): MerchantChoice | undefined {
@@ -18,4 +20,9 @@ export function useShowsLogos(ledgerId: string): boolean {
   return useDeviceState(({ ledgers }) =>
     ledgers.some(({ id, showMerchantLogos }) => id === ledgerId && showMerchantLogos),
   );
+}
+
+/** Null when the ledger has no entry with this merchant. */
+export function useTypicalEntry(ledgerId: string, merchantKey: string): LedgerResult<Transaction | null> {
+  return useLedgerQuery(ledgerId, ['typicalEntry', merchantKey], (scope) => typicalEntry(scope, merchantKey));
 }

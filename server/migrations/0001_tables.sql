@@ -183,6 +183,11 @@ CREATE TABLE "memberships" (
 );
 --> statement-breakpoint
 ALTER TABLE "memberships" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "applied_catalogue" (
+	"version" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "applied_catalogue" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "merchant_choices" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"ledgerId" uuid NOT NULL,

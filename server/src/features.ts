@@ -3,6 +3,7 @@ import { billing } from './billing/feature';
 import { categories } from './categories/feature';
 import { upkeep } from './db/upkeep';
 import { ledgers } from './ledgers/feature';
+import { merchants } from './merchants/feature';
 import type { Feature } from './services';
 import { sync } from './sync/feature';
 import { tags } from './tags/feature';
@@ -17,6 +18,7 @@ export const features: readonly Feature[] = [
   categories,
   tags,
   transactions,
+  merchants,
   sync,
   upkeep,
   web,

@@ -2,11 +2,9 @@ import { statusOf } from '@cashflow/core/entries/status';
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 
 import type { ReactNode } from 'react';
+import { MerchantRow } from '@/components/merchants/MerchantRow';
 import { SetAsideNotice } from '@/components/review/SetAsideNotice';
 import { Banner } from '@/components/ui/Banner';
-import { FieldFrame } from '@/components/ui/form/FieldFrame';
-import { Group } from '@/components/ui/Group';
-import { Text } from '@/components/ui/Text';
 
 /** What the user did not type: why an entry does not count, and what the bank said. */
 export function EntryOrigin({ entry, ledger }: { entry: Transaction; ledger: Ledger }): ReactNode {
@@ -18,13 +16,7 @@ export function EntryOrigin({ entry, ledger }: { entry: Transaction; ledger: Led
       )}
       {status === 'needs_review' && <Banner message="Waiting for review. It counts once it is accepted." />}
       <SetAsideNotice ledger={ledger} entry={entry} />
-      {entry.bankText ? (
-        <Group>
-          <FieldFrame label="The bank’s text">
-            <Text selectable>{entry.bankText}</Text>
-          </FieldFrame>
-        </Group>
-      ) : null}
+      <MerchantRow entry={entry} />
     </>
   );
 }

@@ -1,21 +1,16 @@
-import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import type { ArtworkCredit } from '@cashflow/core/merchants/catalogue';
 import { colorField, nameField } from '@cashflow/core/model/fields';
 import * as z from 'zod';
 import type { BuiltCatalogue } from '../../src/merchants/catalogue';
 import { merchantColumns, parseMerchantList } from '../../src/merchants/merchantList';
+import { shippedPath } from '../../src/paths';
 import { drawLogo } from './drawLogo';
-import { findMark, MARK_PACKAGES } from './marks';
+import { findMark } from './marks';
 
-const here = (relative: string): string => fileURLToPath(new URL(relative, import.meta.url));
-const LISTS = here('../../catalogue');
-const OUTPUT = here('../../assets/logos');
-const INDEX = path.join(OUTPUT, 'catalogue.json');
+const LISTS = shippedPath('server/catalogue');
+const OUTPUT = shippedPath('dist/logos');
 
 const builtInColumns = merchantColumns.extend({
   name: nameField(80),
@@ -24,48 +19,29 @@ const builtInColumns = merchantColumns.extend({
   mark: z.string(),
 });
 
-async function readAll(folder: string): Promise<string[]> {
-  const names = (await readdir(folder)).sort();
-  return Promise.all(names.map((name) => readFile(path.join(folder, name), 'utf8')));
-}
+const lists = await Promise.all(
+  (await readdir(LISTS)).sort().map((name) => readFile(path.join(LISTS, name))),
+);
+const rows = lists.flatMap((csv) => parseMerchantList(csv, builtInColumns));
+const marked = rows.filter((row) => row.mark).map((row) => ({ ...row, mark: findMark(row.mark) }));
 
-/** Changes when a list, an icon package or this script does. */
-async function fingerprintOf(lists: string[]): Promise<string> {
-  const require = createRequire(import.meta.url);
-  const icons = await Promise.all(
-    MARK_PACKAGES.map((name) => readFile(require.resolve(`${name}/icons.json`))),
-  );
-  const hash = createHash('sha1');
-  for (const input of [...lists, ...icons, ...(await readAll(here('.')))]) hash.update(input);
-  return hash.digest('hex');
+const credits = new Map<string, ArtworkCredit>();
+for (const { name, mark } of marked) {
+  const source = `${mark.credit.title} ${mark.credit.licence}`;
+  const credit = credits.get(source) ?? { ...mark.credit, merchantNames: [] };
+  credit.merchantNames.push(name);
+  credits.set(source, credit);
 }
+const catalogue: BuiltCatalogue = {
+  merchants: rows.map(({ id, name, category, aliases }) => ({ id, name, category, aliases })),
+  credits: [...credits.values()].sort((a, b) => b.merchantNames.length - a.merchantNames.length),
+};
 
-async function build(lists: string[], fingerprint: string): Promise<void> {
-  const rows = lists.flatMap((csv) => parseMerchantList(csv, builtInColumns));
-  const credits = new Map<string, ArtworkCredit>();
-  await rm(OUTPUT, { recursive: true, force: true });
-  await mkdir(OUTPUT, { recursive: true });
-  await Promise.all(
-    rows
-      .filter((row) => row.mark)
-      .map(async (row) => {
-        const mark = findMark(row.mark);
-        const source = `${mark.credit.title} ${mark.credit.licence}`;
-        if (!credits.has(source)) credits.set(source, { ...mark.credit, merchantNames: [] });
-        credits.get(source)?.merchantNames.push(row.name);
-        await writeFile(path.join(OUTPUT, `${row.id}.png`), await drawLogo(mark, row.color, row.ink || null));
-      }),
-  );
-  const catalogue: BuiltCatalogue = {
-    fingerprint,
-    merchants: rows.map(({ id, name, category, aliases }) => ({ id, name, category, aliases })),
-    credits: [...credits.values()].sort((a, b) => b.merchantNames.length - a.merchantNames.length),
-  };
-  // Written last, so that an interrupted build is never taken for a fresh one.
-  await writeFile(INDEX, JSON.stringify(catalogue));
-}
-
-const lists = await readAll(LISTS);
-const fingerprint = await fingerprintOf(lists);
-const built: BuiltCatalogue | null = existsSync(INDEX) ? JSON.parse(await readFile(INDEX, 'utf8')) : null;
-if (built?.fingerprint !== fingerprint) await build(lists, fingerprint);
+await rm(OUTPUT, { recursive: true, force: true });
+await mkdir(OUTPUT, { recursive: true });
+await writeFile(path.join(OUTPUT, 'catalogue.json'), JSON.stringify(catalogue));
+await Promise.all(
+  marked.map(async ({ id, mark, color, ink }) =>
+    writeFile(path.join(OUTPUT, `${id}.png`), await drawLogo(mark, color, ink || null)),
+  ),
+);

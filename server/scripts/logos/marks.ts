@@ -12,13 +12,6 @@ export interface Mark {
   credit: Omit<ArtworkCredit, 'merchantNames'>;
 }
 
-export const MARK_PACKAGES = [
-  'simple-icons',
-  '@iconify-json/arcticons',
-  '@iconify-json/cib',
-  '@iconify-json/fa7-brands',
-];
-
 /** Licences that allow both commercial use and changes, such as our recolouring. */
 const OPEN_LICENCE = /^(CC0-1\.0|CC-BY(-SA)?-\d\.\d|MIT|Apache-2\.0|BSD-3-Clause)$/;
 

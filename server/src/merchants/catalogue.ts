@@ -8,7 +8,6 @@ import { createRecogniser, RECOGNISER_VERSION, type Recogniser } from './recogni
 
 /** `catalogue.json`, which the build writes beside the logos. */
 export interface BuiltCatalogue {
-  fingerprint: string;
   merchants: Merchant[];
   credits: ArtworkCredit[];
 }

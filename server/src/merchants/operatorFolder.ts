@@ -4,7 +4,7 @@ import { catalogueIdField } from '@cashflow/core/model/fields';
 import { merchantColumns, parseMerchantList, type Merchant } from './merchantList';
 
 const LIST_NAME = 'merchants.csv';
-export const MAX_LOGO_BYTES = 100 * 1024;
+const MAX_LOGO_BYTES = 100 * 1024;
 
 /** No SVG: it can hold scripts, and can make the phone fetch from another host. */
 export const IMAGE_TYPES: Record<string, string | undefined> = {

@@ -21,3 +21,6 @@ export const merchantChoices = pgTable(
     ...ledgerPolicies('editors'),
   ],
 );
+
+/** The version of the catalogue that stored imports were last recognised with. */
+export const appliedCatalogue = pgTable('applied_catalogue', { version: text().notNull() }).enableRLS();

@@ -1,0 +1,114 @@
+import {
+  correctedLogo,
+  correctionChange,
+  NO_CORRECTION,
+  type Correction,
+} from '@cashflow/core/merchants/choices';
+import { catalogueIdField, nameField } from '@cashflow/core/model/fields';
+import type { Transaction } from '@cashflow/core/model/rows';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import * as z from 'zod';
+import { EntryAvatar } from '@/components/entries/EntryAvatar';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { SwitchField } from '@/components/ui/form/SwitchField';
+import { TextField } from '@/components/ui/form/TextField';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useDevice } from '@/hooks/useDevice';
+import { useCurrentLedger } from '@/hooks/useLedgers';
+import { useMerchantChoice, useMerchantName } from '@/hooks/useMerchants';
+import { SPACE } from '@/lib/theme/tokens';
+import { CatalogueSheet } from './CatalogueSheet';
+import { MerchantGate } from './MerchantGate';
+
+const schema = z.object({
+  name: nameField(80),
+  catalogueId: catalogueIdField.nullable(),
+  useCategoryIcon: z.boolean(),
+});
+
+export function CorrectionScreen({ merchantKey }: { merchantKey: string }): ReactNode {
+  return (
+    <MerchantGate merchantKey={merchantKey}>
+      {(typical) => <CorrectionForm merchantKey={merchantKey} typical={typical} />}
+    </MerchantGate>
+  );
+}
+
+function CorrectionForm({ merchantKey, typical }: { merchantKey: string; typical: Transaction }): ReactNode {
+  const device = useDevice();
+  const ledger = useCurrentLedger();
+  const { catalogueId, useCategoryIcon } = useMerchantChoice(ledger.id, merchantKey) ?? NO_CORRECTION;
+  const name = useMerchantName(typical) ?? '';
+  const [opened] = useState({ name, catalogueId, useCategoryIcon });
+  const form = useZodForm(schema, opened);
+  const draft = { ...NO_CORRECTION, ...useWatch({ control: form.control }) };
+  const [isPicking, setPicking] = useState(false);
+
+  async function save(values: z.output<typeof schema>): Promise<void> {
+    // Only what changed, so that another member's change to the other fields survives.
+    const changed = Object.entries(values).filter(
+      ([field, value]) => value !== opened[field as keyof typeof opened],
+    );
+    if (changed.length === 0) return;
+    const fields: Partial<Correction> = Object.fromEntries(changed);
+    await device.write([correctionChange(ledger.id, merchantKey, fields)]);
+  }
+
+  const preview = {
+    ...typical,
+    merchantKey: null,
+    merchantLogoUrl: correctedLogo(typical.merchantLogoUrl, draft),
+  };
+  return (
+    <FormScreen form={form} title="Edit merchant" onSubmit={save}>
+      <View style={styles.preview}>
+        <EntryAvatar entry={preview} size={72} />
+        <Text variant="caption" tone="muted" align="center">
+          {typical.bankText ? `Your bank writes “${typical.bankText}”` : name}
+        </Text>
+      </View>
+      <Group>
+        <TextField control={form.control} name="name" label="Name" autoCapitalize="words" />
+        <Row
+          title="Pick another merchant"
+          subtitle="Take its name and logo"
+          onPress={() => setPicking(true)}
+        />
+        <SwitchField
+          control={form.control}
+          name="useCategoryIcon"
+          label="Always use the category icon"
+          hint={
+            ledger.showMerchantLogos
+              ? undefined
+              : 'Logos are off for this whole ledger, in its bank settings.'
+          }
+        />
+      </Group>
+      <Text variant="caption" tone="muted" align="center">
+        Applies to this merchant’s past and future transactions in {ledger.name}.
+      </Text>
+      <CatalogueSheet
+        open={isPicking}
+        onClose={() => setPicking(false)}
+        ledgerId={ledger.id}
+        chosenId={draft.catalogueId ?? merchantKey}
+        onChoose={(merchant) => {
+          const options = { shouldDirty: true, shouldValidate: true };
+          form.setValue('catalogueId', merchant.id === merchantKey ? null : merchant.id, options);
+          form.setValue('name', merchant.name, options);
+          form.setValue('useCategoryIcon', false, options);
+        }}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { alignItems: 'center', gap: SPACE.between, paddingVertical: SPACE.tight },
+});

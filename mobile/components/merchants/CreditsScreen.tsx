@@ -1,0 +1,65 @@
+import type { ArtworkCredit, CreditsReply } from '@cashflow/core/merchants/catalogue';
+import { countOf } from '@cashflow/core/text/plural';
+import { openBrowserAsync } from 'expo-web-browser';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Group } from '@/components/ui/Group';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Failure, Loading } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { showError } from '@/components/ui/toast';
+import { useServerQuery } from '@/hooks/useServerQuery';
+import { SPACE } from '@/lib/theme/tokens';
+
+export function CreditsScreen(): ReactNode {
+  const { data, error, refetch } = useServerQuery<CreditsReply>('/merchants/credits');
+  return (
+    <Screen title="Logo credits">
+      <Text tone="muted">
+        Merchant logos come from these open icon sets. We set each mark on its brand’s colour, thicken fine
+        outlines, and share the result under the same licence.
+      </Text>
+      {data?.credits.map((credit) => (
+        <CreditCard key={credit.title + credit.licence} credit={credit} />
+      ))}
+      {!data && (error ? <Failure error={error} onRetry={() => void refetch()} /> : <Loading />)}
+      <Text variant="caption" tone="muted">
+        Names and logos are their owners’ trademarks. They are shown only to say who was paid, and imply no
+        endorsement.
+      </Text>
+    </Screen>
+  );
+}
+
+function CreditCard({ credit }: { credit: ArtworkCredit }): ReactNode {
+  const [isListed, setListed] = useState(false);
+  const linkTo = (url: string): object => ({
+    role: 'link',
+    trailing: <Icon name="open-in-new" size={18} tone="muted" />,
+    onPress: () => void openBrowserAsync(url).catch(showError),
+  });
+  return (
+    <Group>
+      <Row title={credit.title} subtitle={`By ${credit.author}`} {...linkTo(credit.url)} />
+      <Row
+        title="Licence"
+        value={credit.licence.replaceAll('-', ' ').replace('BY SA', 'BY-SA')}
+        {...linkTo(credit.licenceUrl)}
+      />
+      <Row
+        title={countOf(credit.merchantNames.length, 'logo')}
+        trailing={<Icon name={isListed ? 'chevron-up' : 'chevron-down'} size={20} tone="muted" />}
+        onPress={() => setListed(!isListed)}
+      />
+      {isListed && (
+        <Text variant="caption" tone="muted" style={styles.names}>
+          {[...credit.merchantNames].sort((a, b) => a.localeCompare(b)).join(', ')}
+        </Text>
+      )}
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({ names: { padding: SPACE.rowX } });

@@ -1,0 +1,80 @@
+import { monthOf } from '@cashflow/core/calendar/dates';
+import type { Ledger, Transaction } from '@cashflow/core/model/rows';
+import { countOf } from '@cashflow/core/text/plural';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EntryAvatar } from '@/components/entries/EntryAvatar';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Group';
+import { Money } from '@/components/ui/Money';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useLedgerQuery } from '@/hooks/useLedgerQuery';
+import { useToday } from '@/hooks/useToday';
+import { merchantFigures } from '@/lib/db/merchantQueries';
+import { dateLabel } from '@/lib/locale/dates';
+import { SPACE } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
+
+const WORDS = {
+  expense: { total: 'Spent', returned: 'Money in' },
+  income: { total: 'Received', returned: 'Money out' },
+};
+
+interface Props {
+  ledger: Ledger;
+  merchantKey: string;
+  typical: Transaction;
+}
+
+export function MerchantFiguresCard({ ledger, merchantKey, typical }: Props): ReactNode {
+  const { type } = typical;
+  const month = monthOf(useToday(ledger));
+  const { data } = useLedgerQuery(ledger.id, ['merchantFigures', merchantKey, type, month], (scope) =>
+    merchantFigures(scope, { merchantKey, type }, month),
+  );
+  const figure = (label: string, amountMinor: number): ReactNode => (
+    <View role="group" aria-label={label} style={styles.figure}>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <Money amountMinor={amountMinor} currency={ledger.currency} />
+    </View>
+  );
+  return (
+    <Card wash={ledger.color}>
+      <View style={styles.hero}>
+        <EntryAvatar entry={typical} size={72} badge={false} />
+        {data ? (
+          <View role="group" aria-label={WORDS[type].total} style={styles.total}>
+            <Money variant="figure" align="center" amountMinor={data.totalMinor} currency={ledger.currency} />
+            <Text variant="caption" tone="muted" align="center">
+              {data.firstDate
+                ? `${WORDS[type].total} in ${countOf(data.count, 'transaction')} since ${dateLabel(data.firstDate, 'dayYear')}`
+                : 'Nothing counts yet: pending, unreviewed and dismissed transactions are left out.'}
+            </Text>
+          </View>
+        ) : (
+          <Skeleton height={52} width={180} />
+        )}
+      </View>
+      {data?.count ? (
+        <>
+          <Divider />
+          <View style={styles.figures}>
+            {figure('This month', data.monthMinor)}
+            {figure('Average', Math.round(data.totalMinor / data.count))}
+            {data.returnedMinor > 0 && figure(WORDS[type].returned, data.returnedMinor)}
+          </View>
+        </>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: SPACE.between, paddingTop: 4 },
+  total: { gap: 2, maxWidth: '100%' },
+  figures: { flexDirection: hasLargeText() ? 'column' : 'row', flexWrap: 'wrap', gap: SPACE.between },
+  figure: { flexGrow: 1, alignItems: 'center', gap: 2 },
+});

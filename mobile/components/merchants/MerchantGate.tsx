@@ -1,0 +1,33 @@
+import type { Transaction } from '@cashflow/core/model/rows';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/ui/Screen';
+import { Empty, Failure, Loading } from '@/components/ui/States';
+import { useCurrentLedger } from '@/hooks/useLedgers';
+import { useTypicalEntry } from '@/hooks/useMerchants';
+import { goBack } from '@/lib/navigation/goBack';
+
+interface Props {
+  merchantKey: string;
+  children: (typical: Transaction) => ReactNode;
+}
+
+/** A merchant exists only through its entries, so its screens wait for one of them. */
+export function MerchantGate({ merchantKey, children }: Props): ReactNode {
+  const ledger = useCurrentLedger();
+  const { data: typical, error } = useTypicalEntry(ledger.id, merchantKey);
+  if (typical) return children(typical);
+  return (
+    <Screen title="Merchant">
+      {error ? <Failure error={error} /> : null}
+      {!error && typical === undefined && <Loading />}
+      {typical === null && (
+        <Empty
+          icon="store-search-outline"
+          title="No transactions with this merchant"
+          message={`${ledger.name} has none. They may have been moved or deleted.`}
+          action={{ label: 'Go back', onPress: goBack }}
+        />
+      )}
+    </Screen>
+  );
+}

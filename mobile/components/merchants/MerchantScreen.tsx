@@ -1,0 +1,47 @@
+import type { Transaction } from '@cashflow/core/model/rows';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useEntryList } from '@/components/entries/useEntryList';
+import { LedgerPicker } from '@/components/ledgers/LedgerPill';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { Empty } from '@/components/ui/States';
+import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useMerchantName } from '@/hooks/useMerchants';
+import { MerchantFiguresCard } from './MerchantFiguresCard';
+import { MerchantGate } from './MerchantGate';
+import { MerchantSettings } from './MerchantSettings';
+
+const NOTHING_LISTED = (
+  <Empty
+    icon="tray-full"
+    title="Nothing to list yet"
+    message="This merchant’s transactions are waiting for review, or were dismissed."
+  />
+);
+
+export function MerchantScreen({ merchantKey }: { merchantKey: string }): ReactNode {
+  return (
+    <MerchantGate merchantKey={merchantKey}>
+      {(typical) => <MerchantEntries merchantKey={merchantKey} typical={typical} />}
+    </MerchantGate>
+  );
+}
+
+function MerchantEntries({ merchantKey, typical }: { merchantKey: string; typical: Transaction }): ReactNode {
+  const ledger = useCurrentLedger();
+  const writable = useReadOnlyReason(ledger) === null;
+  const name = useMerchantName(typical);
+  const list = useEntryList(ledger, { merchantKey }, { empty: NOTHING_LISTED });
+  const edit = (): void => router.push({ pathname: '/merchant/correct', params: { key: merchantKey } });
+  return (
+    <ListScreen
+      title={name ?? 'Merchant'}
+      accessory={<LedgerPicker ledger={ledger} />}
+      actions={[writable && { icon: 'pencil-outline', label: 'Edit merchant', onPress: edit }]}
+      list={list}
+    >
+      <MerchantFiguresCard ledger={ledger} merchantKey={merchantKey} typical={typical} />
+      {writable && <MerchantSettings ledgerId={ledger.id} merchantKey={merchantKey} type={typical.type} />}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  correctionChange,
+  isCorrected,
+  NO_CORRECTION,
+  type Correction,
+} from '@cashflow/core/merchants/choices';
+import type { EntryType } from '@cashflow/core/model/rows';
+import type { ReactNode } from 'react';
+import { OptionRow } from '@/components/ui/form/OptionField';
+import { categoryOptions } from '@/components/ui/form/options';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { showError, showUndo } from '@/components/ui/toast';
+import { useDevice } from '@/hooks/useDevice';
+import { useRecords } from '@/hooks/useLedgers';
+import { useMerchantChoice } from '@/hooks/useMerchants';
+
+const AUTOMATIC = { value: null, label: 'Automatic', icon: 'auto-fix', iconColor: '#64748B' };
+
+interface Props {
+  ledgerId: string;
+  merchantKey: string;
+  type: EntryType;
+}
+
+/** The usual category, and the way back from every correction. */
+export function MerchantSettings({ ledgerId, merchantKey, type }: Props): ReactNode {
+  const device = useDevice();
+  const { catalogueId, name, useCategoryIcon, categoryId } =
+    useMerchantChoice(ledgerId, merchantKey) ?? NO_CORRECTION;
+  const present = { catalogueId, name, useCategoryIcon, categoryId };
+  const categories = useRecords(ledgerId, 'category').filter(
+    (category) => category.id === categoryId || (category.kind === type && !category.archived),
+  );
+  const correct = async (fields: Partial<Correction>): Promise<void> => {
+    await device.write([correctionChange(ledgerId, merchantKey, fields)]);
+  };
+  const reset = (): Promise<void> =>
+    correct(NO_CORRECTION).then(() => showUndo('Merchant reset', () => correct(present)), showError);
+
+  return (
+    <Group>
+      <OptionRow<string | null>
+        label="Usual category"
+        hint="For past and future transactions, except those you categorised yourself."
+        options={[AUTOMATIC, ...categoryOptions(categories)]}
+        value={categoryId}
+        onChange={(chosen) => void correct({ categoryId: chosen }).catch(showError)}
+      />
+      {isCorrected(present) && (
+        <Row
+          icon="restore"
+          title="Reset name, logo and category"
+          trailing={null}
+          onPress={() => void reset()}
+        />
+      )}
+    </Group>
+  );
+}

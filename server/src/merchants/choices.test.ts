@@ -1,0 +1,144 @@
+import { correctionChange, NO_CORRECTION, type Correction } from '@cashflow/core/merchants/choices';
+import { change } from '@cashflow/core/sync/operations';
+import { describe, expect, it } from 'vitest';
+import { serverForFile } from '../testing/serverForFile';
+import { importTexts } from './testing/importTexts';
+
+const server = await serverForFile();
+
+async function openLedger() {
+  const user = await server.signIn({ pro: true });
+  const ledger = await user.createLedger();
+  return {
+    user,
+    ledger,
+    add: (...lines: Parameters<typeof importTexts>[2]) => importTexts(server.services, ledger.id, lines),
+    correct: (key: string, fields: Partial<Correction>) =>
+      user.write(correctionChange(ledger.id, key, fields)),
+    async stored(entries: { id: string }[]) {
+      const rows = await user.rows(ledger.id, 'transaction');
+      return entries.map(({ id }) => rows.find((row) => row.id === id));
+    },
+  };
+}
+
+describe('an import', () => {
+  it('gets its merchant’s name, logo and suggested category', async () => {
+    const { add, ledger } = await openLedger();
+    expect(await add('TESCO STORES 2211', 'WAITROSE 704', 'SQ *CORNER DELI', '0012345')).toMatchObject([
+      {
+        merchantKey: 'tesco',
+        merchantName: 'Tesco',
+        merchantLogoUrl: '/logos/tesco',
+        categoryId: ledger.category('Groceries'),
+      },
+      { merchantName: 'Waitrose', merchantLogoUrl: null, categoryId: ledger.category('Groceries') },
+      { merchantKey: '~cornerdeli', merchantName: 'Corner Deli', merchantLogoUrl: null, categoryId: null },
+      { merchantKey: null, merchantName: null },
+    ]);
+  });
+
+  it('is a refund when a shop pays in, unless it reads as wages', async () => {
+    const { add, ledger } = await openLedger();
+    const lines = ['TESCO STORES 2211', 'TESCO PAYROLL', 'VENMO CASHOUT'];
+    const entries = await add(...lines.map((bankText) => ({ bankText, type: 'income' as const })));
+    expect(entries.map(({ categoryId }) => categoryId)).toEqual([
+      ledger.category('Refunds'),
+      ledger.category('Salary'),
+      null,
+    ]);
+  });
+
+  it('follows a suggested category that was renamed or replaced, and avoids an archived one', async () => {
+    const { add, ledger, user } = await openLedger();
+    await user.put(`/categories/${ledger.category('Groceries')}`, { name: 'Food shop' });
+    await user.delete(`/categories/${ledger.category('Fuel')}?replacedById=${ledger.category('Transport')}`);
+    await user.put(`/categories/${ledger.category('Subscriptions')}`, { archived: true });
+    const entries = await add('LIDL GB', 'SHELL 4821', 'NETFLIX.COM');
+    expect(entries.map(({ categoryId }) => categoryId)).toEqual([
+      ledger.category('Groceries'),
+      ledger.category('Transport'),
+      null,
+    ]);
+  });
+});
+
+describe('a correction', () => {
+  it('reaches past and future entries of that merchant, in that ledger alone', async () => {
+    const { add, correct, stored, ledger, user } = await openLedger();
+    const work = await user.createLedger({ name: 'Work' });
+    await importTexts(server.services, work.id, ['TSC EXPRESS 0412']);
+    const past = await add('TSC EXPRESS 0412', 'LIDL GB');
+    await correct('~tscexpress', { catalogueId: 'tesco', name: 'Little Tesco' });
+
+    const corrected = {
+      merchantName: 'Little Tesco',
+      merchantLogoUrl: '/logos/tesco',
+      categoryId: ledger.category('Groceries'),
+    };
+    expect(await stored(past)).toMatchObject([corrected, { merchantName: 'Lidl' }]);
+    expect(await add('POS TSC EXPRESS 9981')).toMatchObject([corrected]);
+    expect(await user.rows(work.id, 'transaction')).toMatchObject([
+      { merchantName: 'TSC Express', merchantLogoUrl: null },
+    ]);
+  });
+
+  it('never overrides a category that was set by hand, however often it changes', async () => {
+    const { add, correct, stored, ledger, user } = await openLedger();
+    const entries = await add('AMZN Mktp', 'AMAZON.CO.UK', { bankText: 'AMAZON.CO.UK', type: 'income' });
+    await user.write(
+      change('transaction', ledger.id, { id: entries[0]!.id, categoryId: ledger.category('Health') }),
+    );
+    const categories = async () => (await stored(entries)).map((entry) => entry?.categoryId);
+
+    for (const usual of ['Leisure', 'Housing']) {
+      await correct('amazon', { categoryId: ledger.category(usual) });
+      expect(await categories()).toEqual(['Health', usual, 'Refunds'].map(ledger.category));
+    }
+    await correct('amazon', { categoryId: null });
+    expect(await categories()).toEqual(['Health', 'Shopping', 'Refunds'].map(ledger.category));
+  });
+
+  it('loses to an earlier hand edit that arrives later', async () => {
+    const { add, correct, stored, ledger, user } = await openLedger();
+    const entries = await add('AMZN Mktp');
+    const offline = user.operation(
+      change('transaction', ledger.id, { id: entries[0]!.id, categoryId: ledger.category('Health') }),
+    );
+    await correct('amazon', { categoryId: ledger.category('Leisure') });
+    await user.post('/operations', offline);
+    expect(await stored(entries)).toMatchObject([{ categoryId: ledger.category('Health') }]);
+  });
+
+  it('keeps a category that came with the import when it only renames', async () => {
+    const { add, correct, stored, ledger } = await openLedger();
+    const entries = await add({ bankText: 'AMZN Mktp', categoryId: ledger.category('Health') });
+    await correct('amazon', { name: 'The big shop' });
+    expect(await stored(entries)).toMatchObject([
+      { merchantName: 'The big shop', categoryId: ledger.category('Health') },
+    ]);
+  });
+
+  it('merges with another member’s, and can be taken back', async () => {
+    const { add, correct, stored, ledger, user } = await openLedger();
+    const editor = await server.addMember(ledger.id, 'editor');
+    const entries = await add('SHELL 4821');
+    await correct('shell', { catalogueId: 'aral', name: 'The garage' });
+    await editor.write(correctionChange(ledger.id, 'shell', { categoryId: ledger.category('Transport') }));
+    expect(await user.rows(ledger.id, 'merchantChoice')).toMatchObject([
+      { name: 'The garage', categoryId: ledger.category('Transport') },
+    ]);
+
+    await correct('shell', NO_CORRECTION);
+    expect(await stored(entries)).toMatchObject([
+      { merchantName: 'Shell', merchantLogoUrl: '/logos/shell', categoryId: ledger.category('Fuel') },
+    ]);
+  });
+
+  it('is refused from a viewer', async () => {
+    const { ledger } = await openLedger();
+    const viewer = await server.addMember(ledger.id, 'viewer');
+    const operation = viewer.operation(correctionChange(ledger.id, 'shell', { name: 'Mine' }));
+    expect((await viewer.send('POST', '/operations', operation)).status).toBe(403);
+  });
+});

@@ -1,0 +1,119 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { writableSchemas } from '@cashflow/core/model/writable';
+import { builtInCatalogue } from '../testing/builtInCatalogue';
+
+const { recognise } = builtInCatalogue();
+const merchantOf = (text: string) => recognise(text).merchant?.id ?? null;
+
+describe('recognising a merchant', () => {
+  it.each([
+    ['PAYPAL *SPOTIFY', 'spotify'],
+    ['PAYPAL     INST XFER  STARBUCKS    WEB ID: PAYPALSI77', 'starbucks'],
+    ['PayPal Europe S.a.r.l. et Cie S.C.A 1034 PP.4711.PP . Zalando SE', 'zalando'],
+    ['GOOGLE *YouTubePremium', 'youtube'],
+    ['CRV*LIDL GB LONDON', 'lidl'],
+    ['APPLE PAY TESCO STORES 2211', 'tesco'],
+    ['AplPay STARBUCKS SEATTLE WA', 'starbucks'],
+    ['dnhgodaddy.com', 'godaddy'],
+  ])('sees through the wallet or processor in %s', (text, id) => expect(merchantOf(text)).toBe(id));
+
+  it.each([
+    ['CARD PAYMENT TO ASDA SUPERSTORE ON 12-03-2025', 'asda'],
+    ['RECURRING PAYMENT AUTHORIZED ON 03/12 Netflix.com 866-5797172 CA', 'netflix'],
+    ['4821 12MAR25 C , PRET A MANGER , LONDON GB', 'pret-a-manger'],
+    ['PAIEMENT PAR CARTE X4821 INTERMARCHE PARIS 12/03', 'intermarche'],
+    ['Kartenzahlung girocard DM DROGERIEMARKT SAGT DANKE', 'dm'],
+    ['BEA, Betaalpas Albert Heijn 1403,PAS123', 'albert-heijn'],
+    ['COMPRA TARJ. 5540XXXXXXXX4821 MERCADONA-VALENCIA', 'mercadona'],
+    ['TOMSBRIDGE N/B GREGGS', 'greggs'],
+  ])('sees past the wording, dates and places in %s', (text, id) => expect(merchantOf(text)).toBe(id));
+
+  it.each([
+    ['ŻABKA Z4821 K.1', 'zabka'],
+    ['CAFFÈ NERO 112', 'caffe-nero'],
+    ['MCDONALD’S F4821', 'mcdonalds'],
+    ['MC DONALD S 4821', 'mcdonalds'],
+    ['HOMEDEPOT.COM', 'the-home-depot'],
+    ['SPOTIFYUSA', 'spotify'],
+    ['MARKS AND SPENCER', 'marks-and-spencer'],
+    ['AMERICAN AIRLI 0012345', 'american-airlines'],
+    ['WHOLEFDS MKT 10234', 'whole-foods-market'],
+    ['AMZN Mktp US*2K4LM01Z2', 'amazon'],
+  ])('reads the spelling of %s', (text, id) => expect(merchantOf(text)).toBe(id));
+
+  it.each([
+    ['UBER *EATS', 'uber-eats'],
+    ['UBER *TRIP', 'uber'],
+    ['APPLEBEES 0412', 'applebees'],
+    ['APPLE.COM/BILL', 'apple-services'],
+    ['DELTA DENTAL OF WA', 'delta-dental'],
+    ['DELTA 0062345678901', 'delta-air-lines'],
+    ['TARGET T-1234 SEATTLE WA', 'target'],
+    ['SHELL MARKET ROAD 114', 'shell'],
+    ['GOOGLE *Some Game', 'google'],
+  ])('tells %s from its namesakes', (text, id) => expect(merchantOf(text)).toBe(id));
+
+  it.each([
+    "SHELLEY'S BAKERY",
+    'SHELL BEACH CAFE',
+    'APPLE VALLEY DENTAL',
+    'TARGET SPORTS',
+    'SQ *TARGET',
+    'BOOTS AND SADDLES',
+    "WENDY'S HAIR SALON",
+    'HILTON HEAD GOLF CLUB',
+    'DELTA AIR CONDITIONING',
+    'ORANGE COUNTY TAX',
+    'WATERSTONE FINANCIAL',
+    'JOES PIZZA 4821 WALMART DR',
+    'ATM WITHDRAWAL TESCO',
+    'TRANSFER TO SAM FOR NETFLIX',
+    'GOOGLE PAY JOES DINER',
+    'PAYPAL *HANDMADE BY JO',
+  ])('gives no merchant to %s', (text) => expect(merchantOf(text)).toBeNull());
+
+  it('suggests Fuel for a supermarket’s filling station', () => {
+    expect(recognise('TESCO PAY AT PUMP 4821').category).toBe('Fuel');
+    expect(recognise('TESCO STORES 4821').category).toBe('Groceries');
+  });
+});
+
+describe('an unknown merchant', () => {
+  it.each([
+    ["SHELLEY'S BAKERY", "Shelley's Bakery"],
+    ['SQ *BLUE HERON COFFEE Oakland CA', 'Blue Heron Coffee'],
+    ['POS DEBIT CORNER DELI #12 SAN JOSE CA', 'Corner Deli'],
+    ['CARD PAYMENT TO HOUSE OF TILES LTD,12.50 GBP ON 12-03-2025', 'House of Tiles'],
+    ['Zettle_*Café Müller', 'Café Müller'],
+    ['www.fernandfig.co.uk', 'Fernandfig'],
+    ['ACME CORP PAYROLL PPD ID: 123456', 'Acme Corp Payroll'],
+    ['Καφές Αθήνα', 'Καφές Αθήνα'],
+  ])('gets a tidy name from %s', (text, name) => expect(recognise(text).written?.name).toBe(name));
+
+  it('keeps one key across store numbers, dates, case and processors', () => {
+    const texts = [
+      'CORNER DELI 0412',
+      'SQ *Corner Deli',
+      'POS 03/12 CORNER DELI #77 BRONX NY',
+      'corner deli ltd',
+    ];
+    expect(texts.map((text) => recognise(text).written?.key)).toEqual(texts.map(() => '~cornerdeli'));
+  });
+
+  it.each(['', '12345678', '***'])('is nobody when the text is "%s"', (text) => {
+    expect(recognise(text)).toEqual({ merchant: null, category: null, written: null });
+  });
+
+  it('always gets a name and a key that can be stored', () => {
+    const { merchantKey, merchantName } = writableSchemas.transaction.shape;
+    const text = fc.string({ unit: 'grapheme', maxLength: 300 }).map((made) => made.replaceAll('\0', ''));
+    fc.assert(
+      fc.property(text, (bankText) => {
+        const { written } = recognise(bankText);
+        expect(merchantKey.parse(written?.key ?? null)).toBe(written?.key ?? null);
+        expect(merchantName.parse(written?.name ?? null)).toBe(written?.name ?? null);
+      }),
+    );
+  });
+});
