@@ -41,3 +41,23 @@ async function precompress(folder) {
     }),
   );
 }
+
+/** The `cashflow` program: one file with no dependencies, beside the embedded database's own. */
+export function buildProgram() {
+  const inputs = [
+    'server/src',
+    'server/catalogue',
+    'core/src',
+    'package.json',
+    'package-lock.json',
+    'scripts',
+  ];
+  return stepIfStale('Building the server', { inputs, stamp: 'dist/server/.inputs' }, async () => {
+    const { bundleProgram } = await import('./bundle.js');
+    await bundleProgram();
+  });
+}
+
+export async function buildProduct() {
+  await Promise.all([buildWeb(), buildProgram()]);
+}

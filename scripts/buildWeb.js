@@ -1,4 +1,0 @@
-import { buildWeb } from './builds.js';
-import { main } from './steps.js';
-
-await main(buildWeb);

@@ -1,0 +1,51 @@
+import { createReadStream } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+import * as z from 'zod';
+import { refuseNewer } from '../db/migrate';
+import { SetupError } from '../errors';
+
+// A backup is gzipped text. Its first line is the header. Each line after that is a table's name, a tab,
+// and a JSON array of some of its rows.
+
+export const FORMAT = 'cashflow-backup';
+
+const headerSchema = z.object({
+  format: z.literal(FORMAT),
+  schemaVersion: z.number(),
+  createdAt: z.string(),
+  tables: z.record(z.string(), z.object({ columns: z.array(z.string()), rows: z.number() })),
+});
+
+export type Header = z.infer<typeof headerSchema>;
+export type RowCounts = Record<string, number>;
+
+export const rowCountsOf = ({ tables }: Header): RowCounts =>
+  Object.fromEntries(Object.entries(tables).map(([name, { rows }]) => [name, rows]));
+
+export const damaged = (path: string): SetupError =>
+  new SetupError(`${path} is damaged or is not a Cashflow backup. Nothing was changed.`);
+
+export async function* readLines(path: string): AsyncGenerator<string> {
+  // The pipeline hands its errors to the last stream, and so to the loop.
+  const input = pipeline(createReadStream(path), createGunzip(), () => {});
+  try {
+    yield* createInterface({ input });
+  } catch (error) {
+    const { code = '' } = error as NodeJS.ErrnoException;
+    throw code.startsWith('Z_') ? damaged(path) : new SetupError(`Cannot read ${path} (${code}).`);
+  } finally {
+    input.destroy();
+  }
+}
+
+export async function readHeader(path: string): Promise<Header> {
+  for await (const line of readLines(path)) {
+    if (!line.startsWith(`{"format":"${FORMAT}"`)) break;
+    const header = JSON.parse(line) as Header;
+    refuseNewer(header.schemaVersion, path);
+    return headerSchema.parse(header);
+  }
+  throw damaged(path);
+}

@@ -1,0 +1,58 @@
+import { sql } from 'drizzle-orm';
+import { createWriteStream } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+import type { Db } from '../db/database';
+import { syncPath } from '../db/durableFiles';
+import { schemaVersion } from '../db/migrate';
+import { SetupError } from '../errors';
+import { countRows, listTables } from './catalogue';
+import { FORMAT, rowCountsOf, type Header, type RowCounts } from './file';
+
+const ROWS_PER_LINE = 1_000;
+
+/** One consistent snapshot. The file appears under its name only once it is whole and on disk. */
+export async function writeBackup(db: Db, path: string): Promise<RowCounts> {
+  const draft = `${path}.partial`;
+  try {
+    const header = await db.transaction(
+      async (tx) => {
+        const header = await describeDatabase(tx);
+        const file = createWriteStream(draft, { mode: 0o600, flush: true });
+        await pipeline(linesOf(tx, header), createGzip(), file);
+        return header;
+      },
+      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    );
+    await rename(draft, path);
+    await syncPath(dirname(path));
+    return rowCountsOf(header);
+  } catch (error) {
+    await rm(draft, { force: true });
+    const { syscall, code } = error as NodeJS.ErrnoException;
+    throw syscall ? new SetupError(`Cannot write ${path} (${code}). No backup was made.`) : error;
+  }
+}
+
+async function describeDatabase(tx: Db): Promise<Header> {
+  const tables: Header['tables'] = {};
+  for (const { name, columns } of await listTables(tx))
+    tables[name] = { columns, rows: await countRows(tx, name) };
+  return { format: FORMAT, schemaVersion: schemaVersion(), createdAt: new Date().toISOString(), tables };
+}
+
+async function* linesOf(tx: Db, header: Header): AsyncGenerator<string> {
+  yield `${JSON.stringify(header)}\n`;
+  for (const [name, { rows: count }] of Object.entries(header.tables)) {
+    await tx.execute(sql`declare backup no scroll cursor for
+      select row_to_json(stored)::text as json from ${sql.identifier(name)} stored`);
+    for (let sent = 0; sent < count; sent += ROWS_PER_LINE) {
+      const { rows } = await tx.execute<{ json: string }>(sql.raw(`fetch ${ROWS_PER_LINE} from backup`));
+      // A json column keeps the line breaks between its values.
+      yield `${name}\t[${rows.map(({ json }) => json.replace(/[\r\n]/g, ' ')).join(',')}]\n`;
+    }
+    await tx.execute(sql`close backup`);
+  }
+}

@@ -1,0 +1,47 @@
+import { parseArgs } from 'node:util';
+import manifest from '../../../package.json' with { type: 'json' };
+import { SetupError } from '../errors';
+import { readSettings } from '../settings';
+import { backup, grantProTo, restore } from './operator';
+import { serve } from './serve';
+
+const USAGE = `Usage: cashflow COMMAND
+
+  serve                      Run the API, the jobs and the web app
+  backup [FILE]              Write every account's data to one file
+  restore FILE [--replace]   Load a backup. --replace allows overwriting existing data
+  grant-pro EMAIL [--days N] Give an account Pro, for good or for N days
+  grant-pro EMAIL --revoke   End an account's Pro
+
+Settings come from the environment: PORT, HOST, CASHFLOW_DATA_DIR, DATABASE_URL, SMTP_URL, PUBLIC_URL.`;
+
+const OPTIONS = {
+  replace: { type: 'boolean' },
+  revoke: { type: 'boolean' },
+  days: { type: 'string' },
+  help: { type: 'boolean', short: 'h' },
+  version: { type: 'boolean' },
+} as const;
+
+async function runCommand(): Promise<string | undefined> {
+  const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+  if (values.version) return manifest.version;
+  if (values.help) return USAGE;
+  const [command, argument, ...extra] = positionals;
+  if (extra.length > 0) throw new SetupError(USAGE);
+  const settings = readSettings(process.env);
+  if (command === 'serve' && !argument) return serve(settings);
+  if (command === 'backup') return backup(settings, argument);
+  if (command === 'restore' && argument) return restore(settings, argument, values);
+  if (command === 'grant-pro' && argument) return grantProTo(settings, argument, values);
+  throw new SetupError(USAGE);
+}
+
+try {
+  const outcome = await runCommand();
+  if (outcome) console.log(outcome);
+} catch (error) {
+  const { code = '', message } = error as NodeJS.ErrnoException;
+  console.error(error instanceof SetupError || code.startsWith('ERR_PARSE_ARGS') ? message : error);
+  process.exit(1);
+}

@@ -1,0 +1,65 @@
+import { emailField, wholeField } from '@cashflow/core/model/fields';
+import { countOf } from '@cashflow/core/text/plural';
+import { resolve } from 'node:path';
+import { userWithEmail } from '../auth/users';
+import { readHeader, type RowCounts } from '../backup/file';
+import { restoreBackup } from '../backup/restore';
+import { writeBackup } from '../backup/write';
+import { endPro, grantPro } from '../billing/entitlements';
+import { openDatabase, type Db } from '../db/database';
+import { hasEmbeddedData } from '../db/embedded';
+import { SetupError } from '../errors';
+import type { Settings } from '../settings';
+
+const FOR_GOOD = '2199-12-31T00:00:00.000Z';
+
+async function withDatabase<T>(settings: Settings, work: (db: Db) => Promise<T>): Promise<T> {
+  const database = await openDatabase(settings);
+  return work(database.db).finally(database.close);
+}
+
+function describe({ users = 0, ledgers = 0, transactions = 0 }: RowCounts): string {
+  return `${countOf(users, 'account')}, ${countOf(ledgers, 'ledger')} and ${countOf(transactions, 'transaction')}`;
+}
+
+export async function backup(settings: Settings, file?: string): Promise<string> {
+  if (!settings.databaseUrl && !hasEmbeddedData(settings.dataDir)) {
+    throw new SetupError(`There is no data in ${settings.dataDir}. Check CASHFLOW_DATA_DIR or DATABASE_URL.`);
+  }
+  const stamp = new Date().toISOString().slice(0, 19).replaceAll(':', '');
+  const path = resolve(file ?? `cashflow-${stamp}.backup`);
+  return `Saved ${describe(await withDatabase(settings, (db) => writeBackup(db, path)))} to ${path}`;
+}
+
+export async function restore(
+  settings: Settings,
+  file: string,
+  { replace = false }: { replace?: boolean },
+): Promise<string> {
+  await readHeader(file);
+  return `Restored ${describe(await withDatabase(settings, (db) => restoreBackup(db, file, { replace })))}.`;
+}
+
+export async function grantProTo(
+  settings: Settings,
+  address: string,
+  { days, revoke }: { days?: string; revoke?: boolean },
+): Promise<string> {
+  const { data: email } = emailField.safeParse(address);
+  if (!email) throw new SetupError(`${address} is not an email address.`);
+  const term = wholeField(1, 36_500)
+    .optional()
+    .safeParse(days && Number(days));
+  if (!term.success) throw new SetupError('--days takes a whole number from 1 to 36500.');
+  const expiresAt = term.data ? new Date(Date.now() + term.data * 86_400_000).toISOString() : FOR_GOOD;
+
+  return withDatabase(settings, (db) =>
+    db.transaction(async (tx) => {
+      const userId = await userWithEmail({ now: () => new Date() }, tx, email);
+      await endPro(tx, userId);
+      if (revoke) return `${email} is on the free plan.`;
+      await grantPro(tx, userId, { productId: 'pro.granted', expiresAt, source: 'operator' });
+      return `${email} has Pro${term.data ? ` until ${expiresAt.slice(0, 10)}` : ''}.`;
+    }),
+  );
+}

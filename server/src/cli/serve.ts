@@ -1,0 +1,30 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { startServer, type RunningServer } from '../server';
+import type { Settings } from '../settings';
+
+/** Whatever is unfinished by then is rolled back, as after a crash. */
+const SHUTDOWN_MS = 10_000;
+
+export async function serve(settings: Settings): Promise<string> {
+  const server = await startServer(settings);
+  stopOnSignals(server);
+  // pg-boss records a job's end without awaiting it. If the database is away then, the job only runs again.
+  process.on('unhandledRejection', (err) => server.api.log.error({ err }, 'A background task failed'));
+  return [
+    `Cashflow is running at ${settings.publicUrl ?? server.url}`,
+    settings.publicUrl && `Listening on ${server.url}`,
+    `Data is kept in ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDir}`,
+    !settings.smtpUrl && 'Sign-in codes will appear here.',
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+function stopOnSignals(server: RunningServer): void {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(
+      signal,
+      () => void Promise.race([server.close(), delay(SHUTDOWN_MS)]).finally(() => process.exit()),
+    );
+  }
+}
