@@ -1,5 +1,6 @@
 import { auth } from './auth/feature';
 import { billing } from './billing/feature';
+import { budgets } from './budgets/feature';
 import { categories } from './categories/feature';
 import { upkeep } from './db/upkeep';
 import { ledgers } from './ledgers/feature';
@@ -19,6 +20,7 @@ export const features: readonly Feature[] = [
   tags,
   transactions,
   merchants,
+  budgets,
   sync,
   upkeep,
   web,

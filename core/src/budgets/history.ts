@@ -18,7 +18,7 @@ export interface BudgetHistory {
   periods: PeriodFigures[];
 }
 
-/** Asks for one category's counted expenses in each of some ranges. */
+/** Asks for one category's counted expenses in each of some ranges, which follow one another without a gap. */
 export interface SpendingQuery {
   categoryId: string;
   ranges: readonly DateRange[];
