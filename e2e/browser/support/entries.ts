@@ -1,0 +1,31 @@
+import type { Page } from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+export const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true });
+
+/** A row of an entry list, by the start of its title. */
+export const entryRow = (page: Page, title: string) => button(page, new RegExp(`^${title}[^,]*, [−+]`));
+export const homeFigure = (page: Page, name: 'Income' | 'Expense' | 'Net') => button(page, new RegExp(`^${name} this month`));
+
+export async function tapKeys(page: Page, keys: string) {
+  for (const key of keys) await button(page, /\d/.test(key) ? key : 'Decimal separator').click();
+}
+
+/** From a screen with the add button. */
+export async function addExpense(page: Page, amount: string, category: string) {
+  await button(page, 'Add transaction').click();
+  await tapKeys(page, amount);
+  await radio(page, category).click();
+  await button(page, 'Save').click();
+}
+
+/** The page itself still loads, as an installed app would. Returns a function that lets the API through again. */
+export async function cutOffApi(page: Page) {
+  const isApi = ({ pathname }: URL) => !pathname.startsWith('/app');
+  await page.route(isApi, (route) => route.abort());
+  return async () => {
+    await page.unroute(isApi);
+    await page.evaluate("window.dispatchEvent(new Event('online'))");
+  };
+}
