@@ -2,7 +2,12 @@ import { change } from '@cashflow/core/sync/operations';
 import { button, entryRow, field, homeFigure, radio, tapKeys } from './support/entries';
 import { expect, test } from './support/fixtures';
 
-test('bad input is explained and kept, and a double tap saves once', async ({ page, user, ledger, openApp }) => {
+test('bad input is explained and kept, and a double tap saves once', async ({
+  page,
+  user,
+  ledger,
+  openApp,
+}) => {
   await openApp();
   await button(page, 'Add transaction').click();
   for (const [typed, message] of [
@@ -35,7 +40,12 @@ test('bad input is explained and kept, and a double tap saves once', async ({ pa
   expect(await user.rows(ledger.id, 'transaction')).toMatchObject([{ amountMinor: 444400 }]);
 });
 
-test('an edit keeps what another device changed meanwhile, and deleting asks first', async ({ page, user, ledger, openApp }) => {
+test('an edit keeps what another device changed meanwhile, and deleting asks first', async ({
+  page,
+  user,
+  ledger,
+  openApp,
+}) => {
   await user.write(change('tag', ledger.id, { id: crypto.randomUUID(), name: 'Café' }));
   const { id } = await user.addEntry(ledger.id, { note: 'Lunch', bankText: 'POS 0412 CANTEEN' });
   await openApp();
@@ -60,13 +70,26 @@ test('an edit keeps what another device changed meanwhile, and deleting asks fir
 test.describe('on a German phone in New York', () => {
   test.use({ locale: 'de-DE', timezoneId: 'America/New_York' });
 
-  test('the form follows the evening’s date, the locale and each ledger’s decimals', async ({ page, server, user, openApp }) => {
+  test('the form follows the evening’s date, the locale and each ledger’s decimals', async ({
+    page,
+    server,
+    user,
+    openApp,
+  }) => {
     await server.makePro(user);
     const timeZone = 'America/New_York';
     const cases = [
       { ledger: await user.createLedger({ timeZone }), keys: '86,40', amountMinor: 8640 },
-      { ledger: await user.createLedger({ name: 'Amman', currency: 'JOD', timeZone }), keys: '1,234', amountMinor: 1234 },
-      { ledger: await user.createLedger({ name: 'Tokyo', currency: 'JPY', timeZone }), keys: '1500', amountMinor: 1500 },
+      {
+        ledger: await user.createLedger({ name: 'Amman', currency: 'JOD', timeZone }),
+        keys: '1,234',
+        amountMinor: 1234,
+      },
+      {
+        ledger: await user.createLedger({ name: 'Tokyo', currency: 'JPY', timeZone }),
+        keys: '1500',
+        amountMinor: 1500,
+      },
     ];
     await page.clock.setSystemTime('2025-04-30T21:08:00-04:00');
     await openApp();

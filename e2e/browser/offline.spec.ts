@@ -1,7 +1,14 @@
 import { addExpense, button, cutOffApi, entryRow, field, homeFigure } from './support/entries';
 import { expect, test } from './support/fixtures';
 
-test('an entry made offline survives a restart and then reaches a second device', async ({ page, context, user, ledger, openApp, openDevice }) => {
+test('an entry made offline survives a restart and then reaches a second device', async ({
+  page,
+  context,
+  user,
+  ledger,
+  openApp,
+  openDevice,
+}) => {
   await openApp();
   await expect(page.getByText('No transactions yet')).toBeVisible();
   const second = await openDevice(user);

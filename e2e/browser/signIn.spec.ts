@@ -30,10 +30,16 @@ test('a new user signs in, creates a ledger and records a tagged expense', async
   await radio(page, /^EUR/).click();
   await button(page, 'Create ledger').click();
   await expect(page.getByText('No transactions yet')).toBeVisible();
-  for (const name of ['Income', 'Expense', 'Net'] as const) await expect(homeFigure(page, name)).toContainText('€0.00');
+  for (const name of ['Income', 'Expense', 'Net'] as const)
+    await expect(homeFigure(page, name)).toContainText('€0.00');
 
   await button(page, 'Add transaction').click();
-  for (const control of [field(page, 'Amount'), radio(page, 'Other'), field(page, 'Tags'), button(page, 'Save')]) {
+  for (const control of [
+    field(page, 'Amount'),
+    radio(page, 'Other'),
+    field(page, 'Tags'),
+    button(page, 'Save'),
+  ]) {
     await expect(control).toBeInViewport({ ratio: 1 });
   }
   await tapKeys(page, '12.50');
@@ -45,7 +51,12 @@ test('a new user signs in, creates a ledger and records a tagged expense', async
   await expect(homeFigure(page, 'Net')).toContainText('−€12.50');
 });
 
-test('a link survives sign-in, and signing out keeps only the appearance', async ({ page, server, user, ledger }) => {
+test('a link survives sign-in, and signing out keeps only the appearance', async ({
+  page,
+  server,
+  user,
+  ledger,
+}) => {
   await user.addEntries(ledger.id, [{ note: 'Wages', type: 'income' }, { note: 'Bread' }]);
   await page.goto('/app/transactions?type=income');
   await field(page, 'Email').fill(user.email);

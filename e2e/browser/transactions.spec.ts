@@ -11,10 +11,22 @@ test('filters and search narrow the list and its total', async ({ page, user, le
   const tagId = crypto.randomUUID();
   await user.write(change('tag', ledger.id, { id: tagId, name: 'trip' }));
   await user.addEntries(ledger.id, [
-    { date: '2025-03-10', note: 'Crème brûlée', amountMinor: 650, categoryId: ledger.category('Eating out'), tagIds: [tagId] },
+    {
+      date: '2025-03-10',
+      note: 'Crème brûlée',
+      amountMinor: 650,
+      categoryId: ledger.category('Eating out'),
+      tagIds: [tagId],
+    },
     { date: '2025-03-09', merchantName: 'Corner Shop', amountMinor: 2000, bankState: 'pending' },
     { date: '2025-03-08', note: 'Card repayment', reviewState: 'dismissed', isTransfer: true },
-    { date: '2025-03-01', note: 'Wages', type: 'income', amountMinor: 100_000, categoryId: ledger.category('Salary') },
+    {
+      date: '2025-03-01',
+      note: 'Wages',
+      type: 'income',
+      amountMinor: 100_000,
+      categoryId: ledger.category('Salary'),
+    },
     { date: '2025-02-20', note: 'Bread', amountMinor: 300, categoryId: ledger.category('Groceries') },
   ]);
   await page.clock.setSystemTime('2025-03-15T12:00:00Z');
@@ -28,7 +40,10 @@ test('filters and search narrow the list and its total', async ({ page, user, le
     await expect(rows(page)).toHaveCount(1);
     await expect(entryRow(page, title)).toBeVisible();
   };
-  for (const [words, title] of [['BRULEE creme', 'Crème'], ['corner', 'Corner Shop']] as const) {
+  for (const [words, title] of [
+    ['BRULEE creme', 'Crème'],
+    ['corner', 'Corner Shop'],
+  ] as const) {
     await page.getByRole('searchbox').fill(words);
     await expectOnly(title);
   }
@@ -65,9 +80,20 @@ test('filters and search narrow the list and its total', async ({ page, user, le
   await expectOnly('Bread');
 });
 
-test('a long list scrolls to its end and back, and rows are swiped away or selected', async ({ page, user, ledger, openApp }) => {
+test('a long list scrolls to its end and back, and rows are swiped away or selected', async ({
+  page,
+  user,
+  ledger,
+  openApp,
+}) => {
   const count = 600;
-  await user.addEntries(ledger.id, Array.from({ length: count }, (_, index) => ({ note: `Item ${index}.`, date: plusDays('2025-03-10', -Math.ceil(index / 7)) })));
+  await user.addEntries(
+    ledger.id,
+    Array.from({ length: count }, (_, index) => ({
+      note: `Item ${index}.`,
+      date: plusDays('2025-03-10', -Math.ceil(index / 7)),
+    })),
+  );
   await page.clock.setSystemTime('2025-03-15T12:00:00Z');
   await openApp();
   await button(page, 'View all').click();

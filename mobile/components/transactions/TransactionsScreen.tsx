@@ -52,7 +52,7 @@ export function TransactionsScreen(): ReactNode {
       accessory={<LedgerPill />}
       actions={[
         idle && {
-          icon: 'checkbox-multiple-marked-circle-outline',
+          icon: 'playlist-check',
           label: 'Select',
           onPress: selection.start,
         },

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/lib/theme/tokens';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 
+export type ListProps<T> = FlashListProps<T> & { ref?: Ref<FlashListRef<T>> };
+
 interface Props<T> extends FrameProps {
-  list: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> };
+  list: ListProps<T>;
   /** Above the rows, scrolling with them. */
   children?: ReactNode;
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
@@ -42,10 +42,17 @@ const config = { info: render, error: render };
 
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} position="bottom" bottomOffset={bottom + BOTTOM_CLEARANCE} />;
+  const styles = useStyles();
+  return (
+    <View style={styles.stage}>
+      <Toast config={config} position="bottom" bottomOffset={bottom + BOTTOM_CLEARANCE} />
+    </View>
+  );
 }
 
 const useStyles = themedStyles((colors) => ({
+  // A hidden toast waits below the screen, which would otherwise let the whole app scroll.
+  stage: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     minHeight: 52,
