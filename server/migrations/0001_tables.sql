@@ -40,6 +40,8 @@ CREATE TABLE "accounts" (
 	"currency" text NOT NULL,
 	"balanceMinor" bigint,
 	"updatedAt" timestamp with time zone NOT NULL,
+	"providerRef" text,
+	"fingerprint" text,
 	CONSTRAINT "accounts_ledgerId_id_unique" UNIQUE("ledgerId","id")
 );
 --> statement-breakpoint
@@ -58,6 +60,29 @@ CREATE TABLE "connections" (
 );
 --> statement-breakpoint
 ALTER TABLE "connections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bank_feeds" (
+	"connectionId" uuid PRIMARY KEY NOT NULL,
+	"state" text NOT NULL,
+	"cursor" text,
+	"cursorScope" text,
+	"version" integer DEFAULT 0 NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"nextSyncAt" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "bank_feeds" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bank_link_sessions" (
+	"tokenHash" text PRIMARY KEY NOT NULL,
+	"ledgerId" uuid NOT NULL,
+	"userId" uuid NOT NULL,
+	"provider" text NOT NULL,
+	"connectionId" uuid,
+	"draft" text,
+	"openedFrom" text,
+	"expiresAt" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "bank_link_sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "net_worth_snapshots" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"ledgerId" uuid NOT NULL,
@@ -154,6 +179,15 @@ CREATE TABLE "rate_counts" (
 );
 --> statement-breakpoint
 ALTER TABLE "rate_counts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "external_ids" (
+	"ledgerId" uuid NOT NULL,
+	"accountId" uuid NOT NULL,
+	"externalId" text NOT NULL,
+	"transactionId" uuid NOT NULL,
+	CONSTRAINT "external_ids_ledgerId_accountId_externalId_pk" PRIMARY KEY("ledgerId","accountId","externalId")
+);
+--> statement-breakpoint
+ALTER TABLE "external_ids" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "ledgers" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"ownerId" uuid NOT NULL,
@@ -273,6 +307,14 @@ CREATE TABLE "transactions" (
 	"externalId" text,
 	"recurringId" uuid,
 	"createdBy" uuid,
+	"bankDate" date,
+	"bankAmount" double precision,
+	"bankAccountId" uuid,
+	"transferHint" boolean,
+	"linkId" uuid,
+	"batchId" uuid,
+	"pairedWith" uuid,
+	"withdrawnAt" timestamp with time zone,
 	CONSTRAINT "transactions_amount_positive" CHECK ("amountMinor" > 0)
 );
 --> statement-breakpoint
@@ -281,6 +323,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_userId_users_id_fk" FOREIGN KEY 
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_connectionId_fk" FOREIGN KEY ("ledgerId","connectionId") REFERENCES "public"."connections"("ledgerId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_feeds" ADD CONSTRAINT "bank_feeds_connectionId_connections_id_fk" FOREIGN KEY ("connectionId") REFERENCES "public"."connections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_link_sessions" ADD CONSTRAINT "bank_link_sessions_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_link_sessions" ADD CONSTRAINT "bank_link_sessions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "net_worth_snapshots" ADD CONSTRAINT "net_worth_snapshots_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "budget_alerts" ADD CONSTRAINT "budget_alerts_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -291,6 +336,7 @@ ALTER TABLE "budgets" ADD CONSTRAINT "budgets_ledgerId_ledgers_id_fk" FOREIGN KE
 ALTER TABLE "budgets" ADD CONSTRAINT "budgets_categoryId_fk" FOREIGN KEY ("ledgerId","categoryId") REFERENCES "public"."categories"("ledgerId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_replacedById_fk" FOREIGN KEY ("ledgerId","replacedById") REFERENCES "public"."categories"("ledgerId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "external_ids" ADD CONSTRAINT "external_ids_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledgers" ADD CONSTRAINT "ledgers_ownerId_users_id_fk" FOREIGN KEY ("ownerId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -305,6 +351,7 @@ ALTER TABLE "transactions" ADD CONSTRAINT "transactions_ledgerId_ledgers_id_fk" 
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_categoryId_fk" FOREIGN KEY ("ledgerId","categoryId") REFERENCES "public"."categories"("ledgerId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_accountId_fk" FOREIGN KEY ("ledgerId","accountId") REFERENCES "public"."accounts"("ledgerId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_userId_index" ON "sessions" USING btree ("userId");--> statement-breakpoint
+CREATE INDEX "bank_feeds_nextSyncAt_index" ON "bank_feeds" USING btree ("nextSyncAt");--> statement-breakpoint
 CREATE INDEX "budget_revisions_ledgerId_budgetId_index" ON "budget_revisions" USING btree ("ledgerId","budgetId");--> statement-breakpoint
 CREATE INDEX "ledgers_ownerId_index" ON "ledgers" USING btree ("ownerId");--> statement-breakpoint
 CREATE INDEX "memberships_userId_index" ON "memberships" USING btree ("userId");--> statement-breakpoint

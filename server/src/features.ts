@@ -1,4 +1,5 @@
 import { auth } from './auth/feature';
+import { banks } from './banks/feature';
 import { billing } from './billing/feature';
 import { budgets } from './budgets/feature';
 import { categories } from './categories/feature';
@@ -21,6 +22,7 @@ export const features: readonly Feature[] = [
   transactions,
   merchants,
   budgets,
+  banks,
   sync,
   upkeep,
   web,

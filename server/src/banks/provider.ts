@@ -59,8 +59,6 @@ export interface BankProvider<State extends LinkState = LinkState> {
   title: string;
   /** Its state is encrypted at rest. */
   holdsSecrets: boolean;
-  /** Syncs that may start in any 24 hours. */
-  syncsPerDay: number;
   /** The body of the link page. Its forms post back to the page's own address. */
   renderLink(state: State | null, context: LinkContext): Html;
   submitLink(state: State | null, form: LinkForm, context: LinkContext): Promise<LinkStep<State>>;

@@ -1,8 +1,9 @@
 import type { Account, BankConnection } from '@cashflow/core/model/rows';
-import { date, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../auth/tables';
 import { instant, wholeNumber } from '../db/columns';
 import { ledgerPolicies } from '../db/security';
-import { sameLedger, syncedColumns } from '../ledgers/tables';
+import { ledgerReference, sameLedger, syncedColumns } from '../ledgers/tables';
 
 export const connections = pgTable(
   'connections',
@@ -17,6 +18,41 @@ export const connections = pgTable(
   (table) => [unique().on(table.ledgerId, table.id), ...ledgerPolicies('server')],
 );
 
+/** What a live connection needs in order to sync. No member can read it. */
+export const feeds = pgTable(
+  'bank_feeds',
+  {
+    connectionId: uuid()
+      .primaryKey()
+      .references(() => connections.id, { onDelete: 'cascade' }),
+    /** The provider's `LinkState`, encrypted when it holds credentials. */
+    state: text().notNull(),
+    cursor: text(),
+    /** The link and the ledger currency that `cursor` was read under. */
+    cursorScope: text(),
+    /** Counts writes, so that a sync can tell that it was overtaken while it waited for the bank. */
+    version: integer().notNull().default(0),
+    failures: integer().notNull().default(0),
+    nextSyncAt: instant().notNull(),
+  },
+  (table) => [index().on(table.nextSyncAt)],
+).enableRLS();
+
+/** An open link page. Its address holds the token, and stands in for the owner's session. */
+export const linkSessions = pgTable('bank_link_sessions', {
+  tokenHash: text().primaryKey(),
+  ledgerId: ledgerReference(),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  provider: text().notNull(),
+  connectionId: uuid(),
+  /** Like a feed's `state`, before it is saved. */
+  draft: text(),
+  openedFrom: text().$type<'phone' | 'web'>(),
+  expiresAt: instant().notNull(),
+}).enableRLS();
+
 export const accounts = pgTable(
   'accounts',
   {
@@ -27,6 +63,10 @@ export const accounts = pgTable(
     currency: text().notNull(),
     balanceMinor: wholeNumber(),
     updatedAt: instant().notNull(),
+    /** The provider's id for it. */
+    providerRef: text(),
+    /** Finds it again after a fresh link, or in the next statement file. */
+    fingerprint: text(),
   },
   (table) => [
     unique().on(table.ledgerId, table.id),

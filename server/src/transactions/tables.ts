@@ -5,6 +5,7 @@ import { accounts } from '../banks/tables';
 import { categories } from '../categories/tables';
 import { stampedColumns, uuidList, wholeNumber } from '../db/columns';
 import { ledgerPolicies } from '../db/security';
+import { importColumns } from '../imports/columns';
 import { sameLedger, syncedColumns } from '../ledgers/tables';
 
 // Each index and foreign key here costs a bulk import about a tenth of its time.
@@ -32,6 +33,7 @@ export const transactions = pgTable(
     externalId: text(),
     recurringId: uuid(),
     createdBy: uuid(),
+    ...importColumns(),
   },
   (table) => [
     index().on(table.ledgerId, table.seq, table.id),

@@ -7,6 +7,7 @@ import { accounts, connections, netWorthSnapshots } from '../banks/tables';
 import { budgetAlerts, budgetRevisions, budgets } from '../budgets/tables';
 import { categories } from '../categories/tables';
 import { isoText } from '../db/sql';
+import { IMPORT_COLUMNS } from '../imports/columns';
 import { merchantChoices } from '../merchants/tables';
 import { rules } from '../recurring/tables';
 import { tags } from '../tags/tables';
@@ -38,14 +39,14 @@ export type Stored<K extends LedgerKind> = (typeof tables)[K]['$inferSelect'];
 const serverOnly: { [K in LedgerKind]: Record<Exclude<keyof Stored<K>, keyof Rows[K] | 'seq'>, true> } = {
   category: {},
   tag: {},
-  transaction: {},
+  transaction: IMPORT_COLUMNS,
   budget: {},
   budgetRevision: {},
   rule: {},
   merchantChoice: {},
   budgetAlert: {},
   connection: {},
-  account: {},
+  account: { providerRef: true, fingerprint: true },
   netWorthSnapshot: {},
 };
 

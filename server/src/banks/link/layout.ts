@@ -62,7 +62,7 @@ interface LinkPage {
   message?: LinkStep<never>['message'];
   body?: Html;
   /** On a phone the page returns to the app; in a browser it is a window of its own, and closes. */
-  openedFrom?: 'phone' | 'web';
+  openedFrom?: 'phone' | 'web' | null;
 }
 
 export function linkPage({ title, subtitle, message, body, openedFrom }: LinkPage): string {

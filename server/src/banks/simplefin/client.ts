@@ -82,9 +82,15 @@ async function send(url: URL, init: RequestInit, forbidden: string): Promise<str
   }
 }
 
+/** Counts a request against an access URL's daily budget, and throws when that is spent. */
+export type SpendRequest = (accessUrl: string) => Promise<void>;
+
 /** Speaks to the servers that the operator named, and to no others. */
 export class SimpleFinClient {
-  constructor(private readonly servers: readonly URL[]) {}
+  constructor(
+    private readonly servers: readonly URL[],
+    private readonly spendRequest: SpendRequest,
+  ) {}
 
   /** Trades a setup token, which works once, for an access URL. */
   async claim(token: string): Promise<string> {
@@ -108,6 +114,7 @@ export class SimpleFinClient {
     );
     const url = new URL(`${access.origin}${access.pathname.replace(/\/$/, '')}/accounts`);
     url.search = new URLSearchParams({ version: '2', ...query }).toString();
+    await this.spendRequest(accessUrl);
     const login = Buffer.from(unescape(`${access.username}:${access.password}`)).toString('base64');
     const reply = await send(
       url,

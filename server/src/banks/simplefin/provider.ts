@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { ACCOUNT_KIND_LABELS } from '@cashflow/core/banks/accountKinds';
+import { ApiError } from '../../errors';
 import { cleanText } from '../../imports/cleanText';
 import { BankError, type BankProvider, type LinkForm, type LinkStep } from '../provider';
 import { moneyAccounts, setupOf, type AccountSetup, type SimpleFinState } from './accounts';
-import { SimpleFinClient } from './client';
+import { SimpleFinClient, type SpendRequest } from './client';
 import { problemIn, simpleFinPage } from './feed';
 import { renderSimpleFinPage } from './page';
 
 type Step = LinkStep<SimpleFinState>;
 
 function failed(state: SimpleFinState | null, error: unknown): Step {
-  if (!(error instanceof BankError)) throw error;
+  if (!(error instanceof BankError || error instanceof ApiError)) throw error;
   return { state, message: { tone: 'error', text: error.message } };
 }
 
@@ -60,14 +61,15 @@ function isSameAccount(a: AccountSetup, b: AccountSetup): boolean {
 }
 
 /** Users make their tokens at the first of `servers`. */
-export function simpleFinProvider(servers: readonly [URL, ...URL[]]): BankProvider<SimpleFinState> {
-  const client = new SimpleFinClient(servers);
+export function simpleFinProvider(
+  servers: readonly [URL, ...URL[]],
+  spendRequest: SpendRequest,
+): BankProvider<SimpleFinState> {
+  const client = new SimpleFinClient(servers, spendRequest);
   return {
     id: 'simplefin',
     title: 'SimpleFIN',
     holdsSecrets: true,
-    // Servers expect at most 24 requests a day. This leaves room for linking, and for catching up.
-    syncsPerDay: 16,
     renderLink: (state, context) => renderSimpleFinPage(servers[0], state, context),
     async submitLink(state, form) {
       if (!state || form.action === 'claim') return claim(client, state, form.token ?? '');

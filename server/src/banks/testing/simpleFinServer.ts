@@ -26,7 +26,7 @@ export interface ServedError {
 }
 
 const MAX_WINDOW = 90 * 86_400;
-const LOGIN = 'user:p@ss/word';
+export const PASSWORD = 'p@ss/word';
 
 /** A SimpleFIN server written from the protocol, on a free local port. Tests change `bank` as they go. */
 export async function startSimpleFinServer() {
@@ -43,6 +43,7 @@ export async function startSimpleFinServer() {
   });
   const bank = fresh();
   const unclaimed = new Set<string>();
+  const logins = new Set<string>();
   const app = Fastify({ forceCloseConnections: true });
   app.addHook('onRequest', async () => void bank.hits++);
 
@@ -52,14 +53,15 @@ export async function startSimpleFinServer() {
       return reply.code(status).header('location', location).send(body);
     }
     if (!unclaimed.delete(request.params.token)) return reply.code(403).send();
-    return root.replace('://', '://user:p%40ss%2Fword@');
+    logins.add(`Basic ${btoa(`${request.params.token}:${PASSWORD}`)}`);
+    return root.replace('://', `://${request.params.token}:${encodeURIComponent(PASSWORD)}@`);
   });
 
   app.get<{ Querystring: Record<string, string> }>(
     '/simplefin/accounts',
     async ({ query, headers }, reply) => {
       bank.requests.push({ ...query });
-      if (headers.authorization !== `Basic ${btoa(LOGIN)}`) return reply.code(403).send();
+      if (!logins.has(headers.authorization ?? '')) return reply.code(403).send();
       if (bank.override) {
         const { status, body, location = '' } = bank.override;
         return reply.code(status).header('location', location).send(body);

@@ -1,0 +1,100 @@
+import { and, eq } from 'drizzle-orm';
+import { setImmediate } from 'node:timers/promises';
+import { accounts } from '../banks/tables';
+import type { Describer, Description } from '../merchants/describer';
+import type { LedgerWrite } from '../writes/ledgerWrite';
+import { AS_TRANSFER, describeRow, newEntry, type DescribedRow } from './entries';
+import type { StoredEntry } from './history';
+import { prepareLabels, typeOf } from './labels';
+import { pairTransfers, type TransferLeg } from './transfers';
+import type { ImportRequest, ImportResult, IncomingRow } from './types';
+
+const BATCH_ROWS = 2_500;
+
+/** Lets the server answer other requests between batches. */
+async function* batchesOf<T>(items: readonly T[]): AsyncGenerator<T[]> {
+  for (let start = 0; start < items.length; start += BATCH_ROWS) {
+    yield items.slice(start, start + BATCH_ROWS);
+    await setImmediate();
+  }
+}
+
+/** For each side of a transfer, the other side. */
+async function findTransfers(
+  { tx, ledger }: LedgerWrite,
+  { origin }: ImportRequest,
+  describe: Describer,
+  fresh: readonly DescribedRow[],
+  earlier: readonly StoredEntry[],
+): Promise<Map<string, string>> {
+  const cards = await tx
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(and(eq(accounts.ledgerId, ledger.id), eq(accounts.kind, 'credit')));
+  const isPurchase = (
+    { accountId, amountMinor }: IncomingRow | StoredEntry,
+    { isSeller }: Description,
+  ): boolean => isSeller || (amountMinor < 0 && cards.some(({ id }) => id === accountId));
+  const batchId = origin.kind === 'file' ? origin.batchId : null;
+  const legs = fresh.flatMap(({ id, row, description }): TransferLeg[] => {
+    const { accountId, date, amountMinor, text, transferHint = false } = row;
+    if (row.pending || row.setAside) return [];
+    return [
+      {
+        id,
+        batchId,
+        accountId,
+        date,
+        amountMinor,
+        text,
+        transferHint,
+        isPurchase: isPurchase(row, description),
+      },
+    ];
+  });
+  const amounts = new Set(legs.map(({ amountMinor }) => amountMinor));
+  const pairs = pairTransfers(
+    legs,
+    earlier
+      .filter(
+        (entry) => entry.mayPair && !entry.pending && !entry.withdrawn && amounts.has(-entry.amountMinor),
+      )
+      .map((entry) => ({ ...entry, isPurchase: isPurchase(entry, describe(entry.text, typeOf(entry))) })),
+  );
+  return new Map(pairs.flatMap(([a, b]) => [[a.id, b.id] as const, [b.id, a.id] as const]));
+}
+
+/** Writes the new rows, and sets aside both sides of each transfer that they or `posted` complete. */
+export async function addRows(
+  write: LedgerWrite,
+  request: ImportRequest,
+  describe: Describer,
+  { rows, posted = [], earlier }: { rows: IncomingRow[]; posted?: DescribedRow[]; earlier: StoredEntry[] },
+): Promise<{ added: DescribedRow[]; result: ImportResult }> {
+  const added: DescribedRow[] = [];
+  for await (const batch of batchesOf(rows)) added.push(...batch.map((row) => describeRow(describe, row)));
+  const labels = await prepareLabels(write, rows);
+  const partners = await findTransfers(write, request, describe, [...added, ...posted], earlier);
+
+  const result = { added: 0, duplicates: request.rows.length - added.length, transfers: 0 };
+  for await (const batch of batchesOf(added)) {
+    const entries = batch.map((described) => {
+      const entry = newEntry(write, request, labels, described);
+      const pairedWith = partners.get(entry.id);
+      return partners.delete(entry.id) ? { ...entry, ...AS_TRANSFER, pairedWith } : entry;
+    });
+    await write.add('transaction', entries, { at: 0 });
+    result.added += entries.length;
+    result.transfers += entries.filter(({ isTransfer }) => isTransfer).length;
+    request.onProgress?.(result.added, added.length);
+  }
+  const updatedAt = write.now.toISOString();
+  const storedSides = [...partners].map(([id, pairedWith]) => ({
+    id,
+    pairedWith,
+    updatedAt,
+    ...AS_TRANSFER,
+  }));
+  await write.put('transaction', storedSides, { stamp: false });
+  return { added, result };
+}

@@ -1,0 +1,108 @@
+import type { Transaction } from '@cashflow/core/model/rows';
+import { decimalsOf } from '@cashflow/core/money/currencies';
+import { v7 as timeOrderedId } from 'uuid';
+import type { Describer, Description } from '../merchants/describer';
+import type { Stored } from '../writes/kinds';
+import type { LedgerWrite } from '../writes/ledgerWrite';
+import type { Patch } from '../writes/types';
+import { cleanText } from './cleanText';
+import { typeOf, type Labels } from './labels';
+import type { ImportRequest, IncomingRow } from './types';
+
+export type EntryPatch = Patch<'transaction'>;
+
+export interface DescribedRow {
+  /** The transaction that the row is, or will be. */
+  id: string;
+  row: IncomingRow;
+  description: Description;
+}
+
+export const AS_TRANSFER = { isTransfer: true, reviewState: 'dismissed' } as const;
+
+export function reviewStateIn({ ledger }: LedgerWrite): Transaction['reviewState'] {
+  return ledger.importMode === 'review' ? 'needs_review' : 'accepted';
+}
+
+/** Without an `id`, the row is a new transaction. */
+export function describeRow(describe: Describer, row: IncomingRow, id = timeOrderedId()): DescribedRow {
+  return { id, row, description: describe(row.text, typeOf(row)) };
+}
+
+/** The fields that follow the bank. */
+function bankFields(
+  write: LedgerWrite,
+  { origin }: ImportRequest,
+  { id, row, description }: DescribedRow,
+): EntryPatch {
+  return {
+    id,
+    amountMinor: Math.abs(row.amountMinor),
+    type: typeOf(row),
+    date: row.date,
+    accountId: row.accountId,
+    bankState: row.pending ? 'pending' : 'posted',
+    bankText: row.text || null,
+    externalId: row.externalId,
+    bankDate: row.date,
+    bankAmount: row.amountMinor / 10 ** decimalsOf(write.ledger.currency),
+    bankAccountId: row.accountId,
+    transferHint: row.transferHint ?? null,
+    linkId: origin.kind === 'feed' ? origin.linkId : null,
+    updatedAt: write.now.toISOString(),
+    merchantKey: description.merchantKey,
+    merchantName: description.merchantName,
+    merchantLogoUrl: description.merchantLogoUrl,
+    categoryId: description.categoryId,
+  };
+}
+
+/** Write it with `at: 0`, so that any edit by a user outranks it. */
+export function newEntry(
+  write: LedgerWrite,
+  request: ImportRequest,
+  labels: Labels,
+  described: DescribedRow,
+): EntryPatch {
+  const { row } = described;
+  const entry = bankFields(write, request, described);
+  Object.assign(entry, {
+    source: 'import',
+    reviewState: row.setAside ? 'dismissed' : reviewStateIn(write),
+    isTransfer: row.setAside === 'transfer',
+    note: row.note ? cleanText(row.note, 200) : '',
+    tagIds: labels.tagsOf(row),
+    batchId: request.origin.kind === 'file' ? request.origin.batchId : null,
+    createdBy: request.createdBy,
+    createdAt: entry.updatedAt,
+  } satisfies Partial<EntryPatch>);
+
+  // What a file says was once a person's choice, so its stamp keeps recognition from replacing it.
+  const categoryId = labels.categoryOf(row);
+  const merchantName = row.merchantName && cleanText(row.merchantName, 80);
+  if (categoryId) Object.assign(entry, { categoryId, stamps: { '*': 0, categoryId: 0 } });
+  if (merchantName)
+    Object.assign(entry, { merchantName, stamps: { '*': 0, ...entry.stamps, merchantName: 0 } });
+  return entry;
+}
+
+/** Brings a stored entry up to date with its bank, except in the fields that a user has set. */
+export function refreshedEntry(
+  write: LedgerWrite,
+  request: ImportRequest,
+  stored: Stored<'transaction'>,
+  described: DescribedRow,
+): EntryPatch {
+  const entry = bankFields(write, request, described);
+  if (stored.bankState === 'posted') delete entry.bankState;
+  else if (entry.bankState === 'posted' && !stored.isTransfer) entry.reviewState = reviewStateIn(write);
+
+  const isSameKind = entry.type === stored.type;
+  const isSameMerchant = entry.merchantKey === stored.merchantKey;
+  if (isSameKind && stored.categoryId && (isSameMerchant || !entry.categoryId)) delete entry.categoryId;
+  if (!isSameKind && 'type' in stored.stamps) delete entry.categoryId;
+  for (const field of Object.keys(stored.stamps)) delete entry[field as keyof EntryPatch];
+
+  const wasWithdrawn = stored.deletedAt !== null && stored.deletedAt === stored.withdrawnAt;
+  return wasWithdrawn ? { ...entry, deletedAt: null, withdrawnAt: null } : entry;
+}

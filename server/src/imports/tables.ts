@@ -1,0 +1,14 @@
+import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { ledgerReference } from '../ledgers/tables';
+
+/** Every id that a feed has ever given a transaction. */
+export const externalIds = pgTable(
+  'external_ids',
+  {
+    ledgerId: ledgerReference(),
+    accountId: uuid().notNull(),
+    externalId: text().notNull(),
+    transactionId: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.ledgerId, table.accountId, table.externalId] })],
+).enableRLS();
