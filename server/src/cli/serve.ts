@@ -20,7 +20,7 @@ export async function serve(settings: Settings): Promise<string> {
     .join('\n');
 }
 
-function stopOnSignals(server: RunningServer): void {
+export function stopOnSignals(server: RunningServer): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(
       signal,
