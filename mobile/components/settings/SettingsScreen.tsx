@@ -2,6 +2,7 @@ import { countOf } from '@cashflow/core/text/plural';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ExportRows } from '@/components/export/ExportRows';
 import { NotificationsRow } from '@/components/budgets/NotificationsRow';
 import { Group } from '@/components/ui/Group';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -67,6 +68,9 @@ export function SettingsScreen(): ReactNode {
 
       <SectionHeading title="Appearance" />
       <Segmented label="Appearance" options={APPEARANCES} value={appearance} onChange={setAppearance} />
+
+      <SectionHeading title="Your data" />
+      <ExportRows />
 
       <SectionHeading title="App" />
       <Group>

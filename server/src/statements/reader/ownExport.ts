@@ -11,6 +11,7 @@ export type OwnColumns = Record<(typeof OWN_HEADINGS)[number], number>;
 
 /** Fixed, because a column of hand-typed entries can be empty in the rows that are sampled. */
 export const OWN_CHOICES: StatementChoices = {
+  amount: 'amount',
   description: 'bankText',
   note: 'note',
   spending: 'negative',

@@ -1,0 +1,50 @@
+import type { ExportFormat } from '@cashflow/core/export/formats';
+import { countOf } from '@cashflow/core/text/plural';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+import { Group } from '@/components/ui/Group';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { showError, showToast } from '@/components/ui/toast';
+import { useExport } from '@/hooks/useExport';
+
+const CHOICES = [
+  {
+    format: 'csv',
+    icon: 'file-table-outline',
+    title: 'Export CSV',
+    subtitle: 'All your ledgers, as a zip of spreadsheets',
+  },
+  { format: 'json', icon: 'code-json', title: 'Export JSON', subtitle: 'All your ledgers, in one file' },
+] as const;
+
+export function ExportRows(): ReactNode {
+  const { mutate, isPending, variables: current } = useExport();
+  const start = (format: ExportFormat): void =>
+    mutate(format, {
+      onSuccess: (unsynced) => {
+        if (unsynced > 0) showToast(`Exported without ${countOf(unsynced, 'unsynced change')}`);
+      },
+      onError: (error) => showError(error, () => start(format)),
+    });
+
+  return (
+    <Group>
+      {CHOICES.map(({ format, ...row }) => (
+        <Row
+          key={format}
+          {...row}
+          disabled={isPending}
+          onPress={() => start(format)}
+          trailing={
+            isPending && current === format ? (
+              <ActivityIndicator size={20} aria-label="Exporting" />
+            ) : (
+              <Icon name="tray-arrow-down" size={20} tone="muted" />
+            )
+          }
+        />
+      ))}
+    </Group>
+  );
+}

@@ -1,0 +1,110 @@
+import { budgetFields } from '@cashflow/core/budgets/fields';
+import { budgetTimelines } from '@cashflow/core/budgets/timeline';
+import { dateInZone } from '@cashflow/core/calendar/zones';
+import type { Ledger, RecordKind, RecordRows } from '@cashflow/core/model/rows';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { users } from '../auth/tables';
+import { readUser } from '../auth/users';
+import type { Db } from '../db/database';
+import { actAsServer, readAsUser } from '../db/security';
+import { isAnyOf } from '../db/sql';
+import { forClient, ledgersOf } from '../ledgers/access';
+import { ledgers as ledgerTable, memberships } from '../ledgers/tables';
+import type { Services } from '../services';
+import { transactions } from '../transactions/tables';
+import { tables, type SyncedTable } from '../writes/kinds';
+import { readRows } from '../writes/readRows';
+
+type Live<T> = Omit<T, 'stamps' | 'deletedAt'>;
+export type Records = { [K in RecordKind]: Live<RecordRows[K]>[] };
+
+/** Everything but the transactions, which are too many to hold, as it was at one moment. */
+export interface Snapshot {
+  userId: string;
+  exportedAt: string;
+  user: object;
+  ledgers: Live<Ledger>[];
+  members: object[];
+  budgets: object[];
+  records: Omit<Records, 'budget'>;
+  /** By ledger, oldest first. */
+  transactionIds: string[];
+}
+
+const forExport = <T extends object>(row: T): Live<T> => {
+  const { stamps, deletedAt, ...fields } = row as T & { stamps?: unknown; deletedAt?: unknown };
+  return fields as Live<T>;
+};
+
+async function transactionIdsOf(tx: Db, ledgerId: string): Promise<string[]> {
+  const { id, date, deletedAt } = transactions;
+  const [found] = await tx
+    .select({ ids: sql<string | null>`string_agg(${id}::text, ' ' order by ${date}, ${id})` })
+    .from(transactions)
+    .where(and(eq(transactions.ledgerId, ledgerId), isNull(deletedAt)));
+  return found?.ids?.split(' ') ?? [];
+}
+
+export function takeSnapshot(services: Services, userId: string): Promise<Snapshot> {
+  const now = services.now();
+  return readAsUser(services, userId, async (tx) => {
+    const ledgers = (await ledgersOf(services, tx, userId, isNull(ledgerTable.deletedAt))).map(forClient);
+    const ledgerIds = ledgers.map(({ id }) => id).sort();
+    const all = <K extends RecordKind>(kind: K): Promise<RecordRows[K][]> => {
+      const { ledgerId, id }: SyncedTable = tables[kind];
+      return readRows(tx, kind, isAnyOf(ledgerId, ledgerIds), sql`${ledgerId}, ${id}`) as Promise<
+        RecordRows[K][]
+      >;
+    };
+    const live = <T extends { deletedAt: string | null }>(rows: T[]): Live<T>[] =>
+      rows.filter(({ deletedAt }) => !deletedAt).map(forExport);
+
+    const [categories, budgets, revisions] = [
+      await all('category'),
+      await all('budget'),
+      await all('budgetRevision'),
+    ];
+    const timelines = budgetTimelines({ budgets, revisions, categories });
+    const records = {
+      category: live(categories),
+      budgetRevision: live(revisions).filter(({ budgetId }) => timelines.some(({ id }) => id === budgetId)),
+      tag: live(await all('tag')),
+      rule: live(await all('rule')),
+      merchantChoice: live(await all('merchantChoice')),
+      budgetAlert: live(await all('budgetAlert')),
+      connection: live(await all('connection')),
+      account: live(await all('account')),
+      netWorthSnapshot: live(await all('netWorthSnapshot')),
+    };
+    const idsByLedger: string[][] = [];
+    for (const ledgerId of ledgerIds) idsByLedger.push(await transactionIdsOf(tx, ledgerId));
+
+    // A user can read only their own row of `users`, and members' names are needed.
+    await actAsServer(tx);
+    const { ledgerId, role, joinedAt } = memberships;
+    const members = await tx
+      .select({ ledgerId, userId: users.id, displayName: users.displayName, role, joinedAt })
+      .from(memberships)
+      .innerJoin(users, eq(users.id, memberships.userId))
+      .where(isAnyOf(ledgerId, ledgerIds));
+
+    return {
+      userId,
+      exportedAt: now.toISOString(),
+      user: forExport(await readUser(services, tx, userId)),
+      ledgers: ledgers.map(forExport),
+      members,
+      budgets: ledgers.flatMap(({ id, timeZone }) =>
+        timelines
+          .filter((budget) => budget.ledgerId === id)
+          .map((budget) => ({
+            id: budget.id,
+            ledgerId: id,
+            ...budgetFields(budget, dateInZone(now, timeZone)),
+          })),
+      ),
+      records,
+      transactionIds: idsByLedger.flat(),
+    };
+  });
+}
