@@ -29,6 +29,8 @@ export interface Api {
   put<T>(path: string, json: unknown): Promise<T>;
   delete<T>(path: string, json?: unknown): Promise<T>;
   download(path: string, options?: RequestOptions): Promise<Uint8Array<ArrayBuffer>>;
+  /** A POST whose reply is read as it arrives. */
+  upload<T>(path: string, options: RequestOptions, read: (response: Response) => Promise<T>): Promise<T>;
   /** Opens a response that stays open until the signal aborts it. */
   stream(path: string, signal: AbortSignal): Promise<Response>;
 }
@@ -101,6 +103,7 @@ export function createApi({ serverUrl, token, fetch: send }: ApiSettings): Api {
     delete: (path, json) => exchange('DELETE', path, { json }),
     download: (path, options = {}) =>
       request('GET', path, options, async (response) => new Uint8Array(await response.arrayBuffer())),
+    upload: (path, options, read) => request('POST', path, options, read),
     stream: (path, signal) => open('GET', path, {}, signal),
   };
 }

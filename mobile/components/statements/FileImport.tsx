@@ -1,0 +1,138 @@
+import type { Ledger } from '@cashflow/core/model/rows';
+import { NO_COLUMN, type StatementChoices } from '@cashflow/core/statements/choices';
+import type { StatementProgress } from '@cashflow/core/statements/replies';
+import { countOf } from '@cashflow/core/text/plural';
+import { useState, type ReactNode } from 'react';
+import { LedgerPill } from '@/components/ledgers/LedgerPill';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Group } from '@/components/ui/Group';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Loading } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { messageOf, showError } from '@/components/ui/toast';
+import { useStatementImport, useStatementPreview } from '@/hooks/useStatements';
+import { ApiError } from '@/lib/api/client';
+import type { StatementFile } from '@/lib/statements/upload';
+import { AccountName } from './AccountName';
+import { ImportResult } from './ImportResult';
+import { PreviewFigures } from './PreviewFigures';
+import { Questions } from './Questions';
+import { ReadingChoices } from './ReadingChoices';
+import { SkippedRows } from './SkippedRows';
+
+interface Props {
+  ledger: Ledger;
+  file: StatementFile;
+  onChoose: () => void;
+  onClose: () => void;
+}
+
+/** One file's way from preview to result. */
+export function FileImport({ ledger, file, onChoose, onClose }: Props): ReactNode {
+  const [choices, setChoices] = useState<StatementChoices>({});
+  const [accountName, setAccountName] = useState('');
+  const { data: preview, error, isFetching, refetch } = useStatementPreview(ledger.id, file, choices);
+  const [importing, progress] = useStatementImport(ledger.id, file);
+  const choose = (more: StatementChoices): void => setChoices({ ...choices, ...more });
+
+  if (importing.data)
+    return <ImportResult ledger={ledger} fileName={file.name} result={importing.data} onClose={onClose} />;
+  if (importing.isPending) return <Importing fileName={file.name} progress={progress} />;
+
+  const start = (): void =>
+    importing.mutate(
+      { ...choices, accountName: accountName.trim() },
+      { onError: (error) => showError(error) },
+    );
+  const fresh = preview ? preview.rowCount - preview.duplicates : 0;
+  const isRead = preview?.questions.length === 0;
+  const recover =
+    error instanceof ApiError && error.status === 400
+      ? Object.keys(choices).length > 0 && { label: 'Start over', onPress: () => setChoices({}) }
+      : { label: 'Try again', onPress: () => void refetch() };
+
+  return (
+    <Screen
+      title="Import"
+      accessory={<LedgerPill />}
+      leading={{ icon: 'close', label: 'Cancel import', onPress: onClose }}
+      footer={
+        isRead && (
+          <Button
+            label={fresh > 0 ? `Import ${countOf(fresh, 'transaction')}` : 'Nothing new to import'}
+            disabled={fresh === 0}
+            onPress={start}
+          />
+        )
+      }
+    >
+      <Group>
+        <Row
+          icon="file-document-outline"
+          title={file.name}
+          trailing={
+            <Button
+              compact
+              kind="text"
+              label="Change"
+              aria-label="Change file"
+              busy={isFetching && !!preview}
+              onPress={onChoose}
+            />
+          }
+        />
+      </Group>
+      {error && (
+        <Banner
+          tone="error"
+          title="This file was not imported"
+          message={messageOf(error)}
+          action={recover || undefined}
+        />
+      )}
+      {!preview && !error && <Loading label="Reading the file" />}
+      {preview && <Questions questions={preview.questions} onAnswer={choose} />}
+      {isRead && (
+        <>
+          <PreviewFigures ledger={ledger} preview={preview} />
+          <SkippedRows rows={preview.skipped} count={preview.skippedCount} />
+          <ReadingChoices preview={preview} onChange={choose} />
+          {preview.choices.account === NO_COLUMN && (
+            <AccountName
+              ledgerId={ledger.id}
+              value={accountName}
+              onChange={setAccountName}
+              onSettle={(name) => choose({ accountName: name.trim() || undefined })}
+            />
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function Importing({
+  fileName,
+  progress,
+}: {
+  fileName: string;
+  progress: StatementProgress | null;
+}): ReactNode {
+  return (
+    <Screen title="Import">
+      <Card>
+        <Text variant="heading">Importing {fileName}</Text>
+        <ProgressBar label="Import progress" fraction={progress ? progress.written / progress.total : 0} />
+        <Text variant="caption" tone="muted">
+          {progress
+            ? `${progress.written.toLocaleString()} of ${countOf(progress.total, 'transaction')}`
+            : 'Reading the file…'}
+        </Text>
+      </Card>
+    </Screen>
+  );
+}

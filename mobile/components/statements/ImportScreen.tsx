@@ -1,0 +1,71 @@
+import type { Ledger } from '@cashflow/core/model/rows';
+import { MAX_STATEMENT_MEGABYTES } from '@cashflow/core/statements/choices';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { LedgerPill } from '@/components/ledgers/LedgerPill';
+import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
+import { Card } from '@/components/ui/Card';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Empty } from '@/components/ui/States';
+import { showError } from '@/components/ui/toast';
+import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { pickStatement, type StatementFile } from '@/lib/statements/upload';
+import { FileImport } from './FileImport';
+import { PastImports } from './PastImports';
+
+export function ImportScreen(): ReactNode {
+  const ledger = useCurrentLedger();
+  const readOnly = useReadOnlyReason(ledger) !== null;
+  const [file, setFile] = useState<StatementFile | null>(null);
+  const choose = (): void => void pickStatement().then((picked) => picked && setFile(picked), showError);
+
+  if (file && !readOnly) {
+    const key = `${ledger.id} ${file.key}`;
+    return (
+      <FileImport key={key} ledger={ledger} file={file} onChoose={choose} onClose={() => setFile(null)} />
+    );
+  }
+  return (
+    <Screen title="Import" accessory={<LedgerPill />}>
+      {readOnly ? (
+        <>
+          <ReadOnlyNotice />
+          <Empty
+            icon="lock-outline"
+            title="Nothing can be imported here"
+            message="Switch to a ledger that you can edit."
+          />
+        </>
+      ) : (
+        <Start ledger={ledger} onChoose={choose} />
+      )}
+    </Screen>
+  );
+}
+
+function Start({ ledger, onChoose }: { ledger: Ledger; onChoose: () => void }): ReactNode {
+  const mode = ledger.importMode === 'auto' ? 'Accepted automatically' : 'Sent to the review tray';
+  return (
+    <>
+      <Card>
+        <Empty
+          icon="file-upload-outline"
+          title="Bring in your history"
+          message={`Choose a CSV, OFX or QFX statement from your bank, or another app's export, of up to ${MAX_STATEMENT_MEGABYTES} MB. You see a preview first.`}
+          action={{ label: 'Choose a file', onPress: onChoose }}
+        />
+      </Card>
+      <Group>
+        <Row
+          icon="tune-variant"
+          title="Import settings"
+          subtitle={`${mode}, with ${ledger.showMerchantLogos ? 'merchant logos' : 'category icons'}`}
+          onPress={() => router.push('/bank')}
+        />
+      </Group>
+      <PastImports ledgerId={ledger.id} />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { countOf } from '@cashflow/core/text/plural';
+import type { ReactNode } from 'react';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { usePastImports } from '@/hooks/useStatements';
+import { instantLabel } from '@/lib/locale/dates';
+import { UndoButton } from './UndoButton';
+
+export function PastImports({ ledgerId }: { ledgerId: string }): ReactNode {
+  const imports = usePastImports(ledgerId);
+  if (imports.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title="Past imports" />
+      <Group>
+        {imports.map((past) => (
+          <Row
+            key={past.id}
+            title={past.fileName}
+            subtitle={`${countOf(past.added, 'transaction')} · ${instantLabel(past.createdAt)}`}
+            trailing={<UndoButton ledgerId={ledgerId} past={past} label="Undo" />}
+          />
+        ))}
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { PastImport } from '@cashflow/core/statements/replies';
+import { countOf } from '@cashflow/core/text/plural';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { askToConfirm } from '@/components/ui/confirm';
+import { showError, showToast } from '@/components/ui/toast';
+import { useUndoImport } from '@/hooks/useStatements';
+
+interface Props {
+  ledgerId: string;
+  past: Omit<PastImport, 'createdAt'>;
+  label: string;
+  onUndone?: () => void;
+}
+
+export function UndoButton({ ledgerId, past, label, onUndone }: Props): ReactNode {
+  const { mutateAsync, isPending } = useUndoImport(ledgerId);
+  async function undo(): Promise<void> {
+    const confirmed = await askToConfirm({
+      title: 'Undo this import?',
+      message: `This removes the ${countOf(past.added, 'transaction')} from ${past.fileName}, with any edits made since. You can import the file again.`,
+      confirmLabel: 'Remove',
+      destructive: true,
+    });
+    if (!confirmed) return;
+    const { removed } = await mutateAsync(past.id);
+    showToast(`${countOf(removed, 'transaction')} removed`);
+    onUndone?.();
+  }
+  return (
+    <Button
+      compact
+      kind="text"
+      label={label}
+      aria-label={`Undo import of ${past.fileName}`}
+      busy={isPending}
+      onPress={() => void undo().catch(showError)}
+    />
+  );
+}
