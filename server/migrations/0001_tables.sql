@@ -255,10 +255,29 @@ CREATE TABLE "rules" (
 	"interval" integer NOT NULL,
 	"nextRun" date NOT NULL,
 	"anchorDay" integer NOT NULL,
-	"endDate" date
+	"endDate" date,
+	"createdBy" uuid,
+	"advancedAt" timestamp with time zone
 );
 --> statement-breakpoint
 ALTER TABLE "rules" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "statement_imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ledgerId" uuid NOT NULL,
+	"fileName" text NOT NULL,
+	"added" integer NOT NULL,
+	"createdAt" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "statement_imports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "statement_shapes" (
+	"ledgerId" uuid NOT NULL,
+	"shapeHash" text NOT NULL,
+	"choices" json NOT NULL,
+	CONSTRAINT "statement_shapes_ledgerId_shapeHash_pk" PRIMARY KEY("ledgerId","shapeHash")
+);
+--> statement-breakpoint
+ALTER TABLE "statement_shapes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "applied_operations" (
 	"userId" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -343,7 +362,10 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_userId_users_id_fk" FOREIG
 ALTER TABLE "merchant_choices" ADD CONSTRAINT "merchant_choices_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "merchant_choices" ADD CONSTRAINT "merchant_choices_categoryId_fk" FOREIGN KEY ("ledgerId","categoryId") REFERENCES "public"."categories"("ledgerId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rules" ADD CONSTRAINT "rules_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rules" ADD CONSTRAINT "rules_createdBy_users_id_fk" FOREIGN KEY ("createdBy") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rules" ADD CONSTRAINT "rules_categoryId_fk" FOREIGN KEY ("ledgerId","categoryId") REFERENCES "public"."categories"("ledgerId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statement_imports" ADD CONSTRAINT "statement_imports_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statement_shapes" ADD CONSTRAINT "statement_shapes_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_operations" ADD CONSTRAINT "applied_operations_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tags" ADD CONSTRAINT "tags_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tags" ADD CONSTRAINT "tags_replacedById_fk" FOREIGN KEY ("ledgerId","replacedById") REFERENCES "public"."tags"("ledgerId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -357,6 +379,7 @@ CREATE INDEX "ledgers_ownerId_index" ON "ledgers" USING btree ("ownerId");--> st
 CREATE INDEX "memberships_userId_index" ON "memberships" USING btree ("userId");--> statement-breakpoint
 CREATE INDEX "merchant_choices_ledgerId_index" ON "merchant_choices" USING btree ("ledgerId");--> statement-breakpoint
 CREATE INDEX "rules_ledgerId_index" ON "rules" USING btree ("ledgerId");--> statement-breakpoint
+CREATE INDEX "statement_imports_ledgerId_createdAt_index" ON "statement_imports" USING btree ("ledgerId","createdAt");--> statement-breakpoint
 CREATE INDEX "transactions_ledgerId_seq_id_index" ON "transactions" USING btree ("ledgerId","seq","id");--> statement-breakpoint
 CREATE INDEX "transactions_ledgerId_date_id_index" ON "transactions" USING btree ("ledgerId","date","id");--> statement-breakpoint
 CREATE POLICY "may_select" ON "users" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("id" = (select acting_user()));--> statement-breakpoint
@@ -384,6 +407,7 @@ CREATE POLICY "may_update" ON "merchant_choices" AS PERMISSIVE FOR UPDATE TO "pg
 CREATE POLICY "may_select" ON "rules" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("ledgerId" in (select readable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_insert" ON "rules" AS PERMISSIVE FOR INSERT TO "pg_database_owner" WITH CHECK ("ledgerId" in (select writable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_update" ON "rules" AS PERMISSIVE FOR UPDATE TO "pg_database_owner" USING ("ledgerId" in (select writable_ledgers()));--> statement-breakpoint
+CREATE POLICY "may_select" ON "statement_imports" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("ledgerId" in (select readable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_select" ON "tags" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("ledgerId" in (select readable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_insert" ON "tags" AS PERMISSIVE FOR INSERT TO "pg_database_owner" WITH CHECK ("ledgerId" in (select writable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_update" ON "tags" AS PERMISSIVE FOR UPDATE TO "pg_database_owner" USING ("ledgerId" in (select writable_ledgers()));--> statement-breakpoint

@@ -4,9 +4,12 @@ import { billing } from './billing/feature';
 import { budgets } from './budgets/feature';
 import { categories } from './categories/feature';
 import { upkeep } from './db/upkeep';
+import { dataExport } from './export/feature';
 import { ledgers } from './ledgers/feature';
 import { merchants } from './merchants/feature';
+import { recurring } from './recurring/feature';
 import type { Feature } from './services';
+import { statements } from './statements/feature';
 import { sync } from './sync/feature';
 import { tags } from './tags/feature';
 import { transactions } from './transactions/feature';
@@ -23,6 +26,9 @@ export const features: readonly Feature[] = [
   merchants,
   budgets,
   banks,
+  recurring,
+  statements,
+  dataExport,
   sync,
   upkeep,
   web,

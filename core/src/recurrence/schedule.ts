@@ -1,4 +1,11 @@
-import { earlierOf, plusDays, plusMonths, type CalendarDate } from '../calendar/dates';
+import {
+  dayOfMonth,
+  daysBetween,
+  earlierOf,
+  plusDays,
+  plusMonths,
+  type CalendarDate,
+} from '../calendar/dates';
 import type { Rule } from '../model/rows';
 
 export type Schedule = Pick<Rule, 'frequency' | 'interval' | 'nextRun' | 'anchorDay' | 'endDate'>;
@@ -24,6 +31,11 @@ export function runAfter(
   }
 }
 
+/** The anchor day for a next run: the one held while it explains that date, else the date's own day. */
+export function anchorFor(nextRun: CalendarDate, held?: number): number {
+  return held && plusMonths(nextRun, 0, held) === nextRun ? held : dayOfMonth(nextRun);
+}
+
 export interface DueRuns {
   dates: CalendarDate[];
   /** The run that follows them. */
@@ -43,9 +55,15 @@ export function hasEnded({ nextRun, endDate }: Pick<Schedule, 'nextRun' | 'endDa
   return endDate !== null && nextRun > endDate;
 }
 
+export function isDue(schedule: Pick<Schedule, 'nextRun' | 'endDate'>, today: CalendarDate): boolean {
+  return schedule.nextRun <= today && !hasEnded(schedule);
+}
+
 /** Why a schedule cannot be saved today; null when it can. */
 export function catchUpProblem(schedule: Schedule, today: CalendarDate): string | null {
-  if (dueRuns(schedule, today, MAX_CATCH_UP + 1).dates.length <= MAX_CATCH_UP) return null;
+  const { nextRun, endDate } = schedule;
+  const daysBehind = daysBetween(nextRun, earlierOf(today, endDate ?? today));
+  if (daysBehind < MAX_CATCH_UP * daysBetween(nextRun, runAfter(schedule, nextRun))) return null;
   return `That date would add more than ${MAX_CATCH_UP.toLocaleString('en')} transactions at once. Choose a later one`;
 }
 

@@ -10,7 +10,7 @@ export function replyWithError(error: FastifyError, request: FastifyRequest, rep
   void reply.code(status).type('application/json; charset=utf-8').send(body);
 }
 
-function refusalFor(error: FastifyError): ApiError {
+export function refusalFor(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (error.validation) {
     const problems = error.validation.slice(0, 3).map(({ instancePath, message }) => {

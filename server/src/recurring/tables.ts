@@ -1,7 +1,8 @@
 import type { EntryType, Rule } from '@cashflow/core/model/rows';
 import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../auth/tables';
 import { categories } from '../categories/tables';
-import { stampedColumns, uuidList, wholeNumber } from '../db/columns';
+import { instant, stampedColumns, uuidList, wholeNumber } from '../db/columns';
 import { ledgerPolicies } from '../db/security';
 import { sameLedger, syncedColumns } from '../ledgers/tables';
 
@@ -20,6 +21,10 @@ export const rules = pgTable(
     nextRun: date().notNull(),
     anchorDay: integer().notNull(),
     endDate: date(),
+    /** The author of the entries that it makes. */
+    createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** When the job last made a run. */
+    advancedAt: instant(),
   },
   (table) => [
     index().on(table.ledgerId),

@@ -42,7 +42,7 @@ const serverOnly: { [K in LedgerKind]: Record<Exclude<keyof Stored<K>, keyof Row
   transaction: IMPORT_COLUMNS,
   budget: {},
   budgetRevision: {},
-  rule: {},
+  rule: { createdBy: true, advancedAt: true },
   merchantChoice: {},
   budgetAlert: {},
   connection: {},

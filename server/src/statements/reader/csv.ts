@@ -37,6 +37,13 @@ const columnChoices = (columns: Columns): StatementChoices =>
     COLUMN_ROLES.map((role) => [role, columns[role] === undefined ? NO_COLUMN : String(columns[role] + 1)]),
   );
 
+/** Columns are chosen as a set, so a remembered one never clashes with a new choice. */
+function withRemembered(given: StatementChoices, remembered: StatementChoices): StatementChoices {
+  const { dateOrder, decimalMark, spending } = remembered;
+  const kept = COLUMN_ROLES.some((role) => given[role]) ? { dateOrder, decimalMark, spending } : remembered;
+  return { ...kept, ...given };
+}
+
 export async function readCsv(utf8: Buffer, options: ReadOptions): Promise<Statement> {
   const { currency, timeZone } = options;
   const table = await readTable(utf8);
@@ -44,10 +51,11 @@ export async function readCsv(utf8: Buffer, options: ReadOptions): Promise<State
   const shape = shapeOf(table);
   const remembered = (await options.recall?.(shape)) ?? {};
   const given = { ...(own && OWN_CHOICES), ...options.choices };
-  const choosesColumns = COLUMN_ROLES.some((role) => given[role]);
-  const { columns, all, questions } = findLayout(table, choosesColumns ? given : { ...remembered, ...given });
+  const { accountName, fromLedger, ...forNextTime } = withRemembered(given, remembered);
+  const { columns, all, questions } = findLayout(table, forNextTime);
   const choices = { ...given, ...columnChoices(columns) };
-  const unread: Statement = { shape, columns: all, choices, questions, rows: [], skipped: [], notices: [] };
+  const memory = own ? null : { shape, choices: forNextTime };
+  const unread: Statement = { memory, columns: all, choices, questions, rows: [], skipped: [], notices: [] };
   function settle<K extends keyof StatementChoices>(
     key: K,
     { value, question }: Finding<StatementChoices[K]>,
@@ -56,7 +64,7 @@ export async function readCsv(utf8: Buffer, options: ReadOptions): Promise<State
     else if (value) choices[key] = value;
   }
 
-  if (own) settle('fromLedger', findSourceLedger(table.rows, own, given.fromLedger));
+  if (own) settle('fromLedger', findSourceLedger(table.rows, own, fromLedger));
   if (questions.length > 0) return unread;
   checkStatedCurrency(table, columns, currency);
 

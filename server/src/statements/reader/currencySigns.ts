@@ -1,5 +1,5 @@
 import { CURRENCIES, isCurrency } from '@cashflow/core/money/currencies';
-import { StatementError } from './types';
+import { ApiError } from '../../errors';
 
 let bySign: Map<string, string[]> | undefined;
 
@@ -38,8 +38,9 @@ export function isForeign(sign: string, currency: string): boolean {
   return meanings.length > 0 && !meanings.includes(currency);
 }
 
-export function wrongCurrency(sign: string, currency: string): StatementError {
-  return new StatementError(
+export function wrongCurrency(sign: string, currency: string): ApiError {
+  return new ApiError(
+    400,
     'wrong_currency',
     `This file is in ${sign}, and the ledger is in ${currency}. Amounts are never converted: import it into a ledger of its own currency.`,
   );

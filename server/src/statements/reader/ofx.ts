@@ -110,5 +110,5 @@ export async function readOfx(utf8: Buffer, { currency, choices }: ReadOptions):
 
   if (!isComplete) throw unreadable('This OFX file ends too early. Download it again.');
   if (count === 0) throw unreadable('This OFX file holds no transactions.');
-  return { shape: null, columns: [], choices: choices ?? {}, questions: [], ...collector.finish() };
+  return { memory: null, columns: [], choices: choices ?? {}, questions: [], ...collector.finish() };
 }

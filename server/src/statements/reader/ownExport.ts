@@ -4,7 +4,7 @@ import type { Table, TableRow } from './table';
 import { quoted } from './text';
 import { unreadable, type Finding, type StatementRow } from './types';
 
-const OWN_HEADINGS = ['id', 'ledgerId', 'ledger', 'reviewState', 'isTransfer'] as const;
+const OWN_HEADINGS = ['id', 'ledgerId', 'ledger', 'merchantName', 'reviewState', 'isTransfer'] as const;
 
 /** The columns that only this app's transactions.csv has. */
 export type OwnColumns = Record<(typeof OWN_HEADINGS)[number], number>;
@@ -44,10 +44,10 @@ export function findSourceLedger(
 }
 
 export function exportedState(cells: readonly string[], own: OwnColumns): StatementRow['exported'] {
-  const state = cells[own.reviewState];
+  const reason = cells[own.isTransfer]?.toLowerCase() === 'true' ? 'transfer' : 'dismissed';
   return {
     id: cells[own.id] ?? '',
-    reviewState: state === 'dismissed' || state === 'needs_review' ? state : 'accepted',
-    isTransfer: cells[own.isTransfer]?.toLowerCase() === 'true',
+    merchantName: cells[own.merchantName] ?? '',
+    setAside: cells[own.reviewState] === 'dismissed' ? reason : undefined,
   };
 }

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { MAX_STATEMENT_ROWS } from '@cashflow/core/statements/choices';
-import { StatementError } from './types';
+import { tooLarge } from './types';
 
 const ROWS_PER_TURN = 2_000;
 const BYTES_PER_TURN = 64 * 1024;
@@ -22,8 +22,7 @@ export async function* piecesOf(bytes: Buffer): AsyncGenerator<Buffer> {
 
 export function checkRowCount(count: number): void {
   if (count <= MAX_STATEMENT_ROWS) return;
-  throw new StatementError(
-    'too_large',
+  throw tooLarge(
     `A statement can have at most ${MAX_STATEMENT_ROWS.toLocaleString('en')} rows. Split it by year and import each part.`,
   );
 }

@@ -7,13 +7,15 @@ import { readCsv } from './csv';
 import { namedAccount } from './csvRows';
 import { isOfx, readOfx } from './ofx';
 import { piecesOf } from './pacing';
-import { StatementError, unreadable, type ReadOptions, type Statement } from './types';
+import { tooLarge, unreadable, type ReadOptions, type Statement } from './types';
 
 const OTHER_FORMAT =
   'Only CSV, OFX and QFX files can be imported. Download the statement as one of those, or save it as CSV.';
 /** PDF, Excel's older format, PNG, JPEG, and JSON or a web page. */
 const OTHER_SIGNATURES =
   /^(%PDF|\xd0\xcf\x11\xe0|\x89PNG|\xff\xd8\xff|\s*(\[\s*)?\{|\s*<(!doctype|html|table))/i;
+
+export const isZip = (bytes: Buffer): boolean => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 
 /** The transactions inside this app's zipped export. */
 async function unzipExport(bytes: Buffer): Promise<Buffer> {
@@ -28,7 +30,7 @@ async function unzipExport(bytes: Buffer): Promise<Buffer> {
       size += piece.length;
       if (size <= MAX_STATEMENT_BYTES) return void pieces.push(piece);
       stream.pause();
-      reject(new StatementError('too_large', STATEMENT_TOO_LARGE));
+      reject(tooLarge(STATEMENT_TOO_LARGE));
     });
     stream.on('error', () => reject(unreadable('This zip file is damaged. Export it again.')));
     stream.on('end', () => resolve(Buffer.concat(pieces)));
@@ -38,12 +40,11 @@ async function unzipExport(bytes: Buffer): Promise<Buffer> {
 const toUtf8 = (bytes: Buffer): Promise<Buffer> =>
   pipeline(piecesOf(bytes), new AutoDetectDecoderStream({ consumeSize: 512 * 1024 }), buffer);
 
-/** Reads a CSV, OFX or QFX file, or this app's zipped export. Throws `StatementError` when it cannot. */
+/** Reads a CSV, OFX or QFX file, or this app's zipped export. */
 export async function readStatement(bytes: Buffer, options: ReadOptions): Promise<Statement> {
   if (bytes.length === 0) throw unreadable('This file is empty.');
-  const opening = bytes.toString('latin1', 0, 64);
-  if (OTHER_SIGNATURES.test(opening)) throw unreadable(OTHER_FORMAT);
-  const file = opening.startsWith('PK\x03\x04') ? await unzipExport(bytes) : bytes;
+  if (OTHER_SIGNATURES.test(bytes.toString('latin1', 0, 64))) throw unreadable(OTHER_FORMAT);
+  const file = isZip(bytes) ? await unzipExport(bytes) : bytes;
   const utf8 = await toUtf8(file).catch(() => {
     throw unreadable('The text in this file cannot be read. Save it as UTF-8 and try again.');
   });

@@ -2,6 +2,8 @@ import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import type { Account } from '@cashflow/core/model/rows';
 import type { StatementChoices } from '@cashflow/core/statements/choices';
 import type { SkippedRow, StatementColumn, StatementQuestion } from '@cashflow/core/statements/replies';
+import { ApiError } from '../../errors';
+import type { IncomingRow } from '../../imports/types';
 
 export interface FileAccount {
   key: string;
@@ -12,8 +14,8 @@ export interface FileAccount {
 /** What only this app's own export says about a row. */
 export interface ExportedState {
   id: string;
-  reviewState: 'accepted' | 'needs_review' | 'dismissed';
-  isTransfer: boolean;
+  merchantName: string;
+  setAside: IncomingRow['setAside'];
 }
 
 export interface StatementRow {
@@ -41,8 +43,8 @@ export interface ReadOptions {
 
 /** Has no rows until every question is answered. */
 export interface Statement {
-  /** Equal for files with the same columns. Null for OFX. */
-  shape: string | null;
+  /** What to recall for the next file with the same columns. Null for OFX. */
+  memory: { shape: string; choices: StatementChoices } | null;
   columns: StatementColumn[];
   choices: StatementChoices;
   questions: StatementQuestion[];
@@ -63,14 +65,5 @@ export interface Refusal {
 }
 
 /** The whole file is refused; the message tells the user why. */
-export class StatementError extends Error {
-  constructor(
-    readonly code: 'unreadable_statement' | 'wrong_currency' | 'too_large',
-    message: string,
-  ) {
-    super(message);
-  }
-}
-
-export const unreadable = (message: string): StatementError =>
-  new StatementError('unreadable_statement', message);
+export const unreadable = (message: string): ApiError => new ApiError(400, 'unreadable_statement', message);
+export const tooLarge = (message: string): ApiError => new ApiError(413, 'too_large', message);
