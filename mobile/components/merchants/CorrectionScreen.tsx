@@ -91,7 +91,7 @@ function CorrectionForm({ merchantKey, typical }: { merchantKey: string; typical
         />
       </Group>
       <Text variant="caption" tone="muted" align="center">
-        Applies to this merchant’s past and future transactions in {ledger.name}.
+        Applies to past and future transactions in {ledger.name}.
       </Text>
       <CatalogueSheet
         open={isPicking}

@@ -68,8 +68,8 @@ const useStyles = themedStyles((colors) => ({
   edge: { borderRadius: 999, borderWidth: 1, borderColor: withAlpha(colors.text, 0.14) },
   badge: {
     position: 'absolute',
-    right: -4,
-    bottom: -4,
+    right: -5,
+    bottom: -5,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 999,

@@ -45,7 +45,7 @@ export function LogoSwitchCard(): ReactNode {
   const styles = useStyles();
   const device = useDevice();
   const ledger = useCurrentLedger();
-  const isReadOnly = useReadOnlyReason(ledger) !== null;
+  const isReadOnly = useReadOnlyReason(ledger) !== null || ledger.role !== 'owner';
   const categories = useRecords(ledger.id, 'category');
   const { data: own } = useLedgerQuery(ledger.id, ['recentLogoEntries'], (scope) =>
     recentLogoEntries(scope, EXAMPLES.length),

@@ -14,7 +14,6 @@ import { useToday } from '@/hooks/useToday';
 import { merchantFigures } from '@/lib/db/merchantQueries';
 import { dateLabel } from '@/lib/locale/dates';
 import { SPACE } from '@/lib/theme/tokens';
-import { hasLargeText } from '@/lib/theme/typography';
 
 const WORDS = {
   expense: { total: 'Spent', returned: 'Money in' },
@@ -75,6 +74,6 @@ export function MerchantFiguresCard({ ledger, merchantKey, typical }: Props): Re
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: SPACE.between, paddingTop: 4 },
   total: { gap: 2, maxWidth: '100%' },
-  figures: { flexDirection: hasLargeText() ? 'column' : 'row', flexWrap: 'wrap', gap: SPACE.between },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.between },
   figure: { flexGrow: 1, alignItems: 'center', gap: 2 },
 });

@@ -1,11 +1,11 @@
-import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
+import { EARLIEST_DATE, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
 import type { Cashflow } from '@cashflow/core/entries/totals';
 import type { EntryType, Transaction } from '@cashflow/core/model/rows';
 import { sql } from 'drizzle-orm';
 import { matchingEntries } from './entryFilter';
 import { findEntries, sumMatching } from './entryQueries';
 import { readEntries } from './entryRows';
-import type { LedgerScope } from './scope';
+import { requireAllSince, type LedgerScope } from './scope';
 
 const RECENT_ENTRIES = 100;
 
@@ -26,6 +26,7 @@ export async function typicalEntry(scope: LedgerScope, merchantKey: string): Pro
       where ledger_id = ${scope.ledgerId} and merchant_key = ${merchantKey} and standing <> 'deleted'
       order by type = 'expense' desc, date desc limit 1`,
   );
+  if (!entry) requireAllSince(scope, EARLIEST_DATE);
   return entry ?? null;
 }
 

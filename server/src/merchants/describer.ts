@@ -15,6 +15,7 @@ type StoredCategory = typeof categories.$inferSelect;
 export interface Description extends EntryMerchant {
   /** The ledger's usual category for the merchant, else the suggested one. */
   categoryId: string | null;
+  suggestedCategoryId: string | null;
   /** `categoryId` is the ledger's own choice. */
   isUsualCategory: boolean;
   /** The catalogue knows it as a business that sells something, so it is not one of the user's accounts. */
@@ -74,11 +75,13 @@ export async function merchantDescriber({ services, tx, ledger }: LedgerWrite): 
     const spentOn = picked ? picked.category : category;
     const suggestion =
       type === 'expense' ? spentOn : (incomeCategoryName(bankText) ?? (spentOn && 'Refunds'));
+    const suggestedCategoryId = suggested(suggestion, type);
     return {
       merchantKey,
       merchantName: choice?.name ?? merchant?.name ?? written?.name ?? null,
       merchantLogoUrl: merchant && catalogue.logoUrlOf(merchant.id),
-      categoryId: isUsualCategory ? usual.id : suggested(suggestion, type),
+      categoryId: isUsualCategory ? usual.id : suggestedCategoryId,
+      suggestedCategoryId,
       isUsualCategory,
       isSeller: spentOn !== null,
     };

@@ -7,7 +7,7 @@ import { ApiError } from '../errors';
 import type { Api, Feature, Services } from '../services';
 import { followCatalogue, recogniseLedger } from './catchUp';
 import { IMAGE_TYPES } from './operatorFolder';
-import { applyChoices } from './redescribe';
+import { redescribe } from './redescribe';
 import { searchCatalogue } from './search';
 import { catalogueOf } from './serverCatalogue';
 
@@ -59,5 +59,5 @@ export const merchants: Feature = {
     );
   },
   jobs: [followCatalogue, recogniseLedger],
-  hooks: { merchantChoice: { after: applyChoices } },
+  hooks: { merchantChoice: { after: redescribe } },
 };

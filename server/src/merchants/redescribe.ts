@@ -1,78 +1,66 @@
-import type { Transaction } from '@cashflow/core/model/rows';
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { transactions } from '../transactions/tables';
+import type { Stored } from '../writes/kinds';
 import type { LedgerWrite } from '../writes/ledgerWrite';
 import type { Edit, Patch } from '../writes/types';
-import { merchantDescriber } from './describer';
+import { merchantDescriber, type Description } from './describer';
 
 const MERCHANT_FIELDS = ['merchantKey', 'merchantName', 'merchantLogoUrl'] as const;
 
-interface Scope {
-  /** Every merchant when left out. */
-  merchantKeys?: string[];
-  /** Whether a category that nobody chose gives way to a new suggestion. An empty one always does. */
-  isOutdated?: (entry: Pick<Transaction, 'merchantKey' | 'categoryId'>) => boolean;
-}
+type ChoiceEdit = Edit<'merchantChoice'>;
+type StoredImport = { bankText: string } & Pick<
+  Stored<'transaction'>,
+  'id' | 'type' | 'isTransfer' | 'categoryId' | 'stamps' | (typeof MERCHANT_FIELDS)[number]
+>;
 
-/**
- * Brings stored imports in line with the catalogue and the ledger's choices.
- * A field with a stamp of its own was set by a user and is left alone; what is written here gets no stamp.
- */
-export async function redescribe(
-  write: LedgerWrite,
-  { merchantKeys, isOutdated }: Scope = {},
-): Promise<void> {
-  const describe = await merchantDescriber(write);
-  const { id, type, bankText, categoryId, merchantKey, merchantName, merchantLogoUrl, stamps } = transactions;
-  // Deleted entries too, since a deletion can be undone.
-  const entries = await write.tx
+/** Deleted ones too, since a deletion can be undone. */
+function storedImports({ tx, ledger }: LedgerWrite, where: SQL | undefined): Promise<StoredImport[]> {
+  const { id, type, isTransfer, categoryId, stamps, merchantKey, merchantName, merchantLogoUrl } =
+    transactions;
+  const bankText = sql<string>`${transactions.bankText}`;
+  return tx
     .select({
       id,
       type,
-      bankText: sql<string>`${bankText}`,
+      isTransfer,
       categoryId,
+      stamps,
       merchantKey,
       merchantName,
       merchantLogoUrl,
-      stamps,
-      isTransfer: transactions.isTransfer,
+      bankText,
     })
     .from(transactions)
-    .where(
-      and(
-        eq(transactions.ledgerId, write.ledger.id),
-        isNotNull(bankText),
-        merchantKeys && inArray(merchantKey, merchantKeys),
-      ),
-    );
-
-  const patches = entries.flatMap((entry) => {
-    const description = describe(entry.bankText, entry.type);
-    const mayCategorise =
-      !entry.isTransfer && (description.isUsualCategory || entry.categoryId === null || isOutdated?.(entry));
-    const stale = [...MERCHANT_FIELDS, ...(mayCategorise ? (['categoryId'] as const) : [])].filter(
-      (field) => !(field in entry.stamps) && entry[field] !== description[field],
-    );
-    const patch: Patch<'transaction'> = {
-      id: entry.id,
-      ...Object.fromEntries(stale.map((field) => [field, description[field]])),
-    };
-    return stale.length > 0 ? [patch] : [];
-  });
-  await write.put('transaction', patches, { stamp: false });
+    .where(and(eq(transactions.ledgerId, ledger.id), isNotNull(bankText), where));
 }
 
-/** A changed choice reaches the merchant's past entries in the same transaction. */
-export function applyChoices(write: LedgerWrite, edits: Edit<'merchantChoice'>[]): Promise<void> {
-  const byKey = new Map<string | null, Edit<'merchantChoice'>>(
-    edits.map((edit) => [edit.after.merchantKey, edit]),
-  );
-  return redescribe(write, {
-    merchantKeys: edits.map(({ after }) => after.merchantKey),
-    isOutdated({ merchantKey, categoryId }) {
-      const { before, after } = byKey.get(merchantKey) ?? {};
-      const isOtherMerchant = (before?.catalogueId ?? null) !== after?.catalogueId;
-      return isOtherMerchant || categoryId === before?.categoryId;
-    },
+function takesCategory(entry: StoredImport, description: Description, edit: ChoiceEdit | undefined): boolean {
+  if (entry.isTransfer) return false;
+  if (entry.categoryId === null || entry.categoryId === edit?.before?.categoryId) return true;
+  // An entry that a user moved here has lost its stamps, so an unusual category is taken to be theirs.
+  const isMoved = entry.stamps['*'] > 0;
+  if (isMoved && entry.categoryId !== description.suggestedCategoryId) return false;
+  const isOtherMerchant = edit !== undefined && (edit.before?.catalogueId ?? null) !== edit.after.catalogueId;
+  return description.isUsualCategory || isOtherMerchant;
+}
+
+/**
+ * Brings stored imports in line with the catalogue and the ledger's choices: those of the edited choices'
+ * merchants, or all. A field with a stamp of its own is a user's and is left alone; nothing here is stamped.
+ */
+export async function redescribe(write: LedgerWrite, edits?: ChoiceEdit[]): Promise<void> {
+  const describe = await merchantDescriber(write);
+  const editOf = new Map(edits?.map((edit) => [edit.after.merchantKey, edit]));
+  const entries = await storedImports(write, edits && inArray(transactions.merchantKey, [...editOf.keys()]));
+
+  const patches = entries.flatMap((entry): Patch<'transaction'>[] => {
+    const description = describe(entry.bankText, entry.type);
+    const fields = takesCategory(entry, description, editOf.get(entry.merchantKey ?? ''))
+      ? ([...MERCHANT_FIELDS, 'categoryId'] as const)
+      : MERCHANT_FIELDS;
+    const stale = fields.filter((field) => !(field in entry.stamps) && entry[field] !== description[field]);
+    if (stale.length === 0) return [];
+    return [{ id: entry.id, ...Object.fromEntries(stale.map((field) => [field, description[field]])) }];
   });
+  await write.put('transaction', patches, { stamp: false });
 }

@@ -26,6 +26,7 @@ const TRADES: Record<string, string> = {
   Groceries: 'grocery butchers liquor liquors farm',
   Shopping:
     'boutique gifts jewelry jewellers florist flowers furniture books shoes antiques gallery hardware',
+  Fuel: 'fuels',
   Bills: 'insurance',
   [FINANCE]: 'bank loan loans mortgage finance financial savings',
   [NO_CHAIN]: `atm plumbing heating roofing electrical construction builders contractors landscaping lawn

@@ -8,7 +8,7 @@ const anyOf = (patterns: string): string =>
 const BANK_WORDING = anyOf(String.raw`
   (?:purchase|payment|return) authorized on|purchase (?:return|intl)|round-up credit from purchase
   (?:visa |debit |credit |check(?:ing)? ?|chk )*card(?= *(?:[\d#:-]|purchase|payment|transaction|credit|adj|debit))
-  check ?card|chkcard|dbt(?: crd)?|debit|pos|pin(?= pos| pur| \()|dda|nnt|ach|eft|pur|recur(?:ring)?|pending
+  check ?card|chkcard|ckcd|dbt(?: crd)?|debit|pos|pin(?= pos| pur| \()|dda|nnt|ach|eft|pur|recur(?:ring)?|pending
   (?:mobile|online|electronic|external|bill|automatic|faster) (?:purchase|payment|withdrawal|pmt)s?(?: to)?
   purchase(?: at| from)?|payment(?: to)?|(?:now )?withdrawal|subscription|refund(?: from)?|transaction|pre-?auth(?:orized)?
   credit(?= -)|adjustment|signature(?= \(| pur| deb)|\(credit\)|point of sale|business to business
@@ -39,7 +39,8 @@ const PROCESSOR = new RegExp(
 /** The short code that other processors and card programmes put first, as in "CRV*". */
 const SHORT_CODE = /^[a-z\d]{2,3} ?\*[\s*]*/i;
 /** What follows a processor's name when no seller does. */
-const NO_SELLER = /^(?:\W*$|#|0000|\d+\b|(?:transfer|payment|credit|des:|inst|echeck|cashout|add to|\.com)\b)/i;
+const NO_SELLER =
+  /^(?:\W*$|#|0000|\d+\b|(?:transfer|payment|credit|des:|inst|echeck|cashout|add to|\.com)\b)/i;
 
 export interface Unwrapped {
   /** The text from the seller's name on. */

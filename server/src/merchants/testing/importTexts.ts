@@ -13,7 +13,7 @@ export function importTexts(services: Services, ledgerId: string, lines: Line[])
     const rows = lines.map((line) => {
       const given = typeof line === 'string' ? { bankText: line } : line;
       const type = given.type ?? 'expense';
-      const { isSeller, isUsualCategory, ...described } = describe(given.bankText, type);
+      const { isSeller, isUsualCategory, suggestedCategoryId, ...described } = describe(given.bankText, type);
       return {
         id: randomUUID(),
         source: 'import' as const,
@@ -24,6 +24,6 @@ export function importTexts(services: Services, ledgerId: string, lines: Line[])
         ...given,
       };
     });
-    return write.add('transaction', rows);
+    return write.add('transaction', rows, { at: 0 });
   });
 }
