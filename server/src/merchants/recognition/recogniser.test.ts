@@ -39,6 +39,7 @@ describe('recognising a merchant', () => {
     ['MARKS AND SPENCER', 'marks-and-spencer'],
     ['AMERICAN AIRLI 0012345', 'american-airlines'],
     ['WHOLEFDS MKT 10234', 'whole-foods-market'],
+    ['AMZNMktplace*2K4LM01Z2', 'amazon'],
     ['AMZN Mktp US*2K4LM01Z2', 'amazon'],
   ])('reads the spelling of %s', (text, id) => expect(merchantOf(text)).toBe(id));
 
@@ -88,6 +89,7 @@ describe('an unknown merchant', () => {
     ['Zettle_*Café Müller', 'Café Müller'],
     ['www.fernandfig.co.uk', 'Fernandfig'],
     ['ACME CORP PAYROLL PPD ID: 123456', 'Acme Corp Payroll'],
+    ['NORTHWIND LABS LTD SALARY BGC', 'Northwind Labs'],
     ['Καφές Αθήνα', 'Καφές Αθήνα'],
   ])('gets a tidy name from %s', (text, name) => expect(recognise(text).written?.name).toBe(name));
 

@@ -6,13 +6,15 @@ const MAX_NAME_LENGTH = 60;
 
 /** Where a name ends: a store or phone number, a date, a reference, or a gap between fixed-width fields. */
 const END_OF_NAME =
-  /(?<=\S)(?:\s*[#*;,|]|\s{3}|\/\/|\s\/\s|\s*\b\p{L}?\d{3}|0000|\s+\d+[/.:]\d|\s+(?:des:|ppd\b|ccd\b|web id|id:|ref\b|conf|https?|on \d|card(?:#| purchase)|(?:cd|dda|pos|pmt|pymt)\b))/iu;
+  /(?<=\S)(?:\s*[#*;,|]|\s{3}|\/\/|\s\/\s|\s*\b\p{L}?\d{3}|0000|\s+\d+[/.:]\d|\s+(?:des:|ppd\b|ccd\b|web id|id:|ref\b|conf|https?|on \d|card(?:#| purchase)|(?:cd|dd|dda|pos|pmt|pymt|ltd|llc|inc|plc|gmbh)\b))/iu;
 const WEB_SUFFIX = /\.(?:com?|org|net|gov|io|de|fr|es|it|nl|ie|eu|uk)\b.*$/i;
 
 const LEGAL_FORMS = wordSet(
   'ltd limited lt limite limit llc llp inc plc corp co gmbh kg ag bv sarl srl sl sa',
 );
-const SMALL_WORDS = wordSet('of the and for on in at to by de la le du des del di da el en et und von van');
+const SMALL_WORDS = wordSet(
+  'of the and for on in at to by de la le du des del di da el en et und von van am im',
+);
 const SHORT_WORDS = wordSet('st dr mr mrs my go up no do oh us we me gym');
 
 const plain = (word: string | undefined): string => foldText(word ?? '').replace(/[.()]/g, '');
