@@ -4,14 +4,22 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
 import { button, choice, dialog, drag, fromSwitcher, switchLedger } from './support/ledgerSteps';
 
-test('a free user meets the paywall at a second ledger, buys Pro, and keeps their data when it lapses', async ({ page, user, ledger, openApp }) => {
+test('a free user meets the paywall at a second ledger, buys Pro, and keeps their data when it lapses', async ({
+  page,
+  user,
+  ledger,
+  openApp,
+}) => {
   await openApp();
   await fromSwitcher(page, 'New ledger');
   await expect(page.getByRole('heading', { name: 'Cashflow Pro' })).toBeVisible();
 
   await button(page, 'Restore purchases').click();
   await expect(page.getByText('no purchase to restore')).toBeVisible();
-  for (const [outcome, message] of [['cancel', 'Purchase cancelled'], ['failure', 'You were not charged']] as const) {
+  for (const [outcome, message] of [
+    ['cancel', 'Purchase cancelled'],
+    ['failure', 'You were not charged'],
+  ] as const) {
     await page.getByLabel('The next purchase').selectOption(outcome);
     await button(page, 'Subscribe').click();
     await expect(page.getByText(message)).toBeVisible();
@@ -40,10 +48,19 @@ test('a free user meets the paywall at a second ledger, buys Pro, and keeps thei
   await fromSwitcher(page, 'Ledger settings');
   await button(page, 'Make this my default').click();
   await expect(button(page, 'Renew Pro')).toHaveCount(0);
-  expect((await user.get('/ledgers')).ledgers).toMatchObject([{ id: ledger.id, locked: true }, { locked: false }]);
+  expect((await user.get('/ledgers')).ledgers).toMatchObject([
+    { id: ledger.id, locked: true },
+    { locked: false },
+  ]);
 });
 
-test('switching works by swipe and by pill, offline, keeps the tab, and never mixes two ledgers', async ({ page, server, user, ledger, openApp }) => {
+test('switching works by swipe and by pill, offline, keeps the tab, and never mixes two ledgers', async ({
+  page,
+  server,
+  user,
+  ledger,
+  openApp,
+}) => {
   await server.makePro(user);
   const work = await user.createLedger({ name: 'Work', currency: 'GBP' });
   await user.addEntry(ledger.id, { amountMinor: 1111, categoryId: ledger.category('Groceries') });
@@ -65,7 +82,8 @@ test('switching works by swipe and by pill, offline, keeps the tab, and never mi
     await Promise.resolve();
     press('Next ledger');
     const texts: string[] = [];
-    while (texts.length < 20 || !texts.at(-1)!.includes('Travel')) texts.push((await frame(), document.body.innerText));
+    while (texts.length < 20 || !texts.at(-1)!.includes('Travel'))
+      texts.push((await frame(), document.body.innerText));
     return texts;
   });
   expect(painted.filter((text) => !text.includes('Work') || /11\.11|€|Groceries/.test(text))).toEqual([]);
@@ -79,18 +97,26 @@ test('switching works by swipe and by pill, offline, keeps the tab, and never mi
   await expect(page.getByText('€11.11').filter({ visible: true }).first()).toBeVisible();
 });
 
-test('a ledger is copied, renamed, relabelled, reordered, archived, deleted and restored', async ({ page, server, user, ledger, openApp }) => {
+test('a ledger is copied, renamed, relabelled, reordered, archived, deleted and restored', async ({
+  page,
+  server,
+  user,
+  ledger,
+  openApp,
+}) => {
   await server.makePro(user);
   const budget = { id: randomUUID(), ledgerId: ledger.id, categoryId: ledger.category('Groceries') };
   const terms = { limitMinor: 10_050, period: 'monthly', anchorDate: '2025-01-01' } as const;
-  await user.write(...newBudgetChanges({ ...budget, ...terms }, { today: '2025-01-01', now: ledger.createdAt }));
+  await user.write(
+    ...newBudgetChanges({ ...budget, ...terms }, { today: '2025-01-01', now: ledger.createdAt }),
+  );
   await user.addEntry(ledger.id, { amountMinor: 500 });
   const names = async () => (await user.get('/ledgers')).ledgers.map(({ name }: { name: string }) => name);
   await openApp();
 
   await fromSwitcher(page, 'New ledger');
   await page.getByRole('textbox', { name: 'Name' }).fill('Cabin');
-  await choice(page, 'A copy').click();
+  await choice(page, 'Copy').click();
   await button(page, 'Create ledger').click();
   await expect(page.getByText('No transactions yet')).toBeVisible();
   await expect(page.getByText('€100.50').first()).toBeVisible();
@@ -99,7 +125,10 @@ test('a ledger is copied, renamed, relabelled, reordered, archived, deleted and 
   await button(page, 'Edit Cabin').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Cottage');
   await button(page, 'Save').click();
-  for (const [code, outcome] of [['JPY', /100\.50/], ['GBP', 'Cottage is now in GBP']] as const) {
+  for (const [code, outcome] of [
+    ['JPY', /100\.50/],
+    ['GBP', 'Cottage is now in GBP'],
+  ] as const) {
     await button(page, 'Currency').click();
     await page.getByRole('searchbox').fill(code);
     await choice(page, code).click();
@@ -137,14 +166,22 @@ test('a ledger is copied, renamed, relabelled, reordered, archived, deleted and 
   await expect(button(page, /^Cottage.*GBP/)).toBeVisible();
 });
 
-test('categories and tags are managed, and a replacement takes over at once', async ({ page, user, ledger, openApp }) => {
+test('categories and tags are managed, and a replacement takes over at once', async ({
+  page,
+  user,
+  ledger,
+  openApp,
+}) => {
   const [food, cafe] = [ledger.category('Groceries'), ledger.category('Eating out')];
   const [trip, travel] = [randomUUID(), randomUUID()];
   const budget = { id: randomUUID(), ledgerId: ledger.id, categoryId: food, limitMinor: 20_000 };
   await user.write(
     change('category', ledger.id, { id: food, name: 'Food' }, { id: cafe, name: 'Cafe' }),
     change('tag', ledger.id, { id: trip, name: 'trip' }, { id: travel, name: 'travel' }),
-    ...newBudgetChanges({ ...budget, period: 'monthly', anchorDate: '2025-01-01' }, { today: '2025-01-01', now: ledger.createdAt }),
+    ...newBudgetChanges(
+      { ...budget, period: 'monthly', anchorDate: '2025-01-01' },
+      { today: '2025-01-01', now: ledger.createdAt },
+    ),
   );
   await user.addEntries(ledger.id, [
     { amountMinor: 7000, categoryId: food, tagIds: [trip] },
@@ -186,7 +223,14 @@ test('categories and tags are managed, and a replacement takes over at once', as
   await button(page, 'Reorder').click();
   await drag(page, page.getByTestId('drag-handle').first(), { y: 115 });
   await button(page, 'Done').click();
-  await expect.poll(async () => (await stored()).slice(0, 4)).toMatchObject([{ name: 'Cafe' }, { name: 'Transport' }, { name: 'Food' }, { name: 'Fuel', archived: true }]);
+  await expect
+    .poll(async () => (await stored()).slice(0, 4))
+    .toMatchObject([
+      { name: 'Cafe' },
+      { name: 'Transport' },
+      { name: 'Food' },
+      { name: 'Fuel', archived: true },
+    ]);
   expect((await stored()).at(-1)).toMatchObject({ name: 'Pets', icon: 'paw', color: '#A1724E' });
 
   await page.context().setOffline(true);
@@ -205,10 +249,16 @@ test('categories and tags are managed, and a replacement takes over at once', as
   await page.getByRole('tab', { name: 'Budgets' }).click();
   await expect(button(page, /^Food.*€100(\.00)? of €200/)).toBeVisible();
   await page.getByRole('tab', { name: 'Insights' }).click();
-  await expect(button(page, "Food transactions, €100.00")).toBeVisible();
+  await expect(button(page, 'Food transactions, €100.00')).toBeVisible();
 });
 
-test('entries found through the history are edited together, moved, and brought back', async ({ page, server, user, ledger, openApp }) => {
+test('entries found through the history are edited together, moved, and brought back', async ({
+  page,
+  server,
+  user,
+  ledger,
+  openApp,
+}) => {
   await server.makePro(user);
   const work = await user.createLedger({ name: 'Work', currency: 'GBP' });
   await user.delete(`/categories/${work.category('Fuel')}`);
@@ -217,7 +267,10 @@ test('entries found through the history are edited together, moved, and brought 
     { date: '2025-03-04', amountMinor: 4000, note: 'Diesel' },
     { date: '2025-01-09', amountMinor: 9000, note: 'Fee', type: 'income' },
   ]);
-  const live = async (id: string) => (await user.rows(id, 'transaction')).filter(({ deletedAt }) => !deletedAt).sort((a, b) => a.amountMinor - b.amountMinor);
+  const live = async (id: string) =>
+    (await user.rows(id, 'transaction'))
+      .filter(({ deletedAt }) => !deletedAt)
+      .sort((a, b) => a.amountMinor - b.amountMinor);
   const selectAllAnd = async (action: string) => {
     await page.getByRole('button', { name: 'Select', exact: true }).click();
     await button(page, 'Select all').click();
@@ -242,11 +295,17 @@ test('entries found through the history are edited together, moved, and brought 
   await page.getByRole('textbox', { name: 'Rate' }).fill('0,85');
   await button(page, 'Move 2').click();
   await expect(page.getByText('No matching transactions')).toBeVisible();
-  await expect.poll(() => live(work.id)).toMatchObject([{ amountMinor: 1063, tagIds: [expect.any(String)] }, { amountMinor: 3400 }]);
+  await expect
+    .poll(() => live(work.id))
+    .toMatchObject([{ amountMinor: 1063, tagIds: [expect.any(String)] }, { amountMinor: 3400 }]);
 
   await button(page, 'Undo').click();
   await expect.poll(() => live(work.id)).toEqual([]);
-  expect(await live(ledger.id)).toMatchObject([{ id: lunch!.id, categoryId: ledger.category('Fuel') }, {}, {}]);
+  expect(await live(ledger.id)).toMatchObject([
+    { id: lunch!.id, categoryId: ledger.category('Fuel') },
+    {},
+    {},
+  ]);
 
   await button(page, /^Lunch/).click();
   await button(page, 'Move to another ledger').click();

@@ -5,7 +5,6 @@ import type { Ledger } from '@cashflow/core/model/rows';
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import * as z from 'zod';
 import { LookFields } from '@/components/looks/LookFields';
 import { Button } from '@/components/ui/Button';
 import { FormButtons } from '@/components/ui/form/FormButtons';
@@ -27,14 +26,14 @@ import { DeletedLedgers } from './DeletedLedgers';
 import { ledgerDetailsRule, TIME_ZONE_HINT, timeZoneOptions } from './ledgerFields';
 import { StartingPoint } from './StartingPoint';
 
-const rule = ledgerDetailsRule.extend({ currency: currencyField, start: z.string() });
+const rule = ledgerDetailsRule.extend({ currency: currencyField });
+
+// Neighbours in the palette look alike, so it is walked in strides.
+const CONTRASTING = Object.values(PALETTE).map((color, place, all) => all[(place * 5) % all.length] ?? color);
 
 /** Ledgers are told apart by colour, so a new one takes a free colour while there is one. */
 function freeColor(wanted: string, ledgers: readonly Ledger[]): string {
-  return (
-    [wanted, ...Object.values(PALETTE)].find((color) => ledgers.every((held) => held.color !== color)) ??
-    wanted
-  );
+  return [wanted, ...CONTRASTING].find((color) => ledgers.every((held) => held.color !== color)) ?? wanted;
 }
 
 export function NewLedger(): ReactNode {
@@ -56,17 +55,17 @@ export function LedgerForm({ first }: Props): ReactNode {
     name: '',
     currency: ledgers[0]?.currency ?? DEVICE_CURRENCY,
     timeZone,
-    start: 'everyday',
     icon: LEDGER_TEMPLATES.everyday.icon,
     color: freeColor(LEDGER_TEMPLATES.everyday.color, ledgers),
   });
   const { control } = form;
-  const [start, currency] = useWatch({ control, name: ['start', 'currency'] });
+  const [start, setStart] = useState('everyday');
+  const currency = useWatch({ control, name: 'currency' });
   const { dirtyFields } = useFormState({ control });
   const { saving, submit } = useFormActions({
     form,
-    onSubmit: ({ start: from, ...details }) => create(details, from),
-    // The navigator leaves the first step by itself, once there is a ledger.
+    onSubmit: (details) => create(details, start),
+    // The first step gives way by itself, once there is a ledger.
     onDone: () => first || router.dismissTo('/'),
   });
 
@@ -79,7 +78,7 @@ export function LedgerForm({ first }: Props): ReactNode {
       color: look && freeColor(look.color, ledgers),
       currency: source?.currency,
     };
-    form.setValue('start', next);
+    setStart(next);
     for (const field of ['icon', 'color', 'currency'] as const) {
       if (suggested[field] && !dirtyFields[field]) form.resetField(field, { defaultValue: suggested[field] });
     }

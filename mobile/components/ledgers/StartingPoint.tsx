@@ -34,7 +34,7 @@ export function StartingPoint({ value, currency, onChange }: Props): ReactNode {
             ))}
             {first && (
               <Chip
-                label="A copy"
+                label="Copy"
                 icon="content-copy"
                 selected={!!source}
                 onPress={() => onChange((source ?? first).id)}
