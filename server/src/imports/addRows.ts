@@ -1,23 +1,13 @@
 import { and, eq } from 'drizzle-orm';
-import { setImmediate } from 'node:timers/promises';
 import { accounts } from '../banks/tables';
 import type { Describer, Description } from '../merchants/describer';
 import type { LedgerWrite } from '../writes/ledgerWrite';
+import { inBatches } from '../writes/store';
 import { AS_TRANSFER, describeRow, newEntry, type DescribedRow } from './entries';
 import type { StoredEntry } from './history';
 import { prepareLabels, typeOf } from './labels';
 import { pairTransfers, type TransferLeg } from './transfers';
 import type { ImportRequest, ImportResult, IncomingRow } from './types';
-
-const BATCH_ROWS = 2_500;
-
-/** Lets the server answer other requests between batches. */
-async function* batchesOf<T>(items: readonly T[]): AsyncGenerator<T[]> {
-  for (let start = 0; start < items.length; start += BATCH_ROWS) {
-    yield items.slice(start, start + BATCH_ROWS);
-    await setImmediate();
-  }
-}
 
 /** For each side of a transfer, the other side. */
 async function findTransfers(
@@ -72,12 +62,12 @@ export async function addRows(
   { rows, posted = [], earlier }: { rows: IncomingRow[]; posted?: DescribedRow[]; earlier: StoredEntry[] },
 ): Promise<{ added: DescribedRow[]; result: ImportResult }> {
   const added: DescribedRow[] = [];
-  for await (const batch of batchesOf(rows)) added.push(...batch.map((row) => describeRow(describe, row)));
+  for await (const batch of inBatches(rows)) added.push(...batch.map((row) => describeRow(describe, row)));
   const labels = await prepareLabels(write, rows);
   const partners = await findTransfers(write, request, describe, [...added, ...posted], earlier);
 
   const result = { added: 0, duplicates: request.rows.length - added.length, transfers: 0 };
-  for await (const batch of batchesOf(added)) {
+  for await (const batch of inBatches(added)) {
     const entries = batch.map((described) => {
       const entry = newEntry(write, request, labels, described);
       const pairedWith = partners.get(entry.id);

@@ -1,6 +1,7 @@
 import type { Db } from '../db/database';
 import { merchantDescriber } from '../merchants/describer';
 import type { LedgerWrite } from '../writes/ledgerWrite';
+import { inBatches } from '../writes/store';
 import { addRows } from './addRows';
 import { cleanText } from './cleanText';
 import { loadHistory, type LedgerMoney } from './history';
@@ -8,19 +9,20 @@ import { importFeed } from './importFeed';
 import { matchFile } from './matchFile';
 import type { ImportRequest, ImportResult, IncomingRow } from './types';
 
-function tidied(rows: readonly IncomingRow[]): IncomingRow[] {
-  const idText = (id: string): string => cleanText(id, 500);
-  return rows.map((row) => ({
+async function tidied(rows: readonly IncomingRow[]): Promise<IncomingRow[]> {
+  const tidy = (row: IncomingRow): IncomingRow => ({
     ...row,
     text: cleanText(row.text, 500),
-    externalId: row.externalId && idText(row.externalId),
-    replacesExternalId: row.replacesExternalId && idText(row.replacesExternalId),
-  }));
+    externalId: row.externalId && cleanText(row.externalId, 500),
+  });
+  const all: IncomingRow[] = [];
+  for await (const batch of inBatches(rows)) all.push(...batch.map(tidy));
+  return all;
 }
 
 /** The one way in for bank syncs and statement files. It is all or nothing, as the caller's write is. */
 export async function importRows(write: LedgerWrite, request: ImportRequest): Promise<ImportResult> {
-  const rows = tidied(request.rows);
+  const rows = await tidied(request.rows);
   if (request.origin.kind === 'feed') return importFeed(write, { ...request, rows }, request.origin);
   const history = await loadHistory(write.tx, write.ledger, rows);
   const { added } = matchFile(rows, history);
@@ -30,10 +32,11 @@ export async function importRows(write: LedgerWrite, request: ImportRequest): Pr
 
 /** How many rows of a file `importRows` would leave out. It writes nothing. */
 export async function countDuplicates(
-  tx: Db,
+  db: Db,
   ledger: LedgerMoney,
   rows: readonly IncomingRow[],
 ): Promise<number> {
-  const lines = tidied(rows);
-  return lines.length - matchFile(lines, await loadHistory(tx, ledger, lines)).added.length;
+  const lines = await tidied(rows);
+  const history = await db.transaction((tx) => loadHistory(tx, ledger, lines));
+  return lines.length - matchFile(lines, history).added.length;
 }

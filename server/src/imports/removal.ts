@@ -1,28 +1,28 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../db/sql';
 import { transactions } from '../transactions/tables';
 import type { LedgerWrite } from '../writes/ledgerWrite';
+import { inBatches } from '../writes/store';
 import { reviewStateIn } from './entries';
 
 /** Deletes the live entries that match. The other side of a transfer among them counts again. */
 async function remove(write: LedgerWrite, where: SQL | undefined, values: object): Promise<number> {
   const matching = and(eq(transactions.ledgerId, write.ledger.id), isNull(transactions.deletedAt), where);
-  const [found] = await write.tx
-    .select({ count: sql<number>`count(*)`, paired: sql<number>`count("pairedWith")` })
-    .from(transactions)
-    .where(matching);
-  if (!found?.count) return 0;
-
+  const { rows } = await write.tx.execute<{ ids: string[] | null; partners: string[] | null }>(sql`
+    select json_agg(id) as ids, json_agg("pairedWith") filter (where "pairedWith" is not null) as partners
+    from ${transactions} where ${matching}`);
+  const ids = rows[0]?.ids ?? [];
   const updatedAt = write.now.toISOString();
-  if (found.paired > 0) {
-    const reviewState = sql`case when "isTransfer" then ${reviewStateIn(write)} else "reviewState" end`;
-    await write.update(
-      'transaction',
-      { isTransfer: false, pairedWith: null, reviewState, updatedAt },
-      sql`"pairedWith" in (select id from ${transactions} where ${matching})`,
-    );
+  const reviewState = sql`case when "isTransfer" then ${reviewStateIn(write)} else "reviewState" end`;
+  for await (const batch of inBatches(rows[0]?.partners ?? [])) {
+    const released = { isTransfer: false, pairedWith: null, reviewState, updatedAt };
+    await write.update('transaction', released, isAnyOf(transactions.id, batch));
   }
-  await write.update('transaction', { ...values, deletedAt: updatedAt, updatedAt }, matching);
-  return found.count;
+  for await (const batch of inBatches(ids)) {
+    const removed = { ...values, pairedWith: null, deletedAt: updatedAt, updatedAt };
+    await write.update('transaction', removed, isAnyOf(transactions.id, batch));
+  }
+  return ids.length;
 }
 
 /** The bank took these back. Each returns, with the user's edits, if the bank lists it again. */

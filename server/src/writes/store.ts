@@ -9,7 +9,7 @@ import type { Edit } from './types';
 const BATCH_ROWS = 2_500;
 
 /** Lets other requests in between batches, since the embedded database runs on this thread. */
-async function* inBatches<T>(items: readonly T[]): AsyncGenerator<T[]> {
+export async function* inBatches<T>(items: readonly T[]): AsyncGenerator<T[]> {
   for (let start = 0; start < items.length; start += BATCH_ROWS) {
     if (start > 0) await new Promise(setImmediate);
     yield items.slice(start, start + BATCH_ROWS);
