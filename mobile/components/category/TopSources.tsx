@@ -40,7 +40,7 @@ export function TopSources({ ledger, trend }: TrendProps): ReactNode {
               />
             ))}
           </Group>
-          <SectionNote>{span}</SectionNote>
+          <SectionNote>Totals for {span}.</SectionNote>
         </>
       )}
       {tags.length > 0 && (
@@ -58,7 +58,7 @@ export function TopSources({ ledger, trend }: TrendProps): ReactNode {
               />
             ))}
           </Group>
-          <SectionNote>{span}. A transaction counts under each of its tags.</SectionNote>
+          <SectionNote>Totals for {span}. A transaction counts under each of its tags.</SectionNote>
         </>
       )}
     </>

@@ -21,16 +21,15 @@ interface Props {
   outflows: readonly FlowItem[];
 }
 
-const LABEL_INSET = BAR_WIDTH + 6;
 const LINE_HEIGHT = 18;
 
 export function FlowDiagram({ inflows, outflows }: Props): ReactNode {
   const [width, measuring] = useWidth();
-  const labelWidth = width / 2 - LABEL_INSET - BAR_WIDTH;
+  const labelWidth = width / 2 - 3 * BAR_WIDTH;
   const items = [...inflows, ...outflows];
   const longest = Math.max(...items.map(({ name }) => name.length));
   const nameLines = Math.min(3, Math.ceil((longest * 7.5 * textScale()) / labelWidth));
-  const labelHeight = Math.max(TOUCH, (nameLines + 1) * LINE_HEIGHT * textScale() + 4);
+  const labelHeight = Math.max(TOUCH, (nameLines + 1) * LINE_HEIGHT * textScale() + 8);
   const amounts = (side: readonly FlowItem[]): number[] => side.map(({ amountMinor }) => amountMinor);
   const layout = width > 0 && flowLayout(amounts(inflows), amounts(outflows), width, labelHeight);
 
@@ -38,13 +37,18 @@ export function FlowDiagram({ inflows, outflows }: Props): ReactNode {
     side.map(({ name, figure, onPress }, index) => {
       const { y = 0, height = 0 } = bands[index] ?? {};
       const align = edge === 'right' ? edge : undefined;
-      const place = { [edge]: LABEL_INSET, top: y + (height - labelHeight) / 2 };
+      const place = {
+        [edge]: 0,
+        top: y - labelHeight,
+        height: labelHeight + height,
+        paddingBottom: height + 2,
+      };
       return (
         <Touchable
           key={index}
           aria-label={`${name}, ${figure}`}
           onPress={onPress}
-          style={[styles.label, place, { width: labelWidth, height: labelHeight }]}
+          style={[styles.label, place, { width: labelWidth }]}
         >
           <Text variant="label" align={align} numberOfLines={3}>
             {name}
@@ -69,4 +73,4 @@ export function FlowDiagram({ inflows, outflows }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ label: { position: 'absolute', justifyContent: 'center' } });
+const styles = StyleSheet.create({ label: { position: 'absolute', justifyContent: 'flex-end' } });

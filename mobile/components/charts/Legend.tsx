@@ -17,23 +17,26 @@ interface KeyProps {
   color: string;
   dashes?: string;
   shape?: PointShape;
+  /** Many keys line up in two columns; a few take the width they need. */
+  inGrid?: boolean;
   onPress?: () => void;
 }
 
 /** Names each line but the lead, with its value in the slot being read. */
 export function Legend({ model, selected }: { model: ChartModel; selected: number }): ReactNode {
-  const { muted } = useColors();
+  const { text } = useColors();
   const { guide, currency } = model;
   const others = model.series.filter((series) => series !== leadOf(model));
   if (others.length === 0 && !guide) return null;
   return (
     <View style={styles.legend}>
-      {others.map(({ name, color, mark, shape, values, onOpen }, index) => {
+      {others.map(({ name, nameAt, color, mark, shape, values, onOpen }, index) => {
         const value = values[selected] ?? null;
         return (
           <Key
             key={index}
-            name={name}
+            name={nameAt?.(selected) ?? name}
+            inGrid={others.length > 2}
             figure={value === null ? '–' : moneyLabel(value, currency)}
             color={color}
             dashes={mark === 'backdrop' ? DASHES.backdrop : undefined}
@@ -46,7 +49,7 @@ export function Legend({ model, selected }: { model: ChartModel; selected: numbe
         <Key
           name={guide.name}
           figure={moneyLabel(guide.value, currency)}
-          color={muted}
+          color={text}
           dashes={DASHES.guide}
         />
       )}
@@ -54,7 +57,8 @@ export function Legend({ model, selected }: { model: ChartModel; selected: numbe
   );
 }
 
-function Key({ name, figure, color, dashes, shape, onPress }: KeyProps): ReactNode {
+function Key({ name, figure, color, dashes, shape, inGrid, onPress }: KeyProps): ReactNode {
+  const layout = [styles.key, inGrid && styles.inGrid];
   const content = (
     <>
       <Svg width={20} height={18}>
@@ -80,9 +84,9 @@ function Key({ name, figure, color, dashes, shape, onPress }: KeyProps): ReactNo
       </View>
     </>
   );
-  if (!onPress) return <View style={styles.key}>{content}</View>;
+  if (!onPress) return <View style={layout}>{content}</View>;
   return (
-    <Touchable aria-label={`${name}, ${figure}`} onPress={onPress} style={styles.key}>
+    <Touchable aria-label={`${name}, ${figure}`} onPress={onPress} style={layout}>
       {content}
     </Touchable>
   );
@@ -90,6 +94,7 @@ function Key({ name, figure, color, dashes, shape, onPress }: KeyProps): ReactNo
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 4 },
-  key: { width: hasLargeText() ? '100%' : '49%', minHeight: TOUCH, flexDirection: 'row', gap: SPACE.tight },
-  words: { flex: 1 },
+  inGrid: { width: hasLargeText() ? '100%' : '49%' },
+  key: { maxWidth: '100%', minHeight: TOUCH, flexDirection: 'row', gap: SPACE.tight },
+  words: { flexShrink: 1 },
 });

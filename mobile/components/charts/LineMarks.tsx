@@ -12,7 +12,8 @@ interface Props {
 }
 
 export const DASHES = { provisional: '3 4', backdrop: '4 4', guide: '0.1 5' };
-const LEAST_SHAPE_SPACING = 16;
+const ROOM_FOR_EVERY_SHAPE = 14;
+const SPARSE_SHAPE_SPACING = 40;
 
 export function LineMarks({ series, model, geometry }: Props): ReactNode {
   const { card } = useColors();
@@ -23,11 +24,11 @@ export function LineMarks({ series, model, geometry }: Props): ReactNode {
   const open = values.map((value, index) => ([-1, 0, 1].some((step) => isOpen(index + step)) ? value : null));
   const stroke = {
     stroke: color,
-    strokeWidth: mark === 'backdrop' || slotWidth < 4 ? 1.5 : 2.25,
+    strokeWidth: mark === 'backdrop' || (mark === 'line' && slotWidth < 8) ? 1.5 : 2.25,
     strokeLinecap: 'round',
     strokeLinejoin: 'round',
   };
-  const shapeEvery = Math.ceil(LEAST_SHAPE_SPACING / slotWidth);
+  const shapeEvery = slotWidth >= ROOM_FOR_EVERY_SHAPE ? 1 : Math.ceil(SPARSE_SHAPE_SPACING / slotWidth);
   const hasPoint = (index: number): boolean =>
     isOpen(index) ||
     (values[index - 1] ?? values[index + 1] ?? null) === null ||

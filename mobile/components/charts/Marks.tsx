@@ -9,7 +9,7 @@ import type { ChartModel, Series } from './model';
 const LAYERS: Series['mark'][] = ['backdrop', 'bars', 'area', 'line', 'limit'];
 
 export function Marks({ model, geometry }: { model: ChartModel; geometry: Geometry }): ReactNode {
-  const { muted } = useColors();
+  const { text } = useColors();
   const { guide } = model;
   const guideY = guide && guide.value <= geometry.axis.high ? geometry.scale.y(guide.value) : null;
   const layered = [...model.series].sort((a, b) => LAYERS.indexOf(a.mark) - LAYERS.indexOf(b.mark));
@@ -25,7 +25,7 @@ export function Marks({ model, geometry }: { model: ChartModel; geometry: Geomet
           x2={geometry.right}
           y1={guideY}
           y2={guideY}
-          stroke={muted}
+          stroke={text}
           strokeWidth={2}
           strokeLinecap="round"
           strokeDasharray={DASHES.guide}

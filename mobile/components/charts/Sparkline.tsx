@@ -28,7 +28,7 @@ export function Sparkline({ values, color, unfinished = -1 }: Props): ReactNode 
         data={curveData(values.map((value, index) => (index === unfinished ? null : value)))}
         scale={scale}
         interpolation="monotoneX"
-        style={{ stroke: color, strokeWidth: values.length > 40 ? 1 : 1.5, strokeLinecap: 'round' }}
+        style={{ stroke: color, strokeWidth: 1.5, strokeLinecap: 'round' }}
       />
       {open !== null && (
         <Circle

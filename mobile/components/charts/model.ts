@@ -20,6 +20,8 @@ export interface Series {
   mark: 'bars' | 'area' | 'line' | 'backdrop' | 'limit';
   /** Minor units, one for each slot. Null is blank. */
   values: readonly (number | null)[];
+  /** What the legend calls the value in one slot, where the name alone would mislead. */
+  nameAt?: (slot: number) => string | undefined;
   /** Tells lines apart without their colour. */
   shape?: PointShape;
   onOpen?: (slot: number) => void;

@@ -1,3 +1,4 @@
+import { countOf } from '@cashflow/core/text/plural';
 import { sharesOf, type CategoryShare } from '@cashflow/core/trends/breakdown';
 import { totalsOf } from '@cashflow/core/trends/overview';
 import { tallyOf } from '@cashflow/core/trends/points';
@@ -77,7 +78,8 @@ function ShareDonut({
   const touched = shares.find(({ categoryId }) => categoryId === touchedId);
   const subject = touched ? { type, categoryId: touched.categoryId } : { type };
   const name = touched ? lookOf(touched.categoryId).name : TYPE_NAMES[type];
-  const figure = moneyLabel(tallyOf(totalsOf(totals.whole), subject).amountMinor, ledger.currency);
+  const { amountMinor, count } = tallyOf(totalsOf(totals.whole), subject);
+  const figure = moneyLabel(amountMinor, ledger.currency);
 
   function pressPart(index: number): void {
     const categoryId = shares[index]?.categoryId;
@@ -89,10 +91,7 @@ function ShareDonut({
   return (
     <Donut
       label={`${TYPE_NAMES[type]} by category, ${spanLabel(range, timeline.today)}`}
-      parts={shares.map(({ categoryId, amountMinor }) => ({
-        value: amountMinor,
-        color: lookOf(categoryId).color,
-      }))}
+      parts={shares.map((share) => ({ value: share.amountMinor, color: lookOf(share.categoryId).color }))}
       selected={touched ? shares.indexOf(touched) : -1}
       onPressPart={pressPart}
     >
@@ -104,7 +103,7 @@ function ShareDonut({
           {figure}
         </Text>
         <Text variant="caption" tone="muted" align="center">
-          {touched ? shareLabel(touched) : spanLabel(range, timeline.today)}
+          {touched ? shareLabel(touched) : countOf(count, 'transaction')}
         </Text>
       </Touchable>
     </Donut>

@@ -18,6 +18,7 @@ import { useCategoryLook } from '@/hooks/useCategoryLook';
 import { useUser } from '@/hooks/useLedgers';
 import { moneyLabel } from '@/lib/locale/money';
 import { openPaywall } from '@/lib/navigation/paywall';
+import { SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
 import { openFigure } from '@/lib/trends/links';
@@ -142,6 +143,6 @@ export function LockedFlow(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: -20 },
-  preview: { opacity: 0.6, marginBottom: -32 },
+  sides: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: -SPACE.between },
+  preview: { opacity: 0.6, marginTop: -SPACE.between, marginBottom: -SPACE.card },
 });

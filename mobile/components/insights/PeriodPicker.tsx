@@ -42,7 +42,7 @@ export function PeriodChips({ choice, shown, onChange }: ChipsProps): ReactNode 
       ))}
       <Chip
         role="button"
-        label={inMenu ? NAMES[choice.kind] : 'More'}
+        label="More"
         aria-label={inMenu ? `More periods, ${NAMES[choice.kind]}` : 'More periods'}
         trailingIcon="chevron-down"
         selected={inMenu}
@@ -78,6 +78,7 @@ export function PeriodStepper({ overview: { choice, range, timeline }, onStep }:
   return (
     <Stepper
       label={spanLabel(range, timeline.today)}
+      caption={IN_MENU.includes(choice.kind) ? NAMES[choice.kind] : undefined}
       onPrevious={room?.earlier ? () => onStep(-1) : undefined}
       onNext={room?.later ? () => onStep(1) : undefined}
     />
@@ -91,6 +92,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: 4,
     marginBottom: -8,
-    marginHorizontal: -12,
+    marginHorizontal: -8,
   },
 });

@@ -13,6 +13,9 @@ import { ChangeMark } from './ChangeMark';
 import type { TypedSectionProps } from './OverviewSections';
 import { SplitRow } from './SplitRow';
 
+/** More would be a scribble at this size. */
+const SPARKLINE_POINTS = 24;
+
 export function shareLabel({ percent }: CategoryShare): string {
   return percent === 0 ? '<1%' : `${percent}%`;
 }
@@ -27,7 +30,7 @@ export function ShareRow({
   const look = useCategoryLook(ledger.id)(share.categoryId);
   const subject = { type, categoryId: share.categoryId };
   const change = changeIn(totals, subject);
-  const points = trendOf(totals.trend, subject, timeline);
+  const points = trendOf(totals.trend, subject, timeline).slice(-SPARKLINE_POINTS);
   const figure = moneyLabel(share.amountMinor, ledger.currency);
   const spoken = [`${look.name} transactions`, figure, change && changePhrase(change, ledger.currency)];
   return (

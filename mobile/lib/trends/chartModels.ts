@@ -115,6 +115,10 @@ export function barsModel(
   };
 }
 
+function daysLabel({ start, end }: DateRange): string {
+  return start === end ? dateLabel(end, 'day') : `${dateLabel(start, 'day')} – ${dateLabel(end, 'day')}`;
+}
+
 function dayTick(date: CalendarDate, index: number, days: number): string | undefined {
   if (days <= 7) return dateLabel(date, 'weekday');
   if (days > 93) return date.endsWith('-01') ? dateLabel(date, 'shortMonth') : undefined;
@@ -136,6 +140,7 @@ export function runningModel(
       ? [
           seriesOf(previous, subject, {
             name: spanLabel(last.range, today),
+            nameAt: (slot) => previous[slot] && daysLabel(previous[slot].range),
             color: colors.muted,
             mark: 'backdrop',
           }),
@@ -146,10 +151,10 @@ export function runningModel(
   const slots = days.map((_, index): Slot => {
     const point = current[index];
     if (!point) return { title: `Day ${index + 1}`, note: 'After the end of this period' };
-    const { start, end } = point.range;
+
     return {
-      title: start === end ? dateLabel(end, 'day') : `${dateLabel(start, 'day')} – ${dateLabel(end, 'day')}`,
-      tick: dayTick(end, index, current.length),
+      title: daysLabel(point.range),
+      tick: dayTick(point.range.end, index, current.length),
       ...noteOn(point, limit, currency),
     };
   });
