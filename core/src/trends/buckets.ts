@@ -35,6 +35,11 @@ export function lengthInDays({ start, end }: DateRange): number {
   return daysBetween(start, end) + 1;
 }
 
+/** A year that the ledger joined in November is no fair sample of a year. Any month or week is. */
+export function joinedLate({ start }: DateRange, { entries }: Timeline): boolean {
+  return entries !== null && entries.start >= plusMonths(start, 1);
+}
+
 export function bucketAround(grain: Grain, date: CalendarDate, weekStartsOn: number): DateRange {
   if (grain === 'day') return { start: date, end: date };
   if (grain === 'month') return monthOf(date);

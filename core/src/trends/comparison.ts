@@ -9,7 +9,7 @@ import {
   type CalendarDate,
   type DateRange,
 } from '../calendar/dates';
-import type { Timeline } from './buckets';
+import { joinedLate, type Timeline } from './buckets';
 
 export interface Change {
   beforeMinor: number;
@@ -51,7 +51,5 @@ export function comparableDays(earlier: DateRange, current: DateRange, timeline:
   const { today, entries } = timeline;
   if (!entries || today < current.start) return null;
   const days = sameDaysIn(earlier, current, today);
-  // A year that the ledger joined in November would make any later year look like a huge rise.
-  const covered = entries.start <= days.end && entries.start < plusMonths(days.start, 1);
-  return covered ? days : null;
+  return entries.start > days.end || joinedLate(days, timeline) ? null : days;
 }

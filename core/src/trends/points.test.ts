@@ -53,6 +53,17 @@ describe('a trend', () => {
     expect(averageOf(points.slice(2))).toBeNull();
   });
 
+  it('keeps a year that the ledger joined late out of the average', () => {
+    const late = [spend('2023-11-05', 100), spend('2024-06-01', 900)];
+    const { years } = recountAll(late, {
+      years: bucketsWithin({ start: '2023-01-01', end: '2025-12-31' }, 'year', 1),
+    });
+    expect(averageOf(trendOf(years, food, timelineOf(late, '2025-02-01')))).toEqual({
+      amountMinor: 900,
+      periods: 1,
+    });
+  });
+
   it('has points that add up to the total of the range', () => {
     fc.assert(
       fc.property(anyEntries, anyRange, anyDate, (all, range, today) => {

@@ -2,7 +2,7 @@ import { isBlank } from '../budgets/history';
 import type { DateRange } from '../calendar/dates';
 import type { CategoryTotal } from '../entries/totals';
 import type { EntryType } from '../model/rows';
-import type { Bucket, Timeline } from './buckets';
+import { joinedLate, type Bucket, type Timeline } from './buckets';
 
 /** The entries that a figure counts: one type, and one category unless that is left out. */
 export interface Subject {
@@ -45,10 +45,13 @@ export function tallyOf(totals: readonly CategoryTotal[], { type, categoryId }: 
   return tally;
 }
 
-function phaseOf(bucket: Bucket, { today }: Timeline): TrendPoint['phase'] {
+function phaseOf(bucket: Bucket, timeline: Timeline): TrendPoint['phase'] {
+  const { today } = timeline;
   if (bucket.start > today) return 'upcoming';
   if (bucket.end >= today) return 'unfinished';
-  return bucket.clipped ? 'clipped' : 'finished';
+  const isPart =
+    bucket.clipped || (!isBlank(bucket, timeline.entries?.start ?? null) && joinedLate(bucket, timeline));
+  return isPart ? 'clipped' : 'finished';
 }
 
 export function trendOf(

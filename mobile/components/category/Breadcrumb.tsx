@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    marginTop: -6,
+
     marginBottom: -8,
   },
   name: { flexShrink: 1 },

@@ -4,6 +4,7 @@ import type { TrendGrain, TrendView } from '@cashflow/core/trends/categoryTrend'
 import type { Subject } from '@cashflow/core/trends/points';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { BudgetHistorySection } from '@/components/budgets/BudgetHistorySection';
+import { NoEntriesYet } from '@/components/entries/NoEntriesYet';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented, type Choice } from '@/components/ui/Segmented';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -50,6 +51,11 @@ export function CategoryTrendScreen({ ledger, subject, budget, initialView }: Pr
         <Failure error={error} />
       ) : !trend ? (
         [76, 44, 400].map((height) => <Skeleton key={height} height={height} />)
+      ) : trend.timeline.entries === null ? (
+        <>
+          <NoEntriesYet ledger={ledger} />
+          <BudgetHistory subject={subject} budgetId={budget?.id} />
+        </>
       ) : (
         <>
           <Verdict ledger={ledger} trend={trend} />
@@ -67,17 +73,23 @@ export function CategoryTrendScreen({ ledger, subject, budget, initialView }: Pr
   );
 }
 
+function BudgetHistory({
+  subject: { type, categoryId },
+  budgetId,
+}: Pick<Props, 'subject'> & { budgetId?: string }): ReactNode {
+  return (
+    type === 'expense' && categoryId && <BudgetHistorySection categoryId={categoryId} budgetId={budgetId} />
+  );
+}
+
 const LowerSections = memo(function LowerSections({
   budgetId,
   ...props
 }: TrendProps & { budgetId?: string }): ReactNode {
-  const { type, categoryId } = props.trend.subject;
   return (
     <>
       <RunningTotalSection {...props} />
-      {type === 'expense' && categoryId && (
-        <BudgetHistorySection categoryId={categoryId} budgetId={budgetId} />
-      )}
+      <BudgetHistory subject={props.trend.subject} budgetId={budgetId} />
       <TopSources {...props} />
     </>
   );

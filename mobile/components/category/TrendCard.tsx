@@ -62,8 +62,8 @@ export function TrendCard({ ledger, trend, view, onChange }: Props): ReactNode {
       </Card>
       {spread && (
         <SectionNote>
-          This budget does not run by the {unit}, so its limit is spread over the days. Choose Budget to see
-          which periods went over.
+          The budget’s periods differ from these {unit}s, so its limit is spread over the days. Choose Budget
+          to see which periods went over.
         </SectionNote>
       )}
     </>

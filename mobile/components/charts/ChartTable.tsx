@@ -10,14 +10,17 @@ import { themedStyles } from '@/lib/theme/useColors';
 import type { ChartModel, Series, Slot } from './model';
 import { SlotNote } from './Readout';
 
-const FIRST_ROWS = 12;
+const LONGEST_FIGURE_IN_A_COLUMN = 10;
 
 /** The chart's figures as text, newest first. */
 export function ChartTable({ model }: { model: ChartModel }): ReactNode {
   const styles = useStyles();
   const [showsAll, setShowsAll] = useState(false);
   const { series, guide, currency } = model;
-  const stacked = series.length > 2 || hasLargeText();
+  const largest = Math.max(0, ...series.flatMap(({ values }) => values.map((value) => Math.abs(value ?? 0))));
+  const crowded = series.length > 1 && moneyLabel(largest, currency).length > LONGEST_FIGURE_IN_A_COLUMN;
+  const stacked = series.length > 2 || crowded || hasLargeText();
+  const firstRows = stacked ? 4 : 12;
   const rows = model.slots
     .map((slot, index) => ({ slot, index }))
     .filter(({ index }) => (series[0]?.values[index] ?? null) !== null)
@@ -36,23 +39,28 @@ export function ChartTable({ model }: { model: ChartModel }): ReactNode {
             ))}
           </View>
         )}
-        {rows.slice(0, showsAll ? undefined : FIRST_ROWS).map(({ slot, index }) => (
+        {rows.slice(0, showsAll ? undefined : firstRows).map(({ slot, index }) => (
           <View key={index} role="row" style={[styles.row, !stacked && styles.columns]}>
             <View role="rowheader" style={!stacked && styles.title}>
               <Text variant="label" weight="semibold">
                 {slot.title}
               </Text>
-              <SlotNote slot={slot} />
+              {stacked && <SlotNote slot={slot} />}
             </View>
             {series.map((each, column) => (
               <View key={column} role="cell" style={!stacked && styles.column}>
                 <Figure series={each} slot={slot} index={index} currency={currency} named={stacked} />
               </View>
             ))}
+            {!stacked && slot.note ? (
+              <View role="cell" style={styles.note}>
+                <SlotNote slot={slot} />
+              </View>
+            ) : null}
           </View>
         ))}
       </View>
-      {rows.length > FIRST_ROWS && !showsAll && (
+      {rows.length > firstRows && !showsAll && (
         <Button compact kind="text" label={`Show all ${rows.length}`} onPress={() => setShowsAll(true)} />
       )}
       {guide && (
@@ -72,8 +80,10 @@ interface FigureProps {
   named: boolean;
 }
 
-function Figure({ series: { name, values, onOpen }, slot, index, currency, named }: FigureProps): ReactNode {
+function Figure({ series, slot, index, currency, named }: FigureProps): ReactNode {
   const styles = useStyles();
+  const { values, onOpen } = series;
+  const name = series.nameAt?.(index) ?? series.name;
   const value = values[index] ?? null;
   const figure = value === null ? '–' : moneyLabel(value, currency);
   const layout = [styles.figure, named && styles.named];
@@ -99,8 +109,15 @@ function Figure({ series: { name, values, onOpen }, slot, index, currency, named
 
 const useStyles = themedStyles((colors) => ({
   row: { borderTopWidth: 1, borderColor: colors.divider, paddingTop: SPACE.tight },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight, paddingTop: 4, paddingBottom: 4 },
-  title: { flex: 4 },
+  columns: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    columnGap: SPACE.tight,
+    paddingTop: 0,
+  },
+  note: { width: '100%', marginTop: -12, marginBottom: SPACE.tight, pointerEvents: 'none' },
+  title: { flex: 4.5, paddingVertical: SPACE.tight },
   column: { flex: 3 },
   figure: {
     minHeight: TOUCH,
@@ -112,6 +129,6 @@ const useStyles = themedStyles((colors) => ({
     columnGap: SPACE.tight,
   },
   named: { justifyContent: 'space-between' },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   guide: { borderTopWidth: 1, borderColor: colors.divider, paddingTop: SPACE.between },
 }));

@@ -16,7 +16,7 @@ export function FlowRibbons({ layout: { height, hub, inflows, outflows }, width,
     <Svg width={width} height={height}>
       {[...inflows, ...outflows].map(({ path, ...bar }, index) => (
         <Fragment key={index}>
-          <Path d={path} fill={colors[index]} fillOpacity={0.32} />
+          <Path d={path} fill={colors[index]} stroke={colors[index]} strokeWidth={0.75} opacity={0.32} />
           <Rect {...bar} width={BAR_WIDTH} rx={2} fill={colors[index]} />
         </Fragment>
       ))}

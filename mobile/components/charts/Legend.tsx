@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { moneyLabel } from '@/lib/locale/money';
+import { textScale } from '@/lib/theme/platformText';
 import { SPACE, TOUCH } from '@/lib/theme/tokens';
-import { hasLargeText } from '@/lib/theme/typography';
+
 import { useColors } from '@/lib/theme/useColors';
 import { DASHES } from './LineMarks';
 import { leadOf, type ChartModel, type PointShape } from './model';
@@ -17,10 +18,12 @@ interface KeyProps {
   color: string;
   dashes?: string;
   shape?: PointShape;
-  /** Many keys line up in two columns; a few take the width they need. */
-  inGrid?: boolean;
+  /** Many keys line up in columns; a few take the width they need. */
+  width?: DimensionValue;
   onPress?: () => void;
 }
+
+const LONGEST_NAME_IN_A_COLUMN = 15;
 
 /** Names each line but the lead, with its value in the slot being read. */
 export function Legend({ model, selected }: { model: ChartModel; selected: number }): ReactNode {
@@ -28,6 +31,9 @@ export function Legend({ model, selected }: { model: ChartModel; selected: numbe
   const { guide, currency } = model;
   const others = model.series.filter((series) => series !== leadOf(model));
   if (others.length === 0 && !guide) return null;
+  const columnWidth = others.some(({ name }) => name.length * textScale() > LONGEST_NAME_IN_A_COLUMN)
+    ? '100%'
+    : '49%';
   return (
     <View style={styles.legend}>
       {others.map(({ name, nameAt, color, mark, shape, values, onOpen }, index) => {
@@ -36,7 +42,7 @@ export function Legend({ model, selected }: { model: ChartModel; selected: numbe
           <Key
             key={index}
             name={nameAt?.(selected) ?? name}
-            inGrid={others.length > 2}
+            width={others.length > 2 ? columnWidth : undefined}
             figure={value === null ? '–' : moneyLabel(value, currency)}
             color={color}
             dashes={mark === 'backdrop' ? DASHES.backdrop : undefined}
@@ -57,11 +63,11 @@ export function Legend({ model, selected }: { model: ChartModel; selected: numbe
   );
 }
 
-function Key({ name, figure, color, dashes, shape, inGrid, onPress }: KeyProps): ReactNode {
-  const layout = [styles.key, inGrid && styles.inGrid];
+function Key({ name, figure, color, dashes, shape, width, onPress }: KeyProps): ReactNode {
+  const layout = [styles.key, { width }];
   const content = (
     <>
-      <Svg width={20} height={18}>
+      <Svg width={20} height={18} style={styles.swatch}>
         <Line
           x1={1}
           x2={19}
@@ -94,7 +100,8 @@ function Key({ name, figure, color, dashes, shape, inGrid, onPress }: KeyProps):
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 4 },
-  inGrid: { width: hasLargeText() ? '100%' : '49%' },
+
   key: { maxWidth: '100%', minHeight: TOUCH, flexDirection: 'row', gap: SPACE.tight },
+  swatch: { flexShrink: 0 },
   words: { flexShrink: 1 },
 });

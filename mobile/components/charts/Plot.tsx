@@ -72,7 +72,9 @@ const Drawing = memo(function Drawing({ model, geometry }: Laid): ReactNode {
 function Cursor({ model, geometry, selected }: Laid & { selected: number }): ReactNode {
   const colors = useColors();
   const { top, bottom, slotWidth, scale } = geometry;
-  const isBand = leadOf(model)?.mark === 'bars' && slotWidth >= 6;
+  const lead = leadOf(model);
+  // Over an empty slot, a band would pass for a bar.
+  const isBand = lead?.mark === 'bars' && !!lead.values[selected] && slotWidth >= 6;
   const width = isBand ? Math.min(slotWidth, 48) : 1;
   const left = scale.x(selected) - width / 2;
   const gliding = useAnimatedStyle(() => ({

@@ -17,6 +17,7 @@ const INSET = 3;
 
 export function Sparkline({ values, color, unfinished = -1 }: Props): ReactNode {
   const { card } = useColors();
+  if (values.filter((value) => value !== null).length < 2) return null;
   const scale = {
     x: scaleLinear([0, Math.max(1, values.length - 1)], [INSET, WIDTH - INSET]),
     y: scaleLinear([0, Math.max(1, ...values.map((value) => value ?? 0))], [HEIGHT - INSET, INSET]),

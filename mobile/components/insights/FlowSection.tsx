@@ -133,7 +133,7 @@ export function LockedFlow(): ReactNode {
         </View>
         <Empty
           icon="lock-outline"
-          title="The flow diagram is part of Pro"
+          title="Unlock the flow diagram"
           message="Follow your income into each category, and see what is left."
           action={{ label: 'Upgrade to Pro', onPress: () => openPaywall('flow') }}
         />

@@ -8,15 +8,17 @@ import { Money } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { moneyLabel } from '@/lib/locale/money';
+import { textScale } from '@/lib/theme/platformText';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
-import { hasLargeText } from '@/lib/theme/typography';
+
 import { themedStyles } from '@/lib/theme/useColors';
 import { openFigure } from '@/lib/trends/links';
 import { changePhrase, spanLabel, TYPE_NAMES } from '@/lib/trends/wording';
 import { ChangeMark } from './ChangeMark';
 import type { SectionProps, TypedSectionProps } from './OverviewSections';
 
-const LONGEST_HERO_FIGURE = 12;
+/** How many characters of the largest size fit on the narrowest phone. */
+const HERO_LENGTH = 12;
 
 export function PeriodSummary({ ledger, overview }: SectionProps): ReactNode {
   const styles = useStyles();
@@ -24,6 +26,7 @@ export function PeriodSummary({ ledger, overview }: SectionProps): ReactNode {
   const { currency } = ledger;
   const { netMinor } = cashflowOf(totalsOf(totals.whole));
   const net = moneyLabel(netMinor, currency, { signed: true });
+  const length = net.length * textScale();
   const [before] = totals.earlier;
   const netChangeMinor =
     cashflowOf(totalsOf(totals.elapsed)).netMinor - cashflowOf(totalsOf(totals.earlier)).netMinor;
@@ -45,7 +48,7 @@ export function PeriodSummary({ ledger, overview }: SectionProps): ReactNode {
           currency={currency}
           signed
           align="center"
-          variant={hasLargeText() || net.length > LONGEST_HERO_FIGURE ? 'figure' : 'hero'}
+          variant={length > HERO_LENGTH * 1.45 ? 'heading' : length > HERO_LENGTH ? 'figure' : 'hero'}
         />
         {netChange ? (
           <Text variant="caption" tone="muted" align="center">

@@ -5,7 +5,7 @@ import { overspendOf, type RangeLimit } from '@cashflow/core/trends/limits';
 import type { Progress } from '@cashflow/core/trends/overview';
 import { averageOf, runningTotalOf, type Subject, type TrendPoint } from '@cashflow/core/trends/points';
 import type { ChartModel, Series, Slot } from '@/components/charts/model';
-import { dateLabel } from '@/lib/locale/dates';
+import { dateLabel, rangeLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import type { Colors } from '@/lib/theme/colors';
 import { openFigure } from './links';
@@ -115,10 +115,6 @@ export function barsModel(
   };
 }
 
-function daysLabel({ start, end }: DateRange): string {
-  return start === end ? dateLabel(end, 'day') : `${dateLabel(start, 'day')} – ${dateLabel(end, 'day')}`;
-}
-
 function dayTick(date: CalendarDate, index: number, days: number): string | undefined {
   if (days <= 7) return dateLabel(date, 'weekday');
   if (days > 93) return date.endsWith('-01') ? dateLabel(date, 'shortMonth') : undefined;
@@ -140,7 +136,7 @@ export function runningModel(
       ? [
           seriesOf(previous, subject, {
             name: spanLabel(last.range, today),
-            nameAt: (slot) => previous[slot] && daysLabel(previous[slot].range),
+            nameAt: (slot) => previous[slot] && rangeLabel(previous[slot].range, today),
             color: colors.muted,
             mark: 'backdrop',
           }),
@@ -153,7 +149,7 @@ export function runningModel(
     if (!point) return { title: `Day ${index + 1}`, note: 'After the end of this period' };
 
     return {
-      title: daysLabel(point.range),
+      title: rangeLabel(point.range, today),
       tick: dayTick(point.range.end, index, current.length),
       ...noteOn(point, limit, currency),
     };

@@ -11,7 +11,9 @@ export const TYPE_NAMES: Record<EntryType, string> = { expense: 'Expenses', inco
 export function spanLabel(range: DateRange, today: CalendarDate): string {
   const { start, end } = range;
   const year = start.slice(0, 4);
-  if (start === `${year}-01-01` && end === `${year}-12-31`) return year;
+  if (start.endsWith('-01-01') && end.endsWith('-12-31')) {
+    return end.startsWith(year) ? year : `${year} – ${end.slice(0, 4)}`;
+  }
   if (start !== monthStart(start) || end !== monthEnd(end) || end === monthEnd(start)) {
     return rangeLabel(range, today);
   }
