@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { memo, useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { memo, useEffect, useId, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,8 @@ export function useIsOverlayOpen(): boolean {
 
 /** What sheets and dialogs share: the portal, the backdrop, the motion and the ways to dismiss them. */
 export function Overlay(props: Props): ReactNode {
+  // The portal's host adds no keys, so one overlay leaving would remount the next.
+  const key = useId();
   const [present, setPresent] = useState(props.open);
   if (props.open && !present) setPresent(true);
   useEffect(() => {
@@ -33,7 +35,7 @@ export function Overlay(props: Props): ReactNode {
 
   return present ? (
     <Portal>
-      <Layer {...props} />
+      <Layer key={key} {...props} />
     </Portal>
   ) : null;
 }
