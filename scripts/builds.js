@@ -59,5 +59,5 @@ export function buildProgram() {
 }
 
 export async function buildProduct() {
-  await Promise.all([buildWeb(), buildProgram()]);
+  await Promise.all([buildWeb(), buildLogos(), buildProgram()]);
 }

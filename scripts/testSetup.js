@@ -1,2 +1,6 @@
-// Any server that a test starts reads the merchant catalogue.
-export { buildLogos as default } from './builds.js';
+import { buildLogos, buildProgram } from './builds.js';
+
+/** Any server that a test starts reads the merchant catalogue, and some tests run the program itself. */
+export default async function setUp() {
+  await Promise.all([buildLogos(), buildProgram()]);
+}

@@ -8,6 +8,10 @@ const SHUTDOWN_MS = 10_000;
 export async function serve(settings: Settings): Promise<string> {
   const server = await startServer(settings);
   stopOnSignals(server);
+  void server.services.database.halted?.then(({ message }) => {
+    console.error(`Stopping, because ${settings.dataDir} cannot be written: ${message}. Saved data is safe.`);
+    stop(server, 1);
+  });
   // pg-boss records a job's end without awaiting it. If the database is away then, the job only runs again.
   process.on('unhandledRejection', (err) => server.api.log.error({ err }, 'A background task failed'));
   return [
@@ -21,10 +25,9 @@ export async function serve(settings: Settings): Promise<string> {
 }
 
 export function stopOnSignals(server: RunningServer): void {
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(
-      signal,
-      () => void Promise.race([server.close(), delay(SHUTDOWN_MS)]).finally(() => process.exit()),
-    );
-  }
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop(server, 0));
+}
+
+function stop(server: RunningServer, exitCode: number): void {
+  void Promise.race([server.close(), delay(SHUTDOWN_MS)]).finally(() => process.exit(exitCode));
 }

@@ -17,6 +17,8 @@ export interface Database {
   /** `onGap` is called after a spell in which notifications may have been missed. */
   listen: (channel: string, onMessage: (payload: string) => void, onGap: () => void) => Promise<void>;
   isReady: () => Promise<boolean>;
+  /** Settles if the embedded database stops for good, as it does when its log cannot be written. */
+  halted?: Promise<Error>;
   close: () => Promise<void>;
 }
 

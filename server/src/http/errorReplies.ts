@@ -39,7 +39,7 @@ function refusalForFailure({ code = '', message }: DatabaseFailure): ApiError | 
     return new ApiError(
       507,
       'storage_failed',
-      "The server's disk is full or failing, so that was not saved.",
+      "The server's disk is full or failing. Try again once it has been fixed.",
     );
   }
   // The driver gives its own connection errors no code.

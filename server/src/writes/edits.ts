@@ -20,16 +20,19 @@ export function planEdits<K extends LedgerKind>(
   { at = Infinity, stamp = true }: WriteOptions,
 ): Edit<K>[] {
   const now = write.now.getTime();
-  const blank = blankRow(kind, write.userId);
   const place = { ledgerId: write.ledger.id, seq: write.ledger.seq };
+  // Copying one finished object is many times faster than building each new row key by key.
+  const template = {
+    ...blankRow(kind, write.userId),
+    ...(isWritable(kind) && firstVersion<WritableKind>(kind, { id: '' }, Math.min(at, now))),
+  };
 
   const create = (patch: Patch<K>): object => {
-    if (!isWritable(kind)) return { ...blank, ...named(patch) };
-    requireFields(kind, patch);
-    return { ...blank, ...firstVersion<WritableKind>(kind, patch as { id: string }, Math.min(at, now)) };
+    if (isWritable(kind)) requireFields(kind, patch);
+    return withFields(template, patch);
   };
   const update = (row: object, patch: Patch<K>): object =>
-    isWritable(kind) && stamp ? mergeFields(row as Stamped, patch, at, now) : { ...row, ...named(patch) };
+    isWritable(kind) && stamp ? mergeFields(row as Stamped, patch, at, now) : withFields(row, patch);
 
   const edits = new Map<string, Edit<K>>();
   for (const patch of patches) {
@@ -41,8 +44,10 @@ export function planEdits<K extends LedgerKind>(
   return [...edits.values()];
 }
 
-function named(patch: object): object {
-  return Object.fromEntries(Object.entries(patch).filter(([, value]) => value !== undefined));
+function withFields(row: object, fields: Record<string, unknown>): object {
+  const copy: Record<string, unknown> = { ...row };
+  for (const name in fields) if (fields[name] !== undefined) copy[name] = fields[name];
+  return copy;
 }
 
 /** Rows reach the database as JSON, where a missing key means null and not the column's default. */
