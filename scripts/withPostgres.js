@@ -8,6 +8,7 @@ import { delimiter, join } from 'node:path';
 import { main, run, StepFailure } from './steps.js';
 
 const DEBIAN = '/usr/lib/postgresql';
+const PROGRAMS = ['initdb', 'pg_ctl', 'createuser'];
 
 function findPrograms() {
   const versions = existsSync(DEBIAN) ? readdirSync(DEBIAN).sort((a, b) => b - a) : [];
@@ -15,7 +16,7 @@ function findPrograms() {
     ...process.env.PATH.split(delimiter),
     ...versions.map((name) => join(DEBIAN, name, 'bin')),
   ];
-  const found = folders.find((folder) => existsSync(join(folder, 'initdb')));
+  const found = folders.find((folder) => PROGRAMS.every((name) => existsSync(join(folder, name))));
   if (!found) throw new StepFailure('Install PostgreSQL 14 or later, or set TEST_DATABASE_URL to a server.');
   return found;
 }
