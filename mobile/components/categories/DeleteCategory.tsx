@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { EditGate } from '@/components/ledgers/EditGate';
+import { SyncBanners } from '@/components/sync/SyncBanners';
 import { Banner } from '@/components/ui/Banner';
 import { askToConfirm } from '@/components/ui/confirm';
 import { FormButtons } from '@/components/ui/form/FormButtons';
@@ -39,6 +40,7 @@ function Counted({ category }: { category: Category }): ReactNode {
   if (use) return <Wizard category={category} use={use} />;
   return (
     <Screen title={TITLE}>
+      <SyncBanners ledgerId={category.ledgerId} />
       {error ? <Failure error={error} /> : <Loading label="Counting its transactions" />}
     </Screen>
   );

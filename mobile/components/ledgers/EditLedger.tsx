@@ -1,4 +1,5 @@
 import { change } from '@cashflow/core/sync/operations';
+import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LookFields } from '@/components/looks/LookFields';
 import { FormScreen } from '@/components/ui/form/FormScreen';
@@ -16,6 +17,7 @@ export function EditLedger(): ReactNode {
   const [ledger] = useState(useCurrentLedger());
   const { id, name, icon, color, timeZone } = ledger;
   const form = useZodForm(ledgerDetailsRule, { name, icon, color, timeZone });
+  if (ledger.role !== 'owner') return <Redirect href="/ledger/settings" />;
   return (
     <FormScreen
       form={form}

@@ -7,6 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Money } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { transactionsHref } from '@/lib/entries/filterParams';
 import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
@@ -43,9 +44,7 @@ export function HistoryRow({ month, currency, largestMinor, today }: Props): Rea
     <Touchable
       feedback="shade"
       aria-label={`${dateLabel(start, 'monthYear')}: income ${money(incomeMinor)}, expense ${money(expenseMinor)}, net ${money(netMinor)}`}
-      onPress={() =>
-        router.push({ pathname: '/transactions', params: { from: start, to: end, status: 'posted' } })
-      }
+      onPress={() => router.push(transactionsHref({ from: start, to: end, status: 'posted' }))}
       style={styles.row}
     >
       <View style={styles.top}>

@@ -1,6 +1,7 @@
 import { sumCashflows, type HistoryMonth, type HistoryYear } from '@cashflow/core/ledgers/history';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SyncBanners } from '@/components/sync/SyncBanners';
 import { GroupSlice } from '@/components/ui/Group';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Money } from '@/components/ui/Money';
@@ -61,6 +62,7 @@ export function LedgerHistory(): ReactNode {
           ),
       }}
     >
+      <SyncBanners ledgerId={ledger.id} />
       {error ? (
         <Failure error={error} />
       ) : years?.length === 0 ? (

@@ -38,11 +38,11 @@ export function LedgerSettings(): ReactNode {
           onPress={editable ? open('/ledger/edit') : undefined}
         />
         <CurrencyRow ledger={ledger} editable={editable} />
-        {!isDefault && !ledger.archivedAt && readOnly !== 'expired' && (
+        {(!isDefault || ledger.locked) && !ledger.archivedAt && readOnly !== 'expired' && (
           <Row
             icon="star-outline"
             title="Make this my default"
-            subtitle="Widgets show it, and it stays editable without Pro."
+            subtitle={manages ? 'Widgets show it, and it stays editable without Pro.' : 'Widgets show it.'}
             trailing={null}
             onPress={() => makeDefault(ledger)}
           />

@@ -1,3 +1,5 @@
+import { LATEST_DATE } from '@cashflow/core/calendar/dates';
+import { dateInZone } from '@cashflow/core/calendar/zones';
 import { FREE_BUDGET_LIMIT, type ProductId } from '@cashflow/core/plans/limits';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -14,7 +16,8 @@ import { Text } from '@/components/ui/Text';
 import { useBilling, type BillingControls } from '@/hooks/useBilling';
 import { useUser } from '@/hooks/useLedgers';
 import { useServerConfig } from '@/hooks/useServerQuery';
-import { instantLabel } from '@/lib/locale/dates';
+import { dateLabel } from '@/lib/locale/dates';
+import { deviceTimeZone } from '@/lib/locale/device';
 import { goBack } from '@/lib/navigation/goBack';
 import type { ProFeature } from '@/lib/navigation/paywall';
 import { PlanComparison } from './PlanComparison';
@@ -34,6 +37,12 @@ const OUTCOMES = [
   { value: 'cancel', label: 'Is cancelled' },
   { value: 'failure', label: 'Fails' },
 ] as const;
+
+/** An operator's grant for good ends after any date that the app deals in. */
+function termOf(expiresAt: string | null): string {
+  if (!expiresAt || expiresAt >= LATEST_DATE) return 'It has no end date.';
+  return `It runs until ${dateLabel(dateInZone(Date.parse(expiresAt), deviceTimeZone()))}.`;
+}
 
 export function Paywall(): ReactNode {
   const { feature } = useLocalSearchParams<{ feature?: ProFeature }>();
@@ -74,7 +83,7 @@ export function Paywall(): ReactNode {
         <Banner
           icon="check-decagram"
           title={billing.heldPlan ? `You have Pro, ${billing.heldPlan.name.toLowerCase()}` : 'You have Pro'}
-          message={proExpiresAt ? `It runs until ${instantLabel(proExpiresAt)}.` : 'It has no end date.'}
+          message={termOf(proExpiresAt)}
         />
       ) : (
         <Text tone="muted" align="center">

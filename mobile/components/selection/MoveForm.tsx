@@ -19,6 +19,7 @@ import { Group } from '@/components/ui/Group';
 import { Note } from '@/components/ui/Note';
 import { Segmented } from '@/components/ui/Segmented';
 import { messageOf } from '@/components/ui/toast';
+import { useDeviceState } from '@/hooks/useDevice';
 import { useBook } from '@/hooks/useLedgers';
 import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import { DEVICE_LOCALE } from '@/lib/locale/device';
@@ -84,9 +85,12 @@ export function MoveForm({ subject, from, targets, entries, pending }: Props): R
   const conversion = rule.safeParse(useWatch({ control: form.control, name: 'conversion' })).data;
   const request = { entries, ...sides, ...choices, conversion };
   const outcome = conversion && outcomeOf(request);
+  // Before its first page a ledger seems to have no categories, and the move would duplicate them.
+  const targetUnknown = useDeviceState(({ progress }) => progress[to.id]?.cursor === null);
   const counted = countOf(entries.length, 'transaction');
 
   async function move(): Promise<boolean> {
+    if (targetUnknown) throw new Error(`${to.name} is not on this device yet. Try again once it has synced.`);
     if (outcome?.problem) {
       form.setError('conversion', { message: outcome.problem });
       return false;

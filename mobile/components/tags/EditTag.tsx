@@ -9,6 +9,7 @@ import * as z from 'zod';
 import { EditGate } from '@/components/ledgers/EditGate';
 import { askToConfirm } from '@/components/ui/confirm';
 import { FormButtons } from '@/components/ui/form/FormButtons';
+import { namedOptions } from '@/components/ui/form/options';
 import { TextField } from '@/components/ui/form/TextField';
 import { useFormActions } from '@/components/ui/form/useFormActions';
 import { useZodForm } from '@/components/ui/form/useZodForm';
@@ -20,6 +21,7 @@ import { showToast } from '@/components/ui/toast';
 import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
 import { useTagUse } from '@/hooks/useTagUse';
+import { transactionsHref } from '@/lib/entries/filterParams';
 
 // As in a transaction's tag field, where "#" is dropped and a comma begins the next tag.
 const rule = z.object({
@@ -89,7 +91,7 @@ function TagForm({ tag: { id, ledgerId, name } }: { tag: Tag }): ReactNode {
         <Row
           icon="format-list-bulleted"
           title={`Show ${tagged}`}
-          onPress={() => router.push({ pathname: '/transactions', params: { tagId: id } })}
+          onPress={() => router.push(transactionsHref({ tagId: id }))}
         />
         {others.length > 0 && (
           <Row icon="call-merge" title="Merge into another tag" onPress={() => setMerging(true)} />
@@ -105,14 +107,11 @@ function TagForm({ tag: { id, ledgerId, name } }: { tag: Tag }): ReactNode {
         open={merging}
         onClose={() => setMerging(false)}
         title="Merge into"
-        options={others.map((other) => ({ value: other.id, label: other.name }))}
-        onChange={(intoId) =>
-          finishWith(
-            () =>
-              others.some((other) => other.id === intoId) &&
-              remove(others.find((other) => other.id === intoId)),
-          )
-        }
+        options={namedOptions(others)}
+        onChange={(intoId) => {
+          const into = others.find((other) => other.id === intoId);
+          if (into) finishWith(() => remove(into));
+        }}
       />
     </Screen>
   );

@@ -12,6 +12,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { Empty } from '@/components/ui/States';
 import { useCurrentLedger, useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
 import { useTagUse } from '@/hooks/useTagUse';
+import { transactionsHref } from '@/lib/entries/filterParams';
 
 const SEARCH_FROM = 10;
 
@@ -40,11 +41,7 @@ export function TagManager(): ReactNode {
               icon="tag-outline"
               title={name}
               subtitle={use ? countOf(use[id] ?? 0, 'transaction') : ' '}
-              onPress={() =>
-                router.push(
-                  editable ? `/ledger/tag/${id}` : { pathname: '/transactions', params: { tagId: id } },
-                )
-              }
+              onPress={() => router.push(editable ? `/ledger/tag/${id}` : transactionsHref({ tagId: id }))}
             />
           </GroupSlice>
         ),
