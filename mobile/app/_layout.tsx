@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AlertDelivery } from '@/components/budgets/AlertDelivery';
 import { AppFrame } from '@/components/navigation/AppFrame';
 import { GuardedStack } from '@/components/navigation/GuardedStack';
+import '@/lib/platform/authPopup';
 import { startSession } from '@/lib/session/lifecycle';
 import { queryCache } from '@/lib/session/queryCache';
 import { AppTheme } from '@/lib/theme/AppTheme';

@@ -1,3 +1,10 @@
+CREATE TABLE "apple_accounts" (
+	"subject" text PRIMARY KEY NOT NULL,
+	"userId" uuid NOT NULL,
+	"refreshToken" text
+);
+--> statement-breakpoint
+ALTER TABLE "apple_accounts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"tokenHash" text PRIMARY KEY NOT NULL,
 	"userId" uuid NOT NULL,
@@ -261,6 +268,17 @@ CREATE TABLE "rules" (
 );
 --> statement-breakpoint
 ALTER TABLE "rules" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ledgerId" uuid NOT NULL,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"status" text NOT NULL,
+	"secretHash" text NOT NULL,
+	"expiresAt" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "invites" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "statement_imports" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"ledgerId" uuid NOT NULL,
@@ -338,6 +356,7 @@ CREATE TABLE "transactions" (
 );
 --> statement-breakpoint
 ALTER TABLE "transactions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "apple_accounts" ADD CONSTRAINT "apple_accounts_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_connectionId_fk" FOREIGN KEY ("ledgerId","connectionId") REFERENCES "public"."connections"("ledgerId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -364,6 +383,7 @@ ALTER TABLE "merchant_choices" ADD CONSTRAINT "merchant_choices_categoryId_fk" F
 ALTER TABLE "rules" ADD CONSTRAINT "rules_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rules" ADD CONSTRAINT "rules_createdBy_users_id_fk" FOREIGN KEY ("createdBy") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rules" ADD CONSTRAINT "rules_categoryId_fk" FOREIGN KEY ("ledgerId","categoryId") REFERENCES "public"."categories"("ledgerId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "statement_imports" ADD CONSTRAINT "statement_imports_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "statement_shapes" ADD CONSTRAINT "statement_shapes_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_operations" ADD CONSTRAINT "applied_operations_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -372,6 +392,7 @@ ALTER TABLE "tags" ADD CONSTRAINT "tags_replacedById_fk" FOREIGN KEY ("ledgerId"
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_categoryId_fk" FOREIGN KEY ("ledgerId","categoryId") REFERENCES "public"."categories"("ledgerId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_accountId_fk" FOREIGN KEY ("ledgerId","accountId") REFERENCES "public"."accounts"("ledgerId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "apple_accounts_userId_index" ON "apple_accounts" USING btree ("userId");--> statement-breakpoint
 CREATE INDEX "sessions_userId_index" ON "sessions" USING btree ("userId");--> statement-breakpoint
 CREATE INDEX "bank_feeds_nextSyncAt_index" ON "bank_feeds" USING btree ("nextSyncAt");--> statement-breakpoint
 CREATE INDEX "budget_revisions_ledgerId_budgetId_index" ON "budget_revisions" USING btree ("ledgerId","budgetId");--> statement-breakpoint
@@ -379,6 +400,8 @@ CREATE INDEX "ledgers_ownerId_index" ON "ledgers" USING btree ("ownerId");--> st
 CREATE INDEX "memberships_userId_index" ON "memberships" USING btree ("userId");--> statement-breakpoint
 CREATE INDEX "merchant_choices_ledgerId_index" ON "merchant_choices" USING btree ("ledgerId");--> statement-breakpoint
 CREATE INDEX "rules_ledgerId_index" ON "rules" USING btree ("ledgerId");--> statement-breakpoint
+CREATE INDEX "invites_ledgerId_index" ON "invites" USING btree ("ledgerId");--> statement-breakpoint
+CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "statement_imports_ledgerId_createdAt_index" ON "statement_imports" USING btree ("ledgerId","createdAt");--> statement-breakpoint
 CREATE INDEX "transactions_ledgerId_seq_id_index" ON "transactions" USING btree ("ledgerId","seq","id");--> statement-breakpoint
 CREATE INDEX "transactions_ledgerId_date_id_index" ON "transactions" USING btree ("ledgerId","date","id");--> statement-breakpoint

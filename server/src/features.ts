@@ -1,3 +1,5 @@
+import { account } from './account/feature';
+import { apple } from './apple/feature';
 import { auth } from './auth/feature';
 import { banks } from './banks/feature';
 import { billing } from './billing/feature';
@@ -10,6 +12,7 @@ import { merchants } from './merchants/feature';
 import { recurring } from './recurring/feature';
 import type { Feature } from './services';
 import { statements } from './statements/feature';
+import { sharing } from './sharing/feature';
 import { sync } from './sync/feature';
 import { tags } from './tags/feature';
 import { transactions } from './transactions/feature';
@@ -18,8 +21,11 @@ import { web } from './web/feature';
 /** Write hooks run in this order. */
 export const features: readonly Feature[] = [
   auth,
+  apple,
+  account,
   billing,
   ledgers,
+  sharing,
   categories,
   tags,
   transactions,

@@ -6,6 +6,7 @@ import { ADD_ENTRY } from '@/components/entries/NoEntriesYet';
 import { LedgerCarousel } from '@/components/ledgers/LedgerCarousel';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
 import { ReviewBadge } from '@/components/review/ReviewBadge';
+import { WaitingInvites } from '@/components/sharing/WaitingInvites';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { Screen } from '@/components/ui/Screen';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
@@ -36,6 +37,7 @@ export function HomeScreen(): ReactNode {
       <MonthFigures ledger={ledger} />
       <SyncBanners ledgerId={ledger.id} />
       <ReadOnlyNotice />
+      <WaitingInvites />
       <ReconnectBanner />
       <ReviewBadge />
       <HomeBudgetCard />

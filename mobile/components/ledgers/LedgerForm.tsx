@@ -6,6 +6,7 @@ import { Redirect, router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { LookFields } from '@/components/looks/LookFields';
+import { WaitingInvites } from '@/components/sharing/WaitingInvites';
 import { Button } from '@/components/ui/Button';
 import { FormButtons } from '@/components/ui/form/FormButtons';
 import { OptionField } from '@/components/ui/form/OptionField';
@@ -96,6 +97,7 @@ export function LedgerForm({ first }: Props): ReactNode {
         )
       }
     >
+      {first && <WaitingInvites />}
       {first && (
         <Text tone="muted" align="center">
           A ledger keeps one part of your life, with its own categories, budgets and history.

@@ -5,7 +5,7 @@ import { Money } from '@/components/ui/Money';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
 
-const ROLE_LABELS: Record<Role, string> = { owner: 'Owner', editor: 'Editor', viewer: 'Viewer' };
+export const ROLE_LABELS: Record<Role, string> = { owner: 'Owner', editor: 'Editor', viewer: 'Viewer' };
 
 /** "EUR · Owner", then whatever sets the ledger apart. */
 export function ledgerCaption(ledger: Ledger, isDefault = false): string {

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { goBack } from '@/lib/navigation/goBack';
 import { requestCode } from '@/lib/session/signIn';
 import { useSession } from '@/lib/session/store';
+import { AppleButton } from './AppleButton';
 import { WelcomeFrame } from './WelcomeFrame';
 
 interface Props {
@@ -51,6 +52,7 @@ export function EmailStep({ email, onSent, onChangeServer }: Props): ReactNode {
         />
       </Group>
       <Button label="Send code" busy={busy} onPress={submit} />
+      <AppleButton />
       {expired && <Button kind="text" label="Not now" onPress={goBack} />}
       <Text variant="caption" tone="muted" align="center">
         No password, no advertising, and your data is never sold.

@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { LedgerForm } from '@/components/ledgers/LedgerForm';
-import { useSignOut } from '@/hooks/useSignOut';
+
+const ACCOUNT = { icon: 'account-outline', label: 'Account', onPress: () => router.push('/account') };
 
 export function FirstLedgerScreen(): ReactNode {
-  const signOut = useSignOut();
-  return <LedgerForm first={{ leave: { icon: 'logout', label: 'Sign out', onPress: signOut } }} />;
+  return <LedgerForm first={{ leave: ACCOUNT }} />;
 }

@@ -36,6 +36,7 @@ export function SettingsScreen(): ReactNode {
           leading={<IconCircle icon="account" />}
           title={user.displayName}
           subtitle={user.email ?? undefined}
+          onPress={open('/account')}
         />
         <Row
           icon="star-four-points-outline"

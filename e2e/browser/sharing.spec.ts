@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { button, entryRow, field } from './support/entries';
+import { expect, test } from './support/fixtures';
+
+test('an owner invites a viewer, makes them an editor, sees their entry live, and removes them', async ({
+  page,
+  server,
+  user,
+  ledger,
+  openApp,
+  openDevice,
+}) => {
+  await server.makePro(user);
+  await user.addEntry(ledger.id, { note: 'Bread' });
+  const guest = await server.signIn({ email: `guest-${randomUUID().slice(0, 8)}@example.com` });
+  const name = guest.session.user.displayName;
+  await openApp('/ledger/members');
+  await button(page, 'Invite').click();
+  await field(page, 'Email').fill('not an address');
+  await button(page, 'Send invite').click();
+  await expect(page.getByText('Enter a valid email address')).toBeVisible();
+  await field(page, 'Email').fill(guest.email);
+  await page.getByRole('combobox', { name: 'Role' }).selectOption('viewer');
+  await button(page, 'Send invite').click();
+  await expect(page.getByText('Pending invites')).toBeVisible();
+
+  const [, path] = /\/app(\/invite\/\S+)/.exec(server.mail.findLast(({ to }) => to === guest.email).text);
+  const theirs = await openDevice(guest, path);
+  await button(theirs, 'Accept').click();
+  await expect(entryRow(theirs, 'Bread')).toBeVisible();
+  await expect(button(theirs, 'Add transaction')).toBeHidden();
+  const direct = { ledgerId: ledger.id, amountMinor: 100, type: 'expense', date: '2025-03-01' };
+  expect((await guest.send('PUT', `/transactions/${randomUUID()}`, direct)).status).toBe(403);
+
+  await page.getByRole('combobox', { name: `Role of ${name}` }).selectOption('editor');
+  await button(theirs, 'Add transaction').click();
+  await page.goto('/app/');
+  await expect(entryRow(page, 'Bread')).toBeVisible();
+  await field(theirs, 'Amount').fill('4.20');
+  await field(theirs, 'Note').fill('Milk');
+  await button(theirs, 'Save').click();
+  await expect(entryRow(page, 'Milk')).toBeVisible();
+
+  await page.goto('/app/ledger/members');
+  await button(page, `Remove ${name}`).click();
+  await button(page, 'Remove').click();
+  await expect(theirs.getByText('Create your first ledger')).toBeVisible();
+  await expect(entryRow(theirs, 'Bread')).toBeHidden();
+});
+
+test('an invite waits at first sign-in, and its member is named before the owner deletes their account', async ({
+  page,
+  server,
+  user,
+  ledger,
+  openApp,
+  openDevice,
+}) => {
+  await server.makePro(user);
+  const guest = await server.signIn();
+  await user.post(`/ledgers/${ledger.id}/invites`, { email: guest.email, role: 'editor' });
+  const theirs = await openDevice(guest);
+  await button(theirs, 'View').click();
+  await button(theirs, 'Accept').click();
+  await expect(theirs.getByText('No transactions yet')).toBeVisible();
+
+  await openApp('/account');
+  await button(page, 'Delete account').click();
+  await expect(page.getByText(`${guest.session.user.displayName} will lose access`)).toBeVisible();
+  await field(page, 'Type “delete” to confirm').fill('Delete');
+  await button(page, 'Delete account').last().click();
+  await expect(button(page, 'Send code')).toBeVisible();
+  await expect(page.getByText('Sign in with Apple is not set up on this server.')).toBeVisible();
+  await expect(theirs.getByText('Create your first ledger')).toBeVisible();
+});

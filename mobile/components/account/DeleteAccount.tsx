@@ -1,0 +1,78 @@
+import type { DeletionPreview } from '@cashflow/core/sharing/members';
+import { sameName } from '@cashflow/core/text/fold';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
+import { Banner } from '@/components/ui/Banner';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { TextField } from '@/components/ui/form/TextField';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Failure, Loading } from '@/components/ui/States';
+import { useDevice } from '@/hooks/useDevice';
+import { useServerQuery } from '@/hooks/useServerQuery';
+import { endSession } from '@/lib/session/lifecycle';
+
+const TITLE = 'Delete account';
+const schema = z.object({
+  typed: z.string().refine((typed) => sameName(typed, 'delete'), 'Type “delete” to confirm'),
+});
+
+export function DeleteAccount(): ReactNode {
+  const { api } = useDevice();
+  const { data, error, refetch } = useServerQuery<DeletionPreview>('/account/deletion');
+  const form = useZodForm(schema, { typed: '' });
+  if (!data)
+    return <Screen title={TITLE}>{error ? <Failure error={error} onRetry={refetch} /> : <Loading />}</Screen>;
+
+  async function deleteAccount(): Promise<void> {
+    await api.post('/account/deletion', { confirm: 'delete my account' }, { timeoutMs: 120_000 });
+    await endSession({ notice: 'Your account has been deleted.', dropQueue: true });
+    router.dismissTo('/');
+  }
+
+  return (
+    <FormScreen
+      destructive
+      form={form}
+      title={TITLE}
+      submitLabel={TITLE}
+      onSubmit={deleteAccount}
+      onDone={() => undefined}
+    >
+      <Banner
+        tone="warning"
+        title="This cannot be undone"
+        message="Your ledgers, sessions and bank connections are erased at once. Transactions you added to other people’s ledgers stay, without your name. To keep a copy, export your data from Settings first."
+      />
+      {data.ledgers.length > 0 && (
+        <>
+          <SectionHeading title="Ledgers that will be erased" />
+          <Group>
+            {data.ledgers.map(({ name, otherMembers }, place) => (
+              <Row
+                key={place}
+                icon="book-remove-outline"
+                title={name}
+                subtitle={otherMembers.length > 0 ? `${otherMembers.join(', ')} will lose access` : undefined}
+              />
+            ))}
+          </Group>
+        </>
+      )}
+      <Group>
+        <TextField
+          control={form.control}
+          name="typed"
+          label="Type “delete” to confirm"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </Group>
+    </FormScreen>
+  );
+}

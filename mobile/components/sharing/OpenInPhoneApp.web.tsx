@@ -1,0 +1,9 @@
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+
+/** Mail programs rarely make the app's own scheme a link, so the web page passes the invite on. */
+export function OpenInPhoneApp({ token }: { token: string }): ReactNode {
+  const open = (): void => void openURL(`cashflow://invite/${encodeURIComponent(token)}`);
+  return <Button kind="text" icon="cellphone" label="Open in the phone app" onPress={open} />;
+}

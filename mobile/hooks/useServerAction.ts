@@ -1,0 +1,28 @@
+import { useMutation } from '@tanstack/react-query';
+import { showError } from '@/components/ui/toast';
+import type { Api } from '@/lib/api/client';
+import { queryCache } from '@/lib/session/queryCache';
+import { useDevice } from './useDevice';
+
+export interface ServerAction {
+  busy: boolean;
+  /** Makes an online-only change, then refreshes what the screens show. False if it failed, which it reports itself. */
+  run(action: (api: Api) => Promise<unknown>): Promise<boolean>;
+}
+
+export function useServerAction(): ServerAction {
+  const device = useDevice();
+  const { isPending, mutateAsync } = useMutation({
+    mutationFn: (action: (api: Api) => Promise<unknown>) => action(device.api),
+    onError: (error) => showError(error),
+    onSuccess: () => Promise.all([device.sync(), queryCache.invalidateQueries({ queryKey: ['server'] })]),
+  });
+  return {
+    busy: isPending,
+    run: (action) =>
+      mutateAsync(action).then(
+        () => true,
+        () => false,
+      ),
+  };
+}

@@ -1,0 +1,1 @@
+export const APPLE_RETURN = { from: 'phone', url: (): string => 'cashflow://sign-in' };
