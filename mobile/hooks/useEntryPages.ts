@@ -7,7 +7,7 @@ import { useDevice } from './useDevice';
 
 const PAGE_SIZE = 60;
 // Pages beyond these are dropped from the far end, so memory stays flat however far the list scrolls.
-const PAGES_KEPT = 8;
+export const PAGES_KEPT = 8;
 
 export interface EntryPages {
   /** Newest first; undefined while the first page loads. */

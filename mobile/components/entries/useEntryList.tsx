@@ -1,11 +1,11 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { ListProps } from '@/components/ui/ListScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
 import { useDeviceState } from '@/hooks/useDevice';
-import { useEntryPages } from '@/hooks/useEntryPages';
+import { PAGES_KEPT, useEntryPages } from '@/hooks/useEntryPages';
 import type { EntrySelection } from '@/hooks/useEntrySelection';
 import type { EntryFilter } from '@/lib/db/entryFilter';
 import { dayItems, type DayItem } from '@/lib/entries/dayItems';
@@ -15,19 +15,32 @@ import { DayItemView } from './DayItemView';
 const SETTLE_MS = 250;
 const NEAR_START = 20;
 
+const FILLER = { kind: 'filler', key: 'filler' } as const;
+type Item = DayItem | typeof FILLER;
+
+/** FlashList holds the reader's place only when the length changes, and a page can replace one just as long. */
+function useChangingLength(items: DayItem[], needed: boolean): Item[] {
+  const [last, setLast] = useState<{ items: DayItem[]; shown: Item[] }>({ items, shown: items });
+  if (last.items !== items)
+    setLast({ items, shown: needed && items.length === last.shown.length ? [...items, FILLER] : items });
+  return last.shown;
+}
+
 /** The `list` of a `ListScreen` that shows the matching entries by day, a few pages at a time. */
 export function useEntryList(
   ledger: Ledger,
   filter: EntryFilter,
   { empty, selection }: { empty: ReactElement; selection?: EntrySelection },
-): ListProps<DayItem> {
+): ListProps<Item> {
   const { pages, error, loadOlder, loadNewer } = useEntryPages(ledger.id, filter);
   const arriving = useDeviceState(({ progress }) => progress[ledger.id]?.hasMore === true);
-  const data = useMemo(() => dayItems(pages ?? []), [pages]);
+  const sliding = pages?.length === PAGES_KEPT;
+  const items = useMemo(() => dayItems(pages ?? []), [pages]);
+  const data = useChangingLength(items, sliding);
   const placeholder = pages && !arriving ? empty : <Skeleton height={196} />;
 
   // The list reports reaching its start only once, even when a fast scroll is there again as a page arrives.
-  const ref = useRef<FlashListRef<DayItem>>(null);
+  const ref = useRef<FlashListRef<Item>>(null);
   const loadIfNearStart = useEffectEvent(() => {
     if (ref.current && ref.current.getFirstVisibleIndex() < NEAR_START) loadNewer();
   });
@@ -42,13 +55,14 @@ export function useEntryList(
     data,
     keyExtractor: ({ key }) => key,
     getItemType: ({ kind }) => kind,
-    renderItem: ({ item }) => <DayItemView item={item} ledger={ledger} selection={selection} />,
+    renderItem: ({ item }) =>
+      item.kind === 'filler' ? null : <DayItemView item={item} ledger={ledger} selection={selection} />,
     onEndReached: loadOlder,
     onEndReachedThreshold: 2,
     onStartReached: loadNewer,
     onStartReachedThreshold: 2,
-    // Pages come and go above the reader only once there are several. Until then a new entry should show at the top.
-    maintainVisibleContentPosition: { disabled: (pages?.length ?? 0) < 2 },
+    // Until pages come and go above the reader, a new entry should simply show at the top.
+    maintainVisibleContentPosition: { disabled: !sliding },
     ListEmptyComponent: error ? (
       <Failure error={error} onRetry={() => refreshLedgerQueries(ledger.id)} />
     ) : (

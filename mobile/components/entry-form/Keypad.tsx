@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { DEVICE_LOCALE } from '@/lib/locale/device';
 import { RADIUS, TOUCH } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
 
 interface Props {
@@ -31,7 +32,7 @@ export function Keypad({ currency, onKey, onErase, onClear }: Props): ReactNode 
           onPress={() => onKey(key)}
           style={styles.key}
         >
-          <Text variant="figure" weight="medium" maxFontSizeMultiplier={1.4}>
+          <Text variant={hasLargeText() ? 'heading' : 'figure'} weight="medium">
             {key}
           </Text>
         </Touchable>

@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
     paddingVertical: SPACE.card,
-    paddingHorizontal: 4,
+    paddingHorizontal: SPACE.tight,
   },
 });

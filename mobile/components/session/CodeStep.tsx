@@ -40,7 +40,10 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
   }
 
   return (
-    <WelcomeFrame title="Enter your code" message={`We made a six-digit code for ${email}.`}>
+    <WelcomeFrame
+      title="Enter your code"
+      message={inTerminal ? `Signing in as ${email}` : `We sent a six-digit code to ${email}`}
+    >
       {inTerminal && (
         <Banner
           icon="console"

@@ -1,4 +1,3 @@
-import { countOf } from '@cashflow/core/text/plural';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -48,7 +47,7 @@ export function SettingsScreen(): ReactNode {
         <Row
           icon="cloud-sync-outline"
           title="Sync"
-          value={unsynced > 0 ? `${countOf(unsynced, 'change')} unsynced` : 'Nothing to send'}
+          value={unsynced > 0 ? `${unsynced.toLocaleString()} unsynced` : 'All sent'}
           onPress={open('/unsynced')}
         />
       </Group>

@@ -47,7 +47,7 @@ export function MatchingTotal({ ledger, filter }: { ledger: Ledger; filter: Entr
       </View>
       {notes.length > 0 && (
         <Text variant="caption" tone="muted">
-          {notes.join(' · ')}
+          {notes.join('\n')}
         </Text>
       )}
     </Card>

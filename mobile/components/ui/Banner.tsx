@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { textScale } from '@/lib/theme/platformText';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 import { Button, type Action } from './Button';
@@ -46,7 +47,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2, paddingVertical: SPACE.tight },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale(), gap: 2, paddingVertical: SPACE.tight },
   action: { marginRight: -SPACE.tight },
   info: { backgroundColor: colors.fill },
   warning: { backgroundColor: colors.warningTint },

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/navigation/goBack';
 import { withAlpha } from '@/lib/theme/colors';
 import { SPACE, TOUCH } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles, useColors } from '@/lib/theme/useColors';
 import { ADD_BUTTON_SIZE, AddButton } from './AddButton';
 import type { Action } from './Button';
@@ -71,7 +72,7 @@ export function ScreenFrame({
       <Animated.View
         style={[styles.title, { marginHorizontal: Math.max(1, end.length) * TOUCH - 4 }, fadeOut]}
       >
-        <Text variant="title" role="heading" align="center" maxFontSizeMultiplier={1.5}>
+        <Text variant={hasLargeText() ? 'strong' : 'title'} weight="bold" role="heading" align="center">
           {title}
         </Text>
       </Animated.View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -21,7 +22,7 @@ export function SearchBox({ label, value, onChange, autoFocus }: Props): ReactNo
       <Input
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={hasLargeText() ? 'Search' : label}
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}
