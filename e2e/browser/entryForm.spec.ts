@@ -30,7 +30,8 @@ test('bad input is explained and kept, and a double tap saves once', async ({
 
   await button(page, 'Cancel').click();
   await button(page, 'Keep editing').click();
-  await page.goBack();
+  // The app cancels this navigation, so it never finishes.
+  page.goBack().catch(() => undefined);
   await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(field(page, 'Note')).toHaveValue('Flights');

@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import { plusDays } from '@cashflow/core/calendar/dates';
 import { change } from '@cashflow/core/sync/operations';
 import type { Page } from '@playwright/test';
@@ -35,6 +36,8 @@ test('filters and search narrow the list and its total', async ({ page, user, le
   await expect(rows(page)).toHaveCount(4);
   await expect(entryRow(page, 'Corner Shop')).toContainText('Pending');
   await expect(total(page)).toContainText('+€990.50');
+
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 
   const expectOnly = async (title: string) => {
     await expect(rows(page)).toHaveCount(1);
@@ -107,6 +110,9 @@ test('a long list scrolls to its end and back, and rows are swiped away or selec
     }).toPass({ intervals: [0], timeout: 60_000 });
   await scrollUntil(20_000, 'Item 599');
   expect(await rows(page).count()).toBeLessThan(60);
+  await entryRow(page, 'Item 599').click({ position: { x: 80, y: 20 } });
+  await button(page, 'Cancel').click();
+  await expect(entryRow(page, 'Item 599')).toBeInViewport();
   await scrollUntil(-20_000, 'Item 0');
 
   await entryRow(page, 'Item 0').hover();

@@ -32,6 +32,11 @@
       [aria-modal]:focus-visible {
         outline: none;
       }
+      /* The navigator hides a covered screen with `display: none`, in which a virtual list loses its place. */
+      [aria-hidden='true'][style*='display: none']:has([data-testid='virtual-list']) {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* These lie unseen over the app's own rows, until the keyboard reaches them. */
       select:focus-visible,
       input[type='date']:focus-visible {

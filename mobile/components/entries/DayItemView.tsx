@@ -9,7 +9,7 @@ import { useReadOnlyReason } from '@/hooks/useLedgers';
 import type { DayItem } from '@/lib/entries/dayItems';
 import { SPACE } from '@/lib/theme/tokens';
 import { DayHeading } from './DayHeading';
-import { EntryRow } from './EntryRow';
+import { EntryRow, openEntry } from './EntryRow';
 import { SwipeToDelete } from './SwipeToDelete';
 
 /** One line of a list grouped by day: a heading, or a row that can be swiped away or selected. */
@@ -62,13 +62,15 @@ const ListedEntry = memo(function ListedEntry({
     <View style={last && styles.lastOfDay}>
       <GroupSlice first={first} last={last}>
         <SwipeToDelete enabled={writable && !selecting} onDelete={remove}>
-          <EntryRow
-            entry={entry}
-            ledger={ledger}
-            selected={selected}
-            onPress={selecting ? toggle : undefined}
-            onLongPress={toggle}
-          />
+          {(isAside) => (
+            <EntryRow
+              entry={entry}
+              ledger={ledger}
+              selected={selected}
+              onPress={selecting ? toggle : () => isAside() || openEntry(entry)}
+              onLongPress={toggle}
+            />
+          )}
         </SwipeToDelete>
       </GroupSlice>
     </View>

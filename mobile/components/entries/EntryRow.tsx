@@ -29,6 +29,10 @@ interface Props {
   hideState?: boolean;
 }
 
+export function openEntry({ id }: Transaction): void {
+  router.navigate(`/entry/${id}`);
+}
+
 export function EntryRow({ entry, ledger, onPress, onLongPress, selected, hideState }: Props): ReactNode {
   const styles = useStyles();
   const book = useBook(ledger.id);
@@ -55,7 +59,7 @@ export function EntryRow({ entry, ledger, onPress, onLongPress, selected, hideSt
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       aria-label={[title, amount, detail, state, unsynced && 'Not synced'].filter(Boolean).join(', ')}
-      onPress={onPress ?? (() => router.navigate(`/entry/${entry.id}`))}
+      onPress={onPress ?? (() => openEntry(entry))}
       onLongPress={onLongPress}
       style={[styles.row, selected && styles.selected]}
     >

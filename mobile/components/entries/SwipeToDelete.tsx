@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -8,14 +8,17 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 
+interface Props {
+  enabled: boolean;
+  onDelete: () => void;
+  /** A browser reports the end of a swipe as a click too, which the row ignores while `isAside`. */
+  children: (isAside: () => boolean) => ReactNode;
+}
+
 const DELETE_DISTANCE = 110;
 
 /** A swipe to the left past the red panel's label deletes; a shorter one springs back. */
-export function SwipeToDelete({
-  enabled,
-  onDelete,
-  children,
-}: PropsWithChildren<{ enabled: boolean; onDelete: () => void }>): ReactNode {
+export function SwipeToDelete({ enabled, onDelete, children }: Props): ReactNode {
   const styles = useStyles();
   const [swiping, setSwiping] = useState(false);
   const offset = useSharedValue(0);
@@ -42,11 +45,7 @@ export function SwipeToDelete({
         </View>
       )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[styles.row, slide]}>
-          {children}
-          {/* Covers the row, so that letting go is not also a tap on it. */}
-          {swiping && <View style={StyleSheet.absoluteFill} />}
-        </Animated.View>
+        <Animated.View style={[styles.row, slide]}>{children(() => offset.get() !== 0)}</Animated.View>
       </GestureDetector>
     </View>
   );

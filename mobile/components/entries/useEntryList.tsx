@@ -12,6 +12,13 @@ import { dayItems, type DayItem } from '@/lib/entries/dayItems';
 import { refreshLedgerQueries } from '@/lib/session/queryCache';
 import { DayItemView } from './DayItemView';
 
+interface Options {
+  empty: ReactElement;
+  selection?: EntrySelection;
+  /** In place of the usual headings and rows. */
+  renderItem?: (item: DayItem) => ReactElement;
+}
+
 const SETTLE_MS = 250;
 const NEAR_START = 20;
 
@@ -30,7 +37,11 @@ function useChangingLength(items: DayItem[], needed: boolean): Item[] {
 export function useEntryList(
   ledger: Ledger,
   filter: EntryFilter,
-  { empty, selection }: { empty: ReactElement; selection?: EntrySelection },
+  {
+    empty,
+    selection,
+    renderItem = (item) => <DayItemView item={item} ledger={ledger} selection={selection} />,
+  }: Options,
 ): ListProps<Item> {
   const { pages, error, loadOlder, loadNewer } = useEntryPages(ledger.id, filter);
   const arriving = useDeviceState(({ progress }) => progress[ledger.id]?.hasMore === true);
@@ -55,8 +66,7 @@ export function useEntryList(
     data,
     keyExtractor: ({ key }) => key,
     getItemType: ({ kind }) => kind,
-    renderItem: ({ item }) =>
-      item.kind === 'filler' ? null : <DayItemView item={item} ledger={ledger} selection={selection} />,
+    renderItem: ({ item }) => (item.kind === 'filler' ? null : renderItem(item)),
     onEndReached: loadOlder,
     onEndReachedThreshold: 2,
     onStartReached: loadNewer,

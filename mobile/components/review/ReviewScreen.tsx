@@ -27,7 +27,19 @@ export function ReviewScreen(): ReactNode {
   const [accepting, setAccepting] = useState(false);
   const mayDecide = !useReadOnlyReason(ledger) && count > 0;
   const empty = <Empty icon="check-all" title="All caught up" message={WHEN_EMPTY[ledger.importMode]} />;
-  const list = useEntryList(ledger, { status: 'needs_review' }, { empty });
+  const list = useEntryList(
+    ledger,
+    { status: 'needs_review' },
+    {
+      empty,
+      renderItem: (item) =>
+        item.kind === 'day' ? (
+          <DayHeading ledger={ledger} date={item.date} />
+        ) : (
+          <ReviewItem ledger={ledger} entry={item.entry} first={item.first} last={item.last} />
+        ),
+    },
+  );
 
   function acceptEverything(): void {
     setAccepting(true);
@@ -48,15 +60,7 @@ export function ReviewScreen(): ReactNode {
       footer={
         mayDecide ? <Button label="Accept all" busy={accepting} onPress={acceptEverything} /> : undefined
       }
-      list={{
-        ...list,
-        renderItem: ({ item }) =>
-          item.kind === 'day' ? (
-            <DayHeading ledger={ledger} date={item.date} />
-          ) : (
-            <ReviewItem ledger={ledger} entry={item.entry} first={item.first} last={item.last} />
-          ),
-      }}
+      list={list}
     >
       <ReadOnlyNotice />
       {count > 0 && (

@@ -18,6 +18,7 @@ export function ListScreen<T>({ list, children, ...frame }: Props<T>): ReactNode
     <ScreenFrame {...frame}>
       {({ scrollProps, heading, endSpace }) => (
         <FlashList
+          testID="virtual-list"
           maintainVisibleContentPosition={{ disabled: true }}
           {...scrollProps}
           {...list}
