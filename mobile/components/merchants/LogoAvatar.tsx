@@ -1,14 +1,14 @@
 import type { Category } from '@cashflow/core/model/rows';
-import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { useDevice } from '@/hooks/useDevice';
 import { useShowsLogos } from '@/hooks/useMerchants';
-import { noteLogoFailure, useRestingLogos } from '@/lib/merchants/logoFailures';
+import { noteLogoFailure, noteLogoLoaded, useLogoStates } from '@/lib/merchants/logoStates';
 import { withAlpha } from '@/lib/theme/colors';
 import { themedStyles } from '@/lib/theme/useColors';
+import { LogoImage } from './LogoImage';
 
 interface Props {
   ledgerId: string;
@@ -26,10 +26,8 @@ export function LogoAvatar({ ledgerId, logoUrl, category, badge, size = 40 }: Pr
   const styles = useStyles();
   const { api, store } = useDevice();
   const address = useShowsLogos(ledgerId) && logoUrl !== null ? api.url(logoUrl) : null;
-  const isResting = useRestingLogos((resting) => address !== null && resting[address]);
-  const [loaded, setLoaded] = useState<string | null>(null);
-  const isWanted = address !== null && !isResting;
-  const isShown = isWanted && loaded === address;
+  const state = useLogoStates((states) => (address === null ? undefined : states[address]));
+  const isShown = state === 'loaded';
   const badgeSize = Math.round(10 + size / 4);
   return (
     <View
@@ -38,17 +36,14 @@ export function LogoAvatar({ ledgerId, logoUrl, category, badge, size = 40 }: Pr
       style={{ width: size, height: size }}
     >
       {!isShown && <IconCircle icon={category.icon} color={category.color} size={size} />}
-      {isWanted && (
-        <Image
-          source={{ uri: address }}
-          alt=""
-          recyclingKey={address}
-          cachePolicy="memory-disk"
-          onLoad={() => setLoaded(address)}
+      {address !== null && state !== 'resting' && (
+        <LogoImage
+          address={address}
+          size={size}
+          onLoad={() => noteLogoLoaded(address)}
           onError={() =>
             noteLogoFailure(address, { offline: store.getState().syncProblem?.offline ?? false })
           }
-          style={[StyleSheet.absoluteFill, { borderRadius: size / 2 }]}
         />
       )}
       {isShown && <View style={[StyleSheet.absoluteFill, styles.edge]} />}

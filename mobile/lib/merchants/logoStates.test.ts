@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { noteLogoFailure, useRestingLogos } from './logoFailures';
+import { noteLogoFailure, useLogoStates } from './logoStates';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -9,9 +9,9 @@ function secondsOfRest(address: string, offline = false) {
   const start = Date.now();
   noteLogoFailure(address, { offline });
   noteLogoFailure(address, { offline });
-  expect(useRestingLogos.getState()[address]).toBe(true);
+  expect(useLogoStates.getState()[address]).toBe('resting');
   vi.runAllTimers();
-  expect(useRestingLogos.getState()[address]).toBe(false);
+  expect(useLogoStates.getState()[address]).toBeUndefined();
   return (Date.now() - start) / 1000;
 }
 
