@@ -43,7 +43,7 @@ export function AccountsScreen(): ReactNode {
 
   return (
     <Screen
-      title="Accounts"
+      title="Accounts & net worth"
       accessory={<LedgerPill />}
       actions={[{ icon: 'bank-outline', label: 'Bank connections', onPress: () => router.navigate('/bank') }]}
     >

@@ -53,15 +53,21 @@ export function BankScreen(): ReactNode {
         </Card>
       )}
 
-      <Group>
-        {!readOnly && (
+      {!readOnly && (
+        <Group>
           <Row
             icon="file-upload-outline"
             title="Import a statement"
             subtitle="CSV, OFX or QFX, on any plan"
             onPress={() => router.push('/import')}
           />
-        )}
+        </Group>
+      )}
+
+      <SectionHeading title="Imported transactions" />
+      <LogoSwitchCard />
+      <ImportModeCard ledger={ledger} />
+      <Group>
         <Row icon="scale-balance" title="Accounts & net worth" onPress={() => router.push('/accounts')} />
         <Row
           icon="inbox-arrow-down"
@@ -72,15 +78,10 @@ export function BankScreen(): ReactNode {
         <Row
           icon="swap-horizontal"
           title="Transfers"
-          subtitle="Between your own accounts, so not counted"
+          subtitle="Between your own accounts"
           onPress={() => router.push(transactionsHref({ status: 'transfer' }))}
         />
       </Group>
-
-      <SectionHeading title="Import mode" />
-      <ImportModeCard ledger={ledger} />
-      <SectionHeading title="Appearance" />
-      <LogoSwitchCard />
     </Screen>
   );
 }

@@ -39,7 +39,7 @@ export function ConnectionCard({
       <View style={styles.heading}>
         <IconCircle icon={isSandbox ? 'flask-outline' : 'bank-outline'} color={ledger.color} />
         <View style={styles.words}>
-          <View style={styles.wrapping}>
+          <View style={[styles.wrapping, styles.title]}>
             <Text variant="strong" style={styles.name}>
               {institutionName}
             </Text>
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.between },
   words: { flex: 1, gap: 2 },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.tight },
+  title: { rowGap: 2 },
   name: { flexShrink: 1 },
   action: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -43,7 +43,7 @@ async function findTransfers(
     ];
   });
   const amounts = new Set(legs.map(({ amountMinor }) => amountMinor));
-  const pairs = pairTransfers(
+  const pairs = await pairTransfers(
     legs,
     earlier
       .filter(

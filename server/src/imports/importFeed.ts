@@ -32,7 +32,7 @@ export async function importFeed(
   const imported = new Map(history.entries.flatMap((entry) => (entry.imported ? [[entry.id, entry]] : [])));
   const entryByRef = new Map<string, KnownEntry>();
   for (const [ref, id] of idByRef) if (imported.has(id)) entryByRef.set(ref, imported.get(id) as KnownEntry);
-  const matching = matchFeed(rows, origin, history, entryByRef);
+  const matching = await matchFeed(rows, origin, history, entryByRef);
 
   const describe = await merchantDescriber(write);
   const matches = [...matching.matched].map(([row, entry]) => ({ id: entry.id, row, entry }));

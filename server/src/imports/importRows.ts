@@ -25,7 +25,7 @@ export async function importRows(write: LedgerWrite, request: ImportRequest): Pr
   const rows = await tidied(request.rows);
   if (request.origin.kind === 'feed') return importFeed(write, { ...request, rows }, request.origin);
   const history = await loadHistory(write.tx, write.ledger, rows);
-  const { added } = matchFile(rows, history);
+  const { added } = await matchFile(rows, history);
   const describe = await merchantDescriber(write);
   return (await addRows(write, request, describe, { rows: added, earlier: history.entries })).result;
 }
@@ -38,5 +38,5 @@ export async function countDuplicates(
 ): Promise<number> {
   const lines = await tidied(rows);
   const history = await db.transaction((tx) => loadHistory(tx, ledger, lines));
-  return lines.length - matchFile(lines, history).added.length;
+  return lines.length - (await matchFile(lines, history)).added.length;
 }

@@ -41,7 +41,7 @@ function claimById(matcher: Matcher, entryByRef: ReadonlyMap<string, KnownEntry>
 }
 
 /** A hold that posts with no word of its old id: the amount or the name may have changed, but not both. */
-function claimHolds(matcher: Matcher, isGone: (entry: KnownEntry) => boolean): void {
+async function claimHolds(matcher: Matcher, isGone: (entry: KnownEntry) => boolean): Promise<void> {
   const drift = (row: IncomingRow, hold: KnownEntry): number =>
     Math.abs(row.amountMinor / hold.amountMinor - 1);
   const tests: MatchRule['accepts'][] = [
@@ -52,7 +52,7 @@ function claimHolds(matcher: Matcher, isGone: (entry: KnownEntry) => boolean): v
   ];
   const side = (line: IncomingRow | KnownEntry): string => `${line.accountId} ${line.amountMinor > 0}`;
   for (const test of tests) {
-    matcher.apply({
+    await matcher.apply({
       rowKey: side,
       otherKey: side,
       dayOffsets: HOLD_OFFSETS,
@@ -62,12 +62,12 @@ function claimHolds(matcher: Matcher, isGone: (entry: KnownEntry) => boolean): v
 }
 
 /** Tells which entry each row of a sync is. `entryByRef` has every id that an entry has ever had. */
-export function matchFeed(
+export async function matchFeed(
   rows: readonly IncomingRow[],
   origin: FeedOrigin,
   history: History,
   entryByRef: ReadonlyMap<string, KnownEntry>,
-): FeedMatching {
+): Promise<FeedMatching> {
   const removed = new Set(origin.removed.map((ref) => refKey(ref.accountId, ref.externalId)));
   const listings = new Map<string | null, string | null>(
     origin.listings.map(({ accountId, postedFrom }) => [accountId, postedFrom]),
@@ -88,9 +88,11 @@ export function matchFeed(
 
   const matcher = new Matcher(standingRows(rows, removed), history);
   claimById(matcher, entryByRef);
-  matcher.applyExact((row, entry) => isFree(row, entry) || (entry.imported && listings.has(entry.accountId)));
-  matcher.applyAcrossSources((row, entry) => isFree(row, entry) && !entry.withdrawn);
-  claimHolds(matcher, isGone);
+  await matcher.applyExact(
+    (row, entry) => isFree(row, entry) || (entry.imported && listings.has(entry.accountId)),
+  );
+  await matcher.applyAcrossSources((row, entry) => isFree(row, entry) && !entry.withdrawn);
+  await claimHolds(matcher, isGone);
   return {
     ...matcher.result(),
     withdrawn: [...matcher.entries].filter((entry) => !entry.withdrawn && isGone(entry)),

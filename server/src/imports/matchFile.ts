@@ -17,7 +17,7 @@ function withoutRepeats(rows: readonly IncomingRow[]): IncomingRow[] {
 }
 
 /** Tells which rows of a statement file the ledger already has. */
-export function matchFile(rows: readonly IncomingRow[], history: History): Matching {
+export async function matchFile(rows: readonly IncomingRow[], history: History): Promise<Matching> {
   const entries = history.entries.filter((entry) => !entry.withdrawn);
   const matcher = new Matcher(withoutRepeats(rows), { ...history, entries });
   const { span } = matcher;
@@ -26,8 +26,8 @@ export function matchFile(rows: readonly IncomingRow[], history: History): Match
   const hasFileId = (entry: KnownEntry): boolean => entry.linkId === null && entry.externalId !== null;
   if (rows.some((row) => row.externalId !== null)) {
     const byId = { rowKey: idAndAmount, otherKey: idAndAmount };
-    matcher.apply({ ...byId, dayOffsets: [0], accepts: (_, entry) => hasFileId(entry) });
-    matcher.apply({
+    await matcher.apply({ ...byId, dayOffsets: [0], accepts: (_, entry) => hasFileId(entry) });
+    await matcher.apply({
       ...byId,
       dayOffsets: daysAround(DATE_DRIFT_DAYS),
       accepts: (_, entry) => hasFileId(entry) && entry.date >= span.start && entry.date <= span.end,
@@ -47,12 +47,13 @@ export function matchFile(rows: readonly IncomingRow[], history: History): Match
     row.accountId !== entry.accountId ||
     renumbered.has(entry.accountId);
 
-  matcher.applyExact(idsAllow);
-  matcher.applyByAmount([0], (row, entry) =>
+  await matcher.applyExact(idsAllow);
+  await matcher.applyByAmount([0], (row, entry) =>
     entry.imported
       ? idsAllow(row, entry) && isSameLine(row.text, entry.text)
       : row.note !== undefined && textKey(row.note) === textKey(entry.text),
   );
-  matcher.applyAcrossSources((_, entry) => entry.linkId !== null);
+  if (entries.some(({ linkId }) => linkId !== null))
+    await matcher.applyAcrossSources((_, entry) => entry.linkId !== null);
   return matcher.result();
 }

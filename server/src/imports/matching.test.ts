@@ -29,23 +29,24 @@ const history = (entries: KnownEntry[]) => ({
   feedAccountIds: new Set(['card', 'current']),
   spans: new Map(entries.map(({ linkId }) => [linkId, spanOf(entries.filter((e) => e.linkId === linkId))!])),
 });
-const addedByFile = (rows: IncomingRow[], entries: KnownEntry[]) => matchFile(rows, history(entries)).added;
+const addedByFile = async (rows: IncomingRow[], entries: KnownEntry[]) =>
+  (await matchFile(rows, history(entries))).added;
 const fed = (n: number, fields: Partial<IncomingRow> = {}) =>
   known(row(n, { accountId: 'card', externalId: `feed-${n}`, ...fields }), { linkId: 'link' });
 
 describe('a statement file', () => {
-  it('ends up as the whole statement, however it is cut into overlapping files', () => {
+  it('ends up as the whole statement, however it is cut into overlapping files', async () => {
     const line = fc.record({ n: fc.integer({ min: 1, max: 8 }), amountMinor: fc.constantFrom(-350, -900) });
     const cut = fc.tuple(fc.integer({ min: 1, max: 8 }), fc.integer({ min: 0, max: 7 }));
-    fc.assert(
-      fc.property(fc.array(line), fc.array(cut), fc.boolean(), (lines, cuts, withIds) => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(line), fc.array(cut), fc.boolean(), async (lines, cuts, withIds) => {
         const statement = lines.map(({ n, amountMinor }, index) =>
           row(n, { amountMinor, externalId: withIds ? `id${index}` : null }),
         );
         const entries: KnownEntry[] = [];
         for (const [first, length] of [...cuts, [1, 7] as const]) {
           const file = statement.filter(({ date }) => date >= day(first) && date <= day(first + length));
-          entries.push(...addedByFile(file, entries).map((added) => known(added)));
+          entries.push(...(await addedByFile(file, entries)).map((added) => known(added)));
         }
         const content = (all: IncomingRow[]) => all.map((r) => `${r.date} ${r.amountMinor}`).sort();
         expect(content(entries)).toEqual(content(statement));
@@ -53,42 +54,48 @@ describe('a statement file', () => {
     );
   });
 
-  it('keeps a twin purchase that has an id of its own', () => {
-    expect(addedByFile([row(1, { externalId: 'b' })], [known(row(1, { externalId: 'a' }))])).toHaveLength(1);
+  it('keeps a twin purchase that has an id of its own', async () => {
+    expect(
+      await addedByFile([row(1, { externalId: 'b' })], [known(row(1, { externalId: 'a' }))]),
+    ).toHaveLength(1);
   });
 
-  it('is recognised when the bank gives new ids with each download', () => {
+  it('is recognised when the bank gives new ids with each download', async () => {
     const download = (prefix: string) => [1, 2, 3].map((n) => row(n, { externalId: `${prefix}${n}` }));
     const before = download('a').map((line) => known(line));
-    expect(addedByFile(download('b'), before)).toEqual([]);
+    expect(await addedByFile(download('b'), before)).toEqual([]);
   });
 
-  it('is new when the bank numbers each file from 1', () => {
-    expect(addedByFile([row(3, { externalId: '1' })], [known(row(1, { externalId: '1' }))])).toHaveLength(1);
+  it('is new when the bank numbers each file from 1', async () => {
+    expect(
+      await addedByFile([row(3, { externalId: '1' })], [known(row(1, { externalId: '1' }))]),
+    ).toHaveLength(1);
   });
 
-  it('is recognised in another format that cuts the text short', () => {
-    expect(addedByFile([row(1, { text: 'Starbucks 0881 Lee' })], [known(row(1))])).toEqual([]);
-    expect(addedByFile([row(1, { text: 'Shop 12' })], [known(row(1, { text: 'Shop 1' }))])).toHaveLength(1);
+  it('is recognised in another format that cuts the text short', async () => {
+    expect(await addedByFile([row(1, { text: 'Starbucks 0881 Lee' })], [known(row(1))])).toEqual([]);
+    expect(
+      await addedByFile([row(1, { text: 'Shop 12' })], [known(row(1, { text: 'Shop 1' }))]),
+    ).toHaveLength(1);
   });
 
-  it('keeps the same purchase made from another account', () => {
-    expect(addedByFile([row(1, { accountId: 'his' })], [known(row(1, { accountId: 'hers' }))])).toHaveLength(
-      1,
-    );
+  it('keeps the same purchase made from another account', async () => {
+    expect(
+      await addedByFile([row(1, { accountId: 'his' })], [known(row(1, { accountId: 'hers' }))]),
+    ).toHaveLength(1);
   });
 
-  it('matches a feed that dates and words the purchase differently', () => {
+  it('matches a feed that dates and words the purchase differently', async () => {
     const line = row(4, { text: 'CARD PAYMENT TO STARBUCKS' });
-    expect(addedByFile([line], [fed(2), fed(9, { amountMinor: -1 })])).toEqual([]);
+    expect(await addedByFile([line], [fed(2), fed(9, { amountMinor: -1 })])).toEqual([]);
   });
 
-  it('does not take another shop in the same town for the feed’s', () => {
-    expect(addedByFile([row(2, { text: 'GREGGS LEEDS' })], [fed(2)])).toHaveLength(1);
+  it('does not take another shop in the same town for the feed’s', async () => {
+    expect(await addedByFile([row(2, { text: 'GREGGS LEEDS' })], [fed(2)])).toHaveLength(1);
   });
 
-  it('keeps the coffee of the day before a feed begins', () => {
-    expect(addedByFile([row(9), row(10)], [fed(11), fed(12)])).toHaveLength(2);
+  it('keeps the coffee of the day before a feed begins', async () => {
+    expect(await addedByFile([row(9), row(10)], [fed(11), fed(12)])).toHaveLength(2);
   });
 });
 
@@ -104,48 +111,52 @@ describe('a feed', () => {
     row(n, { accountId: 'card', externalId: 'new', ...fields });
   const removing = (externalId: string) => ({ removed: [{ accountId: 'card', externalId }] });
 
-  it('tells apart accounts that use the same id', () => {
-    expect(sync([fresh(1, { accountId: 'current', externalId: 'feed-1' })], [fed(1)]).added).toHaveLength(1);
+  it('tells apart accounts that use the same id', async () => {
+    expect(
+      (await sync([fresh(1, { accountId: 'current', externalId: 'feed-1' })], [fed(1)])).added,
+    ).toHaveLength(1);
   });
 
-  it('adds a second identical purchase', () => {
-    expect(sync([fresh(1)], [fed(1)]).added).toHaveLength(1);
+  it('adds a second identical purchase', async () => {
+    expect((await sync([fresh(1)], [fed(1)])).added).toHaveLength(1);
   });
 
-  it('gives each hold its own posting when a daily purchase repeats', () => {
+  it('gives each hold its own posting when a daily purchase repeats', async () => {
     const [monday, tuesday] = [fed(1, { pending: true }), fed(2, { pending: true })];
-    const result = sync([fresh(2)], [monday, tuesday], removing('feed-1'));
+    const result = await sync([fresh(2)], [monday, tuesday], removing('feed-1'));
     expect([...result.matched.values()]).toEqual([monday]);
     expect(result.withdrawn).toEqual([]);
   });
 
-  it('does not take an unrelated purchase for a withdrawn hold', () => {
+  it('does not take an unrelated purchase for a withdrawn hold', async () => {
     const hold = fed(1, { pending: true, text: 'HOTEL DEPOSIT', amountMinor: -5000 });
-    expect(sync([fresh(2)], [hold], removing('feed-1'))).toMatchObject({
+    expect(await sync([fresh(2)], [hold], removing('feed-1'))).toMatchObject({
       added: [fresh(2)],
       withdrawn: [hold],
     });
   });
 
-  it('finds a hold that was withdrawn a sync before it posted', () => {
+  it('finds a hold that was withdrawn a sync before it posted', async () => {
     const hold = { ...fed(1, { pending: true }), withdrawn: true };
-    expect([...sync([fresh(3, { amountMinor: -400 })], [hold]).matched.values()]).toEqual([hold]);
+    expect([...(await sync([fresh(3, { amountMinor: -400 })], [hold])).matched.values()]).toEqual([hold]);
   });
 
-  it('adds one row when a hold and its posting arrive together', () => {
+  it('adds one row when a hold and its posting arrive together', async () => {
     const posted = fresh(2, { replacesExternalId: 'hold' });
-    expect(sync([fresh(1, { externalId: 'hold', pending: true }), posted], []).added).toEqual([posted]);
+    expect((await sync([fresh(1, { externalId: 'hold', pending: true }), posted], [])).added).toEqual([
+      posted,
+    ]);
   });
 
-  it('withdraws what a complete listing leaves out, but nothing older than it', () => {
+  it('withdraws what a complete listing leaves out, but nothing older than it', async () => {
     const [old, recent] = [fed(1), fed(20)];
     const listings = [{ accountId: 'card', postedFrom: day(10) }];
-    expect(sync([], [old, recent], { listings }).withdrawn).toEqual([recent]);
+    expect((await sync([], [old, recent], { listings })).withdrawn).toEqual([recent]);
   });
 
-  it('takes over what a file or an earlier link brought, but not what was typed', () => {
-    expect(sync([fresh(1)], [known(row(1))]).added).toEqual([]);
-    expect(sync([fresh(1)], [fed(1)], { linkId: 'second' }).added).toEqual([]);
-    expect(sync([fresh(1)], [known(row(1), { imported: false })]).added).toHaveLength(1);
+  it('takes over what a file or an earlier link brought, but not what was typed', async () => {
+    expect((await sync([fresh(1)], [known(row(1))])).added).toEqual([]);
+    expect((await sync([fresh(1)], [fed(1)], { linkId: 'second' })).added).toEqual([]);
+    expect((await sync([fresh(1)], [known(row(1), { imported: false })])).added).toHaveLength(1);
   });
 });

@@ -76,37 +76,37 @@ export class Matcher {
     this.matched.set(row, entry);
   }
 
-  apply(rule: MatchRule): void {
-    for (const [row, entry] of pairOff(this.rows, this.entries, rule)) this.matched.set(row, entry);
+  async apply(rule: MatchRule): Promise<void> {
+    for (const [row, entry] of await pairOff(this.rows, this.entries, rule)) this.matched.set(row, entry);
   }
 
   /** The same day, amount and text. */
-  applyExact(eligible: MatchRule['accepts']): void {
+  async applyExact(eligible: MatchRule['accepts']): Promise<void> {
     const content = ({ amountMinor, text }: IncomingRow | KnownEntry): string =>
       `${amountMinor} ${textKey(text)}`;
     const inAccount = (line: IncomingRow | KnownEntry): string => `${line.accountId} ${content(line)}`;
-    this.apply({ rowKey: inAccount, otherKey: inAccount, dayOffsets: [0], accepts: eligible });
-    this.applyByAmount(
+    await this.apply({ rowKey: inAccount, otherKey: inAccount, dayOffsets: [0], accepts: eligible });
+    await this.applyByAmount(
       [0],
       (row, entry) => eligible(row, entry) && textKey(row.text) === textKey(entry.text),
     );
   }
 
   /** One purchase as two sources tell it: the same amount, but their own dates and wording. */
-  applyAcrossSources(eligible: MatchRule['accepts']): void {
-    this.applyByAmount(
+  async applyAcrossSources(eligible: MatchRule['accepts']): Promise<void> {
+    await this.applyByAmount(
       daysAround(DATE_DRIFT_DAYS),
       (row, entry) => eligible(row, entry) && this.overlaps(row, entry) && isSamePayee(row.text, entry.text),
     );
-    this.applyByAmount(
+    await this.applyByAmount(
       [0],
       (row, entry) => eligible(row, entry) && row.accountId !== null && row.accountId === entry.accountId,
     );
   }
 
-  applyByAmount(dayOffsets: readonly number[], accepts: MatchRule['accepts']): void {
+  async applyByAmount(dayOffsets: readonly number[], accepts: MatchRule['accepts']): Promise<void> {
     const amount = ({ amountMinor }: IncomingRow | KnownEntry): number => amountMinor;
-    this.apply({
+    await this.apply({
       rowKey: amount,
       otherKey: amount,
       dayOffsets,

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import { inBatches } from '../writes/store';
 
 /** Bounds the work on a file with thousands of rows of one amount and day. */
 const MAX_CANDIDATES = 200;
@@ -27,38 +28,35 @@ const dayNumber = ({ date }: Dated): number => Date.parse(date) / 86_400_000;
  * Pairs rows with others, one to one, and takes both out of their sets. Every row gets its chance at one
  * offset before any tries the next, so that a near match never takes what another row matches exactly.
  */
-export function pairOff<Row extends Dated, Other extends Dated>(
+export async function pairOff<Row extends Dated, Other extends Dated>(
   rows: Set<Row>,
   others: Set<Other>,
   rule: PairingRule<Row, Other>,
-): [Row, Other][] {
+): Promise<[Row, Other][]> {
   if (rows.size === 0 || others.size === 0) return [];
-  const byKeyAndDay = new Map<string | number, Map<number, Set<Other>>>();
-  for (const other of others) {
-    const key = rule.otherKey(other);
-    const byDay = byKeyAndDay.get(key) ?? new Map<number, Set<Other>>();
-    const day = dayNumber(other);
-    byKeyAndDay.set(key, byDay.set(day, (byDay.get(day) ?? new Set<Other>()).add(other)));
+  const byKeyAndDay = new Map<string, Other[]>();
+  for await (const batch of inBatches([...others])) {
+    for (const other of batch) {
+      const key = `${dayNumber(other)} ${rule.otherKey(other)}`;
+      const alike = byKeyAndDay.get(key);
+      if (alike) alike.push(other);
+      else byKeyAndDay.set(key, [other]);
+    }
   }
 
-  const hopeful = [...rows].flatMap((row) => {
-    const byDay = byKeyAndDay.get(rule.rowKey(row));
-    return byDay ? { row, byDay, day: dayNumber(row) } : [];
-  });
   const pairs: [Row, Other][] = [];
   for (const offset of rule.dayOffsets) {
-    for (const { row, byDay, day } of hopeful) {
-      const candidates = byDay.get(day + offset);
-      if (!candidates || !rows.has(row)) continue;
-      let tried = 0;
-      for (const other of candidates) {
-        if (tried++ === MAX_CANDIDATES) break;
-        if (!rule.accepts(row, other)) continue;
+    for await (const batch of inBatches([...rows])) {
+      for (const row of batch) {
+        const candidates = byKeyAndDay.get(`${dayNumber(row) + offset} ${rule.rowKey(row)}`);
+        const other = candidates
+          ?.slice(-MAX_CANDIDATES)
+          .findLast((candidate) => rule.accepts(row, candidate));
+        if (!candidates || !other) continue;
+        candidates.splice(candidates.lastIndexOf(other), 1);
         pairs.push([row, other]);
         rows.delete(row);
         others.delete(other);
-        candidates.delete(other);
-        break;
       }
     }
   }

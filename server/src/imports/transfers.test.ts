@@ -25,11 +25,11 @@ it.each<[string, Partial<TransferLeg>, Partial<TransferLeg>, number]>([
   ['one file that names no account', noAccount, noAccount, 0],
   ['a shop on the other side', { isPurchase: true }, {}, 0],
   ['the words of an ordinary card purchase', { text: 'CARD PAYMENT TO BAKERY' }, plain, 0],
-])('counts the transfers in two rows with %s', (_, out, back, pairs) => {
-  expect(pairTransfers([{ ...received, ...back }], [{ ...sent, ...out }])).toHaveLength(pairs);
+])('counts the transfers in two rows with %s', async (_, out, back, pairs) => {
+  expect(await pairTransfers([{ ...received, ...back }], [{ ...sent, ...out }])).toHaveLength(pairs);
 });
 
-it('prefers the side that also reads as a transfer', () => {
+it('prefers the side that also reads as a transfer', async () => {
   const autopay = { ...sent, id: 'c', date: '2025-02-27', text: 'CARD AUTOPAY' };
-  expect(pairTransfers([received], [sent, autopay])).toEqual([[autopay, received]]);
+  expect(await pairTransfers([received], [sent, autopay])).toEqual([[autopay, received]]);
 });

@@ -22,10 +22,10 @@ function crossesAccounts(a: TransferLeg, b: TransferLeg): boolean {
 }
 
 /** Pairs equal and opposite legs, money out first. At least one of each pair is `fresh`. */
-export function pairTransfers(
+export async function pairTransfers(
   fresh: readonly TransferLeg[],
   earlier: readonly TransferLeg[],
-): [TransferLeg, TransferLeg][] {
+): Promise<[TransferLeg, TransferLeg][]> {
   const signed = new Set([...fresh, ...earlier].map((leg) => leg.amountMinor));
   const all = [...fresh, ...earlier].filter((leg) => signed.has(-leg.amountMinor));
   const marked = new Set(all.filter((leg) => leg.transferHint || readsAsTransfer(leg.text)));
@@ -41,12 +41,12 @@ export function pairTransfers(
     a.accountId !== null &&
     b.accountId !== null;
 
-  return [bothSaySo, oneSaysSo].flatMap((evidence) =>
+  const pairOn = (evidence: typeof bothSaySo): Promise<[TransferLeg, TransferLeg][]> =>
     pairOff(outgoing, incoming, {
       rowKey: (leg) => -leg.amountMinor,
       otherKey: (leg) => leg.amountMinor,
       dayOffsets: daysAround(TRANSFER_DAYS),
       accepts: (a, b) => !(old.has(a) && old.has(b)) && crossesAccounts(a, b) && evidence(a, b),
-    }),
-  );
+    });
+  return [...(await pairOn(bothSaySo)), ...(await pairOn(oneSaysSo))];
 }
