@@ -83,7 +83,7 @@ describe.each([
     await run('hold');
     const { id, amountMinor, type, date } = await only();
     const gone =
-      fate === 'dismissed' ? { reviewState: 'dismissed' as const } : { deletedAt: '2025-03-10T09:30:00Z' };
+      fate === 'dismissed' ? { reviewState: 'dismissed' as const } : { deletedAt: '2025-03-10T09:29:00Z' };
     const elsewhere = fate === 'moved' ? [await user.createLedger({ name: 'Work' })] : [];
     await user.write(
       change('transaction', ledger.id, { id, ...gone }),
@@ -95,6 +95,24 @@ describe.each([
     await sync();
     await run('postWithTip', 'relink');
     expect((await entries()).map(statusOf)).toEqual(fate === 'dismissed' ? ['dismissed'] : []);
+  });
+
+  it('keeps a deleted hold away when it vanishes first and posts a sync later', async () => {
+    const { user, ledger, run, entries, only } = await connected();
+    await run('hold');
+    const { id } = await only();
+    await user.write(change('transaction', ledger.id, { id, deletedAt: '2025-03-10T09:29:00Z' }));
+    await run('withdraw', 'postLate');
+    expect(await entries()).toEqual([]);
+  });
+
+  it('returns a hold, with its note, when it vanishes first and posts a sync later', async () => {
+    const { user, run, entries, only } = await connected();
+    await run('hold');
+    const { id } = await only();
+    await user.put(`/transactions/${id}`, { note: 'Dinner' });
+    await run('withdraw', 'postLate');
+    expect(await entries()).toMatchObject([{ id, note: 'Dinner', status: 'posted' }]);
   });
 
   it('counts a card purchase but not its repayment, until a side is restored', async () => {
@@ -136,15 +154,18 @@ describe.each([
   it.each([
     ['outage', 'error', 'recover'],
     ['signOut', 'needs_reauth', 'signIn'],
-  ] as const)('changes nothing during an %s, and catches up after it', async (fault, status, cure) => {
-    const { run, entries, connection } = await connected();
-    await run('hold');
-    const before = await entries();
-    await run(fault, 'purchases');
-    expect(await connection()).toMatchObject({ status, statusMessage: expect.any(String) });
-    expect(await entries()).toEqual(before);
-    await run(cure);
-    expect(await connection()).toMatchObject({ status: 'active', statusMessage: null });
-    expect(await entries()).toHaveLength(3);
-  });
+  ] as const)(
+    'changes nothing while it fails (%s), and catches up afterwards',
+    async (fault, status, cure) => {
+      const { run, entries, connection } = await connected();
+      await run('hold');
+      const before = await entries();
+      await run(fault, 'purchases');
+      expect(await connection()).toMatchObject({ status, statusMessage: expect.any(String) });
+      expect(await entries()).toEqual(before);
+      await run(cure);
+      expect(await connection()).toMatchObject({ status: 'active', statusMessage: null });
+      expect(await entries()).toHaveLength(3);
+    },
+  );
 });

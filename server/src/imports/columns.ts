@@ -18,7 +18,7 @@ export const importColumns = (() => ({
   batchId: uuid(),
   /** The other side of a transfer. */
   pairedWith: uuid(),
-  /** Equal to `deletedAt` while it is the bank that took the transaction away, and not the user. */
+  /** When the bank took it back. `deletedAt` is the same time, unless the user deleted it as well. */
   withdrawnAt: instant(),
 })) satisfies () => unknown;
 

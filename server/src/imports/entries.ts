@@ -103,6 +103,6 @@ export function refreshedEntry(
   if (!isSameKind && 'type' in stored.stamps) delete entry.categoryId;
   for (const field of Object.keys(stored.stamps)) delete entry[field as keyof EntryPatch];
 
-  const wasWithdrawn = stored.deletedAt !== null && stored.deletedAt === stored.withdrawnAt;
-  return wasWithdrawn ? { ...entry, deletedAt: null, withdrawnAt: null } : entry;
+  const isDeletedByBank = stored.deletedAt === stored.withdrawnAt;
+  return { ...entry, withdrawnAt: null, deletedAt: isDeletedByBank ? null : stored.deletedAt };
 }

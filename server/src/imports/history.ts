@@ -94,7 +94,7 @@ export async function loadHistory(
       coalesce("bankDate", date) as date, "bankDate" is not null as imported,
       case when "bankDate" is null then "accountId" else "bankAccountId" end as "accountId",
       coalesce("bankText", case when "bankDate" is null then note else '' end) as text,
-      "bankState" = 'pending' as pending, coalesce("withdrawnAt" = "deletedAt", false) as withdrawn,
+      "bankState" = 'pending' as pending, "withdrawnAt" is not null and "deletedAt" is not null as withdrawn,
       coalesce("transferHint", false) as "transferHint",
       "bankDate" is not null and "deletedAt" is not distinct from "withdrawnAt" and "pairedWith" is null
         and not (${isClassifiedByUser}) as "mayPair"

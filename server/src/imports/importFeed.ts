@@ -13,6 +13,8 @@ import { withdrawEntries } from './removal';
 import type { FeedOrigin, ImportRequest, ImportResult, IncomingRow } from './types';
 
 function hasChanged(row: IncomingRow, entry: KnownEntry, { linkId }: FeedOrigin): boolean {
+  const isStaleHold = row.pending && !entry.pending && entry.linkId === linkId && !entry.withdrawn;
+  if (isStaleHold) return false;
   const fields = ['externalId', 'accountId', 'date', 'amountMinor', 'text'] as const;
   const differs = fields.some((field) => row[field] !== entry[field]);
   return differs || entry.withdrawn || entry.linkId !== linkId || (entry.pending && !row.pending);

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../db/sql';
 import { transactions } from '../transactions/tables';
 import type { LedgerWrite } from '../writes/ledgerWrite';
@@ -26,8 +26,12 @@ async function remove(write: LedgerWrite, where: SQL | undefined, values: object
 }
 
 /** The bank took these back. Each returns, with the user's edits, if the bank lists it again. */
-export function withdrawEntries(write: LedgerWrite, where: SQL | undefined): Promise<number> {
-  return remove(write, where, { withdrawnAt: write.now.toISOString() });
+export async function withdrawEntries(write: LedgerWrite, where: SQL | undefined): Promise<void> {
+  const withdrawnAt = write.now.toISOString();
+  // Those that the user deleted first are marked too, or they would go on passing for open holds.
+  const deletedByUser = and(isNotNull(transactions.deletedAt), isNull(transactions.withdrawnAt));
+  await write.update('transaction', { withdrawnAt }, and(where, deletedByUser));
+  await remove(write, where, { withdrawnAt });
 }
 
 /** As if never imported, so the same rows can come in again. What the user deleted or moved stays away. */

@@ -13,6 +13,7 @@ export type Happening =
   | 'post'
   | 'postWithTip'
   | 'withdraw'
+  | 'postLate'
   | 'outage'
   | 'signOut'
   | 'signIn'
@@ -71,6 +72,7 @@ export function simpleFinBank(server: SimpleFinServer, now: () => Date): Connect
       post: () => settle('-20.00'),
       postWithTip: () => settle('-24.00'),
       withdraw: () => settle(),
+      postLate: () => settle('-20.00'),
       outage: () => (bank.override = { status: 500 }),
       signOut: () => (bank.override = { status: 403 }),
       signIn: () => (bank.override = null),
