@@ -1,3 +1,4 @@
+import './lib/platform/noEval';
 // Tasks that the system may run with no screen must be defined here, since routes load only when shown.
 import './lib/alerts/backgroundCheck';
 import 'expo-router/entry';

@@ -8,6 +8,8 @@ import { startSession } from '@/lib/session/lifecycle';
 import { queryCache } from '@/lib/session/queryCache';
 import { AppTheme } from '@/lib/theme/AppTheme';
 
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
+
 void startSession();
 
 export default function RootLayout(): ReactNode {

@@ -17,6 +17,9 @@ export function NoEntriesYet({ ledger }: { ledger: Ledger }): ReactNode {
         title="No transactions yet"
         message={writable ? 'What you spend and earn will be listed here.' : undefined}
         action={writable ? { ...ADD_ENTRY, label: 'Add your first one' } : undefined}
+        secondary={
+          writable ? { label: 'Import a statement', onPress: () => router.navigate('/import') } : undefined
+        }
       />
     </Card>
   );

@@ -12,9 +12,10 @@ interface EmptyProps {
   title: string;
   message?: string;
   action?: Action;
+  secondary?: Action;
 }
 
-export function Empty({ icon, title, message, action }: EmptyProps): ReactNode {
+export function Empty({ icon, title, message, action, secondary }: EmptyProps): ReactNode {
   return (
     <View style={styles.state}>
       <IconCircle icon={icon} size={56} />
@@ -29,6 +30,7 @@ export function Empty({ icon, title, message, action }: EmptyProps): ReactNode {
         ) : null}
       </View>
       {action ? <Button style={styles.action} {...action} /> : null}
+      {secondary ? <Button compact kind="text" style={styles.secondary} {...secondary} /> : null}
     </View>
   );
 }
@@ -55,5 +57,6 @@ export function Failure({ error, onRetry }: { error: unknown; onRetry?: () => vo
 const styles = StyleSheet.create({
   state: { alignItems: 'center', gap: SPACE.between, paddingVertical: 28, paddingHorizontal: SPACE.card },
   words: { gap: 4, maxWidth: 320, width: '100%' },
+  secondary: { marginTop: -SPACE.tight, maxWidth: '100%' },
   action: { marginTop: 4, maxWidth: '100%' },
 });

@@ -21,6 +21,9 @@ interface FormActions {
   finishWith: (action: () => Outcome) => void;
 }
 
+// Most saves are local and end sooner, and a spinner would only flicker.
+const SPINNER_AFTER_MS = 150;
+
 /** A form finishes once: a second tap on Save does nothing, and leaving unfinished asks first. */
 export function useFormActions<Typed extends FieldValues, Parsed>({
   form,
@@ -46,10 +49,12 @@ export function useFormActions<Typed extends FieldValues, Parsed>({
 
   async function validateAndSave(): Promise<unknown> {
     let outcome: unknown = false;
-    setSaving(true);
-    await form.handleSubmit(async (values) => {
-      outcome = await onSubmit(values);
-    })();
+    const spinner = setTimeout(() => setSaving(true), SPINNER_AFTER_MS);
+    await form
+      .handleSubmit(async (values) => {
+        outcome = await onSubmit(values);
+      })()
+      .finally(() => clearTimeout(spinner));
     return outcome;
   }
 
