@@ -6,7 +6,7 @@ import { GuardedStack } from '@/components/navigation/GuardedStack';
 import '@/lib/platform/authPopup';
 import { startSession } from '@/lib/session/lifecycle';
 import { queryCache } from '@/lib/session/queryCache';
-import { AppTheme } from '@/lib/theme/AppTheme';
+import { ThemeRoot } from '@/lib/theme/ThemeRoot';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 
@@ -15,12 +15,12 @@ void startSession();
 export default function RootLayout(): ReactNode {
   return (
     <QueryClientProvider client={queryCache}>
-      <AppTheme>
+      <ThemeRoot>
         <AppFrame>
           <GuardedStack />
           <AlertDelivery />
         </AppFrame>
-      </AppTheme>
+      </ThemeRoot>
     </QueryClientProvider>
   );
 }

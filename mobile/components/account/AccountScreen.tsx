@@ -2,7 +2,7 @@ import { writableSchemas } from '@cashflow/core/model/writable';
 import { change } from '@cashflow/core/sync/operations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { FormPage } from '@/components/ui/form/FormPage';
 import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
@@ -21,7 +21,7 @@ export function AccountScreen(): ReactNode {
   const serverUrl = useSession((session) => session.serverUrl);
   const form = useZodForm(schema, { displayName });
   return (
-    <FormScreen
+    <FormPage
       form={form}
       title="Account"
       onSubmit={(fields) => device.write([change('user', null, { id, ...fields })])}
@@ -48,6 +48,6 @@ export function AccountScreen(): ReactNode {
           onPress={() => router.push('/account/delete')}
         />
       </Group>
-    </FormScreen>
+    </FormPage>
   );
 }

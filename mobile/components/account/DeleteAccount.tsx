@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { Banner } from '@/components/ui/Banner';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { FormPage } from '@/components/ui/form/FormPage';
 import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
@@ -35,7 +35,7 @@ export function DeleteAccount(): ReactNode {
   }
 
   return (
-    <FormScreen
+    <FormPage
       destructive
       form={form}
       title={TITLE}
@@ -73,6 +73,6 @@ export function DeleteAccount(): ReactNode {
           autoCorrect={false}
         />
       </Group>
-    </FormScreen>
+    </FormPage>
   );
 }

@@ -6,7 +6,7 @@ import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { useState, type ReactNode } from 'react';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { askToConfirm } from '@/components/ui/confirm';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { FormPage } from '@/components/ui/form/FormPage';
 import { SwitchField } from '@/components/ui/form/SwitchField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
@@ -56,7 +56,7 @@ export function EditBudgetForm({ budget }: { budget: BudgetTimeline }): ReactNod
   }
 
   return (
-    <FormScreen
+    <FormPage
       form={form}
       title="Edit budget"
       accessory={<LedgerPicker ledger={ledger} />}
@@ -72,6 +72,6 @@ export function EditBudgetForm({ budget }: { budget: BudgetTimeline }): ReactNod
           hint="Turn off to stop from this period on. Finished periods stay in its history."
         />
       </Group>
-    </FormScreen>
+    </FormPage>
   );
 }

@@ -5,7 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { FormPage } from '@/components/ui/form/FormPage';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
@@ -67,8 +67,8 @@ function NewBudgetForm(): ReactNode {
   }
 
   return (
-    <FormScreen form={form} title={TITLE} accessory={<LedgerPicker ledger={ledger} />} onSubmit={save}>
+    <FormPage form={form} title={TITLE} accessory={<LedgerPicker ledger={ledger} />} onSubmit={save}>
       <BudgetFields control={form.control} />
-    </FormScreen>
+    </FormPage>
   );
 }

@@ -4,7 +4,7 @@ import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { FormPage } from '@/components/ui/form/FormPage';
 import { AmountField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
@@ -36,7 +36,7 @@ export function PeriodLimitForm({
     );
 
   return (
-    <FormScreen form={form} title="Period limit" accessory={<LedgerPicker ledger={ledger} />} onSubmit={save}>
+    <FormPage form={form} title="Period limit" accessory={<LedgerPicker ledger={ledger} />} onSubmit={save}>
       <Group>
         <Row
           title={rangeLabel(period, today)}
@@ -53,6 +53,6 @@ export function PeriodLimitForm({
           hint={`Other periods keep their limits${period.rollover ? ', but what is carried into later ones changes' : ''}.`}
         />
       </Group>
-    </FormScreen>
+    </FormPage>
   );
 }

@@ -10,7 +10,7 @@ import { useWatch } from 'react-hook-form';
 import { EditGate } from '@/components/ledgers/EditGate';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { LookFields } from '@/components/looks/LookFields';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { FormPage } from '@/components/ui/form/FormPage';
 import { SwitchField } from '@/components/ui/form/SwitchField';
 import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
@@ -84,7 +84,7 @@ function CategoryForm({ ledgerId, kind, category }: Props): ReactNode {
   const chosenKind = useWatch({ control, name: 'kind' });
 
   return (
-    <FormScreen
+    <FormPage
       form={form}
       title={category ? 'Edit category' : 'New category'}
       accessory={<LedgerPicker ledger={ledger} />}
@@ -130,6 +130,6 @@ function CategoryForm({ ledgerId, kind, category }: Props): ReactNode {
           />
         </Group>
       )}
-    </FormScreen>
+    </FormPage>
   );
 }

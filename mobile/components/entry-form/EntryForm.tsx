@@ -1,6 +1,6 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import { decimalsOf } from '@cashflow/core/money/currencies';
-import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
@@ -14,6 +14,7 @@ import { TextField } from '@/components/ui/form/TextField';
 import { useFormActions, type FormHandlers, type Outcome } from '@/components/ui/form/useFormActions';
 import { Group } from '@/components/ui/Group';
 import { Screen } from '@/components/ui/Screen';
+import { hideToast } from '@/components/ui/toast';
 import { useBook } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import type { EntryDraft, EntryValues } from '@/lib/entries/entryDraft';
@@ -57,6 +58,10 @@ export function EntryForm({
   const accounts = account.filter(({ id, currency }) => id === accountId || currency === ledger.currency);
   const [keypadOpen, setKeypadOpen] = useState(!onDelete);
   const closeKeypad = (): void => setKeypadOpen(false);
+  // A toast left from the screen before would lie on the keys.
+  useEffect(() => {
+    if (keypadOpen) hideToast();
+  }, [keypadOpen]);
   const asTyped = { shouldDirty: true, shouldValidate: formState.isSubmitted };
 
   // A saved amount has all its decimals, so the first digit starts a new one, as on a calculator.

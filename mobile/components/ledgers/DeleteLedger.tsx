@@ -6,7 +6,7 @@ import { Redirect, router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { Banner } from '@/components/ui/Banner';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { FormPage } from '@/components/ui/form/FormPage';
 import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
@@ -31,7 +31,7 @@ export function DeleteLedger(): ReactNode {
   if (ledger.role !== 'owner') return <Redirect href="/ledger/settings" />;
 
   return (
-    <FormScreen
+    <FormPage
       destructive
       form={form}
       title="Delete ledger"
@@ -67,6 +67,6 @@ export function DeleteLedger(): ReactNode {
           placeholder={name}
         />
       </Group>
-    </FormScreen>
+    </FormPage>
   );
 }

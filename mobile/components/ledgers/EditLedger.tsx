@@ -2,7 +2,7 @@ import { change } from '@cashflow/core/sync/operations';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LookFields } from '@/components/looks/LookFields';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { FormPage } from '@/components/ui/form/FormPage';
 import { OptionField } from '@/components/ui/form/OptionField';
 import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
@@ -19,7 +19,7 @@ export function EditLedger(): ReactNode {
   const form = useZodForm(ledgerDetailsRule, { name, icon, color, timeZone });
   if (ledger.role !== 'owner') return <Redirect href="/ledger/settings" />;
   return (
-    <FormScreen
+    <FormPage
       form={form}
       title="Edit ledger"
       onSubmit={(values) => device.write([change('ledger', id, { id, ...changedFields(ledger, values) })])}
@@ -35,6 +35,6 @@ export function EditLedger(): ReactNode {
         />
       </Group>
       <LookFields control={form.control} />
-    </FormScreen>
+    </FormPage>
   );
 }

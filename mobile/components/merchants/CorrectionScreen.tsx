@@ -11,7 +11,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { EntryAvatar } from '@/components/entries/EntryAvatar';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { FormPage } from '@/components/ui/form/FormPage';
 import { SwitchField } from '@/components/ui/form/SwitchField';
 import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
@@ -65,7 +65,7 @@ function CorrectionForm({ merchantKey, typical }: { merchantKey: string; typical
     merchantLogoUrl: correctedLogo(typical.merchantLogoUrl, draft),
   };
   return (
-    <FormScreen form={form} title="Edit merchant" onSubmit={save}>
+    <FormPage form={form} title="Edit merchant" onSubmit={save}>
       <View style={styles.preview}>
         <EntryAvatar entry={preview} size={72} />
         <Text variant="caption" tone="muted" align="center">
@@ -105,7 +105,7 @@ function CorrectionForm({ merchantKey, typical }: { merchantKey: string; typical
           form.setValue('useCategoryIcon', false, options);
         }}
       />
-    </FormScreen>
+    </FormPage>
   );
 }
 

@@ -4,13 +4,13 @@ import { WelcomeFrame } from '@/components/session/WelcomeFrame';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { restartApp } from '@/lib/platform/databaseClaim';
-import { AppTheme } from '@/lib/theme/AppTheme';
+import { ThemeRoot } from '@/lib/theme/ThemeRoot';
 import { AppFrame } from './AppFrame';
 
 /** Replaces the whole app when a screen throws, so it brings its own theme. */
 export function CrashScreen({ error }: ErrorBoundaryProps): ReactNode {
   return (
-    <AppTheme>
+    <ThemeRoot>
       <AppFrame>
         <WelcomeFrame title="Something went wrong" message="What you saved is still on this device.">
           <Button label="Restart" onPress={restartApp} />
@@ -19,6 +19,6 @@ export function CrashScreen({ error }: ErrorBoundaryProps): ReactNode {
           </Text>
         </WelcomeFrame>
       </AppFrame>
-    </AppTheme>
+    </ThemeRoot>
   );
 }

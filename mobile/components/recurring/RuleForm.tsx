@@ -8,7 +8,7 @@ import { useWatch } from 'react-hook-form';
 import { CategoryChoice } from '@/components/entry-form/CategoryChoice';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { askToConfirm } from '@/components/ui/confirm';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { FormPage } from '@/components/ui/form/FormPage';
 import { TagsField } from '@/components/ui/form/TagsField';
 import { AmountField, TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
@@ -73,7 +73,7 @@ export function RuleForm({ ledger, rule }: { ledger: Ledger; rule?: Rule }): Rea
   }
 
   return (
-    <FormScreen
+    <FormPage
       form={form}
       title={held ? 'Edit recurring' : 'New recurring'}
       accessory={<LedgerPicker ledger={ledger} />}
@@ -101,6 +101,6 @@ export function RuleForm({ ledger, rule }: { ledger: Ledger; rule?: Rule }): Rea
           setValue('categoryId', choice.categoryId, { shouldDirty: true });
         }}
       />
-    </FormScreen>
+    </FormPage>
   );
 }

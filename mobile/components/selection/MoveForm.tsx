@@ -11,7 +11,7 @@ import * as z from 'zod';
 import { ledgerOption } from '@/components/ledgers/LedgerPill';
 import { LedgerRow } from '@/components/ledgers/LedgerRow';
 import { Banner } from '@/components/ui/Banner';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { FormPage } from '@/components/ui/form/FormPage';
 import { OptionRow } from '@/components/ui/form/OptionField';
 import { AmountField, TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
@@ -101,7 +101,7 @@ export function MoveForm({ subject, from, targets, entries, pending }: Props): R
   }
 
   return (
-    <FormScreen
+    <FormPage
       form={form}
       title={`Move ${counted}`}
       submitLabel={`Move ${entries.length.toLocaleString()}`}
@@ -167,6 +167,6 @@ export function MoveForm({ subject, from, targets, entries, pending }: Props): R
       {entries.some(({ accountId }) => accountId) && (
         <Note>{`Accounts stay in ${from.name}. Imported transactions keep their merchant, and are not imported again.`}</Note>
       )}
-    </FormScreen>
+    </FormPage>
   );
 }

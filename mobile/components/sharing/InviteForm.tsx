@@ -2,7 +2,7 @@ import { INVITE_DAYS, inviteSchema, ROLE_POWERS } from '@cashflow/core/sharing/m
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { FormPage } from '@/components/ui/form/FormPage';
 import { PickerField } from '@/components/ui/form/PickerField';
 import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
@@ -20,7 +20,7 @@ export function InviteForm(): ReactNode {
   const form = useZodForm(inviteSchema, { email: '', role: 'editor' });
   const role = useWatch({ control: form.control, name: 'role' });
   return (
-    <FormScreen
+    <FormPage
       form={form}
       title="Invite"
       accessory={<LedgerPicker ledger={ledger} />}
@@ -51,6 +51,6 @@ export function InviteForm(): ReactNode {
           : 'They get a link by email.'}{' '}
         It lasts {INVITE_DAYS} days. They do not need Pro.
       </Text>
-    </FormScreen>
+    </FormPage>
   );
 }

@@ -25,6 +25,10 @@ export function showError(error: unknown, retry?: () => void): void {
   show('error', messageOf(error), retry && { label: 'Retry', onPress: retry });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showUndo(message: string, undo: () => Promise<unknown>): void {
   showToast(message, { label: 'Undo', onPress: () => void undo().catch(showError) });
 }

@@ -13,7 +13,7 @@ interface Props<Typed extends FieldValues, Parsed>
   remove?: { label: string; onPress: () => Outcome };
 }
 
-export function FormScreen<Typed extends FieldValues, Parsed>({
+export function FormPage<Typed extends FieldValues, Parsed>({
   title,
   accessory,
   submitLabel,

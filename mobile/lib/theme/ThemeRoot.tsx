@@ -11,7 +11,7 @@ import { navigationThemeFor, paperThemeFor } from './libraryThemes';
 import { useAppFonts } from './useAppFonts';
 import { SchemeContext } from './useColors';
 
-export function AppTheme({ children }: PropsWithChildren): ReactNode {
+export function ThemeRoot({ children }: PropsWithChildren): ReactNode {
   const { appearance, restored } = useAppearance();
   const fontsReady = useAppFonts();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
