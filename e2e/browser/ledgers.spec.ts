@@ -314,3 +314,30 @@ test('entries found through the history are edited together, moved, and brought 
   await switchLedger(page, 'Work');
   await expect(button(page, /^Lunch, −£11.00/)).toBeVisible();
 });
+
+test('a viewer gets no edit controls, and an owner can restore the only ledger from the first step', async ({
+  page,
+  server,
+  user,
+  ledger,
+  openApp,
+  openDevice,
+}) => {
+  await server.makePro(user);
+  const viewing = await openDevice(await server.addMember(ledger.id, 'viewer'));
+  await fromSwitcher(viewing, 'Ledger settings');
+  await expect(viewing.getByRole('status').filter({ hasText: 'You are a viewer' })).toBeVisible();
+  await expect(button(viewing, /^(Edit Home|Currency|Archive|Delete)/)).toHaveCount(0);
+  await button(viewing, 'Categories').click();
+  await expect(button(viewing, 'Groceries')).toBeVisible();
+  await expect(button(viewing, /^(Add category|Reorder)/)).toHaveCount(0);
+
+  await openApp();
+  await fromSwitcher(page, 'Ledger settings');
+  await button(page, 'Delete ledger').click();
+  await page.getByRole('textbox').fill('home');
+  await button(page, 'Delete ledger').click();
+  await expect(page.getByRole('heading', { name: 'Create your first ledger' })).toBeVisible();
+  await button(page, 'Restore Home').click();
+  await expect(page.getByText('No transactions yet')).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { planMove, type MoveRequest } from '@cashflow/core/ledgers/move';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { change } from '@cashflow/core/sync/operations';
+import { connectSandbox } from '@cashflow/server/banks/testing/linkPage';
 import { serverForFile } from '@cashflow/server/testing/serverForFile';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -153,6 +154,28 @@ test('between currencies a move needs a rate or an amount, and refuses one that 
   await device.write((await plan({ conversion: { rate: '162.35' } })).changes);
   await device.sync();
   expect((await filingIn(work.id)).map(([amountMinor]) => amountMinor)).toEqual([2000, 6494, 2]);
+});
+
+test('moved imports stay away through a new link, and undo gives them their account back', async () => {
+  const { user, home, work, device, entriesOf, plan, everything } = await twoLedgers();
+  const bank = await connectSandbox(user, home.id);
+  await bank.run('purchases');
+  await device.sync();
+  const before = await everything();
+  expect(before.entries.filter(({ accountId }) => accountId)).toHaveLength(2);
+
+  const { changes, undo } = await plan();
+  await device.write(changes);
+  await device.sync();
+  await bank.run('relink');
+  await device.sync();
+  expect(await entriesOf(home.id)).toEqual([]);
+  expect((await entriesOf(work.id)).filter(({ accountId }) => accountId)).toEqual([]);
+
+  await device.write(undo);
+  await device.sync();
+  const withoutBankIds = ({ externalId, ...entry }: { externalId: string | null }) => entry;
+  expect((await everything()).entries.map(withoutBankIds)).toEqual(before.entries.map(withoutBankIds));
 });
 
 test('a pending entry cannot move', async () => {

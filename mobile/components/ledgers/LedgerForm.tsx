@@ -104,7 +104,7 @@ export function LedgerForm({ first }: Props): ReactNode {
         </Text>
       )}
       <Group>
-        <TextField control={control} name="name" label="Name" placeholder="Home, Lisbon trip, Studio…" />
+        <TextField control={control} name="name" label="Name" placeholder="Such as Home" />
         <OptionField control={control} name="currency" label="Currency" options={CURRENCY_OPTIONS} />
       </Group>
       {first && <DeletedLedgers />}

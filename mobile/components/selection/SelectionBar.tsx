@@ -17,6 +17,7 @@ import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import { entriesWithIds } from '@/lib/db/entryQueries';
 import { openMove } from '@/lib/navigation/move';
 import { RADIUS, TOUCH } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
 import { RetagSheet } from './RetagSheet';
 
 const counted = (count: number): string => countOf(count, 'transaction');
@@ -127,7 +128,7 @@ const styles = StyleSheet.create({
   count: { flexGrow: 1, paddingLeft: 4 },
   action: {
     flexGrow: 1,
-    minWidth: '25%',
+    ...(hasLargeText() ? { minWidth: '50%', flexDirection: 'row' } : { minWidth: '25%' }),
     minHeight: TOUCH + 4,
     alignItems: 'center',
     justifyContent: 'center',
