@@ -66,7 +66,9 @@ export function BankScreen(): ReactNode {
 
       <SectionHeading title="Imported transactions" />
       <LogoSwitchCard />
+      <SectionHeading title="Import mode" />
       <ImportModeCard ledger={ledger} />
+      <SectionHeading title="More" />
       <Group>
         <Row icon="scale-balance" title="Accounts & net worth" onPress={() => router.push('/accounts')} />
         <Row
