@@ -30,7 +30,7 @@ const fields = writableSchemas.category.pick({
   archived: true,
 });
 
-export function NewCategory(): ReactNode {
+export function CreateCategoryScreen(): ReactNode {
   const kind = useLocalSearchParams<{ kind?: string }>().kind === 'income' ? 'income' : 'expense';
   return (
     <EditGate title="New category" subject={useCurrentLedger().id}>

@@ -1,5 +1,6 @@
 import type { Category, EntryType } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
+import { KIND_OPTIONS } from '@/components/categories/kinds';
 import { CategoryGrid } from '@/components/ui/CategoryGrid';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
@@ -14,11 +15,6 @@ interface Props extends Choice {
   onChange: (choice: Choice) => void;
 }
 
-const TYPES = [
-  { value: 'expense', label: 'Expense' },
-  { value: 'income', label: 'Income' },
-] as const;
-
 /** The type toggle over that type's categories. A second tap on a category leaves the entry without one. */
 export function CategoryChoice({ categories, type, categoryId, onChange }: Props): ReactNode {
   const offered = categories.filter(
@@ -28,7 +24,7 @@ export function CategoryChoice({ categories, type, categoryId, onChange }: Props
     <>
       <Segmented
         label="Type"
-        options={TYPES}
+        options={KIND_OPTIONS}
         value={type}
         onChange={(next) => next !== type && onChange({ type: next, categoryId: null })}
       />

@@ -17,7 +17,7 @@ import { preferredLedger } from '@/lib/sync/state';
 import { CashflowCard } from './CashflowCard';
 import { DeletedLedgers } from './DeletedLedgers';
 import { LedgerMenu } from './LedgerMenu';
-import { ledgerCaption, LedgerNet, LedgerRow } from './LedgerRow';
+import { ledgerCaption, LedgerNetRow, LedgerRow } from './LedgerRow';
 
 /** Undefined until every part has loaded, so that a partial total never shows. */
 function totalOf(parts: readonly (Cashflow | undefined)[]): Cashflow | undefined {
@@ -68,12 +68,11 @@ export function LedgerOverview(): ReactNode {
           ) : (
             <Group>
               {active.map((ledger) => (
-                <LedgerRow
+                <LedgerNetRow
                   key={ledger.id}
                   ledger={ledger}
                   subtitle={ledgerCaption(ledger, ledger.id === defaultId)}
-                  value={<LedgerNet ledger={ledger} cashflow={cashflows[ledger.id]} />}
-                  trailing={null}
+                  cashflow={cashflows[ledger.id]}
                   onPress={() => setOpened(ledger)}
                 />
               ))}

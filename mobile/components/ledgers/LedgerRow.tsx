@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Money } from '@/components/ui/Money';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { moneyLabel } from '@/lib/locale/money';
 
 export const ROLE_LABELS: Record<Role, string> = { owner: 'Owner', editor: 'Editor', viewer: 'Viewer' };
 
@@ -31,7 +32,19 @@ export function LedgerRow({ ledger, ...row }: Props): ReactNode {
   );
 }
 
-export function LedgerNet({ ledger, cashflow }: { ledger: Ledger; cashflow?: Cashflow }): ReactNode {
-  if (!cashflow) return <Skeleton height={16} width={64} />;
-  return <Money signed tone="sign" amountMinor={cashflow.netMinor} currency={ledger.currency} />;
+/** The most characters that leave room for a name on the narrowest phone. */
+const LONGEST_BESIDE = 12;
+
+/** A ledger with its net, which is undefined while it loads. */
+export function LedgerNetRow({ cashflow, ...row }: Props & { cashflow: Cashflow | undefined }): ReactNode {
+  if (!cashflow) return <LedgerRow trailing={null} value={<Skeleton height={16} width={64} />} {...row} />;
+  const { currency } = row.ledger;
+  return (
+    <LedgerRow
+      trailing={null}
+      value={<Money signed tone="sign" amountMinor={cashflow.netMinor} currency={currency} />}
+      stacked={moneyLabel(cashflow.netMinor, currency, { signed: true }).length > LONGEST_BESIDE}
+      {...row}
+    />
+  );
 }

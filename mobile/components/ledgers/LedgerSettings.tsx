@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Group } from '@/components/ui/Group';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -33,7 +34,7 @@ export function LedgerSettings(): ReactNode {
         <LedgerRow
           ledger={ledger}
           subtitle={ledgerCaption(ledger, isDefault)}
-          value={editable ? 'Edit' : undefined}
+          trailing={editable ? <Icon name="pencil-outline" size={20} tone="muted" /> : null}
           aria-label={`Edit ${ledger.name}`}
           onPress={editable ? open('/ledger/edit') : undefined}
         />

@@ -13,7 +13,7 @@ import { useMonthCashflows } from '@/hooks/useMonthCashflows';
 import { useNewLedger } from '@/hooks/useNewLedger';
 import { SPACE } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/useColors';
-import { LedgerNet, LedgerRow } from './LedgerRow';
+import { LedgerNetRow } from './LedgerRow';
 
 /** An archived ledger is offered only while it is the one on screen. */
 export function useSwitchableLedgers(): Ledger[] {
@@ -43,14 +43,13 @@ export function LedgerSwitcher({ open, onClose }: { open: boolean; onClose: () =
           const chosen = ledger.id === current.id;
           return (
             <View key={ledger.id} style={chosen && { backgroundColor: pressed }}>
-              <LedgerRow
+              <LedgerNetRow
                 ledger={ledger}
                 role="radio"
                 aria-checked={chosen}
                 icon={undefined}
                 leading={<IconCircle icon={ledger.icon} color={ledger.color} solid={chosen} />}
-                value={<LedgerNet ledger={ledger} cashflow={cashflows[ledger.id]} />}
-                trailing={null}
+                cashflow={cashflows[ledger.id]}
                 onPress={closeAnd(() => device.chooseLedger(ledger.id))}
               />
             </View>

@@ -16,6 +16,8 @@ export interface RowProps extends Pick<TouchableProps, 'aria-label' | 'aria-chec
   leading?: ReactNode;
   /** Muted text, or a figure, at the end. With large text it moves under the title. */
   value?: ReactNode;
+  /** Puts the value under the title, for one too long to sit beside it. */
+  stacked?: boolean;
   /** In place of the chevron. A row that can be pressed must not hold another control. */
   trailing?: ReactNode;
   /** Makes the row one of a set of choices, ticked when true. */
@@ -31,6 +33,7 @@ export function Row({
   iconColor,
   leading,
   value,
+  stacked,
   trailing,
   selected,
   destructive,
@@ -38,6 +41,7 @@ export function Row({
   ...props
 }: RowProps): ReactNode {
   const isChoice = selected !== undefined;
+  const below = stacked || hasLargeText();
   const figure =
     typeof value === 'string' ? (
       <Text tone="muted" style={styles.value}>
@@ -60,9 +64,9 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
-        {hasLargeText() && figure}
+        {below && figure}
       </View>
-      {!hasLargeText() && figure}
+      {!below && figure}
       {trailing}
       {selected ? <Icon name="check" tone="accent" /> : null}
       {onPress && trailing === undefined && !isChoice && !destructive ? (

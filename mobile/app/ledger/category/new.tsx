@@ -1,1 +1,1 @@
-export { NewCategory as default } from '@/components/categories/CategoryForm';
+export { CreateCategoryScreen as default } from '@/components/categories/CategoryForm';
