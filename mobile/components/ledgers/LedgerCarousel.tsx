@@ -3,10 +3,10 @@ import type { Ledger } from '@cashflow/core/model/rows';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HeroMoney } from '@/components/ui/HeroMoney';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
-import { Money } from '@/components/ui/Money';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,16 +14,12 @@ import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { useMonthCashflows } from '@/hooks/useMonthCashflows';
 import { useNewLedger } from '@/hooks/useNewLedger';
-import { moneyLabel } from '@/lib/locale/money';
-import { textScale } from '@/lib/theme/platformText';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
 import { LedgerSwitcher, useSwitchableLedgers } from './LedgerSwitcher';
 import { PageDots } from './PageDots';
 import { Pager } from './Pager';
 
 const CIRCLE = 72;
-/** How many characters of the hero figure fit on the narrowest phone. */
-const HERO_LENGTH = 14;
 
 /** Home's hero: a page for each ledger, and a last one that adds another. */
 export function LedgerCarousel(): ReactNode {
@@ -95,7 +91,6 @@ interface PageProps {
 }
 
 function LedgerPage({ ledger: { name, icon, color, currency }, cashflow, onPress }: PageProps): ReactNode {
-  const length = moneyLabel(cashflow?.netMinor ?? 0, currency, { signed: true }).length * textScale();
   return (
     <>
       <Touchable aria-label={`Switch ledger, ${name}`} onPress={onPress} style={styles.identity}>
@@ -109,14 +104,7 @@ function LedgerPage({ ledger: { name, icon, color, currency }, cashflow, onPress
       </Touchable>
       <View style={styles.figure}>
         {cashflow ? (
-          <Money
-            signed
-            tone="sign"
-            align="center"
-            variant={length > HERO_LENGTH * 1.5 ? 'title' : length > HERO_LENGTH ? 'figure' : 'hero'}
-            amountMinor={cashflow.netMinor}
-            currency={currency}
-          />
+          <HeroMoney signed tone="sign" align="center" amountMinor={cashflow.netMinor} currency={currency} />
         ) : (
           <Skeleton height={32} width={160} />
         )}
