@@ -11,7 +11,7 @@ import { hasLargeText, TYPE } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
 import { useStrayDigits } from './useStrayDigits';
 
-export type EntryControl = Control<EntryDraft, unknown, EntryValues>;
+type EntryControl = Control<EntryDraft, unknown, EntryValues>;
 
 interface Props {
   control: EntryControl;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Row, type RowProps } from './Row';
 import { Toggle } from './Toggle';
 
-export interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
+interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

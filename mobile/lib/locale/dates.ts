@@ -18,7 +18,7 @@ const STYLES = {
   shortMonth: { month: 'short' },
   shortMonthYear: { month: 'short', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
-export type DateStyle = keyof typeof STYLES;
+type DateStyle = keyof typeof STYLES;
 
 const formats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 const NEARBY_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };

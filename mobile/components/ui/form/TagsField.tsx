@@ -21,7 +21,7 @@ interface RowProps {
 
 const MAX_SUGGESTIONS = 8;
 
-export function TagsRow({
+function TagsRow({
   known,
   value: { names, draft },
   onChange,
