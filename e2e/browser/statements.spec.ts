@@ -1,0 +1,73 @@
+import type { Page } from '@playwright/test';
+import { button, field, radio } from './support/entries';
+import { expect, test } from './support/fixtures';
+
+async function pickFile(page: Page, trigger: string, name: string, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, trigger).click();
+  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer });
+}
+
+/** A year as a German bank saves it: Windows text, title rows, semicolons and decimal commas. */
+function yearOfBanking() {
+  const months = Array.from({ length: 12 }, (_, index) => `${String(index + 1).padStart(2, '0')}.2024`);
+  const rows = months.flatMap((month) => [
+    `01.${month};Müller & Söhne GmbH;Gehalt;2.500,00`,
+    `05.${month};LIDL SAGT DANKE 4411;;-62,40`,
+    `12.${month};PAYPAL *SPOTIFY;;-10,99`,
+    `20.${month};SHELL 0412 KÖLN;;-55,00`,
+  ]);
+  const title = ['Umsätze Girokonto', '', 'Buchungstag;Empfänger;Verwendungszweck;Betrag (EUR)'];
+  return Buffer.from([...title, ...rows].join('\r\n'), 'latin1');
+}
+
+test("a new user goes from a bank's file to a year of trends with logos", async ({ page, openApp }) => {
+  await openApp();
+  await field(page, 'Name').fill('Home');
+  await button(page, /^Currency/).click();
+  await radio(page, /^EUR/).click();
+  await button(page, 'Create ledger').click();
+  await button(page, 'Import a statement').click();
+  await pickFile(page, 'Choose a file', 'umsaetze.csv', yearOfBanking());
+  await expect(page.getByText('Müller & Söhne GmbH').first()).toBeVisible();
+  await button(page, 'Import 48 transactions').click();
+  await expect(page.getByText('48 transactions added to Home')).toBeVisible();
+
+  await button(page, 'See trends').click();
+  await expect(button(page, /^Net, \+€28,459\.32/)).toBeVisible();
+  await button(page, /^Groceries.*€748\.80/).click();
+  await expect(button(page, /^Lidl/).first().getByTestId('merchant-logo')).toBeVisible();
+});
+
+test('an unclear file is asked about, corrected, imported once and undone', async ({ page, ledger, user, openApp }) => {
+  const rows = ['03/04/2024,Bakery,1 High Street,2.50', '04/05/2024,Florist,2 Station Road,12.00', 'n/a,Kiosk,,1.00'];
+  const file = Buffer.from(['When,Shop,Branch address,Paid', ...rows].join('\n'));
+  const entries = async () => (await user.rows(ledger.id, 'transaction')).filter(({ deletedAt }) => !deletedAt);
+  await openApp('/import');
+  await pickFile(page, 'Choose a file', 'scan.pdf', Buffer.from('%PDF-1.7'));
+  await expect(page.getByRole('alert')).toContainText('Only CSV, OFX and QFX files');
+
+  await pickFile(page, 'Change file', 'card.csv', file);
+  await button(page, 'Day first: 3 April 2024').click();
+  await button(page, 'Money out').click();
+  await expect(page.getByText('Row 4: “n/a” is not a date')).toBeVisible();
+  await button(page, /^Correct the columns/).click();
+  await button(page, 'Description, Branch address').click();
+  await radio(page, /^Shop/).click();
+  await expect(page.getByText('Florist')).toBeVisible();
+  await field(page, 'Account (optional)').fill('Visa');
+  await button(page, 'Import 2 transactions').click();
+  await button(page, 'Import another file').click();
+  expect(await entries()).toContainEqual(
+    expect.objectContaining({ date: '2024-04-03', type: 'expense', bankText: 'Bakery', accountId: expect.any(String) }),
+  );
+
+  await pickFile(page, 'Choose a file', 'card.csv', file);
+  await expect(page.getByText('2 already in this ledger')).toBeVisible();
+  await expect(button(page, 'Nothing new to import')).toBeDisabled();
+  await button(page, 'Cancel import').click();
+  await button(page, 'Undo import of card.csv').click();
+  await button(page, 'Remove').click();
+  await expect(page.getByText('2 transactions removed')).toBeVisible();
+  expect(await entries()).toEqual([]);
+});
