@@ -1,3 +1,4 @@
+import { monthOf } from '@cashflow/core/calendar/dates';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { NO_COLUMN, type StatementChoices } from '@cashflow/core/statements/choices';
 import type { StatementProgress } from '@cashflow/core/statements/replies';
@@ -15,6 +16,7 @@ import { Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { messageOf, showError } from '@/components/ui/toast';
 import { useStatementImport, useStatementPreview } from '@/hooks/useStatements';
+import { useToday } from '@/hooks/useToday';
 import { ApiError } from '@/lib/api/client';
 import type { StatementFile } from '@/lib/statements/upload';
 import { AccountName } from './AccountName';
@@ -37,10 +39,11 @@ export function FileImport({ ledger, file, onChoose, onClose }: Props): ReactNod
   const [accountName, setAccountName] = useState('');
   const { data: preview, error, isFetching, refetch } = useStatementPreview(ledger.id, file, choices);
   const [importing, progress] = useStatementImport(ledger.id, file);
+  const today = useToday(ledger);
   const choose = (more: StatementChoices): void => setChoices({ ...choices, ...more });
 
   if (importing.data)
-    return <ImportResult ledger={ledger} fileName={file.name} result={importing.data} onClose={onClose} />;
+    return <ImportResult ledger={ledger} fileName={file.name} result={importing.data} range={preview?.range ?? monthOf(today)} onClose={onClose} />;
   if (importing.isPending) return <Importing fileName={file.name} progress={progress} />;
 
   const start = (): void =>

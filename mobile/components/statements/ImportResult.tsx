@@ -1,3 +1,4 @@
+import { monthEnd, monthStart, type DateRange } from '@cashflow/core/calendar/dates';
 import type { Ledger } from '@cashflow/core/model/rows';
 import type { StatementResult } from '@cashflow/core/statements/replies';
 import { countOf } from '@cashflow/core/text/plural';
@@ -17,10 +18,12 @@ interface Props {
   ledger: Ledger;
   fileName: string;
   result: StatementResult;
+  /** The file's first and last date. */
+  range: DateRange;
   onClose: () => void;
 }
 
-export function ImportResult({ ledger, fileName, result, onClose }: Props): ReactNode {
+export function ImportResult({ ledger, fileName, result, range, onClose }: Props): ReactNode {
   const { id, added, duplicates, transfers, skipped } = result;
   const needsReview = ledger.importMode === 'review' && added > transfers;
   const details = [
@@ -46,7 +49,7 @@ export function ImportResult({ ledger, fileName, result, onClose }: Props): Reac
         {needsReview ? (
           <Row icon="inbox-outline" title="Open the review tray" onPress={() => router.push('/review')} />
         ) : (
-          <Row icon="chart-line" title="See trends" onPress={() => router.dismissTo('/insights')} />
+          <Row icon="chart-line" title="See trends" onPress={() => router.dismissTo(`/insights?from=${monthStart(range.start)}&to=${monthEnd(range.end)}`)} />
         )}
         <Row
           icon="format-list-bulleted"

@@ -1,9 +1,8 @@
 import { Readable } from 'node:stream';
 import { signedAmount } from '@cashflow/core/entries/totals';
 import { toDecimalText } from '@cashflow/core/money/amounts';
-import { stringify } from 'csv-stringify/sync';
 import JSZip from 'jszip';
-import { escapeFormula, joinNames } from './csvText';
+import { joinNames, textCell } from './csvText';
 import type { ExportedEntry } from './entries';
 import type { Snapshot } from './snapshot';
 
@@ -32,18 +31,15 @@ const columnsOf = (entity: Entity): string[] => COLUMNS[entity].split(/\s+/);
 
 function cellOf(value: unknown, column: string): string {
   if (value === null || value === undefined) return '';
-  const text = Array.isArray(value) ? joinNames(value) : String(value);
   // A negative number is no formula, and must stay a number.
-  return typeof value === 'number' || column === 'amount' ? text : escapeFormula(text);
+  if (typeof value === 'number' || column === 'amount') return String(value);
+  return textCell(Array.isArray(value) ? joinNames(value) : String(value));
 }
 
 function linesOf(entity: Entity, rows: readonly object[]): string {
   const columns = columnsOf(entity);
-  const cells = rows.map((row) =>
-    columns.map((column) => cellOf((row as Record<string, unknown>)[column], column)),
-  );
-  // A spreadsheet in another locale splits at semicolons, which could start a cell in the middle of a note.
-  return stringify(cells, { record_delimiter: '\r\n', quoted_match: /[;\t\r\n]/ });
+  const lineOf = (row: object): string => columns.map((column) => cellOf((row as Record<string, unknown>)[column], column)).join(',');
+  return rows.map((row) => `${lineOf(row)}\r\n`).join('');
 }
 
 /** The byte order mark tells spreadsheets that the text is UTF-8. */

@@ -49,7 +49,7 @@ export function takeSnapshot(services: Services, userId: string): Promise<Snapsh
   const now = services.now();
   return readAsUser(services, userId, async (tx) => {
     const ledgers = (await ledgersOf(services, tx, userId, isNull(ledgerTable.deletedAt))).map(forClient);
-    const ledgerIds = ledgers.map(({ id }) => id).sort();
+    const ledgerIds = ledgers.map(({ id }) => id);
     const all = <K extends RecordKind>(kind: K): Promise<RecordRows[K][]> => {
       const { ledgerId, id }: SyncedTable = tables[kind];
       return readRows(tx, kind, isAnyOf(ledgerId, ledgerIds), sql`${ledgerId}, ${id}`) as Promise<
