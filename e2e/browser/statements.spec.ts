@@ -27,7 +27,8 @@ test("a new user goes from a bank's file to a year of trends with logos", async 
   await button(page, /^Currency/).click();
   await radio(page, /^EUR/).click();
   await button(page, 'Create ledger').click();
-  await button(page, 'Import a statement').click();
+  await button(page, 'Settings').click();
+  await button(page, 'Import a statement').last().click();
   await pickFile(page, 'Choose a file', 'umsaetze.csv', yearOfBanking());
   await expect(page.getByText('Müller & Söhne GmbH').first()).toBeVisible();
   await button(page, 'Import 48 transactions').click();
