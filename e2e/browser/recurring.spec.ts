@@ -9,7 +9,12 @@ test('a rule for the last day of the month makes its entries, and the export mat
   ledger,
   openApp,
 }) => {
-  const budget = { categoryId: ledger.category('Housing'), limitMinor: 100_000, period: 'monthly', anchorDate: '2025-01-01' };
+  const budget = {
+    categoryId: ledger.category('Housing'),
+    limitMinor: 100_000,
+    period: 'monthly',
+    anchorDate: '2025-01-01',
+  };
   await user.put(`/budgets/${randomUUID()}`, { ledgerId: ledger.id, ...budget });
   await openApp('/settings');
   await button(page, 'Recurring').click();

@@ -27,8 +27,7 @@ test("a new user goes from a bank's file to a year of trends with logos", async 
   await button(page, /^Currency/).click();
   await radio(page, /^EUR/).click();
   await button(page, 'Create ledger').click();
-  await button(page, 'Settings').click();
-  await button(page, 'Import a statement').last().click();
+  await button(page, 'Import a statement').click();
   await pickFile(page, 'Choose a file', 'umsaetze.csv', yearOfBanking());
   await expect(page.getByText('Müller & Söhne GmbH').first()).toBeVisible();
   await button(page, 'Import 48 transactions').click();
@@ -40,10 +39,20 @@ test("a new user goes from a bank's file to a year of trends with logos", async 
   await expect(button(page, /^Lidl/).first().getByTestId('merchant-logo')).toBeVisible();
 });
 
-test('an unclear file is asked about, corrected, imported once and undone', async ({ page, ledger, user, openApp }) => {
-  const rows = ['03/04/2024,Bakery,1 High Street,2.50', '04/05/2024,Florist,2 Station Road,12.00', 'n/a,Kiosk,,1.00'];
+test('an unclear file is asked about, corrected, imported once and undone', async ({
+  page,
+  ledger,
+  user,
+  openApp,
+}) => {
+  const rows = [
+    '03/04/2024,Bakery,1 High Street,2.50',
+    '04/05/2024,Florist,2 Station Road,12.00',
+    'n/a,Kiosk,,1.00',
+  ];
   const file = Buffer.from(['When,Shop,Branch address,Paid', ...rows].join('\n'));
-  const entries = async () => (await user.rows(ledger.id, 'transaction')).filter(({ deletedAt }) => !deletedAt);
+  const entries = async () =>
+    (await user.rows(ledger.id, 'transaction')).filter(({ deletedAt }) => !deletedAt);
   await openApp('/import');
   await pickFile(page, 'Choose a file', 'scan.pdf', Buffer.from('%PDF-1.7'));
   await expect(page.getByRole('alert')).toContainText('Only CSV, OFX and QFX files');
@@ -60,7 +69,12 @@ test('an unclear file is asked about, corrected, imported once and undone', asyn
   await button(page, 'Import 2 transactions').click();
   await button(page, 'Import another file').click();
   expect(await entries()).toContainEqual(
-    expect.objectContaining({ date: '2024-04-03', type: 'expense', bankText: 'Bakery', accountId: expect.any(String) }),
+    expect.objectContaining({
+      date: '2024-04-03',
+      type: 'expense',
+      bankText: 'Bakery',
+      accountId: expect.any(String),
+    }),
   );
 
   await pickFile(page, 'Choose a file', 'card.csv', file);

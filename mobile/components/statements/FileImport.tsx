@@ -24,7 +24,6 @@ import { ImportResult } from './ImportResult';
 import { PreviewFigures } from './PreviewFigures';
 import { Questions } from './Questions';
 import { ReadingChoices } from './ReadingChoices';
-import { SkippedRows } from './SkippedRows';
 
 interface Props {
   ledger: Ledger;
@@ -43,7 +42,15 @@ export function FileImport({ ledger, file, onChoose, onClose }: Props): ReactNod
   const choose = (more: StatementChoices): void => setChoices({ ...choices, ...more });
 
   if (importing.data)
-    return <ImportResult ledger={ledger} fileName={file.name} result={importing.data} range={preview?.range ?? monthOf(today)} onClose={onClose} />;
+    return (
+      <ImportResult
+        ledger={ledger}
+        fileName={file.name}
+        result={importing.data}
+        range={preview?.range ?? monthOf(today)}
+        onClose={onClose}
+      />
+    );
   if (importing.isPending) return <Importing fileName={file.name} progress={progress} />;
 
   const start = (): void =>
@@ -77,7 +84,7 @@ export function FileImport({ ledger, file, onChoose, onClose }: Props): ReactNod
         <Row
           icon="file-document-outline"
           title={file.name}
-          trailing={
+          value={
             <Button
               compact
               kind="text"
@@ -102,7 +109,6 @@ export function FileImport({ ledger, file, onChoose, onClose }: Props): ReactNod
       {isRead && (
         <>
           <PreviewFigures ledger={ledger} preview={preview} />
-          <SkippedRows rows={preview.skipped} count={preview.skippedCount} />
           <ReadingChoices preview={preview} onChange={choose} />
           {preview.choices.account === NO_COLUMN && (
             <AccountName

@@ -49,7 +49,13 @@ export function ImportResult({ ledger, fileName, result, range, onClose }: Props
         {needsReview ? (
           <Row icon="inbox-outline" title="Open the review tray" onPress={() => router.push('/review')} />
         ) : (
-          <Row icon="chart-line" title="See trends" onPress={() => router.dismissTo(`/insights?from=${monthStart(range.start)}&to=${monthEnd(range.end)}`)} />
+          <Row
+            icon="chart-line"
+            title="See trends"
+            onPress={() =>
+              router.dismissTo(`/insights?from=${monthStart(range.start)}&to=${monthEnd(range.end)}`)
+            }
+          />
         )}
         <Row
           icon="format-list-bulleted"

@@ -19,7 +19,7 @@ export function PastImports({ ledgerId }: { ledgerId: string }): ReactNode {
             key={past.id}
             title={past.fileName}
             subtitle={`${countOf(past.added, 'transaction')} · ${instantLabel(past.createdAt)}`}
-            trailing={<UndoButton ledgerId={ledgerId} past={past} label="Undo" />}
+            value={<UndoButton ledgerId={ledgerId} past={past} label="Undo" />}
           />
         ))}
       </Group>

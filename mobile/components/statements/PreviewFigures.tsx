@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { dateLabel, rangeLabel } from '@/lib/locale/dates';
 import { SPACE } from '@/lib/theme/tokens';
+import { SkippedRows } from './SkippedRows';
 
 export function PreviewFigures({
   ledger,
@@ -24,13 +25,17 @@ export function PreviewFigures({
   const today = useToday(ledger);
   const { currency } = ledger;
   const { range, rowCount, duplicates, cashflow, firstRows, notices } = preview;
+  const skipped = <SkippedRows rows={preview.skipped} count={preview.skippedCount} />;
   if (!range) {
     return (
-      <Banner
-        tone="warning"
-        title="No row could be read"
-        message="See why below, and correct the columns if they are wrong."
-      />
+      <>
+        <Banner
+          tone="warning"
+          title="No row could be read"
+          message="See why below, and correct the columns if they are wrong."
+        />
+        {skipped}
+      </>
     );
   }
   const sides = [
@@ -59,6 +64,7 @@ export function PreviewFigures({
           ))}
         </View>
       </Card>
+      {skipped}
       {notices.map((notice) => (
         <Banner key={notice} message={notice} />
       ))}

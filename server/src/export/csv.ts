@@ -11,6 +11,7 @@ const COLUMNS = {
   ledgers:
     'id name currency timeZone icon color importMode showMerchantLogos ownerId role archivedAt createdAt',
   members: 'ledgerId userId displayName role joinedAt',
+  invites: 'id ledgerId email role status expiresAt',
   categories: 'id ledgerId name kind icon color position archived',
   tags: 'id ledgerId name',
   budgets: 'id ledgerId categoryId limitMinor period customDays anchorDate alertPercent rollover active',
@@ -38,7 +39,8 @@ function cellOf(value: unknown, column: string): string {
 
 function linesOf(entity: Entity, rows: readonly object[]): string {
   const columns = columnsOf(entity);
-  const lineOf = (row: object): string => columns.map((column) => cellOf((row as Record<string, unknown>)[column], column)).join(',');
+  const lineOf = (row: object): string =>
+    columns.map((column) => cellOf((row as Record<string, unknown>)[column], column)).join(',');
   return rows.map((row) => `${lineOf(row)}\r\n`).join('');
 }
 
@@ -69,11 +71,12 @@ export function csvExport(
   snapshot: Snapshot,
   batches: AsyncIterable<ExportedEntry[]>,
 ): NodeJS.ReadableStream {
-  const { user, ledgers, members, budgets, records } = snapshot;
+  const { user, ledgers, members, invites, budgets, records } = snapshot;
   const small: Record<Exclude<Entity, 'transactions'>, object[]> = {
     user: [user],
     ledgers,
     members,
+    invites,
     categories: records.category,
     tags: records.tag,
     budgets,

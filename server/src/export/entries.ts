@@ -18,15 +18,37 @@ export type ExportedEntry = Omit<Transaction, 'stamps' | 'deletedAt'> & {
 };
 
 const FIELDS = [
-  'id', 'ledgerId', 'date', 'amountMinor', 'type', 'categoryId', 'note', 'tagIds', 'accountId', 'source', 'bankState',
-  'reviewState', 'isTransfer', 'bankText', 'merchantKey', 'merchantName', 'merchantLogoUrl', 'externalId', 'recurringId',
-  'createdBy', 'createdAt', 'updatedAt',
+  'id',
+  'ledgerId',
+  'date',
+  'amountMinor',
+  'type',
+  'categoryId',
+  'note',
+  'tagIds',
+  'accountId',
+  'source',
+  'bankState',
+  'reviewState',
+  'isTransfer',
+  'bankText',
+  'merchantKey',
+  'merchantName',
+  'merchantLogoUrl',
+  'externalId',
+  'recurringId',
+  'createdBy',
+  'createdAt',
+  'updatedAt',
 ] as const satisfies (keyof Transaction)[];
 const BATCH_ROWS = 2_000;
 
 /** Rows as lists of values, which the database builds twice as fast as objects. */
 async function readValues(tx: Db, ids: readonly string[]): Promise<unknown[][]> {
-  const values = sql.join(FIELDS.map((field) => transactions[field]), sql`, `);
+  const values = sql.join(
+    FIELDS.map((field) => transactions[field]),
+    sql`, `,
+  );
   const { rows } = await tx.execute<{ found: unknown[][] | null }>(
     sql`select json_agg(json_build_array(${values})) as found from ${transactions} where ${isAnyOf(transactions.id, ids)}`,
   );
@@ -37,9 +59,16 @@ async function readValues(tx: Db, ids: readonly string[]): Promise<unknown[][]> 
  * Each batch is a short transaction of its own, so neither a large export nor a slow download holds up others.
  * The ids are fixed in advance, so an entry edited meanwhile still comes exactly once.
  */
-export async function* entryBatches(services: Services, { userId, transactionIds, records }: Snapshot): AsyncGenerator<ExportedEntry[]> {
-  const names = new Map([...records.category, ...records.tag, ...records.account].map(({ id, name }) => [id, name]));
-  const blank = Object.fromEntries([...FIELDS, 'status', 'category', 'tags', 'account'].map((field) => [field, null]));
+export async function* entryBatches(
+  services: Services,
+  { userId, transactionIds, records }: Snapshot,
+): AsyncGenerator<ExportedEntry[]> {
+  const names = new Map(
+    [...records.category, ...records.tag, ...records.account].map(({ id, name }) => [id, name]),
+  );
+  const blank = Object.fromEntries(
+    [...FIELDS, 'status', 'category', 'tags', 'account'].map((field) => [field, null]),
+  );
 
   function entryOf(values: unknown[]): ExportedEntry {
     const fields: Record<string, unknown> = { ...blank };

@@ -106,9 +106,11 @@ it("covers locked, archived and shared ledgers, and no one else's or any token",
   ];
   for (const { id } of [home, work, old]) await owner.addEntry(id);
   await owner.put(`/ledgers/${old.id}`, { archivedAt: NOW });
+  await owner.post(`/ledgers/${work.id}/invites`, { email: 'guest@example.com', role: 'editor' });
   const viewer = await server.addMember(work.id, 'viewer');
   expect(await viewer.get('/export')).toMatchObject({
     ledgers: [{ name: 'Work' }],
+    invites: [],
     transactions: [{ ledgerId: work.id }],
   });
   expect(await stranger.get('/export')).toMatchObject({
@@ -121,7 +123,10 @@ it("covers locked, archived and shared ledgers, and no one else's or any token",
   await server.endPro(owner);
   const exported = await owner.get('/export');
   expect([exported.ledgers.length, exported.transactions.length]).toEqual([3, 3]);
-  expect(JSON.stringify(exported)).not.toMatch(new RegExp(`${owner.token}|${viewer.email}|authSubject`));
+  expect(exported.invites).toMatchObject([{ email: 'guest@example.com', status: 'pending' }]);
+  expect(JSON.stringify(exported)).not.toMatch(
+    new RegExp(`${owner.token}|${viewer.email}|authSubject|secret`),
+  );
 });
 
 it('writes cells that read back exactly', () => {

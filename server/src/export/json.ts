@@ -4,7 +4,7 @@ import type { Snapshot } from './snapshot';
 
 /** One JSON object, in pieces, with a transaction a line. */
 export async function* jsonExport(
-  { exportedAt, user, ledgers, members, budgets, records }: Snapshot,
+  { exportedAt, user, ledgers, members, invites, budgets, records }: Snapshot,
   batches: AsyncIterable<ExportedEntry[]>,
 ): AsyncGenerator<string> {
   const head = {
@@ -12,6 +12,7 @@ export async function* jsonExport(
     user,
     ledgers,
     members,
+    invites,
     categories: records.category,
     tags: records.tag,
     budgets,

@@ -11,6 +11,7 @@ import { isAnyOf } from '../db/sql';
 import { forClient, ledgersOf } from '../ledgers/access';
 import { ledgers as ledgerTable, memberships } from '../ledgers/tables';
 import type { Services } from '../services';
+import { invites } from '../sharing/tables';
 import { transactions } from '../transactions/tables';
 import { tables, type SyncedTable } from '../writes/kinds';
 import { readRows } from '../writes/readRows';
@@ -25,6 +26,8 @@ export interface Snapshot {
   user: object;
   ledgers: Live<Ledger>[];
   members: object[];
+  /** Only for the user's own ledgers. */
+  invites: object[];
   budgets: object[];
   records: Omit<Records, 'budget'>;
   /** By ledger, oldest first. */
@@ -43,6 +46,22 @@ async function transactionIdsOf(tx: Db, ledgerId: string): Promise<string[]> {
     .from(transactions)
     .where(and(eq(transactions.ledgerId, ledgerId), isNull(deletedAt)));
   return found?.ids?.split(' ') ?? [];
+}
+
+async function invitesTo(tx: Db, owned: Ledger[], now: Date): Promise<object[]> {
+  const sent = await tx
+    .select()
+    .from(invites)
+    .where(
+      isAnyOf(
+        invites.ledgerId,
+        owned.map(({ id }) => id),
+      ),
+    );
+  return sent.map(({ id, ledgerId, email, role, status, expiresAt }) => {
+    const hasExpired = status === 'pending' && expiresAt <= now.toISOString();
+    return { id, ledgerId, email, role, status: hasExpired ? 'expired' : status, expiresAt };
+  });
 }
 
 export function takeSnapshot(services: Services, userId: string): Promise<Snapshot> {
@@ -79,7 +98,7 @@ export function takeSnapshot(services: Services, userId: string): Promise<Snapsh
     const idsByLedger: string[][] = [];
     for (const ledgerId of ledgerIds) idsByLedger.push(await transactionIdsOf(tx, ledgerId));
 
-    // A user can read only their own row of `users`, and members' names are needed.
+    // Row-level security hides invites and other members' names.
     await actAsServer(tx);
     const { ledgerId, role, joinedAt } = memberships;
     const members = await tx
@@ -94,6 +113,11 @@ export function takeSnapshot(services: Services, userId: string): Promise<Snapsh
       user: forExport(await readUser(services, tx, userId)),
       ledgers: ledgers.map(forExport),
       members,
+      invites: await invitesTo(
+        tx,
+        ledgers.filter(({ role }) => role === 'owner'),
+        now,
+      ),
       budgets: ledgers.flatMap(({ id, timeZone }) =>
         timelines
           .filter((budget) => budget.ledgerId === id)
