@@ -30,6 +30,7 @@ test('bad input is explained and kept, and a double tap saves once', async ({
 
   await button(page, 'Cancel').click();
   await button(page, 'Keep editing').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   // The app cancels this navigation, so it never finishes.
   page.goBack().catch(() => undefined);
   await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
@@ -38,7 +39,7 @@ test('bad input is explained and kept, and a double tap saves once', async ({
 
   await button(page, 'Save').evaluate((save: HTMLElement) => [save.click(), save.click()]);
   await expect(entryRow(page, 'Flights')).toHaveAccessibleName('Flights, −€4,444.00, Travel');
-  expect(await user.rows(ledger.id, 'transaction')).toMatchObject([{ amountMinor: 444400 }]);
+  await expect.poll(() => user.rows(ledger.id, 'transaction')).toMatchObject([{ amountMinor: 444400 }]);
 });
 
 test('an edit keeps what another device changed meanwhile, and deleting asks first', async ({
