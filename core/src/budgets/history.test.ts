@@ -46,7 +46,7 @@ it('spreads what is left over the remaining days, today included', () => {
     daysLeft: 16,
     perDayMinor: 625,
     evenShare: 0.5,
-    ahead: true,
+    aheadMinor: 5000,
   });
   expect(paceOf({ ...period, spentMinor: 30001 }, '2025-04-30')).toMatchObject({
     daysLeft: 1,

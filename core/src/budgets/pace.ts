@@ -1,5 +1,5 @@
 import { daysBetween, rangeContains, type CalendarDate, type DateRange } from '../calendar/dates';
-import { shareUsed, type Usage } from './history';
+import type { Usage } from './history';
 
 export interface Pace {
   /** Today is one of them. */
@@ -8,8 +8,8 @@ export interface Pace {
   perDayMinor: number;
   /** The share that even spending would have used by the end of today. */
   evenShare: number;
-  /** More than that share is spent. */
-  ahead: boolean;
+  /** How much more than that share is spent; negative when less is. */
+  aheadMinor: number;
 }
 
 /** Null unless the period holds today. */
@@ -21,6 +21,6 @@ export function paceOf(period: DateRange & Usage, today: CalendarDate): Pace | n
     daysLeft,
     perDayMinor: Math.floor(Math.max(0, period.availableMinor - period.spentMinor) / daysLeft),
     evenShare,
-    ahead: shareUsed(period) > evenShare,
+    aheadMinor: period.spentMinor - Math.round(period.availableMinor * evenShare),
   };
 }

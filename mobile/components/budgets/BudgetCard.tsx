@@ -49,7 +49,7 @@ export function BudgetCard({ budget, period, showDates }: Props): ReactNode {
             <Text tabular variant="strong" weight="bold">
               {moneyLabel(period.spentMinor, currency)}
             </Text>{' '}
-            of {moneyLabel(period.availableMinor, currency)}
+            of&nbsp;{moneyLabel(period.availableMinor, currency)}
           </Text>
           <Text tabular variant="label" weight="semibold" tone={over ? 'expense' : 'text'}>
             {percentLabel(period)}

@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/useToday';
 import { rangeLabel } from '@/lib/locale/dates';
 import { BudgetCard } from './BudgetCard';
 import { BudgetTotalCard } from './BudgetTotalCard';
-import { cycleLabel } from './wording';
+import { cycleLabel, periodNoun } from './wording';
 
 /** The budgets that share a cycle, under one stepper. */
 export function BudgetGroupSection({ group }: { group: BudgetGroup }): ReactNode {
@@ -31,7 +31,7 @@ export function BudgetGroupSection({ group }: { group: BudgetGroup }): ReactNode
   const date = data?.range.start ?? asked;
   const period = periodToEdit(lead, date);
   const isCurrent = period.end >= today;
-  const cycle = cycleLabel(valueOn(lead.cycles, date, lead.cycles[0].value));
+  const cycle = valueOn(lead.cycles, date, lead.cycles[0].value);
   const daysLeft = daysBetween(today, period.end) + 1;
   const timeLeft = daysLeft === 1 ? 'last day' : `${countOf(daysLeft, 'day')} left`;
 
@@ -50,7 +50,8 @@ export function BudgetGroupSection({ group }: { group: BudgetGroup }): ReactNode
     <>
       <Stepper
         label={rangeLabel(period, today)}
-        caption={`${cycle} · ${isCurrent ? timeLeft : 'finished'}`}
+        unit={periodNoun(cycle)}
+        caption={`${cycleLabel(cycle)} · ${isCurrent ? timeLeft : 'finished'}`}
         onPrevious={from.start > lead.start ? () => setPastDate(plusDays(from.start, -1)) : undefined}
         onNext={pastDate ? stepForward : undefined}
       />

@@ -110,7 +110,7 @@ function Periods({ budget }: { budget: BudgetTimeline }): ReactNode {
               Kept {record.kept} of {record.periods.length}
             </Text>
             <Text variant="caption" tone="muted">
-              {balance} {record.leftMinor < 0 ? 'over' : 'under'} in all, counting finished periods
+              {balance} {record.leftMinor < 0 ? 'over' : 'under'} across the last finished periods
             </Text>
           </View>
           <KeptStrip periods={record.periods} />

@@ -11,7 +11,7 @@ import { moneyLabel } from '@/lib/locale/money';
 import { themedStyles } from '@/lib/theme/useColors';
 import { BudgetBar } from './BudgetBar';
 import { Spread } from './Spread';
-import { balanceLabel, isOver, spentLabel } from './wording';
+import { balanceLabel, isOver, paceLabel, spentLabel } from './wording';
 
 /** Several budgets of one period, added up. */
 export function BudgetTotalCard({ total }: { total: Usage & DateRange }): ReactNode {
@@ -39,7 +39,7 @@ export function BudgetTotalCard({ total }: { total: Usage & DateRange }): ReactN
           <View style={styles.key}>
             <View style={styles.marker} />
             <Text variant="caption" tone="muted" style={styles.keyText}>
-              {pace.ahead ? 'Faster than an even pace' : 'Within an even pace'}
+              {paceLabel(pace, ledger.currency)}
             </Text>
           </View>
         </Spread>

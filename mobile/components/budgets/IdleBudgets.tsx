@@ -59,12 +59,11 @@ function IdleBudgetRow({ budget }: { budget: BudgetTimeline }): ReactNode {
   const terms = standingTerms(budget, today);
   const startStyle = budget.start.slice(0, 4) === today.slice(0, 4) ? 'day' : 'dayYear';
   const state = terms.active ? `Starts ${dateLabel(budget.start, startStyle)}` : 'Stopped';
-  const hasHistory = budget.start <= today;
   return (
     <Row
       {...row}
       subtitle={`${state} · ${moneyLabel(terms.limitMinor, ledger.currency)} ${cycleLabel(terms).toLowerCase()}`}
-      onPress={() => (editable && !hasHistory ? openBudgetForm(budget) : openBudgetTrend(budget))}
+      onPress={() => (editable ? openBudgetForm(budget) : openBudgetTrend(budget))}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { limitAdvice } from '@cashflow/core/budgets/advice';
 import type { Cycle } from '@cashflow/core/budgets/cycles';
+import { countOf } from '@cashflow/core/text/plural';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -10,7 +11,7 @@ import { useCurrentLedger } from '@/hooks/useLedgers';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
-import { periodCount } from './wording';
+import { periodNoun } from './wording';
 
 interface Props {
   categoryId: string;
@@ -32,14 +33,14 @@ export function LimitAdvice({ categoryId, cycle, limitMinor, onUse }: Props): Re
 
   const heightOf = (amountMinor: number): number =>
     (amountMinor / Math.max(limitMinor ?? 0, ...spending)) * PLOT_HEIGHT;
-  const recent = periodCount(spending.length, cycle);
+  const recent = countOf(spending.length, periodNoun(cycle));
   return (
     <>
       <Divider />
       <View style={styles.advice}>
         <View style={styles.words}>
           <Text variant="label" tone="muted">
-            Average of the last {recent}
+            {spending.length === 1 ? `Last ${periodNoun(cycle)}` : `Average of the last ${recent}`}
           </Text>
           <Text tabular variant="strong">
             {moneyLabel(advice.averageMinor, currency)}

@@ -9,6 +9,7 @@ import { useDevice } from '@/hooks/useDevice';
 import { useUser } from '@/hooks/useLedgers';
 import { askForPushPermission, usePushPermission } from '@/hooks/usePushPermission';
 import { push } from '@/lib/platform/push';
+import { hasLargeText } from '@/lib/theme/typography';
 
 /** For a group in Settings: the user's switch, and what stands in its way on this device. */
 export function NotificationsRow(): ReactNode {
@@ -23,7 +24,7 @@ export function NotificationsRow(): ReactNode {
   return (
     <>
       <SwitchRow
-        icon="bell-outline"
+        icon={hasLargeText() ? undefined : 'bell-outline'}
         title="Notifications"
         subtitle="Budget alerts, on all your devices"
         value={notificationsEnabled}

@@ -1,6 +1,6 @@
 import type { Cycle } from '@cashflow/core/budgets/cycles';
 import { percentUsed, type PeriodFigures, type Usage } from '@cashflow/core/budgets/history';
-import { countOf } from '@cashflow/core/text/plural';
+import type { Pace } from '@cashflow/core/budgets/pace';
 import { moneyLabel } from '@/lib/locale/money';
 
 export function cycleLabel({ period, customDays }: Cycle): string {
@@ -8,9 +8,13 @@ export function cycleLabel({ period, customDays }: Cycle): string {
   return customDays === 1 ? 'Daily' : `Every ${customDays} days`;
 }
 
-/** "6 months", "1 week", "3 periods". */
-export function periodCount(count: number, { period }: Pick<Cycle, 'period'>): string {
-  return countOf(count, { weekly: 'week', monthly: 'month', custom: 'period' }[period]);
+export function periodNoun({ period }: Cycle): string {
+  return { weekly: 'week', monthly: 'month', custom: 'period' }[period];
+}
+
+export function paceLabel({ aheadMinor }: Pace, currency: string): string {
+  if (aheadMinor === 0) return 'At an even pace';
+  return `${moneyLabel(Math.abs(aheadMinor), currency)} ${aheadMinor > 0 ? 'above' : 'below'} an even pace`;
 }
 
 export function isOver({ spentMinor, availableMinor }: Usage): boolean {

@@ -22,7 +22,7 @@ const inTurn = createTaskLine();
 
 export function alertTitle(categoryName: string, usage: Usage): string {
   if (usage.spentMinor > usage.availableMinor) return `${categoryName} is over budget`;
-  return `${categoryName} has reached ${percentUsed(usage)}% of its budget`;
+  return `${categoryName} budget at ${percentUsed(usage)}%`;
 }
 
 /**
