@@ -13,7 +13,7 @@ export interface EditClock {
   now: string;
 }
 
-export type NewBudget = { id: string; ledgerId: string } & Partial<BudgetFields> &
+export type BudgetDraft = { id: string; ledgerId: string } & Partial<BudgetFields> &
   Pick<BudgetFields, 'categoryId' | 'limitMinor' | 'period' | 'anchorDate'>;
 
 export interface BudgetEdit extends Partial<BudgetFields> {
@@ -29,7 +29,7 @@ export class BudgetEditError extends Error {}
 const NO_REVISIONS = { cycles: [], limits: [], exceptions: [], active: [], rollover: [] };
 
 /** The first period begins on the anchor, unless `start` names another day. */
-export function newBudgetChanges(budget: NewBudget, clock: EditClock, start = budget.anchorDate): Change[] {
+export function newBudgetChanges(budget: BudgetDraft, clock: EditClock, start = budget.anchorDate): Change[] {
   const { id, ledgerId, categoryId, alertPercent = null } = budget;
   const writer = new RevisionWriter({ id, ...NO_REVISIONS }, clock.now);
   writer.setCycle(start, cycleFrom(budget));

@@ -3,7 +3,7 @@ import { rangeContains, type CalendarDate } from '../../calendar/dates';
 import type { Budget, BudgetRevision, Stamped } from '../../model/rows';
 import { firstVersion, mergeFields } from '../../sync/merge';
 import { operationSchema, type Change } from '../../sync/operations';
-import { editBudgetChanges, newBudgetChanges, type BudgetEdit, type NewBudget } from '../edits';
+import { editBudgetChanges, newBudgetChanges, type BudgetEdit, type BudgetDraft } from '../edits';
 import { budgetHistories } from '../history';
 import { budgetTimelines } from '../timeline';
 
@@ -49,7 +49,7 @@ export class BudgetBook {
     return this;
   }
 
-  add(fields: Partial<NewBudget> = {}) {
+  add(fields: Partial<BudgetDraft> = {}) {
     const monthly = { limitMinor: 100, period: 'monthly', anchorDate: '2025-01-01' } as const;
     const budget = { id: randomUUID(), ledgerId: LEDGER, categoryId: FOOD, ...monthly, ...fields };
     return this.apply(newBudgetChanges(budget, clockOn(budget.anchorDate)));
