@@ -16,7 +16,7 @@ export const NO_CORRECTION: Correction = {
 };
 
 /** Two devices that correct the same merchant write the same row, and their fields merge. */
-export function merchantChoiceId(ledgerId: string, merchantKey: string): string {
+function merchantChoiceId(ledgerId: string, merchantKey: string): string {
   return v5(`${ledgerId} ${merchantKey}`, NAMESPACE);
 }
 

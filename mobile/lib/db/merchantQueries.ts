@@ -31,7 +31,7 @@ export async function typicalEntry(scope: LedgerScope, merchantKey: string): Pro
 }
 
 /** Of the counted entries of one type. */
-export interface MerchantFigures {
+interface MerchantFigures {
   totalMinor: number;
   count: number;
   firstDate: CalendarDate | null;

@@ -7,7 +7,7 @@ import { nameWords } from './words';
  * - `leading` (`~`): also a surname or a phrase, so it must come first, with no other trade named.
  * - `alone` (`=`): an ordinary word, so only numbers, a city or filler may follow.
  */
-export type Strictness = 'distinctive' | 'leading' | 'alone';
+type Strictness = 'distinctive' | 'leading' | 'alone';
 
 export interface Alias {
   merchant: Merchant;

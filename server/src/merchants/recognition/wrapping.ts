@@ -42,7 +42,7 @@ const SHORT_CODE = /^[a-z\d]{2,3} ?\*[\s*]*/i;
 const NO_SELLER =
   /^(?:\W*$|#|0000|\d+\b|(?:transfer|payment|credit|des:|inst|echeck|cashout|add to|\.com)\b)/i;
 
-export interface Unwrapped {
+interface Unwrapped {
   /** The text from the seller's name on. */
   seller: string;
   /** The text from the processor's name on, when one came before the seller. */
