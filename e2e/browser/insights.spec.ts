@@ -101,6 +101,11 @@ test('Insights compares the same days, and every figure opens its entries', asyn
     await button(page, 'Previous period').click();
     await expectOpensItsEntries(button(page, /^Expenses, €/), 5_000);
   });
+
+  await test.step('a link can name the period', async () => {
+    await page.goto('/app/insights?from=2024-12-01&to=2025-02-28');
+    await expect(button(page, /^Expenses, €420.00/)).toBeVisible();
+  });
 });
 
 test("a category's chart shows the limit that applied then, and reads by mouse and as a table", async ({

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import {
   dayOfMonth,
   earlierOf,
@@ -10,6 +11,7 @@ import {
   type CalendarDate,
   type DateRange,
 } from '../calendar/dates';
+import { dateField } from '../model/fields';
 import { bucketAround, lengthInDays, type Timeline } from './buckets';
 
 export type PeriodPreset = 'week' | 'month' | '3months' | '6months' | '12months' | 'year' | 'all';
@@ -17,6 +19,10 @@ export type PeriodPreset = 'week' | 'month' | '3months' | '6months' | '12months'
 /** What the period picker holds. It is relative to today, so it stays right past midnight. */
 export type PeriodChoice =
   { kind: PeriodPreset; steps: number } | { kind: 'custom'; steps: number; range: DateRange };
+
+export const customRangeSchema = z
+  .object({ start: dateField, end: dateField })
+  .refine(({ start, end }) => start <= end, { path: ['end'], error: 'Choose a day on or after the first' });
 
 const MONTHS_IN = { '3months': 3, '6months': 6, '12months': 12 };
 

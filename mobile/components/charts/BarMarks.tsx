@@ -1,9 +1,8 @@
-import { Fragment, type ReactNode } from 'react';
-import { Line } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { Path } from 'react-native-svg';
 import { useColors } from '@/lib/theme/useColors';
 import type { Geometry } from './geometry';
 import type { ChartModel, Series } from './model';
-import { Bar, Point } from './victory';
 
 interface Props {
   series: Series;
@@ -16,61 +15,55 @@ const WIDEST_BAR = 32;
 const SHORTEST_BAR = 2;
 const NARROWEST_OUTLINED_BAR = 5;
 
+function barPath(x: number, width: number, from: number, to: number, radius: number): string {
+  const r = Math.min(radius, from - to);
+  return `M${x - width / 2} ${from}V${to + r}q0 ${-r} ${r} ${-r}h${width - 2 * r}q${r} 0 ${r} ${r}V${from}z`;
+}
+
+/** Bars that look alike share one path, so that ten years of them draw as fast as one. */
 export function BarMarks({ series, model, geometry }: Props): ReactNode {
   const colors = useColors();
   const { scale, slotWidth, top, bottom, axis } = geometry;
   const limits = model.series.find(({ mark }) => mark === 'limit')?.values;
-  const barWidth = Math.min(WIDEST_BAR, slotWidth * 0.68);
-  const radius = barWidth < NARROWEST_OUTLINED_BAR ? 0 : Math.min(5, barWidth / 3);
+  const width = Math.min(WIDEST_BAR, slotWidth * 0.68);
+  const outlined = width >= NARROWEST_OUTLINED_BAR;
+  const radius = outlined ? Math.min(5, width / 3) : 0;
+  const flag = Math.min(3.5, Math.max(1.5, slotWidth / 2.5));
 
-  return series.values.map((value, index) => {
-    if (!value) return null;
+  const solid = { within: '', beyond: '' };
+  const hollow = { within: '', beyond: '' };
+  let flags = '';
+  series.values.forEach((value, index) => {
+    if (!value) return;
     const { provisional, over } = model.slots[index] ?? {};
+    const paths = provisional ? hollow : solid;
     const x = scale.x(index);
     const y = Math.min(scale.y(value), bottom - SHORTEST_BAR);
     const limitY = over ? Math.max(y, scale.y(limits?.[index] ?? 0)) : y;
-    const outlined = provisional && barWidth >= NARROWEST_OUTLINED_BAR;
-    const bar = (from: number, to: number, color: string): ReactNode => (
-      <Bar
-        x={x}
-        y={to}
-        y0={from}
-        barWidth={barWidth}
-        cornerRadius={{ top: to === y ? Math.min(radius, from - to) : 0 }}
-        style={{
-          fill: color,
-          fillOpacity: provisional ? (outlined ? 0.25 : 0.45) : 1,
-          stroke: outlined ? color : 'none',
-          strokeWidth: 1.25,
-          strokeDasharray: '3 2',
-        }}
-      />
-    );
-    const broken = axis.outlier?.slot === index;
-    return (
-      <Fragment key={index}>
-        {limitY < bottom && bar(bottom, limitY, series.color)}
-        {limitY > y && bar(limitY, y, colors.expenseBar)}
-        {over && !broken && (
-          <Point
-            x={x}
-            y={y - 6}
-            symbol="triangleUp"
-            size={Math.min(3, Math.max(1.5, slotWidth / 3))}
-            style={{ fill: colors.expense }}
-          />
-        )}
-        {broken && (
-          <Line
-            x1={x - barWidth / 2 - 1}
-            x2={x + barWidth / 2 + 1}
-            y1={top + 12 + barWidth / 5}
-            y2={top + 12 - barWidth / 5}
-            stroke={colors.card}
-            strokeWidth={4}
-          />
-        )}
-      </Fragment>
-    );
+    if (limitY < bottom) paths.within += barPath(x, width, bottom, limitY, limitY === y ? radius : 0);
+    if (limitY > y) paths.beyond += barPath(x, width, limitY, y, radius);
+    if (over && axis.outlier?.slot !== index)
+      flags += `M${x - flag} ${y - 3}h${2 * flag}l${-flag} ${-1.7 * flag}z`;
   });
+
+  const hollowLook = (color: string): object =>
+    outlined
+      ? { fill: color, fillOpacity: 0.25, stroke: color, strokeWidth: 1.25, strokeDasharray: '3 2' }
+      : { fill: color, fillOpacity: 0.45 };
+  return (
+    <>
+      <Path d={solid.within} fill={series.color} />
+      <Path d={solid.beyond} fill={colors.expenseBar} />
+      <Path d={hollow.within} {...hollowLook(series.color)} />
+      <Path d={hollow.beyond} {...hollowLook(colors.expenseBar)} />
+      <Path d={flags} fill={colors.expense} />
+      {axis.outlier && (
+        <Path
+          d={`M${scale.x(axis.outlier.slot) - width / 2 - 1} ${top + 12 + width / 5}l${width + 2} ${-width / 2.5}`}
+          stroke={colors.card}
+          strokeWidth={4}
+        />
+      )}
+    </>
+  );
 }

@@ -1,7 +1,6 @@
 // Victory's shapes, each from its own file: the package's index would bundle every chart type, and its
 // containers take over the touches that a scrolling screen needs.
 export { Area } from 'victory-native/lib/components/victory-primitives/area';
-export { Bar } from 'victory-native/lib/components/victory-primitives/bar';
 export { Curve } from 'victory-native/lib/components/victory-primitives/curve';
 export { Point } from 'victory-native/lib/components/victory-primitives/point';
 export { Slice } from 'victory-native/lib/components/victory-primitives/slice';

@@ -1,7 +1,6 @@
 import type { DateRange } from '@cashflow/core/calendar/dates';
-import { dateField } from '@cashflow/core/model/fields';
+import { customRangeSchema } from '@cashflow/core/trends/periods';
 import type { ReactNode } from 'react';
-import * as z from 'zod';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/form/DateField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
@@ -14,10 +13,6 @@ interface Props {
   onChoose: (range: DateRange) => void;
 }
 
-const rangeSchema = z
-  .object({ start: dateField, end: dateField })
-  .refine(({ start, end }) => start <= end, { path: ['end'], error: 'Choose a day on or after the first' });
-
 export function CustomRangeSheet({ open, ...props }: Props & { open: boolean }): ReactNode {
   return (
     <Sheet open={open} onClose={props.onClose} title="Custom period">
@@ -27,7 +22,7 @@ export function CustomRangeSheet({ open, ...props }: Props & { open: boolean }):
 }
 
 function RangeForm({ initial, onClose, onChoose }: Props): ReactNode {
-  const { control, handleSubmit } = useZodForm(rangeSchema, initial);
+  const { control, handleSubmit } = useZodForm(customRangeSchema, initial);
   const submit = handleSubmit((range) => {
     onClose();
     onChoose(range);

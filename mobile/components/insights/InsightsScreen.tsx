@@ -1,21 +1,24 @@
 import type { Ledger } from '@cashflow/core/model/rows';
-import type { PeriodChoice } from '@cashflow/core/trends/periods';
-import { useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { ADD_ENTRY } from '@/components/entries/NoEntriesYet';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
 import { Card } from '@/components/ui/Card';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Empty, Failure } from '@/components/ui/States';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useOverview } from '@/hooks/useOverview';
+import { usePeriodChoice } from '@/hooks/usePeriodChoice';
 import { LockedFlow, useHasFlow } from './FlowSection';
 import { OverviewSections } from './OverviewSections';
 import { PeriodChips, PeriodStepper } from './PeriodPicker';
 
 export function InsightsScreen(): ReactNode {
   const ledger = useCurrentLedger();
-  const [choice, setChoice] = useState<PeriodChoice>({ kind: 'month', steps: 0 });
+  const [choice, setChoice] = usePeriodChoice();
   const { data: overview, error } = useOverview(ledger, choice);
   const isEmpty = overview?.timeline.entries === null;
   return (
@@ -53,6 +56,16 @@ function NothingYet({ ledger }: { ledger: Ledger }): ReactNode {
           action={readOnly ? undefined : ADD_ENTRY}
         />
       </Card>
+      {!readOnly && (
+        <Group>
+          <Row
+            icon="file-import-outline"
+            title="Import a statement"
+            subtitle="Start with the history from your bank"
+            onPress={() => router.push('/import')}
+          />
+        </Group>
+      )}
       {!hasFlow && <LockedFlow />}
     </>
   );

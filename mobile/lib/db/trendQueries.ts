@@ -24,17 +24,25 @@ export async function wholeSpan(scope: LedgerScope): Promise<DateRange | null> {
   return countedSpan(scope);
 }
 
-/** The totals of several lists of ranges, in one query. */
+/** The totals of several lists of ranges, in one query that reads a range they share once. */
 export async function totalsForEach<Ranges extends Record<string, Bucket[]>>(
   scope: LedgerScope,
   ranges: Ranges,
   filter?: TotalsFilter,
 ): Promise<WithTotals<Ranges>> {
-  const totals = await totalsByRange(scope, Object.values(ranges).flat(), filter);
-  let next = 0;
+  const datesOf = ({ start, end }: DateRange): string => start + end;
+  const distinct = [
+    ...new Map(
+      Object.values(ranges)
+        .flat()
+        .map((range) => [datesOf(range), range]),
+    ).values(),
+  ];
+  const totals = await totalsByRange(scope, distinct, filter);
+  const byDates = new Map(distinct.map((range, place) => [datesOf(range), totals[place]]));
   const lists = Object.entries(ranges).map(([purpose, buckets]) => [
     purpose,
-    buckets.map((range) => ({ range, totals: totals[next++] })),
+    buckets.map((range) => ({ range, totals: byDates.get(datesOf(range)) })),
   ]);
   return Object.fromEntries(lists) as WithTotals<Ranges>;
 }
