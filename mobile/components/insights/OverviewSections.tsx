@@ -9,7 +9,7 @@ import { CompareSection } from './CompareSection';
 import { CourseCard } from './CourseCard';
 import { FlowSection } from './FlowSection';
 import { MoversSection } from './MoversSection';
-import { PeriodSummary } from './PeriodSummary';
+import { CashflowCard } from './CashflowCard';
 
 export interface SectionProps {
   ledger: Ledger;
@@ -32,7 +32,7 @@ export const OverviewSections = memo(function OverviewSections({
   const laterType = useDeferredValue(type);
   return (
     <>
-      <PeriodSummary ledger={ledger} overview={overview} />
+      <CashflowCard ledger={ledger} overview={overview} />
       <Segmented label="Kind of transaction" options={TYPES} value={type} onChange={setType} />
       <CourseCard ledger={ledger} overview={overview} type={type} />
       {laterOverview && <LowerSections ledger={ledger} overview={laterOverview} type={laterType} />}

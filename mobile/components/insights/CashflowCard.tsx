@@ -4,11 +4,11 @@ import { tallyOf } from '@cashflow/core/trends/points';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { HeroMoney } from '@/components/ui/HeroMoney';
 import { Money } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { moneyLabel } from '@/lib/locale/money';
-import { textScale } from '@/lib/theme/platformText';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 
 import { themedStyles } from '@/lib/theme/useColors';
@@ -17,16 +17,12 @@ import { changePhrase, spanLabel, TYPE_NAMES } from '@/lib/trends/wording';
 import { ChangeMark } from './ChangeMark';
 import type { SectionProps, TypedSectionProps } from './OverviewSections';
 
-/** How many characters of the largest size fit on the narrowest phone. */
-const HERO_LENGTH = 12;
-
-export function PeriodSummary({ ledger, overview }: SectionProps): ReactNode {
+export function CashflowCard({ ledger, overview }: SectionProps): ReactNode {
   const styles = useStyles();
   const { range, totals, timeline } = overview;
   const { currency } = ledger;
   const { netMinor } = cashflowOf(totalsOf(totals.whole));
   const net = moneyLabel(netMinor, currency, { signed: true });
-  const length = net.length * textScale();
   const [before] = totals.earlier;
   const netChangeMinor =
     cashflowOf(totalsOf(totals.elapsed)).netMinor - cashflowOf(totalsOf(totals.earlier)).netMinor;
@@ -43,13 +39,7 @@ export function PeriodSummary({ ledger, overview }: SectionProps): ReactNode {
         <Text variant="label" tone="muted">
           Net
         </Text>
-        <Money
-          amountMinor={netMinor}
-          currency={currency}
-          signed
-          align="center"
-          variant={length > HERO_LENGTH * 1.45 ? 'heading' : length > HERO_LENGTH ? 'figure' : 'hero'}
-        />
+        <HeroMoney amountMinor={netMinor} currency={currency} signed align="center" />
         {netChange ? (
           <Text variant="caption" tone="muted" align="center">
             {netChange}
