@@ -1,7 +1,7 @@
 import type { EntryType, Ledger } from '@cashflow/core/model/rows';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -17,15 +17,12 @@ export function Breadcrumb({ ledger, type }: { ledger: Ledger; type: EntryType }
       style={styles.trail}
     >
       <Icon name={ledger.icon} color={ledger.color} size={16} />
-      <Text variant="label" tone="muted" style={styles.name}>
-        {ledger.name}
-      </Text>
-      <View style={styles.step}>
-        <Icon name="chevron-right" tone="muted" size={16} />
+      <Text variant="label" tone="muted" style={styles.words}>
+        {`${ledger.name} › `}
         <Text variant="label" weight="semibold" tone="accent">
           All {TYPE_NAMES[type].toLowerCase()}
         </Text>
-      </View>
+      </Text>
     </Touchable>
   );
 }
@@ -40,6 +37,5 @@ const styles = StyleSheet.create({
 
     marginBottom: -8,
   },
-  name: { flexShrink: 1 },
-  step: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  words: { flexShrink: 1 },
 });
