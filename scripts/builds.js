@@ -58,6 +58,10 @@ export function buildProgram() {
   });
 }
 
+export async function buildServer() {
+  await Promise.all([buildLogos(), buildProgram()]);
+}
+
 export async function buildProduct() {
-  await Promise.all([buildWeb(), buildLogos(), buildProgram()]);
+  await Promise.all([buildWeb(), buildServer()]);
 }

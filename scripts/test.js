@@ -26,7 +26,7 @@ async function buildAndLint() {
 
 async function compileAndCheckTypes() {
   await buildSqlite();
-  await check('Types', 'tsc -p core && tsc -p server && tsc -p mobile');
+  await check('Types', 'tsc -p core && tsc -p server && tsc -p mobile && tsc -p bench');
 }
 
 await main(async () => {

@@ -49,7 +49,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       .finally(() => database.close()));
 
   try {
-    await jobs.start(services);
+    await database.inTurn(() => jobs.start(services));
     await mountFeatures(api, services);
     await listen(api, settings);
     if (options.workers ?? true) await jobs.work(services);

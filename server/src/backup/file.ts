@@ -2,7 +2,6 @@ import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
-import * as z from 'zod';
 import { refuseNewer } from '../db/migrate';
 import { SetupError } from '../errors';
 
@@ -11,14 +10,13 @@ import { SetupError } from '../errors';
 
 export const FORMAT = 'cashflow-backup';
 
-const headerSchema = z.object({
-  format: z.literal(FORMAT),
-  schemaVersion: z.number(),
-  createdAt: z.string(),
-  tables: z.record(z.string(), z.object({ columns: z.array(z.string()), rows: z.number() })),
-});
+export interface Header {
+  format: typeof FORMAT;
+  schemaVersion: number;
+  createdAt: string;
+  tables: Record<string, { columns: string[]; rows: number }>;
+}
 
-export type Header = z.infer<typeof headerSchema>;
 export type RowCounts = Record<string, number>;
 
 export const rowCountsOf = ({ tables }: Header): RowCounts =>
@@ -40,12 +38,12 @@ export async function* readLines(path: string): AsyncGenerator<string> {
   }
 }
 
-export async function readHeader(path: string): Promise<Header> {
-  for await (const line of readLines(path)) {
-    if (!line.startsWith(`{"format":"${FORMAT}"`)) break;
-    const header = JSON.parse(line) as Header;
-    refuseNewer(header.schemaVersion, path);
-    return headerSchema.parse(header);
-  }
-  throw damaged(path);
+/** Reads the whole file, since gzip's checksum is at its end. */
+export async function checkBackup(path: string): Promise<Header> {
+  let firstLine: string | undefined;
+  for await (const line of readLines(path)) firstLine ??= line;
+  if (!firstLine?.startsWith(`{"format":"${FORMAT}"`)) throw damaged(path);
+  const header = JSON.parse(firstLine) as Header;
+  refuseNewer(header.schemaVersion, path);
+  return header;
 }

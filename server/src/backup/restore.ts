@@ -4,7 +4,7 @@ import type { Db } from '../db/database';
 import { SetupError } from '../errors';
 import { ledgers } from '../ledgers/tables';
 import { countRows, listForeignKeys, listTables } from './catalogue';
-import { damaged, readHeader, readLines, rowCountsOf, type Header, type RowCounts } from './file';
+import { damaged, checkBackup, readLines, rowCountsOf, type Header, type RowCounts } from './file';
 
 const identifiers = (names: string[]): SQL => sql.join(names.map(sql.identifier), sql`, `);
 
@@ -14,7 +14,7 @@ export async function restoreBackup(
   path: string,
   { replace }: { replace: boolean },
 ): Promise<RowCounts> {
-  const header = await readHeader(path);
+  const header = await checkBackup(path);
   await db.transaction(async (tx) => {
     if (!replace && (await tx.$count(users)) > 0) {
       throw new SetupError(
@@ -24,9 +24,6 @@ export async function restoreBackup(
     const tables = (await listTables(tx)).map(({ name }) => name);
     await tx.execute(sql`truncate ${identifiers(tables)}`);
     await withoutConstraints(tx, tables, () => loadRows(tx, path, header));
-    for (const [name, { rows }] of Object.entries(header.tables)) {
-      if ((await countRows(tx, name)) !== rows) throw damaged(path);
-    }
     // Devices hold sequence numbers from the history that has just been replaced.
     await tx.update(ledgers).set({ epoch: sql`gen_random_uuid()` });
     await tx.execute(sql`analyze ${identifiers(tables)}`);
@@ -62,5 +59,8 @@ async function loadRows(tx: Db, path: string, header: Header): Promise<void> {
     const columns = identifiers(table.columns);
     await tx.execute(sql`insert into ${sql.identifier(name)} (${columns}) select ${columns}
       from json_populate_recordset(null::${sql.identifier(name)}, ${line.slice(name.length + 1)}::text::json)`);
+  }
+  for (const [name, { rows }] of Object.entries(header.tables)) {
+    if ((await countRows(tx, name)) !== rows) throw damaged(path);
   }
 }

@@ -2,7 +2,7 @@ import { emailField, wholeField } from '@cashflow/core/model/fields';
 import { countOf } from '@cashflow/core/text/plural';
 import { resolve } from 'node:path';
 import { userWithEmail } from '../auth/users';
-import { readHeader, type RowCounts } from '../backup/file';
+import type { RowCounts } from '../backup/file';
 import { restoreBackup } from '../backup/restore';
 import { writeBackup } from '../backup/write';
 import { endPro, grantPro } from '../billing/entitlements';
@@ -36,7 +36,6 @@ export async function restore(
   file: string,
   { replace = false }: { replace?: boolean },
 ): Promise<string> {
-  await readHeader(file);
   return `Restored ${describe(await withDatabase(settings, (db) => restoreBackup(db, file, { replace })))}.`;
 }
 

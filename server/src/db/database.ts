@@ -16,6 +16,8 @@ export interface Database {
   run: (text: string, values?: unknown[]) => Promise<{ rows: unknown[] }>;
   /** `onGap` is called after a spell in which notifications may have been missed. */
   listen: (channel: string, onMessage: (payload: string) => void, onGap: () => void) => Promise<void>;
+  /** For set-up that instances which start together must do one at a time. */
+  inTurn: (work: () => Promise<void>) => Promise<void>;
   isReady: () => Promise<boolean>;
   /** Settles if the embedded database stops for good, as it does when its log cannot be written. */
   halted?: Promise<Error>;

@@ -14,7 +14,7 @@ const ignore = (): void => {};
 
 export async function openPostgres(connectionString: string): Promise<Database> {
   const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
-  await prepare(config);
+  await withSetUpLock(config, prepare);
   const pool = new pg.Pool({ ...config, max: 10 });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const listeners = new Set<pg.Client>();
@@ -44,6 +44,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     embedded: false,
     run: (text, values) => pool.query(text, values),
     listen,
+    inTurn: (work) => withSetUpLock(config, work),
     isReady: () => pool.query('select').then(Boolean, () => false),
     close: async () => {
       await Promise.all([pool.end(), ...[...listeners].map((client) => client.end())]);
@@ -51,25 +52,32 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   };
 }
 
-async function prepare(config: pg.ClientConfig): Promise<void> {
+async function withSetUpLock(
+  config: pg.ClientConfig,
+  work: (client: pg.Client) => Promise<void>,
+): Promise<void> {
   const client = await connect(config);
   try {
-    const owns = await client.query(
-      `select from pg_roles where rolname = 'pg_database_owner' and pg_has_role(oid, 'member')`,
-    );
-    if (owns.rowCount === 0) {
-      throw new SetupError(
-        'DATABASE_URL must name PostgreSQL 14 or later, and the user that owns the database.',
-      );
-    }
-    // Instances that start together take turns. The lock ends with the connection.
-    await client.query(`select pg_advisory_lock(hashtext('cashflow migrations'))`);
-    const db = drizzle(client);
-    await refuseNewerDatabase(db as unknown as Db);
-    await migrate(db, migrations);
+    // The lock ends with the connection.
+    await client.query(`select pg_advisory_lock(hashtext('cashflow set-up'))`);
+    await work(client);
   } finally {
     await client.end();
   }
+}
+
+async function prepare(client: pg.Client): Promise<void> {
+  const owns = await client.query(
+    `select from pg_roles where rolname = 'pg_database_owner' and pg_has_role(oid, 'member')`,
+  );
+  if (owns.rowCount === 0) {
+    throw new SetupError(
+      'DATABASE_URL must name PostgreSQL 14 or later, and the user that owns the database.',
+    );
+  }
+  const db = drizzle(client);
+  await refuseNewerDatabase(db as unknown as Db);
+  await migrate(db, migrations);
 }
 
 async function connect(config: pg.ClientConfig): Promise<pg.Client> {

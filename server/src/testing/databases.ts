@@ -29,8 +29,10 @@ export async function createPostgresDatabase() {
   return { url, drop: () => onPostgres(`drop database ${name} with (force)`) };
 }
 
+export const openEmptyInMemory = async () => openInMemory(await preparedSnapshot());
+
 export async function openTestDatabase(): Promise<Database> {
-  if (!postgresUrl) return openInMemory(await preparedSnapshot());
+  if (!postgresUrl) return openEmptyInMemory();
   const { url, drop } = await createPostgresDatabase();
   const database = await openPostgres(url);
   return { ...database, close: () => database.close().then(drop) };

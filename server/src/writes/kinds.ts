@@ -71,19 +71,15 @@ const statusCases = bankState.options.flatMap((bankState) =>
       `when "bankState" = '${bankState}' and "reviewState" = '${reviewState}' then '${statusOf({ bankState, reviewState })}'`,
   ),
 );
-
-/** A transaction's derived status, in SQL. */
-export const statusSql = sql.raw(`case ${statusCases.join(' ')} end`);
+const STATUS = `case ${statusCases.join(' ')} end`;
 
 /** SQL for one row of the kind's table as JSON, which the database builds faster than the driver does. */
 export function rowJson(kind: LedgerKind, audience: 'client' | 'server'): SQL {
   const fields = Object.entries(columnsOf(kind))
     .filter(([name]) => audience === 'server' || !(name === 'seq' || name in serverOnly[kind]))
     .map(([name, column]) =>
-      column.getSQLType().startsWith('timestamp')
-        ? sql`${isoText(sql.identifier(name))} as ${sql.identifier(name)}`
-        : sql.identifier(name),
+      column.getSQLType().startsWith('timestamp') ? `${isoText(name)} as "${name}"` : `"${name}"`,
     );
-  if (kind === 'transaction' && audience === 'client') fields.push(sql`${statusSql} as status`);
-  return sql`(select row_to_json(fields) from (select ${sql.join(fields, sql`, `)}) fields)`;
+  if (kind === 'transaction' && audience === 'client') fields.push(`${STATUS} as status`);
+  return sql.raw(`(select row_to_json(fields) from (select ${fields.join(', ')}) fields)`);
 }
