@@ -26,7 +26,7 @@ function drizzleOver(query: SqlDriver['query']): Db {
 
 // The queue is the durable record of a write, so a commit here need not wait for the disk.
 const SETTINGS = `
-  pragma journal_mode = wal; pragma synchronous = normal;
+  pragma page_size = 16384; pragma journal_mode = wal; pragma synchronous = normal;
   pragma cache_size = -48000; pragma temp_store = memory; pragma secure_delete = fast;`;
 
 export async function connect(driver: SqlDriver): Promise<Connection> {
