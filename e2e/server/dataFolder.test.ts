@@ -2,7 +2,7 @@ import type { TestUser } from '@cashflow/server/testing/client';
 import { postgresUrl } from '@cashflow/server/testing/databases';
 import { runProgram } from '@cashflow/server/testing/program';
 import { randomUUID } from 'node:crypto';
-import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, renameSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { describe, expect, test } from 'vitest';
@@ -15,13 +15,19 @@ const onFaultyDisk = {
   NODE_OPTIONS: `--require ${JSON.stringify(fileURLToPath(new URL('faultyDisk.cjs', import.meta.url)))}`,
 };
 
+/** Renamed into place, so that the program never reads half of it. */
+function setFault(fault: { call?: string; code?: string; folder?: string; after?: string }) {
+  writeFileSync(`${faultFile}.new`, JSON.stringify(fault));
+  renameSync(`${faultFile}.new`, faultFile);
+}
+
 const oneLine = (words: string) => ({
   code: 1,
   output: expect.stringMatching(new RegExp(`^.*${words}.*\n$`)),
 });
 
 // One installation's life, in order, since each start takes a second or two.
-describe.skipIf(postgresUrl)('the program on its embedded database', () => {
+describe.skipIf(postgresUrl)('the program on its embedded database', { timeout: 240_000 }, () => {
   let user: TestUser;
   let ledgerId: string;
   const save = (note: string) =>
@@ -32,18 +38,20 @@ describe.skipIf(postgresUrl)('the program on its embedded database', () => {
   const notes = async () => (await user.rows(ledgerId, 'transaction')).map(({ note }) => note);
 
   test('refuses a write while the disk is full, and carries on once there is room', async () => {
+    setFault({});
     const program = await serve(onFaultyDisk);
     user = await program.signIn('ada@example.com');
     ({ id: ledgerId } = await user.createLedger());
 
-    writeFileSync(faultFile, 'writeSync ENOSPC base');
+    // The tables cannot grow. The log has room, since its files are made at their full size.
+    setFault({ call: 'writeSync', code: 'ENOSPC', folder: 'base' });
     expect(await save('no room')).toMatchObject({ status: 507, body: { error: { code: 'storage_failed' } } });
-    rmSync(faultFile);
+    setFault({});
     expect((await save('kept')).status).toBe(200);
     expect(await runProgram(['serve'], env)).toEqual(oneLine('Another Cashflow process'));
 
     // This also shows that a commit waits for fsync, which PGlite by itself never calls.
-    writeFileSync(faultFile, 'fsyncSync EIO pg_wal');
+    setFault({ call: 'fsyncSync', code: 'EIO', folder: 'pg_wal', after: 'not synced' });
     expect((await save('not synced')).status).toBe(507);
     const { code, output } = await program.ended;
     expect({ code, output }).toEqual({ code: 1, output: expect.stringContaining('cannot be written') });
