@@ -2,7 +2,7 @@ import { MAX_LEDGERS_PER_USER } from '@cashflow/core/model/writable';
 import { mayAddLedger } from '@cashflow/core/plans/limits';
 import { firstVersion, mergeFields } from '@cashflow/core/sync/merge';
 import type { RowPatch } from '@cashflow/core/sync/operations';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, max } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { readUser } from '../auth/users';
 import type { Db } from '../db/database';
@@ -65,10 +65,20 @@ async function createLedger(
   await requireRoom(services, tx, userId);
   const now = services.now();
   const row = firstVersion('ledger', patch, Math.min(at, now.getTime()));
-  await tx.insert(ledgers).values({ ...row, ownerId: userId, deletedAt: null });
+  const createdAt = await afterOwnLedgers(tx, userId, row.createdAt);
+  await tx.insert(ledgers).values({ ...row, createdAt, ownerId: userId, deletedAt: null });
   await tx
     .insert(memberships)
     .values({ ledgerId: row.id, userId, role: 'owner', joinedAt: now.toISOString() });
+}
+
+/** The oldest ledger is the default, so neither a tie nor a device's slow clock may put a new one first. */
+async function afterOwnLedgers(tx: Db, userId: string, time: string): Promise<string> {
+  const [{ newest } = {}] = await tx
+    .select({ newest: max(ledgers.createdAt) })
+    .from(ledgers)
+    .where(eq(ledgers.ownerId, userId));
+  return newest && newest >= time ? new Date(Date.parse(newest) + 1).toISOString() : time;
 }
 
 async function requireRoom(services: Services, tx: Db, userId: string): Promise<void> {

@@ -53,16 +53,18 @@ test('when Pro runs out, only the default ledger stays writable, and members los
   const bought = await owner.post('/billing/purchase', { productId: 'pro.monthly' });
   expect(bought).toMatchObject({ user: { isPro: true }, entitlement: { productId: 'pro.monthly' } });
   const home = await owner.createLedger();
-  server.setNow('2025-03-02T12:00:00Z');
-  const [work, trip] = [await owner.createLedger(), await owner.createLedger()];
+  // One is made in the same instant, and one on a device whose clock is slow. The first is still the default.
+  const work = await owner.createLedger();
+  const slowClock = { name: 'Trip', currency: 'EUR', updatedAt: '2025-02-01T12:00:00Z' };
+  const trip = await owner.put(`/ledgers/${uuid()}`, slowClock);
   const editor = await server.addMember(home.id, 'editor');
 
   server.setNow(bought.entitlement.expiresAt);
   expect(await owner.post('/billing/restore')).toMatchObject({ entitlement: null, user: { isPro: false } });
   expect((await owner.get('/ledgers')).ledgers).toMatchObject([
-    { locked: false },
-    { locked: true },
-    { locked: true },
+    { id: home.id, locked: false },
+    { id: work.id, locked: true },
+    { id: trip.id, locked: true },
   ]);
   expect([await tryEntry(owner, home.id), await tryEntry(owner, work.id)]).toEqual([200, 402]);
   expect(await statusOf(owner, 'PUT', `/ledgers/${work.id}`, { name: 'Other' })).toBe(402);
