@@ -211,7 +211,8 @@ CREATE TABLE "ledgers" (
 	"createdAt" timestamp with time zone NOT NULL,
 	"updatedAt" timestamp with time zone NOT NULL,
 	"seq" bigint DEFAULT 0 NOT NULL,
-	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"hasDraft" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "ledgers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -397,6 +398,7 @@ CREATE INDEX "sessions_userId_index" ON "sessions" USING btree ("userId");--> st
 CREATE INDEX "bank_feeds_nextSyncAt_index" ON "bank_feeds" USING btree ("nextSyncAt");--> statement-breakpoint
 CREATE INDEX "budget_revisions_ledgerId_budgetId_index" ON "budget_revisions" USING btree ("ledgerId","budgetId");--> statement-breakpoint
 CREATE INDEX "ledgers_ownerId_index" ON "ledgers" USING btree ("ownerId");--> statement-breakpoint
+CREATE INDEX "ledgers_with_drafts" ON "ledgers" USING btree ("id") WHERE "hasDraft";--> statement-breakpoint
 CREATE INDEX "memberships_userId_index" ON "memberships" USING btree ("userId");--> statement-breakpoint
 CREATE INDEX "merchant_choices_ledgerId_index" ON "merchant_choices" USING btree ("ledgerId");--> statement-breakpoint
 CREATE INDEX "rules_ledgerId_index" ON "rules" USING btree ("ledgerId");--> statement-breakpoint
@@ -408,6 +410,7 @@ CREATE INDEX "transactions_ledgerId_date_id_index" ON "transactions" USING btree
 CREATE POLICY "may_select" ON "users" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("id" = (select acting_user()));--> statement-breakpoint
 CREATE POLICY "may_update" ON "users" AS PERMISSIVE FOR UPDATE TO "pg_database_owner" USING ("id" = (select acting_user()));--> statement-breakpoint
 CREATE POLICY "may_select" ON "accounts" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("ledgerId" in (select readable_ledgers()));--> statement-breakpoint
+CREATE POLICY "hide_drafts" ON "accounts" AS RESTRICTIVE FOR SELECT TO "pg_database_owner" USING (("ledgerId", seq) not in (select id, seq + 1 from ledgers where "hasDraft"));--> statement-breakpoint
 CREATE POLICY "may_select" ON "connections" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("ledgerId" in (select readable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_select" ON "net_worth_snapshots" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("ledgerId" in (select readable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_select" ON "entitlements" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("userId" = (select acting_user()));--> statement-breakpoint
@@ -421,6 +424,7 @@ CREATE POLICY "may_update" ON "budgets" AS PERMISSIVE FOR UPDATE TO "pg_database
 CREATE POLICY "may_select" ON "categories" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("ledgerId" in (select readable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_insert" ON "categories" AS PERMISSIVE FOR INSERT TO "pg_database_owner" WITH CHECK ("ledgerId" in (select writable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_update" ON "categories" AS PERMISSIVE FOR UPDATE TO "pg_database_owner" USING ("ledgerId" in (select writable_ledgers()));--> statement-breakpoint
+CREATE POLICY "hide_drafts" ON "categories" AS RESTRICTIVE FOR SELECT TO "pg_database_owner" USING (("ledgerId", seq) not in (select id, seq + 1 from ledgers where "hasDraft"));--> statement-breakpoint
 CREATE POLICY "may_select" ON "ledgers" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("ownerId" = (select acting_user()) or id in (select readable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_update" ON "ledgers" AS PERMISSIVE FOR UPDATE TO "pg_database_owner" USING ("ownerId" = (select acting_user()));--> statement-breakpoint
 CREATE POLICY "may_select" ON "memberships" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("ledgerId" in (select readable_ledgers()));--> statement-breakpoint
@@ -434,6 +438,8 @@ CREATE POLICY "may_select" ON "statement_imports" AS PERMISSIVE FOR SELECT TO "p
 CREATE POLICY "may_select" ON "tags" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("ledgerId" in (select readable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_insert" ON "tags" AS PERMISSIVE FOR INSERT TO "pg_database_owner" WITH CHECK ("ledgerId" in (select writable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_update" ON "tags" AS PERMISSIVE FOR UPDATE TO "pg_database_owner" USING ("ledgerId" in (select writable_ledgers()));--> statement-breakpoint
+CREATE POLICY "hide_drafts" ON "tags" AS RESTRICTIVE FOR SELECT TO "pg_database_owner" USING (("ledgerId", seq) not in (select id, seq + 1 from ledgers where "hasDraft"));--> statement-breakpoint
 CREATE POLICY "may_select" ON "transactions" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("ledgerId" in (select readable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_insert" ON "transactions" AS PERMISSIVE FOR INSERT TO "pg_database_owner" WITH CHECK ("ledgerId" in (select writable_ledgers()));--> statement-breakpoint
-CREATE POLICY "may_update" ON "transactions" AS PERMISSIVE FOR UPDATE TO "pg_database_owner" USING ("ledgerId" in (select writable_ledgers()));
+CREATE POLICY "may_update" ON "transactions" AS PERMISSIVE FOR UPDATE TO "pg_database_owner" USING ("ledgerId" in (select writable_ledgers()));--> statement-breakpoint
+CREATE POLICY "hide_drafts" ON "transactions" AS RESTRICTIVE FOR SELECT TO "pg_database_owner" USING (("ledgerId", seq) not in (select id, seq + 1 from ledgers where "hasDraft"));

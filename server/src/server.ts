@@ -7,6 +7,7 @@ import { JobQueue } from './jobs/queue';
 import { createMailer, type Mailer } from './mail/mailer';
 import type { Api, Services } from './services';
 import type { Settings } from './settings';
+import { discardDeadDrafts } from './writes/draftWrite';
 
 export interface ServerOptions {
   /** Defaults to the one that the settings name. The server closes it. */
@@ -50,6 +51,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
 
   try {
     await database.inTurn(() => jobs.start(services));
+    await discardDeadDrafts(services);
     await mountFeatures(api, services);
     await listen(api, settings);
     if (options.workers ?? true) await jobs.work(services);

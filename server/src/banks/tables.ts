@@ -2,7 +2,7 @@ import type { Account, BankConnection } from '@cashflow/core/model/rows';
 import { date, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../auth/tables';
 import { instant, wholeNumber } from '../db/columns';
-import { ledgerPolicies } from '../db/security';
+import { hideDrafts, ledgerPolicies } from '../db/security';
 import { ledgerReference, sameLedger, syncedColumns } from '../ledgers/tables';
 
 export const connections = pgTable(
@@ -72,6 +72,7 @@ export const accounts = pgTable(
     unique().on(table.ledgerId, table.id),
     sameLedger(table, table.connectionId, connections),
     ...ledgerPolicies('server'),
+    hideDrafts(),
   ],
 );
 

@@ -1,7 +1,7 @@
 import type { EntryType } from '@cashflow/core/model/rows';
 import { boolean, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { stampedColumns } from '../db/columns';
-import { ledgerPolicies } from '../db/security';
+import { hideDrafts, ledgerPolicies } from '../db/security';
 import { sameLedger, syncedColumns } from '../ledgers/tables';
 
 export const categories = pgTable(
@@ -21,5 +21,6 @@ export const categories = pgTable(
     unique().on(table.ledgerId, table.id),
     sameLedger(table, table.replacedById, table),
     ...ledgerPolicies('editors'),
+    hideDrafts(),
   ],
 );

@@ -25,6 +25,12 @@ export function ledgerPolicies(writtenBy: 'editors' | 'server'): PgPolicy[] {
   return [read, allow('insert', inWritableLedger), allow('update', inWritableLedger)];
 }
 
+/** Keeps users from seeing the rows of a bulk write until it is published. See `writeLedgerInBulk`. */
+export function hideDrafts(): PgPolicy {
+  const using = sql.raw(`("ledgerId", seq) not in (select id, seq + 1 from ledgers where "hasDraft")`);
+  return pgPolicy('hide_drafts', { as: 'restrictive', to: USER_ROLE, for: 'select', using });
+}
+
 /** From here to the end of the transaction, or to `actAsServer`, the database enforces this user's access. */
 export async function actAsUser(tx: Db, userId: string, now: Date): Promise<void> {
   await tx.execute(sql`select set_config('role', ${USER_ROLE}, true),

@@ -2,7 +2,7 @@ import { budgetFields } from '@cashflow/core/budgets/fields';
 import { budgetTimelines } from '@cashflow/core/budgets/timeline';
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import type { Ledger, RecordKind, RecordRows } from '@cashflow/core/model/rows';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { eq, isNull, sql } from 'drizzle-orm';
 import { users } from '../auth/tables';
 import { readUser } from '../auth/users';
 import type { Db } from '../db/database';
@@ -12,6 +12,7 @@ import { forClient, ledgersOf } from '../ledgers/access';
 import { ledgers as ledgerTable, memberships } from '../ledgers/tables';
 import type { Services } from '../services';
 import { invites } from '../sharing/tables';
+import { transactionIdsWhere } from '../transactions/ids';
 import { transactions } from '../transactions/tables';
 import { tables, type SyncedTable } from '../writes/kinds';
 import { readRows } from '../writes/readRows';
@@ -38,15 +39,6 @@ const forExport = <T extends object>(row: T): Live<T> => {
   const { stamps, deletedAt, ...fields } = row as T & { stamps?: unknown; deletedAt?: unknown };
   return fields as Live<T>;
 };
-
-async function transactionIdsOf(tx: Db, ledgerId: string): Promise<string[]> {
-  const { id, date, deletedAt } = transactions;
-  const [found] = await tx
-    .select({ ids: sql<string | null>`string_agg(${id}::text, ' ' order by ${date}, ${id})` })
-    .from(transactions)
-    .where(and(eq(transactions.ledgerId, ledgerId), isNull(deletedAt)));
-  return found?.ids?.split(' ') ?? [];
-}
 
 async function invitesTo(tx: Db, owned: Ledger[], now: Date): Promise<object[]> {
   const sent = await tx
@@ -96,7 +88,10 @@ export function takeSnapshot(services: Services, userId: string): Promise<Snapsh
       netWorthSnapshot: live(await all('netWorthSnapshot')),
     };
     const idsByLedger: string[][] = [];
-    for (const ledgerId of ledgerIds) idsByLedger.push(await transactionIdsOf(tx, ledgerId));
+    for (const ledgerId of ledgerIds)
+      idsByLedger.push(
+        await transactionIdsWhere(tx, ledgerId, isNull(transactions.deletedAt), sql`date, id`),
+      );
 
     // Row-level security hides invites and other members' names.
     await actAsServer(tx);

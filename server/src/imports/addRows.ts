@@ -85,6 +85,6 @@ export async function addRows(
     updatedAt,
     ...AS_TRANSFER,
   }));
-  await write.put('transaction', storedSides, { stamp: false });
+  await write.last((final) => final.put('transaction', storedSides, { stamp: false }));
   return { added, result };
 }

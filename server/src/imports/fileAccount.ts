@@ -29,9 +29,11 @@ export async function accountForFile(
   write: LedgerWrite,
   { key, name, kind }: { key: string } & Pick<Account, 'name' | 'kind'>,
 ): Promise<string> {
-  const id = (await findFileAccount(write.tx, write.ledger.id, key)) ?? randomUUID();
+  const known = await findFileAccount(write.tx, write.ledger.id, key);
+  if (known) return known;
+  const id = randomUUID();
   const named = { id, kind, name: cleanText(name, 80) || 'Account', fingerprint: fingerprintOf(key) };
   const updatedAt = write.now.toISOString();
-  await write.put('account', [{ ...named, currency: write.ledger.currency, updatedAt, deletedAt: null }]);
+  await write.add('account', [{ ...named, currency: write.ledger.currency, updatedAt }]);
   return id;
 }

@@ -2,17 +2,16 @@ import { earlierOf, plusDays, type DateRange } from '@cashflow/core/calendar/dat
 import type { Ledger } from '@cashflow/core/model/rows';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import { and, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
-import { setImmediate } from 'node:timers/promises';
 import { accounts } from '../banks/tables';
 import type { Db } from '../db/database';
 import { isAnyOf } from '../db/sql';
+import { transactionIdsWhere } from '../transactions/ids';
 import { transactions } from '../transactions/tables';
+import { inBatches } from '../writes/store';
 import { HOLD_DAYS } from './matchFeed';
 import { spanOf, type History, type KnownEntry } from './matching';
 import { TRANSFER_DAYS, type TransferLeg } from './transfers';
 import type { FeedOrigin, IncomingRow } from './types';
-
-const ROWS_PER_TURN = 5_000;
 
 export type LedgerMoney = Pick<Ledger, 'id' | 'currency'>;
 
@@ -59,18 +58,23 @@ async function spansOfSources(tx: Db, ledgerId: string): Promise<History['spans'
   return new Map(rows.map(({ linkId, ...span }) => [linkId, span]));
 }
 
-/** A file that is imported again matches as many entries as it has rows, so they come a part at a time. */
-async function readInTurns(tx: Db, query: SQL): Promise<StoredEntry[]> {
-  await tx.execute(
-    sql`declare history no scroll cursor for select row_to_json(entry) as entry from (${query}) entry`,
-  );
+/** A file that is imported again matches as many entries as it has rows, so they come a batch at a time. */
+async function readEntries(tx: Db, ledger: LedgerMoney, ids: readonly string[]): Promise<StoredEntry[]> {
   const entries: StoredEntry[] = [];
-  for (let more = true; more; await setImmediate()) {
-    const { rows } = await tx.execute<{ entry: StoredEntry }>(sql.raw(`fetch ${ROWS_PER_TURN} from history`));
-    for (const { entry } of rows) entries.push(entry);
-    more = rows.length === ROWS_PER_TURN;
+  for await (const batch of inBatches(ids)) {
+    const { rows } = await tx.execute<{ found: StoredEntry[] | null }>(sql`
+      select json_agg(entry) as found from (
+        select id, "externalId", "linkId", "batchId", ${bankAmountMinor(ledger)} as "amountMinor",
+          coalesce("bankDate", date) as date, "bankDate" is not null as imported,
+          case when "bankDate" is null then "accountId" else "bankAccountId" end as "accountId",
+          coalesce("bankText", case when "bankDate" is null then note else '' end) as text,
+          "bankState" = 'pending' as pending, "withdrawnAt" is not null and "deletedAt" is not null as withdrawn,
+          coalesce("transferHint", false) as "transferHint",
+          "bankDate" is not null and "deletedAt" is not distinct from "withdrawnAt" and "pairedWith" is null
+            and not (${isClassifiedByUser}) as "mayPair"
+        from ${transactions} where ${isAnyOf(transactions.id, batch)}) entry`);
+    entries.push(...(rows[0]?.found ?? []));
   }
-  await tx.execute(sql`close history`);
   return entries;
 }
 
@@ -87,19 +91,11 @@ export async function loadHistory(
     feed && openToFeed(feed.origin, span),
     feed && isAnyOf(transactions.id, feed.namedIds),
   );
-  const entries = await readInTurns(
+  const wasOrIsHeld = sql`("bankDate" is not null or "deletedAt" is null)`;
+  const entries = await readEntries(
     tx,
-    sql`
-    select id, "externalId", "linkId", "batchId", ${bankAmountMinor(ledger)} as "amountMinor",
-      coalesce("bankDate", date) as date, "bankDate" is not null as imported,
-      case when "bankDate" is null then "accountId" else "bankAccountId" end as "accountId",
-      coalesce("bankText", case when "bankDate" is null then note else '' end) as text,
-      "bankState" = 'pending' as pending, "withdrawnAt" is not null and "deletedAt" is not null as withdrawn,
-      coalesce("transferHint", false) as "transferHint",
-      "bankDate" is not null and "deletedAt" is not distinct from "withdrawnAt" and "pairedWith" is null
-        and not (${isClassifiedByUser}) as "mayPair"
-    from ${transactions}
-    where "ledgerId" = ${ledger.id} and ${bears} and ("bankDate" is not null or "deletedAt" is null)`,
+    ledger,
+    await transactionIdsWhere(tx, ledger.id, and(bears, wasOrIsHeld)),
   );
 
   const ownLinkId = feed?.origin.linkId ?? null;

@@ -7,7 +7,7 @@ import { writeLedger } from '../writes/ledgerWrite';
 import { accountForFile } from './fileAccount';
 import { countDuplicates, importRows } from './importRows';
 import type { ImportRequest, IncomingRow } from './types';
-import { undoImport } from './undoImport';
+import { idsAddedBy, undoRows } from './undoImport';
 
 const server = await serverForFile({ now: '2025-03-10T09:30:00Z' });
 const user = await server.signIn({ pro: true });
@@ -30,7 +30,8 @@ async function newLedger(fields?: Parameters<typeof user.createLedger>[0]) {
       const result = await writeLedger(server.services, target, (write) => importRows(write, request));
       return {
         ...result,
-        undo: () => writeLedger(server.services, target, (w) => undoImport(w, origin.batchId)),
+        undo: () =>
+          writeLedger(server.services, target, async (w) => undoRows(w, await idsAddedBy(w, origin.batchId))),
       };
     },
     account: (name: string) =>

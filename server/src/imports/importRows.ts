@@ -37,6 +37,6 @@ export async function countDuplicates(
   rows: readonly IncomingRow[],
 ): Promise<number> {
   const lines = await tidied(rows);
-  const history = await db.transaction((tx) => loadHistory(tx, ledger, lines));
+  const history = await loadHistory(db, ledger, lines);
   return lines.length - (await matchFile(lines, history)).added.length;
 }

@@ -1,9 +1,15 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import { isAnyOf } from '../db/sql';
+import { transactionIdsWhere } from '../transactions/ids';
 import { transactions } from '../transactions/tables';
 import type { LedgerWrite } from '../writes/ledgerWrite';
 import { forgetEntries } from './removal';
 
-/** Removes what a file import added, and says how many. Rows that a bank feed has since listed stay. */
-export function undoImport(write: LedgerWrite, batchId: string): Promise<number> {
-  return forgetEntries(write, and(eq(transactions.batchId, batchId), isNull(transactions.linkId)));
+export function idsAddedBy({ tx, ledger }: LedgerWrite, batchId: string): Promise<string[]> {
+  return transactionIdsWhere(tx, ledger.id, eq(transactions.batchId, batchId));
+}
+
+/** Removes rows that a file import added, and says how many. Those that a bank feed has since listed stay. */
+export function undoRows(write: LedgerWrite, ids: readonly string[]): Promise<number> {
+  return forgetEntries(write, and(isAnyOf(transactions.id, ids), isNull(transactions.linkId)));
 }

@@ -60,6 +60,6 @@ export function checkAccess(ledger: OpenLedger | undefined, need: Need): OpenLed
   return ledger;
 }
 
-export function forClient({ seq, epoch, ...ledger }: OpenLedger): Ledger {
+export function forClient({ seq, epoch, hasDraft, ...ledger }: OpenLedger): Ledger {
   return ledger;
 }

@@ -47,7 +47,7 @@ export async function writeLedgerRow(
     after.epoch = randomUUID();
   }
 
-  const { id, ownerId, seq, role, ownerIsPro, locked, ...fields } = after;
+  const { id, ownerId, seq, hasDraft, role, ownerIsPro, locked, ...fields } = after;
   await actAsUser(tx, userId, write.now);
   await tx.update(ledgers).set(fields).where(eq(ledgers.id, id));
   await actAsServer(tx);

@@ -36,9 +36,14 @@ export const ledgers = pgTable(
     seq: wholeNumber().notNull().default(0),
     /** A new one makes every device drop its copy and start again. */
     epoch: uuid().notNull().defaultRandom(),
+    /** Rows under the next sequence number belong to a bulk write that is not finished. */
+    hasDraft: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.ownerId),
+    index('ledgers_with_drafts')
+      .on(table.id)
+      .where(sql`"hasDraft"`),
     allow('select', sql`${isActingUser('ownerId')} or id in (select readable_ledgers())`),
     allow('update', isActingUser('ownerId')),
   ],

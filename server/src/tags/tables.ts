@@ -1,6 +1,6 @@
 import { pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { stampedColumns } from '../db/columns';
-import { ledgerPolicies } from '../db/security';
+import { hideDrafts, ledgerPolicies } from '../db/security';
 import { sameLedger, syncedColumns } from '../ledgers/tables';
 
 export const tags = pgTable(
@@ -10,5 +10,6 @@ export const tags = pgTable(
     unique().on(table.ledgerId, table.id),
     sameLedger(table, table.replacedById, table),
     ...ledgerPolicies('editors'),
+    hideDrafts(),
   ],
 );

@@ -4,7 +4,7 @@ import { boolean, check, date, index, pgTable, text, uuid } from 'drizzle-orm/pg
 import { accounts } from '../banks/tables';
 import { categories } from '../categories/tables';
 import { stampedColumns, uuidList, wholeNumber } from '../db/columns';
-import { ledgerPolicies } from '../db/security';
+import { hideDrafts, ledgerPolicies } from '../db/security';
 import { importColumns } from '../imports/columns';
 import { sameLedger, syncedColumns } from '../ledgers/tables';
 
@@ -42,5 +42,6 @@ export const transactions = pgTable(
     sameLedger(table, table.categoryId, categories),
     sameLedger(table, table.accountId, accounts),
     ...ledgerPolicies('editors'),
+    hideDrafts(),
   ],
 );

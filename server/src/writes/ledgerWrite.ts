@@ -10,6 +10,7 @@ import { notFound } from '../errors';
 import { accessOf, checkAccess, type Need } from '../ledgers/access';
 import { ledgers } from '../ledgers/tables';
 import type { Services } from '../services';
+import { clearDraft } from './draftState';
 import { planEdits } from './edits';
 import { isWritable, tables, type LedgerKind, type Stored, type SyncedTable } from './kinds';
 import { forwardReferences } from './references';
@@ -75,6 +76,17 @@ export class LedgerWrite {
     if (kind === 'transaction') this.countedEntriesChanged = true;
   }
 
+  /** Changes that a bulk write must keep for its final transaction. Any other write makes them at once. */
+  async last(work: (write: LedgerWrite) => Promise<unknown>): Promise<void> {
+    await work(this);
+  }
+
+  /** Counts what another write did as this one's, for the `finish` hooks. */
+  takeOver(other: LedgerWrite): void {
+    other.kinds.forEach((kind) => this.kinds.add(kind));
+    this.countedEntriesChanged ||= other.countedEntriesChanged;
+  }
+
   async finish(): Promise<void> {
     for (const { hooks } of this.services.features) await hooks?.finish?.(this);
   }
@@ -125,7 +137,13 @@ export async function writeLedger<T>(
   return result;
 }
 
-export async function beginWrite(
+export async function beginWrite(services: Services, tx: Db, target: WriteTarget): Promise<LedgerWrite> {
+  const write = await lockLedger(services, tx, target);
+  if (write.ledger.hasDraft) await clearDraft(services, tx, write.ledger);
+  return write;
+}
+
+async function lockLedger(
   services: Services,
   tx: Db,
   { ledgerId, userId, need = 'write' }: WriteTarget,
