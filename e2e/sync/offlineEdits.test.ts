@@ -162,3 +162,20 @@ test('a first sync gives recent totals first, and no total for months still on t
   await reopened.sync();
   expect((await sumMatching(reopened.scope(ledger.id), {})).expenseMinor).toBe(1500);
 });
+
+test('a sync asked for while a request is failing gets a try of its own', async () => {
+  const user = await server.signIn();
+  await user.createLedger();
+  let requests = 0;
+  let second: Promise<void>;
+  const device = await newDevice(user, {
+    fetch: (url, init) => {
+      if (requests++ > 0) return fetch(url, init);
+      second = device.sync();
+      return Promise.reject(new TypeError('Offline'));
+    },
+  });
+  await device.sync();
+  await second;
+  expect(device.store.getState()).toMatchObject({ ledgers: [{ name: 'Home' }], syncProblem: null });
+});

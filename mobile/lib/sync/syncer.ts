@@ -20,7 +20,7 @@ const isRefusal = ({ status }: ApiError): boolean =>
 
 /** Sends the queue and pulls what is new. One request runs at a time, so a reply is never older than the copy. */
 export class Syncer {
-  private running: Promise<void> | null = null;
+  private running: Promise<boolean> | null = null;
   private listingDue = false;
   private stopped = false;
   private serverFaults = 0;
@@ -33,24 +33,28 @@ export class Syncer {
   ) {}
 
   /** Resolves when the device has caught up, or cannot for now. It never rejects. */
-  sync(): Promise<void> {
+  async sync(): Promise<void> {
     this.listingDue = true;
-    this.running ??= Promise.resolve().then(() => this.run());
-    return this.running;
+    // A run that began before the network came back may yet fail, and this call deserves a try of its own.
+    if (this.running && (await this.running)) return;
+    await (this.running ??= Promise.resolve().then(() => this.run()));
   }
 
   stop(): void {
     this.stopped = true;
   }
 
-  private async run(): Promise<void> {
+  /** Gives whether it caught up. */
+  private async run(): Promise<boolean> {
     try {
       for (let step = this.nextStep(); step && !this.stopped; step = this.nextStep()) {
         await step();
         this.hooks.onProblem(null);
       }
+      return true;
     } catch (error) {
       if (!this.stopped) this.report(error);
+      return false;
     } finally {
       this.running = null;
     }
