@@ -76,3 +76,36 @@ test('an expired session with no server opens read-only', async ({ page, user, l
   await button(page, 'Sign in').click();
   await expect(field(page, 'Email')).toHaveValue(user.email);
 });
+
+test('the app opens once a worker from the page before lets go of the database', async ({
+  page,
+  context,
+  ledger,
+  openApp,
+}) => {
+  await context.route('**/holder', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  const holdFiles = `(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const hold = (file) => file.createSyncAccessHandle().catch(() => hold(file));
+    self.held = [];
+    for await (const file of folder.values()) held.push(await hold(file));
+    postMessage('held');
+  })()`;
+  await openApp();
+  await page.goto('/holder');
+  const holder = await context.newPage();
+  await holder.goto('/holder');
+  await holder.evaluate(
+    (code) =>
+      new Promise((held) => {
+        window.worker = new Worker(URL.createObjectURL(new Blob([code])));
+        window.worker.onmessage = () => held();
+      }),
+    holdFiles,
+  );
+
+  await page.goto('/app/');
+  await page.waitForEvent('load');
+  await holder.close();
+  await expect(button(page, `Switch ledger, ${ledger.name}`)).toBeVisible();
+});

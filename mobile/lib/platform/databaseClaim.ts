@@ -1,7 +1,9 @@
 import { reloadAppAsync } from 'expo';
 
 /** A phone runs one copy of the app, so the database is always free. */
-export async function claimDatabase(_onBusy: () => void): Promise<void> {}
+export function claimDatabase<T>(open: () => Promise<T>, _onBusy: () => void): Promise<T> {
+  return open();
+}
 
 export function takeOverDatabase(): void {}
 

@@ -23,9 +23,7 @@ let started: Promise<void> | undefined;
 let following: Subscription | undefined;
 
 function openConnection(): Promise<Connection> {
-  database ??= claimDatabase(() => useSession.setState({ status: 'otherTab' }))
-    .then(openExpoDriver)
-    .then(connect);
+  database ??= claimDatabase(openExpoDriver, () => useSession.setState({ status: 'otherTab' })).then(connect);
   return database;
 }
 
