@@ -13,6 +13,8 @@ const STYLES = {
   weekdayDay: { weekday: 'short', day: 'numeric', month: 'short' },
   weekdayDayYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   weekday: { weekday: 'short' },
+  weekdayInitial: { weekday: 'narrow' },
+  weekdayName: { weekday: 'long' },
   month: { month: 'long' },
   monthYear: { month: 'long', year: 'numeric' },
   shortMonth: { month: 'short' },

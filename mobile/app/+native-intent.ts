@@ -1,0 +1,1 @@
+export { followWidgetLink as redirectSystemPath } from '@/widgets/followLink';

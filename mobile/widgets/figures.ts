@@ -1,0 +1,70 @@
+import type { BudgetProgress } from '@cashflow/core/budgets/overview';
+import { monthOf, plusDays, toUtcDate, type CalendarDate } from '@cashflow/core/calendar/dates';
+import { cashflowOf, type Cashflow } from '@cashflow/core/entries/totals';
+import type { Ledger } from '@cashflow/core/model/rows';
+import { daysOf } from '@cashflow/core/trends/buckets';
+import { loadCurrentProgress } from '@/lib/db/budgetHistory';
+import type { LedgerScope } from '@/lib/db/scope';
+import { countedSpan, totalsByRange, totalsIn } from '@/lib/db/totalsQueries';
+
+const PATTERN_DAYS = 8 * 7;
+
+export interface DaySpend {
+  date: CalendarDate;
+  spentMinor: number;
+  count: number;
+}
+
+/** All that the widgets know of a ledger on one day. */
+export interface Figures {
+  ledger: Ledger;
+  today: CalendarDate;
+  month: Cashflow;
+  /** Every day of the month. */
+  days: DaySpend[];
+  /** From Sunday. */
+  weekdayAverages: number[];
+  budgets: (BudgetProgress & { name: string })[];
+}
+
+/** Reads the totals that Home reads, and throws `StillSyncing` as they do. */
+export async function loadFigures(scope: LedgerScope, ledger: Ledger, today: CalendarDate): Promise<Figures> {
+  const progress = await loadCurrentProgress(scope, today);
+  return {
+    ledger,
+    today,
+    month: cashflowOf(await totalsIn(scope, monthOf(today))),
+    days: await spendingByDay(scope, monthOf(today).start, monthOf(today).end),
+    weekdayAverages: await averageByWeekday(scope, today),
+    budgets: progress.flatMap((each) => {
+      const category = scope.book.categoriesById.get(each.budget.categoryId);
+      return category ? { ...each, name: category.name } : [];
+    }),
+  };
+}
+
+async function spendingByDay(
+  scope: LedgerScope,
+  start: CalendarDate,
+  end: CalendarDate,
+): Promise<DaySpend[]> {
+  const days = daysOf({ start, end });
+  const totals = await totalsByRange(scope, days, { type: 'expense' });
+  return days.map(({ start: date }, place) => {
+    const ofDay = totals[place] ?? [];
+    const count = ofDay.reduce((sum, total) => sum + total.count, 0);
+    return { date, spentMinor: cashflowOf(ofDay).expenseMinor, count };
+  });
+}
+
+// Today is not over, and nothing is known of the days before the first entry. Either would lower an average.
+async function averageByWeekday(scope: LedgerScope, today: CalendarDate): Promise<number[]> {
+  const recent = await spendingByDay(scope, plusDays(today, -PATTERN_DAYS), plusDays(today, -1));
+  const firstEntryDate = (await countedSpan(scope))?.start ?? today;
+  const known = recent.filter(({ date }) => date >= firstEntryDate);
+  return Array.from({ length: 7 }, (_, weekday) => {
+    const days = known.filter(({ date }) => toUtcDate(date).getDay() === weekday);
+    const totalMinor = days.reduce((sum, { spentMinor }) => sum + spentMinor, 0);
+    return totalMinor && Math.round(totalMinor / days.length);
+  });
+}

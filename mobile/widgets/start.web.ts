@@ -1,0 +1,2 @@
+// A browser has no widgets, and this file keeps their code out of its bundle.
+export {};
