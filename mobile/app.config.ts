@@ -1,8 +1,49 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
+import catalogue from './widgets/catalogue.json';
 
+// Apple lets one team register an identifier, so anyone else who signs the app needs their own.
+const APP_ID = process.env.CASHFLOW_APP_ID ?? 'app.cashflow.mobile';
+const APP_GROUP = `group.${APP_ID}`;
 const ACCENT = '#2D3748';
+const MARK = './assets/images/mark.png';
+const FONTS = ['Regular', 'Medium', 'SemiBold', 'Bold'].map((weight) => `./assets/fonts/Inter-${weight}.ttf`);
+// Gradle does not find the library that notifee ships in its own package. The path is from android/app.
 const NOTIFEE_MAVEN = '../../../node_modules/@notifee/react-native/android/libs';
+const HALF_HOUR_MS = 30 * 60_000;
+
+/** What the template and the libraries ask for, and the app never uses. */
+const UNUSED_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY',
+  'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+  'FOREGROUND_SERVICE',
+  'READ_EXTERNAL_STORAGE',
+  'SCHEDULE_EXACT_ALARM',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+const iosWidgets = Object.entries(catalogue).map(([name, { label, description, wide }]) => ({
+  name,
+  displayName: label,
+  description,
+  ios: { supportedFamilies: [wide ? 'systemMedium' : 'systemSmall'], contentMarginsDisabled: true },
+}));
+
+const androidWidgets = Object.entries(catalogue).map(([name, { label, description, wide }]) => ({
+  name,
+  label,
+  description,
+  minWidth: wide ? '250dp' : '110dp',
+  minHeight: '110dp',
+  targetCellWidth: wide ? 4 : 2,
+  targetCellHeight: 2,
+  resizeMode: 'horizontal|vertical',
+  // The shortest period that Android allows. It is what moves a widget on to the next day.
+  updatePeriodMillis: HALF_HOUR_MS,
+}));
 
 const config: ExpoConfig = {
   name: 'Cashflow',
@@ -12,33 +53,52 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: 'app.cashflow.mobile' },
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: 'Cashflow syncs with your own server on this network.',
+    },
+  },
   android: {
-    package: 'app.cashflow.mobile',
-    adaptiveIcon: { foregroundImage: './assets/images/mark.png', backgroundColor: ACCENT },
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: MARK, monochromeImage: MARK, backgroundColor: ACCENT },
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   // The web build sets this to /app. A phone build must not have it: it would prefix its links and assets.
   experiments: { baseUrl: process.env.EXPO_BASE_URL },
   plugins: [
+    // Plugins edit a file last to first, and this one undoes part of what expo-widgets does.
+    './plugins/withoutRemotePush',
+    ['./plugins/withoutCloudBackup', { appGroup: APP_GROUP }],
+    './plugins/withPrivateWidgetImages',
+    './plugins/withNotificationIcon',
     ['expo-router', { sitemap: false }],
     'expo-background-task',
-    // Gradle does not find the library that notifee ships in its own package. The path is from android/app.
-    ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN] } }],
-    'expo-font',
+    // Android cannot allow http:// for a range of addresses, and a home server's address is not known here.
+    ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN], usesCleartextTraffic: true } }],
+    ['expo-font', { fonts: FONTS }],
     'expo-localization',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',
       {
-        image: './assets/images/favicon.png',
+        image: './assets/images/splash.png',
         imageWidth: 96,
         backgroundColor: '#F4F6F8',
         dark: { backgroundColor: '#121418' },
       },
     ],
+    [
+      'expo-widgets',
+      { bundleIdentifier: `${APP_ID}.widgets`, groupIdentifier: APP_GROUP, widgets: iosWidgets },
+    ],
+    ['react-native-android-widget', { widgets: androidWidgets }],
   ],
 };
 

@@ -1,0 +1,47 @@
+// Checks all of a phone build that needs no native SDK: both bundles, and the generated native projects.
+import { cpSync, mkdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { install } from './install.js';
+import { fromRoot, main, run, step } from './steps.js';
+
+const SCRATCH = '.cache/phone';
+// Prebuild writes beside the app's config and edits its package.json, so it gets a copy of what it reads.
+const PREBUILD_INPUTS = [
+  'package.json',
+  'mobile/package.json',
+  'mobile/app.config.ts',
+  'mobile/assets',
+  'mobile/plugins',
+  'mobile/widgets/catalogue.json',
+];
+
+// One after the other, so that the second reuses what was transformed for the first.
+async function exportBundles() {
+  const env = {
+    EXPO_OVERRIDE_METRO_CONFIG: fromRoot('scripts/phoneMetro/config.cjs'),
+    SHARED_TRANSFORMS: fromRoot(`${SCRATCH}/transforms`),
+  };
+  mkdirSync(env.SHARED_TRANSFORMS, { recursive: true });
+  for (const platform of ['ios', 'android']) {
+    const flags = `--no-minify --no-bytecode --output-dir ../${SCRATCH}/${platform}`;
+    await run(`expo export --platform ${platform} ${flags}`, { cwd: 'mobile', env });
+  }
+}
+
+function prebuild() {
+  for (const path of PREBUILD_INPUTS)
+    cpSync(fromRoot(path), fromRoot(join(SCRATCH, path)), { recursive: true });
+  return run('expo prebuild --no-install', { cwd: `${SCRATCH}/mobile`, env: { CI: '1' } });
+}
+
+await main(async () => {
+  await install();
+  rmSync(fromRoot(SCRATCH), { recursive: true, force: true });
+  await Promise.all([
+    step('Exporting the iOS and Android bundles', exportBundles),
+    step('Generating the native projects', prebuild),
+  ]);
+  await step('Checking the phone build', () =>
+    run('node --test scripts/phoneChecks.js', { env: { PHONE_BUILD: fromRoot(SCRATCH) } }),
+  );
+});
