@@ -2,8 +2,10 @@ import {
   daysBetween,
   earlierOf,
   laterOf,
+  monthEnd,
   monthOf,
   monthsBetween,
+  monthStart,
   plusDays,
   plusMonths,
   toUtcDate,
@@ -33,6 +35,10 @@ const MOST_DAYS_ON_A_CHART = 93;
 
 export function lengthInDays({ start, end }: DateRange): number {
   return daysBetween(start, end) + 1;
+}
+
+export function isCalendarMonths({ start, end }: DateRange): boolean {
+  return start === monthStart(start) && end === monthEnd(end);
 }
 
 /** A year that the ledger joined in November is no fair sample of a year. Any month or week is. */

@@ -1,15 +1,13 @@
 import {
   daysBetween,
   earlierOf,
-  monthEnd,
   monthsBetween,
-  monthStart,
   plusDays,
   plusMonths,
   type CalendarDate,
   type DateRange,
 } from '../calendar/dates';
-import { joinedLate, type Timeline } from './buckets';
+import { isCalendarMonths, joinedLate, type Timeline } from './buckets';
 
 export interface Change {
   beforeMinor: number;
@@ -30,9 +28,6 @@ export function changeBetween(beforeMinor: number, nowMinor: number): Change {
 export function elapsedPart({ start, end }: DateRange, today: CalendarDate): DateRange | null {
   return today < start ? null : { start, end: earlierOf(end, today) };
 }
-
-const isCalendarMonths = ({ start, end }: DateRange): boolean =>
-  start === monthStart(start) && end === monthEnd(end);
 
 function sameDaysIn(earlier: DateRange, current: DateRange, today: CalendarDate): DateRange {
   if (today > current.end) return { start: earlier.start, end: earlier.end };

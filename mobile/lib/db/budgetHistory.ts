@@ -1,12 +1,13 @@
 import { recentRanges } from '@cashflow/core/budgets/advice';
 import type { Cycle } from '@cashflow/core/budgets/cycles';
-import { budgetHistories, type BudgetHistory, type SpendingQuery } from '@cashflow/core/budgets/history';
+import { budgetHistories, type BudgetHistory } from '@cashflow/core/budgets/history';
 import { fullestFirst, progressOn, type BudgetProgress } from '@cashflow/core/budgets/overview';
 import { budgetTimelines, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
 import type { LedgerBook } from '@/lib/sync/book';
 import type { LedgerScope } from './scope';
-import { countedSpan, totalsByRange } from './totalsQueries';
+import { readSpending } from './spendingQueries';
+import { countedSpan } from './totalsQueries';
 
 const timelinesOfBook = new WeakMap<LedgerBook, BudgetTimeline[]>();
 
@@ -52,21 +53,4 @@ export async function loadRecentSpending(
 ): Promise<number[]> {
   const ranges = recentRanges(cycle, today, (await countedSpan(scope))?.start ?? null);
   return (await readSpending(scope, [{ categoryId, ranges }])).flat();
-}
-
-// Budgets mostly share their periods, so each distinct one is read once for all of them.
-async function readSpending(scope: LedgerScope, queries: readonly SpendingQuery[]): Promise<number[][]> {
-  const distinct: DateRange[] = [];
-  const placeByDates = new Map<string, number>();
-  const placeOf = (range: DateRange): number => {
-    const dates = range.start + range.end;
-    if (!placeByDates.has(dates)) placeByDates.set(dates, distinct.push(range) - 1);
-    return placeByDates.get(dates) as number;
-  };
-  const asked = queries.map(({ categoryId, ranges }) => ({ categoryId, places: ranges.map(placeOf) }));
-  const categoryIds = queries.map(({ categoryId }) => categoryId);
-  const totals = await totalsByRange(scope, distinct, { type: 'expense', categoryIds });
-  return asked.map(({ categoryId, places }) =>
-    places.map((place) => totals[place]?.find((total) => total.categoryId === categoryId)?.amountMinor ?? 0),
-  );
 }

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { cycleRangesIn } from '@cashflow/core/budgets/cycles';
+import { plusMonths } from '@cashflow/core/calendar/dates';
 import { change, changeAll } from '@cashflow/core/sync/operations';
 import { planOverview } from '@cashflow/core/trends/overview';
 import { trendOf } from '@cashflow/core/trends/points';
 import { expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
 import { sumMatching } from './entryQueries';
+import { readSpending } from './spendingQueries';
 import { topMerchants, topTags, totalsForEach, wholeSpan } from './trendQueries';
 
 const DELETED_AT = '2025-04-01T00:00:00.000Z';
@@ -59,4 +62,30 @@ test('an entry counts under each of its tags, and once under two that were merge
     { tagId: work, amountMinor: 500, count: 1 },
   ]);
   expect((await sumMatching(scope(), { tagId: trip, status: 'posted' })).expenseMinor).toBe(600);
+});
+
+test('budgets with different paydays each get their own periods from one reading', async () => {
+  const { add, scope, categoryId } = await openOfflineLedger();
+  const [food, fuel] = [categoryId('Groceries'), categoryId('Fuel')];
+  const dates = ['2025-01-01', '2025-01-24', '2025-01-25', '2025-02-28', '2025-03-25'];
+  await add(
+    ...dates.flatMap((date, place) => [
+      { date, categoryId: food, amountMinor: 10 ** place },
+      { date, categoryId: fuel, amountMinor: 2 * 10 ** place },
+      { date, categoryId: food, type: 'income' as const },
+    ]),
+  );
+  const twoMonthsFrom = (anchorDate: string) =>
+    cycleRangesIn(
+      { period: 'monthly', customDays: null, anchorDate },
+      { start: anchorDate, end: plusMonths(anchorDate, 1) },
+    );
+  const sums = await readSpending(scope(), [
+    { categoryId: food, ranges: twoMonthsFrom('2025-01-25') },
+    { categoryId: fuel, ranges: twoMonthsFrom('2024-12-25') },
+    { categoryId: food, ranges: twoMonthsFrom('2025-01-01') },
+    { categoryId: food, ranges: twoMonthsFrom('2025-01-02') },
+    { categoryId: fuel, ranges: [] },
+  ]);
+  expect(sums).toEqual([[100, 1000], [22, 200], [111, 1000], [110, 1000], []]);
 });
