@@ -1,8 +1,9 @@
 import { Readable } from 'node:stream';
 import { signedAmount } from '@cashflow/core/entries/totals';
 import { toDecimalText } from '@cashflow/core/money/amounts';
+import { stringify } from 'csv-stringify/sync';
 import JSZip from 'jszip';
-import { joinNames, textCell } from './csvText';
+import { joinNames } from './csvText';
 import type { ExportedEntry } from './entries';
 import type { Snapshot } from './snapshot';
 
@@ -30,39 +31,41 @@ type Entity = keyof typeof COLUMNS;
 
 const columnsOf = (entity: Entity): string[] => COLUMNS[entity].split(/\s+/);
 
-function cellOf(value: unknown, column: string): string {
-  if (value === null || value === undefined) return '';
-  // A negative number is no formula, and must stay a number.
-  if (typeof value === 'number' || column === 'amount') return String(value);
-  return textCell(Array.isArray(value) ? joinNames(value) : String(value));
-}
+type CsvRow = Record<string, unknown>;
 
-function linesOf(entity: Entity, rows: readonly object[]): string {
-  const columns = columnsOf(entity);
-  const lineOf = (row: object): string =>
-    columns.map((column) => cellOf((row as Record<string, unknown>)[column], column)).join(',');
-  return rows.map((row) => `${lineOf(row)}\r\n`).join('');
+/** `header` also writes a byte order mark, which tells spreadsheets that the text is UTF-8. */
+function linesOf(entity: Entity, given: readonly object[], header: boolean): Buffer {
+  const [columns, rows] = [columnsOf(entity), given as CsvRow[]];
+  const records = rows.map((row) => columns.map((column) => row[column]));
+  const heading = stringify([columns], { bom: true, record_delimiter: 'windows' });
+  const text = stringify(records, {
+    record_delimiter: 'windows',
+    escape_formulas: true,
+    // Some spreadsheets split at these too.
+    quoted_match: /[;\t\r\n]/,
+    cast: {
+      boolean: String,
+      object: (names) => joinNames(Object.values(names) as string[]),
+      // An amount stays a number up to here, since text that starts with a minus is escaped.
+      number: (value, { index, records: line }) =>
+        columns[index] === 'amount' ? toDecimalText(value, rows[line]?.currency as string) : String(value),
+    },
+  });
+  return Buffer.from(header ? heading + text : text);
 }
-
-/** The byte order mark tells spreadsheets that the text is UTF-8. */
-const headerOf = (entity: Entity): string => `\ufeff${columnsOf(entity).join(',')}\r\n`;
 
 async function* transactionLines(
   { ledgers }: Snapshot,
   batches: AsyncIterable<ExportedEntry[]>,
 ): AsyncGenerator<Buffer> {
   const byId = new Map(ledgers.map((ledger) => [ledger.id, ledger]));
-  yield Buffer.from(headerOf('transactions'));
+  yield linesOf('transactions', [], true);
   for await (const batch of batches) {
     const rows = batch.map((entry) => {
-      const { name, currency = '' } = byId.get(entry.ledgerId) ?? {};
-      return Object.assign(entry, {
-        ledger: name,
-        currency,
-        amount: toDecimalText(signedAmount(entry), currency),
-      });
+      const { name, currency } = byId.get(entry.ledgerId) ?? {};
+      return Object.assign(entry, { ledger: name, currency, amount: signedAmount(entry) });
     });
-    yield Buffer.from(linesOf('transactions', rows));
+    yield linesOf('transactions', rows, false);
   }
 }
 
@@ -91,7 +94,7 @@ export function csvExport(
   const zip = new JSZip();
   zip.file('transactions.csv', Readable.from(transactionLines(snapshot, batches), { objectMode: false }));
   for (const [entity, rows] of Object.entries(small) as [Entity, object[]][]) {
-    zip.file(`${entity}.csv`, Buffer.from(headerOf(entity) + linesOf(entity, rows)));
+    zip.file(`${entity}.csv`, linesOf(entity, rows, true));
   }
   return zip.generateNodeStream({
     streamFiles: true,

@@ -1,18 +1,10 @@
-// How text sits in a cell of an exported CSV file, and how it is read back.
+// How a list of names sits in one cell of an exported CSV file, and how cells are read back.
 
 const inQuotes = (text: string): string => `"${text.replaceAll('"', '""')}"`;
 
-/**
- * A spreadsheet runs a cell that starts like a formula, so such text gets an apostrophe. Semicolons and tabs
- * are quoted too, since some spreadsheets split at them. A CSV library would double the time of a large export.
- */
-export function textCell(text: string): string {
-  const safe = /^'*[=+\-@\t\r＝＋－＠]/.test(text) ? `'${text}` : text;
-  return /[",;\t\r\n]/.test(safe) ? inQuotes(safe) : safe;
-}
-
+/** Takes off the apostrophe that keeps a spreadsheet from running a cell. */
 export function unescapeFormula(cell: string): string {
-  return /^'+[=+\-@\t\r＝＋－＠]/.test(cell) ? cell.slice(1) : cell;
+  return cell[0] === "'" && /^'[=+\-@\t\r＝＋－＠]/.test(cell) ? cell.slice(1) : cell;
 }
 
 export function joinNames(names: readonly string[]): string {

@@ -41,7 +41,7 @@ const FIELDS = [
   'createdAt',
   'updatedAt',
 ] as const satisfies (keyof Transaction)[];
-const BATCH_ROWS = 2_000;
+const BATCH_ROWS = 1_000;
 
 /** Rows as lists of values, which the database builds twice as fast as objects. */
 async function readValues(tx: Db, ids: readonly string[]): Promise<unknown[][]> {
@@ -70,13 +70,19 @@ export async function* entryBatches(
     [...FIELDS, 'status', 'category', 'tags', 'account'].map((field) => [field, null]),
   );
 
+  // Neighbours from one import share their times, and so do the two times of an unedited entry.
+  let last = { stored: '', iso: '' };
+  function isoTime(stored: string): string {
+    if (stored !== last.stored) last = { stored, iso: new Date(stored).toISOString() };
+    return last.iso;
+  }
+
   function entryOf(values: unknown[]): ExportedEntry {
     const fields: Record<string, unknown> = { ...blank };
     FIELDS.forEach((field, at) => (fields[field] = values[at]));
     const entry = fields as ExportedEntry;
-    const isUnedited = entry.updatedAt === entry.createdAt;
-    entry.createdAt = new Date(entry.createdAt).toISOString();
-    entry.updatedAt = isUnedited ? entry.createdAt : new Date(entry.updatedAt).toISOString();
+    entry.createdAt = isoTime(entry.createdAt);
+    entry.updatedAt = isoTime(entry.updatedAt);
     entry.status = statusOf(entry);
     entry.category = names.get(entry.categoryId ?? '') ?? null;
     entry.tags = entry.tagIds.flatMap((id) => names.get(id) ?? []);

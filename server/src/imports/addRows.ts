@@ -3,7 +3,7 @@ import { accounts } from '../banks/tables';
 import type { Describer, Description } from '../merchants/describer';
 import type { LedgerWrite } from '../writes/ledgerWrite';
 import { inBatches } from '../writes/store';
-import { AS_TRANSFER, describeRow, newEntry, type DescribedRow } from './entries';
+import { AS_TRANSFER, describeRow, entryMaker, type DescribedRow } from './entries';
 import type { StoredEntry } from './history';
 import { prepareLabels, typeOf } from './labels';
 import { pairTransfers, type TransferLeg } from './transfers';
@@ -26,11 +26,15 @@ async function findTransfers(
     { isSeller }: Description,
   ): boolean => isSeller || (amountMinor < 0 && cards.some(({ id }) => id === accountId));
   const batchId = origin.kind === 'file' ? origin.batchId : null;
-  const legs = fresh.flatMap(({ id, row, description }): TransferLeg[] => {
-    const { accountId, date, amountMinor, text, transferHint = false } = row;
-    if (row.pending || row.setAside) return [];
-    return [
-      {
+  const sides = new Set([
+    ...fresh.map(({ row }) => row.amountMinor),
+    ...earlier.map(({ amountMinor }) => amountMinor),
+  ]);
+  const legs = fresh
+    .filter(({ row }) => sides.has(-row.amountMinor) && !row.pending && !row.setAside)
+    .map(({ id, row, description }): TransferLeg => {
+      const { accountId, date, amountMinor, text, transferHint = false } = row;
+      return {
         id,
         batchId,
         accountId,
@@ -39,9 +43,8 @@ async function findTransfers(
         text,
         transferHint,
         isPurchase: isPurchase(row, description),
-      },
-    ];
-  });
+      };
+    });
   const amounts = new Set(legs.map(({ amountMinor }) => amountMinor));
   const pairs = await pairTransfers(
     legs,
@@ -63,13 +66,13 @@ export async function addRows(
 ): Promise<{ added: DescribedRow[]; result: ImportResult }> {
   const added: DescribedRow[] = [];
   for await (const batch of inBatches(rows)) added.push(...batch.map((row) => describeRow(describe, row)));
-  const labels = await prepareLabels(write, rows);
+  const newEntry = entryMaker(write, request, await prepareLabels(write, rows));
   const partners = await findTransfers(write, request, describe, [...added, ...posted], earlier);
 
   const result = { added: 0, duplicates: request.rows.length - added.length, transfers: 0 };
   for await (const batch of inBatches(added)) {
     const entries = batch.map((described) => {
-      const entry = newEntry(write, request, labels, described);
+      const entry = newEntry(described);
       const pairedWith = partners.get(entry.id);
       return partners.delete(entry.id) ? { ...entry, ...AS_TRANSFER, pairedWith } : entry;
     });

@@ -31,7 +31,7 @@ export function describeRow(describe: Describer, row: IncomingRow, id = timeOrde
 
 /** The fields that follow the bank. */
 function bankFields(
-  write: LedgerWrite,
+  { ledger }: LedgerWrite,
   { origin }: ImportRequest,
   { id, row, description }: DescribedRow,
 ): EntryPatch {
@@ -45,11 +45,10 @@ function bankFields(
     bankText: row.text || null,
     externalId: row.externalId,
     bankDate: row.date,
-    bankAmount: row.amountMinor / 10 ** decimalsOf(write.ledger.currency),
+    bankAmount: row.amountMinor / 10 ** decimalsOf(ledger.currency),
     bankAccountId: row.accountId,
     transferHint: row.transferHint ?? null,
     linkId: origin.kind === 'feed' ? origin.linkId : null,
-    updatedAt: write.now.toISOString(),
     merchantKey: description.merchantKey,
     merchantName: description.merchantName,
     merchantLogoUrl: description.merchantLogoUrl,
@@ -57,33 +56,42 @@ function bankFields(
   };
 }
 
-/** Write it with `at: 0`, so that any edit by a user outranks it. */
-export function newEntry(
+// What a file says was once a person's choice, so a stamp keeps recognition from replacing it. Rows share
+// these objects, which lets a batch send each to the database once.
+const STAMPS = {
+  category: { '*': 0, categoryId: 0 },
+  merchant: { '*': 0, merchantName: 0 },
+  both: { '*': 0, categoryId: 0, merchantName: 0 },
+};
+
+/** Write its entries with `at: 0`, so that any edit by a user outranks them. */
+export function entryMaker(
   write: LedgerWrite,
   request: ImportRequest,
   labels: Labels,
-  described: DescribedRow,
-): EntryPatch {
-  const { row } = described;
-  const entry = bankFields(write, request, described);
-  Object.assign(entry, {
-    source: 'import',
-    reviewState: row.setAside ? 'dismissed' : reviewStateIn(write),
-    isTransfer: row.setAside === 'transfer',
-    note: row.note ? cleanText(row.note, 200) : '',
-    tagIds: labels.tagsOf(row),
-    batchId: request.origin.kind === 'file' ? request.origin.batchId : null,
-    createdBy: request.createdBy,
-    createdAt: entry.updatedAt,
-  } satisfies Partial<EntryPatch>);
+): (described: DescribedRow) => EntryPatch {
+  const now = write.now.toISOString();
+  const { origin, createdBy } = request;
+  return (described) => {
+    const { row } = described;
+    const entry = bankFields(write, request, described);
+    entry.source = 'import';
+    entry.reviewState = row.setAside ? 'dismissed' : reviewStateIn(write);
+    entry.isTransfer = row.setAside === 'transfer';
+    entry.note = row.note ? cleanText(row.note, 200) : '';
+    entry.tagIds = row.tagNames?.length ? labels.tagsOf(row) : undefined;
+    entry.batchId = origin.kind === 'file' ? origin.batchId : null;
+    entry.createdBy = createdBy;
+    entry.createdAt = entry.updatedAt = now;
 
-  // What a file says was once a person's choice, so its stamp keeps recognition from replacing it.
-  const categoryId = labels.categoryOf(row);
-  const merchantName = row.merchantName && cleanText(row.merchantName, 80);
-  if (categoryId) Object.assign(entry, { categoryId, stamps: { '*': 0, categoryId: 0 } });
-  if (merchantName)
-    Object.assign(entry, { merchantName, stamps: { '*': 0, ...entry.stamps, merchantName: 0 } });
-  return entry;
+    const categoryId = labels.categoryOf(row);
+    const merchantName = row.merchantName && cleanText(row.merchantName, 80);
+    if (categoryId) entry.categoryId = categoryId;
+    if (merchantName) entry.merchantName = merchantName;
+    if (categoryId || merchantName)
+      entry.stamps = STAMPS[categoryId ? (merchantName ? 'both' : 'category') : 'merchant'];
+    return entry;
+  };
 }
 
 /** Brings a stored entry up to date with its bank, except in the fields that a user has set. */
@@ -104,5 +112,6 @@ export function refreshedEntry(
   for (const field of Object.keys(stored.stamps)) delete entry[field as keyof EntryPatch];
 
   const isDeletedByBank = stored.deletedAt === stored.withdrawnAt;
-  return { ...entry, withdrawnAt: null, deletedAt: isDeletedByBank ? null : stored.deletedAt };
+  const deletedAt = isDeletedByBank ? null : stored.deletedAt;
+  return { ...entry, withdrawnAt: null, deletedAt, updatedAt: write.now.toISOString() };
 }

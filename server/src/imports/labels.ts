@@ -52,10 +52,8 @@ export async function prepareLabels(write: LedgerWrite, rows: readonly IncomingR
   const newTags: Patch<'tag'>[] = [];
   const firstPosition = categories.reduce((next, { position }) => Math.max(next, position + 1), 0);
 
-  function categoryOf(row: IncomingRow): string | null {
-    const name = row.categoryName && cleanText(row.categoryName, 30);
+  function categoryId(kind: EntryType, name: string): string | null {
     if (!name) return null;
-    const kind = typeOf(row);
     const found = categoryIds.get(keyOf(kind, name));
     if (found) return found;
     // Other apps file a refund under what was bought.
@@ -66,6 +64,13 @@ export async function prepareLabels(write: LedgerWrite, rows: readonly IncomingR
     newCategories.push({ id, name, kind, position, color: COLORS[position % COLORS.length] });
     categoryIds.set(keyOf(kind, name), id);
     return id;
+  }
+
+  const asWritten = { income: new Map<string, string | null>(), expense: new Map<string, string | null>() };
+  function categoryOf(row: IncomingRow): string | null {
+    const [kind, name] = [typeOf(row), row.categoryName ?? ''];
+    if (!asWritten[kind].has(name)) asWritten[kind].set(name, categoryId(kind, cleanText(name, 30)));
+    return asWritten[kind].get(name) ?? null;
   }
 
   function tagId(name: string): string {
@@ -85,7 +90,7 @@ export async function prepareLabels(write: LedgerWrite, rows: readonly IncomingR
 
   for (const row of rows) {
     categoryOf(row);
-    tagsOf(row);
+    if (row.tagNames?.length) tagsOf(row);
   }
   await write.add('category', newCategories);
   await write.add('tag', newTags);

@@ -26,8 +26,7 @@ export async function pairTransfers(
   fresh: readonly TransferLeg[],
   earlier: readonly TransferLeg[],
 ): Promise<[TransferLeg, TransferLeg][]> {
-  const signed = new Set([...fresh, ...earlier].map((leg) => leg.amountMinor));
-  const all = [...fresh, ...earlier].filter((leg) => signed.has(-leg.amountMinor));
+  const all = [...fresh, ...earlier];
   const marked = new Set(all.filter((leg) => leg.transferHint || readsAsTransfer(leg.text)));
   const amounts = new Set([...marked].map((leg) => Math.abs(leg.amountMinor)));
   const legs = all.filter((leg) => amounts.has(Math.abs(leg.amountMinor)));

@@ -22,6 +22,8 @@ class DraftWrite extends LedgerWrite {
       // Foreign keys are checked row by row, which doubles the time. `add` checks the same a batch at a
       // time, and nothing that a row names can change, as the ledger's other writes are waiting.
       await tx.execute(sql`set local session_replication_role = replica`);
+      // The commit that publishes the draft waits for the disk, and that covers all before it.
+      await tx.execute(sql`set local synchronous_commit = off`);
       const step = new LedgerWrite(this.services, tx, this.ledger, this.userId);
       const rows = await step.add(kind, patches, options);
       this.takeOver(step);

@@ -5,14 +5,13 @@ import { wrongCurrency } from './currencySigns';
 import { clip, oneLine } from './text';
 import type { Refusal, Statement, StatementRow } from './types';
 
-export type Outcome = (StatementRow & { rounded: boolean }) | Refusal | { foreignSign: string };
+export type Outcome = StatementRow | Refusal | { foreignSign: string };
 
 /** Gathers what became of each row of a file, so that none is dropped or changed silently. */
 export class Collector {
   private readonly rows: StatementRow[] = [];
   private readonly skipped: SkippedRow[] = [];
   private rounded = 0;
-  private garbled = 0;
   private foreignSign = '';
 
   constructor(private readonly currency: string) {}
@@ -24,10 +23,8 @@ export class Collector {
     } else if ('reason' in outcome) this.skip(row, source, outcome.reason);
     else if (outcome.amountMinor === 0) this.skip(row, source, 'The amount is zero');
     else {
-      const { rounded, ...read } = outcome;
-      this.rounded += Number(rounded);
-      this.garbled += Number(read.text.includes('\ufffd') || read.note.includes('\ufffd'));
-      this.rows.push(read);
+      this.rounded += Number(outcome.rounded);
+      this.rows.push(outcome);
     }
   }
 
@@ -36,13 +33,9 @@ export class Collector {
   }
 
   finish(): Pick<Statement, 'rows' | 'skipped' | 'notices'> {
-    const { rows, skipped, rounded, garbled, currency, foreignSign } = this;
+    const { rows, skipped, rounded, currency, foreignSign } = this;
     if (rows.length === 0 && foreignSign) throw wrongCurrency(foreignSign, currency);
-    const notices = [
-      rounded && `Rounded to ${decimalsOf(currency)} decimals: ${countOf(rounded, 'amount')}.`,
-      garbled &&
-        `Some letters could not be read in ${countOf(garbled, 'row')}. Save the file as UTF-8 to keep them.`,
-    ];
-    return { rows, skipped, notices: notices.filter((notice) => typeof notice === 'string') };
+    const notice = `Rounded to ${decimalsOf(currency)} decimals: ${countOf(rounded, 'amount')}.`;
+    return { rows, skipped, notices: rounded > 0 ? [notice] : [] };
   }
 }

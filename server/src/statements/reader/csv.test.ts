@@ -34,6 +34,7 @@ describe('a file as it is really saved gives the same entries', () => {
     ['UTF-8 with a byte order mark', `\ufeff${CLEAN}`],
     ['Windows text', Buffer.from(CLEAN, 'latin1')],
     ['UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le')],
+    ['big-endian UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le').swap16()],
     ['accents stored apart', CLEAN.normalize('NFD')],
     ['title rows', `sep=,\nStatement\nPrinted,2025-04-01\nClosing balance,1261.00\n\n${CLEAN}`],
     ['empty rows', `${CLEAN.replaceAll('\n', '\n\n,,\n')}\n \n`],
@@ -97,6 +98,16 @@ describe('a file as it is really saved gives the same entries', () => {
       }),
     );
   });
+});
+
+it.each([
+  ['Windows', 'João’s pão € Œuvre', Buffer.from('Jo\xe3o\x92s p\xe3o \x80 \x8cuvre', 'latin1')],
+  ['Windows', 'é', Buffer.from('é', 'latin1')],
+  ['UTF-8', 'é', Buffer.from('é')],
+  ['UTF-8', 'Καφές ☕', Buffer.from('Καφές ☕')],
+])('keeps the letters of a one-line %s file: %s', async (_, text, bytes) => {
+  const file = Buffer.concat([Buffer.from('Date,Amount,Payee\n2025-01-02,-1.00,'), bytes]);
+  expect(await entriesOf(file)).toEqual([['2025-01-02', -100, text]]);
 });
 
 describe('what the file does not settle is asked', () => {

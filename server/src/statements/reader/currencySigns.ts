@@ -28,8 +28,8 @@ const keyOf = (sign: string): string => sign.toUpperCase().replaceAll('.', '');
 
 /** The currencies that a code or a sign such as "$" can stand for. Empty when it is neither. */
 export function currenciesOf(sign: string): readonly string[] {
+  if (sign === '') return [];
   const key = keyOf(sign);
-  if (key === '') return [];
   return isCurrency(key) ? [key] : ((bySign ??= signTable()).get(key) ?? []);
 }
 

@@ -1,10 +1,9 @@
-import { StringDecoder } from 'node:string_decoder';
 import { Parser } from 'htmlparser2';
 import { magnitudeOf, readAmountCell } from './amountCells';
 import { Collector, type Outcome } from './collector';
 import { isForeign } from './currencySigns';
 import { dateReadings } from './dateCells';
-import { checkRowCount, piecesOf } from './pacing';
+import { checkRowCount, spansOf } from './pacing';
 import { oneLine, quoted } from './text';
 import { unreadable, type FileAccount, type ReadOptions, type Statement } from './types';
 
@@ -19,7 +18,7 @@ const STATEMENTS: Partial<Record<string, FileAccount['kind']>> = {
 const ACCOUNT_NAMES = { depository: 'Account', credit: 'Card', loan: 'Loan', investment: 'Investments' };
 const MAX_DEPTH = 100;
 
-export const isOfx = (utf8: Buffer): boolean => /<OFX[\s>]/i.test(utf8.toString('utf8', 0, 4096));
+export const isOfx = (text: string): boolean => /<OFX[\s>]/i.test(text.slice(0, 4096));
 
 function accountOf({ acctid, accttype, tag = '' }: Fields): FileAccount | null {
   if (!acctid) return null;
@@ -61,7 +60,7 @@ function readTransaction(row: number, fields: Fields, statement: Fields, currenc
 }
 
 /** Reads both dialects: XML, and the older SGML, whose values have no closing tags. */
-export async function readOfx(utf8: Buffer, { currency, choices }: ReadOptions): Promise<Statement> {
+export async function readOfx(text: string, { currency, choices }: ReadOptions): Promise<Statement> {
   const collector = new Collector(currency);
   let statement: Fields = {};
   let transaction: Fields | null = null;
@@ -92,8 +91,8 @@ export async function readOfx(utf8: Buffer, { currency, choices }: ReadOptions):
           collector.add(++count, [], { reason: 'It is an investment trade, not a payment' });
         } else tag = name;
       },
-      ontext(text) {
-        value += text;
+      ontext(piece) {
+        value += piece;
       },
       onclosetag(name, isImplied) {
         keepValue();
@@ -104,8 +103,7 @@ export async function readOfx(utf8: Buffer, { currency, choices }: ReadOptions):
     },
     { xmlMode: true, lowerCaseTags: true },
   );
-  const decoder = new StringDecoder();
-  for await (const piece of piecesOf(utf8)) parser.write(decoder.write(piece));
+  for await (const [start, end] of spansOf(text)) parser.write(text.slice(start, end));
   parser.end();
 
   if (!isComplete) throw unreadable('This OFX file ends too early. Download it again.');

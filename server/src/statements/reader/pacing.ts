@@ -13,9 +13,10 @@ export async function eachInTurns<T>(items: readonly T[], visit: (item: T) => vo
   }
 }
 
-export async function* piecesOf(bytes: Buffer): AsyncGenerator<Buffer> {
-  for (let start = 0; start < bytes.length; start += BYTES_PER_TURN) {
-    yield bytes.subarray(start, start + BYTES_PER_TURN);
+/** The start and end of each piece of a file, with the same pause in between. */
+export async function* spansOf({ length }: { length: number }): AsyncGenerator<[number, number]> {
+  for (let start = 0; start < length; start += BYTES_PER_TURN) {
+    yield [start, start + BYTES_PER_TURN];
     await setImmediate();
   }
 }

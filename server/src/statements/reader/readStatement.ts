@@ -1,12 +1,9 @@
-import { buffer } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
 import { MAX_STATEMENT_BYTES, STATEMENT_TOO_LARGE } from '@cashflow/core/statements/choices';
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
 import JSZip from 'jszip';
 import { readCsv } from './csv';
 import { namedAccount } from './csvRows';
+import { decodeText } from './decode';
 import { isOfx, readOfx } from './ofx';
-import { piecesOf } from './pacing';
 import { tooLarge, unreadable, type ReadOptions, type Statement } from './types';
 
 const OTHER_FORMAT =
@@ -37,19 +34,13 @@ async function unzipExport(bytes: Buffer): Promise<Buffer> {
   });
 }
 
-const toUtf8 = (bytes: Buffer): Promise<Buffer> =>
-  pipeline(piecesOf(bytes), new AutoDetectDecoderStream({ consumeSize: 512 * 1024 }), buffer);
-
 /** Reads a CSV, OFX or QFX file, or this app's zipped export. */
 export async function readStatement(bytes: Buffer, options: ReadOptions): Promise<Statement> {
   if (bytes.length === 0) throw unreadable('This file is empty.');
   if (OTHER_SIGNATURES.test(bytes.toString('latin1', 0, 64))) throw unreadable(OTHER_FORMAT);
   const file = isZip(bytes) ? await unzipExport(bytes) : bytes;
-  const utf8 = await toUtf8(file).catch(() => {
-    throw unreadable('The text in this file cannot be read. Save it as UTF-8 and try again.');
-  });
-
-  const statement = await (isOfx(utf8) ? readOfx : readCsv)(utf8, options);
+  const text = decodeText(file);
+  const statement = await (isOfx(text) ? readOfx(text, options) : readCsv(Buffer.from(text), options));
   const account = namedAccount(options.choices?.accountName ?? '');
   for (const row of statement.rows) row.account ??= account;
   return statement;

@@ -5,7 +5,7 @@ import { parse as parseAtOnce } from 'csv-parse/sync';
 import { unescapeFormula } from '../../export/csvText';
 import { readAmountCell } from './amountCells';
 import { dateReadings, isDate } from './dateCells';
-import { checkRowCount, piecesOf } from './pacing';
+import { checkRowCount, spansOf } from './pacing';
 import { oneLine } from './text';
 import { unreadable } from './types';
 import { headingRank } from './vocabulary';
@@ -41,7 +41,11 @@ const parserOptions = (delimiter: string): Options => ({
 });
 
 /** Also unwraps `="0042"`, which banks write to keep a spreadsheet from reformatting a cell. */
-const tidy = (cell: string): string => unescapeFormula(cell.trim().replace(/^="(.*)"$/, '$1'));
+function tidy(cell: string): string {
+  const text = cell.trim();
+  return text.startsWith('="') && text.endsWith('"') ? text.slice(2, -1) : unescapeFormula(text);
+}
+
 const filled = (cells: string[]): number => cells.filter(Boolean).length;
 const hasDate = (cells: string[]): boolean => cells.some((cell) => isDate(dateReadings(cell)));
 const hasAmount = (cells: string[]): boolean => cells.some((cell) => readAmountCell(cell) !== null);
@@ -76,9 +80,9 @@ async function parseRows(utf8: Buffer, delimiter: string): Promise<TableRow[]> {
     if (cells.some(Boolean)) rows.push({ number, cells });
   });
   async function* piecesWithinLimit(): AsyncGenerator<Buffer> {
-    for await (const piece of piecesOf(utf8)) {
+    for await (const [start, end] of spansOf(utf8)) {
       checkRowCount(Math.max(rows.length - OPENING_ROWS, number / 10));
-      yield piece;
+      yield utf8.subarray(start, end);
     }
   }
   try {

@@ -1,10 +1,9 @@
 import { stripVTControlCharacters } from 'node:util';
-
-const PLAIN = /^[!-~]+( [!-~]+)*$/;
+import { PLAIN_TEXT } from '../../imports/cleanText';
 
 /** Composed accents, and no control characters but line breaks and tabs. */
 export function storableText(cell: string): string {
-  if (cell === '' || PLAIN.test(cell)) return cell;
+  if (cell === '' || PLAIN_TEXT.test(cell)) return cell;
   return stripVTControlCharacters(cell)
     .replace(/[^\P{Cc}\n\t]|[\u200b\u200e\u200f\ufeff]/gu, '')
     .replace(/[\u00a0\u202f]/g, ' ')
@@ -13,7 +12,7 @@ export function storableText(cell: string): string {
 }
 
 export function oneLine(cell: string): string {
-  return cell === '' || PLAIN.test(cell) ? cell : storableText(cell).replace(/\s+/g, ' ');
+  return cell === '' || PLAIN_TEXT.test(cell) ? cell : storableText(cell).replace(/\s+/g, ' ');
 }
 
 export function clip(text: string, length: number): string {

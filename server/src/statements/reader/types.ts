@@ -23,6 +23,8 @@ export interface StatementRow {
   date: CalendarDate;
   /** Positive is money in. */
   amountMinor: number;
+  /** The file gave more decimals than the currency has. */
+  rounded: boolean;
   text: string;
   note: string;
   categoryName: string;
