@@ -43,15 +43,19 @@ export async function serveProgram(env: Environment) {
   const { child, ended, waitFor } = launch(['serve'], env);
   const url = await waitFor(/running at (\S+)\n/);
   const anonymous = new TestClient(url);
+  /** As a person would, with the code from the terminal. Each address can do so once. */
+  async function verify(email: string) {
+    const code = await waitFor(new RegExp(`Sign-in code for ${email}: (\\d{6})`));
+    return new TestUser(url, await anonymous.post<SessionReply>('/auth/email/verify', { email, code }));
+  }
   return {
     url,
     anonymous,
     ended,
-    /** As a person would, with the code from the terminal. Each address can do so once. */
+    verify,
     async signIn(email = `${crypto.randomUUID()}@example.com`) {
       await anonymous.post('/auth/email/start', { email });
-      const code = await waitFor(new RegExp(`Sign-in code for ${email}: (\\d{6})`));
-      return new TestUser(url, await anonymous.post<SessionReply>('/auth/email/verify', { email, code }));
+      return verify(email);
     },
     /** The session of an earlier run, or of another instance. */
     resume: ({ session }: TestUser) => new TestUser(url, session),
