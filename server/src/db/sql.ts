@@ -8,11 +8,14 @@ export function isAnyOf(column: SQLWrapper, ids: readonly string[]): SQL {
 /**
  * Objects with the same keys as a set of rows of the table's type: much faster than a long VALUES list.
  * The fields that all of them share, which in an import is most, are sent and parsed once.
+ * With `names`, only those fields are meant to be read.
  */
-export function recordsOf(table: SQLWrapper, objects: readonly object[]): SQL {
+export function recordsOf(table: SQLWrapper, objects: readonly object[], names?: readonly string[]): SQL {
   const rows = objects as readonly Record<string, unknown>[];
   const [first = {}] = rows;
-  const varying = Object.keys(first).filter((name) => rows.some((row) => row[name] !== first[name]));
+  const varying = (names ?? Object.keys(first)).filter((name) =>
+    rows.some((row) => row[name] !== first[name]),
+  );
   const slim = rows.map((row) => {
     const own: Record<string, unknown> = {};
     for (const name of varying) own[name] = row[name] ?? null;

@@ -27,10 +27,10 @@ export async function loadRows<K extends LedgerKind>(
   const found = new Map<string, Stored<K>>();
   for await (const batch of inBatches(ids)) {
     // By id alone: with stale statistics, naming the ledger too can make the planner scan all of it.
-    const { rows } = await tx.execute<{ row: Stored<K> }>(
-      sql`select ${rowJson(kind, 'server')} as row from ${table} where ${isAnyOf(table.id, batch)}`,
+    const { rows } = await tx.execute<{ stored: Stored<K>[] | null }>(
+      sql`select json_agg(${rowJson(kind, 'server')}) as stored from ${table} where ${isAnyOf(table.id, batch)}`,
     );
-    for (const { row } of rows) {
+    for (const row of rows[0]?.stored ?? []) {
       if (row.ledgerId !== ledgerId) throw notFound(nounOf(kind));
       found.set(row.id, row);
     }
@@ -49,14 +49,21 @@ export async function storeEdits<K extends LedgerKind>(tx: Db, kind: K, edits: E
       });
   }
   for await (const batch of inBatches(edits.filter(({ before }) => before))) {
-    const assignments = Object.keys(columnsOf(kind))
-      .filter((name) => name !== 'id' && name !== 'ledgerId')
-      .map((name) => `"${name}" = given."${name}"`);
+    const names = changedColumns(kind, batch);
+    const assignments = names.map((name) => `"${name}" = given."${name}"`);
     const rows = batch.map(({ after }) => after);
     const updated = await tx.execute<{ count: number }>(sql`with updated as (
-      update ${table} set ${sql.raw(assignments.join(', '))} from ${recordsOf(table, rows)} given
+      update ${table} set ${sql.raw(assignments.join(', '))} from ${recordsOf(table, rows, ['id', ...names])} given
       where ${table.id} = given.id returning 1) select count(*) from updated`);
     // Row-level security skips the rows that a user may not update, without an error.
     if (updated.rows[0]?.count !== rows.length) throw forbidden('You may not change this ledger.');
   }
+}
+
+/** An edit of many rows seldom changes more than a field or two, and parsing the rest would be most of its time. */
+function changedColumns<K extends LedgerKind>(kind: K, edits: Edit<K>[]): string[] {
+  const names = Object.keys(columnsOf(kind)) as (keyof Stored<K> & string)[];
+  return names.filter(
+    (name) => name === 'seq' || edits.some(({ before, after }) => before?.[name] !== after[name]),
+  );
 }
