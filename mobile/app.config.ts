@@ -36,6 +36,7 @@ const androidWidgets = Object.entries(catalogue).map(([name, { label, descriptio
   name,
   label,
   description,
+  previewImage: `./assets/images/widgets/${name}.png`,
   minWidth: wide ? '250dp' : '110dp',
   minHeight: '110dp',
   targetCellWidth: wide ? 4 : 2,

@@ -1,7 +1,7 @@
 import { shareUsed } from '@cashflow/core/budgets/history';
 import { reachesAlert } from '@cashflow/core/budgets/threshold';
 import { readOnlyReason } from '@cashflow/core/plans/access';
-import { balanceLabel, isOver } from '@/components/budgets/wording';
+import { balanceLabel, isOver, spentLabel } from '@/components/budgets/wording';
 import type { Figures } from '../figures';
 import { widgetLink } from '../links';
 import { caption, notice, SPACE, strong, type Face, type Part } from '../parts';
@@ -25,6 +25,7 @@ export function budgetProgress({ ledger, budgets }: Figures): Face {
       SPACE,
       { kind: 'spread', start: [strong(name)], end: caption(balance, 'cut', over ? 'expense' : 'muted') },
       { kind: 'meter', share: Math.min(1, shareUsed(period)), tone: over ? 'expenseBar' : withinLimit },
+      ...(shown.length < BARS ? [caption(spentLabel(period, ledger.currency), 'shrink')] : []),
     ];
   });
   return {

@@ -19,7 +19,7 @@ export function monthChart(figures: Figures): Face {
     spoken: `${title}: ${spent}. ${most}.`,
     parts: [
       caption(title),
-      { kind: 'columns', columns: [[figure(spent)], [caption(most, 'shrink')]], fill: false },
+      { kind: 'spread', start: [figure(spent)], end: caption(most) },
       { kind: 'bars', bars: barsOf(amounts, dayOfMonth(today) - 1), gap: 3, height: 50 },
       { kind: 'spread', start: [caption(dateLabel(start, 'day'))], end: caption(dateLabel(end, 'day')) },
     ],
