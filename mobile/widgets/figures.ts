@@ -61,9 +61,11 @@ async function spendingByDay(
 async function averageByWeekday(scope: LedgerScope, today: CalendarDate): Promise<number[]> {
   const recent = await spendingByDay(scope, plusDays(today, -PATTERN_DAYS), plusDays(today, -1));
   const firstEntryDate = (await countedSpan(scope))?.start ?? today;
-  const known = recent.filter(({ date }) => date >= firstEntryDate);
+  const known = recent
+    .filter(({ date }) => date >= firstEntryDate)
+    .map(({ date, spentMinor }) => ({ weekday: toUtcDate(date).getDay(), spentMinor }));
   return Array.from({ length: 7 }, (_, weekday) => {
-    const days = known.filter(({ date }) => toUtcDate(date).getDay() === weekday);
+    const days = known.filter((day) => day.weekday === weekday);
     const totalMinor = days.reduce((sum, { spentMinor }) => sum + spentMinor, 0);
     return totalMinor && Math.round(totalMinor / days.length);
   });

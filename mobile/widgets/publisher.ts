@@ -1,17 +1,8 @@
-import {
-  auditTime,
-  distinctUntilChanged,
-  EMPTY,
-  filter,
-  map,
-  merge,
-  Observable,
-  switchMap,
-  type Subscription,
-} from 'rxjs';
+import { auditTime, EMPTY, filter, merge, switchMap, type Observable, type Subscription } from 'rxjs';
 import type { StoreApi } from 'zustand';
 import type { SessionState } from '@/lib/session/store';
 import type { Device } from '@/lib/sync/device';
+import { observe } from '@/lib/sync/observe';
 import { preferredLedger } from '@/lib/sync/state';
 import { createTaskLine } from '@/lib/sync/taskLine';
 import type { Snapshot } from './frames';
@@ -75,11 +66,4 @@ function changesOfDefaultLedger({ store, ledgerChanges }: Device): Observable<un
     observe(store, (state) => preferredLedger(state) ?? state.ledgersKnown),
     ledgerChanges.pipe(filter((id) => id === preferredLedger(store.getState())?.id)),
   );
-}
-
-function observe<State, T>(store: StoreApi<State>, select: (state: State) => T): Observable<T> {
-  return new Observable<State>((subscriber) => {
-    subscriber.next(store.getState());
-    return store.subscribe((state) => subscriber.next(state));
-  }).pipe(map(select), distinctUntilChanged());
 }

@@ -46,7 +46,15 @@ describe.each(Object.entries(HOME_SCREENS))('on %s', (_platform, { show, see }) 
     ['WeekPattern', ['Costliest day', 'Saturday', '€40.00 on average', ...WEEKDAYS], ['insights?']],
     [
       'BudgetProgress',
-      ['Budgets · Home', 'Transport', '€10.00 over', '€60.00 of €50.00', 'Groceries', '€30.00 left', '€170.00 of €200.00'],
+      [
+        'Budgets · Home',
+        'Transport',
+        '€10.00 over',
+        '€60.00 of €50.00',
+        'Groceries',
+        '€30.00 left',
+        '€170.00 of €200.00',
+      ],
       ['budgets?'],
     ],
     [

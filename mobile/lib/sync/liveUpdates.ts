@@ -18,6 +18,7 @@ import {
 } from 'rxjs';
 import type { Api } from '@/lib/api/client';
 import type { Device } from './device';
+import { observe } from './observe';
 
 const POLL_MS = 5_000;
 // The stream covers one ledger. This slower poll finds changes in the others, and new memberships.
@@ -51,19 +52,9 @@ function ledgerStream(api: Api, ledgerId: string): Observable<StreamSignal> {
   );
 }
 
-function observe<T>(
-  { store }: Device,
-  select: (state: ReturnType<typeof store.getState>) => T,
-): Observable<T> {
-  return new Observable<T>((subscriber) => {
-    subscriber.next(select(store.getState()));
-    return store.subscribe((state) => subscriber.next(select(state)));
-  }).pipe(distinctUntilChanged());
-}
-
 function reasonsToSync(device: Device): Observable<unknown> {
   // A ledger made offline has no stream until the server knows it, which its first pull shows.
-  const streamedId = observe(device, ({ currentLedger, progress }) =>
+  const streamedId = observe(device.store, ({ currentLedger, progress }) =>
     currentLedger && progress[currentLedger.id] ? currentLedger.id : null,
   );
   const signals = streamedId.pipe(
@@ -76,7 +67,7 @@ function reasonsToSync(device: Device): Observable<unknown> {
     distinctUntilChanged(),
     switchMap((period) => interval(period)),
   );
-  const retries = observe(device, ({ syncProblem }) => syncProblem !== null).pipe(
+  const retries = observe(device.store, ({ syncProblem }) => syncProblem !== null).pipe(
     switchMap((failing) => (failing ? interval(POLL_MS) : EMPTY)),
   );
   // A stream that closes may mean that access was lost, so that is checked at once too.
