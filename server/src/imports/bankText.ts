@@ -42,6 +42,10 @@ function namesIn(text: string): string[] {
   return wordsOf(text).filter((word) => word.length >= 3 && !/\d/.test(word) && !BOILERPLATE.has(word));
 }
 
+/** "POS DEBIT" and the like. */
+export const isOnlyBoilerplate = (text: string): boolean =>
+  wordsOf(text).every((word) => BOILERPLATE.has(word));
+
 /** Either text has the other's first name in it. Later words are often a town that many payees share. */
 export function isSamePayee(a: string, b: string): boolean {
   const [first, second] = [namesIn(a), namesIn(b)];

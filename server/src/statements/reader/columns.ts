@@ -117,10 +117,18 @@ class Assignment {
     const unnamed = this.free().filter((column) => column.isMoney && !column.isNamed);
     const half = this.profiles.find(({ index }) => index === (this.columns.moneyOut ?? this.columns.moneyIn));
     if (!half) return this.moneyByContent(amounts.length > 1 ? amounts : unnamed);
+    const [role, otherRole] = this.has('moneyOut')
+      ? (['moneyOut', 'moneyIn'] as const)
+      : (['moneyIn', 'moneyOut'] as const);
     this.give(
-      this.has('moneyOut') ? 'moneyIn' : 'moneyOut',
+      otherRole,
       unnamed.find((other) => alternate(half, other)),
     );
+    // Alone and with both signs it is a signed column, whatever its heading says.
+    if (!this.has(otherRole) && !this.choices[role] && half.negatives > 0 && half.negatives < half.values) {
+      delete this.columns[role];
+      this.columns.amount = half.index;
+    }
   }
 
   private moneyByContent(numeric: Profile[]): void {
@@ -140,7 +148,9 @@ class Assignment {
       this.give('moneyIn', out === first ? second : first);
       return;
     }
-    const amounts = numeric.filter((column) => !numeric.some((other) => runsAsBalance(column, other)));
+    const steps = numeric.filter((column) => !numeric.some((other) => runsAsBalance(column, other)));
+    const isFull = ({ amounts, cells }: Profile): boolean => amounts >= cells.length * 0.9;
+    const amounts = steps.filter((column) => column.looksPriced || isFull(column) || !steps.some(isFull));
     if (amounts.length === 1) this.give('amount', amounts[0]);
     if (this.has('amount')) return;
     const [message, candidates] =
@@ -176,7 +186,8 @@ class Assignment {
       // A bank's "Memo" is all the description that it gives.
       this.columns.description = note.index;
       delete this.columns.note;
-    } else {
+    } else if (!note || !this.has('category')) {
+      // With a note and a category it is a money app's export, which may well have no payee.
       const wordy = unnamed().filter(({ wording, dates }) => wording > 0 && dates === 0);
       this.give('description', wordy.sort((a, b) => b.wording - a.wording)[0]);
     }

@@ -8,8 +8,9 @@ import { currenciesOf, isForeign, wrongCurrency } from './currencySigns';
 import { isDate } from './dateCells';
 import { findSourceLedger, OWN_CHOICES, ownColumnsOf } from './ownExport';
 import { eachInTurns } from './pacing';
+import { textColumnsOf } from './rowText';
 import { readTable, shapeOf, type Table } from './table';
-import type { Finding, ReadOptions, Statement } from './types';
+import type { Finding, ReadOptions, Statement, StatementRow } from './types';
 import { headingRank } from './vocabulary';
 
 /** Refuses a file whose amount heading, such as "Amount (USD)", or title rows name another currency. */
@@ -30,6 +31,20 @@ function checkStatedCurrency({ headings, above }: Table, columns: Columns, curre
 function mostlyNegative(rows: readonly CsvRow[], side: 'moneyOut' | 'moneyIn'): boolean {
   const amounts = rows.map((row) => row[side]).filter(hasValue);
   return amounts.filter(({ sign }) => sign === '-').length > amounts.length / 2;
+}
+
+function statusColumnsOf(headings: readonly string[], { status }: Columns): number[] {
+  if (status === undefined) return [];
+  return [
+    status,
+    ...headings.flatMap((heading, index) => (headingRank(heading, 'status') === undefined ? [] : index)),
+  ];
+}
+
+/** Budgeting apps name the other account as the payee of a transfer. */
+function markOwnAccounts(rows: readonly StatementRow[]): void {
+  const names = new Set(rows.map(({ account }) => account?.name));
+  for (const row of rows) row.transferHint ||= names.has(row.text);
 }
 
 const columnChoices = (columns: Columns): StatementChoices =>
@@ -69,7 +84,9 @@ export async function readCsv(utf8: Buffer, options: ReadOptions): Promise<State
   checkStatedCurrency(table, columns, currency);
 
   const rows: CsvRow[] = [];
-  const readEvidence = evidenceReader(columns, timeZone);
+  const headings = own ? [] : (table.headings ?? []);
+  const texts = textColumnsOf(headings, columns);
+  const readEvidence = evidenceReader(columns, texts, timeZone);
   await eachInTurns(table.rows, (row) => {
     if (!own || row.cells[own.ledgerId] === choices.fromLedger) rows.push(readEvidence(row));
   });
@@ -82,6 +99,8 @@ export async function readCsv(utf8: Buffer, options: ReadOptions): Promise<State
   const format: CsvFormat = {
     table,
     columns,
+    texts,
+    statusColumns: statusColumnsOf(headings, columns),
     choices,
     currency,
     own,
@@ -91,5 +110,7 @@ export async function readCsv(utf8: Buffer, options: ReadOptions): Promise<State
   };
   const collector = new Collector(currency);
   await eachInTurns(rows, (row) => collector.add(row.row, row.cells, readCsvRow(row, format)));
-  return { ...unread, ...collector.finish() };
+  const read = collector.finish();
+  markOwnAccounts(read.rows);
+  return { ...unread, ...read };
 }

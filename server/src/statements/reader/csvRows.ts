@@ -1,6 +1,6 @@
 import type { ColumnRole, StatementChoices } from '@cashflow/core/statements/choices';
-import { foldText } from '@cashflow/core/text/fold';
 import { splitNames } from '../../export/csvText';
+import { namedAccount } from './accounts';
 import { hasValue, isBlank, magnitudeOf, readAmountCell, type AmountCell } from './amountCells';
 import type { Outcome } from './collector';
 import type { Columns } from './columns';
@@ -8,15 +8,17 @@ import type { Evidence } from './conventions';
 import { isForeign } from './currencySigns';
 import { dateColumnReadings, type DateReadings } from './dateCells';
 import { exportedState, type OwnColumns } from './ownExport';
+import { bareText, textOf, type TextColumns } from './rowText';
 import type { Table, TableRow } from './table';
 import { oneLine, quoted, storableText } from './text';
-import type { FileAccount, Refusal } from './types';
+import type { Refusal } from './types';
 import {
+  BALANCE_TEXT,
   directionOf,
   FAILED_STATUS,
   NO_CATEGORY,
   PENDING_STATUS,
-  SUMMARY_TEXT,
+  TOTAL_TEXT,
   TRANSFER_TEXT,
 } from './vocabulary';
 
@@ -28,6 +30,9 @@ export interface CsvRow extends Evidence {
 export interface CsvFormat {
   table: Table;
   columns: Columns;
+  texts: TextColumns;
+  /** Any of them can say that a row is pending or failed. */
+  statusColumns: number[];
   choices: StatementChoices;
   currency: string;
   usesMinus: boolean;
@@ -41,7 +46,11 @@ const MONEY_ROLES = ['amount', 'moneyOut', 'moneyIn', 'fee'] as const;
 const cellAt = (cells: readonly string[], index?: number): string =>
   index === undefined ? '' : (cells[index] ?? '');
 
-export function evidenceReader(columns: Columns, timeZone: string): (row: TableRow) => CsvRow {
+export function evidenceReader(
+  columns: Columns,
+  texts: TextColumns,
+  timeZone: string,
+): (row: TableRow) => CsvRow {
   // Ten years have only 3,653 days.
   const known = new Map<string, DateReadings>();
   return ({ number, cells }) => {
@@ -60,16 +69,16 @@ export function evidenceReader(columns: Columns, timeZone: string): (row: TableR
       moneyIn: money('moneyIn'),
       fee: money('fee'),
       direction: directionOf(cell('direction')),
-      text: oneLine(cell('description')),
+      text: textOf(cells, texts),
     };
   };
 }
 
 /** An unquoted delimiter shifts every later cell, which could turn 1,234.50 into 1. */
-function isShifted(cells: readonly string[], { table, columns }: CsvFormat): boolean {
+function isShifted(cells: readonly string[], { table, columns, texts }: CsvFormat): boolean {
   const width = table.headings?.length ?? table.usualWidth;
   if (cells.length <= width) return false;
-  if (table.headings && cells.slice(width).some(Boolean)) return true;
+  if (table.headings && !texts.runsOn && cells.slice(width).some(Boolean)) return true;
   const splitsFigure = (index?: number): boolean =>
     index !== undefined &&
     /^\d{1,3}(\.\d+)?$/.test(cellAt(cells, index + 1)) &&
@@ -122,24 +131,39 @@ function amountOf(row: CsvRow, format: CsvFormat): { amountMinor: number; rounde
   return total;
 }
 
-export function namedAccount(name: string): FileAccount | null {
-  return name ? { key: foldText(name), name, kind: 'depository' } : null;
+/** Why a row is no transaction at all, or not yet one. */
+function refusalOf({ row, cells, dateText, text }: CsvRow, format: CsvFormat): string | undefined {
+  const { table, statusColumns, own } = format;
+  if (isShifted(cells, format)) return 'It has more cells than the file has columns';
+  const states = [dateText, ...statusColumns.map((index) => oneLine(cellAt(cells, index)))];
+  if (states.some((state) => PENDING_STATUS.test(state)))
+    return 'It is pending; import it once it has posted';
+  const failure = states.find((state) => FAILED_STATUS.test(state));
+  if (failure) return `Its status is ${quoted(failure)}`;
+  if (own) return undefined;
+  if (swallowsRows(cells, format)) return 'A stray quotation mark joins it to the rows below';
+  // Among dated rows, "Total" is the petrol station.
+  const isTotal =
+    TOTAL_TEXT.test(dateText) || (TOTAL_TEXT.test(text) && (!dateText || row === table.rows.at(-1)?.number));
+  if (isTotal || BALANCE_TEXT.test(dateText) || BALANCE_TEXT.test(text)) return 'It is a total or a balance';
+  return undefined;
+}
+
+/** Some banks write `EATING_OUT`. */
+function categoryNameOf(cell: string): string {
+  if (NO_CATEGORY.test(cell)) return '';
+  return /^[A-Z_]{5,}$/.test(cell) ? cell[0] + cell.slice(1).toLowerCase().replaceAll('_', ' ') : cell;
 }
 
 export function readCsvRow(row: CsvRow, format: CsvFormat): Outcome {
-  const { cells, dates, dateText, text } = row;
-  const { columns, choices, currency, own } = format;
+  const { cells, dates, dateText } = row;
+  const { columns, texts, choices, currency, own } = format;
   const cell = (role: ColumnRole): string => oneLine(cellAt(cells, columns[role]));
-  if (isShifted(cells, format)) return { reason: 'It has more cells than the file has columns' };
-  if (!own && swallowsRows(cells, format))
-    return { reason: 'A stray quotation mark joins it to the rows below' };
-  if (!own && (SUMMARY_TEXT.test(dateText) || SUMMARY_TEXT.test(text)))
-    return { reason: 'It is a total or a balance' };
+  const reason = refusalOf(row, format);
+  if (reason) return { reason };
   const date = dates.certain ?? (choices.dateOrder && dates[choices.dateOrder]);
   if (!date)
     return { reason: dateText ? `${quoted(dateText)} is not a date from 1970 to 2099` : 'It has no date' };
-  if (PENDING_STATUS.test(cell('status'))) return { reason: 'It is pending; import it once it has posted' };
-  if (FAILED_STATUS.test(cell('status'))) return { reason: `Its status is ${quoted(cell('status'))}` };
   const signs = [cell('currency'), ...MONEY_ROLES.map((role) => row[role]?.currencySign ?? '')];
   const foreignSign = signs.find((sign) => isForeign(sign, currency));
   if (foreignSign) return { foreignSign };
@@ -147,16 +171,18 @@ export function readCsvRow(row: CsvRow, format: CsvFormat): Outcome {
   if ('reason' in amount) return amount;
 
   const category = cell('category');
+  const text = (amount.amountMinor > 0 && bareText(cellAt(cells, texts.payer))) || row.text;
+  const note = storableText(cellAt(cells, columns.note));
   return {
     row: row.row,
     date,
     amountMinor: amount.amountMinor,
     rounded: amount.rounded,
     text,
-    note: storableText(cellAt(cells, columns.note)),
-    categoryName: !own && NO_CATEGORY.test(category) ? '' : category,
+    note: note === text ? '' : note,
+    categoryName: own ? category : categoryNameOf(category),
     tagNames: cell('tags') ? splitNames(cell('tags')) : [],
-    account: namedAccount(cell('account')),
+    account: namedAccount(bareText(cellAt(cells, columns.account))),
     externalId: null,
     transferHint: !own && TRANSFER_TEXT.test(category),
     exported: own ? exportedState(cells, own) : undefined,

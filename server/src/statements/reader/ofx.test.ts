@@ -16,6 +16,11 @@ it("reads SGML, keeping the bank's own day, id and account", async () => {
   ]);
 });
 
+it('takes the memo as the text when the name only says how it was paid', async () => {
+  const file = ofxFile('<STMTTRN><DTPOSTED>20250102<TRNAMT>-4.50<NAME>POS DEBIT<MEMO>KROGER 412</STMTTRN>');
+  expect((await read(file)).rows).toMatchObject([{ text: 'KROGER 412', note: '' }]);
+});
+
 it('reads XML with several accounts', async () => {
   const transaction = (amount: string, texts: string) =>
     `<STMTTRN><DTPOSTED>20250102</DTPOSTED><TRNAMT>${amount}</TRNAMT>${texts}</STMTTRN>`;

@@ -1,4 +1,6 @@
 import { Parser } from 'htmlparser2';
+import { isOnlyBoilerplate } from '../../imports/bankText';
+import { numberedAccount } from './accounts';
 import { magnitudeOf, readAmountCell } from './amountCells';
 import { Collector, type Outcome } from './collector';
 import { isForeign } from './currencySigns';
@@ -9,6 +11,12 @@ import { unreadable, type FileAccount, type ReadOptions, type Statement } from '
 
 /** The values inside a statement or a transaction, by their tag in lower case. */
 type Fields = Partial<Record<string, string>>;
+
+/** What a statement says for all its transactions. */
+interface Heading {
+  curdef?: string;
+  account: FileAccount | null;
+}
 
 const STATEMENTS: Partial<Record<string, FileAccount['kind']>> = {
   stmtrs: 'depository',
@@ -24,13 +32,18 @@ function accountOf({ acctid, accttype, tag = '' }: Fields): FileAccount | null {
   if (!acctid) return null;
   const kind = accttype === 'CREDITLINE' ? 'credit' : (STATEMENTS[tag] ?? 'depository');
   const label = accttype === 'SAVINGS' ? 'Savings' : ACCOUNT_NAMES[kind];
-  return { key: acctid, name: `${label} ••${acctid.slice(-4)}`, kind };
+  return numberedAccount(acctid, label, kind);
 }
 
-function readTransaction(row: number, fields: Fields, statement: Fields, currency: string): Outcome {
+function readTransaction(
+  row: number,
+  fields: Fields,
+  { curdef, account }: Heading,
+  currency: string,
+): Outcome {
   const { dtposted = '', trnamt = '', name = '', memo = '' } = fields;
   // CURRENCY means that the amount is in that currency; ORIGCURRENCY, that it was converted from it.
-  const sign = ('currency' in fields ? fields.cursym : undefined) ?? statement.curdef ?? '';
+  const sign = ('currency' in fields ? fields.cursym : undefined) ?? curdef ?? '';
   if (isForeign(sign, currency)) return { foreignSign: sign };
   if (fields.correctaction) return { reason: 'It corrects an earlier transaction; change that one by hand' };
   // The day is the bank's own, so its zone is not applied.
@@ -42,18 +55,18 @@ function readTransaction(row: number, fields: Fields, statement: Fields, currenc
   // OFX has no thousands marks.
   const size = magnitudeOf(amount, currency, amount.figure.includes(',') ? 'comma' : 'point');
   if ('reason' in size) return size;
-  // NAME is cut at 32 characters, and MEMO often holds the whole of it.
-  const text = memo.startsWith(name) ? memo : name;
+  // NAME is cut at 32 characters or only says how it was paid, and MEMO then holds the whole.
+  const text = memo.startsWith(name) || (memo && isOnlyBoilerplate(name)) ? memo : name;
   return {
     row,
     date,
     amountMinor: amount.sign === '-' ? -size.minor : size.minor,
     rounded: size.rounded,
     text,
-    note: memo.includes(name) ? '' : memo,
+    note: text === memo || memo.includes(name) ? '' : memo,
     categoryName: '',
     tagNames: [],
-    account: accountOf(statement),
+    account,
     externalId: fields.fitid ?? null,
     transferHint: fields.trntype === 'XFER',
   };
@@ -63,6 +76,7 @@ function readTransaction(row: number, fields: Fields, statement: Fields, currenc
 export async function readOfx(text: string, { currency, choices }: ReadOptions): Promise<Statement> {
   const collector = new Collector(currency);
   let statement: Fields = {};
+  let heading: Heading | null = null;
   let transaction: Fields | null = null;
   let [tag, value, count, depth, isComplete] = ['', '', 0, 0, false];
 
@@ -75,7 +89,8 @@ export async function readOfx(text: string, { currency, choices }: ReadOptions):
     if (!transaction) return;
     checkRowCount(++count);
     const { dtposted = '', name = '', trnamt = '' } = transaction;
-    collector.add(count, [dtposted, name, trnamt], readTransaction(count, transaction, statement, currency));
+    heading ??= { curdef: statement.curdef, account: accountOf(statement) };
+    collector.add(count, [dtposted, name, trnamt], readTransaction(count, transaction, heading, currency));
     transaction = null;
   };
   const parser = new Parser(
@@ -83,7 +98,7 @@ export async function readOfx(text: string, { currency, choices }: ReadOptions):
       onopentagname(name) {
         keepValue();
         if (++depth > MAX_DEPTH) throw unreadable('This OFX file is damaged. Download it again.');
-        if (Object.hasOwn(STATEMENTS, name)) statement = { tag: name };
+        if (Object.hasOwn(STATEMENTS, name)) [statement, heading] = [{ tag: name }, null];
         else if (name === 'stmttrn') {
           endTransaction();
           transaction = {};

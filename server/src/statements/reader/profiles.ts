@@ -2,7 +2,7 @@ import { COLUMN_ROLES } from '@cashflow/core/statements/choices';
 import { hasValue, isBlank, readAmountCell } from './amountCells';
 import { currenciesOf } from './currencySigns';
 import { dateColumnReadings, dateReadings, isDate } from './dateCells';
-import type { Table } from './table';
+import { hasDate, type Table } from './table';
 import { directionOf, headingRank, isBalance } from './vocabulary';
 
 /** What a column holds, counted over a sample of rows. */
@@ -26,6 +26,8 @@ export interface Profile {
   wording: number;
   /** Numbers that look like money rather than references. */
   isMoney: boolean;
+  /** Some have decimals, a sign or a currency, as a cheque number never does. */
+  looksPriced: boolean;
 }
 
 const SAMPLE_CELLS = 4_000;
@@ -55,6 +57,7 @@ function profile(index: number, heading: string, cells: string[]): Profile {
     directions: count(directionOf),
     currencies: count((cell) => currenciesOf(cell).length),
     wording: [...new Set(filled)].filter(isWording).join('').length,
+    looksPriced,
     isMoney:
       amounts.some(hasValue) && amounts.length > filled.length / 2 && (looksPriced || !looksLikeReference),
   };
@@ -63,7 +66,10 @@ function profile(index: number, heading: string, cells: string[]): Profile {
 export function profileColumns({ headings, rows, usualWidth }: Table): Profile[] {
   const width =
     headings?.length ?? Math.max(usualWidth, ...rows.slice(0, 100).map(({ cells }) => cells.length));
-  const sample = rows.slice(0, SAMPLE_CELLS / width);
+  // A row of totals or a title would blur what the columns hold.
+  const opening = rows.slice(0, SAMPLE_CELLS / width);
+  const dated = opening.filter(({ cells }) => hasDate(cells));
+  const sample = dated.length > opening.length / 2 ? dated : opening;
   return Array.from({ length: width }, (_, index) =>
     profile(
       index,

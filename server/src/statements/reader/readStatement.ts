@@ -1,7 +1,7 @@
 import { MAX_STATEMENT_BYTES, STATEMENT_TOO_LARGE } from '@cashflow/core/statements/choices';
 import JSZip from 'jszip';
+import { namedAccount } from './accounts';
 import { readCsv } from './csv';
-import { namedAccount } from './csvRows';
 import { decodeText } from './decode';
 import { isOfx, readOfx } from './ofx';
 import { tooLarge, unreadable, type ReadOptions, type Statement } from './types';

@@ -47,13 +47,15 @@ function tidy(cell: string): string {
 }
 
 const filled = (cells: string[]): number => cells.filter(Boolean).length;
-const hasDate = (cells: string[]): boolean => cells.some((cell) => isDate(dateReadings(cell)));
+export const hasDate = (cells: string[]): boolean => cells.some((cell) => isDate(dateReadings(cell)));
 const hasAmount = (cells: string[]): boolean => cells.some((cell) => readAmountCell(cell) !== null);
 const looksLikeData = (cells: string[]): boolean => hasDate(cells) && hasAmount(cells);
 
+/** The number of known headings in a row. One alone is as likely a word of a description. */
 function headerScore(cells: string[]): number {
   if (hasDate(cells) || cells.some((cell) => /^-?\d+[.,]\d+$/.test(cell))) return 0;
-  return cells.filter((cell) => COLUMN_ROLES.some((role) => headingRank(cell, role) !== undefined)).length;
+  const known = cells.filter((cell) => COLUMN_ROLES.some((role) => headingRank(cell, role) !== undefined));
+  return known.length >= 2 ? known.length : 0;
 }
 
 /** The delimiter under which the opening rows look most like a statement; a comma often is a decimal mark. */
@@ -104,7 +106,7 @@ function commonest(values: number[]): number {
 function findHeader(opening: TableRow[]): number {
   const scores = opening.map(({ cells }) => headerScore(cells));
   const best = Math.max(...scores);
-  if (best >= 2) return scores.indexOf(best);
+  if (best > 0) return scores.indexOf(best);
   const firstData = opening.findIndex(({ cells }) => looksLikeData(cells));
   const [candidate = [], data = []] = [opening[firstData - 1]?.cells, opening[firstData]?.cells];
   const isText = !hasDate(candidate) && !hasAmount(candidate);

@@ -8,22 +8,22 @@ const list = (text: string): string[] => text.split(/,\s*/);
 /** Whole headings, best first. */
 const HEADINGS: Record<ColumnRole, string[]> = {
   date: list(`date, transaction date, trans date, datum, buchungstag, buchungsdatum, buchung, date operation,
-    date de l operation, date d operation, fecha, fecha operacion, fecha de operacion, data, data operazione,
+    date de l operation, date d operation, fecha, fecha operacion, fecha de operacion, data, data operazione, data mov, data movimento,
     data operacji, data transakcji, transactiedatum, boekdatum, transaktionsdatum, bokforingsdag, dato,
     kirjauspaiva, paivamaara, booking date, completed date, posting date, posted date, post date, posted,
     started date, date de comptabilisation, data contabile, data ksiegowania, value date, wertstellung, valuta,
     valutadatum, date de valeur, fecha valor, data valuta, data valor, day, created, timestamp, time`),
   description: list(`bank text, payee, payee name, merchant, merchant name, counter party, counterparty,
-    partner name, name, description, descriptor, transaction description, original description, narrative,
+    partner name, name, name of sender receiver, to, description, descriptor, transaction description, original description, narrative,
     details, transaction details, particulars, title, beguenstigter zahlungspflichtiger,
-    begunstigter zahlungspflichtiger, name zahlungsbeteiligter, auftraggeber empfanger, zahlungsempfanger in,
+    begunstigter zahlungspflichtiger, begunstigter auftraggeber, name zahlungsbeteiligter, auftraggeber empfanger, zahlungsempfanger in,
     zahlungsempfanger, empfanger, beschreibung, libelle, libelle operation, intitule, concepto, descripcion,
-    movimiento, descrizione, descrizione operazione, descricao, descritivo, historico, naam omschrijving,
+    movimiento, descrizione completa, descrizione, descrizione operazione, descricao, descritivo, historico, naam omschrijving,
     naam tegenpartij, omschrijving, kontrahent, opis, opis operacji, opis transakcji, tytul, beskrivning,
-    beskrivelse, rubrik, tekst, text, saaja maksaja, popis, item, transaction`),
+    beskrivelse, rubrik, tekst, text, saaja maksaja, popis, label, item, transactions, transaction`),
   amount: list(`amount, net, net amount, billed amount, billing amount, transaction amount, betrag, umsatz,
     montant, importe, importo, bedrag, montante, valor, kwota, kwota operacji, belopp, belop, belob, maara,
-    castka, monto, cantidad, value, sum, total, gross, price`),
+    castka, monto, cantidad, value, sum, total, gross, price, debit credit, credit debit`),
   moneyOut: list(`debit, debits, debit amount, amount debit, money out, paid out, out, outflow, withdrawal,
     withdrawals, withdrawal amount, expense, expenses, expense amount, spent, spending, cost, charges, soll,
     ausgang, ausgaben, belastung, debet, depenses, debe, cargo, cargos, gastos, uscite, addebiti, dare, debito,
@@ -40,10 +40,12 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     notes and tags, memo, verwendungszweck, payment reference, mededelingen, causale, observaciones, remarks,
     meddelande, viesti, buchungstext`),
   tags: list('tags, tag, labels, schlagworter, etiquettes, etiquetas, etichette, tagi'),
-  account: list('account, account name, wallet, konto, compte, cuenta, conto, conta, rekening'),
+  account: list(
+    'account, account name, account label, wallet, konto, compte, cuenta, conto, conta, rekening, rachunek',
+  ),
   currency: list(`billed currency, billing currency, currency, currency code, ccy, wahrung, waehrung, devise,
     moneda, divisa, moeda, munt, waluta, valuta, mena`),
-  status: list('status, state, statut, etat, estado, stato'),
+  status: list('status, state, statut, etat, estado, stato, balance impact, info'),
 };
 
 /** Words that give away a longer heading. They rank below every whole heading. */
@@ -52,7 +54,7 @@ const KEYWORDS: Partial<Record<ColumnRole, RegExp>> = {
   moneyOut: /^(debit|withdrawals?|money out|paid out)\b/,
   moneyIn: /^(credit|deposits?|money in|paid in)\b/,
   amount: /\b(amount|montant|importe|importo|kwota|belopp)\b|(betrag|bedrag)\b/,
-  description: /\b(description|payee|merchant|libelle|concepto|descrizione|omschrijving|empfanger)\b/,
+  description: /\b(description|payee|merchant|libelle|concepto|descrizione|omschrijving|empfanger)\d?\b/,
 };
 const KEYWORD_RANK = 1000;
 
@@ -65,7 +67,8 @@ function plainWords(text: string): string {
     .trim();
 }
 
-export const isBalance = (heading: string): boolean => /balance|saldo|solde|kontostand/i.test(heading);
+export const isBalance = (heading: string): boolean =>
+  /balance(?! impact)|saldo|solde|kontostand/i.test(heading);
 
 /** How well a heading names a role: lower is better, and undefined is not at all. */
 export function headingRank(heading: string, role: ColumnRole): number | undefined {
@@ -81,8 +84,14 @@ export function headingRank(heading: string, role: ColumnRole): number | undefin
 export const isPersonalNote = (heading: string): boolean =>
   /^(not|comment|kommentar)/.test(plainWords(heading));
 
+export const isPayee = (heading: string): boolean =>
+  /^(to|payee( name)?|zahlungsempfanger( in)?|empfanger)$/.test(plainWords(heading));
+
+export const isPayer = (heading: string): boolean =>
+  /^(from|payer( name)?|zahlungspflichtige( r)?|auftraggeber)$/.test(plainWords(heading));
+
 const DIRECTIONS = new Map<string, Direction>([
-  ...list(`debit, dr, db, d, dbit, expense, expenses, exp, out, outflow, withdrawal, sale, purchase, s, soll,
+  ...list(`debit, dr, db, d, dbit, expense, expenses, exp, out, outflow, withdrawal, sale, purchase, installment, s, soll,
     ausgabe, ausgang, af, debet, depense, gasto, cargo, debito, uscita, despesa, wydatek`).map(
     (word) => [word, 'out'] as const,
   ),
@@ -98,9 +107,14 @@ export const directionOf = (cell: string): Direction | undefined =>
 /** Text that is money in on any statement, and so shows which sign money in has. */
 export const MONEY_IN_TEXT =
   /\b(salary|payroll|wages|refund|gehalt|lohn|salaire|nomina|stipendio|salaris|thank you|payment received)\b/i;
-export const SUMMARY_TEXT =
-  /^((opening|closing|starting|ending|beginning) balance\b.*|balance (brought|carried) forward|(sub)?total|(anfangs|end)saldo|(ancien|nouveau) solde)$/i;
-export const TRANSFER_TEXT = /^(transfers?|credit card payment|umbuchung|virement interne|traspaso)$/i;
-export const NO_CATEGORY = /^(uncategori[sz]ed|none|-)$/i;
-export const PENDING_STATUS = /^(pending|vorgemerkt|umsatz vorgemerkt|en attente|pendiente|in sospeso)$/i;
-export const FAILED_STATUS = /^(declined|denied|failed|reverted|cancell?ed|void(ed)?|rejected|storniert)$/i;
+export const BALANCE_TEXT =
+  /^((opening|closing|starting|ending|beginning) balance\b.*|balance (brought|carried) forward|(anfangs|end)saldo|(alter |neuer )?kontostand|(ancien|nouveau) solde)$/i;
+export const TOTAL_TEXT = /^(sub|grand )?total:?$/i;
+export const TRANSFER_TEXT =
+  /^(transfers?|(credit card )?payments?(\/credit| and credits)?|umbuchung|virement interne|traspaso)$/i;
+export const NO_CATEGORY = /^(uncategori[sz]ed|non catégorisé|ready to assign|none|-)$/i;
+export const PENDING_STATUS =
+  /^(pending|offen|(umsatz )?vorgemerkt|en attente|pendiente|in sospeso|reserverat)\b/i;
+/** "Memo" is PayPal's word for a row that moved no money. */
+export const FAILED_STATUS =
+  /^(declined|denied|failed|reverted|cancell?ed|void(ed)?|rejected|storniert|memo)$/i;

@@ -1,0 +1,16 @@
+import { foldText } from '@cashflow/core/text/fold';
+import type { FileAccount } from './types';
+
+/** A bank's formats punctuate one number differently, and only its end is fit to show. */
+export function numberedAccount(number: string, label: string, kind: FileAccount['kind']): FileAccount {
+  const plain = number.replace(/[^\p{L}\d]/gu, '');
+  return { key: foldText(plain), name: `${label} ••${plain.slice(-4)}`, kind };
+}
+
+export function namedAccount(name: string): FileAccount | null {
+  if (!name) return null;
+  const isNumber = /^([A-Z]{2}\d\d ?[A-Z]{0,4})?\W*(\d\W*){5,}$/.test(name);
+  return isNumber
+    ? numberedAccount(name, 'Account', 'depository')
+    : { key: foldText(name), name, kind: 'depository' };
+}
