@@ -20,6 +20,9 @@ import { invites } from './tables';
 
 const INVITES_PER_USER = { max: 100, timeWindow: 86_400_000 };
 
+/** Line breaks, and the marks that turn the direction of the text after them. */
+const NOT_INLINE = /[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu;
+
 async function checkRoom({ tx, ledger, now }: LedgerWrite, email: string): Promise<void> {
   if (!ledger.ownerIsPro) throw needsPro('Sharing a ledger needs Pro.');
   const members = await membersOf(tx, ledger.id);
@@ -36,7 +39,7 @@ function invitation(
   origin: string,
   path: string,
 ): Mail {
-  const headline = `${names.owner} invited you to “${names.ledger}” on Cashflow`.replace(/\p{Cc}/gu, ' ');
+  const headline = `${names.owner} invited you to “${names.ledger}” on Cashflow`.replace(NOT_INLINE, ' ');
   return {
     to: email,
     subject: headline,
