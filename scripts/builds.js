@@ -15,7 +15,7 @@ export function buildWeb() {
   });
 }
 
-export function buildLogos() {
+function buildLogos() {
   const inputs = [
     'server/catalogue',
     'server/scripts/logos',
@@ -43,7 +43,7 @@ async function precompress(folder) {
 }
 
 /** The `cashflow` program: one file with no dependencies, beside the embedded database's own. */
-export function buildProgram() {
+function buildProgram() {
   const inputs = [
     'server/src',
     'server/catalogue',

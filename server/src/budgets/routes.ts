@@ -12,14 +12,13 @@ import { idParams } from '../http/schemas';
 import { requireLedger } from '../ledgers/access';
 import type { Api, Services } from '../services';
 import { writeLedger, type LedgerWrite } from '../writes/ledgerWrite';
-import { ledgerOfRow, putFields, timeOf } from '../writes/rowRoutes';
+import { ledgerOfRow, putFields, timeOf, type NamedRow } from '../writes/rowRoutes';
 import { readBudgets, readHistories } from './queries';
 import { saveBudget } from './save';
 import { budgets } from './tables';
 
 const putBody = budgetFieldsSchema.partial().extend({
-  ledgerId: putFields.ledgerId,
-  updatedAt: putFields.updatedAt,
+  ...putFields,
   effectiveFrom: dateField.optional().describe('A date in the first period to change. The default is today.'),
   scope: z.enum(['onward', 'once']).optional().describe('`once` sets the limit of that period only.'),
 });
@@ -46,7 +45,7 @@ export function budgetRoutes(api: Api, services: Services): void {
   };
   const writeBudget = <T>(
     userId: string,
-    row: { id: string; ledgerId?: string },
+    row: NamedRow,
     work: (write: LedgerWrite) => Promise<T>,
   ): Promise<T> =>
     services.db.transaction(async (tx) => {
@@ -67,8 +66,8 @@ export function budgetRoutes(api: Api, services: Services): void {
   api.put(
     '/budgets/:id',
     { schema: { summary: 'Create a budget, or revise the fields named', params: idParams, body: putBody } },
-    ({ userId, params: { id }, body: { ledgerId, updatedAt, ...edit } }) =>
-      writeBudget(userId, { id, ledgerId }, async (write) => {
+    ({ userId, params: { id }, body: { ledgerId, updatedAt, currency, ...edit } }) =>
+      writeBudget(userId, { id, ledgerId, currency }, async (write) => {
         await saveBudget(write, id, edit, timeOf(updatedAt));
         return flat(await requireBudget(write.tx, write.ledger.id, id), write.today);
       }),

@@ -6,11 +6,12 @@ import fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import manifest from '../../../package.json' with { type: 'json' };
 import { useSession, type Session } from '../auth/sessions';
-import { ApiError, notFound } from '../errors';
+import { ApiError } from '../errors';
 import type { Api, Services } from '../services';
 import type { Settings } from '../settings';
 import { errorForLog, replyWithError } from './errorReplies';
 import { limitRates } from './rateLimits';
+import { refuseUnknownFields } from './unknownFields';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -38,7 +39,9 @@ export function createApi(settings: Settings): Api {
   }).withTypeProvider<ZodTypeProvider>();
   api.setValidatorCompiler(validatorCompiler);
   api.setErrorHandler(replyWithError);
-  api.setNotFoundHandler(() => Promise.reject(notFound('route')));
+  api.setNotFoundHandler(() =>
+    Promise.reject(new ApiError(404, 'not_found', 'There is no such route. GET /openapi.json lists them.')),
+  );
 
   // Many clients send a JSON content type with every request, even one that has no body.
   const parseJson = api.getDefaultJsonParser('error', 'error');
@@ -60,6 +63,7 @@ export async function mountFeatures(api: Api, services: Services): Promise<void>
   await describeRoutes(api);
   requireSessions(api, services);
   await limitRates(api, services);
+  refuseUnknownFields(api);
   addStatusRoutes(api, services);
   for (const { routes } of services.features) {
     if (routes)

@@ -19,6 +19,9 @@ export function refusalFor(error: FastifyError): ApiError {
     return badInput(problems.join('; '));
   }
   if (error.statusCode === 413) return new ApiError(413, 'too_large', 'That request is too large.');
+  if (error.statusCode === 415) {
+    return new ApiError(415, 'bad_input', 'Send JSON, with the header Content-Type: application/json.');
+  }
   if (error.statusCode && error.statusCode < 500)
     return new ApiError(error.statusCode, 'bad_input', error.message);
   return (

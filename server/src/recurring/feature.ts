@@ -16,7 +16,7 @@ import { scheduleSchema, templateSchema, withTemplate, type RuleWithTemplate } f
 
 const ruleBody = scheduleSchema
   .partial()
-  .extend({ ...putFields, template: templateSchema.partial().optional() });
+  .extend({ ...putFields, template: templateSchema.partial().strict().optional() });
 
 function saveRule(
   services: Services,
@@ -25,7 +25,7 @@ function saveRule(
   { ledgerId: given, updatedAt, currency, template, ...schedule }: z.infer<typeof ruleBody>,
 ): Promise<RuleWithTemplate | undefined> {
   return services.db.transaction(async (tx) => {
-    const ledgerId = await ledgerOfRow(services, tx, userId, { kind: 'rule', id, ledgerId: given });
+    const ledgerId = await ledgerOfRow(services, tx, userId, { kind: 'rule', id, ledgerId: given, currency });
     const read = async (): Promise<RuleWithTemplate | undefined> =>
       (await readRows(tx, 'rule', eq(rules.id, id))).map(withTemplate)[0];
     if (schedule.nextRun) schedule.anchorDay ??= anchorFor(schedule.nextRun, (await read())?.anchorDay);

@@ -1,5 +1,5 @@
 import { laterOf, plusMonths } from '@cashflow/core/calendar/dates';
-import { catchUpProblem, isDue, MAX_RULES_PER_LEDGER } from '@cashflow/core/recurrence/schedule';
+import { catchUpProblem, hasEnded, isDue, MAX_RULES_PER_LEDGER } from '@cashflow/core/recurrence/schedule';
 import { stampOf } from '@cashflow/core/sync/merge';
 import { and, eq, isNull } from 'drizzle-orm';
 import { badInput } from '../errors';
@@ -25,6 +25,7 @@ export const ruleHooks: WriteHooks['rule'] = {
     if (!userId) return;
     for (const { before, after } of edits) {
       if (before) reconcile(before, after);
+      else if (hasEnded(after)) throw badInput('The end date is before the first run.');
       const problem = after.deletedAt ? null : catchUpProblem(after, today);
       if (problem) throw badInput(`${problem}.`);
     }

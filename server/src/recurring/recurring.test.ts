@@ -139,6 +139,12 @@ it('catches up on years in several turns, and refuses decades', async () => {
   expect([status, body.error.message]).toEqual([400, expect.stringContaining('more than 4,000')]);
 });
 
+it('refuses a new rule that would end before its first run', async () => {
+  await expect(ruleIn({ nextRun: '2025-03-01', endDate: '2025-02-28' })).rejects.toThrow(
+    'before the first run',
+  );
+});
+
 it('lets viewers read rules only, and strangers nothing', async () => {
   const { ledger, path } = await ruleIn({ nextRun: '2025-03-01' });
   const statuses = async (user: Awaited<ReturnType<typeof server.signIn>>) => [

@@ -6,7 +6,7 @@ import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Db } from '../db/database';
 import { actAsServer, actAsUser, readAsUser } from '../db/security';
-import { ApiError, badInput, notFound } from '../errors';
+import { ApiError, badInput, conflict, notFound } from '../errors';
 import { idParams } from '../http/schemas';
 import { requireLedger } from '../ledgers/access';
 import type { Api, Services } from '../services';
@@ -20,21 +20,27 @@ type RowKind = LedgerKind & WritableKind;
 export const putFields = {
   ledgerId: idField.optional(),
   updatedAt: instantField.optional().describe('When the change was made. The default is now.'),
-  currency: currencyField.optional().describe("The ledger's currency when the change was made."),
+  currency: currencyField.optional().describe("The amounts' currency. Any but the ledger's is refused."),
 };
 
 export const timeOf = (updatedAt?: string): number | undefined =>
   updatedAt === undefined ? undefined : Date.parse(updatedAt);
 
+export interface NamedRow {
+  id: string;
+  ledgerId?: string;
+  currency?: string;
+}
+
 /** The ledger of the row that a request names, or for a new row the one that its body gives. */
 export async function ledgerOfRow(
-  { now }: Services,
+  services: Services,
   tx: Db,
   userId: string,
-  { kind, id, ledgerId }: { kind: LedgerKind; id: string; ledgerId?: string },
+  { kind, id, ledgerId, currency }: NamedRow & { kind: LedgerKind },
 ): Promise<string> {
   const table: SyncedTable = tables[kind];
-  await actAsUser(tx, userId, now());
+  await actAsUser(tx, userId, services.now());
   const [row] = await tx.select({ ledgerId: table.ledgerId }).from(table).where(eq(table.id, id));
   await actAsServer(tx);
   if (row && ledgerId && row.ledgerId !== ledgerId) {
@@ -43,6 +49,12 @@ export async function ledgerOfRow(
   const found = (row?.ledgerId as string | undefined) ?? ledgerId;
   if (!found)
     throw new ApiError(404, 'not_found', `${notFound(nounOf(kind)).message} A new one needs ledgerId.`);
+  if (currency) {
+    const ledger = await requireLedger(services, tx, { ledgerId: found, userId, need: 'write' });
+    if (ledger.currency !== currency) {
+      throw conflict(`This ledger is in ${ledger.currency}, and amounts in ${currency} are not converted.`);
+    }
+  }
   return found;
 }
 
@@ -62,7 +74,7 @@ export function addRowRoutes(api: Api, services: Services, { kind, plural, extra
   const save = (userId: string, id: string, body: PutBody): Promise<Rows[RowKind] | undefined> =>
     services.db.transaction(async (tx) => {
       const { ledgerId: given, updatedAt, currency, ...fields } = body;
-      const ledgerId = await ledgerOfRow(services, tx, userId, { kind, id, ledgerId: given });
+      const ledgerId = await ledgerOfRow(services, tx, userId, { kind, id, ledgerId: given, currency });
       const rows = [{ ...(extra?.toFields(fields) ?? fields), id }];
       const change = { kind, ledgerId, currency, rows } as Change;
       await applyChanges(services, tx, { userId, at: timeOf(updatedAt) }, [change]);

@@ -88,6 +88,15 @@ describe('a transaction', () => {
     });
   });
 
+  test('can be sent back whole, as can every other row that a PUT gives', async () => {
+    const { ledger } = await seedEveryKind(server, user, 'Echo');
+    for (const plural of ['transactions', 'categories', 'tags', 'budgets', 'rules', 'ledgers']) {
+      const list = plural === 'ledgers' ? '/ledgers' : `/ledgers/${ledger.id}/${plural}`;
+      const row = (await user.get(list))[plural].at(-1);
+      expect((await user.send('PUT', `/${plural}/${row.id}`, row)).status, plural).toBe(200);
+    }
+  });
+
   test('is refused with the field named, and nothing changes', async () => {
     const [{ id: ledgerId }, other] = [await user.createLedger(), await user.createLedger()];
     const elsewhere = await user.addEntry(other.id);
@@ -100,6 +109,8 @@ describe('a transaction', () => {
       [{ date: '2025-02-30' }, 400, 'date'],
       [{ note: 'x'.repeat(201) }, 400, 'note'],
       [{ note: 'a\0b' }, 400, 'note'],
+      [{ tags: ['trip'] }, 400, 'tags: No such field'],
+      [{ currency: 'JPY' }, 409, 'not converted'],
       [{ categoryId: other.category('Groceries') }, 404, 'category'],
       [{ tagIds: [uuid()] }, 404, 'tag'],
       [{ accountId: uuid() }, 404, 'account'],
