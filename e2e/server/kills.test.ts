@@ -26,10 +26,12 @@ function twoEntries(user: TestUser, ledgerId: string, note: string): Work {
   return { note, size: 2, send: (sender) => sender.post('/operations', operation) };
 }
 
-let rowsImported = 0;
+let [filesImported, rowsImported] = [0, 0];
 
 function statementImport(_user: TestUser, ledgerId: string, note: string): Work {
-  const rows = Array.from({ length: 200 }, () => `2020-01-02,Corner shop,-${++rowsImported}.50,${note}`);
+  // Every second one is large enough to be written as a draft on the embedded database.
+  const length = ++filesImported % 2 === 0 ? 3_000 : 200;
+  const rows = Array.from({ length }, () => `2020-01-02,Corner shop,-${++rowsImported}.50,${note}`);
   const body = ['Date,Description,Amount,Note', ...rows].join('\n');
   const send = async (sender: TestUser) => {
     const reply = await sender.fetch(`/ledgers/${ledgerId}/statements`, { method: 'POST', body });

@@ -1,6 +1,6 @@
 import type { Account } from '../model/rows';
 
-export interface NetWorth {
+interface NetWorth {
   assetsMinor: number;
   liabilitiesMinor: number;
 }

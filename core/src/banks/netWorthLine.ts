@@ -4,7 +4,7 @@ import { netOf } from './netWorth';
 
 const MAX_POINTS = 120;
 
-export interface NetWorthPoint {
+interface NetWorthPoint {
   date: CalendarDate;
   netMinor: number;
 }

@@ -23,7 +23,7 @@ export interface StatementColumn {
   example: string;
 }
 
-export interface PreviewRow {
+interface PreviewRow {
   row: number;
   date: CalendarDate;
   /** Positive is money in. */

@@ -18,6 +18,7 @@ import { messageOf, showError } from '@/components/ui/toast';
 import { useStatementImport, useStatementPreview } from '@/hooks/useStatements';
 import { useToday } from '@/hooks/useToday';
 import { ApiError } from '@/lib/api/client';
+import { shortFileName } from '@/lib/statements/fileName';
 import type { StatementFile } from '@/lib/statements/upload';
 import { AccountName } from './AccountName';
 import { ImportResult } from './ImportResult';
@@ -83,7 +84,7 @@ export function FileImport({ ledger, file, onChoose, onClose }: Props): ReactNod
       <Group>
         <Row
           icon="file-document-outline"
-          title={file.name}
+          title={shortFileName(file.name)}
           value={
             <Button
               compact
@@ -134,7 +135,7 @@ function Importing({
   return (
     <Screen title="Import">
       <Card>
-        <Text variant="heading">Importing {fileName}</Text>
+        <Text variant="heading">Importing {shortFileName(fileName)}</Text>
         <ProgressBar label="Import progress" fraction={progress ? progress.written / progress.total : 0} />
         <Text variant="caption" tone="muted">
           {progress
@@ -142,6 +143,9 @@ function Importing({
             : 'Reading the file…'}
         </Text>
       </Card>
+      <Text variant="caption" tone="muted" align="center">
+        They appear together, once the whole file is in.
+      </Text>
     </Screen>
   );
 }

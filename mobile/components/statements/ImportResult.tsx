@@ -10,6 +10,7 @@ import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
+import { transactionsHref } from '@/lib/entries/filterParams';
 import { goBack } from '@/lib/navigation/goBack';
 import { SkippedRows } from './SkippedRows';
 import { UndoButton } from './UndoButton';
@@ -60,7 +61,7 @@ export function ImportResult({ ledger, fileName, result, range, onClose }: Props
         <Row
           icon="format-list-bulleted"
           title="See transactions"
-          onPress={() => router.push('/transactions')}
+          onPress={() => router.push(transactionsHref({ from: range.start, to: range.end }))}
         />
         <Row icon="file-plus-outline" title="Import another file" onPress={onClose} />
       </Group>

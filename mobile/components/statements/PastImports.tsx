@@ -5,6 +5,7 @@ import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { usePastImports } from '@/hooks/useStatements';
 import { instantLabel } from '@/lib/locale/dates';
+import { shortFileName } from '@/lib/statements/fileName';
 import { UndoButton } from './UndoButton';
 
 export function PastImports({ ledgerId }: { ledgerId: string }): ReactNode {
@@ -17,7 +18,7 @@ export function PastImports({ ledgerId }: { ledgerId: string }): ReactNode {
         {imports.map((past) => (
           <Row
             key={past.id}
-            title={past.fileName}
+            title={shortFileName(past.fileName)}
             subtitle={`${countOf(past.added, 'transaction')} · ${instantLabel(past.createdAt)}`}
             value={<UndoButton ledgerId={ledgerId} past={past} label="Undo" />}
           />

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { askToConfirm } from '@/components/ui/confirm';
 import { showError, showToast } from '@/components/ui/toast';
 import { useUndoImport } from '@/hooks/useStatements';
+import { shortFileName } from '@/lib/statements/fileName';
 
 interface Props {
   ledgerId: string;
@@ -18,7 +19,7 @@ export function UndoButton({ ledgerId, past, label, onUndone }: Props): ReactNod
   async function undo(): Promise<void> {
     const confirmed = await askToConfirm({
       title: 'Undo this import?',
-      message: `This removes the ${countOf(past.added, 'transaction')} from ${past.fileName}, with any edits made since. You can import the file again.`,
+      message: `This removes the ${countOf(past.added, 'transaction')} from ${shortFileName(past.fileName)}, with any edits made since. You can import the file again.`,
       confirmLabel: 'Remove',
       destructive: true,
     });

@@ -16,7 +16,7 @@ const MAX_CONNECTIONS_PER_LEDGER = 20;
 
 export type LiveConnection = typeof connections.$inferSelect & { feed: typeof feeds.$inferSelect };
 
-export function liveConnections(tx: Db, where: SQL | undefined): Promise<LiveConnection[]> {
+function liveConnections(tx: Db, where: SQL | undefined): Promise<LiveConnection[]> {
   return tx
     .select({ ...getTableColumns(connections), feed: feeds })
     .from(connections)

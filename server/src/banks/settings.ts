@@ -28,7 +28,7 @@ const environment = z
     error: NEEDS_KEY,
   });
 
-export interface BankSettings {
+interface BankSettings {
   sandbox: boolean;
   simpleFinServers?: [URL, ...URL[]];
   secretKey?: string;

@@ -37,8 +37,8 @@ type CsvRow = Record<string, unknown>;
 function linesOf(entity: Entity, given: readonly object[], header: boolean): Buffer {
   const [columns, rows] = [columnsOf(entity), given as CsvRow[]];
   const records = rows.map((row) => columns.map((column) => row[column]));
-  const heading = stringify([columns], { bom: true, record_delimiter: 'windows' });
   const text = stringify(records, {
+    ...(header && { header, columns, bom: true }),
     record_delimiter: 'windows',
     escape_formulas: true,
     // Some spreadsheets split at these too.
@@ -51,7 +51,7 @@ function linesOf(entity: Entity, given: readonly object[], header: boolean): Buf
         columns[index] === 'amount' ? toDecimalText(value, rows[line]?.currency as string) : String(value),
     },
   });
-  return Buffer.from(header ? heading + text : text);
+  return Buffer.from(text);
 }
 
 async function* transactionLines(

@@ -43,16 +43,13 @@ const FIELDS = [
 ] as const satisfies (keyof Transaction)[];
 const BATCH_ROWS = 1_000;
 
-/** Rows as lists of values, which the database builds twice as fast as objects. */
-async function readValues(tx: Db, ids: readonly string[]): Promise<unknown[][]> {
-  const values = sql.join(
-    FIELDS.map((field) => transactions[field]),
-    sql`, `,
+/** A list of values for each field, which the database builds several times as fast as a list of rows. */
+async function readColumns(tx: Db, ids: readonly string[]): Promise<unknown[][]> {
+  const lists = Object.fromEntries(
+    FIELDS.map((field) => [field, sql<unknown[] | null>`json_agg(${transactions[field]})`]),
   );
-  const { rows } = await tx.execute<{ found: unknown[][] | null }>(
-    sql`select json_agg(json_build_array(${values})) as found from ${transactions} where ${isAnyOf(transactions.id, ids)}`,
-  );
-  return rows[0]?.found ?? [];
+  const [found] = await tx.select(lists).from(transactions).where(isAnyOf(transactions.id, ids));
+  return FIELDS.map((field) => found?.[field] ?? []);
 }
 
 /**
@@ -77,9 +74,9 @@ export async function* entryBatches(
     return last.iso;
   }
 
-  function entryOf(values: unknown[]): ExportedEntry {
+  function entryOf(columns: unknown[][], row: number): ExportedEntry {
     const fields: Record<string, unknown> = { ...blank };
-    FIELDS.forEach((field, at) => (fields[field] = values[at]));
+    FIELDS.forEach((field, at) => (fields[field] = columns[at]?.[row]));
     const entry = fields as ExportedEntry;
     entry.createdAt = isoTime(entry.createdAt);
     entry.updatedAt = isoTime(entry.updatedAt);
@@ -93,8 +90,8 @@ export async function* entryBatches(
   for (let start = 0; start < transactionIds.length; start += BATCH_ROWS) {
     await setImmediate();
     const ids = transactionIds.slice(start, start + BATCH_ROWS);
-    const found = await readAsUser(services, userId, (tx) => readValues(tx, ids));
-    const byId = new Map(found.map((values) => [values[0], entryOf(values)]));
+    const columns = await readAsUser(services, userId, (tx) => readColumns(tx, ids));
+    const byId = new Map(columns[0]?.map((id, row) => [id, entryOf(columns, row)]));
     yield ids.flatMap((id) => byId.get(id) ?? []);
   }
 }

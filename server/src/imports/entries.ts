@@ -9,7 +9,7 @@ import { cleanText } from './cleanText';
 import { typeOf, type Labels } from './labels';
 import type { ImportRequest, IncomingRow } from './types';
 
-export type EntryPatch = Patch<'transaction'>;
+type EntryPatch = Patch<'transaction'>;
 
 export interface DescribedRow {
   /** The transaction that the row is, or will be. */

@@ -20,7 +20,7 @@ export interface StoredEntry extends KnownEntry, Omit<TransferLeg, 'isPurchase'>
   mayPair: boolean;
 }
 
-export interface StoredHistory extends History {
+interface StoredHistory extends History {
   entries: StoredEntry[];
 }
 

@@ -9,7 +9,7 @@ const HOLD_OFFSETS = daysAround(HOLD_DAYS).filter((offset) => offset <= 1);
 /** A tip, or an exchange rate that moved. */
 const USUAL_AMOUNT_DRIFT = 0.3;
 
-export interface FeedMatching extends Matching {
+interface FeedMatching extends Matching {
   /** Entries that the bank no longer has, and that no row took over. */
   withdrawn: KnownEntry[];
 }

@@ -45,7 +45,7 @@ export interface FeedOrigin {
   listings: CompleteListing[];
 }
 
-export interface FileOrigin {
+interface FileOrigin {
   kind: 'file';
   /** Names this import, for `undoImport`. */
   batchId: string;

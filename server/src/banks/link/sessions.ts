@@ -12,9 +12,9 @@ import { linkSessions } from '../tables';
 
 const IDLE_MS = 30 * 60_000;
 
-export type LinkSession = typeof linkSessions.$inferSelect;
+type LinkSession = typeof linkSessions.$inferSelect;
 
-export interface LinkRequest {
+interface LinkRequest {
   provider?: string;
   connectionId?: string;
   openedFrom?: 'phone' | 'web';

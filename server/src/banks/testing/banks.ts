@@ -3,7 +3,7 @@ import { connectionOf, connectSandbox, openLinkPage } from './linkPage';
 import type { ServedAccount, ServedTransaction, SimpleFinServer } from './simpleFinServer';
 
 /** The sandbox's test controls, which every provider's test bank must be able to act out. */
-export type Happening =
+type Happening =
   | 'purchases'
   | 'twins'
   | 'repayment'
@@ -20,12 +20,12 @@ export type Happening =
   | 'recover'
   | 'relink';
 
-export interface TestBank {
+interface TestBank {
   /** Each happens at the bank, and is followed by a sync. */
   run(...happenings: Happening[]): Promise<void>;
 }
 
-export type ConnectBank = (user: TestUser, ledgerId: string) => Promise<TestBank>;
+type ConnectBank = (user: TestUser, ledgerId: string) => Promise<TestBank>;
 
 export const sandboxBank: ConnectBank = (user, ledgerId) => connectSandbox(user, ledgerId);
 

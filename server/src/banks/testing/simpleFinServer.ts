@@ -18,7 +18,7 @@ export interface ServedAccount {
   transactions: ServedTransaction[];
 }
 
-export interface ServedError {
+interface ServedError {
   code: string;
   msg: string;
   conn_id?: string;

@@ -62,7 +62,7 @@ export function hasValue(amount: AmountCell | null): amount is AmountCell {
   return amount !== null && /[1-9]/.test(amount.figure);
 }
 
-export interface Magnitude {
+interface Magnitude {
   minor: number;
   rounded: boolean;
 }

@@ -16,7 +16,7 @@ import { headingRank, isPersonalNote } from './vocabulary';
 /** Each role's column, counted from 0. */
 export type Columns = Partial<Record<ColumnRole, number>>;
 
-export interface Layout {
+interface Layout {
   columns: Columns;
   all: StatementColumn[];
   questions: StatementQuestion[];

@@ -6,7 +6,7 @@ import type { Outcome } from './collector';
 import type { Columns } from './columns';
 import type { Evidence } from './conventions';
 import { isForeign } from './currencySigns';
-import { dateColumnReadings, type DateReadings } from './dateCells';
+import { dateColumnReadings, dateRefusal, type DateReadings } from './dateCells';
 import { exportedState, type OwnColumns } from './ownExport';
 import { bareText, textOf, type TextColumns } from './rowText';
 import type { Table, TableRow } from './table';
@@ -162,8 +162,7 @@ export function readCsvRow(row: CsvRow, format: CsvFormat): Outcome {
   const reason = refusalOf(row, format);
   if (reason) return { reason };
   const date = dates.certain ?? (choices.dateOrder && dates[choices.dateOrder]);
-  if (!date)
-    return { reason: dateText ? `${quoted(dateText)} is not a date from 1970 to 2099` : 'It has no date' };
+  if (!date) return dateRefusal(dateText);
   const signs = [cell('currency'), ...MONEY_ROLES.map((role) => row[role]?.currencySign ?? '')];
   const foreignSign = signs.find((sign) => isForeign(sign, currency));
   if (foreignSign) return { foreignSign };

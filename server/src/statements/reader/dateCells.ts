@@ -2,6 +2,8 @@ import { EARLIEST_DATE, LATEST_DATE, plusDays, type CalendarDate } from '@cashfl
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import type { DateOrder } from '@cashflow/core/statements/choices';
 import { foldText } from '@cashflow/core/text/fold';
+import { quoted } from './text';
+import type { Refusal } from './types';
 
 /** The days that a cell can mean: one for certain, or one for each order that gives a real date. */
 export type DateReadings = Partial<Record<DateOrder | 'certain', CalendarDate>>;
@@ -79,4 +81,11 @@ export function dateColumnReadings(cell: string, timeZone = 'UTC'): DateReadings
 
 export function isDate(readings: DateReadings): boolean {
   return Object.values(readings).some(Boolean);
+}
+
+/** Why a row is skipped whose date cannot be read. */
+export function dateRefusal(cell: string): Refusal {
+  if (!cell) return { reason: 'It has no date' };
+  const hasOddYear = /\b(?!19[7-9]|20)\d{4}\b/.test(cell);
+  return { reason: `${quoted(cell)} is not a date${hasOddYear ? ' from 1970 to 2099' : ''}` };
 }

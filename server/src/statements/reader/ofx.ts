@@ -4,7 +4,7 @@ import { numberedAccount } from './accounts';
 import { magnitudeOf, readAmountCell } from './amountCells';
 import { Collector, type Outcome } from './collector';
 import { isForeign } from './currencySigns';
-import { dateReadings } from './dateCells';
+import { dateReadings, dateRefusal } from './dateCells';
 import { checkRowCount, spansOf } from './pacing';
 import { oneLine, quoted } from './text';
 import { unreadable, type FileAccount, type ReadOptions, type Statement } from './types';
@@ -48,8 +48,7 @@ function readTransaction(
   if (fields.correctaction) return { reason: 'It corrects an earlier transaction; change that one by hand' };
   // The day is the bank's own, so its zone is not applied.
   const date = dateReadings(dtposted.slice(0, 8)).certain ?? dateReadings(dtposted).certain;
-  if (!date)
-    return { reason: dtposted ? `${quoted(dtposted)} is not a date from 1970 to 2099` : 'It has no date' };
+  if (!date) return dateRefusal(dtposted);
   const amount = readAmountCell(trnamt);
   if (!amount) return { reason: trnamt ? `${quoted(trnamt)} is not an amount` : 'It has no amount' };
   // OFX has no thousands marks.

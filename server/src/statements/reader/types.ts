@@ -12,7 +12,7 @@ export interface FileAccount {
 }
 
 /** What only this app's own export says about a row. */
-export interface ExportedState {
+interface ExportedState {
   id: string;
   merchantName: string;
   setAside: IncomingRow['setAside'];
