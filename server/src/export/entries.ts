@@ -58,10 +58,10 @@ async function readColumns(tx: Db, ids: readonly string[]): Promise<unknown[][]>
  */
 export async function* entryBatches(
   services: Services,
-  { userId, transactionIds, records }: Snapshot,
+  { userId, transactionIds, lists }: Snapshot,
 ): AsyncGenerator<ExportedEntry[]> {
   const names = new Map(
-    [...records.category, ...records.tag, ...records.account].map(({ id, name }) => [id, name]),
+    [...lists.categories, ...lists.tags, ...lists.accounts].map(({ id, name }) => [id, name]),
   );
   const blank = Object.fromEntries(
     [...FIELDS, 'status', 'category', 'tags', 'account'].map((field) => [field, null]),

@@ -18,19 +18,28 @@ import { tables, type SyncedTable } from '../writes/kinds';
 import { readRows } from '../writes/readRows';
 
 type Live<T> = Omit<T, 'stamps' | 'deletedAt'>;
-export type Records = { [K in RecordKind]: Live<RecordRows[K]>[] };
 
 /** Everything but the transactions, which are too many to hold, as it was at one moment. */
 export interface Snapshot {
   userId: string;
   exportedAt: string;
   user: object;
-  ledgers: Live<Ledger>[];
-  members: object[];
-  /** Only for the user's own ledgers. */
-  invites: object[];
-  budgets: object[];
-  records: Omit<Records, 'budget'>;
+  lists: {
+    ledgers: Live<Ledger>[];
+    members: object[];
+    /** Only for the user's own ledgers. */
+    invites: object[];
+    categories: Live<RecordRows['category']>[];
+    tags: Live<RecordRows['tag']>[];
+    budgets: object[];
+    budgetRevisions: object[];
+    budgetAlerts: object[];
+    rules: Live<RecordRows['rule']>[];
+    merchantChoices: object[];
+    connections: object[];
+    accounts: Live<RecordRows['account']>[];
+    netWorthSnapshots: object[];
+  };
   /** By ledger, oldest first. */
   transactionIds: string[];
 }
@@ -77,15 +86,24 @@ export function takeSnapshot(services: Services, userId: string): Promise<Snapsh
     ];
     const timelines = budgetTimelines({ budgets, revisions, categories });
     const records = {
-      category: live(categories),
-      budgetRevision: live(revisions).filter(({ budgetId }) => timelines.some(({ id }) => id === budgetId)),
-      tag: live(await all('tag')),
-      rule: live(await all('rule')),
-      merchantChoice: live(await all('merchantChoice')),
-      budgetAlert: live(await all('budgetAlert')),
-      connection: live(await all('connection')),
-      account: live(await all('account')),
-      netWorthSnapshot: live(await all('netWorthSnapshot')),
+      categories: live(categories),
+      tags: live(await all('tag')),
+      budgets: ledgers.flatMap(({ id, timeZone }) =>
+        timelines
+          .filter((budget) => budget.ledgerId === id)
+          .map((budget) => ({
+            id: budget.id,
+            ledgerId: id,
+            ...budgetFields(budget, dateInZone(now, timeZone)),
+          })),
+      ),
+      budgetRevisions: live(revisions).filter(({ budgetId }) => timelines.some(({ id }) => id === budgetId)),
+      budgetAlerts: live(await all('budgetAlert')),
+      rules: live(await all('rule')),
+      merchantChoices: live(await all('merchantChoice')),
+      connections: live(await all('connection')),
+      accounts: live(await all('account')),
+      netWorthSnapshots: live(await all('netWorthSnapshot')),
     };
     const idsByLedger: string[][] = [];
     for (const ledgerId of ledgerIds)
@@ -102,27 +120,17 @@ export function takeSnapshot(services: Services, userId: string): Promise<Snapsh
       .innerJoin(users, eq(users.id, memberships.userId))
       .where(isAnyOf(ledgerId, ledgerIds));
 
+    const owned = ledgers.filter(({ role }) => role === 'owner');
     return {
       userId,
       exportedAt: now.toISOString(),
       user: forExport(await readUser(services, tx, userId)),
-      ledgers: ledgers.map(forExport),
-      members,
-      invites: await invitesTo(
-        tx,
-        ledgers.filter(({ role }) => role === 'owner'),
-        now,
-      ),
-      budgets: ledgers.flatMap(({ id, timeZone }) =>
-        timelines
-          .filter((budget) => budget.ledgerId === id)
-          .map((budget) => ({
-            id: budget.id,
-            ledgerId: id,
-            ...budgetFields(budget, dateInZone(now, timeZone)),
-          })),
-      ),
-      records,
+      lists: {
+        ledgers: ledgers.map(forExport),
+        members,
+        invites: await invitesTo(tx, owned, now),
+        ...records,
+      },
       transactionIds: idsByLedger.flat(),
     };
   });

@@ -7,7 +7,7 @@ import {
 } from '@cashflow/core/statements/choices';
 import type { StatementColumn, StatementQuestion } from '@cashflow/core/statements/replies';
 import { sameName } from '@cashflow/core/text/fold';
-import { profileColumns, runsAsBalance, type Profile } from './profiles';
+import { alternate, FITS, profileColumns, runsAsBalance, type Profile } from './profiles';
 import type { Table } from './table';
 import { clip, oneLine, quoted } from './text';
 import { unreadable } from './types';
@@ -23,18 +23,6 @@ interface Layout {
 }
 
 const MONEY_ROLES: readonly ColumnRole[] = ['amount', 'moneyOut', 'moneyIn'];
-const holdsMoney = ({ amounts, filled }: Profile): boolean => amounts >= filled / 2;
-
-/** A heading counts only where the cells agree: "Valuta" is a date in Germany and a currency in Sweden. */
-const FITS: Partial<Record<ColumnRole, (column: Profile) => boolean>> = {
-  date: ({ dates, serials, filled }) => filled > 0 && dates + serials >= filled / 2,
-  amount: (column) => column.filled > 0 && holdsMoney(column),
-  moneyOut: holdsMoney,
-  moneyIn: holdsMoney,
-  fee: holdsMoney,
-  direction: ({ directions, filled }) => filled > 0 && directions >= filled / 2,
-  currency: ({ currencies, filled }) => filled > 0 && currencies >= filled / 2,
-};
 
 const describe = ({ index, heading, cells }: Profile): StatementColumn => ({
   number: index + 1,
@@ -192,11 +180,6 @@ class Assignment {
       this.give('description', wordy.sort((a, b) => b.wording - a.wording)[0]);
     }
   }
-}
-
-/** Two columns of which each row fills one. */
-function alternate(a: Profile, b: Profile): boolean {
-  return a !== b && a.hasValues.every((has, row) => !(has && b.hasValues[row]));
 }
 
 export function findLayout(table: Table, choices: StatementChoices): Layout {

@@ -1,4 +1,4 @@
-import { COLUMN_ROLES } from '@cashflow/core/statements/choices';
+import { COLUMN_ROLES, type ColumnRole } from '@cashflow/core/statements/choices';
 import { hasValue, isBlank, readAmountCell } from './amountCells';
 import { currenciesOf } from './currencySigns';
 import { dateColumnReadings, dateReadings, isDate } from './dateCells';
@@ -98,3 +98,21 @@ export function runsAsBalance(balance: Profile, amount: Profile): boolean {
   });
   return matching.length > (totals.length - 1) / 2;
 }
+
+/** Two columns of which each row fills one. */
+export function alternate(a: Profile, b: Profile): boolean {
+  return a !== b && a.hasValues.every((has, row) => !(has && b.hasValues[row]));
+}
+
+const holdsMoney = ({ amounts, filled }: Profile): boolean => amounts >= filled / 2;
+
+/** A heading counts only where the cells agree: "Valuta" is a date in Germany and a currency in Sweden. */
+export const FITS: Partial<Record<ColumnRole, (column: Profile) => boolean>> = {
+  date: ({ dates, serials, filled }) => filled > 0 && dates + serials >= filled / 2,
+  amount: (column) => column.filled > 0 && holdsMoney(column),
+  moneyOut: holdsMoney,
+  moneyIn: holdsMoney,
+  fee: holdsMoney,
+  direction: ({ directions, filled }) => filled > 0 && directions >= filled / 2,
+  currency: ({ currencies, filled }) => filled > 0 && currencies >= filled / 2,
+};
