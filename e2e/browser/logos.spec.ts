@@ -97,6 +97,7 @@ test('a logo that is missing shows the category icon, rests, and appears once it
   await button(page, 'Search transactions').click();
   await expect(page.getByRole('searchbox')).toBeVisible();
   await expect(logoOf(page, 'Starbucks')).toBeVisible();
+
   expect(asked).toBe(1);
 
   await page.unroute('**/logos/lidl');

@@ -1,7 +1,10 @@
 import type { EntryMerchant } from '@cashflow/core/merchants/choices';
 import type { MerchantChoice, Transaction } from '@cashflow/core/model/rows';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { typicalEntry } from '@/lib/db/merchantQueries';
-import { useDeviceState } from './useDevice';
+import { createLogoStates, type LogoStates } from '@/lib/merchants/logoStates';
+import type { Device } from '@/lib/sync/device';
+import { useDevice, useDeviceState } from './useDevice';
 import { useLedgerQuery, type LedgerResult } from './useLedgerQuery';
 import { useRecords } from './useLedgers';
 
@@ -20,6 +23,20 @@ export function useShowsLogos(ledgerId: string): boolean {
   return useDeviceState(({ ledgers }) =>
     ledgers.some(({ id, showMerchantLogos }) => id === ledgerId && showMerchantLogos),
   );
+}
+
+const logoStatesByDevice = new WeakMap<Device, LogoStates>();
+
+export function useLogoStates(): LogoStates {
+  return logoStatesOf(useDevice());
+}
+
+function logoStatesOf(device: Device): LogoStates {
+  const states =
+    logoStatesByDevice.get(device) ??
+    createLogoStates(device.store.getState().user.id, AsyncStorage, device.store);
+  logoStatesByDevice.set(device, states);
+  return states;
 }
 
 /** Null when the ledger has no entry with this merchant. */

@@ -1,11 +1,12 @@
 import type { Category } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { useDevice } from '@/hooks/useDevice';
-import { useShowsLogos } from '@/hooks/useMerchants';
-import { noteLogoFailure, noteLogoLoaded, useLogoStates } from '@/lib/merchants/logoStates';
+import { useLogoStates, useShowsLogos } from '@/hooks/useMerchants';
+
 import { withAlpha } from '@/lib/theme/colors';
 import { themedStyles } from '@/lib/theme/useColors';
 import { LogoImage } from './LogoImage';
@@ -24,9 +25,12 @@ interface Props {
 /** The only place that loads a logo, so the ledger's switch holds on every screen. */
 export function LogoAvatar({ ledgerId, logoUrl, category, badge, size = 40 }: Props): ReactNode {
   const styles = useStyles();
-  const { api, store } = useDevice();
+  const { api } = useDevice();
+  const { store, noteLoaded, noteFailure } = useLogoStates();
   const address = useShowsLogos(ledgerId) && logoUrl !== null ? api.url(logoUrl) : null;
-  const state = useLogoStates((states) => (address === null ? undefined : states[address]));
+  const state = useStore(store, ({ restored, logos }) =>
+    address !== null && restored ? logos[address] : 'resting',
+  );
   const isShown = state === 'loaded';
   const badgeSize = Math.round(10 + size / 4);
   return (
@@ -40,10 +44,8 @@ export function LogoAvatar({ ledgerId, logoUrl, category, badge, size = 40 }: Pr
         <LogoImage
           address={address}
           size={size}
-          onLoad={() => noteLogoLoaded(address)}
-          onError={() =>
-            noteLogoFailure(address, { offline: store.getState().syncProblem?.offline ?? false })
-          }
+          onLoad={() => noteLoaded(address)}
+          onError={() => noteFailure(address)}
         />
       )}
       {isShown && <View style={[StyleSheet.absoluteFill, styles.edge]} />}

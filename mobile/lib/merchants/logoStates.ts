@@ -1,26 +1,88 @@
-import { create } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
+import type AsyncStorage from '@react-native-async-storage/async-storage';
+import type { DeviceState } from '../sync/state';
 
-const FIRST_WAIT_MS = 30_000;
-const LONGEST_WAIT_MS = 6 * 3_600_000;
+const FIRST_REST_MS = 30_000;
+const LONGEST_REST_MS = 6 * 3_600_000;
 
-const failureCounts = new Map<string, number>();
-
-/**
- * By address, shared by all rows: a logo that has loaded is drawn at once from then on,
- * and no row asks for one that failed until its rest is over.
- */
-export const useLogoStates = create<Record<string, 'loaded' | 'resting' | undefined>>(() => ({}));
-
-export function noteLogoLoaded(address: string): void {
-  if (useLogoStates.getState()[address] !== 'loaded') useLogoStates.setState({ [address]: 'loaded' });
+interface State {
+  restored: boolean;
+  /** By address. A loaded logo is drawn at once, and no row asks for a resting one. */
+  logos: Record<string, 'loaded' | 'resting' | undefined>;
 }
 
-/** Each failure makes the next rest four times as long, unless the device was offline anyway. */
-export function noteLogoFailure(address: string, { offline }: { offline: boolean }): void {
-  if (useLogoStates.getState()[address] === 'resting') return;
-  const earlier = offline ? 0 : (failureCounts.get(address) ?? 0);
-  if (!offline) failureCounts.set(address, earlier + 1);
-  useLogoStates.setState({ [address]: 'resting' });
-  const wait = Math.min(FIRST_WAIT_MS * 4 ** earlier, LONGEST_WAIT_MS);
-  setTimeout(() => useLogoStates.setState({ [address]: undefined }), wait);
+type Failures = Record<string, { count: number; retryAt: number }>;
+
+export interface LogoStates {
+  store: StoreApi<State>;
+  noteLoaded(address: string): void;
+  noteFailure(address: string): void;
+}
+
+type Connection = Pick<DeviceState, 'syncProblem'>;
+const isOffline = ({ syncProblem }: Connection): boolean => syncProblem?.offline === true;
+
+/** What all rows know about logos. Failures outlast a restart, under a key that signing out removes. */
+export function createLogoStates(
+  userId: string,
+  storage: Pick<typeof AsyncStorage, 'getItem' | 'setItem'>,
+  connection: Pick<StoreApi<Connection>, 'getState' | 'subscribe'>,
+): LogoStates {
+  const key = `logos:${userId}`;
+  const store = createStore<State>(() => ({ restored: false, logos: {} }));
+  const timers = new Map<string, ReturnType<typeof setTimeout>>();
+  let failures: Failures = {};
+
+  function mark(address: string, state?: 'loaded' | 'resting'): void {
+    store.setState(({ logos }) => ({ logos: { ...logos, [address]: state } }));
+  }
+  function wake(address: string): void {
+    clearTimeout(timers.get(address));
+    timers.delete(address);
+    mark(address);
+  }
+  function rest(address: string, duration: number): void {
+    mark(address, 'resting');
+    timers.set(address, setTimeout(wake, Math.min(duration, LONGEST_REST_MS), address));
+  }
+  // Storage that fails costs only a repeated request, so it is not reported.
+  function remember(next: Failures): void {
+    failures = next;
+    storage.setItem(key, JSON.stringify(next)).catch(() => undefined);
+  }
+
+  storage
+    .getItem(key)
+    .then((saved) => {
+      failures = JSON.parse(saved ?? '{}') as Failures;
+      for (const [address, { retryAt }] of Object.entries(failures)) {
+        if (retryAt > Date.now()) rest(address, retryAt - Date.now());
+      }
+    })
+    .catch(() => undefined)
+    .finally(() => store.setState({ restored: true }));
+
+  // A failure around a lost connection says nothing about the logo.
+  connection.subscribe((now, before) => {
+    if (isOffline(now) === isOffline(before)) return;
+    remember({});
+    if (!isOffline(now)) [...timers.keys()].forEach(wake);
+  });
+
+  return {
+    store,
+    noteLoaded(address) {
+      if (store.getState().logos[address] !== 'loaded') mark(address, 'loaded');
+      const { [address]: failure, ...others } = failures;
+      if (failure) remember(others);
+    },
+    noteFailure(address) {
+      if (timers.has(address)) return;
+      if (isOffline(connection.getState())) return rest(address, LONGEST_REST_MS);
+      const earlier = failures[address]?.count ?? 0;
+      const duration = Math.min(FIRST_REST_MS * 4 ** earlier, LONGEST_REST_MS);
+      remember({ ...failures, [address]: { count: earlier + 1, retryAt: Date.now() + duration } });
+      rest(address, duration);
+    },
+  };
 }
