@@ -19,6 +19,10 @@ test('an owner invites a viewer, makes them an editor, sees their entry live, an
   await field(page, 'Email').fill('not an address');
   await button(page, 'Send invite').click();
   await expect(page.getByText('Enter a valid email address')).toBeVisible();
+  await field(page, 'Email').fill(user.email);
+  await button(page, 'Send invite').click();
+  await expect(page.getByText(`${user.email} is already a member.`)).toBeVisible();
+  await expect(field(page, 'Email')).toHaveAttribute('aria-invalid', 'true');
   await field(page, 'Email').fill(guest.email);
   await page.getByRole('combobox', { name: 'Role' }).selectOption('viewer');
   await button(page, 'Send invite').click();
@@ -31,6 +35,11 @@ test('an owner invites a viewer, makes them an editor, sees their entry live, an
   await expect(button(theirs, 'Add transaction')).toBeHidden();
   const direct = { ledgerId: ledger.id, amountMinor: 100, type: 'expense', date: '2025-03-01' };
   expect((await guest.send('PUT', `/transactions/${randomUUID()}`, direct)).status).toBe(403);
+
+  await button(theirs, 'Settings').click();
+  await expect(button(theirs, 'Bank connections')).toBeVisible();
+  await expect(button(theirs, 'Import a statement')).toBeHidden();
+  await button(theirs, 'Back').click();
 
   await page.getByRole('combobox', { name: `Role of ${name}` }).selectOption('editor');
   await button(theirs, 'Add transaction').click();

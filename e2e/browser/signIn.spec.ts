@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { button, cutOffApi, entryRow, field, homeFigure, radio, tapKeys } from './support/entries';
+import { button, entryRow, field, homeFigure, radio, tapKeys } from './support/entries';
 import { expect, test } from './support/fixtures';
 
 test('a new user signs in, creates a ledger and records a tagged expense', async ({ page, server }) => {
@@ -9,20 +9,21 @@ test('a new user signs in, creates a ledger and records a tagged expense', async
   await button(page, 'Send code').click();
   await expect(page.getByText('Enter a valid email address')).toBeVisible();
 
-  const reconnect = await cutOffApi(page);
+  await page.clock.install();
+  const unanswered = new Promise((resolve) => void page.route('**/auth/email/start', resolve, { times: 1 }));
   await field(page, 'Email').fill(` ${email.toUpperCase()} `);
   await button(page, 'Send code').click();
-  await expect(button(page, 'Retry')).toBeVisible();
-  await reconnect();
+  await expect(button(page, 'Send code')).toHaveAttribute('aria-busy', 'true');
+  await unanswered;
+  await page.clock.fastForward(15_000);
+  await expect(page.getByText('The server took too long')).toBeVisible();
   await button(page, 'Retry').click();
   await expect(page.getByText('Look for the code in the terminal')).toBeVisible();
 
   const code = server.codeFor(email);
   await field(page, 'Code').fill(code === '000000' ? '111111' : '000000');
-  await button(page, 'Sign in').click();
   await expect(page.getByText('Code invalid or expired')).toBeVisible();
   await field(page, 'Code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
-  await button(page, 'Sign in').click();
 
   await field(page, 'Name').fill('Home');
   await button(page, /^Currency, GBP/).click();
@@ -62,7 +63,7 @@ test('a link survives sign-in, and signing out keeps only the appearance', async
   await field(page, 'Email').fill(user.email);
   await page.keyboard.press('Enter');
   await expect(field(page, 'Code')).toBeFocused();
-  await page.keyboard.type(`${server.codeFor(user.email)}\n`);
+  await page.keyboard.type(server.codeFor(user.email));
   await expect(entryRow(page, 'Wages')).toBeVisible();
   await expect(entryRow(page, 'Bread')).toBeHidden();
 

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { showError } from '@/components/ui/toast';
 import type { Api } from '@/lib/api/client';
-import { queryCache } from '@/lib/session/queryCache';
 import { useDevice } from './useDevice';
+import { refreshServerQueries } from './useServerQuery';
 
 export interface ServerAction {
   busy: boolean;
@@ -15,7 +15,7 @@ export function useServerAction(): ServerAction {
   const { isPending, mutateAsync } = useMutation({
     mutationFn: (action: (api: Api) => Promise<unknown>) => action(device.api),
     onError: (error) => showError(error),
-    onSuccess: () => Promise.all([device.sync(), queryCache.invalidateQueries({ queryKey: ['server'] })]),
+    onSuccess: () => Promise.all([device.sync(), refreshServerQueries()]),
   });
   return {
     busy: isPending,

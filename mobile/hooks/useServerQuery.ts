@@ -1,5 +1,6 @@
 import type { ServerConfig } from '@cashflow/core/api/replies';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryCache } from '@/lib/session/queryCache';
 import { publicApi } from '@/lib/session/signIn';
 import { useSession } from '@/lib/session/store';
 import { useDevice } from './useDevice';
@@ -11,6 +12,10 @@ export function useServerQuery<T>(
 ): UseQueryResult<T> {
   const { api } = useDevice();
   return useQuery({ queryKey: ['server', path], queryFn: () => api.get<T>(path), staleTime: 0, enabled });
+}
+
+export function refreshServerQueries(): Promise<void> {
+  return queryCache.invalidateQueries({ queryKey: ['server'] });
 }
 
 /** Also works before sign-in. */

@@ -3,6 +3,7 @@ import { sameName } from '@cashflow/core/text/fold';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
+import { ExportRows } from '@/components/export/ExportRows';
 import { Banner } from '@/components/ui/Banner';
 import { FormPage } from '@/components/ui/form/FormPage';
 import { TextField } from '@/components/ui/form/TextField';
@@ -46,7 +47,7 @@ export function DeleteAccount(): ReactNode {
       <Banner
         tone="warning"
         title="This cannot be undone"
-        message="Your ledgers, sessions and bank connections are erased at once. Transactions you added to other people’s ledgers stay, without your name. To keep a copy, export your data from Settings first."
+        message="Your ledgers, sessions and bank connections are erased at once. Transactions you added to other people’s ledgers stay, without your name. "
       />
       {data.ledgers.length > 0 && (
         <>
@@ -68,11 +69,14 @@ export function DeleteAccount(): ReactNode {
           control={form.control}
           name="typed"
           label="Type “delete” to confirm"
+          placeholder="delete"
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
         />
       </Group>
+      <SectionHeading title="Keep a copy first" />
+      <ExportRows />
     </FormPage>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -22,14 +23,19 @@ const schema = z.object({
 export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }): ReactNode {
   const inTerminal = useServerConfig().data?.mailInTerminal;
   const form = useZodForm(schema, { code: '' });
-  const { busy, submit } = useSubmit(form, async ({ code }) => {
+  const { busy, submit } = useSubmit(form, async (values) => {
     try {
-      await signInWithCode(email, code);
+      await signInWithCode(email, values.code);
     } catch (error) {
       if (!(error instanceof ApiError) || ![400, 401].includes(error.status)) throw error;
       form.setError('code', { message: 'Code invalid or expired' }, { shouldFocus: true });
     }
   });
+
+  // A complete code, typed, pasted or filled in by the phone, needs no further tap.
+  const { code } = useWatch({ control: form.control });
+  const submitIfComplete = useEffectEvent(() => schema.safeParse({ code }).success && submit());
+  useEffect(() => void submitIfComplete(), [code]);
 
   function sendAgain(): void {
     form.reset();

@@ -1,4 +1,5 @@
 import { emailField } from '@cashflow/core/model/fields';
+import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import * as z from 'zod';
@@ -8,7 +9,6 @@ import { TextField } from '@/components/ui/form/TextField';
 import { useSubmit } from '@/components/ui/form/useSubmit';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
-import { Text } from '@/components/ui/Text';
 import { goBack } from '@/lib/navigation/goBack';
 import { requestCode } from '@/lib/session/signIn';
 import { useSession } from '@/lib/session/store';
@@ -25,6 +25,7 @@ const schema = z.object({ email: emailField });
 
 export function EmailStep({ email, onSent, onChangeServer }: Props): ReactNode {
   const { notice, serverUrl, expired } = useSession();
+  const isInvited = usePathname().startsWith('/invite/');
   const form = useZodForm(schema, { email });
   const { busy, submit } = useSubmit(form, async (values) => {
     await requestCode(values.email);
@@ -34,7 +35,11 @@ export function EmailStep({ email, onSent, onChangeServer }: Props): ReactNode {
   return (
     <WelcomeFrame
       title="Cashflow"
-      message="See where your money goes. Sign in, or start a new account, with your email."
+      message={
+        isInvited
+          ? 'You have been invited to a shared ledger. Sign in to see the invite.'
+          : 'See where your money goes. No advertising, and your data is never sold.'
+      }
     >
       {notice ? <Banner tone="warning" message={notice} /> : null}
       <Group>
@@ -43,6 +48,7 @@ export function EmailStep({ email, onSent, onChangeServer }: Props): ReactNode {
           name="email"
           label="Email"
           placeholder="you@example.com"
+          hint="New or returning, you sign in with a code."
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
@@ -54,9 +60,7 @@ export function EmailStep({ email, onSent, onChangeServer }: Props): ReactNode {
       <Button label="Send code" busy={busy} onPress={submit} />
       <AppleButton />
       {expired && <Button kind="text" label="Not now" onPress={goBack} />}
-      <Text variant="caption" tone="muted" align="center">
-        No password, no advertising, and your data is never sold.
-      </Text>
+
       {Platform.OS !== 'web' && !expired && (
         <Button compact kind="text" icon="server" label={`Server: ${serverUrl}`} onPress={onChangeServer} />
       )}

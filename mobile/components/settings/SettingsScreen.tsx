@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Segmented } from '@/components/ui/Segmented';
 import { useDeviceState } from '@/hooks/useDevice';
-import { useCurrentLedger, useUser } from '@/hooks/useLedgers';
+import { useCurrentLedger, useUser, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useSignOut } from '@/hooks/useSignOut';
 import { setAppearance, useAppearance } from '@/lib/theme/appearance';
 
@@ -25,6 +25,7 @@ const open = (path: string) => (): void => router.navigate(path);
 export function SettingsScreen(): ReactNode {
   const user = useUser();
   const ledger = useCurrentLedger();
+  const writable = useReadOnlyReason(ledger) === null;
   const signOut = useSignOut();
   const { appearance } = useAppearance();
   const unsynced = useDeviceState(({ queue }) => queue.length);
@@ -52,7 +53,7 @@ export function SettingsScreen(): ReactNode {
         />
       </Group>
 
-      <SectionHeading title={ledger.name} />
+      <SectionHeading title={`Ledger: ${ledger.name}`} />
       <Group>
         <Row
           icon="tune-variant"
@@ -63,7 +64,7 @@ export function SettingsScreen(): ReactNode {
         <Row icon="autorenew" title="Recurring" onPress={open('/recurring')} />
         <Row icon="bank-outline" title="Bank connections" onPress={open('/bank')} />
         <Row icon="scale-balance" title="Accounts & net worth" onPress={open('/accounts')} />
-        <Row icon="file-upload-outline" title="Import a statement" onPress={open('/import')} />
+        {writable && <Row icon="file-upload-outline" title="Import a statement" onPress={open('/import')} />}
       </Group>
 
       <SectionHeading title="Appearance" />

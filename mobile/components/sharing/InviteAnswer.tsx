@@ -32,6 +32,7 @@ export function InviteAnswer({ invite, secret = '', onAnswered }: Props): ReactN
     <Card wash={invite.ledgerColor}>
       <Empty
         icon={invite.ledgerIcon}
+        iconColor={invite.ledgerColor}
         title={`${invite.ownerName} invited you to ${invite.ledgerName}`}
         message={`You will be able to ${ROLE_POWERS[invite.role]}.`}
       />

@@ -1,31 +1,50 @@
 import { INVITE_DAYS, inviteSchema, ROLE_POWERS } from '@cashflow/core/sharing/members';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import type * as z from 'zod';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { FormPage } from '@/components/ui/form/FormPage';
 import { PickerField } from '@/components/ui/form/PickerField';
 import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
-import { Text } from '@/components/ui/Text';
+import { Note } from '@/components/ui/Note';
+import { showToast } from '@/components/ui/toast';
+import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger } from '@/hooks/useLedgers';
-import { useServerAction } from '@/hooks/useServerAction';
-import { useServerConfig } from '@/hooks/useServerQuery';
+import { refreshServerQueries, useServerConfig } from '@/hooks/useServerQuery';
+import { ApiError } from '@/lib/api/client';
 import { GUEST_ROLES } from './roles';
+
+const CONFLICT = 409;
 
 export function InviteForm(): ReactNode {
   const ledger = useCurrentLedger();
-  const { run } = useServerAction();
+  const { api } = useDevice();
   const mailInTerminal = useServerConfig().data?.mailInTerminal;
   const form = useZodForm(inviteSchema, { email: '', role: 'editor' });
   const role = useWatch({ control: form.control, name: 'role' });
+
+  async function send(invite: z.output<typeof inviteSchema>): Promise<boolean> {
+    try {
+      await api.post(`/ledgers/${ledger.id}/invites`, invite);
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.status !== CONFLICT) throw error;
+      form.setError('email', { message: error.message }, { shouldFocus: true });
+      return false;
+    }
+    void refreshServerQueries();
+    showToast(`Invited ${invite.email}`);
+    return true;
+  }
+
   return (
     <FormPage
       form={form}
       title="Invite"
       accessory={<LedgerPicker ledger={ledger} />}
       submitLabel="Send invite"
-      onSubmit={(invite) => run((api) => api.post(`/ledgers/${ledger.id}/invites`, invite))}
+      onSubmit={send}
     >
       <Group>
         <TextField
@@ -45,12 +64,12 @@ export function InviteForm(): ReactNode {
           hint={`Can ${ROLE_POWERS[role]}.`}
         />
       </Group>
-      <Text variant="caption" tone="muted" align="center">
+      <Note>
         {mailInTerminal
-          ? 'This server sends no mail, so the link is printed in its terminal. They also see the invite when they sign in with this address.'
+          ? 'This server sends no mail: they see the invite when they sign in with this address, and its link is in the terminal.'
           : 'They get a link by email.'}{' '}
-        It lasts {INVITE_DAYS} days. They do not need Pro.
-      </Text>
+        The invite lasts {INVITE_DAYS} days, and they do not need Pro.
+      </Note>
     </FormPage>
   );
 }

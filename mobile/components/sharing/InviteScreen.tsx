@@ -37,7 +37,7 @@ export function InviteScreen(): ReactNode {
           action={{ label: 'Go to Home', onPress: goHome }}
         />
       )}
-      <OpenInPhoneApp token={token} />
+      {status === 'pending' && <OpenInPhoneApp token={token} />}
     </Screen>
   );
 }

@@ -1,15 +1,20 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import type { GuestRole, Member } from '@cashflow/core/sharing/members';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ROLE_LABELS } from '@/components/ledgers/LedgerRow';
+import { Button } from '@/components/ui/Button';
+import { ChipFace } from '@/components/ui/Chip';
 import { askToConfirm } from '@/components/ui/confirm';
-import { PickerRow } from '@/components/ui/form/PickerField';
-import { IconButton } from '@/components/ui/IconButton';
+import { PickerTarget } from '@/components/ui/form/PickerTarget';
 import { Row } from '@/components/ui/Row';
 import { useUser } from '@/hooks/useLedgers';
 import { useServerAction } from '@/hooks/useServerAction';
+import { SPACE } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
 import { GUEST_ROLES } from './roles';
+
+const UNDER_NAME = SPACE.rowX + 40 + SPACE.between;
 
 export function MemberRow({ ledger, member }: { ledger: Ledger; member: Member }): ReactNode {
   const { run } = useServerAction();
@@ -35,18 +40,39 @@ export function MemberRow({ ledger, member }: { ledger: Ledger; member: Member }
 
   return (
     <View>
-      <Row
-        {...person}
-        trailing={
-          <IconButton icon="account-remove-outline" label={`Remove ${displayName}`} onPress={remove} />
-        }
-      />
-      <PickerRow<GuestRole>
-        label={`Role of ${displayName}`}
-        options={GUEST_ROLES}
-        value={role}
-        onChange={(chosen) => run((api) => api.put(path, { role: chosen }))}
-      />
+      <Row {...person} />
+      <View style={styles.controls}>
+        <View style={styles.role}>
+          <ChipFace label={ROLE_LABELS[role]} trailingIcon="chevron-down" />
+          <PickerTarget<GuestRole>
+            label={`Role of ${displayName}`}
+            options={GUEST_ROLES}
+            value={role}
+            onChange={(chosen) => run((api) => api.put(path, { role: chosen }))}
+          />
+        </View>
+        <Button
+          compact
+          destructive
+          kind="text"
+          label="Remove"
+          aria-label={`Remove ${displayName}`}
+          onPress={remove}
+        />
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -SPACE.tight,
+    paddingLeft: hasLargeText() ? SPACE.rowX : UNDER_NAME,
+    paddingBottom: SPACE.tight,
+  },
+  role: { paddingVertical: 4 },
+});

@@ -1,3 +1,4 @@
+import { dateInZone } from '@cashflow/core/calendar/zones';
 import type { Ledger } from '@cashflow/core/model/rows';
 import type { Invite } from '@cashflow/core/sharing/members';
 import { router } from 'expo-router';
@@ -9,15 +10,16 @@ import { Button } from '@/components/ui/Button';
 import { askToConfirm } from '@/components/ui/confirm';
 import { Group } from '@/components/ui/Group';
 import { IconButton } from '@/components/ui/IconButton';
+import { Note } from '@/components/ui/Note';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Failure, Loading } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
 import { useCurrentLedger, useUser } from '@/hooks/useLedgers';
 import { useMembers } from '@/hooks/useMembers';
 import { useServerAction } from '@/hooks/useServerAction';
-import { instantLabel } from '@/lib/locale/dates';
+import { dateLabel } from '@/lib/locale/dates';
+import { deviceTimeZone } from '@/lib/locale/device';
 import { openPaywall } from '@/lib/navigation/paywall';
 import { MemberRow } from './MemberRow';
 
@@ -53,9 +55,7 @@ export function MembersScreen(): ReactNode {
         </Group>
       )}
       {data?.members.length === 1 && data.invites.length === 0 && (
-        <Text variant="caption" tone="muted" align="center">
-          Only you can see this ledger. Invite someone, and you both see the same figures live.
-        </Text>
+        <Note>Only you can see this ledger. Invite someone, and you both see the same figures live.</Note>
       )}
       {data && data.invites.length > 0 && <PendingInvites invites={data.invites} />}
     </Screen>
@@ -71,9 +71,8 @@ function PendingInvites({ invites }: { invites: Invite[] }): ReactNode {
         {invites.map(({ id, email, role, expiresAt }) => (
           <Row
             key={id}
-            icon="email-outline"
             title={email}
-            subtitle={`${ROLE_LABELS[role]} · expires ${instantLabel(expiresAt)}`}
+            subtitle={`${ROLE_LABELS[role]} · until ${dateLabel(dateInZone(new Date(expiresAt), deviceTimeZone()), 'day')}`}
             trailing={
               <IconButton
                 icon="close"

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { SPACE } from '@/lib/theme/tokens';
@@ -7,18 +7,27 @@ import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { messageOf } from './toast';
 
-interface EmptyProps {
+interface EmptyProps extends PropsWithChildren {
   icon: string;
+  iconColor?: string;
   title: string;
   message?: string;
   action?: Action;
   secondary?: Action;
 }
 
-export function Empty({ icon, title, message, action, secondary }: EmptyProps): ReactNode {
+export function Empty({
+  icon,
+  iconColor,
+  title,
+  message,
+  action,
+  secondary,
+  children,
+}: EmptyProps): ReactNode {
   return (
     <View style={styles.state}>
-      <IconCircle icon={icon} size={56} />
+      <IconCircle icon={icon} color={iconColor} size={56} />
       <View style={styles.words}>
         <Text variant="heading" align="center">
           {title}
@@ -31,6 +40,7 @@ export function Empty({ icon, title, message, action, secondary }: EmptyProps): 
       </View>
       {action ? <Button style={styles.action} {...action} /> : null}
       {secondary ? <Button compact kind="text" style={styles.secondary} {...secondary} /> : null}
+      {children}
     </View>
   );
 }

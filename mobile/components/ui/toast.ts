@@ -7,7 +7,10 @@ export function messageOf(error: unknown): string {
   return error instanceof Error && error.message ? error.message : 'Something went wrong. Try again.';
 }
 
-function show(type: 'info' | 'error', message: string, action?: Action): void {
+let lastType: 'info' | 'error' = 'info';
+
+function show(type: typeof lastType, message: string, action?: Action): void {
+  lastType = type;
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type,
@@ -27,6 +30,11 @@ export function showError(error: unknown, retry?: () => void): void {
 
 export function hideToast(): void {
   Toast.hide();
+}
+
+/** For a new attempt, which the last one's error no longer describes. An offer to undo stays. */
+export function hideError(): void {
+  if (lastType === 'error') Toast.hide();
 }
 
 export function showUndo(message: string, undo: () => Promise<unknown>): void {

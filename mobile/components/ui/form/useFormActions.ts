@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { goBack } from '@/lib/navigation/goBack';
-import { showError } from '../toast';
+import { hideError, showError } from '../toast';
 import { useDiscardGuard } from './useDiscardGuard';
 
 /** Resolving to `false` keeps the form open. So does an error, which is shown. */
@@ -38,6 +38,7 @@ export function useFormActions<Typed extends FieldValues, Parsed>({
   async function finishWith(action: () => Outcome): Promise<void> {
     if (finishing.current) return;
     finishing.current = true;
+    hideError();
     try {
       if ((await action()) !== false) return onDone();
     } catch (error) {

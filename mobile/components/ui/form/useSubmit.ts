@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { showError } from '../toast';
+import { hideError, showError } from '../toast';
 
 /** Submits a form that is not a screen of its own, one attempt at a time. A failure offers a retry. */
 export function useSubmit<Typed extends FieldValues, Parsed>(
@@ -14,6 +14,7 @@ export function useSubmit<Typed extends FieldValues, Parsed>(
     if (running.current) return;
     running.current = true;
     setBusy(true);
+    hideError();
     form
       .handleSubmit(action)()
       .catch((error) => showError(error, submit))
