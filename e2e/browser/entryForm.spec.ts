@@ -54,8 +54,12 @@ test('an edit keeps what another device changed meanwhile, and deleting asks fir
   await entryRow(page, 'Lunch').click();
   await expect(page.getByText('POS 0412 CANTEEN')).toBeVisible();
   await user.put(`/transactions/${id}`, { note: 'Dinner' });
+  await page.setViewportSize({ width: 320, height: 568 });
   await field(page, 'Amount').click();
+  await radio(page, 'Other').scrollIntoViewIfNeeded();
+  await expect(field(page, 'Amount')).not.toBeInViewport();
   await tapKeys(page, '7.5');
+  await expect(field(page, 'Amount')).toBeInViewport();
   await field(page, 'Tags').fill('cafe');
   await button(page, 'Add tag Café').click();
   await button(page, 'Save').click();

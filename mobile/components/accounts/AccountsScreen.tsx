@@ -6,10 +6,10 @@ import { ReconnectBanner } from '@/components/banks/ReconnectBanner';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
 import { Card } from '@/components/ui/Card';
 import { Group } from '@/components/ui/Group';
+import { Note } from '@/components/ui/Note';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Empty } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
 import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
 import { instantLabel } from '@/lib/locale/dates';
 import { AccountRow } from './AccountRow';
@@ -33,11 +33,7 @@ export function AccountsScreen(): ReactNode {
             <AccountRow key={account.id} ledger={ledger} account={account} />
           ))}
         </Group>
-        {note ? (
-          <Text variant="caption" tone="muted" align="center">
-            {note}
-          </Text>
-        ) : null}
+        {note ? <Note>{note}</Note> : null}
       </Fragment>
     );
 
@@ -49,13 +45,14 @@ export function AccountsScreen(): ReactNode {
     >
       <ReconnectBanner />
       {connections.length === 0 ? (
-        <Card>
+        <Card flush>
           <Empty
             icon="scale-balance"
             title="Connect a bank to track net worth"
             message="What you have, less what you owe, recorded every day."
-          />
-          <ConnectButton ledger={ledger} />
+          >
+            <ConnectButton ledger={ledger} />
+          </Empty>
         </Card>
       ) : (
         <>

@@ -7,18 +7,27 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { useRecords } from '@/hooks/useLedgers';
 import { dateLabel } from '@/lib/locale/dates';
+import { moneyLabel } from '@/lib/locale/money';
 
 export function NetWorthChart({ ledger: { id, currency, color } }: { ledger: Ledger }): ReactNode {
   const snapshots = useRecords(id, 'netWorthSnapshot');
   const model = useMemo((): ChartModel => {
     const points = netWorthLine(snapshots);
-    const inOneYear = points[0]?.date.slice(0, 4) === points.at(-1)?.date.slice(0, 4);
+    const [first] = points;
+    const inOneYear = first?.date.slice(0, 4) === points.at(-1)?.date.slice(0, 4);
     const tickStyle = inOneYear || points.length < 60 ? 'day' : 'shortMonthYear';
     return {
       label: 'Net worth over time',
       currency,
       floating: true,
-      slots: points.map(({ date }) => ({ title: dateLabel(date), tick: dateLabel(date, tickStyle) })),
+      slots: points.map(({ date, netMinor }, place) => ({
+        title: dateLabel(date),
+        tick: dateLabel(date, tickStyle),
+        note:
+          first && place > 0
+            ? `${moneyLabel(netMinor - first.netMinor, currency, { signed: true })} since ${dateLabel(first.date)}`
+            : undefined,
+      })),
       series: [{ name: 'Net worth', mark: 'area', color, values: points.map(({ netMinor }) => netMinor) }],
     };
   }, [snapshots, currency, color]);

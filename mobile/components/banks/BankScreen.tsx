@@ -43,13 +43,14 @@ export function BankScreen(): ReactNode {
       {connections.length > 0 ? (
         <ConnectButton ledger={ledger} another />
       ) : (
-        <Card>
+        <Card flush>
           <Empty
             icon="bank-outline"
             title="No bank connected"
             message={`${ledger.ownerIsPro ? 'A' : 'With Pro, a'} connected bank brings in your transactions and balances by itself.`}
-          />
-          <ConnectButton ledger={ledger} />
+          >
+            <ConnectButton ledger={ledger} />
+          </Empty>
         </Card>
       )}
 

@@ -23,7 +23,7 @@ export function DayHeading({
       <Text variant="label" weight="semibold" tone="muted" role="heading" aria-level={2}>
         {dayLabel(date, today)}
       </Text>
-      {netMinor !== undefined && (
+      {netMinor ? (
         <Money
           variant="label"
           weight="semibold"
@@ -32,7 +32,7 @@ export function DayHeading({
           amountMinor={netMinor}
           currency={ledger.currency}
         />
-      )}
+      ) : null}
     </View>
   );
 }

@@ -41,17 +41,6 @@ export function EntryRow({ entry, ledger, onPress, onLongPress, selected, hideSt
   const { title, detail } = entryWords({ ...entry, merchantName }, book);
   const state = hideState ? null : stateLabel(entry);
   const amount = moneyLabel(signedAmount(entry), ledger.currency, { signed: true });
-  const stacked = hasLargeText();
-  const figure = (
-    <Text
-      variant="strong"
-      weight="bold"
-      tabular
-      tone={state ? 'muted' : entry.type === 'income' ? 'income' : 'text'}
-    >
-      {amount}
-    </Text>
-  );
 
   return (
     <Touchable
@@ -68,13 +57,25 @@ export function EntryRow({ entry, ledger, onPress, onLongPress, selected, hideSt
       )}
       <EntryAvatar entry={entry} />
       <View style={styles.body}>
-        <Text variant="strong">{title}</Text>
+        <View style={styles.headline}>
+          <Text variant="strong" style={styles.title}>
+            {title}
+          </Text>
+          <Text
+            variant="strong"
+            weight="bold"
+            tabular
+            tone={state ? 'muted' : entry.type === 'income' ? 'income' : 'text'}
+          >
+            {amount}
+          </Text>
+        </View>
         {detail ? (
           <Text variant="caption" tone="muted">
             {detail}
           </Text>
         ) : null}
-        {stacked && figure}
+
         {state || unsynced ? (
           <View style={styles.badges}>
             {state ? <Badge label={state} tone={state === 'Pending' ? 'warning' : 'muted'} /> : null}
@@ -82,7 +83,6 @@ export function EntryRow({ entry, ledger, onPress, onLongPress, selected, hideSt
           </View>
         ) : null}
       </View>
-      {!stacked && figure}
     </Touchable>
   );
 }
@@ -98,5 +98,7 @@ const useStyles = themedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.pressed },
   body: { flex: 1, gap: 2 },
+  headline: hasLargeText() ? { gap: 2 } : { flexDirection: 'row', gap: SPACE.between },
+  title: hasLargeText() ? {} : { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 2 },
 }));

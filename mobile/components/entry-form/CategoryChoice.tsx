@@ -36,7 +36,7 @@ export function CategoryChoice({ categories, type, categoryId, onChange }: Props
         />
       ) : (
         <Text variant="caption" tone="muted" align="center">
-          This ledger has no {type} categories. You can add some in Settings.
+          This ledger has no {type} categories. You can add some in Ledger settings.
         </Text>
       )}
     </>

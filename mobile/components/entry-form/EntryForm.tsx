@@ -2,7 +2,7 @@ import type { Ledger } from '@cashflow/core/model/rows';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { ChipFace } from '@/components/ui/Chip';
 import { DateTarget } from '@/components/ui/form/DateTarget';
@@ -66,14 +66,18 @@ export function EntryForm({
 
   // A saved amount has all its decimals, so the first digit starts a new one, as on a calculator.
   const keyedIn = useRef(false);
+  const scroller = useRef<ScrollView>(null);
   function editAmount(edit: (text: string, untouched: boolean) => string): void {
     const text = getValues('amount');
     setValue('amount', edit(text, !keyedIn.current && text === formState.defaultValues?.amount), asTyped);
     keyedIn.current = true;
+    // The keys stay in view when the amount has scrolled out of it.
+    scroller.current?.scrollTo({ y: 0 });
   }
 
   return (
     <Screen
+      scrollRef={scroller}
       title={title}
       actions={[
         onDelete && {

@@ -31,7 +31,7 @@ export function ReadOnlyEntry({ entry, ledger }: { entry: Transaction; ledger: L
   return (
     <Screen title="Transaction">
       <View style={styles.hero}>
-        <EntryAvatar entry={entry} size={64} />
+        {!entry.merchantName && <EntryAvatar entry={entry} size={64} />}
         <Money
           variant={hasLargeText() ? 'figure' : 'hero'}
           align="center"

@@ -16,6 +16,7 @@ import { SwitchField } from '@/components/ui/form/SwitchField';
 import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
+import { Note } from '@/components/ui/Note';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useDevice } from '@/hooks/useDevice';
@@ -90,9 +91,7 @@ function CorrectionForm({ merchantKey, typical }: { merchantKey: string; typical
           }
         />
       </Group>
-      <Text variant="caption" tone="muted" align="center">
-        Applies to past and future transactions in {ledger.name}.
-      </Text>
+      <Note>Applies to past and future transactions in {ledger.name}.</Note>
       <CatalogueSheet
         open={isPicking}
         onClose={() => setPicking(false)}

@@ -89,9 +89,7 @@ export function RuleForm({ ledger, rule }: { ledger: Ledger; rule?: Rule }): Rea
           placeholder="Such as Rent"
           enterKeyHint="done"
         />
-        <TagsField control={control} name="tags" known={book.rows.tag} />
       </Group>
-      <ScheduleFields control={control} />
       <CategoryChoice
         categories={book.rows.category}
         type={type}
@@ -101,6 +99,10 @@ export function RuleForm({ ledger, rule }: { ledger: Ledger; rule?: Rule }): Rea
           setValue('categoryId', choice.categoryId, { shouldDirty: true });
         }}
       />
+      <ScheduleFields control={control} />
+      <Group>
+        <TagsField control={control} name="tags" known={book.rows.tag} />
+      </Group>
     </FormPage>
   );
 }

@@ -33,7 +33,7 @@ export function RulesScreen(): ReactNode {
     <Screen title="Recurring" accessory={<LedgerPill />} add={writable && rules.length > 0 && add}>
       <ReadOnlyNotice />
       {rules.length === 0 && (
-        <Card>
+        <Card flush>
           <Empty
             icon="autorenew"
             title="Nothing recurring yet"

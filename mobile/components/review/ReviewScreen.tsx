@@ -6,6 +6,7 @@ import { useEntryList } from '@/components/entries/useEntryList';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Empty } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -20,13 +21,26 @@ const WHEN_EMPTY = {
   auto: 'This ledger accepts its imports automatically.',
 };
 
+const SHOW_DISMISSED = (
+  <Button
+    compact
+    kind="text"
+    label="Dismissed transactions"
+    onPress={() => router.push(transactionsHref({ status: 'dismissed' }))}
+  />
+);
+
 export function ReviewScreen(): ReactNode {
   const ledger = useCurrentLedger();
   const count = useReviewCount(ledger.id) ?? 0;
   const { acceptAll } = useReviewActions(ledger.id);
   const [accepting, setAccepting] = useState(false);
   const mayDecide = !useReadOnlyReason(ledger) && count > 0;
-  const empty = <Empty icon="check-all" title="All caught up" message={WHEN_EMPTY[ledger.importMode]} />;
+  const empty = (
+    <Card flush>
+      <Empty icon="check-all" title="All caught up" message={WHEN_EMPTY[ledger.importMode]} />
+    </Card>
+  );
   const list = useEntryList(
     ledger,
     { status: 'needs_review' },
@@ -50,17 +64,11 @@ export function ReviewScreen(): ReactNode {
     <ListScreen
       title="Review tray"
       accessory={<LedgerPill />}
-      actions={[
-        {
-          icon: 'eye-off-outline',
-          label: 'Dismissed transactions',
-          onPress: () => router.push(transactionsHref({ status: 'dismissed' })),
-        },
-      ]}
+
       footer={
         mayDecide ? <Button label="Accept all" busy={accepting} onPress={acceptEverything} /> : undefined
       }
-      list={list}
+      list={{ ...list, ListFooterComponent: SHOW_DISMISSED }}
     >
       <ReadOnlyNotice />
       {count > 0 && (

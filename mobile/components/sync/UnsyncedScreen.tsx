@@ -24,7 +24,7 @@ export function UnsyncedScreen(): ReactNode {
   const problem = useDeviceState(({ syncProblem }) => syncProblem);
   return (
     <ListScreen
-      title="Unsynced changes"
+      title="Sync"
       list={{
         data: [...queue].sort((a, b) => Number(!a.refusal) - Number(!b.refusal)),
         keyExtractor: ({ operation }) => operation.id,

@@ -51,11 +51,8 @@ export function TransactionsScreen(): ReactNode {
       title="Transactions"
       accessory={<LedgerPill />}
       actions={[
-        idle && {
-          icon: 'playlist-check',
-          label: 'Select',
-          onPress: selection.start,
-        },
+        idle &&
+          Boolean(list.data?.length) && { icon: 'playlist-check', label: 'Select', onPress: selection.start },
       ]}
       add={idle && ADD_ENTRY}
       footer={selecting && <SelectionBar selection={selection} />}

@@ -18,7 +18,7 @@ export interface RowProps extends Pick<TouchableProps, 'aria-label' | 'aria-chec
   value?: ReactNode;
   /** Puts the value under the title, for one too long to sit beside it. */
   stacked?: boolean;
-  /** In place of the chevron. A row that can be pressed must not hold another control. */
+  /** In place of the chevron, which large text leaves out. A row that can be pressed must not hold another control. */
   trailing?: ReactNode;
   /** Makes the row one of a set of choices, ticked when true. */
   selected?: boolean;
@@ -69,7 +69,7 @@ export function Row({
       {!below && figure}
       {trailing}
       {selected ? <Icon name="check" tone="accent" /> : null}
-      {onPress && trailing === undefined && !isChoice && !destructive ? (
+      {onPress && trailing === undefined && !isChoice && !destructive && !hasLargeText() ? (
         <Icon name="chevron-right" size={20} tone="muted" />
       ) : null}
     </>

@@ -152,7 +152,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   title: { minHeight: BAR_HEIGHT, justifyContent: 'center', paddingVertical: SPACE.tight },
-  accessory: { alignItems: 'center', marginTop: -SPACE.tight },
+  accessory: { minHeight: TOUCH, alignItems: 'center', justifyContent: 'center', marginTop: -SPACE.tight },
   add: { position: 'absolute', right: SPACE.screen },
   footer: {
     gap: SPACE.tight,

@@ -13,6 +13,7 @@ export function Skeleton({ height, width = '100%' }: { height: number; width?: D
   return (
     <Animated.View
       aria-hidden
+      aria-busy
       style={[{ height, width, borderRadius: RADIUS, backgroundColor: fill }, pulse]}
     />
   );

@@ -44,12 +44,7 @@ interface ValueProps {
 }
 
 /** The value of a field that opens a picker. */
-export function FieldValue({
-  text,
-  placeholder = 'Choose',
-  leading,
-  icon = 'chevron-down',
-}: ValueProps): ReactNode {
+export function FieldValue({ text, placeholder, leading, icon = 'chevron-down' }: ValueProps): ReactNode {
   return (
     <View style={styles.value}>
       {leading}

@@ -17,7 +17,7 @@ export function OptionRow<T extends string | null>({
   label,
   hint,
   error,
-  placeholder,
+  placeholder = 'Choose',
   ...choice
 }: RowProps<T>): ReactNode {
   const [open, setOpen] = useState(false);
@@ -27,7 +27,7 @@ export function OptionRow<T extends string | null>({
     <>
       <Touchable
         feedback="shade"
-        aria-label={chosen ? `${label}, ${chosen.label}` : label}
+        aria-label={[label, chosen?.label ?? placeholder, error ?? hint].filter(Boolean).join(', ')}
         onPress={() => setOpen(true)}
       >
         <FieldFrame label={label} hint={hint} error={error}>
