@@ -407,6 +407,7 @@ CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statem
 CREATE INDEX "statement_imports_ledgerId_createdAt_index" ON "statement_imports" USING btree ("ledgerId","createdAt");--> statement-breakpoint
 CREATE INDEX "transactions_ledgerId_seq_id_index" ON "transactions" USING btree ("ledgerId","seq","id");--> statement-breakpoint
 CREATE INDEX "transactions_ledgerId_date_id_index" ON "transactions" USING btree ("ledgerId","date","id");--> statement-breakpoint
+CREATE INDEX "transactions_categoryId_index" ON "transactions" USING btree ("categoryId");--> statement-breakpoint
 CREATE POLICY "may_select" ON "users" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("id" = (select acting_user()));--> statement-breakpoint
 CREATE POLICY "may_update" ON "users" AS PERMISSIVE FOR UPDATE TO "pg_database_owner" USING ("id" = (select acting_user()));--> statement-breakpoint
 CREATE POLICY "may_select" ON "accounts" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("ledgerId" in (select readable_ledgers()));--> statement-breakpoint

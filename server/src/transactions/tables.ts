@@ -38,6 +38,8 @@ export const transactions = pgTable(
   (table) => [
     index().on(table.ledgerId, table.seq, table.id),
     index().on(table.ledgerId, table.date, table.id),
+    // For a budget's history, which each write reads when it has rollover and an alert. Its few keys make it cheap.
+    index().on(table.categoryId),
     check('transactions_amount_positive', sql`"amountMinor" > 0`),
     sameLedger(table, table.categoryId, categories),
     sameLedger(table, table.accountId, accounts),
