@@ -12,8 +12,10 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   const holderFile = join(folder, 'lock-holder');
   try {
     mkdirSync(folder, { recursive: true, mode: 0o700 });
-    // The library alone would wait for a killed process's lock to go stale.
-    if (existsSync(lockfilePath) && holderHasDied(folder, holderFile)) {
+    // The library goes by a lock's age alone. It would wait for a killed process's, and take a suspended one's.
+    const holder = existsSync(lockfilePath) && stateOfHolder(folder, holderFile);
+    if (holder === 'suspended') throw Object.assign(new Error(), { code: 'ELOCKED' });
+    if (holder === 'dead') {
       rmSync(holderFile);
       rmSync(lockfilePath, { recursive: true });
     }
@@ -35,16 +37,19 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   }
 }
 
-function holderHasDied(folder: string, holderFile: string): boolean {
+/** Undefined when it is running, or there is no telling. */
+function stateOfHolder(folder: string, holderFile: string): 'dead' | 'suspended' | undefined {
   const [pid, host] = existsSync(holderFile) ? readFileSync(holderFile, 'utf8').split(' ') : [];
-  if (host !== hostname()) return false;
+  if (host !== hostname()) return undefined;
   // In a container, a restart gets the same process id.
-  if (Number(pid) === process.pid) return !held.has(folder);
+  if (Number(pid) === process.pid) return held.has(folder) ? undefined : 'dead';
   try {
     process.kill(Number(pid), 0);
+    const status = process.platform === 'linux' ? readFileSync(`/proc/${pid}/stat`, 'utf8') : '';
     // A killed process lingers as a zombie until its parent collects it.
-    return process.platform === 'linux' && /\) Z /.test(readFileSync(`/proc/${pid}/stat`, 'utf8'));
+    if (/\) Z /.test(status)) return 'dead';
+    return /\) T /.test(status) ? 'suspended' : undefined;
   } catch (error) {
-    return (error as NodeJS.ErrnoException).code === 'ESRCH';
+    return (error as NodeJS.ErrnoException).code === 'ESRCH' ? 'dead' : undefined;
   }
 }
