@@ -1,0 +1,7 @@
+// One launch of the app serves every suite, in this order. Those that change data come after those that read it.
+import './support/server';
+import './suites/signIn';
+import './suites/screens';
+import './suites/goingBack';
+import './suites/forms';
+import './suites/services';

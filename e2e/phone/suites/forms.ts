@@ -1,0 +1,48 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
+import { Platform } from 'react-native';
+import { press, see, type, visit } from '../support/app';
+import { askServer, seeded } from '../support/server';
+import { system } from '../system/services';
+
+const nativeView = (name: string) => waitFor(() => screen.UNSAFE_getByType(name as never));
+
+async function pickDate(field: RegExp, timestamp: number) {
+  system.pickDate.mockResolvedValueOnce({ action: 'dateSetAction', timestamp });
+  await press(field);
+  if (Platform.OS === 'android') return;
+  fireEvent(await nativeView('RNDateTimePicker'), 'change', { nativeEvent: { timestamp } });
+  await press('Done');
+}
+
+test('an expense added with the keypad and the date picker changes the total and reaches the server', async () => {
+  visit('/');
+  await press('Add transaction');
+  for (const key of ['1', '2', 'Decimal separator', '5']) await press(key);
+  await press('Eating out', 'radio');
+  await type('Note', 'Lunch');
+  await pickDate(/^Date/, new Date(2026, 2, 17, 23, 30).getTime());
+  await see('Yesterday');
+  await press('Save');
+
+  await screen.findByRole('button', { name: /^Expense this month.*€55\.00/ });
+  await waitFor(async () =>
+    expect(await askServer('entries')).toContainEqual(
+      expect.objectContaining({ note: 'Lunch', amountMinor: 1250, date: '2026-03-17' }),
+    ),
+  );
+});
+
+test('the platform’s picker changes a schedule’s frequency', async () => {
+  visit(`/recurring/${seeded.ids.rule}`);
+  if (Platform.OS === 'ios') {
+    await press(/^Frequency/);
+    fireEvent(await nativeView('RNCPicker'), 'change', { nativeEvent: { newValue: 'weekly', newIndex: 1 } });
+    await press('Done');
+  } else {
+    fireEvent(await screen.findByLabelText('Frequency'), 'select', { nativeEvent: { position: 1 } });
+  }
+  await press('Save');
+  await see('Market');
+  visit('/recurring');
+  await see(/Every week/);
+});
