@@ -2,6 +2,7 @@ import type { TestLedger, TestUser } from '@cashflow/server/testing/client';
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
+import { button } from './support/ledgerSteps';
 
 const NOW = '2025-02-10T12:00:00Z';
 
@@ -30,7 +31,6 @@ function addBudget(user: TestUser, ledger: TestLedger, category: string, fields:
   return user.put(`/budgets/${randomUUID()}`, budget);
 }
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 async function addGroceries(page: Page, amount: string) {
@@ -103,6 +103,7 @@ test('edits leave finished periods alone, unless one is corrected', async ({
   await expect(button(page, 'Previous month')).toBeDisabled();
   await button(page, 'Groceries, €120.00 of €100.00, 120%, €20.00 over').click();
 
+  await expect(shown(page, '€120.00 in January 2025')).toBeVisible();
   await expect(shown(page, 'Kept 0 of 1').last()).toBeVisible();
   await expect(button(page, /^February 2025, .*Limit raised from €100.00/)).toBeVisible();
   await button(page, 'Change the limit for January 2025').click();
@@ -144,7 +145,7 @@ test('with notifications refused, alerts show in the app', async ({ page, user, 
   await page.getByRole('textbox', { name: /^Alert at/ }).fill('50 %');
   await button(page, 'Save').click();
   await user.addEntry(ledger.id, { categoryId, amountMinor: 11000 });
-  await expect(shown(page, /€110.00 of €100.00 spent. Notifications are blocked/)).toBeVisible();
+  await expect(shown(page, /€110.00 of €100.00. Notifications are blocked/)).toBeVisible();
 
   await page.goto('/app/settings');
   await expect(shown(page, 'Blocked on this device')).toBeVisible();
@@ -159,8 +160,16 @@ test('a budget moves to payday with rollover, offline, and is deleted', async ({
 }) => {
   const budget = await addBudget(user, ledger, 'Groceries', { rollover: true });
   await user.addEntry(ledger.id, { categoryId: budget.categoryId, amountMinor: 7000, date: '2025-01-20' });
+  const { categoryId: fuel } = await addBudget(user, ledger, 'Fuel', { rollover: true });
+  await user.addEntry(ledger.id, { categoryId: fuel, amountMinor: 25000, date: '2025-01-20' });
   await openApp('/budgets');
   await expect(shown(page, '€100.00 limit + €30.00 carried over')).toBeVisible();
+  await expect(
+    button(page, 'Fuel, €0.00 spent, €50.00 over, €100.00 limit − €150.00 overspent earlier'),
+  ).toBeVisible();
+  await button(page, 'Edit the Fuel budget').click();
+  await button(page, 'Delete budget').click();
+  await button(page, /^Delete$/).click();
 
   await page.context().setOffline(true);
   await button(page, 'Edit the Groceries budget').click();

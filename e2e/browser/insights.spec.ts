@@ -4,6 +4,7 @@ import { change } from '@cashflow/core/sync/operations';
 import type { TestLedger, TestUser } from '@cashflow/server/testing/client';
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { button, choice } from './support/ledgerSteps';
 
 async function seed(user: TestUser, ledger: TestLedger) {
   const groceries = { categoryId: ledger.category('Groceries') };
@@ -25,7 +26,6 @@ async function seed(user: TestUser, ledger: TestLedger) {
   ]);
 }
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const cents = (text: string) => Number(/€([\d,.]+)/.exec(text)?.[1]?.replace(/\D/g, ''));
 
 /** Adds up the rows that are listed, rather than trusting the list's own total. */
@@ -70,6 +70,16 @@ test('Insights compares the same days, and every figure opens its entries', asyn
   await expectOpensItsEntries(button(page, /^Groceries transactions/), 4_000);
   await expectOpensItsEntries(button(page, /^Uncategorised transactions/), 725);
 
+  await test.step('a slice of the ring is read with one tap, and opens with another', async () => {
+    const tapRing = () =>
+      page.getByRole('img', { name: /^Expenses by category/ }).click({ position: { x: 194, y: 104 } });
+    await tapRing();
+    await expectOpensItsEntries(button(page, /^Total of Groceries/), 4_000);
+    await tapRing();
+    await expect(page.getByText('20% less than last month')).toBeVisible();
+    await button(page, 'Back').click();
+  });
+
   await test.step('the flow diagram is locked until Pro, and balances', async () => {
     await expect(button(page, 'Upgrade to Pro')).toBeVisible();
     await server.makePro(user);
@@ -106,6 +116,31 @@ test('Insights compares the same days, and every figure opens its entries', asyn
     await page.goto('/app/insights?from=2024-12-01&to=2025-02-28');
     await expect(button(page, /^Expenses, €420.00/)).toBeVisible();
   });
+
+  await test.step("a year's figure opens its category by year", async () => {
+    await choice(page, 'Year').click();
+    await button(page, /^Groceries trend/).click();
+    await expect(button(page, /^2025, €340.00/)).toBeVisible();
+  });
+
+  await test.step('the flow diagram folds its smallest categories, and unfolds them', async () => {
+    const spending = ledger.categories.filter(({ kind }) => kind === 'expense').slice(0, 9);
+    await user.addEntries(
+      ledger.id,
+      spending.map(({ id }, place) => ({
+        categoryId: id,
+        date: '2024-06-01',
+        amountMinor: 900 - 100 * place,
+      })),
+    );
+    await page.goto('/app/insights?from=2024-06-01&to=2024-06-30');
+    const flow = page.getByRole('group', { name: 'Flow diagram' });
+    await expect(button(flow, 'Overspent, €45.00')).toBeVisible();
+    await button(flow, '3 more…, €6.00').click();
+    await expectOpensItsEntries(button(flow, spending[8]!.name), 100);
+    await button(page, 'Show fewer').click();
+    await expect(flow.getByRole('button')).toHaveCount(8);
+  });
 });
 
 test("a category's chart shows the limit that applied then, and reads by mouse and as a table", async ({
@@ -123,7 +158,7 @@ test("a category's chart shows the limit that applied then, and reads by mouse a
   await button(page, /^Groceries trend/).click();
 
   await expect(page.getByText('20% less than last month')).toBeVisible();
-  await expect(page.getByText('Within budget 2 of 3 times')).toBeVisible();
+  await expect(page.getByText('Budget kept 2 of 3 times')).toBeVisible();
   await expect(page.getByText('Average of 3 months€140.00')).toBeVisible();
   await expectAccessible(page);
 
@@ -131,6 +166,10 @@ test("a category's chart shows the limit that applied then, and reads by mouse a
   const { width } = (await chart.boundingBox())!;
   await chart.hover({ position: { x: width * 0.38, y: 100 } });
   await expect(button(page, 'December 2024, €120.00, €20.00 over · 1 transaction')).toBeVisible();
+  await page.getByText('20% less than last month').hover();
+  await expect(button(page, /^March 2025, €40.00, So far/)).toBeVisible();
+  await chart.hover({ position: { x: width * 0.38, y: 100 } });
+  await expect(button(page, /^December 2024, €120.00, €20.00 over/)).toBeVisible();
   await chart.click({ position: { x: width * 0.38, y: 100 } });
   await expectListedSum(page, 12_000);
 
@@ -145,6 +184,11 @@ test("a category's chart shows the limit that applied then, and reads by mouse a
   await expectOpensItsEntries(button(page, /^February 2025, Spent/), 30_000);
   await expectOpensItsEntries(button(page, /^Lidl/), 19_450);
   await expectOpensItsEntries(button(page, /^trip/), 6_550);
+
+  await page.goto(`/app/category/${ledger.category('Fuel')}`);
+  await expect(page.getByText('Nothing spent in these months.')).toBeVisible();
+  await expect(button(page, 'Set a budget')).toBeVisible();
+  await expect(page.getByText('Running total')).toHaveCount(0);
 });
 
 test.describe('on a touch screen', () => {

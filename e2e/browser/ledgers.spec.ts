@@ -44,6 +44,19 @@ test('switching works by swipe and by pill, offline, keeps the tab, and never mi
   await expect(page.getByRole('tab', { name: 'Insights' })).toHaveAttribute('aria-selected', 'true');
   await expect(button(page, 'Switch ledger, Home')).toBeVisible();
   await expect(page.getByText('€11.11').filter({ visible: true }).first()).toBeVisible();
+
+  await test.step("the carousel's last page offers templates, and no other ledger's figures", async () => {
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await button(page, 'Next ledger').click();
+    await button(page, 'Next ledger').click();
+    await expect(button(page, /^Expense this month/)).toHaveCount(0);
+    await button(page, /^\W*Blank/).click();
+    await page.getByRole('textbox', { name: 'Name' }).fill('Shed');
+    await button(page, 'Create ledger').click();
+    await fromSwitcher(page, 'Ledger settings');
+    await button(page, 'Categories').click();
+    await expect(page.getByText('No expense categories')).toBeVisible();
+  });
 });
 
 test('a ledger is copied, renamed, relabelled, reordered, archived, deleted and restored', async ({

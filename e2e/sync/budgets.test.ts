@@ -142,8 +142,8 @@ test('the device, the server and a plain recount agree', async () => {
 
 describe('an alert', () => {
   /** Spending was entered offline on one device; `deliver` runs on another, which was away. */
-  async function raised(permission: PushPermission = 'granted') {
-    const parts = await setUp({ alertPercent: 80 });
+  async function raised(permission: PushPermission = 'granted', fields: object = {}) {
+    const parts = await setUp({ alertPercent: 80, ...fields });
     const [spender, device] = [await parts.deviceAt(), await parts.deviceAt()];
     await addEntry(spender, parts.home.id, { categoryId: parts.categoryId, amountMinor: 8500, date: TODAY });
     await spender.sync();
@@ -166,6 +166,17 @@ describe('an alert', () => {
     expect(shown).toMatchObject([
       { title: 'Groceries budget at 85%', body: '€85.00 of €100.00 spent in Home.' },
     ]);
+  });
+
+  test('names no limit when rollover has used it up', async () => {
+    const { user, home, id, categoryId, shown, deliver } = await raised('granted', {
+      rollover: true,
+      alertPercent: null,
+    });
+    await user.addEntry(home.id, { categoryId, amountMinor: 25000, date: '2025-05-10' });
+    await user.put(`/budgets/${id}`, { alertPercent: 80 });
+    await deliver();
+    expect(shown).toMatchObject([{ title: 'Groceries is over budget', body: '€85.00 spent in Home.' }]);
   });
 
   test('is handed to the app when permission was refused', async () => {

@@ -8,8 +8,11 @@ export function useMayAddLedger(): boolean {
   return mayAddLedger(useUser().isPro, owned.length);
 }
 
-/** Opens the form for a new ledger, or the paywall at the free plan's limit. */
-export function useNewLedger(): () => void {
+/** Opens the form for a new ledger, on a template if one is named, or the paywall at the free plan's limit. */
+export function useNewLedger(): (start?: string) => void {
   const allowed = useMayAddLedger();
-  return () => (allowed ? router.push('/ledgers/new') : openPaywall('ledgers'));
+  return (start) =>
+    allowed
+      ? router.push({ pathname: '/ledgers/new', params: start ? { start } : {} })
+      : openPaywall('ledgers');
 }

@@ -64,8 +64,8 @@ describe('the limit over a range', () => {
   ];
 
   it('is the one that applied then, with what rollover carried in', () => {
-    expect(limitOver(periods[0]!, periods)).toEqual({ amountMinor: 3100, exact: true });
-    expect(limitOver(periods[1]!, periods)).toEqual({ amountMinor: 5200, exact: true });
+    expect(limitOver(periods[0]!, periods)).toEqual({ amountMinor: 3100, carriedMinor: 0, exact: true });
+    expect(limitOver(periods[1]!, periods)).toEqual({ amountMinor: 5200, carriedMinor: -400, exact: true });
     expect(overspendOf(5300, limitOver(periods[1]!, periods))).toBe(100);
   });
 
@@ -75,7 +75,7 @@ describe('the limit over a range', () => {
 
   it('is spread by day over part of a period, and then nothing is overspent', () => {
     const limit = limitOver({ start: '2025-01-27', end: '2025-02-02' }, periods);
-    expect(limit).toEqual({ amountMinor: 900, exact: false });
+    expect(limit).toEqual({ amountMinor: 900, carriedMinor: 0, exact: false });
     expect(overspendOf(3000, limit)).toBe(0);
   });
 

@@ -4,6 +4,8 @@ import { lengthInDays } from './buckets';
 
 export interface RangeLimit {
   amountMinor: number;
+  /** The part of the amount that rollover carried in. */
+  carriedMinor: number;
   /** The range is made of whole budget periods. Otherwise the amount is spread by day, and binds nobody. */
   exact: boolean;
 }
@@ -27,7 +29,7 @@ export function limitOver(range: DateRange, periods: readonly Period[]): RangeLi
   const exact = touched[0]?.start === range.start && touched.at(-1)?.end === range.end;
   // Only the carry into the range is new money; later ones move it between the range's own periods.
   const carriedMinor = exact ? (touched[0]?.carriedMinor ?? 0) : 0;
-  return { amountMinor: Math.round(amountMinor) + carriedMinor, exact };
+  return { amountMinor: Math.round(amountMinor) + carriedMinor, carriedMinor, exact };
 }
 
 /** How far an amount went past a limit that bound it; 0 when it did not. */

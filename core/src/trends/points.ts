@@ -68,11 +68,14 @@ export function trendOf(
   });
 }
 
-/** The mean of the finished periods, empty ones included. Null when none has finished. */
+/** The amounts of the periods that are over and whole, empty ones included. */
+export function finishedAmounts(points: readonly TrendPoint[]): number[] {
+  return points.flatMap(({ phase, amountMinor }) => (phase === 'finished' ? (amountMinor ?? []) : []));
+}
+
+/** Null when no period has finished. */
 export function averageOf(points: readonly TrendPoint[]): Average | null {
-  const amounts = points.flatMap(({ phase, amountMinor }) =>
-    phase === 'finished' ? (amountMinor ?? []) : [],
-  );
+  const amounts = finishedAmounts(points);
   if (amounts.length === 0) return null;
   const sum = amounts.reduce((total, amount) => total + amount, 0);
   return { amountMinor: Math.round(sum / amounts.length), periods: amounts.length };

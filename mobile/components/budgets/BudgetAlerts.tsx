@@ -22,7 +22,7 @@ export function BudgetAlerts(): ReactNode {
 
   const single = named.length === 1;
   const figures = single
-    ? `${spentLabel(first.period, ledger.currency)} spent`
+    ? spentLabel(first.period, ledger.currency)
     : named.map(({ name, period }) => `${name} ${percentLabel(period)}`.trim()).join(', ');
   return (
     <Banner

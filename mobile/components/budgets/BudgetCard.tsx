@@ -15,7 +15,7 @@ import { BudgetBar } from './BudgetBar';
 import { BudgetName } from './BudgetName';
 import { openBudgetForm, openBudgetTrend } from './navigation';
 import { Spread } from './Spread';
-import { balanceLabel, carriedLabel, isOver, percentLabel, spentLabel } from './wording';
+import { balanceLabel, carriedLabel, isOver, outOfLabel, percentLabel, spentLabel } from './wording';
 
 interface Props extends BudgetProgress {
   /** Its period differs from the one that heads the list. */
@@ -40,7 +40,11 @@ export function BudgetCard({ budget, period, showDates }: Props): ReactNode {
 
   return (
     <Card flush alarming={over}>
-      <Touchable aria-label={spoken.join(', ')} onPress={() => openBudgetTrend(budget)} style={styles.body}>
+      <Touchable
+        aria-label={spoken.join(', ')}
+        onPress={() => openBudgetTrend(budget, pace ? undefined : period.end)}
+        style={styles.body}
+      >
         <View style={editable && styles.besideButton}>
           <BudgetName category={category} />
         </View>
@@ -49,7 +53,7 @@ export function BudgetCard({ budget, period, showDates }: Props): ReactNode {
             <Text tabular variant="strong" weight="bold">
               {moneyLabel(period.spentMinor, currency)}
             </Text>{' '}
-            of&nbsp;{moneyLabel(period.availableMinor, currency)}
+            {outOfLabel(period, currency)}
           </Text>
           <Text tabular variant="label" weight="semibold" tone={over ? 'expense' : 'text'}>
             {percentLabel(period)}

@@ -20,7 +20,7 @@ import { useToday } from '@/hooks/useToday';
 import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
-import { HistoryRow } from './HistoryRow';
+import { PeriodRow } from './PeriodRow';
 import { KeptStrip } from './KeptStrip';
 import { openBudgetForm, openNewBudget } from './navigation';
 import { cycleLabel } from './wording';
@@ -110,14 +110,14 @@ function Periods({ budget }: { budget: BudgetTimeline }): ReactNode {
               Kept {record.kept} of {record.periods.length}
             </Text>
             <Text variant="caption" tone="muted">
-              {balance} {record.leftMinor < 0 ? 'over' : 'under'} across the last finished periods
+              {balance} {record.leftMinor < 0 ? 'over' : 'under'} in total
             </Text>
           </View>
           <KeptStrip periods={record.periods} />
         </View>
       )}
       {newestFirst.slice(0, shown).map((period) => (
-        <HistoryRow
+        <PeriodRow
           key={period.start}
           budget={budget}
           period={period}

@@ -1,10 +1,10 @@
-import type { Category } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import type { CategoryLook } from '@/hooks/useCategoryLook';
 import { SPACE } from '@/lib/theme/tokens';
 
-export function BudgetName({ category }: { category: Category }): ReactNode {
+export function BudgetName({ category }: { category: CategoryLook }): ReactNode {
   return (
     <View style={styles.line}>
       <View style={[styles.dot, { backgroundColor: category.color }]} />
@@ -18,5 +18,5 @@ export function BudgetName({ category }: { category: Category }): ReactNode {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight, maxWidth: '100%' },
   dot: { width: 10, height: 10, borderRadius: 5 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

@@ -27,7 +27,7 @@ export function BudgetTotalCard({ total }: { total: Usage & DateRange }): ReactN
           {balanceLabel(total, ledger.currency, total.end < today)}
         </Text>
         <Text tabular tone="muted">
-          {spentLabel(total, ledger.currency)} spent
+          {spentLabel(total, ledger.currency)}
         </Text>
       </View>
       <BudgetBar label="All budgets" usage={total} pace={pace} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
 import { Card } from '@/components/ui/Card';
+import { Note } from '@/components/ui/Note';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Empty } from '@/components/ui/States';
@@ -21,6 +22,7 @@ export function BudgetsScreen(): ReactNode {
   const budgets = useBudgets();
   const editable = !useReadOnlyReason(ledger);
   const syncing = useDeviceState(({ progress }) => progress[ledger.id]?.hasMore === true);
+  const groups = budgetGroups(budgets, today);
   const onPress = (): void => openNewBudget();
 
   return (
@@ -46,9 +48,10 @@ export function BudgetsScreen(): ReactNode {
           />
         </Card>
       )}
-      {budgetGroups(budgets, today).map((group) => (
+      {groups.map((group) => (
         <BudgetGroupSection key={`${group.budgets[0].id} ${group.current.start}`} group={group} />
       ))}
+      {groups.length > 0 && <Note>The mark on a bar is where even spending would be today.</Note>}
       <IdleBudgets />
     </Screen>
   );

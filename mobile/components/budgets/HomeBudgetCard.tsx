@@ -22,7 +22,7 @@ import { Spread } from './Spread';
 import { balanceLabel, isOver, percentLabel } from './wording';
 
 const BARS = 3;
-const BAR_ROW_HEIGHT = 64;
+const BAR_ROW_HEIGHT = 55;
 
 /** The fullest budgets, under any open alert. */
 export function HomeBudgetCard(): ReactNode {
@@ -94,6 +94,6 @@ export function HomeBudgetCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACE.card, paddingVertical: SPACE.rowX, gap: SPACE.tight },
+  row: { paddingHorizontal: SPACE.card, paddingVertical: 10, gap: 6 },
   figures: { alignSelf: 'center' },
 });

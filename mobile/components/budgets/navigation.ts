@@ -1,7 +1,7 @@
 import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
-import type { DateRange } from '@cashflow/core/calendar/dates';
+import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
 import { router } from 'expo-router';
-import { transactionsHref } from '@/lib/entries/filterParams';
+import { openFigure } from '@/lib/trends/links';
 
 export function openNewBudget(categoryId?: string): void {
   router.push({ pathname: '/budget/new', params: categoryId ? { categoryId } : {} });
@@ -12,10 +12,14 @@ export function openBudgetForm({ id }: BudgetTimeline, period?: DateRange): void
   router.push({ pathname: '/budget/[id]', params: { id, ...(period && { period: period.start }) } });
 }
 
-export function openBudgetTrend({ id, categoryId }: BudgetTimeline): void {
-  router.push({ pathname: '/category/[id]', params: { id: categoryId, budgetId: id } });
+/** With a date, the trend opens at that day's period. */
+export function openBudgetTrend({ id, categoryId }: BudgetTimeline, date?: CalendarDate): void {
+  router.push({
+    pathname: '/category/[id]',
+    params: { id: categoryId, budgetId: id, ...(date && { date }) },
+  });
 }
 
-export function openPeriodEntries({ categoryId }: BudgetTimeline, { start, end }: DateRange): void {
-  router.push(transactionsHref({ categoryId, from: start, to: end, type: 'expense', status: 'posted' }));
+export function openPeriodEntries({ categoryId }: BudgetTimeline, period: DateRange): void {
+  openFigure(period, { categoryId, type: 'expense' });
 }

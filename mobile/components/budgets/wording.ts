@@ -21,8 +21,13 @@ export function isOver({ spentMinor, availableMinor }: Usage): boolean {
   return spentMinor > availableMinor;
 }
 
-export function spentLabel({ spentMinor, availableMinor }: Usage, currency: string): string {
-  return `${moneyLabel(spentMinor, currency)} of ${moneyLabel(availableMinor, currency)}`;
+/** "of €100.00", or "spent" when rollover has left no limit to measure against. */
+export function outOfLabel({ availableMinor }: Usage, currency: string): string {
+  return availableMinor > 0 ? `of ${moneyLabel(availableMinor, currency)}` : 'spent';
+}
+
+export function spentLabel(usage: Usage, currency: string): string {
+  return `${moneyLabel(usage.spentMinor, currency)} ${outOfLabel(usage, currency)}`;
 }
 
 /** "€15.00 left" while a period runs, "€15.00 under" after it, or "€20.00 over". */

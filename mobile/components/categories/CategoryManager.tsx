@@ -49,15 +49,15 @@ export function CategoryManager(): ReactNode {
   };
 
   return (
-    <Screen title="Categories" accessory={<LedgerPill />} add={editable && !reordering && add}>
+    <Screen
+      title="Categories"
+      accessory={<LedgerPill />}
+      add={editable && !reordering && inUse.length > 0 && add}
+    >
       <ReadOnlyNotice />
       <Segmented label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
       {inUse.length === 0 ? (
-        <Empty
-          icon="shape-outline"
-          title={`No ${kind} categories`}
-          message={editable ? 'Add one with the + button.' : undefined}
-        />
+        <Empty icon="shape-outline" title={`No ${kind} categories`} action={editable ? add : undefined} />
       ) : (
         <>
           <SectionHeading

@@ -34,7 +34,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-
     marginBottom: -8,
   },
   words: { flexShrink: 1 },

@@ -47,7 +47,7 @@ export function CategoryScreen(): ReactNode {
     category && type === 'expense' ? budgetOfCategory(budgets, category.id, today, params.budgetId) : null;
   const byBudget = params.budgetId && budget && !followsCalendarMonths(budget);
   const initialView: TrendView = {
-    grain: byBudget ? 'budget' : params.by === 'week' ? 'week' : 'month',
+    grain: byBudget ? 'budget' : params.by === 'week' || params.by === 'year' ? params.by : 'month',
     size: TREND_SIZES[0],
     date: dateField.safeParse(params.date).data ?? null,
   };

@@ -4,7 +4,7 @@ import type { TrendGrain, TrendView } from '@cashflow/core/trends/categoryTrend'
 import type { Subject } from '@cashflow/core/trends/points';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { BudgetHistorySection } from '@/components/budgets/BudgetHistorySection';
-import { NoEntriesYet } from '@/components/entries/NoEntriesYet';
+import { NothingToChart } from '@/components/insights/NothingToChart';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented, type Choice } from '@/components/ui/Segmented';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -53,7 +53,7 @@ export function CategoryTrendScreen({ ledger, subject, budget, initialView }: Pr
         [76, 44, 400].map((height) => <Skeleton key={height} height={height} />)
       ) : trend.timeline.entries === null ? (
         <>
-          <NoEntriesYet ledger={ledger} />
+          <NothingToChart ledger={ledger} />
           <BudgetHistory subject={subject} budgetId={budget?.id} />
         </>
       ) : (

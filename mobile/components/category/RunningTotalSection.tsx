@@ -1,6 +1,7 @@
 import { limitOver } from '@cashflow/core/trends/limits';
 import { useMemo, type ReactNode } from 'react';
 import { Chart } from '@/components/charts/Chart';
+import { isEmpty } from '@/components/charts/model';
 import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { runningModel } from '@/lib/trends/chartModels';
@@ -14,6 +15,7 @@ export function RunningTotalSection(props: TrendProps): ReactNode {
     const [period] = totals.whole;
     return runningModel(totals, setting, period && limitOver(period.range, budgetPeriods));
   }, [totals, budgetPeriods, setting]);
+  if (isEmpty(model)) return null;
   return (
     <>
       <SectionHeading title="Running total" />

@@ -2,7 +2,7 @@ import { countOf } from '@cashflow/core/text/plural';
 import type { Tally } from '@cashflow/core/trends/points';
 import type { ReactNode } from 'react';
 import { EntryAvatar } from '@/components/entries/EntryAvatar';
-import { SectionNote } from '@/components/insights/SectionNote';
+import { Note } from '@/components/ui/Note';
 import { Group } from '@/components/ui/Group';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Money } from '@/components/ui/Money';
@@ -40,7 +40,7 @@ export function TopSources({ ledger, trend }: TrendProps): ReactNode {
               />
             ))}
           </Group>
-          <SectionNote>Totals for {span}.</SectionNote>
+          <Note>Totals for {span}.</Note>
         </>
       )}
       {tags.length > 0 && (
@@ -58,7 +58,7 @@ export function TopSources({ ledger, trend }: TrendProps): ReactNode {
               />
             ))}
           </Group>
-          <SectionNote>Totals for {span}. A transaction counts under each of its tags.</SectionNote>
+          <Note>Totals for {span}. A transaction counts under each of its tags.</Note>
         </>
       )}
     </>

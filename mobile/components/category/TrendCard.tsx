@@ -5,7 +5,7 @@ import { trendOf } from '@cashflow/core/trends/points';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chart } from '@/components/charts/Chart';
-import { SectionNote } from '@/components/insights/SectionNote';
+import { Note } from '@/components/ui/Note';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Stepper } from '@/components/ui/Stepper';
@@ -61,10 +61,10 @@ export function TrendCard({ ledger, trend, view, onChange }: Props): ReactNode {
         )}
       </Card>
       {spread && (
-        <SectionNote>
-          The budget’s periods differ from these {unit}s, so its limit is spread over the days. Choose Budget
-          to see which periods went over.
-        </SectionNote>
+        <Note>
+          The budget has its own periods, so each {unit} shows its share of the limit. Choose Budget to see
+          which went over.
+        </Note>
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import { recentRecord } from '@cashflow/core/budgets/history';
 import { rangeContains } from '@cashflow/core/calendar/dates';
+import { countOf } from '@cashflow/core/text/plural';
 import { usualOf } from '@cashflow/core/trends/breakdown';
 import { changeIn } from '@cashflow/core/trends/overview';
 import { tallyOf } from '@cashflow/core/trends/points';
@@ -9,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { useCategoryLook } from '@/hooks/useCategoryLook';
+import { rangeLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import { useColors } from '@/lib/theme/useColors';
 import { openFigure } from '@/lib/trends/links';
@@ -35,19 +37,35 @@ function AgainstBefore({ ledger: { id, currency }, trend }: TrendProps): ReactNo
   const [now = period] = totals.elapsed;
   const unit = unitOf(trend);
   const running = rangeContains(period.range, timeline.today);
+  const money = (amountMinor: number): string => moneyLabel(amountMinor, currency);
+  const nowMinor = tallyOf(now.totals, subject).amountMinor;
+  const aheadMinor = tallyOf(period.totals, subject).amountMinor - nowMinor;
+  const ahead = aheadMinor > 0 ? ` Another ${money(aheadMinor)} is dated ahead.` : '';
   const when = running ? `so far this ${unit}` : `in ${spanLabel(period.range, timeline.today)}`;
-  const amount = `${moneyLabel(tallyOf(now.totals, subject).amountMinor, currency)} ${when}`;
   const row = { icon, iconColor: color, trailing: null, onPress: () => openFigure(now.range, subject) };
 
   const change = changeIn(totals, subject);
-  if (!change) return <Row title={amount} subtitle={`No earlier ${unit} to compare with`} {...row} />;
   const before = running ? `last ${unit}` : `the ${unit} before`;
+  if (!change) {
+    return (
+      <Row
+        title={`${money(nowMinor)} ${when}`}
+        subtitle={`No earlier ${unit} to compare with.${ahead}`}
+        {...row}
+      />
+    );
+  }
+  if (nowMinor === 0 && change.beforeMinor === 0) {
+    return <Row title={`Nothing ${when}`} subtitle={`The same as ${before}.${ahead}`} {...row} />;
+  }
   const usualMinor = usualOf(
     totals.earlier.map((earlier) => earlier.totals),
     subject,
   );
-  const against = `against ${moneyLabel(change.beforeMinor, currency)}${running ? ' by the same day' : ''}`;
-  const usually = usualMinor === null ? '' : ` Usually ${moneyLabel(usualMinor, currency)}.`;
+  const figures = running
+    ? `${money(nowMinor)} against ${money(change.beforeMinor)} by this day`
+    : `${money(nowMinor)} ${when}, against ${money(change.beforeMinor)}`;
+  const usually = usualMinor ? ` Usually ${money(usualMinor)}.` : '';
   return (
     <Row
       title={
@@ -55,7 +73,7 @@ function AgainstBefore({ ledger: { id, currency }, trend }: TrendProps): ReactNo
           ? `The same as ${before}`
           : `${changePhrase(change, currency)} than ${before}`
       }
-      subtitle={`${amount}, ${against}.${usually}`}
+      subtitle={`${figures}.${usually}${ahead}`}
       {...row}
     />
   );
@@ -68,7 +86,7 @@ function AgainstBudget({ ledger, trend: { budgetPeriods, timeline } }: TrendProp
   const current = budgetPeriods.find((period) => rangeContains(period, today));
   if (!current && periods.length === 0) return null;
   const balance = current
-    ? `${balanceLabel(current, ledger.currency, false)} this period`
+    ? `${rangeLabel(current, today)}: ${balanceLabel(current, ledger.currency, false)}`
     : 'Not running now';
   const over = current && isOver(current);
   return (
@@ -78,7 +96,9 @@ function AgainstBudget({ ledger, trend: { budgetPeriods, timeline } }: TrendProp
         icon={over ? 'alert-outline' : 'target'}
         iconColor={over ? colors.expenseBar : colors.muted}
         title={
-          periods.length > 0 ? `Within budget ${kept} of ${periods.length} times` : 'First budget period'
+          periods.length > 0
+            ? `Budget kept ${kept} of ${countOf(periods.length, 'time')}`
+            : 'First budget period'
         }
         subtitle={balance}
       />

@@ -6,7 +6,7 @@ import { SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { ChartTable } from './ChartTable';
 import { Legend } from './Legend';
-import { focusOf, leadOf, type ChartModel } from './model';
+import { focusOf, isEmpty, leadOf, type ChartModel } from './model';
 import { Plot } from './Plot';
 import { Readout } from './Readout';
 
@@ -19,6 +19,13 @@ export function Chart({ model }: { model: ChartModel }): ReactNode {
   const selected = touched < 0 ? focusOf(model) : touched;
   const lead = leadOf(model);
   const legend = <Legend model={model} selected={selected} />;
+  if (model.whenEmpty && isEmpty(model)) {
+    return (
+      <Text tone="muted" align="center" style={styles.empty}>
+        {model.whenEmpty}
+      </Text>
+    );
+  }
   return (
     <View style={styles.chart}>
       <View style={[styles.header, (asTable || !lead) && styles.oneLine]}>
@@ -39,7 +46,7 @@ export function Chart({ model }: { model: ChartModel }): ReactNode {
           <Plot
             model={model}
             selected={selected}
-            onSelect={(slot) => setTouchedTitle(model.slots[slot]?.title)}
+            onSelect={(slot) => setTouchedTitle(slot === null ? undefined : model.slots[slot]?.title)}
           />
           {lead && legend}
         </>
@@ -54,7 +61,7 @@ interface ToggleProps {
   onChange: (asTable: boolean) => void;
 }
 
-export function TableToggle({ label, asTable, onChange }: ToggleProps): ReactNode {
+function TableToggle({ label, asTable, onChange }: ToggleProps): ReactNode {
   return (
     <View style={styles.toggle}>
       <IconButton
@@ -69,6 +76,7 @@ export function TableToggle({ label, asTable, onChange }: ToggleProps): ReactNod
 
 const styles = StyleSheet.create({
   chart: { gap: SPACE.tight },
+  empty: { paddingVertical: 40 },
   header: { flexDirection: 'row', alignItems: 'flex-start' },
   oneLine: { alignItems: 'center' },
   readout: { flex: 1 },

@@ -7,7 +7,7 @@ import { moneyLabel } from '@/lib/locale/money';
 import { SPACE, TOUCH } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
-import type { ChartModel, Series, Slot } from './model';
+import { figureOf, type ChartModel, type Series, type Slot } from './model';
 import { SlotNote } from './Readout';
 
 const LONGEST_FIGURE_IN_A_COLUMN = 10;
@@ -85,7 +85,7 @@ function Figure({ series, slot, index, currency, named }: FigureProps): ReactNod
   const { values, onOpen } = series;
   const name = series.nameAt?.(index) ?? series.name;
   const value = values[index] ?? null;
-  const figure = value === null ? '–' : moneyLabel(value, currency);
+  const figure = figureOf(value, currency);
   const layout = [styles.figure, named && styles.named];
   const content = (
     <>

@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { textScale } from '@/lib/theme/platformText';
 import { TOUCH } from '@/lib/theme/tokens';
-import { BAR_WIDTH, flowLayout, type FlowBand } from './flowLayout';
+import { BAR_WIDTH, flowLayout, type FlowShare } from './flowLayout';
 import { FlowRibbons } from './FlowRibbons';
 import { useWidth } from './useWidth';
 
@@ -22,55 +22,66 @@ interface Props {
 }
 
 const LINE_HEIGHT = 18;
+const LETTER_WIDTH = 8;
+const MOST_NAME_LINES = 3;
+/** Between a name and its figure, where a thin ribbon runs. */
+const RIBBON_ROOM = 4;
+const LANE_MARGIN = 8;
 
 export function FlowDiagram({ inflows, outflows }: Props): ReactNode {
   const [width, measuring] = useWidth();
-  const labelWidth = width / 2 - 3 * BAR_WIDTH;
+  const labelWidth = width / 2 - BAR_WIDTH;
+  const textWidth = (labelWidth - 2 * BAR_WIDTH) / textScale();
   const items = [...inflows, ...outflows];
-  const longest = Math.max(...items.map(({ name }) => name.length));
-  const nameLines = Math.min(3, Math.ceil((longest * 7.5 * textScale()) / labelWidth));
-  const labelHeight = Math.max(TOUCH, (nameLines + 1) * LINE_HEIGHT * textScale() + 8);
-  const amounts = (side: readonly FlowItem[]): number[] => side.map(({ amountMinor }) => amountMinor);
-  const layout = width > 0 && flowLayout(amounts(inflows), amounts(outflows), width, labelHeight);
 
-  const labels = (side: readonly FlowItem[], bands: FlowBand[], edge: 'left' | 'right'): ReactNode =>
-    side.map(({ name, figure, onPress }, index) => {
-      const { y = 0, height = 0 } = bands[index] ?? {};
-      const align = edge === 'right' ? edge : undefined;
-      const place = {
-        [edge]: 0,
-        top: y - labelHeight,
-        height: labelHeight + height,
-        paddingBottom: height + 2,
-      };
-      return (
-        <Touchable
-          key={index}
-          aria-label={`${name}, ${figure}`}
-          onPress={onPress}
-          style={[styles.label, place, { width: labelWidth }]}
-        >
-          <Text variant="label" align={align} numberOfLines={3}>
-            {name}
-          </Text>
-          <Text variant="label" weight="bold" align={align} tabular>
-            {figure}
-          </Text>
-        </Touchable>
-      );
-    });
+  function shareOf({ name, amountMinor }: FlowItem): FlowShare {
+    const nameLines = Math.ceil((name.length * LETTER_WIDTH) / textWidth);
+    const lines = Math.min(MOST_NAME_LINES, nameLines) + 1;
+    return {
+      amountMinor,
+      room: Math.max(TOUCH, lines * LINE_HEIGHT * textScale() + RIBBON_ROOM + LANE_MARGIN),
+    };
+  }
 
+  const layout = width > 0 && flowLayout(inflows.map(shareOf), outflows.map(shareOf), width);
   return (
     <View {...measuring} role="group" aria-label="Flow diagram">
-      {layout && (
-        <>
-          <FlowRibbons layout={layout} width={width} colors={items.map(({ color }) => color)} />
-          {labels(inflows, layout.inflows, 'left')}
-          {labels(outflows, layout.outflows, 'right')}
-        </>
-      )}
+      {layout && <FlowRibbons layout={layout} width={width} colors={items.map(({ color }) => color)} />}
+      {layout &&
+        items.map(({ name, figure, onPress }, index) => {
+          const align = index < inflows.length ? undefined : 'right';
+          return (
+            <Touchable
+              key={index}
+              aria-label={`${name}, ${figure}`}
+              onPress={onPress}
+              style={[
+                styles.label,
+                align ? styles.out : styles.in,
+                layout.bands[index]?.lane,
+                { width: labelWidth },
+              ]}
+            >
+              <Text variant="label" align={align} numberOfLines={MOST_NAME_LINES}>
+                {name}
+              </Text>
+              <Text
+                variant={figure.length * LETTER_WIDTH > textWidth ? 'micro' : 'label'}
+                weight="bold"
+                align={align}
+                tabular
+              >
+                {figure}
+              </Text>
+            </Touchable>
+          );
+        })}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ label: { position: 'absolute', justifyContent: 'flex-end' } });
+const styles = StyleSheet.create({
+  label: { position: 'absolute', justifyContent: 'center', gap: RIBBON_ROOM },
+  in: { left: 0, paddingLeft: 2 * BAR_WIDTH },
+  out: { right: 0, paddingRight: 2 * BAR_WIDTH },
+});

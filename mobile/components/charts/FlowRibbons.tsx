@@ -10,17 +10,17 @@ interface Props {
   colors: readonly string[];
 }
 
-export function FlowRibbons({ layout: { height, hub, inflows, outflows }, width, colors }: Props): ReactNode {
-  const { accent } = useColors();
+export function FlowRibbons({ layout: { height, hub, bands }, width, colors }: Props): ReactNode {
+  const { muted } = useColors();
   return (
     <Svg width={width} height={height}>
-      {[...inflows, ...outflows].map(({ path, ...bar }, index) => (
+      {bands.map(({ path, bar }, index) => (
         <Fragment key={index}>
-          <Path d={path} fill={colors[index]} stroke={colors[index]} strokeWidth={0.75} opacity={0.32} />
+          <Path d={path} fill={colors[index]} stroke={colors[index]} strokeWidth={0.75} opacity={0.22} />
           <Rect {...bar} width={BAR_WIDTH} rx={2} fill={colors[index]} />
         </Fragment>
       ))}
-      <Rect {...hub} width={BAR_WIDTH} rx={2} fill={accent} />
+      <Rect {...hub} width={BAR_WIDTH} rx={2} fill={muted} />
     </Svg>
   );
 }

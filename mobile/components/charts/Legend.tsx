@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { moneyLabel } from '@/lib/locale/money';
-import { textScale } from '@/lib/theme/platformText';
 import { SPACE, TOUCH } from '@/lib/theme/tokens';
-
 import { useColors } from '@/lib/theme/useColors';
 import { DASHES } from './LineMarks';
-import { leadOf, type ChartModel, type PointShape } from './model';
+import { figureOf, leadOf, type ChartModel, type PointShape } from './model';
 import { Point } from './victory';
 
 interface KeyProps {
@@ -18,12 +16,10 @@ interface KeyProps {
   color: string;
   dashes?: string;
   shape?: PointShape;
-  /** Many keys line up in columns; a few take the width they need. */
-  width?: DimensionValue;
+  /** Whether it ever opens anything, so that its height holds still while the reader drags. */
+  opens?: boolean;
   onPress?: () => void;
 }
-
-const LONGEST_NAME_IN_A_COLUMN = 15;
 
 /** Names each line but the lead, with its value in the slot being read. */
 export function Legend({ model, selected }: { model: ChartModel; selected: number }): ReactNode {
@@ -31,22 +27,19 @@ export function Legend({ model, selected }: { model: ChartModel; selected: numbe
   const { guide, currency } = model;
   const others = model.series.filter((series) => series !== leadOf(model));
   if (others.length === 0 && !guide) return null;
-  const columnWidth = others.some(({ name }) => name.length * textScale() > LONGEST_NAME_IN_A_COLUMN)
-    ? '100%'
-    : '49%';
   return (
-    <View style={styles.legend}>
+    <View>
       {others.map(({ name, nameAt, color, mark, shape, values, onOpen }, index) => {
         const value = values[selected] ?? null;
         return (
           <Key
             key={index}
             name={nameAt?.(selected) ?? name}
-            width={others.length > 2 ? columnWidth : undefined}
-            figure={value === null ? '–' : moneyLabel(value, currency)}
+            figure={figureOf(value, currency)}
             color={color}
             dashes={mark === 'backdrop' ? DASHES.backdrop : undefined}
             shape={shape}
+            opens={!!onOpen}
             onPress={onOpen && value !== null ? () => onOpen(selected) : undefined}
           />
         );
@@ -63,8 +56,8 @@ export function Legend({ model, selected }: { model: ChartModel; selected: numbe
   );
 }
 
-function Key({ name, figure, color, dashes, shape, width, onPress }: KeyProps): ReactNode {
-  const layout = [styles.key, { width }];
+function Key({ name, figure, color, dashes, shape, opens, onPress }: KeyProps): ReactNode {
+  const layout = [styles.key, opens && styles.target];
   const content = (
     <>
       <Svg width={20} height={18} style={styles.swatch}>
@@ -80,14 +73,12 @@ function Key({ name, figure, color, dashes, shape, width, onPress }: KeyProps): 
         />
         {shape && <Point x={10} y={9} symbol={shape} size={3.75} style={{ fill: color }} />}
       </Svg>
-      <View style={styles.words}>
-        <Text variant="caption" tone="muted">
-          {name}
-        </Text>
-        <Text variant="strong" tabular>
-          {figure}
-        </Text>
-      </View>
+      <Text variant="caption" tone="muted" style={styles.name}>
+        {name}
+      </Text>
+      <Text variant="label" weight={opens ? 'bold' : 'medium'} tabular>
+        {figure}
+      </Text>
     </>
   );
   if (!onPress) return <View style={layout}>{content}</View>;
@@ -99,9 +90,8 @@ function Key({ name, figure, color, dashes, shape, width, onPress }: KeyProps): 
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 4 },
-
-  key: { maxWidth: '100%', minHeight: TOUCH, flexDirection: 'row', gap: SPACE.tight },
+  key: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  target: { minHeight: TOUCH },
   swatch: { flexShrink: 0 },
-  words: { flexShrink: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

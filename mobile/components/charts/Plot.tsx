@@ -15,7 +15,8 @@ import { useWidth } from './useWidth';
 interface Props {
   model: ChartModel;
   selected: number;
-  onSelect: (slot: number) => void;
+  /** Null when the mouse leaves. */
+  onSelect: (slot: number | null) => void;
 }
 
 interface Laid {

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { moneyLabel } from '@/lib/locale/money';
-import { leadOf, type ChartModel, type Slot } from './model';
+import { figureOf, leadOf, type ChartModel, type Slot } from './model';
 
 /** The slot being read. It stays above the chart, where a finger never covers it. */
 export function Readout({ model, selected }: { model: ChartModel; selected: number }): ReactNode {
@@ -16,7 +15,7 @@ export function Readout({ model, selected }: { model: ChartModel; selected: numb
   }
 
   const value = lead.values[selected] ?? null;
-  const figure = value === null ? '–' : moneyLabel(value, model.currency);
+  const figure = figureOf(value, model.currency);
   const onOpen = value === null ? undefined : lead.onOpen;
   const content = (
     <>

@@ -2,20 +2,21 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { flowLayout } from './flowLayout';
 
-const GAP = 44;
-
-test('every band of a flow diagram has room for its label, however uneven the amounts', () => {
-  const amounts = fc.array(fc.integer({ min: 1, max: 1e9 }), { minLength: 1, maxLength: 30 });
+test('every band of a flow diagram has a lane of its own with room for its label, however uneven the amounts', () => {
+  const share = fc.record({ amountMinor: fc.integer({ min: 1, max: 1e9 }), room: fc.constantFrom(44, 80) });
   fc.assert(
-    fc.property(amounts, fc.boolean(), (many, manyIn) => {
-      const one = [many.reduce((sum, amount) => sum + amount, 0)];
-      const layout = manyIn ? flowLayout(many, one, 256, GAP) : flowLayout(one, many, 256, GAP);
-      for (const side of [layout.inflows, layout.outflows]) {
-        const bottoms = [0, ...side.map(({ y, height }) => y + height)];
-        // The thinnest bands are drawn a little thicker than they are.
-        const gaps = side.map(({ y }, index) => y - bottoms[index]);
-        expect(Math.min(...gaps)).toBeGreaterThan(GAP - 2);
-      }
+    fc.property(fc.array(share, { minLength: 1, maxLength: 30 }), fc.boolean(), (many, manyIn) => {
+      const one = [{ amountMinor: many.reduce((sum, { amountMinor }) => sum + amountMinor, 0), room: 44 }];
+      const { bands, height, hub } = manyIn ? flowLayout(many, one, 256) : flowLayout(one, many, 256);
+      let bottom = 0;
+      (manyIn ? bands.slice(0, -1) : bands.slice(1)).forEach(({ lane, bar }, index) => {
+        expect(lane.top).toBeGreaterThan(bottom - 0.01);
+        expect(lane.height).toBeGreaterThanOrEqual(Math.max(many[index].room, bar.height));
+        const trueHeight = (many[index].amountMinor / one[0].amountMinor) * hub.height;
+        expect(bar.height).toBeCloseTo(Math.max(1.5, trueHeight));
+        bottom = lane.top + lane.height;
+      });
+      expect(bottom).toBeLessThan(height + 0.01);
     }),
   );
 });

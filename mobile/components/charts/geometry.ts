@@ -28,7 +28,7 @@ export interface Geometry {
 const LABEL_GAP = 8;
 
 /** SVG text cannot be measured before it is drawn. */
-export function textWidth(text: string, fontSize: number): number {
+function textWidth(text: string, fontSize: number): number {
   const wide = text.match(/[\u2e80-\ud7af]/g)?.length ?? 0;
   return (text.length * 0.6 + wide * 0.4) * fontSize;
 }

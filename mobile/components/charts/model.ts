@@ -1,3 +1,5 @@
+import { moneyLabel } from '@/lib/locale/money';
+
 /** One position along a chart, and one row of its table. */
 export interface Slot {
   /** Unique within the chart. */
@@ -37,12 +39,22 @@ export interface ChartModel {
   guide?: { name: string; value: number };
   /** The slot that is read before any touch. By default, the last with a value. */
   focus?: number;
+  /** Shown in place of the chart when every value but the limit is 0. */
+  whenEmpty?: string;
   /** The axis hugs the values instead of starting at zero. For balances, never for bars. */
   floating?: boolean;
 }
 
 export function leadOf({ series }: ChartModel): Series | undefined {
   return series.find(({ mark }) => mark === 'bars' || mark === 'area');
+}
+
+export function figureOf(value: number | null, currency: string): string {
+  return value === null ? '–' : moneyLabel(value, currency);
+}
+
+export function isEmpty({ series }: ChartModel): boolean {
+  return series.every(({ mark, values }) => mark === 'limit' || values.every((value) => !value));
 }
 
 export function focusOf(model: ChartModel): number {

@@ -13,7 +13,7 @@ export function scrubGesture(
   model: ChartModel,
   { scale, slotWidth }: Geometry,
   selected: number,
-  onSelect: (slot: number) => void,
+  onSelect: (slot: number | null) => void,
 ): ComposedGesture {
   const read = ({ x }: { x: number }): void =>
     onSelect(Math.min(model.slots.length - 1, Math.max(0, Math.floor(x / slotWidth))));
@@ -46,6 +46,10 @@ export function scrubGesture(
   const follow = (pointer: { x: number; pointerType: PointerType }): void => {
     if (pointer.pointerType === PointerType.MOUSE) read(pointer);
   };
-  const hover = Gesture.Hover().runOnJS(true).onBegin(follow).onUpdate(follow);
+  // A mouse that only passes over the chart must not leave it on some other day.
+  const leave = ({ pointerType }: { pointerType: PointerType }): void => {
+    if (pointerType === PointerType.MOUSE) onSelect(null);
+  };
+  const hover = Gesture.Hover().runOnJS(true).onBegin(follow).onUpdate(follow).onEnd(leave);
   return Gesture.Simultaneous(hover, Gesture.Race(drag, tap));
 }

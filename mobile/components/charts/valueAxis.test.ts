@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { ChartModel, Series } from './model';
-import { valueAxisOf } from './valueAxis';
+import { ceilingOf, valueAxisOf } from './valueAxis';
 
 const axisOf = (values: (number | null)[], mark: Series['mark'] = 'bars', more: Partial<ChartModel> = {}) =>
   valueAxisOf({
@@ -23,6 +23,7 @@ describe('the value axis', () => {
     const axis = axisOf([300, 250, 90_000, 320]);
     expect(axis.outlier).toEqual({ slot: 2, value: 90_000 });
     expect(axis.high).toBeLessThanOrEqual(500);
+    expect(ceilingOf([300, 250, 90_000, 320])).toBe(384);
   });
 
   it('keeps a running total and a lone purchase whole', () => {

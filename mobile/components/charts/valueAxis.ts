@@ -16,6 +16,13 @@ const FEWEST_BESIDE_AN_OUTLIER = 3;
 /** Short labels keep about three digits, so a narrower axis would repeat them. */
 const LEAST_FLOATING_SPAN = 0.05;
 
+/** The largest value, unless it would flatten the rest: then a little above the next. */
+export function ceilingOf(values: readonly number[]): number {
+  const positive = values.filter((value) => value > 0).sort((a, b) => b - a);
+  const [first = 0, second = 0] = positive;
+  return positive.length > FEWEST_BESIDE_AN_OUTLIER && first > second * OUTLIER_RATIO ? second * 1.2 : first;
+}
+
 export function valueAxisOf({ series, currency, floating }: ChartModel): ValueAxis {
   const drawn = series
     .flatMap(({ mark, values }) =>
@@ -24,13 +31,11 @@ export function valueAxisOf({ series, currency, floating }: ChartModel): ValueAx
       ),
     )
     .sort((a, b) => b.value - a.value);
-  const [first, second] = drawn;
-  const standsOut =
-    (first?.mark === 'bars' || first?.mark === 'line') &&
-    drawn.filter(({ value }) => value > 0).length > FEWEST_BESIDE_AN_OUTLIER &&
-    first.value > (second?.value ?? 0) * OUTLIER_RATIO;
+  const [first] = drawn;
+  const ceiling = ceilingOf(drawn.map(({ value }) => value));
+  const standsOut = (first?.mark === 'bars' || first?.mark === 'line') && first.value > ceiling;
 
-  const most = standsOut ? (second?.value ?? 0) * 1.2 : (first?.value ?? 0);
+  const most = standsOut ? ceiling : (first?.value ?? 0);
   const least = drawn.at(-1)?.value ?? 0;
   const span = floating ? widened(least, most) : [Math.min(0, least), Math.max(0, most)];
   const flat = span[0] === span[1];

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { ReconnectBanner } from '@/components/banks/ReconnectBanner';
 import { HomeBudgetCard } from '@/components/budgets/HomeBudgetCard';
 import { ADD_ENTRY } from '@/components/entries/NoEntriesYet';
@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { dateLabel } from '@/lib/locale/dates';
+import { LedgerStarters } from './LedgerStarters';
 import { MonthFigures } from './MonthFigures';
 import { RecentEntries } from './RecentEntries';
 
@@ -26,22 +27,30 @@ export function HomeScreen(): ReactNode {
   const ledger = useCurrentLedger();
   const writable = useReadOnlyReason(ledger) === null;
   const today = useToday(ledger);
+  const [onLastPage, setOnLastPage] = useState(false);
+  if (!useIsFocused() && onLastPage) setOnLastPage(false);
   return (
     <Screen
       title={dateLabel(today, 'monthYear')}
       leading={SEARCH}
       actions={[SETTINGS]}
-      add={writable && ADD_ENTRY}
+      add={writable && !onLastPage && ADD_ENTRY}
     >
-      <LedgerCarousel />
-      <MonthFigures ledger={ledger} />
-      <SyncBanners ledgerId={ledger.id} />
-      <ReadOnlyNotice />
-      <WaitingInvites />
-      <ReconnectBanner />
-      <ReviewBadge />
-      <HomeBudgetCard />
-      <RecentEntries ledger={ledger} />
+      <LedgerCarousel onLastPage={onLastPage} setOnLastPage={setOnLastPage} />
+      {onLastPage ? (
+        <LedgerStarters />
+      ) : (
+        <>
+          <MonthFigures ledger={ledger} />
+          <SyncBanners ledgerId={ledger.id} />
+          <ReadOnlyNotice />
+          <WaitingInvites />
+          <ReconnectBanner />
+          <ReviewBadge />
+          <HomeBudgetCard />
+          <RecentEntries ledger={ledger} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -61,8 +61,8 @@ const styles = StyleSheet.create({
     minWidth: '30%',
     maxWidth: '100%',
     alignItems: 'center',
-    gap: 4,
-    paddingVertical: SPACE.card,
+    gap: 2,
+    paddingVertical: SPACE.rowY,
     paddingHorizontal: SPACE.tight,
   },
 });

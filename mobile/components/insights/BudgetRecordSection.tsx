@@ -4,6 +4,7 @@ import { EARLIEST_DATE, earlierOf, type CalendarDate } from '@cashflow/core/cale
 import type { Ledger } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { BudgetName } from '@/components/budgets/BudgetName';
 import { KeptStrip } from '@/components/budgets/KeptStrip';
 import { openBudgetTrend, openNewBudget } from '@/components/budgets/navigation';
 import { Spread } from '@/components/budgets/Spread';
@@ -68,21 +69,19 @@ interface RowProps {
 }
 
 function RecordRow({ ledger, today, budget, latest, record }: RowProps): ReactNode {
-  const { name } = useCategoryLook(ledger.id)(budget.categoryId);
+  const look = useCategoryLook(ledger.id)(budget.categoryId);
   const finished = record.periods.length;
   const kept = finished > 0 ? `Kept ${record.kept} of ${finished}` : 'First period';
   const balance = `${spanLabel(latest, today)}: ${balanceLabel(latest, ledger.currency, latest.end < today)}`;
   return (
     <Touchable
       feedback="shade"
-      aria-label={`${name} budget, ${kept}, ${balance}`}
-      onPress={() => openBudgetTrend(budget)}
+      aria-label={`${look.name} budget, ${kept}, ${balance}`}
+      onPress={() => openBudgetTrend(budget, latest.end < today ? latest.end : undefined)}
       style={styles.row}
     >
       <Spread>
-        <Text variant="strong" style={styles.name}>
-          {name}
-        </Text>
+        <BudgetName category={look} />
         <Text variant="label">{kept}</Text>
       </Spread>
       {finished > 0 && <KeptStrip periods={record.periods} />}
@@ -95,5 +94,4 @@ function RecordRow({ ledger, today, budget, latest, record }: RowProps): ReactNo
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.rowX, paddingVertical: SPACE.rowY, gap: 6 },
-  name: { flexShrink: 1 },
 });

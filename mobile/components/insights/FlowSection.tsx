@@ -5,11 +5,13 @@ import { totalsOf } from '@cashflow/core/trends/overview';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlowDiagram, type FlowItem } from '@/components/charts/FlowDiagram';
-import { flowLayout } from '@/components/charts/flowLayout';
+import { flowLayout, type FlowShare } from '@/components/charts/flowLayout';
 import { FlowRibbons } from '@/components/charts/FlowRibbons';
 import { useWidth } from '@/components/charts/useWidth';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Group } from '@/components/ui/Group';
+import { Note } from '@/components/ui/Note';
 import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Empty } from '@/components/ui/States';
@@ -89,13 +91,15 @@ function Flow({ ledger, overview: { range, totals } }: SectionProps): ReactNode 
       ) : (
         <Card>
           <View style={styles.sides}>
-            {['From', 'To'].map((side) => (
-              <Text key={side} variant="label" tone="muted">
-                {side}
-              </Text>
-            ))}
+            <Text variant="label" tone="muted">
+              From
+            </Text>
+            <Text variant="label" tone="muted">
+              To
+            </Text>
           </View>
           <FlowDiagram {...sides} />
+          {unfolded && <Button compact kind="text" label="Show fewer" onPress={() => setUnfolded(false)} />}
         </Card>
       )}
     </>
@@ -104,16 +108,20 @@ function Flow({ ledger, overview: { range, totals } }: SectionProps): ReactNode 
 
 function FlowList({ title, total, items }: { title: string; total: string; items: FlowItem[] }): ReactNode {
   return (
-    <Group>
-      <Row title={title} value={total} />
-      {items.map(({ name, figure, onPress }, index) => (
-        <Row key={index} title={name} value={figure} onPress={onPress} />
-      ))}
-    </Group>
+    <>
+      <Note>{`${title} · ${total}`}</Note>
+      <Group>
+        {items.map(({ name, figure, onPress }, index) => (
+          <Row key={index} title={name} value={figure} onPress={onPress} />
+        ))}
+      </Group>
+    </>
   );
 }
 
 const { cyan, purple, indigo, teal, orange, amber } = PALETTE;
+const sketch = (...amounts: number[]): FlowShare[] =>
+  amounts.map((amountMinor) => ({ amountMinor, room: 0 }));
 
 /** An illustration, drawn from no one's figures. */
 export function LockedFlow(): ReactNode {
@@ -125,7 +133,7 @@ export function LockedFlow(): ReactNode {
         <View {...measuring} aria-hidden style={styles.preview}>
           {width > 0 && (
             <FlowRibbons
-              layout={flowLayout([8, 2], [4, 3, 2, 1], width, 14)}
+              layout={flowLayout(sketch(8, 2), sketch(4, 3, 2, 1), width)}
               width={width}
               colors={[cyan, purple, indigo, teal, orange, amber]}
             />
@@ -143,6 +151,6 @@ export function LockedFlow(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: -SPACE.between },
-  preview: { opacity: 0.6, marginTop: -SPACE.between, marginBottom: -SPACE.card },
+  sides: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: -SPACE.tight },
+  preview: { opacity: 0.6, marginBottom: -SPACE.card },
 });

@@ -1,5 +1,6 @@
 import { countOf } from '@cashflow/core/text/plural';
 import { moversOf } from '@cashflow/core/trends/breakdown';
+import { tallyOf } from '@cashflow/core/trends/points';
 import type { ReactNode } from 'react';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
@@ -10,7 +11,7 @@ import { moneyLabel } from '@/lib/locale/money';
 import { openCategory, openFigure } from '@/lib/trends/links';
 import { ChangeMark } from './ChangeMark';
 import type { TypedSectionProps } from './OverviewSections';
-import { SectionNote } from './SectionNote';
+import { Note } from '@/components/ui/Note';
 import { SplitRow } from './SplitRow';
 
 export function MoversSection({ ledger: { id, currency }, overview, type }: TypedSectionProps): ReactNode {
@@ -24,10 +25,10 @@ export function MoversSection({ ledger: { id, currency }, overview, type }: Type
       totals.earlier.map((earlier) => earlier.totals),
       type,
     );
-  if (!movers) return null;
+  if (!movers || (movers.length === 0 && tallyOf(elapsed.totals, { type }).count === 0)) return null;
   const unit =
     choice.kind === 'week' || choice.kind === 'month' || choice.kind === 'year' ? choice.kind : 'period';
-  const sameDays = range.end >= timeline.today ? 'the same days of ' : '';
+  const sameDays = range.end >= timeline.today ? ', up to the same day' : '';
   return (
     <>
       <SectionHeading title="Against the usual" />
@@ -64,9 +65,9 @@ export function MoversSection({ ledger: { id, currency }, overview, type }: Type
           );
         })}
       </Group>
-      <SectionNote>
-        The usual is the median of {sameDays}the {countOf(totals.earlier.length, unit)} before.
-      </SectionNote>
+      <Note>
+        Usual is the median of the {countOf(totals.earlier.length, unit)} before{sameDays}.
+      </Note>
     </>
   );
 }

@@ -9,7 +9,7 @@ import { CompareSection } from './CompareSection';
 import { CourseCard } from './CourseCard';
 import { FlowSection } from './FlowSection';
 import { MoversSection } from './MoversSection';
-import { CashflowCard } from './CashflowCard';
+import { SummaryCard } from './SummaryCard';
 
 export interface SectionProps {
   ledger: Ledger;
@@ -32,7 +32,7 @@ export const OverviewSections = memo(function OverviewSections({
   const laterType = useDeferredValue(type);
   return (
     <>
-      <CashflowCard ledger={ledger} overview={overview} />
+      <SummaryCard ledger={ledger} overview={overview} />
       <Segmented label="Kind of transaction" options={TYPES} value={type} onChange={setType} />
       <CourseCard ledger={ledger} overview={overview} type={type} />
       {laterOverview && <LowerSections ledger={ledger} overview={laterOverview} type={laterType} />}
@@ -46,7 +46,7 @@ const LowerSections = memo(function LowerSections({ type, ...props }: TypedSecti
       <BreakdownSection {...props} type={type} />
       <MoversSection {...props} type={type} />
       <CompareSection {...props} type={type} />
-      <BudgetRecordSection {...props} />
+      {type === 'expense' && <BudgetRecordSection {...props} />}
       <FlowSection {...props} />
     </>
   );

@@ -1,6 +1,6 @@
 import type { CategoryShare } from '@cashflow/core/trends/breakdown';
 import { changeIn } from '@cashflow/core/trends/overview';
-import { trendOf } from '@cashflow/core/trends/points';
+import { finishedAmounts, trendOf } from '@cashflow/core/trends/points';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Sparkline } from '@/components/charts/Sparkline';
@@ -30,7 +30,8 @@ export function ShareRow({
   const look = useCategoryLook(ledger.id)(share.categoryId);
   const subject = { type, categoryId: share.categoryId };
   const change = changeIn(totals, subject);
-  const points = trendOf(totals.trend, subject, timeline).slice(-SPARKLINE_POINTS);
+  // An unfinished period would end every line in a fall, also beside a rise.
+  const history = finishedAmounts(trendOf(totals.trend, subject, timeline)).slice(-SPARKLINE_POINTS);
   const figure = moneyLabel(share.amountMinor, ledger.currency);
   const spoken = [`${look.name} transactions`, figure, change && changePhrase(change, ledger.currency)];
   return (
@@ -47,11 +48,7 @@ export function ShareRow({
       <Text variant="caption" tone="muted" tabular style={styles.share}>
         {shareLabel(share)}
       </Text>
-      <Sparkline
-        values={points.map(({ amountMinor }) => amountMinor)}
-        color={look.color}
-        unfinished={points.findIndex(({ phase }) => phase === 'unfinished')}
-      />
+      <Sparkline values={history} color={look.color} />
     </SplitRow>
   );
 }

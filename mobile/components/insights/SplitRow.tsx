@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Action } from '@/components/ui/Button';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CategoryLook } from '@/hooks/useCategoryLook';
 import { textScale } from '@/lib/theme/platformText';
-import { SPACE, TOUCH } from '@/lib/theme/tokens';
+import { COLUMN_WIDTH, SPACE, TOUCH } from '@/lib/theme/tokens';
+import { longestWord } from '@/lib/trends/wording';
 
 interface Props extends PropsWithChildren {
   look: CategoryLook;
@@ -19,21 +20,25 @@ interface Props extends PropsWithChildren {
 }
 
 const LEADING_WIDTH = 66;
+/** The screen's margins, the card's outline and the figure's padding. */
+const EDGES_WIDTH = 2 * SPACE.screen + 2 + SPACE.tight + SPACE.rowX;
 const LEAST_BODY_WIDTH = 100;
 const LETTER_WIDTH = 8.5;
 
 /** A category and its amount, each leading to its own screen. Children go under the name. */
 export function SplitRow({ look, trend, entries, figure, underFigure, children }: Props): ReactNode {
   // The figure drops to a line of its own before the name has to break inside a word.
-  const longestWord = Math.max(...look.name.split(' ').map(({ length }) => length));
-  const flexBasis = LEADING_WIDTH + Math.max(LEAST_BODY_WIDTH, longestWord * LETTER_WIDTH) * textScale();
+  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - LEADING_WIDTH - EDGES_WIDTH;
+  const needed =
+    Math.max(LEAST_BODY_WIDTH, longestWord(look.name) * LETTER_WIDTH) + figure.length * LETTER_WIDTH;
+  const stacked = needed * textScale() > room;
   return (
-    <View style={styles.row}>
+    <View style={!stacked && styles.row}>
       <Touchable
         feedback="shade"
         aria-label={trend.label}
         onPress={trend.onPress}
-        style={[styles.category, { flexBasis }]}
+        style={[styles.category, stacked ? styles.above : styles.beside]}
       >
         <IconCircle icon={look.icon} color={look.color} />
         <View style={styles.body}>
@@ -41,7 +46,12 @@ export function SplitRow({ look, trend, entries, figure, underFigure, children }
           <View style={styles.detail}>{children}</View>
         </View>
       </Touchable>
-      <Touchable feedback="shade" aria-label={entries.label} onPress={entries.onPress} style={styles.figure}>
+      <Touchable
+        feedback="shade"
+        aria-label={entries.label}
+        onPress={entries.onPress}
+        style={stacked ? styles.figureBelow : styles.figure}
+      >
         <Text variant="strong" weight="bold" tabular>
           {figure}
         </Text>
@@ -52,18 +62,30 @@ export function SplitRow({ look, trend, entries, figure, underFigure, children }
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  row: { flexDirection: 'row' },
   category: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.between,
     paddingLeft: SPACE.rowX,
     paddingVertical: SPACE.rowY,
   },
+  beside: { flex: 1 },
+  above: { paddingRight: SPACE.rowX, paddingBottom: 0 },
   body: { flex: 1, gap: 2 },
   detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
+  figureBelow: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.tight,
+    paddingLeft: LEADING_WIDTH,
+    paddingRight: SPACE.rowX,
+    paddingTop: 6,
+    paddingBottom: SPACE.rowY,
+  },
   figure: {
     minWidth: TOUCH,
     minHeight: TOUCH,

@@ -60,11 +60,10 @@ export function DeleteLedger(): ReactNode {
         <TextField
           control={form.control}
           name="typed"
-          label="Type the ledger’s name"
+          label={`Type its name, ${name}`}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
-          placeholder={name}
         />
       </Group>
     </FormPage>

@@ -1,23 +1,22 @@
 import { rangeContains, type CalendarDate } from '@cashflow/core/calendar/dates';
 import type { HistoryMonth } from '@cashflow/core/ledgers/history';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Money } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { transactionsHref } from '@/lib/entries/filterParams';
 import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
+import { openFigure } from '@/lib/trends/links';
 
 interface Props {
   month: HistoryMonth;
   currency: string;
-  /** The longest bar of the whole history, so that months can be compared down the list. */
+  /** What a full bar stands for in the whole history, so that months can be compared down the list. */
   largestMinor: number;
   today: CalendarDate;
 }
@@ -27,12 +26,15 @@ const BAR_PERCENT = 55;
 
 export function HistoryRow({ month, currency, largestMinor, today }: Props): ReactNode {
   const colors = useColors();
-  const { start, end, incomeMinor, expenseMinor, netMinor, count } = month;
+  const { start, incomeMinor, expenseMinor, netMinor, count } = month;
   const money = (amountMinor: number): string => moneyLabel(amountMinor, currency);
   const bar = (amountMinor: number, backgroundColor: string, word: string): ReactNode => (
     <View style={hasLargeText() ? undefined : styles.measure}>
       <View
-        style={[styles.bar, { backgroundColor, width: `${(amountMinor / largestMinor) * BAR_PERCENT}%` }]}
+        style={[
+          styles.bar,
+          { backgroundColor, width: `${Math.min(1, amountMinor / largestMinor) * BAR_PERCENT}%` },
+        ]}
       />
       <Text variant="caption" tone="muted" tabular style={styles.shrinks}>
         {`${money(amountMinor)} ${word}`}
@@ -44,7 +46,7 @@ export function HistoryRow({ month, currency, largestMinor, today }: Props): Rea
     <Touchable
       feedback="shade"
       aria-label={`${dateLabel(start, 'monthYear')}: income ${money(incomeMinor)}, expense ${money(expenseMinor)}, net ${money(netMinor)}`}
-      onPress={() => router.push(transactionsHref({ from: start, to: end, status: 'posted' }))}
+      onPress={() => openFigure(month)}
       style={styles.row}
     >
       <View style={styles.top}>

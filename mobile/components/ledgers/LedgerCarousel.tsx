@@ -1,6 +1,5 @@
 import type { Cashflow } from '@cashflow/core/entries/totals';
 import type { Ledger } from '@cashflow/core/model/rows';
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HeroMoney } from '@/components/ui/HeroMoney';
@@ -21,15 +20,18 @@ import { Pager } from './Pager';
 
 const CIRCLE = 72;
 
+interface Props {
+  onLastPage: boolean;
+  setOnLastPage: (onLastPage: boolean) => void;
+}
+
 /** Home's hero: a page for each ledger, and a last one that adds another. */
-export function LedgerCarousel(): ReactNode {
+export function LedgerCarousel({ onLastPage, setOnLastPage }: Props): ReactNode {
   const device = useDevice();
   const current = useCurrentLedger();
   const ledgers = useSwitchableLedgers();
   const newLedger = useNewLedger();
   const [switching, setSwitching] = useState(false);
-  const [onLastPage, setOnLastPage] = useState(false);
-  if (!useIsFocused() && onLastPage) setOnLastPage(false);
 
   const place = Math.max(
     0,
@@ -131,13 +133,13 @@ function NewLedgerPage({ onPress }: { onPress: () => void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  carousel: { gap: SPACE.between, paddingBottom: 4 },
+  carousel: { gap: SPACE.tight },
   identity: { alignItems: 'center', gap: SPACE.tight, maxWidth: '100%', borderRadius: RADIUS },
   name: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 20, maxWidth: '100%' },
   shrinks: { flexShrink: 1 },
   figure: { minHeight: 48, justifyContent: 'center', maxWidth: '100%' },
-  // As tall as a ledger's figure and its caption, so that the screen below stays still.
-  pitch: { minHeight: 58, maxWidth: 240 },
+  // As tall as a ledger's figure and its caption, so that the dots below stay still.
+  pitch: { minHeight: 58, maxWidth: 300 },
   arrows: {
     position: 'absolute',
     top: (CIRCLE - TOUCH) / 2,

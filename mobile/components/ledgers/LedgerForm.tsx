@@ -2,7 +2,7 @@ import { PALETTE } from '@cashflow/core/ledgers/categorySets';
 import { LEDGER_TEMPLATES, templateOf } from '@cashflow/core/ledgers/templates';
 import { currencyField } from '@cashflow/core/model/fields';
 import type { Ledger } from '@cashflow/core/model/rows';
-import { Redirect, router } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { LookFields } from '@/components/looks/LookFields';
@@ -52,15 +52,17 @@ export function LedgerForm({ first }: Props): ReactNode {
   const ledgers = useLedgers();
   const create = useCreateLedger();
   const [timeZone] = useState(deviceTimeZone);
+  const asked = useLocalSearchParams<{ start?: string }>().start ?? '';
+  const [start, setStart] = useState(templateOf(asked) ? asked : 'everyday');
+  const { icon, color } = templateOf(start) ?? LEDGER_TEMPLATES.everyday;
   const form = useZodForm(rule, {
     name: '',
     currency: ledgers[0]?.currency ?? DEVICE_CURRENCY,
     timeZone,
-    icon: LEDGER_TEMPLATES.everyday.icon,
-    color: freeColor(LEDGER_TEMPLATES.everyday.color, ledgers),
+    icon,
+    color: freeColor(color, ledgers),
   });
   const { control } = form;
-  const [start, setStart] = useState('everyday');
   const currency = useWatch({ control, name: 'currency' });
   const { dirtyFields } = useFormState({ control });
   const { saving, submit } = useFormActions({
@@ -104,7 +106,12 @@ export function LedgerForm({ first }: Props): ReactNode {
         </Text>
       )}
       <Group>
-        <TextField control={control} name="name" label="Name" placeholder="Such as Home" />
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder={first ? 'Such as Home' : 'Such as Lisbon trip'}
+        />
         <OptionField control={control} name="currency" label="Currency" options={CURRENCY_OPTIONS} />
       </Group>
       {first && <DeletedLedgers />}

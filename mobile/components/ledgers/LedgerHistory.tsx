@@ -1,6 +1,8 @@
 import { sumCashflows, type HistoryMonth, type HistoryYear } from '@cashflow/core/ledgers/history';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ceilingOf } from '@/components/charts/valueAxis';
+import { ADD_ENTRY } from '@/components/entries/NoEntriesYet';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { GroupSlice } from '@/components/ui/Group';
 import { ListScreen } from '@/components/ui/ListScreen';
@@ -8,7 +10,7 @@ import { Money } from '@/components/ui/Money';
 import { Empty, Failure } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
-import { useCurrentLedger } from '@/hooks/useLedgers';
+import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { ledgerHistory } from '@/lib/db/ledgerQueries';
 import { dateLabel } from '@/lib/locale/dates';
@@ -27,12 +29,16 @@ export function LedgerHistory(): ReactNode {
   const ledger = useCurrentLedger();
   const { currency } = ledger;
   const today = useToday(ledger);
+  const readOnly = useReadOnlyReason(ledger);
   const until = ledger.archivedAt ? null : today;
   const { data: years, error } = useLedgerQuery(ledger.id, ['history', until], (scope) =>
     ledgerHistory(scope, until),
   );
   const months = years?.flatMap((year) => year.months) ?? [];
-  const largestMinor = Math.max(1, ...months.flatMap((month) => [month.incomeMinor, month.expenseMinor]));
+  const largestMinor = Math.max(
+    1,
+    ceilingOf(months.flatMap((month) => [month.incomeMinor, month.expenseMinor])),
+  );
   const first = months.findLast(({ count }) => count > 0);
   const lines = years?.flatMap((year): Line[] => [
     { year },
@@ -70,6 +76,7 @@ export function LedgerHistory(): ReactNode {
           icon="history"
           title="No history yet"
           message="Add a transaction, and its month appears here."
+          action={readOnly ? undefined : ADD_ENTRY}
         />
       ) : (
         <CashflowCard

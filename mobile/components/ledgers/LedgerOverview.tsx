@@ -37,7 +37,7 @@ export function LedgerOverview(): ReactNode {
   const currencies = [...new Set(active.map(({ currency }) => currency))];
 
   return (
-    <Screen title="All ledgers" add={!reordering && { label: 'New ledger', onPress: newLedger }}>
+    <Screen title="All ledgers" add={!reordering && { label: 'New ledger', onPress: () => newLedger() }}>
       {currencies.map((currency) => {
         const own = active.filter((ledger) => ledger.currency === currency);
         return (

@@ -5,6 +5,7 @@ import { Money } from '@/components/ui/Money';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { moneyLabel } from '@/lib/locale/money';
+import { longestWord } from '@/lib/trends/wording';
 
 export const ROLE_LABELS: Record<Role, string> = { owner: 'Owner', editor: 'Editor', viewer: 'Viewer' };
 
@@ -32,18 +33,19 @@ export function LedgerRow({ ledger, ...row }: Props): ReactNode {
   );
 }
 
-/** The most characters that leave room for a name on the narrowest phone. */
-const LONGEST_BESIDE = 12;
+/** On the narrowest phone. With more, the name would break inside a word. */
+const MOST_LETTERS_SIDE_BY_SIDE = 21;
 
 /** A ledger with its net, which is undefined while it loads. */
 export function LedgerNetRow({ cashflow, ...row }: Props & { cashflow: Cashflow | undefined }): ReactNode {
   if (!cashflow) return <LedgerRow trailing={null} value={<Skeleton height={16} width={64} />} {...row} />;
-  const { currency } = row.ledger;
+  const { currency, name } = row.ledger;
+  const figure = moneyLabel(cashflow.netMinor, currency, { signed: true });
   return (
     <LedgerRow
       trailing={null}
       value={<Money signed tone="sign" amountMinor={cashflow.netMinor} currency={currency} />}
-      stacked={moneyLabel(cashflow.netMinor, currency, { signed: true }).length > LONGEST_BESIDE}
+      stacked={figure.length + longestWord(name) > MOST_LETTERS_SIDE_BY_SIDE}
       {...row}
     />
   );

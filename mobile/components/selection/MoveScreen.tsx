@@ -61,7 +61,7 @@ function Loaded({ subject }: { subject: MoveSubject }): ReactNode {
           icon="folder-move-outline"
           title="No ledger to move to"
           message="You need a second ledger that you can edit."
-          action={{ label: 'New ledger', onPress: newLedger }}
+          action={{ label: 'New ledger', onPress: () => newLedger() }}
         />
       ) : (
         <Empty

@@ -71,10 +71,12 @@ function describe(alert: BudgetAlert, ledger: Ledger, book: LedgerBook, locale: 
   const category = budget && book.categoriesById.get(budget.categoryId);
   if (!category) return null;
   const money = (amountMinor: number): string => formatMoney(amountMinor, ledger.currency, locale);
+  // Rollover can leave no limit to measure against.
+  const outOf = alert.limitMinor > 0 ? ` of ${money(alert.limitMinor)}` : '';
   return {
     id: alert.id,
     ledgerId: ledger.id,
     title: alertTitle(category.name, { spentMinor: alert.spentMinor, availableMinor: alert.limitMinor }),
-    body: `${money(alert.spentMinor)} of ${money(alert.limitMinor)} spent in ${ledger.name}.`,
+    body: `${money(alert.spentMinor)}${outOf} spent in ${ledger.name}.`,
   };
 }

@@ -23,6 +23,7 @@ const STYLES = {
 type DateStyle = keyof typeof STYLES;
 
 const formats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+const SHORT_RANGE_DAYS = 100;
 const NEARBY_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 const sameYear = (a: CalendarDate, b: CalendarDate): boolean => a.slice(0, 4) === b.slice(0, 4);
@@ -38,11 +39,16 @@ export function dayLabel(date: CalendarDate, today: CalendarDate): string {
   return NEARBY_DAYS[daysBetween(today, date)] ?? dateLabel(date, style);
 }
 
-/** "March 2025" for a whole month, else "Mar 3 – Mar 9", with years when they are not this one. */
+/** "March 2025" for a whole month, else "Mar 3 – Mar 9", with years unless it is plain which are meant. */
 export function rangeLabel({ start, end }: DateRange, today: CalendarDate): string {
   if (start === monthStart(start) && end === monthEnd(start)) return dateLabel(start, 'monthYear');
-  const last = dateLabel(end, sameYear(start, today) && sameYear(end, today) ? 'day' : 'dayYear');
-  return start === end ? last : `${dateLabel(start, sameYear(start, end) ? 'day' : 'dayYear')} – ${last}`;
+  const recent =
+    daysBetween(start, end) < SHORT_RANGE_DAYS && (sameYear(end, today) || (start <= today && today <= end));
+  const plain = recent || (sameYear(start, today) && sameYear(end, today));
+  const last = dateLabel(end, plain ? 'day' : 'dayYear');
+  return start === end
+    ? last
+    : `${dateLabel(start, plain || sameYear(start, end) ? 'day' : 'dayYear')} – ${last}`;
 }
 
 /** An ISO 8601 time, in the device's zone. */

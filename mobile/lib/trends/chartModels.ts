@@ -68,12 +68,15 @@ export function seriesOf(
   };
 }
 
+function limitName(limits: readonly (RangeLimit | null)[]): string {
+  if (limits.some((limit) => limit?.exact === false)) return 'Share of the limit';
+  return limits.some((limit) => limit?.carriedMinor) ? 'Limit with rollover' : 'Limit';
+}
+
 function limitSeries(limits: readonly (RangeLimit | null)[], colors: Colors): Series[] {
   if (limits.every((limit) => limit === null)) return [];
-  const name = limits.some((limit) => limit?.exact === false) ? 'Limit, pro rata' : 'Limit';
-  return [
-    { name, color: colors.text, mark: 'limit', values: limits.map((limit) => limit?.amountMinor ?? null) },
-  ];
+  const values = limits.map((limit) => limit?.amountMinor ?? null);
+  return [{ name: limitName(limits), color: colors.text, mark: 'limit', values }];
 }
 
 function noteOn(point: TrendPoint, limit: RangeLimit | null, currency: string, lead = ''): Partial<Slot> {
@@ -83,6 +86,11 @@ function noteOn(point: TrendPoint, limit: RangeLimit | null, currency: string, l
   const overMinor = overspendOf(point.amountMinor, limit);
   const overspend = overMinor > 0 && `${moneyLabel(overMinor, currency)} over`;
   return { note: joined(overspend, lead, countOf(point.count, 'transaction')), over: overMinor > 0 };
+}
+
+function unfinishedIn(points: readonly TrendPoint[]): number | undefined {
+  const index = points.findIndex(({ phase }) => phase === 'unfinished');
+  return index < 0 ? undefined : index;
 }
 
 const leadName = ({ type }: Subject): string => (type === 'income' ? 'Received' : 'Spent');
@@ -96,7 +104,6 @@ export function barsModel(
 ): ChartModel {
   const average = averageOf(points);
   const slots = slotsOf(points, unit, timeline.today);
-  const now = points.findIndex(({ phase }) => phase === 'unfinished');
   return {
     label,
     currency,
@@ -111,7 +118,8 @@ export function barsModel(
     guide: average
       ? { name: `Average of ${countOf(average.periods, unit)}`, value: average.amountMinor }
       : undefined,
-    focus: now < 0 ? undefined : now,
+    focus: unfinishedIn(points),
+    whenEmpty: `Nothing ${leadName(subject).toLowerCase()} in these ${unit}s.`,
   };
 }
 
@@ -154,7 +162,6 @@ export function runningModel(
       ...noteOn(point, limit, currency),
     };
   });
-  const now = current.findIndex(({ phase }) => phase === 'unfinished');
   return {
     label,
     currency,
@@ -167,6 +174,7 @@ export function runningModel(
         colors,
       ),
     ],
-    focus: now < 0 ? undefined : now,
+    focus: unfinishedIn(current),
+    whenEmpty: `Nothing ${leadName(subject).toLowerCase()} in this period or the one before.`,
   };
 }

@@ -1,5 +1,6 @@
 import { rangeContains, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
-import { lengthInDays } from '@cashflow/core/trends/buckets';
+import { bucketAround, lengthInDays } from '@cashflow/core/trends/buckets';
+import type { TrendGrain } from '@cashflow/core/trends/categoryTrend';
 import type { Subject } from '@cashflow/core/trends/points';
 import { router } from 'expo-router';
 import type { EntryFilter } from '@/lib/db/entryFilter';
@@ -8,6 +9,12 @@ import { NO_CATEGORY_PARAM, transactionsHref } from '@/lib/entries/filterParams'
 /** Opens the entries that add up to a figure. */
 export function openFigure({ start, end }: DateRange, filter: EntryFilter = {}): void {
   router.push(transactionsHref({ ...filter, from: start, to: end, status: 'posted' }));
+}
+
+function grainOf(range: DateRange): TrendGrain {
+  if (lengthInDays(range) === 7) return 'week';
+  const year = bucketAround('year', range.start, 0);
+  return range.start === year.start && range.end === year.end ? 'year' : 'month';
 }
 
 /** Opens a category's screen at the period that was being looked at. */
@@ -19,7 +26,7 @@ export function openCategory(
   const params = {
     id: categoryId ?? NO_CATEGORY_PARAM,
     type,
-    ...(lengthInDays(range) === 7 && { by: 'week' }),
+    by: grainOf(range),
     ...(!rangeContains(range, today) && { date: range.end }),
   };
   router.push({ pathname: '/category/[id]', params });

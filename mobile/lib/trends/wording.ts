@@ -1,5 +1,6 @@
-import { monthEnd, monthStart, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import { monthEnd, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
 import type { EntryType } from '@cashflow/core/model/rows';
+import { isCalendarMonths } from '@cashflow/core/trends/buckets';
 import type { Change } from '@cashflow/core/trends/comparison';
 import type { Tone } from '@/components/ui/Text';
 import { dateLabel, rangeLabel } from '@/lib/locale/dates';
@@ -14,7 +15,7 @@ export function spanLabel(range: DateRange, today: CalendarDate): string {
   if (start.endsWith('-01-01') && end.endsWith('-12-31')) {
     return end.startsWith(year) ? year : `${year} – ${end.slice(0, 4)}`;
   }
-  if (start !== monthStart(start) || end !== monthEnd(end) || end === monthEnd(start)) {
+  if (!isCalendarMonths(range) || end === monthEnd(start)) {
     return rangeLabel(range, today);
   }
   const first = dateLabel(start, end.startsWith(year) ? 'shortMonth' : 'shortMonthYear');
@@ -36,4 +37,9 @@ export function changePhrase(change: Change, currency: string): string {
 export function changeTone({ differenceMinor }: Change, type: EntryType): Extract<Tone, 'muted' | EntryType> {
   if (differenceMinor === 0) return 'muted';
   return differenceMinor > 0 === (type === 'income') ? 'income' : 'expense';
+}
+
+/** In letters: how narrow a name can wrap without breaking inside a word. */
+export function longestWord(name: string): number {
+  return Math.max(...name.split(' ').map(({ length }) => length));
 }

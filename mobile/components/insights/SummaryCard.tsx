@@ -10,14 +10,13 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { moneyLabel } from '@/lib/locale/money';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
-
 import { themedStyles } from '@/lib/theme/useColors';
 import { openFigure } from '@/lib/trends/links';
 import { changePhrase, spanLabel, TYPE_NAMES } from '@/lib/trends/wording';
 import { ChangeMark } from './ChangeMark';
 import type { SectionProps, TypedSectionProps } from './OverviewSections';
 
-export function CashflowCard({ ledger, overview }: SectionProps): ReactNode {
+export function SummaryCard({ ledger, overview }: SectionProps): ReactNode {
   const styles = useStyles();
   const { range, totals, timeline } = overview;
   const { currency } = ledger;
@@ -26,9 +25,9 @@ export function CashflowCard({ ledger, overview }: SectionProps): ReactNode {
   const [before] = totals.earlier;
   const netChangeMinor =
     cashflowOf(totalsOf(totals.elapsed)).netMinor - cashflowOf(totalsOf(totals.earlier)).netMinor;
+  const movement = `${netChangeMinor > 0 ? 'Up' : 'Down'} ${moneyLabel(Math.abs(netChangeMinor), currency)} on`;
   const netChange =
-    before &&
-    `${netChangeMinor === 0 ? 'No change' : moneyLabel(netChangeMinor, currency, { signed: true })} against ${spanLabel(before.range, timeline.today)}`;
+    before && `${netChangeMinor === 0 ? 'Level with' : movement} ${spanLabel(before.range, timeline.today)}`;
   return (
     <Card wash={ledger.color}>
       <Touchable
@@ -39,7 +38,7 @@ export function CashflowCard({ ledger, overview }: SectionProps): ReactNode {
         <Text variant="label" tone="muted">
           Net
         </Text>
-        <HeroMoney amountMinor={netMinor} currency={currency} signed align="center" />
+        <HeroMoney amountMinor={netMinor} currency={currency} signed tone="sign" align="center" />
         {netChange ? (
           <Text variant="caption" tone="muted" align="center">
             {netChange}

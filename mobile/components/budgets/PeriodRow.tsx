@@ -31,7 +31,7 @@ function limitNote({ period, usualBefore }: Props, currency: string): { label: s
     : { label: `Limit lowered from ${before}`, icon: 'arrow-down' };
 }
 
-export function HistoryRow(props: Props): ReactNode {
+export function PeriodRow(props: Props): ReactNode {
   const { budget, period } = props;
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
