@@ -144,7 +144,7 @@ function Importing({
         </Text>
       </Card>
       <Text variant="caption" tone="muted" align="center">
-        They appear together, once the whole file is in.
+        Nothing shows until all of it is in.
       </Text>
     </Screen>
   );

@@ -110,7 +110,7 @@ export class Matcher {
       rowKey: amount,
       otherKey: amount,
       dayOffsets,
-      accepts: (row, entry) => this.mayShareAccount(row.accountId, entry.accountId) && accepts(row, entry),
+      accepts: (row, entry) => this.mayShareAccount(row, entry) && accepts(row, entry),
     });
   }
 
@@ -118,10 +118,14 @@ export class Matcher {
     return { added: [...this.rows], matched: this.matched };
   }
 
-  /** A file and a feed name one account differently, and a file may name none. */
-  private mayShareAccount(a: string | null, b: string | null): boolean {
+  /** A feed, an OFX file and a CSV file, which has no ids, each name one account differently, or name none. */
+  private mayShareAccount(row: IncomingRow, entry: KnownEntry): boolean {
+    const [a, b] = [row.accountId, entry.accountId];
+    if (a === b || a === null || b === null) return true;
     const { feedAccountIds } = this.history;
-    return a === b || a === null || b === null || feedAccountIds.has(a) !== feedAccountIds.has(b);
+    if (feedAccountIds.has(a) || feedAccountIds.has(b))
+      return feedAccountIds.has(a) !== feedAccountIds.has(b);
+    return entry.imported && (row.externalId === null) !== (entry.externalId === null);
   }
 
   /** Where one source ends and the other begins, yesterday's coffee is not today's. */

@@ -68,6 +68,14 @@ it('adds nothing twice from the same, an overlapping or a converted file, and ke
   expect(await entries()).toHaveLength(6);
 });
 
+it("knows a named account's rows again in the bank's OFX, but not in another account's CSV", async () => {
+  const { send } = await newLedger();
+  await send(csv(COFFEE), '?accountName=Visa');
+  const asOfx = ofxFile('<STMTTRN><DTPOSTED>20250114<TRNAMT>-4.50<FITID>7<NAME>STARBUCKS 0412</STMTTRN>');
+  expect(await send(asOfx)).toMatchObject({ added: 0 });
+  expect(await send(csv(COFFEE), '?accountName=Amex')).toMatchObject({ added: 1 });
+});
+
 it('refuses an ambiguous file, naming the answers, and remembers choices for that shape', async () => {
   const { send, entries } = await newLedger();
   const file = (date: string) =>
@@ -102,6 +110,17 @@ it('undoes one import, after which its file can be imported again', async () => 
   expect(await entries()).toMatchObject([{ bankText: 'RENT' }]);
   expect((await user.get(path)).imports).toHaveLength(1);
   expect(await send(JANUARY)).toMatchObject({ added: 4 });
+});
+
+it('imports and undoes a file that is written in parts, with its transfers', async () => {
+  const { user, path, send, entries } = await newLedger();
+  await send(csv('2025-01-19,VISA CARD PAYMENT,-100.00'), '?accountName=Current');
+  const purchases = Array.from({ length: 2_600 }, () => COFFEE);
+  const { id } = await send(csv(...purchases, '2025-01-20,PAYMENT THANK YOU,100.00'), '?accountName=Visa');
+  const imported = await entries();
+  expect([imported.length, imported.filter(({ isTransfer }) => isTransfer).length]).toEqual([2_602, 2]);
+  expect(await user.post(`${path}/${id}/undo`)).toEqual({ removed: 2_601 });
+  expect(await entries()).toMatchObject([{ status: 'posted', isTransfer: false }]);
 });
 
 it('follows the import mode, and sets aside a payment between two named accounts', async () => {
