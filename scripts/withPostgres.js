@@ -48,7 +48,7 @@ async function withCluster(work) {
   try {
     if (user) chownSync(folder, user.uid, user.gid);
     call('initdb', '--no-sync', '--auth=trust', '--encoding=UTF8', '--username=postgres', data);
-    const options = `-h 127.0.0.1 -p ${port} -k "${folder}"`;
+    const options = `-h 127.0.0.1 -p ${port} -k "${folder}" -c max_connections=400`;
     call('pg_ctl', 'start', '--wait', '-D', data, '-l', join(folder, 'log'), '-o', options);
     // Not a superuser, as on a hosted PostgreSQL.
     call('createuser', '-h', folder, '-p', port, '-U', 'postgres', '--createdb', 'cashflow');

@@ -57,7 +57,7 @@ async function countsByNote(user: TestUser, ledgerId: string) {
 
 test(
   `a server killed ${KILLS} times during writes, imports and jobs loses nothing that it acknowledged, and doubles nothing`,
-  { timeout: KILLS * 60_000 },
+  { timeout: (KILLS + 2) * 60_000 },
   async () => {
     const tally = { acknowledged: 0, interrupted: 0, transactions: 0 };
     let program = await serve();

@@ -26,7 +26,13 @@ export async function createPostgresDatabase() {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await onPostgres(`create database ${name}`);
   const url = Object.assign(new URL(postgresUrl ?? ''), { pathname: name }).href;
-  return { url, drop: () => onPostgres(`drop database ${name} with (force)`) };
+  // Not `with (force)`, which is refused while autovacuum, a process of no role, is in the database.
+  async function drop() {
+    await onPostgres(`select pg_terminate_backend(pid, 60000) from pg_stat_activity
+      where datname = '${name}' and usename = current_user`);
+    await onPostgres(`drop database ${name}`);
+  }
+  return { url, drop };
 }
 
 export const openEmptyInMemory = async () => openInMemory(await preparedSnapshot());
