@@ -36,3 +36,9 @@ BEGIN
   RETURN QUERY SELECT a."ledgerId" FROM ledger_access(acting_user(), acting_time()) a
   WHERE NOT a.deleted AND NOT a.locked AND a.role <> 'viewer';
 END $$;
+--> statement-breakpoint
+-- By ledger id, when the acting user joined each ledger that someone else owns.
+CREATE FUNCTION guest_since() RETURNS jsonb LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN (SELECT jsonb_object_agg("ledgerId", "joinedAt") FROM memberships WHERE "userId" = acting_user() AND role <> 'owner');
+END $$;

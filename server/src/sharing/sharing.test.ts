@@ -86,6 +86,35 @@ test('sharing needs the owner’s Pro, and comes back with it', async () => {
   expect((await guest.get('/ledgers')).ledgers).toHaveLength(1);
 });
 
+test('a guest cannot read what was deleted before they joined, while the owner can still bring it back', async () => {
+  const { owner, guest, ledger, accept } = await invited();
+  const [earlier, later] = await owner.addEntries(ledger.id, [
+    { note: 'Divorce lawyer', amountMinor: 424_242, merchantName: 'Divorce & Co', date: '2025-02-14' },
+    { note: 'Bread' },
+  ]);
+  await owner.delete(`/transactions/${earlier.id}`);
+  server.setNow('2025-03-01T12:01:00Z');
+  await accept();
+  await owner.delete(`/transactions/${later.id}`);
+
+  // A replayed operation answers with whichever rows it names.
+  const applied = guest.operation(change('user', null, { id: guest.id, displayName: 'Guest' }));
+  await guest.post('/operations', applied);
+  const replay = { ...applied, changes: [change('transaction', ledger.id, { id: earlier.id })] };
+  const seen = await guest.rows(ledger.id, 'transaction');
+  expect(JSON.stringify([seen, await guest.post('/operations', replay)])).not.toMatch(
+    /Divorce|:424242|2025-02-14/,
+  );
+  expect(seen.find(({ id }) => id === earlier.id)).toMatchObject({ deletedAt: '2025-03-01T12:00:00.000Z' });
+  expect(seen.find(({ id }) => id === later.id)).toMatchObject({ note: 'Bread' });
+  expect(JSON.stringify(await owner.rows(ledger.id, 'transaction'))).toContain('Divorce lawyer');
+
+  await owner.put(`/transactions/${earlier.id}`, { deletedAt: null });
+  expect(await guest.rows(ledger.id, 'transaction')).toContainEqual(
+    expect.objectContaining({ note: 'Divorce lawyer', amountMinor: 424_242 }),
+  );
+});
+
 test('a member can leave, and the owner cannot', async () => {
   const { owner, guest, ledger, accept, member } = await invited();
   await accept();

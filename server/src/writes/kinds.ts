@@ -11,6 +11,7 @@ import { IMPORT_COLUMNS } from '../imports/columns';
 import { merchantChoices } from '../merchants/tables';
 import { rules } from '../recurring/tables';
 import { tags } from '../tags/tables';
+import { blankedForLaterGuests } from '../transactions/blanking';
 import { transactions } from '../transactions/tables';
 
 /** The kinds of row that live in a ledger and sync to devices. */
@@ -80,6 +81,10 @@ export function rowJson(kind: LedgerKind, audience: 'client' | 'server'): SQL {
     .map(([name, column]) =>
       column.getSQLType().startsWith('timestamp') ? `${isoText(name)} as "${name}"` : `"${name}"`,
     );
-  if (kind === 'transaction' && audience === 'client') fields.push(`${STATUS} as status`);
-  return sql.raw(`(select row_to_json(fields) from (select ${fields.join(', ')}) fields)`);
+  let json = 'row_to_json(fields)';
+  if (kind === 'transaction' && audience === 'client') {
+    fields.push(`${STATUS} as status`);
+    json = blankedForLaterGuests(json);
+  }
+  return sql.raw(`(select ${json} from (select ${fields.join(', ')}) fields)`);
 }
