@@ -1,11 +1,11 @@
-import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
-import { defineTask, isTaskRegisteredAsync } from 'expo-task-manager';
+import { BackgroundTaskResult } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import { scheduleInBackground } from '@/lib/platform/backgroundSchedule';
 import { startSession } from '@/lib/session/lifecycle';
 import { useSession } from '@/lib/session/store';
 import { deliverDeviceAlerts } from './deviceAlerts';
 
 const TASK = 'check-budget-alerts';
-const SHORTEST_INTERVAL_MINUTES = 15;
 
 // The system may start the app with no screen, so the entry file imports this module.
 defineTask(TASK, async () => {
@@ -17,9 +17,11 @@ defineTask(TASK, async () => {
   return device.store.getState().syncProblem ? BackgroundTaskResult.Failed : BackgroundTaskResult.Success;
 });
 
-/** Whether the system should wake the app now and then to fetch alerts. It decides when. */
-export async function checkInBackground(wanted: boolean): Promise<void> {
-  if (wanted === (await isTaskRegisteredAsync(TASK))) return;
-  if (wanted) await registerTaskAsync(TASK, { minimumInterval: SHORTEST_INTERVAL_MINUTES });
-  else await unregisterTaskAsync(TASK);
+/** Whether the system should wake the app now and then to fetch alerts. */
+export function checkInBackground(wanted: boolean): Promise<void> {
+  return scheduleInBackground(TASK, wanted);
 }
+
+useSession.subscribe(({ status }, before) => {
+  if (status === 'signedOut' && before.status !== status) checkInBackground(false).catch(() => undefined);
+});

@@ -7,9 +7,11 @@ export interface OutgoingFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
+export const SHARED_FOLDER = 'shared';
+
 /** Opens the share sheet. The file stays in the cache until the next one, as the other app may read it late. */
 export async function shareFile({ name, mimeType, bytes }: OutgoingFile): Promise<void> {
-  const folder = new Directory(Paths.cache, 'shared');
+  const folder = new Directory(Paths.cache, SHARED_FOLDER);
   if (folder.exists) folder.delete();
   folder.create();
   const file = new File(folder, name);

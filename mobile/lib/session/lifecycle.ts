@@ -7,6 +7,7 @@ import { openExpoDriver } from '@/lib/db/expoDriver';
 import { eraseEverything } from '@/lib/db/keyedRows';
 import { appActivity } from '@/lib/platform/appActivity';
 import { claimDatabase } from '@/lib/platform/databaseClaim';
+import { clearLeftovers } from '@/lib/platform/leftovers';
 import { platformFetch } from '@/lib/platform/network';
 import { openDevice } from '@/lib/sync/device';
 import { followServer } from '@/lib/sync/liveUpdates';
@@ -106,6 +107,7 @@ export function endSession({
       await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key.includes(id)));
     }
     await eraseEverything((await openConnection()).db);
+    await clearLeftovers();
     useSession.setState({ status: 'signedOut', notice, expired: false });
     queryCache.clear();
   });
