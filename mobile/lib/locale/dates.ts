@@ -22,6 +22,10 @@ const STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof STYLES;
 
+// Months and budget periods are Gregorian. Some locales would name them in another calendar, and
+// Hermes on iOS ignores the `calendar` option.
+const LOCALE = `${DEVICE_LOCALE}${DEVICE_LOCALE.includes('-u-') ? '' : '-u'}-ca-gregory`;
+
 const formats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 const SHORT_RANGE_DAYS = 100;
 const NEARBY_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
@@ -29,7 +33,7 @@ const NEARBY_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 
 const sameYear = (a: CalendarDate, b: CalendarDate): boolean => a.slice(0, 4) === b.slice(0, 4);
 
 export function dateLabel(date: CalendarDate, style: DateStyle = 'dayYear'): string {
-  formats[style] ??= new Intl.DateTimeFormat(DEVICE_LOCALE, { ...STYLES[style], timeZone: 'UTC' });
+  formats[style] ??= new Intl.DateTimeFormat(LOCALE, { ...STYLES[style], timeZone: 'UTC' });
   return formats[style].format(Date.parse(date));
 }
 
@@ -53,7 +57,7 @@ export function rangeLabel({ start, end }: DateRange, today: CalendarDate): stri
 
 /** An ISO 8601 time, in the device's zone. */
 export function instantLabel(instant: string): string {
-  return new Date(instant).toLocaleString(DEVICE_LOCALE, {
+  return new Date(instant).toLocaleString(LOCALE, {
     ...STYLES.dayYear,
     hour: 'numeric',
     minute: '2-digit',
