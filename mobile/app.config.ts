@@ -77,12 +77,14 @@ const config: ExpoConfig = {
     ['./plugins/withoutCloudBackup', { appGroup: APP_GROUP }],
     './plugins/withPrivateWidgetImages',
     './plugins/withNotificationIcon',
+    './plugins/withRoomForQueue',
     ['expo-router', { sitemap: false }],
     'expo-background-task',
     // Android cannot allow http:// for a range of addresses, and a home server's address is not known here.
     ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN], usesCleartextTraffic: true } }],
     ['expo-font', { fonts: FONTS }],
-    'expo-localization',
+    // The app is in English, and its swipes and charts run left to right whatever the phone's language.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',

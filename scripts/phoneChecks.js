@@ -121,6 +121,10 @@ test('figures stay out of cloud backups and away from other apps', () => {
   assert.ok(existsSync(built(`${ANDROID}/java/${own.replaceAll('.', '/')}.java`)));
 });
 
+test('Android has room for a long queue of unsynced writes', () => {
+  assert.match(read('mobile/android/gradle.properties'), /^AsyncStorage_db_size_in_MB=200$/m);
+});
+
 test('Gradle is told where notifee keeps its library', () => {
   const [repositories] = captures(
     read('mobile/android/gradle.properties'),

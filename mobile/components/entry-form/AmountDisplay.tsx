@@ -1,7 +1,7 @@
 import { currencySignOf } from '@cashflow/core/money/typedAmount';
 import { useRef, type ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, View, type TextInput } from 'react-native';
 import { FieldError } from '@/components/ui/form/FieldFrame';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
@@ -33,6 +33,12 @@ export function AmountDisplay({ control, currency, autoFocus, onFocus, onSubmit 
   const { fontSize, fontFamily, letterSpacing } = TYPE[variant];
   useStrayDigits(input);
 
+  function takeOverFromKeyboard(): void {
+    // Android leaves the keyboard of the field before open, under the keypad.
+    if (Platform.OS === 'android' && Keyboard.isVisible()) Keyboard.dismiss();
+    onFocus();
+  }
+
   return (
     <View style={styles.display}>
       <Pressable accessible={false} tabIndex={-1} onPress={() => input.current?.focus()} style={styles.line}>
@@ -54,7 +60,7 @@ export function AmountDisplay({ control, currency, autoFocus, onFocus, onSubmit 
             placeholder="0"
             value={field.value}
             onChangeText={field.onChange}
-            onFocus={onFocus}
+            onFocus={takeOverFromKeyboard}
             onSubmitEditing={onSubmit}
             autoFocus={autoFocus}
             autoComplete="off"

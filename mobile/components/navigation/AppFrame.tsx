@@ -17,7 +17,14 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
     <GestureHandlerRootView style={styles.window}>
       <View style={[styles.column, wide && styles.outlined]}>
         <PortalProvider>
-          <View role="main" aria-hidden={covered} style={styles.screens} {...{ inert: covered }}>
+          {/* A phone would flatten this view away, and move the whole stack each time that it is covered. */}
+          <View
+            collapsable={false}
+            role="main"
+            aria-hidden={covered}
+            style={styles.screens}
+            {...{ inert: covered }}
+          >
             {children}
           </View>
           <ConfirmHost />

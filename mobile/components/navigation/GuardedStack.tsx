@@ -14,7 +14,8 @@ export function GuardedStack(): ReactNode {
   const followingLink = useSignInLink();
   return (
     <Stack
-      screenOptions={{ headerShown: false }}
+      // iOS 26 goes back on a swipe from anywhere, which is also how a chart is read.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ route, children }) => (
         <SessionGuard followingLink={followingLink}>
           {ROUTES_WITHOUT_LEDGER.includes(route.name) ? children : <LedgerGuard>{children}</LedgerGuard>}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
@@ -44,15 +44,24 @@ export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const styles = useStyles();
   return (
-    <View style={styles.stage}>
-      <Toast config={config} position="bottom" bottomOffset={bottom + BOTTOM_CLEARANCE} />
-    </View>
+    // The library avoids the keyboard only on iOS.
+    <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+      <View style={styles.aboveKeyboard}>
+        <Toast
+          config={config}
+          position="bottom"
+          bottomOffset={bottom + BOTTOM_CLEARANCE}
+          avoidKeyboard={false}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   // A hidden toast waits below the screen, which would otherwise let the whole app scroll.
   stage: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
+  aboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     minHeight: 52,

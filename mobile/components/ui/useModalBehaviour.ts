@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, type RefObject } from 'react';
 import { BackHandler, Keyboard, type View } from 'react-native';
 
 /** While a panel is open, the back button dismisses it. */
@@ -8,9 +8,12 @@ export function useModalBehaviour(
   onDismiss: () => void,
 ): void {
   const dismiss = useEffectEvent(onDismiss);
+  // Any later, and this could blur an input of the panel that has just focused itself.
+  useLayoutEffect(() => {
+    if (open) Keyboard.dismiss();
+  }, [open]);
   useEffect(() => {
     if (!open) return;
-    Keyboard.dismiss();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       dismiss();
       return true;

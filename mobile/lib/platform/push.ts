@@ -11,7 +11,9 @@ import type { Push, PushPermission } from './pushTypes';
 
 // Android reports "denied" before it has ever asked, so the app remembers whether it has.
 const ASKED_KEY = 'push/asked';
-const CHANNEL = { id: 'budget-alerts', name: 'Budget alerts', importance: AndroidImportance.HIGH };
+// notifee is silent unless a sound is named.
+const sound = 'default';
+const CHANNEL = { id: 'budget-alerts', name: 'Budget alerts', importance: AndroidImportance.HIGH, sound };
 
 let onOpen: ((ledgerId: string) => void) | undefined;
 /** A tap that came before the screens were ready for it. */
@@ -65,7 +67,8 @@ export const push: Push = {
       title: asPlainText(title),
       body: asPlainText(body),
       data: { ledgerId },
-      android: { channelId, pressAction: { id: 'default' } },
+      android: { channelId, sound, smallIcon: 'notification_icon', pressAction: { id: 'default' } },
+      ios: { sound },
     });
   },
   openSettings: () => Linking.openSettings(),

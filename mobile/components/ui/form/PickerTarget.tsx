@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
     left: 0,
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view that is fully transparent.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
     cursor: 'pointer',
   },
 });
