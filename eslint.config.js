@@ -11,6 +11,8 @@ const forbidImports = (...group) => ({
 const app = ['@cashflow/mobile', '@cashflow/mobile/*', '**/mobile/**', '@/*'];
 const server = ['@cashflow/server', '@cashflow/server/*', '**/server/**'];
 const missingInHermes = 'Hermes, the JavaScript engine on phones, lacks this.';
+const iteratorHelper =
+  'CallExpression > MemberExpression.callee[property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|toArray)$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]';
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.cache', '**/.expo', 'test-results', 'mobile/ios', 'mobile/android']),
@@ -46,9 +48,12 @@ export default defineConfig(
         ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'supportedValuesOf'].map(
           (property) => ({ object: 'Intl', property, message: missingInHermes }),
         ),
+        ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy', message: missingInHermes })),
+        { object: 'Array', property: 'fromAsync', message: missingInHermes },
       ],
       'no-restricted-syntax': [
         'error',
+        { selector: iteratorHelper, message: missingInHermes },
         { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message: missingInHermes },
       ],
     },

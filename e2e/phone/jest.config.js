@@ -6,6 +6,8 @@ const inRepository = (path) => fileURLToPath(new URL(`../../${path}`, import.met
 const SOURCES = '\\.[jt]sx?$';
 
 function project(preset) {
+  // Jest warns of this option inside a project.
+  delete preset.watchPlugins;
   const [, { caller }] = preset.transform[SOURCES];
   const babelOptions = {
     caller: { ...caller, engine: 'hermes' },
@@ -13,7 +15,6 @@ function project(preset) {
   };
   return {
     ...preset,
-    watchPlugins: undefined,
     rootDir: inRepository(''),
     roots: ['<rootDir>/e2e/phone'],
     // One file a platform: each file loads the whole app anew.

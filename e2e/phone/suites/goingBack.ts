@@ -1,16 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native/pure';
+import { fireEvent, screen } from '@testing-library/react-native/pure';
 import { Platform } from 'react-native';
-import { gone, press, see, systemEvent, type, visit } from '../support/app';
+import { goBack, gone, press, see, type, visit } from '../support/app';
 
 const androidTest = Platform.OS === 'android' ? test : () => undefined;
-
-/** Android's back button, or the swipe from the edge that iOS reports when a screen holds it back. */
-function goBack() {
-  if (Platform.OS === 'android') return systemEvent('hardwareBackPress');
-  const top = screen.UNSAFE_getAllByType('RNSScreen' as never).at(-1)!;
-  const event = top.props.preventNativeDismiss ? 'onNativeDismissCancelled' : 'onDismissed';
-  act(() => top.props[event]({ nativeEvent: { dismissCount: 1 } }));
-}
 
 androidTest('the back button closes a sheet, and only then its screen', async () => {
   visit('/transactions');

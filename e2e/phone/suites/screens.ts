@@ -27,7 +27,7 @@ const VISITS: Record<string, Visit> = {
   'budget/new': { texts: ['Mar 1, 2026'] },
   'category/[id]': {
     href: () => `/category/${seeded.ids.category}`,
-    texts: [/€42\.50 so far this month/],
+    texts: [/€42\.50/, /30%/],
     charts: ['Groceries by month'],
   },
   credits: { texts: ['Simple Icons'] },

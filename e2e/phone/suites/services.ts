@@ -1,5 +1,10 @@
+import { createApi } from '@/lib/api/client';
+import { platformFetch } from '@/lib/platform/network';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
 import { File, Paths } from 'expo-file-system';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { DeviceEventEmitter } from 'react-native';
 import { press, see, systemEvent, visit } from '../support/app';
 import { askServer, seeded } from '../support/server';
@@ -38,6 +43,14 @@ test('an export goes to the share sheet as a file', async () => {
   expect(JSON.stringify(JSON.parse(await new File(uri).text()))).toContain('Bakery');
 });
 
+test('a download that breaks off fails, rather than passing for the whole file', async () => {
+  const broken = createServer((_, response) => response.write('{"ledgers":', () => response.destroy()));
+  await once(broken.listen(0, '127.0.0.1'), 'listening');
+  const serverUrl = `http://127.0.0.1:${(broken.address() as AddressInfo).port}`;
+  const download = createApi({ serverUrl, fetch: platformFetch }).download('/export');
+  await expect(download.finally(() => broken.close())).rejects.toMatchObject({ code: 'unreachable' });
+});
+
 test('the background task fetches a budget alert and notifies, and a tap opens the budgets', async () => {
   visit('/');
   systemEvent('change', 'background');
@@ -55,9 +68,12 @@ test('the background task fetches a budget alert and notifies, and a tap opens t
   await screen.findByRole('tab', { name: 'Budgets', selected: true });
 });
 
-test('signing out empties the keychain', async () => {
+test('signing out leaves no token, export, notification or background task', async () => {
   visit('/settings');
   await press('Sign out');
   await see('Send code');
   expect(system.keychain.size).toBe(0);
+  expect(new File(system.share.mock.lastCall[0]).exists).toBe(false);
+  expect(system.clearNotifications).toHaveBeenCalled();
+  await waitFor(() => expect(system.tasks.size).toBe(0));
 });

@@ -5,22 +5,13 @@ import { ExpoRoot, router, type Href } from 'expo-router';
 import { requireContext } from 'expo-router/build/testing-library/context-stubs';
 import { join } from 'node:path';
 import { format } from 'node:util';
-import { DeviceEventEmitter } from 'react-native';
-import type { ReactTestRendererNode } from 'react-test-renderer';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { NOW, seeded } from './server';
+import { faultsIn } from './treeChecks';
 
 export const routeFiles = requireContext(join(__dirname, '../../../mobile/app'));
 
 const warnings: string[] = [];
-
-type Drawn = ReactTestRendererNode | ReactTestRendererNode[] | null;
-
-/** A browser shows text that lies outside a `Text`. A phone throws. */
-function strayText(node: Drawn): string[] {
-  if (typeof node === 'string') return [node];
-  if (Array.isArray(node)) return node.flatMap(strayText);
-  return !node || node.type === 'Text' ? [] : strayText(node.children);
-}
 
 beforeAll(() => {
   for (const level of ['warn', 'error'] as const) {
@@ -41,15 +32,15 @@ beforeAll(() => {
 });
 afterEach(() => {
   expect(warnings.splice(0)).toEqual([]);
-  expect(strayText(screen.toJSON())).toEqual([]);
+  expect(faultsIn(screen.toJSON())).toEqual([]);
 });
 afterAll(() => {
   screen.unmount();
   queryCache.clear();
 });
 
-export function launch() {
-  render(<ExpoRoot context={routeFiles} location="/" />);
+export function launch(location: string) {
+  render(<ExpoRoot context={routeFiles} location={location} />);
 }
 
 /** From Home, whatever the test before left open. */
@@ -76,4 +67,12 @@ export async function type(label: string, text: string) {
 /** Sends an event as the phone's native side would. */
 export function systemEvent(name: string, payload?: unknown) {
   act(() => void DeviceEventEmitter.emit(name, payload));
+}
+
+/** Android's back button, or the swipe from the edge that iOS reports when a screen holds it back. */
+export function goBack() {
+  if (Platform.OS === 'android') return systemEvent('hardwareBackPress');
+  const top = screen.UNSAFE_getAllByType('RNSScreen' as never).at(-1)!;
+  const event = top.props.preventNativeDismiss ? 'onNativeDismissCancelled' : 'onDismissed';
+  act(() => top.props[event]({ nativeEvent: { dismissCount: 1 } }));
 }

@@ -1,5 +1,5 @@
 // Stands in for native code where jest-expo has nothing that works. Each library's JavaScript runs for real.
-import { DeviceEventEmitter, AppState, Dimensions, NativeModules, View } from 'react-native';
+import { DeviceEventEmitter, AppState, Dimensions, Linking, NativeModules, View } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import './hermes';
 import * as network from './network';
@@ -10,10 +10,9 @@ const mockWindow = { x: 0, y: 0, width: 390, height: 844, scale: 3, fontScale: 1
 
 Object.assign(globalThis.expo.modules, { ...expoModules, ExpoSQLite: sqlite, ExpoFetchModule: network });
 Object.assign(NativeModules, reactNativeModules);
-Object.assign(AppState, {
-  currentState: 'active',
-  addEventListener: DeviceEventEmitter.addListener.bind(DeviceEventEmitter),
-});
+const addEventListener = DeviceEventEmitter.addListener.bind(DeviceEventEmitter);
+Object.assign(AppState, { currentState: 'active', addEventListener });
+Object.assign(Linking, { addEventListener });
 
 // Nothing is laid out here, so views measure as large as the window and rows as tall as a usual one.
 Dimensions.set({ window: mockWindow, screen: mockWindow });

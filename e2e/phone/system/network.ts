@@ -1,6 +1,7 @@
 import { SharedObject } from 'expo-modules-core';
 import { request, type ClientRequest, type IncomingMessage } from 'node:http';
-import { buffer, text } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
+import { finished } from 'node:stream/promises';
 
 /** The native half of `expo/fetch` on Node's HTTP client. The library's own JavaScript runs above it. */
 export class NativeResponse extends SharedObject {
@@ -18,8 +19,11 @@ export class NativeResponse extends SharedObject {
     return text(this.message);
   }
 
+  /** As on Android, a broken connection gives what has arrived. */
   async arrayBuffer() {
-    return Uint8Array.from(await buffer(this.message)).buffer;
+    const chunks: Buffer[] = [];
+    await finished(this.message.on('data', (chunk) => chunks.push(chunk))).catch(() => undefined);
+    return Uint8Array.from(Buffer.concat(chunks)).buffer;
   }
 
   async startStreaming() {

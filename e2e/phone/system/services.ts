@@ -4,6 +4,7 @@ export const system = {
   tasks: new Set<string>(),
   finishTask: jest.fn(),
   notify: jest.fn().mockResolvedValue(undefined),
+  clearNotifications: jest.fn(),
   share: jest.fn(),
   pickDocument: jest.fn(),
   pickDate: jest.fn(),
@@ -42,5 +43,6 @@ export const reactNativeModules = {
     getInitialNotification: async () => null,
     createChannel: async () => undefined,
     displayNotification: system.notify,
+    cancelDisplayedNotifications: system.clearNotifications,
   },
 };

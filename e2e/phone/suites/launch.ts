@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native/pure';
+import { goBack, launch, press, see, systemEvent, type } from '../support/app';
+import { askServer, seeded } from '../support/server';
+import { system } from '../system/services';
+
+test('a link on a new phone opens once the server and a code are entered, with Home behind it', async () => {
+  launch('/transactions');
+  await type('Server address', seeded.url.replace('http://', ''));
+  await press('Connect');
+  await type('Email', seeded.email);
+  await press('Send code');
+  await see('Send a new code');
+  await type('Code', await askServer('mailedCode'));
+  await see('+€1,896.50');
+  expect([...system.keychain.keys()]).toEqual(['cashflow.token']);
+
+  goBack();
+  await screen.findByRole('tab', { name: 'Home', selected: true });
+});
+
+test('a link opens its screen, but the one that returns from a bank’s page opens none', async () => {
+  systemEvent('url', { url: 'cashflow://bank' });
+  systemEvent('url', { url: `cashflow://invite/${seeded.invite}` });
+  await see(/You will be able to see/);
+  goBack();
+  await screen.findByRole('tab', { name: 'Home', selected: true });
+});
