@@ -47,7 +47,7 @@ export function readChanges(
     const { entries, next } = await (from
       ? laterPage(tx, ledgerId, head, from)
       : firstPage(tx, ledgerId, head));
-    if (entries.length > 0) rows.transaction = `[${entries.map(({ json }) => json).join(',')}]`;
+    if (entries) rows.transaction = `[${entries}]`;
     return {
       rows,
       paging: {
@@ -60,11 +60,17 @@ export function readChanges(
   });
 }
 
-type Entry = { json: string; id: string; seq: number; date: string };
-
 interface Page {
-  entries: Entry[];
+  /** JSON objects with commas between them. */
+  entries: string;
   next: Cursor;
+}
+
+interface Run {
+  entries: string;
+  count: number;
+  /** The last entry, when more follow it. */
+  cutAt?: { id: string; seq: number; date: string };
 }
 
 const NEWEST_FIRST = sql`date desc, id desc`;
@@ -77,30 +83,38 @@ async function firstPage(tx: Db, ledgerId: string, head: Cursor): Promise<Page> 
 /** What changed since the cursor and then, while a first sync lasts, the next older entries. */
 async function laterPage(tx: Db, ledgerId: string, head: Cursor, from: Cursor): Promise<Page> {
   const isNews = from.lastId ? sql`(seq, id) > (${from.seq}, ${from.lastId})` : sql`seq > ${from.seq}`;
-  const news =
+  const news: Run =
     from.seq === head.seq && !from.lastId
-      ? { entries: [] }
+      ? { entries: '', count: 0 }
       : await readEntries(tx, ledgerId, isNews, sql`seq, id`, PAGE_ROWS);
   if (news.cutAt)
     return { entries: news.entries, next: { ...from, seq: news.cutAt.seq, lastId: news.cutAt.id } };
 
-  const room = PAGE_ROWS - news.entries.length;
+  const room = PAGE_ROWS - news.count;
   if (!from.oldest || room === 0) return { entries: news.entries, next: { ...head, oldest: from.oldest } };
   const isOlder = sql`(date, id) < (${from.oldest.date}, ${from.oldest.id}) and (${isNews}) is false`;
   const older = await readEntries(tx, ledgerId, isOlder, NEWEST_FIRST, room);
-  return { entries: [...news.entries, ...older.entries], next: { ...head, oldest: older.cutAt } };
+  const entries = [news.entries, older.entries].filter(Boolean).join();
+  return { entries, next: { ...head, oldest: older.cutAt } };
 }
 
-/** `cutAt` is the last entry, when more follow it. */
-async function readEntries(
-  tx: Db,
-  ledgerId: string,
-  where: SQL,
-  order: SQL,
-  limit: number,
-): Promise<{ entries: Entry[]; cutAt?: Entry }> {
-  const { rows } = await tx.execute<Entry>(sql`
-    select ${rowJson('transaction', 'client')}::text as json, id, seq, date from ${transactions}
-    where "ledgerId" = ${ledgerId} and ${where} order by ${order} limit ${limit + 1}`);
-  return { entries: rows.slice(0, limit), cutAt: rows.length > limit ? rows[limit - 1] : undefined };
+/** The database joins the entries, since the driver is slow to take them a row at a time. */
+async function readEntries(tx: Db, ledgerId: string, where: SQL, order: SQL, limit: number): Promise<Run> {
+  const { rows } = await tx.execute<{
+    entries: string | null;
+    found: number;
+    last: Run['cutAt'][] | null;
+  }>(sql`
+    select string_agg(entry, ',') filter (where place <= ${limit}) as entries, count(*) as found,
+      json_agg(json_build_object('id', id, 'seq', seq, 'date', date)) filter (where place = ${limit}) as last
+    from (
+      select ${rowJson('transaction', 'client')}::text as entry, id, seq, date,
+        row_number() over (order by ${order} rows current row) as place
+      from ${transactions} where "ledgerId" = ${ledgerId} and ${where} order by ${order} limit ${limit + 1}) page`);
+  const { entries, found = 0, last } = rows[0] ?? {};
+  return {
+    entries: entries ?? '',
+    count: Math.min(found, limit),
+    cutAt: found > limit ? last?.[0] : undefined,
+  };
 }
