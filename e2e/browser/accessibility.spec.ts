@@ -83,9 +83,7 @@ test('every screen fits 320 px, and has no serious axe finding in either theme',
   await page.addInitScript(axe.source);
   await checkEveryScreen(page, async () => [
     ...(await page.evaluate(layoutFaults)),
-    ...(await seriousFindings(page, 'light', {
-      rules: { 'label-content-name-mismatch': { enabled: false } },
-    })),
+    ...(await seriousFindings(page, 'light')),
     ...(await seriousFindings(page, 'dark', { runOnly: ['color-contrast'] })),
   ]);
 });

@@ -61,7 +61,7 @@ test('one notification arrives when spending reaches the alert', async ({ page, 
   await page.getByRole('textbox', { name: /^Alert at/ }).fill('80');
   expect(notifications.prompts).toBe(0);
   await button(page, 'Save').click();
-  await expect(button(page, 'Groceries budget, €30.00 left, 70%')).toBeVisible();
+  await expect(button(page, 'Budget for Groceries, €30.00 left, 70%')).toBeVisible();
 
   await addGroceries(page, '15');
   await expect(page.getByRole('progressbar', { name: 'Groceries budget' })).toHaveAttribute(
@@ -108,7 +108,7 @@ test('edits leave finished periods alone, unless one is corrected', async ({
   await expect(button(page, /^February 2025, .*Limit raised from €100.00/)).toBeVisible();
   await button(page, 'Change the limit for January 2025').click();
   await setLimit('130');
-  await expect(button(page, /^January 2025, €120.00 of €130.00, €10.00 under/)).toBeVisible();
+  await expect(button(page, /^January 2025, €10.00 under, €120.00 of €130.00/)).toBeVisible();
 
   await button(page, 'Edit budget').click();
   await page.getByRole('radio', { name: /^Only this period/ }).click();
@@ -118,14 +118,14 @@ test('edits leave finished periods alone, unless one is corrected', async ({
   await page.getByRole('switch', { name: /^Running/ }).click();
   await button(page, 'Save').click();
   await button(page, 'Resume').click();
-  await expect(button(page, /^February 2025, €55.00 of €200.00/)).toBeVisible();
+  await expect(button(page, /^February 2025, €145.00 left, €55.00 of €200.00/)).toBeVisible();
 
   const limits = async () =>
     (await user.get(`/budgets/${budget.id}/history?to=2025-03-01`)).periods.map(
       (period: { limitMinor: number }) => period.limitMinor,
     );
   await expect.poll(limits).toEqual([13000, 20000, 15000]);
-  await button(page, /^January 2025, €120.00 of/).click();
+  await button(page, /^January 2025, €10.00 under/).click();
   await expect(page.getByRole('status', { name: 'Total' })).toContainText('€120.00');
 });
 

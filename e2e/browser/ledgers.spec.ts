@@ -15,10 +15,10 @@ test('switching works by swipe and by pill, offline, keeps the tab, and never mi
   await user.addEntry(ledger.id, { amountMinor: 1111, categoryId: ledger.category('Groceries') });
   await user.addEntry(work.id, { amountMinor: 2222, categoryId: work.category('Travel') });
   await openApp();
-  await expect(button(page, /^Expense this month.*€11.11/)).toBeVisible();
+  await expect(button(page, 'Expense, €11.11 this month')).toBeVisible();
 
   await drag(page, button(page, 'Switch ledger'), { x: -150 });
-  await expect(button(page, /^Expense this month.*£22.22/)).toBeVisible();
+  await expect(button(page, 'Expense, £22.22 this month')).toBeVisible();
   await page.reload();
   await expect(button(page, 'Switch ledger, Work')).toBeVisible();
   await page.context().setOffline(true);
@@ -49,7 +49,7 @@ test('switching works by swipe and by pill, offline, keeps the tab, and never mi
     await page.getByRole('tab', { name: 'Home' }).click();
     await button(page, 'Next ledger').click();
     await button(page, 'Next ledger').click();
-    await expect(button(page, /^Expense this month/)).toHaveCount(0);
+    await expect(button(page, /^Expense, .* this month/)).toHaveCount(0);
     await button(page, /^\W*Blank/).click();
     await page.getByRole('textbox', { name: 'Name' }).fill('Shed');
     await button(page, 'Create ledger').click();

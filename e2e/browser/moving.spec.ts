@@ -27,7 +27,7 @@ test('entries found through the history are edited together, moved, and brought 
   };
   await openApp('/ledger/history');
   await expect(page.getByRole('group', { name: 'Net since January 2025' })).toContainText('+€37.50');
-  await button(page, 'March 2025: income €0.00, expense €52.50').click();
+  await button(page, 'In 2025: March, −€52.50, €0.00 in, €52.50 out').click();
 
   await selectAllAnd('Category');
   await choice(dialog(page), 'Fuel').click();

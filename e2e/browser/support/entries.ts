@@ -7,7 +7,7 @@ export const radio = (page: Page, name: string | RegExp) => page.getByRole('radi
 /** A row of an entry list, by the start of its title. */
 export const entryRow = (page: Page, title: string) => button(page, new RegExp(`^${title}[^,]*, [−+]`));
 export const homeFigure = (page: Page, name: 'Income' | 'Expense' | 'Net') =>
-  button(page, new RegExp(`^${name} this month`));
+  button(page, new RegExp(`^${name}, .* this month`));
 
 export async function tapKeys(page: Page, keys: string) {
   for (const key of keys) await button(page, /\d/.test(key) ? key : 'Decimal separator').click();

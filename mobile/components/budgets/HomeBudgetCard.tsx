@@ -56,7 +56,7 @@ export function HomeBudgetCard(): ReactNode {
       <Touchable
         key={budget.id}
         feedback="shade"
-        aria-label={`${category.name} budget, ${figures.join(', ')}`}
+        aria-label={`Budget for ${category.name}, ${figures.join(', ')}`}
         onPress={() => openBudgetTrend(budget)}
         style={styles.row}
       >

@@ -47,7 +47,7 @@ export function PeriodRow(props: Props): ReactNode {
     <View style={styles.row}>
       <Touchable
         feedback="shade"
-        aria-label={[dates, spent, balance, carried, note?.label].filter(Boolean).join(', ')}
+        aria-label={[dates, balance, spent, carried, note?.label].filter(Boolean).join(', ')}
         onPress={() => openPeriodEntries(budget, period)}
         style={[styles.body, editable && styles.besideButton]}
       >

@@ -11,11 +11,7 @@ import { TYPE_NAMES } from '@/lib/trends/wording';
 /** Says where the category sits, and leads up to all of them. */
 export function Breadcrumb({ ledger, type }: { ledger: Ledger; type: EntryType }): ReactNode {
   return (
-    <Touchable
-      aria-label={`All categories of ${ledger.name}`}
-      onPress={() => router.dismissTo('/insights')}
-      style={styles.trail}
-    >
+    <Touchable onPress={() => router.dismissTo('/insights')} style={styles.trail}>
       <Icon name={ledger.icon} color={ledger.color} size={16} />
       <Text variant="label" tone="muted" style={styles.words}>
         {`${ledger.name} › `}

@@ -14,7 +14,7 @@ import { rangeLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import { useColors } from '@/lib/theme/useColors';
 import { openFigure } from '@/lib/trends/links';
-import { changePhrase, spanLabel } from '@/lib/trends/wording';
+import { changeSize, spanLabel } from '@/lib/trends/wording';
 import type { TrendProps } from './CategoryTrendScreen';
 import { unitOf } from './useTrendSetting';
 
@@ -71,7 +71,7 @@ function AgainstBefore({ ledger: { id, currency }, trend }: TrendProps): ReactNo
       title={
         change.differenceMinor === 0
           ? `The same as ${before}`
-          : `${changePhrase(change, currency)} than ${before}`
+          : `${changeSize(change, currency)} ${change.differenceMinor > 0 ? 'more' : 'less'} than ${before}`
       }
       subtitle={`${figures}.${usually}${ahead}`}
       {...row}

@@ -31,7 +31,7 @@ export function MonthFigures({ ledger }: { ledger: Ledger }): ReactNode {
         <Touchable
           key={label}
           feedback="shade"
-          aria-label={`${label} this month, ${sum ? moneyLabel(sum[field], ledger.currency) : 'loading'}`}
+          aria-label={`${label}, ${sum ? moneyLabel(sum[field], ledger.currency, { signed: !type }) : 'loading'} this month`}
           onPress={() => router.navigate(transactionsHref({ ...month, type }))}
           style={styles.figure}
         >

@@ -80,6 +80,7 @@ function ShareDonut({
   const name = touched ? lookOf(touched.categoryId).name : TYPE_NAMES[type];
   const { amountMinor, count } = tallyOf(totalsOf(totals.whole), subject);
   const figure = moneyLabel(amountMinor, ledger.currency);
+  const detail = touched ? shareLabel(touched) : countOf(count, 'transaction');
 
   function pressPart(index: number): void {
     const categoryId = shares[index]?.categoryId;
@@ -95,7 +96,10 @@ function ShareDonut({
       selected={touched ? shares.indexOf(touched) : -1}
       onPressPart={pressPart}
     >
-      <Touchable aria-label={`Total of ${name}, ${figure}`} onPress={() => openFigure(range, subject)}>
+      <Touchable
+        aria-label={`Total of ${name}, ${figure}, ${detail}`}
+        onPress={() => openFigure(range, subject)}
+      >
         <Text variant="label" tone="muted" align="center" numberOfLines={2}>
           {name}
         </Text>
@@ -103,7 +107,7 @@ function ShareDonut({
           {figure}
         </Text>
         <Text variant="caption" tone="muted" align="center">
-          {touched ? shareLabel(touched) : countOf(count, 'transaction')}
+          {detail}
         </Text>
       </Touchable>
     </Donut>

@@ -76,7 +76,7 @@ function RecordRow({ ledger, today, budget, latest, record }: RowProps): ReactNo
   return (
     <Touchable
       feedback="shade"
-      aria-label={`${look.name} budget, ${kept}, ${balance}`}
+      aria-label={`Budget for ${look.name}, ${kept}, ${balance}`}
       onPress={() => openBudgetTrend(budget, latest.end < today ? latest.end : undefined)}
       style={styles.row}
     >

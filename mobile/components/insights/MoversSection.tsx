@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useCategoryLook } from '@/hooks/useCategoryLook';
 import { moneyLabel } from '@/lib/locale/money';
 import { openCategory, openFigure } from '@/lib/trends/links';
+import { changeLabel } from '@/lib/trends/wording';
 import { ChangeMark } from './ChangeMark';
 import type { TypedSectionProps } from './OverviewSections';
 import { Note } from '@/components/ui/Note';
@@ -40,6 +41,7 @@ export function MoversSection({ ledger: { id, currency }, overview, type }: Type
           const look = lookOf(categoryId);
           const subject = { type, categoryId };
           const figure = moneyLabel(amountMinor, currency);
+          const difference = { ...change, percent: null };
           const usually = `Usually ${moneyLabel(change.beforeMinor, currency)}`;
           return (
             <SplitRow
@@ -50,13 +52,11 @@ export function MoversSection({ ledger: { id, currency }, overview, type }: Type
                 onPress: () => openCategory(subject, range, timeline.today),
               }}
               entries={{
-                label: `${look.name}, now ${figure}`,
+                label: `${look.name}, now ${figure}, ${changeLabel(difference, currency)}`,
                 onPress: () => openFigure(elapsed.range, subject),
               }}
               figure={figure}
-              underFigure={
-                <ChangeMark change={{ ...change, percent: null }} type={type} currency={currency} />
-              }
+              underFigure={<ChangeMark change={difference} type={type} currency={currency} />}
             >
               <Text variant="caption" tone="muted">
                 {usually}

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useCategoryLook } from '@/hooks/useCategoryLook';
 import { moneyLabel } from '@/lib/locale/money';
 import { openCategory, openFigure } from '@/lib/trends/links';
-import { changePhrase } from '@/lib/trends/wording';
+import { changeLabel } from '@/lib/trends/wording';
 import { ChangeMark } from './ChangeMark';
 import type { TypedSectionProps } from './OverviewSections';
 import { SplitRow } from './SplitRow';
@@ -33,12 +33,12 @@ export function ShareRow({
   // An unfinished period would end every line in a fall, also beside a rise.
   const history = finishedAmounts(trendOf(totals.trend, subject, timeline)).slice(-SPARKLINE_POINTS);
   const figure = moneyLabel(share.amountMinor, ledger.currency);
-  const spoken = [`${look.name} transactions`, figure, change && changePhrase(change, ledger.currency)];
+  const spoken = [`${look.name} transactions`, figure, change && changeLabel(change, ledger.currency)];
   return (
     <SplitRow
       look={look}
       trend={{
-        label: `${look.name} trend, ${shareLabel(share)} of the total`,
+        label: `Trend of ${look.name}, ${shareLabel(share)} of the total`,
         onPress: () => openCategory(subject, range, timeline.today),
       }}
       entries={{ label: spoken.filter(Boolean).join(', '), onPress: () => openFigure(range, subject) }}

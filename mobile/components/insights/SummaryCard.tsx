@@ -12,7 +12,7 @@ import { moneyLabel } from '@/lib/locale/money';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 import { openFigure } from '@/lib/trends/links';
-import { changePhrase, spanLabel, TYPE_NAMES } from '@/lib/trends/wording';
+import { changeLabel, spanLabel, TYPE_NAMES } from '@/lib/trends/wording';
 import { ChangeMark } from './ChangeMark';
 import type { SectionProps, TypedSectionProps } from './OverviewSections';
 
@@ -60,7 +60,7 @@ function Side({ ledger: { currency }, overview: { range, totals }, type }: Typed
   const spoken = [
     TYPE_NAMES[type],
     moneyLabel(amountMinor, currency),
-    change && changePhrase(change, currency),
+    change && changeLabel(change, currency),
   ];
   return (
     <Touchable

@@ -28,6 +28,14 @@ export function HistoryRow({ month, currency, largestMinor, today }: Props): Rea
   const colors = useColors();
   const { start, incomeMinor, expenseMinor, netMinor, count } = month;
   const money = (amountMinor: number): string => moneyLabel(amountMinor, currency);
+  const name = dateLabel(start, 'month');
+  const running = rangeContains(month, today);
+  const figures = [
+    moneyLabel(netMinor, currency, { signed: true }),
+    `${money(incomeMinor)} in`,
+    `${money(expenseMinor)} out`,
+  ];
+  const spoken = [name, running && 'So far', ...(count > 0 ? figures : ['No transactions'])];
   const bar = (amountMinor: number, backgroundColor: string, word: string): ReactNode => (
     <View style={hasLargeText() ? undefined : styles.measure}>
       <View
@@ -45,15 +53,15 @@ export function HistoryRow({ month, currency, largestMinor, today }: Props): Rea
   return (
     <Touchable
       feedback="shade"
-      aria-label={`${dateLabel(start, 'monthYear')}: income ${money(incomeMinor)}, expense ${money(expenseMinor)}, net ${money(netMinor)}`}
+      aria-label={`In ${start.slice(0, 4)}: ${spoken.filter(Boolean).join(', ')}`}
       onPress={() => openFigure(month)}
       style={styles.row}
     >
       <View style={styles.top}>
         <Text variant="strong" tone={count > 0 ? 'text' : 'muted'}>
-          {dateLabel(start, 'month')}
+          {name}
         </Text>
-        {rangeContains(month, today) && <Badge label="So far" />}
+        {running && <Badge label="So far" />}
         {count > 0 ? (
           <Money signed tone="sign" amountMinor={netMinor} currency={currency} style={styles.end} />
         ) : (

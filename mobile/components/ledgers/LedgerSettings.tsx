@@ -24,6 +24,7 @@ export function LedgerSettings(): ReactNode {
   const readOnly = useReadOnlyReason(ledger);
   const isDefault = useDeviceState((state) => preferredLedger(state)?.id === ledger.id);
   const { makeDefault, setArchived } = useLedgerActions();
+  const caption = ledgerCaption(ledger, isDefault);
   const manages = ledger.role === 'owner' && readOnly !== 'expired';
   const editable = manages && !readOnly;
 
@@ -33,9 +34,9 @@ export function LedgerSettings(): ReactNode {
       <Group>
         <LedgerRow
           ledger={ledger}
-          subtitle={ledgerCaption(ledger, isDefault)}
+          subtitle={caption}
           trailing={editable ? <Icon name="pencil-outline" size={20} tone="muted" /> : null}
-          aria-label={`Edit ${ledger.name}`}
+          aria-label={`Edit ${ledger.name}, ${caption}`}
           onPress={editable ? open('/ledger/edit') : undefined}
         />
         <CurrencyRow ledger={ledger} editable={editable} />
@@ -69,7 +70,7 @@ export function LedgerSettings(): ReactNode {
           subtitle="Import mode and merchant logos"
           onPress={open('/bank')}
         />
-        <Row icon="scale-balance" title="Accounts and net worth" onPress={open('/accounts')} />
+        <Row icon="scale-balance" title="Accounts & net worth" onPress={open('/accounts')} />
         {!readOnly && <Row icon="file-import-outline" title="Import a statement" onPress={open('/import')} />}
       </Group>
       {manages && (

@@ -27,10 +27,10 @@ export function changeSize({ percent, differenceMinor }: Change, currency: strin
   return percent ? `${Math.abs(percent).toLocaleString()}%` : moneyLabel(Math.abs(differenceMinor), currency);
 }
 
-/** "20% less", "€40.00 more" or "no change". */
-export function changePhrase(change: Change, currency: string): string {
-  if (change.differenceMinor === 0) return 'no change';
-  return `${changeSize(change, currency)} ${change.differenceMinor > 0 ? 'more' : 'less'}`;
+/** "−20%", "+€40.00" or "No change". */
+export function changeLabel(change: Change, currency: string): string {
+  if (change.differenceMinor === 0) return 'No change';
+  return (change.differenceMinor > 0 ? '+' : '−') + changeSize(change, currency);
 }
 
 /** Green for less spending or more income, red for the opposite. */
