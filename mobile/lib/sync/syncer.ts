@@ -24,6 +24,8 @@ export class Syncer {
   private listingDue = false;
   private stopped = false;
   private serverFaults = 0;
+  /** The next page of a long pull, asked for while the last one is stored. */
+  private ahead: { ledgerId: string; page: Promise<ChangesReply> } | null = null;
   private readonly behind = new Set<string>();
 
   constructor(
@@ -56,7 +58,7 @@ export class Syncer {
       if (!this.stopped) this.report(error);
       return false;
     } finally {
-      this.running = null;
+      this.running = this.ahead = null;
     }
   }
 
@@ -71,14 +73,23 @@ export class Syncer {
   }
 
   private nextStep(): (() => Promise<void>) | undefined {
+    // It comes before anything else, so that no newer reply is stored ahead of it.
+    const { ahead } = this;
+    this.ahead = null;
+    if (ahead) return () => this.pull(ahead.ledgerId, ahead.page);
     const queued = this.copy.queue.find(({ refusal }) => !refusal);
     if (queued) return () => this.send(queued);
     if (this.listingDue) return () => this.list();
+    const ledgerId = this.mostUrgent();
+    if (ledgerId === undefined) return undefined;
+    return () => this.pull(ledgerId, this.askForPage(ledgerId, this.cursorOf(ledgerId)));
+  }
+
+  /** Every ledger's first page comes before any ledger's old history. */
+  private mostUrgent(): string | undefined {
     const current = this.hooks.currentLedgerId();
-    // Every ledger's first page comes before any ledger's old history.
     const urgency = (id: string): number => (this.cursorOf(id) ? 0 : 2) + (id === current ? 1 : 0);
-    const [ledgerId] = [...this.behind].sort((a, b) => urgency(b) - urgency(a));
-    return ledgerId === undefined ? undefined : () => this.pull(ledgerId);
+    return [...this.behind].sort((a, b) => urgency(b) - urgency(a))[0];
   }
 
   private cursorOf(ledgerId: string): string | null {
@@ -117,11 +128,19 @@ export class Syncer {
     for (const { id, cursor } of listing.ledgers) if (cursor !== this.cursorOf(id)) this.behind.add(id);
   }
 
-  private async pull(ledgerId: string): Promise<void> {
-    const cursor = this.cursorOf(ledgerId);
+  private askForPage(ledgerId: string, cursor: string | null): Promise<ChangesReply> {
     const path = `/ledgers/${ledgerId}/changes${cursor ? `?since=${encodeURIComponent(cursor)}` : ''}`;
+    const page = this.api.get<ChangesReply>(path, BULK);
+    // A page that was asked for ahead may fail before anything waits for it.
+    page.catch(() => undefined);
+    return page;
+  }
+
+  private async pull(ledgerId: string, asked: Promise<ChangesReply>): Promise<void> {
     try {
-      const page = await this.whileRunning(this.api.get<ChangesReply>(path, BULK));
+      const page = await this.whileRunning(asked);
+      if (page.hasMore && !page.reset && !this.listingDue && this.mostUrgent() === ledgerId)
+        this.ahead = { ledgerId, page: this.askForPage(ledgerId, page.cursor) };
       await this.copy.takePage(ledgerId, page);
       if (!page.hasMore) this.behind.delete(ledgerId);
     } catch (error) {
