@@ -21,7 +21,7 @@ export function useEntryPages(ledgerId: string, filter: EntryFilter): EntryPages
   const device = useDevice();
   const query = useInfiniteQuery({
     queryKey: ledgerQueryKey(ledgerId, ['entryPages', filter]),
-    queryFn: ({ pageParam }) => entryPage(device.scope(ledgerId), filter, pageParam),
+    queryFn: ({ pageParam, signal }) => entryPage(device.scope(ledgerId, signal), filter, pageParam),
     initialPageParam: { limit: PAGE_SIZE } as PageRequest,
     getNextPageParam: ({ hasOlder, entries }) =>
       hasOlder ? { limit: PAGE_SIZE, olderThan: entries.at(-1) } : null,

@@ -23,9 +23,9 @@ function optionsFor<T>(
 ): UseQueryOptions<Loaded<T>> {
   return {
     queryKey: ledgerQueryKey(ledgerId, key),
-    async queryFn() {
+    async queryFn({ signal }) {
       try {
-        return { value: await load(device.scope(ledgerId)) };
+        return { value: await load(device.scope(ledgerId, signal)) };
       } catch (error) {
         if (error instanceof StillSyncing) return null;
         throw error;

@@ -1,4 +1,7 @@
+// Far quicker than toLocaleString, which may look the locale up on every call.
+const COUNT = new Intl.NumberFormat();
+
 /** "1 entry", "2,500 entries". */
 export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? one : many}`;
+  return `${COUNT.format(count)} ${count === 1 ? one : many}`;
 }

@@ -13,6 +13,8 @@ export type Db = SqliteRemoteDatabase;
 
 export interface Connection {
   db: Db;
+  /** A `Db` that skips its waiting statements once the signal fires, so that outdated reads hold nothing up. */
+  until(signal: AbortSignal): Db;
   /** Inside, use only the `Db` that is passed: the outer one waits for the transaction to end. */
   transaction<T>(work: (tx: Db) => Promise<T>): Promise<T>;
 }
@@ -26,7 +28,7 @@ function drizzleOver(query: SqlDriver['query']): Db {
 
 // The queue is the durable record of a write, so a commit here need not wait for the disk.
 const SETTINGS = `
-  pragma page_size = 16384; pragma journal_mode = wal; pragma synchronous = normal;
+  pragma page_size = 16384; pragma journal_mode = wal; pragma synchronous = normal; pragma wal_autocheckpoint = 250;
   pragma cache_size = -48000; pragma temp_store = memory; pragma secure_delete = fast;`;
 
 export async function connect(driver: SqlDriver): Promise<Connection> {
@@ -38,8 +40,15 @@ export async function connect(driver: SqlDriver): Promise<Connection> {
   // One connection serves everything, so a read must not slip into another caller's transaction.
   const inTurn = createTaskLine();
   const tx = drizzleOver(driver.query);
+  const until = (signal?: AbortSignal): Db =>
+    drizzleOver((statement, params) =>
+      inTurn(() =>
+        signal?.aborted ? Promise.reject(new Error('No longer needed')) : driver.query(statement, params),
+      ),
+    );
   return {
-    db: drizzleOver((statement, params) => inTurn(() => driver.query(statement, params))),
+    db: until(),
+    until,
     transaction: (work) =>
       inTurn(async () => {
         await driver.script('begin');

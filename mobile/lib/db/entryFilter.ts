@@ -28,10 +28,11 @@ export function searchWords({ search = '' }: EntryFilter): string[] {
 }
 
 // The device gathers no statistics, so the narrowest index is named rather than left to the planner.
-function indexFor({ status, merchantKey, categoryId }: EntryFilter): string {
+function indexFor({ status, merchantKey, tagId, categoryId }: EntryFilter): string {
   if (status && status !== 'posted') return 'entries_uncounted';
   if (merchantKey !== undefined) return 'entries_by_merchant';
-  return categoryId === undefined ? 'entries_by_date' : 'entries_by_category';
+  if (categoryId !== undefined) return 'entries_by_category';
+  return tagId === undefined ? 'entries_by_date' : 'entries_tagged';
 }
 
 function standingCondition({ status }: EntryFilter): SQL {
@@ -53,7 +54,7 @@ export function matchingEntries(scope: LedgerScope, filter: EntryFilter): SQL {
   const given = <T>(value: T | undefined, condition: (value: T) => SQL): SQL | undefined =>
     value === undefined ? undefined : condition(value);
   const anyTag = (ids: string[]): SQL =>
-    sql`(${sql.join([sql`false`, ...ids.map((id) => sql`instr(tag_ids, ${id})`)], sql` or `)})`;
+    sql`tag_ids <> '[]' and (${sql.join([sql`false`, ...ids.map((id) => sql`instr(tag_ids, ${id})`)], sql` or `)})`;
   return sql`from entries indexed by ${sql.raw(indexFor(filter))} where ${and(
     eq(entries.ledgerId, scope.ledgerId),
     ...searchWords(filter).map((word) => sql`instr(search_text, ${word})`),

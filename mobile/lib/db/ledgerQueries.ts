@@ -30,8 +30,8 @@ export async function entriesInCategory(scope: LedgerScope, categoryId: string):
 export async function tagUse(scope: LedgerScope): Promise<Record<string, number>> {
   requireAllSince(scope, EARLIEST_DATE);
   const tagSets = await scope.db.values<[string, number]>(sql`
-    select tag_ids, count(*) from entries
-    where ledger_id = ${scope.ledgerId} and standing in ('posted', 'pending') group by tag_ids`);
+    select tag_ids, count(*) from entries indexed by entries_tagged
+    where ledger_id = ${scope.ledgerId} and tag_ids <> '[]' and standing in ('posted', 'pending') group by tag_ids`);
   const use: Record<string, number> = {};
   for (const [stored, count] of tagSets) {
     for (const id of forwardIds(scope.book.tagsById, JSON.parse(stored) as string[]))

@@ -22,9 +22,9 @@ export async function recentLogoEntries(scope: LedgerScope, count: number): Prom
 export async function typicalEntry(scope: LedgerScope, merchantKey: string): Promise<Transaction | null> {
   const [entry] = await readEntries(
     scope.db,
-    sql`select * from entries indexed by entries_by_merchant
+    sql`select * from entries where rowid = (select rowid from entries indexed by entries_by_merchant
       where ledger_id = ${scope.ledgerId} and merchant_key = ${merchantKey} and standing <> 'deleted'
-      order by type = 'expense' desc, date desc limit 1`,
+      order by type = 'expense' desc, date desc limit 1)`,
   );
   if (!entry) requireAllSince(scope, EARLIEST_DATE);
   return entry ?? null;

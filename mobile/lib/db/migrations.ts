@@ -8,7 +8,10 @@ const countEntry = (row: 'new' | 'old', sign: '+' | '-'): string => {
     on conflict do update set amount_minor = amount_minor + excluded.amount_minor, count = count + excluded.count;`;
 };
 
-/** Append only: a device runs the steps that it has not run yet. */
+/**
+ * Append only: a device runs the steps that it has not run yet.
+ * The indexes hold what sums and searches read, so that those never fetch whole rows.
+ */
 const STEPS = [
   `create table records (
      kind text not null, id text not null, ledger_id text not null, body text not null, primary key (kind, id)
@@ -23,8 +26,11 @@ const STEPS = [
    );
    create index entries_by_date
      on entries (ledger_id, date, created_at, standing, type, amount_minor, tag_ids, search_text);
-   create index entries_by_category on entries (category_id, date);
-   create index entries_by_merchant on entries (merchant_key, date) where merchant_key is not null;
+   create index entries_by_category
+     on entries (category_id, date, ledger_id, standing, type, amount_minor, merchant_key, tag_ids);
+   create index entries_by_merchant
+     on entries (merchant_key, date, ledger_id, standing, type, amount_minor) where merchant_key is not null;
+   create index entries_tagged on entries (ledger_id, date, standing, tag_ids) where tag_ids <> '[]';
    create index entries_uncounted on entries (ledger_id, standing, date) where standing <> 'posted';
    create table totals (
      ledger_id text not null, grain text not null, period text not null, category_id text not null,

@@ -129,3 +129,13 @@ test('pages cover every entry once in both directions, with whole-day totals', a
   expect(await entryPage(scope(), {}, { limit: 5, newerThan: pages[2].entries[0] })).toEqual(pages[1]);
   expect(await entryPage(scope(), {}, { limit: 5, newerThan: pages[1].entries[0] })).toEqual(pages[0]);
 });
+
+test('a read that is no longer needed is skipped, and the next one is answered', async () => {
+  const { device, ledgerId, scope, add } = await openOfflineLedger();
+  await add({});
+  const typing = new AbortController();
+  const outdated = findEntries(device.scope(ledgerId, typing.signal), {}, { limit: 1 });
+  typing.abort();
+  await expect(outdated).rejects.toThrow();
+  expect(await findEntries(scope(), {}, { limit: 1 })).toHaveLength(1);
+});

@@ -56,11 +56,11 @@ export async function topMerchants(
 ): Promise<MerchantTally[]> {
   // Beside max(), SQLite takes a bare column from that same row: the name and logo are the newest.
   const rows = await scope.db.values<[string, string | null, string | null, number, number]>(sql`
-    select merchant_key, rest ->> 'merchantName', rest ->> 'merchantLogoUrl', amount, entries from (
-      select merchant_key, rest, max(date), sum(amount_minor) amount, count(*) entries
+    select merchant_key, rest ->> 'merchantName', rest ->> 'merchantLogoUrl', amount, uses from (
+      select rowid newest, max(date), sum(amount_minor) amount, count(*) uses
       ${matchingEntries(scope, counted(filter))} and merchant_key is not null
       group by merchant_key order by amount desc, merchant_key limit ${limit})
-    order by amount desc, merchant_key`);
+    cross join entries on entries.rowid = newest order by amount desc, merchant_key`);
   return rows.map(([merchantKey, merchantName, merchantLogoUrl, amountMinor, count]) => ({
     merchantKey,
     merchantName,

@@ -1,4 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+// The results that arrive within one frame then share one render.
+notifyManager.setScheduler((notify) => requestAnimationFrame(notify));
 
 /** Holds the results of SQLite queries, which stay true until their ledger changes, and of online-only requests. */
 export const queryCache = new QueryClient({

@@ -26,7 +26,8 @@ export interface Device {
   store: StoreApi<DeviceState>;
   /** The id of each ledger whose rows changed, after the change can be read. */
   ledgerChanges: Observable<string>;
-  scope(ledgerId: string): LedgerScope;
+  /** Its queries stop when the signal fires. */
+  scope(ledgerId: string, signal?: AbortSignal): LedgerScope;
   chooseLedger(ledgerId: string): void;
   /** Saves one action, all or nothing, and starts sending it. Rejects with a message for the user. */
   write(changes: readonly Change[]): Promise<void>;
@@ -85,10 +86,10 @@ export async function openDevice(parts: DeviceParts): Promise<Device> {
     api,
     store,
     ledgerChanges,
-    scope(ledgerId) {
+    scope(ledgerId, signal) {
       const { books, progress } = store.getState();
       return {
-        db: connection.db,
+        db: signal ? connection.until(signal) : connection.db,
         ledgerId,
         book: books[ledgerId] ?? EMPTY_BOOK,
         holdsAllSince: (date) => holdsAllSince(progress[ledgerId], date),
