@@ -104,6 +104,7 @@ test('edits leave finished periods alone, unless one is corrected', async ({
   await button(page, 'Groceries, €120.00 of €100.00, 120%, €20.00 over').click();
 
   await expect(shown(page, '€120.00 in January 2025')).toBeVisible();
+  await expect(shown(page, 'January 2025: €20.00 over')).toBeVisible();
   await expect(shown(page, 'Kept 0 of 1').last()).toBeVisible();
   await expect(button(page, /^February 2025, .*Limit raised from €100.00/)).toBeVisible();
   await button(page, 'Change the limit for January 2025').click();

@@ -114,7 +114,7 @@ test('Insights compares the same days, and every figure opens its entries', asyn
     await choice(page, 'Year').click();
     await expect(button(page, /^Groceries transactions, €340.00/)).toBeVisible();
     await button(page, /^Trend of Groceries/).click();
-    await expect(button(page, /^2025, €340.00/)).toBeVisible();
+    await expect(page.getByText('€340.00 so far this year')).toBeVisible();
   });
 
   await test.step('the flow diagram folds its smallest categories, and unfolds them', async () => {
@@ -177,6 +177,11 @@ test("a category's chart shows the limit that applied then, and reads by mouse a
   await expectOpensItsEntries(button(page, /^February 2025, Spent/), 30_000);
   await expectOpensItsEntries(button(page, /^Lidl/), 19_450);
   await expectOpensItsEntries(button(page, /^trip/), 6_550);
+
+  await page.goto(`/app/category/${ledger.category('Groceries')}`);
+  const running = page.getByRole('img', { name: 'Groceries running total' });
+  await running.hover({ position: { x: width - 5, y: 100 } });
+  await expect(button(page, 'February 2025, €300.00')).toBeVisible();
 
   await page.goto(`/app/category/${ledger.category('Fuel')}`);
   await expect(page.getByText('Nothing spent in these months.')).toBeVisible();

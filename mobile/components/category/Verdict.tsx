@@ -1,5 +1,5 @@
 import { recentRecord } from '@cashflow/core/budgets/history';
-import { rangeContains } from '@cashflow/core/calendar/dates';
+import { earlierOf, rangeContains } from '@cashflow/core/calendar/dates';
 import { countOf } from '@cashflow/core/text/plural';
 import { usualOf } from '@cashflow/core/trends/breakdown';
 import { changeIn } from '@cashflow/core/trends/overview';
@@ -79,16 +79,17 @@ function AgainstBefore({ ledger: { id, currency }, trend }: TrendProps): ReactNo
   );
 }
 
-function AgainstBudget({ ledger, trend: { budgetPeriods, timeline } }: TrendProps): ReactNode {
+function AgainstBudget({ ledger, trend: { budgetPeriods, timeline, totals } }: TrendProps): ReactNode {
   const colors = useColors();
   const { today, entries } = timeline;
   const { kept, periods } = recentRecord(budgetPeriods, today, entries?.start ?? null);
-  const current = budgetPeriods.find((period) => rangeContains(period, today));
-  if (!current && periods.length === 0) return null;
-  const balance = current
-    ? `${rangeLabel(current, today)}: ${balanceLabel(current, ledger.currency, false)}`
-    : 'Not running now';
-  const over = current && isOver(current);
+  const day = earlierOf(totals.whole[0]?.range.end ?? today, today);
+  const shown = budgetPeriods.find((period) => rangeContains(period, day));
+  if (!shown && periods.length === 0) return null;
+  const balance = shown
+    ? `${rangeLabel(shown, today)}: ${balanceLabel(shown, ledger.currency, shown.end < today)}`
+    : `Not running ${day === today ? 'now' : 'then'}`;
+  const over = shown && isOver(shown);
   return (
     <>
       <Divider />

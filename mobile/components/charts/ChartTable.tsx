@@ -86,7 +86,6 @@ function Figure({ series, slot, index, currency, named }: FigureProps): ReactNod
   const name = series.nameAt?.(index) ?? series.name;
   const value = values[index] ?? null;
   const figure = figureOf(value, currency);
-  const layout = [styles.figure, named && styles.named];
   const content = (
     <>
       {named && (
@@ -94,14 +93,18 @@ function Figure({ series, slot, index, currency, named }: FigureProps): ReactNod
           {name}
         </Text>
       )}
-      <Text variant="label" weight={onOpen ? 'bold' : 'medium'} tabular align="right" style={styles.name}>
+      <Text variant="label" weight={onOpen ? 'bold' : 'medium'} tabular align="right" style={styles.amount}>
         {figure}
       </Text>
     </>
   );
-  if (!onOpen || value === null) return <View style={layout}>{content}</View>;
+  if (!onOpen || value === null) return <View style={styles.figure}>{content}</View>;
   return (
-    <Touchable aria-label={`${slot.title}, ${name}, ${figure}`} onPress={() => onOpen(index)} style={layout}>
+    <Touchable
+      aria-label={`${slot.title}, ${name}, ${figure}`}
+      onPress={() => onOpen(index)}
+      style={styles.figure}
+    >
       {content}
     </Touchable>
   );
@@ -125,10 +128,9 @@ const useStyles = themedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    justifyContent: 'flex-end',
     columnGap: SPACE.tight,
   },
-  named: { justifyContent: 'space-between' },
   name: { maxWidth: '100%' },
+  amount: { maxWidth: '100%', marginLeft: 'auto' },
   guide: { borderTopWidth: 1, borderColor: colors.divider, paddingTop: SPACE.between },
 }));

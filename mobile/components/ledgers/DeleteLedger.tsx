@@ -60,7 +60,8 @@ export function DeleteLedger(): ReactNode {
         <TextField
           control={form.control}
           name="typed"
-          label={`Type its name, ${name}`}
+          label={`Type “${name}” to delete it`}
+          placeholder="Ledger name"
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}

@@ -139,6 +139,8 @@ export function runningModel(
   const current = runningTotalOf(course, subject, timeline);
   const previous = runningTotalOf(previousCourse, subject, timeline);
   const last = previous.at(-1);
+  // A shorter previous period holds its total, so that the last day has something to compare with.
+  while (last && previous.length < current.length) previous.push(last);
   const backdrop =
     last && last.amountMinor !== null
       ? [
