@@ -21,12 +21,23 @@ export async function addExpense(page: Page, amount: string, category: string) {
   await button(page, 'Save').click();
 }
 
+// In the page, since a request that `page.route` holds during a reload slips through.
+function blockApiWhileCutOff() {
+  const send = window.fetch;
+  window.fetch = (url, init) =>
+    localStorage.getItem('cutOff') && !String(url).includes('/app/')
+      ? Promise.reject(new TypeError('Failed to fetch'))
+      : send(url, init);
+}
+
 /** The page itself still loads, as an installed app would. Returns a function that lets the API through again. */
 export async function cutOffApi(page: Page) {
-  const isApi = ({ pathname }: URL) => !pathname.startsWith('/app');
-  await page.route(isApi, (route) => route.abort());
-  return async () => {
-    await page.unroute(isApi);
-    await page.evaluate("window.dispatchEvent(new Event('online'))");
-  };
+  await page.addInitScript(blockApiWhileCutOff);
+  await page.evaluate(blockApiWhileCutOff);
+  await page.evaluate(() => localStorage.setItem('cutOff', 'yes'));
+  return () =>
+    page.evaluate(() => {
+      localStorage.removeItem('cutOff');
+      window.dispatchEvent(new Event('online'));
+    });
 }
