@@ -32,8 +32,15 @@ async function compileAndCheckTypes() {
 await main(async () => {
   await install();
   await ensureChromium();
-  await Promise.all([buildAndLint(), compileAndCheckTypes()]);
-  await check('Unit and server tests', 'vitest run', { live: true });
+  await Promise.all([
+    buildAndLint(),
+    compileAndCheckTypes(),
+    check('Phone build', 'node scripts/testPhone.js'),
+  ]);
+  await Promise.all([
+    check('Unit and server tests', 'vitest run', { live: true }),
+    check('Phone screens', 'jest --config e2e/phone/jest.config.js'),
+  ]);
   await check('Browser tests', 'playwright test', { live: true });
   if (failures.length > 0) throw new StepFailure(`Failed: ${failures.join(', ')}`);
   console.error('All checks passed.');
