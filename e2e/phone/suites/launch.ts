@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native/pure';
+import { act, screen } from '@testing-library/react-native/pure';
+import { store } from 'expo-router/build/global-state/router-store';
 import { goBack, launch, press, see, systemEvent, type } from '../support/app';
 import { askServer, seeded } from '../support/server';
 import { system } from '../system/services';
@@ -19,9 +20,9 @@ test('a link on a new phone opens once the server and a code are entered, with H
 });
 
 test('a link opens its screen, but the one that returns from a bank’s page opens none', async () => {
-  systemEvent('url', { url: 'cashflow://bank' });
-  systemEvent('url', { url: `cashflow://invite/${seeded.invite}` });
+  const follow = (url: string) => act(async () => systemEvent('url', { url }));
+  await follow(`cashflow://invite/${seeded.invite}`);
   await see(/You will be able to see/);
-  goBack();
-  await screen.findByRole('tab', { name: 'Home', selected: true });
+  await follow('cashflow://bank');
+  expect(store.getRouteInfo().segments).toEqual(['invite', '[token]']);
 });
