@@ -12,10 +12,10 @@ export type Schedule = Pick<Rule, 'frequency' | 'interval' | 'nextRun' | 'anchor
 
 export const MAX_RULES_PER_LEDGER = 500;
 /** The most runs that a rule may be behind when it is saved: over ten years of a daily one. */
-export const MAX_CATCH_UP = 4_000;
+const MAX_CATCH_UP = 4_000;
 
 /** Months land on the anchor day, so that a short month does not pull later runs back. */
-export function runAfter(
+function runAfter(
   { frequency, interval, anchorDay }: Pick<Schedule, 'frequency' | 'interval' | 'anchorDay'>,
   run: CalendarDate,
 ): CalendarDate {

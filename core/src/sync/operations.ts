@@ -25,7 +25,7 @@ export interface Operation {
 
 /** The most entries that one action may touch. A move writes two rows for each. */
 export const MAX_ENTRIES_PER_ACTION = 10_000;
-export const MAX_ROWS_PER_OPERATION = 2 * MAX_ENTRIES_PER_ACTION + 1_000;
+const MAX_ROWS_PER_OPERATION = 2 * MAX_ENTRIES_PER_ACTION + 1_000;
 
 export function change<K extends WritableKind>(
   kind: K,
