@@ -115,6 +115,8 @@ test('Insights compares the same days, and every figure opens its entries', asyn
     await expect(button(page, /^Groceries transactions, €340.00/)).toBeVisible();
     await button(page, /^Trend of Groceries/).click();
     await expect(page.getByText('€340.00 so far this year')).toBeVisible();
+    await expect(page.getByRole('img', { name: 'Groceries running total' })).toBeVisible();
+    await expect(button(page, /^1 Jan.* 2024, /)).toHaveCount(0);
   });
 
   await test.step('the flow diagram folds its smallest categories, and unfolds them', async () => {

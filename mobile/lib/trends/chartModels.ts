@@ -131,13 +131,14 @@ function dayTick(date: CalendarDate, index: number, days: number): string | unde
 
 /** A period's total, day by day, against the previous period's and the limit. */
 export function runningModel(
-  { course, previousCourse }: Progress,
+  { course, previousCourse, earlier }: Progress,
   { label, subject, color, currency, timeline, colors }: ChartSetting,
   limit: RangeLimit | null = null,
 ): ChartModel {
   const { today } = timeline;
   const current = runningTotalOf(course, subject, timeline);
-  const previous = runningTotalOf(previousCourse, subject, timeline);
+  // Days before the ledger's first entry are unknown, not zero.
+  const previous = runningTotalOf(earlier.length > 0 ? previousCourse : [], subject, timeline);
   const last = previous.at(-1);
   // A shorter previous period holds its total, so that the last day has something to compare with.
   while (last && previous.length < current.length) previous.push(last);
@@ -177,6 +178,6 @@ export function runningModel(
       ),
     ],
     focus: unfinishedIn(current),
-    whenEmpty: `Nothing ${leadName(subject).toLowerCase()} in this period or the one before.`,
+    whenEmpty: `Nothing ${leadName(subject).toLowerCase()} in this period${backdrop.length > 0 ? ' or the one before' : ''}.`,
   };
 }
