@@ -13,13 +13,17 @@ export interface Stop {
   taps?: RegExp[];
 }
 
-/** The demo, with a member, a pending invite, and an invite from someone else. */
+/** The demo, with long notes, a member, a pending invite, and an invite from someone else. */
 export async function seedTour(server: TestServer) {
   const user = new TestUser(server.url, await seedDemo(server.services));
   const { ledgers } = await user.get<{ ledgers: { id: string; name: string }[] }>('/ledgers');
   const home = ledgers.find(({ name }) => name === 'Home')!;
   await server.addMember(home.id, 'editor');
   await user.post(`/ledgers/${home.id}/invites`, { email: 'sam@example.com', role: 'viewer' });
+  await user.addEntries(home.id, [
+    { note: 'Donaudampfschifffahrtsgesellschaft', amountMinor: 1_234_567, type: 'income' },
+    { note: 'Drinks, candles and paper plates for the party on Saturday night', amountMinor: 12_345 },
+  ]);
   const friend = await server.signIn({ pro: true });
   const trip = await friend.createLedger({ name: 'Road trip' });
   await friend.post(`/ledgers/${trip.id}/invites`, { email: user.email, role: 'editor' });

@@ -69,7 +69,7 @@ export function DeleteAccount(): ReactNode {
           control={form.control}
           name="typed"
           label="Type “delete” to confirm"
-          placeholder="delete"
+
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}

@@ -24,7 +24,7 @@ export function NetWorthChart({ ledger: { id, currency, color } }: { ledger: Led
         title: dateLabel(date),
         tick: dateLabel(date, tickStyle),
         note:
-          first && place > 0
+          first && place === points.length - 1
             ? `${moneyLabel(netMinor - first.netMinor, currency, { signed: true })} since ${dateLabel(first.date)}`
             : undefined,
       })),

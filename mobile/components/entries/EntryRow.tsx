@@ -98,7 +98,8 @@ const useStyles = themedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.pressed },
   body: { flex: 1, gap: 2 },
-  headline: hasLargeText() ? { gap: 2 } : { flexDirection: 'row', gap: SPACE.between },
-  title: hasLargeText() ? {} : { flex: 1 },
+  // A long amount, or large text, moves the amount under the title.
+  headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.between, rowGap: 2 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: hasLargeText() ? '100%' : 96 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 2 },
 }));

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EntryAvatar } from '@/components/entries/EntryAvatar';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Group';
+import { HeroMoney } from '@/components/ui/HeroMoney';
 import { Money } from '@/components/ui/Money';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -46,7 +47,7 @@ export function MerchantFiguresCard({ ledger, merchantKey, typical }: Props): Re
         <EntryAvatar entry={typical} size={72} badge={false} />
         {data ? (
           <View role="group" aria-label={WORDS[type].total} style={styles.total}>
-            <Money variant="figure" align="center" amountMinor={data.totalMinor} currency={ledger.currency} />
+            <HeroMoney align="center" amountMinor={data.totalMinor} currency={ledger.currency} />
             <Text variant="caption" tone="muted" align="center">
               {data.firstDate
                 ? `${WORDS[type].total} in ${countOf(data.count, 'transaction')} since ${dateLabel(data.firstDate, 'dayYear')}`

@@ -1,4 +1,3 @@
-import { countOf } from '@cashflow/core/text/plural';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { DayHeading } from '@/components/entries/DayHeading';
@@ -73,7 +72,7 @@ export function ReviewScreen(): ReactNode {
       <ReadOnlyNotice />
       {count > 0 && (
         <Text variant="caption" tone="muted" align="center">
-          {countOf(count, 'transaction')} not counted yet.{mayDecide && ' Tap one to edit it first.'}
+          {count.toLocaleString()} not counted yet.{mayDecide && ' Tap one to edit it.'}
         </Text>
       )}
     </ListScreen>

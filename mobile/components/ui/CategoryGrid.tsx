@@ -28,17 +28,21 @@ export function CategoryGrid({ categories, value, onChange }: Props): ReactNode 
           aria-label={name}
           aria-checked={id === value}
           onPress={() => onChange(id)}
-          style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}
+          style={[
+            styles.cell,
+            columns === 1 && styles.line,
+            { width: `${Math.floor(1000 / columns) / 10}%` },
+          ]}
         >
           <View style={[styles.ring, id === value && { borderColor: color }]}>
             <IconCircle icon={icon} color={color} size={38} solid={id === value} />
           </View>
           <Text
             variant="micro"
-            align="center"
+            align={columns > 1 ? 'center' : undefined}
             tone={id === value ? 'text' : 'muted'}
             weight={id === value ? 'bold' : 'medium'}
-            style={styles.name}
+            style={columns > 1 ? styles.name : styles.nameBeside}
           >
             {name}
           </Text>
@@ -53,4 +57,6 @@ const styles = StyleSheet.create({
   cell: { alignItems: 'center', paddingVertical: 2, borderRadius: RADIUS },
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: 999 },
   name: { alignSelf: 'stretch' },
+  line: { flexDirection: 'row', gap: SPACE.tight },
+  nameBeside: { flex: 1 },
 });

@@ -92,6 +92,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACE.rowX,
+    paddingVertical: 4,
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.outline,

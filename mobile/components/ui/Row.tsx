@@ -64,7 +64,7 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
-        {below && figure}
+        {below && figure ? <View style={styles.below}>{figure}</View> : null}
       </View>
       {!below && figure}
       {trailing}
@@ -99,5 +99,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.rowY,
   },
   body: { flex: 1, gap: 2 },
+  below: { alignItems: 'flex-start' },
   value: hasLargeText() ? {} : { maxWidth: '50%', textAlign: 'right' },
 });

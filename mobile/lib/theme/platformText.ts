@@ -1,4 +1,4 @@
-import { PixelRatio } from 'react-native';
+import { PixelRatio, type TextStyle } from 'react-native';
 
 /** A text size that follows the user's setting. Phones scale plain numbers by themselves. */
 export function scalable(size: number): number {
@@ -13,6 +13,8 @@ export function textScale(): number {
 export function fontStack(family: string): string {
   return family;
 }
+
+export const TEXT_BOX: TextStyle = {};
 
 /** A phone cannot lay text out in a font that has not loaded. */
 export const WAITS_FOR_FONTS: boolean = true;

@@ -1,5 +1,5 @@
 import { StyleSheet, type TextStyle } from 'react-native';
-import { fontStack, scalable, textScale } from './platformText';
+import { fontStack, scalable, TEXT_BOX, textScale } from './platformText';
 
 export const FONTS = {
   regular: fontStack('Inter-Regular'),
@@ -15,6 +15,7 @@ function face(size: number, lineHeight: number, weight: Weight, letterSpacing = 
     lineHeight: scalable(lineHeight),
     fontFamily: FONTS[weight],
     letterSpacing,
+    ...TEXT_BOX,
   };
 }
 
