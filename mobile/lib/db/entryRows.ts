@@ -71,10 +71,13 @@ const UPDATE_COLUMNS = sql.raw(
     .join(),
 );
 
+// The server's answer to a write comes again with the next pull.
+const DIFFERS = sql.raw(COLUMNS.map((column) => `${column} is not excluded.${column}`).join(' or '));
+
 export async function saveEntries(db: Db, rows: readonly Transaction[]): Promise<void> {
   if (rows.length === 0) return;
   await db.run(sql`insert into entries select ${SELECT_COLUMNS} from json_each(${JSON.stringify(rows.map(toColumns))})
-    where true on conflict (id) do update set ${UPDATE_COLUMNS}`);
+    where true on conflict (id) do update set ${UPDATE_COLUMNS} where ${DIFFERS}`);
 }
 
 export async function removeEntries(db: Db, ids: readonly string[]): Promise<void> {
