@@ -179,3 +179,16 @@ test('a sync asked for while a request is failing gets a try of its own', async 
   await second;
   expect(device.store.getState()).toMatchObject({ ledgers: [{ name: 'Home' }], syncProblem: null });
 });
+
+test('a new device gets all of this month before it turns to other ledgers', async () => {
+  const user = await server.signIn({ pro: true });
+  const [busy, other] = [await user.createLedger(), await user.createLedger({ name: 'Other' })];
+  await user.addEntries(busy.id, Array(1100).fill({}));
+  const pulled = [];
+  const device = await newDevice(user, {
+    fetch: (url, init) => (pulled.push(/ledgers\/(.+)\/changes/.exec(String(url))?.[1]), fetch(url, init)),
+  });
+  device.chooseLedger(busy.id);
+  await device.sync();
+  expect(pulled.filter(Boolean)).toEqual([busy.id, busy.id, other.id]);
+});

@@ -1,7 +1,7 @@
 import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { StillSyncing, type LedgerScope } from '@/lib/db/scope';
-import { ledgerQueryKey } from '@/lib/session/queryCache';
+import { ledgerQueryKey, queryCache } from '@/lib/session/queryCache';
 import type { Device } from '@/lib/sync/device';
 import { useDevice } from './useDevice';
 
@@ -64,5 +64,13 @@ export function useEachLedgerQuery<T>(
   const device = useDevice();
   const enabled = useIsFocused();
   const queries = ledgerIds.map((ledgerId) => ({ ...optionsFor(device, ledgerId, key, load), enabled }));
-  return useQueries({ queries }).map(({ data }) => data?.value);
+  // Those that load together cause one render, not one each. Meanwhile the rest show from the cache.
+  const loaded = useQueries({
+    queries,
+    combine: (results) =>
+      results.some(({ isLoading }) => isLoading) ? null : results.map(({ data }) => data),
+  });
+  return (loaded ?? queries.map(({ queryKey }) => queryCache.getQueryData<Loaded<T>>(queryKey))).map(
+    (data) => data?.value,
+  );
 }

@@ -11,12 +11,11 @@ import { openQueueStore, type KeyValueStorage, type QueuedOperation } from './qu
 import { describeCopy, holdsAllSince, preferredLedger, type CopyState, type DeviceState } from './state';
 import { Syncer, type SyncHooks } from './syncer';
 
-export interface DeviceParts extends Pick<SyncHooks, 'onSessionEnded' | 'onSessionExtended'> {
+export interface DeviceParts extends Pick<SyncHooks, 'now' | 'onSessionEnded' | 'onSessionExtended'> {
   connection: Connection;
   storage: KeyValueStorage;
   api: Api;
   user: User;
-  now(): number;
   newId(): string;
 }
 

@@ -1,14 +1,17 @@
 import type { ChangesReply, LedgersReply, OperationReply } from '@cashflow/core/api/replies';
+import { fromUtcDate, plusDays } from '@cashflow/core/calendar/dates';
 import { ApiError, type Api } from '@/lib/api/client';
 import type { LocalCopy } from './localCopy';
 import type { QueuedOperation } from './queue';
-import type { DeviceState } from './state';
+import type { PullProgress } from './recordCache';
+import { holdsAllSince, type DeviceState } from './state';
 
 const BULK = { timeoutMs: 60_000 };
 // One operation that the server keeps failing on must not hold up those behind it for good.
 const MAX_SERVER_FAULTS = 5;
 
 export interface SyncHooks {
+  now(): number;
   currentLedgerId(): string | undefined;
   onProblem(problem: DeviceState['syncProblem']): void;
   onSessionExtended(expiresAt: string): void;
@@ -85,15 +88,23 @@ export class Syncer {
     return () => this.pull(ledgerId, this.askForPage(ledgerId, this.cursorOf(ledgerId)));
   }
 
-  /** Every ledger's first page comes before any ledger's old history. */
+  /** First what Home needs, then every ledger's first page, and only then old history. */
   private mostUrgent(): string | undefined {
     const current = this.hooks.currentLedgerId();
-    const urgency = (id: string): number => (this.cursorOf(id) ? 0 : 2) + (id === current ? 1 : 0);
+    const monthAgo = plusDays(fromUtcDate(new Date(this.hooks.now())), -31);
+    const urgency = (id: string): number => {
+      if (id === current) return holdsAllSince(this.progressOf(id), monthAgo) ? 1 : 3;
+      return this.cursorOf(id) ? 0 : 2;
+    };
     return [...this.behind].sort((a, b) => urgency(b) - urgency(a))[0];
   }
 
+  private progressOf(ledgerId: string): PullProgress | undefined {
+    return this.copy.replica.cache.one('progress', ledgerId);
+  }
+
   private cursorOf(ledgerId: string): string | null {
-    return this.copy.replica.cache.one('progress', ledgerId)?.cursor ?? null;
+    return this.progressOf(ledgerId)?.cursor ?? null;
   }
 
   /** A reply that arrives after sign-out must not reach the erased copy. */
