@@ -1,7 +1,9 @@
+import type { BudgetHistory } from '@cashflow/core/budgets/history';
 import { alertId } from '@cashflow/core/budgets/ids';
 import { progressOn, type BudgetProgress } from '@cashflow/core/budgets/overview';
 import { periodAt } from '@cashflow/core/budgets/periods';
 import { reachesAlert } from '@cashflow/core/budgets/threshold';
+import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import { and, eq, exists, isNotNull, isNull } from 'drizzle-orm';
@@ -30,7 +32,12 @@ async function dueAlerts(tx: Db, ledgerId: string, today: CalendarDate): Promise
   const waiting = watched
     .filter(({ id }) => !raised.some((row) => row.id === id))
     .map(({ budget }) => budget);
-  const histories = await readHistories(tx, ledgerId, waiting, { start: today, end: today });
+  // Rollover needs every period since it began. Read together, the other budgets' categories would go back as far.
+  const carries = ({ rollover }: BudgetTimeline): boolean => rollover.some(({ value }) => value);
+  const histories: BudgetHistory[] = [];
+  for (const group of [waiting.filter(carries), waiting.filter((budget) => !carries(budget))]) {
+    histories.push(...(await readHistories(tx, ledgerId, group, { start: today, end: today })));
+  }
   return progressOn(histories, today).filter(({ budget, period }) =>
     reachesAlert(period, budget.alertPercent),
   );
