@@ -1,10 +1,13 @@
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { PGlite } from '@electric-sql/pglite';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { brotliDecompressSync, gunzipSync, gzipSync } from 'node:zlib';
 import { afterAll, describe, expect, test } from 'vitest';
 import type { Db } from '../db/database';
-import { openInMemory } from '../db/embedded';
+import { clusterIn, openEmbedded } from '../db/embedded';
+import { migrations } from '../db/migrate';
 import { shippedPath } from '../paths';
 import { TestUser } from '../testing/client';
 import { openEmptyInMemory } from '../testing/databases';
@@ -88,7 +91,7 @@ test('a backup that cannot be written says so', async () => {
 
 const fixtures = shippedPath('server/fixtures');
 
-describe.each(existsSync(fixtures) ? readdirSync(fixtures) : [])('what version %s stored', (version) => {
+describe.each(readdirSync(fixtures))('what version %s stored', (version) => {
   const read = (name: string) => brotliDecompressSync(readFileSync(join(fixtures, version, `${name}.br`)));
   const expected = JSON.parse(read('expected.json').toString());
 
@@ -107,11 +110,24 @@ describe.each(existsSync(fixtures) ? readdirSync(fixtures) : [])('what version %
     );
   }
 
-  test('in its database opens whole', async ({ onTestFinished }) => {
-    const database = await openInMemory(new Blob([read('database.tar')]));
+  test('in its database opens whole, and can be moved to another', async ({ onTestFinished }) => {
+    const dataDir = mkdtempSync(join(folder, 'data-'));
+    await (
+      await PGlite.create(clusterIn(dataDir), { loadDataDir: new Blob([read('database.tar')]) })
+    ).close();
+    const database = await openEmbedded(dataDir);
     const server = await startTestServer({ database, now: HOUSEHOLD_TIME });
     onTestFinished(server.close);
+
+    // A migration runs once, so an edit to a released one would never reach an installed database of either kind.
+    const applied = await database.run('select hash from drizzle.__drizzle_migrations order by id');
+    expect(applied.rows).toEqual(readMigrationFiles(migrations).map(({ hash }) => ({ hash })));
+
+    const upgraded = join(dataDir, 'upgraded.backup');
+    await writeBackup(server.db, upgraded);
     await expectWhole(server);
+    await restoreBackup(target.db, upgraded, { replace: true });
+    await expectWhole(target);
   });
 
   test('in its backup restores whole', async () => {

@@ -12,7 +12,7 @@ import { HOUSEHOLD_TIME, seedHousehold } from './household';
 
 const folder = shippedPath(`server/fixtures/${manifest.version}`);
 mkdirSync(folder, { recursive: true });
-const params = { [constants.BROTLI_PARAM_QUALITY]: 9, [constants.BROTLI_PARAM_LGWIN]: 24 };
+const params = { [constants.BROTLI_PARAM_QUALITY]: 11, [constants.BROTLI_PARAM_LGWIN]: 24 };
 const store = (name: string, bytes: string | ArrayBuffer) =>
   writeFileSync(join(folder, `${name}.br`), brotliCompressSync(bytes, { params }));
 
@@ -24,6 +24,9 @@ store(
   'expected.json',
   JSON.stringify({ session: owner.session, ledgerId, tables: await dumpTables(server.db) }),
 );
+// Drops the log of the database's creation, which would be most of the file.
+for (const step of ['set wal_recycle = off', 'select pg_switch_wal()', 'checkpoint'])
+  await database.run(step);
 store('database.tar', await (await database.snapshot()).arrayBuffer());
 await writeBackup(server.db, join(folder, 'all.backup'));
 await server.close();
