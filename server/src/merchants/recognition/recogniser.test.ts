@@ -23,6 +23,7 @@ describe('recognising a merchant', () => {
     ['RECURRING PAYMENT AUTHORIZED ON 03/12 Netflix.com 866-5797172 CA', 'netflix'],
     ['4821 12MAR25 C , PRET A MANGER , LONDON GB', 'pret-a-manger'],
     ['PAIEMENT PAR CARTE X4821 INTERMARCHE PARIS 12/03', 'intermarche'],
+    ['CB MONOP 1234', 'monoprix'],
     ['Kartenzahlung girocard DM DROGERIEMARKT SAGT DANKE', 'dm'],
     ['BEA, Betaalpas Albert Heijn 1403,PAS123', 'albert-heijn'],
     ['COMPRA TARJ. 5540XXXXXXXX4821 MERCADONA-VALENCIA', 'mercadona'],
