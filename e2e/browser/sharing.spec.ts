@@ -57,7 +57,7 @@ test('an owner invites a viewer, makes them an editor, sees their entry live, an
   await expect(entryRow(theirs, 'Bread')).toBeHidden();
 });
 
-test('an invite waits at first sign-in, and its member is named before the owner deletes their account', async ({
+test('an invite waits at first sign-in, and its member follows by polling until the owner deletes their account', async ({
   page,
   server,
   user,
@@ -69,9 +69,12 @@ test('an invite waits at first sign-in, and its member is named before the owner
   const guest = await server.signIn();
   await user.post(`/ledgers/${ledger.id}/invites`, { email: guest.email, role: 'editor' });
   const theirs = await openDevice(guest);
+  await theirs.route('**/events', (route) => route.abort());
   await button(theirs, 'View').click();
   await button(theirs, 'Accept').click();
   await expect(theirs.getByText('No transactions yet')).toBeVisible();
+  await user.addEntry(ledger.id, { note: 'Bread' });
+  await expect(entryRow(theirs, 'Bread')).toBeVisible();
 
   await openApp('/account');
   await button(page, 'Delete account').click();
