@@ -28,8 +28,10 @@ function drizzleOver(query: SqlDriver['query']): Db {
 
 // The queue is the durable record of a write, so a commit here need not wait for the disk.
 const SETTINGS = `
-  pragma page_size = 16384; pragma journal_mode = wal; pragma synchronous = normal; pragma wal_autocheckpoint = 250;
+  pragma page_size = 16384; pragma journal_mode = wal; pragma synchronous = normal; pragma wal_autocheckpoint = 8000;
   pragma cache_size = -48000; pragma temp_store = memory; pragma secure_delete = fast;`;
+
+const IDLE_MS = 2_000;
 
 export async function connect(driver: SqlDriver): Promise<Connection> {
   // Exclusive locking lets the browser's SQLite use the write-ahead log without shared memory.
@@ -40,6 +42,16 @@ export async function connect(driver: SqlDriver): Promise<Connection> {
   // One connection serves everything, so a read must not slip into another caller's transaction.
   const inTurn = createTaskLine();
   const tx = drizzleOver(driver.query);
+  // Nobody waits for the log to be emptied, but SQLite would read all of it at the next start.
+  let idle: ReturnType<typeof setTimeout> | undefined;
+  function emptyLogWhenIdle(): void {
+    clearTimeout(idle);
+    // The rows are safe either way.
+    const emptyLog = (): Promise<void> =>
+      driver.script('pragma wal_checkpoint(truncate)').catch(() => undefined);
+    idle = setTimeout(() => void inTurn(emptyLog), IDLE_MS);
+  }
+  emptyLogWhenIdle();
   const until = (signal?: AbortSignal): Db =>
     drizzleOver((statement, params) =>
       inTurn(() =>
@@ -51,6 +63,7 @@ export async function connect(driver: SqlDriver): Promise<Connection> {
     until,
     transaction: (work) =>
       inTurn(async () => {
+        clearTimeout(idle);
         await driver.script('begin');
         try {
           const result = await work(tx);
@@ -60,6 +73,8 @@ export async function connect(driver: SqlDriver): Promise<Connection> {
           // On a full disk SQLite has already rolled back, and says so with a second error.
           await driver.script('rollback').catch(() => undefined);
           throw error;
+        } finally {
+          emptyLogWhenIdle();
         }
       }),
   };

@@ -76,7 +76,9 @@ const DIFFERS = sql.raw(COLUMNS.map((column) => `${column} is not excluded.${col
 
 export async function saveEntries(db: Db, rows: readonly Transaction[]): Promise<void> {
   if (rows.length === 0) return;
-  await db.run(sql`insert into entries select ${SELECT_COLUMNS} from json_each(${JSON.stringify(rows.map(toColumns))})
+  // In date order the indexes' pages end up full. Newest first, as the server sends them, leaves them half empty.
+  const oldestFirst = [...rows].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+  await db.run(sql`insert into entries select ${SELECT_COLUMNS} from json_each(${JSON.stringify(oldestFirst.map(toColumns))})
     where true on conflict (id) do update set ${UPDATE_COLUMNS} where ${DIFFERS}`);
 }
 

@@ -45,9 +45,5 @@ export async function eraseEverything(db: Db): Promise<void> {
   // The records go first: they name the user, so a copy that is half erased is never taken for theirs.
   for (const table of [records, shadows, entries, totals]) await db.delete(table);
   await db.run(sql`vacuum`);
-  await emptyLog(db);
-}
-
-export async function emptyLog(db: Db): Promise<void> {
   await db.run(sql`pragma wal_checkpoint(truncate)`);
 }

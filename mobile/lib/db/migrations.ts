@@ -11,6 +11,7 @@ const countEntry = (row: 'new' | 'old', sign: '+' | '-'): string => {
 /**
  * Append only: a device runs the steps that it has not run yet.
  * The indexes hold what sums and searches read, so that those never fetch whole rows.
+ * An upsert rewrites every index, so `keep_unindexed` first takes the changes that touch none, such as new stamps.
  */
 const STEPS = [
   `create table records (
@@ -25,7 +26,7 @@ const STEPS = [
      tag_ids text not null, account_id text, merchant_key text, search_text text not null, rest text not null
    );
    create index entries_by_date
-     on entries (ledger_id, date, created_at, standing, type, amount_minor, tag_ids, search_text);
+     on entries (ledger_id, date, standing, type, amount_minor, tag_ids, search_text);
    create index entries_by_category
      on entries (category_id, date, ledger_id, standing, type, amount_minor, merchant_key, tag_ids);
    create index entries_by_merchant
@@ -37,11 +38,14 @@ const STEPS = [
      type text not null, amount_minor integer not null, count integer not null,
      primary key (ledger_id, grain, period, category_id, type)
    ) without rowid;
+   create trigger keep_unindexed before insert on entries begin
+     update entries set created_at = new.created_at, rest = new.rest
+     where id = new.id and (created_at, rest) <> (new.created_at, new.rest); end;
    create trigger count_added after insert on entries when new.standing = 'posted'
      begin ${countEntry('new', '+')} end;
-   create trigger count_edited after update on entries when new.standing = 'posted'
+   create trigger count_edited after update of standing on entries when new.standing = 'posted'
      begin ${countEntry('new', '+')} end;
-   create trigger uncount_edited after update on entries when old.standing = 'posted'
+   create trigger uncount_edited after update of standing on entries when old.standing = 'posted'
      begin ${countEntry('old', '-')} end;
    create trigger uncount_removed after delete on entries when old.standing = 'posted'
      begin ${countEntry('old', '-')} end;`,

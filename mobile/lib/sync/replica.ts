@@ -3,7 +3,6 @@ import type { Connection } from '@/lib/db/connection';
 import { readEntriesById, removeEntries, saveEntries } from '@/lib/db/entryRows';
 import {
   clearLedger,
-  emptyLog,
   readKeyed,
   removeKeyed,
   saveKeyed,
@@ -13,8 +12,6 @@ import {
 import { records, shadows } from '@/lib/db/tables';
 import { keyOf, replayEdits, type AnyRow, type EditedRow } from './edits';
 import { RecordCache } from './recordCache';
-
-const MANY_ENTRIES = 200;
 
 type Version = KeyedRow<RowKind, AnyRow | null>;
 
@@ -148,8 +145,6 @@ export class Replica {
     for (const row of changedRecords) this.cache.put(row);
     for (const row of droppedShadows) this.shadows.delete(keyOf(row));
     for (const row of keptShadows) this.shadows.set(keyOf(row), row);
-    // SQLite reads its whole log at the next start. The rows are safe either way, so a failure is no matter.
-    if (entries.length > MANY_ENTRIES) emptyLog(this.connection.db).catch(() => undefined);
     return changed;
   }
 
