@@ -59,6 +59,9 @@ describe('recognising a merchant', () => {
   it.each([
     "SHELLEY'S BAKERY",
     'SHELL BEACH CAFE',
+    'SUBWAY TILE SHOP',
+    'MR J LIDL',
+    'Überweisung Frau Anna Lidl',
     'APPLE VALLEY DENTAL',
     'TARGET SPORTS',
     'SQ *TARGET',
@@ -87,6 +90,8 @@ describe('an unknown merchant', () => {
     ['SQ *BLUE HERON COFFEE Oakland CA', 'Blue Heron Coffee'],
     ['POS DEBIT CORNER DELI #12 SAN JOSE CA', 'Corner Deli'],
     ['CARD PAYMENT TO HOUSE OF TILES LTD,12.50 GBP ON 12-03-2025', 'House of Tiles'],
+    ['VIR SEPA ATELIER DUPONT', 'Atelier Dupont'],
+    ['SEPA-Dauerauftrag Hausverwaltung Nord', 'Hausverwaltung Nord'],
     ['Zettle_*Café Müller', 'Café Müller'],
     ['www.fernandfig.co.uk', 'Fernandfig'],
     ['ACME CORP PAYROLL PPD ID: 123456', 'Acme Corp Payroll'],

@@ -25,7 +25,7 @@ const TRADES: Record<string, string> = {
   Leisure: 'cinema theatre theater museum golf arena casino festival',
   Groceries: 'grocery butchers liquor liquors farm',
   Shopping:
-    'boutique gifts jewelry jewellers florist flowers furniture books shoes antiques gallery hardware',
+    'boutique gifts jewelry jewellers florist flowers furniture books shoes antiques gallery hardware tile tiles carpet carpets flooring',
   Fuel: 'fuels',
   Bills: 'insurance',
   [FINANCE]: 'bank loan loans mortgage finance financial savings',
@@ -48,8 +48,10 @@ export const PLACE_ENDINGS = wordSet(`
   road rd street avenue ave drive dr lane ln blvd plaza pkwy
 `);
 
-/** A brand named after one of these is a memo or a landmark, not the party that was paid. */
-export const ASIDES = wordSet('atm cash transfer xfer from to for near opp behind next at by via fee');
+/** A brand named after one of these is a memo, a landmark or a surname, not the party that was paid. */
+export const ASIDES = wordSet(
+  'atm cash transfer xfer from to for near opp behind next at by via fee mr mrs miss herr frau mme mlle',
+);
 
 /** Categories whose branches are named after a place, which may come before the brand. */
 export const HAS_BRANCHES: ReadonlySet<string | null> = new Set(['Eating out', 'Groceries', 'Fuel']);

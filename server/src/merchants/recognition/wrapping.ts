@@ -17,6 +17,8 @@ const BANK_WORDING = anyOf(String.raw`
   kartenzahlung(?: girocard)?|(?:sepa[ -]?)?(?:basis|folge)?lastschrift|girocard|sepa(?: incasso| ideal)?
   paiement(?: par)?(?: carte)?|achat|facture carte(?: du)?|carte(?= x?\d)|cb|prlv|prelevement|psc
   compra(?: tarj(?:eta)?\.?)?(?: en)?|pago(?: movil)?(?: en)?|recibo|pagamento(?: presso)?|addebito
+  vir(?:ement)?(?: sepa| inst)?(?: re[cç]u(?: de)?| [eé]mis)?(?: vers)?|bonifico(?: sepa)?|transferencia
+  (?:sepa[ -]?)?(?:(?:ü|ue)berweisung|dauerauftrag|gutschrift)
   bea(?:, betaalpas)?|betaalautomaat|kortk[oö]p|zakup
   \d{1,2} ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?: ?\d+)?
   x?\d+(?:[/.:]\d+)+|[x#*]*0000[\d-]*|\/\d+
