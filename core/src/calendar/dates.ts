@@ -53,7 +53,9 @@ export function monthStart(date: CalendarDate): CalendarDate {
 }
 
 export function monthEnd(date: CalendarDate): CalendarDate {
-  return `${date.slice(0, 8)}${getDaysInMonth(toUtcDate(date))}`;
+  // Day 0 of the next month. Every total asks for this, and it is many times quicker than date-fns.
+  const last = new Date(Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)), 0));
+  return `${date.slice(0, 8)}${last.getUTCDate()}`;
 }
 
 export function monthOf(date: CalendarDate): DateRange {

@@ -21,6 +21,7 @@ export interface TotalsFilter {
   categoryIds?: readonly (string | null)[];
 }
 
+type StoredTotal = [place: number, categoryId: string, type: EntryType, amountMinor: number, count: number];
 type Piece = [grain: 'day' | 'month', from: string, to: string];
 
 /** Whole months come from the month totals, and only the days at either end from the day totals. */
@@ -58,18 +59,18 @@ export async function totalsByRange(
 
   const result = ranges.map((): CategoryTotal[] => []);
   const forwarded: [CategoryTotal[], CategoryTotal][] = [];
-  for (const [place, storedId, type, amountMinor, count] of JSON.parse(text) as [
-    number,
-    string,
-    EntryType,
-    number,
-    number,
-  ][]) {
-    const list = result[place] ?? [];
-    const total = { categoryId: liveCategoryId(scope, storedId), type, amountMinor, count };
-    if (total.categoryId === (storedId || null)) list.push(total);
-    else forwarded.push([list, total]);
-  }
+  const liveIds = new Map<string, string | null>();
+  // By index, since taking thousands of rows apart through iterators costs as much as the query.
+  (JSON.parse(text) as StoredTotal[]).forEach(
+    ({ 0: place, 1: storedId, 2: type, 3: amountMinor, 4: count }) => {
+      let categoryId = liveIds.get(storedId);
+      if (categoryId === undefined) liveIds.set(storedId, (categoryId = liveCategoryId(scope, storedId)));
+      const list = result[place] ?? [];
+      const total = { categoryId, type, amountMinor, count };
+      if (categoryId === (storedId || null)) list.push(total);
+      else forwarded.push([list, total]);
+    },
+  );
   for (const [list, total] of forwarded) addTotal(list, total);
   return result;
 }
