@@ -23,21 +23,24 @@ export interface EntrySelection {
 export function useEntrySelection(ledgerId: string, filter: EntryFilter): EntrySelection {
   const device = useDevice();
   const listKey = JSON.stringify([ledgerId, filter]);
-  const [held, setHeld] = useState<{ listKey: string; ids: ReadonlySet<string> } | null>(null);
-  if (held && held.listKey !== listKey) setHeld(null);
-  const ids = held?.listKey === listKey ? held.ids : null;
-  const end = (): void => setHeld(null);
+  const [held, setHeld] = useState<{ listKey: string; ids: ReadonlySet<string> | null }>({
+    listKey,
+    ids: null,
+  });
+  if (held.listKey !== listKey) setHeld({ listKey, ids: null });
+  const ids = held.listKey === listKey ? held.ids : null;
+  const end = (): void => setHeld({ listKey, ids: null });
   usePreventRemove(ids !== null, end);
 
-  // Stable, so that ticking one row does not render the others again.
+  // Stable, so that ticking a row or typing a search does not render every row again.
   const toggle = useCallback(
     (entryId: string) =>
       setHeld((last) => {
-        const next = new Set(last?.ids);
+        const next = new Set(last.ids);
         if (!next.delete(entryId)) next.add(entryId);
-        return { listKey, ids: next };
+        return { ...last, ids: next };
       }),
-    [listKey],
+    [],
   );
 
   async function selectAll(): Promise<void> {

@@ -1,5 +1,5 @@
-import { router, useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { ReconnectBanner } from '@/components/banks/ReconnectBanner';
 import { HomeBudgetCard } from '@/components/budgets/HomeBudgetCard';
 import { ADD_ENTRY } from '@/components/entries/NoEntriesYet';
@@ -28,7 +28,7 @@ export function HomeScreen(): ReactNode {
   const writable = useReadOnlyReason(ledger) === null;
   const today = useToday(ledger);
   const [onLastPage, setOnLastPage] = useState(false);
-  if (!useIsFocused() && onLastPage) setOnLastPage(false);
+  useFocusEffect(useCallback(() => () => setOnLastPage(false), []));
   return (
     <Screen
       title={dateLabel(today, 'monthYear')}
