@@ -8,6 +8,10 @@ test('an instant takes the date of the zone, not of UTC', () => {
   expect(dateInZone(Date.parse('2025-10-31T21:40:00Z'), 'Australia/Brisbane')).toBe('2025-11-01');
 });
 
+test('a zone that this device does not know gives the device’s own date', () => {
+  expect(dateInZone(new Date(2025, 3, 30, 23, 30), 'Europe/Renamed')).toBe('2025-04-30');
+});
+
 test('only IANA names are time zones', () => {
   expect(['Europe/Berlin', 'UTC', 'Mars/Olympus', '+02:00', ''].map(isTimeZone)).toEqual([true, true, false, false, false]);
 });

@@ -6,7 +6,8 @@ function formatFor(timeZone: string): Intl.DateTimeFormat {
   let format = formats.get(timeZone);
   if (!format) {
     format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      // An old phone may not know a newer zone's name, such as Europe/Kyiv. It then goes by its own.
+      timeZone: isTimeZone(timeZone) ? timeZone : undefined,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
