@@ -115,6 +115,24 @@ test('a guest cannot read what was deleted before they joined, while the owner c
   );
 });
 
+test("an editor can restore only what was deleted since they joined, whatever the devices' clocks say", async () => {
+  const { owner, guest, ledger, accept } = await invited('editor');
+  const [earlier, later] = await owner.addEntries(ledger.id, [{ note: 'Divorce lawyer' }, { note: 'Bread' }]);
+  await owner.put(`/transactions/${earlier.id}`, { deletedAt: '2025-03-01T13:00:00Z' });
+  server.setNow('2025-03-01T12:01:00Z');
+  await accept();
+  await guest.put(`/transactions/${later.id}`, { deletedAt: '2025-03-01T11:00:00Z' });
+  await owner.put(`/transactions/${earlier.id}`, { deletedAt: '2025-03-01T14:00:00Z' });
+
+  for (const deletedAt of [null, '2025-03-02T00:00:00Z'])
+    expect((await guest.send('PUT', `/transactions/${earlier.id}`, { deletedAt })).status).toBe(403);
+  expect(JSON.stringify(await guest.rows(ledger.id, 'transaction'))).not.toContain('Divorce');
+  await guest.put(`/transactions/${later.id}`, { deletedAt: null });
+  expect(await owner.rows(ledger.id, 'transaction')).toContainEqual(
+    expect.objectContaining({ note: 'Bread', deletedAt: null }),
+  );
+});
+
 test('a member can leave, and the owner cannot', async () => {
   const { owner, guest, ledger, accept, member } = await invited();
   await accept();

@@ -6,6 +6,7 @@ import type { Feature } from '../services';
 import { readChanges, sinceQuery } from '../sync/changes';
 import { objectText } from '../writes/readRows';
 import { addRowRoutes } from '../writes/rowRoutes';
+import { guardDeletions } from './blanking';
 
 const STATES_OF: Record<EntryStatus, Partial<Transaction>> = {
   posted: COUNTED_STATES,
@@ -43,4 +44,5 @@ export const transactions: Feature = {
       },
     );
   },
+  hooks: { transaction: { before: guardDeletions } },
 };
