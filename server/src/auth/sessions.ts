@@ -25,7 +25,7 @@ export async function createSession(services: Services, tx: Db, userId: string):
 /** The live session that a token opens. Using one extends it, with at most one write a day. */
 export async function useSession({ db, now }: Services, token: string): Promise<Session | undefined> {
   const isLive = and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.expiresAt, now().toISOString()));
-  const [session] = await db.select().from(sessions).where(isLive);
+  const [session] = await db.select().from(sessions).where(isLive).prepare('live session').execute();
   const renewed = now().getTime() + LIFETIME_MS;
   if (!session || Date.parse(session.expiresAt) > renewed - DAY_MS) return session;
   const expiresAt = new Date(renewed).toISOString();

@@ -6,9 +6,10 @@ import { reachesAlert } from '@cashflow/core/budgets/threshold';
 import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { dateInZone } from '@cashflow/core/calendar/zones';
-import { and, eq, exists, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, isNull, sql } from 'drizzle-orm';
 import { users } from '../auth/tables';
 import type { Db } from '../db/database';
+import { executePlanned } from '../db/planned';
 import { isAnyOf } from '../db/sql';
 import type { Job } from '../jobs/queue';
 import { ledgers, memberships } from '../ledgers/tables';
@@ -77,8 +78,8 @@ export async function raiseAlertsAfter(write: LedgerWrite): Promise<void> {
     kinds.has('budgetRevision') ||
     kinds.has('category');
   if (!relevant || ledger.archivedAt) return;
-  if ((await tx.$count(budgets, and(eq(budgets.ledgerId, ledger.id), hasAlert))) > 0)
-    await raiseAlerts(write);
+  const watched = sql`select from ${budgets} where ${eq(budgets.ledgerId, ledger.id)} and ${hasAlert} limit 1`;
+  if ((await executePlanned(tx, watched)).length > 0) await raiseAlerts(write);
 }
 
 /** A period can begin with its alert already reached, through entries that were dated ahead. */

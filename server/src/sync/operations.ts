@@ -20,7 +20,9 @@ export function applyOperation(services: Services, userId: string, operation: Op
       .insert(appliedOperations)
       .values({ userId, id: operation.id, appliedAt: services.now().toISOString() })
       .onConflictDoNothing()
-      .returning({ id: appliedOperations.id });
+      .returning({ id: appliedOperations.id })
+      .prepare('claim operation')
+      .execute();
     if (isFirst) await applyChanges(services, tx, { userId, at: operation.at }, operation.changes);
     await actAsUser(tx, userId, services.now());
     return objectText({ rows: objectText(await readNamedRows(services, tx, userId, operation)) });

@@ -161,6 +161,8 @@ async function lockLedger(
   const [ledger] = await next
     .from(access.source)
     .where(and(eq(ledgers.id, ledgerId), access.isOfLedger))
-    .returning({ ...getTableColumns(ledgers), ...access.fields });
+    .returning({ ...getTableColumns(ledgers), ...access.fields })
+    .prepare('lock ledger')
+    .execute();
   return new LedgerWrite(services, tx, checkAccess(ledger, need), userId);
 }

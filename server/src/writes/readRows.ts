@@ -1,6 +1,7 @@
 import type { Rows } from '@cashflow/core/model/rows';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
+import { executePlanned } from '../db/planned';
 import { rowJson, tables, type LedgerKind } from './kinds';
 
 /** SQL for a JSON array of the matching rows, as clients see them. It is null when there are none. */
@@ -31,7 +32,11 @@ export async function readRowsText(
   const lists = filters.map(
     ([kind, where]) => sql`${rowsJson(kind, where)}::text as ${sql.identifier(kind)}`,
   );
-  const { rows } = await tx.execute<Record<string, string>>(sql`select ${sql.join(lists, sql`, `)}`);
+  const query = sql`select ${sql.join(lists, sql`, `)}`;
+  // One kind is the usual answer to a write. A plan for each mix of kinds would only fill memory.
+  const rows = await (lists.length === 1
+    ? executePlanned<Record<string, string>>(tx, query)
+    : tx.execute<Record<string, string>>(query).then(({ rows }) => rows));
   return Object.fromEntries(Object.entries<string>(rows[0] ?? {}).filter(([, text]) => text));
 }
 

@@ -19,7 +19,9 @@ export async function loadForwarding(
   const rows = await tx
     .select({ id: table.id, deletedAt: table.deletedAt, replacedById: table.replacedById })
     .from(table)
-    .where(eq(table.ledgerId, ledger.id));
+    .where(eq(table.ledgerId, ledger.id))
+    .prepare(`${kind} forwarding`)
+    .execute();
   return new Map(rows.map((row) => [row.id, row]));
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { databaseFailureOf } from '../db/failures';
+import { executePlanned } from '../db/planned';
 import { isAnyOf, recordsOf } from '../db/sql';
 import { forbidden, notFound } from '../errors';
 import { columnsOf, nounOf, rowJson, tables, type LedgerKind, type Stored, type SyncedTable } from './kinds';
@@ -27,7 +28,8 @@ export async function loadRows<K extends LedgerKind>(
   const found = new Map<string, Stored<K>>();
   for await (const batch of inBatches(ids)) {
     // By id alone: with stale statistics, naming the ledger too can make the planner scan all of it.
-    const { rows } = await tx.execute<{ stored: Stored<K>[] | null }>(
+    const rows = await executePlanned<{ stored: Stored<K>[] | null }>(
+      tx,
       sql`select json_agg(${rowJson(kind, 'server')}) as stored from ${table} where ${isAnyOf(table.id, batch)}`,
     );
     for (const row of rows[0]?.stored ?? []) {
@@ -42,11 +44,11 @@ export async function storeEdits<K extends LedgerKind>(tx: Db, kind: K, edits: E
   const table: SyncedTable = tables[kind];
   for await (const batch of inBatches(edits.filter(({ before }) => !before))) {
     const rows = batch.map(({ after }) => after);
-    await tx
-      .execute(sql`insert into ${table} select * from ${recordsOf(table, rows)}`)
-      .catch((error: unknown) => {
+    await executePlanned(tx, sql`insert into ${table} select * from ${recordsOf(table, rows)}`).catch(
+      (error: unknown) => {
         throw databaseFailureOf(error)?.constraint?.endsWith('_pkey') ? notFound(nounOf(kind)) : error;
-      });
+      },
+    );
   }
   for await (const batch of inBatches(edits.filter(({ before }) => before))) {
     const names = changedColumns(kind, batch);
