@@ -353,6 +353,7 @@ CREATE TABLE "transactions" (
 	"batchId" uuid,
 	"pairedWith" uuid,
 	"withdrawnAt" timestamp with time zone,
+	"deletedByBank" boolean,
 	CONSTRAINT "transactions_amount_positive" CHECK ("amountMinor" > 0)
 );
 --> statement-breakpoint

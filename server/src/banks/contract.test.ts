@@ -106,6 +106,16 @@ describe.each([
     expect(await entries()).toEqual([]);
   });
 
+  it('keeps a hold away that an offline device deleted while the bank had withdrawn it', async () => {
+    const { user, ledger, run, entries, only } = await connected();
+    await run('hold');
+    const { id } = await only();
+    await run('withdraw');
+    await user.write(change('transaction', ledger.id, { id, deletedAt: '2025-03-10T09:29:00Z' }));
+    await run('postLate');
+    expect(await entries()).toEqual([]);
+  });
+
   it('returns a hold, with its note, when it vanishes first and posts a sync later', async () => {
     const { user, run, entries, only } = await connected();
     await run('hold');

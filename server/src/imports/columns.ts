@@ -18,8 +18,10 @@ export const importColumns = (() => ({
   batchId: uuid(),
   /** The other side of a transfer. */
   pairedWith: uuid(),
-  /** When the bank took it back. `deletedAt` is the same time, unless the user deleted it as well. */
+  /** When the bank took it back. */
   withdrawnAt: instant(),
+  /** It is deleted for that reason alone, and so returns if the bank lists it again. */
+  deletedByBank: boolean(),
 })) satisfies () => unknown;
 
 export const IMPORT_COLUMNS = Object.fromEntries(

@@ -111,7 +111,6 @@ export function refreshedEntry(
   if (!isSameKind && 'type' in stored.stamps) delete entry.categoryId;
   for (const field of Object.keys(stored.stamps)) delete entry[field as keyof EntryPatch];
 
-  const isDeletedByBank = stored.deletedAt === stored.withdrawnAt;
-  const deletedAt = isDeletedByBank ? null : stored.deletedAt;
-  return { ...entry, withdrawnAt: null, deletedAt, updatedAt: write.now.toISOString() };
+  const deletedAt = stored.deletedByBank ? null : stored.deletedAt;
+  return { ...entry, withdrawnAt: null, deletedByBank: null, deletedAt, updatedAt: write.now.toISOString() };
 }

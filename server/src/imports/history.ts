@@ -70,8 +70,8 @@ async function readEntries(tx: Db, ledger: LedgerMoney, ids: readonly string[]):
           coalesce("bankText", case when "bankDate" is null then note else '' end) as text,
           "bankState" = 'pending' as pending, "withdrawnAt" is not null and "deletedAt" is not null as withdrawn,
           coalesce("transferHint", false) as "transferHint",
-          "bankDate" is not null and "deletedAt" is not distinct from "withdrawnAt" and "pairedWith" is null
-            and not (${isClassifiedByUser}) as "mayPair"
+          "bankDate" is not null and ("deletedByBank" is true or coalesce("deletedAt", "withdrawnAt") is null)
+            and "pairedWith" is null and not (${isClassifiedByUser}) as "mayPair"
         from ${transactions} where ${isAnyOf(transactions.id, batch)}) entry`);
     entries.push(...(rows[0]?.found ?? []));
   }

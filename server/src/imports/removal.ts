@@ -31,7 +31,7 @@ export async function withdrawEntries(write: LedgerWrite, where: SQL | undefined
   // Those that the user deleted first are marked too, or they would go on passing for open holds.
   const deletedByUser = and(isNotNull(transactions.deletedAt), isNull(transactions.withdrawnAt));
   await write.update('transaction', { withdrawnAt }, and(where, deletedByUser));
-  await remove(write, where, { withdrawnAt });
+  await remove(write, where, { withdrawnAt, deletedByBank: true });
 }
 
 /** As if never imported, so the same rows can come in again. What the user deleted or moved stays away. */

@@ -29,7 +29,11 @@ export function blankedForLaterGuests(json: string): string {
 export async function guardDeletions(write: LedgerWrite, edits: Edit<'transaction'>[]): Promise<void> {
   const { tx, ledger, userId } = write;
   const now = write.now.toISOString();
-  for (const { before, after } of edits) after.deletedAt &&= before?.deletedAt ?? now;
+  for (const { before, after } of edits) {
+    if (after.deletedAt === before?.deletedAt) continue;
+    after.deletedAt &&= before?.deletedAt ?? now;
+    after.deletedByBank = null;
+  }
 
   const deletions = edits.flatMap(({ before }) => before?.deletedAt ?? []);
   if (!userId || userId === ledger.ownerId || deletions.length === 0) return;
