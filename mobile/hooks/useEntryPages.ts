@@ -1,9 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import type { EntryFilter } from '@/lib/db/entryFilter';
 import { entryPage, type EntryPage, type PageRequest } from '@/lib/db/entryQueries';
 import { ledgerQueryKey } from '@/lib/session/queryCache';
 import { useDevice } from './useDevice';
+import { useHasFocus } from './useHasFocus';
 
 const PAGE_SIZE = 60;
 // Pages beyond these are dropped from the far end, so memory stays flat however far the list scrolls.
@@ -29,7 +29,7 @@ export function useEntryPages(ledgerId: string, filter: EntryFilter): EntryPages
       hasNewer ? { limit: PAGE_SIZE, newerThan: entries[0] } : null,
     maxPages: PAGES_KEPT,
     gcTime: 0,
-    enabled: useIsFocused(),
+    enabled: useHasFocus(),
     placeholderData: (previous, last) => (last?.queryKey[1] === ledgerId ? previous : undefined),
   });
   const { isFetching, hasNextPage, hasPreviousPage, fetchNextPage, fetchPreviousPage } = query;

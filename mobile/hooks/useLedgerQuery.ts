@@ -1,9 +1,9 @@
 import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { StillSyncing, type LedgerScope } from '@/lib/db/scope';
 import { ledgerQueryKey, queryCache } from '@/lib/session/queryCache';
 import type { Device } from '@/lib/sync/device';
 import { useDevice } from './useDevice';
+import { useHasFocus } from './useHasFocus';
 
 type Load<T> = (scope: LedgerScope) => Promise<T>;
 /** Null while the entries that the result depends on are still on their way. */
@@ -45,10 +45,10 @@ export function useLedgerQuery<T>(
   load: Load<T>,
   { enabled = true, keepPrevious = false }: { enabled?: boolean; keepPrevious?: boolean } = {},
 ): LedgerResult<T> {
-  const focused = useIsFocused();
+  const hasFocus = useHasFocus();
   const { data, error } = useQuery<Loaded<T>>({
     ...optionsFor(useDevice(), ledgerId, key, load),
-    enabled: enabled && focused,
+    enabled: enabled && hasFocus,
     placeholderData: (previous, query) =>
       keepPrevious && query?.queryKey[1] === ledgerId ? previous : undefined,
   });
@@ -62,7 +62,7 @@ export function useEachLedgerQuery<T>(
   load: Load<T>,
 ): (T | undefined)[] {
   const device = useDevice();
-  const enabled = useIsFocused();
+  const enabled = useHasFocus();
   const queries = ledgerIds.map((ledgerId) => ({ ...optionsFor(device, ledgerId, key, load), enabled }));
   // Those that load together cause one render, not one each. Meanwhile the rest show from the cache.
   const loaded = useQueries({

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import type { Ledger } from '@cashflow/core/model/rows';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Money } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';
@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/locale/dates';
 import { SPACE } from '@/lib/theme/tokens';
 
-export function DayHeading({
+export const DayHeading = memo(function DayHeading({
   ledger,
   date,
   netMinor,
@@ -35,7 +35,7 @@ export function DayHeading({
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: {

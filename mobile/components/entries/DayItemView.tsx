@@ -1,4 +1,5 @@
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
+import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GroupSlice } from '@/components/ui/Group';
@@ -20,7 +21,7 @@ export function DayItemView({
 }: {
   item: DayItem;
   ledger: Ledger;
-  selection?: EntrySelection;
+  selection?: Pick<EntrySelection, 'ids' | 'toggle'>;
 }): ReactNode {
   if (item.kind === 'day') return <DayHeading ledger={ledger} date={item.date} netMinor={item.netMinor} />;
   const { entry, first, last } = item;
@@ -45,6 +46,7 @@ interface EntryProps {
   onToggle?: (id: string) => void;
 }
 
+// Each query makes new objects, also of the entries that have not changed.
 const ListedEntry = memo(function ListedEntry({
   entry,
   ledger,
@@ -75,6 +77,6 @@ const ListedEntry = memo(function ListedEntry({
       </GroupSlice>
     </View>
   );
-});
+}, isEqual);
 
 const styles = StyleSheet.create({ lastOfDay: { paddingBottom: SPACE.between } });

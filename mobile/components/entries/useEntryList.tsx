@@ -1,6 +1,6 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { ListProps } from '@/components/ui/ListScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
@@ -37,11 +37,7 @@ function useChangingLength(items: DayItem[], needed: boolean): Item[] {
 export function useEntryList(
   ledger: Ledger,
   filter: EntryFilter,
-  {
-    empty,
-    selection,
-    renderItem = (item) => <DayItemView item={item} ledger={ledger} selection={selection} />,
-  }: Options,
+  { empty, selection, renderItem }: Options,
 ): ListProps<Item> {
   const { pages, error, loadOlder, loadNewer } = useEntryPages(ledger.id, filter);
   const arriving = useDeviceState(({ progress }) => progress[ledger.id]?.hasMore === true);
@@ -61,12 +57,26 @@ export function useEntryList(
     return () => clearInterval(timer);
   }, [pages]);
 
+  // Stable, or the list would render each of its cells for every key typed above it.
+  const { ids = null, toggle } = selection ?? {};
+  const drawItem = useCallback(
+    ({ item }: { item: Item }) => {
+      if (item.kind === 'filler') return null;
+      return (
+        renderItem?.(item) ?? (
+          <DayItemView item={item} ledger={ledger} selection={toggle && { ids, toggle }} />
+        )
+      );
+    },
+    [renderItem, ledger, ids, toggle],
+  );
+
   return {
     ref,
     data,
     keyExtractor: ({ key }) => key,
     getItemType: ({ kind }) => kind,
-    renderItem: ({ item }) => (item.kind === 'filler' ? null : renderItem(item)),
+    renderItem: drawItem,
     onEndReached: loadOlder,
     onEndReachedThreshold: 2,
     onStartReached: loadNewer,

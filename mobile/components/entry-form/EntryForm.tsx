@@ -3,6 +3,7 @@ import { decimalsOf } from '@cashflow/core/money/currencies';
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View, type ScrollView } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { ChipFace } from '@/components/ui/Chip';
 import { DateTarget } from '@/components/ui/form/DateTarget';
@@ -74,6 +75,11 @@ export function EntryForm({
     // The keys stay in view when the amount has scrolled out of it.
     scroller.current?.scrollTo({ y: 0 });
   }
+  const addKey = useLatestCallback((key: string) =>
+    editAmount((text, untouched) => withKey(untouched ? '' : text, key, decimalsOf(ledger.currency))),
+  );
+  const erase = useLatestCallback(() => editAmount((text) => text.slice(0, -1)));
+  const clear = useLatestCallback(() => editAmount(() => ''));
 
   return (
     <Screen
@@ -101,18 +107,7 @@ export function EntryForm({
       }
       footer={
         <>
-          {keypadOpen && (
-            <Keypad
-              currency={ledger.currency}
-              onKey={(key) =>
-                editAmount((text, untouched) =>
-                  withKey(untouched ? '' : text, key, decimalsOf(ledger.currency)),
-                )
-              }
-              onErase={() => editAmount((text) => text.slice(0, -1))}
-              onClear={() => editAmount(() => '')}
-            />
-          )}
+          {keypadOpen && <Keypad currency={ledger.currency} onKey={addKey} onErase={erase} onClear={clear} />}
           <FormButtons label={submitLabel} saving={saving} onSubmit={submit} />
         </>
       }

@@ -1,6 +1,6 @@
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import { decimalMarkOf } from '@cashflow/core/money/typedAmount';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -19,7 +19,7 @@ interface Props {
 
 const MARK = decimalMarkOf(DEVICE_LOCALE);
 
-export function Keypad({ currency, onKey, onErase, onClear }: Props): ReactNode {
+export const Keypad = memo(function Keypad({ currency, onKey, onErase, onClear }: Props): ReactNode {
   const styles = useStyles();
   const keys = [...'123456789', decimalsOf(currency) > 0 ? MARK : '00', '0'];
   return (
@@ -48,7 +48,7 @@ export function Keypad({ currency, onKey, onErase, onClear }: Props): ReactNode 
       </Touchable>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   pad: {

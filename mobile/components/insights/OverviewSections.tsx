@@ -32,10 +32,22 @@ export const OverviewSections = memo(function OverviewSections({
   const laterType = useDeferredValue(type);
   return (
     <>
-      <SummaryCard ledger={ledger} overview={overview} />
-      <Segmented label="Kind of transaction" options={TYPES} value={type} onChange={setType} />
-      <CourseCard ledger={ledger} overview={overview} type={type} />
+      <UpperSections ledger={ledger} overview={overview} type={type} onType={setType} />
       {laterOverview && <LowerSections ledger={ledger} overview={laterOverview} type={laterType} />}
+    </>
+  );
+});
+
+const UpperSections = memo(function UpperSections({
+  type,
+  onType,
+  ...props
+}: TypedSectionProps & { onType: (type: EntryType) => void }): ReactNode {
+  return (
+    <>
+      <SummaryCard {...props} />
+      <Segmented label="Kind of transaction" options={TYPES} value={type} onChange={onType} />
+      <CourseCard {...props} type={type} />
     </>
   );
 });

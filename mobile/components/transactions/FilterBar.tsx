@@ -1,5 +1,6 @@
 import type { Ledger } from '@cashflow/core/model/rows';
-import { useState, type ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useBook } from '@/hooks/useLedgers';
@@ -17,7 +18,7 @@ export interface FilterProps {
   onChange: (parts: EntryFilter) => void;
 }
 
-export function FilterBar(props: FilterProps): ReactNode {
+export const FilterBar = memo(function FilterBar(props: FilterProps): ReactNode {
   const { ledger, filter, onChange } = props;
   const [open, setOpen] = useState(false);
   const active = activeFilters(filter, useBook(ledger.id), useToday(ledger));
@@ -43,7 +44,7 @@ export function FilterBar(props: FilterProps): ReactNode {
       <FilterSheet open={open} onClose={() => setOpen(false)} {...props} />
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   bar: { marginVertical: -4 },

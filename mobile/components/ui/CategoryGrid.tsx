@@ -1,6 +1,7 @@
 import type { Category } from '@cashflow/core/model/rows';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { textScale } from '@/lib/theme/platformText';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '@/lib/theme/tokens';
 import { IconCircle } from './IconCircle';
@@ -19,38 +20,58 @@ const CELL_WIDTH = 80;
 export function CategoryGrid({ categories, value, onChange }: Props): ReactNode {
   const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * SPACE.screen;
   const columns = Math.min(4, Math.max(1, Math.floor(room / (CELL_WIDTH * textScale()))));
+  const choose = useLatestCallback(onChange);
   return (
     <View role="radiogroup" aria-label="Category" style={styles.grid}>
-      {categories.map(({ id, name, icon, color }) => (
-        <Touchable
-          key={id}
-          role="radio"
-          aria-label={name}
-          aria-checked={id === value}
-          onPress={() => onChange(id)}
-          style={[
-            styles.cell,
-            columns === 1 && styles.line,
-            { width: `${Math.floor(1000 / columns) / 10}%` },
-          ]}
-        >
-          <View style={[styles.ring, id === value && { borderColor: color }]}>
-            <IconCircle icon={icon} color={color} size={38} solid={id === value} />
-          </View>
-          <Text
-            variant="micro"
-            align={columns > 1 ? 'center' : undefined}
-            tone={id === value ? 'text' : 'muted'}
-            weight={id === value ? 'bold' : 'medium'}
-            style={columns > 1 ? styles.name : styles.nameBeside}
-          >
-            {name}
-          </Text>
-        </Touchable>
+      {categories.map((category) => (
+        <Cell
+          key={category.id}
+          category={category}
+          chosen={category.id === value}
+          columns={columns}
+          onChoose={choose}
+        />
       ))}
     </View>
   );
 }
+
+interface CellProps {
+  category: Props['categories'][number];
+  chosen: boolean;
+  columns: number;
+  onChoose: (id: string) => void;
+}
+
+const Cell = memo(function Cell({
+  category: { id, name, icon, color },
+  chosen,
+  columns,
+  onChoose,
+}: CellProps): ReactNode {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={name}
+      aria-checked={chosen}
+      onPress={() => onChoose(id)}
+      style={[styles.cell, columns === 1 && styles.line, { width: `${Math.floor(1000 / columns) / 10}%` }]}
+    >
+      <View style={[styles.ring, chosen && { borderColor: color }]}>
+        <IconCircle icon={icon} color={color} size={38} solid={chosen} />
+      </View>
+      <Text
+        variant="micro"
+        align={columns > 1 ? 'center' : undefined}
+        tone={chosen ? 'text' : 'muted'}
+        weight={chosen ? 'bold' : 'medium'}
+        style={columns > 1 ? styles.name : styles.nameBeside}
+      >
+        {name}
+      </Text>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -1,4 +1,4 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 
 // The results that arrive within one frame then share one render.
 notifyManager.setScheduler((notify) => requestAnimationFrame(notify));
@@ -21,7 +21,25 @@ export function refreshLedgerQueries(ledgerId: string): void {
   const queryKey = ledgerQueryKey(ledgerId);
   // What no screen holds is dropped, so that a form never opens on an outdated row.
   queryCache.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
+  for (const query of queryCache.getQueryCache().findAll({ queryKey })) void refresh(query);
+}
+
+async function refresh(query: Query): Promise<void> {
+  const { state, promise } = query;
+  const only = { predicate: (other: Query) => other === query };
   // Invalidating alone would let a first load that began before the change stand.
-  void queryCache.cancelQueries({ queryKey });
-  void queryCache.invalidateQueries({ queryKey });
+  if (state.data === undefined) void queryCache.cancelQueries(only);
+  // A refresh under way may finish, so that a save is shown without waiting for the sync that follows it.
+  else if (state.fetchStatus === 'fetching') await promise?.catch(() => undefined);
+  await queryCache.invalidateQueries(only);
+}
+
+/** Loads what the screen that has come into view missed while it was covered. */
+export function resumeLedgerQueries(): void {
+  void queryCache.refetchQueries({
+    queryKey: ['ledger'],
+    type: 'active',
+    fetchStatus: 'idle',
+    predicate: ({ state }) => state.isInvalidated || state.data === undefined,
+  });
 }
