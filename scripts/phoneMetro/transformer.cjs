@@ -15,7 +15,10 @@ exports.transform = async (config, projectRoot, filename, data, options) => {
   if (options.type === 'asset' || DEPENDS_ON_PLATFORM.test(data.toString())) return transform();
 
   const inputs = JSON.stringify([filename, { ...options, platform: null }]);
-  const file = join(process.env.SHARED_TRANSFORMS, createHash('sha1').update(inputs).update(data).digest('hex'));
+  const file = join(
+    process.env.SHARED_TRANSFORMS,
+    createHash('sha1').update(inputs).update(data).digest('hex'),
+  );
   if (existsSync(file)) return deserialize(readFileSync(file));
   const result = await transform();
   writeFileSync(file, serialize(result));

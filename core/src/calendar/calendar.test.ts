@@ -13,7 +13,13 @@ test('a zone that this device does not know gives the device’s own date', () =
 });
 
 test('only IANA names are time zones', () => {
-  expect(['Europe/Berlin', 'UTC', 'Mars/Olympus', '+02:00', ''].map(isTimeZone)).toEqual([true, true, false, false, false]);
+  expect(['Europe/Berlin', 'UTC', 'Mars/Olympus', '+02:00', ''].map(isTimeZone)).toEqual([
+    true,
+    true,
+    false,
+    false,
+    false,
+  ]);
 });
 
 test('a month step clamps to the last day and returns to the day asked for', () => {
@@ -29,7 +35,10 @@ test('the months of a range tile it', () => {
       const end = plusDays(start, length);
       const months = monthsCovering({ start, end });
       expect(daysBetween(start, end)).toBe(length);
-      expect([months[0].start.slice(0, 7), months.at(-1).end.slice(0, 7)]).toEqual([start.slice(0, 7), end.slice(0, 7)]);
+      expect([months[0].start.slice(0, 7), months.at(-1).end.slice(0, 7)]).toEqual([
+        start.slice(0, 7),
+        end.slice(0, 7),
+      ]);
       months.slice(1).forEach((month, place) => expect(month.start).toBe(plusDays(months[place].end, 1)));
     }),
   );

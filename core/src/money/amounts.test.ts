@@ -13,7 +13,13 @@ test('decimal text round-trips exactly in every number of decimals', () => {
 });
 
 test('text that is no amount, or is finer than a minor unit, is refused', () => {
-  expect(['', '.', '12abc', '1e3', '12.345'].map((text) => fromDecimalText(text, 'EUR'))).toEqual([null, null, null, null, null]);
+  expect(['', '.', '12abc', '1e3', '12.345'].map((text) => fromDecimalText(text, 'EUR'))).toEqual([
+    null,
+    null,
+    null,
+    null,
+    null,
+  ]);
   expect(fromDecimalText('19.990', 'EUR')).toBe(1999);
 });
 

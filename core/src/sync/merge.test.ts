@@ -2,10 +2,17 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { firstVersion, mergeFields, missingFields } from './merge';
 
-const entry = firstVersion('transaction', { id: 'a', amountMinor: 100, type: 'expense', date: '2025-01-01' }, 1000);
+const entry = firstVersion(
+  'transaction',
+  { id: 'a', amountMinor: 100, type: 'expense', date: '2025-01-01' },
+  1000,
+);
 
 test('edits give the same row in any order, and when repeated', () => {
-  const fields = fc.record({ note: fc.string(), amountMinor: fc.nat(), date: fc.constantFrom('2025-02-01', '2025-03-01') }, { requiredKeys: [] });
+  const fields = fc.record(
+    { note: fc.string(), amountMinor: fc.nat(), date: fc.constantFrom('2025-02-01', '2025-03-01') },
+    { requiredKeys: [] },
+  );
   fc.assert(
     fc.property(fc.array(fc.tuple(fields, fc.nat())), (drawn) => {
       const edits = drawn.map(([patch, arrival], place) => ({ patch, arrival, at: 2000 + place }));

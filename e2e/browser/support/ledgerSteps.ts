@@ -19,6 +19,8 @@ export async function drag(page: Page, handle: Locator, by: { x?: number; y?: nu
   await handle.hover();
   const box = (await handle.boundingBox())!;
   await page.mouse.down();
-  await page.mouse.move(box.x + box.width / 2 + (by.x ?? 0), box.y + box.height / 2 + (by.y ?? 0), { steps: 10 });
+  await page.mouse.move(box.x + box.width / 2 + (by.x ?? 0), box.y + box.height / 2 + (by.y ?? 0), {
+    steps: 10,
+  });
   await page.mouse.up();
 }

@@ -11,7 +11,9 @@ test('bad input is refused with its reason, and changes nothing', async () => {
   await expect(add({}, { amountMinor: 0 })).rejects.toThrow('Enter an amount greater than 0');
   await expect(add({ amountMinor: 1e15 })).rejects.toThrow('That amount is too large');
   await expect(add({ date: '2025-02-30' })).rejects.toThrow('Enter a real date');
-  await expect(device.write([change('transaction', ledgerId, { id: offlineUser().id, note: 'x' })])).rejects.toThrow('no longer in this ledger');
+  await expect(
+    device.write([change('transaction', ledgerId, { id: offlineUser().id, note: 'x' })]),
+  ).rejects.toThrow('no longer in this ledger');
   expect((await sumMatching(scope(), {})).count).toBe(0);
   expect(device.store.getState().queue).toHaveLength(1);
 });
@@ -22,7 +24,9 @@ test('a large action survives a restart, in values that Android can read', async
   const note = '🍕'.repeat(50);
   const ids = await add(...Array.from({ length: 2500 }, () => ({ note })));
   expect(storage.values.size).toBeGreaterThan(2);
-  expect(Math.max(...[...storage.values.values()].map((value) => Buffer.byteLength(value)))).toBeLessThan(2_000_000);
+  expect(Math.max(...[...storage.values.values()].map((value) => Buffer.byteLength(value)))).toBeLessThan(
+    2_000_000,
+  );
 
   // A new, empty database: the queue alone must bring the entries back.
   const reopened = await openNodeDevice({ user: offlineUser(), storage });
@@ -52,7 +56,9 @@ describe('storage that is full', () => {
     const driver = openNodeDriver();
     const { device, ledgerId, add } = await openOfflineLedger({ driver });
     await driver.script('pragma max_page_count = 1');
-    await expect(add(...Array.from({ length: 200 }, () => ({})))).rejects.toThrow('could not store the change');
+    await expect(add(...Array.from({ length: 200 }, () => ({})))).rejects.toThrow(
+      'could not store the change',
+    );
     await driver.script('pragma max_page_count = 100000');
     await add({});
     expect((await sumMatching((await device.restart()).scope(ledgerId), {})).count).toBe(1);
