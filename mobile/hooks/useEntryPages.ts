@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { EntryFilter } from '@/lib/db/entryFilter';
 import { entryPage, type EntryPage, type PageRequest } from '@/lib/db/entryQueries';
-import { ledgerQueryKey } from '@/lib/session/queryCache';
+import { ledgerQueryKey, queryCache } from '@/lib/session/queryCache';
 import { useDevice } from './useDevice';
 import { useHasFocus } from './useHasFocus';
 
@@ -19,8 +19,9 @@ export interface EntryPages {
 
 export function useEntryPages(ledgerId: string, filter: EntryFilter): EntryPages {
   const device = useDevice();
+  const queryKey = ledgerQueryKey(ledgerId, ['entryPages', filter]);
   const query = useInfiniteQuery({
-    queryKey: ledgerQueryKey(ledgerId, ['entryPages', filter]),
+    queryKey,
     queryFn: ({ pageParam, signal }) => entryPage(device.scope(ledgerId, signal), filter, pageParam),
     initialPageParam: { limit: PAGE_SIZE } as PageRequest,
     getNextPageParam: ({ hasOlder, entries }) =>
@@ -33,10 +34,18 @@ export function useEntryPages(ledgerId: string, filter: EntryFilter): EntryPages
     placeholderData: (previous, last) => (last?.queryKey[1] === ledgerId ? previous : undefined),
   });
   const { isFetching, hasNextPage, hasPreviousPage, fetchNextPage, fetchPreviousPage } = query;
+
+  // A new page marks the whole list as up to date, though the other pages were not read again.
+  async function addPage(fetchPage: () => Promise<unknown>): Promise<void> {
+    const outdated = queryCache.getQueryState(queryKey)?.isInvalidated;
+    await fetchPage();
+    if (outdated) await queryCache.invalidateQueries({ queryKey, exact: true });
+  }
+
   return {
     pages: query.data?.pages,
     error: query.error,
-    loadOlder: () => void (hasNextPage && !isFetching && fetchNextPage()),
-    loadNewer: () => void (hasPreviousPage && !isFetching && fetchPreviousPage()),
+    loadOlder: () => void (hasNextPage && !isFetching && addPage(fetchNextPage)),
+    loadNewer: () => void (hasPreviousPage && !isFetching && addPage(fetchPreviousPage)),
   };
 }

@@ -2,7 +2,8 @@ import { statusOf } from '@cashflow/core/entries/status';
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import { change } from '@cashflow/core/sync/operations';
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { MoveEntryRow } from '@/components/selection/MoveEntryRow';
 import { Banner } from '@/components/ui/Banner';
 
@@ -10,7 +11,13 @@ import { askToConfirm } from '@/components/ui/confirm';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { useDeleteEntry } from '@/hooks/useDeleteEntry';
 import { useDevice } from '@/hooks/useDevice';
-import { draftOf, entryChanges, entrySchema, type EntryValues } from '@/lib/entries/entryDraft';
+import {
+  draftOf,
+  entryChanges,
+  entrySchema,
+  type EntryDraft,
+  type EntryValues,
+} from '@/lib/entries/entryDraft';
 import { amountRule, amountText } from '@/lib/locale/money';
 import { EntryForm } from './EntryForm';
 import { EntryOrigin } from './EntryOrigin';
@@ -26,15 +33,28 @@ export function EditEntryForm({ opened, live, ledger }: Props): ReactNode {
   const { id } = opened;
   const device = useDevice();
   const deleteEntry = useDeleteEntry();
-  const [draft] = useState(() =>
-    draftOf(opened, amountText(opened.amountMinor, ledger.currency), device.scope(ledger.id).book),
-  );
+  const draftFor = (entry: Transaction): EntryDraft =>
+    draftOf(entry, amountText(entry.amountMinor, ledger.currency), device.scope(ledger.id).book);
+  const [firstDraft] = useState(() => draftFor(opened));
   const [deletedHere, setDeletedHere] = useState(false);
-  const form = useZodForm(entrySchema(amountRule(ledger.currency)), draft);
+  const form = useZodForm(entrySchema(amountRule(ledger.currency)), firstDraft);
   const awaitsReview = statusOf(live ?? opened) === 'needs_review';
 
+  // An untouched form follows the entry. Once it is edited, nothing changes under the user's hands.
+  const { isDirty } = useFormState({ control: form.control });
+  const shown = useRef({ entry: opened, draft: firstDraft });
+  const follow = useEffectEvent((entry: Transaction) => {
+    if (isDirty || entry === shown.current.entry) return;
+    shown.current = { entry, draft: draftFor(entry) };
+    form.reset(shown.current.draft);
+  });
+  useEffect(() => {
+    if (live) follow(live);
+  }, [live]);
+
   function save(values: EntryValues): Promise<void> {
-    const before = { ...draft, amount: opened.amountMinor, tags: draft.tags.names };
+    const { entry, draft } = shown.current;
+    const before = { ...draft, amount: entry.amountMinor, tags: draft.tags.names };
     return device.write([
       ...entryChanges(values, { ...device.scope(ledger.id), id, newId: randomUUID, before }),
       ...(awaitsReview ? [change('transaction', ledger.id, { id, reviewState: 'accepted' })] : []),

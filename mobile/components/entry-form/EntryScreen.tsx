@@ -22,7 +22,7 @@ function LoadedEntry({ ledger, id }: { ledger: Ledger; id: string }): ReactNode 
   const arriving = useDeviceState(({ progress }) => progress[ledger.id]?.hasMore === true);
   const { data, error } = useLedgerQuery(ledger.id, ['entry', id], (scope) => entriesWithIds(scope, [id]));
   const live = data?.[0];
-  // The form keeps what it opened with, whatever syncs in meanwhile.
+  // Held, so that the form stays open if the entry is deleted meanwhile.
   const [opened, setOpened] = useState<Transaction>();
   if (live && !opened) setOpened(live);
 

@@ -17,9 +17,15 @@ export const ledgerQueryKey = (ledgerId: string, key: readonly unknown[] = []): 
   ...key,
 ];
 
+// An outdated result goes as soon as no screen holds it, so that a form never opens on an outdated row.
+queryCache.getQueryCache().subscribe(({ type, query }) => {
+  if (type !== 'updated' && type !== 'observerRemoved') return;
+  if (query.queryKey[0] === 'ledger' && query.state.isInvalidated && query.getObserversCount() === 0)
+    queryCache.getQueryCache().remove(query);
+});
+
 export function refreshLedgerQueries(ledgerId: string): void {
   const queryKey = ledgerQueryKey(ledgerId);
-  // What no screen holds is dropped, so that a form never opens on an outdated row.
   queryCache.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
   for (const query of queryCache.getQueryCache().findAll({ queryKey })) void refresh(query);
 }
