@@ -153,7 +153,7 @@ test('a viewer gets no edit controls, and an owner can restore the only ledger f
   await button(page, 'Delete ledger').click();
   await page.getByRole('textbox').fill('home');
   await button(page, 'Delete ledger').click();
-  await expect(page.getByRole('heading', { name: 'Create your first ledger' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Your first ledger' })).toBeVisible();
   await button(page, 'Restore Home').click();
   await expect(page.getByText('No transactions yet')).toBeVisible();
 });

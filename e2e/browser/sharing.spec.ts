@@ -53,7 +53,7 @@ test('an owner invites a viewer, makes them an editor, sees their entry live, an
   await page.goto('/app/ledger/members');
   await button(page, `Remove ${name}`).click();
   await button(page, 'Remove').click();
-  await expect(theirs.getByText('Create your first ledger')).toBeVisible();
+  await expect(theirs.getByText('Your first ledger')).toBeVisible();
   await expect(entryRow(theirs, 'Bread')).toBeHidden();
 });
 
@@ -83,5 +83,5 @@ test('an invite waits at first sign-in, and its member follows by polling until 
   await button(page, 'Delete account').last().click();
   await expect(button(page, 'Send code')).toBeVisible();
   await expect(page.getByText('Sign in with Apple is not set up on this server.')).toBeVisible();
-  await expect(theirs.getByText('Create your first ledger')).toBeVisible();
+  await expect(theirs.getByText('Your first ledger')).toBeVisible();
 });

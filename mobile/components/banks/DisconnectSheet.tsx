@@ -36,7 +36,7 @@ export function DisconnectSheet({ connection, open, onClose, onDisconnect }: Pro
       <Group>
         <Row
           title="Keep its transactions"
-          subtitle="Only pending ones go"
+          subtitle="Only pending ones are removed"
           selected={!remove}
           onPress={() => setRemove(false)}
         />

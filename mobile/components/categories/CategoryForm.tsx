@@ -109,7 +109,13 @@ function CategoryForm({ ledgerId, kind, category }: Props): ReactNode {
         />
       )}
       <Group>
-        <TextField control={control} name="name" label="Name" autoFocus={!category} />
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Name the category"
+          autoFocus={!category}
+        />
       </Group>
       <LookFields control={control} />
       {category && (

@@ -66,6 +66,7 @@ export function EntryRow({ entry, ledger, onPress, onLongPress, selected, hideSt
             weight="bold"
             tabular
             tone={state ? 'muted' : entry.type === 'income' ? 'income' : 'text'}
+            style={styles.amount}
           >
             {amount}
           </Text>
@@ -101,5 +102,6 @@ const useStyles = themedStyles((colors) => ({
   // A long amount, or large text, moves the amount under the title.
   headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.between, rowGap: 2 },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: hasLargeText() ? '100%' : 96 },
+  amount: hasLargeText() ? {} : { marginLeft: 'auto' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 2 },
 }));

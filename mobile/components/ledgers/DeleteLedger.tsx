@@ -54,7 +54,7 @@ export function DeleteLedger(): ReactNode {
       </Group>
       <Banner
         tone="warning"
-        message={`It goes for every member. You can restore it from All ledgers for ${RESTORE_DAYS} days; after that it is erased for good.`}
+        message={`Every member loses this ledger. You can restore it from All ledgers for ${RESTORE_DAYS} days; after that it is erased for good.`}
       />
       <Group>
         <TextField

@@ -38,12 +38,14 @@ export function HistoryRow({ month, currency, largestMinor, today }: Props): Rea
   const spoken = [name, running && 'So far', ...(count > 0 ? figures : ['No transactions'])];
   const bar = (amountMinor: number, backgroundColor: string, word: string): ReactNode => (
     <View style={hasLargeText() ? undefined : styles.measure}>
-      <View
-        style={[
-          styles.bar,
-          { backgroundColor, width: `${Math.min(1, amountMinor / largestMinor) * BAR_PERCENT}%` },
-        ]}
-      />
+      {amountMinor > 0 && (
+        <View
+          style={[
+            styles.bar,
+            { backgroundColor, width: `${Math.min(1, amountMinor / largestMinor) * BAR_PERCENT}%` },
+          ]}
+        />
+      )}
       <Text variant="caption" tone="muted" tabular style={styles.shrinks}>
         {`${money(amountMinor)} ${word}`}
       </Text>

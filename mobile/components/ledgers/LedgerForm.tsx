@@ -89,7 +89,7 @@ export function LedgerForm({ first }: Props): ReactNode {
 
   return (
     <Screen
-      title={first ? 'Create your first ledger' : 'New ledger'}
+      title={first ? 'Your first ledger' : 'New ledger'}
       leading={first?.leave}
       footer={
         first ? (

@@ -1,6 +1,7 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import { readOnlyReason } from '@cashflow/core/plans/access';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipFace } from '@/components/ui/Chip';
 import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
 import { useCurrentLedger, useLedgers } from '@/hooks/useLedgers';
@@ -51,7 +52,11 @@ export function LedgerPicker({ ledger, onChange }: PickerProps): ReactNode {
   const [open, setOpen] = useState(false);
   const ledgers = useWritableLedgers();
   if (!onChange || ledgers.every(({ id }) => id === ledger.id)) {
-    return <ChipFace label={ledger.name} icon={ledger.icon} iconColor={ledger.color} />;
+    return (
+      <View style={styles.fixed}>
+        <ChipFace label={ledger.name} icon={ledger.icon} iconColor={ledger.color} />
+      </View>
+    );
   }
   return (
     <>
@@ -67,3 +72,5 @@ export function LedgerPicker({ ledger, onChange }: PickerProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ fixed: { maxWidth: '100%' } });

@@ -17,6 +17,7 @@ import { SPACE } from '@/lib/theme/tokens';
 import { describeOperation } from './describeOperation';
 
 const NEEDS_PRO = 402;
+const OFFLINE = 'Offline. Changes are kept here until the server can be reached.';
 
 export function UnsyncedScreen(): ReactNode {
   const device = useDevice();
@@ -41,7 +42,7 @@ export function UnsyncedScreen(): ReactNode {
       {problem && (
         <Banner
           icon="cloud-off-outline"
-          message={problem.message}
+          message={problem.offline ? OFFLINE : problem.message}
           action={{ label: 'Sync now', onPress: device.sync }}
         />
       )}
