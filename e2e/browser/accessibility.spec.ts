@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { startTestServer, type TestServer } from '@cashflow/server/testing/server';
 import { expect, test, type Page } from '@playwright/test';
 import axe from 'axe-core';
+import { button, pickFile } from './support/entries';
 import { signInOn } from './support/fixtures';
 import { layoutFaults } from './support/layoutFaults';
 import { seedTour, type Stop } from './support/tour';
@@ -35,6 +36,32 @@ async function visit(page: Page, { route, path = `/${route}`, taps = [], title }
   );
 }
 
+/** No address leads to these states of the import. It is undone, so the next test finds the same demo. */
+async function checkImport(page: Page, check: (message: string) => Promise<void>) {
+  // Answers are remembered by a file's headings, so each test has its own.
+  const headings = `When,Shop ${test.info().line},Paid`;
+  const rows = [headings, '03/04/2024,Bakery,-2.50', '04/05/2024,Florist,-12.00', 'n/a,Kiosk,-1.00'];
+  async function checkAt(text: string) {
+    await page.getByText(text).first().waitFor();
+    await check(`import: ${text}`);
+  }
+  await visit(page, { route: 'import', title: 'Import' });
+  await pickFile(page, 'Choose a file', 'statement_2024-05-31_0532013000.csv', Buffer.from(rows.join('\n')));
+  await checkAt('A question about this file');
+  await button(page, /^Day first/).click();
+  await button(page, /^Correct the columns/).click();
+  await checkAt('Dates start with');
+  await button(page, 'Show all').click();
+  await checkAt('Skipped rows');
+  await page.keyboard.press('Escape');
+  await button(page, 'Import 2 transactions').click();
+  await checkAt('2 transactions added');
+  await button(page, /^Undo import/).click();
+  await checkAt('Undo this import?');
+  await button(page, 'Remove').click();
+  await page.getByText('2 transactions removed').waitFor();
+}
+
 /** A fault counts only if it lasts, since a list or chart may still be settling. */
 async function checkEveryScreen(page: Page, faultsOf: () => Promise<string[]>) {
   async function check(message: string) {
@@ -54,6 +81,7 @@ async function checkEveryScreen(page: Page, faultsOf: () => Promise<string[]>) {
       await page.locator('[role=dialog]').waitFor({ state: 'detached' });
     }
   }
+  await checkImport(page, check);
 }
 
 async function seriousFindings(page: Page, colorScheme: 'light' | 'dark', options: axe.RunOptions = {}) {

@@ -1,12 +1,5 @@
-import type { Page } from '@playwright/test';
-import { button, field, radio } from './support/entries';
+import { button, field, pickFile, radio } from './support/entries';
 import { expect, test } from './support/fixtures';
-
-async function pickFile(page: Page, trigger: string, name: string, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, trigger).click();
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer });
-}
 
 /** A year as a German bank saves it: Windows text, title rows, semicolons and decimal commas. */
 function yearOfBanking() {
@@ -85,4 +78,25 @@ test('an unclear file is asked about, corrected, imported once and undone', asyn
   await button(page, 'Remove').click();
   await expect(page.getByText('2 transactions removed')).toBeVisible();
   expect(await entries()).toEqual([]);
+});
+
+test('an imported file is not offered to the next ledger', async ({
+  page,
+  server,
+  user,
+  ledger,
+  openApp,
+}) => {
+  await server.makePro(user);
+  await user.createLedger({ name: 'Work' });
+  await openApp('/import');
+  await pickFile(page, 'Choose a file', 'umsaetze.csv', yearOfBanking());
+  await button(page, 'Import 48 transactions').click();
+  await button(page, 'See transactions').click();
+  await button(page, /^Switch ledger/).click();
+  await page.getByRole('dialog').getByText('Work', { exact: true }).click();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Switch ledger, Work')).toBeVisible();
+  await expect(button(page, 'Choose a file')).toBeVisible();
+  expect(await user.rows(ledger.id, 'transaction')).toHaveLength(48);
 });

@@ -13,6 +13,12 @@ export async function tapKeys(page: Page, keys: string) {
   for (const key of keys) await button(page, /\d/.test(key) ? key : 'Decimal separator').click();
 }
 
+export async function pickFile(page: Page, trigger: string, name: string, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, trigger).click();
+  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer });
+}
+
 /** From a screen with the add button. */
 export async function addExpense(page: Page, amount: string, category: string) {
   await button(page, 'Add transaction').click();

@@ -30,11 +30,12 @@ interface Props {
   ledger: Ledger;
   file: StatementFile;
   onChoose: () => void;
+  onImported: () => void;
   onClose: () => void;
 }
 
 /** One file's way from preview to result. */
-export function FileImport({ ledger, file, onChoose, onClose }: Props): ReactNode {
+export function FileImport({ ledger, file, onChoose, onImported, onClose }: Props): ReactNode {
   const [choices, setChoices] = useState<StatementChoices>({});
   const [accountName, setAccountName] = useState('');
   const { data: preview, error, isFetching, refetch } = useStatementPreview(ledger.id, file, choices);
@@ -57,7 +58,7 @@ export function FileImport({ ledger, file, onChoose, onClose }: Props): ReactNod
   const start = (): void =>
     importing.mutate(
       { ...choices, accountName: accountName.trim() },
-      { onError: (error) => showError(error) },
+      { onSuccess: onImported, onError: (error) => showError(error) },
     );
   const fresh = preview ? preview.rowCount - preview.duplicates : 0;
   const isRead = preview?.questions.length === 0;

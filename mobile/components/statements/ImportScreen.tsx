@@ -19,12 +19,22 @@ export function ImportScreen(): ReactNode {
   const ledger = useCurrentLedger();
   const readOnly = useReadOnlyReason(ledger) !== null;
   const [file, setFile] = useState<StatementFile | null>(null);
+  const [imported, setImported] = useState<{ file: StatementFile; ledgerId: string }>();
   const choose = (): void => void pickStatement().then((picked) => picked && setFile(picked), showError);
+  // A preview follows a change of ledger, but a file that is in one ledger must not be offered to the next.
+  if (imported?.file === file && imported.ledgerId !== ledger.id) setFile(null);
 
   if (file && !readOnly) {
     const key = `${ledger.id} ${file.key}`;
     return (
-      <FileImport key={key} ledger={ledger} file={file} onChoose={choose} onClose={() => setFile(null)} />
+      <FileImport
+        key={key}
+        ledger={ledger}
+        file={file}
+        onChoose={choose}
+        onImported={() => setImported({ file, ledgerId: ledger.id })}
+        onClose={() => setFile(null)}
+      />
     );
   }
   return (
@@ -53,7 +63,7 @@ function Start({ ledger, onChoose }: { ledger: Ledger; onChoose: () => void }): 
         <Empty
           icon="file-upload-outline"
           title="Bring in your history"
-          message={`Choose a CSV, OFX or QFX statement from your bank, or another app's export, of up to ${MAX_STATEMENT_MEGABYTES} MB. You see a preview first.`}
+          message={`Choose a CSV, OFX or QFX statement from your bank, or another app’s export, of up to ${MAX_STATEMENT_MEGABYTES} MB. You see a preview first.`}
           action={{ label: 'Choose a file', onPress: onChoose }}
         />
       </Card>

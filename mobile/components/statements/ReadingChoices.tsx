@@ -45,6 +45,7 @@ export function ReadingChoices({ preview: { columns, choices }, onChange }: Prop
         icon="table-column"
         title="Correct the columns"
         subtitle="Remembered for the next file like this one"
+        aria-expanded={open}
         trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} tone="muted" />}
         onPress={() => setOpen(!open)}
       />

@@ -7,7 +7,10 @@ import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface RowProps extends Pick<TouchableProps, 'aria-label' | 'aria-checked' | 'role' | 'disabled'> {
+export interface RowProps extends Pick<
+  TouchableProps,
+  'aria-label' | 'aria-checked' | 'aria-expanded' | 'role' | 'disabled'
+> {
   title: string;
   subtitle?: string;
   icon?: string;
