@@ -1,3 +1,4 @@
+import { change } from '@cashflow/core/sync/operations';
 import type { TestLedger, TestUser } from '@cashflow/server/testing/client';
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
@@ -194,4 +195,45 @@ test('a budget moves to payday with rollover, offline, and is deleted', async ({
   await button(page, 'Delete budget').click();
   await button(page, /^Delete$/).click();
   await expect(shown(page, 'No budgets yet')).toBeVisible();
+});
+
+test('a budget that is deleted on another device cannot be saved into nothing', async ({
+  page,
+  user,
+  ledger,
+  openApp,
+}) => {
+  const { id } = await addBudget(user, ledger, 'Groceries');
+  await openApp('/budgets');
+  await button(page, 'Edit the Groceries budget').click();
+  await page.getByRole('textbox', { name: 'Limit (EUR)' }).fill('150');
+  await user.write(change('budget', ledger.id, { id, deletedAt: new Date(NOW).toISOString() }));
+  await expect(shown(page, 'This budget is not here')).toBeVisible();
+  await button(page, 'Go back').click();
+  await expect(shown(page, 'No budgets yet')).toBeVisible();
+});
+
+test('covered screens catch up with another device when they come into view', async ({
+  page,
+  user,
+  ledger,
+  openApp,
+}) => {
+  const { categoryId } = await addBudget(user, ledger, 'Groceries');
+  await user.addEntry(ledger.id, { categoryId, amountMinor: 1000 });
+  await openApp('/insights');
+  await expect(button(page, /^Expenses, €10.00/)).toBeVisible();
+  await page.getByRole('tab', { name: 'Budgets' }).click();
+  await button(page, /^Groceries, €10.00 of/).click();
+  await button(page, /^February 2025, €90.00 left/).click();
+
+  await user.addEntry(ledger.id, { categoryId, amountMinor: 500 });
+  await expect(page.getByRole('status', { name: 'Total' })).toContainText('€15.00');
+  await page.goBack();
+  await expect(button(page, /^February 2025, €85.00 left/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /^Groceries, €15.00 of/)).toBeVisible();
+  await page.getByRole('tab', { name: 'Insights' }).click();
+  await expect(button(page, /^Expenses, €15.00/)).toBeVisible();
+  await expect(button(page, /^Budget for Groceries, .*€85.00 left/)).toBeVisible();
 });

@@ -25,7 +25,13 @@ function valuesOf(budget: BudgetTimeline, today: CalendarDate): ParsedBudget {
   return { ...budgetFields(budget, today), limitMinor, scope: isException ? 'once' : 'onward' };
 }
 
-export function EditBudgetForm({ budget }: { budget: BudgetTimeline }): ReactNode {
+interface Props {
+  budget: BudgetTimeline;
+  /** Called just before the budget goes. */
+  onDelete: () => void;
+}
+
+export function EditBudgetForm({ budget, onDelete }: Props): ReactNode {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
   const write = useBudgetWrite();
@@ -51,8 +57,10 @@ export function EditBudgetForm({ budget }: { budget: BudgetTimeline }): ReactNod
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (confirmed) await write((clock) => deleteBudgetChanges(budget, clock));
-    return confirmed;
+    if (!confirmed) return false;
+    onDelete();
+    await write((clock) => deleteBudgetChanges(budget, clock));
+    return true;
   }
 
   return (

@@ -15,9 +15,8 @@ export function EditBudgetScreen(): ReactNode {
   const readOnly = useReadOnlyReason(useCurrentLedger());
   const live = useBudgets().find(({ id }) => id === params.id);
   // The form stays while it closes after deleting its budget.
-  const [opened, setOpened] = useState(live);
-  if (live && !opened) setOpened(live);
-  const budget = live ?? opened;
+  const [deletedHere, setDeletedHere] = useState<typeof live>();
+  const budget = live ?? deletedHere;
 
   if (readOnly) return <Redirect href="/budgets" />;
   if (!budget) {
@@ -34,5 +33,9 @@ export function EditBudgetScreen(): ReactNode {
   }
   const date = dateField.safeParse(params.period).data;
   const period = date && periodAt(budget, date);
-  return period ? <PeriodLimitForm budget={budget} period={period} /> : <EditBudgetForm budget={budget} />;
+  return period ? (
+    <PeriodLimitForm budget={budget} period={period} />
+  ) : (
+    <EditBudgetForm budget={budget} onDelete={() => setDeletedHere(budget)} />
+  );
 }
