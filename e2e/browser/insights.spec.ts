@@ -108,6 +108,9 @@ test('Insights compares the same days, and every figure opens its entries', asyn
   await test.step('a link can name the period', async () => {
     await page.goto('/app/insights?from=2024-12-01&to=2025-02-28');
     await expect(button(page, /^Expenses, €420.00/)).toBeVisible();
+    await page.getByRole('radio', { name: 'Month' }).click();
+    await expect(button(page, 'Net, +€856.08, €906.08 higher than 1 Feb – 10 Feb')).toBeVisible();
+    await expect(page).toHaveURL('/app/insights');
   });
 
   await test.step("a year's figure opens its category by year", async () => {
@@ -229,4 +232,18 @@ test.describe('on a touch screen', () => {
     await drag(0, -200);
     await expect.poll(async () => (await chart.boundingBox())!.y).toBeLessThan(box.y - 100);
   });
+});
+
+test('a category with only transactions dated ahead is not called unchanged', async ({
+  user,
+  ledger,
+  page,
+  openApp,
+}) => {
+  await user.addEntries(ledger.id, [
+    { date: '2025-02-01', amountMinor: 500 },
+    { date: '2025-03-20', amountMinor: 1_400, categoryId: ledger.category('Health') },
+  ]);
+  await openApp('/insights');
+  await expect(button(page, 'Health transactions, €14.00')).toBeVisible();
 });

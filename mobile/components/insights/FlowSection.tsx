@@ -80,7 +80,7 @@ function Flow({ ledger, overview: { range, totals } }: SectionProps): ReactNode 
           <Empty
             icon="chart-sankey"
             title="No money moved in this period"
-            message="Step back, or choose a longer period."
+            message="Choose another period, or a longer one."
           />
         </Card>
       ) : asList ? (
@@ -112,7 +112,16 @@ function FlowList({ title, total, items }: { title: string; total: string; items
       <Note>{`${title} · ${total}`}</Note>
       <Group>
         {items.map(({ name, figure, onPress }, index) => (
-          <Row key={index} title={name} value={figure} onPress={onPress} />
+          <Row
+            key={index}
+            title={name}
+            value={
+              <Text weight="bold" tabular>
+                {figure}
+              </Text>
+            }
+            onPress={onPress}
+          />
         ))}
       </Group>
     </>

@@ -1,6 +1,6 @@
 import type { CategoryShare } from '@cashflow/core/trends/breakdown';
-import { changeIn } from '@cashflow/core/trends/overview';
-import { finishedAmounts, trendOf } from '@cashflow/core/trends/points';
+import { changeIn, totalsOf } from '@cashflow/core/trends/overview';
+import { finishedAmounts, tallyOf, trendOf } from '@cashflow/core/trends/points';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Sparkline } from '@/components/charts/Sparkline';
@@ -29,7 +29,8 @@ export function ShareRow({
   const { range, totals, timeline } = overview;
   const look = useCategoryLook(ledger.id)(share.categoryId);
   const subject = { type, categoryId: share.categoryId };
-  const change = changeIn(totals, subject);
+  // With only transactions dated ahead there is nothing to compare yet, and "No change" would mislead.
+  const change = tallyOf(totalsOf(totals.elapsed), subject).count > 0 ? changeIn(totals, subject) : null;
   // An unfinished period would end every line in a fall, also beside a rise.
   const history = finishedAmounts(trendOf(totals.trend, subject, timeline)).slice(-SPARKLINE_POINTS);
   const figure = moneyLabel(share.amountMinor, ledger.currency);

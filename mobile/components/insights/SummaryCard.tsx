@@ -25,7 +25,7 @@ export function SummaryCard({ ledger, overview }: SectionProps): ReactNode {
   const [before] = totals.earlier;
   const netChangeMinor =
     cashflowOf(totalsOf(totals.elapsed)).netMinor - cashflowOf(totalsOf(totals.earlier)).netMinor;
-  const movement = `${netChangeMinor > 0 ? 'Up' : 'Down'} ${moneyLabel(Math.abs(netChangeMinor), currency)} on`;
+  const movement = `${moneyLabel(Math.abs(netChangeMinor), currency)} ${netChangeMinor > 0 ? 'higher' : 'lower'} than`;
   const netChange =
     before && `${netChangeMinor === 0 ? 'Level with' : movement} ${spanLabel(before.range, timeline.today)}`;
   return (
