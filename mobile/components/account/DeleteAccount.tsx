@@ -47,7 +47,7 @@ export function DeleteAccount(): ReactNode {
       <Banner
         tone="warning"
         title="This cannot be undone"
-        message="Your ledgers, sessions and bank connections are erased at once. Transactions you added to other people’s ledgers stay, without your name. "
+        message="Your ledgers, sessions and bank connections are erased at once. Transactions you added to other people’s ledgers stay, without your name."
       />
       {data.ledgers.length > 0 && (
         <>
@@ -69,7 +69,7 @@ export function DeleteAccount(): ReactNode {
           control={form.control}
           name="typed"
           label="Type “delete” to confirm"
-
+          placeholder="Type here"
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}

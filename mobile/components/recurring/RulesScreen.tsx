@@ -37,7 +37,11 @@ export function RulesScreen(): ReactNode {
           <Empty
             icon="autorenew"
             title="Nothing recurring yet"
-            message="Set up rent, salary or a subscription once, and it is added each time it falls due."
+            message={
+              writable
+                ? 'Set up rent, salary or a subscription once, and it is added each time it falls due.'
+                : 'Recurring transactions set up in this ledger will appear here.'
+            }
             action={writable ? add : undefined}
           />
         </Card>

@@ -80,7 +80,7 @@ export function SettingsScreen(): ReactNode {
         <Row icon="information-outline" title="Version" value={Constants.expoConfig?.version} />
       </Group>
       <Group>
-        <Row destructive icon="logout" title="Sign out" onPress={signOut} />
+        <Row icon="logout" title="Sign out" trailing={null} onPress={signOut} />
       </Group>
     </Screen>
   );

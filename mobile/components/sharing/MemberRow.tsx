@@ -8,6 +8,7 @@ import { ChipFace } from '@/components/ui/Chip';
 import { askToConfirm } from '@/components/ui/confirm';
 import { PickerTarget } from '@/components/ui/form/PickerTarget';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { useUser } from '@/hooks/useLedgers';
 import { useServerAction } from '@/hooks/useServerAction';
 import { SPACE } from '@/lib/theme/tokens';
@@ -26,7 +27,9 @@ export function MemberRow({ ledger, member }: { ledger: Ledger; member: Member }
     title: userId === useUser().id ? `${displayName} (you)` : displayName,
     subtitle: email ?? undefined,
   };
-  if (ledger.role !== 'owner' || role === 'owner') return <Row {...person} value={ROLE_LABELS[role]} />;
+  if (ledger.role !== 'owner' || role === 'owner')
+    // Beside the role, an ordinary address would break in two.
+    return <Row {...person} stacked value={<Text variant="label">{ROLE_LABELS[role]}</Text>} />;
 
   async function remove(): Promise<void> {
     const agreed = await askToConfirm({
