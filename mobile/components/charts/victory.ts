@@ -1,9 +1,5 @@
-// Victory's shapes, each from its own file: the package's index would bundle every chart type, and its
-// containers take over the touches that a scrolling screen needs.
-export { Area } from 'victory-native/lib/components/victory-primitives/area';
-export { Curve } from 'victory-native/lib/components/victory-primitives/curve';
-export { Point } from 'victory-native/lib/components/victory-primitives/point';
-export { Slice } from 'victory-native/lib/components/victory-primitives/slice';
+// Only Victory's shapes, since its containers take over the touches that a scrolling screen needs.
+export { Area, Curve, Point, Slice } from 'victory-native';
 
 /** Values in the form that `Area` and `Curve` read. */
 export function curveData(values: readonly (number | null)[], base = 0): object[] {

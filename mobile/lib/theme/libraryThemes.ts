@@ -1,5 +1,6 @@
 import { DefaultTheme, type Theme } from 'expo-router';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin knows this name for its light theme. With `MD3LightTheme` it bundles every component.
+import { configureFonts, DefaultTheme as MaterialTheme, type MD3Theme } from 'react-native-paper';
 import { COLORS, withAlpha, type Scheme } from './colors';
 import { RADIUS } from './tokens';
 import { FONTS } from './typography';
@@ -8,7 +9,7 @@ import { FONTS } from './typography';
 export function paperThemeFor(scheme: Scheme): MD3Theme {
   const { page, card, raised, fill, text, muted, accent, onAccent, ...colors } = COLORS[scheme];
   return {
-    ...MD3LightTheme,
+    ...MaterialTheme,
     dark: scheme === 'dark',
     roundness: RADIUS / 5,
     fonts: configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal' } }),
