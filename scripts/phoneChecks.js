@@ -51,7 +51,7 @@ async function libraryManifests() {
 test('each bundle holds its own platform’s widget code, and not the other’s', () => {
   const marks = { ios: 'updateTimeline', android: 'RNWidgetBackgroundTask' };
   for (const platform of Object.keys(marks)) {
-    const bundle = readFileSync(filesIn(built(`${platform}/_expo`), '.js')[0], 'utf8');
+    const bundle = readFileSync(filesIn(built(`bundles/_expo/static/js/${platform}`), '.js')[0], 'utf8');
     for (const [owner, mark] of Object.entries(marks)) {
       assert.equal(bundle.includes(mark), owner === platform, `${mark} in the ${platform} bundle`);
     }

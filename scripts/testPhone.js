@@ -1,5 +1,5 @@
 // Checks all of a phone build that needs no native SDK: both bundles, and the generated native projects.
-import { cpSync, mkdirSync, rmSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { install } from './install.js';
 import { fromRoot, main, run, step } from './steps.js';
@@ -15,17 +15,9 @@ const PREBUILD_INPUTS = [
   'mobile/widgets/catalogue.json',
 ];
 
-// One after the other, so that the second reuses what was transformed for the first.
-async function exportBundles() {
-  const env = {
-    EXPO_OVERRIDE_METRO_CONFIG: fromRoot('scripts/phoneMetro/config.cjs'),
-    SHARED_TRANSFORMS: fromRoot(`${SCRATCH}/transforms`),
-  };
-  mkdirSync(env.SHARED_TRANSFORMS, { recursive: true });
-  for (const platform of ['ios', 'android']) {
-    const flags = `--no-minify --no-bytecode --output-dir ../${SCRATCH}/${platform}`;
-    await run(`expo export --platform ${platform} ${flags}`, { cwd: 'mobile', env });
-  }
+function exportBundles() {
+  const flags = `--no-minify --no-bytecode --output-dir ../${SCRATCH}/bundles`;
+  return run(`expo export --platform ios --platform android ${flags}`, { cwd: 'mobile' });
 }
 
 function prebuild() {
