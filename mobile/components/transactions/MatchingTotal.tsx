@@ -1,6 +1,6 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import { countOf } from '@cashflow/core/text/plural';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Money } from '@/components/ui/Money';
@@ -13,7 +13,15 @@ import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 
 /** How many entries the whole filter matches, and what those that count add up to. */
-export function MatchingTotal({ ledger, filter }: { ledger: Ledger; filter: EntryFilter }): ReactNode {
+export function MatchingTotal({
+  ledger,
+  filter: listed,
+}: {
+  ledger: Ledger;
+  filter: EntryFilter;
+}): ReactNode {
+  // A search's total reads the whole ledger. Asked for after the list's page, it runs while the rows are drawn.
+  const filter = { ...listed, search: useDeferredValue(listed.search) };
   const { data, error } = useLedgerQuery(
     ledger.id,
     ['matchingTotal', filter],

@@ -6,7 +6,6 @@ import { LedgerPill } from '@/components/ledgers/LedgerPill';
 import { SelectionBar } from '@/components/selection/SelectionBar';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { ListScreen } from '@/components/ui/ListScreen';
-
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Empty } from '@/components/ui/States';
 import { useEntrySelection } from '@/hooks/useEntrySelection';

@@ -12,6 +12,9 @@ interface Props<T> extends FrameProps {
   children?: ReactNode;
 }
 
+// The phones' default. A browser's is twice that, which each key of a search pays for in unseen rows.
+const DRAW_DISTANCE = 250;
+
 /** A screen whose rows are virtualised. */
 export function ListScreen<T>({ list, children, ...frame }: Props<T>): ReactNode {
   return (
@@ -19,6 +22,7 @@ export function ListScreen<T>({ list, children, ...frame }: Props<T>): ReactNode
       {({ scrollProps, heading, endSpace }) => (
         <FlashList
           testID="virtual-list"
+          drawDistance={DRAW_DISTANCE}
           maintainVisibleContentPosition={{ disabled: true }}
           {...scrollProps}
           {...list}

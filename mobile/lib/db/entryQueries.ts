@@ -2,9 +2,9 @@ import { EARLIEST_DATE, LATEST_DATE, type CalendarDate } from '@cashflow/core/ca
 import { cashflowOf, type Cashflow, type CategoryTotal } from '@cashflow/core/entries/totals';
 import { forwardIds } from '@cashflow/core/model/forwarding';
 import type { EntryType, Transaction } from '@cashflow/core/model/rows';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { matchingEntries, searchWords, type EntryFilter } from './entryFilter';
-import { readEntries, readEntriesById } from './entryRows';
+import { PACKED_ENTRIES, readEntries, readEntriesById, unpackEntries } from './entryRows';
 import { liveCategoryId, requireAllSince, type LedgerScope } from './scope';
 import { totalsIn } from './totalsQueries';
 
@@ -33,53 +33,55 @@ function withLiveIds(scope: LedgerScope, entry: Transaction): Transaction {
   };
 }
 
-/** The matching entries, newest first. */
-export async function findEntries(
+/** Starts at the request's edge, so it runs oldest first when it asks for newer entries. */
+function pageSelection(
   scope: LedgerScope,
   filter: EntryFilter,
   { limit, olderThan, newerThan }: PageRequest,
-): Promise<Transaction[]> {
+): SQL {
   const edge = olderThan ?? newerThan;
   const [beyond, order] = (newerThan ? ['>', 'asc'] : ['<', 'desc']).map((text) => sql.raw(text));
   const pastEdge =
     edge &&
     sql`and date ${beyond}= ${edge.date} and (date, created_at, id) ${beyond} (${edge.date}, ${edge.createdAt}, ${edge.id})`;
-  const found = await readEntries(
-    scope.db,
-    sql`select * ${matchingEntries(scope, filter)} ${pastEdge} order by date ${order}, created_at ${order}, id ${order} limit ${limit}`,
-  );
-  return (newerThan ? found.reverse() : found).map((entry) => withLiveIds(scope, entry));
+  return sql`select * ${matchingEntries(scope, filter)} ${pastEdge} order by date ${order}, created_at ${order}, id ${order} limit ${limit}`;
+}
+
+/** The matching entries, newest first. */
+export async function findEntries(
+  scope: LedgerScope,
+  filter: EntryFilter,
+  { limit }: Pick<PageRequest, 'limit'>,
+): Promise<Transaction[]> {
+  const found = await readEntries(scope.db, pageSelection(scope, filter, { limit }));
+  return found.map((entry) => withLiveIds(scope, entry));
 }
 
 const countsAnything = ({ status }: EntryFilter): boolean => !status || status === 'posted';
-
-async function netOfDays(
-  scope: LedgerScope,
-  filter: EntryFilter,
-  page: Transaction[],
-): Promise<EntryPage['netByDay']> {
-  if (!countsAnything(filter) || page.length === 0) return {};
-  const days = JSON.stringify([...new Set(page.map(({ date }) => date))].filter(scope.holdsAllSince));
-  const counted = matchingEntries(scope, { ...filter, status: 'posted', from: undefined, to: undefined });
-  const [text] = await scope.db.get<[string]>(sql`select json_group_object(day.value, (
-    select coalesce(sum(iif(entries.type = 'income', amount_minor, -amount_minor)), 0) ${counted} and date = day.value
-  )) from json_each(${days}) day`);
-  return JSON.parse(text) as EntryPage['netByDay'];
-}
 
 export async function entryPage(
   scope: LedgerScope,
   filter: EntryFilter,
   request: PageRequest,
 ): Promise<EntryPage> {
-  const found = await findEntries(scope, filter, { ...request, limit: request.limit + 1 });
-  const hasMore = found.length > request.limit;
-  const page = request.newerThan ? found.slice(-request.limit) : found.slice(0, request.limit);
+  const { limit, olderThan, newerThan } = request;
+  const counted = matchingEntries(scope, { ...filter, status: 'posted', from: undefined, to: undefined });
+  // One statement, so that no write comes between the rows and their days' totals.
+  const [rowsText, daysText] = await scope.db.get<[string, string]>(sql`
+    with page as materialized (${pageSelection(scope, filter, { ...request, limit: limit + 1 })})
+    select (select ${PACKED_ENTRIES} from page), json_group_object(day, (
+      select coalesce(sum(iif(entries.type = 'income', amount_minor, -amount_minor)), 0) ${counted} and date = day
+    )) from (select distinct date as day from page)`);
+  const found = unpackEntries(rowsText);
+  const page = found.slice(0, limit).map((entry) => withLiveIds(scope, entry));
+  const nets = JSON.parse(daysText) as EntryPage['netByDay'];
+  const wholeDays = countsAnything(filter) ? page.map(({ date }) => date).filter(scope.holdsAllSince) : [];
+  const hasMore = found.length > limit;
   return {
-    entries: page,
-    hasOlder: request.newerThan ? true : hasMore,
-    hasNewer: request.newerThan ? hasMore : request.olderThan !== undefined,
-    netByDay: await netOfDays(scope, filter, page),
+    entries: newerThan ? page.reverse() : page,
+    hasOlder: newerThan ? true : hasMore,
+    hasNewer: newerThan ? hasMore : olderThan !== undefined,
+    netByDay: Object.fromEntries(wholeDays.map((day) => [day, nets[day] ?? 0])),
   };
 }
 

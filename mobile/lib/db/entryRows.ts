@@ -100,12 +100,11 @@ type PackedEntry = [
   Transaction,
 ];
 
-/** Whole entries for a selection from the table. They cross to JavaScript as one text, which is far cheaper than cells. */
-export async function readEntries(db: Db, selection: SQL): Promise<Transaction[]> {
-  const [text] = await db.get<
-    [string]
-  >(sql`select json_group_array(json_array(id, ledger_id, date, created_at, type,
-    amount_minor, category_id, json(tag_ids), account_id, merchant_key, json(rest))) from (${selection})`);
+/** Whole entries cross to JavaScript as one text, which is far cheaper than cells. */
+export const PACKED_ENTRIES = sql`json_group_array(json_array(id, ledger_id, date, created_at, type,
+  amount_minor, category_id, json(tag_ids), account_id, merchant_key, json(rest)))`;
+
+export function unpackEntries(text: string): Transaction[] {
   return (JSON.parse(text) as PackedEntry[]).map(
     ([id, ledgerId, date, createdAt, type, amountMinor, categoryId, tagIds, accountId, merchantKey, rest]) =>
       Object.assign({}, NULL_FIELDS, rest, {
@@ -121,6 +120,12 @@ export async function readEntries(db: Db, selection: SQL): Promise<Transaction[]
         merchantKey,
       }),
   );
+}
+
+/** Whole entries for a selection from the table. */
+export async function readEntries(db: Db, selection: SQL): Promise<Transaction[]> {
+  const [text] = await db.get<[string]>(sql`select ${PACKED_ENTRIES} from (${selection})`);
+  return unpackEntries(text);
 }
 
 export async function readEntriesById(db: Db, ids: readonly string[]): Promise<Transaction[]> {
