@@ -5,12 +5,14 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { fromRoot, run, stepIfStale } from './steps.js';
 
 export function buildWeb() {
-  const inputs = ['mobile', 'core/src', 'package-lock.json', 'scripts/builds.js'];
+  const inputs = ['mobile', 'core/src', 'package-lock.json', 'scripts/builds.js', 'scripts/serviceWorker.js'];
   return stepIfStale('Building the web app', { inputs, stamp: 'dist/web/.inputs' }, async () => {
     await run('expo export --platform web --output-dir ../dist/web', {
       cwd: 'mobile',
       env: { EXPO_BASE_URL: '/app' },
     });
+    const { bundleServiceWorker } = await import('./serviceWorker.js');
+    await bundleServiceWorker(fromRoot('dist/web'));
     await precompress(fromRoot('dist/web'));
   });
 }
