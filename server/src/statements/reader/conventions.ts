@@ -1,6 +1,7 @@
 import { toUtcDate, type CalendarDate } from '@cashflow/core/calendar/dates';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import type { DateOrder, DecimalMark, SpendingSign } from '@cashflow/core/statements/choices';
+import type { StatementQuestion } from '@cashflow/core/statements/replies';
 import { hasValue, type AmountCell, type Direction } from './amountCells';
 import type { DateReadings } from './dateCells';
 import { quoted } from './text';
@@ -80,9 +81,10 @@ export function findDecimalMark(
   };
 }
 
+const isNegative = ({ amount }: Evidence): boolean => amount?.sign === '-';
+
 /** What the file itself shows about the sign of spending. */
 function shownSign(rows: readonly Evidence[]): SpendingSign | undefined {
-  const isNegative = ({ amount }: Evidence): boolean => amount?.sign === '-';
   const vote = (voters: readonly Evidence[], isOut: (row: Evidence) => boolean): SpendingSign | undefined => {
     const forNegative = voters.filter((row) => isNegative(row) === isOut(row)).length;
     if (forNegative * 2 === voters.length) return undefined;
@@ -103,9 +105,31 @@ function shownSign(rows: readonly Evidence[]): SpendingSign | undefined {
   return byText ?? (negatives >= rows.length / 2 ? 'negative' : undefined);
 }
 
-/** Whether any amount in the signed column has a minus sign; if none has, only a label gives a direction. */
-export function usesMinus(rows: readonly Evidence[]): boolean {
-  return rows.some(({ amount }) => amount?.sign === '-');
+/** Whether a column of labels gives the direction, both sides being unsigned. A minus then marks a reversal. */
+export function followsLabels(rows: readonly Evidence[]): boolean {
+  const labelled = rows.filter(({ amount, direction }) => direction && hasValue(amount));
+  if (labelled.length === 0) return false;
+  const negatives = rows.filter(isNegative);
+  const isUnsigned = (side: Direction): boolean => {
+    const ofSide = labelled.filter(({ direction }) => direction === side);
+    return ofSide.filter(isNegative).length < ofSide.length / 2;
+  };
+  return (
+    negatives.length === 0 ||
+    (negatives.every(({ direction }) => direction) && isUnsigned('in') && isUnsigned('out'))
+  );
+}
+
+export function spendingQuestion(row: number, text: string, figure: string): StatementQuestion {
+  const hasMinus = figure.startsWith('-');
+  return {
+    choice: 'spending',
+    message: `The file does not show which sign spending has. Is row ${row}, ${quoted(text)} for ${figure}, money out or money in?`,
+    options: [
+      { value: hasMinus ? 'negative' : 'positive', label: 'Money out' },
+      { value: hasMinus ? 'positive' : 'negative', label: 'Money in' },
+    ],
+  };
 }
 
 /** The sign of spending, for amounts that nothing labels as debit or credit. */
@@ -113,25 +137,16 @@ export function findSpendingSign(all: readonly Evidence[], remembered?: Spending
   const priced = all.filter(({ amount }) => hasValue(amount));
   const rows = priced.filter(({ amount }) => !amount?.direction);
   const example = rows.find(({ amount }) => amount?.sign !== '-') ?? rows[0];
-  if (!example || (!usesMinus(rows) && rows.some(({ direction }) => direction))) return {};
+  if (!example || followsLabels(rows)) return {};
   // A card statement marks only its credits with "CR", and some banks only their debits.
   const marked = new Set(priced.map(({ amount }) => amount?.direction).filter(Boolean));
-  if (marked.size === 1 && !usesMinus(rows)) return { value: marked.has('in') ? 'positive' : 'negative' };
+  if (marked.size === 1 && !rows.some(isNegative))
+    return { value: marked.has('in') ? 'positive' : 'negative' };
 
   const shown = shownSign(rows);
   // Two banks can share their headings and not their signs, so a memory that the file contradicts is asked again.
   const value = shown && remembered && shown !== remembered ? undefined : (shown ?? remembered);
   if (value) return { value };
-  const isNegative = example.amount?.sign === '-';
   const figure = `${example.amount?.sign}${example.amount?.figure}`;
-  return {
-    question: {
-      choice: 'spending',
-      message: `The file does not show which sign spending has. Is row ${example.row}, ${quoted(example.text)} for ${figure}, money out or money in?`,
-      options: [
-        { value: isNegative ? 'negative' : 'positive', label: 'Money out' },
-        { value: isNegative ? 'positive' : 'negative', label: 'Money in' },
-      ],
-    },
-  };
+  return { question: spendingQuestion(example.row, example.text, figure) };
 }

@@ -78,6 +78,7 @@ describe('a file as it is really saved gives the same entries', () => {
     ['Buchungstag;Empfänger;Soll (EUR);Haben (EUR)', '-4,50;0,00', '-1.234,50;0,00', '0,00;2.500,00'],
     ['Date opération;Libellé;Crédit;Débit', '-;4,50', '-;1234,50', '2500,00;-'],
     ['Datum;Naam / Omschrijving;Af Bij;Bedrag (EUR)', 'Af;4,50', 'Af;1234,50', 'Bij;2500,00'],
+    ['Date;Payee;+/-;Amount', '-;4.50', '-;1234.50', '+;2500.00'],
     ['Fecha;Concepto;Saldo;Importe', '1,00;-4,50', '2,00;-1234,50', '3,00;2500,00'],
     ['Data operazione;Descrizione;Uscite;Entrate', '4,50;', '1234,50;', ';2500,00'],
     ['Date;Payee;Original amount;Billed amount', '-5.00;-4.50', '-1400;-1234.50', '2800;2500'],
@@ -197,6 +198,12 @@ it('keeps the categories, notes, tags and accounts of another app', async () => 
       account: { name: 'Wallet' },
     },
   ]);
+});
+
+it('keeps income as income when a labelled file has a refund with a minus', async () => {
+  const cells = ['Expense,10.00', 'Expense,20.00', 'Expense,30.00', 'Income,2500.00', 'Expense,-5.00'];
+  const { rows } = await read(lines('Date,Type,Amount', ...cells.map((row) => `2025-01-02,${row}`)));
+  expect(rows.map(({ amountMinor }) => amountMinor)).toEqual([-1000, -2000, -3000, 250_000, 500]);
 });
 
 it("dates an instant in the ledger's zone, and leaves a midnight stamp alone", async () => {

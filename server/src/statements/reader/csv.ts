@@ -2,7 +2,7 @@ import { COLUMN_ROLES, NO_COLUMN, type StatementChoices } from '@cashflow/core/s
 import { hasValue } from './amountCells';
 import { Collector } from './collector';
 import { findLayout, type Columns } from './columns';
-import { findDateOrder, findDecimalMark, findSpendingSign, usesMinus } from './conventions';
+import { findDateOrder, findDecimalMark, findSpendingSign, followsLabels } from './conventions';
 import { evidenceReader, readCsvRow, type CsvFormat, type CsvRow } from './csvRows';
 import { currenciesOf, isForeign, wrongCurrency } from './currencySigns';
 import { isDate } from './dateCells';
@@ -104,7 +104,7 @@ export async function readCsv(utf8: Buffer, options: ReadOptions): Promise<State
     choices,
     currency,
     own,
-    usesMinus: usesMinus(dated),
+    followsLabels: followsLabels(dated),
     outIsNegative: mostlyNegative(dated, 'moneyOut'),
     inIsNegative: mostlyNegative(dated, 'moneyIn'),
   };

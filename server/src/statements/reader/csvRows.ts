@@ -35,7 +35,7 @@ export interface CsvFormat {
   statusColumns: number[];
   choices: StatementChoices;
   currency: string;
-  usesMinus: boolean;
+  followsLabels: boolean;
   /** The usual sign in each of two columns. An amount with the other sign is a reversal. */
   outIsNegative: boolean;
   inIsNegative: boolean;
@@ -96,11 +96,17 @@ function swallowsRows(cells: readonly string[], { table }: CsvFormat): boolean {
   );
 }
 
-function signOfAmount({ amount, direction }: CsvRow, { choices, usesMinus }: CsvFormat): number | undefined {
-  const labelled = amount?.direction ?? (usesMinus ? undefined : direction);
-  if (labelled) return labelled === 'in' ? 1 : -1;
+const SIGN_OF = { in: 1, out: -1 };
+const written = (cell: AmountCell | null): number => (cell?.sign === '-' ? -1 : 1);
+
+function signOfAmount(
+  { amount, direction }: CsvRow,
+  { choices, followsLabels }: CsvFormat,
+): number | undefined {
+  if (amount?.direction) return SIGN_OF[amount.direction];
+  if (direction && followsLabels) return SIGN_OF[direction] * written(amount);
   if (!choices.spending) return undefined;
-  return (amount?.sign === '-') === (choices.spending === 'negative') ? -1 : 1;
+  return choices.spending === 'negative' ? written(amount) : -written(amount);
 }
 
 function amountOf(row: CsvRow, format: CsvFormat): { amountMinor: number; rounded: boolean } | Refusal {
@@ -113,7 +119,6 @@ function amountOf(row: CsvRow, format: CsvFormat): { amountMinor: number; rounde
   const sign = hasValue(row.amount) ? signOfAmount(row, format) : 1;
   if (!sign) return { reason: 'Nothing says whether it is money in or money out' };
 
-  const written = (cell: AmountCell | null): number => (cell?.sign === '-' ? -1 : 1);
   const terms = [
     [row.amount, sign],
     [row.moneyOut, written(row.moneyOut) * (format.outIsNegative ? 1 : -1)],

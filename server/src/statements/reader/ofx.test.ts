@@ -45,6 +45,31 @@ it('takes a converted amount, and skips one that is still in another currency', 
   expect(skipped).toMatchObject([{ row: 2, reason: 'It is in USD, and the ledger is in EUR' }]);
 });
 
+const typed = (...rows: [type: string, amount: string][]) =>
+  ofxFile(
+    rows
+      .map(
+        ([type, amount]) =>
+          `<STMTTRN><TRNTYPE>${type}<DTPOSTED>20250102<TRNAMT>${amount}<NAME>Shop</STMTTRN>`,
+      )
+      .join(''),
+  );
+const amountsOf = async (...file: Parameters<typeof entriesOf>) =>
+  (await entriesOf(...file)).map(([, amountMinor]) => amountMinor);
+
+it('goes by the types when no amount has a minus, and else by the signs', async () => {
+  expect(await amountsOf(typed(['DEBIT', '4'], ['FEE', '1'], ['CREDIT', '9']))).toEqual([-400, -100, 900]);
+  expect(await amountsOf(typed(['DEBIT', '-4'], ['DEBIT', '1'], ['CREDIT', '9']))).toEqual([-400, 100, 900]);
+  expect(await amountsOf(typed(['POS', '4']))).toEqual([400]);
+});
+
+it('asks when the signs contradict the types', async () => {
+  const file = typed(['DEBIT', '4.50'], ['CREDIT', '-9']);
+  await expect(amountsOf(file)).rejects.toThrow('“Shop” for 4.50, money out or money in?');
+  expect(await amountsOf(file, { choices: { spending: 'positive' } })).toEqual([-450, 900]);
+  expect(await amountsOf(file, { choices: { spending: 'negative' } })).toEqual([450, -900]);
+});
+
 it.each([
   ['in another currency', ofxFile(COFFEE, { currency: 'CAD' }), 'This file is in CAD'],
   ['that was cut short', ofxFile(COFFEE).slice(0, -30), 'ends too early'],

@@ -5,6 +5,7 @@ import { magnitudeOf, readAmountCell } from './amountCells';
 import { Collector, type Outcome } from './collector';
 import { isForeign } from './currencySigns';
 import { dateReadings, dateRefusal } from './dateCells';
+import { withTrueSigns } from './ofxSigns';
 import { checkRowCount, spansOf } from './pacing';
 import { oneLine, quoted } from './text';
 import { unreadable, type FileAccount, type ReadOptions, type Statement } from './types';
@@ -72,8 +73,10 @@ function readTransaction(
 }
 
 /** Reads both dialects: XML, and the older SGML, whose values have no closing tags. */
-export async function readOfx(text: string, { currency, choices }: ReadOptions): Promise<Statement> {
+export async function readOfx(text: string, options: ReadOptions): Promise<Statement> {
+  const { currency, choices = {} } = options;
   const collector = new Collector(currency);
+  const types: string[] = [];
   let statement: Fields = {};
   let heading: Heading | null = null;
   let transaction: Fields | null = null;
@@ -87,7 +90,8 @@ export async function readOfx(text: string, { currency, choices }: ReadOptions):
   const endTransaction = (): void => {
     if (!transaction) return;
     checkRowCount(++count);
-    const { dtposted = '', name = '', trnamt = '' } = transaction;
+    const { dtposted = '', name = '', trnamt = '', trntype = '' } = transaction;
+    types[count] = trntype.toUpperCase();
     heading ??= { curdef: statement.curdef, account: accountOf(statement) };
     collector.add(count, [dtposted, name, trnamt], readTransaction(count, transaction, heading, currency));
     transaction = null;
@@ -122,5 +126,9 @@ export async function readOfx(text: string, { currency, choices }: ReadOptions):
 
   if (!isComplete) throw unreadable('This OFX file ends too early. Download it again.');
   if (count === 0) throw unreadable('This OFX file holds no transactions.');
-  return { memory: null, columns: [], choices: choices ?? {}, questions: [], ...collector.finish() };
+  return withTrueSigns(
+    { memory: null, columns: [], choices, questions: [], ...collector.finish() },
+    types,
+    options,
+  );
 }

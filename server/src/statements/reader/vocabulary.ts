@@ -91,11 +91,11 @@ export const isPayer = (heading: string): boolean =>
   /^(from|payer( name)?|zahlungspflichtige( r)?|auftraggeber)$/.test(plainWords(heading));
 
 const DIRECTIONS = new Map<string, Direction>([
-  ...list(`debit, dr, db, d, dbit, expense, expenses, exp, out, outflow, withdrawal, sale, purchase, installment, s, soll,
+  ...list(`-, debit, dr, db, d, dbit, expense, expenses, exp, out, outflow, withdrawal, sale, purchase, installment, s, soll,
     ausgabe, ausgang, af, debet, depense, gasto, cargo, debito, uscita, despesa, wydatek`).map(
     (word) => [word, 'out'] as const,
   ),
-  ...list(`credit, cr, c, crdt, income, in, inflow, deposit, refund, return, h, haben, einnahme, eingang, bij,
+  ...list(`+, credit, cr, c, crdt, income, in, inflow, deposit, refund, return, h, haben, einnahme, eingang, bij,
     revenu, recette, ingreso, abono, credito, entrata, receita, przychod`).map(
     (word) => [word, 'in'] as const,
   ),
