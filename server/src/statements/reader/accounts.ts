@@ -7,10 +7,12 @@ export function numberedAccount(number: string, label: string, kind: FileAccount
   return { key: foldText(plain), name: `${label} ••${plain.slice(-4)}`, kind };
 }
 
+export const isAccountNumber = (text: string): boolean =>
+  /^([A-Z]{2}\d\d ?[A-Z]{0,4})?\W*(\d\W*){5,}$/.test(text);
+
 export function namedAccount(name: string): FileAccount | null {
   if (!name) return null;
-  const isNumber = /^([A-Z]{2}\d\d ?[A-Z]{0,4})?\W*(\d\W*){5,}$/.test(name);
-  return isNumber
+  return isAccountNumber(name)
     ? numberedAccount(name, 'Account', 'depository')
     : { key: foldText(name), name, kind: 'depository' };
 }

@@ -59,11 +59,54 @@ it.each([
       '01/16/2025,Acme,Completed,2500.00,Credit',
     ],
   ],
+  [
+    'holds, fees, and a type in place of a name',
+    [
+      'Date,Name,Type,Status,Amount,Fees,Total',
+      '01/15/2025,Bakery,General Authorization,Completed,-4.50,0.00,-4.50',
+      '01/15/2025,Bakery,Website Payment,Completed,-4.50,0.00,-4.50',
+      '01/15/2025,,Reversal of General Account Hold,Completed,4.50,0.00,4.50',
+      '01/16/2025,,Acme,Completed,2510.00,-10.00,2500.00',
+    ],
+  ],
+  [
+    'rows that moved no money, in German',
+    [
+      'Datum;Name;Status;Brutto;Gebühr;Netto;Guthaben;Auswirkung auf Guthaben',
+      '15.01.2025;Bakery;Ausstehend;-4,50;0,00;-4,50;0,00;Soll',
+      '15.01.2025;Bakery;Abgeschlossen;-4,50;0,00;-4,50;0,00;Memo',
+      '15.01.2025;Bakery;Abgeschlossen;-4,50;0,00;-4,50;-4,50;Soll',
+      '16.01.2025;Acme;Abgeschlossen;2.510,00;-10,00;2.500,00;2.495,50;Haben',
+    ],
+  ],
+  [
+    'a source and a target, in several currencies',
+    [
+      'Direction,Created on,Source fee amount,Source name,Source amount (after fees),Source currency,Target name,Target amount (after fees),Target currency',
+      'OUT,2025-01-15 10:00:00,0.10,Jo Doe,4.40,EUR,Bakery,5.00,USD',
+      'OUT,2025-01-15 11:00:00,0.00,Jo Doe,900,JPY,Kiosk,900,JPY',
+      'IN,2025-01-16 10:00:00,1.00,Acme,2500.00,EUR,Jo Doe,2500.00,EUR',
+    ],
+  ],
+  [
+    'account numbers under Counterparty',
+    [
+      'Date;Amount;Counterparty;Name',
+      '2025-01-15;-4,50;;Bakery',
+      '2025-01-16;2500,00;NL00BANK0123456789;Acme',
+    ],
+  ],
 ])('reads a file with %s', async (_, rows, choices = {}) => {
   expect(await entriesOf(lines(...rows), { choices })).toEqual([
     ['2025-01-15', -450, 'Bakery'],
     ['2025-01-16', 250_000, 'Acme'],
   ]);
+});
+
+it('gives back a fee that was refunded', async () => {
+  const cells = ['100.00,-3.00', '-100.00,3.00'];
+  const { rows } = await read(lines('Date,Amount,Fees', ...cells.map((row) => `2025-01-15,${row}`)));
+  expect(rows.map(({ amountMinor }) => amountMinor)).toEqual([9700, -9700]);
 });
 
 it('keeps an unquoted comma in the last column, but never a split amount', async () => {

@@ -11,7 +11,7 @@ import { alternate, FITS, profileColumns, runsAsBalance, type Profile } from './
 import type { Table } from './table';
 import { clip, oneLine, quoted } from './text';
 import { unreadable } from './types';
-import { headingRank, isPersonalNote } from './vocabulary';
+import { headingRank, isCurrencyOf, isPersonalNote } from './vocabulary';
 
 /** Each role's column, counted from 0. */
 export type Columns = Partial<Record<ColumnRole, number>>;
@@ -152,10 +152,15 @@ class Assignment {
   }
 
   others(): void {
+    const amountHeading = this.profiles[this.columns.amount ?? -1]?.heading ?? '';
+    this.give(
+      'currency',
+      this.free().find(({ heading, currencies }) => currencies > 0 && isCurrencyOf(heading, amountHeading)),
+    );
     for (const role of COLUMN_ROLES) {
       if (role === 'date' || MONEY_ROLES.includes(role)) continue;
       // A net amount has its fee taken off already.
-      if (role === 'fee' && /net/i.test(this.profiles[this.columns.amount ?? -1]?.heading ?? '')) continue;
+      if (role === 'fee' && /net/i.test(amountHeading)) continue;
       this.give(role, this.named(role)[0]);
     }
     const unnamed = (): Profile[] => this.free().filter(({ isNamed, filled }) => !isNamed && filled > 0);

@@ -11,7 +11,7 @@ import { eachInTurns } from './pacing';
 import { textColumnsOf } from './rowText';
 import { readTable, shapeOf, type Table } from './table';
 import type { Finding, ReadOptions, Statement, StatementRow } from './types';
-import { headingRank } from './vocabulary';
+import { headingRank, isType } from './vocabulary';
 
 /** Refuses a file whose amount heading, such as "Amount (USD)", or title rows name another currency. */
 function checkStatedCurrency({ headings, above }: Table, columns: Columns, currency: string): void {
@@ -28,17 +28,16 @@ function checkStatedCurrency({ headings, above }: Table, columns: Columns, curre
   if (stated && isForeign(stated, currency)) throw wrongCurrency(stated, currency);
 }
 
-function mostlyNegative(rows: readonly CsvRow[], side: 'moneyOut' | 'moneyIn'): boolean {
+function negativeShare(rows: readonly CsvRow[], side: 'moneyOut' | 'moneyIn' | 'fee'): number {
   const amounts = rows.map((row) => row[side]).filter(hasValue);
-  return amounts.filter(({ sign }) => sign === '-').length > amounts.length / 2;
+  return amounts.filter(({ sign }) => sign === '-').length / (amounts.length || 1);
 }
 
 function statusColumnsOf(headings: readonly string[], { status }: Columns): number[] {
   if (status === undefined) return [];
-  return [
-    status,
-    ...headings.flatMap((heading, index) => (headingRank(heading, 'status') === undefined ? [] : index)),
-  ];
+  const tellsStatus = (heading: string): boolean =>
+    isType(heading) || headingRank(heading, 'status') !== undefined;
+  return [status, ...headings.flatMap((heading, index) => (tellsStatus(heading) ? index : []))];
 }
 
 /** Budgeting apps name the other account as the payee of a transfer. */
@@ -105,8 +104,10 @@ export async function readCsv(utf8: Buffer, options: ReadOptions): Promise<State
     currency,
     own,
     followsLabels: followsLabels(dated),
-    outIsNegative: mostlyNegative(dated, 'moneyOut'),
-    inIsNegative: mostlyNegative(dated, 'moneyIn'),
+    outIsNegative: negativeShare(dated, 'moneyOut') > 0.5,
+    inIsNegative: negativeShare(dated, 'moneyIn') > 0.5,
+    feeIsNegative: negativeShare(dated, 'fee') >= 0.5,
+    isAfterFees: /after fees/i.test(headings[columns.amount ?? -1] ?? ''),
   };
   const collector = new Collector(currency);
   await eachInTurns(rows, (row) => collector.add(row.row, row.cells, readCsvRow(row, format)));

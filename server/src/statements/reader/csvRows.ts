@@ -16,6 +16,7 @@ import {
   BALANCE_TEXT,
   directionOf,
   FAILED_STATUS,
+  HOLD_TYPE,
   NO_CATEGORY,
   PENDING_STATUS,
   TOTAL_TEXT,
@@ -36,9 +37,12 @@ export interface CsvFormat {
   choices: StatementChoices;
   currency: string;
   followsLabels: boolean;
-  /** The usual sign in each of two columns. An amount with the other sign is a reversal. */
+  /** The usual sign in each of these columns. An amount with the other sign is a reversal. */
   outIsNegative: boolean;
   inIsNegative: boolean;
+  feeIsNegative: boolean;
+  /** The amount is what arrived, so the fee adds to money out and is already off money in. */
+  isAfterFees: boolean;
   own: OwnColumns | null;
 }
 
@@ -123,7 +127,7 @@ function amountOf(row: CsvRow, format: CsvFormat): { amountMinor: number; rounde
     [row.amount, sign],
     [row.moneyOut, written(row.moneyOut) * (format.outIsNegative ? 1 : -1)],
     [row.moneyIn, written(row.moneyIn) * (format.inIsNegative ? -1 : 1)],
-    [row.fee, -1],
+    [format.isAfterFees && sign > 0 ? null : row.fee, written(row.fee) * (format.feeIsNegative ? 1 : -1)],
   ] as const;
   const total = { amountMinor: 0, rounded: false };
   for (const [cell, factor] of terms) {
@@ -145,6 +149,7 @@ function refusalOf({ row, cells, dateText, text }: CsvRow, format: CsvFormat): s
     return 'It is pending; import it once it has posted';
   const failure = states.find((state) => FAILED_STATUS.test(state));
   if (failure) return `Its status is ${quoted(failure)}`;
+  if (states.some((state) => HOLD_TYPE.test(state))) return 'It is only a hold; the payment has its own row';
   if (own) return undefined;
   if (swallowsRows(cells, format)) return 'A stray quotation mark joins it to the rows below';
   // Among dated rows, "Total" is the petrol station.

@@ -1,4 +1,5 @@
 import { COLUMN_ROLES, type ColumnRole } from '@cashflow/core/statements/choices';
+import { isAccountNumber } from './accounts';
 import { hasValue, isBlank, readAmountCell } from './amountCells';
 import { currenciesOf } from './currencySigns';
 import { dateColumnReadings, dateReadings, isDate } from './dateCells';
@@ -109,6 +110,7 @@ const holdsMoney = ({ amounts, filled }: Profile): boolean => amounts >= filled 
 /** A heading counts only where the cells agree: "Valuta" is a date in Germany and a currency in Sweden. */
 export const FITS: Partial<Record<ColumnRole, (column: Profile) => boolean>> = {
   date: ({ dates, serials, filled }) => filled > 0 && dates + serials >= filled / 2,
+  description: ({ cells, filled }) => cells.filter(isAccountNumber).length <= filled * 0.9,
   amount: (column) => column.filled > 0 && holdsMoney(column),
   moneyOut: holdsMoney,
   moneyIn: holdsMoney,

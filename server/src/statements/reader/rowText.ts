@@ -1,6 +1,6 @@
 import type { Columns } from './columns';
 import { oneLine } from './text';
-import { headingRank, isPayee, isPayer, isPersonalNote } from './vocabulary';
+import { headingRank, isPayee, isPayer, isPersonalNote, isType } from './vocabulary';
 
 /** Where a row's text is, beside its description column. */
 export interface TextColumns {
@@ -32,10 +32,11 @@ export function textColumnsOf(headings: readonly string[], columns: Columns): Te
   const bankNote = headings.flatMap((heading, index) =>
     index === note && !isPersonalNote(heading) ? index : [],
   );
+  const types = free.filter(({ heading }) => isType(heading));
   return {
     parts: [description, ...sequels.map(({ index }) => index)],
     runsOn: description === headings.length - 1,
-    standIns: [...others.map(({ index }) => index), ...bankNote],
+    standIns: [...others.map(({ index }) => index), ...bankNote, ...types.map(({ index }) => index)],
     payer: free.find(({ heading }) => isPayer(heading) && headings.some(isPayee))?.index,
   };
 }

@@ -14,16 +14,17 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     started date, date de comptabilisation, data contabile, data ksiegowania, value date, wertstellung, valuta,
     valutadatum, date de valeur, fecha valor, data valuta, data valor, day, created, timestamp, time`),
   description: list(`bank text, payee, payee name, merchant, merchant name, counter party, counterparty,
-    partner name, name, name of sender receiver, to, description, descriptor, transaction description, original description, narrative,
+    partner name, target name, name, name of sender receiver, to, description, descriptor, transaction description, original description, narrative,
     details, transaction details, particulars, title, beguenstigter zahlungspflichtiger,
     begunstigter zahlungspflichtiger, begunstigter auftraggeber, name zahlungsbeteiligter, auftraggeber empfanger, zahlungsempfanger in,
     zahlungsempfanger, empfanger, beschreibung, libelle, libelle operation, intitule, concepto, descripcion,
     movimiento, descrizione completa, descrizione, descrizione operazione, descricao, descritivo, historico, naam omschrijving,
     naam tegenpartij, omschrijving, kontrahent, opis, opis operacji, opis transakcji, tytul, beskrivning,
     beskrivelse, rubrik, tekst, text, saaja maksaja, popis, label, item, transactions, transaction`),
-  amount: list(`amount, net, net amount, billed amount, billing amount, transaction amount, betrag, umsatz,
+  amount: list(`amount, net, net amount, billed amount, billing amount, transaction amount, source amount,
+    betrag, umsatz,
     montant, importe, importo, bedrag, montante, valor, kwota, kwota operacji, belopp, belop, belob, maara,
-    castka, monto, cantidad, value, sum, total, gross, price, debit credit, credit debit`),
+    castka, monto, cantidad, value, sum, total, gross, brutto, price, debit credit, credit debit`),
   moneyOut: list(`debit, debits, debit amount, amount debit, money out, paid out, out, outflow, withdrawal,
     withdrawals, withdrawal amount, expense, expenses, expense amount, spent, spending, cost, charges, soll,
     ausgang, ausgaben, belastung, debet, depenses, debe, cargo, cargos, gastos, uscite, addebiti, dare, debito,
@@ -33,7 +34,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     haber, abono, abonos, ingresos, entrate, accrediti, avere, credito, bij, uznania, insattning, inn`),
   direction: list(`debit credit, credit debit, dr cr, cr dr, d c, debit or credit, credit debit indicator,
     direction, af bij, soll haben, s h, sens, income expense, in out, type, transaction type, typ, tipo`),
-  fee: ['fee'],
+  fee: list('fee, fees, source fee amount, gebuhr'),
   category: list(`category, category name, kategorie, categorie, categoria, kategoria, kategori,
     spending category, master category`),
   note: list(`note, notes, notiz, notizen, nota, notas, notitie, comment, comments, kommentar, commentaire,
@@ -43,9 +44,10 @@ const HEADINGS: Record<ColumnRole, string[]> = {
   account: list(
     'account, account name, account label, wallet, konto, compte, cuenta, conto, conta, rekening, rachunek',
   ),
-  currency: list(`billed currency, billing currency, currency, currency code, ccy, wahrung, waehrung, devise,
+  currency:
+    list(`billed currency, billing currency, currency, currency code, account currency, ccy, wahrung, waehrung, devise,
     moneda, divisa, moeda, munt, waluta, valuta, mena`),
-  status: list('status, state, statut, etat, estado, stato, balance impact, info'),
+  status: list('status, state, statut, etat, estado, stato, balance impact, auswirkung auf guthaben, info'),
 };
 
 /** Words that give away a longer heading. They rank below every whole heading. */
@@ -85,10 +87,16 @@ export const isPersonalNote = (heading: string): boolean =>
   /^(not|comment|kommentar)/.test(plainWords(heading));
 
 export const isPayee = (heading: string): boolean =>
-  /^(to|payee( name)?|zahlungsempfanger( in)?|empfanger)$/.test(plainWords(heading));
+  /^(to|payee( name)?|target name|zahlungsempfanger( in)?|empfanger)$/.test(plainWords(heading));
 
 export const isPayer = (heading: string): boolean =>
-  /^(from|payer( name)?|zahlungspflichtige( r)?|auftraggeber)$/.test(plainWords(heading));
+  /^(from|payer( name)?|source name|zahlungspflichtige( r)?|auftraggeber)$/.test(plainWords(heading));
+
+export const isType = (heading: string): boolean => /^type?$/i.test(heading);
+
+/** "Source currency" belongs to "Source amount", whatever other currency columns there are. */
+export const isCurrencyOf = (heading: string, amountHeading: string): boolean =>
+  plainWords(heading) === plainWords(amountHeading).replace(/ amount\b.*|$/, ' currency');
 
 const DIRECTIONS = new Map<string, Direction>([
   ...list(`-, debit, dr, db, d, dbit, expense, expenses, exp, out, outflow, withdrawal, sale, purchase, installment, s, soll,
@@ -114,7 +122,9 @@ export const TRANSFER_TEXT =
   /^(transfers?|(credit card )?payments?(\/credit| and credits)?|umbuchung|virement interne|traspaso)$/i;
 export const NO_CATEGORY = /^(uncategori[sz]ed|non catégorisé|ready to assign|none|-)$/i;
 export const PENDING_STATUS =
-  /^(pending|offen|(umsatz )?vorgemerkt|en attente|pendiente|in sospeso|reserverat)\b/i;
+  /^(pending|offen|(umsatz )?vorgemerkt|ausstehend|en attente|pendiente|in sospeso|reserverat)\b/i;
+/** PayPal lists these, as completed, beside the payment itself. */
+export const HOLD_TYPE = /^((general|void of) authori[sz]ation|(reversal of general )?account hold\b.*)$/i;
 /** "Memo" is PayPal's word for a row that moved no money. */
 export const FAILED_STATUS =
   /^(declined|denied|failed|reverted|cancell?ed|void(ed)?|rejected|storniert|memo)$/i;
