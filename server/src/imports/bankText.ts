@@ -14,6 +14,7 @@ const TRANSFER = new RegExp(
     'transfers?|transferencia|xfer|tfr|trf|autopay|auto pay|e-?payment|repayment|savings|standing order',
     'payment\\W+(received|thank)|thank you|(credit card|crd|cc) (bill|payment|pmt|pymt)|payment to .*card',
     'card (repayment|pmt|pymt)|(amex|visa|mastercard|loan|mortgage) (bill|pmt|pymt)|(loan|mortgage) payment',
+    '(to|from) (pocket|vault)|(pocket|vault) withdrawal',
     'umbuchung|ueberweisung|uberweisung|ubertrag|dauerauftrag|kreditkartenabrechnung|ausgleich',
     'virement|vir|traspaso|giroconto|bonifico|overboeking|spaarrekening|przelew|overforing',
   ].join('|')})\\b|^(online |mobile |internet )?(card )?payment$`,

@@ -12,7 +12,8 @@ import type { ImportRequest, ImportResult, IncomingRow } from './types';
 async function tidied(rows: readonly IncomingRow[]): Promise<IncomingRow[]> {
   const tidy = (row: IncomingRow): IncomingRow => ({
     ...row,
-    text: cleanText(row.text, 500),
+    // Some banks leave their web page's escape in CSV files and feeds.
+    text: cleanText(row.text.replaceAll('&amp;', '&'), 500),
     externalId: row.externalId && cleanText(row.externalId, 500),
   });
   const all: IncomingRow[] = [];

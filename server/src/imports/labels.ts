@@ -8,7 +8,7 @@ import { badInput } from '../errors';
 import { tables } from '../writes/kinds';
 import type { LedgerWrite } from '../writes/ledgerWrite';
 import type { Patch } from '../writes/types';
-import { cleanText } from './cleanText';
+import { cleanText, MAX_CATEGORY_NAME } from './cleanText';
 import type { IncomingRow } from './types';
 
 const MAX_NEW = { categories: 300, tags: 2000 };
@@ -69,7 +69,8 @@ export async function prepareLabels(write: LedgerWrite, rows: readonly IncomingR
   const asWritten = { income: new Map<string, string | null>(), expense: new Map<string, string | null>() };
   function categoryOf(row: IncomingRow): string | null {
     const [kind, name] = [typeOf(row), row.categoryName ?? ''];
-    if (!asWritten[kind].has(name)) asWritten[kind].set(name, categoryId(kind, cleanText(name, 30)));
+    if (!asWritten[kind].has(name))
+      asWritten[kind].set(name, categoryId(kind, cleanText(name, MAX_CATEGORY_NAME)));
     return asWritten[kind].get(name) ?? null;
   }
 

@@ -134,6 +134,28 @@ it('follows the import mode, and sets aside a payment between two named accounts
   ]);
 });
 
+it.each([
+  ['Date,Product,Description,Amount', 'Current,To pocket EUR Trip', 'Savings,To pocket EUR Trip'],
+  ['date,account,category,amount', "Card,To 'Cash'", "Cash,From 'Card'"],
+])('sets aside a move between two accounts of a file headed %s', async (header, from, to) => {
+  const { send } = await newLedger();
+  const file = lines(header, `2025-01-19,${from},-20.00`, `2025-01-19,${to},20.00`);
+  expect(await send(file)).toMatchObject({ added: 2, transfers: 2 });
+});
+
+it('finds the seller behind an escaped ampersand, and in the remark of a PayPal debit', async () => {
+  const { send, entries } = await newLedger();
+  await send(
+    lines(
+      'Datum,Empfänger,Verwendungszweck,Betrag',
+      '01.01.2025,AT&amp;T*BILL PAYMENT,,-1.00',
+      '02.01.2025,PayPal Europe S.a.r.l. et Cie S.C.A,"1039123/PP.4711.PP/. Spotify AB, Ihr Einkauf",-1.00',
+      '03.01.2025,PayPal Europe S.a.r.l. et Cie S.C.A,"1039124 PP.4711.PP . , Ihr Einkauf bei",-1.00',
+    ),
+  );
+  expect((await entries()).map(({ merchantName }) => merchantName)).toEqual(['AT&T', 'Spotify', 'PayPal']);
+});
+
 it('reports progress, and leaves nothing behind when it fails part of the way', async () => {
   const { user, path, entries } = await newLedger();
   const events = async (file: string) =>

@@ -42,7 +42,7 @@ const PROCESSOR = new RegExp(
 const SHORT_CODE = /^[a-z\d]{2,3} ?\*[\s*]*/i;
 /** What follows a processor's name when no seller does. */
 const NO_SELLER =
-  /^(?:\W*$|#|0000|\d+\b|(?:transfer|payment|credit|des:|inst|echeck|cashout|add to|\.com)\b)/i;
+  /^(?:\W*$|[#,]|0000|\d+\b|(?:transfer|payment|credit|des:|inst|echeck|cashout|add to|\.com)\b)/i;
 
 interface Unwrapped {
   /** The text from the seller's name on. */

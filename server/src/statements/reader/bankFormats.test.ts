@@ -149,3 +149,11 @@ it("reads a money app's transfers and category codes, and takes no author for a 
   const moved = lines('Date,Account,Payee,Amount', '2025-01-15,Cash,Bank,-9.00', '2025-01-15,Bank,Cash,9.00');
   expect((await read(moved)).rows).toMatchObject([{ transferHint: true }, { transferHint: true }]);
 });
+
+it('keeps the last part of a category path that is too long for a name', async () => {
+  const paths = ['Merchandise & Supplies-Groceries', 'Travel-Airline'];
+  const { rows } = await read(
+    lines('Date,Amount,Category', ...paths.map((path) => `2025-01-15,-1.00,${path}`)),
+  );
+  expect(rows.map(({ categoryName }) => categoryName)).toEqual(['Groceries', 'Travel-Airline']);
+});

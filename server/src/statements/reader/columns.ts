@@ -11,7 +11,7 @@ import { alternate, FITS, profileColumns, runsAsBalance, type Profile } from './
 import type { Table } from './table';
 import { clip, oneLine, quoted } from './text';
 import { unreadable } from './types';
-import { headingRank, isCurrencyOf, isPersonalNote } from './vocabulary';
+import { BANK_PRODUCT, headingRank, isCurrencyOf, isPersonalNote } from './vocabulary';
 
 /** Each role's column, counted from 0. */
 export type Columns = Partial<Record<ColumnRole, number>>;
@@ -171,6 +171,13 @@ class Assignment {
     this.give(
       'currency',
       unnamed().find(({ heading, currencies, filled }) => !heading && currencies === filled),
+    );
+    this.give(
+      'account',
+      unnamed().find(
+        ({ heading, cells }) =>
+          sameName(heading, 'Product') && cells.every((cell) => BANK_PRODUCT.test(cell)),
+      ),
     );
 
     const note = this.profiles[this.columns.note ?? -1];

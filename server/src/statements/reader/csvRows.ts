@@ -1,5 +1,6 @@
 import type { ColumnRole, StatementChoices } from '@cashflow/core/statements/choices';
 import { splitNames } from '../../export/csvText';
+import { MAX_CATEGORY_NAME } from '../../imports/cleanText';
 import { namedAccount } from './accounts';
 import { hasValue, isBlank, magnitudeOf, readAmountCell, type AmountCell } from './amountCells';
 import type { Outcome } from './collector';
@@ -159,9 +160,10 @@ function refusalOf({ row, cells, dateText, text }: CsvRow, format: CsvFormat): s
   return undefined;
 }
 
-/** Some banks write `EATING_OUT`. */
+/** Some banks write `EATING_OUT`, and some a path that is too long for a name. */
 function categoryNameOf(cell: string): string {
   if (NO_CATEGORY.test(cell)) return '';
+  if (cell.length > MAX_CATEGORY_NAME) return cell.replace(/^[^-:>]+[-:>]\s*(?=\p{Lu})/u, '');
   return /^[A-Z_]{5,}$/.test(cell) ? cell[0] + cell.slice(1).toLowerCase().replaceAll('_', ' ') : cell;
 }
 

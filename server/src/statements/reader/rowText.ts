@@ -12,6 +12,8 @@ export interface TextColumns {
   standIns: number[];
   /** Names the other party of money in, where the description column then names the account's holder. */
   payer?: number;
+  /** The bank's own remark, which names the seller where the payee is only PayPal. */
+  remark?: number;
 }
 
 const withoutNumber = (heading: string): string => heading.replace(/\W*\d$/, '');
@@ -37,6 +39,7 @@ export function textColumnsOf(headings: readonly string[], columns: Columns): Te
     parts: [description, ...sequels.map(({ index }) => index)],
     runsOn: description === headings.length - 1,
     standIns: [...others.map(({ index }) => index), ...bankNote, ...types.map(({ index }) => index)],
+    remark: bankNote[0],
     payer: free.find(({ heading }) => isPayer(heading) && headings.some(isPayee))?.index,
   };
 }
@@ -47,8 +50,9 @@ export function bareText(cell: string): string {
   return text[0] === "'" || text[0] === '"' ? text.replace(/^'|^"(.*)"$/, '$1') : text;
 }
 
-export function textOf(cells: readonly string[], { parts, runsOn, standIns }: TextColumns): string {
+export function textOf(cells: readonly string[], { parts, runsOn, standIns, remark }: TextColumns): string {
   const pieces = runsOn ? cells.slice(parts[0]) : parts.map((index) => cells[index]);
   const text = bareText(pieces.filter(Boolean).join(runsOn ? ', ' : ' '));
+  if (remark !== undefined && /^paypal\b/i.test(text)) return bareText(`${text} ${cells[remark] ?? ''}`);
   return text || bareText(cells[standIns.find((index) => cells[index]) ?? -1] ?? '');
 }

@@ -119,7 +119,9 @@ export const BALANCE_TEXT =
   /^((opening|closing|starting|ending|beginning) balance\b.*|balance (brought|carried) forward|(anfangs|end)saldo|(alter |neuer )?kontostand|(ancien|nouveau) solde)$/i;
 export const TOTAL_TEXT = /^(sub|grand )?total:?$/i;
 export const TRANSFER_TEXT =
-  /^(transfers?|(credit card )?payments?(\/credit| and credits)?|umbuchung|virement interne|traspaso)$/i;
+  /^(transfers?|(credit card )?payments?(\/credit| and credits)?|umbuchung|virement interne|traspaso|(to|from) '.+')$/i;
+/** Revolut names the account in a "Product" column. */
+export const BANK_PRODUCT = /^(current|savings|deposit|pocket)$/i;
 export const NO_CATEGORY = /^(uncategori[sz]ed|non catégorisé|ready to assign|none|-)$/i;
 export const PENDING_STATUS =
   /^(pending|offen|(umsatz )?vorgemerkt|ausstehend|en attente|pendiente|in sospeso|reserverat)\b/i;
