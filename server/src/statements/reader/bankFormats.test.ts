@@ -141,11 +141,17 @@ it("shows only the end of an account's number, and knows it again in OFX", async
   expect(csv?.account).toEqual(ofx?.account);
 });
 
-it("reads a money app's transfers and category codes, and takes no author for a payee", async () => {
+it("reads a money app's transfers and category codes, and takes no author, type or memo for a payee", async () => {
   const header = 'Date,Account,Category,Amount,Note,Author';
   expect((await read(lines(header, '2025-01-15,Cash,EATING_OUT,-4.50,Lunch,Jo Doe'))).rows).toMatchObject([
     { text: '', note: 'Lunch', categoryName: 'Eating out' },
   ]);
+  const typed = [
+    'Date,Payee,Type,Category,Memo,Amount',
+    '2025-01-15,,null,Food,,-1',
+    '2025-01-15,PayPal,null,Gifts,Lamp,-1',
+  ];
+  expect((await read(lines(...typed))).rows).toMatchObject([{ text: '' }, { text: 'PayPal', note: 'Lamp' }]);
   const moved = lines('Date,Account,Payee,Amount', '2025-01-15,Cash,Bank,-9.00', '2025-01-15,Bank,Cash,9.00');
   expect((await read(moved)).rows).toMatchObject([{ transferHint: true }, { transferHint: true }]);
 });

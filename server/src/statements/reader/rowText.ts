@@ -34,7 +34,8 @@ export function textColumnsOf(headings: readonly string[], columns: Columns): Te
   const bankNote = headings.flatMap((heading, index) =>
     index === note && !isPersonalNote(heading) ? index : [],
   );
-  const types = free.filter(({ heading }) => isType(heading));
+  // Beside a category, a type is a money app's own code and says nothing of the payee.
+  const types = free.filter(({ heading }) => columns.category === undefined && isType(heading));
   return {
     parts: [description, ...sequels.map(({ index }) => index)],
     runsOn: description === headings.length - 1,
@@ -53,6 +54,7 @@ export function bareText(cell: string): string {
 export function textOf(cells: readonly string[], { parts, runsOn, standIns, remark }: TextColumns): string {
   const pieces = runsOn ? cells.slice(parts[0]) : parts.map((index) => cells[index]);
   const text = bareText(pieces.filter(Boolean).join(runsOn ? ', ' : ' '));
-  if (remark !== undefined && /^paypal\b/i.test(text)) return bareText(`${text} ${cells[remark] ?? ''}`);
+  if (remark !== undefined && /^paypal \(?europe/i.test(text))
+    return bareText(`${text} ${cells[remark] ?? ''}`);
   return text || bareText(cells[standIns.find((index) => cells[index]) ?? -1] ?? '');
 }
