@@ -20,7 +20,7 @@ export async function previewOf(db: Db, ledger: Ledger, statement: Statement): P
     db,
     ledger.id,
     rows,
-    async ({ key }) => (await findFileAccount(db, ledger.id, key)) ?? randomUUID(),
+    async (account) => (await findFileAccount(db, ledger.id, account)) ?? randomUUID(),
   );
   return {
     columns,

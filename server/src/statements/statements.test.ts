@@ -76,6 +76,16 @@ it("knows a named account's rows again in the bank's OFX, but not in another acc
   expect(await send(csv(COFFEE), '?accountName=Amex')).toMatchObject({ added: 1 });
 });
 
+it('knows a numbered account by the name that it shows, and tells it from another number', async () => {
+  const { send } = await newLedger();
+  const numbered = (number: string) => lines('Date,Description,Amount,Account', `${COFFEE},${number}`);
+  await send(numbered('00441234'));
+  expect(await send(csv(COFFEE), `?accountName=${encodeURIComponent('Account ••1234')}`)).toMatchObject({
+    added: 0,
+  });
+  expect(await send(numbered('00551234'))).toMatchObject({ added: 1 });
+});
+
 it('refuses an ambiguous file, naming the answers, and remembers choices for that shape', async () => {
   const { send, entries } = await newLedger();
   const file = (date: string) =>
