@@ -42,7 +42,7 @@ export function MerchantSettings({ ledgerId, merchantKey, type }: Props): ReactN
     <Group>
       <OptionRow<string | null>
         label="Usual category"
-        hint="For past and future transactions, except those you categorised yourself."
+        hint="For new transactions, and past ones unless you or a file chose another category."
         options={[AUTOMATIC, ...categoryOptions(categories)]}
         value={categoryId}
         onChange={(chosen) => void correct({ categoryId: chosen }).catch(showError)}

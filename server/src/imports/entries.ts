@@ -64,6 +64,10 @@ const STAMPS = {
   both: { '*': 0, categoryId: 0, merchantName: 0 },
 };
 
+/** Where a file only agrees with recognition, the entry goes on following the merchant's corrections. */
+const unlessSame = (inFile: string | null, recognised?: string | null): string | null =>
+  inFile === recognised ? null : inFile;
+
 /** Write its entries with `at: 0`, so that any edit by a user outranks them. */
 export function entryMaker(
   write: LedgerWrite,
@@ -73,7 +77,7 @@ export function entryMaker(
   const now = write.now.toISOString();
   const { origin, createdBy } = request;
   return (described) => {
-    const { row } = described;
+    const { row, description } = described;
     const entry = bankFields(write, request, described);
     entry.source = 'import';
     entry.reviewState = row.setAside ? 'dismissed' : reviewStateIn(write);
@@ -84,8 +88,10 @@ export function entryMaker(
     entry.createdBy = createdBy;
     entry.createdAt = entry.updatedAt = now;
 
-    const categoryId = labels.categoryOf(row);
-    const merchantName = row.merchantName && cleanText(row.merchantName, 80);
+    const categoryId = description.isUsualCategory
+      ? null
+      : unlessSame(labels.categoryOf(row), entry.categoryId);
+    const merchantName = row.merchantName && unlessSame(cleanText(row.merchantName, 80), entry.merchantName);
     if (categoryId) entry.categoryId = categoryId;
     if (merchantName) entry.merchantName = merchantName;
     if (categoryId || merchantName)

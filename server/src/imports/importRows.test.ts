@@ -1,3 +1,4 @@
+import { correctionChange } from '@cashflow/core/merchants/choices';
 import { change } from '@cashflow/core/sync/operations';
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
@@ -132,4 +133,21 @@ it('adds nothing twice where a file and a feed overlap, in either order', async 
 
   expect(await undo()).toBe(1);
   expect(await entries()).toContainEqual(expect.objectContaining({ bankText: 'ALDI 72031', note: 'Party' }));
+});
+
+it("applies a merchant's correction to files with categories, but for past rows that they filed elsewhere", async () => {
+  const { ledger, entries, importFile } = await newLedger();
+  const filed = (amountMinor: number, categoryName: string) =>
+    row('TESCO 1', amountMinor, { categoryName, merchantName: 'Tesco' });
+  await importFile([filed(-100, 'Groceries'), filed(-200, 'Health')]);
+  await user.write(
+    correctionChange(ledger.id, 'tesco', { name: 'Big shop', categoryId: ledger.category('Shopping') }),
+  );
+  await importFile([row('TESCO 1', -300, { categoryName: 'Health' })]);
+  expect((await entries()).sort((a, b) => a.amountMinor - b.amountMinor)).toMatchObject(
+    ['Shopping', 'Health', 'Shopping'].map((name) => ({
+      categoryId: ledger.category(name),
+      merchantName: 'Big shop',
+    })),
+  );
 });
