@@ -20,7 +20,7 @@ const builtInColumns = merchantColumns.extend({
 });
 
 const lists = await Promise.all(
-  (await readdir(LISTS)).sort().map((name) => readFile(path.join(LISTS, name))),
+  (await readdir(LISTS)).sort().map((name) => readFile(path.join(LISTS, name), 'utf8')),
 );
 const rows = lists.flatMap((csv) => parseMerchantList(csv, builtInColumns));
 const marked = rows.filter((row) => row.mark).map((row) => ({ ...row, mark: findMark(row.mark) }));

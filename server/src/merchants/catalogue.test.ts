@@ -100,6 +100,16 @@ describe('the operator’s folder', () => {
     );
   });
 
+  it.each([
+    ['semicolons and Windows text', Buffer.from('id;name;aliases\r\nfig;Café Fig;"fgx;fgy"\r\n', 'latin1')],
+    ['tabs and UTF-16', Buffer.from('\ufeffid\tname\taliases\nfig\tCafé Fig\tfgx;fgy', 'utf16le')],
+    ['a title, capitals and empty rows', 'Our shops\n\nName,ID,Aliases\r\n,,\rCafé Fig,fig,fgx;fgy\n\n'],
+  ])('reads a list with %s', async (form, list) => {
+    const folder = path.join(dataDir, form);
+    await writeFiles(folder, { 'merchants.csv': list });
+    expect(builtInCatalogue(folder).recognise('FGY 12').merchant?.name).toBe('Café Fig');
+  });
+
   it('gives old entries its logos and merchants without a restart, and a broken list takes none away', async () => {
     const ledger = await user.createLedger();
     const texts = ['WAITROSE 704', 'FERN AND FIG 12', 'LDL MARKT', 'OLD MILL STORES'];

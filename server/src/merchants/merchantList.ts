@@ -1,5 +1,5 @@
 import { catalogueIdField, nameField } from '@cashflow/core/model/fields';
-import { parse } from 'csv-parse/sync';
+import { parse, type Info } from 'csv-parse/sync';
 import * as z from 'zod';
 
 const optional = <T extends z.ZodType>(field: T): z.ZodType<z.output<T> | null> =>
@@ -23,13 +23,27 @@ export interface Merchant {
   aliases: string[];
 }
 
-/** Throws an error that names the first bad row. */
-export function parseMerchantList<T>(csv: string | Buffer, columns: z.ZodType<T>): T[] {
-  const rows = parse(csv, { columns: true, bom: true, trim: true, skip_empty_lines: true });
-  return rows.map((row, index) => {
-    const { data, error } = columns.safeParse(row);
+/** The first line with a cell that reads "id". */
+const HEADER = /^(?:.*[,;\t])?[ "]*id[ "]*(?:[,;\t].*)?$/i;
+
+/** Reads a list as a spreadsheet saves it. Throws an error that names the first bad row. */
+export function parseMerchantList<T>(csv: string, columns: z.ZodType<T>): T[] {
+  const lines = csv.split(/\r\n?|\n/);
+  const header = lines.findIndex((line) => HEADER.test(line));
+  if (header < 0 && csv.trim() !== '') throw new Error('It needs a header row: id,name,category,aliases');
+  const rows = parse<{ record: unknown; info: Info }>(lines.join('\n'), {
+    delimiter: /[,;\t]/.exec(lines[header] ?? '')?.[0] ?? ',',
+    from_line: Math.max(header, 0) + 1,
+    columns: (headings: string[]) => headings.map((heading) => heading.toLowerCase()),
+    info: true,
+    trim: true,
+    relax_column_count_less: true,
+    skip_records_with_empty_values: true,
+  });
+  return rows.map(({ record, info }) => {
+    const { data, error } = columns.safeParse(record);
     if (!error) return data;
     const problems = error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
-    throw new Error(`Row ${index + 2}, ${problems.join('; ')}`);
+    throw new Error(`Row ${info.lines}, ${problems.join('; ')}`);
   });
 }

@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { catalogueIdField } from '@cashflow/core/model/fields';
+import { decodeText } from '../statements/reader/decode';
 import { merchantColumns, parseMerchantList, type Merchant } from './merchantList';
 
 const LIST_NAME = 'merchants.csv';
@@ -50,7 +51,8 @@ export function logosIn(folder: string): { files: Map<string, string>; refusals:
 export function withOperatorList(builtIn: readonly Merchant[], folder: string): Merchant[] {
   const file = path.join(folder, LIST_NAME);
   const merchants = new Map(builtIn.map((merchant) => [merchant.id, merchant]));
-  for (const row of existsSync(file) ? parseMerchantList(readFileSync(file), merchantColumns) : []) {
+  const list = existsSync(file) ? decodeText(readFileSync(file)) : '';
+  for (const row of parseMerchantList(list, merchantColumns)) {
     const known = merchants.get(row.id);
     const name = row.name ?? known?.name;
     if (name === undefined) throw new Error(`${row.id} is a new merchant, so it needs a name`);
