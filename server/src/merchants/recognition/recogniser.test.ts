@@ -28,6 +28,12 @@ describe('recognising a merchant', () => {
     ['BEA, Betaalpas Albert Heijn 1403,PAS123', 'albert-heijn'],
     ['COMPRA TARJ. 5540XXXXXXXX4821 MERCADONA-VALENCIA', 'mercadona'],
     ['TOMSBRIDGE N/B GREGGS', 'greggs'],
+    ['[PR]WALMART 4821', 'walmart'],
+    ['Card transaction of 10.00 USD issued by Netflix.com', 'netflix'],
+    ['SEPA iDEAL IBAN: NL00BANK0123456789 BIC: BANKNL2A Naam: bol.com b.v. Omschrijving: 123', 'bol'],
+    ['/TRTP/iDEAL/IBAN/NL00BANK0123456789/BIC/BANKNL2A/NAME/Coolblue/REMI/123', 'coolblue'],
+    ['Auftraggeber: Telekom Deutschland GmbH Buchungstext: Festnetz', 'telekom'],
+    ['ORIG CO NAME:VERIZON ORIG ID:123456 CO ENTRY DESCR:BILL IND NAME:JO DOE', 'verizon'],
   ])('sees past the wording, dates and places in %s', (text, id) => expect(merchantOf(text)).toBe(id));
 
   it.each([
@@ -54,6 +60,8 @@ describe('recognising a merchant', () => {
     ['TARGET T-1234 SEATTLE WA', 'target'],
     ['SHELL MARKET ROAD 114', 'shell'],
     ['GOOGLE *Some Game', 'google'],
+    ['CO-OP GROUP 070512', 'co-op'],
+    ['COOP-1234 ZUERICH', 'coop'],
   ])('tells %s from its namesakes', (text, id) => expect(merchantOf(text)).toBe(id));
 
   it.each([
@@ -96,6 +104,10 @@ describe('an unknown merchant', () => {
     ['www.fernandfig.co.uk', 'Fernandfig'],
     ['ACME CORP PAYROLL PPD ID: 123456', 'Acme Corp Payroll'],
     ['NORTHWIND LABS LTD SALARY BGC', 'Northwind Labs'],
+    ['Empfänger: Hausverwaltung Nord Kto/IBAN: DE00123456789 Buchungstext: Miete', 'Hausverwaltung Nord'],
+    ['BILL PAYMENT VIA FASTER PAYMENT TO MILL LETTINGS REFERENCE RENT', 'Mill Lettings'],
+    ['FASTER PAYMENTS RECEIPT REF.JUNE FROM NORTHWIND LABS', 'Northwind Labs'],
+    ['ONLINE PAYMENT, THANK YOU', 'Online Payment'],
     ['Καφές Αθήνα', 'Καφές Αθήνα'],
   ])('gets a tidy name from %s', (text, name) => expect(recognise(text).written?.name).toBe(name));
 

@@ -8,7 +8,7 @@ import { levelText, nameWords, wordsOf } from './words';
 import { unwrap } from './wrapping';
 
 /** Raise this when a change to these files should reach the transactions that are already stored. */
-export const RECOGNISER_VERSION = 1;
+export const RECOGNISER_VERSION = 2;
 
 const MEMO_SIZE = 50_000;
 /** The merchant comes early in a text; what follows is references. */

@@ -6,7 +6,7 @@ const MAX_NAME_LENGTH = 60;
 
 /** Where a name ends: a store or phone number, a date, a reference, or a gap between fixed-width fields. */
 const END_OF_NAME =
-  /(?<=\S)(?:\s*[#*;,|]|\s{3}|\/\/|\s\/\s|\s*\b\p{L}?\d{3}|0000|\s+\d+[/.:]\d|\s+(?:des:|ppd\b|ccd\b|web id|id:|ref\b|conf|https?|on \d|card(?:#| purchase)|(?:cd|dd|dda|pos|pmt|pymt|ltd|llc|inc|plc|gmbh)\b))/iu;
+  /(?<=\S)(?:\s*[#*;,|]|\s{3}|\/\/|\s\/\s|\s*\b\p{L}?\d{3}|0000|\s+\d+[/.:]\d|\s+(?:des:|ppd\b|ccd\b|web id|id:|ref(?:erence)?\b|conf|https?|on \d|card(?:#| purchase)|(?:cd|dd|dda|pos|pmt|pymt|ltd|llc|inc|plc|gmbh)\b))/iu;
 const WEB_SUFFIX = /\.(?:com?|org|net|gov|io|de|fr|es|it|nl|ie|eu|uk)\b.*$/i;
 
 const LEGAL_FORMS = wordSet(
