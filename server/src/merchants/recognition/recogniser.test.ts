@@ -108,6 +108,7 @@ describe('an unknown merchant', () => {
     ['BILL PAYMENT VIA FASTER PAYMENT TO MILL LETTINGS REFERENCE RENT', 'Mill Lettings'],
     ['FASTER PAYMENTS RECEIPT REF.JUNE FROM NORTHWIND LABS', 'Northwind Labs'],
     ['ONLINE PAYMENT, THANK YOU', 'Online Payment'],
+    ['AUTOMATIC PAYMENT - THANK', 'Automatic Payment Thank'],
     ['Καφές Αθήνα', 'Καφές Αθήνα'],
   ])('gets a tidy name from %s', (text, name) => expect(recognise(text).written?.name).toBe(name));
 

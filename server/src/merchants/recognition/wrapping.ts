@@ -34,7 +34,7 @@ const NAME_FIELD =
   /(?:\/NAME\/|\b(?:naam|auftraggeber|empf(?:ä|ae)nger|orig co name): ?)(.+?)(?=\/[a-z]{3,4}\/| (?:co entry descr|orig id|[\p{L}/]+):|$)/iu;
 
 /** A card's repayment has no seller, so "Payment" is part of its name. */
-const THANKS = /^(?:received\W+)?thank you/i;
+const THANKS = /^(?:received\W+)?thank\b/i;
 
 /** Card readers of small businesses. No chain is paid through one. */
 const READER = /^(?:(?:sq|tst|iz|izettle|zettle_?|ztl|clv|cke|py) ?\*|(?:sq|tst|sp|sumup|zettle_?) )[\s*]*/i;
