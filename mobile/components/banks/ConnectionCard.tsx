@@ -54,7 +54,7 @@ export function ConnectionCard({
       {statusMessage && !paused ? (
         <Text variant="caption" tone="warning">
           {statusMessage}
-          {status === 'error' && ' Your transactions are kept, and the sync will be tried again.'}
+          {status === 'error' && '\nYour transactions are kept, and the sync will be tried again.'}
         </Text>
       ) : null}
       {maySync || mayDisconnect ? (
