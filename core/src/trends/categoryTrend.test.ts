@@ -26,9 +26,12 @@ describe("a category's trend", () => {
     expect(plan.ranges.earlier[0]).toEqual({ start: '2025-02-01', end: '2025-02-12' });
   });
 
-  it("follows a budget's own periods, with none before it began", () => {
+  it("follows a budget's own periods, and cuts earlier spending the same way", () => {
     const plan = planCategoryTrend({ ...monthly, grain: 'budget' }, budgetFrom('2025-01-25'), timeline);
-    expect(plan.ranges.trend).toEqual([
+    expect(plan.periods).toBe(29);
+    expect(plan.ranges.earlier[1]).toEqual({ start: '2024-12-25', end: '2025-01-09' });
+    expect(plan.ranges.trend.slice(-3)).toEqual([
+      { start: '2024-12-25', end: '2025-01-24' },
       { start: '2025-01-25', end: '2025-02-24' },
       { start: '2025-02-25', end: '2025-03-24' },
     ]);

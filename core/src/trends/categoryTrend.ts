@@ -1,6 +1,7 @@
+import { cycleRangesIn } from '../budgets/cycles';
 import { periodsIn } from '../budgets/periods';
 import type { BudgetTimeline } from '../budgets/timeline';
-import { earlierOf, laterOf, rangeContains, type CalendarDate, type DateRange } from '../calendar/dates';
+import { earlierOf, plusDays, rangeContains, type CalendarDate, type DateRange } from '../calendar/dates';
 import { bucketsCovering, FEWEST_SLOTS, plusGrains, type Timeline } from './buckets';
 import { progressRanges, USUAL_PERIODS, type ProgressRanges } from './overview';
 import { latestDate } from './periods';
@@ -39,8 +40,14 @@ function allPeriods(grain: TrendGrain, budget: BudgetTimeline | null, timeline: 
   }
   if (!budget) return [];
   // An anchor years before the first entry would otherwise lead with a long run of blanks.
-  const start = laterOf(budget.start, earlierOf(entries?.start ?? today, today));
-  return periodsIn(budget, { start, end }).map((period) => ({ start: period.start, end: period.end }));
+  const start = earlierOf(entries?.start ?? today, today);
+  // Spending from before the budget is cut the same way, so that a new budget has something to compare with.
+  const eve = plusDays(budget.start, -1);
+  const before = cycleRangesIn(budget.cycles[0].value, { start, end: eve });
+  return [
+    ...before.map((range) => ({ start: range.start, end: earlierOf(range.end, eve) })),
+    ...periodsIn(budget, { start, end }).map((period) => ({ start: period.start, end: period.end })),
+  ];
 }
 
 /** Everything that a category's screen reads for a view. Without a budget that has begun, it runs by month. */
