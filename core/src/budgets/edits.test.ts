@@ -23,12 +23,20 @@ describe('changing the limit', () => {
     expect(await limits(book, '2025-04-01')).toEqual([80, 100, 300, 100]);
   });
 
-  it('replaces this period’s exception when it applies from this period on', async () => {
-    const book = new BudgetBook()
-      .add()
-      .edit('2025-02-10', { limitMinor: 300, scope: 'once' })
-      .edit('2025-02-11', { limitMinor: 100, effectiveFrom: '2025-02-11' });
-    expect(await limits(book, '2025-03-01')).toEqual([100, 100, 100]);
+  it.each([{}, { effectiveFrom: '2025-02-11' }])(
+    'replaces this period’s exception, given %o',
+    async (when) => {
+      const book = new BudgetBook()
+        .add()
+        .edit('2025-02-10', { limitMinor: 300, scope: 'once' })
+        .edit('2025-02-11', { limitMinor: 100, ...when });
+      expect(await limits(book, '2025-03-01')).toEqual([100, 100, 100]);
+    },
+  );
+
+  it('refuses to correct a period from before the start', () => {
+    const edit = { limitMinor: 1, scope: 'once', effectiveFrom: '2024-12-31' } as const;
+    expect(() => new BudgetBook().add().edit('2025-02-10', edit)).toThrow('starts on 2025-01-01');
   });
 
   it('writes nothing when a budget is sent again unchanged', () => {
@@ -77,6 +85,7 @@ describe('changing the cycle', () => {
     const book = new BudgetBook().add();
     expect(() => book.edit('2025-02-10', { period: 'custom' })).toThrow('customDays');
     expect(() => book.edit('2025-02-10', { period: 'weekly', scope: 'once' })).toThrow('Only the limit');
+    expect(() => book.edit('2025-02-10', { active: false, scope: 'once' })).toThrow('Only the limit');
     expect(() => book.edit('2025-02-10', { categoryId: CAFE })).toThrow('keeps its category');
   });
 });

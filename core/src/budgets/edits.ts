@@ -134,17 +134,25 @@ function revise(budget: BudgetTimeline, edit: BudgetEdit, { today, now }: EditCl
     anchorDate: edit.anchorDate ?? standing.anchorDate,
     customDays: edit.customDays ?? standing.customDays,
   });
-  // An edit with no date or scope often repeats the whole budget; only what differs is meant.
+  // A script often sends the whole budget again, and then only what differs is meant.
+  const resent = edit.period !== undefined && !effectiveFrom && !edit.scope;
   const meant = <K extends keyof BudgetTerms>(term: K): BudgetEdit[K] | undefined =>
-    !effectiveFrom && !edit.scope && edit[term] === standing[term] ? undefined : edit[term];
+    resent && edit[term] === standing[term] ? undefined : edit[term];
 
   let from = period.start;
   let active = meant('active');
   let rollover = meant('rollover');
   const limitMinor = meant('limitMinor');
 
-  if (!sameCycle(cycle, standing)) {
-    if (scope === 'once') throw new BudgetEditError('Only the limit can change for a single period');
+  if (scope === 'once') {
+    if (limitMinor === undefined || !sameCycle(cycle, standing)) {
+      throw new BudgetEditError('Only the limit can change for a single period');
+    }
+    if (effectiveFrom && effectiveFrom < budget.start) {
+      throw new BudgetEditError(`No period holds ${effectiveFrom}. The budget starts on ${budget.start}.`);
+    }
+    writer.setException(period, limitMinor);
+  } else if (!sameCycle(cycle, standing)) {
     const changeDate = cycleChangeDate(budget, cycle, period.start);
     const dropped = new Set(budget.cycles.map((dated) => dated.from).filter((date) => date > period.start));
     if (period.start === budget.start) {
@@ -159,8 +167,6 @@ function revise(budget: BudgetTimeline, edit: BudgetEdit, { today, now }: EditCl
     }
     writer.setCycle(changeDate, cycle);
     writer.setLimit(changeDate, edit.limitMinor ?? standing.limitMinor);
-  } else if (scope === 'once') {
-    if (edit.limitMinor !== undefined) writer.setException(period, edit.limitMinor);
   } else if (limitMinor !== undefined) {
     const first = periodToEdit(budget, effectiveFrom ?? standingDate(budget, today));
     writer.clearException(first);
