@@ -180,6 +180,9 @@ test('a budget moves to payday with rollover, offline, and is deleted', async ({
   await button(page, 'Save').click();
   await expect(shown(page, 'Enter a whole number from 1 to 365')).toBeVisible();
   await page.getByRole('textbox', { name: 'Days in each period' }).fill('14');
+  await expect(page.getByLabel('Start date')).toHaveValue('2025-02-11');
+  await page.getByLabel('Start date').fill('2025-02-07');
+  await expect(shown(page, /^1 Feb – 6 Feb becomes a finished period/)).toBeVisible();
   await page.getByLabel('Start date').fill('2025-02-14');
   await expect(shown(page, /^The old cycle and limit run until 13 Feb/)).toBeVisible();
   await button(page, 'Save').click();
@@ -192,6 +195,7 @@ test('a budget moves to payday with rollover, offline, and is deleted', async ({
     .toMatchObject([{ end: '2025-01-31' }, { end: '2025-02-13' }, { end: '2025-02-27' }]);
 
   await button(page, 'Edit the Groceries budget').click();
+  await expect(shown(page, /This cycle and limit begin with 14 Feb – 27 Feb/)).toBeVisible();
   await button(page, 'Delete budget').click();
   await button(page, /^Delete$/).click();
   await expect(shown(page, 'No budgets yet')).toBeVisible();

@@ -1,9 +1,9 @@
-import { dayOfMonth, plusMonths, type CalendarDate, type DateRange } from '../calendar/dates';
+import { dayOfMonth, plusDays, plusMonths, type CalendarDate, type DateRange } from '../calendar/dates';
 import { bucketAround } from '../trends/buckets';
 import { cycleRangeAt, cycleRangesBefore, type Cycle, type PeriodKind } from './cycles';
 import { isBlank } from './history';
-import { standingTerms } from './periods';
-import type { BudgetTimeline } from './timeline';
+import { hasFinishedPeriod, periodToEdit, standingTerms } from './periods';
+import { valueOn, type BudgetTimeline } from './timeline';
 
 const RECENT_PERIODS = 6;
 
@@ -48,4 +48,20 @@ export function suggestedAnchor(
   const payday = dayOfMonth(model.anchorDate);
   // A start that a short month has clamped would lose the 31st for good.
   return period === 'monthly' && dayOfMonth(start) !== payday ? plusMonths(start, -1, payday) : start;
+}
+
+/** The start to offer when a budget is given another kind of period. */
+export function anchorForChange(
+  budget: BudgetTimeline,
+  period: PeriodKind,
+  usualAnchor: CalendarDate,
+  today: CalendarDate,
+): CalendarDate {
+  const known = [standingTerms(budget, today), valueOn(budget.cycles, today, null)];
+  const own = known.find((cycle) => cycle?.period === period);
+  if (own) return own.anchorDate;
+  // Such a start would finish the current period at once, and for good. The next one leaves time to go back.
+  const closesPeriod = hasFinishedPeriod(budget, today) && usualAnchor > periodToEdit(budget, today).start;
+  if (!closesPeriod || period === 'monthly') return usualAnchor;
+  return plusDays(usualAnchor, period === 'weekly' ? 7 : 1);
 }

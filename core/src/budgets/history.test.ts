@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { limitAdvice, recentRanges, suggestedAnchor } from './advice';
+import { anchorForChange, limitAdvice, recentRanges, suggestedAnchor } from './advice';
 import { percentUsed, recentRecord } from './history';
 import { budgetGroups, budgetState, combinedUsage, fullestFirst, progressOn } from './overview';
 import { paceOf } from './pace';
@@ -121,4 +121,19 @@ it('suggests a start that lines up with the other budgets', () => {
   expect(suggestedAnchor('weekly', budgets, '2025-03-05', 1)).toBe('2025-03-03');
   expect(suggestedAnchor('monthly', budgets, '2025-04-05', 1)).toBe('2025-03-31');
   expect(suggestedAnchor('monthly', budgets, '2025-03-05', 1)).toBe('2025-01-31');
+});
+
+it('suggests a start for another kind of period that can be taken back', async () => {
+  const book = new BudgetBook().add({ rollover: true });
+  const today = '2025-02-12';
+  const before = await book.history('2025-03-01');
+  const switchTo = (period: 'weekly' | 'monthly' | 'custom') => {
+    const anchorDate = anchorForChange(book.budget, period, suggestedAnchor(period, [], today, 1), today);
+    book.edit(today, { period, anchorDate, customDays: 14 });
+    return anchorDate;
+  };
+  expect(switchTo('weekly')).toBe('2025-02-17');
+  expect(switchTo('custom')).toBe('2025-02-13');
+  expect(switchTo('monthly')).toBe('2025-01-01');
+  expect(await book.history('2025-03-01')).toEqual(before);
 });

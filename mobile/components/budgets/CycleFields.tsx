@@ -1,8 +1,8 @@
-import { suggestedAnchor } from '@cashflow/core/budgets/advice';
+import { anchorForChange, suggestedAnchor } from '@cashflow/core/budgets/advice';
 import { cycleRangeAt, sameCycle, type Cycle, type PeriodKind } from '@cashflow/core/budgets/cycles';
 import { cycleChangeDate } from '@cashflow/core/budgets/edits';
 import { hasFinishedPeriod, periodToEdit, standingTerms } from '@cashflow/core/budgets/periods';
-import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
+import { standingDate, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import { laterOf, plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';
 import { useRef, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -25,7 +25,7 @@ const PERIODS = [
 
 /** What saving this cycle would do, in dates. */
 function explain(cycle: Cycle, budget: BudgetTimeline | undefined, today: CalendarDate): string {
-  if (budget && sameCycle(cycle, standingTerms(budget, today)) && budget.start <= today) {
+  if (budget && sameCycle(cycle, standingTerms(budget, today)) && standingDate(budget, today) === today) {
     return `This period: ${rangeLabel(periodToEdit(budget, today), today)}`;
   }
   if (!budget || !hasFinishedPeriod(budget, today)) {
@@ -34,11 +34,12 @@ function explain(cycle: Cycle, budget: BudgetTimeline | undefined, today: Calend
   }
   const start = cycleChangeDate(budget, cycle, today);
   const first = rangeLabel({ start, end: cycleRangeAt(cycle, start).end }, today);
-  const handover =
-    start > periodToEdit(budget, today).start
-      ? `The old cycle and limit run until ${dateLabel(plusDays(start, -1), 'day')}. `
-      : '';
-  return `${handover}The new cycle begins with ${first}. Finished periods stay as they were.`;
+  const cutShort = { start: periodToEdit(budget, today).start, end: plusDays(start, -1) };
+  const begins = `This cycle and limit begin with ${first}.`;
+  if (start === cutShort.start) return `${begins} Finished periods stay as they were.`;
+  return start > today
+    ? `The old cycle and limit run until ${dateLabel(cutShort.end, 'day')}. ${begins}`
+    : `${rangeLabel(cutShort, today)} becomes a finished period, with the whole old limit. That cannot be undone. ${begins}`;
 }
 
 export function CycleFields({
@@ -59,10 +60,8 @@ export function CycleFields({
   function choosePeriod(kind: PeriodKind): void {
     period.onChange(kind);
     if (anchorChosen.current) return;
-    const saved = budget && standingTerms(budget, today);
-    anchor.onChange(
-      saved?.period === kind ? saved.anchorDate : suggestedAnchor(kind, budgets, today, FIRST_WEEKDAY),
-    );
+    const usual = suggestedAnchor(kind, budgets, today, FIRST_WEEKDAY);
+    anchor.onChange(budget ? anchorForChange(budget, kind, usual, today) : usual);
   }
 
   function chooseAnchor(date: CalendarDate): void {
