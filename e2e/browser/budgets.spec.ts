@@ -160,7 +160,7 @@ test('a budget moves to payday with rollover, offline, and is deleted', async ({
   ledger,
   openApp,
 }) => {
-  const budget = await addBudget(user, ledger, 'Groceries', { rollover: true });
+  const budget = await addBudget(user, ledger, 'Groceries', { rollover: true, alertPercent: 50 });
   await user.addEntry(ledger.id, { categoryId: budget.categoryId, amountMinor: 7000, date: '2025-01-20' });
   const { categoryId: fuel } = await addBudget(user, ledger, 'Fuel', { rollover: true });
   await user.addEntry(ledger.id, { categoryId: fuel, amountMinor: 25000, date: '2025-01-20' });
@@ -175,6 +175,7 @@ test('a budget moves to payday with rollover, offline, and is deleted', async ({
 
   await page.context().setOffline(true);
   await button(page, 'Edit the Groceries budget').click();
+  await expect(shown(page, /spending reaches 50% of the limit with rollover/)).toBeVisible();
   await page.getByRole('combobox', { name: 'Period' }).selectOption('custom');
   await page.getByRole('textbox', { name: 'Days in each period' }).fill('400');
   await button(page, 'Save').click();

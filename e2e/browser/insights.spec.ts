@@ -188,10 +188,20 @@ test("a category's chart shows the limit that applied then, and reads by mouse a
   await running.hover({ position: { x: width - 5, y: 100 } });
   await expect(button(page, 'February 2025, €300.00')).toBeVisible();
 
+  await user.put(budget, { limitMinor: 12_000, effectiveFrom: '2024-12-01', scope: 'once' });
+  await page.goto(`/app/category/${ledger.category('Groceries')}?date=2024-12-31`);
+  await expect(page.getByText('Budget kept 1 of 1 timeDecember 2024: On the limit')).toBeVisible();
+
   await page.goto(`/app/category/${ledger.category('Fuel')}`);
   await expect(page.getByText('Nothing spent in these months.')).toBeVisible();
   await expect(button(page, 'Set a budget')).toBeVisible();
   await expect(page.getByText('Running total')).toHaveCount(0);
+
+  await test.step('a period before the first transaction is listed when rollover counts it', async () => {
+    const fuel = { categoryId: ledger.category('Fuel'), anchorDate: '2024-11-01', rollover: true };
+    await user.put(`/budgets/${randomUUID()}`, { ledgerId: ledger.id, ...terms, ...fuel });
+    await expect(button(page, /^November 2024, €100.00 under/)).toBeVisible();
+  });
 });
 
 test.describe('on a touch screen', () => {

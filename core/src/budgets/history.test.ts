@@ -37,7 +37,7 @@ it('counts kept periods among those that finished since the first entry', async 
   const book = new BudgetBook().add().spend('2025-02-10', 100).spend('2025-04-10', 101);
   const { periods, ...record } = recentRecord(await book.history('2025-05-05'), '2025-05-05', '2025-02-10');
   expect(periods.map(({ spentMinor }) => spentMinor)).toEqual([100, 0, 101]);
-  expect(record).toEqual({ kept: 2, leftMinor: 99 });
+  expect(record).toEqual({ kept: 2, total: { spentMinor: 201, availableMinor: 300 } });
 });
 
 it('spreads what is left over the remaining days, today included', () => {

@@ -68,8 +68,8 @@ export interface BudgetRecord {
   periods: PeriodFigures[];
   /** How many of them stayed within what was available. */
   kept: number;
-  /** Their limits less their spending. */
-  leftMinor: number;
+  /** Their spending against their limits, without what rollover moved between them. */
+  total: Usage;
 }
 
 const RECORD_PERIODS = 12;
@@ -86,7 +86,10 @@ export function recentRecord(
   return {
     periods,
     kept: periods.filter(({ leftMinor }) => leftMinor >= 0).length,
-    leftMinor: periods.reduce((sum, { limitMinor, spentMinor }) => sum + limitMinor - spentMinor, 0),
+    total: {
+      spentMinor: periods.reduce((sum, { spentMinor }) => sum + spentMinor, 0),
+      availableMinor: periods.reduce((sum, { limitMinor }) => sum + limitMinor, 0),
+    },
   };
 }
 

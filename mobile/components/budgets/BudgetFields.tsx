@@ -38,7 +38,7 @@ export function BudgetFields({ control, budget }: Props): ReactNode {
   const category = useBook(ledger.id).categoriesById.get(typed.categoryId);
   const cycle = typedCycle(typed);
   const limitMinor = amountRule(currency).safeParse(typed.limit).data ?? null;
-  const alertHint = useAlertHint(alertRule.safeParse(typed.alert).data ?? null, limitMinor);
+  const alertHint = useAlertHint(alertRule.safeParse(typed.alert).data ?? null, limitMinor, typed.rollover);
   const inSameCycle =
     budget &&
     cycle &&
@@ -119,13 +119,19 @@ function ScopeChoice({ control, budget }: Required<Props>): ReactNode {
   );
 }
 
-function useAlertHint(percent: number | null, limitMinor: number | null): string | undefined {
+function useAlertHint(
+  percent: number | null,
+  limitMinor: number | null,
+  rollover: boolean,
+): string | undefined {
   const { currency } = useCurrentLedger();
   const { notificationsEnabled } = useUser();
   const denied = usePushPermission() === 'denied';
   if (percent === null) return undefined;
   if (!notificationsEnabled) return 'You will not get it while notifications are off in Settings.';
-  const when =
-    limitMinor && `, when spending reaches ${moneyLabel(Math.ceil((limitMinor * percent) / 100), currency)}`;
-  return `Once a period${when ?? ''}.${denied ? ' It shows in the app only; see Settings.' : ''}`;
+  const level = rollover
+    ? `${percent}% of the limit with rollover`
+    : limitMinor && moneyLabel(Math.ceil((limitMinor * percent) / 100), currency);
+  const when = level ? `, when spending reaches ${level}` : '';
+  return `Once a period${when}.${denied ? ' It shows in the app only; see Settings.' : ''}`;
 }

@@ -23,7 +23,7 @@ import { SPACE } from '@/lib/theme/tokens';
 import { PeriodRow } from './PeriodRow';
 import { KeptStrip } from './KeptStrip';
 import { openBudgetForm, openNewBudget } from './navigation';
-import { cycleLabel } from './wording';
+import { balanceLabel, cycleLabel } from './wording';
 
 const FIRST_ROWS = 6;
 const MORE_ROWS = 12;
@@ -95,11 +95,11 @@ function Periods({ budget }: { budget: BudgetTimeline }): ReactNode {
 
   const periods = data.histories[0]?.periods ?? [];
   const record = recentRecord(periods, today, data.firstEntryDate);
+  // With rollover a blank period hands on its limit, so it is listed to account for what is carried.
   const newestFirst = periods
-    .filter((each) => each.end >= today || !isBlank(each, data.firstEntryDate))
+    .filter((each) => each.end >= today || each.rollover || !isBlank(each, data.firstEntryDate))
     .reverse();
   if (newestFirst.length === 0) return null;
-  const balance = moneyLabel(Math.abs(record.leftMinor), ledger.currency);
 
   return (
     <Group>
@@ -110,7 +110,7 @@ function Periods({ budget }: { budget: BudgetTimeline }): ReactNode {
               Kept {record.kept} of {record.periods.length}
             </Text>
             <Text variant="caption" tone="muted">
-              {balance} {record.leftMinor < 0 ? 'over' : 'under'} in total
+              {balanceLabel(record.total, ledger.currency, true)} in total
             </Text>
           </View>
           <KeptStrip periods={record.periods} />

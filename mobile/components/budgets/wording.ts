@@ -34,7 +34,8 @@ export function spentLabel(usage: Usage, currency: string): string {
 export function balanceLabel(usage: Usage, currency: string, finished: boolean): string {
   const amount = moneyLabel(Math.abs(usage.availableMinor - usage.spentMinor), currency);
   if (isOver(usage)) return `${amount} over`;
-  return `${amount} ${finished ? 'under' : 'left'}`;
+  if (!finished) return `${amount} left`;
+  return usage.spentMinor === usage.availableMinor ? 'On the limit' : `${amount} under`;
 }
 
 export function percentLabel(usage: Usage): string {

@@ -82,9 +82,10 @@ function AgainstBefore({ ledger: { id, currency }, trend }: TrendProps): ReactNo
 function AgainstBudget({ ledger, trend: { budgetPeriods, timeline, totals } }: TrendProps): ReactNode {
   const colors = useColors();
   const { today, entries } = timeline;
-  const { kept, periods } = recentRecord(budgetPeriods, today, entries?.start ?? null);
   const day = earlierOf(totals.whole[0]?.range.end ?? today, today);
-  const shown = budgetPeriods.find((period) => rangeContains(period, day));
+  const untilThen = budgetPeriods.filter(({ start }) => start <= day);
+  const { kept, periods } = recentRecord(untilThen, today, entries?.start ?? null);
+  const shown = untilThen.find((period) => rangeContains(period, day));
   if (!shown && periods.length === 0) return null;
   const balance = shown
     ? `${rangeLabel(shown, today)}: ${balanceLabel(shown, ledger.currency, shown.end < today)}`
