@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -15,10 +15,19 @@ export function Chart({ model }: { model: ChartModel }): ReactNode {
   const [asTable, setAsTable] = useState(hasLargeText);
   // By title, so that a sync keeps the reader's place and another range does not.
   const [touchedTitle, setTouchedTitle] = useState<string>();
+  // Some readouts wrap. Their room is kept while reading, so that the plot does not bounce under the finger.
+  const headerHeight = useRef(0);
+  const [minHeight, setMinHeight] = useState(0);
   const touched = model.slots.findIndex(({ title }) => title === touchedTitle);
   const selected = touched < 0 ? focusOf(model) : touched;
   const lead = leadOf(model);
   const legend = <Legend model={model} selected={selected} />;
+
+  function read(slot: number | null): void {
+    setTouchedTitle(slot === null ? undefined : model.slots[slot]?.title);
+    setMinHeight(headerHeight.current);
+  }
+
   if (model.whenEmpty && isEmpty(model)) {
     return (
       <Text tone="muted" align="center" style={styles.empty}>
@@ -28,7 +37,10 @@ export function Chart({ model }: { model: ChartModel }): ReactNode {
   }
   return (
     <View style={styles.chart}>
-      <View style={[styles.header, (asTable || !lead) && styles.oneLine]}>
+      <View
+        onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}
+        style={[styles.header, (asTable || !lead) && styles.oneLine, !asTable && { minHeight }]}
+      >
         <View style={styles.readout}>
           {asTable ? (
             <Text variant="strong">{model.label}</Text>
@@ -43,11 +55,7 @@ export function Chart({ model }: { model: ChartModel }): ReactNode {
       ) : (
         <>
           {!lead && legend}
-          <Plot
-            model={model}
-            selected={selected}
-            onSelect={(slot) => setTouchedTitle(slot === null ? undefined : model.slots[slot]?.title)}
-          />
+          <Plot model={model} selected={selected} onSelect={read} />
           {lead && legend}
         </>
       )}

@@ -1,7 +1,7 @@
 import { scaleLinear, type ScaleLinear } from 'victory-vendor/d3-scale';
 import { shortAmountLabel } from '@/lib/locale/money';
 import { textScale } from '@/lib/theme/platformText';
-import type { ChartModel, Slot } from './model';
+import { focusOf, type ChartModel } from './model';
 import { valueAxisOf, type ValueAxis } from './valueAxis';
 
 export interface AxisLabel {
@@ -47,7 +47,7 @@ export function geometryOf(model: ChartModel, width: number, height: number): Ge
   const right = width - LABEL_GAP - Math.max(...valueLabels.map(({ text }) => textWidth(text, fontSize)));
   const slotWidth = right / Math.max(1, model.slots.length);
   const x = scaleLinear().range([slotWidth / 2, slotWidth * 1.5]);
-  const slotLabels = fittingLabels(model.slots, x, width, fontSize);
+  const slotLabels = fittingLabels(model, x, width, fontSize);
   const frame = { width, height, top, bottom, right, slotWidth, fontSize };
   return { ...frame, scale: { x, y }, axis, valueLabels, slotLabels };
 }
@@ -58,20 +58,21 @@ export function keptInside(at: number, text: string, fontSize: number, width: nu
   return Math.min(Math.max(at, half), width - half);
 }
 
-// Counted from the end, so that the latest period is always named.
+// Counted from the period of interest, so that it is always named.
 function fittingLabels(
-  slots: readonly Slot[],
+  model: ChartModel,
   x: (slot: number) => number,
   width: number,
   fontSize: number,
 ): AxisLabel[] {
-  const offered = slots
+  const offered = model.slots
     .flatMap(({ tick }, slot) => (tick ? { text: tick, at: keptInside(x(slot), tick, fontSize, width) } : []))
     .reverse();
+  const later = model.slots.slice(focusOf(model) + 1).filter(({ tick }) => tick).length;
   const collide = (a: AxisLabel, b?: AxisLabel): boolean =>
     !!b && a.at - b.at < textWidth(a.text + b.text, fontSize) / 2 + LABEL_GAP / 2;
   for (let stride = 1; ; stride++) {
-    const shown = offered.filter((_, index) => index % stride === 0);
+    const shown = offered.filter((_, index) => (index - later) % stride === 0);
     if (!shown.some((label, index) => collide(label, shown[index + 1]))) return shown;
   }
 }
