@@ -256,4 +256,7 @@ test('a category with only transactions dated ahead is not called unchanged', as
   ]);
   await openApp('/insights');
   await expect(button(page, 'Health transactions, €14.00')).toBeVisible();
+
+  await choice(page, 'Income').click();
+  await expect(page.getByText(/in this period/)).toHaveText(['No income in this period']);
 });

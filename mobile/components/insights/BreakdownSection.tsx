@@ -36,7 +36,7 @@ export function BreakdownSection(props: TypedSectionProps): ReactNode {
           <Empty
             icon="chart-donut"
             title={`No ${TYPE_NAMES[type].toLowerCase()} in this period`}
-            message="Choose another period, or a longer one."
+            message={overview.choice.kind === 'all' ? undefined : 'Choose another period, or a longer one.'}
           />
         )}
         {shares.length > 0 && !hasLargeText() && (

@@ -1,6 +1,7 @@
 import { trendOf } from '@cashflow/core/trends/points';
 import { useMemo, type ReactNode } from 'react';
 import { Chart } from '@/components/charts/Chart';
+import { isEmpty } from '@/components/charts/model';
 import { Card } from '@/components/ui/Card';
 import { useColors } from '@/lib/theme/useColors';
 import { barsModel, runningModel } from '@/lib/trends/chartModels';
@@ -20,6 +21,8 @@ export function CourseCard({ ledger: { currency }, overview, type }: TypedSectio
     const points = trendOf(totals.course, subject, timeline);
     return barsModel(points, courseGrain, { ...setting, label: `${TYPE_NAMES[type]} by ${courseGrain}` });
   }, [overview, type, currency, colors]);
+  // The breakdown below says that there is nothing.
+  if (isEmpty(model)) return null;
   return (
     <Card>
       <Chart model={model} />

@@ -178,6 +178,5 @@ export function runningModel(
       ),
     ],
     focus: unfinishedIn(current),
-    whenEmpty: `Nothing ${leadName(subject).toLowerCase()} in this period${backdrop.length > 0 ? ' or the one before' : ''}.`,
   };
 }
