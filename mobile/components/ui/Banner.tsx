@@ -21,13 +21,16 @@ const LOOKS = {
   error: { icon: 'alert-circle-outline', ink: 'expense' },
 } as const;
 
+/** Past this many letters, a narrow screen puts the action under the words. */
+const LONG_TEXT = 60;
+
 export function Banner({ title, message, tone = 'info', icon, action }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View role={tone === 'error' ? 'alert' : 'status'} style={[styles.banner, styles[tone]]}>
       <Icon name={icon ?? LOOKS[tone].icon} size={20} tone={LOOKS[tone].ink} />
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={[styles.words, `${title ?? ''}${message}`.length > LONG_TEXT && styles.longWords]}>
           {title ? <Text variant="strong">{title}</Text> : null}
           <Text variant="caption">{message}</Text>
         </View>
@@ -48,6 +51,7 @@ const useStyles = themedStyles((colors) => ({
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale(), gap: 2, paddingVertical: SPACE.tight },
+  longWords: { flexBasis: 190 * textScale() },
   action: { marginRight: -SPACE.tight },
   info: { backgroundColor: colors.fill },
   warning: { backgroundColor: colors.warningTint },

@@ -15,6 +15,8 @@ function face(size: number, lineHeight: number, weight: Weight, letterSpacing = 
     lineHeight: scalable(lineHeight),
     fontFamily: FONTS[weight],
     letterSpacing,
+    // Or an English sentence that starts with an Arabic date or amount would run right to left.
+    writingDirection: 'ltr',
     ...TEXT_BOX,
   };
 }
