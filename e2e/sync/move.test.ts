@@ -126,6 +126,38 @@ test.each([true, false])('undo restores both ledgers exactly (online: %s)', asyn
   expect(await everything()).toEqual(before);
 });
 
+test.each([false, true])(
+  'a move made on two devices counts once (the first is undone: %s)',
+  async (undone) => {
+    const { user, home, work, device, plan, filingIn } = await twoLedgers();
+    const elsewhere = await plan();
+    await user.write(...elsewhere.changes);
+    if (undone) await user.write(...elsewhere.undo);
+    await device.write((await plan()).changes);
+    await device.sync();
+
+    expect(await filingIn(home.id)).toEqual([]);
+    expect(await filingIn(work.id)).toEqual([
+      [1250, 'groceries', 'Trip'],
+      [4000, 'Fuel', 'car', 'Trip'],
+      [1, undefined],
+    ]);
+    expect(device.scope(work.id).book.rows.category.filter(({ name }) => name === 'Fuel')).toHaveLength(1);
+  },
+);
+
+test('a move after an undo takes the entry as it is by then', async () => {
+  const { home, work, device, entriesOf, plan } = await twoLedgers();
+  const [lunch] = await entriesOf(home.id);
+  const { changes, undo } = await plan();
+  await device.write(changes);
+  await device.write(undo);
+  await device.write([change('transaction', home.id, { id: lunch!.id, note: '' })]);
+  await device.write((await plan()).changes);
+  await device.sync();
+  expect((await entriesOf(work.id)).map(({ note }) => note)).toEqual(['', '', '']);
+});
+
 test('a move that the server refuses in one ledger changes neither', async () => {
   const { user, home, device, plan, filingIn } = await twoLedgers();
   const before = await filingIn(home.id);

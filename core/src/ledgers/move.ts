@@ -1,10 +1,14 @@
+import { v5 } from 'uuid';
 import type { Category, Tag, Transaction } from '../model/rows';
 import { MAX_AMOUNT_MINOR } from '../money/amounts';
 import { convertAmount } from '../money/exchange';
+import { stampOf } from '../sync/merge';
 import { changeAll, type RowPatch } from '../sync/operations';
 import { nextPosition } from './categories';
 import { deleteEntries, type UndoableEdit } from './entryEdits';
 import { canMove, previewMove, type MoveSide, type Pairing } from './movePreview';
+
+const NAMESPACE = '3c9a6e52-71d4-4b0f-8e26-d5f4a90b17c3';
 
 /** A rate as plain decimal text or, for a single entry, its amount in the new currency. */
 export type Conversion = { rate: string } | { amountMinor: number };
@@ -39,21 +43,29 @@ export function movedAmount(entry: Transaction, { entries, from, to, conversion 
   throw new Error(`At this rate, the transaction of ${entry.date} would ${outcome}`);
 }
 
+/**
+ * Two devices that make the same move write the same rows, so nothing is counted twice.
+ * An undo stamps `deletedAt`, so a move after it starts from fresh ones.
+ */
+function copyId(entry: Transaction, to: MoveSide): string {
+  return v5(`${entry.id} ${stampOf(entry.stamps, 'deletedAt')} ${to.id}`, NAMESPACE);
+}
+
 function placeCategories(
   pairings: readonly Pairing<Category>[],
-  { to, categoryChoices }: MoveRequest,
-  newId: () => string,
+  { entries, to, categoryChoices }: MoveRequest,
 ): Placement<RowPatch<'category'>> {
   const placement: Placement<RowPatch<'category'>> = { ids: new Map(), created: [] };
   for (const { source, match } of pairings) {
     let id = categoryChoices?.has(source.id) ? categoryChoices.get(source.id) : match?.id;
-    if (id === undefined) {
+    const first = entries.find(({ categoryId }) => categoryId === source.id);
+    if (id === undefined && first) {
       const { name, kind, icon, color } = source;
       const position = nextPosition(to.categories) + placement.created.length;
-      id = newId();
-      placement.created.push({ id, name, kind, icon, color, position });
+      id = v5(source.id, copyId(first, to));
+      placement.created.push({ id, name, kind, icon, color, position, deletedAt: null });
     }
-    placement.ids.set(source.id, id);
+    placement.ids.set(source.id, id ?? null);
   }
   return placement;
 }
@@ -97,11 +109,13 @@ export function planMove(request: MoveRequest, newId: () => string, now: string)
   if (!entries.every(canMove)) throw new Error('A pending transaction can be moved once it has posted.');
 
   const preview = previewMove(entries, from, to);
-  const categories = placeCategories(preview.categories, request, newId);
+  const categories = placeCategories(preview.categories, request);
   const tags = placeTags(preview.tags, request, newId);
   const copies = entries.map((entry) => ({
     ...portableFields(entry),
-    id: newId(),
+    id: copyId(entry, to),
+    // Another device may have made this copy, and undone it.
+    deletedAt: null,
     amountMinor: movedAmount(entry, request),
     categoryId: categories.ids.get(entry.categoryId) ?? null,
     tagIds: [...new Set(entry.tagIds.flatMap((id) => tags.ids.get(id) ?? []))],
