@@ -1,14 +1,11 @@
-import { v5 } from 'uuid';
 import type { Category, Tag, Transaction } from '../model/rows';
 import { MAX_AMOUNT_MINOR } from '../money/amounts';
 import { convertAmount } from '../money/exchange';
-import { stampOf } from '../sync/merge';
 import { changeAll, type RowPatch } from '../sync/operations';
 import { nextPosition } from './categories';
 import { deleteEntries, type UndoableEdit } from './entryEdits';
+import { addedCategoryId, copyIdsIn } from './moveIds';
 import { canMove, previewMove, type MoveSide, type Pairing } from './movePreview';
-
-const NAMESPACE = '3c9a6e52-71d4-4b0f-8e26-d5f4a90b17c3';
 
 /** A rate as plain decimal text or, for a single entry, its amount in the new currency. */
 export type Conversion = { rate: string } | { amountMinor: number };
@@ -43,14 +40,6 @@ export function movedAmount(entry: Transaction, { entries, from, to, conversion 
   throw new Error(`At this rate, the transaction of ${entry.date} would ${outcome}`);
 }
 
-/**
- * Two devices that make the same move write the same rows, so nothing is counted twice.
- * An undo stamps `deletedAt`, so a move after it starts from fresh ones.
- */
-function copyId(entry: Transaction, to: MoveSide): string {
-  return v5(`${entry.id} ${stampOf(entry.stamps, 'deletedAt')} ${to.id}`, NAMESPACE);
-}
-
 function placeCategories(
   pairings: readonly Pairing<Category>[],
   { entries, to, categoryChoices }: MoveRequest,
@@ -62,7 +51,7 @@ function placeCategories(
     if (id === undefined && first) {
       const { name, kind, icon, color } = source;
       const position = nextPosition(to.categories) + placement.created.length;
-      id = v5(source.id, copyId(first, to));
+      id = addedCategoryId(to.id, first);
       placement.created.push({ id, name, kind, icon, color, position, deletedAt: null });
     }
     placement.ids.set(source.id, id ?? null);
@@ -111,9 +100,10 @@ export function planMove(request: MoveRequest, newId: () => string, now: string)
   const preview = previewMove(entries, from, to);
   const categories = placeCategories(preview.categories, request);
   const tags = placeTags(preview.tags, request, newId);
+  const copyId = copyIdsIn(to.id);
   const copies = entries.map((entry) => ({
     ...portableFields(entry),
-    id: copyId(entry, to),
+    id: copyId(entry),
     // Another device may have made this copy, and undone it.
     deletedAt: null,
     amountMinor: movedAmount(entry, request),
