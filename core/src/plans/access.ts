@@ -7,25 +7,30 @@ export function readOnlyReason(
   ledger: Pick<Ledger, 'role' | 'locked' | 'archivedAt'>,
 ): ReadOnlyReason | null {
   if (ledger.role === 'viewer') return 'viewer';
-  if (ledger.locked) return 'locked';
-  return ledger.archivedAt ? 'archived' : null;
+  if (ledger.archivedAt) return 'archived';
+  return ledger.locked ? 'locked' : null;
 }
 
-type Orderable = Pick<Ledger, 'id' | 'createdAt'>;
+type Orderable = Pick<Ledger, 'id' | 'createdAt' | 'role'>;
 
-/** The user's own order; ledgers they have not placed follow, oldest first. */
+/** The user's own order; ledgers they have not placed follow: their own, then shared ones, oldest first. */
 export function inUserOrder<T extends Orderable>(
   ledgers: readonly T[],
   user: Pick<User, 'ledgerOrder'>,
 ): T[] {
   const place = ({ id }: T): number =>
     user.ledgerOrder.includes(id) ? user.ledgerOrder.indexOf(id) : ledgers.length + user.ledgerOrder.length;
+  const shared = ({ role }: T): number => Number(role !== 'owner');
   return [...ledgers].sort(
-    (a, b) => place(a) - place(b) || a.createdAt.localeCompare(b.createdAt) || a.id.localeCompare(b.id),
+    (a, b) =>
+      place(a) - place(b) ||
+      shared(a) - shared(b) ||
+      a.createdAt.localeCompare(b.createdAt) ||
+      a.id.localeCompare(b.id),
   );
 }
 
-/** The ledger the user chose as default, else their oldest. */
+/** The ledger the user chose as default, else the oldest that they own. */
 export function defaultLedgerOf<T extends Orderable>(
   ledgers: readonly T[],
   user: Pick<User, 'defaultLedgerId'>,
