@@ -1,7 +1,10 @@
+import { dateInZone } from '@cashflow/core/calendar/zones';
+import { handOnDefault, missedRuns } from '@cashflow/core/ledgers/puttingAway';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { change } from '@cashflow/core/sync/operations';
+import { countOf } from '@cashflow/core/text/plural';
+import { askToConfirm } from '@/components/ui/confirm';
 import { showError, showToast } from '@/components/ui/toast';
-import { preferredLedger } from '@/lib/sync/state';
 import { useDevice } from './useDevice';
 import { useUser } from './useLedgers';
 
@@ -15,20 +18,34 @@ export interface LedgerActions {
 export function useLedgerActions(): LedgerActions {
   const device = useDevice();
   const user = useUser();
+
+  async function archive({ id, name }: Ledger): Promise<void> {
+    await device.write([
+      change('ledger', id, { id, archivedAt: new Date().toISOString() }),
+      ...handOnDefault(id, device.store.getState().ledgers, user),
+    ]);
+    showToast(`${name} is archived`);
+  }
+
+  async function bringBack({ id, name, timeZone, locked }: Ledger): Promise<void> {
+    const missed = missedRuns(id, device.scope(id).book.rows.rule, dateInZone(new Date(), timeZone));
+    // The rules of a locked ledger cannot be changed.
+    const skips =
+      missed.count > 0 &&
+      !locked &&
+      (await askToConfirm({
+        title: 'Skip what was missed?',
+        message: `${countOf(missed.count, 'recurring transaction')} fell due while ${name} was archived.`,
+        confirmLabel: 'Skip',
+        cancelLabel: 'Catch up',
+      }));
+    await device.write([change('ledger', id, { id, archivedAt: null }), ...(skips ? [missed.skip] : [])]);
+    showToast(`${name} is back`);
+  }
+
   return {
-    setArchived({ id, name }, archived) {
-      const changes = [change('ledger', id, { id, archivedAt: archived ? new Date().toISOString() : null })];
-      // The default is the ledger that stays editable without Pro, so an archived one hands that on.
-      const state = device.store.getState();
-      const heir = state.ledgers.find(
-        (other) => other.id !== id && other.role === 'owner' && !other.archivedAt,
-      );
-      if (archived && heir && preferredLedger(state)?.id === id) {
-        changes.push(change('user', null, { id: user.id, defaultLedgerId: heir.id }));
-      }
-      device
-        .write(changes)
-        .then(() => showToast(archived ? `${name} is archived` : `${name} is back`), showError);
+    setArchived(ledger, archived) {
+      (archived ? archive : bringBack)(ledger).catch(showError);
     },
     makeDefault({ id, name }) {
       device

@@ -1,3 +1,4 @@
+import { handOnDefault } from '@cashflow/core/ledgers/puttingAway';
 import { RESTORE_DAYS } from '@cashflow/core/ledgers/retention';
 import { change } from '@cashflow/core/sync/operations';
 import { sameName } from '@cashflow/core/text/fold';
@@ -30,13 +31,21 @@ export function DeleteLedger(): ReactNode {
   );
   if (ledger.role !== 'owner') return <Redirect href="/ledger/settings" />;
 
+  function remove(): Promise<void> {
+    const { ledgers, user } = device.store.getState();
+    return device.write([
+      change('ledger', id, { id, deletedAt: new Date().toISOString() }),
+      ...handOnDefault(id, ledgers, user),
+    ]);
+  }
+
   return (
     <FormPage
       destructive
       form={form}
       title="Delete ledger"
       submitLabel="Delete ledger"
-      onSubmit={() => device.write([change('ledger', id, { id, deletedAt: new Date().toISOString() })])}
+      onSubmit={remove}
       onDone={() => {
         showToast(`${name} is deleted`);
         router.dismissTo('/');
