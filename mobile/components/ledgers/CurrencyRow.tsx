@@ -17,9 +17,15 @@ export function CurrencyRow({ ledger, editable }: { ledger: Ledger; editable: bo
 
   async function relabel(currency: string): Promise<void> {
     if (currency === ledger.currency) return;
+    const leavesAccountsOut = device
+      .scope(ledger.id)
+      .book.rows.account.some((account) => account.connectionId && account.currency === ledger.currency);
+    const accounts = leavesAccountsOut
+      ? ` Its bank accounts stay in ${ledger.currency}, so they stop importing and leave its net worth.`
+      : '';
     const confirmed = await askToConfirm({
       title: `Change the currency to ${currency}?`,
-      message: `Amounts are not converted: ${hundredIn(ledger.currency)} becomes ${hundredIn(currency)}, in every transaction and budget of ${ledger.name}.`,
+      message: `Amounts are not converted: ${hundredIn(ledger.currency)} becomes ${hundredIn(currency)}, in every transaction and budget of ${ledger.name}.${accounts}`,
       confirmLabel: 'Change currency',
     });
     if (!confirmed) return;

@@ -1,7 +1,8 @@
 import { amountFieldOf } from '@cashflow/core/model/writable';
 import { MAX_AMOUNT_MINOR, toDecimalText } from '@cashflow/core/money/amounts';
 import { decimalsOf } from '@cashflow/core/money/currencies';
-import { sql, type SQL } from 'drizzle-orm';
+import { isNull, sql, type SQL } from 'drizzle-orm';
+import { accounts } from '../banks/tables';
 import { budgets } from '../budgets/tables';
 import { conflict } from '../errors';
 import { tables, type LedgerKind } from '../writes/kinds';
@@ -19,6 +20,8 @@ const DERIVED_AMOUNTS: [LedgerKind, string][] = [
 export async function relabelLedger(write: LedgerWrite, currency: string): Promise<void> {
   const from = write.ledger.currency;
   const shift = decimalsOf(currency) - decimalsOf(from);
+  // An account known only from statement files took its currency from the ledger, and has no balance.
+  await write.update('account', { currency }, isNull(accounts.connectionId));
   if (shift === 0) return;
   const scaled = (field: string): SQL => sql`(${sql.identifier(field)} * ${sql.raw(`1e${shift}`)})`;
 
