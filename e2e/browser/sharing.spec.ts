@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { button, entryRow, field } from './support/entries';
+import { addExpense, button, cutOffApi, entryRow, field, radio } from './support/entries';
 import { expect, test } from './support/fixtures';
 
 test('an owner invites a viewer, makes them an editor, sees their entry live, and removes them', async ({
@@ -50,11 +50,17 @@ test('an owner invites a viewer, makes them an editor, sees their entry live, an
   await button(theirs, 'Save').click();
   await expect(entryRow(page, 'Milk')).toBeVisible();
 
+  const reconnect = await cutOffApi(theirs);
+  await addExpense(theirs, '7', 'Groceries');
   await page.goto('/app/ledger/members');
   await button(page, `Remove ${name}`).click();
   await button(page, 'Remove').click();
+  await expect(page.getByText('Only you can see this ledger')).toBeVisible();
+  await reconnect();
   await expect(theirs.getByText('Your first ledger')).toBeVisible();
   await expect(entryRow(theirs, 'Bread')).toBeHidden();
+  await button(theirs, 'See why').click();
+  await expect(theirs.getByText('€7.00')).toBeVisible();
 });
 
 test('an invite waits at first sign-in, and its member follows by polling until the owner deletes their account', async ({
@@ -84,4 +90,38 @@ test('an invite waits at first sign-in, and its member follows by polling until 
   await expect(button(page, 'Send code')).toBeVisible();
   await expect(page.getByText('Sign in with Apple is not set up on this server.')).toBeVisible();
   await expect(theirs.getByText('Your first ledger')).toBeVisible();
+});
+
+test('an invite reaches an open app, and an entry begun in a ledger that is then lost is saved elsewhere', async ({
+  page,
+  server,
+  user,
+  ledger,
+  openApp,
+}) => {
+  const owner = await server.signIn({ pro: true });
+  const flat = await owner.createLedger({ name: 'Flat' });
+  const noInvitesYet = page.waitForResponse('**/invites');
+  await openApp();
+  await noInvitesYet;
+  await expect(page.getByText('No transactions yet')).toBeVisible();
+  await owner.post(`/ledgers/${flat.id}/invites`, { email: user.email, role: 'editor' });
+  await expect
+    .poll(async () => {
+      await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+      return button(page, 'View').isVisible();
+    })
+    .toBe(true);
+  await button(page, 'View').click();
+  await button(page, 'Accept').click();
+
+  await button(page, 'Add transaction').click();
+  await field(page, 'Amount').fill('9');
+  await owner.delete(`/ledgers/${flat.id}/members/${user.id}`);
+  await expect(page.getByText('Flat is no longer available')).toBeVisible();
+  await button(page, 'Save').click();
+  await button(page, 'Ledger, Flat').click();
+  await radio(page, /^Home/).click();
+  await button(page, 'Save').click();
+  await expect.poll(() => user.rows(ledger.id, 'transaction')).toMatchObject([{ amountMinor: 900 }]);
 });

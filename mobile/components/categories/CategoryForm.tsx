@@ -5,7 +5,7 @@ import { writableSchemas } from '@cashflow/core/model/writable';
 import { change } from '@cashflow/core/sync/operations';
 import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { EditGate } from '@/components/ledgers/EditGate';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
@@ -65,7 +65,7 @@ interface Props {
 
 function CategoryForm({ ledgerId, kind, category }: Props): ReactNode {
   const device = useDevice();
-  const ledger = useCurrentLedger();
+  const [ledger] = useState(useCurrentLedger());
   const others = useRecords(ledgerId, 'category').filter(({ id }) => id !== category?.id);
   const rule = fields.superRefine((values, context) => {
     const namesake = values.name !== category?.name && namesakeOf(others, values);

@@ -1,8 +1,9 @@
 import { dateInZone } from '@cashflow/core/calendar/zones';
+import { namesakeOf } from '@cashflow/core/ledgers/categories';
 import type { Ledger } from '@cashflow/core/model/rows';
-import { sameName } from '@cashflow/core/text/fold';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
+import { Banner } from '@/components/ui/Banner';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
@@ -38,7 +39,8 @@ function NewEntryForm({ current }: { current: Ledger }): ReactNode {
   const device = useDevice();
   const [id] = useState(randomUUID);
   const [chosen, setChosen] = useState(current);
-  const ledger = useLedgers().find((other) => other.id === chosen.id) ?? chosen;
+  const live = useLedgers().find((other) => other.id === chosen.id);
+  const ledger = live ?? chosen;
   const today = useToday(ledger);
   const form = useZodForm(entrySchema(amountRule(ledger.currency)), blankDraft(today));
 
@@ -46,18 +48,15 @@ function NewEntryForm({ current }: { current: Ledger }): ReactNode {
     if (next.id === ledger.id) return;
     const { categoryId, type, date } = form.getValues();
     const name = device.scope(ledger.id).book.categoriesById.get(categoryId ?? '')?.name ?? '';
-    const twin = device
-      .scope(next.id)
-      .book.rows.category.find(
-        (category) => category.kind === type && !category.archived && sameName(category.name, name),
-      );
-    form.setValue('categoryId', twin?.id ?? null);
+    const twin = namesakeOf(device.scope(next.id).book.rows.category, { name, kind: type });
+    form.setValue('categoryId', twin && !twin.archived ? twin.id : null);
     form.setValue('accountId', null);
     if (date === today) form.setValue('date', dateInZone(new Date(), next.timeZone));
     setChosen(next);
   }
 
   async function save(values: EntryValues): Promise<void> {
+    if (!live) throw new Error('Choose another ledger at the top first.');
     await device.write(entryChanges(values, { ...device.scope(ledger.id), id, newId: randomUUID }));
     if (ledger.id !== current.id)
       showToast(`Saved to ${ledger.name}`, {
@@ -67,6 +66,13 @@ function NewEntryForm({ current }: { current: Ledger }): ReactNode {
   }
 
   return (
-    <EntryForm title={TITLE} form={form} ledger={ledger} onChangeLedger={changeLedger} onSubmit={save} />
+    <EntryForm title={TITLE} form={form} ledger={ledger} onChangeLedger={changeLedger} onSubmit={save}>
+      {!live && (
+        <Banner
+          tone="warning"
+          message={`${ledger.name} is no longer available. You can save this to another ledger.`}
+        />
+      )}
+    </EntryForm>
   );
 }

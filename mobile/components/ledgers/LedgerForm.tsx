@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { LookFields } from '@/components/looks/LookFields';
 import { WaitingInvites } from '@/components/sharing/WaitingInvites';
+import { SyncBanners } from '@/components/sync/SyncBanners';
 import { Button } from '@/components/ui/Button';
 import { FormButtons } from '@/components/ui/form/FormButtons';
 import { OptionField } from '@/components/ui/form/OptionField';
@@ -99,6 +100,7 @@ export function LedgerForm({ first }: Props): ReactNode {
         )
       }
     >
+      {first && <SyncBanners />}
       {first && <WaitingInvites />}
       {first && (
         <Text tone="muted" align="center">

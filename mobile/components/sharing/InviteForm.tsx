@@ -1,5 +1,5 @@
 import { INVITE_DAYS, inviteSchema, ROLE_POWERS } from '@cashflow/core/sharing/members';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
@@ -19,7 +19,8 @@ import { GUEST_ROLES } from './roles';
 const CONFLICT = 409;
 
 export function InviteForm(): ReactNode {
-  const ledger = useCurrentLedger();
+  // Held, so that an invite never goes to the ledger that becomes current next.
+  const [ledger] = useState(useCurrentLedger());
   const { api } = useDevice();
   const mailInTerminal = useServerConfig().data?.mailInTerminal;
   const form = useZodForm(inviteSchema, { email: '', role: 'editor' });
