@@ -19,9 +19,15 @@ const NOUNS: Record<WritableKind, [one: string, many?: string]> = {
 };
 
 type Telling = Partial<
-  Record<'name' | 'note' | 'date' | 'categoryId' | 'deletedAt', string | null> &
+  Record<'name' | 'note' | 'date' | 'categoryId' | 'deletedAt' | 'archivedAt', string | null> &
     Record<'amountMinor' | 'limitMinor', number>
 >;
+
+function verbOf({ deletedAt, archivedAt }: Telling): string {
+  if (deletedAt) return 'Delete';
+  if (archivedAt === undefined) return 'Save';
+  return archivedAt ? 'Archive' : 'Bring back';
+}
 
 /** A queued action in words, with enough of its values to enter it again. */
 export function describeOperation(
@@ -32,7 +38,11 @@ export function describeOperation(
   const { kind, ledgerId, currency, rows } = changes.reduce((main, next) =>
     rank(next.kind) < rank(main.kind) ? next : main,
   );
-  const { name, note, date, categoryId, deletedAt, amountMinor, limitMinor } = rows[0] as Telling;
+  const first = rows[0] as Telling;
+  const { name, note, date, categoryId, amountMinor, limitMinor } = first;
+  const nameOf = (id: string | null): string | undefined => ledgers.find((ledger) => ledger.id === id)?.name;
+  if (kind === 'ledger') return { title: `${verbOf(first)} ledger`, detail: name ?? nameOf(ledgerId) ?? '' };
+
   const amount = amountMinor ?? limitMinor;
   const values = [
     name,
@@ -41,9 +51,16 @@ export function describeOperation(
     note,
     date && dateLabel(date),
   ];
-  const ledger = kind === 'ledger' && name ? undefined : ledgers.find(({ id }) => id === ledgerId)?.name;
+  // A move and its undo both write the arrivals first.
+  const departure = changes.find((other) => other.kind === 'transaction' && other.ledgerId !== ledgerId);
+  const place = (word: string, id: string | null): string | undefined =>
+    nameOf(id) && `${word} ${nameOf(id)}`;
+  const places = departure
+    ? [place('from', departure.ledgerId), place('to', ledgerId)]
+    : [place('in', ledgerId)];
+  const noun = rows.length === 1 ? NOUNS[kind][0] : countOf(rows.length, ...NOUNS[kind]);
   return {
-    title: `${deletedAt ? 'Delete' : 'Save'} ${rows.length === 1 ? NOUNS[kind][0] : countOf(rows.length, ...NOUNS[kind])}`,
-    detail: [...(rows.length === 1 ? values : []), ledger && `in ${ledger}`].filter(Boolean).join(' · '),
+    title: `${departure ? 'Move' : verbOf(first)} ${noun}`,
+    detail: [...(rows.length === 1 ? values : []), ...places].filter(Boolean).join(' · '),
   };
 }
