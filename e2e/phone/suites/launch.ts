@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native/pure';
 import { store } from 'expo-router/build/global-state/router-store';
+import { Platform } from 'react-native';
 import { goBack, launch, press, see, systemEvent, type } from '../support/app';
 import { askServer, seeded } from '../support/server';
 import { system } from '../system/services';
@@ -11,6 +12,11 @@ test('a link on a new phone opens once the server and a code are entered, with H
   await type('Email', seeded.email);
   await press('Send code');
   await see('Send a new code');
+  if (Platform.OS === 'android') {
+    goBack();
+    await press('Send code');
+    await see('Send a new code');
+  }
   await type('Code', await askServer('mailedCode'));
   await see('+€1,896.50');
   expect([...system.keychain.keys()]).toEqual(['cashflow.token']);

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { useSession } from '@/lib/session/store';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
@@ -13,6 +14,16 @@ export function SignInScreen({ knownEmail = '' }: { knownEmail?: string }): Reac
     setEmail(sentTo);
     setStep('code');
   };
+
+  // The steps are not routes, so Android's back button would leave the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || step === 'email' || !hasServer) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep('email');
+      return true;
+    });
+    return () => subscription.remove();
+  }, [step, hasServer]);
 
   if (step === 'server') return <ServerStep onDone={askForEmail} />;
   if (step === 'code') return <CodeStep email={email} onChangeEmail={askForEmail} />;
