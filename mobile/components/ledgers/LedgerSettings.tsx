@@ -59,7 +59,7 @@ export function LedgerSettings(): ReactNode {
         />
         <Row icon="tag-outline" title="Tags" value={countIfAny(rows.tag)} onPress={open('/ledger/tags')} />
         <Row icon="history" title="History" onPress={open('/ledger/history')} />
-        <Row icon="repeat" title="Recurring" value={countIfAny(rows.rule)} onPress={open('/recurring')} />
+        <Row icon="autorenew" title="Recurring" value={countIfAny(rows.rule)} onPress={open('/recurring')} />
         <Row icon="account-multiple-outline" title="Members" onPress={open('/ledger/members')} />
       </Group>
       <SectionHeading title="Bank" />
@@ -71,7 +71,7 @@ export function LedgerSettings(): ReactNode {
           onPress={open('/bank')}
         />
         <Row icon="scale-balance" title="Accounts & net worth" onPress={open('/accounts')} />
-        {!readOnly && <Row icon="file-import-outline" title="Import a statement" onPress={open('/import')} />}
+        {!readOnly && <Row icon="file-upload-outline" title="Import a statement" onPress={open('/import')} />}
       </Group>
       {manages && (
         <Group>

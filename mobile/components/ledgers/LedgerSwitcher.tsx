@@ -59,7 +59,7 @@ export function LedgerSwitcher({ open, onClose }: { open: boolean; onClose: () =
       <Group>
         <Row icon="plus" title="New ledger" onPress={closeAnd(newLedger)} />
         <Row
-          icon="view-agenda-outline"
+          icon="book-multiple-outline"
           title="All ledgers"
           onPress={closeAnd(() => router.navigate('/ledgers'))}
         />
