@@ -38,6 +38,9 @@ export interface Device {
 
 const chosenLedgerKey = (userId: string): string => `ledger/${userId}`;
 
+/** A form that is saved unchanged gives a row with only its id. */
+const setsAnything = ({ rows }: Change): boolean => rows.some((row) => Object.keys(row).length > 1);
+
 export async function openDevice(parts: DeviceParts): Promise<Device> {
   const { connection, storage, api, user } = parts;
   const [copy, [stored]] = await Promise.all([
@@ -101,7 +104,7 @@ export async function openDevice(parts: DeviceParts): Promise<Device> {
       storage.multiSet([[chosenLedgerKey(user.id), ledgerId]]).catch(() => undefined);
     },
     async write(changes) {
-      const filled = changes.filter(({ rows }) => rows.length > 0);
+      const filled = changes.filter(setsAnything);
       if (filled.length === 0) return;
       await copy.write(parts.newId(), parts.now(), filled);
       void syncer.sync();

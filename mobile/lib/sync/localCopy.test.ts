@@ -1,4 +1,5 @@
 import { change } from '@cashflow/core/sync/operations';
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { entriesWithIds, sumMatching } from '@/lib/db/entryQueries';
 import { NEWER_DATA_MESSAGE } from '@/lib/db/migrations';
@@ -14,8 +15,18 @@ test('bad input is refused with its reason, and changes nothing', async () => {
   await expect(
     device.write([change('transaction', ledgerId, { id: offlineUser().id, note: 'x' })]),
   ).rejects.toThrow('no longer in this ledger');
+  await expect(
+    device.write([change('tag', randomUUID(), { id: randomUUID(), name: 'trip' })]),
+  ).rejects.toThrow('That ledger is no longer available');
   expect((await sumMatching(scope(), {})).count).toBe(0);
   expect(device.store.getState().queue).toHaveLength(1);
+});
+
+test('a form that is saved unchanged queues nothing', async () => {
+  const { device, ledgerId } = await openOfflineLedger();
+  const { queue } = device.store.getState();
+  await device.write([change('ledger', ledgerId, { id: ledgerId })]);
+  expect(device.store.getState().queue).toEqual(queue);
 });
 
 test('a large action survives a restart, in values that Android can read', async () => {

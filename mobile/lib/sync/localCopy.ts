@@ -74,6 +74,7 @@ export class LocalCopy {
 
   write(id: string, now: number, changes: readonly Change[]): Promise<void> {
     return this.inTurn(async () => {
+      this.requireLedgers(changes);
       const operation = this.checked({
         id,
         at: now,
@@ -161,6 +162,15 @@ export class LocalCopy {
     this.queue = queue;
     this.pending = pending;
     this.onChange(changed);
+  }
+
+  /** A form can outlive its ledger, and what was typed is better left there than queued for a refusal. */
+  private requireLedgers(changes: readonly Change[]): void {
+    const isHeld = (id: string): boolean =>
+      this.replica.cache.one('ledger', id) !== undefined ||
+      changes.some(({ kind, ledgerId }) => kind === 'ledger' && ledgerId === id);
+    if (changes.some(({ ledgerId }) => ledgerId && !isHeld(ledgerId)))
+      throw new Error('That ledger is no longer available.');
   }
 
   private withCurrency(change: Change): Change {
