@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { AlertDelivery } from '@/components/budgets/AlertDelivery';
 import { AppFrame } from '@/components/navigation/AppFrame';
 import { GuardedStack } from '@/components/navigation/GuardedStack';
+import { Notices } from '@/components/session/Notices';
 import '@/lib/platform/authPopup';
 import { startSession } from '@/lib/session/lifecycle';
 import { queryCache } from '@/lib/session/queryCache';
@@ -22,7 +22,7 @@ export default function RootLayout(): ReactNode {
       <ThemeRoot>
         <AppFrame>
           <GuardedStack />
-          <AlertDelivery />
+          <Notices />
         </AppFrame>
       </ThemeRoot>
     </QueryClientProvider>

@@ -11,7 +11,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger } from '@/hooks/useLedgers';
-import { useLostAccessToast } from '@/hooks/useLostAccessToast';
 import { useMonthCashflows } from '@/hooks/useMonthCashflows';
 import { useNewLedger } from '@/hooks/useNewLedger';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
@@ -33,7 +32,6 @@ export function LedgerCarousel({ onLastPage, setOnLastPage }: Props): ReactNode 
   const ledgers = useSwitchableLedgers();
   const newLedger = useNewLedger();
   const [switching, setSwitching] = useState(false);
-  useLostAccessToast();
 
   const place = Math.max(
     0,

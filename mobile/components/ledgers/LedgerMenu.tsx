@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDevice } from '@/hooks/useDevice';
 import { useLedgerActions } from '@/hooks/useLedgerActions';
+import { useSession } from '@/lib/session/store';
 
 interface Props {
   /** Null closes the menu. */
@@ -17,6 +18,7 @@ interface Props {
 export function LedgerMenu({ ledger, isDefault, onClose }: Props): ReactNode {
   const device = useDevice();
   const { makeDefault, setArchived } = useLedgerActions();
+  const editable = useSession(({ expired }) => !expired);
   const archived = !!ledger?.archivedAt;
   const run = (action: (chosen: Ledger) => void) => (): void => {
     onClose();
@@ -38,10 +40,10 @@ export function LedgerMenu({ ledger, isDefault, onClose }: Props): ReactNode {
           title="Ledger settings"
           onPress={switchAnd(() => router.push('/ledger/settings'))}
         />
-        {!isDefault && !archived && (
+        {editable && !isDefault && !archived && (
           <Row icon="star-outline" title="Make this my default" trailing={null} onPress={run(makeDefault)} />
         )}
-        {ledger?.role === 'owner' && (
+        {editable && ledger?.role === 'owner' && (
           <Row
             icon={archived ? 'archive-arrow-up-outline' : 'archive-outline'}
             title={archived ? 'Bring back' : 'Archive'}

@@ -13,6 +13,7 @@ import { useLedgerActions } from '@/hooks/useLedgerActions';
 import { useLedgers } from '@/hooks/useLedgers';
 import { useMonthCashflows } from '@/hooks/useMonthCashflows';
 import { useNewLedger } from '@/hooks/useNewLedger';
+import { useSession } from '@/lib/session/store';
 import { preferredLedger } from '@/lib/sync/state';
 import { CashflowCard } from './CashflowCard';
 import { DeletedLedgers } from './DeletedLedgers';
@@ -32,12 +33,16 @@ export function LedgerOverview(): ReactNode {
   const defaultId = useDeviceState((state) => preferredLedger(state)?.id);
   const newLedger = useNewLedger();
   const { setOrder } = useLedgerActions();
+  const editable = useSession(({ expired }) => !expired);
   const [reordering, setReordering] = useState(false);
   const [opened, setOpened] = useState<Ledger | null>(null);
   const currencies = [...new Set(active.map(({ currency }) => currency))];
 
   return (
-    <Screen title="All ledgers" add={!reordering && { label: 'New ledger', onPress: () => newLedger() }}>
+    <Screen
+      title="All ledgers"
+      add={editable && !reordering && { label: 'New ledger', onPress: () => newLedger() }}
+    >
       {currencies.map((currency) => {
         const own = active.filter((ledger) => ledger.currency === currency);
         return (
@@ -55,7 +60,7 @@ export function LedgerOverview(): ReactNode {
           <SectionHeading
             title="Ledgers"
             action={
-              active.length > 1
+              editable && active.length > 1
                 ? { label: reordering ? 'Done' : 'Reorder', onPress: () => setReordering(!reordering) }
                 : undefined
             }
