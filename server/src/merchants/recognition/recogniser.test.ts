@@ -16,6 +16,8 @@ describe('recognising a merchant', () => {
     ['APPLE PAY TESCO STORES 2211', 'tesco'],
     ['AplPay STARBUCKS SEATTLE WA', 'starbucks'],
     ['dnhgodaddy.com', 'godaddy'],
+    ['DRI SONY STORE', 'sony'],
+    ['INTUIT *TurboTax', 'turbotax'],
   ])('sees through the wallet or processor in %s', (text, id) => expect(merchantOf(text)).toBe(id));
 
   it.each([
@@ -43,6 +45,7 @@ describe('recognising a merchant', () => {
     ['MC DONALD S 4821', 'mcdonalds'],
     ['HOMEDEPOT.COM', 'the-home-depot'],
     ['SPOTIFYUSA', 'spotify'],
+    ['BARNES &amp; NOBLE #2211', 'barnes-and-noble'],
     ['MARKS AND SPENCER', 'marks-and-spencer'],
     ['AMERICAN AIRLI 0012345', 'american-airlines'],
     ['WHOLEFDS MKT 10234', 'whole-foods-market'],
@@ -84,12 +87,34 @@ describe('recognising a merchant', () => {
     'TRANSFER TO SAM FOR NETFLIX',
     'GOOGLE PAY JOES DINER',
     'PAYPAL *HANDMADE BY JO',
+    'PAYPAL *24 SEVEN PRINTS',
+    'INTUIT *FERN GARDEN CARE',
   ])('gives no merchant to %s', (text) => expect(merchantOf(text)).toBeNull());
 
   it('suggests Fuel for a supermarket’s filling station', () => {
     expect(recognise('TESCO PAY AT PUMP 4821').category).toBe('Fuel');
     expect(recognise('TESCO STORES 4821').category).toBe('Groceries');
   });
+});
+
+describe('money sent between people', () => {
+  it.each([
+    'ZELLE TO JOHN LEWIS',
+    'Zelle payment to John Lewis JPM99a1b2c3d',
+    'ZELLE FROM JOHN LEWIS ON 03/12 REF # PP0A1B2C3 TICKETS',
+    'Zelle payment from JOHN LEWIS for "rent"; Conf# a1b2c3',
+    'Zelle Transfer Conf# a1b2c3; John Lewis',
+    'CASH APP*JOHN LEWIS 8005550100 CA',
+    'VENMO *John Lewis',
+  ])('is named after the person, never a shop, in %s', (text) => {
+    expect(recognise(text)).toMatchObject({ merchant: null, written: { name: 'John Lewis' } });
+  });
+
+  it.each([
+    ['ZELLE PAYMENT 48210', 'zelle'],
+    ['CASH APP*CASH OUT', 'cash-app'],
+    ['VENMO PAYMENT 1048210', 'venmo'],
+  ])('is named after the service when %s names nobody', (text, id) => expect(merchantOf(text)).toBe(id));
 });
 
 describe('an unknown merchant', () => {

@@ -5,10 +5,10 @@ import { merchantAfterCode, merchantAtStart, merchantWithin } from './matching';
 import { tidyName } from './tidyName';
 import { FUEL_WORDS } from './vocabulary';
 import { levelText, nameWords, wordsOf } from './words';
-import { unwrap } from './wrapping';
+import { unwrap, type Unwrapped } from './wrapping';
 
 /** Raise this when a change to these files should reach the transactions that are already stored. */
-export const RECOGNISER_VERSION = 2;
+export const RECOGNISER_VERSION = 3;
 
 const MEMO_SIZE = 50_000;
 /** The merchant comes early in a text; what follows is references. */
@@ -31,22 +31,24 @@ function writtenSeller(seller: string): Recognition['written'] {
   return name ? { name, key: `~${nameWords(name).join('').slice(0, MAX_KEY_LENGTH)}` } : null;
 }
 
-function recognise(index: AliasIndex, text: string): Recognition {
-  const { seller, processor, viaCardReader } = unwrap(text);
-  const words = wordsOf(seller);
-  let merchant = merchantAtStart(index, words, viaCardReader);
-  if (!merchant && processor) {
-    // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal.
-    const platform = merchantAtStart(index, wordsOf(processor));
-    if (platform?.category) merchant = platform;
-  }
-  if (!merchant && !viaCardReader) merchant = merchantAfterCode(index, words) ?? merchantWithin(index, words);
+function merchantPaid(index: AliasIndex, words: string[], { processor, payee }: Unwrapped): Merchant | null {
+  if (payee === 'person') return null;
+  const seller = merchantAtStart(index, words, payee === 'small business');
+  if (seller || payee === 'small business') return seller;
+  // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal.
+  const platform = processor === null ? null : merchantAtStart(index, wordsOf(processor));
+  return platform?.category ? platform : (merchantAfterCode(index, words) ?? merchantWithin(index, words));
+}
 
+function recognise(index: AliasIndex, text: string): Recognition {
+  const unwrapped = unwrap(text);
+  const words = wordsOf(unwrapped.seller);
+  const merchant = merchantPaid(index, words, unwrapped);
   const isForecourt = merchant?.category === 'Groceries' && words.some((word) => FUEL_WORDS.has(word));
   return {
     merchant,
     category: isForecourt ? 'Fuel' : (merchant?.category ?? null),
-    written: writtenSeller(seller),
+    written: writtenSeller(unwrapped.seller),
   };
 }
 

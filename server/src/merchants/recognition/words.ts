@@ -16,6 +16,7 @@ export function levelText(text: string): string {
   return text
     .replace(/\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER)
     .replace(GLUED_WORDING, '$1 $2')
+    .replace(/&amp;/gi, '&')
     .trim();
 }
 
