@@ -1,5 +1,5 @@
 import type { Merchant } from '../merchantList';
-import { nameWords } from './words';
+import { isSign, levelText, wordsOf } from './words';
 
 /**
  * How much else a text may say and still name the merchant.
@@ -12,7 +12,12 @@ type Strictness = 'distinctive' | 'leading' | 'alone';
 export interface Alias {
   merchant: Merchant;
   strictness: Strictness;
+  /** Of the key. */
+  length: number;
+  /** An `&` counts as a word. */
   wordCount: number;
+  /** An alias that differs only in its spacing, as Co-op does from Coop. */
+  namesake: Alias | undefined;
 }
 
 /** Keys have no spaces, so "WAL MART", "Wal-Mart" and "WALMART" are one. */
@@ -26,11 +31,15 @@ export interface AliasIndex {
 
 const STRICTNESS_SIGNS: Record<string, Strictness> = { '~': 'leading', '=': 'alone' };
 const MIN_STUMP_LENGTH = 9;
-const MIN_LAST_WORD_LENGTH = 3;
+const MIN_LAST_WORD_LENGTH = 2;
 
-function addAlias(index: AliasIndex, merchant: Merchant, words: string[], strictness: Strictness): void {
+function addAlias(index: AliasIndex, merchant: Merchant, spelling: string[], strictness: Strictness): void {
+  const words = spelling.filter((word) => !isSign(word));
   const key = words.join('');
-  const alias = { merchant, strictness, wordCount: words.length };
+  const wordCount = spelling.length;
+  const earlier = index.whole.get(key);
+  const namesake = earlier?.wordCount === wordCount ? earlier.namesake : earlier;
+  const alias = { merchant, strictness, length: key.length, wordCount, namesake };
   index.whole.set(key, alias);
   for (let length = 1; length <= key.length; length++) index.beginnings.add(key.slice(0, length));
   if (strictness === 'alone') return;
@@ -41,7 +50,7 @@ function addAlias(index: AliasIndex, merchant: Merchant, words: string[], strict
     const isShared = index.stumps.has(stump) && index.stumps.get(stump)?.merchant !== merchant;
     index.stumps.set(stump, isShared ? null : alias);
   }
-  if (words[0] === 'the') addAlias(index, merchant, words.slice(1), strictness);
+  if (words[0] === 'the') addAlias(index, merchant, spelling.slice(1), strictness);
 }
 
 /** Where two merchants have the same alias, the later one keeps it. */
@@ -49,7 +58,12 @@ export function indexAliases(merchants: readonly Merchant[]): AliasIndex {
   const index: AliasIndex = { whole: new Map(), beginnings: new Set(), stumps: new Map() };
   for (const merchant of merchants) {
     for (const alias of merchant.aliases) {
-      addAlias(index, merchant, nameWords(alias), STRICTNESS_SIGNS[alias.charAt(0)] ?? 'distinctive');
+      addAlias(
+        index,
+        merchant,
+        wordsOf(levelText(alias)),
+        STRICTNESS_SIGNS[alias.charAt(0)] ?? 'distinctive',
+      );
     }
   }
   return index;

@@ -1,89 +1,52 @@
 import type { Merchant } from '../merchantList';
-import type { Alias, AliasIndex } from './aliasIndex';
+import type { AliasIndex } from './aliasIndex';
+import { isOtherTrade, namesOtherCompany, namesOtherTrade, namesPerson, nameStops } from './context';
+import { CITIES, PLACE_ENDINGS, STOPOVERS } from './places';
+import { sightingsAt, type Sighting } from './sightings';
 import {
   ASIDES,
-  CITIES,
-  FILLER,
+  FILLING_STATIONS,
   FINANCE,
+  GIVEN_NAMES,
   HAS_BRANCHES,
   NO_CHAIN,
-  PLACE_ENDINGS,
+  OUTLET_WORDS,
   TRADE_OF,
 } from './vocabulary';
 import { isNumber, isSign } from './words';
 
-interface Sighting {
-  alias: Alias;
-  /** The position of the first word after the alias. */
-  end: number;
-  /** The alias was cut off or ran into other letters. */
-  isPartial: boolean;
-}
-
-/** A name this long is still itself with anything glued to it, as in "WATERSTONESGIFTCAR". */
-const MIN_GLUED_LENGTH = 9;
-const MIN_INNER_LENGTH = 4;
+/** Up to this length, a word may be a stump or somebody's initials. */
+const SHORT_WORD = 3;
 const MIN_CODED_LENGTH = 7;
+/** A processor's code. One with a vowel could be a word, such as "la". */
+const CODE = /^[^aeiouy]{2,3}$/;
 
-function gluedAlias(index: AliasIndex, key: string, from: number): Alias | undefined {
-  let found: Alias | undefined;
-  for (let length = from + 1; index.beginnings.has(key.slice(0, length)); length++) {
-    const alias = index.whole.get(key.slice(0, length));
-    if (!alias || alias.strictness === 'alone' || length < 5) continue;
-    const glued = key.slice(length);
-    const isLongName = alias.strictness === 'distinctive' && length >= MIN_GLUED_LENGTH;
-    if (FILLER.has(glued) || (isLongName && !TRADE_OF.has(glued))) found = alias;
-  }
-  return found;
+/** "Waterstone Financial" is not a shortened Waterstones, but a ticket number cuts "AMERICAN AI" short. */
+function partHolds({ alias, end }: Sighting, words: string[]): boolean {
+  if (alias.wordCount === 1) return nameStops(words, end);
+  return words[end - 1]!.length >= SHORT_WORD || isNumber(words[end]);
 }
 
-/** Every alias that begins at `start`, longest first. */
-function sightingsAt(index: AliasIndex, words: string[], start: number): Sighting[] {
-  const sightings: Sighting[] = [];
-  let key = '';
-  for (let end = start + 1; end <= words.length; end++) {
-    const word = words[end - 1]!;
-    if (isSign(word)) continue;
-    const lengthBefore = key.length;
-    key += word;
-    const canGrow = index.beginnings.has(key);
-    const whole = index.whole.get(key);
-    const alias = whole ?? (canGrow ? index.stumps.get(key) : gluedAlias(index, key, lengthBefore));
-    if (alias) sightings.unshift({ alias, end, isPartial: !whole });
-    if (!canGrow) break;
-  }
-  return sightings;
-}
-
-/** Whether the name stops at `end`: only filler comes before a number, a city or the end of the text. */
-function nameStops(words: string[], end: number): boolean {
-  let next = end;
-  while (FILLER.has(words[next] ?? '')) next++;
-  const word = words[next];
-  if (word === undefined || word === '*' || isNumber(word) || CITIES.has(word)) return true;
-  return word.length === 1 && isNumber(words[next + 1]);
-}
-
-/** Whether the words up to the first store number name a trade that this merchant is not in. */
-function namesOtherTrade(merchant: Merchant, words: string[], from: number): boolean {
-  for (const word of words.slice(from)) {
-    if (word === '*' || (isNumber(word) && word.length > 2)) return false;
-    const trade = TRADE_OF.get(word);
-    if (trade && trade !== (merchant.category ?? FINANCE)) return true;
-  }
-  return false;
-}
-
-function holdsAtStart({ alias, end, isPartial }: Sighting, words: string[]): boolean {
+function holdsAtStart(sighting: Sighting, words: string[]): boolean {
+  const { alias, end, isPartial } = sighting;
+  const { merchant } = alias;
   const next = words[end] ?? '';
-  // "Waterstone Financial" is not a shortened Waterstones.
-  if (isPartial && alias.wordCount === 1 && !nameStops(words, end)) return false;
-  if (alias.strictness === 'distinctive' && !isPartial) {
+  if (isPartial && !partHolds(sighting, words)) return false;
+  if (merchant.category === 'Fuel' && words.some((word) => FILLING_STATIONS.has(word))) return true;
+
+  // "H M" and "HM" begin many names besides H&M, and the "EB" of "EB TO SAVINGS" is a bank's code.
+  const isInitials =
+    alias.length <= SHORT_WORD && (end !== alias.wordCount || next === 'to' || next === 'from');
+  const strictness = isInitials ? 'alone' : alias.strictness;
+  if (strictness === 'distinctive' && !isPartial) {
     const trade = TRADE_OF.get(next);
-    return trade !== NO_CHAIN && (trade !== FINANCE || alias.merchant.category === null);
+    const isSuspect = trade === NO_CHAIN || trade === FINANCE;
+    return !isSuspect || !isOtherTrade(merchant, words, end);
   }
-  if (next === '&' || namesOtherTrade(alias.merchant, words, end)) return false;
-  return alias.strictness === 'alone' ? nameStops(words, end) : !PLACE_ENDINGS.has(next);
+  if (next === '&' || namesOtherTrade(merchant, words, end)) return false;
+  if (strictness === 'alone') return nameStops(words, end);
+  if (PLACE_ENDINGS.has(next)) return false;
+  return alias.wordCount > 1 || !(namesPerson(words, end) || namesOtherCompany(merchant, words, end));
 }
 
 /** The merchant whose name the words begin with. */
@@ -109,21 +72,56 @@ export function merchantAfterCode(index: AliasIndex, words: string[]): Merchant 
   return null;
 }
 
+/** A branch named after its place. The more ordinary the name, the better known the place must be. */
+function isBranch({ alias, end }: Sighting, words: string[], before: string[]): boolean {
+  const { category } = alias.merchant;
+  const isDistinctive = alias.strictness === 'distinctive';
+  if (before.some((word) => STOPOVERS.has(word))) {
+    const isFoundThere =
+      alias.strictness === 'alone' ? category === 'Eating out' : HAS_BRANCHES.has(category);
+    const stops = nameStops(words, end) || words.slice(end).join('').length <= SHORT_WORD;
+    if (stops && (isDistinctive || isFoundThere)) return true;
+  }
+  if (category === 'Travel') return alias.strictness !== 'alone' && CITIES.has(before.at(-1)!);
+  return isDistinctive && alias.length > SHORT_WORD && HAS_BRANCHES.has(category) && nameStops(words, end);
+}
+
+/** Whether the words before a name introduce it, rather than make it part of a longer one. */
+function isIntroduced(sighting: Sighting, words: string[], start: number): boolean {
+  const { alias, end } = sighting;
+  const { category } = alias.merchant;
+  const before = words.slice(0, start);
+  const previous = words[start - 1]!;
+  const isInitial = start === 1 && previous.length === 1;
+  const isOutlet = !isInitial && before.every((word) => OUTLET_WORDS.get(category)?.has(word));
+  if (isOutlet) return alias.strictness !== 'alone';
+  if (GIVEN_NAMES.has(previous)) return false;
+  if (before.some((word) => TRADE_OF.has(word) && !STOPOVERS.has(word))) return false;
+  if (isBranch(sighting, words, before)) return true;
+
+  if (alias.strictness !== 'distinctive' || alias.length <= SHORT_WORD) return false;
+  if (isNumber(previous) || previous === '*' || (start === 1 && previous === 'the')) return true;
+  if (alias.wordCount === 1) return start === 1 && CODE.test(previous);
+  // A franchise is itself after any owner's name: "SMITHS ACE HARDWARE", "CANOPY BY HILTON".
+  return TRADE_OF.get(words[end - 1]!) === category || words[start] === 'by';
+}
+
+function holdsWithin(sighting: Sighting, words: string[], start: number): boolean {
+  const { alias, end, isPartial } = sighting;
+  if (isPartial || end - start > alias.wordCount || PLACE_ENDINGS.has(words[end] ?? '')) return false;
+  // A bank or payment service named here only carried the payment.
+  if (alias.merchant.category === null || namesOtherTrade(alias.merchant, words, end)) return false;
+  return isIntroduced(sighting, words, start);
+}
+
 /** A merchant named further in: after a place ("READING S/W GREGGS") or after wording that we do not know. */
 export function merchantWithin(index: AliasIndex, words: string[]): Merchant | null {
-  for (let start = 1; start < words.length; start++) {
-    const before = words[start - 1]!;
-    if (ASIDES.has(before) || TRADE_OF.has(before)) return null;
+  for (let start = 1; start < words.length && !ASIDES.has(words[start - 1]!); start++) {
     if (isSign(words[start])) continue;
-    for (const { alias, end, isPartial } of sightingsAt(index, words, start)) {
-      const isPlain = !isPartial && end - start <= alias.wordCount && alias.strictness === 'distinctive';
-      if (!isPlain || words.slice(start, end).join('').length < MIN_INNER_LENGTH) continue;
-      // A bank or payment service named here only carried the payment.
-      if (alias.merchant.category === null || namesOtherTrade(alias.merchant, words, end)) continue;
-      const startsName = (isNumber(before) || before === '*') && !PLACE_ENDINGS.has(words[end] ?? '');
-      const isBranch = HAS_BRANCHES.has(alias.merchant.category) && nameStops(words, end);
-      if (startsName || isBranch) return alias.merchant;
-    }
+    const sighting = sightingsAt(index, words, start).find((candidate) =>
+      holdsWithin(candidate, words, start),
+    );
+    if (sighting) return sighting.alias.merchant;
   }
   return null;
 }

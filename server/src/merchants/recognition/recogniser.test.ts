@@ -48,10 +48,27 @@ describe('recognising a merchant', () => {
     ['BARNES &amp; NOBLE #2211', 'barnes-and-noble'],
     ['MARKS AND SPENCER', 'marks-and-spencer'],
     ['AMERICAN AIRLI 0012345', 'american-airlines'],
+    ['SINGAPORE AI 6182345678901', 'singapore-airlines'],
+    ['PREMIER INNS TORQUAY', 'premier-inn'],
+    ['BOOTSPHARMACY 482', 'boots'],
+    ['IKEARETAIL', 'ikea'],
+    ['DOORDASHTHAIPALACE', 'doordash'],
     ['WHOLEFDS MKT 10234', 'whole-foods-market'],
     ['AMZNMktplace*2K4LM01Z2', 'amazon'],
     ['AMZN Mktp US*2K4LM01Z2', 'amazon'],
   ])('reads the spelling of %s', (text, id) => expect(merchantOf(text)).toBe(id));
+
+  it.each([
+    ['MOTO TOMSBRIDGE COSTA', 'costa-coffee'],
+    ['ROYAL HOSPITAL WH SMITH', 'whsmith'],
+    ['HOTEL MERCURE ANNECY', 'mercure'],
+    ['EST. SERV. BP LAS PALOMAS', 'bp'],
+    ['DENVER MARRIOTT WEST', 'marriott'],
+    ['OLSENS ACE HARDWARE', 'ace-hardware'],
+    ['TAPESTRY BY HILTON RENO', 'hilton'],
+    ['THE CHEESECAKE FACTORY 48', 'cheesecake-factory'],
+    ['FS BACKBLAZE', 'backblaze'],
+  ])('finds the name further into %s', (text, id) => expect(merchantOf(text)).toBe(id));
 
   it.each([
     ['UBER *EATS', 'uber-eats'],
@@ -64,6 +81,12 @@ describe('recognising a merchant', () => {
     ['SHELL MARKET ROAD 114', 'shell'],
     ['GOOGLE *Some Game', 'google'],
     ['CO-OP GROUP 070512', 'co-op'],
+    ['Co-op', 'co-op'],
+    ['AVIVA LIFE PENSIONS LTD', 'aviva'],
+    ['SUBWAY CHURCH STREET', 'subway'],
+    ['SUBWAY JAMES STREET', 'subway'],
+    ['MOBIL OAKFIELD FILLING STN', 'exxonmobil'],
+    ['H&M TOMSBRIDGE', 'h-and-m'],
     ['COOP-1234 ZUERICH', 'coop'],
   ])('tells %s from its namesakes', (text, id) => expect(merchantOf(text)).toBe(id));
 
@@ -72,6 +95,22 @@ describe('recognising a merchant', () => {
     'SHELL BEACH CAFE',
     'SUBWAY TILE SHOP',
     'MR J LIDL',
+    'Marriott Jane',
+    'JANE MARRIOTT',
+    'PETER KROGER',
+    'TALLERES COSTA',
+    'HOTEL IBERIA',
+    'GLASGOW SUBWAY',
+    'LA PANERA',
+    'HM LAND REGISTRY',
+    'B P WALSH',
+    'EB TO ACCOUNT 4821',
+    'WENDYS SALON ST LOUIS',
+    'UBER PRINTS LTD',
+    'NIKE ENGINEERING',
+    'SHELL BEACH GAS',
+    'EUROSTARS PORTO',
+    'PRIMARKETING',
     'Überweisung Frau Anna Lidl',
     'APPLE VALLEY DENTAL',
     'TARGET SPORTS',
@@ -105,6 +144,7 @@ describe('money sent between people', () => {
     'Zelle payment from JOHN LEWIS for "rent"; Conf# a1b2c3',
     'Zelle Transfer Conf# a1b2c3; John Lewis',
     'CASH APP*JOHN LEWIS 8005550100 CA',
+    'Zelle: John Lewis',
     'VENMO *John Lewis',
   ])('is named after the person, never a shop, in %s', (text) => {
     expect(recognise(text)).toMatchObject({ merchant: null, written: { name: 'John Lewis' } });

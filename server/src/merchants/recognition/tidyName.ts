@@ -1,5 +1,5 @@
 import { foldText } from '@cashflow/core/text/fold';
-import { CITIES, CITY_ENDS, CITY_STARTS, COUNTRIES, US_STATES } from './vocabulary';
+import { CITIES, CITY_ENDS, CITY_STARTS, COUNTRIES, US_STATES } from './places';
 import { wordSet } from './words';
 
 const MAX_NAME_LENGTH = 60;

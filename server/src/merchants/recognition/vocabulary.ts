@@ -4,10 +4,18 @@ import { wordSet } from './words';
 export const FILLER = wordSet(`
   com co net org uk us usa gb gbr de fr es it nl be ie at ch pl eu europe intl
   plc ltd limited inc corp gmbh ag se sa sas sarl bv nv ab spa srl
-  store stores superstore supermarket online web internet app fil filiale sagt danke
+  store stores superstore kiosk online web internet app fil filiale sagt danke
   purchase card payment payments pmt pymt bill billing billpay withdrawal debit subscription recurring refund order autopay
   des ppd id ref on cd dd clp cpm bcc
 `);
+
+/** What a chain calls a part of itself. An ordinary word followed by one of these may still be anybody. */
+export const DIVISIONS = wordSet(`
+  retail direct express market office shop digital media mobile wireless services svcs ads advertising group
+  holdings international america ireland deutschland france espana italia
+`);
+
+export const COMPANY_FORMS = wordSet('ltd limited llc inc');
 
 /** Trades that no catalogue merchant adds to its name, such as the "dental" in "Best Buy Dental". */
 export const NO_CHAIN = 'No chain';
@@ -19,34 +27,31 @@ const TRADES: Record<string, string> = {
     restaurante bistro brasserie kitchen pizza pizzeria sushi burger burgers bbq taqueria cantina takeaway
     chippy kebab catering brewing brewery winery lounge steakhouse seafood donuts bagels tearoom tandoori
     shack`,
-  Travel: 'hotel hotels motel inn resort hostel lodge guesthouse tours travel cruises',
-  Transport: 'taxi taxis cab cabs parking motors auto tire tyres towing',
+  Travel: 'hotel hotels motel inn inns suites resort hostel lodge guesthouse tours travel cruises',
+  Transport: 'taxi taxis cab cabs parking motors auto tire tyres towing bus trains',
   Health: 'pharmacy chemist apotheke pharmacie optical opticians medical fitness gym yoga',
   Leisure: 'cinema theatre theater museum golf arena casino festival',
-  Groceries: 'grocery butchers liquor liquors farm',
+  Groceries: 'grocery supermarket wholesale butchers liquor liquors farm',
   Shopping:
-    'boutique gifts jewelry jewellers florist flowers furniture books shoes antiques gallery hardware tile tiles carpet carpets flooring',
+    'boutique gifts jewelry jewellers florist flowers furniture books shoes antiques gallery hardware tile tiles carpet carpets flooring games',
   Fuel: 'fuels',
   Bills: 'insurance',
   [FINANCE]: 'bank loan loans mortgage finance financial savings',
   [NO_CHAIN]: `atm plumbing heating roofing electrical construction builders contractors landscaping lawn
     cleaning cleaners laundry conditioning pest salon barber barbers hair nails beauty tattoo massage dental
-    dentist dentistry clinic chiropractic hospital vet veterinary church school academy college university
+    dentist dentistry clinic chiropractic vet veterinary church school academy
     nursery daycare realty properties property apartments estates lettings law solicitors consulting
     accounting associates foundation council county township photography studio studios funeral kennels
     storage movers repair repairs rentals`,
+  // Unlike those above, these may follow a distinctive name: Adobe Systems, Starbucks University.
+  Other: `technologies technology systems solutions scientific laboratories engineering industries industrial
+    manufacturing mfg supply supplies uniforms printing signs publishing hospital college university`,
 };
 
 /** For each word that names a trade, the category that the trade belongs to. */
 export const TRADE_OF: ReadonlyMap<string, string> = new Map(
   Object.entries(TRADES).flatMap(([category, words]) => [...wordSet(words)].map((word) => [word, category])),
 );
-
-/** After these, a brand's name is part of a place: Hilton Head, Shell Beach, Walmart Drive. */
-export const PLACE_ENDINGS = wordSet(`
-  head beach point creek river valley lake island rock cove bay hill hills knob
-  road rd street avenue ave drive dr lane ln blvd plaza pkwy
-`);
 
 /** A brand named after one of these is a memo, a landmark or a surname, not the party that was paid. */
 export const ASIDES = wordSet(
@@ -59,32 +64,30 @@ export const HAS_BRANCHES: ReadonlySet<string | null> = new Set(['Eating out', '
 /** A supermarket's filling station. */
 export const FUEL_WORDS = wordSet('petrol petro pfs fuel gas pump tankstelle carburant essence dac');
 
-export const US_STATES = wordSet(`
-  al ak az ar ca co ct de dc fl ga hi id il in ia ks ky la me md ma mi mn ms mo mt ne nv nh nj nm ny nc nd
-  oh ok or pa ri sc sd tn tx ut vt va wa wv wi wy
-`);
+/** Only a filling station writes these, so they settle what an ordinary word like "Marathon" means. */
+export const FILLING_STATIONS = wordSet('sstn fstn petrol filling tankstelle gasolinera');
 
-export const COUNTRIES = wordSet(`
-  us usa uk gb gbr ie irl deu fr fra es esp ita nl nld bel aut pl pol pt prt swe lu lux
-`);
+const STATION =
+  'e s es ee ss eess est estac estacion de ser serv servic servicio service station gasolinera tankstelle';
+const SHOP = 'tienda magasin negozio';
 
-/** Large cities with one-word names that banks often append. */
-export const CITIES = wordSet(`
-  london birmingham manchester liverpool leeds sheffield bristol glasgow edinburgh cardiff belfast newcastle
-  nottingham leicester coventry southampton brighton oxford cambridge aberdeen dublin cork galway
-  berlin hamburg munchen muenchen koln koeln frankfurt stuttgart dusseldorf duesseldorf leipzig dresden
-  bremen hannover nurnberg wien graz zurich geneve basel paris marseille lyon toulouse nantes bordeaux lille
-  strasbourg madrid barcelona valencia sevilla bilbao malaga lisboa porto roma milano napoli torino bologna
-  firenze amsterdam rotterdam utrecht eindhoven groningen bruxelles brussel antwerpen gent luxembourg
-  stockholm goteborg oslo kobenhavn helsinki warszawa krakow wroclaw praha budapest
-  chicago houston phoenix philadelphia dallas austin seattle denver boston atlanta miami portland brooklyn
-  minneapolis nashville detroit baltimore orlando tampa sacramento pittsburgh cupertino
-`);
+/** For each category, the words that announce a branch: "HOTEL IBIS", "E.S. SHELL", "TIENDA NIKE". */
+export const OUTLET_WORDS: ReadonlyMap<string | null, ReadonlySet<string>> = new Map([
+  ['Fuel', wordSet(STATION)],
+  ['Groceries', wordSet(`${STATION} ${SHOP} supermercado supermarche supermercato hiper centre`)],
+  ['Travel', wordSet('hotel hotels grand suite')],
+  ['Shopping', wordSet(SHOP)],
+  ['Bills', wordSet(SHOP)],
+]);
 
-/** The first and the last words of US cities that have two. */
-export const CITY_STARTS = wordSet(
-  'san santa los las new fort ft st saint el north south east west palo long',
-);
-export const CITY_ENDS = wordSet(
-  'city beach park springs falls heights ridge hills valley view worth rapids',
-);
+/** Titles, and common given names that are not also towns. Beside one, a brand is a surname. */
+export const GIVEN_NAMES = wordSet(`
+  mr mrs miss dr adam alan alex alice amanda amy ana andrea andreas andrew angela ann anna anne anthony barbara
+  ben brian carlos carmen carol catherine chris christine christopher claire claudia daniel david deborah
+  edward elena emily emma eric eva francesca gary giulia giuseppe hannah hans helen ian isabel jack james jane
+  janet jason javier jean jennifer jessica joao john jonathan jose joseph joshua juan julia julie karen kate
+  kevin laura linda lisa luca lucy luis manuel marco margaret maria marie mark mary matthew melissa michael
+  michelle monika nancy nicole oliver olivia patricia patrick paul pedro peter petra pierre rachel rebecca
+  richard robert ryan sabine sam sandra sara sarah simon sophie stefan stephen steve steven susan thomas tom
+  william
+`);

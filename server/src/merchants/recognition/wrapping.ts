@@ -38,7 +38,7 @@ const THANKS = /^(?:received\W+)?thank\b/i;
 
 /** Money sent to or from a person, who is named after the service or after its confirmation code. */
 const PERSON_PAID =
-  /^(?:(?:quickpay with )?zelle\b(?:[^;]*?\b(?:to|from)\b|[^;]*;)|(?:venmo|cash ?app) ?\*(?! ?(?:cash ?out|add cash)))[\s:-]*(\p{L}.*?)(?= (?:for|on|ref|conf)\b| \S*\d|;|$)/iu;
+  /^(?:(?:quickpay with )?zel(?:le)?\b(?:[^;]*?\b(?:to|from)\b|[^;]*;| ?[:*])|(?:venmo|cash ?app) ?\*(?! ?(?:cash ?out|add cash)))[\s:-]*(\p{L}.*?)(?= (?:for|on|ref|conf)\b| \S*\d|;|$)/iu;
 
 /** Card readers of small businesses. No chain is paid through one. */
 const READER =
@@ -49,7 +49,7 @@ const PROCESSOR = new RegExp(
   String.raw`^(?:${anyOf(String.raw`
     paypal(?: \(?europe\)?.*?cie,? s\.?c\.?a(?:[\s./]|0000|pp\b)*| +(?:des:)?inst xfer(?: +0000)?(?: +id:)?|(?=[ *]))
     (?:google|klarna|clearpay|afterpay|stripe|adyen|mollie|sumup|curve|paddle\.net) ?(?=\*)
-    (?:dri|dmi|apl|vesta)(?=[ *])|wp-
+    dri(?=[ *])|wp-
   `)})[\s*]*`,
   'i',
 );

@@ -1,0 +1,57 @@
+import { wordSet } from './words';
+
+/** After these, a brand's name is part of a place: Hilton Head, Shell Beach, Walmart Drive. */
+export const PLACE_ENDINGS = wordSet(`
+  head beach point creek river valley lake island rock cove bay hill hills knob
+  road rd street avenue ave drive dr lane ln blvd plaza pkwy
+`);
+
+/** These end a place's name too, but may also come straight after a brand: Shell Station, Hilton Park Lane. */
+export const SITES = wordSet('st station stn park square sq green airport');
+
+/** Trades that streets and towns are named after. */
+export const LANDMARKS = wordSet('church school college university hospital county farm lodge');
+
+/** Airports, campuses, and the UK's motorway services and their operators. They put their own name first. */
+export const STOPOVERS = wordSet(`
+  airport aeropuerto aeroport flughafen foodcourt hospital university autogrill ssp hmshost msa mwsa moto welcome welc
+  abington annandale baldock beaconsfield birch birchanger blyth bridgwater burtonwood charnock cherwell
+  chieveley clacket cobham corley cullompton doncaster donington exeter ferrybridge frankley gordano grantham
+  gretna hartshead heston hopwood keele killington kinross knutsford lymm magor medway membury michaelwood
+  mimms pagnell reading rivington rownhams sandbach sedgemoor southwaite stafford strensham tamworth tebay
+  thurrock tibshelf toddington trowell wetherby woodall woolley
+`);
+
+export const US_STATES = wordSet(`
+  al ak az ar ca co ct de dc fl ga hi id il in ia ks ky la me md ma mi mn ms mo mt ne nv nh nj nm ny nc nd
+  oh ok or pa ri sc sd tn tx ut vt va wa wv wi wy
+`);
+
+export const COUNTRIES = wordSet(`
+  us usa uk gb gbr ie irl deu fr fra es esp ita nl nld bel aut pl pol pt prt swe lu lux
+`);
+
+/** Large cities with one-word names that banks often append. */
+export const CITIES = wordSet(`
+  london birmingham manchester liverpool leeds sheffield bristol glasgow edinburgh cardiff belfast newcastle
+  nottingham leicester coventry southampton brighton oxford cambridge aberdeen dublin cork galway
+  berlin hamburg munchen muenchen koln koeln frankfurt stuttgart dusseldorf duesseldorf leipzig dresden
+  bremen hannover nurnberg wien graz zurich geneve basel paris marseille lyon toulouse nantes bordeaux lille
+  strasbourg madrid barcelona valencia sevilla bilbao malaga lisboa porto roma milano napoli torino bologna
+  firenze amsterdam rotterdam utrecht eindhoven groningen bruxelles brussel antwerpen gent luxembourg
+  stockholm goteborg oslo kobenhavn helsinki warszawa krakow wroclaw praha budapest
+  chicago houston phoenix philadelphia dallas austin seattle denver boston atlanta miami portland brooklyn
+  minneapolis nashville detroit baltimore orlando tampa sacramento pittsburgh cupertino
+  luton walsall wolverhampton solihull swindon plymouth portsmouth norwich ipswich swansea dundee croydon
+  watford northampton peterborough bournemouth sunderland middlesbrough stockport blackpool dortmund bochum
+  mannheim karlsruhe augsburg salzburg montpellier rennes grenoble zaragoza murcia alicante valladolid
+  indianapolis milwaukee albuquerque tucson tulsa omaha memphis louisville cincinnati honolulu
+`);
+
+/** The first and the last words of US cities that have two. */
+export const CITY_STARTS = wordSet(
+  'san santa los las new fort ft st saint el north south east west palo long',
+);
+export const CITY_ENDS = wordSet(
+  'city beach park springs falls heights ridge hills valley view worth rapids',
+);
