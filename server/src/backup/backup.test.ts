@@ -14,6 +14,7 @@ import { openEmptyInMemory } from '../testing/databases';
 import { dumpTables } from '../testing/everyKind';
 import { startTestServer, type TestServer } from '../testing/server';
 import { serverForFile } from '../testing/serverForFile';
+import { listTables } from './catalogue';
 import { restoreBackup } from './restore';
 import { HOUSEHOLD_TIME, seedHousehold } from './testing/household';
 import { writeBackup } from './write';
@@ -62,6 +63,18 @@ test('after a restore a device keeps its session, starts its copy afresh, and ca
   expect((await device.send('PUT', `/transactions/${lost.id}`, { ...lost, accountId: lost.id })).status).toBe(
     404,
   );
+});
+
+test("covers all of its own tables, and leaves another program's alone", async ({ onTestFinished }) => {
+  const { run } = target.services.database;
+  const own = await run(`select relname as name from pg_class
+    where relnamespace = 'public'::regnamespace and relkind = 'r' and relpersistence = 'p' order by relname`);
+  await run(`create table recipes as select 'soup' as name; alter table recipes enable row level security`);
+  onTestFinished(async () => void (await run('drop table recipes')));
+
+  expect(await listTables(target.db)).toMatchObject(own.rows);
+  await restoreBackup(target.db, file, { replace: true });
+  expect((await run('select name from recipes')).rows).toEqual([{ name: 'soup' }]);
 });
 
 test('a damaged, foreign or newer file changes nothing', async () => {

@@ -1,12 +1,14 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
+import { migratedTables } from '../db/migrate';
 
-/** Read from the database itself, so a new table is backed up with no further code. */
+/** A new table is backed up with no further code. Another program's, in the same database, is left alone. */
 export async function listTables(tx: Db): Promise<{ name: string; columns: string[] }[]> {
   const { rows } = await tx.execute<{ name: string; columns: string[] }>(sql`
     select relname::text as name, json_agg(attname order by attnum) as columns
     from pg_class join pg_attribute on attrelid = pg_class.oid and attnum > 0 and not attisdropped
     where relnamespace = 'public'::regnamespace and relkind = 'r' and relpersistence = 'p' and relrowsecurity
+      and relname in ${migratedTables()}
     group by relname order by relname`);
   return rows;
 }

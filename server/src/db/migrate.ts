@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles, type MigrationConfig } from 'drizzle-orm/migrator';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { SetupError } from '../errors';
 import { shippedPath } from '../paths';
 import type { Db } from './database';
@@ -9,6 +11,15 @@ export const migrations: MigrationConfig = { migrationsFolder: shippedPath('serv
 /** The time stamp of the newest migration that this program has. */
 export function schemaVersion(): number {
   return Math.max(...readMigrationFiles(migrations).map(({ folderMillis }) => folderMillis));
+}
+
+/** The tables that the migrations make, from the snapshot that drizzle-kit writes with the newest one. */
+export function migratedTables(): string[] {
+  const folder = join(migrations.migrationsFolder, 'meta');
+  const snapshots = readdirSync(folder).filter((name) => name.endsWith('_snapshot.json'));
+  const newest = readFileSync(join(folder, snapshots.sort().at(-1) ?? ''), 'utf8');
+  const { tables } = JSON.parse(newest) as { tables: Record<string, { name: string }> };
+  return Object.values(tables).map(({ name }) => name);
 }
 
 export function refuseNewer(version: number, what: string): void {
