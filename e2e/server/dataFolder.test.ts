@@ -1,3 +1,4 @@
+import { clusterIn } from '@cashflow/server/db/embedded';
 import type { TestUser } from '@cashflow/server/testing/client';
 import { postgresUrl } from '@cashflow/server/testing/databases';
 import { runProgram } from '@cashflow/server/testing/program';
@@ -57,6 +58,10 @@ describe.skipIf(postgresUrl)('the program on its embedded database', { timeout: 
     expect({ code, output }).toEqual({ code: 1, output: expect.stringContaining('cannot be written') });
     for (const secret of [user.token, '424242', 'no room', 'not synced'])
       expect(output).not.toContain(secret);
+  });
+
+  test("keeps the database from the machine's other users, whoever made the data folder", () => {
+    expect(statSync(clusterIn(env.CASHFLOW_DATA_DIR)).mode & 0o077).toBe(0);
   });
 
   test('recovers what it acknowledged, grants Pro, and moves to another folder by backup', async () => {
