@@ -15,6 +15,7 @@ import { dumpTables } from '../testing/everyKind';
 import { startTestServer, type TestServer } from '../testing/server';
 import { serverForFile } from '../testing/serverForFile';
 import { listTables } from './catalogue';
+import { checkBackup, rowCountsOf } from './file';
 import { restoreBackup } from './restore';
 import { HOUSEHOLD_TIME, seedHousehold } from './testing/household';
 import { writeBackup } from './write';
@@ -100,6 +101,19 @@ test('a damaged, foreign or newer file changes nothing', async () => {
 
 test('a backup that cannot be written says so', async () => {
   await expect(writeBackup(source.db, join(folder, 'missing', 'x'))).rejects.toThrow('No backup was made');
+});
+
+test('a backup replaces only an earlier backup, and never with nothing', async ({ onTestFinished }) => {
+  const notes = join(folder, 'notes.txt');
+  writeFileSync(notes, 'precious');
+  await expect(writeBackup(source.db, notes)).rejects.toThrow('not a backup file');
+  expect(readFileSync(notes, 'utf8')).toBe('precious');
+
+  const counts = await writeBackup(source.db, file);
+  const empty = await openEmptyInMemory();
+  onTestFinished(empty.close);
+  await expect(writeBackup(empty.db, file)).rejects.toThrow('the database has none');
+  expect(rowCountsOf(await checkBackup(file))).toEqual(counts);
 });
 
 const fixtures = shippedPath('server/fixtures');

@@ -38,12 +38,21 @@ export async function* readLines(path: string): AsyncGenerator<string> {
   }
 }
 
+function headerOf(firstLine = ''): Header | undefined {
+  return firstLine.startsWith(`{"format":"${FORMAT}"`) ? (JSON.parse(firstLine) as Header) : undefined;
+}
+
+export async function readHeader(path: string): Promise<Header | undefined> {
+  for await (const line of readLines(path)) return headerOf(line);
+  return undefined;
+}
+
 /** Reads the whole file, since gzip's checksum is at its end. */
 export async function checkBackup(path: string): Promise<Header> {
   let firstLine: string | undefined;
   for await (const line of readLines(path)) firstLine ??= line;
-  if (!firstLine?.startsWith(`{"format":"${FORMAT}"`)) throw damaged(path);
-  const header = JSON.parse(firstLine) as Header;
+  const header = headerOf(firstLine);
+  if (!header) throw damaged(path);
   refuseNewer(header.schemaVersion, path);
   return header;
 }

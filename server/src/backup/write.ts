@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, lstatSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -9,7 +9,7 @@ import { syncPath } from '../db/durableFiles';
 import { schemaVersion } from '../db/migrate';
 import { SetupError } from '../errors';
 import { countRows, listTables } from './catalogue';
-import { FORMAT, rowCountsOf, type Header, type RowCounts } from './file';
+import { FORMAT, readHeader, rowCountsOf, type Header, type RowCounts } from './file';
 
 const ROWS_PER_LINE = 1_000;
 
@@ -20,6 +20,7 @@ export async function writeBackup(db: Db, path: string): Promise<RowCounts> {
     const header = await db.transaction(
       async (tx) => {
         const header = await describeDatabase(tx);
+        await refuseLoss(path, header);
         const file = createWriteStream(draft, { mode: 0o600, flush: true });
         await pipeline(linesOf(tx, header), createGzip(), file);
         return header;
@@ -33,6 +34,17 @@ export async function writeBackup(db: Db, path: string): Promise<RowCounts> {
     await rm(draft, { force: true });
     const { syscall, code } = error as NodeJS.ErrnoException;
     throw syscall ? new SetupError(`Cannot write ${path} (${code}). No backup was made.`) : error;
+  }
+}
+
+/** An earlier backup may be replaced, but not by an empty one: that is `backup` typed for `restore`. */
+async function refuseLoss(path: string, header: Header): Promise<void> {
+  const found = lstatSync(path, { throwIfNoEntry: false });
+  if (!found || (found.isFile() && found.size === 0)) return;
+  const earlier = found.isFile() && (await readHeader(path).catch(() => undefined));
+  if (!earlier) throw new SetupError(`${path} exists and is not a backup file. No backup was made.`);
+  if (rowCountsOf(earlier).users && !rowCountsOf(header).users) {
+    throw new SetupError(`${path} has accounts and the database has none. No backup was made.`);
   }
 }
 
