@@ -75,9 +75,27 @@ async function prepare(client: pg.Client): Promise<void> {
       'DATABASE_URL must name PostgreSQL 14 or later, and the user that owns the database.',
     );
   }
+  await checkFormats(client);
   const db = drizzle(client);
   await refuseNewerDatabase(db as unknown as Db);
   await migrate(db, migrations);
+}
+
+/** Otherwise the server would start, and fail later at a date or at a note in another script. */
+async function checkFormats(client: pg.Client): Promise<void> {
+  const settingOf = async (name: string): Promise<string> =>
+    (await client.query<{ value: string }>('select current_setting($1) as value', [name])).rows[0]?.value ??
+    '';
+  const encoding = await settingOf('server_encoding');
+  // SQL_ASCII keeps whatever bytes it is given.
+  if (!['UTF8', 'SQL_ASCII'].includes(encoding)) {
+    throw new SetupError(`The database in DATABASE_URL is encoded as ${encoding}. Create one in UTF8.`);
+  }
+  if (!(await settingOf('DateStyle')).startsWith('ISO')) {
+    throw new SetupError(
+      `The database in DATABASE_URL must write ISO dates. Run: ALTER DATABASE "${client.database}" SET DateStyle = ISO`,
+    );
+  }
 }
 
 async function connect(config: pg.ClientConfig): Promise<pg.Client> {
