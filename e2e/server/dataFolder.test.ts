@@ -6,6 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, renameSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 import { installationForFile } from './support';
 
@@ -82,6 +83,19 @@ describe.skipIf(postgresUrl)('the program on its embedded database', { timeout: 
       oneLine('is in use'),
     );
     expect(await program.stop()).toMatchObject({ code: 0 });
+  });
+
+  test('says in one line that an account is unknown or a restore failed, and prints no records', async () => {
+    expect(await runProgram(['grant-pro', 'adda@example.com', '--revoke'], env)).toEqual(
+      oneLine('has no account'),
+    );
+
+    const clashing = join(folder, 'clashing.backup');
+    const lines = gunzipSync(readFileSync(join(folder, 'all.backup'))).toString();
+    writeFileSync(clashing, gzipSync(lines.replace(/^transactions\t.*\n/m, '$&$&')));
+    const failed = await runProgram(['restore', clashing, '--replace'], env);
+    expect(failed).toEqual(oneLine('The database failed'));
+    expect(failed.output).not.toContain('424242');
   });
 
   test('leaves data from a newer version untouched', async () => {

@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import manifest from '../../../package.json' with { type: 'json' };
+import { databaseFailureOf } from '../db/failures';
 import { SetupError } from '../errors';
 import { readSettings } from '../settings';
 import { backup, grantProTo, restore } from './operator';
@@ -37,11 +38,19 @@ async function runCommand(): Promise<string | undefined> {
   throw new SetupError(USAGE);
 }
 
+/** Undefined for a fault of the program's own, whose stack is worth showing. */
+function explain(error: NodeJS.ErrnoException): string | undefined {
+  if (error.code?.startsWith('ERR_PARSE_ARGS')) return USAGE;
+  // A failed query's own message lists its values, which in a restore are people's records.
+  const failure = databaseFailureOf(error);
+  if (failure) return `The database failed: ${failure.message}.`;
+  return error instanceof SetupError ? error.message : undefined;
+}
+
 try {
   const outcome = await runCommand();
   if (outcome) console.log(outcome);
 } catch (error) {
-  const { code = '', message } = error as NodeJS.ErrnoException;
-  console.error(error instanceof SetupError || code.startsWith('ERR_PARSE_ARGS') ? message : error);
+  console.error(explain(error as Error) ?? error);
   process.exit(1);
 }

@@ -1,12 +1,14 @@
 import { emailField, wholeField } from '@cashflow/core/model/fields';
 import { countOf } from '@cashflow/core/text/plural';
+import { eq } from 'drizzle-orm';
 import { resolve } from 'node:path';
+import { users } from '../auth/tables';
 import { userWithEmail } from '../auth/users';
 import type { RowCounts } from '../backup/file';
 import { restoreBackup } from '../backup/restore';
 import { writeBackup } from '../backup/write';
 import { endPro, grantPro } from '../billing/entitlements';
-import { openDatabase, type Db } from '../db/database';
+import { openDatabase, placeOfData, type Db } from '../db/database';
 import { hasEmbeddedData } from '../db/embedded';
 import { SetupError } from '../errors';
 import type { Settings } from '../settings';
@@ -18,8 +20,8 @@ async function withDatabase<T>(settings: Settings, work: (db: Db) => Promise<T>)
   return work(database.db).finally(database.close);
 }
 
-function describe({ users = 0, ledgers = 0, transactions = 0 }: RowCounts): string {
-  return `${countOf(users, 'account')}, ${countOf(ledgers, 'ledger')} and ${countOf(transactions, 'transaction')}`;
+function describe({ users: accounts = 0, ledgers = 0, transactions = 0 }: RowCounts): string {
+  return `${countOf(accounts, 'account')}, ${countOf(ledgers, 'ledger')} and ${countOf(transactions, 'transaction')}`;
 }
 
 export async function backup(settings: Settings, file?: string): Promise<string> {
@@ -28,7 +30,8 @@ export async function backup(settings: Settings, file?: string): Promise<string>
   }
   const stamp = new Date().toISOString().slice(0, 19).replaceAll(':', '');
   const path = resolve(file ?? `cashflow-${stamp}.backup`);
-  return `Saved ${describe(await withDatabase(settings, (db) => writeBackup(db, path)))} to ${path}`;
+  const saved = await withDatabase(settings, (db) => writeBackup(db, path));
+  return `Saved ${describe(saved)} from ${placeOfData(settings)} to ${path}`;
 }
 
 export async function restore(
@@ -36,7 +39,8 @@ export async function restore(
   file: string,
   { replace = false }: { replace?: boolean },
 ): Promise<string> {
-  return `Restored ${describe(await withDatabase(settings, (db) => restoreBackup(db, file, { replace })))}.`;
+  const restored = await withDatabase(settings, (db) => restoreBackup(db, file, { replace }));
+  return `Restored ${describe(restored)} to ${placeOfData(settings)}`;
 }
 
 export async function grantProTo(
@@ -54,11 +58,14 @@ export async function grantProTo(
 
   return withDatabase(settings, (db) =>
     db.transaction(async (tx) => {
+      const isNew = (await tx.$count(users, eq(users.email, email))) === 0;
+      if (isNew && revoke) throw new SetupError(`${email} has no account in ${placeOfData(settings)}.`);
       const userId = await userWithEmail({ now: () => new Date() }, tx, email);
       await endPro(tx, userId);
       if (revoke) return `${email} is on the free plan.`;
       await grantPro(tx, userId, { productId: 'pro.granted', expiresAt, source: 'operator' });
-      return `${email} has Pro${term.data ? ` until ${expiresAt.slice(0, 10)}` : ''}.`;
+      const granted = `${email} has Pro${term.data ? ` until ${expiresAt.slice(0, 10)}` : ''}.`;
+      return isNew ? `${granted} It had no account in ${placeOfData(settings)}, so one was made.` : granted;
     }),
   );
 }

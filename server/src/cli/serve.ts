@@ -1,4 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { placeOfData } from '../db/database';
 import { startServer, type RunningServer } from '../server';
 import type { Settings } from '../settings';
 
@@ -17,7 +18,7 @@ export async function serve(settings: Settings): Promise<string> {
   return [
     `Cashflow is running at ${settings.publicUrl ?? server.url}`,
     settings.publicUrl && `Listening on ${server.url}`,
-    `Data is kept in ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDir}`,
+    `Data is kept in ${placeOfData(settings)}`,
     !settings.smtpUrl && 'Sign-in codes will appear here.',
   ]
     .filter(Boolean)

@@ -24,6 +24,10 @@ export interface Database {
   close: () => Promise<void>;
 }
 
+/** Where the data is kept, as the operator is told. */
+export const placeOfData = ({ databaseUrl, dataDir }: Settings): string =>
+  databaseUrl ? 'PostgreSQL' : dataDir;
+
 export async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Database> {
   if (databaseUrl) return (await import('./postgres')).openPostgres(databaseUrl);
   return (await import('./embedded')).openEmbedded(dataDir);
