@@ -37,11 +37,48 @@ test('refuses malformed, oversized and deeply nested bodies in the one error for
     400,
     'bad_input',
   ]);
-  expect(await sendText('/operations', '<a/>', 'application/xml')).toEqual([415, 'bad_input']);
+  expect(await sendText('/operations', '<a/>', 'application/xml')).toEqual([400, 'bad_input']);
   expect(await sendText('/billing/purchase', `"${'x'.repeat(70_000)}"`)).toEqual([413, 'too_large']);
   expect(await sendText('/ledgers/%ff/restore', '{}')).toEqual([400, 'bad_input']);
   expect(await sendText('/nothing', '{}')).toEqual([404, 'not_found']);
   expect(await sendText('/billing/restore', '')).toEqual([200, undefined]);
+});
+
+test('names the missing header when JSON arrives without it', async () => {
+  const response = await user.fetch('/billing/purchase', {
+    method: 'POST',
+    body: '{"productId":"pro.yearly"}',
+  });
+  expect([response.status, await response.text()]).toEqual([400, expect.stringContaining('Content-Type')]);
+});
+
+test('refuses a write with a misspelt parameter, and changes nothing', async () => {
+  const owner = await server.signIn();
+  const { id: ledgerId } = await owner.createLedger();
+  const [trip, holiday] = [randomUUID(), randomUUID()];
+  await owner.put(`/tags/${trip}`, { ledgerId, name: 'trip' });
+  await owner.put(`/tags/${holiday}`, { ledgerId, name: 'holiday' });
+  expect(await owner.send('DELETE', `/tags/${trip}?replacedBy=${holiday}`)).toMatchObject({
+    status: 400,
+    body: { error: { message: expect.stringContaining('replacedById') } },
+  });
+  expect((await owner.get(`/ledgers/${ledgerId}/tags`)).tags).toHaveLength(2);
+});
+
+test('takes a cursor back under its own name', async () => {
+  const { id } = await user.createLedger();
+  await user.addEntry(id);
+  const { cursor } = await user.get(`/ledgers/${id}/transactions?since=`);
+  expect(await user.get(`/ledgers/${id}/transactions?since=&cursor=${cursor}`)).toMatchObject({
+    transactions: [],
+    reset: false,
+  });
+});
+
+test('says how long to wait when an address has had its codes', async () => {
+  const start = () => server.anonymous.send('POST', '/auth/email/start', { email: 'eager@example.com' });
+  await Promise.all(Array.from({ length: 10 }, start));
+  expect((await start()).headers.get('retry-after')).toBe('3600');
 });
 
 test("stops a user who has spent the minute's allowance on another instance, and only them", async () => {

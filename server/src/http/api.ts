@@ -43,6 +43,8 @@ export function createApi(settings: Settings): Api {
     Promise.reject(new ApiError(404, 'not_found', 'There is no such route. GET /openapi.json lists them.')),
   );
 
+  // It is what `fetch` calls JSON that is sent without its header.
+  api.removeContentTypeParser('text/plain');
   // Many clients send a JSON content type with every request, even one that has no body.
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {

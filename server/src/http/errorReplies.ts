@@ -4,7 +4,8 @@ import { databaseFailureOf, type DatabaseFailure } from '../db/failures';
 import { ApiError, badInput, conflict, forbidden, notFound } from '../errors';
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message } = refusalFor(error);
+  const { status, code, message, retryAfterSeconds } = refusalFor(error);
+  if (retryAfterSeconds) void reply.header('retry-after', retryAfterSeconds);
   if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
   const body: ErrorReply = { error: { code, message } };
   void reply.code(status).type('application/json; charset=utf-8').send(body);
@@ -19,9 +20,7 @@ export function refusalFor(error: FastifyError): ApiError {
     return badInput(problems.join('; '));
   }
   if (error.statusCode === 413) return new ApiError(413, 'too_large', 'That request is too large.');
-  if (error.statusCode === 415) {
-    return new ApiError(415, 'bad_input', 'Send JSON, with the header Content-Type: application/json.');
-  }
+  if (error.statusCode === 415) return badInput('Send JSON, with the header Content-Type: application/json.');
   if (error.statusCode && error.statusCode < 500)
     return new ApiError(error.statusCode, 'bad_input', error.message);
   return (

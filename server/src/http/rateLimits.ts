@@ -22,7 +22,7 @@ export const GENERAL_ALLOWANCE: Allowance = { max: 12_000, timeWindow: 60_000 };
 function tooFast(waitMs: number): ApiError {
   const minutes = Math.ceil(waitMs / 60_000);
   const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
-  return new ApiError(429, 'too_fast', `Too many requests. Try again in ${wait}.`);
+  return new ApiError(429, 'too_fast', `Too many requests. Try again in ${wait}.`, Math.ceil(waitMs / 1000));
 }
 
 /** Counts are in the database, so that all instances share them. */

@@ -11,15 +11,19 @@ const READ_ONLY = new Set([
 const isRecord = (body: unknown): body is object =>
   typeof body === 'object' && body !== null && !Array.isArray(body);
 
-/** Every field of a PUT is optional, so a misspelt one would be answered with 200 and never saved. */
+function refuseUnknown(noun: string, given: unknown, schema: unknown, passedOver?: Set<string>): void {
+  if (!(schema instanceof z.ZodObject) || !isRecord(given)) return;
+  const known = Object.keys(schema.shape);
+  const unknown = Object.keys(given).find((name) => !known.includes(name) && !passedOver?.has(name));
+  if (unknown !== undefined && known.length > 0) {
+    throw badInput(`${unknown.slice(0, 40)}: No such ${noun}. The ${noun}s are ${known.join(', ')}.`);
+  }
+}
+
+/** A PUT's fields and a write's parameters are optional, so a misspelt one would get 200 and have no effect. */
 export function refuseUnknownFields(api: Api): void {
-  api.addHook('preValidation', async ({ method, body, routeOptions }) => {
-    const schema = routeOptions.schema?.body;
-    if (method !== 'PUT' || !(schema instanceof z.ZodObject) || !isRecord(body)) return;
-    const known = Object.keys(schema.shape);
-    const unknown = Object.keys(body).find((name) => !known.includes(name) && !READ_ONLY.has(name));
-    if (unknown !== undefined) {
-      throw badInput(`${unknown.slice(0, 40)}: No such field. The fields are ${known.join(', ')}.`);
-    }
+  api.addHook('preValidation', async ({ method, body, query, routeOptions: { schema } }) => {
+    if (method === 'PUT') refuseUnknown('field', body, schema?.body, READ_ONLY);
+    if (method === 'POST' || method === 'DELETE') refuseUnknown('parameter', query, schema?.querystring);
   });
 }

@@ -16,9 +16,12 @@ import { formatCursor, parseCursor, type Cursor } from './cursor';
 const FIRST_PAGE_ROWS = 1_000;
 const PAGE_ROWS = 5_000;
 
-export const sinceQuery = z.object({
-  since: z.string().max(200).optional().describe("The last reply's cursor. Leave it out to start afresh."),
-});
+export const sinceQuery = z
+  .object({
+    since: z.string().max(200).optional().describe("The last reply's cursor. Leave it out to start afresh."),
+    cursor: z.string().max(200).optional().describe('Another name for since.'),
+  })
+  .transform(({ since, cursor }) => ({ since: cursor || since }));
 
 /** Values are JSON text, which goes from the database to the reply without being parsed. */
 interface ChangesText {
