@@ -100,7 +100,8 @@ test('a damaged, foreign or newer file changes nothing', async () => {
 });
 
 test('a backup that cannot be written says so', async () => {
-  await expect(writeBackup(source.db, join(folder, 'missing', 'x'))).rejects.toThrow('No backup was made');
+  for (const parent of [join(folder, 'missing'), file])
+    await expect(writeBackup(source.db, join(parent, 'x'))).rejects.toThrow('No backup was made');
 });
 
 test('a backup replaces only an earlier backup, and never with nothing', async ({ onTestFinished }) => {

@@ -31,7 +31,8 @@ export async function writeBackup(db: Db, path: string): Promise<RowCounts> {
     await syncPath(dirname(path));
     return rowCountsOf(header);
   } catch (error) {
-    await rm(draft, { force: true });
+    // Where the draft could not be made, looking for it can fail too.
+    await rm(draft).catch(() => {});
     const { syscall, code } = error as NodeJS.ErrnoException;
     throw syscall ? new SetupError(`Cannot write ${path} (${code}). No backup was made.`) : error;
   }
