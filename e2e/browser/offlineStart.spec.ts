@@ -25,6 +25,8 @@ test('any address opens with no connection, and only the app’s files are kept'
   await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
 
   await context.setOffline(true);
+  await page.goto('/');
+  await expect(entryRow(page, 'Bread')).toBeVisible();
   await page.goto('/app/transactions?type=expense');
   await expect(entryRow(page, 'Bread')).toBeVisible();
   await addExpense(page, '8', 'Transport');

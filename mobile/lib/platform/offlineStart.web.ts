@@ -4,7 +4,7 @@ const KEEP_FILES_AFTER_MS = 3_000;
 // The development server has no service worker, and a browser may forbid one. The app then needs its server to open.
 if (!__DEV__) {
   setTimeout(
-    () => navigator.serviceWorker?.register('/app/serviceWorker.js').catch(() => undefined),
+    () => navigator.serviceWorker?.register('/app/serviceWorker.js', { scope: '/' }).catch(() => undefined),
     KEEP_FILES_AFTER_MS,
   );
 }

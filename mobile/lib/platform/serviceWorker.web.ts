@@ -8,6 +8,8 @@ declare const APP_FILES: PrecacheEntry[];
 declare function skipWaiting(): Promise<void>;
 
 const PATIENCE_SECONDS = 2;
+// The root is the address that the server prints, and only the server can redirect it to the app.
+const APP_PAGES = /^\/(app(\/.*)?)?(\?|$)/;
 
 /** A proxy answers for a server that is down. */
 async function failOnServerError({ response }: { response: Response }): Promise<Response> {
@@ -26,6 +28,7 @@ registerRoute(
         new PrecacheFallbackPlugin({ fallbackURL: 'index.html' }),
       ],
     }),
+    { allowlist: [APP_PAGES] },
   ),
 );
 addRoute();

@@ -33,6 +33,7 @@ export const web: Feature = {
         'cache-control',
         hasContentHash(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
       );
+      if (file === 'serviceWorker.js') reply.header('service-worker-allowed', '/');
       return reply.sendFile(file);
     });
   },
