@@ -80,8 +80,15 @@ const config: ExpoConfig = {
     './plugins/withRoomForQueue',
     ['expo-router', { sitemap: false }],
     'expo-background-task',
-    // Android cannot allow http:// for a range of addresses, and a home server's address is not known here.
-    ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN], usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        // Android cannot allow http:// for a range of addresses, and a home server's address is not known here.
+        android: { extraMavenRepos: [NOTIFEE_MAVEN], usesCleartextTraffic: true },
+        // Without scenes, iOS 27 stops an app built with Xcode 27 as it launches.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['expo-font', { fonts: FONTS }],
     // The app is in English, and its swipes and charts run left to right whatever the phone's language.
     ['expo-localization', { supportsRTL: false }],

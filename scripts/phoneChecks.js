@@ -33,6 +33,7 @@ const [application] = manifest.application;
 const nameOf = ({ $ }) => $['android:name'];
 const isRemoved = ({ $ }) => $['tools:node'] === 'remove';
 const infoPlist = read('mobile/ios/Cashflow/Info.plist');
+const appDelegate = read('mobile/ios/Cashflow/AppDelegate.swift');
 
 /** The manifests that Gradle merges into the app's, as far as npm packages hold them. */
 async function libraryManifests() {
@@ -56,6 +57,12 @@ test('each bundle holds its own platform’s widget code, and not the other’s'
       assert.equal(bundle.includes(mark), owner === platform, `${mark} in the ${platform} bundle`);
     }
   }
+});
+
+test('iOS starts the app from a scene, as iOS 27 demands', () => {
+  assert.match(infoPlist, /<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
+  assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /startReactNative/);
 });
 
 test('iOS registers the six widgets, and compiles each', () => {
@@ -113,7 +120,7 @@ test('both platforms open cashflow:// links and reach an http:// server at home'
 
 test('figures stay out of cloud backups and away from other apps', () => {
   assert.equal(application.$['android:allowBackup'], 'false');
-  assert.match(read('mobile/ios/Cashflow/AppDelegate.swift'), /isExcludedFromBackup = true/);
+  assert.match(appDelegate, /isExcludedFromBackup = true/);
   assert.deepEqual(application.provider.filter(isRemoved).map(nameOf), [
     'com.reactnativeandroidwidget.RNWidgetImageProvider',
   ]);
