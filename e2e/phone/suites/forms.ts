@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
 import { Platform } from 'react-native';
-import { press, see, type, visit } from '../support/app';
+import { press, see, testOn, type, visit } from '../support/app';
 import { askServer, seeded } from '../support/server';
 import { system } from '../system/services';
 
@@ -30,6 +30,15 @@ test('an expense added with the keypad and the date picker changes the total and
       expect.objectContaining({ note: 'Lunch', amountMinor: 1250, date: '2026-03-17' }),
     ),
   );
+});
+
+testOn('ios')('an empty date takes the day that the calendar shows, when today is out of range', async () => {
+  visit('/transactions?to=2026-02-10');
+  await press('Filters');
+  await press('From');
+  await nativeView('RNDateTimePicker');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Done' }).at(-1)!);
+  await screen.findByRole('button', { name: 'From, Feb 10, 2026' });
 });
 
 test('the platform’s picker changes a schedule’s frequency', async () => {

@@ -1,10 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native/pure';
-import { Platform } from 'react-native';
-import { goBack, gone, press, see, type, visit } from '../support/app';
+import { goBack, gone, press, see, testOn, type, visit } from '../support/app';
 
-const androidTest = Platform.OS === 'android' ? test : () => undefined;
-
-androidTest('the back button closes a sheet, and only then its screen', async () => {
+testOn('android')('the back button closes a sheet, and only then its screen', async () => {
   visit('/transactions');
   await press('Filters');
   await screen.findByRole('button', { name: 'Close' });

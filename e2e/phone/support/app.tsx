@@ -39,6 +39,8 @@ afterAll(() => {
   queryCache.clear();
 });
 
+export const testOn = (platform: 'ios' | 'android') => (Platform.OS === platform ? test : () => undefined);
+
 export function launch(location: string) {
   render(<ExpoRoot context={routeFiles} location={location} />);
 }

@@ -1,4 +1,11 @@
-import { EARLIEST_DATE, LATEST_DATE, fromUtcDate, type CalendarDate } from '@cashflow/core/calendar/dates';
+import {
+  EARLIEST_DATE,
+  LATEST_DATE,
+  earlierOf,
+  fromUtcDate,
+  laterOf,
+  type CalendarDate,
+} from '@cashflow/core/calendar/dates';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
@@ -32,10 +39,11 @@ export function DateTarget({
   const [open, setOpen] = useState(false);
   const { accent } = useColors();
   const scheme = useScheme();
-  const shown = value ? atLocalNoon(value) : new Date();
+  // The calendar never selects a day outside its range, and Done takes the day that it shows.
+  const shown = earlierOf(max, laterOf(min, value ?? localDay(new Date())));
   const picker = {
     mode: 'date',
-    value: shown,
+    value: atLocalNoon(shown),
     minimumDate: atLocalNoon(min),
     maximumDate: atLocalNoon(max),
     onValueChange: (_: unknown, date: Date) => onChange(localDay(date)),
@@ -48,7 +56,7 @@ export function DateTarget({
   }
 
   function accept(): void {
-    onChange(localDay(shown));
+    onChange(shown);
     setOpen(false);
   }
 
