@@ -58,12 +58,14 @@ function Panel({ onClose, title, footer, tall, children }: Props): ReactNode {
       style={[styles.panel, { paddingBottom: bottom }, tall && { height: height * 0.85 }, follow]}
     >
       <GestureDetector gesture={drag}>
-        <View collapsable={false} style={styles.header}>
+        <View collapsable={false}>
           <View style={styles.handle} />
-          <Text variant="title" role="heading" aria-level={2} style={styles.fill}>
-            {title}
-          </Text>
-          <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
+          <View style={styles.header}>
+            <Text variant="title" role="heading" aria-level={2} style={styles.fill}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
+          </View>
         </View>
       </GestureDetector>
       {tall ? (
@@ -90,16 +92,13 @@ const useStyles = themedStyles((colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: 16,
-    paddingBottom: 4,
+    paddingVertical: 4,
     paddingLeft: SPACE.screen + 4,
     paddingRight: SPACE.tight,
   },
   handle: {
-    position: 'absolute',
-    top: 8,
-    left: '50%',
-    marginLeft: -18,
+    alignSelf: 'center',
+    marginTop: 8,
     width: 36,
     height: 4,
     borderRadius: 2,
