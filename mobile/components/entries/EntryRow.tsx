@@ -100,8 +100,9 @@ const useStyles = themedStyles((colors) => ({
   selected: { backgroundColor: colors.pressed },
   body: { flex: 1, gap: 2 },
   // A long amount, or large text, moves the amount under the title.
+  // The title must not shrink, or a phone's layout ignores its basis.
   headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.between, rowGap: 2 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: hasLargeText() ? '100%' : 96 },
+  title: { flexGrow: 1, flexBasis: hasLargeText() ? '100%' : 96 },
   amount: hasLargeText() ? {} : { marginLeft: 'auto' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 2 },
 }));
