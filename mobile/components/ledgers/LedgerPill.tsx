@@ -1,6 +1,6 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import { readOnlyReason } from '@cashflow/core/plans/access';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipFace } from '@/components/ui/Chip';
 import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
@@ -22,7 +22,7 @@ function Pill({ ledger, hint, onPress }: { ledger: Ledger; hint: string; onPress
 }
 
 /** Names the current ledger and opens the switcher. */
-export function LedgerPill(): ReactNode {
+export const LedgerPill = memo(function LedgerPill(): ReactNode {
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -30,7 +30,7 @@ export function LedgerPill(): ReactNode {
       <LedgerSwitcher open={open} onClose={() => setOpen(false)} />
     </>
   );
-}
+});
 
 export function useWritableLedgers(): Ledger[] {
   return useLedgers().filter((ledger) => !readOnlyReason(ledger));

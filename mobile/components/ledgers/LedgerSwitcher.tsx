@@ -22,11 +22,20 @@ export function useSwitchableLedgers(): Ledger[] {
 }
 
 export function LedgerSwitcher({ open, onClose }: { open: boolean; onClose: () => void }): ReactNode {
+  return (
+    <Sheet open={open} onClose={onClose} title="Ledgers">
+      <Choices onClose={onClose} />
+    </Sheet>
+  );
+}
+
+// Apart from the sheet, which every screen holds, so that it costs nothing while closed.
+function Choices({ onClose }: { onClose: () => void }): ReactNode {
   const device = useDevice();
   const { pressed } = useColors();
   const current = useCurrentLedger();
   const ledgers = useSwitchableLedgers();
-  const cashflows = useMonthCashflows(open ? ledgers : []);
+  const cashflows = useMonthCashflows(ledgers);
   const newLedger = useNewLedger();
   const closeAnd = (action: () => void) => (): void => {
     onClose();
@@ -34,7 +43,7 @@ export function LedgerSwitcher({ open, onClose }: { open: boolean; onClose: () =
   };
 
   return (
-    <Sheet open={open} onClose={onClose} title="Ledgers">
+    <>
       <Text variant="label" tone="muted" align="right" style={styles.caption}>
         Net this month
       </Text>
@@ -69,7 +78,7 @@ export function LedgerSwitcher({ open, onClose }: { open: boolean; onClose: () =
           onPress={closeAnd(() => router.navigate('/ledger/settings'))}
         />
       </Group>
-    </Sheet>
+    </>
   );
 }
 

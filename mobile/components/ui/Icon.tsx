@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useColors } from '@/lib/theme/useColors';
 import type { Tone } from './Text';
 
@@ -13,7 +13,7 @@ interface Props {
   color?: string;
 }
 
-export function Icon({ name, size = 22, tone = 'text', color }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'text', color }: Props): ReactNode {
   const colors = useColors();
   const glyph = Object.hasOwn(MaterialCommunityIcons.glyphMap, name) ? (name as Glyph) : 'tag';
   return (
@@ -25,4 +25,4 @@ export function Icon({ name, size = 22, tone = 'text', color }: Props): ReactNod
       style={{ width: size, height: size, lineHeight: size }}
     />
   );
-}
+});
