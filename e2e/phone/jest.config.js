@@ -12,6 +12,7 @@ function project(preset) {
   const babelOptions = {
     caller: { ...caller, engine: 'hermes' },
     configFile: inRepository('mobile/babel.config.js'),
+    plugins: ['@babel/plugin-transform-dynamic-import'],
   };
   return {
     ...preset,
@@ -37,4 +38,10 @@ function project(preset) {
   };
 }
 
-export default { projects: [ios, android].map(project), maxWorkers: 2, testTimeout: 120_000 };
+// The app keeps timers and connections for as long as it runs, which would keep Jest running too.
+export default {
+  forceExit: true,
+  projects: [ios, android].map(project),
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};
