@@ -1,5 +1,5 @@
 import { connectSandbox } from '@cashflow/server/banks/testing/linkPage';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { button, entryRow, field, homeFigure, radio } from './support/entries';
 import { expect, test } from './support/fixtures';
 
@@ -110,7 +110,13 @@ test('net worth follows the connected accounts, until the bank is disconnected',
   await expect(page.getByText('In CHF, so left out of this EUR ledger')).toBeVisible();
 
   await button(page, 'Bank connections').click();
+  const held = new Promise<Route>((hold) => void page.route('**/connections/*/sync', hold));
+  const place = await button(page, 'Disconnect').boundingBox();
   await button(page, 'Sync now').click();
+  // A button that moved for its neighbour's spinner would move back under the finger.
+  await expect(button(page, 'Sync now')).toHaveAttribute('aria-busy', 'true');
+  expect(await button(page, 'Disconnect').boundingBox()).toEqual(place);
+  await (await held).continue();
   await expect(page.getByText('Up to date')).toBeVisible();
   await button(page, 'Disconnect').click();
   await radio(page, /^Remove its transactions/).click();

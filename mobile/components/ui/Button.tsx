@@ -17,7 +17,7 @@ interface Props extends Action {
   icon?: string;
   destructive?: boolean;
   compact?: boolean;
-  /** Shows a spinner and ignores presses. */
+  /** Shows a spinner in the label's place, so that nothing moves, and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
   'aria-label'?: string;
@@ -61,14 +61,16 @@ export function Button({
       ]}
     >
       <View style={styles.content}>
-        {busy ? <ActivityIndicator aria-hidden size={18} color={colors[tone]} /> : null}
-        {icon && !busy ? <Icon name={icon} size={20} tone={tone} /> : null}
+        {busy ? (
+          <ActivityIndicator aria-hidden size={18} color={colors[tone]} style={StyleSheet.absoluteFill} />
+        ) : null}
+        {icon ? <Icon name={icon} size={20} color={busy ? 'transparent' : colors[tone]} /> : null}
         <Text
           variant={compact ? 'label' : 'strong'}
           weight="semibold"
           tone={tone}
           align="center"
-          style={styles.label}
+          style={[styles.label, busy && styles.unseen]}
         >
           {label}
         </Text>
@@ -89,4 +91,5 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.tight },
   label: { flexShrink: 1 },
+  unseen: { opacity: 0 },
 });
