@@ -3,7 +3,7 @@ import type { Transaction } from '@cashflow/core/model/rows';
 import { foldText } from '@cashflow/core/text/fold';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from './connection';
-import { amongJson } from './jsonLists';
+import { amongJson, jsonRows } from './jsonLists';
 import { entries, NO_CATEGORY, type Standing } from './tables';
 
 const NULL_FIELDS = {
@@ -78,7 +78,7 @@ export async function saveEntries(db: Db, rows: readonly Transaction[]): Promise
   if (rows.length === 0) return;
   // In date order the indexes' pages end up full. Newest first, as the server sends them, leaves them half empty.
   const oldestFirst = [...rows].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
-  await db.run(sql`insert into entries select ${SELECT_COLUMNS} from json_each(${JSON.stringify(oldestFirst.map(toColumns))})
+  await db.run(sql`insert into entries select ${SELECT_COLUMNS} from ${jsonRows(oldestFirst.map(toColumns))}
     where true on conflict (id) do update set ${UPDATE_COLUMNS} where ${DIFFERS}`);
 }
 

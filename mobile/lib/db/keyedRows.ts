@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from './connection';
+import { jsonRows } from './jsonLists';
 import { entries, records, shadows, totals } from './tables';
 
 type KeyedTable = typeof records | typeof shadows;
@@ -24,7 +25,7 @@ export async function readKeyed<T extends KeyedRow>(db: Db, table: KeyedTable): 
 export async function saveKeyed(db: Db, table: KeyedTable, rows: readonly KeyedRow[]): Promise<void> {
   if (rows.length === 0) return;
   await db.run(sql`insert or replace into ${table}
-    select value ->> 'kind', value ->> 'id', value ->> 'ledgerId', value ->> 'body' from json_each(${JSON.stringify(rows)})`);
+    select value ->> 'kind', value ->> 'id', value ->> 'ledgerId', value ->> 'body' from ${jsonRows(rows)}`);
 }
 
 export async function removeKeyed(db: Db, table: KeyedTable, rows: readonly RowAddress[]): Promise<void> {
