@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { useBackButton } from '@/components/ui/useBackButton';
 import { useSession } from '@/lib/session/store';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
@@ -16,14 +16,7 @@ export function SignInScreen({ knownEmail = '' }: { knownEmail?: string }): Reac
   };
 
   // The steps are not routes, so Android's back button would leave the app.
-  useEffect(() => {
-    if (Platform.OS !== 'android' || step === 'email' || !hasServer) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep('email');
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step, hasServer]);
+  useBackButton(step !== 'email' && hasServer, askForEmail);
 
   if (step === 'server') return <ServerStep onDone={askForEmail} />;
   if (step === 'code') return <CodeStep email={email} onChangeEmail={askForEmail} />;

@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useLayoutEffect, type RefObject } from 'react';
-import { BackHandler, Keyboard, type View } from 'react-native';
+import { useLayoutEffect, type RefObject } from 'react';
+import { Keyboard, type View } from 'react-native';
+import { useBackButton } from './useBackButton';
 
 /** While a panel is open, the back button dismisses it. */
 export function useModalBehaviour(
@@ -7,17 +8,9 @@ export function useModalBehaviour(
   open: boolean,
   onDismiss: () => void,
 ): void {
-  const dismiss = useEffectEvent(onDismiss);
   // Any later, and this could blur an input of the panel that has just focused itself.
   useLayoutEffect(() => {
     if (open) Keyboard.dismiss();
   }, [open]);
-  useEffect(() => {
-    if (!open) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [open]);
+  useBackButton(open, onDismiss);
 }
