@@ -21,7 +21,7 @@ function buildLogos() {
   const inputs = [
     'server/catalogue',
     'server/scripts/logos',
-    'server/src/merchants/merchantList.ts',
+    'server/src/features/merchants/merchantList.ts',
     'package-lock.json',
   ];
   return stepIfStale('Drawing the merchant logos', { inputs, stamp: 'dist/logos/.inputs' }, () =>

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import { startTestServer, type TestServer } from '@cashflow/server/testing/server';
 import { expect, test, type Page } from '@playwright/test';
 import axe from 'axe-core';
-import { button, pickFile } from './support/entries';
+import { button, pickFile } from './support/transactions';
 import { signInOn } from './support/fixtures';
 import { layoutFaults } from './support/layoutFaults';
 import { seedTour, type Stop } from './support/tour';

@@ -1,6 +1,6 @@
-import { connectSandbox } from '@cashflow/server/banks/testing/linkPage';
+import { connectSandbox } from '@cashflow/server/features/banks/testing/linkPage';
 import type { Page, Route } from '@playwright/test';
-import { button, entryRow, field, homeFigure, radio } from './support/entries';
+import { button, transactionLine, field, homeFigure, radio } from './support/transactions';
 import { expect, test } from './support/fixtures';
 
 async function openBankPage(page: Page, name: string) {
@@ -42,7 +42,7 @@ test('imports wait in the review tray, and count once accepted', async ({
 
   await button(controls, 'Two identical coffees').click();
   await button(page, 'Review tray, 3 transactions').click();
-  await entryRow(page, 'Spotify').click();
+  await transactionLine(page, 'Spotify').click();
   await field(page, 'Note').fill('Family plan');
   await button(page, 'Save and accept').click();
   await expect(button(page, 'Accept Spotify')).toHaveCount(0);
@@ -70,7 +70,7 @@ test('a hold counts once it posts, and a transfer only once restored', async ({
   const bank = await connectSandbox(user, ledger.id);
   await bank.run('hold');
   await openApp();
-  const row = entryRow(page, 'Uber Eats');
+  const row = transactionLine(page, 'Uber Eats');
   await expect(row).toContainText('Pending');
   await expect(homeFigure(page, 'Expense')).toContainText('€0.00');
 

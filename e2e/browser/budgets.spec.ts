@@ -44,7 +44,7 @@ async function addGroceries(page: Page, amount: string) {
 test('one notification arrives when spending reaches the alert', async ({ page, user, ledger, openApp }) => {
   const notifications = await standInForNotifications(page, 'granted');
   const categoryId = ledger.category('Groceries');
-  await user.addEntries(ledger.id, [
+  await user.addTransactions(ledger.id, [
     { categoryId, amountMinor: 9000, date: '2024-12-20' },
     { categoryId, amountMinor: 12000, date: '2025-01-20' },
     { categoryId, amountMinor: 7000 },
@@ -87,7 +87,7 @@ test('edits leave finished periods alone, unless one is corrected', async ({
   openApp,
 }) => {
   const budget = await addBudget(user, ledger, 'Groceries');
-  await user.addEntries(ledger.id, [
+  await user.addTransactions(ledger.id, [
     { categoryId: budget.categoryId, amountMinor: 12000, date: '2025-01-20' },
     { categoryId: budget.categoryId, amountMinor: 5500 },
   ]);
@@ -146,7 +146,7 @@ test('with notifications refused, alerts show in the app', async ({ page, user, 
   await button(page, 'Edit the Groceries budget').click();
   await page.getByRole('textbox', { name: /^Alert at/ }).fill('50 %');
   await button(page, 'Save').click();
-  await user.addEntry(ledger.id, { categoryId, amountMinor: 11000 });
+  await user.addTransaction(ledger.id, { categoryId, amountMinor: 11000 });
   await expect(shown(page, /€110.00 of €100.00. Notifications are blocked/)).toBeVisible();
 
   await page.goto('/app/settings');
@@ -161,9 +161,13 @@ test('a budget moves to payday with rollover, offline, and is deleted', async ({
   openApp,
 }) => {
   const budget = await addBudget(user, ledger, 'Groceries', { rollover: true, alertPercent: 50 });
-  await user.addEntry(ledger.id, { categoryId: budget.categoryId, amountMinor: 7000, date: '2025-01-20' });
+  await user.addTransaction(ledger.id, {
+    categoryId: budget.categoryId,
+    amountMinor: 7000,
+    date: '2025-01-20',
+  });
   const { categoryId: fuel } = await addBudget(user, ledger, 'Fuel', { rollover: true });
-  await user.addEntry(ledger.id, { categoryId: fuel, amountMinor: 25000, date: '2025-01-20' });
+  await user.addTransaction(ledger.id, { categoryId: fuel, amountMinor: 25000, date: '2025-01-20' });
   await openApp('/budgets');
   await expect(shown(page, '€100.00 limit + €30.00 carried over')).toBeVisible();
   await expect(
@@ -225,14 +229,14 @@ test('covered screens catch up with another device when they come into view', as
   openApp,
 }) => {
   const { categoryId } = await addBudget(user, ledger, 'Groceries');
-  await user.addEntry(ledger.id, { categoryId, amountMinor: 1000 });
+  await user.addTransaction(ledger.id, { categoryId, amountMinor: 1000 });
   await openApp('/insights');
   await expect(button(page, /^Expenses, €10.00/)).toBeVisible();
   await page.getByRole('tab', { name: 'Budgets' }).click();
   await button(page, /^Groceries, €10.00 of/).click();
   await button(page, /^February 2025, €90.00 left/).click();
 
-  await user.addEntry(ledger.id, { categoryId, amountMinor: 500 });
+  await user.addTransaction(ledger.id, { categoryId, amountMinor: 500 });
   await expect(page.getByRole('status', { name: 'Total' })).toContainText('€15.00');
   await page.goBack();
   await expect(button(page, /^February 2025, €85.00 left/)).toBeVisible();

@@ -21,7 +21,7 @@ test('categories and tags are managed, and a replacement takes over at once', as
       { today: '2025-01-01', now: ledger.createdAt },
     ),
   );
-  await user.addEntries(ledger.id, [
+  await user.addTransactions(ledger.id, [
     { amountMinor: 7000, categoryId: food, tagIds: [trip] },
     { amountMinor: 3000, categoryId: cafe, tagIds: [travel] },
   ]);

@@ -1,37 +1,37 @@
 import { plusDays } from '@cashflow/core/calendar/dates';
 import { change } from '@cashflow/core/sync/operations';
-import { button, entryRow, field, homeFigure } from './support/entries';
+import { button, transactionLine, field, homeFigure } from './support/transactions';
 import { expect, test } from './support/fixtures';
 import { switchLedger } from './support/ledgerSteps';
 
-test('an entry edited offline opens again with the edit', async ({
+test('a transaction edited offline opens again with the edit', async ({
   page,
   context,
   user,
   ledger,
   openApp,
 }) => {
-  await user.addEntry(ledger.id, { note: 'Bread' });
+  await user.addTransaction(ledger.id, { note: 'Bread' });
   await openApp();
-  await entryRow(page, 'Bread').click();
+  await transactionLine(page, 'Bread').click();
   await context.setOffline(true);
   for (const amount of ['21.00', '32.00', '43.00']) {
     await field(page, 'Amount').fill(amount);
     await button(page, 'Save').click();
     await expect(homeFigure(page, 'Expense')).toContainText(amount);
-    await entryRow(page, 'Bread').click();
+    await transactionLine(page, 'Bread').click();
     await expect(field(page, 'Amount')).toHaveValue(amount);
   }
 });
 
-test('an open entry follows changes from elsewhere until it is edited', async ({
+test('an open transaction follows changes from elsewhere until it is edited', async ({
   page,
   user,
   ledger,
   openApp,
 }) => {
-  const { id } = await user.addEntry(ledger.id, { note: 'Bread' });
-  await openApp(`/entry/${id}`);
+  const { id } = await user.addTransaction(ledger.id, { note: 'Bread' });
+  await openApp(`/transaction/${id}`);
   await expect(field(page, 'Amount')).toHaveValue('10.00');
   await user.write(change('transaction', ledger.id, { id, amountMinor: 4200 }));
   await expect(field(page, 'Amount')).toHaveValue('42.00');
@@ -42,17 +42,17 @@ test('an open entry follows changes from elsewhere until it is edited', async ({
   await expect(page.getByText('This was just deleted')).toBeVisible();
   await expect(field(page, 'Note')).toHaveValue('Rolls');
   await button(page, 'Save').click();
-  await expect(entryRow(page, 'Rolls')).toContainText('€53.00');
+  await expect(transactionLine(page, 'Rolls')).toContainText('€53.00');
 });
 
 test('covered screens catch up as they come into view', async ({ page, server, user, ledger, openApp }) => {
   await server.makePro(user);
   const work = await user.createLedger({ name: 'Work', currency: 'GBP' });
-  await user.addEntry(work.id, { amountMinor: 700 });
-  const { id } = await user.addEntry(ledger.id, { note: 'Bread' });
+  await user.addTransaction(work.id, { amountMinor: 700 });
+  const { id } = await user.addTransaction(ledger.id, { note: 'Bread' });
   await openApp();
   await button(page, 'View all').click();
-  await entryRow(page, 'Bread').click();
+  await transactionLine(page, 'Bread').click();
   await user.write(change('transaction', ledger.id, { id, amountMinor: 4200 }));
   await expect(field(page, 'Amount')).toHaveValue('42.00');
 
@@ -72,16 +72,16 @@ test('a list that loads another page while it is covered still catches up', asyn
   ledger,
   openApp,
 }) => {
-  const [first] = await user.addEntries(
+  const [first] = await user.addTransactions(
     ledger.id,
     Array.from({ length: 200 }, (_, day) => ({ note: `Item ${day}.`, date: plusDays('2025-12-31', -day) })),
   );
   await openApp('/transactions');
-  await entryRow(page, 'Item 0').click();
+  await transactionLine(page, 'Item 0').click();
   await user.write(change('transaction', ledger.id, { id: first!.id, amountMinor: 4200 }));
   await expect(field(page, 'Amount')).toHaveValue('42.00');
   // A taller window brings the end of the first page within reach.
   await page.setViewportSize({ width: 390, height: 4000 });
   await button(page, 'Cancel').click();
-  await expect(entryRow(page, 'Item 0')).toContainText('€42.00');
+  await expect(transactionLine(page, 'Item 0')).toContainText('€42.00');
 });

@@ -10,7 +10,7 @@ async function seed(user: TestUser, ledger: TestLedger) {
   const lidl = { ...groceries, merchantKey: 'lidl', merchantName: 'Lidl' };
   const trip = randomUUID();
   await user.write(change('tag', ledger.id, { id: trip, name: 'trip' }));
-  await user.addEntries(ledger.id, [
+  await user.addTransactions(ledger.id, [
     { ...lidl, date: '2024-12-03', amountMinor: 12_000 },
     { ...lidl, date: '2025-02-08', amountMinor: 5_000, tagIds: [trip] },
     { ...groceries, date: '2025-02-28', amountMinor: 25_000 },
@@ -39,7 +39,7 @@ async function expectListedSum(page: Page, amountMinor: number) {
   await button(page, 'Back').click();
 }
 
-async function expectOpensItsEntries(figure: Locator, amountMinor: number) {
+async function expectOpensItsTransactions(figure: Locator, amountMinor: number) {
   await expect(figure).toHaveAccessibleName(new RegExp(`€${(amountMinor / 100).toFixed(2)}`));
   await figure.click();
   await expectListedSum(figure.page(), amountMinor);
@@ -47,7 +47,7 @@ async function expectOpensItsEntries(figure: Locator, amountMinor: number) {
 
 test.beforeEach(({ page }) => page.clock.setSystemTime('2025-03-10T12:00:00Z'));
 
-test('Insights compares the same days, and every figure opens its entries', async ({
+test('Insights compares the same days, and every figure opens its transactions', async ({
   page,
   server,
   user,
@@ -58,17 +58,17 @@ test('Insights compares the same days, and every figure opens its entries', asyn
   await openApp('/insights');
 
   await expect(button(page, 'Groceries transactions, €40.00, −20%')).toBeVisible();
-  await expectOpensItsEntries(button(page, /^Net,/), 85_608);
-  await expectOpensItsEntries(button(page, /^Expenses, €/), 4_725);
-  await expectOpensItsEntries(button(page, /^1 Feb – 10 Feb,/), 5_000);
-  await expectOpensItsEntries(button(page, /^Groceries transactions/), 4_000);
-  await expectOpensItsEntries(button(page, /^Uncategorised transactions/), 725);
+  await expectOpensItsTransactions(button(page, /^Net,/), 85_608);
+  await expectOpensItsTransactions(button(page, /^Expenses, €/), 4_725);
+  await expectOpensItsTransactions(button(page, /^1 Feb – 10 Feb,/), 5_000);
+  await expectOpensItsTransactions(button(page, /^Groceries transactions/), 4_000);
+  await expectOpensItsTransactions(button(page, /^Uncategorised transactions/), 725);
 
   await test.step('a slice of the ring is read with one tap, and opens with another', async () => {
     const tapRing = () =>
       page.getByRole('img', { name: /^Expenses by category/ }).click({ position: { x: 194, y: 104 } });
     await tapRing();
-    await expectOpensItsEntries(button(page, /^Total of Groceries/), 4_000);
+    await expectOpensItsTransactions(button(page, /^Total of Groceries/), 4_000);
     await tapRing();
     await expect(page.getByText('20% less than last month')).toBeVisible();
     await button(page, 'Back').click();
@@ -79,8 +79,8 @@ test('Insights compares the same days, and every figure opens its entries', asyn
     await server.makePro(user);
     await page.reload();
     const flow = page.getByRole('group', { name: 'Flow diagram' });
-    await expectOpensItsEntries(flow.getByRole('button', { name: 'Salary' }), 90_000);
-    await expectOpensItsEntries(flow.getByRole('button', { name: 'Saved' }), 85_608);
+    await expectOpensItsTransactions(flow.getByRole('button', { name: 'Salary' }), 90_000);
+    await expectOpensItsTransactions(flow.getByRole('button', { name: 'Saved' }), 85_608);
   });
 
   await test.step('the chosen categories are compared', async () => {
@@ -102,7 +102,7 @@ test('Insights compares the same days, and every figure opens its entries', asyn
     await page.getByRole('button', { name: 'Show', exact: true }).click();
     await expect(button(page, /^Expenses, €297.25/)).toBeVisible();
     await button(page, 'Previous period').click();
-    await expectOpensItsEntries(button(page, /^Expenses, €/), 5_000);
+    await expectOpensItsTransactions(button(page, /^Expenses, €/), 5_000);
   });
 
   await test.step('a link can name the period', async () => {
@@ -124,7 +124,7 @@ test('Insights compares the same days, and every figure opens its entries', asyn
 
   await test.step('the flow diagram folds its smallest categories, and unfolds them', async () => {
     const spending = ledger.categories.filter(({ kind }) => kind === 'expense').slice(0, 9);
-    await user.addEntries(
+    await user.addTransactions(
       ledger.id,
       spending.map(({ id }, place) => ({
         categoryId: id,
@@ -136,7 +136,7 @@ test('Insights compares the same days, and every figure opens its entries', asyn
     const flow = page.getByRole('group', { name: 'Flow diagram' });
     await expect(button(flow, 'Overspent, €45.00')).toBeVisible();
     await button(flow, '3 more…, €6.00').click();
-    await expectOpensItsEntries(button(flow, spending[8]!.name), 100);
+    await expectOpensItsTransactions(button(flow, spending[8]!.name), 100);
     await button(page, 'Show fewer').click();
     await expect(flow.getByRole('button')).toHaveCount(8);
   });
@@ -179,9 +179,9 @@ test("a category's chart shows the limit that applied then, and reads by mouse a
     /^January 2025€0.00€100.00/,
     /^December 2024€120.00€100.00▲ €20.00 over/,
   ]);
-  await expectOpensItsEntries(button(page, /^February 2025, Spent/), 30_000);
-  await expectOpensItsEntries(button(page, /^Lidl/), 19_450);
-  await expectOpensItsEntries(button(page, /^trip/), 6_550);
+  await expectOpensItsTransactions(button(page, /^February 2025, Spent/), 30_000);
+  await expectOpensItsTransactions(button(page, /^Lidl/), 19_450);
+  await expectOpensItsTransactions(button(page, /^trip/), 6_550);
 
   await page.goto(`/app/category/${ledger.category('Groceries')}`);
   const running = page.getByRole('img', { name: 'Groceries running total' });
@@ -250,7 +250,7 @@ test('a category with only transactions dated ahead is not called unchanged', as
   page,
   openApp,
 }) => {
-  await user.addEntries(ledger.id, [
+  await user.addTransactions(ledger.id, [
     { date: '2025-02-01', amountMinor: 500 },
     { date: '2025-03-20', amountMinor: 1_400, categoryId: ledger.category('Health') },
   ]);

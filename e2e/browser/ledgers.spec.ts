@@ -12,8 +12,8 @@ test('switching works by swipe and by pill, offline, keeps the tab, and never mi
 }) => {
   await server.makePro(user);
   const work = await user.createLedger({ name: 'Work', currency: 'GBP' });
-  await user.addEntry(ledger.id, { amountMinor: 1111, categoryId: ledger.category('Groceries') });
-  await user.addEntry(work.id, { amountMinor: 2222, categoryId: work.category('Travel') });
+  await user.addTransaction(ledger.id, { amountMinor: 1111, categoryId: ledger.category('Groceries') });
+  await user.addTransaction(work.id, { amountMinor: 2222, categoryId: work.category('Travel') });
   await openApp();
   await expect(button(page, 'Expense, €11.11 this month')).toBeVisible();
 
@@ -72,7 +72,7 @@ test('a ledger is copied, renamed, relabelled, reordered, archived, deleted and 
   await user.write(
     ...newBudgetChanges({ ...budget, ...terms }, { today: '2025-01-01', now: ledger.createdAt }),
   );
-  await user.addEntry(ledger.id, { amountMinor: 500 });
+  await user.addTransaction(ledger.id, { amountMinor: 500 });
   const names = async () => (await user.get('/ledgers')).ledgers.map(({ name }: { name: string }) => name);
   await openApp();
 

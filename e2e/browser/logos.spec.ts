@@ -1,4 +1,4 @@
-import { importTexts } from '@cashflow/server/merchants/testing/importTexts';
+import { importTexts } from '@cashflow/server/features/merchants/testing/importTexts';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
@@ -119,7 +119,7 @@ test('a merchant shows its total, and takes corrections, offline too', async ({
     { bankText: 'TSC EXPRESS 0412', amountMinor: 9900, bankState: 'pending' },
     'LIDL GB',
   ]);
-  await openApp(`/entry/${first!.id}`);
+  await openApp(`/transaction/${first!.id}`);
   await button(page, 'TSC Express TSC EXPRESS 0412').click();
   await expect(page.getByRole('group', { name: 'Spent' })).toContainText('€20.00Spent in 2 transactions');
   await expect(row(page, 'TSC Express')).toHaveCount(3);

@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { button, choice, dialog, switchLedger } from './support/ledgerSteps';
 
-test('entries found through the history are edited together, moved, and brought back', async ({
+test('transactions found through the history are edited together, moved, and brought back', async ({
   page,
   server,
   user,
@@ -11,7 +11,7 @@ test('entries found through the history are edited together, moved, and brought 
   await server.makePro(user);
   const work = await user.createLedger({ name: 'Work', currency: 'GBP' });
   await user.delete(`/categories/${work.category('Fuel')}`);
-  const [lunch] = await user.addEntries(ledger.id, [
+  const [lunch] = await user.addTransactions(ledger.id, [
     { date: '2025-03-03', amountMinor: 1250, note: 'Lunch' },
     { date: '2025-03-04', amountMinor: 4000, note: 'Diesel' },
     { date: '2025-01-09', amountMinor: 9000, note: 'Fee', type: 'income' },

@@ -1,7 +1,7 @@
-import { addExpense, button, cutOffApi, entryRow, field, homeFigure } from './support/entries';
+import { addExpense, button, cutOffApi, transactionLine, field, homeFigure } from './support/transactions';
 import { expect, test } from './support/fixtures';
 
-test('an entry made offline survives a restart and then reaches a second device', async ({
+test('a transaction made offline survives a restart and then reaches a second device', async ({
   page,
   context,
   user,
@@ -14,13 +14,13 @@ test('an entry made offline survives a restart and then reaches a second device'
   const second = await openDevice(user);
   await context.setOffline(true);
   await addExpense(page, '8', 'Transport');
-  await expect(entryRow(page, 'Transport')).toContainText('Not synced');
+  await expect(transactionLine(page, 'Transport')).toContainText('Not synced');
   await expect(page.getByText('Offline. 1 change will sync later.')).toBeVisible();
 
   const reconnect = await cutOffApi(page);
   await context.setOffline(false);
   await page.reload();
-  await expect(entryRow(page, 'Transport')).toContainText('Not synced');
+  await expect(transactionLine(page, 'Transport')).toContainText('Not synced');
   await expect(homeFigure(page, 'Expense')).toContainText('€8.00');
   await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
@@ -30,17 +30,22 @@ test('an entry made offline survives a restart and then reaches a second device'
   expect(await user.rows(ledger.id, 'transaction')).toEqual([]);
 
   await reconnect();
-  await expect(entryRow(page, 'Transport')).toHaveAccessibleName('Transport, −€8.00');
-  await expect(entryRow(second, 'Transport')).toHaveAccessibleName('Transport, −€8.00');
+  await expect(transactionLine(page, 'Transport')).toHaveAccessibleName('Transport, −€8.00');
+  await expect(transactionLine(second, 'Transport')).toHaveAccessibleName('Transport, −€8.00');
 });
 
-test('a refused entry says why, and can be retried or discarded', async ({ page, user, ledger, openApp }) => {
+test('a refused transaction says why, and can be retried or discarded', async ({
+  page,
+  user,
+  ledger,
+  openApp,
+}) => {
   await openApp();
   await expect(page.getByText('No transactions yet')).toBeVisible();
   const reconnect = await cutOffApi(page);
   await addExpense(page, '12.50', 'Groceries');
   await addExpense(page, '3.20', 'Transport');
-  await expect(entryRow(page, 'Transport')).toBeVisible();
+  await expect(transactionLine(page, 'Transport')).toBeVisible();
   await user.put(`/ledgers/${ledger.id}`, { currency: 'JPY' });
   await reconnect();
 
@@ -57,16 +62,16 @@ test('a refused entry says why, and can be retried or discarded', async ({ page,
 });
 
 test('an expired session with no server opens read-only', async ({ page, user, ledger, openApp }) => {
-  await user.addEntry(ledger.id, { note: 'Bread' });
+  await user.addTransaction(ledger.id, { note: 'Bread' });
   await openApp();
-  await expect(entryRow(page, 'Bread')).toBeVisible();
+  await expect(transactionLine(page, 'Bread')).toBeVisible();
   await cutOffApi(page);
   await page.clock.setSystemTime(Date.parse(user.session.expiresAt) + 86_400_000);
   await page.reload();
 
   await expect(page.getByText('Your session has expired')).toBeVisible();
   await expect(button(page, 'Add transaction')).toBeHidden();
-  await entryRow(page, 'Bread').click();
+  await transactionLine(page, 'Bread').click();
   await expect(page.getByText('Read-only', { exact: true })).toBeVisible();
   await expect(button(page, 'Save')).toBeHidden();
   await button(page, 'Back').click();

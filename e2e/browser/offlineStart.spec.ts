@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addExpense, entryRow } from './support/entries';
+import { addExpense, transactionLine } from './support/transactions';
 import { expect, test } from './support/fixtures';
 
 test.use({ serviceWorkers: 'allow' });
@@ -18,22 +18,22 @@ test('any address opens with no connection, and only the app’s files are kept'
   ledger,
   openApp,
 }) => {
-  await user.addEntry(ledger.id, { note: 'Bread' });
+  await user.addTransaction(ledger.id, { note: 'Bread' });
   await openApp();
-  await expect(entryRow(page, 'Bread')).toBeVisible();
+  await expect(transactionLine(page, 'Bread')).toBeVisible();
   await filesKept(page);
   await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
 
   await context.setOffline(true);
   await page.goto('/');
-  await expect(entryRow(page, 'Bread')).toBeVisible();
+  await expect(transactionLine(page, 'Bread')).toBeVisible();
   await page.goto('/app/transactions?type=expense');
-  await expect(entryRow(page, 'Bread')).toBeVisible();
+  await expect(transactionLine(page, 'Bread')).toBeVisible();
   await addExpense(page, '8', 'Transport');
-  await expect(entryRow(page, 'Transport')).toContainText('Not synced');
+  await expect(transactionLine(page, 'Transport')).toContainText('Not synced');
 
   await context.setOffline(false);
-  await expect(entryRow(page, 'Transport')).toHaveAccessibleName('Transport, −€8.00');
+  await expect(transactionLine(page, 'Transport')).toHaveAccessibleName('Transport, −€8.00');
   const kept = await page.evaluate(async () => {
     const stores = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
     return (await Promise.all(stores.map((store) => store.keys()))).flat().map(({ url }) => url);

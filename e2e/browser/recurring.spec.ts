@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
-import { button, cutOffApi, entryRow, field, radio } from './support/entries';
+import { button, cutOffApi, transactionLine, field, radio } from './support/transactions';
 import { expect, test } from './support/fixtures';
 
-test('a rule for the last day of the month makes its entries, and the export matches the app', async ({
+test('a rule for the last day of the month makes its transactions, and the export matches the app', async ({
   page,
   user,
   ledger,
@@ -46,10 +46,10 @@ test('a rule for the last day of the month makes its entries, and the export mat
   await reconnect();
   const download = page.waitForEvent('download');
   await button(page, 'Retry').click();
-  const entry = { amountMinor: 95_000, category: 'Housing', tags: ['flat'], source: 'recurring' };
+  const transaction = { amountMinor: 95_000, category: 'Housing', tags: ['flat'], source: 'recurring' };
   expect(JSON.parse(await readFile(await (await download).path(), 'utf8'))).toMatchObject({
     ledgers: [{ name: 'Home' }],
-    transactions: ['2025-02-28', '2025-03-31', '2025-04-30'].map((date) => ({ ...entry, date })),
+    transactions: ['2025-02-28', '2025-03-31', '2025-04-30'].map((date) => ({ ...transaction, date })),
     budgets: [budget],
     rules: [{ template: { amountMinor: 99_000 }, nextRun: '2025-05-31' }],
   });
@@ -58,7 +58,7 @@ test('a rule for the last day of the month makes its entries, and the export mat
   expect((await zip).suggestedFilename()).toMatch(/^cashflow-[\d-]+\.zip$/);
 
   await page.goto('/app/transactions');
-  await expect(entryRow(page, 'Rent')).toHaveCount(3);
+  await expect(transactionLine(page, 'Rent')).toHaveCount(3);
   await page.goto('/app/recurring');
   await button(page, /^Rent/).click();
   await button(page, 'Delete recurring transaction').click();

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { addExpense, button, cutOffApi, entryRow, field, radio } from './support/entries';
+import { addExpense, button, cutOffApi, transactionLine, field, radio } from './support/transactions';
 import { expect, test } from './support/fixtures';
 
-test('an owner invites a viewer, makes them an editor, sees their entry live, and removes them', async ({
+test('an owner invites a viewer, makes them an editor, sees their transaction live, and removes them', async ({
   page,
   server,
   user,
@@ -11,7 +11,7 @@ test('an owner invites a viewer, makes them an editor, sees their entry live, an
   openDevice,
 }) => {
   await server.makePro(user);
-  await user.addEntry(ledger.id, { note: 'Bread' });
+  await user.addTransaction(ledger.id, { note: 'Bread' });
   const guest = await server.signIn({ email: `guest-${randomUUID().slice(0, 8)}@example.com` });
   const name = guest.session.user.displayName;
   await openApp('/ledger/members');
@@ -31,7 +31,7 @@ test('an owner invites a viewer, makes them an editor, sees their entry live, an
   const [, path] = /\/app(\/invite\/\S+)/.exec(server.mail.findLast(({ to }) => to === guest.email).text);
   const theirs = await openDevice(guest, path);
   await button(theirs, 'Accept').click();
-  await expect(entryRow(theirs, 'Bread')).toBeVisible();
+  await expect(transactionLine(theirs, 'Bread')).toBeVisible();
   await expect(button(theirs, 'Add transaction')).toBeHidden();
   const direct = { ledgerId: ledger.id, amountMinor: 100, type: 'expense', date: '2025-03-01' };
   expect((await guest.send('PUT', `/transactions/${randomUUID()}`, direct)).status).toBe(403);
@@ -44,11 +44,11 @@ test('an owner invites a viewer, makes them an editor, sees their entry live, an
   await page.getByRole('combobox', { name: `Role of ${name}` }).selectOption('editor');
   await button(theirs, 'Add transaction').click();
   await page.goto('/app/');
-  await expect(entryRow(page, 'Bread')).toBeVisible();
+  await expect(transactionLine(page, 'Bread')).toBeVisible();
   await field(theirs, 'Amount').fill('4.20');
   await field(theirs, 'Note').fill('Milk');
   await button(theirs, 'Save').click();
-  await expect(entryRow(page, 'Milk')).toBeVisible();
+  await expect(transactionLine(page, 'Milk')).toBeVisible();
 
   const reconnect = await cutOffApi(theirs);
   await addExpense(theirs, '7', 'Groceries');
@@ -58,7 +58,7 @@ test('an owner invites a viewer, makes them an editor, sees their entry live, an
   await expect(page.getByText('Only you can see this ledger')).toBeVisible();
   await reconnect();
   await expect(theirs.getByText('Your first ledger')).toBeVisible();
-  await expect(entryRow(theirs, 'Bread')).toBeHidden();
+  await expect(transactionLine(theirs, 'Bread')).toBeHidden();
   await button(theirs, 'See why').click();
   await expect(theirs.getByText('€7.00')).toBeVisible();
 });
@@ -79,10 +79,10 @@ test('an invite waits at first sign-in, and its member follows by polling until 
   await button(theirs, 'View').click();
   await button(theirs, 'Accept').click();
   await expect(theirs.getByText('No transactions yet')).toBeVisible();
-  await user.addEntry(ledger.id, { note: 'Bread' });
-  await expect(entryRow(theirs, 'Bread')).toBeVisible();
+  await user.addTransaction(ledger.id, { note: 'Bread' });
+  await expect(transactionLine(theirs, 'Bread')).toBeVisible();
 
-  await openApp('/account');
+  await openApp('/profile');
   await button(page, 'Delete account').click();
   await expect(page.getByText(`${guest.session.user.displayName} will lose access`)).toBeVisible();
   await field(page, 'Type “delete” to confirm').fill('Delete');
@@ -92,7 +92,7 @@ test('an invite waits at first sign-in, and its member follows by polling until 
   await expect(theirs.getByText('Your first ledger')).toBeVisible();
 });
 
-test('an invite reaches an open app, and an entry begun in a ledger that is then lost is saved elsewhere', async ({
+test('an invite reaches an open app, and a transaction begun in a ledger that is then lost is saved elsewhere', async ({
   page,
   server,
   user,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { button, entryRow, field, homeFigure, radio, tapKeys } from './support/entries';
+import { button, transactionLine, field, homeFigure, radio, tapKeys } from './support/transactions';
 import { expect, test } from './support/fixtures';
 
 test('a new user signs in, creates a ledger and records a tagged expense', async ({ page, server }) => {
@@ -47,7 +47,7 @@ test('a new user signs in, creates a ledger and records a tagged expense', async
   await radio(page, 'Groceries').click();
   await field(page, 'Tags').fill('trip');
   await button(page, 'Save').click();
-  await expect(entryRow(page, 'Groceries')).toHaveAccessibleName('Groceries, −€12.50, #trip');
+  await expect(transactionLine(page, 'Groceries')).toHaveAccessibleName('Groceries, −€12.50, #trip');
   await expect(homeFigure(page, 'Expense')).toContainText('€12.50');
   await expect(homeFigure(page, 'Net')).toContainText('−€12.50');
 });
@@ -58,14 +58,14 @@ test('a link survives sign-in, and signing out keeps only the appearance', async
   user,
   ledger,
 }) => {
-  await user.addEntries(ledger.id, [{ note: 'Wages', type: 'income' }, { note: 'Bread' }]);
+  await user.addTransactions(ledger.id, [{ note: 'Wages', type: 'income' }, { note: 'Bread' }]);
   await page.goto('/app/transactions?type=income');
   await field(page, 'Email').fill(user.email);
   await page.keyboard.press('Enter');
   await expect(field(page, 'Code')).toBeFocused();
   await page.keyboard.type(server.codeFor(user.email));
-  await expect(entryRow(page, 'Wages')).toBeVisible();
-  await expect(entryRow(page, 'Bread')).toBeHidden();
+  await expect(transactionLine(page, 'Wages')).toBeVisible();
+  await expect(transactionLine(page, 'Bread')).toBeHidden();
 
   await button(page, 'Back').click();
   await button(page, 'Settings').click();

@@ -1,4 +1,4 @@
-import { button, field, pickFile, radio } from './support/entries';
+import { button, field, pickFile, radio } from './support/transactions';
 import { expect, test } from './support/fixtures';
 
 /** A year as a German bank saves it: Windows text, title rows, semicolons and decimal commas. */
@@ -44,7 +44,7 @@ test('an unclear file is asked about, corrected, imported once and undone', asyn
     'n/a,Kiosk,,1.00',
   ];
   const file = Buffer.from(['When,Shop,Branch address,Paid', ...rows].join('\n'));
-  const entries = async () =>
+  const transactions = async () =>
     (await user.rows(ledger.id, 'transaction')).filter(({ deletedAt }) => !deletedAt);
   await openApp('/import');
   await pickFile(page, 'Choose a file', 'scan.pdf', Buffer.from('%PDF-1.7'));
@@ -61,7 +61,7 @@ test('an unclear file is asked about, corrected, imported once and undone', asyn
   await field(page, 'Account (optional)').fill('Visa');
   await button(page, 'Import 2 transactions').click();
   await button(page, 'Import another file').click();
-  expect(await entries()).toContainEqual(
+  expect(await transactions()).toContainEqual(
     expect.objectContaining({
       date: '2024-04-03',
       type: 'expense',
@@ -77,7 +77,7 @@ test('an unclear file is asked about, corrected, imported once and undone', asyn
   await button(page, 'Undo import of card.csv').click();
   await button(page, 'Remove').click();
   await expect(page.getByText('2 transactions removed')).toBeVisible();
-  expect(await entries()).toEqual([]);
+  expect(await transactions()).toEqual([]);
 });
 
 test('an imported file is not offered to the next ledger', async ({

@@ -1,16 +1,16 @@
 import { plusDays } from '@cashflow/core/calendar/dates';
 import { change } from '@cashflow/core/sync/operations';
 import type { Page } from '@playwright/test';
-import { button, entryRow, radio } from './support/entries';
+import { button, transactionLine, radio } from './support/transactions';
 import { expect, test } from './support/fixtures';
 
-const rows = (page: Page) => entryRow(page, '');
+const rows = (page: Page) => transactionLine(page, '');
 const total = (page: Page) => page.getByRole('status', { name: 'Total' });
 
 test('filters and search narrow the list and its total', async ({ page, user, ledger, openApp }) => {
   const tagId = crypto.randomUUID();
   await user.write(change('tag', ledger.id, { id: tagId, name: 'trip' }));
-  await user.addEntries(ledger.id, [
+  await user.addTransactions(ledger.id, [
     {
       date: '2025-03-10',
       note: 'Crème brûlée',
@@ -33,12 +33,12 @@ test('filters and search narrow the list and its total', async ({ page, user, le
   await openApp();
   await button(page, 'Search transactions').click();
   await expect(rows(page)).toHaveCount(4);
-  await expect(entryRow(page, 'Corner Shop')).toContainText('Pending');
+  await expect(transactionLine(page, 'Corner Shop')).toContainText('Pending');
   await expect(total(page)).toContainText('+€990.50');
 
   const expectOnly = async (title: string) => {
     await expect(rows(page)).toHaveCount(1);
-    await expect(entryRow(page, title)).toBeVisible();
+    await expect(transactionLine(page, title)).toBeVisible();
   };
   for (const [words, title] of [
     ['BRULEE creme', 'Crème'],
@@ -87,7 +87,7 @@ test('a long list scrolls to its end and back, and rows are swiped away or selec
   openApp,
 }) => {
   const count = 600;
-  await user.addEntries(
+  await user.addTransactions(
     ledger.id,
     Array.from({ length: count }, (_, index) => ({
       note: `Item ${index}.`,
@@ -103,25 +103,25 @@ test('a long list scrolls to its end and back, and rows are swiped away or selec
     expect(async () => {
       await page.mouse.move(195, 500);
       await page.mouse.wheel(0, pixels);
-      await expect(entryRow(page, title)).toBeInViewport({ timeout: 100 });
+      await expect(transactionLine(page, title)).toBeInViewport({ timeout: 100 });
     }).toPass({ intervals: [0], timeout: 60_000 });
   await scrollUntil(20_000, 'Item 599');
   expect(await rows(page).count()).toBeLessThan(60);
-  await entryRow(page, 'Item 599').click({ position: { x: 80, y: 20 } });
+  await transactionLine(page, 'Item 599').click({ position: { x: 80, y: 20 } });
   await button(page, 'Cancel').click();
-  await expect(entryRow(page, 'Item 599')).toBeInViewport();
+  await expect(transactionLine(page, 'Item 599')).toBeInViewport();
   await scrollUntil(-20_000, 'Item 0');
 
-  await entryRow(page, 'Item 0').hover();
-  const { y } = (await entryRow(page, 'Item 0').boundingBox())!;
+  await transactionLine(page, 'Item 0').hover();
+  const { y } = (await transactionLine(page, 'Item 0').boundingBox())!;
   await page.mouse.move(340, y + 30);
   await page.mouse.down();
   await page.mouse.move(120, y + 30, { steps: 8 });
   await page.mouse.up();
-  await expect(entryRow(page, 'Item 0')).toBeHidden();
+  await expect(transactionLine(page, 'Item 0')).toBeHidden();
   await button(page, 'Undo').click();
 
-  await entryRow(page, 'Item 0').hover();
+  await transactionLine(page, 'Item 0').hover();
   await page.mouse.down();
   await expect(page.getByText('1 selected')).toBeVisible();
   await page.mouse.up();

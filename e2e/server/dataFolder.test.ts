@@ -1,4 +1,4 @@
-import { clusterIn } from '@cashflow/server/db/embedded';
+import { clusterIn } from '@cashflow/server/platform/db/embedded';
 import type { TestUser } from '@cashflow/server/testing/client';
 import { postgresUrl } from '@cashflow/server/testing/databases';
 import { runProgram } from '@cashflow/server/testing/program';

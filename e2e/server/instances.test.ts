@@ -1,4 +1,4 @@
-import { openPostgres } from '@cashflow/server/db/postgres';
+import { openPostgres } from '@cashflow/server/platform/db/postgres';
 import { postgresUrl } from '@cashflow/server/testing/databases';
 import { openEvents } from '@cashflow/server/testing/events';
 import { runProgram } from '@cashflow/server/testing/program';
@@ -34,7 +34,7 @@ describe('two instances on one PostgreSQL', async () => {
       }
       const events = await openEvents(onSecond, ledgerId);
       await events.next();
-      await onFirst.addEntry(ledgerId);
+      await onFirst.addTransaction(ledgerId);
       const moved = await head();
       expect(await events.until(moved)).toBe(moved);
       events.close();
@@ -48,14 +48,15 @@ describe('two instances on one PostgreSQL', async () => {
     expect(replies.filter(({ status }) => status === 429)).toHaveLength(2);
   });
 
-  test('make each recurring entry once, and one finishes the work of another that is killed', async () => {
+  test('make each recurring transaction once, and one finishes the work of another that is killed', async () => {
     const addRule = (user: typeof onFirst, note: string) =>
       user.put(`/rules/${randomUUID()}`, {
         ...{ ledgerId, frequency: 'daily', nextRun: '2020-01-01', endDate: '2020-01-10' },
         template: { amountMinor: 100, type: 'expense', note },
       });
     const made = async (note: string) =>
-      (await onSecond.rows(ledgerId, 'transaction')).filter((entry) => entry.note === note).length;
+      (await onSecond.rows(ledgerId, 'transaction')).filter((transaction) => transaction.note === note)
+        .length;
 
     await addRule(onFirst, 'both running');
     await expect.poll(() => made('both running'), patiently).toBe(10);

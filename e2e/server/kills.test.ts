@@ -17,11 +17,12 @@ interface Work {
   acknowledged?: boolean;
 }
 
-function twoEntries(user: TestUser, ledgerId: string, note: string): Work {
-  const entry = () => ({ id: uuid(), amountMinor: 1, type: 'expense', date: '2020-01-01', note }) as const;
+function twoTransactions(user: TestUser, ledgerId: string, note: string): Work {
+  const transaction = () =>
+    ({ id: uuid(), amountMinor: 1, type: 'expense', date: '2020-01-01', note }) as const;
   const operation = user.operation(
-    change('transaction', ledgerId, entry()),
-    change('transaction', ledgerId, entry()),
+    change('transaction', ledgerId, transaction()),
+    change('transaction', ledgerId, transaction()),
   );
   return { note, size: 2, send: (sender) => sender.post('/operations', operation) };
 }
@@ -41,7 +42,7 @@ function statementImport(_user: TestUser, ledgerId: string, note: string): Work 
   return { note, size: rows.length, send };
 }
 
-/** Its entries are made afterwards, by a job. */
+/** Its transactions are made afterwards, by a job. */
 function overdueRule(_user: TestUser, ledgerId: string, note: string): Work {
   const [id, size] = [uuid(), 30];
   const schedule = { frequency: 'daily', nextRun: '2020-02-01', endDate: plusDays('2020-02-01', size - 1) };
@@ -70,7 +71,7 @@ test(
       const sent: Work[] = [];
       let killed = false;
 
-      const keepSending = async (make: typeof twoEntries, atMost = Infinity) => {
+      const keepSending = async (make: typeof twoTransactions, atMost = Infinity) => {
         for (let turn = 0; turn < atMost && !killed; turn++) {
           const work = make(user, ledgerId, `${make.name} ${sent.length}`);
           sent.push(work);
@@ -80,10 +81,10 @@ test(
           );
         }
       };
-      await keepSending(twoEntries, 1);
+      await keepSending(twoTransactions, 1);
       setTimeout(() => ((killed = true), doomed.stop('SIGKILL')), killAfterMs);
       await Promise.all([
-        ...[twoEntries, twoEntries, statementImport].map((make) => keepSending(make)),
+        ...[twoTransactions, twoTransactions, statementImport].map((make) => keepSending(make)),
         keepSending(overdueRule, 15),
         doomed.ended,
       ]);

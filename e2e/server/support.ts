@@ -1,4 +1,4 @@
-import type { Environment } from '@cashflow/server/settings';
+import type { Environment } from '@cashflow/server/platform/settings';
 import { createPostgresDatabase, postgresUrl } from '@cashflow/server/testing/databases';
 import { serveProgram, type ServingProgram } from '@cashflow/server/testing/program';
 import { mkdtempSync, rmSync } from 'node:fs';

@@ -1,6 +1,6 @@
 import { editBudgetChanges, type BudgetEdit } from '@cashflow/core/budgets/edits';
 import { plusDays, rangeContains } from '@cashflow/core/calendar/dates';
-import { countsTowardTotals } from '@cashflow/core/entries/status';
+import { countsTowardTotals } from '@cashflow/core/transactions/status';
 import { change, changeAll } from '@cashflow/core/sync/operations';
 import { serverForFile } from '@cashflow/server/testing/serverForFile';
 import fc from 'fast-check';
@@ -11,7 +11,7 @@ import { budgetsOf, loadBudgetHistories } from '@/lib/db/budgetHistory';
 import type { PushAlert, PushPermission } from '@/lib/platform/pushTypes';
 import type { Device } from '@/lib/sync/device';
 import { memoryStorage } from '@/lib/sync/testing/nodeDevice';
-import { addEntry, syncedDevice } from './devices';
+import { addTransaction, syncedDevice } from './devices';
 
 const TODAY = '2025-06-10';
 const NOW = `${TODAY}T12:00:00.000Z`;
@@ -78,7 +78,7 @@ test('the device, the server and a plain recount agree', async () => {
     fc.record({ limitMinor, scope: fc.constantFrom('onward', 'once') }),
     fc.record({ active: fc.boolean() }),
   );
-  const entry = fc.record({
+  const transaction = fc.record({
     date,
     amountMinor: limitMinor,
     category: fc.constantFrom('Groceries', 'Groceries', 'Eating out', 'Fuel'),
@@ -96,46 +96,52 @@ test('the device, the server and a plain recount agree', async () => {
     ),
   });
   const revisions = fc.array(fc.tuple(revision, date), { maxLength: 4 });
-  const entries = fc.array(entry, { minLength: 40, maxLength: 80 });
+  const transactions = fc.array(transaction, { minLength: 40, maxLength: 80 });
 
   await fc.assert(
-    fc.asyncProperty(cycle, revisions, entries, fc.boolean(), async (first, revisions, entries, merge) => {
-      const { home, categoryId, deviceAt, edit, onDevice, onServer } = await setUp({
-        ...first,
-        rollover: true,
-      });
-      const device = await deviceAt();
-      device.network.online = false;
-      const rows = entries.map(({ category, oddity, ...fields }) => ({
-        ...({ type: 'expense', bankState: 'posted', reviewState: 'accepted', deletedAt: null } as const),
-        ...fields,
-        ...oddity,
-        id: randomUUID(),
-        categoryId: home.category(category),
-      }));
-      await device.write([changeAll('transaction', home.id, rows)]);
-      for (const [fields, today] of revisions) await edit(device, fields, today);
-      const cafe = home.category('Eating out');
-      if (merge)
-        await device.write([
-          change('category', home.id, { id: cafe, deletedAt: NOW, replacedById: categoryId }),
-        ]);
+    fc.asyncProperty(
+      cycle,
+      revisions,
+      transactions,
+      fc.boolean(),
+      async (first, revisions, transactions, merge) => {
+        const { home, categoryId, deviceAt, edit, onDevice, onServer } = await setUp({
+          ...first,
+          rollover: true,
+        });
+        const device = await deviceAt();
+        device.network.online = false;
+        const rows = transactions.map(({ category, oddity, ...fields }) => ({
+          ...({ type: 'expense', bankState: 'posted', reviewState: 'accepted', deletedAt: null } as const),
+          ...fields,
+          ...oddity,
+          id: randomUUID(),
+          categoryId: home.category(category),
+        }));
+        await device.write([changeAll('transaction', home.id, rows)]);
+        for (const [fields, today] of revisions) await edit(device, fields, today);
+        const cafe = home.category('Eating out');
+        if (merge)
+          await device.write([
+            change('category', home.id, { id: cafe, deletedAt: NOW, replacedById: categoryId }),
+          ]);
 
-      const offline = await onDevice(device);
-      const counted = rows
-        .filter((row) => countsTowardTotals(row) && row.type === 'expense')
-        .filter((row) => row.categoryId === categoryId || (merge && row.categoryId === cafe));
-      expect(offline.map(({ spentMinor }) => spentMinor)).toEqual(
-        offline.map((period) =>
-          counted.reduce((sum, row) => sum + (rangeContains(period, row.date) ? row.amountMinor : 0), 0),
-        ),
-      );
+        const offline = await onDevice(device);
+        const counted = rows
+          .filter((row) => countsTowardTotals(row) && row.type === 'expense')
+          .filter((row) => row.categoryId === categoryId || (merge && row.categoryId === cafe));
+        expect(offline.map(({ spentMinor }) => spentMinor)).toEqual(
+          offline.map((period) =>
+            counted.reduce((sum, row) => sum + (rangeContains(period, row.date) ? row.amountMinor : 0), 0),
+          ),
+        );
 
-      device.network.online = true;
-      await device.sync();
-      expect(offline).toMatchObject(await onServer());
-      expect(await onDevice(device)).toEqual(offline);
-    }),
+        device.network.online = true;
+        await device.sync();
+        expect(offline).toMatchObject(await onServer());
+        expect(await onDevice(device)).toEqual(offline);
+      },
+    ),
     { numRuns: 10 },
   );
 });
@@ -145,7 +151,11 @@ describe('an alert', () => {
   async function raised(permission: PushPermission = 'granted', fields: object = {}) {
     const parts = await setUp({ alertPercent: 80, ...fields });
     const [spender, device] = [await parts.deviceAt(), await parts.deviceAt()];
-    await addEntry(spender, parts.home.id, { categoryId: parts.categoryId, amountMinor: 8500, date: TODAY });
+    await addTransaction(spender, parts.home.id, {
+      categoryId: parts.categoryId,
+      amountMinor: 8500,
+      date: TODAY,
+    });
     await spender.sync();
     const shown: PushAlert[] = [];
     const push = {
@@ -173,7 +183,7 @@ describe('an alert', () => {
       rollover: true,
       alertPercent: null,
     });
-    await user.addEntry(home.id, { categoryId, amountMinor: 25000, date: '2025-05-10' });
+    await user.addTransaction(home.id, { categoryId, amountMinor: 25000, date: '2025-05-10' });
     await user.put(`/budgets/${id}`, { alertPercent: 80 });
     await deliver();
     expect(shown).toMatchObject([{ title: 'Groceries is over budget', body: '€85.00 spent in Home.' }]);

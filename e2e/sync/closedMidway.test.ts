@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { serverForFile } from '@cashflow/server/testing/serverForFile';
 import { expect, test } from 'vitest';
-import { sumMatching } from '@/lib/db/entryQueries';
+import { sumMatching } from '@/lib/db/transactionQueries';
 import { openNodeDriver } from '@/lib/db/testing/nodeDriver';
 import { memoryStorage } from '@/lib/sync/testing/nodeDevice';
-import { addEntry, entriesOn, syncedDevice } from './devices';
+import { addTransaction, transactionsOn, syncedDevice } from './devices';
 
 const server = await serverForFile();
 
@@ -47,15 +47,17 @@ test('an app closed at any step of a save or its sync loses nothing it confirmed
     const id = randomUUID();
     let confirmed = false;
     app.callsLeft = closings;
-    const save = addEntry(dying, ledger.id, { id }).then(() => ((confirmed = true), dying.sync()));
+    const save = addTransaction(dying, ledger.id, { id }).then(() => ((confirmed = true), dying.sync()));
     outcome = await Promise.race([save, app.closed]);
     // SQLite undoes an open transaction when its process ends.
     await driver.script('rollback').catch(() => undefined);
 
     const reopened = await syncedDevice(user, { driver, storage });
-    const onServer = (await user.rows(ledger.id, 'transaction')).map((entry) => entry.id);
+    const onServer = (await user.rows(ledger.id, 'transaction')).map((transaction) => transaction.id);
     if (confirmed) expect(onServer).toContain(id);
-    expect((await entriesOn(reopened, ledger.id)).map((entry) => entry.id).sort()).toEqual(onServer.sort());
+    expect((await transactionsOn(reopened, ledger.id)).map((transaction) => transaction.id).sort()).toEqual(
+      onServer.sort(),
+    );
     expect((await sumMatching(reopened.scope(ledger.id), {})).expenseMinor).toBe(onServer.length * 100);
     expect(reopened.store.getState().queue).toEqual([]);
   }

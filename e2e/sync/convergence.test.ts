@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { cashflowOf } from '@cashflow/core/entries/totals';
+import { cashflowOf } from '@cashflow/core/transactions/totals';
 import { serverForFile } from '@cashflow/server/testing/serverForFile';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { sumMatching } from '@/lib/db/entryQueries';
-import { addEntry, editEntry, entriesOn, syncedDevice } from './devices';
+import { sumMatching } from '@/lib/db/transactionQueries';
+import { addTransaction, editTransaction, transactionsOn, syncedDevice } from './devices';
 
 const START = Date.parse('2025-03-10T12:00:00Z');
 const server = await serverForFile({ now: new Date(START).toISOString() });
@@ -58,7 +58,7 @@ test('two devices on a bad network end with the last write of every field', asyn
       const devices = [await syncedDevice(user, options), await syncedDevice(user, options)];
       const first = { amountMinor: 100, type: 'expense', date: '2025-03-10', note: '', deletedAt: null };
       const expected = new Map(
-        (await user.addEntries(ledger.id, [first, first])).map(({ id }) => [id, { ...first, id }]),
+        (await user.addTransactions(ledger.id, [first, first])).map(({ id }) => [id, { ...first, id }]),
       );
       const shared = [...expected.keys()];
       for (const device of devices) await device.sync();
@@ -69,8 +69,8 @@ test('two devices on a bad network end with the last write of every field', asyn
         const id = shared[slot] ?? randomUUID();
         expected.set(id, { ...(expected.get(id) ?? first), ...patch, id });
         await (shared[slot]
-          ? editEntry(devices[who], ledger.id, { ...patch, id })
-          : addEntry(devices[who], ledger.id, { ...patch, id }));
+          ? editTransaction(devices[who], ledger.id, { ...patch, id })
+          : addTransaction(devices[who], ledger.id, { ...patch, id }));
         await devices[who].sync();
         if (then === 'echo') await network.echoes[pick % network.echoes.length]?.();
         if (then === 'restart') devices[who] = await devices[who].restart();
@@ -88,7 +88,7 @@ test('two devices on a bad network end with the last write of every field', asyn
       expect(byId(await user.rows(ledger.id, 'transaction'))).toMatchObject(truth);
       for (const device of devices) {
         expect(device.store.getState().queue).toEqual([]);
-        expect(byId(await entriesOn(device, ledger.id))).toMatchObject(truth);
+        expect(byId(await transactionsOn(device, ledger.id))).toMatchObject(truth);
         expect(await sumMatching(device.scope(ledger.id), {})).toMatchObject(cashflowOf(truth));
       }
     }),

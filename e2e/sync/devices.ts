@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { change, type RowPatch } from '@cashflow/core/sync/operations';
 import type { TestUser } from '@cashflow/server/testing/client';
-import { findEntries } from '@/lib/db/entryQueries';
+import { findTransactions } from '@/lib/db/transactionQueries';
 import type { Device } from '@/lib/sync/device';
 import { openNodeDevice, type NodeDeviceOptions } from '@/lib/sync/testing/nodeDevice';
 
@@ -16,21 +16,27 @@ export async function syncedDevice(user: TestUser, options?: Partial<NodeDeviceO
   return device;
 }
 
-export function entriesOn(device: Device, ledgerId: string) {
-  return findEntries(device.scope(ledgerId), {}, { limit: 100_000 });
+export function transactionsOn(device: Device, ledgerId: string) {
+  return findTransactions(device.scope(ledgerId), {}, { limit: 100_000 });
 }
 
-export function editEntry(device: Device, ledgerId: string, patch: RowPatch<'transaction'>) {
+export function editTransaction(device: Device, ledgerId: string, patch: RowPatch<'transaction'>) {
   return device.write([change('transaction', ledgerId, patch)]);
 }
 
 /** An expense of 1.00 on 2025-03-10, unless told otherwise. */
-export async function addEntry(
+export async function addTransaction(
   device: Device,
   ledgerId: string,
   fields: Partial<RowPatch<'transaction'>> = {},
 ) {
   const id = fields.id ?? randomUUID();
-  await editEntry(device, ledgerId, { amountMinor: 100, type: 'expense', date: '2025-03-10', ...fields, id });
+  await editTransaction(device, ledgerId, {
+    amountMinor: 100,
+    type: 'expense',
+    date: '2025-03-10',
+    ...fields,
+    id,
+  });
   return id;
 }

@@ -1,11 +1,11 @@
 import { planMove, type MoveRequest } from '@cashflow/core/ledgers/move';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { change } from '@cashflow/core/sync/operations';
-import { connectSandbox } from '@cashflow/server/banks/testing/linkPage';
+import { connectSandbox } from '@cashflow/server/features/banks/testing/linkPage';
 import { serverForFile } from '@cashflow/server/testing/serverForFile';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { findEntries } from '@/lib/db/entryQueries';
+import { findTransactions } from '@/lib/db/transactionQueries';
 import { moveSideOf } from '@/lib/sync/moveSide';
 import { openNodeDevice } from '@/lib/sync/testing/nodeDevice';
 
@@ -19,7 +19,7 @@ const IMPORTED = {
   merchantLogoUrl: '/logos/shell',
 } as const;
 
-/** Home has three entries. Work has "groceries" and the tag "Trip", but neither Fuel nor the tag "car". */
+/** Home has three transactions. Work has "groceries" and the tag "Trip", but neither Fuel nor the tag "car". */
 async function twoLedgers(currency = 'EUR') {
   const user = await server.signIn({ pro: true });
   const home = await user.createLedger();
@@ -31,7 +31,7 @@ async function twoLedgers(currency = 'EUR') {
     change('category', work.id, { id: work.category('Groceries'), name: 'groceries' }),
     change('category', work.id, { id: work.category('Fuel'), deletedAt: new Date().toISOString() }),
   );
-  await user.addEntries(home.id, [
+  await user.addTransactions(home.id, [
     {
       date: '2025-03-03',
       amountMinor: 1250,
@@ -51,11 +51,11 @@ async function twoLedgers(currency = 'EUR') {
   const device = await openNodeDevice({ serverUrl: server.url, token: user.token, user: user.session.user });
   await device.sync();
 
-  const entriesOf = (id: string) => findEntries(device.scope(id), {}, { limit: 100 });
+  const transactionsOf = (id: string) => findTransactions(device.scope(id), {}, { limit: 100 });
   const plan = async (request: Partial<MoveRequest> = {}) =>
     planMove(
       {
-        entries: await entriesOf(home.id),
+        transactions: await transactionsOf(home.id),
         from: moveSideOf(home, device.scope(home.id).book),
         to: moveSideOf(work, device.scope(work.id).book),
         ...request,
@@ -65,23 +65,23 @@ async function twoLedgers(currency = 'EUR') {
     );
   const filingIn = async (id: string) => {
     const { categoriesById, tagsById } = device.scope(id).book;
-    return (await entriesOf(id)).map(({ amountMinor, categoryId, tagIds }) => [
+    return (await transactionsOf(id)).map(({ amountMinor, categoryId, tagIds }) => [
       amountMinor,
       categoriesById.get(categoryId ?? '')?.name,
       ...tagIds.map((tagId) => tagsById.get(tagId)?.name),
     ]);
   };
-  const unstamped = ({ stamps, updatedAt, ...entry }: Transaction) => entry;
+  const unstamped = ({ stamps, updatedAt, ...transaction }: Transaction) => transaction;
   const everything = async () => ({
-    entries: [...(await entriesOf(home.id)), ...(await entriesOf(work.id))].map(unstamped),
+    transactions: [...(await transactionsOf(home.id)), ...(await transactionsOf(work.id))].map(unstamped),
     categories: device.scope(work.id).book.rows.category,
     tags: device.scope(work.id).book.rows.tag,
   });
-  return { user, home, work, device, entriesOf, plan, filingIn, everything };
+  return { user, home, work, device, transactionsOf, plan, filingIn, everything };
 }
 
 test('a move matches categories and tags by name, adds the rest, and keeps what a bank said', async () => {
-  const { user, home, work, device, entriesOf, plan, filingIn } = await twoLedgers();
+  const { user, home, work, device, transactionsOf, plan, filingIn } = await twoLedgers();
   await device.write((await plan()).changes);
   await device.sync();
 
@@ -91,7 +91,7 @@ test('a move matches categories and tags by name, adds the rest, and keeps what 
     [4000, 'Fuel', 'car', 'Trip'],
     [1, undefined],
   ]);
-  expect(await entriesOf(work.id)).toMatchObject([
+  expect(await transactionsOf(work.id)).toMatchObject([
     { note: 'Lunch' },
     { ...IMPORTED, accountId: null },
     { type: 'income' },
@@ -146,16 +146,16 @@ test.each([false, true])(
   },
 );
 
-test('a move after an undo takes the entry as it is by then', async () => {
-  const { home, work, device, entriesOf, plan } = await twoLedgers();
-  const [lunch] = await entriesOf(home.id);
+test('a move after an undo takes the transaction as it is by then', async () => {
+  const { home, work, device, transactionsOf, plan } = await twoLedgers();
+  const [lunch] = await transactionsOf(home.id);
   const { changes, undo } = await plan();
   await device.write(changes);
   await device.write(undo);
   await device.write([change('transaction', home.id, { id: lunch!.id, note: '' })]);
   await device.write((await plan()).changes);
   await device.sync();
-  expect((await entriesOf(work.id)).map(({ note }) => note)).toEqual(['', '', '']);
+  expect((await transactionsOf(work.id)).map(({ note }) => note)).toEqual(['', '', '']);
 });
 
 test('a move that the server refuses in one ledger changes neither', async () => {
@@ -176,42 +176,47 @@ test('a move that the server refuses in one ledger changes neither', async () =>
 });
 
 test('between currencies a move needs a rate or an amount, and refuses one that rounds to nothing', async () => {
-  const { home, work, device, entriesOf, plan, filingIn } = await twoLedgers('JPY');
-  const [lunch] = await entriesOf(home.id);
+  const { home, work, device, transactionsOf, plan, filingIn } = await twoLedgers('JPY');
+  const [lunch] = await transactionsOf(home.id);
   await expect(plan()).rejects.toThrow('Enter a rate from EUR to JPY');
   await expect(plan({ conversion: { amountMinor: 2000 } })).rejects.toThrow('Enter a rate');
   await expect(plan({ conversion: { rate: '49' } })).rejects.toThrow('2025-03-01 would round to 0');
 
-  await device.write((await plan({ entries: [lunch!], conversion: { amountMinor: 2000 } })).changes);
+  await device.write((await plan({ transactions: [lunch!], conversion: { amountMinor: 2000 } })).changes);
   await device.write((await plan({ conversion: { rate: '162.35' } })).changes);
   await device.sync();
   expect((await filingIn(work.id)).map(([amountMinor]) => amountMinor)).toEqual([2000, 6494, 2]);
 });
 
 test('moved imports stay away through a new link, and undo gives them their account back', async () => {
-  const { user, home, work, device, entriesOf, plan, everything } = await twoLedgers();
+  const { user, home, work, device, transactionsOf, plan, everything } = await twoLedgers();
   const bank = await connectSandbox(user, home.id);
   await bank.run('purchases');
   await device.sync();
   const before = await everything();
-  expect(before.entries.filter(({ accountId }) => accountId)).toHaveLength(2);
+  expect(before.transactions.filter(({ accountId }) => accountId)).toHaveLength(2);
 
   const { changes, undo } = await plan();
   await device.write(changes);
   await device.sync();
   await bank.run('relink');
   await device.sync();
-  expect(await entriesOf(home.id)).toEqual([]);
-  expect((await entriesOf(work.id)).filter(({ accountId }) => accountId)).toEqual([]);
+  expect(await transactionsOf(home.id)).toEqual([]);
+  expect((await transactionsOf(work.id)).filter(({ accountId }) => accountId)).toEqual([]);
 
   await device.write(undo);
   await device.sync();
-  const withoutBankIds = ({ externalId, ...entry }: { externalId: string | null }) => entry;
-  expect((await everything()).entries.map(withoutBankIds)).toEqual(before.entries.map(withoutBankIds));
+  const withoutBankIds = ({ externalId, ...transaction }: { externalId: string | null }) => transaction;
+  expect((await everything()).transactions.map(withoutBankIds)).toEqual(
+    before.transactions.map(withoutBankIds),
+  );
 });
 
-test('a pending entry cannot move', async () => {
-  const { home, entriesOf, plan } = await twoLedgers();
-  const entries = (await entriesOf(home.id)).map((entry) => ({ ...entry, bankState: 'pending' as const }));
-  await expect(plan({ entries })).rejects.toThrow('once it has posted');
+test('a pending transaction cannot move', async () => {
+  const { home, transactionsOf, plan } = await twoLedgers();
+  const transactions = (await transactionsOf(home.id)).map((transaction) => ({
+    ...transaction,
+    bankState: 'pending' as const,
+  }));
+  await expect(plan({ transactions })).rejects.toThrow('once it has posted');
 });

@@ -4,16 +4,16 @@ import { newLedgerChanges } from '@cashflow/core/ledgers/newLedger';
 import { change } from '@cashflow/core/sync/operations';
 import { serverForFile } from '@cashflow/server/testing/serverForFile';
 import { expect, test } from 'vitest';
-import { sumMatching } from '@/lib/db/entryQueries';
+import { sumMatching } from '@/lib/db/transactionQueries';
 import { StillSyncing } from '@/lib/db/scope';
-import { addEntry, editEntry, entriesOn, newDevice, syncedDevice } from './devices';
+import { addTransaction, editTransaction, transactionsOn, newDevice, syncedDevice } from './devices';
 
 const server = await serverForFile();
 
 async function twoDevices(clockOfA = Date.now) {
   const user = await server.signIn({ pro: true });
   const ledger = await user.createLedger();
-  const { id } = await user.addEntry(ledger.id, { amountMinor: 1000 });
+  const { id } = await user.addTransaction(ledger.id, { amountMinor: 1000 });
   return { user, ledger, id, a: await syncedDevice(user, { now: clockOfA }), b: await syncedDevice(user) };
 }
 
@@ -29,34 +29,34 @@ test.each(['a', 'b'])(
   async (first) => {
     const { ledger, id, a, b } = await twoDevices();
     a.network.online = b.network.online = false;
-    await editEntry(a, ledger.id, { id, note: 'from A' });
-    await editEntry(b, ledger.id, { id, amountMinor: 2400 });
+    await editTransaction(a, ledger.id, { id, note: 'from A' });
+    await editTransaction(b, ledger.id, { id, amountMinor: 2400 });
     await (first === 'a' ? reconnect(a, b) : reconnect(b, a));
     for (const device of [a, b])
-      expect(await entriesOn(device, ledger.id)).toMatchObject([{ note: 'from A', amountMinor: 2400 }]);
+      expect(await transactionsOn(device, ledger.id)).toMatchObject([{ note: 'from A', amountMinor: 2400 }]);
   },
 );
 
 test('an edit made after seeing one from a fast clock wins, and both queues drain', async () => {
   const { ledger, id, a, b } = await twoDevices(() => Date.now() + 3_600_000);
-  await editEntry(a, ledger.id, { id, note: 'from A' });
+  await editTransaction(a, ledger.id, { id, note: 'from A' });
   await reconnect(a, b);
-  await editEntry(b, ledger.id, { id, note: 'from B' });
+  await editTransaction(b, ledger.id, { id, note: 'from B' });
   await reconnect(b, a);
   for (const device of [a, b]) {
-    expect(await entriesOn(device, ledger.id)).toMatchObject([{ note: 'from B' }]);
+    expect(await transactionsOn(device, ledger.id)).toMatchObject([{ note: 'from B' }]);
     expect(device.store.getState().queue).toEqual([]);
   }
 });
 
 test('a slow clock can still edit what it has seen', async () => {
   const { ledger, id, a, b } = await twoDevices(() => Date.now() - 3_600_000);
-  await editEntry(a, ledger.id, { id, amountMinor: 700 });
+  await editTransaction(a, ledger.id, { id, amountMinor: 700 });
   await reconnect(a, b);
-  expect(await entriesOn(b, ledger.id)).toMatchObject([{ amountMinor: 700 }]);
+  expect(await transactionsOn(b, ledger.id)).toMatchObject([{ amountMinor: 700 }]);
 });
 
-test('an offline entry lands after its category was deleted and its tag was made twice', async () => {
+test('an offline transaction lands after its category was deleted and its tag was made twice', async () => {
   const { ledger, a, b } = await twoDevices();
   const [cafe, food, tagOnA, tagOnB] = [
     ledger.category('Eating out'),
@@ -66,13 +66,13 @@ test('an offline entry lands after its category was deleted and its tag was made
   ];
   a.network.online = false;
   await a.write([change('tag', ledger.id, { id: tagOnA, name: 'trip' })]);
-  const id = await addEntry(a, ledger.id, { categoryId: cafe, tagIds: [tagOnA] });
+  const id = await addTransaction(a, ledger.id, { categoryId: cafe, tagIds: [tagOnA] });
   await b.write([
     change('tag', ledger.id, { id: tagOnB, name: 'Trip' }),
     change('category', ledger.id, { id: cafe, deletedAt: new Date().toISOString(), replacedById: food }),
   ]);
   await reconnect(b, a);
-  expect((await entriesOn(a, ledger.id)).find((entry) => entry.id === id)).toMatchObject({
+  expect((await transactionsOn(a, ledger.id)).find((transaction) => transaction.id === id)).toMatchObject({
     categoryId: food,
     tagIds: [tagOnB],
   });
@@ -82,8 +82,8 @@ test('an offline entry lands after its category was deleted and its tag was made
 test('a queued amount keeps its meaning when the currency changes', async () => {
   const { user, ledger, a } = await twoDevices();
   a.network.online = false;
-  await addEntry(a, ledger.id, { amountMinor: 1250 });
-  await addEntry(a, ledger.id, { amountMinor: 300 });
+  await addTransaction(a, ledger.id, { amountMinor: 1250 });
+  await addTransaction(a, ledger.id, { amountMinor: 300 });
   await user.put(`/ledgers/${ledger.id}`, { currency: 'JPY' });
   await reconnect(a);
   expect(a.store.getState().currentLedger.currency).toBe('JPY');
@@ -98,8 +98,8 @@ test('a refused write is taken back, keeps its reason, blocks nothing and can be
   device.network.online = false;
   const workId = randomUUID();
   await device.write(newLedgerChanges({ id: workId, name: 'Work', currency: 'EUR' }, randomUUID));
-  await addEntry(device, workId);
-  await addEntry(device, home.id);
+  await addTransaction(device, workId);
+  await addTransaction(device, home.id);
   await reconnect(device);
   device = await device.restart();
 
@@ -110,18 +110,18 @@ test('a refused write is taken back, keeps its reason, blocks nothing and can be
   await server.makePro(user);
   for (const refused of device.store.getState().queue) await device.retry(refused);
   expect(device.store.getState().queue).toEqual([]);
-  expect(await entriesOn(device, workId)).toHaveLength(1);
+  expect(await transactionsOn(device, workId)).toHaveLength(1);
 });
 
-test('losing access clears the ledger from the device, but not an unsent entry', async () => {
+test('losing access clears the ledger from the device, but not an unsent transaction', async () => {
   const { user, ledger } = await twoDevices();
   const device = await syncedDevice(await server.addMember(ledger.id, 'editor'));
   device.network.online = false;
-  await addEntry(device, ledger.id, { note: 'mine' });
+  await addTransaction(device, ledger.id, { note: 'mine' });
   await server.endPro(user);
   await reconnect(device);
   expect(device.store.getState().ledgers).toEqual([]);
-  expect(await entriesOn(device, ledger.id)).toEqual([]);
+  expect(await transactionsOn(device, ledger.id)).toEqual([]);
   expect(device.store.getState().queue).toMatchObject([
     { operation: { changes: [{ rows: [{ note: 'mine' }] }] } },
   ]);
@@ -130,7 +130,7 @@ test('losing access clears the ledger from the device, but not an unsent entry',
 test('a revoked session is reported, and the queue is kept', async () => {
   const { user, ledger, a } = await twoDevices();
   await user.post('/auth/sign-out');
-  await addEntry(a, ledger.id);
+  await addTransaction(a, ledger.id);
   await a.sync();
   expect(a.network.sessionEnded).toBe(true);
   expect(a.store.getState().queue).toMatchObject([{ refusal: null }]);
@@ -139,7 +139,7 @@ test('a revoked session is reported, and the queue is kept', async () => {
 test('a first sync gives recent totals first, and no total for months still on their way', async () => {
   const user = await server.signIn();
   const ledger = await user.createLedger();
-  await user.addEntries(
+  await user.addTransactions(
     ledger.id,
     Array.from({ length: 1500 }, (_, n) => ({
       date: plusDays('2025-03-31', -Math.floor(n / 10)),
@@ -183,7 +183,7 @@ test('a sync asked for while a request is failing gets a try of its own', async 
 test('a new device gets all of this month before it turns to other ledgers', async () => {
   const user = await server.signIn({ pro: true });
   const [busy, other] = [await user.createLedger(), await user.createLedger({ name: 'Other' })];
-  await user.addEntries(busy.id, Array(1100).fill({}));
+  await user.addTransactions(busy.id, Array(1100).fill({}));
   const pulled = [];
   const device = await newDevice(user, {
     fetch: (url, init) => (pulled.push(/ledgers\/(.+)\/changes/.exec(String(url))?.[1]), fetch(url, init)),

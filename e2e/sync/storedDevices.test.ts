@@ -6,10 +6,10 @@ import { gunzipSync } from 'node:zlib';
 import { operationSchema } from '@cashflow/core/sync/operations';
 import { expect, onTestFinished, test } from 'vitest';
 import { loadCurrentProgress } from '@/lib/db/budgetHistory';
-import { findEntries, sumMatching } from '@/lib/db/entryQueries';
+import { findTransactions, sumMatching } from '@/lib/db/transactionQueries';
 import { openNodeDriver } from '@/lib/db/testing/nodeDriver';
 import { memoryStorage, openNodeDevice } from '@/lib/sync/testing/nodeDevice';
-import { entriesOn } from './devices';
+import { transactionsOn } from './devices';
 
 const fixtures = fileURLToPath(new URL('fixtures', import.meta.url));
 
@@ -31,14 +31,14 @@ test.each(readdirSync(fixtures))('the device database and queue of %s open whole
   const [tag] = scope.book.rows.tag;
 
   expect(currentLedger).toMatchObject({ name: 'Trip', currency: 'JPY' });
-  expect(await entriesOn(device, trip.id)).toMatchObject([{ note: 'Ramen', amountMinor: 800 }]);
-  expect(await entriesOn(device, home.id)).toMatchObject([
+  expect(await transactionsOn(device, trip.id)).toMatchObject([{ note: 'Ramen', amountMinor: 800 }]);
+  expect(await transactionsOn(device, home.id)).toMatchObject([
     { note: 'Offline', date: '2025-03-19', amountMinor: 400 },
     { note: 'Café', date: '2025-03-03', amountMinor: 1300, tagIds: [tag.id] },
     { note: 'Pay', date: '2025-02-28', amountMinor: 250_000, type: 'income' },
   ]);
   expect(await sumMatching(scope, {})).toMatchObject({ incomeMinor: 250_000, expenseMinor: 1700 });
-  expect(await findEntries(scope, { search: 'cafe', tagId: tag.id }, { limit: 9 })).toHaveLength(1);
+  expect(await findTransactions(scope, { search: 'cafe', tagId: tag.id }, { limit: 9 })).toHaveLength(1);
   expect(await loadCurrentProgress(scope, '2025-03-20')).toMatchObject([
     { period: { limitMinor: 10_000, spentMinor: 1700 } },
   ]);

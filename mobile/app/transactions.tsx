@@ -1,1 +1,1 @@
-export { TransactionsScreen as default } from '@/components/transactions/TransactionsScreen';
+export { TransactionsScreen as default } from '@/components/search/TransactionsScreen';

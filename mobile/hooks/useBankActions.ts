@@ -13,7 +13,7 @@ export interface BankActions {
   busy: 'link' | 'sync' | 'disconnect' | null;
   link(target: { provider: string } | { connectionId: string }): Promise<void>;
   syncNow(connection: BankConnection): Promise<void>;
-  disconnect(connection: BankConnection, removeEntries: boolean): Promise<void>;
+  disconnect(connection: BankConnection, removeTransactions: boolean): Promise<void>;
 }
 
 /** These need the server. Each reports its own outcome. */
@@ -48,9 +48,9 @@ export function useBankActions(ledger: Ledger): BankActions {
         if (statusMessage) showError(statusMessage);
         else showToast(added === 0 ? 'Up to date' : countOf(added, 'new transaction'));
       }),
-    disconnect: ({ id, institutionName }, removeEntries) =>
+    disconnect: ({ id, institutionName }, removeTransactions) =>
       run('disconnect', async () => {
-        await device.api.delete(`/connections/${id}?removeEntries=${removeEntries}`);
+        await device.api.delete(`/connections/${id}?removeTransactions=${removeTransactions}`);
         showToast(`Disconnected ${institutionName}`);
       }),
   };

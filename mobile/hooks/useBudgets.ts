@@ -23,7 +23,7 @@ export interface BudgetFigures {
   /** The range that these figures are for; while another loads, the last ones stay on screen. */
   range: DateRange;
   histories: BudgetHistory[];
-  firstEntryDate: CalendarDate | null;
+  firstTransactionDate: CalendarDate | null;
 }
 
 /** The current ledger's budgets, oldest first. */
@@ -42,7 +42,7 @@ export function useBudgetHistories(
     async (scope) => ({
       range,
       histories: await loadBudgetHistories(scope, range, ids),
-      firstEntryDate: (await countedSpan(scope))?.start ?? null,
+      firstTransactionDate: (await countedSpan(scope))?.start ?? null,
     }),
     { keepPrevious: true },
   );

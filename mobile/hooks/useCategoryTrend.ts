@@ -40,7 +40,7 @@ export function useCategoryTrend(
     ledger.id,
     ['categoryTrend', subject, view, budget, today],
     async (scope) => {
-      const timeline = { today, entries: await wholeSpan(scope), weekStartsOn: FIRST_WEEKDAY };
+      const timeline = { today, transactions: await wholeSpan(scope), weekStartsOn: FIRST_WEEKDAY };
       const { ranges, ...plan } = planCategoryTrend(view, budget, timeline);
       const [totals, histories] = await Promise.all([
         totalsForEach(scope, ranges, { type: subject.type, categoryIds: [subject.categoryId] }),
@@ -56,7 +56,7 @@ export function useCategoryTrend(
   );
 }
 
-/** These read the entries themselves, so they load apart from the chart. */
+/** These read the transactions themselves, so they load apart from the chart. */
 export function useTopSources(
   ledgerId: string,
   subject: Subject,

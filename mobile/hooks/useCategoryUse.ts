@@ -1,10 +1,10 @@
 import type { Category } from '@cashflow/core/model/rows';
 import { budgetsOf } from '@/lib/db/budgetHistory';
-import { entriesInCategory } from '@/lib/db/ledgerQueries';
+import { transactionsInCategory } from '@/lib/db/ledgerQueries';
 import { useLedgerQuery, type LedgerResult } from './useLedgerQuery';
 
 export interface CategoryUse {
-  entries: number;
+  transactions: number;
   rules: number;
   /** The ledger's categories that have a budget, this one perhaps among them. */
   budgetedIds: string[];
@@ -16,7 +16,7 @@ export function useCategoryUse({ id, ledgerId }: Category): LedgerResult<Categor
     const { rows } = scope.book;
     const budgets = budgetsOf(scope.book);
     return {
-      entries: await entriesInCategory(scope, id),
+      transactions: await transactionsInCategory(scope, id),
       rules: rows.rule.filter(({ categoryId }) => categoryId === id).length,
       budgetedIds: budgets.filter(({ retired }) => !retired).map(({ categoryId }) => categoryId),
     };

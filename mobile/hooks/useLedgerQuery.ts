@@ -6,7 +6,7 @@ import { useDevice } from './useDevice';
 import { useHasFocus } from './useHasFocus';
 
 type Load<T> = (scope: LedgerScope) => Promise<T>;
-/** Null while the entries that the result depends on are still on their way. */
+/** Null while the transactions that the result depends on are still on their way. */
 type Loaded<T> = { value: T } | null;
 
 export interface LedgerResult<T> {

@@ -1,12 +1,12 @@
-import type { Cashflow } from '@cashflow/core/entries/totals';
-import type { EntryFilter } from '@/lib/db/entryFilter';
-import { sumMatching } from '@/lib/db/entryQueries';
+import type { Cashflow } from '@cashflow/core/transactions/totals';
+import type { TransactionFilter } from '@/lib/db/transactionFilter';
+import { sumMatching } from '@/lib/db/transactionQueries';
 import { useLedgerQuery } from './useLedgerQuery';
 
-/** The totals of the counted entries that match. Undefined until they are whole. */
+/** The totals of the counted transactions that match. Undefined until they are whole. */
 export function useMatchingSum(
   ledgerId: string,
-  filter: EntryFilter,
+  filter: TransactionFilter,
 ): (Cashflow & { count: number }) | undefined {
   return useLedgerQuery(ledgerId, ['matchingSum', filter], (scope) => sumMatching(scope, filter)).data;
 }

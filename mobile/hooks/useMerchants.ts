@@ -1,7 +1,7 @@
-import type { EntryMerchant } from '@cashflow/core/merchants/choices';
+import type { TransactionMerchant } from '@cashflow/core/merchants/choices';
 import type { MerchantChoice, Transaction } from '@cashflow/core/model/rows';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { typicalEntry } from '@/lib/db/merchantQueries';
+import { typicalTransaction } from '@/lib/db/merchantQueries';
 import { createLogoStates, type LogoStates } from '@/lib/merchants/logoStates';
 import type { Device } from '@/lib/sync/device';
 import { useDevice, useDeviceState } from './useDevice';
@@ -12,11 +12,11 @@ export function useMerchantChoice(ledgerId: string, merchantKey: string | null):
   return useRecords(ledgerId, 'merchantChoice').find((choice) => choice.merchantKey === merchantKey);
 }
 
-/** The server renames stored entries later; reading the choice here makes a rename instant, offline too. */
+/** The server renames stored transactions later; reading the choice here makes a rename instant, offline too. */
 export function useMerchantName(
-  entry: { ledgerId: string } & Pick<EntryMerchant, 'merchantKey' | 'merchantName'>,
+  transaction: { ledgerId: string } & Pick<TransactionMerchant, 'merchantKey' | 'merchantName'>,
 ): string | null {
-  return useMerchantChoice(entry.ledgerId, entry.merchantKey)?.name ?? entry.merchantName;
+  return useMerchantChoice(transaction.ledgerId, transaction.merchantKey)?.name ?? transaction.merchantName;
 }
 
 export function useShowsLogos(ledgerId: string): boolean {
@@ -39,7 +39,12 @@ function logoStatesOf(device: Device): LogoStates {
   return states;
 }
 
-/** Null when the ledger has no entry with this merchant. */
-export function useTypicalEntry(ledgerId: string, merchantKey: string): LedgerResult<Transaction | null> {
-  return useLedgerQuery(ledgerId, ['typicalEntry', merchantKey], (scope) => typicalEntry(scope, merchantKey));
+/** Null when the ledger has no transaction with this merchant. */
+export function useTypicalTransaction(
+  ledgerId: string,
+  merchantKey: string,
+): LedgerResult<Transaction | null> {
+  return useLedgerQuery(ledgerId, ['typicalTransaction', merchantKey], (scope) =>
+    typicalTransaction(scope, merchantKey),
+  );
 }

@@ -1,6 +1,6 @@
 import { monthOf, monthStart } from '@cashflow/core/calendar/dates';
 import { dateInZone } from '@cashflow/core/calendar/zones';
-import { cashflowOf, type Cashflow } from '@cashflow/core/entries/totals';
+import { cashflowOf, type Cashflow } from '@cashflow/core/transactions/totals';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { totalsIn } from '@/lib/db/totalsQueries';
 import { useEachLedgerQuery } from './useLedgerQuery';

@@ -20,7 +20,7 @@ export function useOverview(ledger: Ledger, choice: PeriodChoice): LedgerResult<
     ledger.id,
     ['overview', choice, today],
     async (scope) => {
-      const timeline = { today, entries: await wholeSpan(scope), weekStartsOn: FIRST_WEEKDAY };
+      const timeline = { today, transactions: await wholeSpan(scope), weekStartsOn: FIRST_WEEKDAY };
       const { ranges, ...plan } = planOverview(choice, timeline);
       return { ...plan, choice, timeline, totals: await totalsForEach(scope, ranges) };
     },

@@ -1,26 +1,26 @@
 import type { Transaction } from '@cashflow/core/model/rows';
-import { changeAll, MAX_ENTRIES_PER_ACTION } from '@cashflow/core/sync/operations';
+import { changeAll, MAX_TRANSACTIONS_PER_ACTION } from '@cashflow/core/sync/operations';
 import { countOf } from '@cashflow/core/text/plural';
 import { showError, showUndo } from '@/components/ui/toast';
-import { matchingIds } from '@/lib/db/entryQueries';
+import { matchingIds } from '@/lib/db/transactionQueries';
 import { useDevice } from './useDevice';
 
 type Review = Pick<Transaction, 'reviewState'> & Partial<Pick<Transaction, 'isTransfer'>>;
 
 export interface ReviewActions {
-  accept(entry: Transaction): void;
-  dismiss(entry: Transaction): void;
+  accept(transaction: Transaction): void;
+  dismiss(transaction: Transaction): void;
   acceptAll(): Promise<void>;
   /** Brings a dismissed transaction, or one side of a transfer, into the totals. */
-  restore(entry: Transaction): void;
+  restore(transaction: Transaction): void;
 }
 
 export function useReviewActions(ledgerId: string): ReviewActions {
   const device = useDevice();
 
   async function write(ids: readonly string[], review: Review): Promise<void> {
-    for (let start = 0; start < ids.length; start += MAX_ENTRIES_PER_ACTION) {
-      const rows = ids.slice(start, start + MAX_ENTRIES_PER_ACTION).map((id) => ({ id, ...review }));
+    for (let start = 0; start < ids.length; start += MAX_TRANSACTIONS_PER_ACTION) {
+      const rows = ids.slice(start, start + MAX_TRANSACTIONS_PER_ACTION).map((id) => ({ id, ...review }));
       await device.write([changeAll('transaction', ledgerId, rows)]);
     }
   }

@@ -1,4 +1,4 @@
-import { countMatching } from '@/lib/db/entryQueries';
+import { countMatching } from '@/lib/db/transactionQueries';
 import { useLedgerQuery } from './useLedgerQuery';
 
 /** How many imports wait in the review tray. Undefined while it loads. */

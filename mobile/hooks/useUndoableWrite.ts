@@ -1,8 +1,8 @@
-import type { UndoableEdit } from '@cashflow/core/ledgers/entryEdits';
+import type { UndoableEdit } from '@cashflow/core/ledgers/transactionEdits';
 import { showToast, showUndo } from '@/components/ui/toast';
 import { useDevice } from './useDevice';
 
-/** Saves an action on several entries, and offers to take it back. */
+/** Saves an action on several transactions, and offers to take it back. */
 export function useUndoableWrite(): (edit: UndoableEdit, message: string) => Promise<void> {
   const device = useDevice();
   return async ({ changes, undo, count }, message) => {

@@ -1,6 +1,6 @@
 import type { BudgetProgress } from '@cashflow/core/budgets/overview';
 import { monthOf, plusDays, toUtcDate, type CalendarDate } from '@cashflow/core/calendar/dates';
-import { cashflowOf, type Cashflow } from '@cashflow/core/entries/totals';
+import { cashflowOf, type Cashflow } from '@cashflow/core/transactions/totals';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { daysOf } from '@cashflow/core/trends/buckets';
 import { loadCurrentProgress } from '@/lib/db/budgetHistory';
@@ -57,12 +57,12 @@ async function spendingByDay(
   });
 }
 
-// Today is not over, and nothing is known of the days before the first entry. Either would lower an average.
+// Today is not over, and nothing is known of the days before the first transaction. Either would lower an average.
 async function averageByWeekday(scope: LedgerScope, today: CalendarDate): Promise<number[]> {
   const recent = await spendingByDay(scope, plusDays(today, -PATTERN_DAYS), plusDays(today, -1));
-  const firstEntryDate = (await countedSpan(scope))?.start ?? today;
+  const firstTransactionDate = (await countedSpan(scope))?.start ?? today;
   const known = recent
-    .filter(({ date }) => date >= firstEntryDate)
+    .filter(({ date }) => date >= firstTransactionDate)
     .map(({ date, spentMinor }) => ({ weekday: toUtcDate(date).getDay(), spentMinor }));
   return Array.from({ length: 7 }, (_, weekday) => {
     const days = known.filter((day) => day.weekday === weekday);

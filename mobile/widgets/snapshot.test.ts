@@ -81,7 +81,7 @@ test('a ledger that is still syncing shows no partial total', async () => {
 test('a viewer is never led to the add form', async () => {
   const { device } = await openEmptyLedger();
   device.store.setState(({ ledgers }) => ({ ledgers: ledgers.map((each) => ({ ...each, role: 'viewer' })) }));
-  expect(JSON.stringify(await takeSnapshot(device, NOON))).not.toContain('entry/new');
+  expect(JSON.stringify(await takeSnapshot(device, NOON))).not.toContain('transaction/new');
 });
 
 test('saves do not wait for the widgets, and several make one snapshot', async () => {

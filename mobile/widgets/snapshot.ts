@@ -16,7 +16,7 @@ import { frameOf, noticeFrame, outOfDateFrame, type Snapshot } from './frames';
 import { widgetLink } from './links';
 import type { Face, WidgetName } from './parts';
 
-/** Today and the next two. The longer the app has not run, the likelier that others have added entries. */
+/** Today and the next two. The longer the app has not run, the likelier that others have added transactions. */
 const DAYS_COVERED = 3;
 
 const FACES: Record<WidgetName, (figures: Figures) => Face> = {

@@ -42,7 +42,7 @@ describe.each(Object.entries(HOME_SCREENS))('on %s', (_platform, { show, see }) 
       ['Spent in April · Home', '€232.50', 'Most: €120.00 on Apr 5', 'Apr 1', 'Apr 30'],
       ['insights?'],
     ],
-    // Four Saturdays have passed since the first entry.
+    // Four Saturdays have passed since the first transaction.
     ['WeekPattern', ['Costliest day', 'Saturday', '€40.00 on average', ...WEEKDAYS], ['insights?']],
     [
       'BudgetProgress',
@@ -65,7 +65,7 @@ describe.each(Object.entries(HOME_SCREENS))('on %s', (_platform, { show, see }) 
     [
       'MonthSummary',
       ['Net in April · Home', '+€2,267.50', 'Income', '€2,500.00', 'Expense', '€232.50'],
-      ['?', 'entry/new?'],
+      ['?', 'transaction/new?'],
     ],
   ] as const)(
     '%s shows its figures in both themes, and leads to its screen',
@@ -86,12 +86,16 @@ describe.each(Object.entries(HOME_SCREENS))('on %s', (_platform, { show, see }) 
   );
 
   test.each([
-    ['TodaySpend', ['Mon, Apr 28', '€0.00', 'Nothing spent', 'April · Home', '€0.00'], 'entry/new'],
-    ['MonthChart', ['Home', 'Nothing spent in April', 'Tap to add a transaction'], 'entry/new'],
+    ['TodaySpend', ['Mon, Apr 28', '€0.00', 'Nothing spent', 'April · Home', '€0.00'], 'transaction/new'],
+    ['MonthChart', ['Home', 'Nothing spent in April', 'Tap to add a transaction'], 'transaction/new'],
     ['WeekPattern', ['Home', 'No pattern yet', 'It starts the day after you spend'], 'insights'],
     ['BudgetProgress', ['Home', 'No running budgets', 'Tap to set one'], 'budgets'],
-    ['CalendarHeatmap', ['Home', 'Nothing spent in April', 'Tap to add a transaction'], 'entry/new'],
-    ['MonthSummary', ['Net in April · Home', '€0.00', 'Income', '€0.00', 'Expense', '€0.00'], 'entry/new'],
+    ['CalendarHeatmap', ['Home', 'Nothing spent in April', 'Tap to add a transaction'], 'transaction/new'],
+    [
+      'MonthSummary',
+      ['Net in April · Home', '€0.00', 'Income', '€0.00', 'Expense', '€0.00'],
+      'transaction/new',
+    ],
   ] as const)('%s leads on from an empty ledger', async (name, texts, screen) => {
     await show(emptySnapshot);
     const seen = await see(name);

@@ -1,12 +1,12 @@
 import type { AddressInfo } from 'node:net';
-import { openDatabase, type Database } from './db/database';
-import { SetupError } from './errors';
-import { features } from './features';
-import { createApi, mountFeatures } from './http/api';
-import { JobQueue } from './jobs/queue';
-import { createMailer, type Mailer } from './mail/mailer';
+import { openDatabase, type Database } from './platform/db/database';
+import { SetupError } from './platform/errors';
+import { features } from './features/all';
+import { createApi, mountFeatures } from './platform/http/api';
+import { JobQueue } from './platform/jobs/queue';
+import { createMailer, type Mailer } from './platform/mail/mailer';
 import type { Api, Services } from './services';
-import type { Settings } from './settings';
+import type { Settings } from './platform/settings';
 import { discardDeadDrafts } from './writes/draftWrite';
 
 export interface ServerOptions {

@@ -2,10 +2,10 @@ import type { ServerConfig } from '@cashflow/core/api/replies';
 import type { FastifyBaseLogger, FastifyInstance, RawServerDefault } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import type { Database, Db } from './db/database';
-import type { Job, JobQueue } from './jobs/queue';
-import type { Mailer } from './mail/mailer';
-import type { Settings } from './settings';
+import type { Database, Db } from './platform/db/database';
+import type { Job, JobQueue } from './platform/jobs/queue';
+import type { Mailer } from './platform/mail/mailer';
+import type { Settings } from './platform/settings';
 import type { WriteHooks } from './writes/types';
 
 /** What routes, jobs and hooks work with. */

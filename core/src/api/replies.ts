@@ -43,6 +43,6 @@ export interface ChangesReply {
   hasMore: boolean;
   /** `since` was absent or is from another epoch: the device drops its copy and starts from this page. */
   reset: boolean;
-  /** During a first sync, which runs from the newest date back: entries before this date may be missing. */
+  /** During a first sync, which runs from the newest date back: transactions before this date may be missing. */
   completeFrom: CalendarDate | null;
 }

@@ -13,13 +13,15 @@ export interface LimitAdvice {
   held: number | null;
 }
 
-/** The last finished periods that a cycle would have cut, as far back as the ledger has entries. */
+/** The last finished periods that a cycle would have cut, as far back as the ledger has transactions. */
 export function recentRanges(
   cycle: Cycle,
   today: CalendarDate,
-  firstEntryDate: CalendarDate | null,
+  firstTransactionDate: CalendarDate | null,
 ): DateRange[] {
-  return cycleRangesBefore(cycle, today, RECENT_PERIODS).filter((range) => !isBlank(range, firstEntryDate));
+  return cycleRangesBefore(cycle, today, RECENT_PERIODS).filter(
+    (range) => !isBlank(range, firstTransactionDate),
+  );
 }
 
 /** Null when nothing was spent, and so there is nothing to learn from. */

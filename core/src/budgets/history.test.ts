@@ -33,7 +33,7 @@ describe('rollover', () => {
   });
 });
 
-it('counts kept periods among those that finished since the first entry', async () => {
+it('counts kept periods among those that finished since the first transaction', async () => {
   const book = new BudgetBook().add().spend('2025-02-10', 100).spend('2025-04-10', 101);
   const { periods, ...record } = recentRecord(await book.history('2025-05-05'), '2025-05-05', '2025-02-10');
   expect(periods.map(({ spentMinor }) => spentMinor)).toEqual([100, 0, 101]);
@@ -55,7 +55,7 @@ it('spreads what is left over the remaining days, today included', () => {
   expect(paceOf(period, '2025-05-01')).toBeNull();
 });
 
-it('advises from finished periods since the first entry, empty ones included', () => {
+it('advises from finished periods since the first transaction, empty ones included', () => {
   const cycle = { period: 'monthly', customDays: null, anchorDate: '2025-09-01' } as const;
   const starts = recentRanges(cycle, '2025-04-10', '2025-01-20').map(({ start }) => start);
   expect(starts).toEqual(['2025-01-01', '2025-02-01', '2025-03-01']);

@@ -58,9 +58,9 @@ export function percentUsed({ spentMinor, availableMinor }: Usage): number | nul
   return availableMinor > 0 ? Math.floor((spentMinor * 100) / availableMinor) : null;
 }
 
-/** Periods that ended before the ledger's first entry are blank: nothing is known of them. */
-export function isBlank({ end }: DateRange, firstEntryDate: CalendarDate | null): boolean {
-  return firstEntryDate === null || end < firstEntryDate;
+/** Periods that ended before the ledger's first transaction are blank: nothing is known of them. */
+export function isBlank({ end }: DateRange, firstTransactionDate: CalendarDate | null): boolean {
+  return firstTransactionDate === null || end < firstTransactionDate;
 }
 
 export interface BudgetRecord {
@@ -78,10 +78,10 @@ const RECORD_PERIODS = 12;
 export function recentRecord(
   history: readonly PeriodFigures[],
   today: CalendarDate,
-  firstEntryDate: CalendarDate | null,
+  firstTransactionDate: CalendarDate | null,
 ): BudgetRecord {
   const periods = history
-    .filter((period) => period.end < today && !isBlank(period, firstEntryDate))
+    .filter((period) => period.end < today && !isBlank(period, firstTransactionDate))
     .slice(-RECORD_PERIODS);
   return {
     periods,

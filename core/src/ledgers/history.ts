@@ -1,5 +1,5 @@
 import { earlierOf, laterOf, monthsCovering, type CalendarDate, type DateRange } from '../calendar/dates';
-import { cashflowOf, type Cashflow, type CategoryTotal } from '../entries/totals';
+import { cashflowOf, type Cashflow, type CategoryTotal } from '../transactions/totals';
 
 export interface HistoryMonth extends Cashflow, DateRange {
   count: number;
@@ -20,14 +20,14 @@ export function sumCashflows(cashflows: readonly Cashflow[]): Cashflow {
   );
 }
 
-/** Every month from the first entry to this one, or to the last entry when the ledger is finished (no `today`). */
+/** Every month from the first transaction to this one, or to the last transaction when the ledger is finished (no `today`). */
 export function lifeMonths(span: DateRange, today: CalendarDate | null): DateRange[] {
   return monthsCovering(
     today ? { start: earlierOf(span.start, today), end: laterOf(span.end, today) } : span,
   );
 }
 
-/** Newest first. A year without entries is left out, so that one mistyped date does not add decades. */
+/** Newest first. A year without transactions is left out, so that one mistyped date does not add decades. */
 export function historyYears(
   months: readonly DateRange[],
   totals: readonly (readonly CategoryTotal[])[],

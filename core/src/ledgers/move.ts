@@ -3,15 +3,15 @@ import { MAX_AMOUNT_MINOR } from '../money/amounts';
 import { convertAmount } from '../money/exchange';
 import { changeAll, type RowPatch } from '../sync/operations';
 import { nextPosition } from './categories';
-import { deleteEntries, type UndoableEdit } from './entryEdits';
+import { deleteTransactions, type UndoableEdit } from './transactionEdits';
 import { addedCategoryId, copyIdsIn } from './moveIds';
 import { canMove, previewMove, type MoveSide, type Pairing } from './movePreview';
 
-/** A rate as plain decimal text or, for a single entry, its amount in the new currency. */
+/** A rate as plain decimal text or, for a single transaction, its amount in the new currency. */
 export type Conversion = { rate: string } | { amountMinor: number };
 
 export interface MoveRequest {
-  entries: readonly Transaction[];
+  transactions: readonly Transaction[];
   from: MoveSide;
   to: MoveSide;
   /** Needed between currencies. */
@@ -28,26 +28,29 @@ interface Placement<Row> {
   created: Row[];
 }
 
-/** What an entry comes to in the other ledger. It throws a message for the user when that cannot be stored. */
-export function movedAmount(entry: Transaction, { entries, from, to, conversion }: MoveRequest): number {
-  if (from.currency === to.currency) return entry.amountMinor;
-  if (conversion && 'amountMinor' in conversion && entries.length === 1) return conversion.amountMinor;
+/** What a transaction comes to in the other ledger. It throws a message for the user when that cannot be stored. */
+export function movedAmount(
+  transaction: Transaction,
+  { transactions, from, to, conversion }: MoveRequest,
+): number {
+  if (from.currency === to.currency) return transaction.amountMinor;
+  if (conversion && 'amountMinor' in conversion && transactions.length === 1) return conversion.amountMinor;
   if (!conversion || !('rate' in conversion))
     throw new Error(`Enter a rate from ${from.currency} to ${to.currency}`);
-  const amountMinor = convertAmount(entry.amountMinor, from.currency, to.currency, conversion.rate);
+  const amountMinor = convertAmount(transaction.amountMinor, from.currency, to.currency, conversion.rate);
   if (amountMinor >= 1 && amountMinor <= MAX_AMOUNT_MINOR) return amountMinor;
   const outcome = amountMinor < 1 ? 'round to 0' : 'be too large';
-  throw new Error(`At this rate, the transaction of ${entry.date} would ${outcome}`);
+  throw new Error(`At this rate, the transaction of ${transaction.date} would ${outcome}`);
 }
 
 function placeCategories(
   pairings: readonly Pairing<Category>[],
-  { entries, to, categoryChoices }: MoveRequest,
+  { transactions, to, categoryChoices }: MoveRequest,
 ): Placement<RowPatch<'category'>> {
   const placement: Placement<RowPatch<'category'>> = { ids: new Map(), created: [] };
   for (const { source, match } of pairings) {
     let id = categoryChoices?.has(source.id) ? categoryChoices.get(source.id) : match?.id;
-    const first = entries.find(({ categoryId }) => categoryId === source.id);
+    const first = transactions.find(({ categoryId }) => categoryId === source.id);
     if (id === undefined && first) {
       const { name, kind, icon, color } = source;
       const position = nextPosition(to.categories) + placement.created.length;
@@ -75,9 +78,9 @@ function placeTags(
 }
 
 /** What a copy keeps. Its account and its schedule belong to the ledger that it leaves. */
-function portableFields(entry: Transaction): Omit<RowPatch<'transaction'>, 'id'> {
-  const { type, date, note, source, reviewState, isTransfer } = entry;
-  const { bankText, merchantKey, merchantName, merchantLogoUrl } = entry;
+function portableFields(transaction: Transaction): Omit<RowPatch<'transaction'>, 'id'> {
+  const { type, date, note, source, reviewState, isTransfer } = transaction;
+  const { bankText, merchantKey, merchantName, merchantLogoUrl } = transaction;
   return {
     type,
     date,
@@ -93,29 +96,29 @@ function portableFields(entry: Transaction): Omit<RowPatch<'transaction'>, 'id'>
  * The tombstones keep their bank ids, so a moved import stays away and an undo brings back the very same rows.
  */
 export function planMove(request: MoveRequest, newId: () => string, now: string): UndoableEdit {
-  const { entries, from, to } = request;
+  const { transactions, from, to } = request;
   if (from.id === to.id) throw new Error('Choose another ledger.');
-  if (!entries.every(canMove)) throw new Error('A pending transaction can be moved once it has posted.');
+  if (!transactions.every(canMove)) throw new Error('A pending transaction can be moved once it has posted.');
 
-  const preview = previewMove(entries, from, to);
+  const preview = previewMove(transactions, from, to);
   const categories = placeCategories(preview.categories, request);
   const tags = placeTags(preview.tags, request, newId);
   const copyId = copyIdsIn(to.id);
-  const copies = entries.map((entry) => ({
-    ...portableFields(entry),
-    id: copyId(entry),
+  const copies = transactions.map((transaction) => ({
+    ...portableFields(transaction),
+    id: copyId(transaction),
     // Another device may have made this copy, and undone it.
     deletedAt: null,
-    amountMinor: movedAmount(entry, request),
-    categoryId: categories.ids.get(entry.categoryId) ?? null,
-    tagIds: [...new Set(entry.tagIds.flatMap((id) => tags.ids.get(id) ?? []))],
+    amountMinor: movedAmount(transaction, request),
+    categoryId: categories.ids.get(transaction.categoryId) ?? null,
+    tagIds: [...new Set(transaction.tagIds.flatMap((id) => tags.ids.get(id) ?? []))],
   }));
-  const removal = deleteEntries(from.id, entries, now);
+  const removal = deleteTransactions(from.id, transactions, now);
   const tombstones = (rows: readonly { id: string }[]): { id: string; deletedAt: string }[] =>
     rows.map(({ id }) => ({ id, deletedAt: now }));
 
   return {
-    count: entries.length,
+    count: transactions.length,
     changes: [
       changeAll('category', to.id, categories.created),
       changeAll('tag', to.id, tags.created),

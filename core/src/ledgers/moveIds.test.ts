@@ -2,7 +2,7 @@ import { validate } from 'uuid';
 import { expect, test } from 'vitest';
 import { copyIdsIn } from './moveIds';
 
-test('entries with neighbouring ids, moved back and forth, never meet an id twice', () => {
+test('transactions with neighbouring ids, moved back and forth, never meet an id twice', () => {
   let ids = Array.from({ length: 500 }, (_, n) => `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`);
   const seen = [...ids];
   for (const ledgerId of ['work', 'home', 'work', 'trip', 'home', 'work', 'home']) {

@@ -7,11 +7,11 @@ const TAIL_DIGITS = 12;
 const tailOf = (id: string): number => parseInt(id.slice(-TAIL_DIGITS), 16);
 
 /**
- * Gives the id of an entry's copy in a ledger. Two devices that make the same move write the same rows, so
+ * Gives the id of a transaction's copy in a ledger. Two devices that make the same move write the same rows, so
  * nothing counts twice. An undo stamps `deletedAt`, so a move after it starts from fresh ones.
  */
-export function copyIdsIn(ledgerId: string): (entry: Pick<Transaction, 'id' | 'stamps'>) => string {
-  // A hash for each entry would slow a large move, so one hash shifts all of their ids.
+export function copyIdsIn(ledgerId: string): (transaction: Pick<Transaction, 'id' | 'stamps'>) => string {
+  // A hash for each transaction would slow a large move, so one hash shifts all of their ids.
   const shifts = new Map<number, number>();
   return ({ id, stamps: { deletedAt: stamp = 0 } }) => {
     const shift = shifts.get(stamp) ?? tailOf(v5(`${ledgerId} ${stamp}`, NAMESPACE));
@@ -22,7 +22,7 @@ export function copyIdsIn(ledgerId: string): (entry: Pick<Transaction, 'id' | 's
   };
 }
 
-/** The id of the category that a move adds to a ledger for this entry, the first that needs it. */
-export function addedCategoryId(ledgerId: string, entry: Transaction): string {
-  return v5(`${entry.categoryId} ${copyIdsIn(ledgerId)(entry)}`, NAMESPACE);
+/** The id of the category that a move adds to a ledger for this transaction, the first that needs it. */
+export function addedCategoryId(ledgerId: string, transaction: Transaction): string {
+  return v5(`${transaction.categoryId} ${copyIdsIn(ledgerId)(transaction)}`, NAMESPACE);
 }

@@ -8,7 +8,7 @@ export interface MoveSide extends Pick<Ledger, 'id' | 'currency'> {
   tags: readonly Tag[];
 }
 
-/** A category or tag that the entries use, and its namesake in the other ledger. */
+/** A category or tag that the transactions use, and its namesake in the other ledger. */
 export interface Pairing<T> {
   source: T;
   match: T | undefined;
@@ -20,7 +20,7 @@ export interface MovePreview {
   tags: Pairing<Tag>[];
 }
 
-/** The bank can still change or withdraw a pending entry, and would do so in the ledger that it left. */
+/** The bank can still change or withdraw a pending transaction, and would do so in the ledger that it left. */
 export function canMove({ bankState }: Pick<Transaction, 'bankState'>): boolean {
   return bankState !== 'pending';
 }
@@ -38,9 +38,9 @@ function pairUp<T extends { id: string }>(
   });
 }
 
-export function previewMove(entries: readonly Transaction[], from: MoveSide, to: MoveSide): MovePreview {
-  const categoryIds = entries.map(({ categoryId }) => categoryId);
-  const tagIds = entries.flatMap((entry) => entry.tagIds);
+export function previewMove(transactions: readonly Transaction[], from: MoveSide, to: MoveSide): MovePreview {
+  const categoryIds = transactions.map(({ categoryId }) => categoryId);
+  const tagIds = transactions.flatMap((transaction) => transaction.tagIds);
   return {
     categories: pairUp(from.categories, categoryIds, (category) => namesakeOf(to.categories, category)),
     tags: pairUp(from.tags, tagIds, (tag) => to.tags.find(({ name }) => sameName(name, tag.name))),

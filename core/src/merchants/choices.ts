@@ -6,7 +6,7 @@ import { logoPathOf } from './catalogue';
 const NAMESPACE = 'b3c1a7de-42f6-4d0b-8a6e-97c5d2f0e318';
 
 export type Correction = Pick<MerchantChoice, 'catalogueId' | 'name' | 'useCategoryIcon' | 'categoryId'>;
-export type EntryMerchant = Pick<Transaction, 'merchantKey' | 'merchantName' | 'merchantLogoUrl'>;
+export type TransactionMerchant = Pick<Transaction, 'merchantKey' | 'merchantName' | 'merchantLogoUrl'>;
 
 export const NO_CORRECTION: Correction = {
   catalogueId: null,

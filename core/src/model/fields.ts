@@ -32,11 +32,13 @@ export const emailField = z
   .toLowerCase()
   .max(254)
   .pipe(z.email('Enter a valid email address'));
-export const entryTypeField = z.enum(['income', 'expense']);
+export const directionField = z.enum(['income', 'expense']);
 export const catalogueIdField = z.string().regex(/^[a-z0-9-]{1,64}$/, 'Must be a merchant id');
 
-export const MAX_TAGS_PER_ENTRY = 20;
-export const tagIdsField = z.array(idField).max(MAX_TAGS_PER_ENTRY, `Use at most ${MAX_TAGS_PER_ENTRY} tags`);
+export const MAX_TAGS_PER_TRANSACTION = 20;
+export const tagIdsField = z
+  .array(idField)
+  .max(MAX_TAGS_PER_TRANSACTION, `Use at most ${MAX_TAGS_PER_TRANSACTION} tags`);
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const isStorable = (text: string): boolean => !/[\0\ud800-\udfff]/u.test(text);

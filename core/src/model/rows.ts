@@ -23,7 +23,7 @@ interface ServerOwned extends InLedger {
 }
 
 export type Role = 'owner' | 'editor' | 'viewer';
-export type EntryType = 'income' | 'expense';
+export type Direction = 'income' | 'expense';
 
 export interface User extends Stamped, Fields<'user'> {
   email: string | null;

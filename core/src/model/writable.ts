@@ -5,7 +5,7 @@ import {
   colorField,
   currencyField,
   dateField,
-  entryTypeField,
+  directionField,
   iconField,
   idField,
   instantField,
@@ -45,7 +45,7 @@ export const writableSchemas = {
   }),
   category: z.object({
     name: nameField(30),
-    kind: entryTypeField,
+    kind: directionField,
     icon: iconField,
     color: colorField,
     position,
@@ -56,7 +56,7 @@ export const writableSchemas = {
   tag: z.object({ name: nameField(24), replacedById, deletedAt }),
   transaction: z.object({
     amountMinor: amountField,
-    type: entryTypeField,
+    type: directionField,
     date: dateField,
     categoryId: idField.nullable(),
     note,
@@ -95,7 +95,7 @@ export const writableSchemas = {
   }),
   rule: z.object({
     amountMinor: amountField,
-    type: entryTypeField,
+    type: directionField,
     categoryId: idField.nullable(),
     note,
     tagIds: tagIdsField,

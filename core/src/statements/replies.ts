@@ -1,5 +1,5 @@
 import type { CalendarDate, DateRange } from '../calendar/dates';
-import type { Cashflow } from '../entries/totals';
+import type { Cashflow } from '../transactions/totals';
 import type { StatementChoices } from './choices';
 
 /** Something that the file does not settle. Answering it sets `choice` to an option's value. */

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { firstVersion, mergeFields, missingFields } from './merge';
 
-const entry = firstVersion(
+const transaction = firstVersion(
   'transaction',
   { id: 'a', amountMinor: 100, type: 'expense', date: '2025-01-01' },
   1000,
@@ -16,7 +16,7 @@ test('edits give the same row in any order, and when repeated', () => {
   fc.assert(
     fc.property(fc.array(fc.tuple(fields, fc.nat())), (drawn) => {
       const edits = drawn.map(([patch, arrival], place) => ({ patch, arrival, at: 2000 + place }));
-      const apply = (list) => list.reduce((row, { patch, at }) => mergeFields(row, patch, at), entry);
+      const apply = (list) => list.reduce((row, { patch, at }) => mergeFields(row, patch, at), transaction);
       const shuffled = [...edits].sort((a, b) => a.arrival - b.arrival);
       expect(apply([...shuffled, ...shuffled.slice(0, 2)])).toEqual(apply(edits));
     }),
@@ -24,7 +24,7 @@ test('edits give the same row in any order, and when repeated', () => {
 });
 
 test('a stamp from the future is capped, so a later edit still wins', () => {
-  const fromFastClock = mergeFields(entry, { note: 'A' }, 3_600_000, 5000);
+  const fromFastClock = mergeFields(transaction, { note: 'A' }, 3_600_000, 5000);
   expect(fromFastClock.stamps.note).toBe(5000);
   expect(mergeFields(fromFastClock, { note: 'B' }, 5001, 5000).note).toBe('B');
 });

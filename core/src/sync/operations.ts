@@ -23,9 +23,9 @@ export interface Operation {
   changes: Change[];
 }
 
-/** The most entries that one action may touch. A move writes two rows for each. */
-export const MAX_ENTRIES_PER_ACTION = 10_000;
-const MAX_ROWS_PER_OPERATION = 2 * MAX_ENTRIES_PER_ACTION + 1_000;
+/** The most transactions that one action may touch. A move writes two rows for each. */
+export const MAX_TRANSACTIONS_PER_ACTION = 10_000;
+const MAX_ROWS_PER_OPERATION = 2 * MAX_TRANSACTIONS_PER_ACTION + 1_000;
 
 export function change<K extends WritableKind>(
   kind: K,
@@ -65,5 +65,5 @@ export const operationSchema = z
   })
   .refine(
     ({ changes }) => changes.reduce((count, { rows }) => count + rows.length, 0) <= MAX_ROWS_PER_OPERATION,
-    `One action can change at most ${MAX_ENTRIES_PER_ACTION.toLocaleString('en')} entries`,
+    `One action can change at most ${MAX_TRANSACTIONS_PER_ACTION.toLocaleString('en')} transactions`,
   ) as unknown as z.ZodType<Operation>;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { moversOf, sharesOf } from './breakdown';
 import { flowGraphOf } from './flow';
-import { anyEntries, recount, spend, sumOf } from './testing/recount';
+import { anyTransactions, recount, spend, sumOf } from './testing/recount';
 
 const spent = (amounts: Record<string, number>) =>
   recount(Object.entries(amounts).map(([id, amount]) => spend('2025-01-01', amount, id)));
@@ -18,9 +18,9 @@ describe('shares', () => {
 
   it('add up to 100, each within a point of its true share', () => {
     fc.assert(
-      fc.property(anyEntries, (entries) => {
-        const shares = sharesOf(recount(entries), 'expense');
-        expect(sumOf(shares)).toBe(sumOf(entries.filter(({ type }) => type === 'expense')));
+      fc.property(anyTransactions, (transactions) => {
+        const shares = sharesOf(recount(transactions), 'expense');
+        expect(sumOf(shares)).toBe(sumOf(transactions.filter(({ type }) => type === 'expense')));
         expect(shares.reduce((sum, { percent }) => sum + percent, 0)).toBe(shares.length > 0 ? 100 : 0);
         for (const { percent, amountMinor } of shares) {
           expect(Math.abs(percent - (amountMinor / sumOf(shares)) * 100)).toBeLessThan(1);
@@ -67,8 +67,8 @@ describe('the flow graph', () => {
 
   it('balances, however many categories are folded', () => {
     fc.assert(
-      fc.property(anyEntries, fc.integer({ min: 2, max: 12 }), (entries, most) => {
-        const { inflows, outflows, totalMinor } = flowGraphOf(recount(entries), most);
+      fc.property(anyTransactions, fc.integer({ min: 2, max: 12 }), (transactions, most) => {
+        const { inflows, outflows, totalMinor } = flowGraphOf(recount(transactions), most);
         expect([sumOf(inflows), sumOf(outflows)]).toEqual([totalMinor, totalMinor]);
         expect(Math.max(inflows.length, outflows.length)).toBeLessThanOrEqual(most + 1);
         expect([...inflows, ...outflows].every(({ amountMinor }) => amountMinor > 0)).toBe(true);

@@ -1,5 +1,5 @@
-import type { CategoryTotal } from '../entries/totals';
-import type { EntryType } from '../model/rows';
+import type { CategoryTotal } from '../transactions/totals';
+import type { Direction } from '../model/rows';
 import { changeBetween, type Change } from './comparison';
 import { tallyOf, type Subject, type Tally } from './points';
 
@@ -18,7 +18,7 @@ export interface Mover {
 
 type Totals = readonly CategoryTotal[];
 
-function categoriesIn(totals: Totals, type: EntryType): (string | null)[] {
+function categoriesIn(totals: Totals, type: Direction): (string | null)[] {
   return [...new Set(totals.filter((total) => total.type === type).map((total) => total.categoryId))];
 }
 
@@ -35,8 +35,8 @@ function wholePercentages(amounts: readonly number[]): number[] {
   return exact.map((share, index) => Math.floor(share) + (roundedUp.includes(index) ? 1 : 0));
 }
 
-/** The categories with entries of one type, largest first. */
-export function sharesOf(totals: Totals, type: EntryType): CategoryShare[] {
+/** The categories with transactions of one type, largest first. */
+export function sharesOf(totals: Totals, type: Direction): CategoryShare[] {
   const rows = categoriesIn(totals, type)
     .map((categoryId) => ({ categoryId, ...tallyOf(totals, { type, categoryId }) }))
     .filter(({ amountMinor }) => amountMinor > 0)
@@ -66,7 +66,7 @@ export function usualOf(earlier: readonly Totals[], subject: Subject): number | 
 }
 
 /** The categories furthest from their usual amount. Null when there is no usual yet. */
-export function moversOf(now: Totals, earlier: readonly Totals[], type: EntryType): Mover[] | null {
+export function moversOf(now: Totals, earlier: readonly Totals[], type: Direction): Mover[] | null {
   const usualTotal = usualOf(earlier, { type });
   if (usualTotal === null) return null;
   const noticeable = usualTotal * LEAST_SHARE_OF_TOTAL;

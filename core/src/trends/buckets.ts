@@ -19,8 +19,8 @@ export type Grain = 'day' | 'week' | 'month' | 'year';
 /** What the figures of a ledger are read against. */
 export interface Timeline {
   today: CalendarDate;
-  /** From the first counted entry to the last. Null when there is none. */
-  entries: DateRange | null;
+  /** From the first counted transaction to the last. Null when there is none. */
+  transactions: DateRange | null;
   /** 0 is Sunday. */
   weekStartsOn: number;
 }
@@ -42,8 +42,8 @@ export function isCalendarMonths({ start, end }: DateRange): boolean {
 }
 
 /** A year that the ledger joined in November is no fair sample of a year. Any month or week is. */
-export function joinedLate({ start }: DateRange, { entries }: Timeline): boolean {
-  return entries !== null && entries.start >= plusMonths(start, 1);
+export function joinedLate({ start }: DateRange, { transactions }: Timeline): boolean {
+  return transactions !== null && transactions.start >= plusMonths(start, 1);
 }
 
 export function bucketAround(grain: Grain, date: CalendarDate, weekStartsOn: number): DateRange {
@@ -100,7 +100,7 @@ export function bucketsUpTo(
   timeline: Timeline,
 ): DateRange[] {
   const back = (buckets: number): CalendarDate => plusGrains(date, grain, 1 - buckets);
-  const firstEntry = timeline.entries?.start ?? date;
-  const start = laterOf(back(count), earlierOf(firstEntry, back(FEWEST_SLOTS)));
+  const firstTransaction = timeline.transactions?.start ?? date;
+  const start = laterOf(back(count), earlierOf(firstTransaction, back(FEWEST_SLOTS)));
   return bucketsCovering({ start, end: date }, grain, timeline.weekStartsOn);
 }

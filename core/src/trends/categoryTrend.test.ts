@@ -4,7 +4,7 @@ import type { BudgetTimeline } from '../budgets/timeline';
 import { rangeContains } from '../calendar/dates';
 import { planCategoryTrend, type TrendView } from './categoryTrend';
 import { limitOver, overspendOf } from './limits';
-import { anyDate, anyEntries, spend, timelineOf } from './testing/recount';
+import { anyDate, anyTransactions, spend, timelineOf } from './testing/recount';
 
 const timeline = timelineOf([spend('2022-11-20', 1)], '2025-03-12');
 const monthly: TrendView = { grain: 'month', size: 12, date: null };
@@ -42,18 +42,20 @@ describe("a category's trend", () => {
     expect(plan.grain).toBe('month');
   });
 
-  it('reaches every entry by stepping back and forth', () => {
+  it('reaches every transaction by stepping back and forth', () => {
     const grains = fc.constantFrom('week', 'month', 'year');
     fc.assert(
-      fc.property(anyEntries, anyDate, grains, (entries, today, grain) => {
-        const plan = (view: TrendView) => planCategoryTrend(view, null, timelineOf(entries, today));
+      fc.property(anyTransactions, anyDate, grains, (transactions, today, grain) => {
+        const plan = (view: TrendView) => planCategoryTrend(view, null, timelineOf(transactions, today));
         const home = plan({ grain, size: 36, date: null });
         const seen = [home.range];
         for (const way of ['earlier', 'later'] as const) {
           for (let view = home[way]; view; view = plan(view)[way]) seen.push(plan(view).range);
         }
         expect(rangeContains(home.ranges.trend[home.focus]!, today)).toBe(true);
-        expect(entries.filter(({ date }) => !seen.some((range) => rangeContains(range, date)))).toEqual([]);
+        expect(transactions.filter(({ date }) => !seen.some((range) => rangeContains(range, date)))).toEqual(
+          [],
+        );
       }),
       { numRuns: 30 },
     );

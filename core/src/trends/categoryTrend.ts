@@ -32,15 +32,15 @@ export interface CategoryPlan {
 }
 
 function allPeriods(grain: TrendGrain, budget: BudgetTimeline | null, timeline: Timeline): DateRange[] {
-  const { today, entries, weekStartsOn } = timeline;
+  const { today, transactions, weekStartsOn } = timeline;
   const end = latestDate(timeline);
   if (grain !== 'budget') {
-    const start = earlierOf(entries?.start ?? today, plusGrains(today, grain, 1 - FEWEST_SLOTS));
+    const start = earlierOf(transactions?.start ?? today, plusGrains(today, grain, 1 - FEWEST_SLOTS));
     return bucketsCovering({ start, end }, grain, weekStartsOn);
   }
   if (!budget) return [];
-  // An anchor years before the first entry would otherwise lead with a long run of blanks.
-  const start = earlierOf(entries?.start ?? today, today);
+  // An anchor years before the first transaction would otherwise lead with a long run of blanks.
+  const start = earlierOf(transactions?.start ?? today, today);
   // Spending from before the budget is cut the same way, so that a new budget has something to compare with.
   const eve = plusDays(budget.start, -1);
   const before = cycleRangesIn(budget.cycles[0].value, { start, end: eve });

@@ -1,10 +1,10 @@
-import { cashflowOf, type CategoryTotal } from '../entries/totals';
-import type { EntryType } from '../model/rows';
+import { cashflowOf, type CategoryTotal } from '../transactions/totals';
+import type { Direction } from '../model/rows';
 import { sharesOf } from './breakdown';
 
 export type Stream = { amountMinor: number } & (
-  | { kind: 'category'; type: EntryType; categoryId: string | null }
-  | { kind: 'folded'; type: EntryType; categories: number }
+  | { kind: 'category'; type: Direction; categoryId: string | null }
+  | { kind: 'folded'; type: Direction; categories: number }
   | { kind: 'saved' | 'overspent' }
 );
 
@@ -15,7 +15,7 @@ export interface FlowGraph {
   totalMinor: number;
 }
 
-function streamsOf(totals: readonly CategoryTotal[], type: EntryType, most: number): Stream[] {
+function streamsOf(totals: readonly CategoryTotal[], type: Direction, most: number): Stream[] {
   const streams = sharesOf(totals, type).map(({ categoryId, amountMinor }): Stream => ({
     kind: 'category',
     type,

@@ -2,18 +2,22 @@ import { describe, expect, it } from 'vitest';
 import { changeBetween, comparableDays } from './comparison';
 import { changeIn, planOverview } from './overview';
 import type { PeriodChoice } from './periods';
-import { recountAll, spend, timelineOf, type SampleEntry } from './testing/recount';
+import { recountAll, spend, timelineOf, type SampleTransaction } from './testing/recount';
 
-function change(entries: SampleEntry[], today: string, choice: PeriodChoice = { kind: 'month', steps: 0 }) {
-  const { ranges } = planOverview(choice, timelineOf(entries, today));
-  return changeIn(recountAll(entries, ranges), { type: 'expense' });
+function change(
+  transactions: SampleTransaction[],
+  today: string,
+  choice: PeriodChoice = { kind: 'month', steps: 0 },
+) {
+  const { ranges } = planOverview(choice, timelineOf(transactions, today));
+  return changeIn(recountAll(transactions, ranges), { type: 'expense' });
 }
 
 describe('the change from the previous period', () => {
-  const entries = [spend('2025-02-10', 5_000), spend('2025-02-20', 25_000), spend('2025-03-04', 4_000)];
+  const transactions = [spend('2025-02-10', 5_000), spend('2025-02-20', 25_000), spend('2025-03-04', 4_000)];
 
   it('compares an unfinished month with the same days of the last', () => {
-    expect(change(entries, '2025-03-10')).toEqual({
+    expect(change(transactions, '2025-03-10')).toEqual({
       beforeMinor: 5_000,
       differenceMinor: -1_000,
       percent: -20,
@@ -21,11 +25,11 @@ describe('the change from the previous period', () => {
   });
 
   it('compares whole months once the month has finished', () => {
-    expect(change(entries, '2025-04-01', { kind: 'month', steps: -1 })?.percent).toBe(-87);
+    expect(change(transactions, '2025-04-01', { kind: 'month', steps: -1 })?.percent).toBe(-87);
   });
 
-  it('leaves out entries dated after today', () => {
-    expect(change([...entries, spend('2025-03-28', 90_000)], '2025-03-10')?.percent).toBe(-20);
+  it('leaves out transactions dated after today', () => {
+    expect(change([...transactions, spend('2025-03-28', 90_000)], '2025-03-10')?.percent).toBe(-20);
   });
 
   it('has no percentage from zero', () => {
@@ -34,10 +38,10 @@ describe('the change from the previous period', () => {
   });
 
   it('is absent where the ledger has too little history, and for all time', () => {
-    expect(change(entries, '2025-02-21')).toBeNull();
-    expect(change(entries, '2025-03-05')).toBeNull();
-    expect(change(entries, '2026-12-01', { kind: 'year', steps: 0 })).toBeNull();
-    expect(change(entries, '2025-03-10', { kind: 'all', steps: 0 })).toBeNull();
+    expect(change(transactions, '2025-02-21')).toBeNull();
+    expect(change(transactions, '2025-03-05')).toBeNull();
+    expect(change(transactions, '2026-12-01', { kind: 'year', steps: 0 })).toBeNull();
+    expect(change(transactions, '2025-03-10', { kind: 'all', steps: 0 })).toBeNull();
   });
 });
 

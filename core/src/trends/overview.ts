@@ -1,5 +1,5 @@
 import { earlierOf, type DateRange } from '../calendar/dates';
-import type { CategoryTotal } from '../entries/totals';
+import type { CategoryTotal } from '../transactions/totals';
 import {
   bucketsCovering,
   bucketsUpTo,

@@ -7,7 +7,7 @@ import { anyDate, anyRange } from './testing/recount';
 
 const timeline: Timeline = {
   today: '2025-03-12',
-  entries: { start: '2023-06-20', end: '2025-03-11' },
+  transactions: { start: '2023-06-20', end: '2025-03-11' },
   weekStartsOn: 1,
 };
 
@@ -37,11 +37,11 @@ describe('the period picker', () => {
     });
   });
 
-  it('stops at the first entry, and at today unless an entry is dated later', () => {
+  it('stops at the first transaction, and at today unless a transaction is dated later', () => {
     expect(roomAround({ start: '2023-06-01', end: '2023-06-30' }, timeline).earlier).toBe(false);
     const march = { start: '2025-03-01', end: '2025-03-31' };
     expect(roomAround(march, timeline)).toEqual({ earlier: true, later: false });
-    const planned = { ...timeline, entries: { start: '2023-06-20', end: '2025-04-02' } };
+    const planned = { ...timeline, transactions: { start: '2023-06-20', end: '2025-04-02' } };
     expect(roomAround(march, planned).later).toBe(true);
   });
 
@@ -76,7 +76,7 @@ describe('buckets', () => {
     expect(grainFor({ start: '1970-01-01', end: '2025-03-31' })).toBe('year');
   });
 
-  it("go back to the ledger's first entry, or far enough to fill a chart", () => {
+  it("go back to the ledger's first transaction, or far enough to fill a chart", () => {
     expect(bucketsUpTo('2025-03-12', 'month', 12, timeline)).toHaveLength(12);
     expect(bucketsUpTo('2025-03-12', 'month', 120, timeline)[0]?.start).toBe('2023-06-01');
     expect(bucketsUpTo('2023-07-01', 'month', 12, timeline)).toHaveLength(6);

@@ -26,18 +26,18 @@ export const customRangeSchema = z
 
 const MONTHS_IN = { '3months': 3, '6months': 6, '12months': 12 };
 
-/** Today, or the last entry's date when that is later. */
-export function latestDate({ today, entries }: Timeline): CalendarDate {
-  return laterOf(today, entries?.end ?? today);
+/** Today, or the last transaction's date when that is later. */
+export function latestDate({ today, transactions }: Timeline): CalendarDate {
+  return laterOf(today, transactions?.end ?? today);
 }
 
 function presetRange(preset: PeriodPreset, timeline: Timeline): DateRange {
-  const { today, entries, weekStartsOn } = timeline;
+  const { today, transactions, weekStartsOn } = timeline;
   if (preset === 'week' || preset === 'month' || preset === 'year') {
     return bucketAround(preset, today, weekStartsOn);
   }
   if (preset === 'all') {
-    const start = monthStart(earlierOf(entries?.start ?? today, today));
+    const start = monthStart(earlierOf(transactions?.start ?? today, today));
     return { start, end: monthEnd(latestDate(timeline)) };
   }
   return { start: plusMonths(today, 1 - MONTHS_IN[preset], 1), end: monthEnd(today) };
@@ -78,7 +78,7 @@ export function rangesBefore(choice: PeriodChoice, timeline: Timeline, count: nu
 /** Whether there is anything to see before and after a range. */
 export function roomAround(range: DateRange, timeline: Timeline): { earlier: boolean; later: boolean } {
   return {
-    earlier: range.start > earlierOf(timeline.entries?.start ?? timeline.today, timeline.today),
+    earlier: range.start > earlierOf(timeline.transactions?.start ?? timeline.today, timeline.today),
     later: range.end < latestDate(timeline),
   };
 }

@@ -1,12 +1,12 @@
 import { isBlank } from '../budgets/history';
 import type { DateRange } from '../calendar/dates';
-import type { CategoryTotal } from '../entries/totals';
-import type { EntryType } from '../model/rows';
+import type { CategoryTotal } from '../transactions/totals';
+import type { Direction } from '../model/rows';
 import { joinedLate, type Bucket, type Timeline } from './buckets';
 
-/** The entries that a figure counts: one type, and one category unless that is left out. */
+/** The transactions that a figure counts: one type, and one category unless that is left out. */
 export interface Subject {
-  type: EntryType;
+  type: Direction;
   /** Null is Uncategorised. */
   categoryId?: string | null;
 }
@@ -24,7 +24,7 @@ export interface BucketTotals {
 
 export interface TrendPoint {
   range: DateRange;
-  /** Null is blank: before the ledger's first entry, or still to come. */
+  /** Null is blank: before the ledger's first transaction, or still to come. */
   amountMinor: number | null;
   count: number;
   phase: 'finished' | 'clipped' | 'unfinished' | 'upcoming';
@@ -50,7 +50,8 @@ function phaseOf(bucket: Bucket, timeline: Timeline): TrendPoint['phase'] {
   if (bucket.start > today) return 'upcoming';
   if (bucket.end >= today) return 'unfinished';
   const isPart =
-    bucket.clipped || (!isBlank(bucket, timeline.entries?.start ?? null) && joinedLate(bucket, timeline));
+    bucket.clipped ||
+    (!isBlank(bucket, timeline.transactions?.start ?? null) && joinedLate(bucket, timeline));
   return isPart ? 'clipped' : 'finished';
 }
 
@@ -62,8 +63,8 @@ export function trendOf(
   return buckets.map(({ range, totals }) => {
     const { amountMinor, count } = tallyOf(totals, subject);
     const phase = phaseOf(range, timeline);
-    const beforeFirstEntry = isBlank(range, timeline.entries?.start ?? null);
-    const blank = count === 0 && (beforeFirstEntry || phase === 'upcoming');
+    const beforeFirstTransaction = isBlank(range, timeline.transactions?.start ?? null);
+    const blank = count === 0 && (beforeFirstTransaction || phase === 'upcoming');
     return { range, amountMinor: blank ? null : amountMinor, count, phase };
   });
 }
@@ -81,7 +82,7 @@ export function averageOf(points: readonly TrendPoint[]): Average | null {
   return { amountMinor: Math.round(sum / amounts.length), periods: amounts.length };
 }
 
-/** For each day of a period, the total from its start. It ends today, or at an entry dated later. */
+/** For each day of a period, the total from its start. It ends today, or at a transaction dated later. */
 export function runningTotalOf(
   days: readonly BucketTotals[],
   subject: Subject,

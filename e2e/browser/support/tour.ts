@@ -20,7 +20,7 @@ export async function seedTour(server: TestServer) {
   const home = ledgers.find(({ name }) => name === 'Home')!;
   await server.addMember(home.id, 'editor');
   await user.post(`/ledgers/${home.id}/invites`, { email: 'sam@example.com', role: 'viewer' });
-  await user.addEntries(home.id, [
+  await user.addTransactions(home.id, [
     { note: 'Donaudampfschifffahrtsgesellschaft', amountMinor: 1_234_567, type: 'income' },
     { note: 'Drinks, candles and paper plates for the party on Saturday night', amountMinor: 12_345 },
   ]);
@@ -29,8 +29,12 @@ export async function seedTour(server: TestServer) {
   await friend.post(`/ledgers/${trip.id}/invites`, { email: user.email, role: 'editor' });
   const [invitePath] = /\/invite\/\S+/.exec(server.mail.at(-1)!.text)!;
 
-  const entry = (await user.rows(home.id, 'transaction')).find((row) => row.merchantKey === 'kaufland')!;
-  const budget = (await user.rows(home.id, 'budget')).find((row) => row.categoryId === entry.categoryId)!;
+  const transaction = (await user.rows(home.id, 'transaction')).find(
+    (row) => row.merchantKey === 'kaufland',
+  )!;
+  const budget = (await user.rows(home.id, 'budget')).find(
+    (row) => row.categoryId === transaction.categoryId,
+  )!;
   const [rule] = await user.rows(home.id, 'rule');
   const [tag] = await user.rows(home.id, 'tag');
 
@@ -39,14 +43,14 @@ export async function seedTour(server: TestServer) {
     { route: '(tabs)/budgets', path: '/budgets', title: 'Budgets' },
     { route: '(tabs)/budgets', path: '/budgets', taps: [/^Switch ledger/], title: 'Ledgers' },
     { route: '(tabs)/insights', path: '/insights', title: 'Money flow' },
-    { route: 'category/[id]', path: `/category/${entry.categoryId}`, title: 'Groceries' },
+    { route: 'category/[id]', path: `/category/${transaction.categoryId}`, title: 'Groceries' },
     { route: 'budget/new', title: 'New budget' },
     { route: 'budget/[id]', path: `/budget/${budget.id}`, title: 'Edit budget' },
     { route: 'transactions', title: 'Transactions' },
     { route: 'transactions', taps: [/^Filters/], title: 'Filters' },
-    { route: 'entry/new', title: 'Add transaction' },
-    { route: 'entry/[id]', path: `/entry/${entry.id}`, title: 'Edit transaction' },
-    { route: 'move', path: `/entry/${entry.id}`, taps: [/^Move to another/], title: 'Move' },
+    { route: 'transaction/new', title: 'Add transaction' },
+    { route: 'transaction/[id]', path: `/transaction/${transaction.id}`, title: 'Edit transaction' },
+    { route: 'move', path: `/transaction/${transaction.id}`, taps: [/^Move to another/], title: 'Move' },
     { route: 'merchant/[key]', path: '/merchant/kaufland', title: 'Kaufland' },
     { route: 'merchant/correct', path: '/merchant/correct?key=kaufland', title: 'Edit merchant' },
     { route: 'bank', title: 'Bank connections' },
@@ -65,10 +69,14 @@ export async function seedTour(server: TestServer) {
     { route: 'ledger/history', title: 'History' },
     { route: 'ledger/categories', title: 'Categories' },
     { route: 'ledger/category/new', title: 'New category' },
-    { route: 'ledger/category/[id]', path: `/ledger/category/${entry.categoryId}`, title: 'Edit category' },
+    {
+      route: 'ledger/category/[id]',
+      path: `/ledger/category/${transaction.categoryId}`,
+      title: 'Edit category',
+    },
     {
       route: 'ledger/category/delete',
-      path: `/ledger/category/delete?id=${entry.categoryId}`,
+      path: `/ledger/category/delete?id=${transaction.categoryId}`,
       title: 'Delete',
     },
     { route: 'ledger/tags', title: 'Tags' },
@@ -79,8 +87,8 @@ export async function seedTour(server: TestServer) {
     { route: 'paywall', title: 'Pro' },
     { route: 'settings', title: 'Settings' },
     { route: 'unsynced', title: 'Sync' },
-    { route: 'account/index', path: '/account', title: 'Account' },
-    { route: 'account/delete', title: 'Delete account' },
+    { route: 'profile/index', path: '/profile', title: 'Account' },
+    { route: 'profile/delete', title: 'Delete account' },
     { route: '+not-found', path: '/nowhere', title: 'Not found' },
   ];
   return { user, stops };

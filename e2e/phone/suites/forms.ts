@@ -26,7 +26,7 @@ test('an expense added with the keypad and the date picker changes the total and
 
   await screen.findByRole('button', { name: 'Expense, €55.00 this month' });
   await waitFor(async () =>
-    expect(await askServer('entries')).toContainEqual(
+    expect(await askServer('transactions')).toContainEqual(
       expect.objectContaining({ note: 'Lunch', amountMinor: 1250, date: '2026-03-17' }),
     ),
   );

@@ -24,7 +24,7 @@ test('going back ends a selection, and only then leaves the list', async () => {
 });
 
 test('going back from an unsaved form asks first', async () => {
-  visit('/entry/new');
+  visit('/transaction/new');
   await type('Note', 'Half written');
   goBack();
   await press('Keep editing');

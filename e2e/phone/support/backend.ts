@@ -1,6 +1,6 @@
 // The real server with one seeded account, in a process of its own. It talks to the tests through messages.
 import { change } from '@cashflow/core/sync/operations';
-import { linkSandboxBank } from '@cashflow/server/banks/sandbox/demo';
+import { linkSandboxBank } from '@cashflow/server/features/banks/sandbox/demo';
 import { startTestServer } from '@cashflow/server/testing/server';
 import { randomUUID } from 'node:crypto';
 
@@ -15,7 +15,7 @@ const groceries = home.category('Groceries');
 async function seed() {
   const [tagId, budgetId, ruleId] = [randomUUID(), randomUUID(), randomUUID()];
   await user.write(change('tag', home.id, { id: tagId, name: 'weekend' }));
-  const [entry] = await user.addEntries(home.id, [
+  const [transaction] = await user.addTransactions(home.id, [
     { note: 'Market', amountMinor: 4250, categoryId: groceries, tagIds: [tagId] },
     { note: 'Bakery', amountMinor: 6100, categoryId: groceries, date: '2026-02-10' },
     { note: 'Pay', amountMinor: 200_000, categoryId: home.category('Salary'), type: 'income' },
@@ -58,16 +58,16 @@ async function seed() {
     url: server.url,
     email: user.email,
     ledgers: { Home: home.id, Banked: banked.id },
-    ids: { entry: entry!.id, category: groceries, tag: tagId, budget: budgetId, rule: ruleId },
+    ids: { transaction: transaction!.id, category: groceries, tag: tagId, budget: budgetId, rule: ruleId },
     invite: /\/invite\/(\S+)/.exec(server.mail.at(-1)!.text)![1]!,
   };
 }
 
 const requests = {
   mailedCode: async () => server.codeFor(user.email),
-  entries: () => user.rows(home.id, 'transaction'),
+  transactions: () => user.rows(home.id, 'transaction'),
   async buyGroceries(amountMinor: number) {
-    await user.addEntry(home.id, { amountMinor, categoryId: groceries });
+    await user.addTransaction(home.id, { amountMinor, categoryId: groceries });
     await server.drainJobs();
   },
 };

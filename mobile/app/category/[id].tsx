@@ -1,1 +1,1 @@
-export { CategoryScreen as default } from '@/components/category/CategoryScreen';
+export { CategoryScreen as default } from '@/components/category-trend/CategoryScreen';

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Money } from '@/components/ui/Money';
 import { Row } from '@/components/ui/Row';
-import { transactionsHref } from '@/lib/entries/filterParams';
+import { transactionsHref } from '@/lib/transactions/filterParams';
 
 const ICONS: Record<Account['kind'], string> = {
   depository: 'wallet-outline',

@@ -12,7 +12,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Empty } from '@/components/ui/States';
 import { useCurrentLedger, useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
 import { useReviewCount } from '@/hooks/useReviewCount';
-import { transactionsHref } from '@/lib/entries/filterParams';
+import { transactionsHref } from '@/lib/transactions/filterParams';
 import { openPaywall } from '@/lib/navigation/paywall';
 import { ConnectButton } from './ConnectButton';
 import { ConnectionCard } from './ConnectionCard';

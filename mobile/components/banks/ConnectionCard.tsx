@@ -96,7 +96,7 @@ export function ConnectionCard({
         connection={connection}
         open={disconnecting}
         onClose={() => setDisconnecting(false)}
-        onDisconnect={(removeEntries) => void disconnect(connection, removeEntries)}
+        onDisconnect={(removeTransactions) => void disconnect(connection, removeTransactions)}
       />
     </Card>
   );

@@ -10,7 +10,7 @@ interface Props {
   connection: BankConnection;
   open: boolean;
   onClose: () => void;
-  onDisconnect: (removeEntries: boolean) => void;
+  onDisconnect: (removeTransactions: boolean) => void;
 }
 
 export function DisconnectSheet({ connection, open, onClose, onDisconnect }: Props): ReactNode {

@@ -94,10 +94,10 @@ function Periods({ budget }: { budget: BudgetTimeline }): ReactNode {
   if (!data) return <Skeleton height={180} />;
 
   const periods = data.histories[0]?.periods ?? [];
-  const record = recentRecord(periods, today, data.firstEntryDate);
+  const record = recentRecord(periods, today, data.firstTransactionDate);
   // With rollover a blank period hands on its limit, so it is listed to account for what is carried.
   const newestFirst = periods
-    .filter((each) => each.end >= today || each.rollover || !isBlank(each, data.firstEntryDate))
+    .filter((each) => each.end >= today || each.rollover || !isBlank(each, data.firstTransactionDate))
     .reverse();
   if (newestFirst.length === 0) return null;
 

@@ -13,7 +13,7 @@ import { rangeLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 import { BudgetBar } from './BudgetBar';
-import { openBudgetForm, openPeriodEntries } from './navigation';
+import { openBudgetForm, openPeriodTransactions } from './navigation';
 import { Spread } from './Spread';
 import { balanceLabel, carriedLabel, isOver, spentLabel } from './wording';
 
@@ -48,7 +48,7 @@ export function PeriodRow(props: Props): ReactNode {
       <Touchable
         feedback="shade"
         aria-label={[dates, balance, spent, carried, note?.label].filter(Boolean).join(', ')}
-        onPress={() => openPeriodEntries(budget, period)}
+        onPress={() => openPeriodTransactions(budget, period)}
         style={[styles.body, editable && styles.besideButton]}
       >
         <Spread>

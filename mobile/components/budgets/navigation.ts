@@ -20,6 +20,6 @@ export function openBudgetTrend({ id, categoryId }: BudgetTimeline, date?: Calen
   });
 }
 
-export function openPeriodEntries({ categoryId }: BudgetTimeline, period: DateRange): void {
+export function openPeriodTransactions({ categoryId }: BudgetTimeline, period: DateRange): void {
   openFigure(period, { categoryId, type: 'expense' });
 }

@@ -1,6 +1,6 @@
 import { namesakeOf, nextPosition } from '@cashflow/core/ledgers/categories';
 import { PALETTE } from '@cashflow/core/ledgers/categorySets';
-import type { Category, EntryType } from '@cashflow/core/model/rows';
+import type { Category, Direction } from '@cashflow/core/model/rows';
 import { writableSchemas } from '@cashflow/core/model/writable';
 import { change } from '@cashflow/core/sync/operations';
 import { randomUUID } from 'expo-crypto';
@@ -59,7 +59,7 @@ function leastUsedColor(categories: readonly Category[]): string {
 
 interface Props {
   ledgerId: string;
-  kind: EntryType;
+  kind: Direction;
   category?: Category;
 }
 

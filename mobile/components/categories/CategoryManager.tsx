@@ -1,5 +1,5 @@
 import { reorderCategories } from '@cashflow/core/ledgers/categories';
-import type { Category, EntryType } from '@cashflow/core/model/rows';
+import type { Category, Direction } from '@cashflow/core/model/rows';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
@@ -22,7 +22,7 @@ export function CategoryManager(): ReactNode {
   const ledger = useCurrentLedger();
   const categories = useRecords(ledger.id, 'category');
   const editable = !useReadOnlyReason(ledger);
-  const [kind, setKind] = useState<EntryType>('expense');
+  const [kind, setKind] = useState<Direction>('expense');
   const [wantsReorder, setWantsReorder] = useState(false);
   const inUse = categories.filter((category) => category.kind === kind && !category.archived);
   const archived = categories.filter((category) => category.kind === kind && category.archived);

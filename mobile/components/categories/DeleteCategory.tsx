@@ -46,9 +46,9 @@ function Counted({ category }: { category: Category }): ReactNode {
   );
 }
 
-function holdings({ id }: Category, { entries, rules, budgetedIds }: CategoryUse): string[] {
+function holdings({ id }: Category, { transactions, rules, budgetedIds }: CategoryUse): string[] {
   return [
-    entries > 0 && countOf(entries, 'transaction'),
+    transactions > 0 && countOf(transactions, 'transaction'),
     budgetedIds.includes(id) && 'a budget',
     rules > 0 && countOf(rules, 'schedule'),
   ].filter((part) => part !== false);
@@ -57,7 +57,8 @@ function holdings({ id }: Category, { entries, rules, budgetedIds }: CategoryUse
 function consequences(category: Category, replacement: Category, use: CategoryUse): string {
   const { name } = replacement;
   return [
-    use.entries > 0 && `${name} takes over ${countOf(use.entries, 'transaction')}, past months included.`,
+    use.transactions > 0 &&
+      `${name} takes over ${countOf(use.transactions, 'transaction')}, past months included.`,
     use.rules > 0 && `${countOf(use.rules, 'recurring schedule')} will use ${name}.`,
     use.budgetedIds.includes(category.id) &&
       (use.budgetedIds.includes(replacement.id)

@@ -2,7 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { ReconnectBanner } from '@/components/banks/ReconnectBanner';
 import { HomeBudgetCard } from '@/components/budgets/HomeBudgetCard';
-import { ADD_ENTRY } from '@/components/entries/NoEntriesYet';
+import { ADD_TRANSACTION } from '@/components/transactions/NoTransactionsYet';
 import { LedgerCarousel } from '@/components/ledgers/LedgerCarousel';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
 import { ReviewBadge } from '@/components/review/ReviewBadge';
@@ -14,7 +14,7 @@ import { useToday } from '@/hooks/useToday';
 import { dateLabel } from '@/lib/locale/dates';
 import { LedgerStarters } from './LedgerStarters';
 import { MonthFigures } from './MonthFigures';
-import { RecentEntries } from './RecentEntries';
+import { RecentTransactions } from './RecentTransactions';
 
 const SEARCH = {
   icon: 'magnify',
@@ -34,7 +34,7 @@ export function HomeScreen(): ReactNode {
       title={dateLabel(today, 'monthYear')}
       leading={SEARCH}
       actions={[SETTINGS]}
-      add={writable && !onLastPage && ADD_ENTRY}
+      add={writable && !onLastPage && ADD_TRANSACTION}
     >
       <LedgerCarousel onLastPage={onLastPage} setOnLastPage={setOnLastPage} />
       {onLastPage ? (
@@ -48,7 +48,7 @@ export function HomeScreen(): ReactNode {
           <ReconnectBanner />
           <ReviewBadge />
           <HomeBudgetCard />
-          <RecentEntries ledger={ledger} />
+          <RecentTransactions ledger={ledger} />
         </>
       )}
     </Screen>

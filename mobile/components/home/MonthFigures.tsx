@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMatchingSum } from '@/hooks/useMatchingSum';
 import { useToday } from '@/hooks/useToday';
-import { transactionsHref } from '@/lib/entries/filterParams';
+import { transactionsHref } from '@/lib/transactions/filterParams';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 
@@ -20,7 +20,7 @@ const FIGURES = [
   { label: 'Net', field: 'netMinor', type: undefined },
 ] as const;
 
-/** This month's income, expense and net. Each opens the entries behind it. */
+/** This month's income, expense and net. Each opens the transactions behind it. */
 export function MonthFigures({ ledger }: { ledger: Ledger }): ReactNode {
   const { start, end } = monthOf(useToday(ledger));
   const month = { from: start, to: end, status: 'posted' } as const;

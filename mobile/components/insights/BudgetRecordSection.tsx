@@ -35,7 +35,7 @@ export function BudgetRecordSection({ ledger, overview: { range, timeline } }: S
   if (!data) return null;
   const rows = data.histories.flatMap(({ budget, periods }) => {
     const latest = periods.at(-1);
-    return latest ? { budget, latest, record: recentRecord(periods, today, data.firstEntryDate) } : [];
+    return latest ? { budget, latest, record: recentRecord(periods, today, data.firstTransactionDate) } : [];
   });
   return (
     <>

@@ -1,4 +1,4 @@
-import type { EntryType } from '@cashflow/core/model/rows';
+import type { Direction } from '@cashflow/core/model/rows';
 import type { Change } from '@cashflow/core/trends/comparison';
 import type { ReactNode } from 'react';
 import { Text } from '@/components/ui/Text';
@@ -6,7 +6,7 @@ import { changeLabel, changeTone } from '@/lib/trends/wording';
 
 interface Props {
   change: Change;
-  type: EntryType;
+  type: Direction;
   currency: string;
 }
 

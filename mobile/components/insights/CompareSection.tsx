@@ -1,5 +1,5 @@
 import { PALETTE } from '@cashflow/core/ledgers/categorySets';
-import type { EntryType } from '@cashflow/core/model/rows';
+import type { Direction } from '@cashflow/core/model/rows';
 import { sharesOf } from '@cashflow/core/trends/breakdown';
 import { trendOf } from '@cashflow/core/trends/points';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -26,7 +26,7 @@ function distinctColors(wanted: string[]): string[] {
 export function CompareSection({ ledger, overview, type }: TypedSectionProps): ReactNode {
   const lookOf = useCategoryLook(ledger.id);
   const [choosing, setChoosing] = useState(false);
-  const [picks, setPicks] = useState<Partial<Record<EntryType, (string | null)[]>>>({});
+  const [picks, setPicks] = useState<Partial<Record<Direction, (string | null)[]>>>({});
 
   const { ranked, compared, model } = useMemo(() => {
     const { totals, timeline, trendGrain } = overview;

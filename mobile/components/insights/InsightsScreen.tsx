@@ -16,7 +16,7 @@ export function InsightsScreen(): ReactNode {
   const [choice, setChoice] = usePeriodChoice();
   const { data: overview, error } = useOverview(ledger, choice);
   const hasFlow = useHasFlow(ledger);
-  const isEmpty = overview?.timeline.entries === null;
+  const isEmpty = overview?.timeline.transactions === null;
   return (
     <Screen title="Insights" accessory={<LedgerPill />}>
       {!isEmpty && <PeriodChips choice={choice} shown={overview?.range} onChange={setChoice} />}

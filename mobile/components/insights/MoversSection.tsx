@@ -51,7 +51,7 @@ export function MoversSection({ ledger: { id, currency }, overview, type }: Type
                 label: `${look.name}, ${usually}`,
                 onPress: () => openCategory(subject, range, timeline.today),
               }}
-              entries={{
+              transactions={{
                 label: `${look.name}, now ${figure}, ${changeLabel(difference, currency)}`,
                 onPress: () => openFigure(elapsed.range, subject),
               }}

@@ -1,7 +1,7 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ADD_ENTRY } from '@/components/entries/NoEntriesYet';
+import { ADD_TRANSACTION } from '@/components/transactions/NoTransactionsYet';
 import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/States';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
@@ -16,7 +16,7 @@ export function NothingToChart({ ledger }: { ledger: Ledger }): ReactNode {
         icon="chart-line"
         title="Nothing to chart yet"
         message="Trends appear with the first transaction in this ledger."
-        {...(!readOnly && { action: ADD_ENTRY, secondary: IMPORT })}
+        {...(!readOnly && { action: ADD_TRANSACTION, secondary: IMPORT })}
       />
     </Card>
   );

@@ -1,4 +1,4 @@
-import type { EntryType, Ledger } from '@cashflow/core/model/rows';
+import type { Direction, Ledger } from '@cashflow/core/model/rows';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { Segmented } from '@/components/ui/Segmented';
 import type { Overview } from '@/hooks/useOverview';
@@ -17,7 +17,7 @@ export interface SectionProps {
 }
 
 export interface TypedSectionProps extends SectionProps {
-  type: EntryType;
+  type: Direction;
 }
 
 const TYPES = (['expense', 'income'] as const).map((value) => ({ value, label: TYPE_NAMES[value] }));
@@ -26,7 +26,7 @@ export const OverviewSections = memo(function OverviewSections({
   ledger,
   overview,
 }: SectionProps): ReactNode {
-  const [type, setType] = useState<EntryType>('expense');
+  const [type, setType] = useState<Direction>('expense');
   // What is below the first screenful is drawn after it, so that a tap is answered at once.
   const laterOverview = useDeferredValue<Overview | null>(overview, null);
   const laterType = useDeferredValue(type);
@@ -42,7 +42,7 @@ const UpperSections = memo(function UpperSections({
   type,
   onType,
   ...props
-}: TypedSectionProps & { onType: (type: EntryType) => void }): ReactNode {
+}: TypedSectionProps & { onType: (type: Direction) => void }): ReactNode {
   return (
     <>
       <SummaryCard {...props} />

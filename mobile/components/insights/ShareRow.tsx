@@ -42,7 +42,7 @@ export function ShareRow({
         label: `Trend of ${look.name}, ${shareLabel(share)} of the total`,
         onPress: () => openCategory(subject, range, timeline.today),
       }}
-      entries={{ label: spoken.filter(Boolean).join(', '), onPress: () => openFigure(range, subject) }}
+      transactions={{ label: spoken.filter(Boolean).join(', '), onPress: () => openFigure(range, subject) }}
       figure={figure}
       underFigure={change && <ChangeMark change={change} type={type} currency={ledger.currency} />}
     >

@@ -13,8 +13,8 @@ interface Props extends PropsWithChildren {
   look: CategoryLook;
   /** Opens the category. */
   trend: Action;
-  /** Opens the entries behind `figure`. */
-  entries: Action;
+  /** Opens the transactions behind `figure`. */
+  transactions: Action;
   figure: string;
   underFigure?: ReactNode;
 }
@@ -26,7 +26,7 @@ const LEAST_BODY_WIDTH = 100;
 const LETTER_WIDTH = 8.5;
 
 /** A category and its amount, each leading to its own screen. Children go under the name. */
-export function SplitRow({ look, trend, entries, figure, underFigure, children }: Props): ReactNode {
+export function SplitRow({ look, trend, transactions, figure, underFigure, children }: Props): ReactNode {
   // The figure drops to a line of its own before the name has to break inside a word.
   const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - LEADING_WIDTH - EDGES_WIDTH;
   const needed =
@@ -48,8 +48,8 @@ export function SplitRow({ look, trend, entries, figure, underFigure, children }
       </Touchable>
       <Touchable
         feedback="shade"
-        aria-label={entries.label}
-        onPress={entries.onPress}
+        aria-label={transactions.label}
+        onPress={transactions.onPress}
         style={stacked ? styles.figureBelow : styles.figure}
       >
         <Text variant="strong" weight="bold" tabular>

@@ -1,4 +1,4 @@
-import { cashflowOf } from '@cashflow/core/entries/totals';
+import { cashflowOf } from '@cashflow/core/transactions/totals';
 import { changeIn, totalsOf } from '@cashflow/core/trends/overview';
 import { tallyOf } from '@cashflow/core/trends/points';
 import type { ReactNode } from 'react';

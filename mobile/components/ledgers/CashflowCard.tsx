@@ -1,4 +1,4 @@
-import type { Cashflow } from '@cashflow/core/entries/totals';
+import type { Cashflow } from '@cashflow/core/transactions/totals';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';

@@ -15,7 +15,7 @@ import { showToast } from '@/components/ui/toast';
 import { useDevice } from '@/hooks/useDevice';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
-import { countMatching } from '@/lib/db/entryQueries';
+import { countMatching } from '@/lib/db/transactionQueries';
 import { LedgerRow } from './LedgerRow';
 
 export function DeleteLedger(): ReactNode {
@@ -24,7 +24,9 @@ export function DeleteLedger(): ReactNode {
   const [ledger] = useState(useCurrentLedger());
   const { id, name } = ledger;
   const budgets = useRecords(id, 'budget');
-  const { data: entries } = useLedgerQuery(id, ['entryCount'], (scope) => countMatching(scope, {}));
+  const { data: transactions } = useLedgerQuery(id, ['transactionCount'], (scope) =>
+    countMatching(scope, {}),
+  );
   const form = useZodForm(
     z.object({ typed: z.string().refine((typed) => sameName(typed, name), `Type “${name}” to confirm`) }),
     { typed: '' },
@@ -55,9 +57,9 @@ export function DeleteLedger(): ReactNode {
         <LedgerRow
           ledger={ledger}
           subtitle={
-            entries === undefined
+            transactions === undefined
               ? ' '
-              : `${countOf(entries, 'transaction')} · ${countOf(budgets.length, 'budget')}`
+              : `${countOf(transactions, 'transaction')} · ${countOf(budgets.length, 'budget')}`
           }
         />
       </Group>

@@ -2,7 +2,7 @@ import { sumCashflows, type HistoryMonth, type HistoryYear } from '@cashflow/cor
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ceilingOf } from '@/components/charts/valueAxis';
-import { ADD_ENTRY } from '@/components/entries/NoEntriesYet';
+import { ADD_TRANSACTION } from '@/components/transactions/NoTransactionsYet';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { GroupSlice } from '@/components/ui/Group';
 import { ListScreen } from '@/components/ui/ListScreen';
@@ -76,7 +76,7 @@ export function LedgerHistory(): ReactNode {
           icon="history"
           title="No history yet"
           message="Add a transaction, and its month appears here."
-          action={readOnly ? undefined : ADD_ENTRY}
+          action={readOnly ? undefined : ADD_TRANSACTION}
         />
       ) : (
         <CashflowCard

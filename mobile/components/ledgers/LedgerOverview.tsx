@@ -1,4 +1,4 @@
-import type { Cashflow } from '@cashflow/core/entries/totals';
+import type { Cashflow } from '@cashflow/core/transactions/totals';
 import { sumCashflows } from '@cashflow/core/ledgers/history';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { countOf } from '@cashflow/core/text/plural';

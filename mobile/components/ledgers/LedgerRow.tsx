@@ -1,4 +1,4 @@
-import type { Cashflow } from '@cashflow/core/entries/totals';
+import type { Cashflow } from '@cashflow/core/transactions/totals';
 import type { Ledger, Role } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { Money } from '@/components/ui/Money';

@@ -10,7 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
-import { EntryAvatar } from '@/components/entries/EntryAvatar';
+import { TransactionAvatar } from '@/components/transactions/TransactionAvatar';
 import { FormPage } from '@/components/ui/form/FormPage';
 import { SwitchField } from '@/components/ui/form/SwitchField';
 import { TextField } from '@/components/ui/form/TextField';
@@ -68,7 +68,7 @@ function CorrectionForm({ merchantKey, typical }: { merchantKey: string; typical
   return (
     <FormPage form={form} title="Edit merchant" onSubmit={save}>
       <View style={styles.preview}>
-        <EntryAvatar entry={preview} size={72} />
+        <TransactionAvatar transaction={preview} size={72} />
         <Text variant="caption" tone="muted" align="center">
           {typical.bankText ? `Your bank writes “${typical.bankText}”` : name}
         </Text>

@@ -4,7 +4,7 @@ import { change } from '@cashflow/core/sync/operations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { EntryAvatar } from '@/components/entries/EntryAvatar';
+import { TransactionAvatar } from '@/components/transactions/TransactionAvatar';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -14,7 +14,7 @@ import { useDevice } from '@/hooks/useDevice';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useCurrentLedger, useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
 import { useMerchantName } from '@/hooks/useMerchants';
-import { recentLogoEntries } from '@/lib/db/merchantQueries';
+import { recentLogoTransactions } from '@/lib/db/merchantQueries';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
@@ -47,8 +47,8 @@ export function LogoSwitchCard(): ReactNode {
   const ledger = useCurrentLedger();
   const isReadOnly = useReadOnlyReason(ledger) !== null || ledger.role !== 'owner';
   const categories = useRecords(ledger.id, 'category');
-  const { data: own } = useLedgerQuery(ledger.id, ['recentLogoEntries'], (scope) =>
-    recentLogoEntries(scope, EXAMPLES.length),
+  const { data: own } = useLedgerQuery(ledger.id, ['recentLogoTransactions'], (scope) =>
+    recentLogoTransactions(scope, EXAMPLES.length),
   );
   const samples = own?.length === 0 ? examplesFor(ledger.id, categories) : own;
   const title = 'Merchant logos';
@@ -86,7 +86,7 @@ function PreviewItem({ sample }: { sample: Sample }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.sample}>
-      <EntryAvatar entry={sample} size={48} />
+      <TransactionAvatar transaction={sample} size={48} />
       <Text variant="label" align={hasLargeText() ? undefined : 'center'} style={styles.name}>
         {useMerchantName(sample)}
       </Text>

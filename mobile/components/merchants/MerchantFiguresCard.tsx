@@ -3,7 +3,7 @@ import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import { countOf } from '@cashflow/core/text/plural';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EntryAvatar } from '@/components/entries/EntryAvatar';
+import { TransactionAvatar } from '@/components/transactions/TransactionAvatar';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Group';
 import { HeroMoney } from '@/components/ui/HeroMoney';
@@ -44,7 +44,7 @@ export function MerchantFiguresCard({ ledger, merchantKey, typical }: Props): Re
   return (
     <Card wash={ledger.color}>
       <View style={styles.hero}>
-        <EntryAvatar entry={typical} size={72} badge={false} />
+        <TransactionAvatar transaction={typical} size={72} badge={false} />
         {data ? (
           <View role="group" aria-label={WORDS[type].total} style={styles.total}>
             <HeroMoney align="center" amountMinor={data.totalMinor} currency={ledger.currency} />

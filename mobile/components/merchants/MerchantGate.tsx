@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Screen } from '@/components/ui/Screen';
 import { Empty, Failure, Loading } from '@/components/ui/States';
 import { useCurrentLedger } from '@/hooks/useLedgers';
-import { useTypicalEntry } from '@/hooks/useMerchants';
+import { useTypicalTransaction } from '@/hooks/useMerchants';
 import { goBack } from '@/lib/navigation/goBack';
 
 interface Props {
@@ -11,10 +11,10 @@ interface Props {
   children: (typical: Transaction) => ReactNode;
 }
 
-/** A merchant exists only through its entries, so its screens wait for one of them. */
+/** A merchant exists only through its transactions, so its screens wait for one of them. */
 export function MerchantGate({ merchantKey, children }: Props): ReactNode {
   const ledger = useCurrentLedger();
-  const { data: typical, error } = useTypicalEntry(ledger.id, merchantKey);
+  const { data: typical, error } = useTypicalTransaction(ledger.id, merchantKey);
   if (typical) return children(typical);
   return (
     <Screen title="Merchant">

@@ -1,7 +1,7 @@
 import type { Transaction } from '@cashflow/core/model/rows';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useEntryList } from '@/components/entries/useEntryList';
+import { useTransactionList } from '@/components/transactions/useTransactionList';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Empty } from '@/components/ui/States';
@@ -22,16 +22,22 @@ const NOTHING_LISTED = (
 export function MerchantScreen({ merchantKey }: { merchantKey: string }): ReactNode {
   return (
     <MerchantGate merchantKey={merchantKey}>
-      {(typical) => <MerchantEntries merchantKey={merchantKey} typical={typical} />}
+      {(typical) => <MerchantTransactions merchantKey={merchantKey} typical={typical} />}
     </MerchantGate>
   );
 }
 
-function MerchantEntries({ merchantKey, typical }: { merchantKey: string; typical: Transaction }): ReactNode {
+function MerchantTransactions({
+  merchantKey,
+  typical,
+}: {
+  merchantKey: string;
+  typical: Transaction;
+}): ReactNode {
   const ledger = useCurrentLedger();
   const writable = useReadOnlyReason(ledger) === null;
   const name = useMerchantName(typical);
-  const list = useEntryList(ledger, { merchantKey }, { empty: NOTHING_LISTED });
+  const list = useTransactionList(ledger, { merchantKey }, { empty: NOTHING_LISTED });
   const edit = (): void => router.push({ pathname: '/merchant/correct', params: { key: merchantKey } });
   return (
     <ListScreen

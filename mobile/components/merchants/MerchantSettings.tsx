@@ -4,7 +4,7 @@ import {
   NO_CORRECTION,
   type Correction,
 } from '@cashflow/core/merchants/choices';
-import type { EntryType } from '@cashflow/core/model/rows';
+import type { Direction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { OptionRow } from '@/components/ui/form/OptionField';
 import { categoryOptions } from '@/components/ui/form/options';
@@ -20,7 +20,7 @@ const AUTOMATIC = { value: null, label: 'Automatic', icon: 'auto-fix', iconColor
 interface Props {
   ledgerId: string;
   merchantKey: string;
-  type: EntryType;
+  type: Direction;
 }
 
 /** The usual category, and the way back from every correction. */

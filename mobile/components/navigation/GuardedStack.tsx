@@ -7,7 +7,7 @@ import { useDeviceState } from '@/hooks/useDevice';
 import { useSignInLink } from '@/hooks/useSignInLink';
 import { useSession } from '@/lib/session/store';
 
-const ROUTES_WITHOUT_LEDGER = ['account/index', 'account/delete', 'invite/[token]', 'sign-in', 'unsynced'];
+const ROUTES_WITHOUT_LEDGER = ['profile/index', 'profile/delete', 'invite/[token]', 'sign-in', 'unsynced'];
 
 /** Sign-in and the first ledger stand in for a screen rather than redirect, so a link opens once they are done. */
 export function GuardedStack(): ReactNode {

@@ -5,7 +5,7 @@ import { countOf } from '@cashflow/core/text/plural';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { CategoryChoice } from '@/components/entry-form/CategoryChoice';
+import { CategoryChoice } from '@/components/transaction-form/CategoryChoice';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { askToConfirm } from '@/components/ui/confirm';
 import { FormPage } from '@/components/ui/form/FormPage';

@@ -1,8 +1,8 @@
-import { signedAmount } from '@cashflow/core/entries/totals';
+import { signedAmount } from '@cashflow/core/transactions/totals';
 import type { Ledger, Rule } from '@cashflow/core/model/rows';
 import { cadenceLabel, hasEnded } from '@cashflow/core/recurrence/schedule';
 import type { ReactNode } from 'react';
-import { categoryOf, UNCATEGORISED } from '@/components/entries/entryWords';
+import { categoryOf, UNCATEGORISED } from '@/components/transactions/transactionWords';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Money } from '@/components/ui/Money';
 import { Row } from '@/components/ui/Row';

@@ -1,7 +1,7 @@
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EntryRow } from '@/components/entries/EntryRow';
+import { TransactionLine } from '@/components/transactions/TransactionLine';
 import { Button } from '@/components/ui/Button';
 import { GroupSlice } from '@/components/ui/Group';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
@@ -11,19 +11,19 @@ import { SPACE } from '@/lib/theme/tokens';
 
 interface Props {
   ledger: Ledger;
-  entry: Transaction;
+  transaction: Transaction;
   first: boolean;
   last: boolean;
 }
 
-export function ReviewItem({ ledger, entry, first, last }: Props): ReactNode {
+export function ReviewItem({ ledger, transaction, first, last }: Props): ReactNode {
   const { accept, dismiss } = useReviewActions(ledger.id);
   const readOnly = useReadOnlyReason(ledger);
-  const name = useMerchantName(entry) || entry.note || 'transaction';
+  const name = useMerchantName(transaction) || transaction.note || 'transaction';
   return (
     <View style={last && styles.lastOfDay}>
       <GroupSlice first={first} last={last}>
-        <EntryRow entry={entry} ledger={ledger} hideState />
+        <TransactionLine transaction={transaction} ledger={ledger} hideState />
         {!readOnly && (
           <View style={styles.actions}>
             <Button
@@ -31,7 +31,7 @@ export function ReviewItem({ ledger, entry, first, last }: Props): ReactNode {
               kind="text"
               label="Dismiss"
               aria-label={`Dismiss ${name}`}
-              onPress={() => dismiss(entry)}
+              onPress={() => dismiss(transaction)}
             />
             <Button
               compact
@@ -39,7 +39,7 @@ export function ReviewItem({ ledger, entry, first, last }: Props): ReactNode {
               icon="check"
               label="Accept"
               aria-label={`Accept ${name}`}
-              onPress={() => accept(entry)}
+              onPress={() => accept(transaction)}
             />
           </View>
         )}

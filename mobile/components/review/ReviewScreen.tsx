@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { DayHeading } from '@/components/entries/DayHeading';
-import { useEntryList } from '@/components/entries/useEntryList';
+import { DayHeading } from '@/components/transactions/DayHeading';
+import { useTransactionList } from '@/components/transactions/useTransactionList';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useReviewActions } from '@/hooks/useReviewActions';
 import { useReviewCount } from '@/hooks/useReviewCount';
-import { transactionsHref } from '@/lib/entries/filterParams';
+import { transactionsHref } from '@/lib/transactions/filterParams';
 import { ReviewItem } from './ReviewItem';
 
 const WHEN_EMPTY = {
@@ -40,7 +40,7 @@ export function ReviewScreen(): ReactNode {
       <Empty icon="check-all" title="All caught up" message={WHEN_EMPTY[ledger.importMode]} />
     </Card>
   );
-  const list = useEntryList(
+  const list = useTransactionList(
     ledger,
     { status: 'needs_review' },
     {
@@ -49,7 +49,7 @@ export function ReviewScreen(): ReactNode {
         item.kind === 'day' ? (
           <DayHeading ledger={ledger} date={item.date} />
         ) : (
-          <ReviewItem ledger={ledger} entry={item.entry} first={item.first} last={item.last} />
+          <ReviewItem ledger={ledger} transaction={item.transaction} first={item.first} last={item.last} />
         ),
     },
   );

@@ -5,12 +5,18 @@ import { useReadOnlyReason } from '@/hooks/useLedgers';
 import { useReviewActions } from '@/hooks/useReviewActions';
 
 /** Says why a transfer or a dismissed import is not counted, and offers to count it. */
-export function SetAsideNotice({ ledger, entry }: { ledger: Ledger; entry: Transaction }): ReactNode {
+export function SetAsideNotice({
+  ledger,
+  transaction,
+}: {
+  ledger: Ledger;
+  transaction: Transaction;
+}): ReactNode {
   const { restore } = useReviewActions(ledger.id);
   const readOnly = useReadOnlyReason(ledger);
-  if (entry.reviewState !== 'dismissed') return null;
-  const action = readOnly ? undefined : { label: 'Restore', onPress: () => restore(entry) };
-  return entry.isTransfer ? (
+  if (transaction.reviewState !== 'dismissed') return null;
+  const action = readOnly ? undefined : { label: 'Restore', onPress: () => restore(transaction) };
+  return transaction.isTransfer ? (
     <Banner
       icon="swap-horizontal"
       title="Transfer"

@@ -1,4 +1,4 @@
-import { cashflowOf } from '@cashflow/core/entries/totals';
+import { cashflowOf } from '@cashflow/core/transactions/totals';
 import { movedAmount, planMove, type Conversion, type MoveRequest } from '@cashflow/core/ledgers/move';
 import { previewMove } from '@cashflow/core/ledgers/movePreview';
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
@@ -32,8 +32,8 @@ interface Props {
   subject: MoveSubject;
   from: Ledger;
   targets: [Ledger, ...Ledger[]];
-  entries: Transaction[];
-  /** How many of the chosen entries stay, because they have not posted. */
+  transactions: Transaction[];
+  /** How many of the chosen transactions stay, because they have not posted. */
   pending: number;
 }
 
@@ -50,8 +50,11 @@ function conversionRule(way: Way | null, currency: string): z.ZodType<Conversion
 }
 
 /** "€120.00 out, €30.00 in". */
-function sumsOf(entries: readonly Pick<Transaction, 'type' | 'amountMinor'>[], currency: string): string {
-  const { expenseMinor, incomeMinor } = cashflowOf(entries);
+function sumsOf(
+  transactions: readonly Pick<Transaction, 'type' | 'amountMinor'>[],
+  currency: string,
+): string {
+  const { expenseMinor, incomeMinor } = cashflowOf(transactions);
   return [
     expenseMinor > 0 && `${moneyLabel(expenseMinor, currency)} out`,
     incomeMinor > 0 && `${moneyLabel(incomeMinor, currency)} in`,
@@ -62,9 +65,9 @@ function sumsOf(entries: readonly Pick<Transaction, 'type' | 'amountMinor'>[], c
 
 function outcomeOf(request: MoveRequest): { sums?: string; problem?: string } {
   try {
-    const moved = request.entries.map((entry) => ({
-      type: entry.type,
-      amountMinor: movedAmount(entry, request),
+    const moved = request.transactions.map((transaction) => ({
+      type: transaction.type,
+      amountMinor: movedAmount(transaction, request),
     }));
     return { sums: sumsOf(moved, request.to.currency) };
   } catch (error) {
@@ -72,22 +75,22 @@ function outcomeOf(request: MoveRequest): { sums?: string; problem?: string } {
   }
 }
 
-export function MoveForm({ subject, from, targets, entries, pending }: Props): ReactNode {
+export function MoveForm({ subject, from, targets, transactions, pending }: Props): ReactNode {
   const write = useUndoableWrite();
   const [toId, setToId] = useState(targets[0].id);
   const [wantedWay, setWay] = useState<Way>('amount');
   const [choices, setChoices] = useState(NO_CHOICES);
   const to = targets.find(({ id }) => id === toId) ?? targets[0];
-  const way = from.currency === to.currency ? null : entries.length === 1 ? wantedWay : 'rate';
+  const way = from.currency === to.currency ? null : transactions.length === 1 ? wantedWay : 'rate';
   const sides = { from: moveSideOf(from, useBook(from.id)), to: moveSideOf(to, useBook(to.id)) };
   const rule = conversionRule(way, to.currency);
   const form = useZodForm(z.object({ conversion: rule }), { conversion: '' });
   const conversion = rule.safeParse(useWatch({ control: form.control, name: 'conversion' })).data;
-  const request = { entries, ...sides, ...choices, conversion };
+  const request = { transactions, ...sides, ...choices, conversion };
   const outcome = conversion && outcomeOf(request);
   // Before its first page a ledger seems to have no categories, and the move would duplicate them.
   const targetUnknown = useDeviceState(({ progress }) => progress[to.id]?.cursor === null);
-  const counted = countOf(entries.length, 'transaction');
+  const counted = countOf(transactions.length, 'transaction');
 
   async function move(): Promise<boolean> {
     if (targetUnknown) throw new Error(`${to.name} is not on this device yet. Try again once it has synced.`);
@@ -104,7 +107,7 @@ export function MoveForm({ subject, from, targets, entries, pending }: Props): R
     <FormPage
       form={form}
       title={`Move ${counted}`}
-      submitLabel={`Move ${entries.length.toLocaleString()}`}
+      submitLabel={`Move ${transactions.length.toLocaleString()}`}
       onSubmit={move}
     >
       {pending > 0 && (
@@ -114,7 +117,7 @@ export function MoveForm({ subject, from, targets, entries, pending }: Props): R
         />
       )}
       <Group>
-        <LedgerRow ledger={from} title={`From ${from.name}`} subtitle={sumsOf(entries, from.currency)} />
+        <LedgerRow ledger={from} title={`From ${from.name}`} subtitle={sumsOf(transactions, from.currency)} />
         <OptionRow
           label="To"
           options={targets.map(ledgerOption)}
@@ -126,7 +129,7 @@ export function MoveForm({ subject, from, targets, entries, pending }: Props): R
           }}
         />
       </Group>
-      {way && entries.length === 1 && (
+      {way && transactions.length === 1 && (
         <Segmented
           label="Convert by"
           options={WAYS}
@@ -159,12 +162,12 @@ export function MoveForm({ subject, from, targets, entries, pending }: Props): R
         </Group>
       )}
       <MoveMatches
-        preview={previewMove(entries, sides.from, sides.to)}
+        preview={previewMove(transactions, sides.from, sides.to)}
         to={to}
         choices={choices}
         onChange={setChoices}
       />
-      {entries.some(({ accountId }) => accountId) && (
+      {transactions.some(({ accountId }) => accountId) && (
         <Note>{`Accounts stay in ${from.name}. Imported transactions keep their merchant, and are not imported again.`}</Note>
       )}
     </FormPage>

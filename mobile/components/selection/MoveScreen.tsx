@@ -5,7 +5,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Empty, Failure, Loading } from '@/components/ui/States';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useNewLedger } from '@/hooks/useNewLedger';
-import { entriesWithIds } from '@/lib/db/entryQueries';
+import { transactionsWithIds } from '@/lib/db/transactionQueries';
 import { useMoveSubject, type MoveSubject } from '@/lib/navigation/move';
 import { MoveForm } from './MoveForm';
 
@@ -26,27 +26,27 @@ export function MoveScreen(): ReactNode {
 }
 
 function Loaded({ subject }: { subject: MoveSubject }): ReactNode {
-  const { ledgerId, entryIds } = subject;
+  const { ledgerId, transactionIds } = subject;
   const newLedger = useNewLedger();
   const writable = useWritableLedgers();
   const from = writable.find(({ id }) => id === ledgerId);
   const [first, ...others] = writable.filter(({ id }) => id !== ledgerId);
-  const { data, error } = useLedgerQuery(ledgerId, ['entriesWithIds', entryIds], (scope) =>
-    entriesWithIds(scope, entryIds),
+  const { data, error } = useLedgerQuery(ledgerId, ['transactionsWithIds', transactionIds], (scope) =>
+    transactionsWithIds(scope, transactionIds),
   );
-  // The form stays as it is while the move takes its entries away.
+  // The form stays as it is while the move takes its transactions away.
   const [chosen, setChosen] = useState(data);
   if (data && data !== chosen && (data.length > 0 || !chosen)) setChosen(data);
-  const entries = chosen?.filter(canMove) ?? [];
+  const transactions = chosen?.filter(canMove) ?? [];
 
-  if (chosen && from && first && entries.length > 0) {
+  if (chosen && from && first && transactions.length > 0) {
     return (
       <MoveForm
         subject={subject}
         from={from}
         targets={[first, ...others]}
-        entries={entries}
-        pending={chosen.length - entries.length}
+        transactions={transactions}
+        pending={chosen.length - transactions.length}
       />
     );
   }

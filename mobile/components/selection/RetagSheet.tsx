@@ -1,5 +1,5 @@
-import { resolveTags, typedTagsField } from '@cashflow/core/entries/tagging';
-import { retagEntries, type UndoableEdit } from '@cashflow/core/ledgers/entryEdits';
+import { resolveTags, typedTagsField } from '@cashflow/core/transactions/tagging';
+import { retagTransactions, type UndoableEdit } from '@cashflow/core/ledgers/transactionEdits';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
@@ -19,7 +19,7 @@ interface Props {
   open: boolean;
   onClose: () => void;
   ledgerId: string;
-  entries: readonly Transaction[];
+  transactions: readonly Transaction[];
   onSave: (edit: UndoableEdit) => Promise<void>;
 }
 
@@ -33,17 +33,17 @@ export function RetagSheet(props: Props): ReactNode {
   );
 }
 
-function RetagForm({ ledgerId, entries, onSave, onClose }: Props): ReactNode {
+function RetagForm({ ledgerId, transactions, onSave, onClose }: Props): ReactNode {
   const tags = useRecords(ledgerId, 'tag');
   const form = useZodForm(rule, { names: { names: [], draft: '' } });
   const { isSubmitting } = useFormState({ control: form.control });
   const [remove, setRemove] = useState<string[]>([]);
-  const carried = new Set(entries.flatMap(({ tagIds }) => tagIds));
+  const carried = new Set(transactions.flatMap(({ tagIds }) => tagIds));
 
   const save = form.handleSubmit(async ({ names }) => {
     try {
       const { tagIds: add, changes } = resolveTags(names, ledgerId, tags, randomUUID);
-      const edit = retagEntries(ledgerId, entries, { add, remove });
+      const edit = retagTransactions(ledgerId, transactions, { add, remove });
       await onSave({ ...edit, changes: [...changes, ...edit.changes] });
       onClose();
     } catch (error) {

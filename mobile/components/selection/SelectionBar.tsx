@@ -1,4 +1,8 @@
-import { deleteEntries, recategoriseEntries, type UndoableEdit } from '@cashflow/core/ledgers/entryEdits';
+import {
+  deleteTransactions,
+  recategoriseTransactions,
+  type UndoableEdit,
+} from '@cashflow/core/ledgers/transactionEdits';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { countOf } from '@cashflow/core/text/plural';
 import { useState, type ReactNode } from 'react';
@@ -11,10 +15,10 @@ import { Text } from '@/components/ui/Text';
 import { showError } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDevice } from '@/hooks/useDevice';
-import type { EntrySelection } from '@/hooks/useEntrySelection';
+import type { TransactionSelection } from '@/hooks/useTransactionSelection';
 import { useRecords } from '@/hooks/useLedgers';
 import { useUndoableWrite } from '@/hooks/useUndoableWrite';
-import { entriesWithIds } from '@/lib/db/entryQueries';
+import { transactionsWithIds } from '@/lib/db/transactionQueries';
 import { openMove } from '@/lib/navigation/move';
 import { RADIUS, TOUCH } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
@@ -23,24 +27,24 @@ import { RetagSheet } from './RetagSheet';
 const counted = (count: number): string => countOf(count, 'transaction');
 
 /** The footer of a list that is selecting. */
-export function SelectionBar({ selection }: { selection: EntrySelection }): ReactNode {
+export function SelectionBar({ selection }: { selection: TransactionSelection }): ReactNode {
   const device = useDevice();
   const write = useUndoableWrite();
   const { ledgerId, end } = selection;
-  const entryIds = [...(selection.ids ?? [])];
+  const transactionIds = [...(selection.ids ?? [])];
   const categories = useRecords(ledgerId, 'category');
-  const [sheet, setSheet] = useState<{ name: 'category' | 'tags'; entries: Transaction[] } | null>(null);
-  const entries = sheet?.entries ?? [];
-  const types = new Set(entries.map(({ type }) => type));
+  const [sheet, setSheet] = useState<{ name: 'category' | 'tags'; transactions: Transaction[] } | null>(null);
+  const transactions = sheet?.transactions ?? [];
+  const types = new Set(transactions.map(({ type }) => type));
 
-  const withEntries = (action: (chosen: Transaction[]) => unknown) => (): void =>
-    void entriesWithIds(device.scope(ledgerId), entryIds).then(action).catch(showError);
+  const withTransactions = (action: (chosen: Transaction[]) => unknown) => (): void =>
+    void transactionsWithIds(device.scope(ledgerId), transactionIds).then(action).catch(showError);
   const finish = (edit: UndoableEdit, message: string): Promise<void> => write(edit, message).then(end);
 
   function recategorise(categoryId: string): void {
     const category = categories.find(({ id }) => id === categoryId);
     if (!category) return;
-    const edit = recategoriseEntries(entries, category);
+    const edit = recategoriseTransactions(transactions, category);
     finish(edit, `${counted(edit.count)} changed to ${category.name}`).catch(showError);
   }
 
@@ -48,7 +52,7 @@ export function SelectionBar({ selection }: { selection: EntrySelection }): Reac
     const title = `Delete ${counted(chosen.length)}?`;
     if (!(await askToConfirm({ title, confirmLabel: 'Delete', destructive: true }))) return;
     await finish(
-      deleteEntries(ledgerId, chosen, new Date().toISOString()),
+      deleteTransactions(ledgerId, chosen, new Date().toISOString()),
       `${counted(chosen.length)} deleted`,
     );
   }
@@ -57,26 +61,26 @@ export function SelectionBar({ selection }: { selection: EntrySelection }): Reac
     {
       icon: 'shape-outline',
       label: 'Category',
-      onPress: withEntries((chosen) => setSheet({ name: 'category', entries: chosen })),
+      onPress: withTransactions((chosen) => setSheet({ name: 'category', transactions: chosen })),
     },
     {
       icon: 'tag-outline',
       label: 'Tags',
-      onPress: withEntries((chosen) => setSheet({ name: 'tags', entries: chosen })),
+      onPress: withTransactions((chosen) => setSheet({ name: 'tags', transactions: chosen })),
     },
     {
       icon: 'folder-move-outline',
       label: 'Move',
-      onPress: () => openMove({ ledgerId, entryIds, onMoved: end }),
+      onPress: () => openMove({ ledgerId, transactionIds, onMoved: end }),
     },
-    { icon: 'trash-can-outline', label: 'Delete', onPress: withEntries(remove) },
+    { icon: 'trash-can-outline', label: 'Delete', onPress: withTransactions(remove) },
   ];
 
   return (
     <View style={styles.bar}>
       <View style={styles.line}>
         <Text variant="strong" role="status" style={styles.count}>
-          {`${entryIds.length.toLocaleString()} selected`}
+          {`${transactionIds.length.toLocaleString()} selected`}
         </Text>
         <Button compact kind="text" label="Select all" onPress={selection.selectAll} />
         <Button compact kind="tonal" label="Done" onPress={end} />
@@ -86,7 +90,7 @@ export function SelectionBar({ selection }: { selection: EntrySelection }): Reac
           <Touchable
             key={label}
             feedback="shade"
-            disabled={entryIds.length === 0}
+            disabled={transactionIds.length === 0}
             onPress={onPress}
             style={styles.action}
           >
@@ -115,7 +119,7 @@ export function SelectionBar({ selection }: { selection: EntrySelection }): Reac
         open={sheet?.name === 'tags'}
         onClose={() => setSheet(null)}
         ledgerId={ledgerId}
-        entries={entries}
+        transactions={transactions}
         onSave={(edit) => finish(edit, `Tags changed on ${counted(edit.count)}`)}
       />
     </View>

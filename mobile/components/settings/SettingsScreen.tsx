@@ -36,7 +36,7 @@ export function SettingsScreen(): ReactNode {
           leading={<IconCircle icon="account" />}
           title={user.displayName}
           subtitle={user.email ?? undefined}
-          onPress={open('/account')}
+          onPress={open('/profile')}
         />
         <Row
           icon="star-four-points-outline"

@@ -10,7 +10,7 @@ import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
-import { transactionsHref } from '@/lib/entries/filterParams';
+import { transactionsHref } from '@/lib/transactions/filterParams';
 import { goBack } from '@/lib/navigation/goBack';
 import { SkippedRows } from './SkippedRows';
 import { UndoButton } from './UndoButton';

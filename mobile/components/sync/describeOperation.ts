@@ -5,7 +5,7 @@ import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import type { DeviceState } from '@/lib/sync/state';
 
-/** The most telling kind comes first: an entry's new tag is not what the action was about. */
+/** The most telling kind comes first: a transaction's new tag is not what the action was about. */
 const NOUNS: Record<WritableKind, [one: string, many?: string]> = {
   ledger: ['ledger'],
   transaction: ['transaction'],

@@ -21,7 +21,7 @@ import { showToast } from '@/components/ui/toast';
 import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
 import { useTagUse } from '@/hooks/useTagUse';
-import { transactionsHref } from '@/lib/entries/filterParams';
+import { transactionsHref } from '@/lib/transactions/filterParams';
 
 // As in a transaction's tag field, where "#" is dropped and a comma begins the next tag.
 const rule = z.object({

@@ -12,7 +12,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { Empty } from '@/components/ui/States';
 import { useCurrentLedger, useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
 import { useTagUse } from '@/hooks/useTagUse';
-import { transactionsHref } from '@/lib/entries/filterParams';
+import { transactionsHref } from '@/lib/transactions/filterParams';
 
 const SEARCH_FROM = 10;
 

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { reorderCategories } from '@cashflow/core/ledgers/categories';
-import { recategoriseEntries, retagEntries } from '@cashflow/core/ledgers/entryEdits';
+import { recategoriseTransactions, retagTransactions } from '@cashflow/core/ledgers/transactionEdits';
 import { change } from '@cashflow/core/sync/operations';
 import { expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
-import { entriesWithIds } from './entryQueries';
-import { entriesInCategory, ledgerHistory, tagUse } from './ledgerQueries';
+import { transactionsWithIds } from './transactionQueries';
+import { transactionsInCategory, ledgerHistory, tagUse } from './ledgerQueries';
 
 const DELETED_AT = '2025-04-01T00:00:00.000Z';
 
-test('history runs to this month, keeps empty months, and skips empty years and uncounted entries', async () => {
+test('history runs to this month, keeps empty months, and skips empty years and uncounted transactions', async () => {
   const { add, scope } = await openOfflineLedger();
   await add(
     { date: '1975-12-31', amountMinor: 1 },
@@ -33,7 +33,7 @@ test('history runs to this month, keeps empty months, and skips empty years and 
   expect((await ledgerHistory(scope(), null))[0]!.months[0]!.start).toBe('2025-03-01');
 });
 
-test('a category is in use by uncounted entries, and by those of a category that it replaced', async () => {
+test('a category is in use by uncounted transactions, and by those of a category that it replaced', async () => {
   const { add, scope, device, ledgerId, categoryId } = await openOfflineLedger();
   const [fuel, transport] = [categoryId('Fuel'), categoryId('Transport')];
   await add(
@@ -44,10 +44,10 @@ test('a category is in use by uncounted entries, and by those of a category that
   await device.write([
     change('category', ledgerId, { id: fuel, replacedById: transport, deletedAt: DELETED_AT }),
   ]);
-  expect(await entriesInCategory(scope(), transport)).toBe(2);
+  expect(await transactionsInCategory(scope(), transport)).toBe(2);
 });
 
-test('an entry that carried two merged tags counts once', async () => {
+test('a transaction that carried two merged tags counts once', async () => {
   const { add, scope, device, ledgerId } = await openOfflineLedger();
   const [trip, travel] = [randomUUID(), randomUUID()];
   await device.write([change('tag', ledgerId, { id: trip, name: 'trip' }, { id: travel, name: 'travel' })]);
@@ -69,7 +69,7 @@ test('reordering income categories leaves the expense ones in place', async () =
   ]);
 });
 
-test('bulk edits skip what they do not suit, and their undo gives each entry its own values back', async () => {
+test('bulk edits skip what they do not suit, and their undo gives each transaction its own values back', async () => {
   const { add, scope, device, ledgerId, categoryId } = await openOfflineLedger();
   const [old, fresh] = [randomUUID(), randomUUID()];
   await device.write([change('tag', ledgerId, { id: old, name: 'old' }, { id: fresh, name: 'fresh' })]);
@@ -78,14 +78,16 @@ test('bulk edits skip what they do not suit, and their undo gives each entry its
     { amountMinor: 2 },
     { amountMinor: 3, type: 'income', categoryId: categoryId('Salary'), tagIds: [fresh] },
   );
-  const read = async () => (await entriesWithIds(scope(), ids)).sort((a, b) => a.amountMinor - b.amountMinor);
-  const filing = async () => (await read()).map((entry) => [entry.categoryId, entry.tagIds]);
+  const read = async () =>
+    (await transactionsWithIds(scope(), ids)).sort((a, b) => a.amountMinor - b.amountMinor);
+  const filing = async () =>
+    (await read()).map((transaction) => [transaction.categoryId, transaction.tagIds]);
   const before = await filing();
   const travel = categoryId('Travel');
 
   const edits = [
-    recategoriseEntries(await read(), { id: travel, ledgerId, kind: 'expense' }),
-    retagEntries(ledgerId, await read(), { add: [fresh], remove: [old] }),
+    recategoriseTransactions(await read(), { id: travel, ledgerId, kind: 'expense' }),
+    retagTransactions(ledgerId, await read(), { add: [fresh], remove: [old] }),
   ];
   for (const { changes } of edits) await device.write(changes);
   expect(edits.map(({ count }) => count)).toEqual([2, 2]);

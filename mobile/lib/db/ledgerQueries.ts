@@ -4,10 +4,10 @@ import { forwardIds } from '@cashflow/core/model/forwarding';
 import { sql } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
 import { requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
-import { entries } from './tables';
+import { transactions } from './tables';
 import { countedSpan, totalsByRange } from './totalsQueries';
 
-/** With no `today`, the history ends at the last entry. */
+/** With no `today`, the history ends at the last transaction. */
 export async function ledgerHistory(scope: LedgerScope, today: CalendarDate | null): Promise<HistoryYear[]> {
   requireAllSince(scope, EARLIEST_DATE);
   const span = await countedSpan(scope);
@@ -16,17 +16,17 @@ export async function ledgerHistory(scope: LedgerScope, today: CalendarDate | nu
   return historyYears(months, await totalsByRange(scope, months));
 }
 
-/** Every entry that names the category, also those that are pending, in review or dismissed. */
-export async function entriesInCategory(scope: LedgerScope, categoryId: string): Promise<number> {
+/** Every transaction that names the category, also those that are pending, in review or dismissed. */
+export async function transactionsInCategory(scope: LedgerScope, categoryId: string): Promise<number> {
   requireAllSince(scope, EARLIEST_DATE);
   const [count] = await scope.db.get<[number]>(sql`
     select count(*) from entries indexed by entries_by_category
     where ledger_id = ${scope.ledgerId} and standing <> 'deleted'
-      and ${amongJson(entries.categoryId, storedCategoryIds(scope, [categoryId]))}`);
+      and ${amongJson(transactions.categoryId, storedCategoryIds(scope, [categoryId]))}`);
   return count;
 }
 
-/** By live tag id, the number of listed entries that carry it. */
+/** By live tag id, the number of listed transactions that carry it. */
 export async function tagUse(scope: LedgerScope): Promise<Record<string, number>> {
   requireAllSince(scope, EARLIEST_DATE);
   const tagSets = await scope.db.values<[string, number]>(sql`

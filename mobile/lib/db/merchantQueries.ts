@@ -1,36 +1,40 @@
 import { EARLIEST_DATE, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
-import type { Cashflow } from '@cashflow/core/entries/totals';
-import type { EntryType, Transaction } from '@cashflow/core/model/rows';
+import type { Cashflow } from '@cashflow/core/transactions/totals';
+import type { Direction, Transaction } from '@cashflow/core/model/rows';
 import { sql } from 'drizzle-orm';
-import { matchingEntries } from './entryFilter';
-import { findEntries, sumMatching } from './entryQueries';
-import { readEntries } from './entryRows';
+import { matchingTransactions } from './transactionFilter';
+import { findTransactions, sumMatching } from './transactionQueries';
+import { readTransactions } from './transactionRows';
 import { requireAllSince, type LedgerScope } from './scope';
 
-const RECENT_ENTRIES = 100;
+const RECENT_TRANSACTIONS = 100;
 
-/** The newest entry of each of the last few merchants that have a logo. */
-export async function recentLogoEntries(scope: LedgerScope, count: number): Promise<Transaction[]> {
+/** The newest transaction of each of the last few merchants that have a logo. */
+export async function recentLogoTransactions(scope: LedgerScope, count: number): Promise<Transaction[]> {
   const byMerchant = new Map<string | null, Transaction>();
-  for (const entry of await findEntries(scope, {}, { limit: RECENT_ENTRIES })) {
-    if (entry.merchantLogoUrl && !byMerchant.has(entry.merchantKey)) byMerchant.set(entry.merchantKey, entry);
+  for (const transaction of await findTransactions(scope, {}, { limit: RECENT_TRANSACTIONS })) {
+    if (transaction.merchantLogoUrl && !byMerchant.has(transaction.merchantKey))
+      byMerchant.set(transaction.merchantKey, transaction);
   }
   return [...byMerchant.values()].slice(0, count);
 }
 
-/** The entry that stands for a merchant: its newest expense, else its newest income, counted or not. */
-export async function typicalEntry(scope: LedgerScope, merchantKey: string): Promise<Transaction | null> {
-  const [entry] = await readEntries(
+/** The transaction that stands for a merchant: its newest expense, else its newest income, counted or not. */
+export async function typicalTransaction(
+  scope: LedgerScope,
+  merchantKey: string,
+): Promise<Transaction | null> {
+  const [transaction] = await readTransactions(
     scope.db,
     sql`select * from entries where rowid = (select rowid from entries indexed by entries_by_merchant
       where ledger_id = ${scope.ledgerId} and merchant_key = ${merchantKey} and standing <> 'deleted'
       order by type = 'expense' desc, date desc limit 1)`,
   );
-  if (!entry) requireAllSince(scope, EARLIEST_DATE);
-  return entry ?? null;
+  if (!transaction) requireAllSince(scope, EARLIEST_DATE);
+  return transaction ?? null;
 }
 
-/** Of the counted entries of one type. */
+/** Of the counted transactions of one type. */
 interface MerchantFigures {
   totalMinor: number;
   count: number;
@@ -42,14 +46,14 @@ interface MerchantFigures {
 
 export async function merchantFigures(
   scope: LedgerScope,
-  { merchantKey, type }: { merchantKey: string; type: EntryType },
+  { merchantKey, type }: { merchantKey: string; type: Direction },
   month: DateRange,
 ): Promise<MerchantFigures> {
   const ofType = (flow: Cashflow): number => flow[`${type}Minor`];
   const all = await sumMatching(scope, { merchantKey });
   const inMonth = await sumMatching(scope, { merchantKey, from: month.start, to: month.end });
   const [count, firstDate] = await scope.db.get<[number, CalendarDate | null]>(
-    sql`select count(*), min(date) ${matchingEntries(scope, { merchantKey, type, status: 'posted' })}`,
+    sql`select count(*), min(date) ${matchingTransactions(scope, { merchantKey, type, status: 'posted' })}`,
   );
   return {
     totalMinor: ofType(all),

@@ -1,7 +1,7 @@
 import type { SqlDriver } from './connection';
 
-/** Adds a counted entry to its day's and its month's total, or takes it away. */
-const countEntry = (row: 'new' | 'old', sign: '+' | '-'): string => {
+/** Adds a counted transaction to its day's and its month's total, or takes it away. */
+const countTransaction = (row: 'new' | 'old', sign: '+' | '-'): string => {
   const total = (grain: string, period: string): string =>
     `(${row}.ledger_id, '${grain}', ${period}, ${row}.category_id, ${row}.type, ${sign}${row}.amount_minor, ${sign}1)`;
   return `insert into totals values ${total('day', `${row}.date`)}, ${total('month', `substr(${row}.date, 1, 8) || '01'`)}
@@ -42,13 +42,13 @@ const STEPS = [
      update entries set created_at = new.created_at, rest = new.rest
      where id = new.id and (created_at, rest) <> (new.created_at, new.rest); end;
    create trigger count_added after insert on entries when new.standing = 'posted'
-     begin ${countEntry('new', '+')} end;
+     begin ${countTransaction('new', '+')} end;
    create trigger count_edited after update of standing on entries when new.standing = 'posted'
-     begin ${countEntry('new', '+')} end;
+     begin ${countTransaction('new', '+')} end;
    create trigger uncount_edited after update of standing on entries when old.standing = 'posted'
-     begin ${countEntry('old', '-')} end;
+     begin ${countTransaction('old', '-')} end;
    create trigger uncount_removed after delete on entries when old.standing = 'posted'
-     begin ${countEntry('old', '-')} end;`,
+     begin ${countTransaction('old', '-')} end;`,
 ];
 
 export const NEWER_DATA_MESSAGE =

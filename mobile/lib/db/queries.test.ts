@@ -1,18 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { plusDays, rangeContains } from '@cashflow/core/calendar/dates';
-import { countsTowardTotals } from '@cashflow/core/entries/status';
+import { countsTowardTotals } from '@cashflow/core/transactions/status';
 import { change } from '@cashflow/core/sync/operations';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
-import { entriesWithIds, entryPage, findEntries, matchingIds, sumMatching } from './entryQueries';
+import {
+  transactionsWithIds,
+  transactionPage,
+  findTransactions,
+  matchingIds,
+  sumMatching,
+} from './transactionQueries';
 import { countedSpan, totalsByRange, totalsIn } from './totalsQueries';
 
 const DELETED_AT = '2025-04-01T00:00:00.000Z';
 const MARCH = { start: '2025-03-01', end: '2025-03-31' };
 const day = fc.integer({ min: 0, max: 130 }).map((offset) => plusDays('2024-12-20', offset));
 
-test('totals equal a recount of the entries, for any edits and any range', async () => {
+test('totals equal a recount of the transactions, for any edits and any range', async () => {
   const fields = fc.record({
     amountMinor: fc.integer({ min: 1, max: 999_999_999_999 }),
     type: fc.constantFrom('income', 'expense'),
@@ -37,10 +43,10 @@ test('totals equal a recount of the entries, for any edits and any range', async
       const answers = await totalsByRange(scope(), asked);
       asked.forEach((range, place) => {
         const recount = {};
-        for (const entry of truth.values()) {
-          if (!countsTowardTotals(entry) || !rangeContains(range, entry.date)) continue;
-          const total = (recount[`${entry.categoryId} ${entry.type}`] ??= [0, 0]);
-          total[0] += entry.amountMinor;
+        for (const transaction of truth.values()) {
+          if (!countsTowardTotals(transaction) || !rangeContains(range, transaction.date)) continue;
+          const total = (recount[`${transaction.categoryId} ${transaction.type}`] ??= [0, 0]);
+          total[0] += transaction.amountMinor;
           total[1] += 1;
         }
         const held = answers[place].map((total) => [
@@ -63,8 +69,8 @@ test('a deleted category counts under its replacement at once', async () => {
   expect(await totalsIn(scope(), MARCH, { categoryIds: [food] })).toEqual([
     { categoryId: food, type: 'expense', amountMinor: 10_000, count: 2 },
   ]);
-  const entries = await findEntries(scope(), { categoryId: food }, { limit: 10 });
-  expect(entries.map((entry) => entry.categoryId)).toEqual([food, food]);
+  const transactions = await findTransactions(scope(), { categoryId: food }, { limit: 10 });
+  expect(transactions.map((transaction) => transaction.categoryId)).toEqual([food, food]);
 });
 
 test('search ignores case and accents, and takes wildcards as text', async () => {
@@ -83,7 +89,7 @@ test('search ignores case and accents, and takes wildcards as text', async () =>
   expect(await found("' or 1=1 --")).toEqual([]);
 });
 
-test('each filter narrows the list, and only posted entries add to its sum', async () => {
+test('each filter narrows the list, and only posted transactions add to its sum', async () => {
   const { device, ledgerId, add, scope, categoryId } = await openOfflineLedger();
   const [trip, holiday, account] = [randomUUID(), randomUUID(), randomUUID()];
   await device.write([change('tag', ledgerId, { id: trip, name: 'trip' }, { id: holiday, name: 'holiday' })]);
@@ -112,30 +118,36 @@ test('each filter narrows the list, and only posted entries add to its sum', asy
     count: 2,
   });
   expect(await sumMatching(scope(), { tagId: trip })).toMatchObject({ expenseMinor: 250, count: 1 });
-  expect((await entryPage(scope(), { tagId: trip }, { limit: 5 })).netByDay).toEqual({ '2025-03-10': -250 });
-  expect((await entriesWithIds(scope(), [tagged]))[0].tagIds).toEqual([trip]);
+  expect((await transactionPage(scope(), { tagId: trip }, { limit: 5 })).netByDay).toEqual({
+    '2025-03-10': -250,
+  });
+  expect((await transactionsWithIds(scope(), [tagged]))[0].tagIds).toEqual([trip]);
   expect(await countedSpan(scope())).toEqual({ start: '2025-03-10', end: '2025-04-02' });
 });
 
-test('pages cover every entry once in both directions, with whole-day totals', async () => {
+test('pages cover every transaction once in both directions, with whole-day totals', async () => {
   const { add, scope } = await openOfflineLedger();
   const ids = await add(...Array.from({ length: 23 }, (_, n) => ({ date: plusDays('2025-03-01', n % 3) })));
-  const pages = [await entryPage(scope(), {}, { limit: 5 })];
+  const pages = [await transactionPage(scope(), {}, { limit: 5 })];
   while (pages.at(-1).hasOlder)
-    pages.push(await entryPage(scope(), {}, { limit: 5, olderThan: pages.at(-1).entries.at(-1) }));
+    pages.push(await transactionPage(scope(), {}, { limit: 5, olderThan: pages.at(-1).transactions.at(-1) }));
 
-  expect(pages.flatMap(({ entries }) => entries.map(({ id }) => id)).sort()).toEqual(ids.sort());
+  expect(pages.flatMap(({ transactions }) => transactions.map(({ id }) => id)).sort()).toEqual(ids.sort());
   expect(pages[0].netByDay).toEqual({ '2025-03-03': -700 });
-  expect(await entryPage(scope(), {}, { limit: 5, newerThan: pages[2].entries[0] })).toEqual(pages[1]);
-  expect(await entryPage(scope(), {}, { limit: 5, newerThan: pages[1].entries[0] })).toEqual(pages[0]);
+  expect(await transactionPage(scope(), {}, { limit: 5, newerThan: pages[2].transactions[0] })).toEqual(
+    pages[1],
+  );
+  expect(await transactionPage(scope(), {}, { limit: 5, newerThan: pages[1].transactions[0] })).toEqual(
+    pages[0],
+  );
 });
 
 test('a read that is no longer needed is skipped, and the next one is answered', async () => {
   const { device, ledgerId, scope, add } = await openOfflineLedger();
   await add({});
   const typing = new AbortController();
-  const outdated = findEntries(device.scope(ledgerId, typing.signal), {}, { limit: 1 });
+  const outdated = findTransactions(device.scope(ledgerId, typing.signal), {}, { limit: 1 });
   typing.abort();
   await expect(outdated).rejects.toThrow();
-  expect(await findEntries(scope(), {}, { limit: 1 })).toHaveLength(1);
+  expect(await findTransactions(scope(), {}, { limit: 1 })).toHaveLength(1);
 });

@@ -9,11 +9,11 @@ export interface LedgerScope {
   db: Db;
   ledgerId: string;
   book: LedgerBook;
-  /** Whether the device has every entry from this date on. */
+  /** Whether the device has every transaction from this date on. */
   holdsAllSince(date: CalendarDate): boolean;
 }
 
-/** Thrown in place of a total that would leave out entries which are still on their way. */
+/** Thrown in place of a total that would leave out transactions which are still on their way. */
 export class StillSyncing extends Error {}
 
 export function requireAllSince(scope: LedgerScope, date: CalendarDate): void {

@@ -1,22 +1,22 @@
-import type { EntryStatus } from '@cashflow/core/entries/status';
-import type { EntryType } from '@cashflow/core/model/rows';
+import type { TransactionStatus } from '@cashflow/core/transactions/status';
+import type { Direction } from '@cashflow/core/model/rows';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // For queries. migrations.ts creates these, with the indexes and the triggers that keep `totals`.
 
-/** An entry's status, with transfers and tombstones told apart. Only `posted` counts. */
-export type Standing = EntryStatus | 'transfer' | 'deleted';
+/** A transaction's status, with transfers and tombstones told apart. Only `posted` counts. */
+export type Standing = TransactionStatus | 'transfer' | 'deleted';
 
 /** Stands for Uncategorised, because null cannot be part of a key. */
 export const NO_CATEGORY = '';
 
-export const entries = sqliteTable('entries', {
+export const transactions = sqliteTable('entries', {
   id: text('id').notNull(),
   ledgerId: text('ledger_id').notNull(),
   date: text('date').notNull(),
   createdAt: text('created_at').notNull(),
   standing: text('standing').$type<Standing>().notNull(),
-  type: text('type').$type<EntryType>().notNull(),
+  type: text('type').$type<Direction>().notNull(),
   amountMinor: integer('amount_minor').notNull(),
   categoryId: text('category_id').notNull(),
   tagIds: text('tag_ids').notNull(),
@@ -27,13 +27,13 @@ export const entries = sqliteTable('entries', {
   rest: text('rest').notNull(),
 });
 
-/** Counted entries summed by day, and by month under the month's first day. */
+/** Counted transactions summed by day, and by month under the month's first day. */
 export const totals = sqliteTable('totals', {
   ledgerId: text('ledger_id').notNull(),
   grain: text('grain').$type<'day' | 'month'>().notNull(),
   period: text('period').notNull(),
   categoryId: text('category_id').notNull(),
-  type: text('type').$type<EntryType>().notNull(),
+  type: text('type').$type<Direction>().notNull(),
   amountMinor: integer('amount_minor').notNull(),
   count: integer('count').notNull(),
 });
@@ -45,7 +45,7 @@ const keyedJson = {
   body: text('body'),
 };
 
-/** Every row that is not an entry. */
+/** Every row that is not a transaction. */
 export const records = sqliteTable('records', keyedJson);
 
 /** The server's version of each row that a queued write has changed; null when it has none yet. */

@@ -8,20 +8,20 @@ import {
   plusMonths,
   type DateRange,
 } from '@cashflow/core/calendar/dates';
-import type { CategoryTotal } from '@cashflow/core/entries/totals';
-import type { EntryType } from '@cashflow/core/model/rows';
+import type { CategoryTotal } from '@cashflow/core/transactions/totals';
+import type { Direction } from '@cashflow/core/model/rows';
 import { sql } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
 import { liveCategoryId, requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
 import { totals } from './tables';
 
 export interface TotalsFilter {
-  type?: EntryType;
+  type?: Direction;
   /** Null is Uncategorised. */
   categoryIds?: readonly (string | null)[];
 }
 
-type StoredTotal = [place: number, categoryId: string, type: EntryType, amountMinor: number, count: number];
+type StoredTotal = [place: number, categoryId: string, type: Direction, amountMinor: number, count: number];
 type Piece = [grain: 'day' | 'month', from: string, to: string];
 
 /** Whole months come from the month totals, and only the days at either end from the day totals. */
@@ -35,7 +35,7 @@ function piecesOf({ start, end }: DateRange): Piece[] {
   return pieces;
 }
 
-/** For each range, its totals by category and type. The cost follows the ranges, not the number of entries. */
+/** For each range, its totals by category and type. The cost follows the ranges, not the number of transactions. */
 export async function totalsByRange(
   scope: LedgerScope,
   ranges: readonly DateRange[],
@@ -49,8 +49,8 @@ export async function totalsByRange(
   const [text] = await scope.db.get<[string]>(sql`
     with pieces as materialized (select value ->> 0 place, value ->> 1 size, value ->> 2 first, value ->> 3 last
       from json_each(${JSON.stringify(pieces)}))
-    select json_group_array(json_array(place, category_id, type, amount, entries)) from (
-      select place, category_id, type, sum(amount_minor) amount, sum(count) entries
+    select json_group_array(json_array(place, category_id, type, amount, transactions)) from (
+      select place, category_id, type, sum(amount_minor) amount, sum(count) transactions
       from pieces cross join totals
         on ledger_id = ${scope.ledgerId} and grain = size and period between first and last
       where count > 0 ${filter.type && sql`and type = ${filter.type}`}
@@ -93,7 +93,7 @@ export async function totalsIn(
   return (await totalsByRange(scope, [range], filter))[0] ?? [];
 }
 
-/** From the first counted entry that the device holds to the last; null when there is none. */
+/** From the first counted transaction that the device holds to the last; null when there is none. */
 export async function countedSpan({ db, ledgerId }: LedgerScope): Promise<DateRange | null> {
   const days = sql`select period from totals where ledger_id = ${ledgerId} and grain = 'day' and count > 0`;
   const [start, end] = await db.get<(string | null)[]>(

@@ -6,7 +6,7 @@ import { planOverview } from '@cashflow/core/trends/overview';
 import { trendOf } from '@cashflow/core/trends/points';
 import { expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
-import { sumMatching } from './entryQueries';
+import { sumMatching } from './transactionQueries';
 import { readSpending } from './spendingQueries';
 import { topMerchants, topTags, totalsForEach, wholeSpan } from './trendQueries';
 
@@ -25,13 +25,13 @@ test("a trend leaves out what does not count, and takes in a deleted category's 
   );
   await device.write([change('category', ledgerId, { id: cafe, replacedById: food, deletedAt: DELETED_AT })]);
 
-  const timeline = { today: '2025-03-12', entries: await wholeSpan(scope()), weekStartsOn: 1 };
+  const timeline = { today: '2025-03-12', transactions: await wholeSpan(scope()), weekStartsOn: 1 };
   const { trend } = await totalsForEach(scope(), planOverview({ kind: 'month', steps: 0 }, timeline).ranges);
   const points = trendOf(trend, { type: 'expense', categoryId: food }, timeline);
   expect(points.map(({ amountMinor }) => amountMinor)).toEqual([null, null, null, 10_000, 0, 10_000]);
 });
 
-test('top merchants are ranked, named after their newest entry, and equal to their entries', async () => {
+test('top merchants are ranked, named after their newest transaction, and equal to their transactions', async () => {
   const { add, scope } = await openOfflineLedger();
   await add(
     { merchantKey: 'lidl', merchantName: 'Lidl', merchantLogoUrl: '/logos/lidl', amountMinor: 300 },
@@ -49,7 +49,7 @@ test('top merchants are ranked, named after their newest entry, and equal to the
   expect((await sumMatching(scope(), { merchantKey: 'aldi', status: 'posted' })).expenseMinor).toBe(500);
 });
 
-test('an entry counts under each of its tags, and once under two that were merged', async () => {
+test('a transaction counts under each of its tags, and once under two that were merged', async () => {
   const { device, ledgerId, add, scope } = await openOfflineLedger();
   const [trip, holiday, work] = [randomUUID(), randomUUID(), randomUUID()];
   const tags = Object.entries({ trip, holiday, work }).map(([name, id]) => ({ id, name }));

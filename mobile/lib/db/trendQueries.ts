@@ -4,7 +4,7 @@ import type { WithTotals } from '@cashflow/core/trends/overview';
 import type { Tally } from '@cashflow/core/trends/points';
 import { forwardIds } from '@cashflow/core/model/forwarding';
 import { sql } from 'drizzle-orm';
-import { matchingEntries, type EntryFilter } from './entryFilter';
+import { matchingTransactions, type TransactionFilter } from './transactionFilter';
 import { requireAllSince, type LedgerScope } from './scope';
 import { countedSpan, totalsByRange, type TotalsFilter } from './totalsQueries';
 
@@ -47,18 +47,18 @@ export async function totalsForEach<Ranges extends Record<string, Bucket[]>>(
   return Object.fromEntries(lists) as WithTotals<Ranges>;
 }
 
-const counted = (filter: EntryFilter): EntryFilter => ({ ...filter, status: 'posted' });
+const counted = (filter: TransactionFilter): TransactionFilter => ({ ...filter, status: 'posted' });
 
 export async function topMerchants(
   scope: LedgerScope,
-  filter: EntryFilter,
+  filter: TransactionFilter,
   limit: number,
 ): Promise<MerchantTally[]> {
   // Beside max(), SQLite takes a bare column from that same row: the name and logo are the newest.
   const rows = await scope.db.values<[string, string | null, string | null, number, number]>(sql`
     select merchant_key, rest ->> 'merchantName', rest ->> 'merchantLogoUrl', amount, uses from (
       select rowid newest, max(date), sum(amount_minor) amount, count(*) uses
-      ${matchingEntries(scope, counted(filter))} and merchant_key is not null
+      ${matchingTransactions(scope, counted(filter))} and merchant_key is not null
       group by merchant_key order by amount desc, merchant_key limit ${limit})
     cross join entries on entries.rowid = newest order by amount desc, merchant_key`);
   return rows.map(([merchantKey, merchantName, merchantLogoUrl, amountMinor, count]) => ({
@@ -70,10 +70,14 @@ export async function topMerchants(
   }));
 }
 
-/** An entry with two tags counts in full under each. */
-export async function topTags(scope: LedgerScope, filter: EntryFilter, limit: number): Promise<TagTally[]> {
+/** A transaction with two tags counts in full under each. */
+export async function topTags(
+  scope: LedgerScope,
+  filter: TransactionFilter,
+  limit: number,
+): Promise<TagTally[]> {
   const combinations = await scope.db.values<[string, number, number]>(sql`
-    select tag_ids, sum(amount_minor), count(*) ${matchingEntries(scope, counted(filter))} group by tag_ids`);
+    select tag_ids, sum(amount_minor), count(*) ${matchingTransactions(scope, counted(filter))} group by tag_ids`);
   const byTag = new Map<string, TagTally>();
   for (const [tagIds, amountMinor, count] of combinations) {
     for (const tagId of forwardIds(scope.book.tagsById, JSON.parse(tagIds) as string[])) {

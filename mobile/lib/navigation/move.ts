@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 export interface MoveSubject {
   ledgerId: string;
-  entryIds: readonly string[];
+  transactionIds: readonly string[];
   onMoved?: () => void;
 }
 

@@ -1,5 +1,5 @@
 import { monthEnd, type CalendarDate } from '@cashflow/core/calendar/dates';
-import { resolveTags, typedTagsField, type TypedTags } from '@cashflow/core/entries/tagging';
+import { resolveTags, typedTagsField, type TypedTags } from '@cashflow/core/transactions/tagging';
 import type { Rule } from '@cashflow/core/model/rows';
 import { writableSchemas } from '@cashflow/core/model/writable';
 import {
@@ -11,7 +11,7 @@ import {
 } from '@cashflow/core/recurrence/schedule';
 import { change, type Change } from '@cashflow/core/sync/operations';
 import * as z from 'zod';
-import { tagNamesOf } from '@/lib/entries/entryDraft';
+import { tagNamesOf } from '@/lib/transactions/transactionDraft';
 import type { LedgerBook } from '@/lib/sync/book';
 import { changedFields } from '@/lib/sync/changedFields';
 

@@ -57,13 +57,13 @@ export async function openDevice(parts: DeviceParts): Promise<Device> {
       null;
     // Once a ledger is on screen, a new default chosen elsewhere must not swap it.
     chosenId = currentLedger?.id ?? chosenId;
-    const unsyncedEntryIds =
+    const unsyncedTransactionIds =
       previous?.queue === copy.queue
-        ? previous.unsyncedEntryIds
+        ? previous.unsyncedTransactionIds
         : new Set(
             [...copy.pending.values()].filter(({ kind }) => kind === 'transaction').map(({ id }) => id),
           );
-    return { ...shown, currentLedger, queue: copy.queue, unsyncedEntryIds };
+    return { ...shown, currentLedger, queue: copy.queue, unsyncedTransactionIds };
   }
 
   const store = createStore<DeviceState>(() => ({

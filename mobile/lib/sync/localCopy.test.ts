@@ -1,7 +1,7 @@
 import { change } from '@cashflow/core/sync/operations';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { entriesWithIds, sumMatching } from '@/lib/db/entryQueries';
+import { transactionsWithIds, sumMatching } from '@/lib/db/transactionQueries';
 import { NEWER_DATA_MESSAGE } from '@/lib/db/migrations';
 import { openNodeDriver } from '@/lib/db/testing/nodeDriver';
 import { memoryStorage, offlineUser, openNodeDevice } from './testing/nodeDevice';
@@ -39,11 +39,11 @@ test('a large action survives a restart, in values that Android can read', async
     2_000_000,
   );
 
-  // A new, empty database: the queue alone must bring the entries back.
+  // A new, empty database: the queue alone must bring the transactions back.
   const reopened = await openNodeDevice({ user: offlineUser(), storage });
-  const entries = await entriesWithIds(reopened.scope(ledgerId), ids);
-  expect(entries.filter((entry) => entry.note === note)).toHaveLength(ids.length);
-  expect(reopened.store.getState().unsyncedEntryIds.size).toBe(ids.length);
+  const transactions = await transactionsWithIds(reopened.scope(ledgerId), ids);
+  expect(transactions.filter((transaction) => transaction.note === note)).toHaveLength(ids.length);
+  expect(reopened.store.getState().unsyncedTransactionIds.size).toBe(ids.length);
 });
 
 test('discarding a queued edit restores what was there', async () => {

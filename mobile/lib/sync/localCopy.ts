@@ -62,7 +62,7 @@ export class LocalCopy {
       replica = await Replica.load(connection, user);
     }
     const copy = new LocalCopy(replica, queueStore, queue);
-    // The app may have closed between a write's queue entry and its rows.
+    // The app may have closed between a write's queue transaction and its rows.
     await copy.settle(queue, { fromServer, revisit: [...copy.pending.values(), ...replica.shadowedRows()] });
     return copy;
   }

@@ -1,6 +1,6 @@
 import type { Ledger, RowKind, RowsByKind, Transaction, User } from '@cashflow/core/model/rows';
 import type { Connection } from '@/lib/db/connection';
-import { readEntriesById, removeEntries, saveEntries } from '@/lib/db/entryRows';
+import { readTransactionsById, removeTransactions, saveTransactions } from '@/lib/db/transactionRows';
 import {
   clearLedger,
   readKeyed,
@@ -78,10 +78,10 @@ export class Replica {
 
   /** The rows as the screens see them, by key. */
   async shown(addresses: readonly RowAddress<RowKind>[]): Promise<Map<string, AnyRow>> {
-    const entryIds = addresses.filter(({ kind }) => kind === 'transaction').map(({ id }) => id);
-    const entries = await readEntriesById(this.connection.db, entryIds);
+    const transactionIds = addresses.filter(({ kind }) => kind === 'transaction').map(({ id }) => id);
+    const transactions = await readTransactionsById(this.connection.db, transactionIds);
     const rows = new Map<string, AnyRow>(
-      entries.map((entry) => [keyOf({ kind: 'transaction', id: entry.id }), entry]),
+      transactions.map((transaction) => [keyOf({ kind: 'transaction', id: transaction.id }), transaction]),
     );
     for (const address of addresses) {
       const row = this.cache.get(address);
@@ -102,7 +102,7 @@ export class Replica {
 
     const keptShadows: Version[] = [];
     const droppedShadows: Version[] = [];
-    const entries: Version[] = [];
+    const transactions: Version[] = [];
     const others: KeyedRow[] = [...notes];
     for (const [key, base] of bases) {
       const edited = pending.get(key);
@@ -111,10 +111,10 @@ export class Replica {
       const shown = edited
         ? { ...base, body: replayEdits(base.body, edited, this.user, currencyOf(base.ledgerId)) }
         : base;
-      (base.kind === 'transaction' ? entries : others).push(shown);
+      (base.kind === 'transaction' ? transactions : others).push(shown);
     }
     const changedRecords = others.filter((row) => clear.includes(row.ledgerId) || !this.holds(row));
-    const changed = changedLedgers(clear, entries, changedRecords);
+    const changed = changedLedgers(clear, transactions, changedRecords);
     if (changed.ledgerIds.size + keptShadows.length + droppedShadows.length === 0) return changed;
 
     await this.connection.transaction(async (tx) => {
@@ -131,13 +131,13 @@ export class Replica {
         records,
         changedRecords.filter(({ body }) => body !== null),
       );
-      await removeEntries(
+      await removeTransactions(
         tx,
-        entries.flatMap(({ id, body }) => (body ? [] : id)),
+        transactions.flatMap(({ id, body }) => (body ? [] : id)),
       );
-      await saveEntries(
+      await saveTransactions(
         tx,
-        entries.flatMap(({ body }) => (body as Transaction | null) ?? []),
+        transactions.flatMap(({ body }) => (body as Transaction | null) ?? []),
       );
     });
 
@@ -177,12 +177,12 @@ export class Replica {
 
 function changedLedgers(
   cleared: readonly string[],
-  entries: readonly RowAddress[],
+  transactions: readonly RowAddress[],
   others: readonly RowAddress[],
 ): Changed {
   const inBook = others.filter(({ kind }) => kind !== 'progress' && kind !== 'ledger');
   return {
-    ledgerIds: new Set([...cleared, ...[...entries, ...others].map(({ ledgerId }) => ledgerId)]),
+    ledgerIds: new Set([...cleared, ...[...transactions, ...others].map(({ ledgerId }) => ledgerId)]),
     bookIds: new Set([...cleared, ...inBook.map(({ ledgerId }) => ledgerId)]),
   };
 }

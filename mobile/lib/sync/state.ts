@@ -17,8 +17,8 @@ export interface DeviceState {
   books: Record<string, LedgerBook>;
   progress: Record<string, PullProgress | undefined>;
   queue: QueuedOperation[];
-  /** The entries with an edit that the server has not confirmed. */
-  unsyncedEntryIds: ReadonlySet<string>;
+  /** The transactions with an edit that the server has not confirmed. */
+  unsyncedTransactionIds: ReadonlySet<string>;
   /** Why the last sync stopped short; null when it did not. */
   syncProblem: { offline: boolean; message: string } | null;
 }

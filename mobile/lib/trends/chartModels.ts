@@ -52,7 +52,7 @@ export function slotsOf(points: readonly TrendPoint[], unit: PointUnit, today: C
   }));
 }
 
-/** A series whose every value opens its own entries. */
+/** A series whose every value opens its own transactions. */
 export function seriesOf(
   points: readonly TrendPoint[],
   subject: Subject,
@@ -137,7 +137,7 @@ export function runningModel(
 ): ChartModel {
   const { today } = timeline;
   const current = runningTotalOf(course, subject, timeline);
-  // Days before the ledger's first entry are unknown, not zero.
+  // Days before the ledger's first transaction are unknown, not zero.
   const previous = runningTotalOf(earlier.length > 0 ? previousCourse : [], subject, timeline);
   const last = previous.at(-1);
   // A shorter previous period holds its total, so that the last day has something to compare with.

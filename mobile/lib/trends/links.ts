@@ -3,11 +3,11 @@ import { bucketAround, lengthInDays } from '@cashflow/core/trends/buckets';
 import type { TrendGrain } from '@cashflow/core/trends/categoryTrend';
 import type { Subject } from '@cashflow/core/trends/points';
 import { router } from 'expo-router';
-import type { EntryFilter } from '@/lib/db/entryFilter';
-import { NO_CATEGORY_PARAM, transactionsHref } from '@/lib/entries/filterParams';
+import type { TransactionFilter } from '@/lib/db/transactionFilter';
+import { NO_CATEGORY_PARAM, transactionsHref } from '@/lib/transactions/filterParams';
 
-/** Opens the entries that add up to a figure. */
-export function openFigure({ start, end }: DateRange, filter: EntryFilter = {}): void {
+/** Opens the transactions that add up to a figure. */
+export function openFigure({ start, end }: DateRange, filter: TransactionFilter = {}): void {
   router.push(transactionsHref({ ...filter, from: start, to: end, status: 'posted' }));
 }
 

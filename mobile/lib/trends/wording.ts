@@ -1,12 +1,12 @@
 import { monthEnd, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
-import type { EntryType } from '@cashflow/core/model/rows';
+import type { Direction } from '@cashflow/core/model/rows';
 import { isCalendarMonths } from '@cashflow/core/trends/buckets';
 import type { Change } from '@cashflow/core/trends/comparison';
 import type { Tone } from '@/components/ui/Text';
 import { dateLabel, rangeLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 
-export const TYPE_NAMES: Record<EntryType, string> = { expense: 'Expenses', income: 'Income' };
+export const TYPE_NAMES: Record<Direction, string> = { expense: 'Expenses', income: 'Income' };
 
 /** As `rangeLabel`, but a year reads "2025" and a run of months "Apr 2024 – Mar 2025". */
 export function spanLabel(range: DateRange, today: CalendarDate): string {
@@ -34,7 +34,7 @@ export function changeLabel(change: Change, currency: string): string {
 }
 
 /** Green for less spending or more income, red for the opposite. */
-export function changeTone({ differenceMinor }: Change, type: EntryType): Extract<Tone, 'muted' | EntryType> {
+export function changeTone({ differenceMinor }: Change, type: Direction): Extract<Tone, 'muted' | Direction> {
   if (differenceMinor === 0) return 'muted';
   return differenceMinor > 0 === (type === 'income') ? 'income' : 'expense';
 }

@@ -11,10 +11,10 @@ import { bareTile, notice, type Face, type Tile } from '../parts';
 
 /** Null when the user may not add to the ledger. */
 export function addLink(ledger: Ledger): string | null {
-  return readOnlyReason(ledger) ? null : widgetLink(ledger.id, 'entry/new');
+  return readOnlyReason(ledger) ? null : widgetLink(ledger.id, 'transaction/new');
 }
 
-/** The entries that add up to what was spent between two dates. */
+/** The transactions that add up to what was spent between two dates. */
 export function spendingLink({ id }: Ledger, from: CalendarDate, to: CalendarDate): string {
   return widgetLink(id, 'transactions', { from, to, type: 'expense', status: 'posted' });
 }

@@ -11,7 +11,7 @@ export function todaySpend({ ledger, today, days, month }: Figures): Face {
   const { spentMinor = 0, count = 0 } = days[dayOfMonth(today) - 1] ?? {};
   const date = dateLabel(today, 'weekdayDay');
   const spent = moneyLabel(spentMinor, ledger.currency);
-  const entries = count > 0 ? countOf(count, 'expense') : 'Nothing spent';
+  const transactions = count > 0 ? countOf(count, 'expense') : 'Nothing spent';
   const spentInMonth = moneyLabel(month.expenseMinor, ledger.currency);
   const monthName = dateLabel(today, 'month');
   return {
@@ -20,7 +20,7 @@ export function todaySpend({ ledger, today, days, month }: Figures): Face {
     parts: [
       caption(date),
       figure(spent),
-      caption(entries),
+      caption(transactions),
       SPACE,
       caption(`${monthName} · ${ledger.name}`),
       strong(spentInMonth, 'shrink'),

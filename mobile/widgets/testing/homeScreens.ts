@@ -17,7 +17,9 @@ const phone = vi.hoisted(() => ({
 }));
 
 vi.mock('expo-widgets', () => ({
-  createWidget: (name: string) => ({ updateTimeline: (entries: []) => phone.timelines.set(name, entries) }),
+  createWidget: (name: string) => ({
+    updateTimeline: (transactions: []) => phone.timelines.set(name, transactions),
+  }),
 }));
 vi.mock('expo-file-system', () => ({
   Paths: { document: 'documents' },
@@ -77,8 +79,8 @@ export function iosNodes(node: IosNode): IosNode[] {
 const ios: HomeScreen = {
   show: showOnIos,
   async see(name, colorScheme = 'light') {
-    const entry = phone.timelines.get(name)!.findLast(({ date }) => date.getTime() <= Date.now())!;
-    const tree = renderOnIos(entry.props, { colorScheme, widgetRenderingMode: 'fullColor' });
+    const transaction = phone.timelines.get(name)!.findLast(({ date }) => date.getTime() <= Date.now())!;
+    const tree = renderOnIos(transaction.props, { colorScheme, widgetRenderingMode: 'fullColor' });
     const modifier = (type: string) => tree.props.modifiers!.find(({ $type }) => $type === type)!;
     const nodes = iosNodes(tree);
     return {

@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 import manifest from '../../../package.json' with { type: 'json' };
-import { databaseFailureOf } from '../db/failures';
-import { SetupError } from '../errors';
-import { readSettings } from '../settings';
+import { databaseFailureOf } from '../platform/db/failures';
+import { SetupError } from '../platform/errors';
+import { readSettings } from '../platform/settings';
 import { backup, grantProTo, restore } from './operator';
 import { serve } from './serve';
 

@@ -2,16 +2,16 @@ import { emailField, wholeField } from '@cashflow/core/model/fields';
 import { countOf } from '@cashflow/core/text/plural';
 import { eq } from 'drizzle-orm';
 import { resolve } from 'node:path';
-import { users } from '../auth/tables';
-import { userWithEmail } from '../auth/users';
-import type { RowCounts } from '../backup/file';
-import { restoreBackup } from '../backup/restore';
-import { writeBackup } from '../backup/write';
-import { endPro, grantPro } from '../billing/entitlements';
-import { openDatabase, placeOfData, type Db } from '../db/database';
-import { hasEmbeddedData } from '../db/embedded';
-import { SetupError } from '../errors';
-import type { Settings } from '../settings';
+import { users } from '../features/auth/tables';
+import { userWithEmail } from '../features/auth/users';
+import type { RowCounts } from '../features/backup/file';
+import { restoreBackup } from '../features/backup/restore';
+import { writeBackup } from '../features/backup/write';
+import { endPro, grantPro } from '../features/billing/entitlements';
+import { openDatabase, placeOfData, type Db } from '../platform/db/database';
+import { hasEmbeddedData } from '../platform/db/embedded';
+import { SetupError } from '../platform/errors';
+import type { Settings } from '../platform/settings';
 
 const FOR_GOOD = '2199-12-31T00:00:00.000Z';
 

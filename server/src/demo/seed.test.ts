@@ -1,6 +1,6 @@
 import type { LedgersReply } from '@cashflow/core/api/replies';
-import { statusOf } from '@cashflow/core/entries/status';
-import { cashflowOf } from '@cashflow/core/entries/totals';
+import { statusOf } from '@cashflow/core/transactions/status';
+import { cashflowOf } from '@cashflow/core/transactions/totals';
 import { expect, test } from 'vitest';
 import { TestUser } from '../testing/client';
 import { serverForFile } from '../testing/serverForFile';
@@ -19,7 +19,7 @@ test(
 
     for (const { id } of ledgers) {
       const posted = (await user.rows(id, 'transaction')).filter(
-        (entry) => !entry.deletedAt && statusOf(entry) === 'posted',
+        (transaction) => !transaction.deletedAt && statusOf(transaction) === 'posted',
       );
       const dates = posted.map(({ date }) => date).sort();
       expect([dates[0]!.slice(0, 7), dates.at(-1)!.slice(0, 7)]).toEqual(['2025-02', '2028-02']);

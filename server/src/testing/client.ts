@@ -7,7 +7,7 @@ import { randomUUID } from 'node:crypto';
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- tests read into replies freely
 type Json = any;
 
-export type EntryDraft = Partial<WritableFields['transaction']> & { id?: string };
+export type TransactionDraft = Partial<WritableFields['transaction']> & { id?: string };
 
 export interface TestLedger extends Ledger {
   categories: Category[];
@@ -93,7 +93,7 @@ export class TestUser extends TestClient {
   }
 
   /** Expenses of 10.00 dated today in UTC, unless they say otherwise. Returns them in the order given. */
-  async addEntries(ledgerId: string, drafts: EntryDraft[]) {
+  async addTransactions(ledgerId: string, drafts: TransactionDraft[]) {
     const date = this.now().toISOString().slice(0, 10);
     const base = { amountMinor: 1000, type: 'expense', date } as const;
     const rows = drafts.map((draft) => ({ id: randomUUID(), ...base, ...draft }));
@@ -105,8 +105,8 @@ export class TestUser extends TestClient {
     return rows.map(({ id }) => saved.get(id) as Transaction);
   }
 
-  async addEntry(ledgerId: string, draft: EntryDraft = {}) {
-    return (await this.addEntries(ledgerId, [draft]))[0] as Transaction;
+  async addTransaction(ledgerId: string, draft: TransactionDraft = {}) {
+    return (await this.addTransactions(ledgerId, [draft]))[0] as Transaction;
   }
 
   /** Every row of one kind that a new device would get, deleted ones included. */

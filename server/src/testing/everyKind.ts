@@ -2,8 +2,8 @@ import { newBudgetChanges } from '@cashflow/core/budgets/edits';
 import { change } from '@cashflow/core/sync/operations';
 import { getTableName, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { listTables } from '../backup/catalogue';
-import type { Db } from '../db/database';
+import { listTables } from '../features/backup/catalogue';
+import type { Db } from '../platform/db/database';
 import { tables, type LedgerKind } from '../writes/kinds';
 import { writeLedger } from '../writes/ledgerWrite';
 import type { TestUser } from './client';
@@ -19,7 +19,13 @@ export async function seedEveryKind(server: TestServer, owner: TestUser, word: s
   const now = server.services.now();
   const date = '2025-03-01';
   const categoryId = ids.category;
-  const entry = { amountMinor: 1250, type: 'expense' as const, categoryId, note: word, tagIds: [ids.tag] };
+  const transaction = {
+    amountMinor: 1250,
+    type: 'expense' as const,
+    categoryId,
+    note: word,
+    tagIds: [ids.tag],
+  };
   const budget = newBudgetChanges(
     {
       id: ids.budget,
@@ -36,10 +42,10 @@ export async function seedEveryKind(server: TestServer, owner: TestUser, word: s
   await owner.write(
     change('category', ledger.id, { id: categoryId, name: word, kind: 'expense' }),
     change('tag', ledger.id, { id: ids.tag, name: word }),
-    change('transaction', ledger.id, { id: ids.transaction, ...entry, date }),
+    change('transaction', ledger.id, { id: ids.transaction, ...transaction, date }),
     change('rule', ledger.id, {
       id: ids.rule,
-      ...entry,
+      ...transaction,
       frequency: 'monthly',
       nextRun: '2099-01-01',
       anchorDay: 1,

@@ -2,7 +2,7 @@ import type { SessionReply } from '@cashflow/core/api/replies';
 import { spawn } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
 import { shippedPath } from '../paths';
-import type { Environment } from '../settings';
+import type { Environment } from '../platform/settings';
 import { TestClient, TestUser } from './client';
 
 /** The built `cashflow` program in a process of its own, with only the settings given. */

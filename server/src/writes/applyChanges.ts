@@ -2,12 +2,12 @@ import { amountFieldOf } from '@cashflow/core/model/writable';
 import { MAX_AMOUNT_MINOR, relabelAmount, toDecimalText } from '@cashflow/core/money/amounts';
 import type { Change } from '@cashflow/core/sync/operations';
 import { and, eq } from 'drizzle-orm';
-import { lockUser, writeUser } from '../auth/users';
-import type { Db } from '../db/database';
-import { isAnyOf } from '../db/sql';
-import { badInput, conflict } from '../errors';
-import { writeLedgerRow } from '../ledgers/ledgerRow';
-import { ledgers, memberships } from '../ledgers/tables';
+import { lockUser, writeUser } from '../features/auth/users';
+import type { Db } from '../platform/db/database';
+import { isAnyOf } from '../platform/db/sql';
+import { badInput, conflict } from '../platform/errors';
+import { writeLedgerRow } from '../features/ledgers/ledgerRow';
+import { ledgers, memberships } from '../features/ledgers/tables';
 import type { Services } from '../services';
 import { beginWrite, type LedgerWrite } from './ledgerWrite';
 

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
-import type { Db } from '../db/database';
-import { WaitAndRetry } from '../db/retry';
-import { ledgers } from '../ledgers/tables';
+import type { Db } from '../platform/db/database';
+import { WaitAndRetry } from '../platform/db/retry';
+import { ledgers } from '../features/ledgers/tables';
 import type { Services } from '../services';
 import { tables, type SyncedTable } from './kinds';
 

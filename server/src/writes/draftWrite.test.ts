@@ -2,13 +2,13 @@ import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { serverForFile } from '../testing/serverForFile';
-import { transactions } from '../transactions/tables';
+import { transactions } from '../features/transactions/tables';
 import { draftsUnderWay } from './draftState';
 import { discardDeadDrafts, writeLedgerInBulk } from './draftWrite';
 
 const server = await serverForFile();
 
-/** A bulk write that has added a tag and an entry, and waits to be told how to end. */
+/** A bulk write that has added a tag and a transaction, and waits to be told how to end. */
 async function halfWritten() {
   const user = await server.signIn();
   const { id: ledgerId } = await user.createLedger();
@@ -32,9 +32,9 @@ async function halfWritten() {
 
 it("shows nothing until it ends, lets other ledgers be written, and makes its own ledger's writes wait", async () => {
   const { user, ledgerId, end, written, amounts } = await halfWritten();
-  const waiting = user.addEntry(ledgerId, { amountMinor: 2 });
+  const waiting = user.addTransaction(ledgerId, { amountMinor: 2 });
   const other = await server.signIn();
-  await other.addEntry((await other.createLedger()).id, { amountMinor: 3 });
+  await other.addTransaction((await other.createLedger()).id, { amountMinor: 3 });
   const { cursor } = await user.get(`/ledgers/${ledgerId}/transactions`);
   expect(await amounts()).toEqual([]);
   expect(await user.get('/export')).toMatchObject({ transactions: [], tags: [] });
@@ -69,7 +69,7 @@ describe.runIf(server.services.database.embedded)('when its process is killed', 
 
   it("is never published by the ledger's next write", async () => {
     const { user, ledgerId, amounts } = await abandoned();
-    await user.addEntry(ledgerId, { amountMinor: 2 });
+    await user.addTransaction(ledgerId, { amountMinor: 2 });
     expect(await amounts()).toEqual([2]);
   });
 });

@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { ledgers } from '../ledgers/tables';
+import { ledgers } from '../features/ledgers/tables';
 import type { Services } from '../services';
 import { DRAFT_KINDS, draftsUnderWay } from './draftState';
 import type { LedgerKind, Stored } from './kinds';

@@ -1,7 +1,7 @@
 import type { Stamped } from '@cashflow/core/model/rows';
 import type { WritableKind } from '@cashflow/core/model/writable';
 import { firstVersion, mergeFields, missingFields } from '@cashflow/core/sync/merge';
-import { badInput } from '../errors';
+import { badInput } from '../platform/errors';
 import { columnsOf, isWritable, nounOf, type LedgerKind, type Stored } from './kinds';
 import type { LedgerWrite } from './ledgerWrite';
 import type { Edit, Patch, WriteOptions } from './types';

@@ -1,18 +1,18 @@
-import { statusOf } from '@cashflow/core/entries/status';
+import { statusOf } from '@cashflow/core/transactions/status';
 import type { RecordKind, Rows } from '@cashflow/core/model/rows';
 import { writableSchemas, type WritableKind } from '@cashflow/core/model/writable';
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { accounts, connections, netWorthSnapshots } from '../banks/tables';
-import { budgetAlerts, budgetRevisions, budgets } from '../budgets/tables';
-import { categories } from '../categories/tables';
-import { isoText } from '../db/sql';
-import { IMPORT_COLUMNS } from '../imports/columns';
-import { merchantChoices } from '../merchants/tables';
-import { rules } from '../recurring/tables';
-import { tags } from '../tags/tables';
-import { blankedForLaterGuests } from '../transactions/blanking';
-import { transactions } from '../transactions/tables';
+import { accounts, connections, netWorthSnapshots } from '../features/banks/tables';
+import { budgetAlerts, budgetRevisions, budgets } from '../features/budgets/tables';
+import { categories } from '../features/categories/tables';
+import { isoText } from '../platform/db/sql';
+import { IMPORT_COLUMNS } from '../features/imports/columns';
+import { merchantChoices } from '../features/merchants/tables';
+import { rules } from '../features/recurring/tables';
+import { tags } from '../features/tags/tables';
+import { blankedForLaterGuests } from '../features/transactions/blanking';
+import { transactions } from '../features/transactions/tables';
 
 /** The kinds of row that live in a ledger and sync to devices. */
 export type LedgerKind = RecordKind | 'transaction';

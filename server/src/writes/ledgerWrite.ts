@@ -1,14 +1,14 @@
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
-import { countsTowardTotals } from '@cashflow/core/entries/status';
+import { countsTowardTotals } from '@cashflow/core/transactions/status';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import { isProAt } from '../billing/entitlements';
-import type { Db } from '../db/database';
-import { actAsServer, actAsUser } from '../db/security';
-import { notFound } from '../errors';
-import { accessOf, checkAccess, type Need } from '../ledgers/access';
-import { ledgers } from '../ledgers/tables';
+import { isProAt } from '../features/billing/entitlements';
+import type { Db } from '../platform/db/database';
+import { actAsServer, actAsUser } from '../platform/db/security';
+import { notFound } from '../platform/errors';
+import { accessOf, checkAccess, type Need } from '../features/ledgers/access';
+import { ledgers } from '../features/ledgers/tables';
 import type { Services } from '../services';
 import { clearDraft } from './draftState';
 import { planEdits } from './edits';
@@ -24,8 +24,8 @@ export class LedgerWrite {
   readonly now: Date;
   /** The kinds written so far. */
   readonly kinds = new Set<LedgerKind>();
-  /** An entry that counts toward totals, or did, has been written. */
-  countedEntriesChanged = false;
+  /** A transaction that counts toward totals, or did, has been written. */
+  countedTransactionsChanged = false;
 
   constructor(
     readonly services: Services,
@@ -73,7 +73,7 @@ export class LedgerWrite {
       .set({ ...values, seq: this.ledger.seq })
       .where(and(eq(table.ledgerId, this.ledger.id), where));
     this.kinds.add(kind);
-    if (kind === 'transaction') this.countedEntriesChanged = true;
+    if (kind === 'transaction') this.countedTransactionsChanged = true;
   }
 
   /** Changes that a bulk write must keep for its final transaction. Any other write makes them at once. */
@@ -84,7 +84,7 @@ export class LedgerWrite {
   /** Counts what another write did as this one's, for the `finish` hooks. */
   takeOver(other: LedgerWrite): void {
     other.kinds.forEach((kind) => this.kinds.add(kind));
-    this.countedEntriesChanged ||= other.countedEntriesChanged;
+    this.countedTransactionsChanged ||= other.countedTransactionsChanged;
   }
 
   async finish(): Promise<void> {
@@ -105,7 +105,7 @@ export class LedgerWrite {
 
     this.kinds.add(kind);
     if (kind === 'transaction') {
-      this.countedEntriesChanged ||= (edits as Edit<'transaction'>[]).some(
+      this.countedTransactionsChanged ||= (edits as Edit<'transaction'>[]).some(
         ({ before, after }) => countsTowardTotals(after) || (before !== null && countsTowardTotals(before)),
       );
     }

@@ -1,7 +1,7 @@
 import type { Rows } from '@cashflow/core/model/rows';
 import { sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../db/database';
-import { executePlanned } from '../db/planned';
+import type { Db } from '../platform/db/database';
+import { executePlanned } from '../platform/db/planned';
 import { rowJson, tables, type LedgerKind } from './kinds';
 
 /** SQL for a JSON array of the matching rows, as clients see them. It is null when there are none. */

@@ -1,6 +1,6 @@
 import { followForwarding, forwardIds } from '@cashflow/core/model/forwarding';
 import { eq } from 'drizzle-orm';
-import { notFound } from '../errors';
+import { notFound } from '../platform/errors';
 import { tables, type LedgerKind } from './kinds';
 import type { LedgerWrite } from './ledgerWrite';
 import type { Edit } from './types';

@@ -4,11 +4,11 @@ import { writableSchemas, type WritableKind } from '@cashflow/core/model/writabl
 import type { Change } from '@cashflow/core/sync/operations';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
-import type { Db } from '../db/database';
-import { actAsServer, actAsUser, readAsUser } from '../db/security';
-import { ApiError, badInput, conflict, notFound } from '../errors';
-import { idParams } from '../http/schemas';
-import { requireLedger } from '../ledgers/access';
+import type { Db } from '../platform/db/database';
+import { actAsServer, actAsUser, readAsUser } from '../platform/db/security';
+import { ApiError, badInput, conflict, notFound } from '../platform/errors';
+import { idParams } from '../platform/http/schemas';
+import { requireLedger } from '../features/ledgers/access';
 import type { Api, Services } from '../services';
 import { applyChanges } from './applyChanges';
 import { nounOf, tables, type LedgerKind, type SyncedTable } from './kinds';

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
-import type { Db } from '../db/database';
-import { databaseFailureOf } from '../db/failures';
-import { executePlanned } from '../db/planned';
-import { isAnyOf, recordsOf } from '../db/sql';
-import { forbidden, notFound } from '../errors';
+import type { Db } from '../platform/db/database';
+import { databaseFailureOf } from '../platform/db/failures';
+import { executePlanned } from '../platform/db/planned';
+import { isAnyOf, recordsOf } from '../platform/db/sql';
+import { forbidden, notFound } from '../platform/errors';
 import { columnsOf, nounOf, rowJson, tables, type LedgerKind, type Stored, type SyncedTable } from './kinds';
 import type { Edit } from './types';
 

@@ -20,7 +20,7 @@ export type WriteHooks = {
     after?: Hook<K>;
   };
 } & {
-  /** Once a ledger's write, when everything else is stored. See `write.kinds` and `write.countedEntriesChanged`. */
+  /** Once a ledger's write, when everything else is stored. See `write.kinds` and `write.countedTransactionsChanged`. */
   finish?: (write: LedgerWrite) => Promise<void>;
 };
 

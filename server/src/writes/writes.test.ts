@@ -37,14 +37,14 @@ describe('operations', () => {
 
   test('are all or nothing across ledgers, and can be sent again after a refusal', async () => {
     const [from, to] = [await user.createLedger(), await user.createLedger()];
-    const entry = await user.addEntry(from.id);
+    const transaction = await user.addTransaction(from.id);
     const categoryId = uuid();
     const move = user.operation(
-      change('transaction', from.id, { id: entry.id, deletedAt: minutesFromNow(0) }),
+      change('transaction', from.id, { id: transaction.id, deletedAt: minutesFromNow(0) }),
       change('transaction', to.id, { id: uuid(), ...expense, categoryId }),
     );
     expect((await user.send('POST', '/operations', move)).status).toBe(404);
-    expect(await user.rows(from.id, 'transaction')).toEqual([entry]);
+    expect(await user.rows(from.id, 'transaction')).toEqual([transaction]);
 
     await user.put(`/categories/${categoryId}`, { ledgerId: to.id, name: 'Late', kind: 'expense' });
     expect((await user.post('/operations', move)).rows.transaction).toHaveLength(2);
@@ -76,7 +76,7 @@ describe('a transaction', () => {
 
   test('takes a status, and leaves a tombstone', async () => {
     const { id: ledgerId } = await user.createLedger();
-    const { id } = await user.addEntry(ledgerId);
+    const { id } = await user.addTransaction(ledgerId);
     for (const status of ['pending', 'dismissed', 'needs_review', 'posted']) {
       expect(await user.put(`/transactions/${id}`, { status })).toMatchObject({ status });
     }
@@ -99,7 +99,7 @@ describe('a transaction', () => {
 
   test('is refused with the field named, and nothing changes', async () => {
     const [{ id: ledgerId }, other] = [await user.createLedger(), await user.createLedger()];
-    const elsewhere = await user.addEntry(other.id);
+    const elsewhere = await user.addTransaction(other.id);
     const before = await dumpTables(server.db, ledgerId);
     const refusals: [object, number, string][] = [
       [{ amountMinor: 0 }, 400, 'amountMinor'],
@@ -153,13 +153,13 @@ describe('deleting a category', () => {
     expect(await user.rows(ledger.id, 'merchantChoice')).toMatchObject([{ categoryId }]);
   });
 
-  test('lets an offline entry that names it land in what replaced it', async () => {
+  test('lets an offline transaction that names it land in what replaced it', async () => {
     const { id: ledgerId, category } = await user.createLedger();
     await user.delete(`/categories/${category('Fuel')}?replacedById=${category('Transport')}`);
     await user.delete(`/categories/${category('Transport')}?replacedById=${category('Travel')}`);
     await user.delete(`/categories/${category('Health')}`);
     const drafts = [{ categoryId: category('Fuel') }, { categoryId: category('Health') }];
-    expect(await user.addEntries(ledgerId, drafts)).toMatchObject([
+    expect(await user.addTransactions(ledgerId, drafts)).toMatchObject([
       { categoryId: category('Travel') },
       { categoryId: null },
     ]);
@@ -183,11 +183,11 @@ describe('tags', () => {
     ]);
   });
 
-  test('merge without doubling, and leave their entries when deleted', async () => {
+  test('merge without doubling, and leave their transactions when deleted', async () => {
     const { id: ledgerId } = await user.createLedger();
     const [trip, holiday] = [uuid(), uuid()];
     await user.write(change('tag', ledgerId, { id: trip, name: 'trip' }, { id: holiday, name: 'holiday' }));
-    await user.addEntries(ledgerId, [{ tagIds: [holiday] }, { tagIds: [holiday, trip] }]);
+    await user.addTransactions(ledgerId, [{ tagIds: [holiday] }, { tagIds: [holiday, trip] }]);
     await user.delete(`/tags/${holiday}?replacedById=${trip}`);
     expect(await user.rows(ledgerId, 'transaction')).toMatchObject([{ tagIds: [trip] }, { tagIds: [trip] }]);
     await user.delete(`/tags/${trip}`);
@@ -210,16 +210,16 @@ describe("changing a ledger's currency", () => {
     });
   });
 
-  test('is refused where decimals would be lost, in stored entries and in queued ones', async () => {
+  test('is refused where decimals would be lost, in stored transactions and in queued ones', async () => {
     const { id: ledgerId } = await user.createLedger();
-    const entry = await user.addEntry(ledgerId, { amountMinor: 1250 });
+    const transaction = await user.addTransaction(ledgerId, { amountMinor: 1250 });
     const refusal = await user.send('PUT', `/ledgers/${ledgerId}`, { currency: 'JPY' });
     expect(refusal).toMatchObject({
       status: 409,
       body: { error: { message: expect.stringContaining('12.50') } },
     });
 
-    await user.delete(`/transactions/${entry.id}`);
+    await user.delete(`/transactions/${transaction.id}`);
     await user.put(`/ledgers/${ledgerId}`, { currency: 'JPY' });
     const queued = (amountMinor: number) =>
       attempt({

@@ -73,7 +73,8 @@ export class BudgetBook {
       this.categories.find((category) => category.id === id)!,
       { deletedAt: 'yes', replacedById },
     );
-    for (const entry of this.spending) if (entry.categoryId === id) entry.categoryId = replacedById ?? '';
+    for (const transaction of this.spending)
+      if (transaction.categoryId === id) transaction.categoryId = replacedById ?? '';
     return this;
   }
 
@@ -82,8 +83,11 @@ export class BudgetBook {
       queries.map(({ categoryId, ranges }) =>
         ranges.map((range) =>
           this.spending
-            .filter((entry) => entry.categoryId === categoryId && rangeContains(range, entry.date))
-            .reduce((sum, entry) => sum + entry.amountMinor, 0),
+            .filter(
+              (transaction) =>
+                transaction.categoryId === categoryId && rangeContains(range, transaction.date),
+            )
+            .reduce((sum, transaction) => sum + transaction.amountMinor, 0),
         ),
       ),
     );

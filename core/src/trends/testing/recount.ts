@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { plusDays, rangeContains, type DateRange } from '../../calendar/dates';
-import type { CategoryTotal } from '../../entries/totals';
+import type { CategoryTotal } from '../../transactions/totals';
 import type { Bucket, Timeline } from '../buckets';
 import type { WithTotals } from '../overview';
 
-export interface SampleEntry extends Omit<CategoryTotal, 'count'> {
+export interface SampleTransaction extends Omit<CategoryTotal, 'count'> {
   date: string;
 }
 
@@ -12,7 +12,7 @@ export const spend = (
   date: string,
   amountMinor: number,
   categoryId: string | null = 'food',
-): SampleEntry => ({
+): SampleTransaction => ({
   date,
   amountMinor,
   categoryId,
@@ -25,7 +25,7 @@ export const anyRange = fc
   .tuple(anyDate, fc.integer({ min: 0, max: 500 }))
   .map(([start, days]) => ({ start, end: plusDays(start, days) }));
 
-export const anyEntries = fc.array(
+export const anyTransactions = fc.array(
   fc.record({
     date: anyDate,
     amountMinor: fc.integer({ min: 1, max: 5_000_000 }),
@@ -35,23 +35,26 @@ export const anyEntries = fc.array(
   { maxLength: 60, size: 'max' },
 );
 
-export function timelineOf(entries: SampleEntry[], today: string): Timeline {
-  const dates = entries.map(({ date }) => date).sort();
+export function timelineOf(transactions: SampleTransaction[], today: string): Timeline {
+  const dates = transactions.map(({ date }) => date).sort();
   const [start, end] = [dates[0], dates.at(-1)];
-  return { today, entries: start && end ? { start, end } : null, weekStartsOn: 1 };
+  return { today, transactions: start && end ? { start, end } : null, weekStartsOn: 1 };
 }
 
-export function recount(entries: SampleEntry[], range?: DateRange): CategoryTotal[] {
-  return entries
+export function recount(transactions: SampleTransaction[], range?: DateRange): CategoryTotal[] {
+  return transactions
     .filter(({ date }) => !range || rangeContains(range, date))
-    .map(({ date, ...entry }) => ({ ...entry, count: 1 }));
+    .map(({ date, ...transaction }) => ({ ...transaction, count: 1 }));
 }
 
-export function recountAll<Ranges extends Record<string, Bucket[]>>(entries: SampleEntry[], ranges: Ranges) {
+export function recountAll<Ranges extends Record<string, Bucket[]>>(
+  transactions: SampleTransaction[],
+  ranges: Ranges,
+) {
   return Object.fromEntries(
     Object.entries(ranges).map(([purpose, buckets]) => [
       purpose,
-      buckets.map((range) => ({ range, totals: recount(entries, range) })),
+      buckets.map((range) => ({ range, totals: recount(transactions, range) })),
     ]),
   ) as unknown as WithTotals<Ranges>;
 }

@@ -1,4 +1,4 @@
-import { withTagNames, type TypedTags } from '@cashflow/core/entries/tagging';
+import { withTagNames, type TypedTags } from '@cashflow/core/transactions/tagging';
 import { foldText, sameName } from '@cashflow/core/text/fold';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';

@@ -15,13 +15,13 @@ export async function openOfflineLedger(options: Partial<NodeDeviceOptions> = {}
     categoryId: (name: string) =>
       device.scope(ledgerId).book.rows.category.find((category) => category.name === name)!.id,
     /** Adds expenses of 1.00 on 2025-03-10, unless told otherwise, and returns their ids. */
-    async add(...entries: Partial<RowPatch<'transaction'>>[]) {
-      const rows = entries.map((entry) => ({
+    async add(...transactions: Partial<RowPatch<'transaction'>>[]) {
+      const rows = transactions.map((transaction) => ({
         id: randomUUID(),
         amountMinor: 100,
         type: 'expense' as const,
         date: '2025-03-10',
-        ...entry,
+        ...transaction,
       }));
       await device.write([changeAll('transaction', ledgerId, rows)]);
       return rows.map(({ id }) => id);

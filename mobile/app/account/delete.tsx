@@ -1,1 +1,0 @@
-export { DeleteAccount as default } from '@/components/account/DeleteAccount';

@@ -1,1 +1,0 @@
-export { EntryScreen as default } from '@/components/entry-form/EntryScreen';

@@ -1,1 +1,0 @@
-export { NewEntryScreen as default } from '@/components/entry-form/NewEntryScreen';

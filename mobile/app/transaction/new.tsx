@@ -1,0 +1,1 @@
+export { NewTransactionScreen as default } from '@/components/transaction-form/NewTransactionScreen';

@@ -1,0 +1,96 @@
+import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
+import type { Ledger } from '@cashflow/core/model/rows';
+import type { TrendGrain, TrendView } from '@cashflow/core/trends/categoryTrend';
+import type { Subject } from '@cashflow/core/trends/points';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { BudgetHistorySection } from '@/components/budgets/BudgetHistorySection';
+import { NothingToChart } from '@/components/insights/NothingToChart';
+import { Screen } from '@/components/ui/Screen';
+import { Segmented, type Choice } from '@/components/ui/Segmented';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Failure } from '@/components/ui/States';
+import { useCategoryLook } from '@/hooks/useCategoryLook';
+import { useCategoryTrend, type CategoryTrend } from '@/hooks/useCategoryTrend';
+import { useToday } from '@/hooks/useToday';
+import { Breadcrumb } from './Breadcrumb';
+import { RunningTotalSection } from './RunningTotalSection';
+import { TopSources } from './TopSources';
+import { TrendCard } from './TrendCard';
+import { Verdict } from './Verdict';
+
+interface Props {
+  ledger: Ledger;
+  subject: Required<Subject>;
+  budget: BudgetTimeline | null;
+  initialView: TrendView;
+}
+
+export interface TrendProps {
+  ledger: Ledger;
+  trend: CategoryTrend;
+}
+
+const GRAINS: Choice<TrendGrain>[] = [
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+  { value: 'year', label: 'Year' },
+  { value: 'budget', label: 'Budget' },
+];
+
+export function CategoryTrendScreen({ ledger, subject, budget, initialView }: Props): ReactNode {
+  const today = useToday(ledger);
+  const { name } = useCategoryLook(ledger.id)(subject.categoryId);
+  const [view, setView] = useState(initialView);
+  const { data: trend, error } = useCategoryTrend(ledger, subject, view, budget);
+  // What is below the first screenful is drawn after it, so that a tap is answered at once.
+  const laterTrend = useDeferredValue<CategoryTrend | null>(trend ?? null, null);
+  const grains = GRAINS.filter(({ value }) => value !== 'budget' || (budget && budget.start <= today));
+  return (
+    <Screen title={name} accessory={<Breadcrumb ledger={ledger} type={subject.type} />}>
+      {error ? (
+        <Failure error={error} />
+      ) : !trend ? (
+        [76, 44, 400].map((height) => <Skeleton key={height} height={height} />)
+      ) : trend.timeline.transactions === null ? (
+        <>
+          <NothingToChart ledger={ledger} />
+          <BudgetHistory subject={subject} budgetId={budget?.id} />
+        </>
+      ) : (
+        <>
+          <Verdict ledger={ledger} trend={trend} />
+          <Segmented
+            label="Length of a period"
+            options={grains}
+            value={trend.grain}
+            onChange={(grain) => setView({ ...view, grain })}
+          />
+          <TrendCard ledger={ledger} trend={trend} view={view} onChange={setView} />
+          {laterTrend && <LowerSections ledger={ledger} trend={laterTrend} budgetId={budget?.id} />}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function BudgetHistory({
+  subject: { type, categoryId },
+  budgetId,
+}: Pick<Props, 'subject'> & { budgetId?: string }): ReactNode {
+  return (
+    type === 'expense' && categoryId && <BudgetHistorySection categoryId={categoryId} budgetId={budgetId} />
+  );
+}
+
+const LowerSections = memo(function LowerSections({
+  budgetId,
+  ...props
+}: TrendProps & { budgetId?: string }): ReactNode {
+  return (
+    <>
+      <RunningTotalSection {...props} />
+      <BudgetHistory subject={props.trend.subject} budgetId={budgetId} />
+      <TopSources {...props} />
+    </>
+  );
+});

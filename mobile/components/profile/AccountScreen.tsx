@@ -1,0 +1,53 @@
+import { writableSchemas } from '@cashflow/core/model/writable';
+import { change } from '@cashflow/core/sync/operations';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { FormPage } from '@/components/ui/form/FormPage';
+import { TextField } from '@/components/ui/form/TextField';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { useDevice } from '@/hooks/useDevice';
+import { useUser } from '@/hooks/useLedgers';
+import { useSignOut } from '@/hooks/useSignOut';
+import { useSession } from '@/lib/session/store';
+
+const schema = writableSchemas.user.pick({ displayName: true });
+
+export function AccountScreen(): ReactNode {
+  const device = useDevice();
+  const signOut = useSignOut();
+  const { id, displayName, email } = useUser();
+  const serverUrl = useSession((session) => session.serverUrl);
+  const form = useZodForm(schema, { displayName });
+  return (
+    <FormPage
+      form={form}
+      title="Account"
+      onSubmit={(fields) => device.write([change('user', null, { id, ...fields })])}
+    >
+      <Group>
+        <TextField
+          control={form.control}
+          name="displayName"
+          label="Name"
+          hint="Members of your shared ledgers see it."
+          autoComplete="name"
+        />
+      </Group>
+      <Group>
+        <Row icon="email-outline" title="Email" subtitle={email ?? 'Not shared by Apple'} />
+        <Row icon="server" title="Server" subtitle={serverUrl ?? undefined} />
+      </Group>
+      <Group>
+        <Row icon="logout" title="Sign out" trailing={null} onPress={signOut} />
+        <Row
+          destructive
+          icon="account-remove-outline"
+          title="Delete account"
+          onPress={() => router.push('/profile/delete')}
+        />
+      </Group>
+    </FormPage>
+  );
+}

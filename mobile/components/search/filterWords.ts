@@ -1,0 +1,42 @@
+import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import { UNCATEGORISED } from '@/components/transactions/transactionWords';
+import type { TransactionFilter } from '@/lib/db/transactionFilter';
+import { dateLabel, rangeLabel } from '@/lib/locale/dates';
+import type { LedgerBook } from '@/lib/sync/book';
+
+export const STATUS_LABELS: Record<NonNullable<TransactionFilter['status']>, string> = {
+  posted: 'Posted',
+  pending: 'Pending',
+  needs_review: 'To review',
+  transfer: 'Transfers',
+  dismissed: 'Dismissed',
+};
+
+export const TYPE_LABELS = { expense: 'Expense', income: 'Income' };
+
+function datesLabel({ from, to }: TransactionFilter, today: CalendarDate): string | undefined {
+  if (from && to) return rangeLabel({ start: from, end: to }, today);
+  return from ? `From ${dateLabel(from)}` : to && `Until ${dateLabel(to)}`;
+}
+
+/** Each part of a filter in words, with the change that takes it away. */
+export function activeFilters(
+  filter: TransactionFilter,
+  book: LedgerBook,
+  today: CalendarDate,
+): { label: string; without: TransactionFilter }[] {
+  const { type, status, categoryId, tagId, accountId, merchantKey } = filter;
+  const parts: [string | undefined, TransactionFilter][] = [
+    [
+      categoryId === null ? UNCATEGORISED : book.categoriesById.get(categoryId ?? '')?.name,
+      { categoryId: undefined },
+    ],
+    [tagId && `#${book.tagsById.get(tagId)?.name}`, { tagId: undefined }],
+    [merchantKey && 'One merchant', { merchantKey: undefined }],
+    [book.rows.account.find(({ id }) => id === accountId)?.name, { accountId: undefined }],
+    [datesLabel(filter, today), { from: undefined, to: undefined }],
+    [type && TYPE_LABELS[type], { type: undefined }],
+    [status && STATUS_LABELS[status], { status: undefined }],
+  ];
+  return parts.flatMap(([label, without]) => (label ? { label, without } : []));
+}

@@ -1,0 +1,89 @@
+import { dateInZone } from '@cashflow/core/calendar/zones';
+import { namesakeOf } from '@cashflow/core/ledgers/categories';
+import type { Ledger } from '@cashflow/core/model/rows';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { Banner } from '@/components/ui/Banner';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Screen } from '@/components/ui/Screen';
+import { Empty } from '@/components/ui/States';
+import { showToast } from '@/components/ui/toast';
+import { useDevice } from '@/hooks/useDevice';
+import { useCurrentLedger, useLedgers, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useToday } from '@/hooks/useToday';
+import {
+  blankDraft,
+  transactionChanges,
+  transactionSchema,
+  type TransactionValues,
+} from '@/lib/transactions/transactionDraft';
+import { amountRule } from '@/lib/locale/money';
+import { goBack } from '@/lib/navigation/goBack';
+import { TransactionEditor } from './TransactionEditor';
+
+const TITLE = 'Add transaction';
+
+export function NewTransactionScreen(): ReactNode {
+  const ledger = useCurrentLedger();
+  // A form that is being filled in stays, even if the ledger turns read-only meanwhile.
+  const [readOnly] = useState(useReadOnlyReason(ledger));
+  if (!readOnly) return <NewTransactionEditor current={ledger} />;
+  return (
+    <Screen title={TITLE}>
+      <Empty
+        icon="lock-outline"
+        title="Read-only"
+        message={`You cannot add to ${ledger.name} at present.`}
+        action={{ label: 'Go back', onPress: goBack }}
+      />
+    </Screen>
+  );
+}
+
+function NewTransactionEditor({ current }: { current: Ledger }): ReactNode {
+  const device = useDevice();
+  const [id] = useState(randomUUID);
+  const [chosen, setChosen] = useState(current);
+  const live = useLedgers().find((other) => other.id === chosen.id);
+  const ledger = live ?? chosen;
+  const today = useToday(ledger);
+  const form = useZodForm(transactionSchema(amountRule(ledger.currency)), blankDraft(today));
+
+  function changeLedger(next: Ledger): void {
+    if (next.id === ledger.id) return;
+    const { categoryId, type, date } = form.getValues();
+    const name = device.scope(ledger.id).book.categoriesById.get(categoryId ?? '')?.name ?? '';
+    const twin = namesakeOf(device.scope(next.id).book.rows.category, { name, kind: type });
+    form.setValue('categoryId', twin && !twin.archived ? twin.id : null);
+    form.setValue('accountId', null);
+    if (date === today) form.setValue('date', dateInZone(new Date(), next.timeZone));
+    setChosen(next);
+  }
+
+  async function save(values: TransactionValues): Promise<void> {
+    if (!live) throw new Error('Choose another ledger at the top first.');
+    await device.write(transactionChanges(values, { ...device.scope(ledger.id), id, newId: randomUUID }));
+    if (ledger.id !== current.id)
+      showToast(`Saved to ${ledger.name}`, {
+        label: 'Switch',
+        onPress: () => device.chooseLedger(ledger.id),
+      });
+  }
+
+  return (
+    <TransactionEditor
+      title={TITLE}
+      form={form}
+      ledger={ledger}
+      onChangeLedger={changeLedger}
+      onSubmit={save}
+    >
+      {!live && (
+        <Banner
+          tone="warning"
+          message={`${ledger.name} is no longer available. You can save this to another ledger.`}
+        />
+      )}
+    </TransactionEditor>
+  );
+}

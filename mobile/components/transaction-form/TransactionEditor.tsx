@@ -1,0 +1,166 @@
+import type { Ledger } from '@cashflow/core/model/rows';
+import { decimalsOf } from '@cashflow/core/money/currencies';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { LedgerPicker } from '@/components/ledgers/LedgerPill';
+import { ChipFace } from '@/components/ui/Chip';
+import { DateTarget } from '@/components/ui/form/DateTarget';
+import { FormButtons } from '@/components/ui/form/FormButtons';
+import { OptionField } from '@/components/ui/form/OptionField';
+import { namedOptions } from '@/components/ui/form/options';
+import { TagsField } from '@/components/ui/form/TagsField';
+import { TextField } from '@/components/ui/form/TextField';
+import { useFormActions, type FormHandlers, type Outcome } from '@/components/ui/form/useFormActions';
+import { Group } from '@/components/ui/Group';
+import { Screen } from '@/components/ui/Screen';
+import { hideToast } from '@/components/ui/toast';
+import { useBook } from '@/hooks/useLedgers';
+import { useToday } from '@/hooks/useToday';
+import type { TransactionDraft, TransactionValues } from '@/lib/transactions/transactionDraft';
+import { withKey } from '@/lib/transactions/keypad';
+import { dayLabel } from '@/lib/locale/dates';
+import { SPACE } from '@/lib/theme/tokens';
+import { AmountDisplay } from './AmountDisplay';
+import { CategoryChoice } from './CategoryChoice';
+import { Keypad } from './Keypad';
+
+interface Props extends FormHandlers<TransactionDraft, TransactionValues>, PropsWithChildren {
+  title: string;
+  ledger: Ledger;
+  /** Left out, the form only names its ledger. */
+  onChangeLedger?: (ledger: Ledger) => void;
+  submitLabel?: string;
+  /** Under the fields. The children go under the amount. */
+  closing?: ReactNode;
+  /** Given for a transaction that exists. */
+  onDelete?: () => Outcome;
+}
+
+export function TransactionEditor({
+  title,
+  ledger,
+  onChangeLedger,
+  submitLabel,
+  closing,
+  onDelete,
+  children,
+  ...handlers
+}: Props): ReactNode {
+  const { control, setValue, getValues, formState } = handlers.form;
+  const { saving, submit, finishWith } = useFormActions(handlers);
+  const { category, tag, account } = useBook(ledger.id).rows;
+  const today = useToday(ledger);
+  const [type, categoryId, date, accountId] = useWatch({
+    control,
+    name: ['type', 'categoryId', 'date', 'accountId'],
+  });
+  const accounts = account.filter(({ id, currency }) => id === accountId || currency === ledger.currency);
+  const [keypadOpen, setKeypadOpen] = useState(!onDelete);
+  const closeKeypad = (): void => setKeypadOpen(false);
+  // A toast left from the screen before would lie on the keys.
+  useEffect(() => {
+    if (keypadOpen) hideToast();
+  }, [keypadOpen]);
+  const asTyped = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+
+  // A saved amount has all its decimals, so the first digit starts a new one, as on a calculator.
+  const keyedIn = useRef(false);
+  const scroller = useRef<ScrollView>(null);
+  function editAmount(edit: (text: string, untouched: boolean) => string): void {
+    const text = getValues('amount');
+    setValue('amount', edit(text, !keyedIn.current && text === formState.defaultValues?.amount), asTyped);
+    keyedIn.current = true;
+    // The keys stay in view when the amount has scrolled out of it.
+    scroller.current?.scrollTo({ y: 0 });
+  }
+  const addKey = useLatestCallback((key: string) =>
+    editAmount((text, untouched) => withKey(untouched ? '' : text, key, decimalsOf(ledger.currency))),
+  );
+  const erase = useLatestCallback(() => editAmount((text) => text.slice(0, -1)));
+  const clear = useLatestCallback(() => editAmount(() => ''));
+
+  return (
+    <Screen
+      scrollRef={scroller}
+      title={title}
+      actions={[
+        onDelete && {
+          icon: 'trash-can-outline',
+          label: 'Delete transaction',
+          onPress: () => finishWith(onDelete),
+        },
+      ]}
+      accessory={
+        <View style={styles.chips}>
+          <LedgerPicker ledger={ledger} onChange={onChangeLedger} />
+          <View style={styles.date}>
+            <ChipFace
+              icon="calendar-blank-outline"
+              label={dayLabel(date, today)}
+              trailingIcon="chevron-down"
+            />
+            <DateTarget label="Date" value={date} onChange={(next) => setValue('date', next, asTyped)} />
+          </View>
+        </View>
+      }
+      footer={
+        <>
+          {keypadOpen && <Keypad currency={ledger.currency} onKey={addKey} onErase={erase} onClear={clear} />}
+          <FormButtons label={submitLabel} saving={saving} onSubmit={submit} />
+        </>
+      }
+    >
+      <AmountDisplay
+        control={control}
+        currency={ledger.currency}
+        autoFocus={!onDelete}
+        onFocus={() => setKeypadOpen(true)}
+        onSubmit={submit}
+      />
+      {children}
+      <CategoryChoice
+        categories={category}
+        type={type}
+        categoryId={categoryId}
+        onChange={(choice) => {
+          setValue('type', choice.type, asTyped);
+          setValue('categoryId', choice.categoryId, asTyped);
+        }}
+      />
+      <Group>
+        <TextField
+          control={control}
+          name="note"
+          label="Note"
+          placeholder="What was it for?"
+          enterKeyHint="done"
+          onFocus={closeKeypad}
+        />
+        <TagsField control={control} name="tags" known={tag} onFocus={closeKeypad} />
+        {accounts.length > 0 && (
+          <OptionField
+            control={control}
+            name="accountId"
+            label="Account"
+            options={[{ value: null, label: 'None' }, ...namedOptions(accounts)]}
+          />
+        )}
+      </Group>
+      {closing}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACE.tight,
+  },
+  date: { maxWidth: '100%', paddingVertical: 4 },
+});

@@ -1,0 +1,82 @@
+import type { Ledger, Transaction } from '@cashflow/core/model/rows';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GroupSlice } from '@/components/ui/Group';
+import { showError } from '@/components/ui/toast';
+import { useDeleteTransaction } from '@/hooks/useDeleteTransaction';
+import type { TransactionSelection } from '@/hooks/useTransactionSelection';
+import { useReadOnlyReason } from '@/hooks/useLedgers';
+import type { DayItem } from '@/lib/transactions/dayItems';
+import { SPACE } from '@/lib/theme/tokens';
+import { DayHeading } from './DayHeading';
+import { TransactionLine, openTransaction } from './TransactionLine';
+import { SwipeToDelete } from './SwipeToDelete';
+
+/** One line of a list grouped by day: a heading, or a row that can be swiped away or selected. */
+export function DayItemView({
+  item,
+  ledger,
+  selection,
+}: {
+  item: DayItem;
+  ledger: Ledger;
+  selection?: Pick<TransactionSelection, 'ids' | 'toggle'>;
+}): ReactNode {
+  if (item.kind === 'day') return <DayHeading ledger={ledger} date={item.date} netMinor={item.netMinor} />;
+  const { transaction, first, last } = item;
+  return (
+    <ListedTransaction
+      transaction={transaction}
+      first={first}
+      last={last}
+      ledger={ledger}
+      selected={selection?.ids?.has(transaction.id)}
+      onToggle={selection?.toggle}
+    />
+  );
+}
+
+interface TransactionProps {
+  transaction: Transaction;
+  ledger: Ledger;
+  first: boolean;
+  last: boolean;
+  selected?: boolean;
+  onToggle?: (id: string) => void;
+}
+
+// Each query makes new objects, also of the transactions that have not changed.
+const ListedTransaction = memo(function ListedTransaction({
+  transaction,
+  ledger,
+  first,
+  last,
+  selected,
+  onToggle,
+}: TransactionProps) {
+  const writable = useReadOnlyReason(ledger) === null;
+  const deleteTransaction = useDeleteTransaction();
+  const remove = (): void => void deleteTransaction(transaction).catch(showError);
+  const toggle = writable && onToggle ? () => onToggle(transaction.id) : undefined;
+  const selecting = selected !== undefined;
+  return (
+    <View style={last && styles.lastOfDay}>
+      <GroupSlice first={first} last={last}>
+        <SwipeToDelete enabled={writable && !selecting} onDelete={remove}>
+          {(isAside) => (
+            <TransactionLine
+              transaction={transaction}
+              ledger={ledger}
+              selected={selected}
+              onPress={selecting ? toggle : () => isAside() || openTransaction(transaction)}
+              onLongPress={toggle}
+            />
+          )}
+        </SwipeToDelete>
+      </GroupSlice>
+    </View>
+  );
+}, isEqual);
+
+const styles = StyleSheet.create({ lastOfDay: { paddingBottom: SPACE.between } });

@@ -1,0 +1,31 @@
+import { correctedLogo } from '@cashflow/core/merchants/choices';
+import { followForwarding } from '@cashflow/core/model/forwarding';
+import type { Transaction } from '@cashflow/core/model/rows';
+import type { ReactNode } from 'react';
+import { LogoAvatar } from '@/components/merchants/LogoAvatar';
+import { useBook } from '@/hooks/useLedgers';
+import { useMerchantChoice } from '@/hooks/useMerchants';
+
+interface Props {
+  transaction: Pick<Transaction, 'ledgerId' | 'categoryId' | 'merchantKey' | 'merchantLogoUrl'> &
+    Partial<Pick<Transaction, 'isTransfer'>>;
+  size?: number;
+  /** Turn off where every row has the same category. */
+  badge?: boolean;
+}
+
+/** The merchant's logo with a category badge, or else the category's icon. */
+export function TransactionAvatar({ transaction, size, badge = true }: Props): ReactNode {
+  const { ledgerId, categoryId, merchantKey, merchantLogoUrl, isTransfer } = transaction;
+  const category = followForwarding(useBook(ledgerId).categoriesById, categoryId);
+  const choice = useMerchantChoice(ledgerId, merchantKey);
+  return (
+    <LogoAvatar
+      ledgerId={ledgerId}
+      logoUrl={correctedLogo(merchantLogoUrl, choice)}
+      category={category ?? { icon: isTransfer ? 'swap-horizontal' : 'help' }}
+      badge={badge}
+      size={size}
+    />
+  );
+}

@@ -1,0 +1,115 @@
+import { signedAmount } from '@cashflow/core/transactions/totals';
+import type { Ledger, Transaction } from '@cashflow/core/model/rows';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useDeviceState } from '@/hooks/useDevice';
+import { useBook } from '@/hooks/useLedgers';
+import { useMerchantName } from '@/hooks/useMerchants';
+import { moneyLabel } from '@/lib/locale/money';
+import { SPACE } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
+import { themedStyles } from '@/lib/theme/useColors';
+import { TransactionAvatar } from './TransactionAvatar';
+import { transactionWords, stateLabel } from './transactionWords';
+
+interface Props {
+  transaction: Transaction;
+  ledger: Ledger;
+  /** Opens the transaction unless given. */
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** Makes the row a checkbox. */
+  selected?: boolean;
+  /** For a list whose rows all share one state, such as the review tray. */
+  hideState?: boolean;
+}
+
+export function openTransaction({ id }: Transaction): void {
+  router.navigate(`/transaction/${id}`);
+}
+
+export function TransactionLine({
+  transaction,
+  ledger,
+  onPress,
+  onLongPress,
+  selected,
+  hideState,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const book = useBook(ledger.id);
+  const unsynced = useDeviceState(({ unsyncedTransactionIds }) => unsyncedTransactionIds.has(transaction.id));
+  const merchantName = useMerchantName(transaction);
+  const { title, detail } = transactionWords({ ...transaction, merchantName }, book);
+  const state = hideState ? null : stateLabel(transaction);
+  const amount = moneyLabel(signedAmount(transaction), ledger.currency, { signed: true });
+
+  return (
+    <Touchable
+      feedback="shade"
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={[title, amount, detail, state, unsynced && 'Not synced'].filter(Boolean).join(', ')}
+      onPress={onPress ?? (() => openTransaction(transaction))}
+      onLongPress={onLongPress}
+      style={[styles.row, selected && styles.selected]}
+    >
+      {selected !== undefined && (
+        <Icon name={selected ? 'check-circle' : 'circle-outline'} tone={selected ? 'accent' : 'muted'} />
+      )}
+      <TransactionAvatar transaction={transaction} />
+      <View style={styles.body}>
+        <View style={styles.headline}>
+          <Text variant="strong" style={styles.title}>
+            {title}
+          </Text>
+          <Text
+            variant="strong"
+            weight="bold"
+            tabular
+            tone={state ? 'muted' : transaction.type === 'income' ? 'income' : 'text'}
+            style={styles.amount}
+          >
+            {amount}
+          </Text>
+        </View>
+        {detail ? (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+
+        {state || unsynced ? (
+          <View style={styles.badges}>
+            {state ? <Badge label={state} tone={state === 'Pending' ? 'warning' : 'muted'} /> : null}
+            {unsynced && <Badge label="Not synced" icon="cloud-off-outline" />}
+          </View>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.between,
+    paddingHorizontal: SPACE.rowX,
+    paddingVertical: SPACE.rowY,
+    userSelect: 'none',
+  },
+  selected: { backgroundColor: colors.pressed },
+  body: { flex: 1, gap: 2 },
+  // A long amount, or large text, moves the amount under the title.
+  // The title must not shrink, or a phone's layout ignores its basis.
+  headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.between, rowGap: 2 },
+  title: { flexGrow: 1, flexBasis: hasLargeText() ? '100%' : 96 },
+  amount: hasLargeText() ? {} : { marginLeft: 'auto' },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 2 },
+}));

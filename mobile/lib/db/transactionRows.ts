@@ -1,0 +1,137 @@
+import { statusOf } from '@cashflow/core/transactions/status';
+import type { Transaction } from '@cashflow/core/model/rows';
+import { foldText } from '@cashflow/core/text/fold';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Db } from './connection';
+import { amongJson, jsonRows } from './jsonLists';
+import { transactions, NO_CATEGORY, type Standing } from './tables';
+
+const NULL_FIELDS = {
+  bankText: null,
+  merchantName: null,
+  merchantLogoUrl: null,
+  externalId: null,
+  recurringId: null,
+  createdBy: null,
+  deletedAt: null,
+};
+
+function standingOf(transaction: Transaction): Standing {
+  if (transaction.deletedAt) return 'deleted';
+  const status = statusOf(transaction);
+  return status === 'dismissed' && transaction.isTransfer ? 'transfer' : status;
+}
+
+/** The values of one row, in the table's column order. */
+function toColumns(transaction: Transaction & { status?: string }): unknown[] {
+  const {
+    id,
+    ledgerId,
+    date,
+    createdAt,
+    type,
+    amountMinor,
+    categoryId,
+    tagIds,
+    accountId,
+    merchantKey,
+    status,
+    ...others
+  } = transaction;
+  const rest: Record<string, unknown> = {};
+  for (const [field, value] of Object.entries(others)) {
+    if (value !== null || !(field in NULL_FIELDS)) rest[field] = value;
+  }
+  const searchText = foldText(
+    [transaction.note, transaction.merchantName, transaction.bankText].filter(Boolean).join(' '),
+  );
+  return [
+    id,
+    ledgerId,
+    date,
+    createdAt,
+    standingOf(transaction),
+    type,
+    amountMinor,
+    categoryId ?? NO_CATEGORY,
+    tagIds,
+    accountId,
+    merchantKey,
+    searchText,
+    rest,
+  ];
+}
+
+const COLUMNS =
+  'id ledger_id date created_at standing type amount_minor category_id tag_ids account_id merchant_key search_text rest'.split(
+    ' ',
+  );
+const SELECT_COLUMNS = sql.raw(COLUMNS.map((_, place) => `value ->> ${place}`).join());
+const UPDATE_COLUMNS = sql.raw(
+  COLUMNS.slice(1)
+    .map((column) => `${column} = excluded.${column}`)
+    .join(),
+);
+
+// The server's answer to a write comes again with the next pull.
+const DIFFERS = sql.raw(COLUMNS.map((column) => `${column} is not excluded.${column}`).join(' or '));
+
+export async function saveTransactions(db: Db, rows: readonly Transaction[]): Promise<void> {
+  if (rows.length === 0) return;
+  // In date order the indexes' pages end up full. Newest first, as the server sends them, leaves them half empty.
+  const oldestFirst = [...rows].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+  await db.run(sql`insert into entries select ${SELECT_COLUMNS} from ${jsonRows(oldestFirst.map(toColumns))}
+    where true on conflict (id) do update set ${UPDATE_COLUMNS} where ${DIFFERS}`);
+}
+
+export async function removeTransactions(db: Db, ids: readonly string[]): Promise<void> {
+  if (ids.length > 0) await db.delete(transactions).where(amongJson(transactions.id, ids));
+}
+
+type PackedTransaction = [
+  string,
+  string,
+  string,
+  string,
+  Transaction['type'],
+  number,
+  string,
+  string[],
+  string | null,
+  string | null,
+  Transaction,
+];
+
+/** Whole transactions cross to JavaScript as one text, which is far cheaper than cells. */
+export const PACKED_TRANSACTIONS = sql`json_group_array(json_array(id, ledger_id, date, created_at, type,
+  amount_minor, category_id, json(tag_ids), account_id, merchant_key, json(rest)))`;
+
+export function unpackTransactions(text: string): Transaction[] {
+  return (JSON.parse(text) as PackedTransaction[]).map(
+    ([id, ledgerId, date, createdAt, type, amountMinor, categoryId, tagIds, accountId, merchantKey, rest]) =>
+      Object.assign({}, NULL_FIELDS, rest, {
+        id,
+        ledgerId,
+        date,
+        createdAt,
+        type,
+        amountMinor,
+        categoryId: categoryId || null,
+        tagIds,
+        accountId,
+        merchantKey,
+      }),
+  );
+}
+
+/** Whole transactions for a selection from the table. */
+export async function readTransactions(db: Db, selection: SQL): Promise<Transaction[]> {
+  const [text] = await db.get<[string]>(sql`select ${PACKED_TRANSACTIONS} from (${selection})`);
+  return unpackTransactions(text);
+}
+
+export async function readTransactionsById(db: Db, ids: readonly string[]): Promise<Transaction[]> {
+  return ids.length === 0
+    ? []
+    : readTransactions(db, sql`select * from entries where ${amongJson(transactions.id, ids)}`);
+}

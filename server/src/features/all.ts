@@ -1,0 +1,41 @@
+import { account } from './profile/feature';
+import { apple } from './apple/feature';
+import { auth } from './auth/feature';
+import { banks } from './banks/feature';
+import { billing } from './billing/feature';
+import { budgets } from './budgets/feature';
+import { categories } from './categories/feature';
+import { upkeep } from './upkeep/feature';
+import { dataExport } from './export/feature';
+import { ledgers } from './ledgers/feature';
+import { merchants } from './merchants/feature';
+import { recurring } from './recurring/feature';
+import type { Feature } from '../services';
+import { statements } from './statements/feature';
+import { sharing } from './sharing/feature';
+import { sync } from './sync/feature';
+import { tags } from './tags/feature';
+import { transactions } from './transactions/feature';
+import { web } from './web/feature';
+
+/** Write hooks run in this order. */
+export const features: readonly Feature[] = [
+  auth,
+  apple,
+  account,
+  billing,
+  ledgers,
+  sharing,
+  categories,
+  tags,
+  transactions,
+  merchants,
+  budgets,
+  banks,
+  recurring,
+  statements,
+  dataExport,
+  sync,
+  upkeep,
+  web,
+];

@@ -1,0 +1,165 @@
+import { PGlite } from '@electric-sql/pglite';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { brotliDecompressSync, gunzipSync, gzipSync } from 'node:zlib';
+import { afterAll, describe, expect, test } from 'vitest';
+import type { Db } from '../../platform/db/database';
+import { clusterIn, openEmbedded } from '../../platform/db/embedded';
+import { migrations } from '../../platform/db/migrate';
+import { shippedPath } from '../../paths';
+import { TestUser } from '../../testing/client';
+import { openEmptyInMemory } from '../../testing/databases';
+import { dumpTables } from '../../testing/everyKind';
+import { startTestServer, type TestServer } from '../../testing/server';
+import { serverForFile } from '../../testing/serverForFile';
+import { listTables } from './catalogue';
+import { checkBackup, rowCountsOf } from './file';
+import { restoreBackup } from './restore';
+import { HOUSEHOLD_TIME, seedHousehold } from './testing/household';
+import { writeBackup } from './write';
+
+const folder = mkdtempSync(join(tmpdir(), 'cashflow-backup-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+const file = join(folder, 'all.backup');
+
+// With TEST_DATABASE_URL the target is a real PostgreSQL, so these move data between the two databases.
+const source = await serverForFile({ database: await openEmptyInMemory(), now: HOUSEHOLD_TIME });
+const target = await serverForFile({ now: HOUSEHOLD_TIME });
+const { owner, ledgerId } = await seedHousehold(source);
+await owner.addTransactions(ledgerId, Array(1_000).fill({}));
+await writeBackup(source.db, file);
+
+const withoutEpochs = (tables: Awaited<ReturnType<typeof dumpTables>>) => ({
+  ...tables,
+  ledgers: tables.ledgers!.map(({ epoch, ...ledger }) => ledger),
+});
+const contentsOf = async (db: Db) => withoutEpochs(await dumpTables(db));
+
+test('a backup holds every table, is private, and restores whole in both directions', async () => {
+  expect(statSync(file).mode & 0o077).toBe(0);
+  const original = await contentsOf(source.db);
+  await restoreBackup(target.db, file, { replace: false });
+  expect(await contentsOf(target.db)).toEqual(original);
+
+  const again = join(folder, 'again.backup');
+  await writeBackup(target.db, again);
+  await restoreBackup(source.db, again, { replace: true });
+  expect(await contentsOf(source.db)).toEqual(original);
+});
+
+test('after a restore a device keeps its session, starts its copy afresh, and can write', async () => {
+  const device = new TestUser(target.url, owner.session);
+  const lost = await device.addTransaction(ledgerId);
+  const { cursor } = (await device.get('/ledgers')).ledgers[0];
+  await expect(restoreBackup(target.db, file, { replace: false })).rejects.toThrow('--replace');
+  await restoreBackup(target.db, file, { replace: true });
+
+  // The ledger passes the device's sequence number again, so only the epoch can tell.
+  await device.addTransaction(ledgerId);
+  await device.addTransaction(ledgerId);
+  expect(await device.get(`/ledgers/${ledgerId}/changes?since=${cursor}`)).toMatchObject({ reset: true });
+  expect((await device.rows(ledgerId, 'transaction')).map(({ id }) => id)).not.toContain(lost.id);
+  expect((await device.send('PUT', `/transactions/${lost.id}`, { ...lost, accountId: lost.id })).status).toBe(
+    404,
+  );
+});
+
+test("covers all of its own tables, and leaves another program's alone", async ({ onTestFinished }) => {
+  const { run } = target.services.database;
+  const own = await run(`select relname as name from pg_class
+    where relnamespace = 'public'::regnamespace and relkind = 'r' and relpersistence = 'p' order by relname`);
+  await run(`create table recipes as select 'soup' as name; alter table recipes enable row level security`);
+  onTestFinished(async () => void (await run('drop table recipes')));
+
+  expect(await listTables(target.db)).toMatchObject(own.rows);
+  await restoreBackup(target.db, file, { replace: true });
+  expect((await run('select name from recipes')).rows).toEqual([{ name: 'soup' }]);
+});
+
+test('a damaged, foreign or newer file changes nothing', async () => {
+  const whole = readFileSync(file);
+  const lines = gunzipSync(whole).toString().trimEnd().split('\n');
+  const flipped = Buffer.from(whole);
+  flipped[whole.length >> 1]! ^= 0x10;
+  const cases: [Buffer | string, string][] = [
+    [whole.subarray(0, -200), 'damaged'],
+    [flipped, 'damaged'],
+    [gzipSync(lines.slice(0, -1).join('\n')), 'damaged'],
+    ['Date,Amount\n', 'not a Cashflow backup'],
+    ['', 'not a Cashflow backup'],
+    [gzipSync(lines.join('\n').replace(/"schemaVersion":/, '$&9')), 'newer version'],
+  ];
+  const before = await dumpTables(target.db);
+  for (const [bytes, message] of cases) {
+    writeFileSync(join(folder, 'bad'), bytes);
+    await expect(restoreBackup(target.db, join(folder, 'bad'), { replace: true })).rejects.toThrow(message);
+  }
+  expect(await dumpTables(target.db)).toEqual(before);
+});
+
+test('a backup that cannot be written says so', async () => {
+  for (const parent of [join(folder, 'missing'), file])
+    await expect(writeBackup(source.db, join(parent, 'x'))).rejects.toThrow('No backup was made');
+});
+
+test('a backup replaces only an earlier backup, and never with nothing', async ({ onTestFinished }) => {
+  const notes = join(folder, 'notes.txt');
+  writeFileSync(notes, 'precious');
+  await expect(writeBackup(source.db, notes)).rejects.toThrow('not a backup file');
+  expect(readFileSync(notes, 'utf8')).toBe('precious');
+
+  const counts = await writeBackup(source.db, file);
+  const empty = await openEmptyInMemory();
+  onTestFinished(empty.close);
+  await expect(writeBackup(empty.db, file)).rejects.toThrow('the database has none');
+  expect(rowCountsOf(await checkBackup(file))).toEqual(counts);
+});
+
+const fixtures = shippedPath('server/fixtures');
+
+describe.each(readdirSync(fixtures))('what version %s stored', (version) => {
+  const read = (name: string) => brotliDecompressSync(readFileSync(join(fixtures, version, `${name}.br`)));
+  const expected = JSON.parse(read('expected.json').toString());
+
+  async function expectWhole(server: TestServer) {
+    const tables = await dumpTables(server.db);
+    for (const [name, rows] of Object.entries<object[]>(withoutEpochs(expected.tables))) {
+      expect(tables[name], name).toHaveLength(rows.length);
+      expect(tables[name], name).toEqual(
+        expect.arrayContaining(rows.map((row) => expect.objectContaining(row))),
+      );
+    }
+    const user = new TestUser(server.url, expected.session);
+    await user.addTransaction(expected.ledgerId);
+    expect(await user.rows(expected.ledgerId, 'transaction')).toHaveLength(
+      expected.tables.transactions.length + 1,
+    );
+  }
+
+  test('in its database opens whole, and can be moved to another', async ({ onTestFinished }) => {
+    const dataDir = mkdtempSync(join(folder, 'data-'));
+    await (
+      await PGlite.create(clusterIn(dataDir), { loadDataDir: new Blob([read('database.tar')]) })
+    ).close();
+    const database = await openEmbedded(dataDir);
+    const server = await startTestServer({ database, now: HOUSEHOLD_TIME });
+    onTestFinished(server.close);
+
+    // A migration runs once, so an edit to a released one would never reach an installed database of either kind.
+    const applied = await database.run('select hash from drizzle.__drizzle_migrations order by id');
+    expect(applied.rows).toEqual(readMigrationFiles(migrations).map(({ hash }) => ({ hash })));
+
+    const upgraded = join(dataDir, 'upgraded.backup');
+    await writeBackup(server.db, upgraded);
+    await expectWhole(server);
+    await restoreBackup(target.db, upgraded, { replace: true });
+    await expectWhole(target);
+  });
+
+  test('in its backup restores whole', async () => {
+    await restoreBackup(target.db, join(fixtures, version, 'all.backup'), { replace: true });
+    await expectWhole(target);
+  });
+});

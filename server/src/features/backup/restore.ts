@@ -1,0 +1,66 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { users } from '../auth/tables';
+import type { Db } from '../../platform/db/database';
+import { SetupError } from '../../platform/errors';
+import { ledgers } from '../ledgers/tables';
+import { countRows, listForeignKeys, listTables } from './catalogue';
+import { damaged, checkBackup, readLines, rowCountsOf, type Header, type RowCounts } from './file';
+
+const identifiers = (names: string[]): SQL => sql.join(names.map(sql.identifier), sql`, `);
+
+/** Replaces everything in one transaction, so a bad file leaves the database as it was. */
+export async function restoreBackup(
+  db: Db,
+  path: string,
+  { replace }: { replace: boolean },
+): Promise<RowCounts> {
+  const header = await checkBackup(path);
+  await db.transaction(async (tx) => {
+    if (!replace && (await tx.$count(users)) > 0) {
+      throw new SetupError(
+        'The database already has accounts. Add --replace to overwrite them with the backup.',
+      );
+    }
+    const tables = (await listTables(tx)).map(({ name }) => name);
+    await tx.execute(sql`truncate ${identifiers(tables)}`);
+    await withoutConstraints(tx, tables, () => loadRows(tx, path, header));
+    // Devices hold sequence numbers from the history that has just been replaced.
+    await tx.update(ledgers).set({ epoch: sql`gen_random_uuid()` });
+    await tx.execute(sql`analyze ${identifiers(tables)}`);
+  });
+  return rowCountsOf(header);
+}
+
+/** Tables can then load in any order. Adding the keys back checks every row at once. */
+async function withoutConstraints(tx: Db, tables: string[], load: () => Promise<void>): Promise<void> {
+  const setTriggers = async (state: 'enable' | 'disable'): Promise<void> => {
+    for (const name of tables)
+      await tx.execute(sql`alter table ${sql.identifier(name)} ${sql.raw(state)} trigger user`);
+  };
+  const keys = await listForeignKeys(tx, tables);
+  for (const { drop } of keys) await tx.execute(sql.raw(drop));
+  await setTriggers('disable');
+  await load();
+  await setTriggers('enable');
+  for (const { add } of keys) await tx.execute(sql.raw(add));
+}
+
+async function loadRows(tx: Db, path: string, header: Header): Promise<void> {
+  let isHeader = true;
+  for await (const line of readLines(path)) {
+    if (isHeader) {
+      isHeader = false;
+      continue;
+    }
+    const name = line.slice(0, line.indexOf('\t'));
+    const table = header.tables[name];
+    if (!table || !line.endsWith(']')) throw damaged(path);
+    // Only the backup's columns are named, so those added by later versions get their defaults.
+    const columns = identifiers(table.columns);
+    await tx.execute(sql`insert into ${sql.identifier(name)} (${columns}) select ${columns}
+      from json_populate_recordset(null::${sql.identifier(name)}, ${line.slice(name.length + 1)}::text::json)`);
+  }
+  for (const [name, { rows }] of Object.entries(header.tables)) {
+    if ((await countRows(tx, name)) !== rows) throw damaged(path);
+  }
+}

@@ -1,0 +1,71 @@
+import { sql } from 'drizzle-orm';
+import { createWriteStream, lstatSync } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+import type { Db } from '../../platform/db/database';
+import { syncPath } from '../../platform/db/durableFiles';
+import { schemaVersion } from '../../platform/db/migrate';
+import { SetupError } from '../../platform/errors';
+import { countRows, listTables } from './catalogue';
+import { FORMAT, readHeader, rowCountsOf, type Header, type RowCounts } from './file';
+
+const ROWS_PER_LINE = 1_000;
+
+/** One consistent snapshot. The file appears under its name only once it is whole and on disk. */
+export async function writeBackup(db: Db, path: string): Promise<RowCounts> {
+  const draft = `${path}.partial`;
+  try {
+    const header = await db.transaction(
+      async (tx) => {
+        const header = await describeDatabase(tx);
+        await refuseLoss(path, header);
+        const file = createWriteStream(draft, { mode: 0o600, flush: true });
+        await pipeline(linesOf(tx, header), createGzip(), file);
+        return header;
+      },
+      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    );
+    await rename(draft, path);
+    await syncPath(dirname(path));
+    return rowCountsOf(header);
+  } catch (error) {
+    // Where the draft could not be made, looking for it can fail too.
+    await rm(draft).catch(() => {});
+    const { syscall, code } = error as NodeJS.ErrnoException;
+    throw syscall ? new SetupError(`Cannot write ${path} (${code}). No backup was made.`) : error;
+  }
+}
+
+/** An earlier backup may be replaced, but not by an empty one: that is `backup` typed for `restore`. */
+async function refuseLoss(path: string, header: Header): Promise<void> {
+  const found = lstatSync(path, { throwIfNoEntry: false });
+  if (!found || (found.isFile() && found.size === 0)) return;
+  const earlier = found.isFile() && (await readHeader(path).catch(() => undefined));
+  if (!earlier) throw new SetupError(`${path} exists and is not a backup file. No backup was made.`);
+  if (rowCountsOf(earlier).users && !rowCountsOf(header).users) {
+    throw new SetupError(`${path} has accounts and the database has none. No backup was made.`);
+  }
+}
+
+async function describeDatabase(tx: Db): Promise<Header> {
+  const tables: Header['tables'] = {};
+  for (const { name, columns } of await listTables(tx))
+    tables[name] = { columns, rows: await countRows(tx, name) };
+  return { format: FORMAT, schemaVersion: schemaVersion(), createdAt: new Date().toISOString(), tables };
+}
+
+async function* linesOf(tx: Db, header: Header): AsyncGenerator<string> {
+  yield `${JSON.stringify(header)}\n`;
+  for (const [name, { rows: count }] of Object.entries(header.tables)) {
+    await tx.execute(sql`declare backup no scroll cursor for
+      select row_to_json(stored)::text as json from ${sql.identifier(name)} stored`);
+    for (let sent = 0; sent < count; sent += ROWS_PER_LINE) {
+      const { rows } = await tx.execute<{ json: string }>(sql.raw(`fetch ${ROWS_PER_LINE} from backup`));
+      // A json column keeps the line breaks between its values.
+      yield `${name}\t[${rows.map(({ json }) => json.replace(/[\r\n]/g, ' ')).join(',')}]\n`;
+    }
+    await tx.execute(sql`close backup`);
+  }
+}

@@ -1,0 +1,57 @@
+import type { BudgetRevision } from '@cashflow/core/model/rows';
+import { boolean, date, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { categories } from '../categories/tables';
+import { instant, stampedColumns, uuidList, wholeNumber } from '../../platform/db/columns';
+import { ledgerPolicies } from '../../platform/db/security';
+import { sameLedger, syncedColumns } from '../ledgers/tables';
+
+export const budgets = pgTable(
+  'budgets',
+  { ...syncedColumns(), ...stampedColumns(), categoryId: uuid().notNull(), alertPercent: integer() },
+  (table) => [
+    unique().on(table.ledgerId, table.id),
+    sameLedger(table, table.categoryId, categories),
+    ...ledgerPolicies('editors'),
+  ],
+);
+
+export const budgetRevisions = pgTable(
+  'budget_revisions',
+  {
+    ...syncedColumns(),
+    ...stampedColumns(),
+    budgetId: uuid().notNull(),
+    effectiveFrom: date().notNull(),
+    scope: text().$type<BudgetRevision['scope']>().notNull(),
+    limitMinor: wholeNumber(),
+    period: text().$type<NonNullable<BudgetRevision['period']>>(),
+    customDays: integer(),
+    anchorDate: date(),
+    active: boolean(),
+    rollover: boolean(),
+  },
+  (table) => [
+    index().on(table.ledgerId, table.budgetId),
+    sameLedger(table, table.budgetId, budgets),
+    ...ledgerPolicies('editors'),
+  ],
+);
+
+export const budgetAlerts = pgTable(
+  'budget_alerts',
+  {
+    ...syncedColumns(),
+    budgetId: uuid().notNull(),
+    periodStart: date().notNull(),
+    periodEnd: date().notNull(),
+    spentMinor: wholeNumber().notNull(),
+    limitMinor: wholeNumber().notNull(),
+    recipientIds: uuidList(),
+    sentAt: instant().notNull(),
+  },
+  (table) => [
+    unique().on(table.ledgerId, table.budgetId, table.periodStart),
+    sameLedger(table, table.budgetId, budgets),
+    ...ledgerPolicies('server'),
+  ],
+);

@@ -1,0 +1,26 @@
+import type { Direction } from '@cashflow/core/model/rows';
+import { boolean, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { stampedColumns } from '../../platform/db/columns';
+import { hideDrafts, ledgerPolicies } from '../../platform/db/security';
+import { sameLedger, syncedColumns } from '../ledgers/tables';
+
+export const categories = pgTable(
+  'categories',
+  {
+    ...syncedColumns(),
+    ...stampedColumns(),
+    name: text().notNull(),
+    kind: text().$type<Direction>().notNull(),
+    icon: text().notNull(),
+    color: text().notNull(),
+    position: integer().notNull(),
+    archived: boolean().notNull(),
+    replacedById: uuid(),
+  },
+  (table) => [
+    unique().on(table.ledgerId, table.id),
+    sameLedger(table, table.replacedById, table),
+    ...ledgerPolicies('editors'),
+    hideDrafts(),
+  ],
+);

@@ -1,0 +1,36 @@
+import { Readable } from 'node:stream';
+import { EXPORT_TYPES, exportFileName } from '@cashflow/core/export/formats';
+import * as z from 'zod';
+import type { Feature } from '../../services';
+import { csvExport } from './csv';
+import { transactionBatches } from './transactions';
+import { jsonExport } from './json';
+import { takeSnapshot } from './snapshot';
+
+export const dataExport: Feature = {
+  routes(api, services) {
+    api.get(
+      '/export',
+      {
+        schema: {
+          summary: "All of the user's data, as JSON or as a zip of CSV files",
+          querystring: z.object({ format: z.enum(['json', 'csv']).default('json') }),
+        },
+        config: { rateLimit: { max: 30, timeWindow: 60_000 } },
+      },
+      async ({ userId, query: { format } }, reply) => {
+        const snapshot = await takeSnapshot(services, userId);
+        const batches = transactionBatches(services, snapshot);
+        const body =
+          format === 'json'
+            ? Readable.from(jsonExport(snapshot, batches), { objectMode: false })
+            : csvExport(snapshot, batches);
+        const name = exportFileName(format, snapshot.exportedAt.slice(0, 10));
+        return reply
+          .type(EXPORT_TYPES[format].mimeType)
+          .header('content-disposition', `attachment; filename="${name}"`)
+          .send(body);
+      },
+    );
+  },
+};

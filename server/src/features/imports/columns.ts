@@ -1,0 +1,29 @@
+import { boolean, date, doublePrecision, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../platform/db/columns';
+
+/**
+ * What the server remembers of an imported transaction, whatever the user makes of it. They are columns of
+ * the transaction, since a table of their own would slow a large import by a third.
+ */
+export const importColumns = (() => ({
+  /** Null for a transaction that was not imported here, or whose import was undone. */
+  bankDate: date(),
+  /** Signed, and in whole units, so that it reads the same after a change of currency. Never summed. */
+  bankAmount: doublePrecision(),
+  bankAccountId: uuid(),
+  transferHint: boolean(),
+  /** The link whose feed last listed it. */
+  linkId: uuid(),
+  /** The file import that added it. */
+  batchId: uuid(),
+  /** The other side of a transfer. */
+  pairedWith: uuid(),
+  /** When the bank took it back. */
+  withdrawnAt: instant(),
+  /** It is deleted for that reason alone, and so returns if the bank lists it again. */
+  deletedByBank: boolean(),
+})) satisfies () => unknown;
+
+export const IMPORT_COLUMNS = Object.fromEntries(
+  Object.keys(importColumns()).map((name) => [name, true]),
+) as Record<keyof ReturnType<typeof importColumns>, true>;

@@ -1,0 +1,78 @@
+import { isAnyOf } from '../../platform/db/sql';
+import { merchantDescriber } from '../merchants/describer';
+import { transactions } from '../transactions/tables';
+import type { LedgerWrite } from '../../writes/ledgerWrite';
+import { loadRows } from '../../writes/store';
+import { addRows } from './addRows';
+import { describeRow, refreshedTransaction } from './transactions';
+import { rememberIds, transactionIdsByRef } from './externalIds';
+import { loadHistory } from './history';
+import { matchFeed } from './matchFeed';
+import type { KnownTransaction } from './matching';
+import { withdrawTransactions } from './removal';
+import type { FeedOrigin, ImportRequest, ImportResult, IncomingRow } from './types';
+
+function hasChanged(row: IncomingRow, transaction: KnownTransaction, { linkId }: FeedOrigin): boolean {
+  const isStaleHold =
+    row.pending && !transaction.pending && transaction.linkId === linkId && !transaction.withdrawn;
+  if (isStaleHold) return false;
+  const fields = ['externalId', 'accountId', 'date', 'amountMinor', 'text'] as const;
+  const differs = fields.some((field) => row[field] !== transaction[field]);
+  return (
+    differs || transaction.withdrawn || transaction.linkId !== linkId || (transaction.pending && !row.pending)
+  );
+}
+
+export async function importFeed(
+  write: LedgerWrite,
+  request: ImportRequest,
+  origin: FeedOrigin,
+): Promise<ImportResult> {
+  const { rows } = request;
+  const idByRef = await transactionIdsByRef(write, rows, origin);
+  const history = await loadHistory(write.tx, write.ledger, rows, {
+    origin,
+    namedIds: [...idByRef.values()],
+  });
+  const imported = new Map(
+    history.transactions.flatMap((transaction) =>
+      transaction.imported ? [[transaction.id, transaction]] : [],
+    ),
+  );
+  const transactionByRef = new Map<string, KnownTransaction>();
+  for (const [ref, id] of idByRef)
+    if (imported.has(id)) transactionByRef.set(ref, imported.get(id) as KnownTransaction);
+  const matching = await matchFeed(rows, origin, history, transactionByRef);
+
+  const describe = await merchantDescriber(write);
+  const matches = [...matching.matched].map(([row, transaction]) => ({
+    id: transaction.id,
+    row,
+    transaction,
+  }));
+  const changed = matches
+    .filter(({ row, transaction }) => hasChanged(row, transaction, origin))
+    .map(({ id, row }) => describeRow(describe, row, id));
+  const stored = await loadRows(
+    write.tx,
+    'transaction',
+    write.ledger.id,
+    changed.map(({ id }) => id),
+  );
+  const patches = changed.flatMap((described) => {
+    const before = stored.get(described.id);
+    return before ? refreshedTransaction(write, request, before, described) : [];
+  });
+  await write.put('transaction', patches, { stamp: false });
+  const withdrawnIds = matching.withdrawn.map(({ id }) => id);
+  if (withdrawnIds.length > 0) await withdrawTransactions(write, isAnyOf(transactions.id, withdrawnIds));
+
+  const touched = new Set([...stored.keys(), ...withdrawnIds]);
+  const { added, result } = await addRows(write, request, describe, {
+    rows: matching.added,
+    posted: changed.filter(({ id }) => imported.get(id)?.mayPair),
+    earlier: history.transactions.filter((transaction) => !touched.has(transaction.id)),
+  });
+  await rememberIds(write, [...matches, ...added], idByRef);
+  return result;
+}

@@ -1,0 +1,144 @@
+import {
+  earlierOf,
+  laterOf,
+  rangeContains,
+  type CalendarDate,
+  type DateRange,
+} from '@cashflow/core/calendar/dates';
+import { isSamePayee, textKey } from './bankText';
+import { daysAround, pairOff, type PairingRule } from './pairing';
+import type { IncomingRow } from './types';
+
+/** How far apart a file and a feed may date one purchase: one has the day of sale, the other of booking. */
+export const DATE_DRIFT_DAYS = 4;
+
+/** A transaction as its bank last described it, whatever the user has made of it since. */
+export interface KnownTransaction {
+  id: string;
+  accountId: string | null;
+  externalId: string | null;
+  /** The feed that last listed it. Null when only a file has. */
+  linkId: string | null;
+  date: CalendarDate;
+  amountMinor: number;
+  text: string;
+  pending: boolean;
+  /** The bank took it back in an earlier sync. */
+  withdrawn: boolean;
+  /** False for a transaction that was typed in, or moved here from another ledger. */
+  imported: boolean;
+}
+
+/** What the ledger already has that bears on an import. */
+export interface History {
+  transactions: readonly KnownTransaction[];
+  feedAccountIds: ReadonlySet<string>;
+  /** The dates that each feed link (and, under null, the files) has reported on. */
+  spans: ReadonlyMap<string | null, DateRange>;
+}
+
+export interface Matching {
+  added: IncomingRow[];
+  matched: Map<IncomingRow, KnownTransaction>;
+}
+
+export type MatchRule = PairingRule<IncomingRow, KnownTransaction>;
+
+export function spanOf(rows: readonly { date: CalendarDate }[]): DateRange | null {
+  if (!rows[0]) return null;
+  const span = { start: rows[0].date, end: rows[0].date };
+  for (const { date } of rows) {
+    span.start = earlierOf(span.start, date);
+    span.end = laterOf(span.end, date);
+  }
+  return span;
+}
+
+/** Applies rules in turn, surest first. Each transaction answers for one row, so two real coffees stay two. */
+export class Matcher {
+  readonly rows: Set<IncomingRow>;
+  readonly transactions: Set<KnownTransaction>;
+  readonly matched = new Map<IncomingRow, KnownTransaction>();
+  readonly span: DateRange | null;
+
+  constructor(
+    rows: readonly IncomingRow[],
+    private readonly history: History,
+  ) {
+    this.rows = new Set(rows);
+    this.transactions = new Set(history.transactions);
+    this.span = spanOf(rows);
+  }
+
+  claim(row: IncomingRow, transaction: KnownTransaction | undefined): void {
+    if (!transaction || !this.rows.has(row) || !this.transactions.delete(transaction)) return;
+    this.rows.delete(row);
+    this.matched.set(row, transaction);
+  }
+
+  async apply(rule: MatchRule): Promise<void> {
+    for (const [row, transaction] of await pairOff(this.rows, this.transactions, rule))
+      this.matched.set(row, transaction);
+  }
+
+  /** The same day, amount and text. */
+  async applyExact(eligible: MatchRule['accepts']): Promise<void> {
+    const content = ({ amountMinor, text }: IncomingRow | KnownTransaction): string =>
+      `${amountMinor} ${textKey(text)}`;
+    const inAccount = (line: IncomingRow | KnownTransaction): string => `${line.accountId} ${content(line)}`;
+    await this.apply({ rowKey: inAccount, otherKey: inAccount, dayOffsets: [0], accepts: eligible });
+    await this.applyByAmount(
+      [0],
+      (row, transaction) => eligible(row, transaction) && textKey(row.text) === textKey(transaction.text),
+    );
+  }
+
+  /** One purchase as two sources tell it: the same amount, but their own dates and wording. */
+  async applyAcrossSources(eligible: MatchRule['accepts']): Promise<void> {
+    await this.applyByAmount(
+      daysAround(DATE_DRIFT_DAYS),
+      (row, transaction) =>
+        eligible(row, transaction) &&
+        this.overlaps(row, transaction) &&
+        isSamePayee(row.text, transaction.text),
+    );
+    await this.applyByAmount(
+      [0],
+      (row, transaction) =>
+        eligible(row, transaction) && row.accountId !== null && row.accountId === transaction.accountId,
+    );
+  }
+
+  async applyByAmount(dayOffsets: readonly number[], accepts: MatchRule['accepts']): Promise<void> {
+    const amount = ({ amountMinor }: IncomingRow | KnownTransaction): number => amountMinor;
+    await this.apply({
+      rowKey: amount,
+      otherKey: amount,
+      dayOffsets,
+      accepts: (row, transaction) => this.mayShareAccount(row, transaction) && accepts(row, transaction),
+    });
+  }
+
+  result(): Matching {
+    return { added: [...this.rows], matched: this.matched };
+  }
+
+  /** A feed, an OFX file and a CSV file, which has no ids, each name one account differently, or name none. */
+  private mayShareAccount(row: IncomingRow, transaction: KnownTransaction): boolean {
+    const [a, b] = [row.accountId, transaction.accountId];
+    if (a === b || a === null || b === null) return true;
+    const { feedAccountIds } = this.history;
+    if (feedAccountIds.has(a) || feedAccountIds.has(b))
+      return feedAccountIds.has(a) !== feedAccountIds.has(b);
+    return transaction.imported && (row.externalId === null) !== (transaction.externalId === null);
+  }
+
+  /** Where one source ends and the other begins, yesterday's coffee is not today's. */
+  private overlaps(row: IncomingRow, transaction: KnownTransaction): boolean {
+    const theirs = this.history.spans.get(transaction.linkId);
+    return (
+      (this.span !== null && rangeContains(this.span, transaction.date)) ||
+      (theirs !== undefined && rangeContains(theirs, row.date))
+    );
+  }
+}

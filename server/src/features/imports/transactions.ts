@@ -1,0 +1,131 @@
+import type { Transaction } from '@cashflow/core/model/rows';
+import { decimalsOf } from '@cashflow/core/money/currencies';
+import { v7 as timeOrderedId } from 'uuid';
+import type { Describer, Description } from '../merchants/describer';
+import type { Stored } from '../../writes/kinds';
+import type { LedgerWrite } from '../../writes/ledgerWrite';
+import type { Patch } from '../../writes/types';
+import { cleanText } from './cleanText';
+import { typeOf, type Labels } from './labels';
+import type { ImportRequest, IncomingRow } from './types';
+
+type TransactionPatch = Patch<'transaction'>;
+
+export interface DescribedRow {
+  /** The transaction that the row is, or will be. */
+  id: string;
+  row: IncomingRow;
+  description: Description;
+}
+
+export const AS_TRANSFER = { isTransfer: true, reviewState: 'dismissed' } as const;
+
+export function reviewStateIn({ ledger }: LedgerWrite): Transaction['reviewState'] {
+  return ledger.importMode === 'review' ? 'needs_review' : 'accepted';
+}
+
+/** Without an `id`, the row is a new transaction. */
+export function describeRow(describe: Describer, row: IncomingRow, id = timeOrderedId()): DescribedRow {
+  return { id, row, description: describe(row.text, typeOf(row)) };
+}
+
+/** The fields that follow the bank. */
+function bankFields(
+  { ledger }: LedgerWrite,
+  { origin }: ImportRequest,
+  { id, row, description }: DescribedRow,
+): TransactionPatch {
+  return {
+    id,
+    amountMinor: Math.abs(row.amountMinor),
+    type: typeOf(row),
+    date: row.date,
+    accountId: row.accountId,
+    bankState: row.pending ? 'pending' : 'posted',
+    bankText: row.text || null,
+    externalId: row.externalId,
+    bankDate: row.date,
+    bankAmount: row.amountMinor / 10 ** decimalsOf(ledger.currency),
+    bankAccountId: row.accountId,
+    transferHint: row.transferHint ?? null,
+    linkId: origin.kind === 'feed' ? origin.linkId : null,
+    merchantKey: description.merchantKey,
+    merchantName: description.merchantName,
+    merchantLogoUrl: description.merchantLogoUrl,
+    categoryId: description.categoryId,
+  };
+}
+
+// What a file says was once a person's choice, so a stamp keeps recognition from replacing it. Rows share
+// these objects, which lets a batch send each to the database once.
+const STAMPS = {
+  category: { '*': 0, categoryId: 0 },
+  merchant: { '*': 0, merchantName: 0 },
+  both: { '*': 0, categoryId: 0, merchantName: 0 },
+};
+
+/** Where a file only agrees with recognition, the transaction goes on following the merchant's corrections. */
+const unlessSame = (inFile: string | null, recognised?: string | null): string | null =>
+  inFile === recognised ? null : inFile;
+
+/** Write its transactions with `at: 0`, so that any edit by a user outranks them. */
+export function transactionMaker(
+  write: LedgerWrite,
+  request: ImportRequest,
+  labels: Labels,
+): (described: DescribedRow) => TransactionPatch {
+  const now = write.now.toISOString();
+  const { origin, createdBy } = request;
+  return (described) => {
+    const { row, description } = described;
+    const transaction = bankFields(write, request, described);
+    transaction.source = 'import';
+    transaction.reviewState = row.setAside ? 'dismissed' : reviewStateIn(write);
+    transaction.isTransfer = row.setAside === 'transfer';
+    transaction.note = row.note ? cleanText(row.note, 200) : '';
+    transaction.tagIds = row.tagNames?.length ? labels.tagsOf(row) : undefined;
+    transaction.batchId = origin.kind === 'file' ? origin.batchId : null;
+    transaction.createdBy = createdBy;
+    transaction.createdAt = transaction.updatedAt = now;
+
+    const categoryId = description.isUsualCategory
+      ? null
+      : unlessSame(labels.categoryOf(row), transaction.categoryId);
+    const merchantName =
+      row.merchantName && unlessSame(cleanText(row.merchantName, 80), transaction.merchantName);
+    if (categoryId) transaction.categoryId = categoryId;
+    if (merchantName) transaction.merchantName = merchantName;
+    if (categoryId || merchantName)
+      transaction.stamps = STAMPS[categoryId ? (merchantName ? 'both' : 'category') : 'merchant'];
+    return transaction;
+  };
+}
+
+/** Brings a stored transaction up to date with its bank, except in the fields that a user has set. */
+export function refreshedTransaction(
+  write: LedgerWrite,
+  request: ImportRequest,
+  stored: Stored<'transaction'>,
+  described: DescribedRow,
+): TransactionPatch {
+  const transaction = bankFields(write, request, described);
+  if (stored.bankState === 'posted') delete transaction.bankState;
+  else if (transaction.bankState === 'posted' && !stored.isTransfer)
+    transaction.reviewState = reviewStateIn(write);
+
+  const isSameKind = transaction.type === stored.type;
+  const isSameMerchant = transaction.merchantKey === stored.merchantKey;
+  if (isSameKind && stored.categoryId && (isSameMerchant || !transaction.categoryId))
+    delete transaction.categoryId;
+  if (!isSameKind && 'type' in stored.stamps) delete transaction.categoryId;
+  for (const field of Object.keys(stored.stamps)) delete transaction[field as keyof TransactionPatch];
+
+  const deletedAt = stored.deletedByBank ? null : stored.deletedAt;
+  return {
+    ...transaction,
+    withdrawnAt: null,
+    deletedByBank: null,
+    deletedAt,
+    updatedAt: write.now.toISOString(),
+  };
+}

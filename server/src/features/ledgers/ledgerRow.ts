@@ -1,0 +1,92 @@
+import { MAX_LEDGERS_PER_USER } from '@cashflow/core/model/writable';
+import { mayAddLedger } from '@cashflow/core/plans/limits';
+import { firstVersion, mergeFields } from '@cashflow/core/sync/merge';
+import type { RowPatch } from '@cashflow/core/sync/operations';
+import { and, eq, isNull, max } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { readUser } from '../auth/users';
+import type { Db } from '../../platform/db/database';
+import { actAsServer, actAsUser } from '../../platform/db/security';
+import { conflict, needsPro, notFound } from '../../platform/errors';
+import type { Services } from '../../services';
+import type { Author } from '../../writes/applyChanges';
+import { requireFields } from '../../writes/edits';
+import { beginWrite } from '../../writes/ledgerWrite';
+import { becameDeleted, becameLive } from '../../writes/types';
+import { checkAccess, type OpenLedger } from './access';
+import { relabelLedger } from './currency';
+import { restorableSince } from './purge';
+import { ledgers, memberships } from './tables';
+
+/** What a lapsed owner can still do to a locked ledger: put it away. */
+const ALLOWED_WHEN_LOCKED = ['id', 'deletedAt', 'archivedAt'];
+
+/** Creates a ledger or changes its own fields. The caller holds the user's lock, which guards the limits. */
+export async function writeLedgerRow(
+  services: Services,
+  tx: Db,
+  { userId, at }: Required<Author>,
+  patch: RowPatch<'ledger'>,
+): Promise<void> {
+  if ((await tx.$count(ledgers, eq(ledgers.id, patch.id))) === 0) {
+    return createLedger(services, tx, { userId, at }, patch);
+  }
+  const write = await beginWrite(services, tx, { ledgerId: patch.id, userId, need: 'recover' });
+  const before = write.ledger as OpenLedger;
+  const after = mergeFields(before, patch, at, write.now.getTime());
+
+  if (before.deletedAt && (patch.deletedAt === undefined || before.deletedAt < restorableSince(write.now))) {
+    throw notFound('ledger');
+  }
+  if (Object.keys(patch).some((field) => !ALLOWED_WHEN_LOCKED.includes(field))) checkAccess(before, 'write');
+  if (becameLive({ before, after })) await requireRoom(services, tx, userId);
+  // The days until the purge run on the server's clock, whatever the device's said.
+  after.deletedAt &&= becameDeleted({ before, after }) ? write.now.toISOString() : before.deletedAt;
+  if (after.currency !== before.currency) {
+    await relabelLedger(write, after.currency);
+    after.epoch = randomUUID();
+  }
+
+  const { id, ownerId, seq, hasDraft, role, ownerIsPro, locked, ...fields } = after;
+  await actAsUser(tx, userId, write.now);
+  await tx.update(ledgers).set(fields).where(eq(ledgers.id, id));
+  await actAsServer(tx);
+  Object.assign(write.ledger, fields);
+  await write.finish();
+}
+
+async function createLedger(
+  services: Services,
+  tx: Db,
+  { userId, at }: Required<Author>,
+  patch: RowPatch<'ledger'>,
+): Promise<void> {
+  requireFields('ledger', patch);
+  await requireRoom(services, tx, userId);
+  const now = services.now();
+  const row = firstVersion('ledger', patch, Math.min(at, now.getTime()));
+  const createdAt = await afterOwnLedgers(tx, userId, row.createdAt);
+  await tx.insert(ledgers).values({ ...row, createdAt, ownerId: userId, deletedAt: null });
+  await tx
+    .insert(memberships)
+    .values({ ledgerId: row.id, userId, role: 'owner', joinedAt: now.toISOString() });
+}
+
+/** The oldest ledger is the default, so neither a tie nor a device's slow clock may put a new one first. */
+async function afterOwnLedgers(tx: Db, userId: string, time: string): Promise<string> {
+  const [{ newest } = {}] = await tx
+    .select({ newest: max(ledgers.createdAt) })
+    .from(ledgers)
+    .where(eq(ledgers.ownerId, userId));
+  return newest && newest >= time ? new Date(Date.parse(newest) + 1).toISOString() : time;
+}
+
+async function requireRoom(services: Services, tx: Db, userId: string): Promise<void> {
+  const owned = await tx.$count(ledgers, and(eq(ledgers.ownerId, userId), isNull(ledgers.deletedAt)));
+  const { isPro } = await readUser(services, tx, userId);
+  if (!mayAddLedger(isPro, owned))
+    throw needsPro('The free plan has one ledger. Pro has as many as you need.');
+  if (owned >= MAX_LEDGERS_PER_USER) {
+    throw conflict(`An account can own ${MAX_LEDGERS_PER_USER} ledgers. Delete one to add another.`);
+  }
+}

@@ -1,0 +1,144 @@
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { DEFAULT_CATEGORIES } from '@cashflow/core/ledgers/categorySets';
+import type { CatalogueReply, CreditsReply } from '@cashflow/core/merchants/catalogue';
+import { correctionChange } from '@cashflow/core/merchants/choices';
+import { describe, expect, it } from 'vitest';
+import { shippedPath } from '../../paths';
+import { serverForFile } from '../../testing/serverForFile';
+import type { BuiltCatalogue } from './catalogue';
+import { followCatalogue } from './catchUp';
+import { nameWords } from './recognition/words';
+import { catalogueOf } from './serverCatalogue';
+import { builtInCatalogue } from './testing/builtInCatalogue';
+import { importTexts } from './testing/importTexts';
+
+const server = await serverForFile();
+const user = await server.signIn();
+const built: BuiltCatalogue = JSON.parse(await readFile(shippedPath('dist/logos/catalogue.json'), 'utf8'));
+const image = await readFile(shippedPath('dist/logos/lidl.png'));
+
+async function writeFiles(folder: string, files: Record<string, string | Buffer>) {
+  await mkdir(folder, { recursive: true });
+  for (const [name, contents] of Object.entries(files)) await writeFile(path.join(folder, name), contents);
+}
+
+describe('the built-in catalogue', () => {
+  const catalogue = builtInCatalogue();
+
+  it('has over 400 logos, each with a credit', async () => {
+    const { credits } = await server.anonymous.get<CreditsReply>('/merchants/credits');
+    const withLogo = built.merchants.filter(({ id }) => catalogue.logoUrlOf(id));
+    expect(withLogo.length).toBeGreaterThan(400);
+    expect(credits.flatMap(({ merchantNames }) => merchantNames).sort()).toEqual(
+      withLogo.map(({ name }) => name).sort(),
+    );
+  });
+
+  it('has distinct ids, and suggests only default categories', () => {
+    expect(catalogue.merchants.size).toBe(built.merchants.length);
+    const known = [null, ...DEFAULT_CATEGORIES.map(({ name }) => name)];
+    expect(built.merchants.filter(({ category }) => !known.includes(category))).toEqual([]);
+  });
+
+  it('recognises every alias as its own merchant, bare and as a card line', () => {
+    const strays = built.merchants.flatMap(({ id, aliases }) =>
+      aliases
+        .map((alias) => nameWords(alias).join(' ').toUpperCase())
+        .flatMap((name) => [name, `POS DEBIT ${name} #4821`])
+        .filter((text) => catalogue.recognise(text).merchant?.id !== id),
+    );
+    expect(strays).toEqual([]);
+  });
+
+  it.each([
+    ['zabka', 'zabka'],
+    ['TfL', 'transport-for-london'],
+    ['home depot', 'the-home-depot'],
+    ['uber', 'uber'],
+  ])('finds %s first', async (search, id) => {
+    const { merchants } = await user.get<CatalogueReply>(`/merchants?q=${search}`);
+    expect(merchants[0]).toMatchObject({ id, logoUrl: `/logos/${id}` });
+  });
+});
+
+describe('a logo', () => {
+  it('is a small image that needs no session and can be cached', async () => {
+    const response = await server.anonymous.fetch('/logos/lidl');
+    expect(Buffer.from(await response.arrayBuffer())).toEqual(image);
+    expect(image.length).toBeLessThan(5_000);
+    expect(response.headers.get('content-type')).toBe('image/png');
+    expect(response.headers.get('cache-control')).toContain('max-age=604800');
+    const headers = { 'if-none-match': response.headers.get('etag')! };
+    expect((await server.anonymous.fetch('/logos/lidl', { headers })).status).toBe(304);
+  });
+
+  it.each(['waitrose', 'catalogue', 'lidl.png', '..%2Flogos%2Flidl'])(
+    'is an uncached 404 for %s',
+    async (id) => {
+      const { status, headers } = await server.anonymous.send('GET', `/logos/${id}`);
+      expect([status, headers.get('cache-control')]).toEqual([404, 'no-store']);
+    },
+  );
+});
+
+describe('the operator’s folder', () => {
+  const { dataDir } = server.services.settings;
+
+  it('refuses what cannot be a logo, and says why', async () => {
+    const folder = path.join(dataDir, 'refused');
+    await writeFiles(folder, {
+      'esso.svg': '<svg/>',
+      'bp.png': Buffer.alloc(200_000),
+      'merchants.csv': 'id\nnameless',
+    });
+    const warnings: string[] = [];
+    const catalogue = builtInCatalogue(folder, (warning) => warnings.push(warning));
+    expect([catalogue.logoUrlOf('esso'), catalogue.logoUrlOf('bp')]).toEqual([null, null]);
+    expect(warnings.join('\n')).toMatch(
+      /nameless.*needs a name\nbp.png.*100 kB.*\nesso.svg.*PNG, JPEG or WebP/,
+    );
+  });
+
+  it.each([
+    ['semicolons and Windows text', Buffer.from('id;name;aliases\r\nfig;Café Fig;"fgx;fgy"\r\n', 'latin1')],
+    ['tabs and UTF-16', Buffer.from('\ufeffid\tname\taliases\nfig\tCafé Fig\tfgx;fgy', 'utf16le')],
+    ['a title, capitals and empty rows', 'Our shops\n\nName,ID,Aliases\r\n,,\rCafé Fig,fig,fgx;fgy\n\n'],
+  ])('reads a list with %s', async (form, list) => {
+    const folder = path.join(dataDir, form);
+    await writeFiles(folder, { 'merchants.csv': list });
+    expect(builtInCatalogue(folder).recognise('FGY 12').merchant?.name).toBe('Café Fig');
+  });
+
+  it('gives old transactions its logos and merchants without a restart, and a broken list takes none away', async () => {
+    const ledger = await user.createLedger();
+    const texts = ['WAITROSE 704', 'FERN AND FIG 12', 'LDL MARKT', 'OLD MILL STORES'];
+    await importTexts(server.services, ledger.id, texts);
+    await user.write(correctionChange(ledger.id, '~oldmillstores', { name: 'The mill' }));
+    await server.runJob(followCatalogue);
+
+    async function transactionsAfter(files: Record<string, string | Buffer>) {
+      const before = catalogueOf(server.services);
+      await writeFiles(path.join(dataDir, 'merchants'), files);
+      await expect.poll(() => catalogueOf(server.services) !== before, { timeout: 20_000 }).toBe(true);
+      await server.runJob(followCatalogue);
+      await server.drainJobs();
+      const rows = await user.rows(ledger.id, 'transaction');
+      return texts.map((text) => rows.find(({ bankText }) => bankText === text));
+    }
+
+    const list =
+      '\ufeffid,name,category,aliases\r\nfern-and-fig,Fern & Fig,Eating out,\r\nlidl,,,ldl markt\r\nold-mill,Old Mill,,\r\n';
+    const expected = [
+      { merchantLogoUrl: '/logos/waitrose' },
+      { merchantKey: 'fern-and-fig', merchantName: 'Fern & Fig', categoryId: ledger.category('Eating out') },
+      { merchantKey: 'lidl', merchantLogoUrl: '/logos/lidl' },
+      { merchantKey: '~oldmillstores', merchantName: 'The mill', merchantLogoUrl: '/logos/old-mill' },
+    ];
+    expect(
+      await transactionsAfter({ 'merchants.csv': list, 'Waitrose.PNG': image, 'old-mill.png': image }),
+    ).toMatchObject(expected);
+    expect((await server.anonymous.fetch('/logos/waitrose')).status).toBe(200);
+    expect(await transactionsAfter({ 'merchants.csv': 'id,name\nNot An Id,x' })).toMatchObject(expected);
+  });
+});

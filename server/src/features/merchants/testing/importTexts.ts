@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import type { Transaction } from '@cashflow/core/model/rows';
+import type { Services } from '../../../services';
+import { writeLedger } from '../../../writes/ledgerWrite';
+import { merchantDescriber } from '../describer';
+
+type Line = string | ({ bankText: string } & Partial<Transaction>);
+
+/** Stores bank lines as an import does, without a bank. Expenses of 10.00 today, unless they say otherwise. */
+export function importTexts(services: Services, ledgerId: string, lines: Line[]) {
+  return writeLedger(services, { ledgerId }, async (write) => {
+    const describe = await merchantDescriber(write);
+    const rows = lines.map((line) => {
+      const given = typeof line === 'string' ? { bankText: line } : line;
+      const type = given.type ?? 'expense';
+      const { isSeller, isUsualCategory, suggestedCategoryId, ...described } = describe(given.bankText, type);
+      return {
+        id: randomUUID(),
+        source: 'import' as const,
+        amountMinor: 1000,
+        date: write.today,
+        type,
+        ...described,
+        ...given,
+      };
+    });
+    return write.add('transaction', rows, { at: 0 });
+  });
+}

@@ -1,0 +1,47 @@
+import { CURRENCIES, isCurrency } from '@cashflow/core/money/currencies';
+import { ApiError } from '../../../platform/errors';
+
+let bySign: Map<string, string[]> | undefined;
+
+function signTable(): Map<string, string[]> {
+  const table = new Map([
+    ['FR', ['CHF']],
+    ['EURO', ['EUR']],
+    ['EUROS', ['EUR']],
+    ['円', ['JPY']],
+    ['RS', ['INR']],
+  ]);
+  for (const { code } of CURRENCIES) {
+    for (const [locale, currencyDisplay] of [
+      ['en', 'narrowSymbol'],
+      ['en-001', 'symbol'],
+    ] as const) {
+      const parts = new Intl.NumberFormat(locale, { style: 'currency', currency: code, currencyDisplay });
+      const sign = keyOf(parts.formatToParts(0).find(({ type }) => type === 'currency')?.value ?? code);
+      table.set(sign, [...(table.get(sign) ?? []), code]);
+    }
+  }
+  return table;
+}
+
+const keyOf = (sign: string): string => sign.toUpperCase().replaceAll('.', '');
+
+/** The currencies that a code or a sign such as "$" can stand for. Empty when it is neither. */
+export function currenciesOf(sign: string): readonly string[] {
+  if (sign === '') return [];
+  const key = keyOf(sign);
+  return isCurrency(key) ? [key] : ((bySign ??= signTable()).get(key) ?? []);
+}
+
+export function isForeign(sign: string, currency: string): boolean {
+  const meanings = currenciesOf(sign);
+  return meanings.length > 0 && !meanings.includes(currency);
+}
+
+export function wrongCurrency(sign: string, currency: string): ApiError {
+  return new ApiError(
+    400,
+    'wrong_currency',
+    `This file is in ${sign}, and the ledger is in ${currency}. Amounts are never converted: import it into a ledger of its own currency.`,
+  );
+}

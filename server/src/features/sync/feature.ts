@@ -1,0 +1,83 @@
+import type { RecordKind } from '@cashflow/core/model/rows';
+import { operationSchema } from '@cashflow/core/sync/operations';
+import sse from '@fastify/sse';
+import { idParams, sendJsonText } from '../../platform/http/schemas';
+import { requireLedger } from '../ledgers/access';
+import type { Api, Feature, Services } from '../../services';
+import { LEDGER_KINDS } from '../../writes/kinds';
+import { objectText } from '../../writes/readRows';
+import { readChanges, sinceQuery } from './changes';
+import { applyOperation } from './operations';
+import { Streams } from './streams';
+
+const MAX_OPERATION_BYTES = 16 * 1024 * 1024;
+const HEARTBEAT_MS = 15_000;
+const RECORD_KINDS = LEDGER_KINDS.filter((kind): kind is RecordKind => kind !== 'transaction');
+
+export const sync: Feature = {
+  async routes(api, services) {
+    api.post(
+      '/operations',
+      {
+        bodyLimit: MAX_OPERATION_BYTES,
+        schema: {
+          summary: 'Apply a list of changes: all or nothing, and at most once',
+          body: operationSchema,
+        },
+      },
+      async ({ userId, body }, reply) => sendJsonText(reply, await applyOperation(services, userId, body)),
+    );
+
+    api.get(
+      '/ledgers/:id/changes',
+      {
+        schema: {
+          summary: "A page of a ledger's rows of every kind, or of those changed since a cursor",
+          params: idParams,
+          querystring: sinceQuery,
+        },
+      },
+      async ({ userId, params, query }, reply) => {
+        const request = { userId, ledgerId: params.id, since: query.since };
+        const { rows, paging } = await readChanges(services, request, RECORD_KINDS);
+        return sendJsonText(reply, objectText({ rows: objectText(rows), ...paging }));
+      },
+    );
+
+    await addEventsRoute(api, services);
+  },
+};
+
+async function addEventsRoute(api: Api, services: Services): Promise<void> {
+  await api.register(sse, { heartbeatInterval: HEARTBEAT_MS });
+  const streams = new Streams(services);
+  await streams.start();
+  api.addHook('preClose', async () => streams.stop());
+
+  api.get(
+    '/ledgers/:id/events',
+    {
+      sse: 'manual',
+      exposeHeadRoute: false,
+      schema: {
+        summary: "Server-sent events with the ledger's cursor, each time it moves",
+        params: idParams,
+      },
+    },
+    async ({ userId, session, params: { id: ledgerId } }, { sse: connection }) => {
+      const { ownerId } = await requireLedger(services, services.db, { ledgerId, userId, need: 'read' });
+      if (!connection.isConnected) return;
+      const forget = streams.add({
+        ledgerId,
+        ownerId,
+        userId,
+        tokenHash: session.tokenHash,
+        send: (cursor) => void connection.send({ data: { cursor } }).catch(() => connection.close()),
+        close: () => connection.close(),
+      });
+      connection.onClose(forget);
+      connection.keepAlive();
+      connection.sendHeaders();
+    },
+  );
+}

@@ -1,0 +1,120 @@
+import type { ChangesReply, LedgersReply } from '@cashflow/core/api/replies';
+import { plusDays } from '@cashflow/core/calendar/dates';
+import type { Transaction } from '@cashflow/core/model/rows';
+import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { memberships } from '../ledgers/tables';
+import { openEvents } from '../../testing/events';
+import { serverForFile } from '../../testing/serverForFile';
+import { writeLedger } from '../../writes/ledgerWrite';
+import { MAX_STREAMS_PER_USER } from './streams';
+
+const server = await serverForFile();
+const user = await server.signIn({ pro: true });
+
+const pull = (ledgerId: string, since = '') =>
+  user.get<ChangesReply>(`/ledgers/${ledgerId}/changes?since=${since}`);
+const headOf = async (ledgerId: string) =>
+  (await user.get<LedgersReply>('/ledgers')).ledgers.find(({ id }) => id === ledgerId)?.cursor;
+
+function load(ledgerId: string, count: number) {
+  const rows = Array.from({ length: count }, (_, index) => ({
+    id: randomUUID(),
+    amountMinor: index + 1,
+    type: 'expense' as const,
+    date: plusDays('2020-01-01', Math.floor(index / 7)),
+  }));
+  return writeLedger(server.services, { ledgerId }, (write) => write.add('transaction', rows));
+}
+
+describe('changes', () => {
+  test('start with the newest transactions, and miss nothing that is written meanwhile', async () => {
+    const { id: ledgerId } = await user.createLedger();
+    const loaded = await load(ledgerId, 1_200);
+    const device = new Map<string, Transaction>();
+    const take = (page: ChangesReply) => {
+      for (const row of page.rows.transaction ?? []) device.set(row.id, row);
+      return page;
+    };
+
+    let page = take(await pull(ledgerId));
+    expect(page).toMatchObject({ reset: true, hasMore: true, rows: { ledger: [{ id: ledgerId }] } });
+    expect(page.rows.category).toHaveLength(15);
+    expect(device.size).toBe(1_000);
+    const promised = loaded.filter(({ date }) => date >= page.completeFrom!);
+    expect(promised.length).toBeGreaterThan(990);
+    expect(promised.filter(({ id }) => !device.has(id))).toEqual([]);
+
+    const [oldest, newest] = [loaded[0]!.id, loaded.at(-1)!.id];
+    await user.put(`/transactions/${oldest}`, { date: '2030-01-01' });
+    await user.delete(`/transactions/${newest}`);
+    // One write that is larger than a page.
+    await load(ledgerId, 5_100);
+    await user.put(`/tags/${randomUUID()}`, { ledgerId, name: 'late' });
+
+    page = take(await pull(ledgerId, page.cursor));
+    expect(page).toMatchObject({ reset: false, hasMore: true, rows: { tag: [{ name: 'late' }] } });
+    expect(page.rows.transaction).toHaveLength(5_000);
+    page = take(await pull(ledgerId, page.cursor));
+    expect(page).toMatchObject({ hasMore: false, completeFrom: null, cursor: await headOf(ledgerId) });
+    expect(device.size).toBe(6_300);
+    expect(device.get(oldest)?.date).toBe('2030-01-01');
+    expect(device.get(newest)?.deletedAt).not.toBeNull();
+
+    expect(Object.keys((await pull(ledgerId, page.cursor)).rows)).toEqual(['ledger']);
+  });
+
+  test('start afresh for a cursor from the future, from another ledger, or from nowhere', async () => {
+    const [{ id }, other] = [await user.createLedger(), await user.createLedger()];
+    const { cursor } = await pull(id);
+    for (const since of [`${cursor}0`, await headOf(other.id), '2025-01-01T00:00:00Z', `${cursor}_x`]) {
+      expect(await pull(id, since)).toMatchObject({ reset: true, cursor });
+    }
+  });
+});
+
+describe('the event stream', () => {
+  test('gives the cursor on connecting and after each write', async () => {
+    const { id } = await user.createLedger();
+    const events = await openEvents(await server.addMember(id, 'viewer'), id);
+    expect(await events.next()).toBe(await headOf(id));
+    await user.addTransaction(id);
+    const moved = await headOf(id);
+    expect(await events.until(moved)).toBe(moved);
+    events.close();
+  });
+
+  const losses: Record<string, (who: Awaited<ReturnType<typeof sharedLedger>>) => Promise<unknown>> = {
+    'its session ends': ({ member }) => member.post('/auth/sign-out'),
+    'the member is removed': ({ member }) =>
+      server.db.delete(memberships).where(eq(memberships.userId, member.id)),
+    "the owner's Pro ends": ({ owner }) => server.endPro(owner),
+    'the ledger is deleted': ({ owner, id }) => owner.delete(`/ledgers/${id}`),
+  };
+
+  async function sharedLedger() {
+    const owner = await server.signIn({ pro: true });
+    const { id } = await owner.createLedger();
+    return { owner, id, member: await server.addMember(id, 'editor') };
+  }
+
+  test.each(Object.keys(losses))('closes when %s', async (loss) => {
+    const shared = await sharedLedger();
+    const events = await openEvents(shared.member, shared.id);
+    expect(await events.next()).toBeDefined();
+    await losses[loss]!(shared);
+    expect(await events.until()).toBeUndefined();
+    expect((await openEvents(shared.member, shared.id)).status).toBeOneOf([401, 404]);
+  });
+
+  test('is limited for each user, and a closed one frees its place', async () => {
+    const { member, id } = await sharedLedger();
+    const open = await Promise.all(
+      Array.from({ length: MAX_STREAMS_PER_USER }, () => openEvents(member, id)),
+    );
+    expect((await openEvents(member, id)).status).toBe(429);
+    open[0]!.close();
+    await expect.poll(async () => (await openEvents(member, id)).status, { timeout: 20_000 }).toBe(200);
+  });
+});

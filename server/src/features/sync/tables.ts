@@ -1,0 +1,15 @@
+import { pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../auth/tables';
+import { instant } from '../../platform/db/columns';
+
+export const appliedOperations = pgTable(
+  'applied_operations',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    id: uuid().notNull(),
+    appliedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+).enableRLS();

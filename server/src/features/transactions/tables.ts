@@ -1,0 +1,49 @@
+import type { Direction, Transaction } from '@cashflow/core/model/rows';
+import { sql } from 'drizzle-orm';
+import { boolean, check, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { accounts } from '../banks/tables';
+import { categories } from '../categories/tables';
+import { stampedColumns, uuidList, wholeNumber } from '../../platform/db/columns';
+import { hideDrafts, ledgerPolicies } from '../../platform/db/security';
+import { importColumns } from '../imports/columns';
+import { sameLedger, syncedColumns } from '../ledgers/tables';
+
+// Each index and foreign key here costs a bulk import about a tenth of its time.
+export const transactions = pgTable(
+  'transactions',
+  {
+    ...syncedColumns(),
+    ...stampedColumns(),
+    amountMinor: wholeNumber().notNull(),
+    type: text().$type<Direction>().notNull(),
+    date: date().notNull(),
+    categoryId: uuid(),
+    note: text().notNull(),
+    /** Held to the ledger's own tags by a trigger, since an array cannot be a foreign key. */
+    tagIds: uuidList(),
+    accountId: uuid(),
+    source: text().$type<Transaction['source']>().notNull(),
+    bankState: text().$type<Transaction['bankState']>().notNull(),
+    reviewState: text().$type<Transaction['reviewState']>().notNull(),
+    isTransfer: boolean().notNull(),
+    bankText: text(),
+    merchantKey: text(),
+    merchantName: text(),
+    merchantLogoUrl: text(),
+    externalId: text(),
+    recurringId: uuid(),
+    createdBy: uuid(),
+    ...importColumns(),
+  },
+  (table) => [
+    index().on(table.ledgerId, table.seq, table.id),
+    index().on(table.ledgerId, table.date, table.id),
+    // For a budget's history, which each write reads when it has rollover and an alert. Its few keys make it cheap.
+    index().on(table.categoryId),
+    check('transactions_amount_positive', sql`"amountMinor" > 0`),
+    sameLedger(table, table.categoryId, categories),
+    sameLedger(table, table.accountId, accounts),
+    ...ledgerPolicies('editors'),
+    hideDrafts(),
+  ],
+);

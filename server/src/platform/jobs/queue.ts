@@ -1,0 +1,112 @@
+import type { FastifyBaseLogger } from 'fastify';
+import PgBoss from 'pg-boss';
+import type { Database, Db } from '../db/database';
+import type { Services } from '../../services';
+
+/** A job can run again after a crash or a failure, so running it twice must be harmless. */
+export interface Job<Data extends object | void = void> {
+  name: string;
+  /** In UTC. A scheduled job also runs at start-up, to make up for the time the server was off. */
+  cron?: string;
+  run: (services: Services, data: Data) => Promise<void>;
+}
+
+interface EnqueueOptions {
+  /** Queues the job only if this transaction commits. Required inside one. */
+  tx?: Db;
+  afterSeconds?: number;
+}
+
+const QUEUE_OPTIONS = {
+  // One waiting job for each key, so a burst of identical requests runs once.
+  policy: 'short',
+  retryLimit: 3,
+  retryDelay: 15,
+  retryBackoff: true,
+  expireInSeconds: 600,
+  retentionMinutes: 7 * 24 * 60,
+} as const;
+
+const jobsOf = ({ features }: Services): Job<never>[] => features.flatMap(({ jobs }) => jobs ?? []);
+
+export class JobQueue {
+  private readonly boss: PgBoss;
+  private readonly running = new Set<Promise<void>>();
+
+  constructor(
+    database: Database,
+    private readonly log: FastifyBaseLogger,
+  ) {
+    this.boss = new PgBoss({
+      db: { executeSql: database.run },
+      archiveCompletedAfterSeconds: 3_600,
+      deleteAfterDays: 1,
+    });
+    this.boss.on('error', (err) => log.error({ err }, 'The job queue failed'));
+  }
+
+  async start(services: Services): Promise<void> {
+    await this.boss.start();
+    const existing = new Set((await this.boss.getQueues()).map(({ name }) => name));
+    for (const { name } of jobsOf(services)) {
+      if (!existing.has(name)) await this.boss.createQueue(name, { name, ...QUEUE_OPTIONS });
+    }
+  }
+
+  /** Starts this instance's workers and the schedules. */
+  async work(services: Services): Promise<void> {
+    for (const job of jobsOf(services)) {
+      if (job.cron) {
+        await this.boss.schedule(job.name, job.cron);
+        await this.boss.send(job.name, {});
+      }
+      await this.boss.work(job.name, { pollingIntervalSeconds: 1, batchSize: 10 }, (batch) =>
+        this.runBatch(services, job, batch),
+      );
+    }
+  }
+
+  async enqueue<Data extends object | void>(
+    job: Job<Data>,
+    data: Data,
+    { tx, afterSeconds = 0 }: EnqueueOptions = {},
+  ): Promise<void> {
+    const db: PgBoss.Db | undefined = tx && {
+      executeSql: (sql, params) =>
+        tx._.session.prepareQuery({ sql, params }, undefined, undefined, false).execute() as never,
+    };
+    const singletonKey = JSON.stringify([data, afterSeconds]);
+    await this.boss.send(job.name, data ?? {}, { db, singletonKey, startAfter: afterSeconds });
+  }
+
+  /** Runs what is waiting and due, and what that queues in turn, without workers. A failure is thrown. */
+  async drain(services: Services): Promise<void> {
+    for (const job of jobsOf(services)) {
+      const [waiting] = await this.boss.fetch(job.name);
+      if (!waiting) continue;
+      await job.run(services, waiting.data as never);
+      await this.boss.complete(job.name, waiting.id);
+      return this.drain(services);
+    }
+  }
+
+  async stop(): Promise<void> {
+    await this.boss.stop({ graceful: false });
+    await Promise.all(this.running);
+  }
+
+  /** One job's failure must not fail the others that were fetched with it. */
+  private async runBatch(services: Services, job: Job<never>, batch: PgBoss.Job<unknown>[]): Promise<void> {
+    const run = (async (): Promise<void> => {
+      for (const { id, data } of batch) {
+        await job.run(services, data as never).catch((err: unknown) => {
+          this.log.error({ err, job: job.name }, 'A job failed');
+          return this.boss.fail(job.name, id);
+        });
+      }
+    })();
+    const settled = run.catch(() => {}).finally(() => this.running.delete(settled));
+    this.running.add(settled);
+    await run;
+  }
+}
