@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { oneWay } from './scripts/lint/oneWay.js';
 
 const forbidImports = (...group) => ({
   'no-restricted-imports': [
@@ -35,6 +36,12 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     },
+  },
+  {
+    files: ['{core,server}/src/**/*.ts', 'mobile/{app,components,hooks,lib,widgets}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}', '**/testing/**'],
+    plugins: { layout: { rules: { 'one-way': oneWay } } },
+    rules: { 'layout/one-way': 'error' },
   },
   { files: ['core/**'], rules: forbidImports(...app, ...server) },
   { files: ['mobile/**'], rules: forbidImports(...server) },

@@ -2,10 +2,10 @@ import { readdirSync } from 'node:fs';
 import { startTestServer, type TestServer } from '@cashflow/server/testing/server';
 import { expect, test, type Page } from '@playwright/test';
 import axe from 'axe-core';
-import { button, pickFile } from './support/transactions';
 import { signInOn } from './support/fixtures';
 import { layoutFaults } from './support/layoutFaults';
 import { seedTour, type Stop } from './support/tour';
+import { button, pickFile } from './support/transactions';
 
 const NOW = '2025-03-20T12:00:00.000Z';
 

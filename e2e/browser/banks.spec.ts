@@ -1,7 +1,7 @@
 import { connectSandbox } from '@cashflow/server/features/banks/testing/linkPage';
 import type { Page, Route } from '@playwright/test';
-import { button, transactionLine, field, homeFigure, radio } from './support/transactions';
 import { expect, test } from './support/fixtures';
+import { button, transactionLine, field, homeFigure, radio } from './support/transactions';
 
 async function openBankPage(page: Page, name: string) {
   const [popup] = await Promise.all([page.waitForEvent('popup'), button(page, name).click()]);

@@ -1,8 +1,8 @@
 import { plusDays } from '@cashflow/core/calendar/dates';
 import { change } from '@cashflow/core/sync/operations';
-import { button, transactionLine, field, homeFigure } from './support/transactions';
 import { expect, test } from './support/fixtures';
 import { switchLedger } from './support/ledgerSteps';
+import { button, transactionLine, field, homeFigure } from './support/transactions';
 
 test('a transaction edited offline opens again with the edit', async ({
   page,

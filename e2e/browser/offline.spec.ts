@@ -1,5 +1,5 @@
-import { addExpense, button, cutOffApi, transactionLine, field, homeFigure } from './support/transactions';
 import { expect, test } from './support/fixtures';
+import { addExpense, button, cutOffApi, transactionLine, field, homeFigure } from './support/transactions';
 
 test('a transaction made offline survives a restart and then reaches a second device', async ({
   page,

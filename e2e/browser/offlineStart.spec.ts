@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { addExpense, transactionLine } from './support/transactions';
 import { expect, test } from './support/fixtures';
+import { addExpense, transactionLine } from './support/transactions';
 
 test.use({ serviceWorkers: 'allow' });
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
-import { button, cutOffApi, transactionLine, field, radio } from './support/transactions';
 import { expect, test } from './support/fixtures';
+import { button, cutOffApi, transactionLine, field, radio } from './support/transactions';
 
 test('a rule for the last day of the month makes its transactions, and the export matches the app', async ({
   page,

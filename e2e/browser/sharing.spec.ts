@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addExpense, button, cutOffApi, transactionLine, field, radio } from './support/transactions';
 import { expect, test } from './support/fixtures';
+import { addExpense, button, cutOffApi, transactionLine, field, radio } from './support/transactions';
 
 test('an owner invites a viewer, makes them an editor, sees their transaction live, and removes them', async ({
   page,

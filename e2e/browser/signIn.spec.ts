@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { button, transactionLine, field, homeFigure, radio, tapKeys } from './support/transactions';
 import { expect, test } from './support/fixtures';
+import { button, transactionLine, field, homeFigure, radio, tapKeys } from './support/transactions';
 
 test('a new user signs in, creates a ledger and records a tagged expense', async ({ page, server }) => {
   const email = `${randomUUID()}@example.com`;

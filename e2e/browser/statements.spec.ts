@@ -1,5 +1,5 @@
-import { button, field, pickFile, radio } from './support/transactions';
 import { expect, test } from './support/fixtures';
+import { button, field, pickFile, radio } from './support/transactions';
 
 /** A year as a German bank saves it: Windows text, title rows, semicolons and decimal commas. */
 function yearOfBanking() {

@@ -1,6 +1,6 @@
 import { change } from '@cashflow/core/sync/operations';
-import { button, transactionLine, field, homeFigure, radio, tapKeys } from './support/transactions';
 import { expect, test } from './support/fixtures';
+import { button, transactionLine, field, homeFigure, radio, tapKeys } from './support/transactions';
 
 test('bad input is explained and kept, and a double tap saves once', async ({
   page,

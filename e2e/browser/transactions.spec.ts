@@ -1,8 +1,8 @@
 import { plusDays } from '@cashflow/core/calendar/dates';
 import { change } from '@cashflow/core/sync/operations';
 import type { Page } from '@playwright/test';
-import { button, transactionLine, radio } from './support/transactions';
 import { expect, test } from './support/fixtures';
+import { button, transactionLine, radio } from './support/transactions';
 
 const rows = (page: Page) => transactionLine(page, '');
 const total = (page: Page) => page.getByRole('status', { name: 'Total' });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { serverForFile } from '@cashflow/server/testing/serverForFile';
 import { expect, test } from 'vitest';
-import { sumMatching } from '@/lib/db/transactionQueries';
 import { openNodeDriver } from '@/lib/db/testing/nodeDriver';
+import { sumMatching } from '@/lib/db/transactionQueries';
 import { memoryStorage } from '@/lib/sync/testing/nodeDevice';
 import { addTransaction, transactionsOn, syncedDevice } from './devices';
 

@@ -4,8 +4,8 @@ import { newLedgerChanges } from '@cashflow/core/ledgers/newLedger';
 import { change } from '@cashflow/core/sync/operations';
 import { serverForFile } from '@cashflow/server/testing/serverForFile';
 import { expect, test } from 'vitest';
-import { sumMatching } from '@/lib/db/transactionQueries';
 import { StillSyncing } from '@/lib/db/scope';
+import { sumMatching } from '@/lib/db/transactionQueries';
 import { addTransaction, editTransaction, transactionsOn, newDevice, syncedDevice } from './devices';
 
 const server = await serverForFile();

@@ -6,8 +6,8 @@ import { gunzipSync } from 'node:zlib';
 import { operationSchema } from '@cashflow/core/sync/operations';
 import { expect, onTestFinished, test } from 'vitest';
 import { loadCurrentProgress } from '@/lib/db/budgetHistory';
-import { findTransactions, sumMatching } from '@/lib/db/transactionQueries';
 import { openNodeDriver } from '@/lib/db/testing/nodeDriver';
+import { findTransactions, sumMatching } from '@/lib/db/transactionQueries';
 import { memoryStorage, openNodeDevice } from '@/lib/sync/testing/nodeDevice';
 import { transactionsOn } from './devices';
 

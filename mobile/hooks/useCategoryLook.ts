@@ -1,6 +1,6 @@
 import type { Category } from '@cashflow/core/model/rows';
 import { useCallback } from 'react';
-import { UNCATEGORISED } from '@/components/transactions/transactionWords';
+import { UNCATEGORISED } from '@/lib/transactions/wording';
 import { useBook } from './useLedgers';
 
 export type CategoryLook = Pick<Category, 'name' | 'icon' | 'color'>;

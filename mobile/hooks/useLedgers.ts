@@ -1,7 +1,7 @@
 import type { Ledger, RecordKind, RecordRows, User } from '@cashflow/core/model/rows';
 import { readOnlyReason, type ReadOnlyReason } from '@cashflow/core/plans/access';
+import { EMPTY_BOOK, type LedgerBook } from '@/lib/db/book';
 import { useSession } from '@/lib/session/store';
-import { EMPTY_BOOK, type LedgerBook } from '@/lib/sync/book';
 import { useDeviceState } from './useDevice';
 
 export function useUser(): User {

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { showError } from '@/components/ui/toast';
 import type { Api } from '@/lib/api/client';
+import { showError } from '@/lib/feedback/toast';
 import { useDevice } from './useDevice';
 import { refreshServerQueries } from './useServerQuery';
 

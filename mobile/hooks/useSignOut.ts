@@ -1,7 +1,7 @@
 import { countOf } from '@cashflow/core/text/plural';
 import { router } from 'expo-router';
-import { askToConfirm } from '@/components/ui/confirm';
-import { showError } from '@/components/ui/toast';
+import { askToConfirm } from '@/lib/feedback/confirm';
+import { showError } from '@/lib/feedback/toast';
 import { signOut } from '@/lib/session/signIn';
 import { useDevice } from './useDevice';
 

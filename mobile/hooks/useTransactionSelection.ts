@@ -1,9 +1,9 @@
 import { MAX_TRANSACTIONS_PER_ACTION } from '@cashflow/core/sync/operations';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useState } from 'react';
-import { showError } from '@/components/ui/toast';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
 import { matchingIds } from '@/lib/db/transactionQueries';
+import { showError } from '@/lib/feedback/toast';
 import { holdsAllSince } from '@/lib/sync/state';
 import { useDevice } from './useDevice';
 

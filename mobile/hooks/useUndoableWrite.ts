@@ -1,5 +1,5 @@
 import type { UndoableEdit } from '@cashflow/core/ledgers/transactionEdits';
-import { showToast, showUndo } from '@/components/ui/toast';
+import { showToast, showUndo } from '@/lib/feedback/toast';
 import { useDevice } from './useDevice';
 
 /** Saves an action on several transactions, and offers to take it back. */

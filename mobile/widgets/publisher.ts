@@ -1,10 +1,10 @@
 import { auditTime, EMPTY, filter, merge, switchMap, type Observable, type Subscription } from 'rxjs';
 import type { StoreApi } from 'zustand';
+import { createTaskLine } from '@/lib/db/taskLine';
 import type { SessionState } from '@/lib/session/store';
 import type { Device } from '@/lib/sync/device';
 import { observe } from '@/lib/sync/observe';
 import { preferredLedger } from '@/lib/sync/state';
-import { createTaskLine } from '@/lib/sync/taskLine';
 import type { Snapshot } from './frames';
 import { takeSnapshot } from './snapshot';
 

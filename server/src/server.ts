@@ -1,11 +1,11 @@
 import type { AddressInfo } from 'node:net';
+import { features } from './features/all';
 import { openDatabase, type Database } from './platform/db/database';
 import { SetupError } from './platform/errors';
-import { features } from './features/all';
 import { createApi, mountFeatures } from './platform/http/api';
 import { JobQueue } from './platform/jobs/queue';
 import { createMailer, type Mailer } from './platform/mail/mailer';
-import type { Api, Services } from './services';
+import type { Api, Services } from './platform/services';
 import type { Settings } from './platform/settings';
 import { discardDeadDrafts } from './writes/draftWrite';
 
@@ -29,7 +29,11 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   const mailer = options.mailer ?? createMailer(settings);
   const database = options.database ?? (await openDatabase(settings));
   const api = createApi(settings);
-  const jobs = new JobQueue(database, api.log);
+  const jobs = new JobQueue(
+    database,
+    features.flatMap((feature) => feature.jobs ?? []),
+    api.log,
+  );
   const now = options.now ?? ((): Date => new Date());
   const services: Services = {
     settings,
@@ -50,7 +54,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       .finally(() => database.close()));
 
   try {
-    await database.inTurn(() => jobs.start(services));
+    await database.inTurn(() => jobs.start());
     await discardDeadDrafts(services);
     await mountFeatures(api, services);
     await listen(api, settings);

@@ -1,9 +1,9 @@
 import * as z from 'zod';
+import type { CalendarDate } from '../calendar/dates';
 import { dateField } from '../model/fields';
 import { writableSchemas } from '../model/writable';
 import { standingTerms } from './periods';
 import type { BudgetTimeline } from './timeline';
-import type { CalendarDate } from '../calendar/dates';
 
 const budget = writableSchemas.budget.shape;
 const revision = writableSchemas.budgetRevision.shape;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { anchorForChange, limitAdvice, recentRanges, suggestedAnchor } from './advice';
+import { anchorForChange, limitAdvice, recentRanges, suggestedAnchor } from '../trends/limitAdvice';
 import { percentUsed, recentRecord } from './history';
 import { budgetGroups, budgetState, combinedUsage, fullestFirst, progressOn } from './overview';
 import { paceOf } from './pace';

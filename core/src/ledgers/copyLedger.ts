@@ -1,5 +1,6 @@
 import { copyBudgetChanges, type EditClock } from '../budgets/edits';
 import { budgetTimelines } from '../budgets/timeline';
+import { carriedFields } from '../model/derived';
 import type { Budget, BudgetRevision, Category, Tag } from '../model/rows';
 import { FREE_BUDGET_LIMIT } from '../plans/limits';
 import { change, changeAll, type Change } from '../sync/operations';
@@ -32,12 +33,14 @@ export function copiedLedgerChanges(
   const categoryIds = new Map<string, string>();
   const categories = source.categories
     .filter(({ deletedAt }) => !deletedAt)
-    .map(({ id: sourceId, name, kind, icon, color, position, archived }) => {
+    .map((category) => {
       const id = newId();
-      categoryIds.set(sourceId, id);
-      return { id, name, kind, icon, color, position, archived };
+      categoryIds.set(category.id, id);
+      return { ...carriedFields('category', category), id };
     });
-  const tags = source.tags.filter(({ deletedAt }) => !deletedAt).map(({ name }) => ({ id: newId(), name }));
+  const tags = source.tags
+    .filter(({ deletedAt }) => !deletedAt)
+    .map((tag) => ({ ...carriedFields('tag', tag), id: newId() }));
   const budgets = copyBudgetChanges(
     budgetTimelines(source),
     {

@@ -1,11 +1,12 @@
+import { amountMapper, carriedFields, idsAt, mapIds, referencesOf } from '../model/derived';
 import type { Category, Tag, Transaction } from '../model/rows';
 import { MAX_AMOUNT_MINOR } from '../money/amounts';
 import { convertAmount } from '../money/exchange';
 import { changeAll, type RowPatch } from '../sync/operations';
 import { nextPosition } from './categories';
-import { deleteTransactions, type UndoableEdit } from './transactionEdits';
 import { addedCategoryId, copyIdsIn } from './moveIds';
 import { canMove, previewMove, type MoveSide, type Pairing } from './movePreview';
+import { deleteTransactions, type UndoableEdit } from './transactionEdits';
 
 /** A rate as plain decimal text or, for a single transaction, its amount in the new currency. */
 export type Conversion = { rate: string } | { amountMinor: number };
@@ -48,14 +49,20 @@ function placeCategories(
   { transactions, to, categoryChoices }: MoveRequest,
 ): Placement<RowPatch<'category'>> {
   const placement: Placement<RowPatch<'category'>> = { ids: new Map(), created: [] };
+  const places = referencesOf('transaction', 'category');
   for (const { source, match } of pairings) {
     let id = categoryChoices?.has(source.id) ? categoryChoices.get(source.id) : match?.id;
-    const first = transactions.find(({ categoryId }) => categoryId === source.id);
+    const first = transactions.find((transaction) => idsAt(transaction, places).includes(source.id));
     if (id === undefined && first) {
-      const { name, kind, icon, color } = source;
       const position = nextPosition(to.categories) + placement.created.length;
       id = addedCategoryId(to.id, first);
-      placement.created.push({ id, name, kind, icon, color, position, deletedAt: null });
+      placement.created.push({
+        ...carriedFields('category', source),
+        id,
+        position,
+        archived: false,
+        deletedAt: null,
+      });
     }
     placement.ids.set(source.id, id ?? null);
   }
@@ -71,24 +78,10 @@ function placeTags(
   for (const { source, match } of pairings) {
     if (!match && dropUnmatchedTags) continue;
     const id = match?.id ?? newId();
-    if (!match) placement.created.push({ id, name: source.name });
+    if (!match) placement.created.push({ ...carriedFields('tag', source), id });
     placement.ids.set(source.id, id);
   }
   return placement;
-}
-
-/** What a copy keeps. Its account and its schedule belong to the ledger that it leaves. */
-function portableFields(transaction: Transaction): Omit<RowPatch<'transaction'>, 'id'> {
-  const { type, date, note, source, reviewState, isTransfer } = transaction;
-  const { bankText, merchantKey, merchantName, merchantLogoUrl } = transaction;
-  return {
-    type,
-    date,
-    // Defaults are left out, which halves what a large move has to store and send.
-    ...(note !== '' && { note }),
-    ...(reviewState !== 'accepted' && { reviewState, isTransfer }),
-    ...(source === 'import' && { source, bankText, merchantKey, merchantName, merchantLogoUrl }),
-  };
 }
 
 /**
@@ -104,15 +97,21 @@ export function planMove(request: MoveRequest, newId: () => string, now: string)
   const categories = placeCategories(preview.categories, request);
   const tags = placeTags(preview.tags, request, newId);
   const copyId = copyIdsIn(to.id);
-  const copies = transactions.map((transaction) => ({
-    ...portableFields(transaction),
-    id: copyId(transaction),
+  const [categoryPlaces, tagPlaces] = [
+    referencesOf('transaction', 'category'),
+    referencesOf('transaction', 'tag'),
+  ];
+  const copies = transactions.map((transaction) => {
+    const moved = movedAmount(transaction, request);
+    const scale = (amountMinor: number): number =>
+      Math.max(1, Math.round((amountMinor / transaction.amountMinor) * moved));
+    let fields = carriedFields('transaction', transaction);
+    if (moved !== transaction.amountMinor) fields = amountMapper('transaction', scale)(fields);
+    fields = mapIds(fields, categoryPlaces, (id) => categories.ids.get(id) ?? null);
+    fields = mapIds(fields, tagPlaces, (id) => tags.ids.get(id) ?? null);
     // Another device may have made this copy, and undone it.
-    deletedAt: null,
-    amountMinor: movedAmount(transaction, request),
-    categoryId: categories.ids.get(transaction.categoryId) ?? null,
-    tagIds: [...new Set(transaction.tagIds.flatMap((id) => tags.ids.get(id) ?? []))],
-  }));
+    return { ...fields, id: copyId(transaction), deletedAt: null };
+  });
   const removal = deleteTransactions(from.id, transactions, now);
   const tombstones = (rows: readonly { id: string }[]): { id: string; deletedAt: string }[] =>
     rows.map(({ id }) => ({ id, deletedAt: now }));

@@ -1,3 +1,4 @@
+import { idsAt, referencesOf } from '../model/derived';
 import type { Category, Ledger, Tag, Transaction } from '../model/rows';
 import { sameName } from '../text/fold';
 import { namesakeOf } from './categories';
@@ -27,10 +28,10 @@ export function canMove({ bankState }: Pick<Transaction, 'bankState'>): boolean 
 
 function pairUp<T extends { id: string }>(
   rows: readonly T[],
-  usedIds: readonly (string | null)[],
+  usedIds: readonly string[],
   matchOf: (row: T) => T | undefined,
 ): Pairing<T>[] {
-  const counts = new Map<string | null, number>();
+  const counts = new Map<string, number>();
   for (const id of usedIds) counts.set(id, (counts.get(id) ?? 0) + 1);
   return rows.flatMap((source) => {
     const count = counts.get(source.id);
@@ -39,10 +40,12 @@ function pairUp<T extends { id: string }>(
 }
 
 export function previewMove(transactions: readonly Transaction[], from: MoveSide, to: MoveSide): MovePreview {
-  const categoryIds = transactions.map(({ categoryId }) => categoryId);
-  const tagIds = transactions.flatMap((transaction) => transaction.tagIds);
+  const named = (target: 'category' | 'tag'): string[] => {
+    const places = referencesOf('transaction', target);
+    return transactions.flatMap((transaction) => idsAt(transaction, places));
+  };
   return {
-    categories: pairUp(from.categories, categoryIds, (category) => namesakeOf(to.categories, category)),
-    tags: pairUp(from.tags, tagIds, (tag) => to.tags.find(({ name }) => sameName(name, tag.name))),
+    categories: pairUp(from.categories, named('category'), (category) => namesakeOf(to.categories, category)),
+    tags: pairUp(from.tags, named('tag'), (tag) => to.tags.find(({ name }) => sameName(name, tag.name))),
   };
 }

@@ -59,3 +59,7 @@ export function wholeField(min: number, max: number): z.ZodNumber {
   const message = `Enter a whole number from ${min} to ${max}`;
   return z.number(message).int(message).min(min, message).max(max, message);
 }
+
+export const noteField = textField(200);
+export const merchantKeyField = textField(120).min(1);
+export const logoPathField = z.string().regex(/^\/logos\/[a-z0-9-]{1,64}$/, 'Must be a /logos/ path');

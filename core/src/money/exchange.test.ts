@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { typedRateField } from '../model/typedAmount';
 import { MAX_AMOUNT_MINOR } from './amounts';
 import { convertAmount } from './exchange';
-import { typedRateField } from './typedAmount';
 
 test.each([
   [100, 'EUR', 'USD', '1.005', 101],

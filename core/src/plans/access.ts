@@ -30,12 +30,16 @@ export function inUserOrder<T extends Orderable>(
   );
 }
 
-/** The ledger the user chose as default, else the oldest that they own. */
-export function defaultLedgerOf<T extends Orderable>(
+/**
+ * The ledger that the user chose as default, else the oldest that they own. An archived one is the last resort.
+ * The default among their own ledgers stays editable without Pro. The SQL function `ledger_access` repeats
+ * this, and a test holds the two equal.
+ */
+export function defaultLedgerOf<T extends Orderable & Pick<Ledger, 'archivedAt'>>(
   ledgers: readonly T[],
   user: Pick<User, 'defaultLedgerId'>,
 ): T | undefined {
-  return (
-    ledgers.find(({ id }) => id === user.defaultLedgerId) ?? inUserOrder(ledgers, { ledgerOrder: [] })[0]
-  );
+  const active = ledgers.filter(({ archivedAt }) => !archivedAt);
+  const ledgerOrder = user.defaultLedgerId ? [user.defaultLedgerId] : [];
+  return inUserOrder(active.length > 0 ? active : ledgers, { ledgerOrder })[0];
 }

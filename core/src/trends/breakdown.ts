@@ -1,5 +1,5 @@
-import type { CategoryTotal } from '../transactions/totals';
 import type { Direction } from '../model/rows';
+import type { CategoryTotal } from '../transactions/totals';
 import { changeBetween, type Change } from './comparison';
 import { tallyOf, type Subject, type Tally } from './points';
 

@@ -1,5 +1,5 @@
-import { cashflowOf, type CategoryTotal } from '../transactions/totals';
 import type { Direction } from '../model/rows';
+import { cashflowOf, type CategoryTotal } from '../transactions/totals';
 import { sharesOf } from './breakdown';
 
 export type Stream = { amountMinor: number } & (

@@ -1,7 +1,7 @@
 import { isBlank } from '../budgets/history';
 import type { DateRange } from '../calendar/dates';
-import type { CategoryTotal } from '../transactions/totals';
 import type { Direction } from '../model/rows';
+import type { CategoryTotal } from '../transactions/totals';
 import { joinedLate, type Bucket, type Timeline } from './buckets';
 
 /** The transactions that a figure counts: one type, and one category unless that is left out. */

@@ -1,11 +1,11 @@
-import { createApi } from '@/lib/api/client';
-import { platformFetch } from '@/lib/platform/network';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
 import { File, Paths } from 'expo-file-system';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { DeviceEventEmitter } from 'react-native';
+import { createApi } from '@/lib/api/client';
+import { platformFetch } from '@/lib/platform/network';
 import { press, see, systemEvent, visit } from '../support/app';
 import { askServer, seeded } from '../support/server';
 import { system } from '../system/services';

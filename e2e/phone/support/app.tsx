@@ -1,11 +1,11 @@
-import { queryCache } from '@/lib/session/queryCache';
-import { useSession } from '@/lib/session/store';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { ExpoRoot, router, type Href } from 'expo-router';
 import { requireContext } from 'expo-router/build/testing-library/context-stubs';
 import { join } from 'node:path';
 import { format } from 'node:util';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { queryCache } from '@/lib/session/queryCache';
+import { useSession } from '@/lib/session/store';
 import { NOW, seeded } from './server';
 import { faultsIn } from './treeChecks';
 

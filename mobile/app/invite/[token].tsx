@@ -1,1 +1,1 @@
-export { InviteScreen as default } from '@/components/sharing/InviteScreen';
+export { InviteScreen as default } from '@/components/invites/InviteScreen';

@@ -2,10 +2,10 @@ import { netWorthLine } from '@cashflow/core/banks/netWorthLine';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { useMemo, type ReactNode } from 'react';
 import { Chart } from '@/components/charts/Chart';
-import type { ChartModel } from '@/components/charts/model';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { useRecords } from '@/hooks/useLedgers';
+import type { ChartModel } from '@/lib/charts/model';
 import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 

@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
-import { showError } from '@/components/ui/toast';
-import { useBankAccess } from '@/hooks/useBankAccess';
-import { useBankActions } from '@/hooks/useBankActions';
 import { useServerConfig } from '@/hooks/useServerQuery';
+import { showError } from '@/lib/feedback/toast';
 import { openPaywall } from '@/lib/navigation/paywall';
+import { useBankAccess } from './useBankAccess';
+import { useBankActions } from './useBankActions';
 
 const PROVIDERS: readonly Option<string>[] = [
   { value: 'simplefin', label: 'Your bank', subtitle: 'Through SimpleFIN, read-only', icon: 'bank-outline' },

@@ -6,11 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
-import { useBankAccess } from '@/hooks/useBankAccess';
-import { useBankActions } from '@/hooks/useBankActions';
 import { instantLabel } from '@/lib/locale/dates';
 import { SPACE } from '@/lib/theme/tokens';
 import { DisconnectSheet } from './DisconnectSheet';
+import { useBankAccess } from './useBankAccess';
+import { useBankActions } from './useBankActions';
 
 const BADGES = {
   active: { label: 'Connected', icon: 'check', tone: 'muted' },

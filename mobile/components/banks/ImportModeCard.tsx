@@ -3,9 +3,9 @@ import { change } from '@cashflow/core/sync/operations';
 import type { ReactNode } from 'react';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
-import { showError } from '@/components/ui/toast';
 import { useDevice } from '@/hooks/useDevice';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
+import { showError } from '@/lib/feedback/toast';
 
 const MODES = [
   { mode: 'auto', icon: 'check-all', title: 'Auto-accept', subtitle: 'Imports count as soon as they post' },

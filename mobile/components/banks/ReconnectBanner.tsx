@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
-import { useBankActions } from '@/hooks/useBankActions';
 import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
-import { useBankAccess } from '@/hooks/useBankAccess';
+import { useBankAccess } from './useBankAccess';
+import { useBankActions } from './useBankActions';
 
 /** One banner for each bank of the current ledger that needs a new sign-in. */
 export function ReconnectBanner(): ReactNode {

@@ -5,7 +5,7 @@ import { useCurrentProgress } from '@/hooks/useBudgets';
 import { useBook, useCurrentLedger } from '@/hooks/useLedgers';
 import { usePushPermission } from '@/hooks/usePushPermission';
 import { alertTitle } from '@/lib/alerts/delivery';
-import { percentLabel, spentLabel } from './wording';
+import { percentLabel, spentLabel } from '@/lib/budgets/wording';
 
 /** One banner for this ledger's open alerts, however many there are. */
 export function BudgetAlerts(): ReactNode {

@@ -3,8 +3,8 @@ import type { Pace } from '@cashflow/core/budgets/pace';
 import { reachesAlert } from '@cashflow/core/budgets/threshold';
 import type { ReactNode } from 'react';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { isOver } from '@/lib/budgets/wording';
 import { useColors } from '@/lib/theme/useColors';
-import { isOver } from './wording';
 
 interface Props {
   label: string;

@@ -8,6 +8,14 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
+import {
+  balanceLabel,
+  carriedLabel,
+  isOver,
+  outOfLabel,
+  percentLabel,
+  spentLabel,
+} from '@/lib/budgets/wording';
 import { rangeLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE, TOUCH } from '@/lib/theme/tokens';
@@ -15,7 +23,6 @@ import { BudgetBar } from './BudgetBar';
 import { BudgetName } from './BudgetName';
 import { openBudgetForm, openBudgetTrend } from './navigation';
 import { Spread } from './Spread';
-import { balanceLabel, carriedLabel, isOver, outOfLabel, percentLabel, spentLabel } from './wording';
 
 interface Props extends BudgetProgress {
   /** Its period differs from the one that heads the list. */

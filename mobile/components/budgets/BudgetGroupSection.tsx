@@ -12,10 +12,10 @@ import { Text } from '@/components/ui/Text';
 import { useBudgetHistories } from '@/hooks/useBudgets';
 import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
+import { cycleLabel, periodNoun } from '@/lib/budgets/wording';
 import { rangeLabel } from '@/lib/locale/dates';
 import { BudgetCard } from './BudgetCard';
 import { BudgetTotalCard } from './BudgetTotalCard';
-import { cycleLabel, periodNoun } from './wording';
 
 /** The budgets that share a cycle, under one stepper. */
 export function BudgetGroupSection({ group }: { group: BudgetGroup }): ReactNode {

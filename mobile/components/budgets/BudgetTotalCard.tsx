@@ -7,11 +7,11 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
+import { balanceLabel, isOver, paceLabel, spentLabel } from '@/lib/budgets/wording';
 import { moneyLabel } from '@/lib/locale/money';
 import { themedStyles } from '@/lib/theme/useColors';
 import { BudgetBar } from './BudgetBar';
 import { Spread } from './Spread';
-import { balanceLabel, isOver, paceLabel, spentLabel } from './wording';
 
 /** Several budgets of one period, added up. */
 export function BudgetTotalCard({ total }: { total: Usage & DateRange }): ReactNode {

@@ -1,4 +1,4 @@
-import { anchorForChange, suggestedAnchor } from '@cashflow/core/budgets/advice';
+import { anchorForChange, suggestedAnchor } from '@cashflow/core/trends/limitAdvice';
 import { cycleRangeAt, sameCycle, type Cycle, type PeriodKind } from '@cashflow/core/budgets/cycles';
 import { cycleChangeDate } from '@cashflow/core/budgets/edits';
 import { hasFinishedPeriod, periodToEdit, standingTerms } from '@cashflow/core/budgets/periods';

@@ -5,16 +5,16 @@ import { standingDate, type BudgetTimeline } from '@cashflow/core/budgets/timeli
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { useState, type ReactNode } from 'react';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
-import { askToConfirm } from '@/components/ui/confirm';
 import { FormPage } from '@/components/ui/form/FormPage';
 import { SwitchField } from '@/components/ui/form/SwitchField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
-import { showError } from '@/components/ui/toast';
 import { useBudgetWrite } from '@/hooks/useBudgets';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { askForPushPermission } from '@/hooks/usePushPermission';
 import { useToday } from '@/hooks/useToday';
+import { askToConfirm } from '@/lib/feedback/confirm';
+import { showError } from '@/lib/feedback/toast';
 import { amountText } from '@/lib/locale/money';
 import { BudgetFields } from './BudgetFields';
 import { budgetFormRule, editBetween, type ParsedBudget } from './formRules';

@@ -13,13 +13,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useBudgets, useCurrentProgress } from '@/hooks/useBudgets';
 import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
+import { balanceLabel, isOver, percentLabel } from '@/lib/budgets/wording';
 import { SPACE } from '@/lib/theme/tokens';
 import { BudgetAlerts } from './BudgetAlerts';
 import { BudgetBar } from './BudgetBar';
 import { BudgetName } from './BudgetName';
 import { openBudgetTrend, openNewBudget } from './navigation';
 import { Spread } from './Spread';
-import { balanceLabel, isOver, percentLabel } from './wording';
 
 const BARS = 3;
 const BAR_ROW_HEIGHT = 55;

@@ -7,14 +7,14 @@ import { Group } from '@/components/ui/Group';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { showError } from '@/components/ui/toast';
 import { useBudgets, useBudgetWrite } from '@/hooks/useBudgets';
 import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
+import { cycleLabel } from '@/lib/budgets/wording';
+import { showError } from '@/lib/feedback/toast';
 import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import { openBudgetForm, openBudgetTrend } from './navigation';
-import { cycleLabel } from './wording';
 
 /** The budgets that have not started, were stopped, or lost their category. */
 export function IdleBudgets(): ReactNode {

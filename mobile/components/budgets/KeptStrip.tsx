@@ -2,8 +2,8 @@ import type { PeriodFigures } from '@cashflow/core/budgets/history';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { isOver } from '@/lib/budgets/wording';
 import { themedStyles } from '@/lib/theme/useColors';
-import { isOver } from './wording';
 
 /** A tick or a cross for each period, oldest first. The text beside it says the same. */
 export function KeptStrip({ periods }: { periods: readonly PeriodFigures[] }): ReactNode {

@@ -1,4 +1,4 @@
-import { limitAdvice } from '@cashflow/core/budgets/advice';
+import { limitAdvice } from '@cashflow/core/trends/limitAdvice';
 import type { Cycle } from '@cashflow/core/budgets/cycles';
 import { countOf } from '@cashflow/core/text/plural';
 import type { ReactNode } from 'react';
@@ -8,10 +8,10 @@ import { Divider } from '@/components/ui/Group';
 import { Text } from '@/components/ui/Text';
 import { useRecentSpending } from '@/hooks/useBudgets';
 import { useCurrentLedger } from '@/hooks/useLedgers';
+import { periodNoun } from '@/lib/budgets/wording';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
-import { periodNoun } from './wording';
 
 interface Props {
   categoryId: string;

@@ -1,4 +1,4 @@
-import { suggestedAnchor } from '@cashflow/core/budgets/advice';
+import { suggestedAnchor } from '@cashflow/core/trends/limitAdvice';
 import { newBudgetChanges } from '@cashflow/core/budgets/edits';
 import { mayAddBudget } from '@cashflow/core/plans/limits';
 import { randomUUID } from 'expo-crypto';
@@ -9,11 +9,11 @@ import { FormPage } from '@/components/ui/form/FormPage';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
-import { showError } from '@/components/ui/toast';
 import { useBudgetableCategories, useBudgets, useBudgetWrite } from '@/hooks/useBudgets';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { askForPushPermission } from '@/hooks/usePushPermission';
 import { useToday } from '@/hooks/useToday';
+import { showError } from '@/lib/feedback/toast';
 import { FIRST_WEEKDAY } from '@/lib/locale/week';
 import { paywallHref } from '@/lib/navigation/paywall';
 import { BudgetFields } from './BudgetFields';

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { Divider } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { showError } from '@/components/ui/toast';
 import { useHasBudgetAlerts } from '@/hooks/useBudgetAlerts';
 import { useDevice } from '@/hooks/useDevice';
 import { useUser } from '@/hooks/useLedgers';
 import { askForPushPermission, usePushPermission } from '@/hooks/usePushPermission';
+import { showError } from '@/lib/feedback/toast';
 import { push } from '@/lib/platform/push';
 import { hasLargeText } from '@/lib/theme/typography';
 

@@ -9,13 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
+import { balanceLabel, carriedLabel, isOver, spentLabel } from '@/lib/budgets/wording';
 import { rangeLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 import { BudgetBar } from './BudgetBar';
 import { openBudgetForm, openPeriodTransactions } from './navigation';
 import { Spread } from './Spread';
-import { balanceLabel, carriedLabel, isOver, spentLabel } from './wording';
 
 interface Props extends BudgetProgress {
   /** The nearest earlier period with the usual limit. */

@@ -12,9 +12,9 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Segmented } from '@/components/ui/Segmented';
 import { Empty } from '@/components/ui/States';
-import { showError } from '@/components/ui/toast';
 import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger, useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
+import { showError } from '@/lib/feedback/toast';
 import { KIND_OPTIONS } from './kinds';
 
 export function CategoryManager(): ReactNode {

@@ -8,7 +8,6 @@ import * as z from 'zod';
 import { EditGate } from '@/components/ledgers/EditGate';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { Banner } from '@/components/ui/Banner';
-import { askToConfirm } from '@/components/ui/confirm';
 import { FormButtons } from '@/components/ui/form/FormButtons';
 import { OptionField } from '@/components/ui/form/OptionField';
 import { categoryOptions } from '@/components/ui/form/options';
@@ -19,11 +18,12 @@ import { Note } from '@/components/ui/Note';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Failure, Loading } from '@/components/ui/States';
-import { showToast } from '@/components/ui/toast';
-import { useCategoryUse, type CategoryUse } from '@/hooks/useCategoryUse';
 import { useDevice } from '@/hooks/useDevice';
 import { useRecords } from '@/hooks/useLedgers';
+import { askToConfirm } from '@/lib/feedback/confirm';
+import { showToast } from '@/lib/feedback/toast';
 import { useRoutedCategory } from './CategoryForm';
+import { useCategoryUse, type CategoryUse } from './useCategoryUse';
 
 const TITLE = 'Delete category';
 

@@ -10,12 +10,12 @@ import { Segmented, type Choice } from '@/components/ui/Segmented';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
 import { useCategoryLook } from '@/hooks/useCategoryLook';
-import { useCategoryTrend, type CategoryTrend } from '@/hooks/useCategoryTrend';
 import { useToday } from '@/hooks/useToday';
 import { Breadcrumb } from './Breadcrumb';
 import { RunningTotalSection } from './RunningTotalSection';
 import { TopSources } from './TopSources';
 import { TrendCard } from './TrendCard';
+import { useCategoryTrend, type CategoryTrend } from './useCategoryTrend';
 import { Verdict } from './Verdict';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { limitOver } from '@cashflow/core/trends/limits';
 import { useMemo, type ReactNode } from 'react';
 import { Chart } from '@/components/charts/Chart';
-import { isEmpty } from '@/components/charts/model';
 import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { isEmpty } from '@/lib/charts/model';
 import { runningModel } from '@/lib/trends/chartModels';
 import type { TrendProps } from './CategoryTrendScreen';
 import { useTrendSetting } from './useTrendSetting';

@@ -2,20 +2,20 @@ import { countOf } from '@cashflow/core/text/plural';
 import type { Tally } from '@cashflow/core/trends/points';
 import type { ReactNode } from 'react';
 import { TransactionAvatar } from '@/components/transactions/TransactionAvatar';
-import { Note } from '@/components/ui/Note';
 import { Group } from '@/components/ui/Group';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Money } from '@/components/ui/Money';
+import { Note } from '@/components/ui/Note';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Failure } from '@/components/ui/States';
-import { useTopSources } from '@/hooks/useCategoryTrend';
 import { useBook } from '@/hooks/useLedgers';
 import { useMerchantName } from '@/hooks/useMerchants';
 import type { MerchantTally } from '@/lib/db/trendQueries';
 import { openFigure } from '@/lib/trends/links';
 import { spanLabel } from '@/lib/trends/wording';
 import type { TrendProps } from './CategoryTrendScreen';
+import { useTopSources } from './useCategoryTrend';
 
 export function TopSources({ ledger, trend }: TrendProps): ReactNode {
   const { subject, timeline } = trend;

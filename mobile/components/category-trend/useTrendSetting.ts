@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useCategoryLook } from '@/hooks/useCategoryLook';
-import type { CategoryTrend } from '@/hooks/useCategoryTrend';
 import { useColors } from '@/lib/theme/useColors';
 import type { ChartSetting, PointUnit } from '@/lib/trends/chartModels';
 import type { TrendProps } from './CategoryTrendScreen';
+import type { CategoryTrend } from './useCategoryTrend';
 
 export function unitOf({ grain }: CategoryTrend): PointUnit {
   return grain === 'budget' ? 'period' : grain;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
+import type { ChartModel, Series } from '@/lib/charts/model';
 import { useColors } from '@/lib/theme/useColors';
 import type { Geometry } from './geometry';
-import type { ChartModel, Series } from './model';
 
 interface Props {
   series: Series;

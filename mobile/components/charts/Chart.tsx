@@ -2,11 +2,11 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { focusOf, isEmpty, leadOf, type ChartModel } from '@/lib/charts/model';
 import { SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { ChartTable } from './ChartTable';
 import { Legend } from './Legend';
-import { focusOf, isEmpty, leadOf, type ChartModel } from './model';
 import { Plot } from './Plot';
 import { Readout } from './Readout';
 

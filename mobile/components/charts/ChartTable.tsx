@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { figureOf, type ChartModel, type Series, type Slot } from '@/lib/charts/model';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE, TOUCH } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
-import { figureOf, type ChartModel, type Series, type Slot } from './model';
 import { SlotNote } from './Readout';
 
 const LONGEST_FIGURE_IN_A_COLUMN = 10;

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { figureOf, leadOf, type ChartModel, type PointShape } from '@/lib/charts/model';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE, TOUCH } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/useColors';
 import { DASHES } from './LineMarks';
-import { figureOf, leadOf, type ChartModel, type PointShape } from './model';
 import { Point } from './victory';
 
 interface KeyProps {

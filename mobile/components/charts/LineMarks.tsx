@@ -1,8 +1,8 @@
 import { useId, type ReactNode } from 'react';
 import { Defs, LinearGradient, Stop } from 'react-native-svg';
+import type { ChartModel, Series } from '@/lib/charts/model';
 import { useColors } from '@/lib/theme/useColors';
 import type { Geometry } from './geometry';
-import type { ChartModel, Series } from './model';
 import { Area, Curve, curveData, Point } from './victory';
 
 interface Props {

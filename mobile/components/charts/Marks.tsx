@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Line } from 'react-native-svg';
+import type { ChartModel, Series } from '@/lib/charts/model';
 import { useColors } from '@/lib/theme/useColors';
 import { BarMarks } from './BarMarks';
 import type { Geometry } from './geometry';
 import { DASHES, LimitMarks, LineMarks } from './LineMarks';
-import type { ChartModel, Series } from './model';
 
 const LAYERS: Series['mark'][] = ['backdrop', 'bars', 'area', 'line', 'limit'];
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { figureOf, leadOf, type ChartModel, type Slot } from './model';
+import { figureOf, leadOf, type ChartModel, type Slot } from '@/lib/charts/model';
 
 /** The slot being read. It stays above the chart, where a finger never covers it. */
 export function Readout({ model, selected }: { model: ChartModel; selected: number }): ReactNode {

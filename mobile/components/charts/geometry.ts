@@ -1,7 +1,7 @@
 import { scaleLinear, type ScaleLinear } from 'victory-vendor/d3-scale';
+import { focusOf, type ChartModel } from '@/lib/charts/model';
 import { shortAmountLabel } from '@/lib/locale/money';
 import { textScale } from '@/lib/theme/platformText';
-import { focusOf, type ChartModel } from './model';
 import { valueAxisOf, type ValueAxis } from './valueAxis';
 
 export interface AxisLabel {

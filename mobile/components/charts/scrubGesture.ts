@@ -1,6 +1,6 @@
 import { Gesture, PointerType, type ComposedGesture } from 'react-native-gesture-handler';
+import type { ChartModel } from '@/lib/charts/model';
 import type { Geometry } from './geometry';
-import type { ChartModel } from './model';
 
 /** A finger cannot hit the same two-pixel bar twice. */
 const TAP_TOLERANCE = 10;

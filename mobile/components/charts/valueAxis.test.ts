@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import type { ChartModel, Series } from './model';
+import type { ChartModel, Series } from '@/lib/charts/model';
 import { ceilingOf, valueAxisOf } from './valueAxis';
 
 const axisOf = (values: (number | null)[], mark: Series['mark'] = 'bars', more: Partial<ChartModel> = {}) =>

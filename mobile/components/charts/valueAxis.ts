@@ -1,6 +1,6 @@
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import { scaleLinear } from 'victory-vendor/d3-scale';
-import type { ChartModel } from './model';
+import type { ChartModel } from '@/lib/charts/model';
 
 export interface ValueAxis {
   low: number;

@@ -5,8 +5,8 @@ import { ActivityIndicator } from 'react-native-paper';
 import { Group } from '@/components/ui/Group';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { showError, showToast } from '@/components/ui/toast';
-import { useExport } from '@/hooks/useExport';
+import { showError, showToast } from '@/lib/feedback/toast';
+import { useExport } from './useExport';
 
 const CHOICES = [
   {

@@ -8,11 +8,11 @@ import { Money } from '@/components/ui/Money';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useMatchingSum } from '@/hooks/useMatchingSum';
 import { useToday } from '@/hooks/useToday';
-import { transactionsHref } from '@/lib/transactions/filterParams';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
+import { transactionsHref } from '@/lib/transactions/filterParams';
+import { useMatchingSum } from './useMatchingSum';
 
 const FIGURES = [
   { label: 'Income', field: 'incomeMinor', type: 'income' },

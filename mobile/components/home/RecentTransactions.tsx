@@ -10,8 +10,8 @@ import { Failure } from '@/components/ui/States';
 import { useDeviceState } from '@/hooks/useDevice';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { transactionPage } from '@/lib/db/transactionQueries';
-import { dayItems } from '@/lib/transactions/dayItems';
 import { refreshLedgerQueries } from '@/lib/session/queryCache';
+import { dayItems } from '@/lib/transactions/dayItems';
 
 const RECENT_COUNT = 8;
 

@@ -1,8 +1,8 @@
 import { trendOf } from '@cashflow/core/trends/points';
 import { useMemo, type ReactNode } from 'react';
 import { Chart } from '@/components/charts/Chart';
-import { isEmpty } from '@/components/charts/model';
 import { Card } from '@/components/ui/Card';
+import { isEmpty } from '@/lib/charts/model';
 import { useColors } from '@/lib/theme/useColors';
 import { barsModel, runningModel } from '@/lib/trends/chartModels';
 import { TYPE_NAMES } from '@/lib/trends/wording';

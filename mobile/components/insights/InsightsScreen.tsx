@@ -4,12 +4,12 @@ import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
 import { useCurrentLedger } from '@/hooks/useLedgers';
-import { useOverview } from '@/hooks/useOverview';
-import { usePeriodChoice } from '@/hooks/usePeriodChoice';
 import { LockedFlow, useHasFlow } from './FlowSection';
 import { NothingToChart } from './NothingToChart';
 import { OverviewSections } from './OverviewSections';
 import { PeriodChips, PeriodStepper } from './PeriodPicker';
+import { useOverview } from './useOverview';
+import { usePeriodChoice } from './usePeriodChoice';
 
 export function InsightsScreen(): ReactNode {
   const ledger = useCurrentLedger();

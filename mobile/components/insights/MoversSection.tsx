@@ -3,6 +3,7 @@ import { moversOf } from '@cashflow/core/trends/breakdown';
 import { tallyOf } from '@cashflow/core/trends/points';
 import type { ReactNode } from 'react';
 import { Group } from '@/components/ui/Group';
+import { Note } from '@/components/ui/Note';
 import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +13,6 @@ import { openCategory, openFigure } from '@/lib/trends/links';
 import { changeLabel } from '@/lib/trends/wording';
 import { ChangeMark } from './ChangeMark';
 import type { TypedSectionProps } from './OverviewSections';
-import { Note } from '@/components/ui/Note';
 import { SplitRow } from './SplitRow';
 
 export function MoversSection({ ledger: { id, currency }, overview, type }: TypedSectionProps): ReactNode {

@@ -1,7 +1,6 @@
 import type { Direction, Ledger } from '@cashflow/core/model/rows';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { Segmented } from '@/components/ui/Segmented';
-import type { Overview } from '@/hooks/useOverview';
 import { TYPE_NAMES } from '@/lib/trends/wording';
 import { BreakdownSection } from './BreakdownSection';
 import { BudgetRecordSection } from './BudgetRecordSection';
@@ -10,6 +9,7 @@ import { CourseCard } from './CourseCard';
 import { FlowSection } from './FlowSection';
 import { MoversSection } from './MoversSection';
 import { SummaryCard } from './SummaryCard';
+import type { Overview } from './useOverview';
 
 export interface SectionProps {
   ledger: Ledger;

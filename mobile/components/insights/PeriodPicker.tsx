@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Stepper } from '@/components/ui/Stepper';
-import type { Overview } from '@/hooks/useOverview';
 import { spanLabel } from '@/lib/trends/wording';
 import { CustomRangeSheet } from './CustomRangeSheet';
+import type { Overview } from './useOverview';
 
 type Kind = PeriodChoice['kind'];
 

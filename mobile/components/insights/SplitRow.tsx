@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Action } from '@/components/ui/Button';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CategoryLook } from '@/hooks/useCategoryLook';
+import type { Action } from '@/lib/feedback/action';
 import { textScale } from '@/lib/theme/platformText';
 import { COLUMN_WIDTH, SPACE, TOUCH } from '@/lib/theme/tokens';
 import { longestWord } from '@/lib/trends/wording';

@@ -1,12 +1,12 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import { useState, type ReactNode } from 'react';
-import { askToConfirm } from '@/components/ui/confirm';
 import { CURRENCY_OPTIONS } from '@/components/ui/form/options';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Row } from '@/components/ui/Row';
-import { showError, showToast } from '@/components/ui/toast';
 import { useDevice } from '@/hooks/useDevice';
+import { askToConfirm } from '@/lib/feedback/confirm';
+import { showError, showToast } from '@/lib/feedback/toast';
 import { moneyLabel } from '@/lib/locale/money';
 
 const hundredIn = (currency: string): string => moneyLabel(100 * 10 ** decimalsOf(currency), currency);

@@ -11,11 +11,11 @@ import { FormPage } from '@/components/ui/form/FormPage';
 import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
-import { showToast } from '@/components/ui/toast';
 import { useDevice } from '@/hooks/useDevice';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
 import { countMatching } from '@/lib/db/transactionQueries';
+import { showToast } from '@/lib/feedback/toast';
 import { LedgerRow } from './LedgerRow';
 
 export function DeleteLedger(): ReactNode {

@@ -7,10 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { Group } from '@/components/ui/Group';
 import { Note } from '@/components/ui/Note';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { showError, showToast } from '@/components/ui/toast';
 import { useDevice, useDeviceState } from '@/hooks/useDevice';
 import { useMayAddLedger } from '@/hooks/useNewLedger';
 import { useServerQuery } from '@/hooks/useServerQuery';
+import { showError, showToast } from '@/lib/feedback/toast';
 import { openPaywall } from '@/lib/navigation/paywall';
 import { LedgerRow } from './LedgerRow';
 

@@ -11,12 +11,12 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger } from '@/hooks/useLedgers';
-import { useMonthCashflows } from '@/hooks/useMonthCashflows';
 import { useNewLedger } from '@/hooks/useNewLedger';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
 import { LedgerSwitcher, useSwitchableLedgers } from './LedgerSwitcher';
 import { PageDots } from './PageDots';
 import { Pager } from './Pager';
+import { useMonthCashflows } from './useMonthCashflows';
 
 const CIRCLE = 72;
 

@@ -5,8 +5,8 @@ import type { Ledger } from '@cashflow/core/model/rows';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { WaitingInvites } from '@/components/invites/WaitingInvites';
 import { LookFields } from '@/components/looks/LookFields';
-import { WaitingInvites } from '@/components/sharing/WaitingInvites';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { Button } from '@/components/ui/Button';
 import { FormButtons } from '@/components/ui/form/FormButtons';
@@ -19,7 +19,6 @@ import { Group } from '@/components/ui/Group';
 import type { IconAction } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useCreateLedger } from '@/hooks/useCreateLedger';
 import { useLedgers } from '@/hooks/useLedgers';
 import { useMayAddLedger } from '@/hooks/useNewLedger';
 import { DEVICE_CURRENCY, deviceTimeZone } from '@/lib/locale/device';
@@ -27,6 +26,7 @@ import { paywallHref } from '@/lib/navigation/paywall';
 import { DeletedLedgers } from './DeletedLedgers';
 import { ledgerDetailsRule, TIME_ZONE_HINT, timeZoneOptions } from './ledgerFields';
 import { StartingPoint } from './StartingPoint';
+import { useCreateLedger } from './useCreateLedger';
 
 const rule = ledgerDetailsRule.extend({ currency: currencyField });
 

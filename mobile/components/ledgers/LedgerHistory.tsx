@@ -2,8 +2,8 @@ import { sumCashflows, type HistoryMonth, type HistoryYear } from '@cashflow/cor
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ceilingOf } from '@/components/charts/valueAxis';
-import { ADD_TRANSACTION } from '@/components/transactions/NoTransactionsYet';
 import { SyncBanners } from '@/components/sync/SyncBanners';
+import { ADD_TRANSACTION } from '@/components/transactions/NoTransactionsYet';
 import { GroupSlice } from '@/components/ui/Group';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Money } from '@/components/ui/Money';

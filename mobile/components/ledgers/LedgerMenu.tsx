@@ -5,8 +5,8 @@ import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDevice } from '@/hooks/useDevice';
-import { useLedgerActions } from '@/hooks/useLedgerActions';
 import { useSession } from '@/lib/session/store';
+import { useLedgerActions } from './useLedgerActions';
 
 interface Props {
   /** Null closes the menu. */

@@ -9,9 +9,7 @@ import { ReorderList } from '@/components/ui/ReorderList';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useDeviceState } from '@/hooks/useDevice';
-import { useLedgerActions } from '@/hooks/useLedgerActions';
 import { useLedgers } from '@/hooks/useLedgers';
-import { useMonthCashflows } from '@/hooks/useMonthCashflows';
 import { useNewLedger } from '@/hooks/useNewLedger';
 import { useSession } from '@/lib/session/store';
 import { preferredLedger } from '@/lib/sync/state';
@@ -19,6 +17,8 @@ import { CashflowCard } from './CashflowCard';
 import { DeletedLedgers } from './DeletedLedgers';
 import { LedgerMenu } from './LedgerMenu';
 import { ledgerCaption, LedgerNetRow, LedgerRow } from './LedgerRow';
+import { useLedgerActions } from './useLedgerActions';
+import { useMonthCashflows } from './useMonthCashflows';
 
 /** Undefined until every part has loaded, so that a partial total never shows. */
 function totalOf(parts: readonly (Cashflow | undefined)[]): Cashflow | undefined {

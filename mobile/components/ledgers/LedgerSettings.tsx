@@ -6,13 +6,13 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useDeviceState } from '@/hooks/useDevice';
-import { useLedgerActions } from '@/hooks/useLedgerActions';
 import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { preferredLedger } from '@/lib/sync/state';
 import { CurrencyRow } from './CurrencyRow';
 import { LedgerPill } from './LedgerPill';
 import { ledgerCaption, LedgerRow } from './LedgerRow';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
+import { useLedgerActions } from './useLedgerActions';
 
 const open = (href: Href) => (): void => router.push(href);
 const countIfAny = ({ length }: readonly unknown[]): string | undefined =>

@@ -9,11 +9,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger, useLedgers } from '@/hooks/useLedgers';
-import { useMonthCashflows } from '@/hooks/useMonthCashflows';
 import { useNewLedger } from '@/hooks/useNewLedger';
 import { SPACE } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/useColors';
 import { LedgerNetRow } from './LedgerRow';
+import { useMonthCashflows } from './useMonthCashflows';
 
 /** An archived ledger is offered only while it is the one on screen. */
 export function useSwitchableLedgers(): Ledger[] {

@@ -1,9 +1,9 @@
 import { readOnlyReason } from '@cashflow/core/plans/access';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
-import { useLedgerActions } from '@/hooks/useLedgerActions';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { openPaywall } from '@/lib/navigation/paywall';
+import { useLedgerActions } from './useLedgerActions';
 
 /** Says why the current ledger cannot be edited, and offers the way out. Nothing when it can. */
 export function ReadOnlyNotice(): ReactNode {

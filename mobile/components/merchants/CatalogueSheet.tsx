@@ -1,14 +1,14 @@
 import type { CatalogueMerchant } from '@cashflow/core/merchants/catalogue';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { LogoAvatar } from '@/components/logos/LogoAvatar';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Sheet } from '@/components/ui/Sheet';
 import { Empty, Failure, Loading } from '@/components/ui/States';
-import { useCatalogueSearch } from '@/hooks/useCatalogueSearch';
 import { SPACE } from '@/lib/theme/tokens';
-import { LogoAvatar } from './LogoAvatar';
+import { useCatalogueSearch } from './useCatalogueSearch';
 
 interface Props {
   open: boolean;

@@ -9,8 +9,8 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Failure, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { showError } from '@/components/ui/toast';
 import { useServerQuery } from '@/hooks/useServerQuery';
+import { showError } from '@/lib/feedback/toast';
 import { SPACE } from '@/lib/theme/tokens';
 
 export function CreditsScreen(): ReactNode {

@@ -1,8 +1,8 @@
 import type { Transaction } from '@cashflow/core/model/rows';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTransactionList } from '@/components/transactions/useTransactionList';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
+import { useTransactionList } from '@/components/transactions/useTransactionList';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Empty } from '@/components/ui/States';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';

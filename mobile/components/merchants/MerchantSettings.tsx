@@ -10,10 +10,10 @@ import { OptionRow } from '@/components/ui/form/OptionField';
 import { categoryOptions } from '@/components/ui/form/options';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
-import { showError, showUndo } from '@/components/ui/toast';
 import { useDevice } from '@/hooks/useDevice';
 import { useRecords } from '@/hooks/useLedgers';
 import { useMerchantChoice } from '@/hooks/useMerchants';
+import { showError, showUndo } from '@/lib/feedback/toast';
 
 const AUTOMATIC = { value: null, label: 'Automatic', icon: 'auto-fix', iconColor: '#64748B' };
 

@@ -4,8 +4,8 @@ import { FirstLedgerScreen } from '@/components/session/FirstLedgerScreen';
 import { SignInScreen } from '@/components/session/SignInScreen';
 import { FetchingLedgers, OpenInOtherTab, Starting, StartFailed } from '@/components/session/StartScreens';
 import { useDeviceState } from '@/hooks/useDevice';
-import { useSignInLink } from '@/hooks/useSignInLink';
 import { useSession } from '@/lib/session/store';
+import { useSignInLink } from './useSignInLink';
 
 const ROUTES_WITHOUT_LEDGER = ['profile/index', 'profile/delete', 'invite/[token]', 'sign-in', 'unsynced'];
 

@@ -13,7 +13,6 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Failure, Loading } from '@/components/ui/States';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { useBilling, type BillingControls } from '@/hooks/useBilling';
 import { useUser } from '@/hooks/useLedgers';
 import { useServerConfig } from '@/hooks/useServerQuery';
 import { dateLabel } from '@/lib/locale/dates';
@@ -21,6 +20,7 @@ import { deviceTimeZone } from '@/lib/locale/device';
 import { goBack } from '@/lib/navigation/goBack';
 import type { ProFeature } from '@/lib/navigation/paywall';
 import { PlanComparison } from './PlanComparison';
+import { useBilling, type BillingControls } from './useBilling';
 
 const PITCHES: Record<ProFeature, string> = {
   ledgers: 'The free plan has one ledger. With Pro, every trip, home and side business gets its own.',

@@ -5,9 +5,8 @@ import { countOf } from '@cashflow/core/text/plural';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { CategoryChoice } from '@/components/transaction-form/CategoryChoice';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
-import { askToConfirm } from '@/components/ui/confirm';
+import { CategoryChoice } from '@/components/transaction-form/CategoryChoice';
 import { FormPage } from '@/components/ui/form/FormPage';
 import { TagsField } from '@/components/ui/form/TagsField';
 import { AmountField, TextField } from '@/components/ui/form/TextField';
@@ -16,6 +15,7 @@ import { Group } from '@/components/ui/Group';
 import { useDevice } from '@/hooks/useDevice';
 import { useBook } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
+import { askToConfirm } from '@/lib/feedback/confirm';
 import { dateLabel } from '@/lib/locale/dates';
 import { amountRule, amountText } from '@/lib/locale/money';
 import {

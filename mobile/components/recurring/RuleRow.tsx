@@ -2,13 +2,13 @@ import { signedAmount } from '@cashflow/core/transactions/totals';
 import type { Ledger, Rule } from '@cashflow/core/model/rows';
 import { cadenceLabel, hasEnded } from '@cashflow/core/recurrence/schedule';
 import type { ReactNode } from 'react';
-import { categoryOf, UNCATEGORISED } from '@/components/transactions/transactionWords';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Money } from '@/components/ui/Money';
 import { Row } from '@/components/ui/Row';
 import { useBook } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { rangeLabel } from '@/lib/locale/dates';
+import { categoryOf, UNCATEGORISED } from '@/lib/transactions/wording';
 
 export function RuleRow({
   rule,

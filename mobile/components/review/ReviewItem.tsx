@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { GroupSlice } from '@/components/ui/Group';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
 import { useMerchantName } from '@/hooks/useMerchants';
-import { useReviewActions } from '@/hooks/useReviewActions';
 import { SPACE } from '@/lib/theme/tokens';
+import { useReviewActions } from './useReviewActions';
 
 interface Props {
   ledger: Ledger;

@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { DayHeading } from '@/components/transactions/DayHeading';
-import { useTransactionList } from '@/components/transactions/useTransactionList';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
+import { DayHeading } from '@/components/transactions/DayHeading';
+import { useTransactionList } from '@/components/transactions/useTransactionList';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Empty } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
-import { useReviewActions } from '@/hooks/useReviewActions';
 import { useReviewCount } from '@/hooks/useReviewCount';
 import { transactionsHref } from '@/lib/transactions/filterParams';
 import { ReviewItem } from './ReviewItem';
+import { useReviewActions } from './useReviewActions';
 
 const WHEN_EMPTY = {
   review: 'New imports will wait here for your approval.',

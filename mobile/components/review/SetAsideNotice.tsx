@@ -2,7 +2,7 @@ import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
-import { useReviewActions } from '@/hooks/useReviewActions';
+import { useReviewActions } from './useReviewActions';
 
 /** Says why a transfer or a dismissed import is not counted, and offers to count it. */
 export function SetAsideNotice({

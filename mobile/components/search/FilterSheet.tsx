@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { UNCATEGORISED } from '@/components/transactions/transactionWords';
 import { Button } from '@/components/ui/Button';
 import { ButtonPair } from '@/components/ui/ButtonPair';
 import { DateRow } from '@/components/ui/form/DateField';
@@ -11,6 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useBook } from '@/hooks/useLedgers';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
 import { NO_FILTER } from '@/lib/transactions/filterParams';
+import { UNCATEGORISED } from '@/lib/transactions/wording';
 import type { FilterProps } from './FilterBar';
 import { STATUS_LABELS, TYPE_LABELS } from './filterWords';
 

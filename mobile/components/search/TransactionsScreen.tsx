@@ -1,15 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { ADD_TRANSACTION, NoTransactionsYet } from '@/components/transactions/NoTransactionsYet';
-import { useTransactionList } from '@/components/transactions/useTransactionList';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
 import { SelectionBar } from '@/components/selection/SelectionBar';
 import { SyncBanners } from '@/components/sync/SyncBanners';
+import { ADD_TRANSACTION, NoTransactionsYet } from '@/components/transactions/NoTransactionsYet';
+import { useTransactionList } from '@/components/transactions/useTransactionList';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Empty } from '@/components/ui/States';
-import { useTransactionSelection } from '@/hooks/useTransactionSelection';
 import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useTransactionSelection } from '@/hooks/useTransactionSelection';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
 import { filterFromParams, NO_FILTER, paramsFromFilter } from '@/lib/transactions/filterParams';
 import { FilterBar } from './FilterBar';

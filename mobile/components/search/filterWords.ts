@@ -1,8 +1,8 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
-import { UNCATEGORISED } from '@/components/transactions/transactionWords';
+import type { LedgerBook } from '@/lib/db/book';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
 import { dateLabel, rangeLabel } from '@/lib/locale/dates';
-import type { LedgerBook } from '@/lib/sync/book';
+import { UNCATEGORISED } from '@/lib/transactions/wording';
 
 export const STATUS_LABELS: Record<NonNullable<TransactionFilter['status']>, string> = {
   posted: 'Posted',

@@ -12,8 +12,8 @@ import { TagsField } from '@/components/ui/form/TagsField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { Sheet } from '@/components/ui/Sheet';
-import { messageOf } from '@/components/ui/toast';
 import { useRecords } from '@/hooks/useLedgers';
+import { messageOf } from '@/lib/feedback/toast';
 
 interface Props {
   open: boolean;

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { showError } from '@/components/ui/toast';
 import { useServerConfig } from '@/hooks/useServerQuery';
+import { showError } from '@/lib/feedback/toast';
 import { signInWithApple } from '@/lib/session/appleSignIn';
 
 export function AppleButton(): ReactNode {

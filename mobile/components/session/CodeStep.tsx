@@ -7,9 +7,9 @@ import { TextField } from '@/components/ui/form/TextField';
 import { useSubmit } from '@/components/ui/form/useSubmit';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
-import { showError, showToast } from '@/components/ui/toast';
 import { useServerConfig } from '@/hooks/useServerQuery';
 import { ApiError } from '@/lib/api/client';
+import { showError, showToast } from '@/lib/feedback/toast';
 import { requestCode, signInWithCode } from '@/lib/session/signIn';
 import { WelcomeFrame } from './WelcomeFrame';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAlertDelivery } from '@/hooks/useBudgetAlerts';
-import { useLostAccessToast } from '@/hooks/useLostAccessToast';
 import { useSession } from '@/lib/session/store';
+import { useLostAccessToast } from './useLostAccessToast';
 
 /** Draws nothing. It lives beside the screens, so that what a sync brings is announced whichever is open. */
 export function Notices(): ReactNode {

@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ExportRows } from '@/components/export/ExportRows';
 import { NotificationsRow } from '@/components/budgets/NotificationsRow';
+import { ExportRows } from '@/components/export/ExportRows';
 import { Group } from '@/components/ui/Group';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';

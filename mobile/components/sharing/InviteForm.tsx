@@ -9,11 +9,11 @@ import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { Note } from '@/components/ui/Note';
-import { showToast } from '@/components/ui/toast';
 import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { refreshServerQueries, useServerConfig } from '@/hooks/useServerQuery';
 import { ApiError } from '@/lib/api/client';
+import { showToast } from '@/lib/feedback/toast';
 import { GUEST_ROLES } from './roles';
 
 const CONFLICT = 409;

@@ -14,10 +14,9 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { messageOf, showError } from '@/components/ui/toast';
-import { useStatementImport, useStatementPreview } from '@/hooks/useStatements';
 import { useToday } from '@/hooks/useToday';
 import { ApiError } from '@/lib/api/client';
+import { messageOf, showError } from '@/lib/feedback/toast';
 import { shortFileName } from '@/lib/statements/fileName';
 import type { StatementFile } from '@/lib/statements/upload';
 import { AccountName } from './AccountName';
@@ -25,6 +24,7 @@ import { ImportResult } from './ImportResult';
 import { PreviewFigures } from './PreviewFigures';
 import { Questions } from './Questions';
 import { ReadingChoices } from './ReadingChoices';
+import { useStatementImport, useStatementPreview } from './useStatements';
 
 interface Props {
   ledger: Ledger;

@@ -10,8 +10,8 @@ import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
-import { transactionsHref } from '@/lib/transactions/filterParams';
 import { goBack } from '@/lib/navigation/goBack';
+import { transactionsHref } from '@/lib/transactions/filterParams';
 import { SkippedRows } from './SkippedRows';
 import { UndoButton } from './UndoButton';
 

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { usePastImports } from '@/hooks/useStatements';
 import { instantLabel } from '@/lib/locale/dates';
 import { shortFileName } from '@/lib/statements/fileName';
 import { UndoButton } from './UndoButton';
+import { usePastImports } from './useStatements';
 
 export function PastImports({ ledgerId }: { ledgerId: string }): ReactNode {
   const imports = usePastImports(ledgerId);

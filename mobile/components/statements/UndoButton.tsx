@@ -2,10 +2,10 @@ import type { PastImport } from '@cashflow/core/statements/replies';
 import { countOf } from '@cashflow/core/text/plural';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
-import { askToConfirm } from '@/components/ui/confirm';
-import { showError, showToast } from '@/components/ui/toast';
-import { useUndoImport } from '@/hooks/useStatements';
+import { askToConfirm } from '@/lib/feedback/confirm';
+import { showError, showToast } from '@/lib/feedback/toast';
 import { shortFileName } from '@/lib/statements/fileName';
+import { useUndoImport } from './useStatements';
 
 interface Props {
   ledgerId: string;

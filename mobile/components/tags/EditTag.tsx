@@ -7,7 +7,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { EditGate } from '@/components/ledgers/EditGate';
-import { askToConfirm } from '@/components/ui/confirm';
 import { FormButtons } from '@/components/ui/form/FormButtons';
 import { namedOptions } from '@/components/ui/form/options';
 import { TextField } from '@/components/ui/form/TextField';
@@ -17,11 +16,12 @@ import { Group } from '@/components/ui/Group';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { showToast } from '@/components/ui/toast';
 import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
-import { useTagUse } from '@/hooks/useTagUse';
+import { askToConfirm } from '@/lib/feedback/confirm';
+import { showToast } from '@/lib/feedback/toast';
 import { transactionsHref } from '@/lib/transactions/filterParams';
+import { useTagUse } from './useTagUse';
 
 // As in a transaction's tag field, where "#" is dropped and a comma begins the next tag.
 const rule = z.object({

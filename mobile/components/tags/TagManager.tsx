@@ -11,8 +11,8 @@ import { Row } from '@/components/ui/Row';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Empty } from '@/components/ui/States';
 import { useCurrentLedger, useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
-import { useTagUse } from '@/hooks/useTagUse';
 import { transactionsHref } from '@/lib/transactions/filterParams';
+import { useTagUse } from './useTagUse';
 
 const SEARCH_FROM = 10;
 

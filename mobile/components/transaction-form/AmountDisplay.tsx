@@ -1,14 +1,14 @@
-import { currencySignOf } from '@cashflow/core/money/typedAmount';
+import { currencySignOf } from '@cashflow/core/model/typedAmount';
 import { useRef, type ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { Keyboard, Platform, Pressable, StyleSheet, View, type TextInput } from 'react-native';
 import { FieldError } from '@/components/ui/form/FieldFrame';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
-import type { TransactionDraft, TransactionValues } from '@/lib/transactions/transactionDraft';
 import { DEVICE_LOCALE } from '@/lib/locale/device';
 import { hasLargeText, TYPE } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
+import type { TransactionDraft, TransactionValues } from '@/lib/transactions/transactionDraft';
 import { useStrayDigits } from './useStrayDigits';
 
 type TransactionControl = Control<TransactionDraft, unknown, TransactionValues>;

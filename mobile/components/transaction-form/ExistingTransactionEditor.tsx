@@ -7,7 +7,7 @@ import { useFormState } from 'react-hook-form';
 import { MoveTransactionRow } from '@/components/selection/MoveTransactionRow';
 import { Banner } from '@/components/ui/Banner';
 
-import { askToConfirm } from '@/components/ui/confirm';
+import { askToConfirm } from '@/lib/feedback/confirm';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { useDeleteTransaction } from '@/hooks/useDeleteTransaction';
 import { useDevice } from '@/hooks/useDevice';

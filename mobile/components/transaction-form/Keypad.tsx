@@ -1,5 +1,5 @@
 import { decimalsOf } from '@cashflow/core/money/currencies';
-import { decimalMarkOf } from '@cashflow/core/money/typedAmount';
+import { decimalMarkOf } from '@cashflow/core/model/typedAmount';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';

@@ -7,18 +7,18 @@ import { Banner } from '@/components/ui/Banner';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
-import { showToast } from '@/components/ui/toast';
 import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger, useLedgers, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
+import { showToast } from '@/lib/feedback/toast';
+import { amountRule } from '@/lib/locale/money';
+import { goBack } from '@/lib/navigation/goBack';
 import {
   blankDraft,
   transactionChanges,
   transactionSchema,
   type TransactionValues,
 } from '@/lib/transactions/transactionDraft';
-import { amountRule } from '@/lib/locale/money';
-import { goBack } from '@/lib/navigation/goBack';
 import { TransactionEditor } from './TransactionEditor';
 
 const TITLE = 'Add transaction';

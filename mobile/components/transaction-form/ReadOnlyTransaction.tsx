@@ -3,7 +3,6 @@ import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TransactionAvatar } from '@/components/transactions/TransactionAvatar';
-import { categoryOf, UNCATEGORISED } from '@/components/transactions/transactionWords';
 import { Badge } from '@/components/ui/Badge';
 import { FieldFrame } from '@/components/ui/form/FieldFrame';
 import { Group } from '@/components/ui/Group';
@@ -11,10 +10,11 @@ import { Money } from '@/components/ui/Money';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useBook } from '@/hooks/useLedgers';
-import { tagNamesOf } from '@/lib/transactions/transactionDraft';
 import { dateLabel } from '@/lib/locale/dates';
 import { SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
+import { tagNamesOf } from '@/lib/transactions/transactionDraft';
+import { categoryOf, UNCATEGORISED } from '@/lib/transactions/wording';
 import { TransactionOrigin } from './TransactionOrigin';
 
 export function ReadOnlyTransaction({

@@ -3,15 +3,15 @@ import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GroupSlice } from '@/components/ui/Group';
-import { showError } from '@/components/ui/toast';
 import { useDeleteTransaction } from '@/hooks/useDeleteTransaction';
-import type { TransactionSelection } from '@/hooks/useTransactionSelection';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
-import type { DayItem } from '@/lib/transactions/dayItems';
+import type { TransactionSelection } from '@/hooks/useTransactionSelection';
+import { showError } from '@/lib/feedback/toast';
 import { SPACE } from '@/lib/theme/tokens';
+import type { DayItem } from '@/lib/transactions/dayItems';
 import { DayHeading } from './DayHeading';
-import { TransactionLine, openTransaction } from './TransactionLine';
 import { SwipeToDelete } from './SwipeToDelete';
+import { TransactionLine, openTransaction } from './TransactionLine';
 
 /** One line of a list grouped by day: a heading, or a row that can be swiped away or selected. */
 export function DayItemView({

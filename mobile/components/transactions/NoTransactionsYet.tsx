@@ -1,10 +1,10 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { Action } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/States';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
+import type { Action } from '@/lib/feedback/action';
 
 export const ADD_TRANSACTION: Action = {
   label: 'Add transaction',

@@ -2,7 +2,7 @@ import { correctedLogo } from '@cashflow/core/merchants/choices';
 import { followForwarding } from '@cashflow/core/model/forwarding';
 import type { Transaction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
-import { LogoAvatar } from '@/components/merchants/LogoAvatar';
+import { LogoAvatar } from '@/components/logos/LogoAvatar';
 import { useBook } from '@/hooks/useLedgers';
 import { useMerchantChoice } from '@/hooks/useMerchants';
 

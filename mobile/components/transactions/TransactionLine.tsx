@@ -14,8 +14,8 @@ import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
+import { transactionWords, stateLabel } from '@/lib/transactions/wording';
 import { TransactionAvatar } from './TransactionAvatar';
-import { transactionWords, stateLabel } from './transactionWords';
 
 interface Props {
   transaction: Transaction;

@@ -5,12 +5,12 @@ import type { ListProps } from '@/components/ui/ListScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
 import { useDeviceState } from '@/hooks/useDevice';
-import { PAGES_KEPT, useTransactionPages } from '@/hooks/useTransactionPages';
 import type { TransactionSelection } from '@/hooks/useTransactionSelection';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
-import { dayItems, type DayItem } from '@/lib/transactions/dayItems';
 import { refreshLedgerQueries } from '@/lib/session/queryCache';
+import { dayItems, type DayItem } from '@/lib/transactions/dayItems';
 import { DayItemView } from './DayItemView';
+import { PAGES_KEPT, useTransactionPages } from './useTransactionPages';
 
 interface Options {
   empty: ReactElement;

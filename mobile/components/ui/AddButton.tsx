@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import type { Action } from '@/lib/feedback/action';
 import { RADIUS } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
-import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

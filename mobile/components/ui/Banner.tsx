@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Action } from '@/lib/feedback/action';
 import { textScale } from '@/lib/theme/platformText';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
-import { Button, type Action } from './Button';
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import type { Action } from '@/lib/feedback/action';
 import { withAlpha } from '@/lib/theme/colors';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/useColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-export interface Action {
-  label: string;
-  onPress: () => void;
-}
 
 interface Props extends Action {
   kind?: 'filled' | 'tonal' | 'text';

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Action } from '@/lib/feedback/action';
 import { SPACE } from '@/lib/theme/tokens';
-import { Button, type Action } from './Button';
+import { Button } from './Button';
 
 /** A footer's main button, with a quieter one before it. They stack when they do not fit. */
 export function ButtonPair({ secondary, children }: PropsWithChildren<{ secondary: Action }>): ReactNode {

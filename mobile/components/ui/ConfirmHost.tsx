@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useQuestion } from '@/lib/feedback/confirm';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 import { Button } from './Button';
-import { useQuestion } from './confirm';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 

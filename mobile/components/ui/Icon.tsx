@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo, type ReactNode } from 'react';
+import type { Tone } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/useColors';
-import type { Tone } from './Text';
 
 type Glyph = keyof typeof MaterialCommunityIcons.glyphMap;
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Action } from '@/lib/feedback/action';
+import type { Tone } from '@/lib/theme/colors';
 import { TOUCH } from '@/lib/theme/tokens';
-import type { Action } from './Button';
 import { Icon } from './Icon';
-import type { Tone } from './Text';
 import { Touchable } from './Touchable';
 
 export interface IconAction extends Action {

@@ -1,7 +1,8 @@
 import type { MoneyStyle } from '@cashflow/core/money/format';
 import type { ReactNode } from 'react';
 import { moneyLabel } from '@/lib/locale/money';
-import { Text, type TextProps, type Tone } from './Text';
+import type { Tone } from '@/lib/theme/colors';
+import { Text, type TextProps } from './Text';
 
 interface Props extends MoneyStyle, Omit<TextProps, 'tone' | 'children'> {
   amountMinor: number;

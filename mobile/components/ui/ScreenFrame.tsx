@@ -3,13 +3,13 @@ import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Action } from '@/lib/feedback/action';
 import { goBack } from '@/lib/navigation/goBack';
 import { withAlpha } from '@/lib/theme/colors';
 import { SPACE, TOUCH } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles, useColors } from '@/lib/theme/useColors';
 import { ADD_BUTTON_SIZE, AddButton } from './AddButton';
-import type { Action } from './Button';
 import { IconButton, type IconAction } from './IconButton';
 import { Text } from './Text';
 

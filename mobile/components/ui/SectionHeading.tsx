@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Action } from '@/lib/feedback/action';
 import { SPACE, TOUCH } from '@/lib/theme/tokens';
-import { Button, type Action } from './Button';
+import { Button } from './Button';
 import { Text } from './Text';
 
 export function SectionHeading({ title, action }: { title: string; action?: Action }): ReactNode {

@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import type { Action } from '@/lib/feedback/action';
+import { messageOf } from '@/lib/feedback/toast';
 import { SPACE } from '@/lib/theme/tokens';
-import { Button, type Action } from './Button';
+import { Button } from './Button';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
-import { messageOf } from './toast';
 
 interface EmptyProps extends PropsWithChildren {
   icon: string;

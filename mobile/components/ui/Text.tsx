@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { Tone } from '@/lib/theme/colors';
 import { FONTS, TYPE, type TextVariant, type Weight } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
-
-export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'income' | 'expense' | 'warning';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -2,12 +2,12 @@ import { percentUsed, type Usage } from '@cashflow/core/budgets/history';
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import type { BudgetAlert, Ledger } from '@cashflow/core/model/rows';
 import { formatMoney } from '@cashflow/core/money/format';
+import type { LedgerBook } from '@/lib/db/book';
 import { budgetsOf } from '@/lib/db/budgetHistory';
+import { createTaskLine } from '@/lib/db/taskLine';
 import type { Push, PushAlert } from '@/lib/platform/pushTypes';
-import type { LedgerBook } from '@/lib/sync/book';
 import type { Device } from '@/lib/sync/device';
 import type { KeyValueStorage } from '@/lib/sync/queue';
-import { createTaskLine } from '@/lib/sync/taskLine';
 
 export interface DeliveryParts {
   device: Pick<Device, 'store'>;

@@ -1,10 +1,10 @@
-import { recentRanges } from '@cashflow/core/budgets/advice';
+import { recentRanges } from '@cashflow/core/trends/limitAdvice';
 import type { Cycle } from '@cashflow/core/budgets/cycles';
 import { budgetHistories, type BudgetHistory } from '@cashflow/core/budgets/history';
 import { fullestFirst, progressOn, type BudgetProgress } from '@cashflow/core/budgets/overview';
 import { budgetTimelines, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
-import type { LedgerBook } from '@/lib/sync/book';
+import type { LedgerBook } from './book';
 import type { LedgerScope } from './scope';
 import { readSpending } from './spendingQueries';
 import { countedSpan } from './totalsQueries';

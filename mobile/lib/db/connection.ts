@@ -1,6 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { createTaskLine } from '@/lib/sync/taskLine';
 import { migrate, storedVersion } from './migrations';
+import { createTaskLine } from './taskLine';
 
 /** The little that is asked of SQLite, so that expo-sqlite and better-sqlite3 run the same queries. */
 export interface SqlDriver {

@@ -4,8 +4,8 @@ import { recategoriseTransactions, retagTransactions } from '@cashflow/core/ledg
 import { change } from '@cashflow/core/sync/operations';
 import { expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
-import { transactionsWithIds } from './transactionQueries';
 import { transactionsInCategory, ledgerHistory, tagUse } from './ledgerQueries';
+import { transactionsWithIds } from './transactionQueries';
 
 const DELETED_AT = '2025-04-01T00:00:00.000Z';
 

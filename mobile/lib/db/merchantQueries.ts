@@ -2,10 +2,10 @@ import { EARLIEST_DATE, type CalendarDate, type DateRange } from '@cashflow/core
 import type { Cashflow } from '@cashflow/core/transactions/totals';
 import type { Direction, Transaction } from '@cashflow/core/model/rows';
 import { sql } from 'drizzle-orm';
+import { requireAllSince, type LedgerScope } from './scope';
 import { matchingTransactions } from './transactionFilter';
 import { findTransactions, sumMatching } from './transactionQueries';
 import { readTransactions } from './transactionRows';
-import { requireAllSince, type LedgerScope } from './scope';
 
 const RECENT_TRANSACTIONS = 100;
 

@@ -5,6 +5,7 @@ import { change } from '@cashflow/core/sync/operations';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
+import { countedSpan, totalsByRange, totalsIn } from './totalsQueries';
 import {
   transactionsWithIds,
   transactionPage,
@@ -12,7 +13,6 @@ import {
   matchingIds,
   sumMatching,
 } from './transactionQueries';
-import { countedSpan, totalsByRange, totalsIn } from './totalsQueries';
 
 const DELETED_AT = '2025-04-01T00:00:00.000Z';
 const MARCH = { start: '2025-03-01', end: '2025-03-31' };

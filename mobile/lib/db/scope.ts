@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { followForwarding } from '@cashflow/core/model/forwarding';
-import type { LedgerBook } from '@/lib/sync/book';
+import type { LedgerBook } from './book';
 import type { Db } from './connection';
 import { NO_CATEGORY } from './tables';
 

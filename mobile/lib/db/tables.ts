@@ -23,7 +23,7 @@ export const transactions = sqliteTable('entries', {
   accountId: text('account_id'),
   merchantKey: text('merchant_key'),
   searchText: text('search_text').notNull(),
-  /** The remaining fields as JSON, without the null ones. */
+  /** The remaining fields as JSON, without those that hold their default. */
   rest: text('rest').notNull(),
 });
 

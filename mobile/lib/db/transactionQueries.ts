@@ -3,6 +3,8 @@ import { cashflowOf, type Cashflow, type CategoryTotal } from '@cashflow/core/tr
 import { forwardIds } from '@cashflow/core/model/forwarding';
 import type { Direction, Transaction } from '@cashflow/core/model/rows';
 import { sql, type SQL } from 'drizzle-orm';
+import { liveCategoryId, requireAllSince, type LedgerScope } from './scope';
+import { totalsIn } from './totalsQueries';
 import { matchingTransactions, searchWords, type TransactionFilter } from './transactionFilter';
 import {
   PACKED_TRANSACTIONS,
@@ -10,8 +12,6 @@ import {
   readTransactionsById,
   unpackTransactions,
 } from './transactionRows';
-import { liveCategoryId, requireAllSince, type LedgerScope } from './scope';
-import { totalsIn } from './totalsQueries';
 
 export type TransactionPosition = Pick<Transaction, 'date' | 'createdAt' | 'id'>;
 

@@ -1,20 +1,14 @@
 import { statusOf } from '@cashflow/core/transactions/status';
+import { defaultsOf } from '@cashflow/core/model/derived';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { foldText } from '@cashflow/core/text/fold';
 import { sql, type SQL } from 'drizzle-orm';
+import isEqual from 'fast-deep-equal';
 import type { Db } from './connection';
 import { amongJson, jsonRows } from './jsonLists';
 import { transactions, NO_CATEGORY, type Standing } from './tables';
 
-const NULL_FIELDS = {
-  bankText: null,
-  merchantName: null,
-  merchantLogoUrl: null,
-  externalId: null,
-  recurringId: null,
-  createdBy: null,
-  deletedAt: null,
-};
+const DEFAULTS = defaultsOf('transaction');
 
 function standingOf(transaction: Transaction): Standing {
   if (transaction.deletedAt) return 'deleted';
@@ -40,7 +34,7 @@ function toColumns(transaction: Transaction & { status?: string }): unknown[] {
   } = transaction;
   const rest: Record<string, unknown> = {};
   for (const [field, value] of Object.entries(others)) {
-    if (value !== null || !(field in NULL_FIELDS)) rest[field] = value;
+    if (!isEqual(value, DEFAULTS[field])) rest[field] = value;
   }
   const searchText = foldText(
     [transaction.note, transaction.merchantName, transaction.bankText].filter(Boolean).join(' '),
@@ -109,7 +103,7 @@ export const PACKED_TRANSACTIONS = sql`json_group_array(json_array(id, ledger_id
 export function unpackTransactions(text: string): Transaction[] {
   return (JSON.parse(text) as PackedTransaction[]).map(
     ([id, ledgerId, date, createdAt, type, amountMinor, categoryId, tagIds, accountId, merchantKey, rest]) =>
-      Object.assign({}, NULL_FIELDS, rest, {
+      Object.assign({}, DEFAULTS, rest, {
         id,
         ledgerId,
         date,

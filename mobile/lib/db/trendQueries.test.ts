@@ -6,8 +6,8 @@ import { planOverview } from '@cashflow/core/trends/overview';
 import { trendOf } from '@cashflow/core/trends/points';
 import { expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
-import { sumMatching } from './transactionQueries';
 import { readSpending } from './spendingQueries';
+import { sumMatching } from './transactionQueries';
 import { topMerchants, topTags, totalsForEach, wholeSpan } from './trendQueries';
 
 const DELETED_AT = '2025-04-01T00:00:00.000Z';

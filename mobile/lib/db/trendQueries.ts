@@ -4,9 +4,9 @@ import type { WithTotals } from '@cashflow/core/trends/overview';
 import type { Tally } from '@cashflow/core/trends/points';
 import { forwardIds } from '@cashflow/core/model/forwarding';
 import { sql } from 'drizzle-orm';
-import { matchingTransactions, type TransactionFilter } from './transactionFilter';
 import { requireAllSince, type LedgerScope } from './scope';
 import { countedSpan, totalsByRange, type TotalsFilter } from './totalsQueries';
+import { matchingTransactions, type TransactionFilter } from './transactionFilter';
 
 export interface MerchantTally extends Tally {
   merchantKey: string;

@@ -1,5 +1,5 @@
 import { formatMoney, formatShortAmount, type MoneyStyle } from '@cashflow/core/money/format';
-import { toTypedAmount, typedAmountField } from '@cashflow/core/money/typedAmount';
+import { toTypedAmount, typedAmountField } from '@cashflow/core/model/typedAmount';
 import type { ZodType } from 'zod';
 import { DEVICE_LOCALE } from './device';
 

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand';
-import type { DeviceState } from '../sync/state';
+import type { DeviceState } from '@/lib/sync/state';
 import { createLogoStates } from './logoStates';
 
 const LOGO = '/logos/lidl';

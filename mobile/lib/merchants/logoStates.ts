@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type AsyncStorage from '@react-native-async-storage/async-storage';
-import type { DeviceState } from '../sync/state';
+import type { DeviceState } from '@/lib/sync/state';
 
 const FIRST_REST_MS = 30_000;
 const LONGEST_REST_MS = 6 * 3_600_000;

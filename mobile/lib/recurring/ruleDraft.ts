@@ -11,9 +11,9 @@ import {
 } from '@cashflow/core/recurrence/schedule';
 import { change, type Change } from '@cashflow/core/sync/operations';
 import * as z from 'zod';
-import { tagNamesOf } from '@/lib/transactions/transactionDraft';
-import type { LedgerBook } from '@/lib/sync/book';
+import type { LedgerBook } from '@/lib/db/book';
 import { changedFields } from '@/lib/sync/changedFields';
+import { tagNamesOf } from '@/lib/transactions/transactionDraft';
 
 const LAST_DAY = 31;
 

@@ -1,6 +1,8 @@
+import { kinds } from '@cashflow/core/model/allKinds';
+import { defaultsOf } from '@cashflow/core/model/derived';
 import type { RowKind, Rows, Stamped, User } from '@cashflow/core/model/rows';
-import { amountFieldOf, type WritableKind } from '@cashflow/core/model/writable';
-import { relabelAmount } from '@cashflow/core/money/amounts';
+import type { WritableKind } from '@cashflow/core/model/writable';
+import { relabelRow } from '@cashflow/core/sync/relabel';
 import { firstVersion, mergeFields, missingFields } from '@cashflow/core/sync/merge';
 import type { Operation } from '@cashflow/core/sync/operations';
 import type { RowAddress } from '@/lib/db/keyedRows';
@@ -38,21 +40,7 @@ export function editsByRow(operations: readonly Operation[]): Map<string, Edited
 /** What the server will add to a row that this user creates. */
 function serverFields({ kind, ledgerId }: EditedRow, user: User): object {
   if (kind === 'ledger') return { ownerId: user.id, role: 'owner', ownerIsPro: user.isPro, locked: false };
-  if (kind === 'transaction') return { ledgerId, externalId: null, recurringId: null, createdBy: user.id };
-  return { ledgerId };
-}
-
-/** Null when the amount cannot be told in the ledger's new currency; the server refuses that edit too. */
-function inCurrency(
-  kind: WritableKind,
-  { fields, currency: from }: Edit,
-  to: string | undefined,
-): Edit['fields'] | null {
-  const field = amountFieldOf[kind];
-  const amount = field && fields[field];
-  if (!field || typeof amount !== 'number' || !from || !to || from === to) return fields;
-  const relabelled = relabelAmount(amount, from, to);
-  return relabelled === null ? null : { ...fields, [field]: relabelled };
+  return { ledgerId, ...('createdBy' in kinds[kind] && { createdBy: user.id }) };
 }
 
 /** The row as it will be once the server has taken the queued edits. */
@@ -64,11 +52,17 @@ export function replayEdits(
 ): AnyRow | null {
   let row = fromServer as Stamped | null;
   for (const edit of edited.edits) {
-    const fields = inCurrency(edited.kind, edit, currency);
-    if (!fields) continue;
+    const relabelled = relabelRow(edited.kind, edit.fields, edit.currency, currency);
+    // The server refuses such an edit too.
+    if ('refusal' in relabelled) continue;
+    const fields = relabelled.row;
     if (row) row = mergeFields(row, fields, edit.at);
     else if (missingFields(edited.kind, fields).length === 0) {
-      row = { ...firstVersion(edited.kind, fields, edit.at), ...serverFields(edited, user) };
+      row = {
+        ...defaultsOf(edited.kind),
+        ...firstVersion(edited.kind, fields, edit.at),
+        ...serverFields(edited, user),
+      };
     }
   }
   return row as AnyRow | null;

@@ -1,9 +1,9 @@
 import { change } from '@cashflow/core/sync/operations';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { transactionsWithIds, sumMatching } from '@/lib/db/transactionQueries';
 import { NEWER_DATA_MESSAGE } from '@/lib/db/migrations';
 import { openNodeDriver } from '@/lib/db/testing/nodeDriver';
+import { transactionsWithIds, sumMatching } from '@/lib/db/transactionQueries';
 import { memoryStorage, offlineUser, openNodeDevice } from './testing/nodeDevice';
 import { openOfflineLedger } from './testing/offlineLedger';
 

@@ -1,16 +1,16 @@
 import type { ChangesReply, LedgersReply } from '@cashflow/core/api/replies';
 import type { RowsByKind, Stamped, User } from '@cashflow/core/model/rows';
-import { amountFieldOf } from '@cashflow/core/model/writable';
+import { enteredAmountsOf } from '@cashflow/core/model/derived';
 import { missingFields, stampOf } from '@cashflow/core/sync/merge';
 import { operationSchema, type Change, type Operation } from '@cashflow/core/sync/operations';
 import type { Connection } from '@/lib/db/connection';
 import { eraseEverything, type KeyedRow } from '@/lib/db/keyedRows';
+import { createTaskLine } from '@/lib/db/taskLine';
 import { editsByRow, keyOf, type AnyRow, type EditedRow } from './edits';
 import type { QueuedOperation, QueueStore } from './queue';
 import type { PullProgress } from './recordCache';
 import { Replica, type Changed, type Settlement } from './replica';
 import { LISTING } from './state';
-import { createTaskLine } from './taskLine';
 
 const STORAGE_FAILED = 'This device could not store the change. Free some space and try again.';
 
@@ -174,7 +174,7 @@ export class LocalCopy {
   }
 
   private withCurrency(change: Change): Change {
-    if (change.currency || !change.ledgerId || !amountFieldOf[change.kind]) return change;
+    if (change.currency || !change.ledgerId || enteredAmountsOf(change.kind).length === 0) return change;
     return { ...change, currency: this.replica.cache.one('ledger', change.ledgerId)?.currency };
   }
 

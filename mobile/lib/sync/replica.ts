@@ -1,6 +1,5 @@
 import type { Ledger, RowKind, RowsByKind, Transaction, User } from '@cashflow/core/model/rows';
 import type { Connection } from '@/lib/db/connection';
-import { readTransactionsById, removeTransactions, saveTransactions } from '@/lib/db/transactionRows';
 import {
   clearLedger,
   readKeyed,
@@ -10,6 +9,7 @@ import {
   type RowAddress,
 } from '@/lib/db/keyedRows';
 import { records, shadows } from '@/lib/db/tables';
+import { readTransactionsById, removeTransactions, saveTransactions } from '@/lib/db/transactionRows';
 import { keyOf, replayEdits, type AnyRow, type EditedRow } from './edits';
 import { RecordCache } from './recordCache';
 

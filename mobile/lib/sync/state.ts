@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import type { Ledger, User } from '@cashflow/core/model/rows';
 import { defaultLedgerOf, inUserOrder } from '@cashflow/core/plans/access';
-import { buildBook, type LedgerBook } from './book';
+import { buildBook, type LedgerBook } from '@/lib/db/book';
 import type { QueuedOperation } from './queue';
 import type { PullProgress } from './recordCache';
 import type { Replica } from './replica';
@@ -52,14 +52,9 @@ export function describeCopy(
   };
 }
 
-/** The user's default, for widgets and for a device that has not chosen a ledger. Archived ones come last. */
+/** The user's default, for widgets and for a device that has not chosen a ledger. */
 export function preferredLedger({ ledgers, user }: Pick<CopyState, 'ledgers' | 'user'>): Ledger | undefined {
-  return (
-    defaultLedgerOf(
-      ledgers.filter(({ archivedAt }) => !archivedAt),
-      user,
-    ) ?? ledgers[0]
-  );
+  return defaultLedgerOf(ledgers, user);
 }
 
 export function holdsAllSince(progress: PullProgress | undefined, date: CalendarDate): boolean {

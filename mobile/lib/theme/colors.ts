@@ -59,3 +59,6 @@ export function withAlpha(color: string, opacity: number): string {
   const alpha = Math.round(opacity * 255).toString(16);
   return color + alpha.padStart(2, '0');
 }
+
+/** The colours that text can have. */
+export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'income' | 'expense' | 'warning';

@@ -2,8 +2,8 @@ import { dateField, directionField } from '@cashflow/core/model/fields';
 import { followForwarding } from '@cashflow/core/model/forwarding';
 import type { Href } from 'expo-router';
 import * as z from 'zod';
+import type { LedgerBook } from '@/lib/db/book';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
-import type { LedgerBook } from '@/lib/sync/book';
 
 /** Stands for Uncategorised in an address. */
 export const NO_CATEGORY_PARAM = 'none';

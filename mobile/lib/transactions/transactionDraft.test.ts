@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { EMPTY_BOOK } from '@/lib/sync/book';
+import { EMPTY_BOOK } from '@/lib/db/book';
 import { transactionChanges, type TransactionValues } from './transactionDraft';
 
 const before: TransactionValues = {

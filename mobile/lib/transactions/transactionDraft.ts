@@ -4,7 +4,7 @@ import type { Transaction } from '@cashflow/core/model/rows';
 import { writableSchemas } from '@cashflow/core/model/writable';
 import { change, type Change } from '@cashflow/core/sync/operations';
 import * as z from 'zod';
-import type { LedgerBook } from '@/lib/sync/book';
+import type { LedgerBook } from '@/lib/db/book';
 import { changedFields } from '@/lib/sync/changedFields';
 
 type Plain = Pick<Transaction, 'type' | 'categoryId' | 'date' | 'note' | 'accountId'>;

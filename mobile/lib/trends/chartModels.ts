@@ -4,7 +4,7 @@ import type { Timeline } from '@cashflow/core/trends/buckets';
 import { overspendOf, type RangeLimit } from '@cashflow/core/trends/limits';
 import type { Progress } from '@cashflow/core/trends/overview';
 import { averageOf, runningTotalOf, type Subject, type TrendPoint } from '@cashflow/core/trends/points';
-import type { ChartModel, Series, Slot } from '@/components/charts/model';
+import type { ChartModel, Series, Slot } from '@/lib/charts/model';
 import { dateLabel, rangeLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import type { Colors } from '@/lib/theme/colors';

@@ -2,9 +2,9 @@ import { monthEnd, type CalendarDate, type DateRange } from '@cashflow/core/cale
 import type { Direction } from '@cashflow/core/model/rows';
 import { isCalendarMonths } from '@cashflow/core/trends/buckets';
 import type { Change } from '@cashflow/core/trends/comparison';
-import type { Tone } from '@/components/ui/Text';
 import { dateLabel, rangeLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
+import type { Tone } from '@/lib/theme/colors';
 
 export const TYPE_NAMES: Record<Direction, string> = { expense: 'Expenses', income: 'Income' };
 

@@ -1,7 +1,7 @@
 import { shareUsed } from '@cashflow/core/budgets/history';
 import { reachesAlert } from '@cashflow/core/budgets/threshold';
 import { readOnlyReason } from '@cashflow/core/plans/access';
-import { balanceLabel, isOver, spentLabel } from '@/components/budgets/wording';
+import { balanceLabel, isOver, spentLabel } from '@/lib/budgets/wording';
 import type { Figures } from '../figures';
 import { widgetLink } from '../links';
 import { caption, notice, SPACE, strong, type Face, type Part } from '../parts';

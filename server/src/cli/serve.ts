@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { placeOfData } from '../platform/db/database';
-import { startServer, type RunningServer } from '../server';
 import type { Settings } from '../platform/settings';
+import { startServer, type RunningServer } from '../server';
 
 /** Whatever is unfinished by then is rolled back, as after a crash. */
 const SHUTDOWN_MS = 10_000;

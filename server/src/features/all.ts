@@ -1,21 +1,21 @@
-import { account } from './profile/feature';
+import type { Feature } from '../platform/services';
 import { apple } from './apple/feature';
 import { auth } from './auth/feature';
 import { banks } from './banks/feature';
 import { billing } from './billing/feature';
 import { budgets } from './budgets/feature';
 import { categories } from './categories/feature';
-import { upkeep } from './upkeep/feature';
 import { dataExport } from './export/feature';
 import { ledgers } from './ledgers/feature';
 import { merchants } from './merchants/feature';
+import { account } from './profile/feature';
 import { recurring } from './recurring/feature';
-import type { Feature } from '../services';
-import { statements } from './statements/feature';
 import { sharing } from './sharing/feature';
+import { statements } from './statements/feature';
 import { sync } from './sync/feature';
 import { tags } from './tags/feature';
 import { transactions } from './transactions/feature';
+import { upkeep } from './upkeep/feature';
 import { web } from './web/feature';
 
 /** Write hooks run in this order. */

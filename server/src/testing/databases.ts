@@ -4,14 +4,14 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import pg from 'pg';
+import { features } from '../features/all';
+import { shippedPath } from '../paths';
 import type { Database } from '../platform/db/database';
 import { openInMemory } from '../platform/db/embedded';
 import { migrations } from '../platform/db/migrate';
 import { openPostgres } from '../platform/db/postgres';
-import { features } from '../features/all';
-import { shippedPath } from '../paths';
-import { startServer } from '../server';
 import { readSettings } from '../platform/settings';
+import { startServer } from '../server';
 
 /** A PostgreSQL server on which tests may create databases. Without one they run on PGlite in memory. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;

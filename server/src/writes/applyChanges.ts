@@ -1,21 +1,14 @@
-import { amountFieldOf } from '@cashflow/core/model/writable';
-import { MAX_AMOUNT_MINOR, relabelAmount, toDecimalText } from '@cashflow/core/money/amounts';
+import { relabelRow } from '@cashflow/core/sync/relabel';
 import type { Change } from '@cashflow/core/sync/operations';
 import { and, eq } from 'drizzle-orm';
-import { lockUser, writeUser } from '../features/auth/users';
+import { ledgers, memberships } from '../platform/access/ledgerTables';
+import { users } from '../platform/access/userTables';
 import type { Db } from '../platform/db/database';
 import { isAnyOf } from '../platform/db/sql';
 import { badInput, conflict } from '../platform/errors';
-import { writeLedgerRow } from '../features/ledgers/ledgerRow';
-import { ledgers, memberships } from '../features/ledgers/tables';
-import type { Services } from '../services';
+import type { Services } from '../platform/services';
 import { beginWrite, type LedgerWrite } from './ledgerWrite';
-
-export interface Author {
-  userId: string;
-  /** When the changes were made, in epoch milliseconds. By default they outrank every earlier one. */
-  at?: number;
-}
+import type { Author } from './types';
 
 /** A user's changes, in order, inside the caller's transaction. */
 export async function applyChanges(
@@ -36,9 +29,10 @@ export async function applyChanges(
       // These can alter what the user may do, so later changes check their access afresh.
       await finishOpen();
       for (const row of change.rows) {
-        if (change.kind === 'user') await writeUser(services, tx, { userId, at }, row);
-        else if (row.id === change.ledgerId) await writeLedgerRow(services, tx, { userId, at }, row);
-        else throw badInput("A ledger's change must have that ledger's id as its ledgerId.");
+        if (change.kind === 'ledger' && row.id !== change.ledgerId)
+          throw badInput("A ledger's change must have that ledger's id as its ledgerId.");
+        for (const { rowWriters } of services.features)
+          await rowWriters?.[change.kind]?.(services, tx, { userId, at }, row);
       }
       continue;
     }
@@ -48,6 +42,11 @@ export async function applyChanges(
     await write.put(change.kind, inCurrency(change, write.ledger.currency), { at });
   }
   await finishOpen();
+}
+
+/** Makes changes to a user's set of ledgers take turns. Take it before any ledger's lock. */
+export async function lockUser(tx: Db, userId: string): Promise<void> {
+  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
 }
 
 /** Always the user first, then ledgers by id, so that two operations cannot deadlock. */
@@ -66,16 +65,9 @@ async function takeLocks(tx: Db, userId: string, changes: readonly Change[]): Pr
 
 /** The change's rows, relabelled if the ledger's currency has changed since they were queued. */
 function inCurrency({ kind, rows, currency: queuedIn }: Change, currency: string): { id: string }[] {
-  const field = amountFieldOf[kind];
-  if (!field || !queuedIn || queuedIn === currency) return rows;
   return rows.map((row) => {
-    const amount = (row as Record<string, unknown>)[field];
-    if (typeof amount !== 'number') return row;
-    const relabelled = relabelAmount(amount, queuedIn, currency);
-    if (relabelled === null || relabelled > MAX_AMOUNT_MINOR) {
-      const figure = `${queuedIn} ${toDecimalText(amount, queuedIn)}`;
-      throw conflict(`This ledger now uses ${currency}, which cannot hold ${figure}. Enter it again.`);
-    }
-    return { ...row, [field]: relabelled };
+    const relabelled = relabelRow(kind, row, queuedIn, currency);
+    if ('refusal' in relabelled) throw conflict(relabelled.refusal);
+    return relabelled.row;
   });
 }

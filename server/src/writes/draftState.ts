@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
+import { ledgers } from '../platform/access/ledgerTables';
 import type { Db } from '../platform/db/database';
 import { WaitAndRetry } from '../platform/db/retry';
-import { ledgers } from '../features/ledgers/tables';
-import type { Services } from '../services';
+import type { Services } from '../platform/services';
 import { tables, type SyncedTable } from './kinds';
 
 /** The kinds that a draft can add, referring ones first. Each of their tables has the `hideDrafts` policy. */

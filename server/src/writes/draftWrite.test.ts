@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { serverForFile } from '../testing/serverForFile';
 import { transactions } from '../features/transactions/tables';
+import { serverForFile } from '../testing/serverForFile';
 import { draftsUnderWay } from './draftState';
 import { discardDeadDrafts, writeLedgerInBulk } from './draftWrite';
 

@@ -1,8 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
-import { ledgers } from '../features/ledgers/tables';
-import type { Services } from '../services';
+import type { LedgerKind } from '@cashflow/core/model/rows';
+import { ledgers } from '../platform/access/ledgerTables';
+import type { Services } from '../platform/services';
 import { DRAFT_KINDS, draftsUnderWay } from './draftState';
-import type { LedgerKind, Stored } from './kinds';
+import type { Stored } from './kinds';
 import { beginWrite, LedgerWrite, writeLedger } from './ledgerWrite';
 import type { Patch, WriteOptions } from './types';
 

@@ -1,8 +1,9 @@
-import type { Stamped } from '@cashflow/core/model/rows';
-import type { WritableKind } from '@cashflow/core/model/writable';
+import type { Stamped, LedgerKind } from '@cashflow/core/model/rows';
+import { type WritableKind, isWritable } from '@cashflow/core/model/writable';
 import { firstVersion, mergeFields, missingFields } from '@cashflow/core/sync/merge';
+import { nounOf } from '@cashflow/core/model/allKinds';
 import { badInput } from '../platform/errors';
-import { columnsOf, isWritable, nounOf, type LedgerKind, type Stored } from './kinds';
+import { columnsOf, type Stored } from './kinds';
 import type { LedgerWrite } from './ledgerWrite';
 import type { Edit, Patch, WriteOptions } from './types';
 

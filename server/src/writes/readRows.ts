@@ -1,8 +1,8 @@
-import type { Rows } from '@cashflow/core/model/rows';
+import type { Rows, LedgerKind } from '@cashflow/core/model/rows';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../platform/db/database';
 import { executePlanned } from '../platform/db/planned';
-import { rowJson, tables, type LedgerKind } from './kinds';
+import { rowJson, tables } from './kinds';
 
 /** SQL for a JSON array of the matching rows, as clients see them. It is null when there are none. */
 export function rowsJson(kind: LedgerKind, where: SQL | undefined, orderBy?: SQL): SQL {

@@ -1,7 +1,9 @@
-import { followForwarding, forwardIds } from '@cashflow/core/model/forwarding';
+import { idsAt, mapIds, referencesOf } from '@cashflow/core/model/derived';
+import { followForwarding } from '@cashflow/core/model/forwarding';
 import { eq } from 'drizzle-orm';
+import type { LedgerKind } from '@cashflow/core/model/rows';
 import { notFound } from '../platform/errors';
-import { tables, type LedgerKind } from './kinds';
+import { tables } from './kinds';
 import type { LedgerWrite } from './ledgerWrite';
 import type { Edit } from './types';
 
@@ -25,32 +27,19 @@ export async function loadForwarding(
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-/** A budget is not among them: it keeps its own category, and core follows the forwarding when it reads. */
-export const CATEGORISED_KINDS = ['transaction', 'rule', 'merchantChoice'] as const;
-export const TAGGED_KINDS = ['transaction', 'rule'] as const;
-
 /** Points rows that name a deleted category or tag, as an offline device's may, at what replaced it. */
 export async function forwardReferences<K extends LedgerKind>(
   write: LedgerWrite,
   kind: K,
   edits: Edit<K>[],
 ): Promise<void> {
-  if (!CATEGORISED_KINDS.some((categorised) => categorised === kind)) return;
-  const rows = edits.map(({ after }) => after as { categoryId: string | null; tagIds?: string[] });
-
-  if (rows.some(({ categoryId }) => categoryId)) {
-    const categories = await loadForwarding(write, 'category');
-    for (const row of rows) {
-      if (row.categoryId && !categories.has(row.categoryId)) throw notFound('category');
-      row.categoryId = followForwarding(categories, row.categoryId)?.id ?? null;
-    }
-  }
-  if (rows.some(({ tagIds }) => tagIds?.length)) {
-    const tags = await loadForwarding(write, 'tag');
-    for (const row of rows) {
-      if (!row.tagIds?.length) continue;
-      if (!row.tagIds.every((id) => tags.has(id))) throw notFound('tag');
-      row.tagIds = forwardIds(tags, row.tagIds);
-    }
+  for (const target of ['category', 'tag'] as const) {
+    const places = referencesOf(kind, target);
+    const named = new Set(edits.flatMap(({ after }) => idsAt(after, places)));
+    if (named.size === 0) continue;
+    const byId = await loadForwarding(write, target);
+    if ([...named].some((id) => !byId.has(id))) throw notFound(target);
+    for (const edit of edits)
+      edit.after = mapIds(edit.after, places, (id) => followForwarding(byId, id)?.id ?? null);
   }
 }

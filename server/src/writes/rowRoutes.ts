@@ -1,17 +1,18 @@
 import { currencyField, idField, instantField } from '@cashflow/core/model/fields';
-import type { Rows } from '@cashflow/core/model/rows';
+import type { Rows, LedgerKind } from '@cashflow/core/model/rows';
 import { writableSchemas, type WritableKind } from '@cashflow/core/model/writable';
 import type { Change } from '@cashflow/core/sync/operations';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
+import { nounOf } from '@cashflow/core/model/allKinds';
+import { requireLedger } from '../platform/access/ledgerAccess';
 import type { Db } from '../platform/db/database';
 import { actAsServer, actAsUser, readAsUser } from '../platform/db/security';
 import { ApiError, badInput, conflict, notFound } from '../platform/errors';
 import { idParams } from '../platform/http/schemas';
-import { requireLedger } from '../features/ledgers/access';
-import type { Api, Services } from '../services';
+import type { Api, Services } from '../platform/services';
 import { applyChanges } from './applyChanges';
-import { nounOf, tables, type LedgerKind, type SyncedTable } from './kinds';
+import { tables, type SyncedTable } from './kinds';
 import { readRows } from './readRows';
 
 type RowKind = LedgerKind & WritableKind;

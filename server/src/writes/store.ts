@@ -1,10 +1,12 @@
 import { sql } from 'drizzle-orm';
+import { nounOf } from '@cashflow/core/model/allKinds';
+import type { LedgerKind } from '@cashflow/core/model/rows';
 import type { Db } from '../platform/db/database';
 import { databaseFailureOf } from '../platform/db/failures';
 import { executePlanned } from '../platform/db/planned';
 import { isAnyOf, recordsOf } from '../platform/db/sql';
 import { forbidden, notFound } from '../platform/errors';
-import { columnsOf, nounOf, rowJson, tables, type LedgerKind, type Stored, type SyncedTable } from './kinds';
+import { columnsOf, rowJson, tables, type Stored, type SyncedTable } from './kinds';
 import type { Edit } from './types';
 
 const BATCH_ROWS = 2_500;

@@ -1,4 +1,8 @@
-import type { LedgerKind, Stored } from './kinds';
+import type { RowPatch } from '@cashflow/core/sync/operations';
+import type { LedgerKind } from '@cashflow/core/model/rows';
+import type { Db } from '../platform/db/database';
+import type { Services } from '../platform/services';
+import type { Stored } from './kinds';
 import type { LedgerWrite } from './ledgerWrite';
 
 /** The fields to set in one row. */
@@ -23,6 +27,27 @@ export type WriteHooks = {
   /** Once a ledger's write, when everything else is stored. See `write.kinds` and `write.countedTransactionsChanged`. */
   finish?: (write: LedgerWrite) => Promise<void>;
 };
+
+export interface Author {
+  userId: string;
+  /** When the changes were made, in epoch milliseconds. By default they outrank every earlier one. */
+  at?: number;
+}
+
+/** Writes a row that lives outside every ledger's lock: a user, or a ledger itself. */
+export type RowWriter<K extends 'user' | 'ledger'> = (
+  services: Services,
+  tx: Db,
+  author: Required<Author>,
+  patch: RowPatch<K>,
+) => Promise<void>;
+
+declare module '../platform/services' {
+  interface Feature {
+    hooks?: WriteHooks;
+    rowWriters?: { user?: RowWriter<'user'>; ledger?: RowWriter<'ledger'> };
+  }
+}
 
 export interface WriteOptions {
   /** When the change was made, in epoch milliseconds. By default it outranks every earlier one. */

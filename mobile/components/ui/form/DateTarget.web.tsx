@@ -1,9 +1,9 @@
 import { EARLIEST_DATE, LATEST_DATE, rangeContains } from '@cashflow/core/calendar/dates';
 import { useState, type CSSProperties, type ReactNode } from 'react';
+import { showError } from '@/lib/feedback/toast';
 import { dateLabel } from '@/lib/locale/dates';
 import { RADIUS } from '@/lib/theme/tokens';
 import { FONTS } from '@/lib/theme/typography';
-import { showError } from '../toast';
 import type { DateTargetProps } from './DateTarget';
 
 export function DateTarget({

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { askToConfirm } from '../confirm';
+import { askToConfirm } from '@/lib/feedback/confirm';
 import { useBrowserLeaveGuard } from './useBrowserLeaveGuard';
 
 /** Asks before a screen with unsaved changes is left, unless `mayLeave` says that it is finished. */

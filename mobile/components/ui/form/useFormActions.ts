@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { hideError, showError } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';
-import { hideError, showError } from '../toast';
 import { useDiscardGuard } from './useDiscardGuard';
 
 /** Resolving to `false` keeps the form open. So does an error, which is shown. */

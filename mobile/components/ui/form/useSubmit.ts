@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { hideError, showError } from '../toast';
+import { hideError, showError } from '@/lib/feedback/toast';
 
 /** Submits a form that is not a screen of its own, one attempt at a time. A failure offers a retry. */
 export function useSubmit<Typed extends FieldValues, Parsed>(

@@ -1,9 +1,9 @@
 import formbody from '@fastify/formbody';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { createSession } from '../auth/sessions';
 import { ApiError, badInput } from '../../platform/errors';
-import type { Feature } from '../../services';
+import type { Feature } from '../../platform/services';
+import { createSession } from '../auth/users';
 import { revokeAppleToken, userWithApple } from './accounts';
 import { AppleClient } from './client';
 import { appleSettings } from './settings';

@@ -1,5 +1,5 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../auth/tables';
+import { users } from '../../platform/access/userTables';
 
 export const appleAccounts = pgTable(
   'apple_accounts',

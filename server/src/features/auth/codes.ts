@@ -1,7 +1,7 @@
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
-import type { Services } from '../../services';
+import type { Services } from '../../platform/services';
 import { signInCodes } from './tables';
 
 export const CODE_MINUTES = 10;

@@ -1,18 +1,18 @@
 import { emailField } from '@cashflow/core/model/fields';
 import { eq } from 'drizzle-orm';
 import * as z from 'zod';
+import { sessions } from '../../platform/access/userTables';
 import { ApiError } from '../../platform/errors';
 import { spendAllowance } from '../../platform/http/rateLimits';
-import type { Feature } from '../../services';
+import type { Feature } from '../../platform/services';
 import { CODE_MINUTES, issueCode, redeemCode } from './codes';
-import { createSession } from './sessions';
-import { sessions } from './tables';
-import { userWithEmail } from './users';
+import { writeUser, createSession, userWithEmail } from './users';
 
 const CODES_PER_ADDRESS = { max: 10, timeWindow: 3_600_000 };
 const signInConfig = { public: true, rateLimit: { max: 300, timeWindow: 600_000 } };
 
 export const auth: Feature = {
+  rowWriters: { user: writeUser },
   offers: ({ settings }) => ({ mailInTerminal: !settings.smtpUrl }),
 
   routes(api, services) {

@@ -1,11 +1,11 @@
 import { beforeEach, expect, test } from 'vitest';
-import { forgetExpired } from '../upkeep/feature';
+import { sessions } from '../../platform/access/userTables';
 import { createMailer } from '../../platform/mail/mailer';
 import { readSettings } from '../../platform/settings';
 import { TestUser } from '../../testing/client';
 import { dumpTables } from '../../testing/everyKind';
 import { serverForFile } from '../../testing/serverForFile';
-import { sessions } from './tables';
+import { forgetExpired } from '../upkeep/feature';
 
 const server = await serverForFile();
 beforeEach(() => server.setNow('2025-03-01T12:00:00Z'));

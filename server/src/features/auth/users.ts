@@ -1,15 +1,16 @@
+import type { SessionReply } from '@cashflow/core/api/replies';
 import type { User } from '@cashflow/core/model/rows';
 import { firstVersion, mergeFields } from '@cashflow/core/sync/merge';
 import type { RowPatch } from '@cashflow/core/sync/operations';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { entitlements } from '../billing/tables';
+import { openSession } from '../../platform/access/sessions';
+import { entitlements, users } from '../../platform/access/userTables';
 import type { Db } from '../../platform/db/database';
 import { actAsServer, actAsUser } from '../../platform/db/security';
 import { notFound } from '../../platform/errors';
-import type { Services } from '../../services';
-import type { Author } from '../../writes/applyChanges';
-import { users } from './tables';
+import type { Services } from '../../platform/services';
+import type { Author } from '../../writes/types';
 
 type Clock = Pick<Services, 'now'>;
 
@@ -25,6 +26,10 @@ export async function readUser({ now }: Clock, tx: Db, userId: string): Promise<
   return { ...user, proExpiresAt, isPro: proExpiresAt !== null && proExpiresAt > now().toISOString() };
 }
 
+export async function createSession(services: Services, tx: Db, userId: string): Promise<SessionReply> {
+  return { ...(await openSession(services, tx, userId)), user: await readUser(services, tx, userId) };
+}
+
 /** The id of the account with this address, which is created if there is none. */
 export async function userWithEmail({ now }: Clock, tx: Db, email: string): Promise<string> {
   const displayName = email.slice(0, Math.min(email.indexOf('@'), 60));
@@ -37,11 +42,6 @@ export async function userWithEmail({ now }: Clock, tx: Db, email: string): Prom
   const [user] = await tx.select({ id: users.id }).from(users).where(eq(users.email, email));
   if (!user) throw notFound('account');
   return user.id;
-}
-
-/** Makes changes to a user's set of ledgers take turns. Take it before any ledger's lock. */
-export async function lockUser(tx: Db, userId: string): Promise<void> {
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
 }
 
 export async function writeUser(

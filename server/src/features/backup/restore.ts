@@ -1,8 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { users } from '../auth/tables';
+import { ledgers } from '../../platform/access/ledgerTables';
+import { users } from '../../platform/access/userTables';
 import type { Db } from '../../platform/db/database';
 import { SetupError } from '../../platform/errors';
-import { ledgers } from '../ledgers/tables';
 import { countRows, listForeignKeys, listTables } from './catalogue';
 import { damaged, checkBackup, readLines, rowCountsOf, type Header, type RowCounts } from './file';
 

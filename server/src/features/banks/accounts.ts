@@ -2,9 +2,9 @@ import { and, eq, getTableColumns, isNull, or } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import type { Patch } from '../../writes/types';
+import { accounts, connections } from '../accounts/tables';
 import type { LiveConnection } from './connections';
 import type { Feed } from './readFeed';
-import { accounts, connections } from './tables';
 
 /** Stores a feed's accounts, and gives the ledger's id for each of the provider's. */
 export async function saveAccounts(

@@ -4,13 +4,14 @@ import { randomUUID } from 'node:crypto';
 import type { Db } from '../../platform/db/database';
 import { isAnyOf } from '../../platform/db/sql';
 import { conflict, needsPro, notFound } from '../../platform/errors';
+import type { LedgerWrite } from '../../writes/ledgerWrite';
+import { accounts, connections } from '../accounts/tables';
 import { forgetTransactions, withdrawTransactions } from '../imports/removal';
 import { transactions } from '../transactions/tables';
-import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { recordNetWorth } from './netWorth';
 import type { BankProvider, LinkState } from './provider';
 import { openState, sealState } from './sealedState';
-import { accounts, connections, feeds, linkSessions } from './tables';
+import { feeds, linkSessions } from './tables';
 
 const MAX_CONNECTIONS_PER_LEDGER = 20;
 

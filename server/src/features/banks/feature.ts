@@ -1,12 +1,13 @@
 import { sql } from 'drizzle-orm';
 import * as z from 'zod';
+import { checkAccess, ledgersOf, type Need, type OpenLedger } from '../../platform/access/ledgerAccess';
+import { ledgers } from '../../platform/access/ledgerTables';
 import { notFound } from '../../platform/errors';
 import { idParams } from '../../platform/http/schemas';
-import { checkAccess, ledgersOf, type Need, type OpenLedger } from '../ledgers/access';
-import { ledgers } from '../ledgers/tables';
-import type { Api, Feature, Services } from '../../services';
+import type { Api, Feature, Services } from '../../platform/services';
 import { writeLedger } from '../../writes/ledgerWrite';
 import { addListRoute } from '../../writes/rowRoutes';
+import { connections } from '../accounts/tables';
 import { disconnect, refuseIfPaused } from './connections';
 import { queueBankSyncs, syncBank } from './jobs';
 import { linkRoutes } from './link/routes';
@@ -14,7 +15,6 @@ import { snapshotNetWorth } from './netWorth';
 import { providersOf } from './providers';
 import { bankSettings } from './settings';
 import { syncConnection } from './sync';
-import { connections } from './tables';
 
 async function ledgerOfConnection(
   services: Services,

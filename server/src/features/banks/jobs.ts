@@ -1,11 +1,11 @@
 import { and, eq, lt, lte, type SQL } from 'drizzle-orm';
+import { ledgers } from '../../platform/access/ledgerTables';
 import { ApiError } from '../../platform/errors';
-import type { Job } from '../../platform/jobs/queue';
-import { ledgers } from '../ledgers/tables';
-import type { Services } from '../../services';
+import type { Job, Services } from '../../platform/services';
+import { connections } from '../accounts/tables';
 import { isSyncing, nextSyncAfter } from './schedule';
 import { syncConnection, type SyncedLedger } from './sync';
-import { connections, feeds, linkSessions } from './tables';
+import { feeds, linkSessions } from './tables';
 
 function dueConnections({ db, now }: Services, where?: SQL): Promise<{ id: string; ledger: SyncedLedger }[]> {
   return db

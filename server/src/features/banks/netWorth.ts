@@ -2,11 +2,12 @@ import { netWorthOf } from '@cashflow/core/banks/netWorth';
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import type { Job } from '../../platform/jobs/queue';
-import { ledgers } from '../ledgers/tables';
+import { ledgers } from '../../platform/access/ledgerTables';
+import type { Job } from '../../platform/services';
 import { writeLedger, type LedgerWrite } from '../../writes/ledgerWrite';
+import { accounts, connections } from '../accounts/tables';
 import { isSyncing } from './schedule';
-import { accounts, connections, feeds, netWorthSnapshots } from './tables';
+import { feeds, netWorthSnapshots } from './tables';
 
 /** Sets today's snapshot from the balances as they stand. */
 export async function recordNetWorth(write: LedgerWrite): Promise<void> {

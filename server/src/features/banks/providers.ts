@@ -1,6 +1,6 @@
 import { ApiError } from '../../platform/errors';
 import { spendAllowance } from '../../platform/http/rateLimits';
-import type { Services } from '../../services';
+import type { Services } from '../../platform/services';
 import type { BankProvider } from './provider';
 import { sandboxProvider } from './sandbox/provider';
 import { bankSettings } from './settings';

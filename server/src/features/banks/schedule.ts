@@ -1,6 +1,6 @@
 import { and, isNull, type SQL } from 'drizzle-orm';
-import { isProAt } from '../billing/entitlements';
-import { ledgers } from '../ledgers/tables';
+import { isProAt } from '../../platform/access/entitlements';
+import { ledgers } from '../../platform/access/ledgerTables';
 
 const MINUTE_MS = 60_000;
 const INTERVAL_MINUTES = 6 * 60;

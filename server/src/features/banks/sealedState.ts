@@ -1,6 +1,6 @@
 import { compactDecrypt, CompactEncrypt } from 'jose';
 import { hkdfSync } from 'node:crypto';
-import type { Services } from '../../services';
+import type { Services } from '../../platform/services';
 import type { BankProvider, LinkState } from './provider';
 import { bankSettings } from './settings';
 

@@ -1,22 +1,10 @@
-import type { Account, BankConnection } from '@cashflow/core/model/rows';
 import { date, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../auth/tables';
+import { ledgerReference, syncedColumns } from '../../platform/access/ledgerTables';
+import { users } from '../../platform/access/userTables';
 import { instant, wholeNumber } from '../../platform/db/columns';
-import { hideDrafts, ledgerPolicies } from '../../platform/db/security';
-import { ledgerReference, sameLedger, syncedColumns } from '../ledgers/tables';
-
-export const connections = pgTable(
-  'connections',
-  {
-    ...syncedColumns(),
-    provider: text().notNull(),
-    institutionName: text().notNull(),
-    status: text().$type<BankConnection['status']>().notNull(),
-    statusMessage: text(),
-    lastSyncAt: instant(),
-  },
-  (table) => [unique().on(table.ledgerId, table.id), ...ledgerPolicies('server')],
-);
+import { ledgerPolicies } from '../../platform/db/security';
+import { registerKind } from '../../writes/kinds';
+import { connections } from '../accounts/tables';
 
 /** What a live connection needs in order to sync. No member can read it. */
 export const feeds = pgTable(
@@ -53,29 +41,6 @@ export const linkSessions = pgTable('bank_link_sessions', {
   expiresAt: instant().notNull(),
 }).enableRLS();
 
-export const accounts = pgTable(
-  'accounts',
-  {
-    ...syncedColumns(),
-    connectionId: uuid(),
-    name: text().notNull(),
-    kind: text().$type<Account['kind']>().notNull(),
-    currency: text().notNull(),
-    balanceMinor: wholeNumber(),
-    updatedAt: instant().notNull(),
-    /** The provider's id for it. */
-    providerRef: text(),
-    /** Finds it again after a fresh link, or in the next statement file. */
-    fingerprint: text(),
-  },
-  (table) => [
-    unique().on(table.ledgerId, table.id),
-    sameLedger(table, table.connectionId, connections),
-    ...ledgerPolicies('server'),
-    hideDrafts(),
-  ],
-);
-
 export const netWorthSnapshots = pgTable(
   'net_worth_snapshots',
   {
@@ -86,3 +51,10 @@ export const netWorthSnapshots = pgTable(
   },
   (table) => [unique().on(table.ledgerId, table.date), ...ledgerPolicies('server')],
 );
+
+declare module '../../writes/kinds' {
+  interface KindTables {
+    netWorthSnapshot: typeof netWorthSnapshots;
+  }
+}
+registerKind('netWorthSnapshot', netWorthSnapshots, { serverOnly: {} });

@@ -1,10 +1,10 @@
 import type { User } from '@cashflow/core/model/rows';
 import { PRODUCT_IDS, type ProductId } from '@cashflow/core/plans/limits';
 import * as z from 'zod';
-import { readUser } from '../auth/users';
+import { currentEntitlement, endPro, grantPro, type Entitlement } from '../../platform/access/entitlements';
 import { ApiError } from '../../platform/errors';
-import type { Feature } from '../../services';
-import { currentEntitlement, endPro, grantPro, type Entitlement } from './entitlements';
+import type { Feature } from '../../platform/services';
+import { readUser } from '../auth/users';
 
 const TERM_DAYS: Record<ProductId, number> = { 'pro.monthly': 31, 'pro.yearly': 366 };
 

@@ -1,9 +1,10 @@
-import type { Feature } from '../../services';
+import type { Feature } from '../../platform/services';
 import { checkBudgetAlerts, raiseAlertsAfter } from './alerts';
+import { holdBudgetLimit } from './planLimit';
 import { budgetRoutes } from './routes';
 
 export const budgets: Feature = {
   routes: budgetRoutes,
   jobs: [checkBudgetAlerts],
-  hooks: { finish: raiseAlertsAfter },
+  hooks: { budget: { after: holdBudgetLimit }, finish: raiseAlertsAfter },
 };

@@ -3,11 +3,11 @@ import { budgetTimelines, type BudgetRecords, type BudgetTimeline } from '@cashf
 import { earlierOf, laterOf, type DateRange } from '@cashflow/core/calendar/dates';
 import { COUNTED_STATES } from '@cashflow/core/transactions/status';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { categories } from '../categories/tables';
 import type { Db } from '../../platform/db/database';
 import { isAnyOf } from '../../platform/db/sql';
-import { transactions } from '../transactions/tables';
 import { rowsJson } from '../../writes/readRows';
+import { categories } from '../categories/tables';
+import { transactions } from '../transactions/tables';
 import { budgetRevisions, budgets } from './tables';
 
 /** A ledger's budgets that are not deleted, oldest first. */

@@ -1,4 +1,4 @@
-import { suggestedAnchor } from '@cashflow/core/budgets/advice';
+import { suggestedAnchor } from '@cashflow/core/trends/limitAdvice';
 import {
   BudgetEditError,
   editBudgetChanges,
@@ -8,9 +8,9 @@ import {
 import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { Change } from '@cashflow/core/sync/operations';
 import { and, eq } from 'drizzle-orm';
-import { categories } from '../categories/tables';
 import { badInput, notFound } from '../../platform/errors';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
+import { categories } from '../categories/tables';
 import { readBudgets } from './queries';
 import { budgets } from './tables';
 

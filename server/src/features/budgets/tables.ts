@@ -1,9 +1,10 @@
 import type { BudgetRevision } from '@cashflow/core/model/rows';
 import { boolean, date, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { categories } from '../categories/tables';
+import { sameLedger, syncedColumns } from '../../platform/access/ledgerTables';
 import { instant, stampedColumns, uuidList, wholeNumber } from '../../platform/db/columns';
 import { ledgerPolicies } from '../../platform/db/security';
-import { sameLedger, syncedColumns } from '../ledgers/tables';
+import { registerKind } from '../../writes/kinds';
+import { categories } from '../categories/tables';
 
 export const budgets = pgTable(
   'budgets',
@@ -55,3 +56,14 @@ export const budgetAlerts = pgTable(
     ...ledgerPolicies('server'),
   ],
 );
+
+declare module '../../writes/kinds' {
+  interface KindTables {
+    budget: typeof budgets;
+    budgetRevision: typeof budgetRevisions;
+    budgetAlert: typeof budgetAlerts;
+  }
+}
+registerKind('budget', budgets, { serverOnly: {} });
+registerKind('budgetRevision', budgetRevisions, { serverOnly: {} });
+registerKind('budgetAlert', budgetAlerts, { serverOnly: {} });

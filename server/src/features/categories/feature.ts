@@ -1,11 +1,12 @@
+import { kindsReferringTo, referencesOf } from '@cashflow/core/model/derived';
 import { followForwarding } from '@cashflow/core/model/forwarding';
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { isAnyOf } from '../../platform/db/sql';
 import { conflict } from '../../platform/errors';
-import type { Feature } from '../../services';
-import { tables, type Stored } from '../../writes/kinds';
+import type { Feature } from '../../platform/services';
+import { columnsOf, tables, type Stored } from '../../writes/kinds';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
-import { CATEGORISED_KINDS } from '../../writes/references';
 import { addListRoute, addRowRoutes } from '../../writes/rowRoutes';
 import { becameDeleted, type Edit } from '../../writes/types';
 import { categories as categoryTable } from './tables';
@@ -50,8 +51,9 @@ async function handOverDeleted(write: LedgerWrite, edits: Edit<'category'>[]): P
 
   for (const [categoryId, replaced] of byHeir) {
     const ids = replaced.map(({ id }) => id);
-    for (const kind of CATEGORISED_KINDS) {
-      await write.update(kind, { categoryId }, isAnyOf(tables[kind].categoryId, ids));
+    for (const kind of kindsReferringTo('category')) {
+      for (const { field } of referencesOf(kind, 'category'))
+        await write.update(kind, { [field]: categoryId }, isAnyOf(columnsOf(kind)[field] as PgColumn, ids));
     }
   }
 }

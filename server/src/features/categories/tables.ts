@@ -1,8 +1,9 @@
 import type { Direction } from '@cashflow/core/model/rows';
 import { boolean, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { sameLedger, syncedColumns } from '../../platform/access/ledgerTables';
 import { stampedColumns } from '../../platform/db/columns';
 import { hideDrafts, ledgerPolicies } from '../../platform/db/security';
-import { sameLedger, syncedColumns } from '../ledgers/tables';
+import { registerKind } from '../../writes/kinds';
 
 export const categories = pgTable(
   'categories',
@@ -24,3 +25,10 @@ export const categories = pgTable(
     hideDrafts(),
   ],
 );
+
+declare module '../../writes/kinds' {
+  interface KindTables {
+    category: typeof categories;
+  }
+}
+registerKind('category', categories, { serverOnly: {} });

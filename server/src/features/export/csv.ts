@@ -1,36 +1,39 @@
 import { Readable } from 'node:stream';
+import { listNameOf } from '@cashflow/core/export/formats';
+import { RECORD_KINDS, nounOf } from '@cashflow/core/model/allKinds';
+import { exportedFields } from '@cashflow/core/model/derived';
+import type { RowKind } from '@cashflow/core/model/rows';
 import { signedAmount } from '@cashflow/core/transactions/totals';
 import { toDecimalText } from '@cashflow/core/money/amounts';
 import { stringify } from 'csv-stringify/sync';
 import JSZip from 'jszip';
-import { nounOf } from '../../writes/kinds';
 import { joinNames } from './csvText';
-import type { ExportedTransaction } from './transactions';
 import type { Snapshot } from './snapshot';
+import type { ExportedTransaction } from './transactions';
+
+// The readable columns of transactions.csv come first, and scripts rely on their places.
+const LEADING = `date ledger amount currency type category merchantName note tags account status bankText amountMinor
+  source reviewState isTransfer id ledgerId categoryId tagIds accountId externalId recurringId createdBy updatedAt`;
+
+const leading = (names: string, kind: RowKind): string[] => [
+  ...new Set([...names.split(/\s+/), ...exportedFields(kind)]),
+];
 
 const COLUMNS = {
-  user: 'id email displayName notificationsEnabled defaultLedgerId ledgerOrder isPro proExpiresAt createdAt',
-  ledgers:
-    'id name currency timeZone icon color importMode showMerchantLogos ownerId role archivedAt createdAt',
-  members: 'ledgerId userId displayName role joinedAt',
-  invites: 'id ledgerId email role status expiresAt',
-  categories: 'id ledgerId name kind icon color position archived',
-  tags: 'id ledgerId name',
-  budgets: 'id ledgerId categoryId limitMinor period customDays anchorDate alertPercent rollover active',
-  budgetRevisions:
-    'id ledgerId budgetId effectiveFrom scope limitMinor period customDays anchorDate active createdAt',
-  budgetAlerts: 'id ledgerId budgetId periodStart periodEnd spentMinor limitMinor sentAt',
-  rules: 'id ledgerId amountMinor type categoryId note tagIds frequency interval nextRun anchorDay endDate',
-  merchantChoices: 'id ledgerId merchantKey catalogueId name useCategoryIcon categoryId',
-  connections: 'id ledgerId provider institutionName status lastSyncAt',
-  accounts: 'id ledgerId connectionId name kind currency balanceMinor updatedAt',
-  netWorthSnapshots: 'ledgerId date assetsMinor liabilitiesMinor',
-  transactions: `date ledger amount currency type category merchantName note tags account status bankText amountMinor
-    source reviewState isTransfer id ledgerId categoryId tagIds accountId externalId recurringId createdBy updatedAt`,
-};
-type Entity = keyof typeof COLUMNS;
-
-const columnsOf = (entity: Entity): string[] => COLUMNS[entity].split(/\s+/);
+  user: exportedFields('user'),
+  ledgers: exportedFields('ledger'),
+  members: ['ledgerId', 'userId', 'displayName', 'role', 'joinedAt'],
+  invites: ['id', 'ledgerId', 'email', 'role', 'status', 'expiresAt'],
+  ...Object.fromEntries(RECORD_KINDS.map((kind) => [listNameOf(kind), exportedFields(kind)])),
+  // A budget also has the terms that its revisions put in force.
+  budgets: leading(
+    'id ledgerId categoryId limitMinor period customDays anchorDate alertPercent rollover active',
+    'budget',
+  ),
+  netWorthSnapshots: leading('ledgerId date assetsMinor liabilitiesMinor', 'netWorthSnapshot'),
+  transactions: leading(LEADING, 'transaction'),
+} as Record<Entity, string[]>;
+type Entity = keyof Snapshot['lists'] | 'user' | 'transactions';
 
 type Fields = Record<string, unknown>;
 
@@ -58,7 +61,7 @@ async function* transactionLines(
   { lists }: Snapshot,
   batches: AsyncIterable<ExportedTransaction[]>,
 ): AsyncGenerator<Buffer> {
-  const columns = columnsOf('transactions');
+  const columns = COLUMNS.transactions;
   const ledgers = new Map(lists.ledgers.map((ledger) => [ledger.id, ledger]));
   function recordOf(transaction: ExportedTransaction): unknown[] {
     const ledger = ledgers.get(transaction.ledgerId);
@@ -85,7 +88,7 @@ export function csvExport(
   const zip = new JSZip();
   zip.file('transactions.csv', Readable.from(transactionLines(snapshot, batches), { objectMode: false }));
   for (const [entity, rows] of Object.entries(small) as [Entity, Fields[]][]) {
-    const columns = columnsOf(entity);
+    const columns = COLUMNS[entity];
     const records = rows.map((row) => columns.map((column) => row[column]));
     zip.file(`${nounOf(entity).replaceAll(' ', '_')}.csv`, csvOf(columns, records, true));
   }

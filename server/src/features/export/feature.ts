@@ -1,11 +1,11 @@
 import { Readable } from 'node:stream';
 import { EXPORT_TYPES, exportFileName } from '@cashflow/core/export/formats';
 import * as z from 'zod';
-import type { Feature } from '../../services';
+import type { Feature } from '../../platform/services';
 import { csvExport } from './csv';
-import { transactionBatches } from './transactions';
 import { jsonExport } from './json';
 import { takeSnapshot } from './snapshot';
+import { transactionBatches } from './transactions';
 
 export const dataExport: Feature = {
   routes(api, services) {

@@ -1,6 +1,6 @@
 import { withTemplate } from '../recurring/template';
-import type { ExportedTransaction } from './transactions';
 import type { Snapshot } from './snapshot';
+import type { ExportedTransaction } from './transactions';
 
 /** One JSON object, in pieces, with a transaction a line. */
 export async function* jsonExport(

@@ -1,23 +1,28 @@
 import { budgetFields } from '@cashflow/core/budgets/fields';
 import { budgetTimelines } from '@cashflow/core/budgets/timeline';
+import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { dateInZone } from '@cashflow/core/calendar/zones';
+import { listNameOf, type ListName } from '@cashflow/core/export/formats';
+import { RECORD_KINDS } from '@cashflow/core/model/allKinds';
 import type { Ledger, RecordKind, RecordRows } from '@cashflow/core/model/rows';
 import { eq, isNull, sql } from 'drizzle-orm';
-import { users } from '../auth/tables';
-import { readUser } from '../auth/users';
+import { forClient, ledgersOf } from '../../platform/access/ledgerAccess';
+import { ledgers as ledgerTable, memberships } from '../../platform/access/ledgerTables';
+import { users } from '../../platform/access/userTables';
 import type { Db } from '../../platform/db/database';
 import { actAsServer, readAsUser } from '../../platform/db/security';
 import { isAnyOf } from '../../platform/db/sql';
-import { forClient, ledgersOf } from '../ledgers/access';
-import { ledgers as ledgerTable, memberships } from '../ledgers/tables';
-import type { Services } from '../../services';
+import type { Services } from '../../platform/services';
+import { tables, type SyncedTable } from '../../writes/kinds';
+import { readRows } from '../../writes/readRows';
+import { readUser } from '../auth/users';
 import { invites } from '../sharing/tables';
 import { transactionIdsWhere } from '../transactions/ids';
 import { transactions } from '../transactions/tables';
-import { tables, type SyncedTable } from '../../writes/kinds';
-import { readRows } from '../../writes/readRows';
 
 type Live<T> = Omit<T, 'stamps' | 'deletedAt'>;
+
+type RecordLists = { [K in RecordKind as ListName<K>]: Live<RecordRows[K]>[] };
 
 /** Everything but the transactions, which are too many to hold, as it was at one moment. */
 export interface Snapshot {
@@ -29,17 +34,7 @@ export interface Snapshot {
     members: object[];
     /** Only for the user's own ledgers. */
     invites: object[];
-    categories: Live<RecordRows['category']>[];
-    tags: Live<RecordRows['tag']>[];
-    budgets: object[];
-    budgetRevisions: object[];
-    budgetAlerts: object[];
-    rules: Live<RecordRows['rule']>[];
-    merchantChoices: object[];
-    connections: object[];
-    accounts: Live<RecordRows['account']>[];
-    netWorthSnapshots: object[];
-  };
+  } & RecordLists;
   /** By ledger, oldest first. */
   transactionIds: string[];
 }
@@ -79,31 +74,24 @@ export function takeSnapshot(services: Services, userId: string): Promise<Snapsh
     const live = <T extends { deletedAt: string | null }>(rows: T[]): Live<T>[] =>
       rows.filter(({ deletedAt }) => !deletedAt).map(forExport);
 
-    const [categories, budgets, revisions] = [
-      await all('category'),
-      await all('budget'),
-      await all('budgetRevision'),
-    ];
-    const timelines = budgetTimelines({ budgets, revisions, categories });
+    const stored = {} as { [K in RecordKind]: RecordRows[K][] };
+    for (const kind of RECORD_KINDS) Object.assign(stored, { [kind]: await all(kind) });
+    const { category: categories, budget: budgets, budgetRevision: revisions } = stored;
+    const timelines = new Map(
+      budgetTimelines({ budgets, revisions, categories }).map((one) => [one.id, one]),
+    );
+    const todays = new Map(ledgers.map(({ id, timeZone }) => [id, dateInZone(now, timeZone)]));
     const records = {
-      categories: live(categories),
-      tags: live(await all('tag')),
-      budgets: ledgers.flatMap(({ id, timeZone }) =>
-        timelines
-          .filter((budget) => budget.ledgerId === id)
-          .map((budget) => ({
-            id: budget.id,
-            ledgerId: id,
-            ...budgetFields(budget, dateInZone(now, timeZone)),
-          })),
-      ),
-      budgetRevisions: live(revisions).filter(({ budgetId }) => timelines.some(({ id }) => id === budgetId)),
-      budgetAlerts: live(await all('budgetAlert')),
-      rules: live(await all('rule')),
-      merchantChoices: live(await all('merchantChoice')),
-      connections: live(await all('connection')),
-      accounts: live(await all('account')),
-      netWorthSnapshots: live(await all('netWorthSnapshot')),
+      ...(Object.fromEntries(
+        RECORD_KINDS.map((kind) => [listNameOf(kind), live<RecordRows[RecordKind]>(stored[kind])]),
+      ) as RecordLists),
+      budgets: live(budgets).flatMap((budget) => {
+        const timeline = timelines.get(budget.id);
+        return timeline
+          ? { ...budget, ...budgetFields(timeline, todays.get(budget.ledgerId) as CalendarDate) }
+          : [];
+      }),
+      budgetRevisions: live(revisions).filter(({ budgetId }) => timelines.has(budgetId)),
     };
     const idsByLedger: string[][] = [];
     for (const ledgerId of ledgerIds)

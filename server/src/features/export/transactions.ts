@@ -1,11 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 import { statusOf, type TransactionStatus } from '@cashflow/core/transactions/status';
+import { exportedFields } from '@cashflow/core/model/derived';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
 import { readAsUser } from '../../platform/db/security';
 import { isAnyOf } from '../../platform/db/sql';
-import type { Services } from '../../services';
+import type { Services } from '../../platform/services';
 import { transactions } from '../transactions/tables';
 import type { Snapshot } from './snapshot';
 
@@ -17,30 +18,7 @@ export type ExportedTransaction = Omit<Transaction, 'stamps' | 'deletedAt'> & {
   account: string | null;
 };
 
-const FIELDS = [
-  'id',
-  'ledgerId',
-  'date',
-  'amountMinor',
-  'type',
-  'categoryId',
-  'note',
-  'tagIds',
-  'accountId',
-  'source',
-  'bankState',
-  'reviewState',
-  'isTransfer',
-  'bankText',
-  'merchantKey',
-  'merchantName',
-  'merchantLogoUrl',
-  'externalId',
-  'recurringId',
-  'createdBy',
-  'createdAt',
-  'updatedAt',
-] as const satisfies (keyof Transaction)[];
+const FIELDS = exportedFields('transaction') as Exclude<keyof Transaction, 'stamps' | 'deletedAt'>[];
 const BATCH_ROWS = 1_000;
 
 /** A list of values for each field, which the database builds several times as fast as a list of rows. */

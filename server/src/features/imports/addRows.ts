@@ -1,11 +1,11 @@
 import { and, eq } from 'drizzle-orm';
-import { accounts } from '../banks/tables';
-import type { Describer, Description } from '../merchants/describer';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { inBatches } from '../../writes/store';
-import { AS_TRANSFER, describeRow, transactionMaker, type DescribedRow } from './transactions';
+import { accounts } from '../accounts/tables';
+import type { Describer, Description } from '../merchants/describer';
 import type { StoredTransaction } from './history';
 import { prepareLabels, typeOf } from './labels';
+import { AS_TRANSFER, describeRow, transactionMaker, type DescribedRow } from './transactions';
 import { pairTransfers, type TransferLeg } from './transfers';
 import type { ImportRequest, ImportResult, IncomingRow } from './types';
 

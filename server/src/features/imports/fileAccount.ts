@@ -2,10 +2,10 @@ import type { Account } from '@cashflow/core/model/rows';
 import { foldText, sameName } from '@cashflow/core/text/fold';
 import { and, eq, isNull } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { hashToken } from '../auth/sessions';
-import { accounts } from '../banks/tables';
+import { hashToken } from '../../platform/access/sessions';
 import type { Db } from '../../platform/db/database';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
+import { accounts } from '../accounts/tables';
 import { cleanText } from './cleanText';
 
 // A key is often an account number, which has no need to be stored.

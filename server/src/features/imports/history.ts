@@ -2,12 +2,12 @@ import { earlierOf, plusDays, type DateRange } from '@cashflow/core/calendar/dat
 import type { Ledger } from '@cashflow/core/model/rows';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import { and, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
-import { accounts } from '../banks/tables';
 import type { Db } from '../../platform/db/database';
 import { isAnyOf } from '../../platform/db/sql';
+import { inBatches } from '../../writes/store';
+import { accounts } from '../accounts/tables';
 import { transactionIdsWhere } from '../transactions/ids';
 import { transactions } from '../transactions/tables';
-import { inBatches } from '../../writes/store';
 import { HOLD_DAYS } from './matchFeed';
 import { spanOf, type History, type KnownTransaction } from './matching';
 import { TRANSFER_DAYS, type TransferLeg } from './transfers';

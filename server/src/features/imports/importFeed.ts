@@ -1,15 +1,15 @@
 import { isAnyOf } from '../../platform/db/sql';
-import { merchantDescriber } from '../merchants/describer';
-import { transactions } from '../transactions/tables';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { loadRows } from '../../writes/store';
+import { merchantDescriber } from '../merchants/describer';
+import { transactions } from '../transactions/tables';
 import { addRows } from './addRows';
-import { describeRow, refreshedTransaction } from './transactions';
 import { rememberIds, transactionIdsByRef } from './externalIds';
 import { loadHistory } from './history';
 import { matchFeed } from './matchFeed';
 import type { KnownTransaction } from './matching';
 import { withdrawTransactions } from './removal';
+import { describeRow, refreshedTransaction } from './transactions';
 import type { FeedOrigin, ImportRequest, ImportResult, IncomingRow } from './types';
 
 function hasChanged(row: IncomingRow, transaction: KnownTransaction, { linkId }: FeedOrigin): boolean {

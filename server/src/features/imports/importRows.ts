@@ -1,7 +1,7 @@
 import type { Db } from '../../platform/db/database';
-import { merchantDescriber } from '../merchants/describer';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { inBatches } from '../../writes/store';
+import { merchantDescriber } from '../merchants/describer';
 import { addRows } from './addRows';
 import { cleanText } from './cleanText';
 import { loadHistory, type LedgerMoney } from './history';

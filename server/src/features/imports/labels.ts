@@ -4,11 +4,12 @@ import type { Direction } from '@cashflow/core/model/rows';
 import { foldText } from '@cashflow/core/text/fold';
 import { and, eq, isNull } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { MAX_CATEGORY_NAME } from '@cashflow/core/model/kinds/category';
 import { badInput } from '../../platform/errors';
 import { tables } from '../../writes/kinds';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import type { Patch } from '../../writes/types';
-import { cleanText, MAX_CATEGORY_NAME } from './cleanText';
+import { cleanText } from './cleanText';
 import type { IncomingRow } from './types';
 
 const MAX_NEW = { categories: 300, tags: 2000 };

@@ -1,4 +1,4 @@
-import { isSamePayee } from './bankText';
+import { isSamePayee } from '../merchants/bankText';
 import { Matcher, type History, type KnownTransaction, type Matching, type MatchRule } from './matching';
 import { daysAround } from './pairing';
 import type { FeedOrigin, IncomingRow } from './types';

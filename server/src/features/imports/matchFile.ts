@@ -1,4 +1,4 @@
-import { isSameLine, textKey } from './bankText';
+import { isSameLine, textKey } from '../merchants/bankText';
 import { DATE_DRIFT_DAYS, Matcher, type History, type KnownTransaction, type Matching } from './matching';
 import { daysAround } from './pairing';
 import type { IncomingRow } from './types';

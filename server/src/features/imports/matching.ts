@@ -5,7 +5,7 @@ import {
   type CalendarDate,
   type DateRange,
 } from '@cashflow/core/calendar/dates';
-import { isSamePayee, textKey } from './bankText';
+import { isSamePayee, textKey } from '../merchants/bankText';
 import { daysAround, pairOff, type PairingRule } from './pairing';
 import type { IncomingRow } from './types';
 

@@ -1,8 +1,8 @@
 import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../platform/db/sql';
-import { transactions } from '../transactions/tables';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { inBatches } from '../../writes/store';
+import { transactions } from '../transactions/tables';
 import { reviewStateIn } from './transactions';
 
 /** Deletes the live transactions that match. The other side of a transfer among them counts again. */

@@ -1,5 +1,5 @@
 import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { ledgerReference } from '../ledgers/tables';
+import { ledgerReference } from '../../platform/access/ledgerTables';
 
 /** Every id that a feed has ever given a transaction. */
 export const externalIds = pgTable(

@@ -1,10 +1,10 @@
 import type { Transaction } from '@cashflow/core/model/rows';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import { v7 as timeOrderedId } from 'uuid';
-import type { Describer, Description } from '../merchants/describer';
 import type { Stored } from '../../writes/kinds';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import type { Patch } from '../../writes/types';
+import type { Describer, Description } from '../merchants/describer';
 import { cleanText } from './cleanText';
 import { typeOf, type Labels } from './labels';
 import type { ImportRequest, IncomingRow } from './types';

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
-import { readsAsTransfer } from './bankText';
+import { readsAsTransfer } from '../merchants/bankText';
 import { daysAround, pairOff } from './pairing';
 
 export const TRANSFER_DAYS = 5;

@@ -1,8 +1,8 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { isAnyOf } from '../../platform/db/sql';
+import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { transactionIdsWhere } from '../transactions/ids';
 import { transactions } from '../transactions/tables';
-import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { forgetTransactions } from './removal';
 
 export function idsAddedBy({ tx, ledger }: LedgerWrite, batchId: string): Promise<string[]> {

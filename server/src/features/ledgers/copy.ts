@@ -1,17 +1,17 @@
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import { copiedLedgerChanges } from '@cashflow/core/ledgers/copyLedger';
 import type { LedgerDraft } from '@cashflow/core/ledgers/newLedger';
-import type { Rows } from '@cashflow/core/model/rows';
+import type { Rows, LedgerKind } from '@cashflow/core/model/rows';
 import type { Change } from '@cashflow/core/sync/operations';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { readUser } from '../auth/users';
+import { requireLedger } from '../../platform/access/ledgerAccess';
 import type { Db } from '../../platform/db/database';
 import { actAsServer, actAsUser } from '../../platform/db/security';
-import type { Services } from '../../services';
-import { tables, type LedgerKind } from '../../writes/kinds';
+import type { Services } from '../../platform/services';
+import { tables } from '../../writes/kinds';
 import { readRows } from '../../writes/readRows';
-import { requireLedger } from './access';
+import { readUser } from '../auth/users';
 
 /** The changes that create `ledger` as a copy of one that the user can read. It inherits that one's time zone. */
 export async function changesToCopy(

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { connectSandbox } from '../banks/testing/linkPage';
-import { accountForFile } from '../imports/fileAccount';
 import { serverForFile } from '../../testing/serverForFile';
 import { writeLedger } from '../../writes/ledgerWrite';
+import { connectSandbox } from '../banks/testing/linkPage';
+import { accountForFile } from '../imports/fileAccount';
 
 const server = await serverForFile();
 

@@ -1,32 +1,31 @@
-import { amountFieldOf } from '@cashflow/core/model/writable';
+import { LEDGER_KINDS } from '@cashflow/core/model/allKinds';
+import { enteredAmountsOf, placesOf } from '@cashflow/core/model/derived';
 import { MAX_AMOUNT_MINOR, toDecimalText } from '@cashflow/core/money/amounts';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import { isNull, sql, type SQL } from 'drizzle-orm';
-import { accounts } from '../banks/tables';
-import { budgets } from '../budgets/tables';
 import { conflict } from '../../platform/errors';
-import { tables, type LedgerKind } from '../../writes/kinds';
+import { tables } from '../../writes/kinds';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 
-/** Figures that the server worked out. They follow the currency too, and may be rounded. */
-const DERIVED_AMOUNTS: [LedgerKind, string][] = [
-  ['budgetAlert', 'spentMinor'],
-  ['budgetAlert', 'limitMinor'],
-  ['netWorthSnapshot', 'assetsMinor'],
-  ['netWorthSnapshot', 'liabilitiesMinor'],
-];
+const entered = LEDGER_KINDS.flatMap((kind) => enteredAmountsOf(kind).map((place) => ({ kind, ...place })));
+const derived = LEDGER_KINDS.flatMap((kind) =>
+  placesOf(kind, ({ money }) => money === 'derived').map((place) => ({ kind, ...place })),
+);
 
-/** Keeps every figure as it reads (12.50 stays 12.50) in a currency with other decimals, or refuses. */
+/**
+ * Keeps every figure as it reads (12.50 stays 12.50) in a currency with other decimals, or refuses.
+ * This is `relabelRow` in SQL, and a test holds the two equal.
+ */
 export async function relabelLedger(write: LedgerWrite, currency: string): Promise<void> {
   const from = write.ledger.currency;
   const shift = decimalsOf(currency) - decimalsOf(from);
   // An account known only from statement files took its currency from the ledger, and has no balance.
-  await write.update('account', { currency }, isNull(accounts.connectionId));
+  await write.update('account', { currency }, isNull(tables.account.connectionId));
   if (shift === 0) return;
   const scaled = (field: string): SQL => sql`(${sql.identifier(field)} * ${sql.raw(`1e${shift}`)})`;
 
-  for (const [kind, field] of Object.entries(amountFieldOf) as [LedgerKind, string][]) {
-    const ofLiveBudget = sql`and "budgetId" in (select id from ${budgets} where "deletedAt" is null)`;
+  for (const { kind, field } of entered) {
+    const ofLiveBudget = sql`and "budgetId" in (select id from ${tables.budget} where "deletedAt" is null)`;
     const { rows } = await write.tx.execute<{ amount: number }>(sql`
       select ${sql.identifier(field)} as amount from ${tables[kind]}
       where "ledgerId" = ${write.ledger.id} and "deletedAt" is null ${kind === 'budgetRevision' ? ofLiveBudget : undefined}
@@ -43,6 +42,5 @@ export async function relabelLedger(write: LedgerWrite, currency: string): Promi
     const amount = sql`least(greatest(round(${scaled(field)}), 1), ${MAX_AMOUNT_MINOR})`;
     await write.update(kind, { [field]: amount }, sql`${sql.identifier(field)} is not null`);
   }
-  for (const [kind, field] of DERIVED_AMOUNTS)
-    await write.update(kind, { [field]: sql`round(${scaled(field)})` });
+  for (const { kind, field } of derived) await write.update(kind, { [field]: sql`round(${scaled(field)})` });
 }

@@ -1,10 +1,10 @@
-import type { Feature } from '../../services';
-import { holdBudgetLimit } from './budgetLimit';
+import type { Feature } from '../../platform/services';
+import { writeLedgerRow } from './ledgerRow';
 import { purgeLedgers } from './purge';
 import { ledgerRoutes } from './routes';
 
 export const ledgers: Feature = {
   routes: ledgerRoutes,
   jobs: [purgeLedgers],
-  hooks: { budget: { after: holdBudgetLimit } },
+  rowWriters: { ledger: writeLedgerRow },
 };

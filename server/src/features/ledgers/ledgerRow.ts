@@ -1,22 +1,21 @@
-import { MAX_LEDGERS_PER_USER } from '@cashflow/core/model/writable';
+import { MAX_LEDGERS_PER_USER } from '@cashflow/core/model/kinds/user';
 import { mayAddLedger } from '@cashflow/core/plans/limits';
 import { firstVersion, mergeFields } from '@cashflow/core/sync/merge';
 import type { RowPatch } from '@cashflow/core/sync/operations';
 import { and, eq, isNull, max } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { readUser } from '../auth/users';
+import { checkAccess, type OpenLedger } from '../../platform/access/ledgerAccess';
+import { ledgers, memberships } from '../../platform/access/ledgerTables';
 import type { Db } from '../../platform/db/database';
 import { actAsServer, actAsUser } from '../../platform/db/security';
 import { conflict, needsPro, notFound } from '../../platform/errors';
-import type { Services } from '../../services';
-import type { Author } from '../../writes/applyChanges';
+import type { Services } from '../../platform/services';
 import { requireFields } from '../../writes/edits';
 import { beginWrite } from '../../writes/ledgerWrite';
-import { becameDeleted, becameLive } from '../../writes/types';
-import { checkAccess, type OpenLedger } from './access';
+import { type Author, becameDeleted, becameLive } from '../../writes/types';
+import { readUser } from '../auth/users';
 import { relabelLedger } from './currency';
 import { restorableSince } from './purge';
-import { ledgers, memberships } from './tables';
 
 /** What a lapsed owner can still do to a locked ledger: put it away. */
 const ALLOWED_WHEN_LOCKED = ['id', 'deletedAt', 'archivedAt'];

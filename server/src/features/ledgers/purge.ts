@@ -1,7 +1,7 @@
 import { RESTORE_DAYS } from '@cashflow/core/ledgers/retention';
 import { and, eq, lt } from 'drizzle-orm';
-import type { Job } from '../../platform/jobs/queue';
-import { ledgers } from './tables';
+import { ledgers } from '../../platform/access/ledgerTables';
+import type { Job } from '../../platform/services';
 
 /** A ledger that was deleted before this time is gone for good. */
 export function restorableSince(now: Date): string {

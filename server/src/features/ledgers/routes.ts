@@ -7,18 +7,19 @@ import { writableSchemas } from '@cashflow/core/model/writable';
 import { change, type Change } from '@cashflow/core/sync/operations';
 import { eq, gte, isNull } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { lockUser, readUser } from '../auth/users';
+import { forClient, ledgersOf, requireLedger } from '../../platform/access/ledgerAccess';
+import { ledgers } from '../../platform/access/ledgerTables';
 import type { Db } from '../../platform/db/database';
 import { readAsUser } from '../../platform/db/security';
 import { idParams } from '../../platform/http/schemas';
-import type { Api, Services } from '../../services';
-import { formatCursor } from '../sync/cursor';
-import { applyChanges, type Author } from '../../writes/applyChanges';
+import type { Api, Services } from '../../platform/services';
+import { lockUser, applyChanges } from '../../writes/applyChanges';
+import { formatCursor } from '../../writes/cursor';
 import { putFields, timeOf } from '../../writes/rowRoutes';
-import { forClient, ledgersOf, requireLedger } from './access';
+import type { Author } from '../../writes/types';
+import { readUser } from '../auth/users';
 import { changesToCopy } from './copy';
 import { restorableSince } from './purge';
-import { ledgers } from './tables';
 
 export function ledgerRoutes(api: Api, services: Services): void {
   async function save(tx: Db, author: Author, ledgerId: string, changes: Change[]): Promise<Ledger> {

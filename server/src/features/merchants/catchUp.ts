@@ -1,8 +1,8 @@
 import { isNotNull } from 'drizzle-orm';
 import { ApiError } from '../../platform/errors';
-import type { Job } from '../../platform/jobs/queue';
-import { transactions } from '../transactions/tables';
+import type { Job } from '../../platform/services';
 import { writeLedger } from '../../writes/ledgerWrite';
+import { transactions } from '../transactions/tables';
 import { redescribe } from './redescribe';
 import { catalogueOf } from './serverCatalogue';
 import { appliedCatalogue } from './tables';

@@ -4,9 +4,9 @@ import { followForwarding } from '@cashflow/core/model/forwarding';
 import type { Direction } from '@cashflow/core/model/rows';
 import { sameName } from '@cashflow/core/text/fold';
 import { and, eq, isNull } from 'drizzle-orm';
-import { categories } from '../categories/tables';
-import { incomeCategoryName } from '../imports/bankText';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
+import { categories } from '../categories/tables';
+import { incomeCategoryName } from './bankText';
 import { catalogueOf } from './serverCatalogue';
 import { merchantChoices } from './tables';
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { CatalogueReply, CreditsReply } from '@cashflow/core/merchants/catalogue';
 import * as z from 'zod';
 import { ApiError } from '../../platform/errors';
-import type { Api, Feature, Services } from '../../services';
+import type { Api, Feature, Services } from '../../platform/services';
 import { followCatalogue, recogniseLedger } from './catchUp';
 import { IMAGE_TYPES } from './operatorFolder';
 import { redescribe } from './redescribe';

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { catalogueIdField } from '@cashflow/core/model/fields';
-import { decodeText } from '../statements/reader/decode';
+import { decodeText } from '../../platform/decodeText';
 import { merchantColumns, parseMerchantList, type Merchant } from './merchantList';
 
 const LIST_NAME = 'merchants.csv';

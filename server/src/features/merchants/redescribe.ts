@@ -1,8 +1,8 @@
 import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
-import { transactions } from '../transactions/tables';
 import type { Stored } from '../../writes/kinds';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import type { Edit, Patch } from '../../writes/types';
+import { transactions } from '../transactions/tables';
 import { merchantDescriber, type Description } from './describer';
 
 const MERCHANT_FIELDS = ['merchantKey', 'merchantName', 'merchantLogoUrl'] as const;

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { shippedPath } from '../../paths';
-import type { Services } from '../../services';
+import type { Services } from '../../platform/services';
 import { watchCatalogue, type Catalogue } from './catalogue';
 
 const watchers = new WeakMap<Services, () => Catalogue>();

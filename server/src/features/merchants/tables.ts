@@ -1,8 +1,9 @@
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { categories } from '../categories/tables';
+import { sameLedger, syncedColumns } from '../../platform/access/ledgerTables';
 import { stampedColumns } from '../../platform/db/columns';
 import { ledgerPolicies } from '../../platform/db/security';
-import { sameLedger, syncedColumns } from '../ledgers/tables';
+import { registerKind } from '../../writes/kinds';
+import { categories } from '../categories/tables';
 
 export const merchantChoices = pgTable(
   'merchant_choices',
@@ -24,3 +25,10 @@ export const merchantChoices = pgTable(
 
 /** The version of the catalogue that stored imports were last recognised with. */
 export const appliedCatalogue = pgTable('applied_catalogue', { version: text().notNull() }).enableRLS();
+
+declare module '../../writes/kinds' {
+  interface KindTables {
+    merchantChoice: typeof merchantChoices;
+  }
+}
+registerKind('merchantChoice', merchantChoices, { serverOnly: {} });

@@ -1,16 +1,17 @@
 import type { DeletionPreview } from '@cashflow/core/sharing/members';
 import { eq } from 'drizzle-orm';
 import * as z from 'zod';
-import { revokeAppleAccess } from '../apple/accounts';
-import { signInCodes, users } from '../auth/tables';
-import { lockUser } from '../auth/users';
+import { ledgersOf } from '../../platform/access/ledgerAccess';
+import { users } from '../../platform/access/userTables';
 import type { Db } from '../../platform/db/database';
-import { ledgersOf } from '../ledgers/access';
-import type { Feature, Services } from '../../services';
+import type { Feature, Services } from '../../platform/services';
+import { lockUser } from '../../writes/applyChanges';
+import { writeLedger } from '../../writes/ledgerWrite';
+import { revokeAppleAccess } from '../apple/accounts';
+import { signInCodes } from '../auth/tables';
 import { membersOf } from '../sharing/queries';
 import { invites } from '../sharing/tables';
 import { transactions } from '../transactions/tables';
-import { writeLedger } from '../../writes/ledgerWrite';
 
 async function deleteAccount(services: Services, tx: Db, userId: string): Promise<void> {
   await lockUser(tx, userId);

@@ -4,13 +4,13 @@ import { readOnlyReason } from '@cashflow/core/plans/access';
 import { dueRuns } from '@cashflow/core/recurrence/schedule';
 import { and, eq, isNull, lte, min, or, type SQL } from 'drizzle-orm';
 import { v5 as uuidFromName } from 'uuid';
+import { ledgersOf } from '../../platform/access/ledgerAccess';
+import { ledgers } from '../../platform/access/ledgerTables';
 import { isAnyOf } from '../../platform/db/sql';
-import type { Job } from '../../platform/jobs/queue';
-import { ledgersOf } from '../ledgers/access';
-import { ledgers } from '../ledgers/tables';
-import { transactions } from '../transactions/tables';
+import type { Job } from '../../platform/services';
 import { writeLedger, type LedgerWrite } from '../../writes/ledgerWrite';
 import type { Patch } from '../../writes/types';
+import { transactions } from '../transactions/tables';
 import { rules } from './tables';
 
 const RUN_NAMESPACE = '6f0d2c1e-8b57-4a39-9c44-2e7a1d5b3f80';

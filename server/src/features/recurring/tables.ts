@@ -1,10 +1,11 @@
 import type { Direction, Rule } from '@cashflow/core/model/rows';
 import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../auth/tables';
-import { categories } from '../categories/tables';
+import { sameLedger, syncedColumns } from '../../platform/access/ledgerTables';
+import { users } from '../../platform/access/userTables';
 import { instant, stampedColumns, uuidList, wholeNumber } from '../../platform/db/columns';
 import { ledgerPolicies } from '../../platform/db/security';
-import { sameLedger, syncedColumns } from '../ledgers/tables';
+import { registerKind } from '../../writes/kinds';
+import { categories } from '../categories/tables';
 
 export const rules = pgTable(
   'rules',
@@ -32,3 +33,10 @@ export const rules = pgTable(
     ...ledgerPolicies('editors'),
   ],
 );
+
+declare module '../../writes/kinds' {
+  interface KindTables {
+    rule: typeof rules;
+  }
+}
+registerKind('rule', rules, { serverOnly: { createdBy: true, advancedAt: true } });

@@ -1,13 +1,13 @@
 import type { InviteOffer } from '@cashflow/core/sharing/members';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
-import { hashToken } from '../auth/sessions';
-import { users } from '../auth/tables';
+import { ledgers, memberships } from '../../platform/access/ledgerTables';
+import { hashToken } from '../../platform/access/sessions';
+import { users } from '../../platform/access/userTables';
 import type { Db } from '../../platform/db/database';
 import { conflict, needsPro, notFound } from '../../platform/errors';
 import { idParams } from '../../platform/http/schemas';
-import { ledgers, memberships } from '../ledgers/tables';
-import type { Api, Services } from '../../services';
+import type { Api, Services } from '../../platform/services';
 import { writeLedger } from '../../writes/ledgerWrite';
 import { isOpen, offersWhere } from './queries';
 import { invites } from './tables';

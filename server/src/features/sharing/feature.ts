@@ -1,4 +1,4 @@
-import type { Feature } from '../../services';
+import type { Feature } from '../../platform/services';
 import { answeringRoutes } from './answering';
 import { invitingRoutes } from './inviting';
 import { memberRoutes } from './members';

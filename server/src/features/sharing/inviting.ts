@@ -7,14 +7,14 @@ import {
 } from '@cashflow/core/sharing/members';
 import { and, eq, ne } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { hashToken, newToken } from '../auth/sessions';
-import { readUser } from '../auth/users';
+import { hashToken, newToken } from '../../platform/access/sessions';
 import { conflict, needsPro } from '../../platform/errors';
 import { spendAllowance } from '../../platform/http/rateLimits';
 import { idParams } from '../../platform/http/schemas';
 import type { Mail } from '../../platform/mail/mailer';
-import type { Api, Services } from '../../services';
+import type { Api, Services } from '../../platform/services';
 import { writeLedger, type LedgerWrite } from '../../writes/ledgerWrite';
+import { readUser } from '../auth/users';
 import { isOpen, membersOf, openInvitesOf } from './queries';
 import { invites } from './tables';
 

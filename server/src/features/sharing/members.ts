@@ -2,11 +2,11 @@ import { idField } from '@cashflow/core/model/fields';
 import { guestRoleField, type MembersReply } from '@cashflow/core/sharing/members';
 import { and, eq, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
+import { requireLedger } from '../../platform/access/ledgerAccess';
+import { memberships } from '../../platform/access/ledgerTables';
 import { conflict, notFound } from '../../platform/errors';
 import { idParams } from '../../platform/http/schemas';
-import { requireLedger } from '../ledgers/access';
-import { memberships } from '../ledgers/tables';
-import type { Api, Services } from '../../services';
+import type { Api, Services } from '../../platform/services';
 import { writeLedger, type LedgerWrite } from '../../writes/ledgerWrite';
 import { membersOf, openInvitesOf } from './queries';
 

@@ -1,8 +1,8 @@
 import type { Invite, InviteOffer, Member } from '@cashflow/core/sharing/members';
 import { and, eq, getTableColumns, gt, isNull, sql, type SQL } from 'drizzle-orm';
-import { users } from '../auth/tables';
+import { ledgers, memberships } from '../../platform/access/ledgerTables';
+import { users } from '../../platform/access/userTables';
 import type { Db } from '../../platform/db/database';
-import { ledgers, memberships } from '../ledgers/tables';
 import { invites } from './tables';
 
 /** The owner first, then in the order they joined. */

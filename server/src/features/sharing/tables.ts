@@ -1,7 +1,7 @@
 import type { GuestRole } from '@cashflow/core/sharing/members';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { ledgerReference } from '../../platform/access/ledgerTables';
 import { instant } from '../../platform/db/columns';
-import { ledgerReference } from '../ledgers/tables';
 
 export const invites = pgTable(
   'invites',

@@ -1,8 +1,8 @@
 import type { StatementChoices } from '@cashflow/core/statements/choices';
 import { index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { ledgerReference } from '../../platform/access/ledgerTables';
 import { instant } from '../../platform/db/columns';
 import { ledgerPolicies } from '../../platform/db/security';
-import { ledgerReference } from '../ledgers/tables';
 
 /** The imports that can be undone. Files themselves are never kept. */
 export const statementImports = pgTable(

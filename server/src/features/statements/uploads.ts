@@ -1,9 +1,9 @@
 import { MAX_STATEMENT_BYTES, STATEMENT_TOO_LARGE } from '@cashflow/core/statements/choices';
 import type { FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import { requireLedger } from '../../platform/access/ledgerAccess';
 import { ApiError, notFound } from '../../platform/errors';
 import { idParams } from '../../platform/http/schemas';
-import { requireLedger } from '../ledgers/access';
-import type { Services } from '../../services';
+import type { Services } from '../../platform/services';
 import { isZip } from './reader/readStatement';
 import { tooLarge } from './reader/types';
 

@@ -3,14 +3,14 @@ import { plusDays } from '@cashflow/core/calendar/dates';
 import type { RecordKind } from '@cashflow/core/model/rows';
 import { sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
+import { forClient, requireLedger } from '../../platform/access/ledgerAccess';
 import type { Db } from '../../platform/db/database';
 import { readAsUser } from '../../platform/db/security';
-import { forClient, requireLedger } from '../ledgers/access';
-import type { Services } from '../../services';
-import { transactions } from '../transactions/tables';
+import type { Services } from '../../platform/services';
+import { formatCursor, parseCursor, type Cursor } from '../../writes/cursor';
 import { rowJson } from '../../writes/kinds';
 import { readRowsText } from '../../writes/readRows';
-import { formatCursor, parseCursor, type Cursor } from './cursor';
+import { transactions } from '../transactions/tables';
 
 /** Small, so that a new device shows this month at once. */
 const FIRST_PAGE_ROWS = 1_000;

@@ -1,10 +1,9 @@
-import type { RecordKind } from '@cashflow/core/model/rows';
+import { RECORD_KINDS } from '@cashflow/core/model/allKinds';
 import { operationSchema } from '@cashflow/core/sync/operations';
 import sse from '@fastify/sse';
+import { requireLedger } from '../../platform/access/ledgerAccess';
 import { idParams, sendJsonText } from '../../platform/http/schemas';
-import { requireLedger } from '../ledgers/access';
-import type { Api, Feature, Services } from '../../services';
-import { LEDGER_KINDS } from '../../writes/kinds';
+import type { Api, Feature, Services } from '../../platform/services';
 import { objectText } from '../../writes/readRows';
 import { readChanges, sinceQuery } from './changes';
 import { applyOperation } from './operations';
@@ -12,7 +11,6 @@ import { Streams } from './streams';
 
 const MAX_OPERATION_BYTES = 16 * 1024 * 1024;
 const HEARTBEAT_MS = 15_000;
-const RECORD_KINDS = LEDGER_KINDS.filter((kind): kind is RecordKind => kind !== 'transaction');
 
 export const sync: Feature = {
   async routes(api, services) {
@@ -41,6 +39,22 @@ export const sync: Feature = {
         const request = { userId, ledgerId: params.id, since: query.since };
         const { rows, paging } = await readChanges(services, request, RECORD_KINDS);
         return sendJsonText(reply, objectText({ rows: objectText(rows), ...paging }));
+      },
+    );
+
+    api.get(
+      '/ledgers/:id/transactions',
+      {
+        schema: {
+          summary: "A page of a ledger's transactions, or of those changed since a cursor",
+          params: idParams,
+          querystring: sinceQuery,
+        },
+      },
+      async ({ userId, params, query }, reply) => {
+        const request = { userId, ledgerId: params.id, since: query.since };
+        const { rows, paging } = await readChanges(services, request, []);
+        return sendJsonText(reply, objectText({ transactions: rows.transaction ?? '[]', ...paging }));
       },
     );
 

@@ -1,15 +1,16 @@
 import type { RowKind } from '@cashflow/core/model/rows';
 import type { Operation } from '@cashflow/core/sync/operations';
-import { readUser } from '../auth/users';
+import { LEDGER_KINDS } from '@cashflow/core/model/allKinds';
+import { forClient, ledgersOf } from '../../platform/access/ledgerAccess';
+import { ledgers } from '../../platform/access/ledgerTables';
 import type { Db } from '../../platform/db/database';
 import { actAsUser } from '../../platform/db/security';
 import { isAnyOf } from '../../platform/db/sql';
-import { forClient, ledgersOf } from '../ledgers/access';
-import { ledgers } from '../ledgers/tables';
-import type { Services } from '../../services';
+import type { Services } from '../../platform/services';
 import { applyChanges } from '../../writes/applyChanges';
-import { LEDGER_KINDS, tables } from '../../writes/kinds';
+import { tables } from '../../writes/kinds';
 import { objectText, readRowsText } from '../../writes/readRows';
+import { readUser } from '../auth/users';
 import { appliedOperations } from './tables';
 
 /** Applies an operation unless it has been already. Returns an `OperationReply` as JSON text. */

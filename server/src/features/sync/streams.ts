@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
-import { sessions } from '../auth/tables';
+import { ledgers } from '../../platform/access/ledgerTables';
+import { sessions } from '../../platform/access/userTables';
 import { ApiError } from '../../platform/errors';
-import { ledgers } from '../ledgers/tables';
-import type { Services } from '../../services';
-import { formatCursor } from './cursor';
+import type { Services } from '../../platform/services';
+import { formatCursor } from '../../writes/cursor';
 
 export const MAX_STREAMS_PER_USER = 20;
 const MAX_STREAMS = 10_000;

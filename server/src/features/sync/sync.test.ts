@@ -4,7 +4,7 @@ import type { Transaction } from '@cashflow/core/model/rows';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { memberships } from '../ledgers/tables';
+import { memberships } from '../../platform/access/ledgerTables';
 import { openEvents } from '../../testing/events';
 import { serverForFile } from '../../testing/serverForFile';
 import { writeLedger } from '../../writes/ledgerWrite';

@@ -1,5 +1,5 @@
 import { pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../auth/tables';
+import { users } from '../../platform/access/userTables';
 import { instant } from '../../platform/db/columns';
 
 export const appliedOperations = pgTable(

@@ -1,10 +1,11 @@
+import { kindsReferringTo, referencesOf } from '@cashflow/core/model/derived';
 import { followForwarding } from '@cashflow/core/model/forwarding';
 import { foldText } from '@cashflow/core/text/fold';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { conflict } from '../../platform/errors';
-import type { Feature } from '../../services';
+import type { Feature } from '../../platform/services';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
-import { loadForwarding, TAGGED_KINDS } from '../../writes/references';
+import { loadForwarding } from '../../writes/references';
 import { addListRoute, addRowRoutes } from '../../writes/rowRoutes';
 import { becameDeleted, becameLive, type Edit } from '../../writes/types';
 import { tags as tagTable } from './tables';
@@ -38,13 +39,17 @@ async function handOverDeleted(write: LedgerWrite, edits: Edit<'tag'>[]): Promis
   for (const { after: tag } of deleted) {
     const heir = followForwarding(byId, tag.id);
     if (tag.replacedById && !heir) throw conflict(`The tag that ${tag.name} was to merge into is gone.`);
-    const without = sql`array_remove("tagIds", ${tag.id}::uuid)`;
-    const tagIds = heir
-      ? sql`case when ${heir.id}::uuid = any("tagIds") then ${without}
-          else array_replace("tagIds", ${tag.id}::uuid, ${heir.id}::uuid) end`
-      : without;
-    for (const kind of TAGGED_KINDS)
-      await write.update(kind, { tagIds }, sql`${tag.id}::uuid = any("tagIds")`);
+    for (const kind of kindsReferringTo('tag')) {
+      for (const { field } of referencesOf(kind, 'tag')) {
+        const list = sql.identifier(field);
+        const without = sql`array_remove(${list}, ${tag.id}::uuid)`;
+        const replaced = heir
+          ? sql`case when ${heir.id}::uuid = any(${list}) then ${without}
+              else array_replace(${list}, ${tag.id}::uuid, ${heir.id}::uuid) end`
+          : without;
+        await write.update(kind, { [field]: replaced }, sql`${tag.id}::uuid = any(${list})`);
+      }
+    }
   }
 }
 

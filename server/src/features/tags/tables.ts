@@ -1,7 +1,8 @@
 import { pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { sameLedger, syncedColumns } from '../../platform/access/ledgerTables';
 import { stampedColumns } from '../../platform/db/columns';
 import { hideDrafts, ledgerPolicies } from '../../platform/db/security';
-import { sameLedger, syncedColumns } from '../ledgers/tables';
+import { registerKind } from '../../writes/kinds';
 
 export const tags = pgTable(
   'tags',
@@ -13,3 +14,10 @@ export const tags = pgTable(
     hideDrafts(),
   ],
 );
+
+declare module '../../writes/kinds' {
+  interface KindTables {
+    tag: typeof tags;
+  }
+}
+registerKind('tag', tags, { serverOnly: {} });

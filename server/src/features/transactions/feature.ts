@@ -1,12 +1,9 @@
 import { COUNTED_STATES, type TransactionStatus } from '@cashflow/core/transactions/status';
 import type { Transaction } from '@cashflow/core/model/rows';
 import * as z from 'zod';
-import { idParams, sendJsonText } from '../../platform/http/schemas';
-import type { Feature } from '../../services';
-import { readChanges, sinceQuery } from '../sync/changes';
-import { objectText } from '../../writes/readRows';
+import type { Feature } from '../../platform/services';
 import { addRowRoutes } from '../../writes/rowRoutes';
-import { guardDeletions } from './blanking';
+import { guardDeletions } from './deletions';
 
 const STATES_OF: Record<TransactionStatus, Partial<Transaction>> = {
   posted: COUNTED_STATES,
@@ -27,22 +24,6 @@ export const transactions: Feature = {
         toFields: ({ status, ...fields }) => ({ ...fields, ...STATES_OF[status as TransactionStatus] }),
       },
     });
-
-    api.get(
-      '/ledgers/:id/transactions',
-      {
-        schema: {
-          summary: "A page of a ledger's transactions, or of those changed since a cursor",
-          params: idParams,
-          querystring: sinceQuery,
-        },
-      },
-      async ({ userId, params, query }, reply) => {
-        const request = { userId, ledgerId: params.id, since: query.since };
-        const { rows, paging } = await readChanges(services, request, []);
-        return sendJsonText(reply, objectText({ transactions: rows.transaction ?? '[]', ...paging }));
-      },
-    );
   },
   hooks: { transaction: { before: guardDeletions } },
 };

@@ -1,12 +1,14 @@
 import type { Direction, Transaction } from '@cashflow/core/model/rows';
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { accounts } from '../banks/tables';
-import { categories } from '../categories/tables';
+import { sameLedger, syncedColumns } from '../../platform/access/ledgerTables';
 import { stampedColumns, uuidList, wholeNumber } from '../../platform/db/columns';
 import { hideDrafts, ledgerPolicies } from '../../platform/db/security';
-import { importColumns } from '../imports/columns';
-import { sameLedger, syncedColumns } from '../ledgers/tables';
+import { registerKind } from '../../writes/kinds';
+import { accounts } from '../accounts/tables';
+import { categories } from '../categories/tables';
+import { IMPORT_COLUMNS, importColumns } from './importColumns';
+import { STATUS } from './statusSql';
 
 // Each index and foreign key here costs a bulk import about a tenth of its time.
 export const transactions = pgTable(
@@ -47,3 +49,10 @@ export const transactions = pgTable(
     hideDrafts(),
   ],
 );
+
+declare module '../../writes/kinds' {
+  interface KindTables {
+    transaction: typeof transactions;
+  }
+}
+registerKind('transaction', transactions, { serverOnly: IMPORT_COLUMNS, computed: { status: STATUS } });

@@ -1,8 +1,8 @@
 import { lt } from 'drizzle-orm';
-import { sessions, signInCodes } from '../auth/tables';
+import { sessions } from '../../platform/access/userTables';
 import { rateCounts } from '../../platform/http/tables';
-import type { Job } from '../../platform/jobs/queue';
-import type { Feature } from '../../services';
+import type { Job, Feature } from '../../platform/services';
+import { signInCodes } from '../auth/tables';
 import { appliedOperations } from '../sync/tables';
 
 const OPERATION_MEMORY_MS = 180 * 86_400_000;

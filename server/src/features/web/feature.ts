@@ -1,9 +1,9 @@
 import staticFiles from '@fastify/static';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { ApiError } from '../../platform/errors';
 import { shippedPath } from '../../paths';
-import type { Feature } from '../../services';
+import { ApiError } from '../../platform/errors';
+import type { Feature } from '../../platform/services';
 
 const root = shippedPath('dist/web');
 const options = { config: { public: true, rateLimit: false }, schema: { hide: true } } as const;

@@ -2,8 +2,8 @@ import { sql } from 'drizzle-orm';
 import { readMigrationFiles, type MigrationConfig } from 'drizzle-orm/migrator';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { SetupError } from '../errors';
 import { shippedPath } from '../../paths';
+import { SetupError } from '../errors';
 import type { Db } from './database';
 
 export const migrations: MigrationConfig = { migrationsFolder: shippedPath('server/migrations') };

@@ -1,11 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { listTables } from '../../features/backup/catalogue';
+import { tidyEmbedded } from '../../features/upkeep/feature';
 import { dumpTables, seedEveryKind, syncedTableNames } from '../../testing/everyKind';
 import { serverForFile } from '../../testing/serverForFile';
 import { databaseFailureOf } from './failures';
 import { actAsUser } from './security';
-import { tidyEmbedded } from '../../features/upkeep/feature';
 
 // These go straight at the database, as a route with a bug in it would.
 

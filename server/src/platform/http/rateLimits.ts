@@ -1,8 +1,8 @@
 import rateLimit, { type FastifyRateLimitStore } from '@fastify/rate-limit';
 import { sql } from 'drizzle-orm';
-import { hashToken } from '../../features/auth/sessions';
+import { hashToken } from '../access/sessions';
 import { ApiError } from '../errors';
-import type { Api, Services } from '../../services';
+import type { Api, Services } from '../services';
 import { rateCounts } from './tables';
 
 interface Allowance {

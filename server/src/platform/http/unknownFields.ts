@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { badInput } from '../errors';
-import type { Api } from '../../services';
+import type { Api } from '../services';
 
 /** Fields of replies that no request can set. They are passed over, so that a row can be sent back whole. */
 const READ_ONLY = new Set([

@@ -1,10 +1,9 @@
 import type { FastifyBaseLogger } from 'fastify';
 import PgBoss from 'pg-boss';
 import type { Database, Db } from '../db/database';
-import type { Services } from '../../services';
 
 /** A job can run again after a crash or a failure, so running it twice must be harmless. */
-export interface Job<Data extends object | void = void> {
+export interface JobFor<Services, Data extends object | void = void> {
   name: string;
   /** In UTC. A scheduled job also runs at start-up, to make up for the time the server was off. */
   cron?: string;
@@ -27,14 +26,13 @@ const QUEUE_OPTIONS = {
   retentionMinutes: 7 * 24 * 60,
 } as const;
 
-const jobsOf = ({ features }: Services): Job<never>[] => features.flatMap(({ jobs }) => jobs ?? []);
-
-export class JobQueue {
+export class JobQueue<Services> {
   private readonly boss: PgBoss;
   private readonly running = new Set<Promise<void>>();
 
   constructor(
     database: Database,
+    private readonly jobs: readonly JobFor<Services, never>[],
     private readonly log: FastifyBaseLogger,
   ) {
     this.boss = new PgBoss({
@@ -45,17 +43,17 @@ export class JobQueue {
     this.boss.on('error', (err) => log.error({ err }, 'The job queue failed'));
   }
 
-  async start(services: Services): Promise<void> {
+  async start(): Promise<void> {
     await this.boss.start();
     const existing = new Set((await this.boss.getQueues()).map(({ name }) => name));
-    for (const { name } of jobsOf(services)) {
+    for (const { name } of this.jobs) {
       if (!existing.has(name)) await this.boss.createQueue(name, { name, ...QUEUE_OPTIONS });
     }
   }
 
   /** Starts this instance's workers and the schedules. */
   async work(services: Services): Promise<void> {
-    for (const job of jobsOf(services)) {
+    for (const job of this.jobs) {
       if (job.cron) {
         await this.boss.schedule(job.name, job.cron);
         await this.boss.send(job.name, {});
@@ -67,7 +65,7 @@ export class JobQueue {
   }
 
   async enqueue<Data extends object | void>(
-    job: Job<Data>,
+    job: JobFor<Services, Data>,
     data: Data,
     { tx, afterSeconds = 0 }: EnqueueOptions = {},
   ): Promise<void> {
@@ -81,7 +79,7 @@ export class JobQueue {
 
   /** Runs what is waiting and due, and what that queues in turn, without workers. A failure is thrown. */
   async drain(services: Services): Promise<void> {
-    for (const job of jobsOf(services)) {
+    for (const job of this.jobs) {
       const [waiting] = await this.boss.fetch(job.name);
       if (!waiting) continue;
       await job.run(services, waiting.data as never);
@@ -96,7 +94,11 @@ export class JobQueue {
   }
 
   /** One job's failure must not fail the others that were fetched with it. */
-  private async runBatch(services: Services, job: Job<never>, batch: PgBoss.Job<unknown>[]): Promise<void> {
+  private async runBatch(
+    services: Services,
+    job: JobFor<Services, never>,
+    batch: PgBoss.Job<unknown>[],
+  ): Promise<void> {
     const run = (async (): Promise<void> => {
       for (const { id, data } of batch) {
         await job.run(services, data as never).catch((err: unknown) => {

@@ -1,6 +1,6 @@
-import { connectSandbox } from '../../banks/testing/linkPage';
 import { seedEveryKind } from '../../../testing/everyKind';
 import type { TestServer } from '../../../testing/server';
+import { connectSandbox } from '../../banks/testing/linkPage';
 
 export const HOUSEHOLD_TIME = '2025-03-10T12:00:00Z';
 

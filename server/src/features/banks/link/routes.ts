@@ -5,7 +5,7 @@ import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import { ApiError } from '../../../platform/errors';
 import { idParams } from '../../../platform/http/schemas';
-import type { Api, Services } from '../../../services';
+import type { Api, Services } from '../../../platform/services';
 import { writeLedger } from '../../../writes/ledgerWrite';
 import { saveConnection } from '../connections';
 import type { LinkForm, LinkState, LinkStep } from '../provider';

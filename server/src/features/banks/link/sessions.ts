@@ -1,9 +1,9 @@
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import { and, eq, gt } from 'drizzle-orm';
-import { hashToken, newToken } from '../../auth/sessions';
+import { requireLedger, type OpenLedger } from '../../../platform/access/ledgerAccess';
+import { hashToken, newToken } from '../../../platform/access/sessions';
 import { ApiError } from '../../../platform/errors';
-import { requireLedger, type OpenLedger } from '../../ledgers/access';
-import type { Services } from '../../../services';
+import type { Services } from '../../../platform/services';
 import { refuseIfPaused, requireConnection } from '../connections';
 import type { BankProvider, LinkContext, LinkState } from '../provider';
 import { requireProvider } from '../providers';

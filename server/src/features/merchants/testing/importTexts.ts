@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '@cashflow/core/model/rows';
-import type { Services } from '../../../services';
+import type { Services } from '../../../platform/services';
 import { writeLedger } from '../../../writes/ledgerWrite';
 import { merchantDescriber } from '../describer';
 

@@ -1,6 +1,6 @@
 import type { ColumnRole, StatementChoices } from '@cashflow/core/statements/choices';
+import { MAX_CATEGORY_NAME } from '@cashflow/core/model/kinds/category';
 import { splitNames } from '../../export/csvText';
-import { MAX_CATEGORY_NAME } from '../../imports/cleanText';
 import { namedAccount } from './accounts';
 import { hasValue, isBlank, magnitudeOf, readAmountCell, type AmountCell } from './amountCells';
 import type { Outcome } from './collector';

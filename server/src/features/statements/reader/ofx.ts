@@ -1,5 +1,5 @@
 import { Parser } from 'htmlparser2';
-import { isOnlyBoilerplate } from '../../imports/bankText';
+import { isOnlyBoilerplate } from '../../merchants/bankText';
 import { numberedAccount } from './accounts';
 import { magnitudeOf, readAmountCell } from './amountCells';
 import { Collector, type Outcome } from './collector';

@@ -1,8 +1,8 @@
 import { MAX_STATEMENT_BYTES, STATEMENT_TOO_LARGE } from '@cashflow/core/statements/choices';
 import JSZip from 'jszip';
+import { decodeText } from '../../../platform/decodeText';
 import { namedAccount } from './accounts';
 import { readCsv } from './csv';
-import { decodeText } from './decode';
 import { isOfx, readOfx } from './ofx';
 import { tooLarge, unreadable, type ReadOptions, type Statement } from './types';
 

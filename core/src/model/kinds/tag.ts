@@ -1,0 +1,8 @@
+import { deletedAt, describeMovableKind, replacedById } from '../description';
+import { nameField } from '../fields';
+
+export const tag = describeMovableKind({
+  name: { schema: nameField(24), move: 'carry', blank: { value: 'deleted' } },
+  replacedById: { ...replacedById, refersTo: 'tag' },
+  deletedAt,
+});

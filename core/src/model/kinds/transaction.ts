@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { EARLIEST_DATE } from '../../calendar/dates';
+import { deletedAt, describeMovableKind, optional } from '../description';
+import {
+  amountField,
+  dateField,
+  directionField,
+  idField,
+  logoPathField,
+  merchantKeyField,
+  noteField,
+  tagIdsField,
+  textField,
+} from '../fields';
+
+export const transaction = describeMovableKind({
+  amountMinor: { schema: amountField, money: 'entered', move: 'carry', blank: { value: 1 } },
+  type: { schema: directionField, move: 'carry', blank: { value: 'expense' } },
+  date: { schema: dateField, move: 'carry', blank: { value: EARLIEST_DATE } },
+  categoryId: { ...optional(idField), refersTo: 'category', move: 'carry' },
+  note: { schema: noteField, default: '', move: 'carry' },
+  tagIds: { schema: tagIdsField, default: [], refersTo: 'tag', move: 'carry' },
+  accountId: { ...optional(idField), refersTo: 'account', move: 'leave' },
+  source: { schema: z.enum(['manual', 'import', 'recurring']), default: 'manual', move: 'carry' },
+  bankState: { schema: z.enum(['posted', 'pending']), default: 'posted', move: 'leave' },
+  reviewState: {
+    schema: z.enum(['accepted', 'needs_review', 'dismissed']),
+    default: 'accepted',
+    move: 'carry',
+  },
+  isTransfer: { schema: z.boolean(), default: false, move: 'carry' },
+  bankText: { ...optional(textField(500)), move: 'carry' },
+  merchantKey: { ...optional(merchantKeyField), move: 'carry' },
+  merchantName: { ...optional(textField(80)), move: 'carry' },
+  merchantLogoUrl: { ...optional(logoPathField), move: 'carry' },
+  externalId: { ...optional(z.string()), writer: 'server', refersTo: 'outside', move: 'leave' },
+  recurringId: { ...optional(idField), writer: 'server', refersTo: 'rule', move: 'leave' },
+  createdBy: { ...optional(idField), writer: 'server', refersTo: 'user', move: 'leave' },
+  deletedAt,
+});

@@ -1,0 +1,69 @@
+import { cycleRangeAt, cycleRangesBefore, type Cycle, type PeriodKind } from '../budgets/cycles';
+import { isBlank } from '../budgets/history';
+import { hasFinishedPeriod, periodToEdit, standingTerms } from '../budgets/periods';
+import { valueOn, type BudgetTimeline } from '../budgets/timeline';
+import { dayOfMonth, plusDays, plusMonths, type CalendarDate, type DateRange } from '../calendar/dates';
+import { bucketAround } from './buckets';
+
+const RECENT_PERIODS = 6;
+
+export interface LimitAdvice {
+  averageMinor: number;
+  /** How many of the periods the limit would have covered; null without a limit. */
+  held: number | null;
+}
+
+/** The last finished periods that a cycle would have cut, as far back as the ledger has transactions. */
+export function recentRanges(
+  cycle: Cycle,
+  today: CalendarDate,
+  firstTransactionDate: CalendarDate | null,
+): DateRange[] {
+  return cycleRangesBefore(cycle, today, RECENT_PERIODS).filter(
+    (range) => !isBlank(range, firstTransactionDate),
+  );
+}
+
+/** Null when nothing was spent, and so there is nothing to learn from. */
+export function limitAdvice(spending: readonly number[], limitMinor: number | null): LimitAdvice | null {
+  const totalMinor = spending.reduce((sum, spentMinor) => sum + spentMinor, 0);
+  if (totalMinor === 0) return null;
+  return {
+    averageMinor: Math.round(totalMinor / spending.length),
+    held: limitMinor === null ? null : spending.filter((spentMinor) => spentMinor <= limitMinor).length,
+  };
+}
+
+/** A start that lines up with the ledger's other budgets, such as on payday, or else with the calendar. */
+export function suggestedAnchor(
+  period: PeriodKind,
+  others: readonly BudgetTimeline[],
+  today: CalendarDate,
+  weekStartsOn: number,
+): CalendarDate {
+  if (period === 'custom') return today;
+  const model = others
+    .map((budget) => standingTerms(budget, today))
+    .find((terms) => terms.active && terms.period === period);
+  if (!model) return bucketAround(period === 'weekly' ? 'week' : 'month', today, weekStartsOn).start;
+  const { start } = cycleRangeAt(model, today);
+  const payday = dayOfMonth(model.anchorDate);
+  // A start that a short month has clamped would lose the 31st for good.
+  return period === 'monthly' && dayOfMonth(start) !== payday ? plusMonths(start, -1, payday) : start;
+}
+
+/** The start to offer when a budget is given another kind of period. */
+export function anchorForChange(
+  budget: BudgetTimeline,
+  period: PeriodKind,
+  usualAnchor: CalendarDate,
+  today: CalendarDate,
+): CalendarDate {
+  const known = [standingTerms(budget, today), valueOn(budget.cycles, today, null)];
+  const own = known.find((cycle) => cycle?.period === period);
+  if (own) return own.anchorDate;
+  // Such a start would finish the current period at once, and for good. The next one leaves time to go back.
+  const closesPeriod = hasFinishedPeriod(budget, today) && usualAnchor > periodToEdit(budget, today).start;
+  if (!closesPeriod || period === 'monthly') return usualAnchor;
+  return plusDays(usualAnchor, period === 'weekly' ? 7 : 1);
+}

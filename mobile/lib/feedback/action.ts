@@ -1,0 +1,4 @@
+export interface Action {
+  label: string;
+  onPress: () => void;
+}

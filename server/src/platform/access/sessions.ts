@@ -1,0 +1,35 @@
+import { and, eq, gt } from 'drizzle-orm';
+import { createHash, randomBytes } from 'node:crypto';
+import type { Db } from '../db/database';
+import type { Services } from '../services';
+import { sessions } from './userTables';
+
+const DAY_MS = 86_400_000;
+const LIFETIME_MS = 90 * DAY_MS;
+
+export type Session = typeof sessions.$inferSelect;
+
+/** For secrets that are handed out, such as session tokens and invitation links. Store only their hash. */
+export const newToken = (): string => randomBytes(32).toString('base64url');
+export const hashToken = (token: string): string => createHash('sha256').update(token).digest('base64url');
+
+export async function openSession(
+  { now }: Services,
+  tx: Db,
+  userId: string,
+): Promise<{ token: string; expiresAt: string }> {
+  const token = newToken();
+  const expiresAt = new Date(now().getTime() + LIFETIME_MS).toISOString();
+  await tx.insert(sessions).values({ tokenHash: hashToken(token), userId, expiresAt });
+  return { token, expiresAt };
+}
+
+/** The live session that a token opens. Using one extends it, with at most one write a day. */
+export async function useSession({ db, now }: Services, token: string): Promise<Session | undefined> {
+  const isLive = and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.expiresAt, now().toISOString()));
+  const [session] = await db.select().from(sessions).where(isLive).prepare('live session').execute();
+  const renewed = now().getTime() + LIFETIME_MS;
+  if (!session || Date.parse(session.expiresAt) > renewed - DAY_MS) return session;
+  const expiresAt = new Date(renewed).toISOString();
+  return (await db.update(sessions).set({ expiresAt }).where(isLive).returning())[0];
+}
