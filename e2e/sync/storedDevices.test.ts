@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { gunzipSync } from 'node:zlib';
+import { RECORD_KINDS, fieldNames } from '@cashflow/core/model/allKinds';
 import { operationSchema } from '@cashflow/core/sync/operations';
 import { expect, onTestFinished, test } from 'vitest';
 import { loadCurrentProgress } from '@/lib/db/budgetHistory';
@@ -48,4 +49,23 @@ test.each(readdirSync(fixtures))('the device database and queue of %s open whole
   // Taking the queued writes back needs the server's versions, which are stored beside them.
   for (const queued of queue) await device.discard(queued);
   expect(await sumMatching(scope, { type: 'expense' })).toMatchObject({ expenseMinor: 2249, count: 2 });
+});
+
+test.each(readdirSync(fixtures))('every row that %s stored has all of its fields', async (version) => {
+  const device = await openStored(version);
+  async function expectWhole() {
+    const { user, ledgers } = device.store.getState();
+    const rows = [['user', user], ...ledgers.map((ledger) => ['ledger', ledger])];
+    for (const { id } of ledgers) {
+      const { book } = device.scope(id);
+      for (const kind of RECORD_KINDS) rows.push(...book.rows[kind].map((row) => [kind, row]));
+      rows.push(...(await transactionsOn(device, id)).map((row) => ['transaction', row]));
+    }
+    for (const [kind, row] of rows)
+      expect(fieldNames(kind).filter((field) => row[field] === undefined)).toEqual([]);
+  }
+  await expectWhole();
+  // This brings out the shadows.
+  for (const queued of device.store.getState().queue) await device.discard(queued);
+  await expectWhole();
 });

@@ -12,6 +12,7 @@ import { records, shadows } from '@/lib/db/tables';
 import { readTransactionsById, removeTransactions, saveTransactions } from '@/lib/db/transactionRows';
 import { keyOf, replayEdits, type AnyRow, type EditedRow } from './edits';
 import { RecordCache } from './recordCache';
+import { withDefaults } from './withDefaults';
 
 type Version = KeyedRow<RowKind, AnyRow | null>;
 
@@ -54,8 +55,13 @@ export class Replica {
 
   static async load(connection: Connection, user: User): Promise<Replica> {
     const replica = new Replica(connection, user);
-    for (const row of await readKeyed(connection.db, records)) replica.cache.put(row);
-    for (const row of await readKeyed<Version>(connection.db, shadows)) replica.shadows.set(keyOf(row), row);
+    const filled = <Row extends KeyedRow>(row: Row): Row => ({
+      ...row,
+      body: withDefaults(row.kind, row.body),
+    });
+    for (const row of await readKeyed(connection.db, records)) replica.cache.put(filled(row));
+    for (const row of await readKeyed<Version>(connection.db, shadows))
+      replica.shadows.set(keyOf(row), filled(row));
     return replica;
   }
 
@@ -159,7 +165,11 @@ export class Replica {
   ): Promise<Map<string, Version>> {
     const versions = new Map<string, Version>();
     for (const [kind, rows] of Object.entries(fromServer) as [RowKind, AnyRow[]][]) {
-      for (const body of rows) versions.set(keyOf({ kind, id: body.id }), { ...addressOf(kind, body), body });
+      for (const body of rows)
+        versions.set(keyOf({ kind, id: body.id }), {
+          ...addressOf(kind, body),
+          body: withDefaults(kind, body),
+        });
     }
     for (const [key, shadow] of clear.length > 0 ? this.shadows : []) {
       if (clear.includes(shadow.ledgerId) && !versions.has(key)) versions.set(key, { ...shadow, body: null });
