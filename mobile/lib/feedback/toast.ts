@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import type { Action } from './action';
+import { logError } from './errorLog';
 
 export function messageOf(error: unknown): string {
   if (typeof error === 'string') return error;
@@ -25,6 +26,8 @@ export function showToast(message: string, action?: Action): void {
 }
 
 export function showError(error: unknown, retry?: () => void): void {
+  // Text is advice that the app wrote for the user, and not a failure.
+  if (typeof error !== 'string') logError('Shown to the user', error);
   show('error', messageOf(error), retry && { label: 'Retry', onPress: retry });
 }
 
