@@ -14,6 +14,15 @@ const server = ['@cashflow/server', '@cashflow/server/*', '**/server/**'];
 const missingInHermes = 'Hermes, the JavaScript engine on phones, lacks this.';
 const iteratorHelper =
   'CallExpression > MemberExpression.callee[property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|toArray)$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]';
+const restrictedSyntax = [
+  { selector: iteratorHelper, message: missingInHermes },
+  { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message: missingInHermes },
+  {
+    selector:
+      'CallExpression[callee.name=/^(logError|logAs)$/][arguments.0.type!="Literal"][arguments.0.name!="where"]',
+    message: 'Name the place with fixed text, so that no note or amount can reach the error log.',
+  },
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.cache', '**/.expo', 'test-results', 'mobile/ios', 'mobile/android']),
@@ -58,10 +67,20 @@ export default defineConfig(
         ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy', message: missingInHermes })),
         { object: 'Array', property: 'fromAsync', message: missingInHermes },
       ],
+      'no-restricted-syntax': ['error', ...restrictedSyntax],
+    },
+  },
+  {
+    files: ['mobile/{app,components}/**/*.tsx'],
+    rules: {
       'no-restricted-syntax': [
         'error',
-        { selector: iteratorHelper, message: missingInHermes },
-        { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message: missingInHermes },
+        ...restrictedSyntax,
+        {
+          selector:
+            ':matches(MemberExpression[property.name="write"], ObjectPattern > Property[key.name="write"])',
+          message: 'A component does not write to the device. Put the write in a hook.',
+        },
       ],
     },
   },

@@ -1,10 +1,9 @@
 import type { Ledger } from '@cashflow/core/model/rows';
-import { change } from '@cashflow/core/sync/operations';
 import type { ReactNode } from 'react';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
-import { useDevice } from '@/hooks/useDevice';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
+import { useLedgerWrites } from '@/hooks/useLedgerWrites';
 import { showError } from '@/lib/feedback/toast';
 
 const MODES = [
@@ -18,10 +17,9 @@ const MODES = [
 ] as const;
 
 export function ImportModeCard({ ledger }: { ledger: Ledger }): ReactNode {
-  const device = useDevice();
+  const { update } = useLedgerWrites(ledger.id);
   const editable = !useReadOnlyReason(ledger) && ledger.role === 'owner';
-  const choose = (importMode: Ledger['importMode']): void =>
-    void device.write([change('ledger', ledger.id, { id: ledger.id, importMode })]).catch(showError);
+  const choose = (importMode: Ledger['importMode']): void => void update({ importMode }).catch(showError);
   return (
     <Group>
       {MODES.filter(({ mode }) => editable || mode === ledger.importMode).map(({ mode, ...row }) => (

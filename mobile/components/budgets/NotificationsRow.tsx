@@ -1,25 +1,24 @@
-import { change } from '@cashflow/core/sync/operations';
 import type { ReactNode } from 'react';
 import { Divider } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useHasBudgetAlerts } from '@/hooks/useBudgetAlerts';
-import { useDevice } from '@/hooks/useDevice';
 import { useUser } from '@/hooks/useLedgers';
 import { askForPushPermission, usePushPermission } from '@/hooks/usePushPermission';
+import { useUpdateUser } from '@/hooks/useUpdateUser';
 import { showError } from '@/lib/feedback/toast';
 import { push } from '@/lib/platform/push';
 import { hasLargeText } from '@/lib/theme/typography';
 
 /** For a group in Settings: the user's switch, and what stands in its way on this device. */
 export function NotificationsRow(): ReactNode {
-  const device = useDevice();
-  const { id, notificationsEnabled } = useUser();
+  const updateUser = useUpdateUser();
+  const { notificationsEnabled } = useUser();
   const permission = usePushPermission();
   const needed = useHasBudgetAlerts() && notificationsEnabled;
   const where = push.openSettings ? 'the system settings' : 'your browser’s settings for this site';
   const setEnabled = (value: boolean): void =>
-    void device.write([change('user', null, { id, notificationsEnabled: value })]).catch(showError);
+    void updateUser({ notificationsEnabled: value }).catch(showError);
 
   return (
     <>

@@ -1,9 +1,7 @@
-import { namesakeOf, nextPosition } from '@cashflow/core/ledgers/categories';
+import { namesakeOf } from '@cashflow/core/ledgers/categories';
 import { PALETTE } from '@cashflow/core/ledgers/categorySets';
 import type { Category, Direction } from '@cashflow/core/model/rows';
 import { writableSchemas } from '@cashflow/core/model/writable';
-import { change } from '@cashflow/core/sync/operations';
-import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -17,10 +15,10 @@ import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { Segmented } from '@/components/ui/Segmented';
-import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
 import { changedFields } from '@/lib/sync/changedFields';
 import { KIND_OPTIONS } from './kinds';
+import { useCategoryWrites } from './useCategoryWrites';
 
 const fields = writableSchemas.category.pick({
   name: true,
@@ -64,7 +62,7 @@ interface Props {
 }
 
 function CategoryForm({ ledgerId, kind, category }: Props): ReactNode {
-  const device = useDevice();
+  const { create, update } = useCategoryWrites(ledgerId);
   const [ledger] = useState(useCurrentLedger());
   const others = useRecords(ledgerId, 'category').filter(({ id }) => id !== category?.id);
   const rule = fields.superRefine((values, context) => {
@@ -89,15 +87,7 @@ function CategoryForm({ ledgerId, kind, category }: Props): ReactNode {
       title={category ? 'Edit category' : 'New category'}
       accessory={<LedgerPicker ledger={ledger} />}
       onSubmit={(values) =>
-        device.write([
-          change(
-            'category',
-            ledgerId,
-            category
-              ? { id: category.id, ...changedFields(category, values) }
-              : { id: randomUUID(), position: nextPosition(others), ...values },
-          ),
-        ])
+        category ? update(category.id, changedFields(category, values)) : create(values)
       }
     >
       {!category && (

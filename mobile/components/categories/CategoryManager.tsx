@@ -1,4 +1,3 @@
-import { reorderCategories } from '@cashflow/core/ledgers/categories';
 import type { Category, Direction } from '@cashflow/core/model/rows';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -12,15 +11,15 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Segmented } from '@/components/ui/Segmented';
 import { Empty } from '@/components/ui/States';
-import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger, useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
 import { showError } from '@/lib/feedback/toast';
 import { KIND_OPTIONS } from './kinds';
+import { useCategoryWrites } from './useCategoryWrites';
 
 export function CategoryManager(): ReactNode {
-  const device = useDevice();
   const ledger = useCurrentLedger();
   const categories = useRecords(ledger.id, 'category');
+  const { reorder } = useCategoryWrites(ledger.id);
   const editable = !useReadOnlyReason(ledger);
   const [kind, setKind] = useState<Direction>('expense');
   const [wantsReorder, setWantsReorder] = useState(false);
@@ -42,11 +41,7 @@ export function CategoryManager(): ReactNode {
       onPress={() => router.push(editable ? `/ledger/category/${id}` : `/category/${id}`)}
     />
   );
-  const saveOrder = (order: Category[]): void => {
-    // Read afresh: an earlier step may have been saved since this render.
-    const { category: held } = device.scope(ledger.id).book.rows;
-    device.write([reorderCategories(ledger.id, held, order)]).catch(showError);
-  };
+  const saveOrder = (order: Category[]): void => void reorder(order).catch(showError);
 
   return (
     <Screen

@@ -1,5 +1,4 @@
 import type { Category } from '@cashflow/core/model/rows';
-import { change } from '@cashflow/core/sync/operations';
 import { countOf } from '@cashflow/core/text/plural';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -18,12 +17,12 @@ import { Note } from '@/components/ui/Note';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Failure, Loading } from '@/components/ui/States';
-import { useDevice } from '@/hooks/useDevice';
 import { useRecords } from '@/hooks/useLedgers';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 import { useRoutedCategory } from './CategoryForm';
 import { useCategoryUse, type CategoryUse } from './useCategoryUse';
+import { useCategoryWrites } from './useCategoryWrites';
 
 const TITLE = 'Delete category';
 
@@ -71,8 +70,8 @@ function consequences(category: Category, replacement: Category, use: CategoryUs
 }
 
 function Wizard({ category, use }: { category: Category; use: CategoryUse }): ReactNode {
-  const device = useDevice();
   const { id, ledgerId, name, kind } = category;
+  const { update, remove } = useCategoryWrites(ledgerId);
   const candidates = useRecords(ledgerId, 'category').filter(
     (other) => other.kind === kind && other.id !== id && !other.archived,
   );
@@ -101,9 +100,7 @@ function Wizard({ category, use }: { category: Category; use: CategoryUse }): Re
           destructive: true,
         }));
       if (!confirmed) return false;
-      await device.write([
-        change('category', ledgerId, { id, replacedById, deletedAt: new Date().toISOString() }),
-      ]);
+      await remove(id, replacedById);
       showToast(replacement ? `${name} is now part of ${replacement.name}` : `${name} is deleted`);
     },
   });
@@ -147,9 +144,7 @@ function Wizard({ category, use }: { category: Category; use: CategoryUse }): Re
             title="Archive it instead"
             subtitle="Its history stays as it is, and you can bring it back."
             trailing={null}
-            onPress={() =>
-              finishWith(() => device.write([change('category', ledgerId, { id, archived: true })]))
-            }
+            onPress={() => finishWith(() => update(id, { archived: true }))}
           />
         </Group>
       )}

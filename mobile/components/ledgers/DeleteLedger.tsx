@@ -1,6 +1,4 @@
-import { handOnDefault } from '@cashflow/core/ledgers/puttingAway';
 import { RESTORE_DAYS } from '@cashflow/core/ledgers/retention';
-import { change } from '@cashflow/core/sync/operations';
 import { sameName } from '@cashflow/core/text/fold';
 import { countOf } from '@cashflow/core/text/plural';
 import { Redirect, router } from 'expo-router';
@@ -11,18 +9,18 @@ import { FormPage } from '@/components/ui/form/FormPage';
 import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
-import { useDevice } from '@/hooks/useDevice';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
+import { useLedgerWrites } from '@/hooks/useLedgerWrites';
 import { countMatching } from '@/lib/db/transactionQueries';
 import { showToast } from '@/lib/feedback/toast';
 import { LedgerRow } from './LedgerRow';
 
 export function DeleteLedger(): ReactNode {
-  const device = useDevice();
   // Held, so that the screen never turns to the ledger that becomes current next.
   const [ledger] = useState(useCurrentLedger());
   const { id, name } = ledger;
+  const { remove } = useLedgerWrites(id);
   const budgets = useRecords(id, 'budget');
   const { data: transactions } = useLedgerQuery(id, ['transactionCount'], (scope) =>
     countMatching(scope, {}),
@@ -32,14 +30,6 @@ export function DeleteLedger(): ReactNode {
     { typed: '' },
   );
   if (ledger.role !== 'owner') return <Redirect href="/ledger/settings" />;
-
-  function remove(): Promise<void> {
-    const { ledgers, user } = device.store.getState();
-    return device.write([
-      change('ledger', id, { id, deletedAt: new Date().toISOString() }),
-      ...handOnDefault(id, ledgers, user),
-    ]);
-  }
 
   return (
     <FormPage

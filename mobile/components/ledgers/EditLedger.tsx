@@ -1,4 +1,3 @@
-import { change } from '@cashflow/core/sync/operations';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LookFields } from '@/components/looks/LookFields';
@@ -7,23 +6,19 @@ import { OptionField } from '@/components/ui/form/OptionField';
 import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
-import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger } from '@/hooks/useLedgers';
+import { useLedgerWrites } from '@/hooks/useLedgerWrites';
 import { changedFields } from '@/lib/sync/changedFields';
 import { ledgerDetailsRule, TIME_ZONE_HINT, timeZoneOptions } from './ledgerFields';
 
 export function EditLedger(): ReactNode {
-  const device = useDevice();
   const [ledger] = useState(useCurrentLedger());
   const { id, name, icon, color, timeZone } = ledger;
+  const { update } = useLedgerWrites(id);
   const form = useZodForm(ledgerDetailsRule, { name, icon, color, timeZone });
   if (ledger.role !== 'owner') return <Redirect href="/ledger/settings" />;
   return (
-    <FormPage
-      form={form}
-      title="Edit ledger"
-      onSubmit={(values) => device.write([change('ledger', id, { id, ...changedFields(ledger, values) })])}
-    >
+    <FormPage form={form} title="Edit ledger" onSubmit={(values) => update(changedFields(ledger, values))}>
       <Group>
         <TextField control={form.control} name="name" label="Name" />
         <OptionField

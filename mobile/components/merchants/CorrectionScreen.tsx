@@ -1,9 +1,4 @@
-import {
-  correctedLogo,
-  correctionChange,
-  NO_CORRECTION,
-  type Correction,
-} from '@cashflow/core/merchants/choices';
+import { correctedLogo, NO_CORRECTION, type Correction } from '@cashflow/core/merchants/choices';
 import { catalogueIdField, nameField } from '@cashflow/core/model/fields';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { useState, type ReactNode } from 'react';
@@ -19,12 +14,12 @@ import { Group } from '@/components/ui/Group';
 import { Note } from '@/components/ui/Note';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { useMerchantChoice, useMerchantName } from '@/hooks/useMerchants';
 import { SPACE } from '@/lib/theme/tokens';
 import { CatalogueSheet } from './CatalogueSheet';
 import { MerchantGate } from './MerchantGate';
+import { useCorrectMerchant } from './useCorrectMerchant';
 
 const schema = z.object({
   name: nameField(80),
@@ -41,8 +36,8 @@ export function CorrectionScreen({ merchantKey }: { merchantKey: string }): Reac
 }
 
 function CorrectionForm({ merchantKey, typical }: { merchantKey: string; typical: Transaction }): ReactNode {
-  const device = useDevice();
   const ledger = useCurrentLedger();
+  const correct = useCorrectMerchant(ledger.id, merchantKey);
   const { catalogueId, useCategoryIcon } = useMerchantChoice(ledger.id, merchantKey) ?? NO_CORRECTION;
   const name = useMerchantName(typical) ?? '';
   const [opened] = useState({ name, catalogueId, useCategoryIcon });
@@ -57,7 +52,7 @@ function CorrectionForm({ merchantKey, typical }: { merchantKey: string; typical
     );
     if (changed.length === 0) return;
     const fields: Partial<Correction> = Object.fromEntries(changed);
-    await device.write([correctionChange(ledger.id, merchantKey, fields)]);
+    await correct(fields);
   }
 
   const preview = {

@@ -1,6 +1,5 @@
 import { logoPathOf } from '@cashflow/core/merchants/catalogue';
 import type { Category, Transaction } from '@cashflow/core/model/rows';
-import { change } from '@cashflow/core/sync/operations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,9 +8,9 @@ import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { useDevice } from '@/hooks/useDevice';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useCurrentLedger, useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
+import { useLedgerWrites } from '@/hooks/useLedgerWrites';
 import { useMerchantName } from '@/hooks/useMerchants';
 import { recentLogoTransactions } from '@/lib/db/merchantQueries';
 import { showError } from '@/lib/feedback/toast';
@@ -43,8 +42,8 @@ function examplesFor(ledgerId: string, categories: Category[]): Sample[] {
 /** The current ledger's switch, over a preview of its own latest merchants. */
 export function LogoSwitchCard(): ReactNode {
   const styles = useStyles();
-  const device = useDevice();
   const ledger = useCurrentLedger();
+  const { update } = useLedgerWrites(ledger.id);
   const isReadOnly = useReadOnlyReason(ledger) !== null || ledger.role !== 'owner';
   const categories = useRecords(ledger.id, 'category');
   const { data: own } = useLedgerQuery(ledger.id, ['recentLogoTransactions'], (scope) =>
@@ -55,8 +54,7 @@ export function LogoSwitchCard(): ReactNode {
   const subtitle = ledger.showMerchantLogos
     ? 'Loaded from your Cashflow server, so nobody else learns where you shop.'
     : 'Imported transactions show category icons, and no logos are loaded.';
-  const turn = (showMerchantLogos: boolean): void =>
-    void device.write([change('ledger', ledger.id, { id: ledger.id, showMerchantLogos })]).catch(showError);
+  const turn = (showMerchantLogos: boolean): void => void update({ showMerchantLogos }).catch(showError);
 
   return (
     <Group>

@@ -1,19 +1,14 @@
-import {
-  correctionChange,
-  isCorrected,
-  NO_CORRECTION,
-  type Correction,
-} from '@cashflow/core/merchants/choices';
+import { isCorrected, NO_CORRECTION } from '@cashflow/core/merchants/choices';
 import type { Direction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { OptionRow } from '@/components/ui/form/OptionField';
 import { categoryOptions } from '@/components/ui/form/options';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
-import { useDevice } from '@/hooks/useDevice';
 import { useRecords } from '@/hooks/useLedgers';
 import { useMerchantChoice } from '@/hooks/useMerchants';
 import { showError, showUndo } from '@/lib/feedback/toast';
+import { useCorrectMerchant } from './useCorrectMerchant';
 
 const AUTOMATIC = { value: null, label: 'Automatic', icon: 'auto-fix', iconColor: '#64748B' };
 
@@ -25,16 +20,13 @@ interface Props {
 
 /** The usual category, and the way back from every correction. */
 export function MerchantSettings({ ledgerId, merchantKey, type }: Props): ReactNode {
-  const device = useDevice();
+  const correct = useCorrectMerchant(ledgerId, merchantKey);
   const { catalogueId, name, useCategoryIcon, categoryId } =
     useMerchantChoice(ledgerId, merchantKey) ?? NO_CORRECTION;
   const present = { catalogueId, name, useCategoryIcon, categoryId };
   const categories = useRecords(ledgerId, 'category').filter(
     (category) => category.id === categoryId || (category.kind === type && !category.archived),
   );
-  const correct = async (fields: Partial<Correction>): Promise<void> => {
-    await device.write([correctionChange(ledgerId, merchantKey, fields)]);
-  };
   const reset = (): Promise<void> =>
     correct(NO_CORRECTION).then(() => showUndo('Merchant reset', () => correct(present)), showError);
 

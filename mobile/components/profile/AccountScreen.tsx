@@ -1,5 +1,4 @@
 import { writableSchemas } from '@cashflow/core/model/writable';
-import { change } from '@cashflow/core/sync/operations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormPage } from '@/components/ui/form/FormPage';
@@ -7,25 +6,21 @@ import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
-import { useDevice } from '@/hooks/useDevice';
 import { useUser } from '@/hooks/useLedgers';
 import { useSignOut } from '@/hooks/useSignOut';
+import { useUpdateUser } from '@/hooks/useUpdateUser';
 import { useSession } from '@/lib/session/store';
 
 const schema = writableSchemas.user.pick({ displayName: true });
 
 export function AccountScreen(): ReactNode {
-  const device = useDevice();
+  const updateUser = useUpdateUser();
   const signOut = useSignOut();
-  const { id, displayName, email } = useUser();
+  const { displayName, email } = useUser();
   const serverUrl = useSession((session) => session.serverUrl);
   const form = useZodForm(schema, { displayName });
   return (
-    <FormPage
-      form={form}
-      title="Account"
-      onSubmit={(fields) => device.write([change('user', null, { id, ...fields })])}
-    >
+    <FormPage form={form} title="Account" onSubmit={updateUser}>
       <Group>
         <TextField
           control={form.control}

@@ -1,6 +1,5 @@
 import type { Ledger, Rule } from '@cashflow/core/model/rows';
 import { dueRuns } from '@cashflow/core/recurrence/schedule';
-import { change } from '@cashflow/core/sync/operations';
 import { countOf } from '@cashflow/core/text/plural';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
@@ -12,7 +11,6 @@ import { TagsField } from '@/components/ui/form/TagsField';
 import { AmountField, TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
-import { useDevice } from '@/hooks/useDevice';
 import { useBook } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { askToConfirm } from '@/lib/feedback/confirm';
@@ -20,17 +18,16 @@ import { dateLabel } from '@/lib/locale/dates';
 import { amountRule, amountText } from '@/lib/locale/money';
 import {
   blankRuleDraft,
-  ruleChanges,
   ruleDraftOf,
   ruleSchema,
   upToDate,
   type RuleValues,
 } from '@/lib/recurring/ruleDraft';
 import { ScheduleFields } from './ScheduleFields';
+import { useRuleWrites } from './useRuleWrites';
 
 export function RuleForm({ ledger, rule }: { ledger: Ledger; rule?: Rule }): ReactNode {
   const { id: ledgerId, currency } = ledger;
-  const device = useDevice();
   const book = useBook(ledgerId);
   const today = useToday(ledger);
   // The form keeps what it opened with, whatever syncs in meanwhile.
@@ -41,6 +38,7 @@ export function RuleForm({ ledger, rule }: { ledger: Ledger; rule?: Rule }): Rea
       : blankRuleDraft(today);
     return { id: rule?.id ?? randomUUID(), held, draft };
   });
+  const writes = useRuleWrites(ledgerId, id);
   const schema = ruleSchema(amountRule(currency), today, held);
   const form = useZodForm(schema, draft);
   const { control, setValue } = form;
@@ -54,9 +52,7 @@ export function RuleForm({ ledger, rule }: { ledger: Ledger; rule?: Rule }): Rea
       confirmLabel: 'Add them',
     };
     if (dueRuns(values, today, 2).dates.length > 1 && !(await askToConfirm(backdated))) return false;
-    const before = held && schema.parse(draft);
-    const changes = ruleChanges(values, { id, ledgerId, book, newId: randomUUID, before });
-    if (changes.length > 0) await device.write(changes);
+    await writes.save(values, held && schema.parse(draft));
     return true;
   }
 
@@ -67,8 +63,7 @@ export function RuleForm({ ledger, rule }: { ledger: Ledger; rule?: Rule }): Rea
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (confirmed)
-      await device.write([change('rule', ledgerId, { id, deletedAt: new Date().toISOString() })]);
+    if (confirmed) await writes.remove();
     return confirmed;
   }
 

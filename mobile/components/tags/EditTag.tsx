@@ -1,6 +1,5 @@
 import type { Tag } from '@cashflow/core/model/rows';
 import { writableSchemas } from '@cashflow/core/model/writable';
-import { change } from '@cashflow/core/sync/operations';
 import { sameName } from '@cashflow/core/text/fold';
 import { countOf } from '@cashflow/core/text/plural';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -16,12 +15,12 @@ import { Group } from '@/components/ui/Group';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 import { transactionsHref } from '@/lib/transactions/filterParams';
 import { useTagUse } from './useTagUse';
+import { useTagWrites } from './useTagWrites';
 
 // As in a transaction's tag field, where "#" is dropped and a comma begins the next tag.
 const rule = z.object({
@@ -43,7 +42,7 @@ export function EditTag(): ReactNode {
 }
 
 function TagForm({ tag: { id, ledgerId, name } }: { tag: Tag }): ReactNode {
-  const device = useDevice();
+  const writes = useTagWrites(ledgerId, id);
   const others = useRecords(ledgerId, 'tag').filter((other) => other.id !== id);
   const use = useTagUse(ledgerId);
   const tagged = use ? countOf(use[id] ?? 0, 'transaction') : 'its transactions';
@@ -60,9 +59,7 @@ function TagForm({ tag: { id, ledgerId, name } }: { tag: Tag }): ReactNode {
       destructive: !into,
     });
     if (!confirmed) return false;
-    await device.write([
-      change('tag', ledgerId, { id, replacedById: into?.id ?? null, deletedAt: new Date().toISOString() }),
-    ]);
+    await writes.remove(into?.id ?? null);
     showToast(into ? `Merged into “${into.name}”` : `“${name}” is deleted`);
     return true;
   }
@@ -72,7 +69,7 @@ function TagForm({ tag: { id, ledgerId, name } }: { tag: Tag }): ReactNode {
     onSubmit(values) {
       if (values.name === name) return;
       const namesake = others.find((other) => sameName(other.name, values.name));
-      return namesake ? remove(namesake) : device.write([change('tag', ledgerId, { id, name: values.name })]);
+      return namesake ? remove(namesake) : writes.rename(values.name);
     },
   });
 

@@ -1,7 +1,5 @@
 import { statusOf } from '@cashflow/core/transactions/status';
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
-import { change } from '@cashflow/core/sync/operations';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { MoveTransactionRow } from '@/components/selection/MoveTransactionRow';
@@ -13,7 +11,6 @@ import { useDeleteTransaction } from '@/hooks/useDeleteTransaction';
 import { useDevice } from '@/hooks/useDevice';
 import {
   draftOf,
-  transactionChanges,
   transactionSchema,
   type TransactionDraft,
   type TransactionValues,
@@ -21,6 +18,7 @@ import {
 import { amountRule, amountText } from '@/lib/locale/money';
 import { TransactionEditor } from './TransactionEditor';
 import { TransactionOrigin } from './TransactionOrigin';
+import { useSaveTransaction } from './useSaveTransaction';
 
 interface Props {
   opened: Transaction;
@@ -32,6 +30,7 @@ interface Props {
 export function ExistingTransactionEditor({ opened, live, ledger }: Props): ReactNode {
   const { id } = opened;
   const device = useDevice();
+  const saveTransaction = useSaveTransaction(ledger.id, id);
   const deleteTransaction = useDeleteTransaction();
   const draftFor = (transaction: Transaction): TransactionDraft =>
     draftOf(transaction, amountText(transaction.amountMinor, ledger.currency), device.scope(ledger.id).book);
@@ -55,11 +54,7 @@ export function ExistingTransactionEditor({ opened, live, ledger }: Props): Reac
   function save(values: TransactionValues): Promise<void> {
     const { transaction, draft } = shown.current;
     const before = { ...draft, amount: transaction.amountMinor, tags: draft.tags.names };
-    return device.write([
-      ...transactionChanges(values, { ...device.scope(ledger.id), id, newId: randomUUID, before }),
-      ...(awaitsReview ? [change('transaction', ledger.id, { id, reviewState: 'accepted' })] : []),
-      ...(live ? [] : [change('transaction', ledger.id, { id, deletedAt: null })]),
-    ]);
+    return saveTransaction(values, { before, accept: awaitsReview, restore: !live });
   }
 
   async function remove(): Promise<boolean> {

@@ -13,13 +13,9 @@ import { useToday } from '@/hooks/useToday';
 import { showToast } from '@/lib/feedback/toast';
 import { amountRule } from '@/lib/locale/money';
 import { goBack } from '@/lib/navigation/goBack';
-import {
-  blankDraft,
-  transactionChanges,
-  transactionSchema,
-  type TransactionValues,
-} from '@/lib/transactions/transactionDraft';
+import { blankDraft, transactionSchema, type TransactionValues } from '@/lib/transactions/transactionDraft';
 import { TransactionEditor } from './TransactionEditor';
+import { useSaveTransaction } from './useSaveTransaction';
 
 const TITLE = 'Add transaction';
 
@@ -46,6 +42,7 @@ function NewTransactionEditor({ current }: { current: Ledger }): ReactNode {
   const [chosen, setChosen] = useState(current);
   const live = useLedgers().find((other) => other.id === chosen.id);
   const ledger = live ?? chosen;
+  const saveTransaction = useSaveTransaction(ledger.id, id);
   const today = useToday(ledger);
   const form = useZodForm(transactionSchema(amountRule(ledger.currency)), blankDraft(today));
 
@@ -62,7 +59,7 @@ function NewTransactionEditor({ current }: { current: Ledger }): ReactNode {
 
   async function save(values: TransactionValues): Promise<void> {
     if (!live) throw new Error('Choose another ledger at the top first.');
-    await device.write(transactionChanges(values, { ...device.scope(ledger.id), id, newId: randomUUID }));
+    await saveTransaction(values);
     if (ledger.id !== current.id)
       showToast(`Saved to ${ledger.name}`, {
         label: 'Switch',

@@ -41,7 +41,9 @@ export async function keepErrorLog(storage: Storage): Promise<void> {
     .then((stored) => z.array(loggedError).parse(JSON.parse(stored ?? '[]')))
     .catch(logAs('Read the error log'));
   // A failure to store the log is not logged, since that would try to store it again.
-  useErrorLog.subscribe(({ errors }) => void storage.setItem(STORAGE_KEY, JSON.stringify(errors)).catch(() => undefined));
+  useErrorLog.subscribe(
+    ({ errors }) => void storage.setItem(STORAGE_KEY, JSON.stringify(errors)).catch(() => undefined),
+  );
   useErrorLog.setState(({ errors }) => ({ errors: errors.reduce(append, earlier ?? []) }));
 }
 
@@ -49,7 +51,9 @@ export async function keepErrorLog(storage: Storage): Promise<void> {
 export function errorLogText(): string {
   return useErrorLog
     .getState()
-    .errors.map(({ at, where, what, times }) => `${at} ${where}${times > 1 ? ` (${times} times)` : ''}: ${what}`)
+    .errors.map(
+      ({ at, where, what, times }) => `${at} ${where}${times > 1 ? ` (${times} times)` : ''}: ${what}`,
+    )
     .reverse()
     .join('\n');
 }

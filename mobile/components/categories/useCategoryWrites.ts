@@ -1,0 +1,33 @@
+import { nextPosition, reorderCategories } from '@cashflow/core/ledgers/categories';
+import type { Category } from '@cashflow/core/model/rows';
+import type { WritableFields } from '@cashflow/core/model/writable';
+import { change } from '@cashflow/core/sync/operations';
+import { randomUUID } from 'expo-crypto';
+import { useDevice } from '@/hooks/useDevice';
+
+type Fields = Partial<WritableFields['category']>;
+
+interface CategoryWrites {
+  create: (fields: Fields) => Promise<void>;
+  update: (id: string, fields: Fields) => Promise<void>;
+  reorder: (order: Category[]) => Promise<void>;
+  remove: (id: string, replacedById: string | null) => Promise<void>;
+}
+
+export function useCategoryWrites(ledgerId: string): CategoryWrites {
+  const device = useDevice();
+  // Read at each write, because an earlier one may have been saved since the screen last drew.
+  const stored = (): Category[] => device.scope(ledgerId).book.rows.category;
+  const update: CategoryWrites['update'] = (id, fields) =>
+    device.write([change('category', ledgerId, { id, ...fields })]);
+  return {
+    update,
+    create: (fields) =>
+      update(randomUUID(), {
+        position: nextPosition(stored()),
+        ...fields,
+      }),
+    reorder: (order) => device.write([reorderCategories(ledgerId, stored(), order)]),
+    remove: (id, replacedById) => update(id, { replacedById, deletedAt: new Date().toISOString() }),
+  };
+}
