@@ -1,1 +1,1 @@
-SELECT 1;
+ALTER TABLE "categories" ADD COLUMN "purpose" text;

@@ -1,6 +1,8 @@
 import type { Category } from '../model/rows';
+import { PURPOSES, type Purpose } from '../purposes/purposes';
 
-export type CategorySeed = Pick<Category, 'name' | 'kind' | 'icon' | 'color'>;
+export type CategorySeed = Pick<Category, 'name' | 'kind' | 'icon' | 'color'> &
+  Partial<Pick<Category, 'purpose'>>;
 
 /** For ledgers and categories. Green and red are left to money. */
 export const PALETTE = {
@@ -20,79 +22,90 @@ export const PALETTE = {
   slate: '#64748B',
 } as const;
 
-const expense = (name: string, icon: string, color: string): CategorySeed => ({
-  name,
-  kind: 'expense',
-  icon,
-  color,
-});
-const income = (name: string, icon: string, color: string): CategorySeed => ({
-  name,
-  kind: 'income',
-  icon,
-  color,
-});
+/** A category for a purpose, with the purpose's own name and icon unless others are given. */
+export function seedFor(
+  purpose: Purpose,
+  color: string,
+  name = PURPOSES[purpose].label,
+  icon = PURPOSES[purpose].icon,
+): CategorySeed {
+  return { name, kind: PURPOSES[purpose].kind === 'income' ? 'income' : 'expense', icon, color, purpose };
+}
 
 export const DEFAULT_CATEGORIES: readonly CategorySeed[] = [
-  expense('Groceries', 'cart', PALETTE.teal),
-  expense('Eating out', 'silverware-fork-knife', PALETTE.orange),
-  expense('Transport', 'bus', PALETTE.blue),
-  expense('Fuel', 'gas-station', PALETTE.brown),
-  expense('Shopping', 'shopping', PALETTE.pink),
-  expense('Housing', 'home', PALETTE.indigo),
-  expense('Bills', 'flash', PALETTE.amber),
-  expense('Subscriptions', 'autorenew', PALETTE.violet),
-  expense('Health', 'heart-pulse', PALETTE.fuchsia),
-  expense('Leisure', 'ticket', PALETTE.olive),
-  expense('Travel', 'airplane', PALETTE.sky),
-  expense('Other', 'dots-horizontal', PALETTE.slate),
-  income('Salary', 'briefcase', PALETTE.cyan),
-  income('Refunds', 'cash-refund', PALETTE.purple),
-  income('Other income', 'cash-plus', PALETTE.slate),
+  seedFor('groceries', PALETTE.teal),
+  seedFor('eating_out', PALETTE.orange),
+  seedFor('transport', PALETTE.blue),
+  seedFor('fuel', PALETTE.brown),
+  seedFor('shopping', PALETTE.pink),
+  seedFor('housing', PALETTE.indigo),
+  seedFor('bills', PALETTE.amber),
+  seedFor('subscriptions', PALETTE.violet),
+  seedFor('health', PALETTE.fuchsia),
+  seedFor('leisure', PALETTE.olive),
+  seedFor('travel', PALETTE.sky),
+  seedFor('insurance', PALETTE.cyan),
+  seedFor('cash', PALETTE.purple),
+  seedFor('fees', PALETTE.brown),
+  seedFor('other', PALETTE.slate),
+  seedFor('pay', PALETTE.cyan),
+  seedFor('refund', PALETTE.purple),
+  seedFor('other_income', PALETTE.slate),
 ];
 
 export const HOUSEHOLD_CATEGORIES: readonly CategorySeed[] = [
-  expense('Groceries', 'cart', PALETTE.teal),
-  expense('Housing', 'home', PALETTE.indigo),
-  expense('Bills', 'flash', PALETTE.amber),
-  expense('Subscriptions', 'autorenew', PALETTE.violet),
-  expense('Insurance', 'shield-check', PALETTE.sky),
-  expense('Repairs', 'hammer-wrench', PALETTE.brown),
-  expense('Furniture', 'sofa', PALETTE.pink),
-  expense('Children', 'baby-carriage', PALETTE.fuchsia),
-  expense('Pets', 'paw', PALETTE.olive),
-  expense('Transport', 'bus', PALETTE.blue),
-  expense('Eating out', 'silverware-fork-knife', PALETTE.orange),
-  expense('Other', 'dots-horizontal', PALETTE.slate),
-  income('Contributions', 'account-cash', PALETTE.cyan),
-  income('Refunds', 'cash-refund', PALETTE.purple),
+  seedFor('groceries', PALETTE.teal),
+  seedFor('housing', PALETTE.indigo),
+  seedFor('bills', PALETTE.amber),
+  seedFor('subscriptions', PALETTE.violet),
+  seedFor('insurance', PALETTE.sky),
+  seedFor('repairs', PALETTE.brown),
+  seedFor('home', PALETTE.slate, 'Furniture'),
+  seedFor('shopping', PALETTE.pink),
+  seedFor('children', PALETTE.purple),
+  seedFor('pets', PALETTE.olive),
+  seedFor('transport', PALETTE.blue),
+  seedFor('eating_out', PALETTE.orange),
+  seedFor('health', PALETTE.fuchsia),
+  seedFor('leisure', PALETTE.cyan),
+  seedFor('travel', PALETTE.sky),
+  seedFor('cash', PALETTE.brown),
+  seedFor('other', PALETTE.slate),
+  seedFor('contributions', PALETTE.cyan),
+  seedFor('pay', PALETTE.teal),
+  seedFor('refund', PALETTE.purple),
+  seedFor('other_income', PALETTE.slate),
 ];
 
 export const TRIP_CATEGORIES: readonly CategorySeed[] = [
-  expense('Travel', 'airplane', PALETTE.sky),
-  expense('Lodging', 'bed', PALETTE.indigo),
-  expense('Eating out', 'silverware-fork-knife', PALETTE.orange),
-  expense('Groceries', 'cart', PALETTE.teal),
-  expense('Transport', 'bus', PALETTE.blue),
-  expense('Activities', 'camera', PALETTE.olive),
-  expense('Shopping', 'shopping', PALETTE.pink),
-  expense('Other', 'dots-horizontal', PALETTE.slate),
-  income('Trip fund', 'piggy-bank', PALETTE.cyan),
-  income('Refunds', 'cash-refund', PALETTE.purple),
+  seedFor('travel', PALETTE.sky),
+  seedFor('lodging', PALETTE.indigo),
+  seedFor('eating_out', PALETTE.orange),
+  seedFor('groceries', PALETTE.teal),
+  seedFor('transport', PALETTE.blue),
+  seedFor('leisure', PALETTE.olive, 'Activities', 'camera'),
+  seedFor('shopping', PALETTE.pink),
+  seedFor('cash', PALETTE.purple),
+  seedFor('fees', PALETTE.amber),
+  seedFor('other', PALETTE.slate),
+  seedFor('contributions', PALETTE.cyan, 'Trip fund', 'piggy-bank'),
+  seedFor('refund', PALETTE.purple),
 ];
 
 export const BUSINESS_CATEGORIES: readonly CategorySeed[] = [
-  expense('Software', 'application-cog', PALETTE.violet),
-  expense('Equipment', 'laptop', PALETTE.blue),
-  expense('Supplies', 'package-variant', PALETTE.brown),
-  expense('Workspace', 'office-building', PALETTE.indigo),
-  expense('Marketing', 'bullhorn', PALETTE.pink),
-  expense('Contractors', 'account-hard-hat', PALETTE.orange),
-  expense('Travel', 'airplane', PALETTE.sky),
-  expense('Fees', 'percent', PALETTE.amber),
-  expense('Tax', 'bank', PALETTE.olive),
-  expense('Other', 'dots-horizontal', PALETTE.slate),
-  income('Client work', 'handshake', PALETTE.cyan),
-  income('Sales', 'storefront', PALETTE.teal),
-  income('Refunds', 'cash-refund', PALETTE.purple),
+  seedFor('software', PALETTE.violet),
+  seedFor('electronics', PALETTE.blue, 'Equipment'),
+  seedFor('supplies', PALETTE.brown),
+  seedFor('workspace', PALETTE.indigo),
+  seedFor('advertising', PALETTE.pink),
+  seedFor('services', PALETTE.orange, 'Contractors', 'account-hard-hat'),
+  seedFor('travel', PALETTE.sky),
+  seedFor('food', PALETTE.fuchsia, 'Meals', 'silverware-fork-knife'),
+  seedFor('insurance', PALETTE.cyan),
+  seedFor('fees', PALETTE.amber),
+  seedFor('tax', PALETTE.olive),
+  seedFor('other', PALETTE.slate),
+  seedFor('client_work', PALETTE.cyan),
+  seedFor('sales', PALETTE.teal),
+  seedFor('refund', PALETTE.purple),
 ];

@@ -1,4 +1,5 @@
 import type { Direction } from '@cashflow/core/model/rows';
+import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { boolean, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { sameLedger, syncedColumns } from '../../platform/access/ledgerTables';
 import { stampedColumns } from '../../platform/db/columns';
@@ -16,6 +17,7 @@ export const categories = pgTable(
     color: text().notNull(),
     position: integer().notNull(),
     archived: boolean().notNull(),
+    purpose: text().$type<Purpose>(),
     replacedById: uuid(),
   },
   (table) => [

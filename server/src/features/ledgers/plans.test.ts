@@ -68,7 +68,7 @@ test('when Pro runs out, only the default ledger stays writable, and members los
   ]);
   expect([await tryTransaction(owner, home.id), await tryTransaction(owner, work.id)]).toEqual([200, 402]);
   expect(await statusOf(owner, 'PUT', `/ledgers/${work.id}`, { name: 'Other' })).toBe(402);
-  expect(await owner.rows(work.id, 'category')).toHaveLength(15);
+  expect(await owner.rows(work.id, 'category')).toHaveLength(18);
   expect(await statusOf(owner, 'DELETE', `/ledgers/${trip.id}`)).toBe(200);
   expect((await editor.get('/ledgers')).ledgers).toEqual([]);
   expect(await tryTransaction(editor, home.id)).toBe(404);

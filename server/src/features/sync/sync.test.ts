@@ -40,7 +40,7 @@ describe('changes', () => {
 
     let page = take(await pull(ledgerId));
     expect(page).toMatchObject({ reset: true, hasMore: true, rows: { ledger: [{ id: ledgerId }] } });
-    expect(page.rows.category).toHaveLength(15);
+    expect(page.rows.category).toHaveLength(18);
     expect(device.size).toBe(1_000);
     const promised = loaded.filter(({ date }) => date >= page.completeFrom!);
     expect(promised.length).toBeGreaterThan(990);
