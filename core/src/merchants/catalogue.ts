@@ -1,9 +1,12 @@
+import type { Purpose } from '../purposes/purposes';
+
 /** A merchant as `GET /merchants` lists it. */
 export interface CatalogueMerchant {
   id: string;
   name: string;
   /** The name of the default category that its transactions are suggested for. */
   category: string | null;
+  purpose: Purpose | null;
   logoUrl: string | null;
 }
 

@@ -2,6 +2,7 @@ import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { ArtworkCredit } from '@cashflow/core/merchants/catalogue';
 import { colorField, nameField } from '@cashflow/core/model/fields';
+import { purposeOfName } from '@cashflow/core/purposes/inferPurpose';
 import * as z from 'zod';
 import type { BuiltCatalogue } from '../../src/features/merchants/catalogue';
 import { merchantColumns, parseMerchantList } from '../../src/features/merchants/merchantList';
@@ -33,7 +34,13 @@ for (const { name, mark } of marked) {
   credits.set(source, credit);
 }
 const catalogue: BuiltCatalogue = {
-  merchants: rows.map(({ id, name, category, aliases }) => ({ id, name, category, aliases })),
+  merchants: rows.map(({ id, name, category, aliases }) => ({
+    id,
+    name,
+    category,
+    purpose: purposeOfName(category ?? '', 'expense'),
+    aliases,
+  })),
   credits: [...credits.values()].sort((a, b) => b.merchantNames.length - a.merchantNames.length),
 };
 

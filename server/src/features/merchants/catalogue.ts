@@ -4,7 +4,7 @@ import path from 'node:path';
 import { logoPathOf, type ArtworkCredit } from '@cashflow/core/merchants/catalogue';
 import type { Merchant } from './merchantList';
 import { folderState, logosIn, withOperatorList } from './operatorFolder';
-import { createRecogniser, RECOGNISER_VERSION, type Recogniser } from './recognition/recogniser';
+import { createRecogniser, RECOGNISER_VERSION, type Recognition } from './recognition/recogniser';
 
 /** `catalogue.json`, which the build writes beside the logos. */
 export interface BuiltCatalogue {
@@ -20,7 +20,7 @@ export interface Catalogue {
   merchants: ReadonlyMap<string, Merchant>;
   logoFiles: ReadonlyMap<string, string>;
   credits: ArtworkCredit[];
-  recognise: Recogniser;
+  recognise(bankText: string): Recognition;
   logoUrlOf(merchantId: string): string | null;
 }
 

@@ -1,4 +1,5 @@
 import { catalogueIdField, nameField } from '@cashflow/core/model/fields';
+import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { parse, type Info } from 'csv-parse/sync';
 import * as z from 'zod';
 
@@ -20,6 +21,7 @@ export interface Merchant {
   id: string;
   name: string;
   category: string | null;
+  purpose: Purpose | null;
   aliases: string[];
 }
 

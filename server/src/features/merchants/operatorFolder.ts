@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { catalogueIdField } from '@cashflow/core/model/fields';
+import { purposeOfName } from '@cashflow/core/purposes/inferPurpose';
 import { decodeText } from '../../platform/decodeText';
 import { merchantColumns, parseMerchantList, type Merchant } from './merchantList';
 
@@ -62,6 +63,7 @@ export function withOperatorList(builtIn: readonly Merchant[], folder: string): 
       id: row.id,
       name,
       category: row.category ?? known?.category ?? null,
+      purpose: purposeOfName(row.category ?? '', 'expense') ?? known?.purpose ?? null,
       aliases: [...(known?.aliases ?? [`~${name}`]), ...row.aliases],
     });
   }

@@ -26,10 +26,11 @@ export function searchCatalogue(catalogue: Catalogue, search: string): Catalogue
     .filter(({ rank }) => rank >= 0)
     .sort((a, b) => a.rank - b.rank || a.merchant.id.localeCompare(b.merchant.id))
     .slice(0, MAX_RESULTS)
-    .map(({ merchant: { id, name, category } }) => ({
+    .map(({ merchant: { id, name, category, purpose } }) => ({
       id,
       name,
       category,
+      purpose,
       logoUrl: catalogue.logoUrlOf(id),
     }));
 }

@@ -188,7 +188,7 @@ describe('an unknown merchant', () => {
   });
 
   it.each(['', '12345678', '***'])('is nobody when the text is "%s"', (text) => {
-    expect(recognise(text)).toEqual({ merchant: null, category: null, written: null });
+    expect(recognise(text)).toEqual({ merchant: null, category: null, purpose: null, written: null });
   });
 
   it('always gets a name and a key that can be stored', () => {

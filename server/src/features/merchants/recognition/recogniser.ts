@@ -1,3 +1,5 @@
+import type { Direction } from '@cashflow/core/model/rows';
+import type { Purpose } from '@cashflow/core/purposes/purposes';
 import QuickLRU from 'quick-lru';
 import type { Merchant } from '../merchantList';
 import { indexAliases, type AliasIndex } from './aliasIndex';
@@ -19,11 +21,20 @@ export interface Recognition {
   merchant: Merchant | null;
   /** The name of the suggested category. */
   category: string | null;
+  /** What the money was for, also when the merchant is unknown. */
+  purpose: Purpose | null;
   /** The seller as the text names it, tidied. Null when the text names nobody. */
   written: { name: string; key: string } | null;
 }
 
-export type Recogniser = (bankText: string) => Recognition;
+export interface BankLine {
+  bankText: string;
+  type: Direction;
+  /** The merchant category code, else the bank's word or code for the kind of payment. */
+  bankCode?: string | null;
+}
+
+export type Recogniser = (line: BankLine) => Recognition;
 
 function writtenSeller(seller: string): Recognition['written'] {
   const name = tidyName(seller);
@@ -48,11 +59,12 @@ function recognise(index: AliasIndex, text: string): Recognition {
   return {
     merchant,
     category: isForecourt ? 'Fuel' : (merchant?.category ?? null),
+    purpose: isForecourt ? 'fuel' : (merchant?.purpose ?? null),
     written: writtenSeller(unwrapped.seller),
   };
 }
 
-export function createRecogniser(merchants: readonly Merchant[]): Recogniser {
+export function createRecogniser(merchants: readonly Merchant[]): (bankText: string) => Recognition {
   const index = indexAliases(merchants);
   const memo = new QuickLRU<string, Recognition>({ maxSize: MEMO_SIZE });
   return (bankText) => {
