@@ -3,6 +3,7 @@ import type { Category, Tag, Transaction } from '../model/rows';
 import { MAX_AMOUNT_MINOR } from '../money/amounts';
 import { convertAmount } from '../money/exchange';
 import { changeAll, type RowPatch } from '../sync/operations';
+import { fittedParts } from '../transactions/parts';
 import { nextPosition } from './categories';
 import { addedCategoryId, copyIdsIn } from './moveIds';
 import { canMove, previewMove, type MoveSide, type Pairing } from './movePreview';
@@ -107,6 +108,8 @@ export function planMove(request: MoveRequest, newId: () => string, now: string)
       Math.max(1, Math.round((amountMinor / transaction.amountMinor) * moved));
     let fields = carriedFields('transaction', transaction);
     if (moved !== transaction.amountMinor) fields = amountMapper('transaction', scale)(fields);
+    // Each part is rounded on its own, which can take their sum past the amount.
+    if (fields.parts) fields.parts = fittedParts({ amountMinor: moved, parts: fields.parts });
     fields = mapIds(fields, categoryPlaces, (id) => categories.ids.get(id) ?? null);
     fields = mapIds(fields, tagPlaces, (id) => tags.ids.get(id) ?? null);
     // Another device may have made this copy, and undone it.

@@ -1,6 +1,8 @@
+import { correctionChange } from '../merchants/choices';
 import { MAX_TAGS_PER_TRANSACTION } from '../model/fields';
-import type { Category, Transaction } from '../model/rows';
+import type { Category, MerchantChoice, Transaction } from '../model/rows';
 import { changeAll, type Change, type RowPatch } from '../sync/operations';
+import { NOT_TRANSFER_STATES, TRANSFER_STATES } from '../transactions/status';
 
 /** One action on several transactions, with the action that takes it back. */
 export interface UndoableEdit {
@@ -34,14 +36,52 @@ function setField<F extends Editable>(
   };
 }
 
-/** Income never takes an expense category, nor the reverse: those transactions are left as they are. */
+/**
+ * Money that runs against the category's kind would become a refund. That is meant when all of it does, or
+ * for a refund that only changes category. Otherwise it is left alone, like a salary among selected expenses.
+ */
 export function recategoriseTransactions(
   transactions: readonly Transaction[],
   { id, ledgerId, kind }: Pick<Category, 'id' | 'ledgerId' | 'kind'>,
+  categories: readonly Pick<Category, 'id' | 'kind'>[] = [],
 ): UndoableEdit {
-  return setField(ledgerId, transactions, 'categoryId', (transaction) =>
-    transaction.type === kind ? id : transaction.categoryId,
+  const ofSameKind = new Set(categories.flatMap((other) => (other.kind === kind ? other.id : [])));
+  const areAllRefunds = transactions.every(({ type }) => type !== kind);
+  return setField(ledgerId, transactions, 'categoryId', ({ type, categoryId }) =>
+    type === kind || areAllRefunds || ofSameKind.has(categoryId ?? '') ? id : categoryId,
   );
+}
+
+/** Marks the transactions as transfers, or makes them count again. They keep their categories either way. */
+export function markTransfers(
+  ledgerId: string,
+  transactions: readonly Pick<Transaction, 'id' | 'isTransfer' | 'reviewState'>[],
+  isTransfer: boolean,
+): UndoableEdit {
+  const changing = transactions.filter((transaction) => transaction.isTransfer !== isTransfer);
+  const states = isTransfer ? TRANSFER_STATES : NOT_TRANSFER_STATES;
+  const rows = changing.map(({ id }) => ({ id, ...states }));
+  const before = changing.map(({ id, reviewState }) => ({ id, reviewState, isTransfer: !isTransfer }));
+  return {
+    changes: [changeAll('transaction', ledgerId, rows)],
+    undo: [changeAll('transaction', ledgerId, before)],
+    count: rows.length,
+  };
+}
+
+/** The same for a merchant: its stored transactions, and the choice that its future imports follow. */
+export function markMerchantTransfers(
+  ledgerId: string,
+  { merchantKey, isTransfer: before }: Pick<MerchantChoice, 'merchantKey' | 'isTransfer'>,
+  transactions: readonly Transaction[],
+  isTransfer: boolean,
+): UndoableEdit {
+  const past = markTransfers(ledgerId, transactions, isTransfer);
+  return {
+    changes: [...past.changes, correctionChange(ledgerId, merchantKey, { isTransfer })],
+    undo: [...past.undo, correctionChange(ledgerId, merchantKey, { isTransfer: before })],
+    count: past.count,
+  };
 }
 
 export function retagTransactions(

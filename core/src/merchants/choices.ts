@@ -20,7 +20,11 @@ function merchantChoiceId(ledgerId: string, merchantKey: string): string {
   return v5(`${ledgerId} ${merchantKey}`, NAMESPACE);
 }
 
-export function correctionChange(ledgerId: string, merchantKey: string, fields: Partial<Correction>): Change {
+export function correctionChange(
+  ledgerId: string,
+  merchantKey: string,
+  fields: Partial<Correction & Pick<MerchantChoice, 'isTransfer'>>,
+): Change {
   const id = merchantChoiceId(ledgerId, merchantKey);
   return change('merchantChoice', ledgerId, { id, merchantKey, deletedAt: null, ...fields });
 }

@@ -20,6 +20,8 @@ export function placesOf(kind: RowKind, test: (field: Partial<Field>) => unknown
   });
 }
 
+const isEmptyList = (value: unknown): boolean => Array.isArray(value) && value.length === 0;
+
 /** The row or patch with `convert` applied at each place that has a value. */
 function mapPlaces<Row extends object, Value>(
   row: Row,
@@ -30,7 +32,7 @@ function mapPlaces<Row extends object, Value>(
   const at = (value: unknown): unknown => (value == null ? value : convert(value as Value));
   for (const { field, item } of places) {
     const value = mapped[field];
-    if (value === undefined) continue;
+    if (value === undefined || isEmptyList(value)) continue;
     mapped[field] = item ? (value as Values[]).map((one) => ({ ...one, [item]: at(one[item]) })) : at(value);
   }
   return mapped as Row;
@@ -79,7 +81,7 @@ export function carriedFields<K extends WritableKind>(kind: K, row: Rows[K]): Pa
   const carried: Values = {};
   for (const [name, field] of fieldsOf(kind, ({ move }) => move === 'carry')) {
     const value = (row as Values)[name];
-    if (value !== field.default) carried[name] = value;
+    if (value !== field.default && !isEmptyList(value)) carried[name] = value;
   }
   return carried as Partial<WritableFields[K]>;
 }

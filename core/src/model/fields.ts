@@ -40,6 +40,11 @@ export const tagIdsField = z
   .array(idField)
   .max(MAX_TAGS_PER_TRANSACTION, `Use at most ${MAX_TAGS_PER_TRANSACTION} tags`);
 
+export const MAX_PARTS = 20;
+export const partsField = z
+  .array(z.object({ categoryId: idField.nullable(), amountMinor: amountField }))
+  .max(MAX_PARTS, `Split a transaction into at most ${MAX_PARTS} parts`);
+
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const isStorable = (text: string): boolean => !/[\0\ud800-\udfff]/u.test(text);
 

@@ -20,3 +20,7 @@ export function countsTowardTotals(transaction: States & Pick<Transaction, 'dele
     transaction.reviewState === COUNTED_STATES.reviewState
   );
 }
+
+/** A transfer is set aside like a dismissed row, which is what keeps it out of every total. */
+export const TRANSFER_STATES = { isTransfer: true, reviewState: 'dismissed' } as const;
+export const NOT_TRANSFER_STATES = { isTransfer: false, reviewState: 'accepted' } as const;

@@ -1,11 +1,7 @@
-import type { Direction } from '../model/rows';
+import type { Line } from './counting';
 
-/** The counted transactions of one category and type within a date range. */
-export interface CategoryTotal {
-  /** Null is Uncategorised. */
-  categoryId: string | null;
-  type: Direction;
-  amountMinor: number;
+/** The sum of one category's lines within a date range. Refunds can take it below zero. */
+export interface CategoryTotal extends Line {
   count: number;
 }
 

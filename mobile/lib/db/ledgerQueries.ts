@@ -4,7 +4,7 @@ import { forwardIds } from '@cashflow/core/model/forwarding';
 import { sql } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
 import { requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
-import { transactions } from './tables';
+import { SPLIT, transactions } from './tables';
 import { countedSpan, totalsByRange } from './totalsQueries';
 
 /** With no `today`, the history ends at the last transaction. */
@@ -19,10 +19,12 @@ export async function ledgerHistory(scope: LedgerScope, today: CalendarDate | nu
 /** Every transaction that names the category, also those that are pending, in review or dismissed. */
 export async function transactionsInCategory(scope: LedgerScope, categoryId: string): Promise<number> {
   requireAllSince(scope, EARLIEST_DATE);
+  const ids = storedCategoryIds(scope, [categoryId]);
   const [count] = await scope.db.get<[number]>(sql`
-    select count(*) from entries indexed by entries_by_category
-    where ledger_id = ${scope.ledgerId} and standing <> 'deleted'
-      and ${amongJson(transactions.categoryId, storedCategoryIds(scope, [categoryId]))}`);
+    select count(*) from transactions indexed by transactions_by_category
+    where ledger_id = ${scope.ledgerId} and standing <> 'deleted' and ${amongJson(transactions.categoryId, [...ids, SPLIT])}
+      and (category_id <> ${SPLIT} or ${amongJson(sql`rest ->> 'categoryId'`, ids)}
+        or exists (select 1 from json_each(rest, '$.parts') part where ${amongJson(sql`part.value ->> 'categoryId'`, ids)}))`);
   return count;
 }
 
@@ -30,8 +32,8 @@ export async function transactionsInCategory(scope: LedgerScope, categoryId: str
 export async function tagUse(scope: LedgerScope): Promise<Record<string, number>> {
   requireAllSince(scope, EARLIEST_DATE);
   const tagSets = await scope.db.values<[string, number]>(sql`
-    select tag_ids, count(*) from entries indexed by entries_tagged
-    where ledger_id = ${scope.ledgerId} and tag_ids <> '[]' and standing in ('posted', 'pending') group by tag_ids`);
+    select tag_ids, count(*) from transactions indexed by transactions_tagged
+    where ledger_id = ${scope.ledgerId} and tag_ids <> '[]' and standing in ('posted', 'pending', 'transfer') group by tag_ids`);
   const use: Record<string, number> = {};
   for (const [stored, count] of tagSets) {
     for (const id of forwardIds(scope.book.tagsById, JSON.parse(stored) as string[]))

@@ -26,7 +26,7 @@ export async function typicalTransaction(
 ): Promise<Transaction | null> {
   const [transaction] = await readTransactions(
     scope.db,
-    sql`select * from entries where rowid = (select rowid from entries indexed by entries_by_merchant
+    sql`select * from transactions where rowid = (select rowid from transactions indexed by transactions_by_merchant
       where ledger_id = ${scope.ledgerId} and merchant_key = ${merchantKey} and standing <> 'deleted'
       order by type = 'expense' desc, date desc limit 1)`,
   );
@@ -36,11 +36,12 @@ export async function typicalTransaction(
 
 /** Of the counted transactions of one type. */
 interface MerchantFigures {
+  /** Net of refunds. */
   totalMinor: number;
   count: number;
   firstDate: CalendarDate | null;
   monthMinor: number;
-  /** The total of the other type: refunds from a shop, or money sent back to a payer. */
+  /** The money that went the other way: refunds from a shop, or money sent back to a payer. */
   returnedMinor: number;
 }
 
@@ -52,14 +53,9 @@ export async function merchantFigures(
   const ofType = (flow: Cashflow): number => flow[`${type}Minor`];
   const all = await sumMatching(scope, { merchantKey });
   const inMonth = await sumMatching(scope, { merchantKey, from: month.start, to: month.end });
-  const [count, firstDate] = await scope.db.get<[number, CalendarDate | null]>(
-    sql`select count(*), min(date) ${matchingTransactions(scope, { merchantKey, type, status: 'posted' })}`,
-  );
-  return {
-    totalMinor: ofType(all),
-    count,
-    firstDate,
-    monthMinor: ofType(inMonth),
-    returnedMinor: all.incomeMinor + all.expenseMinor - ofType(all),
-  };
+  const [count, firstDate, returnedMinor] = await scope.db.get<[number, CalendarDate | null, number]>(sql`
+    select count(*) filter (where type = ${type}), min(date) filter (where type = ${type}),
+      coalesce(sum(amount_minor) filter (where type <> ${type}), 0)
+    ${matchingTransactions(scope, { merchantKey, status: 'posted' })}`);
+  return { totalMinor: ofType(all), count, firstDate, monthMinor: ofType(inMonth), returnedMinor };
 }

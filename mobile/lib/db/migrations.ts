@@ -8,6 +8,28 @@ const countTransaction = (row: 'new' | 'old', sign: '+' | '-'): string => {
     on conflict do update set amount_minor = amount_minor + excluded.amount_minor, count = count + excluded.count;`;
 };
 
+/** The same for each share of a split. */
+const countShares = (row: 'new' | 'old', sign: '+' | '-'): string =>
+  `insert into totals select ${row}.ledger_id, grain, period, key, ${row}.type, ${sign}value, ${sign}1
+    from json_each(${row}.shares), (select 'day' as grain, ${row}.date as period
+      union all select 'month', substr(${row}.date, 1, 8) || '01') where true
+    on conflict do update set amount_minor = amount_minor + excluded.amount_minor, count = count + excluded.count;`;
+
+const COUNTING_TRIGGERS = (
+  [
+    ['count_added', 'insert', 'new', '+'],
+    ['count_edited', 'update of standing', 'new', '+'],
+    ['uncount_edited', 'update of standing', 'old', '-'],
+    ['uncount_removed', 'delete', 'old', '-'],
+  ] as const
+).map(
+  ([name, event, row, sign]) => `drop trigger ${name};
+   create trigger ${name} after ${event} on transactions when ${row}.standing = 'posted' and ${row}.shares is null
+     begin ${countTransaction(row, sign)} end;
+   create trigger ${name}_split after ${event} on transactions when ${row}.standing = 'posted' and ${row}.shares is not null
+     begin ${countShares(row, sign)} end;`,
+);
+
 /**
  * Append only: a device runs the steps that it has not run yet.
  * The indexes hold what sums and searches read, so that those never fetch whole rows.
@@ -49,6 +71,26 @@ const STEPS = [
      begin ${countTransaction('old', '-')} end;
    create trigger uncount_removed after delete on entries when old.standing = 'posted'
      begin ${countTransaction('old', '-')} end;`,
+
+  // Money against its category's kind was no refund before, and must not become one. The server gives each such
+  // row a category of its own kind, and until that arrives it is uncategorised. Setting `standing` recounts it.
+  `drop index entries_by_date; drop index entries_by_category; drop index entries_by_merchant;
+   drop index entries_tagged; drop index entries_uncounted;
+   alter table entries rename to transactions;
+   alter table transactions add column shares text;
+   ${COUNTING_TRIGGERS.join('\n')}
+   update transactions set category_id = '', standing = standing where (category_id, type) in (
+     select id, iif(body ->> 'kind' = 'income', 'expense', 'income') from records where kind = 'category');
+   update transactions set rest = json_remove(rest, '$.isTransfer')
+     where standing not in ('transfer', 'deleted') and instr(rest, '"isTransfer"');
+   create index transactions_by_date
+     on transactions (ledger_id, date, standing, type, amount_minor, tag_ids, search_text);
+   create index transactions_by_category
+     on transactions (category_id, date, ledger_id, standing, type, amount_minor, merchant_key, tag_ids);
+   create index transactions_by_merchant
+     on transactions (merchant_key, date, ledger_id, standing, type, amount_minor) where merchant_key is not null;
+   create index transactions_tagged on transactions (ledger_id, date, standing, tag_ids) where tag_ids <> '[]';
+   create index transactions_uncounted on transactions (ledger_id, standing, date) where standing <> 'posted';`,
 ];
 
 export const NEWER_DATA_MESSAGE =

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { followForwarding } from '@cashflow/core/model/forwarding';
+import type { Category } from '@cashflow/core/model/rows';
 import type { LedgerBook } from './book';
 import type { Db } from './connection';
 import { NO_CATEGORY } from './tables';
@@ -21,8 +22,12 @@ export function requireAllSince(scope: LedgerScope, date: CalendarDate): void {
 }
 
 /** The category that a stored id counts under. Rows keep a deleted category's id until the server rewrites them. */
-export function liveCategoryId({ book }: LedgerScope, storedId: string | null): string | null {
-  return followForwarding(book.categoriesById, storedId)?.id ?? null;
+export function liveCategory({ book }: LedgerScope, storedId: string | null): Category | null {
+  return followForwarding(book.categoriesById, storedId);
+}
+
+export function liveCategoryId(scope: LedgerScope, storedId: string | null): string | null {
+  return liveCategory(scope, storedId)?.id ?? null;
 }
 
 /** Every stored id that counts under one of these categories; null is Uncategorised. */

@@ -10,7 +10,10 @@ export type Standing = TransactionStatus | 'transfer' | 'deleted';
 /** Stands for Uncategorised, because null cannot be part of a key. */
 export const NO_CATEGORY = '';
 
-export const transactions = sqliteTable('entries', {
+/** The category column of a split. Its categories are in `shares`, and the category index finds all splits. */
+export const SPLIT = 'split';
+
+export const transactions = sqliteTable('transactions', {
   id: text('id').notNull(),
   ledgerId: text('ledger_id').notNull(),
   date: text('date').notNull(),
@@ -25,9 +28,14 @@ export const transactions = sqliteTable('entries', {
   searchText: text('search_text').notNull(),
   /** The remaining fields as JSON, without those that hold their default. */
   rest: text('rest').notNull(),
+  /** For a split, `sharesOf` as a JSON object from category to amount. */
+  shares: text('shares'),
 });
 
-/** Counted transactions summed by day, and by month under the month's first day. */
+/**
+ * The shares of counted transactions, summed by day, and by month under the month's first day.
+ * `type` is the way the money went. Reading applies the category's kind, which may reach the device later.
+ */
 export const totals = sqliteTable('totals', {
   ledgerId: text('ledger_id').notNull(),
   grain: text('grain').$type<'day' | 'month'>().notNull(),

@@ -8,11 +8,13 @@ import {
   plusMonths,
   type DateRange,
 } from '@cashflow/core/calendar/dates';
+import { lineOf } from '@cashflow/core/transactions/counting';
 import type { CategoryTotal } from '@cashflow/core/transactions/totals';
 import type { Direction } from '@cashflow/core/model/rows';
 import { sql } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
-import { liveCategoryId, requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
+import { lineType } from './lineSql';
+import { liveCategory, requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
 import { totals } from './tables';
 
 export interface TotalsFilter {
@@ -35,7 +37,7 @@ function piecesOf({ start, end }: DateRange): Piece[] {
   return pieces;
 }
 
-/** For each range, its totals by category and type. The cost follows the ranges, not the number of transactions. */
+/** For each range, its lines summed by category. The cost follows the ranges, not the number of transactions. */
 export async function totalsByRange(
   scope: LedgerScope,
   ranges: readonly DateRange[],
@@ -46,6 +48,7 @@ export async function totalsByRange(
     ranges.reduce((first, { start }) => earlierOf(first, start), LATEST_DATE),
   );
   const pieces = ranges.flatMap((range, place) => piecesOf(range).map((piece) => [place, ...piece]));
+  const countsAs = lineType(scope, sql`category_id`, sql`type`);
   const [text] = await scope.db.get<[string]>(sql`
     with pieces as materialized (select value ->> 0 place, value ->> 1 size, value ->> 2 first, value ->> 3 last
       from json_each(${JSON.stringify(pieces)}))
@@ -53,25 +56,21 @@ export async function totalsByRange(
       select place, category_id, type, sum(amount_minor) amount, sum(count) transactions
       from pieces cross join totals
         on ledger_id = ${scope.ledgerId} and grain = size and period between first and last
-      where count > 0 ${filter.type && sql`and type = ${filter.type}`}
+      where count > 0
         ${filter.categoryIds && sql`and ${amongJson(sql`+${totals.categoryId}`, storedCategoryIds(scope, filter.categoryIds))}`}
-      group by place, category_id, type)`);
+      group by place, category_id, type ${filter.type && sql`having ${countsAs} = ${filter.type}`})`);
 
   const result = ranges.map((): CategoryTotal[] => []);
-  const forwarded: [CategoryTotal[], CategoryTotal][] = [];
-  const liveIds = new Map<string, string | null>();
+  const mayHaveTwin: [CategoryTotal[], CategoryTotal][] = [];
   // By index, since taking thousands of rows apart through iterators costs as much as the query.
-  (JSON.parse(text) as StoredTotal[]).forEach(
-    ({ 0: place, 1: storedId, 2: type, 3: amountMinor, 4: count }) => {
-      let categoryId = liveIds.get(storedId);
-      if (categoryId === undefined) liveIds.set(storedId, (categoryId = liveCategoryId(scope, storedId)));
-      const list = result[place] ?? [];
-      const total = { categoryId, type, amountMinor, count };
-      if (categoryId === (storedId || null)) list.push(total);
-      else forwarded.push([list, total]);
-    },
-  );
-  for (const [list, total] of forwarded) addTotal(list, total);
+  (JSON.parse(text) as StoredTotal[]).forEach(({ 0: place, 1: storedId, 2: went, 3: sum, 4: count }) => {
+    const { categoryId, type, amountMinor } = lineOf(went, sum, liveCategory(scope, storedId));
+    const list = result[place] ?? [];
+    const total = { categoryId, type, amountMinor, count };
+    if (categoryId === (storedId || null) && type === went) list.push(total);
+    else mayHaveTwin.push([list, total]);
+  });
+  for (const [list, total] of mayHaveTwin) addTotal(list, total);
   return result;
 }
 

@@ -3,19 +3,21 @@ import type { Direction } from '@cashflow/core/model/rows';
 import { foldText } from '@cashflow/core/text/fold';
 import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
+import { lineAmount, lineType } from './lineSql';
 import { storedCategoryIds, storedTagIds, type LedgerScope } from './scope';
-import { transactions, type Standing } from './tables';
+import { SPLIT, transactions, type Standing } from './tables';
 
 export interface TransactionFilter {
   from?: CalendarDate;
   to?: CalendarDate;
-  /** Null is Uncategorised. */
+  /** Null is Uncategorised. A split matches each category that has a share of it. */
   categoryId?: string | null;
   tagId?: string;
   accountId?: string;
   merchantKey?: string;
+  /** The total that it counts in, so a refund from a shop is among the expenses. */
   type?: Direction;
-  /** Left out, posted and pending transactions match. */
+  /** Left out, posted and pending transactions and transfers match. */
   status?: Exclude<Standing, 'deleted'>;
   /** Every word must occur in the note, the merchant or the bank's text, whatever its case and accents. */
   search?: string;
@@ -29,42 +31,118 @@ export function searchWords({ search = '' }: TransactionFilter): string[] {
 
 // The device gathers no statistics, so the narrowest index is named rather than left to the planner.
 function indexFor({ status, merchantKey, tagId, categoryId }: TransactionFilter): string {
-  if (status && status !== 'posted') return 'entries_uncounted';
-  if (merchantKey !== undefined) return 'entries_by_merchant';
-  if (categoryId !== undefined) return 'entries_by_category';
-  return tagId === undefined ? 'entries_by_date' : 'entries_tagged';
+  if (status && status !== 'posted') return 'transactions_uncounted';
+  if (merchantKey !== undefined) return 'transactions_by_merchant';
+  if (categoryId !== undefined) return 'transactions_by_category';
+  return tagId === undefined ? 'transactions_by_date' : 'transactions_tagged';
 }
 
 function standingCondition({ status }: TransactionFilter): SQL {
-  if (!status) return sql`standing in ('posted', 'pending')`;
+  if (!status) return sql`standing in ('posted', 'pending', 'transfer')`;
   // The second test repeats the partial index's own, which SQLite cannot infer from a parameter.
   return status === 'posted' ? sql`standing = 'posted'` : sql`standing = ${status} and standing <> 'posted'`;
 }
 
-function categoryCondition(storedIds: string[]): SQL {
-  const [only] = storedIds;
+function isAmong(column: SQL, ids: string[]): SQL {
   // Equality lets the index give the rows in date order.
-  return only !== undefined && storedIds.length === 1
-    ? eq(transactions.categoryId, only)
-    : amongJson(transactions.categoryId, storedIds);
+  return ids.length === 1 ? sql`${column} = ${ids[0]}` : amongJson(column, ids);
 }
 
-/** `from transactions where …`, ready for a further `and`, `group by` or `order by`. */
-export function matchingTransactions(scope: LedgerScope, filter: TransactionFilter): SQL {
-  const given = <T>(value: T | undefined, condition: (value: T) => SQL): SQL | undefined =>
-    value === undefined ? undefined : condition(value);
+const given = <T>(value: T | undefined, condition: (value: T) => SQL): SQL | undefined =>
+  value === undefined ? undefined : condition(value);
+
+const OWN_CATEGORY = sql`category_id`;
+const SHARE_CATEGORY = sql`share.key`;
+const WENT = sql`transactions.type`;
+const IS_SPLIT = sql.raw(`category_id = '${SPLIT}'`);
+
+/** The tests that all of a transaction passes or fails. */
+function rowCondition(scope: LedgerScope, filter: TransactionFilter): SQL | undefined {
   const anyTag = (ids: string[]): SQL =>
     sql`tag_ids <> '[]' and (${sql.join([sql`false`, ...ids.map((id) => sql`instr(tag_ids, ${id})`)], sql` or `)})`;
-  return sql`from entries indexed by ${sql.raw(indexFor(filter))} where ${and(
+  return and(
     eq(transactions.ledgerId, scope.ledgerId),
     ...searchWords(filter).map((word) => sql`instr(search_text, ${word})`),
     standingCondition(filter),
     given(filter.from, (from) => gte(transactions.date, from)),
     given(filter.to, (to) => lte(transactions.date, to)),
-    given(filter.type, (type) => eq(transactions.type, type)),
-    given(filter.categoryId, (id) => categoryCondition(storedCategoryIds(scope, [id]))),
     given(filter.tagId, (id) => anyTag(storedTagIds(scope, id))),
     given(filter.accountId, (id) => eq(transactions.accountId, id)),
     given(filter.merchantKey, (key) => eq(transactions.merchantKey, key)),
-  )}`;
+  );
+}
+
+/** The tests that each share of a split takes on its own. */
+function shareCondition(scope: LedgerScope, filter: TransactionFilter, category: SQL): SQL | undefined {
+  // A transfer has no line, so it is behind no category's figure and no total.
+  const isAboutLines = filter.categoryId !== undefined || filter.type !== undefined;
+  return and(
+    isAboutLines && !filter.status ? sql`standing <> 'transfer'` : undefined,
+    given(filter.categoryId, (id) => isAmong(category, storedCategoryIds(scope, [id]))),
+    given(filter.type, (type) => sql`${lineType(scope, category, WENT)} = ${type}`),
+  );
+}
+
+function unsplitRows(scope: LedgerScope, filter: TransactionFilter): SQL {
+  const isUnsplit = filter.categoryId === undefined ? sql`not ${IS_SPLIT}` : undefined;
+  return sql`from transactions indexed by ${sql.raw(indexFor(filter))}
+    where ${and(rowCondition(scope, filter), isUnsplit, shareCondition(scope, filter, OWN_CATEGORY))}`;
+}
+
+const SPLITS = sql`transactions indexed by transactions_by_category`;
+
+/**
+ * The matching transactions as one or two sets, each `from transactions where …` in date order.
+ * Where categories matter, the splits are a set of their own.
+ */
+export function matchingSets(scope: LedgerScope, filter: TransactionFilter): SQL[] {
+  const rows = rowCondition(scope, filter);
+  const share = shareCondition(scope, filter, SHARE_CATEGORY);
+  if (!share) return [sql`from transactions indexed by ${sql.raw(indexFor(filter))} where ${rows}`];
+  const hasShare = sql`exists (select 1 from json_each(shares) share where ${share})`;
+  return [unsplitRows(scope, filter), sql`from ${SPLITS} where ${and(IS_SPLIT, rows, hasShare)}`];
+}
+
+/** `from … where …` over the matching transactions, ready for a further `and`, `group by` or `order by`. */
+export function matchingTransactions(scope: LedgerScope, filter: TransactionFilter): SQL {
+  const sets = matchingSets(scope, filter);
+  if (sets.length === 1) return sets[0] as SQL;
+  const selections = sets.map((set) => sql`select rowid as rowid, * ${set}`);
+  return sql`from (${sql.join(selections, sql` union all `)}) transactions where true`;
+}
+
+function lineColumns(scope: LedgerScope, category: SQL, amount: SQL): SQL {
+  const countsAs = lineType(scope, category, WENT);
+  return sql`transactions.rowid as rowid, date, merchant_key, tag_ids, ${category} as category_id,
+    ${countsAs} as type, ${lineAmount(countsAs, WENT, amount)} as amount_minor`;
+}
+
+function splitLines(scope: LedgerScope, filter: TransactionFilter): SQL {
+  const condition = and(IS_SPLIT, rowCondition(scope, filter), shareCondition(scope, filter, SHARE_CATEGORY));
+  return sql`from ${SPLITS} cross join json_each(shares) share where ${condition}`;
+}
+
+export const counted = (filter: TransactionFilter): TransactionFilter => ({ ...filter, status: 'posted' });
+
+/**
+ * Like `matchingTransactions`, over the lines of the counted ones. Sums of money come from here.
+ * A line has its transaction's `rowid`, `date`, `merchant_key` and `tag_ids`, and its own `category_id`,
+ * `type` and `amount_minor`, which is below zero for a refund.
+ */
+export function matchingLines(scope: LedgerScope, filter: TransactionFilter, onDate?: SQL): SQL {
+  // SQLite would not take a test against an outer query's column down to the indexes.
+  const dated = onDate && sql`and date = ${onDate}`;
+  return sql`from (
+    select ${lineColumns(scope, OWN_CATEGORY, sql`amount_minor`)} ${unsplitRows(scope, counted(filter))} ${dated}
+    union all
+    select ${lineColumns(scope, SHARE_CATEGORY, sql`share.value`)} ${splitLines(scope, counted(filter))} ${dated}
+  ) lines where true`;
+}
+
+/** By how many the matching lines outnumber their transactions. */
+export async function countExtraLines(scope: LedgerScope, filter: TransactionFilter): Promise<number> {
+  const [extra] = await scope.db.get<[number]>(
+    sql`select count(*) - count(distinct transactions.rowid) ${splitLines(scope, counted(filter))}`,
+  );
+  return extra;
 }

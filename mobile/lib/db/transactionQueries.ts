@@ -5,7 +5,14 @@ import type { Direction, Transaction } from '@cashflow/core/model/rows';
 import { sql, type SQL } from 'drizzle-orm';
 import { liveCategoryId, requireAllSince, type LedgerScope } from './scope';
 import { totalsIn } from './totalsQueries';
-import { matchingTransactions, searchWords, type TransactionFilter } from './transactionFilter';
+import {
+  countExtraLines,
+  matchingLines,
+  matchingSets,
+  matchingTransactions,
+  searchWords,
+  type TransactionFilter,
+} from './transactionFilter';
 import {
   PACKED_TRANSACTIONS,
   readTransactions,
@@ -34,6 +41,7 @@ function withLiveIds(scope: LedgerScope, transaction: Transaction): Transaction 
   return {
     ...transaction,
     categoryId: liveCategoryId(scope, transaction.categoryId),
+    parts: transaction.parts.map((part) => ({ ...part, categoryId: liveCategoryId(scope, part.categoryId) })),
     tagIds: forwardIds(scope.book.tagsById, transaction.tagIds),
   };
 }
@@ -49,7 +57,11 @@ function pageSelection(
   const pastEdge =
     edge &&
     sql`and date ${beyond}= ${edge.date} and (date, created_at, id) ${beyond} (${edge.date}, ${edge.createdAt}, ${edge.id})`;
-  return sql`select * ${matchingTransactions(scope, filter)} ${pastEdge} order by date ${order}, created_at ${order}, id ${order} limit ${limit}`;
+  const firstRows = sql`order by date ${order}, created_at ${order}, id ${order} limit ${limit}`;
+  const pages = matchingSets(scope, filter).map(
+    (set) => sql`select * from (select * ${set} ${pastEdge} ${firstRows})`,
+  );
+  return sql`${sql.join(pages, sql` union all `)} ${firstRows}`;
 }
 
 /** The matching transactions, newest first. */
@@ -70,17 +82,12 @@ export async function transactionPage(
   request: PageRequest,
 ): Promise<TransactionPage> {
   const { limit, olderThan, newerThan } = request;
-  const counted = matchingTransactions(scope, {
-    ...filter,
-    status: 'posted',
-    from: undefined,
-    to: undefined,
-  });
+  const lines = matchingLines(scope, { ...filter, from: undefined, to: undefined }, sql`day`);
   // One statement, so that no write comes between the rows and their days' totals.
   const [rowsText, daysText] = await scope.db.get<[string, string]>(sql`
     with page as materialized (${pageSelection(scope, filter, { ...request, limit: limit + 1 })})
     select (select ${PACKED_TRANSACTIONS} from page), json_group_object(day, (
-      select coalesce(sum(iif(entries.type = 'income', amount_minor, -amount_minor)), 0) ${counted} and date = day
+      select coalesce(sum(iif(type = 'income', amount_minor, -amount_minor)), 0) ${lines}
     )) from (select distinct date as day from page)`);
   const found = unpackTransactions(rowsText);
   const page = found.slice(0, limit).map((transaction) => withLiveIds(scope, transaction));
@@ -135,7 +142,7 @@ async function typeTotals(scope: LedgerScope, filter: TransactionFilter): Promis
   }
   requireAllSince(scope, start);
   const rows = await scope.db.values<[Direction, number, number]>(
-    sql`select type, sum(amount_minor), count(*) ${matchingTransactions(scope, { ...filter, status: 'posted' })} group by type`,
+    sql`select type, sum(amount_minor), count(*) ${matchingLines(scope, filter)} group by type`,
   );
   return rows.map(([rowType, amountMinor, count]) => ({ type: rowType, amountMinor, count }));
 }
@@ -146,5 +153,6 @@ export async function sumMatching(
   filter: TransactionFilter,
 ): Promise<Cashflow & { count: number }> {
   const totals = await typeTotals(scope, filter);
-  return { ...cashflowOf(totals), count: totals.reduce((count, total) => count + total.count, 0) };
+  const lines = totals.reduce((count, total) => count + total.count, 0);
+  return { ...cashflowOf(totals), count: lines && lines - (await countExtraLines(scope, filter)) };
 }

@@ -1,3 +1,4 @@
+import { sharesOf } from '@cashflow/core/transactions/parts';
 import { statusOf } from '@cashflow/core/transactions/status';
 import { defaultsOf } from '@cashflow/core/model/derived';
 import type { Transaction } from '@cashflow/core/model/rows';
@@ -6,7 +7,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 import type { Db } from './connection';
 import { amongJson, jsonRows } from './jsonLists';
-import { transactions, NO_CATEGORY, type Standing } from './tables';
+import { transactions, NO_CATEGORY, SPLIT, type Standing } from './tables';
 
 const DEFAULTS = defaultsOf('transaction');
 
@@ -14,6 +15,12 @@ function standingOf(transaction: Transaction): Standing {
   if (transaction.deletedAt) return 'deleted';
   const status = statusOf(transaction);
   return status === 'dismissed' && transaction.isTransfer ? 'transfer' : status;
+}
+
+function storedShares(transaction: Transaction): Record<string, number> {
+  return Object.fromEntries(
+    sharesOf(transaction).map((share) => [share.categoryId ?? NO_CATEGORY, share.amountMinor]),
+  );
 }
 
 /** The values of one row, in the table's column order. */
@@ -36,6 +43,9 @@ function toColumns(transaction: Transaction & { status?: string }): unknown[] {
   for (const [field, value] of Object.entries(others)) {
     if (!isEqual(value, DEFAULTS[field])) rest[field] = value;
   }
+  // A row that 0.1.0 queued or sent has no `parts`.
+  const isSplit = Boolean(transaction.parts?.length);
+  if (isSplit) rest.categoryId = categoryId;
   const searchText = foldText(
     [transaction.note, transaction.merchantName, transaction.bankText].filter(Boolean).join(' '),
   );
@@ -47,17 +57,18 @@ function toColumns(transaction: Transaction & { status?: string }): unknown[] {
     standingOf(transaction),
     type,
     amountMinor,
-    categoryId ?? NO_CATEGORY,
+    isSplit ? SPLIT : (categoryId ?? NO_CATEGORY),
     tagIds,
     accountId,
     merchantKey,
     searchText,
     rest,
+    isSplit ? storedShares(transaction) : null,
   ];
 }
 
 const COLUMNS =
-  'id ledger_id date created_at standing type amount_minor category_id tag_ids account_id merchant_key search_text rest'.split(
+  'id ledger_id date created_at standing type amount_minor category_id tag_ids account_id merchant_key search_text rest shares'.split(
     ' ',
   );
 const SELECT_COLUMNS = sql.raw(COLUMNS.map((_, place) => `value ->> ${place}`).join());
@@ -74,7 +85,7 @@ export async function saveTransactions(db: Db, rows: readonly Transaction[]): Pr
   if (rows.length === 0) return;
   // In date order the indexes' pages end up full. Newest first, as the server sends them, leaves them half empty.
   const oldestFirst = [...rows].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
-  await db.run(sql`insert into entries select ${SELECT_COLUMNS} from ${jsonRows(oldestFirst.map(toColumns))}
+  await db.run(sql`insert into transactions select ${SELECT_COLUMNS} from ${jsonRows(oldestFirst.map(toColumns))}
     where true on conflict (id) do update set ${UPDATE_COLUMNS} where ${DIFFERS}`);
 }
 
@@ -110,7 +121,7 @@ export function unpackTransactions(text: string): Transaction[] {
         createdAt,
         type,
         amountMinor,
-        categoryId: categoryId || null,
+        categoryId: categoryId === SPLIT ? rest.categoryId : categoryId || null,
         tagIds,
         accountId,
         merchantKey,
@@ -127,5 +138,5 @@ export async function readTransactions(db: Db, selection: SQL): Promise<Transact
 export async function readTransactionsById(db: Db, ids: readonly string[]): Promise<Transaction[]> {
   return ids.length === 0
     ? []
-    : readTransactions(db, sql`select * from entries where ${amongJson(transactions.id, ids)}`);
+    : readTransactions(db, sql`select * from transactions where ${amongJson(transactions.id, ids)}`);
 }

@@ -21,7 +21,7 @@ test("a trend leaves out what does not count, and takes in a deleted category's 
     { categoryId: cafe, amountMinor: 3_000 },
     { categoryId: food, bankState: 'pending' },
     { categoryId: food, reviewState: 'needs_review', date: '2024-06-01' },
-    { categoryId: food, type: 'income' },
+    { type: 'income' },
   );
   await device.write([change('category', ledgerId, { id: cafe, replacedById: food, deletedAt: DELETED_AT })]);
 
@@ -72,7 +72,7 @@ test('budgets with different paydays each get their own periods from one reading
     ...dates.flatMap((date, place) => [
       { date, categoryId: food, amountMinor: 10 ** place },
       { date, categoryId: fuel, amountMinor: 2 * 10 ** place },
-      { date, categoryId: food, type: 'income' as const },
+      { date, type: 'income' as const },
     ]),
   );
   const twoMonthsFrom = (anchorDate: string) =>

@@ -6,7 +6,7 @@ import { forwardIds } from '@cashflow/core/model/forwarding';
 import { sql } from 'drizzle-orm';
 import { requireAllSince, type LedgerScope } from './scope';
 import { countedSpan, totalsByRange, type TotalsFilter } from './totalsQueries';
-import { matchingTransactions, type TransactionFilter } from './transactionFilter';
+import { matchingLines, type TransactionFilter } from './transactionFilter';
 
 export interface MerchantTally extends Tally {
   merchantKey: string;
@@ -47,8 +47,6 @@ export async function totalsForEach<Ranges extends Record<string, Bucket[]>>(
   return Object.fromEntries(lists) as WithTotals<Ranges>;
 }
 
-const counted = (filter: TransactionFilter): TransactionFilter => ({ ...filter, status: 'posted' });
-
 export async function topMerchants(
   scope: LedgerScope,
   filter: TransactionFilter,
@@ -57,10 +55,10 @@ export async function topMerchants(
   // Beside max(), SQLite takes a bare column from that same row: the name and logo are the newest.
   const rows = await scope.db.values<[string, string | null, string | null, number, number]>(sql`
     select merchant_key, rest ->> 'merchantName', rest ->> 'merchantLogoUrl', amount, uses from (
-      select rowid newest, max(date), sum(amount_minor) amount, count(*) uses
-      ${matchingTransactions(scope, counted(filter))} and merchant_key is not null
+      select rowid newest, max(date), sum(amount_minor) amount, count(distinct rowid) uses
+      ${matchingLines(scope, filter)} and merchant_key is not null
       group by merchant_key order by amount desc, merchant_key limit ${limit})
-    cross join entries on entries.rowid = newest order by amount desc, merchant_key`);
+    cross join transactions on transactions.rowid = newest order by amount desc, merchant_key`);
   return rows.map(([merchantKey, merchantName, merchantLogoUrl, amountMinor, count]) => ({
     merchantKey,
     merchantName,
@@ -77,7 +75,7 @@ export async function topTags(
   limit: number,
 ): Promise<TagTally[]> {
   const combinations = await scope.db.values<[string, number, number]>(sql`
-    select tag_ids, sum(amount_minor), count(*) ${matchingTransactions(scope, counted(filter))} group by tag_ids`);
+    select tag_ids, sum(amount_minor), count(distinct rowid) ${matchingLines(scope, filter)} group by tag_ids`);
   const byTag = new Map<string, TagTally>();
   for (const [tagIds, amountMinor, count] of combinations) {
     for (const tagId of forwardIds(scope.book.tagsById, JSON.parse(tagIds) as string[])) {

@@ -61,16 +61,22 @@ export async function ledgerOfRow(
 
 type PutBody = z.infer<z.ZodObject<typeof putFields>> & Record<string, unknown>;
 
-interface RowRoutes {
-  kind: RowKind;
+interface RowRoutes<K extends RowKind> {
+  kind: K;
   /** The path's first segment, such as `tags`. */
   plural: string;
   /** More fields for the PUT body, and how the body then becomes the row's fields. */
   extra?: { shape: z.ZodRawShape; toFields: (body: Record<string, unknown>) => object };
+  /** Sees the row as saved. By throwing, it refuses the request and nothing changes. */
+  check?: (saved: Rows[K], named: Record<string, unknown>) => void;
 }
 
 /** `PUT` and `DELETE /PLURAL/:id`, as adapters over the write pipeline. Both reply with the row. */
-export function addRowRoutes(api: Api, services: Services, { kind, plural, extra }: RowRoutes): void {
+export function addRowRoutes<K extends RowKind>(
+  api: Api,
+  services: Services,
+  { kind, plural, extra, check }: RowRoutes<K>,
+): void {
   const fieldsSchema: z.ZodObject = writableSchemas[kind];
   const save = (userId: string, id: string, body: PutBody): Promise<Rows[RowKind] | undefined> =>
     services.db.transaction(async (tx) => {
@@ -79,7 +85,9 @@ export function addRowRoutes(api: Api, services: Services, { kind, plural, extra
       const rows = [{ ...(extra?.toFields(fields) ?? fields), id }];
       const change = { kind, ledgerId, currency, rows } as Change;
       await applyChanges(services, tx, { userId, at: timeOf(updatedAt) }, [change]);
-      return (await readRows(tx, kind, eq(tables[kind].id, id)))[0];
+      const [saved] = await readRows(tx, kind, eq(tables[kind].id, id));
+      if (saved) check?.(saved, fields);
+      return saved;
     });
 
   const body = fieldsSchema.partial().extend({ ...putFields, ...extra?.shape });

@@ -9,5 +9,7 @@ export const merchantChoice = describeKind({
   name: optional(nameField(80)),
   useCategoryIcon: { schema: z.boolean(), default: false },
   categoryId: { ...optional(idField), refersTo: 'category' },
+  /** Whether the merchant's future imports are transfers. Null leaves that to each import. */
+  isTransfer: optional(z.boolean()),
   deletedAt,
 });

@@ -9,6 +9,7 @@ import {
   logoPathField,
   merchantKeyField,
   noteField,
+  partsField,
   tagIdsField,
   textField,
 } from '../fields';
@@ -18,6 +19,13 @@ export const transaction = describeMovableKind({
   type: { schema: directionField, move: 'carry', blank: { value: 'expense' } },
   date: { schema: dateField, move: 'carry', blank: { value: EARLIEST_DATE } },
   categoryId: { ...optional(idField), refersTo: 'category', move: 'carry' },
+  /** What a split gives to other categories. The rest stays under `categoryId`. */
+  parts: {
+    schema: partsField,
+    default: [],
+    items: { categoryId: { refersTo: 'category' }, amountMinor: { money: 'entered' } },
+    move: 'carry',
+  },
   note: { schema: noteField, default: '', move: 'carry' },
   tagIds: { schema: tagIdsField, default: [], refersTo: 'tag', move: 'carry' },
   accountId: { ...optional(idField), refersTo: 'account', move: 'leave' },

@@ -1,13 +1,11 @@
 import { budgetHistories, type BudgetHistory, type SpendingQuery } from '@cashflow/core/budgets/history';
 import { budgetTimelines, type BudgetRecords, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import { earlierOf, laterOf, type DateRange } from '@cashflow/core/calendar/dates';
-import { COUNTED_STATES } from '@cashflow/core/transactions/status';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
-import { isAnyOf } from '../../platform/db/sql';
 import { rowsJson } from '../../writes/readRows';
 import { categories } from '../categories/tables';
-import { transactions } from '../transactions/tables';
+import { countedLines } from '../transactions/linesSql';
 import { budgetRevisions, budgets } from './tables';
 
 /** A ledger's budgets that are not deleted, oldest first. */
@@ -42,18 +40,19 @@ async function readSpending(
   });
   if (asked.length === 0) return spending;
 
+  const span = {
+    start: asked.map(({ first }) => first).reduce(earlierOf),
+    end: asked.map(({ last }) => last).reduce(laterOf),
+  };
+  const lines = countedLines(
+    ledgerId,
+    span,
+    asked.map(({ categoryId }) => categoryId),
+  );
   // width_bucket finds a transaction's period by binary search, so many short periods cost no more than a few.
   const { rows } = await tx.execute<{ place: number; bucket: number; spent: number }>(sql`
     with days as materialized (
-      select "categoryId", date, sum("amountMinor") spent from ${transactions}
-      where "ledgerId" = ${ledgerId} and type = 'expense' and "deletedAt" is null
-        and "bankState" = ${COUNTED_STATES.bankState} and "reviewState" = ${COUNTED_STATES.reviewState}
-        and date between ${asked.map(({ first }) => first).reduce(earlierOf)}
-          and ${asked.map(({ last }) => last).reduce(laterOf)}
-        and ${isAnyOf(
-          transactions.categoryId,
-          asked.map(({ categoryId }) => categoryId),
-        )}
+      select "categoryId", date, sum("amountMinor") spent from ${lines} lines where type = 'expense'
       group by 1, 2)
     select place, width_bucket(date, starts) bucket, sum(spent)::float8 spent
     from json_to_recordset(${JSON.stringify(asked)}::text::json)

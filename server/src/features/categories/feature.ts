@@ -1,26 +1,30 @@
 import { kindsReferringTo, referencesOf } from '@cashflow/core/model/derived';
 import { followForwarding } from '@cashflow/core/model/forwarding';
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../platform/db/sql';
 import { conflict } from '../../platform/errors';
 import type { Feature } from '../../platform/services';
-import { columnsOf, tables, type Stored } from '../../writes/kinds';
+import { tables, type Stored } from '../../writes/kinds';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
+import { anyValueAt, convertedAt, firstValueAt } from '../../writes/placeSql';
 import { addListRoute, addRowRoutes } from '../../writes/rowRoutes';
 import { becameDeleted, type Edit } from '../../writes/types';
 import { categories as categoryTable } from './tables';
 
 type Category = Stored<'category'>;
 
-/** One of these that a transaction or a rule has, if any. The ledger is read once, however many they are. */
+/** One of these that a transaction or a rule has, if any. */
 async function oneInUse({ tx, ledger }: LedgerWrite, candidates: Category[]): Promise<Category | undefined> {
   if (candidates.length === 0) return undefined;
   const ids = candidates.map(({ id }) => id);
-  for (const table of [tables.transaction, tables.rule]) {
-    const uses = and(eq(table.ledgerId, ledger.id), isAnyOf(table.categoryId, ids), isNull(table.deletedAt));
-    const [use] = await tx.select({ categoryId: table.categoryId }).from(table).where(uses).limit(1);
-    if (use) return candidates.find(({ id }) => id === use.categoryId);
+  const isCandidate = (id: SQL): SQL => isAnyOf(id, ids);
+  for (const kind of ['transaction', 'rule'] as const) {
+    for (const place of referencesOf(kind, 'category')) {
+      const { rows } = await tx.execute<{ id: string }>(sql`
+        select ${firstValueAt(place, 'uuid', isCandidate)} as id from ${tables[kind]}
+        where "ledgerId" = ${ledger.id} and "deletedAt" is null and ${anyValueAt(place, 'uuid', isCandidate)} limit 1`);
+      if (rows[0]) return candidates.find(({ id }) => id === rows[0]?.id);
+    }
   }
   return undefined;
 }
@@ -51,9 +55,12 @@ async function handOverDeleted(write: LedgerWrite, edits: Edit<'category'>[]): P
 
   for (const [categoryId, replaced] of byHeir) {
     const ids = replaced.map(({ id }) => id);
+    const isReplaced = (id: SQL): SQL => isAnyOf(id, ids);
+    const handOver = (id: SQL): SQL =>
+      sql`case when ${isReplaced(id)} then ${categoryId}::uuid else ${id} end`;
     for (const kind of kindsReferringTo('category')) {
-      for (const { field } of referencesOf(kind, 'category'))
-        await write.update(kind, { [field]: categoryId }, isAnyOf(columnsOf(kind)[field] as PgColumn, ids));
+      for (const place of referencesOf(kind, 'category'))
+        await write.update(kind, convertedAt(place, 'uuid', handOver), anyValueAt(place, 'uuid', isReplaced));
     }
   }
 }

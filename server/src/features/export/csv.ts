@@ -3,17 +3,20 @@ import { listNameOf } from '@cashflow/core/export/formats';
 import { RECORD_KINDS, nounOf } from '@cashflow/core/model/allKinds';
 import { exportedFields } from '@cashflow/core/model/derived';
 import type { RowKind } from '@cashflow/core/model/rows';
+import { fittedParts } from '@cashflow/core/transactions/parts';
 import { signedAmount } from '@cashflow/core/transactions/totals';
 import { toDecimalText } from '@cashflow/core/money/amounts';
 import { stringify } from 'csv-stringify/sync';
 import JSZip from 'jszip';
 import { joinNames } from './csvText';
+import { joinParts } from './partsCell';
 import type { Snapshot } from './snapshot';
 import type { ExportedTransaction } from './transactions';
 
 // The readable columns of transactions.csv come first, and scripts rely on their places.
 const LEADING = `date ledger amount currency type category merchantName note tags account status bankText amountMinor
-  source reviewState isTransfer id ledgerId categoryId tagIds accountId externalId recurringId createdBy updatedAt`;
+  source reviewState isTransfer id ledgerId categoryId tagIds accountId externalId recurringId createdBy updatedAt
+  categoryKind`;
 
 const leading = (names: string, kind: RowKind): string[] => [
   ...new Set([...names.split(/\s+/), ...exportedFields(kind)]),
@@ -63,12 +66,21 @@ async function* transactionLines(
 ): AsyncGenerator<Buffer> {
   const columns = COLUMNS.transactions;
   const ledgers = new Map(lists.ledgers.map((ledger) => [ledger.id, ledger]));
+  const categories = new Map(lists.categories.map((category) => [category.id, category]));
   function recordOf(transaction: ExportedTransaction): unknown[] {
     const ledger = ledgers.get(transaction.ledgerId);
     const more: Fields = {
       ledger: ledger?.name,
       currency: ledger?.currency,
       amount: signedAmount(transaction),
+      categoryKind: categories.get(transaction.categoryId ?? '')?.kind,
+      parts: joinParts(
+        fittedParts(transaction).map(({ categoryId, amountMinor }) => ({
+          categoryName: categories.get(categoryId ?? '')?.name ?? '',
+          amountMinor,
+        })),
+        ledger?.currency ?? '',
+      ),
     };
     return columns.map((column) => more[column] ?? (transaction as Fields)[column]);
   }

@@ -6,6 +6,7 @@ import { isNull, sql, type SQL } from 'drizzle-orm';
 import { conflict } from '../../platform/errors';
 import { tables } from '../../writes/kinds';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
+import { anyValueAt, convertedAt, firstValueAt } from '../../writes/placeSql';
 
 const entered = LEDGER_KINDS.flatMap((kind) => enteredAmountsOf(kind).map((place) => ({ kind, ...place })));
 const derived = LEDGER_KINDS.flatMap((kind) =>
@@ -22,14 +23,19 @@ export async function relabelLedger(write: LedgerWrite, currency: string): Promi
   // An account known only from statement files took its currency from the ledger, and has no balance.
   await write.update('account', { currency }, isNull(tables.account.connectionId));
   if (shift === 0) return;
-  const scaled = (field: string): SQL => sql`(${sql.identifier(field)} * ${sql.raw(`1e${shift}`)})`;
+  const scaled = (amount: SQL): SQL => sql`(${amount} * ${sql.raw(`1e${shift}`)})`;
+  const cannotBeKept = (amount: SQL): SQL =>
+    sql`(${scaled(amount)} % 1 <> 0 or ${scaled(amount)} > ${MAX_AMOUNT_MINOR})`;
+  // Only deleted rows can need rounding here.
+  const kept = (amount: SQL): SQL => sql`least(greatest(round(${scaled(amount)}), 1), ${MAX_AMOUNT_MINOR})`;
+  const isSet = (amount: SQL): SQL => sql`${amount} is not null`;
 
-  for (const { kind, field } of entered) {
+  for (const { kind, ...place } of entered) {
     const ofLiveBudget = sql`and "budgetId" in (select id from ${tables.budget} where "deletedAt" is null)`;
     const { rows } = await write.tx.execute<{ amount: number }>(sql`
-      select ${sql.identifier(field)} as amount from ${tables[kind]}
+      select ${firstValueAt(place, 'bigint', cannotBeKept)} as amount from ${tables[kind]}
       where "ledgerId" = ${write.ledger.id} and "deletedAt" is null ${kind === 'budgetRevision' ? ofLiveBudget : undefined}
-        and (${scaled(field)} % 1 <> 0 or ${scaled(field)} > ${MAX_AMOUNT_MINOR}) limit 1`);
+        and ${anyValueAt(place, 'bigint', cannotBeKept)} limit 1`);
     if (rows[0]) {
       const figure = toDecimalText(rows[0].amount, from);
       throw conflict(
@@ -38,9 +44,10 @@ export async function relabelLedger(write: LedgerWrite, currency: string): Promi
           : `An amount of ${figure} in this ledger would be too large in ${currency}.`,
       );
     }
-    // Only deleted rows can need rounding here.
-    const amount = sql`least(greatest(round(${scaled(field)}), 1), ${MAX_AMOUNT_MINOR})`;
-    await write.update(kind, { [field]: amount }, sql`${sql.identifier(field)} is not null`);
+    await write.update(kind, convertedAt(place, 'bigint', kept), anyValueAt(place, 'bigint', isSet));
   }
-  for (const { kind, field } of derived) await write.update(kind, { [field]: sql`round(${scaled(field)})` });
+  for (const { kind, ...place } of derived) {
+    const rounded = convertedAt(place, 'bigint', (amount) => sql`round(${scaled(amount)})`);
+    await write.update(kind, rounded, anyValueAt(place, 'bigint', isSet));
+  }
 }

@@ -1,6 +1,6 @@
 import type { Direction, Transaction } from '@cashflow/core/model/rows';
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { sameLedger, syncedColumns } from '../../platform/access/ledgerTables';
 import { stampedColumns, uuidList, wholeNumber } from '../../platform/db/columns';
 import { hideDrafts, ledgerPolicies } from '../../platform/db/security';
@@ -20,6 +20,7 @@ export const transactions = pgTable(
     type: text().$type<Direction>().notNull(),
     date: date().notNull(),
     categoryId: uuid(),
+    parts: jsonb().$type<Transaction['parts']>().notNull().default([]),
     note: text().notNull(),
     /** Held to the ledger's own tags by a trigger, since an array cannot be a foreign key. */
     tagIds: uuidList(),
@@ -42,6 +43,10 @@ export const transactions = pgTable(
     index().on(table.ledgerId, table.date, table.id),
     // For a budget's history, which each write reads when it has rollover and an alert. Its few keys make it cheap.
     index().on(table.categoryId),
+    // It holds splits alone, so an import does not pay for it.
+    index('transactions_splits')
+      .on(table.ledgerId, table.date)
+      .where(sql`parts <> '[]'`),
     check('transactions_amount_positive', sql`"amountMinor" > 0`),
     sameLedger(table, table.categoryId, categories),
     sameLedger(table, table.accountId, accounts),
