@@ -27,6 +27,31 @@ export type ColumnRole = keyof typeof COLUMN_LABELS;
 export const COLUMN_ROLES = Object.keys(COLUMN_LABELS) as ColumnRole[];
 export const NO_COLUMN = 'none';
 
+/** The text encodings that a user can pick, with the names that they see. */
+export const ENCODING_LABELS = {
+  'utf-8': 'Unicode (UTF-8)',
+  'utf-16-le': 'Unicode (UTF-16)',
+  'utf-16-be': 'Unicode (UTF-16, big-endian)',
+  'windows-1252': 'Western European',
+  macroman: 'Western European (Mac)',
+  cp850: 'Western European (DOS)',
+  'windows-1250': 'Central European',
+  'iso-8859-2': 'Central European (ISO)',
+  'windows-1257': 'Baltic',
+  'windows-1251': 'Cyrillic',
+  'windows-1253': 'Greek',
+  'windows-1254': 'Turkish',
+  'windows-1255': 'Hebrew',
+  'windows-1256': 'Arabic',
+  cp874: 'Thai',
+  cp932: 'Japanese',
+  gb18030: 'Chinese (simplified)',
+  big5: 'Chinese (traditional)',
+  cp949: 'Korean',
+} as const;
+
+export type TextEncoding = keyof typeof ENCODING_LABELS;
+
 const columnField = textField(200)
   .min(1)
   .describe(`A column's heading, its number counted from 1, or "${NO_COLUMN}"`);
@@ -38,7 +63,12 @@ export const statementChoicesSchema = z
     ...(columnFields as Record<ColumnRole, typeof columnField>),
     dateOrder: z.enum(['dmy', 'mdy', 'ymd']),
     decimalMark: z.enum(['point', 'comma']),
-    spending: z.enum(['negative', 'positive']),
+    spending: textField(200)
+      .regex(/^(negative|positive|balance|debt|\d+=.*)$/)
+      .describe(
+        'How money out is told: its sign is "negative" or "positive", it lowers the "balance" or raises the "debt", or "3=C" where C in column 3 marks money in',
+      ),
+    encoding: z.enum(Object.keys(ENCODING_LABELS) as TextEncoding[]),
     fromLedger: textField(200).describe('Which ledger to take from an export that holds several'),
     accountName: nameField(60).describe('The account of rows that name none'),
   })
@@ -47,4 +77,3 @@ export const statementChoicesSchema = z
 export type StatementChoices = z.infer<typeof statementChoicesSchema>;
 export type DateOrder = NonNullable<StatementChoices['dateOrder']>;
 export type DecimalMark = NonNullable<StatementChoices['decimalMark']>;
-export type SpendingSign = NonNullable<StatementChoices['spending']>;

@@ -4,7 +4,7 @@ import type { FileAccount } from './types';
 /** A bank's formats punctuate one number differently, and only its end is fit to show. */
 export function numberedAccount(number: string, label: string, kind: FileAccount['kind']): FileAccount {
   const plain = number.replace(/[^\p{L}\d]/gu, '');
-  return { key: foldText(plain), name: `${label} ••${plain.slice(-4)}`, kind };
+  return { key: foldText(plain), name: `${label} ••${plain.slice(-4)}`, kind, numbered: true };
 }
 
 export const isAccountNumber = (text: string): boolean =>

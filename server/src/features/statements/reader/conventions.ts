@@ -1,6 +1,6 @@
 import { toUtcDate, type CalendarDate } from '@cashflow/core/calendar/dates';
 import { decimalsOf } from '@cashflow/core/money/currencies';
-import type { DateOrder, DecimalMark, SpendingSign } from '@cashflow/core/statements/choices';
+import type { DateOrder, DecimalMark } from '@cashflow/core/statements/choices';
 import type { StatementQuestion } from '@cashflow/core/statements/replies';
 import { hasValue, type AmountCell, type Direction } from './amountCells';
 import type { DateReadings } from './dateCells';
@@ -21,6 +21,8 @@ export interface Evidence {
   direction: Direction | undefined;
   text: string;
 }
+
+type SpendingSign = string;
 
 const ORDER_LABELS: Record<DateOrder, string> = { dmy: 'Day first', mdy: 'Month first', ymd: 'Year first' };
 const LONG_DATE = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });

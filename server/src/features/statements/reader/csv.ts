@@ -10,7 +10,7 @@ import { findSourceLedger, OWN_CHOICES, ownColumnsOf } from './ownExport';
 import { eachInTurns } from './pacing';
 import { textColumnsOf } from './rowText';
 import { readTable, shapeOf, type Table } from './table';
-import type { Finding, ReadOptions, Statement, StatementRow } from './types';
+import { emptyStatement, type Finding, type ReadOptions, type Statement, type StatementRow } from './types';
 import { headingRank, isType } from './vocabulary';
 
 /** Refuses a file whose amount heading, such as "Amount (USD)", or title rows name another currency. */
@@ -63,13 +63,13 @@ export async function readCsv(utf8: Buffer, options: ReadOptions): Promise<State
   const table = await readTable(utf8);
   const own = ownColumnsOf(table);
   const shape = shapeOf(table);
-  const remembered = (await options.recall?.(shape)) ?? {};
+  const remembered = (await options.recall?.(shape, null)) ?? {};
   const given = { ...(own && OWN_CHOICES), ...options.choices };
   const { accountName, fromLedger, ...forNextTime } = withRemembered(given, remembered);
   const { columns, all, questions } = findLayout(table, forNextTime);
   const choices = { ...given, ...columnChoices(columns) };
   const memory = own ? null : { shape, choices: forNextTime };
-  const unread: Statement = { memory, columns: all, choices, questions, rows: [], skipped: [], notices: [] };
+  const unread: Statement = { ...emptyStatement('CSV', choices), memory, columns: all, questions };
   function settle<K extends keyof StatementChoices>(
     key: K,
     { value, question }: Finding<StatementChoices[K]>,

@@ -8,7 +8,7 @@ import { dateReadings, dateRefusal } from './dateCells';
 import { withTrueSigns } from './ofxSigns';
 import { checkRowCount, spansOf } from './pacing';
 import { oneLine, quoted } from './text';
-import { unreadable, type FileAccount, type ReadOptions, type Statement } from './types';
+import { emptyStatement, unreadable, type FileAccount, type ReadOptions, type Statement } from './types';
 
 /** The values inside a statement or a transaction, by their tag in lower case. */
 type Fields = Partial<Record<string, string>>;
@@ -126,9 +126,5 @@ export async function readOfx(text: string, options: ReadOptions): Promise<State
 
   if (!isComplete) throw unreadable('This OFX file ends too early. Download it again.');
   if (count === 0) throw unreadable('This OFX file holds no transactions.');
-  return withTrueSigns(
-    { memory: null, columns: [], choices, questions: [], ...collector.finish() },
-    types,
-    options,
-  );
+  return withTrueSigns({ ...emptyStatement('OFX', choices), ...collector.finish() }, types, options);
 }

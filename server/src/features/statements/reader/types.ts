@@ -1,14 +1,18 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import type { Account } from '@cashflow/core/model/rows';
 import type { StatementChoices } from '@cashflow/core/statements/choices';
-import type { SkippedRow, StatementColumn, StatementQuestion } from '@cashflow/core/statements/replies';
+import type { Reading, StatementQuestion } from '@cashflow/core/statements/reading';
+import type { SkippedRow, StatementColumn } from '@cashflow/core/statements/replies';
 import { ApiError } from '../../../platform/errors';
 import type { IncomingRow } from '../../imports/types';
 
 export interface FileAccount {
   key: string;
   name: string;
+  /** "depository" also stands for not known. */
   kind: Account['kind'];
+  /** The file gives the account's number rather than a name. */
+  numbered?: boolean;
 }
 
 /** What only this app's own export says about a row. */
@@ -25,13 +29,26 @@ export interface StatementRow {
   amountMinor: number;
   /** The file gave more decimals than the currency has. */
   rounded: boolean;
+  /** The bank's words for the other party. */
   text: string;
+  /** All the row's other descriptive text. */
+  details?: string;
+  /** Another app's tidy name for the other party. */
+  payee?: string;
+  /** The bank's code or word for the kind of payment, such as DD or ATM. */
+  typeCode?: string;
+  /** The card networks' four-digit merchant category code. */
+  mcc?: string;
   note: string;
   categoryName: string;
   tagNames: string[];
   account: FileAccount | null;
   externalId: string | null;
   transferHint: boolean;
+  /** Another app's export says so for certain. */
+  isTransfer?: boolean;
+  /** The shares of other categories. The rest stays in the row's own. */
+  parts?: { categoryName: string; amountMinor: number }[];
   exported?: ExportedState;
 }
 
@@ -39,8 +56,16 @@ export interface ReadOptions {
   currency: string;
   timeZone: string;
   choices?: StatementChoices;
-  /** The choices made for the last file of a shape. */
-  recall?: (shape: string) => Promise<StatementChoices | undefined>;
+  /** The choices made for the account's last file of this shape. The account is null when the file names none. */
+  recall?: (shape: string, account: FileAccount | null) => Promise<StatementChoices | undefined>;
+}
+
+/** What another app's budget gave a category in one month. */
+export interface MonthlyAmount {
+  categoryName: string;
+  /** The month's first day. */
+  month: CalendarDate;
+  amountMinor: number;
 }
 
 /** Has no rows until every question is answered. */
@@ -53,7 +78,27 @@ export interface Statement {
   rows: StatementRow[];
   skipped: SkippedRow[];
   notices: string[];
+  reading: Reading;
+  /** The one account that the whole file is about, where it says so. */
+  account: FileAccount | null;
+  /** It is a money app's export, and not a bank's. */
+  fromApp: boolean;
+  budgets: MonthlyAmount[];
 }
+
+export const emptyStatement = (format: string, choices: StatementChoices = {}): Statement => ({
+  memory: null,
+  columns: [],
+  choices,
+  questions: [],
+  rows: [],
+  skipped: [],
+  notices: [],
+  reading: { format, encoding: null, proof: null, reused: [] },
+  account: null,
+  fromApp: false,
+  budgets: [],
+});
 
 /** A convention of the file, or the question to ask. Neither is set when the file does not need it. */
 export interface Finding<T> {

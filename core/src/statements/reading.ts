@@ -1,0 +1,39 @@
+import type { CalendarDate } from '../calendar/dates';
+import type { StatementChoices, TextEncoding } from './choices';
+
+/** A row as one way of reading the file gives it. */
+export interface SampleRow {
+  row: number;
+  date: CalendarDate;
+  /** Positive is money in. */
+  amountMinor: number;
+  text: string;
+}
+
+/** Something that the file does not settle. Answering it sets `choice` to an option's value. */
+export interface StatementQuestion {
+  choice: keyof StatementChoices;
+  message: string;
+  /** `rows` shows what the answer leads to, by a few rows on which the answers differ. */
+  options: { value: string; label: string; rows?: SampleRow[] }[];
+}
+
+/** Whether the rows add up to the balances that the file states. */
+export interface BalanceProof {
+  /** A balance beside the rows, or an opening and a closing one. */
+  kind: 'running' | 'ends';
+  /** Null when they add up. `row` is null when only the closing balance shows the gap. */
+  gap: { row: number | null; statedMinor: number; computedMinor: number } | null;
+}
+
+/** How a file was read. */
+export interface Reading {
+  /** "CSV", "Excel", "YNAB" and so on. */
+  format: string;
+  /** Null for a workbook, and for text with only English letters. */
+  encoding: TextEncoding | null;
+  /** Null when the file states no balances. */
+  proof: BalanceProof | null;
+  /** The answers that were taken from the account's last file. */
+  reused: (keyof StatementChoices)[];
+}
