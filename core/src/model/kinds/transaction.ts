@@ -14,6 +14,13 @@ import {
   textField,
 } from '../fields';
 
+const otherTransaction = {
+  ...optional(idField),
+  refersTo: 'transaction',
+  move: 'leave',
+  exported: false,
+} as const;
+
 export const transaction = describeMovableKind({
   amountMinor: { schema: amountField, money: 'entered', move: 'carry', blank: { value: 1 } },
   type: { schema: directionField, move: 'carry', blank: { value: 'expense' } },
@@ -42,6 +49,14 @@ export const transaction = describeMovableKind({
   merchantName: { ...optional(textField(80)), move: 'carry' },
   merchantLogoUrl: { ...optional(logoPathField), move: 'carry' },
   externalId: { ...optional(z.string()), writer: 'server', refersTo: 'outside', move: 'leave' },
+  /** The other side of a transfer, where an import found it. */
+  pairedWith: { ...otherTransaction, writer: 'server' },
+  /** On a typed or scheduled row: the bank's row of the same payment, which is deleted while they are joined. */
+  joinedWith: otherTransaction,
+  /** On a bank's row: the typed or scheduled row that it joins when it is accepted. */
+  mayJoin: otherTransaction,
+  /** The evidence for `mayJoin` is weak, so the user is asked. */
+  joinIsUnsure: { schema: z.boolean(), default: false, writer: 'server', move: 'leave', exported: false },
   recurringId: { ...optional(idField), writer: 'server', refersTo: 'rule', move: 'leave' },
   createdBy: { ...optional(idField), writer: 'server', refersTo: 'user', move: 'leave' },
   deletedAt,

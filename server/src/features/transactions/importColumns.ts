@@ -1,4 +1,4 @@
-import { boolean, date, doublePrecision, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, doublePrecision, json, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/db/columns';
 
 /**
@@ -16,8 +16,18 @@ export const importColumns = (() => ({
   linkId: uuid(),
   /** The file import that added it. */
   batchId: uuid(),
-  /** The other side of a transfer. */
-  pairedWith: uuid(),
+  /** The bank's code for the kind of payment, or the card network's for the kind of shop. */
+  bankCode: text(),
+  /** It came from another money app, whose dates and wording are not the bank's. */
+  fromApp: boolean(),
+  /** It is a transfer by its own wording or account, and so stays one without its other side. */
+  isTransferAlone: boolean(),
+  /** On a bank's row: a typed row that the user said is another payment. */
+  partedFrom: uuid(),
+  /** On a joined row: the fields that it took from the bank's row, and gives back when they part. */
+  joinedFields: json().$type<string[]>(),
+  /** The user turned down the correction that was offered for it. */
+  offerDeclined: boolean(),
   /** When the bank took it back. */
   withdrawnAt: instant(),
   /** It is deleted for that reason alone, and so returns if the bank lists it again. */
