@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import configPlugins from 'expo/config-plugins.js';
 import JSZip from 'jszip';
+import { HAS_HERMES_COMPILER } from './hermes.js';
 import { fromRoot } from './steps.js';
 
 const { AndroidConfig } = configPlugins;
@@ -49,10 +50,17 @@ async function libraryManifests() {
   ];
 }
 
+test('both bundles are Hermes bytecode', { skip: !HAS_HERMES_COMPILER }, () => {
+  for (const platform of ['ios', 'android']) {
+    const [bundle] = filesIn(built(`bundles/_expo/static/js/${platform}`), '.hbc');
+    assert.equal(readFileSync(bundle).toString('hex', 0, 8), 'c61fbc03c103191f');
+  }
+});
+
 test('each bundle holds its own platform’s widget code, and not the other’s', () => {
   const marks = { ios: 'updateTimeline', android: 'RNWidgetBackgroundTask' };
   for (const platform of Object.keys(marks)) {
-    const bundle = readFileSync(filesIn(built(`bundles/_expo/static/js/${platform}`), '.js')[0], 'utf8');
+    const bundle = readFileSync(filesIn(built(`bundles/_expo/static/js/${platform}`), '')[0], 'latin1');
     for (const [owner, mark] of Object.entries(marks)) {
       assert.equal(bundle.includes(mark), owner === platform, `${mark} in the ${platform} bundle`);
     }

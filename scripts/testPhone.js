@@ -1,6 +1,7 @@
 // Checks all of a phone build that needs no native SDK: both bundles, and the generated native projects.
 import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { HAS_HERMES_COMPILER } from './hermes.js';
 import { install } from './install.js';
 import { fromRoot, main, run, step } from './steps.js';
 
@@ -15,9 +16,10 @@ const PREBUILD_INPUTS = [
   'mobile/widgets/catalogue.json',
 ];
 
+/** As Hermes bytecode, which is what a phone runs. Its compiler refuses syntax that the bundler lets through. */
 function exportBundles() {
-  const flags = `--no-minify --no-bytecode --output-dir ../${SCRATCH}/bundles`;
-  return run(`expo export --platform ios --platform android ${flags}`, { cwd: 'mobile' });
+  const flags = HAS_HERMES_COMPILER ? '' : '--no-bytecode';
+  return run(`expo export --platform ios --platform android ${flags} --output-dir ../${SCRATCH}/bundles`, { cwd: 'mobile' });
 }
 
 function prebuild() {
