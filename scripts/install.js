@@ -17,7 +17,10 @@ function isInstalled() {
   const installed = packagesIn(record);
   return Object.entries(packagesIn('package-lock.json')).every(
     ([path, { version, optional, devOptional }]) =>
-      path === '' || (installed[path] ? installed[path].version === version && existsSync(fromRoot(path)) : optional || devOptional),
+      path === '' ||
+      (installed[path]
+        ? installed[path].version === version && existsSync(fromRoot(path))
+        : optional || devOptional),
   );
 }
 

@@ -19,7 +19,9 @@ const PREBUILD_INPUTS = [
 /** As Hermes bytecode, which is what a phone runs. Its compiler refuses syntax that the bundler lets through. */
 function exportBundles() {
   const flags = HAS_HERMES_COMPILER ? '' : '--no-bytecode';
-  return run(`expo export --platform ios --platform android ${flags} --output-dir ../${SCRATCH}/bundles`, { cwd: 'mobile' });
+  return run(`expo export --platform ios --platform android ${flags} --output-dir ../${SCRATCH}/bundles`, {
+    cwd: 'mobile',
+  });
 }
 
 function prebuild() {

@@ -79,6 +79,13 @@ describe.skipIf(postgresUrl)('the program on its embedded database', { timeout: 
     expect(await notes()).toContain('kept');
     expect(await notes()).not.toContain('no room');
     expect((await user.get('/ledgers')).user.isPro).toBe(true);
+
+    const live = join(folder, 'live.backup');
+    expect((await runProgram(['backup', live], elsewhere)).output).toContain('1 account, 1 ledger');
+    expect(gunzipSync(readFileSync(live)).toString()).toContain('"note":"kept"');
+    await expect
+      .poll(() => readdirSync(join(elsewhere.CASHFLOW_DATA_DIR, 'backups')), { timeout: 60_000 })
+      .toEqual([expect.stringMatching(/^daily-.*\.backup$/)]);
     expect(await runProgram(['serve'], { ...env, PORT: new URL(program.url).port })).toEqual(
       oneLine('is in use'),
     );

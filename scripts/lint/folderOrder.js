@@ -23,6 +23,7 @@ export const FOLDER_ORDER = [
 
   'server/src/platform/decodeText',
   'server/src/platform/errors',
+  'server/src/platform/localAddresses',
   'server/src/platform/settings',
   'server/src/platform/db',
   'server/src/platform/jobs',

@@ -1,3 +1,10 @@
+CREATE TABLE "server_clock" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"believedAt" timestamp with time zone NOT NULL,
+	"leaptAt" timestamp with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "server_clock" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "categories" ADD COLUMN "purpose" text;--> statement-breakpoint
 ALTER TABLE "merchant_choices" ADD COLUMN "isTransfer" boolean;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "parts" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint

@@ -1,5 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { features } from './features/all';
+import { backUpBeforeUpgrade } from './features/backup/automatic';
+import { answerBackupCommands } from './features/backup/whileServing';
 import { openDatabase, type Database } from './platform/db/database';
 import { SetupError } from './platform/errors';
 import { createApi, mountFeatures } from './platform/http/api';
@@ -27,7 +29,7 @@ export interface RunningServer {
 
 export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
   const mailer = options.mailer ?? createMailer(settings);
-  const database = options.database ?? (await openDatabase(settings));
+  const database = options.database ?? (await openDatabase(settings, backUpBeforeUpgrade(settings)));
   const api = createApi(settings);
   const jobs = new JobQueue(
     database,
@@ -54,6 +56,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       .finally(() => database.close()));
 
   try {
+    answerBackupCommands(database);
     await database.inTurn(() => jobs.start());
     await discardDeadDrafts(services);
     await mountFeatures(api, services);

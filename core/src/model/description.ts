@@ -15,6 +15,8 @@ export interface Field<Value = unknown> {
   money?: 'entered' | 'derived' | 'foreign';
   /** The kind of row that this id, or each of these ids, names. `outside` is nothing that the ledger holds. */
   refersTo?: string;
+  /** The row belongs to the one that this field names, and is hidden with it once that is deleted. */
+  partOf?: true;
   /** The row keeps naming a deleted category or tag. Otherwise it is pointed at the replacement. */
   keepsDeleted?: true;
   /** For a list of objects: what the fields of each item hold. */

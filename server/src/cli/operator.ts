@@ -3,20 +3,23 @@ import { countOf } from '@cashflow/core/text/plural';
 import { eq } from 'drizzle-orm';
 import { resolve } from 'node:path';
 import { userWithEmail } from '../features/auth/users';
-import type { RowCounts } from '../features/backup/file';
+import { backUpBeforeUpgrade } from '../features/backup/automatic';
+import { timeInName, type RowCounts } from '../features/backup/file';
 import { restoreBackup } from '../features/backup/restore';
-import { writeBackup } from '../features/backup/write';
+import { snapshotFrom } from '../features/backup/whileServing';
+import { saveSnapshot, writeBackup } from '../features/backup/write';
 import { endPro, grantPro } from '../platform/access/entitlements';
 import { users } from '../platform/access/userTables';
 import { openDatabase, placeOfData, type Db } from '../platform/db/database';
 import { hasEmbeddedData } from '../platform/db/embedded';
+import { callHolder } from '../platform/db/folderSocket';
 import { SetupError } from '../platform/errors';
 import type { Settings } from '../platform/settings';
 
 const FOR_GOOD = '2199-12-31T00:00:00.000Z';
 
 async function withDatabase<T>(settings: Settings, work: (db: Db) => Promise<T>): Promise<T> {
-  const database = await openDatabase(settings);
+  const database = await openDatabase(settings, backUpBeforeUpgrade(settings));
   return work(database.db).finally(database.close);
 }
 
@@ -28,9 +31,11 @@ export async function backup(settings: Settings, file?: string): Promise<string>
   if (!settings.databaseUrl && !hasEmbeddedData(settings.dataDir)) {
     throw new SetupError(`There is no data in ${settings.dataDir}. Check CASHFLOW_DATA_DIR or DATABASE_URL.`);
   }
-  const stamp = new Date().toISOString().slice(0, 19).replaceAll(':', '');
-  const path = resolve(file ?? `cashflow-${stamp}.backup`);
-  const saved = await withDatabase(settings, (db) => writeBackup(db, path));
+  const path = resolve(file ?? `cashflow-${timeInName(new Date())}.backup`);
+  const server = settings.databaseUrl ? undefined : await callHolder(settings.dataDir);
+  const saved = await (server
+    ? saveSnapshot(snapshotFrom(server), path)
+    : withDatabase(settings, (db) => writeBackup(db, path)));
   return `Saved ${describe(saved)} from ${placeOfData(settings)} to ${path}`;
 }
 

@@ -19,6 +19,7 @@ export async function serve(settings: Settings): Promise<string> {
     `Cashflow is running at ${settings.publicUrl ?? server.url}`,
     settings.publicUrl && `Listening on ${server.url}`,
     `Data is kept in ${placeOfData(settings)}`,
+    `Backups go to ${settings.backupDir}`,
     !settings.smtpUrl && 'Sign-in codes will appear here.',
   ]
     .filter(Boolean)

@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/services';
 import { apple } from './apple/feature';
 import { auth } from './auth/feature';
+import { backups } from './backup/feature';
 import { banks } from './banks/feature';
 import { billing } from './billing/feature';
 import { budgets } from './budgets/feature';
@@ -8,7 +9,7 @@ import { categories } from './categories/feature';
 import { dataExport } from './export/feature';
 import { ledgers } from './ledgers/feature';
 import { merchants } from './merchants/feature';
-import { account } from './profile/feature';
+import { profile } from './profile/feature';
 import { recurring } from './recurring/feature';
 import { sharing } from './sharing/feature';
 import { statements } from './statements/feature';
@@ -22,7 +23,7 @@ import { web } from './web/feature';
 export const features: readonly Feature[] = [
   auth,
   apple,
-  account,
+  profile,
   billing,
   ledgers,
   sharing,
@@ -37,5 +38,6 @@ export const features: readonly Feature[] = [
   dataExport,
   sync,
   upkeep,
+  backups,
   web,
 ];

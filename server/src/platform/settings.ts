@@ -1,6 +1,6 @@
 import envPaths from 'env-paths';
 import { homedir } from 'node:os';
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import * as z from 'zod';
 import { SetupError } from './errors';
 
@@ -21,7 +21,7 @@ const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine((rang
 const proxies = z
   .string()
   .refine(
-    (list) => list.split(',').every((transaction) => proxy.safeParse(transaction.trim()).success),
+    (list) => list.split(',').every((range) => proxy.safeParse(range.trim()).success),
     "must be your proxy's addresses or ranges, as in 127.0.0.1,10.0.0.0/8",
   );
 
@@ -29,6 +29,7 @@ const environment = z.object({
   PORT: z.coerce.number(port).int(port).min(0, port).max(65_535, port).default(4280),
   HOST: z.string().default('127.0.0.1'),
   CASHFLOW_DATA_DIR: folder.default(() => envPaths('cashflow', { suffix: '' }).data),
+  CASHFLOW_BACKUP_DIR: folder.optional(),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -53,6 +54,8 @@ export interface Settings {
   port: number;
   host: string;
   dataDir: string;
+  /** Where the automatic backups go. */
+  backupDir: string;
   databaseUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
@@ -80,6 +83,7 @@ export function readSettings(env: Environment): Settings {
     port: given.PORT,
     host: given.HOST,
     dataDir: resolve(given.CASHFLOW_DATA_DIR),
+    backupDir: resolve(given.CASHFLOW_BACKUP_DIR ?? join(given.CASHFLOW_DATA_DIR, 'backups')),
     databaseUrl: given.DATABASE_URL,
     smtpUrl: given.SMTP_URL,
     mailFrom:

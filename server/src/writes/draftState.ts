@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { ledgers } from '../platform/access/ledgerTables';
 import type { Db } from '../platform/db/database';
-import { WaitAndRetry } from '../platform/db/retry';
+import { WaitAndRetry } from '../platform/db/turns';
 import type { Services } from '../platform/services';
 import { tables, type SyncedTable } from './kinds';
 

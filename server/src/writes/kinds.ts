@@ -1,3 +1,4 @@
+import { fieldsOf } from '@cashflow/core/model/allKinds';
 import { blankValues } from '@cashflow/core/model/derived';
 import type { LedgerKind, Rows } from '@cashflow/core/model/rows';
 import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
@@ -44,8 +45,15 @@ export function columnsOf(kind: LedgerKind): Record<string, PgColumn> {
 function blankedForLaterGuests(kind: LedgerKind, json: string): string {
   const table = getTableName(tables[kind]);
   const joinedAt = `((select guest_since()) ->> ${table}."ledgerId"::text)::timestamptz`;
+  const deletions = [`${table}."deletedAt"`];
+  // A budget's revisions and alerts are not marked when the budget is deleted, but they go with it.
+  for (const [field, { refersTo }] of fieldsOf(kind, ({ partOf }) => partOf)) {
+    const whole = getTableName(tables[refersTo as LedgerKind]);
+    deletions.push(`(select whole."deletedAt" from ${whole} whole where whole.id = ${table}."${field}")`);
+  }
+  const deletedAt = `least(${deletions.join(', ')})`;
   const blank = { ...blankValues(kind), ...(kind === 'transaction' && { status: 'posted' }) };
-  return `case when ${table}."deletedAt" is not null and ${table}."deletedAt" < ${joinedAt}
+  return `case when ${deletedAt} is not null and ${deletedAt} < ${joinedAt}
     then (${json}::jsonb || '${JSON.stringify(blank)}')::json else ${json} end`;
 }
 

@@ -15,13 +15,14 @@ import type { Services } from '../platform/services';
 import { clearDraft } from './draftState';
 import { planEdits } from './edits';
 import { tables, type Stored, type SyncedTable } from './kinds';
+import { dateDeletions, keepHiddenFromGuest } from './laterGuests';
 import { forwardReferences } from './references';
 import { loadRows, storeEdits } from './store';
 import type { Edit, Patch, WriteHooks, WriteOptions } from './types';
 
 export type LedgerRecord = typeof ledgers.$inferSelect & { ownerIsPro: boolean };
 
-/** One transaction's hold on a ledger: it has the lock and a sequence number, which every row it writes gets. */
+/** A write in progress. It holds the ledger's lock, and gives every row that it stores one sequence number. */
 export class LedgerWrite {
   readonly now: Date;
   /** The kinds written so far. */
@@ -83,7 +84,7 @@ export class LedgerWrite {
     await work(this);
   }
 
-  /** Counts what another write did as this one's, for the `finish` hooks. */
+  /** Records that `other` was a step of this write, so that the `finish` hooks learn which kinds it changed. */
   takeOver(other: LedgerWrite): void {
     other.kinds.forEach((kind) => this.kinds.add(kind));
     this.countedTransactionsChanged ||= other.countedTransactionsChanged;
@@ -99,6 +100,10 @@ export class LedgerWrite {
     const hookEdits = edits as unknown as Edit<'tag'>[];
 
     for (const hook of hooks) await hook?.before?.(this, hookEdits);
+    if (isWritable(kind)) {
+      dateDeletions(this, hookEdits);
+      await keepHiddenFromGuest(this, kind, hookEdits);
+    }
     await forwardReferences(this, kind, edits);
     const actingUser = isWritable(kind) ? this.userId : null;
     if (actingUser) await actAsUser(this.tx, actingUser, this.now);

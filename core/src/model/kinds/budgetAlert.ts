@@ -4,7 +4,7 @@ import { dateField, idField, instantField } from '../fields';
 
 export const budgetAlert = writtenByServer(
   describeKind({
-    budgetId: { schema: idField, refersTo: 'budget', blank: 'keep' },
+    budgetId: { schema: idField, refersTo: 'budget', partOf: true, blank: 'keep' },
     periodStart: { schema: dateField, blank: 'keep' },
     periodEnd: { schema: dateField, blank: 'keep' },
     spentMinor: { schema: z.int(), money: 'derived', blank: { value: 0 } },

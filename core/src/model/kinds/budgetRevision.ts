@@ -5,7 +5,7 @@ import { amountField, dateField, idField, wholeField } from '../fields';
 
 /** A revision sets one term (limit, cycle, active or rollover) and leaves the rest null, so edits merge. */
 export const budgetRevision = describeKind({
-  budgetId: { schema: idField, refersTo: 'budget', blank: 'keep' },
+  budgetId: { schema: idField, refersTo: 'budget', partOf: true, blank: 'keep' },
   effectiveFrom: { schema: dateField, blank: { value: EARLIEST_DATE } },
   scope: { schema: z.enum(['onward', 'once']), default: 'onward' },
   limitMinor: { ...optional(amountField), money: 'entered' },

@@ -6,6 +6,7 @@ import { users } from '../../platform/access/userTables';
 import type { Db } from '../../platform/db/database';
 import { notFound } from '../../platform/errors';
 import type { Job, Services } from '../../platform/services';
+import { requireAdmission } from '../auth/signUp';
 import { AppleClient, type AppleIdentity } from './client';
 import { appleSettings } from './settings';
 import { appleAccounts } from './tables';
@@ -18,13 +19,14 @@ interface AppleSignIn extends AppleIdentity {
 
 /** The account with the same verified address, or a new one. */
 async function firstSignIn(
-  { now }: Services,
+  services: Services,
   tx: Db,
   { subject, email, name }: AppleSignIn,
 ): Promise<string> {
+  await requireAdmission(services, tx, email);
   const authSubject = `apple:${subject}`;
   const displayName = writableSchemas.user.shape.displayName.safeParse(name).data ?? 'Apple user';
-  const row = firstVersion('user', { id: randomUUID(), displayName }, now().getTime());
+  const row = firstVersion('user', { id: randomUUID(), displayName }, services.now().getTime());
   await tx
     .insert(users)
     .values({ ...row, stamps: { '*': 0 }, email, authSubject })
@@ -63,9 +65,9 @@ export const revokeAppleToken: Job<{ refreshToken: string }> = {
 /** Apple requires this of an account that is deleted. As a job, it cannot hold the deletion up. */
 export async function revokeAppleAccess({ jobs }: Services, tx: Db, userId: string): Promise<void> {
   for (const { refreshToken } of await tx
-    .select()
-    .from(appleAccounts)
-    .where(eq(appleAccounts.userId, userId))) {
+    .delete(appleAccounts)
+    .where(eq(appleAccounts.userId, userId))
+    .returning()) {
     if (refreshToken) await jobs.enqueue(revokeAppleToken, { refreshToken }, { tx });
   }
 }

@@ -6,6 +6,7 @@ import { ApiError } from '../../platform/errors';
 import { spendAllowance } from '../../platform/http/rateLimits';
 import type { Feature } from '../../platform/services';
 import { CODE_MINUTES, issueCode, redeemCode } from './codes';
+import { requireAdmission, signUpList } from './signUp';
 import { writeUser, createSession, userWithEmail } from './users';
 
 const CODES_PER_ADDRESS = { max: 10, timeWindow: 3_600_000 };
@@ -16,6 +17,8 @@ export const auth: Feature = {
   offers: ({ settings }) => ({ mailInTerminal: !settings.smtpUrl }),
 
   routes(api, services) {
+    // Read now, so that a mistyped list stops the start and not a sign-in.
+    signUpList(services.settings);
     api.post(
       '/auth/email/start',
       {
@@ -48,9 +51,10 @@ export const auth: Feature = {
         if (!(await redeemCode(services, email, code.replace(/[\s-]/g, '')))) {
           throw new ApiError(400, 'invalid_code', 'Code invalid or expired');
         }
-        return services.db.transaction(async (tx) =>
-          createSession(services, tx, await userWithEmail(services, tx, email)),
-        );
+        return services.db.transaction(async (tx) => {
+          await requireAdmission(services, tx, email);
+          return createSession(services, tx, await userWithEmail(services, tx, email));
+        });
       },
     );
 

@@ -1,5 +1,7 @@
 import { PGlite } from '@electric-sql/pglite';
+import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { drizzle } from 'drizzle-orm/pglite';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -8,12 +10,13 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { shippedPath } from '../../paths';
 import type { Db } from '../../platform/db/database';
 import { clusterIn, openEmbedded } from '../../platform/db/embedded';
-import { migrations } from '../../platform/db/migrate';
+import { migrations, schemaVersion } from '../../platform/db/migrate';
 import { TestUser } from '../../testing/client';
 import { openEmptyInMemory } from '../../testing/databases';
 import { dumpTables } from '../../testing/everyKind';
 import { startTestServer, type TestServer } from '../../testing/server';
 import { serverForFile } from '../../testing/serverForFile';
+import { backUpBeforeUpgrade } from './automatic';
 import { listTables } from './catalogue';
 import { checkBackup, rowCountsOf } from './file';
 import { restoreBackup } from './restore';
@@ -117,6 +120,26 @@ test('a backup replaces only an earlier backup, and never with nothing', async (
   expect(rowCountsOf(await checkBackup(file))).toEqual(counts);
 });
 
+/** The last step of each migration is to record itself, and here that is made to fail. */
+async function expectFailedUpgradeToChangeNothing(dataDir: string) {
+  const journal = 'drizzle.__drizzle_migrations';
+  const versionFile = join(dataDir, 'schema-version');
+  writeFileSync(versionFile, '1');
+  let tablesBefore;
+  const upgrade = openEmbedded(dataDir, async (db) => {
+    tablesBefore = await listTables(db);
+    await db.execute(
+      sql.raw(`alter table ${journal} add constraint jam check (created_at < ${schemaVersion()})`),
+    );
+  });
+  await expect(upgrade).rejects.toThrow('the old version opens it');
+  expect(readFileSync(versionFile, 'utf8')).toBe('1');
+  const old = await PGlite.create(clusterIn(dataDir));
+  expect(await listTables(drizzle(old) as never)).toEqual(tablesBefore);
+  await old.exec(`alter table ${journal} drop constraint jam`);
+  await old.close();
+}
+
 const fixtures = shippedPath('server/fixtures');
 
 describe.each(readdirSync(fixtures))('what version %s stored', (version) => {
@@ -143,13 +166,22 @@ describe.each(readdirSync(fixtures))('what version %s stored', (version) => {
     await (
       await PGlite.create(clusterIn(dataDir), { loadDataDir: new Blob([read('database.tar')]) })
     ).close();
-    const database = await openEmbedded(dataDir);
+    const backupDir = join(dataDir, 'backups');
+    const backUp = backUpBeforeUpgrade({ ...target.services.settings, backupDir });
+    const isEarlier =
+      (await checkBackup(join(fixtures, version, 'all.backup'))).schemaVersion < schemaVersion();
+    if (isEarlier) await expectFailedUpgradeToChangeNothing(dataDir);
+    const database = await openEmbedded(dataDir, backUp);
     const server = await startTestServer({ database, now: HOUSEHOLD_TIME });
     onTestFinished(server.close);
 
     // A migration runs once, so an edit to a released one would never reach an installed database of either kind.
     const applied = await database.run('select hash from drizzle.__drizzle_migrations order by id');
     expect(applied.rows).toEqual(readMigrationFiles(migrations).map(({ hash }) => ({ hash })));
+    if (isEarlier) {
+      await restoreBackup(target.db, join(backupDir, readdirSync(backupDir)[0]!), { replace: true });
+      await expectWhole(target);
+    }
 
     const upgraded = join(dataDir, 'upgraded.backup');
     await writeBackup(server.db, upgraded);

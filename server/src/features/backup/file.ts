@@ -56,3 +56,6 @@ export async function checkBackup(path: string): Promise<Header> {
   refuseNewer(header.schemaVersion, path);
   return header;
 }
+
+/** A time for a file's name, such as 2025-03-01T120000. */
+export const timeInName = (time: Date): string => time.toISOString().slice(0, 19).replaceAll(':', '');

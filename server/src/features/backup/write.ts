@@ -6,27 +6,32 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import type { Db } from '../../platform/db/database';
 import { syncPath } from '../../platform/db/durableFiles';
-import { schemaVersion } from '../../platform/db/migrate';
+import { storedSchemaVersion } from '../../platform/db/migrate';
 import { SetupError } from '../../platform/errors';
 import { countRows, listTables } from './catalogue';
 import { FORMAT, readHeader, rowCountsOf, type Header, type RowCounts } from './file';
 
 const ROWS_PER_LINE = 1_000;
 
-/** One consistent snapshot. The file appears under its name only once it is whole and on disk. */
-export async function writeBackup(db: Db, path: string): Promise<RowCounts> {
+/** Lends the text of one consistent snapshot to `use`. */
+export type SnapshotSource = (use: (text: AsyncIterable<string>) => Promise<void>) => Promise<void>;
+
+export function withSnapshot(db: Db): SnapshotSource {
+  return (use) =>
+    db.transaction((tx) => use(linesOf(tx)), { isolationLevel: 'repeatable read', accessMode: 'read only' });
+}
+
+export const writeBackup = (db: Db, path: string): Promise<RowCounts> => saveSnapshot(withSnapshot(db), path);
+
+/** The file appears under its name only once it is whole and on disk. */
+export async function saveSnapshot(source: SnapshotSource, path: string): Promise<RowCounts> {
   const draft = `${path}.partial`;
   try {
-    const header = await db.transaction(
-      async (tx) => {
-        const header = await describeDatabase(tx);
-        await refuseLoss(path, header);
-        const file = createWriteStream(draft, { mode: 0o600, flush: true });
-        await pipeline(linesOf(tx, header), createGzip(), file);
-        return header;
-      },
-      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    await source((text) =>
+      pipeline(text, createGzip({ level: 3 }), createWriteStream(draft, { mode: 0o600, flush: true })),
     );
+    const header = (await readHeader(draft)) as Header;
+    await refuseLoss(path, header);
     await rename(draft, path);
     await syncPath(dirname(path));
     return rowCountsOf(header);
@@ -34,6 +39,7 @@ export async function writeBackup(db: Db, path: string): Promise<RowCounts> {
     // Where the draft could not be made, looking for it can fail too.
     await rm(draft).catch(() => {});
     const { syscall, code } = error as NodeJS.ErrnoException;
+    if (code === 'ECONNRESET') throw new SetupError('The server stopped answering. No backup was made.');
     throw syscall ? new SetupError(`Cannot write ${path} (${code}). No backup was made.`) : error;
   }
 }
@@ -53,10 +59,12 @@ async function describeDatabase(tx: Db): Promise<Header> {
   const tables: Header['tables'] = {};
   for (const { name, columns } of await listTables(tx))
     tables[name] = { columns, rows: await countRows(tx, name) };
-  return { format: FORMAT, schemaVersion: schemaVersion(), createdAt: new Date().toISOString(), tables };
+  const schemaVersion = await storedSchemaVersion(tx);
+  return { format: FORMAT, schemaVersion, createdAt: new Date().toISOString(), tables };
 }
 
-async function* linesOf(tx: Db, header: Header): AsyncGenerator<string> {
+async function* linesOf(tx: Db): AsyncGenerator<string> {
+  const header = await describeDatabase(tx);
   yield `${JSON.stringify(header)}\n`;
   for (const [name, { rows: count }] of Object.entries(header.tables)) {
     await tx.execute(sql`declare backup no scroll cursor for

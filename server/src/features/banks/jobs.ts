@@ -1,4 +1,4 @@
-import { and, eq, lt, lte, type SQL } from 'drizzle-orm';
+import { and, eq, lt, notBetween, type SQL } from 'drizzle-orm';
 import { ledgers } from '../../platform/access/ledgerTables';
 import { ApiError } from '../../platform/errors';
 import type { Job, Services } from '../../platform/services';
@@ -6,6 +6,9 @@ import { connections } from '../accounts/tables';
 import { isSyncing, nextSyncAfter } from './schedule';
 import { syncConnection, type SyncedLedger } from './sync';
 import { feeds, linkSessions } from './tables';
+
+/** A sync that is further off than this was planned while the clock ran ahead, and is due. */
+const LONGEST_WAIT_MS = 2 * 86_400_000;
 
 function dueConnections({ db, now }: Services, where?: SQL): Promise<{ id: string; ledger: SyncedLedger }[]> {
   return db
@@ -16,7 +19,17 @@ function dueConnections({ db, now }: Services, where?: SQL): Promise<{ id: strin
     .from(feeds)
     .innerJoin(connections, eq(connections.id, feeds.connectionId))
     .innerJoin(ledgers, eq(ledgers.id, connections.ledgerId))
-    .where(and(lte(feeds.nextSyncAt, now().toISOString()), isSyncing(now()), where));
+    .where(
+      and(
+        notBetween(
+          feeds.nextSyncAt,
+          new Date(now().getTime() + 1).toISOString(),
+          new Date(now().getTime() + LONGEST_WAIT_MS).toISOString(),
+        ),
+        isSyncing(now()),
+        where,
+      ),
+    );
 }
 
 export const syncBank: Job<{ id: string }> = {

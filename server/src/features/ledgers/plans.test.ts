@@ -120,6 +120,10 @@ test("a deleted ledger can be restored for 30 days by the server's clock, and is
   await owner.delete(path);
   server.setNow('2025-04-30T11:00:01Z');
   expect(await statusOf(owner, 'POST', `${path}/restore`)).toBe(404);
-  await server.runJob(purgeLedgers);
+  // The clock has leapt, and is believed a week later.
+  for (const day of ['04-30', '05-07']) {
+    server.setNow(`2025-${day}T11:00:01Z`);
+    await server.runJob(purgeLedgers);
+  }
   expect(Object.values(await dumpTables(server.db, ledger.id)).flat()).toEqual([]);
 });

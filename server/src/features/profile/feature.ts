@@ -1,41 +1,12 @@
 import type { DeletionPreview } from '@cashflow/core/sharing/members';
-import { eq } from 'drizzle-orm';
 import * as z from 'zod';
 import { ledgersOf } from '../../platform/access/ledgerAccess';
-import { users } from '../../platform/access/userTables';
-import type { Db } from '../../platform/db/database';
-import type { Feature, Services } from '../../platform/services';
-import { lockUser } from '../../writes/applyChanges';
-import { writeLedger } from '../../writes/ledgerWrite';
-import { revokeAppleAccess } from '../apple/accounts';
-import { signInCodes } from '../auth/tables';
+import type { Feature } from '../../platform/services';
 import { membersOf } from '../sharing/queries';
-import { invites } from '../sharing/tables';
-import { transactions } from '../transactions/tables';
+import { deleteAccount, eraseAccount } from './deletion';
 
-async function deleteAccount(services: Services, tx: Db, userId: string): Promise<void> {
-  await lockUser(tx, userId);
-  await revokeAppleAccess(services, tx, userId);
-  // Their own ledgers, sessions, memberships and bank connections go with the row.
-  const [gone] = await tx.delete(users).where(eq(users.id, userId)).returning({ email: users.email });
-  if (gone?.email) {
-    await tx.delete(invites).where(eq(invites.email, gone.email));
-    await tx.delete(signInCodes).where(eq(signInCodes.email, gone.email));
-  }
-  const isTheirs = eq(transactions.createdBy, userId);
-  const written = await tx
-    .selectDistinct({ ledgerId: transactions.ledgerId })
-    .from(transactions)
-    .where(isTheirs)
-    .orderBy(transactions.ledgerId);
-  for (const { ledgerId } of written) {
-    await writeLedger(services, { ledgerId, tx }, (write) =>
-      write.update('transaction', { createdBy: null }, isTheirs),
-    );
-  }
-}
-
-export const account: Feature = {
+export const profile: Feature = {
+  jobs: [eraseAccount],
   routes(api, services) {
     api.get(
       '/account/deletion',
@@ -60,7 +31,7 @@ export const account: Feature = {
         },
       },
       async ({ userId }) => {
-        await services.db.transaction((tx) => deleteAccount(services, tx, userId));
+        await deleteAccount(services, userId);
         return {};
       },
     );

@@ -20,6 +20,9 @@ const CLOSED = {
   expired: 'This invite has expired. Ask for a new one.',
 };
 
+/** An invite that has ended says nothing of the ledger. */
+const UNNAMED = { ledgerName: '', ledgerIcon: '', ledgerColor: '', ownerName: '' };
+
 export function answeringRoutes(api: Api, services: Services): void {
   const { db, now } = services;
   const isAddressedTo = (userId: string): SQL =>
@@ -33,6 +36,10 @@ export function answeringRoutes(api: Api, services: Services): void {
     if (!found) throw notFound('invite');
     return found;
   }
+
+  const isMember = async (tx: Db, ledgerId: string, userId: string): Promise<boolean> =>
+    (await tx.$count(memberships, and(eq(memberships.ledgerId, ledgerId), eq(memberships.userId, userId)))) >
+    0;
 
   api.get(
     '/invites',
@@ -51,7 +58,11 @@ export function answeringRoutes(api: Api, services: Services): void {
         querystring: withSecret,
       },
     },
-    ({ userId, params, query }) => offer(db, params.id, isFor(userId, query.secret)),
+    async ({ userId, params, query }): Promise<InviteOffer> => {
+      const invite = await offer(db, params.id, isFor(userId, query.secret));
+      const mayKnow = invite.status === 'pending' || (await isMember(db, invite.ledgerId, userId));
+      return mayKnow ? invite : { ...invite, ...UNNAMED };
+    },
   );
 
   api.post(
@@ -62,6 +73,8 @@ export function answeringRoutes(api: Api, services: Services): void {
       return writeLedger(services, { ledgerId }, async ({ tx, ledger }) => {
         // Read again under the lock, so that two people cannot both use one link.
         const invite = await offer(tx, id, undefined);
+        // A second tap on Accept gets the same answer as the first.
+        if (invite.status === 'accepted' && (await isMember(tx, ledgerId, userId))) return invite;
         if (invite.status !== 'pending') throw conflict(CLOSED[invite.status]);
         if (!ledger.ownerIsPro) throw needsPro('Sharing is paused until the ledger’s owner renews Pro.');
         const membership = { ledgerId, userId, role: invite.role, joinedAt: now().toISOString() };

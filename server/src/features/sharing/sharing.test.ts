@@ -30,7 +30,7 @@ test('an invited viewer reads, and writes only once made an editor', async () =>
   expect(server.mail.at(-1)).toMatchObject({ to: guest.email, text: expect.stringContaining(invite.link) });
   expect((await guest.get('/invites')).invites).toMatchObject([{ id: invite.id, ledgerName: 'Home' }]);
 
-  await accept();
+  expect((await Promise.all([accept(), accept()])).map(({ status }) => status)).toEqual([200, 200]);
   expect((await guest.get('/ledgers')).ledgers).toMatchObject([{ id: ledger.id, role: 'viewer' }]);
   expect((await write(guest)).status).toBe(403);
   expect((await guest.send('PUT', member, { role: 'editor' })).status).toBe(403);
@@ -44,6 +44,11 @@ test('an invited viewer reads, and writes only once made an editor', async () =>
   await owner.delete(member);
   expect((await write(guest)).status).toBe(404);
   expect((await accept()).status).toBe(409);
+  expect(await guest.get(`/invites/${invite.id}`)).toMatchObject({
+    status: 'accepted',
+    ledgerName: '',
+    ownerName: '',
+  });
 });
 
 test('another address needs the link, and only one of those who race with it joins', async () => {

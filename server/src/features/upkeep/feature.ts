@@ -1,6 +1,7 @@
 import { lt } from 'drizzle-orm';
 import { sessions } from '../../platform/access/userTables';
 import { rateCounts } from '../../platform/http/tables';
+import { believedTime } from '../../platform/jobs/believedTime';
 import type { Job, Feature } from '../../platform/services';
 import { signInCodes } from '../auth/tables';
 import { appliedOperations } from '../sync/tables';
@@ -26,8 +27,9 @@ export const forgetExpired: Job = {
   name: 'forget-expired',
   cron: '17 * * * *',
   async run({ db, now }) {
-    const present = now().toISOString();
-    const longAgo = new Date(now().getTime() - OPERATION_MEMORY_MS).toISOString();
+    const time = await believedTime(db, now());
+    const present = time.toISOString();
+    const longAgo = new Date(time.getTime() - OPERATION_MEMORY_MS).toISOString();
     await db.delete(sessions).where(lt(sessions.expiresAt, present));
     await db.delete(signInCodes).where(lt(signInCodes.expiresAt, present));
     await db.delete(rateCounts).where(lt(rateCounts.expiresAt, present));

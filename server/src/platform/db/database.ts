@@ -1,4 +1,5 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Server } from 'node:net';
 import type { Settings } from '../settings';
 
 interface RowsResult extends PgQueryResultHKT {
@@ -21,6 +22,8 @@ export interface Database {
   isReady: () => Promise<boolean>;
   /** Settles if the embedded database stops for good, as it does when its log cannot be written. */
   halted?: Promise<Error>;
+  /** Where commands reach the process that holds an embedded database. */
+  socket?: Server;
   close: () => Promise<void>;
 }
 
@@ -28,7 +31,13 @@ export interface Database {
 export const placeOfData = ({ databaseUrl, dataDir }: Settings): string =>
   databaseUrl ? 'PostgreSQL' : dataDir;
 
-export async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Database> {
-  if (databaseUrl) return (await import('./postgres')).openPostgres(databaseUrl);
-  return (await import('./embedded')).openEmbedded(dataDir);
+/** Called when a database of an earlier version is about to be migrated. */
+export type BeforeUpgrade = (db: Db) => Promise<void>;
+
+export async function openDatabase(
+  { databaseUrl, dataDir }: Settings,
+  beforeUpgrade: BeforeUpgrade,
+): Promise<Database> {
+  if (databaseUrl) return (await import('./postgres')).openPostgres(databaseUrl, beforeUpgrade);
+  return (await import('./embedded')).openEmbedded(dataDir, beforeUpgrade);
 }

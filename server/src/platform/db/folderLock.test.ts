@@ -1,33 +1,35 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
-import { hostname, tmpdir } from 'node:os';
+import { mkdtempSync, rmSync, utimesSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { lockFolder } from './folderLock';
 
-test.runIf(process.platform === 'linux')(
-  'a suspended server keeps its folder however old its lock is, and a killed one loses it at once',
-  async ({ onTestFinished }) => {
-    const folder = mkdtempSync(join(tmpdir(), 'cashflow-lock-'));
-    const holder = spawn('sleep', ['600']);
-    onTestFinished(() => (holder.kill('SIGKILL'), rmSync(folder, { recursive: true })));
-    const lock = join(folder, 'lock');
-    mkdirSync(lock);
-    writeFileSync(join(folder, 'lock-holder'), `${holder.pid} ${hostname()}`);
+const BUSY_HOLDER = `import(${JSON.stringify(new URL('folderLock.ts', import.meta.url).href)})
+  .then(({ lockFolder }) => lockFolder(process.argv[1]))
+  .then(() => process.stdout.write('held', () => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0)))`;
 
+test.for(['data', 'a very long name '.repeat(8)])(
+  'a busy or suspended holder keeps its folder however old its lock is, and a killed one loses it at once',
+  async (name, { onTestFinished }) => {
+    const parent = mkdtempSync(join(tmpdir(), 'cashflow-lock-'));
+    const folder = join(parent, name);
+    const holder = spawn(process.execPath, ['--import', 'tsx', '-e', BUSY_HOLDER, folder]);
+    onTestFinished(() => (holder.kill('SIGKILL'), rmSync(parent, { recursive: true })));
+    await once(holder.stdout, 'data');
+
+    utimesSync(join(folder, 'lock'), 0, 0);
+    await expect(lockFolder(folder)).rejects.toThrow('Another Cashflow process');
     holder.kill('SIGSTOP');
-    await expect
-      .poll(() => readFileSync(`/proc/${holder.pid}/stat`, 'utf8'), { timeout: 30_000 })
-      .toContain(') T ');
-    utimesSync(lock, 0, 0);
     await expect(lockFolder(folder)).rejects.toThrow('Another Cashflow process');
 
     holder.kill('SIGKILL');
     await once(holder, 'exit');
-    utimesSync(lock, new Date(), new Date());
-    const unlock = await lockFolder(folder);
+    utimesSync(join(folder, 'lock'), new Date(), new Date());
+    const lock = await lockFolder(folder);
     await expect(lockFolder(folder)).rejects.toThrow('Another Cashflow process');
-    await unlock();
+    await lock.release();
+    await (await lockFolder(folder)).release();
   },
 );

@@ -1,55 +1,48 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import type { Server } from 'node:net';
 import { hostname } from 'node:os';
 import { join } from 'node:path';
 import lockfile from 'proper-lockfile';
 import { SetupError } from '../errors';
+import { callHolder, listenAsHolder } from './folderSocket';
 
-const held = new Set<string>();
+export interface FolderLock {
+  /** Where commands reach this process. Undefined on a file system that has no sockets. */
+  socket?: Server;
+  release: () => Promise<void>;
+}
 
-/** Two processes on one embedded database would lose each other's commits. Returns the way to unlock. */
-export async function lockFolder(folder: string): Promise<() => Promise<void>> {
+/** Two processes on one embedded database would lose each other's commits. */
+export async function lockFolder(folder: string): Promise<FolderLock> {
   const lockfilePath = join(folder, 'lock');
   const holderFile = join(folder, 'lock-holder');
   try {
     mkdirSync(folder, { recursive: true, mode: 0o700 });
-    // The library goes by a lock's age alone. It would wait for a killed process's, and take a suspended one's.
-    const holder = existsSync(lockfilePath) && stateOfHolder(folder, holderFile);
-    if (holder === 'suspended') throw Object.assign(new Error(), { code: 'ELOCKED' });
-    if (holder === 'dead') {
+    // The library goes by a lock's age alone. It would take a busy holder's, and wait for a killed one's.
+    if ((await callHolder(folder))?.destroy()) throw Object.assign(new Error(), { code: 'ELOCKED' });
+    if (existsSync(holderFile) && readFileSync(holderFile, 'utf8') === hostname()) {
+      // Of two processes that find the same dead holder, the second fails here.
       rmSync(holderFile);
-      rmSync(lockfilePath, { recursive: true });
+      rmSync(lockfilePath, { recursive: true, force: true });
     }
-    const release = await lockfile.lock(folder, { lockfilePath, stale: 60_000, update: 2_000 });
-    writeFileSync(holderFile, `${process.pid} ${hostname()}`);
-    held.add(folder);
-    return async () => {
-      held.delete(folder);
-      rmSync(holderFile, { force: true });
-      await release();
+    const unlock = await lockfile.lock(folder, { lockfilePath, stale: 60_000, update: 2_000 });
+    const socket = await listenAsHolder(folder).catch(() => undefined);
+    if (socket) writeFileSync(holderFile, hostname());
+    return {
+      socket,
+      async release() {
+        rmSync(holderFile, { force: true });
+        socket?.close();
+        await unlock();
+      },
     };
   } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
+    const { code = '' } = error as NodeJS.ErrnoException;
     throw new SetupError(
-      code === 'ELOCKED'
+      // EAGAIN is a living holder with a full queue of callers.
+      ['ELOCKED', 'EAGAIN'].includes(code)
         ? `Another Cashflow process is using ${folder}. Stop it, or set CASHFLOW_DATA_DIR to another folder.`
         : `Cannot write to the data folder ${folder} (${code}). Check CASHFLOW_DATA_DIR and the disk's free space.`,
     );
-  }
-}
-
-/** Undefined when it is running, or there is no telling. */
-function stateOfHolder(folder: string, holderFile: string): 'dead' | 'suspended' | undefined {
-  const [pid, host] = existsSync(holderFile) ? readFileSync(holderFile, 'utf8').split(' ') : [];
-  if (host !== hostname()) return undefined;
-  // In a container, a restart gets the same process id.
-  if (Number(pid) === process.pid) return held.has(folder) ? undefined : 'dead';
-  try {
-    process.kill(Number(pid), 0);
-    const status = process.platform === 'linux' ? readFileSync(`/proc/${pid}/stat`, 'utf8') : '';
-    // A killed process lingers as a zombie until its parent collects it.
-    if (/\) Z /.test(status)) return 'dead';
-    return /\) T /.test(status) ? 'suspended' : undefined;
-  } catch (error) {
-    return (error as NodeJS.ErrnoException).code === 'ESRCH' ? 'dead' : undefined;
   }
 }

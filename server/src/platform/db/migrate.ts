@@ -4,7 +4,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { shippedPath } from '../../paths';
 import { SetupError } from '../errors';
-import type { Db } from './database';
+import type { BeforeUpgrade, Db } from './database';
+import { databaseFailureOf } from './failures';
 
 export const migrations: MigrationConfig = { migrationsFolder: shippedPath('server/migrations') };
 
@@ -30,11 +31,31 @@ export function refuseNewer(version: number, what: string): void {
   }
 }
 
-export async function refuseNewerDatabase(db: Db): Promise<void> {
+/** The time stamp of the newest migration that the database has had. Zero for an empty one. */
+export async function storedSchemaVersion(db: Db): Promise<number> {
   const journal = await db.execute(sql`select where to_regclass('drizzle.__drizzle_migrations') is not null`);
-  if (journal.rows.length === 0) return;
+  if (journal.rows.length === 0) return 0;
   const { rows } = await db.execute<{ version: number | null }>(
     sql`select max(created_at) as version from drizzle.__drizzle_migrations`,
   );
-  refuseNewer(rows[0]?.version ?? 0, 'The database');
+  return Number(rows[0]?.version ?? 0);
+}
+
+/** `migrate` runs all that are due in one transaction, so a failure leaves what the old version still opens. */
+export async function bringUpToDate(
+  db: Db,
+  migrate: () => Promise<void>,
+  beforeUpgrade?: BeforeUpgrade,
+): Promise<void> {
+  const version = await storedSchemaVersion(db);
+  refuseNewer(version, 'The database');
+  if (version === schemaVersion()) return;
+  if (version === 0) return migrate();
+  await beforeUpgrade?.(db);
+  await migrate().catch((error: unknown) => {
+    const { message } = databaseFailureOf(error) ?? (error as Error);
+    throw new SetupError(
+      `The upgrade failed: ${message}. The data is as it was, and the old version opens it.`,
+    );
+  });
 }

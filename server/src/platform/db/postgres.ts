@@ -1,10 +1,12 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import { SetupError } from '../errors';
-import type { Database, Db } from './database';
-import { migrations, refuseNewerDatabase } from './migrate';
+import type { BeforeUpgrade, Database, Db } from './database';
+import { bringUpToDate, migrations } from './migrate';
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -12,9 +14,13 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // A broken connection also fails the query that is using it, which is where it is reported.
 const ignore = (): void => {};
 
-export async function openPostgres(connectionString: string): Promise<Database> {
+export async function openPostgres(
+  connectionString: string,
+  beforeUpgrade?: BeforeUpgrade,
+): Promise<Database> {
   const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
-  await withSetUpLock(config, prepare);
+  await refusePooler(config);
+  await withSetUpLock(config, (client) => prepare(client, beforeUpgrade));
   const pool = new pg.Pool({ ...config, max: 10 });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const listeners = new Set<pg.Client>();
@@ -52,21 +58,50 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   };
 }
 
+/**
+ * A pooler in transaction mode passes on no notifications, and keeps a lock after its holder has gone. The first
+ * is the one that can be tried without harm.
+ */
+async function refusePooler(config: pg.ClientConfig): Promise<void> {
+  const [listener, sender] = await Promise.all([connect(config), connect(config)]);
+  try {
+    const channel = `probe_${randomBytes(8).toString('hex')}`;
+    await listener.query(`listen ${channel}`);
+    const heard = once(listener, 'notification', { signal: AbortSignal.timeout(5_000) }).then(
+      Boolean,
+      () => false,
+    );
+    await sender.query(`notify ${channel}`);
+    if (await heard) return;
+    throw new SetupError(
+      'DATABASE_URL leads to a pooler in transaction mode, which breaks live updates and the lock on upgrades. Connect directly, or in session mode.',
+    );
+  } finally {
+    await Promise.all([listener.end(), sender.end()]);
+  }
+}
+
 async function withSetUpLock(
   config: pg.ClientConfig,
   work: (client: pg.Client) => Promise<void>,
 ): Promise<void> {
   const client = await connect(config);
   try {
+    const notice = setTimeout(
+      () => console.error('Waiting for another instance to set up the database...'),
+      5_000,
+    );
     // The lock ends with the connection.
-    await client.query(`select pg_advisory_lock(hashtext('cashflow set-up'))`);
+    await client
+      .query(`select pg_advisory_lock(hashtext('cashflow set-up'))`)
+      .finally(() => clearTimeout(notice));
     await work(client);
   } finally {
     await client.end();
   }
 }
 
-async function prepare(client: pg.Client): Promise<void> {
+async function prepare(client: pg.Client, beforeUpgrade?: BeforeUpgrade): Promise<void> {
   const owns = await client.query(
     `select from pg_roles where rolname = 'pg_database_owner' and pg_has_role(oid, 'member')`,
   );
@@ -77,8 +112,7 @@ async function prepare(client: pg.Client): Promise<void> {
   }
   await checkFormats(client);
   const db = drizzle(client);
-  await refuseNewerDatabase(db as unknown as Db);
-  await migrate(db, migrations);
+  await bringUpToDate(db as unknown as Db, () => migrate(db, migrations), beforeUpgrade);
 }
 
 /** Otherwise the server would start, and fail later at a date or at a note in another script. */

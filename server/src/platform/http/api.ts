@@ -12,6 +12,8 @@ import type { Settings } from '../settings';
 import { errorForLog, replyWithError } from './errorReplies';
 import { limitRates } from './rateLimits';
 import { refuseUnknownFields } from './unknownFields';
+import { isNearby } from '../localAddresses';
+import { refuseHugeShape, REQUEST_SHAPE } from './jsonShape';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -27,6 +29,9 @@ declare module 'fastify' {
 const MAX_BODY_BYTES = 64 * 1024;
 const { version } = manifest;
 
+/** A hosted server stands behind a proxy that does TLS. That one hop is believed, if it is on the same network. */
+const isOwnProxy = (address: string, hop: number): boolean => hop === 0 && isNearby(address);
+
 export function createApi(settings: Settings): Api {
   const api = fastify({
     logger: { level: settings.logLevel, serializers: { err: errorForLog } },
@@ -34,7 +39,7 @@ export function createApi(settings: Settings): Api {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 300_000,
-    trustProxy: settings.trustedProxies,
+    trustProxy: settings.trustedProxies ?? (settings.publicUrl ? isOwnProxy : false),
     frameworkErrors: replyWithError,
   }).withTypeProvider<ZodTypeProvider>();
   api.setValidatorCompiler(validatorCompiler);
@@ -48,8 +53,13 @@ export function createApi(settings: Settings): Api {
   // Many clients send a JSON content type with every request, even one that has no body.
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
-    if (body === '') done(null, undefined);
-    else void parseJson(request, body, done);
+    if (body === '') return done(null, undefined);
+    try {
+      refuseHugeShape(body, REQUEST_SHAPE);
+    } catch (refusal) {
+      return done(refusal as Error);
+    }
+    void parseJson(request, body, done);
   });
   return api;
 }

@@ -32,8 +32,10 @@ async function addToCount(
   hits: number,
   windowMs: number,
 ): Promise<Count> {
-  const ended = sql`${rateCounts.expiresAt} <= ${now().toISOString()}`;
   const expiresAt = new Date(now().getTime() + windowMs).toISOString();
+  // A count that ends further off than any window was made while the clock ran ahead.
+  const tooFar = new Date(now().getTime() + 2 * windowMs).toISOString();
+  const ended = sql`${rateCounts.expiresAt} not between ${new Date(now().getTime() + 1).toISOString()} and ${tooFar}`;
   const [row] = await db
     .insert(rateCounts)
     .values({ keyHash: hashToken(key), count: hits, expiresAt })
@@ -62,7 +64,7 @@ function sharedStore(services: Services, scope: string): FastifyRateLimitStore {
   async function hit(key: string, { max, timeWindow }: Allowance): Promise<Count> {
     const now = services.now().getTime();
     let tally = tallies.get(key);
-    if (!tally || tally.endsAt <= now) {
+    if (!tally || tally.endsAt <= now || tally.endsAt > now + 2 * timeWindow) {
       if (tallies.size >= MAX_TRACKED_KEYS) tallies.clear();
       tallies.set(key, (tally = { current: 0, unsaved: 0, endsAt: now + timeWindow }));
     }

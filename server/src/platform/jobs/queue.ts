@@ -26,12 +26,20 @@ const QUEUE_OPTIONS = {
   retentionMinutes: 7 * 24 * 60,
 } as const;
 
+// pg-boss waits for the times that it has recorded. Those from a clock that ran ahead would stop it until then.
+const FORGET_FUTURE_TIMES = `
+  update pgboss.version set cron_on = null, maintained_on = null
+    where greatest(cron_on, maintained_on) > now() + interval '1 minute';
+  update pgboss.job set created_on = now(), start_after = now(), started_on = least(started_on, now())
+    where created_on > now() + interval '1 minute' and state < 'completed'`;
+
 export class JobQueue<Services> {
   private readonly boss: PgBoss;
   private readonly running = new Set<Promise<void>>();
+  private clockWatch?: NodeJS.Timeout;
 
   constructor(
-    database: Database,
+    private readonly database: Database,
     private readonly jobs: readonly JobFor<Services, never>[],
     private readonly log: FastifyBaseLogger,
   ) {
@@ -53,6 +61,8 @@ export class JobQueue<Services> {
 
   /** Starts this instance's workers and the schedules. */
   async work(services: Services): Promise<void> {
+    await this.forgetFutureTimes();
+    this.clockWatch = setInterval(() => void this.forgetFutureTimes(), 60_000).unref();
     for (const job of this.jobs) {
       if (job.cron) {
         await this.boss.schedule(job.name, job.cron);
@@ -88,7 +98,14 @@ export class JobQueue<Services> {
     }
   }
 
+  async forgetFutureTimes(): Promise<void> {
+    await this.database
+      .run(FORGET_FUTURE_TIMES)
+      .catch((err: unknown) => this.log.error({ err }, 'The job queue failed'));
+  }
+
   async stop(): Promise<void> {
+    clearInterval(this.clockWatch);
     await this.boss.stop({ graceful: false });
     await Promise.all(this.running);
   }

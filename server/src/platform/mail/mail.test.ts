@@ -2,10 +2,12 @@ import { change } from '@cashflow/core/sync/operations';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import { createTransport } from 'nodemailer';
 import PostalMime, { type Email } from 'postal-mime';
 import { afterAll, expect, test } from 'vitest';
 import { TestUser } from '../../testing/client';
 import { serverForFile } from '../../testing/serverForFile';
+import { connectionRules } from './mailer';
 
 const UNDELIVERABLE = 'nobody@example.com';
 const delivered: (Email & { recipients: string[] })[] = [];
@@ -77,4 +79,15 @@ test('mail that cannot be sent is reported, and leaves no invite behind', async 
   const path = `/ledgers/${(await owner.createLedger()).id}`;
   expect(await owner.send('POST', `${path}/invites`, { email, role: 'editor' })).toMatchObject(failure);
   expect((await owner.get(`${path}/members`)).invites).toEqual([]);
+});
+
+test('a mail server on another machine gets nothing unless it offers TLS', async () => {
+  const { port } = smtp.server.address();
+  const send = (name: string) =>
+    createTransport({ host: '127.0.0.1', port, ...connectionRules(`smtp://ada:secret@${name}`) }).sendMail({
+      ...{ from: 'a@example.com', to: 'b@example.com', text: 'code' },
+    });
+  for (const name of ['mail.example.com', '192.168.1.5', 'localhost.example.com', '127.0.0.1.example.com'])
+    await expect(send(name), name).rejects.toMatchObject({ code: 'ETLS' });
+  for (const name of ['localhost', '[::1]']) expect((await send(name)).accepted).toHaveLength(1);
 });

@@ -1,0 +1,4 @@
+import type { Feature } from '../../platform/services';
+import { backUpDaily } from './automatic';
+
+export const backups: Feature = { jobs: [backUpDaily] };
