@@ -1,4 +1,5 @@
 import './lib/platform/noEval';
+import './lib/feedback/startErrorLog';
 import './lib/platform/offlineStart';
 // Tasks that the system may run with no screen must be defined here, since routes load only when shown.
 import './lib/alerts/backgroundCheck';

@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { checkInBackground } from '@/lib/alerts/backgroundCheck';
 import { deliverDeviceAlerts } from '@/lib/alerts/deviceAlerts';
+import { logAs } from '@/lib/feedback/errorLog';
 import { showError, showToast } from '@/lib/feedback/toast';
 import { push } from '@/lib/platform/push';
 import { useDevice, useDeviceState } from './useDevice';
@@ -51,7 +52,7 @@ export function useAlertDelivery(): void {
 
   useEffect(() => {
     // Where the system forbids background work, alerts still come on the next open.
-    checkInBackground(wanted).catch(() => undefined);
+    checkInBackground(wanted).catch(logAs('Schedule alert checks'));
   }, [wanted]);
 }
 

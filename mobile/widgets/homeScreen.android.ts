@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
+import { logError } from '@/lib/feedback/errorLog';
 import { drawOnAndroid } from './androidLayout';
 import { frameAt, WIDGET_NAMES, type Snapshot } from './frames';
 import type { WidgetName } from './parts';
@@ -17,7 +18,8 @@ export async function showSnapshot(snapshot: Snapshot): Promise<void> {
 function storedSnapshot(): Snapshot {
   try {
     return JSON.parse(snapshotFile().textSync()) as Snapshot;
-  } catch {
+  } catch (error) {
+    logError('Read the widgets’ figures', error);
     // The app has never run, or was ended while it wrote.
     return [];
   }

@@ -1,6 +1,7 @@
 import { auditTime, EMPTY, filter, merge, switchMap, type Observable, type Subscription } from 'rxjs';
 import type { StoreApi } from 'zustand';
 import { createTaskLine } from '@/lib/db/taskLine';
+import { logAs } from '@/lib/feedback/errorLog';
 import type { SessionState } from '@/lib/session/store';
 import type { Device } from '@/lib/sync/device';
 import { observe } from '@/lib/sync/observe';
@@ -55,7 +56,7 @@ export function createPublisher({ session, appActivity, show, now }: PublisherPa
       appActivity.pipe(filter((active) => !active)),
     );
     // A failure leaves the last snapshot, which runs out by itself, and the next change tries again.
-    return merge(settled, urgent).subscribe(() => void refresh().catch(() => undefined));
+    return merge(settled, urgent).subscribe(() => void refresh().catch(logAs('Update widgets')));
   }
 
   return { refresh, follow };

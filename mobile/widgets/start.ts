@@ -1,5 +1,6 @@
 import { BackgroundTaskResult } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { logAs } from '@/lib/feedback/errorLog';
 import { appActivity } from '@/lib/platform/appActivity';
 import { scheduleInBackground } from '@/lib/platform/backgroundSchedule';
 import { startSession, stillSignedIn } from '@/lib/session/lifecycle';
@@ -24,5 +25,5 @@ defineTask(TASK, async () => {
 useSession.subscribe(({ status }, before) => {
   if (status === before.status || (status !== 'signedIn' && status !== 'signedOut')) return;
   // Where the system forbids background work, widgets still refresh whenever the app runs.
-  scheduleInBackground(TASK, status === 'signedIn').catch(() => undefined);
+  scheduleInBackground(TASK, status === 'signedIn').catch(logAs('Schedule widget updates'));
 });

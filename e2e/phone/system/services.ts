@@ -27,6 +27,7 @@ export const expoModules = {
     registerTaskAsync: async (name: string) => system.tasks.add(name),
     unregisterTaskAsync: async (name: string) => system.tasks.delete(name),
   },
+  ExpoClipboard: { setStringAsync: async () => true },
   ExpoSharing: { shareAsync: system.share },
   ExpoDocumentPicker: { getDocumentAsync: system.pickDocument },
 };

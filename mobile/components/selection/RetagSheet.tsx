@@ -13,6 +13,7 @@ import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { Sheet } from '@/components/ui/Sheet';
 import { useRecords } from '@/hooks/useLedgers';
+import { logError } from '@/lib/feedback/errorLog';
 import { messageOf } from '@/lib/feedback/toast';
 
 interface Props {
@@ -47,6 +48,7 @@ function RetagForm({ ledgerId, transactions, onSave, onClose }: Props): ReactNod
       await onSave({ ...edit, changes: [...changes, ...edit.changes] });
       onClose();
     } catch (error) {
+      logError('Change tags', error);
       form.setError('names', { message: messageOf(error) });
     }
   });

@@ -9,6 +9,7 @@ import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { useServerConfig } from '@/hooks/useServerQuery';
 import { ApiError } from '@/lib/api/client';
+import { logError } from '@/lib/feedback/errorLog';
 import { showError, showToast } from '@/lib/feedback/toast';
 import { requestCode, signInWithCode } from '@/lib/session/signIn';
 import { WelcomeFrame } from './WelcomeFrame';
@@ -28,6 +29,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
       await signInWithCode(email, values.code);
     } catch (error) {
       if (!(error instanceof ApiError) || ![400, 401].includes(error.status)) throw error;
+      logError('Check a sign-in code', error);
       form.setError('code', { message: 'Code invalid or expired' }, { shouldFocus: true });
     }
   });

@@ -6,6 +6,7 @@ import { TextField } from '@/components/ui/form/TextField';
 import { useSubmit } from '@/components/ui/form/useSubmit';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
+import { logAs } from '@/lib/feedback/errorLog';
 import { serverAddressField } from '@/lib/session/serverAddress';
 import { chooseServer, publicApi } from '@/lib/session/signIn';
 import { useSession } from '@/lib/session/store';
@@ -17,9 +18,7 @@ export function ServerStep({ onDone }: { onDone: () => void }): ReactNode {
   const serverUrl = useSession((session) => session.serverUrl);
   const form = useZodForm(schema, { address: serverUrl ?? '' });
   const { busy, submit } = useSubmit(form, async ({ address }) => {
-    const config = await publicApi(address)
-      .get<ServerConfig>('/config')
-      .catch(() => null);
+    const config = await publicApi(address).get<ServerConfig>('/config').catch(logAs('Reach a server'));
     if (!config?.version)
       return form.setError('address', { message: `No Cashflow server answered at ${address}` });
     await chooseServer(address);

@@ -13,6 +13,7 @@ import { useDeviceState } from '@/hooks/useDevice';
 import { useCurrentLedger, useUser, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useSignOut } from '@/hooks/useSignOut';
 import { setAppearance, useAppearance } from '@/lib/theme/appearance';
+import { ErrorLogRow } from './ErrorLogRow';
 
 const APPEARANCES = [
   { value: 'system', label: 'System' },
@@ -77,6 +78,7 @@ export function SettingsScreen(): ReactNode {
       <Group>
         <NotificationsRow />
         <Row icon="copyright" title="Credits" onPress={open('/credits')} />
+        <ErrorLogRow />
         <Row icon="information-outline" title="Version" value={Constants.expoConfig?.version} />
       </Group>
       <Group>

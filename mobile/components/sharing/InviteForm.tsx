@@ -13,6 +13,7 @@ import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { refreshServerQueries, useServerConfig } from '@/hooks/useServerQuery';
 import { ApiError } from '@/lib/api/client';
+import { logError } from '@/lib/feedback/errorLog';
 import { showToast } from '@/lib/feedback/toast';
 import { GUEST_ROLES } from './roles';
 
@@ -31,6 +32,7 @@ export function InviteForm(): ReactNode {
       await api.post(`/ledgers/${ledger.id}/invites`, invite);
     } catch (error) {
       if (!(error instanceof ApiError) || error.status !== CONFLICT) throw error;
+      logError('Send an invite', error);
       form.setError('email', { message: error.message }, { shouldFocus: true });
       return false;
     }

@@ -1,5 +1,6 @@
 import { BackgroundTaskResult } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { logAs } from '@/lib/feedback/errorLog';
 import { scheduleInBackground } from '@/lib/platform/backgroundSchedule';
 import { startSession } from '@/lib/session/lifecycle';
 import { useSession } from '@/lib/session/store';
@@ -23,5 +24,6 @@ export function checkInBackground(wanted: boolean): Promise<void> {
 }
 
 useSession.subscribe(({ status }, before) => {
-  if (status === 'signedOut' && before.status !== status) checkInBackground(false).catch(() => undefined);
+  if (status === 'signedOut' && before.status !== status)
+    checkInBackground(false).catch(logAs('Stop alert checks'));
 });

@@ -5,6 +5,7 @@ import { formatMoney } from '@cashflow/core/money/format';
 import type { LedgerBook } from '@/lib/db/book';
 import { budgetsOf } from '@/lib/db/budgetHistory';
 import { createTaskLine } from '@/lib/db/taskLine';
+import { logError } from '@/lib/feedback/errorLog';
 import type { Push, PushAlert } from '@/lib/platform/pushTypes';
 import type { Device } from '@/lib/sync/device';
 import type { KeyValueStorage } from '@/lib/sync/queue';
@@ -59,7 +60,8 @@ async function tryToShow(push: DeliveryParts['push'], alert: PushAlert): Promise
     if ((await push.permission()) !== 'granted') return false;
     await push.show(alert);
     return true;
-  } catch {
+  } catch (error) {
+    logError('Show an alert', error);
     // Chrome on Android grants the permission and then refuses notifications from a page.
     return false;
   }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type AsyncStorage from '@react-native-async-storage/async-storage';
+import { logAs } from '@/lib/feedback/errorLog';
 import type { DeviceState } from '@/lib/sync/state';
 
 const FIRST_REST_MS = 30_000;
@@ -45,10 +46,10 @@ export function createLogoStates(
     mark(address, 'resting');
     timers.set(address, setTimeout(wake, Math.min(duration, LONGEST_REST_MS), address));
   }
-  // Storage that fails costs only a repeated request, so it is not reported.
+  // Storage that fails costs only a repeated request, so the user is not told.
   function remember(next: Failures): void {
     failures = next;
-    storage.setItem(key, JSON.stringify(next)).catch(() => undefined);
+    storage.setItem(key, JSON.stringify(next)).catch(logAs('Store failed logos'));
   }
 
   storage
@@ -59,7 +60,7 @@ export function createLogoStates(
         if (retryAt > Date.now()) rest(address, retryAt - Date.now());
       }
     })
-    .catch(() => undefined)
+    .catch(logAs('Read failed logos'))
     .finally(() => store.setState({ restored: true }));
 
   // A failure around a lost connection says nothing about the logo.

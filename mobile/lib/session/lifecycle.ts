@@ -6,6 +6,7 @@ import { connect, type Connection } from '@/lib/db/connection';
 import { openExpoDriver } from '@/lib/db/expoDriver';
 import { eraseEverything } from '@/lib/db/keyedRows';
 import { createTaskLine } from '@/lib/db/taskLine';
+import { logError } from '@/lib/feedback/errorLog';
 import { appActivity } from '@/lib/platform/appActivity';
 import { claimDatabase } from '@/lib/platform/databaseClaim';
 import { clearLeftovers } from '@/lib/platform/leftovers';
@@ -73,6 +74,7 @@ export function startSession(): Promise<void> {
       if (session) await enter(session);
       else useSession.setState({ status: 'signedOut' });
     } catch (error) {
+      logError('Start the app', error);
       useSession.setState({
         status: 'failed',
         notice: error instanceof Error ? error.message : String(error),

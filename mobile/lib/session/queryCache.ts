@@ -1,10 +1,13 @@
-import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { logAs } from '@/lib/feedback/errorLog';
 
 // The results that arrive within one frame then share one render.
 notifyManager.setScheduler((notify) => requestAnimationFrame(notify));
 
 /** Holds the results of SQLite queries, which stay true until their ledger changes, and of online-only requests. */
 export const queryCache = new QueryClient({
+  queryCache: new QueryCache({ onError: logAs('Load data') }),
+  mutationCache: new MutationCache({ onError: logAs('Ask the server') }),
   defaultOptions: {
     queries: { networkMode: 'always', retry: false, staleTime: Infinity, refetchOnWindowFocus: false },
     mutations: { networkMode: 'always' },

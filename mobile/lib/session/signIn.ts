@@ -1,5 +1,6 @@
 import type { LedgersReply, SessionReply } from '@cashflow/core/api/replies';
 import { createApi, type Api } from '@/lib/api/client';
+import { logAs } from '@/lib/feedback/errorLog';
 import { platformFetch } from '@/lib/platform/network';
 import { beginSession, endSession, startSession, stillSignedIn } from './lifecycle';
 import { saveServerUrl } from './savedSession';
@@ -57,9 +58,6 @@ export async function signInWithToken(token: string): Promise<void> {
 /** Drops unsynced writes too, so ask first when the queue is not empty. */
 export async function signOut(): Promise<void> {
   // Offline, the token is still forgotten here and runs out on the server.
-  useSession
-    .getState()
-    .device?.api.post('/auth/sign-out')
-    .catch(() => undefined);
+  useSession.getState().device?.api.post('/auth/sign-out').catch(logAs('Sign out on the server'));
   await endSession({ notice: null, dropQueue: true });
 }
