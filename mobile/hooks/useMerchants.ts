@@ -1,22 +1,22 @@
-import type { TransactionMerchant } from '@cashflow/core/merchants/choices';
-import type { MerchantChoice, Transaction } from '@cashflow/core/model/rows';
+import type { Correction, TransactionMerchant } from '@cashflow/core/merchants/choices';
+import type { Transaction } from '@cashflow/core/model/rows';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { typicalTransaction } from '@/lib/db/merchantQueries';
 import { createLogoStates, type LogoStates } from '@/lib/merchants/logoStates';
 import type { Device } from '@/lib/sync/device';
 import { useDevice, useDeviceState } from './useDevice';
 import { useLedgerQuery, type LedgerResult } from './useLedgerQuery';
-import { useRecords } from './useLedgers';
+import { useBook } from './useLedgers';
 
-export function useMerchantChoice(ledgerId: string, merchantKey: string | null): MerchantChoice | undefined {
-  return useRecords(ledgerId, 'merchantChoice').find((choice) => choice.merchantKey === merchantKey);
+export function useCorrection(ledgerId: string, merchantKey: string | null): Correction {
+  return useBook(ledgerId).merchants.correctionOf(merchantKey);
 }
 
 /** The server renames stored transactions later; reading the choice here makes a rename instant, offline too. */
 export function useMerchantName(
   transaction: { ledgerId: string } & Pick<TransactionMerchant, 'merchantKey' | 'merchantName'>,
 ): string | null {
-  return useMerchantChoice(transaction.ledgerId, transaction.merchantKey)?.name ?? transaction.merchantName;
+  return useCorrection(transaction.ledgerId, transaction.merchantKey).name ?? transaction.merchantName;
 }
 
 export function useShowsLogos(ledgerId: string): boolean {

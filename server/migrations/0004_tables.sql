@@ -6,8 +6,10 @@ CREATE TABLE "server_clock" (
 --> statement-breakpoint
 ALTER TABLE "server_clock" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "categories" ADD COLUMN "purpose" text;--> statement-breakpoint
+ALTER TABLE "merchant_choices" ADD COLUMN "mergedInto" text;--> statement-breakpoint
 ALTER TABLE "merchant_choices" ADD COLUMN "isTransfer" boolean;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "parts" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "transactions" ADD COLUMN "purpose" text;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "joinedWith" uuid;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "mayJoin" uuid;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "joinIsUnsure" boolean DEFAULT false NOT NULL;--> statement-breakpoint

@@ -1,5 +1,5 @@
 import type { MerchantChoice } from '../model/rows';
-import { NO_CORRECTION, type Correction } from './choices';
+import { correctionIn, NO_CORRECTION, type Correction } from './choices';
 
 type Choice = Correction & Pick<MerchantChoice, 'merchantKey'>;
 
@@ -17,14 +17,17 @@ export interface MerchantBook {
 }
 
 export function merchantBook(choices: readonly Choice[]): MerchantBook {
-  const byKey = new Map(choices.map((choice) => [choice.merchantKey, choice]));
+  const byKey = new Map(choices.map((choice) => [choice.merchantKey, correctionIn(choice)]));
 
   /** The keys from this one to its main one. */
   function pathOf(key: string): string[] {
     const path = [key];
     for (let next = byKey.get(key)?.mergedInto; next; next = byKey.get(next)?.mergedInto) {
       // Two devices can each merge one merchant into the other. Every reader must then pick the same one.
-      if (path.includes(next)) return path.slice(0, path.indexOf(path.slice(path.indexOf(next)).sort()[0] as string) + 1);
+      if (path.includes(next)) {
+        const [main = key] = path.slice(path.indexOf(next)).sort();
+        return path.slice(0, path.indexOf(main) + 1);
+      }
       path.push(next);
     }
     return path;

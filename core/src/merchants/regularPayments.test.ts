@@ -39,7 +39,9 @@ describe('a regular payment', () => {
   });
 
   it('has not risen when its old price comes back after a discount', () => {
-    expect(notice(monthly('2026-06-05', [999, 999, 999, 499, 999, 999, 999]))).toMatchObject([{ rise: null }]);
+    expect(notice(monthly('2026-06-05', [999, 999, 999, 499, 999, 999, 999]))).toMatchObject([
+      { rise: null },
+    ]);
   });
 
   it.each([

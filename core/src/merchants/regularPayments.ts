@@ -118,7 +118,9 @@ function asRegular(payments: Payment[], asOf: CalendarDate): RegularPayment | nu
   if (hasStopped) return null;
   const varies = pricing === 'varies';
   const priced = telling.slice(varies ? -rhythm.perYear : -1);
-  const amountMinor = Math.round(priced.reduce((sum, payment) => sum + payment.amountMinor, 0) / priced.length);
+  const amountMinor = Math.round(
+    priced.reduce((sum, payment) => sum + payment.amountMinor, 0) / priced.length,
+  );
   return {
     cadence: rhythm.cadence,
     amountMinor,
@@ -173,5 +175,6 @@ export function expectedDates(
   { cadence, nextDate }: Pick<RegularPayment, 'cadence' | 'nextDate'>,
   until: CalendarDate,
 ): CalendarDate[] {
-  return dueRuns({ ...cadence, nextRun: nextDate, anchorDay: dayOfMonth(nextDate), endDate: null }, until).dates;
+  return dueRuns({ ...cadence, nextRun: nextDate, anchorDay: dayOfMonth(nextDate), endDate: null }, until)
+    .dates;
 }

@@ -15,7 +15,7 @@ import { Note } from '@/components/ui/Note';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useCurrentLedger } from '@/hooks/useLedgers';
-import { useMerchantChoice, useMerchantName } from '@/hooks/useMerchants';
+import { useCorrection, useMerchantName } from '@/hooks/useMerchants';
 import { SPACE } from '@/lib/theme/tokens';
 import { CatalogueSheet } from './CatalogueSheet';
 import { MerchantGate } from './MerchantGate';
@@ -38,7 +38,7 @@ export function CorrectionScreen({ merchantKey }: { merchantKey: string }): Reac
 function CorrectionForm({ merchantKey, typical }: { merchantKey: string; typical: Transaction }): ReactNode {
   const ledger = useCurrentLedger();
   const correct = useCorrectMerchant(ledger.id, merchantKey);
-  const { catalogueId, useCategoryIcon } = useMerchantChoice(ledger.id, merchantKey) ?? NO_CORRECTION;
+  const { catalogueId, useCategoryIcon } = useCorrection(ledger.id, merchantKey);
   const name = useMerchantName(typical) ?? '';
   const [opened] = useState({ name, catalogueId, useCategoryIcon });
   const form = useZodForm(schema, opened);

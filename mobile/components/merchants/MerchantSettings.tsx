@@ -6,7 +6,7 @@ import { categoryOptions } from '@/components/ui/form/options';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { useRecords } from '@/hooks/useLedgers';
-import { useMerchantChoice } from '@/hooks/useMerchants';
+import { useCorrection } from '@/hooks/useMerchants';
 import { showError, showUndo } from '@/lib/feedback/toast';
 import { useCorrectMerchant } from './useCorrectMerchant';
 
@@ -21,8 +21,7 @@ interface Props {
 /** The usual category, and the way back from every correction. */
 export function MerchantSettings({ ledgerId, merchantKey, type }: Props): ReactNode {
   const correct = useCorrectMerchant(ledgerId, merchantKey);
-  const { catalogueId, name, useCategoryIcon, categoryId } =
-    useMerchantChoice(ledgerId, merchantKey) ?? NO_CORRECTION;
+  const { catalogueId, name, useCategoryIcon, categoryId } = useCorrection(ledgerId, merchantKey);
   const present = { catalogueId, name, useCategoryIcon, categoryId };
   const categories = useRecords(ledgerId, 'category').filter(
     (category) => category.id === categoryId || (category.kind === type && !category.archived),
@@ -39,7 +38,7 @@ export function MerchantSettings({ ledgerId, merchantKey, type }: Props): ReactN
         value={categoryId}
         onChange={(chosen) => void correct({ categoryId: chosen }).catch(showError)}
       />
-      {isCorrected(present) && (
+      {isCorrected({ ...NO_CORRECTION, ...present }) && (
         <Row
           icon="restore"
           title="Reset name, logo and category"

@@ -4,7 +4,7 @@ import type { Transaction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { LogoAvatar } from '@/components/logos/LogoAvatar';
 import { useBook } from '@/hooks/useLedgers';
-import { useMerchantChoice } from '@/hooks/useMerchants';
+import { useCorrection } from '@/hooks/useMerchants';
 
 interface Props {
   transaction: Pick<Transaction, 'ledgerId' | 'categoryId' | 'merchantKey' | 'merchantLogoUrl'> &
@@ -18,7 +18,7 @@ interface Props {
 export function TransactionAvatar({ transaction, size, badge = true }: Props): ReactNode {
   const { ledgerId, categoryId, merchantKey, merchantLogoUrl, isTransfer } = transaction;
   const category = followForwarding(useBook(ledgerId).categoriesById, categoryId);
-  const choice = useMerchantChoice(ledgerId, merchantKey);
+  const choice = useCorrection(ledgerId, merchantKey);
   return (
     <LogoAvatar
       ledgerId={ledgerId}

@@ -1,3 +1,4 @@
+import { merchantBook, type MerchantBook } from '@cashflow/core/merchants/merchantBook';
 import { followForwarding, forwardIds } from '@cashflow/core/model/forwarding';
 import type { Category, RecordKind, RecordRows, Tag } from '@cashflow/core/model/rows';
 
@@ -7,6 +8,7 @@ export interface LedgerBook {
   /** With the deleted ones, which forward to their replacements. */
   categoriesById: ReadonlyMap<string, Category>;
   tagsById: ReadonlyMap<string, Tag>;
+  merchants: MerchantBook;
 }
 
 export function buildBook(all: <K extends RecordKind>(kind: K) => RecordRows[K][]): LedgerBook {
@@ -17,10 +19,15 @@ export function buildBook(all: <K extends RecordKind>(kind: K) => RecordRows[K][
   const categoryFor = (id: string | null): string | null => followForwarding(categoriesById, id)?.id ?? null;
   const oldestFirst = <T extends { id: string; createdAt: string }>(rows: T[]): T[] =>
     rows.sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
+  const merchantChoice = live('merchantChoice').map((choice) => ({
+    ...choice,
+    categoryId: categoryFor(choice.categoryId),
+  }));
 
   return {
     categoriesById,
     tagsById,
+    merchants: merchantBook(merchantChoice),
     rows: {
       category: oldestFirst(live('category')).sort((a, b) => a.position - b.position),
       tag: live('tag').sort((a, b) => a.name.localeCompare(b.name)),
@@ -33,10 +40,7 @@ export function buildBook(all: <K extends RecordKind>(kind: K) => RecordRows[K][
         categoryId: categoryFor(rule.categoryId),
         tagIds: forwardIds(tagsById, rule.tagIds),
       })),
-      merchantChoice: live('merchantChoice').map((choice) => ({
-        ...choice,
-        categoryId: categoryFor(choice.categoryId),
-      })),
+      merchantChoice,
       connection: live('connection').sort((a, b) => a.institutionName.localeCompare(b.institutionName)),
       account: live('account').sort((a, b) => a.name.localeCompare(b.name)),
       netWorthSnapshot: live('netWorthSnapshot').sort((a, b) => (a.date < b.date ? -1 : 1)),

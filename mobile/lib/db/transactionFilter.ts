@@ -14,6 +14,7 @@ export interface TransactionFilter {
   categoryId?: string | null;
   tagId?: string;
   accountId?: string;
+  /** With the merchants that were merged into it. */
   merchantKey?: string;
   /** The total that it counts in, so a refund from a shop is among the expenses. */
   type?: Direction;
@@ -68,7 +69,7 @@ function rowCondition(scope: LedgerScope, filter: TransactionFilter): SQL | unde
     given(filter.to, (to) => lte(transactions.date, to)),
     given(filter.tagId, (id) => anyTag(storedTagIds(scope, id))),
     given(filter.accountId, (id) => eq(transactions.accountId, id)),
-    given(filter.merchantKey, (key) => eq(transactions.merchantKey, key)),
+    given(filter.merchantKey, (key) => isAmong(sql`merchant_key`, scope.book.merchants.keysOf(key))),
   );
 }
 

@@ -11,5 +11,7 @@ export const merchantChoice = describeKind({
   categoryId: { ...optional(idField), refersTo: 'category' },
   /** Whether the merchant's future imports are transfers. Null leaves that to each import. */
   isTransfer: optional(z.boolean()),
+  /** The key of the merchant that this one counts as. */
+  mergedInto: optional(merchantKeyField),
   deletedAt,
 });

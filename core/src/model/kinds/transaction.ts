@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { EARLIEST_DATE } from '../../calendar/dates';
+import { PURPOSE_IDS } from '../../purposes/purposes';
 import { deletedAt, describeMovableKind, optional } from '../description';
 import {
   amountField,
@@ -48,6 +49,8 @@ export const transaction = describeMovableKind({
   merchantKey: { ...optional(merchantKeyField), move: 'carry' },
   merchantName: { ...optional(textField(80)), move: 'carry' },
   merchantLogoUrl: { ...optional(logoPathField), move: 'carry' },
+  /** What recognition took it to be for, which lets a device suggest categories offline. */
+  purpose: { ...optional(z.enum(PURPOSE_IDS)), move: 'carry', exported: false },
   externalId: { ...optional(z.string()), writer: 'server', refersTo: 'outside', move: 'leave' },
   /** The other side of a transfer, where an import found it. */
   pairedWith: { ...otherTransaction, writer: 'server' },

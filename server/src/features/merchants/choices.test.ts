@@ -1,7 +1,14 @@
-import { correctionChange, NO_CORRECTION, type Correction } from '@cashflow/core/merchants/choices';
+import {
+  correctionChange,
+  NO_CORRECTION,
+  NO_MERCHANT,
+  type Correction,
+} from '@cashflow/core/merchants/choices';
 import { change } from '@cashflow/core/sync/operations';
 import { describe, expect, it } from 'vitest';
 import { serverForFile } from '../../testing/serverForFile';
+import { writeLedger } from '../../writes/ledgerWrite';
+import { redescribe } from './redescribe';
 import { importTexts } from './testing/importTexts';
 
 const server = await serverForFile();
@@ -53,8 +60,8 @@ describe('an import', () => {
     const { add, ledger, user } = await openLedger();
     await user.put(`/categories/${ledger.category('Groceries')}`, { name: 'Food shop' });
     await user.delete(`/categories/${ledger.category('Fuel')}?replacedById=${ledger.category('Transport')}`);
-    await user.put(`/categories/${ledger.category('Subscriptions')}`, { archived: true });
-    const transactions = await add('LIDL GB', 'SHELL 4821', 'NETFLIX.COM');
+    await user.put(`/categories/${ledger.category('Eating out')}`, { archived: true });
+    const transactions = await add('LIDL GB', 'SHELL 4821', 'MCDONALDS 1234');
     expect(transactions.map(({ categoryId }) => categoryId)).toEqual([
       ledger.category('Groceries'),
       ledger.category('Transport'),
@@ -63,7 +70,93 @@ describe('an import', () => {
   });
 });
 
+describe('what the user files', () => {
+  const file = (ledger, rows, name) =>
+    change('transaction', ledger.id, ...rows.map(({ id }) => ({ id, categoryId: ledger.category(name) })));
+
+  it('outranks the catalogue for later imports, and gives an unknown shop its category', async () => {
+    const { add, ledger, user } = await openLedger();
+    await user.write(file(ledger, await add('TESCO STORES 2211', 'SQ *ZORBLAT'), 'Leisure'));
+    const later = await add('TESCO STORES 9', 'SQ *ZORBLAT');
+    expect(later.map(({ categoryId }) => categoryId)).toEqual(['Leisure', 'Leisure'].map(ledger.category));
+  });
+
+  it('teaches nothing when it is one exception among many', async () => {
+    const { add, ledger, user } = await openLedger();
+    const rows = await add(...Array(5).fill('TESCO STORES 2211'));
+    await user.write(file(ledger, rows.slice(0, 1), 'Leisure'));
+    expect(await add('TESCO STORES 9')).toMatchObject([{ categoryId: ledger.category('Groceries') }]);
+  });
+});
+
+describe('a merchant', () => {
+  it('that is merged takes the other’s name and usual category, and gets its own back', async () => {
+    const { add, correct, stored, ledger } = await openLedger();
+    const rows = await add('SQ *ZORBLAT', 'SQ *QUUXLY');
+    await correct('~quuxly', { mergedInto: '~zorblat', name: 'Zorblat' });
+    await correct('~zorblat', { name: 'The club', categoryId: ledger.category('Leisure') });
+    const merged = { merchantName: 'The club', categoryId: ledger.category('Leisure') };
+    expect([...(await stored(rows)), ...(await add('SQ *QUUXLY'))]).toMatchObject([merged, merged, merged]);
+
+    await correct('~quuxly', NO_CORRECTION);
+    expect(await stored(rows)).toMatchObject([merged, { merchantName: 'Quuxly' }]);
+  });
+
+  it('that was given to one row by hand stays, and the row follows that merchant alone', async () => {
+    const { add, correct, stored, ledger, user } = await openLedger();
+    const rows = await add('SHELL 4821', 'SHELL 4821', 'SHELL 4821');
+    const other = { merchantKey: '~shelly', merchantName: 'Shelly', merchantLogoUrl: null, purpose: null };
+    await user.write(
+      change('transaction', ledger.id, { id: rows[0]!.id, ...other }, { id: rows[1]!.id, ...NO_MERCHANT }),
+    );
+    await correct('shell', { name: 'The garage', categoryId: ledger.category('Transport') });
+    await writeLedger(server.services, { ledgerId: ledger.id }, redescribe);
+    expect(await stored(rows)).toMatchObject([
+      { ...other, categoryId: ledger.category('Fuel') },
+      { ...NO_MERCHANT, categoryId: ledger.category('Fuel') },
+      { merchantName: 'The garage', categoryId: ledger.category('Transport') },
+    ]);
+  });
+
+  it('keeps its correction when recognition gives it a new key, unless the old key was no merchant', async () => {
+    const { add, correct, ledger } = await openLedger();
+    await correct('~oldkey', { name: 'The club' });
+    await correct('~visa', { name: 'Card' });
+    await add(
+      { bankText: 'SQ *ZORBLAT', merchantKey: '~oldkey' },
+      ...['LIDL GB', 'NETFLIX.COM', 'SHELL 4821'].map((bankText) => ({ bankText, merchantKey: '~visa' })),
+    );
+    await writeLedger(server.services, { ledgerId: ledger.id }, redescribe);
+    expect(await add('SQ *ZORBLAT', 'LIDL GB')).toMatchObject([
+      { merchantName: 'The club' },
+      { merchantName: 'Lidl' },
+    ]);
+  });
+
+  it('that was typed offline is the catalogue’s, if that is its whole name', async () => {
+    const { stored, ledger, user } = await openLedger();
+    const typed = [{ merchantName: 'tesco', merchantKey: '~tesco' }, { merchantName: 'Tesco Tim' }];
+    expect(await stored(await user.addTransactions(ledger.id, typed))).toMatchObject([
+      { merchantKey: 'tesco', merchantName: 'Tesco', merchantLogoUrl: '/logos/tesco' },
+      { merchantKey: '~tescotim', merchantLogoUrl: null },
+    ]);
+  });
+});
+
 describe('a correction', () => {
+  it('takes a refund along with its merchant’s purchases, and leaves it a refund', async () => {
+    const { add, correct, stored, ledger } = await openLedger();
+    const rows = await add({
+      bankText: 'AMZN Mktp',
+      type: 'income',
+      categoryId: ledger.category('Shopping'),
+    });
+    await writeLedger(server.services, { ledgerId: ledger.id }, redescribe);
+    expect(await stored(rows)).toMatchObject([{ categoryId: ledger.category('Shopping') }]);
+    await correct('amazon', { categoryId: ledger.category('Leisure') });
+    expect(await stored(rows)).toMatchObject([{ categoryId: ledger.category('Leisure') }]);
+  });
+
   it('reaches past and future transactions of that merchant, in that ledger alone', async () => {
     const { add, correct, stored, ledger, user } = await openLedger();
     const work = await user.createLedger({ name: 'Work' });

@@ -7,9 +7,10 @@ import { ApiError } from '../../platform/errors';
 import type { Api, Feature, Services } from '../../platform/services';
 import { followCatalogue, recogniseLedger } from './catchUp';
 import { IMAGE_TYPES } from './operatorFolder';
-import { redescribe } from './redescribe';
+import { applyChoices } from './redescribe';
 import { searchCatalogue } from './search';
 import { catalogueOf } from './serverCatalogue';
+import { recogniseTypedMerchants } from './typedMerchants';
 
 const WEEK_SECONDS = 7 * 86_400;
 
@@ -59,5 +60,5 @@ export const merchants: Feature = {
     );
   },
   jobs: [followCatalogue, recogniseLedger],
-  hooks: { merchantChoice: { after: redescribe } },
+  hooks: { merchantChoice: { after: applyChoices }, transaction: { before: recogniseTypedMerchants } },
 };

@@ -15,6 +15,7 @@ export const merchantChoices = pgTable(
     name: text(),
     useCategoryIcon: boolean().notNull(),
     categoryId: uuid(),
+    mergedInto: text(),
     isTransfer: boolean(),
   },
   (table) => [

@@ -1,4 +1,5 @@
 import type { Direction, Transaction } from '@cashflow/core/model/rows';
+import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { sameLedger, syncedColumns } from '../../platform/access/ledgerTables';
@@ -33,6 +34,7 @@ export const transactions = pgTable(
     merchantKey: text(),
     merchantName: text(),
     merchantLogoUrl: text(),
+    purpose: text().$type<Purpose>(),
     externalId: text(),
     pairedWith: uuid(),
     joinedWith: uuid(),

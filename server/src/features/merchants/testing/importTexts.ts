@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Transaction } from '@cashflow/core/model/rows';
 import type { Services } from '../../../platform/services';
 import { writeLedger } from '../../../writes/ledgerWrite';
-import { merchantDescriber } from '../describer';
+import { merchantDescriber, merchantFieldsOf } from '../describer';
 
 type Line = string | ({ bankText: string } & Partial<Transaction>);
 
@@ -13,14 +13,15 @@ export function importTexts(services: Services, ledgerId: string, lines: Line[])
     const rows = lines.map((line) => {
       const given = typeof line === 'string' ? { bankText: line } : line;
       const type = given.type ?? 'expense';
-      const { isSeller, isUsualCategory, suggestedCategoryId, ...described } = describe(given.bankText, type);
+      const described = describe(given.bankText, type);
       return {
         id: randomUUID(),
         source: 'import' as const,
         amountMinor: 1000,
         date: write.today,
         type,
-        ...described,
+        ...merchantFieldsOf(described),
+        categoryId: described.categoryId,
         ...given,
       };
     });

@@ -1,0 +1,118 @@
+import { isCorrected, type TransactionMerchant } from '@cashflow/core/merchants/choices';
+import { merchantBook, type MerchantBook } from '@cashflow/core/merchants/merchantBook';
+import { categoryPlacer } from '@cashflow/core/merchants/placing';
+import { followForwarding } from '@cashflow/core/model/forwarding';
+import type { Direction } from '@cashflow/core/model/rows';
+import { PURPOSES, type Purpose } from '@cashflow/core/purposes/purposes';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { LedgerWrite } from '../../writes/ledgerWrite';
+import { categories } from '../categories/tables';
+import { filingsIn, habitAmong, type Filing } from './habits';
+import type { Recognition } from './recognition/recogniser';
+import { catalogueOf } from './serverCatalogue';
+import { merchantChoices } from './tables';
+
+export type LedgerReader = Pick<LedgerWrite, 'services' | 'tx' | 'ledger'>;
+
+/** Who a transaction was with and what for, before the ledger's corrections. */
+export interface Identity {
+  key: string | null;
+  name: string | null;
+  catalogueId: string | null;
+  purpose: Purpose | null;
+}
+
+export interface Description extends TransactionMerchant {
+  /** The merchant's usual category, else the one that the user keeps giving it, else the suggested one. */
+  categoryId: string | null;
+  /** The ledger's category for the purpose. */
+  suggestedCategoryId: string | null;
+  /** `categoryId` is the merchant's usual category, which outranks even a file's. */
+  isUsualCategory: boolean;
+  /** It is known as a business that sells something, so it is not one of the user's accounts. */
+  isSeller: boolean;
+  /** What the user has said of this merchant. Null leaves it to the import. */
+  isTransfer: boolean | null;
+}
+
+/** What one ledger knows of merchants. */
+export interface LedgerMerchants {
+  book: MerchantBook;
+  kindOf(categoryId: string | null): Direction | undefined;
+  identify(recognition: Recognition): Identity;
+  describe(identity: Identity, type: Direction): Description;
+}
+
+const isSpending = (purpose: Purpose | null | undefined): boolean =>
+  !!purpose && PURPOSES[purpose].kind === 'expense';
+
+/** Money in from a seller is a refund, unless its text reads as pay or the like. */
+function purposeAs(sold: Purpose | null, recognised: Purpose | null, type: Direction): Purpose | null {
+  if (type === 'expense' || !isSpending(sold)) return sold;
+  return recognised && PURPOSES[recognised].kind === 'income' ? recognised : 'refund';
+}
+
+/** Reads the ledger once. With `onlyKeys`, it learns the habits of those merchants alone. */
+export async function ledgerMerchants(reader: LedgerReader, onlyKeys?: string[]): Promise<LedgerMerchants> {
+  const { services, tx, ledger } = reader;
+  const catalogue = catalogueOf(services);
+  const ownCategories = await tx.select().from(categories).where(eq(categories.ledgerId, ledger.id));
+  const choices = await tx
+    .select()
+    .from(merchantChoices)
+    .where(and(eq(merchantChoices.ledgerId, ledger.id), isNull(merchantChoices.deletedAt)))
+    .orderBy(merchantChoices.updatedAt);
+  const book = merchantBook(choices);
+  const place = categoryPlacer(ownCategories);
+  const categoriesById = new Map(ownCategories.map((category) => [category.id, category]));
+  const inUse = (id: string | null): (typeof ownCategories)[number] | null => {
+    const category = followForwarding(categoriesById, id);
+    return category?.archived ? null : category;
+  };
+
+  const filings = new Map<string, Filing[]>();
+  for (const filing of await filingsIn(reader, onlyKeys?.flatMap(book.keysOf))) {
+    const group = `${filing.type} ${book.mainKey(filing.merchantKey)}`;
+    if (inUse(filing.categoryId)) filings.set(group, [...(filings.get(group) ?? []), filing]);
+  }
+  const habits = new Map([...filings].map(([group, own]) => [group, habitAmong(own)]));
+
+  return {
+    book,
+    kindOf: (id) => followForwarding(categoriesById, id)?.kind,
+
+    identify({ merchant, written, purpose }) {
+      // A correction made while the merchant was unknown keeps its transactions after the catalogue learns it.
+      const isKept = written && isCorrected(book.correctionOf(written.key));
+      return {
+        key: isKept ? written.key : (merchant?.id ?? written?.key ?? null),
+        name: merchant?.name ?? written?.name ?? null,
+        catalogueId: merchant?.id ?? null,
+        purpose,
+      };
+    },
+
+    describe({ key, name, catalogueId, purpose: recognised }, type) {
+      const correction = book.correctionOf(key);
+      const picked = catalogue.merchants.get(correction.catalogueId ?? '');
+      const merchant = picked ?? catalogue.merchants.get(catalogueId ?? '');
+      const purpose = purposeAs(picked?.purpose ?? recognised, recognised, type);
+      const usual = inUse(correction.categoryId);
+      const isUsualCategory = usual?.kind === type;
+      const habit = key === null ? null : habits.get(`${type} ${book.mainKey(key)}`);
+      const suggested = inUse(place(purpose));
+      const suggestedCategoryId = suggested?.kind === type ? suggested.id : null;
+      return {
+        merchantKey: key,
+        merchantName: correction.name ?? picked?.name ?? name,
+        merchantLogoUrl: merchant ? catalogue.logoUrlOf(merchant.id) : null,
+        purpose,
+        categoryId: isUsualCategory ? usual.id : (habit ?? suggestedCategoryId),
+        suggestedCategoryId,
+        isUsualCategory,
+        isSeller: isSpending(merchant?.purpose) || isSpending(purpose),
+        isTransfer: correction.isTransfer,
+      };
+    },
+  };
+}
