@@ -92,13 +92,14 @@ const STUB_SHARE = 0.05;
 
 /** A bar for each amount, against the largest. Nothing spent leaves a grey stub; one bar stands out. */
 export function barsOf(amounts: readonly number[], standsOut: number): Bar[] {
-  const largest = Math.max(...amounts);
+  const largest = Math.max(...amounts.map(Math.abs));
   return amounts.map((amount, place) =>
     amount === 0
       ? { share: STUB_SHARE, tone: 'fill', opacity: 1 }
       : {
-          share: Math.max(STUB_SHARE, amount / largest),
-          tone: 'expenseBar',
+          share: Math.max(STUB_SHARE, Math.abs(amount) / largest),
+          // A widget has no room under its bars, so a day that refunds took below zero is green.
+          tone: amount < 0 ? 'incomeBar' : 'expenseBar',
           opacity: place === standsOut ? 1 : 0.55,
         },
   );

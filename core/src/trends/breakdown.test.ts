@@ -16,6 +16,13 @@ describe('shares', () => {
     ]);
   });
 
+  it('list a category that refunds took below zero last, without a percentage', () => {
+    expect(sharesOf(spent({ shoes: -189, food: 300 }), 'expense')).toMatchObject([
+      { categoryId: 'food', percent: 100 },
+      { categoryId: 'shoes', amountMinor: -189, percent: null },
+    ]);
+  });
+
   it('add up to 100, each within a point of its true share', () => {
     fc.assert(
       fc.property(anyTransactions, (transactions) => {
@@ -63,6 +70,17 @@ describe('the flow graph', () => {
     expect(saved.outflows.at(-1)).toEqual({ kind: 'saved', amountMinor: 700 });
     const overspent = flowGraphOf([salary, ...spent({ food: 1300 })], 8);
     expect(overspent.inflows.at(-1)).toEqual({ kind: 'overspent', amountMinor: 300 });
+  });
+
+  it('takes a category below zero as money coming in', () => {
+    const { inflows, outflows, totalMinor } = flowGraphOf([salary, ...spent({ food: 300, shoes: -189 })], 8);
+    expect(inflows.at(-1)).toEqual({
+      kind: 'refunded',
+      type: 'expense',
+      categoryId: 'shoes',
+      amountMinor: 189,
+    });
+    expect([sumOf(inflows), sumOf(outflows), totalMinor]).toEqual([1189, 1189, 1189]);
   });
 
   it('balances, however many categories are folded', () => {

@@ -5,8 +5,8 @@ import { tallyOf, type Subject, type Tally } from './points';
 
 export interface CategoryShare extends Tally {
   categoryId: string | null;
-  /** Whole percentages that add up to 100. */
-  percent: number;
+  /** Whole percentages that add up to 100. Null where refunds leave nothing, or less. */
+  percent: number | null;
 }
 
 export interface Mover {
@@ -39,10 +39,12 @@ function wholePercentages(amounts: readonly number[]): number[] {
 export function sharesOf(totals: Totals, type: Direction): CategoryShare[] {
   const rows = categoriesIn(totals, type)
     .map((categoryId) => ({ categoryId, ...tallyOf(totals, { type, categoryId }) }))
-    .filter(({ amountMinor }) => amountMinor > 0)
+    .filter(({ count }) => count > 0)
     .sort((a, b) => b.amountMinor - a.amountMinor);
-  const percentages = wholePercentages(rows.map(({ amountMinor }) => amountMinor));
-  return rows.map((row, index) => ({ ...row, percent: percentages[index] ?? 0 }));
+  const percentages = wholePercentages(
+    rows.map(({ amountMinor }) => amountMinor).filter((amount) => amount > 0),
+  );
+  return rows.map((row, index) => ({ ...row, percent: percentages[index] ?? null }));
 }
 
 function medianOf(amounts: readonly number[]): number {
@@ -69,7 +71,7 @@ export function usualOf(earlier: readonly Totals[], subject: Subject): number | 
 export function moversOf(now: Totals, earlier: readonly Totals[], type: Direction): Mover[] | null {
   const usualTotal = usualOf(earlier, { type });
   if (usualTotal === null) return null;
-  const noticeable = usualTotal * LEAST_SHARE_OF_TOTAL;
+  const noticeable = Math.abs(usualTotal) * LEAST_SHARE_OF_TOTAL;
   const size = ({ change }: Mover): number => Math.abs(change.differenceMinor);
   return categoriesIn([now, ...earlier].flat(), type)
     .map((categoryId): Mover => {

@@ -15,15 +15,18 @@ const WIDEST_BAR = 32;
 const SHORTEST_BAR = 2;
 const NARROWEST_OUTLINED_BAR = 5;
 
+/** Rounded at `to`, which lies under `from` for an amount below zero. */
 function barPath(x: number, width: number, from: number, to: number, radius: number): string {
-  const r = Math.min(radius, from - to);
-  return `M${x - width / 2} ${from}V${to + r}q0 ${-r} ${r} ${-r}h${width - 2 * r}q${r} 0 ${r} ${r}V${from}z`;
+  const r = Math.min(radius, Math.abs(from - to));
+  const back = Math.sign(from - to) * r;
+  return `M${x - width / 2} ${from}V${to + back}q0 ${-back} ${r} ${-back}h${width - 2 * r}q${r} 0 ${r} ${back}V${from}z`;
 }
 
 /** Bars that look alike share one path, so that ten years of them draw as fast as one. */
 export function BarMarks({ series, model, geometry }: Props): ReactNode {
   const colors = useColors();
-  const { scale, slotWidth, top, bottom, axis } = geometry;
+  const { scale, slotWidth, top, axis } = geometry;
+  const zero = scale.y(0);
   const limits = model.series.find(({ mark }) => mark === 'limit')?.values;
   const width = Math.min(WIDEST_BAR, slotWidth * 0.68);
   const outlined = width >= NARROWEST_OUTLINED_BAR;
@@ -38,9 +41,13 @@ export function BarMarks({ series, model, geometry }: Props): ReactNode {
     const { provisional, over } = model.slots[index] ?? {};
     const paths = provisional ? hollow : solid;
     const x = scale.x(index);
-    const y = Math.min(scale.y(value), bottom - SHORTEST_BAR);
-    const limitY = over ? Math.max(y, scale.y(limits?.[index] ?? 0)) : y;
-    if (limitY < bottom) paths.within += barPath(x, width, bottom, limitY, limitY === y ? radius : 0);
+    if (value < 0) {
+      paths.within += barPath(x, width, zero, Math.max(scale.y(value), zero + SHORTEST_BAR), radius);
+      return;
+    }
+    const y = Math.min(scale.y(value), zero - SHORTEST_BAR);
+    const limitY = over ? Math.max(y, scale.y(Math.max(0, limits?.[index] ?? 0))) : y;
+    if (limitY < zero) paths.within += barPath(x, width, zero, limitY, limitY === y ? radius : 0);
     if (limitY > y) paths.beyond += barPath(x, width, limitY, y, radius);
     if (over && axis.outlier?.slot !== index)
       flags += `M${x - flag} ${y - 3}h${2 * flag}l${-flag} ${-1.7 * flag}z`;

@@ -12,7 +12,9 @@ export function Sparkline({ values, color }: { values: readonly number[]; color:
   if (values.length < 2) return null;
   const scale = {
     x: scaleLinear([0, values.length - 1], [INSET, WIDTH - INSET]),
-    y: scaleLinear([0, Math.max(1, ceilingOf(values))], [HEIGHT - INSET, INSET]).clamp(true),
+    y: scaleLinear([Math.min(0, ...values), Math.max(1, ceilingOf(values))], [HEIGHT - INSET, INSET]).clamp(
+      true,
+    ),
   };
   return (
     <Svg width={WIDTH} height={HEIGHT}>

@@ -27,6 +27,8 @@ export function BreakdownSection(props: TypedSectionProps): ReactNode {
   const { overview, type } = props;
   const [showsAll, setShowsAll] = useState(false);
   const shares = sharesOf(totalsOf(overview.totals.whole), type);
+  const slices = shares.filter(({ percent }) => percent !== null);
+  const hasDonut = slices.length > 0 && !hasLargeText();
   const shown = showsAll || shares.length <= FIRST_ROWS + 2 ? shares : shares.slice(0, FIRST_ROWS);
   return (
     <>
@@ -39,14 +41,14 @@ export function BreakdownSection(props: TypedSectionProps): ReactNode {
             message={overview.choice.kind === 'all' ? undefined : 'Choose another period, or a longer one.'}
           />
         )}
-        {shares.length > 0 && !hasLargeText() && (
+        {hasDonut && (
           <View style={styles.donut}>
-            <ShareDonut {...props} shares={shares} />
+            <ShareDonut {...props} shares={slices} />
           </View>
         )}
         {shown.map((share, index) => (
           <Fragment key={share.categoryId}>
-            {(index > 0 || !hasLargeText()) && <Divider />}
+            {(index > 0 || hasDonut) && <Divider />}
             <ShareRow {...props} share={share} />
           </Fragment>
         ))}

@@ -49,9 +49,10 @@ function Flow({ ledger, overview: { range, totals } }: SectionProps): ReactNode 
       amountMinor: stream.amountMinor,
       figure: moneyLabel(stream.amountMinor, ledger.currency),
     };
-    if (stream.kind === 'category') {
+    if (stream.kind === 'category' || stream.kind === 'refunded') {
       const { type, categoryId } = stream;
-      const { name, color } = lookOf(categoryId);
+      const { name: category, color } = lookOf(categoryId);
+      const name = stream.kind === 'refunded' ? `${category}, refunded` : category;
       return { ...amount, name, color, onPress: () => openFigure(range, { type, categoryId }) };
     }
     if (stream.kind === 'folded') {

@@ -17,6 +17,7 @@ import { SplitRow } from './SplitRow';
 const SPARKLINE_POINTS = 24;
 
 export function shareLabel({ percent }: CategoryShare): string {
+  if (percent === null) return 'Refunded';
   return percent === 0 ? '<1%' : `${percent}%`;
 }
 
@@ -39,7 +40,7 @@ export function ShareRow({
     <SplitRow
       look={look}
       trend={{
-        label: `Trend of ${look.name}, ${shareLabel(share)} of the total`,
+        label: `Trend of ${look.name}, ${shareLabel(share)}${share.percent === null ? '' : ' of the total'}`,
         onPress: () => openCategory(subject, range, timeline.today),
       }}
       transactions={{ label: spoken.filter(Boolean).join(', '), onPress: () => openFigure(range, subject) }}

@@ -14,6 +14,7 @@ import { themedStyles } from '@/lib/theme/useColors';
 import { openFigure } from '@/lib/trends/links';
 import { changeLabel, spanLabel, TYPE_NAMES } from '@/lib/trends/wording';
 import { ChangeMark } from './ChangeMark';
+import { MovedLine } from './MovedLine';
 import type { SectionProps, TypedSectionProps } from './OverviewSections';
 
 export function SummaryCard({ ledger, overview }: SectionProps): ReactNode {
@@ -49,6 +50,7 @@ export function SummaryCard({ ledger, overview }: SectionProps): ReactNode {
         <Side ledger={ledger} overview={overview} type="income" />
         <Side ledger={ledger} overview={overview} type="expense" />
       </View>
+      <MovedLine ledger={ledger} range={range} />
     </Card>
   );
 }

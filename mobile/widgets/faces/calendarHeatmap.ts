@@ -47,9 +47,9 @@ function tileOf(date: CalendarDate, { days, today }: Figures): Tile {
   const day = days.find((each) => each.date === date);
   if (!day) return bareTile('');
   const text = String(dayOfMonth(date));
-  if (day.spentMinor === 0) return { ...bareTile(text), opacity: date > today ? 0 : 1 };
+  if (day.spentMinor <= 0) return { ...bareTile(text), opacity: date > today ? 0 : 1 };
   // By rank, since on a scale of amounts the rent would leave every other day pale.
-  const amounts = days.map(({ spentMinor }) => spentMinor).filter(Boolean);
+  const amounts = days.map(({ spentMinor }) => spentMinor).filter((amount) => amount > 0);
   const rank = amounts.filter((amount) => amount <= day.spentMinor).length / amounts.length;
   const opacity = SHADES[Math.ceil(rank * SHADES.length) - 1] ?? 1;
   return { text, tone: opacity === 1 ? 'onAccent' : 'text', fill: 'expenseBar', opacity };

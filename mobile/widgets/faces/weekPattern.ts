@@ -11,7 +11,7 @@ export function weekPattern({ ledger, today, weekdayAverages }: Figures): Face {
   const week = weekAround(today);
   const averages = week.map((date) => weekdayAverages[toUtcDate(date).getDay()] ?? 0);
   const highest = Math.max(...averages);
-  if (highest === 0) return notice(ledger.name, 'No pattern yet', 'It starts the day after you spend', url);
+  if (highest <= 0) return notice(ledger.name, 'No pattern yet', 'It starts the day after you spend', url);
   const place = averages.indexOf(highest);
   const weekday = dateLabel(week[place] ?? today, 'weekdayName');
   const average = `${moneyLabel(highest, ledger.currency)} on average`;
