@@ -10,6 +10,16 @@ describe('typed tags', () => {
     ]);
   });
 
+  it.each([
+    ['#one #two', ['one', 'two']],
+    ['#one#two', ['one', 'two']],
+    ['road trip #work', ['road trip', 'work']],
+    ['#trip #2025', ['trip', '2025']],
+    ['#C# course, room #2, #', ['C# course', 'room #2']],
+  ])('reads %s', (draft, names) => {
+    expect(typedTagsField.parse({ names: [], draft })).toEqual(names);
+  });
+
   it('names the tag that is too long', () => {
     const name = 'x'.repeat(25);
     const { error } = typedTagsField.safeParse({ names: ['fine', name], draft: '' });

@@ -11,10 +11,17 @@ export interface TypedTags {
   draft: string;
 }
 
-/** Adds the comma-separated names in `text`, without a leading "#" and without repeats. */
+/** A comma ends a tag, and a "#" starts the next, except in names such as "C#" and "room #2". */
+function tagNamesIn(text: string): string[] {
+  return text
+    .split(',')
+    .flatMap((piece) => piece.split(/^\s*#/.test(piece) ? /#(?=[^\s#])|^\s*#/ : /\s#(?=\D)/))
+    .map((name) => name.trim());
+}
+
+/** Adds the names in `text`, without repeats. */
 export function withTagNames(names: readonly string[], text: string): string[] {
-  const typed = text.split(',').map((name) => name.replace(/^\s*#/, '').trim());
-  return typed.reduce(
+  return tagNamesIn(text).reduce(
     (all, name) => (name === '' || all.some((held) => sameName(held, name)) ? all : [...all, name]),
     [...names],
   );

@@ -9,15 +9,17 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
 import { useDeviceState } from '@/hooks/useDevice';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
-import { transactionPage } from '@/lib/db/transactionQueries';
+import { useToday } from '@/hooks/useToday';
+import { recentPage } from '@/lib/db/listQueries';
 import { refreshLedgerQueries } from '@/lib/session/queryCache';
 import { dayItems } from '@/lib/transactions/dayItems';
 
 const RECENT_COUNT = 8;
 
 export function RecentTransactions({ ledger }: { ledger: Ledger }): ReactNode {
-  const { data: page, error } = useLedgerQuery(ledger.id, ['recentTransactions'], (scope) =>
-    transactionPage(scope, {}, { limit: RECENT_COUNT }),
+  const today = useToday(ledger);
+  const { data: page, error } = useLedgerQuery(ledger.id, ['recentTransactions', today], (scope) =>
+    recentPage(scope, today, RECENT_COUNT),
   );
   const arriving = useDeviceState(({ progress }) => progress[ledger.id]?.hasMore === true);
 

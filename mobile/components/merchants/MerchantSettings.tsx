@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { useRecords } from '@/hooks/useLedgers';
 import { useCorrection } from '@/hooks/useMerchants';
 import { showError, showUndo } from '@/lib/feedback/toast';
+import { MerchantTransferRow } from './MerchantTransferRow';
 import { useCorrectMerchant } from './useCorrectMerchant';
 
 const AUTOMATIC = { value: null, label: 'Automatic', icon: 'auto-fix', iconColor: '#64748B' };
@@ -38,6 +39,7 @@ export function MerchantSettings({ ledgerId, merchantKey, type }: Props): ReactN
         value={categoryId}
         onChange={(chosen) => void correct({ categoryId: chosen }).catch(showError)}
       />
+      <MerchantTransferRow ledgerId={ledgerId} merchantKey={merchantKey} />
       {isCorrected({ ...NO_CORRECTION, ...present }) && (
         <Row
           icon="restore"

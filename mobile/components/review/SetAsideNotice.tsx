@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
 import { useReviewActions } from './useReviewActions';
 
-/** Says why a transfer or a dismissed import is not counted, and offers to count it. */
+/** Says why a dismissed import is not counted, and offers to count it. */
 export function SetAsideNotice({
   ledger,
   transaction,
@@ -16,14 +16,7 @@ export function SetAsideNotice({
   const readOnly = useReadOnlyReason(ledger);
   if (transaction.reviewState !== 'dismissed') return null;
   const action = readOnly ? undefined : { label: 'Restore', onPress: () => restore(transaction) };
-  return transaction.isTransfer ? (
-    <Banner
-      icon="swap-horizontal"
-      title="Transfer"
-      message="Money moved between your own accounts is neither income nor spending."
-      action={action}
-    />
-  ) : (
+  return (
     <Banner
       icon="eye-off-outline"
       title="Dismissed"

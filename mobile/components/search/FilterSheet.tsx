@@ -64,7 +64,7 @@ export function FilterSheet({
         )}
         <OptionRow
           label="Status"
-          options={optionsOf({ [ANY]: 'Posted and pending', ...STATUS_LABELS })}
+          options={optionsOf({ [ANY]: 'Posted, pending and transfers', ...STATUS_LABELS })}
           {...bind('status')}
         />
       </Group>

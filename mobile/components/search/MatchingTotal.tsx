@@ -1,5 +1,6 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import { countOf } from '@cashflow/core/text/plural';
+import type { Cashflow } from '@cashflow/core/transactions/totals';
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -7,10 +8,28 @@ import { Money } from '@/components/ui/Money';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
-import type { TransactionFilter } from '@/lib/db/transactionFilter';
+import type { LedgerScope } from '@/lib/db/scope';
+import { listsTransfers, type TransactionFilter } from '@/lib/db/transactionFilter';
 import { countMatching, sumMatching } from '@/lib/db/transactionQueries';
+import { movedSum } from '@/lib/db/transferQueries';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
+
+type Figures = Cashflow & Record<'count' | 'uncounted' | 'transfers' | 'movedMinor', number>;
+
+async function figuresOf(scope: LedgerScope, filter: TransactionFilter): Promise<Figures> {
+  const { status = 'pending' } = filter;
+  const listsUncounted = status !== 'posted' && status !== 'transfer';
+  const transfers = listsTransfers(filter)
+    ? await countMatching(scope, { ...filter, status: 'transfer' })
+    : 0;
+  return {
+    ...(await sumMatching(scope, filter)),
+    uncounted: listsUncounted ? await countMatching(scope, { ...filter, status }) : 0,
+    transfers,
+    movedMinor: transfers && (await movedSum(scope, filter)),
+  };
+}
 
 /** How many transactions the whole filter matches, and what those that count add up to. */
 export function MatchingTotal({
@@ -25,30 +44,27 @@ export function MatchingTotal({
   const { data, error } = useLedgerQuery(
     ledger.id,
     ['matchingTotal', filter],
-    async (scope) => ({
-      ...(await sumMatching(scope, filter)),
-      uncounted:
-        filter.status === 'posted'
-          ? 0
-          : await countMatching(scope, { ...filter, status: filter.status ?? 'pending' }),
-    }),
+    (scope) => figuresOf(scope, filter),
     { keepPrevious: true },
   );
   if (!data) return !error && <Skeleton height={66} />;
-  const { count, uncounted, incomeMinor, expenseMinor, netMinor } = data;
-  if (count + uncounted === 0) return null;
+  const { count, uncounted, transfers, movedMinor, incomeMinor, expenseMinor, netMinor } = data;
+  const rows = count + uncounted + transfers;
+  if (rows === 0) return null;
 
   const notes = [
-    incomeMinor > 0 &&
-      expenseMinor > 0 &&
+    incomeMinor !== 0 &&
+      expenseMinor !== 0 &&
       `${moneyLabel(incomeMinor, ledger.currency)} in · ${moneyLabel(expenseMinor, ledger.currency)} out`,
     uncounted > 0 &&
-      (count === 0 ? 'Not counted in totals' : `${uncounted.toLocaleString()} pending, not counted`),
+      (uncounted === rows ? 'Not counted in totals' : `${uncounted.toLocaleString()} pending, not counted`),
+    transfers > 0 &&
+      `${moneyLabel(movedMinor, ledger.currency)} moved in ${countOf(transfers, 'transfer')}, not counted`,
   ].filter(Boolean);
   return (
     <Card role="status" aria-label="Total" wash={ledger.color} style={styles.card}>
       <View style={styles.line}>
-        <Text variant="strong">{countOf(count + uncounted, 'transaction')}</Text>
+        <Text variant="strong">{countOf(rows, 'transaction')}</Text>
         {count > 0 && (
           <Money variant="heading" tone="sign" signed amountMinor={netMinor} currency={ledger.currency} />
         )}

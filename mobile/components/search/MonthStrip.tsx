@@ -1,11 +1,11 @@
-import { earlierOf, laterOf, monthsCovering, type DateRange } from '@cashflow/core/calendar/dates';
+import { monthOf, type DateRange } from '@cashflow/core/calendar/dates';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useToday } from '@/hooks/useToday';
-import { countedSpan } from '@/lib/db/totalsQueries';
+import { listedMonths } from '@/lib/db/listQueries';
 import { dateLabel } from '@/lib/locale/dates';
 import { textScale } from '@/lib/theme/platformText';
 import { RADIUS, TOUCH } from '@/lib/theme/tokens';
@@ -14,15 +14,14 @@ import type { FilterProps } from './FilterBar';
 
 const CELL_WIDTH = 84;
 
-/** All time, then every month of the ledger's life from the newest back. */
+/** All time, then the months that have transactions, from the newest back. */
 export function MonthStrip({ ledger, filter, onChange }: FilterProps): ReactNode {
   const styles = useStyles();
   const today = useToday(ledger);
-  const span = useLedgerQuery(ledger.id, ['countedSpan'], countedSpan).data;
-  const choices = useMemo((): Partial<DateRange>[] => {
-    const life = { start: earlierOf(span?.start ?? today, today), end: laterOf(span?.end ?? today, today) };
-    return [{}, ...monthsCovering(life).reverse()];
-  }, [span, today]);
+  const months = useLedgerQuery(ledger.id, ['listedMonths', today], (scope) =>
+    listedMonths(scope, today),
+  ).data;
+  const choices = useMemo((): Partial<DateRange>[] => [{}, ...(months ?? [monthOf(today)])], [months, today]);
   const chosen = choices.findIndex(({ start, end }) => start === filter.from && end === filter.to);
   const width = CELL_WIDTH * textScale();
 

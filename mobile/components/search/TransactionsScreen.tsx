@@ -8,9 +8,13 @@ import { useTransactionList } from '@/components/transactions/useTransactionList
 import { ListScreen } from '@/components/ui/ListScreen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Empty } from '@/components/ui/States';
+import { useDevice } from '@/hooks/useDevice';
 import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useTransactionSelection } from '@/hooks/useTransactionSelection';
+import { isListed } from '@/lib/db/listQueries';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
+import { showError, showToast } from '@/lib/feedback/toast';
+import { openNewTransaction } from '@/lib/navigation/newTransaction';
 import { filterFromParams, NO_FILTER, paramsFromFilter } from '@/lib/transactions/filterParams';
 import { FilterBar } from './FilterBar';
 import { MatchingTotal } from './MatchingTotal';
@@ -42,6 +46,16 @@ export function TransactionsScreen(): ReactNode {
   );
   const list = useTransactionList(ledger, filter, { empty, selection });
 
+  const device = useDevice();
+  async function sayIfHidden(id: string, ledgerId: string): Promise<void> {
+    if (ledgerId === ledger.id && !(await isListed(device.scope(ledgerId), filter, id)))
+      showToast('Saved, but these filters hide it', { label: 'Show all', onPress: showAll });
+  }
+  const add = {
+    ...ADD_TRANSACTION,
+    onPress: () => openNewTransaction({ onAdded: (...added) => void sayIfHidden(...added).catch(showError) }),
+  };
+
   const selecting = writable && selection.ids !== null;
   const idle = writable && !selecting;
 
@@ -53,7 +67,7 @@ export function TransactionsScreen(): ReactNode {
         idle &&
           Boolean(list.data?.length) && { icon: 'playlist-check', label: 'Select', onPress: selection.start },
       ]}
-      add={idle && ADD_TRANSACTION}
+      add={idle && add}
       footer={selecting && <SelectionBar selection={selection} />}
       list={list}
     >

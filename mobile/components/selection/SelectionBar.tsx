@@ -15,6 +15,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useDevice } from '@/hooks/useDevice';
 import { useRecords } from '@/hooks/useLedgers';
 import type { TransactionSelection } from '@/hooks/useTransactionSelection';
+import { useTransferMarks } from '@/hooks/useTransferMarks';
 import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import { transactionsWithIds } from '@/lib/db/transactionQueries';
 import { askToConfirm } from '@/lib/feedback/confirm';
@@ -22,9 +23,25 @@ import { showError } from '@/lib/feedback/toast';
 import { openMove } from '@/lib/navigation/move';
 import { RADIUS, TOUCH } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
+import { categoryChoices } from './categoryChoices';
 import { RetagSheet } from './RetagSheet';
 
 const counted = (count: number): string => countOf(count, 'transaction');
+
+const TRANSFER_CHOICES = [
+  {
+    value: 'mark',
+    label: 'Mark as transfers',
+    subtitle: 'Money between your own accounts stays out of totals',
+    icon: 'swap-horizontal',
+  },
+  {
+    value: 'unmark',
+    label: 'Not transfers',
+    subtitle: 'They count as income or spending',
+    icon: 'plus-minus-variant',
+  },
+];
 
 /** The footer of a list that is selecting. */
 export function SelectionBar({ selection }: { selection: TransactionSelection }): ReactNode {
@@ -33,9 +50,12 @@ export function SelectionBar({ selection }: { selection: TransactionSelection })
   const { ledgerId, end } = selection;
   const transactionIds = [...(selection.ids ?? [])];
   const categories = useRecords(ledgerId, 'category');
-  const [sheet, setSheet] = useState<{ name: 'category' | 'tags'; transactions: Transaction[] } | null>(null);
+  const [sheet, setSheet] = useState<{
+    name: 'category' | 'tags' | 'transfer';
+    transactions: Transaction[];
+  } | null>(null);
   const transactions = sheet?.transactions ?? [];
-  const types = new Set(transactions.map(({ type }) => type));
+  const { mark } = useTransferMarks(ledgerId);
 
   const withTransactions = (action: (chosen: Transaction[]) => unknown) => (): void =>
     void transactionsWithIds(device.scope(ledgerId), transactionIds).then(action).catch(showError);
@@ -44,7 +64,7 @@ export function SelectionBar({ selection }: { selection: TransactionSelection })
   function recategorise(categoryId: string): void {
     const category = categories.find(({ id }) => id === categoryId);
     if (!category) return;
-    const edit = recategoriseTransactions(transactions, category);
+    const edit = recategoriseTransactions(transactions, category, categories);
     finish(edit, `${counted(edit.count)} changed to ${category.name}`).catch(showError);
   }
 
@@ -67,6 +87,11 @@ export function SelectionBar({ selection }: { selection: TransactionSelection })
       icon: 'tag-outline',
       label: 'Tags',
       onPress: withTransactions((chosen) => setSheet({ name: 'tags', transactions: chosen })),
+    },
+    {
+      icon: 'swap-horizontal',
+      label: 'Transfer',
+      onPress: withTransactions((chosen) => setSheet({ name: 'transfer', transactions: chosen })),
     },
     {
       icon: 'folder-move-outline',
@@ -104,16 +129,14 @@ export function SelectionBar({ selection }: { selection: TransactionSelection })
         onClose={() => setSheet(null)}
         title="Change category"
         onChange={recategorise}
-        options={categories
-          .filter(({ kind, archived }) => types.has(kind) && !archived)
-          .map(({ id, name, kind, icon, color }) => ({
-            value: id,
-            label: name,
-            icon,
-            iconColor: color,
-            subtitle:
-              types.size > 1 ? `Only the selected ${kind === 'income' ? 'income' : 'expenses'}` : undefined,
-          }))}
+        options={categoryChoices(categories, transactions)}
+      />
+      <OptionSheet
+        open={sheet?.name === 'transfer'}
+        onClose={() => setSheet(null)}
+        title="Transfers"
+        options={TRANSFER_CHOICES}
+        onChange={(choice) => void mark(transactions, choice === 'mark').then(end, showError)}
       />
       <RetagSheet
         open={sheet?.name === 'tags'}
@@ -132,7 +155,7 @@ const styles = StyleSheet.create({
   count: { flexGrow: 1, paddingLeft: 4 },
   action: {
     flexGrow: 1,
-    ...(hasLargeText() ? { minWidth: '50%', flexDirection: 'row' } : { minWidth: '25%' }),
+    ...(hasLargeText() ? { minWidth: '50%', flexDirection: 'row' } : { minWidth: '20%' }),
     minHeight: TOUCH + 4,
     alignItems: 'center',
     justifyContent: 'center',

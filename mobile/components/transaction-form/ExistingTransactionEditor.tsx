@@ -1,21 +1,27 @@
 import { statusOf } from '@cashflow/core/transactions/status';
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { MoveTransactionRow } from '@/components/selection/MoveTransactionRow';
 import { Banner } from '@/components/ui/Banner';
-
+import { Group } from '@/components/ui/Group';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { useDeleteTransaction } from '@/hooks/useDeleteTransaction';
 import { useDevice } from '@/hooks/useDevice';
+import { useMerchantName } from '@/hooks/useMerchants';
+import { useTransferMarks } from '@/hooks/useTransferMarks';
 import {
   draftOf,
   transactionSchema,
+  transferChange,
+  valuesOf,
   type TransactionDraft,
   type TransactionValues,
 } from '@/lib/transactions/transactionDraft';
 import { amountRule, amountText } from '@/lib/locale/money';
+import { RefundRow } from './RefundRow';
 import { TransactionEditor } from './TransactionEditor';
 import { TransactionOrigin } from './TransactionOrigin';
 import { useSaveTransaction } from './useSaveTransaction';
@@ -33,28 +39,47 @@ export function ExistingTransactionEditor({ opened, live, ledger }: Props): Reac
   const saveTransaction = useSaveTransaction(ledger.id, id);
   const deleteTransaction = useDeleteTransaction();
   const draftFor = (transaction: Transaction): TransactionDraft =>
-    draftOf(transaction, amountText(transaction.amountMinor, ledger.currency), device.scope(ledger.id).book);
+    draftOf(
+      transaction,
+      (amountMinor) => amountText(amountMinor, ledger.currency),
+      device.scope(ledger.id).book,
+    );
   const [firstDraft] = useState(() => draftFor(opened));
   const [deletedHere, setDeletedHere] = useState(false);
   const form = useZodForm(transactionSchema(amountRule(ledger.currency)), firstDraft);
   const awaitsReview = statusOf(live ?? opened) === 'needs_review';
 
   // An untouched form follows the transaction. Once it is edited, nothing changes under the user's hands.
-  const { isDirty } = useFormState({ control: form.control });
-  const shown = useRef({ transaction: opened, draft: firstDraft });
+  const { isDirty, defaultValues } = useFormState({ control: form.control });
+  const savedNature = defaultValues?.nature ?? firstDraft.nature;
+  const shown = useRef(opened);
   const follow = useEffectEvent((transaction: Transaction) => {
-    if (isDirty || transaction === shown.current.transaction) return;
-    shown.current = { transaction, draft: draftFor(transaction) };
-    form.reset(shown.current.draft);
+    if (isDirty || transaction === shown.current) return;
+    shown.current = transaction;
+    form.reset(draftFor(transaction));
   });
   useEffect(() => {
     if (live) follow(live);
   }, [live]);
 
-  function save(values: TransactionValues): Promise<void> {
-    const { transaction, draft } = shown.current;
-    const before = { ...draft, amount: transaction.amountMinor, tags: draft.tags.names };
-    return saveTransaction(values, { before, accept: awaitsReview, restore: !live });
+  const nature = useWatch({ control: form.control, name: 'nature' });
+  const marking = transferChange({ nature }, { nature: savedNature });
+  const merchantName = useMerchantName(live ?? opened);
+  const { merchantKey } = live ?? opened;
+  const [wholeMerchant, setWholeMerchant] = useState(false);
+  const { markMerchant, offerOtherSides } = useTransferMarks(ledger.id);
+
+  async function save(values: TransactionValues): Promise<void> {
+    const transaction = shown.current;
+    await saveTransaction(values, {
+      before: valuesOf(transaction, device.scope(ledger.id).book),
+      also: {
+        ...(awaitsReview && nature !== 'transfer' && { reviewState: 'accepted' }),
+        ...(!live && { deletedAt: null }),
+      },
+      otherSides: marking === false ? await offerOtherSides([live ?? transaction]) : [],
+    });
+    if (wholeMerchant && merchantKey && marking !== undefined) await markMerchant(merchantKey, marking);
   }
 
   async function remove(): Promise<boolean> {
@@ -73,8 +98,28 @@ export function ExistingTransactionEditor({ opened, live, ledger }: Props): Reac
       title="Edit transaction"
       form={form}
       ledger={ledger}
-      submitLabel={awaitsReview ? 'Save and accept' : 'Save'}
-      closing={live && <MoveTransactionRow transaction={live} />}
+      submitLabel={awaitsReview && nature !== 'transfer' ? 'Save and accept' : 'Save'}
+      typeNotice={
+        merchantKey &&
+        marking !== undefined && (
+          <Group>
+            <SwitchRow
+              title={`Always for ${merchantName ?? 'this merchant'}`}
+              subtitle={`Its past and future transactions ${marking ? 'become transfers' : 'count'} too.`}
+              value={wholeMerchant}
+              onChange={setWholeMerchant}
+            />
+          </Group>
+        )
+      }
+      closing={
+        live && (
+          <>
+            {savedNature === 'expense' && statusOf(live) === 'posted' && <RefundRow expense={live} />}
+            <MoveTransactionRow transaction={live} />
+          </>
+        )
+      }
       onSubmit={save}
       onDelete={remove}
     >

@@ -2,7 +2,7 @@ import { dateInZone } from '@cashflow/core/calendar/zones';
 import { namesakeOf } from '@cashflow/core/ledgers/categories';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Screen } from '@/components/ui/Screen';
@@ -11,9 +11,16 @@ import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger, useLedgers, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { showToast } from '@/lib/feedback/toast';
-import { amountRule } from '@/lib/locale/money';
+import { amountRule, amountText } from '@/lib/locale/money';
 import { goBack } from '@/lib/navigation/goBack';
-import { blankDraft, transactionSchema, type TransactionValues } from '@/lib/transactions/transactionDraft';
+import { clearRequest, waitingRequest } from '@/lib/navigation/newTransaction';
+import {
+  blankDraft,
+  draftOf,
+  transactionSchema,
+  type TransactionDraft,
+  type TransactionValues,
+} from '@/lib/transactions/transactionDraft';
 import { TransactionEditor } from './TransactionEditor';
 import { useSaveTransaction } from './useSaveTransaction';
 
@@ -44,14 +51,32 @@ function NewTransactionEditor({ current }: { current: Ledger }): ReactNode {
   const ledger = live ?? chosen;
   const saveTransaction = useSaveTransaction(ledger.id, id);
   const today = useToday(ledger);
-  const form = useZodForm(transactionSchema(amountRule(ledger.currency)), blankDraft(today));
+  const [{ refundOf, onAdded }] = useState(waitingRequest);
+  useEffect(clearRequest, []);
+  const [firstDraft] = useState((): TransactionDraft => {
+    if (!refundOf) return blankDraft(today);
+    const expense = draftOf(
+      refundOf,
+      (minor) => amountText(minor, ledger.currency),
+      device.scope(ledger.id).book,
+    );
+    return { ...expense, nature: 'refund', type: 'income', date: today };
+  });
+  const form = useZodForm(transactionSchema(amountRule(ledger.currency)), firstDraft);
 
   function changeLedger(next: Ledger): void {
     if (next.id === ledger.id) return;
-    const { categoryId, type, date } = form.getValues();
-    const name = device.scope(ledger.id).book.categoriesById.get(categoryId ?? '')?.name ?? '';
-    const twin = namesakeOf(device.scope(next.id).book.rows.category, { name, kind: type });
-    form.setValue('categoryId', twin && !twin.archived ? twin.id : null);
+    const { categoryId, parts, date } = form.getValues();
+    function twinOf(id: string | null): string | null {
+      const category = device.scope(ledger.id).book.categoriesById.get(id ?? '');
+      const twin = category && namesakeOf(device.scope(next.id).book.rows.category, category);
+      return twin && !twin.archived ? twin.id : null;
+    }
+    form.setValue('categoryId', twinOf(categoryId));
+    form.setValue(
+      'parts',
+      parts.map((part) => ({ ...part, categoryId: twinOf(part.categoryId) })),
+    );
     form.setValue('accountId', null);
     if (date === today) form.setValue('date', dateInZone(new Date(), next.timeZone));
     setChosen(next);
@@ -59,7 +84,14 @@ function NewTransactionEditor({ current }: { current: Ledger }): ReactNode {
 
   async function save(values: TransactionValues): Promise<void> {
     if (!live) throw new Error('Choose another ledger at the top first.');
-    await saveTransaction(values);
+    // A category chosen before Transfer was would stay on the row unseen.
+    const unfiled = values.nature === 'transfer' && { categoryId: null, parts: [] };
+    const { merchantKey, merchantName, merchantLogoUrl, purpose } = refundOf ?? {};
+    await saveTransaction(
+      { ...values, ...unfiled },
+      { also: refundOf && { merchantKey, merchantName, merchantLogoUrl, purpose } },
+    );
+    onAdded?.(id, ledger.id);
     if (ledger.id !== current.id)
       showToast(`Saved to ${ledger.name}`, {
         label: 'Switch',
@@ -69,10 +101,10 @@ function NewTransactionEditor({ current }: { current: Ledger }): ReactNode {
 
   return (
     <TransactionEditor
-      title={TITLE}
+      title={refundOf ? 'Record a refund' : TITLE}
       form={form}
       ledger={ledger}
-      onChangeLedger={changeLedger}
+      onChangeLedger={refundOf && live ? undefined : changeLedger}
       onSubmit={save}
     >
       {!live && (

@@ -1,3 +1,4 @@
+import { sharesOf } from '@cashflow/core/transactions/parts';
 import { signedAmount } from '@cashflow/core/transactions/totals';
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
@@ -11,8 +12,10 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useBook } from '@/hooks/useLedgers';
 import { dateLabel } from '@/lib/locale/dates';
+import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
+import { NATURE_LABELS, natureOf } from '@/lib/transactions/nature';
 import { tagNamesOf } from '@/lib/transactions/transactionDraft';
 import { categoryOf, UNCATEGORISED } from '@/lib/transactions/wording';
 import { TransactionOrigin } from './TransactionOrigin';
@@ -25,9 +28,14 @@ export function ReadOnlyTransaction({
   ledger: Ledger;
 }): ReactNode {
   const book = useBook(ledger.id);
-  const category = categoryOf(transaction, book);
+  const nature = natureOf(transaction, book);
+  const shares = sharesOf(transaction).map((share, _, all) => {
+    const name = categoryOf(share, book)?.name ?? UNCATEGORISED;
+    return all.length > 1 ? `${name}: ${moneyLabel(share.amountMinor, ledger.currency)}` : name;
+  });
   const facts = {
-    Category: category?.name ?? UNCATEGORISED,
+    Type: nature !== transaction.type && NATURE_LABELS[nature],
+    Category: nature !== 'transfer' && shares.join('\n'),
     Date: dateLabel(transaction.date, 'weekdayDayYear'),
     Note: transaction.note,
     Tags: tagNamesOf(transaction, book).join(', '),

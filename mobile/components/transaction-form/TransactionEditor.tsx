@@ -11,7 +11,6 @@ import { FormButtons } from '@/components/ui/form/FormButtons';
 import { OptionField } from '@/components/ui/form/OptionField';
 import { namedOptions } from '@/components/ui/form/options';
 import { TagsField } from '@/components/ui/form/TagsField';
-import { TextField } from '@/components/ui/form/TextField';
 import { useFormActions, type FormHandlers, type Outcome } from '@/components/ui/form/useFormActions';
 import { Group } from '@/components/ui/Group';
 import { Screen } from '@/components/ui/Screen';
@@ -23,8 +22,10 @@ import { SPACE } from '@/lib/theme/tokens';
 import { withKey } from '@/lib/transactions/keypad';
 import type { TransactionDraft, TransactionValues } from '@/lib/transactions/transactionDraft';
 import { AmountDisplay } from './AmountDisplay';
-import { CategoryChoice } from './CategoryChoice';
 import { Keypad } from './Keypad';
+import { NatureFields } from './NatureFields';
+import { NoteField } from './NoteField';
+import { setAsTyped } from './transactionForm';
 
 interface Props extends FormHandlers<TransactionDraft, TransactionValues>, PropsWithChildren {
   title: string;
@@ -32,6 +33,8 @@ interface Props extends FormHandlers<TransactionDraft, TransactionValues>, Props
   /** Left out, the form only names its ledger. */
   onChangeLedger?: (ledger: Ledger) => void;
   submitLabel?: string;
+  /** Under the choice of type. */
+  typeNotice?: ReactNode;
   /** Under the fields. The children go under the amount. */
   closing?: ReactNode;
   /** Given for a transaction that exists. */
@@ -43,18 +46,19 @@ export function TransactionEditor({
   ledger,
   onChangeLedger,
   submitLabel,
+  typeNotice,
   closing,
   onDelete,
   children,
   ...handlers
 }: Props): ReactNode {
-  const { control, setValue, getValues, formState } = handlers.form;
+  const { control, getValues, formState } = handlers.form;
   const { saving, submit, finishWith } = useFormActions(handlers);
-  const { category, tag, account } = useBook(ledger.id).rows;
+  const { tag, account } = useBook(ledger.id).rows;
   const today = useToday(ledger);
-  const [type, categoryId, date, accountId] = useWatch({
+  const [date, accountId] = useWatch({
     control,
-    name: ['type', 'categoryId', 'date', 'accountId'],
+    name: ['date', 'accountId'],
   });
   const accounts = account.filter(({ id, currency }) => id === accountId || currency === ledger.currency);
   const [keypadOpen, setKeypadOpen] = useState(!onDelete);
@@ -63,14 +67,15 @@ export function TransactionEditor({
   useEffect(() => {
     if (keypadOpen) hideToast();
   }, [keypadOpen]);
-  const asTyped = { shouldDirty: true, shouldValidate: formState.isSubmitted };
 
   // A saved amount has all its decimals, so the first digit starts a new one, as on a calculator.
   const keyedIn = useRef(false);
   const scroller = useRef<ScrollView>(null);
   function editAmount(edit: (text: string, untouched: boolean) => string): void {
     const text = getValues('amount');
-    setValue('amount', edit(text, !keyedIn.current && text === formState.defaultValues?.amount), asTyped);
+    setAsTyped(handlers.form, {
+      amount: edit(text, !keyedIn.current && text === formState.defaultValues?.amount),
+    });
     keyedIn.current = true;
     // The keys stay in view when the amount has scrolled out of it.
     scroller.current?.scrollTo({ y: 0 });
@@ -101,7 +106,11 @@ export function TransactionEditor({
               label={dayLabel(date, today)}
               trailingIcon="chevron-down"
             />
-            <DateTarget label="Date" value={date} onChange={(next) => setValue('date', next, asTyped)} />
+            <DateTarget
+              label="Date"
+              value={date}
+              onChange={(next) => setAsTyped(handlers.form, { date: next })}
+            />
           </View>
         </View>
       }
@@ -120,24 +129,15 @@ export function TransactionEditor({
         onSubmit={submit}
       />
       {children}
-      <CategoryChoice
-        categories={category}
-        type={type}
-        categoryId={categoryId}
-        onChange={(choice) => {
-          setValue('type', choice.type, asTyped);
-          setValue('categoryId', choice.categoryId, asTyped);
-        }}
+      <NatureFields
+        key={ledger.id}
+        form={handlers.form}
+        ledger={ledger}
+        notice={typeNotice}
+        onTyping={closeKeypad}
       />
       <Group>
-        <TextField
-          control={control}
-          name="note"
-          label="Note"
-          placeholder="What was it for?"
-          enterKeyHint="done"
-          onFocus={closeKeypad}
-        />
+        <NoteField control={control} name="note" placeholder="What was it for?" onFocus={closeKeypad} />
         <TagsField control={control} name="tags" known={tag} onFocus={closeKeypad} />
         {accounts.length > 0 && (
           <OptionField

@@ -1,6 +1,5 @@
 import { statusOf } from '@cashflow/core/transactions/status';
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
-
 import type { ReactNode } from 'react';
 import { MerchantRow } from '@/components/merchants/MerchantRow';
 import { SetAsideNotice } from '@/components/review/SetAsideNotice';
@@ -21,7 +20,7 @@ export function TransactionOrigin({
         <Banner icon="clock-outline" message="Pending. It counts once the bank posts it." />
       )}
       {status === 'needs_review' && <Banner message="Waiting for review. It counts once it is accepted." />}
-      <SetAsideNotice ledger={ledger} transaction={transaction} />
+      {!transaction.isTransfer && <SetAsideNotice ledger={ledger} transaction={transaction} />}
       <MerchantRow transaction={transaction} />
     </>
   );

@@ -18,10 +18,12 @@ export function DayItemView({
   item,
   ledger,
   selection,
+  shareOf,
 }: {
   item: DayItem;
   ledger: Ledger;
   selection?: Pick<TransactionSelection, 'ids' | 'toggle'>;
+  shareOf?: string | null;
 }): ReactNode {
   if (item.kind === 'day') return <DayHeading ledger={ledger} date={item.date} netMinor={item.netMinor} />;
   const { transaction, first, last } = item;
@@ -33,6 +35,7 @@ export function DayItemView({
       ledger={ledger}
       selected={selection?.ids?.has(transaction.id)}
       onToggle={selection?.toggle}
+      shareOf={shareOf}
     />
   );
 }
@@ -44,6 +47,7 @@ interface TransactionProps {
   last: boolean;
   selected?: boolean;
   onToggle?: (id: string) => void;
+  shareOf?: string | null;
 }
 
 // Each query makes new objects, also of the transactions that have not changed.
@@ -54,6 +58,7 @@ const ListedTransaction = memo(function ListedTransaction({
   last,
   selected,
   onToggle,
+  shareOf,
 }: TransactionProps) {
   const writable = useReadOnlyReason(ledger) === null;
   const deleteTransaction = useDeleteTransaction();
@@ -69,6 +74,7 @@ const ListedTransaction = memo(function ListedTransaction({
               transaction={transaction}
               ledger={ledger}
               selected={selected}
+              shareOf={shareOf}
               onPress={selecting ? toggle : () => isAside() || openTransaction(transaction)}
               onLongPress={toggle}
             />

@@ -23,7 +23,7 @@ export function TransactionAvatar({ transaction, size, badge = true }: Props): R
     <LogoAvatar
       ledgerId={ledgerId}
       logoUrl={correctedLogo(merchantLogoUrl, choice)}
-      category={category ?? { icon: isTransfer ? 'swap-horizontal' : 'help' }}
+      category={isTransfer ? { icon: 'swap-horizontal' } : (category ?? { icon: 'help' })}
       badge={badge}
       size={size}
     />

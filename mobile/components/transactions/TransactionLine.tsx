@@ -1,3 +1,4 @@
+import { sharesOf } from '@cashflow/core/transactions/parts';
 import { signedAmount } from '@cashflow/core/transactions/totals';
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import { router } from 'expo-router';
@@ -27,6 +28,8 @@ interface Props {
   selected?: boolean;
   /** For a list whose rows all share one state, such as the review tray. */
   hideState?: boolean;
+  /** In one category's list, a split shows that category's share. Null is Uncategorised. */
+  shareOf?: string | null;
 }
 
 export function openTransaction({ id }: Transaction): void {
@@ -40,14 +43,20 @@ export function TransactionLine({
   onLongPress,
   selected,
   hideState,
+  shareOf,
 }: Props): ReactNode {
   const styles = useStyles();
   const book = useBook(ledger.id);
   const unsynced = useDeviceState(({ unsyncedTransactionIds }) => unsyncedTransactionIds.has(transaction.id));
   const merchantName = useMerchantName(transaction);
-  const { title, detail } = transactionWords({ ...transaction, merchantName }, book);
+  const { title, detail: filing } = transactionWords({ ...transaction, merchantName }, book);
+  const shown = { ...transaction, ...sharesOf(transaction).find(({ categoryId }) => categoryId === shareOf) };
+  const isPart = shown.amountMinor < transaction.amountMinor;
+  const detail = [isPart && `Part of ${moneyLabel(transaction.amountMinor, ledger.currency)}`, filing]
+    .filter(Boolean)
+    .join(' · ');
   const state = hideState ? null : stateLabel(transaction);
-  const amount = moneyLabel(signedAmount(transaction), ledger.currency, { signed: true });
+  const amount = moneyLabel(signedAmount(shown), ledger.currency, { signed: true });
 
   return (
     <Touchable
@@ -62,10 +71,10 @@ export function TransactionLine({
       {selected !== undefined && (
         <Icon name={selected ? 'check-circle' : 'circle-outline'} tone={selected ? 'accent' : 'muted'} />
       )}
-      <TransactionAvatar transaction={transaction} />
+      <TransactionAvatar transaction={shown} />
       <View style={styles.body}>
         <View style={styles.headline}>
-          <Text variant="strong" style={styles.title}>
+          <Text variant="strong" tone={transaction.isTransfer ? 'muted' : 'text'} style={styles.title}>
             {title}
           </Text>
           <Text

@@ -64,11 +64,16 @@ export function useTransactionList(
       if (item.kind === 'filler') return null;
       return (
         renderItem?.(item) ?? (
-          <DayItemView item={item} ledger={ledger} selection={toggle && { ids, toggle }} />
+          <DayItemView
+            item={item}
+            ledger={ledger}
+            selection={toggle && { ids, toggle }}
+            shareOf={filter.categoryId}
+          />
         )
       );
     },
-    [renderItem, ledger, ids, toggle],
+    [renderItem, ledger, ids, toggle, filter.categoryId],
   );
 
   return {

@@ -73,12 +73,15 @@ function rowCondition(scope: LedgerScope, filter: TransactionFilter): SQL | unde
   );
 }
 
+/** Unless they are asked for, transfers stay out of the list behind a category's figure, or a total's. */
+export function listsTransfers({ status, categoryId, type }: TransactionFilter): boolean {
+  return status ? status === 'transfer' : categoryId === undefined && type === undefined;
+}
+
 /** The tests that each share of a split takes on its own. */
 function shareCondition(scope: LedgerScope, filter: TransactionFilter, category: SQL): SQL | undefined {
-  // A transfer has no line, so it is behind no category's figure and no total.
-  const isAboutLines = filter.categoryId !== undefined || filter.type !== undefined;
   return and(
-    isAboutLines && !filter.status ? sql`standing <> 'transfer'` : undefined,
+    !filter.status && !listsTransfers(filter) ? sql`standing <> 'transfer'` : undefined,
     given(filter.categoryId, (id) => isAmong(category, storedCategoryIds(scope, [id]))),
     given(filter.type, (type) => sql`${lineType(scope, category, WENT)} = ${type}`),
   );

@@ -1,7 +1,10 @@
 import { EARLIEST_DATE, LATEST_DATE } from '@cashflow/core/calendar/dates';
+import type { Transaction } from '@cashflow/core/model/rows';
 import { sql, type SQL } from 'drizzle-orm';
 import { requireAllSince, type LedgerScope } from './scope';
 import { matchingTransactions, type TransactionFilter } from './transactionFilter';
+import { transactionsWithIds } from './transactionQueries';
+import { readTransactions } from './transactionRows';
 
 /** How long money may take from one account to the other. */
 const DAYS_UNDER_WAY = 7;
@@ -22,4 +25,31 @@ export async function movedSum(scope: LedgerScope, filter: TransactionFilter): P
         and abs(julianday(sent.date) - julianday(moved.date)) <= ${DAYS_UNDER_WAY}
         and coalesce(sent.account_id <> moved.account_id, true))`);
   return sum;
+}
+
+/** The other sides of these transfers, where those are still transfers and not among them. */
+export async function otherSidesOf(
+  scope: LedgerScope,
+  transfers: readonly Transaction[],
+): Promise<Transaction[]> {
+  const given = new Set(transfers.map(({ id }) => id));
+  const ids = transfers.flatMap(({ isTransfer, pairedWith }) =>
+    isTransfer && pairedWith && !given.has(pairedWith) ? pairedWith : [],
+  );
+  return (await transactionsWithIds(scope, ids)).filter(({ isTransfer }) => isTransfer);
+}
+
+/** The merchant's transactions that marking, or unmarking, would change. Dismissed ones stay as they are. */
+export async function merchantTransactionsToMark(
+  scope: LedgerScope,
+  merchantKey: string,
+  isTransfer: boolean,
+): Promise<Transaction[]> {
+  requireAllSince(scope, EARLIEST_DATE);
+  const standings = isTransfer ? ['posted', 'pending', 'needs_review'] : ['transfer'];
+  return readTransactions(
+    scope.db,
+    sql`select * from transactions indexed by transactions_by_merchant
+      where ledger_id = ${scope.ledgerId} and merchant_key in ${scope.book.merchants.keysOf(merchantKey)} and standing in ${standings}`,
+  );
 }

@@ -1,10 +1,18 @@
+import { typedAmountField } from '@cashflow/core/model/typedAmount';
 import { describe, expect, it } from 'vitest';
 import { EMPTY_BOOK } from '@/lib/db/book';
-import { transactionChanges, type TransactionValues } from './transactionDraft';
+import {
+  blankDraft,
+  transactionChanges,
+  transactionSchema,
+  type TransactionValues,
+} from './transactionDraft';
 
 const before: TransactionValues = {
   amount: 1250,
+  nature: 'expense',
   type: 'expense',
+  parts: [],
   categoryId: 'food',
   date: '2025-04-30',
   note: 'Lunch',
@@ -27,10 +35,44 @@ describe('editing a transaction', () => {
     ]);
   });
 
+  it('marks a transfer and unmarks it, and writes nothing for the name of a refund', () => {
+    expect(rowsWritten({ nature: 'transfer' })).toStrictEqual([
+      [{ id: 'transaction', isTransfer: true, reviewState: 'dismissed' }],
+    ]);
+    expect(
+      transactionChanges(before, { ...target, before: { ...before, nature: 'transfer' } }),
+    ).toMatchObject([{ rows: [{ isTransfer: false, reviewState: 'accepted' }] }]);
+    expect(rowsWritten({ nature: 'refund', type: 'income' })).toStrictEqual([
+      [{ id: 'transaction', type: 'income' }],
+    ]);
+  });
+
   it('creates a new tag before the transaction names it', () => {
     expect(rowsWritten({ tags: ['trip'] })).toStrictEqual([
       [{ id: 'tag', name: 'trip' }],
       [{ id: 'transaction', tagIds: ['tag'] }],
+    ]);
+  });
+});
+
+describe('the form refuses', () => {
+  const problems = (fields: object) =>
+    transactionSchema(typedAmountField('EUR', 'en'))
+      .safeParse({ ...blankDraft('2025-04-30'), amount: '120', ...fields })
+      .error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+  const parts = (...amounts: string[]) => amounts.map((amount) => ({ categoryId: 'gifts', amount }));
+
+  it('a part of 0, and parts past the amount', () => {
+    expect(problems({ parts: parts('0') })).toEqual(['parts.0.amount: Enter an amount greater than 0']);
+    expect(problems({ parts: parts('50', '70.01') })).toEqual([
+      'parts.1.amount: The parts add up to more than the amount.',
+    ]);
+    expect(problems({ parts: parts('50', '70') })).toBeUndefined();
+  });
+
+  it('a refund without a category, which would be income', () => {
+    expect(problems({ nature: 'refund', type: 'income' })).toEqual([
+      'categoryId: Choose the category that the money comes back to',
     ]);
   });
 });

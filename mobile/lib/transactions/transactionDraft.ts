@@ -1,30 +1,47 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
-import { resolveTags, typedTagsField, type TypedTags } from '@cashflow/core/transactions/tagging';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { writableSchemas } from '@cashflow/core/model/writable';
 import { change, type Change } from '@cashflow/core/sync/operations';
+import { fittedParts, PARTS_TOO_LARGE, restOf, type Part } from '@cashflow/core/transactions/parts';
+import { NOT_TRANSFER_STATES, TRANSFER_STATES } from '@cashflow/core/transactions/status';
+import { resolveTags, typedTagsField, type TypedTags } from '@cashflow/core/transactions/tagging';
 import * as z from 'zod';
 import type { LedgerBook } from '@/lib/db/book';
 import { changedFields } from '@/lib/sync/changedFields';
+import { natureOf, type Nature } from './nature';
 
-type Plain = Pick<Transaction, 'type' | 'categoryId' | 'date' | 'note' | 'accountId'>;
+type Plain = Pick<Transaction, 'type' | 'categoryId' | 'date' | 'note' | 'accountId'> & { nature: Nature };
+export type TypedPart = { categoryId: string | null; amount: string };
 /** What the transaction form holds. */
-export type TransactionDraft = Plain & { amount: string; tags: TypedTags };
-export type TransactionValues = Plain & { amount: number; tags: string[] };
+export type TransactionDraft = Plain & { amount: string; tags: TypedTags; parts: TypedPart[] };
+export type TransactionValues = Plain & { amount: number; tags: string[]; parts: Part[] };
 
 export function transactionSchema(
   amount: z.ZodType<number, string>,
 ): z.ZodType<TransactionValues, TransactionDraft> {
+  const part = z
+    .object({ categoryId: z.string().nullable(), amount })
+    .transform(({ categoryId, amount: amountMinor }) => ({ categoryId, amountMinor }));
   return writableSchemas.transaction
     .pick({ type: true, categoryId: true, date: true, note: true, accountId: true })
-    .extend({ amount, tags: typedTagsField });
+    .extend({ nature: z.custom<Nature>(), amount, tags: typedTagsField, parts: z.array(part) })
+    .superRefine(({ nature, categoryId, amount: amountMinor, parts }, context) => {
+      const refuse = (message: string, ...path: (string | number)[]): void =>
+        context.addIssue({ code: 'custom', message, path });
+      if (nature === 'refund' && !categoryId)
+        refuse('Choose the category that the money comes back to', 'categoryId');
+      if (nature !== 'transfer' && parts.length > 0 && restOf({ amountMinor, parts }) < 0)
+        refuse(PARTS_TOO_LARGE, 'parts', parts.length - 1, 'amount');
+    });
 }
 
 export function blankDraft(date: CalendarDate): TransactionDraft {
   return {
     amount: '',
+    nature: 'expense',
     type: 'expense',
     categoryId: null,
+    parts: [],
     date,
     note: '',
     accountId: null,
@@ -36,16 +53,36 @@ export function tagNamesOf({ tagIds }: Pick<Transaction, 'tagIds'>, book: Ledger
   return tagIds.flatMap((id) => book.tagsById.get(id)?.name ?? []);
 }
 
-export function draftOf(transaction: Transaction, amount: string, book: LedgerBook): TransactionDraft {
-  const { type, categoryId, date, note, accountId } = transaction;
+export function valuesOf(transaction: Transaction, book: LedgerBook): TransactionValues {
+  const { amountMinor: amount, type, categoryId, parts, date, note, accountId } = transaction;
+  const nature = natureOf(transaction, book);
   return {
     amount,
+    nature,
     type,
     categoryId,
+    parts,
     date,
     note,
     accountId,
-    tags: { names: tagNamesOf(transaction, book), draft: '' },
+    tags: tagNamesOf(transaction, book),
+  };
+}
+
+export function draftOf(
+  transaction: Transaction,
+  asTyped: (amountMinor: number) => string,
+  book: LedgerBook,
+): TransactionDraft {
+  const values = valuesOf(transaction, book);
+  return {
+    ...values,
+    amount: asTyped(values.amount),
+    parts: fittedParts(transaction).map(({ categoryId, amountMinor }) => ({
+      categoryId,
+      amount: asTyped(amountMinor),
+    })),
+    tags: { names: values.tags, draft: '' },
   };
 }
 
@@ -58,18 +95,28 @@ interface Target {
   before?: TransactionValues;
 }
 
+/** Whether the form made it a transfer, or made it count again. Undefined when it did neither. */
+export function transferChange(
+  { nature }: Pick<Plain, 'nature'>,
+  before?: Pick<Plain, 'nature'>,
+): boolean | undefined {
+  const isTransfer = nature === 'transfer';
+  return isTransfer === (before?.nature === 'transfer') ? undefined : isTransfer;
+}
+
 export function transactionChanges(
   values: TransactionValues,
   { id, ledgerId, book, newId, before }: Target,
 ): Change[] {
-  const changed = before ? changedFields(before, values) : values;
-  if (Object.keys(changed).length === 0) return [];
-  const { amount, tags, ...plain } = changed;
+  const { amount, tags, nature, ...plain } = before ? changedFields(before, values) : values;
   const tagging = tags && resolveTags(tags, ledgerId, book.rows.tag, newId);
+  const isTransfer = transferChange(values, before);
   const fields = {
     ...plain,
     ...(amount && { amountMinor: amount }),
     ...(tagging && { tagIds: tagging.tagIds }),
+    ...(isTransfer !== undefined && (isTransfer ? TRANSFER_STATES : NOT_TRANSFER_STATES)),
   };
+  if (Object.keys(fields).length === 0) return [];
   return [...(tagging?.changes ?? []), change('transaction', ledgerId, { id, ...fields })];
 }

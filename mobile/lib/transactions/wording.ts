@@ -1,3 +1,5 @@
+import { isRefund } from '@cashflow/core/transactions/counting';
+import { sharesOf } from '@cashflow/core/transactions/parts';
 import { statusOf } from '@cashflow/core/transactions/status';
 import type { Category, Transaction } from '@cashflow/core/model/rows';
 import type { LedgerBook } from '@/lib/db/book';
@@ -13,18 +15,30 @@ export function categoryOf(
   return book.categoriesById.get(categoryId ?? '');
 }
 
+/** Where a transaction is filed: its categories, or for a transfer the way that the money went. */
+function filingOf(transaction: Transaction, book: LedgerBook): string {
+  if (transaction.isTransfer) return transaction.type === 'income' ? 'Moved in' : 'Moved out';
+  return sharesOf(transaction)
+    .map((share) => categoryOf(share, book)?.name ?? UNCATEGORISED)
+    .join(' + ');
+}
+
 /** A row's two lines: the most telling name first, then what is left to say. */
 export function transactionWords(
   transaction: Transaction,
   book: LedgerBook,
 ): { title: string; detail: string } {
-  const category = categoryOf(transaction, book)?.name ?? UNCATEGORISED;
-  const title = transaction.merchantName || transaction.note || category;
-  const tags = tagNamesOf(transaction, book).map((name) => `#${name}`);
-  return {
-    title,
-    detail: [category, transaction.note, tags.join(' ')].filter((part) => part && part !== title).join(' · '),
-  };
+  const filing = filingOf(transaction, book);
+  const title = transaction.merchantName || transaction.note || filing;
+  const details = [
+    isRefund(transaction.type, categoryOf(transaction, book)?.kind) && !transaction.isTransfer && 'Refund',
+    !transaction.isTransfer && filing,
+    transaction.note,
+    tagNamesOf(transaction, book)
+      .map((name) => `#${name}`)
+      .join(' '),
+  ];
+  return { title, detail: details.filter((part) => part && part !== title).join(' · ') };
 }
 
 /** Why a transaction is left out of totals; null when it counts. */

@@ -1,0 +1,34 @@
+import { monthOf, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import { sql } from 'drizzle-orm';
+import type { LedgerScope } from './scope';
+import { matchingTransactions, type TransactionFilter } from './transactionFilter';
+import { transactionPage, transactionsWithIds, type TransactionPage } from './transactionQueries';
+
+/** This month and those that have transactions to list, newest first. */
+export async function listedMonths({ db, ledgerId }: LedgerScope, today: CalendarDate): Promise<DateRange[]> {
+  const starts = await db.values<[CalendarDate]>(sql`
+    select period from totals where ledger_id = ${ledgerId} and grain = 'month' and count > 0
+    union select substr(date, 1, 8) || '01' from transactions indexed by transactions_uncounted
+      where ledger_id = ${ledgerId} and standing <> 'posted' and standing in ('pending', 'transfer')
+    union select ${monthOf(today).start} order by 1 desc`);
+  return starts.map(([start]) => monthOf(start));
+}
+
+/** The latest transactions up to today. Those dated ahead appear only in a ledger that has no others. */
+export async function recentPage(
+  scope: LedgerScope,
+  today: CalendarDate,
+  limit: number,
+): Promise<TransactionPage> {
+  const page = await transactionPage(scope, { to: today }, { limit });
+  return page.transactions.length > 0 ? page : transactionPage(scope, {}, { limit });
+}
+
+export async function isListed(scope: LedgerScope, filter: TransactionFilter, id: string): Promise<boolean> {
+  const [transaction] = await transactionsWithIds(scope, [id]);
+  if (!transaction) return false;
+  const [count] = await scope.db.get<[number]>(
+    sql`select count(*) ${matchingTransactions(scope, filter)} and date = ${transaction.date} and id = ${id}`,
+  );
+  return count > 0;
+}
