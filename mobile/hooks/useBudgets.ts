@@ -7,6 +7,7 @@ import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import type { Category } from '@cashflow/core/model/rows';
 import type { Change } from '@cashflow/core/sync/operations';
+import { budgetLook } from '@/lib/budgets/look';
 import {
   budgetsOf,
   loadBudgetHistories,
@@ -14,6 +15,7 @@ import {
   loadRecentSpending,
 } from '@/lib/db/budgetHistory';
 import { countedSpan } from '@/lib/db/totalsQueries';
+import type { CategoryLook } from './useCategoryLook';
 import { useDevice } from './useDevice';
 import { useLedgerQuery, type LedgerResult } from './useLedgerQuery';
 import { useBook, useCurrentLedger, useRecords } from './useLedgers';
@@ -29,6 +31,12 @@ export interface BudgetFigures {
 /** The current ledger's budgets, oldest first. */
 export function useBudgets(): BudgetTimeline[] {
   return budgetsOf(useBook(useCurrentLedger().id));
+}
+
+/** The name, icon and colour of what a budget covers; null is all spending. */
+export function useBudgetLook(): (categoryId: string | null) => CategoryLook {
+  const book = useBook(useCurrentLedger().id);
+  return (categoryId) => budgetLook(book, categoryId);
 }
 
 export function useBudgetHistories(
@@ -64,7 +72,7 @@ export function useBudgetableCategories(editing?: BudgetTimeline): Category[] {
   );
 }
 
-export function useRecentSpending(categoryId: string, cycle: Cycle): LedgerResult<number[]> {
+export function useRecentSpending(categoryId: string | null, cycle: Cycle): LedgerResult<number[]> {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
   return useLedgerQuery(ledger.id, ['recentSpending', categoryId, cycle, today], (scope) =>

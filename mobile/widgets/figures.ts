@@ -3,6 +3,7 @@ import { monthOf, plusDays, toUtcDate, type CalendarDate } from '@cashflow/core/
 import { cashflowOf, type Cashflow } from '@cashflow/core/transactions/totals';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { daysOf } from '@cashflow/core/trends/buckets';
+import { budgetLook } from '@/lib/budgets/look';
 import { loadCurrentProgress } from '@/lib/db/budgetHistory';
 import type { LedgerScope } from '@/lib/db/scope';
 import { countedSpan, totalsByRange, totalsIn } from '@/lib/db/totalsQueries';
@@ -36,10 +37,7 @@ export async function loadFigures(scope: LedgerScope, ledger: Ledger, today: Cal
     month: cashflowOf(await totalsIn(scope, monthOf(today))),
     days: await spendingByDay(scope, monthOf(today).start, monthOf(today).end),
     weekdayAverages: await averageByWeekday(scope, today),
-    budgets: progress.flatMap((each) => {
-      const category = scope.book.categoriesById.get(each.budget.categoryId);
-      return category ? { ...each, name: category.name } : [];
-    }),
+    budgets: progress.map((each) => ({ ...each, name: budgetLook(scope.book, each.budget.categoryId).name })),
   };
 }
 

@@ -5,6 +5,10 @@ CREATE TABLE "server_clock" (
 );
 --> statement-breakpoint
 ALTER TABLE "server_clock" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "budgets" ALTER COLUMN "categoryId" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "budget_revisions" ADD COLUMN "carriesIn" boolean;--> statement-breakpoint
+ALTER TABLE "budget_revisions" ADD COLUMN "prorated" boolean;--> statement-breakpoint
+ALTER TABLE "budget_revisions" ADD COLUMN "spentMinor" bigint;--> statement-breakpoint
 ALTER TABLE "categories" ADD COLUMN "purpose" text;--> statement-breakpoint
 ALTER TABLE "merchant_choices" ADD COLUMN "mergedInto" text;--> statement-breakpoint
 ALTER TABLE "merchant_choices" ADD COLUMN "isTransfer" boolean;--> statement-breakpoint

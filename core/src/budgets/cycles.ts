@@ -38,6 +38,26 @@ export function cycleRangesBefore(cycle: Cycle, date: CalendarDate, count: numbe
   return Array.from({ length: count }, (_, step) => nthRange(cycle, first + step));
 }
 
+/** How many periods lie from the one that holds `start` to the one that holds `end`, both included. */
+export function countCycleRanges(cycle: Cycle, { start, end }: DateRange): number {
+  return indexAt(cycle, end) - indexAt(cycle, start) + 1;
+}
+
+export function sameLength(a: Cycle, b: Cycle): boolean {
+  return meanDaysOf(a) === meanDaysOf(b);
+}
+
+export const DAYS_A_YEAR = 365.25;
+
+export function meanDaysOf(cycle: Cycle): number {
+  return cycle.period === 'monthly' ? DAYS_A_YEAR / 12 : lengthInDays(cycle);
+}
+
+/** The limit that allows as much a year on another cycle: 100.00 a month is 23.00 a week. */
+export function convertLimit(limitMinor: number, from: Cycle, to: Cycle): number {
+  return Math.max(1, Math.round((limitMinor * meanDaysOf(to)) / meanDaysOf(from)));
+}
+
 function lengthInDays({ customDays }: Cycle): number {
   return customDays ?? 7;
 }

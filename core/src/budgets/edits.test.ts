@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { convertLimit } from './cycles';
 import { copyBudgetChanges, deleteBudgetChanges } from './edits';
 import { budgetFields } from './fields';
 import { percentUsed } from './history';
@@ -50,7 +51,7 @@ describe('changing the cycle', () => {
     const book = new BudgetBook().add().edit('2025-02-10', { anchorDate: '2025-02-25', limitMinor: 150 });
     expect(await book.outline('2025-03-01')).toEqual([
       '01-01..01-31 100',
-      '02-01..02-24 100',
+      '02-01..02-24 86',
       '02-25..03-24 150',
     ]);
   });
@@ -59,7 +60,7 @@ describe('changing the cycle', () => {
     const book = new BudgetBook().add().edit('2025-02-10', { period: 'weekly', anchorDate: '2025-01-06' });
     expect(await book.outline('2025-02-03')).toEqual([
       '01-01..01-31 100',
-      '02-01..02-02 100',
+      '02-01..02-02 29',
       '02-03..02-09 100',
     ]);
   });
@@ -71,7 +72,7 @@ describe('changing the cycle', () => {
       .edit('2025-02-11', { anchorDate: '2025-02-24' });
     expect(await book.outline('2025-02-24')).toEqual([
       '01-01..01-31 100',
-      '02-01..02-23 100',
+      '02-01..02-23 82',
       '02-24..03-02 25',
     ]);
   });
@@ -79,6 +80,44 @@ describe('changing the cycle', () => {
   it('moves the start of a budget that has no finished period', async () => {
     const book = new BudgetBook().add().edit('2025-01-10', { anchorDate: '2024-12-25' });
     expect(await book.outline('2025-01-10')).toEqual(['12-25..01-24 100']);
+  });
+
+  it('keeps a new budget running until a payday that is still to come', async () => {
+    const book = new BudgetBook().add().edit('2025-01-10', { anchorDate: '2025-01-25' });
+    expect(budgetState(book.budget, '2025-01-10')).toBe('running');
+    expect(await book.outline('2025-01-25')).toEqual(['01-01..01-24 77', '01-25..02-24 100']);
+  });
+
+  it('adds periods in front when the start moves back, and leaves the finished ones', async () => {
+    const book = new BudgetBook()
+      .add({ rollover: true })
+      .spend('2024-11-05', 10)
+      .edit('2025-02-10', { limitMinor: 150 });
+    const before = await book.history('2025-03-01');
+    book.edit('2025-02-10', { anchorDate: '2024-11-01' });
+    expect((await book.outline('2025-01-01')).slice(0, 2)).toEqual(['11-01..11-30 100', '12-01..12-31 100']);
+    expect((await book.history('2025-03-01')).map((p) => p.availableMinor).slice(2)).toEqual(
+      before.map((p) => p.availableMinor),
+    );
+  });
+
+  it.each([
+    ['2025-02-05', ['02-01..02-04 14', '02-05..03-04 300', '03-05..04-04 100']],
+    ['2025-02-25', ['02-01..02-24 300', '02-25..03-24 100']],
+  ])(
+    'keeps a limit for this period only to one period when the start moves to %s',
+    async (anchorDate, periods) => {
+      const once = { limitMinor: 300, scope: 'once' } as const;
+      const inTwoEdits = new BudgetBook().add().edit('2025-02-10', once).edit('2025-02-10', { anchorDate });
+      const inOne = new BudgetBook().add().edit('2025-02-10', { ...once, anchorDate });
+      for (const book of [inTwoEdits, inOne])
+        expect((await book.outline('2025-03-10')).slice(1)).toEqual(periods);
+    },
+  );
+
+  it('finds the limit that allows as much a year', () => {
+    const monthly = { period: 'monthly', customDays: null, anchorDate: '2025-01-01' } as const;
+    expect(convertLimit(10_000, monthly, { ...monthly, period: 'weekly' })).toBe(2_300);
   });
 
   it('refuses what has no meaning', () => {

@@ -1,8 +1,9 @@
 import { laterOf, type CalendarDate } from '../calendar/dates';
 import { change, changeAll, type Change } from '../sync/operations';
+import { changeCycle } from './cycleChange';
 import { cycleRangeAt, sameCycle, type Cycle } from './cycles';
 import type { BudgetFields } from './fields';
-import { hasFinishedPeriod, periodToEdit, standingTerms } from './periods';
+import { hasFinishedPeriod, periodToEdit, standingTerms, usualLimitOn } from './periods';
 import { RevisionWriter } from './revisionWriter';
 import { standingDate, type BudgetTerms, type BudgetTimeline } from './timeline';
 
@@ -26,7 +27,15 @@ export interface BudgetEdit extends Partial<BudgetFields> {
 /** An edit that cannot be made. The message is for the user. */
 export class BudgetEditError extends Error {}
 
-const NO_REVISIONS = { cycles: [], limits: [], exceptions: [], active: [], rollover: [] };
+const NO_REVISIONS = {
+  cycles: [],
+  limits: [],
+  exceptions: [],
+  active: [],
+  rollover: [],
+  prorated: [],
+  finalSpending: [],
+};
 
 /** The first period begins on the anchor, unless `start` names another day. */
 export function newBudgetChanges(budget: BudgetDraft, clock: EditClock, start = budget.anchorDate): Change[] {
@@ -74,9 +83,9 @@ export function copyBudgetChanges(
 ): Change[] {
   const copies = budgets.flatMap((budget) => {
     const terms = standingTerms(budget, clock.today);
-    const categoryId = categoryIds.get(budget.categoryId);
+    const categoryId = budget.categoryId && categoryIds.get(budget.categoryId);
     const limitMinor = limitFor(terms.limitMinor);
-    if (budget.retired || !terms.active || !categoryId || !limitMinor) return [];
+    if (budget.retired || !terms.active || categoryId === undefined || !limitMinor) return [];
     const copy = {
       ...terms,
       id: newId(),
@@ -88,18 +97,15 @@ export function copyBudgetChanges(
     const start = laterOf(cycleRangeAt(terms, clock.today).start, terms.anchorDate);
     return [newBudgetChanges(copy, clock, start)];
   });
-  // One change for each kind, since an operation holds only so many.
-  const changes = copies.slice(0, atMost).flat();
+  return joinBudgetChanges(ledgerId, copies.slice(0, atMost).flat());
+}
+
+/** One change for each kind, since an operation holds only so many. */
+export function joinBudgetChanges(ledgerId: string, changes: readonly Change[]): Change[] {
   return (['budget', 'budgetRevision'] as const).flatMap((kind) => {
     const rows = changes.flatMap((each): { id: string }[] => (each.kind === kind ? each.rows : []));
     return rows.length > 0 ? changeAll(kind, ledgerId, rows) : [];
   });
-}
-
-/** The day that a new cycle would take over: its anchor, but never inside a finished period. */
-export function cycleChangeDate(budget: BudgetTimeline, cycle: Cycle, date: CalendarDate): CalendarDate {
-  if (!hasFinishedPeriod(budget, date)) return cycle.anchorDate;
-  return laterOf(cycle.anchorDate, periodToEdit(budget, date).start);
 }
 
 function cycleFrom(fields: Pick<BudgetFields, 'period' | 'anchorDate'> & Partial<BudgetFields>): Cycle {
@@ -144,29 +150,25 @@ function revise(budget: BudgetTimeline, edit: BudgetEdit, { today, now }: EditCl
   let rollover = meant('rollover');
   const limitMinor = meant('limitMinor');
 
-  if (scope === 'once') {
-    if (limitMinor === undefined || !sameCycle(cycle, standing)) {
-      throw new BudgetEditError('Only the limit can change for a single period');
-    }
-    if (effectiveFrom && effectiveFrom < budget.start) {
-      throw new BudgetEditError(`No period holds ${effectiveFrom}. The budget starts on ${budget.start}.`);
-    }
-    writer.setException(period, limitMinor);
-  } else if (!sameCycle(cycle, standing)) {
-    const changeDate = cycleChangeDate(budget, cycle, period.start);
-    const dropped = new Set(budget.cycles.map((dated) => dated.from).filter((date) => date > period.start));
-    if (period.start === budget.start) {
-      // Nothing has finished, so the budget simply begins again.
-      dropped.add(budget.start);
-      from = changeDate;
+  const newCycle = !sameCycle(cycle, standing);
+  if (scope === 'once' && (limitMinor === undefined || (newCycle && effectiveFrom))) {
+    throw new BudgetEditError('Only the limit can change for a single period');
+  }
+  if (newCycle) {
+    const limits = scope === 'once' ? { onceMinor: limitMinor } : { usualMinor: edit.limitMinor };
+    const newStart = changeCycle(writer, budget, { cycle, date: effectiveFrom ?? today, today, ...limits });
+    if (newStart) {
+      from = newStart;
       active ??= standing.active;
       rollover ??= standing.rollover;
     }
-    for (const term of ['cycles', 'limits', 'exceptions'] as const) {
-      writer.remove(term, (date) => dropped.has(date) || (term !== 'limits' && date >= changeDate));
+  } else if (scope === 'once' && limitMinor !== undefined) {
+    if (effectiveFrom && effectiveFrom < budget.start) {
+      throw new BudgetEditError(`No period holds ${effectiveFrom}. The budget starts on ${budget.start}.`);
     }
-    writer.setCycle(changeDate, cycle);
-    writer.setLimit(changeDate, edit.limitMinor ?? standing.limitMinor);
+    const isUsual = !period.isCutShort && limitMinor === usualLimitOn(budget, period.end);
+    if (isUsual) writer.clearException(period);
+    else writer.setException(period, limitMinor);
   } else if (limitMinor !== undefined) {
     const first = periodToEdit(budget, effectiveFrom ?? standingDate(budget, today));
     writer.clearException(first);

@@ -1,9 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { anchorForChange, limitAdvice, recentRanges, suggestedAnchor } from '../trends/limitAdvice';
-import { percentUsed, recentRecord } from './history';
+import { spend, timelineOf } from '../trends/testing/recount';
+import { budgetHistories, percentUsed, recentRecord } from './history';
 import { budgetGroups, budgetState, combinedUsage, fullestFirst, progressOn } from './overview';
 import { paceOf } from './pace';
-import { BudgetBook, CAFE, FOOD } from './testing/budgetBook';
+import { retireBudgetChanges } from './retiring';
+import { BudgetBook, CAFE, clockOn, FOOD } from './testing/budgetBook';
 import { reachesAlert } from './threshold';
 
 const JANUARY = { start: '2025-01-01', end: '2025-01-31' };
@@ -22,9 +24,37 @@ describe('rollover', () => {
     expect(await spender(true).history('2025-04-01', '2025-04-01')).toMatchObject([{ availableMinor: 150 }]);
   });
 
-  it('starts with the period in which it is turned on', async () => {
-    const book = spender(false).edit('2025-02-15', { rollover: true });
-    expect(await carried(book, '2025-03-01')).toEqual([0, 0, -80]);
+  it('takes over the last finished period’s balance as soon as it is turned on', async () => {
+    const book = spender(false).edit('2025-03-15', { rollover: true });
+    expect(await carried(book, '2025-04-01')).toEqual([0, 0, -80, 20]);
+  });
+
+  it('carries nothing from before the ledger’s first transaction', async () => {
+    const book = new BudgetBook().add({ rollover: true, anchorDate: '2024-05-01' }).spend('2025-01-10', 70);
+    expect((await carried(book, '2025-02-01')).slice(-3)).toEqual([0, 0, 30]);
+  });
+
+  it('gains no whole limit, and no kept period, when the start moves from the 1st to the 5th', async () => {
+    const book = new BudgetBook().add({ rollover: true }).spend('2025-01-10', 50);
+    expect((await book.history('2025-02-10')).at(-1)?.leftMinor).toBe(150);
+    const periods = await book.edit('2025-02-10', { anchorDate: '2025-02-05' }).history('2025-02-10');
+    // The period now runs four days longer, and those days bring their share.
+    expect(periods.at(-1)?.leftMinor).toBe(164);
+    expect(recentRecord(periods, '2025-02-10', '2025-01-10').periods).toHaveLength(1);
+  });
+
+  it('asks for two sums, however many periods have gone before', async () => {
+    const book = new BudgetBook()
+      .add({ rollover: true, period: 'custom', customDays: 1, anchorDate: '1970-01-01' })
+      .spend('1970-01-01', 30);
+    const read = vi.fn(book.source.read);
+    const [history] = await budgetHistories(
+      book.budgets,
+      { start: '2025-01-01', end: '2025-01-01' },
+      { ...book.source, read },
+    );
+    expect(history?.periods).toMatchObject([{ carriedMinor: 20_089 * 100 - 30 }]);
+    expect(read.mock.calls[0]?.[0][0]?.ranges).toHaveLength(2);
   });
 
   it('starts again from nothing after a stop', async () => {
@@ -57,7 +87,9 @@ it('spreads what is left over the remaining days, today included', () => {
 
 it('advises from finished periods since the first transaction, empty ones included', () => {
   const cycle = { period: 'monthly', customDays: null, anchorDate: '2025-09-01' } as const;
-  const starts = recentRanges(cycle, '2025-04-10', '2025-01-20').map(({ start }) => start);
+  const starts = recentRanges(cycle, timelineOf([spend('2025-01-20', 1)], '2025-04-10')).map(
+    ({ start }) => start,
+  );
   expect(starts).toEqual(['2025-01-01', '2025-02-01', '2025-03-01']);
   expect(limitAdvice([100, 0, 200], 100)).toEqual({ averageMinor: 100, held: 2 });
   expect(limitAdvice([0, 0], 100)).toBeNull();
@@ -87,7 +119,18 @@ describe('when a category is deleted', () => {
     const book = withCafeBudget().add({ limitMinor: 200 }).deleteCategory(CAFE, FOOD);
     expect(book.budgets.map((budget) => budgetState(budget, JANUARY.end))).toEqual(['retired', 'running']);
     const progress = progressOn(await book.histories(JANUARY.end), JANUARY.end);
-    expect(combinedUsage(progress, JANUARY)).toEqual({ spentMinor: 100, availableMinor: 200 });
+    expect(combinedUsage(progress)).toEqual({ spentMinor: 100, availableMinor: 200 });
+  });
+
+  it('its budget keeps what the finished periods cost', async () => {
+    const book = withCafeBudget().spend('2025-02-05', 55, CAFE).spend('2025-03-01', 1, CAFE);
+    const [before] = await book.histories('2025-03-10');
+    book
+      .apply(retireBudgetChanges(before!, clockOn('2025-03-10')))
+      .add({ limitMinor: 200, anchorDate: '2025-01-02' })
+      .deleteCategory(CAFE, FOOD);
+    const after = (await book.histories('2025-06-01')).find(({ budget }) => budget.retired);
+    expect(after?.periods).toEqual(before!.periods.slice(0, 2));
   });
 
   it('its budget retires when there is no replacement', async () => {
@@ -99,7 +142,18 @@ it('counts a category’s spending once when it has two budgets', async () => {
   const book = new BudgetBook().add().add({ limitMinor: 50 }).spend('2025-01-05', 60);
   const progress = progressOn(await book.histories(JANUARY.end), JANUARY.end);
   expect(fullestFirst(progress).map(({ period }) => percentUsed(period))).toEqual([120, 60]);
-  expect(combinedUsage(progress, JANUARY)).toEqual({ spentMinor: 60, availableMinor: 100 });
+  expect(combinedUsage(progress)).toEqual({ spentMinor: 60, availableMinor: 100 });
+});
+
+it('counts every category in a budget for all spending, and leaves that out of the total', async () => {
+  const book = new BudgetBook()
+    .add({ categoryId: null, limitMinor: 500 })
+    .add()
+    .spend('2025-01-05', 60)
+    .spend('2025-01-06', 7, CAFE);
+  const progress = progressOn(await book.histories(JANUARY.end), JANUARY.end);
+  expect(progress.find(({ budget }) => budget.categoryId === null)?.period.spentMinor).toBe(67);
+  expect(combinedUsage(progress)).toEqual({ spentMinor: 60, availableMinor: 100 });
 });
 
 it('groups budgets by the dates of their current period, led by the longest history', () => {

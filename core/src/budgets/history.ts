@@ -1,5 +1,6 @@
-import { earlierOf, type CalendarDate, type DateRange } from '../calendar/dates';
+import { earlierOf, rangeContains, type CalendarDate, type DateRange } from '../calendar/dates';
 import { periodsIn, type BudgetPeriod } from './periods';
+import { carryingInto, handsOn } from './rollover';
 import type { BudgetTimeline } from './timeline';
 
 export interface PeriodFigures extends BudgetPeriod {
@@ -10,6 +11,8 @@ export interface PeriodFigures extends BudgetPeriod {
   availableMinor: number;
   /** Negative when overspent. */
   leftMinor: number;
+  /** It is from before the budget began, and shows how the first limit would have held. */
+  isLookBack: boolean;
 }
 
 export interface BudgetHistory {
@@ -18,14 +21,24 @@ export interface BudgetHistory {
   periods: PeriodFigures[];
 }
 
-/** Asks for one category's counted expenses in each of some ranges, which follow one another without a gap. */
+/** Asks for the counted expenses in each of some ranges, which follow one another without a gap. */
 export interface SpendingQuery {
-  categoryId: string;
+  /** Null is all spending. */
+  categoryId: string | null;
   ranges: readonly DateRange[];
 }
 
 /** Answers each query with one sum for each of its ranges. The device and the server each have one. */
 export type SpendingReader = (queries: readonly SpendingQuery[]) => Promise<number[][]>;
+
+export interface SpendingSource {
+  read: SpendingReader;
+  /** Of the ledger's counted transactions. */
+  firstTransactionDate: CalendarDate | null;
+}
+
+/** The most periods of one budget that are read at once: over 27 years of one-day periods. */
+export const MAX_HISTORY_PERIODS = 10_000;
 
 export type Usage = Pick<PeriodFigures, 'spentMinor' | 'availableMinor'>;
 
@@ -33,18 +46,23 @@ export type Usage = Pick<PeriodFigures, 'spentMinor' | 'availableMinor'>;
 export async function budgetHistories(
   budgets: readonly BudgetTimeline[],
   range: DateRange,
-  readSpending: SpendingReader,
+  { read, firstTransactionDate }: SpendingSource,
 ): Promise<BudgetHistory[]> {
-  const plans = budgets.map((budget) => ({ budget, periods: periodsToCount(budget, range) }));
-  const spending = await readSpending(
-    plans.map(({ budget, periods }) => ({ categoryId: budget.categoryId, ranges: periods })),
-  );
-  return plans.map(({ budget, periods }, index) => ({
+  const plans = budgets.map((budget) => ({
     budget,
-    periods: addFigures(periods, spending[index] ?? []).filter(
-      ({ active, end }) => active && end >= range.start,
-    ),
+    periods: periodsToCount(budget, range, firstTransactionDate),
   }));
+  const spending = await read(
+    plans.map(({ budget, periods }) => ({
+      categoryId: budget.categoryId,
+      ranges: budget.retired ? [] : periods,
+    })),
+  );
+  return plans.map(({ budget, periods }, index) => {
+    const spent = budget.retired ? finalSpendingIn(budget, periods) : (spending[index] ?? []);
+    const figures = addFigures(periods, spent, firstTransactionDate);
+    return { budget, periods: figures.filter(({ active, end }) => active && end >= range.start) };
+  });
 }
 
 /** The share that is spent: 1 is all of it. Infinite when rollover has left nothing to spend. */
@@ -72,7 +90,12 @@ export interface BudgetRecord {
   total: Usage;
 }
 
-const RECORD_PERIODS = 12;
+export const RECORD_PERIODS = 12;
+
+/** Nobody kept a limit that was not yet set, and a few days between two cycles are no period to be proud of. */
+export function countsInRecord({ isLookBack, isCutShort }: PeriodFigures): boolean {
+  return !isLookBack && !isCutShort;
+}
 
 /** "Kept 9 of 12". */
 export function recentRecord(
@@ -81,7 +104,9 @@ export function recentRecord(
   firstTransactionDate: CalendarDate | null,
 ): BudgetRecord {
   const periods = history
-    .filter((period) => period.end < today && !isBlank(period, firstTransactionDate))
+    .filter(
+      (period) => period.end < today && countsInRecord(period) && !isBlank(period, firstTransactionDate),
+    )
     .slice(-RECORD_PERIODS);
   return {
     periods,
@@ -93,22 +118,41 @@ export function recentRecord(
   };
 }
 
-// A carried amount depends on every period since rollover was turned on, however short the range.
-function periodsToCount(budget: BudgetTimeline, { start, end }: DateRange): BudgetPeriod[] {
-  if (budget.retired) return [];
-  const rolloverFrom = budget.rollover.find(({ value }) => value)?.from ?? start;
-  return periodsIn(budget, { start: earlierOf(start, rolloverFrom), end });
+/** The periods of a range, led by one that stands for all those whose balance is carried into it. */
+function periodsToCount(
+  budget: BudgetTimeline,
+  range: DateRange,
+  firstTransactionDate: CalendarDate | null,
+): BudgetPeriod[] {
+  if (budget.retired) {
+    const [first, last] = [budget.finalSpending[0], budget.finalSpending.at(-1)];
+    return first && last
+      ? periodsIn(budget, { start: first.from, end: earlierOf(last.from, range.end) })
+      : [];
+  }
+  const periods = periodsIn(budget, range);
+  const earlier = periods[0] && carryingInto(budget, periods[0], firstTransactionDate);
+  return earlier ? [earlier, ...periods] : periods;
 }
 
-function addFigures(periods: readonly BudgetPeriod[], spending: readonly number[]): PeriodFigures[] {
-  let carryMinor = 0;
-  return periods.map(({ start, end, limitMinor, isException, active, rollover }, index) => {
-    const spentMinor = spending[index] ?? 0;
-    const carriedMinor = rollover ? carryMinor : 0;
-    const availableMinor = limitMinor + carriedMinor;
-    const leftMinor = availableMinor - spentMinor;
-    carryMinor = rollover && active ? leftMinor : 0;
-    const figures = { spentMinor, carriedMinor, availableMinor, leftMinor };
-    return { start, end, limitMinor, isException, active, rollover, ...figures };
+function finalSpendingIn({ finalSpending }: BudgetTimeline, periods: readonly DateRange[]): number[] {
+  return periods.map((period) => finalSpending.find(({ from }) => rangeContains(period, from))?.value ?? 0);
+}
+
+function addFigures(
+  periods: readonly BudgetPeriod[],
+  spending: readonly number[],
+  firstTransactionDate: CalendarDate | null,
+): PeriodFigures[] {
+  let before: PeriodFigures | undefined;
+  return periods.map((period, index) => {
+    const carriedMinor = before && handsOn(before, period, firstTransactionDate) ? before.leftMinor : 0;
+    return (before = withFigures(period, spending[index] ?? 0, carriedMinor));
   });
+}
+
+export function withFigures(period: BudgetPeriod, spentMinor: number, carriedMinor: number): PeriodFigures {
+  const availableMinor = period.limitMinor + carriedMinor;
+  const leftMinor = availableMinor - spentMinor;
+  return { ...period, spentMinor, carriedMinor, availableMinor, leftMinor, isLookBack: false };
 }

@@ -37,20 +37,43 @@ export function fullestFirst(progress: readonly BudgetProgress[]): BudgetProgres
   return [...progress].sort((a, b) => share(b) - share(a));
 }
 
-/** Adds up the budgets whose period is exactly `range`. Two on one category count its spending once. */
-export function combinedUsage(progress: readonly BudgetProgress[], range: DateRange): Usage {
-  const counted = new Set<string>();
+/** Adds up the budgets of categories. Two on one category count its spending once. */
+export function combinedUsage(progress: readonly BudgetProgress[]): Usage {
   const usage = { spentMinor: 0, availableMinor: 0 };
-  for (const { budget, period } of progress) {
-    if (period.start !== range.start || period.end !== range.end || counted.has(budget.categoryId)) continue;
-    counted.add(budget.categoryId);
+  for (const { period } of oneForEachCategory(progress)) {
     usage.spentMinor += period.spentMinor;
     usage.availableMinor += period.availableMinor;
   }
   return usage;
 }
 
-/** The groups with a running budget, largest first. Stopped budgets stay in theirs, for past periods. */
+/** Without budgets for all spending, nor retired ones, whose spending another category now holds. */
+export function oneForEachCategory<T extends BudgetProgress>(progress: readonly T[]): T[] {
+  const seen = new Set<string | null>([null]);
+  return progress.filter(
+    ({ budget }) => !budget.retired && !seen.has(budget.categoryId) && seen.add(budget.categoryId),
+  );
+}
+
+/** What a group shows for one of its periods: its own budgets, and those that had the same dates then. */
+export function progressOfGroup(
+  progress: readonly BudgetProgress[],
+  { budgets }: BudgetGroup,
+  { start, end }: DateRange,
+): BudgetProgress[] {
+  return progress.filter(
+    ({ budget, period }) =>
+      budgets.some(({ id }) => id === budget.id) || (period.start === start && period.end === end),
+  );
+}
+
+const coversAll = ({ budgets }: BudgetGroup): boolean =>
+  budgets.some(({ categoryId }) => categoryId === null);
+
+/**
+ * The groups with a running budget: the one that covers all spending, then the largest.
+ * Stopped budgets stay in theirs, for past periods.
+ */
 export function budgetGroups(budgets: readonly BudgetTimeline[], today: CalendarDate): BudgetGroup[] {
   const groups = new Map<string, BudgetGroup>();
   for (const budget of budgets) {
@@ -64,13 +87,13 @@ export function budgetGroups(budgets: readonly BudgetTimeline[], today: Calendar
   }
   return [...groups.values()]
     .filter((group) => group.budgets.some((budget) => budgetState(budget, today) === 'running'))
-    .sort((a, b) => b.budgets.length - a.budgets.length);
+    .sort((a, b) => Number(coversAll(b)) - Number(coversAll(a)) || b.budgets.length - a.budgets.length);
 }
 
 /** The budget that speaks for a category: the one asked for, else a running one, else its oldest. */
 export function budgetOfCategory(
   budgets: readonly BudgetTimeline[],
-  categoryId: string,
+  categoryId: string | null,
   today: CalendarDate,
   askedId?: string,
 ): BudgetTimeline | null {

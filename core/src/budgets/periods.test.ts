@@ -2,10 +2,39 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { plusDays } from '../calendar/dates';
 import { dateInZone } from '../calendar/zones';
+import { change } from '../sync/operations';
 import type { BudgetEdit } from './edits';
+import type { PeriodFigures } from './history';
+import { revisionId, type Term } from './ids';
 import { budgetState } from './overview';
-import { periodAt, periodsIn, periodToEdit, standingTerms } from './periods';
-import { BudgetBook } from './testing/budgetBook';
+import { countPeriodsIn, periodAt, periodsIn, periodToEdit, standingTerms } from './periods';
+import { BudgetBook, LEDGER } from './testing/budgetBook';
+
+describe('a budget as 0.1.0 stored it', () => {
+  it('keeps the whole limit of a period that was cut short, and what it carried, through later edits', async () => {
+    const book = new BudgetBook().add().spend('2025-01-10', 50);
+    const stored = (term: Term, effectiveFrom: string, values: object) =>
+      change('budgetRevision', LEDGER, {
+        id: revisionId(book.budget.id, term, effectiveFrom),
+        budgetId: book.budget.id,
+        effectiveFrom,
+        ...values,
+      });
+    book.apply([
+      stored('rollover', '2025-02-01', { rollover: true }),
+      stored('cycles', '2025-02-05', { period: 'monthly', anchorDate: '2025-02-05' }),
+    ]);
+    const finished = async () =>
+      (await book.history('2025-02-04')).map((p) => [p.end, p.limitMinor, p.carriedMinor]);
+    const expected = [
+      ['2025-01-31', 100, 0],
+      ['2025-02-04', 100, 0],
+    ];
+    expect(await finished()).toEqual(expected);
+    book.edit('2025-02-10', { period: 'weekly', anchorDate: '2025-02-03' });
+    expect(await finished()).toEqual(expected);
+  });
+});
 
 describe('periods', () => {
   it('clamps a monthly anchor to a short month and returns to it afterwards', async () => {
@@ -51,6 +80,8 @@ const edit: fc.Arbitrary<BudgetEdit> = fc.oneof(
 );
 const steps = fc.array(fc.record({ wait: fc.nat(60), edit }), { maxLength: 8 });
 
+const figuresOf = ({ carriesIn, ...figures }: PeriodFigures) => figures;
+
 describe('for any anchor and revisions', () => {
   it('periods tile time, even when stale devices wrote the revisions', () => {
     fc.assert(
@@ -65,6 +96,7 @@ describe('for any anchor and revisions', () => {
         const periods = periodsIn(budget, { start: '1970-01-01', end: day(500) });
         const starts = [budget.start, ...periods.slice(0, -1).map(({ end }) => plusDays(end, 1))];
         expect(periods.map(({ start }) => start)).toEqual(starts);
+        expect(countPeriodsIn(budget, { start: '1970-01-01', end: day(500) })).toBe(periods.length);
         expect(periods.every(({ start, end }) => start <= end)).toBe(true);
         expect(periods.at(-1)!.end >= day(500)).toBe(true);
         expect(periods.map(({ end }) => periodAt(budget, end))).toEqual(periods);
@@ -84,7 +116,12 @@ describe('for any anchor and revisions', () => {
           const finished = before.filter(({ end }) => end < today);
           const terms = standingTerms(book.budget, today);
           book.edit(today, edit);
-          expect((await book.history(today)).slice(0, finished.length)).toEqual(finished);
+          const after = await book.history(today);
+          // A start that moves back puts further periods in front.
+          const known = after.filter(({ start }) => start >= (finished[0]?.start ?? ''));
+          expect(known.slice(0, finished.length).map(figuresOf)).toEqual(finished.map(figuresOf));
+          // What is carried comes out the same when the earlier periods are not read one by one.
+          expect(await book.history(today, today)).toEqual(after.filter(({ end }) => end >= today));
 
           const { scope, ...fields } = edit;
           if (scope === 'once') expect(periodToEdit(book.budget, today)).toMatchObject(fields);

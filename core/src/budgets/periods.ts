@@ -1,34 +1,69 @@
 import {
+  daysBetween,
   earlierOf,
   laterOf,
   plusDays,
-  rangeContains,
   type CalendarDate,
   type DateRange,
 } from '../calendar/dates';
-import { cycleRangesIn } from './cycles';
-import { standingDate, valueOn, type BudgetTerms, type BudgetTimeline } from './timeline';
+import { countCycleRanges, cycleRangesIn, type Cycle } from './cycles';
+import { cycleOn, datedOn, standingDate, valueOn, type BudgetTerms, type BudgetTimeline } from './timeline';
 
 export interface BudgetPeriod extends DateRange {
   /** The limit that was set for this period, before any rollover. */
   limitMinor: number;
   /** The limit was set for this period only. */
   isException: boolean;
+  /** A change of cycle cut it short, so the usual limit is shared out by days. */
+  isCutShort: boolean;
   /** False while the budget was stopped. */
   active: boolean;
   rollover: boolean;
+  /** Rollover was turned on in this period, and takes over what the one before had left. */
+  carriesIn: boolean;
 }
 
 /** The whole periods that a range touches, stopped ones too. They tile time from the budget's start. */
 export function periodsIn(budget: BudgetTimeline, range: DateRange): BudgetPeriod[] {
-  return budget.cycles.flatMap(({ from, value: cycle }, index) => {
-    const next = budget.cycles[index + 1];
-    const until = next && plusDays(next.from, -1);
+  return cyclesIn(budget, range).flatMap(({ cycle, clip }) =>
+    cycleRangesIn(cycle, clip(range)).map((whole) => withTerms(budget, clip(whole), whole)),
+  );
+}
+
+/** The length of `periodsIn`, without making the periods. */
+export function countPeriodsIn(budget: BudgetTimeline, range: DateRange): number {
+  return cyclesIn(budget, range).reduce(
+    (count, { cycle, clip }) => count + countCycleRanges(cycle, clip(range)),
+    0,
+  );
+}
+
+/** The first day of the `count` periods that end with the one holding `date`, or the budget's start. */
+export function startOfLast(budget: BudgetTimeline, count: number, date: CalendarDate): CalendarDate {
+  let { start } = periodToEdit(budget, date);
+  for (let step = 1; step < count && start > budget.start; step++) {
+    start = periodToEdit(budget, plusDays(start, -1)).start;
+  }
+  return start;
+}
+
+interface CycleInForce {
+  cycle: Cycle;
+  /** Keeps the days of a range on which this cycle was in force. */
+  clip: (range: DateRange) => DateRange;
+}
+
+function cyclesIn({ cycles }: BudgetTimeline, range: DateRange): CycleInForce[] {
+  return cycles.flatMap(({ from, value: cycle }, index) => {
+    const next = cycles[index + 1]?.from;
+    if (from > range.end || range.start > range.end || (next && next <= laterOf(range.start, from)))
+      return [];
+    const until = next && plusDays(next, -1);
     const clip = ({ start, end }: DateRange): DateRange => ({
       start: laterOf(start, from),
       end: earlierOf(end, until ?? end),
     });
-    return cycleRangesIn(cycle, clip(range)).map((whole) => withTerms(budget, clip(whole)));
+    return { cycle, clip };
   });
 }
 
@@ -45,28 +80,33 @@ export function periodToEdit(budget: BudgetTimeline, date: CalendarDate): Budget
 /** The terms that a budget goes forward with: what its form shows and the API reports. */
 export function standingTerms(budget: BudgetTimeline, today: CalendarDate): BudgetTerms {
   const { end, active, rollover } = periodToEdit(budget, standingDate(budget, today));
-  const cycle = valueOn(budget.cycles, end, budget.cycles[0].value);
-  return { ...cycle, limitMinor: usualLimitOn(budget, end), active, rollover };
+  return { ...cycleOn(budget, end), limitMinor: usualLimitOn(budget, end), active, rollover };
 }
 
 export function hasFinishedPeriod(budget: BudgetTimeline, today: CalendarDate): boolean {
   return periodToEdit(budget, today).start > budget.start;
 }
 
-function usualLimitOn({ limits }: BudgetTimeline, date: CalendarDate): number {
+export function usualLimitOn({ limits }: BudgetTimeline, date: CalendarDate): number {
   return valueOn(limits, date, limits[0].value);
 }
 
 // Terms are read on a period's last day, so a revision counts for the period it falls in, even when another
 // device re-cut that period meanwhile.
-function withTerms(budget: BudgetTimeline, range: DateRange): BudgetPeriod {
-  const exception = budget.exceptions.filter(({ from }) => rangeContains(range, from)).pop();
+function withTerms(budget: BudgetTimeline, { start, end }: DateRange, whole: DateRange): BudgetPeriod {
+  const exception = datedOn(budget.exceptions, end);
+  const isException = exception !== undefined && exception.from >= start;
+  const isCutShort = (start > whole.start || end < whole.end) && valueOn(budget.prorated, end, false);
+  const share = isCutShort ? (daysBetween(start, end) + 1) / (daysBetween(whole.start, whole.end) + 1) : 1;
+  const rollover = datedOn(budget.rollover, end);
   return {
-    start: range.start,
-    end: range.end,
-    limitMinor: exception?.value ?? usualLimitOn(budget, range.end),
-    isException: exception !== undefined,
-    active: valueOn(budget.active, range.end, true),
-    rollover: valueOn(budget.rollover, range.end, false),
+    start,
+    end,
+    limitMinor: isException ? exception.value : Math.max(1, Math.round(usualLimitOn(budget, end) * share)),
+    isException,
+    isCutShort,
+    active: valueOn(budget.active, end, true),
+    rollover: rollover?.value ?? false,
+    carriesIn: rollover !== undefined && rollover.carriesIn && rollover.from >= start,
   };
 }

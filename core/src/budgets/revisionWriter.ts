@@ -2,7 +2,7 @@ import { rangeContains, type CalendarDate, type DateRange } from '../calendar/da
 import type { RowPatch } from '../sync/operations';
 import type { Cycle } from './cycles';
 import { revisionId, type Term } from './ids';
-import { valueOn, type BudgetTimeline, type Dated } from './timeline';
+import { datedOn, valueOn, type BudgetTimeline, type Dated } from './timeline';
 
 type Revision = RowPatch<'budgetRevision'>;
 type Values = Omit<Revision, 'id'>;
@@ -34,12 +34,34 @@ export class RevisionWriter {
   }
 
   setRollover(from: CalendarDate, rollover: boolean): void {
-    this.setOnward('rollover', from, rollover, false, { rollover });
+    this.setOnward('rollover', from, rollover, false, { rollover, carriesIn: rollover });
+  }
+
+  prorateFrom(from: CalendarDate): void {
+    this.setOnward('prorated', from, true, false, { prorated: true });
+  }
+
+  /** Adds periods before the first, and leaves all that follow as they are. */
+  prepend(cycle: Cycle, limitMinor: number, oldStart: CalendarDate): void {
+    const from = cycle.anchorDate;
+    this.setCycle(from, cycle);
+    this.write('limits', from, { limitMinor });
+    this.write('prorated', from, { prorated: true });
+    this.write('prorated', oldStart, { prorated: valueOn(this.budget.prorated, oldStart, false) });
+    // The old first period had nothing to take over, and keeps the figures that it had.
+    const rollover = datedOn(this.budget.rollover, oldStart);
+    if (rollover?.value) {
+      this.remove('rollover', (date) => date < oldStart);
+      this.write('rollover', oldStart, { rollover: true, carriesIn: false });
+    }
+  }
+
+  setFinalSpending(from: CalendarDate, spentMinor: number): void {
+    this.write('finalSpending', from, { spentMinor });
   }
 
   setException(period: DateRange, limitMinor: number): void {
     this.clearException(period);
-    if (limitMinor === valueOn(this.budget.limits, period.end, null)) return;
     this.write('exceptions', period.start, { limitMinor });
   }
 

@@ -2,6 +2,7 @@ import { laterOf, type CalendarDate } from '../calendar/dates';
 import { followForwarding } from '../model/forwarding';
 import type { Budget, BudgetRevision, Category } from '../model/rows';
 import type { Cycle } from './cycles';
+import type { Term } from './ids';
 
 /** A term's value from one date on, and the revision that set it. */
 export interface Dated<T> {
@@ -12,9 +13,10 @@ export interface Dated<T> {
 
 /** A budget with its revisions sorted by term, each list oldest first. */
 export interface BudgetTimeline extends Pick<Budget, 'id' | 'ledgerId' | 'alertPercent' | 'createdAt'> {
-  /** The category whose spending counts: its own, or the one that replaced it. */
-  categoryId: string;
-  /** Its category was deleted, and the replacement is missing or has a budget of its own. It has no figures. */
+  /** The category whose spending counts: its own, or the one that replaced it. Null is all spending. */
+  categoryId: string | null;
+  /** Its category was deleted, and the replacement is missing or has a budget of its own. It has only the periods
+   * that had finished by then. */
   retired: boolean;
   /** The first day of its first period. */
   start: CalendarDate;
@@ -23,7 +25,10 @@ export interface BudgetTimeline extends Pick<Budget, 'id' | 'ledgerId' | 'alertP
   /** Limits for one period only. */
   exceptions: Dated<number>[];
   active: Dated<boolean>[];
-  rollover: Dated<boolean>[];
+  rollover: (Dated<boolean> & { carriesIn: boolean })[];
+  prorated: Dated<boolean>[];
+  /** What each finished period had cost when the category was deleted. Only a retired budget reads it. */
+  finalSpending: Dated<number>[];
 }
 
 export interface BudgetTerms extends Cycle {
@@ -56,21 +61,36 @@ export function budgetTimelines({ budgets, revisions, categories }: BudgetRecord
   return held.flatMap(({ id, ledgerId, alertPercent, createdAt, categoryId: ownId }) => {
     const terms = sortByTerm(revisionsOf.get(id) ?? []);
     if (!terms) return [];
+    const row = { id, ledgerId, alertPercent, createdAt, ...terms };
+    if (ownId === null) return { ...row, categoryId: null, retired: false };
     const category = followForwarding(categoriesById, ownId);
     const retired = !category || (category.id !== ownId && budgeted.has(category.id));
     const categoryId = retired ? ownId : category.id;
     budgeted.add(categoryId);
-    return { id, ledgerId, alertPercent, createdAt, categoryId, retired, ...terms };
+    return { ...row, categoryId, retired };
   });
 }
 
-export function valueOn<T>(list: readonly Dated<T>[], date: CalendarDate, before: T): T {
-  let value = before;
-  for (const dated of list) {
-    if (dated.from > date) break;
-    value = dated.value;
+/** The last of a list that is dated on or before a day. */
+export function datedOn<D extends { from: CalendarDate }>(
+  list: readonly D[],
+  date: CalendarDate,
+): D | undefined {
+  let [low, high] = [0, list.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((list[middle] as D).from > date) high = middle;
+    else low = middle + 1;
   }
-  return value;
+  return list[low - 1];
+}
+
+export function valueOn<T>(list: readonly Dated<T>[], date: CalendarDate, before: T): T {
+  return datedOn(list, date)?.value ?? before;
+}
+
+export function cycleOn({ cycles }: BudgetTimeline, date: CalendarDate): Cycle {
+  return valueOn(cycles, date, cycles[0].value);
 }
 
 /** Today, or the day when a budget or its new cycle begins if that is still to come. */
@@ -78,7 +98,7 @@ export function standingDate({ cycles }: BudgetTimeline, today: CalendarDate): C
   return cycles.reduce((date, { from }) => laterOf(date, from), today);
 }
 
-type Terms = Pick<BudgetTimeline, 'start' | 'cycles' | 'limits' | 'exceptions' | 'active' | 'rollover'>;
+type Terms = Pick<BudgetTimeline, 'start' | Term>;
 
 /** Null until a budget has both a cycle and a limit. */
 function sortByTerm(revisions: BudgetRevision[]): Terms | null {
@@ -97,7 +117,13 @@ function sortByTerm(revisions: BudgetRevision[]): Terms | null {
     limits: [firstLimit, ...laterLimits],
     exceptions: list((row) => (row.scope === 'once' ? row.limitMinor : null)),
     active: list((row) => row.active),
-    rollover: list((row) => row.rollover),
+    rollover: list((row) => (row.rollover === null ? null : row)).map(({ value: row, ...dated }) => ({
+      ...dated,
+      value: row.rollover === true,
+      carriesIn: row.carriesIn === true,
+    })),
+    prorated: list((row) => row.prorated),
+    finalSpending: list((row) => row.spentMinor),
   };
 }
 

@@ -16,11 +16,17 @@ import {
 /** The length of one point on a chart. */
 export type Grain = 'day' | 'week' | 'month' | 'year';
 
+/** From a ledger's first counted transaction to its last. */
+export interface HistorySpan extends DateRange {
+  /** The day from which nothing seems to be missing: see `knownFrom`. */
+  knownFrom: CalendarDate;
+}
+
 /** What the figures of a ledger are read against. */
 export interface Timeline {
   today: CalendarDate;
-  /** From the first counted transaction to the last. Null when there is none. */
-  transactions: DateRange | null;
+  /** Null when there is none. */
+  transactions: HistorySpan | null;
   /** 0 is Sunday. */
   weekStartsOn: number;
 }
@@ -41,9 +47,26 @@ export function isCalendarMonths({ start, end }: DateRange): boolean {
   return start === monthStart(start) && end === monthEnd(end);
 }
 
-/** A year that the ledger joined in November is no fair sample of a year. Any month or week is. */
-export function joinedLate({ start }: DateRange, { transactions }: Timeline): boolean {
-  return transactions !== null && transactions.start >= plusMonths(start, 1);
+/** How many of a ledger's first days with transactions `knownFrom` needs. */
+export const OPENING_DAYS = 8;
+const LONGEST_QUIET_DAYS = 31;
+const NEGLIGIBLE_SHARE = 0.05;
+
+/**
+ * History is taken to begin one usual gap before the first transaction. Someone who records every day and starts
+ * on the 28th has missed most of that month; someone who records only the rent has missed nothing.
+ */
+export function knownFrom(openingDays: readonly [CalendarDate, ...CalendarDate[]]): CalendarDate {
+  const [first] = openingDays;
+  const gaps = openingDays.length - 1;
+  const usualGap = gaps > 0 ? daysBetween(first, openingDays[gaps] ?? first) / gaps : LONGEST_QUIET_DAYS;
+  return plusDays(first, 1 - Math.round(Math.min(usualGap, LONGEST_QUIET_DAYS)));
+}
+
+/** Whether the ledger's history covers a range only in part, or not at all. Such a range is no fair sample. */
+export function joinedLate(range: DateRange, { transactions }: Pick<Timeline, 'transactions'>): boolean {
+  if (transactions === null || transactions.start > range.end) return true;
+  return daysBetween(range.start, transactions.knownFrom) > lengthInDays(range) * NEGLIGIBLE_SHARE;
 }
 
 export function bucketAround(grain: Grain, date: CalendarDate, weekStartsOn: number): DateRange {

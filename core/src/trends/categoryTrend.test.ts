@@ -17,6 +17,7 @@ const budgetFrom = (start: string) =>
     exceptions: [],
     active: [],
     rollover: [],
+    prorated: [],
   }) as unknown as BudgetTimeline;
 
 describe("a category's trend", () => {

@@ -43,8 +43,8 @@ function sameDaysIn(earlier: DateRange, current: DateRange, today: CalendarDate)
  * finished, else as many as have passed. Null when the ledger's history does not reach back to them.
  */
 export function comparableDays(earlier: DateRange, current: DateRange, timeline: Timeline): DateRange | null {
-  const { today, transactions } = timeline;
-  if (!transactions || today < current.start) return null;
+  const { today } = timeline;
+  if (today < current.start) return null;
   const days = sameDaysIn(earlier, current, today);
-  return transactions.start > days.end || joinedLate(days, timeline) ? null : days;
+  return joinedLate(days, timeline) ? null : days;
 }

@@ -1,9 +1,8 @@
 import { cycleRangeAt, cycleRangesBefore, type Cycle, type PeriodKind } from '../budgets/cycles';
-import { isBlank } from '../budgets/history';
 import { hasFinishedPeriod, periodToEdit, standingTerms } from '../budgets/periods';
 import { valueOn, type BudgetTimeline } from '../budgets/timeline';
 import { dayOfMonth, plusDays, plusMonths, type CalendarDate, type DateRange } from '../calendar/dates';
-import { bucketAround } from './buckets';
+import { bucketAround, joinedLate, type Timeline } from './buckets';
 
 const RECENT_PERIODS = 6;
 
@@ -13,15 +12,13 @@ export interface LimitAdvice {
   held: number | null;
 }
 
-/** The last finished periods that a cycle would have cut, as far back as the ledger has transactions. */
+/** The last finished periods that a cycle would have cut, as far back as the ledger covers them whole. */
 export function recentRanges(
   cycle: Cycle,
-  today: CalendarDate,
-  firstTransactionDate: CalendarDate | null,
+  timeline: Pick<Timeline, 'today' | 'transactions'>,
+  count = RECENT_PERIODS,
 ): DateRange[] {
-  return cycleRangesBefore(cycle, today, RECENT_PERIODS).filter(
-    (range) => !isBlank(range, firstTransactionDate),
-  );
+  return cycleRangesBefore(cycle, timeline.today, count).filter((range) => !joinedLate(range, timeline));
 }
 
 /** Null when nothing was spent, and so there is nothing to learn from. */

@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { daysOf } from './buckets';
 import { changeBetween, comparableDays } from './comparison';
+import { recentRanges } from './limitAdvice';
 import { changeIn, planOverview } from './overview';
 import type { PeriodChoice } from './periods';
+import { averageOf, trendOf } from './points';
 import { recountAll, spend, timelineOf, type SampleTransaction } from './testing/recount';
 
 function change(
@@ -30,6 +33,22 @@ describe('the change from the previous period', () => {
 
   it('leaves out transactions dated after today', () => {
     expect(change([...transactions, spend('2025-03-28', 90_000)], '2025-03-10')?.percent).toBe(-20);
+  });
+
+  it('is absent beside a month that the ledger covers only in part, as are its average and advice', () => {
+    const daily = daysOf({ start: '2024-11-28', end: '2024-12-31' }).map(({ start }) => spend(start, 1_000));
+    const timeline = timelineOf(daily, '2025-01-02');
+    const december = { kind: 'month', steps: -1 } as const;
+    expect(change(daily, timeline.today, december)).toBeNull();
+    const points = trendOf(
+      recountAll(daily, planOverview(december, timeline).ranges).trend,
+      { type: 'expense' },
+      timeline,
+    );
+    expect(points.slice(-2).map(({ phase }) => phase)).toEqual(['clipped', 'finished']);
+    expect(averageOf(points)).toEqual({ amountMinor: 31_000, periods: 1 });
+    const monthly = { period: 'monthly', customDays: null, anchorDate: '2025-01-01' } as const;
+    expect(recentRanges(monthly, timeline)).toEqual([{ start: '2024-12-01', end: '2024-12-31' }]);
   });
 
   it('has no percentage from zero', () => {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useOpenAlerts } from '@/hooks/useBudgetAlerts';
-import { useCurrentProgress } from '@/hooks/useBudgets';
-import { useBook, useCurrentLedger } from '@/hooks/useLedgers';
+import { useBudgetLook, useCurrentProgress } from '@/hooks/useBudgets';
+import { useCurrentLedger } from '@/hooks/useLedgers';
 import { usePushPermission } from '@/hooks/usePushPermission';
 import { alertTitle } from '@/lib/alerts/delivery';
 import { percentLabel, spentLabel } from '@/lib/budgets/wording';
@@ -10,12 +10,12 @@ import { percentLabel, spentLabel } from '@/lib/budgets/wording';
 /** One banner for this ledger's open alerts, however many there are. */
 export function BudgetAlerts(): ReactNode {
   const ledger = useCurrentLedger();
-  const { categoriesById } = useBook(ledger.id);
+  const lookOf = useBudgetLook();
   const { open, dismiss } = useOpenAlerts(useCurrentProgress().data ?? []);
   const denied = usePushPermission() === 'denied';
   const named = open.map((alert) => ({
     ...alert,
-    name: categoriesById.get(alert.budget.categoryId)?.name ?? '',
+    name: lookOf(alert.budget.categoryId).name,
   }));
   const [first] = named;
   if (!first) return null;

@@ -6,7 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useBudgetLook } from '@/hooks/useBudgets';
+import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import {
   balanceLabel,
@@ -33,8 +34,7 @@ export function BudgetCard({ budget, period, showDates }: Props): ReactNode {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
   const editable = !useReadOnlyReason(ledger);
-  const category = useBook(ledger.id).categoriesById.get(budget.categoryId);
-  if (!category) return null;
+  const category = useBudgetLook()(budget.categoryId);
 
   const { currency } = ledger;
   const pace = paceOf(period, today);

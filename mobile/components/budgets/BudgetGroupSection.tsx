@@ -21,7 +21,7 @@ import { BudgetTotalCard } from './BudgetTotalCard';
 export function BudgetGroupSection({ group }: { group: BudgetGroup }): ReactNode {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
-  const categoryOrder = useRecords(ledger.id, 'category').map(({ id }) => id);
+  const categoryOrder = [null, ...useRecords(ledger.id, 'category').map(({ id }) => id)];
   const [pastDate, setPastDate] = useState<CalendarDate | null>(null);
   const [lead] = group.budgets;
   const asked = pastDate ?? today;
@@ -64,7 +64,7 @@ export function BudgetGroupSection({ group }: { group: BudgetGroup }): ReactNode
           </Text>
         </Card>
       )}
-      {cards.length > 1 && <BudgetTotalCard total={{ ...period, ...combinedUsage(progress, period) }} />}
+      {cards.length > 1 && <BudgetTotalCard total={{ ...period, ...combinedUsage(progress) }} />}
       {cards.map((card) => (
         <BudgetCard
           key={card.budget.id}

@@ -1,6 +1,6 @@
 import { anchorForChange, suggestedAnchor } from '@cashflow/core/trends/limitAdvice';
 import { cycleRangeAt, sameCycle, type Cycle, type PeriodKind } from '@cashflow/core/budgets/cycles';
-import { cycleChangeDate } from '@cashflow/core/budgets/edits';
+import { cycleChangeDate } from '@cashflow/core/budgets/cycleChange';
 import { hasFinishedPeriod, periodToEdit, standingTerms } from '@cashflow/core/budgets/periods';
 import { standingDate, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import { laterOf, plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';

@@ -16,6 +16,7 @@ import { useToday } from '@/hooks/useToday';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showError } from '@/lib/feedback/toast';
 import { amountText } from '@/lib/locale/money';
+import { ALL_SPENDING_PARAM } from '@/lib/trends/links';
 import { BudgetFields } from './BudgetFields';
 import { budgetFormRule, editBetween, type ParsedBudget } from './formRules';
 
@@ -39,6 +40,7 @@ export function EditBudgetForm({ budget, onDelete }: Props): ReactNode {
   const { limitMinor, customDays, alertPercent, ...asTyped } = before;
   const form = useZodForm(budgetFormRule(ledger.currency), {
     ...asTyped,
+    categoryId: before.categoryId ?? ALL_SPENDING_PARAM,
     limit: amountText(limitMinor, ledger.currency),
     days: String(customDays ?? 14),
     alert: alertPercent?.toString() ?? '',

@@ -10,8 +10,8 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useBudgets, useCurrentProgress } from '@/hooks/useBudgets';
-import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useBudgets, useBudgetLook, useCurrentProgress } from '@/hooks/useBudgets';
+import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { balanceLabel, isOver, percentLabel } from '@/lib/budgets/wording';
 import { SPACE } from '@/lib/theme/tokens';
@@ -28,7 +28,7 @@ const BAR_ROW_HEIGHT = 55;
 export function HomeBudgetCard(): ReactNode {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
-  const { categoriesById } = useBook(ledger.id);
+  const lookOf = useBudgetLook();
   const budgets = useBudgets();
   const editable = !useReadOnlyReason(ledger);
   const { data, error } = useCurrentProgress();
@@ -49,8 +49,7 @@ export function HomeBudgetCard(): ReactNode {
   if (running === 0) return null;
 
   const rows = data?.slice(0, BARS).map(({ budget, period }) => {
-    const category = categoriesById.get(budget.categoryId);
-    if (!category) return null;
+    const category = lookOf(budget.categoryId);
     const figures = [balanceLabel(period, ledger.currency, false), percentLabel(period)].filter(Boolean);
     return (
       <Touchable

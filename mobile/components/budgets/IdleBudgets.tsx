@@ -7,8 +7,8 @@ import { Group } from '@/components/ui/Group';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { useBudgets, useBudgetWrite } from '@/hooks/useBudgets';
-import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useBudgets, useBudgetLook, useBudgetWrite } from '@/hooks/useBudgets';
+import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { cycleLabel } from '@/lib/budgets/wording';
 import { showError } from '@/lib/feedback/toast';
@@ -38,8 +38,7 @@ function IdleBudgetRow({ budget }: { budget: BudgetTimeline }): ReactNode {
   const today = useToday(ledger);
   const editable = !useReadOnlyReason(ledger);
   const write = useBudgetWrite();
-  const category = useBook(ledger.id).categoriesById.get(budget.categoryId);
-  if (!category) return null;
+  const category = useBudgetLook()(budget.categoryId);
   const row = { title: category.name, icon: category.icon, iconColor: category.color };
 
   if (budget.retired) {

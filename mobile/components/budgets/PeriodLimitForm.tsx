@@ -9,8 +9,8 @@ import { AmountField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
-import { useBudgetWrite } from '@/hooks/useBudgets';
-import { useBook, useCurrentLedger } from '@/hooks/useLedgers';
+import { useBudgetLook, useBudgetWrite } from '@/hooks/useBudgets';
+import { useCurrentLedger } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { rangeLabel } from '@/lib/locale/dates';
 import { amountRule, amountText } from '@/lib/locale/money';
@@ -25,7 +25,7 @@ export function PeriodLimitForm({
   const ledger = useCurrentLedger();
   const { currency } = ledger;
   const today = useToday(ledger);
-  const category = useBook(ledger.id).categoriesById.get(budget.categoryId);
+  const category = useBudgetLook()(budget.categoryId);
   const write = useBudgetWrite();
   const form = useZodForm(z.object({ limitMinor: amountRule(currency) }), {
     limitMinor: amountText(period.limitMinor, currency),
@@ -40,9 +40,9 @@ export function PeriodLimitForm({
       <Group>
         <Row
           title={rangeLabel(period, today)}
-          subtitle={category?.name}
-          icon={category?.icon}
-          iconColor={category?.color}
+          subtitle={category.name}
+          icon={category.icon}
+          iconColor={category.color}
         />
         <AmountField
           control={form.control}

@@ -5,6 +5,7 @@ import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import type { Control } from 'react-hook-form';
 import * as z from 'zod';
 import { amountRule } from '@/lib/locale/money';
+import { ALL_SPENDING_PARAM } from '@/lib/trends/links';
 
 const rules = budgetFieldsSchema.shape;
 
@@ -13,6 +14,11 @@ function typedWhole(text: string): number | null {
   const digits = text.replace('%', '').trim();
   if (digits === '') return null;
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** The form's choice of category as a budget holds it. */
+export function coveredBy(choice: string): string | null {
+  return choice === ALL_SPENDING_PARAM ? null : choice;
 }
 
 export const alertRule = z.string().transform(typedWhole).pipe(rules.alertPercent);
@@ -49,7 +55,7 @@ export function typedCycle({
 export function budgetFormRule(currency: string): z.ZodType<ParsedBudget, TypedBudget> {
   return z
     .object({
-      categoryId: z.string().min(1, 'Choose a category'),
+      categoryId: z.string().min(1, 'Choose a category').transform(coveredBy),
       limit: amountRule(currency),
       scope: z.enum(['onward', 'once']),
       period: rules.period,
@@ -79,15 +85,9 @@ export function editBetween(before: ParsedBudget, after: ParsedBudget): BudgetEd
     ...(rollover !== before.rollover && { rollover }),
     ...(active !== before.active && { active }),
   };
-  if (!sameCycle(before, after)) {
-    // A new cycle takes the limit on show, also when that was meant for one period.
-    return {
-      ...edit,
-      period,
-      customDays,
-      anchorDate,
-      ...((limitChanged || scope === 'once') && { limitMinor }),
-    };
-  }
-  return limitChanged ? { ...edit, limitMinor, scope } : edit;
+  return {
+    ...edit,
+    ...(!sameCycle(before, after) && { period, customDays, anchorDate }),
+    ...(limitChanged && { limitMinor, scope }),
+  };
 }

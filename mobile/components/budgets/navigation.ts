@@ -1,7 +1,7 @@
 import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
 import { router } from 'expo-router';
-import { openFigure } from '@/lib/trends/links';
+import { ALL_SPENDING_PARAM, openFigure } from '@/lib/trends/links';
 
 export function openNewBudget(categoryId?: string): void {
   router.push({ pathname: '/budget/new', params: categoryId ? { categoryId } : {} });
@@ -16,10 +16,10 @@ export function openBudgetForm({ id }: BudgetTimeline, period?: DateRange): void
 export function openBudgetTrend({ id, categoryId }: BudgetTimeline, date?: CalendarDate): void {
   router.push({
     pathname: '/category/[id]',
-    params: { id: categoryId, budgetId: id, ...(date && { date }) },
+    params: { id: categoryId ?? ALL_SPENDING_PARAM, budgetId: id, ...(date && { date }) },
   });
 }
 
 export function openPeriodTransactions({ categoryId }: BudgetTimeline, period: DateRange): void {
-  openFigure(period, { categoryId, type: 'expense' });
+  openFigure(period, { type: 'expense', ...(categoryId && { categoryId }) });
 }

@@ -18,7 +18,7 @@ export function useCategoryUse({ id, ledgerId }: Category): LedgerResult<Categor
     return {
       transactions: await transactionsInCategory(scope, id),
       rules: rows.rule.filter(({ categoryId }) => categoryId === id).length,
-      budgetedIds: budgets.filter(({ retired }) => !retired).map(({ categoryId }) => categoryId),
+      budgetedIds: budgets.filter(({ retired }) => !retired).flatMap(({ categoryId }) => categoryId ?? []),
     };
   });
 }

@@ -14,8 +14,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Failure } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useBudgetHistories, useBudgets } from '@/hooks/useBudgets';
-import { useCategoryLook } from '@/hooks/useCategoryLook';
+import { useBudgetHistories, useBudgetLook, useBudgets } from '@/hooks/useBudgets';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
 import { balanceLabel, isOver } from '@/lib/budgets/wording';
 import { SPACE } from '@/lib/theme/tokens';
@@ -69,7 +68,7 @@ interface RowProps {
 }
 
 function RecordRow({ ledger, today, budget, latest, record }: RowProps): ReactNode {
-  const look = useCategoryLook(ledger.id)(budget.categoryId);
+  const look = useBudgetLook()(budget.categoryId);
   const finished = record.periods.length;
   const kept = finished > 0 ? `Kept ${record.kept} of ${finished}` : 'First period';
   const balance = `${spanLabel(latest, today)}: ${balanceLabel(latest, ledger.currency, latest.end < today)}`;

@@ -2,6 +2,7 @@ import { percentUsed, type Usage } from '@cashflow/core/budgets/history';
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import type { BudgetAlert, Ledger } from '@cashflow/core/model/rows';
 import { formatMoney } from '@cashflow/core/money/format';
+import { budgetLook } from '@/lib/budgets/look';
 import type { LedgerBook } from '@/lib/db/book';
 import { budgetsOf } from '@/lib/db/budgetHistory';
 import { createTaskLine } from '@/lib/db/taskLine';
@@ -70,15 +71,15 @@ async function tryToShow(push: DeliveryParts['push'], alert: PushAlert): Promise
 /** Null when the budget has been deleted since. */
 function describe(alert: BudgetAlert, ledger: Ledger, book: LedgerBook, locale: string): PushAlert | null {
   const budget = budgetsOf(book).find(({ id }) => id === alert.budgetId);
-  const category = budget && book.categoriesById.get(budget.categoryId);
-  if (!category) return null;
+  if (!budget) return null;
+  const { name } = budgetLook(book, budget.categoryId);
   const money = (amountMinor: number): string => formatMoney(amountMinor, ledger.currency, locale);
   // Rollover can leave no limit to measure against.
   const outOf = alert.limitMinor > 0 ? ` of ${money(alert.limitMinor)}` : '';
   return {
     id: alert.id,
     ledgerId: ledger.id,
-    title: alertTitle(category.name, { spentMinor: alert.spentMinor, availableMinor: alert.limitMinor }),
+    title: alertTitle(name, { spentMinor: alert.spentMinor, availableMinor: alert.limitMinor }),
     body: `${money(alert.spentMinor)}${outOf} spent in ${ledger.name}.`,
   };
 }

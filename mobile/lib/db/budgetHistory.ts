@@ -5,9 +5,10 @@ import { fullestFirst, progressOn, type BudgetProgress } from '@cashflow/core/bu
 import { budgetTimelines, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
 import type { LedgerBook } from './book';
-import type { LedgerScope } from './scope';
+import { requireAllSince, type LedgerScope } from './scope';
 import { readSpending } from './spendingQueries';
 import { countedSpan } from './totalsQueries';
+import { wholeSpan } from './trendQueries';
 
 const timelinesOfBook = new WeakMap<LedgerBook, BudgetTimeline[]>();
 
@@ -27,13 +28,19 @@ export function budgetsOf(book: LedgerBook): BudgetTimeline[] {
 }
 
 /** The figures of every period that a range touches, for all the ledger's budgets unless some are named. */
-export function loadBudgetHistories(
+export async function loadBudgetHistories(
   scope: LedgerScope,
   range: DateRange,
   budgetIds?: readonly string[],
 ): Promise<BudgetHistory[]> {
   const budgets = budgetsOf(scope.book).filter(({ id }) => budgetIds?.includes(id) ?? true);
-  return budgetHistories(budgets, range, (queries) => readSpending(scope, queries));
+  // Rollover starts with the ledger's first transaction, which a ledger that is still syncing may not hold yet.
+  for (const { start, rollover } of budgets)
+    if (rollover.some(({ value }) => value)) requireAllSince(scope, start);
+  return budgetHistories(budgets, range, {
+    read: (queries) => readSpending(scope, queries),
+    firstTransactionDate: (await countedSpan(scope))?.start ?? null,
+  });
 }
 
 /** The running budgets in their current periods, fullest first. */
@@ -47,10 +54,10 @@ export async function loadCurrentProgress(
 /** What a category cost in the last finished periods of a cycle, oldest first. */
 export async function loadRecentSpending(
   scope: LedgerScope,
-  categoryId: string,
+  categoryId: string | null,
   cycle: Cycle,
   today: CalendarDate,
 ): Promise<number[]> {
-  const ranges = recentRanges(cycle, today, (await countedSpan(scope))?.start ?? null);
+  const ranges = recentRanges(cycle, { today, transactions: await wholeSpan(scope) });
   return (await readSpending(scope, [{ categoryId, ranges }])).flat();
 }

@@ -6,6 +6,9 @@ import { router } from 'expo-router';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
 import { NO_CATEGORY_PARAM, transactionsHref } from '@/lib/transactions/filterParams';
 
+/** Stands in an address where a category's id would. */
+export const ALL_SPENDING_PARAM = 'all';
+
 /** Opens the transactions that add up to a figure. */
 export function openFigure({ start, end }: DateRange, filter: TransactionFilter = {}): void {
   router.push(transactionsHref({ ...filter, from: start, to: end, status: 'posted' }));

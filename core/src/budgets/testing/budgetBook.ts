@@ -4,7 +4,7 @@ import type { Budget, BudgetRevision, Stamped } from '../../model/rows';
 import { firstVersion, mergeFields } from '../../sync/merge';
 import { operationSchema, type Change } from '../../sync/operations';
 import { editBudgetChanges, newBudgetChanges, type BudgetEdit, type BudgetDraft } from '../edits';
-import { budgetHistories } from '../history';
+import { budgetHistories, type SpendingReader, type SpendingSource } from '../history';
 import { budgetTimelines } from '../timeline';
 
 export const LEDGER = '00000000-0000-4000-8000-000000000001';
@@ -78,19 +78,24 @@ export class BudgetBook {
     return this;
   }
 
-  histories(end: CalendarDate, start = '1970-01-01') {
-    return budgetHistories(this.budgets, { start, end }, async (queries) =>
+  get source(): SpendingSource {
+    const read: SpendingReader = async (queries) =>
       queries.map(({ categoryId, ranges }) =>
         ranges.map((range) =>
           this.spending
             .filter(
               (transaction) =>
-                transaction.categoryId === categoryId && rangeContains(range, transaction.date),
+                (categoryId === null || transaction.categoryId === categoryId) &&
+                rangeContains(range, transaction.date),
             )
             .reduce((sum, transaction) => sum + transaction.amountMinor, 0),
         ),
-      ),
-    );
+      );
+    return { read, firstTransactionDate: this.spending.map(({ date }) => date).sort()[0] ?? null };
+  }
+
+  histories(end: CalendarDate, start = '1970-01-01') {
+    return budgetHistories(this.budgets, { start, end }, this.source);
   }
 
   async history(end: CalendarDate, start?: CalendarDate) {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { plusDays, rangeContains, type DateRange } from '../../calendar/dates';
 import type { CategoryTotal } from '../../transactions/totals';
-import type { Bucket, Timeline } from '../buckets';
+import { knownFrom, OPENING_DAYS, type Bucket, type Timeline } from '../buckets';
 import type { WithTotals } from '../overview';
 
 export interface SampleTransaction extends Omit<CategoryTotal, 'count'> {
@@ -36,9 +36,14 @@ export const anyTransactions = fc.array(
 );
 
 export function timelineOf(transactions: SampleTransaction[], today: string): Timeline {
-  const dates = transactions.map(({ date }) => date).sort();
+  const dates = [...new Set(transactions.map(({ date }) => date))].sort();
   const [start, end] = [dates[0], dates.at(-1)];
-  return { today, transactions: start && end ? { start, end } : null, weekStartsOn: 1 };
+  return {
+    today,
+    transactions:
+      start && end ? { start, end, knownFrom: knownFrom([start, ...dates.slice(1, OPENING_DAYS)]) } : null,
+    weekStartsOn: 1,
+  };
 }
 
 export function recount(transactions: SampleTransaction[], range?: DateRange): CategoryTotal[] {

@@ -1,4 +1,6 @@
 import { budgetFields, budgetFieldsSchema, type BudgetFields } from '@cashflow/core/budgets/fields';
+import { MAX_HISTORY_PERIODS } from '@cashflow/core/budgets/history';
+import { countPeriodsIn } from '@cashflow/core/budgets/periods';
 import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { dateInZone } from '@cashflow/core/calendar/zones';
@@ -8,7 +10,7 @@ import * as z from 'zod';
 import { requireLedger } from '../../platform/access/ledgerAccess';
 import type { Db } from '../../platform/db/database';
 import { readAsUser } from '../../platform/db/security';
-import { notFound } from '../../platform/errors';
+import { badInput, notFound } from '../../platform/errors';
 import { idParams } from '../../platform/http/schemas';
 import type { Api, Services } from '../../platform/services';
 import { writeLedger, type LedgerWrite } from '../../writes/ledgerWrite';
@@ -97,6 +99,11 @@ export function budgetRoutes(api: Api, services: Services): void {
         const today = await todayIn(tx, row.ledgerId, userId);
         const budget = await requireBudget(tx, row.ledgerId, params.id);
         const range = { start: query.from ?? budget.start, end: query.to ?? today };
+        if (countPeriodsIn(budget, range) > MAX_HISTORY_PERIODS) {
+          throw badInput(
+            `Ask for at most ${MAX_HISTORY_PERIODS.toLocaleString('en')} periods at once, with from and to.`,
+          );
+        }
         const histories = await readHistories(tx, row.ledgerId, [budget], range);
         const periods = histories.flatMap((history) => history.periods);
         return {

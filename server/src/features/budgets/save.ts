@@ -46,7 +46,7 @@ function changesFor(
   try {
     if (budget) return editBudgetChanges(budget, edit, clock);
     const { categoryId, limitMinor, period } = edit;
-    if (!categoryId || !limitMinor || !period)
+    if (categoryId === undefined || !limitMinor || !period)
       throw badInput('A new budget needs categoryId, limitMinor and period.');
     const anchorDate = edit.anchorDate ?? suggestedAnchor(period, [], clock.today, MONDAY);
     const ledgerId = write.ledger.id;

@@ -8,7 +8,7 @@ import { categories } from '../categories/tables';
 
 export const budgets = pgTable(
   'budgets',
-  { ...syncedColumns(), ...stampedColumns(), categoryId: uuid().notNull(), alertPercent: integer() },
+  { ...syncedColumns(), ...stampedColumns(), categoryId: uuid(), alertPercent: integer() },
   (table) => [
     unique().on(table.ledgerId, table.id),
     sameLedger(table, table.categoryId, categories),
@@ -30,6 +30,9 @@ export const budgetRevisions = pgTable(
     anchorDate: date(),
     active: boolean(),
     rollover: boolean(),
+    carriesIn: boolean(),
+    prorated: boolean(),
+    spentMinor: wholeNumber(),
   },
   (table) => [
     index().on(table.ledgerId, table.budgetId),
