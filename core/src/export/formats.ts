@@ -19,3 +19,7 @@ export type ListName<K extends RowKind> = K extends 'category' ? 'categories' : 
 export function listNameOf<K extends RowKind>(kind: K): ListName<K> {
   return (kind === 'category' ? 'categories' : `${kind}s`) as ListName<K>;
 }
+
+export const MAX_EXPORT_BYTES = 128 * 1024 * 1024;
+export const EXPORT_TOO_LARGE =
+  'An import of ledgers can have 128 MB, unpacked, and 250,000 rows. Export one ledger at a time, or move the whole server with a backup.';

@@ -6,20 +6,17 @@ import { Group } from '@/components/ui/Group';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { showError, showToast } from '@/lib/feedback/toast';
+import { ImportLedgersRow } from './ImportLedgersRow';
 import { useExport } from './useExport';
 
 const CHOICES = [
-  {
-    format: 'csv',
-    icon: 'file-table-outline',
-    title: 'Export CSV',
-    subtitle: 'All your ledgers, as a zip of spreadsheets',
-  },
-  { format: 'json', icon: 'code-json', title: 'Export JSON', subtitle: 'All your ledgers, in one file' },
+  { format: 'csv', icon: 'file-table-outline', title: 'Export CSV', shape: 'as a zip of spreadsheets' },
+  { format: 'json', icon: 'code-json', title: 'Export JSON', shape: 'in one file' },
 ] as const;
 
-export function ExportRows(): ReactNode {
-  const { mutate, isPending, variables: current } = useExport();
+/** Exports one ledger, or without `ledgerId` all of them, which can also be imported from here. */
+export function ExportRows({ ledgerId }: { ledgerId?: string }): ReactNode {
+  const { mutate, isPending, variables: current } = useExport(ledgerId);
   const start = (format: ExportFormat): void =>
     mutate(format, {
       onSuccess: (unsynced) => {
@@ -30,10 +27,11 @@ export function ExportRows(): ReactNode {
 
   return (
     <Group>
-      {CHOICES.map(({ format, ...row }) => (
+      {CHOICES.map(({ format, shape, ...row }) => (
         <Row
           key={format}
           {...row}
+          subtitle={`${ledgerId ? 'This ledger' : 'All your ledgers'}, ${shape}`}
           disabled={isPending}
           onPress={() => start(format)}
           trailing={
@@ -45,6 +43,7 @@ export function ExportRows(): ReactNode {
           }
         />
       ))}
+      {!ledgerId && <ImportLedgersRow />}
     </Group>
   );
 }

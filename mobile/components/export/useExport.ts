@@ -8,14 +8,15 @@ import { shareFile } from '@/lib/platform/shareFile';
 const EXPORT_TIMEOUT_MS = 300_000;
 
 /** Hands the export to the user, and resolves to the number of unsynced changes that it lacks. */
-export function useExport(): UseMutationResult<number, Error, ExportFormat> {
+export function useExport(ledgerId?: string): UseMutationResult<number, Error, ExportFormat> {
   const device = useDevice();
   return useMutation({
     networkMode: 'always',
     async mutationFn(format) {
       await device.sync();
       const unsynced = device.store.getState().queue.length;
-      const bytes = await device.api.download(`/export?format=${format}`, { timeoutMs: EXPORT_TIMEOUT_MS });
+      const path = `/export?format=${format}${ledgerId ? `&ledgerId=${ledgerId}` : ''}`;
+      const bytes = await device.api.download(path, { timeoutMs: EXPORT_TIMEOUT_MS });
       const name = exportFileName(format, dateInZone(Date.now(), deviceTimeZone()));
       await shareFile({ name, mimeType: EXPORT_TYPES[format].mimeType, bytes });
       return unsynced;

@@ -5,6 +5,7 @@ import type { Ledger } from '@cashflow/core/model/rows';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { ImportLedgersRow } from '@/components/export/ImportLedgersRow';
 import { WaitingInvites } from '@/components/invites/WaitingInvites';
 import { LookFields } from '@/components/looks/LookFields';
 import { SyncBanners } from '@/components/sync/SyncBanners';
@@ -128,6 +129,11 @@ export function LedgerForm({ first }: Props): ReactNode {
           options={timeZoneOptions(timeZone)}
         />
       </Group>
+      {first && (
+        <Group>
+          <ImportLedgersRow />
+        </Group>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ExportRows } from '@/components/export/ExportRows';
 import { Group } from '@/components/ui/Group';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -73,6 +74,7 @@ export function LedgerSettings(): ReactNode {
         <Row icon="scale-balance" title="Accounts & net worth" onPress={open('/accounts')} />
         {!readOnly && <Row icon="file-upload-outline" title="Import a statement" onPress={open('/import')} />}
       </Group>
+      <ExportRows ledgerId={ledger.id} />
       {manages && (
         <Group>
           {!ledger.archivedAt && (

@@ -6,26 +6,15 @@ import {
 } from '@cashflow/core/statements/choices';
 import type { StatementPreview, StatementProgress, StatementResult } from '@cashflow/core/statements/replies';
 import { createParser } from 'eventsource-parser';
-import { getDocumentAsync } from 'expo-document-picker';
 import { ApiError, type Api } from '@/lib/api/client';
-import { readPickedFile } from '@/lib/platform/pickedFile';
+import { pickFile, type PickedFile } from '@/lib/platform/pickFile';
 
-export interface StatementFile {
-  /** Differs for each pick. */
-  key: string;
-  name: string;
-  bytes: Uint8Array<ArrayBuffer>;
-}
+export type StatementFile = PickedFile;
 
 export const STATEMENT_TIMEOUT_MS = 300_000;
 
-/** Null when the user cancels. Any type is offered, as phones do not know OFX. */
-export async function pickStatement(): Promise<StatementFile | null> {
-  const [asset] = (await getDocumentAsync()).assets ?? [];
-  if (!asset) return null;
-  if ((asset.size ?? 0) > MAX_STATEMENT_BYTES) throw new Error(STATEMENT_TOO_LARGE);
-  return { key: asset.uri, name: asset.name, bytes: await readPickedFile(asset) };
-}
+export const pickStatement = (): Promise<StatementFile | null> =>
+  pickFile(MAX_STATEMENT_BYTES, STATEMENT_TOO_LARGE);
 
 function queryOf(values: Record<string, string | undefined>): string {
   return Object.entries(values)

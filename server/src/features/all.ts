@@ -7,6 +7,7 @@ import { billing } from './billing/feature';
 import { budgets } from './budgets/feature';
 import { categories } from './categories/feature';
 import { dataExport } from './export/feature';
+import { ledgerImport } from './ledgerImport/feature';
 import { ledgers } from './ledgers/feature';
 import { merchants } from './merchants/feature';
 import { profile } from './profile/feature';
@@ -36,6 +37,7 @@ export const features: readonly Feature[] = [
   recurring,
   statements,
   dataExport,
+  ledgerImport,
   sync,
   upkeep,
   backups,

@@ -1,12 +1,13 @@
-import { kindsReferringTo, referencesOf } from '@cashflow/core/model/derived';
+import { referencesOf } from '@cashflow/core/model/derived';
 import { followForwarding } from '@cashflow/core/model/forwarding';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../platform/db/sql';
 import { conflict } from '../../platform/errors';
 import type { Feature } from '../../platform/services';
+import { handOver, handOverInSteps } from '../../writes/handOver';
 import { tables, type Stored } from '../../writes/kinds';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
-import { anyValueAt, convertedAt, firstValueAt } from '../../writes/placeSql';
+import { anyValueAt, firstValueAt } from '../../writes/placeSql';
 import { addListRoute, addRowRoutes } from '../../writes/rowRoutes';
 import { becameDeleted, type Edit } from '../../writes/types';
 import { categories as categoryTable } from './tables';
@@ -41,28 +42,16 @@ async function handOverDeleted(write: LedgerWrite, edits: Edit<'category'>[]): P
   const all = await write.tx.select().from(categoryTable).where(eq(categoryTable.ledgerId, write.ledger.id));
   const byId = new Map(all.map((category) => [category.id, category]));
 
-  const byHeir = new Map<string | null, Category[]>();
+  const heirless: Category[] = [];
   for (const { after: category } of deleted) {
     const heir = followForwarding(byId, category.id);
-    if (heir && heir.kind !== category.kind) {
+    if (!heir) heirless.push(category);
+    else if (heir.kind !== category.kind)
       throw conflict(`Replace ${category.name} with another ${category.kind} category.`);
-    }
-    const heirId = heir?.id ?? null;
-    byHeir.set(heirId, [...(byHeir.get(heirId) ?? []), category]);
   }
-  const used = await oneInUse(write, byHeir.get(null) ?? []);
+  const used = await oneInUse(write, heirless);
   if (used) throw conflict(`${used.name} has transactions. Choose a category to replace it.`);
-
-  for (const [categoryId, replaced] of byHeir) {
-    const ids = replaced.map(({ id }) => id);
-    const isReplaced = (id: SQL): SQL => isAnyOf(id, ids);
-    const handOver = (id: SQL): SQL =>
-      sql`case when ${isReplaced(id)} then ${categoryId}::uuid else ${id} end`;
-    for (const kind of kindsReferringTo('category')) {
-      for (const place of referencesOf(kind, 'category'))
-        await write.update(kind, convertedAt(place, 'uuid', handOver), anyValueAt(place, 'uuid', isReplaced));
-    }
-  }
+  await handOver(write, 'category');
 }
 
 export const categories: Feature = {
@@ -71,5 +60,6 @@ export const categories: Feature = {
     addRowRoutes(api, services, resource);
     addListRoute(api, services, { ...resource, orderBy: sql`position, name` });
   },
+  jobs: [handOverInSteps],
   hooks: { category: { before: keepKindsInUse, after: handOverDeleted } },
 };

@@ -30,7 +30,7 @@ const COLUMNS = {
   ...Object.fromEntries(RECORD_KINDS.map((kind) => [listNameOf(kind), exportedFields(kind)])),
   // A budget also has the terms that its revisions put in force.
   budgets: leading(
-    'id ledgerId categoryId limitMinor period customDays anchorDate alertPercent rollover active',
+    'id ledgerId categoryId limitMinor period customDays anchorDate alertPercent rollover active category',
     'budget',
   ),
   netWorthSnapshots: leading('ledgerId date assetsMinor liabilitiesMinor', 'netWorthSnapshot'),

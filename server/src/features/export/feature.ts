@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { EXPORT_TYPES, exportFileName } from '@cashflow/core/export/formats';
+import { idField } from '@cashflow/core/model/fields';
 import * as z from 'zod';
 import type { Feature } from '../../platform/services';
 import { csvExport } from './csv';
@@ -14,12 +15,15 @@ export const dataExport: Feature = {
       {
         schema: {
           summary: "All of the user's data, as JSON or as a zip of CSV files",
-          querystring: z.object({ format: z.enum(['json', 'csv']).default('json') }),
+          querystring: z.object({
+            format: z.enum(['json', 'csv']).default('json'),
+            ledgerId: idField.optional().describe('Only this ledger.'),
+          }),
         },
         config: { rateLimit: { max: 30, timeWindow: 60_000 } },
       },
-      async ({ userId, query: { format } }, reply) => {
-        const snapshot = await takeSnapshot(services, userId);
+      async ({ userId, query: { format, ledgerId } }, reply) => {
+        const snapshot = await takeSnapshot(services, userId, ledgerId);
         const batches = transactionBatches(services, snapshot);
         const body =
           format === 'json'

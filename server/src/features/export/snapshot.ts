@@ -6,7 +6,7 @@ import { listNameOf, type ListName } from '@cashflow/core/export/formats';
 import { RECORD_KINDS } from '@cashflow/core/model/allKinds';
 import type { Ledger, RecordKind, RecordRows } from '@cashflow/core/model/rows';
 import { eq, isNull, sql } from 'drizzle-orm';
-import { forClient, ledgersOf } from '../../platform/access/ledgerAccess';
+import { forClient, ledgersOf, requireLedger } from '../../platform/access/ledgerAccess';
 import { ledgers as ledgerTable, memberships } from '../../platform/access/ledgerTables';
 import { users } from '../../platform/access/userTables';
 import type { Db } from '../../platform/db/database';
@@ -60,10 +60,13 @@ async function invitesTo(tx: Db, owned: Ledger[], now: Date): Promise<object[]> 
   });
 }
 
-export function takeSnapshot(services: Services, userId: string): Promise<Snapshot> {
+export function takeSnapshot(services: Services, userId: string, onlyLedgerId?: string): Promise<Snapshot> {
   const now = services.now();
   return readAsUser(services, userId, async (tx) => {
-    const ledgers = (await ledgersOf(services, tx, userId, isNull(ledgerTable.deletedAt))).map(forClient);
+    const chosen = onlyLedgerId
+      ? [await requireLedger(services, tx, { ledgerId: onlyLedgerId, userId, need: 'read' })]
+      : await ledgersOf(services, tx, userId, isNull(ledgerTable.deletedAt));
+    const ledgers = chosen.map(forClient);
     const ledgerIds = ledgers.map(({ id }) => id);
     const all = <K extends RecordKind>(kind: K): Promise<RecordRows[K][]> => {
       const { ledgerId, id }: SyncedTable = tables[kind];
@@ -88,7 +91,11 @@ export function takeSnapshot(services: Services, userId: string): Promise<Snapsh
       budgets: live(budgets).flatMap((budget) => {
         const timeline = timelines.get(budget.id);
         return timeline
-          ? { ...budget, ...budgetFields(timeline, todays.get(budget.ledgerId) as CalendarDate) }
+          ? {
+              ...budget,
+              category: categories.find(({ id }) => id === timeline.categoryId)?.name ?? null,
+              ...budgetFields(timeline, todays.get(budget.ledgerId) as CalendarDate),
+            }
           : [];
       }),
       budgetRevisions: live(revisions).filter(({ budgetId }) => timelines.has(budgetId)),

@@ -2,7 +2,7 @@ import { LEDGER_KINDS } from '@cashflow/core/model/allKinds';
 import { enteredAmountsOf, placesOf } from '@cashflow/core/model/derived';
 import { MAX_AMOUNT_MINOR, toDecimalText } from '@cashflow/core/money/amounts';
 import { decimalsOf } from '@cashflow/core/money/currencies';
-import { isNull, sql, type SQL } from 'drizzle-orm';
+import { eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { conflict } from '../../platform/errors';
 import { tables } from '../../writes/kinds';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
@@ -12,6 +12,18 @@ const entered = LEDGER_KINDS.flatMap((kind) => enteredAmountsOf(kind).map((place
 const derived = LEDGER_KINDS.flatMap((kind) =>
   placesOf(kind, ({ money }) => money === 'derived').map((place) => ({ kind, ...place })),
 );
+
+const MAX_RESCALED = 10_000;
+
+/** Every amount has to change at one moment, and on the embedded database everyone waits for that. */
+async function refuseLongWait({ services, tx, ledger }: LedgerWrite, currency: string): Promise<void> {
+  if (!services.database.embedded) return;
+  if ((await tx.$count(tables.transaction, eq(tables.transaction.ledgerId, ledger.id))) <= MAX_RESCALED)
+    return;
+  throw conflict(
+    `${currency} has other decimals than ${ledger.currency}, and this server can make that change in a ledger of up to ${MAX_RESCALED.toLocaleString('en')} transactions. Create a ledger in ${currency}, and move them there.`,
+  );
+}
 
 /**
  * Keeps every figure as it reads (12.50 stays 12.50) in a currency with other decimals, or refuses.
@@ -23,6 +35,7 @@ export async function relabelLedger(write: LedgerWrite, currency: string): Promi
   // An account known only from statement files took its currency from the ledger, and has no balance.
   await write.update('account', { currency }, isNull(tables.account.connectionId));
   if (shift === 0) return;
+  await refuseLongWait(write, currency);
   const scaled = (amount: SQL): SQL => sql`(${amount} * ${sql.raw(`1e${shift}`)})`;
   const cannotBeKept = (amount: SQL): SQL =>
     sql`(${scaled(amount)} % 1 <> 0 or ${scaled(amount)} > ${MAX_AMOUNT_MINOR})`;

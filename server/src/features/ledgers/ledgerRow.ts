@@ -61,14 +61,37 @@ async function createLedger(
   patch: RowPatch<'ledger'>,
 ): Promise<void> {
   requireFields('ledger', patch);
+  await createHiddenLedger(services, tx, userId, patch, at);
+  await revealLedger(services, tx, userId, patch.id, at);
+}
+
+/** A ledger with no member, which no one can open. It counts as deleted, so one that is left so is purged. */
+export async function createHiddenLedger(
+  { now }: Services,
+  tx: Db,
+  ownerId: string,
+  patch: RowPatch<'ledger'>,
+  at = Infinity,
+): Promise<void> {
+  const row = firstVersion('ledger', patch, Math.min(at, now().getTime()));
+  await tx
+    .insert(ledgers)
+    .values({ ...row, createdAt: new Date(0).toISOString(), ownerId, deletedAt: now().toISOString() });
+}
+
+/** Gives a hidden ledger to its owner, if their plan has room. The caller holds the user's lock. */
+export async function revealLedger(
+  services: Services,
+  tx: Db,
+  userId: string,
+  ledgerId: string,
+  at = Infinity,
+): Promise<void> {
   await requireRoom(services, tx, userId);
   const now = services.now();
-  const row = firstVersion('ledger', patch, Math.min(at, now.getTime()));
-  const createdAt = await afterOwnLedgers(tx, userId, row.createdAt);
-  await tx.insert(ledgers).values({ ...row, createdAt, ownerId: userId, deletedAt: null });
-  await tx
-    .insert(memberships)
-    .values({ ledgerId: row.id, userId, role: 'owner', joinedAt: now.toISOString() });
+  const createdAt = await afterOwnLedgers(tx, userId, new Date(Math.min(at, now.getTime())).toISOString());
+  await tx.update(ledgers).set({ createdAt, deletedAt: null }).where(eq(ledgers.id, ledgerId));
+  await tx.insert(memberships).values({ ledgerId, userId, role: 'owner', joinedAt: now.toISOString() });
 }
 
 /** The oldest ledger is the default, so neither a tie nor a device's slow clock may put a new one first. */
@@ -80,12 +103,13 @@ async function afterOwnLedgers(tx: Db, userId: string, time: string): Promise<st
   return newest && newest >= time ? new Date(Date.parse(newest) + 1).toISOString() : time;
 }
 
-async function requireRoom(services: Services, tx: Db, userId: string): Promise<void> {
-  const owned = await tx.$count(ledgers, and(eq(ledgers.ownerId, userId), isNull(ledgers.deletedAt)));
+export async function requireRoom(services: Services, tx: Db, userId: string, added = 1): Promise<void> {
+  const isOwn = and(eq(ledgers.ownerId, userId), isNull(ledgers.deletedAt));
+  const beforeTheLast = (await tx.$count(ledgers, isOwn)) + added - 1;
   const { isPro } = await readUser(services, tx, userId);
-  if (!mayAddLedger(isPro, owned))
+  if (!mayAddLedger(isPro, beforeTheLast))
     throw needsPro('The free plan has one ledger. Pro has as many as you need.');
-  if (owned >= MAX_LEDGERS_PER_USER) {
+  if (beforeTheLast >= MAX_LEDGERS_PER_USER) {
     throw conflict(`An account can own ${MAX_LEDGERS_PER_USER} ledgers. Delete one to add another.`);
   }
 }

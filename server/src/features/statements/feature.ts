@@ -11,6 +11,7 @@ import { requireLedger } from '../../platform/access/ledgerAccess';
 import { readAsUser } from '../../platform/db/security';
 import { refusalFor } from '../../platform/http/errorReplies';
 import { idParams } from '../../platform/http/schemas';
+import { acceptFiles } from '../../platform/http/uploads';
 import type { Feature } from '../../platform/services';
 import { cleanText } from '../imports/cleanText';
 import { importStatement, undoStatement } from './importStatement';
@@ -59,9 +60,7 @@ async function streamProgress(
 
 export const statements: Feature = {
   routes(api, services) {
-    // The body is the file, whatever type the client gives it.
-    api.removeAllContentTypeParsers();
-    api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+    acceptFiles(api);
     const gate = uploadGate(services);
 
     function withStatement<T>(

@@ -1,9 +1,9 @@
-import { kindsReferringTo, referencesOf } from '@cashflow/core/model/derived';
 import { followForwarding } from '@cashflow/core/model/forwarding';
 import { foldText } from '@cashflow/core/text/fold';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { conflict } from '../../platform/errors';
 import type { Feature } from '../../platform/services';
+import { handOver } from '../../writes/handOver';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { loadForwarding } from '../../writes/references';
 import { addListRoute, addRowRoutes } from '../../writes/rowRoutes';
@@ -37,20 +37,10 @@ async function handOverDeleted(write: LedgerWrite, edits: Edit<'tag'>[]): Promis
   const byId = await loadForwarding(write, 'tag');
 
   for (const { after: tag } of deleted) {
-    const heir = followForwarding(byId, tag.id);
-    if (tag.replacedById && !heir) throw conflict(`The tag that ${tag.name} was to merge into is gone.`);
-    for (const kind of kindsReferringTo('tag')) {
-      for (const { field } of referencesOf(kind, 'tag')) {
-        const list = sql.identifier(field);
-        const without = sql`array_remove(${list}, ${tag.id}::uuid)`;
-        const replaced = heir
-          ? sql`case when ${heir.id}::uuid = any(${list}) then ${without}
-              else array_replace(${list}, ${tag.id}::uuid, ${heir.id}::uuid) end`
-          : without;
-        await write.update(kind, { [field]: replaced }, sql`${tag.id}::uuid = any(${list})`);
-      }
-    }
+    if (tag.replacedById && !followForwarding(byId, tag.id))
+      throw conflict(`The tag that ${tag.name} was to merge into is gone.`);
   }
+  await handOver(write, 'tag');
 }
 
 export const tags: Feature = {

@@ -1,11 +1,15 @@
+import { fieldNames } from '@cashflow/core/model/allKinds';
+import { WRITABLE_KINDS } from '@cashflow/core/model/writable';
 import * as z from 'zod';
 import { badInput } from '../errors';
 import type { Api } from '../services';
 
+const LEDGER_ROWS = WRITABLE_KINDS.filter((kind) => kind !== 'user');
+
 /** Fields of replies that no request can set. They are passed over, so that a row can be sent back whole. */
 const READ_ONLY = new Set([
-  ...['id', 'ledgerId', 'stamps', 'createdAt', 'createdBy', 'externalId', 'recurringId'],
-  ...['ownerId', 'role', 'ownerIsPro', 'locked', 'cursor', 'userId', 'joinedAt'],
+  ...['id', 'ledgerId', 'stamps', 'createdAt', 'cursor', 'userId', 'joinedAt'],
+  ...LEDGER_ROWS.flatMap((kind) => fieldNames(kind, ({ writer }) => writer)),
 ]);
 
 const isRecord = (body: unknown): body is object =>
