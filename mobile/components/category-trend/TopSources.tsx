@@ -11,7 +11,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Failure } from '@/components/ui/States';
 import { useBook } from '@/hooks/useLedgers';
 import { useMerchantName } from '@/hooks/useMerchants';
-import type { MerchantTally } from '@/lib/db/trendQueries';
+import type { MerchantTally } from '@/lib/db/merchantTotals';
 import { openFigure } from '@/lib/trends/links';
 import { spanLabel } from '@/lib/trends/wording';
 import type { TrendProps } from './CategoryTrendScreen';

@@ -9,14 +9,8 @@ import type { Subject } from '@cashflow/core/trends/points';
 import { useLedgerQuery, type LedgerResult } from '@/hooks/useLedgerQuery';
 import { useToday } from '@/hooks/useToday';
 import { loadBudgetHistories } from '@/lib/db/budgetHistory';
-import {
-  topMerchants,
-  topTags,
-  totalsForEach,
-  wholeSpan,
-  type MerchantTally,
-  type TagTally,
-} from '@/lib/db/trendQueries';
+import { topMerchants, type MerchantTally } from '@/lib/db/merchantTotals';
+import { topTags, totalsForEach, wholeSpan, type TagTally } from '@/lib/db/trendQueries';
 import { FIRST_WEEKDAY } from '@/lib/locale/week';
 
 export interface CategoryTrend extends Omit<CategoryPlan, 'ranges'> {
@@ -68,7 +62,7 @@ export function useTopSources(
     ['topSources', filter],
     async (scope) => ({
       range,
-      merchants: await topMerchants(scope, filter, TOP_ROWS),
+      merchants: await topMerchants(scope, range, subject, TOP_ROWS),
       tags: await topTags(scope, filter, TOP_ROWS),
     }),
     { keepPrevious: true },

@@ -32,7 +32,7 @@ export function activeFilters(
       { categoryId: undefined },
     ],
     [tagId && `#${book.tagsById.get(tagId)?.name}`, { tagId: undefined }],
-    [merchantKey && 'One merchant', { merchantKey: undefined }],
+    [merchantKey === null ? 'No merchant' : merchantKey && 'One merchant', { merchantKey: undefined }],
     [book.rows.account.find(({ id }) => id === accountId)?.name, { accountId: undefined }],
     [datesLabel(filter, today), { from: undefined, to: undefined }],
     [type && TYPE_LABELS[type], { type: undefined }],

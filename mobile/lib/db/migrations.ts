@@ -15,6 +15,15 @@ const countShares = (row: 'new' | 'old', sign: '+' | '-'): string =>
       union all select 'month', substr(${row}.date, 1, 8) || '01') where true
     on conflict do update set amount_minor = amount_minor + excluded.amount_minor, count = count + excluded.count;`;
 
+/** The same for its month's total by merchant. A transaction that is not split is one share. */
+const countForMerchant = (row: 'new' | 'old', sign: '+' | '-', isSplit: boolean): string => {
+  const [category, amount] = isSplit ? ['key', 'value'] : [`${row}.category_id`, `${row}.amount_minor`];
+  const total = `${row}.ledger_id, substr(${row}.date, 1, 8) || '01', ${category}, coalesce(${row}.merchant_key, ''),
+    ${row}.type, ${sign}${amount}, ${sign}1`;
+  return `insert into merchant_totals ${isSplit ? `select ${total} from json_each(${row}.shares) where true` : `values (${total})`}
+    on conflict do update set amount_minor = amount_minor + excluded.amount_minor, count = count + excluded.count;`;
+};
+
 const COUNTING_TRIGGERS = (
   [
     ['count_added', 'insert', 'new', '+'],
@@ -25,9 +34,9 @@ const COUNTING_TRIGGERS = (
 ).map(
   ([name, event, row, sign]) => `drop trigger ${name};
    create trigger ${name} after ${event} on transactions when ${row}.standing = 'posted' and ${row}.shares is null
-     begin ${countTransaction(row, sign)} end;
+     begin ${countTransaction(row, sign)} ${countForMerchant(row, sign, false)} end;
    create trigger ${name}_split after ${event} on transactions when ${row}.standing = 'posted' and ${row}.shares is not null
-     begin ${countShares(row, sign)} end;`,
+     begin ${countShares(row, sign)} ${countForMerchant(row, sign, true)} end;`,
 );
 
 /**
@@ -78,6 +87,14 @@ const STEPS = [
    drop index entries_tagged; drop index entries_uncounted;
    alter table entries rename to transactions;
    alter table transactions add column shares text;
+   create table merchant_totals (
+     ledger_id text not null, period text not null, category_id text not null, merchant_key text not null,
+     type text not null, amount_minor integer not null, count integer not null,
+     primary key (ledger_id, period, category_id, merchant_key, type)
+   ) without rowid;
+   insert into merchant_totals
+     select ledger_id, substr(date, 1, 8) || '01', category_id, coalesce(merchant_key, ''), type, sum(amount_minor), count(*)
+     from transactions where standing = 'posted' group by 1, 2, 3, 4, 5;
    ${COUNTING_TRIGGERS.join('\n')}
    update transactions set category_id = '', standing = standing where (category_id, type) in (
      select id, iif(body ->> 'kind' = 'income', 'expense', 'income') from records where kind = 'category');

@@ -46,6 +46,17 @@ export const totals = sqliteTable('totals', {
   count: integer('count').notNull(),
 });
 
+/** Counted transactions summed by month and merchant. Those without a merchant have an empty key. */
+export const merchantTotals = sqliteTable('merchant_totals', {
+  ledgerId: text('ledger_id').notNull(),
+  period: text('period').notNull(),
+  categoryId: text('category_id').notNull(),
+  merchantKey: text('merchant_key').notNull(),
+  type: text('type').$type<Direction>().notNull(),
+  amountMinor: integer('amount_minor').notNull(),
+  count: integer('count').notNull(),
+});
+
 const keyedJson = {
   kind: text('kind').notNull(),
   id: text('id').notNull(),

@@ -27,7 +27,7 @@ type StoredTotal = [place: number, categoryId: string, type: Direction, amountMi
 type Piece = [grain: 'day' | 'month', from: string, to: string];
 
 /** Whole months come from the month totals, and only the days at either end from the day totals. */
-function piecesOf({ start, end }: DateRange): Piece[] {
+export function piecesOf({ start, end }: DateRange): Piece[] {
   const firstWhole = dayOfMonth(start) === 1 ? start : plusMonths(start, 1, 1);
   const lastWhole = end === monthEnd(end) ? end : plusDays(monthStart(end), -1);
   if (firstWhole > lastWhole) return [['day', start, end]];

@@ -15,7 +15,8 @@ export interface TransactionFilter {
   tagId?: string;
   accountId?: string;
   /** With the merchants that were merged into it. */
-  merchantKey?: string;
+  /** Null is the transactions that have no merchant. */
+  merchantKey?: string | null;
   /** The total that it counts in, so a refund from a shop is among the expenses. */
   type?: Direction;
   /** Left out, posted and pending transactions and transfers match. */
@@ -33,7 +34,7 @@ export function searchWords({ search = '' }: TransactionFilter): string[] {
 // The device gathers no statistics, so the narrowest index is named rather than left to the planner.
 function indexFor({ status, merchantKey, tagId, categoryId }: TransactionFilter): string {
   if (status && status !== 'posted') return 'transactions_uncounted';
-  if (merchantKey !== undefined) return 'transactions_by_merchant';
+  if (merchantKey) return 'transactions_by_merchant';
   if (categoryId !== undefined) return 'transactions_by_category';
   return tagId === undefined ? 'transactions_by_date' : 'transactions_tagged';
 }
@@ -69,7 +70,9 @@ function rowCondition(scope: LedgerScope, filter: TransactionFilter): SQL | unde
     given(filter.to, (to) => lte(transactions.date, to)),
     given(filter.tagId, (id) => anyTag(storedTagIds(scope, id))),
     given(filter.accountId, (id) => eq(transactions.accountId, id)),
-    given(filter.merchantKey, (key) => isAmong(sql`merchant_key`, scope.book.merchants.keysOf(key))),
+    given(filter.merchantKey, (key) =>
+      key === null ? sql`merchant_key is null` : isAmong(sql`merchant_key`, scope.book.merchants.keysOf(key)),
+    ),
   );
 }
 

@@ -133,7 +133,12 @@ type TypeTotal = Omit<CategoryTotal, 'categoryId'>;
 async function typeTotals(scope: LedgerScope, filter: TransactionFilter): Promise<TypeTotal[]> {
   const { from: start = EARLIEST_DATE, to: end = LATEST_DATE, type, categoryId } = filter;
   if (!countsAnything(filter)) return [];
-  if (!filter.tagId && !filter.accountId && !filter.merchantKey && searchWords(filter).length === 0) {
+  if (
+    !filter.tagId &&
+    !filter.accountId &&
+    filter.merchantKey === undefined &&
+    searchWords(filter).length === 0
+  ) {
     return totalsIn(
       scope,
       { start, end },

@@ -6,9 +6,10 @@ import { planOverview } from '@cashflow/core/trends/overview';
 import { trendOf } from '@cashflow/core/trends/points';
 import { expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
+import { topMerchants } from './merchantTotals';
 import { readSpending } from './spendingQueries';
 import { sumMatching } from './transactionQueries';
-import { topMerchants, topTags, totalsForEach, wholeSpan } from './trendQueries';
+import { topTags, totalsForEach, wholeSpan } from './trendQueries';
 
 const DELETED_AT = '2025-04-01T00:00:00.000Z';
 
@@ -41,8 +42,8 @@ test('top merchants are ranked, named after their newest transaction, and equal 
     { merchantKey: 'spar', merchantName: 'Spar' },
     { amountMinor: 9_000 },
   );
-  const top = await topMerchants(scope(), { type: 'expense' }, 2);
-  expect(top).toEqual([
+  const top = await topMerchants(scope(), { start: '2025-01-20', end: '2025-12-31' }, { type: 'expense' }, 2);
+  expect(top).toMatchObject([
     { merchantKey: 'lidl', merchantName: 'Lidl', merchantLogoUrl: '/logos/lidl', amountMinor: 600, count: 2 },
     { merchantKey: 'aldi', merchantName: 'Aldi', merchantLogoUrl: null, amountMinor: 500, count: 1 },
   ]);

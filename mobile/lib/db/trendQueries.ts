@@ -8,12 +8,6 @@ import { requireAllSince, type LedgerScope } from './scope';
 import { countedSpan, totalsByRange, type TotalsFilter } from './totalsQueries';
 import { matchingLines, type TransactionFilter } from './transactionFilter';
 
-export interface MerchantTally extends Tally {
-  merchantKey: string;
-  merchantName: string | null;
-  merchantLogoUrl: string | null;
-}
-
 export interface TagTally extends Tally {
   tagId: string;
 }
@@ -51,27 +45,6 @@ export async function totalsForEach<Ranges extends Record<string, Bucket[]>>(
     buckets.map((range) => ({ range, totals: byDates.get(datesOf(range)) })),
   ]);
   return Object.fromEntries(lists) as WithTotals<Ranges>;
-}
-
-export async function topMerchants(
-  scope: LedgerScope,
-  filter: TransactionFilter,
-  limit: number,
-): Promise<MerchantTally[]> {
-  // Beside max(), SQLite takes a bare column from that same row: the name and logo are the newest.
-  const rows = await scope.db.values<[string, string | null, string | null, number, number]>(sql`
-    select merchant_key, rest ->> 'merchantName', rest ->> 'merchantLogoUrl', amount, uses from (
-      select rowid newest, max(date), sum(amount_minor) amount, count(distinct rowid) uses
-      ${matchingLines(scope, filter)} and merchant_key is not null
-      group by merchant_key order by amount desc, merchant_key limit ${limit})
-    cross join transactions on transactions.rowid = newest order by amount desc, merchant_key`);
-  return rows.map(([merchantKey, merchantName, merchantLogoUrl, amountMinor, count]) => ({
-    merchantKey,
-    merchantName,
-    merchantLogoUrl,
-    amountMinor,
-    count,
-  }));
 }
 
 /** A transaction with two tags counts in full under each. */

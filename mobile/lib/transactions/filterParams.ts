@@ -5,7 +5,7 @@ import * as z from 'zod';
 import type { LedgerBook } from '@/lib/db/book';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
 
-/** Stands for Uncategorised in an address. */
+/** Stands for Uncategorised, or for no merchant, in an address. */
 export const NO_CATEGORY_PARAM = 'none';
 
 const lenient = <T extends z.ZodType>(field: T): z.ZodCatch<z.ZodOptional<T>> =>
@@ -29,9 +29,10 @@ export const NO_FILTER: TransactionFilter = Object.fromEntries(
 
 /** The filter that an address asks for. Malformed values, and ids from another ledger, are left out. */
 export function filterFromParams(params: object, book: LedgerBook): TransactionFilter {
-  const { categoryId = null, tagId = null, accountId, ...rest } = paramsSchema.parse(params);
+  const { categoryId = null, tagId = null, accountId, merchantKey, ...rest } = paramsSchema.parse(params);
   return {
     ...rest,
+    merchantKey: merchantKey === NO_CATEGORY_PARAM ? null : merchantKey,
     categoryId:
       categoryId === NO_CATEGORY_PARAM ? null : followForwarding(book.categoriesById, categoryId)?.id,
     tagId: followForwarding(book.tagsById, tagId)?.id,
