@@ -27,8 +27,8 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
           >
             {children}
           </View>
-          <ConfirmHost />
         </PortalProvider>
+        <ConfirmHost />
         <ToastHost />
       </View>
     </GestureHandlerRootView>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Button as PaperButton, TouchableRipple } from 'react-native-paper';
 import type { Action } from '@/lib/feedback/action';
-import { withAlpha } from '@/lib/theme/colors';
+import { textScale } from '@/lib/theme/platformText';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
+import { FONTS, TYPE } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,79 +14,83 @@ interface Props extends Action {
   icon?: string;
   destructive?: boolean;
   compact?: boolean;
-  /** Shows a spinner in the label's place, so that nothing moves, and ignores presses. */
+  /** Shows a spinner, and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
-  label,
-  onPress,
-  kind = 'filled',
-  icon,
-  destructive,
-  compact,
-  busy,
-  disabled,
-  style,
-  ...props
-}: Props): ReactNode {
+const MODES = { filled: 'contained', tonal: 'contained-tonal', text: 'text' } as const;
+/** The letters that fit one line on the narrowest phone. Paper's button would cut off the rest. */
+const LINE_LENGTH = 24;
+
+export function Button({ kind = 'filled', label, icon, compact, busy, style, ...props }: Props): ReactNode {
   const colors = useColors();
-  const tone = kind === 'filled' ? 'onAccent' : destructive ? 'expense' : 'accent';
-  const backgroundColor = {
-    filled: destructive ? colors.expense : colors.accent,
-    tonal: destructive ? colors.expenseTint : colors.fill,
-    text: 'transparent',
-  }[kind];
-  return (
+  const [strong, soft] = props.destructive
+    ? [colors.expense, colors.expenseTint]
+    : [colors.accent, colors.fill];
+  const ink = kind === 'filled' ? colors.onAccent : strong;
+  const backgroundColor = { filled: strong, tonal: soft, text: 'transparent' }[kind];
+  const size = compact ? styles.compact : styles.regular;
+  const font = compact && [TYPE.label, styles.semibold];
+  const control = {
+    accessibilityLabel: props['aria-label'] ?? label,
+    'aria-busy': busy,
+    disabled: props.disabled || busy,
+    onPress: () => props.onPress(),
+  };
+  const mark = ({ color }: { color: string }): ReactNode =>
+    busy ? (
+      <ActivityIndicator aria-hidden size={18} color={color} />
+    ) : (
+      icon && <Icon name={icon} size={20} color={color} />
+    );
+
+  return label.length * textScale() > LINE_LENGTH ? (
     <TouchableRipple
       borderless
       role="button"
-      aria-label={props['aria-label'] ?? label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={() => onPress()}
-      rippleColor={withAlpha(colors[tone], 0.16)}
-      style={[
-        styles.button,
-        compact && styles.compact,
-        { backgroundColor },
-        disabled && styles.disabled,
-        style,
-      ]}
+      {...control}
+      style={[size, styles.wrapping, { backgroundColor }, control.disabled && styles.dimmed, style]}
     >
-      <View style={styles.content}>
-        {busy ? (
-          <ActivityIndicator aria-hidden size={18} color={colors[tone]} style={StyleSheet.absoluteFill} />
-        ) : null}
-        {icon ? <Icon name={icon} size={20} color={busy ? 'transparent' : colors[tone]} /> : null}
-        <Text
-          variant={compact ? 'label' : 'strong'}
-          weight="semibold"
-          tone={tone}
-          align="center"
-          style={[styles.label, busy && styles.unseen]}
-        >
+      <>
+        {mark({ color: ink })}
+        <Text variant="strong" align="center" style={[font, styles.label, { color: ink }]}>
           {label}
         </Text>
-      </View>
+      </>
     </TouchableRipple>
+  ) : (
+    <PaperButton
+      {...control}
+      mode={MODES[kind]}
+      compact={compact}
+      icon={busy || icon ? mark : undefined}
+      textColor={ink}
+      buttonColor={backgroundColor}
+      style={style}
+      contentStyle={size}
+      labelStyle={[font, styles.label]}
+    >
+      {label}
+    </PaperButton>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    minHeight: 50,
-    borderRadius: RADIUS,
-    paddingHorizontal: 20,
-    paddingVertical: SPACE.tight,
-    justifyContent: 'center',
-  },
-  compact: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: SPACE.rowX },
-  disabled: { opacity: 0.4 },
-  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.tight },
+  regular: { minHeight: 50 },
+  compact: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: 6 },
+  semibold: { fontFamily: FONTS.semibold },
   label: { flexShrink: 1 },
-  unseen: { opacity: 0 },
+  wrapping: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.tight,
+    paddingHorizontal: SPACE.rowX,
+    paddingVertical: SPACE.tight,
+    borderRadius: RADIUS,
+  },
+  dimmed: { opacity: 0.4 },
 });

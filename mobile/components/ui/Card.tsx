@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { Surface } from 'react-native-paper';
 import { withAlpha } from '@/lib/theme/colors';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
-import { Touchable } from './Touchable';
 
 interface Props extends ViewProps {
   /** A ledger's colour, washed faintly across the card. */
@@ -13,14 +13,16 @@ interface Props extends ViewProps {
   alarming?: boolean;
   /** No padding or gap, for rows that run from edge to edge. */
   flush?: boolean;
-  onPress?: () => void;
 }
 
-export function Card({ wash, alarming, flush, onPress, style, children, ...props }: Props): ReactNode {
+export function Card({ wash, alarming, flush, style, children, ...props }: Props): ReactNode {
   const styles = useStyles();
-  const look = [styles.card, !flush && styles.padded, alarming && styles.alarming, style];
-  const content = (
-    <>
+  return (
+    <Surface
+      elevation={0}
+      style={[styles.card, !flush && styles.padded, alarming && styles.alarming, style]}
+      {...props}
+    >
       {wash ? (
         <LinearGradient
           colors={[withAlpha(wash, 0.1), withAlpha(wash, 0.01)]}
@@ -30,16 +32,7 @@ export function Card({ wash, alarming, flush, onPress, style, children, ...props
         />
       ) : null}
       {children}
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={() => onPress()} style={look} {...props}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={look} {...props}>
-      {content}
-    </View>
+    </Surface>
   );
 }
 

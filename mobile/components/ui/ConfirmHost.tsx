@@ -1,51 +1,41 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { useQuestion } from '@/lib/feedback/confirm';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
-import { themedStyles } from '@/lib/theme/useColors';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
+/** The theme turns Paper's animations off, but a dialog should fade in. */
+const ANIMATED = { animation: { scale: 1 } };
+
 export function ConfirmHost(): ReactNode {
-  const styles = useStyles();
   const { asked } = useQuestion();
+  const { title = '', message, cancelLabel = 'Cancel', confirmLabel = '', destructive } = asked ?? {};
+  const decline = (): void => asked?.answer(false);
+  const confirm = (): void => asked?.answer(true);
   return (
-    <Overlay
-      kind="dialog"
-      open={asked !== null}
-      onDismiss={() => asked?.answer(false)}
-      label={asked?.title ?? ''}
-    >
-      {asked && (
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+    <Dialog visible={asked !== null} onDismiss={decline} theme={ANIMATED} style={styles.dialog}>
+      <Overlay open={asked !== null} onDismiss={decline} label={title}>
+        <ScrollView contentContainerStyle={styles.content}>
           <Text variant="title" role="heading" aria-level={2}>
-            {asked.title}
+            {title}
           </Text>
-          {asked.message ? <Text tone="muted">{asked.message}</Text> : null}
+          {message ? <Text tone="muted">{message}</Text> : null}
           <View style={styles.answers}>
-            <Button
-              kind="tonal"
-              label={asked.cancelLabel ?? 'Cancel'}
-              onPress={() => asked.answer(false)}
-              style={styles.answer}
-            />
-            <Button
-              label={asked.confirmLabel}
-              destructive={asked.destructive}
-              onPress={() => asked.answer(true)}
-              style={styles.answer}
-            />
+            <Button kind="tonal" label={cancelLabel} onPress={decline} style={styles.answer} />
+            <Button label={confirmLabel} destructive={destructive} onPress={confirm} style={styles.answer} />
           </View>
         </ScrollView>
-      )}
-    </Overlay>
+      </Overlay>
+    </Dialog>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  dialog: { flexGrow: 0, borderRadius: RADIUS, backgroundColor: colors.raised },
+const styles = StyleSheet.create({
+  dialog: { maxHeight: '90%', flexShrink: 1, borderRadius: RADIUS },
   content: { padding: 20, gap: SPACE.tight },
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight, marginTop: SPACE.between },
   answer: { flexGrow: 1, maxWidth: '100%' },
-}));
+});

@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Divider as PaperDivider } from 'react-native-paper';
 import { RADIUS } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 import { Card } from './Card';
@@ -21,7 +22,7 @@ export function Group({ children }: PropsWithChildren): ReactNode {
 }
 
 export function Divider(): ReactNode {
-  return <View style={useStyles().divider} />;
+  return <PaperDivider bold />;
 }
 
 /** A slice of such a card, for virtualised lists, where rows have no common parent. */
@@ -40,7 +41,6 @@ export function GroupSlice({
 }
 
 const useStyles = themedStyles((colors) => ({
-  divider: { height: 1, backgroundColor: colors.divider },
   slice: {
     backgroundColor: colors.card,
     borderColor: colors.outline,

@@ -1,18 +1,16 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { moneyLabel } from '@/lib/locale/money';
-import { textScale } from '@/lib/theme/platformText';
+import { COLUMN_WIDTH } from '@/lib/theme/tokens';
+import { heroFitting } from '@/lib/theme/typography';
 import { Money } from './Money';
 
-/** How many characters of each size fit in a card on the narrowest phone. */
-const CAPACITY = [
-  ['hero', 12],
-  ['figure', 18],
-  ['title', 23],
-] as const;
+/** The margins of a screen and of a card in it. */
+const MARGINS = 72;
 
 /** A screen's main amount, as large as fits on one line. */
-export function HeroMoney(props: Omit<ComponentProps<typeof Money>, 'variant'>): ReactNode {
-  const length = moneyLabel(props.amountMinor, props.currency, props).length * textScale();
-  const [variant] = CAPACITY.find(([, capacity]) => length <= capacity) ?? (['strong'] as const);
-  return <Money variant={variant} {...props} />;
+export function HeroMoney({ style, ...props }: Omit<ComponentProps<typeof Money>, 'variant'>): ReactNode {
+  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - MARGINS;
+  const fitting = heroFitting(moneyLabel(props.amountMinor, props.currency, props), room);
+  return <Money variant="hero" style={[fitting, style]} {...props} />;
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import type { Action } from '@/lib/feedback/action';
 import type { Tone } from '@/lib/theme/colors';
 import { TOUCH } from '@/lib/theme/tokens';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 
 export interface IconAction extends Action {
   icon: string;
@@ -14,24 +13,13 @@ export interface IconAction extends Action {
 
 export function IconButton({ icon, label, onPress, tone, disabled }: IconAction): ReactNode {
   return (
-    <Touchable
-      feedback="shade"
-      aria-label={label}
+    <PaperIconButton
+      icon={() => <Icon name={icon} tone={tone} />}
+      accessibilityLabel={label}
       disabled={disabled}
+      hitSlop={0}
       onPress={() => onPress()}
-      style={styles.button}
-    >
-      <Icon name={icon} tone={tone} />
-    </Touchable>
+      style={{ width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, margin: 0, opacity: disabled ? 0.4 : 1 }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: TOUCH,
-    height: TOUCH,
-    borderRadius: TOUCH / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

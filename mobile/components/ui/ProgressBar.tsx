@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { themedStyles, useColors } from '@/lib/theme/useColors';
+import { ProgressBar as PaperProgressBar } from 'react-native-paper';
+import { themedStyles } from '@/lib/theme/useColors';
 
 interface Props {
   label: string;
@@ -12,40 +13,29 @@ interface Props {
 }
 
 const HEIGHT = 8;
-const percentOf = (fraction: number): number => Math.min(100, Math.max(0, fraction * 100));
+/** The least of the bar that is filled when anything is, so that a small share still shows. */
+const LEAST_SHOWN = 0.025;
+const clamped = (fraction: number): number => Math.min(1, Math.max(0, fraction));
 
 export function ProgressBar({ label, fraction, color, marker }: Props): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
-  const percent = percentOf(fraction);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(percent)}
-      style={styles.track}
-    >
-      {percent > 0 && (
-        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: color ?? colors.accent }]} />
-      )}
-      {marker !== undefined && <View style={[styles.marker, { left: `${percentOf(marker)}%` }]} />}
+    <View style={styles.bar}>
+      <PaperProgressBar
+        aria-label={label}
+        aria-busy={false}
+        aria-valuenow={Math.round(clamped(fraction) * 100)}
+        progress={fraction > 0 ? clamped(Math.max(LEAST_SHOWN, fraction)) : 0}
+        color={color}
+        style={styles.bar}
+        fillStyle={styles.bar}
+      />
+      {marker !== undefined && <View style={[styles.marker, { left: `${clamped(marker) * 100}%` }]} />}
     </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  track: { height: HEIGHT, borderRadius: HEIGHT / 2, backgroundColor: colors.fill },
-  bar: { height: HEIGHT, minWidth: HEIGHT, borderRadius: HEIGHT / 2 },
-  marker: {
-    position: 'absolute',
-    top: -3,
-    bottom: -3,
-    width: 2,
-    marginLeft: -1,
-    borderRadius: 1,
-    backgroundColor: colors.text,
-  },
+const useStyles = themedStyles(({ text }) => ({
+  bar: { height: HEIGHT, borderRadius: HEIGHT / 2 },
+  marker: { position: 'absolute', top: -3, bottom: -3, width: 2, marginLeft: -1, backgroundColor: text },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { TOUCH } from '@/lib/theme/tokens';
+import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -63,7 +64,7 @@ export function ReorderList<T extends Item>({ items: initial, onChange }: Props<
           }}
           onDrop={(pulled) => move(place, placeAt(place, pulled))}
         >
-          <Icon name={icon} color={color} />
+          {!hasLargeText() && <Icon name={icon} color={color} />}
           <Text variant="strong" style={styles.name}>
             {name}
           </Text>
@@ -122,8 +123,16 @@ function DraggableRow({ lifted, shift, onPull, onDrop, children }: RowProps): Re
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6, paddingRight: 4 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingVertical: 6,
+    paddingRight: 4,
+  },
   lifted: { backgroundColor: colors.fill },
   handle: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
-  name: { flex: 1, paddingLeft: 10 },
+  // Large text takes the whole line, and the arrows go under it.
+  name: hasLargeText() ? { flexGrow: 1, flexBasis: '80%' } : { flex: 1, paddingLeft: 10 },
 }));

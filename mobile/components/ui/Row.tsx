@@ -45,6 +45,8 @@ export function Row({
 }: RowProps): ReactNode {
   const isChoice = selected !== undefined;
   const below = stacked || hasLargeText();
+  // Large text needs the icon's room, or a word such as "Subscriptions" is split.
+  const glyph = hasLargeText() ? undefined : icon;
   const figure =
     typeof value === 'string' ? (
       <Text tone="muted" style={styles.value}>
@@ -56,8 +58,8 @@ export function Row({
   const content = (
     <>
       {leading}
-      {icon && iconColor ? <IconCircle icon={icon} color={iconColor} /> : null}
-      {icon && !iconColor ? <Icon name={icon} tone={destructive ? 'expense' : 'muted'} /> : null}
+      {glyph && iconColor ? <IconCircle icon={glyph} color={iconColor} /> : null}
+      {glyph && !iconColor ? <Icon name={glyph} tone={destructive ? 'expense' : 'muted'} /> : null}
       <View style={styles.body}>
         <Text variant="strong" tone={destructive ? 'expense' : 'text'}>
           {title}

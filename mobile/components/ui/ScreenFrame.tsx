@@ -1,15 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { FAB } from 'react-native-paper';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from '@/lib/feedback/action';
 import { goBack } from '@/lib/navigation/goBack';
 import { withAlpha } from '@/lib/theme/colors';
-import { SPACE, TOUCH } from '@/lib/theme/tokens';
+import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles, useColors } from '@/lib/theme/useColors';
-import { ADD_BUTTON_SIZE, AddButton } from './AddButton';
+import { Icon } from './Icon';
 import { IconButton, type IconAction } from './IconButton';
 import { Text } from './Text';
 
@@ -36,7 +37,9 @@ interface Props extends FrameProps {
 export const InTabsContext = createContext(false);
 
 const BAR_HEIGHT = 56;
-const COLLAPSE_DISTANCE = 40;
+const COLLAPSE_DISTANCE = 12;
+const ADD_BUTTON_SIZE = 56;
+const FADE = { transitionProperty: 'opacity', transitionDuration: 150 } as const;
 const BACK: IconAction = { icon: 'arrow-left', label: 'Back', onPress: goBack };
 
 /** The title scrolls and fades with the content, while the side actions stay and become round buttons. */
@@ -53,9 +56,9 @@ export function ScreenFrame({
   const { page } = useColors();
   const insets = useSafeAreaInsets();
   const inTabs = use(InTabsContext);
-  const collapsed = useSharedValue(0);
-  const fadeOut = useAnimatedStyle(() => ({ opacity: 1 - collapsed.get() }));
-  const fadeIn = useAnimatedStyle(() => ({ opacity: collapsed.get() }));
+  const [collapsed, setCollapsed] = useState(false);
+  const fadeIn = [FADE, { opacity: Number(collapsed) }];
+  const fadeOut = [FADE, { opacity: Number(!collapsed) }];
 
   const start = leading ?? (inTabs ? undefined : BACK);
   const end = actions.filter((action) => !!action);
@@ -64,9 +67,17 @@ export function ScreenFrame({
   const scrollProps: ScrollProps = {
     scrollEventThrottle: 16,
     keyboardShouldPersistTaps: 'handled',
-    onScroll: ({ nativeEvent }) =>
-      collapsed.set(Math.min(1, Math.max(0, nativeEvent.contentOffset.y / COLLAPSE_DISTANCE))),
+    onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+      // A browser reports a screen that it has hidden as scrolled to the top.
+      if (layoutMeasurement?.height !== 0) setCollapsed(contentOffset.y > COLLAPSE_DISTANCE);
+    },
   };
+  const barButton = (action: IconAction): ReactNode => (
+    <View key={action.label}>
+      <Animated.View style={[styles.disc, fadeIn]} />
+      <IconButton {...action} />
+    </View>
+  );
   const heading = (
     <View style={{ paddingTop: insets.top }}>
       <Animated.View
@@ -83,43 +94,32 @@ export function ScreenFrame({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.bar, { paddingTop: insets.top, height: insets.top + BAR_HEIGHT }]}>
-        <Animated.View style={[styles.scrim, fadeIn]}>
+        <Animated.View testID="header-backing" style={[styles.scrim, fadeIn]}>
           <LinearGradient
             colors={[page, withAlpha(page, 0.9), withAlpha(page, 0)]}
             locations={[0, 0.6, 1]}
             style={styles.fill}
           />
         </Animated.View>
-        <View>{start && <BarButton action={start} collapsed={collapsed} />}</View>
-        <View style={styles.actions}>
-          {end.map((action) => (
-            <BarButton key={action.label} action={action} collapsed={collapsed} />
-          ))}
-        </View>
+        <View>{start && barButton(start)}</View>
+        <View style={styles.actions}>{end.map(barButton)}</View>
       </View>
       <View style={styles.fill}>
         {children({ scrollProps, heading, endSpace })}
         {add ? (
-          <View style={[styles.add, { bottom: SPACE.screen + (footer ? 0 : bottom) }]}>
-            <AddButton {...add} />
-          </View>
+          <FAB
+            icon={() => <Icon name="plus" tone="onAccent" size={24} />}
+            animated={false}
+            accessibilityLabel={add.label}
+            onPress={() => add.onPress()}
+            style={[styles.add, { bottom: SPACE.screen + (footer ? 0 : bottom) }]}
+          />
         ) : null}
       </View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACE.between) }]}>{footer}</View>
       ) : null}
     </KeyboardAvoidingView>
-  );
-}
-
-function BarButton({ action, collapsed }: { action: IconAction; collapsed: SharedValue<number> }): ReactNode {
-  const styles = useStyles();
-  const fadeIn = useAnimatedStyle(() => ({ opacity: collapsed.get() }));
-  return (
-    <View>
-      <Animated.View style={[styles.disc, fadeIn]} />
-      <IconButton {...action} />
-    </View>
   );
 }
 
@@ -153,7 +153,8 @@ const useStyles = themedStyles((colors) => ({
   },
   title: { minHeight: BAR_HEIGHT, justifyContent: 'center', paddingVertical: SPACE.tight },
   accessory: { minHeight: TOUCH, alignItems: 'center', justifyContent: 'center', marginTop: -SPACE.tight },
-  add: { position: 'absolute', right: SPACE.screen },
+  // Centred, because amounts stand at the right edge of every list.
+  add: { position: 'absolute', alignSelf: 'center', borderRadius: RADIUS, backgroundColor: colors.accent },
   footer: {
     gap: SPACE.tight,
     paddingHorizontal: SPACE.screen,

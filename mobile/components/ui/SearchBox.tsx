@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { RADIUS, SPACE } from '@/lib/theme/tokens';
+import { useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import { Searchbar } from 'react-native-paper';
+import { RADIUS, TOUCH } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
-import { themedStyles } from '@/lib/theme/useColors';
+import { useColors } from '@/lib/theme/useColors';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Input } from './Input';
 
 interface Props {
   label: string;
@@ -15,40 +15,31 @@ interface Props {
 }
 
 export function SearchBox({ label, value, onChange, autoFocus }: Props): ReactNode {
-  const styles = useStyles();
+  const { card, outline, text, muted } = useColors();
+  const input = useRef<TextInput>(null);
+  const clear = (
+    <IconButton icon="close-circle" label="Clear search" tone="muted" onPress={() => onChange('')} />
+  );
   return (
-    <View style={styles.box}>
-      <Icon name="magnify" size={20} tone="muted" />
-      <Input
-        role="searchbox"
-        aria-label={label}
-        placeholder={hasLargeText() ? 'Search' : label}
-        value={value}
-        onChangeText={onChange}
-        autoFocus={autoFocus}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        maxLength={200}
-        style={styles.input}
-      />
-      {value !== '' && (
-        <IconButton icon="close-circle" label="Clear search" tone="muted" onPress={() => onChange('')} />
-      )}
-    </View>
+    <Searchbar
+      ref={input}
+      role="searchbox"
+      aria-label={label}
+      placeholder={hasLargeText() ? 'Search' : label}
+      placeholderTextColor={muted}
+      value={value}
+      onChangeText={onChange}
+      autoFocus={autoFocus}
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxLength={200}
+      icon={() => <Icon name="magnify" tone="muted" />}
+      searchAccessibilityLabel="Start typing"
+      onIconPress={() => input.current?.focus()}
+      // Paper's own clear button stays in the tab order while it is invisible.
+      right={() => value !== '' && clear}
+      style={{ borderRadius: RADIUS, borderWidth: 1, borderColor: outline, backgroundColor: card }}
+      inputStyle={{ minHeight: TOUCH, flexShrink: 1, color: text }}
+    />
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.tight,
-    paddingLeft: SPACE.rowX,
-    borderRadius: RADIUS,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-  },
-  input: { flex: 1 },
-}));

@@ -1,8 +1,16 @@
+import { Portal } from '@gorhom/portal';
 import { usePathname } from 'expo-router';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect, useId, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
@@ -21,22 +29,39 @@ interface Props extends PropsWithChildren {
 }
 
 const DISMISS_DISTANCE = 80;
+const MOTION = { duration: 200, easing: Easing.out(Easing.cubic) };
 
 /** Its content renders in the portal: keep the state of a text input in a component inside the sheet. */
 export function Sheet(props: Props): ReactNode {
+  // The portal's host adds no keys, so one sheet leaving would remount the next.
+  const key = useId();
+  const [present, setPresent] = useState(props.open);
+  if (props.open && !present) setPresent(true);
+  useEffect(() => {
+    if (props.open) return;
+    const timer = setTimeout(() => setPresent(false), MOTION.duration);
+    return () => clearTimeout(timer);
+  }, [props.open]);
   return (
-    <Overlay kind="sheet" open={props.open} onDismiss={props.onClose} label={props.title}>
-      <Panel {...props} />
-    </Overlay>
+    present && (
+      <Portal>
+        <Layer key={key} {...props} />
+      </Portal>
+    )
   );
 }
 
-function Panel({ onClose, title, footer, tall, children }: Props): ReactNode {
+function Layer({ open, onClose, title, footer, tall, children }: Props): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const pulled = useSharedValue(0);
-  const follow = useAnimatedStyle(() => ({ transform: [{ translateY: pulled.get() }] }));
+  const shown = useSharedValue(0);
+  const fade = useAnimatedStyle(() => ({ opacity: shown.get() }));
+  const rise = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - shown.get()) * 120 + pulled.get() }],
+  }));
+  useEffect(() => shown.set(withTiming(open ? 1 : 0, MOTION)), [open, shown]);
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(8)
@@ -50,13 +75,11 @@ function Panel({ onClose, title, footer, tall, children }: Props): ReactNode {
   const pathname = usePathname();
   const [openedOn] = useState(pathname);
   useEffect(() => {
-    if (pathname !== openedOn) onClose();
-  }, [pathname, openedOn, onClose]);
+    if (open && pathname !== openedOn) onClose();
+  }, [open, pathname, openedOn, onClose]);
 
-  return (
-    <Animated.View
-      style={[styles.panel, { paddingBottom: bottom }, tall && { height: height * 0.85 }, follow]}
-    >
+  const content = (
+    <View style={[styles.shrinks, tall && { height: height * 0.85 - bottom }]}>
       <GestureDetector gesture={drag}>
         <View collapsable={false}>
           <View style={styles.handle} />
@@ -76,11 +99,26 @@ function Panel({ onClose, title, footer, tall, children }: Props): ReactNode {
         </ScrollView>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+  return (
+    <Animated.View pointerEvents={open ? 'auto' : 'none'} style={[styles.layer, fade]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top + 32 }]}>
+        <Animated.View style={[styles.panel, { paddingBottom: bottom }, rise]}>
+          <Overlay open={open} onDismiss={onClose} label={title}>
+            {content}
+          </Overlay>
+        </Animated.View>
+      </KeyboardAvoidingView>
     </Animated.View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: colors.backdrop },
+  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  shrinks: { flexShrink: 1 },
   panel: {
     flexShrink: 1,
     backgroundColor: colors.page,

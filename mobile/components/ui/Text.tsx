@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { customText } from 'react-native-paper';
 import type { Tone } from '@/lib/theme/colors';
-import { FONTS, TYPE, type TextVariant, type Weight } from '@/lib/theme/typography';
+import { FONTS, type TextVariant, type Weight } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
+
+const PaperText = customText<TextVariant>();
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,13 +23,14 @@ export function Text({
   align,
   tabular,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const tones = useTones();
   return (
-    <NativeText
+    <PaperText
+      variant={variant}
       style={[
-        TYPE[variant],
         tones[tone],
         weight && styles[weight],
         align && styles[align],
@@ -34,7 +38,9 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {children}
+    </PaperText>
   );
 }
 

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { Action } from '@/lib/feedback/action';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
-import { themedStyles } from '@/lib/theme/useColors';
-import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 type Params = ToastConfigParams<{ action?: Action }>;
 
@@ -15,25 +13,25 @@ type Params = ToastConfigParams<{ action?: Action }>;
 const BOTTOM_CLEARANCE = 148;
 
 function Message({ type, text1, props: { action }, hide }: Params): ReactNode {
-  const styles = useStyles();
+  // Hidden first, because the action may show a toast of its own.
   const act = (): void => {
     hide();
     action?.onPress();
   };
   return (
-    <View role={type === 'error' ? 'alert' : 'status'} style={styles.toast}>
-      {type === 'error' && <Icon name="alert-circle-outline" size={20} tone="onAccent" />}
-      <Text variant="label" tone="onAccent" style={styles.message}>
+    <Snackbar
+      visible
+      role={type === 'error' ? 'alert' : 'status'}
+      duration={Infinity}
+      onDismiss={() => undefined}
+      action={action && { label: action.label, onPress: act, contentStyle: { minHeight: TOUCH } }}
+      wrapperStyle={styles.inLine}
+      style={styles.toast}
+    >
+      <Text variant="label" tone="onAccent">
         {text1}
       </Text>
-      {action ? (
-        <Touchable onPress={act} style={styles.action}>
-          <Text variant="strong" weight="bold" tone="onAccent">
-            {action.label}
-          </Text>
-        </Touchable>
-      ) : null}
-    </View>
+    </Snackbar>
   );
 }
 
@@ -42,7 +40,6 @@ const config = { info: render, error: render };
 
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const styles = useStyles();
   return (
     // The library avoids the keyboard only on iOS.
     <KeyboardAvoidingView behavior="padding" style={styles.stage}>
@@ -58,21 +55,10 @@ export function ToastHost(): ReactNode {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   // A hidden toast waits below the screen, which would otherwise let the whole app scroll.
   stage: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
   aboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
-  toast: {
-    alignSelf: 'stretch',
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.between,
-    marginHorizontal: SPACE.screen,
-    paddingHorizontal: SPACE.card,
-    borderRadius: RADIUS,
-    backgroundColor: colors.accent,
-  },
-  message: { flex: 1, paddingVertical: SPACE.rowY },
-  action: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center', paddingHorizontal: 4 },
-}));
+  inLine: { position: 'relative', paddingBottom: 0 },
+  toast: { marginHorizontal: SPACE.screen, marginVertical: 0, borderRadius: RADIUS },
+});

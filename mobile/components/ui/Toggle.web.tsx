@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/lib/theme/useColors';
 
-/** Drawn by hand, since the web's `Switch` would put a second control inside the row. */
+/** Drawn by hand, since in a browser Paper's switch has a grey track whether it is on or off. */
 export function Toggle({ on }: { on: boolean }): ReactNode {
   const styles = useStyles();
   return (

@@ -3,7 +3,17 @@ import { DefaultTheme, type Theme } from 'expo-router';
 import { configureFonts, DefaultTheme as MaterialTheme, type MD3Theme } from 'react-native-paper';
 import { COLORS, withAlpha, type Scheme } from './colors';
 import { RADIUS } from './tokens';
-import { FONTS } from './typography';
+import { FONTS, TYPE } from './typography';
+
+/** Paper's own controls take these variants. `Text` takes the app's, which join them in the theme. */
+const MATERIAL_FONTS = Object.assign(
+  configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal' } }),
+  {
+    labelLarge: TYPE.strong,
+    bodyLarge: TYPE.input,
+    headlineSmall: TYPE.title,
+  },
+);
 
 /** Sets every Material role, so that none of Paper's own lavender shows through. */
 export function paperThemeFor(scheme: Scheme): MD3Theme {
@@ -12,7 +22,9 @@ export function paperThemeFor(scheme: Scheme): MD3Theme {
     ...MaterialTheme,
     dark: scheme === 'dark',
     roundness: RADIUS / 5,
-    fonts: configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal' } }),
+    // In a browser Paper animates by rendering every frame, which would slow a screen full of bars.
+    animation: { scale: 0 },
+    fonts: { ...MATERIAL_FONTS, ...TYPE },
     colors: {
       primary: accent,
       onPrimary: onAccent,

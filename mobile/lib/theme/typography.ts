@@ -1,4 +1,4 @@
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Dimensions, StyleSheet, type TextStyle } from 'react-native';
 import { fontStack, scalable, TEXT_BOX, textScale } from './platformText';
 
 export const FONTS = {
@@ -21,8 +21,10 @@ function face(size: number, lineHeight: number, weight: Weight, letterSpacing = 
   };
 }
 
+const HERO_SIZE = 36;
+
 export const TYPE = StyleSheet.create({
-  hero: face(36, 44, 'bold', -1),
+  hero: face(HERO_SIZE, 44, 'bold', -1),
   figure: face(24, 30, 'bold', -0.5),
   title: face(19, 24, 'bold', -0.3),
   heading: face(17, 22, 'semibold', -0.2),
@@ -35,7 +37,23 @@ export const TYPE = StyleSheet.create({
 });
 export type TextVariant = keyof typeof TYPE;
 
-/** Whether text is so large that things side by side should stack instead. */
+/** Read once, since style sheets that depend on it are built once. */
+const WINDOW_WIDTH = Dimensions.get('window').width;
+/** The width that a row needs for a long word beside an amount, at the usual text size. */
+const ROW_WIDTH = 280;
+
+/** Whether text is so large that things side by side should stack instead. A narrow phone gets there sooner. */
 export function hasLargeText(): boolean {
-  return textScale() >= 1.4;
+  const scale = textScale();
+  return scale >= 1.4 || (scale > 1 && scale * ROW_WIDTH > WINDOW_WIDTH);
+}
+
+/** The hero's type, made as much smaller as an amount needs to stay on one line of this width. */
+export function heroFitting(amount: string, width: number): TextStyle {
+  // In Inter Bold a digit or sign is two thirds as wide as the type is high. Letters are wider.
+  const widthOf = (character: string): number =>
+    /[.,\s]/.test(character) ? 0.3 : /[A-Z]/.test(character) ? 0.8 : 0.67;
+  const ems = [...amount].reduce((sum, character) => sum + widthOf(character), 0);
+  const size = Math.min(HERO_SIZE, Math.floor(width / (ems * textScale())));
+  return face(size, Math.round(size * 1.22), 'bold', -size / HERO_SIZE);
 }

@@ -1,0 +1,111 @@
+import { accounts } from '@cashflow/server/features/accounts/tables';
+import { connectSandbox } from '@cashflow/server/features/banks/testing/linkPage';
+import type { Page } from '@playwright/test';
+import { eq } from 'drizzle-orm';
+import { expect, test } from './support/fixtures';
+import { layoutFaults } from './support/layoutFaults';
+import { button, transactionLine } from './support/transactions';
+
+async function setTextSize(page: Page, percent: number) {
+  const browserSettings = await page.context().newCDPSession(page);
+  await browserSettings.send('Page.setFontSizes', { fontSizes: { standard: Math.round(percent * 0.16) } });
+}
+
+/** Runs in the page. Names the amounts that the add button would cover as they scroll past it. */
+function amountsInItsPath(addButton: Element) {
+  const { left, right } = addButton.getBoundingClientRect();
+  const amounts = [...document.querySelectorAll('[data-testid=virtual-list] [dir=auto]')].filter((text) =>
+    /^[−+]€[\d.,]+$/.test(text.textContent!),
+  );
+  const covered = amounts.filter((text) => {
+    const box = text.getBoundingClientRect();
+    return box.left < right && box.right > left;
+  });
+  return { seen: amounts.length > 5, covered: covered.map((text) => text.textContent) };
+}
+
+test('a scrolled list keeps its amounts clear of the add button, and its header backed', async ({
+  page,
+  user,
+  ledger,
+  openApp,
+}) => {
+  await user.addTransactions(
+    ledger.id,
+    Array.from({ length: 40 }, () => ({ note: 'Lunch', amountMinor: 1250 })),
+  );
+  await openApp('/transactions');
+  await transactionLine(page, 'Lunch').first().waitFor();
+  expect(await button(page, 'Add transaction').evaluate(amountsInItsPath)).toEqual({
+    seen: true,
+    covered: [],
+  });
+
+  const backing = page.getByTestId('header-backing').filter({ visible: true });
+  await expect(backing).toHaveCSS('opacity', '0');
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 600);
+  await expect(backing).toHaveCSS('opacity', '1');
+  await button(page, 'Add transaction').click();
+  await button(page, 'Cancel').click();
+  await expect(page.getByRole('searchbox')).toBeAttached();
+  await expect(backing).toHaveCSS('opacity', '1');
+});
+
+test('the header is still backed on returning to a scrolled screen', async ({ page, ledger: _, openApp }) => {
+  await page.setViewportSize({ width: 390, height: 500 });
+  await openApp('/settings');
+  // The tap comes while the screen is still scrolling, so its last scroll event arrives once it is hidden.
+  await button(page, 'Credits').evaluate(async (row: HTMLElement) => {
+    const scrolled = new Promise((resolve) =>
+      addEventListener('scroll', resolve, { capture: true, once: true }),
+    );
+    row.scrollIntoView();
+    await scrolled;
+    setTimeout(() => row.click());
+  });
+  await page.getByRole('heading', { name: 'Logo credits' }).waitFor();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Credits')).toBeInViewport();
+  await expect(page.getByTestId('header-backing').filter({ visible: true })).toHaveCSS('opacity', '1');
+});
+
+test('large text splits no category name and no negative net worth', async ({
+  page,
+  server,
+  user,
+  ledger,
+  openApp,
+}) => {
+  await server.makePro(user);
+  await (await connectSandbox(user, ledger.id)).run('purchases');
+  await server.db
+    .update(accounts)
+    .set({ kind: 'loan', balanceMinor: 25_000_000 })
+    .where(eq(accounts.ledgerId, ledger.id));
+  const subscriptions = (await user.rows(ledger.id, 'category')).find(
+    ({ name }) => name === 'Subscriptions',
+  )!;
+  await user.addTransaction(ledger.id, { categoryId: subscriptions.id, amountMinor: 12_999 });
+  await page.setViewportSize({ width: 320, height: 1600 });
+  await openApp();
+
+  for (const percent of [115, 130, 200]) {
+    await setTextSize(page, percent);
+    const isWhole = (screen: string) =>
+      expect.poll(() => page.evaluate(layoutFaults), { message: `${screen} at ${percent}%` }).toEqual([]);
+    await page.goto('/app/accounts');
+    await page
+      .getByText(/^−€[\d,]{7,}/)
+      .first()
+      .waitFor();
+    await isWhole('Net worth');
+    await page.goto('/app/transactions');
+    await transactionLine(page, 'Subscriptions').waitFor();
+    await isWhole('Transactions');
+    await page.goto('/app/ledger/categories');
+    await button(page, 'Reorder').click();
+    await button(page, 'Move Subscriptions up').waitFor();
+    await isWhole('Reordering');
+  }
+});
