@@ -15,8 +15,11 @@ export async function bundleProgram() {
   rmSync(output, { recursive: true, force: true });
   const { metafile } = await build({
     absWorkingDir: root,
-    entryPoints: ['server/src/cli/main.ts'],
-    outfile: join(output, 'cashflow.js'),
+    entryPoints: {
+      cashflow: 'server/src/cli/main.ts',
+      statementWorker: 'server/src/features/statements/reader/statementWorker.js',
+    },
+    outdir: output,
     bundle: true,
     platform: 'node',
     format: 'esm',

@@ -15,6 +15,7 @@ export const COLUMN_LABELS = {
   moneyIn: 'Money in',
   direction: 'Debit or credit',
   fee: 'Fee',
+  balance: 'Balance',
   category: 'Category',
   note: 'Note',
   tags: 'Tags',
@@ -69,6 +70,7 @@ export const statementChoicesSchema = z
         'How money out is told: its sign is "negative" or "positive", it lowers the "balance" or raises the "debt", or "3=C" where C in column 3 marks money in',
       ),
     encoding: z.enum(Object.keys(ENCODING_LABELS) as TextEncoding[]),
+    sheet: textField(200).describe('Which sheet to take from a workbook in which several hold transactions'),
     fromLedger: textField(200).describe('Which ledger to take from an export that holds several'),
     accountName: nameField(60).describe('The account of rows that name none'),
   })

@@ -1,8 +1,13 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { ensureString } from 'ensure-string';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 
-// Node's own decoder reads Windows text as Latin-1 and so loses €, ’ and œ. This one follows the standard.
-Object.assign(globalThis, { TextDecoder });
+const UNICODE = ['ascii', 'utf-8', 'utf-16', 'utf-16-le', 'utf-16-be'];
 
-/** UTF-8, UTF-16 with a byte order mark, or Western Windows text. */
-export const decodeText = (bytes: Buffer): string => ensureString(bytes);
+/** Which of the Unicode encodings a text is in, or else `legacy`: the code page that its readers' Windows uses. */
+export function encodingOf(bytes: Buffer, legacy = 'windows-1252'): string {
+  const options = { includeEncodings: [...UNICODE, legacy], noMatchEncoding: legacy, compatNames: false };
+  return chardet.detect(bytes, { ...options, maxBytes: bytes.length || 1 }).encoding ?? 'utf-8';
+}
+
+export const decodeText = (bytes: Buffer, encoding = encodingOf(bytes)): string =>
+  iconv.decode(bytes, encoding);

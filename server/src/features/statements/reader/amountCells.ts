@@ -85,3 +85,28 @@ export function magnitudeOf(
   const minor = kept + (dropped >= '5' ? 1 : 0);
   return minor > MAX_AMOUNT_MINOR ? { reason: 'The amount is too large' } : { minor, rounded };
 }
+
+const isMinus = ({ sign, direction }: AmountCell): boolean => sign === '-' || direction === 'out';
+
+/** A balance or a share, with its sign. Undefined when there is none. */
+export function signedMinorOf(
+  amount: AmountCell | null,
+  currency: string,
+  fileMark?: DecimalMark,
+): number | undefined {
+  if (!amount) return undefined;
+  const size = magnitudeOf(amount, currency, fileMark ?? thousandsMarkOf(amount, decimalsOf(currency)));
+  return 'reason' in size ? undefined : isMinus(amount) ? 0 - size.minor : size.minor;
+}
+
+/** The decimal mark under which 1,234 is a thousand, unless the currency has three decimals. */
+const thousandsMarkOf = ({ figure }: AmountCell, decimals = 2): DecimalMark =>
+  figure.includes(',') === (decimals === 3) ? 'comma' : 'point';
+
+/** In thousandths, for comparing cells before the file's conventions are known. NaN when there is no amount. */
+export function roughValueOf(amount: AmountCell | null, columnMark?: AmountCell['mark']): number {
+  if (!amount) return NaN;
+  const mark = amount.mark === 'either' ? (columnMark ?? thousandsMarkOf(amount)) : amount.mark;
+  const decimal = amount.figure.replace(mark === 'comma' ? /\./g : /,/g, '').replace(',', '.');
+  return Math.round(Number(decimal) * (isMinus(amount) ? -1000 : 1000));
+}

@@ -1,3 +1,4 @@
+import { toDecimalText } from '@cashflow/core/money/amounts';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import type { SkippedRow } from '@cashflow/core/statements/replies';
 import { countOf } from '@cashflow/core/text/plural';
@@ -5,11 +6,12 @@ import { wrongCurrency } from './currencySigns';
 import { clip, oneLine } from './text';
 import type { Refusal, Statement, StatementRow } from './types';
 
-export type Outcome = StatementRow | Refusal | { foreignSign: string };
+/** A heading is a row that only announces the rows below it, as the first row of a split does. */
+export type Outcome = StatementRow | Refusal | { foreignSign: string } | { isHeading: true };
 
 /** Gathers what became of each row of a file, so that none is dropped or changed silently. */
 export class Collector {
-  private readonly rows: StatementRow[] = [];
+  private rows: StatementRow[] = [];
   private readonly skipped: SkippedRow[] = [];
   private rounded = 0;
   private foreignSign = '';
@@ -17,6 +19,7 @@ export class Collector {
   constructor(private readonly currency: string) {}
 
   add(row: number, source: readonly string[], outcome: Outcome): void {
+    if ('isHeading' in outcome) return;
     if ('foreignSign' in outcome) {
       this.foreignSign = outcome.foreignSign;
       this.skip(row, source, `It is in ${outcome.foreignSign}, and the ledger is in ${this.currency}`);
@@ -26,6 +29,16 @@ export class Collector {
       this.rounded += Number(outcome.rounded);
       this.rows.push(outcome);
     }
+  }
+
+  /** Skips rows that turn out to be no transactions once all are known. */
+  withdraw(find: (rows: readonly StatementRow[]) => StatementRow[], reason: string): void {
+    const found = find(this.rows);
+    if (found.length === 0) return;
+    for (const { row, date, text, amountMinor } of found)
+      this.skip(row, [date, text, toDecimalText(amountMinor, this.currency)], reason);
+    this.rows = this.rows.filter((row) => !found.includes(row));
+    this.skipped.sort((a, b) => a.row - b.row);
   }
 
   private skip(row: number, source: readonly string[], reason: string): void {

@@ -234,6 +234,6 @@ it.each([
   ['a quotation mark left open', table('2025-01-02,"Shop,-1.00', '2025-01-03,Shop,-1.00'), 'Row 2'],
   ['only a header', table(), 'No transactions'],
   ['nothing', '', 'empty'],
-  ['a PDF', '%PDF-1.7', 'Only CSV, OFX and QFX'],
-  ['a workbook', 'PK\x03\x04', 'Only CSV, OFX and QFX'],
+  ['a PDF', '%PDF-1.7', 'A PDF cannot be imported'],
+  ['half a zip', 'PK\x03\x04', 'This zip file is damaged'],
 ])('refuses a file with %s', (_, file, message) => expect(read(file)).rejects.toThrow(message));

@@ -9,7 +9,15 @@ function signTable(): Map<string, string[]> {
     ['EURO', ['EUR']],
     ['EUROS', ['EUR']],
     ['円', ['JPY']],
-    ['RS', ['INR']],
+    ['RS', ['INR', 'PKR', 'LKR', 'NPR']],
+    ['元', ['CNY', 'TWD']],
+    ['人民币', ['CNY']],
+    ['RMB', ['CNY']],
+    ['РУБ', ['RUB']],
+    ['RUR', ['RUB']],
+    ['ГРН', ['UAH']],
+    ['원', ['KRW']],
+    ['TL', ['TRY']],
   ]);
   for (const { code } of CURRENCIES) {
     for (const [locale, currencyDisplay] of [

@@ -8,7 +8,25 @@ import type { Refusal } from './types';
 /** The days that a cell can mean: one for certain, or one for each order that gives a real date. */
 export type DateReadings = Partial<Record<DateOrder | 'certain', CalendarDate>>;
 
-const LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'nl', 'pt', 'sv', 'da', 'nb', 'pl', 'cs', 'fi'];
+const LANGUAGES = [
+  'en',
+  'de',
+  'fr',
+  'es',
+  'it',
+  'nl',
+  'pt',
+  'sv',
+  'da',
+  'nb',
+  'pl',
+  'cs',
+  'fi',
+  'ro',
+  'hu',
+  'tr',
+  'ru',
+];
 
 const MONTHS = new Map<string, number>([['mrz', 3]]);
 for (const language of LANGUAGES.toReversed()) {
@@ -24,7 +42,8 @@ for (const language of LANGUAGES.toReversed()) {
 const ZONED = /^(\d{4}-\d\d-\d\d)[t ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(z|utc|[+-]\d\d:?\d\d)$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:t?\d{4}(?:\d\d(?:\.\d+)?)?)?\s*(?:\[.*\])?$/;
 const TIME = /(?:[ t,]+|\sat\s)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[a-z]{1,4})?(?: ?[+-][\d:]+)?/;
-const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4})([-/.]) ?(\d{1,2})\2 ?(\d{1,4})\.?$/u;
+const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4})([-/. ]) ?(\d{1,2})\2 ?(\d{1,4})\.?$/u;
+const EAST_ASIAN = /^(\d{4})\p{L}+ ?(\d\d?)\p{L}+ ?(\d\d?)\p{L}+$/u;
 const SERIAL = /^[2-7]\d{4}(?:[.,]\d+)?$/;
 
 function realDate(year = '', month: string | number = '', day = ''): CalendarDate | undefined {
@@ -60,7 +79,7 @@ export function dateReadings(cell: string, timeZone = 'UTC'): DateReadings {
   const compact = COMPACT.exec(text);
   if (compact) return { certain: realDate(compact[1], compact[2], compact[3]) };
 
-  const dayText = text.replace(TIME, '');
+  const dayText = text.replace(TIME, '').replace(EAST_ASIAN, '$1-$2-$3');
   const [, a, separator, b, c] = NUMERIC.exec(dayText) ?? [];
   if (a === undefined) return { certain: readNamedMonth(dayText) };
   if (a.length === 4) return { certain: realDate(a, b, c) };
@@ -74,6 +93,8 @@ export function dateReadings(cell: string, timeZone = 'UTC'): DateReadings {
 
 /** For a column known to hold dates, where a bare number is a spreadsheet's count of days. */
 export function dateColumnReadings(cell: string, timeZone = 'UTC'): DateReadings {
+  // 14032025 has its year last.
+  if (/^\d{4}20\d\d$/.test(cell)) return dateReadings(cell.replace(/^(..)(..)/, '$1/$2/'));
   if (!SERIAL.test(cell)) return dateReadings(cell, timeZone);
   const date = plusDays('1899-12-30', parseInt(cell, 10));
   return date >= EARLIEST_DATE && date <= LATEST_DATE ? { certain: date } : {};

@@ -7,6 +7,7 @@ import { isForeign } from './currencySigns';
 import { dateReadings, dateRefusal } from './dateCells';
 import { withTrueSigns } from './ofxSigns';
 import { checkRowCount, spansOf } from './pacing';
+import { detailsOf } from './rowText';
 import { oneLine, quoted } from './text';
 import { emptyStatement, unreadable, type FileAccount, type ReadOptions, type Statement } from './types';
 
@@ -64,6 +65,9 @@ function readTransaction(
     rounded: size.rounded,
     text,
     note: text === memo || memo.includes(name) ? '' : memo,
+    details: text === memo ? detailsOf([name], text) : undefined,
+    typeCode: fields.trntype,
+    mcc: /^\d{4}$/.exec(fields.sic ?? '')?.[0],
     categoryName: '',
     tagNames: [],
     account,

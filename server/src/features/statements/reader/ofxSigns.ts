@@ -1,5 +1,5 @@
 import { toDecimalText } from '@cashflow/core/money/amounts';
-import { spendingQuestion } from './conventions';
+import { spendingQuestion } from './signs';
 import type { ReadOptions, Statement, StatementRow } from './types';
 
 const SPENDING_TYPES = /^(DEBIT|DIRECTDEBIT|POS|ATM|CASH|CHECK|FEE|SRVCHG|PAYMENT|REPEATPMT)$/;

@@ -1,53 +1,65 @@
-import type { StatementChoices } from '@cashflow/core/statements/choices';
 import { sameName } from '@cashflow/core/text/fold';
-import type { Table, TableRow } from './table';
-import { quoted } from './text';
-import { unreadable, type Finding, type StatementRow } from './types';
+import { splitParts } from '../../export/partsCell';
+import type { App } from './apps';
+import { readTable } from './readTable';
+import { cellAt, type Table } from './table';
+import { oneLine, quoted } from './text';
+import { emptyStatement, unreadable, type ReadOptions, type Statement } from './types';
 
-const OWN_HEADINGS = ['id', 'ledgerId', 'ledger', 'merchantName', 'reviewState', 'isTransfer'] as const;
-
-/** The columns that only this app's transactions.csv has. */
-export type OwnColumns = Record<(typeof OWN_HEADINGS)[number], number>;
-
-/** Fixed, because a column of hand-typed transactions can be empty in the rows that are sampled. */
-export const OWN_CHOICES: StatementChoices = {
-  amount: 'amount',
-  description: 'bankText',
-  note: 'note',
-  spending: 'negative',
-  decimalMark: 'point',
+/** This app's own transactions.csv. */
+export const cashflow: App = {
+  name: 'Cashflow',
+  headings: ['id', 'ledgerId', 'ledger', 'merchantName', 'reviewState', 'isTransfer'],
+  // Fixed, because a column of hand-typed transactions can be empty in the rows that are sampled.
+  choices: {
+    amount: 'amount',
+    description: 'bankText',
+    note: 'note',
+    balance: 'none',
+    spending: 'negative',
+    decimalMark: 'point',
+  },
+  isMoneyApp: false,
+  adjust(row, cell, currency) {
+    const parts = splitParts(cell('parts'), currency);
+    if (!parts) return { reason: `${quoted(cell('parts'))} is not a list of parts` };
+    const reason = cell('isTransfer').toLowerCase() === 'true' ? 'transfer' : 'dismissed';
+    return {
+      ...row,
+      categoryName: oneLine(cell('category')),
+      categoryKind: (['income', 'expense'] as const).find(
+        (kind) => kind === (cell('categoryKind') || cell('type')),
+      ),
+      parts: parts.length > 0 ? parts : undefined,
+      transferHint: false,
+      exported: {
+        id: cell('id'),
+        merchantName: cell('merchantName'),
+        setAside: cell('reviewState') === 'dismissed' ? reason : undefined,
+      },
+    };
+  },
 };
 
-export function ownColumnsOf({ headings }: Table): OwnColumns | null {
-  if (!headings || !OWN_HEADINGS.every((heading) => headings.includes(heading))) return null;
-  return Object.fromEntries(
-    OWN_HEADINGS.map((heading) => [heading, headings.indexOf(heading)]),
-  ) as OwnColumns;
-}
-
 /** An export holds all of a user's ledgers, and an import takes one. */
-export function findSourceLedger(
-  rows: readonly TableRow[],
-  own: OwnColumns,
-  choice?: string,
-): Finding<string> {
-  const names = new Map<string, string>();
-  for (const { cells } of rows) names.set(cells[own.ledgerId] ?? '', cells[own.ledger] ?? '');
-  const options = [...names].map(([value, label]) => ({ value, label }));
-  const matches = options.filter(
-    ({ value, label }) => !choice || value === choice || sameName(label, choice),
-  );
-  if (choice && matches.length === 0) throw unreadable(`This export has no ledger ${quoted(choice)}.`);
-  if (matches.length === 1) return { value: matches[0]?.value };
-  const message = 'This export holds several ledgers. Which one goes into this ledger?';
-  return { question: { choice: 'fromLedger', message, options: matches.slice(0, 200) } };
-}
-
-export function exportedState(cells: readonly string[], own: OwnColumns): StatementRow['exported'] {
-  const reason = cells[own.isTransfer]?.toLowerCase() === 'true' ? 'transfer' : 'dismissed';
+export async function readOwnExport(table: Table, options: ReadOptions): Promise<Statement> {
+  const [idColumn, nameColumn] = ['ledgerId', 'ledger'].map((heading) => table.headings?.indexOf(heading));
+  const names = new Map(table.rows.map(({ cells }) => [cellAt(cells, idColumn), cellAt(cells, nameColumn)]));
+  const choice = options.choices?.fromLedger;
+  const matches = [...names]
+    .map(([value, label]) => ({ value, label }))
+    .filter(({ value, label }) => !choice || value === choice || sameName(label, choice));
+  const [match, other] = matches;
+  if (!match) throw unreadable(`This export has no ledger ${quoted(choice ?? '')}.`);
+  if (other) {
+    const message = 'This export holds several ledgers. Which one goes into this ledger?';
+    const questions = [{ choice: 'fromLedger' as const, message, options: matches.slice(0, 200) }];
+    return { ...emptyStatement(cashflow.name, options.choices), questions };
+  }
+  const rows = table.rows.filter(({ cells }) => cellAt(cells, idColumn) === match.value);
+  const choices = { ...options.choices, fromLedger: match.value };
   return {
-    id: cells[own.id] ?? '',
-    merchantName: cells[own.merchantName] ?? '',
-    setAside: cells[own.reviewState] === 'dismissed' ? reason : undefined,
+    ...(await readTable({ ...table, rows }, 'CSV', { ...options, choices, recall: undefined }, cashflow)),
+    memory: null,
   };
 }

@@ -1,29 +1,32 @@
 import { COLUMN_ROLES, type ColumnRole } from '@cashflow/core/statements/choices';
 import { isAccountNumber } from './accounts';
-import { hasValue, isBlank, readAmountCell } from './amountCells';
+import { hasValue, isBlank, readAmountCell, roughValueOf } from './amountCells';
 import { currenciesOf } from './currencySigns';
 import { dateColumnReadings, dateReadings, isDate } from './dateCells';
 import { hasDate, type Table } from './table';
-import { directionOf, headingRank, isBalance } from './vocabulary';
+import { directionOf, headingRank } from './vocabulary';
 
 /** What a column holds, counted over a sample of rows. */
 export interface Profile {
   index: number;
   heading: string;
-  /** The heading says what the column is. */
+  /** The heading says what the column is, and the cells agree. */
   isNamed: boolean;
   cells: string[];
+  /** The different cells that are not blank. */
+  distinct: string[];
   filled: number;
   dates: number;
   serials: number;
   amounts: number;
   negatives: number;
-  /** Amounts other than zero: how many, and in which rows. */
+  /** Each row's number, or NaN. */
+  numbers: number[];
+  /** How many of them are not zero. */
   values: number;
-  hasValues: boolean[];
   directions: number;
   currencies: number;
-  /** The length of its different texts, references aside. A description has the most. */
+  /** The length of the words that tell its rows apart. A description has the most. */
   wording: number;
   /** Numbers that look like money rather than references. */
   isMoney: boolean;
@@ -33,7 +36,43 @@ export interface Profile {
 
 const SAMPLE_CELLS = 4_000;
 
-const isWording = (cell: string): boolean => /\p{L}{2}/u.test(cell) && !/^\S*\d\S*$/.test(cell);
+/** Words, rather than a number or a reference. */
+export const isWording = (cell: string): boolean =>
+  /\p{L}{2}/u.test(cell) && !(/\d/.test(cell) && (/^[!-~]+$/.test(cell) || isAccountNumber(cell)));
+
+function wordingOf(texts: string[]): number {
+  const counts = new Map<string, number>();
+  for (const word of texts.flatMap((text) => [...new Set(text.match(/\p{L}{2,}/gu))])) {
+    counts.set(word, (counts.get(word) ?? 0) + 1);
+  }
+  // A word in most rows, such as "Card", is the bank's and not a name.
+  return [...counts].reduce(
+    (sum, [word, count]) => sum + word.length / (count > Math.max(1, texts.length / 2) ? 100 : 1),
+    0,
+  );
+}
+
+const holdsMoney = ({ amounts, filled }: Profile): boolean => amounts >= filled / 2;
+
+/** A heading counts only where the cells agree: "Valuta" is a date in Germany and a currency in Sweden. */
+const FITS: Partial<Record<ColumnRole, (column: Profile) => boolean>> = {
+  date: ({ dates, serials, filled }) => filled > 0 && dates + serials >= filled / 2,
+  description: ({ cells, filled, amounts }) =>
+    Math.max(amounts, cells.filter(isAccountNumber).length) <= filled * 0.9,
+  amount: (column) => column.filled > 0 && holdsMoney(column),
+  moneyOut: holdsMoney,
+  moneyIn: holdsMoney,
+  fee: holdsMoney,
+  balance: (column) => column.filled > 0 && holdsMoney(column),
+  direction: ({ directions, filled }) => filled > 0 && directions >= filled / 2,
+  currency: ({ currencies, filled }) => filled > 0 && currencies >= filled / 2,
+};
+
+/** How well a column suits a role by its heading: lower is better, and Infinity is not at all. */
+export function rankOf(column: Profile, role: ColumnRole): number {
+  const rank = headingRank(column.heading, role);
+  return rank !== undefined && (FITS[role]?.(column) ?? true) ? rank : Infinity;
+}
 
 function profile(index: number, heading: string, cells: string[]): Profile {
   const filled = cells.filter((cell) => !isBlank(cell));
@@ -43,25 +82,28 @@ function profile(index: number, heading: string, cells: string[]): Profile {
   const dates = count((cell) => isDate(dateReadings(cell)));
   const looksPriced = amounts.some(({ mark, sign, currencySign }) => mark ?? (sign || currencySign));
   const looksLikeReference = amounts.some(({ figure }) => /^0\d|^\d{8}/.test(figure));
-  return {
+  const mark = amounts.find(({ mark }) => mark && mark !== 'either')?.mark;
+  const column: Profile = {
     index,
     heading,
-    isNamed: isBalance(heading) || COLUMN_ROLES.some((role) => headingRank(heading, role) !== undefined),
+    isNamed: false,
     cells,
+    distinct: [...new Set(filled)],
     filled: filled.length,
     dates,
     serials: count((cell) => isDate(dateColumnReadings(cell))) - dates,
     amounts: amounts.length,
     negatives: amounts.filter(({ sign }) => sign === '-').length,
+    numbers: read.map((amount) => roughValueOf(amount, mark)),
     values: amounts.filter(hasValue).length,
-    hasValues: read.map(hasValue),
-    directions: count(directionOf),
+    directions: cells.filter(directionOf).length,
     currencies: count((cell) => currenciesOf(cell).length),
-    wording: [...new Set(filled)].filter(isWording).join('').length,
+    wording: Math.max(dates, amounts.length) > filled.length / 2 ? 0 : wordingOf(filled.filter(isWording)),
     looksPriced,
     isMoney:
       amounts.some(hasValue) && amounts.length > filled.length / 2 && (looksPriced || !looksLikeReference),
   };
+  return { ...column, isNamed: COLUMN_ROLES.some((role) => rankOf(column, role) < Infinity) };
 }
 
 export function profileColumns({ headings, rows, usualWidth }: Table): Profile[] {
@@ -70,7 +112,7 @@ export function profileColumns({ headings, rows, usualWidth }: Table): Profile[]
   // A row of totals or a title would blur what the columns hold.
   const opening = rows.slice(0, SAMPLE_CELLS / width);
   const dated = opening.filter(({ cells }) => hasDate(cells));
-  const sample = dated.length > opening.length / 2 ? dated : opening;
+  const sample = dated.length > opening.length / 5 ? dated : opening;
   return Array.from({ length: width }, (_, index) =>
     profile(
       index,
@@ -79,42 +121,3 @@ export function profileColumns({ headings, rows, usualWidth }: Table): Profile[]
     ),
   );
 }
-
-/** In thousandths, which no currency's minor unit is finer than. */
-function valuesOf({ cells }: Profile): number[] {
-  return cells.map(readAmountCell).map((amount) => {
-    if (!amount) return NaN;
-    const decimal = amount.figure.replace(amount.mark === 'comma' ? /\./g : /,/g, '').replace(',', '.');
-    return Math.round(Number(amount.sign + decimal) * 1000);
-  });
-}
-
-/** Whether one column moves by the other's amounts from row to row, in either order of dates. */
-export function runsAsBalance(balance: Profile, amount: Profile): boolean {
-  if (balance === amount) return false;
-  const [totals, steps] = [valuesOf(balance), valuesOf(amount).map(Math.abs)];
-  const matching = totals.slice(1).filter((total, above) => {
-    const moved = Math.abs(total - (totals[above] ?? NaN));
-    return moved === steps[above] || moved === steps[above + 1];
-  });
-  return matching.length > (totals.length - 1) / 2;
-}
-
-/** Two columns of which each row fills one. */
-export function alternate(a: Profile, b: Profile): boolean {
-  return a !== b && a.hasValues.every((has, row) => !(has && b.hasValues[row]));
-}
-
-const holdsMoney = ({ amounts, filled }: Profile): boolean => amounts >= filled / 2;
-
-/** A heading counts only where the cells agree: "Valuta" is a date in Germany and a currency in Sweden. */
-export const FITS: Partial<Record<ColumnRole, (column: Profile) => boolean>> = {
-  date: ({ dates, serials, filled }) => filled > 0 && dates + serials >= filled / 2,
-  description: ({ cells, filled }) => cells.filter(isAccountNumber).length <= filled * 0.9,
-  amount: (column) => column.filled > 0 && holdsMoney(column),
-  moneyOut: holdsMoney,
-  moneyIn: holdsMoney,
-  fee: holdsMoney,
-  direction: ({ directions, filled }) => filled > 0 && directions >= filled / 2,
-  currency: ({ currencies, filled }) => filled > 0 && currencies >= filled / 2,
-};

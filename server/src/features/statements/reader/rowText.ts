@@ -1,6 +1,8 @@
 import type { Columns } from './columns';
+import { isWording, rankOf, type Profile } from './profiles';
+import { cellAt, commonest } from './table';
 import { oneLine } from './text';
-import { headingRank, isPayee, isPayer, isPersonalNote, isType } from './vocabulary';
+import { isMcc, isPayee, isPayer, isPersonalNote, isType } from './vocabulary';
 
 /** Where a row's text is, beside its description column. */
 export interface TextColumns {
@@ -10,38 +12,62 @@ export interface TextColumns {
   runsOn: boolean;
   /** For a row whose description is empty, best first. */
   standIns: number[];
-  /** Names the other party of money in, where the description column then names the account's holder. */
+  /** Every other column of words. */
+  details: number[];
+  /** Names who paid, where the description names who was paid. One of the two is the account's holder. */
   payer?: number;
+  /** The name that stands on either side of most rows. */
+  holder?: string;
   /** The bank's own remark, which names the seller where the payee is only PayPal. */
   remark?: number;
+  type?: number;
+  mcc?: number;
 }
 
 const withoutNumber = (heading: string): string => heading.replace(/\W*\d$/, '');
+const indexes = (columns: Profile[]): number[] => columns.map(({ index }) => index);
 
-export function textColumnsOf(headings: readonly string[], columns: Columns): TextColumns {
-  const { description, note } = columns;
-  if (description === undefined) return { parts: [], runsOn: false, standIns: [] };
-  const own = headings[description] ?? '';
-  const taken = Object.values(columns);
-  const free = headings.flatMap((heading, index) => (taken.includes(index) ? [] : { heading, index }));
+/** For a known app, whose other columns hold its own settings. */
+export const onlyDescription = ({ description }: Columns): TextColumns => ({
+  parts: description === undefined ? [] : [description],
+  runsOn: false,
+  standIns: [],
+  details: [],
+});
+
+export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumns {
+  const [own, note] = [profiles[columns.description ?? -1], profiles[columns.note ?? -1]];
+  const free = profiles.filter(({ index }) => !Object.values(columns).includes(index));
   const sequels = free.filter(
-    ({ heading }) => /\D1$/.test(own) && withoutNumber(heading) === withoutNumber(own),
+    ({ heading }) => own && /\D1$/.test(own.heading) && withoutNumber(heading) === withoutNumber(own.heading),
   );
-  const others = free
-    .map(({ heading, index }) => ({ index, rank: headingRank(heading, 'description') ?? Infinity }))
-    .filter(({ rank }) => rank < Infinity)
-    .sort((a, b) => a.rank - b.rank);
-  const bankNote = headings.flatMap((heading, index) =>
-    index === note && !isPersonalNote(heading) ? index : [],
+  const named = free
+    .filter((column) => rankOf(column, 'description') < Infinity)
+    .sort((a, b) => rankOf(a, 'description') - rankOf(b, 'description'));
+  const bankNote = note && !isPersonalNote(note.heading) ? [note] : [];
+  // A column can be empty in the sample and hold words further down. One text in every row is not about the row.
+  const details = free.filter(
+    ({ wording, filled, distinct, cells }) =>
+      (wording > 0 || filled === 0) && (distinct.length !== 1 || filled < Math.max(3, cells.length)),
   );
   // Beside a category, a type is a money app's own code and says nothing of the payee.
-  const types = free.filter(({ heading }) => columns.category === undefined && isType(heading));
+  const others = columns.category === undefined ? details.toSorted((a, b) => b.wording - a.wording) : [];
+  const payer = free.find(
+    ({ heading }) => isPayer(heading) && profiles.some((other) => isPayee(other.heading)),
+  );
+  const sides = own && payer ? own.distinct.filter((name) => payer.distinct.includes(name)) : [];
   return {
-    parts: [description, ...sequels.map(({ index }) => index)],
-    runsOn: description === headings.length - 1,
-    standIns: [...others.map(({ index }) => index), ...bankNote, ...types.map(({ index }) => index)],
-    remark: bankNote[0],
-    payer: free.find(({ heading }) => isPayer(heading) && headings.some(isPayee))?.index,
+    parts: own ? indexes([own, ...sequels]) : [],
+    runsOn: !!own?.heading && own.index === profiles.length - 1,
+    standIns: own ? indexes([...named, ...bankNote, ...others]) : [],
+    details: indexes(details),
+    payer: payer?.index,
+    holder: commonest(
+      [...(own?.cells ?? []), ...(payer?.cells ?? [])].filter((name) => sides.includes(name)),
+    ),
+    remark: bankNote[0]?.index,
+    type: profiles.find(({ heading }) => isType(heading))?.index,
+    mcc: free.find(({ heading }) => isMcc(heading))?.index,
   };
 }
 
@@ -55,6 +81,15 @@ export function textOf(cells: readonly string[], { parts, runsOn, standIns, rema
   const pieces = runsOn ? cells.slice(parts[0]) : parts.map((index) => cells[index]);
   const text = bareText(pieces.filter(Boolean).join(runsOn ? ', ' : ' '));
   if (remark !== undefined && /^paypal \(?europe/i.test(text))
-    return bareText(`${text} ${cells[remark] ?? ''}`);
-  return text || bareText(cells[standIns.find((index) => cells[index]) ?? -1] ?? '');
+    return bareText(`${text} ${cellAt(cells, remark)}`);
+  return text || bareText(cells[standIns.find((index) => isWording(cellAt(cells, index))) ?? -1] ?? '');
+}
+
+/** The texts that hold words, once each, without those that `known` already has. */
+export function detailsOf(texts: readonly string[], known: string): string | undefined {
+  const fresh = texts
+    .filter((text) => text && isWording(text))
+    .map(bareText)
+    .filter((text) => !known.includes(text));
+  return fresh.length > 0 ? [...new Set(fresh)].join(' · ') : undefined;
 }

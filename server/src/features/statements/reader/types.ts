@@ -41,6 +41,8 @@ export interface StatementRow {
   mcc?: string;
   note: string;
   categoryName: string;
+  /** Where the file says so. It differs from the row's direction for a refund. */
+  categoryKind?: 'income' | 'expense';
   tagNames: string[];
   account: FileAccount | null;
   externalId: string | null;
@@ -49,8 +51,25 @@ export interface StatementRow {
   isTransfer?: boolean;
   /** The shares of other categories. The rest stays in the row's own. */
   parts?: { categoryName: string; amountMinor: number }[];
+  /** Rows that follow each other under one key are the parts of a split. */
+  split?: { key: string; isFirst?: boolean };
+  /** The running balance beside it. */
+  balanceMinor?: number;
   exported?: ExportedState;
 }
+
+/** A row of a format that has no notes, categories or tags. */
+export const bankRow = (
+  row: Pick<StatementRow, 'row' | 'date' | 'amountMinor' | 'rounded' | 'text' | 'account'> &
+    Partial<StatementRow>,
+): StatementRow => ({
+  note: '',
+  categoryName: '',
+  tagNames: [],
+  externalId: null,
+  transferHint: false,
+  ...row,
+});
 
 export interface ReadOptions {
   currency: string;
@@ -104,6 +123,8 @@ export const emptyStatement = (format: string, choices: StatementChoices = {}): 
 export interface Finding<T> {
   value?: T;
   question?: StatementQuestion;
+  /** The value is an earlier file's answer. */
+  isReused?: boolean;
 }
 
 /** Why one row cannot be imported. */

@@ -12,7 +12,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     data operacji, data transakcji, transactiedatum, boekdatum, transaktionsdatum, bokforingsdag, dato,
     kirjauspaiva, paivamaara, booking date, completed date, posting date, posted date, post date, posted,
     started date, date de comptabilisation, data contabile, data ksiegowania, value date, wertstellung, valuta,
-    valutadatum, date de valeur, fecha valor, data valuta, data valor, day, created, timestamp, time`),
+    valutadatum, date de valeur, fecha valor, data valuta, data valor, day, created, timestamp, time, datum provedeni, datum zauctovani, дата операции, дата, 交易日期, 交易时间, 交易日, 日付, 取引日, 利用日`),
   description: list(`bank text, payee, payee name, merchant, merchant name, counter party, counterparty,
     partner name, target name, name, name of sender receiver, to, description, descriptor, transaction description, original description, narrative,
     details, transaction details, particulars, title, beguenstigter zahlungspflichtiger,
@@ -20,21 +20,23 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     zahlungsempfanger, empfanger, beschreibung, libelle, libelle operation, intitule, concepto, descripcion,
     movimiento, descrizione completa, descrizione, descrizione operazione, descricao, descritivo, historico, naam omschrijving,
     naam tegenpartij, omschrijving, kontrahent, opis, opis operacji, opis transakcji, tytul, beskrivning,
-    beskrivelse, rubrik, tekst, text, saaja maksaja, popis, label, item, transactions, transaction`),
-  amount: list(`amount, net, net amount, billed amount, billing amount, transaction amount, source amount,
+    beskrivelse, rubrik, tekst, text, saaja maksaja, popis, nadawca odbiorca, nazev protiuctu, partner neve, beneficiary, handelaar, booking text, desc, описание, контрагент, 交易对方, 商户名称, 对方户名, 交易描述, 交易说明, 摘要, 内容, label, item, transactions, transaction`),
+  amount:
+    list(`amount, net, net amount, billed amount, billing amount, buchungsbetrag, 入账金额, transaction amount, source amount,
     betrag, umsatz,
     montant, importe, importo, bedrag, montante, valor, kwota, kwota operacji, belopp, belop, belob, maara,
-    castka, monto, cantidad, value, sum, total, gross, brutto, price, debit credit, credit debit`),
+    castka, zauctovana castka, summa, suma, osszeg, tutar, сумма, 金额, 交易金额, 金額, monto, cantidad, value, sum, total, gross, brutto, price, debit credit, credit debit, soll haben`),
   moneyOut: list(`debit, debits, debit amount, amount debit, money out, paid out, out, outflow, withdrawal,
     withdrawals, withdrawal amount, expense, expenses, expense amount, spent, spending, cost, charges, soll,
     ausgang, ausgaben, belastung, debet, depenses, debe, cargo, cargos, gastos, uscite, addebiti, dare, debito,
-    af, obciazenia, uttag, ut`),
+    af, obciazenia, uttag, ut, расход, 支出, 出金, お支払金額`),
   moneyIn: list(`credit, credits, credit amount, amount credit, money in, paid in, in, inflow, deposit,
     deposits, deposit amount, income, income amount, received, haben, eingang, einnahmen, gutschrift, recettes,
-    haber, abono, abonos, ingresos, entrate, accrediti, avere, credito, bij, uznania, insattning, inn`),
+    haber, abono, abonos, ingresos, entrate, accrediti, avere, credito, bij, uznania, insattning, inn, приход, 收入, 存入, 入金, お預り金額`),
   direction: list(`debit credit, credit debit, dr cr, cr dr, d c, debit or credit, credit debit indicator,
-    direction, af bij, soll haben, s h, sens, income expense, in out, type, transaction type, typ, tipo`),
+    direction, af bij, soll haben, s h, sens, income expense, in out, type, transaction type, typ, tipo, d k, credit debet, 收 支, 借贷`),
   fee: list('fee, fees, source fee amount, gebuhr'),
+  balance: [],
   category: list(`category, category name, kategorie, categorie, categoria, kategoria, kategori,
     spending category, master category`),
   note: list(`note, notes, notiz, notizen, nota, notas, notitie, comment, comments, kommentar, commentaire,
@@ -42,12 +44,14 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     meddelande, viesti, buchungstext`),
   tags: list('tags, tag, labels, schlagworter, etiquettes, etiquetas, etichette, tagi'),
   account: list(
-    'account, account name, account label, wallet, konto, compte, cuenta, conto, conta, rekening, rachunek',
+    'account, accounts, account name, account label, wallet, konto, compte, cuenta, conto, conta, rekening, rachunek',
   ),
   currency:
     list(`billed currency, billing currency, currency, currency code, account currency, ccy, wahrung, waehrung, devise,
-    moneda, divisa, moeda, munt, waluta, valuta, mena`),
-  status: list('status, state, statut, etat, estado, stato, balance impact, auswirkung auf guthaben, info'),
+    moneda, divisa, moeda, munt, waluta, valuta, mena, buchungswahrung, валюта, 币种, 货币`),
+  status: list(
+    'status, state, statut, etat, estado, stato, balance impact, auswirkung auf guthaben, transaction status, pending, is pending, статус, 交易状态, info',
+  ),
 };
 
 /** Words that give away a longer heading. They rank below every whole heading. */
@@ -56,7 +60,8 @@ const KEYWORDS: Partial<Record<ColumnRole, RegExp>> = {
   moneyOut: /^(debit|withdrawals?|money out|paid out)\b/,
   moneyIn: /^(credit|deposits?|money in|paid in)\b/,
   amount: /\b(amount|montant|importe|importo|kwota|belopp)\b|(betrag|bedrag)\b/,
-  description: /\b(description|payee|merchant|libelle|concepto|descrizione|omschrijving|empfanger)\d?\b/,
+  description:
+    /^(?!.*\b(id|no|number|code|iban|bic|address|adres|account|city|state|country)\b).*\b(description|payee|merchant|libelle|concepto|descrizione|omschrijving|empfanger)\d?\b/,
 };
 const KEYWORD_RANK = 1000;
 
@@ -69,14 +74,15 @@ function plainWords(text: string): string {
     .trim();
 }
 
-export const isBalance = (heading: string): boolean =>
-  /balance(?! impact)|saldo|solde|kontostand/i.test(heading);
+const BALANCE = 'balance|saldo|solde|kontostand|egyenleg|zustatek|likutis|bakiye|остаток|余额|残高';
+const BALANCE_HEADING = new RegExp(`(${BALANCE})(?! (impact|currency))`);
 
 /** How well a heading names a role: lower is better, and undefined is not at all. */
 export function headingRank(heading: string, role: ColumnRole): number | undefined {
   if (heading === '' || heading.length > 80) return undefined;
   const words = plainWords(heading);
-  if (isBalance(heading) || (MONEY_ROLES.includes(role) && OTHER_CURRENCY.test(words))) return undefined;
+  if (BALANCE_HEADING.test(words)) return role === 'balance' ? KEYWORD_RANK : undefined;
+  if (MONEY_ROLES.includes(role) && OTHER_CURRENCY.test(words)) return undefined;
   const withoutUnit = plainWords(heading.replace(/[([].*[)\]]|\s(in |en )?[A-Z]{3}$/, ''));
   const rank = HEADINGS[role].indexOf(withoutUnit);
   if (rank >= 0) return rank;
@@ -92,7 +98,18 @@ export const isPayee = (heading: string): boolean =>
 export const isPayer = (heading: string): boolean =>
   /^(from|payer( name)?|source name|zahlungspflichtige( r)?|auftraggeber)$/.test(plainWords(heading));
 
-export const isType = (heading: string): boolean => /^type?$/i.test(heading);
+export const isType = (heading: string): boolean =>
+  /^((transaction )?type?|transaktionstyp|umsatzart|buchungsart|vorgang|mutatiesoort|typ (operacji|transakcji|transakce)|type d operation)$/.test(
+    plainWords(heading),
+  );
+
+export const isMcc = (heading: string): boolean =>
+  /^(mcc( code)?|merchant category code|sic)$/.test(plainWords(heading));
+
+export const isOwnAccountHeading = (heading: string): boolean =>
+  /^(iban( bban)?|account( number| no)?|(auftrags)?konto(nummer)?|rekeningnummer|numero de (compte|cuenta))$/.test(
+    plainWords(heading),
+  );
 
 /** "Source currency" belongs to "Source amount", whatever other currency columns there are. */
 export const isCurrencyOf = (heading: string, amountHeading: string): boolean =>
@@ -100,11 +117,11 @@ export const isCurrencyOf = (heading: string, amountHeading: string): boolean =>
 
 const DIRECTIONS = new Map<string, Direction>([
   ...list(`-, debit, dr, db, d, dbit, expense, expenses, exp, out, outflow, withdrawal, sale, purchase, installment, s, soll,
-    ausgabe, ausgang, af, debet, depense, gasto, cargo, debito, uscita, despesa, wydatek`).map(
+    ausgabe, ausgang, af, debet, depense, gasto, cargo, debito, uscita, despesa, wydatek, transfer-out, money out, paid out, belastung, lastschrift, obciazenie, расход, 支出, 借, 借 dr`).map(
     (word) => [word, 'out'] as const,
   ),
   ...list(`+, credit, cr, c, crdt, income, in, inflow, deposit, refund, return, h, haben, einnahme, eingang, bij,
-    revenu, recette, ingreso, abono, credito, entrata, receita, przychod`).map(
+    revenu, recette, ingreso, abono, credito, entrata, receita, przychod, transfer-in, money in, paid in, k, kredit, gutschrift, uznanie, приход, 收入, 贷, 贷 cr`).map(
     (word) => [word, 'in'] as const,
   ),
 ]);
@@ -114,10 +131,45 @@ export const directionOf = (cell: string): Direction | undefined =>
 
 /** Text that is money in on any statement, and so shows which sign money in has. */
 export const MONEY_IN_TEXT =
-  /\b(salary|payroll|wages|refund|gehalt|lohn|salaire|nomina|stipendio|salaris|thank you|payment received)\b/i;
-export const BALANCE_TEXT =
-  /^((opening|closing|starting|ending|beginning) balance\b.*|balance (brought|carried) forward|(anfangs|end)saldo|(alter |neuer )?kontostand|(ancien|nouveau) solde)$/i;
-export const TOTAL_TEXT = /^(sub|grand )?total:?$/i;
+  /\b(salary|payroll|wages|gehalt|lohn|salaire|nomina|stipendio|salaris|payment received)\b/i;
+/** How a card's own statement words its repayment. A bank account's would name who was paid. */
+export const CARD_REPAYMENT_TEXT =
+  /\b(payment|pymt|autopay|debit)\b.{0,20}\bthank ?you\b|^((internet |online )?payment received|payment by direct debit|direct debit payment|(auto|automatic |autopay )payment)$/i;
+
+const OPENING =
+  'opening|starting|beginning|previous|initial|brought forward|b f|forward|anfangs|alter|ancien|precedente?|anterior|inicial|iniziale|begin|vorig|poczatkowe|pocatecni|ingaende|nyito|входящий|期初|上期';
+const CLOSING =
+  'closing|ending|final|carried forward|c f|end|schluss|neuer|nouveau|actual|atual|finale|eind|nieuw|koncowe|konecny|utgaende|zaro|исходящий|期末';
+const OTHER =
+  'do dia|del dia|total|available|ledger|current|disponivel|disponible|contabile|vortrag|daily|account|statement';
+const balanceLine = (kinds: string): RegExp =>
+  new RegExp(`^((${kinds}) ?(${BALANCE})( .*)?|(${BALANCE}) ?(${kinds})( .*)?)$`);
+const [OPENING_LINE, CLOSING_LINE, OTHER_LINE] = [
+  balanceLine(OPENING),
+  balanceLine(CLOSING),
+  balanceLine(OTHER),
+];
+const BARE_LINE = new RegExp(
+  `^((${BALANCE})( (as )?(at|of|on|am|per|au|al|em|na)\\b)?[\\d ]*|s a l d o|turnover|apyvarta)$`,
+);
+const MAY_BE_BALANCE = /bal|sald|s a l|sold|stand|egyen|statek|likut|bakiye|turnov|apyv|остат|余额|残高/i;
+
+export function balanceEndOf(text: string): 'opening' | 'closing' | undefined {
+  const words = MAY_BE_BALANCE.test(text) ? plainWords(text) : '';
+  return OPENING_LINE.test(words) ? 'opening' : CLOSING_LINE.test(words) ? 'closing' : undefined;
+}
+
+/** "Saldo anterior" states a balance, while "Balance transfer" and "New Balance" are payments. */
+export function isBalanceText(text: string): boolean {
+  if (text.length > 60 || !MAY_BE_BALANCE.test(text)) return false;
+  const words = plainWords(text);
+  return (
+    !/\b(fee|payment|transfer|interest|charge)\b/.test(words) &&
+    [OPENING_LINE, CLOSING_LINE, OTHER_LINE, BARE_LINE].some((line) => line.test(words))
+  );
+}
+
+export const TOTAL_TEXT = /^((sub|grand )?totals?|summe|totale|totaal|razem|итого|合计|合計):?$/i;
 export const TRANSFER_TEXT =
   /^(transfers?|(credit card )?payments?(\/credit| and credits)?|umbuchung|virement interne|traspaso|(to|from) '.+')$/i;
 /** Revolut names the account in a "Product" column. */
@@ -129,4 +181,4 @@ export const PENDING_STATUS =
 export const HOLD_TYPE = /^((general|void of) authori[sz]ation|(reversal of general )?account hold\b.*)$/i;
 /** "Memo" is PayPal's word for a row that moved no money. */
 export const FAILED_STATUS =
-  /^(declined|denied|failed|reverted|cancell?ed|void(ed)?|rejected|storniert|memo)$/i;
+  /^(declined|denied|failed|reverted|cancell?ed|void(ed)?|rejected|storniert|交易关闭|memo)$/i;

@@ -2,34 +2,38 @@ import type { ColumnRole, StatementChoices } from '@cashflow/core/statements/cho
 import { MAX_CATEGORY_NAME } from '@cashflow/core/model/kinds/category';
 import { splitNames } from '../../export/csvText';
 import { namedAccount } from './accounts';
-import { hasValue, isBlank, magnitudeOf, readAmountCell, type AmountCell } from './amountCells';
+import {
+  hasValue,
+  isBlank,
+  magnitudeOf,
+  readAmountCell,
+  signedMinorOf,
+  type AmountCell,
+  type Direction,
+} from './amountCells';
 import type { Outcome } from './collector';
 import type { Columns } from './columns';
 import type { Evidence } from './conventions';
 import { isForeign } from './currencySigns';
-import { dateColumnReadings, dateRefusal, type DateReadings } from './dateCells';
-import { exportedState, type OwnColumns } from './ownExport';
-import { bareText, textOf, type TextColumns } from './rowText';
-import type { Table, TableRow } from './table';
+import { dateColumnReadings, dateRefusal, isDate, type DateReadings } from './dateCells';
+import { eachInTurns } from './pacing';
+import { bareText, detailsOf, textOf, type TextColumns } from './rowText';
+import { cellAt, type Table } from './table';
 import { oneLine, quoted, storableText } from './text';
 import type { Refusal } from './types';
 import {
-  BALANCE_TEXT,
   directionOf,
   FAILED_STATUS,
   HOLD_TYPE,
+  isBalanceText,
   NO_CATEGORY,
   PENDING_STATUS,
   TOTAL_TEXT,
   TRANSFER_TEXT,
 } from './vocabulary';
 
-export interface CsvRow extends Evidence {
-  cells: string[];
-}
-
-/** All that is known about a file once its questions are answered. */
-export interface CsvFormat {
+/** All that is known about a table once its questions are answered. */
+export interface TableFormat {
   table: Table;
   columns: Columns;
   texts: TextColumns;
@@ -37,52 +41,78 @@ export interface CsvFormat {
   statusColumns: number[];
   choices: StatementChoices;
   currency: string;
-  followsLabels: boolean;
+  signOf: (row: Evidence) => number;
   /** The usual sign in each of these columns. An amount with the other sign is a reversal. */
-  outIsNegative: boolean;
-  inIsNegative: boolean;
-  feeIsNegative: boolean;
+  isNegative: Record<'moneyOut' | 'moneyIn' | 'fee', boolean>;
   /** The amount is what arrived, so the fee adds to money out and is already off money in. */
   isAfterFees: boolean;
-  own: OwnColumns | null;
+  /** A money app's rows are all transactions, whatever their text says. */
+  fromApp: boolean;
 }
 
+export const SUMMARY_ROW = 'It is a total or a balance';
 const MONEY_ROLES = ['amount', 'moneyOut', 'moneyIn', 'fee'] as const;
-const cellAt = (cells: readonly string[], index?: number): string =>
-  index === undefined ? '' : (cells[index] ?? '');
 
-export function evidenceReader(
+/** Where a column marks only one side, as a card's "CR" does, its empty cells are the other side. */
+function unmarkedSide({ rows }: Table, column?: number): Direction | undefined {
+  const sides = new Set([...new Set(rows.map(({ cells }) => cellAt(cells, column)))].map(directionOf));
+  return sides.has('in') === sides.has('out') ? undefined : sides.has('in') ? 'out' : 'in';
+}
+
+/** A row with words but no date or amount goes on with the text of the row above it. */
+export async function readEvidence(
+  table: Table,
   columns: Columns,
   texts: TextColumns,
   timeZone: string,
-): (row: TableRow) => CsvRow {
+): Promise<Evidence[]> {
   // Ten years have only 3,653 days.
   const known = new Map<string, DateReadings>();
-  return ({ number, cells }) => {
+  const unmarked = unmarkedSide(table, columns.direction);
+  const rows: Evidence[] = [];
+  let lastNumber = 0;
+  await eachInTurns(table.rows, ({ number, cells }) => {
     const cell = (role: ColumnRole): string => cellAt(cells, columns[role]);
     const money = (role: ColumnRole): AmountCell | null => (cell(role) ? readAmountCell(cell(role)) : null);
-    const dateText = cell('date');
+    const [dateText, text, above] = [cell('date'), textOf(cells, texts), rows.at(-1)];
+    const isNext = number === lastNumber + 1;
+    lastNumber = number;
+    if (
+      !dateText &&
+      isNext &&
+      above?.isDated &&
+      above.sequels.length < 20 &&
+      !cell('balance') &&
+      !MONEY_ROLES.some(cell)
+    ) {
+      above.sequels.push(cells);
+      return;
+    }
     const dates = known.get(dateText) ?? dateColumnReadings(dateText, timeZone);
     known.set(dateText, dates);
-    return {
+    rows.push({
       row: number,
       cells,
+      sequels: [],
       dateText,
       dates,
+      isDated: isDate(dates),
       amount: money('amount'),
       moneyOut: money('moneyOut'),
       moneyIn: money('moneyIn'),
       fee: money('fee'),
-      direction: directionOf(cell('direction')),
-      text: textOf(cells, texts),
-    };
-  };
+      balance: money('balance'),
+      direction: cell('direction') ? directionOf(cell('direction')) : unmarked,
+      text,
+    });
+  });
+  return rows;
 }
 
 /** An unquoted delimiter shifts every later cell, which could turn 1,234.50 into 1. */
-function isShifted(cells: readonly string[], { table, columns, texts }: CsvFormat): boolean {
+function isShifted(cells: readonly string[], { table, columns, texts }: TableFormat): boolean {
   const width = table.headings?.length ?? table.usualWidth;
-  if (cells.length <= width) return false;
+  if (cells.length <= width || !table.delimiter) return false;
   if (table.headings && !texts.runsOn && cells.slice(width).some(Boolean)) return true;
   const splitsFigure = (index?: number): boolean =>
     index !== undefined &&
@@ -92,72 +122,59 @@ function isShifted(cells: readonly string[], { table, columns, texts }: CsvForma
 }
 
 /** A stray quotation mark swallows the rows up to the next one. */
-function swallowsRows(cells: readonly string[], { table }: CsvFormat): boolean {
+function swallowsRows(cells: readonly string[], { delimiter, usualWidth }: Table): boolean {
   return cells.some(
     (cell) =>
       cell.includes('\n') &&
-      cell.split(table.delimiter).length >= table.usualWidth &&
+      !!delimiter &&
+      cell.split(delimiter).length >= usualWidth &&
       /[\n,;\t|]\d{1,4}[-/.]\d\d?[-/.]\d{2,4}[,;\t|]/.test(cell),
   );
 }
 
-const SIGN_OF = { in: 1, out: -1 };
-const written = (cell: AmountCell | null): number => (cell?.sign === '-' ? -1 : 1);
-
-function signOfAmount(
-  { amount, direction }: CsvRow,
-  { choices, followsLabels }: CsvFormat,
-): number | undefined {
-  if (amount?.direction) return SIGN_OF[amount.direction];
-  if (direction && followsLabels) return SIGN_OF[direction] * written(amount);
-  if (!choices.spending) return undefined;
-  return choices.spending === 'negative' ? written(amount) : -written(amount);
-}
-
-function amountOf(row: CsvRow, format: CsvFormat): { amountMinor: number; rounded: boolean } | Refusal {
-  const { columns, choices, currency } = format;
+function amountOf(row: Evidence, format: TableFormat): { amountMinor: number; rounded: boolean } | Refusal {
+  const { columns, choices, currency, isNegative } = format;
   for (const role of MONEY_ROLES) {
     const cell = cellAt(row.cells, columns[role]);
     if (!row[role] && !isBlank(cell)) return { reason: `${quoted(cell)} is not an amount` };
   }
   if (!row.amount && !row.moneyOut && !row.moneyIn) return { reason: 'It has no amount' };
-  const sign = hasValue(row.amount) ? signOfAmount(row, format) : 1;
+  const sign = hasValue(row.amount) ? format.signOf(row) : 1;
   if (!sign) return { reason: 'Nothing says whether it is money in or money out' };
 
-  const terms = [
-    [row.amount, sign],
-    [row.moneyOut, written(row.moneyOut) * (format.outIsNegative ? 1 : -1)],
-    [row.moneyIn, written(row.moneyIn) * (format.inIsNegative ? -1 : 1)],
-    [format.isAfterFees && sign > 0 ? null : row.fee, written(row.fee) * (format.feeIsNegative ? 1 : -1)],
-  ] as const;
   const total = { amountMinor: 0, rounded: false };
-  for (const [cell, factor] of terms) {
-    if (!cell) continue;
+  for (const role of MONEY_ROLES) {
+    const cell = row[role];
+    if (!cell || (role === 'fee' && format.isAfterFees && sign > 0)) continue;
     const size = magnitudeOf(cell, currency, choices.decimalMark);
     if ('reason' in size) return size;
-    total.amountMinor += factor * size.minor;
+    const isIn =
+      role === 'amount' ? sign > 0 : ((cell.sign === '-') === isNegative[role]) === (role === 'moneyIn');
+    total.amountMinor += isIn ? size.minor : -size.minor;
     total.rounded ||= size.rounded;
   }
   return total;
 }
 
 /** Why a row is no transaction at all, or not yet one. */
-function refusalOf({ row, cells, dateText, text }: CsvRow, format: CsvFormat): string | undefined {
-  const { table, statusColumns, own } = format;
+function refusalOf({ row, cells, dateText, text }: Evidence, format: TableFormat): string | undefined {
+  const { table, statusColumns } = format;
   if (isShifted(cells, format)) return 'It has more cells than the file has columns';
-  const states = [dateText, ...statusColumns.map((index) => oneLine(cellAt(cells, index)))];
+  // A column of yes and no is named for its state: "Pending".
+  const stateAt = (index: number): string =>
+    oneLine(cellAt(/^(true|yes|y|1)$/i.test(cellAt(cells, index)) ? (table.headings ?? []) : cells, index));
+  const states = [dateText, ...statusColumns.map(stateAt)];
   if (states.some((state) => PENDING_STATUS.test(state)))
     return 'It is pending; import it once it has posted';
   const failure = states.find((state) => FAILED_STATUS.test(state));
   if (failure) return `Its status is ${quoted(failure)}`;
   if (states.some((state) => HOLD_TYPE.test(state))) return 'It is only a hold; the payment has its own row';
-  if (own) return undefined;
-  if (swallowsRows(cells, format)) return 'A stray quotation mark joins it to the rows below';
+  if (format.fromApp) return undefined;
+  if (swallowsRows(cells, table)) return 'A stray quotation mark joins it to the rows below';
   // Among dated rows, "Total" is the petrol station.
   const isTotal =
     TOTAL_TEXT.test(dateText) || (TOTAL_TEXT.test(text) && (!dateText || row === table.rows.at(-1)?.number));
-  if (isTotal || BALANCE_TEXT.test(dateText) || BALANCE_TEXT.test(text)) return 'It is a total or a balance';
-  return undefined;
+  return isTotal || isBalanceText(text) || states.some(isBalanceText) ? SUMMARY_ROW : undefined;
 }
 
 /** Some banks write `EATING_OUT`, and some a path that is too long for a name. */
@@ -167,9 +184,9 @@ function categoryNameOf(cell: string): string {
   return /^[A-Z_]{5,}$/.test(cell) ? cell[0] + cell.slice(1).toLowerCase().replaceAll('_', ' ') : cell;
 }
 
-export function readCsvRow(row: CsvRow, format: CsvFormat): Outcome {
-  const { cells, dates, dateText } = row;
-  const { columns, texts, choices, currency, own } = format;
+export function readTableRow(row: Evidence, format: TableFormat): Outcome {
+  const { cells, sequels, dates, dateText } = row;
+  const { columns, texts, choices, currency } = format;
   const cell = (role: ColumnRole): string => oneLine(cellAt(cells, columns[role]));
   const reason = refusalOf(row, format);
   if (reason) return { reason };
@@ -181,21 +198,32 @@ export function readCsvRow(row: CsvRow, format: CsvFormat): Outcome {
   const amount = amountOf(row, format);
   if ('reason' in amount) return amount;
 
-  const category = cell('category');
-  const text = (amount.amountMinor > 0 && bareText(cellAt(cells, texts.payer))) || row.text;
+  const payer = bareText(cellAt(cells, texts.payer));
+  const namesHolder = texts.holder ? row.text === texts.holder && payer !== texts.holder : false;
+  const lead = ((namesHolder || (amount.amountMinor > 0 && payer !== texts.holder)) && payer) || row.text;
+  const text = sequels.reduce(
+    (all, more) => `${all} ${bareText(cellAt(more, columns.description))}`.trim(),
+    lead,
+  );
   const note = storableText(cellAt(cells, columns.note));
+  const others = [row.text, ...texts.details.map((index) => cellAt(cells, index)), ...sequels.flat()];
+  // Money Manager puts the other account of a transfer where the category would be.
+  const isMoved = /^transfer.(in|out)$/i.test(cell('direction'));
   return {
     row: row.row,
     date,
-    amountMinor: amount.amountMinor,
-    rounded: amount.rounded,
+    ...amount,
+    balanceMinor: signedMinorOf(row.balance, currency, choices.decimalMark),
     text,
+    details: detailsOf(others, text),
+    typeCode: oneLine(cellAt(cells, texts.type)) || undefined,
+    mcc: /^\d{4}\b/.exec(cellAt(cells, texts.mcc))?.[0],
     note: note === text ? '' : note,
-    categoryName: own ? category : categoryNameOf(category),
+    categoryName: isMoved ? '' : categoryNameOf(cell('category')),
     tagNames: cell('tags') ? splitNames(cell('tags')) : [],
     account: namedAccount(bareText(cellAt(cells, columns.account))),
     externalId: null,
-    transferHint: !own && TRANSFER_TEXT.test(category),
-    exported: own ? exportedState(cells, own) : undefined,
+    transferHint: TRANSFER_TEXT.test(cell('category')),
+    isTransfer: isMoved || undefined,
   };
 }

@@ -1,0 +1,196 @@
+import { COLUMN_ROLES, NO_COLUMN, type StatementChoices } from '@cashflow/core/statements/choices';
+import type { SampleRow } from '@cashflow/core/statements/reading';
+import { hasValue } from './amountCells';
+import { appOf, joinSplits, type App } from './apps';
+import { summaryRows } from './balances';
+import { Collector } from './collector';
+import { describeColumn, findColumns, type Columns } from './columns';
+import { findDateOrder, findDecimalMark, type Evidence } from './conventions';
+import { eachInTurns } from './pacing';
+import { profileColumns } from './profiles';
+import { onlyDescription, textColumnsOf } from './rowText';
+import { findSpending, signReader } from './signs';
+import { cellAt, shapeOf, type Table } from './table';
+import { checkStatedCurrency, proofOf, statedAccount } from './tableFacts';
+import { readEvidence, readTableRow, SUMMARY_ROW, type TableFormat } from './tableRows';
+import { clip } from './text';
+import { emptyStatement, type Finding, type ReadOptions, type Statement, type StatementRow } from './types';
+import { headingRank, isType } from './vocabulary';
+
+const SAMPLE = { rowsRead: 100, rowsShown: 3, options: 14 };
+
+function isMostlyNegative(rows: readonly Evidence[], side: 'moneyOut' | 'moneyIn' | 'fee'): boolean {
+  const amounts = rows.map((row) => row[side]).filter(hasValue);
+  const negatives = amounts.filter(({ sign }) => sign === '-').length;
+  return side === 'fee' ? negatives >= amounts.length / 2 : negatives > amounts.length / 2;
+}
+
+const columnChoices = (columns: Columns): StatementChoices =>
+  Object.fromEntries(
+    COLUMN_ROLES.map((role) => [role, columns[role] === undefined ? NO_COLUMN : String(columns[role] + 1)]),
+  );
+
+const columnsIn = (choices: StatementChoices): StatementChoices =>
+  Object.fromEntries(COLUMN_ROLES.flatMap((role) => (choices[role] ? [[role, choices[role]]] : [])));
+
+async function readRows(
+  table: Table,
+  app: App | undefined,
+  format: string,
+  options: ReadOptions,
+): Promise<Statement> {
+  const { currency, timeZone } = options;
+  const profiles = profileColumns(table);
+  const [shape, account] = [shapeOf(table), statedAccount(table, profiles)];
+  const remembered = (await options.recall?.(shape, account)) ?? {};
+  const given = { ...app?.choices, ...options.choices };
+  // Columns are chosen as a set, so a remembered one never clashes with a new choice.
+  const rememberedColumns = Object.keys(columnsIn(given)).length > 0 ? {} : columnsIn(remembered);
+  const { dateOrder, decimalMark, spending } = { ...remembered, ...given };
+  const chosenColumns = { ...rememberedColumns, ...columnsIn(given) };
+  const { columns, questions } = findColumns(profiles, chosenColumns, currency);
+  const choices = { ...given, ...(questions.length > 0 ? chosenColumns : columnChoices(columns)) };
+  const statement: Statement = {
+    ...emptyStatement(app?.name ?? format, choices),
+    memory: { shape, choices: { ...chosenColumns, dateOrder, decimalMark, spending } },
+    columns: profiles.filter(({ heading, filled }) => heading !== '' || filled > 0).map(describeColumn),
+    questions,
+    account,
+    fromApp: app?.isMoneyApp ?? false,
+  };
+  statement.reading.reused = COLUMN_ROLES.filter((role) => rememberedColumns[role]);
+  if (questions.length > 0) return statement;
+  checkStatedCurrency(table, columns, currency);
+
+  const texts = app ? onlyDescription(columns) : textColumnsOf(profiles, columns);
+  const rows = await readEvidence(table, columns, texts, timeZone);
+  const dated = rows.filter(({ isDated }) => isDated);
+  const unused = profiles.filter(
+    ({ index }) => index === columns.status || !Object.values(columns).includes(index),
+  );
+  function settle<K extends keyof StatementChoices>(key: K, find: () => Finding<StatementChoices[K]>): void {
+    const { value, question, isReused }: Finding<StatementChoices[K]> = given[key] ? {} : find();
+    if (question) questions.push(question);
+    else if (value) choices[key] = value;
+    if (isReused) statement.reading.reused.push(key);
+  }
+  settle('dateOrder', () => findDateOrder(dated, unused, remembered.dateOrder));
+  settle('decimalMark', () => findDecimalMark(dated, currency, remembered.decimalMark));
+  settle('spending', () => findSpending(rows, unused, remembered.spending));
+  if (questions.length > 0) return statement;
+
+  const tableFormat: TableFormat = {
+    table,
+    columns,
+    texts,
+    statusColumns: profiles
+      .filter(
+        ({ index, heading }) =>
+          index === columns.status ||
+          (!app && (isType(heading) || headingRank(heading, 'status') !== undefined)),
+      )
+      .map(({ index }) => index),
+    choices,
+    currency,
+    signOf: signReader(rows, choices.spending),
+    isNegative: {
+      moneyOut: isMostlyNegative(dated, 'moneyOut'),
+      moneyIn: isMostlyNegative(dated, 'moneyIn'),
+      fee: isMostlyNegative(dated, 'fee'),
+    },
+    isAfterFees: /after fees/i.test(profiles[columns.amount ?? -1]?.heading ?? ''),
+    fromApp: !!app,
+  };
+  const collector = new Collector(currency);
+  const headings = new Map(table.headings?.map((heading, index) => [heading, index]));
+  const others = [...table.above];
+  await eachInTurns(rows, (row) => {
+    const read = readTableRow(row, tableFormat);
+    if ('reason' in read) others.push({ number: row.row, cells: row.cells });
+    const adjusted =
+      app &&
+      'date' in read &&
+      app.adjust(read, (heading) => cellAt(row.cells, headings.get(heading)), currency);
+    collector.add(row.row, row.cells, adjusted || read);
+  });
+  if (!app) collector.withdraw(summaryRows, SUMMARY_ROW);
+  const read = collector.finish();
+  statement.reading.proof = app ? null : proofOf(read.rows, others.slice(0, 1000), tableFormat);
+  markOwnAccounts(read.rows, statement.fromApp);
+  return { ...statement, ...read, rows: app ? joinSplits(read.rows) : read.rows };
+}
+
+/** Money apps name the other account as the payee of a transfer. */
+function markOwnAccounts(rows: readonly StatementRow[], fromApp: boolean): void {
+  const names = new Set(rows.map(({ account }) => account?.name));
+  for (const row of rows.filter(({ text, exported }) => !exported && names.has(text))) {
+    row.transferHint = true;
+    if (fromApp && !row.categoryName) row.isTransfer = true;
+  }
+}
+
+/** The first rows under some choices. Any further question gets its first answer. */
+async function sampleOf(
+  table: Table,
+  app: App | undefined,
+  options: ReadOptions,
+  turns = 5,
+): Promise<SampleRow[]> {
+  const { rows, questions, choices } = await readRows(table, app, '', options).catch(() =>
+    emptyStatement(''),
+  );
+  const [next] = questions;
+  if (next && turns > 0)
+    return sampleOf(
+      table,
+      app,
+      { ...options, choices: { ...choices, [next.choice]: next.options[0]?.value } },
+      turns - 1,
+    );
+  return rows.map(({ row, date, amountMinor, text, note }) => ({
+    row,
+    date,
+    amountMinor,
+    text: clip(text || note, 60),
+  }));
+}
+
+/** Reads the rows of a table, or asks about them. Each answer to the first question shows the rows that it leads to. */
+export async function readTable(
+  table: Table,
+  format: string,
+  options: ReadOptions,
+  app = appOf(table),
+): Promise<Statement> {
+  const statement = await readRows(table, app, format, options);
+  const [question] = statement.questions;
+  if (!question || question.options.length > SAMPLE.options) return statement;
+  const opening = { ...table, rows: table.rows.slice(0, SAMPLE.rowsRead) };
+  const samples: SampleRow[][] = [];
+  for (const { value } of question.options) {
+    const choices = { ...statement.choices, [question.choice]: value };
+    samples.push(await sampleOf(opening, app, { ...options, recall: undefined, choices }));
+  }
+  // Rows that the answers treat alike would tell nothing, so one row is shown for each way in which they differ.
+  const differenceAt = (number: number): string => {
+    const [first, ...rest] = samples.map((rows) => rows.find(({ row }) => row === number));
+    return [
+      Math.sign(first?.amountMinor ?? 0),
+      ...rest.map((row) => `${row?.date !== first?.date}${row?.amountMinor !== first?.amountMinor}`),
+    ].join();
+  };
+  const numbers = [...new Set(samples.flat().map(({ row }) => row))];
+  const differing = numbers.filter((number) => differenceAt(number).includes('true'));
+  const kinds = differing.map(differenceAt);
+  const shown = [
+    ...new Set([
+      ...differing.filter((_, at) => kinds.indexOf(kinds[at] ?? '') === at),
+      ...differing,
+      ...numbers,
+    ]),
+  ].slice(0, SAMPLE.rowsShown);
+  question.options.forEach(
+    (option, at) => (option.rows = samples[at]?.filter(({ row }) => shown.includes(row))),
+  );
+  return statement;
+}

@@ -1,0 +1,187 @@
+import type { StatementQuestion } from '@cashflow/core/statements/reading';
+import { hasValue, roughValueOf, type Direction } from './amountCells';
+import { balanceMoves } from './balances';
+import type { Evidence } from './conventions';
+import type { Profile } from './profiles';
+import { cellAt } from './table';
+import { quoted } from './text';
+import type { Finding } from './types';
+import { CARD_REPAYMENT_TEXT, MONEY_IN_TEXT } from './vocabulary';
+
+const MOST_LABELS = 6;
+const SIGN_OF = { in: 1, out: -1 };
+
+const isNegative = ({ amount }: Evidence): boolean => amount?.sign === '-';
+const isPriced = ({ amount }: Evidence): boolean => hasValue(amount);
+
+/** Whether a column of labels gives the direction, both sides being unsigned. A minus then marks a reversal. */
+function followsLabels(rows: readonly Evidence[]): boolean {
+  const labelled = rows.filter((row) => row.direction && isPriced(row));
+  if (labelled.length === 0) return false;
+  const negatives = rows.filter(isNegative);
+  const isUnsigned = (side: Direction): boolean => {
+    const ofSide = labelled.filter(({ direction }) => direction === side);
+    return ofSide.filter(isNegative).length < ofSide.length / 2;
+  };
+  return (
+    negatives.length === 0 ||
+    (negatives.every(({ direction }) => direction) && isUnsigned('in') && isUnsigned('out'))
+  );
+}
+
+function movesOf(rows: readonly Evidence[]): Map<Evidence, number> {
+  if (!rows.some(({ balance }) => balance)) return new Map();
+  const sizes = rows.map(({ amount }) => Math.abs(roughValueOf(amount)));
+  const moves = balanceMoves(
+    rows.map(({ balance }) => roughValueOf(balance)),
+    sizes,
+  );
+  return new Map(rows.flatMap((row, at) => (moves[at] ? [[row, moves[at]]] : [])));
+}
+
+/** Gives the sign of each row's amount: 1 for money in, -1 for money out, and 0 when nothing says. */
+export function signReader(rows: readonly Evidence[], spending = ''): (row: Evidence) => number {
+  const [, column, label] = /^(\d+)=(.*)$/.exec(spending) ?? [];
+  const byLabels = !column && followsLabels(rows);
+  let moves: Map<Evidence, number> | undefined;
+  return (row) => {
+    const written = isNegative(row) ? -1 : 1;
+    if (row.amount?.direction) return SIGN_OF[row.amount.direction];
+    if (column) return cellAt(row.cells, Number(column) - 1) === label ? written : -written;
+    if (byLabels && row.direction) return SIGN_OF[row.direction] * written;
+    if (spending === 'negative' || spending === 'positive')
+      return spending === 'negative' ? written : -written;
+    return ((moves ??= movesOf(rows)).get(row) ?? 0) * (spending === 'debt' ? -1 : 1);
+  };
+}
+
+/** What the labels, signs and words of the rows show about the sign of spending. */
+function shownSign(rows: readonly Evidence[]): string | undefined {
+  const vote = (voters: readonly Evidence[], isOut: (row: Evidence) => boolean): string | undefined => {
+    const forNegative = voters.filter((row) => isNegative(row) === isOut(row)).length;
+    if (forNegative * 2 === voters.length) return undefined;
+    return forNegative * 2 > voters.length ? 'negative' : 'positive';
+  };
+  const labelled = vote(
+    rows.filter(({ direction }) => direction),
+    ({ direction }) => direction === 'out',
+  );
+  if (labelled) return labelled;
+  const negatives = rows.filter(isNegative).length;
+  if (negatives === 0) return rows.every(({ text }) => MONEY_IN_TEXT.test(text)) ? 'negative' : undefined;
+  if (negatives >= rows.length * 0.75) return 'negative';
+  const byRepayment = vote(
+    rows.filter(({ text }) => CARD_REPAYMENT_TEXT.test(text)),
+    () => false,
+  );
+  // A business pays wages and refunds, so beside a bank balance those words do not turn a file's signs round.
+  const byWords = vote(
+    rows.filter(({ text }) => MONEY_IN_TEXT.test(text)),
+    () => false,
+  );
+  if (!byRepayment && byWords === 'positive' && rows.some(({ balance }) => balance)) return undefined;
+  const hasPlus = rows.some(({ amount }) => amount?.sign === '+');
+  return byRepayment ?? byWords ?? (negatives >= rows.length / 2 || hasPlus ? 'negative' : undefined);
+}
+
+export function spendingQuestion(row: number, text: string, figure: string): StatementQuestion {
+  const hasMinus = figure.startsWith('-');
+  return {
+    choice: 'spending',
+    message: `The file does not show which sign spending has. Is row ${row}, ${quoted(text)} for ${figure}, money out or money in?`,
+    options: [
+      { value: hasMinus ? 'negative' : 'positive', label: 'Money out' },
+      { value: hasMinus ? 'positive' : 'negative', label: 'Money in' },
+    ],
+  };
+}
+
+/** A column with a few short labels could be the direction, in words that we do not know. Each label may be money in. */
+function labelOptions(rows: readonly Evidence[], unused: readonly Profile[]): StatementQuestion['options'] {
+  const columns = unused
+    .filter(
+      ({ dates, looksPriced, directions, distinct }) =>
+        dates === 0 && (!looksPriced || directions > 0) && distinct.length <= MOST_LABELS,
+    )
+    .map((column) => ({
+      ...column,
+      labels: [...new Set(rows.map(({ cells }) => cellAt(cells, column.index)))],
+    }))
+    .filter(
+      ({ labels }) =>
+        labels.length > 1 &&
+        labels.length <= MOST_LABELS &&
+        labels.every((label) => /^.{0,24}$/.test(label) && !/\d\d/.test(label)),
+    )
+    .sort(
+      (a, b) =>
+        Math.sign(b.directions) - Math.sign(a.directions) ||
+        a.labels.length - b.labels.length ||
+        a.labels.join('').length - b.labels.join('').length,
+    );
+  return columns.slice(0, 2).flatMap(({ index, heading, labels }) =>
+    labels.map((label) => ({
+      value: `${index + 1}=${label}`,
+      label: `Money in where ${heading ? quoted(heading) : `column ${index + 1}`} ${label ? `says ${quoted(label)}` : 'is empty'}`,
+    })),
+  );
+}
+
+/** For unsigned amounts: the ways of telling their direction that the running balance, if there is one, allows. */
+function findUnsigned(all: readonly Evidence[], unused: readonly Profile[]): Finding<string> | undefined {
+  const rows = all.filter(isPriced);
+  const moves = [...movesOf(all)];
+  const falls = moves.filter(([, move]) => move < 0).length;
+  const labels = labelOptions(rows, unused);
+  const agreeing = (direction: number): string | undefined =>
+    labels.find(({ value }) => {
+      const signOf = signReader(rows, value);
+      return moves.every(([row, move]) => signOf(row) === move * direction);
+    })?.value;
+  const ask = (message: string, options: StatementQuestion['options']): Finding<string> => ({
+    question: { choice: 'spending', message: `The amounts in this file have no signs. ${message}`, options },
+  });
+  if (moves.length >= rows.length / 2 && falls > 0) {
+    if (falls > moves.length / 2)
+      return { value: agreeing(1) ?? (falls === moves.length ? 'positive' : 'balance') };
+    return ask('Is its balance money that you have, or money that you owe?', [
+      { value: agreeing(1) ?? 'balance', label: 'Money that I have' },
+      { value: agreeing(-1) ?? 'debt', label: 'Money that I owe' },
+    ]);
+  }
+  if (labels.length === 0) return undefined;
+  return ask('Which rows are money in?', [
+    ...labels,
+    { value: 'positive', label: 'None: it is all money out' },
+    { value: 'negative', label: 'All of them' },
+  ]);
+}
+
+/** How to tell money out from money in, for amounts that nothing labels as debit or credit. */
+export function findSpending(
+  all: readonly Evidence[],
+  unused: readonly Profile[],
+  remembered?: string,
+): Finding<string> {
+  const priced = all.filter((row) => row.isDated && isPriced(row));
+  const rows = priced.filter(({ amount }) => !amount?.direction);
+  const example = rows.find((row) => !isNegative(row)) ?? rows[0];
+  if (!example || followsLabels(rows)) return {};
+  const isUnsigned = !rows.some(isNegative);
+  // A card statement marks only its credits with "CR", and some banks only their debits.
+  const marked = new Set(priced.map(({ amount }) => amount?.direction).filter(Boolean));
+  if (marked.size === 1 && isUnsigned) return { value: marked.has('in') ? 'positive' : 'negative' };
+
+  const unsigned = isUnsigned ? findUnsigned(all, unused) : undefined;
+  const shown = unsigned ? unsigned.value : shownSign(rows);
+  if (shown && (unsigned || (remembered ?? shown) === shown)) return { value: shown };
+  const question =
+    unsigned?.question ??
+    spendingQuestion(example.row, example.text, `${example.amount?.sign}${example.amount?.figure}`);
+  // An earlier answer is not used where this file contradicts it, or has labels that the earlier one lacked.
+  const fits =
+    !shown &&
+    question.options.some(({ value }) => value === remembered) &&
+    !(unsigned && /^(nega|posi)tive$/.test(remembered ?? ''));
+  return fits ? { value: remembered, isReused: true } : { question };
+}

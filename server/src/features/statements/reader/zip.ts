@@ -1,0 +1,47 @@
+import { MAX_STATEMENT_BYTES, STATEMENT_TOO_LARGE } from '@cashflow/core/statements/choices';
+import JSZip from 'jszip';
+import { tooLarge, unreadable } from './types';
+
+const MAX_FILES = 2_000;
+const DAMAGED = 'This zip file is damaged or has a password. Download it again, or unpack it first.';
+
+export const isZip = (bytes: Buffer): boolean => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+
+export interface Zip {
+  names: string[];
+  /** All that is unpacked from one zip counts towards the limit on a statement's size. */
+  unpack(name: string): Promise<Buffer>;
+}
+
+/** Listing the files is slow and cannot pause, so their entries in the directory are counted first. */
+function checkFileCount(bytes: Buffer): void {
+  for (let count = 0, at = 0; (at = bytes.indexOf('PK\x01\x02', at + 1, 'latin1')) > 0; count++) {
+    if (count >= MAX_FILES) throw tooLarge(`A zip can hold at most ${MAX_FILES.toLocaleString('en')} files.`);
+  }
+}
+
+export async function openZip(bytes: Buffer): Promise<Zip> {
+  checkFileCount(bytes);
+  const zip = await JSZip.loadAsync(bytes).catch(() => Promise.reject(unreadable(DAMAGED)));
+  let size = 0;
+  return {
+    // A Mac adds a hidden twin of each file.
+    names: zip
+      .filter((name, { dir }) => !dir && !/^__MACOSX\/|\.DS_Store$/.test(name))
+      .map(({ name }) => name),
+    unpack: (name) =>
+      new Promise((resolve, reject) => {
+        const pieces: Buffer[] = [];
+        const stream = zip.file(name)?.nodeStream();
+        if (!stream) return reject(unreadable(DAMAGED));
+        stream.on('data', (piece: Buffer) => {
+          size += piece.length;
+          if (size <= MAX_STATEMENT_BYTES) return void pieces.push(piece);
+          stream.pause();
+          reject(tooLarge(STATEMENT_TOO_LARGE));
+        });
+        stream.on('error', () => reject(unreadable(DAMAGED)));
+        stream.on('end', () => resolve(Buffer.concat(pieces)));
+      }),
+  };
+}
