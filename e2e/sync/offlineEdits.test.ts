@@ -132,7 +132,7 @@ test('a revoked session is reported, and the queue is kept', async () => {
   await user.post('/auth/sign-out');
   await addTransaction(a, ledger.id);
   await a.sync();
-  expect(a.network.sessionEnded).toBe(true);
+  expect(a.network.sessionEnded).toBe('ended');
   expect(a.store.getState().queue).toMatchObject([{ refusal: null }]);
 });
 

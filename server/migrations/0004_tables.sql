@@ -1,3 +1,15 @@
+CREATE TABLE "ended_sessions" (
+	"tokenHash" text PRIMARY KEY NOT NULL,
+	"userId" uuid
+);
+--> statement-breakpoint
+ALTER TABLE "ended_sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "last_restore" (
+	"restoredAt" timestamp with time zone NOT NULL,
+	"undoneAt" timestamp with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "last_restore" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "server_clock" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"believedAt" timestamp with time zone NOT NULL,
@@ -17,10 +29,15 @@ ALTER TABLE "transactions" ADD COLUMN "purpose" text;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "joinedWith" uuid;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "mayJoin" uuid;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "joinIsUnsure" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "transactions" ADD COLUMN "movedToId" uuid;--> statement-breakpoint
+ALTER TABLE "transactions" ADD COLUMN "deletedAsOf" bigint;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "bankCode" text;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "fromApp" boolean;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "isTransferAlone" boolean;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "partedFrom" uuid;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "joinedFields" json;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "offerDeclined" boolean;--> statement-breakpoint
-CREATE INDEX "transactions_splits" ON "transactions" USING btree ("ledgerId","date") WHERE parts <> '[]';
+ALTER TABLE "ended_sessions" ADD CONSTRAINT "ended_sessions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "ended_sessions_userId_index" ON "ended_sessions" USING btree ("userId");--> statement-breakpoint
+CREATE INDEX "transactions_splits" ON "transactions" USING btree ("ledgerId","date") WHERE parts <> '[]';--> statement-breakpoint
+CREATE POLICY "may_select" ON "last_restore" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING (true);

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../calendar/dates';
 import type { Ledger, RowsByKind, User } from '../model/rows';
+import type { Restores } from './recovery';
 
 export interface ErrorReply {
   error: { code: string; message: string };
@@ -28,6 +29,9 @@ export interface LedgersReply {
   ledgers: (Ledger & { cursor: string })[];
   /** Using a session extends it. */
   sessionExpiresAt: string;
+  /** Cashflow 0.1.0 sends neither of these. */
+  dataVersion?: number;
+  restores?: Restores;
 }
 
 /** `POST /operations`: the present state of every row that the operation named, also on a replay. */

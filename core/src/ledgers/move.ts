@@ -7,7 +7,7 @@ import { fittedParts } from '../transactions/parts';
 import { nextPosition } from './categories';
 import { addedCategoryId, copyIdsIn } from './moveIds';
 import { canMove, previewMove, type MoveSide, type Pairing } from './movePreview';
-import { deleteTransactions, type UndoableEdit } from './transactionEdits';
+import type { UndoableEdit } from './transactionEdits';
 
 /** A rate as plain decimal text or, for a single transaction, its amount in the new currency. */
 export type Conversion = { rate: string } | { amountMinor: number };
@@ -115,7 +115,9 @@ export function planMove(request: MoveRequest, newId: () => string, now: string)
     // Another device may have made this copy, and undone it.
     return { ...fields, id: copyId(transaction), deletedAt: null };
   });
-  const removal = deleteTransactions(from.id, transactions, now);
+  // Each tombstone names the row that took its place, so the server can refuse a second place for it.
+  const departures = transactions.map((row) => ({ id: row.id, deletedAt: now, movedToId: copyId(row) }));
+  const returns = departures.map(({ id, movedToId }) => ({ id: movedToId, deletedAt: now, movedToId: id }));
   const tombstones = (rows: readonly { id: string }[]): { id: string; deletedAt: string }[] =>
     rows.map(({ id }) => ({ id, deletedAt: now }));
 
@@ -125,11 +127,15 @@ export function planMove(request: MoveRequest, newId: () => string, now: string)
       changeAll('category', to.id, categories.created),
       changeAll('tag', to.id, tags.created),
       { ...changeAll('transaction', to.id, copies), currency: to.currency },
-      ...removal.changes,
+      changeAll('transaction', from.id, departures),
     ],
     undo: [
-      ...removal.undo,
-      changeAll('transaction', to.id, tombstones(copies)),
+      changeAll(
+        'transaction',
+        from.id,
+        transactions.map(({ id }) => ({ id, deletedAt: null })),
+      ),
+      changeAll('transaction', to.id, returns),
       changeAll('tag', to.id, tombstones(tags.created)),
       changeAll('category', to.id, tombstones(categories.created)),
     ],

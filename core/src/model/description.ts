@@ -19,6 +19,10 @@ export interface Field<Value = unknown> {
   partOf?: true;
   /** The row keeps naming a deleted category or tag. Otherwise it is pointed at the replacement. */
   keepsDeleted?: true;
+  /** A list of ids that keeps what each of two devices added or removed, instead of the later list. */
+  mergesByItem?: true;
+  /** It describes the row's deletion, and is null again once the row is brought back. */
+  onlyWhileDeleted?: true;
   /** For a list of objects: what the fields of each item hold. */
   items?: Record<string, Pick<Field, 'money' | 'refersTo'>>;
   /** Whether a row that is moved or copied to another ledger takes the value along, or gets the default. */

@@ -1,25 +1,35 @@
+import { fieldNames, ROW_KINDS } from '../model/allKinds';
 import type { Stamped, Stamps } from '../model/rows';
 import { fieldDefaults, writableSchemas, type WritableFields, type WritableKind } from '../model/writable';
+import { mergeList, type SeenLists } from './lists';
+
+const OF_DELETION = ROW_KINDS.flatMap((kind) => fieldNames(kind, ({ onlyWhileDeleted }) => onlyWhileDeleted));
 
 export function stampOf(stamps: Stamps, field: string): number {
   return stamps[field] ?? stamps['*'];
 }
 
 /**
- * Last write wins, for each field; on a tie the later arrival wins.
+ * Last write wins, for each field; on a tie the later arrival wins. A list that comes with what its author
+ * had seen merges item by item instead.
  * The server passes its clock as `now`, so that a device with a fast clock cannot outrank later edits.
  */
 export function mergeFields<T extends Stamped>(row: T, fields: object, at: number, now = Infinity): T {
   const merged: T = { ...row, stamps: { ...row.stamps } };
   let latest = Date.parse(row.updatedAt);
+  const { seen } = fields as { seen?: SeenLists };
   for (const [field, value] of Object.entries(fields)) {
+    if (field === 'id' || field === 'seen' || value === undefined) continue;
     const held = stampOf(row.stamps, field);
-    if (field === 'id' || value === undefined || at < held) continue;
+    const list = seen?.[field] && mergeList(field, row[field as keyof T] as string[], seen[field], value);
+    if (at < held && !list) continue;
     const stamp = Math.max(held, Math.min(at, now));
-    Object.assign(merged, { [field]: value });
+    Object.assign(merged, { [field]: list ?? value });
     merged.stamps[field] = stamp;
     latest = Math.max(latest, stamp);
   }
+  const values = merged as Record<string, unknown>;
+  if (!values.deletedAt) for (const field of OF_DELETION) if (field in values) values[field] = null;
   merged.updatedAt = new Date(latest).toISOString();
   return merged;
 }
@@ -45,6 +55,7 @@ export function firstVersion<K extends WritableKind>(
     createdAt: time,
     updatedAt: time,
   };
-  for (const [field, value] of Object.entries(fields)) if (value !== undefined) row[field] = value;
+  for (const [field, value] of Object.entries(fields))
+    if (value !== undefined && field !== 'seen') row[field] = value;
   return row as unknown as Stamped & WritableFields[K];
 }

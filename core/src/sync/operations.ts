@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { currencyField, idField } from '../model/fields';
 import { writableSchemas, type WritableFields, type WritableKind } from '../model/writable';
+import { MERGED_LISTS, type SeenLists } from './lists';
 
-export type RowPatch<K extends WritableKind> = { id: string } & Partial<WritableFields[K]>;
+export type RowPatch<K extends WritableKind> = { id: string; seen?: SeenLists } & Partial<WritableFields[K]>;
 
 /** Creates or updates rows of one kind in one ledger. For `ledger` it is the row's own id; for `user`, null. */
 export interface ChangeOf<K extends WritableKind> {
@@ -44,12 +45,18 @@ export function changeAll<K extends WritableKind>(
   return { kind, ledgerId, rows } as Change;
 }
 
+const seenLists = z
+  .strictObject(Object.fromEntries([...MERGED_LISTS].map(([name, { schema }]) => [name, schema.optional()])))
+  .optional();
+
 const changeSchemas = Object.entries(writableSchemas).map(([kind, fields]) =>
   z.object({
     kind: z.literal(kind),
     ledgerId: kind === 'user' ? z.null() : idField,
     currency: currencyField.optional(),
-    rows: z.array((fields as z.ZodObject).partial().extend({ id: idField })).max(MAX_ROWS_PER_OPERATION),
+    rows: z
+      .array((fields as z.ZodObject).partial().extend({ id: idField, seen: seenLists }))
+      .max(MAX_ROWS_PER_OPERATION),
   }),
 );
 type ChangeSchema = (typeof changeSchemas)[number];

@@ -1,4 +1,5 @@
 import type { ErrorReply } from '@cashflow/core/api/replies';
+import { DATA_VERSION, DATA_VERSION_HEADER } from '@cashflow/core/api/versions';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -20,6 +21,7 @@ export interface RequestOptions {
   json?: unknown;
   bytes?: Uint8Array<ArrayBuffer>;
   timeoutMs?: number;
+  headers?: Record<string, string>;
 }
 
 export interface Api {
@@ -58,10 +60,11 @@ export function createApi({ serverUrl, token, fetch: send }: ApiSettings): Api {
   async function open(
     method: string,
     path: string,
-    { json, bytes }: RequestOptions,
+    { json, bytes, headers: given }: RequestOptions,
     signal: AbortSignal,
   ): Promise<Response> {
-    const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
+    const headers: Record<string, string> = { ...given, [DATA_VERSION_HEADER]: String(DATA_VERSION) };
+    if (token) headers.authorization = `Bearer ${token}`;
     const body = json === undefined ? bytes : JSON.stringify(json);
     if (body !== undefined) headers['content-type'] = bytes ? 'application/octet-stream' : 'application/json';
     const response = await send(url(path), { method, headers, body, signal });

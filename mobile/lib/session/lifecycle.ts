@@ -17,7 +17,13 @@ import { queryCache, refreshLedgerQueries } from './queryCache';
 import { forgetSession, loadServerUrl, loadSession, saveSession, type SavedSession } from './savedSession';
 import { useSession } from './store';
 
-const SESSION_ENDED = 'Your session has ended. Sign in again; anything not yet synced will be sent then.';
+export const SESSION_ENDS = {
+  ended: {
+    notice: 'Your session has ended. Sign in again; anything not yet synced will be sent then.',
+    dropQueue: false,
+  },
+  accountDeleted: { notice: 'Your account has been deleted.', dropQueue: true },
+};
 
 const inTurn = createTaskLine();
 let database: Promise<Connection> | undefined;
@@ -38,7 +44,7 @@ async function enter(session: SavedSession): Promise<void> {
     user: session.user,
     now: Date.now,
     newId: randomUUID,
-    onSessionEnded: () => void endSession({ notice: SESSION_ENDED, dropQueue: false }),
+    onSessionEnded: (reason) => void endSession(SESSION_ENDS[reason]),
     onSessionExtended(until) {
       if (useSession.getState().expired) useSession.setState({ expired: false });
       if (until.slice(0, 10) === expiresAt.slice(0, 10)) return;

@@ -6,17 +6,21 @@ import type { Api } from '@/lib/api/client';
 import { EMPTY_BOOK } from '@/lib/db/book';
 import type { Connection } from '@/lib/db/connection';
 import type { LedgerScope } from '@/lib/db/scope';
+import { logAs } from '@/lib/feedback/errorLog';
 import { LocalCopy } from './localCopy';
+import { noticeNote, type Notice } from './notices';
 import { openQueueStore, type KeyValueStorage, type QueuedOperation } from './queue';
 import { describeCopy, holdsAllSince, preferredLedger, type CopyState, type DeviceState } from './state';
 import { Syncer, type SyncHooks } from './syncer';
 
-export interface DeviceParts extends Pick<SyncHooks, 'now' | 'onSessionEnded' | 'onSessionExtended'> {
+export interface DeviceParts extends Pick<
+  SyncHooks,
+  'now' | 'newId' | 'onSessionEnded' | 'onSessionExtended'
+> {
   connection: Connection;
   storage: KeyValueStorage;
   api: Api;
   user: User;
-  newId(): string;
 }
 
 /** One user's data on one device. It knows nothing of React or of the platform. */
@@ -32,6 +36,7 @@ export interface Device {
   write(changes: readonly Change[]): Promise<void>;
   retry(refused: QueuedOperation): Promise<void>;
   discard(queued: QueuedOperation): Promise<void>;
+  dismiss(notice: Notice): Promise<void>;
   sync(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -101,7 +106,7 @@ export async function openDevice(parts: DeviceParts): Promise<Device> {
       chosenId = ledgerId;
       store.setState((state) => describe(state, state));
       // Forgetting the choice costs one tap, so a full disk need not be reported here.
-      storage.multiSet([[chosenLedgerKey(user.id), ledgerId]]).catch(() => undefined);
+      storage.multiSet([[chosenLedgerKey(user.id), ledgerId]]).catch(logAs('Save the chosen ledger'));
     },
     async write(changes) {
       const filled = changes.filter(setsAnything);
@@ -114,6 +119,7 @@ export async function openDevice(parts: DeviceParts): Promise<Device> {
       await syncer.sync();
     },
     discard: (queued) => copy.finish(queued),
+    dismiss: ({ id }) => copy.note([noticeNote(id, null)]),
     sync: () => syncer.sync(),
     async stop() {
       syncer.stop();

@@ -1,16 +1,19 @@
 import type { ChangesReply, LedgersReply } from '@cashflow/core/api/replies';
-import type { RowsByKind, Stamped, User } from '@cashflow/core/model/rows';
+import type { RowsByKind, User } from '@cashflow/core/model/rows';
 import { enteredAmountsOf } from '@cashflow/core/model/derived';
-import { missingFields, stampOf } from '@cashflow/core/sync/merge';
 import { operationSchema, type Change, type Operation } from '@cashflow/core/sync/operations';
 import type { Connection } from '@/lib/db/connection';
 import { eraseEverything, type KeyedRow } from '@/lib/db/keyedRows';
 import { createTaskLine } from '@/lib/db/taskLine';
-import { editsByRow, keyOf, type AnyRow, type EditedRow } from './edits';
+import { logAs, logError } from '@/lib/feedback/errorLog';
+import { editsByRow, type AnyRow, type EditedRow } from './edits';
+import { grantsMore, settlementOf } from './listing';
+import { lostCategories, lostToDeletion } from './lostWork';
+import { noticeNote, type LostWork } from './notices';
+import { aboutOperation, refuseSecondPlace, stampAfter, withWhatWasSeen } from './prepare';
 import type { QueuedOperation, QueueStore } from './queue';
-import type { PullProgress } from './recordCache';
+import { progressNote } from './recordCache';
 import { Replica, type Changed, type Settlement } from './replica';
-import { LISTING } from './state';
 
 const STORAGE_FAILED = 'This device could not store the change. Free some space and try again.';
 
@@ -19,25 +22,8 @@ const pendingEdits = (queue: readonly QueuedOperation[]): Map<string, EditedRow>
 
 const rowsOf = ({ operation }: QueuedOperation): EditedRow[] => [...editsByRow([operation]).values()];
 
-const progressNote = (ledgerId: string, body: PullProgress): KeyedRow => ({
-  kind: 'progress',
-  id: ledgerId,
-  ledgerId,
-  body,
-});
-
-/** A stamp later than any that this device has seen on the fields it is about to write. */
-function stampAfter(now: number, edited: readonly EditedRow[], shown: ReadonlyMap<string, AnyRow>): number {
-  let at = now;
-  for (const row of edited) {
-    const held = shown.get(keyOf(row)) as Stamped | undefined;
-    const fields = Object.assign({}, ...row.edits.map((edit) => edit.fields)) as object;
-    if (held) for (const field of Object.keys(fields)) at = Math.max(at, stampOf(held.stamps, field) + 1);
-    else if (missingFields(row.kind, fields).length > 0)
-      throw new Error('That item is no longer in this ledger.');
-  }
-  return at;
-}
+/** Refusals that more rights can lift: no Pro, too low a role, and no access. */
+const FOR_LACK_OF_RIGHTS = [402, 403, 404];
 
 /** The queue and the replica, changed together and one step at a time. It never touches the network. */
 export class LocalCopy {
@@ -54,7 +40,7 @@ export class LocalCopy {
   }
 
   static async open(connection: Connection, queueStore: QueueStore, user: User): Promise<LocalCopy> {
-    const queue = await queueStore.load();
+    const { queue, damaged } = await queueStore.load();
     let replica = await Replica.load(connection, user);
     const fromServer: RowsByKind = replica.storedUser ? {} : { user: [user] };
     if (!replica.storedUser) {
@@ -63,7 +49,10 @@ export class LocalCopy {
     }
     const copy = new LocalCopy(replica, queueStore, queue);
     // The app may have closed between a write's queue transaction and its rows.
-    await copy.settle(queue, { fromServer, revisit: [...copy.pending.values(), ...replica.shadowedRows()] });
+    const revisit = [...copy.pending.values(), ...replica.shadowedRows()];
+    const notes =
+      damaged > 0 ? [noticeNote('damaged', { type: 'damaged', id: 'damaged', count: damaged })] : [];
+    await copy.settle(queue, { fromServer, revisit, notes });
     return copy;
   }
 
@@ -72,84 +61,111 @@ export class LocalCopy {
     return this.inTurn(async () => undefined);
   }
 
+  /** Reads the replica between two steps. */
+  read<T>(read: (replica: Replica) => T | Promise<T>): Promise<T> {
+    return this.inTurn(async () => read(this.replica));
+  }
+
+  /** Saves some of the device's own bookkeeping. */
+  note(notes: readonly KeyedRow[]): Promise<void> {
+    return this.inTurn(() => this.settle(this.queue, { notes }));
+  }
+
   write(id: string, now: number, changes: readonly Change[]): Promise<void> {
     return this.inTurn(async () => {
       this.requireLedgers(changes);
-      const operation = this.checked({
+      const checked = this.checked({
         id,
         at: now,
         changes: changes.map((change) => this.withCurrency(change)),
       });
-      const revisit = [...editsByRow([operation]).values()];
+      const revisit = [...editsByRow([checked]).values()];
       const shown = await this.replica.shown(revisit);
-      const place = (this.queue.at(-1)?.place ?? 0) + 1;
-      const queued = {
-        place,
-        operation: { ...operation, at: stampAfter(now, revisit, shown) },
-        refusal: null,
-      };
+      refuseSecondPlace(revisit, shown);
+      const queued = this.nextInQueue(
+        {
+          id,
+          at: stampAfter(now, revisit, shown),
+          changes: checked.changes.map((change) => withWhatWasSeen(change, shown)),
+        },
+        shown,
+      );
       try {
         await this.queueStore.add(queued);
         await this.settle([...this.queue, queued], { revisit }, shown);
       } catch (cause) {
-        await this.queueStore.remove(queued).catch(() => undefined);
+        logError('Save a change', cause);
+        await this.queueStore.remove(queued).catch(logAs('Take back a failed save'));
         throw new Error(STORAGE_FAILED, { cause });
       }
+    });
+  }
+
+  /** Queues changes that the server has refused already, so that the user can see and retry them. */
+  keepRefused(id: string, at: number, changes: Change[], refusal: QueuedOperation['refusal']): Promise<void> {
+    return this.inTurn(async () => {
+      const operation = { id, at, changes: changes.map((change) => this.withCurrency(change)) };
+      const queued = { ...this.nextInQueue(operation, new Map()), refusal };
+      await this.queueStore.add(queued);
+      await this.queueStore.saveRefusal(queued);
+      await this.settle([...this.queue, queued], {});
     });
   }
 
   /** Ends an operation that the server took, with the rows it answered, or one that the user discards. */
   finish(queued: QueuedOperation, fromServer: RowsByKind = {}): Promise<void> {
     return this.inTurn(async () => {
-      const queue = this.queue.filter(({ place }) => place !== queued.place);
+      const queue = this.queue.filter(({ operation }) => operation.id !== queued.operation.id);
+      if (queue.length === this.queue.length) return;
+      const notes = await this.noticesOfLoss(fromServer, lostCategories(queued.operation, fromServer));
       // Leaving the stored queue last makes a crash in between a harmless replay.
-      await this.settle(queue, { fromServer, revisit: rowsOf(queued) });
+      await this.settle(queue, { fromServer, revisit: rowsOf(queued), notes });
       await this.queueStore.remove(queued);
     });
   }
 
   /** A null refusal puts the operation back in line. */
-  setRefusal(queued: QueuedOperation, refusal: QueuedOperation['refusal']): Promise<void> {
-    return this.inTurn(async () => {
-      const marked = { ...queued, refusal };
-      await this.queueStore.saveRefusal(marked);
-      await this.settle(
-        this.queue.map((other) => (other.place === queued.place ? marked : other)),
-        { revisit: rowsOf(queued) },
-      );
-    });
+  setRefusal({ operation: { id } }: QueuedOperation, refusal: QueuedOperation['refusal']): Promise<void> {
+    return this.inTurn(() => this.mark(({ operation }) => operation.id === id, refusal));
   }
 
-  takeListing({ user, ledgers }: LedgersReply): Promise<void> {
+  takeListing(listing: LedgersReply): Promise<void> {
     return this.inTurn(async () => {
-      const { cache } = this.replica;
-      const listed = new Set(ledgers.map(({ id }) => id));
-      const isGone = (id: string): boolean =>
-        !listed.has(id) && !this.replica.isUnsent({ kind: 'ledger', id, ledgerId: id });
-      const arrivals = ledgers.filter(({ id }) => !cache.one('ledger', id));
-      await this.settle(this.queue, {
-        clear: cache.ledgerIds().filter(isGone),
-        fromServer: {
-          user: [user],
-          // A new currency waits for the page that also brings the amounts in it.
-          ledger: ledgers.map(({ cursor, ...ledger }) => ({
-            ...ledger,
-            currency: cache.one('ledger', ledger.id)?.currency ?? ledger.currency,
-          })),
-        },
-        notes: [
-          { ...LISTING, body: true },
-          ...arrivals.map(({ id }) => progressNote(id, { cursor: null, hasMore: true, completeFrom: null })),
-        ],
-      });
+      if (grantsMore(listing, this.replica))
+        await this.mark(({ refusal }) => FOR_LACK_OF_RIGHTS.includes(refusal?.status ?? 0), null);
+      await this.settle(this.queue, settlementOf(listing, this.replica));
     });
   }
 
   takePage(ledgerId: string, { rows, reset, cursor, hasMore, completeFrom }: ChangesReply): Promise<void> {
-    const notes = [progressNote(ledgerId, { cursor, hasMore, completeFrom })];
-    return this.inTurn(() =>
-      this.settle(this.queue, { fromServer: rows, clear: reset ? [ledgerId] : [], notes }),
-    );
+    return this.inTurn(async () => {
+      const notes = [
+        progressNote(ledgerId, { cursor, hasMore, completeFrom }),
+        ...(await this.noticesOfLoss(rows)),
+      ];
+      await this.settle(this.queue, { fromServer: rows, clear: reset ? [ledgerId] : [], notes });
+    });
+  }
+
+  private nextInQueue(operation: Operation, shown: Map<string, AnyRow>): QueuedOperation {
+    const place = (this.queue.at(-1)?.place ?? 0) + 1;
+    return { place, operation, about: aboutOperation(operation, shown, this.replica.cache), refusal: null };
+  }
+
+  private async mark(
+    test: (queued: QueuedOperation) => boolean,
+    refusal: QueuedOperation['refusal'],
+  ): Promise<void> {
+    const marked = new Map(this.queue.filter(test).map((queued) => [queued, { ...queued, refusal }]));
+    if (marked.size === 0) return;
+    for (const queued of marked.values()) await this.queueStore.saveRefusal(queued);
+    const queue = this.queue.map((queued) => marked.get(queued) ?? queued);
+    await this.settle(queue, { revisit: [...marked.keys()].flatMap(rowsOf) });
+  }
+
+  private async noticesOfLoss(fromServer: RowsByKind, others: LostWork[] = []): Promise<KeyedRow[]> {
+    const lost = [...others, ...(await lostToDeletion(this.replica, this.pending, fromServer))];
+    return lost.map((notice) => noticeNote(notice.id, notice));
   }
 
   private async settle(

@@ -1,6 +1,8 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import type { Rows } from '@cashflow/core/model/rows';
 import type { KeyedRow, RowAddress } from '@/lib/db/keyedRows';
+import type { Notice } from './notices';
+import type { ServerNote } from './serverNote';
 
 /** How much of a ledger the device has. A ledger that was made here and never pulled has none, and is whole. */
 export interface PullProgress {
@@ -9,10 +11,19 @@ export interface PullProgress {
   completeFrom: CalendarDate | null;
 }
 
+export const progressNote = (ledgerId: string, body: PullProgress): KeyedRow => ({
+  kind: 'progress',
+  id: ledgerId,
+  ledgerId,
+  body,
+});
+
 interface Bodies extends Rows {
   progress: PullProgress;
   /** Present once the server has said which ledgers the user has. */
   listing: true;
+  server: ServerNote;
+  notice: Notice;
 }
 
 export type CachedKind = keyof Bodies;

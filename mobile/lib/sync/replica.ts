@@ -1,4 +1,4 @@
-import type { Ledger, RowKind, RowsByKind, Transaction, User } from '@cashflow/core/model/rows';
+import type { Ledger, RecordKind, RowKind, RowsByKind, Transaction, User } from '@cashflow/core/model/rows';
 import type { Connection } from '@/lib/db/connection';
 import {
   clearLedger,
@@ -8,10 +8,12 @@ import {
   type KeyedRow,
   type RowAddress,
 } from '@/lib/db/keyedRows';
+import { countHeld, transactionsAfter } from '@/lib/db/recoveryQueries';
 import { records, shadows } from '@/lib/db/tables';
 import { readTransactionsById, removeTransactions, saveTransactions } from '@/lib/db/transactionRows';
 import { keyOf, replayEdits, type AnyRow, type EditedRow } from './edits';
-import { RecordCache } from './recordCache';
+import { progressNote, RecordCache } from './recordCache';
+import { FIRST_NOTE, SERVER_NOTE, type ServerNote } from './serverNote';
 import { withDefaults } from './withDefaults';
 
 type Version = KeyedRow<RowKind, AnyRow | null>;
@@ -71,6 +73,48 @@ export class Replica {
 
   get storedUser(): User | undefined {
     return this.cache.get({ kind: 'user', id: this.signedIn.id, ledgerId: '' });
+  }
+
+  get server(): ServerNote {
+    return this.cache.get(SERVER_NOTE) ?? FIRST_NOTE;
+  }
+
+  cursorOf(ledgerId: string): string | null {
+    return this.cache.one('progress', ledgerId)?.cursor ?? null;
+  }
+
+  /** The note that makes the next pull start over. The rows stay until its first page replaces them. */
+  pullAfresh(ledgerId: string): KeyedRow[] {
+    const progress = this.cache.one('progress', ledgerId);
+    return progress ? [progressNote(ledgerId, { ...progress, cursor: null })] : [];
+  }
+
+  countTransactions(ledgerId: string): Promise<number> {
+    return countHeld(this.connection.db, ledgerId);
+  }
+
+  /** A ledger's rows of one kind as the server last gave them, without the queued edits. */
+  serverRecords(ledgerId: string, kind: RecordKind | 'ledger'): AnyRow[] {
+    return this.withoutEdits(kind, this.cache.all(ledgerId, kind));
+  }
+
+  /** The same for a page of its transactions. `lastId` starts the next page, if there may be one. */
+  async serverTransactions(
+    ledgerId: string,
+    after: string,
+    limit: number,
+  ): Promise<{ rows: AnyRow[]; lastId?: string }> {
+    const shown = await transactionsAfter(this.connection.db, ledgerId, after, limit);
+    return { rows: this.withoutEdits('transaction', shown), lastId: shown[limit - 1]?.id };
+  }
+
+  /** Files the copy under another account, keeping the user's settings. Load it again afterwards. */
+  async renameUser({ id, email }: User, notes: readonly KeyedRow[]): Promise<void> {
+    const former = { kind: 'user', id: this.signedIn.id, ledgerId: '' };
+    await this.connection.transaction(async (tx) => {
+      for (const table of [records, shadows]) await removeKeyed(tx, table, [former]);
+      await saveKeyed(tx, records, [{ ...former, id, body: { ...this.user, id, email } }, ...notes]);
+    });
   }
 
   shadowedRows(): RowAddress<RowKind>[] {
@@ -152,6 +196,12 @@ export class Replica {
     for (const row of droppedShadows) this.shadows.delete(keyOf(row));
     for (const row of keptShadows) this.shadows.set(keyOf(row), row);
     return changed;
+  }
+
+  private withoutEdits(kind: RowKind, shown: readonly AnyRow[]): AnyRow[] {
+    return shown.flatMap(
+      (row) => (this.shadows.get(keyOf({ kind, id: row.id })) ?? { body: row }).body ?? [],
+    );
   }
 
   private holds(row: KeyedRow): boolean {

@@ -2,9 +2,17 @@ import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import type { Ledger, User } from '@cashflow/core/model/rows';
 import { defaultLedgerOf, inUserOrder } from '@cashflow/core/plans/access';
 import { buildBook, type LedgerBook } from '@/lib/db/book';
+import type { Notice } from './notices';
 import type { QueuedOperation } from './queue';
 import type { PullProgress } from './recordCache';
 import type { Replica } from './replica';
+
+export interface SyncProblem {
+  offline: boolean;
+  message: string;
+  /** The server does not know this device's session, so its database is new or was restored. */
+  needsSignIn?: boolean;
+}
 
 export interface DeviceState {
   user: User;
@@ -20,12 +28,22 @@ export interface DeviceState {
   /** The transactions with an edit that the server has not confirmed. */
   unsyncedTransactionIds: ReadonlySet<string>;
   /** Why the last sync stopped short; null when it did not. */
-  syncProblem: { offline: boolean; message: string } | null;
+  syncProblem: SyncProblem | null;
+  notices: Notice[];
 }
 
-export type CopyState = Pick<DeviceState, 'user' | 'ledgers' | 'ledgersKnown' | 'books' | 'progress'>;
+export type CopyState = Pick<
+  DeviceState,
+  'user' | 'ledgers' | 'ledgersKnown' | 'books' | 'progress' | 'notices'
+>;
 
 export const LISTING = { kind: 'listing', id: '', ledgerId: '' } as const;
+
+function unlessSame<T>(list: T[], previous?: T[]): T[] {
+  return previous?.length === list.length && list.every((item, place) => item === previous[place])
+    ? previous
+    : list;
+}
 
 /** What the screens see of the copy. Parts that did not change keep their identity, so they do not render again. */
 export function describeCopy(
@@ -38,14 +56,13 @@ export function describeCopy(
     .flatMap((id) => cache.one('ledger', id) ?? [])
     .filter(({ deletedAt }) => !deletedAt);
   const ledgers = inUserOrder(live, user);
-  const sameLedgers =
-    previous?.ledgers.length === ledgers.length &&
-    ledgers.every((ledger, place) => ledger === previous.ledgers[place]);
+  const notices = cache.all('', 'notice');
   const bookOf = (id: string): LedgerBook =>
     (!changedBooks?.has(id) && previous?.books[id]) || buildBook((kind) => cache.all(id, kind));
   return {
     user,
-    ledgers: sameLedgers ? previous.ledgers : ledgers,
+    ledgers: unlessSame(ledgers, previous?.ledgers),
+    notices: unlessSame(notices, previous?.notices),
     ledgersKnown: cache.get(LISTING) === true,
     books: Object.fromEntries(ledgers.map(({ id }) => [id, bookOf(id)])),
     progress: Object.fromEntries(ledgers.map(({ id }) => [id, cache.one('progress', id)])),

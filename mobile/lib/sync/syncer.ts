@@ -1,30 +1,39 @@
+import type { RecoveryReply } from '@cashflow/core/api/recovery';
 import type { ChangesReply, LedgersReply, OperationReply } from '@cashflow/core/api/replies';
+import { DATA_VERSION, RESTORED_AT_HEADER } from '@cashflow/core/api/versions';
 import { fromUtcDate, plusDays } from '@cashflow/core/calendar/dates';
-import { ApiError, type Api } from '@/lib/api/client';
+import { ApiError, type Api, type RequestOptions } from '@/lib/api/client';
+import { logError } from '@/lib/feedback/errorLog';
+import { explainFailure, isRefusal, SERVER_OUTDATED, type SessionEnd } from './failures';
 import type { LocalCopy } from './localCopy';
 import type { QueuedOperation } from './queue';
 import type { PullProgress } from './recordCache';
-import { holdsAllSince, type DeviceState } from './state';
+import { sendLedgerBack, settingsToPutBack } from './recovery';
+import { serverNote, whatHappened } from './serverNote';
+import { holdsAllSince, type SyncProblem } from './state';
 
-const BULK = { timeoutMs: 60_000 };
+const BULK_TIMEOUT_MS = 60_000;
 // One operation that the server keeps failing on must not hold up those behind it for good.
 const MAX_SERVER_FAULTS = 5;
 
 export interface SyncHooks {
   now(): number;
+  newId(): string;
   currentLedgerId(): string | undefined;
-  onProblem(problem: DeviceState['syncProblem']): void;
+  onProblem(problem: SyncProblem | null): void;
   onSessionExtended(expiresAt: string): void;
-  onSessionEnded(): void;
+  onSessionEnded(reason: SessionEnd): void;
 }
-
-const isRefusal = ({ status }: ApiError): boolean =>
-  status >= 400 && status < 500 && ![401, 408, 429].includes(status);
 
 /** Sends the queue and pulls what is new. One request runs at a time, so a reply is never older than the copy. */
 export class Syncer {
   private running: Promise<boolean> | null = null;
   private listingDue = false;
+  /** False at the start and after any failure, when the server may be another version or have other data. */
+  private serverChecked = false;
+  private serverIsOlder = false;
+  /** By ledger, why the server would not take it back during this run. */
+  private readonly notRecovered = new Map<string, string>();
   private stopped = false;
   private serverFaults = 0;
   /** The next page of a long pull, asked for while the last one is stored. */
@@ -51,28 +60,37 @@ export class Syncer {
 
   /** Gives whether it caught up. */
   private async run(): Promise<boolean> {
+    this.notRecovered.clear();
     try {
       for (let step = this.nextStep(); step && !this.stopped; step = this.nextStep()) {
-        await step();
-        this.hooks.onProblem(null);
+        await step().catch((error: unknown) => {
+          if (!(error instanceof ApiError) || error.code !== 'restored') throw error;
+          this.serverChecked = false;
+        });
+        if (this.holdUp || this.copy.replica.server.toRecover.length === 0) this.hooks.onProblem(this.holdUp);
       }
       return true;
     } catch (error) {
-      if (!this.stopped) this.report(error);
+      this.serverChecked = false;
+      if (!this.stopped) await this.report(error);
       return false;
     } finally {
       this.running = this.ahead = null;
     }
   }
 
-  private report(error: unknown): void {
-    if (!(error instanceof ApiError)) {
-      this.hooks.onProblem({
-        offline: false,
-        message: 'This device could not store what it synced. Free some space.',
-      });
-    } else if (error.status === 401) this.hooks.onSessionEnded();
-    else this.hooks.onProblem({ offline: error.status === 0, message: error.message });
+  /** What keeps some changes from being sent, although the server answers. */
+  private get holdUp(): SyncProblem | null {
+    if (this.serverIsOlder) return SERVER_OUTDATED;
+    const [message] = this.notRecovered.values();
+    return message ? { offline: false, message } : null;
+  }
+
+  private async report(error: unknown): Promise<void> {
+    const outcome = await explainFailure(error, this.api);
+    if (this.stopped) return;
+    if (typeof outcome === 'string') this.hooks.onSessionEnded(outcome);
+    else this.hooks.onProblem(outcome);
   }
 
   private nextStep(): (() => Promise<void>) | undefined {
@@ -80,8 +98,17 @@ export class Syncer {
     const { ahead } = this;
     this.ahead = null;
     if (ahead) return () => this.pull(ahead.ledgerId, ahead.page);
-    const queued = this.copy.queue.find(({ refusal }) => !refusal);
-    if (queued) return () => this.send(queued);
+    if (!this.serverChecked) return () => this.list();
+    if (!this.serverIsOlder) {
+      const { toRecover } = this.copy.replica.server;
+      const lacking = toRecover.find((id) => !this.notRecovered.has(id));
+      if (lacking) return () => this.recover(lacking);
+      const queued = this.copy.queue.find(
+        ({ refusal, operation }) =>
+          !refusal && !operation.changes.some(({ ledgerId }) => toRecover.includes(ledgerId ?? '')),
+      );
+      if (queued) return () => this.send(queued);
+    }
     if (this.listingDue) return () => this.list();
     const ledgerId = this.mostUrgent();
     if (ledgerId === undefined) return undefined;
@@ -104,7 +131,7 @@ export class Syncer {
   }
 
   private cursorOf(ledgerId: string): string | null {
-    return this.progressOf(ledgerId)?.cursor ?? null;
+    return this.copy.replica.cursorOf(ledgerId);
   }
 
   /** A reply that arrives after sign-out must not reach the erased copy. */
@@ -117,13 +144,14 @@ export class Syncer {
   private async send(queued: QueuedOperation): Promise<void> {
     try {
       const { rows } = await this.whileRunning(
-        this.api.post<OperationReply>('/operations', queued.operation, BULK),
+        this.api.post<OperationReply>('/operations', queued.operation, this.requestOptions()),
       );
       await this.copy.finish(queued, rows);
     } catch (error) {
       if (this.stopped || !(error instanceof ApiError)) throw error;
       if (!isRefusal(error) && !(error.status === 500 && ++this.serverFaults >= MAX_SERVER_FAULTS))
         throw error;
+      logError('Send a change', error);
       await this.copy.setRefusal(queued, { status: error.status, message: error.message });
     }
     this.serverFaults = 0;
@@ -131,17 +159,62 @@ export class Syncer {
   }
 
   private async list(): Promise<void> {
+    const { copy, hooks } = this;
+    const { replica } = copy;
     this.listingDue = false;
     const listing = await this.whileRunning(this.api.get<LedgersReply>('/ledgers'));
-    await this.copy.takeListing(listing);
-    this.hooks.onSessionExtended(listing.sessionExpiresAt);
+    const { dataVersion = 1 } = listing;
+    hooks.onSessionExtended(listing.sessionExpiresAt);
+    this.serverChecked = true;
+    this.serverIsOlder = dataVersion < DATA_VERSION;
     this.behind.clear();
-    for (const { id, cursor } of listing.ledgers) if (cursor !== this.cursorOf(id)) this.behind.add(id);
+    // A server that was downgraded runs on an old backup, and cannot take what it lacks until it is upgraded again.
+    if (dataVersion < replica.server.dataVersion)
+      return copy.note([serverNote({ ...replica.server, restores: null })]);
+
+    if (whatHappened(replica.server, listing, (id) => this.cursorOf(id)) === 'dataLost') {
+      const settings = settingsToPutBack(replica.user, listing.user);
+      if (settings.length > 0) await copy.write(hooks.newId(), hooks.now(), settings);
+    }
+    await copy.takeListing(listing);
+    for (const { id, cursor } of listing.ledgers) {
+      if (cursor !== this.cursorOf(id) && !replica.server.toRecover.includes(id)) this.behind.add(id);
+    }
+  }
+
+  private async recover(ledgerId: string): Promise<void> {
+    const { copy } = this;
+    const { replica } = copy;
+    const post = (path: string, body: object): Promise<RecoveryReply> =>
+      this.whileRunning(this.api.post(path, body, this.requestOptions()));
+    try {
+      await sendLedgerBack({ ...this.hooks, copy, post }, ledgerId);
+    } catch (error) {
+      if (!(error instanceof ApiError) || !isRefusal(error)) throw error;
+      logError('Put a ledger back', error);
+      const ledger = replica.cache.one('ledger', ledgerId);
+      // A guest who lost their place has nothing to put back. An owner's copy may be the only one, so it is kept.
+      if (ledger?.role === 'owner') {
+        this.notRecovered.set(
+          ledgerId,
+          `${ledger.name} is kept on this device, but the server would not take it back. ${error.message}`,
+        );
+        return;
+      }
+    }
+    const toRecover = replica.server.toRecover.filter((id) => id !== ledgerId);
+    await copy.note([serverNote({ ...replica.server, toRecover }), ...replica.pullAfresh(ledgerId)]);
+    this.listingDue = true;
+  }
+
+  private requestOptions(): RequestOptions {
+    const restoredAt = this.copy.replica.server.restores?.restoredAt ?? 'never';
+    return { timeoutMs: BULK_TIMEOUT_MS, headers: { [RESTORED_AT_HEADER]: restoredAt } };
   }
 
   private askForPage(ledgerId: string, cursor: string | null): Promise<ChangesReply> {
     const path = `/ledgers/${ledgerId}/changes${cursor ? `?since=${encodeURIComponent(cursor)}` : ''}`;
-    const page = this.api.get<ChangesReply>(path, BULK);
+    const page = this.api.get<ChangesReply>(path, this.requestOptions());
     // A page that was asked for ahead may fail before anything waits for it.
     page.catch(() => undefined);
     return page;

@@ -11,6 +11,7 @@ const USAGE = `Usage: cashflow COMMAND
   serve                      Run the API, the jobs and the web app
   backup [FILE]              Write every account's data to one file
   restore FILE [--replace]   Load a backup. --replace allows overwriting existing data
+          [--undo]           Devices drop what was done since the backup, instead of sending it back
   grant-pro EMAIL [--days N] Give an account Pro, for good or for N days
   grant-pro EMAIL --revoke   End an account's Pro
 
@@ -18,6 +19,7 @@ Settings come from the environment: PORT, HOST, CASHFLOW_DATA_DIR, DATABASE_URL,
 
 const OPTIONS = {
   replace: { type: 'boolean' },
+  undo: { type: 'boolean' },
   revoke: { type: 'boolean' },
   days: { type: 'string' },
   help: { type: 'boolean', short: 'h' },

@@ -5,7 +5,7 @@ import { resolve } from 'node:path';
 import { userWithEmail } from '../features/auth/users';
 import { backUpBeforeUpgrade } from '../features/backup/automatic';
 import { timeInName, type RowCounts } from '../features/backup/file';
-import { restoreBackup } from '../features/backup/restore';
+import { restoreBackup, type RestoreOptions } from '../features/backup/restore';
 import { snapshotFrom } from '../features/backup/whileServing';
 import { saveSnapshot, writeBackup } from '../features/backup/write';
 import { endPro, grantPro } from '../platform/access/entitlements';
@@ -42,10 +42,11 @@ export async function backup(settings: Settings, file?: string): Promise<string>
 export async function restore(
   settings: Settings,
   file: string,
-  { replace = false }: { replace?: boolean },
+  { replace = false, undo = false }: Partial<RestoreOptions>,
 ): Promise<string> {
-  const restored = await withDatabase(settings, (db) => restoreBackup(db, file, { replace }));
-  return `Restored ${describe(restored)} to ${placeOfData(settings)}`;
+  const restored = await withDatabase(settings, (db) => restoreBackup(db, file, { replace, undo }));
+  const devices = undo ? 'drop' : 'send back';
+  return `Restored ${describe(restored)} to ${placeOfData(settings)}\nDevices will ${devices} what was done since the backup.`;
 }
 
 export async function grantProTo(

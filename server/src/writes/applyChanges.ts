@@ -8,6 +8,7 @@ import { isAnyOf } from '../platform/db/sql';
 import { badInput, conflict } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { beginWrite, type LedgerWrite } from './ledgerWrite';
+import { forwardSeenTags } from './references';
 import type { Author } from './types';
 
 /** A user's changes, in order, inside the caller's transaction. */
@@ -39,7 +40,8 @@ export async function applyChanges(
     const ledgerId = change.ledgerId as string;
     const write = open.get(ledgerId) ?? (await beginWrite(services, tx, { ledgerId, userId }));
     open.set(ledgerId, write);
-    await write.put(change.kind, inCurrency(change, write.ledger.currency), { at });
+    const rows = await forwardSeenTags(write, change.kind, inCurrency(change, write.ledger.currency));
+    await write.put(change.kind, rows, { at });
   }
   await finishOpen();
 }
@@ -64,7 +66,7 @@ async function takeLocks(tx: Db, userId: string, changes: readonly Change[]): Pr
 }
 
 /** The change's rows, relabelled if the ledger's currency has changed since they were queued. */
-function inCurrency({ kind, rows, currency: queuedIn }: Change, currency: string): { id: string }[] {
+function inCurrency({ kind, rows, currency: queuedIn }: Change, currency: string): Change['rows'][number][] {
   return rows.map((row) => {
     const relabelled = relabelRow(kind, row, queuedIn, currency);
     if ('refusal' in relabelled) throw conflict(relabelled.refusal);

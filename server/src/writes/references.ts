@@ -1,5 +1,6 @@
 import { idsAt, mapIds, referencesOf } from '@cashflow/core/model/derived';
 import { followForwarding } from '@cashflow/core/model/forwarding';
+import type { SeenLists } from '@cashflow/core/sync/lists';
 import { eq } from 'drizzle-orm';
 import type { LedgerKind } from '@cashflow/core/model/rows';
 import { notFound } from '../platform/errors';
@@ -42,4 +43,18 @@ export async function forwardReferences<K extends LedgerKind>(
     for (const edit of edits)
       edit.after = mapIds(edit.after, places, (id) => followForwarding(byId, id)?.id ?? null);
   }
+}
+
+/** Tags merge by id, so those that an author saw or wrote must first go by the ids that they have now. */
+export async function forwardSeenTags<Row extends { seen?: SeenLists }>(
+  write: LedgerWrite,
+  kind: LedgerKind,
+  patches: Row[],
+): Promise<Row[]> {
+  const places = referencesOf(kind, 'tag');
+  if (!patches.some(({ seen }) => seen && idsAt(seen, places).length > 0)) return patches;
+  const byId = await loadForwarding(write, 'tag');
+  const forward = <T extends object>(row: T): T =>
+    mapIds(row, places, (id) => followForwarding(byId, id)?.id ?? id);
+  return patches.map((patch) => (patch.seen ? { ...forward(patch), seen: forward(patch.seen) } : patch));
 }

@@ -17,7 +17,7 @@ export const rule = describeKind({
   type: { schema: directionField, blank: { value: 'expense' } },
   categoryId: { ...optional(idField), refersTo: 'category' },
   note: { schema: noteField, default: '' },
-  tagIds: { schema: tagIdsField, default: [], refersTo: 'tag' },
+  tagIds: { schema: tagIdsField, default: [], refersTo: 'tag', mergesByItem: true },
   frequency: { schema: z.enum(['daily', 'weekly', 'monthly', 'yearly']), blank: { value: 'monthly' } },
   interval: { schema: wholeField(1, 12), default: 1 },
   nextRun: { schema: dateField, blank: { value: EARLIEST_DATE } },

@@ -22,6 +22,8 @@ const otherTransaction = {
   exported: false,
 } as const;
 
+const ofDeletion = { onlyWhileDeleted: true, move: 'leave', exported: false } as const;
+
 export const transaction = describeMovableKind({
   amountMinor: { schema: amountField, money: 'entered', move: 'carry', blank: { value: 1 } },
   type: { schema: directionField, move: 'carry', blank: { value: 'expense' } },
@@ -35,7 +37,7 @@ export const transaction = describeMovableKind({
     move: 'carry',
   },
   note: { schema: noteField, default: '', move: 'carry' },
-  tagIds: { schema: tagIdsField, default: [], refersTo: 'tag', move: 'carry' },
+  tagIds: { schema: tagIdsField, default: [], refersTo: 'tag', mergesByItem: true, move: 'carry' },
   accountId: { ...optional(idField), refersTo: 'account', move: 'leave' },
   source: { schema: z.enum(['manual', 'import', 'recurring']), default: 'manual', move: 'carry' },
   bankState: { schema: z.enum(['posted', 'pending']), default: 'posted', move: 'leave' },
@@ -52,6 +54,10 @@ export const transaction = describeMovableKind({
   /** What recognition took it to be for, which lets a device suggest categories offline. */
   purpose: { ...optional(z.enum(PURPOSE_IDS)), move: 'carry', exported: false },
   externalId: { ...optional(z.string()), writer: 'server', refersTo: 'outside', move: 'leave' },
+  /** Null for a row that was not imported here. With `bankAmount`, it recognises the line in a later import. */
+  bankDate: { ...optional(dateField), writer: 'server', move: 'leave', exported: false },
+  /** Signed, and in whole units, so that it reads the same after a change of currency. Never summed. */
+  bankAmount: { ...optional(z.number()), writer: 'server', move: 'leave', exported: false },
   /** The other side of a transfer, where an import found it. */
   pairedWith: { ...otherTransaction, writer: 'server' },
   /** On a typed or scheduled row: the bank's row of the same payment, which is deleted while they are joined. */
@@ -62,5 +68,9 @@ export const transaction = describeMovableKind({
   joinIsUnsure: { schema: z.boolean(), default: false, writer: 'server', move: 'leave', exported: false },
   recurringId: { ...optional(idField), writer: 'server', refersTo: 'rule', move: 'leave' },
   createdBy: { ...optional(idField), writer: 'server', refersTo: 'user', move: 'leave' },
+  /** On a row that was deleted by a move: its copy in the other ledger. */
+  movedToId: { ...optional(idField), ...ofDeletion, refersTo: 'outside' },
+  /** The row's latest stamp that its deleter had seen. Whoever made a later edit is told. */
+  deletedAsOf: { ...optional(z.int().min(0)), ...ofDeletion },
   deletedAt,
 });

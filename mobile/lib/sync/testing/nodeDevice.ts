@@ -31,7 +31,7 @@ export interface NodeDeviceOptions {
 
 export interface NodeDevice extends Device {
   /** Set it to cut or restore the network. */
-  network: { online: boolean; sessionEnded: boolean };
+  network: { online: boolean; sessionEnded: false | 'ended' | 'accountDeleted' };
   /** The app closed and opened again on the same storage. */
   restart(): Promise<NodeDevice>;
 }
@@ -46,7 +46,7 @@ export async function openNodeDevice(options: NodeDeviceOptions): Promise<NodeDe
     storage = memoryStorage(),
     now = Date.now,
   } = options;
-  const network = { online: serverUrl !== '', sessionEnded: false };
+  const network: NodeDevice['network'] = { online: serverUrl !== '', sessionEnded: false };
   const send = options.fetch ?? fetch;
   const device = await openDevice({
     connection: await connect(driver),
@@ -59,7 +59,7 @@ export async function openNodeDevice(options: NodeDeviceOptions): Promise<NodeDe
     user,
     now,
     newId: randomUUID,
-    onSessionEnded: () => void (network.sessionEnded = true),
+    onSessionEnded: (reason) => void (network.sessionEnded = reason),
     onSessionExtended: () => undefined,
   });
   return {

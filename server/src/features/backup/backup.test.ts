@@ -34,7 +34,7 @@ const { owner, ledgerId } = await seedHousehold(source);
 await owner.addTransactions(ledgerId, Array(1_000).fill({}));
 await writeBackup(source.db, file);
 
-const withoutEpochs = (tables: Awaited<ReturnType<typeof dumpTables>>) => ({
+const withoutEpochs = ({ last_restore, ...tables }: Awaited<ReturnType<typeof dumpTables>>) => ({
   ...tables,
   ledgers: tables.ledgers!.map(({ epoch, ...ledger }) => ledger),
 });

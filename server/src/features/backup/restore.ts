@@ -1,5 +1,8 @@
+import type { Restores } from '@cashflow/core/api/recovery';
 import { sql, type SQL } from 'drizzle-orm';
 import { ledgers } from '../../platform/access/ledgerTables';
+import { lastRestore } from '../../platform/access/recoveryTables';
+import { readRestores } from '../../platform/access/restores';
 import { users } from '../../platform/access/userTables';
 import type { Db } from '../../platform/db/database';
 import { SetupError } from '../../platform/errors';
@@ -8,11 +11,17 @@ import { damaged, checkBackup, readLines, rowCountsOf, type Header, type RowCoun
 
 const identifiers = (names: string[]): SQL => sql.join(names.map(sql.identifier), sql`, `);
 
+export interface RestoreOptions {
+  replace: boolean;
+  /** Devices drop what was done since the backup, instead of sending it back. */
+  undo?: boolean;
+}
+
 /** Replaces everything in one transaction, so a bad file leaves the database as it was. */
 export async function restoreBackup(
   db: Db,
   path: string,
-  { replace }: { replace: boolean },
+  { replace, undo = false }: RestoreOptions,
 ): Promise<RowCounts> {
   const header = await checkBackup(path);
   await db.transaction(async (tx) => {
@@ -21,14 +30,24 @@ export async function restoreBackup(
         'The database already has accounts. Add --replace to overwrite them with the backup.',
       );
     }
+    const before = await readRestores(tx);
     const tables = (await listTables(tx)).map(({ name }) => name);
     await tx.execute(sql`truncate ${identifiers(tables)}`);
     await withoutConstraints(tx, tables, () => loadRows(tx, path, header));
     // Devices hold sequence numbers from the history that has just been replaced.
     await tx.update(ledgers).set({ epoch: sql`gen_random_uuid()` });
+    await recordRestore(tx, before, undo);
     await tx.execute(sql`analyze ${identifiers(tables)}`);
   });
   return rowCountsOf(header);
+}
+
+/** Devices compare these times with the ones that they last saw. */
+async function recordRestore(tx: Db, before: Restores, undo: boolean): Promise<void> {
+  const restoredAt = new Date().toISOString();
+  const undoneAt = undo ? restoredAt : (before.undoneAt ?? (await readRestores(tx)).undoneAt);
+  await tx.delete(lastRestore);
+  await tx.insert(lastRestore).values({ restoredAt, undoneAt });
 }
 
 /** Tables can then load in any order. Adding the keys back checks every row at once. */

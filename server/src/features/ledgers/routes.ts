@@ -1,4 +1,5 @@
 import type { LedgersReply } from '@cashflow/core/api/replies';
+import { DATA_VERSION } from '@cashflow/core/api/versions';
 import { newLedgerChanges, type LedgerDraft } from '@cashflow/core/ledgers/newLedger';
 import { inUserOrder } from '@cashflow/core/plans/access';
 import { idField } from '@cashflow/core/model/fields';
@@ -9,6 +10,7 @@ import { eq, gte, isNull } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { forClient, ledgersOf, requireLedger } from '../../platform/access/ledgerAccess';
 import { ledgers } from '../../platform/access/ledgerTables';
+import { readRestores } from '../../platform/access/restores';
 import type { Db } from '../../platform/db/database';
 import { readAsUser } from '../../platform/db/security';
 import { idParams } from '../../platform/http/schemas';
@@ -44,6 +46,8 @@ export function ledgerRoutes(api: Api, services: Services): void {
           cursor: formatCursor(ledger),
         })),
         sessionExpiresAt: request.session.expiresAt,
+        dataVersion: DATA_VERSION,
+        restores: await readRestores(tx),
       };
     }),
   );

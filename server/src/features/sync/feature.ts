@@ -1,23 +1,35 @@
 import { RECORD_KINDS } from '@cashflow/core/model/allKinds';
 import { operationSchema } from '@cashflow/core/sync/operations';
+import { unknownFieldIn } from '@cashflow/core/sync/unknownFields';
 import sse from '@fastify/sse';
 import { requireLedger } from '../../platform/access/ledgerAccess';
+import { badInput } from '../../platform/errors';
 import { idParams, sendJsonText } from '../../platform/http/schemas';
 import type { Api, Feature, Services } from '../../platform/services';
 import { objectText } from '../../writes/readRows';
 import { readChanges, sinceQuery } from './changes';
+import { noteRevivals, refuseSecondPlace } from './moves';
 import { applyOperation } from './operations';
+import { addRecoveryRoute } from './recovery/routes';
+import { addSessionStateRoute } from './sessionState';
 import { Streams } from './streams';
+import { refuseUnnoticedRestore } from './unnoticedRestore';
 
 const MAX_OPERATION_BYTES = 16 * 1024 * 1024;
 const HEARTBEAT_MS = 15_000;
 
 export const sync: Feature = {
   async routes(api, services) {
+    api.addHook('preHandler', (request) => refuseUnnoticedRestore(services.db, request));
+
     api.post(
       '/operations',
       {
         bodyLimit: MAX_OPERATION_BYTES,
+        async preValidation({ body }) {
+          const unknown = unknownFieldIn(body);
+          if (unknown) throw badInput(unknown);
+        },
         schema: {
           summary: 'Apply a list of changes: all or nothing, and at most once',
           body: operationSchema,
@@ -58,8 +70,11 @@ export const sync: Feature = {
       },
     );
 
+    addRecoveryRoute(api, services);
+    addSessionStateRoute(api, services);
     await addEventsRoute(api, services);
   },
+  hooks: { transaction: { before: noteRevivals }, finish: refuseSecondPlace },
 };
 
 async function addEventsRoute(api: Api, services: Services): Promise<void> {

@@ -1,5 +1,5 @@
 import type { RowKind } from '@cashflow/core/model/rows';
-import type { Operation } from '@cashflow/core/sync/operations';
+import { changeAll, type Operation } from '@cashflow/core/sync/operations';
 import { LEDGER_KINDS } from '@cashflow/core/model/allKinds';
 import { forClient, ledgersOf } from '../../platform/access/ledgerAccess';
 import { ledgers } from '../../platform/access/ledgerTables';
@@ -11,6 +11,7 @@ import { applyChanges } from '../../writes/applyChanges';
 import { tables } from '../../writes/kinds';
 import { objectText, readRowsText } from '../../writes/readRows';
 import { readUser } from '../auth/users';
+import { outrankedMoves } from './moves';
 import { appliedOperations } from './tables';
 
 /** Applies an operation unless it has been already. Returns an `OperationReply` as JSON text. */
@@ -24,10 +25,27 @@ export function applyOperation(services: Services, userId: string, operation: Op
       .returning({ id: appliedOperations.id })
       .prepare('claim operation')
       .execute();
-    if (isFirst) await applyChanges(services, tx, { userId, at: operation.at }, operation.changes);
+    if (isFirst) {
+      await applyChanges(services, tx, { userId, at: operation.at }, operation.changes);
+      await completeMoves(services, tx, userId, operation);
+    }
     await actAsUser(tx, userId, services.now());
     return objectText({ rows: objectText(await readNamedRows(services, tx, userId, operation)) });
   });
+}
+
+/** The copy of a moved transaction is stored, so its original must go, whatever was done to it since. */
+async function completeMoves(
+  services: Services,
+  tx: Db,
+  userId: string,
+  { changes }: Operation,
+): Promise<void> {
+  const deletedAt = services.now().toISOString();
+  for (const { ledgerId, rows } of await outrankedMoves(tx, changes)) {
+    const departures = rows.map((row) => ({ ...row, deletedAt }));
+    await applyChanges(services, tx, { userId }, [changeAll('transaction', ledgerId, departures)]);
+  }
 }
 
 async function readNamedRows(

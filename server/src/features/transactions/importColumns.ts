@@ -1,3 +1,4 @@
+import { transaction } from '@cashflow/core/model/kinds/transaction';
 import { boolean, date, doublePrecision, json, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/db/columns';
 
@@ -34,6 +35,7 @@ export const importColumns = (() => ({
   deletedByBank: boolean(),
 })) satisfies () => unknown;
 
+/** Those that stay on the server. Devices get the ones that core describes, to put them back after a restore. */
 export const IMPORT_COLUMNS = Object.fromEntries(
-  Object.keys(importColumns()).map((name) => [name, true]),
+  Object.keys(importColumns()).flatMap((name) => (name in transaction ? [] : [[name, true]])),
 ) as Record<keyof ReturnType<typeof importColumns>, true>;

@@ -42,6 +42,8 @@ export const transactions = pgTable(
     joinIsUnsure: boolean().notNull().default(false),
     recurringId: uuid(),
     createdBy: uuid(),
+    movedToId: uuid(),
+    deletedAsOf: wholeNumber(),
     ...importColumns(),
   },
   (table) => [

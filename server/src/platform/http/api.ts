@@ -9,6 +9,7 @@ import { useSession, type Session } from '../access/sessions';
 import { ApiError } from '../errors';
 import type { Api, Services } from '../services';
 import type { Settings } from '../settings';
+import { refuseOlderApps } from './appVersions';
 import { errorForLog, replyWithError } from './errorReplies';
 import { limitRates } from './rateLimits';
 import { refuseUnknownFields } from './unknownFields';
@@ -75,6 +76,7 @@ export async function mountFeatures(api: Api, services: Services): Promise<void>
   await describeRoutes(api);
   requireSessions(api, services);
   await limitRates(api, services);
+  refuseOlderApps(api);
   refuseUnknownFields(api);
   addStatusRoutes(api, services);
   for (const { routes } of services.features) {
