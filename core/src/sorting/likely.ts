@@ -1,0 +1,88 @@
+import { daysBetween, type DateRange } from '../calendar/dates';
+import { categoryPlacer, purposeOf } from '../merchants/placing';
+import type { Category, Direction, MerchantChoice } from '../model/rows';
+import { PURPOSES, type Purpose } from '../purposes/purposes';
+import type { CategoryTotal } from '../transactions/totals';
+
+/** A merchant's uncategorised transactions of one type. */
+export interface Unsorted {
+  key: string;
+  type: Direction;
+  amountMinor: number;
+  count: number;
+  distinctAmounts: number;
+  dates: DateRange;
+  purpose: Purpose | null;
+  /** Where its other transactions are, the fullest first. */
+  ownCategoryIds: string[];
+}
+
+export interface LedgerHabits {
+  /** With the deleted ones. */
+  categories: readonly Category[];
+  choices: readonly Pick<MerchantChoice, 'merchantKey' | 'categoryId'>[];
+  /** Over all time. */
+  totals: readonly CategoryTotal[];
+}
+
+export interface Likely {
+  /** The likeliest first. */
+  categories: Category[];
+  /** The merchant's purpose, when the ledger has no category for it yet. */
+  missing: Purpose | null;
+  isTransfer: boolean;
+}
+
+const SHOWN = 3;
+/** Keys are names without spaces, and two that share this much of their start are often one firm. */
+const SHARED_START = 7;
+
+/** What a payment that comes about once a month tends to be, by its size beside the ledger's typical one. */
+function monthlyPurposes({ type, count, amountMinor, distinctAmounts, dates }: Unsorted, typical: number): Purpose[] {
+  const gap = daysBetween(dates.start, dates.end) / (count - 1);
+  if (count < 3 || gap < 25 || gap > 45) return [];
+  if (type === 'income') return ['pay', 'client_work'];
+  if (distinctAmounts > count / 2) return [];
+  const size = amountMinor / count / typical;
+  if (size > 6) return ['rent', 'utilities', 'loan'];
+  return size > 0.5 ? ['utilities', 'insurance', 'subscriptions'] : ['subscriptions', 'utilities'];
+}
+
+/** Busy categories whose average transaction is near this merchant's come first. */
+function bySize(average: number, totals: readonly CategoryTotal[]): (string | null)[] {
+  const score = ({ amountMinor, count }: CategoryTotal): number =>
+    Math.log(count) - 2 * Math.abs(Math.log(amountMinor / count / average));
+  return [...totals].sort((a, b) => score(b) - score(a)).map(({ categoryId }) => categoryId);
+}
+
+export function likelyFor(merchant: Unsorted, { categories, choices, totals }: LedgerHabits): Likely {
+  const { key, type, purpose } = merchant;
+  const place = categoryPlacer(categories);
+  const ofType = totals.filter((total) => total.type === type && total.amountMinor > 0);
+  const sum = (pick: (total: CategoryTotal) => number): number =>
+    ofType.reduce((all, total) => all + pick(total), 0);
+  const typical = sum(({ amountMinor }) => amountMinor) / sum(({ count }) => count);
+  const offered = categories.filter(({ deletedAt, archived }) => !deletedAt && !archived);
+  // An unknown shop is never cash or a bank's fee, since those are recognised by their wording.
+  const guessable = new Set(
+    offered.filter((one) => one.kind === type && !['cash', 'fees', 'refund'].includes(purposeOf(one) ?? '')),
+  );
+  const find = (id: string | null): Category | never[] => offered.find((one) => one.id === id) ?? [];
+
+  const known = [...merchant.ownCategoryIds, place(purpose)].flatMap(find);
+  const guessed = [
+    ...choices
+      .filter(({ merchantKey }) => key.length >= SHARED_START && merchantKey.startsWith(key.slice(0, SHARED_START)))
+      .map(({ categoryId }) => categoryId),
+    ...monthlyPurposes(merchant, typical).map(place),
+    ...bySize(merchant.amountMinor / merchant.count, ofType),
+    ...offered.map(({ id }) => id),
+  ].flatMap(find);
+
+  const kind = purpose && PURPOSES[purpose].kind;
+  return {
+    categories: [...new Set([...known, ...guessed.filter((one) => guessable.has(one))])].slice(0, SHOWN),
+    missing: kind === type && purpose !== 'other' && place(purpose) === null ? purpose : null,
+    isTransfer: kind === 'transfer',
+  };
+}
