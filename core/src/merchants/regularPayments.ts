@@ -178,3 +178,18 @@ export function expectedDates(
   return dueRuns({ ...cadence, nextRun: nextDate, anchorDay: dayOfMonth(nextDate), endDate: null }, until)
     .dates;
 }
+
+/** What several cost together, and how much of that comes from their rises. */
+export function yearlyCostOf(payments: readonly RegularPayment[]): {
+  yearlyMinor: number;
+  monthlyMinor: number;
+  risenMinor: number;
+} {
+  let [yearlyMinor, risenMinor] = [0, 0];
+  for (const payment of payments) {
+    const timesAYear = payment.yearlyMinor / payment.amountMinor;
+    yearlyMinor += payment.yearlyMinor;
+    if (payment.rise) risenMinor += (payment.amountMinor - payment.rise.fromMinor) * timesAYear;
+  }
+  return { yearlyMinor, monthlyMinor: Math.round(yearlyMinor / 12), risenMinor };
+}

@@ -1,0 +1,46 @@
+import { useRef, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { MerchantField } from '@/components/merchants/MerchantField';
+import { useRecords } from '@/hooks/useLedgers';
+import type { KnownMerchant } from '@/lib/db/merchantQueries';
+import { CATEGORY_KINDS } from '@/lib/transactions/nature';
+import { setAsTyped, type TransactionForm } from './transactionForm';
+
+interface Props {
+  form: TransactionForm;
+  ledgerId: string;
+  isStored: boolean;
+  onFocus: () => void;
+}
+
+/** A known merchant brings its usual category, unless the user has chosen one. */
+export function TransactionMerchant({ form, ledgerId, isStored, onFocus }: Props): ReactNode {
+  const categories = useRecords(ledgerId, 'category');
+  const { field, fieldState } = useController({ control: form.control, name: 'merchant' });
+  const brought = useRef<string | null>(null);
+
+  function bringCategory(known: KnownMerchant | undefined): void {
+    const { nature, categoryId } = form.getValues();
+    if (categoryId !== null && categoryId !== brought.current) return;
+    const usual = categories.find(({ id, archived }) => id === known?.categoryId && !archived);
+    const kind = CATEGORY_KINDS[nature];
+    // On a new form nobody chose Expense, so an employer may make it Income.
+    const becomesIncome = !isStored && nature === 'expense' && usual?.kind === 'income';
+    brought.current = usual && (usual.kind === kind || becomesIncome) ? usual.id : null;
+    setAsTyped(form, { categoryId: brought.current, ...(becomesIncome && { nature: 'income', type: 'income' }) });
+  }
+
+  return (
+    <MerchantField
+      ledgerId={ledgerId}
+      value={field.value}
+      onChange={(value, known) => {
+        field.onChange(value);
+        bringCategory(known);
+      }}
+      onFocus={onFocus}
+      hint={isStored && fieldState.isDirty ? 'Changes this transaction alone.' : undefined}
+      error={fieldState.error?.message}
+    />
+  );
+}
