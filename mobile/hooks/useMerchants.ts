@@ -1,7 +1,7 @@
 import type { Correction, TransactionMerchant } from '@cashflow/core/merchants/choices';
 import type { Transaction } from '@cashflow/core/model/rows';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { typicalTransaction } from '@/lib/db/merchantQueries';
+import { ownMerchants, typicalTransaction, type OwnMerchant } from '@/lib/db/merchantQueries';
 import { createLogoStates, type LogoStates } from '@/lib/merchants/logoStates';
 import type { Device } from '@/lib/sync/device';
 import { useDevice, useDeviceState } from './useDevice';
@@ -47,4 +47,8 @@ export function useTypicalTransaction(
   return useLedgerQuery(ledgerId, ['typicalTransaction', merchantKey], (scope) =>
     typicalTransaction(scope, merchantKey),
   );
+}
+
+export function useOwnMerchants(ledgerId: string, enabled: boolean): LedgerResult<OwnMerchant[]> {
+  return useLedgerQuery(ledgerId, ['ownMerchants'], ownMerchants, { enabled });
 }

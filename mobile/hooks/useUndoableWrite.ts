@@ -2,12 +2,20 @@ import type { UndoableEdit } from '@cashflow/core/ledgers/transactionEdits';
 import { showToast, showUndo } from '@/lib/feedback/toast';
 import { useDevice } from './useDevice';
 
-/** Saves an action on several transactions, and offers to take it back. */
-export function useUndoableWrite(): (edit: UndoableEdit, message: string) => Promise<void> {
+type Write = (edit: UndoableEdit, message: string) => Promise<void>;
+
+/** Saves an action, and offers to take it back. */
+export function useWriteWithUndo(): Write {
   const device = useDevice();
-  return async ({ changes, undo, count }, message) => {
-    if (count === 0) return showToast('Nothing needed changing');
+  return async ({ changes, undo }, message) => {
     await device.write(changes);
     showUndo(message, () => device.write(undo).then(() => showToast('Undone')));
   };
+}
+
+/** The same for an action on transactions alone, which may turn out to change none. */
+export function useUndoableWrite(): Write {
+  const write = useWriteWithUndo();
+  return async (edit, message) =>
+    edit.count === 0 ? showToast('Nothing needed changing') : write(edit, message);
 }

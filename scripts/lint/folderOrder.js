@@ -16,6 +16,7 @@ export const FOLDER_ORDER = [
   'core/src/merchants',
   'core/src/transactions',
   'core/src/ledgers',
+  'core/src/sorting',
   'core/src/statements',
   'core/src/trends',
 
@@ -98,6 +99,7 @@ export const FOLDER_ORDER = [
   'mobile/components/sync',
   'mobile/components/ledgers',
   'mobile/components/budgets',
+  'mobile/components/sorting',
   'mobile/components/categories',
   'mobile/components/merchants',
   'mobile/components/banks',
@@ -109,6 +111,7 @@ export const FOLDER_ORDER = [
   'mobile/components/home',
   'mobile/components/insights',
   'mobile/components/category-trend',
+  'mobile/components/merchant-pages',
   'mobile/components/selection',
   'mobile/components/transaction-form',
   'mobile/components/recurring',

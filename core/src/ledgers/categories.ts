@@ -13,6 +13,13 @@ export function namesakeOf<T extends Named & Pick<Category, 'archived'>>(
   return namesakes.find(({ archived }) => !archived) ?? namesakes[0];
 }
 
+/** Why a category cannot have this name; null when it can. */
+export function namesakeProblem(others: readonly Category[], wanted: Named): string | null {
+  const namesake = namesakeOf(others, wanted);
+  if (!namesake) return null;
+  return `There is already ${namesake.archived ? 'an archived' : 'a'} category called ${namesake.name}`;
+}
+
 export function nextPosition(categories: readonly Pick<Category, 'position'>[]): number {
   return categories.reduce((next, { position }) => Math.max(next, position + 1), 0);
 }

@@ -23,10 +23,15 @@ export const typedMerchantField = z.custom<TypedMerchant>().transform(({ text, p
 });
 
 /** Those whose name starts with the text come first, then those with a word that does. Ties keep their order. */
-export function merchantsMatching<T extends { merchantName: string }>(merchants: readonly T[], text: string): T[] {
+export function merchantsMatching<T extends { merchantName: string }>(
+  merchants: readonly T[],
+  text: string,
+): T[] {
   const typed = foldText(text.trim());
   const key = writtenKeyOf(typed);
-  const leading = merchants.filter(({ merchantName }) => !typed || writtenKeyOf(merchantName).startsWith(key));
+  const leading = merchants.filter(
+    ({ merchantName }) => !typed || writtenKeyOf(merchantName).startsWith(key),
+  );
   const others = merchants.filter(({ merchantName }) => foldText(merchantName).includes(` ${typed}`));
   return [...new Set([...leading, ...others])];
 }

@@ -11,7 +11,11 @@ export function purposesPlacedIn(categoryId: string, categories: readonly Placea
   return PURPOSE_IDS.filter((purpose) => place(purpose) === categoryId);
 }
 
-const wordsIn = (text: string): string => ` ${foldText(text).split(/[^\p{L}\d]+/u).filter(Boolean).join(' ')} `;
+const wordsIn = (text: string): string =>
+  ` ${foldText(text)
+    .split(/[^\p{L}\d]+/u)
+    .filter(Boolean)
+    .join(' ')} `;
 
 /**
  * The transactions that a new category should be offered: those for one of its purposes, uncategorised ones from

@@ -60,8 +60,20 @@ export function fileUnder(
   const rows = (idOf: (transaction: Transaction) => string | null): RowPatch<'transaction'>[] =>
     moving.map((transaction) => ({ id: transaction.id, categoryId: idOf(transaction) }));
   return {
-    changes: [changeAll('transaction', ledgerId, rows(() => categoryId))],
-    undo: [changeAll('transaction', ledgerId, rows((transaction) => transaction.categoryId))],
+    changes: [
+      changeAll(
+        'transaction',
+        ledgerId,
+        rows(() => categoryId),
+      ),
+    ],
+    undo: [
+      changeAll(
+        'transaction',
+        ledgerId,
+        rows((transaction) => transaction.categoryId),
+      ),
+    ],
     count: moving.length,
   };
 }
@@ -75,7 +87,13 @@ function fileLooseParts(ledgerId: string, transactions: readonly Transaction[], 
   }));
   return {
     changes: [changeAll('transaction', ledgerId, filled)],
-    undo: [changeAll('transaction', ledgerId, splits.map((split) => ({ id: split.id, parts: split.parts })))],
+    undo: [
+      changeAll(
+        'transaction',
+        ledgerId,
+        splits.map((split) => ({ id: split.id, parts: split.parts })),
+      ),
+    ],
     count: splits.filter(({ categoryId }) => categoryId !== null).length,
   };
 }

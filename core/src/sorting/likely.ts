@@ -38,7 +38,10 @@ const SHOWN = 3;
 const SHARED_START = 7;
 
 /** What a payment that comes about once a month tends to be, by its size beside the ledger's typical one. */
-function monthlyPurposes({ type, count, amountMinor, distinctAmounts, dates }: Unsorted, typical: number): Purpose[] {
+function monthlyPurposes(
+  { type, count, amountMinor, distinctAmounts, dates }: Unsorted,
+  typical: number,
+): Purpose[] {
   const gap = daysBetween(dates.start, dates.end) / (count - 1);
   if (count < 3 || gap < 25 || gap > 45) return [];
   if (type === 'income') return ['pay', 'client_work'];
@@ -72,7 +75,9 @@ export function likelyFor(merchant: Unsorted, { categories, choices, totals }: L
   const known = [...merchant.ownCategoryIds, place(purpose)].flatMap(find);
   const guessed = [
     ...choices
-      .filter(({ merchantKey }) => key.length >= SHARED_START && merchantKey.startsWith(key.slice(0, SHARED_START)))
+      .filter(
+        ({ merchantKey }) => key.length >= SHARED_START && merchantKey.startsWith(key.slice(0, SHARED_START)),
+      )
       .map(({ categoryId }) => categoryId),
     ...monthlyPurposes(merchant, typical).map(place),
     ...bySize(merchant.amountMinor / merchant.count, ofType),

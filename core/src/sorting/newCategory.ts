@@ -12,7 +12,13 @@ export function leastUsedColor(categories: readonly Pick<Category, 'color'>[]): 
 /** A category from its name alone, with the purpose and icon that the name suggests. */
 export function categoryCalled(name: string, kind: Direction, others: readonly Category[]): CategorySeed {
   const purpose = inferPurpose({ name, kind });
-  return { name, kind, purpose, icon: purpose ? PURPOSES[purpose].icon : 'tag', color: leastUsedColor(others) };
+  return {
+    name,
+    kind,
+    purpose,
+    icon: purpose ? PURPOSES[purpose].icon : 'tag',
+    color: leastUsedColor(others),
+  };
 }
 
 /** A category keeps its purpose under a new name, unless that name plainly means something else. */

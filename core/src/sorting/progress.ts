@@ -12,6 +12,7 @@ export function sortingProgress(totals: readonly CategoryTotal[], type: Directio
   const ofType = totals.filter((total) => total.type === type);
   const { amountMinor = 0, count = 0 } = ofType.find(({ categoryId }) => categoryId === null) ?? {};
   const all = ofType.reduce((sum, total) => sum + total.amountMinor, 0);
-  const uncategorisedPercent = amountMinor > 0 ? Math.ceil((100 * amountMinor) / Math.max(all, amountMinor)) : 0;
+  const uncategorisedPercent =
+    amountMinor > 0 ? Math.ceil((100 * amountMinor) / Math.max(all, amountMinor)) : 0;
   return { uncategorisedMinor: amountMinor, count, uncategorisedPercent };
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { MerchantScreen } from '@/components/merchants/MerchantScreen';
+import { MerchantScreen } from '@/components/merchant-pages/MerchantScreen';
 
 export default function MerchantRoute(): ReactNode {
-  return <MerchantScreen merchantKey={useLocalSearchParams<{ key: string }>().key} />;
+  return <MerchantScreen askedKey={useLocalSearchParams<{ key: string }>().key} />;
 }

@@ -1,14 +1,19 @@
-import { namesakeOf } from '@cashflow/core/ledgers/categories';
-import { PALETTE } from '@cashflow/core/ledgers/categorySets';
+import { namesakeProblem } from '@cashflow/core/ledgers/categories';
+import { purposeOf } from '@cashflow/core/merchants/placing';
 import type { Category, Direction } from '@cashflow/core/model/rows';
 import { writableSchemas } from '@cashflow/core/model/writable';
+import { inferPurpose } from '@cashflow/core/purposes/inferPurpose';
+import { leastUsedColor, purposeAfterRenaming } from '@cashflow/core/sorting/newCategory';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import type * as z from 'zod';
 import { EditGate } from '@/components/ledgers/EditGate';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { LookFields } from '@/components/looks/LookFields';
+import { useFilingOffers } from '@/components/sorting/useFilingOffers';
 import { FormPage } from '@/components/ui/form/FormPage';
+import { OptionRow } from '@/components/ui/form/OptionField';
 import { SwitchField } from '@/components/ui/form/SwitchField';
 import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
@@ -18,6 +23,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
 import { changedFields } from '@/lib/sync/changedFields';
 import { KIND_OPTIONS } from './kinds';
+import { purposeOptions } from './purposeOptions';
 import { useCategoryWrites } from './useCategoryWrites';
 
 const fields = writableSchemas.category.pick({
@@ -26,6 +32,7 @@ const fields = writableSchemas.category.pick({
   icon: true,
   color: true,
   archived: true,
+  purpose: true,
 });
 
 export function CreateCategoryScreen(): ReactNode {
@@ -50,11 +57,6 @@ export function EditCategory(): ReactNode {
   );
 }
 
-function leastUsedColor(categories: readonly Category[]): string {
-  const uses = (color: string): number => categories.filter((category) => category.color === color).length;
-  return Object.values(PALETTE).reduce((best, color) => (uses(color) < uses(best) ? color : best));
-}
-
 interface Props {
   ledgerId: string;
   kind: Direction;
@@ -66,10 +68,8 @@ function CategoryForm({ ledgerId, kind, category }: Props): ReactNode {
   const [ledger] = useState(useCurrentLedger());
   const others = useRecords(ledgerId, 'category').filter(({ id }) => id !== category?.id);
   const rule = fields.superRefine((values, context) => {
-    const namesake = values.name !== category?.name && namesakeOf(others, values);
-    if (!namesake) return;
-    const message = `There is already ${namesake.archived ? 'an archived' : 'a'} category called ${namesake.name}`;
-    context.addIssue({ code: 'custom', path: ['name'], message });
+    const message = values.name !== category?.name && namesakeProblem(others, values);
+    if (message) context.addIssue({ code: 'custom', path: ['name'], message });
   });
   const form = useZodForm(rule, {
     name: category?.name ?? '',
@@ -77,25 +77,40 @@ function CategoryForm({ ledgerId, kind, category }: Props): ReactNode {
     icon: category?.icon ?? 'tag',
     color: category?.color ?? leastUsedColor(others),
     archived: category?.archived ?? false,
+    purpose: null,
   });
   const { control } = form;
-  const chosenKind = useWatch({ control, name: 'kind' });
+  const [chosenKind, name, icon, picked] = useWatch({ control, name: ['kind', 'name', 'icon', 'purpose'] });
+  const { offerBelonging } = useFilingOffers(ledgerId);
+  // Until the user picks one, the purpose follows the name.
+  const purpose =
+    picked ??
+    (category && purposeAfterRenaming(category, name)) ??
+    inferPurpose({ name, kind: chosenKind, icon });
+
+  async function save(typed: z.output<typeof fields>): Promise<void> {
+    const values = { ...typed, purpose };
+    if (!category) return offerBelonging(await create(values));
+    await update(category.id, changedFields(category, values));
+    if (purpose !== purposeOf(category) && !values.archived) await offerBelonging(category.id);
+  }
 
   return (
     <FormPage
       form={form}
       title={category ? 'Edit category' : 'New category'}
       accessory={<LedgerPicker ledger={ledger} />}
-      onSubmit={(values) =>
-        category ? update(category.id, changedFields(category, values)) : create(values)
-      }
+      onSubmit={save}
     >
       {!category && (
         <Segmented
           label="Kind"
           options={KIND_OPTIONS}
           value={chosenKind}
-          onChange={(next) => form.setValue('kind', next)}
+          onChange={(next) => {
+            form.setValue('kind', next);
+            form.setValue('purpose', null);
+          }}
         />
       )}
       <Group>
@@ -105,6 +120,12 @@ function CategoryForm({ ledgerId, kind, category }: Props): ReactNode {
           label="Name"
           placeholder="Name the category"
           autoFocus={!category}
+        />
+        <OptionRow
+          label="Suggested for"
+          options={purposeOptions(chosenKind)}
+          value={purpose ?? 'other'}
+          onChange={(chosen) => form.setValue('purpose', chosen, { shouldDirty: true })}
         />
       </Group>
       <LookFields control={control} />

@@ -8,7 +8,8 @@ import { useDevice } from '@/hooks/useDevice';
 type Fields = Partial<WritableFields['category']>;
 
 interface CategoryWrites {
-  create: (fields: Fields) => Promise<void>;
+  /** Gives the new category's id. */
+  create: (fields: Fields) => Promise<string>;
   update: (id: string, fields: Fields) => Promise<void>;
   reorder: (order: Category[]) => Promise<void>;
   remove: (id: string, replacedById: string | null) => Promise<void>;
@@ -22,11 +23,11 @@ export function useCategoryWrites(ledgerId: string): CategoryWrites {
     device.write([change('category', ledgerId, { id, ...fields })]);
   return {
     update,
-    create: (fields) =>
-      update(randomUUID(), {
-        position: nextPosition(stored()),
-        ...fields,
-      }),
+    async create(fields) {
+      const id = randomUUID();
+      await update(id, { position: nextPosition(stored()), ...fields });
+      return id;
+    },
     reorder: (order) => device.write([reorderCategories(ledgerId, stored(), order)]),
     remove: (id, replacedById) => update(id, { replacedById, deletedAt: new Date().toISOString() }),
   };

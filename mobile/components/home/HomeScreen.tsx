@@ -6,6 +6,7 @@ import { WaitingInvites } from '@/components/invites/WaitingInvites';
 import { LedgerCarousel } from '@/components/ledgers/LedgerCarousel';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
 import { ReviewBadge } from '@/components/review/ReviewBadge';
+import { SortingPrompt } from '@/components/sorting/SortingPrompt';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { ADD_TRANSACTION } from '@/components/transactions/NoTransactionsYet';
 import { Screen } from '@/components/ui/Screen';
@@ -47,6 +48,7 @@ export function HomeScreen(): ReactNode {
           <WaitingInvites />
           <ReconnectBanner />
           <ReviewBadge />
+          <SortingPrompt ledger={ledger} above={1} />
           <HomeBudgetCard />
           <RecentTransactions ledger={ledger} />
         </>

@@ -1,5 +1,6 @@
 import type { Direction, Ledger } from '@cashflow/core/model/rows';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { TopMerchants } from '@/components/merchants/TopMerchants';
 import { Segmented } from '@/components/ui/Segmented';
 import { TYPE_NAMES } from '@/lib/trends/wording';
 import { BreakdownSection } from './BreakdownSection';
@@ -57,6 +58,7 @@ const LowerSections = memo(function LowerSections({ type, ...props }: TypedSecti
     <>
       <BreakdownSection {...props} type={type} />
       <MoversSection {...props} type={type} />
+      <TopMerchants ledger={props.ledger} range={props.overview.range} type={type} />
       <CompareSection {...props} type={type} />
       {type === 'expense' && <BudgetRecordSection {...props} />}
       <FlowSection {...props} />

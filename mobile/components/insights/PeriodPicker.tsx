@@ -69,7 +69,7 @@ export function PeriodChips({ choice, shown, onChange }: ChipsProps): ReactNode 
 }
 
 interface StepperProps {
-  overview: Overview;
+  overview: Pick<Overview, 'choice' | 'range' | 'timeline'>;
   onStep: (by: number) => void;
 }
 

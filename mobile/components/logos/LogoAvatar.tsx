@@ -6,9 +6,9 @@ import { Icon } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { useDevice } from '@/hooks/useDevice';
 import { useLogoStates, useShowsLogos } from '@/hooks/useMerchants';
-
 import { withAlpha } from '@/lib/theme/colors';
 import { themedStyles } from '@/lib/theme/useColors';
+import { Initials } from './Initials';
 import { LogoImage } from './LogoImage';
 
 interface Props {
@@ -17,17 +17,21 @@ interface Props {
   logoUrl: string | null;
   /** Shown until the logo has loaded, and when there is none. */
   category: Pick<Category, 'icon'> & Partial<Pick<Category, 'color'>>;
+  /** Its initials stand in for the category, while logos are on. */
+  name?: string | null;
   /** Keeps the category in view as a badge on the logo. */
   badge?: boolean;
   size?: number;
 }
 
 /** The only place that loads a logo, so the ledger's switch holds on every screen. */
-export function LogoAvatar({ ledgerId, logoUrl, category, badge, size = 40 }: Props): ReactNode {
+export function LogoAvatar({ ledgerId, logoUrl, category, name, badge, size = 40 }: Props): ReactNode {
   const styles = useStyles();
   const { api } = useDevice();
   const { store, noteLoaded, noteFailure } = useLogoStates();
-  const address = useShowsLogos(ledgerId) && logoUrl !== null ? api.url(logoUrl) : null;
+  const showsLogos = useShowsLogos(ledgerId);
+  const initialled = showsLogos && name;
+  const address = showsLogos && logoUrl !== null ? api.url(logoUrl) : null;
   const state = useStore(store, ({ restored, logos }) =>
     address !== null && restored ? logos[address] : 'resting',
   );
@@ -36,10 +40,11 @@ export function LogoAvatar({ ledgerId, logoUrl, category, badge, size = 40 }: Pr
   return (
     <View
       aria-hidden
-      testID={isShown ? 'merchant-logo' : 'category-icon'}
+      testID={isShown ? 'merchant-logo' : initialled ? 'merchant-initials' : 'category-icon'}
       style={{ width: size, height: size }}
     >
-      {!isShown && <IconCircle icon={category.icon} color={category.color} size={size} />}
+      {!isShown && initialled ? <Initials name={initialled} size={size} /> : null}
+      {!isShown && !initialled && <IconCircle icon={category.icon} color={category.color} size={size} />}
       {address !== null && state !== 'resting' && (
         <LogoImage
           address={address}

@@ -14,7 +14,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Empty, Failure } from '@/components/ui/States';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useToday } from '@/hooks/useToday';
-import { merchantTotals } from '@/lib/db/merchantQueries';
+import { rankedMerchants } from '@/lib/db/merchantQueries';
 import { wholeSpan } from '@/lib/db/trendQueries';
 import { FIRST_WEEKDAY } from '@/lib/locale/week';
 import type { MerchantsViewProps } from './viewProps';
@@ -22,7 +22,12 @@ import type { MerchantsViewProps } from './viewProps';
 const SEARCH_FROM = 15;
 
 /** Every merchant of a period, largest sum first. */
-export function MerchantRanking({ ledger, type, frame, children }: MerchantsViewProps & { type: Direction }): ReactNode {
+export function MerchantRanking({
+  ledger,
+  type,
+  frame,
+  children,
+}: MerchantsViewProps & { type: Direction }): ReactNode {
   const today = useToday(ledger);
   const [choice, setChoice] = usePeriodChoice();
   const [search, setSearch] = useState('');
@@ -32,7 +37,7 @@ export function MerchantRanking({ ledger, type, frame, children }: MerchantsView
     async (scope) => {
       const timeline = { today, transactions: await wholeSpan(scope), weekStartsOn: FIRST_WEEKDAY };
       const range = rangeOfChoice(choice, timeline);
-      return { choice, timeline, range, merchants: await merchantTotals(scope, range, type) };
+      return { choice, timeline, range, merchants: await rankedMerchants(scope, range, type) };
     },
     { keepPrevious: true },
   );
@@ -68,7 +73,9 @@ export function MerchantRanking({ ledger, type, frame, children }: MerchantsView
     >
       {children}
       <PeriodChips choice={choice} shown={data?.range} onChange={setChoice} />
-      {data && <PeriodStepper overview={data} onStep={(by) => setChoice({ ...choice, steps: choice.steps + by })} />}
+      {data && (
+        <PeriodStepper overview={data} onStep={(by) => setChoice({ ...choice, steps: choice.steps + by })} />
+      )}
       <SortingPrompt ledger={ledger} />
       {(all.length >= SEARCH_FROM || search !== '') && (
         <SearchBox label={`Search ${countOf(all.length, 'merchant')}`} value={search} onChange={setSearch} />

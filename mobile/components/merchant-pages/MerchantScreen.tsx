@@ -2,14 +2,18 @@ import type { Transaction } from '@cashflow/core/model/rows';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
+import { MerchantGate } from '@/components/merchants/MerchantGate';
 import { useTransactionList } from '@/components/transactions/useTransactionList';
+import { Group } from '@/components/ui/Group';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Empty } from '@/components/ui/States';
-import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useMerchantName } from '@/hooks/useMerchants';
 import { MerchantFiguresCard } from './MerchantFiguresCard';
-import { MerchantGate } from './MerchantGate';
 import { MerchantSettings } from './MerchantSettings';
+import { MerchantTrend } from './MerchantTrend';
+import { RegularPaymentRow } from './RegularPaymentRow';
+import { useRegularPayments } from './useRegularPayments';
 
 const NOTHING_LISTED = (
   <Empty
@@ -19,7 +23,8 @@ const NOTHING_LISTED = (
   />
 );
 
-export function MerchantScreen({ merchantKey }: { merchantKey: string }): ReactNode {
+export function MerchantScreen({ askedKey }: { askedKey: string }): ReactNode {
+  const merchantKey = useBook(useCurrentLedger().id).merchants.mainKey(askedKey);
   return (
     <MerchantGate merchantKey={merchantKey}>
       {(typical) => <MerchantTransactions merchantKey={merchantKey} typical={typical} />}
@@ -38,6 +43,7 @@ function MerchantTransactions({
   const writable = useReadOnlyReason(ledger) === null;
   const name = useMerchantName(typical);
   const list = useTransactionList(ledger, { merchantKey }, { empty: NOTHING_LISTED });
+  const regular = useRegularPayments(ledger, merchantKey).data ?? [];
   const edit = (): void => router.push({ pathname: '/merchant/correct', params: { key: merchantKey } });
   return (
     <ListScreen
@@ -47,6 +53,14 @@ function MerchantTransactions({
       list={list}
     >
       <MerchantFiguresCard ledger={ledger} merchantKey={merchantKey} typical={typical} />
+      {regular.length > 0 && (
+        <Group>
+          {regular.map((payment, place) => (
+            <RegularPaymentRow key={place} onOwnPage ledger={ledger} payment={payment} />
+          ))}
+        </Group>
+      )}
+      <MerchantTrend ledger={ledger} merchantKey={merchantKey} typical={typical} />
       {writable && <MerchantSettings ledgerId={ledger.id} merchantKey={merchantKey} type={typical.type} />}
     </ListScreen>
   );

@@ -9,13 +9,11 @@ import { categoryOptions } from '@/components/ui/form/options';
 import { Group } from '@/components/ui/Group';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Row } from '@/components/ui/Row';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useRecords } from '@/hooks/useLedgers';
 import { useCorrection, useOwnMerchants } from '@/hooks/useMerchants';
-import { useTransferMarks } from '@/hooks/useTransferMarks';
 import { mergedMerchants } from '@/lib/db/merchantQueries';
-import { showError } from '@/lib/feedback/toast';
+import { MerchantTransferRow } from './MerchantTransferRow';
 import { useMerchantEdits } from './useMerchantEdits';
 
 const AUTOMATIC = { value: null, label: 'Automatic', icon: 'auto-fix', iconColor: '#64748B' };
@@ -29,7 +27,6 @@ interface Props {
 /** How a merchant is filed, which others it is merged with, and the way back from every correction. */
 export function MerchantSettings({ ledgerId, merchantKey, type }: Props): ReactNode {
   const edits = useMerchantEdits(ledgerId, merchantKey);
-  const { markMerchant } = useTransferMarks(ledgerId);
   const correction = useCorrection(ledgerId, merchantKey);
   const categories = useRecords(ledgerId, 'category').filter(
     ({ id, kind, archived }) => id === correction.categoryId || (kind === type && !archived),
@@ -38,7 +35,8 @@ export function MerchantSettings({ ledgerId, merchantKey, type }: Props): ReactN
     mergedMerchants(scope, merchantKey),
   );
   const [isMerging, setMerging] = useState(false);
-  const others = useOwnMerchants(ledgerId, isMerging).data?.filter((one) => one.merchantKey !== merchantKey) ?? [];
+  const others =
+    useOwnMerchants(ledgerId, isMerging).data?.filter((one) => one.merchantKey !== merchantKey) ?? [];
 
   return (
     <>
@@ -51,12 +49,7 @@ export function MerchantSettings({ ledgerId, merchantKey, type }: Props): ReactN
             onChange={(chosen) => edits.setUsual(categories.find(({ id }) => id === chosen) ?? null)}
           />
         )}
-        <SwitchRow
-          icon="swap-horizontal"
-          title="Always a transfer"
-          value={correction.isTransfer === true}
-          onChange={(on) => void markMerchant(merchantKey, on).catch(showError)}
-        />
+        <MerchantTransferRow ledgerId={ledgerId} merchantKey={merchantKey} />
         <Row icon="call-merge" title="Merge into another merchant" onPress={() => setMerging(true)} />
         {merged.data?.map(({ key, text }) => (
           <Row
@@ -64,7 +57,13 @@ export function MerchantSettings({ ledgerId, merchantKey, type }: Props): ReactN
             title="Merged in"
             subtitle={text}
             trailing={
-              <Button compact kind="text" label="Separate" aria-label={`Separate ${text}`} onPress={() => edits.separate(key)} />
+              <Button
+                compact
+                kind="text"
+                label="Separate"
+                aria-label={`Separate ${text}`}
+                onPress={() => edits.separate(key)}
+              />
             }
           />
         ))}

@@ -23,7 +23,12 @@ export function MerchantsScreen(): ReactNode {
     ledger,
     frame: { title: 'Merchants', accessory: <LedgerPill /> },
     children: (
-      <Segmented label="Show" options={VIEWS} value={view} onChange={(next) => router.setParams({ view: next })} />
+      <Segmented
+        label="Show"
+        options={VIEWS}
+        value={view}
+        onChange={(next) => router.setParams({ view: next })}
+      />
     ),
   };
   return view === 'regular' ? <RegularPayments {...props} /> : <MerchantRanking {...props} type={view} />;

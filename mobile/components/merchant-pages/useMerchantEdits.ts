@@ -23,7 +23,9 @@ export function useMerchantEdits(ledgerId: string, merchantKey: string): Merchan
 
   function correct(key: string, fields: Partial<Correction>, message: string): void {
     const own = device.scope(ledgerId).book.rows.merchantChoice.find((choice) => choice.merchantKey === key);
-    write(correctionEdit({ ledgerId, key, correction: own ?? NO_CORRECTION }, fields), message).catch(showError);
+    write(correctionEdit({ ledgerId, key, correction: own ?? NO_CORRECTION }, fields), message).catch(
+      showError,
+    );
   }
   async function usualEdit(category: Category): Promise<UndoableEdit> {
     return setUsualCategory(await merchantRows(device.scope(ledgerId), merchantKey), category);
@@ -37,7 +39,11 @@ export function useMerchantEdits(ledgerId: string, merchantKey: string): Merchan
         .catch(showError);
     },
     mergeInto: ({ merchantKey: mergedInto, merchantName: name }) =>
-      correct(merchantKey, { mergedInto, name, catalogueId: catalogueIdOf(mergedInto) }, `Merged into ${name}`),
+      correct(
+        merchantKey,
+        { mergedInto, name, catalogueId: catalogueIdOf(mergedInto) },
+        `Merged into ${name}`,
+      ),
     separate: (key) => correct(key, { mergedInto: null, name: null, catalogueId: null }, 'Separated'),
     reset: () =>
       correct(

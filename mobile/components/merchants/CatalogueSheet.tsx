@@ -1,4 +1,5 @@
 import type { CatalogueMerchant } from '@cashflow/core/merchants/catalogue';
+import { PURPOSES } from '@cashflow/core/purposes/purposes';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { LogoAvatar } from '@/components/logos/LogoAvatar';
@@ -48,11 +49,12 @@ function CatalogueResults({ ledgerId, chosenId, onChoose, onClose }: Omit<Props,
           <Row
             key={merchant.id}
             title={merchant.name}
-            subtitle={merchant.category ?? undefined}
+            subtitle={merchant.purpose ? PURPOSES[merchant.purpose].label : undefined}
             leading={
               <LogoAvatar
                 ledgerId={ledgerId}
                 logoUrl={merchant.logoUrl}
+                name={merchant.name}
                 category={{ icon: 'storefront-outline' }}
               />
             }

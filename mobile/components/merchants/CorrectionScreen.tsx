@@ -58,6 +58,7 @@ function CorrectionForm({ merchantKey, typical }: { merchantKey: string; typical
   const preview = {
     ...typical,
     merchantKey: null,
+    merchantName: draft.name,
     merchantLogoUrl: correctedLogo(typical.merchantLogoUrl, draft),
   };
   return (

@@ -27,7 +27,9 @@ export function MerchantField({ ledgerId, value, onChange, onFocus, ...labels }:
   // Not closed on blur, which in a browser comes before the tap on a suggestion.
   const [isOpen, setOpen] = useState(false);
   const { suggestions, ownCalled } = useMerchantSuggestions(ledgerId, value.text, isOpen);
-  const offered = isOpen ? suggestions.filter(({ merchantKey }) => merchantKey !== value.picked?.merchantKey) : [];
+  const offered = isOpen
+    ? suggestions.filter(({ merchantKey }) => merchantKey !== value.picked?.merchantKey)
+    : [];
 
   const set = (text: string, known?: KnownMerchant): void =>
     onChange({ text, picked: known ? merchantFieldsIn(known) : null }, known);
@@ -64,7 +66,9 @@ export function MerchantField({ ledgerId, value, onChange, onFocus, ...labels }:
             enterKeyHint="done"
             style={styles.input}
           />
-          {value.text !== '' && <IconButton icon="close" tone="muted" label="No merchant" onPress={() => set('')} />}
+          {value.text !== '' && (
+            <IconButton icon="close" tone="muted" label="No merchant" onPress={() => set('')} />
+          )}
         </View>
       </FieldFrame>
       {offered.map((merchant) => (
@@ -83,6 +87,12 @@ export function MerchantField({ ledgerId, value, onChange, onFocus, ...labels }:
 
 const styles = StyleSheet.create({
   // The input is a full touch target, which reaches into the space around its line.
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight, marginVertical: -10, marginRight: -10 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+    marginVertical: -10,
+    marginRight: -10,
+  },
   input: { flex: 1 },
 });

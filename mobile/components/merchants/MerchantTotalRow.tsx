@@ -6,7 +6,13 @@ import { Row } from '@/components/ui/Row';
 import type { MerchantTotal } from '@/lib/db/merchantQueries';
 import { openMerchant } from '@/lib/merchants/links';
 
-export function MerchantTotalRow({ merchant, currency }: { merchant: MerchantTotal; currency: string }): ReactNode {
+export function MerchantTotalRow({
+  merchant,
+  currency,
+}: {
+  merchant: MerchantTotal;
+  currency: string;
+}): ReactNode {
   return (
     <Row
       title={merchant.merchantName}

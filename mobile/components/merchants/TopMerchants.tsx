@@ -6,17 +6,25 @@ import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
-import { merchantTotals } from '@/lib/db/merchantQueries';
+import { rankedMerchants } from '@/lib/db/merchantQueries';
 import { MerchantTotalRow } from './MerchantTotalRow';
 
 const SHOWN = 3;
 
 /** A period's largest merchants, and the way to all of them. */
-export function TopMerchants({ ledger, range, type }: { ledger: Ledger; range: DateRange; type: Direction }): ReactNode {
+export function TopMerchants({
+  ledger,
+  range,
+  type,
+}: {
+  ledger: Ledger;
+  range: DateRange;
+  type: Direction;
+}): ReactNode {
   const { data } = useLedgerQuery(
     ledger.id,
     ['largestMerchants', range, type],
-    (scope) => merchantTotals(scope, range, type, SHOWN),
+    (scope) => rankedMerchants(scope, range, type, SHOWN),
     { keepPrevious: true },
   );
   if (!data?.length) return null;
@@ -29,7 +37,9 @@ export function TopMerchants({ ledger, range, type }: { ledger: Ledger; range: D
         {data.map((merchant) => (
           <MerchantTotalRow key={merchant.merchantKey} merchant={merchant} currency={ledger.currency} />
         ))}
-        {type === 'expense' && <Row icon="calendar-sync" title="Regular payments" onPress={() => open('regular')} />}
+        {type === 'expense' && (
+          <Row icon="calendar-sync" title="Regular payments" onPress={() => open('regular')} />
+        )}
       </Group>
     </>
   );

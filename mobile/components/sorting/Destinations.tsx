@@ -43,7 +43,9 @@ export function Destinations({ ledgerId, merchant, totals, sorting }: Props): Re
         <CategoryGrid
           categories={categories}
           value={null}
-          onChange={(id) => categories.filter((one) => one.id === id).forEach((one) => sorting.file(merchant, one))}
+          onChange={(id) =>
+            categories.filter((one) => one.id === id).forEach((one) => sorting.file(merchant, one))
+          }
         />
       </View>
     );

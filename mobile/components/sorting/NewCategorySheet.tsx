@@ -14,7 +14,18 @@ import { Group } from '@/components/ui/Group';
 import { Sheet } from '@/components/ui/Sheet';
 
 const IDEAS: Record<Direction, Purpose[]> = {
-  expense: ['children', 'pets', 'gifts', 'charity', 'education', 'personal_care', 'car', 'repairs', 'loan', 'tax'],
+  expense: [
+    'children',
+    'pets',
+    'gifts',
+    'charity',
+    'education',
+    'personal_care',
+    'car',
+    'repairs',
+    'loan',
+    'tax',
+  ],
   income: ['pay', 'interest', 'benefits', 'client_work', 'sales', 'contributions'],
 };
 
@@ -50,7 +61,8 @@ function NameForm({ kind, categories, onClose, onCreate }: Omit<Props, 'open'>):
     onClose();
     onCreate(seed);
   }
-  const submit = (): void => void handleSubmit(({ name }) => create(categoryCalled(name, kind, categories)))();
+  const submit = (): void =>
+    void handleSubmit(({ name }) => create(categoryCalled(name, kind, categories)))();
 
   return (
     <>

@@ -44,7 +44,8 @@ function Sorter({ ledger }: { ledger: Ledger }): ReactNode {
   // Settled once, so that nothing moves under the thumb when one side runs out.
   const [sides, setSides] = useState<Direction[]>();
   const [chosen, setChosen] = useState<Direction>();
-  if (queue && !sides) setSides(SIDES.map(({ value }) => value).filter((one) => queue.merchants[one].count > 0));
+  if (queue && !sides)
+    setSides(SIDES.map(({ value }) => value).filter((one) => queue.merchants[one].count > 0));
   const type = chosen ?? sides?.[0] ?? 'expense';
   const [merchant] = sorting.waiting(type);
   const other = type === 'expense' ? 'income' : 'expense';
@@ -66,7 +67,9 @@ function Sorter({ ledger }: { ledger: Ledger }): ReactNode {
     <Screen title={TITLE} footer={footer}>
       {error ? <Failure error={error} /> : null}
       {!error && !queue && [36, 110, 96, 280].map((height) => <Skeleton key={height} height={height} />)}
-      {sides?.length === 2 && <Segmented label="What to sort" options={SIDES} value={type} onChange={setChosen} />}
+      {sides?.length === 2 && (
+        <Segmented label="What to sort" options={SIDES} value={type} onChange={setChosen} />
+      )}
       {queue && <Progress queue={queue} type={type} />}
       {queue && merchant && (
         <>

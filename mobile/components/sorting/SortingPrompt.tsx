@@ -12,11 +12,15 @@ import { allTimeTotals, hasUnsortedMerchant } from '@/lib/db/sortingQueries';
 import { moneyLabel } from '@/lib/locale/money';
 import { SIDE_NAMES } from './wording';
 
-async function mostToSort(scope: LedgerScope, above: number): Promise<(SortingProgress & { type: Direction }) | null> {
+async function mostToSort(
+  scope: LedgerScope,
+  above: number,
+): Promise<(SortingProgress & { type: Direction }) | null> {
   const totals = await allTimeTotals(scope);
   for (const type of ['expense', 'income'] as const) {
     const progress = sortingProgress(totals, type);
-    if (progress.uncategorisedPercent > above && (await hasUnsortedMerchant(scope, type))) return { ...progress, type };
+    if (progress.uncategorisedPercent > above && (await hasUnsortedMerchant(scope, type)))
+      return { ...progress, type };
   }
   return null;
 }

@@ -2,11 +2,11 @@ import type { Category, Transaction } from '@cashflow/core/model/rows';
 import { fileUnder, setUsualCategory } from '@cashflow/core/sorting/filing';
 import { countOf } from '@cashflow/core/text/plural';
 import { useDevice } from '@/hooks/useDevice';
+import { useWriteWithUndo } from '@/hooks/useUndoableWrite';
 import { merchantRows, transactionsBelongingIn } from '@/lib/db/sortingQueries';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { logAs } from '@/lib/feedback/errorLog';
 import { showError, showToast } from '@/lib/feedback/toast';
-import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import { namesLabel } from './wording';
 
 /** Offers that follow a save. The save stands whatever becomes of them, so they never reject. */
@@ -19,7 +19,7 @@ export interface FilingOffers {
 
 export function useFilingOffers(ledgerId: string): FilingOffers {
   const device = useDevice();
-  const writeUndoably = useUndoableWrite();
+  const writeUndoably = useWriteWithUndo();
   const categoryWith = (id: string | null): Category | undefined =>
     device.scope(ledgerId).book.rows.category.find((category) => category.id === id);
 
@@ -33,7 +33,8 @@ export function useFilingOffers(ledgerId: string): FilingOffers {
     if (count === 0 && merchant.correction.categoryId === categoryId) return;
 
     const name = merchant.correction.name ?? before.merchantName ?? 'this merchant';
-    const others = count > 0 ? `${count.toLocaleString()} more from ${name}, and future ones,` : `${name} in future`;
+    const others =
+      count > 0 ? `${count.toLocaleString()} more from ${name}, and future ones,` : `${name} in future`;
     const accept = async (): Promise<void> =>
       writeUndoably(
         setUsualCategory(await load(), category, before.categoryId),
@@ -62,7 +63,10 @@ export function useFilingOffers(ledgerId: string): FilingOffers {
       cancelLabel: 'Not now',
     });
     if (!agreed) return;
-    await writeUndoably(fileUnder(ledgerId, rows, category.id), `${counted} filed under ${category.name}`).catch(showError);
+    await writeUndoably(
+      fileUnder(ledgerId, rows, category.id),
+      `${counted} filed under ${category.name}`,
+    ).catch(showError);
   }
 
   return {

@@ -88,13 +88,20 @@ export function useSorting(ledgerId: string): Sorting {
     });
   }
 
-  async function newCategoryPlan(rows: MerchantRows, type: Direction, seed: CategorySeed): Promise<UndoableEdit> {
+  async function newCategoryPlan(
+    rows: MerchantRows,
+    type: Direction,
+    seed: CategorySeed,
+  ): Promise<UndoableEdit> {
     const scope = device.scope(ledgerId);
     const fields = { ...seed, id: randomUUID(), position: nextPosition(scope.book.rows.category) };
     const category = { ...defaultsOf('category'), ...fields } as Category;
     const own = sortMerchant(rows, type, category);
     const alike = (await transactionsBelongingIn(scope, category))
-      .filter(({ categoryId, merchantKey }) => categoryId === null && scope.book.merchants.mainKey(merchantKey ?? '') !== rows.key)
+      .filter(
+        ({ categoryId, merchantKey }) =>
+          categoryId === null && scope.book.merchants.mainKey(merchantKey ?? '') !== rows.key,
+      )
       .slice(0, MAX_TRANSACTIONS_PER_ACTION - own.count);
     const created = newCategoryEdit(ledgerId, fields, new Date().toISOString());
     return joinEdits(created, own, fileUnder(ledgerId, alike, category.id));
@@ -106,7 +113,8 @@ export function useSorting(ledgerId: string): Sorting {
     error,
     last,
     waiting: (type) =>
-      queue?.merchants[type].first.filter((one) => !steps.some(({ merchant }) => isSame(merchant, one))) ?? [],
+      queue?.merchants[type].first.filter((one) => !steps.some(({ merchant }) => isSame(merchant, one))) ??
+      [],
     skipped: (type) => skippedSteps.filter(({ merchant }) => merchant.type === type).length,
     file: (merchant, category) =>
       take(merchant, `filed under ${category.name}`, (rows) => sortMerchant(rows, merchant.type, category)),

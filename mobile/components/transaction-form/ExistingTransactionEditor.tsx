@@ -3,6 +3,7 @@ import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { MoveTransactionRow } from '@/components/selection/MoveTransactionRow';
+import { useFilingOffers } from '@/components/sorting/useFilingOffers';
 import { Banner } from '@/components/ui/Banner';
 import { Group } from '@/components/ui/Group';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -68,6 +69,7 @@ export function ExistingTransactionEditor({ opened, live, ledger }: Props): Reac
   const { merchantKey } = live ?? opened;
   const [wholeMerchant, setWholeMerchant] = useState(false);
   const { markMerchant, offerOtherSides } = useTransferMarks(ledger.id);
+  const { offerMerchant } = useFilingOffers(ledger.id);
 
   async function save(values: TransactionValues): Promise<void> {
     const transaction = shown.current;
@@ -80,6 +82,9 @@ export function ExistingTransactionEditor({ opened, live, ledger }: Props): Reac
       otherSides: marking === false ? await offerOtherSides([live ?? transaction]) : [],
     });
     if (wholeMerchant && merchantKey && marking !== undefined) await markMerchant(merchantKey, marking);
+    const isRefiled = nature !== 'transfer' && values.parts.length === 0 && values.type === transaction.type;
+    if (isRefiled && values.merchant.merchantKey === merchantKey)
+      await offerMerchant(transaction, values.categoryId);
   }
 
   async function remove(): Promise<boolean> {

@@ -86,11 +86,7 @@ function NewTransactionEditor({ current }: { current: Ledger }): ReactNode {
     if (!live) throw new Error('Choose another ledger at the top first.');
     // A category chosen before Transfer was would stay on the row unseen.
     const unfiled = values.nature === 'transfer' && { categoryId: null, parts: [] };
-    const { merchantKey, merchantName, merchantLogoUrl, purpose } = refundOf ?? {};
-    await saveTransaction(
-      { ...values, ...unfiled },
-      { also: refundOf && { merchantKey, merchantName, merchantLogoUrl, purpose } },
-    );
+    await saveTransaction({ ...values, ...unfiled });
     onAdded?.(id, ledger.id);
     if (ledger.id !== current.id)
       showToast(`Saved to ${ledger.name}`, {

@@ -26,6 +26,7 @@ import { Keypad } from './Keypad';
 import { NatureFields } from './NatureFields';
 import { NoteField } from './NoteField';
 import { setAsTyped } from './transactionForm';
+import { TransactionMerchant } from './TransactionMerchant';
 
 interface Props extends FormHandlers<TransactionDraft, TransactionValues>, PropsWithChildren {
   title: string;
@@ -40,6 +41,9 @@ interface Props extends FormHandlers<TransactionDraft, TransactionValues>, Props
   /** Given for a transaction that exists. */
   onDelete?: () => Outcome;
 }
+
+/** Clears the status bar and the header's buttons. */
+const ROOM_ABOVE_FIELDS = 120;
 
 export function TransactionEditor({
   title,
@@ -79,6 +83,12 @@ export function TransactionEditor({
     keyedIn.current = true;
     // The keys stay in view when the amount has scrolled out of it.
     scroller.current?.scrollTo({ y: 0 });
+  }
+  // The merchant's suggestions appear under it, where the system's keyboard would cover them.
+  const fieldsTop = useRef(0);
+  function showSuggestions(): void {
+    closeKeypad();
+    scroller.current?.scrollTo({ y: fieldsTop.current - ROOM_ABOVE_FIELDS });
   }
   const addKey = useLatestCallback((key: string) =>
     editAmount((text, untouched) => withKey(untouched ? '' : text, key, decimalsOf(ledger.currency))),
@@ -136,18 +146,26 @@ export function TransactionEditor({
         notice={typeNotice}
         onTyping={closeKeypad}
       />
-      <Group>
-        <NoteField control={control} name="note" placeholder="What was it for?" onFocus={closeKeypad} />
-        <TagsField control={control} name="tags" known={tag} onFocus={closeKeypad} />
-        {accounts.length > 0 && (
-          <OptionField
-            control={control}
-            name="accountId"
-            label="Account"
-            options={[{ value: null, label: 'None' }, ...namedOptions(accounts)]}
+      <View onLayout={({ nativeEvent }) => (fieldsTop.current = nativeEvent.layout.y)}>
+        <Group>
+          <TransactionMerchant
+            form={handlers.form}
+            ledgerId={ledger.id}
+            isStored={!!onDelete}
+            onFocus={showSuggestions}
           />
-        )}
-      </Group>
+          <NoteField control={control} name="note" placeholder="What was it for?" onFocus={closeKeypad} />
+          <TagsField control={control} name="tags" known={tag} onFocus={closeKeypad} />
+          {accounts.length > 0 && (
+            <OptionField
+              control={control}
+              name="accountId"
+              label="Account"
+              options={[{ value: null, label: 'None' }, ...namedOptions(accounts)]}
+            />
+          )}
+        </Group>
+      </View>
       {closing}
     </Screen>
   );

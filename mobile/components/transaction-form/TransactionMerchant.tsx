@@ -27,7 +27,10 @@ export function TransactionMerchant({ form, ledgerId, isStored, onFocus }: Props
     // On a new form nobody chose Expense, so an employer may make it Income.
     const becomesIncome = !isStored && nature === 'expense' && usual?.kind === 'income';
     brought.current = usual && (usual.kind === kind || becomesIncome) ? usual.id : null;
-    setAsTyped(form, { categoryId: brought.current, ...(becomesIncome && { nature: 'income', type: 'income' }) });
+    setAsTyped(form, {
+      categoryId: brought.current,
+      ...(becomesIncome && { nature: 'income', type: 'income' }),
+    });
   }
 
   return (

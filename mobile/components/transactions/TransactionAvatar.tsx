@@ -8,13 +8,13 @@ import { useCorrection } from '@/hooks/useMerchants';
 
 interface Props {
   transaction: Pick<Transaction, 'ledgerId' | 'categoryId' | 'merchantKey' | 'merchantLogoUrl'> &
-    Partial<Pick<Transaction, 'isTransfer'>>;
+    Partial<Pick<Transaction, 'isTransfer' | 'merchantName'>>;
   size?: number;
   /** Turn off where every row has the same category. */
   badge?: boolean;
 }
 
-/** The merchant's logo with a category badge, or else the category's icon. */
+/** The merchant's logo with a category badge, else the category's icon, else the merchant's initials. */
 export function TransactionAvatar({ transaction, size, badge = true }: Props): ReactNode {
   const { ledgerId, categoryId, merchantKey, merchantLogoUrl, isTransfer } = transaction;
   const category = followForwarding(useBook(ledgerId).categoriesById, categoryId);
@@ -24,6 +24,7 @@ export function TransactionAvatar({ transaction, size, badge = true }: Props): R
       ledgerId={ledgerId}
       logoUrl={correctedLogo(merchantLogoUrl, choice)}
       category={isTransfer ? { icon: 'swap-horizontal' } : (category ?? { icon: 'help' })}
+      name={category || isTransfer ? null : (choice.name ?? transaction.merchantName)}
       badge={badge}
       size={size}
     />

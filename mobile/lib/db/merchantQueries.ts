@@ -1,11 +1,20 @@
-import { EARLIEST_DATE, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import {
+  EARLIEST_DATE,
+  rangeContains,
+  type CalendarDate,
+  type DateRange,
+} from '@cashflow/core/calendar/dates';
+import { correctedLogo, type TransactionMerchant } from '@cashflow/core/merchants/choices';
 import type { Cashflow } from '@cashflow/core/transactions/totals';
 import type { Direction, Transaction } from '@cashflow/core/model/rows';
+import type { BucketTotals, Tally } from '@cashflow/core/trends/points';
 import { sql } from 'drizzle-orm';
-import { requireAllSince, type LedgerScope } from './scope';
-import { matchingTransactions } from './transactionFilter';
+import { amongJson } from './jsonLists';
+import { topMerchants } from './merchantTotals';
+import { liveCategoryId, requireAllSince, type LedgerScope } from './scope';
+import { matchingLines, matchingTransactions } from './transactionFilter';
 import { findTransactions, sumMatching } from './transactionQueries';
-import { readTransactions } from './transactionRows';
+import { readTransactions, readTransactionsAt } from './transactionRows';
 
 const RECENT_TRANSACTIONS = 100;
 
@@ -27,7 +36,8 @@ export async function typicalTransaction(
   const [transaction] = await readTransactions(
     scope.db,
     sql`select * from transactions where rowid = (select rowid from transactions indexed by transactions_by_merchant
-      where ledger_id = ${scope.ledgerId} and merchant_key = ${merchantKey} and standing <> 'deleted'
+      where merchant_key is not null and ${amongJson(sql`merchant_key`, scope.book.merchants.keysOf(merchantKey))}
+        and ledger_id = ${scope.ledgerId} and standing <> 'deleted'
       order by type = 'expense' desc, date desc limit 1)`,
   );
   if (!transaction) requireAllSince(scope, EARLIEST_DATE);
@@ -82,52 +92,57 @@ export function merchantOf(scope: LedgerScope, transaction: Transaction): KnownM
   };
 }
 
-export type MerchantTotal = KnownMerchant & Tally;
-type StoredTally = [key: string, categoryId: string, amountMinor: number, count: number, rowid: number];
-
-/** Sums `lines` by merchant. Each takes the category that most of its lines are in. */
-async function tallyByMerchant(scope: LedgerScope, lines: SQL): Promise<MerchantTotal[]> {
-  const [text] = await scope.db.get<[string]>(sql`
-    select json_group_array(json_array(merchant_key, category_id, amount, uses, sample)) from (
-      select merchant_key, category_id, sum(amount_minor) amount, count(*) uses, max(rowid) sample
-      ${lines} and merchant_key is not null group by merchant_key, category_id order by uses desc)`);
-  const tallies = new Map<string, Tally & { rowid: number; storedId: string }>();
-  for (const [storedKey, storedId, amountMinor, count, rowid] of JSON.parse(text) as StoredTally[]) {
-    const key = scope.book.merchants.mainKey(storedKey);
-    const tally = tallies.get(key) ?? { amountMinor: 0, count: 0, rowid, storedId };
-    tallies.set(key, { ...tally, amountMinor: tally.amountMinor + amountMinor, count: tally.count + count });
-  }
-  const samples = await readTransactionsAt(scope.db, [...tallies.values()].map(({ rowid }) => rowid));
-  return [...tallies.values()].flatMap(({ rowid, storedId, ...tally }) => {
-    const sample = samples.get(rowid);
-    return sample ? { ...merchantOf(scope, { ...sample, categoryId: storedId }), ...tally } : [];
-  });
-}
+export type MerchantTotal = Omit<KnownMerchant, 'purpose'> & Tally;
 
 /** Largest sum first, net of refunds. */
-export async function merchantTotals(
+export async function rankedMerchants(
   scope: LedgerScope,
-  { start, end }: DateRange,
+  range: DateRange,
   type: Direction,
+  limit = Infinity,
 ): Promise<MerchantTotal[]> {
-  requireAllSince(scope, start);
-  const totals = await tallyByMerchant(scope, matchingLines(scope, { from: start, to: end, type }));
-  return totals.sort((a, b) => b.amountMinor - a.amountMinor || (a.merchantKey < b.merchantKey ? -1 : 1));
+  return (await topMerchants(scope, range, { type }, limit)).map(
+    ({ merchantKey, merchantName, ...tally }) => ({
+      ...tally,
+      ledgerId: scope.ledgerId,
+      merchantKey,
+      merchantName: scope.book.merchants.correctionOf(merchantKey).name ?? merchantName ?? merchantKey,
+    }),
+  );
 }
 
 /** Years of an ordinary account, and a bound on the cost in a huge ledger. */
 const REMEMBERED_TRANSACTIONS = 10_000;
 
+export type OwnMerchant = KnownMerchant & { count: number };
+
 /** The merchants of the latest transactions, the most used first, each with its usual category. */
-export async function ownMerchants(scope: LedgerScope): Promise<MerchantTotal[]> {
-  const merchants = await tallyByMerchant(
-    scope,
-    sql`from (select rowid as rowid, merchant_key, category_id, amount_minor ${matchingTransactions(scope, {})}
-      order by date desc limit ${REMEMBERED_TRANSACTIONS}) where true`,
+export async function ownMerchants(scope: LedgerScope): Promise<OwnMerchant[]> {
+  const { mainKey, correctionOf } = scope.book.merchants;
+  const [text] = await scope.db.get<[string]>(sql`
+    select json_group_array(json_array(merchant_key, sample, uses)) from (
+      select merchant_key, max(place) sample, count(*) uses from (
+        select rowid as place, merchant_key, category_id ${matchingTransactions(scope, {})}
+        order by date desc limit ${REMEMBERED_TRANSACTIONS})
+      where merchant_key is not null group by merchant_key, category_id order by category_id = '', uses desc)`);
+  // The first sample of each merchant is from its fullest category.
+  const tallies = new Map<string, { rowid: number; count: number }>();
+  for (const [storedKey, rowid, count] of JSON.parse(text) as [string, number, number][]) {
+    const held = tallies.get(mainKey(storedKey));
+    tallies.set(mainKey(storedKey), { rowid: held?.rowid ?? rowid, count: (held?.count ?? 0) + count });
+  }
+  const samples = await readTransactionsAt(
+    scope.db,
+    [...tallies.values()].map(({ rowid }) => rowid),
   );
-  const usual = ({ merchantKey, categoryId }: KnownMerchant): string | null =>
-    scope.book.merchants.correctionOf(merchantKey).categoryId ?? categoryId;
-  return merchants.map((one) => ({ ...one, categoryId: usual(one) })).sort((a, b) => b.count - a.count);
+  return [...tallies]
+    .flatMap(([key, { rowid, count }]) => {
+      const sample = samples.get(rowid);
+      if (!sample) return [];
+      const categoryId = correctionOf(key).categoryId ?? sample.categoryId;
+      return { ...merchantOf(scope, { ...sample, categoryId }), count };
+    })
+    .sort((a, b) => b.count - a.count);
 }
 
 /** A merchant's lines of one type, summed for each range of whole months. */

@@ -1,59 +1,77 @@
-import { earlierOf, plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';
+import {
+  earlierOf,
+  monthStart,
+  plusDays,
+  type CalendarDate,
+  type DateRange,
+} from '@cashflow/core/calendar/dates';
 import {
   LOOK_BACK_DAYS,
   noticeRegularPayments,
+  type Payment,
   type RegularPayment,
 } from '@cashflow/core/merchants/regularPayments';
-import type { TransactionMerchant } from '@cashflow/core/merchants/choices';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
-import { liveCategoryId, requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
-import { SPLIT, transactions } from './tables';
+import { merchantOf, type KnownMerchant } from './merchantQueries';
+import { requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
+import { transactions } from './tables';
 import { countedSpan } from './totalsQueries';
-import { readTransactions } from './transactionRows';
+import { readTransactionsAt } from './transactionRows';
 
-export interface MerchantPayment extends RegularPayment, TransactionMerchant {
-  merchantKey: string;
-  /** That of the merchant's newest payment. */
-  categoryId: string | null;
-}
+/** Its category is that of its newest payment. */
+export type MerchantPayment = RegularPayment & KnownMerchant;
 
 interface Narrowing {
   merchantKey?: string;
+  /** Only the merchants that were paid under one of these. */
   categoryIds?: readonly (string | null)[];
 }
 
 /** A merchant paid more often than this is a shop. Leaving those out bounds the cost in a huge ledger. */
 const MOST_PAYMENTS = 600;
 
-type StoredPayment = [date: CalendarDate, amountMinor: number, rowid: number];
+type StoredPayment = Payment & { rowid: number };
 
-/** Each merchant's counted payments since a date, oldest first. */
+function candidateKeys(
+  scope: LedgerScope,
+  { start, end }: DateRange,
+  { merchantKey, categoryIds }: Narrowing,
+): SQL {
+  const ofMerchant = merchantKey && amongJson(sql`merchant_key`, scope.book.merchants.keysOf(merchantKey));
+  const inCategory = categoryIds && amongJson(sql`category_id`, storedCategoryIds(scope, categoryIds));
+  return sql`select merchant_key from merchant_totals
+    where ledger_id = ${scope.ledgerId} and period between ${monthStart(start)} and ${end}
+      and type = 'expense' and count > 0 and merchant_key <> '' and ${ofMerchant || sql`true`}
+    group by merchant_key having sum(count) <= ${MOST_PAYMENTS} and max(${inCategory ?? sql`true`})`;
+}
+
+/** Each merchant's counted payments, oldest first. */
 async function paymentsByMerchant(
   scope: LedgerScope,
-  { start, end }: { start: CalendarDate; end: CalendarDate },
-  { merchantKey, categoryIds }: Narrowing,
-): Promise<Map<string, StoredPayment[]>> {
-  const { merchants, categoriesById } = scope.book;
-  const storedIds = categoryIds
-    ? storedCategoryIds(scope, categoryIds)
-    : [SPLIT, ...storedCategoryIds(scope, [null, ...categoriesById.keys()])];
-  const narrowed = merchantKey
-    ? sql`indexed by transactions_by_merchant where ${amongJson(transactions.merchantKey, merchants.keysOf(merchantKey))}`
-    : sql`indexed by transactions_by_category where ${amongJson(transactions.categoryId, storedIds)}`;
+  range: DateRange,
+  narrowing: Narrowing,
+): Promise<StoredPayment[][]> {
   const [text] = await scope.db.get<[string]>(sql`
-    select json_group_array(json_array(merchant_key, json(payments))) from (
-      select merchant_key, json_group_array(json_array(date, amount_minor, rowid)) payments
-      from transactions ${narrowed} and merchant_key is not null and date between ${start} and ${end}
-        and ledger_id = ${scope.ledgerId} and standing = 'posted' and type = 'expense'
-      group by merchant_key having count(*) <= ${MOST_PAYMENTS})`);
+    select json_group_array(json_array(merchant_key, date, amount_minor, rowid))
+    from transactions indexed by transactions_by_merchant
+    where merchant_key is not null and ${transactions.merchantKey} in (${candidateKeys(scope, range, narrowing)})
+      and date between ${range.start} and ${range.end}
+      and ledger_id = ${scope.ledgerId} and standing = 'posted' and type = 'expense'`);
   const byMerchant = new Map<string, StoredPayment[]>();
-  for (const [storedKey, payments] of JSON.parse(text) as [string, StoredPayment[]][]) {
-    const key = merchants.mainKey(storedKey);
-    byMerchant.set(key, [...(byMerchant.get(key) ?? []), ...payments]);
+  for (const [storedKey, date, amountMinor, rowid] of JSON.parse(text) as [
+    string,
+    string,
+    number,
+    number,
+  ][]) {
+    const key = scope.book.merchants.mainKey(storedKey);
+    const payments = byMerchant.get(key) ?? [];
+    payments.push({ date, amountMinor, rowid });
+    byMerchant.set(key, payments);
   }
-  for (const payments of byMerchant.values()) payments.sort(([a], [b]) => Number(a > b) - Number(a < b));
-  return byMerchant;
+  const byDate = (a: Payment, b: Payment): number => Number(a.date > b.date) - Number(a.date < b.date);
+  return [...byMerchant.values()].map((payments) => payments.sort(byDate));
 }
 
 /** The regular payments that have not stopped, dearest first. A merchant can have several. */
@@ -65,31 +83,17 @@ export async function loadRegularPayments(
   const start = plusDays(today, -LOOK_BACK_DAYS);
   requireAllSince(scope, start);
   const latest = earlierOf(today, (await countedSpan(scope))?.end ?? today);
-  const found = [...(await paymentsByMerchant(scope, { start, end: today }, narrowing))].flatMap(
-    ([merchantKey, stored]) => {
-      const payments = stored.map(([date, amountMinor, rowid]) => ({ date, amountMinor, rowid }));
-      return noticeRegularPayments(payments, { today, latest }).map((payment) => ({
-        payment,
-        merchantKey,
-        rowid: stored[payments.findLastIndex((one) => one === payment.payments.at(-1))]?.[2],
-      }));
-    },
+  const found = (await paymentsByMerchant(scope, { start, end: today }, narrowing)).flatMap((payments) =>
+    noticeRegularPayments(payments, { today, latest }),
   );
-
-  const newest = await readTransactions(
-    scope.db,
-    sql`select transactions.* from json_each(${JSON.stringify(found.map(({ rowid }) => rowid))})
-      cross join transactions on transactions.rowid = value order by key`,
-  );
+  const newestOf = ({ payments }: RegularPayment): number => (payments.at(-1) as StoredPayment).rowid;
+  const newest = await readTransactionsAt(scope.db, found.map(newestOf));
   return found
-    .flatMap(({ payment, merchantKey }, place) => {
-      const transaction = newest[place];
-      if (!transaction) return [];
-      const { merchantName, merchantLogoUrl, purpose } = transaction;
-      const categoryId = liveCategoryId(scope, transaction.categoryId);
-      const name = scope.book.merchants.correctionOf(transaction.merchantKey).name ?? merchantName;
-      return { ...payment, merchantKey, merchantName: name, merchantLogoUrl, purpose, categoryId };
+    .flatMap((payment) => {
+      const transaction = newest.get(newestOf(payment));
+      return transaction && transaction.purpose !== 'cash'
+        ? { ...payment, ...merchantOf(scope, transaction) }
+        : [];
     })
-    .filter(({ purpose }) => purpose !== 'cash')
     .sort((a, b) => b.yearlyMinor - a.yearlyMinor);
 }

@@ -68,10 +68,16 @@ async function unsortedSums(scope: LedgerScope): Promise<Sums[]> {
 
 async function withDetails(scope: LedgerScope, merchants: Sums[]): Promise<UnsortedMerchant[]> {
   const { keysOf, mainKey } = scope.book.merchants;
-  const samples = await readTransactionsAt(scope.db, merchants.map(({ rowid }) => rowid));
+  const samples = await readTransactionsAt(
+    scope.db,
+    merchants.map(({ rowid }) => rowid),
+  );
   const filed = await scope.db.values<[string, Direction, string]>(sql`
     select merchant_key, type, category_id from transactions indexed by transactions_by_merchant
-    where merchant_key is not null and ${amongJson(transactions.merchantKey, merchants.flatMap(({ key }) => keysOf(key)))}
+    where merchant_key is not null and ${amongJson(
+      transactions.merchantKey,
+      merchants.flatMap(({ key }) => keysOf(key)),
+    )}
       and ledger_id = ${scope.ledgerId} and standing = 'posted'
     group by merchant_key, type, category_id order by count(*) desc`);
   return merchants.flatMap((merchant) => {
@@ -114,7 +120,10 @@ export async function merchantRows(scope: LedgerScope, merchantKey: string): Pro
 }
 
 /** The transactions to offer a category that is new, or has a new purpose. It need not be stored yet. */
-export async function transactionsBelongingIn(scope: LedgerScope, category: Category): Promise<Transaction[]> {
+export async function transactionsBelongingIn(
+  scope: LedgerScope,
+  category: Category,
+): Promise<Transaction[]> {
   requireAllSince(scope, EARLIEST_DATE);
   const others = [...scope.book.categoriesById.values()].filter(({ id }) => id !== category.id);
   const purposes = purposesPlacedIn(category.id, [...others, category]);
@@ -126,5 +135,8 @@ export async function transactionsBelongingIn(scope: LedgerScope, category: Cate
           or (category_id = '' and instr(search_text, ${foldText(category.name)})))`,
   );
   const candidates = found.map((transaction) => withLiveIds(scope, transaction));
-  return belongingIn(category, purposes, candidates, scope.book.merchants).slice(0, MAX_TRANSACTIONS_PER_ACTION);
+  return belongingIn(category, purposes, candidates, scope.book.merchants).slice(
+    0,
+    MAX_TRANSACTIONS_PER_ACTION,
+  );
 }

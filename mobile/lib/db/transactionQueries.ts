@@ -37,7 +37,7 @@ export interface TransactionPage {
   netByDay: Record<CalendarDate, number>;
 }
 
-function withLiveIds(scope: LedgerScope, transaction: Transaction): Transaction {
+export function withLiveIds(scope: LedgerScope, transaction: Transaction): Transaction {
   return {
     ...transaction,
     categoryId: liveCategoryId(scope, transaction.categoryId),

@@ -140,3 +140,17 @@ export async function readTransactionsById(db: Db, ids: readonly string[]): Prom
     ? []
     : readTransactions(db, sql`select * from transactions where ${amongJson(transactions.id, ids)}`);
 }
+
+/** For the rows that a grouping query has picked out, by their `rowid`. */
+export async function readTransactionsAt(
+  db: Db,
+  rowids: readonly number[],
+): Promise<Map<number, Transaction>> {
+  const [places, text] = await db.get<[string, string]>(sql`
+    select json_group_array(rowid), ${PACKED_TRANSACTIONS} from transactions
+    where rowid in (select value from json_each(${JSON.stringify(rowids)}))`);
+  const found = unpackTransactions(text);
+  return new Map(
+    (JSON.parse(places) as number[]).map((rowid, place) => [rowid, found[place] as Transaction]),
+  );
+}

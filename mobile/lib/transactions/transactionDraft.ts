@@ -1,4 +1,10 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import type { TransactionMerchant } from '@cashflow/core/merchants/choices';
+import {
+  merchantFieldsIn,
+  typedMerchantField,
+  type TypedMerchant,
+} from '@cashflow/core/merchants/suggestions';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { writableSchemas } from '@cashflow/core/model/writable';
 import { change, type Change } from '@cashflow/core/sync/operations';
@@ -13,8 +19,18 @@ import { natureOf, type Nature } from './nature';
 type Plain = Pick<Transaction, 'type' | 'categoryId' | 'date' | 'note' | 'accountId'> & { nature: Nature };
 export type TypedPart = { categoryId: string | null; amount: string };
 /** What the transaction form holds. */
-export type TransactionDraft = Plain & { amount: string; tags: TypedTags; parts: TypedPart[] };
-export type TransactionValues = Plain & { amount: number; tags: string[]; parts: Part[] };
+export type TransactionDraft = Plain & {
+  amount: string;
+  tags: TypedTags;
+  parts: TypedPart[];
+  merchant: TypedMerchant;
+};
+export type TransactionValues = Plain & {
+  amount: number;
+  tags: string[];
+  parts: Part[];
+  merchant: TransactionMerchant;
+};
 
 export function transactionSchema(
   amount: z.ZodType<number, string>,
@@ -24,7 +40,13 @@ export function transactionSchema(
     .transform(({ categoryId, amount: amountMinor }) => ({ categoryId, amountMinor }));
   return writableSchemas.transaction
     .pick({ type: true, categoryId: true, date: true, note: true, accountId: true })
-    .extend({ nature: z.custom<Nature>(), amount, tags: typedTagsField, parts: z.array(part) })
+    .extend({
+      nature: z.custom<Nature>(),
+      amount,
+      tags: typedTagsField,
+      parts: z.array(part),
+      merchant: typedMerchantField,
+    })
     .superRefine(({ nature, categoryId, amount: amountMinor, parts }, context) => {
       const refuse = (message: string, ...path: (string | number)[]): void =>
         context.addIssue({ code: 'custom', message, path });
@@ -46,6 +68,7 @@ export function blankDraft(date: CalendarDate): TransactionDraft {
     note: '',
     accountId: null,
     tags: { names: [], draft: '' },
+    merchant: { text: '', picked: null },
   };
 }
 
@@ -66,6 +89,7 @@ export function valuesOf(transaction: Transaction, book: LedgerBook): Transactio
     note,
     accountId,
     tags: tagNamesOf(transaction, book),
+    merchant: merchantFieldsIn(transaction),
   };
 }
 
@@ -83,6 +107,10 @@ export function draftOf(
       amount: asTyped(amountMinor),
     })),
     tags: { names: values.tags, draft: '' },
+    merchant: {
+      text: book.merchants.correctionOf(transaction.merchantKey).name ?? transaction.merchantName ?? '',
+      picked: values.merchant,
+    },
   };
 }
 
@@ -108,11 +136,12 @@ export function transactionChanges(
   values: TransactionValues,
   { id, ledgerId, book, newId, before }: Target,
 ): Change[] {
-  const { amount, tags, nature, ...plain } = before ? changedFields(before, values) : values;
+  const { amount, tags, nature, merchant, ...plain } = before ? changedFields(before, values) : values;
   const tagging = tags && resolveTags(tags, ledgerId, book.rows.tag, newId);
   const isTransfer = transferChange(values, before);
   const fields = {
     ...plain,
+    ...((before ?? merchant?.merchantKey) && merchant),
     ...(amount && { amountMinor: amount }),
     ...(tagging && { tagIds: tagging.tagIds }),
     ...(isTransfer !== undefined && (isTransfer ? TRANSFER_STATES : NOT_TRANSFER_STATES)),
