@@ -29,6 +29,14 @@ function buildLogos() {
   );
 }
 
+function buildEmptyDatabase() {
+  const script = 'server/scripts/buildEmptyDatabase.ts';
+  const inputs = [script, 'node_modules/@electric-sql/pglite/package.json'];
+  return stepIfStale('Making the empty database', { inputs, stamp: 'dist/database/.inputs' }, () =>
+    run(`tsx ${script}`),
+  );
+}
+
 async function precompress(folder) {
   const names = (await readdir(folder, { recursive: true })).filter((name) =>
     /\.(js|css|wasm|ttf)$/.test(name),
@@ -61,7 +69,7 @@ function buildProgram() {
 }
 
 export async function buildServer() {
-  await Promise.all([buildLogos(), buildProgram()]);
+  await Promise.all([buildLogos(), buildEmptyDatabase(), buildProgram()]);
 }
 
 export async function buildProduct() {
