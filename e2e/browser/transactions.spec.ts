@@ -32,7 +32,8 @@ test('filters and search narrow the list and its total', async ({ page, user, le
   await page.clock.setSystemTime('2025-03-15T12:00:00Z');
   await openApp();
   await button(page, 'Search transactions').click();
-  await expect(rows(page)).toHaveCount(4);
+  await expect(rows(page)).toHaveCount(5);
+  await expect(transactionLine(page, 'Card repayment')).toContainText('Transfer');
   await expect(transactionLine(page, 'Corner Shop')).toContainText('Pending');
   await expect(total(page)).toContainText('+€990.50');
 

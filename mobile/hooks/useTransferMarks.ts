@@ -62,7 +62,8 @@ export function useTransferMarks(ledgerId: string): TransferMarks {
     },
     async markMerchant(merchantKey, isTransfer) {
       const scope = device.scope(ledgerId);
-      const choice = { merchantKey, ...scope.book.merchants.correctionOf(merchantKey) };
+      const { merchants } = scope.book;
+      const choice = { merchantKey: merchants.mainKey(merchantKey), ...merchants.correctionOf(merchantKey) };
       const past = await withOtherSides(
         await merchantTransactionsToMark(scope, merchantKey, isTransfer),
         isTransfer,

@@ -1,6 +1,6 @@
 import type { BudgetProgress } from '@cashflow/core/budgets/overview';
 import { monthOf, plusDays, toUtcDate, type CalendarDate } from '@cashflow/core/calendar/dates';
-import { cashflowOf, type Cashflow } from '@cashflow/core/transactions/totals';
+import { transactionCountOf, cashflowOf, type Cashflow } from '@cashflow/core/transactions/totals';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { daysOf } from '@cashflow/core/trends/buckets';
 import { budgetLook } from '@/lib/budgets/look';
@@ -50,7 +50,7 @@ async function spendingByDay(
   const totals = await totalsByRange(scope, days, { type: 'expense' });
   return days.map(({ start: date }, place) => {
     const ofDay = totals[place] ?? [];
-    const count = ofDay.reduce((sum, total) => sum + total.count, 0);
+    const count = transactionCountOf(ofDay);
     return { date, spentMinor: cashflowOf(ofDay).expenseMinor, count };
   });
 }

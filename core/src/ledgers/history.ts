@@ -1,5 +1,5 @@
 import { earlierOf, laterOf, monthsCovering, type CalendarDate, type DateRange } from '../calendar/dates';
-import { cashflowOf, type Cashflow, type CategoryTotal } from '../transactions/totals';
+import { cashflowOf, transactionCountOf, type Cashflow, type CategoryTotal } from '../transactions/totals';
 
 export interface HistoryMonth extends Cashflow, DateRange {
   count: number;
@@ -35,7 +35,7 @@ export function historyYears(
   const byYear = new Map<string, HistoryMonth[]>();
   months.forEach((range, place) => {
     const own = totals[place] ?? [];
-    const count = own.reduce((sum, total) => sum + total.count, 0);
+    const count = transactionCountOf(own);
     const year = range.start.slice(0, 4);
     byYear.set(year, [{ ...range, ...cashflowOf(own), count }, ...(byYear.get(year) ?? [])]);
   });

@@ -3,6 +3,13 @@ import type { Line } from './counting';
 /** The sum of one category's lines within a date range. Refunds can take it below zero. */
 export interface CategoryTotal extends Line {
   count: number;
+  /** How many of those are splits that another category's total counts first. */
+  repeats?: number;
+}
+
+/** The number of transactions behind the totals of all categories, each split counted once. */
+export function transactionCountOf(totals: readonly CategoryTotal[]): number {
+  return totals.reduce((sum, { count, repeats = 0 }) => sum + count - repeats, 0);
 }
 
 export interface Cashflow {

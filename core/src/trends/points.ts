@@ -40,7 +40,7 @@ export function tallyOf(totals: readonly CategoryTotal[], { type, categoryId }: 
   for (const total of totals) {
     if (total.type !== type || (categoryId !== undefined && total.categoryId !== categoryId)) continue;
     tally.amountMinor += total.amountMinor;
-    tally.count += total.count;
+    tally.count += categoryId === undefined ? total.count - (total.repeats ?? 0) : total.count;
   }
   return tally;
 }

@@ -59,7 +59,7 @@ export function MatchingTotal({
     uncounted > 0 &&
       (uncounted === rows ? 'Not counted in totals' : `${uncounted.toLocaleString()} pending, not counted`),
     transfers > 0 &&
-      `${moneyLabel(movedMinor, ledger.currency)} moved in ${countOf(transfers, 'transfer')}, not counted`,
+      `${moneyLabel(movedMinor, ledger.currency)} moved in ${countOf(transfers, 'transfer')}`,
   ].filter(Boolean);
   return (
     <Card role="status" aria-label="Total" wash={ledger.color} style={styles.card}>

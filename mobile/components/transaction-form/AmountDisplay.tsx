@@ -28,7 +28,8 @@ export function AmountDisplay({ control, currency, autoFocus, onFocus, onSubmit 
   const colors = useColors();
   const input = useRef<TextInput>(null);
   const { field, fieldState } = useController({ control, name: 'amount' });
-  const type = useWatch({ control, name: 'type' });
+  const [type, nature] = useWatch({ control, name: ['type', 'nature'] });
+  const isGain = type === 'income' && nature !== 'transfer';
   const variant = field.value.length > LONG_AMOUNT || hasLargeText() ? 'figure' : 'hero';
   const { fontSize, fontFamily, letterSpacing } = TYPE[variant];
   useStrayDigits(input);
@@ -68,7 +69,7 @@ export function AmountDisplay({ control, currency, autoFocus, onFocus, onSubmit 
             showSoftInputOnFocus={false}
             style={[
               styles.input,
-              { fontSize, fontFamily, letterSpacing, color: type === 'income' ? colors.income : colors.text },
+              { fontSize, fontFamily, letterSpacing, color: isGain ? colors.income : colors.text },
             ]}
           />
         </View>

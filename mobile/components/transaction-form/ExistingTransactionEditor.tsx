@@ -120,7 +120,7 @@ export function ExistingTransactionEditor({ opened, live, ledger }: Props): Reac
       closing={
         live && (
           <>
-            {savedNature === 'expense' && statusOf(live) === 'posted' && <RefundRow expense={live} />}
+            {nature === 'expense' && live.type === 'expense' && statusOf(live) === 'posted' && <RefundRow expense={live} />}
             <MoveTransactionRow transaction={live} />
           </>
         )

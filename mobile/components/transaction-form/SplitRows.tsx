@@ -34,7 +34,7 @@ function Line({
   return (
     <View style={styles.line}>
       <View style={styles.category}>
-        <IconCircle icon={look.icon} color={look.color} size={32} />
+        <IconCircle icon={look.icon} color={look.color} size={24} />
         <View style={styles.name}>
           <Text variant="strong">{look.name}</Text>
           {caption ? (
@@ -125,6 +125,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: TOUCH + SPACE.between,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: 4,
     paddingLeft: SPACE.rowX,
@@ -132,7 +133,7 @@ const useStyles = themedStyles((colors) => ({
   },
   category: {
     flexGrow: 1,
-    flexBasis: 124 * textScale(),
+    flexBasis: 136 * textScale(),
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.tight,
@@ -141,7 +142,7 @@ const useStyles = themedStyles((colors) => ({
   figure: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
   rest: { paddingRight: TOUCH + SPACE.tight },
   input: {
-    width: 96 * textScale(),
+    width: 84 * textScale(),
     paddingHorizontal: SPACE.tight,
     borderRadius: SPACE.between,
     backgroundColor: colors.fill,

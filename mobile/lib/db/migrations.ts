@@ -1,43 +1,32 @@
 import type { SqlDriver } from './connection';
+import { COUNTING_TRIGGERS, countTransaction } from './countingTriggers';
+import { SPLIT } from './tables';
 
-/** Adds a counted transaction to its day's and its month's total, or takes it away. */
-const countTransaction = (row: 'new' | 'old', sign: '+' | '-'): string => {
-  const total = (grain: string, period: string): string =>
-    `(${row}.ledger_id, '${grain}', ${period}, ${row}.category_id, ${row}.type, ${sign}${row}.amount_minor, ${sign}1)`;
-  return `insert into totals values ${total('day', `${row}.date`)}, ${total('month', `substr(${row}.date, 1, 8) || '01'`)}
-    on conflict do update set amount_minor = amount_minor + excluded.amount_minor, count = count + excluded.count;`;
-};
+// In these two, setting `standing` makes the triggers count the row anew.
 
-/** The same for each share of a split. */
-const countShares = (row: 'new' | 'old', sign: '+' | '-'): string =>
-  `insert into totals select ${row}.ledger_id, grain, period, key, ${row}.type, ${sign}value, ${sign}1
-    from json_each(${row}.shares), (select 'day' as grain, ${row}.date as period
-      union all select 'month', substr(${row}.date, 1, 8) || '01') where true
-    on conflict do update set amount_minor = amount_minor + excluded.amount_minor, count = count + excluded.count;`;
+/**
+ * Money against its category's kind was no refund in 0.1.0, and must not become one. The server gives each such row
+ * a category of its own kind, and until that arrives it has none. A row with `parts` came from a newer server.
+ */
+const KEEP_FIGURES = `
+  update transactions set category_id = '', standing = standing
+  where (category_id, type) in (
+    select id, iif(body ->> 'kind' = 'income', 'expense', 'income') from records where kind = 'category'
+  ) and rest -> 'parts' is null;
+  update transactions set rest = json_remove(rest, '$.isTransfer')
+  where standing not in ('transfer', 'deleted') and instr(rest, '"isTransfer"');`;
 
-/** The same for its month's total by merchant. A transaction that is not split is one share. */
-const countForMerchant = (row: 'new' | 'old', sign: '+' | '-', isSplit: boolean): string => {
-  const [category, amount] = isSplit ? ['key', 'value'] : [`${row}.category_id`, `${row}.amount_minor`];
-  const total = `${row}.ledger_id, substr(${row}.date, 1, 8) || '01', ${category}, coalesce(${row}.merchant_key, ''),
-    ${row}.type, ${sign}${amount}, ${sign}1`;
-  return `insert into merchant_totals ${isSplit ? `select ${total} from json_each(${row}.shares) where true` : `values (${total})`}
-    on conflict do update set amount_minor = amount_minor + excluded.amount_minor, count = count + excluded.count;`;
-};
-
-const COUNTING_TRIGGERS = (
-  [
-    ['count_added', 'insert', 'new', '+'],
-    ['count_edited', 'update of standing', 'new', '+'],
-    ['uncount_edited', 'update of standing', 'old', '-'],
-    ['uncount_removed', 'delete', 'old', '-'],
-  ] as const
-).map(
-  ([name, event, row, sign]) => `drop trigger ${name};
-   create trigger ${name} after ${event} on transactions when ${row}.standing = 'posted' and ${row}.shares is null
-     begin ${countTransaction(row, sign)} ${countForMerchant(row, sign, false)} end;
-   create trigger ${name}_split after ${event} on transactions when ${row}.standing = 'posted' and ${row}.shares is not null
-     begin ${countShares(row, sign)} ${countForMerchant(row, sign, true)} end;`,
-);
+/** For the splits that 0.1.0 was sent by a newer server. This is `sharesOf` in SQL, and a test holds the two equal. */
+const SHARE_OUT_SPLITS = `
+  update transactions set standing = standing, category_id = '${SPLIT}',
+    rest = json_set(rest, '$.categoryId', nullif(category_id, '')),
+    shares = (select json_group_object(category, total) from (
+      select category, sum(amount) as total from (
+        select category, min(asked, amount_minor - (sum(asked) over (order by place) - asked)) as amount from (
+          select key as place, coalesce(value ->> 'categoryId', '') as category, value ->> 'amountMinor' as asked
+          from json_each(json_insert(rest -> 'parts', '$[#]', json_object('categoryId', category_id, 'amountMinor', amount_minor)))))
+      where amount > 0 group by category))
+  where instr(rest, '"parts":[{');`;
 
 /**
  * Append only: a device runs the steps that it has not run yet.
@@ -81,12 +70,11 @@ const STEPS = [
    create trigger uncount_removed after delete on entries when old.standing = 'posted'
      begin ${countTransaction('old', '-')} end;`,
 
-  // Money against its category's kind was no refund before, and must not become one. The server gives each such
-  // row a category of its own kind, and until that arrives it is uncategorised. Setting `standing` recounts it.
   `drop index entries_by_date; drop index entries_by_category; drop index entries_by_merchant;
    drop index entries_tagged; drop index entries_uncounted;
    alter table entries rename to transactions;
    alter table transactions add column shares text;
+   alter table totals add column repeats integer not null default 0;
    create table merchant_totals (
      ledger_id text not null, period text not null, category_id text not null, merchant_key text not null,
      type text not null, amount_minor integer not null, count integer not null,
@@ -96,10 +84,8 @@ const STEPS = [
      select ledger_id, substr(date, 1, 8) || '01', category_id, coalesce(merchant_key, ''), type, sum(amount_minor), count(*)
      from transactions where standing = 'posted' group by 1, 2, 3, 4, 5;
    ${COUNTING_TRIGGERS.join('\n')}
-   update transactions set category_id = '', standing = standing where (category_id, type) in (
-     select id, iif(body ->> 'kind' = 'income', 'expense', 'income') from records where kind = 'category');
-   update transactions set rest = json_remove(rest, '$.isTransfer')
-     where standing not in ('transfer', 'deleted') and instr(rest, '"isTransfer"');
+   ${KEEP_FIGURES}
+   ${SHARE_OUT_SPLITS}
    create index transactions_by_date
      on transactions (ledger_id, date, standing, type, amount_minor, tag_ids, search_text);
    create index transactions_by_category

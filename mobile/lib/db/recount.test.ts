@@ -8,7 +8,7 @@ import {
   KINDS,
   withCategoryIds,
 } from '@cashflow/core/transactions/testing/shapes';
-import { cashflowOf } from '@cashflow/core/transactions/totals';
+import { cashflowOf, transactionCountOf } from '@cashflow/core/transactions/totals';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
@@ -56,6 +56,8 @@ test('totals equal a recount of transfers, refunds and splits, for any edits and
           [total.amountMinor, total.count],
         ]);
         expect(held.sort()).toEqual(Object.entries(recount).sort());
+        const ids = lines.flatMap(({ id, date }) => (rangeContains(range, date) ? id : []));
+        expect(transactionCountOf(answers[place])).toBe(new Set(ids).size);
       });
     }),
     { numRuns: 25 },

@@ -44,6 +44,7 @@ export const totals = sqliteTable('totals', {
   type: text('type').$type<Direction>().notNull(),
   amountMinor: integer('amount_minor').notNull(),
   count: integer('count').notNull(),
+  repeats: integer('repeats').notNull(),
 });
 
 /** Counted transactions summed by month and merchant. Those without a merchant have an empty key. */

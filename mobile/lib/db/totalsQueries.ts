@@ -23,7 +23,7 @@ export interface TotalsFilter {
   categoryIds?: readonly (string | null)[];
 }
 
-type StoredTotal = [place: number, categoryId: string, type: Direction, amountMinor: number, count: number];
+type StoredTotal = [place: number, categoryId: string, type: Direction, amountMinor: number, count: number, repeats: number];
 type Piece = [grain: 'day' | 'month', from: string, to: string];
 
 /** Whole months come from the month totals, and only the days at either end from the day totals. */
@@ -52,8 +52,8 @@ export async function totalsByRange(
   const [text] = await scope.db.get<[string]>(sql`
     with pieces as materialized (select value ->> 0 place, value ->> 1 size, value ->> 2 first, value ->> 3 last
       from json_each(${JSON.stringify(pieces)}))
-    select json_group_array(json_array(place, category_id, type, amount, transactions)) from (
-      select place, category_id, type, sum(amount_minor) amount, sum(count) transactions
+    select json_group_array(json_array(place, category_id, type, amount, transactions, repeats)) from (
+      select place, category_id, type, sum(amount_minor) amount, sum(count) transactions, sum(repeats) repeats
       from pieces cross join totals
         on ledger_id = ${scope.ledgerId} and grain = size and period between first and last
       where count > 0
@@ -63,10 +63,11 @@ export async function totalsByRange(
   const result = ranges.map((): CategoryTotal[] => []);
   const mayHaveTwin: [CategoryTotal[], CategoryTotal][] = [];
   // By index, since taking thousands of rows apart through iterators costs as much as the query.
-  (JSON.parse(text) as StoredTotal[]).forEach(({ 0: place, 1: storedId, 2: went, 3: sum, 4: count }) => {
+  (JSON.parse(text) as StoredTotal[]).forEach(({ 0: place, 1: storedId, 2: went, 3: sum, 4: count, 5: repeats }) => {
     const { categoryId, type, amountMinor } = lineOf(went, sum, liveCategory(scope, storedId));
     const list = result[place] ?? [];
-    const total = { categoryId, type, amountMinor, count };
+    const total: CategoryTotal = { categoryId, type, amountMinor, count };
+    if (repeats > 0) total.repeats = repeats;
     if (categoryId === (storedId || null) && type === went) list.push(total);
     else mayHaveTwin.push([list, total]);
   });
@@ -82,6 +83,7 @@ function addTotal(list: CategoryTotal[], total: CategoryTotal): void {
   }
   twin.amountMinor += total.amountMinor;
   twin.count += total.count;
+  if (total.repeats) twin.repeats = (twin.repeats ?? 0) + total.repeats;
 }
 
 export async function totalsIn(
