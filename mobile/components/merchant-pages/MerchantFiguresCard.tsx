@@ -33,6 +33,7 @@ export function MerchantFiguresCard({ ledger, merchantKey, typical }: Props): Re
   const { data } = useLedgerQuery(ledger.id, ['merchantFigures', merchantKey, type, month], (scope) =>
     merchantFigures(scope, { merchantKey, type }, month),
   );
+  const isOnlyMoved = data?.count === 0 && data.movedMinor > 0;
   const figure = (label: string, amountMinor: number): ReactNode => (
     <View role="group" aria-label={label} style={styles.figure}>
       <Text variant="caption" tone="muted">
@@ -46,12 +47,12 @@ export function MerchantFiguresCard({ ledger, merchantKey, typical }: Props): Re
       <View style={styles.hero}>
         <TransactionAvatar transaction={typical} size={72} badge={false} />
         {data ? (
-          <View role="group" aria-label={WORDS[type].total} style={styles.total}>
-            <HeroMoney align="center" amountMinor={data.totalMinor} currency={ledger.currency} />
+          <View role="group" aria-label={isOnlyMoved ? 'Moved' : WORDS[type].total} style={styles.total}>
+            <HeroMoney align="center" amountMinor={isOnlyMoved ? data.movedMinor : data.totalMinor} currency={ledger.currency} />
             <Text variant="caption" tone="muted" align="center">
               {data.firstDate
                 ? `${WORDS[type].total} in ${countOf(data.count, 'transaction')} since ${dateLabel(data.firstDate, 'dayYear')}`
-                : 'Nothing counts yet: pending, unreviewed and dismissed transactions are left out.'}
+                : isOnlyMoved ? 'Moved in transfers, which no total counts' : 'Nothing counts yet: pending, unreviewed and dismissed transactions are left out.'}
             </Text>
           </View>
         ) : (

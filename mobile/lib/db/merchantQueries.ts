@@ -15,6 +15,7 @@ import { liveCategoryId, requireAllSince, type LedgerScope } from './scope';
 import { matchingLines, matchingTransactions } from './transactionFilter';
 import { findTransactions, sumMatching } from './transactionQueries';
 import { readTransactions, readTransactionsAt } from './transactionRows';
+import { movedSum } from './transferQueries';
 
 const RECENT_TRANSACTIONS = 100;
 
@@ -53,6 +54,8 @@ interface MerchantFigures {
   monthMinor: number;
   /** The money that went the other way: refunds from a shop, or money sent back to a payer. */
   returnedMinor: number;
+  /** What its transfers moved. */
+  movedMinor: number;
 }
 
 export async function merchantFigures(
@@ -67,7 +70,7 @@ export async function merchantFigures(
     select count(*) filter (where type = ${type}), min(date) filter (where type = ${type}),
       coalesce(sum(amount_minor) filter (where type <> ${type}), 0)
     ${matchingTransactions(scope, { merchantKey, status: 'posted' })}`);
-  return { totalMinor: ofType(all), count, firstDate, monthMinor: ofType(inMonth), returnedMinor };
+  return { totalMinor: ofType(all), count, firstDate, monthMinor: ofType(inMonth), returnedMinor, movedMinor: await movedSum(scope, { merchantKey }) };
 }
 
 /** A merchant as the ledger shows it, under its main key and with its corrections. */

@@ -33,7 +33,7 @@ const SHARE_OUT_SPLITS = `
  * The indexes hold what sums and searches read, so that those never fetch whole rows.
  * An upsert rewrites every index, so `keep_unindexed` first takes the changes that touch none, such as new stamps.
  */
-const STEPS = [
+export const STEPS = [
   `create table records (
      kind text not null, id text not null, ledger_id text not null, body text not null, primary key (kind, id)
    ) without rowid;
