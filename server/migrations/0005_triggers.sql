@@ -17,3 +17,38 @@ FOR EACH ROW EXECUTE FUNCTION remember_ended_session();
 UPDATE transactions moved SET "movedToId" = copy.id FROM transactions copy
 WHERE moved."deletedAt" IS NOT NULL AND copy."deletedAt" IS NULL AND copy."ledgerId" <> moved."ledgerId"
   AND left(copy.id::text, 24) = left(moved.id::text, 24) AND copy.date = moved.date AND copy.type = moved.type;
+--> statement-breakpoint
+-- 0.1.0 counted money by its direction alone, and `isTransfer` alone changed nothing. Such rows must not turn into
+-- refunds or transfers, so each row that runs against its category's kind goes to an archived twin of the other kind.
+-- Restoring a backup from 0.1.0 calls this too.
+CREATE FUNCTION keep_figures_from_before_refunds() RETURNS void LANGUAGE plpgsql AS $$
+DECLARE
+  ledger uuid;
+  next_seq bigint;
+BEGIN
+  FOR ledger IN
+    SELECT DISTINCT t."ledgerId" FROM transactions t LEFT JOIN categories c ON c.id = t."categoryId"
+    WHERE t."deletedAt" IS NULL AND (c.kind <> t.type OR (t."isTransfer" AND t."reviewState" <> 'dismissed'))
+  LOOP
+    UPDATE ledgers SET seq = seq + 1 WHERE id = ledger RETURNING seq INTO next_seq;
+    -- An import that was killed leaves hidden rows under this very number.
+    DELETE FROM transactions WHERE "ledgerId" = ledger AND seq = next_seq;
+    DELETE FROM categories WHERE "ledgerId" = ledger AND seq = next_seq;
+    DELETE FROM tags WHERE "ledgerId" = ledger AND seq = next_seq;
+    DELETE FROM accounts WHERE "ledgerId" = ledger AND seq = next_seq;
+
+    INSERT INTO categories (id, "ledgerId", seq, stamps, "createdAt", "updatedAt", name, kind, icon, color, position, archived)
+    SELECT DISTINCT ON (c.id) md5(c.id || ' twin')::uuid, ledger, next_seq, c.stamps, c."createdAt", c."updatedAt",
+      c.name, t.type, c.icon, c.color, c.position, true
+    FROM transactions t JOIN categories c ON c.id = t."categoryId"
+    WHERE t."ledgerId" = ledger AND t."deletedAt" IS NULL AND c.kind <> t.type;
+    UPDATE transactions t SET "categoryId" = md5(c.id || ' twin')::uuid, seq = next_seq FROM categories c
+    WHERE t."ledgerId" = ledger AND t."deletedAt" IS NULL AND c.id = t."categoryId" AND c.kind <> t.type;
+    UPDATE transactions SET "isTransfer" = false, seq = next_seq
+    WHERE "ledgerId" = ledger AND "deletedAt" IS NULL AND "isTransfer" AND "reviewState" <> 'dismissed';
+  END LOOP;
+END $$;
+--> statement-breakpoint
+REVOKE ALL ON FUNCTION keep_figures_from_before_refunds() FROM PUBLIC;
+--> statement-breakpoint
+SELECT keep_figures_from_before_refunds();

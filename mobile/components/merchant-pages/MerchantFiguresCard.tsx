@@ -48,11 +48,17 @@ export function MerchantFiguresCard({ ledger, merchantKey, typical }: Props): Re
         <TransactionAvatar transaction={typical} size={72} badge={false} />
         {data ? (
           <View role="group" aria-label={isOnlyMoved ? 'Moved' : WORDS[type].total} style={styles.total}>
-            <HeroMoney align="center" amountMinor={isOnlyMoved ? data.movedMinor : data.totalMinor} currency={ledger.currency} />
+            <HeroMoney
+              align="center"
+              amountMinor={isOnlyMoved ? data.movedMinor : data.totalMinor}
+              currency={ledger.currency}
+            />
             <Text variant="caption" tone="muted" align="center">
               {data.firstDate
                 ? `${WORDS[type].total} in ${countOf(data.count, 'transaction')} since ${dateLabel(data.firstDate, 'dayYear')}`
-                : isOnlyMoved ? 'Moved in transfers, which no total counts' : 'Nothing counts yet: pending, unreviewed and dismissed transactions are left out.'}
+                : isOnlyMoved
+                  ? 'Moved in transfers, which no total counts'
+                  : 'Nothing counts yet: pending, unreviewed and dismissed transactions are left out.'}
             </Text>
           </View>
         ) : (

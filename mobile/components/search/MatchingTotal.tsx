@@ -58,8 +58,7 @@ export function MatchingTotal({
       `${moneyLabel(incomeMinor, ledger.currency)} in · ${moneyLabel(expenseMinor, ledger.currency)} out`,
     uncounted > 0 &&
       (uncounted === rows ? 'Not counted in totals' : `${uncounted.toLocaleString()} pending, not counted`),
-    transfers > 0 &&
-      `${moneyLabel(movedMinor, ledger.currency)} moved in ${countOf(transfers, 'transfer')}`,
+    transfers > 0 && `${moneyLabel(movedMinor, ledger.currency)} moved in ${countOf(transfers, 'transfer')}`,
   ].filter(Boolean);
   return (
     <Card role="status" aria-label="Total" wash={ledger.color} style={styles.card}>

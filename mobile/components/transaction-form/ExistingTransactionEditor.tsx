@@ -120,7 +120,9 @@ export function ExistingTransactionEditor({ opened, live, ledger }: Props): Reac
       closing={
         live && (
           <>
-            {nature === 'expense' && live.type === 'expense' && statusOf(live) === 'posted' && <RefundRow expense={live} />}
+            {nature === 'expense' && live.type === 'expense' && statusOf(live) === 'posted' && (
+              <RefundRow expense={live} />
+            )}
             <MoveTransactionRow transaction={live} />
           </>
         )

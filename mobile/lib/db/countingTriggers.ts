@@ -40,4 +40,3 @@ export const COUNTING_TRIGGERS = (
    create trigger ${name}_split after ${event} on transactions when ${row}.standing = 'posted' and ${row}.shares is not null
      begin ${countShares(row, sign)} ${countForMerchant(row, sign, true)} end;`,
 );
-

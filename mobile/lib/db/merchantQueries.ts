@@ -70,7 +70,14 @@ export async function merchantFigures(
     select count(*) filter (where type = ${type}), min(date) filter (where type = ${type}),
       coalesce(sum(amount_minor) filter (where type <> ${type}), 0)
     ${matchingTransactions(scope, { merchantKey, status: 'posted' })}`);
-  return { totalMinor: ofType(all), count, firstDate, monthMinor: ofType(inMonth), returnedMinor, movedMinor: await movedSum(scope, { merchantKey }) };
+  return {
+    totalMinor: ofType(all),
+    count,
+    firstDate,
+    monthMinor: ofType(inMonth),
+    returnedMinor,
+    movedMinor: await movedSum(scope, { merchantKey }),
+  };
 }
 
 /** A merchant as the ledger shows it, under its main key and with its corrections. */

@@ -10,7 +10,10 @@ async function upgraded(rows) {
   const driver = openNodeDriver();
   await driver.script(STEPS[0]);
   for (const [id, kind] of Object.entries(KINDS))
-    await driver.query(`insert into records values ('category', ?, 'home', ?)`, [id, JSON.stringify({ id, kind })]);
+    await driver.query(`insert into records values ('category', ?, 'home', ?)`, [
+      id,
+      JSON.stringify({ id, kind }),
+    ]);
   for (const [place, { type, amountMinor, categoryId, ...rest }] of rows.entries()) {
     await driver.query(
       `insert into entries values (?, 'home', '2025-03-10', '', 'posted', ?, cast(? as integer), ?, '[]', null, null, '', ?)`,
@@ -18,8 +21,13 @@ async function upgraded(rows) {
     );
   }
   await migrate(driver, 1);
-  const totals = await driver.query(`select category_id, type, amount_minor from totals where grain = 'month' and count > 0 order by 1, 2`, []);
-  const rests = (await driver.query('select rest from transactions order by id', [])).map(([rest]) => JSON.parse(rest));
+  const totals = await driver.query(
+    `select category_id, type, amount_minor from totals where grain = 'month' and count > 0 order by 1, 2`,
+    [],
+  );
+  const rests = (await driver.query('select rest from transactions order by id', [])).map(([rest]) =>
+    JSON.parse(rest),
+  );
   driver.close();
   return { totals, rests };
 }

@@ -23,7 +23,14 @@ export interface TotalsFilter {
   categoryIds?: readonly (string | null)[];
 }
 
-type StoredTotal = [place: number, categoryId: string, type: Direction, amountMinor: number, count: number, repeats: number];
+type StoredTotal = [
+  place: number,
+  categoryId: string,
+  type: Direction,
+  amountMinor: number,
+  count: number,
+  repeats: number,
+];
 type Piece = [grain: 'day' | 'month', from: string, to: string];
 
 /** Whole months come from the month totals, and only the days at either end from the day totals. */
@@ -63,14 +70,16 @@ export async function totalsByRange(
   const result = ranges.map((): CategoryTotal[] => []);
   const mayHaveTwin: [CategoryTotal[], CategoryTotal][] = [];
   // By index, since taking thousands of rows apart through iterators costs as much as the query.
-  (JSON.parse(text) as StoredTotal[]).forEach(({ 0: place, 1: storedId, 2: went, 3: sum, 4: count, 5: repeats }) => {
-    const { categoryId, type, amountMinor } = lineOf(went, sum, liveCategory(scope, storedId));
-    const list = result[place] ?? [];
-    const total: CategoryTotal = { categoryId, type, amountMinor, count };
-    if (repeats > 0) total.repeats = repeats;
-    if (categoryId === (storedId || null) && type === went) list.push(total);
-    else mayHaveTwin.push([list, total]);
-  });
+  (JSON.parse(text) as StoredTotal[]).forEach(
+    ({ 0: place, 1: storedId, 2: went, 3: sum, 4: count, 5: repeats }) => {
+      const { categoryId, type, amountMinor } = lineOf(went, sum, liveCategory(scope, storedId));
+      const list = result[place] ?? [];
+      const total: CategoryTotal = { categoryId, type, amountMinor, count };
+      if (repeats > 0) total.repeats = repeats;
+      if (categoryId === (storedId || null) && type === went) list.push(total);
+      else mayHaveTwin.push([list, total]);
+    },
+  );
   for (const [list, total] of mayHaveTwin) addTotal(list, total);
   return result;
 }

@@ -34,6 +34,8 @@ export async function restoreBackup(
     const tables = (await listTables(tx)).map(({ name }) => name);
     await tx.execute(sql`truncate ${identifiers(tables)}`);
     await withoutConstraints(tx, tables, () => loadRows(tx, path, header));
+    if (!header.tables.transactions?.columns.includes('parts'))
+      await tx.execute(sql`select keep_figures_from_before_refunds()`);
     // Devices hold sequence numbers from the history that has just been replaced.
     await tx.update(ledgers).set({ epoch: sql`gen_random_uuid()` });
     await recordRestore(tx, before, undo);

@@ -14,7 +14,10 @@ const amountMinor = fc.oneof(
   { weight: 1, arbitrary: fc.constantFrom(MAX_AMOUNT_MINOR, 999_999_999_000, 1_000_000_000) },
 );
 const part = fc.record({ categoryId: fc.constant(null), amountMinor });
-const rows = fc.array(fc.record({ amountMinor, parts: fc.array(part, { maxLength: 2 }) }), { minLength: 1, maxLength: 3 });
+const rows = fc.array(fc.record({ amountMinor, parts: fc.array(part, { maxLength: 2 }) }), {
+  minLength: 1,
+  maxLength: 3,
+});
 
 test('relabelling a ledger in SQL keeps, or refuses, exactly what core does', async () => {
   const user = await server.signIn({ pro: true });

@@ -19,7 +19,8 @@ async function setUp() {
   const user = await server.signIn({ pro: true });
   const { id: ledgerId, category } = await user.createLedger();
   const path = `/transactions/${randomUUID()}`;
-  const create = (fields: object) => user.send('PUT', path, { ledgerId, type: 'expense', date: '2025-03-10', amountMinor: 12_000, ...fields });
+  const create = (fields: object) =>
+    user.send('PUT', path, { ledgerId, type: 'expense', date: '2025-03-10', amountMinor: 12_000, ...fields });
   async function lines(range: DateRange = MARCH, categoryIds?: string[]) {
     const { rows } = await server.db.execute<Line & Record<string, unknown>>(sql`
       select "categoryId", type, sum("amountMinor")::float8 as "amountMinor"
@@ -32,7 +33,8 @@ async function setUp() {
 
 function summed(lines: Line[]) {
   const sums: Record<string, number> = {};
-  for (const { categoryId, type, amountMinor } of lines) sums[`${categoryId} ${type}`] = (sums[`${categoryId} ${type}`] ?? 0) + amountMinor;
+  for (const { categoryId, type, amountMinor } of lines)
+    sums[`${categoryId} ${type}`] = (sums[`${categoryId} ${type}`] ?? 0) + amountMinor;
   return sums;
 }
 
@@ -40,7 +42,10 @@ test('the lines in SQL equal a recount of transfers, refunds and splits', async 
   await fc.assert(
     fc.asyncProperty(fc.array(anyShape, { minLength: 20, maxLength: 40 }), async (shapes) => {
       const { user, ledgerId, category, lines } = await setUp();
-      await user.addTransactions(ledgerId, shapes.map((shape) => withCategoryIds(shape, category)));
+      await user.addTransactions(
+        ledgerId,
+        shapes.map((shape) => withCategoryIds(shape, category)),
+      );
       const range = { start: '2025-01-01', end: '2025-04-10' };
       const recount = shapes
         .filter(({ date }) => date >= range.start && date <= range.end)
@@ -49,7 +54,9 @@ test('the lines in SQL equal a recount of transfers, refunds and splits', async 
 
       expect(summed(await lines(range))).toEqual(summed(recount));
       const fuel = category('Fuel');
-      expect(summed(await lines(range, [fuel]))).toEqual(summed(recount.filter(({ categoryId }) => categoryId === fuel)));
+      expect(summed(await lines(range, [fuel]))).toEqual(
+        summed(recount.filter(({ categoryId }) => categoryId === fuel)),
+      );
     }),
     { numRuns: 8 },
   );
@@ -59,13 +66,22 @@ describe('a refund', () => {
   test('of 189 leaves 64.29 spent of 253.29, and the net as it would be', async () => {
     const { user, ledgerId, category, lines } = await setUp();
     const [id, categoryId] = [randomUUID(), category('Shopping')];
-    const terms = { id, ledgerId, categoryId, limitMinor: 25_000, period: 'monthly', anchorDate: MARCH.start } as const;
+    const terms = {
+      id,
+      ledgerId,
+      categoryId,
+      limitMinor: 25_000,
+      period: 'monthly',
+      anchorDate: MARCH.start,
+    } as const;
     await user.write(...newBudgetChanges(terms, { today: '2025-03-20', now: NOW }));
     await user.addTransactions(ledgerId, [
       { categoryId, amountMinor: 25_329 },
       { categoryId, amountMinor: 18_900, type: 'income' },
     ]);
-    expect((await user.get(`/budgets/${id}/history`)).periods).toMatchObject([{ limitMinor: 25_000, spentMinor: 6429 }]);
+    expect((await user.get(`/budgets/${id}/history`)).periods).toMatchObject([
+      { limitMinor: 25_000, spentMinor: 6429 },
+    ]);
     expect(cashflowOf(await lines())).toEqual({ incomeMinor: 0, expenseMinor: 6429, netMinor: -6429 });
   });
 
@@ -84,7 +100,10 @@ describe('a refund', () => {
 describe('a split', () => {
   test('gives 50 of 120 to another category, and counts 40 in all once the amount is 40', async () => {
     const { user, category, path, create, spentOn } = await setUp();
-    await create({ categoryId: category('Groceries'), parts: [{ categoryId: category('Health'), amountMinor: 5000 }] });
+    await create({
+      categoryId: category('Groceries'),
+      parts: [{ categoryId: category('Health'), amountMinor: 5000 }],
+    });
     expect([await spentOn('Groceries'), await spentOn('Health')]).toEqual([7000, 5000]);
     await user.put(path, { amountMinor: 4000 });
     expect([await spentOn('Groceries'), await spentOn('Health')]).toEqual([0, 4000]);
@@ -93,7 +112,9 @@ describe('a split', () => {
   test('that was queued before the amount fell is taken, and cut to fit', async () => {
     const { user, ledgerId, category, create, lines } = await setUp();
     const { id } = (await create({ amountMinor: 4000 })).body;
-    await user.write(change('transaction', ledgerId, { id, parts: [{ categoryId: category('Health'), amountMinor: 5000 }] }));
+    await user.write(
+      change('transaction', ledgerId, { id, parts: [{ categoryId: category('Health'), amountMinor: 5000 }] }),
+    );
     expect(cashflowOf(await lines()).expenseMinor).toBe(4000);
   });
 
@@ -114,7 +135,8 @@ describe('a split', () => {
 
   test('keeps its part’s category in use, and hands it on to a replacement', async () => {
     const { user, ledgerId, category, create } = await setUp();
-    const parts = (first: string) => [first, 'Travel'].map((name, place) => ({ categoryId: category(name), amountMinor: place + 1 }));
+    const parts = (first: string) =>
+      [first, 'Travel'].map((name, place) => ({ categoryId: category(name), amountMinor: place + 1 }));
     await create({ parts: parts('Health') });
     const health = `/categories/${category('Health')}`;
     expect((await user.send('DELETE', health)).status).toBe(409);
@@ -128,10 +150,19 @@ describe('a transfer', () => {
   test('is made and unmade by isTransfer alone', async () => {
     const { user, path, create, lines } = await setUp();
     await create({});
-    expect(await user.put(path, { isTransfer: true })).toMatchObject({ isTransfer: true, status: 'dismissed' });
-    expect(await user.put(path, { note: 'Savings' })).toMatchObject({ isTransfer: true, status: 'dismissed' });
+    expect(await user.put(path, { isTransfer: true })).toMatchObject({
+      isTransfer: true,
+      status: 'dismissed',
+    });
+    expect(await user.put(path, { note: 'Savings' })).toMatchObject({
+      isTransfer: true,
+      status: 'dismissed',
+    });
     expect(await lines()).toEqual([]);
-    expect(await user.put(path, { isTransfer: false })).toMatchObject({ isTransfer: false, status: 'posted' });
+    expect(await user.put(path, { isTransfer: false })).toMatchObject({
+      isTransfer: false,
+      status: 'posted',
+    });
   });
 
   test('stops being one when it is given the status posted', async () => {
