@@ -9,12 +9,15 @@ import { useDevice } from './useDevice';
 export function useSignOut(): () => Promise<void> {
   const device = useDevice();
   return async () => {
-    const unsynced = device.store.getState().queue.length;
+    const { queue, syncProblem } = device.store.getState();
+    const isOnlyCopy = syncProblem?.holdsOnlyCopy === true;
     const agreed =
-      unsynced === 0 ||
+      (queue.length === 0 && !isOnlyCopy) ||
       (await askToConfirm({
         title: 'Sign out without syncing?',
-        message: `${countOf(unsynced, 'change')} on this device never reached the server, and will be lost.`,
+        message: isOnlyCopy
+          ? 'The server may not have your ledgers. Signing out erases them from this device.'
+          : `${countOf(queue.length, 'change')} on this device never reached the server, and will be lost.`,
         confirmLabel: 'Sign out anyway',
         destructive: true,
       }));

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { MAX_TAGS_PER_TRANSACTION } from '../model/fields';
 import type { Tag } from '../model/rows';
 import { writableSchemas } from '../model/writable';
+import type { SeenLists } from '../sync/lists';
 import { changeAll, type Change } from '../sync/operations';
 import { sameName } from '../text/fold';
 
@@ -53,5 +54,15 @@ export function resolveTags(
   return {
     tagIds: tags.map(({ id }) => id),
     changes: created.length > 0 ? [changeAll('tag', ledgerId, created)] : [],
+  };
+}
+
+/** For a patch's `seen`: the tags that a form opened with. Tags that others added since are then kept. */
+export function seenTags(
+  names: readonly string[],
+  liveTags: readonly Pick<Tag, 'id' | 'name'>[],
+): { seen: SeenLists } {
+  return {
+    seen: { tagIds: names.flatMap((name) => liveTags.find((tag) => sameName(tag.name, name))?.id ?? []) },
   };
 }

@@ -79,6 +79,7 @@ export async function seedTour(server: TestServer) {
       path: `/ledger/category/delete?id=${transaction.categoryId}`,
       title: 'Delete',
     },
+    { route: 'ledger/deleted', title: 'Recently deleted' },
     { route: 'ledger/tags', title: 'Tags' },
     { route: 'ledger/tag/[id]', path: `/ledger/tag/${tag!.id}`, title: 'Edit tag' },
     { route: 'ledger/members', title: 'Pending invites' },

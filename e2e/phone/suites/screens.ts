@@ -47,6 +47,7 @@ const VISITS: Record<string, Visit> = {
   },
   'ledger/category/new': { texts: ['New category'] },
   'ledger/delete': { texts: [/3 transactions/] },
+  'ledger/deleted': { texts: ['Nothing deleted lately'] },
   'ledger/edit': { texts: ['UTC'], values: ['Home'] },
   'ledger/history': { texts: ['+€1,896.50', '−€61.00'] },
   'ledger/invite': { texts: ['Editor', /This server sends no mail/] },

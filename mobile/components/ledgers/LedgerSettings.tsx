@@ -60,6 +60,7 @@ export function LedgerSettings(): ReactNode {
         />
         <Row icon="tag-outline" title="Tags" value={countIfAny(rows.tag)} onPress={open('/ledger/tags')} />
         <Row icon="history" title="History" onPress={open('/ledger/history')} />
+        <Row icon="delete-restore" title="Recently deleted" onPress={open('/ledger/deleted')} />
         <Row icon="autorenew" title="Recurring" value={countIfAny(rows.rule)} onPress={open('/recurring')} />
         <Row icon="account-multiple-outline" title="Members" onPress={open('/ledger/members')} />
       </Group>

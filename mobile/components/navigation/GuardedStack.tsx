@@ -1,6 +1,7 @@
 import { Stack, useIsFocused } from 'expo-router';
 import { Fragment, type PropsWithChildren, type ReactNode } from 'react';
 import { FirstLedgerScreen } from '@/components/session/FirstLedgerScreen';
+import { KeptCopyScreen } from '@/components/session/KeptCopyScreen';
 import { SignInScreen } from '@/components/session/SignInScreen';
 import { FetchingLedgers, OpenInOtherTab, Starting, StartFailed } from '@/components/session/StartScreens';
 import { useDeviceState } from '@/hooks/useDevice';
@@ -30,6 +31,12 @@ function SessionGuard({ followingLink, children }: PropsWithChildren<{ following
   const userId = useSession((session) => session.device?.store.getState().user.id);
   if (status === 'otherTab') return <OpenInOtherTab />;
   if (status === 'failed') return <StartFailed />;
+  if (status === 'offering')
+    return (
+      <OnTop>
+        <KeptCopyScreen />
+      </OnTop>
+    );
   if (status === 'starting' || followingLink) return <Starting />;
   if (status === 'signedIn') return <Fragment key={userId}>{children}</Fragment>;
   return (

@@ -15,7 +15,8 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Failure, Loading } from '@/components/ui/States';
 import { useDevice } from '@/hooks/useDevice';
 import { useServerQuery } from '@/hooks/useServerQuery';
-import { endSession } from '@/lib/session/lifecycle';
+import { deleteAccountOnServer } from '@/lib/session/deleteAccount';
+import { endSession, SESSION_ENDS } from '@/lib/session/lifecycle';
 
 const TITLE = 'Delete account';
 const schema = z.object({
@@ -30,8 +31,8 @@ export function DeleteAccount(): ReactNode {
     return <Screen title={TITLE}>{error ? <Failure error={error} onRetry={refetch} /> : <Loading />}</Screen>;
 
   async function deleteAccount(): Promise<void> {
-    await api.post('/account/deletion', { confirm: 'delete my account' }, { timeoutMs: 120_000 });
-    await endSession({ notice: 'Your account has been deleted.', dropQueue: true });
+    await deleteAccountOnServer(api);
+    await endSession(SESSION_ENDS.accountDeleted);
     router.dismissTo('/');
   }
 

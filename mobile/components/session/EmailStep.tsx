@@ -24,7 +24,7 @@ interface Props {
 const schema = z.object({ email: emailField });
 
 export function EmailStep({ email, onSent, onChangeServer }: Props): ReactNode {
-  const { notice, serverUrl, expired } = useSession();
+  const { notice, serverUrl, status } = useSession();
   const isInvited = usePathname().startsWith('/invite/');
   const form = useZodForm(schema, { email });
   const { busy, submit } = useSubmit(form, async (values) => {
@@ -59,9 +59,9 @@ export function EmailStep({ email, onSent, onChangeServer }: Props): ReactNode {
       </Group>
       <Button label="Send code" busy={busy} onPress={submit} />
       <AppleButton />
-      {expired && <Button kind="text" label="Not now" onPress={goBack} />}
+      {status === 'signedIn' && <Button kind="text" label="Not now" onPress={goBack} />}
 
-      {Platform.OS !== 'web' && !expired && (
+      {Platform.OS !== 'web' && (
         <Button compact kind="text" icon="server" label={`Server: ${serverUrl}`} onPress={onChangeServer} />
       )}
     </WelcomeFrame>

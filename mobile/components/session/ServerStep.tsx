@@ -1,4 +1,5 @@
 import type { ServerConfig } from '@cashflow/core/api/replies';
+import { useGlobalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { Button } from '@/components/ui/Button';
@@ -16,7 +17,9 @@ const schema = z.object({ address: serverAddressField });
 
 export function ServerStep({ onDone }: { onDone: () => void }): ReactNode {
   const serverUrl = useSession((session) => session.serverUrl);
-  const form = useZodForm(schema, { address: serverUrl ?? '' });
+  // An invite's link suggests its server. The user still has to connect to it.
+  const { server } = useGlobalSearchParams<{ server?: string }>();
+  const form = useZodForm(schema, { address: serverUrl ?? server ?? '' });
   const { busy, submit } = useSubmit(form, async ({ address }) => {
     const config = await publicApi(address).get<ServerConfig>('/config').catch(logAs('Reach a server'));
     if (!config?.version)

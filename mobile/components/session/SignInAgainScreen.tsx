@@ -1,17 +1,21 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
+import { useDeviceState } from '@/hooks/useDevice';
 import { useUser } from '@/hooks/useLedgers';
 import { useSession } from '@/lib/session/store';
 import { SignInScreen } from './SignInScreen';
 
-/** For a session that has expired. With a live one it leads to Home. */
+/** For a session that has expired or that the server does not know, and for a change of server. Otherwise it leads to Home. */
 export function SignInAgainScreen(): ReactNode {
-  const expired = useSession((session) => session.expired);
+  const { expired, changingServer } = useSession();
+  const isUnknown = useDeviceState(({ syncProblem }) => syncProblem?.needsSignIn === true);
+  const needed = expired || changingServer || isUnknown;
   const { email } = useUser();
   useFocusEffect(
     useCallback(() => {
-      if (!expired) router.dismissTo('/');
-    }, [expired]),
+      if (!needed) router.dismissTo('/');
+    }, [needed]),
   );
-  return expired && <SignInScreen knownEmail={email ?? undefined} />;
+  useEffect(() => () => useSession.setState({ changingServer: false }), []);
+  return needed && <SignInScreen knownEmail={email ?? undefined} />;
 }

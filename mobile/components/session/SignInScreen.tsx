@@ -7,7 +7,10 @@ import { ServerStep } from './ServerStep';
 
 export function SignInScreen({ knownEmail = '' }: { knownEmail?: string }): ReactNode {
   const hasServer = useSession((session) => session.serverUrl !== null);
-  const [step, setStep] = useState<'server' | 'email' | 'code'>(hasServer ? 'email' : 'server');
+  const changingServer = useSession((session) => session.changingServer);
+  const [step, setStep] = useState<'server' | 'email' | 'code'>(
+    hasServer && !changingServer ? 'email' : 'server',
+  );
   const [email, setEmail] = useState(knownEmail);
   const askForEmail = (): void => setStep('email');
   const askForCode = (sentTo: string): void => {

@@ -4,8 +4,10 @@ import { Button } from '@/components/ui/Button';
 import { Loading } from '@/components/ui/States';
 import { useDevice, useDeviceState } from '@/hooks/useDevice';
 import { useSignOut } from '@/hooks/useSignOut';
+import { isInsecurePage } from '@/lib/platform/browserStorage';
 import { restartApp, takeOverDatabase } from '@/lib/platform/databaseClaim';
 import { useSession } from '@/lib/session/store';
+import { InsecurePage } from './InsecurePage';
 import { WelcomeFrame } from './WelcomeFrame';
 
 export function Starting(): ReactNode {
@@ -26,6 +28,7 @@ export function OpenInOtherTab(): ReactNode {
 
 export function StartFailed(): ReactNode {
   const notice = useSession((session) => session.notice);
+  if (isInsecurePage()) return <InsecurePage />;
   return (
     <WelcomeFrame title="Cashflow could not start" message={notice ?? undefined}>
       <Button label="Try again" onPress={restartApp} />

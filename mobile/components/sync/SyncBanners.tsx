@@ -4,8 +4,12 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useDeviceState } from '@/hooks/useDevice';
 import { useSession } from '@/lib/session/store';
+import { isLostWork } from '@/lib/sync/notices';
+import { noticeMessage } from './describeNotice';
+import { useSyncActions } from './useSyncActions';
 
 const openUnsynced = (): void => router.navigate('/unsynced');
+const SIGN_IN = { label: 'Sign in', onPress: () => router.navigate('/sign-in') };
 
 /** Says when the figures on screen differ from the server's, and why. */
 export function SyncBanners({ ledgerId = '' }: { ledgerId?: string }): ReactNode {
@@ -19,7 +23,35 @@ export function SyncBanners({ ledgerId = '' }: { ledgerId?: string }): ReactNode
           action={{ label: 'See why', onPress: openUnsynced }}
         />
       )}
+      <NoticeBanners />
       <ConnectionBanner ledgerId={ledgerId} />
+    </>
+  );
+}
+
+function NoticeBanners(): ReactNode {
+  const notices = useDeviceState((state) => state.notices);
+  const { dismiss } = useSyncActions();
+  const [lost, ...moreLost] = notices.filter(isLostWork);
+  return (
+    <>
+      {lost && (
+        <Banner
+          tone="warning"
+          message={moreLost.length > 0 ? 'Other devices undid some of your changes.' : noticeMessage(lost)}
+          action={{ label: 'Review', onPress: openUnsynced }}
+        />
+      )}
+      {notices
+        .filter((notice) => !isLostWork(notice))
+        .map((notice) => (
+          <Banner
+            key={notice.id}
+            {...(notice.type === 'putBack' ? { icon: 'backup-restore' } : { tone: 'warning' })}
+            message={noticeMessage(notice)}
+            action={{ label: 'OK', onPress: () => void dismiss(notice) }}
+          />
+        ))}
     </>
   );
 }
@@ -36,10 +68,11 @@ function ConnectionBanner({ ledgerId }: { ledgerId: string }): ReactNode {
         tone="warning"
         icon="lock-outline"
         message="Your session has expired, so everything is read-only."
-        action={{ label: 'Sign in', onPress: () => router.navigate('/sign-in') }}
+        action={SIGN_IN}
       />
     );
   }
+  if (problem?.needsSignIn) return <Banner tone="warning" message={problem.message} action={SIGN_IN} />;
   if (problem) {
     const offline =
       waiting > 0

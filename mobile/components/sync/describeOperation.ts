@@ -1,8 +1,9 @@
 import type { WritableKind } from '@cashflow/core/model/writable';
-import type { Operation } from '@cashflow/core/sync/operations';
 import { countOf } from '@cashflow/core/text/plural';
 import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
+import { NAMED_ROWS } from '@/lib/sync/prepare';
+import type { QueuedOperation } from '@/lib/sync/queue';
 import type { DeviceState } from '@/lib/sync/state';
 
 /** The most telling kind comes first: a transaction's new tag is not what the action was about. */
@@ -19,48 +20,91 @@ const NOUNS: Record<WritableKind, [one: string, many?: string]> = {
 };
 
 type Telling = Partial<
-  Record<'name' | 'note' | 'date' | 'categoryId' | 'deletedAt' | 'archivedAt', string | null> &
+  Record<
+    'name' | 'merchantName' | 'note' | 'date' | 'categoryId' | 'deletedAt' | 'archivedAt',
+    string | null
+  > &
     Record<'amountMinor' | 'limitMinor', number>
 >;
+type NameOf = (id: string | null | undefined) => string | undefined;
+export type Held = Pick<DeviceState, 'ledgers' | 'books'>;
 
-function verbOf({ deletedAt, archivedAt }: Telling): string {
-  if (deletedAt) return 'Delete';
-  if (archivedAt === undefined) return 'Save';
-  return archivedAt ? 'Archive' : 'Bring back';
+export interface Description {
+  title: string;
+  /** One for each row, with enough of its values to enter it again. */
+  lines: string[];
+  /** The ledger or ledgers. */
+  place: string;
 }
 
-/** A queued action in words, with enough of its values to enter it again. */
+/** "transaction", or "3 transactions". */
+export const nounFor = (kind: WritableKind, count: number): string =>
+  count === 1 ? NOUNS[kind][0] : countOf(count, ...NOUNS[kind]);
+
+/** Looks among the device's ledgers and categories, and then among the names that were kept with an operation. */
+export function namer(
+  { ledgers, books }: Held,
+  ledgerId: string | null,
+  kept: Record<string, string | undefined> = {},
+): NameOf {
+  return (id) =>
+    ledgers.find((ledger) => ledger.id === id)?.name ??
+    books[ledgerId ?? '']?.categoriesById.get(id ?? '')?.name ??
+    kept[id ?? ''];
+}
+
+export function linesFor(rows: readonly object[], currency: string | undefined, nameOf: NameOf): string[] {
+  const lines = rows.slice(0, NAMED_ROWS).flatMap((row: Telling) => {
+    const { name, merchantName, note, date, categoryId, amountMinor, limitMinor } = row;
+    const amount = amountMinor ?? limitMinor;
+    const values = [
+      name,
+      merchantName,
+      note,
+      amount && currency && moneyLabel(amount, currency),
+      nameOf(categoryId),
+      date && dateLabel(date),
+    ];
+    return values.filter(Boolean).join(' · ') || [];
+  });
+  const more = rows.length - NAMED_ROWS;
+  return lines.length > 0 && more > 0 ? [...lines, `and ${more.toLocaleString()} more`] : lines;
+}
+
+function verbOf({ deletedAt, archivedAt, ...rest }: Telling): string {
+  if (deletedAt) return 'Delete';
+  if (archivedAt !== undefined) return archivedAt ? 'Archive' : 'Bring back';
+  return deletedAt === null && Object.keys(rest).length === 1 ? 'Restore' : 'Save';
+}
+
+/** A queued action in words. */
 export function describeOperation(
-  { changes }: Operation,
-  { ledgers, books }: Pick<DeviceState, 'ledgers' | 'books'>,
-): { title: string; detail: string } {
+  { operation: { changes }, about }: Pick<QueuedOperation, 'operation' | 'about'>,
+  held: Held,
+): Description {
   const rank = (kind: WritableKind): number => Object.keys(NOUNS).indexOf(kind);
   const { kind, ledgerId, currency, rows } = changes.reduce((main, next) =>
     rank(next.kind) < rank(main.kind) ? next : main,
   );
-  const first = rows[0] as Telling;
-  const { name, note, date, categoryId, amountMinor, limitMinor } = first;
-  const nameOf = (id: string | null): string | undefined => ledgers.find((ledger) => ledger.id === id)?.name;
-  if (kind === 'ledger') return { title: `${verbOf(first)} ledger`, detail: name ?? nameOf(ledgerId) ?? '' };
+  const first = (rows[0] ?? {}) as Telling;
+  const nameOf = namer(held, ledgerId, about?.names);
+  if (kind === 'ledger')
+    return {
+      title: `${verbOf(first)} ledger`,
+      lines: [first.name ?? nameOf(ledgerId) ?? []].flat(),
+      place: '',
+    };
 
-  const amount = amountMinor ?? limitMinor;
-  const values = [
-    name,
-    amount && currency && moneyLabel(amount, currency),
-    books[ledgerId ?? '']?.categoriesById.get(categoryId ?? '')?.name,
-    note,
-    date && dateLabel(date),
-  ];
   // A move and its undo both write the arrivals first.
   const departure = changes.find((other) => other.kind === 'transaction' && other.ledgerId !== ledgerId);
-  const place = (word: string, id: string | null): string | undefined =>
-    nameOf(id) && `${word} ${nameOf(id)}`;
-  const places = departure
-    ? [place('from', departure.ledgerId), place('to', ledgerId)]
-    : [place('in', ledgerId)];
-  const noun = rows.length === 1 ? NOUNS[kind][0] : countOf(rows.length, ...NOUNS[kind]);
+  const at = (word: string, id: string | null): string | undefined => nameOf(id) && `${word} ${nameOf(id)}`;
+  const places = departure ? [at('from', departure.ledgerId), at('to', ledgerId)] : [at('in', ledgerId)];
+  const known = rows.map((row, place) =>
+    place < NAMED_ROWS ? { ...about?.transactions[row.id], ...row } : row,
+  );
   return {
-    title: `${departure ? 'Move' : verbOf(first)} ${noun}`,
-    detail: [...(rows.length === 1 ? values : []), ...places].filter(Boolean).join(' · '),
+    title: `${departure ? 'Move' : verbOf(first)} ${nounFor(kind, rows.length)}`,
+    lines: linesFor(known, currency, nameOf),
+    place: places.filter(Boolean).join(' '),
   };
 }

@@ -4,6 +4,8 @@ import type { WritableFields } from '@cashflow/core/model/writable';
 import { change } from '@cashflow/core/sync/operations';
 import { randomUUID } from 'expo-crypto';
 import { useDevice } from '@/hooks/useDevice';
+import { showToast } from '@/lib/feedback/toast';
+import { applyWhereMoved, wasMoved } from '@/lib/sync/rehome';
 import { transactionChanges, type TransactionValues } from '@/lib/transactions/transactionDraft';
 
 interface Saving {
@@ -20,10 +22,15 @@ export function useSaveTransaction(
   id: string,
 ): (values: TransactionValues, saving?: Saving) => Promise<void> {
   const device = useDevice();
-  return (values, { before, also = {}, otherSides = [] } = {}) =>
-    device.write([
+  return async (values, { before, also = {}, otherSides = [] } = {}) => {
+    const changes = [
       ...transactionChanges(values, { ...device.scope(ledgerId), id, newId: randomUUID, before }),
       ...(Object.keys(also).length > 0 ? [change('transaction', ledgerId, { id, ...also })] : []),
       ...(otherSides.length > 0 ? markTransfers(ledgerId, otherSides, false).changes : []),
-    ]);
+    ];
+    if (also.deletedAt !== null || !(await wasMoved(device.scope(ledgerId), id)))
+      return device.write(changes);
+    await applyWhereMoved(device, ledgerId, changes, randomUUID);
+    showToast('Saved in the ledger that it was moved to');
+  };
 }

@@ -1,5 +1,6 @@
 import type { ErrorReply } from '@cashflow/core/api/replies';
 import { DATA_VERSION, DATA_VERSION_HEADER } from '@cashflow/core/api/versions';
+import { isExposed, NEEDS_HTTPS } from './localHosts';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -55,6 +56,7 @@ async function refusalOf(response: Response): Promise<ApiError> {
 }
 
 export function createApi({ serverUrl, token, fetch: send }: ApiSettings): Api {
+  const exposed = isExposed(serverUrl);
   const url = (path: string): string => serverUrl + path;
 
   async function open(
@@ -63,6 +65,7 @@ export function createApi({ serverUrl, token, fetch: send }: ApiSettings): Api {
     { json, bytes, headers: given }: RequestOptions,
     signal: AbortSignal,
   ): Promise<Response> {
+    if (exposed) throw new ApiError(426, 'needs_https', `${NEEDS_HTTPS}. Change its address under Account.`);
     const headers: Record<string, string> = { ...given, [DATA_VERSION_HEADER]: String(DATA_VERSION) };
     if (token) headers.authorization = `Bearer ${token}`;
     const body = json === undefined ? bytes : JSON.stringify(json);

@@ -1,5 +1,5 @@
 import { monthEnd, type CalendarDate } from '@cashflow/core/calendar/dates';
-import { resolveTags, typedTagsField, type TypedTags } from '@cashflow/core/transactions/tagging';
+import { resolveTags, seenTags, typedTagsField, type TypedTags } from '@cashflow/core/transactions/tagging';
 import type { Rule } from '@cashflow/core/model/rows';
 import { writableSchemas } from '@cashflow/core/model/writable';
 import {
@@ -94,6 +94,6 @@ export function ruleChanges(values: RuleValues, { id, ledgerId, book, newId, bef
   if (Object.keys(changed).length === 0) return [];
   const { tags, ...fields } = changed;
   const tagging = tags && resolveTags(tags, ledgerId, book.rows.tag, newId);
-  const tagIds = tagging && { tagIds: tagging.tagIds };
+  const tagIds = tagging && { tagIds: tagging.tagIds, ...(before && seenTags(before.tags, book.rows.tag)) };
   return [...(tagging?.changes ?? []), change('rule', ledgerId, { id, ...fields, ...tagIds })];
 }

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { SessionReply } from '@cashflow/core/api/replies';
+import type { User } from '@cashflow/core/model/rows';
+import { logError } from '@/lib/feedback/errorLog';
 import { builtInServerUrl } from '@/lib/platform/network';
 import { readSecret, removeSecret, saveSecret } from '@/lib/platform/secrets';
 
@@ -9,12 +11,21 @@ const SERVER_KEY = 'server';
 
 export interface SavedSession extends SessionReply {
   serverUrl: string;
+  /** The account in a lost database whose copy the device holds, until the user says what to do with it. */
+  former?: User;
 }
 
 /** Needs both halves: iOS keeps the token when the app is removed, and a backup keeps only the details. */
 export async function loadSession(): Promise<SavedSession | null> {
   const [token, details] = await Promise.all([readSecret(TOKEN_KEY), AsyncStorage.getItem(DETAILS_KEY)]);
-  return token && details ? { ...(JSON.parse(details) as Omit<SavedSession, 'token'>), token } : null;
+  if (!token || !details) return null;
+  try {
+    return { ...(JSON.parse(details) as Omit<SavedSession, 'token'>), token };
+  } catch (error) {
+    // Signing in again finds the copy and the queue as they were.
+    logError('Read the saved session', error);
+    return null;
+  }
 }
 
 export async function saveSession({ token, ...details }: SavedSession): Promise<void> {

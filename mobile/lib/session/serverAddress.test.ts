@@ -1,4 +1,5 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
+import { createApi } from '@/lib/api/client';
 import { serverAddressField } from './serverAddress';
 
 it.each([
@@ -13,4 +14,34 @@ it.each([
 
 it.each(['', 'two words', 'ftp://money.example.com'])('refuses the server address %j', (typed) => {
   expect(serverAddressField.safeParse(typed).success).toBe(false);
+});
+
+it.each([
+  'localhost:4000',
+  'attic',
+  'attic.local',
+  '10.0.2.2',
+  '172.31.0.9',
+  '100.101.1.2',
+  '[::1]',
+  '[fd12::1]:4000',
+])('allows http:// to %s', (host) =>
+  expect(serverAddressField.parse(`http://${host}`)).toBe(`http://${host}`),
+);
+
+it.each([
+  'money.example.com',
+  '8.8.8.8',
+  '134744072',
+  '172.32.0.1',
+  '192.168.1.1.example.com',
+  'attic.local.example.com',
+  'localhost@example.com',
+  '[2001:db8::1]',
+])('refuses http:// to %s, also when it was saved earlier', async (host) => {
+  const serverUrl = `http://${host}`;
+  expect(serverAddressField.safeParse(serverUrl).error?.issues[0].message).toContain('https://');
+  const fetch = vi.fn();
+  await expect(createApi({ serverUrl, token: 'secret', fetch }).get('/ledgers')).rejects.toThrow('https://');
+  expect(fetch).not.toHaveBeenCalled();
 });

@@ -44,7 +44,7 @@ export async function signInWithToken(token: string): Promise<void> {
   if (status === 'signedIn') {
     await device?.sync();
     // A session that the server has just ended is cleared first.
-    if (await stillSignedIn()) return;
+    if ((await stillSignedIn()) && !device?.store.getState().syncProblem?.needsSignIn) return;
   }
   const serverUrl = chosenServer();
   const { user, sessionExpiresAt } = await createApi({

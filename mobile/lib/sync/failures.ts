@@ -14,6 +14,7 @@ export const SERVER_OUTDATED: SyncProblem = {
 const UNKNOWN_SESSION: SyncProblem = {
   offline: false,
   needsSignIn: true,
+  holdsOnlyCopy: true,
   message:
     'The server does not know this device. It may have lost its data. Yours is kept here: sign in to send it back.',
 };

@@ -13,7 +13,7 @@ type Shown = ReadonlyMap<string, AnyRow>;
 type Patch = { id: string } & Record<string, unknown>;
 
 /** How many of an action's transactions the Sync screen names. */
-export const NAMED_ROWS = 5;
+export const NAMED_ROWS = 10;
 
 /** A stamp later than any that this device has seen on the fields it is about to write. */
 export function stampAfter(now: number, edited: readonly EditedRow[], shown: Shown): number {

@@ -6,11 +6,12 @@ import { changeAll, type Change, type RowPatch } from '@cashflow/core/sync/opera
 import { sameName } from '@cashflow/core/text/fold';
 import { resolveTags } from '@cashflow/core/transactions/tagging';
 import type { LedgerBook } from '@/lib/db/book';
+import type { LedgerScope } from '@/lib/db/scope';
 import { readTransactionsById } from '@/lib/db/transactionRows';
 import type { Device } from './device';
 import { editsByRow } from './edits';
 import type { LostWork } from './notices';
-import type { QueuedOperation } from './queue';
+import type { About, QueuedOperation } from './queue';
 
 // Ways to save work in another ledger than the one that it was meant for.
 
@@ -23,6 +24,11 @@ const MAX_HOPS = 20;
 
 const only = (patch: Patch, keep: (field: string) => boolean): Patch =>
   Object.fromEntries(Object.entries(patch).filter(([field]) => keep(field))) as Patch;
+
+const tagNamesIn = (changes: readonly Change[]): About['names'] =>
+  Object.fromEntries(
+    changes.flatMap(({ kind, rows }) => (kind === 'tag' ? rows.map(({ id, name }) => [id, name]) : [])),
+  );
 
 /** Categories and tags are matched by name. Tags that the ledger lacks are added to it. */
 function changesIn(
@@ -57,7 +63,7 @@ function changesIn(
   return [...changes, changeAll('transaction', ledgerId, placed)];
 }
 
-interface Stranded {
+export interface Stranded {
   currency: string | undefined;
   /** Each new transaction, with the edits that were queued after it. */
   transactions: Patch[];
@@ -97,55 +103,59 @@ export async function saveElsewhere(
   ledger: Ledger,
   newId: () => string,
 ): Promise<void> {
-  const names: Record<string, string | undefined> = Object.assign(
+  const names: About['names'] = Object.assign(
     {},
     ...operations.map(({ about }) => about?.names),
+    tagNamesIn(operations.flatMap(({ operation }) => operation.changes)),
   );
-  for (const { kind, rows } of operations.flatMap(({ operation }) => operation.changes)) {
-    if (kind === 'tag') for (const { id, name } of rows) names[id] = name;
-  }
   const copies = transactions.map((transaction) => ({ ...transaction, id: newId() }));
   await device.write(changesIn(ledger.id, device.scope(ledger.id).book, copies, (id) => names[id], newId));
   for (const queued of operations) await device.discard(queued);
 }
 
-async function whereItWent(
-  device: Device,
-  { ledgerId }: LostWork,
-  id: string,
-): Promise<Transaction | undefined> {
-  const { db } = device.scope(ledgerId);
+async function whereItWent({ db }: LedgerScope, id: string): Promise<Transaction | undefined> {
   let [row] = await readTransactionsById(db, [id]);
   for (let hop = 0; row?.deletedAt && row.movedToId && hop < MAX_HOPS; hop++)
     [row] = await readTransactionsById(db, [row.movedToId]);
   return row?.deletedAt ? undefined : row;
 }
 
+export async function wasMoved({ db }: LedgerScope, id: string): Promise<boolean> {
+  return (await readTransactionsById(db, [id])).some(({ movedToId }) => movedToId);
+}
+
+/** Makes edits that were meant for a ledger's transactions in the ledgers that they were moved to. */
+export async function applyWhereMoved(
+  device: Device,
+  ledgerId: string,
+  edits: readonly Change[],
+  newId: () => string,
+): Promise<void> {
+  const { ledgers } = device.store.getState();
+  const currencyOf = (id: string): string | undefined => ledgers.find((ledger) => ledger.id === id)?.currency;
+  const scope = device.scope(ledgerId);
+  const newTags = tagNamesIn(edits);
+  const nameOf: NameOf = (id) =>
+    (scope.book.categoriesById.get(id) ?? scope.book.tagsById.get(id))?.name ?? newTags[id];
+  const byLedger = new Map<string, Patch[]>();
+  for (const patch of edits.flatMap(({ kind, rows }) => (kind === 'transaction' ? rows : []))) {
+    const moved = await whereItWent(scope, patch.id);
+    if (!moved) throw new Error('This transaction was moved, and is not in any ledger that you can open.');
+    if (
+      currencyOf(moved.ledgerId) !== currencyOf(ledgerId) &&
+      Object.keys(patch).some((field) => MONEY.has(field))
+    )
+      throw new Error('It was moved to a ledger with another currency. Open it there to change the amount.');
+    byLedger.set(moved.ledgerId, [...(byLedger.get(moved.ledgerId) ?? []), { ...patch, id: moved.id }]);
+  }
+  await device.write(
+    [...byLedger].flatMap(([id, patches]) => changesIn(id, device.scope(id).book, patches, nameOf, newId)),
+  );
+}
+
 /** Takes a notice's way back, and dismisses it. Rejects with a message for the user. */
 export async function takeWayBack(device: Device, notice: LostWork, newId: () => string): Promise<void> {
-  if (notice.type !== 'moved') await device.write(notice.wayBack);
-  else {
-    const { ledgers } = device.store.getState();
-    const currencyOf = (id: string): string | undefined =>
-      ledgers.find((ledger) => ledger.id === id)?.currency;
-    const { categoriesById, tagsById } = device.scope(notice.ledgerId).book;
-    const nameOf: NameOf = (id) => (categoriesById.get(id) ?? tagsById.get(id))?.name;
-    const byLedger = new Map<string, Patch[]>();
-    for (const patch of notice.wayBack.flatMap(({ rows }) => rows as Patch[])) {
-      const moved = await whereItWent(device, notice, patch.id);
-      if (!moved) throw new Error('It is not in any ledger that you can open.');
-      if (
-        currencyOf(moved.ledgerId) !== currencyOf(notice.ledgerId) &&
-        Object.keys(patch).some((field) => MONEY.has(field))
-      )
-        throw new Error(
-          'That ledger has another currency. Open the transaction there, and enter the amount.',
-        );
-      byLedger.set(moved.ledgerId, [...(byLedger.get(moved.ledgerId) ?? []), { ...patch, id: moved.id }]);
-    }
-    await device.write(
-      [...byLedger].flatMap(([id, patches]) => changesIn(id, device.scope(id).book, patches, nameOf, newId)),
-    );
-  }
+  if (notice.type === 'moved') await applyWhereMoved(device, notice.ledgerId, notice.wayBack, newId);
+  else await device.write(notice.wayBack);
   await device.dismiss(notice);
 }

@@ -12,6 +12,8 @@ export interface SyncProblem {
   message: string;
   /** The server does not know this device's session, so its database is new or was restored. */
   needsSignIn?: boolean;
+  /** The server may lack some of what the device has synced. */
+  holdsOnlyCopy?: boolean;
 }
 
 export interface DeviceState {

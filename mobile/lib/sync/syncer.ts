@@ -83,7 +83,7 @@ export class Syncer {
   private get holdUp(): SyncProblem | null {
     if (this.serverIsOlder) return SERVER_OUTDATED;
     const [message] = this.notRecovered.values();
-    return message ? { offline: false, message } : null;
+    return message ? { offline: false, holdsOnlyCopy: true, message } : null;
   }
 
   private async report(error: unknown): Promise<void> {

@@ -10,7 +10,7 @@ import { writableSchemas } from '@cashflow/core/model/writable';
 import { change, type Change } from '@cashflow/core/sync/operations';
 import { fittedParts, PARTS_TOO_LARGE, restOf, type Part } from '@cashflow/core/transactions/parts';
 import { NOT_TRANSFER_STATES, TRANSFER_STATES } from '@cashflow/core/transactions/status';
-import { resolveTags, typedTagsField, type TypedTags } from '@cashflow/core/transactions/tagging';
+import { resolveTags, seenTags, typedTagsField, type TypedTags } from '@cashflow/core/transactions/tagging';
 import * as z from 'zod';
 import type { LedgerBook } from '@/lib/db/book';
 import { changedFields } from '@/lib/sync/changedFields';
@@ -144,6 +144,7 @@ export function transactionChanges(
     ...((before ?? merchant?.merchantKey) && merchant),
     ...(amount && { amountMinor: amount }),
     ...(tagging && { tagIds: tagging.tagIds }),
+    ...(tagging && before && seenTags(before.tags, book.rows.tag)),
     ...(isTransfer !== undefined && (isTransfer ? TRANSFER_STATES : NOT_TRANSFER_STATES)),
   };
   if (Object.keys(fields).length === 0) return [];

@@ -1,0 +1,1 @@
+export { RecentlyDeleted as default } from '@/components/sync/RecentlyDeleted';
