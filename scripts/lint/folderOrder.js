@@ -65,9 +65,9 @@ export const FOLDER_ORDER = [
   'server/src/cli',
   'server/src/demo',
 
+  'mobile/lib/feedback',
   'mobile/lib/api',
   'mobile/lib/db',
-  'mobile/lib/feedback',
   'mobile/lib/locale',
   'mobile/lib/budgets',
   'mobile/lib/charts',

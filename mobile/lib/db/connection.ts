@@ -1,4 +1,5 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { logAs } from '../feedback/errorLog';
 import { migrate, storedVersion } from './migrations';
 import { createTaskLine } from './taskLine';
 
@@ -48,7 +49,7 @@ export async function connect(driver: SqlDriver): Promise<Connection> {
     clearTimeout(idle);
     // The rows are safe either way.
     const emptyLog = (): Promise<void> =>
-      driver.script('pragma wal_checkpoint(truncate)').catch(() => undefined);
+      driver.script('pragma wal_checkpoint(truncate)').catch(logAs('Tidy the database'));
     idle = setTimeout(() => void inTurn(emptyLog), IDLE_MS);
   }
   emptyLogWhenIdle();
