@@ -139,7 +139,10 @@ export function setUsualCategory(
   replacing: string | null = null,
 ): UndoableEdit {
   const left = [null, merchant.correction.categoryId, replacing];
-  const rows = going(merchant, category.kind).filter(
+  const all = going(merchant, category.kind);
+  // Cash from a shop's machine is not spent at the shop.
+  const bought = all.filter(({ purpose }) => purpose !== 'cash');
+  const rows = (bought.length > 0 ? bought : all).filter(
     (transaction) => left.includes(transaction.categoryId) || !isChosenCategory(transaction),
   );
   return joinEdits(

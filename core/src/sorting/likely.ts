@@ -28,7 +28,7 @@ export interface LedgerHabits {
 export interface Likely {
   /** The likeliest first. */
   categories: Category[];
-  /** The merchant's purpose, when the ledger has no category for it yet. */
+  /** A category to add, when the ledger has no place for the merchant's purpose: Pets for a vet. */
   missing: Purpose | null;
   isTransfer: boolean;
 }
@@ -58,6 +58,33 @@ function bySize(average: number, totals: readonly CategoryTotal[]): (string | nu
   return [...totals].sort((a, b) => score(b) - score(a)).map(({ categoryId }) => categoryId);
 }
 
+/** Purposes that are too narrow to be worth a category of their own. */
+const WIDENED: Partial<Record<Purpose, Purpose>> = {
+  vet: 'pets',
+  toys: 'children',
+  childcare: 'children',
+  doctor: 'health',
+  pharmacy: 'health',
+  bakery: 'groceries',
+  restaurant: 'eating_out',
+  cafe: 'eating_out',
+  takeaway: 'eating_out',
+  bar: 'eating_out',
+  marketplace: 'shopping',
+  energy: 'bills',
+  water: 'bills',
+  council_tax: 'bills',
+  phone: 'bills',
+  streaming: 'subscriptions',
+  public_transport: 'transport',
+  taxi: 'transport',
+  parking: 'transport',
+  flights: 'travel',
+  car_hire: 'travel',
+  entertainment: 'leisure',
+  interest_charged: 'fees',
+};
+
 export function likelyFor(merchant: Unsorted, { categories, choices, totals }: LedgerHabits): Likely {
   const { key, type, purpose } = merchant;
   const place = categoryPlacer(categories);
@@ -85,9 +112,10 @@ export function likelyFor(merchant: Unsorted, { categories, choices, totals }: L
   ].flatMap(find);
 
   const kind = purpose && PURPOSES[purpose].kind;
+  const isMissing = purpose !== null && purpose !== 'other' && kind === type && place(purpose) === null;
   return {
     categories: [...new Set([...known, ...guessed.filter((one) => guessable.has(one))])].slice(0, SHOWN),
-    missing: kind === type && purpose !== 'other' && place(purpose) === null ? purpose : null,
+    missing: isMissing ? (WIDENED[purpose] ?? purpose) : null,
     isTransfer: kind === 'transfer',
   };
 }

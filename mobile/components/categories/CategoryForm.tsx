@@ -2,10 +2,11 @@ import { namesakeProblem } from '@cashflow/core/ledgers/categories';
 import { purposeOf } from '@cashflow/core/merchants/placing';
 import type { Category, Direction } from '@cashflow/core/model/rows';
 import { writableSchemas } from '@cashflow/core/model/writable';
-import { inferPurpose } from '@cashflow/core/purposes/inferPurpose';
+import { inferPurpose, purposeOfName } from '@cashflow/core/purposes/inferPurpose';
+import { PURPOSES } from '@cashflow/core/purposes/purposes';
 import { leastUsedColor, purposeAfterRenaming } from '@cashflow/core/sorting/newCategory';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { EditGate } from '@/components/ledgers/EditGate';
@@ -87,6 +88,14 @@ function CategoryForm({ ledgerId, kind, category }: Props): ReactNode {
     picked ??
     (category && purposeAfterRenaming(category, name)) ??
     inferPurpose({ name, kind: chosenKind, icon });
+  // So does a new category's icon.
+  const named = purposeOfName(name, chosenKind);
+  const suggestedIcon = named ? PURPOSES[named].icon : 'tag';
+  const lastSuggested = useRef('tag');
+  useEffect(() => {
+    if (!category && form.getValues('icon') === lastSuggested.current) form.setValue('icon', suggestedIcon);
+    lastSuggested.current = suggestedIcon;
+  }, [category, form, suggestedIcon]);
 
   async function save(typed: z.output<typeof fields>): Promise<void> {
     const values = { ...typed, purpose };

@@ -51,9 +51,11 @@ export function MerchantTrend({ ledger, merchantKey, typical }: Props): ReactNod
   const { timeline, points } = data;
   if (typical.isTransfer && points.every(({ count }) => count === 0)) return null;
   const setting = { label: `By ${data.grain}`, subject, color, currency: ledger.currency, timeline, colors };
+  const lastPaid = points.findLastIndex(({ count }) => count > 0);
+  const model = barsModel(points, data.grain, setting);
   return (
     <Card>
-      <Chart model={barsModel(points, data.grain, setting)} />
+      <Chart model={lastPaid < 0 ? model : { ...model, focus: lastPaid }} />
       {monthsBetween(timeline.transactions?.start ?? today, today) >= BARS && (
         <Segmented label="Length of a bar" options={GRAINS} value={grain} onChange={setGrain} />
       )}

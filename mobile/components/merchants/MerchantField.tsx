@@ -17,12 +17,21 @@ interface Props {
   /** `known` is given when the text names a merchant that the ledger or the catalogue has. */
   onChange: (value: TypedMerchant, known?: KnownMerchant) => void;
   onFocus: () => void;
+  /** The suggestions may have changed, and need to be in view. */
+  onSuggest: () => void;
   hint?: string;
   error?: string;
 }
 
 /** A name, with merchants suggested under it as the user types. */
-export function MerchantField({ ledgerId, value, onChange, onFocus, ...labels }: Props): ReactNode {
+export function MerchantField({
+  ledgerId,
+  value,
+  onChange,
+  onFocus,
+  onSuggest,
+  ...labels
+}: Props): ReactNode {
   const { categoriesById } = useBook(ledgerId);
   // Not closed on blur, which in a browser comes before the tap on a suggestion.
   const [isOpen, setOpen] = useState(false);
@@ -40,7 +49,7 @@ export function MerchantField({ ledgerId, value, onChange, onFocus, ...labels }:
   }
 
   return (
-    <View>
+    <View onLayout={() => isOpen && onSuggest()}>
       <FieldFrame label="Merchant" {...labels}>
         <View style={styles.line}>
           {value.picked?.merchantKey ? (
@@ -54,6 +63,7 @@ export function MerchantField({ ledgerId, value, onChange, onFocus, ...labels }:
             onChangeText={(text) => {
               setOpen(true);
               set(text, ownCalled(text));
+              onSuggest();
             }}
             onFocus={() => {
               setOpen(value.text === '');

@@ -86,10 +86,8 @@ export function TransactionEditor({
   }
   // The merchant's suggestions appear under it, where the system's keyboard would cover them.
   const fieldsTop = useRef(0);
-  function showSuggestions(): void {
-    closeKeypad();
+  const showSuggestions = (): void =>
     scroller.current?.scrollTo({ y: fieldsTop.current - ROOM_ABOVE_FIELDS });
-  }
   const addKey = useLatestCallback((key: string) =>
     editAmount((text, untouched) => withKey(untouched ? '' : text, key, decimalsOf(ledger.currency))),
   );
@@ -152,7 +150,8 @@ export function TransactionEditor({
             form={handlers.form}
             ledgerId={ledger.id}
             isStored={!!onDelete}
-            onFocus={showSuggestions}
+            onFocus={closeKeypad}
+            onSuggest={showSuggestions}
           />
           <NoteField control={control} name="note" placeholder="What was it for?" onFocus={closeKeypad} />
           <TagsField control={control} name="tags" known={tag} onFocus={closeKeypad} />

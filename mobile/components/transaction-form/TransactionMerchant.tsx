@@ -11,10 +11,11 @@ interface Props {
   ledgerId: string;
   isStored: boolean;
   onFocus: () => void;
+  onSuggest: () => void;
 }
 
 /** A known merchant brings its usual category, unless the user has chosen one. */
-export function TransactionMerchant({ form, ledgerId, isStored, onFocus }: Props): ReactNode {
+export function TransactionMerchant({ form, ledgerId, isStored, ...handlers }: Props): ReactNode {
   const categories = useRecords(ledgerId, 'category');
   const { field, fieldState } = useController({ control: form.control, name: 'merchant' });
   const brought = useRef<string | null>(null);
@@ -41,7 +42,7 @@ export function TransactionMerchant({ form, ledgerId, isStored, onFocus }: Props
         field.onChange(value);
         bringCategory(known);
       }}
-      onFocus={onFocus}
+      {...handlers}
       hint={isStored && fieldState.isDirty ? 'Changes this transaction alone.' : undefined}
       error={fieldState.error?.message}
     />

@@ -81,6 +81,12 @@ describe('what the user files', () => {
     expect(later.map(({ categoryId }) => categoryId)).toEqual(['Leisure', 'Leisure'].map(ledger.category));
   });
 
+  it('leaves a supermarket’s fuel under Fuel', async () => {
+    const { add, ledger, user } = await openLedger();
+    await user.write(file(ledger, await add('TESCO STORES 2211'), 'Leisure'));
+    expect(await add('TESCO PETROL 3312')).toMatchObject([{ categoryId: ledger.category('Fuel') }]);
+  });
+
   it('teaches nothing when it is one exception among many', async () => {
     const { add, ledger, user } = await openLedger();
     const rows = await add(...Array(5).fill('TESCO STORES 2211'));

@@ -97,11 +97,17 @@ export async function ledgerMerchants(reader: LedgerReader, onlyKeys?: string[])
       const picked = catalogue.merchants.get(correction.catalogueId ?? '');
       const merchant = picked ?? catalogue.merchants.get(catalogueId ?? '');
       const purpose = purposeAs(picked?.purpose ?? recognised, recognised, type);
-      const usual = inUse(correction.categoryId);
-      const isUsualCategory = usual?.kind === type;
-      const habit = key === null ? null : habits.get(`${type} ${book.mainKey(key)}`);
       const suggested = inUse(place(purpose));
       const suggestedCategoryId = suggested?.kind === type ? suggested.id : null;
+      // A line can say more than its merchant does: fuel at a supermarket, or cash from its machine.
+      const isUnusual =
+        suggestedCategoryId !== null &&
+        isSpending(merchant?.purpose) &&
+        isSpending(purpose) &&
+        purpose !== merchant?.purpose;
+      const usual = inUse(correction.categoryId);
+      const isUsualCategory = usual?.kind === type && !(isUnusual && purpose === 'cash');
+      const habit = key === null || isUnusual ? null : habits.get(`${type} ${book.mainKey(key)}`);
       return {
         merchantKey: key,
         merchantName: correction.name ?? picked?.name ?? name,
