@@ -10,6 +10,8 @@ test('a free user meets the paywall at a second ledger, buys Pro, and keeps thei
   await openApp();
   await fromSwitcher(page, 'New ledger');
   await expect(page.getByRole('heading', { name: 'Cashflow Pro' })).toBeVisible();
+  await page.goto('/app/ledgers/new?start=trip');
+  await expect(page.getByRole('heading', { name: 'Cashflow Pro' })).toBeVisible();
 
   await button(page, 'Restore purchases').click();
   await expect(page.getByText('no purchase to restore')).toBeVisible();
@@ -25,8 +27,10 @@ test('a free user meets the paywall at a second ledger, buys Pro, and keeps thei
   await page.getByLabel('The next purchase').selectOption('success');
   await button(page, 'Subscribe').click();
 
+  await expect(choice(page, 'Trip')).toBeChecked();
+  await page.getByRole('textbox', { name: 'Name' }).fill('home');
+  await expect(page.getByText('You already have a ledger called Home')).toBeVisible();
   await page.getByRole('textbox', { name: 'Name' }).fill('Lisbon');
-  await choice(page, 'Trip').click();
   await button(page, 'Create ledger').click();
   await expect(button(page, 'Switch ledger, Lisbon')).toBeVisible();
   await expect.poll(async () => (await user.get('/ledgers')).ledgers[1]).toMatchObject({ icon: 'airplane' });

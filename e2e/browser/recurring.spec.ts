@@ -59,9 +59,12 @@ test('a rule for the last day of the month makes its transactions, and the expor
 
   await page.goto('/app/transactions');
   await expect(transactionLine(page, 'Rent')).toHaveCount(3);
-  await page.goto('/app/recurring');
-  await button(page, /^Rent/).click();
+  await transactionLine(page, 'Rent').first().click();
+  await expect(page.getByText('Added by a schedule: every month.')).toBeVisible();
+  await button(page, 'Open').click();
   await button(page, 'Delete recurring transaction').click();
   await button(page, 'Delete').click();
+  await expect(page.getByText('Added by a schedule.')).toBeVisible();
+  await page.goto('/app/recurring');
   await expect(page.getByText('Nothing recurring yet')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { mayAddLedger } from '@cashflow/core/plans/limits';
 import { router } from 'expo-router';
-import { openPaywall } from '@/lib/navigation/paywall';
+import { newLedgerHref, openPaywall } from '@/lib/navigation/paywall';
 import { useLedgers, useUser } from './useLedgers';
 
 export function useMayAddLedger(): boolean {
@@ -11,8 +11,5 @@ export function useMayAddLedger(): boolean {
 /** Opens the form for a new ledger, on a template if one is named, or the paywall at the free plan's limit. */
 export function useNewLedger(): (start?: string) => void {
   const allowed = useMayAddLedger();
-  return (start) =>
-    allowed
-      ? router.push({ pathname: '/ledgers/new', params: start ? { start } : {} })
-      : openPaywall('ledgers');
+  return (start) => (allowed ? router.push(newLedgerHref(start)) : openPaywall('ledgers', start));
 }

@@ -32,9 +32,10 @@ export function reorderCategories(
 ): Change {
   const waiting = [...reordered];
   const moving = new Set(reordered.map(({ id }) => id));
-  const rows = inOrder.flatMap((held, position) => {
-    const category = (moving.has(held.id) && waiting.shift()) || held;
-    return category.position === position ? [] : { id: category.id, position };
-  });
+  // Every position is written, since the one that a category seems to hold may be from before the last reorder.
+  const rows = inOrder.map((held, position) => ({
+    id: ((moving.has(held.id) && waiting.shift()) || held).id,
+    position,
+  }));
   return changeAll('category', ledgerId, rows);
 }

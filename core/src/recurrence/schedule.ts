@@ -51,6 +51,14 @@ export function dueRuns(schedule: Schedule, today: CalendarDate, limit = Infinit
   return { dates, nextRun };
 }
 
+const A_MONDAY = '1970-01-05';
+
+/** Names the day, week, month or year that a date is in. A schedule has at most one run in each. */
+export function cycleOf({ frequency }: Pick<Schedule, 'frequency'>, date: CalendarDate): string {
+  if (frequency === 'weekly') return String(Math.floor(daysBetween(A_MONDAY, date) / 7));
+  return date.slice(0, { daily: 10, monthly: 7, yearly: 4 }[frequency]);
+}
+
 export function hasEnded({ nextRun, endDate }: Pick<Schedule, 'nextRun' | 'endDate'>): boolean {
   return endDate !== null && nextRun > endDate;
 }

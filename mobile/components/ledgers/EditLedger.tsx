@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { LookFields } from '@/components/looks/LookFields';
 import { FormPage } from '@/components/ui/form/FormPage';
 import { OptionField } from '@/components/ui/form/OptionField';
-import { TextField } from '@/components/ui/form/TextField';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { useLedgerWrites } from '@/hooks/useLedgerWrites';
 import { changedFields } from '@/lib/sync/changedFields';
 import { ledgerDetailsRule, TIME_ZONE_HINT, timeZoneOptions } from './ledgerFields';
+import { LedgerNameField } from './LedgerNameField';
 
 export function EditLedger(): ReactNode {
   const [ledger] = useState(useCurrentLedger());
@@ -20,7 +20,7 @@ export function EditLedger(): ReactNode {
   return (
     <FormPage form={form} title="Edit ledger" onSubmit={(values) => update(changedFields(ledger, values))}>
       <Group>
-        <TextField control={form.control} name="name" label="Name" />
+        <LedgerNameField control={form.control} ledgerId={id} />
         <OptionField
           control={form.control}
           name="timeZone"

@@ -13,7 +13,6 @@ import { Button } from '@/components/ui/Button';
 import { FormButtons } from '@/components/ui/form/FormButtons';
 import { OptionField } from '@/components/ui/form/OptionField';
 import { CURRENCY_OPTIONS } from '@/components/ui/form/options';
-import { TextField } from '@/components/ui/form/TextField';
 import { useFormActions } from '@/components/ui/form/useFormActions';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
@@ -26,6 +25,7 @@ import { DEVICE_CURRENCY, deviceTimeZone } from '@/lib/locale/device';
 import { paywallHref } from '@/lib/navigation/paywall';
 import { DeletedLedgers } from './DeletedLedgers';
 import { ledgerDetailsRule, TIME_ZONE_HINT, timeZoneOptions } from './ledgerFields';
+import { LedgerNameField } from './LedgerNameField';
 import { StartingPoint } from './StartingPoint';
 import { useCreateLedger } from './useCreateLedger';
 
@@ -42,7 +42,8 @@ function freeColor(wanted: string, ledgers: readonly Ledger[]): string {
 export function NewLedger(): ReactNode {
   // Asked once, since saving the form can itself reach the limit.
   const [allowed] = useState(useMayAddLedger());
-  return allowed ? <LedgerForm /> : <Redirect href={paywallHref('ledgers')} />;
+  const { start } = useLocalSearchParams<{ start?: string }>();
+  return allowed ? <LedgerForm /> : <Redirect href={paywallHref('ledgers', start)} />;
 }
 
 interface Props {
@@ -109,12 +110,7 @@ export function LedgerForm({ first }: Props): ReactNode {
         </Text>
       )}
       <Group>
-        <TextField
-          control={control}
-          name="name"
-          label="Name"
-          placeholder={first ? 'Such as Home' : 'Such as Lisbon trip'}
-        />
+        <LedgerNameField control={control} placeholder={first ? 'Such as Home' : 'Such as Lisbon trip'} />
         <OptionField control={control} name="currency" label="Currency" options={CURRENCY_OPTIONS} />
       </Group>
       {first && <DeletedLedgers />}

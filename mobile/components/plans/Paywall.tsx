@@ -18,7 +18,7 @@ import { useServerConfig } from '@/hooks/useServerQuery';
 import { dateLabel } from '@/lib/locale/dates';
 import { deviceTimeZone } from '@/lib/locale/device';
 import { goBack } from '@/lib/navigation/goBack';
-import type { ProFeature } from '@/lib/navigation/paywall';
+import { newLedgerHref, type ProFeature } from '@/lib/navigation/paywall';
 import { PlanComparison } from './PlanComparison';
 import { useBilling, type BillingControls } from './useBilling';
 
@@ -45,10 +45,10 @@ function termOf(expiresAt: string | null): string {
 }
 
 export function Paywall(): ReactNode {
-  const { feature } = useLocalSearchParams<{ feature?: ProFeature }>();
+  const { feature, start } = useLocalSearchParams<{ feature?: ProFeature; start?: string }>();
   const { isPro, proExpiresAt } = useUser();
   const config = useServerConfig();
-  const billing = useBilling(() => (feature === 'ledgers' ? router.replace('/ledgers/new') : goBack()));
+  const billing = useBilling(() => (feature === 'ledgers' ? router.replace(newLedgerHref(start)) : goBack()));
   const [productId, setProductId] = useState<ProductId>('pro.yearly');
   const sellsPro = config.data?.localBilling === true;
   const chosen = billing.plans.find((plan) => plan.productId === productId);

@@ -1,9 +1,12 @@
 import { statusOf } from '@cashflow/core/transactions/status';
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
+import { cadenceLabel } from '@cashflow/core/recurrence/schedule';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MerchantRow } from '@/components/merchants/MerchantRow';
 import { SetAsideNotice } from '@/components/review/SetAsideNotice';
 import { Banner } from '@/components/ui/Banner';
+import { useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
 
 /** What the user did not type: why a transaction does not count, and what the bank said. */
 export function TransactionOrigin({
@@ -14,6 +17,8 @@ export function TransactionOrigin({
   ledger: Ledger;
 }): ReactNode {
   const status = statusOf(transaction);
+  const rule = useRecords(ledger.id, 'rule').find(({ id }) => id === transaction.recurringId);
+  const readOnly = useReadOnlyReason(ledger);
   return (
     <>
       {status === 'pending' && (
@@ -21,6 +26,19 @@ export function TransactionOrigin({
       )}
       {status === 'needs_review' && <Banner message="Waiting for review. It counts once it is accepted." />}
       {!transaction.isTransfer && <SetAsideNotice ledger={ledger} transaction={transaction} />}
+      {transaction.source === 'recurring' && (
+        <Banner
+          icon="autorenew"
+          message={
+            rule ? `Added by a schedule: ${cadenceLabel(rule).toLowerCase()}.` : 'Added by a schedule.'
+          }
+          action={
+            rule && !readOnly
+              ? { label: 'Open', onPress: () => router.push(`/recurring/${rule.id}`) }
+              : undefined
+          }
+        />
+      )}
       <MerchantRow transaction={transaction} />
     </>
   );

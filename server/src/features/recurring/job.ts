@@ -1,13 +1,15 @@
-import { fromUtcDate, plusDays } from '@cashflow/core/calendar/dates';
+import { fromUtcDate, plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import { readOnlyReason } from '@cashflow/core/plans/access';
-import { dueRuns } from '@cashflow/core/recurrence/schedule';
-import { and, eq, isNull, lte, min, or, type SQL } from 'drizzle-orm';
+import { cycleOf, dueRuns } from '@cashflow/core/recurrence/schedule';
+import { stampOf } from '@cashflow/core/sync/merge';
+import { and, eq, gte, isNull, lte, min, or, type SQL } from 'drizzle-orm';
 import { v5 as uuidFromName } from 'uuid';
 import { ledgersOf } from '../../platform/access/ledgerAccess';
 import { ledgers } from '../../platform/access/ledgerTables';
 import { isAnyOf } from '../../platform/db/sql';
 import type { Job } from '../../platform/services';
+import type { Stored } from '../../writes/kinds';
 import { writeLedger, type LedgerWrite } from '../../writes/ledgerWrite';
 import type { Patch } from '../../writes/types';
 import { transactions } from '../transactions/tables';
@@ -24,6 +26,31 @@ const dueBy = (date: string): SQL | undefined =>
     or(isNull(rules.endDate), lte(rules.nextRun, rules.endDate)),
   );
 
+/**
+ * Moving a rule's day to a date that has passed, from the 5th to the 8th on the 10th, must not charge that month
+ * again. A coming date that the user picked is meant, and runs.
+ */
+async function withoutRepeats(
+  { tx, ledger }: LedgerWrite,
+  rule: Stored<'rule'>,
+  dates: CalendarDate[],
+): Promise<CalendarDate[]> {
+  const editedOn = dateInZone(stampOf(rule.stamps, 'nextRun'), ledger.timeZone);
+  if (!rule.advancedAt || !dates[0] || dates[0] > editedOn) return dates;
+  const earlier = await tx
+    .select({ date: transactions.date })
+    .from(transactions)
+    .where(
+      and(
+        eq(transactions.ledgerId, ledger.id),
+        eq(transactions.recurringId, rule.id),
+        gte(transactions.date, plusDays(dates[0], -366)),
+      ),
+    );
+  const done = new Set(earlier.map(({ date }) => cycleOf(rule, date)));
+  return dates.filter((date) => date > editedOn || !done.has(cycleOf(rule, date)));
+}
+
 /** Under the ledger's lock, so a second worker finds the rules already advanced. */
 async function makeDueRuns(write: LedgerWrite): Promise<void> {
   const { tx, ledger, today } = write;
@@ -33,12 +60,14 @@ async function makeDueRuns(write: LedgerWrite): Promise<void> {
     .where(and(eq(rules.ledgerId, ledger.id), dueBy(today)));
   const runs: Patch<'transaction'>[] = [];
   const advanced: Patch<'rule'>[] = [];
+  let room = RUNS_PER_TURN;
   for (const rule of due) {
     const { id, amountMinor, type, categoryId, note, tagIds, createdBy } = rule;
     const template = { amountMinor, type, categoryId, note, tagIds, createdBy, recurringId: id };
-    const { dates, nextRun } = dueRuns(rule, today, RUNS_PER_TURN - runs.length);
+    const { dates, nextRun } = dueRuns(rule, today, room);
+    room -= dates.length;
     // A run's id follows from its rule and date, so a rewound rule repeats none, nor revives a deleted one.
-    for (const date of dates) {
+    for (const date of await withoutRepeats(write, rule, dates)) {
       runs.push({
         ...template,
         id: uuidFromName(`${id} ${date}`, RUN_NAMESPACE),

@@ -154,3 +154,20 @@ it('lets viewers read rules only, and strangers nothing', async () => {
   expect(await statuses(await server.addMember(ledger.id, 'viewer'))).toEqual([200, 403]);
   expect(await statuses(await server.signIn())).toEqual([404, 404]);
 });
+
+it.each([
+  ['monthly', '2025-03-05', '2025-03-08', '2025-04-08'],
+  ['monthly', '2025-03-05', '2025-03-02', '2025-04-02'],
+  ['weekly', '2025-03-10', '2025-03-11', '2025-03-18'],
+  ['yearly', '2025-03-05', '2025-03-08', '2026-03-08'],
+])(
+  'does not charge a %s cycle again when %s moves to %s, which has passed',
+  async (frequency, first, moved, next) => {
+    const { user, path, dates, nextRun } = await ruleIn({ frequency, nextRun: first });
+    await runJobsAt('2025-03-10T00:00:00Z');
+    server.setNow('2025-03-12T12:00:00Z');
+    await user.put(path, { nextRun: moved });
+    await runJobsAt('2025-03-12T12:15:00Z');
+    expect([await dates(), await nextRun()]).toEqual([[first], next]);
+  },
+);
