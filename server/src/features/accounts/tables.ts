@@ -32,6 +32,8 @@ export const accounts = pgTable(
     providerRef: text(),
     /** Finds it again after a fresh link, or in the next statement file. */
     fingerprint: text(),
+    /** The last digits of its number, by which other accounts' rows name it. */
+    numberEnd: text(),
   },
   (table) => [
     unique().on(table.ledgerId, table.id),
@@ -48,4 +50,4 @@ declare module '../../writes/kinds' {
   }
 }
 registerKind('connection', connections, { serverOnly: {} });
-registerKind('account', accounts, { serverOnly: { providerRef: true, fingerprint: true } });
+registerKind('account', accounts, { serverOnly: { providerRef: true, fingerprint: true, numberEnd: true } });

@@ -6,29 +6,40 @@ import type { Db } from '../../platform/db/database';
 import { isAnyOf } from '../../platform/db/sql';
 import { inBatches } from '../../writes/store';
 import { accounts } from '../accounts/tables';
-import { transactionIdsWhere } from '../transactions/ids';
 import { transactions } from '../transactions/tables';
 import { HOLD_DAYS } from './matchFeed';
 import { spanOf, type History, type KnownTransaction } from './matching';
-import { TRANSFER_DAYS, type TransferLeg } from './transfers';
+import type { TypedRow } from './joins/findJoins';
+import { IS_TYPED, readTypedRows } from './joins/typedRows';
+import { TRANSFER_DAYS } from './transfers/findTransfers';
 import type { FeedOrigin, IncomingRow } from './types';
 
 export type LedgerMoney = Pick<Ledger, 'id' | 'currency'>;
 
-export interface StoredTransaction extends KnownTransaction, Omit<TransferLeg, 'isPurchase'> {
-  /** The user has neither deleted nor classified it, and it is not yet one side of a transfer. */
+export interface StoredTransaction extends KnownTransaction {
+  batchId: string | null;
+  details: string;
+  bankCode: string | null;
+  transferHint: boolean;
+  isTransfer: boolean;
+  /** It is not deleted or paired yet, and the user has not said what else it is. */
   mayPair: boolean;
+  /** The typed row that it waits to join. */
+  mayJoin: string | null;
+  partedFrom: string | null;
 }
 
-interface StoredHistory extends History {
+export interface StoredHistory extends History {
   transactions: StoredTransaction[];
+  /** The typed and scheduled rows that a bank's row could join. */
+  typed: TypedRow[];
 }
 
 /** The user has set one of the fields that say what kind of payment it is. */
 const isClassifiedByUser = sql`jsonb_exists_any(stamps::jsonb, '{amountMinor,type,isTransfer}')
   or coalesce((stamps ->> 'categoryId')::float8, 0) > 0`;
 
-function bankAmountMinor({ currency }: LedgerMoney): SQL {
+export function bankAmountMinor({ currency }: LedgerMoney): SQL {
   return sql`coalesce(round("bankAmount" * ${sql.raw(`1e${decimalsOf(currency)}`)}::float8)::bigint,
     case type when 'income' then "amountMinor" else -"amountMinor" end)`;
 }
@@ -59,7 +70,7 @@ async function spansOfSources(tx: Db, ledgerId: string): Promise<History['spans'
 }
 
 /** A file that is imported again matches as many transactions as it has rows, so they come a batch at a time. */
-async function readTransactions(
+export async function readTransactions(
   tx: Db,
   ledger: LedgerMoney,
   ids: readonly string[],
@@ -71,11 +82,13 @@ async function readTransactions(
         select id, "externalId", "linkId", "batchId", ${bankAmountMinor(ledger)} as "amountMinor",
           coalesce("bankDate", date) as date, "bankDate" is not null as imported,
           case when "bankDate" is null then "accountId" else "bankAccountId" end as "accountId",
-          coalesce("bankText", case when "bankDate" is null then note else '' end) as text,
+          split_part(coalesce("bankText", ''), e'\\n', 1) as text, split_part(coalesce("bankText", ''), e'\\n', 2) as details,
+          "bankCode", coalesce("fromApp", false) as "fromApp", "isTransfer", "partedFrom",
+          case when "deletedAt" is null and "reviewState" = 'needs_review' then "mayJoin" end as "mayJoin",
           "bankState" = 'pending' as pending, "withdrawnAt" is not null and "deletedAt" is not null as withdrawn,
           coalesce("transferHint", false) as "transferHint",
           "bankDate" is not null and ("deletedByBank" is true or coalesce("deletedAt", "withdrawnAt") is null)
-            and "pairedWith" is null and not (${isClassifiedByUser}) as "mayPair"
+            and "pairedWith" is null and ("isTransfer" or not (${isClassifiedByUser})) as "mayPair"
         from ${transactions} where ${isAnyOf(transactions.id, batch)}) transaction`);
     stored.push(...(rows[0]?.found ?? []));
   }
@@ -95,12 +108,14 @@ export async function loadHistory(
     feed && openToFeed(feed.origin, span),
     feed && isAnyOf(transactions.id, feed.namedIds),
   );
-  const wasOrIsHeld = sql`("bankDate" is not null or "deletedAt" is null)`;
-  const stored = await readTransactions(
-    tx,
-    ledger,
-    await transactionIdsWhere(tx, ledger.id, and(bears, wasOrIsHeld)),
-  );
+  const wasOrIsHeld = sql`("bankDate" is not null or "deletedAt" is null and "joinedWith" is null)`;
+  const { rows: found } = await tx.execute<{ isTyped: boolean; ids: string }>(sql`
+    select ${IS_TYPED} as "isTyped", string_agg(id::text, ' ') as ids from ${transactions}
+    where "ledgerId" = ${ledger.id} and ${and(bears, wasOrIsHeld)} group by 1`);
+  const idsOf = (typed: boolean): string[] => found.find(({ isTyped }) => isTyped === typed)?.ids.split(' ') ?? [];
+  const stored = await readTransactions(tx, ledger, idsOf(false));
+  const spokenFor = new Set(stored.map(({ mayJoin }) => mayJoin));
+  const typed = await readTypedRows(tx, idsOf(true).filter((id) => !spokenFor.has(id)));
 
   const ownLinkId = feed?.origin.linkId ?? null;
   const hasOtherSource = stored.some(({ imported, linkId }) => imported && linkId !== ownLinkId);
@@ -110,6 +125,7 @@ export async function loadHistory(
     .where(and(eq(accounts.ledgerId, ledger.id), isNotNull(accounts.connectionId)));
   return {
     transactions: stored,
+    typed,
     feedAccountIds: new Set(feedAccounts.map(({ id }) => id)),
     spans: hasOtherSource ? await spansOfSources(tx, ledger.id) : new Map(),
   };

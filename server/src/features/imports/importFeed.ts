@@ -3,14 +3,16 @@ import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { loadRows } from '../../writes/store';
 import { merchantDescriber } from '../merchants/describer';
 import { transactions } from '../transactions/tables';
-import { addRows } from './addRows';
 import { rememberIds, transactionIdsByRef } from './externalIds';
+import { loadAccounts } from './evidence';
 import { loadHistory } from './history';
 import { matchFeed } from './matchFeed';
 import type { KnownTransaction } from './matching';
+import { planRows } from './plan';
 import { withdrawTransactions } from './removal';
-import { describeRow, refreshedTransaction } from './transactions';
+import { describeRow, refreshedTransaction, type DescribedRow } from './transactions';
 import type { FeedOrigin, ImportRequest, ImportResult, IncomingRow } from './types';
+import { writePlan } from './writePlan';
 
 function hasChanged(row: IncomingRow, transaction: KnownTransaction, { linkId }: FeedOrigin): boolean {
   const isStaleHold =
@@ -44,7 +46,7 @@ export async function importFeed(
     if (imported.has(id)) transactionByRef.set(ref, imported.get(id) as KnownTransaction);
   const matching = await matchFeed(rows, origin, history, transactionByRef);
 
-  const describe = await merchantDescriber(write);
+  const describe = await merchantDescriber(write, rows.map(({ text }) => text));
   const matches = [...matching.matched].map(([row, transaction]) => ({
     id: transaction.id,
     row,
@@ -68,11 +70,19 @@ export async function importFeed(
   if (withdrawnIds.length > 0) await withdrawTransactions(write, isAnyOf(transactions.id, withdrawnIds));
 
   const touched = new Set([...stored.keys(), ...withdrawnIds]);
-  const { added, result } = await addRows(write, request, describe, {
+  const hasJustPosted = ({ id, row }: DescribedRow): boolean => {
+    const before = imported.get(id);
+    return before !== undefined && before.pending && before.mayPair && !row.pending;
+  };
+  const plan = await planRows(write, describe, {
+    accounts: await loadAccounts(write),
+    batchId: null,
     rows: matching.added,
-    posted: changed.filter(({ id }) => imported.get(id)?.mayPair),
+    posted: changed.filter(hasJustPosted),
     earlier: history.transactions.filter((transaction) => !touched.has(transaction.id)),
+    typed: history.typed,
   });
-  await rememberIds(write, [...matches, ...added], idByRef);
+  const result = await writePlan(write, request, plan);
+  await rememberIds(write, [...matches, ...plan.added], idByRef);
   return result;
 }

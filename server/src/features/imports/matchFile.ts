@@ -1,4 +1,4 @@
-import { isSameLine, textKey } from '../merchants/bankText';
+import { isSameLine } from '../merchants/bankText';
 import { DATE_DRIFT_DAYS, Matcher, type History, type KnownTransaction, type Matching } from './matching';
 import { daysAround } from './pairing';
 import type { IncomingRow } from './types';
@@ -7,12 +7,19 @@ import type { IncomingRow } from './types';
 const idAndAmount = ({ accountId, externalId, amountMinor }: IncomingRow | KnownTransaction): string =>
   `${accountId} ${amountMinor} ${externalId}`;
 
+/**
+ * Some files hold two statements that overlap, and so come back to a day that they have listed. Within one
+ * listing of a day, equal rows are two purchases even under one id, as some banks make it from the date and amount.
+ */
 function withoutRepeats(rows: readonly IncomingRow[]): IncomingRow[] {
-  const seen = new Set<string>();
-  return rows.filter((row) => {
+  const listingOf = new Map<string, number>();
+  let listing = 0;
+  return rows.filter((row, index) => {
+    if (row.date !== rows[index - 1]?.date) listing++;
     if (row.externalId === null) return true;
     const key = `${row.date} ${idAndAmount(row)} ${row.text}`;
-    return !seen.has(key) && seen.add(key);
+    if (!listingOf.has(key)) listingOf.set(key, listing);
+    return listingOf.get(key) === listing;
   });
 }
 
@@ -53,11 +60,11 @@ export async function matchFile(rows: readonly IncomingRow[], history: History):
     renumbered.has(transaction.accountId);
 
   await matcher.applyExact(idsAllow);
-  await matcher.applyByAmount([0], (row, transaction) =>
-    transaction.imported
-      ? idsAllow(row, transaction) && isSameLine(row.text, transaction.text)
-      : row.note !== undefined && textKey(row.note) === textKey(transaction.text),
+  await matcher.applyByAmount(
+    [0],
+    (row, transaction) => idsAllow(row, transaction) && isSameLine(row.text, transaction.text),
   );
+  if ([rows, transactions].some((lines) => lines.some(({ fromApp }) => fromApp))) await matcher.applyAcrossApps();
   if (transactions.some(({ linkId }) => linkId !== null))
     await matcher.applyAcrossSources((_, transaction) => transaction.linkId !== null);
   return matcher.result();

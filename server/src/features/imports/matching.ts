@@ -27,7 +27,11 @@ export interface KnownTransaction {
   withdrawn: boolean;
   /** False for a transaction that was typed in, or moved here from another ledger. */
   imported: boolean;
+  fromApp: boolean;
 }
+
+/** Whether two accounts are one under two names, where their rows have shown it. */
+export type AccountRelations = (ofRow: string, stored: string) => 'same' | 'different' | undefined;
 
 /** What the ledger already has that bears on an import. */
 export interface History {
@@ -35,6 +39,7 @@ export interface History {
   feedAccountIds: ReadonlySet<string>;
   /** The dates that each feed link (and, under null, the files) has reported on. */
   spans: ReadonlyMap<string | null, DateRange>;
+  relations?: AccountRelations;
 }
 
 export interface Matching {
@@ -105,7 +110,19 @@ export class Matcher {
     await this.applyByAmount(
       [0],
       (row, transaction) =>
-        eligible(row, transaction) && row.accountId !== null && row.accountId === transaction.accountId,
+        eligible(row, transaction) && this.sharesAccount(row, transaction),
+    );
+  }
+
+  /** Another app holds what its user typed or renamed, so within one account the amount and date must do. */
+  async applyAcrossApps(): Promise<void> {
+    const isMixed: MatchRule['accepts'] = (row, transaction) =>
+      transaction.imported && (row.fromApp ?? false) !== transaction.fromApp;
+    await this.applyAcrossSources(isMixed);
+    await this.applyByAmount(
+      daysAround(DATE_DRIFT_DAYS),
+      (row, transaction) =>
+        isMixed(row, transaction) && this.sharesAccount(row, transaction) && this.overlaps(row, transaction),
     );
   }
 
@@ -123,10 +140,17 @@ export class Matcher {
     return { added: [...this.rows], matched: this.matched };
   }
 
-  /** A feed, an OFX file and a CSV file, which has no ids, each name one account differently, or name none. */
+  private sharesAccount({ accountId: a }: IncomingRow, { accountId: b }: KnownTransaction): boolean {
+    return a !== null && b !== null && (a === b || this.history.relations?.(a, b) === 'same');
+  }
+
+  /** A feed, another app, an OFX file and a CSV file, which has no ids, each name one account differently. */
   private mayShareAccount(row: IncomingRow, transaction: KnownTransaction): boolean {
     const [a, b] = [row.accountId, transaction.accountId];
     if (a === b || a === null || b === null) return true;
+    const relation = this.history.relations?.(a, b);
+    if (relation) return relation === 'same';
+    if ((row.fromApp ?? false) !== transaction.fromApp) return true;
     const { feedAccountIds } = this.history;
     if (feedAccountIds.has(a) || feedAccountIds.has(b))
       return feedAccountIds.has(a) !== feedAccountIds.has(b);

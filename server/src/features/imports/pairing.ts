@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { inBatches } from '../../writes/store';
+import { dayNumber } from './payments';
 
 /** Bounds the work on a file with thousands of rows of one amount and day. */
 const MAX_CANDIDATES = 200;
@@ -21,8 +22,6 @@ export interface PairingRule<Row, Other> {
 export function daysAround(reach: number): number[] {
   return Array.from({ length: 2 * reach + 1 }, (_, step) => (step % 2 ? -(step + 1) / 2 : step / 2));
 }
-
-const dayNumber = ({ date }: Dated): number => Date.parse(date) / 86_400_000;
 
 /**
  * Pairs rows with others, one to one, and takes both out of their sets. Every row gets its chance at one

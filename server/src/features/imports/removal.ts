@@ -5,7 +5,12 @@ import { inBatches } from '../../writes/store';
 import { transactions } from '../transactions/tables';
 import { reviewStateIn } from './transactions';
 
-/** Deletes the live transactions that match. The other side of a transfer among them counts again. */
+const NEEDS_OTHER_SIDE = sql`"isTransferAlone" is not true and not jsonb_exists(stamps::jsonb, 'isTransfer')`;
+const IS_DISMISSED_BY_USER = sql`"reviewState" = 'dismissed' and not "isTransfer"
+  and jsonb_exists(stamps::jsonb, 'reviewState')`;
+const FORGOTTEN = { bankDate: null, bankAmount: null, linkId: null, batchId: null, mayJoin: null };
+
+/** Deletes the live transactions that match. A row that was a transfer only through one of them counts again. */
 async function remove(write: LedgerWrite, where: SQL | undefined, values: object): Promise<number> {
   const matching = and(eq(transactions.ledgerId, write.ledger.id), isNull(transactions.deletedAt), where);
   const { rows } = await write.tx.execute<{ ids: string[] | null; partners: string[] | null }>(sql`
@@ -15,8 +20,9 @@ async function remove(write: LedgerWrite, where: SQL | undefined, values: object
   const updatedAt = write.now.toISOString();
   const reviewState = sql`case when "isTransfer" then ${reviewStateIn(write)} else "reviewState" end`;
   for await (const batch of inBatches(rows[0]?.partners ?? [])) {
-    const released = { isTransfer: false, pairedWith: null, reviewState, updatedAt };
-    await write.update('transaction', released, isAnyOf(transactions.id, batch));
+    const released = { isTransfer: false, reviewState, updatedAt };
+    await write.update('transaction', { pairedWith: null }, isAnyOf(transactions.id, batch));
+    await write.update('transaction', released, and(isAnyOf(transactions.id, batch), NEEDS_OTHER_SIDE));
   }
   for await (const batch of inBatches(ids)) {
     const removed = { ...values, pairedWith: null, deletedAt: updatedAt, updatedAt };
@@ -34,7 +40,26 @@ export async function withdrawTransactions(write: LedgerWrite, where: SQL | unde
   await remove(write, where, { withdrawnAt, deletedByBank: true });
 }
 
-/** As if never imported, so the same rows can come in again. What the user deleted or moved stays away. */
-export function forgetTransactions(write: LedgerWrite, where: SQL | undefined): Promise<number> {
-  return remove(write, where, { bankDate: null, bankAmount: null, linkId: null, batchId: null });
+/** Forgets the banks' rows that are joined to typed ones, which then stand as they were typed. */
+async function forgetJoined(write: LedgerWrite, where: SQL | undefined): Promise<void> {
+  const { rows } = await write.tx.execute<{ bankId: string; typedId: string }>(sql`
+    select bank.id as "bankId", typed.id as "typedId"
+    from (select id, "mayJoin" from ${transactions}
+      where ${and(eq(transactions.ledgerId, write.ledger.id), isNotNull(transactions.mayJoin), where)}) bank
+    join ${transactions} typed on typed.id = bank."mayJoin" and typed."joinedWith" = bank.id
+    where typed."deletedAt" is null`);
+  if (rows.length === 0) return;
+  await write.update('transaction', FORGOTTEN, isAnyOf(transactions.id, rows.map(({ bankId }) => bankId)));
+  const updatedAt = write.now.toISOString();
+  const parted = rows.map(({ typedId }) => ({ id: typedId, joinedWith: null, updatedAt }));
+  await write.put('transaction', parted, { stamp: false });
+}
+
+/**
+ * As if never imported, so the same rows can come in again. What the user dismissed, deleted or moved is
+ * remembered, and stays away. Resolves to the number of transactions removed.
+ */
+export async function forgetTransactions(write: LedgerWrite, where: SQL | undefined): Promise<number> {
+  await forgetJoined(write, where);
+  return (await remove(write, and(where, IS_DISMISSED_BY_USER), {})) + (await remove(write, where, FORGOTTEN));
 }

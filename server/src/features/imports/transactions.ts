@@ -4,12 +4,14 @@ import { v7 as timeOrderedId } from 'uuid';
 import type { Stored } from '../../writes/kinds';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import type { Patch } from '../../writes/types';
-import type { Describer, Description } from '../merchants/describer';
+import { merchantFieldsOf, type Describer, type Description } from '../merchants/describer';
 import { cleanText } from './cleanText';
 import { typeOf, type Labels } from './labels';
 import type { ImportRequest, IncomingRow } from './types';
 
-type TransactionPatch = Patch<'transaction'>;
+export const MAX_BANK_TEXT = 500;
+
+export type TransactionPatch = Patch<'transaction'>;
 
 export interface DescribedRow {
   /** The transaction that the row is, or will be. */
@@ -18,15 +20,19 @@ export interface DescribedRow {
   description: Description;
 }
 
-export const AS_TRANSFER = { isTransfer: true, reviewState: 'dismissed' } as const;
-
 export function reviewStateIn({ ledger }: LedgerWrite): Transaction['reviewState'] {
   return ledger.importMode === 'review' ? 'needs_review' : 'accepted';
 }
 
 /** Without an `id`, the row is a new transaction. */
 export function describeRow(describe: Describer, row: IncomingRow, id = timeOrderedId()): DescribedRow {
-  return { id, row, description: describe(row.text, typeOf(row)) };
+  return { id, row, description: describe(row.text, typeOf(row), row.bankCode) };
+}
+
+/** The further text follows on a line of its own, so that the first line stays the bank's words for the payee. */
+function bankTextOf({ text, details }: IncomingRow): string | null {
+  const rest = cleanText(details ?? '', Math.max(0, MAX_BANK_TEXT - text.length - 1));
+  return rest ? `${text}\n${rest}` : text || null;
 }
 
 /** The fields that follow the bank. */
@@ -42,16 +48,15 @@ function bankFields(
     date: row.date,
     accountId: row.accountId,
     bankState: row.pending ? 'pending' : 'posted',
-    bankText: row.text || null,
+    bankText: bankTextOf(row),
+    bankCode: row.bankCode ?? null,
     externalId: row.externalId,
     bankDate: row.date,
     bankAmount: row.amountMinor / 10 ** decimalsOf(ledger.currency),
     bankAccountId: row.accountId,
     transferHint: row.transferHint ?? null,
     linkId: origin.kind === 'feed' ? origin.linkId : null,
-    merchantKey: description.merchantKey,
-    merchantName: description.merchantName,
-    merchantLogoUrl: description.merchantLogoUrl,
+    ...merchantFieldsOf(description),
     categoryId: description.categoryId,
   };
 }
@@ -68,6 +73,11 @@ const STAMPS = {
 const unlessSame = (inFile: string | null, recognised?: string | null): string | null =>
   inFile === recognised ? null : inFile;
 
+/** The category that a new row gets, unless it is a refund. */
+export function categoryOfNew({ row, description }: DescribedRow, labels: Labels): string | null {
+  return (description.isUsualCategory ? null : labels.categoryOf(row)) ?? description.categoryId;
+}
+
 /** Write its transactions with `at: 0`, so that any edit by a user outranks them. */
 export function transactionMaker(
   write: LedgerWrite,
@@ -80,17 +90,15 @@ export function transactionMaker(
     const { row, description } = described;
     const transaction = bankFields(write, request, described);
     transaction.source = 'import';
-    transaction.reviewState = row.setAside ? 'dismissed' : reviewStateIn(write);
-    transaction.isTransfer = row.setAside === 'transfer';
+    transaction.reviewState = row.isDismissed ? 'dismissed' : reviewStateIn(write);
+    transaction.fromApp = row.fromApp ?? null;
     transaction.note = row.note ? cleanText(row.note, 200) : '';
     transaction.tagIds = row.tagNames?.length ? labels.tagsOf(row) : undefined;
     transaction.batchId = origin.kind === 'file' ? origin.batchId : null;
     transaction.createdBy = createdBy;
     transaction.createdAt = transaction.updatedAt = now;
 
-    const categoryId = description.isUsualCategory
-      ? null
-      : unlessSame(labels.categoryOf(row), transaction.categoryId);
+    const categoryId = unlessSame(categoryOfNew(described, labels), transaction.categoryId);
     const merchantName =
       row.merchantName && unlessSame(cleanText(row.merchantName, 80), transaction.merchantName);
     if (categoryId) transaction.categoryId = categoryId;

@@ -11,6 +11,10 @@ export interface IncomingRow {
   amountMinor: number;
   /** The bank's own text, untidied. */
   text: string;
+  /** The row's further text, which is kept but plays no part in finding duplicates. */
+  details?: string;
+  /** The card network's code for the kind of shop, else the bank's for the kind of payment. */
+  bankCode?: string;
   pending?: boolean;
   /** The id that this row had while it was pending, where the bank says so. */
   replacesExternalId?: string;
@@ -21,8 +25,18 @@ export interface IncomingRow {
   note?: string;
   tagNames?: string[];
   merchantName?: string;
-  /** An export says that the row was kept out of the totals. */
-  setAside?: 'dismissed' | 'transfer';
+  /** The shares of other categories. The rest stays in the row's own. */
+  parts?: { categoryName: string; amountMinor: number }[];
+  /** It is from another money app, whose dates and wording are not the bank's. */
+  fromApp?: boolean;
+  /** Set where an export says for certain whether it is a transfer. */
+  isTransfer?: boolean;
+  /** An export says that the row was kept out of the totals for another reason. */
+  isDismissed?: boolean;
+  /** Its number in the file. */
+  row?: number;
+  /** What the user chose in the preview: to keep it as a row of its own, or to join it to a typed one. */
+  answer?: 'keep' | 'join';
 }
 
 export interface ExternalRef {
@@ -63,6 +77,12 @@ export interface ImportResult {
   added: number;
   /** Rows that the ledger has, or once had. */
   duplicates: number;
+  /** Of the duplicates, those that joined a typed or scheduled row. */
+  joined: number;
+  /** Of the added rows, those that wait in the review tray to be joined, or with a question. */
+  toJoin: number;
+  /** Of the added rows, those filed as money back under a purchase's category. */
+  refunds: number;
   /** Of the added rows, those set aside as transfers between the ledger's own accounts. */
   transfers: number;
 }

@@ -1,0 +1,35 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { accounts } from '../accounts/tables';
+import { loadDealings, type DealingsBefore } from './dealings';
+import {
+  wordingReader,
+  type KnownAccount,
+  type KnownAccounts,
+  type LedgerView,
+  type Payment,
+  type WordingReader,
+} from './payments';
+
+/** What the rules for transfers and refunds know beyond a payment itself. */
+export interface Evidence {
+  accounts: KnownAccounts;
+  wordingOf: WordingReader;
+  dealingsBefore: DealingsBefore;
+}
+
+export async function loadAccounts({ tx, ledger }: LedgerView): Promise<Map<string, KnownAccount>> {
+  const { id, name, kind, connectionId, numberEnd } = accounts;
+  const found = await tx
+    .select({ id, name, kind, connectionId, numberEnd })
+    .from(accounts)
+    .where(and(eq(accounts.ledgerId, ledger.id), isNull(accounts.deletedAt)));
+  return new Map(found.map((account) => [account.id, account]));
+}
+
+export async function gatherEvidence(
+  view: LedgerView,
+  known: KnownAccounts,
+  payments: readonly Payment[],
+): Promise<Evidence> {
+  return { accounts: known, wordingOf: wordingReader(), dealingsBefore: await loadDealings(view, payments) };
+}
