@@ -1,5 +1,5 @@
 import type { Account, BankConnection } from '@cashflow/core/model/rows';
-import { pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { sameLedger, syncedColumns } from '../../platform/access/ledgerTables';
 import { instant, wholeNumber } from '../../platform/db/columns';
 import { hideDrafts, ledgerPolicies } from '../../platform/db/security';
@@ -34,6 +34,8 @@ export const accounts = pgTable(
     fingerprint: text(),
     /** The last digits of its number, by which other accounts' rows name it. */
     numberEnd: text(),
+    /** The user has said what it is, so no file changes that. */
+    isKindChosen: boolean().notNull().default(false),
   },
   (table) => [
     unique().on(table.ledgerId, table.id),
@@ -50,4 +52,4 @@ declare module '../../writes/kinds' {
   }
 }
 registerKind('connection', connections, { serverOnly: {} });
-registerKind('account', accounts, { serverOnly: { providerRef: true, fingerprint: true, numberEnd: true } });
+registerKind('account', accounts, { serverOnly: { providerRef: true, fingerprint: true, numberEnd: true, isKindChosen: true } });

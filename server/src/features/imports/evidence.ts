@@ -17,13 +17,15 @@ export interface Evidence {
   dealingsBefore: DealingsBefore;
 }
 
+export const numberEndIn = (name: string): string | null => /••(\w{4})$/.exec(name)?.[1] ?? null;
+
 export async function loadAccounts({ tx, ledger }: LedgerView): Promise<Map<string, KnownAccount>> {
-  const { id, name, kind, connectionId, numberEnd } = accounts;
+  const { id, name, kind, connectionId, numberEnd, fingerprint, isKindChosen } = accounts;
   const found = await tx
-    .select({ id, name, kind, connectionId, numberEnd })
+    .select({ id, name, kind, connectionId, numberEnd, fingerprint, isKindChosen })
     .from(accounts)
     .where(and(eq(accounts.ledgerId, ledger.id), isNull(accounts.deletedAt)));
-  return new Map(found.map((account) => [account.id, account]));
+  return new Map(found.map((account) => [account.id, { ...account, numberEnd: account.numberEnd ?? numberEndIn(account.name) }]));
 }
 
 export async function gatherEvidence(

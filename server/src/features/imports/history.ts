@@ -16,6 +16,8 @@ import type { FeedOrigin, IncomingRow } from './types';
 
 export type LedgerMoney = Pick<Ledger, 'id' | 'currency'>;
 
+type Sought = Pick<IncomingRow, 'date' | 'amountMinor'>;
+
 export interface StoredTransaction extends KnownTransaction {
   batchId: string | null;
   details: string;
@@ -45,7 +47,7 @@ export function bankAmountMinor({ currency }: LedgerMoney): SQL {
 }
 
 /** Transactions that a row could be, or could be the other side of. */
-function nearRows(ledger: LedgerMoney, rows: readonly IncomingRow[], span: DateRange): SQL {
+function nearRows(ledger: LedgerMoney, rows: readonly Sought[], span: DateRange): SQL {
   const amounts = [...new Set(rows.map(({ amountMinor }) => Math.abs(amountMinor)))];
   return sql`(coalesce("bankDate", date)
       between ${plusDays(span.start, -TRANSFER_DAYS)} and ${plusDays(span.end, TRANSFER_DAYS)}
@@ -99,7 +101,7 @@ export async function readTransactions(
 export async function loadHistory(
   tx: Db,
   ledger: LedgerMoney,
-  rows: readonly IncomingRow[],
+  rows: readonly Sought[],
   feed?: { origin: FeedOrigin; namedIds: string[] },
 ): Promise<StoredHistory> {
   const span = spanOf(rows);

@@ -82,7 +82,7 @@ export async function importFeed(
     earlier: history.transactions.filter((transaction) => !touched.has(transaction.id)),
     typed: history.typed,
   });
-  const result = await writePlan(write, request, plan);
+  const result = await writePlan(write, request, plan, rows.length);
   await rememberIds(write, [...matches, ...plan.added], idByRef);
   return result;
 }

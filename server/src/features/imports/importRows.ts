@@ -51,5 +51,6 @@ export async function importRows(write: LedgerWrite, request: ImportRequest): Pr
   const { origin } = request;
   if (origin.kind === 'feed') return importFeed(write, { ...request, rows: await tidied(request.rows) }, origin);
   const accounts = await loadAccounts(write);
-  return writePlan(write, request, await planFile(write, request.rows, { batchId: origin.batchId, accounts }));
+  const plan = await planFile(write, request.rows, { batchId: origin.batchId, accounts });
+  return writePlan(write, request, plan, request.rows.length);
 }

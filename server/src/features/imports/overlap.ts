@@ -11,6 +11,8 @@ import type { IncomingRow } from './types';
 /** Enough to tell two accounts apart, however long the file is. */
 const SAMPLE_ROWS = 60;
 
+type Line = Pick<IncomingRow, 'date' | 'amountMinor' | 'text'>;
+
 /** How a file's rows compare with an account's, on the days that the account's imports cover. */
 export interface Overlap {
   accountId: string;
@@ -28,19 +30,19 @@ async function coveredDays({ tx, ledger }: LedgerView, span: DateRange): Promise
   return groupedBy(rows, ({ accountId }) => accountId);
 }
 
-function sampleOf(rows: readonly IncomingRow[], ranges: readonly DateRange[]): IncomingRow[] {
+function sampleOf(rows: readonly Line[], ranges: readonly DateRange[]): Line[] {
   const covered = rows.filter(({ date }) => ranges.some((range) => rangeContains(range, date)));
   const step = Math.ceil(covered.length / SAMPLE_ROWS);
   return covered.filter((_, index) => index % step === 0);
 }
 
-async function countFound(sample: IncomingRow[], stored: KnownTransaction[]): Promise<number> {
+async function countFound(sample: Line[], stored: KnownTransaction[], fromApp: boolean): Promise<number> {
   const pairs = await pairOff(new Set(sample), new Set(stored), {
     rowKey: ({ amountMinor }) => amountMinor,
     otherKey: ({ amountMinor }) => amountMinor,
     dayOffsets: daysAround(DATE_DRIFT_DAYS),
     accepts: (row, other) => {
-      const isOtherSource = other.linkId !== null || other.fromApp !== (row.fromApp ?? false);
+      const isOtherSource = other.linkId !== null || other.fromApp !== fromApp;
       return isOtherSource || (row.date === other.date && isSamePayee(row.text, other.text));
     },
   });
@@ -48,24 +50,29 @@ async function countFound(sample: IncomingRow[], stored: KnownTransaction[]): Pr
 }
 
 /** For each group of a file's rows, its overlap with every account that has rows on its days. */
-export async function findOverlaps<Key>(
+export async function findOverlaps(
   view: LedgerView,
-  groups: ReadonlyMap<Key, readonly IncomingRow[]>,
-): Promise<Map<Key, Overlap[]>> {
-  const span = spanOf([...groups.values()].flat());
-  const covered = span ? await coveredDays(view, span) : [];
-  const samples = [...groups].flatMap(([key, rows]) =>
-    [...covered].map(([accountId, ranges]) => ({ key, accountId, rows: sampleOf(rows, ranges) })),
+  groups: readonly { rows: readonly Line[] }[],
+  fromApp: boolean,
+): Promise<Overlap[][]> {
+  const span = spanOf(groups.flatMap(({ rows }) => rows));
+  const covered = span ? [...(await coveredDays(view, span))] : [];
+  const samples = groups.map(({ rows }) =>
+    covered.map(([accountId, ranges]) => ({ accountId, sample: sampleOf(rows, ranges) })).filter(({ sample }) => sample.length > 0),
   );
-  const sought = samples.flatMap(({ rows }) => rows);
-  if (sought.length === 0) return new Map();
+  const sought = samples.flat().flatMap(({ sample }) => sample);
+  if (sought.length === 0) return [];
   const history = await loadHistory(view.tx, view.ledger, sought);
   const stored = groupedBy(history.transactions, ({ accountId }) => accountId);
-
-  const overlaps = new Map<Key, Overlap[]>();
-  for (const { key, accountId, rows } of samples.filter(({ rows }) => rows.length > 0)) {
-    const overlap = { accountId, sought: rows.length, found: await countFound(rows, stored.get(accountId) ?? []) };
-    overlaps.set(key, [...(overlaps.get(key) ?? []), overlap]);
-  }
-  return overlaps;
+  return Promise.all(
+    samples.map((ofGroup) =>
+      Promise.all(
+        ofGroup.map(async ({ accountId, sample }) => ({
+          accountId,
+          sought: sample.length,
+          found: await countFound(sample, stored.get(accountId) ?? [], fromApp),
+        })),
+      ),
+    ),
+  );
 }

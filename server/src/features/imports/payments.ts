@@ -10,6 +10,9 @@ export type LedgerView = Pick<LedgerWrite, 'services' | 'tx' | 'ledger'>;
 export interface KnownAccount extends Pick<Account, 'id' | 'name' | 'kind' | 'connectionId'> {
   /** The last digits of its number, where a file gave that. */
   numberEnd: string | null;
+  /** Null for an account whose name was made up, because its file gave none. */
+  fingerprint: string | null;
+  isKindChosen: boolean;
 }
 
 export type KnownAccounts = ReadonlyMap<string | null, KnownAccount>;

@@ -7,7 +7,7 @@ import type { Patch } from '../../writes/types';
 import { merchantFieldsOf, type Describer, type Description } from '../merchants/describer';
 import { cleanText } from './cleanText';
 import { typeOf, type Labels } from './labels';
-import type { ImportRequest, IncomingRow } from './types';
+import type { ImportSource, IncomingRow } from './types';
 
 export const MAX_BANK_TEXT = 500;
 
@@ -38,7 +38,7 @@ function bankTextOf({ text, details }: IncomingRow): string | null {
 /** The fields that follow the bank. */
 function bankFields(
   { ledger }: LedgerWrite,
-  { origin }: ImportRequest,
+  { origin }: ImportSource,
   { id, row, description }: DescribedRow,
 ): TransactionPatch {
   return {
@@ -81,7 +81,7 @@ export function categoryOfNew({ row, description }: DescribedRow, labels: Labels
 /** Write its transactions with `at: 0`, so that any edit by a user outranks them. */
 export function transactionMaker(
   write: LedgerWrite,
-  request: ImportRequest,
+  request: ImportSource,
   labels: Labels,
 ): (described: DescribedRow) => TransactionPatch {
   const now = write.now.toISOString();
@@ -112,7 +112,7 @@ export function transactionMaker(
 /** Brings a stored transaction up to date with its bank, except in the fields that a user has set. */
 export function refreshedTransaction(
   write: LedgerWrite,
-  request: ImportRequest,
+  request: ImportSource,
   stored: Stored<'transaction'>,
   described: DescribedRow,
 ): TransactionPatch {

@@ -73,6 +73,8 @@ export interface ImportRequest {
   onProgress?: (written: number, total: number) => void;
 }
 
+export type ImportSource = Omit<ImportRequest, 'rows'>;
+
 export interface ImportResult {
   added: number;
   /** Rows that the ledger has, or once had. */

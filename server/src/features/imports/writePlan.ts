@@ -5,7 +5,7 @@ import { prepareLabels } from './labels';
 import { joinOf, type Plan } from './plan';
 import { refundCategories } from './refundCategories';
 import { transactionMaker, type TransactionPatch } from './transactions';
-import type { ImportRequest, ImportResult } from './types';
+import type { ImportSource, ImportResult } from './types';
 
 type Fields = Omit<TransactionPatch, 'id'>;
 
@@ -20,7 +20,7 @@ function joinFields(plan: Plan, id: string, now: string): Fields | undefined {
 }
 
 /** Adds the plan's new rows, and changes the stored ones that they join or pair with. */
-export async function writePlan(write: LedgerWrite, request: ImportRequest, plan: Plan): Promise<ImportResult> {
+export async function writePlan(write: LedgerWrite, request: ImportSource, plan: Plan, rowCount: number): Promise<ImportResult> {
   const now = write.now.toISOString();
   const labels = await prepareLabels(write, plan.added.map(({ row }) => row));
   const newTransaction = transactionMaker(write, request, labels);
@@ -51,7 +51,7 @@ export async function writePlan(write: LedgerWrite, request: ImportRequest, plan
   await write.last((final) => final.put('transaction', stored, { stamp: false }));
 
   const refunds = plan.added.filter(({ id }) => refundIds.has(id)).length;
-  return { ...countsOf(plan, request.rows.length), refunds };
+  return { ...countsOf(plan, rowCount), refunds };
 }
 
 /** `rowCount` includes the rows that were left out before the plan was made. */

@@ -1,10 +1,8 @@
 import type { ErrorReply } from '@cashflow/core/api/replies';
 import { idField } from '@cashflow/core/model/fields';
-import type { Ledger } from '@cashflow/core/model/rows';
-import { statementChoicesSchema, type StatementChoices } from '@cashflow/core/statements/choices';
 import type { StatementQuestion, StatementResult } from '@cashflow/core/statements/replies';
-import { desc, eq } from 'drizzle-orm';
 import type { FastifyError, FastifyReply } from 'fastify';
+import { createHash, randomUUID } from 'node:crypto';
 import { PassThrough } from 'node:stream';
 import * as z from 'zod';
 import { requireLedger } from '../../platform/access/ledgerAccess';
@@ -13,19 +11,17 @@ import { refusalFor } from '../../platform/http/errorReplies';
 import { idParams } from '../../platform/http/schemas';
 import { acceptFiles } from '../../platform/http/uploads';
 import type { Feature } from '../../platform/services';
-import { cleanText } from '../imports/cleanText';
-import { importStatement, undoStatement } from './importStatement';
-import { recallChoices } from './memory';
+import type { LedgerView } from '../imports/payments';
+import { importStatement } from './importStatement';
+import { pastImports, undoStatement } from './pastImports';
 import { previewOf } from './preview';
-import { readStatement } from './reader/readStatement';
+import { statementQuery, type StatementQuery } from './query';
+import { readForAccount } from './readForAccount';
 import type { Statement } from './reader/types';
-import { statementImports } from './tables';
 import { uploadGate } from './uploads';
 
-const LISTED_IMPORTS = 50;
-
-const importQuery = statementChoicesSchema.extend({
-  fileName: z.string().default('').describe('Shown in the list of past imports'),
+const importQuery = statementQuery.extend({
+  importId: idField.optional().describe('Sending it again repeats the first reply, and imports nothing twice'),
   progress: z
     .stringbool()
     .optional()
@@ -65,8 +61,8 @@ export const statements: Feature = {
 
     function withStatement<T>(
       { userId, params, body }: { userId: string; params: { id: string }; body: unknown },
-      choices: StatementChoices,
-      use: (ledger: Ledger, statement: Statement) => Promise<T>,
+      query: StatementQuery,
+      use: (view: LedgerView, statement: Statement, fileHash: string) => Promise<T>,
     ): Promise<T> {
       const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
       return gate.inTurn(bytes, async () => {
@@ -75,9 +71,9 @@ export const statements: Feature = {
           userId,
           need: 'write',
         });
-        const recall = (shape: string): Promise<StatementChoices | undefined> =>
-          recallChoices(services.db, ledger.id, shape);
-        return use(ledger, await readStatement(bytes, { ...ledger, choices, recall }));
+        const view = { services, tx: services.db, ledger };
+        const fileHash = createHash('sha256').update(bytes).digest('base64url');
+        return use(view, await readForAccount(view, bytes, query), fileHash);
       });
     }
 
@@ -88,12 +84,12 @@ export const statements: Feature = {
         schema: {
           summary: 'Read the statement file in the body, without importing it',
           params: idParams,
-          querystring: statementChoicesSchema,
+          querystring: statementQuery,
         },
       },
       (request) =>
-        withStatement(request, request.query, (ledger, statement) =>
-          previewOf(services.db, ledger, statement),
+        withStatement(request, request.query, (view, statement, fileHash) =>
+          previewOf(view, statement, request.query, fileHash),
         ),
     );
 
@@ -102,23 +98,18 @@ export const statements: Feature = {
       {
         ...gate.options,
         schema: {
-          summary: 'Import the CSV, OFX or QFX file in the body',
+          summary: 'Import the statement file in the body',
           params: idParams,
           querystring: importQuery,
         },
       },
       async (request, reply) => {
-        const { fileName, progress, ...choices } = request.query;
-        const body = await withStatement<object | void>(request, choices, async (ledger, statement) => {
+        const { importId: id = randomUUID(), progress, ...query } = request.query;
+        const body = await withStatement<object | void>(request, query, async (view, statement, fileHash) => {
           if (statement.questions.length > 0) return askFirst(reply, statement.questions);
-          const upload = {
-            userId: request.userId,
-            ledger,
-            statement,
-            fileName: cleanText(fileName, 120) || 'Statement',
-          };
-          if (!progress) return importStatement(services, upload);
-          return streamProgress(reply, (onProgress) => importStatement(services, { ...upload, onProgress }));
+          const upload = { id, userId: request.userId, statement, query, fileHash };
+          if (!progress) return importStatement(view, upload);
+          return streamProgress(reply, (onProgress) => importStatement(view, { ...upload, onProgress }));
         });
         return body ?? reply;
       },
@@ -130,12 +121,7 @@ export const statements: Feature = {
       ({ userId, params }) =>
         readAsUser(services, userId, async (tx) => {
           await requireLedger(services, tx, { ledgerId: params.id, userId, need: 'read' });
-          const { id, ledgerId, fileName, added, createdAt } = statementImports;
-          const query = tx
-            .select({ id, fileName, added, createdAt })
-            .from(statementImports)
-            .where(eq(ledgerId, params.id));
-          return { imports: await query.orderBy(desc(createdAt)).limit(LISTED_IMPORTS) };
+          return { imports: await pastImports(tx, params.id) };
         }),
     );
 

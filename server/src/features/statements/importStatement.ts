@@ -1,85 +1,86 @@
-import type { Ledger } from '@cashflow/core/model/rows';
 import type { StatementResult } from '@cashflow/core/statements/replies';
-import { and, eq } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
-import { conflict, notFound } from '../../platform/errors';
-import type { Services } from '../../platform/services';
+import { eq } from 'drizzle-orm';
+import { conflict } from '../../platform/errors';
 import { writeLedgerInBulk } from '../../writes/draftWrite';
-import { writeLedger } from '../../writes/ledgerWrite';
-import { inBatches } from '../../writes/store';
-import { accountForFile } from '../imports/fileAccount';
-import { importRows } from '../imports/importRows';
+import { writeLedger, type LedgerWrite } from '../../writes/ledgerWrite';
+import { cleanText } from '../imports/cleanText';
+import type { LedgerView } from '../imports/payments';
 import type { ImportRequest } from '../imports/types';
-import { idsAddedBy, undoRows } from '../imports/undoImport';
-import { incomingRows } from './incoming';
-import { rememberChoices } from './memory';
+import { writePlan } from '../imports/writePlan';
+import { keyClue, remember, shapeClueOf } from './memory';
+import type { Placed } from './placing';
+import { planStatement, type StatementPlan } from './planStatement';
+import type { StatementQuery } from './query';
 import type { Statement } from './reader/types';
 import { statementImports } from './tables';
 
 const ROWS_IN_ONE_TRANSACTION = 2_500;
 
 interface Upload extends Pick<ImportRequest, 'onProgress'> {
+  id: string;
   userId: string;
-  /** As it was when the statement was read. */
-  ledger: Ledger;
-  fileName: string;
   statement: Statement;
+  query: StatementQuery;
+  fileHash: string;
 }
 
-/** All or nothing. */
-export function importStatement(
-  services: Services,
-  { userId, ledger, fileName, statement, onProgress }: Upload,
-): Promise<StatementResult> {
-  const ledgerId = ledger.id;
-  const inLedger = statement.rows.length > ROWS_IN_ONE_TRANSACTION ? writeLedgerInBulk : writeLedger;
-  return inLedger(services, { ledgerId, userId }, async (write) => {
+/** Makes the new accounts that get rows, and updates the known ones. Resolves to both. */
+async function saveAccounts(write: LedgerWrite, { placed, plan }: StatementPlan): Promise<Placed[]> {
+  const used = new Set(plan.added.map(({ row }) => row.accountId));
+  const [created, known] = [placed.filter(({ isNew, account }) => isNew && used.has(account.id)), placed.filter(({ isNew }) => !isNew)];
+  const common = { currency: write.ledger.currency, updatedAt: write.now.toISOString() };
+  await write.add('account', created.map(({ account }) => ({ ...account, ...common })));
+  const kinds = known.map(({ account: { id, kind, isKindChosen } }) => ({ id, kind, isKindChosen }));
+  await write.last((final) => final.put('account', kinds));
+  return [...created, ...known];
+}
+
+async function rememberFile(write: LedgerWrite, statement: Statement, placed: readonly Placed[]): Promise<void> {
+  await remember(
+    write,
+    placed.flatMap(({ account: { id: accountId }, named }) => [
+      { accountId, clue: shapeClueOf(statement), choices: statement.memory?.choices ?? {} },
+      ...(named ? [{ accountId, clue: keyClue(named.key), choices: {} }] : []),
+    ]),
+  );
+}
+
+async function writeStatement(write: LedgerWrite, upload: Upload): Promise<StatementResult> {
+  const { id, userId, statement, query, fileHash, onProgress } = upload;
+  const { skipped, notices, rows } = statement;
+  const [done] = await write.tx.select().from(statementImports).where(eq(statementImports.id, id));
+  if (done && (done.ledgerId !== write.ledger.id || done.fileHash !== fileHash || !done.counts))
+    throw conflict('That importId was used for another file.');
+  if (done?.counts) return { id, ...done.counts, skipped, notices };
+
+  const planned = await planStatement(write, statement, query, id);
+  const placed = await saveAccounts(write, planned);
+  const origin = { kind: 'file', batchId: id } as const;
+  const counts = await writePlan(write, { origin, createdBy: userId, onProgress }, planned.plan, rows.length);
+  const isListed = planned.plan.added.length > 0;
+  await write.last(async (final) => {
+    await rememberFile(final, statement, placed);
+    if (!isListed) return;
+    const alsoHolds = [...planned.plan.matched].flatMap(([row, other]) => (row.answer === 'keep' ? [] : other.id));
+    await final.tx.insert(statementImports).values({
+      ...{ id, fileHash, counts },
+      ledgerId: write.ledger.id,
+      fileName: cleanText(query.fileName, 120) || 'Statement',
+      added: counts.added,
+      joined: counts.joined,
+      alsoHolds: alsoHolds.length > 0 ? alsoHolds : null,
+      createdAt: write.now.toISOString(),
+    });
+  });
+  return { id: isListed ? id : null, ...counts, skipped, notices };
+}
+
+/** All or nothing. `view` has the ledger as it was when the statement was read. */
+export function importStatement({ services, ledger }: LedgerView, upload: Upload): Promise<StatementResult> {
+  const inLedger = upload.statement.rows.length > ROWS_IN_ONE_TRANSACTION ? writeLedgerInBulk : writeLedger;
+  return inLedger(services, { ledgerId: ledger.id, userId: upload.userId }, (write) => {
     if (write.ledger.currency !== ledger.currency)
       throw conflict("The ledger's currency has just changed. Import the file again.");
-    const id = randomUUID();
-    const rows = await incomingRows(write.tx, ledgerId, statement.rows, (account) =>
-      accountForFile(write, account),
-    );
-    const origin = { kind: 'file', batchId: id } as const;
-    const { added, transfers } = await importRows(write, { origin, rows, createdBy: userId, onProgress });
-
-    const { memory, skipped, notices } = statement;
-    await write.last(async ({ tx }) => {
-      if (memory && statement.rows.length > 0)
-        await rememberChoices(tx, ledgerId, memory.shape, memory.choices);
-      if (added > 0)
-        await tx
-          .insert(statementImports)
-          .values({ id, ledgerId, fileName, added, createdAt: write.now.toISOString() });
-    });
-    return {
-      id: added > 0 ? id : null,
-      added,
-      duplicates: statement.rows.length - added,
-      transfers,
-      skipped,
-      notices,
-    };
+    return writeStatement(write, upload);
   });
-}
-
-/**
- * Resolves to the number of transactions removed. A large import goes a part at a time, so as not to hold up
- * other requests. It stays listed until its last part has gone, so an undo that is cut short can be repeated.
- */
-export async function undoStatement(
-  services: Services,
-  target: { ledgerId: string; userId: string },
-  importId: string,
-): Promise<number> {
-  const isImport = and(eq(statementImports.id, importId), eq(statementImports.ledgerId, target.ledgerId));
-  const ids = await writeLedger(services, target, async (write) => {
-    if ((await write.tx.$count(statementImports, isImport)) === 0) throw notFound('import');
-    return idsAddedBy(write, importId);
-  });
-  let removed = 0;
-  for await (const part of inBatches(ids))
-    removed += await writeLedger(services, target, (write) => undoRows(write, part));
-  await services.db.delete(statementImports).where(isImport);
-  return removed;
 }

@@ -2,11 +2,12 @@ import { idField } from '@cashflow/core/model/fields';
 import { and, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
 import { isAnyOf } from '../../platform/db/sql';
+import type { LedgerView } from '../imports/payments';
 import type { IncomingRow } from '../imports/types';
 import { transactions } from '../transactions/tables';
-import { unreadable, type FileAccount, type StatementRow } from './reader/types';
-
-const MAX_ACCOUNTS = 100;
+import type { Placed } from './placing';
+import type { StatementQuery } from './query';
+import type { Statement, StatementRow } from './reader/types';
 
 /** Rows of this app's export that are still in the ledger, however they were edited since. */
 async function stillHeld(tx: Db, ledgerId: string, rows: readonly StatementRow[]): Promise<Set<string>> {
@@ -23,33 +24,41 @@ async function stillHeld(tx: Db, ledgerId: string, rows: readonly StatementRow[]
   return new Set(found?.ids);
 }
 
+const numbersIn = (list = ''): Set<number> => new Set(list.split(',').filter(Boolean).map(Number));
+
 /** A statement's rows as the import pipeline takes them. Those left out are duplicates. */
 export async function incomingRows(
-  tx: Db,
-  ledgerId: string,
-  rows: readonly StatementRow[],
-  accountIdOf: (account: FileAccount) => Promise<string>,
+  { tx, ledger }: LedgerView,
+  { rows, fromApp }: Statement,
+  placed: readonly Placed[],
+  query: StatementQuery,
 ): Promise<IncomingRow[]> {
-  const held = await stillHeld(tx, ledgerId, rows);
-  const fresh = rows.filter(({ exported }) => !exported || !held.has(exported.id));
-  const accounts = new Map(fresh.flatMap(({ account }) => (account ? [[account.key, account]] : [])));
-  if (accounts.size > MAX_ACCOUNTS) {
-    throw unreadable(`This file names more than ${MAX_ACCOUNTS} accounts. Check its Account column.`);
-  }
-  const accountIds = new Map<string, string>();
-  for (const [key, account] of accounts) accountIds.set(key, await accountIdOf(account));
-
-  return fresh.map((row) => ({
-    accountId: (row.account && accountIds.get(row.account.key)) ?? null,
-    externalId: row.externalId,
-    date: row.date,
-    amountMinor: row.amountMinor,
-    text: row.text,
-    transferHint: row.transferHint,
-    categoryName: row.categoryName || undefined,
-    note: row.note || undefined,
-    tagNames: row.tagNames,
-    merchantName: row.exported?.merchantName || undefined,
-    setAside: row.exported?.setAside,
-  }));
+  const held = await stillHeld(tx, ledger.id, rows);
+  const accountIds = new Map(placed.map(({ named, account }) => [named?.key, account.id]));
+  const [kept, joined] = [numbersIn(query.keep), numbersIn(query.join)];
+  return rows
+    .filter(({ exported }) => !exported || !held.has(exported.id))
+    .map((row) => {
+      const { exported } = row;
+      return {
+        row: row.row,
+        accountId: accountIds.get(row.account?.key) ?? null,
+        externalId: row.externalId,
+        date: row.date,
+        amountMinor: row.amountMinor,
+        text: row.text,
+        details: row.details,
+        bankCode: row.mcc || row.typeCode || undefined,
+        transferHint: row.transferHint,
+        categoryName: row.categoryName || undefined,
+        parts: row.parts,
+        note: row.note || undefined,
+        tagNames: row.tagNames,
+        merchantName: exported?.merchantName || row.payee || undefined,
+        fromApp: (fromApp && !exported) || undefined,
+        isTransfer: exported ? exported.setAside === 'transfer' : row.isTransfer || undefined,
+        isDismissed: exported?.setAside === 'dismissed',
+        answer: kept.has(row.row) ? 'keep' : joined.has(row.row) ? 'join' : undefined,
+      };
+    });
 }

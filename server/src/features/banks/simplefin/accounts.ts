@@ -3,6 +3,7 @@ import type { Account } from '@cashflow/core/model/rows';
 import { fromDecimalText, MAX_AMOUNT_MINOR } from '@cashflow/core/money/amounts';
 import { decimalsOf, isCurrency } from '@cashflow/core/money/currencies';
 import { foldText } from '@cashflow/core/text/fold';
+import { kindNamed } from '../../imports/accountKind';
 import { cleanText } from '../../imports/cleanText';
 import type { FeedAccount, LinkState } from '../provider';
 import type { AccountSet, WireAccount } from './client';
@@ -26,13 +27,6 @@ export interface SimpleFinState extends LinkState {
   /** Null until the server has listed them. */
   accounts: AccountSetup[] | null;
 }
-
-const KIND_WORDS: readonly (readonly [RegExp, Account['kind']])[] = [
-  [/\b(checking|chequing|current|savings|debit)\b/, 'depository'],
-  [/\b(loan|mortgage|heloc)\b/, 'loan'],
-  [/\b(credit|card|visa|mastercard|amex)\b/, 'credit'],
-  [/\b(brokerage|invest\w*|ira|roth|401\(?k|pension|retirement|stocks?)\b/, 'investment'],
-];
 
 /** Rounds what is finer than a minor unit, as investment balances often are. Null when it is no amount. */
 export function minorUnits(text: string | null | undefined, currency: string): number | null {
@@ -61,8 +55,7 @@ export function setupOf(
   const reportedMinor = minorUnits(wire.balance, currency);
 
   const known = confirmed.find((a) => a.id === id) ?? confirmed.find((a) => a.fingerprint === fingerprint);
-  const named = KIND_WORDS.find(([words]) => words.test(foldText(name)))?.[1];
-  const kind = known?.kind ?? named ?? ((reportedMinor ?? 0) < 0 ? 'credit' : 'depository');
+  const kind = known?.kind ?? kindNamed(name) ?? ((reportedMinor ?? 0) < 0 ? 'credit' : 'depository');
   return {
     ...{ id, fingerprint, name, institution, currency, reportedMinor, kind },
     debtIsPositive: known?.debtIsPositive ?? (isLiability({ kind }) && (reportedMinor ?? 0) > 0),
