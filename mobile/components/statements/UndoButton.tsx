@@ -9,7 +9,7 @@ import { useUndoImport } from './useStatements';
 
 interface Props {
   ledgerId: string;
-  past: Omit<PastImport, 'createdAt'>;
+  past: Pick<PastImport, 'id' | 'fileName' | 'added'>;
   label: string;
   onUndone?: () => void;
 }

@@ -1,4 +1,5 @@
 import type { Feature } from '../platform/services';
+import { accountEdits } from './accounts/feature';
 import { apple } from './apple/feature';
 import { auth } from './auth/feature';
 import { backups } from './backup/feature';
@@ -7,6 +8,7 @@ import { billing } from './billing/feature';
 import { budgets } from './budgets/feature';
 import { categories } from './categories/feature';
 import { dataExport } from './export/feature';
+import { imports } from './imports/feature';
 import { ledgerImport } from './ledgerImport/feature';
 import { ledgers } from './ledgers/feature';
 import { merchants } from './merchants/feature';
@@ -32,6 +34,8 @@ export const features: readonly Feature[] = [
   tags,
   transactions,
   merchants,
+  accountEdits,
+  imports,
   budgets,
   banks,
   recurring,

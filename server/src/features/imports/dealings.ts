@@ -22,8 +22,11 @@ export interface Dealing {
   categoryId?: string | null;
 }
 
-/** The other dealings with a credit's merchant in the months before it, latest first. */
-export type DealingsBefore = (credit: Payment) => Dealing[];
+/** The user's dealings with a credit's merchant, latest first. */
+export interface Dealings {
+  purchasesBefore(credit: Payment): Dealing[];
+  creditsAround(credit: Payment): Dealing[];
+}
 
 async function storedDealings(
   { tx, ledger }: LedgerView,
@@ -38,7 +41,7 @@ async function storedDealings(
         case type when 'income' then "amountMinor" else -"amountMinor" end as "amountMinor"
       from ${transactions}
       where "ledgerId" = ${ledger.id} and "merchantKey" = any(${sql.param(merchantKeys)}::text[])
-        and date between ${plusDays(span.start, -RETURN_DAYS)} and ${plusDays(span.end, EARLY_DAYS)}
+        and date between ${plusDays(span.start, -RETURN_DAYS)} and ${plusDays(span.end, RETURN_DAYS)}
         and "deletedAt" is null and not "isTransfer") dealing`);
   return rows[0]?.found ?? [];
 }
@@ -55,7 +58,7 @@ function firstUpTo(dealings: readonly Dealing[], day: number): number {
 }
 
 /** Looks among the stored rows and the payments themselves. */
-export async function loadDealings(view: LedgerView, payments: readonly Payment[]): Promise<DealingsBefore> {
+export async function loadDealings(view: LedgerView, payments: readonly Payment[]): Promise<Dealings> {
   const credits = payments.filter(({ amountMinor }) => amountMinor > 0);
   const keys = new Set(credits.flatMap(({ description }) => description.merchantKey ?? []));
   const byId = new Map<string, Dealing>();
@@ -64,15 +67,17 @@ export async function loadDealings(view: LedgerView, payments: readonly Payment[
     if (merchantKey && keys.has(merchantKey)) byId.set(id, { id, merchantKey, date, amountMinor });
   }
   for (const dealing of await storedDealings(view, credits, [...keys])) byId.set(dealing.id, dealing);
-  const byMerchant = groupedBy(byId.values(), ({ merchantKey }) => merchantKey);
-  for (const dealings of byMerchant.values())
-    dealings.sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date));
+  const latestFirst = [...byId.values()].sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date));
 
-  return (credit) => {
-    const dealings = byMerchant.get(credit.description.merchantKey) ?? [];
-    const day = dayNumber(credit);
-    const start = firstUpTo(dealings, day + EARLY_DAYS);
-    const end = Math.min(firstUpTo(dealings, day - RETURN_DAYS - 1), start + MAX_DEALINGS);
-    return dealings.slice(start, end).filter(({ id }) => id !== credit.id);
-  };
+  function finder(isMoneyIn: boolean, daysAhead: number): (credit: Payment) => Dealing[] {
+    const ofSide = latestFirst.filter(({ amountMinor }) => amountMinor > 0 === isMoneyIn);
+    const byMerchant = groupedBy(ofSide, ({ merchantKey }) => merchantKey);
+    return (credit) => {
+      const dealings = byMerchant.get(credit.description.merchantKey) ?? [];
+      const day = dayNumber(credit);
+      const start = firstUpTo(dealings, day + daysAhead);
+      return dealings.slice(start, Math.min(firstUpTo(dealings, day - RETURN_DAYS - 1), start + MAX_DEALINGS));
+    };
+  }
+  return { purchasesBefore: finder(false, EARLY_DAYS), creditsAround: finder(true, RETURN_DAYS) };
 }

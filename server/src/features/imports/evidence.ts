@@ -1,6 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { accounts } from '../accounts/tables';
-import { loadDealings, type DealingsBefore } from './dealings';
+import { loadDealings, type Dealings } from './dealings';
 import {
   wordingReader,
   type KnownAccount,
@@ -11,10 +11,9 @@ import {
 } from './payments';
 
 /** What the rules for transfers and refunds know beyond a payment itself. */
-export interface Evidence {
+export interface Evidence extends Dealings {
   accounts: KnownAccounts;
   wordingOf: WordingReader;
-  dealingsBefore: DealingsBefore;
 }
 
 export const numberEndIn = (name: string): string | null => /••(\w{4})$/.exec(name)?.[1] ?? null;
@@ -33,5 +32,5 @@ export async function gatherEvidence(
   known: KnownAccounts,
   payments: readonly Payment[],
 ): Promise<Evidence> {
-  return { accounts: known, wordingOf: wordingReader(), dealingsBefore: await loadDealings(view, payments) };
+  return { accounts: known, wordingOf: wordingReader(), ...(await loadDealings(view, payments)) };
 }

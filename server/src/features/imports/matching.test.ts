@@ -22,6 +22,7 @@ const known = (from: IncomingRow, fields: Partial<KnownTransaction> = {}): Known
   withdrawn: false,
   imported: true,
   ...from,
+  fromApp: from.fromApp ?? false,
   ...fields,
 });
 const history = (transactions: KnownTransaction[]) => ({

@@ -22,7 +22,7 @@ export interface Overlap {
 }
 
 async function coveredDays({ tx, ledger }: LedgerView, span: DateRange): Promise<Map<string, DateRange[]>> {
-  const { rows } = await tx.execute<DateRange & { accountId: string }>(sql`
+  const { rows } = await tx.execute<{ accountId: string; start: string; end: string }>(sql`
     select "bankAccountId" as "accountId", min("bankDate")::text as start, max("bankDate")::text as end
     from ${transactions} where "ledgerId" = ${ledger.id} and "bankDate" is not null and "bankAccountId" is not null
     group by 1, "batchId", "linkId"

@@ -62,8 +62,8 @@ export function storedPayment(stored: StoredTransaction, describe: Describer): P
 function freshPayment({ id, row, description }: DescribedRow, batchId: string | null): FreshPayment {
   const { accountId, date, amountMinor, text, transferHint = false } = row;
   // Someone has filed this row in another app, where they could have made it a transfer.
-  const isFiled = row.fromApp && row.categoryName && !transferHint;
-  const isTransfer = row.isTransfer ?? (isFiled ? false : undefined);
+  const isFiled = row.isExported || (row.fromApp && row.categoryName && !transferHint);
+  const isTransfer = row.setAside === 'transfer' || (isFiled ? false : undefined);
   const remarks = remarksOf(row.details, row.bankCode);
   return { id, accountId, batchId, date, amountMinor, text, remarks, transferHint, isTransfer, description, row };
 }
@@ -100,7 +100,7 @@ export async function planRows(view: LedgerView, describe: Describer, incoming: 
   const added: DescribedRow[] = [];
   for await (const batch of inBatches(incoming.rows)) added.push(...batch.map((row) => describeRow(describe, row)));
   const payments = [...added, ...posted]
-    .filter(({ row }) => !row.pending && !row.isDismissed)
+    .filter(({ row }) => !row.pending && row.setAside !== 'dismissed')
     .map((described) => freshPayment(described, batchId));
   const joins = await planJoins(view, describe, payments, incoming.typed);
 

@@ -44,7 +44,7 @@ export async function refundCategories(
   for (const [id, { payment, credit }] of plan.credits) {
     const { row, description } = payment;
     const isChosen = description.isUsualCategory || description.categoryId !== description.suggestedCategoryId;
-    if (isChosen || (row.categoryName && (row.fromApp || row.isTransfer !== undefined))) continue;
+    if (isChosen || row.isExported || (row.categoryName && row.fromApp)) continue;
     const purchase = credit.kind === 'refund' ? credit.purchase : null;
     const fresh = added.get(purchase?.id ?? '');
     const bought = fresh ? categoryOfNew(fresh, labels) : (purchase?.categoryId ?? null);

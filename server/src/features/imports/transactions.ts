@@ -90,7 +90,7 @@ export function transactionMaker(
     const { row, description } = described;
     const transaction = bankFields(write, request, described);
     transaction.source = 'import';
-    transaction.reviewState = row.isDismissed ? 'dismissed' : reviewStateIn(write);
+    transaction.reviewState = row.setAside ? 'dismissed' : reviewStateIn(write);
     transaction.fromApp = row.fromApp ?? null;
     transaction.note = row.note ? cleanText(row.note, 200) : '';
     transaction.tagIds = row.tagNames?.length ? labels.tagsOf(row) : undefined;

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import type { ImportCounts } from '@cashflow/core/statements/replies';
 
 /** One line of a bank feed or a statement file, in the ledger's currency. */
 export interface IncomingRow {
@@ -29,10 +30,10 @@ export interface IncomingRow {
   parts?: { categoryName: string; amountMinor: number }[];
   /** It is from another money app, whose dates and wording are not the bank's. */
   fromApp?: boolean;
-  /** Set where an export says for certain whether it is a transfer. */
-  isTransfer?: boolean;
-  /** An export says that the row was kept out of the totals for another reason. */
-  isDismissed?: boolean;
+  /** It is from this app's own export, which leaves nothing to be worked out. */
+  isExported?: boolean;
+  /** An export says that the row was kept out of the totals. */
+  setAside?: 'dismissed' | 'transfer';
   /** Its number in the file. */
   row?: number;
   /** What the user chose in the preview: to keep it as a row of its own, or to join it to a typed one. */
@@ -75,16 +76,7 @@ export interface ImportRequest {
 
 export type ImportSource = Omit<ImportRequest, 'rows'>;
 
-export interface ImportResult {
-  added: number;
-  /** Rows that the ledger has, or once had. */
-  duplicates: number;
-  /** Of the duplicates, those that joined a typed or scheduled row. */
-  joined: number;
-  /** Of the added rows, those that wait in the review tray to be joined, or with a question. */
-  toJoin: number;
+export interface ImportResult extends ImportCounts {
   /** Of the added rows, those filed as money back under a purchase's category. */
   refunds: number;
-  /** Of the added rows, those set aside as transfers between the ledger's own accounts. */
-  transfers: number;
 }

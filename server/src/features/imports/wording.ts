@@ -51,7 +51,7 @@ const CUES = {
      carta di credito, cartao de credito, fatura (do )?cartao, kart[ay] kredytow\\w+, kreditkort\\w*, kredittkort\\w*`,
     'кредитн\\S+ карт|信用卡',
   ),
-  thanks: anyOf(`thank ?you, thanks, dank\\w*, merci, gracias, grazie, obrigad[oa], bedankt, dziekujemy, tack, takk`),
+  thanks: anyOf(`thank ?you, thanks?, tesekkur\\w*, dank\\w*, merci, gracias, grazie, obrigad[oa], bedankt, dziekujemy, tack, takk`),
   transfer: anyOf(
     `transfers?, xfer, tfr, trf, trnsfr, transferencia, ue?berweisung, ue?bertrag, virement, vir, bonifico,
      overboeking, overschrijving, przelew, overforing, overforsel, prevod, havale`,
@@ -69,6 +69,11 @@ const CUES = {
     `rent, rental, landlord, lettings?, invoice, inv, miete, rechnung, loyer, facture, alquiler, factura, affitto,
      fattura, aluguel, huur, factuur, czynsz, faktura`,
   ),
+  /** The other party is a firm or a card, and not a person. */
+  company: anyOf(
+    `ltd, limited, plc, inc, llc, gmbh, s\\.?p?\\.?a, money, services?, cards, visa, mastercard, kart[aeiy]\\w*(?<!zahlung), tarjeta,
+     cartao, fatura, kort, kredi\\w*, sdd, autogiro, recibo, preauth`,
+  ),
   cardPurchase: anyOf(`pos, deb, purchase, contactless, atm, cpt, kartenzahlung, achat, compra`),
 };
 
@@ -78,9 +83,9 @@ export type Cue = keyof typeof CUES;
 const FILLER = new Set(
   `a acc account acct ach an and app at auto automatic automatico automatique bacs bgc bill bp by card carte cb
    ch chaps conf confirmation credit cr da de debit del deposit der des di direct du e eft electronic en ending
-   eur external faster for fpi fpo fps from funds gbp id ihre in incoming instant internet konto la mastercard
+   eur external faster for fpi fpo fps from funds gbp id ihre in incoming instant internet konto la
    mobile no nr on online order out outgoing par para per por received recibido recu ref reference recurring
-   scheduled sent sepa so standing su the to transaction usd van via visa vom von votre web wire with withdrawal xx xxxx xxxxxx your zu`.split(
+   scheduled sent sepa so standing su the to transaction usd van via vom von votre web wire with withdrawal xx xxxx xxxxxx your zu`.split(
     /\s+/,
   ),
 );

@@ -1,3 +1,4 @@
+import type { ImportCounts } from '@cashflow/core/statements/replies';
 import { TRANSFER_STATES } from '@cashflow/core/transactions/status';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { inBatches } from '../../writes/store';
@@ -55,7 +56,7 @@ export async function writePlan(write: LedgerWrite, request: ImportSource, plan:
 }
 
 /** `rowCount` includes the rows that were left out before the plan was made. */
-export function countsOf(plan: Plan, rowCount: number): Omit<ImportResult, 'refunds'> {
+export function countsOf(plan: Plan, rowCount: number): ImportCounts {
   const counts = { joined: 0, toJoin: 0, transfers: 0 };
   for (const { id } of plan.added) {
     const join = joinOf(plan, id);

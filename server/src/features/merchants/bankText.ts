@@ -9,16 +9,6 @@ const BOILERPLATE = new Set(
    pos purchase ref sepa store stores sumup the tst visa www zettle`.split(/\s+/),
 );
 
-const TRANSFER = new RegExp(
-  `\\b(${[
-    'transfers?|transferencia|xfer|tfr|trf|autopay|auto pay|e-?payment|repayment|savings|standing order',
-    'payment\\W+(received|thank)|thank you|(credit card|crd|cc) (bill|payment|pmt|pymt)|payment to .*card',
-    'card (repayment|pmt|pymt)|(amex|visa|mastercard|loan|mortgage) (bill|pmt|pymt)|(loan|mortgage) payment',
-    '(to|from) (pocket|vault)|(pocket|vault) withdrawal',
-    'umbuchung|ueberweisung|uberweisung|ubertrag|dauerauftrag|kreditkartenabrechnung|ausgleich',
-    'virement|vir|traspaso|giroconto|bonifico|overboeking|spaarrekening|przelew|overforing',
-  ].join('|')})\\b|^(online |mobile |internet )?(card )?payment$`,
-);
 const WAGES = /\b(payroll|salary|wages|gehalt|lohn|salaire|nomina|stipendio|salaris|wynagrodzenie)\b/;
 const REFUND =
   /\b(refund|reversal|return|erstattung|ruckerstattung|remboursement|devolucion|reembolso|rimborso)\b/;
@@ -56,9 +46,6 @@ export function isSamePayee(a: string, b: string): boolean {
   return leads(first, second) || leads(second, first) || isSameLine(a, b);
 }
 
-export function readsAsTransfer(text: string): boolean {
-  return TRANSFER.test(foldText(text));
-}
 
 /** The default income category that the text of money coming in points to. */
 export function incomeCategoryName(text: string): string | null {

@@ -56,8 +56,8 @@ export async function incomingRows(
         tagNames: row.tagNames,
         merchantName: exported?.merchantName || row.payee || undefined,
         fromApp: (fromApp && !exported) || undefined,
-        isTransfer: exported ? exported.setAside === 'transfer' : row.isTransfer || undefined,
-        isDismissed: exported?.setAside === 'dismissed',
+        isExported: exported && true,
+        setAside: exported?.setAside ?? (row.isTransfer ? 'transfer' : undefined),
         answer: kept.has(row.row) ? 'keep' : joined.has(row.row) ? 'join' : undefined,
       };
     });

@@ -23,14 +23,14 @@ export function recall({ tx, ledger }: LedgerView, clue: string): Promise<Memory
     .select({ accountId: accountClues.accountId, choices: accountClues.choices })
     .from(accountClues)
     .where(and(eq(accountClues.ledgerId, ledger.id), eq(accountClues.clueHash, hashOf(clue))))
-    .orderBy(desc(accountClues.seq));
+    .orderBy(desc(accountClues.lastWrite));
 }
 
 export async function remember({ tx, ledger }: LedgerView, memories: (Memory & { clue: string })[]): Promise<void> {
   const rows = new Map(
     memories.map(({ clue, ...memory }) => [
       `${clue} ${memory.accountId}`,
-      { ...memory, ledgerId: ledger.id, clueHash: hashOf(clue), seq: ledger.seq },
+      { ...memory, ledgerId: ledger.id, clueHash: hashOf(clue), lastWrite: ledger.seq },
     ]),
   );
   if (rows.size === 0) return;
@@ -39,7 +39,7 @@ export async function remember({ tx, ledger }: LedgerView, memories: (Memory & {
     .values([...rows.values()])
     .onConflictDoUpdate({
       target: [accountClues.ledgerId, accountClues.clueHash, accountClues.accountId],
-      set: { choices: sql`excluded.choices`, seq: ledger.seq },
+      set: { choices: sql`excluded.choices`, lastWrite: ledger.seq },
     });
 }
 

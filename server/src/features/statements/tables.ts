@@ -35,7 +35,7 @@ export const accountClues = pgTable(
     /** The answers that were given for the last such file. */
     choices: json().$type<StatementChoices>().notNull(),
     /** The ledger's write that last used it. */
-    seq: wholeNumber().notNull(),
+    lastWrite: wholeNumber().notNull(),
   },
   (table) => [primaryKey({ columns: [table.ledgerId, table.clueHash, table.accountId] })],
 ).enableRLS();

@@ -36,9 +36,19 @@ const PAIR_TESTS: PairTest[] = [
     readsAsOne(received) &&
     !(paid.side === 'saved' && received.side === 'repaid') &&
     !(paid.side === 'toIssuer' && received.side === 'saved'),
-  // The source marks both, or a card was repaid by an amount that nothing else would share.
-  (paid, received) =>
-    (paid.transferHint && received.transferHint) || (received.side === 'repaid' && !isRound(paid)),
+  (paid, received) => paid.transferHint && received.transferHint,
+  // A card was repaid, and a firm that sells nothing got that amount, or anyone got one that is not round.
+  (paid, received, { wordingOf }) => {
+    const { says } = wordingOf(paid);
+    const isToFirm = says.has('company') || says.has('bank');
+    return received.side === 'repaid' && paid.side !== 'saved' && (isToFirm || !isRound(paid));
+  },
+  // What a card issuer was paid arrives in an account whose kind is only a guess, or is not round.
+  (paid, received, { accounts }) => {
+    const account = accounts.get(received.accountId);
+    const mayBeCard = !account || (account.fingerprint === null && !account.connectionId && !account.isKindChosen);
+    return paid.side === 'toIssuer' && received.side !== 'saved' && (mayBeCard || !isRound(paid));
+  },
   // A transfer in the user's own name: to their savings, or with that name on both sides.
   (paid, received, evidence) =>
     [paid, received].some((leg, index) => {

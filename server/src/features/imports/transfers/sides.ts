@@ -30,7 +30,7 @@ export const holdsSavings = (account: KnownAccount | undefined): boolean =>
 function creditOnDebt(
   payment: Payment,
   { says, names }: Wording,
-  { dealingsBefore }: Evidence,
+  { purchasesBefore }: Evidence,
   usualPurchase: number,
 ): Side {
   if (says.has('refund') || says.has('bankItem')) return 'never';
@@ -38,7 +38,7 @@ function creditOnDebt(
   const isShop =
     payment.description.isSeller ||
     /\w ?\*\s*\p{L}/u.test(payment.text) ||
-    dealingsBefore(payment).some(({ amountMinor }) => amountMinor < 0);
+    purchasesBefore(payment).length > 0;
   if (isShop) return 'never';
   const readsAsOne = says.has('payment') || says.has('transfer') || says.has('creditCard');
   return readsAsOne || isRound(payment) || payment.amountMinor >= usualPurchase ? 'repaid' : 'unnamed';
@@ -105,6 +105,6 @@ export function sideOf(payment: Payment, evidence: Evidence, usualPurchase: numb
   const side = byWording(payment, wording, evidence);
   // The user files this merchant under a category, which only its other side in the ledger outweighs.
   if (description.isUsualCategory && standsAlone(side)) return 'unnamed';
-  const isCardSpending = isOnCard && !standsAlone(side) && !says.has('transfer');
+  const isCardSpending = isOnCard && !standsAlone(side) && !says.has('transfer') && !payment.transferHint;
   return isCardSpending && description.purpose !== 'own_account' ? 'never' : side;
 }
