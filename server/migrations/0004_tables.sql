@@ -1,3 +1,13 @@
+CREATE TABLE "account_clues" (
+	"ledgerId" uuid NOT NULL,
+	"clueHash" text NOT NULL,
+	"accountId" uuid NOT NULL,
+	"choices" json NOT NULL,
+	"lastWrite" bigint NOT NULL,
+	CONSTRAINT "account_clues_ledgerId_clueHash_accountId_pk" PRIMARY KEY("ledgerId","clueHash","accountId")
+);
+--> statement-breakpoint
+ALTER TABLE "account_clues" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "ended_sessions" (
 	"tokenHash" text PRIMARY KEY NOT NULL,
 	"userId" uuid
@@ -18,12 +28,18 @@ CREATE TABLE "server_clock" (
 --> statement-breakpoint
 ALTER TABLE "server_clock" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "budgets" ALTER COLUMN "categoryId" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "accounts" ADD COLUMN "numberEnd" text;--> statement-breakpoint
+ALTER TABLE "accounts" ADD COLUMN "isKindChosen" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "budget_revisions" ADD COLUMN "carriesIn" boolean;--> statement-breakpoint
 ALTER TABLE "budget_revisions" ADD COLUMN "prorated" boolean;--> statement-breakpoint
 ALTER TABLE "budget_revisions" ADD COLUMN "spentMinor" bigint;--> statement-breakpoint
 ALTER TABLE "categories" ADD COLUMN "purpose" text;--> statement-breakpoint
 ALTER TABLE "merchant_choices" ADD COLUMN "mergedInto" text;--> statement-breakpoint
 ALTER TABLE "merchant_choices" ADD COLUMN "isTransfer" boolean;--> statement-breakpoint
+ALTER TABLE "statement_imports" ADD COLUMN "joined" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "statement_imports" ADD COLUMN "fileHash" text;--> statement-breakpoint
+ALTER TABLE "statement_imports" ADD COLUMN "counts" json;--> statement-breakpoint
+ALTER TABLE "statement_imports" ADD COLUMN "alsoHolds" json;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "parts" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "purpose" text;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "joinedWith" uuid;--> statement-breakpoint
@@ -37,6 +53,7 @@ ALTER TABLE "transactions" ADD COLUMN "isTransferAlone" boolean;--> statement-br
 ALTER TABLE "transactions" ADD COLUMN "partedFrom" uuid;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "joinedFields" json;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "offerDeclined" boolean;--> statement-breakpoint
+ALTER TABLE "account_clues" ADD CONSTRAINT "account_clues_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ended_sessions" ADD CONSTRAINT "ended_sessions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "ended_sessions_userId_index" ON "ended_sessions" USING btree ("userId");--> statement-breakpoint
 CREATE INDEX "transactions_splits" ON "transactions" USING btree ("ledgerId","date") WHERE parts <> '[]';--> statement-breakpoint

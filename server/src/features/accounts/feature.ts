@@ -17,7 +17,9 @@ export const accountEdits: Feature = {
   routes(api, services) {
     api.put(
       '/accounts/:id',
-      { schema: { summary: "Change the name or kind of a statement file's account", params: idParams, body } },
+      {
+        schema: { summary: "Change the name or kind of a statement file's account", params: idParams, body },
+      },
       ({ userId, params: { id }, body: { name, kind } }) =>
         services.db.transaction(async (tx) => {
           const ledgerId = await ledgerOfRow(services, tx, userId, { kind: 'account', id }).catch(() => null);
@@ -26,7 +28,13 @@ export const accountEdits: Feature = {
             const ofFiles = await tx
               .select({ id: accounts.id, name: accounts.name })
               .from(accounts)
-              .where(and(eq(accounts.ledgerId, ledgerId), isNull(accounts.connectionId), isNull(accounts.deletedAt)));
+              .where(
+                and(
+                  eq(accounts.ledgerId, ledgerId),
+                  isNull(accounts.connectionId),
+                  isNull(accounts.deletedAt),
+                ),
+              );
             if (!ofFiles.some((other) => other.id === id))
               throw conflict("A connected account is changed on its bank's connection page.");
             if (name && ofFiles.some((other) => other.id !== id && sameName(other.name, name)))

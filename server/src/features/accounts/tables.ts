@@ -52,4 +52,6 @@ declare module '../../writes/kinds' {
   }
 }
 registerKind('connection', connections, { serverOnly: {} });
-registerKind('account', accounts, { serverOnly: { providerRef: true, fingerprint: true, numberEnd: true, isKindChosen: true } });
+registerKind('account', accounts, {
+  serverOnly: { providerRef: true, fingerprint: true, numberEnd: true, isKindChosen: true },
+});

@@ -18,7 +18,8 @@ export function kindNamed(name: string): Kind | undefined {
 }
 
 /** Only a current account sends or takes these. */
-const CURRENT_ACCOUNT_WORDS = /\b(standing order|faster payments?|bacs|bgc|fpi|fpo|cheque|dauerauftrag|zelle)\b/i;
+const CURRENT_ACCOUNT_WORDS =
+  /\b(standing order|faster payments?|bacs|bgc|fpi|fpo|cheque|dauerauftrag|zelle)\b/i;
 /** Enough to tell, however long the file is. */
 const ROWS_READ = 1000;
 
@@ -31,11 +32,19 @@ interface Line {
 /** Wages and savings show a current account. A card's money in is its repayments, which name no payer. */
 export function kindShownBy(lines: readonly Line[]): 'depository' | 'credit' | undefined {
   const wordingOf = wordingReader();
-  const read = lines.slice(0, ROWS_READ).map((line) => ({ ...line, ...wordingOf({ text: line.text, remarks: line.categoryName ?? '' }) }));
-  const [credits, debits] = [read.filter((line) => line.amountMinor > 0), read.filter((line) => line.amountMinor < 0)];
+  const read = lines
+    .slice(0, ROWS_READ)
+    .map((line) => ({ ...line, ...wordingOf({ text: line.text, remarks: line.categoryName ?? '' }) }));
+  const [credits, debits] = [
+    read.filter((line) => line.amountMinor > 0),
+    read.filter((line) => line.amountMinor < 0),
+  ];
   const isCurrent =
     credits.some(({ says }) => says.has('pay') && !says.has('bankItem')) ||
-    debits.some(({ says, names }) => says.has('transfer') && (says.has('savings') || says.has('creditCard')) && names.length === 0) ||
+    debits.some(
+      ({ says, names }) =>
+        says.has('transfer') && (says.has('savings') || says.has('creditCard')) && names.length === 0,
+    ) ||
     debits.some(({ text }) => CURRENT_ACCOUNT_WORDS.test(text));
   if (isCurrent) return 'depository';
 

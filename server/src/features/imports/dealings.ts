@@ -76,7 +76,10 @@ export async function loadDealings(view: LedgerView, payments: readonly Payment[
       const dealings = byMerchant.get(credit.description.merchantKey) ?? [];
       const day = dayNumber(credit);
       const start = firstUpTo(dealings, day + daysAhead);
-      return dealings.slice(start, Math.min(firstUpTo(dealings, day - RETURN_DAYS - 1), start + MAX_DEALINGS));
+      return dealings.slice(
+        start,
+        Math.min(firstUpTo(dealings, day - RETURN_DAYS - 1), start + MAX_DEALINGS),
+      );
     };
   }
   return { purchasesBefore: finder(false, EARLY_DAYS), creditsAround: finder(true, RETURN_DAYS) };

@@ -24,7 +24,12 @@ export async function loadAccounts({ tx, ledger }: LedgerView): Promise<Map<stri
     .select({ id, name, kind, connectionId, numberEnd, fingerprint, isKindChosen })
     .from(accounts)
     .where(and(eq(accounts.ledgerId, ledger.id), isNull(accounts.deletedAt)));
-  return new Map(found.map((account) => [account.id, { ...account, numberEnd: account.numberEnd ?? numberEndIn(account.name) }]));
+  return new Map(
+    found.map((account) => [
+      account.id,
+      { ...account, numberEnd: account.numberEnd ?? numberEndIn(account.name) },
+    ]),
+  );
 }
 
 export async function gatherEvidence(

@@ -114,10 +114,14 @@ export async function loadHistory(
   const { rows: found } = await tx.execute<{ isTyped: boolean; ids: string }>(sql`
     select ${IS_TYPED} as "isTyped", string_agg(id::text, ' ') as ids from ${transactions}
     where "ledgerId" = ${ledger.id} and ${and(bears, wasOrIsHeld)} group by 1`);
-  const idsOf = (typed: boolean): string[] => found.find(({ isTyped }) => isTyped === typed)?.ids.split(' ') ?? [];
+  const idsOf = (typed: boolean): string[] =>
+    found.find(({ isTyped }) => isTyped === typed)?.ids.split(' ') ?? [];
   const stored = await readTransactions(tx, ledger, idsOf(false));
   const spokenFor = new Set(stored.map(({ mayJoin }) => mayJoin));
-  const typed = await readTypedRows(tx, idsOf(true).filter((id) => !spokenFor.has(id)));
+  const typed = await readTypedRows(
+    tx,
+    idsOf(true).filter((id) => !spokenFor.has(id)),
+  );
 
   const ownLinkId = feed?.origin.linkId ?? null;
   const hasOtherSource = stored.some(({ imported, linkId }) => imported && linkId !== ownLinkId);

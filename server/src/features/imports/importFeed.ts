@@ -46,7 +46,10 @@ export async function importFeed(
     if (imported.has(id)) transactionByRef.set(ref, imported.get(id) as KnownTransaction);
   const matching = await matchFeed(rows, origin, history, transactionByRef);
 
-  const describe = await merchantDescriber(write, rows.map(({ text }) => text));
+  const describe = await merchantDescriber(
+    write,
+    rows.map(({ text }) => text),
+  );
   const matches = [...matching.matched].map(([row, transaction]) => ({
     id: transaction.id,
     row,

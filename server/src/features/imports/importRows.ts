@@ -35,13 +35,20 @@ export interface FilePlan extends Plan {
 export async function planFile(
   view: LedgerView,
   lines: readonly IncomingRow[],
-  { batchId, accounts, relations }: { batchId: string; accounts: KnownAccounts; relations?: AccountRelations },
+  {
+    batchId,
+    accounts,
+    relations,
+  }: { batchId: string; accounts: KnownAccounts; relations?: AccountRelations },
 ): Promise<FilePlan> {
   const all = await tidied(lines);
   const history = await loadHistory(view.tx, view.ledger, all);
   const { added, matched } = await matchFile(all, { ...history, relations });
   const rows = [...added, ...[...matched.keys()].filter(({ answer }) => answer === 'keep')];
-  const describe = await merchantDescriber(view, rows.map(({ text }) => text));
+  const describe = await merchantDescriber(
+    view,
+    rows.map(({ text }) => text),
+  );
   const { transactions: earlier, typed } = history;
   return { ...(await planRows(view, describe, { accounts, batchId, rows, earlier, typed })), matched };
 }
@@ -49,7 +56,8 @@ export async function planFile(
 /** Imports a sync, or rows whose accounts exist. It is all or nothing, as the caller's write is. */
 export async function importRows(write: LedgerWrite, request: ImportRequest): Promise<ImportResult> {
   const { origin } = request;
-  if (origin.kind === 'feed') return importFeed(write, { ...request, rows: await tidied(request.rows) }, origin);
+  if (origin.kind === 'feed')
+    return importFeed(write, { ...request, rows: await tidied(request.rows) }, origin);
   const accounts = await loadAccounts(write);
   const plan = await planFile(write, request.rows, { batchId: origin.batchId, accounts });
   return writePlan(write, request, plan, request.rows.length);

@@ -64,7 +64,8 @@ export async function matchFile(rows: readonly IncomingRow[], history: History):
     [0],
     (row, transaction) => idsAllow(row, transaction) && isSameLine(row.text, transaction.text),
   );
-  if ([rows, transactions].some((lines) => lines.some(({ fromApp }) => fromApp))) await matcher.applyAcrossApps();
+  if ([rows, transactions].some((lines) => lines.some(({ fromApp }) => fromApp)))
+    await matcher.applyAcrossApps();
   if (transactions.some(({ linkId }) => linkId !== null))
     await matcher.applyAcrossSources((_, transaction) => transaction.linkId !== null);
   return matcher.result();

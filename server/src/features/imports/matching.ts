@@ -109,8 +109,7 @@ export class Matcher {
     );
     await this.applyByAmount(
       [0],
-      (row, transaction) =>
-        eligible(row, transaction) && this.sharesAccount(row, transaction),
+      (row, transaction) => eligible(row, transaction) && this.sharesAccount(row, transaction),
     );
   }
 

@@ -58,7 +58,9 @@ export async function findOverlaps(
   const span = spanOf(groups.flatMap(({ rows }) => rows));
   const covered = span ? [...(await coveredDays(view, span))] : [];
   const samples = groups.map(({ rows }) =>
-    covered.map(([accountId, ranges]) => ({ accountId, sample: sampleOf(rows, ranges) })).filter(({ sample }) => sample.length > 0),
+    covered
+      .map(([accountId, ranges]) => ({ accountId, sample: sampleOf(rows, ranges) }))
+      .filter(({ sample }) => sample.length > 0),
   );
   const sought = samples.flat().flatMap(({ sample }) => sample);
   if (sought.length === 0) return [];

@@ -65,7 +65,19 @@ function freshPayment({ id, row, description }: DescribedRow, batchId: string | 
   const isFiled = row.isExported || (row.fromApp && row.categoryName && !transferHint);
   const isTransfer = row.setAside === 'transfer' || (isFiled ? false : undefined);
   const remarks = remarksOf(row.details, row.bankCode);
-  return { id, accountId, batchId, date, amountMinor, text, remarks, transferHint, isTransfer, description, row };
+  return {
+    id,
+    accountId,
+    batchId,
+    date,
+    amountMinor,
+    text,
+    remarks,
+    transferHint,
+    isTransfer,
+    description,
+    row,
+  };
 }
 
 async function planJoins(
@@ -98,7 +110,8 @@ export function joinOf({ joins }: Pick<Plan, 'joins'>, id: string): PlannedJoin 
 export async function planRows(view: LedgerView, describe: Describer, incoming: Incoming): Promise<Plan> {
   const { accounts, batchId, posted = [] } = incoming;
   const added: DescribedRow[] = [];
-  for await (const batch of inBatches(incoming.rows)) added.push(...batch.map((row) => describeRow(describe, row)));
+  for await (const batch of inBatches(incoming.rows))
+    added.push(...batch.map((row) => describeRow(describe, row)));
   const payments = [...added, ...posted]
     .filter(({ row }) => !row.pending && row.setAside !== 'dismissed')
     .map((described) => freshPayment(described, batchId));
@@ -113,7 +126,10 @@ export async function planRows(view: LedgerView, describe: Describer, incoming: 
   const evidence = await gatherEvidence(view, accounts, fresh);
   const amounts = new Set(fresh.map(({ amountMinor }) => amountMinor));
   const earlier = incoming.earlier
-    .filter(({ mayPair, pending, withdrawn, amountMinor }) => mayPair && !pending && !withdrawn && amounts.has(-amountMinor))
+    .filter(
+      ({ mayPair, pending, withdrawn, amountMinor }) =>
+        mayPair && !pending && !withdrawn && amounts.has(-amountMinor),
+    )
     .map((stored) => storedPayment(stored, describe));
   const found = await findTransfers(fresh, earlier, evidence);
 
@@ -128,7 +144,9 @@ export async function planRows(view: LedgerView, describe: Describer, incoming: 
     if (!transfers.has(id)) transfers.set(id, { pairedWith: null, isTransferAlone: false });
 
   const credits: Plan['credits'] = new Map();
-  for await (const batch of inBatches(fresh.filter(({ id, amountMinor }) => amountMinor > 0 && !transfers.has(id)))) {
+  for await (const batch of inBatches(
+    fresh.filter(({ id, amountMinor }) => amountMinor > 0 && !transfers.has(id)),
+  )) {
     for (const payment of batch) {
       const credit = judgeCredit(payment, evidence);
       if (credit) credits.set(payment.id, { payment, credit });

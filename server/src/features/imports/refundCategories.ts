@@ -43,7 +43,8 @@ export async function refundCategories(
   const added = new Map(plan.added.map((described) => [described.id, described]));
   for (const [id, { payment, credit }] of plan.credits) {
     const { row, description } = payment;
-    const isChosen = description.isUsualCategory || description.categoryId !== description.suggestedCategoryId;
+    const isChosen =
+      description.isUsualCategory || description.categoryId !== description.suggestedCategoryId;
     if (isChosen || row.isExported || (row.categoryName && row.fromApp)) continue;
     const purchase = credit.kind === 'refund' ? credit.purchase : null;
     const fresh = added.get(purchase?.id ?? '');

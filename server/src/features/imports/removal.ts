@@ -49,7 +49,14 @@ async function forgetJoined(write: LedgerWrite, where: SQL | undefined): Promise
     join ${transactions} typed on typed.id = bank."mayJoin" and typed."joinedWith" = bank.id
     where typed."deletedAt" is null`);
   if (rows.length === 0) return;
-  await write.update('transaction', FORGOTTEN, isAnyOf(transactions.id, rows.map(({ bankId }) => bankId)));
+  await write.update(
+    'transaction',
+    FORGOTTEN,
+    isAnyOf(
+      transactions.id,
+      rows.map(({ bankId }) => bankId),
+    ),
+  );
   const updatedAt = write.now.toISOString();
   const parted = rows.map(({ typedId }) => ({ id: typedId, joinedWith: null, updatedAt }));
   await write.put('transaction', parted, { stamp: false });
@@ -61,5 +68,7 @@ async function forgetJoined(write: LedgerWrite, where: SQL | undefined): Promise
  */
 export async function forgetTransactions(write: LedgerWrite, where: SQL | undefined): Promise<number> {
   await forgetJoined(write, where);
-  return (await remove(write, and(where, IS_DISMISSED_BY_USER), {})) + (await remove(write, where, FORGOTTEN));
+  return (
+    (await remove(write, and(where, IS_DISMISSED_BY_USER), {})) + (await remove(write, where, FORGOTTEN))
+  );
 }

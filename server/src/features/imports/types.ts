@@ -23,6 +23,8 @@ export interface IncomingRow {
   transferHint?: boolean;
   /** From another app's export. Categories and tags are found by name, or created. */
   categoryName?: string;
+  /** Where the export says so. It differs from the row's direction for a refund. */
+  categoryKind?: 'income' | 'expense';
   note?: string;
   tagNames?: string[];
   merchantName?: string;

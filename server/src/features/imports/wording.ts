@@ -51,7 +51,9 @@ const CUES = {
      carta di credito, cartao de credito, fatura (do )?cartao, kart[ay] kredytow\\w+, kreditkort\\w*, kredittkort\\w*`,
     'кредитн\\S+ карт|信用卡',
   ),
-  thanks: anyOf(`thank ?you, thanks?, tesekkur\\w*, dank\\w*, merci, gracias, grazie, obrigad[oa], bedankt, dziekujemy, tack, takk`),
+  thanks: anyOf(
+    `thank ?you, thanks?, tesekkur\\w*, dank\\w*, merci, gracias, grazie, obrigad[oa], bedankt, dziekujemy, tack, takk`,
+  ),
   transfer: anyOf(
     `transfers?, xfer, tfr, trf, trnsfr, transferencia, ue?berweisung, ue?bertrag, virement, vir, bonifico,
      overboeking, overschrijving, przelew, overforing, overforsel, prevod, havale`,
@@ -63,7 +65,9 @@ const CUES = {
      splata, wplata, i?n?betal(n)?ing, platba, odeme`,
     'платеж|оплата|погашение|支払|还款',
   ),
-  bank: anyOf(`bank, banking, banque, banco, banca, \\w+bank, financial, finance, credit union, fcu, building society, b/s`),
+  bank: anyOf(
+    `bank, banking, banque, banco, banca, \\w+bank, financial, finance, credit union, fcu, building society, b/s`,
+  ),
   /** Owed to someone else, however it was sent. */
   bill: anyOf(
     `rent, rental, landlord, lettings?, invoice, inv, miete, rechnung, loyer, facture, alquiler, factura, affitto,

@@ -21,9 +21,17 @@ function joinFields(plan: Plan, id: string, now: string): Fields | undefined {
 }
 
 /** Adds the plan's new rows, and changes the stored ones that they join or pair with. */
-export async function writePlan(write: LedgerWrite, request: ImportSource, plan: Plan, rowCount: number): Promise<ImportResult> {
+export async function writePlan(
+  write: LedgerWrite,
+  request: ImportSource,
+  plan: Plan,
+  rowCount: number,
+): Promise<ImportResult> {
   const now = write.now.toISOString();
-  const labels = await prepareLabels(write, plan.added.map(({ row }) => row));
+  const labels = await prepareLabels(
+    write,
+    plan.added.map(({ row }) => row),
+  );
   const newTransaction = transactionMaker(write, request, labels);
   const { categoryIds, refundIds } = await refundCategories(write, plan, labels);
 

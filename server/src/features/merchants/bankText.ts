@@ -46,7 +46,6 @@ export function isSamePayee(a: string, b: string): boolean {
   return leads(first, second) || leads(second, first) || isSameLine(a, b);
 }
 
-
 /** The default income category that the text of money coming in points to. */
 export function incomeCategoryName(text: string): string | null {
   const folded = foldText(text);

@@ -21,7 +21,9 @@ import type { Statement } from './reader/types';
 import { uploadGate } from './uploads';
 
 const importQuery = statementQuery.extend({
-  importId: idField.optional().describe('Sending it again repeats the first reply, and imports nothing twice'),
+  importId: idField
+    .optional()
+    .describe('Sending it again repeats the first reply, and imports nothing twice'),
   progress: z
     .stringbool()
     .optional()

@@ -27,15 +27,25 @@ interface Upload extends Pick<ImportRequest, 'onProgress'> {
 /** Makes the new accounts that get rows, and updates the known ones. Resolves to both. */
 async function saveAccounts(write: LedgerWrite, { placed, plan }: StatementPlan): Promise<Placed[]> {
   const used = new Set(plan.added.map(({ row }) => row.accountId));
-  const [created, known] = [placed.filter(({ isNew, account }) => isNew && used.has(account.id)), placed.filter(({ isNew }) => !isNew)];
+  const [created, known] = [
+    placed.filter(({ isNew, account }) => isNew && used.has(account.id)),
+    placed.filter(({ isNew }) => !isNew),
+  ];
   const common = { currency: write.ledger.currency, updatedAt: write.now.toISOString() };
-  await write.add('account', created.map(({ account }) => ({ ...account, ...common })));
+  await write.add(
+    'account',
+    created.map(({ account }) => ({ ...account, ...common })),
+  );
   const kinds = known.map(({ account: { id, kind, isKindChosen } }) => ({ id, kind, isKindChosen }));
   await write.last((final) => final.put('account', kinds));
   return [...created, ...known];
 }
 
-async function rememberFile(write: LedgerWrite, statement: Statement, placed: readonly Placed[]): Promise<void> {
+async function rememberFile(
+  write: LedgerWrite,
+  statement: Statement,
+  placed: readonly Placed[],
+): Promise<void> {
   await remember(
     write,
     placed.flatMap(({ account: { id: accountId }, named }) => [
@@ -61,7 +71,9 @@ async function writeStatement(write: LedgerWrite, upload: Upload): Promise<State
   await write.last(async (final) => {
     await rememberFile(final, statement, placed);
     if (!isListed) return;
-    const alsoHolds = [...planned.plan.matched].flatMap(([row, other]) => (row.answer === 'keep' ? [] : other.id));
+    const alsoHolds = [...planned.plan.matched].flatMap(([row, other]) =>
+      row.answer === 'keep' ? [] : other.id,
+    );
     await final.tx.insert(statementImports).values({
       ...{ id, fileHash, counts },
       ledgerId: write.ledger.id,

@@ -29,7 +29,7 @@ const numbersIn = (list = ''): Set<number> => new Set(list.split(',').filter(Boo
 /** A statement's rows as the import pipeline takes them. Those left out are duplicates. */
 export async function incomingRows(
   { tx, ledger }: LedgerView,
-  { rows, fromApp }: Statement,
+  { rows, fromApp, account: ofFile }: Statement,
   placed: readonly Placed[],
   query: StatementQuery,
 ): Promise<IncomingRow[]> {
@@ -42,7 +42,7 @@ export async function incomingRows(
       const { exported } = row;
       return {
         row: row.row,
-        accountId: accountIds.get(row.account?.key) ?? null,
+        accountId: accountIds.get((row.account ?? ofFile)?.key) ?? null,
         externalId: row.externalId,
         date: row.date,
         amountMinor: row.amountMinor,
@@ -51,6 +51,7 @@ export async function incomingRows(
         bankCode: row.mcc || row.typeCode || undefined,
         transferHint: row.transferHint,
         categoryName: row.categoryName || undefined,
+        categoryKind: row.categoryKind,
         parts: row.parts,
         note: row.note || undefined,
         tagNames: row.tagNames,

@@ -19,9 +19,15 @@ async function newLedger(fields = {}) {
     user,
     ...importing,
     type: (draft: TransactionDraft) => user.addTransaction(ledgerId, { date: '2027-01-03', ...draft }),
-    write: (patches: ReturnType<typeof joinPatches>) => user.write(change('transaction', ledgerId, ...patches)),
+    write: (patches: ReturnType<typeof joinPatches>) =>
+      user.write(change('transaction', ledgerId, ...patches)),
     async schedule(nextRun: string, template: object) {
-      await user.put(`/rules/${randomUUID()}`, { ledgerId, frequency: 'monthly', nextRun, template: { type: 'expense', ...template } });
+      await user.put(`/rules/${randomUUID()}`, {
+        ledgerId,
+        frequency: 'monthly',
+        nextRun,
+        template: { type: 'expense', ...template },
+      });
       await runRules.run(server.services, { ledgerId, ownerId: user.id });
     },
   };
@@ -30,7 +36,11 @@ const SHOP = csv('2027-01-05,TESCO STORES 2841,-42.50');
 
 it('joins a bank’s row to the typed one, which an undo leaves as it was typed', async () => {
   const { ledger, type, preview, send, rows, undo } = await newLedger();
-  const typed = await type({ amountMinor: 4250, note: 'weekly shop', categoryId: ledger.category('Shopping') });
+  const typed = await type({
+    amountMinor: 4250,
+    note: 'weekly shop',
+    categoryId: ledger.category('Shopping'),
+  });
   expect(await preview(SHOP)).toMatchObject({
     ...{ added: 0, joined: 1 },
     joins: [{ row: 2, text: 'Tesco', other: { text: 'weekly shop' }, isUnsure: false }],
@@ -49,7 +59,8 @@ it('joins a bank’s row to the typed one, which an undo leaves as it was typed'
 it('joins one to one', async () => {
   const { type, send, rows } = await newLedger();
   for (const note of ['coffee', 'coffee']) await type({ amountMinor: 320, note });
-  const coffees = (count: number) => csv(...Array.from({ length: count }, () => '2027-01-03,PRET A MANGER,-3.20'));
+  const coffees = (count: number) =>
+    csv(...Array.from({ length: count }, () => '2027-01-03,PRET A MANGER,-3.20'));
   expect(await send(coffees(3))).toMatchObject({ added: 1, joined: 2 });
   expect(await rows()).toHaveLength(3);
   expect(await send(coffees(4))).toMatchObject({ added: 1, joined: 0 });
@@ -68,8 +79,15 @@ it('counts a typed week and its scheduled bill once', async () => {
   ] as const;
   for (const [day, amountMinor, category, note] of week)
     await type({ date: `2027-01-${day}`, amountMinor, note, categoryId: ledger.category(category) });
-  await schedule('2027-01-08', { amountMinor: 4150, note: 'Broadband', categoryId: ledger.category('Bills') });
-  expect(await send(householdFile('current-week.csv'), { dateOrder: 'dmy' })).toMatchObject({ added: 0, joined: 8 });
+  await schedule('2027-01-08', {
+    amountMinor: 4150,
+    note: 'Broadband',
+    categoryId: ledger.category('Bills'),
+  });
+  expect(await send(householdFile('current-week.csv'), { dateOrder: 'dmy' })).toMatchObject({
+    added: 0,
+    joined: 8,
+  });
   expect([await totals(), (await rows()).length]).toEqual([{ expense: 216.79, income: 0 }, 8]);
 });
 
@@ -77,6 +95,7 @@ it('joins a schedule that runs, or a row that is typed, after the bank’s row',
   const { user, type, schedule, send, rows } = await newLedger();
   await send(csv('2027-01-05,TESCO STORES 2841,-42.50', '2027-01-07,J HARGREAVES,-1250.00'));
   await schedule('2027-01-09', { amountMinor: 125_000, note: 'Flat' });
+  server.setNow('2027-01-10T12:01:00Z');
   const { id } = await type({ amountMinor: 4250, note: 'weekly shop' });
   expect(await rows()).toMatchObject([
     { note: 'weekly shop', merchantName: 'Tesco' },
@@ -91,7 +110,9 @@ it('joins a feed’s row when it posts', async () => {
   await type({ date: '2027-01-10', amountMinor: 2000, note: 'Uber Eats' });
   const bank = await connectSandbox(user, ledger.id);
   await bank.run('hold', 'post', 'relink');
-  expect(await rows()).toMatchObject([{ source: 'manual', status: 'posted', bankText: 'UBER *EATS HELP.UBER.COM' }]);
+  expect(await rows()).toMatchObject([
+    { source: 'manual', status: 'posted', bankText: 'UBER *EATS HELP.UBER.COM' },
+  ]);
 });
 
 it.each(['the app', 'a script'])('lets %s part a join for good', async (who) => {
@@ -113,7 +134,9 @@ it.each(['the app', 'a script'])('lets %s part a join for good', async (who) => 
 it('refuses to join two typed rows', async () => {
   const { user, type } = await newLedger();
   const [first, second] = [await type({}), await type({})];
-  expect(await user.send('PUT', `/transactions/${first.id}`, { joinedWith: second.id })).toMatchObject({ status: 400 });
+  expect(await user.send('PUT', `/transactions/${first.id}`, { joinedWith: second.id })).toMatchObject({
+    status: 400,
+  });
 });
 
 it('leaves alone a typed row of another shop, direction or week', async () => {

@@ -31,7 +31,9 @@ export async function accountOfKey(
 }
 
 const payeeOf = (amountMinor: number, text: string): string =>
-  `${amountMinor > 0} ${foldText(text.split('\n', 1)[0] ?? '').replace(/[^\p{L}]+/gu, '').slice(0, 12)}`;
+  `${amountMinor > 0} ${foldText(text.split('\n', 1)[0] ?? '')
+    .replace(/[^\p{L}]+/gu, '')
+    .slice(0, 12)}`;
 
 async function shareOfKnownPayees(
   { tx, ledger }: LedgerView,

@@ -15,7 +15,8 @@ export interface Memory {
 
 export const shapeClue = (shape: string): string => `shape ${shape}`;
 export const keyClue = (key: string): string => `account ${key}`;
-export const shapeClueOf = ({ memory, reading }: Statement): string => shapeClue(memory?.shape ?? reading.format);
+export const shapeClueOf = ({ memory, reading }: Statement): string =>
+  shapeClue(memory?.shape ?? reading.format);
 
 /** The latest first. */
 export function recall({ tx, ledger }: LedgerView, clue: string): Promise<Memory[]> {
@@ -26,7 +27,10 @@ export function recall({ tx, ledger }: LedgerView, clue: string): Promise<Memory
     .orderBy(desc(accountClues.lastWrite));
 }
 
-export async function remember({ tx, ledger }: LedgerView, memories: (Memory & { clue: string })[]): Promise<void> {
+export async function remember(
+  { tx, ledger }: LedgerView,
+  memories: (Memory & { clue: string })[],
+): Promise<void> {
   const rows = new Map(
     memories.map(({ clue, ...memory }) => [
       `${clue} ${memory.accountId}`,

@@ -25,7 +25,10 @@ export function pastImports(tx: Db, ledgerId: string, fileHash?: string): Promis
     .limit(LISTED_IMPORTS);
 }
 
-export async function earlierImportOf({ tx, ledger }: LedgerView, fileHash: string): Promise<PastImport | null> {
+export async function earlierImportOf(
+  { tx, ledger }: LedgerView,
+  fileHash: string,
+): Promise<PastImport | null> {
   return (await pastImports(tx, ledger.id, fileHash))[0] ?? null;
 }
 
@@ -35,7 +38,11 @@ async function handOver({ tx, ledger }: LedgerWrite, importId: string): Promise<
     .select({ id: statementImports.id, alsoHolds: statementImports.alsoHolds })
     .from(statementImports)
     .where(
-      and(eq(statementImports.ledgerId, ledger.id), ne(statementImports.id, importId), isNotNull(statementImports.alsoHolds)),
+      and(
+        eq(statementImports.ledgerId, ledger.id),
+        ne(statementImports.id, importId),
+        isNotNull(statementImports.alsoHolds),
+      ),
     )
     .orderBy(statementImports.createdAt);
   for (const { id, alsoHolds } of others) {
@@ -46,7 +53,8 @@ async function handOver({ tx, ledger }: LedgerWrite, importId: string): Promise<
         .where(and(isAnyOf(transactions.id, batch), eq(transactions.batchId, importId)))
         .returning({ isLive: sql<boolean>`"deletedAt" is null` });
       const added = sql`${statementImports.added} + ${taken.filter(({ isLive }) => isLive).length}`;
-      if (taken.length > 0) await tx.update(statementImports).set({ added }).where(eq(statementImports.id, id));
+      if (taken.length > 0)
+        await tx.update(statementImports).set({ added }).where(eq(statementImports.id, id));
     }
   }
 }

@@ -12,7 +12,12 @@ import type { StatementQuery } from './query';
 import { unreadable, type FileAccount, type Statement, type StatementRow } from './reader/types';
 
 const MAX_ACCOUNTS = 100;
-const DEFAULT_NAMES = { depository: 'Bank account', credit: 'Credit card', loan: 'Loan', investment: 'Investments' };
+const DEFAULT_NAMES = {
+  depository: 'Bank account',
+  credit: 'Credit card',
+  loan: 'Loan',
+  investment: 'Investments',
+};
 
 /** The rows of a file that name one account, or that name none. */
 interface Group {
@@ -40,7 +45,12 @@ export interface Placing {
 }
 
 /** Two accounts may share a fare on a day, but not most of their rows. A guessed name needs less to be outweighed. */
-function isTwin({ sought, found }: Overlap, other: KnownAccount, named: FileAccount | null, isNamed: boolean): boolean {
+function isTwin(
+  { sought, found }: Overlap,
+  other: KnownAccount,
+  named: FileAccount | null,
+  isNamed: boolean,
+): boolean {
   const numberEnd = numberEndIn(named?.name ?? '');
   if (numberEnd && other.numberEnd && numberEnd !== other.numberEnd) return false;
   const isGuess = !isNamed || (other.fingerprint === null && other.connectionId === null);
@@ -48,7 +58,11 @@ function isTwin({ sought, found }: Overlap, other: KnownAccount, named: FileAcco
 }
 
 /** Undefined when nothing shows it. */
-function kindOf({ named, rows }: Group, statement: Statement, query: StatementQuery): Account['kind'] | undefined {
+function kindOf(
+  { named, rows }: Group,
+  statement: Statement,
+  query: StatementQuery,
+): Account['kind'] | undefined {
   if (named && named.kind !== 'depository') return named.kind;
   // The formats that have no columns say so when an account is a card.
   if (named?.numbered && statement.columns.length === 0) return 'depository';
@@ -56,7 +70,10 @@ function kindOf({ named, rows }: Group, statement: Statement, query: StatementQu
   const byName = kindNamed(query.accountName ?? named?.name ?? '');
   if (byName) return byName === 'credit' ? (shown ?? byName) : byName;
   const hasCardSigns = ['positive', 'debt'].includes(statement.choices.spending ?? '');
-  return shown ?? (statement.fromApp ? undefined : (kindNamed(query.fileName) ?? (hasCardSigns ? 'credit' : undefined)));
+  return (
+    shown ??
+    (statement.fromApp ? undefined : (kindNamed(query.fileName) ?? (hasCardSigns ? 'credit' : undefined)))
+  );
 }
 
 function unusedName(name: string, accounts: KnownAccounts): string {
@@ -86,17 +103,21 @@ function newAccount(
   };
 }
 
-function groupsOf({ rows }: Statement): Group[] {
+function groupsOf({ rows, account: ofFile }: Statement): Group[] {
   // In this app's own export, a row without an account never had one.
   const placeable = rows.filter(({ account, exported }) => account || !exported);
-  const groups = [...groupedBy(placeable, ({ account }) => account?.key).values()];
+  const groups = [...groupedBy(placeable, ({ account }) => (account ?? ofFile)?.key).values()];
   if (groups.length > MAX_ACCOUNTS)
     throw unreadable(`This file names more than ${MAX_ACCOUNTS} accounts. Check its Account column.`);
-  return groups.map((own) => ({ named: own[0]?.account ?? null, rows: own }));
+  return groups.map((own) => ({ named: own[0]?.account ?? ofFile, rows: own }));
 }
 
 /** Works out which account each of a file's rows belongs to, from the file and from earlier imports. */
-export async function placeInAccounts(view: LedgerView, statement: Statement, query: StatementQuery): Promise<Placing> {
+export async function placeInAccounts(
+  view: LedgerView,
+  statement: Statement,
+  query: StatementQuery,
+): Promise<Placing> {
   const accounts = await loadAccounts(view);
   const groups = groupsOf(statement);
   const overlaps = accounts.size > 0 ? await findOverlaps(view, groups, statement.fromApp) : [];
@@ -115,8 +136,13 @@ export async function placeInAccounts(view: LedgerView, statement: Statement, qu
         return other ? { ...overlap, other, isTwin: isTwin(overlap, other, named, isNamed) } : [];
       })
       .sort((a, b) => b.found / b.sought - a.found / a.sought);
-    const twins = [...(byKey ? [byKey] : []), ...overlapping.filter(({ isTwin }) => isTwin).map(({ other }) => other)];
-    const strangerIds = overlapping.filter(({ found, sought }) => found * 2 < sought).map(({ other }) => other.id);
+    const twins = [
+      ...(byKey ? [byKey] : []),
+      ...overlapping.filter(({ isTwin }) => isTwin).map(({ other }) => other),
+    ];
+    const strangerIds = overlapping
+      .filter(({ found, sought }) => found * 2 < sought)
+      .map(({ other }) => other.id);
 
     const kind = kindOf(group, statement, asked);
     const isFree = (account: KnownAccount): boolean =>
@@ -125,7 +151,8 @@ export async function placeInAccounts(view: LedgerView, statement: Statement, qu
       ? ofFiles.find(({ name }) => sameName(name, asked.accountName ?? ''))
       : (byKey ?? twins.find(isFree));
     const fitting = ofFiles.filter(
-      (account) => isFree(account) && !strangerIds.includes(account.id) && (kind ?? account.kind) === account.kind,
+      (account) =>
+        isFree(account) && !strangerIds.includes(account.id) && (kind ?? account.kind) === account.kind,
     );
     const likely = proven || isNamed ? undefined : await accountOfShape(view, fitting, statement, group.rows);
     const known = proven ?? likely?.account;

@@ -24,11 +24,13 @@ function accountsOf({ placed }: StatementPlan): PreviewAccount[] {
 }
 
 function leftOutOf({ plan, accounts }: StatementPlan): PreviewMatch[] {
-  return [...plan.matched].slice(0, MAX_LISTED).map(([{ row = 0, date, amountMinor, text, note }, other]) => ({
-    ...{ row, date, amountMinor },
-    text: clip(text || oneLine(note ?? ''), MAX_TEXT),
-    other: { date: other.date, text: accounts.get(other.accountId)?.name ?? '' },
-  }));
+  return [...plan.matched]
+    .slice(0, MAX_LISTED)
+    .map(([{ row = 0, date, amountMinor, text, note }, other]) => ({
+      ...{ row, date, amountMinor },
+      text: clip(text || oneLine(note ?? ''), MAX_TEXT),
+      other: { date: other.date, text: accounts.get(other.accountId)?.name ?? '' },
+    }));
 }
 
 function joinsOf({ plan }: StatementPlan): StatementPreview['joins'] {

@@ -3,7 +3,9 @@ import { account } from '@cashflow/core/model/kinds/account';
 import { statementChoicesSchema } from '@cashflow/core/statements/choices';
 import * as z from 'zod';
 
-const rowNumbers = z.string().regex(/^(\d{1,7}(,\d{1,7})*)?$/, 'Must be row numbers with commas between them');
+const rowNumbers = z
+  .string()
+  .regex(/^(\d{1,7}(,\d{1,7})*)?$/, 'Must be row numbers with commas between them');
 
 /** What a preview and an import both take. */
 export const statementQuery = statementChoicesSchema.extend({

@@ -15,7 +15,11 @@ const isEmpty = (choices: StatementChoices): boolean => Object.keys(choices).len
  * Reads a file with the answers that its own account was given, and no other's. Whose it is may show only in its
  * rows, so each account that has had such a file is tried in turn.
  */
-export async function readForAccount(view: LedgerView, bytes: Buffer, query: StatementQuery): Promise<Statement> {
+export async function readForAccount(
+  view: LedgerView,
+  bytes: Buffer,
+  query: StatementQuery,
+): Promise<Statement> {
   const { fileName, accountName, accountKind, keep, join, ...choices } = query;
   const { currency, timeZone } = view.ledger;
   let memories: Memory[] = [];
@@ -32,7 +36,8 @@ export async function readForAccount(view: LedgerView, bytes: Buffer, query: Sta
   async function readWith(answers: StatementChoices): Promise<Statement> {
     const key = JSON.stringify(answers);
     const statement =
-      readings.get(key) ?? (await readStatement(bytes, { currency, timeZone, choices, recall: async () => answers }));
+      readings.get(key) ??
+      (await readStatement(bytes, { currency, timeZone, choices, recall: async () => answers }));
     readings.set(key, statement);
     return statement;
   }

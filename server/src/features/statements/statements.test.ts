@@ -100,8 +100,8 @@ it('refuses an ambiguous file, naming the answers, and remembers choices for tha
   await send(file('03/04/2025'), '?dateOrder=dmy&description=shop');
   await send(file('04/05/2025'));
   expect(await transactions()).toMatchObject([
-    { date: '2025-04-03', bankText: 'Bakery' },
-    { date: '2025-05-04', bankText: 'Bakery' },
+    { date: '2025-04-03', bankText: 'Bakery\n1 High Street' },
+    { date: '2025-05-04', bankText: 'Bakery\n1 High Street' },
   ]);
   expect(await (await newLedger()).send(file('04/05/2025'))).toMatchObject({ status: 400 });
 });

@@ -33,7 +33,8 @@ export interface Join<Bank extends Payment = Payment> {
 
 type Likeness = 'payee' | 'category' | 'nothing' | 'otherCategory' | 'otherPayee';
 
-const isCatalogued = (merchantKey: string | null): boolean => merchantKey !== null && !merchantKey.startsWith('~');
+const isCatalogued = (merchantKey: string | null): boolean =>
+  merchantKey !== null && !merchantKey.startsWith('~');
 
 function likenessOf(bank: Payment, typed: TypedRow, describe: Describer): Likeness {
   const { merchantKey, merchantName, categoryId } = bank.description;
@@ -77,7 +78,8 @@ export async function findJoins<Bank extends Payment & { partedFrom?: string | n
       rowKey: ({ amountMinor }) => amountMinor,
       otherKey: ({ amountMinor }) => amountMinor,
       dayOffsets: JOIN_OFFSETS,
-      accepts: (bank, other) => bank.partedFrom !== other.id && likenessOf(bank, other, describe) === likeness,
+      accepts: (bank, other) =>
+        bank.partedFrom !== other.id && likenessOf(bank, other, describe) === likeness,
     });
     for (const [bank, other] of pairs)
       found.push({ bank, typed: other, likeness, isUnsure: !isSure(bank, other, likeness) });

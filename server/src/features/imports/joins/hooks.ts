@@ -25,7 +25,8 @@ const GAINS = [
 /** Deleting a row this soon after typing it takes back the typing, and not the bank's row that it joined. */
 const UNDO_MS = 5 * 60_000;
 
-const changesJoin = ({ before, after }: RowEdit): boolean => after.joinedWith !== (before?.joinedWith ?? null);
+const changesJoin = ({ before, after }: RowEdit): boolean =>
+  after.joinedWith !== (before?.joinedWith ?? null);
 
 function giveBack(typed: Row): void {
   for (const field of GAINS)
@@ -35,9 +36,13 @@ function giveBack(typed: Row): void {
 
 function take(typed: Row, bank: Row): void {
   if (typed.source === 'import' || bank.bankDate === null || bank.type !== typed.type)
-    throw badInput("Only a typed or scheduled transaction can be joined with a bank's, and both must go the same way.");
+    throw badInput(
+      "Only a typed or scheduled transaction can be joined with a bank's, and both must go the same way.",
+    );
   const gained = GAINS.filter((field) => typed[field] === null && bank[field] !== null);
-  Object.assign(typed, Object.fromEntries(gained.map((field) => [field, bank[field]])), { joinedFields: gained });
+  Object.assign(typed, Object.fromEntries(gained.map((field) => [field, bank[field]])), {
+    joinedFields: gained,
+  });
 }
 
 async function exchangeFields(write: LedgerWrite, edits: RowEdit[]): Promise<void> {
@@ -63,7 +68,9 @@ async function bankRowsFollowing(write: LedgerWrite, edits: RowEdit[]): Promise<
   const isJustTyped = (edit: RowEdit): boolean =>
     becameDeleted(edit) && write.now.getTime() - Date.parse(edit.after.createdAt) < UNDO_MS;
   const relevant = edits.filter((edit) => changesJoin(edit) || (edit.after.joinedWith && isJustTyped(edit)));
-  const bankIds = relevant.flatMap(({ before, after }) => [before?.joinedWith ?? [], after.joinedWith ?? []].flat());
+  const bankIds = relevant.flatMap(({ before, after }) =>
+    [before?.joinedWith ?? [], after.joinedWith ?? []].flat(),
+  );
   if (bankIds.length === 0) return [];
   const banks = await loadRows(write.tx, 'transaction', write.ledger.id, bankIds);
 
@@ -72,12 +79,19 @@ async function bankRowsFollowing(write: LedgerWrite, edits: RowEdit[]): Promise<
     const [was, is] = [banks.get(before?.joinedWith ?? ''), banks.get(typed.joinedWith ?? '')];
     if (is && is === was) {
       const cameFirst = is.createdAt < typed.createdAt;
-      return cameFirst ? [{ id: is.id, deletedAt: null, mayJoin: null }, { id: typed.id, joinedWith: null }] : [];
+      return cameFirst
+        ? [
+            { id: is.id, deletedAt: null, mayJoin: null },
+            { id: typed.id, joinedWith: null },
+          ]
+        : [];
     }
     const returns = was?.deletedAt && was.bankDate !== null && was.withdrawnAt === null;
     return [
       ...(returns ? [{ id: was.id, deletedAt: null, ...KEPT_APART }] : []),
-      ...(is && (!is.deletedAt || is.mayJoin !== typed.id) ? [{ id: is.id, mayJoin: typed.id, deletedAt: now }] : []),
+      ...(is && (!is.deletedAt || is.mayJoin !== typed.id)
+        ? [{ id: is.id, mayJoin: typed.id, deletedAt: now }]
+        : []),
     ];
   });
 }

@@ -17,7 +17,10 @@ export const IS_UNTOUCHED = sql`("bankState" = 'posted' and ("reviewState" <> 'd
   and "pairedWith" is null and "fromApp" is null and not jsonb_exists_any(stamps::jsonb, '{note,tagIds,parts}'))`;
 
 /** Rows that were typed, or that a schedule made, after the bank had brought the same payment. */
-export async function lateJoins(write: LedgerWrite, edits: Edit<'transaction'>[]): Promise<TransactionPatch[]> {
+export async function lateJoins(
+  write: LedgerWrite,
+  edits: Edit<'transaction'>[],
+): Promise<TransactionPatch[]> {
   const typed = typedRowsOf(
     edits
       .filter((edit) => edit.after.source !== 'import' && becameLive(edit))
@@ -42,11 +45,12 @@ export async function lateJoins(write: LedgerWrite, edits: Edit<'transaction'>[]
 
   const describe = await merchantDescriber(write);
   const banks = stored.map((row) => storedPayment(row, describe));
-  return (await findJoins(banks, typed, describe)).flatMap(({ bank, typed, isUnsure }): TransactionPatch | [] => {
-    if (!isUnsure) return { id: typed.id, joinedWith: bank.id };
-    // Whoever types a row is warned in the form. Nobody sees a schedule run, so the tray asks.
-    const asks = typed.isScheduled && !bank.isTransfer;
-    return asks ? { id: bank.id, mayJoin: typed.id, joinIsUnsure: true, reviewState: 'needs_review' } : [];
-  });
+  return (await findJoins(banks, typed, describe)).flatMap(
+    ({ bank, typed, isUnsure }): TransactionPatch | [] => {
+      if (!isUnsure) return { id: typed.id, joinedWith: bank.id };
+      // Whoever types a row is warned in the form. Nobody sees a schedule run, so the tray asks.
+      const asks = typed.isScheduled && !bank.isTransfer;
+      return asks ? { id: bank.id, mayJoin: typed.id, joinIsUnsure: true, reviewState: 'needs_review' } : [];
+    },
+  );
 }
-

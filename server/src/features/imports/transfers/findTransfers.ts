@@ -46,7 +46,8 @@ const PAIR_TESTS: PairTest[] = [
   // What a card issuer was paid arrives in an account whose kind is only a guess, or is not round.
   (paid, received, { accounts }) => {
     const account = accounts.get(received.accountId);
-    const mayBeCard = !account || (account.fingerprint === null && !account.connectionId && !account.isKindChosen);
+    const mayBeCard =
+      !account || (account.fingerprint === null && !account.connectionId && !account.isKindChosen);
     return paid.side === 'toIssuer' && received.side !== 'saved' && (mayBeCard || !isRound(paid));
   },
   // A transfer in the user's own name: to their savings, or with that name on both sides.

@@ -47,7 +47,8 @@ export async function repaymentsUnderWay(
     const card = cards.get(id) ?? { id, lastDate: date, payees: [] };
     if (date >= card.lastDate) cards.set(id, { ...card, lastDate: date });
   }
-  for (const [paid, received] of pairs) cards.get(received.accountId ?? '')?.payees.push(paid.description.merchantKey);
+  for (const [paid, received] of pairs)
+    cards.get(received.accountId ?? '')?.payees.push(paid.description.merchantKey);
 
   const open = [...cards.values()].map(({ lastDate, payees }) => ({
     from: plusDays(lastDate, 1 - ARRIVAL_DAYS),

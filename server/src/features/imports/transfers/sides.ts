@@ -45,7 +45,11 @@ function creditOnDebt(
 }
 
 /** Another of the ledger's accounts, whose number or name the payment gives. */
-function accountNamed(payment: Payment, { says, names }: Wording, { accounts }: Evidence): KnownAccount | undefined {
+function accountNamed(
+  payment: Payment,
+  { says, names }: Wording,
+  { accounts }: Evidence,
+): KnownAccount | undefined {
   if (names.length > 0 || !(says.has('transfer') || payment.transferHint)) return undefined;
   const numbers = payment.text.match(/\d{4,}/g) ?? [];
   return [...accounts.values()].find(

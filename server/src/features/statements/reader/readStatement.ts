@@ -1,4 +1,3 @@
-import { namedAccount } from './accounts';
 import { isFrom } from './apps';
 import { isCamt, readCamt } from './camt';
 import { readDelimited } from './delimited';
@@ -90,8 +89,5 @@ async function readFile(bytes: Buffer, options: ReadOptions): Promise<Statement>
 
 /** Reads a bank's statement or a money app's export, whose format is told by its content. */
 export async function readStatement(bytes: Buffer, options: ReadOptions): Promise<Statement> {
-  const statement = await (isZip(bytes) ? readZip(bytes, options) : readFile(bytes, options));
-  const account = namedAccount(options.choices?.accountName ?? '');
-  for (const row of statement.rows) row.account ??= account;
-  return statement;
+  return isZip(bytes) ? readZip(bytes, options) : readFile(bytes, options);
 }

@@ -16,7 +16,10 @@ export async function importingLedger(user: TestUser, fields: Parameters<TestUse
   const ledger = await user.createLedger({ currency: 'GBP', ...fields });
   const path = `/ledgers/${ledger.id}/statements`;
   async function post<T>(suffix: string, file: string | Buffer, query: Query): Promise<T> {
-    const response = await user.fetch(`${path}${suffix}?${new URLSearchParams(query)}`, { method: 'POST', body: file });
+    const response = await user.fetch(`${path}${suffix}?${new URLSearchParams(query)}`, {
+      method: 'POST',
+      body: file,
+    });
     if (!response.ok) throw new Error(await response.text());
     return (await response.json()) as T;
   }
@@ -32,7 +35,8 @@ export async function importingLedger(user: TestUser, fields: Parameters<TestUse
     send,
     preview: (file: string | Buffer, query: Query = {}) => post<StatementPreview>('/preview', file, query),
     /** Imports signed rows into the account of this name. */
-    into: (accountName: string, ...lines: string[]) => send(csv(...lines), { accountName, spending: 'negative' }),
+    into: (accountName: string, ...lines: string[]) =>
+      send(csv(...lines), { accountName, spending: 'negative' }),
     undo: (id: string | null) => user.post<{ removed: number }>(`${path}/${id}/undo`),
     accounts: async () => (await user.get(`/ledgers/${ledger.id}/accounts`)).accounts,
     /** Income and expense, in whole units, of the dates that start with `period`. */
