@@ -87,7 +87,7 @@ export function transactionMaker(
   const now = write.now.toISOString();
   const { origin, createdBy } = request;
   return (described) => {
-    const { row, description } = described;
+    const { row } = described;
     const transaction = bankFields(write, request, described);
     transaction.source = 'import';
     transaction.reviewState = row.setAside ? 'dismissed' : reviewStateIn(write);
