@@ -38,8 +38,9 @@ export function NatureFields({ form, ledger, onTyping, notice }: Props): ReactNo
   const swap = useKeptByKind<Filing>();
 
   function choose(next: Nature): void {
+    if (next === nature) return;
     const { type, categoryId, parts } = form.getValues();
-    const heldKind = kind ?? categories.find(({ id }) => id === categoryId)?.kind ?? type;
+    const heldKind = categories.find(({ id }) => id === categoryId)?.kind ?? kind ?? type;
     const nextKind = CATEGORY_KINDS[next] ?? heldKind;
     const filing = swap(heldKind, { categoryId, parts }, nextKind) ?? UNFILED;
     // A transfer shows no parts, so one that was never given an amount could not be put right there.

@@ -1,4 +1,4 @@
-import { EARLIEST_DATE, LATEST_DATE } from '@cashflow/core/calendar/dates';
+import { EARLIEST_DATE, LATEST_DATE, plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { sql, type SQL } from 'drizzle-orm';
 import { requireAllSince, type LedgerScope } from './scope';
@@ -14,12 +14,13 @@ const DAYS_UNDER_WAY = 7;
  * counts only when the same amount did not leave another account around that day.
  */
 export async function movedSum(scope: LedgerScope, filter: TransactionFilter): Promise<number> {
-  requireAllSince(scope, filter.from ?? EARLIEST_DATE);
-  const transfers = (from = EARLIEST_DATE, to = LATEST_DATE): SQL =>
+  const { from: start = EARLIEST_DATE, to: end = LATEST_DATE } = filter;
+  requireAllSince(scope, start);
+  const transfers = (from: CalendarDate, to: CalendarDate): SQL =>
     sql`select type, date, amount_minor, account_id ${matchingTransactions(scope, { ...filter, from, to, status: 'transfer' })}`;
   const [sum] = await scope.db.get<[number]>(sql`
-    with sent as materialized (${transfers()} and transactions.type = 'expense')
-    select coalesce(sum(amount_minor), 0) from (${transfers(filter.from, filter.to)}) moved
+    with sent as materialized (${transfers(plusDays(start, -DAYS_UNDER_WAY), plusDays(end, DAYS_UNDER_WAY))} and transactions.type = 'expense')
+    select coalesce(sum(amount_minor), 0) from (${transfers(start, end)}) moved
     where type = 'expense' or not exists (
       select 1 from sent where sent.amount_minor = moved.amount_minor
         and abs(julianday(sent.date) - julianday(moved.date)) <= ${DAYS_UNDER_WAY}
