@@ -116,7 +116,7 @@ test('net worth follows the connected accounts, until the bank is disconnected',
   const place = await button(page, 'Disconnect').boundingBox();
   await button(page, 'Sync now').click();
   // A button that moved for its neighbour's spinner would move back under the finger.
-  await expect(button(page, 'Sync now')).toHaveAttribute('aria-busy', 'true');
+  await expect(page.locator('[aria-busy=true]').getByRole('button', { name: 'Sync now' })).toBeDisabled();
   expect(await button(page, 'Disconnect').boundingBox()).toEqual(place);
   await (await held).continue();
   await expect(page.getByText('Up to date')).toBeVisible();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, Button as PaperButton, TouchableRipple } from 'react-native-paper';
 import type { Action } from '@/lib/feedback/action';
 import { textScale } from '@/lib/theme/platformText';
@@ -14,7 +14,7 @@ interface Props extends Action {
   icon?: string;
   destructive?: boolean;
   compact?: boolean;
-  /** Shows a spinner, and ignores presses. */
+  /** Shows a spinner in the label's place, so that nothing moves, and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
   'aria-label'?: string;
@@ -33,48 +33,48 @@ export function Button({ kind = 'filled', label, icon, compact, busy, style, ...
   const ink = kind === 'filled' ? colors.onAccent : strong;
   const backgroundColor = { filled: strong, tonal: soft, text: 'transparent' }[kind];
   const size = compact ? styles.compact : styles.regular;
-  const font = compact && [TYPE.label, styles.semibold];
   const control = {
     accessibilityLabel: props['aria-label'] ?? label,
-    'aria-busy': busy,
     disabled: props.disabled || busy,
     onPress: () => props.onPress(),
   };
-  const mark = ({ color }: { color: string }): ReactNode =>
-    busy ? (
-      <ActivityIndicator aria-hidden size={18} color={color} />
-    ) : (
-      icon && <Icon name={icon} size={20} color={color} />
-    );
+  const mark = (color: string): ReactNode =>
+    icon && <Icon name={icon} size={20} color={busy ? 'transparent' : color} />;
+  const labelStyle = [compact && [TYPE.label, styles.semibold], styles.label, busy && styles.unseen];
 
-  return label.length * textScale() > LINE_LENGTH ? (
-    <TouchableRipple
-      borderless
-      role="button"
-      {...control}
-      style={[size, styles.wrapping, { backgroundColor }, control.disabled && styles.dimmed, style]}
-    >
-      <>
-        {mark({ color: ink })}
-        <Text variant="strong" align="center" style={[font, styles.label, { color: ink }]}>
+  return (
+    <View aria-busy={busy} style={style}>
+      {label.length * textScale() > LINE_LENGTH ? (
+        <TouchableRipple
+          borderless
+          role="button"
+          {...control}
+          style={[size, styles.wrapping, { backgroundColor }, props.disabled && styles.dimmed]}
+        >
+          <>
+            {mark(ink)}
+            <Text variant="strong" align="center" style={[labelStyle, { color: ink }]}>
+              {label}
+            </Text>
+          </>
+        </TouchableRipple>
+      ) : (
+        <PaperButton
+          {...control}
+          mode={MODES[kind]}
+          compact={compact}
+          icon={icon && (({ color }) => mark(color))}
+          textColor={ink}
+          buttonColor={backgroundColor}
+          style={busy && { backgroundColor }}
+          contentStyle={size}
+          labelStyle={labelStyle}
+        >
           {label}
-        </Text>
-      </>
-    </TouchableRipple>
-  ) : (
-    <PaperButton
-      {...control}
-      mode={MODES[kind]}
-      compact={compact}
-      icon={busy || icon ? mark : undefined}
-      textColor={ink}
-      buttonColor={backgroundColor}
-      style={style}
-      contentStyle={size}
-      labelStyle={[font, styles.label]}
-    >
-      {label}
-    </PaperButton>
+        </PaperButton>
+      )}
+      {busy && <ActivityIndicator aria-hidden size={18} color={ink} style={StyleSheet.absoluteFill} />}
+    </View>
   );
 }
 
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.tight,
     borderRadius: RADIUS,
   },
+  unseen: { opacity: 0 },
   dimmed: { opacity: 0.4 },
 });
