@@ -50,7 +50,7 @@ describe('editing a transaction', () => {
   it('creates a new tag before the transaction names it', () => {
     expect(rowsWritten({ tags: ['trip'] })).toStrictEqual([
       [{ id: 'tag', name: 'trip' }],
-      [{ id: 'transaction', tagIds: ['tag'] }],
+      [{ id: 'transaction', tagIds: ['tag'], seen: { tagIds: [] } }],
     ]);
   });
 });
