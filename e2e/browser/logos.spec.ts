@@ -25,7 +25,8 @@ test('the switch trades logos for category icons on every device, in one ledger'
   const work = await user.createLedger({ name: 'Work' });
   await importTexts(server.services, work.id, ['DROPBOX*4821']);
   await importTexts(server.services, ledger.id, [
-    "SHELLEY'S BAKERY",
+    'SQ *ZORBLAT',
+"SHELLEY'S BAKERY",
     'APPLEBEES 0412',
     'PAYPAL *SPOTIFY',
     'UBER *EATS',
@@ -38,8 +39,9 @@ test('the switch trades logos for category icons on every device, in one ledger'
     'src',
     `${server.url}/logos/uber-eats`,
   );
-  await expect(iconOf(page, "Shelley's Bakery")).toBeVisible();
-  await expect(iconOf(page, "Applebee's")).toBeVisible();
+  await expect(row(page, 'Zorblat').getByTestId('merchant-initials')).toHaveText('Z');
+  await expect(row(page, "Shelley's Bakery").locator('img')).toHaveCount(0);
+  await expect(row(page, "Applebee's").locator('img[src$="/logos/apple"]')).toHaveCount(0);
   const placeWithLogo = await row(page, 'Spotify').getByText('Spotify').boundingBox();
 
   const other = await openDevice(user, '/bank');
@@ -48,6 +50,7 @@ test('the switch trades logos for category icons on every device, in one ledger'
   await other.getByRole('switch', { name: /^Merchant logos/ }).click();
   await expect(preview.getByTestId('category-icon')).toHaveCount(2);
   await expect(iconOf(page, 'Spotify')).toBeVisible();
+  await expect(iconOf(page, 'Zorblat')).toBeVisible();
   expect(await row(page, 'Spotify').getByText('Spotify').boundingBox()).toEqual(placeWithLogo);
 
   // Routing turns the browser's cache off, so that any use of a logo would show as a request.

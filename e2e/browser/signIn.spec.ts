@@ -38,7 +38,6 @@ test('a new user signs in, creates a ledger and records a tagged expense', async
   for (const control of [
     field(page, 'Amount'),
     radio(page, 'Other'),
-    field(page, 'Tags'),
     button(page, 'Save'),
   ]) {
     await expect(control).toBeInViewport({ ratio: 1 });

@@ -67,16 +67,22 @@ test('a merchant sorted as a transfer leaves the totals, whichever way its money
 test('a usual category moves what was suggested or sorted, and leaves an exception that the user made', async () => {
   const { device, ledger, scope, rows, category, filed } = await imported('LIDL GB', 'LIDL GB');
   await editTransaction(device, ledger.id, { id: rows[0]!.id, categoryId: ledger.category('Health') });
+  const undone = setUsualCategory(await merchantRows(scope(), 'lidl'), category('Travel'));
+  await device.write(undone.changes);
+  await device.write(undone.undo);
   for (const usual of ['Leisure', 'Shopping']) {
     await device.write(setUsualCategory(await merchantRows(scope(), 'lidl'), category(usual)).changes);
     expect(await filed()).toEqual(['Health', usual]);
     await device.sync();
     expect(await filed()).toEqual(['Health', usual]);
   }
+  await device.write([correctionChange(ledger.id, 'lidl', { categoryId: null })]);
+  await device.sync();
+  expect(await filed()).toEqual(['Health', 'Groceries']);
 });
 
 test('a new category is offered what belongs in it, with its refunds, but nothing that the user filed', async () => {
-  const { device, ledger, scope, rows, add } = await imported('STARBUCKS 1', 'STARBUCKS 2', 'MCDONALDS 3');
+  const { device, ledger, scope, rows, add } = await imported({ bankText: 'STARBUCKS 1', purpose: 'cafe' }, { bankText: 'STARBUCKS 2', purpose: 'cafe' }, 'MCDONALDS 3');
   const [refund] = await add({ bankText: 'STARBUCKS 1', type: 'income', categoryId: rows[0]!.categoryId });
   await device.sync();
   await editTransaction(device, ledger.id, { id: rows[1]!.id, categoryId: ledger.category('Travel') });

@@ -1,5 +1,6 @@
 import { markTransfers, type UndoableEdit } from '../ledgers/transactionEdits';
 import { correctionChange, isChosenCategory, type Correction } from '../merchants/choices';
+import type { Placer } from '../merchants/placing';
 import type { Category, Direction, Transaction } from '../model/rows';
 import { change, changeAll, type RowPatch } from '../sync/operations';
 import type { CategorySeed } from '../ledgers/categorySets';
@@ -11,6 +12,7 @@ export interface MerchantRows {
   key: string;
   correction: Correction;
   transactions: readonly Transaction[];
+  place: Placer;
 }
 
 type Target = Pick<Category, 'id' | 'kind'>;
@@ -26,7 +28,7 @@ export function joinEdits(...edits: (UndoableEdit | false)[]): UndoableEdit {
 }
 
 export function correctionEdit(
-  { ledgerId, key, correction }: Omit<MerchantRows, 'transactions'>,
+  { ledgerId, key, correction }: Pick<MerchantRows, 'ledgerId' | 'key' | 'correction'>,
   fields: Partial<Correction>,
 ): UndoableEdit {
   const before = Object.fromEntries(
@@ -139,11 +141,14 @@ export function setUsualCategory(
   replacing: string | null = null,
 ): UndoableEdit {
   const left = [null, merchant.correction.categoryId, replacing];
+  // An undo writes the suggestion back as if it were chosen.
+  const isAsSuggested = ({ categoryId, purpose }: Transaction): boolean =>
+    merchant.correction.categoryId === null && categoryId === merchant.place(purpose);
   const all = going(merchant, category.kind);
   // Cash from a shop's machine is not spent at the shop.
   const bought = all.filter(({ purpose }) => purpose !== 'cash');
   const rows = (bought.length > 0 ? bought : all).filter(
-    (transaction) => left.includes(transaction.categoryId) || !isChosenCategory(transaction),
+    (transaction) => left.includes(transaction.categoryId) || !isChosenCategory(transaction) || isAsSuggested(transaction),
   );
   return joinEdits(
     fileUnder(merchant.ledgerId, rows, category.id),

@@ -59,6 +59,7 @@ export function LedgerSettings(): ReactNode {
           onPress={open('/ledger/categories')}
         />
         <Row icon="tag-outline" title="Tags" value={countIfAny(rows.tag)} onPress={open('/ledger/tags')} />
+        <Row icon="storefront-outline" title="Merchants" onPress={open('/merchants')} />
         <Row icon="history" title="History" onPress={open('/ledger/history')} />
         <Row icon="delete-restore" title="Recently deleted" onPress={open('/ledger/deleted')} />
         <Row icon="autorenew" title="Recurring" value={countIfAny(rows.rule)} onPress={open('/recurring')} />

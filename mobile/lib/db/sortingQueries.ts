@@ -1,4 +1,5 @@
 import { EARLIEST_DATE, earlierOf, LATEST_DATE, laterOf } from '@cashflow/core/calendar/dates';
+import { categoryPlacer } from '@cashflow/core/merchants/placing';
 import type { Category, Direction, Transaction } from '@cashflow/core/model/rows';
 import { belongingIn, purposesPlacedIn } from '@cashflow/core/sorting/belonging';
 import type { MerchantRows } from '@cashflow/core/sorting/filing';
@@ -115,6 +116,7 @@ export async function merchantRows(scope: LedgerScope, merchantKey: string): Pro
     ledgerId,
     key,
     correction: book.merchants.correctionOf(key),
+    place: categoryPlacer([...book.categoriesById.values()]),
     transactions: found.map((transaction) => withLiveIds(scope, transaction)),
   };
 }
