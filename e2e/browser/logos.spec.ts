@@ -26,7 +26,7 @@ test('the switch trades logos for category icons on every device, in one ledger'
   await importTexts(server.services, work.id, ['DROPBOX*4821']);
   await importTexts(server.services, ledger.id, [
     'SQ *ZORBLAT',
-"SHELLEY'S BAKERY",
+    "SHELLEY'S BAKERY",
     'APPLEBEES 0412',
     'PAYPAL *SPOTIFY',
     'UBER *EATS',

@@ -35,11 +35,7 @@ test('a new user signs in, creates a ledger and records a tagged expense', async
     await expect(homeFigure(page, name)).toContainText('€0.00');
 
   await button(page, 'Add transaction').click();
-  for (const control of [
-    field(page, 'Amount'),
-    radio(page, 'Other'),
-    button(page, 'Save'),
-  ]) {
+  for (const control of [field(page, 'Amount'), radio(page, 'Other'), button(page, 'Save')]) {
     await expect(control).toBeInViewport({ ratio: 1 });
   }
   await tapKeys(page, '12.50');

@@ -82,7 +82,11 @@ test('a usual category moves what was suggested or sorted, and leaves an excepti
 });
 
 test('a new category is offered what belongs in it, with its refunds, but nothing that the user filed', async () => {
-  const { device, ledger, scope, rows, add } = await imported({ bankText: 'STARBUCKS 1', purpose: 'cafe' }, { bankText: 'STARBUCKS 2', purpose: 'cafe' }, 'MCDONALDS 3');
+  const { device, ledger, scope, rows, add } = await imported(
+    { bankText: 'STARBUCKS 1', purpose: 'cafe' },
+    { bankText: 'STARBUCKS 2', purpose: 'cafe' },
+    'MCDONALDS 3',
+  );
   const [refund] = await add({ bankText: 'STARBUCKS 1', type: 'income', categoryId: rows[0]!.categoryId });
   await device.sync();
   await editTransaction(device, ledger.id, { id: rows[1]!.id, categoryId: ledger.category('Travel') });

@@ -148,7 +148,8 @@ export function setUsualCategory(
   // Cash from a shop's machine is not spent at the shop.
   const bought = all.filter(({ purpose }) => purpose !== 'cash');
   const rows = (bought.length > 0 ? bought : all).filter(
-    (transaction) => left.includes(transaction.categoryId) || !isChosenCategory(transaction) || isAsSuggested(transaction),
+    (transaction) =>
+      left.includes(transaction.categoryId) || !isChosenCategory(transaction) || isAsSuggested(transaction),
   );
   return joinEdits(
     fileUnder(merchant.ledgerId, rows, category.id),
