@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { nameField, textField } from '../model/fields';
+import { parseCorrections } from './categoryMatches';
 
 export const MAX_STATEMENT_MEGABYTES = 50;
 export const MAX_STATEMENT_BYTES = MAX_STATEMENT_MEGABYTES * 1024 * 1024;
@@ -70,6 +71,10 @@ export const statementChoicesSchema = z
         'How money out is told: its sign is "negative" or "positive", it lowers the "balance" or raises the "debt", or "3=C" where C in column 3 marks money in',
       ),
     encoding: z.enum(Object.keys(ENCODING_LABELS) as TextEncoding[]),
+    categories: z
+      .string()
+      .refine((text) => parseCorrections(text) !== null, 'Give the categories as a JSON object of texts')
+      .describe('Corrects where the categories of a file go: {"expense:Dining": a category id, "new" or "none"}'),
     sheet: textField(200).describe('Which sheet to take from a workbook in which several hold transactions'),
     fromLedger: textField(200).describe('Which ledger to take from an export that holds several'),
     accountName: nameField(60).describe('The account of rows that name none'),

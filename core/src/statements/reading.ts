@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendar/dates';
+import type { CategoryMatch } from './categoryMatches';
 import type { StatementChoices, TextEncoding } from './choices';
 
 /** A row as one way of reading the file gives it. */
@@ -36,4 +37,14 @@ export interface Reading {
   proof: BalanceProof | null;
   /** The answers that were taken from the account's last file. */
   reused: (keyof StatementChoices)[];
+  /** Where each category that the file names goes. */
+  categories?: CategoryMatch[];
+  /** The categories that gain a budget from another app's monthly amounts, and how many more the plan has no room for. */
+  budgets?: { added: string[]; overPlan: number };
+}
+
+/** Says where a file's rows stop adding up to its balances. */
+export function gapMessage({ row, statedMinor, computedMinor }: NonNullable<BalanceProof['gap']>, money: (amountMinor: number) => string): string {
+  const stated = row === null ? 'The closing balance is' : `At row ${row} the file’s balance is`;
+  return `${stated} ${money(statedMinor)}, but its rows lead to ${money(computedMinor)}. A row may be missing, skipped or misread.`;
 }

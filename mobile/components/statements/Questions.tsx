@@ -1,31 +1,67 @@
 import type { StatementChoices } from '@cashflow/core/statements/choices';
-import type { StatementQuestion } from '@cashflow/core/statements/replies';
+import type { SampleRow, StatementQuestion } from '@cashflow/core/statements/reading';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Group } from '@/components/ui/Group';
+import { Money } from '@/components/ui/Money';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { dateLabel } from '@/lib/locale/dates';
+import { SPACE } from '@/lib/theme/tokens';
 
 interface Props {
   questions: readonly StatementQuestion[];
+  currency: string;
   onAnswer: (answer: StatementChoices) => void;
 }
 
-/** Asks one at a time, since an answer can settle the next. */
-export function Questions({ questions: [question], onAnswer }: Props): ReactNode {
+/** Asks one at a time, since an answer can settle the next. Each answer shows the rows that it leads to. */
+export function Questions({ questions: [question], currency, onAnswer }: Props): ReactNode {
   if (!question) return null;
+  const { choice, message, options } = question;
+  const answer = ({ value, label }: (typeof options)[number]): ReactNode => (
+    <Row key={value} title={label} onPress={() => onAnswer({ [choice]: value })} />
+  );
   return (
     <>
-      <Banner
-        tone="warning"
-        icon="help-circle-outline"
-        title="A question about this file"
-        message={question.message}
-      />
-      <Group>
-        {question.options.map(({ value, label }) => (
-          <Row key={value} title={label} onPress={() => onAnswer({ [question.choice]: value })} />
-        ))}
-      </Group>
+      <Banner tone="warning" icon="help-circle-outline" title="A question about this file" message={message} />
+      {options.some(({ rows }) => rows?.length) ? (
+        options.map((option) => (
+          <Group key={option.value}>
+            {answer(option)}
+            <SampleRows rows={option.rows ?? []} currency={currency} />
+          </Group>
+        ))
+      ) : (
+        <Group>{options.map(answer)}</Group>
+      )}
     </>
   );
 }
+
+function SampleRows({ rows, currency }: { rows: SampleRow[]; currency: string }): ReactNode {
+  return (
+    <View style={styles.rows}>
+      {rows.length === 0 && (
+        <Text variant="caption" tone="muted">
+          These rows could not be read that way.
+        </Text>
+      )}
+      {rows.map(({ row, date, text, amountMinor }) => (
+        <View key={row} style={styles.row}>
+          <Text variant="caption" tone="muted" numberOfLines={1} style={styles.words}>
+            {[dateLabel(date), text].filter(Boolean).join(' · ')}
+          </Text>
+          <Money signed tone="sign" variant="caption" currency={currency} amountMinor={amountMinor} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: 6, paddingHorizontal: SPACE.screen, paddingVertical: 12 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

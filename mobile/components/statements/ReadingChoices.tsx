@@ -13,7 +13,7 @@ import { Row } from '@/components/ui/Row';
 import { withColumn } from '@/lib/statements/corrections';
 
 const CONVENTIONS = [
-  { choice: 'spending', label: 'Spending is', options: { negative: 'Negative', positive: 'Positive' } },
+  { choice: 'spending', label: 'Spending is', options: { negative: 'Negative', positive: 'Positive', balance: 'What lowers the balance', debt: 'What raises the balance' } },
   {
     choice: 'dateOrder',
     label: 'Dates start with',
@@ -22,14 +22,28 @@ const CONVENTIONS = [
   { choice: 'decimalMark', label: 'Decimals follow', options: { point: 'A point', comma: 'A comma' } },
 ] as const;
 
+const REUSED: Partial<Record<keyof StatementChoices, string>> = {
+  spending: 'the sign of spending',
+  dateOrder: 'the order of dates',
+  decimalMark: 'the decimal mark',
+};
+
+/** An answer such as "3=C", where a label marks money in, is not among the fixed ones. */
+function optionsOf(names: Record<string, string>, current = ''): { value: string; label: string }[] {
+  const fixed = Object.entries(names).map(([value, label]) => ({ value, label }));
+  return current in names ? fixed : [{ value: current, label: `Told by column ${parseInt(current, 10)}` }, ...fixed];
+}
+
 interface Props {
   preview: StatementPreview;
   onChange: (choices: StatementChoices) => void;
 }
 
-export function ReadingChoices({ preview: { columns, choices }, onChange }: Props): ReactNode {
+export function ReadingChoices({ preview: { columns, choices, reading }, onChange }: Props): ReactNode {
   const [open, setOpen] = useState(false);
-  if (columns.length === 0) return null;
+  const conventions = CONVENTIONS.filter(({ choice }) => choices[choice]);
+  if (columns.length + conventions.length === 0) return null;
+  const reused = [...new Set(reading.reused.map((choice) => REUSED[choice] ?? 'columns'))];
   const columnOptions = [
     ...columns.map(({ number, heading, example }) => ({
       value: String(number),
@@ -43,23 +57,22 @@ export function ReadingChoices({ preview: { columns, choices }, onChange }: Prop
     <Group>
       <Row
         icon="table-column"
-        title="Correct the columns"
-        subtitle="Remembered for the next file like this one"
+        title={columns.length > 0 ? 'Correct the columns' : 'Correct the reading'}
+        subtitle={reused.length > 0 ? `Reused from this account’s last file: ${reused.join(', ')}` : 'Remembered for this account’s next file'}
         aria-expanded={open}
         trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} tone="muted" />}
         onPress={() => setOpen(!open)}
       />
-      {CONVENTIONS.filter(({ choice }) => open && choices[choice]).map(({ choice, label, options }) => (
+      {open && conventions.map(({ choice, label, options }) => (
         <OptionRow
           key={choice}
           label={label}
-          options={Object.entries(options).map(([value, name]) => ({ value, label: name }))}
+          options={optionsOf(options, choices[choice])}
           value={choices[choice] ?? null}
           onChange={(value) => onChange({ [choice]: value })}
         />
       ))}
-      {open &&
-        COLUMN_ROLES.map((role) => (
+      {open && columns.length > 0 && COLUMN_ROLES.map((role) => (
           <OptionRow
             key={role}
             label={COLUMN_LABELS[role]}

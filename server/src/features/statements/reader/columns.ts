@@ -48,11 +48,12 @@ function chosenColumn(profiles: Profile[], role: ColumnRole, choice: string): Pr
   return column;
 }
 
-/** Without a heading to say so, one letter in every row is as likely a status as a direction. */
+/** Without a heading to say so, "Credit" in every row is as likely the kind of card, and a lone "C" a status. */
 function holdsDirections({ cells, directions }: Profile): boolean {
   const labels = cells.filter(Boolean);
   const sides = new Set(labels.map(directionOf).filter(Boolean));
-  return directions >= labels.length * 0.9 && (sides.size > 1 || labels.every(({ length }) => length > 1));
+  const isFlag = labels.length < cells.length && labels.every(({ length }) => length > 1);
+  return directions >= labels.length * 0.9 && (sides.size > 1 || isFlag);
 }
 
 /** Gives each column at most one role: first as chosen, then by its heading and what it holds. */

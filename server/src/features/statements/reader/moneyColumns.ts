@@ -55,10 +55,12 @@ function findProven(
       )
       .map((balance) => ({ columns, balance, steps: movesOf(balance, columns).filter(Boolean).length })),
   );
+  // With a balance before and after each row, any of the three columns can explain another's steps.
+  const likelihoodOf = (columns: Profile[]): number => (columns === preferred ? Infinity : columns.length + (columns[0]?.negatives ?? 0));
   return tries
     .filter(({ balance, steps }) => steps > (balance.filled - 1) / 2 && steps > 0)
     .filter(({ columns, steps }) => columns === preferred || preferred.length === 0 || steps > 2)
-    .sort((a, b) => b.steps - a.steps)[0];
+    .sort((a, b) => b.steps - a.steps || likelihoodOf(b.columns) - likelihoodOf(a.columns))[0];
 }
 
 /** Which of two columns is money out: the one with minus signs, else what the order, the count and the balance agree on. */

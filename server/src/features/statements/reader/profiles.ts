@@ -109,9 +109,9 @@ function profile(index: number, heading: string, cells: string[]): Profile {
 export function profileColumns({ headings, rows, usualWidth }: Table): Profile[] {
   const width =
     headings?.length ?? Math.max(usualWidth, ...rows.slice(0, 100).map(({ cells }) => cells.length));
-  // A row of totals or a title would blur what the columns hold.
+  // A row of totals, a title or a row with shifted cells would blur what the columns hold.
   const opening = rows.slice(0, SAMPLE_CELLS / width);
-  const dated = opening.filter(({ cells }) => hasDate(cells));
+  const dated = opening.filter(({ cells }) => hasDate(cells) && (headings ?? cells.length <= usualWidth));
   const sample = dated.length > opening.length / 5 ? dated : opening;
   return Array.from({ length: width }, (_, index) =>
     profile(

@@ -1,3 +1,4 @@
+import { isZip } from '../../../platform/unzip';
 import { isFrom } from './apps';
 import { isCamt, readCamt } from './camt';
 import { readDelimited } from './delimited';
@@ -11,9 +12,8 @@ import type { Table } from './table';
 import { unreadable, type ReadOptions, type Statement } from './types';
 import { isTextWorkbook, readWorkbook } from './workbook';
 import { isYnabPlan, readYnabPlan } from './ynabPlan';
-import { isZip, openZip } from './zip';
+import { openZip } from './zip';
 
-export { isZip };
 
 const FORMATS = 'CSV, Excel, OFX, QIF, CAMT or MT940';
 const OTHER_FORMAT = `This kind of file cannot be imported. Download the statement as ${FORMATS}.`;

@@ -39,7 +39,7 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
   const [own, note] = [profiles[columns.description ?? -1], profiles[columns.note ?? -1]];
   const free = profiles.filter(({ index }) => !Object.values(columns).includes(index));
   const sequels = free.filter(
-    ({ heading }) => own && /\D1$/.test(own.heading) && withoutNumber(heading) === withoutNumber(own.heading),
+    ({ heading }) => own && /\D1$/.test(own.heading) && /\d$/.test(heading) && withoutNumber(heading) === withoutNumber(own.heading),
   );
   const named = free
     .filter((column) => rankOf(column, 'description') < Infinity)

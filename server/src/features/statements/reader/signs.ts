@@ -6,7 +6,7 @@ import type { Profile } from './profiles';
 import { cellAt } from './table';
 import { quoted } from './text';
 import type { Finding } from './types';
-import { CARD_REPAYMENT_TEXT, MONEY_IN_TEXT } from './vocabulary';
+import { CARD_REPAYMENT_TEXT, MONEY_IN_TEXT, REFUND_TEXT } from './vocabulary';
 
 const MOST_LABELS = 6;
 const SIGN_OF = { in: 1, out: -1 };
@@ -74,14 +74,16 @@ function shownSign(rows: readonly Evidence[]): string | undefined {
     rows.filter(({ text }) => CARD_REPAYMENT_TEXT.test(text)),
     () => false,
   );
-  // A business pays wages and refunds, so beside a bank balance those words do not turn a file's signs round.
+  // A business pays wages, so beside a bank balance those words do not turn a file's signs round.
   const byWords = vote(
     rows.filter(({ text }) => MONEY_IN_TEXT.test(text)),
     () => false,
   );
   if (!byRepayment && byWords === 'positive' && rows.some(({ balance }) => balance)) return undefined;
-  const hasPlus = rows.some(({ amount }) => amount?.sign === '+');
-  return byRepayment ?? byWords ?? (negatives >= rows.length / 2 || hasPlus ? 'negative' : undefined);
+  // A card's refunds have a minus, and so have a shop's.
+  if (!byRepayment && !byWords && rows.some((row) => isNegative(row) && REFUND_TEXT.test(row.text))) return undefined;
+  const isPlusIn = rows.some((row) => row.amount?.sign === '+' || (!isNegative(row) && REFUND_TEXT.test(row.text)));
+  return byRepayment ?? byWords ?? (negatives >= rows.length / 2 || isPlusIn ? 'negative' : undefined);
 }
 
 export function spendingQuestion(row: number, text: string, figure: string): StatementQuestion {
@@ -111,11 +113,10 @@ function labelOptions(rows: readonly Evidence[], unused: readonly Profile[]): St
       ({ labels }) =>
         labels.length > 1 &&
         labels.length <= MOST_LABELS &&
-        labels.every((label) => /^.{0,24}$/.test(label) && !/\d\d/.test(label)),
+        labels.every((label) => /^(\D{0,24}|\d)$/.test(label)),
     )
-    .sort(
-      (a, b) =>
-        Math.sign(b.directions) - Math.sign(a.directions) ||
+    .filter(({ labels }) => labels.length < rows.length || labels.length === 2 && !/\d/.test(labels.join()))
+.sort((a, b) => Math.sign(b.directions) - Math.sign(a.directions) ||
         a.labels.length - b.labels.length ||
         a.labels.join('').length - b.labels.join('').length,
     );

@@ -43,6 +43,8 @@ async function mt940({ text }) {
       /^(:61:\d{6})(?:(\d{4})| {4})?(R?[CD])/gm,
       (_, start, booked = '', mark) => start + booked + ({ RC: 'D', RD: 'C' }[mark] ?? mark),
     )
+    // It needs the comma that some banks leave off a whole amount.
+    .replace(/^:61:\d+[CD][A-Z]?\d+(?=[A-Z])/gm, '$&,')
     // It keeps only the first description of a payment, and joins short lines with no space between them.
     .replace(/^:86:.*(\n:86:.*)+/gm, (lines) => lines.replaceAll('\n:86:', ' '))
     .replace(/^((?::86:|[^:\n]).{0,50})\n(?![-:?~<>^/])/gm, '$1 \n');

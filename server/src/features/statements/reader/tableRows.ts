@@ -54,9 +54,11 @@ export const SUMMARY_ROW = 'It is a total or a balance';
 const MONEY_ROLES = ['amount', 'moneyOut', 'moneyIn', 'fee'] as const;
 
 /** Where a column marks only one side, as a card's "CR" does, its empty cells are the other side. */
-function unmarkedSide({ rows }: Table, column?: number): Direction | undefined {
-  const sides = new Set([...new Set(rows.map(({ cells }) => cellAt(cells, column)))].map(directionOf));
-  return sides.has('in') === sides.has('out') ? undefined : sides.has('in') ? 'out' : 'in';
+function unmarkedSide({ rows }: Table, { direction, amount }: Columns): Direction | undefined {
+  if (direction === undefined || rows.some(({ cells }) => /[-−(]/.test(cellAt(cells, amount)))) return undefined;
+  const marks = new Set(rows.map(({ cells }) => cellAt(cells, direction)).filter(Boolean));
+  const [side, ...more] = new Set([...marks].map(directionOf));
+  return side && more.length === 0 ? (side === 'in' ? 'out' : 'in') : undefined;
 }
 
 /** A row with words but no date or amount goes on with the text of the row above it. */
@@ -68,7 +70,7 @@ export async function readEvidence(
 ): Promise<Evidence[]> {
   // Ten years have only 3,653 days.
   const known = new Map<string, DateReadings>();
-  const unmarked = unmarkedSide(table, columns.direction);
+  const unmarked = unmarkedSide(table, columns);
   const rows: Evidence[] = [];
   let lastNumber = 0;
   await eachInTurns(table.rows, ({ number, cells }) => {

@@ -50,7 +50,7 @@ export interface StatementRow {
   /** Another app's export says so for certain. */
   isTransfer?: boolean;
   /** The shares of other categories. The rest stays in the row's own. */
-  parts?: { categoryName: string; amountMinor: number }[];
+  parts?: { categoryName: string; categoryKind?: 'income' | 'expense'; amountMinor: number }[];
   /** Rows that follow each other under one key are the parts of a split. */
   split?: { key: string; isFirst?: boolean };
   /** The running balance beside it. */

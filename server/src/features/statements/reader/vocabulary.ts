@@ -19,8 +19,8 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     begunstigter zahlungspflichtiger, begunstigter auftraggeber, name zahlungsbeteiligter, auftraggeber empfanger, zahlungsempfanger in,
     zahlungsempfanger, empfanger, beschreibung, libelle, libelle operation, intitule, concepto, descripcion,
     movimiento, descrizione completa, descrizione, descrizione operazione, descricao, descritivo, historico, naam omschrijving,
-    naam tegenpartij, omschrijving, kontrahent, opis, opis operacji, opis transakcji, tytul, beskrivning,
-    beskrivelse, rubrik, tekst, text, saaja maksaja, popis, nadawca odbiorca, nazev protiuctu, partner neve, beneficiary, handelaar, booking text, desc, описание, контрагент, 交易对方, 商户名称, 对方户名, 交易描述, 交易说明, 摘要, 内容, label, item, transactions, transaction`),
+    naam tegenpartij, naam, omschrijving, kontrahent, opis, opis operacji, opis transakcji, tytul, beskrivning,
+    beskrivelse, rubrik, tekst, text, saaja maksaja, popis, nadawca odbiorca, nazev protiuctu, partner neve, beneficiary, handelaar, booking text, desc, описание, контрагент, 交易对方, 商户名称, 对方户名, 交易描述, 交易说明, 摘要, 内容, reason, label, item, transactions, transaction`),
   amount:
     list(`amount, net, net amount, billed amount, billing amount, buchungsbetrag, 入账金额, transaction amount, source amount,
     betrag, umsatz,
@@ -29,10 +29,10 @@ const HEADINGS: Record<ColumnRole, string[]> = {
   moneyOut: list(`debit, debits, debit amount, amount debit, money out, paid out, out, outflow, withdrawal,
     withdrawals, withdrawal amount, expense, expenses, expense amount, spent, spending, cost, charges, soll,
     ausgang, ausgaben, belastung, debet, depenses, debe, cargo, cargos, gastos, uscite, addebiti, dare, debito,
-    af, obciazenia, uttag, ut, расход, 支出, 出金, お支払金額`),
+    af, obciazenia, uttag, ut, расход, 记账金额 支出, 支出, 出金, お支払金額`),
   moneyIn: list(`credit, credits, credit amount, amount credit, money in, paid in, in, inflow, deposit,
     deposits, deposit amount, income, income amount, received, haben, eingang, einnahmen, gutschrift, recettes,
-    haber, abono, abonos, ingresos, entrate, accrediti, avere, credito, bij, uznania, insattning, inn, приход, 收入, 存入, 入金, お預り金額`),
+    haber, abono, abonos, ingresos, entrate, accrediti, avere, credito, bij, uznania, insattning, inn, приход, 记账金额 收入, 收入, 存入, 入金, お預り金額`),
   direction: list(`debit credit, credit debit, dr cr, cr dr, d c, debit or credit, credit debit indicator,
     direction, af bij, soll haben, s h, sens, income expense, in out, type, transaction type, typ, tipo, d k, credit debet, 收 支, 借贷`),
   fee: list('fee, fees, source fee amount, gebuhr'),
@@ -84,7 +84,7 @@ export function headingRank(heading: string, role: ColumnRole): number | undefin
   if (BALANCE_HEADING.test(words)) return role === 'balance' ? KEYWORD_RANK : undefined;
   if (MONEY_ROLES.includes(role) && OTHER_CURRENCY.test(words)) return undefined;
   const withoutUnit = plainWords(heading.replace(/[([].*[)\]]|\s(in |en )?[A-Z]{3}$/, ''));
-  const rank = HEADINGS[role].indexOf(withoutUnit);
+  const rank = HEADINGS[role].findIndex((known) => known === withoutUnit || known === words);
   if (rank >= 0) return rank;
   return KEYWORDS[role]?.test(words) ? KEYWORD_RANK : undefined;
 }
@@ -169,6 +169,7 @@ export function isBalanceText(text: string): boolean {
   );
 }
 
+export const REFUND_TEXT = /\b(refund|reembolso|rimborso|remboursement)\b|erstattung|退款|返金/i;
 export const TOTAL_TEXT = /^((sub|grand )?totals?|summe|totale|totaal|razem|итого|合计|合計):?$/i;
 export const TRANSFER_TEXT =
   /^(transfers?|(credit card )?payments?(\/credit| and credits)?|umbuchung|virement interne|traspaso|(to|from) '.+')$/i;

@@ -1,11 +1,10 @@
 import { MAX_STATEMENT_BYTES, STATEMENT_TOO_LARGE } from '@cashflow/core/statements/choices';
 import JSZip from 'jszip';
+import { unpack } from '../../../platform/unzip';
 import { tooLarge, unreadable } from './types';
 
 const MAX_FILES = 2_000;
 const DAMAGED = 'This zip file is damaged or has a password. Download it again, or unpack it first.';
-
-export const isZip = (bytes: Buffer): boolean => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 
 export interface Zip {
   names: string[];
@@ -29,19 +28,12 @@ export async function openZip(bytes: Buffer): Promise<Zip> {
     names: zip
       .filter((name, { dir }) => !dir && !/^__MACOSX\/|\.DS_Store$/.test(name))
       .map(({ name }) => name),
-    unpack: (name) =>
-      new Promise((resolve, reject) => {
-        const pieces: Buffer[] = [];
-        const stream = zip.file(name)?.nodeStream();
-        if (!stream) return reject(unreadable(DAMAGED));
-        stream.on('data', (piece: Buffer) => {
-          size += piece.length;
-          if (size <= MAX_STATEMENT_BYTES) return void pieces.push(piece);
-          stream.pause();
-          reject(tooLarge(STATEMENT_TOO_LARGE));
-        });
-        stream.on('error', () => reject(unreadable(DAMAGED)));
-        stream.on('end', () => resolve(Buffer.concat(pieces)));
-      }),
+    async unpack(name) {
+      const file = zip.file(name);
+      if (!file) throw unreadable(DAMAGED);
+      const unpacked = await unpack(file, MAX_STATEMENT_BYTES - size, tooLarge(STATEMENT_TOO_LARGE));
+      size += unpacked.length;
+      return unpacked;
+    },
   };
 }
