@@ -8,7 +8,7 @@ import { Group } from '@/components/ui/Group';
 import { Icon } from '@/components/ui/Icon';
 import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
 import { Row } from '@/components/ui/Row';
-import { useCategories } from '@/hooks/useCategories';
+import { useRecords } from '@/hooks/useLedgers';
 
 interface Props {
   ledgerId: string;
@@ -38,7 +38,7 @@ function targetsFor({ asNew, kind, target }: CategoryMatch, categories: readonly
 export function CategoryMatches({ ledgerId, reading: { categories: matches, budgets, format }, corrections, onChange }: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const [picking, setPicking] = useState<{ key: string; isOpen: boolean } | null>(null);
-  const categories = useCategories(ledgerId).data ?? [];
+  const categories = useRecords(ledgerId, 'category');
   if (!matches) return null;
   const picked = matches.find(({ key }) => key === picking?.key);
   const fresh = matches.filter(({ target }) => target === NEW_CATEGORY).length;

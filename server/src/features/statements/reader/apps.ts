@@ -1,5 +1,6 @@
 import { MAX_PARTS } from '@cashflow/core/model/fields';
 import type { StatementChoices } from '@cashflow/core/statements/choices';
+import { sameName } from '@cashflow/core/text/fold';
 import { sumOf } from './balances';
 import type { Outcome } from './collector';
 import type { Table } from './table';
@@ -119,7 +120,7 @@ const APPS = [
 ];
 
 export const isFrom = (app: App, { headings }: Table): boolean =>
-  app.headings.every((heading) => headings?.includes(heading));
+  app.headings.every((heading) => headings?.some((own) => sameName(own, heading)));
 export const appOf = (table: Table): App | undefined => APPS.find((app) => isFrom(app, table));
 
 function continues(group: StatementRow[], row: StatementRow): boolean {

@@ -102,7 +102,7 @@ async function readRows(
     fromApp: !!app,
   };
   const collector = new Collector(currency);
-  const headings = new Map(table.headings?.map((heading, index) => [heading, index]));
+  const headings = new Map(table.headings?.map((heading, index) => [heading.toLowerCase(), index]));
   const others = [...table.above];
   await eachInTurns(rows, (row) => {
     const read = readTableRow(row, tableFormat);
@@ -110,7 +110,7 @@ async function readRows(
     const adjusted =
       app &&
       'date' in read &&
-      app.adjust(read, (heading) => cellAt(row.cells, headings.get(heading)), currency);
+      app.adjust(read, (heading) => cellAt(row.cells, headings.get(heading.toLowerCase())), currency);
     collector.add(row.row, row.cells, adjusted || read);
   });
   if (!app) collector.withdraw(summaryRows, SUMMARY_ROW);
