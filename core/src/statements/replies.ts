@@ -2,14 +2,7 @@ import type { CalendarDate, DateRange } from '../calendar/dates';
 import type { Account } from '../model/rows';
 import type { Cashflow } from '../transactions/totals';
 import type { StatementChoices } from './choices';
-import type { Reading } from './reading';
-
-/** Something that the file does not settle. Answering it sets `choice` to an option's value. */
-export interface StatementQuestion {
-  choice: keyof StatementChoices;
-  message: string;
-  options: { value: string; label: string }[];
-}
+import type { Reading, StatementQuestion } from './reading';
 
 export interface SkippedRow {
   /** As a spreadsheet numbers it; in an OFX file, the transaction's place. */

@@ -69,6 +69,7 @@ function revisionsOf(budgetId: string, { months }: PlannedBudget, thisMonth: Cal
 /** Turns another app's monthly amounts into budgets with their history. */
 export async function addBudgetHistory(write: LedgerWrite, amounts: readonly MonthlyAmount[]): Promise<void> {
   const { added } = await planBudgets(write.tx, write.ledger, amounts);
+  if (added.length === 0) return;
   const named = added.map(({ categoryName }) => ({ categoryName, amountMinor: -1 }));
   const labels = await prepareLabels(write, named);
   const budgets = added.map((planned) => {

@@ -1,6 +1,7 @@
 import type { ErrorReply } from '@cashflow/core/api/replies';
 import { idField } from '@cashflow/core/model/fields';
-import type { StatementQuestion, StatementResult } from '@cashflow/core/statements/replies';
+import type { StatementQuestion } from '@cashflow/core/statements/reading';
+import type { StatementResult } from '@cashflow/core/statements/replies';
 import type { FastifyError, FastifyReply } from 'fastify';
 import { createHash, randomUUID } from 'node:crypto';
 import { PassThrough } from 'node:stream';
@@ -14,6 +15,7 @@ import type { Feature } from '../../platform/services';
 import type { LedgerView } from '../imports/payments';
 import { importStatement } from './importStatement';
 import { pastImports, undoStatement } from './pastImports';
+import { withLedgerCategories } from './matchCategories';
 import { previewOf } from './preview';
 import { statementQuery, type StatementQuery } from './query';
 import { readForAccount } from './readForAccount';
@@ -75,7 +77,8 @@ export const statements: Feature = {
         });
         const view = { services, tx: services.db, ledger };
         const fileHash = createHash('sha256').update(bytes).digest('base64url');
-        return use(view, await readForAccount(view, bytes, query), fileHash);
+        const read = await readForAccount(view, bytes, query);
+ return use(view, await withLedgerCategories(view.tx, ledger, read, query.categories), fileHash);
       });
     }
 

@@ -1,3 +1,5 @@
+import { toDecimalText } from '@cashflow/core/money/amounts';
+import { gapMessage } from '@cashflow/core/statements/reading';
 import type { StatementResult } from '@cashflow/core/statements/replies';
 import { eq } from 'drizzle-orm';
 import { conflict } from '../../platform/errors';
@@ -7,6 +9,7 @@ import { cleanText } from '../imports/cleanText';
 import type { LedgerView } from '../imports/payments';
 import type { ImportRequest } from '../imports/types';
 import { writePlan } from '../imports/writePlan';
+import { addBudgetHistory } from './budgetHistory';
 import { keyClue, remember, shapeClueOf } from './memory';
 import type { Placed } from './placing';
 import { planStatement, type StatementPlan } from './planStatement';
@@ -57,7 +60,10 @@ async function rememberFile(
 
 async function writeStatement(write: LedgerWrite, upload: Upload): Promise<StatementResult> {
   const { id, userId, statement, query, fileHash, onProgress } = upload;
-  const { skipped, notices, rows } = statement;
+  const { skipped, rows } = statement;
+  const gap = statement.reading.proof?.gap;
+  const money = (amountMinor: number): string => toDecimalText(amountMinor, write.ledger.currency);
+  const notices = gap ? [...statement.notices, gapMessage(gap, money)] : statement.notices;
   const [done] = await write.tx.select().from(statementImports).where(eq(statementImports.id, id));
   if (done && (done.ledgerId !== write.ledger.id || done.fileHash !== fileHash || !done.counts))
     throw conflict('That importId was used for another file.');
@@ -70,6 +76,7 @@ async function writeStatement(write: LedgerWrite, upload: Upload): Promise<State
   const isListed = planned.plan.added.length > 0;
   await write.last(async (final) => {
     await rememberFile(final, statement, placed);
+    await addBudgetHistory(final, statement.budgets);
     if (!isListed) return;
     const alsoHolds = [...planned.plan.matched].flatMap(([row, other]) =>
       row.answer === 'keep' ? [] : other.id,

@@ -8,11 +8,12 @@ import {
 import type { StatementQuestion } from '@cashflow/core/statements/reading';
 import type { StatementColumn } from '@cashflow/core/statements/replies';
 import { sameName } from '@cashflow/core/text/fold';
+import { dateRefusal } from './dateCells';
 import { bestNamed, findBalance, findMoney, movesOf, withOtherSide } from './moneyColumns';
 import { rankOf, type Profile } from './profiles';
 import { clip, oneLine, quoted } from './text';
 import { unreadable } from './types';
-import { BANK_PRODUCT, directionOf, isCurrencyOf, isPersonalNote } from './vocabulary';
+import { BANK_PRODUCT, directionOf, headingRank, isCurrencyOf, isPersonalNote } from './vocabulary';
 
 /** Each role's column, counted from 0. */
 export type Columns = Partial<Record<ColumnRole, number>>;
@@ -81,6 +82,8 @@ export function findColumns(
       free().find(holdsDates) ??
       bestNamed(free(), 'date')[0],
   );
+  const unread = free().find(({ heading, dates, serials, filled }) => filled > 0 && dates + serials === 0 && headingRank(heading, 'date') !== undefined);
+  if (!given.date && unread) throw unreadable(`${dateRefusal(unread.distinct[0] ?? '').reason}. Each row needs a day, a month and a year.`);
   if (!given.date)
     questions.push(
       ask(

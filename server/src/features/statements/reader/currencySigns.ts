@@ -9,6 +9,8 @@ function signTable(): Map<string, string[]> {
     ['EURO', ['EUR']],
     ['EUROS', ['EUR']],
     ['円', ['JPY']],
+// Japanese Windows shows this byte as ¥.
+['\\', ['JPY', 'KRW']],
     ['RS', ['INR', 'PKR', 'LKR', 'NPR']],
     ['元', ['CNY', 'TWD']],
     ['人民币', ['CNY']],
@@ -23,6 +25,7 @@ function signTable(): Map<string, string[]> {
     for (const [locale, currencyDisplay] of [
       ['en', 'narrowSymbol'],
       ['en-001', 'symbol'],
+['ar', 'symbol'],
     ] as const) {
       const parts = new Intl.NumberFormat(locale, { style: 'currency', currency: code, currencyDisplay });
       const sign = keyOf(parts.formatToParts(0).find(({ type }) => type === 'currency')?.value ?? code);
@@ -32,7 +35,7 @@ function signTable(): Map<string, string[]> {
   return table;
 }
 
-const keyOf = (sign: string): string => sign.toUpperCase().replaceAll('.', '');
+const keyOf = (sign: string): string => sign.toUpperCase().replace(/[.\p{Cf}]/gu, '');
 
 /** The currencies that a code or a sign such as "$" can stand for. Empty when it is neither. */
 export function currenciesOf(sign: string): readonly string[] {

@@ -42,7 +42,7 @@ for (const language of LANGUAGES.toReversed()) {
 const ZONED = /^(\d{4}-\d\d-\d\d)[t ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(z|utc|[+-]\d\d:?\d\d)$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:t?\d{4}(?:\d\d(?:\.\d+)?)?)?\s*(?:\[.*\])?$/;
 const TIME = /(?:[ t,]+|\sat\s)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[a-z]{1,4})?(?: ?[+-][\d:]+)?/;
-const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4})([-/. ]) ?(\d{1,2})\2 ?(\d{1,4})\.?$/u;
+const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4})([-/. ]|(?<=\d{4}):) ?(\d{1,2})\2 ?(\d{1,4})\.?$/u;
 const EAST_ASIAN = /^(\d{4})\p{L}+ ?(\d\d?)\p{L}+ ?(\d\d?)\p{L}+$/u;
 const SERIAL = /^[2-7]\d{4}(?:[.,]\d+)?$/;
 

@@ -86,7 +86,8 @@ function byHeading(free: Profile[], currency: string): MoneyColumns & { tied?: P
   for (const columns of [inCurrency, notForeign, free]) {
     const [[moneyOut], [moneyIn]] = [bestNamed(columns, 'moneyOut'), bestNamed(columns, 'moneyIn')];
     const [amount, ...rivals] = bestNamed(columns, 'amount');
-    if (moneyOut && moneyIn && moneyOut.values + moneyIn.values > 0) return { moneyOut, moneyIn };
+    // Two sides that are both filled in a row are the statement's totals.
+    if (moneyOut && moneyIn && moneyOut.values + moneyIn.values > 0 && (!amount || alternate(moneyOut, moneyIn))) return { moneyOut, moneyIn };
     if (amount)
       return rivals.every((rival) => isCopy(amount, rival)) ? { amount } : { tied: [amount, ...rivals] };
   }

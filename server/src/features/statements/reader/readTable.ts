@@ -6,8 +6,9 @@ import { summaryRows } from './balances';
 import { Collector } from './collector';
 import { describeColumn, findColumns, type Columns } from './columns';
 import { findDateOrder, findDecimalMark, type Evidence } from './conventions';
+import { isForeign } from './currencySigns';
 import { eachInTurns } from './pacing';
-import { profileColumns } from './profiles';
+import { profileColumns, type Profile } from './profiles';
 import { onlyDescription, textColumnsOf } from './rowText';
 import { findSpending, signReader } from './signs';
 import { cellAt, shapeOf, type Table } from './table';
@@ -15,7 +16,7 @@ import { checkStatedCurrency, proofOf, statedAccount } from './tableFacts';
 import { readEvidence, readTableRow, SUMMARY_ROW, type TableFormat } from './tableRows';
 import { clip } from './text';
 import { emptyStatement, type Finding, type ReadOptions, type Statement, type StatementRow } from './types';
-import { headingRank, isType } from './vocabulary';
+import { headingRank, isType, PENDING_STATUS } from './vocabulary';
 
 const SAMPLE = { rowsRead: 100, rowsShown: 3, options: 14 };
 
@@ -24,6 +25,10 @@ function isMostlyNegative(rows: readonly Evidence[], side: 'moneyOut' | 'moneyIn
   const negatives = amounts.filter(({ sign }) => sign === '-').length;
   return side === 'fee' ? negatives >= amounts.length / 2 : negatives > amounts.length / 2;
 }
+
+/** By its heading, or because one of its few labels is a word for pending. */
+const tellsStatus = ({ heading, distinct }: Profile): boolean =>
+  isType(heading) || headingRank(heading, 'status') !== undefined || (distinct.length < 8 && distinct.some((label) => PENDING_STATUS.exec(label)?.[0] === label));
 
 const columnChoices = (columns: Columns): StatementChoices =>
   Object.fromEntries(
@@ -76,20 +81,14 @@ async function readRows(
   }
   settle('dateOrder', () => findDateOrder(dated, unused, remembered.dateOrder));
   settle('decimalMark', () => findDecimalMark(dated, currency, remembered.decimalMark));
-  settle('spending', () => findSpending(rows, unused, remembered.spending));
+  settle('spending', () => findSpending(rows.filter(({ cells }) => !isForeign(cellAt(cells, columns.currency), currency)), unused, remembered.spending));
   if (questions.length > 0) return statement;
 
   const tableFormat: TableFormat = {
     table,
     columns,
     texts,
-    statusColumns: profiles
-      .filter(
-        ({ index, heading }) =>
-          index === columns.status ||
-          (!app && (isType(heading) || headingRank(heading, 'status') !== undefined)),
-      )
-      .map(({ index }) => index),
+    statusColumns: app ? [] : profiles.filter((column) => column.index === columns.status || (column.index !== columns.description && tellsStatus(column))).map(({ index }) => index),
     choices,
     currency,
     signOf: signReader(rows, choices.spending),

@@ -10,6 +10,8 @@ export interface TextColumns {
   parts: number[];
   /** It is the last column, where an unquoted delimiter only splits the text. */
   runsOn: boolean;
+  /** All the words come after the money, so an unquoted delimiter in them shifts no figure. */
+  followsMoney?: boolean;
   /** For a row whose description is empty, best first. */
   standIns: number[];
   /** Every other column of words. */
@@ -52,6 +54,8 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
   );
   // Beside a category, a type is a money app's own code and says nothing of the payee.
   const others = columns.category === undefined ? details.toSorted((a, b) => b.wording - a.wording) : [];
+  const { date, amount, moneyOut, moneyIn, fee, direction, currency, status } = columns;
+  const lastFigure = Math.max(...[date, amount, moneyOut, moneyIn, fee, direction, currency, status].map((index) => index ?? -1));
   const payer = free.find(
     ({ heading }) => isPayer(heading) && profiles.some((other) => isPayee(other.heading)),
   );
@@ -59,6 +63,7 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
   return {
     parts: own ? indexes([own, ...sequels]) : [],
     runsOn: !!own?.heading && own.index === profiles.length - 1,
+    followsMoney: profiles.every(({ index, wording }) => wording === 0 || index === currency || index > lastFigure) && !!profiles.at(-1)?.wording,
     standIns: own ? indexes([...named, ...bankNote, ...others]) : [],
     details: indexes(details),
     payer: payer?.index,

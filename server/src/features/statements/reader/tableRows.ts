@@ -115,7 +115,7 @@ export async function readEvidence(
 function isShifted(cells: readonly string[], { table, columns, texts }: TableFormat): boolean {
   const width = table.headings?.length ?? table.usualWidth;
   if (cells.length <= width || !table.delimiter) return false;
-  if (table.headings && !texts.runsOn && cells.slice(width).some(Boolean)) return true;
+  if (table.headings && !texts.runsOn && !texts.followsMoney && cells.slice(width).some(Boolean)) return true;
   const splitsFigure = (index?: number): boolean =>
     index !== undefined &&
     /^\d{1,3}(\.\d+)?$/.test(cellAt(cells, index + 1)) &&
@@ -208,7 +208,7 @@ export function readTableRow(row: Evidence, format: TableFormat): Outcome {
     lead,
   );
   const note = storableText(cellAt(cells, columns.note));
-  const others = [row.text, ...texts.details.map((index) => cellAt(cells, index)), ...sequels.flat()];
+  const others = [row.text, ...texts.details.map((index) => cellAt(cells, index)), ...cells.slice(format.table.headings?.length ?? Infinity), ...sequels.flat()];
   // Money Manager puts the other account of a transfer where the category would be.
   const isMoved = /^transfer.(in|out)$/i.test(cell('direction'));
   return {

@@ -57,6 +57,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
 /** Words that give away a longer heading. They rank below every whole heading. */
 const KEYWORDS: Partial<Record<ColumnRole, RegExp>> = {
   date: /\b(date|fecha|data|dato)\b|datum\b/,
+  status: /\b(status|statut|stato|estado|state type)\b/,
   moneyOut: /^(debit|withdrawals?|money out|paid out)\b/,
   moneyIn: /^(credit|deposits?|money in|paid in)\b/,
   amount: /\b(amount|montant|importe|importo|kwota|belopp)\b|(betrag|bedrag)\b/,
@@ -177,7 +178,7 @@ export const TRANSFER_TEXT =
 export const BANK_PRODUCT = /^(current|savings|deposit|pocket)$/i;
 export const NO_CATEGORY = /^(uncategori[sz]ed|non catégorisé|ready to assign|none|-)$/i;
 export const PENDING_STATUS =
-  /^(pending|offen|(umsatz )?vorgemerkt|ausstehend|en attente|pendiente|in sospeso|reserverat)\b/i;
+  /^(pending|offen|(umsatz )?vorgemerkt|ausstehend|en attente|pendiente|in sospeso|autorizzato|authori[sz]ed|processing|reserved|reserverat|reservert|gereserveerd|in behandeling|pendente|oczekując[ae]|blokada|в обработке|处理中)(?!\p{L})/iu;
 /** PayPal lists these, as completed, beside the payment itself. */
 export const HOLD_TYPE = /^((general|void of) authori[sz]ation|(reversal of general )?account hold\b.*)$/i;
 /** "Memo" is PayPal's word for a row that moved no money. */
