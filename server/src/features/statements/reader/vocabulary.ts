@@ -183,4 +183,4 @@ export const PENDING_STATUS =
 export const HOLD_TYPE = /^((general|void of) authori[sz]ation|(reversal of general )?account hold\b.*)$/i;
 /** "Memo" is PayPal's word for a row that moved no money. */
 export const FAILED_STATUS =
-  /^(declined|denied|failed|reverted|cancell?ed|void(ed)?|rejected|storniert|交易关闭|memo)$/i;
+  /^(declined|denied|failed|reverted|reversed|cancell?ed|void(ed)?|rejected|storniert|交易关闭|memo)$/i;

@@ -11,7 +11,9 @@ const HEADINGS = {
   amount: ['Assigned', 'Budgeted'],
 };
 
-function columnOf({ headings }: Table, field: keyof typeof HEADINGS): number | undefined {
+function columnOf(table: Table, field: keyof typeof HEADINGS): number | undefined {
+  // The plan is no statement, so its header can be taken for a title.
+  const headings = table.headings ?? table.above[0]?.cells;
   return HEADINGS[field].map((heading) => headings?.indexOf(heading) ?? -1).find((index) => index >= 0);
 }
 
