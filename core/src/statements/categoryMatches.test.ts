@@ -4,11 +4,16 @@ import { matchCategories } from './categoryMatches';
 
 const categories = DEFAULT_CATEGORIES.map((seed) => ({ ...seed, id: seed.name, archived: false }));
 const use = (name: string, spent: number[], received: number[] = []) => {
-  const side = (amounts: number[]) => ({ count: amounts.length, totalMinor: amounts.reduce((a, b) => a + b, 0) });
+  const side = (amounts: number[]) => ({
+    count: amounts.length,
+    totalMinor: amounts.reduce((a, b) => a + b, 0),
+  });
   return { name, expense: side(spent), income: side(received) };
 };
 const targetsOf = (uses: ReturnType<typeof use>[], corrections = {}) =>
-  Object.fromEntries(matchCategories(uses, categories, corrections).matches.map(({ key, target }) => [key, target]));
+  Object.fromEntries(
+    matchCategories(uses, categories, corrections).matches.map(({ key, target }) => [key, target]),
+  );
 
 it.each([
   ['🛒 Groceries', 'Groceries'],
@@ -19,7 +24,9 @@ it.each([
   ['🏠 Rent', 'Housing'],
   ['Pets', 'new'],
   ['Transfers', 'none'],
-])('puts %s in %s', (name, target) => expect(targetsOf([use(name, [1])])).toEqual({ [`expense:${name}`]: target }));
+])('puts %s in %s', (name, target) =>
+  expect(targetsOf([use(name, [1])])).toEqual({ [`expense:${name}`]: target }),
+);
 
 it('gives a new category an icon that fits, and keeps an emoji only where the words say nothing', () => {
   const { matches } = matchCategories([use('🎁 Gifts', [1]), use('🐶 Rex', [1])], categories);
@@ -32,11 +39,20 @@ it('gives a new category an icon that fits, and keeps an emoji only where the wo
 it("merges two of a file's categories only when told to", () => {
   const uses = [use('Car insurance', [1]), use('Home insurance', [1, 1])];
   expect(targetsOf(uses)).toEqual({ 'expense:Car insurance': 'new', 'expense:Home insurance': 'Insurance' });
-  expect(targetsOf(uses, { 'expense:Car insurance': 'Insurance' })['expense:Car insurance']).toBe('Insurance');
+  expect(targetsOf(uses, { 'expense:Car insurance': 'Insurance' })['expense:Car insurance']).toBe(
+    'Insurance',
+  );
 });
 
 it('tells refunds from income', () => {
-  expect(targetsOf([use('Shopping', [90], [30]), use('Paychecks', [5], [900]), use('General', [90], [50]), use('Rent', [], [700])])).toEqual({
+  expect(
+    targetsOf([
+      use('Shopping', [90], [30]),
+      use('Paychecks', [5], [900]),
+      use('General', [90], [50]),
+      use('Rent', [], [700]),
+    ]),
+  ).toEqual({
     'expense:Shopping': 'Shopping',
     'income:Paychecks': 'Salary',
     'expense:General': 'Other',

@@ -41,11 +41,17 @@ export function parseCorrections(text = '{}'): Record<string, string> | null {
 }
 
 const withoutEmoji = (name: string): string =>
-  name.replace(/[\u2190-\u2bff\u200d\ufe0f\u{1f000}-\u{1faff}]/gu, '').replace(/\s+/g, ' ').trim();
+  name
+    .replace(/[\u2190-\u2bff\u200d\ufe0f\u{1f000}-\u{1faff}]/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 
 /** "🛒 Bills & fees" and "bills and fee" are one name. */
 const plainName = (name: string): string =>
-  foldText(withoutEmoji(name)).replace(/&/g, ' and ').replace(/s\b/g, '').replace(/[\s_.,/-]+/g, '') || name;
+  foldText(withoutEmoji(name))
+    .replace(/&/g, ' and ')
+    .replace(/s\b/g, '')
+    .replace(/[\s_.,/-]+/g, '') || name;
 
 /** The purpose and the icon that suit a new category's name. */
 export function looksOf(name: string, kind: Direction): { purpose: Purpose | null; icon: string } {
@@ -62,10 +68,14 @@ const SAME_AS: Partial<Record<Purpose, Purpose>> = {
 };
 
 /** The kind of category that a name's money in, and its money out, belong to. Money in under an expense is a refund. */
-function kindsOf({ name, income, expense }: CategoryUse, namesakes: readonly Known[]): Record<Direction, Direction> {
+function kindsOf(
+  { name, income, expense }: CategoryUse,
+  namesakes: readonly Known[],
+): Record<Direction, Direction> {
   const [asExpense, asIncome] = [purposeOfName(name, 'expense'), purposeOfName(name, 'income')];
   const has = (kind: Direction): boolean => namesakes.some((category) => category.kind === kind);
-  if ((asIncome ?? has('income')) && !asExpense && !has('expense')) return { income: 'income', expense: 'income' };
+  if ((asIncome ?? has('income')) && !asExpense && !has('expense'))
+    return { income: 'income', expense: 'income' };
   const couldBeRefunds = expense.count > 0 ? income.totalMinor <= expense.totalMinor : has('expense');
   const areRefunds = couldBeRefunds && !asIncome && asExpense !== 'other' && !has('income');
   return { income: areRefunds ? 'expense' : 'income', expense: 'expense' };
@@ -98,13 +108,22 @@ export function matchCategories(
       const newName = purposeOfName(name, kind) ? withoutEmoji(name) : name;
       const target = namesakes.find((category) => category.kind === kind)?.id ?? NEW_CATEGORY;
       const count = (byKey.get(key)?.count ?? 0) + use[direction].count;
-      byKey.set(key, { key, name, kind, count, target, asNew: { name: newName, icon: looksOf(name, kind).icon } });
+      byKey.set(key, {
+        key,
+        name,
+        kind,
+        count,
+        target,
+        asNew: { name: newName, icon: looksOf(name, kind).icon },
+      });
     }
   }
 
   const matches = [...byKey.values()].sort((a, b) => b.count - a.count);
   const taken = new Set(matches.map(({ target }) => target));
-  const open = categories.filter(({ archived }) => !archived).map((category) => ({ ...category, purpose: purposeOf(category) }));
+  const open = categories
+    .filter(({ archived }) => !archived)
+    .map((category) => ({ ...category, purpose: purposeOf(category) }));
   for (const match of matches.filter(({ target }) => target === NEW_CATEGORY)) {
     const purpose = purposeOfName(match.name, match.kind);
     const withPurpose = (wanted?: Purpose | null): Known | undefined =>

@@ -74,7 +74,9 @@ export const statementChoicesSchema = z
     categories: z
       .string()
       .refine((text) => parseCorrections(text) !== null, 'Give the categories as a JSON object of texts')
-      .describe('Corrects where the categories of a file go: {"expense:Dining": a category id, "new" or "none"}'),
+      .describe(
+        'Corrects where the categories of a file go: {"expense:Dining": a category id, "new" or "none"}',
+      ),
     sheet: textField(200).describe('Which sheet to take from a workbook in which several hold transactions'),
     fromLedger: textField(200).describe('Which ledger to take from an export that holds several'),
     accountName: nameField(60).describe('The account of rows that name none'),

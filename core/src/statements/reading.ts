@@ -44,7 +44,10 @@ export interface Reading {
 }
 
 /** Says where a file's rows stop adding up to its balances. */
-export function gapMessage({ row, statedMinor, computedMinor }: NonNullable<BalanceProof['gap']>, money: (amountMinor: number) => string): string {
+export function gapMessage(
+  { row, statedMinor, computedMinor }: NonNullable<BalanceProof['gap']>,
+  money: (amountMinor: number) => string,
+): string {
   const stated = row === null ? 'The closing balance is' : `At row ${row} the file’s balance is`;
   return `${stated} ${money(statedMinor)}, but its rows lead to ${money(computedMinor)}. A row may be missing, skipped or misread.`;
 }

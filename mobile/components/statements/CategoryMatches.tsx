@@ -1,5 +1,10 @@
 import type { Category } from '@cashflow/core/model/rows';
-import { NEW_CATEGORY, NO_CATEGORY, parseCorrections, type CategoryMatch } from '@cashflow/core/statements/categoryMatches';
+import {
+  NEW_CATEGORY,
+  NO_CATEGORY,
+  parseCorrections,
+  type CategoryMatch,
+} from '@cashflow/core/statements/categoryMatches';
 import type { StatementChoices } from '@cashflow/core/statements/choices';
 import type { Reading } from '@cashflow/core/statements/reading';
 import { countOf } from '@cashflow/core/text/plural';
@@ -19,23 +24,33 @@ interface Props {
 }
 
 /** The categories of its own kind come first. One of the other kind makes its rows refunds. */
-function targetsFor({ asNew, kind, target }: CategoryMatch, categories: readonly Category[]): Option<string>[] {
+function targetsFor(
+  { asNew, kind, target }: CategoryMatch,
+  categories: readonly Category[],
+): Option<string>[] {
   const offered = categories.filter(({ id, archived }) => !archived || id === target);
   return [
     { value: NEW_CATEGORY, label: `New: ${asNew.name}`, icon: asNew.icon },
-    ...[...offered.filter((one) => one.kind === kind), ...offered.filter((one) => one.kind !== kind)].map((one) => ({
-      value: one.id,
-      label: one.name,
-      subtitle: one.kind === kind ? undefined : one.kind === 'income' ? 'Income' : 'Expense',
-      icon: one.icon,
-      iconColor: one.color,
-    })),
+    ...[...offered.filter((one) => one.kind === kind), ...offered.filter((one) => one.kind !== kind)].map(
+      (one) => ({
+        value: one.id,
+        label: one.name,
+        subtitle: one.kind === kind ? undefined : one.kind === 'income' ? 'Income' : 'Expense',
+        icon: one.icon,
+        iconColor: one.color,
+      }),
+    ),
     { value: NO_CATEGORY, label: 'Sort by merchant instead', icon: 'storefront-outline' },
   ];
 }
 
 /** Where each of the file's categories goes in this ledger, and the budgets that come with them. */
-export function CategoryMatches({ ledgerId, reading: { categories: matches, budgets, format }, corrections, onChange }: Props): ReactNode {
+export function CategoryMatches({
+  ledgerId,
+  reading: { categories: matches, budgets, format },
+  corrections,
+  onChange,
+}: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const [picking, setPicking] = useState<{ key: string; isOpen: boolean } | null>(null);
   const categories = useRecords(ledgerId, 'category');
@@ -57,7 +72,8 @@ export function CategoryMatches({ ledgerId, reading: { categories: matches, budg
         />
         {isOpen &&
           matches.map((match) => {
-            const { label, icon, iconColor } = targetsFor(match, categories).find(({ value }) => value === match.target) ?? {};
+            const { label, icon, iconColor } =
+              targetsFor(match, categories).find(({ value }) => value === match.target) ?? {};
             return (
               <Row
                 key={match.key}
@@ -69,7 +85,11 @@ export function CategoryMatches({ ledgerId, reading: { categories: matches, budg
             );
           })}
         {budgets && budgets.added.length + budgets.overPlan > 0 && (
-          <Row icon="chart-donut" title={`${countOf(budgets.added.length, 'budget')} from ${format}`} subtitle={budgetsLine(budgets)} />
+          <Row
+            icon="chart-donut"
+            title={`${countOf(budgets.added.length, 'budget')} from ${format}`}
+            subtitle={budgetsLine(budgets)}
+          />
         )}
       </Group>
       {picked && (
@@ -79,7 +99,11 @@ export function CategoryMatches({ ledgerId, reading: { categories: matches, budg
           title={picked.name}
           options={targetsFor(picked, categories)}
           value={picked.target}
-          onChange={(target) => onChange({ categories: JSON.stringify({ ...parseCorrections(corrections), [picked.key]: target }) })}
+          onChange={(target) =>
+            onChange({
+              categories: JSON.stringify({ ...parseCorrections(corrections), [picked.key]: target }),
+            })
+          }
         />
       )}
     </>
@@ -88,5 +112,7 @@ export function CategoryMatches({ ledgerId, reading: { categories: matches, budg
 
 function budgetsLine({ added, overPlan }: NonNullable<Reading['budgets']>): string {
   const names = added.length > 3 ? `${added.slice(0, 3).join(', ')} and more` : added.join(', ');
-  return [names && `${names}, with past months.`, overPlan > 0 && `${overPlan} more would need Pro.`].filter(Boolean).join(' ');
+  return [names && `${names}, with past months.`, overPlan > 0 && `${overPlan} more would need Pro.`]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -3,7 +3,10 @@ import type { ReactNode } from 'react';
 import { OptionRow } from '@/components/ui/form/OptionField';
 import { Group } from '@/components/ui/Group';
 
-const OPTIONS = Object.entries(ENCODING_LABELS).map(([value, label]) => ({ value: value as TextEncoding, label }));
+const OPTIONS = Object.entries(ENCODING_LABELS).map(([value, label]) => ({
+  value: value as TextEncoding,
+  label,
+}));
 
 interface Props {
   /** What the file was read as. */

@@ -25,7 +25,12 @@ export function Questions({ questions: [question], currency, onAnswer }: Props):
   );
   return (
     <>
-      <Banner tone="warning" icon="help-circle-outline" title="A question about this file" message={message} />
+      <Banner
+        tone="warning"
+        icon="help-circle-outline"
+        title="A question about this file"
+        message={message}
+      />
       {options.some(({ rows }) => rows?.length) ? (
         options.map((option) => (
           <Group key={option.value}>

@@ -13,7 +13,16 @@ import { Row } from '@/components/ui/Row';
 import { withColumn } from '@/lib/statements/corrections';
 
 const CONVENTIONS = [
-  { choice: 'spending', label: 'Spending is', options: { negative: 'Negative', positive: 'Positive', balance: 'What lowers the balance', debt: 'What raises the balance' } },
+  {
+    choice: 'spending',
+    label: 'Spending is',
+    options: {
+      negative: 'Negative',
+      positive: 'Positive',
+      balance: 'What lowers the balance',
+      debt: 'What raises the balance',
+    },
+  },
   {
     choice: 'dateOrder',
     label: 'Dates start with',
@@ -31,7 +40,9 @@ const REUSED: Partial<Record<keyof StatementChoices, string>> = {
 /** An answer such as "3=C", where a label marks money in, is not among the fixed ones. */
 function optionsOf(names: Record<string, string>, current = ''): { value: string; label: string }[] {
   const fixed = Object.entries(names).map(([value, label]) => ({ value, label }));
-  return current in names ? fixed : [{ value: current, label: `Told by column ${parseInt(current, 10)}` }, ...fixed];
+  return current in names
+    ? fixed
+    : [{ value: current, label: `Told by column ${parseInt(current, 10)}` }, ...fixed];
 }
 
 interface Props {
@@ -58,21 +69,28 @@ export function ReadingChoices({ preview: { columns, choices, reading }, onChang
       <Row
         icon="table-column"
         title={columns.length > 0 ? 'Correct the columns' : 'Correct the reading'}
-        subtitle={reused.length > 0 ? `Reused from this account’s last file: ${reused.join(', ')}` : 'Remembered for this account’s next file'}
+        subtitle={
+          reused.length > 0
+            ? `Reused from this account’s last file: ${reused.join(', ')}`
+            : 'Remembered for this account’s next file'
+        }
         aria-expanded={open}
         trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} tone="muted" />}
         onPress={() => setOpen(!open)}
       />
-      {open && conventions.map(({ choice, label, options }) => (
-        <OptionRow
-          key={choice}
-          label={label}
-          options={optionsOf(options, choices[choice])}
-          value={choices[choice] ?? null}
-          onChange={(value) => onChange({ [choice]: value })}
-        />
-      ))}
-      {open && columns.length > 0 && COLUMN_ROLES.map((role) => (
+      {open &&
+        conventions.map(({ choice, label, options }) => (
+          <OptionRow
+            key={choice}
+            label={label}
+            options={optionsOf(options, choices[choice])}
+            value={choices[choice] ?? null}
+            onChange={(value) => onChange({ [choice]: value })}
+          />
+        ))}
+      {open &&
+        columns.length > 0 &&
+        COLUMN_ROLES.map((role) => (
           <OptionRow
             key={role}
             label={COLUMN_LABELS[role]}

@@ -9,7 +9,13 @@ const HOLDS = {
 };
 
 /** Whether the file's own balances confirm how it was read. */
-export function ReadingProof({ reading: { proof }, currency }: { reading: Reading; currency: string }): ReactNode {
+export function ReadingProof({
+  reading: { proof },
+  currency,
+}: {
+  reading: Reading;
+  currency: string;
+}): ReactNode {
   if (!proof) return null;
   if (!proof.gap) return <Banner icon="check-circle-outline" message={HOLDS[proof.kind]} />;
   const message = gapMessage(proof.gap, (amountMinor) => moneyLabel(amountMinor, currency));

@@ -54,7 +54,9 @@ function refuseTooMany(what: keyof typeof MAX_NEW, created: readonly unknown[]):
 export async function prepareLabels(write: LedgerWrite, rows: readonly Labelled[]): Promise<Labels> {
   const { tx, ledger } = write;
   const { tag } = tables;
-  const categories = rows.some(({ categoryName, parts }) => categoryName || parts) ? await liveCategories(tx, ledger.id) : [];
+  const categories = rows.some(({ categoryName, parts }) => categoryName || parts)
+    ? await liveCategories(tx, ledger.id)
+    : [];
   const tags = rows.some(({ tagNames }) => tagNames?.length)
     ? await tx
         .select({ id: tag.id, name: tag.name })
@@ -75,7 +77,14 @@ export async function prepareLabels(write: LedgerWrite, rows: readonly Labelled[
     if (found) return found;
     refuseTooMany('categories', newCategories);
     const [id, position] = [randomUUID(), firstPosition + newCategories.length];
-    newCategories.push({ id, name, kind, position, ...looksOf(name, kind), color: COLORS[position % COLORS.length] });
+    newCategories.push({
+      id,
+      name,
+      kind,
+      position,
+      ...looksOf(name, kind),
+      color: COLORS[position % COLORS.length],
+    });
     categoryIds.set(keyOf(kind, name), id);
     return id;
   }

@@ -50,14 +50,25 @@ export async function planBudgets(
 }
 
 /** Each month's amount is its limit, and a month that was given nothing has no budget. The last limit stays. */
-function revisionsOf(budgetId: string, { months }: PlannedBudget, thisMonth: CalendarDate): Patch<'budgetRevision'>[] {
+function revisionsOf(
+  budgetId: string,
+  { months }: PlannedBudget,
+  thisMonth: CalendarDate,
+): Patch<'budgetRevision'>[] {
   // From this month on, nothing may just mean that it is not yet assigned.
-  const dated = [...months].filter(([month, amountMinor]) => amountMinor > 0 || month < thisMonth).sort(([a], [b]) => (a < b ? -1 : 1));
+  const dated = [...months]
+    .filter(([month, amountMinor]) => amountMinor > 0 || month < thisMonth)
+    .sort(([a], [b]) => (a < b ? -1 : 1));
   const revisions: Patch<'budgetRevision'>[] = [];
   let [limitMinor, active] = [0, true];
-  for (const [effectiveFrom, amountMinor] of dated.filter(([month]) => month > plusMonths(dated.at(-1)?.[0] ?? month, -MAX_MONTHS))) {
+  for (const [effectiveFrom, amountMinor] of dated.filter(
+    ([month]) => month > plusMonths(dated.at(-1)?.[0] ?? month, -MAX_MONTHS),
+  )) {
     if (limitMinor === 0 && amountMinor <= 0) continue;
-    const revise = (term: 'cycles' | 'limits' | 'active', values: Omit<Patch<'budgetRevision'>, 'id'>): number =>
+    const revise = (
+      term: 'cycles' | 'limits' | 'active',
+      values: Omit<Patch<'budgetRevision'>, 'id'>,
+    ): number =>
       revisions.push({ id: revisionId(budgetId, term, effectiveFrom), budgetId, effectiveFrom, ...values });
     if (limitMinor === 0) revise('cycles', { period: 'monthly', anchorDate: effectiveFrom });
     if (active !== amountMinor > 0) revise('active', { active: (active = amountMinor > 0) });
@@ -72,11 +83,19 @@ export async function addBudgetHistory(write: LedgerWrite, amounts: readonly Mon
   if (added.length === 0) return;
   const named = added.map(({ categoryName }) => ({ categoryName, amountMinor: -1 }));
   const labels = await prepareLabels(write, named);
-  const budgets = added.map((planned) => {
-    const id = randomUUID();
-    const categoryId = labels.categoryOf({ categoryName: planned.categoryName, amountMinor: -1 });
-    return { id, categoryId, revisions: revisionsOf(id, planned, monthStart(write.today)) };
-  }).filter(({ revisions }) => revisions.length > 0);
-  await write.add('budget', budgets.flatMap(({ id, categoryId }) => (categoryId ? { id, categoryId } : [])));
-  await write.add('budgetRevision', budgets.flatMap(({ revisions }) => revisions));
+  const budgets = added
+    .map((planned) => {
+      const id = randomUUID();
+      const categoryId = labels.categoryOf({ categoryName: planned.categoryName, amountMinor: -1 });
+      return { id, categoryId, revisions: revisionsOf(id, planned, monthStart(write.today)) };
+    })
+    .filter(({ revisions }) => revisions.length > 0);
+  await write.add(
+    'budget',
+    budgets.flatMap(({ id, categoryId }) => (categoryId ? { id, categoryId } : [])),
+  );
+  await write.add(
+    'budgetRevision',
+    budgets.flatMap(({ revisions }) => revisions),
+  );
 }

@@ -78,7 +78,7 @@ export const statements: Feature = {
         const view = { services, tx: services.db, ledger };
         const fileHash = createHash('sha256').update(bytes).digest('base64url');
         const read = await readForAccount(view, bytes, query);
- return use(view, await withLedgerCategories(view.tx, ledger, read, query.categories), fileHash);
+        return use(view, await withLedgerCategories(view.tx, ledger, read, query.categories), fileHash);
       });
     }
 

@@ -1,6 +1,12 @@
 import { MAX_CATEGORY_NAME } from '@cashflow/core/model/kinds/category';
 import type { Direction } from '@cashflow/core/model/rows';
-import { matchCategories, NEW_CATEGORY, NO_CATEGORY, parseCorrections, type CategoryUse } from '@cashflow/core/statements/categoryMatches';
+import {
+  matchCategories,
+  NEW_CATEGORY,
+  NO_CATEGORY,
+  parseCorrections,
+  type CategoryUse,
+} from '@cashflow/core/statements/categoryMatches';
 import type { Db } from '../../platform/db/database';
 import { badInput } from '../../platform/errors';
 import { cleanText } from '../imports/cleanText';
@@ -14,7 +20,11 @@ const MAX_CATEGORIES = 1_000;
 async function usesIn({ rows, budgets }: Statement): Promise<CategoryUse[]> {
   const uses = new Map<string, CategoryUse>();
   function useOf(name: string): CategoryUse {
-    const use = uses.get(name) ?? { name, income: { count: 0, totalMinor: 0 }, expense: { count: 0, totalMinor: 0 } };
+    const use = uses.get(name) ?? {
+      name,
+      income: { count: 0, totalMinor: 0 },
+      expense: { count: 0, totalMinor: 0 },
+    };
     uses.set(name, use);
     return use;
   }
@@ -27,7 +37,10 @@ async function usesIn({ rows, budgets }: Statement): Promise<CategoryUse[]> {
   });
   for (const { categoryName, amountMinor } of budgets) if (amountMinor > 0) useOf(categoryName);
   uses.delete('');
-  if (uses.size > MAX_CATEGORIES) throw unreadable(`This file names more than ${MAX_CATEGORIES.toLocaleString('en')} categories. Check which column holds the categories.`);
+  if (uses.size > MAX_CATEGORIES)
+    throw unreadable(
+      `This file names more than ${MAX_CATEGORIES.toLocaleString('en')} categories. Check which column holds the categories.`,
+    );
   return [...uses.values()];
 }
 
@@ -47,7 +60,8 @@ export async function withLedgerCategories(
     matches.map((match): [unknown, Required<CategoryName>] => {
       const { target, kind, asNew } = match;
       asNew.name = cleanText(asNew.name, MAX_CATEGORY_NAME);
-      if (target === NEW_CATEGORY || target === NO_CATEGORY) return [match, { categoryName: target === NEW_CATEGORY ? asNew.name : '', categoryKind: kind }];
+      if (target === NEW_CATEGORY || target === NO_CATEGORY)
+        return [match, { categoryName: target === NEW_CATEGORY ? asNew.name : '', categoryKind: kind }];
       const category = categories.find(({ id }) => id === target);
       if (!category) throw badInput(`The category chosen for “${asNew.name}” is not in this ledger.`);
       return [match, { categoryName: category.name, categoryKind: category.kind }];
@@ -55,11 +69,15 @@ export async function withLedgerCategories(
   );
   const rename = (named: CategoryName, direction: Direction): unknown =>
     Object.assign(named, targets.get(matchOf(named.categoryName ?? '', direction)));
-  await eachInTurns(statement.rows, (row) => [row, ...(row.parts ?? [])].forEach((named) => rename(named, typeOf(row))));
+  await eachInTurns(statement.rows, (row) =>
+    [row, ...(row.parts ?? [])].forEach((named) => rename(named, typeOf(row))),
+  );
 
   const amounts = statement.budgets.flatMap((amount) => {
     const target = targets.get(matchOf(amount.categoryName, 'expense'));
-    return target?.categoryName && target.categoryKind === 'expense' ? { ...amount, categoryName: target.categoryName } : [];
+    return target?.categoryName && target.categoryKind === 'expense'
+      ? { ...amount, categoryName: target.categoryName }
+      : [];
   });
   const { added, overPlan } = await planBudgets(db, ledger, amounts);
   const budgets = { added: added.map(({ categoryName }) => categoryName), overPlan };

@@ -30,7 +30,10 @@ export function readAmountCell(cell: string): AmountCell | null {
   const plain = PLAIN.exec(cell);
   if (plain) return { figure: plain[2] ?? '', sign: plain[1] as '', currencySign: '', mark: 'point' };
   if (cell.length > 40) return null;
-  const text = cell.normalize('NFKC').replace(/[−–—‒]/g, '-').replace(/\p{Cf}/gu, '');
+  const text = cell
+    .normalize('NFKC')
+    .replace(/[−–—‒]/g, '-')
+    .replace(/\p{Cf}/gu, '');
   // "12,-" is twelve with no cents, and the point of "kr." belongs to the sign.
   const parts = PARTS.exec(text.replace(/(\d)[.,]-+/, '$1').replace(/(\p{L})\./gu, '$1'));
   if (!parts) return null;

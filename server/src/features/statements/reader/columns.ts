@@ -82,8 +82,14 @@ export function findColumns(
       free().find(holdsDates) ??
       bestNamed(free(), 'date')[0],
   );
-  const unread = free().find(({ heading, dates, serials, filled }) => filled > 0 && dates + serials === 0 && headingRank(heading, 'date') !== undefined);
-  if (!given.date && unread) throw unreadable(`${dateRefusal(unread.distinct[0] ?? '').reason}. Each row needs a day, a month and a year.`);
+  const unread = free().find(
+    ({ heading, dates, serials, filled }) =>
+      filled > 0 && dates + serials === 0 && headingRank(heading, 'date') !== undefined,
+  );
+  if (!given.date && unread)
+    throw unreadable(
+      `${dateRefusal(unread.distinct[0] ?? '').reason}. Each row needs a day, a month and a year.`,
+    );
   if (!given.date)
     questions.push(
       ask(

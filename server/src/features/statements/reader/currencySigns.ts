@@ -9,8 +9,8 @@ function signTable(): Map<string, string[]> {
     ['EURO', ['EUR']],
     ['EUROS', ['EUR']],
     ['円', ['JPY']],
-// Japanese Windows shows this byte as ¥.
-['\\', ['JPY', 'KRW']],
+    // Japanese Windows shows this byte as ¥.
+    ['\\', ['JPY', 'KRW']],
     ['RS', ['INR', 'PKR', 'LKR', 'NPR']],
     ['元', ['CNY', 'TWD']],
     ['人民币', ['CNY']],
@@ -25,7 +25,7 @@ function signTable(): Map<string, string[]> {
     for (const [locale, currencyDisplay] of [
       ['en', 'narrowSymbol'],
       ['en-001', 'symbol'],
-['ar', 'symbol'],
+      ['ar', 'symbol'],
     ] as const) {
       const parts = new Intl.NumberFormat(locale, { style: 'currency', currency: code, currencyDisplay });
       const sign = keyOf(parts.formatToParts(0).find(({ type }) => type === 'currency')?.value ?? code);

@@ -18,43 +18,63 @@ function zipOf(files: Record<string, string | Buffer>) {
 
 describe('a workbook', () => {
   const day = (v: number) => ({ t: 'n', v, z: 'm/d/yy' });
-  const rows = [['Statement'], [], ['Date', 'Text', 'Amount'], [day(45659), 'Café Müller', -4.4 - 0.1], [day(45670), 'Acme payroll', 1234.5]];
+  const rows = [
+    ['Statement'],
+    [],
+    ['Date', 'Text', 'Amount'],
+    [day(45659), 'Café Müller', -4.4 - 0.1],
+    [day(45670), 'Acme payroll', 1234.5],
+  ];
   function workbook(bookType: string, sheets: Record<string, unknown[][]>): Buffer {
     const book = utils.book_new();
-    for (const [name, cells] of Object.entries(sheets)) utils.book_append_sheet(book, utils.aoa_to_sheet(cells), name);
+    for (const [name, cells] of Object.entries(sheets))
+      utils.book_append_sheet(book, utils.aoa_to_sheet(cells), name);
     return write(book, { type: 'buffer', bookType: bookType as 'xlsx' });
   }
 
   it.each(['xlsx', 'xls', 'xlml'])('is read as %s, by its values and not their display', async (type) => {
-    expect(await transactionsOf(workbook(type, { About: [['Your bank']], Account: rows }))).toEqual(TRANSACTIONS);
+    expect(await transactionsOf(workbook(type, { About: [['Your bank']], Account: rows }))).toEqual(
+      TRANSACTIONS,
+    );
   });
 
   it('can be a web page', async () => {
-    const cells = [['Datum', 'Text', 'Betrag'], ['02.01.2025', 'Café Müller', '-4,50'], ['13.01.2025', 'Acme payroll', '1.234,50']];
+    const cells = [
+      ['Datum', 'Text', 'Betrag'],
+      ['02.01.2025', 'Café Müller', '-4,50'],
+      ['13.01.2025', 'Acme payroll', '1.234,50'],
+    ];
     const html = `<html><table>${cells.map((row) => `<tr><td>${row.join('</td><td>')}</td></tr>`).join('')}</table></html>`;
     expect(await transactionsOf(html)).toEqual(TRANSACTIONS);
   });
 
   it('asks which of two sheets', async () => {
     const file = workbook('xlsx', { Card: rows.slice(0, 4), Current: rows });
-    expect((await read(file)).questions).toMatchObject([{ choice: 'sheet', options: [{ value: 'Card' }, { value: 'Current' }] }]);
+    expect((await read(file)).questions).toMatchObject([
+      { choice: 'sheet', options: [{ value: 'Card' }, { value: 'Current' }] },
+    ]);
     expect(await transactionsOf(file, { choices: { sheet: 'Current' } })).toEqual(TRANSACTIONS);
   });
 
   it('is refused when it is damaged, or too large once unpacked', async () => {
     await expect(read(workbook('xls', { Account: rows }).subarray(0, 700))).rejects.toThrow('damaged');
     const half = Buffer.alloc(MAX_STATEMENT_BYTES / 2 + 1);
-    await expect(read(await zipOf({ 'xl/workbook.xml': half, 'xl/sharedStrings.xml': half }))).rejects.toThrow('at most 50 MB');
+    await expect(
+      read(await zipOf({ 'xl/workbook.xml': half, 'xl/sharedStrings.xml': half })),
+    ).rejects.toThrow('at most 50 MB');
   });
 });
 
 describe('CAMT', () => {
-  const amount = (figure: string, side: string) => `<Amt Ccy="EUR">${figure}</Amt><CdtDbtInd>${side}</CdtDbtInd>`;
-  const balance = (code: string, figure: string) => `<Bal><Tp><CdOrPrtry><Cd>${code}</Cd></CdOrPrtry></Tp>${amount(figure, 'CRDT')}</Bal>`;
+  const amount = (figure: string, side: string) =>
+    `<Amt Ccy="EUR">${figure}</Amt><CdtDbtInd>${side}</CdtDbtInd>`;
+  const balance = (code: string, figure: string) =>
+    `<Bal><Tp><CdOrPrtry><Cd>${code}</Cd></CdOrPrtry></Tp>${amount(figure, 'CRDT')}</Bal>`;
   const entry = (money: string, date: string, parties: string, status = 'BOOK') =>
     `<Ntry>${money}<Sts><Cd>${status}</Cd></Sts><BookgDt><Dt>${date}</Dt></BookgDt><NtryDtls><TxDtls><Amt Ccy="USD">9.99</Amt>
      <RltdPties>${parties}</RltdPties><RmtInf><Ustrd>For January</Ustrd></RmtInf></TxDtls></NtryDtls></Ntry>`;
-  const parties = (from: string, to: string) => `<Dbtr><Pty><Nm>${from}</Nm></Pty></Dbtr><Cdtr><Pty><Nm>${to}</Nm></Pty></Cdtr>`;
+  const parties = (from: string, to: string) =>
+    `<Dbtr><Pty><Nm>${from}</Nm></Pty></Dbtr><Cdtr><Pty><Nm>${to}</Nm></Pty></Cdtr>`;
   const file = `<Document><BkToCstmrAcctRpt><Rpt><Acct><Id><IBAN>DE02120300000000202051</IBAN></Id></Acct>
     ${balance('OPBD', '10.00')}${balance('CLBD', '1240.00')}
     ${entry(amount('4.5', 'DBIT'), '2025-01-02', parties('Jo Doe', 'Café Müller'))}
@@ -71,10 +91,14 @@ describe('CAMT', () => {
   });
 
   it("reads a bank's zip of daily files as one", async () => {
-    expect(await transactionsOf(await zipOf({ 'a.xml': file, 'b.xml': file }))).toEqual([...TRANSACTIONS, ...TRANSACTIONS]);
+    expect(await transactionsOf(await zipOf({ 'a.xml': file, 'b.xml': file }))).toEqual([
+      ...TRANSACTIONS,
+      ...TRANSACTIONS,
+    ]);
   });
 
-  it('is refused when it was cut short', () => expect(read(file.slice(0, -200))).rejects.toThrow('ends too early'));
+  it('is refused when it was cut short', () =>
+    expect(read(file.slice(0, -200))).rejects.toThrow('ends too early'));
 });
 
 it('reads MT940 with its reversals, structured texts and a booking across New Year', async () => {
@@ -102,17 +126,28 @@ it('reads MT940 with its reversals, structured texts and a booking across New Ye
 });
 
 it('reads QIF with its accounts, transfers and splits, and asks about its dates', async () => {
-  const file = `!Type:Cat|NFood|DEating|^|!Account|NCurrent|TBank|^|!Type:Bank|D1/ 1'25|T900.00|POpening Balance|L[Current]|^
-    D1/ 2'25|T-1,120.00|PGrocer|LFood:Groceries|SFood:Groceries|$-1,070.00|SGifts|$-50.00|^|D1/ 3'25|T-20.00|MSaving up|L[Savings]|^`.replaceAll('|', '\r\n');
+  const file =
+    `!Type:Cat|NFood|DEating|^|!Account|NCurrent|TBank|^|!Type:Bank|D1/ 1'25|T900.00|POpening Balance|L[Current]|^
+    D1/ 2'25|T-1,120.00|PGrocer|LFood:Groceries|SFood:Groceries|$-1,070.00|SGifts|$-50.00|^|D1/ 3'25|T-20.00|MSaving up|L[Savings]|^`.replaceAll(
+      '|',
+      '\r\n',
+    );
   expect((await read(file)).questions[0]?.choice).toBe('dateOrder');
   expect((await read(file, { choices: { dateOrder: 'mdy' } })).rows).toMatchObject([
-    { date: '2025-01-02', amountMinor: -112_000, categoryName: 'Groceries', parts: [{ categoryName: 'Gifts', amountMinor: 5000 }], account: { name: 'Current' } },
+    {
+      date: '2025-01-02',
+      amountMinor: -112_000,
+      categoryName: 'Groceries',
+      parts: [{ categoryName: 'Gifts', amountMinor: 5000 }],
+      account: { name: 'Current' },
+    },
     { text: 'Saving up', isTransfer: true },
   ]);
 });
 
 describe('the encoding', () => {
-  const file = (name: string, encoding: string) => iconv.encode(`Date,Payee,Amount\n2025-01-02,${name},-5\n`, encoding);
+  const file = (name: string, encoding: string) =>
+    iconv.encode(`Date,Payee,Amount\n2025-01-02,${name},-5\n`, encoding);
 
   it.each([
     ['Crème brûlée', 'windows-1252', 'EUR'],
@@ -123,7 +158,10 @@ describe('the encoding', () => {
     ['Księgarnia', 'utf-8', 'PLN'],
     ['Café', 'utf-16-be', 'EUR'],
   ])('of %s is found to be %s', async (text, encoding, currency) => {
-    expect(await read(file(text, encoding), { currency })).toMatchObject({ rows: [{ text }], reading: { encoding } });
+    expect(await read(file(text, encoding), { currency })).toMatchObject({
+      rows: [{ text }],
+      reading: { encoding },
+    });
   });
 
   it('can be picked', async () => {

@@ -56,7 +56,8 @@ function findProven(
       .map((balance) => ({ columns, balance, steps: movesOf(balance, columns).filter(Boolean).length })),
   );
   // With a balance before and after each row, any of the three columns can explain another's steps.
-  const likelihoodOf = (columns: Profile[]): number => (columns === preferred ? Infinity : columns.length + (columns[0]?.negatives ?? 0));
+  const likelihoodOf = (columns: Profile[]): number =>
+    columns === preferred ? Infinity : columns.length + (columns[0]?.negatives ?? 0);
   return tries
     .filter(({ balance, steps }) => steps > (balance.filled - 1) / 2 && steps > 0)
     .filter(({ columns, steps }) => columns === preferred || preferred.length === 0 || steps > 2)
@@ -87,7 +88,13 @@ function byHeading(free: Profile[], currency: string): MoneyColumns & { tied?: P
     const [[moneyOut], [moneyIn]] = [bestNamed(columns, 'moneyOut'), bestNamed(columns, 'moneyIn')];
     const [amount, ...rivals] = bestNamed(columns, 'amount');
     // Two sides that are both filled in a row are the statement's totals.
-    if (moneyOut && moneyIn && moneyOut.values + moneyIn.values > 0 && (!amount || alternate(moneyOut, moneyIn))) return { moneyOut, moneyIn };
+    if (
+      moneyOut &&
+      moneyIn &&
+      moneyOut.values + moneyIn.values > 0 &&
+      (!amount || alternate(moneyOut, moneyIn))
+    )
+      return { moneyOut, moneyIn };
     if (amount)
       return rivals.every((rival) => isCopy(amount, rival)) ? { amount } : { tied: [amount, ...rivals] };
   }

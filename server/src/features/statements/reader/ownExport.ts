@@ -43,7 +43,9 @@ export const cashflow: App = {
 
 /** An export holds all of a user's ledgers, and an import takes one. */
 export async function readOwnExport(table: Table, options: ReadOptions): Promise<Statement> {
-  const [idColumn, nameColumn] = ['ledgerId', 'ledger'].map((heading) => table.headings?.findIndex((own) => sameName(own, heading)));
+  const [idColumn, nameColumn] = ['ledgerId', 'ledger'].map((heading) =>
+    table.headings?.findIndex((own) => sameName(own, heading)),
+  );
   const names = new Map(table.rows.map(({ cells }) => [cellAt(cells, idColumn), cellAt(cells, nameColumn)]));
   const choice = options.choices?.fromLedger;
   const matches = [...names]

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { lines, read, transactionsOf } from '../testing/read';
 
-const amountsOf = async (...file: Parameters<typeof transactionsOf>) => (await transactionsOf(...file)).map(([, amountMinor]) => amountMinor);
+const amountsOf = async (...file: Parameters<typeof transactionsOf>) =>
+  (await transactionsOf(...file)).map(([, amountMinor]) => amountMinor);
 const proofOf = async (file: string) => (await read(file)).reading.proof;
 const money = (minor: number) => (minor / 100).toFixed(2);
 
@@ -15,11 +16,19 @@ describe('a running balance', () => {
         const amounts = sizes.map((size, at) => (at === 2 ? size : -size));
         let balance = 5_000_000;
         const rows = amounts.map((amount, at) => {
-          const cells = [`2025-01-${10 + at}`, 'Shop', `${2040 + at}`, money(amount), money((balance += amount))];
+          const cells = [
+            `2025-01-${10 + at}`,
+            'Shop',
+            `${2040 + at}`,
+            money(amount),
+            money((balance += amount)),
+          ];
           return columns.map((column) => cells[column]).join(';');
         });
         const { rows: found, reading } = await read(lines(...(isNewestFirst ? rows.toReversed() : rows)));
-        expect(found.map(({ amountMinor }) => amountMinor)).toEqual(isNewestFirst ? amounts.toReversed() : amounts);
+        expect(found.map(({ amountMinor }) => amountMinor)).toEqual(
+          isNewestFirst ? amounts.toReversed() : amounts,
+        );
         expect(reading.proof).toEqual({ kind: 'running', gap: null });
       }),
       { seed: 1, numRuns: 60 },
@@ -35,19 +44,27 @@ describe('a running balance', () => {
   it('says where it stops adding up', async () => {
     const rows = ['-4.00,96.00', '-6.00,90.00', '-1.00,79.00', '-9.00,70.00'];
     const file = lines('Date,Amount,Balance', ...rows.map((row, at) => `2025-01-1${at},${row}`));
-    expect(await proofOf(file)).toEqual({ kind: 'running', gap: { row: 4, statedMinor: 7900, computedMinor: 8900 } });
+    expect(await proofOf(file)).toEqual({
+      kind: 'running',
+      gap: { row: 4, statedMinor: 7900, computedMinor: 8900 },
+    });
   });
 
   it('tells the direction of unsigned amounts, and what an unknown label means', async () => {
     const rows = ['M,4.00,96.00', 'M,6.00,90.00', 'T,50.00,140.00', 'M,9.00,131.00'];
     const dated = rows.map((row, at) => `2025-01-1${at},${row}`);
     expect(await amountsOf(lines('Date,Laji,Amount,Balance', ...dated))).toEqual([-400, -600, 5000, -900]);
-    const bare = lines('Date,Amount,Balance', '2025-01-09,,100.00', ...dated.map((row) => row.replace(/[MT],/, '')));
+    const bare = lines(
+      'Date,Amount,Balance',
+      '2025-01-09,,100.00',
+      ...dated.map((row) => row.replace(/[MT],/, '')),
+    );
     expect(await amountsOf(bare)).toEqual([-400, -600, 5000, -900]);
   });
 
   it('shows whether a fee is part of the amount', async () => {
-    const file = (balance: string) => lines('Date,Amount,Fee,Balance', '2025-01-10,-4.00,0,96.00', `2025-01-11,-6.00,1.00,${balance}`);
+    const file = (balance: string) =>
+      lines('Date,Amount,Fee,Balance', '2025-01-10,-4.00,0,96.00', `2025-01-11,-6.00,1.00,${balance}`);
     expect(await amountsOf(file('89.00'))).toEqual([-400, -700]);
     expect(await amountsOf(file('90.00'))).toEqual([-400, -600]);
   });
@@ -57,9 +74,13 @@ describe('opening and closing balances', () => {
   const rows = ['2025-01-10,Baker,-4.00', '2025-01-11,Butcher,-6.00', '2025-01-12,Grocer,-7.00'];
 
   it('are checked, from the title or among the rows', async () => {
-    const file = (closing: string) => lines('Opening balance,100.00', 'Date,Text,Amount', ...rows, `2025-01-31,Closing balance,${closing}`);
+    const file = (closing: string) =>
+      lines('Opening balance,100.00', 'Date,Text,Amount', ...rows, `2025-01-31,Closing balance,${closing}`);
     expect(await proofOf(file('83.00'))).toEqual({ kind: 'ends', gap: null });
-    expect(await proofOf(file('80.00'))).toEqual({ kind: 'ends', gap: { row: null, statedMinor: 8000, computedMinor: 8300 } });
+    expect(await proofOf(file('80.00'))).toEqual({
+      kind: 'ends',
+      gap: { row: null, statedMinor: 8000, computedMinor: 8300 },
+    });
   });
 
   it('are no income in a language that we do not know', async () => {
@@ -75,11 +96,18 @@ describe('opening and closing balances', () => {
 });
 
 describe('a column that could be the direction', () => {
-  const file = lines('Date,Payee,Laji,Amount', '2025-01-10,Baker,Otto,4.00', '2025-01-11,Acme,Pano,900.00', '2025-01-12,Grocer,Otto,7.00');
+  const file = lines(
+    'Date,Payee,Laji,Amount',
+    '2025-01-10,Baker,Otto,4.00',
+    '2025-01-11,Acme,Pano,900.00',
+    '2025-01-12,Grocer,Otto,7.00',
+  );
 
   it("is asked about, with each answer's rows", async () => {
     const [question] = (await read(file)).questions;
-    expect(question?.options.map(({ value, rows }) => [value, rows?.map(({ amountMinor }) => amountMinor)])).toEqual([
+    expect(
+      question?.options.map(({ value, rows }) => [value, rows?.map(({ amountMinor }) => amountMinor)]),
+    ).toEqual([
       ['3=Otto', [400, -90_000, 700]],
       ['3=Pano', [-400, 90_000, -700]],
       ['positive', [-400, -90_000, -700]],
@@ -90,18 +118,26 @@ describe('a column that could be the direction', () => {
 
   it('is not passed over for an answer from a file in which it never varied', async () => {
     expect((await read(file, { recall: async () => ({ spending: 'positive' }) })).questions).toHaveLength(1);
-    expect((await read(file, { recall: async () => ({ spending: '3=Pano' }) })).reading.reused).toEqual(['spending']);
+    expect((await read(file, { recall: async () => ({ spending: '3=Pano' }) })).reading.reused).toEqual([
+      'spending',
+    ]);
   });
 
   it('is not the kind of card', async () => {
-    const card = lines('Date,Payee,Card,Amount', '2025-01-10,Baker,Credit,4.00', '2025-01-12,Grocer,Credit,7.00');
+    const card = lines(
+      'Date,Payee,Card,Amount',
+      '2025-01-10,Baker,Credit,4.00',
+      '2025-01-12,Grocer,Credit,7.00',
+    );
     expect((await read(card)).questions[0]?.choice).toBe('spending');
   });
 });
 
 it('does not take the wages and refunds that a business pays for money in', async () => {
   const rows = ['Sale,40.00,140.00', 'Sale,60.00,200.00', 'Sale,10.00,210.00', 'Payroll,-50.00,160.00'];
-  const { questions } = await read(lines('Date,Text,Amount,Balance', ...rows.map((row) => `2025-01-10,${row}`)));
+  const { questions } = await read(
+    lines('Date,Text,Amount,Balance', ...rows.map((row) => `2025-01-10,${row}`)),
+  );
   expect(questions[0]?.choice).toBe('spending');
 });
 
@@ -112,7 +148,11 @@ it('takes the order of dates from another column of dates', async () => {
 
 it("keeps all of a row's words, from the lines below it too, and no account numbers", async () => {
   const { rows, skipped } = await read(
-    lines('Date,Name,Info 2,IBAN,Amount', '2025-01-10,Card,Lantern Bakery,DE02 1203 0000 0000 2020 51,-4.00', ',payment,Leeds,,'),
+    lines(
+      'Date,Name,Info 2,IBAN,Amount',
+      '2025-01-10,Card,Lantern Bakery,DE02 1203 0000 0000 2020 51,-4.00',
+      ',payment,Leeds,,',
+    ),
   );
   expect(rows).toMatchObject([{ text: 'Card payment', details: 'Lantern Bakery · Leeds' }]);
   expect(skipped).toEqual([]);

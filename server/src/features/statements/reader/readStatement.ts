@@ -14,7 +14,6 @@ import { isTextWorkbook, readWorkbook } from './workbook';
 import { isYnabPlan, readYnabPlan } from './ynabPlan';
 import { openZip } from './zip';
 
-
 const FORMATS = 'CSV, Excel, OFX, QIF, CAMT or MT940';
 const OTHER_FORMAT = `This kind of file cannot be imported. Download the statement as ${FORMATS}.`;
 const PDF = `A PDF cannot be imported. Download the statement from your bank as ${FORMATS}.`;

@@ -28,7 +28,9 @@ function isMostlyNegative(rows: readonly Evidence[], side: 'moneyOut' | 'moneyIn
 
 /** By its heading, or because one of its few labels is a word for pending. */
 const tellsStatus = ({ heading, distinct }: Profile): boolean =>
-  isType(heading) || headingRank(heading, 'status') !== undefined || (distinct.length < 8 && distinct.some((label) => PENDING_STATUS.exec(label)?.[0] === label));
+  isType(heading) ||
+  headingRank(heading, 'status') !== undefined ||
+  (distinct.length < 8 && distinct.some((label) => PENDING_STATUS.exec(label)?.[0] === label));
 
 const columnChoices = (columns: Columns): StatementChoices =>
   Object.fromEntries(
@@ -81,14 +83,28 @@ async function readRows(
   }
   settle('dateOrder', () => findDateOrder(dated, unused, remembered.dateOrder));
   settle('decimalMark', () => findDecimalMark(dated, currency, remembered.decimalMark));
-  settle('spending', () => findSpending(rows.filter(({ cells }) => !isForeign(cellAt(cells, columns.currency), currency)), unused, remembered.spending));
+  settle('spending', () =>
+    findSpending(
+      rows.filter(({ cells }) => !isForeign(cellAt(cells, columns.currency), currency)),
+      unused,
+      remembered.spending,
+    ),
+  );
   if (questions.length > 0) return statement;
 
   const tableFormat: TableFormat = {
     table,
     columns,
     texts,
-    statusColumns: app ? [] : profiles.filter((column) => column.index === columns.status || (column.index !== columns.description && tellsStatus(column))).map(({ index }) => index),
+    statusColumns: app
+      ? []
+      : profiles
+          .filter(
+            (column) =>
+              column.index === columns.status ||
+              (column.index !== columns.description && tellsStatus(column)),
+          )
+          .map(({ index }) => index),
     choices,
     currency,
     signOf: signReader(rows, choices.spending),

@@ -41,7 +41,11 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
   const [own, note] = [profiles[columns.description ?? -1], profiles[columns.note ?? -1]];
   const free = profiles.filter(({ index }) => !Object.values(columns).includes(index));
   const sequels = free.filter(
-    ({ heading }) => own && /\D1$/.test(own.heading) && /\d$/.test(heading) && withoutNumber(heading) === withoutNumber(own.heading),
+    ({ heading }) =>
+      own &&
+      /\D1$/.test(own.heading) &&
+      /\d$/.test(heading) &&
+      withoutNumber(heading) === withoutNumber(own.heading),
   );
   const named = free
     .filter((column) => rankOf(column, 'description') < Infinity)
@@ -55,7 +59,9 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
   // Beside a category, a type is a money app's own code and says nothing of the payee.
   const others = columns.category === undefined ? details.toSorted((a, b) => b.wording - a.wording) : [];
   const { date, amount, moneyOut, moneyIn, fee, direction, currency, status } = columns;
-  const lastFigure = Math.max(...[date, amount, moneyOut, moneyIn, fee, direction, currency, status].map((index) => index ?? -1));
+  const lastFigure = Math.max(
+    ...[date, amount, moneyOut, moneyIn, fee, direction, currency, status].map((index) => index ?? -1),
+  );
   const payer = free.find(
     ({ heading }) => isPayer(heading) && profiles.some((other) => isPayee(other.heading)),
   );
@@ -63,7 +69,9 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
   return {
     parts: own ? indexes([own, ...sequels]) : [],
     runsOn: !!own?.heading && own.index === profiles.length - 1,
-    followsMoney: profiles.every(({ index, wording }) => wording === 0 || index === currency || index > lastFigure) && !!profiles.at(-1)?.wording,
+    followsMoney:
+      profiles.every(({ index, wording }) => wording === 0 || index === currency || index > lastFigure) &&
+      !!profiles.at(-1)?.wording,
     standIns: own ? indexes([...named, ...bankNote, ...others]) : [],
     details: indexes(details),
     payer: payer?.index,

@@ -81,8 +81,11 @@ function shownSign(rows: readonly Evidence[]): string | undefined {
   );
   if (!byRepayment && byWords === 'positive' && rows.some(({ balance }) => balance)) return undefined;
   // A card's refunds have a minus, and so have a shop's.
-  if (!byRepayment && !byWords && rows.some((row) => isNegative(row) && REFUND_TEXT.test(row.text))) return undefined;
-  const isPlusIn = rows.some((row) => row.amount?.sign === '+' || (!isNegative(row) && REFUND_TEXT.test(row.text)));
+  if (!byRepayment && !byWords && rows.some((row) => isNegative(row) && REFUND_TEXT.test(row.text)))
+    return undefined;
+  const isPlusIn = rows.some(
+    (row) => row.amount?.sign === '+' || (!isNegative(row) && REFUND_TEXT.test(row.text)),
+  );
   return byRepayment ?? byWords ?? (negatives >= rows.length / 2 || isPlusIn ? 'negative' : undefined);
 }
 
@@ -115,8 +118,10 @@ function labelOptions(rows: readonly Evidence[], unused: readonly Profile[]): St
         labels.length <= MOST_LABELS &&
         labels.every((label) => /^(\D{0,24}|\d)$/.test(label)),
     )
-    .filter(({ labels }) => labels.length < rows.length || labels.length === 2 && !/\d/.test(labels.join()))
-.sort((a, b) => Math.sign(b.directions) - Math.sign(a.directions) ||
+    .filter(({ labels }) => labels.length < rows.length || (labels.length === 2 && !/\d/.test(labels.join())))
+    .sort(
+      (a, b) =>
+        Math.sign(b.directions) - Math.sign(a.directions) ||
         a.labels.length - b.labels.length ||
         a.labels.join('').length - b.labels.join('').length,
     );

@@ -47,7 +47,9 @@ async function mt940({ text }) {
     .replace(/^:61:\d+[CD][A-Z]?\d+(?=[A-Z])/gm, '$&,')
     // It keeps only the first description of a payment, and joins short lines with no space between them.
     .replace(/^:86:.*(\n:86:.*)+/gm, (lines) => lines.replaceAll('\n:86:', ' '))
-    .replace(/^((?::86:|[^:\n]).{0,50})\n(?![-:?~<>^/])/gm, (whole, line) => (/[?~<>^]\d\d|\/[A-Z]{4}\//.test(line) ? whole : `${line} \n`));
+    .replace(/^((?::86:|[^:\n]).{0,50})\n(?![-:?~<>^/])/gm, (whole, line) =>
+      /[?~<>^]\d\d|\/[A-Z]{4}\//.test(line) ? whole : `${line} \n`,
+    );
   const pages = await read(Buffer.from(plain), { getTransactionId: () => '' });
   // It also makes a letter of each byte.
   for (const line of pages.flatMap(({ transactions }) => transactions)) {

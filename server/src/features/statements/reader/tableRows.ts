@@ -55,7 +55,8 @@ const MONEY_ROLES = ['amount', 'moneyOut', 'moneyIn', 'fee'] as const;
 
 /** Where a column marks only one side, as a card's "CR" does, its empty cells are the other side. */
 function unmarkedSide({ rows }: Table, { direction, amount }: Columns): Direction | undefined {
-  if (direction === undefined || rows.some(({ cells }) => /[-−(]/.test(cellAt(cells, amount)))) return undefined;
+  if (direction === undefined || rows.some(({ cells }) => /[-−(]/.test(cellAt(cells, amount))))
+    return undefined;
   const marks = new Set(rows.map(({ cells }) => cellAt(cells, direction)).filter(Boolean));
   const [side, ...more] = new Set([...marks].map(directionOf));
   return side && more.length === 0 ? (side === 'in' ? 'out' : 'in') : undefined;
@@ -208,7 +209,12 @@ export function readTableRow(row: Evidence, format: TableFormat): Outcome {
     lead,
   );
   const note = storableText(cellAt(cells, columns.note));
-  const others = [row.text, ...texts.details.map((index) => cellAt(cells, index)), ...cells.slice(format.table.headings?.length ?? Infinity), ...sequels.flat()];
+  const others = [
+    row.text,
+    ...texts.details.map((index) => cellAt(cells, index)),
+    ...cells.slice(format.table.headings?.length ?? Infinity),
+    ...sequels.flat(),
+  ];
   // Money Manager puts the other account of a transfer where the category would be.
   const isMoved = /^transfer.(in|out)$/i.test(cell('direction'));
   return {
