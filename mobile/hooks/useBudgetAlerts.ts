@@ -1,16 +1,17 @@
+import type { Usage } from '@cashflow/core/budgets/history';
 import type { BudgetProgress } from '@cashflow/core/budgets/overview';
-import { reachesAlert } from '@cashflow/core/budgets/threshold';
+import { reachesAlert, staysDismissed } from '@cashflow/core/budgets/threshold';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { checkInBackground } from '@/lib/alerts/backgroundCheck';
 import { deliverDeviceAlerts } from '@/lib/alerts/deviceAlerts';
 import { logAs } from '@/lib/feedback/errorLog';
 import { showError, showToast } from '@/lib/feedback/toast';
 import { push } from '@/lib/platform/push';
 import { useDevice, useDeviceState } from './useDevice';
-import { useCurrentLedger, useRecords, useUser } from './useLedgers';
+import { useCurrentLedger, useUser } from './useLedgers';
 import { usePushPermission } from './usePushPermission';
 
 /** Whether any budget in any of the user's ledgers has an alert percentage. */
@@ -56,31 +57,52 @@ export function useAlertDelivery(): void {
   }, [wanted]);
 }
 
-/** The budgets whose alert has been raised, still holds, and has not been dismissed on this device. */
-export function useOpenAlerts(current: readonly BudgetProgress[]): {
-  open: (BudgetProgress & { alertId: string })[];
-  dismiss: (alertIds: readonly string[]) => void;
+type Dismissals = Record<string, Usage & { periodStart: string }>;
+
+/**
+ * The budgets that have reached their alert and have not been dismissed on this device. It follows the device's
+ * own figures and not the server's one alert a period, so it works offline, and again after a correction.
+ */
+export function useOpenAlerts(current: readonly BudgetProgress[] | undefined): {
+  open: BudgetProgress[];
+  dismiss: () => void;
 } {
   const user = useUser();
-  const alerts = useRecords(useCurrentLedger().id, 'budgetAlert');
+  const key = `alerts/${user.id}/dismissed/${useCurrentLedger().id}`;
   const cache = useQueryClient();
-  const prefix = `alerts/${user.id}/dismissed/`;
-  const { data: dismissedKeys } = useQuery({
-    queryKey: [prefix],
-    queryFn: async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+  const { data: dismissals } = useQuery({
+    queryKey: [key],
+    queryFn: async () => JSON.parse((await AsyncStorage.getItem(key)) ?? '{}') as Dismissals,
   });
+  const keep = useCallback(
+    (kept: Dismissals) => {
+      cache.setQueryData([key], kept);
+      AsyncStorage.setItem(key, JSON.stringify(kept)).catch(showError);
+    },
+    [cache, key],
+  );
 
-  const open = current.flatMap(({ budget, period }) => {
-    const alert = alerts.find((each) => each.budgetId === budget.id && each.periodStart === period.start);
-    if (!alert?.recipientIds.includes(user.id) || !reachesAlert(period, budget.alertPercent)) return [];
-    return dismissedKeys?.includes(prefix + alert.id) === false ? { budget, period, alertId: alert.id } : [];
-  });
+  const reached = useMemo(() => current?.filter(({ budget, period }) => reachesAlert(period, budget.alertPercent)), [current]);
+  // A dismissal that has lapsed is forgotten, so that it cannot hide the next overspend.
+  useEffect(() => {
+    if (!reached || !dismissals) return;
+    const held = Object.entries(dismissals).filter(([id]) => reached.some((each) => each.budget.id === id && isDismissed(each, dismissals)));
+    if (held.length < Object.keys(dismissals).length) keep(Object.fromEntries(held));
+  }, [reached, dismissals, keep]);
+
   return {
-    open: user.notificationsEnabled ? open : [],
-    dismiss(alertIds) {
-      AsyncStorage.multiSet(alertIds.map((id) => [prefix + id, 'yes']))
-        .then(() => cache.invalidateQueries({ queryKey: [prefix] }))
-        .catch(showError);
+    open: reached && dismissals && user.notificationsEnabled ? reached.filter((each) => !isDismissed(each, dismissals)) : [],
+    dismiss() {
+      const figures = (reached ?? []).map(({ budget, period: { start, spentMinor, availableMinor } }) => [
+        budget.id,
+        { periodStart: start, spentMinor, availableMinor },
+      ]);
+      keep(Object.fromEntries(figures) as Dismissals);
     },
   };
+}
+
+function isDismissed({ budget, period }: BudgetProgress, dismissals: Dismissals): boolean {
+  const dismissal = dismissals[budget.id];
+  return dismissal?.periodStart === period.start && staysDismissed(dismissal, period);
 }

@@ -1,20 +1,24 @@
 import type { Cycle } from '@cashflow/core/budgets/cycles';
 import type { EditClock } from '@cashflow/core/budgets/edits';
-import type { BudgetHistory } from '@cashflow/core/budgets/history';
+import type { Forecast } from '@cashflow/core/budgets/forecast';
+import { rangeOfLast, type BudgetHistory } from '@cashflow/core/budgets/history';
 import type { BudgetProgress } from '@cashflow/core/budgets/overview';
 import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
 import { dateInZone } from '@cashflow/core/calendar/zones';
-import type { Category } from '@cashflow/core/model/rows';
 import type { Change } from '@cashflow/core/sync/operations';
+import { suggestedAnchor } from '@cashflow/core/trends/limitAdvice';
 import { budgetLook } from '@/lib/budgets/look';
 import {
   budgetsOf,
-  loadBudgetHistories,
   loadCurrentProgress,
   loadRecentSpending,
+  loadWithLookBack,
 } from '@/lib/db/budgetHistory';
+import { loadForecasts } from '@/lib/db/budgetOutlook';
+import type { LedgerScope } from '@/lib/db/scope';
 import { countedSpan } from '@/lib/db/totalsQueries';
+import { FIRST_WEEKDAY } from '@/lib/locale/week';
 import type { CategoryLook } from './useCategoryLook';
 import { useDevice } from './useDevice';
 import { useLedgerQuery, type LedgerResult } from './useLedgerQuery';
@@ -22,8 +26,6 @@ import { useBook, useCurrentLedger, useRecords } from './useLedgers';
 import { useToday } from './useToday';
 
 export interface BudgetFigures {
-  /** The range that these figures are for; while another loads, the last ones stay on screen. */
-  range: DateRange;
   histories: BudgetHistory[];
   firstTransactionDate: CalendarDate | null;
 }
@@ -39,21 +41,39 @@ export function useBudgetLook(): (categoryId: string | null) => CategoryLook {
   return (categoryId) => budgetLook(book, categoryId);
 }
 
-export function useBudgetHistories(
+/** Some budgets' periods, with the look back: those in a range, or each one's last few. */
+export function useBudgetHistories<Span extends DateRange | { last: number }>(
   budgets: readonly BudgetTimeline[],
-  range: DateRange,
-): LedgerResult<BudgetFigures> {
+  span: Span,
+): LedgerResult<BudgetFigures & { span: Span }> {
+  const ledger = useCurrentLedger();
+  const today = useToday(ledger);
   const ids = budgets.map(({ id }) => id);
+  const rangeOf = (budget: BudgetTimeline): DateRange => ('last' in span ? rangeOfLast(budget, span.last, today) : span);
   return useLedgerQuery(
-    useCurrentLedger().id,
-    ['budgetHistories', ids, range.start, range.end],
+    ledger.id,
+    ['budgetHistories', ids, span, today],
     async (scope) => ({
-      range,
-      histories: await loadBudgetHistories(scope, range, ids),
+      span,
+      histories: await loadWithLookBack(scope, today, rangeOf, ids),
       firstTransactionDate: (await countedSpan(scope))?.start ?? null,
     }),
     { keepPrevious: true },
   );
+}
+
+/** By the id of each running budget. These look for regular payments, so they load after the figures. */
+export function useForecasts(enabled: boolean): Partial<Record<string, Forecast>> {
+  const ledger = useCurrentLedger();
+  const today = useToday(ledger);
+  const load = (scope: LedgerScope): Promise<Record<string, Forecast>> => loadForecasts(scope, today);
+  return useLedgerQuery(ledger.id, ['forecasts', today], load, { enabled }).data ?? {};
+}
+
+/** The cycle that a new budget starts with, whether it is typed or suggested. */
+export function useDefaultCycle(): Cycle {
+  const today = useToday(useCurrentLedger());
+  return { period: 'monthly', customDays: null, anchorDate: suggestedAnchor('monthly', useBudgets(), today, FIRST_WEEKDAY) };
 }
 
 /** The running budgets in their current periods, fullest first. */
@@ -63,13 +83,13 @@ export function useCurrentProgress(): LedgerResult<BudgetProgress[]> {
   return useLedgerQuery(ledger.id, ['currentBudgets', today], (scope) => loadCurrentProgress(scope, today));
 }
 
-/** The expense categories that have no budget, and that of the budget being edited. */
-export function useBudgetableCategories(editing?: BudgetTimeline): Category[] {
+/** The expense categories that have no budget, and that of the budget being edited. Null is all spending. */
+export function useBudgetable(editing?: BudgetTimeline): (string | null)[] {
   const taken = new Set(useBudgets().map(({ categoryId }) => categoryId));
-  return useRecords(useCurrentLedger().id, 'category').filter(
-    ({ id, kind, archived }) =>
-      id === editing?.categoryId || (kind === 'expense' && !archived && !taken.has(id)),
+  const categories = useRecords(useCurrentLedger().id, 'category').filter(
+    ({ id, kind, archived }) => id === editing?.categoryId || (kind === 'expense' && !archived),
   );
+  return [null, ...categories.map(({ id }) => id)].filter((id) => id === editing?.categoryId || !taken.has(id));
 }
 
 export function useRecentSpending(categoryId: string | null, cycle: Cycle): LedgerResult<number[]> {

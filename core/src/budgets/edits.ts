@@ -14,7 +14,10 @@ export interface EditClock {
   now: string;
 }
 
-export type BudgetDraft = { id: string; ledgerId: string } & Partial<BudgetFields> &
+export type BudgetDraft = { id: string; ledgerId: string } & {
+  /** Added to the first period's limit alone, such as what should already have been put by for a bill. */
+  openingMinor?: number;
+} & Partial<BudgetFields> &
   Pick<BudgetFields, 'categoryId' | 'limitMinor' | 'period' | 'anchorDate'>;
 
 export interface BudgetEdit extends Partial<BudgetFields> {
@@ -43,6 +46,7 @@ export function newBudgetChanges(budget: BudgetDraft, clock: EditClock, start = 
   const writer = new RevisionWriter({ id, ...NO_REVISIONS }, clock.now);
   writer.setCycle(start, cycleFrom(budget));
   writer.setLimit(start, budget.limitMinor);
+  if (budget.openingMinor) writer.setException({ start, end: start }, budget.limitMinor + budget.openingMinor);
   writer.setActive(start, budget.active ?? true);
   writer.setRollover(start, budget.rollover ?? false);
   return [

@@ -1,5 +1,5 @@
-import { earlierOf, rangeContains, type CalendarDate, type DateRange } from '../calendar/dates';
-import { periodsIn, type BudgetPeriod } from './periods';
+import { EARLIEST_DATE, earlierOf, rangeContains, type CalendarDate, type DateRange } from '../calendar/dates';
+import { periodsIn, startOfLast, type BudgetPeriod } from './periods';
 import { carryingInto, handsOn } from './rollover';
 import type { BudgetTimeline } from './timeline';
 
@@ -45,23 +45,23 @@ export type Usage = Pick<PeriodFigures, 'spentMinor' | 'availableMinor'>;
 /** Each budget's figures for the periods that a range touches, with one read of the spending. */
 export async function budgetHistories(
   budgets: readonly BudgetTimeline[],
-  range: DateRange,
+  range: DateRange | ((budget: BudgetTimeline) => DateRange),
   { read, firstTransactionDate }: SpendingSource,
 ): Promise<BudgetHistory[]> {
-  const plans = budgets.map((budget) => ({
-    budget,
-    periods: periodsToCount(budget, range, firstTransactionDate),
-  }));
+  const plans = budgets.map((budget) => {
+    const asked = typeof range === 'function' ? range(budget) : range;
+    return { budget, from: asked.start, periods: periodsToCount(budget, asked, firstTransactionDate) };
+  });
   const spending = await read(
     plans.map(({ budget, periods }) => ({
       categoryId: budget.categoryId,
       ranges: budget.retired ? [] : periods,
     })),
   );
-  return plans.map(({ budget, periods }, index) => {
+  return plans.map(({ budget, from, periods }, index) => {
     const spent = budget.retired ? finalSpendingIn(budget, periods) : (spending[index] ?? []);
     const figures = addFigures(periods, spent, firstTransactionDate);
-    return { budget, periods: figures.filter(({ active, end }) => active && end >= range.start) };
+    return { budget, periods: figures.filter(({ active, end }) => active && end >= from) };
   });
 }
 
@@ -73,7 +73,7 @@ export function shareUsed({ spentMinor, availableMinor }: Usage): number {
 
 /** Rounded down, so that 100% is never shown while something is left. Null when there is nothing to divide. */
 export function percentUsed({ spentMinor, availableMinor }: Usage): number | null {
-  return availableMinor > 0 ? Math.floor((spentMinor * 100) / availableMinor) : null;
+  return availableMinor > 0 ? Math.floor((Math.max(0, spentMinor) * 100) / availableMinor) : null;
 }
 
 /** Periods that ended before the ledger's first transaction are blank: nothing is known of them. */
@@ -88,9 +88,18 @@ export interface BudgetRecord {
   kept: number;
   /** Their spending against their limits, without what rollover moved between them. */
   total: Usage;
+  /** The periods of the look back, and how many of them the limit would have covered. */
+  lookBack: PeriodFigures[];
+  held: number;
 }
 
 export const RECORD_PERIODS = 12;
+
+/** The range that holds the last `count` finished periods up to a date, and any look back that they leave room for. */
+export function rangeOfLast(budget: BudgetTimeline, count: number, date: CalendarDate): DateRange {
+  const start = budget.retired ? null : startOfLast(budget, count + 1, date);
+  return { start: start ?? EARLIEST_DATE, end: date };
+}
 
 /** Nobody kept a limit that was not yet set, and a few days between two cycles are no period to be proud of. */
 export function countsInRecord({ isLookBack, isCutShort }: PeriodFigures): boolean {
@@ -102,14 +111,18 @@ export function recentRecord(
   history: readonly PeriodFigures[],
   today: CalendarDate,
   firstTransactionDate: CalendarDate | null,
+  most = RECORD_PERIODS,
 ): BudgetRecord {
   const periods = history
     .filter(
       (period) => period.end < today && countsInRecord(period) && !isBlank(period, firstTransactionDate),
     )
-    .slice(-RECORD_PERIODS);
+    .slice(-most);
+  const lookBack = history.filter(({ isLookBack }) => isLookBack);
   return {
     periods,
+    lookBack,
+    held: lookBack.filter(({ leftMinor }) => leftMinor >= 0).length,
     kept: periods.filter(({ leftMinor }) => leftMinor >= 0).length,
     total: {
       spentMinor: periods.reduce((sum, { spentMinor }) => sum + spentMinor, 0),

@@ -101,3 +101,14 @@ export function budgetOfCategory(
   const running = own.find((budget) => budgetState(budget, today) === 'running');
   return own.find(({ id }) => id === askedId) ?? running ?? own[0] ?? null;
 }
+
+/** The spending that no budget of a category covers, largest first. */
+export function outsideBudgets<T extends { categoryId: string | null; amountMinor: number }>(
+  spending: readonly T[],
+  progress: readonly BudgetProgress[],
+): T[] {
+  const covered = new Set(oneForEachCategory(progress).map(({ budget }) => budget.categoryId));
+  return spending
+    .filter(({ categoryId, amountMinor }) => amountMinor !== 0 && !covered.has(categoryId))
+    .sort((a, b) => b.amountMinor - a.amountMinor);
+}

@@ -38,13 +38,18 @@ export function countPeriodsIn(budget: BudgetTimeline, range: DateRange): number
   );
 }
 
-/** The first day of the `count` periods that end with the one holding `date`, or the budget's start. */
-export function startOfLast(budget: BudgetTimeline, count: number, date: CalendarDate): CalendarDate {
-  let { start } = periodToEdit(budget, date);
-  for (let step = 1; step < count && start > budget.start; step++) {
-    start = periodToEdit(budget, plusDays(start, -1)).start;
+/**
+ * How far back the last `count` whole periods in which the budget ran reach, from the one that holds `date`.
+ * Null when it has fewer.
+ */
+export function startOfLast(budget: BudgetTimeline, count: number, date: CalendarDate): CalendarDate | null {
+  let period = periodToEdit(budget, date);
+  for (let found = 0; ; period = periodToEdit(budget, plusDays(period.start, -1))) {
+    if (!period.active) period = periodToEdit(budget, datedOn(budget.active, period.end)?.from ?? budget.start);
+    else if (!period.isCutShort) found++;
+    if (found >= count) return period.start;
+    if (period.start <= budget.start) return null;
   }
-  return start;
 }
 
 interface CycleInForce {

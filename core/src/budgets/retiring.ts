@@ -11,7 +11,7 @@ const MOST_PERIODS_KEPT = 1_000;
 
 /** The history to read for `retireBudgetChanges`. */
 export function rangeToKeep(budget: BudgetTimeline, today: CalendarDate): DateRange {
-  return { start: startOfLast(budget, MOST_PERIODS_KEPT, today), end: today };
+  return { start: startOfLast(budget, MOST_PERIODS_KEPT, today) ?? budget.start, end: today };
 }
 
 /** Records what the finished periods cost, before their transactions join another category's. */

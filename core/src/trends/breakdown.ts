@@ -1,6 +1,6 @@
 import type { Direction } from '../model/rows';
 import type { CategoryTotal } from '../transactions/totals';
-import { changeBetween, type Change } from './comparison';
+import { changeBetween, FEWEST_USUAL_PERIODS, type Change } from './comparison';
 import { tallyOf, type Subject, type Tally } from './points';
 
 export interface CategoryShare extends Tally {
@@ -47,13 +47,12 @@ export function sharesOf(totals: Totals, type: Direction): CategoryShare[] {
   return rows.map((row, index) => ({ ...row, percent: percentages[index] ?? null }));
 }
 
-function medianOf(amounts: readonly number[]): number {
+export function medianOf(amounts: readonly number[]): number {
   const sorted = [...amounts].sort((a, b) => a - b);
   const middle = (sorted.length - 1) / 2;
   return Math.round(((sorted[Math.floor(middle)] ?? 0) + (sorted[Math.ceil(middle)] ?? 0)) / 2);
 }
 
-const FEWEST_USUAL_PERIODS = 2;
 const MOST_MOVERS = 3;
 const LEAST_SHARE_OF_USUAL = 0.15;
 const LEAST_SHARE_OF_TOTAL = 0.02;

@@ -24,7 +24,7 @@ export function recentRanges(
 /** Null when nothing was spent, and so there is nothing to learn from. */
 export function limitAdvice(spending: readonly number[], limitMinor: number | null): LimitAdvice | null {
   const totalMinor = spending.reduce((sum, spentMinor) => sum + spentMinor, 0);
-  if (totalMinor === 0) return null;
+  if (totalMinor <= 0) return null;
   return {
     averageMinor: Math.round(totalMinor / spending.length),
     held: limitMinor === null ? null : spending.filter((spentMinor) => spentMinor <= limitMinor).length,
@@ -43,10 +43,15 @@ export function suggestedAnchor(
     .map((budget) => standingTerms(budget, today))
     .find((terms) => terms.active && terms.period === period);
   if (!model) return bucketAround(period === 'weekly' ? 'week' : 'month', today, weekStartsOn).start;
-  const { start } = cycleRangeAt(model, today);
-  const payday = dayOfMonth(model.anchorDate);
+  return runningAnchor(model, today);
+}
+
+/** An anchor that cuts time as a cycle does, and has its first period running today. */
+export function runningAnchor(cycle: Cycle, today: CalendarDate): CalendarDate {
+  const { start } = cycleRangeAt(cycle, today);
+  const payday = dayOfMonth(cycle.anchorDate);
   // A start that a short month has clamped would lose the 31st for good.
-  return period === 'monthly' && dayOfMonth(start) !== payday ? plusMonths(start, -1, payday) : start;
+  return cycle.period === 'monthly' && dayOfMonth(start) !== payday ? plusMonths(start, -1, payday) : start;
 }
 
 /** The start to offer when a budget is given another kind of period. */

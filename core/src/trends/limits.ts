@@ -8,9 +8,11 @@ export interface RangeLimit {
   carriedMinor: number;
   /** The range is made of whole budget periods. Otherwise the amount is spread by day, and binds nobody. */
   exact: boolean;
+  /** Some of the range is from before the budget began. */
+  isLookBack: boolean;
 }
 
-type Period = Pick<PeriodFigures, 'start' | 'end' | 'limitMinor' | 'carriedMinor'>;
+type Period = Pick<PeriodFigures, 'start' | 'end' | 'limitMinor' | 'carriedMinor' | 'isLookBack'>;
 
 /** The limit that applied over a range. Null unless the budget ran on every day of it. */
 export function limitOver(range: DateRange, periods: readonly Period[]): RangeLimit | null {
@@ -28,8 +30,11 @@ export function limitOver(range: DateRange, periods: readonly Period[]): RangeLi
   if (days < lengthInDays(range)) return null;
   const exact = touched[0]?.start === range.start && touched.at(-1)?.end === range.end;
   // Only the carry into the range is new money; later ones move it between the range's own periods.
-  const carriedMinor = exact ? (touched[0]?.carriedMinor ?? 0) : 0;
-  return { amountMinor: Math.round(amountMinor) + carriedMinor, carriedMinor, exact };
+  // A look back carries nothing on, so what each of its periods saves or draws for a bill counts.
+  const carrying = exact ? touched.filter((period, index) => index === 0 || period.isLookBack) : [];
+  const carriedMinor = carrying.reduce((sum, period) => sum + period.carriedMinor, 0);
+  const isLookBack = touched.some((period) => period.isLookBack);
+  return { amountMinor: Math.round(amountMinor) + carriedMinor, carriedMinor, exact, isLookBack };
 }
 
 /** How far an amount went past a limit that bound it; 0 when it did not. */

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { daysOf } from './buckets';
 import { changeBetween, comparableDays } from './comparison';
 import { recentRanges } from './limitAdvice';
-import { changeIn, planOverview } from './overview';
+import { aheadIn, changeBeside, changeIn, planOverview } from './overview';
 import type { PeriodChoice } from './periods';
 import { averageOf, trendOf } from './points';
 import { recountAll, spend, timelineOf, type SampleTransaction } from './testing/recount';
@@ -61,6 +61,44 @@ describe('the change from the previous period', () => {
     expect(change(transactions, '2025-03-05')).toBeNull();
     expect(change(transactions, '2026-12-01', { kind: 'year', steps: 0 })).toBeNull();
     expect(change(transactions, '2025-03-10', { kind: 'all', steps: 0 })).toBeNull();
+  });
+});
+
+describe('the change beside a figure', () => {
+  const progress = (transactions: SampleTransaction[]) =>
+    recountAll(transactions, planOverview({ kind: 'month', steps: 0 }, timelineOf(transactions, '2025-01-10')).ranges);
+  const rent = [spend('2024-12-03', 90_000), spend('2025-01-03', 90_000)];
+
+  it('gives way to what is dated ahead, so that 1,400 never reads as no change from 900', () => {
+    expect(changeBeside(progress(rent), { type: 'expense' })).toMatchObject({ differenceMinor: 0 });
+    const withMore = progress([...rent, spend('2025-01-28', 50_000)]);
+    expect([changeBeside(withMore, { type: 'expense' }), aheadIn(withMore, { type: 'expense' })]).toEqual([null, 50_000]);
+  });
+
+  it('is absent on the 10th for a salary that comes on the 25th', () => {
+    const salary = { ...spend('2024-12-25', 250_000, 'salary'), type: 'income' } as const;
+    expect(changeBeside(progress([...rent, salary]), { type: 'income' })).toBeNull();
+  });
+});
+
+describe('the comparisons on offer', () => {
+  const daily = daysOf({ start: '2023-06-20', end: '2023-06-30' }).map(({ start }) => spend(start, 1));
+  const offered = (choice: PeriodChoice, today: string) => planOverview(choice, timelineOf(daily, today)).comparisons;
+
+  it('are the previous period, the same one last year, and the usual', () => {
+    const comparisons = offered({ kind: 'month', steps: 0 }, '2025-03-10');
+    expect(comparisons.map(({ basis, earlier }) => [basis, earlier.length, earlier[0].end])).toEqual([
+      ['previous', 1, '2025-02-10'],
+      ['lastYear', 1, '2024-03-10'],
+      ['usual', 6, '2025-02-10'],
+    ]);
+  });
+
+  it('set a part year against the months that both have', () => {
+    expect(offered({ kind: 'year', steps: 0 }, '2024-10-10')).toEqual([
+      { basis: 'previous', isPart: true, now: { start: '2024-07-01', end: '2024-10-10' }, earlier: [{ start: '2023-07-01', end: '2023-10-10' }] },
+    ]);
+    expect(offered({ kind: 'year', steps: 0 }, '2024-06-10')).toEqual([]);
   });
 });
 

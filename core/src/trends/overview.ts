@@ -11,7 +11,7 @@ import {
   type Grain,
   type Timeline,
 } from './buckets';
-import { changeBetween, comparableDays, elapsedPart, type Change } from './comparison';
+import { changeBetween, comparableDays, comparisonsFor, elapsedPart, type Change, type Comparison } from './comparison';
 import { latestDate, rangeOfChoice, rangesBefore, type PeriodChoice } from './periods';
 import { tallyOf, type BucketTotals, type Subject } from './points';
 
@@ -22,6 +22,8 @@ export type ProgressRanges = {
   elapsed: Bucket[];
   /** The same days of earlier periods, nearest first, as far back as the ledger goes. */
   earlier: Bucket[];
+  /** All of the previous period, for what came after those same days. */
+  previous: Bucket[];
   /** The period, cut into days, months or years. */
   course: Bucket[];
   /** The days of the previous period, when `course` is in days. */
@@ -46,6 +48,7 @@ export function progressRanges(
     whole: [range],
     elapsed: elapsed ? [elapsed] : [],
     earlier: before.flatMap((earlier) => comparableDays(earlier, range, timeline) ?? []),
+    previous: before.slice(0, 1),
     course: bucketsWithin(range, grain, timeline.weekStartsOn),
     previousCourse: grain === 'day' && before[0] ? daysOf(before[0]) : [],
   };
@@ -63,8 +66,23 @@ export function changeIn({ elapsed, earlier }: Progress, subject: Subject): Chan
   return changeBetween(amountIn(earlier), amountIn(elapsed));
 }
 
+/** How much of a period's figure is dated after today. */
+export function aheadIn({ whole, elapsed }: Progress, subject: Subject): number {
+  return tallyOf(totalsOf(whole), subject).amountMinor - tallyOf(totalsOf(elapsed), subject).amountMinor;
+}
+
+/**
+ * The change to put beside a period's whole figure. There is none when part of the figure is dated ahead, since
+ * a change covers only the days that have passed, and none when neither period has anything in those days.
+ */
+export function changeBeside(progress: Progress, subject: Subject): Change | null {
+  const change = aheadIn(progress, subject) === 0 ? changeIn(progress, subject) : null;
+  return change && (change.beforeMinor !== 0 || change.differenceMinor !== 0) ? change : null;
+}
+
 export interface OverviewPlan {
   range: DateRange;
+  comparisons: Comparison[];
   courseGrain: Grain;
   trendGrain: Grain;
   /** `trend` is the run of periods up to the chosen one, for sparklines and comparisons. */
@@ -81,9 +99,10 @@ export function planOverview(choice: PeriodChoice, timeline: Timeline): Overview
   const shortGrain = lengthInDays(range) <= LONGEST_WEEKLY_TREND_DAYS ? 'week' : 'month';
   const trendGrain = courseGrain === 'day' ? shortGrain : courseGrain;
   const points = Math.max(TREND_POINTS, bucketsCovering(range, trendGrain, timeline.weekStartsOn).length);
+  const before = rangesBefore(choice, timeline, USUAL_PERIODS);
   const ranges = {
-    ...progressRanges(range, rangesBefore(choice, timeline, USUAL_PERIODS), courseGrain, timeline),
+    ...progressRanges(range, before, courseGrain, timeline),
     trend: bucketsUpTo(earlierOf(range.end, latestDate(timeline)), trendGrain, points, timeline),
   };
-  return { range, courseGrain, trendGrain, ranges };
+  return { range, comparisons: comparisonsFor(range, before, timeline), courseGrain, trendGrain, ranges };
 }

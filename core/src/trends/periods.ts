@@ -53,7 +53,7 @@ function wholeMonthsIn({ start, end }: DateRange): number | null {
 }
 
 /** The range that many of its own lengths later. One made of whole months moves by months. */
-function shiftRange(range: DateRange, steps: number): DateRange {
+export function shiftRange(range: DateRange, steps: number): DateRange {
   const months = wholeMonthsIn(range);
   const startAfter = (count: number): CalendarDate =>
     months ? plusMonths(range.start, months * count) : plusDays(range.start, lengthInDays(range) * count);

@@ -11,7 +11,7 @@ import { percentLabel, spentLabel } from '@/lib/budgets/wording';
 export function BudgetAlerts(): ReactNode {
   const ledger = useCurrentLedger();
   const lookOf = useBudgetLook();
-  const { open, dismiss } = useOpenAlerts(useCurrentProgress().data ?? []);
+  const { open, dismiss } = useOpenAlerts(useCurrentProgress().data);
   const denied = usePushPermission() === 'denied';
   const named = open.map((alert) => ({
     ...alert,
@@ -30,7 +30,7 @@ export function BudgetAlerts(): ReactNode {
       icon="bell-ring-outline"
       title={single ? alertTitle(first.name, first.period) : `${named.length} budget alerts`}
       message={denied ? `${figures}. Notifications are blocked; see Settings.` : `${figures}.`}
-      action={{ label: 'Dismiss', onPress: () => dismiss(named.map(({ alertId }) => alertId)) }}
+      action={{ label: 'Dismiss', onPress: dismiss }}
     />
   );
 }

@@ -1,5 +1,5 @@
+import type { Forecast } from '@cashflow/core/budgets/forecast';
 import { shareUsed, type Usage } from '@cashflow/core/budgets/history';
-import type { Pace } from '@cashflow/core/budgets/pace';
 import { reachesAlert } from '@cashflow/core/budgets/threshold';
 import type { ReactNode } from 'react';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -9,20 +9,20 @@ import { useColors } from '@/lib/theme/useColors';
 interface Props {
   label: string;
   usage: Usage;
-  /** Null for a finished period. */
-  pace: Pace | null;
+  /** These two are for a period that is still running. */
+  forecast?: Pick<Forecast, 'evenShare' | 'runsOutOn'>;
   alertPercent?: number | null;
 }
 
-export function BudgetBar({ label, usage, pace, alertPercent = null }: Props): ReactNode {
+export function BudgetBar({ label, usage, forecast, alertPercent = null }: Props): ReactNode {
   const colors = useColors();
-  const withinLimit = pace && reachesAlert(usage, alertPercent) ? colors.warningBar : colors.incomeBar;
+  const warns = forecast?.runsOutOn || reachesAlert(usage, alertPercent);
   return (
     <ProgressBar
       label={label}
       fraction={shareUsed(usage)}
-      color={isOver(usage) ? colors.expenseBar : withinLimit}
-      marker={pace && !isOver(usage) ? pace.evenShare : undefined}
+      color={isOver(usage) ? colors.expenseBar : warns ? colors.warningBar : colors.incomeBar}
+      marker={isOver(usage) ? undefined : forecast?.evenShare}
     />
   );
 }

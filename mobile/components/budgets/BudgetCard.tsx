@@ -1,5 +1,5 @@
+import type { Forecast } from '@cashflow/core/budgets/forecast';
 import type { BudgetProgress } from '@cashflow/core/budgets/overview';
-import { paceOf } from '@cashflow/core/budgets/pace';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -15,6 +15,9 @@ import {
   isOver,
   outOfLabel,
   percentLabel,
+  perDayLabel,
+  runsOutLabel,
+  setAsideLabels,
   spentLabel,
 } from '@/lib/budgets/wording';
 import { rangeLabel } from '@/lib/locale/dates';
@@ -28,39 +31,53 @@ import { Spread } from './Spread';
 interface Props extends BudgetProgress {
   /** Its period differs from the one that heads the list. */
   showDates: boolean;
+  /** For the current period. */
+  forecast?: Forecast;
 }
 
-export function BudgetCard({ budget, period, showDates }: Props): ReactNode {
+export function BudgetCard({ budget, period, showDates, forecast }: Props): ReactNode {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
   const editable = !useReadOnlyReason(ledger);
   const category = useBudgetLook()(budget.categoryId);
 
   const { currency } = ledger;
-  const pace = paceOf(period, today);
+  const running = period.end >= today;
+  // A budget for all spending is the screen's answer.
+  const leads = budget.categoryId === null;
   const over = isOver(period);
   const spent = spentLabel(period, currency);
   const balance = balanceLabel(period, currency, period.end < today);
-  const perDay = pace && period.leftMinor > 0 ? `${moneyLabel(pace.perDayMinor, currency)} a day` : null;
-  const notes = [showDates && rangeLabel(period, today), carriedLabel(period, currency)].filter(Boolean);
-  const spoken = [category.name, spent, percentLabel(period), balance, perDay, ...notes].filter(Boolean);
+  const runsOut = forecast && runsOutLabel(forecast, today);
+  const perDay = forecast && perDayLabel(forecast, currency);
+  const notes = [
+    showDates && rangeLabel(period, today),
+    carriedLabel(period, currency),
+    ...(forecast ? setAsideLabels(forecast, currency) : []),
+  ].filter(Boolean);
+  const spoken = [category.name, spent, percentLabel(period), balance, perDay, runsOut, ...notes].filter(Boolean);
 
   return (
-    <Card flush alarming={over}>
+    <Card flush alarming={over} wash={leads && !over ? ledger.color : undefined}>
       <Touchable
         aria-label={spoken.join(', ')}
-        onPress={() => openBudgetTrend(budget, pace ? undefined : period.end)}
+        onPress={() => openBudgetTrend(budget, running ? undefined : period.end)}
         style={styles.body}
       >
         <View style={editable && styles.besideButton}>
           <BudgetName category={category} />
         </View>
+        {leads && (
+          <Text tabular variant="figure" tone={over ? 'expense' : 'text'}>
+            {balance}
+          </Text>
+        )}
         <Spread>
           <Text tabular tone="muted" variant="caption">
             <Text tabular variant="strong" weight="bold">
-              {moneyLabel(period.spentMinor, currency)}
+              {moneyLabel(Math.abs(period.spentMinor), currency)}
             </Text>{' '}
-            {outOfLabel(period, currency)}
+            {period.spentMinor < 0 ? 'refunded' : outOfLabel(period, currency)}
           </Text>
           <Text tabular variant="label" weight="semibold" tone={over ? 'expense' : 'text'}>
             {percentLabel(period)}
@@ -69,16 +86,19 @@ export function BudgetCard({ budget, period, showDates }: Props): ReactNode {
         <BudgetBar
           label={`${category.name} budget`}
           usage={period}
-          pace={pace}
-          alertPercent={budget.alertPercent}
+          forecast={forecast}
+          alertPercent={running ? budget.alertPercent : null}
         />
         <Spread>
-          <Text tabular variant="label" weight="semibold" tone={over ? 'expense' : 'text'}>
-            {balance}
+          <Text tabular variant="caption" tone="muted">
+            <Text tabular variant="label" weight="semibold" tone={over ? 'expense' : 'text'}>
+              {leads ? perDay : balance}
+            </Text>
+            {!leads && perDay ? ` · ${perDay}` : ''}
           </Text>
-          {perDay ? (
-            <Text tabular variant="caption" tone="muted">
-              {perDay}
+          {runsOut ? (
+            <Text variant="label" weight="semibold" tone="warning">
+              {runsOut}
             </Text>
           ) : null}
         </Spread>
@@ -93,8 +113,8 @@ export function BudgetCard({ budget, period, showDates }: Props): ReactNode {
           <IconButton
             icon="pencil-outline"
             tone="muted"
-            label={pace ? `Edit the ${category.name} budget` : `Correct the ${category.name} limit`}
-            onPress={() => openBudgetForm(budget, pace ? undefined : period)}
+            label={running ? `Edit the ${category.name} budget` : `Correct the ${category.name} limit`}
+            onPress={() => openBudgetForm(budget, running ? undefined : period)}
           />
         </View>
       )}

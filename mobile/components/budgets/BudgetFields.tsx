@@ -1,4 +1,5 @@
-import { sameCycle } from '@cashflow/core/budgets/cycles';
+import { convertLimit, sameLength } from '@cashflow/core/budgets/cycles';
+import { isBlank } from '@cashflow/core/budgets/history';
 import { budgetState } from '@cashflow/core/budgets/overview';
 import { hasFinishedPeriod, periodToEdit, standingTerms } from '@cashflow/core/budgets/periods';
 import { standingDate, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
@@ -12,14 +13,16 @@ import { SwitchField } from '@/components/ui/form/SwitchField';
 import { AmountField, TextField } from '@/components/ui/form/TextField';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
-import { useBudgetableCategories } from '@/hooks/useBudgets';
-import { useBook, useCurrentLedger, useUser } from '@/hooks/useLedgers';
+import { useBudgetable, useBudgetHistories, useBudgetLook } from '@/hooks/useBudgets';
+import { useCurrentLedger, useUser } from '@/hooks/useLedgers';
 import { usePushPermission } from '@/hooks/usePushPermission';
 import { useToday } from '@/hooks/useToday';
-import { dateLabel } from '@/lib/locale/dates';
+import { balanceLabel, cycleLabel } from '@/lib/budgets/wording';
+import { dateLabel, rangeLabel } from '@/lib/locale/dates';
 import { amountRule, amountText, moneyLabel } from '@/lib/locale/money';
+import { ALL_SPENDING_PARAM } from '@/lib/trends/links';
 import { CycleFields } from './CycleFields';
-import { alertRule, typedCycle, type BudgetControl, type TypedBudget } from './formRules';
+import { alertRule, coveredBy, typedCycle, type BudgetControl, type TypedBudget } from './formRules';
 import { LimitAdvice } from './LimitAdvice';
 
 interface Props {
@@ -32,17 +35,21 @@ export function BudgetFields({ control, budget }: Props): ReactNode {
   const ledger = useCurrentLedger();
   const { currency } = ledger;
   const today = useToday(ledger);
-  const categories = useBudgetableCategories(budget);
+  const lookOf = useBudgetLook();
+  const choices = useBudgetable(budget).map((id) => ({ ...lookOf(id), id: id ?? ALL_SPENDING_PARAM }));
   const typed = useWatch({ control }) as TypedBudget;
   const { field: limit } = useController({ control, name: 'limit' });
-  const category = useBook(ledger.id).categoriesById.get(typed.categoryId);
+  const category = typed.categoryId ? lookOf(coveredBy(typed.categoryId)) : null;
   const cycle = typedCycle(typed);
   const limitMinor = amountRule(currency).safeParse(typed.limit).data ?? null;
   const alertHint = useAlertHint(alertRule.safeParse(typed.alert).data ?? null, limitMinor, typed.rollover);
-  const inSameCycle =
-    budget &&
+  const rolloverHint = useRolloverHint(budget, typed.rollover);
+  const standing = budget && standingTerms(budget, today);
+  const isConverted = standing && cycle && !sameLength(standing, cycle) && limitMinor === convertLimit(standing.limitMinor, standing, cycle);
+  const hasScope =
+    standing &&
     cycle &&
-    sameCycle(cycle, standingTerms(budget, today)) &&
+    sameLength(cycle, standing) &&
     standingDate(budget, today) === today &&
     budgetState(budget, today) === 'running';
 
@@ -56,14 +63,14 @@ export function BudgetFields({ control, budget }: Props): ReactNode {
             control={control}
             name="categoryId"
             label="Category"
-            options={categoryOptions(categories)}
+            options={categoryOptions(choices)}
           />
         )}
         <View>
-          <AmountField control={control} name="limit" label="Limit" currency={currency} />
+          <AmountField control={control} name="limit" label="Limit" currency={currency} hint={isConverted ? `As much a year as ${moneyLabel(standing.limitMinor, currency)} ${cycleLabel(standing).toLowerCase()}.` : undefined} />
           {category && cycle ? (
             <LimitAdvice
-              categoryId={category.id}
+              categoryId={coveredBy(typed.categoryId)}
               cycle={cycle}
               limitMinor={limitMinor}
               onUse={(amountMinor) => limit.onChange(amountText(amountMinor, currency))}
@@ -71,7 +78,7 @@ export function BudgetFields({ control, budget }: Props): ReactNode {
           ) : null}
         </View>
       </Group>
-      {inSameCycle ? <ScopeChoice control={control} budget={budget} /> : null}
+      {hasScope ? <ScopeChoice control={control} budget={budget} isRecut={cycle.anchorDate !== standing.anchorDate} /> : null}
       <CycleFields control={control} budget={budget} />
       <Group>
         <TextField
@@ -86,14 +93,26 @@ export function BudgetFields({ control, budget }: Props): ReactNode {
           control={control}
           name="rollover"
           label="Rollover"
-          hint="Carry what is left, or overspent, into the next period"
+          hint={rolloverHint}
         />
       </Group>
     </>
   );
 }
 
-function ScopeChoice({ control, budget }: Required<Props>): ReactNode {
+function useRolloverHint(budget: BudgetTimeline | undefined, rollover: boolean): string {
+  const ledger = useCurrentLedger();
+  const today = useToday(ledger);
+  const current = budget && periodToEdit(budget, today);
+  const eve = plusDays(current?.start ?? today, -1);
+  const { data } = useBudgetHistories(budget && rollover && !current?.rollover ? [budget] : [], { start: eve, end: eve });
+  const last = data?.histories[0]?.periods[0];
+  const hint = 'Carry what is left, or overspent, into the next period';
+  if (!last || last.isLookBack || last.leftMinor === 0 || isBlank(last, data.firstTransactionDate)) return hint;
+  return `${hint}. It starts now, with ${rangeLabel(last, today)}: ${balanceLabel(last, ledger.currency, false)}`;
+}
+
+function ScopeChoice({ control, budget, isRecut }: Required<Props> & { isRecut: boolean }): ReactNode {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
   const { field } = useController({ control, name: 'scope' });
@@ -110,7 +129,7 @@ function ScopeChoice({ control, budget }: Required<Props>): ReactNode {
         />
         <Row
           title="Only this period"
-          subtitle={`Back to ${usual} on ${next}`}
+          subtitle={`Back to ${usual} ${isRecut ? 'after it' : `on ${next}`}`}
           selected={field.value === 'once'}
           onPress={() => field.onChange('once')}
         />

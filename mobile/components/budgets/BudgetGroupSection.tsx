@@ -1,6 +1,6 @@
-import { combinedUsage, progressOn, type BudgetGroup } from '@cashflow/core/budgets/overview';
+import { oneForEachCategory, progressOfGroup, type BudgetGroup, type BudgetProgress } from '@cashflow/core/budgets/overview';
 import { periodToEdit } from '@cashflow/core/budgets/periods';
-import { valueOn } from '@cashflow/core/budgets/timeline';
+import { cycleOn } from '@cashflow/core/budgets/timeline';
 import { daysBetween, plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';
 import { countOf } from '@cashflow/core/text/plural';
 import { useState, type ReactNode } from 'react';
@@ -9,69 +9,83 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
-import { useBudgetHistories } from '@/hooks/useBudgets';
+import { useForecasts } from '@/hooks/useBudgets';
 import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { cycleLabel, periodNoun } from '@/lib/budgets/wording';
 import { rangeLabel } from '@/lib/locale/dates';
 import { BudgetCard } from './BudgetCard';
 import { BudgetTotalCard } from './BudgetTotalCard';
+import { OutsideBudgets } from './OutsideBudgets';
+import { useBudgetsIn } from './useBudgetsIn';
+
+interface Props {
+  group: BudgetGroup;
+  /** The first group also accounts for what no budget covers. */
+  isFirst: boolean;
+}
 
 /** The budgets that share a cycle, under one stepper. */
-export function BudgetGroupSection({ group }: { group: BudgetGroup }): ReactNode {
+export function BudgetGroupSection({ group, isFirst }: Props): ReactNode {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
-  const categoryOrder = [null, ...useRecords(ledger.id, 'category').map(({ id }) => id)];
+  const categoryOrder = useRecords(ledger.id, 'category').map(({ id }) => id);
   const [pastDate, setPastDate] = useState<CalendarDate | null>(null);
   const [lead] = group.budgets;
-  const asked = pastDate ?? today;
-  const { data, error } = useBudgetHistories(group.budgets, { start: asked, end: asked });
+  const asked = periodToEdit(lead, pastDate ?? today);
+  const { data, error } = useBudgetsIn(ledger.id, asked, pastDate ?? today);
 
   // The heading follows the figures, so that it never names one period over another's cards.
-  const date = data?.range.start ?? asked;
-  const period = periodToEdit(lead, date);
-  const isCurrent = period.end >= today;
-  const cycle = valueOn(lead.cycles, date, lead.cycles[0].value);
-  const daysLeft = daysBetween(today, period.end) + 1;
+  const range = data?.range ?? asked;
+  const isCurrent = range.end >= today;
+  const loaded = useForecasts(data !== undefined);
+  const forecasts = isCurrent ? loaded : null;
+  const cycle = cycleOn(lead, range.start);
+  const daysLeft = daysBetween(today, range.end) + 1;
   const timeLeft = daysLeft === 1 ? 'last day' : `${countOf(daysLeft, 'day')} left`;
 
-  const progress = progressOn(data?.histories ?? [], date);
-  const cards = [...progress].sort(
-    (a, b) => categoryOrder.indexOf(a.budget.categoryId) - categoryOrder.indexOf(b.budget.categoryId),
+  const shown = progressOfGroup(data?.progress ?? [], group, range);
+  const overall = shown.filter(({ budget }) => budget.categoryId === null);
+  const place = ({ budget }: BudgetProgress): number => categoryOrder.indexOf(budget.categoryId ?? '');
+  const byCategory = shown.filter((each) => !overall.includes(each)).sort((a, b) => place(a) - place(b));
+  const cardOf = (card: BudgetProgress): ReactNode => (
+    <BudgetCard
+      key={card.budget.id}
+      {...card}
+      forecast={forecasts?.[card.budget.id]}
+      showDates={card.period.start !== range.start || card.period.end !== range.end}
+    />
   );
 
-  const from = periodToEdit(lead, asked);
   const stepForward = (): void => {
-    const { end } = periodToEdit(lead, plusDays(from.end, 1));
+    const { end } = periodToEdit(lead, plusDays(asked.end, 1));
     setPastDate(end < today ? end : null);
   };
 
   return (
     <>
       <Stepper
-        label={rangeLabel(period, today)}
+        label={rangeLabel(range, today)}
         unit={periodNoun(cycle)}
         caption={`${cycleLabel(cycle)} · ${isCurrent ? timeLeft : 'finished'}`}
-        onPrevious={from.start > lead.start ? () => setPastDate(plusDays(from.start, -1)) : undefined}
+        onPrevious={asked.start > lead.start ? () => setPastDate(plusDays(asked.start, -1)) : undefined}
         onNext={pastDate ? stepForward : undefined}
       />
       {error ? <Failure error={error} /> : null}
       {!data && !error && <Skeleton height={124} />}
-      {data && cards.length === 0 && (
+      {data && shown.length === 0 && (
         <Card>
           <Text tone="muted" align="center">
             No budget was running in this period.
           </Text>
         </Card>
       )}
-      {cards.length > 1 && <BudgetTotalCard total={{ ...period, ...combinedUsage(progress) }} />}
-      {cards.map((card) => (
-        <BudgetCard
-          key={card.budget.id}
-          {...card}
-          showDates={card.period.start !== period.start || card.period.end !== period.end}
-        />
-      ))}
+      {overall.map(cardOf)}
+      {overall.length === 0 && byCategory.length > 1 && (
+        <BudgetTotalCard progress={oneForEachCategory(byCategory)} forecasts={forecasts} />
+      )}
+      {data && isFirst && byCategory.length > 0 && <OutsideBudgets {...data} />}
+      {byCategory.map(cardOf)}
     </>
   );
 }

@@ -1,7 +1,7 @@
-import { anchorForChange, suggestedAnchor } from '@cashflow/core/trends/limitAdvice';
+import { anchorForChange, runningAnchor, suggestedAnchor } from '@cashflow/core/trends/limitAdvice';
 import { cycleRangeAt, sameCycle, type Cycle, type PeriodKind } from '@cashflow/core/budgets/cycles';
-import { cycleChangeDate } from '@cashflow/core/budgets/cycleChange';
-import { hasFinishedPeriod, periodToEdit, standingTerms } from '@cashflow/core/budgets/periods';
+import { beginsAgain, cycleChangeDate, reachesBack } from '@cashflow/core/budgets/cycleChange';
+import { periodToEdit, standingTerms } from '@cashflow/core/budgets/periods';
 import { standingDate, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import { laterOf, plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';
 import { useRef, type ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { DateRow } from '@/components/ui/form/DateField';
 import { PickerRow } from '@/components/ui/form/PickerField';
 import { TextField } from '@/components/ui/form/TextField';
 import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
 import { useBudgets } from '@/hooks/useBudgets';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
@@ -28,7 +29,7 @@ function explain(cycle: Cycle, budget: BudgetTimeline | undefined, today: Calend
   if (budget && sameCycle(cycle, standingTerms(budget, today)) && standingDate(budget, today) === today) {
     return `This period: ${rangeLabel(periodToEdit(budget, today), today)}`;
   }
-  if (!budget || !hasFinishedPeriod(budget, today)) {
+  if (!budget || beginsAgain(budget, cycle, today)) {
     const range = rangeLabel(cycleRangeAt(cycle, laterOf(today, cycle.anchorDate)), today);
     return `${cycle.anchorDate > today ? 'First' : 'This'} period: ${range}`;
   }
@@ -36,10 +37,13 @@ function explain(cycle: Cycle, budget: BudgetTimeline | undefined, today: Calend
   const first = rangeLabel({ start, end: cycleRangeAt(cycle, start).end }, today);
   const cutShort = { start: periodToEdit(budget, today).start, end: plusDays(start, -1) };
   const begins = `This cycle and limit begin with ${first}.`;
+  if (reachesBack(budget, cycle, today)) {
+    return `Its history gains the periods from ${dateLabel(cycle.anchorDate)}, at its first limit. Finished periods stay as they were. This period: ${first}`;
+  }
   if (start === cutShort.start) return `${begins} Finished periods stay as they were.`;
   return start > today
-    ? `The old cycle and limit run until ${dateLabel(cutShort.end, 'day')}. ${begins}`
-    : `${rangeLabel(cutShort, today)} becomes a finished period, with the whole old limit. That cannot be undone. ${begins}`;
+    ? `The old cycle and limit run until ${dateLabel(cutShort.end, 'day')}, with a share of the limit for a period that is cut short. ${begins}`
+    : `${rangeLabel(cutShort, today)} becomes a finished period, with its share of the old limit. That cannot be undone. ${begins}`;
 }
 
 export function CycleFields({
@@ -69,6 +73,10 @@ export function CycleFields({
     anchor.onChange(date);
   }
 
+  // Someone who picks the coming payday usually wants the days until then covered too.
+  const isWaiting = cycle && cycle.anchorDate > today && (!budget || budget.start > today);
+  const running = isWaiting ? runningAnchor(cycle, today) : null;
+
   return (
     <Group>
       <PickerRow label="Period" options={PERIODS} value={period.value} onChange={choosePeriod} />
@@ -82,6 +90,15 @@ export function CycleFields({
         error={fieldState.error?.message}
         hint={cycle ? explain(cycle, budget, today) : undefined}
       />
+      {running && cycle ? (
+        <Row
+          icon="play-outline"
+          title="Start now instead"
+          subtitle={`The same cycle, with ${rangeLabel(cycleRangeAt(cycle, today), today)}`}
+          trailing={null}
+          onPress={() => chooseAnchor(running)}
+        />
+      ) : null}
     </Group>
   );
 }

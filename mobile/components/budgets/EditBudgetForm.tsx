@@ -1,6 +1,6 @@
 import { deleteBudgetChanges, editBudgetChanges } from '@cashflow/core/budgets/edits';
 import { budgetFields } from '@cashflow/core/budgets/fields';
-import { periodToEdit } from '@cashflow/core/budgets/periods';
+import { periodToEdit, standingTerms } from '@cashflow/core/budgets/periods';
 import { standingDate, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { useState, type ReactNode } from 'react';
@@ -19,11 +19,13 @@ import { amountText } from '@/lib/locale/money';
 import { ALL_SPENDING_PARAM } from '@/lib/trends/links';
 import { BudgetFields } from './BudgetFields';
 import { budgetFormRule, editBetween, type ParsedBudget } from './formRules';
+import { useLimitForCycle } from './useLimitForCycle';
 
 /** The limit on show is the one in force, also when it was set for this period only. */
 function valuesOf(budget: BudgetTimeline, today: CalendarDate): ParsedBudget {
   const { limitMinor, isException } = periodToEdit(budget, standingDate(budget, today));
-  return { ...budgetFields(budget, today), limitMinor, scope: isException ? 'once' : 'onward' };
+  const fields = budgetFields(budget, today);
+  return isException ? { ...fields, limitMinor, scope: 'once' } : { ...fields, scope: 'onward' };
 }
 
 interface Props {
@@ -45,6 +47,8 @@ export function EditBudgetForm({ budget, onDelete }: Props): ReactNode {
     days: String(customDays ?? 14),
     alert: alertPercent?.toString() ?? '',
   });
+
+  useLimitForCycle(form, before, standingTerms(budget, today).limitMinor, ledger.currency);
 
   function save(values: ParsedBudget): Promise<void> {
     if (values.alertPercent !== null) askForPushPermission().catch(showError);

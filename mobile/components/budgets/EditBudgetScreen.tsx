@@ -9,6 +9,7 @@ import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { goBack } from '@/lib/navigation/goBack';
 import { EditBudgetForm } from './EditBudgetForm';
 import { PeriodLimitForm } from './PeriodLimitForm';
+import { RetiredBudgetScreen } from './RetiredBudgetScreen';
 
 export function EditBudgetScreen(): ReactNode {
   const params = useLocalSearchParams<{ id: string; period?: string }>();
@@ -18,6 +19,7 @@ export function EditBudgetScreen(): ReactNode {
   const [deletedHere, setDeletedHere] = useState<typeof live>();
   const budget = live ?? deletedHere;
 
+  if (budget?.retired) return <RetiredBudgetScreen budget={budget} onDelete={() => setDeletedHere(budget)} />;
   if (readOnly) return <Redirect href="/budgets" />;
   if (!budget) {
     return (

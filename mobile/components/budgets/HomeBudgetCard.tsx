@@ -1,5 +1,4 @@
 import { budgetState } from '@cashflow/core/budgets/overview';
-import { paceOf } from '@cashflow/core/budgets/pace';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,10 +9,10 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useBudgets, useBudgetLook, useCurrentProgress } from '@/hooks/useBudgets';
+import { useBudgets, useBudgetLook, useCurrentProgress, useForecasts } from '@/hooks/useBudgets';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
-import { balanceLabel, isOver, percentLabel } from '@/lib/budgets/wording';
+import { balanceLabel, isOver, percentLabel, runsOutLabel } from '@/lib/budgets/wording';
 import { SPACE } from '@/lib/theme/tokens';
 import { BudgetAlerts } from './BudgetAlerts';
 import { BudgetBar } from './BudgetBar';
@@ -32,6 +31,7 @@ export function HomeBudgetCard(): ReactNode {
   const budgets = useBudgets();
   const editable = !useReadOnlyReason(ledger);
   const { data, error } = useCurrentProgress();
+  const forecasts = useForecasts(!!data?.length);
   const running = budgets.filter((budget) => budgetState(budget, today) === 'running').length;
 
   if (budgets.length === 0 && editable) {
@@ -50,12 +50,14 @@ export function HomeBudgetCard(): ReactNode {
 
   const rows = data?.slice(0, BARS).map(({ budget, period }) => {
     const category = lookOf(budget.categoryId);
+    const forecast = forecasts[budget.id];
+    const runsOut = forecast && runsOutLabel(forecast, today);
     const figures = [balanceLabel(period, ledger.currency, false), percentLabel(period)].filter(Boolean);
     return (
       <Touchable
         key={budget.id}
         feedback="shade"
-        aria-label={`Budget for ${category.name}, ${figures.join(', ')}`}
+        aria-label={`Budget for ${category.name}, ${[...figures, runsOut].filter(Boolean).join(', ')}`}
         onPress={() => openBudgetTrend(budget)}
         style={styles.row}
       >
@@ -68,9 +70,14 @@ export function HomeBudgetCard(): ReactNode {
         <BudgetBar
           label={`${category.name} budget`}
           usage={period}
-          pace={paceOf(period, today)}
+          forecast={forecast}
           alertPercent={budget.alertPercent}
         />
+        {runsOut ? (
+          <Text variant="caption" tone="warning">
+            {runsOut}
+          </Text>
+        ) : null}
       </Touchable>
     );
   });

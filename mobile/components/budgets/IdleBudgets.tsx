@@ -1,17 +1,14 @@
-import { deleteBudgetChanges } from '@cashflow/core/budgets/edits';
 import { budgetState } from '@cashflow/core/budgets/overview';
 import { standingTerms } from '@cashflow/core/budgets/periods';
 import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { ReactNode } from 'react';
 import { Group } from '@/components/ui/Group';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { useBudgets, useBudgetLook, useBudgetWrite } from '@/hooks/useBudgets';
+import { useBudgets, useBudgetLook } from '@/hooks/useBudgets';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { cycleLabel } from '@/lib/budgets/wording';
-import { showError } from '@/lib/feedback/toast';
 import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import { openBudgetForm, openBudgetTrend } from './navigation';
@@ -37,23 +34,10 @@ function IdleBudgetRow({ budget }: { budget: BudgetTimeline }): ReactNode {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
   const editable = !useReadOnlyReason(ledger);
-  const write = useBudgetWrite();
   const category = useBudgetLook()(budget.categoryId);
   const row = { title: category.name, icon: category.icon, iconColor: category.color };
 
-  if (budget.retired) {
-    const remove = (): void => void write((clock) => deleteBudgetChanges(budget, clock)).catch(showError);
-    const label = `Delete the ${category.name} budget`;
-    return (
-      <Row
-        {...row}
-        subtitle="Its category was deleted"
-        trailing={
-          editable && <IconButton icon="trash-can-outline" tone="muted" label={label} onPress={remove} />
-        }
-      />
-    );
-  }
+  if (budget.retired) return <Row {...row} subtitle="Its category was deleted" onPress={() => openBudgetForm(budget)} />;
 
   const terms = standingTerms(budget, today);
   const startStyle = budget.start.slice(0, 4) === today.slice(0, 4) ? 'day' : 'dayYear';

@@ -14,7 +14,8 @@ import { SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 
 interface Props {
-  categoryId: string;
+  /** Null is all spending. */
+  categoryId: string | null;
   cycle: Cycle;
   /** Null while none is typed. */
   limitMinor: number | null;

@@ -1,4 +1,3 @@
-import { suggestedAnchor } from '@cashflow/core/trends/limitAdvice';
 import { newBudgetChanges } from '@cashflow/core/budgets/edits';
 import { mayAddBudget } from '@cashflow/core/plans/limits';
 import { randomUUID } from 'expo-crypto';
@@ -9,22 +8,20 @@ import { FormPage } from '@/components/ui/form/FormPage';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
-import { useBudgetableCategories, useBudgets, useBudgetWrite } from '@/hooks/useBudgets';
+import { useBudgetable, useBudgets, useBudgetWrite, useDefaultCycle } from '@/hooks/useBudgets';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { askForPushPermission } from '@/hooks/usePushPermission';
-import { useToday } from '@/hooks/useToday';
 import { showError } from '@/lib/feedback/toast';
-import { FIRST_WEEKDAY } from '@/lib/locale/week';
 import { paywallHref } from '@/lib/navigation/paywall';
 import { BudgetFields } from './BudgetFields';
-import { budgetFormRule, type ParsedBudget } from './formRules';
+import { budgetFormRule, coveredBy, type ParsedBudget } from './formRules';
 
 const TITLE = 'New budget';
 
 export function NewBudgetScreen(): ReactNode {
   const ledger = useCurrentLedger();
   const readOnly = useReadOnlyReason(ledger);
-  const categories = useBudgetableCategories();
+  const categories = useBudgetable();
   const held = useBudgets().length;
   // Judged on opening: the budget that this form saves may be the last one allowed.
   const [atOpening] = useState({ held, free: categories.length });
@@ -45,17 +42,17 @@ export function NewBudgetScreen(): ReactNode {
 }
 
 function NewBudgetForm(): ReactNode {
-  const { categoryId } = useLocalSearchParams<{ categoryId?: string }>();
+  const { categoryId = '' } = useLocalSearchParams<{ categoryId?: string }>();
   const ledger = useCurrentLedger();
-  const today = useToday(ledger);
+  const { period, customDays, anchorDate } = useDefaultCycle();
   const write = useBudgetWrite();
   const form = useZodForm(budgetFormRule(ledger.currency), {
-    categoryId: useBudgetableCategories().find(({ id }) => id === categoryId)?.id ?? '',
+    categoryId: useBudgetable().includes(coveredBy(categoryId)) ? categoryId : '',
     limit: '',
     scope: 'onward',
-    period: 'monthly',
-    days: '14',
-    anchorDate: suggestedAnchor('monthly', useBudgets(), today, FIRST_WEEKDAY),
+    period,
+    days: String(customDays ?? 14),
+    anchorDate,
     alert: '',
     rollover: false,
     active: true,

@@ -1,6 +1,6 @@
+import type { Forecast } from '@cashflow/core/budgets/forecast';
 import type { PeriodFigures } from '@cashflow/core/budgets/history';
 import type { BudgetProgress } from '@cashflow/core/budgets/overview';
-import { paceOf } from '@cashflow/core/budgets/pace';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -20,10 +20,13 @@ import { Spread } from './Spread';
 interface Props extends BudgetProgress {
   /** The nearest earlier period with the usual limit. */
   usualBefore?: PeriodFigures;
+  forecast?: Forecast;
 }
 
 function limitNote({ period, usualBefore }: Props, currency: string): { label: string; icon: string } | null {
+  if (period.isLookBack) return { label: 'Look back', icon: 'history' };
   if (period.isException) return { label: 'Limit for this period only', icon: 'pin-outline' };
+  if (period.isCutShort) return { label: 'Cut short: its share of the limit', icon: 'content-cut' };
   if (!usualBefore || usualBefore.limitMinor === period.limitMinor) return null;
   const before = moneyLabel(usualBefore.limitMinor, currency);
   return period.limitMinor > usualBefore.limitMinor
@@ -32,20 +35,22 @@ function limitNote({ period, usualBefore }: Props, currency: string): { label: s
 }
 
 export function PeriodRow(props: Props): ReactNode {
-  const { budget, period } = props;
+  const { budget, period, forecast } = props;
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
-  const editable = !useReadOnlyReason(ledger);
-  const pace = paceOf(period, today);
+  const editable = !useReadOnlyReason(ledger) && !period.isLookBack && !budget.retired;
+  const running = period.end >= today;
+  // A retired budget's transactions now lie among another category's.
+  const Body = budget.retired ? View : Touchable;
   const dates = rangeLabel(period, today);
-  const spent = `${spentLabel(period, ledger.currency)}${pace ? ' so far' : ''}`;
-  const balance = balanceLabel(period, ledger.currency, !pace);
+  const spent = `${spentLabel(period, ledger.currency)}${running ? ' so far' : ''}`;
+  const balance = balanceLabel(period, ledger.currency, !running);
   const carried = carriedLabel(period, ledger.currency);
   const note = limitNote(props, ledger.currency);
 
   return (
     <View style={styles.row}>
-      <Touchable
+      <Body
         feedback="shade"
         aria-label={[dates, balance, spent, carried, note?.label].filter(Boolean).join(', ')}
         onPress={() => openPeriodTransactions(budget, period)}
@@ -57,7 +62,7 @@ export function PeriodRow(props: Props): ReactNode {
             {balance}
           </Text>
         </Spread>
-        <BudgetBar label={dates} usage={period} pace={pace} alertPercent={budget.alertPercent} />
+        <BudgetBar label={dates} usage={period} forecast={forecast} alertPercent={running ? budget.alertPercent : null} />
         <View>
           <Text tabular variant="caption" tone="muted">
             {spent}
@@ -73,7 +78,7 @@ export function PeriodRow(props: Props): ReactNode {
             <Badge {...note} />
           </View>
         ) : null}
-      </Touchable>
+      </Body>
       {editable && (
         <View style={styles.button}>
           <IconButton

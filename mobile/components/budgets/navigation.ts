@@ -7,13 +7,23 @@ export function openNewBudget(categoryId?: string): void {
   router.push({ pathname: '/budget/new', params: categoryId ? { categoryId } : {} });
 }
 
+export function openSuggestedBudgets(): void {
+  router.push('/budget/suggested');
+}
+
+export function openBudgetGrid(): void {
+  router.push('/budget/history');
+}
+
 /** With a period, the form corrects that period's limit and nothing else. */
 export function openBudgetForm({ id }: BudgetTimeline, period?: DateRange): void {
   router.push({ pathname: '/budget/[id]', params: { id, ...(period && { period: period.start }) } });
 }
 
-/** With a date, the trend opens at that day's period. */
-export function openBudgetTrend({ id, categoryId }: BudgetTimeline, date?: CalendarDate): void {
+/** With a date, the trend opens at that day's period. A retired budget has only its own page. */
+export function openBudgetTrend(budget: BudgetTimeline, date?: CalendarDate): void {
+  if (budget.retired) return openBudgetForm(budget);
+  const { id, categoryId } = budget;
   router.push({
     pathname: '/category/[id]',
     params: { id: categoryId ?? ALL_SPENDING_PARAM, budgetId: id, ...(date && { date }) },

@@ -5,22 +5,24 @@ import type { Subject } from '@cashflow/core/trends/points';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { BudgetHistorySection } from '@/components/budgets/BudgetHistorySection';
 import { NothingToChart } from '@/components/insights/NothingToChart';
+import { Staged } from '@/components/insights/Staged';
+import { WhySection } from '@/components/insights/WhySection';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented, type Choice } from '@/components/ui/Segmented';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
-import { useCategoryLook } from '@/hooks/useCategoryLook';
 import { useToday } from '@/hooks/useToday';
 import { Breadcrumb } from './Breadcrumb';
 import { RunningTotalSection } from './RunningTotalSection';
 import { TopSources } from './TopSources';
 import { TrendCard } from './TrendCard';
 import { useCategoryTrend, type CategoryTrend } from './useCategoryTrend';
+import { useSubjectLook } from './useTrendSetting';
 import { Verdict } from './Verdict';
 
 interface Props {
   ledger: Ledger;
-  subject: Required<Subject>;
+  subject: Subject;
   budget: BudgetTimeline | null;
   initialView: TrendView;
 }
@@ -35,16 +37,18 @@ const GRAINS: Choice<TrendGrain>[] = [
   { value: 'month', label: 'Month' },
   { value: 'year', label: 'Year' },
   { value: 'budget', label: 'Budget' },
+  { value: 'custom', label: 'Custom' },
 ];
 
 export function CategoryTrendScreen({ ledger, subject, budget, initialView }: Props): ReactNode {
   const today = useToday(ledger);
-  const { name } = useCategoryLook(ledger.id)(subject.categoryId);
+  const { name } = useSubjectLook(ledger.id, subject);
   const [view, setView] = useState(initialView);
   const { data: trend, error } = useCategoryTrend(ledger, subject, view, budget);
   // What is below the first screenful is drawn after it, so that a tap is answered at once.
   const laterTrend = useDeferredValue<CategoryTrend | null>(trend ?? null, null);
-  const grains = GRAINS.filter(({ value }) => value !== 'budget' || (budget && budget.start <= today));
+  const lacking = [!(budget && budget.start <= today) && 'budget', !view.custom && 'custom'];
+  const grains = GRAINS.filter(({ value }) => !lacking.includes(value));
   return (
     <Screen title={name} accessory={<Breadcrumb ledger={ledger} type={subject.type} />}>
       {error ? (
@@ -58,7 +62,7 @@ export function CategoryTrendScreen({ ledger, subject, budget, initialView }: Pr
         </>
       ) : (
         <>
-          <Verdict ledger={ledger} trend={trend} />
+          <Verdict ledger={ledger} trend={trend} onChange={setView} />
           <Segmented
             label="Length of a period"
             options={grains}
@@ -78,7 +82,7 @@ function BudgetHistory({
   budgetId,
 }: Pick<Props, 'subject'> & { budgetId?: string }): ReactNode {
   return (
-    type === 'expense' && categoryId && <BudgetHistorySection categoryId={categoryId} budgetId={budgetId} />
+    type === 'expense' && categoryId !== null && <BudgetHistorySection categoryId={categoryId ?? null} budgetId={budgetId} />
   );
 }
 
@@ -86,11 +90,13 @@ const LowerSections = memo(function LowerSections({
   budgetId,
   ...props
 }: TrendProps & { budgetId?: string }): ReactNode {
+  const { subject, comparisons, timeline } = props.trend;
   return (
-    <>
+    <Staged>
+      <WhySection ledger={props.ledger} subject={subject} comparisons={comparisons} today={timeline.today} />
       <RunningTotalSection {...props} />
-      <BudgetHistory subject={props.trend.subject} budgetId={budgetId} />
+      <BudgetHistory subject={subject} budgetId={budgetId} />
       <TopSources {...props} />
-    </>
+    </Staged>
   );
 });

@@ -15,7 +15,8 @@ export function RunningTotalSection(props: TrendProps): ReactNode {
     const [period] = totals.whole;
     return runningModel(totals, setting, period && limitOver(period.range, budgetPeriods));
   }, [totals, budgetPeriods, setting]);
-  if (isEmpty(model)) return null;
+  // A period of several years is not cut into days.
+  if (isEmpty(model) || totals.course[0]?.range.start !== totals.course[0]?.range.end) return null;
   return (
     <>
       <SectionHeading title="Running total" />

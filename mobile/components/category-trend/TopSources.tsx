@@ -20,7 +20,7 @@ import { useTopSources } from './useCategoryTrend';
 export function TopSources({ ledger, trend }: TrendProps): ReactNode {
   const { subject, timeline } = trend;
   const { tagsById } = useBook(ledger.id);
-  const { data, error } = useTopSources(ledger.id, subject, trend.range);
+  const { data, error } = useTopSources(ledger.id, subject, trend.totals.whole[0]?.range ?? trend.range);
   if (error) return <Failure error={error} />;
   if (!data) return null;
   const { range, merchants, tags } = data;
@@ -34,7 +34,7 @@ export function TopSources({ ledger, trend }: TrendProps): ReactNode {
             {merchants.map(({ merchantKey, ...merchant }) => (
               <MerchantRow
                 key={merchantKey}
-                merchant={{ ...merchant, merchantKey, ledgerId: ledger.id, categoryId: subject.categoryId }}
+                merchant={{ ...merchant, merchantKey, ledgerId: ledger.id }}
                 currency={ledger.currency}
                 onPress={() => openFigure(range, { ...subject, merchantKey })}
               />

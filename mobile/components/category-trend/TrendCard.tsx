@@ -12,7 +12,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { barsModel } from '@/lib/trends/chartModels';
 import { spanLabel } from '@/lib/trends/wording';
 import type { TrendProps } from './CategoryTrendScreen';
-import { unitOf, useTrendSetting } from './useTrendSetting';
+import { useTrendSetting } from './useTrendSetting';
 
 interface Props extends TrendProps {
   view: TrendView;
@@ -22,13 +22,13 @@ interface Props extends TrendProps {
 export const TREND_SIZES = [12, 36, 180] as const;
 
 export function TrendCard({ ledger, trend, view, onChange }: Props): ReactNode {
-  const unit = unitOf(trend);
+  const unit = trend.barGrain;
   const setting = useTrendSetting({ ledger, trend }, `by ${unit}`);
   const { model, spread } = useMemo(() => {
     const points = trendOf(trend.totals.trend, trend.subject, trend.timeline);
     const limits = points.map(({ range }) => limitOver(range, trend.budgetPeriods));
     return {
-      model: { ...barsModel(points, unit, setting, limits), focus: trend.focus },
+      model: { ...barsModel(points, unit, setting, limits), ...(trend.focus !== undefined && { focus: trend.focus }) },
       spread: limits.some((limit) => limit?.exact === false),
     };
   }, [trend, unit, setting]);

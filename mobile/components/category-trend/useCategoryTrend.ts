@@ -1,6 +1,7 @@
-import type { PeriodFigures } from '@cashflow/core/budgets/history';
+import { MAX_HISTORY_PERIODS, rangeOfLast, RECORD_PERIODS, type PeriodFigures } from '@cashflow/core/budgets/history';
+import { countPeriodsIn } from '@cashflow/core/budgets/periods';
 import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
-import { laterOf, type DateRange } from '@cashflow/core/calendar/dates';
+import { earlierOf, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
 import type { Ledger } from '@cashflow/core/model/rows';
 import type { Timeline } from '@cashflow/core/trends/buckets';
 import { planCategoryTrend, type CategoryPlan, type TrendView } from '@cashflow/core/trends/categoryTrend';
@@ -8,24 +9,30 @@ import type { WithTotals } from '@cashflow/core/trends/overview';
 import type { Subject } from '@cashflow/core/trends/points';
 import { useLedgerQuery, type LedgerResult } from '@/hooks/useLedgerQuery';
 import { useToday } from '@/hooks/useToday';
-import { loadBudgetHistories } from '@/lib/db/budgetHistory';
+import { loadWithLookBack } from '@/lib/db/budgetHistory';
 import { topMerchants, type MerchantTally } from '@/lib/db/merchantTotals';
 import { topTags, totalsForEach, wholeSpan, type TagTally } from '@/lib/db/trendQueries';
 import { FIRST_WEEKDAY } from '@/lib/locale/week';
 
 export interface CategoryTrend extends Omit<CategoryPlan, 'ranges'> {
-  subject: Required<Subject>;
+  subject: Subject;
   timeline: Timeline;
   totals: WithTotals<CategoryPlan['ranges']>;
-  /** From the budget's first period to today's, or to the last one shown. */
+  /** Those shown, and enough before them for a record. */
   budgetPeriods: PeriodFigures[];
 }
 
 const TOP_ROWS = 5;
 
+/** A chart over more periods than can be read at once has its limit drawn for the last few only. */
+function rangeToRead(budget: BudgetTimeline, shown: DateRange, today: CalendarDate): DateRange {
+  const from = countPeriodsIn(budget, shown) > MAX_HISTORY_PERIODS ? shown.end : shown.start;
+  return { start: earlierOf(from, rangeOfLast(budget, RECORD_PERIODS, earlierOf(from, today)).start), end: shown.end };
+}
+
 export function useCategoryTrend(
   ledger: Ledger,
-  subject: Required<Subject>,
+  subject: Subject,
   view: TrendView,
   budget: BudgetTimeline | null,
 ): LedgerResult<CategoryTrend> {
@@ -36,13 +43,10 @@ export function useCategoryTrend(
     async (scope) => {
       const timeline = { today, transactions: await wholeSpan(scope), weekStartsOn: FIRST_WEEKDAY };
       const { ranges, ...plan } = planCategoryTrend(view, budget, timeline);
+      const { type, categoryId } = subject;
       const [totals, histories] = await Promise.all([
-        totalsForEach(scope, ranges, { type: subject.type, categoryIds: [subject.categoryId] }),
-        budget
-          ? loadBudgetHistories(scope, { start: budget.start, end: laterOf(plan.range.end, today) }, [
-              budget.id,
-            ])
-          : [],
+        totalsForEach(scope, ranges, { type, categoryIds: categoryId === undefined ? undefined : [categoryId] }),
+        budget ? loadWithLookBack(scope, today, () => rangeToRead(budget, plan.range, today), [budget.id]) : [],
       ]);
       return { ...plan, subject, timeline, totals, budgetPeriods: histories[0]?.periods ?? [] };
     },

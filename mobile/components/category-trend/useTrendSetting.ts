@@ -1,12 +1,21 @@
+import type { Subject } from '@cashflow/core/trends/points';
 import { useMemo } from 'react';
-import { useCategoryLook } from '@/hooks/useCategoryLook';
+import { useBudgetLook } from '@/hooks/useBudgets';
+import { useCategoryLook, type CategoryLook } from '@/hooks/useCategoryLook';
 import { useColors } from '@/lib/theme/useColors';
 import type { ChartSetting, PointUnit } from '@/lib/trends/chartModels';
 import type { TrendProps } from './CategoryTrendScreen';
 import type { CategoryTrend } from './useCategoryTrend';
 
 export function unitOf({ grain }: CategoryTrend): PointUnit {
-  return grain === 'budget' ? 'period' : grain;
+  return grain === 'budget' || grain === 'custom' ? 'period' : grain;
+}
+
+/** A subject without a category is all spending. */
+export function useSubjectLook(ledgerId: string, { categoryId }: Subject): CategoryLook {
+  const lookOf = useCategoryLook(ledgerId);
+  const overall = useBudgetLook()(null);
+  return categoryId === undefined ? overall : lookOf(categoryId);
 }
 
 /** `what` follows the category's name in the chart's label. */
@@ -15,7 +24,7 @@ export function useTrendSetting(
   what: string,
 ): ChartSetting {
   const colors = useColors();
-  const { name, color } = useCategoryLook(ledger.id)(subject.categoryId);
+  const { name, color } = useSubjectLook(ledger.id, subject);
   const { currency } = ledger;
   const label = `${name} ${what}`;
   return useMemo(

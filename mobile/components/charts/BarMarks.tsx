@@ -27,7 +27,8 @@ export function BarMarks({ series, model, geometry }: Props): ReactNode {
   const colors = useColors();
   const { scale, slotWidth, top, axis } = geometry;
   const zero = scale.y(0);
-  const limits = model.series.find(({ mark }) => mark === 'limit')?.values;
+  const limits = model.series.filter(({ mark }) => mark === 'limit');
+  const limitAt = (slot: number): number => Math.max(0, ...limits.map(({ values }) => values[slot] ?? 0));
   const width = Math.min(WIDEST_BAR, slotWidth * 0.68);
   const outlined = width >= NARROWEST_OUTLINED_BAR;
   const radius = outlined ? Math.min(5, width / 3) : 0;
@@ -46,7 +47,7 @@ export function BarMarks({ series, model, geometry }: Props): ReactNode {
       return;
     }
     const y = Math.min(scale.y(value), zero - SHORTEST_BAR);
-    const limitY = over ? Math.max(y, scale.y(Math.max(0, limits?.[index] ?? 0))) : y;
+    const limitY = over ? Math.max(y, scale.y(limitAt(index))) : y;
     if (limitY < zero) paths.within += barPath(x, width, zero, limitY, limitY === y ? radius : 0);
     if (limitY > y) paths.beyond += barPath(x, width, limitY, y, radius);
     if (over && axis.outlier?.slot !== index)

@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { textScale } from '@/lib/theme/platformText';
 import { TOUCH } from '@/lib/theme/tokens';
-import { BAR_WIDTH, flowLayout, type FlowShare } from './flowLayout';
+import { flowLayout, type FlowShare } from './flowLayout';
 import { FlowRibbons } from './FlowRibbons';
 import { useWidth } from './useWidth';
 
@@ -22,55 +22,59 @@ interface Props {
 }
 
 const LINE_HEIGHT = 18;
-const LETTER_WIDTH = 8;
+const LETTER_WIDTH = 7.6;
 const MOST_NAME_LINES = 3;
-/** Between a name and its figure, where a thin ribbon runs. */
-const RIBBON_ROOM = 4;
 const LANE_MARGIN = 8;
+const LABEL_GAP = 6;
+const NARROWEST_RIBBONS = 72;
 
+/** What a column needs for its figures, and for its names to wrap between words. */
+function wantedWidth(items: readonly FlowItem[]): number {
+  const letters = items.flatMap(({ name, figure }) => [figure, ...name.split(' ')]).map(({ length }) => length);
+  return Math.max(TOUCH, Math.max(0, ...letters) * LETTER_WIDTH * textScale() + LABEL_GAP);
+}
+
+/** The labels have a column on either side, and the ribbons run between them, so the two never meet. */
 export function FlowDiagram({ inflows, outflows }: Props): ReactNode {
   const [width, measuring] = useWidth();
-  const labelWidth = width / 2 - BAR_WIDTH;
-  const textWidth = (labelWidth - 2 * BAR_WIDTH) / textScale();
+  const wanted = { in: wantedWidth(inflows), out: wantedWidth(outflows) };
+  const squeeze = Math.min(1, (width - NARROWEST_RIBBONS) / (wanted.in + wanted.out));
+  const columns = { in: wanted.in * squeeze, out: wanted.out * squeeze };
+  const between = width - columns.in - columns.out;
+  const variant = squeeze < 1 ? 'micro' : 'label';
   const items = [...inflows, ...outflows];
 
-  function shareOf({ name, amountMinor }: FlowItem): FlowShare {
-    const nameLines = Math.ceil((name.length * LETTER_WIDTH) / textWidth);
+  function shareOf({ name, amountMinor }: FlowItem, column: number): FlowShare {
+    const nameLines = Math.ceil((name.length * LETTER_WIDTH * textScale()) / (column - LABEL_GAP + 1));
     const lines = Math.min(MOST_NAME_LINES, nameLines) + 1;
-    return {
-      amountMinor,
-      room: Math.max(TOUCH, lines * LINE_HEIGHT * textScale() + RIBBON_ROOM + LANE_MARGIN),
-    };
+    return { amountMinor, room: Math.max(TOUCH, lines * LINE_HEIGHT * textScale() + LANE_MARGIN) };
   }
 
-  const layout = width > 0 && flowLayout(inflows.map(shareOf), outflows.map(shareOf), width);
+  const layout =
+    width > 0 &&
+    flowLayout(inflows.map((item) => shareOf(item, columns.in)), outflows.map((item) => shareOf(item, columns.out)), between);
   return (
     <View {...measuring} role="group" aria-label="Flow diagram">
-      {layout && <FlowRibbons layout={layout} width={width} colors={items.map(({ color }) => color)} />}
+      {layout && (
+        <View style={{ marginLeft: columns.in }}>
+          <FlowRibbons layout={layout} width={between} colors={items.map(({ color }) => color)} />
+        </View>
+      )}
       {layout &&
         items.map(({ name, figure, onPress }, index) => {
-          const align = index < inflows.length ? undefined : 'right';
+          const side = index < inflows.length ? 'in' : 'out';
+          const align = side === 'in' ? 'right' : undefined;
           return (
             <Touchable
               key={index}
               aria-label={`${name}, ${figure}`}
               onPress={onPress}
-              style={[
-                styles.label,
-                align ? styles.out : styles.in,
-                layout.bands[index]?.lane,
-                { width: labelWidth },
-              ]}
+              style={[styles.label, styles[side], layout.bands[index]?.lane, { width: columns[side] }]}
             >
-              <Text variant="label" align={align} numberOfLines={MOST_NAME_LINES}>
+              <Text variant={variant} align={align} numberOfLines={MOST_NAME_LINES}>
                 {name}
               </Text>
-              <Text
-                variant={figure.length * LETTER_WIDTH > textWidth ? 'micro' : 'label'}
-                weight="bold"
-                align={align}
-                tabular
-              >
+              <Text variant={variant} weight="bold" align={align} tabular>
                 {figure}
               </Text>
             </Touchable>
@@ -81,7 +85,7 @@ export function FlowDiagram({ inflows, outflows }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', justifyContent: 'center', gap: RIBBON_ROOM },
-  in: { left: 0, paddingLeft: 2 * BAR_WIDTH },
-  out: { right: 0, paddingRight: 2 * BAR_WIDTH },
+  label: { position: 'absolute', justifyContent: 'center' },
+  in: { left: 0, paddingRight: LABEL_GAP },
+  out: { right: 0, paddingLeft: LABEL_GAP },
 });

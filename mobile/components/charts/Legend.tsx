@@ -29,7 +29,7 @@ export function Legend({ model, selected }: { model: ChartModel; selected: numbe
   if (others.length === 0 && !guide) return null;
   return (
     <View>
-      {others.map(({ name, nameAt, color, mark, shape, values, onOpen }, index) => {
+      {others.map(({ name, nameAt, color, mark, dashed, shape, values, onOpen }, index) => {
         const value = values[selected] ?? null;
         return (
           <Key
@@ -37,7 +37,7 @@ export function Legend({ model, selected }: { model: ChartModel; selected: numbe
             name={nameAt?.(selected) ?? name}
             figure={figureOf(value, currency)}
             color={color}
-            dashes={mark === 'backdrop' ? DASHES.backdrop : undefined}
+            dashes={mark === 'backdrop' || dashed ? DASHES.backdrop : undefined}
             shape={shape}
             opens={!!onOpen}
             onPress={onOpen && value !== null ? () => onOpen(selected) : undefined}

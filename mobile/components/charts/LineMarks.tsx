@@ -102,7 +102,7 @@ export function LimitMarks({ series, geometry }: Omit<Props, 'model'>): ReactNod
     <Curve
       data={edges}
       scale={geometry.scale}
-      style={{ stroke: series.color, strokeWidth: 1.5, strokeLinejoin: 'round' }}
+      style={{ stroke: series.color, strokeWidth: 1.5, strokeLinejoin: 'round', strokeDasharray: series.dashed ? DASHES.backdrop : undefined }}
     />
   );
 }

@@ -33,8 +33,6 @@ export const BAR_WIDTH = 6;
 const THICKNESS = 160;
 const THINNEST_BAND = 1.5;
 const BAND_GAP = 8;
-/** Each ribbon runs level for this share of the width, so that its neighbours pass clear of its label. */
-const LEVEL_SHARE = 0.22;
 
 type Node = Required<SankeyNode<object, object>>;
 type Link = Required<SankeyLink<object, object>>;
@@ -93,13 +91,11 @@ export function flowLayout(
   layOut.update(graph);
 
   const hub = nodes[hubIndex] as Node;
-  const level = width * LEVEL_SHARE;
   const bands = lanes.map((lane, index): FlowBand => {
     const link = graph.links[index] as Link;
     const thickness = Math.max(THINNEST_BAND, link.width);
     const path = ribbon([
       [(link.source as Node).x1, link.y0, thickness],
-      index < inflows.length ? [level, link.y0, thickness] : [width - level, link.y1, thickness],
       [(link.target as Node).x0, link.y1, thickness],
     ]);
     const y = lane.top + (lane.height - thickness) / 2;

@@ -10,8 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useCategoryLook } from '@/hooks/useCategoryLook';
 import { moneyLabel } from '@/lib/locale/money';
 import { openCategory, openFigure } from '@/lib/trends/links';
-import { changeLabel } from '@/lib/trends/wording';
-import { ChangeMark } from './ChangeMark';
+import { changeLabel, changeTone } from '@/lib/trends/wording';
 import type { TypedSectionProps } from './OverviewSections';
 import { SplitRow } from './SplitRow';
 
@@ -56,7 +55,7 @@ export function MoversSection({ ledger: { id, currency }, overview, type }: Type
                 onPress: () => openFigure(elapsed.range, subject),
               }}
               figure={figure}
-              underFigure={<ChangeMark change={difference} type={type} currency={currency} />}
+              underFigure={<Text variant="label" tabular tone={changeTone(difference, type)}>{changeLabel(difference, currency)}</Text>}
             >
               <Text variant="caption" tone="muted">
                 {usually}

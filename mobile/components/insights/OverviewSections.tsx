@@ -9,8 +9,10 @@ import { CompareSection } from './CompareSection';
 import { CourseCard } from './CourseCard';
 import { FlowSection } from './FlowSection';
 import { MoversSection } from './MoversSection';
+import { Staged } from './Staged';
 import { SummaryCard } from './SummaryCard';
 import type { Overview } from './useOverview';
+import { WhySection } from './WhySection';
 
 export interface SectionProps {
   ledger: Ledger;
@@ -55,13 +57,14 @@ const UpperSections = memo(function UpperSections({
 
 const LowerSections = memo(function LowerSections({ type, ...props }: TypedSectionProps): ReactNode {
   return (
-    <>
+    <Staged>
+      <WhySection ledger={props.ledger} subject={{ type }} comparisons={props.overview.comparisons} today={props.overview.timeline.today} />
       <BreakdownSection {...props} type={type} />
       <MoversSection {...props} type={type} />
       <TopMerchants ledger={props.ledger} range={props.overview.range} type={type} />
       <CompareSection {...props} type={type} />
-      {type === 'expense' && <BudgetRecordSection {...props} />}
+      <BudgetRecordSection {...props} type={type} />
       <FlowSection {...props} />
-    </>
+    </Staged>
   );
 });

@@ -1,6 +1,5 @@
 import type { CategoryShare } from '@cashflow/core/trends/breakdown';
-import { changeIn, totalsOf } from '@cashflow/core/trends/overview';
-import { finishedAmounts, tallyOf, trendOf } from '@cashflow/core/trends/points';
+import { finishedAmounts, trendOf } from '@cashflow/core/trends/points';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Sparkline } from '@/components/charts/Sparkline';
@@ -8,8 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useCategoryLook } from '@/hooks/useCategoryLook';
 import { moneyLabel } from '@/lib/locale/money';
 import { openCategory, openFigure } from '@/lib/trends/links';
-import { changeLabel } from '@/lib/trends/wording';
-import { ChangeMark } from './ChangeMark';
+import { noteBeside } from '@/lib/trends/wording';
 import type { TypedSectionProps } from './OverviewSections';
 import { SplitRow } from './SplitRow';
 
@@ -30,12 +28,11 @@ export function ShareRow({
   const { range, totals, timeline } = overview;
   const look = useCategoryLook(ledger.id)(share.categoryId);
   const subject = { type, categoryId: share.categoryId };
-  // With only transactions dated ahead there is nothing to compare yet, and "No change" would mislead.
-  const change = tallyOf(totalsOf(totals.elapsed), subject).count > 0 ? changeIn(totals, subject) : null;
+  const note = noteBeside(totals, subject, ledger.currency);
   // An unfinished period would end every line in a fall, also beside a rise.
   const history = finishedAmounts(trendOf(totals.trend, subject, timeline)).slice(-SPARKLINE_POINTS);
   const figure = moneyLabel(share.amountMinor, ledger.currency);
-  const spoken = [`${look.name} transactions`, figure, change && changeLabel(change, ledger.currency)];
+  const spoken = [`${look.name} transactions`, figure, note?.label];
   return (
     <SplitRow
       look={look}
@@ -45,7 +42,7 @@ export function ShareRow({
       }}
       transactions={{ label: spoken.filter(Boolean).join(', '), onPress: () => openFigure(range, subject) }}
       figure={figure}
-      underFigure={change && <ChangeMark change={change} type={type} currency={ledger.currency} />}
+      underFigure={note && (<Text variant="label" tabular tone={note.tone}>{note.label}</Text>)}
     >
       <Text variant="caption" tone="muted" tabular style={styles.share}>
         {shareLabel(share)}

@@ -1,5 +1,5 @@
 import { cashflowOf } from '@cashflow/core/transactions/totals';
-import { changeIn, totalsOf } from '@cashflow/core/trends/overview';
+import { totalsOf } from '@cashflow/core/trends/overview';
 import { tallyOf } from '@cashflow/core/trends/points';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,8 +12,7 @@ import { moneyLabel } from '@/lib/locale/money';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 import { openFigure } from '@/lib/trends/links';
-import { changeLabel, spanLabel, TYPE_NAMES } from '@/lib/trends/wording';
-import { ChangeMark } from './ChangeMark';
+import { noteBeside, spanLabel, TYPE_NAMES } from '@/lib/trends/wording';
 import { MovedLine } from './MovedLine';
 import type { SectionProps, TypedSectionProps } from './OverviewSections';
 
@@ -27,8 +26,11 @@ export function SummaryCard({ ledger, overview }: SectionProps): ReactNode {
   const netChangeMinor =
     cashflowOf(totalsOf(totals.elapsed)).netMinor - cashflowOf(totalsOf(totals.earlier)).netMinor;
   const movement = `${moneyLabel(Math.abs(netChangeMinor), currency)} ${netChangeMinor > 0 ? 'higher' : 'lower'} than`;
+  const soFarMinor = cashflowOf(totalsOf(totals.elapsed)).netMinor;
+  // The change covers only the days that have passed, so it names its own figure when more is dated ahead.
+  const soFar = soFarMinor === netMinor ? '' : `${moneyLabel(soFarMinor, currency, { signed: true })} up to today. `;
   const netChange =
-    before && `${netChangeMinor === 0 ? 'Level with' : movement} ${spanLabel(before.range, timeline.today)}`;
+    before && `${soFar}${netChangeMinor === 0 ? 'Level with' : movement} ${spanLabel(before.range, timeline.today)}`;
   return (
     <Card wash={ledger.color}>
       <Touchable
@@ -58,11 +60,11 @@ export function SummaryCard({ ledger, overview }: SectionProps): ReactNode {
 function Side({ ledger: { currency }, overview: { range, totals }, type }: TypedSectionProps): ReactNode {
   const styles = useStyles();
   const { amountMinor } = tallyOf(totalsOf(totals.whole), { type });
-  const change = changeIn(totals, { type });
+  const note = noteBeside(totals, { type }, currency);
   const spoken = [
     TYPE_NAMES[type],
     moneyLabel(amountMinor, currency),
-    change && changeLabel(change, currency),
+    note?.label,
   ];
   return (
     <Touchable
@@ -74,7 +76,7 @@ function Side({ ledger: { currency }, overview: { range, totals }, type }: Typed
         {TYPE_NAMES[type]}
       </Text>
       <Money amountMinor={amountMinor} currency={currency} variant="heading" align="center" />
-      {change && <ChangeMark change={change} type={type} currency={currency} />}
+      {note && (<Text variant="label" tabular tone={note.tone}>{note.label}</Text>)}
     </Touchable>
   );
 }

@@ -63,7 +63,7 @@ async function tryToShow(push: DeliveryParts['push'], alert: PushAlert): Promise
     return true;
   } catch (error) {
     logError('Show an alert', error);
-    // Chrome on Android grants the permission and then refuses notifications from a page.
+    // Chrome on Android grants the permission and then refuses notifications until the service worker is ready.
     return false;
   }
 }

@@ -24,6 +24,8 @@ export interface Series {
   values: readonly (number | null)[];
   /** What the legend calls the value in one slot, where the name alone would mislead. */
   nameAt?: (slot: number) => string | undefined;
+  /** For a limit that was not in force. */
+  dashed?: boolean;
   /** Tells lines apart without their colour. */
   shape?: PointShape;
   onOpen?: (slot: number) => void;

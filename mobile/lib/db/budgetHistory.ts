@@ -1,10 +1,14 @@
 import { recentRanges } from '@cashflow/core/trends/limitAdvice';
+import { lookBackOver, lookBackRanges } from '@cashflow/core/trends/lookBack';
+import { billsAmong, commitmentsOf } from '@cashflow/core/budgets/commitments';
+import { periodToEdit } from '@cashflow/core/budgets/periods';
 import type { Cycle } from '@cashflow/core/budgets/cycles';
 import { budgetHistories, type BudgetHistory } from '@cashflow/core/budgets/history';
 import { fullestFirst, progressOn, type BudgetProgress } from '@cashflow/core/budgets/overview';
 import { budgetTimelines, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
 import type { LedgerBook } from './book';
+import { loadCommitments } from './commitmentQueries';
 import { requireAllSince, type LedgerScope } from './scope';
 import { readSpending } from './spendingQueries';
 import { countedSpan } from './totalsQueries';
@@ -30,7 +34,7 @@ export function budgetsOf(book: LedgerBook): BudgetTimeline[] {
 /** The figures of every period that a range touches, for all the ledger's budgets unless some are named. */
 export async function loadBudgetHistories(
   scope: LedgerScope,
-  range: DateRange,
+  range: DateRange | ((budget: BudgetTimeline) => DateRange),
   budgetIds?: readonly string[],
 ): Promise<BudgetHistory[]> {
   const budgets = budgetsOf(scope.book).filter(({ id }) => budgetIds?.includes(id) ?? true);
@@ -40,6 +44,31 @@ export async function loadBudgetHistories(
   return budgetHistories(budgets, range, {
     read: (queries) => readSpending(scope, queries),
     firstTransactionDate: (await countedSpan(scope))?.start ?? null,
+  });
+}
+
+/** As `loadBudgetHistories`, and each young budget is led by the look back that the range touches. */
+export async function loadWithLookBack(
+  scope: LedgerScope,
+  today: CalendarDate,
+  rangeOf: (budget: BudgetTimeline) => DateRange,
+  budgetIds?: readonly string[],
+): Promise<BudgetHistory[]> {
+  const timeline = { today, transactions: await wholeSpan(scope) };
+  const plans = (await loadBudgetHistories(scope, rangeOf, budgetIds)).map(({ budget, periods }) => {
+    const { start, end } = rangeOf(budget);
+    const ranges = lookBackRanges(budget, timeline).filter((range) => range.end >= start && range.start <= end);
+    // Only with rollover does a budget save for a bill.
+    const saves = ranges.length > 0 && periodToEdit(budget, budget.start).rollover;
+    return { budget, periods, categoryId: budget.categoryId, ranges, saves };
+  });
+  const spending = await readSpending(scope, plans);
+  const commitments = await loadCommitments(scope, today, plans.filter(({ saves }) => saves).map(({ categoryId }) => categoryId));
+  return plans.map(({ budget, periods, categoryId, ranges, saves }, place) => {
+    const cycle = budget.cycles[0].value;
+    const bills = saves ? billsAmong(commitmentsOf(commitments, categoryId), cycle) : [];
+    const trial = { cycle, limitMinor: budget.limits[0].value, bills };
+    return { budget, periods: [...lookBackOver(ranges, spending[place] ?? [], trial), ...periods] };
   });
 }
 

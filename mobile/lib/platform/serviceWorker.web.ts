@@ -1,4 +1,5 @@
-// A bundle of its own, which keeps the app's files so that it opens with no connection. It never sees a reply of the API.
+// A bundle of its own, which keeps the app's files so that it opens with no connection, and shows its
+// notifications. It never sees a reply of the API.
 import { addRoute, precache, PrecacheFallbackPlugin, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkOnly } from 'workbox-strategies';
@@ -6,6 +7,17 @@ import { NetworkOnly } from 'workbox-strategies';
 /** Filled in by the build. */
 declare const APP_FILES: PrecacheEntry[];
 declare function skipWaiting(): Promise<void>;
+
+// The parts of a service worker's scope that are used here. The project's types describe a page.
+interface AppWindow {
+  focus(): Promise<unknown>;
+  postMessage(message: unknown): void;
+}
+declare const clients: {
+  matchAll(options: { type: 'window'; includeUncontrolled: boolean }): Promise<AppWindow[]>;
+  openWindow(url: string): Promise<AppWindow | null>;
+};
+type NotificationTap = Event & { notification: Notification; waitUntil(work: Promise<unknown>): void };
 
 const PATIENCE_SECONDS = 2;
 // The root is the address that the server prints, and only the server can redirect it to the app.
@@ -16,6 +28,19 @@ async function failOnServerError({ response }: { response: Response }): Promise<
   if (response.status >= 500) throw new Error('The server is away.');
   return response;
 }
+
+/** Brings the app forward, or opens it, and tells it which ledger's budget alert was tapped. */
+async function openAlert({ ledgerId }: { ledgerId: string }): Promise<void> {
+  const [open] = await clients.matchAll({ type: 'window', includeUncontrolled: true });
+  (open ?? (await clients.openWindow('/app/budgets')))?.postMessage({ alertLedgerId: ledgerId });
+  await open?.focus();
+}
+
+addEventListener('notificationclick', (event) => {
+  const tap = event as NotificationTap;
+  tap.notification.close();
+  tap.waitUntil(openAlert(tap.notification.data as { ledgerId: string }));
+});
 
 precache(APP_FILES);
 // The server is asked for the page first, so that an upgrade shows at the next load.

@@ -25,7 +25,8 @@ export interface ChartSetting {
 export type PointUnit = 'day' | 'week' | 'month' | 'year' | 'period';
 
 const PHASE_NOTES = { finished: '', clipped: 'Part period', unfinished: 'So far', upcoming: 'Dated ahead' };
-const LONGEST_SPAN_WITH_DATES = 2 * 366;
+/** From the first point to the last. Past the first, a month's name could mean either of two years. */
+const LONGEST_SPAN = { withoutYears: 350, withMonths: 3 * 366 };
 
 const joined = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');
 
@@ -33,9 +34,11 @@ function ticksOf(ranges: readonly DateRange[], unit: PointUnit): (string | undef
   const starts = ranges.map(({ start }) => start);
   const years = starts.map((start) => start.slice(0, 4));
   if (unit === 'year') return years;
-  if (daysBetween(starts[0] ?? '', starts.at(-1) ?? '') > LONGEST_SPAN_WITH_DATES) {
+  const days = daysBetween(starts[0] ?? '', starts.at(-1) ?? '');
+  if (days > LONGEST_SPAN.withMonths) {
     return years.map((year, index) => (index > 0 && year !== years[index - 1] ? year : undefined));
   }
+  if (days > LONGEST_SPAN.withoutYears) return starts.map((start) => dateLabel(start, 'shortMonthYear'));
   return starts.map((start) => dateLabel(start, unit === 'month' ? 'shortMonth' : 'day'));
 }
 
@@ -74,9 +77,13 @@ function limitName(limits: readonly (RangeLimit | null)[]): string {
 }
 
 function limitSeries(limits: readonly (RangeLimit | null)[], colors: Colors): Series[] {
-  if (limits.every((limit) => limit === null)) return [];
-  const values = limits.map((limit) => limit?.amountMinor ?? null);
-  return [{ name: limitName(limits), color: colors.text, mark: 'limit', values }];
+  return [false, true].flatMap((isLookBack): Series[] => {
+    const own = limits.map((limit) => (limit?.isLookBack === isLookBack ? limit : null));
+    if (own.every((limit) => limit === null)) return [];
+    const values = own.map((limit) => limit?.amountMinor ?? null);
+    const look = isLookBack ? { name: 'Limit, looking back', color: colors.muted } : { name: limitName(own), color: colors.text };
+    return [{ ...look, mark: 'limit', dashed: isLookBack, values }];
+  });
 }
 
 function noteOn(point: TrendPoint, limit: RangeLimit | null, currency: string, lead = ''): Partial<Slot> {
@@ -84,7 +91,7 @@ function noteOn(point: TrendPoint, limit: RangeLimit | null, currency: string, l
     return { note: point.phase === 'upcoming' ? 'Still to come' : 'Before your first transaction' };
   }
   const overMinor = overspendOf(point.amountMinor, limit);
-  const overspend = overMinor > 0 && `${moneyLabel(overMinor, currency)} over`;
+  const overspend = overMinor > 0 && `${moneyLabel(overMinor, currency)} over${limit?.isLookBack ? ', looking back' : ''}`;
   return { note: joined(overspend, lead, countOf(point.count, 'transaction')), over: overMinor > 0 };
 }
 

@@ -2,6 +2,8 @@ import { monthEnd, type CalendarDate, type DateRange } from '@cashflow/core/cale
 import type { Direction } from '@cashflow/core/model/rows';
 import { isCalendarMonths } from '@cashflow/core/trends/buckets';
 import type { Change } from '@cashflow/core/trends/comparison';
+import { aheadIn, changeBeside, type Progress } from '@cashflow/core/trends/overview';
+import type { Subject } from '@cashflow/core/trends/points';
 import { dateLabel, rangeLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import type { Tone } from '@/lib/theme/colors';
@@ -33,8 +35,16 @@ export function changeLabel(change: Change, currency: string): string {
   return (change.differenceMinor > 0 ? '+' : '−') + changeSize(change, currency);
 }
 
+/** What stands under a period's figure: how much of it is dated ahead, or else its change. */
+export function noteBeside(progress: Progress, subject: Subject, currency: string): { label: string; tone: Tone } | null {
+  const aheadMinor = aheadIn(progress, subject);
+  if (aheadMinor !== 0) return { label: `${moneyLabel(aheadMinor, currency)} ahead`, tone: 'muted' };
+  const change = changeBeside(progress, subject);
+  return change && { label: changeLabel(change, currency), tone: changeTone(change, subject.type) };
+}
+
 /** Green for less spending or more income, red for the opposite. */
-export function changeTone({ differenceMinor }: Change, type: Direction): Extract<Tone, 'muted' | Direction> {
+export function changeTone({ differenceMinor }: Pick<Change, 'differenceMinor'>, type: Direction): Extract<Tone, 'muted' | Direction> {
   if (differenceMinor === 0) return 'muted';
   return differenceMinor > 0 === (type === 'income') ? 'income' : 'expense';
 }

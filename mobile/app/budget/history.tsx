@@ -1,0 +1,1 @@
+export { BudgetGridScreen as default } from '@/components/budgets/BudgetGridScreen';

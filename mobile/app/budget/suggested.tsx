@@ -1,0 +1,1 @@
+export { SuggestedBudgetsScreen as default } from '@/components/budgets/SuggestedBudgetsScreen';
