@@ -77,6 +77,10 @@ test('one notification arrives when spending reaches the alert', async ({ page, 
   await expect(shown(page, 'Groceries budget at 90%')).toBeVisible();
   await button(page, 'Dismiss').click();
   await expect(shown(page, /budget at/)).toBeHidden();
+
+  await page.context().setOffline(true);
+  await addGroceries(page, '15');
+  await expect(shown(page, 'Groceries is over budget')).toBeVisible();
   expect(notifications).toEqual({ prompts: 1, titles: ['Groceries budget at 85%'] });
 });
 
@@ -186,8 +190,9 @@ test('a budget moves to payday with rollover, offline, and is deleted', async ({
   await expect(shown(page, 'Enter a whole number from 1 to 365')).toBeVisible();
   await page.getByRole('textbox', { name: 'Days in each period' }).fill('14');
   await expect(page.getByLabel('Start date')).toHaveValue('2025-02-11');
+  await expect(page.getByRole('textbox', { name: 'Limit (EUR)' })).toHaveValue('46.00');
   await page.getByLabel('Start date').fill('2025-02-07');
-  await expect(shown(page, /^1 Feb – 6 Feb becomes a finished period/)).toBeVisible();
+  await expect(shown(page, /^1 Feb – 6 Feb becomes a finished period, with its share/)).toBeVisible();
   await page.getByLabel('Start date').fill('2025-02-14');
   await expect(shown(page, /^The old cycle and limit run until 13 Feb/)).toBeVisible();
   await button(page, 'Save').click();

@@ -180,8 +180,8 @@ test("a category's chart shows the limit that applied then, and reads by mouse a
     /^December 2024€120.00€100.00▲ €20.00 over/,
   ]);
   await expectOpensItsTransactions(button(page, /^February 2025, Spent/), 30_000);
-  await expectOpensItsTransactions(button(page, /^Lidl/), 19_450);
-  await expectOpensItsTransactions(button(page, /^trip/), 6_550);
+  await expectOpensItsTransactions(button(page, /^Lidl 1 transaction/), 2_450);
+  await expectOpensItsTransactions(button(page, /^trip/), 1_550);
 
   await page.goto(`/app/category/${ledger.category('Groceries')}`);
   const running = page.getByRole('img', { name: 'Groceries running total' });
@@ -197,10 +197,11 @@ test("a category's chart shows the limit that applied then, and reads by mouse a
   await expect(button(page, 'Set a budget')).toBeVisible();
   await expect(page.getByText('Running total')).toHaveCount(0);
 
-  await test.step('a period before the first transaction is listed when rollover counts it', async () => {
+  await test.step('rollover carries nothing from before the first transaction', async () => {
     const fuel = { categoryId: ledger.category('Fuel'), anchorDate: '2024-11-01', rollover: true };
     await user.put(`/budgets/${randomUUID()}`, { ledgerId: ledger.id, ...terms, ...fuel });
-    await expect(button(page, /^November 2024, €100.00 under/)).toBeVisible();
+    await expect(button(page, /^December 2024, €100.00 under, €0.00 of €100.00$/)).toBeVisible();
+    await expect(button(page, /^November 2024, /)).toHaveCount(0);
   });
 });
 
@@ -255,7 +256,7 @@ test('a category with only transactions dated ahead is not called unchanged', as
     { date: '2025-03-20', amountMinor: 1_400, categoryId: ledger.category('Health') },
   ]);
   await openApp('/insights');
-  await expect(button(page, 'Health transactions, €14.00')).toBeVisible();
+  await expect(button(page, 'Health transactions, €14.00, €14.00 ahead')).toBeVisible();
 
   await choice(page, 'Income').click();
   await expect(page.getByText(/in this period/)).toHaveText(['No income in this period']);

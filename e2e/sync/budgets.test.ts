@@ -8,6 +8,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { deliverAlerts } from '@/lib/alerts/delivery';
 import { budgetsOf, loadBudgetHistories } from '@/lib/db/budgetHistory';
+import { loadMergeEffect, loadRestoringChanges } from '@/lib/db/categoryDeletion';
 import type { PushAlert, PushPermission } from '@/lib/platform/pushTypes';
 import type { Device } from '@/lib/sync/device';
 import { memoryStorage } from '@/lib/sync/testing/nodeDevice';
@@ -64,6 +65,35 @@ test.each(['earlier', 'later'])(
     expect(await onDevice(later)).toEqual(await onDevice(earlier));
   },
 );
+
+test('merging two budgeted categories shows its effect beforehand, and can be undone after it has synced', async () => {
+  const { user, home, id, categoryId: food, deviceAt } = await setUp();
+  const cafe = home.category('Eating out');
+  const monthly = { limitMinor: 5000, period: 'monthly', anchorDate: '2025-05-01' };
+  const ending = await user.put(`/budgets/${randomUUID()}`, { ledgerId: home.id, categoryId: cafe, ...monthly });
+  await user.addTransactions(home.id, [
+    { categoryId: food, amountMinor: 8000, date: '2025-05-02' },
+    { categoryId: cafe, amountMinor: 4000, date: '2025-05-03' },
+    { categoryId: food, amountMinor: 9000, date: TODAY, parts: [{ categoryId: cafe, amountMinor: 2000 }] },
+  ]);
+  const spent = async (budgetId: string) =>
+    (await user.get(`/budgets/${budgetId}/history`)).periods.map((period: { spentMinor: number }) => period.spentMinor);
+  const device = await deviceAt();
+  const scope = device.scope(home.id);
+  expect(await loadMergeEffect(scope, scope.book.categoriesById.get(cafe)!, food, TODAY)).toMatchObject({
+    before: { current: { leftMinor: 3000 }, record: { kept: 1 } },
+    after: { current: { leftMinor: 1000 }, record: { kept: 0 } },
+    addableMinor: 5000,
+  });
+
+  const undo = await loadRestoringChanges(scope, cafe);
+  await device.write([change('category', home.id, { id: cafe, replacedById: food, deletedAt: NOW })]);
+  await device.sync();
+  expect([await spent(id), await spent(ending.id)]).toEqual([[12000, 9000], [4000]]);
+  await device.write(undo!);
+  await device.sync();
+  expect([await spent(id), await spent(ending.id)]).toEqual([[8000, 7000], [4000, 2000]]);
+});
 
 test('the device, the server and a plain recount agree', async () => {
   const date = fc.nat(200).map((days) => plusDays('2024-12-10', days));

@@ -8,6 +8,17 @@ CREATE TABLE "account_clues" (
 );
 --> statement-breakpoint
 ALTER TABLE "account_clues" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "totals" (
+	"ledgerId" uuid NOT NULL,
+	"grain" text NOT NULL,
+	"period" date NOT NULL,
+	"categoryId" uuid NOT NULL,
+	"type" text NOT NULL,
+	"amountMinor" bigint NOT NULL,
+	CONSTRAINT "totals_ledgerId_grain_period_categoryId_type_pk" PRIMARY KEY("ledgerId","grain","period","categoryId","type")
+);
+--> statement-breakpoint
+ALTER TABLE "totals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "ended_sessions" (
 	"tokenHash" text PRIMARY KEY NOT NULL,
 	"userId" uuid
@@ -54,7 +65,9 @@ ALTER TABLE "transactions" ADD COLUMN "partedFrom" uuid;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "joinedFields" json;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "offerDeclined" boolean;--> statement-breakpoint
 ALTER TABLE "account_clues" ADD CONSTRAINT "account_clues_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "totals" ADD CONSTRAINT "totals_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ended_sessions" ADD CONSTRAINT "ended_sessions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "ended_sessions_userId_index" ON "ended_sessions" USING btree ("userId");--> statement-breakpoint
 CREATE INDEX "transactions_splits" ON "transactions" USING btree ("ledgerId","date") WHERE parts <> '[]';--> statement-breakpoint
+CREATE POLICY "may_select" ON "totals" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING ("ledgerId" in (select readable_ledgers()));--> statement-breakpoint
 CREATE POLICY "may_select" ON "last_restore" AS PERMISSIVE FOR SELECT TO "pg_database_owner" USING (true);

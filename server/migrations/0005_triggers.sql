@@ -52,3 +52,54 @@ END $$;
 REVOKE ALL ON FUNCTION keep_figures_from_before_refunds() FROM PUBLIC;
 --> statement-breakpoint
 SELECT keep_figures_from_before_refunds();
+--> statement-breakpoint
+-- What one transaction adds to `totals`. A test holds this equal to `linesOf`.
+CREATE FUNCTION totals_of(
+  day date, category uuid, "deletedAt" timestamptz, "bankState" text, "reviewState" text, parts jsonb
+) RETURNS TABLE (grain text, period date, "categoryKey" uuid) LANGUAGE sql IMMUTABLE AS $$
+  SELECT grain, period, coalesce(category, '00000000-0000-0000-0000-000000000000')
+  FROM (VALUES ('day', day), ('month', day - extract(day FROM day)::int + 1)) periods(grain, period)
+  WHERE "deletedAt" IS NULL AND "bankState" = 'posted' AND "reviewState" = 'accepted' AND parts = '[]'
+$$;
+--> statement-breakpoint
+-- Once a statement, so that an import pays for its days and not for its rows. Users may not write totals themselves.
+CREATE FUNCTION keep_totals() RETURNS trigger LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  IF TG_OP <> 'INSERT' THEN
+    INSERT INTO totals ("ledgerId", grain, period, "categoryId", type, "amountMinor")
+    SELECT "ledgerId", grain, period, "categoryKey", type, -sum("amountMinor")
+    FROM removed, totals_of(date, "categoryId", "deletedAt", "bankState", "reviewState", parts) GROUP BY 1, 2, 3, 4, 5
+    -- The rows may be going because their ledger is.
+    HAVING EXISTS (SELECT FROM ledgers WHERE id = "ledgerId")
+    ON CONFLICT ("ledgerId", grain, period, "categoryId", type)
+    DO UPDATE SET "amountMinor" = totals."amountMinor" + excluded."amountMinor";
+  END IF;
+  IF TG_OP <> 'DELETE' THEN
+    INSERT INTO totals ("ledgerId", grain, period, "categoryId", type, "amountMinor")
+    SELECT "ledgerId", grain, period, "categoryKey", type, sum("amountMinor")
+    FROM added, totals_of(date, "categoryId", "deletedAt", "bankState", "reviewState", parts) GROUP BY 1, 2, 3, 4, 5
+    ON CONFLICT ("ledgerId", grain, period, "categoryId", type)
+    DO UPDATE SET "amountMinor" = totals."amountMinor" + excluded."amountMinor";
+  END IF;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+-- Restoring a backup from 0.1.0 calls this too.
+CREATE FUNCTION count_totals() RETURNS void LANGUAGE sql AS $$
+  INSERT INTO totals ("ledgerId", grain, period, "categoryId", type, "amountMinor")
+  SELECT "ledgerId", grain, period, "categoryKey", type, sum("amountMinor")
+  FROM transactions, totals_of(date, "categoryId", "deletedAt", "bankState", "reviewState", parts) GROUP BY 1, 2, 3, 4, 5
+$$;
+--> statement-breakpoint
+REVOKE ALL ON FUNCTION count_totals(), keep_totals() FROM PUBLIC;
+--> statement-breakpoint
+SELECT count_totals();
+--> statement-breakpoint
+CREATE TRIGGER total_added AFTER INSERT ON transactions REFERENCING NEW TABLE AS added
+FOR EACH STATEMENT EXECUTE FUNCTION keep_totals();
+--> statement-breakpoint
+CREATE TRIGGER total_edited AFTER UPDATE ON transactions REFERENCING OLD TABLE AS removed NEW TABLE AS added
+FOR EACH STATEMENT EXECUTE FUNCTION keep_totals();
+--> statement-breakpoint
+CREATE TRIGGER total_removed AFTER DELETE ON transactions REFERENCING OLD TABLE AS removed
+FOR EACH STATEMENT EXECUTE FUNCTION keep_totals();

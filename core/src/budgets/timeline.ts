@@ -4,6 +4,10 @@ import type { Budget, BudgetRevision, Category } from '../model/rows';
 import type { Cycle } from './cycles';
 import type { Term } from './ids';
 
+export const MAX_BUDGETS_PER_LEDGER = 500;
+/** Enough for 200 budgets whose limits change every month for twenty years. */
+export const MAX_REVISIONS_PER_LEDGER = 50_000;
+
 /** A term's value from one date on, and the revision that set it. */
 export interface Dated<T> {
   revisionId: string;

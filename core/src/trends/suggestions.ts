@@ -96,5 +96,5 @@ export function suggestBudgets(candidates: readonly (string | null)[], basis: Su
     .filter(({ suggestion }, rank) => rank < MOST_SUGGESTIONS || suggestion.bills.length > 0)
     .sort((a, b) => a.settled - b.settled)
     .map(({ suggestion }) => suggestion);
-  return main.length > 0 && candidates.includes(null) ? [...main, overall] : main;
+  return overall.limitMinor > 0 && candidates.includes(null) ? [...main, overall] : main;
 }

@@ -45,6 +45,8 @@ export async function seedTour(server: TestServer) {
     { route: '(tabs)/insights', path: '/insights', title: 'Money flow' },
     { route: 'category/[id]', path: `/category/${transaction.categoryId}`, title: 'Groceries' },
     { route: 'budget/new', title: 'New budget' },
+    { route: 'budget/history', title: 'Budget history' },
+    { route: 'budget/suggested', title: 'Suggested budgets' },
     { route: 'budget/[id]', path: `/budget/${budget.id}`, title: 'Edit budget' },
     { route: 'transactions', title: 'Transactions' },
     { route: 'transactions', taps: [/^Filters/], title: 'Filters' },

@@ -24,6 +24,8 @@ const VISITS: Record<string, Visit> = {
   accounts: { ledger: 'Banked', texts: ['Everyday account', 'Savings'], charts: ['Net worth over time'] },
   bank: { ledger: 'Banked', texts: ['Sandbox Bank', 'Connected'] },
   'budget/[id]': { href: () => `/budget/${seeded.ids.budget}`, texts: ['€61.00'], values: ['80'] },
+  'budget/history': { texts: ['Groceries', /A period fills/] },
+  'budget/suggested': { texts: [/Nothing to suggest|Would have held/] },
   'budget/new': { texts: ['Mar 1, 2026'] },
   'category/[id]': {
     href: () => `/category/${seeded.ids.category}`,

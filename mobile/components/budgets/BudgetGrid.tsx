@@ -20,6 +20,7 @@ import { BudgetName } from './BudgetName';
 import { openBudgetTrend } from './navigation';
 import { PeriodStrip, STRIP_INSET } from './PeriodStrip';
 import { Spread } from './Spread';
+import { useInCategoryOrder } from './useInCategoryOrder';
 
 export interface GridRow {
   budget: BudgetTimeline;
@@ -31,26 +32,26 @@ export function gridSpan(date: CalendarDate): DateRange {
   return { start: plusMonths(date, -12, 1), end: monthEnd(date) };
 }
 
-/** The budgets that have something to show, with the one for all spending first. */
+/** The budgets that have something to show. */
 export function gridRows({ histories, firstTransactionDate }: BudgetFigures, today: CalendarDate): GridRow[] {
   return histories
     .map(({ budget, periods }) => ({
       budget,
       periods: periods.filter((period) => period.start <= today && (period.end >= today || !isBlank(period, firstTransactionDate))),
     }))
-    .filter(({ periods }) => periods.length > 0)
-    .sort((a, b) => Number(b.budget.categoryId === null) - Number(a.budget.categoryId === null));
+    .filter(({ periods }) => periods.length > 0);
 }
 
 /** Budgets against their periods. All share one calendar, so weeks, months and changes of cycle line up. */
-export function BudgetGrid({ rows, span }: { rows: readonly GridRow[]; span: DateRange }): ReactNode {
+export function BudgetGrid({ rows, span, most }: { rows: readonly GridRow[]; span: DateRange; most?: number }): ReactNode {
   const [outer, measuring] = useWidth();
   const width = outer - STRIP_INSET;
+  const inOrder = useInCategoryOrder();
   return (
     <View {...measuring}>
       <Card flush style={styles.grid}>
         <MonthHeadings span={span} width={width} />
-        {rows.map((row) => (
+        {inOrder(rows).slice(0, most).map((row) => (
           <Line key={row.budget.id} {...row} span={span} width={width} />
         ))}
       </Card>

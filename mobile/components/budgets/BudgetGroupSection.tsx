@@ -10,7 +10,7 @@ import { Failure } from '@/components/ui/States';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { useForecasts } from '@/hooks/useBudgets';
-import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
+import { useCurrentLedger } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { cycleLabel, periodNoun } from '@/lib/budgets/wording';
 import { rangeLabel } from '@/lib/locale/dates';
@@ -18,6 +18,7 @@ import { BudgetCard } from './BudgetCard';
 import { BudgetTotalCard } from './BudgetTotalCard';
 import { OutsideBudgets } from './OutsideBudgets';
 import { useBudgetsIn } from './useBudgetsIn';
+import { useInCategoryOrder } from './useInCategoryOrder';
 
 interface Props {
   group: BudgetGroup;
@@ -29,7 +30,7 @@ interface Props {
 export function BudgetGroupSection({ group, isFirst }: Props): ReactNode {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
-  const categoryOrder = useRecords(ledger.id, 'category').map(({ id }) => id);
+  const inOrder = useInCategoryOrder();
   const [pastDate, setPastDate] = useState<CalendarDate | null>(null);
   const [lead] = group.budgets;
   const asked = periodToEdit(lead, pastDate ?? today);
@@ -46,8 +47,7 @@ export function BudgetGroupSection({ group, isFirst }: Props): ReactNode {
 
   const shown = progressOfGroup(data?.progress ?? [], group, range);
   const overall = shown.filter(({ budget }) => budget.categoryId === null);
-  const place = ({ budget }: BudgetProgress): number => categoryOrder.indexOf(budget.categoryId ?? '');
-  const byCategory = shown.filter((each) => !overall.includes(each)).sort((a, b) => place(a) - place(b));
+  const byCategory = inOrder(shown.filter((each) => !overall.includes(each)));
   const cardOf = (card: BudgetProgress): ReactNode => (
     <BudgetCard
       key={card.budget.id}

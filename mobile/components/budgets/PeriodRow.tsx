@@ -24,10 +24,9 @@ interface Props extends BudgetProgress {
 }
 
 function limitNote({ period, usualBefore }: Props, currency: string): { label: string; icon: string } | null {
-  if (period.isLookBack) return { label: 'Look back', icon: 'history' };
   if (period.isException) return { label: 'Limit for this period only', icon: 'pin-outline' };
   if (period.isCutShort) return { label: 'Cut short: its share of the limit', icon: 'content-cut' };
-  if (!usualBefore || usualBefore.limitMinor === period.limitMinor) return null;
+  if (!usualBefore || period.isLookBack || usualBefore.limitMinor === period.limitMinor) return null;
   const before = moneyLabel(usualBefore.limitMinor, currency);
   return period.limitMinor > usualBefore.limitMinor
     ? { label: `Limit raised from ${before}`, icon: 'arrow-up' }
@@ -43,7 +42,7 @@ export function PeriodRow(props: Props): ReactNode {
   // A retired budget's transactions now lie among another category's.
   const Body = budget.retired ? View : Touchable;
   const dates = rangeLabel(period, today);
-  const spent = `${spentLabel(period, ledger.currency)}${running ? ' so far' : ''}`;
+  const spent = `${spentLabel(period, ledger.currency)}${running ? ' so far' : period.isLookBack ? ', looking back' : ''}`;
   const balance = balanceLabel(period, ledger.currency, !running);
   const carried = carriedLabel(period, ledger.currency);
   const note = limitNote(props, ledger.currency);

@@ -75,7 +75,7 @@ function SuggestionsForm({ offered }: { offered: SuggestedBudgets & { cycle: Cyc
   const hasRoomAfter = (count: number): boolean => mayAddBudget(ledger.ownerIsPro, held + count);
   const form = useZodForm(limitsRule(ledger.currency), {
     rows: suggestions.map(({ categoryId, limitMinor }, place) => ({
-      chosen: categoryId !== null && hasRoomAfter(place),
+      chosen: (categoryId !== null || place === 0) && hasRoomAfter(place),
       limit: amountText(limitMinor, ledger.currency),
     })),
   });

@@ -42,7 +42,7 @@ export function SuggestionRow({ suggestion, ranges, cycle, width, typed, error, 
   const periods = lookBackOver(ranges, spending, { cycle, limitMinor, bills });
   const held = periods.filter((period) => !isOver(period)).length;
   const opening = openingMinor > 0 ? `, and starts with ${moneyLabel(openingMinor, currency)} to catch up` : '';
-  const saving = bills.length > 0 ? ` Puts ${moneyLabel(shareOfBills(bills, cycle), currency)} by for ${billsLabel(bills)}${opening}.` : '';
+  const saving = bills.length > 0 ? ` It rolls over, to put ${moneyLabel(shareOfBills(bills, cycle), currency)} by for ${billsLabel(bills)}${opening}.` : '';
   return (
     <View style={styles.row}>
       <View style={styles.top}>

@@ -1,7 +1,8 @@
 import type { Category } from '@cashflow/core/model/rows';
+import { MAX_TRANSACTIONS_PER_ACTION } from '@cashflow/core/sync/operations';
 import { countOf } from '@cashflow/core/text/plural';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { EditGate } from '@/components/ledgers/EditGate';
@@ -17,12 +18,13 @@ import { Note } from '@/components/ui/Note';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Failure, Loading } from '@/components/ui/States';
-import { useRecords } from '@/hooks/useLedgers';
+import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
 import { askToConfirm } from '@/lib/feedback/confirm';
-import { showToast } from '@/lib/feedback/toast';
 import { useRoutedCategory } from './CategoryForm';
+import { effectSentences, MergeEffectRows } from './MergeEffectRows';
 import { useCategoryUse, type CategoryUse } from './useCategoryUse';
 import { useCategoryWrites } from './useCategoryWrites';
+import { useDeleteCategory, useMergeEffect } from './useDeleteCategory';
 
 const TITLE = 'Delete category';
 
@@ -53,7 +55,7 @@ function holdings({ id }: Category, { transactions, rules, budgetedIds }: Catego
   ].filter((part) => part !== false);
 }
 
-function consequences(category: Category, replacement: Category, use: CategoryUse): string {
+function consequences(category: Category, replacement: Category, use: CategoryUse, onBudget: string | null): string {
   const { name } = replacement;
   return [
     use.transactions > 0 &&
@@ -61,9 +63,10 @@ function consequences(category: Category, replacement: Category, use: CategoryUs
     use.rules > 0 && `${countOf(use.rules, 'recurring schedule')} will use ${name}.`,
     use.budgetedIds.includes(category.id) &&
       (use.budgetedIds.includes(replacement.id)
-        ? `${name} keeps its own budget, and the one for ${category.name} stops.`
+        ? `${name} keeps its own budget, and the one for ${category.name} ends, keeping its finished periods.`
         : `The budget carries over to ${name}.`),
-    'This cannot be undone.',
+    onBudget,
+    use.transactions > MAX_TRANSACTIONS_PER_ACTION && 'With so many transactions, this cannot be undone.',
   ]
     .filter(Boolean)
     .join(' ');
@@ -71,7 +74,9 @@ function consequences(category: Category, replacement: Category, use: CategoryUs
 
 function Wizard({ category, use }: { category: Category; use: CategoryUse }): ReactNode {
   const { id, ledgerId, name, kind } = category;
-  const { update, remove } = useCategoryWrites(ledgerId);
+  const { currency } = useCurrentLedger();
+  const { update } = useCategoryWrites(ledgerId);
+  const remove = useDeleteCategory(category);
   const candidates = useRecords(ledgerId, 'category').filter(
     (other) => other.kind === kind && other.id !== id && !other.archived,
   );
@@ -88,20 +93,21 @@ function Wizard({ category, use }: { category: Category; use: CategoryUse }): Re
   );
   const chosenId = useWatch({ control: form.control, name: 'replacedById' });
   const replacement = candidates.find((other) => other.id === chosenId);
+  const effect = useMergeEffect(category, replacement);
+  const [addsLimit, setAddsLimit] = useState(false);
   const { saving, submit, finishWith } = useFormActions({
     form,
-    async onSubmit({ replacedById }) {
+    async onSubmit() {
       const confirmed =
         !replacement ||
         (await askToConfirm({
           title: `Delete ${name}?`,
-          message: consequences(category, replacement, use),
+          message: consequences(category, replacement, use, effect && `In the ${replacement.name} budget: ${effectSentences(effect, addsLimit, currency)}`),
           confirmLabel: 'Delete',
           destructive: true,
         }));
       if (!confirmed) return false;
-      await remove(id, replacedById);
-      showToast(replacement ? `${name} is now part of ${replacement.name}` : `${name} is deleted`);
+      await remove(replacement, addsLimit ? effect : null);
     },
   });
 
@@ -127,6 +133,7 @@ function Wizard({ category, use }: { category: Category; use: CategoryUse }): Re
           />
         )}
       </Group>
+      {effect && replacement ? <MergeEffectRows effect={effect} category={category} replacement={replacement} addsLimit={addsLimit} onAddsLimit={setAddsLimit} /> : null}
       {held.length === 0 && <Note>It can be deleted without a replacement.</Note>}
       {held.length > 0 && candidates.length === 0 && (
         <Banner

@@ -12,7 +12,6 @@ interface CategoryWrites {
   create: (fields: Fields) => Promise<string>;
   update: (id: string, fields: Fields) => Promise<void>;
   reorder: (order: Category[]) => Promise<void>;
-  remove: (id: string, replacedById: string | null) => Promise<void>;
 }
 
 export function useCategoryWrites(ledgerId: string): CategoryWrites {
@@ -29,6 +28,5 @@ export function useCategoryWrites(ledgerId: string): CategoryWrites {
       return id;
     },
     reorder: (order) => device.write([reorderCategories(ledgerId, stored(), order)]),
-    remove: (id, replacedById) => update(id, { replacedById, deletedAt: new Date().toISOString() }),
   };
 }

@@ -25,7 +25,7 @@ export function BudgetRecordSection({ ledger, overview: { range, timeline }, typ
     <>
       <SectionHeading title="Budget history" action={budgets.length > 0 ? { label: 'View all', onPress: openBudgetGrid } : undefined} />
       {rows.length > 0 ? (
-        <BudgetGrid rows={rows.slice(0, MOST_ROWS)} span={data.span} />
+        <BudgetGrid rows={rows} most={MOST_ROWS} span={data.span} />
       ) : (
         <Group>
           {budgets.length > 0 || readOnly ? (

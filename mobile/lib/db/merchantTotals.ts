@@ -1,11 +1,11 @@
 import type { DateRange } from '@cashflow/core/calendar/dates';
+import { piecesOf, type Piece } from '@cashflow/core/calendar/pieces';
 import type { Direction } from '@cashflow/core/model/rows';
 import { lineOf } from '@cashflow/core/transactions/counting';
 import type { Subject, Tally } from '@cashflow/core/trends/points';
 import { sql, type SQL } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
 import { liveCategory, requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
-import { piecesOf } from './totalsQueries';
 import { matchingLines } from './transactionFilter';
 
 /** What one merchant was paid under one category, or what it refunded. A pair can have several. */
@@ -35,7 +35,7 @@ type StoredLine = [
 
 function storedLines(
   scope: LedgerScope,
-  [grain, from, to]: ReturnType<typeof piecesOf>[number],
+  [grain, from, to]: Piece,
   subject: Subject,
 ): SQL {
   const { type, categoryId } = subject;

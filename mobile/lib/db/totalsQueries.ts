@@ -1,13 +1,9 @@
 import {
-  dayOfMonth,
   earlierOf,
   LATEST_DATE,
-  monthEnd,
-  monthStart,
-  plusDays,
-  plusMonths,
   type DateRange,
 } from '@cashflow/core/calendar/dates';
+import { piecesOf } from '@cashflow/core/calendar/pieces';
 import { lineOf } from '@cashflow/core/transactions/counting';
 import type { CategoryTotal } from '@cashflow/core/transactions/totals';
 import type { Direction } from '@cashflow/core/model/rows';
@@ -31,18 +27,6 @@ type StoredTotal = [
   count: number,
   repeats: number,
 ];
-type Piece = [grain: 'day' | 'month', from: string, to: string];
-
-/** Whole months come from the month totals, and only the days at either end from the day totals. */
-export function piecesOf({ start, end }: DateRange): Piece[] {
-  const firstWhole = dayOfMonth(start) === 1 ? start : plusMonths(start, 1, 1);
-  const lastWhole = end === monthEnd(end) ? end : plusDays(monthStart(end), -1);
-  if (firstWhole > lastWhole) return [['day', start, end]];
-  const pieces: Piece[] = [['month', firstWhole, lastWhole]];
-  if (start < firstWhole) pieces.push(['day', start, monthEnd(start)]);
-  if (lastWhole < end) pieces.push(['day', monthStart(end), end]);
-  return pieces;
-}
 
 /** For each range, its lines summed by category. The cost follows the ranges, not the number of transactions. */
 export async function totalsByRange(

@@ -42,9 +42,9 @@ export function reasonFor(cause: Cause, type: Direction, basis: Basis, currency:
   }
   if (now.amountMinor < 0) return `${moneyLabel(-now.amountMinor, currency)} refunded`;
   if (before.amountMinor < 0) return `${moneyLabel(-before.amountMinor, currency)} was refunded then`;
-  const then = basis === 'usual' ? 'usually' : 'then';
-  if (before.count === 0) return now.count === 1 ? `One ${one}, none ${then}` : `${countOf(now.count, one)}, none ${then}`;
-  if (now.count === 0) return `None, against ${countOf(before.count, one)} ${then}`;
+  const some = ({ count }: Tally): string => (count === 1 ? `One ${one}` : countOf(count, one));
+  if (before.count === 0) return `${some(now)}, ${basis === 'usual' ? 'usually none' : 'none before'}`;
+  if (now.count === 0) return `${some(before)} ${basis === 'usual' ? 'usually' : 'before'}, none now`;
   const amounts = `${moneyLabel(now.amountMinor, currency)} against ${moneyLabel(before.amountMinor, currency)}`;
   return visitsOrPrices(cause, type, currency) ?? amounts;
 }

@@ -34,6 +34,7 @@ export async function restoreBackup(
     const tables = (await listTables(tx)).map(({ name }) => name);
     await tx.execute(sql`truncate ${identifiers(tables)}`);
     await withoutConstraints(tx, tables, () => loadRows(tx, path, header));
+    if (!header.tables.totals) await tx.execute(sql`select count_totals()`);
     if (!header.tables.transactions?.columns.includes('parts'))
       await tx.execute(sql`select keep_figures_from_before_refunds()`);
     // Devices hold sequence numbers from the history that has just been replaced.

@@ -1,9 +1,7 @@
-import type { BudgetHistory } from '@cashflow/core/budgets/history';
 import { alertId } from '@cashflow/core/budgets/ids';
 import { progressOn, type BudgetProgress } from '@cashflow/core/budgets/overview';
 import { periodAt } from '@cashflow/core/budgets/periods';
 import { reachesAlert } from '@cashflow/core/budgets/threshold';
-import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import { and, eq, exists, isNotNull, isNull, sql } from 'drizzle-orm';
@@ -22,7 +20,7 @@ const hasAlert = and(isNull(budgets.deletedAt), isNotNull(budgets.alertPercent))
 /** The budgets that have reached their alert in the current period, and have not had it yet. */
 async function dueAlerts(tx: Db, ledgerId: string, today: CalendarDate): Promise<BudgetProgress[]> {
   const watched = (await readBudgets(tx, ledgerId)).flatMap((budget) => {
-    const period = budget.alertPercent !== null && periodAt(budget, today);
+    const period = budget.alertPercent !== null && !budget.retired && periodAt(budget, today);
     return period ? { budget, id: alertId(budget.id, period.start) } : [];
   });
   const ids = watched.map(({ id }) => id);
@@ -30,15 +28,9 @@ async function dueAlerts(tx: Db, ledgerId: string, today: CalendarDate): Promise
     .select({ id: budgetAlerts.id })
     .from(budgetAlerts)
     .where(isAnyOf(budgetAlerts.id, ids));
-  const waiting = watched
-    .filter(({ id }) => !raised.some((row) => row.id === id))
-    .map(({ budget }) => budget);
-  // Rollover needs every period since it began. Read together, the other budgets' categories would go back as far.
-  const carries = ({ rollover }: BudgetTimeline): boolean => rollover.some(({ value }) => value);
-  const histories: BudgetHistory[] = [];
-  for (const group of [waiting.filter(carries), waiting.filter((budget) => !carries(budget))]) {
-    histories.push(...(await readHistories(tx, ledgerId, group, { start: today, end: today })));
-  }
+  const raisedIds = new Set(raised.map(({ id }) => id));
+  const waiting = watched.filter(({ id }) => !raisedIds.has(id)).map(({ budget }) => budget);
+  const histories = await readHistories(tx, ledgerId, waiting, { start: today, end: today });
   return progressOn(histories, today).filter(({ budget, period }) =>
     reachesAlert(period, budget.alertPercent),
   );

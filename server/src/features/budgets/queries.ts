@@ -1,12 +1,15 @@
 import { budgetHistories, type BudgetHistory, type SpendingQuery } from '@cashflow/core/budgets/history';
 import { budgetTimelines, type BudgetRecords, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
-import { earlierOf, laterOf, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
+import { followForwarding } from '@cashflow/core/model/forwarding';
+import type { Category } from '@cashflow/core/model/rows';
 import { COUNTED_STATES } from '@cashflow/core/transactions/status';
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { ledgers } from '../../platform/access/ledgerTables';
 import type { Db } from '../../platform/db/database';
 import { rowsJson } from '../../writes/readRows';
 import { categories } from '../categories/tables';
-import { countedLines } from '../transactions/linesSql';
+import { spendingByRange } from '../transactions/spending';
 import { transactions } from '../transactions/tables';
 import { budgetRevisions, budgets } from './tables';
 
@@ -21,66 +24,55 @@ export async function readBudgets(tx: Db, ledgerId: string): Promise<BudgetTimel
   return rows.flatMap((records) => budgetTimelines(records));
 }
 
+type LedgerFacts = {
+  firstTransactionDate: CalendarDate | null;
+  hasDraft: boolean;
+  categories: Pick<Category, 'id' | 'deletedAt' | 'replacedById'>[];
+};
+
+async function readFacts(tx: Db, ledgerId: string): Promise<LedgerFacts> {
+  const { rows } = await tx.execute<LedgerFacts>(sql`select "hasDraft",
+    (select date::text from ${transactions} where "ledgerId" = ${ledgerId} and "deletedAt" is null
+      and "bankState" = ${COUNTED_STATES.bankState} and "reviewState" = ${COUNTED_STATES.reviewState}
+      order by transactions.date limit 1) as "firstTransactionDate",
+    (select coalesce(json_agg(own), '[]') from
+      (select id, "deletedAt", "replacedById" from ${categories} where "ledgerId" = ${ledgerId}) own) as categories
+    from ${ledgers} where id = ${ledgerId}`);
+  return rows[0] as LedgerFacts;
+}
+
 export async function readHistories(
   tx: Db,
   ledgerId: string,
   timelines: readonly BudgetTimeline[],
-  range: DateRange,
+  range: DateRange | ((budget: BudgetTimeline) => DateRange),
 ): Promise<BudgetHistory[]> {
-  const carries = timelines.some(({ rollover }) => rollover.some(({ value }) => value));
+  if (timelines.length === 0) return [];
+  const facts = await readFacts(tx, ledgerId);
   return budgetHistories(timelines, range, {
-    read: (queries) => readSpending(tx, ledgerId, queries),
-    // Only rollover depends on where the ledger begins.
-    firstTransactionDate: carries ? await readFirstTransactionDate(tx, ledgerId) : null,
+    read: (queries) => readSpending(tx, ledgerId, queries, facts),
+    firstTransactionDate: facts.firstTransactionDate,
   });
 }
 
-async function readFirstTransactionDate(tx: Db, ledgerId: string): Promise<CalendarDate | null> {
-  const [first] = await tx
-    .select({ date: transactions.date })
-    .from(transactions)
-    .where(
-      and(
-        eq(transactions.ledgerId, ledgerId),
-        isNull(transactions.deletedAt),
-        eq(transactions.bankState, COUNTED_STATES.bankState),
-        eq(transactions.reviewState, COUNTED_STATES.reviewState),
-      ),
-    )
-    .orderBy(transactions.date)
-    .limit(1);
-  return first?.date ?? null;
-}
+/** Budgets that share a cycle share one reading of each period. */
+async function readSpending(tx: Db, ledgerId: string, queries: readonly SpendingQuery[], facts: LedgerFacts): Promise<number[][]> {
+  const datesOf = ({ start, end }: DateRange): string => start + end;
+  const ranges = [...new Map(queries.flatMap((query) => query.ranges.map((range) => [datesOf(range), range] as const))).values()];
+  if (ranges.length === 0) return queries.map(() => []);
 
-async function readSpending(
-  tx: Db,
-  ledgerId: string,
-  queries: readonly SpendingQuery[],
-): Promise<number[][]> {
-  const spending = queries.map(({ ranges }) => ranges.map(() => 0));
-  const asked = queries.flatMap(({ categoryId, ranges }, place) => {
-    const [first, last] = [ranges[0]?.start, ranges.at(-1)?.end];
-    return first && last ? { place, categoryId, first, last, starts: ranges.map(({ start }) => start) } : [];
-  });
-  if (asked.length === 0) return spending;
-  const named = asked.flatMap(({ categoryId }) => categoryId ?? []);
-  const categoryIds = named.length === asked.length ? named : undefined;
+  // Transactions keep a deleted category's id until they have been handed over.
+  const byId = new Map(facts.categories.map((category) => [category.id, category]));
+  const liveId = (id: string | null): string | null => followForwarding(byId, id)?.id ?? null;
+  const covered = new Set(queries.map(({ categoryId }) => categoryId));
+  const categoryIds = covered.has(null) ? undefined : [...byId.keys()].filter((id) => covered.has(liveId(id)));
 
-  const span = {
-    start: asked.map(({ first }) => first).reduce(earlierOf),
-    end: asked.map(({ last }) => last).reduce(laterOf),
-  };
-  const lines = countedLines(ledgerId, span, categoryIds);
-  // width_bucket finds a transaction's period by binary search, so many short periods cost no more than a few.
-  const { rows } = await tx.execute<{ place: number; bucket: number; spent: number }>(sql`
-    with days as materialized (
-      select "categoryId", date, sum("amountMinor") spent from ${lines} lines where type = 'expense'
-      group by 1, 2)
-    select place, width_bucket(date, starts) bucket, sum(spent)::float8 spent
-    from json_to_recordset(${JSON.stringify(asked)}::text::json)
-      as asked(place int, "categoryId" uuid, first date, last date, starts date[])
-    join days on (asked."categoryId" is null or asked."categoryId" = days."categoryId") and date between first and last
-    group by 1, 2`);
-  for (const { place, bucket, spent } of rows) spending[place]?.splice(bucket - 1, 1, spent);
-  return spending;
+  const sums = new Map<string, number>();
+  const add = (key: string, amountMinor: number): unknown => sums.set(key, (sums.get(key) ?? 0) + amountMinor);
+  for (const { place, categoryId, amountMinor } of await spendingByRange(tx, ledgerId, { ranges, categoryIds, hasDraft: facts.hasDraft })) {
+    const dates = datesOf(ranges[place] as DateRange);
+    add(`${dates} all`, amountMinor);
+    add(`${dates} ${liveId(categoryId)}`, amountMinor);
+  }
+  return queries.map((query) => query.ranges.map((range) => sums.get(`${datesOf(range)} ${query.categoryId ?? 'all'}`) ?? 0));
 }

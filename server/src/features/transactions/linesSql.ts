@@ -9,7 +9,7 @@ import { transactions } from './tables';
  * A table of the lines in a range, summed by day: `categoryId`, `date`, `type` and `amountMinor`.
  * This is `linesOf` in SQL, and a test holds the two equal.
  */
-export function countedLines(ledgerId: string, range: DateRange, categoryIds?: readonly string[]): SQL {
+export function countedLines(ledgerId: string, range: DateRange, categoryIds?: readonly string[], { splitsOnly = false } = {}): SQL {
   const counted = sql`"ledgerId" = ${ledgerId} and date between ${range.start} and ${range.end}
     and "deletedAt" is null and "bankState" = ${COUNTED_STATES.bankState} and "reviewState" = ${COUNTED_STATES.reviewState}`;
   const wanted = (id: SQL): SQL => (categoryIds ? isAnyOf(id, categoryIds) : sql`true`);
@@ -24,7 +24,7 @@ export function countedLines(ledgerId: string, range: DateRange, categoryIds?: r
       case when kind <> type then -amount else amount end as "amountMinor"
     from (
       select "categoryId", date, type, sum("amountMinor") as amount from ${transactions}
-      where ${counted} and parts = '[]' and ${wanted(sql`"categoryId"`)} group by 1, 2, 3
+      where ${sql.raw(String(!splitsOnly))} and ${counted} and parts = '[]' and ${wanted(sql`"categoryId"`)} group by 1, 2, 3
       union all
       select share.id, date, type, amount from ${transactions} cross join lateral (${sharesOfSplit}) share
       where ${counted} and parts <> '[]' and amount > 0 and ${wanted(sql`share.id`)}

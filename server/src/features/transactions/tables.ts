@@ -49,7 +49,7 @@ export const transactions = pgTable(
   (table) => [
     index().on(table.ledgerId, table.seq, table.id),
     index().on(table.ledgerId, table.date, table.id),
-    // For a budget's history, which each write reads when it has rollover and an alert. Its few keys make it cheap.
+    // For deleting a category. Its few keys make it cheap.
     index().on(table.categoryId),
     // It holds splits alone, so an import does not pay for it.
     index('transactions_splits')

@@ -1,0 +1,42 @@
+import { earlierOf, laterOf, type DateRange } from '@cashflow/core/calendar/dates';
+import { piecesOf } from '@cashflow/core/calendar/pieces';
+import { sql } from 'drizzle-orm';
+import type { Db } from '../../platform/db/database';
+import { isAnyOf } from '../../platform/db/sql';
+import { categories } from '../categories/tables';
+import { countedLines } from './linesSql';
+import { totals } from './totalsTables';
+
+/** The expenses of one range under one category. */
+export type Spent = { place: number; categoryId: string | null; amountMinor: number };
+
+interface Asked {
+  ranges: readonly DateRange[];
+  /** Left out, every category. */
+  categoryIds?: readonly string[];
+  /** An import under way is in the stored totals already, and must not show, so the transactions are read instead. */
+  hasDraft: boolean;
+}
+
+/** The cost follows the ranges and the splits in them, and not the number of transactions. */
+export async function spendingByRange(tx: Db, ledgerId: string, { ranges, categoryIds, hasDraft }: Asked): Promise<Spent[]> {
+  const span = { start: ranges.map(({ start }) => start).reduce(earlierOf), end: ranges.map(({ end }) => end).reduce(laterOf) };
+  const pieces = ranges.flatMap((range, place) => piecesOf(range).map(([size, first, last]) => ({ place, size, first, last })));
+  // `offset 0` keeps the planner from joining the other way round, which would compare every total with every piece.
+  const { rows } = await tx.execute<Spent>(sql`
+    with pieces as materialized (
+      select * from json_to_recordset(${JSON.stringify(pieces)}::text::json) as piece(place int, size text, first date, last date))
+    select place, "categoryId", sum(amount)::float8 as "amountMinor" from (
+      select place, ${categories.id} as "categoryId", case when type = 'expense' then amount else -amount end as amount
+      from pieces cross join lateral (
+        select "categoryId" as stored, type, "amountMinor" as amount from ${totals}
+        where "ledgerId" = ${ledgerId} and grain = size and period between first and last
+          and ${categoryIds ? isAnyOf(totals.categoryId, categoryIds) : sql`true`} offset 0
+      ) own left join ${categories} on ${categories.id} = stored
+      where ${sql.raw(String(!hasDraft))} and coalesce(kind, type) = 'expense'
+      union all
+      select place, "categoryId", "amountMinor" from ${countedLines(ledgerId, span, categoryIds, { splitsOnly: !hasDraft })} lines
+      join pieces on date between first and last where type = 'expense'
+    ) spent group by 1, 2`);
+  return rows;
+}
