@@ -37,7 +37,12 @@ function seed(user: TestUser, ledger: TestLedger) {
   ]);
 }
 
-test('a set of budgets comes from history, with a look back and a forecast', async ({ page, user, ledger, openApp }) => {
+test('a set of budgets comes from history, with a look back and a forecast', async ({
+  page,
+  user,
+  ledger,
+  openApp,
+}) => {
   await seed(user, ledger);
   await openApp('/budgets');
   await button(page, 'Suggest budgets').click();
@@ -51,12 +56,21 @@ test('a set of budgets comes from history, with a look back and a forecast', asy
   await expect(button(page, /^Budget for Insurance, Would have held 12 of 12/)).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, /^Groceries, €180.00 of €200.00.*Runs out by 12 Jan/)).toBeVisible();
-  await expect(button(page, 'Housing, €900.00 of €900.00, 100%, €0.00 left')).not.toHaveAccessibleName(/Runs out/);
-  await expect(button(page, /^Insurance, .*€114.00 left, €114.00 put by for Insurer in November$/)).toBeVisible();
+  await expect(button(page, 'Housing, €900.00 of €900.00, 100%, €0.00 left')).not.toHaveAccessibleName(
+    /Runs out/,
+  );
+  await expect(
+    button(page, /^Insurance, .*€114.00 left, €114.00 put by for Insurer in November$/),
+  ).toBeVisible();
   await expect(button(page, /^€25.00 outside every budget/)).toBeVisible();
 });
 
-test('Insights says why December was dear, and each cause opens its transactions', async ({ page, user, ledger, openApp }) => {
+test('Insights says why December was dear, and each cause opens its transactions', async ({
+  page,
+  user,
+  ledger,
+  openApp,
+}) => {
   await seed(user, ledger);
   await openApp('/insights');
   await button(page, 'Previous period').click();
@@ -73,7 +87,12 @@ test.describe('with its service worker', () => {
   // Headless Chromium refuses the permission, so what the page asks its worker to show is noted instead.
   test.use({ serviceWorkers: 'allow' });
 
-  test('a browser that forbids a page’s own notifications still shows an alert', async ({ page, user, ledger, openApp }) => {
+  test('a browser that forbids a page’s own notifications still shows an alert', async ({
+    page,
+    user,
+    ledger,
+    openApp,
+  }) => {
     const titles: string[] = [];
     await page.exposeFunction('noteShown', (title: string) => void titles.push(title));
     await page.addInitScript(`

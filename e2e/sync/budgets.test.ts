@@ -1,6 +1,7 @@
 import { editBudgetChanges, type BudgetEdit } from '@cashflow/core/budgets/edits';
 import { plusDays, rangeContains } from '@cashflow/core/calendar/dates';
 import { countsTowardTotals } from '@cashflow/core/transactions/status';
+import { signedAmount } from '@cashflow/core/transactions/totals';
 import { change, changeAll } from '@cashflow/core/sync/operations';
 import { serverForFile } from '@cashflow/server/testing/serverForFile';
 import fc from 'fast-check';
@@ -70,14 +71,20 @@ test('merging two budgeted categories shows its effect beforehand, and can be un
   const { user, home, id, categoryId: food, deviceAt } = await setUp();
   const cafe = home.category('Eating out');
   const monthly = { limitMinor: 5000, period: 'monthly', anchorDate: '2025-05-01' };
-  const ending = await user.put(`/budgets/${randomUUID()}`, { ledgerId: home.id, categoryId: cafe, ...monthly });
+  const ending = await user.put(`/budgets/${randomUUID()}`, {
+    ledgerId: home.id,
+    categoryId: cafe,
+    ...monthly,
+  });
   await user.addTransactions(home.id, [
     { categoryId: food, amountMinor: 8000, date: '2025-05-02' },
     { categoryId: cafe, amountMinor: 4000, date: '2025-05-03' },
     { categoryId: food, amountMinor: 9000, date: TODAY, parts: [{ categoryId: cafe, amountMinor: 2000 }] },
   ]);
   const spent = async (budgetId: string) =>
-    (await user.get(`/budgets/${budgetId}/history`)).periods.map((period: { spentMinor: number }) => period.spentMinor);
+    (await user.get(`/budgets/${budgetId}/history`)).periods.map(
+      (period: { spentMinor: number }) => period.spentMinor,
+    );
   const device = await deviceAt();
   const scope = device.scope(home.id);
   expect(await loadMergeEffect(scope, scope.book.categoriesById.get(cafe)!, food, TODAY)).toMatchObject({
@@ -92,7 +99,10 @@ test('merging two budgeted categories shows its effect beforehand, and can be un
   expect([await spent(id), await spent(ending.id)]).toEqual([[12000, 9000], [4000]]);
   await device.write(undo!);
   await device.sync();
-  expect([await spent(id), await spent(ending.id)]).toEqual([[8000, 7000], [4000, 2000]]);
+  expect([await spent(id), await spent(ending.id)]).toEqual([
+    [8000, 7000],
+    [4000, 2000],
+  ]);
 });
 
 test('the device, the server and a plain recount agree', async () => {
@@ -158,11 +168,11 @@ test('the device, the server and a plain recount agree', async () => {
 
         const offline = await onDevice(device);
         const counted = rows
-          .filter((row) => countsTowardTotals(row) && row.type === 'expense')
+          .filter((row) => countsTowardTotals(row))
           .filter((row) => row.categoryId === categoryId || (merge && row.categoryId === cafe));
         expect(offline.map(({ spentMinor }) => spentMinor)).toEqual(
           offline.map((period) =>
-            counted.reduce((sum, row) => sum + (rangeContains(period, row.date) ? row.amountMinor : 0), 0),
+            counted.reduce((sum, row) => sum + (rangeContains(period, row.date) ? -signedAmount(row) : 0), 0),
           ),
         );
 

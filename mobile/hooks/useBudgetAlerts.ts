@@ -82,16 +82,24 @@ export function useOpenAlerts(current: readonly BudgetProgress[] | undefined): {
     [cache, key],
   );
 
-  const reached = useMemo(() => current?.filter(({ budget, period }) => reachesAlert(period, budget.alertPercent)), [current]);
+  const reached = useMemo(
+    () => current?.filter(({ budget, period }) => reachesAlert(period, budget.alertPercent)),
+    [current],
+  );
   // A dismissal that has lapsed is forgotten, so that it cannot hide the next overspend.
   useEffect(() => {
     if (!reached || !dismissals) return;
-    const held = Object.entries(dismissals).filter(([id]) => reached.some((each) => each.budget.id === id && isDismissed(each, dismissals)));
+    const held = Object.entries(dismissals).filter(([id]) =>
+      reached.some((each) => each.budget.id === id && isDismissed(each, dismissals)),
+    );
     if (held.length < Object.keys(dismissals).length) keep(Object.fromEntries(held));
   }, [reached, dismissals, keep]);
 
   return {
-    open: reached && dismissals && user.notificationsEnabled ? reached.filter((each) => !isDismissed(each, dismissals)) : [],
+    open:
+      reached && dismissals && user.notificationsEnabled
+        ? reached.filter((each) => !isDismissed(each, dismissals))
+        : [],
     dismiss() {
       const figures = (reached ?? []).map(({ budget, period: { start, spentMinor, availableMinor } }) => [
         budget.id,

@@ -9,12 +9,7 @@ import { dateInZone } from '@cashflow/core/calendar/zones';
 import type { Change } from '@cashflow/core/sync/operations';
 import { suggestedAnchor } from '@cashflow/core/trends/limitAdvice';
 import { budgetLook } from '@/lib/budgets/look';
-import {
-  budgetsOf,
-  loadCurrentProgress,
-  loadRecentSpending,
-  loadWithLookBack,
-} from '@/lib/db/budgetHistory';
+import { budgetsOf, loadCurrentProgress, loadRecentSpending, loadWithLookBack } from '@/lib/db/budgetHistory';
 import { loadForecasts } from '@/lib/db/budgetOutlook';
 import type { LedgerScope } from '@/lib/db/scope';
 import { countedSpan } from '@/lib/db/totalsQueries';
@@ -49,7 +44,8 @@ export function useBudgetHistories<Span extends DateRange | { last: number }>(
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
   const ids = budgets.map(({ id }) => id);
-  const rangeOf = (budget: BudgetTimeline): DateRange => ('last' in span ? rangeOfLast(budget, span.last, today) : span);
+  const rangeOf = (budget: BudgetTimeline): DateRange =>
+    'last' in span ? rangeOfLast(budget, span.last, today) : span;
   return useLedgerQuery(
     ledger.id,
     ['budgetHistories', ids, span, today],
@@ -73,7 +69,11 @@ export function useForecasts(enabled: boolean): Partial<Record<string, Forecast>
 /** The cycle that a new budget starts with, whether it is typed or suggested. */
 export function useDefaultCycle(): Cycle {
   const today = useToday(useCurrentLedger());
-  return { period: 'monthly', customDays: null, anchorDate: suggestedAnchor('monthly', useBudgets(), today, FIRST_WEEKDAY) };
+  return {
+    period: 'monthly',
+    customDays: null,
+    anchorDate: suggestedAnchor('monthly', useBudgets(), today, FIRST_WEEKDAY),
+  };
 }
 
 /** The running budgets in their current periods, fullest first. */
@@ -89,7 +89,9 @@ export function useBudgetable(editing?: BudgetTimeline): (string | null)[] {
   const categories = useRecords(useCurrentLedger().id, 'category').filter(
     ({ id, kind, archived }) => id === editing?.categoryId || (kind === 'expense' && !archived),
   );
-  return [null, ...categories.map(({ id }) => id)].filter((id) => id === editing?.categoryId || !taken.has(id));
+  return [null, ...categories.map(({ id }) => id)].filter(
+    (id) => id === editing?.categoryId || !taken.has(id),
+  );
 }
 
 export function useRecentSpending(categoryId: string | null, cycle: Cycle): LedgerResult<number[]> {

@@ -29,7 +29,10 @@ export function sumOfAmounts(rows: readonly { amountMinor: number }[]): number {
 }
 
 /** A payment that is scheduled is often noticed as well, and must count once. */
-export function mergeCommitments(scheduled: readonly Commitment[], noticed: readonly Commitment[]): Commitment[] {
+export function mergeCommitments(
+  scheduled: readonly Commitment[],
+  noticed: readonly Commitment[],
+): Commitment[] {
   const unmatched = [...noticed];
   for (const rule of scheduled) {
     const twin = unmatched.findIndex(
@@ -67,7 +70,10 @@ export function billsAmong(commitments: readonly Commitment[], cycle: Cycle): Co
 
 /** What each period must put by for some bills. */
 export function shareOfBills(bills: readonly Commitment[], cycle: Cycle): number {
-  return bills.reduce((sum, bill) => sum + Math.ceil((bill.amountMinor * meanDaysOf(cycle)) / daysApart(bill)), 0);
+  return bills.reduce(
+    (sum, bill) => sum + Math.ceil((bill.amountMinor * meanDaysOf(cycle)) / daysApart(bill)),
+    0,
+  );
 }
 
 /** What must have been put by at the end of a period, for the later periods' shares to complete the bills. */

@@ -46,7 +46,8 @@ export function newBudgetChanges(budget: BudgetDraft, clock: EditClock, start = 
   const writer = new RevisionWriter({ id, ...NO_REVISIONS }, clock.now);
   writer.setCycle(start, cycleFrom(budget));
   writer.setLimit(start, budget.limitMinor);
-  if (budget.openingMinor) writer.setException({ start, end: start }, budget.limitMinor + budget.openingMinor);
+  if (budget.openingMinor)
+    writer.setException({ start, end: start }, budget.limitMinor + budget.openingMinor);
   writer.setActive(start, budget.active ?? true);
   writer.setRollover(start, budget.rollover ?? false);
   return [

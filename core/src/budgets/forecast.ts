@@ -63,20 +63,26 @@ export function forecastOf(
 
   const everydayMinor = sumOfAmounts(
     soFar.map(({ categoryId, amountMinor, count }) => {
-      const paid = paidIn(commitments.filter((each) => each.categoryId === categoryId), passed);
+      const paid = paidIn(
+        commitments.filter((each) => each.categoryId === categoryId),
+        passed,
+      );
       const setsPace = count - paid.length >= FEWEST_FOR_A_PACE;
       return { amountMinor: setsPace ? Math.max(0, amountMinor - sumOfAmounts(paid)) : 0 };
     }),
   );
   const steadyingDays = days * STEADYING_SHARE;
   const plannedPace = Math.max(0, freeMinor + everydayMinor) / days;
-  const pace = everydayMinor > 0 ? (everydayMinor + plannedPace * steadyingDays) / (daysPassed + steadyingDays) : 0;
+  const pace =
+    everydayMinor > 0 ? (everydayMinor + plannedPace * steadyingDays) / (daysPassed + steadyingDays) : 0;
   const shortMinor = dueMinor + pace * (days - daysPassed) - period.leftMinor;
   const runsOut =
-    period.leftMinor >= 0 && (dueMinor > period.leftMinor || shortMinor > period.availableMinor * TOLERATED_SHARE);
+    period.leftMinor >= 0 &&
+    (dueMinor > period.leftMinor || shortMinor > period.availableMinor * TOLERATED_SHARE);
 
   const paidMinor = sumOfAmounts(paidIn(commitments, passed));
-  const evenMinor = (Math.max(0, period.availableMinor - paidMinor - dueMinor - putByMinor) * daysPassed) / days;
+  const evenMinor =
+    (Math.max(0, period.availableMinor - paidMinor - dueMinor - putByMinor) * daysPassed) / days;
   return {
     dueMinor,
     putByMinor,

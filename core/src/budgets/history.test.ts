@@ -89,7 +89,11 @@ it('reaches an alert exactly at its percentage', () => {
 
 it('warns again after a mistyped amount is put right, and on going over', () => {
   const at = (spentMinor: number) => ({ spentMinor, availableMinor: 100 });
-  expect([staysDismissed(at(85), at(90)), staysDismissed(at(85), at(101)), staysDismissed(at(850), at(120))]).toEqual([true, false, false]);
+  expect([
+    staysDismissed(at(85), at(90)),
+    staysDismissed(at(85), at(101)),
+    staysDismissed(at(850), at(120)),
+  ]).toEqual([true, false, false]);
 });
 
 describe('when a category is deleted', () => {

@@ -1,4 +1,10 @@
-import { EARLIEST_DATE, earlierOf, rangeContains, type CalendarDate, type DateRange } from '../calendar/dates';
+import {
+  EARLIEST_DATE,
+  earlierOf,
+  rangeContains,
+  type CalendarDate,
+  type DateRange,
+} from '../calendar/dates';
 import { periodsIn, startOfLast, type BudgetPeriod } from './periods';
 import { carryingInto, handsOn } from './rollover';
 import type { BudgetTimeline } from './timeline';

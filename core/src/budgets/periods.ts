@@ -45,7 +45,8 @@ export function countPeriodsIn(budget: BudgetTimeline, range: DateRange): number
 export function startOfLast(budget: BudgetTimeline, count: number, date: CalendarDate): CalendarDate | null {
   let period = periodToEdit(budget, date);
   for (let found = 0; ; period = periodToEdit(budget, plusDays(period.start, -1))) {
-    if (!period.active) period = periodToEdit(budget, datedOn(budget.active, period.end)?.from ?? budget.start);
+    if (!period.active)
+      period = periodToEdit(budget, datedOn(budget.active, period.end)?.from ?? budget.start);
     else if (!period.isCutShort) found++;
     if (found >= count) return period.start;
     if (period.start <= budget.start) return null;

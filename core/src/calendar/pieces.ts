@@ -1,4 +1,12 @@
-import { dayOfMonth, monthEnd, monthStart, plusDays, plusMonths, type CalendarDate, type DateRange } from './dates';
+import {
+  dayOfMonth,
+  monthEnd,
+  monthStart,
+  plusDays,
+  plusMonths,
+  type CalendarDate,
+  type DateRange,
+} from './dates';
 
 export type Piece = [grain: 'day' | 'month', from: CalendarDate, to: CalendarDate];
 
@@ -12,4 +20,3 @@ export function piecesOf({ start, end }: DateRange): Piece[] {
   if (lastWhole < end) pieces.push(['day', monthStart(end), end]);
   return pieces;
 }
-

@@ -80,8 +80,16 @@ describe('the limit over a range', () => {
   ];
 
   it('is the one that applied then, with what rollover carried in', () => {
-    expect(limitOver(periods[0]!, periods)).toMatchObject({ amountMinor: 3100, carriedMinor: 0, exact: true });
-    expect(limitOver(periods[1]!, periods)).toMatchObject({ amountMinor: 5200, carriedMinor: -400, exact: true });
+    expect(limitOver(periods[0]!, periods)).toMatchObject({
+      amountMinor: 3100,
+      carriedMinor: 0,
+      exact: true,
+    });
+    expect(limitOver(periods[1]!, periods)).toMatchObject({
+      amountMinor: 5200,
+      carriedMinor: -400,
+      exact: true,
+    });
     expect(overspendOf(5300, limitOver(periods[1]!, periods))).toBe(100);
   });
 

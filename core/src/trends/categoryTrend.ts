@@ -2,7 +2,16 @@ import { cycleRangesIn } from '../budgets/cycles';
 import { periodsIn } from '../budgets/periods';
 import type { BudgetTimeline } from '../budgets/timeline';
 import { earlierOf, plusDays, rangeContains, type CalendarDate, type DateRange } from '../calendar/dates';
-import { bucketsCovering, bucketsWithin, FEWEST_SLOTS, grainFor, lengthInDays, plusGrains, type Grain, type Timeline } from './buckets';
+import {
+  bucketsCovering,
+  bucketsWithin,
+  FEWEST_SLOTS,
+  grainFor,
+  lengthInDays,
+  plusGrains,
+  type Grain,
+  type Timeline,
+} from './buckets';
 import { comparisonsFor, type Comparison } from './comparison';
 import { progressRanges, USUAL_PERIODS, type ProgressRanges } from './overview';
 import { latestDate, shiftRange } from './periods';
@@ -51,10 +60,15 @@ function repeatsOf(range: DateRange, span: DateRange): DateRange[] {
   return repeats;
 }
 
-function allPeriods({ grain, custom }: TrendView, budget: BudgetTimeline | null, timeline: Timeline): DateRange[] {
+function allPeriods(
+  { grain, custom }: TrendView,
+  budget: BudgetTimeline | null,
+  timeline: Timeline,
+): DateRange[] {
   const { today, transactions, weekStartsOn } = timeline;
   const end = latestDate(timeline);
-  if (grain === 'custom') return custom ? repeatsOf(custom, { start: transactions?.start ?? today, end }) : [];
+  if (grain === 'custom')
+    return custom ? repeatsOf(custom, { start: transactions?.start ?? today, end }) : [];
   if (grain !== 'budget') {
     const start = earlierOf(transactions?.start ?? today, plusGrains(today, grain, 1 - FEWEST_SLOTS));
     return bucketsCovering({ start, end }, grain, weekStartsOn);
@@ -78,7 +92,8 @@ export function planCategoryTrend(
   timeline: Timeline,
 ): CategoryPlan {
   const { today } = timeline;
-  const lacks = view.grain === 'budget' ? !(budget && budget.start <= today) : view.grain === 'custom' && !view.custom;
+  const lacks =
+    view.grain === 'budget' ? !(budget && budget.start <= today) : view.grain === 'custom' && !view.custom;
   const grain = lacks ? 'month' : view.grain;
   const all = allPeriods({ ...view, grain }, budget, timeline);
   const within = (index: number): number => Math.min(all.length - 1, Math.max(0, index));

@@ -89,13 +89,22 @@ function against(basis: Basis, range: DateRange, earlier: DateRange, timeline: T
 }
 
 /** The comparisons that the ledger's history allows. `before` lists the periods before `range`, nearest first. */
-export function comparisonsFor(range: DateRange, before: readonly DateRange[], timeline: Timeline): Comparison[] {
+export function comparisonsFor(
+  range: DateRange,
+  before: readonly DateRange[],
+  timeline: Timeline,
+): Comparison[] {
   const [previous] = before;
   const now = elapsedPart(range, timeline.today);
   if (!previous || !now) return [];
   const lastYear = yearBefore(range);
   const [nearest, ...others] = before.flatMap((earlier) => comparableDays(earlier, range, timeline) ?? []);
-  const usual: Comparison | undefined = nearest && { basis: 'usual', now, earlier: [nearest, ...others], isPart: false };
+  const usual: Comparison | undefined = nearest && {
+    basis: 'usual',
+    now,
+    earlier: [nearest, ...others],
+    isPart: false,
+  };
   return [
     against('previous', range, previous, timeline),
     lastYear.start < previous.start ? against('lastYear', range, lastYear, timeline) : null,

@@ -43,11 +43,15 @@ const NOTHING: Tally = { amountMinor: 0, count: 0 };
 const keyOf = (source: Source): string =>
   source.merchantKey === null ? `category ${source.categoryId}` : `merchant ${source.merchantKey}`;
 
-const plus = (a: Tally, b: Tally): Tally => ({ amountMinor: a.amountMinor + b.amountMinor, count: a.count + b.count });
+const plus = (a: Tally, b: Tally): Tally => ({
+  amountMinor: a.amountMinor + b.amountMinor,
+  count: a.count + b.count,
+});
 
 function bySource(tallies: readonly SourceTally[]): Map<string, Tally> {
   const sums = new Map<string, Tally>();
-  for (const tally of tallies) sums.set(keyOf(tally.source), plus(sums.get(keyOf(tally.source)) ?? NOTHING, tally));
+  for (const tally of tallies)
+    sums.set(keyOf(tally.source), plus(sums.get(keyOf(tally.source)) ?? NOTHING, tally));
   return sums;
 }
 
@@ -93,7 +97,10 @@ export function explainChange(
   const size = ({ differenceMinor }: Movement): number => Math.abs(differenceMinor);
   const ranked = [...sources]
     .flatMap(([key, source]) => {
-      const movement = movementOf(nowSums.get(key) ?? NOTHING, earlierSums.map((sums) => sums.get(key) ?? NOTHING));
+      const movement = movementOf(
+        nowSums.get(key) ?? NOTHING,
+        earlierSums.map((sums) => sums.get(key) ?? NOTHING),
+      );
       return movement.differenceMinor === 0 ? [] : singleOut({ ...movement, source }, purchases);
     })
     .sort((a, b) => size(b) - size(a));

@@ -14,15 +14,26 @@ export interface Trial {
   bills: readonly Commitment[];
 }
 
-const PLAIN_TERMS = { isException: false, isCutShort: false, active: true, rollover: false, carriesIn: false };
+const PLAIN_TERMS = {
+  isException: false,
+  isCutShort: false,
+  active: true,
+  rollover: false,
+  carriesIn: false,
+};
 
 /** The periods before a budget's first that fill its record up to twelve, as far as the ledger covers them whole. */
-export function lookBackRanges(budget: BudgetTimeline, timeline: Pick<Timeline, 'today' | 'transactions'>): DateRange[] {
+export function lookBackRanges(
+  budget: BudgetTimeline,
+  timeline: Pick<Timeline, 'today' | 'transactions'>,
+): DateRange[] {
   if (budget.retired || budget.start > timeline.today) return [];
   const finished = countPeriodsIn(budget, { start: budget.start, end: timeline.today }) - 1;
-  return cycleRangesBefore(budget.cycles[0].value, budget.start, Math.max(0, RECORD_PERIODS - finished)).filter(
-    (range) => !joinedLate(range, timeline),
-  );
+  return cycleRangesBefore(
+    budget.cycles[0].value,
+    budget.start,
+    Math.max(0, RECORD_PERIODS - finished),
+  ).filter((range) => !joinedLate(range, timeline));
 }
 
 /** How a limit would have held. Nothing is carried from one period to the next, or into the budget's own. */

@@ -66,13 +66,19 @@ describe('the change from the previous period', () => {
 
 describe('the change beside a figure', () => {
   const progress = (transactions: SampleTransaction[]) =>
-    recountAll(transactions, planOverview({ kind: 'month', steps: 0 }, timelineOf(transactions, '2025-01-10')).ranges);
+    recountAll(
+      transactions,
+      planOverview({ kind: 'month', steps: 0 }, timelineOf(transactions, '2025-01-10')).ranges,
+    );
   const rent = [spend('2024-12-03', 90_000), spend('2025-01-03', 90_000)];
 
   it('gives way to what is dated ahead, so that 1,400 never reads as no change from 900', () => {
     expect(changeBeside(progress(rent), { type: 'expense' })).toMatchObject({ differenceMinor: 0 });
     const withMore = progress([...rent, spend('2025-01-28', 50_000)]);
-    expect([changeBeside(withMore, { type: 'expense' }), aheadIn(withMore, { type: 'expense' })]).toEqual([null, 50_000]);
+    expect([changeBeside(withMore, { type: 'expense' }), aheadIn(withMore, { type: 'expense' })]).toEqual([
+      null,
+      50_000,
+    ]);
   });
 
   it('is absent on the 10th for a salary that comes on the 25th', () => {
@@ -83,7 +89,8 @@ describe('the change beside a figure', () => {
 
 describe('the comparisons on offer', () => {
   const daily = daysOf({ start: '2023-06-20', end: '2023-06-30' }).map(({ start }) => spend(start, 1));
-  const offered = (choice: PeriodChoice, today: string) => planOverview(choice, timelineOf(daily, today)).comparisons;
+  const offered = (choice: PeriodChoice, today: string) =>
+    planOverview(choice, timelineOf(daily, today)).comparisons;
 
   it('are the previous period, the same one last year, and the usual', () => {
     const comparisons = offered({ kind: 'month', steps: 0 }, '2025-03-10');
@@ -96,7 +103,12 @@ describe('the comparisons on offer', () => {
 
   it('set a part year against the months that both have', () => {
     expect(offered({ kind: 'year', steps: 0 }, '2024-10-10')).toEqual([
-      { basis: 'previous', isPart: true, now: { start: '2024-07-01', end: '2024-10-10' }, earlier: [{ start: '2023-07-01', end: '2023-10-10' }] },
+      {
+        basis: 'previous',
+        isPart: true,
+        now: { start: '2024-07-01', end: '2024-10-10' },
+        earlier: [{ start: '2023-07-01', end: '2023-10-10' }],
+      },
     ]);
     expect(offered({ kind: 'year', steps: 0 }, '2024-06-10')).toEqual([]);
   });

@@ -11,7 +11,14 @@ import {
   type Grain,
   type Timeline,
 } from './buckets';
-import { changeBetween, comparableDays, comparisonsFor, elapsedPart, type Change, type Comparison } from './comparison';
+import {
+  changeBetween,
+  comparableDays,
+  comparisonsFor,
+  elapsedPart,
+  type Change,
+  type Comparison,
+} from './comparison';
 import { latestDate, rangeOfChoice, rangesBefore, type PeriodChoice } from './periods';
 import { tallyOf, type BucketTotals, type Subject } from './points';
 

@@ -35,7 +35,10 @@ describe('suggested budgets', () => {
 
   it('have a yearly bill saved in full by its date', async () => {
     const { limitMinor, openingMinor } = suggestions[2]!;
-    const book = new BudgetBook().add({ limitMinor, openingMinor, rollover: true }).spend('2024-11-14', 68_400).spend('2025-11-14', 68_400);
+    const book = new BudgetBook()
+      .add({ limitMinor, openingMinor, rollover: true })
+      .spend('2024-11-14', 68_400)
+      .spend('2025-11-14', 68_400);
     expect((await book.history('2025-11-14')).at(-1)?.leftMinor).toBe(0);
   });
 
@@ -47,13 +50,24 @@ describe('suggested budgets', () => {
 describe('a look back', () => {
   it('fills a young budget’s record up to twelve periods that the ledger covers', () => {
     const { budget } = new BudgetBook().add();
-    const count = (today: string, from = transactions) => lookBackRanges(budget, timelineOf(from, today)).length;
-    expect(['2024-12-31', '2025-01-10', '2025-04-10', '2026-01-10'].map((today) => count(today))).toEqual([0, 12, 9, 0]);
+    const count = (today: string, from = transactions) =>
+      lookBackRanges(budget, timelineOf(from, today)).length;
+    expect(['2024-12-31', '2025-01-10', '2025-04-10', '2026-01-10'].map((today) => count(today))).toEqual([
+      0, 12, 9, 0,
+    ]);
     expect(count('2025-01-10', [spend('2024-11-28', 1), spend('2024-11-29', 1)])).toBe(1);
   });
 
   it('pays a yearly bill from what was put by, and stays out of the kept count', () => {
-    const periods = lookBackOver(months, suggestions[2]!.spending, { cycle, limitMinor: 5_700, bills: [insurance] });
-    expect(recentRecord(periods, '2025-01-10', '2024-01-01')).toMatchObject({ held: 12, kept: 0, periods: [] });
+    const periods = lookBackOver(months, suggestions[2]!.spending, {
+      cycle,
+      limitMinor: 5_700,
+      bills: [insurance],
+    });
+    expect(recentRecord(periods, '2025-01-10', '2024-01-01')).toMatchObject({
+      held: 12,
+      kept: 0,
+      periods: [],
+    });
   });
 });

@@ -46,7 +46,10 @@ const STEADY_TOLERANCE = 0.03;
 /** Up to a figure that someone would choose: 437.10 becomes 440, and 1,421 becomes 1,450. */
 function roundedUp(amountMinor: number, currency: string): number {
   const digits = String(amountMinor);
-  const step = Math.max(10 ** decimalsOf(currency), 10 ** (digits.length - 2) / (digits.startsWith('1') ? 2 : 1));
+  const step = Math.max(
+    10 ** decimalsOf(currency),
+    10 ** (digits.length - 2) / (digits.startsWith('1') ? 2 : 1),
+  );
   return Math.ceil(amountMinor / step) * step;
 }
 
@@ -55,14 +58,17 @@ function suggestionFor(categoryId: string | null, basis: SuggestionBasis): Sugge
   const bills = billsAmong(commitmentsOf(commitments, categoryId), cycle);
   const subject = { type: 'expense', categoryId: categoryId ?? undefined } as const;
   const spending = history.map(({ totals }) => tallyOf(totals, subject).amountMinor);
-  const everyday = history.map(({ range }, index) => (spending[index] ?? 0) - sumOfAmounts(paidIn(bills, range)));
+  const everyday = history.map(
+    ({ range }, index) => (spending[index] ?? 0) - sumOfAmounts(paidIn(bills, range)),
+  );
   const covering = [...everyday].sort((a, b) => a - b)[Math.ceil(everyday.length * COVERED_SHARE) - 1] ?? 0;
   // After a rise in the rent, the older periods say too little.
   const everydayMinor = Math.max(0, covering, medianOf(everyday.slice(-RECENT_PERIODS)));
   const shareMinor = shareOfBills(bills, cycle);
   const current = cycleRangeAt(cycle, today);
   const neededMinor =
-    savedForBills(bills, cycle, current.end) + sumOfAmounts([...paidIn(bills, current), ...dueIn(bills, current)]);
+    savedForBills(bills, cycle, current.end) +
+    sumOfAmounts([...paidIn(bills, current), ...dueIn(bills, current)]);
   return {
     categoryId,
     limitMinor: roundedUp(everydayMinor + shareMinor, currency),
@@ -90,7 +96,10 @@ export function suggestBudgets(candidates: readonly (string | null)[], basis: Su
   const least = overall.limitMinor * LEAST_SHARE_OF_SPENDING;
   const main = candidates
     .flatMap((categoryId) => (categoryId === null ? [] : suggestionFor(categoryId, basis)))
-    .filter(({ limitMinor, bills }) => limitMinor > least || bills.some(({ amountMinor }) => amountMinor > least * 3))
+    .filter(
+      ({ limitMinor, bills }) =>
+        limitMinor > least || bills.some(({ amountMinor }) => amountMinor > least * 3),
+    )
     .map((suggestion) => ({ suggestion, settled: Number(isSettled(suggestion, basis.cycle)) }))
     .sort((a, b) => b.suggestion.limitMinor - a.suggestion.limitMinor)
     .filter(({ suggestion }, rank) => rank < MOST_SUGGESTIONS || suggestion.bills.length > 0)

@@ -55,7 +55,9 @@ export function BudgetCard({ budget, period, showDates, forecast }: Props): Reac
     carriedLabel(period, currency),
     ...(forecast ? setAsideLabels(forecast, currency) : []),
   ].filter(Boolean);
-  const spoken = [category.name, spent, percentLabel(period), balance, perDay, runsOut, ...notes].filter(Boolean);
+  const spoken = [category.name, spent, percentLabel(period), balance, perDay, runsOut, ...notes].filter(
+    Boolean,
+  );
 
   return (
     <Card flush alarming={over} wash={leads && !over ? ledger.color : undefined}>

@@ -45,7 +45,11 @@ export function BudgetFields({ control, budget }: Props): ReactNode {
   const alertHint = useAlertHint(alertRule.safeParse(typed.alert).data ?? null, limitMinor, typed.rollover);
   const rolloverHint = useRolloverHint(budget, typed.rollover);
   const standing = budget && standingTerms(budget, today);
-  const isConverted = standing && cycle && !sameLength(standing, cycle) && limitMinor === convertLimit(standing.limitMinor, standing, cycle);
+  const isConverted =
+    standing &&
+    cycle &&
+    !sameLength(standing, cycle) &&
+    limitMinor === convertLimit(standing.limitMinor, standing, cycle);
   const hasScope =
     standing &&
     cycle &&
@@ -67,7 +71,17 @@ export function BudgetFields({ control, budget }: Props): ReactNode {
           />
         )}
         <View>
-          <AmountField control={control} name="limit" label="Limit" currency={currency} hint={isConverted ? `As much a year as ${moneyLabel(standing.limitMinor, currency)} ${cycleLabel(standing).toLowerCase()}.` : undefined} />
+          <AmountField
+            control={control}
+            name="limit"
+            label="Limit"
+            currency={currency}
+            hint={
+              isConverted
+                ? `As much a year as ${moneyLabel(standing.limitMinor, currency)} ${cycleLabel(standing).toLowerCase()}.`
+                : undefined
+            }
+          />
           {category && cycle ? (
             <LimitAdvice
               categoryId={coveredBy(typed.categoryId)}
@@ -78,7 +92,9 @@ export function BudgetFields({ control, budget }: Props): ReactNode {
           ) : null}
         </View>
       </Group>
-      {hasScope ? <ScopeChoice control={control} budget={budget} isRecut={cycle.anchorDate !== standing.anchorDate} /> : null}
+      {hasScope ? (
+        <ScopeChoice control={control} budget={budget} isRecut={cycle.anchorDate !== standing.anchorDate} />
+      ) : null}
       <CycleFields control={control} budget={budget} />
       <Group>
         <TextField
@@ -89,12 +105,7 @@ export function BudgetFields({ control, budget }: Props): ReactNode {
           inputMode="numeric"
           hint={alertHint}
         />
-        <SwitchField
-          control={control}
-          name="rollover"
-          label="Rollover"
-          hint={rolloverHint}
-        />
+        <SwitchField control={control} name="rollover" label="Rollover" hint={rolloverHint} />
       </Group>
     </>
   );
@@ -105,10 +116,14 @@ function useRolloverHint(budget: BudgetTimeline | undefined, rollover: boolean):
   const today = useToday(ledger);
   const current = budget && periodToEdit(budget, today);
   const eve = plusDays(current?.start ?? today, -1);
-  const { data } = useBudgetHistories(budget && rollover && !current?.rollover ? [budget] : [], { start: eve, end: eve });
+  const { data } = useBudgetHistories(budget && rollover && !current?.rollover ? [budget] : [], {
+    start: eve,
+    end: eve,
+  });
   const last = data?.histories[0]?.periods[0];
   const hint = 'Carry what is left, or overspent, into the next period';
-  if (!last || last.isLookBack || last.leftMinor === 0 || isBlank(last, data.firstTransactionDate)) return hint;
+  if (!last || last.isLookBack || last.leftMinor === 0 || isBlank(last, data.firstTransactionDate))
+    return hint;
   return `${hint}. It starts now, with ${rangeLabel(last, today)}: ${balanceLabel(last, ledger.currency, false)}`;
 }
 

@@ -1,6 +1,12 @@
 import { isBlank, recentRecord, type PeriodFigures } from '@cashflow/core/budgets/history';
 import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
-import { monthEnd, monthsCovering, plusMonths, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import {
+  monthEnd,
+  monthsCovering,
+  plusMonths,
+  type CalendarDate,
+  type DateRange,
+} from '@cashflow/core/calendar/dates';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Text as SvgText } from 'react-native-svg';
@@ -37,13 +43,23 @@ export function gridRows({ histories, firstTransactionDate }: BudgetFigures, tod
   return histories
     .map(({ budget, periods }) => ({
       budget,
-      periods: periods.filter((period) => period.start <= today && (period.end >= today || !isBlank(period, firstTransactionDate))),
+      periods: periods.filter(
+        (period) => period.start <= today && (period.end >= today || !isBlank(period, firstTransactionDate)),
+      ),
     }))
     .filter(({ periods }) => periods.length > 0);
 }
 
 /** Budgets against their periods. All share one calendar, so weeks, months and changes of cycle line up. */
-export function BudgetGrid({ rows, span, most }: { rows: readonly GridRow[]; span: DateRange; most?: number }): ReactNode {
+export function BudgetGrid({
+  rows,
+  span,
+  most,
+}: {
+  rows: readonly GridRow[];
+  span: DateRange;
+  most?: number;
+}): ReactNode {
   const [outer, measuring] = useWidth();
   const width = outer - STRIP_INSET;
   const inOrder = useInCategoryOrder();
@@ -51,9 +67,11 @@ export function BudgetGrid({ rows, span, most }: { rows: readonly GridRow[]; spa
     <View {...measuring}>
       <Card flush style={styles.grid}>
         <MonthHeadings span={span} width={width} />
-        {inOrder(rows).slice(0, most).map((row) => (
-          <Line key={row.budget.id} {...row} span={span} width={width} />
-        ))}
+        {inOrder(rows)
+          .slice(0, most)
+          .map((row) => (
+            <Line key={row.budget.id} {...row} span={span} width={width} />
+          ))}
       </Card>
     </View>
   );
@@ -72,7 +90,15 @@ function MonthHeadings({ span, width }: { span: DateRange; width: number }): Rea
         <Svg width={width} height={HEADING_HEIGHT}>
           {months.map(({ start }, index) =>
             each >= NARROWEST_FOR_EVERY_MONTH || index % 2 === 0 ? (
-              <SvgText key={start} x={(index + 0.5) * each} y={12} textAnchor="middle" fontSize={10} fontFamily={FONTS.medium} fill={muted}>
+              <SvgText
+                key={start}
+                x={(index + 0.5) * each}
+                y={12}
+                textAnchor="middle"
+                fontSize={10}
+                fontFamily={FONTS.medium}
+                fill={muted}
+              >
                 {dateLabel(start, 'shortMonth').slice(0, 3)}
               </SvgText>
             ) : null,

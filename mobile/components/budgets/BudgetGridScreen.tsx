@@ -43,14 +43,20 @@ function Years(): ReactNode {
       />
       {rows.length === 0 ? (
         <Card>
-          <Empty icon="view-grid-outline" title="No budget ran in these months" message="Each period of a budget is added here as it begins." />
+          <Empty
+            icon="view-grid-outline"
+            title="No budget ran in these months"
+            message="Each period of a budget is added here as it begins."
+          />
         </Card>
       ) : (
         <>
           <BudgetGrid rows={rows} span={span} />
           <Note>
             A period fills as its limit is used, and has a cross if it went over.
-            {hasLookBack ? ' Pale, dashed ones are a look back: how the limit would have held before you set it.' : ''}
+            {hasLookBack
+              ? ' Pale, dashed ones are a look back: how the limit would have held before you set it.'
+              : ''}
           </Note>
         </>
       )}

@@ -1,4 +1,9 @@
-import { oneForEachCategory, progressOfGroup, type BudgetGroup, type BudgetProgress } from '@cashflow/core/budgets/overview';
+import {
+  oneForEachCategory,
+  progressOfGroup,
+  type BudgetGroup,
+  type BudgetProgress,
+} from '@cashflow/core/budgets/overview';
 import { periodToEdit } from '@cashflow/core/budgets/periods';
 import { cycleOn } from '@cashflow/core/budgets/timeline';
 import { daysBetween, plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';

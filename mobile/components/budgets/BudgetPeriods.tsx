@@ -30,7 +30,9 @@ export function BudgetPeriods({ budget }: { budget: BudgetTimeline }): ReactNode
 
   const periods = data.histories[0]?.periods ?? [];
   const record = recentRecord(periods, today, data.firstTransactionDate);
-  const newestFirst = periods.filter((each) => each.end >= today || !isBlank(each, data.firstTransactionDate)).reverse();
+  const newestFirst = periods
+    .filter((each) => each.end >= today || !isBlank(each, data.firstTransactionDate))
+    .reverse();
   if (newestFirst.length === 0) return null;
 
   return (
@@ -42,10 +44,14 @@ export function BudgetPeriods({ budget }: { budget: BudgetTimeline }): ReactNode
           budget={budget}
           period={period}
           forecast={period.end >= today ? forecast : undefined}
-          usualBefore={newestFirst.find((each) => each.start < period.start && !each.isException && !each.isCutShort)}
+          usualBefore={newestFirst.find(
+            (each) => each.start < period.start && !each.isException && !each.isCutShort,
+          )}
         />
       ))}
-      {newestFirst.length > shown && <Button kind="text" label="Show earlier periods" onPress={() => setShown(shown + MORE_ROWS)} />}
+      {newestFirst.length > shown && (
+        <Button kind="text" label="Show earlier periods" onPress={() => setShown(shown + MORE_ROWS)} />
+      )}
     </Group>
   );
 }
@@ -54,13 +60,16 @@ function RecordHeading({ record }: { record: BudgetRecord }): ReactNode {
   const { currency } = useCurrentLedger();
   const [width, measuring] = useWidth();
   const { periods, lookBack, held, total } = record;
-  const before = lookBack.length > 0 ? `. Before that, it would have held in ${held} of ${lookBack.length}` : '';
+  const before =
+    lookBack.length > 0 ? `. Before that, it would have held in ${held} of ${lookBack.length}` : '';
   return (
     <View style={styles.record}>
       <View {...measuring}>
         <Text variant="title">{recordLabel(record)}</Text>
         <Text variant="caption" tone="muted">
-          {periods.length > 0 ? `${balanceLabel(total, currency, true)} in total${before}` : 'A look back, from before you set this budget'}
+          {periods.length > 0
+            ? `${balanceLabel(total, currency, true)} in total${before}`
+            : 'A look back, from before you set this budget'}
         </Text>
       </View>
       <PeriodStrip periods={[...lookBack, ...periods]} width={width} />

@@ -24,9 +24,11 @@ export function BudgetTotalCard({ progress, forecasts }: Props): ReactNode {
     const forecast = forecasts?.[budget.id];
     return forecast ? { ...forecast, period } : [];
   });
-  const sum = (read: (each: (typeof known)[number]) => number): number => known.reduce((all, each) => all + read(each), 0);
+  const sum = (read: (each: (typeof known)[number]) => number): number =>
+    known.reduce((all, each) => all + read(each), 0);
   const [dueMinor, putByMinor] = [sum((each) => each.dueMinor), sum((each) => each.putByMinor)];
-  const evenShare = sum(({ evenShare: share, period }) => share * period.availableMinor) / total.availableMinor;
+  const evenShare =
+    sum(({ evenShare: share, period }) => share * period.availableMinor) / total.availableMinor;
   const outlook = [
     !isOver(total) && perDayLabel({ perDayMinor: sum((each) => each.perDayMinor) }, currency),
     dueMinor > 0 && `${moneyLabel(dueMinor, currency)} still due`,
@@ -42,7 +44,11 @@ export function BudgetTotalCard({ progress, forecasts }: Props): ReactNode {
           {spentLabel(total, currency)} in {countOf(progress.length, 'budget')}
         </Text>
       </View>
-      <BudgetBar label="All budgets" usage={total} forecast={evenShare > 0 ? { evenShare, runsOutOn: null } : undefined} />
+      <BudgetBar
+        label="All budgets"
+        usage={total}
+        forecast={evenShare > 0 ? { evenShare, runsOutOn: null } : undefined}
+      />
       {outlook.length > 0 && (
         <Text tabular variant="label">
           {outlook.join(' · ')}

@@ -41,15 +41,37 @@ export function BudgetsScreen(): ReactNode {
       <ReadOnlyNotice />
       <BudgetAlerts />
       {budgets.length === 0 && syncing && <Skeleton height={124} />}
-      {budgets.length === 0 && !syncing && <Card>{editable ? <FirstBudget canSuggest={canSuggest} /> : <NoBudgets />}</Card>}
+      {budgets.length === 0 && !syncing && (
+        <Card>{editable ? <FirstBudget canSuggest={canSuggest} /> : <NoBudgets />}</Card>
+      )}
       {groups.map((group, index) => (
-        <BudgetGroupSection key={`${group.budgets[0].id} ${group.current.start}`} group={group} isFirst={index === 0} />
+        <BudgetGroupSection
+          key={`${group.budgets[0].id} ${group.current.start}`}
+          group={group}
+          isFirst={index === 0}
+        />
       ))}
-      {groups.length > 0 && <Note>The mark on a bar is where even spending would be today, with regular payments allowed for.</Note>}
+      {groups.length > 0 && (
+        <Note>
+          The mark on a bar is where even spending would be today, with regular payments allowed for.
+        </Note>
+      )}
       {budgets.length > 0 && (
         <Group>
-          <Row icon={HISTORY.icon} title={HISTORY.label} subtitle="Every budget in every period" onPress={HISTORY.onPress} />
-          {canSuggest && <Row icon="auto-fix" title="Suggested budgets" subtitle="Limits from your own spending" onPress={openSuggestedBudgets} />}
+          <Row
+            icon={HISTORY.icon}
+            title={HISTORY.label}
+            subtitle="Every budget in every period"
+            onPress={HISTORY.onPress}
+          />
+          {canSuggest && (
+            <Row
+              icon="auto-fix"
+              title="Suggested budgets"
+              subtitle="Limits from your own spending"
+              onPress={openSuggestedBudgets}
+            />
+          )}
         </Group>
       )}
       <IdleBudgets />
@@ -58,7 +80,9 @@ export function BudgetsScreen(): ReactNode {
 }
 
 function NoBudgets(): ReactNode {
-  return <Empty icon="target" title="No budgets yet" message="Budgets set in this ledger will appear here." />;
+  return (
+    <Empty icon="target" title="No budgets yet" message="Budgets set in this ledger will appear here." />
+  );
 }
 
 function FirstBudget({ canSuggest }: { canSuggest: boolean }): ReactNode {
@@ -68,12 +92,14 @@ function FirstBudget({ canSuggest }: { canSuggest: boolean }): ReactNode {
       title="No budgets yet"
       {...(canSuggest
         ? {
-            message: 'Start from what you really spend: a limit for each main category, and how it would have held.',
+            message:
+              'Start from what you really spend: a limit for each main category, and how it would have held.',
             action: { label: 'Suggest budgets', onPress: openSuggestedBudgets },
             secondary: ADD,
           }
         : {
-            message: 'Give a category, or all spending, a limit for each month, week or pay period, and see what is left as you spend.',
+            message:
+              'Give a category, or all spending, a limit for each month, week or pay period, and see what is left as you spend.',
             action: ADD,
           })}
     />

@@ -37,7 +37,8 @@ function IdleBudgetRow({ budget }: { budget: BudgetTimeline }): ReactNode {
   const category = useBudgetLook()(budget.categoryId);
   const row = { title: category.name, icon: category.icon, iconColor: category.color };
 
-  if (budget.retired) return <Row {...row} subtitle="Its category was deleted" onPress={() => openBudgetForm(budget)} />;
+  if (budget.retired)
+    return <Row {...row} subtitle="Its category was deleted" onPress={() => openBudgetForm(budget)} />;
 
   const terms = standingTerms(budget, today);
   const startStyle = budget.start.slice(0, 4) === today.slice(0, 4) ? 'day' : 'dayYear';

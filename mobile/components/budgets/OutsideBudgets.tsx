@@ -25,7 +25,9 @@ export function OutsideBudgets({ range, progress, spending }: BudgetsInPeriod): 
   if (outside.length === 0) return null;
 
   const { currency } = ledger;
-  const where = progress.some(({ budget }) => budget.categoryId === null) ? 'the category budgets' : 'every budget';
+  const where = progress.some(({ budget }) => budget.categoryId === null)
+    ? 'the category budgets'
+    : 'every budget';
   const leaveTo = (next: () => void) => (): void => {
     setOpen(false);
     next();
@@ -43,7 +45,15 @@ export function OutsideBudgets({ range, progress, spending }: BudgetsInPeriod): 
         open={open}
         onClose={() => setOpen(false)}
         title="Without a budget"
-        footer={mayCoverAll ? <Button kind="tonal" label="Budget all spending" onPress={leaveTo(() => openNewBudget(ALL_SPENDING_PARAM))} /> : undefined}
+        footer={
+          mayCoverAll ? (
+            <Button
+              kind="tonal"
+              label="Budget all spending"
+              onPress={leaveTo(() => openNewBudget(ALL_SPENDING_PARAM))}
+            />
+          ) : undefined
+        }
       >
         <Group>
           {outside.map(({ categoryId, amountMinor }) => {

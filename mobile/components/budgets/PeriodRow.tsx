@@ -61,7 +61,12 @@ export function PeriodRow(props: Props): ReactNode {
             {balance}
           </Text>
         </Spread>
-        <BudgetBar label={dates} usage={period} forecast={forecast} alertPercent={running ? budget.alertPercent : null} />
+        <BudgetBar
+          label={dates}
+          usage={period}
+          forecast={forecast}
+          alertPercent={running ? budget.alertPercent : null}
+        />
         <View>
           <Text tabular variant="caption" tone="muted">
             {spent}

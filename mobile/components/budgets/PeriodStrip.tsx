@@ -1,5 +1,12 @@
 import { shareUsed, type PeriodFigures } from '@cashflow/core/budgets/history';
-import { daysBetween, earlierOf, laterOf, plusDays, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import {
+  daysBetween,
+  earlierOf,
+  laterOf,
+  plusDays,
+  type CalendarDate,
+  type DateRange,
+} from '@cashflow/core/calendar/dates';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -40,9 +47,20 @@ export function PeriodStrip({ periods, width, span, today }: Props): ReactNode {
   if (width <= 0 || !first || !last) return <View style={{ height: HEIGHT }} />;
   const { start, end } = span ?? { start: first.start, end: last.end };
   const drawn = span ? width : Math.min(width, periods.length * WIDEST_CELL);
-  const xOf = (date: CalendarDate): number => (daysBetween(start, date) / (daysBetween(start, end) + 1)) * drawn;
+  const xOf = (date: CalendarDate): number =>
+    (daysBetween(start, date) / (daysBetween(start, end) + 1)) * drawn;
 
-  const paths = { track: '', kept: '', over: '', held: '', missed: '', cross: '', lookBackCross: '', dashed: '', current: '' };
+  const paths = {
+    track: '',
+    kept: '',
+    over: '',
+    held: '',
+    missed: '',
+    cross: '',
+    lookBackCross: '',
+    dashed: '',
+    current: '',
+  };
   for (const period of periods) {
     const [from, to] = [xOf(laterOf(period.start, start)), xOf(plusDays(earlierOf(period.end, end), 1))];
     const gap = Math.min(3, (to - from) / 5);
@@ -56,7 +74,9 @@ export function PeriodStrip({ periods, width, span, today }: Props): ReactNode {
     if (isOver(period)) {
       paths[period.isLookBack ? 'missed' : 'over'] += cell;
       const corner = `M${left + size / 2 - CROSS} ${HEIGHT / 2 - CROSS}`;
-      if (isMarked) paths[period.isLookBack ? 'lookBackCross' : 'cross'] += `${corner}l${2 * CROSS} ${2 * CROSS}m0 ${-2 * CROSS}l${-2 * CROSS} ${2 * CROSS}`;
+      if (isMarked)
+        paths[period.isLookBack ? 'lookBackCross' : 'cross'] +=
+          `${corner}l${2 * CROSS} ${2 * CROSS}m0 ${-2 * CROSS}l${-2 * CROSS} ${2 * CROSS}`;
     } else if (period.spentMinor > 0) {
       const top = 1 + (HEIGHT - 2) * Math.min(0.85, 1 - shareUsed(period));
       paths[period.isLookBack ? 'held' : 'kept'] += box(left, size, top, radius);
@@ -77,7 +97,9 @@ export function PeriodStrip({ periods, width, span, today }: Props): ReactNode {
   };
   return (
     <Svg aria-hidden width={width} height={HEIGHT}>
-      {(Object.keys(looks) as (keyof typeof looks)[]).map((name) => paths[name] !== '' && <Path key={name} d={paths[name]} {...looks[name]} />)}
+      {(Object.keys(looks) as (keyof typeof looks)[]).map(
+        (name) => paths[name] !== '' && <Path key={name} d={paths[name]} {...looks[name]} />,
+      )}
     </Svg>
   );
 }

@@ -12,7 +12,13 @@ import { goBack } from '@/lib/navigation/goBack';
 import { BudgetPeriods } from './BudgetPeriods';
 
 /** The finished periods of a budget whose category was deleted. */
-export function RetiredBudgetScreen({ budget, onDelete }: { budget: BudgetTimeline; onDelete: () => void }): ReactNode {
+export function RetiredBudgetScreen({
+  budget,
+  onDelete,
+}: {
+  budget: BudgetTimeline;
+  onDelete: () => void;
+}): ReactNode {
   const ledger = useCurrentLedger();
   const editable = !useReadOnlyReason(ledger);
   const write = useBudgetWrite();
@@ -20,7 +26,11 @@ export function RetiredBudgetScreen({ budget, onDelete }: { budget: BudgetTimeli
   const heir = followForwarding(useBook(ledger.id).categoriesById, budget.categoryId);
 
   async function remove(): Promise<void> {
-    const question = { title: 'Delete this budget?', message: 'Its finished periods go too.', confirmLabel: 'Delete' };
+    const question = {
+      title: 'Delete this budget?',
+      message: 'Its finished periods go too.',
+      confirmLabel: 'Delete',
+    };
     if (!(await askToConfirm({ ...question, destructive: true }))) return;
     onDelete();
     await write((clock) => deleteBudgetChanges(budget, clock));
@@ -31,9 +41,17 @@ export function RetiredBudgetScreen({ budget, onDelete }: { budget: BudgetTimeli
   return (
     <Screen
       title={`${name} budget`}
-      actions={[editable && { icon: 'trash-can-outline', label: 'Delete budget', onPress: () => void remove().catch(showError) }]}
+      actions={[
+        editable && {
+          icon: 'trash-can-outline',
+          label: 'Delete budget',
+          onPress: () => void remove().catch(showError),
+        },
+      ]}
     >
-      <Banner message={`${name} was ${heir ? `merged into ${heir.name}` : 'deleted'}, and its budget ended.${kept}`} />
+      <Banner
+        message={`${name} was ${heir ? `merged into ${heir.name}` : 'deleted'}, and its budget ended.${kept}`}
+      />
       <BudgetPeriods budget={budget} />
     </Screen>
   );

@@ -56,7 +56,9 @@ function Suggestions(): ReactNode {
 }
 
 /** The limit of each row that is ticked, and null for the others. */
-function limitsRule(currency: string): z.ZodType<{ rows: (number | null)[] }, { rows: { chosen: boolean; limit: string }[] }> {
+function limitsRule(
+  currency: string,
+): z.ZodType<{ rows: (number | null)[] }, { rows: { chosen: boolean; limit: string }[] }> {
   const row = z.object({ chosen: z.boolean(), limit: z.string() }).transform(({ chosen, limit }, context) => {
     if (!chosen) return null;
     const { data, error } = amountRule(currency).safeParse(limit);
@@ -83,7 +85,8 @@ function SuggestionsForm({ offered }: { offered: SuggestedBudgets & { cycle: Cyc
   const count = rows.filter(({ chosen }) => chosen).length;
 
   function tick(place: number, chosen: boolean): void {
-    if (!chosen || hasRoomAfter(count)) return form.setValue(`rows.${place}.chosen`, chosen, { shouldDirty: true });
+    if (!chosen || hasRoomAfter(count))
+      return form.setValue(`rows.${place}.chosen`, chosen, { shouldDirty: true });
     const message = `The free plan has ${FREE_BUDGET_LIMIT} budgets. Untick one to choose another.`;
     showToast(message, { label: 'See Pro', onPress: () => openPaywall('budgets') });
   }
@@ -97,7 +100,9 @@ function SuggestionsForm({ offered }: { offered: SuggestedBudgets & { cycle: Cyc
       const changes = suggestions.flatMap(({ categoryId, bills, openingMinor }, place) => {
         const limitMinor = limits[place];
         const budget = { ...cycle, id: randomUUID(), ledgerId: ledger.id, categoryId, openingMinor };
-        return limitMinor ? newBudgetChanges({ ...budget, limitMinor, rollover: bills.length > 0 }, clock) : [];
+        return limitMinor
+          ? newBudgetChanges({ ...budget, limitMinor, rollover: bills.length > 0 }, clock)
+          : [];
       });
       return joinBudgetChanges(ledger.id, changes);
     });
@@ -113,7 +118,8 @@ function SuggestionsForm({ offered }: { offered: SuggestedBudgets & { cycle: Cyc
       onDone={() => router.replace('/budget/history')}
     >
       <Note>
-        Limits for a {periodNoun(cycle)}, from your last {countOf(ranges.length, periodNoun(cycle))}. Change any of them to see how it would have held.
+        Limits for a {periodNoun(cycle)}, from your last {countOf(ranges.length, periodNoun(cycle))}. Change
+        any of them to see how it would have held.
       </Note>
       <View {...measuring}>
         <Group>
@@ -127,7 +133,12 @@ function SuggestionsForm({ offered }: { offered: SuggestedBudgets & { cycle: Cyc
               typed={rows[place] ?? { chosen: false, limit: '' }}
               error={form.formState.errors.rows?.[place]?.limit?.message}
               onTick={(chosen) => tick(place, chosen)}
-              onType={(limit) => form.setValue(`rows.${place}.limit`, limit, { shouldDirty: true, shouldValidate: form.formState.isSubmitted })}
+              onType={(limit) =>
+                form.setValue(`rows.${place}.limit`, limit, {
+                  shouldDirty: true,
+                  shouldValidate: form.formState.isSubmitted,
+                })
+              }
             />
           ))}
         </Group>

@@ -33,7 +33,16 @@ interface Props {
   onType: (limit: string) => void;
 }
 
-export function SuggestionRow({ suggestion, ranges, cycle, width, typed, error, onTick, onType }: Props): ReactNode {
+export function SuggestionRow({
+  suggestion,
+  ranges,
+  cycle,
+  width,
+  typed,
+  error,
+  onTick,
+  onType,
+}: Props): ReactNode {
   const styles = useStyles();
   const { currency } = useCurrentLedger();
   const { categoryId, spending, bills, openingMinor } = suggestion;
@@ -41,13 +50,26 @@ export function SuggestionRow({ suggestion, ranges, cycle, width, typed, error, 
   const limitMinor = amountRule(currency).safeParse(typed.limit).data ?? 0;
   const periods = lookBackOver(ranges, spending, { cycle, limitMinor, bills });
   const held = periods.filter((period) => !isOver(period)).length;
-  const opening = openingMinor > 0 ? `, and starts with ${moneyLabel(openingMinor, currency)} to catch up` : '';
-  const saving = bills.length > 0 ? ` It rolls over, to put ${moneyLabel(shareOfBills(bills, cycle), currency)} by for ${billsLabel(bills)}${opening}.` : '';
+  const opening =
+    openingMinor > 0 ? `, and starts with ${moneyLabel(openingMinor, currency)} to catch up` : '';
+  const saving =
+    bills.length > 0
+      ? ` It rolls over, to put ${moneyLabel(shareOfBills(bills, cycle), currency)} by for ${billsLabel(bills)}${opening}.`
+      : '';
   return (
     <View style={styles.row}>
       <View style={styles.top}>
-        <Touchable role="checkbox" aria-checked={typed.chosen} aria-label={name} onPress={() => onTick(!typed.chosen)} style={styles.choice}>
-          <Icon name={typed.chosen ? 'checkbox-marked' : 'checkbox-blank-outline'} tone={typed.chosen ? 'accent' : 'muted'} />
+        <Touchable
+          role="checkbox"
+          aria-checked={typed.chosen}
+          aria-label={name}
+          onPress={() => onTick(!typed.chosen)}
+          style={styles.choice}
+        >
+          <Icon
+            name={typed.chosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            tone={typed.chosen ? 'accent' : 'muted'}
+          />
           <Text variant="strong" tone={typed.chosen ? 'text' : 'muted'} style={styles.name}>
             {name}
           </Text>
@@ -73,8 +95,21 @@ export function SuggestionRow({ suggestion, ranges, cycle, width, typed, error, 
 
 const useStyles = themedStyles((colors) => ({
   row: { paddingHorizontal: SPACE.rowX, paddingTop: SPACE.tight, paddingBottom: SPACE.rowY, gap: 6 },
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', columnGap: SPACE.tight },
-  choice: { flexGrow: 1, flexBasis: 130 * textScale(), minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.tight,
+  },
+  choice: {
+    flexGrow: 1,
+    flexBasis: 130 * textScale(),
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+  },
   name: { flexShrink: 1 },
   limit: {
     width: 104 * textScale(),

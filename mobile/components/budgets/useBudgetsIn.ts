@@ -14,14 +14,20 @@ export interface BudgetsInPeriod {
 }
 
 /** The figures carry their own period, since the last ones stay while the next load. */
-export function useBudgetsIn(ledgerId: string, { start, end }: DateRange, date: CalendarDate): LedgerResult<BudgetsInPeriod> {
+export function useBudgetsIn(
+  ledgerId: string,
+  { start, end }: DateRange,
+  date: CalendarDate,
+): LedgerResult<BudgetsInPeriod> {
   const range = { start, end };
   return useLedgerQuery(
     ledgerId,
     ['budgetsIn', range, date],
     async (scope) => ({
       range,
-      progress: progressOn(await loadBudgetHistories(scope, { start: date, end: date }), date).filter(({ budget }) => !budget.retired),
+      progress: progressOn(await loadBudgetHistories(scope, { start: date, end: date }), date).filter(
+        ({ budget }) => !budget.retired,
+      ),
       spending: await totalsIn(scope, range, { type: 'expense' }),
     }),
     { keepPrevious: true },

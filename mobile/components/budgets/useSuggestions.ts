@@ -17,7 +17,11 @@ export function useCanSuggest(): boolean {
   const cycle = useDefaultCycle();
   const hasRoom = mayAddBudget(ledger.ownerIsPro, useBudgets().length);
   const { data: transactions } = useLedgerQuery(ledger.id, ['wholeSpan'], wholeSpan);
-  return hasRoom && !!transactions && recentRanges(cycle, { today, transactions }).length >= FEWEST_PERIODS_TO_SUGGEST;
+  return (
+    hasRoom &&
+    !!transactions &&
+    recentRanges(cycle, { today, transactions }).length >= FEWEST_PERIODS_TO_SUGGEST
+  );
 }
 
 export function useSuggestions(): LedgerResult<SuggestedBudgets & { cycle: Cycle }> {
@@ -25,8 +29,13 @@ export function useSuggestions(): LedgerResult<SuggestedBudgets & { cycle: Cycle
   const basis = { cycle: useDefaultCycle(), today: useToday(ledger), currency: ledger.currency };
   // Fixed on opening, so that accepting the set does not ask for another while the screen closes.
   const [candidates] = useState(useBudgetable());
-  return useLedgerQuery(ledger.id, ['suggestedBudgets', candidates, basis], async (scope) => ({
-    cycle: basis.cycle,
-    ...(await loadSuggestions(scope, candidates, basis)),
-  }), { keepPrevious: true });
+  return useLedgerQuery(
+    ledger.id,
+    ['suggestedBudgets', candidates, basis],
+    async (scope) => ({
+      cycle: basis.cycle,
+      ...(await loadSuggestions(scope, candidates, basis)),
+    }),
+    { keepPrevious: true },
+  );
 }

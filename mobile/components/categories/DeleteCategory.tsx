@@ -55,7 +55,12 @@ function holdings({ id }: Category, { transactions, rules, budgetedIds }: Catego
   ].filter((part) => part !== false);
 }
 
-function consequences(category: Category, replacement: Category, use: CategoryUse, onBudget: string | null): string {
+function consequences(
+  category: Category,
+  replacement: Category,
+  use: CategoryUse,
+  onBudget: string | null,
+): string {
   const { name } = replacement;
   return [
     use.transactions > 0 &&
@@ -102,7 +107,12 @@ function Wizard({ category, use }: { category: Category; use: CategoryUse }): Re
         !replacement ||
         (await askToConfirm({
           title: `Delete ${name}?`,
-          message: consequences(category, replacement, use, effect && `In the ${replacement.name} budget: ${effectSentences(effect, addsLimit, currency)}`),
+          message: consequences(
+            category,
+            replacement,
+            use,
+            effect && `In the ${replacement.name} budget: ${effectSentences(effect, addsLimit, currency)}`,
+          ),
           confirmLabel: 'Delete',
           destructive: true,
         }));
@@ -133,7 +143,15 @@ function Wizard({ category, use }: { category: Category; use: CategoryUse }): Re
           />
         )}
       </Group>
-      {effect && replacement ? <MergeEffectRows effect={effect} category={category} replacement={replacement} addsLimit={addsLimit} onAddsLimit={setAddsLimit} /> : null}
+      {effect && replacement ? (
+        <MergeEffectRows
+          effect={effect}
+          category={category}
+          replacement={replacement}
+          addsLimit={addsLimit}
+          onAddsLimit={setAddsLimit}
+        />
+      ) : null}
       {held.length === 0 && <Note>It can be deleted without a replacement.</Note>}
       {held.length > 0 && candidates.length === 0 && (
         <Banner

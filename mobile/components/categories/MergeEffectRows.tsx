@@ -17,17 +17,30 @@ interface Props {
 }
 
 /** "€160.00 left becomes €290.00 over. Kept 9 of 12 becomes 4 of 12." */
-export function effectSentences({ before, after, addableMinor }: MergeEffect, addsLimit: boolean, currency: string): string {
+export function effectSentences(
+  { before, after, addableMinor }: MergeEffect,
+  addsLimit: boolean,
+  currency: string,
+): string {
   const extraMinor = addsLimit ? (addableMinor ?? 0) : 0;
   const was = before.current && balanceLabel(before.current, currency, false);
-  const will = after.current && balanceLabel({ ...after.current, availableMinor: after.current.availableMinor + extraMinor }, currency, false);
+  const will =
+    after.current &&
+    balanceLabel(
+      { ...after.current, availableMinor: after.current.availableMinor + extraMinor },
+      currency,
+      false,
+    );
   const finished = after.record.periods.length;
-  return [
-    was && (was === will ? `It still has ${was}.` : `${was} becomes ${will}.`),
-    after.record.kept !== before.record.kept && `Kept ${before.record.kept} of ${finished} becomes ${after.record.kept} of ${finished}.`,
-  ]
-    .filter(Boolean)
-    .join(' ') || 'Its record stays as it is.';
+  return (
+    [
+      was && (was === will ? `It still has ${was}.` : `${was} becomes ${will}.`),
+      after.record.kept !== before.record.kept &&
+        `Kept ${before.record.kept} of ${finished} becomes ${after.record.kept} of ${finished}.`,
+    ]
+      .filter(Boolean)
+      .join(' ') || 'Its record stays as it is.'
+  );
 }
 
 export function MergeEffectRows({ effect, category, replacement, addsLimit, onAddsLimit }: Props): ReactNode {
@@ -37,7 +50,11 @@ export function MergeEffectRows({ effect, category, replacement, addsLimit, onAd
     <Group>
       <Row
         icon="target"
-        title={follows ? `The budget carries over to ${replacement.name}` : `The ${replacement.name} budget will count both`}
+        title={
+          follows
+            ? `The budget carries over to ${replacement.name}`
+            : `The ${replacement.name} budget will count both`
+        }
         subtitle={effectSentences(effect, addsLimit, currency)}
       />
       {effect.addableMinor !== null && (

@@ -13,29 +13,43 @@ import { showToast, showUndo } from '@/lib/feedback/toast';
 
 export function useMergeEffect(category: Category, replacement: Category | undefined): MergeEffect | null {
   const today = useToday(useCurrentLedger());
-  const { data } = useLedgerQuery(category.ledgerId, ['mergeEffect', category.id, replacement?.id, today], async (scope) =>
-    replacement ? loadMergeEffect(scope, category, replacement.id, today) : null,
+  const { data } = useLedgerQuery(
+    category.ledgerId,
+    ['mergeEffect', category.id, replacement?.id, today],
+    async (scope) => (replacement ? loadMergeEffect(scope, category, replacement.id, today) : null),
   );
   return data ?? null;
 }
 
 /** Deletes a category and offers to take that back. With `raised`, the ending budget's limit joins the other's. */
-export function useDeleteCategory({ id, ledgerId, name }: Category): (replacement?: Category, raised?: MergeEffect | null) => Promise<void> {
+export function useDeleteCategory({
+  id,
+  ledgerId,
+  name,
+}: Category): (replacement?: Category, raised?: MergeEffect | null) => Promise<void> {
   const device = useDevice();
   const today = useToday(useCurrentLedger());
   const write = useBudgetWrite();
 
-  function limitChanges(raised: MergeEffect | null | undefined, extraMinor: number, clock: EditClock): Change[] {
+  function limitChanges(
+    raised: MergeEffect | null | undefined,
+    extraMinor: number,
+    clock: EditClock,
+  ): Change[] {
     const budget = budgetsOf(device.scope(ledgerId).book).find((each) => each.id === raised?.budget.id);
     const current = raised?.before.current;
-    return budget && current ? editBudgetChanges(budget, { limitMinor: current.limitMinor + extraMinor }, clock) : [];
+    return budget && current
+      ? editBudgetChanges(budget, { limitMinor: current.limitMinor + extraMinor }, clock)
+      : [];
   }
 
   return async (replacement, raised) => {
     const scope = device.scope(ledgerId);
     const restoring = await loadRestoringChanges(scope, id);
     // The server records these periods too. Doing it here keeps them on show while the deletion waits to be sent.
-    const ending = budgetsOf(scope.book).flatMap((budget) => (budget.categoryId === id && !budget.retired ? budget.id : []));
+    const ending = budgetsOf(scope.book).flatMap((budget) =>
+      budget.categoryId === id && !budget.retired ? budget.id : [],
+    );
     const histories = await loadBudgetHistories(scope, (budget) => rangeToKeep(budget, today), ending);
     await write((clock) => [
       ...histories.flatMap((history) => retireBudgetChanges(history, clock)),
@@ -44,6 +58,8 @@ export function useDeleteCategory({ id, ledgerId, name }: Category): (replacemen
     ]);
     const message = replacement ? `${name} is now part of ${replacement.name}` : `${name} is deleted`;
     if (!restoring) return showToast(message);
-    showUndo(message, () => write((clock) => [...restoring, ...limitChanges(raised, 0, clock)]).then(() => showToast('Undone')));
+    showUndo(message, () =>
+      write((clock) => [...restoring, ...limitChanges(raised, 0, clock)]).then(() => showToast('Undone')),
+    );
   };
 }

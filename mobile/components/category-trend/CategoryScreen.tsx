@@ -48,7 +48,9 @@ export function CategoryScreen(): ReactNode {
 
   const type = directionField.safeParse(params.type).data ?? category?.kind ?? 'expense';
   const budget =
-    (category || isAll) && type === 'expense' ? budgetOfCategory(budgets, category?.id ?? null, today, params.budgetId) : null;
+    (category || isAll) && type === 'expense'
+      ? budgetOfCategory(budgets, category?.id ?? null, today, params.budgetId)
+      : null;
   const byBudget = params.budgetId && budget && !followsCalendarMonths(budget);
   const custom = customRangeSchema.safeParse({ start: params.from, end: params.to }).data;
   const byCalendar = params.by === 'week' || params.by === 'year' ? params.by : 'month';

@@ -82,7 +82,8 @@ function BudgetHistory({
   budgetId,
 }: Pick<Props, 'subject'> & { budgetId?: string }): ReactNode {
   return (
-    type === 'expense' && categoryId !== null && <BudgetHistorySection categoryId={categoryId ?? null} budgetId={budgetId} />
+    type === 'expense' &&
+    categoryId !== null && <BudgetHistorySection categoryId={categoryId ?? null} budgetId={budgetId} />
   );
 }
 

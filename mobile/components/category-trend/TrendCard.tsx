@@ -28,7 +28,10 @@ export function TrendCard({ ledger, trend, view, onChange }: Props): ReactNode {
     const points = trendOf(trend.totals.trend, trend.subject, trend.timeline);
     const limits = points.map(({ range }) => limitOver(range, trend.budgetPeriods));
     return {
-      model: { ...barsModel(points, unit, setting, limits), ...(trend.focus !== undefined && { focus: trend.focus }) },
+      model: {
+        ...barsModel(points, unit, setting, limits),
+        ...(trend.focus !== undefined && { focus: trend.focus }),
+      },
       spread: limits.some((limit) => limit?.exact === false),
     };
   }, [trend, unit, setting]);

@@ -20,7 +20,10 @@ import type { TrendProps } from './CategoryTrendScreen';
 import { unitOf, useSubjectLook } from './useTrendSetting';
 
 /** The screen's answer in words: more or less than before, and whether the budget held. */
-export function Verdict({ onChange, ...props }: TrendProps & { onChange: (view: TrendView) => void }): ReactNode {
+export function Verdict({
+  onChange,
+  ...props
+}: TrendProps & { onChange: (view: TrendView) => void }): ReactNode {
   const { ledger, trend } = props;
   const { previous, next, subject, totals, timeline } = trend;
   const { color } = useSubjectLook(ledger.id, subject);
@@ -67,7 +70,10 @@ function AgainstBefore({ ledger: { id, currency }, trend }: TrendProps): ReactNo
   }
   if (nowMinor === 0 && change.beforeMinor === 0) {
     const laterMinor = tallyOf(totalsOf(totals.previous), subject).amountMinor;
-    const then = laterMinor === 0 ? `The same as ${before}.` : `Last ${unit}, all ${money(laterMinor)} came after this day.`;
+    const then =
+      laterMinor === 0
+        ? `The same as ${before}.`
+        : `Last ${unit}, all ${money(laterMinor)} came after this day.`;
     return <Row title={`Nothing ${when}`} subtitle={then + ahead} {...row} />;
   }
   const usualMinor = usualOf(
@@ -112,7 +118,9 @@ function AgainstBudget({ ledger, trend: { budgetPeriods, timeline, totals } }: T
         title={
           periods.length > 0
             ? `Budget kept ${kept} of ${countOf(periods.length, 'time')}`
-            : lookBack.length > 0 ? `The limit would have held ${held} of ${countOf(lookBack.length, 'time')}` : 'First budget period'
+            : lookBack.length > 0
+              ? `The limit would have held ${held} of ${countOf(lookBack.length, 'time')}`
+              : 'First budget period'
         }
         subtitle={balance}
       />

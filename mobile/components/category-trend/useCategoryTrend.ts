@@ -1,4 +1,9 @@
-import { MAX_HISTORY_PERIODS, rangeOfLast, RECORD_PERIODS, type PeriodFigures } from '@cashflow/core/budgets/history';
+import {
+  MAX_HISTORY_PERIODS,
+  rangeOfLast,
+  RECORD_PERIODS,
+  type PeriodFigures,
+} from '@cashflow/core/budgets/history';
 import { countPeriodsIn } from '@cashflow/core/budgets/periods';
 import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import { earlierOf, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
@@ -27,7 +32,10 @@ const TOP_ROWS = 5;
 /** A chart over more periods than can be read at once has its limit drawn for the last few only. */
 function rangeToRead(budget: BudgetTimeline, shown: DateRange, today: CalendarDate): DateRange {
   const from = countPeriodsIn(budget, shown) > MAX_HISTORY_PERIODS ? shown.end : shown.start;
-  return { start: earlierOf(from, rangeOfLast(budget, RECORD_PERIODS, earlierOf(from, today)).start), end: shown.end };
+  return {
+    start: earlierOf(from, rangeOfLast(budget, RECORD_PERIODS, earlierOf(from, today)).start),
+    end: shown.end,
+  };
 }
 
 export function useCategoryTrend(
@@ -45,8 +53,13 @@ export function useCategoryTrend(
       const { ranges, ...plan } = planCategoryTrend(view, budget, timeline);
       const { type, categoryId } = subject;
       const [totals, histories] = await Promise.all([
-        totalsForEach(scope, ranges, { type, categoryIds: categoryId === undefined ? undefined : [categoryId] }),
-        budget ? loadWithLookBack(scope, today, () => rangeToRead(budget, plan.range, today), [budget.id]) : [],
+        totalsForEach(scope, ranges, {
+          type,
+          categoryIds: categoryId === undefined ? undefined : [categoryId],
+        }),
+        budget
+          ? loadWithLookBack(scope, today, () => rangeToRead(budget, plan.range, today), [budget.id])
+          : [],
       ]);
       return { ...plan, subject, timeline, totals, budgetPeriods: histories[0]?.periods ?? [] };
     },

@@ -30,7 +30,9 @@ const NARROWEST_RIBBONS = 72;
 
 /** What a column needs for its figures, and for its names to wrap between words. */
 function wantedWidth(items: readonly FlowItem[]): number {
-  const letters = items.flatMap(({ name, figure }) => [figure, ...name.split(' ')]).map(({ length }) => length);
+  const letters = items
+    .flatMap(({ name, figure }) => [figure, ...name.split(' ')])
+    .map(({ length }) => length);
   return Math.max(TOUCH, Math.max(0, ...letters) * LETTER_WIDTH * textScale() + LABEL_GAP);
 }
 
@@ -52,7 +54,11 @@ export function FlowDiagram({ inflows, outflows }: Props): ReactNode {
 
   const layout =
     width > 0 &&
-    flowLayout(inflows.map((item) => shareOf(item, columns.in)), outflows.map((item) => shareOf(item, columns.out)), between);
+    flowLayout(
+      inflows.map((item) => shareOf(item, columns.in)),
+      outflows.map((item) => shareOf(item, columns.out)),
+      between,
+    );
   return (
     <View {...measuring} role="group" aria-label="Flow diagram">
       {layout && (

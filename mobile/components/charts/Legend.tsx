@@ -28,7 +28,9 @@ export function Legend({ model, selected }: { model: ChartModel; selected: numbe
   // A limit and its look back share one line here, for whichever applies in the slot.
   const limits = model.series.filter(({ mark }) => mark === 'limit');
   const limit = limits.find(({ values }) => values[selected] !== null) ?? limits[0];
-  const others = model.series.filter((series) => series !== leadOf(model) && (series.mark !== 'limit' || series === limit));
+  const others = model.series.filter(
+    (series) => series !== leadOf(model) && (series.mark !== 'limit' || series === limit),
+  );
   if (others.length === 0 && !guide) return null;
   return (
     <View>

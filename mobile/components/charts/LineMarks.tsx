@@ -102,7 +102,12 @@ export function LimitMarks({ series, geometry }: Omit<Props, 'model'>): ReactNod
     <Curve
       data={edges}
       scale={geometry.scale}
-      style={{ stroke: series.color, strokeWidth: 1.5, strokeLinejoin: 'round', strokeDasharray: series.dashed ? DASHES.backdrop : undefined }}
+      style={{
+        stroke: series.color,
+        strokeWidth: 1.5,
+        strokeLinejoin: 'round',
+        strokeDasharray: series.dashed ? DASHES.backdrop : undefined,
+      }}
     />
   );
 }

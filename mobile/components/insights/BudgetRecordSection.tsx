@@ -13,7 +13,11 @@ import type { TypedSectionProps } from './OverviewSections';
 const MOST_ROWS = 6;
 
 /** How each budget has held in the year up to the end of the chosen period. */
-export function BudgetRecordSection({ ledger, overview: { range, timeline }, type }: TypedSectionProps): ReactNode {
+export function BudgetRecordSection({
+  ledger,
+  overview: { range, timeline },
+  type,
+}: TypedSectionProps): ReactNode {
   const { today } = timeline;
   const budgets = useBudgets();
   const readOnly = useReadOnlyReason(ledger);
@@ -23,7 +27,10 @@ export function BudgetRecordSection({ ledger, overview: { range, timeline }, typ
   const rows = gridRows(data, today);
   return (
     <>
-      <SectionHeading title="Budget history" action={budgets.length > 0 ? { label: 'View all', onPress: openBudgetGrid } : undefined} />
+      <SectionHeading
+        title="Budget history"
+        action={budgets.length > 0 ? { label: 'View all', onPress: openBudgetGrid } : undefined}
+      />
       {rows.length > 0 ? (
         <BudgetGrid rows={rows} most={MOST_ROWS} span={data.span} />
       ) : (
@@ -31,7 +38,12 @@ export function BudgetRecordSection({ ledger, overview: { range, timeline }, typ
           {budgets.length > 0 || readOnly ? (
             <Row icon="target" title="No budget ran in this period" />
           ) : (
-            <Row icon="target" title="Set a budget" subtitle="See how often you keep to it" onPress={() => openNewBudget()} />
+            <Row
+              icon="target"
+              title="Set a budget"
+              subtitle="See how often you keep to it"
+              onPress={() => openNewBudget()}
+            />
           )}
         </Group>
       )}

@@ -44,7 +44,10 @@ export function CauseRow({ ledger: { id: ledgerId, currency }, explained, cause 
     ...merchants.find(({ merchantKey }) => merchantKey === source.merchantKey),
   };
   const merchantName = useMerchantName(face);
-  const unnamed = purchase || subject.categoryId === undefined || merchants.length === 0 ? lookOf(face.categoryId).name : 'No merchant';
+  const unnamed =
+    purchase || subject.categoryId === undefined || merchants.length === 0
+      ? lookOf(face.categoryId).name
+      : 'No merchant';
   return (
     <Row
       title={merchantName ?? source.merchantKey ?? (purchase?.note || unnamed)}
@@ -57,7 +60,15 @@ export function CauseRow({ ledger: { id: ledgerId, currency }, explained, cause 
   );
 }
 
-export function Difference({ amountMinor, type, currency }: { amountMinor: number; type: Direction; currency: string }): ReactNode {
+export function Difference({
+  amountMinor,
+  type,
+  currency,
+}: {
+  amountMinor: number;
+  type: Direction;
+  currency: string;
+}): ReactNode {
   return (
     <Text weight="bold" tabular tone={changeTone({ differenceMinor: amountMinor }, type)}>
       {moneyLabel(amountMinor, currency, { signed: true })}

@@ -55,7 +55,11 @@ export function MoversSection({ ledger: { id, currency }, overview, type }: Type
                 onPress: () => openFigure(elapsed.range, subject),
               }}
               figure={figure}
-              underFigure={<Text variant="label" tabular tone={changeTone(difference, type)}>{changeLabel(difference, currency)}</Text>}
+              underFigure={
+                <Text variant="label" tabular tone={changeTone(difference, type)}>
+                  {changeLabel(difference, currency)}
+                </Text>
+              }
             >
               <Text variant="caption" tone="muted">
                 {usually}

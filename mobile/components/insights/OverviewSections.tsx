@@ -58,7 +58,12 @@ const UpperSections = memo(function UpperSections({
 const LowerSections = memo(function LowerSections({ type, ...props }: TypedSectionProps): ReactNode {
   return (
     <Staged>
-      <WhySection ledger={props.ledger} subject={{ type }} comparisons={props.overview.comparisons} today={props.overview.timeline.today} />
+      <WhySection
+        ledger={props.ledger}
+        subject={{ type }}
+        comparisons={props.overview.comparisons}
+        today={props.overview.timeline.today}
+      />
       <BreakdownSection {...props} type={type} />
       <MoversSection {...props} type={type} />
       <TopMerchants ledger={props.ledger} range={props.overview.range} type={type} />

@@ -42,7 +42,13 @@ export function ShareRow({
       }}
       transactions={{ label: spoken.filter(Boolean).join(', '), onPress: () => openFigure(range, subject) }}
       figure={figure}
-      underFigure={note && (<Text variant="label" tabular tone={note.tone}>{note.label}</Text>)}
+      underFigure={
+        note && (
+          <Text variant="label" tabular tone={note.tone}>
+            {note.label}
+          </Text>
+        )
+      }
     >
       <Text variant="caption" tone="muted" tabular style={styles.share}>
         {shareLabel(share)}

@@ -1,4 +1,11 @@
-import { Children, startTransition, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  Children,
+  startTransition,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 
 /** Mounts its children one after another, each in a render of its own, so that what is on screen answers meanwhile. */
 export function Staged({ children }: PropsWithChildren): ReactNode {

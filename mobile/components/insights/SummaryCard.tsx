@@ -28,9 +28,11 @@ export function SummaryCard({ ledger, overview }: SectionProps): ReactNode {
   const movement = `${moneyLabel(Math.abs(netChangeMinor), currency)} ${netChangeMinor > 0 ? 'higher' : 'lower'} than`;
   const soFarMinor = cashflowOf(totalsOf(totals.elapsed)).netMinor;
   // The change covers only the days that have passed, so it names its own figure when more is dated ahead.
-  const soFar = soFarMinor === netMinor ? '' : `${moneyLabel(soFarMinor, currency, { signed: true })} up to today. `;
+  const soFar =
+    soFarMinor === netMinor ? '' : `${moneyLabel(soFarMinor, currency, { signed: true })} up to today. `;
   const netChange =
-    before && `${soFar}${netChangeMinor === 0 ? 'Level with' : movement} ${spanLabel(before.range, timeline.today)}`;
+    before &&
+    `${soFar}${netChangeMinor === 0 ? 'Level with' : movement} ${spanLabel(before.range, timeline.today)}`;
   return (
     <Card wash={ledger.color}>
       <Touchable
@@ -61,11 +63,7 @@ function Side({ ledger: { currency }, overview: { range, totals }, type }: Typed
   const styles = useStyles();
   const { amountMinor } = tallyOf(totalsOf(totals.whole), { type });
   const note = noteBeside(totals, { type }, currency);
-  const spoken = [
-    TYPE_NAMES[type],
-    moneyLabel(amountMinor, currency),
-    note?.label,
-  ];
+  const spoken = [TYPE_NAMES[type], moneyLabel(amountMinor, currency), note?.label];
   return (
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
@@ -76,7 +74,11 @@ function Side({ ledger: { currency }, overview: { range, totals }, type }: Typed
         {TYPE_NAMES[type]}
       </Text>
       <Money amountMinor={amountMinor} currency={currency} variant="heading" align="center" />
-      {note && (<Text variant="label" tabular tone={note.tone}>{note.label}</Text>)}
+      {note && (
+        <Text variant="label" tabular tone={note.tone}>
+          {note.label}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -66,7 +66,13 @@ export function WhySection({ ledger, subject, comparisons, today }: Props): Reac
               icon="dots-horizontal"
               iconColor="#8B95A1"
               title="Everything else"
-              value={<Difference amountMinor={data.restMinor} type={data.subject.type} currency={ledger.currency} />}
+              value={
+                <Difference
+                  amountMinor={data.restMinor}
+                  type={data.subject.type}
+                  currency={ledger.currency}
+                />
+              }
             />
           )}
         </Group>
@@ -75,9 +81,18 @@ export function WhySection({ ledger, subject, comparisons, today }: Props): Reac
   );
 }
 
-function Answer({ explained, currency, today }: { explained: ExplainedChange; currency: string; today: CalendarDate }): ReactNode {
+function Answer({
+  explained,
+  currency,
+  today,
+}: {
+  explained: ExplainedChange;
+  currency: string;
+  today: CalendarDate;
+}): ReactNode {
   const { comparison, subject, now, before } = explained;
-  const usual = comparison.basis === 'usual' ? `, the median of ${comparison.earlier.length} earlier periods` : '';
+  const usual =
+    comparison.basis === 'usual' ? `, the median of ${comparison.earlier.length} earlier periods` : '';
   const sentences = [
     `${moneyLabel(now.amountMinor, currency)} in ${spanLabel(comparison.now, today)}, against ${moneyLabel(before.amountMinor, currency)}${usual}`,
     comparison.isPart && 'Only the months that both periods have are compared',

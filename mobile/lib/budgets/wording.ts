@@ -1,7 +1,12 @@
 import type { Cycle } from '@cashflow/core/budgets/cycles';
 import type { Commitment } from '@cashflow/core/budgets/commitments';
 import type { Forecast } from '@cashflow/core/budgets/forecast';
-import { percentUsed, type BudgetRecord, type PeriodFigures, type Usage } from '@cashflow/core/budgets/history';
+import {
+  percentUsed,
+  type BudgetRecord,
+  type PeriodFigures,
+  type Usage,
+} from '@cashflow/core/budgets/history';
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
@@ -43,11 +48,15 @@ export function percentLabel(usage: Usage): string {
   return percent > 999 ? '999%+' : `${percent}%`;
 }
 
-export function carriedLabel({ limitMinor, carriedMinor, isLookBack }: PeriodFigures, currency: string): string | null {
+export function carriedLabel(
+  { limitMinor, carriedMinor, isLookBack }: PeriodFigures,
+  currency: string,
+): string | null {
   if (carriedMinor === 0) return null;
   const limit = moneyLabel(limitMinor, currency);
   const carried = moneyLabel(Math.abs(carriedMinor), currency);
-  if (isLookBack) return `${limit} limit ${carriedMinor > 0 ? `+ ${carried} put by earlier` : `− ${carried} put by`}`;
+  if (isLookBack)
+    return `${limit} limit ${carriedMinor > 0 ? `+ ${carried} put by earlier` : `− ${carried} put by`}`;
   return carriedMinor > 0
     ? `${limit} limit + ${carried} carried over`
     : `${limit} limit − ${carried} overspent earlier`;
@@ -65,7 +74,9 @@ export function perDayLabel({ perDayMinor }: Pick<Forecast, 'perDayMinor'>, curr
 /** "Admiral in November", or "2 bills". */
 export function billsLabel(bills: readonly Commitment[]): string {
   const [only] = bills;
-  return only && bills.length === 1 ? `${only.name} in ${dateLabel(only.schedule.nextRun, 'month')}` : `${bills.length} bills`;
+  return only && bills.length === 1
+    ? `${only.name} in ${dateLabel(only.schedule.nextRun, 'month')}`
+    : `${bills.length} bills`;
 }
 
 /** The parts of what is left that are spoken for. */

@@ -57,13 +57,19 @@ export async function loadWithLookBack(
   const timeline = { today, transactions: await wholeSpan(scope) };
   const plans = (await loadBudgetHistories(scope, rangeOf, budgetIds)).map(({ budget, periods }) => {
     const { start, end } = rangeOf(budget);
-    const ranges = lookBackRanges(budget, timeline).filter((range) => range.end >= start && range.start <= end);
+    const ranges = lookBackRanges(budget, timeline).filter(
+      (range) => range.end >= start && range.start <= end,
+    );
     // Only with rollover does a budget save for a bill.
     const saves = ranges.length > 0 && periodToEdit(budget, budget.start).rollover;
     return { budget, periods, categoryId: budget.categoryId, ranges, saves };
   });
   const spending = await readSpending(scope, plans);
-  const commitments = await loadCommitments(scope, today, plans.filter(({ saves }) => saves).map(({ categoryId }) => categoryId));
+  const commitments = await loadCommitments(
+    scope,
+    today,
+    plans.filter(({ saves }) => saves).map(({ categoryId }) => categoryId),
+  );
   return plans.map(({ budget, periods, categoryId, ranges, saves }, place) => {
     const cycle = budget.cycles[0].value;
     const bills = saves ? billsAmong(commitmentsOf(commitments, categoryId), cycle) : [];

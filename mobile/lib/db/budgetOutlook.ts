@@ -11,16 +11,25 @@ import type { LedgerScope } from './scope';
 import { totalsForEach, wholeSpan } from './trendQueries';
 
 /** By the id of each running budget. */
-export async function loadForecasts(scope: LedgerScope, today: CalendarDate): Promise<Record<string, Forecast>> {
+export async function loadForecasts(
+  scope: LedgerScope,
+  today: CalendarDate,
+): Promise<Record<string, Forecast>> {
   const progress = await loadCurrentProgress(scope, today);
   if (progress.length === 0) return {};
-  const commitments = await loadCommitments(scope, today, progress.map(({ budget }) => budget.categoryId));
+  const commitments = await loadCommitments(
+    scope,
+    today,
+    progress.map(({ budget }) => budget.categoryId),
+  );
   const passed = progress.map(({ period }) => ({ start: period.start, end: today }));
   const totals = await totalsForEach(scope, { passed }, { type: 'expense' });
   return Object.fromEntries(
     progress.map((each, place) => {
       const { id, categoryId } = each.budget;
-      const soFar = totals.passed[place]?.totals.filter((total) => categoryId === null || total.categoryId === categoryId);
+      const soFar = totals.passed[place]?.totals.filter(
+        (total) => categoryId === null || total.categoryId === categoryId,
+      );
       return [id, forecastOf(each, today, commitmentsOf(commitments, categoryId), soFar ?? [])];
     }),
   );

@@ -1,5 +1,11 @@
 import { convertLimit } from '@cashflow/core/budgets/cycles';
-import { rangeOfLast, recentRecord, RECORD_PERIODS, type BudgetRecord, type PeriodFigures } from '@cashflow/core/budgets/history';
+import {
+  rangeOfLast,
+  recentRecord,
+  RECORD_PERIODS,
+  type BudgetRecord,
+  type PeriodFigures,
+} from '@cashflow/core/budgets/history';
 import { budgetOfCategory } from '@cashflow/core/budgets/overview';
 import { standingTerms } from '@cashflow/core/budgets/periods';
 import { standingDate, type BudgetTimeline } from '@cashflow/core/budgets/timeline';
@@ -33,24 +39,45 @@ export interface MergeEffect {
 }
 
 async function standingOf(scope: LedgerScope, id: string, today: CalendarDate): Promise<BudgetStanding> {
-  const [history] = await loadBudgetHistories(scope, (budget) => rangeOfLast(budget, RECORD_PERIODS, today), [id]);
+  const [history] = await loadBudgetHistories(scope, (budget) => rangeOfLast(budget, RECORD_PERIODS, today), [
+    id,
+  ]);
   const periods = history?.periods ?? [];
   const firstTransactionDate = (await countedSpan(scope))?.start ?? null;
-  return { current: periods.find(({ end }) => end >= today), record: recentRecord(periods, today, firstTransactionDate) };
+  return {
+    current: periods.find(({ end }) => end >= today),
+    record: recentRecord(periods, today, firstTransactionDate),
+  };
 }
 
 /** Null when neither has a budget. */
-export async function loadMergeEffect(scope: LedgerScope, category: Category, replacedById: string, today: CalendarDate): Promise<MergeEffect | null> {
-  const [own, heirs] = [category.id, replacedById].map((id) => budgetOfCategory(budgetsOf(scope.book), id, today));
+export async function loadMergeEffect(
+  scope: LedgerScope,
+  category: Category,
+  replacedById: string,
+  today: CalendarDate,
+): Promise<MergeEffect | null> {
+  const [own, heirs] = [category.id, replacedById].map((id) =>
+    budgetOfCategory(budgetsOf(scope.book), id, today),
+  );
   const budget = heirs ?? own;
   if (!budget) return null;
-  const categoriesById = new Map(scope.book.categoriesById).set(category.id, { ...category, replacedById, deletedAt: today });
+  const categoriesById = new Map(scope.book.categoriesById).set(category.id, {
+    ...category,
+    replacedById,
+    deletedAt: today,
+  });
   const before = await standingOf(scope, budget.id, today);
   const after = await standingOf({ ...scope, book: { ...scope.book, categoriesById } }, budget.id, today);
 
   const ending = own && heirs && standingTerms(own, today);
-  const isPlain = before.current && !before.current.isException && !before.current.isCutShort && standingDate(budget, today) === today;
-  const addableMinor = ending?.active && isPlain ? convertLimit(ending.limitMinor, ending, standingTerms(budget, today)) : null;
+  const isPlain =
+    before.current &&
+    !before.current.isException &&
+    !before.current.isCutShort &&
+    standingDate(budget, today) === today;
+  const addableMinor =
+    ending?.active && isPlain ? convertLimit(ending.limitMinor, ending, standingTerms(budget, today)) : null;
   return { budget, before, after, addableMinor };
 }
 
@@ -70,7 +97,10 @@ export async function loadRestoringChanges(scope: LedgerScope, id: string): Prom
   );
   if (held.length > MAX_TRANSACTIONS_PER_ACTION) return null;
 
-  const rowsByKind: Record<string, { id: string }[]> = { ...book.rows, transaction: held.map((row) => withLiveIds(scope, row)) };
+  const rowsByKind: Record<string, { id: string }[]> = {
+    ...book.rows,
+    transaction: held.map((row) => withLiveIds(scope, row)),
+  };
   const pointingBack = kindsReferringTo('category').flatMap((kind) => {
     const patches = (rowsByKind[kind] ?? []).flatMap((row) => {
       const fields = referencesOf(kind, 'category').filter((place) => idsAt(row, [place]).includes(id));

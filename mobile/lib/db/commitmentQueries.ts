@@ -9,7 +9,11 @@ import { storedCategoryIds, type LedgerScope } from './scope';
 const LOOK_BACK_DAYS = 400;
 
 /** A schedule's payments are told by category and amount, so that those typed before it was set up count too. */
-async function scheduled(scope: LedgerScope, today: CalendarDate, wanted: (id: string | null) => boolean): Promise<Commitment[]> {
+async function scheduled(
+  scope: LedgerScope,
+  today: CalendarDate,
+  wanted: (id: string | null) => boolean,
+): Promise<Commitment[]> {
   const { rows, categoriesById } = scope.book;
   const rules = rows.rule.filter((rule) => rule.type === 'expense' && wanted(rule.categoryId));
   if (rules.length === 0) return [];

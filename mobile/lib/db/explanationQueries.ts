@@ -1,6 +1,11 @@
 import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
 import type { Comparison } from '@cashflow/core/trends/comparison';
-import { explainChange, type Explanation, type Purchase, type SourceTally } from '@cashflow/core/trends/explanation';
+import {
+  explainChange,
+  type Explanation,
+  type Purchase,
+  type SourceTally,
+} from '@cashflow/core/trends/explanation';
 import type { Subject } from '@cashflow/core/trends/points';
 import { sql } from 'drizzle-orm';
 import { merchantFaces, merchantLinesIn, type MerchantFace, type MerchantLine } from './merchantTotals';
@@ -36,23 +41,42 @@ async function largestPurchases(
       order by amount desc limit ${PURCHASES_TRIED})
     cross join transactions on transactions.rowid = line`);
   const { categoryId } = subject;
-  return rows.map(([id, date, note, amountMinor]) => ({ id, date, note: note ?? '', categoryId, amountMinor, side }));
+  return rows.map(([id, date, note, amountMinor]) => ({
+    id,
+    date,
+    note: note ?? '',
+    categoryId,
+    amountMinor,
+    side,
+  }));
 }
 
-export async function loadExplanation(scope: LedgerScope, subject: Subject, comparison: Comparison): Promise<ExplainedChange> {
-  const lines = await Promise.all([comparison.now, ...comparison.earlier].map((range) => merchantLinesIn(scope, range, subject)));
+export async function loadExplanation(
+  scope: LedgerScope,
+  subject: Subject,
+  comparison: Comparison,
+): Promise<ExplainedChange> {
+  const lines = await Promise.all(
+    [comparison.now, ...comparison.earlier].map((range) => merchantLinesIn(scope, range, subject)),
+  );
   const [now = [], ...earlier] = lines.map(asSources);
 
   // Single purchases are looked for only in the categories that turn out to matter. The usual has none of its own.
   const purchases: Purchase[] = [];
   for (const { source, differenceMinor } of explainChange(now, earlier).causes) {
     if (source.merchantKey !== null || (differenceMinor < 0 && earlier.length > 1)) continue;
-    const [range, side] = differenceMinor > 0 ? [comparison.now, 'now' as const] : [comparison.earlier[0], 'before' as const];
-    purchases.push(...(await largestPurchases(scope, { type: subject.type, categoryId: source.categoryId }, range, side)));
+    const [range, side] =
+      differenceMinor > 0 ? [comparison.now, 'now' as const] : [comparison.earlier[0], 'before' as const];
+    purchases.push(
+      ...(await largestPurchases(scope, { type: subject.type, categoryId: source.categoryId }, range, side)),
+    );
   }
 
   const explanation = explainChange(now, earlier, purchases);
-  const faces = await merchantFaces(scope, explanation.causes.flatMap(({ source }) => source.merchantKey ?? []));
+  const faces = await merchantFaces(
+    scope,
+    explanation.causes.flatMap(({ source }) => source.merchantKey ?? []),
+  );
   const merchants = faces.map((face) => ({
     ...face,
     categoryId: lines.flat().find(({ merchantKey }) => merchantKey === face.merchantKey)?.categoryId ?? null,

@@ -33,11 +33,7 @@ type StoredLine = [
   count: number,
 ];
 
-function storedLines(
-  scope: LedgerScope,
-  [grain, from, to]: Piece,
-  subject: Subject,
-): SQL {
+function storedLines(scope: LedgerScope, [grain, from, to]: Piece, subject: Subject): SQL {
   const { type, categoryId } = subject;
   if (grain === 'day') {
     const back = type === 'expense' ? 'income' : 'expense';

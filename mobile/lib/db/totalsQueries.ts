@@ -1,8 +1,4 @@
-import {
-  earlierOf,
-  LATEST_DATE,
-  type DateRange,
-} from '@cashflow/core/calendar/dates';
+import { earlierOf, LATEST_DATE, type DateRange } from '@cashflow/core/calendar/dates';
 import { piecesOf } from '@cashflow/core/calendar/pieces';
 import { lineOf } from '@cashflow/core/transactions/counting';
 import type { CategoryTotal } from '@cashflow/core/transactions/totals';

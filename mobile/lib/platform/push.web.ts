@@ -30,7 +30,8 @@ export const push: Push = {
   async show({ id, ledgerId, title, body }) {
     // Phone browsers show notifications only through a service worker. The development server has none.
     const registration = await navigator.serviceWorker?.getRegistration();
-    if (registration?.active) return registration.showNotification(title, { body, tag: id, data: { ledgerId } });
+    if (registration?.active)
+      return registration.showNotification(title, { body, tag: id, data: { ledgerId } });
     const notification = new Notification(title, { body, tag: id });
     notification.onclick = () => {
       window.focus();

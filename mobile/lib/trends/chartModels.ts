@@ -81,7 +81,9 @@ function limitSeries(limits: readonly (RangeLimit | null)[], colors: Colors): Se
     const own = limits.map((limit) => (limit?.isLookBack === isLookBack ? limit : null));
     if (own.every((limit) => limit === null)) return [];
     const values = own.map((limit) => limit?.amountMinor ?? null);
-    const look = isLookBack ? { name: 'Limit, looking back', color: colors.muted } : { name: limitName(own), color: colors.text };
+    const look = isLookBack
+      ? { name: 'Limit, looking back', color: colors.muted }
+      : { name: limitName(own), color: colors.text };
     return [{ ...look, mark: 'limit', dashed: isLookBack, values }];
   });
 }
@@ -91,7 +93,8 @@ function noteOn(point: TrendPoint, limit: RangeLimit | null, currency: string, l
     return { note: point.phase === 'upcoming' ? 'Still to come' : 'Before your first transaction' };
   }
   const overMinor = overspendOf(point.amountMinor, limit);
-  const overspend = overMinor > 0 && `${moneyLabel(overMinor, currency)} over${limit?.isLookBack ? ', looking back' : ''}`;
+  const overspend =
+    overMinor > 0 && `${moneyLabel(overMinor, currency)} over${limit?.isLookBack ? ', looking back' : ''}`;
   return { note: joined(overspend, lead, countOf(point.count, 'transaction')), over: overMinor > 0 };
 }
 

@@ -8,7 +8,11 @@ import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import { spanLabel } from './wording';
 
-export const BASIS_NAMES: Record<Basis, string> = { previous: 'Previous', lastYear: 'Last year', usual: 'Usual' };
+export const BASIS_NAMES: Record<Basis, string> = {
+  previous: 'Previous',
+  lastYear: 'Last year',
+  usual: 'Usual',
+};
 
 const WORDS = {
   expense: { one: 'purchase', up: 'Dearer', down: 'Cheaper' },
@@ -16,7 +20,12 @@ const WORDS = {
 };
 
 /** "€120.00 more than November 2025". */
-export function differenceSentence({ differenceMinor }: Movement, { basis, earlier }: Comparison, currency: string, today: CalendarDate): string {
+export function differenceSentence(
+  { differenceMinor }: Movement,
+  { basis, earlier }: Comparison,
+  currency: string,
+  today: CalendarDate,
+): string {
   const before = basis === 'usual' ? 'usual' : spanLabel(earlier[0], today);
   if (differenceMinor === 0) return `The same as ${before}`;
   return `${moneyLabel(Math.abs(differenceMinor), currency)} ${differenceMinor > 0 ? 'more' : 'less'} than ${before}`;
@@ -28,8 +37,10 @@ export function visitsOrPrices(movement: Movement, type: Direction, currency: st
   if (!leading) return null;
   const { now, before, differenceMinor } = movement;
   const { one, up, down } = WORDS[type];
-  if (leading === 'visits') return `${differenceMinor > 0 ? 'More' : 'Fewer'} ${one}s: ${now.count} against ${before.count}`;
-  const each = ({ amountMinor, count }: Tally): string => moneyLabel(Math.round(amountMinor / count), currency);
+  if (leading === 'visits')
+    return `${differenceMinor > 0 ? 'More' : 'Fewer'} ${one}s: ${now.count} against ${before.count}`;
+  const each = ({ amountMinor, count }: Tally): string =>
+    moneyLabel(Math.round(amountMinor / count), currency);
   return `${differenceMinor > 0 ? up : down}: ${each(now)}${now.count > 1 ? ' each' : ''} against ${each(before)}`;
 }
 
@@ -37,7 +48,10 @@ export function reasonFor(cause: Cause, type: Direction, basis: Basis, currency:
   const { now, before, purchase } = cause;
   const { one } = WORDS[type];
   if (purchase) {
-    const when = dateLabel(purchase.date, basis === 'lastYear' && purchase.side === 'before' ? 'dayYear' : 'day');
+    const when = dateLabel(
+      purchase.date,
+      basis === 'lastYear' && purchase.side === 'before' ? 'dayYear' : 'day',
+    );
     return `One ${one} on ${when}${purchase.side === 'before' ? ', not repeated' : ''}`;
   }
   if (now.amountMinor < 0) return `${moneyLabel(-now.amountMinor, currency)} refunded`;

@@ -24,7 +24,11 @@ function grainOf(range: DateRange): TrendGrain {
 }
 
 /** Opens a category's screen at the period that was being looked at. */
-export function openCategory({ type, categoryId }: Required<Subject>, range: DateRange, today: CalendarDate): void {
+export function openCategory(
+  { type, categoryId }: Required<Subject>,
+  range: DateRange,
+  today: CalendarDate,
+): void {
   const by = grainOf(range);
   const params = {
     id: categoryId ?? NO_CATEGORY_PARAM,

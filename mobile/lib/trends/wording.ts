@@ -36,7 +36,11 @@ export function changeLabel(change: Change, currency: string): string {
 }
 
 /** What stands under a period's figure: how much of it is dated ahead, or else its change. */
-export function noteBeside(progress: Progress, subject: Subject, currency: string): { label: string; tone: Tone } | null {
+export function noteBeside(
+  progress: Progress,
+  subject: Subject,
+  currency: string,
+): { label: string; tone: Tone } | null {
   const aheadMinor = aheadIn(progress, subject);
   if (aheadMinor !== 0) return { label: `${moneyLabel(aheadMinor, currency)} ahead`, tone: 'muted' };
   const change = changeBeside(progress, subject);
@@ -44,7 +48,10 @@ export function noteBeside(progress: Progress, subject: Subject, currency: strin
 }
 
 /** Green for less spending or more income, red for the opposite. */
-export function changeTone({ differenceMinor }: Pick<Change, 'differenceMinor'>, type: Direction): Extract<Tone, 'muted' | Direction> {
+export function changeTone(
+  { differenceMinor }: Pick<Change, 'differenceMinor'>,
+  type: Direction,
+): Extract<Tone, 'muted' | Direction> {
   if (differenceMinor === 0) return 'muted';
   return differenceMinor > 0 === (type === 'income') ? 'income' : 'expense';
 }

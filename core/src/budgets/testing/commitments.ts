@@ -2,7 +2,12 @@ import type { Commitment } from '../commitments';
 import { FOOD } from './budgetBook';
 
 /** A monthly or yearly payment, with the dates on which it has been made. */
-export const commitment = (frequency: 'monthly' | 'yearly', amountMinor: number, nextRun: string, ...paid: string[]): Commitment => ({
+export const commitment = (
+  frequency: 'monthly' | 'yearly',
+  amountMinor: number,
+  nextRun: string,
+  ...paid: string[]
+): Commitment => ({
   name: 'Bill',
   categoryId: FOOD,
   amountMinor,

@@ -129,7 +129,9 @@ describe('the budget routes', () => {
     await spend(7000, { date: '2025-01-10' });
     await spend(3000, { date: '2025-01-10', categoryId: other });
     await user.delete(`/categories/${body.categoryId}?replacedById=${other}`);
-    expect(await history()).toEqual([{ start: '2025-01-01', end: '2025-01-31', limitMinor: 10000, spentMinor: 7000 }]);
+    expect(await history()).toEqual([
+      { start: '2025-01-01', end: '2025-01-31', limitMinor: 10000, spentMinor: 7000 },
+    ]);
     expect((await user.send('PUT', path, { alertPercent: 1 })).status).toBe(200);
   });
 
@@ -146,15 +148,29 @@ describe('the budget routes', () => {
 
   it('give the spending that a recount gives, after edits, deletions and splits', async () => {
     const { user, home, body } = await setUp();
-    const shapes = fc.sample(anyShape, { numRuns: 120, seed: 17 }).map((shape) => withCategoryIds(shape, home.category));
+    const shapes = fc
+      .sample(anyShape, { numRuns: 120, seed: 17 })
+      .map((shape) => withCategoryIds(shape, home.category));
     await user.addTransactions(home.id, shapes.slice(0, 80));
     const ids = (await user.rows(home.id, 'transaction')).map(({ id }) => id);
-    await user.write(changeAll('transaction', home.id, shapes.slice(80).map((shape, index) => ({ ...shape, id: ids[index]! }))));
-    await user.write(change('transaction', home.id, { id: ids[50]!, deletedAt: new Date(NOW).toISOString() }));
+    await user.write(
+      changeAll(
+        'transaction',
+        home.id,
+        shapes.slice(80).map((shape, index) => ({ ...shape, id: ids[index]! })),
+      ),
+    );
+    await user.write(
+      change('transaction', home.id, { id: ids[50]!, deletedAt: new Date(NOW).toISOString() }),
+    );
 
     const categories = await user.rows(home.id, 'category');
     const transactions = await user.rows(home.id, 'transaction');
-    for (const cycle of [{ categoryId: null }, { categoryId: null, period: 'custom', customDays: 45 }, { period: 'weekly' }]) {
+    for (const cycle of [
+      { categoryId: null },
+      { categoryId: null, period: 'custom', customDays: 45 },
+      { period: 'weekly' },
+    ]) {
       const { id, categoryId } = await user.put(`/budgets/${randomUUID()}`, { ...body, ...cycle });
       const { periods } = await user.get(`/budgets/${id}/history?to=2025-04-30`);
       const recount = (period: DateRange) =>
@@ -162,7 +178,9 @@ describe('the budget routes', () => {
           transactions
             .filter(({ date }) => rangeContains(period, date))
             .flatMap((row) => linesOf(row, (own) => categories.find((each) => each.id === own)))
-            .filter((line) => line.type === 'expense' && (categoryId === null || line.categoryId === categoryId)),
+            .filter(
+              (line) => line.type === 'expense' && (categoryId === null || line.categoryId === categoryId),
+            ),
         );
       expect(periods.some((period: PeriodFigures) => period.spentMinor !== 0)).toBe(true);
       expect(periods.map((period: PeriodFigures) => period.spentMinor)).toEqual(periods.map(recount));
@@ -170,11 +188,19 @@ describe('the budget routes', () => {
   });
 
   it('carry one-day periods from 1970, and refuse to list them all at once', async () => {
-    const daily = { period: 'custom', customDays: 1, anchorDate: '1970-01-01', rollover: true, alertPercent: 80 };
+    const daily = {
+      period: 'custom',
+      customDays: 1,
+      anchorDate: '1970-01-01',
+      rollover: true,
+      alertPercent: 80,
+    };
     const { user, path, spend, history } = await setUp({ ...daily, limitMinor: 1 });
     await spend(100, { date: '1970-01-01' });
     expect(await history('?from=2025-02-10')).toMatchObject([{ carriedMinor: 20_129 - 100 }]);
-    expect((await user.send('GET', `${path}/history`)).body.error.message).toContain('at most 10,000 periods');
+    expect((await user.send('GET', `${path}/history`)).body.error.message).toContain(
+      'at most 10,000 periods',
+    );
   });
 
   it('refuse bad input, strangers, viewers and a fourth free budget', async () => {

@@ -7,5 +7,10 @@ import { budgetRoutes } from './routes';
 export const budgets: Feature = {
   routes: budgetRoutes,
   jobs: [checkBudgetAlerts],
-  hooks: { budget: { after: holdBudgetLimit }, budgetRevision: { after: holdRevisionLimit }, category: { before: keepFinishedPeriods }, finish: raiseAlertsAfter },
+  hooks: {
+    budget: { after: holdBudgetLimit },
+    budgetRevision: { after: holdRevisionLimit },
+    category: { before: keepFinishedPeriods },
+    finish: raiseAlertsAfter,
+  },
 };

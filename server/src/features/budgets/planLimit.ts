@@ -16,10 +16,18 @@ export async function holdBudgetLimit({ tx, ledger }: LedgerWrite, edits: Edit<'
   }
 }
 
-export async function holdRevisionLimit({ tx, ledger }: LedgerWrite, edits: Edit<'budgetRevision'>[]): Promise<void> {
+export async function holdRevisionLimit(
+  { tx, ledger }: LedgerWrite,
+  edits: Edit<'budgetRevision'>[],
+): Promise<void> {
   if (!edits.some(becameLive)) return;
-  const held = await tx.$count(budgetRevisions, and(eq(budgetRevisions.ledgerId, ledger.id), isNull(budgetRevisions.deletedAt)));
+  const held = await tx.$count(
+    budgetRevisions,
+    and(eq(budgetRevisions.ledgerId, ledger.id), isNull(budgetRevisions.deletedAt)),
+  );
   if (held > MAX_REVISIONS_PER_LEDGER) {
-    throw badInput(`A ledger's budgets can have ${MAX_REVISIONS_PER_LEDGER.toLocaleString('en')} changes in all.`);
+    throw badInput(
+      `A ledger's budgets can have ${MAX_REVISIONS_PER_LEDGER.toLocaleString('en')} changes in all.`,
+    );
   }
 }

@@ -56,23 +56,41 @@ export async function readHistories(
 }
 
 /** Budgets that share a cycle share one reading of each period. */
-async function readSpending(tx: Db, ledgerId: string, queries: readonly SpendingQuery[], facts: LedgerFacts): Promise<number[][]> {
+async function readSpending(
+  tx: Db,
+  ledgerId: string,
+  queries: readonly SpendingQuery[],
+  facts: LedgerFacts,
+): Promise<number[][]> {
   const datesOf = ({ start, end }: DateRange): string => start + end;
-  const ranges = [...new Map(queries.flatMap((query) => query.ranges.map((range) => [datesOf(range), range] as const))).values()];
+  const ranges = [
+    ...new Map(
+      queries.flatMap((query) => query.ranges.map((range) => [datesOf(range), range] as const)),
+    ).values(),
+  ];
   if (ranges.length === 0) return queries.map(() => []);
 
   // Transactions keep a deleted category's id until they have been handed over.
   const byId = new Map(facts.categories.map((category) => [category.id, category]));
   const liveId = (id: string | null): string | null => followForwarding(byId, id)?.id ?? null;
   const covered = new Set(queries.map(({ categoryId }) => categoryId));
-  const categoryIds = covered.has(null) ? undefined : [...byId.keys()].filter((id) => covered.has(liveId(id)));
+  const categoryIds = covered.has(null)
+    ? undefined
+    : [...byId.keys()].filter((id) => covered.has(liveId(id)));
 
   const sums = new Map<string, number>();
-  const add = (key: string, amountMinor: number): unknown => sums.set(key, (sums.get(key) ?? 0) + amountMinor);
-  for (const { place, categoryId, amountMinor } of await spendingByRange(tx, ledgerId, { ranges, categoryIds, hasDraft: facts.hasDraft })) {
+  const add = (key: string, amountMinor: number): unknown =>
+    sums.set(key, (sums.get(key) ?? 0) + amountMinor);
+  for (const { place, categoryId, amountMinor } of await spendingByRange(tx, ledgerId, {
+    ranges,
+    categoryIds,
+    hasDraft: facts.hasDraft,
+  })) {
     const dates = datesOf(ranges[place] as DateRange);
     add(`${dates} all`, amountMinor);
     add(`${dates} ${liveId(categoryId)}`, amountMinor);
   }
-  return queries.map((query) => query.ranges.map((range) => sums.get(`${datesOf(range)} ${query.categoryId ?? 'all'}`) ?? 0));
+  return queries.map((query) =>
+    query.ranges.map((range) => sums.get(`${datesOf(range)} ${query.categoryId ?? 'all'}`) ?? 0),
+  );
 }

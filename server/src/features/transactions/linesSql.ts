@@ -9,7 +9,12 @@ import { transactions } from './tables';
  * A table of the lines in a range, summed by day: `categoryId`, `date`, `type` and `amountMinor`.
  * This is `linesOf` in SQL, and a test holds the two equal.
  */
-export function countedLines(ledgerId: string, range: DateRange, categoryIds?: readonly string[], { splitsOnly = false } = {}): SQL {
+export function countedLines(
+  ledgerId: string,
+  range: DateRange,
+  categoryIds?: readonly string[],
+  { splitsOnly = false } = {},
+): SQL {
   const counted = sql`"ledgerId" = ${ledgerId} and date between ${range.start} and ${range.end}
     and "deletedAt" is null and "bankState" = ${COUNTED_STATES.bankState} and "reviewState" = ${COUNTED_STATES.reviewState}`;
   const wanted = (id: SQL): SQL => (categoryIds ? isAnyOf(id, categoryIds) : sql`true`);

@@ -19,9 +19,18 @@ interface Asked {
 }
 
 /** The cost follows the ranges and the splits in them, and not the number of transactions. */
-export async function spendingByRange(tx: Db, ledgerId: string, { ranges, categoryIds, hasDraft }: Asked): Promise<Spent[]> {
-  const span = { start: ranges.map(({ start }) => start).reduce(earlierOf), end: ranges.map(({ end }) => end).reduce(laterOf) };
-  const pieces = ranges.flatMap((range, place) => piecesOf(range).map(([size, first, last]) => ({ place, size, first, last })));
+export async function spendingByRange(
+  tx: Db,
+  ledgerId: string,
+  { ranges, categoryIds, hasDraft }: Asked,
+): Promise<Spent[]> {
+  const span = {
+    start: ranges.map(({ start }) => start).reduce(earlierOf),
+    end: ranges.map(({ end }) => end).reduce(laterOf),
+  };
+  const pieces = ranges.flatMap((range, place) =>
+    piecesOf(range).map(([size, first, last]) => ({ place, size, first, last })),
+  );
   // `offset 0` keeps the planner from joining the other way round, which would compare every total with every piece.
   const { rows } = await tx.execute<Spent>(sql`
     with pieces as materialized (
