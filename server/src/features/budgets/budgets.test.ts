@@ -3,7 +3,7 @@ import type { PeriodFigures } from '@cashflow/core/budgets/history';
 import { rangeContains, type DateRange } from '@cashflow/core/calendar/dates';
 import { change, changeAll } from '@cashflow/core/sync/operations';
 import { linesOf } from '@cashflow/core/transactions/counting';
-import { anyShape, categoryNamed, withCategoryIds } from '@cashflow/core/transactions/testing/shapes';
+import { anyShape, withCategoryIds } from '@cashflow/core/transactions/testing/shapes';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
