@@ -105,6 +105,7 @@ export const FOLDER_ORDER = [
   'mobile/components/banks',
   'mobile/components/accounts',
   'mobile/components/review',
+  'mobile/components/offers',
   'mobile/components/sharing',
   'mobile/components/statements',
   'mobile/components/tags',

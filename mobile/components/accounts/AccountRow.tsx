@@ -6,21 +6,22 @@ import type { ReactNode } from 'react';
 import { Money } from '@/components/ui/Money';
 import { Row } from '@/components/ui/Row';
 import { transactionsHref } from '@/lib/transactions/filterParams';
+import { ACCOUNT_ICONS } from './icons';
 
-const ICONS: Record<Account['kind'], string> = {
-  depository: 'wallet-outline',
-  investment: 'chart-line',
-  credit: 'credit-card-outline',
-  loan: 'hand-coin-outline',
-};
+interface Props {
+  ledger: Ledger;
+  account: Account;
+  /** A button follows it, in the chevron's place. */
+  hasButton?: boolean;
+}
 
-export function AccountRow({ ledger, account }: { ledger: Ledger; account: Account }): ReactNode {
+export function AccountRow({ ledger, account, hasButton }: Props): ReactNode {
   const { id, name, kind, currency } = account;
   const balance = signedBalance(account);
   const isForeign = currency !== ledger.currency;
   return (
     <Row
-      icon={ICONS[kind]}
+      icon={ACCOUNT_ICONS[kind]}
       iconColor={ledger.color}
       title={name}
       subtitle={
@@ -29,7 +30,7 @@ export function AccountRow({ ledger, account }: { ledger: Ledger; account: Accou
           : ACCOUNT_KIND_LABELS[kind]
       }
       value={balance === null ? undefined : <Money amountMinor={balance} currency={currency} />}
-      trailing={balance === null ? undefined : null}
+      trailing={balance === null && !hasButton ? undefined : null}
       onPress={isForeign ? undefined : () => router.push(transactionsHref({ accountId: id }))}
     />
   );

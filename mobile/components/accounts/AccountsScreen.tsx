@@ -10,14 +10,16 @@ import { Note } from '@/components/ui/Note';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Empty } from '@/components/ui/States';
-import { useCurrentLedger, useRecords } from '@/hooks/useLedgers';
+import { useCurrentLedger, useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
 import { instantLabel } from '@/lib/locale/dates';
 import { AccountRow } from './AccountRow';
+import { FileAccountRow } from './FileAccountRow';
 import { NetWorthChart } from './NetWorthChart';
 import { NetWorthSummary } from './NetWorthSummary';
 
 export function AccountsScreen(): ReactNode {
   const ledger = useCurrentLedger();
+  const isWritable = useReadOnlyReason(ledger) === null;
   const accounts = [...useRecords(ledger.id, 'account')].sort((a, b) => a.name.localeCompare(b.name));
   const connections = useRecords(ledger.id, 'connection').filter(({ status }) => status !== 'disconnected');
   const unconnected = accounts.filter(
@@ -29,9 +31,10 @@ export function AccountsScreen(): ReactNode {
       <Fragment key={key}>
         <SectionHeading title={title} />
         <Group>
-          {listed.map((account) => (
-            <AccountRow key={account.id} ledger={ledger} account={account} />
-          ))}
+          {listed.map((account) => {
+            const Line = isWritable && account.connectionId === null ? FileAccountRow : AccountRow;
+            return <Line key={account.id} ledger={ledger} account={account} />;
+          })}
         </Group>
         {note ? <Note>{note}</Note> : null}
       </Fragment>

@@ -5,6 +5,7 @@ import { HomeBudgetCard } from '@/components/budgets/HomeBudgetCard';
 import { WaitingInvites } from '@/components/invites/WaitingInvites';
 import { LedgerCarousel } from '@/components/ledgers/LedgerCarousel';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
+import { OffersPrompt } from '@/components/offers/OffersPrompt';
 import { ReviewBadge } from '@/components/review/ReviewBadge';
 import { SortingPrompt } from '@/components/sorting/SortingPrompt';
 import { SyncBanners } from '@/components/sync/SyncBanners';
@@ -48,6 +49,7 @@ export function HomeScreen(): ReactNode {
           <WaitingInvites />
           <ReconnectBanner />
           <ReviewBadge />
+          <OffersPrompt ledger={ledger} />
           <SortingPrompt ledger={ledger} above={1} />
           <HomeBudgetCard />
           <RecentTransactions ledger={ledger} />

@@ -2,11 +2,13 @@ import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TransactionLine } from '@/components/transactions/TransactionLine';
-import { Button } from '@/components/ui/Button';
 import { GroupSlice } from '@/components/ui/Group';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
 import { useMerchantName } from '@/hooks/useMerchants';
 import { SPACE } from '@/lib/theme/tokens';
+import { Decision } from './Decision';
+import { Remark } from './Remark';
+import { useProposedJoin } from './useJoins';
 import { useReviewActions } from './useReviewActions';
 
 interface Props {
@@ -14,48 +16,33 @@ interface Props {
   transaction: Transaction;
   first: boolean;
   last: boolean;
+  /** Shared by the list's rows, so that a double tap decides one of them. */
+  once: (action: () => void) => void;
 }
 
-export function ReviewItem({ ledger, transaction, first, last }: Props): ReactNode {
-  const { accept, dismiss } = useReviewActions(ledger.id);
+export function ReviewItem({ ledger, transaction, first, last, once }: Props): ReactNode {
+  const { accept, dismiss, join, keepApart } = useReviewActions(ledger.id);
   const readOnly = useReadOnlyReason(ledger);
   const name = useMerchantName(transaction) || transaction.note || 'transaction';
+  const proposed = useProposedJoin(transaction);
+  const [no, yes] = proposed
+    ? [
+        { label: 'Keep both', onPress: () => once(() => keepApart(transaction, name)) },
+        { label: 'Join', onPress: () => once(() => join(transaction, proposed.typed, name)) },
+      ]
+    : [
+        { label: 'Dismiss', onPress: () => once(() => dismiss(transaction, name)) },
+        { label: 'Accept', onPress: () => once(() => accept(transaction, name)) },
+      ];
   return (
     <View style={last && styles.lastOfDay}>
       <GroupSlice first={first} last={last}>
         <TransactionLine transaction={transaction} ledger={ledger} hideState />
-        {!readOnly && (
-          <View style={styles.actions}>
-            <Button
-              compact
-              kind="text"
-              label="Dismiss"
-              aria-label={`Dismiss ${name}`}
-              onPress={() => dismiss(transaction)}
-            />
-            <Button
-              compact
-              kind="tonal"
-              icon="check"
-              label="Accept"
-              aria-label={`Accept ${name}`}
-              onPress={() => accept(transaction)}
-            />
-          </View>
-        )}
+        {proposed && <Remark icon="link-variant" text={proposed.sentence} asks={transaction.joinIsUnsure} />}
+        {!readOnly && <Decision about={name} no={no} yes={yes} />}
       </GroupSlice>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  lastOfDay: { paddingBottom: SPACE.between },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: SPACE.tight,
-    paddingHorizontal: SPACE.rowX,
-    paddingBottom: SPACE.rowY,
-  },
-});
+const styles = StyleSheet.create({ lastOfDay: { paddingBottom: SPACE.between } });

@@ -10,6 +10,7 @@ import { ListScreen } from '@/components/ui/ListScreen';
 import { Empty } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useOncePerTap } from '@/hooks/useOncePerTap';
 import { useReviewCount } from '@/hooks/useReviewCount';
 import { transactionsHref } from '@/lib/transactions/filterParams';
 import { ReviewItem } from './ReviewItem';
@@ -34,6 +35,7 @@ export function ReviewScreen(): ReactNode {
   const count = useReviewCount(ledger.id) ?? 0;
   const { acceptAll } = useReviewActions(ledger.id);
   const [accepting, setAccepting] = useState(false);
+  const once = useOncePerTap();
   const mayDecide = !useReadOnlyReason(ledger) && count > 0;
   const empty = (
     <Card flush>
@@ -49,7 +51,7 @@ export function ReviewScreen(): ReactNode {
         item.kind === 'day' ? (
           <DayHeading ledger={ledger} date={item.date} />
         ) : (
-          <ReviewItem ledger={ledger} transaction={item.transaction} first={item.first} last={item.last} />
+          <ReviewItem ledger={ledger} transaction={item.transaction} first={item.first} last={item.last} once={once} />
         ),
     },
   );

@@ -1,6 +1,5 @@
 import { monthOf } from '@cashflow/core/calendar/dates';
 import type { Ledger } from '@cashflow/core/model/rows';
-import { NO_COLUMN, type StatementChoices } from '@cashflow/core/statements/choices';
 import type { StatementProgress } from '@cashflow/core/statements/replies';
 import { countOf } from '@cashflow/core/text/plural';
 import { useState, type ReactNode } from 'react';
@@ -17,13 +16,16 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { ApiError } from '@/lib/api/client';
 import { messageOf, showError } from '@/lib/feedback/toast';
+import { instantLabel } from '@/lib/locale/dates';
 import { shortFileName } from '@/lib/statements/fileName';
-import type { StatementFile } from '@/lib/statements/upload';
-import { AccountName } from './AccountName';
+import type { ImportChoices, StatementFile } from '@/lib/statements/upload';
 import { ImportResult } from './ImportResult';
+import { PreviewAccounts } from './PreviewAccounts';
 import { PreviewFigures } from './PreviewFigures';
+import { PreviewMatches } from './PreviewMatches';
 import { Questions } from './Questions';
 import { ReadingChoices } from './ReadingChoices';
+import { UndoButton } from './UndoButton';
 import { useStatementImport, useStatementPreview } from './useStatements';
 
 interface Props {
@@ -36,12 +38,12 @@ interface Props {
 
 /** One file's way from preview to result. */
 export function FileImport({ ledger, file, onChoose, onImported, onClose }: Props): ReactNode {
-  const [choices, setChoices] = useState<StatementChoices>({});
-  const [accountName, setAccountName] = useState('');
+  const [choices, setChoices] = useState<ImportChoices>({});
   const { data: preview, error, isFetching, refetch } = useStatementPreview(ledger.id, file, choices);
   const [importing, progress] = useStatementImport(ledger.id, file);
   const today = useToday(ledger);
-  const choose = (more: StatementChoices): void => setChoices({ ...choices, ...more });
+  // Another reading or account has other duplicates, so what was said of single rows no longer holds.
+  const choose = (more: ImportChoices): void => setChoices({ ...choices, answers: undefined, ...more });
 
   if (importing.data)
     return (
@@ -55,12 +57,8 @@ export function FileImport({ ledger, file, onChoose, onImported, onClose }: Prop
     );
   if (importing.isPending) return <Importing fileName={file.name} progress={progress} />;
 
-  const start = (): void =>
-    importing.mutate(
-      { ...choices, accountName: accountName.trim() },
-      { onSuccess: onImported, onError: (error) => showError(error) },
-    );
-  const fresh = preview ? preview.rowCount - preview.duplicates : 0;
+  const start = (): void => importing.mutate(choices, { onSuccess: onImported, onError: (error) => showError(error) });
+  const fresh = preview ? preview.added + preview.joined : 0;
   const isRead = preview?.questions.length === 0;
   const recover =
     error instanceof ApiError && error.status === 400
@@ -77,25 +75,25 @@ export function FileImport({ ledger, file, onChoose, onImported, onClose }: Prop
           <Button
             label={fresh > 0 ? `Import ${countOf(fresh, 'transaction')}` : 'Nothing new to import'}
             disabled={fresh === 0}
+            // Until the preview has caught up with a choice, its count may be wrong.
+            busy={isFetching}
             onPress={start}
           />
         )
       }
     >
+      {isRead && (
+        <PreviewAccounts
+          ledger={ledger}
+          accounts={preview.accounts}
+          onChange={({ name, kind }) => choose({ accountName: name, accountKind: kind })}
+        />
+      )}
       <Group>
         <Row
           icon="file-document-outline"
           title={shortFileName(file.name)}
-          value={
-            <Button
-              compact
-              kind="text"
-              label="Change"
-              aria-label="Change file"
-              busy={isFetching && !!preview}
-              onPress={onChoose}
-            />
-          }
+          value={<Button compact kind="text" label="Change" aria-label="Change file" onPress={onChoose} />}
         />
       </Group>
       {error && (
@@ -110,16 +108,25 @@ export function FileImport({ ledger, file, onChoose, onImported, onClose }: Prop
       {preview && <Questions questions={preview.questions} onAnswer={choose} />}
       {isRead && (
         <>
-          <PreviewFigures ledger={ledger} preview={preview} />
-          <ReadingChoices preview={preview} onChange={choose} />
-          {preview.choices.account === NO_COLUMN && (
-            <AccountName
-              ledgerId={ledger.id}
-              value={accountName}
-              onChange={setAccountName}
-              onSettle={(name) => choose({ accountName: name.trim() || undefined })}
+          <PreviewFigures ledger={ledger} preview={preview}>
+            {preview.earlierImport && (
+              <Group>
+                <Row
+                  icon="history"
+                  title="This file was imported"
+                  subtitle={instantLabel(preview.earlierImport.createdAt)}
+                  value={<UndoButton ledgerId={ledger.id} past={preview.earlierImport} label="Undo" onUndone={onClose} />}
+                />
+              </Group>
+            )}
+            <PreviewMatches
+              ledger={ledger}
+              preview={preview}
+              answers={choices.answers ?? {}}
+              onAnswer={(row, answer) => choose({ answers: { ...choices.answers, [row]: answer } })}
             />
-          )}
+          </PreviewFigures>
+          <ReadingChoices preview={preview} onChange={choose} />
         </>
       )}
     </Screen>

@@ -4,6 +4,7 @@ import type { StatementResult } from '@cashflow/core/statements/replies';
 import { countOf } from '@cashflow/core/text/plural';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SortingPrompt } from '@/components/sorting/SortingPrompt';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Group } from '@/components/ui/Group';
@@ -25,14 +26,18 @@ interface Props {
 }
 
 export function ImportResult({ ledger, fileName, result, range, onClose }: Props): ReactNode {
-  const { id, added, duplicates, transfers, skipped } = result;
-  const needsReview = ledger.importMode === 'review' && added > transfers;
+  const { id, added, duplicates, joined, toJoin, transfers, refunds, skipped } = result;
+  const waitsForAll = ledger.importMode === 'review' && added > transfers;
+  const needsReview = waitsForAll || toJoin > 0;
   const details = [
-    needsReview && 'They count once you accept them in the review tray.',
-    duplicates > 0 && `Already in this ledger: ${duplicates.toLocaleString()}.`,
-    transfers > 0 &&
-      `Transfers between your accounts, kept out of the totals: ${transfers.toLocaleString()}.`,
+    waitsForAll && 'They count once you accept them in the review tray.',
+    !waitsForAll && toJoin > 0 && `The review tray asks about ${toJoin.toLocaleString()} that you may have typed.`,
+    added > 0 && joined > 0 && `Joined with what you typed: ${joined.toLocaleString()}.`,
+    duplicates > joined && `Already in this ledger: ${(duplicates - joined).toLocaleString()}.`,
+    transfers > 0 && `Transfers, kept out of the totals: ${transfers.toLocaleString()}.`,
+    refunds > 0 && `Refunds, taken off their categories: ${refunds.toLocaleString()}.`,
   ];
+  const onlyJoined = joined > 0 ? `${countOf(joined, 'transaction')} joined with yours` : 'Nothing new to add';
 
   return (
     <Screen title="Import" footer={<Button label="Done" onPress={goBack} />}>
@@ -40,12 +45,13 @@ export function ImportResult({ ledger, fileName, result, range, onClose }: Props
         <Empty
           icon="check"
           title={
-            added > 0 ? `${countOf(added, 'transaction')} added to ${ledger.name}` : 'Nothing new to add'
+            added > 0 ? `${countOf(added, 'transaction')} added to ${ledger.name}` : onlyJoined
           }
           message={details.filter(Boolean).join(' ')}
         />
       </Card>
       <SkippedRows rows={skipped} />
+      <SortingPrompt ledger={ledger} />
       <Group>
         {needsReview ? (
           <Row icon="inbox-outline" title="Open the review tray" onPress={() => router.push('/review')} />
@@ -68,7 +74,7 @@ export function ImportResult({ ledger, fileName, result, range, onClose }: Props
       {id && (
         <UndoButton
           ledgerId={ledger.id}
-          past={{ id, fileName, added }}
+          past={{ id, fileName, added, joined }}
           label="Undo import"
           onUndone={onClose}
         />

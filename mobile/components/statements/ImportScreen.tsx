@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
+import { OffersRow } from '@/components/offers/OffersPrompt';
 import { Card } from '@/components/ui/Card';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
@@ -74,6 +75,8 @@ function Start({ ledger, onChoose }: { ledger: Ledger; onChoose: () => void }): 
           subtitle={`${mode}, with ${ledger.showMerchantLogos ? 'merchant logos' : 'category icons'}`}
           onPress={() => router.push('/bank')}
         />
+        <Row icon="wallet-outline" title="Accounts" subtitle="Their names and kinds" onPress={() => router.push('/accounts')} />
+        <OffersRow />
       </Group>
       <PastImports ledgerId={ledger.id} />
     </>

@@ -19,7 +19,7 @@ export function PastImports({ ledgerId }: { ledgerId: string }): ReactNode {
           <Row
             key={past.id}
             title={shortFileName(past.fileName)}
-            subtitle={`${countOf(past.added, 'transaction')} · ${instantLabel(past.createdAt)}`}
+            subtitle={`${countOf(past.added + past.joined, 'transaction')} · ${instantLabel(past.createdAt)}`}
             value={<UndoButton ledgerId={ledgerId} past={past} label="Undo" />}
           />
         ))}

@@ -1,7 +1,7 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import type { StatementPreview } from '@cashflow/core/statements/replies';
 import { countOf } from '@cashflow/core/text/plural';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -18,13 +18,11 @@ import { SkippedRows } from './SkippedRows';
 export function PreviewFigures({
   ledger,
   preview,
-}: {
-  ledger: Ledger;
-  preview: StatementPreview;
-}): ReactNode {
+  children,
+}: PropsWithChildren<{ ledger: Ledger; preview: StatementPreview }>): ReactNode {
   const today = useToday(ledger);
   const { currency } = ledger;
-  const { range, rowCount, duplicates, cashflow, firstRows, notices } = preview;
+  const { range, rowCount, cashflow, firstRows, notices } = preview;
   const skipped = <SkippedRows rows={preview.skipped} count={preview.skippedCount} />;
   if (!range) {
     return (
@@ -50,7 +48,6 @@ export function PreviewFigures({
           <Text variant="title">{countOf(rowCount, 'transaction')}</Text>
           <Text variant="caption" tone="muted">
             {rangeLabel(range, today)}
-            {duplicates > 0 && ` · ${duplicates.toLocaleString()} already in this ledger`}
           </Text>
         </View>
         <View style={styles.sides}>
@@ -64,6 +61,7 @@ export function PreviewFigures({
           ))}
         </View>
       </Card>
+      {children}
       {skipped}
       {notices.map((notice) => (
         <Banner key={notice} message={notice} />

@@ -9,9 +9,20 @@ import { useUndoImport } from './useStatements';
 
 interface Props {
   ledgerId: string;
-  past: Pick<PastImport, 'id' | 'fileName' | 'added'>;
+  past: Pick<PastImport, 'id' | 'fileName' | 'added' | 'joined'>;
   label: string;
   onUndone?: () => void;
+}
+
+function undoMessage({ fileName, added, joined }: Props['past']): string {
+  return [
+    added > 0 &&
+      `This removes the ${countOf(added, 'transaction')} from ${shortFileName(fileName)}, with any edits made since, unless another file holds them too.`,
+    joined > 0 && `What you typed stays, without the bank’s text.`,
+    'You can import the file again.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function UndoButton({ ledgerId, past, label, onUndone }: Props): ReactNode {
@@ -19,13 +30,13 @@ export function UndoButton({ ledgerId, past, label, onUndone }: Props): ReactNod
   async function undo(): Promise<void> {
     const confirmed = await askToConfirm({
       title: 'Undo this import?',
-      message: `This removes the ${countOf(past.added, 'transaction')} from ${shortFileName(past.fileName)}, with any edits made since. You can import the file again.`,
+      message: undoMessage(past),
       confirmLabel: 'Remove',
       destructive: true,
     });
     if (!confirmed) return;
     const { removed } = await mutateAsync(past.id);
-    showToast(`${countOf(removed, 'transaction')} removed`);
+    showToast(removed > 0 ? `${countOf(removed, 'transaction')} removed` : 'Import undone');
     onUndone?.();
   }
   return (

@@ -1,4 +1,3 @@
-import type { StatementChoices } from '@cashflow/core/statements/choices';
 import type {
   PastImport,
   StatementPreview,
@@ -13,6 +12,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useDevice } from '@/hooks/useDevice';
 import { useServerQuery } from '@/hooks/useServerQuery';
@@ -20,6 +20,7 @@ import {
   importStatement,
   previewStatement,
   STATEMENT_TIMEOUT_MS,
+  type ImportChoices,
   type StatementFile,
 } from '@/lib/statements/upload';
 
@@ -32,7 +33,7 @@ export function usePastImports(ledgerId: string): PastImport[] {
 export function useStatementPreview(
   ledgerId: string,
   file: StatementFile,
-  choices: StatementChoices,
+  choices: ImportChoices,
 ): UseQueryResult<StatementPreview> {
   const { api } = useDevice();
   return useQuery({
@@ -57,14 +58,15 @@ function useRefresh(ledgerId: string): () => void {
 export function useStatementImport(
   ledgerId: string,
   file: StatementFile,
-): [UseMutationResult<StatementResult, Error, StatementChoices>, StatementProgress | null] {
+): [UseMutationResult<StatementResult, Error, ImportChoices>, StatementProgress | null] {
   const device = useDevice();
   const [progress, setProgress] = useState<StatementProgress | null>(null);
+  const [importId] = useState(randomUUID);
   const mutation = useMutation({
     networkMode: 'always',
-    mutationFn(choices: StatementChoices) {
+    mutationFn(choices: ImportChoices) {
       setProgress(null);
-      return importStatement(device.api, ledgerId, file, choices, setProgress);
+      return importStatement(device.api, ledgerId, file, { ...choices, importId }, setProgress);
     },
     onSettled: useRefresh(ledgerId),
   });

@@ -21,6 +21,7 @@ import {
   type TransactionDraft,
   type TransactionValues,
 } from '@/lib/transactions/transactionDraft';
+import { AlreadyImported } from './AlreadyImported';
 import { TransactionEditor } from './TransactionEditor';
 import { useSaveTransaction } from './useSaveTransaction';
 
@@ -109,6 +110,7 @@ function NewTransactionEditor({ current }: { current: Ledger }): ReactNode {
           message={`${ledger.name} is no longer available. You can save this to another ledger.`}
         />
       )}
+      <AlreadyImported ledger={ledger} control={form.control} />
     </TransactionEditor>
   );
 }

@@ -4,6 +4,7 @@ import { cadenceLabel } from '@cashflow/core/recurrence/schedule';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MerchantRow } from '@/components/merchants/MerchantRow';
+import { JoinNotice } from '@/components/review/JoinNotice';
 import { SetAsideNotice } from '@/components/review/SetAsideNotice';
 import { Banner } from '@/components/ui/Banner';
 import { useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
@@ -39,6 +40,7 @@ export function TransactionOrigin({
           }
         />
       )}
+      <JoinNotice ledger={ledger} transaction={transaction} />
       <MerchantRow transaction={transaction} />
     </>
   );

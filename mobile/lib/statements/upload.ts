@@ -1,4 +1,5 @@
 import type { ErrorReply } from '@cashflow/core/api/replies';
+import type { Account } from '@cashflow/core/model/rows';
 import {
   MAX_STATEMENT_BYTES,
   STATEMENT_TOO_LARGE,
@@ -11,32 +12,51 @@ import { pickFile, type PickedFile } from '@/lib/platform/pickFile';
 
 export type StatementFile = PickedFile;
 
+/** What the user has said of single rows, by their numbers in the file. */
+export type RowAnswers = Partial<Record<number, 'keep' | 'join'>>;
+
+/** All that the user has chosen for a file. */
+export interface ImportChoices extends StatementChoices {
+  accountName?: string;
+  accountKind?: Account['kind'];
+  answers?: RowAnswers;
+}
+
 export const STATEMENT_TIMEOUT_MS = 300_000;
 
 export const pickStatement = (): Promise<StatementFile | null> =>
   pickFile(MAX_STATEMENT_BYTES, STATEMENT_TOO_LARGE);
 
-function queryOf(values: Record<string, string | undefined>): string {
-  return Object.entries(values)
-    .flatMap(([name, value]) => (value ? `${name}=${encodeURIComponent(value)}` : []))
+function queryOf(
+  { name }: StatementFile,
+  { answers = {}, ...choices }: ImportChoices,
+  more?: Record<string, string>,
+): string {
+  const rowsWith = (answer: RowAnswers[number]): string =>
+    Object.entries(answers)
+      .flatMap(([row, given]) => (given === answer ? row : []))
+      .join();
+  return Object.entries({ ...choices, fileName: name, keep: rowsWith('keep'), join: rowsWith('join'), ...more })
+    .flatMap(([key, value]) => (value ? `${key}=${encodeURIComponent(value)}` : []))
     .join('&');
 }
 
 export function previewStatement(
   api: Api,
   ledgerId: string,
-  { bytes }: StatementFile,
-  choices: StatementChoices,
+  file: StatementFile,
+  choices: ImportChoices,
 ): Promise<StatementPreview> {
-  const path = `/ledgers/${ledgerId}/statements/preview?${queryOf(choices)}`;
-  return api.post(path, undefined, { bytes, timeoutMs: STATEMENT_TIMEOUT_MS });
+  const path = `/ledgers/${ledgerId}/statements/preview?${queryOf(file, choices)}`;
+  return api.post(path, undefined, { bytes: file.bytes, timeoutMs: STATEMENT_TIMEOUT_MS });
 }
 
+/** Sent again under the same `importId`, it gets the first reply. */
 export function importStatement(
   api: Api,
   ledgerId: string,
-  { name, bytes }: StatementFile,
-  choices: StatementChoices,
+  file: StatementFile,
+  { importId, ...choices }: ImportChoices & { importId: string },
   onProgress: (progress: StatementProgress) => void,
 ): Promise<StatementResult> {
   async function follow(response: Response): Promise<StatementResult> {
@@ -55,10 +75,10 @@ export function importStatement(
     if ('error' in outcome) throw new ApiError(response.status, outcome.error.code, outcome.error.message);
     return outcome;
   }
-  const query = queryOf({ ...choices, fileName: name, progress: 'true' });
+  const query = queryOf(file, choices, { importId, progress: 'true' });
   return api.upload(
     `/ledgers/${ledgerId}/statements?${query}`,
-    { bytes, timeoutMs: STATEMENT_TIMEOUT_MS },
+    { bytes: file.bytes, timeoutMs: STATEMENT_TIMEOUT_MS },
     follow,
   );
 }

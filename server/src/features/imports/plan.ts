@@ -46,7 +46,7 @@ export interface Plan {
 }
 
 // A number is the card network's code for a kind of shop, which says nothing as a word.
-const remarksOf = (details?: string, bankCode?: string | null): string =>
+export const remarksOf = (details?: string, bankCode?: string | null): string =>
   [details, bankCode && !/^\d+$/.test(bankCode) && bankCode].filter(Boolean).join(' ');
 
 export function storedPayment(stored: StoredTransaction, describe: Describer): Payment {

@@ -76,8 +76,11 @@ interface Run {
 
 const NEWEST_FIRST = sql`date desc, id desc`;
 
+/** An undone import's rows can never come back, so a device that never had them needs no word of them. */
+const NOT_UNDONE = sql`("deletedAt" is null or "bankDate" is not null or source <> 'import' or stamps ->> '*' <> '0')`;
+
 async function firstPage(tx: Db, ledgerId: string, head: Cursor): Promise<Page> {
-  const { json, cutAt } = await readTransactions(tx, ledgerId, sql`true`, NEWEST_FIRST, FIRST_PAGE_ROWS);
+  const { json, cutAt } = await readTransactions(tx, ledgerId, NOT_UNDONE, NEWEST_FIRST, FIRST_PAGE_ROWS);
   return { json, next: { ...head, oldest: cutAt } };
 }
 
@@ -92,7 +95,8 @@ async function laterPage(tx: Db, ledgerId: string, head: Cursor, from: Cursor): 
 
   const room = PAGE_ROWS - news.count;
   if (!from.oldest || room === 0) return { json: news.json, next: { ...head, oldest: from.oldest } };
-  const isOlder = sql`(date, id) < (${from.oldest.date}, ${from.oldest.id}) and (${isNews}) is false`;
+  const isOlder = sql`(date, id) < (${from.oldest.date}, ${from.oldest.id}) and (${isNews}) is false
+    and ${NOT_UNDONE}`;
   const older = await readTransactions(tx, ledgerId, isOlder, NEWEST_FIRST, room);
   const json = [news.json, older.json].filter(Boolean).join();
   return { json, next: { ...head, oldest: older.cutAt } };

@@ -7,7 +7,7 @@ import { inBatches } from '../../../writes/store';
 import { transactions } from '../../transactions/tables';
 import type { TypedRow } from './findJoins';
 
-const TYPED_FIELDS = [
+export const TYPED_FIELDS = [
   'id',
   'accountId',
   'date',

@@ -60,9 +60,6 @@ const PAIR_TESTS: PairTest[] = [
     }),
 ];
 
-/** For offers, which the user looks at first: a card was repaid, and someone unknown got that very amount. */
-const WEAK_TEST: PairTest = (paid, received) => received.side === 'repaid' && paid.side !== 'saved';
-
 function crossesAccounts(a: Payment, b: Payment): boolean {
   return a.accountId === null && b.accountId === null ? a.batchId !== b.batchId : a.accountId !== b.accountId;
 }
@@ -82,7 +79,6 @@ export async function findTransfers(
   fresh: readonly Payment[],
   earlier: readonly Payment[],
   evidence: Evidence,
-  { withWeak = false } = {},
 ): Promise<Transfers> {
   const usual = meanPurchases(fresh);
   const legsOf = (payments: readonly Payment[]): Leg[] =>
@@ -100,7 +96,7 @@ export async function findTransfers(
   const paid = new Set(opposed.filter(({ amountMinor }) => amountMinor < 0));
   const received = new Set(opposed.filter(({ amountMinor }) => amountMinor > 0));
   let pairs: Transfers['pairs'] = [];
-  for (const test of withWeak ? [...PAIR_TESTS, WEAK_TEST] : PAIR_TESTS) {
+  for (const test of PAIR_TESTS) {
     const found = await pairOff(paid, received, {
       rowKey: (leg) => -leg.amountMinor,
       otherKey: (leg) => leg.amountMinor,
