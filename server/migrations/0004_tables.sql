@@ -1,3 +1,9 @@
+CREATE TABLE "offer_notices" (
+	"ledgerId" uuid PRIMARY KEY NOT NULL,
+	"count" integer
+);
+--> statement-breakpoint
+ALTER TABLE "offer_notices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "account_clues" (
 	"ledgerId" uuid NOT NULL,
 	"clueHash" text NOT NULL,
@@ -64,6 +70,7 @@ ALTER TABLE "transactions" ADD COLUMN "isTransferAlone" boolean;--> statement-br
 ALTER TABLE "transactions" ADD COLUMN "partedFrom" uuid;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "joinedFields" json;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "offerDeclined" boolean;--> statement-breakpoint
+ALTER TABLE "offer_notices" ADD CONSTRAINT "offer_notices_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "account_clues" ADD CONSTRAINT "account_clues_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "totals" ADD CONSTRAINT "totals_ledgerId_ledgers_id_fk" FOREIGN KEY ("ledgerId") REFERENCES "public"."ledgers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ended_sessions" ADD CONSTRAINT "ended_sessions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint

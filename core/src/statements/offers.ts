@@ -16,7 +16,9 @@ const offerRow = z.object({
 /** A likely correction to stored transactions, which changes nothing until the user accepts it. */
 export const offerSchema = z.object({
   kind: z.enum(['transfer', 'refund', 'double']),
-  rows: z.tuple([offerRow], offerRow).refine((rows) => rows.length <= 2, 'An offer has one or two rows')
+  rows: z
+    .tuple([offerRow], offerRow)
+    .refine((rows) => rows.length <= 2, 'An offer has one or two rows')
     .describe("A transfer's sides, a refund, or a bank's row and then the typed one"),
   categoryId: idField.nullable().describe('Where a refund goes'),
   isUnsure: z.boolean(),
@@ -34,6 +36,7 @@ export const offerAnswerSchema = z.object({
 export type OfferAnswer = z.infer<typeof offerAnswerSchema>;
 
 export function effectOf(offers: readonly Offer[]): Pick<Offer, 'incomeMinor' | 'expenseMinor'> {
-  const sum = (field: 'incomeMinor' | 'expenseMinor'): number => offers.reduce((total, offer) => total + offer[field], 0);
+  const sum = (field: 'incomeMinor' | 'expenseMinor'): number =>
+    offers.reduce((total, offer) => total + offer[field], 0);
   return { incomeMinor: sum('incomeMinor'), expenseMinor: sum('expenseMinor') };
 }

@@ -36,7 +36,12 @@ export function AccountSheet({ title, open, onClose, ...form }: Props): ReactNod
   );
 }
 
-function AccountForm({ account, others = [], busy, onSave }: Omit<Props, 'title' | 'open' | 'onClose'>): ReactNode {
+function AccountForm({
+  account,
+  others = [],
+  busy,
+  onSave,
+}: Omit<Props, 'title' | 'open' | 'onClose'>): ReactNode {
   const [name, setName] = useState(account.name);
   const [kind, setKind] = useState(account.kind);
   const [tried, setTried] = useState(false);

@@ -16,14 +16,22 @@ export function FileAccountRow({ ledger, account }: { ledger: Ledger; account: A
     if (!(await run((api) => api.put(`/accounts/${account.id}`, fields)))) return;
     setOpen(false);
     if (fields.kind !== account.kind)
-      showToast('Its past rows are unchanged', { label: 'Check them', onPress: () => router.push('/offers') });
+      showToast('Its past rows are unchanged', {
+        label: 'Check them',
+        onPress: () => router.push('/offers'),
+      });
   }
   return (
     <View style={styles.row}>
       <View style={styles.main}>
         <AccountRow ledger={ledger} account={account} hasButton />
       </View>
-      <IconButton icon="pencil-outline" tone="muted" label={`Edit ${account.name}`} onPress={() => setOpen(true)} />
+      <IconButton
+        icon="pencil-outline"
+        tone="muted"
+        label={`Edit ${account.name}`}
+        onPress={() => setOpen(true)}
+      />
       <AccountSheet
         title="Edit account"
         open={open}

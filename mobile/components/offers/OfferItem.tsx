@@ -38,7 +38,14 @@ export function OfferItem({ ledger, offer, onAnswer }: Props): ReactNode {
       <Row
         title={name}
         subtitle={dateLabel(row.date)}
-        value={<Money signed currency={ledger.currency} amountMinor={row.amountMinor} tone={row.amountMinor > 0 ? 'income' : 'text'} />}
+        value={
+          <Money
+            signed
+            currency={ledger.currency}
+            amountMinor={row.amountMinor}
+            tone={row.amountMinor > 0 ? 'income' : 'text'}
+          />
+        }
       />
       <Remark icon={OFFER_KINDS[kind].icon} text={outcome()} asks={isUnsure} />
       <Decision

@@ -25,7 +25,11 @@ type Item = { title: string; offers: Offer[] } | { offer: Offer; first: boolean;
 function itemsOf(all: readonly Offer[]): Item[] {
   return Object.entries(OFFER_KINDS).flatMap(([kind, { title }]): Item[] => {
     const offers = all.filter((offer) => offer.kind === kind);
-    const rows = offers.map((offer, index) => ({ offer, first: index === 0, last: index === offers.length - 1 }));
+    const rows = offers.map((offer, index) => ({
+      offer,
+      first: index === 0,
+      last: index === offers.length - 1,
+    }));
     return offers.length > 0 ? [{ title, offers }, ...rows] : [];
   });
 }
@@ -37,7 +41,11 @@ export function OffersScreen(): ReactNode {
   if (useReadOnlyReason(ledger) === null) return <Offers key={ledger.id} ledger={ledger} />;
   return (
     <Screen title={TITLE} accessory={<LedgerPill />}>
-      <Empty icon="lock-outline" title="Nothing can be changed here" message="Switch to a ledger that you can edit." />
+      <Empty
+        icon="lock-outline"
+        title="Nothing can be changed here"
+        message="Switch to a ledger that you can edit."
+      />
     </Screen>
   );
 }
@@ -56,7 +64,10 @@ function Offers({ ledger }: { ledger: Ledger }): ReactNode {
       const action = { label: `Accept ${own.length.toLocaleString()}`, onPress: () => acceptAll(own) };
       return (
         <View style={styles.heading}>
-          <SectionHeading title={item.title} action={own.length > 1 && own.length < sure.length ? action : undefined} />
+          <SectionHeading
+            title={item.title}
+            action={own.length > 1 && own.length < sure.length ? action : undefined}
+          />
         </View>
       );
     }
@@ -66,7 +77,9 @@ function Offers({ ledger }: { ledger: Ledger }): ReactNode {
           <OfferItem
             ledger={ledger}
             offer={item.offer}
-            onAnswer={(answer, name) => once(() => send(answer, [item.offer], `${answer === 'accept' ? 'Accepted' : 'Left'} ${name}`))}
+            onAnswer={(answer, name) =>
+              once(() => send(answer, [item.offer], `${answer === 'accept' ? 'Accepted' : 'Left'} ${name}`))
+            }
           />
         </GroupSlice>
       </View>
@@ -80,7 +93,11 @@ function Offers({ ledger }: { ledger: Ledger }): ReactNode {
       footer={
         sure.length > 0 && (
           <Button
-            label={sure.length === offers?.length ? 'Accept all' : `Accept the ${sure.length.toLocaleString()} without a question`}
+            label={
+              sure.length === offers?.length
+                ? 'Accept all'
+                : `Accept the ${sure.length.toLocaleString()} without a question`
+            }
             busy={busy}
             onPress={() => acceptAll(sure)}
           />

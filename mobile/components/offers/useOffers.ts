@@ -15,7 +15,8 @@ export function useOfferNotice(ledgerId: string, enabled: boolean): number {
   const { data } = useQuery({
     queryKey: noticeKey(ledgerId),
     // Offline there is nothing to offer, since the list needs the server too.
-    queryFn: () => api.get<{ count: number }>(`${pathOf(ledgerId)}/notice`, PATIENT).catch(() => ({ count: 0 })),
+    queryFn: () =>
+      api.get<{ count: number }>(`${pathOf(ledgerId)}/notice`, PATIENT).catch(() => ({ count: 0 })),
     gcTime: Infinity,
     enabled,
   });
@@ -57,7 +58,9 @@ export function useOfferAnswers(ledgerId: string): OfferAnswers {
   async function send(answer: 'accept' | 'decline', offers: Offer[], done: string): Promise<void> {
     await mutateAsync({ answer, offers });
     const answered = new Set(offers.map(({ rows }) => rows[0].id));
-    const left = queries.setQueryData<Offer[]>(queryKey, (all) => all?.filter(({ rows }) => !answered.has(rows[0].id)));
+    const left = queries.setQueryData<Offer[]>(queryKey, (all) =>
+      all?.filter(({ rows }) => !answered.has(rows[0].id)),
+    );
     showUndo(done, () => mutateAsync({ answer: 'undo', offers }).then(reload));
     // A long list comes a part at a time.
     if (left?.length === 0) await reload();

@@ -18,6 +18,11 @@ export function Remark({ icon, text, asks }: { icon: string; text: string; asks?
 }
 
 const styles = StyleSheet.create({
-  remark: { flexDirection: 'row', gap: SPACE.tight, paddingHorizontal: SPACE.rowX, paddingBottom: SPACE.tight },
+  remark: {
+    flexDirection: 'row',
+    gap: SPACE.tight,
+    paddingHorizontal: SPACE.rowX,
+    paddingBottom: SPACE.tight,
+  },
   words: { flex: 1 },
 });

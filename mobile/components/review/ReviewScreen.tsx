@@ -51,7 +51,13 @@ export function ReviewScreen(): ReactNode {
         item.kind === 'day' ? (
           <DayHeading ledger={ledger} date={item.date} />
         ) : (
-          <ReviewItem ledger={ledger} transaction={item.transaction} first={item.first} last={item.last} once={once} />
+          <ReviewItem
+            ledger={ledger}
+            transaction={item.transaction}
+            first={item.first}
+            last={item.last}
+            once={once}
+          />
         ),
     },
   );

@@ -32,7 +32,9 @@ export function usePartJoin(): (typed: Transaction) => void {
     if (!joinedWith) return;
     await device.write([changeAll('transaction', ledgerId, partPatches(joinedWith, id))]);
     showUndo('Parted. Both count now.', () =>
-      device.write([changeAll('transaction', ledgerId, joinPatches(joinedWith, id, new Date().toISOString()))]),
+      device.write([
+        changeAll('transaction', ledgerId, joinPatches(joinedWith, id, new Date().toISOString())),
+      ]),
     );
   }
   return (typed) => void part(typed).catch(showError);

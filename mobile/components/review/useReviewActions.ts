@@ -42,20 +42,29 @@ export function useReviewActions(ledgerId: string): ReviewActions {
     const scope = device.scope(ledgerId);
     const proposed = await proposedJoins(scope);
     const apart = new Set(proposed.map(({ bank }) => bank.id));
-    const ids = (await matchingIds(scope, { status: 'needs_review' }, Number.MAX_SAFE_INTEGER)).filter((id) => !apart.has(id));
+    const ids = (await matchingIds(scope, { status: 'needs_review' }, Number.MAX_SAFE_INTEGER)).filter(
+      (id) => !apart.has(id),
+    );
     const joins = proposed.filter(({ bank }) => !bank.joinIsUnsure);
     if (ids.length + joins.length === 0) return showToast('Each of these needs an answer of its own');
     const now = new Date().toISOString();
     await decide(
-      [...joins.flatMap(({ bank, typed }) => joinPatches(bank.id, typed.id, now)), ...ids.map((id) => ({ id, ...ACCEPTED }))],
-      [...joins.flatMap(({ bank, typed }) => partPatches(bank.id, typed.id, { waits: true })), ...ids.map((id) => ({ id, ...WAITING }))],
+      [
+        ...joins.flatMap(({ bank, typed }) => joinPatches(bank.id, typed.id, now)),
+        ...ids.map((id) => ({ id, ...ACCEPTED })),
+      ],
+      [
+        ...joins.flatMap(({ bank, typed }) => partPatches(bank.id, typed.id, { waits: true })),
+        ...ids.map((id) => ({ id, ...WAITING })),
+      ],
       `Accepted ${countOf(ids.length + joins.length, 'transaction')}`,
     );
   }
 
   return {
     accept: ({ id }, name) => void decide([{ id, ...ACCEPTED }], [{ id, ...WAITING }], `Accepted ${name}`),
-    dismiss: ({ id }, name) => void decide([{ id, reviewState: 'dismissed' }], [{ id, ...WAITING }], `Dismissed ${name}`),
+    dismiss: ({ id }, name) =>
+      void decide([{ id, reviewState: 'dismissed' }], [{ id, ...WAITING }], `Dismissed ${name}`),
     join: (bank, typed, name) =>
       void decide(
         joinPatches(bank.id, typed.id, new Date().toISOString()),

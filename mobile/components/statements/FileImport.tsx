@@ -19,12 +19,15 @@ import { messageOf, showError } from '@/lib/feedback/toast';
 import { instantLabel } from '@/lib/locale/dates';
 import { shortFileName } from '@/lib/statements/fileName';
 import type { ImportChoices, StatementFile } from '@/lib/statements/upload';
+import { CategoryMatches } from './CategoryMatches';
+import { EncodingChoice } from './EncodingChoice';
 import { ImportResult } from './ImportResult';
 import { PreviewAccounts } from './PreviewAccounts';
 import { PreviewFigures } from './PreviewFigures';
 import { PreviewMatches } from './PreviewMatches';
 import { Questions } from './Questions';
 import { ReadingChoices } from './ReadingChoices';
+import { ReadingProof } from './ReadingProof';
 import { UndoButton } from './UndoButton';
 import { useStatementImport, useStatementPreview } from './useStatements';
 
@@ -42,8 +45,9 @@ export function FileImport({ ledger, file, onChoose, onImported, onClose }: Prop
   const { data: preview, error, isFetching, refetch } = useStatementPreview(ledger.id, file, choices);
   const [importing, progress] = useStatementImport(ledger.id, file);
   const today = useToday(ledger);
+  const adjust = (more: ImportChoices): void => setChoices({ ...choices, ...more });
   // Another reading or account has other duplicates, so what was said of single rows no longer holds.
-  const choose = (more: ImportChoices): void => setChoices({ ...choices, answers: undefined, ...more });
+  const choose = (more: ImportChoices): void => adjust({ ...more, answers: undefined });
 
   if (importing.data)
     return (
@@ -57,7 +61,8 @@ export function FileImport({ ledger, file, onChoose, onImported, onClose }: Prop
     );
   if (importing.isPending) return <Importing fileName={file.name} progress={progress} />;
 
-  const start = (): void => importing.mutate(choices, { onSuccess: onImported, onError: (error) => showError(error) });
+  const start = (): void =>
+    importing.mutate(choices, { onSuccess: onImported, onError: (error) => showError(error) });
   const fresh = preview ? preview.added + preview.joined : 0;
   const isRead = preview?.questions.length === 0;
   const recover =
@@ -105,17 +110,25 @@ export function FileImport({ ledger, file, onChoose, onImported, onClose }: Prop
         />
       )}
       {!preview && !error && <Loading label="Reading the file" />}
-      {preview && <Questions questions={preview.questions} onAnswer={choose} />}
+      {preview && <Questions questions={preview.questions} currency={ledger.currency} onAnswer={choose} />}
       {isRead && (
         <>
           <PreviewFigures ledger={ledger} preview={preview}>
+            <ReadingProof reading={preview.reading} currency={ledger.currency} />
             {preview.earlierImport && (
               <Group>
                 <Row
                   icon="history"
                   title="This file was imported"
                   subtitle={instantLabel(preview.earlierImport.createdAt)}
-                  value={<UndoButton ledgerId={ledger.id} past={preview.earlierImport} label="Undo" onUndone={onClose} />}
+                  value={
+                    <UndoButton
+                      ledgerId={ledger.id}
+                      past={preview.earlierImport}
+                      label="Undo"
+                      onUndone={onClose}
+                    />
+                  }
                 />
               </Group>
             )}
@@ -123,11 +136,20 @@ export function FileImport({ ledger, file, onChoose, onImported, onClose }: Prop
               ledger={ledger}
               preview={preview}
               answers={choices.answers ?? {}}
-              onAnswer={(row, answer) => choose({ answers: { ...choices.answers, [row]: answer } })}
+              onAnswer={(row, answer) => adjust({ answers: { ...choices.answers, [row]: answer } })}
+            />
+            <CategoryMatches
+              ledgerId={ledger.id}
+              reading={preview.reading}
+              corrections={choices.categories}
+              onChange={adjust}
             />
           </PreviewFigures>
           <ReadingChoices preview={preview} onChange={choose} />
         </>
+      )}
+      {preview && (
+        <EncodingChoice encoding={preview.reading.encoding} isChosen={!!choices.encoding} onChange={choose} />
       )}
     </Screen>
   );

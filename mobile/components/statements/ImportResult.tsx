@@ -31,22 +31,23 @@ export function ImportResult({ ledger, fileName, result, range, onClose }: Props
   const needsReview = waitsForAll || toJoin > 0;
   const details = [
     waitsForAll && 'They count once you accept them in the review tray.',
-    !waitsForAll && toJoin > 0 && `The review tray asks about ${toJoin.toLocaleString()} that you may have typed.`,
+    !waitsForAll &&
+      toJoin > 0 &&
+      `The review tray asks about ${toJoin.toLocaleString()} that you may have typed.`,
     added > 0 && joined > 0 && `Joined with what you typed: ${joined.toLocaleString()}.`,
     duplicates > joined && `Already in this ledger: ${(duplicates - joined).toLocaleString()}.`,
     transfers > 0 && `Transfers, kept out of the totals: ${transfers.toLocaleString()}.`,
     refunds > 0 && `Refunds, taken off their categories: ${refunds.toLocaleString()}.`,
   ];
-  const onlyJoined = joined > 0 ? `${countOf(joined, 'transaction')} joined with yours` : 'Nothing new to add';
+  const onlyJoined =
+    joined > 0 ? `${countOf(joined, 'transaction')} joined with yours` : 'Nothing new to add';
 
   return (
     <Screen title="Import" footer={<Button label="Done" onPress={goBack} />}>
       <Card>
         <Empty
           icon="check"
-          title={
-            added > 0 ? `${countOf(added, 'transaction')} added to ${ledger.name}` : onlyJoined
-          }
+          title={added > 0 ? `${countOf(added, 'transaction')} added to ${ledger.name}` : onlyJoined}
           message={details.filter(Boolean).join(' ')}
         />
       </Card>

@@ -64,7 +64,7 @@ function Start({ ledger, onChoose }: { ledger: Ledger; onChoose: () => void }): 
         <Empty
           icon="file-upload-outline"
           title="Bring in your history"
-          message={`Choose a CSV, OFX or QFX statement from your bank, or another app’s export, of up to ${MAX_STATEMENT_MEGABYTES} MB. You see a preview first.`}
+          message={`Choose your bank’s statement (CSV, Excel, OFX, QIF, CAMT or MT940), or an export from YNAB, Actual, Cashew, Monarch or Mint, of up to ${MAX_STATEMENT_MEGABYTES} MB. You see a preview first.`}
           action={{ label: 'Choose a file', onPress: onChoose }}
         />
       </Card>
@@ -75,7 +75,12 @@ function Start({ ledger, onChoose }: { ledger: Ledger; onChoose: () => void }): 
           subtitle={`${mode}, with ${ledger.showMerchantLogos ? 'merchant logos' : 'category icons'}`}
           onPress={() => router.push('/bank')}
         />
-        <Row icon="wallet-outline" title="Accounts" subtitle="Their names and kinds" onPress={() => router.push('/accounts')} />
+        <Row
+          icon="wallet-outline"
+          title="Accounts"
+          subtitle="Their names and kinds"
+          onPress={() => router.push('/accounts')}
+        />
         <OffersRow />
       </Group>
       <PastImports ledgerId={ledger.id} />

@@ -20,7 +20,12 @@ interface Props<Match> {
 }
 
 /** Rows of a file that seem to be in the ledger, for the user to confirm or overrule. */
-export function MatchSheet<Match extends PreviewMatch>({ currency, matches, renderAnswer, ...sheet }: Props<Match>): ReactNode {
+export function MatchSheet<Match extends PreviewMatch>({
+  currency,
+  matches,
+  renderAnswer,
+  ...sheet
+}: Props<Match>): ReactNode {
   return (
     <Sheet tall {...sheet} footer={<Button label="Done" onPress={sheet.onClose} />}>
       <FlatList

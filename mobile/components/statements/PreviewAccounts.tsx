@@ -17,7 +17,11 @@ interface Props {
 
 function factsOf({ name, kind, isNew, rowCount }: PreviewAccount, isOnly: boolean): string {
   const label = ACCOUNT_KIND_LABELS[kind];
-  const facts = [isNew ? 'New account' : 'Your account', label !== name && label, !isOnly && countOf(rowCount, 'row')];
+  const facts = [
+    isNew ? 'New account' : 'Your account',
+    label !== name && label,
+    !isOnly && countOf(rowCount, 'row'),
+  ];
   return facts.filter(Boolean).join(' · ');
 }
 

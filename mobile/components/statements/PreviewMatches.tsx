@@ -53,10 +53,16 @@ export function PreviewMatches({ ledger, preview, answers, onAnswer }: Props): R
     const where = other.text ? `Already in ${other.text}.` : 'Already in this ledger.';
     return (
       <>
-        <Remark icon={isKept ? 'plus' : 'content-duplicate'} text={isKept ? 'Added as a payment of its own.' : where} />
+        <Remark
+          icon={isKept ? 'plus' : 'content-duplicate'}
+          text={isKept ? 'Added as a payment of its own.' : where}
+        />
         <Decision
           about={text}
-          no={{ label: isKept ? 'Leave out' : 'Put back', onPress: () => onAnswer(row, isKept ? undefined : 'keep') }}
+          no={{
+            label: isKept ? 'Leave out' : 'Put back',
+            onPress: () => onAnswer(row, isKept ? undefined : 'keep'),
+          }}
         />
       </>
     );
@@ -87,10 +93,20 @@ export function PreviewMatches({ ledger, preview, answers, onAnswer }: Props): R
           />
         )}
         {transfers > 0 && (
-          <Row icon="swap-horizontal" title={countOf(transfers, 'transfer')} subtitle="Neither income nor spending" />
+          <Row
+            icon="swap-horizontal"
+            title={countOf(transfers, 'transfer')}
+            subtitle="Neither income nor spending"
+          />
         )}
       </Group>
-      <MatchSheet {...sheet} title="The same payments?" open={open === 'joins'} matches={joins} renderAnswer={joinAnswer} />
+      <MatchSheet
+        {...sheet}
+        title="The same payments?"
+        open={open === 'joins'}
+        matches={joins}
+        renderAnswer={joinAnswer}
+      />
       <MatchSheet
         {...sheet}
         title={omitted > leftOut.length ? `First ${leftOut.length} left out` : 'Left out'}

@@ -30,5 +30,10 @@ export function AlreadyImported({ ledger, control }: Props): ReactNode {
 function Warning({ twin }: { twin: Transaction }): ReactNode {
   const name = useMerchantName(twin);
   const where = name ? `${name}, ` : '';
-  return <Banner icon="bank-check" message={`Your bank already brought this amount: ${where}${dateLabel(twin.date, 'day')}.`} />;
+  return (
+    <Banner
+      icon="bank-check"
+      message={`Your bank already brought this amount: ${where}${dateLabel(twin.date, 'day')}.`}
+    />
+  );
 }

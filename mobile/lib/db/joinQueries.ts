@@ -7,12 +7,17 @@ import { transactionsWithIds } from './transactionQueries';
 import { readTransactions } from './transactionRows';
 
 /** The rows in the review tray that wait to join a typed row, each with that row. */
-export async function proposedJoins(scope: LedgerScope): Promise<{ bank: Transaction; typed: Transaction }[]> {
+export async function proposedJoins(
+  scope: LedgerScope,
+): Promise<{ bank: Transaction; typed: Transaction }[]> {
   const banks = await readTransactions(
     scope.db,
     sql`select * ${matchingTransactions(scope, { status: 'needs_review' })} and rest ->> 'mayJoin' is not null`,
   );
-  const typedRows = await transactionsWithIds(scope, banks.flatMap(({ mayJoin }) => mayJoin ?? []));
+  const typedRows = await transactionsWithIds(
+    scope,
+    banks.flatMap(({ mayJoin }) => mayJoin ?? []),
+  );
   const byId = new Map(typedRows.map((typed) => [typed.id, typed]));
   return banks.flatMap((bank) => {
     const typed = byId.get(bank.mayJoin ?? '');

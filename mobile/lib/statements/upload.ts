@@ -36,7 +36,13 @@ function queryOf(
     Object.entries(answers)
       .flatMap(([row, given]) => (given === answer ? row : []))
       .join();
-  return Object.entries({ ...choices, fileName: name, keep: rowsWith('keep'), join: rowsWith('join'), ...more })
+  return Object.entries({
+    ...choices,
+    fileName: name,
+    keep: rowsWith('keep'),
+    join: rowsWith('join'),
+    ...more,
+  })
     .flatMap(([key, value]) => (value ? `${key}=${encodeURIComponent(value)}` : []))
     .join('&');
 }

@@ -12,7 +12,11 @@ async function upgradedLedger(...files: (string | Buffer)[]) {
   const user = await server.signIn();
   const importing = await importingLedger(user);
   const { ledger } = importing;
-  const typed = await user.addTransaction(ledger.id, { date: '2020-01-01', amountMinor: 10_157, note: 'big shop' });
+  const typed = await user.addTransaction(ledger.id, {
+    date: '2020-01-01',
+    amountMinor: 10_157,
+    note: 'big shop',
+  });
   for (const file of files) await importing.send(file);
   const isOfLedger = eq(transactions.ledgerId, ledger.id);
   await server.db
@@ -33,7 +37,10 @@ async function upgradedLedger(...files: (string | Buffer)[]) {
 }
 
 it('offers a household’s transfers, refunds and doubles with their exact effect, and undoes them', async () => {
-  const { totals, offers, answer } = await upgradedLedger(householdFile('current-18m.csv'), householdFile('card-18m.csv'));
+  const { totals, offers, answer } = await upgradedLedger(
+    householdFile('current-18m.csv'),
+    householdFile('card-18m.csv'),
+  );
   const before = await totals();
   const found = await offers();
   expect(new Set(found.map(({ kind }) => kind))).toEqual(new Set(['transfer', 'refund', 'double']));
@@ -51,7 +58,11 @@ it('offers a household’s transfers, refunds and doubles with their exact effec
   expect(effectOf(await offers())).toEqual(effect);
 });
 
-const SAVED = csv('2026-03-25,TRANSFER TO SAVINGS,-200.00', '2026-04-25,TRANSFER TO SAVINGS,-200.00', '2026-04-26,SALARY,900.00');
+const SAVED = csv(
+  '2026-03-25,TRANSFER TO SAVINGS,-200.00',
+  '2026-04-25,TRANSFER TO SAVINGS,-200.00',
+  '2026-04-26,SALARY,900.00',
+);
 
 it('takes single answers, and does not ask again about one that was declined', async () => {
   const { offers, answer, totals } = await upgradedLedger(SAVED);
@@ -77,5 +88,7 @@ it('gives notice in an upgraded ledger until someone has looked, and never in a 
   await user.delete(`${path}/notice`);
   expect(await user.get(`${path}/notice`)).toEqual({ count: 0 });
   const newcomer = await server.signIn();
-  expect(await newcomer.get(`/ledgers/${(await newcomer.createLedger()).id}/offers/notice`)).toEqual({ count: 0 });
+  expect(await newcomer.get(`/ledgers/${(await newcomer.createLedger()).id}/offers/notice`)).toEqual({
+    count: 0,
+  });
 });

@@ -150,11 +150,13 @@ export async function placeInAccounts(
     const proven = asked.accountName
       ? ofFiles.find(({ name }) => sameName(name, asked.accountName ?? ''))
       : (byKey ?? twins.find(isFree));
-    const fitting = ofFiles.filter(
+    const fits = (account: KnownAccount): boolean => (kind ?? account.kind) === account.kind;
+    const possible = ofFiles.filter(
       (account) =>
-        isFree(account) && !strangerIds.includes(account.id) && (kind ?? account.kind) === account.kind,
+        isFree(account) && !strangerIds.includes(account.id) && (fits(account) || account.isKindChosen),
     );
-    const likely = proven || isNamed ? undefined : await accountOfShape(view, fitting, statement, group.rows);
+    const alike = proven || isNamed ? undefined : await accountOfShape(view, possible, statement, group.rows);
+    const likely = alike && (alike.isProven || fits(alike.account)) ? alike : undefined;
     const known = proven ?? likely?.account;
 
     const account = { ...(known ?? newAccount(named, asked, kind ?? 'depository', accounts)) };

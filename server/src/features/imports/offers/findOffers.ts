@@ -19,9 +19,15 @@ interface Finding extends Pick<Offer, 'kind'>, Partial<Pick<Offer, 'isUnsure' | 
   ids: string[];
 }
 
-async function doubles(rows: readonly OpenRow[], payments: readonly StoredPayment[], describe: Describer): Promise<Finding[]> {
+async function doubles(
+  rows: readonly OpenRow[],
+  payments: readonly StoredPayment[],
+  describe: Describer,
+): Promise<Finding[]> {
   const typed = typedRowsOf(rows.filter(({ source, bankText }) => source !== 'import' && bankText === null));
-  const banks = payments.flatMap((payment) => (payment.row.mayBeJoined ? { ...payment, accountId: payment.row.accountId } : []));
+  const banks = payments.flatMap((payment) =>
+    payment.row.mayBeJoined ? { ...payment, accountId: payment.row.accountId } : [],
+  );
   return (await findJoins(banks, typed, describe)).map((join) => ({
     kind: 'double',
     ids: [join.bank.id, join.typed.id],
@@ -42,7 +48,8 @@ async function transfers(payments: readonly StoredPayment[], evidence: Evidence)
 function refunds(payments: readonly StoredPayment[], evidence: Evidence, filer: CreditFiler): Finding[] {
   return payments.flatMap((payment): Finding | [] => {
     const { categoryId: filed, isFiledByUser, parts } = payment.row;
-    const isSettled = filer.isSpending(filed) || parts.length > 0 || (isFiledByUser && filed !== filer.refundsId);
+    const isSettled =
+      filer.isSpending(filed) || parts.length > 0 || (isFiledByUser && filed !== filer.refundsId);
     if (payment.amountMinor < 0 || payment.isTransfer || isSettled) return [];
     const credit = judgeCredit(payment, evidence);
     if (credit?.kind !== 'refund') return [];
@@ -87,7 +94,11 @@ export async function findOffers(view: LedgerView): Promise<Offer[]> {
   return (await findAll(view, rows))
     .map(({ kind, ids, categoryId = null, isUnsure = false }): Offer => {
       const concerned = ids.flatMap((id) => rowById.get(id) ?? []);
-      const remaining = { transfer: [], double: concerned.slice(1), refund: concerned.map((row) => ({ ...row, categoryId })) };
+      const remaining = {
+        transfer: [],
+        double: concerned.slice(1),
+        refund: concerned.map((row) => ({ ...row, categoryId })),
+      };
       const [before, after] = [totalsOf(concerned), totalsOf(remaining[kind])];
       return {
         ...{ kind, categoryId, isUnsure },

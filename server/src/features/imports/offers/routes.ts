@@ -30,7 +30,13 @@ export function offerRoutes(api: Api, services: Services): void {
 
   api.get(
     '/ledgers/:id/offers',
-    { config, schema: { summary: 'List likely transfers, refunds and doubles among stored transactions', params: idParams } },
+    {
+      config,
+      schema: {
+        summary: 'List likely transfers, refunds and doubles among stored transactions',
+        params: idParams,
+      },
+    },
     async ({ userId, params }) => ({ offers: await findOffers(await viewOf(userId, params.id)) }),
   );
 
@@ -38,7 +44,11 @@ export function offerRoutes(api: Api, services: Services): void {
     '/ledgers/:id/offers',
     {
       bodyLimit: 4 * 1024 * 1024,
-      schema: { summary: 'Accept or decline offers, or undo either', params: idParams, body: offerAnswerSchema },
+      schema: {
+        summary: 'Accept or decline offers, or undo either',
+        params: idParams,
+        body: offerAnswerSchema,
+      },
     },
     async ({ userId, params, body }) => {
       await writeLedger(services, { ledgerId: params.id, userId }, (write) => answerOffers(write, body));

@@ -15,7 +15,16 @@ import { remarksOf } from '../plan';
 
 const FIELDS = [
   ...TYPED_FIELDS,
-  ...(['parts', 'bankState', 'deletedAt', 'bankText', 'bankCode', 'batchId', 'transferHint', 'partedFrom'] as const),
+  ...([
+    'parts',
+    'bankState',
+    'deletedAt',
+    'bankText',
+    'bankCode',
+    'batchId',
+    'transferHint',
+    'partedFrom',
+  ] as const),
 ];
 
 export interface OpenRow extends Pick<Stored<'transaction'>, (typeof FIELDS)[number]> {
@@ -69,7 +78,14 @@ export async function accountsOf(view: LedgerView, payments: readonly Payment[])
   const accounts = await loadAccounts(view);
   for (const [id, own] of groupedBy(payments, ({ accountId }) => accountId)) {
     if (id === null) continue;
-    const unnamed = { id, name: '', connectionId: null, numberEnd: null, fingerprint: null, isKindChosen: false };
+    const unnamed = {
+      id,
+      name: '',
+      connectionId: null,
+      numberEnd: null,
+      fingerprint: null,
+      isKindChosen: false,
+    };
     const account = accounts.get(id) ?? { ...unnamed, kind: 'depository' as const };
     if (account.kind === 'depository' && !account.isKindChosen && !account.connectionId)
       accounts.set(id, { ...account, kind: kindShownBy(own) ?? kindNamed(account.name) ?? account.kind });
