@@ -24,8 +24,14 @@ export interface ArtworkCredit {
   merchantNames: string[];
 }
 
+/** Open data or type that the catalogue is made with. */
+export interface SourceCredit extends Omit<ArtworkCredit, 'merchantNames'> {
+  gives: string;
+}
+
 export interface CreditsReply {
   credits: ArtworkCredit[];
+  sources: SourceCredit[];
 }
 
 export function logoPathOf(catalogueId: string): string {

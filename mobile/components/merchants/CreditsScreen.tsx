@@ -1,4 +1,4 @@
-import type { ArtworkCredit, CreditsReply } from '@cashflow/core/merchants/catalogue';
+import type { ArtworkCredit, CreditsReply, SourceCredit } from '@cashflow/core/merchants/catalogue';
 import { countOf } from '@cashflow/core/text/plural';
 import { openBrowserAsync } from 'expo-web-browser';
 import { useState, type ReactNode } from 'react';
@@ -19,10 +19,14 @@ export function CreditsScreen(): ReactNode {
     <Screen title="Logo credits">
       <Text tone="muted">
         Merchant logos come from these open icon sets. We set each mark on its brand’s colour, thicken fine
-        outlines, and share the result under the same licence.
+        outlines, and share the result under the same licence. A well-known chain with no mark gets its
+        initials.
       </Text>
       {data?.credits.map((credit) => (
         <CreditCard key={credit.title + credit.licence} credit={credit} />
+      ))}
+      {data?.sources.map((source) => (
+        <CreditCard key={source.title} credit={source} />
       ))}
       {!data && (error ? <Failure error={error} onRetry={() => void refetch()} /> : <Loading />)}
       <Text variant="caption" tone="muted">
@@ -33,8 +37,7 @@ export function CreditsScreen(): ReactNode {
   );
 }
 
-function CreditCard({ credit }: { credit: ArtworkCredit }): ReactNode {
-  const [isListed, setListed] = useState(false);
+function CreditCard({ credit }: { credit: ArtworkCredit | SourceCredit }): ReactNode {
   const linkTo = (url: string): object => ({
     role: 'link',
     trailing: <Icon name="open-in-new" size={18} tone="muted" />,
@@ -48,17 +51,26 @@ function CreditCard({ credit }: { credit: ArtworkCredit }): ReactNode {
         value={credit.licence.replaceAll('-', ' ').replace('BY SA', 'BY-SA')}
         {...linkTo(credit.licenceUrl)}
       />
+      {'gives' in credit ? <Row title={credit.gives} /> : <Logos names={credit.merchantNames} />}
+    </Group>
+  );
+}
+
+function Logos({ names }: { names: string[] }): ReactNode {
+  const [isListed, setListed] = useState(false);
+  return (
+    <>
       <Row
-        title={countOf(credit.merchantNames.length, 'logo')}
+        title={countOf(names.length, 'logo')}
         trailing={<Icon name={isListed ? 'chevron-up' : 'chevron-down'} size={20} tone="muted" />}
         onPress={() => setListed(!isListed)}
       />
       {isListed && (
         <Text variant="caption" tone="muted" style={styles.names}>
-          {[...credit.merchantNames].sort((a, b) => a.localeCompare(b)).join(', ')}
+          {names.join(', ')}
         </Text>
       )}
-    </Group>
+    </>
   );
 }
 

@@ -1,15 +1,29 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { logoPathOf, type ArtworkCredit } from '@cashflow/core/merchants/catalogue';
+import { logoPathOf, type CreditsReply } from '@cashflow/core/merchants/catalogue';
+import type { Purpose } from '@cashflow/core/purposes/purposes';
 import type { Merchant } from './merchantList';
 import { folderState, logosIn, withOperatorList } from './operatorFolder';
-import { createRecogniser, RECOGNISER_VERSION, type Recognition } from './recognition/recogniser';
+import { indexAliases } from './recognition/aliasIndex';
+import type { Knowledge } from './recognition/readSeller';
+import {
+  createRecogniser,
+  RECOGNISER_VERSION,
+  type Recogniser,
+  type SampleText,
+} from './recognition/recogniser';
+import { Regions, type Gazetteer } from './recognition/regions';
+import type { LedgerPlace } from './recognition/studyHome';
 
 /** `catalogue.json`, which the build writes beside the logos. */
-export interface BuiltCatalogue {
+export interface BuiltCatalogue extends CreditsReply {
+  /** Where two have the same alias in one country, the earlier one has it. */
   merchants: Merchant[];
-  credits: ArtworkCredit[];
+  gazetteer: Gazetteer;
+  commonNames: Record<string, Purpose>;
+  /** The merchants that have a logo or a tile of initials. */
+  imageIds: string[];
 }
 
 export interface Catalogue {
@@ -19,8 +33,8 @@ export interface Catalogue {
   isComplete: boolean;
   merchants: ReadonlyMap<string, Merchant>;
   logoFiles: ReadonlyMap<string, string>;
-  credits: ArtworkCredit[];
-  recognise(bankText: string): Recognition;
+  credits: CreditsReply;
+  recogniserFor(ledger: LedgerPlace, sample: SampleText[]): Recogniser;
   logoUrlOf(merchantId: string): string | null;
 }
 
@@ -42,15 +56,25 @@ function loadCatalogue({ builtFolder, operatorFolder, warn }: Sources): Catalogu
   }
   const own = logosIn(operatorFolder);
   own.refusals.forEach((refusal) => warn(refusal));
-  const logoFiles = new Map([...logosIn(builtFolder).files, ...own.files]);
+  const builtImages = built.imageIds.map((id) => [id, path.join(builtFolder, `${id}.png`)] as const);
+  const logoFiles = new Map([...builtImages, ...own.files]);
   const contents = JSON.stringify([RECOGNISER_VERSION, merchants, [...logoFiles.keys()].sort()]);
+  // A server that imports nothing never pays for the index.
+  let knowledge: Knowledge | undefined;
   return {
     version: createHash('sha1').update(contents).digest('hex'),
     isComplete,
     merchants: new Map(merchants.map((merchant) => [merchant.id, merchant])),
     logoFiles,
-    credits: built.credits,
-    recognise: createRecogniser(merchants),
+    credits: { credits: built.credits, sources: built.sources },
+    recogniserFor(ledger, sample) {
+      knowledge ??= {
+        index: indexAliases(merchants),
+        regions: new Regions(built.gazetteer),
+        commonNames: new Map(Object.entries(built.commonNames)),
+      };
+      return createRecogniser(knowledge, ledger, sample);
+    },
     logoUrlOf: (id) => (logoFiles.has(id) ? logoPathOf(id) : null),
   };
 }

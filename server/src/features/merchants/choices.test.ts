@@ -39,8 +39,17 @@ describe('an import', () => {
         merchantLogoUrl: '/logos/tesco',
         categoryId: ledger.category('Groceries'),
       },
-      { merchantName: 'Waitrose', merchantLogoUrl: null, categoryId: ledger.category('Groceries') },
-      { merchantKey: '~cornerdeli', merchantName: 'Corner Deli', merchantLogoUrl: null, categoryId: null },
+      {
+        merchantName: 'Waitrose',
+        merchantLogoUrl: '/logos/waitrose',
+        categoryId: ledger.category('Groceries'),
+      },
+      {
+        merchantKey: '~cornerdeli',
+        merchantName: 'Corner Deli',
+        merchantLogoUrl: null,
+        categoryId: ledger.category('Eating out'),
+      },
       { merchantKey: null, merchantName: null },
     ]);
   });

@@ -1,7 +1,5 @@
 import type { TransactionMerchant } from '@cashflow/core/merchants/choices';
 import type { Direction } from '@cashflow/core/model/rows';
-import { purposeOfName } from '@cashflow/core/purposes/inferPurpose';
-import { incomeCategoryName } from './bankText';
 import { ledgerMerchants, type Description, type LedgerReader } from './ledgerMerchants';
 import { ledgerRecogniser } from './ledgerRecogniser';
 
@@ -25,9 +23,5 @@ export async function merchantDescriber(
 ): Promise<Describer> {
   const recognise = await ledgerRecogniser(reader, incoming);
   const { identify, describe } = await ledgerMerchants(reader);
-  return (bankText, type, bankCode) => {
-    const identity = identify(recognise({ bankText, type, bankCode }));
-    const earned = type === 'income' ? purposeOfName(incomeCategoryName(bankText) ?? '', type) : null;
-    return describe({ ...identity, purpose: earned ?? identity.purpose }, type);
-  };
+  return (bankText, type, bankCode) => describe(identify(recognise({ bankText, type, bankCode })), type);
 }

@@ -2,12 +2,14 @@ import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { CatalogueReply, CreditsReply } from '@cashflow/core/merchants/catalogue';
+import { currencyField, timeZoneField } from '@cashflow/core/model/fields';
 import * as z from 'zod';
 import { ApiError } from '../../platform/errors';
 import type { Api, Feature, Services } from '../../platform/services';
 import { followCatalogue, recogniseLedger } from './catchUp';
 import { IMAGE_TYPES } from './operatorFolder';
 import { applyChoices } from './redescribe';
+import { countriesOfLedger } from './recognition/regions';
 import { searchCatalogue } from './search';
 import { catalogueOf } from './serverCatalogue';
 import { recogniseTypedMerchants } from './typedMerchants';
@@ -48,15 +50,21 @@ export const merchants: Feature = {
       {
         schema: {
           summary: 'The catalogue merchants that best match a name',
-          querystring: z.object({ q: z.string().max(200).default('') }),
+          querystring: z.object({
+            q: z.string().max(200).default(''),
+            currency: currencyField.default('EUR'),
+            timeZone: timeZoneField.default('UTC'),
+          }),
         },
       },
-      ({ query }): CatalogueReply => ({ merchants: searchCatalogue(catalogueOf(services), query.q) }),
+      ({ query }): CatalogueReply => ({
+        merchants: searchCatalogue(catalogueOf(services), query.q, countriesOfLedger(query)),
+      }),
     );
     api.get(
       '/merchants/credits',
       { config: { public: true }, schema: { summary: 'The sources and licences of the logos' } },
-      (): CreditsReply => ({ credits: catalogueOf(services).credits }),
+      (): CreditsReply => catalogueOf(services).credits,
     );
   },
   jobs: [followCatalogue, recogniseLedger],

@@ -1,12 +1,31 @@
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
+import { transactions } from '../transactions/tables';
 import type { Recogniser } from './recognition/recogniser';
 import { catalogueOf } from './serverCatalogue';
 
+/** Enough texts to learn a bank's wording from, and few enough to cost little beside a small import. */
+const STORED_SAMPLE = 1_000;
+const INCOMING_SAMPLE = 2_000;
+
 /** Recognises the bank lines of one ledger. `incoming` holds the texts that are about to be recognised. */
 export async function ledgerRecogniser(
-  { services }: Pick<LedgerWrite, 'services' | 'tx' | 'ledger'>,
-  _incoming: readonly string[],
+  { services, tx, ledger }: Pick<LedgerWrite, 'services' | 'tx' | 'ledger'>,
+  incoming: readonly string[],
 ): Promise<Recogniser> {
-  const { recognise } = catalogueOf(services);
-  return ({ bankText }) => recognise(bankText);
+  const stored = await tx
+    .select({ bankText: sql<string>`${transactions.bankText}`, merchantKey: transactions.merchantKey })
+    .from(transactions)
+    .where(and(eq(transactions.ledgerId, ledger.id), isNotNull(transactions.bankText)))
+    .orderBy(desc(transactions.date), desc(transactions.id))
+    .limit(STORED_SAMPLE);
+  const step = Math.ceil(incoming.length / INCOMING_SAMPLE);
+  const sample = [
+    ...stored,
+    ...incoming.filter((_, at) => at % step === 0).map((bankText) => ({ bankText })),
+  ];
+
+  // Most bank syncs bring nothing new, and then nothing needs to be learnt.
+  let recognise: Recogniser | undefined;
+  return (line) => (recognise ??= catalogueOf(services).recogniserFor(ledger, sample))(line);
 }

@@ -1,28 +1,27 @@
-import { catalogueIdField, nameField } from '@cashflow/core/model/fields';
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { parse, type Info } from 'csv-parse/sync';
 import * as z from 'zod';
 
-const optional = <T extends z.ZodType>(field: T): z.ZodType<z.output<T> | null> =>
+export const optional = <T extends z.ZodType>(field: T): z.ZodType<z.output<T> | null> =>
   z.preprocess((cell) => cell || null, field.nullable());
 
-/** The columns that the built-in lists and an operator's list share. */
-export const merchantColumns = z.object({
-  id: catalogueIdField,
-  name: optional(nameField(80)),
-  category: optional(nameField(30)),
-  aliases: z
-    .string()
-    .default('')
-    .transform((cell) => cell.split(';').flatMap((alias) => alias.trim() || [])),
-});
+export const aliasesColumn = z
+  .string()
+  .default('')
+  .transform((cell) => cell.split(';').flatMap((alias) => alias.trim() || []));
 
 export interface Merchant {
   id: string;
   name: string;
-  category: string | null;
+  /** Null for a service that only carries money. */
   purpose: Purpose | null;
+  /** Where it trades. Empty means anywhere. */
+  countries: string[];
   aliases: string[];
+  /** It comes from the Name Suggestion Index alone, so its aliases were made by rule. */
+  isIndexed?: true;
+  /** The category that an operator's list names for it. */
+  categoryName?: string;
 }
 
 /** The first line with a cell that reads "id". */

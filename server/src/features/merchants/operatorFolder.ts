@@ -1,12 +1,20 @@
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { catalogueIdField } from '@cashflow/core/model/fields';
+import { catalogueIdField, nameField } from '@cashflow/core/model/fields';
 import { purposeOfName } from '@cashflow/core/purposes/inferPurpose';
+import * as z from 'zod';
 import { decodeText } from '../../platform/decodeText';
-import { merchantColumns, parseMerchantList, type Merchant } from './merchantList';
+import { aliasesColumn, optional, parseMerchantList, type Merchant } from './merchantList';
 
 const LIST_NAME = 'merchants.csv';
 const MAX_LOGO_BYTES = 100 * 1024;
+
+const listColumns = z.object({
+  id: catalogueIdField,
+  name: optional(nameField(80)),
+  category: optional(nameField(30)),
+  aliases: aliasesColumn,
+});
 
 /** No SVG: it can hold scripts, and can make the phone fetch from another host. */
 export const IMAGE_TYPES: Record<string, string | undefined> = {
@@ -51,21 +59,22 @@ export function logosIn(folder: string): { files: Map<string, string>; refusals:
 /** The built-in merchants with the operator's list laid over them. Throws when that list is not valid. */
 export function withOperatorList(builtIn: readonly Merchant[], folder: string): Merchant[] {
   const file = path.join(folder, LIST_NAME);
-  const merchants = new Map(builtIn.map((merchant) => [merchant.id, merchant]));
   const list = existsSync(file) ? decodeText(readFileSync(file)) : '';
-  for (const row of parseMerchantList(list, merchantColumns)) {
-    const known = merchants.get(row.id);
+  const own = new Map<string, Merchant>();
+  for (const { id, category, ...row } of parseMerchantList(list, listColumns)) {
+    const known = own.get(id) ?? builtIn.find((merchant) => merchant.id === id);
     const name = row.name ?? known?.name;
-    if (name === undefined) throw new Error(`${row.id} is a new merchant, so it needs a name`);
-    // Moved to the end, where its aliases win over the built-in ones.
-    merchants.delete(row.id);
-    merchants.set(row.id, {
-      id: row.id,
+    if (name === undefined) throw new Error(`${id} is a new merchant, so it needs a name`);
+    const isNew = !known || known.isIndexed;
+    own.set(id, {
+      id,
       name,
-      category: row.category ?? known?.category ?? null,
-      purpose: purposeOfName(row.category ?? '', 'expense') ?? known?.purpose ?? null,
-      aliases: [...(known?.aliases ?? [`~${name}`]), ...row.aliases],
+      purpose: purposeOfName(category ?? '', 'expense') ?? known?.purpose ?? null,
+      categoryName: category ?? known?.categoryName,
+      countries: [],
+      aliases: [...(isNew && row.name ? [`~${name}`] : []), ...(known?.aliases ?? []), ...row.aliases],
     });
   }
-  return [...merchants.values()];
+  // The operator's come first, where their aliases win over the built-in ones.
+  return [...own.values(), ...builtIn.filter(({ id }) => !own.has(id))];
 }

@@ -30,6 +30,7 @@ const COLUMNS = {
   merchantName,
   merchantLogoUrl,
   purpose,
+  bankCode: transactions.bankCode,
 };
 
 type StoredImport = { bankText: string } & Pick<Stored<'transaction'>, keyof typeof COLUMNS>;

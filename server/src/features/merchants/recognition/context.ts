@@ -1,19 +1,51 @@
-import type { Merchant } from '../merchantList';
-import { CITIES, LANDMARKS, PLACE_ENDINGS, SITES } from './places';
-import { COMPANY_FORMS, DIVISIONS, FILLER, FINANCE, GIVEN_NAMES, TRADE_OF } from './vocabulary';
+import type { Alias } from './aliasIndex';
+import { COUNTRY_CODES, LANDMARKS, PLACE_ENDINGS, SITES } from './places';
+import { isNearSector, sectorOf } from './sectors';
+import type { Scene } from './sightings';
+import { anyTradeOfWord, tradeOfWord } from './trades';
+import { COMPANY_FORMS, DIVISIONS, FILLER, FORMATS, GIVEN_NAMES, sectorNamed } from './vocabulary';
 import { isNumber } from './words';
 
 // What the words from `end` on say about the name that comes before them.
 
+const LONGEST_TOWN = 3;
+
 const endsPlace = (word = ''): boolean => PLACE_ENDINGS.has(word) || SITES.has(word);
 
-/** Only filler comes before a number, a city or the end of the text. */
-export function nameStops(words: string[], end: number): boolean {
+function townBeginsAt({ words, region }: Scene, at: number): boolean {
+  for (let length = 1; length <= LONGEST_TOWN && at + length <= words.length; length++) {
+    if (region.beginsTown(words.slice(at, at + length).join(''))) return true;
+  }
+  return false;
+}
+
+/** Only filler comes before a number, a town or the end of the text. */
+export function nameStops(scene: Scene, end: number): boolean {
+  const { words } = scene;
   let next = end;
   while (FILLER.has(words[next] ?? '')) next++;
   const word = words[next];
-  if (word === undefined || word === '*' || isNumber(word) || CITIES.has(word)) return true;
+  if (word === undefined || word === '*' || isNumber(word) || scene.endings.has(word)) return true;
+  if (townBeginsAt(scene, next)) return true;
+  if (next === words.length - 1 && COUNTRY_CODES.has(word)) return true;
   return word.length === 1 && isNumber(words[next + 1]);
+}
+
+/** The next word names the merchant's own trade, as in "COLES SUPERMARKET". */
+export function namesOwnTrade({ words }: Scene, { merchant, sector }: Alias, end: number): boolean {
+  const trade = tradeOfWord(words[end] ?? '');
+  // Every town has a Sonic Cafe of its own, so for eating places the trade proves nothing.
+  return (
+    trade !== undefined &&
+    sector !== 'eating_out' &&
+    (trade === merchant.purpose || (sector === 'groceries' && sectorOf(trade) === sector))
+  );
+}
+
+/** A kind of branch, with no more of a name after it: "COLES EXPRESS 1234". */
+export function namesFormat(scene: Scene, end: number): boolean {
+  const word = scene.words[end] ?? '';
+  return (FORMATS.has(word) || DIVISIONS.has(word)) && isNumber(scene.words[end + 1]);
 }
 
 /** The words that may still be part of the name: those up to the first store number. */
@@ -25,23 +57,24 @@ function restOfName(words: string[], end: number): string[] {
 }
 
 /** A trade that this merchant is not in. "Church Road" and "College Station" are places, not trades. */
-export function isOtherTrade({ category }: Merchant, words: string[], at: number): boolean {
+export function isOtherTrade({ merchant, sector }: Alias, words: string[], at: number): boolean {
   const word = words[at] ?? '';
-  const trade = TRADE_OF.get(word);
-  if (trade === undefined || trade === (category ?? FINANCE)) return false;
-  return !LANDMARKS.has(word) || !endsPlace(words[at + 1]);
+  const named = sectorNamed(word);
+  if (named === undefined || named === sector || anyTradeOfWord(word) === merchant.purpose) return false;
+  const isForecourt = [named, sector].includes('fuel') && named !== 'other' && isNearSector(named, sector);
+  return !isForecourt && (!LANDMARKS.has(word) || !endsPlace(words[at + 1]));
 }
 
-export function namesOtherTrade(merchant: Merchant, words: string[], end: number): boolean {
-  return restOfName(words, end).some((_, offset) => isOtherTrade(merchant, words, end + offset));
+export function namesOtherTrade(alias: Alias, words: string[], end: number): boolean {
+  return restOfName(words, end).some((_, offset) => isOtherTrade(alias, words, end + offset));
 }
 
 /** A company whose name only begins alike, such as "Uber Prints Ltd". */
-export function namesOtherCompany({ category }: Merchant, words: string[], end: number): boolean {
+export function namesOtherCompany(scene: Scene, { sector }: Alias, end: number): boolean {
   // Banks, insurers and utilities collect through subsidiaries with every kind of name.
-  if (category === null || category === 'Bills') return false;
-  const [next = '', ...rest] = restOfName(words, end);
-  const isOwnWord = [FILLER, DIVISIONS, CITIES, TRADE_OF].some((known) => known.has(next));
+  if (sector === 'finance' || sector === 'bills') return false;
+  const [next = '', ...rest] = restOfName(scene.words, end);
+  const isOwnWord = FILLER.has(next) || DIVISIONS.has(next) || scene.region.isTown(next) || sectorNamed(next);
   return !isOwnWord && rest.some((word) => COMPANY_FORMS.has(word));
 }
 

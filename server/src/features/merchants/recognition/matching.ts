@@ -1,18 +1,16 @@
-import type { Merchant } from '../merchantList';
-import type { AliasIndex } from './aliasIndex';
-import { isOtherTrade, namesOtherCompany, namesOtherTrade, namesPerson, nameStops } from './context';
-import { CITIES, PLACE_ENDINGS, STOPOVERS } from './places';
-import { sightingsAt, type Sighting } from './sightings';
 import {
-  ASIDES,
-  FILLING_STATIONS,
-  FINANCE,
-  GIVEN_NAMES,
-  HAS_BRANCHES,
-  NO_CHAIN,
-  OUTLET_WORDS,
-  TRADE_OF,
-} from './vocabulary';
+  isOtherTrade,
+  namesFormat,
+  namesOtherCompany,
+  namesOtherTrade,
+  namesOwnTrade,
+  namesPerson,
+  nameStops,
+} from './context';
+import { COUNTRY_CODES, PLACE_ENDINGS, STOPOVERS } from './places';
+import { sightingsAt, type Scene, type Sighting } from './sightings';
+import { tradeOfWord } from './trades';
+import { ASIDES, FILLING_STATIONS, GIVEN_NAMES, HAS_BRANCHES, OUTLET_WORDS, sectorNamed } from './vocabulary';
 import { isNumber, isSign } from './words';
 
 /** Up to this length, a word may be a stump or somebody's initials. */
@@ -22,106 +20,126 @@ const MIN_CODED_LENGTH = 7;
 const CODE = /^[^aeiouy]{2,3}$/;
 
 /** "Waterstone Financial" is not a shortened Waterstones, but a ticket number cuts "AMERICAN AI" short. */
-function partHolds({ alias, end }: Sighting, words: string[]): boolean {
-  if (alias.wordCount === 1) return nameStops(words, end);
-  return words[end - 1]!.length >= SHORT_WORD || isNumber(words[end]);
+function partHolds(scene: Scene, { alias, end }: Sighting): boolean {
+  if (alias.wordCount === 1 || alias.merchant.isIndexed) return nameStops(scene, end);
+  return scene.words[end - 1]!.length >= SHORT_WORD || nameStops(scene, end);
 }
 
-function holdsAtStart(sighting: Sighting, words: string[]): boolean {
+function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
+  const { words } = scene;
   const { alias, end, isPartial } = sighting;
-  const { merchant } = alias;
   const next = words[end] ?? '';
-  if (isPartial && !partHolds(sighting, words)) return false;
-  if (merchant.category === 'Fuel' && words.some((word) => FILLING_STATIONS.has(word))) return true;
+  if (isPartial && !partHolds(scene, sighting)) return false;
+  // "H M" and "HM" begin many names besides H&M, and the number 11 is not 1&1.
+  const isSplit = alias.length <= SHORT_WORD && end !== alias.wordCount;
+  if (isSplit && isNumber(words[0])) return false;
+  if (alias.sector === 'fuel' && words.some((word) => FILLING_STATIONS.has(word))) return true;
 
-  // "H M" and "HM" begin many names besides H&M, and the "EB" of "EB TO SAVINGS" is a bank's code.
-  const isInitials =
-    alias.length <= SHORT_WORD && (end !== alias.wordCount || next === 'to' || next === 'from');
-  const strictness = isInitials ? 'alone' : alias.strictness;
+  // The "EB" of "EB TO SAVINGS" is a bank's code.
+  const isInitials = isSplit || (alias.length <= SHORT_WORD && (next === 'to' || next === 'from'));
+  const strictness = isInitials && alias.strictness !== 'qualified' ? 'alone' : alias.strictness;
   if (strictness === 'distinctive' && !isPartial) {
-    const trade = TRADE_OF.get(next);
-    const isSuspect = trade === NO_CHAIN || trade === FINANCE;
-    return !isSuspect || !isOtherTrade(merchant, words, end);
+    const trade = sectorNamed(next);
+    const isSuspect = trade === 'none' || trade === 'finance' || alias.merchant.isIndexed;
+    return !isSuspect || !isOtherTrade(alias, words, end);
   }
-  if (next === '&' || namesOtherTrade(merchant, words, end)) return false;
-  if (strictness === 'alone') return nameStops(words, end);
+  if (next === '&' || namesOtherTrade(alias, words, end)) return false;
+  if (namesOwnTrade(scene, alias, end)) return true;
+  if (strictness === 'qualified') return false;
+  if (strictness === 'alone') return nameStops(scene, end) || namesFormat(scene, end);
   if (PLACE_ENDINGS.has(next)) return false;
-  return alias.wordCount > 1 || !(namesPerson(words, end) || namesOtherCompany(merchant, words, end));
+  return alias.wordCount > 1 || !(namesPerson(words, end) || namesOtherCompany(scene, alias, end));
+}
+
+/** A name that no person and no market stall has. */
+export function isUnmistakable({ alias: { strictness, sector, merchant } }: Sighting): boolean {
+  const isBiller = (sector === 'finance' || sector === 'bills') && !merchant.isIndexed;
+  return strictness === 'distinctive' || (strictness === 'leading' && isBiller);
 }
 
 /** The merchant whose name the words begin with. */
 export function merchantAtStart(
-  index: AliasIndex,
-  words: string[],
-  distinctiveOnly = false,
-): Merchant | null {
-  const sighting = sightingsAt(index, words, 0).find(
-    (candidate) =>
-      (!distinctiveOnly || candidate.alias.strictness === 'distinctive') && holdsAtStart(candidate, words),
-  );
-  return sighting?.alias.merchant ?? null;
+  scene: Scene,
+  isAllowed: (sighting: Sighting) => boolean = () => true,
+): Sighting | undefined {
+  return sightingsAt(scene, 0).find((sighting) => isAllowed(sighting) && holdsAtStart(scene, sighting));
 }
 
 /** A merchant glued to a processor's code whose `*` the bank dropped, as in "DNHGODADDY.COM". */
-export function merchantAfterCode(index: AliasIndex, words: string[]): Merchant | null {
+export function merchantAfterCode(scene: Scene): Sighting | undefined {
   for (const codeLength of [2, 3]) {
-    const name = words[0]?.slice(codeLength) ?? '';
-    const alias = name.length >= MIN_CODED_LENGTH ? index.whole.get(name) : undefined;
-    if (alias?.strictness === 'distinctive' && nameStops(words, 1)) return alias.merchant;
+    const name = scene.words[0]?.slice(codeLength) ?? '';
+    const alias = name.length >= MIN_CODED_LENGTH ? scene.index.whole.get(name)?.[0] : undefined;
+    const isSure = alias?.strictness === 'distinctive' && !alias.merchant.isIndexed;
+    if (isSure && nameStops(scene, 1)) return { alias, end: 1, isPartial: true };
   }
-  return null;
+  return undefined;
 }
 
 /** A branch named after its place. The more ordinary the name, the better known the place must be. */
-function isBranch({ alias, end }: Sighting, words: string[], before: string[]): boolean {
-  const { category } = alias.merchant;
-  const isDistinctive = alias.strictness === 'distinctive';
+function isBranch(scene: Scene, { alias, end }: Sighting, before: string[]): boolean {
+  const { sector, strictness } = alias;
+  const isDistinctive = strictness === 'distinctive';
   if (before.some((word) => STOPOVERS.has(word))) {
     const isFoundThere =
-      alias.strictness === 'alone' ? category === 'Eating out' : HAS_BRANCHES.has(category);
-    const stops = nameStops(words, end) || words.slice(end).join('').length <= SHORT_WORD;
+      strictness === 'leading'
+        ? HAS_BRANCHES.has(sector)
+        : sector === 'eating_out' && !alias.merchant.isIndexed;
+    const stops = nameStops(scene, end) || scene.words.slice(end).join('').length <= SHORT_WORD;
     if (stops && (isDistinctive || isFoundThere)) return true;
   }
-  if (category === 'Travel') return alias.strictness !== 'alone' && CITIES.has(before.at(-1)!);
-  return isDistinctive && alias.length > SHORT_WORD && HAS_BRANCHES.has(category) && nameStops(words, end);
+  const followsTown = scene.region.isTown(before.join('')) || scene.region.isTown(before.at(-1)!);
+  const isNamed = isDistinctive || (strictness === 'leading' && !alias.merchant.isIndexed);
+  if (sector === 'travel') return isNamed && followsTown;
+  const isLikely = isDistinctive
+    ? HAS_BRANCHES.has(sector) || followsTown
+    : followsTown && alias.wordCount > 1;
+  return isNamed && isLikely && alias.length > SHORT_WORD && nameStops(scene, end);
 }
 
 /** Whether the words before a name introduce it, rather than make it part of a longer one. */
-function isIntroduced(sighting: Sighting, words: string[], start: number): boolean {
+function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean {
+  const { words } = scene;
   const { alias, end } = sighting;
-  const { category } = alias.merchant;
+  const { sector, strictness, merchant } = alias;
   const before = words.slice(0, start);
   const previous = words[start - 1]!;
   const isInitial = start === 1 && previous.length === 1;
-  const isOutlet = !isInitial && before.every((word) => OUTLET_WORDS.get(category)?.has(word));
-  if (isOutlet) return alias.strictness !== 'alone';
+  const isOutletWord = (word: string): boolean =>
+    OUTLET_WORDS.get(sector)?.has(word) ||
+    (sector !== 'eating_out' && tradeOfWord(word) === merchant.purpose);
+  if (!isInitial && before.every(isOutletWord))
+    return strictness === 'distinctive' || strictness === 'leading';
   if (GIVEN_NAMES.has(previous)) return false;
-  if (before.some((word) => TRADE_OF.has(word) && !STOPOVERS.has(word))) return false;
-  if (isBranch(sighting, words, before)) return true;
+  // A chain's company may be named after its country: "PL KFC".
+  const followsCountry = start === 1 && scene.region.countries.includes(COUNTRY_CODES.get(previous) ?? '');
+  if (followsCountry && strictness === 'distinctive') return true;
+  if (before.some((word) => sectorNamed(word) && !STOPOVERS.has(word))) return false;
+  if (isBranch(scene, sighting, before)) return true;
 
-  if (alias.strictness !== 'distinctive' || alias.length <= SHORT_WORD) return false;
+  if (strictness !== 'distinctive' || alias.length <= SHORT_WORD) return false;
   if (isNumber(previous) || previous === '*' || (start === 1 && previous === 'the')) return true;
-  if (alias.wordCount === 1) return start === 1 && CODE.test(previous);
+  if (start === 1 && CODE.test(previous)) return true;
   // A franchise is itself after any owner's name: "SMITHS ACE HARDWARE", "CANOPY BY HILTON".
-  return TRADE_OF.get(words[end - 1]!) === category || words[start] === 'by';
+  return alias.wordCount > 1 && (sectorNamed(words[end - 1]!) === sector || words[start] === 'by');
 }
 
-function holdsWithin(sighting: Sighting, words: string[], start: number): boolean {
+function holdsWithin(scene: Scene, sighting: Sighting, start: number): boolean {
+  const { words } = scene;
   const { alias, end, isPartial } = sighting;
   if (isPartial || end - start > alias.wordCount || PLACE_ENDINGS.has(words[end] ?? '')) return false;
   // A bank or payment service named here only carried the payment.
-  if (alias.merchant.category === null || namesOtherTrade(alias.merchant, words, end)) return false;
-  return isIntroduced(sighting, words, start);
+  if (alias.sector === 'finance' || namesOtherTrade(alias, words, end)) return false;
+  return isIntroduced(scene, sighting, start);
 }
 
 /** A merchant named further in: after a place ("READING S/W GREGGS") or after wording that we do not know. */
-export function merchantWithin(index: AliasIndex, words: string[]): Merchant | null {
+export function merchantWithin(scene: Scene): Sighting | undefined {
+  const { words } = scene;
   for (let start = 1; start < words.length && !ASIDES.has(words[start - 1]!); start++) {
     if (isSign(words[start])) continue;
-    const sighting = sightingsAt(index, words, start).find((candidate) =>
-      holdsWithin(candidate, words, start),
-    );
-    if (sighting) return sighting.alias.merchant;
+    const sighting = sightingsAt(scene, start).find((candidate) => holdsWithin(scene, candidate, start));
+    if (sighting) return sighting;
   }
-  return null;
+  return undefined;
 }

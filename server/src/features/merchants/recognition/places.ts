@@ -22,14 +22,40 @@ export const STOPOVERS = wordSet(`
   thurrock tibshelf toddington trowell wetherby woodall woolley
 `);
 
-export const US_STATES = wordSet(`
-  al ak az ar ca co ct de dc fl ga hi id il in ia ks ky la me md ma mi mn ms mo mt ne nv nh nj nm ny nc nd
-  oh ok or pa ri sc sd tn tx ut vt va wa wv wi wy
-`);
+/** After these, a trade word is part of an address: Market Street, College Road. */
+export const STREETS = wordSet(
+  'st street rd road ave avenue blvd lane ln drive sq square str strasse straat',
+);
 
-export const COUNTRIES = wordSet(`
-  us usa uk gb gbr ie irl deu fr fra es esp ita nl nld bel aut pl pol pt prt swe lu lux
-`);
+const STATES = {
+  us: `al ak az ar ca co ct de dc fl ga hi id il in ia ks ky la me md ma mi mn ms mo mt ne nv nh nj nm ny nc nd
+    oh ok or pa ri sc sd tn tx ut vt va wa wv wi wy`,
+  ca: 'ab bc mb nb nl ns on pe qc sk',
+  au: 'nsw ns vic vi qld ql wa sa tas ta act nt',
+};
+
+/** The countries that have a state or province with this code. */
+export const COUNTRY_OF_STATE = new Map<string, string[]>();
+for (const [country, states] of Object.entries(STATES)) {
+  for (const state of wordSet(states))
+    COUNTRY_OF_STATE.set(state, [...(COUNTRY_OF_STATE.get(state) ?? []), country]);
+}
+
+/** Each country's two letters, then the other codes that banks write for it. Codes that are words are left out. */
+const CODES = `us usa, gb uk gbr, ie irl, de deu, fr fra, es esp, it ita, nl nld, be bel, at aut, ch che, pl pol, pt prt,
+  se swe, no nor, dk dnk, fi fin, cz cze, hu hun, ro rou, gr grc, hr hrv, lu lux, cy cyp, tr tur, ca can, au aus, nz nzl,
+  br bra, mx mex, za zaf, jp jpn, sg sgp, th tha`;
+const WORDS = wordSet('it be at no');
+
+export const COUNTRY_CODES: ReadonlyMap<string, string> = new Map([
+  ...CODES.split(',').flatMap((line) => {
+    const codes = [...wordSet(line)];
+    return codes.filter((code) => !WORDS.has(code)).map((code) => [code, codes[0]!] as const);
+  }),
+  // Some banks join the state to the country: "ORUS", "NSWAU".
+  ...[...wordSet(STATES.us)].map((state) => [`${state}us`, 'us'] as const),
+  ...[...wordSet(STATES.au)].map((state) => [`${state}au`, 'au'] as const),
+]);
 
 /** Large cities with one-word names that banks often append. */
 export const CITIES = wordSet(`

@@ -1,31 +1,21 @@
+import { writtenKeyOf } from '@cashflow/core/merchants/keys';
 import type { Direction } from '@cashflow/core/model/rows';
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import QuickLRU from 'quick-lru';
 import type { Merchant } from '../merchantList';
-import { indexAliases, type AliasIndex } from './aliasIndex';
-import { merchantAfterCode, merchantAtStart, merchantWithin } from './matching';
-import { tidyName } from './tidyName';
-import { FUEL_WORDS } from './vocabulary';
-import { levelText, nameWords, wordsOf } from './words';
-import { unwrap, type Unwrapped } from './wrapping';
+import { bankBusinessOf } from './bankBusiness';
+import { purposeOfCode } from './bankCodes';
+import { readSeller, sells, type Knowledge, type Seller } from './readSeller';
+import { joinSpellings, type Written } from './spellings';
+import { studyHome, type LedgerPlace } from './studyHome';
+import { isSign, levelText, wordsOf } from './words';
 
 /** Raise this when a change to these files should reach the transactions that are already stored. */
-export const RECOGNISER_VERSION = 3;
+export const RECOGNISER_VERSION = 4;
 
-const MEMO_SIZE = 50_000;
+const MEMO_SIZE = 20_000;
 /** The merchant comes early in a text; what follows is references. */
 const READ_LENGTH = 200;
-const MAX_KEY_LENGTH = 60;
-
-export interface Recognition {
-  merchant: Merchant | null;
-  /** The name of the suggested category. */
-  category: string | null;
-  /** What the money was for, also when the merchant is unknown. */
-  purpose: Purpose | null;
-  /** The seller as the text names it, tidied. Null when the text names nobody. */
-  written: { name: string; key: string } | null;
-}
 
 export interface BankLine {
   bankText: string;
@@ -34,43 +24,86 @@ export interface BankLine {
   bankCode?: string | null;
 }
 
+export interface Recognition {
+  merchant: Merchant | null;
+  /** What the money was for, also when the merchant is unknown. */
+  purpose: Purpose | null;
+  /** The seller as the text names it, tidied. Null when the text names nobody. */
+  written: Written | null;
+}
+
 export type Recogniser = (line: BankLine) => Recognition;
 
-function writtenSeller(seller: string): Recognition['written'] {
-  const name = tidyName(seller);
-  // No catalogue id begins with a tilde.
-  return name ? { name, key: `~${nameWords(name).join('').slice(0, MAX_KEY_LENGTH)}` } : null;
+/** A text of the ledger's, stored or about to be. */
+export interface SampleText {
+  bankText: string;
+  merchantKey?: string | null;
 }
 
-function merchantPaid(index: AliasIndex, words: string[], { processor, payee }: Unwrapped): Merchant | null {
-  if (payee === 'person') return null;
-  const seller = merchantAtStart(index, words, payee === 'small business');
-  if (seller || payee === 'small business') return seller;
-  // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal.
-  const platform = processor === null ? null : merchantAtStart(index, wordsOf(processor));
-  return platform?.category ? platform : (merchantAfterCode(index, words) ?? merchantWithin(index, words));
-}
+/** A stored text has the bank's further details on a second line. */
+const levelled = (bankText: string): string => levelText(bankText.slice(0, READ_LENGTH).split('\n', 1)[0]!);
 
-function recognise(index: AliasIndex, text: string): Recognition {
-  const unwrapped = unwrap(text);
-  const words = wordsOf(unwrapped.seller);
-  const merchant = merchantPaid(index, words, unwrapped);
-  const isForecourt = merchant?.category === 'Groceries' && words.some((word) => FUEL_WORDS.has(word));
-  return {
-    merchant,
-    category: isForecourt ? 'Fuel' : (merchant?.category ?? null),
-    purpose: isForecourt ? 'fuel' : (merchant?.purpose ?? null),
-    written: writtenSeller(unwrapped.seller),
+const spelledOut = (text: string): string =>
+  wordsOf(text)
+    .filter((word) => !isSign(word))
+    .join(' ');
+
+function memoised<T>(): (key: string, find: () => T) => T {
+  const memo = new QuickLRU<string, T>({ maxSize: MEMO_SIZE });
+  return (key, find) => {
+    let found = memo.get(key);
+    if (found === undefined) memo.set(key, (found = find()));
+    return found;
   };
 }
 
-export function createRecogniser(merchants: readonly Merchant[]): (bankText: string) => Recognition {
-  const index = indexAliases(merchants);
-  const memo = new QuickLRU<string, Recognition>({ maxSize: MEMO_SIZE });
-  return (bankText) => {
-    const text = levelText(bankText.slice(0, READ_LENGTH));
-    let recognition = memo.get(text);
-    if (!recognition) memo.set(text, (recognition = recognise(index, text)));
-    return recognition;
+/** Money in from a shop is a refund. From a trade that we only guess at, it is as likely wages or a sale. */
+function purposeOfMoneyIn({ merchant, purpose }: Seller): Purpose | null {
+  if (!sells(purpose)) return purpose;
+  return merchant ? 'refund' : null;
+}
+
+function recognise(seller: Seller, text: string, { type, bankCode }: BankLine): Recognition {
+  const { merchant, written } = seller;
+  const coded = bankCode ? purposeOfCode(bankCode) : undefined;
+  const clues = { type, coded, namesSeller: sells(seller.purpose) && !seller.isGuess };
+  const business =
+    bankBusinessOf(spelledOut(text), clues) ??
+    (bankCode ? bankBusinessOf(spelledOut(bankCode), { ...clues, namesSeller: false }) : undefined);
+  if (business?.name) {
+    const { name, purpose } = business;
+    return { merchant: null, purpose, written: { name, key: writtenKeyOf(name) } };
+  }
+  if (business) return { merchant, purpose: business.purpose, written };
+  if (type === 'income') return { merchant, purpose: purposeOfMoneyIn(seller), written };
+  const isCodeBetter = sells(coded ?? null) && (seller.isGuess || seller.purpose === null);
+  return { merchant, purpose: isCodeBetter ? coded! : seller.purpose, written };
+}
+
+/** A recogniser for one ledger, which learns the country, the bank's wording and the spellings from `sample`. */
+export function createRecogniser(
+  knowledge: Knowledge,
+  ledger: LedgerPlace,
+  sample: SampleText[],
+): Recogniser {
+  const texts = sample.map(({ bankText }) => levelled(bankText));
+  const home = studyHome(knowledge, ledger, new Set(texts));
+  const sellers = memoised<Seller>();
+  const sellerOf = (text: string): Seller => sellers(text, () => readSeller(knowledge, home, text));
+
+  const joined = joinSpellings(
+    sample.flatMap(({ merchantKey }, at) => {
+      const { merchant, written } = sellerOf(texts[at]!);
+      return written && !merchant ? { ...written, storedKey: merchantKey } : [];
+    }),
+  );
+
+  const recognitions = memoised<Recognition>();
+  return (line) => {
+    const text = levelled(line.bankText);
+    return recognitions(`${line.type} ${line.bankCode ?? ''} ${text}`, () => {
+      const seller = sellerOf(text);
+      return recognise({ ...seller, written: seller.written && joined(seller.written) }, text, line);
+    });
   };
 }

@@ -1,6 +1,17 @@
 import type { Alias, AliasIndex } from './aliasIndex';
-import { DIVISIONS, FILLER, TRADE_OF } from './vocabulary';
+import type { Region } from './regions';
+import { keysBeginning, someKeyBegins } from './sortedKeys';
+import { DIVISIONS, FILLER, FORMATS, sectorNamed } from './vocabulary';
 import { isSign } from './words';
+
+/** A text that is being searched for a merchant. */
+export interface Scene {
+  index: AliasIndex;
+  words: string[];
+  region: Region;
+  /** Words that are no part of any name in this ledger's texts. */
+  endings: ReadonlySet<string>;
+}
 
 export interface Sighting {
   alias: Alias;
@@ -17,47 +28,99 @@ const MIDDLING_NAME = 7;
 /** One this long may carry only a whole word that we know. */
 const SHORT_NAME = 4;
 const WHOLE_WORD = 6;
+/** A name that is cut off is known by this much of it, with some of its last word. */
+const SHORTEST_STUMP = 9;
+/** This much needs none of its last word. */
+const LONG_STUMP = 13;
 
-function survivesGlue({ merchant, strictness, wordCount }: Alias, length: number, glued: string): boolean {
+/** A merchant that does not trade where the text is from is held to a stricter rule, or left out. */
+function seenFrom({ countries }: Region, alias: Alias): Alias | undefined {
+  const { merchant, strictness, length } = alias;
+  const isHome =
+    merchant.countries.length === 0 || merchant.countries.some((each) => countries.includes(each));
+  if (isHome) return alias;
+  if (merchant.isIndexed) {
+    return strictness === 'distinctive' && length >= LONG_NAME
+      ? { ...alias, strictness: 'alone' }
+      : undefined;
+  }
+  if (countries.length === 0 || strictness === 'distinctive') return alias;
+  return { ...alias, strictness: strictness === 'leading' ? 'alone' : 'qualified' };
+}
+
+/** Of merchants that share a key, those of the likeliest country come first, then those spaced like the text. */
+function aliasesWithKey({ index, region }: Scene, key: string, wordCount?: number): Alias[] {
+  const aliases = index.whole.get(key)?.flatMap((alias) => seenFrom(region, alias) ?? []) ?? [];
+  const distance = ({ merchant }: Alias): number => {
+    const nearest = region.countries.findIndex((country) => merchant.countries.includes(country));
+    if (merchant.countries.length === 0) return merchant.isIndexed ? region.countries.length : 0;
+    return nearest < 0 ? region.countries.length : nearest;
+  };
+  const spacing = (alias: Alias): number => Number(alias.wordCount !== wordCount);
+  return aliases.sort((a, b) => distance(a) - distance(b) || spacing(a) - spacing(b));
+}
+
+function survivesGlue({ region }: Scene, alias: Alias, glued: string): boolean {
+  const { sector, strictness, wordCount, length, merchant } = alias;
+  if (strictness === 'qualified') return false;
+  const trade = sectorNamed(glued);
+  if (trade) return trade === sector;
   if (strictness === 'alone' || (length === SHORT_NAME && glued.length < WHOLE_WORD)) return false;
-  if (FILLER.has(glued) || DIVISIONS.has(glued)) return true;
-  if (TRADE_OF.has(glued)) return TRADE_OF.get(glued) === merchant.category;
+  if (FILLER.has(glued) || DIVISIONS.has(glued)) return glued.length > 2 || !merchant.isIndexed;
+  if (glued.length > SHORT_NAME && (FORMATS.has(glued) || region.isTown(glued))) return true;
   if (strictness !== 'distinctive') return false;
   return length >= (wordCount === 1 && glued.length >= WHOLE_WORD ? MIDDLING_NAME : LONG_NAME);
 }
 
-function gluedAlias(index: AliasIndex, key: string, from: number): Alias | undefined {
+function gluedAlias(scene: Scene, key: string, from: number): Alias | undefined {
   let found: Alias | undefined;
   for (let length = Math.max(from + 1, SHORT_NAME); length < key.length; length++) {
     const name = key.slice(0, length);
-    if (!index.beginnings.has(name)) break;
-    const alias = index.whole.get(name);
-    if (alias && survivesGlue(alias, length, key.slice(length))) found = alias;
+    if (!scene.index.whole.has(name)) continue;
+    found =
+      aliasesWithKey(scene, name).find((alias) => survivesGlue(scene, alias, key.slice(length))) ?? found;
   }
   return found;
 }
 
 /** "DAYS INNS" is Days Inn. A single word is not safe: Eurostars is a hotel chain. */
-function pluralAlias(index: AliasIndex, key: string): Alias | undefined {
-  const alias =
-    key.length > MIDDLING_NAME && key.endsWith('s') ? index.whole.get(key.slice(0, -1)) : undefined;
-  return alias?.strictness === 'distinctive' && alias.wordCount > 1 ? alias : undefined;
+function pluralAliases(scene: Scene, key: string): Alias[] {
+  if (key.length <= MIDDLING_NAME || !key.endsWith('s')) return [];
+  return aliasesWithKey(scene, key.slice(0, -1)).filter(
+    ({ strictness, wordCount }) => strictness === 'distinctive' && wordCount > 1,
+  );
+}
+
+/** The one merchant whose name was cut off to leave this. Those that we list come before the index's. */
+function stumpAlias(scene: Scene, stump: string): Alias | undefined {
+  if (stump.length < SHORTEST_STUMP) return undefined;
+  const aliases = keysBeginning(scene.index.sortedKeys, stump)
+    .flatMap((key) => aliasesWithKey(scene, key))
+    .filter(({ strictness }) => strictness === 'distinctive' || strictness === 'leading');
+  const reaches = (alias: Alias): boolean =>
+    stump.length >= alias.lastWordAt + 2 ||
+    (stump.length >= LONG_STUMP && stump.length * 3 >= alias.length * 2);
+  const listed = aliases.filter((alias) => !alias.merchant.isIndexed && reaches(alias));
+  const rivals = listed.length > 0 ? listed : aliases;
+  return rivals.every(({ merchant }) => merchant === rivals[0]!.merchant) ? rivals.find(reaches) : undefined;
 }
 
 /** Every alias that begins at `start`, longest first. */
-export function sightingsAt(index: AliasIndex, words: string[], start: number): Sighting[] {
+export function sightingsAt(scene: Scene, start: number): Sighting[] {
   const sightings: Sighting[] = [];
   let key = '';
-  for (let end = start + 1; end <= words.length; end++) {
-    const word = words[end - 1]!;
+  for (let end = start + 1; end <= scene.words.length; end++) {
+    const word = scene.words[end - 1]!;
     if (isSign(word)) continue;
     const lengthBefore = key.length;
     key += word;
-    const canGrow = index.beginnings.has(key);
-    let whole = canGrow ? index.whole.get(key) : pluralAlias(index, key);
-    if (whole?.namesake?.wordCount === end - start) whole = whole.namesake;
-    const alias = whole ?? (canGrow ? index.stumps.get(key) : gluedAlias(index, key, lengthBefore));
-    if (alias) sightings.unshift({ alias, end, isPartial: !whole });
+    const canGrow = someKeyBegins(scene.index.sortedKeys, key);
+    const wholes = canGrow ? aliasesWithKey(scene, key, end - start) : pluralAliases(scene, key);
+    sightings.unshift(...wholes.map((alias) => ({ alias, end, isPartial: false })));
+    if (wholes.length === 0) {
+      const part = (canGrow ? stumpAlias(scene, key) : undefined) ?? gluedAlias(scene, key, lengthBefore);
+      if (part) sightings.unshift({ alias: part, end, isPartial: true });
+    }
     if (!canGrow) break;
   }
   return sightings;

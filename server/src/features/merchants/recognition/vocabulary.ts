@@ -1,3 +1,5 @@
+import { sectorOf, type Sector } from './sectors';
+import { tradeOfWord } from './trades';
 import { wordSet } from './words';
 
 /** Words that follow a name without saying anything about whose it is. */
@@ -6,7 +8,7 @@ export const FILLER = wordSet(`
   plc ltd limited inc corp gmbh ag se sa sas sarl bv nv ab spa srl
   store stores superstore kiosk online web internet app fil filiale sagt danke
   purchase card payment payments pmt pymt bill billing billpay withdrawal debit subscription recurring refund order autopay
-  topup des ppd id ref on cd dd clp cpm bcc
+  topup des ppd id ref on cd dd clp cpm bcc pty ltda llc ca au aus nz br canada australia kg ohg sp nr no
 `);
 
 /** What a chain calls a part of itself. An ordinary word followed by one of these may still be anybody. */
@@ -15,69 +17,82 @@ export const DIVISIONS = wordSet(`
   holdings international america ireland deutschland france espana italia
 `);
 
+/** What a chain calls a kind of branch: Tesco Extra, Carrefour City. */
+export const FORMATS = wordSet(`
+  extra local metro city central centre center super hyper hiper mini maxi plus go to contact daily fresh xl select
+  supercenter neighborhood warehouse factory home kids
+`);
+
 export const COMPANY_FORMS = wordSet('ltd limited llc inc');
 
-/** Trades that no catalogue merchant adds to its name, such as the "dental" in "Best Buy Dental". */
-export const NO_CHAIN = 'No chain';
-/** The category of banks and payment services. */
-export const FINANCE = 'Finance';
-
-const TRADES: Record<string, string> = {
-  'Eating out': `cafe caffe coffee bakery bakers deli diner grill bar pub tavern restaurant ristorante
+/**
+ * Words that show a name to be another firm's than a chain's, besides those of `tradeWords.ts`. `none` has the
+ * trades that no chain adds to its name, such as the "dental" in "Best Buy Dental". Those of `other` may follow
+ * a distinctive name: Adobe Systems, Starbucks University.
+ */
+const TRADES: Partial<Record<Sector | 'other', string>> = {
+  eating_out: `cafe caffe coffee bakery bakers deli diner grill bar pub tavern restaurant ristorante
     restaurante bistro brasserie kitchen pizza pizzeria sushi burger burgers bbq taqueria cantina takeaway
     chippy kebab catering brewing brewery winery lounge steakhouse seafood donuts bagels tearoom tandoori
     shack`,
-  Travel: 'hotel hotels motel inn inns suites resort hostel lodge guesthouse tours travel cruises',
-  Transport: 'taxi taxis cab cabs parking motors auto tire tyres towing bus trains',
-  Health: 'pharmacy chemist apotheke pharmacie optical opticians medical fitness gym yoga',
-  Leisure: 'cinema theatre theater museum golf arena casino festival',
-  Groceries: 'grocery supermarket wholesale butchers liquor liquors farm',
-  Shopping:
+  travel: 'hotel hotels motel inn inns suites resort hostel lodge guesthouse tours travel cruises',
+  transport: 'taxi taxis cab cabs parking motors auto tire tyres towing bus trains',
+  health: 'pharmacy chemist apotheke pharmacie optical opticians medical fitness gym yoga',
+  leisure: 'cinema theatre theater museum golf arena casino festival',
+  groceries: 'grocery supermarket wholesale butchers liquor liquors farm',
+  shopping:
     'boutique gifts jewelry jewellers florist flowers furniture books shoes antiques gallery hardware tile tiles carpet carpets flooring games',
-  Fuel: 'fuels',
-  Bills: 'insurance',
-  [FINANCE]: 'bank loan loans mortgage finance financial savings',
-  [NO_CHAIN]: `atm plumbing heating roofing electrical construction builders contractors landscaping lawn
+  fuel: 'fuels',
+  bills: 'insurance',
+  finance: 'bank loan loans mortgage finance financial savings',
+  none: `atm plumbing heating roofing electrical construction builders contractors landscaping lawn
     cleaning cleaners laundry conditioning pest salon barber barbers hair nails beauty tattoo massage dental
     dentist dentistry clinic chiropractic vet veterinary church school academy
     nursery daycare realty properties property apartments estates lettings law solicitors consulting
     accounting associates foundation council county township photography studio studios funeral kennels
     storage movers repair repairs rentals`,
-  // Unlike those above, these may follow a distinctive name: Adobe Systems, Starbucks University.
-  Other: `technologies technology systems solutions scientific laboratories engineering industries industrial
+  other: `technologies technology systems solutions scientific laboratories engineering industries industrial
     manufacturing mfg supply supplies uniforms printing signs publishing hospital college university`,
 };
 
-/** For each word that names a trade, the category that the trade belongs to. */
-export const TRADE_OF: ReadonlyMap<string, string> = new Map(
-  Object.entries(TRADES).flatMap(([category, words]) => [...wordSet(words)].map((word) => [word, category])),
+const SECTOR_OF_TRADE: ReadonlyMap<string, string> = new Map(
+  Object.entries(TRADES).flatMap(([sector, words]) => [...wordSet(words)].map((word) => [word, sector])),
 );
+
+/** The sector of the trade that a word names. */
+export function sectorNamed(word: string): Sector | 'other' | undefined {
+  const listed = SECTOR_OF_TRADE.get(word) as Sector | 'other' | undefined;
+  const trade = listed ? undefined : tradeOfWord(word);
+  return trade ? sectorOf(trade) : listed;
+}
 
 /** A brand named after one of these is a memo, a landmark or a surname, not the party that was paid. */
 export const ASIDES = wordSet(
   'atm cash transfer xfer from to for near opp behind next at by via fee mr mrs miss herr frau mme mlle',
 );
 
-/** Categories whose branches are named after a place, which may come before the brand. */
-export const HAS_BRANCHES: ReadonlySet<string | null> = new Set(['Eating out', 'Groceries', 'Fuel']);
+/** Sectors whose branches are named after a place, which may come before the brand. */
+export const HAS_BRANCHES: ReadonlySet<Sector> = new Set(['eating_out', 'groceries', 'fuel']);
 
 /** A supermarket's filling station. */
-export const FUEL_WORDS = wordSet('petrol petro pfs fuel gas pump tankstelle carburant essence dac');
+export const FUEL_WORDS = wordSet(
+  'petrol petro pfs fuel gas pump tankstelle carburant essence dac gasoline posto tank',
+);
 
 /** Only a filling station writes these, so they settle what an ordinary word like "Marathon" means. */
 export const FILLING_STATIONS = wordSet('sstn fstn petrol filling tankstelle gasolinera');
 
 const STATION =
-  'e s es ee ss eess est estac estacion de ser serv servic servicio service station gasolinera tankstelle';
-const SHOP = 'tienda magasin negozio';
+  'e s es ee ss eess est estac estacion de ser serv servic servicio service station gasolinera tankstelle posto auto stacja paliw';
+const SHOP = 'tienda magasin negozio loja lojas sklep';
 
-/** For each category, the words that announce a branch: "HOTEL IBIS", "E.S. SHELL", "TIENDA NIKE". */
-export const OUTLET_WORDS: ReadonlyMap<string | null, ReadonlySet<string>> = new Map([
-  ['Fuel', wordSet(STATION)],
-  ['Groceries', wordSet(`${STATION} ${SHOP} supermercado supermarche supermercato hiper centre`)],
-  ['Travel', wordSet('hotel hotels grand suite')],
-  ['Shopping', wordSet(SHOP)],
-  ['Bills', wordSet(SHOP)],
+/** For each sector, the words that announce a branch: "HOTEL IBIS", "E.S. SHELL", "TIENDA NIKE". */
+export const OUTLET_WORDS: ReadonlyMap<Sector, ReadonlySet<string>> = new Map([
+  ['fuel', wordSet(STATION)],
+  ['groceries', wordSet(`${STATION} ${SHOP} supermercado supermarche supermercato hiper centre`)],
+  ['travel', wordSet('hotel hotels grand suite')],
+  ['shopping', wordSet(SHOP)],
+  ['bills', wordSet(SHOP)],
 ]);
 
 /** Titles, and common given names that are not also towns. Beside one, a brand is a surname. */

@@ -14,7 +14,7 @@ const SIGN_FOR = new Map([
  */
 export function levelText(text: string): string {
   return text
-    .replace(/\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER)
+    .replace(/(?:\bxx+)?\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER)
     .replace(GLUED_WORDING, '$1 $2 ')
     .replaceAll('&amp;', '&')
     .trim();
@@ -43,3 +43,10 @@ export function isNumber(word: string | undefined): boolean {
 }
 
 export const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/));
+
+/** The alternatives of a regular expression, from patterns written one a line. */
+export const anyOf = (patterns: string): string =>
+  patterns
+    .trim()
+    .split(/\s*\n\s*/)
+    .join('|');

@@ -1,6 +1,5 @@
 import Color from 'color';
 import sharp from 'sharp';
-import type { Mark } from './marks';
 
 /** Sharp in a 48 pt avatar on a 3× screen. */
 const SIZE = 144;
@@ -20,16 +19,25 @@ interface Frame {
   side: number;
 }
 
-function svgOf(mark: Mark, { x, y, side }: Frame, pixels: number, ink: string): Buffer {
+export interface Drawing {
+  /** SVG content, painted in `currentColor` unless it has colours of its own. */
+  body: string;
+  width: number;
+  height: number;
+  /** The square to show. Without one, it is found from the painted pixels. */
+  frame?: Frame;
+}
+
+function svgOf(mark: Drawing, { x, y, side }: Frame, pixels: number, ink: string): Buffer {
   return Buffer.from(
-    `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="${x} ${y} ${side} ${side}">` +
+    `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${pixels}" height="${pixels}" viewBox="${x} ${y} ${side} ${side}">` +
       `<svg width="${mark.width}" height="${mark.height}" overflow="visible" color="${ink}" stroke-width="${STROKE_WIDTH}">` +
       `${mark.body}</svg></svg>`,
   );
 }
 
 /** Frames a mark by its painted pixels, so that wordmarks, squares and circles all fill a disc evenly. */
-async function frameOf(mark: Mark): Promise<Frame> {
+async function frameOf(mark: Drawing): Promise<Frame> {
   const side = Math.max(mark.width, mark.height);
   const probe = svgOf(mark, { x: 0, y: 0, side }, PROBE_SIZE, '#000');
   const alpha = await sharp(probe).extractChannel('alpha').raw().toBuffer();
@@ -58,9 +66,9 @@ function legiblePair(color: string, wantedInk: string | null): { ground: string;
 }
 
 /** A square PNG of the mark on its brand colour. It brings its own ground, so one image serves both themes. */
-export async function drawLogo(mark: Mark, color: string, wantedInk: string | null): Promise<Buffer> {
+export async function drawImage(mark: Drawing, color: string, wantedInk: string | null): Promise<Buffer> {
   const { ground, ink } = legiblePair(color, wantedInk);
-  return sharp(svgOf(mark, await frameOf(mark), SIZE, ink))
+  return sharp(svgOf(mark, mark.frame ?? (await frameOf(mark)), SIZE, ink))
     .flatten({ background: ground })
     .png({ palette: true, colours: 16, dither: 0, effort: 1 })
     .toBuffer();

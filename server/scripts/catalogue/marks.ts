@@ -1,21 +1,15 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import type { ArtworkCredit } from '@cashflow/core/merchants/catalogue';
+import type { Drawing } from './drawImage';
+import { readPackageFile, require } from './packages';
 
-const require = createRequire(import.meta.url);
-
-export interface Mark {
-  /** SVG content, painted in `currentColor`. */
-  body: string;
-  width: number;
-  height: number;
+export interface Mark extends Drawing {
   credit: Omit<ArtworkCredit, 'merchantNames'>;
 }
 
 /** Licences that allow both commercial use and changes, such as our recolouring. */
 const OPEN_LICENCE = /^(CC0-1\.0|CC-BY(-SA)?-\d\.\d|MIT|Apache-2\.0|BSD-3-Clause)$/;
 
-const licenceOf = (spdx: string): Pick<ArtworkCredit, 'licence' | 'licenceUrl'> => ({
+export const licenceOf = (spdx: string): Pick<ArtworkCredit, 'licence' | 'licenceUrl'> => ({
   licence: spdx,
   licenceUrl: `https://spdx.org/licenses/${spdx}.html`,
 });
@@ -24,7 +18,7 @@ function simpleIcon(slug: string): Mark | undefined {
   const icons: { slug: string; license?: { type: string } }[] = require('simple-icons/icons.json');
   const icon = icons.find((candidate) => candidate.slug === slug);
   if (!icon) return undefined;
-  const svg = readFileSync(require.resolve(`simple-icons/icons/${slug}.svg`), 'utf8');
+  const svg = readPackageFile(`simple-icons/icons/${slug}.svg`).toString();
   return {
     body: `<g fill="currentColor">${svg}</g>`,
     width: 24,

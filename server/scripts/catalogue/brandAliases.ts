@@ -1,0 +1,66 @@
+import type { Regions } from '../../src/features/merchants/recognition/regions';
+import { anyTradeOfWord } from '../../src/features/merchants/recognition/trades';
+import { FILLER, GIVEN_NAMES } from '../../src/features/merchants/recognition/vocabulary';
+import { isNumber, nameWords, wordSet } from '../../src/features/merchants/recognition/words';
+import type { Brand } from './brandIndex';
+import { isOrdinary } from './ordinaryWords';
+
+// Nobody has read the index's names against bank texts, so each alias gets its strictness by rule. The more a
+// name looks like ordinary words, and the fewer branches bear it, the less else a text may say.
+
+/** From the loosest to the strictest. An alias that would be stricter still is left out. */
+const SIGNS = ['', '~', '=', '?'];
+const [DISTINCTIVE, LEADING, ALONE, QUALIFIED, UNUSABLE] = [0, 1, 2, 3, 4];
+
+const SHORT = 4;
+const LONG = 7;
+const SMALL_WORDS = wordSet('the of de la le el les du des do da di der die das und y e s n co company');
+
+const isGeneric = (word: string): boolean =>
+  SMALL_WORDS.has(word) || FILLER.has(word) || anyTradeOfWord(word) !== undefined;
+
+function strictnessOf(words: string[], { countries, branches }: Brand, regions: Regions): number {
+  const key = words.join('');
+  const isCommon = branches > 0;
+  const isTown = regions.of(countries).isTown(key);
+  const isPlain = (word: string): boolean => isGeneric(word) || isOrdinary(word, countries);
+  if (key.length < 3 || words.every(isNumber)) return UNUSABLE;
+  if (words.every(isGeneric)) return words.length > 1 && isCommon ? ALONE : UNUSABLE;
+  if (isTown || GIVEN_NAMES.has(key)) return isCommon ? QUALIFIED : UNUSABLE;
+  if (key.length < SHORT) return isCommon && !isPlain(key) ? ALONE : QUALIFIED;
+  if (words.length === 1 || (words.length === 2 && SMALL_WORDS.has(words[0]!))) {
+    if (isPlain(words.at(-1)!)) return isCommon || words.length === 2 ? ALONE : QUALIFIED;
+    if (key.length >= LONG) return isCommon ? DISTINCTIVE : LEADING;
+    return isCommon ? LEADING : ALONE;
+  }
+  if (key.length < LONG) return isCommon && !words.every(isPlain) ? LEADING : ALONE;
+  if (words.every(isPlain)) return isCommon || words.length > 2 ? LEADING : ALONE;
+  return GIVEN_NAMES.has(words[0]!) ? LEADING : DISTINCTIVE;
+}
+
+/** "Chipotle" for Chipotle Mexican Grill, and "Pacheco" for Drogarias Pacheco. */
+function withoutTrade(words: string[]): string[] {
+  const first = words.findIndex((word) => !isGeneric(word));
+  return words.slice(first, words.findLastIndex((word) => !isGeneric(word)) + 1);
+}
+
+/** The spellings that a statement may have for a brand, each with the sign of its strictness. */
+export function aliasesOf(brand: Brand, regions: Regions): string[] {
+  const aliases = new Map<string, string>();
+  function add(name: string, atLeast: number, penalty = 0): void {
+    const words = nameWords(name);
+    const key = words.join('');
+    const sign = SIGNS[Math.max(atLeast, strictnessOf(words, brand, regions) + penalty)];
+    if (sign !== undefined && !aliases.has(key)) aliases.set(key, sign + name.replace(/^[~=?]/, ''));
+  }
+
+  const own = nameWords(brand.name);
+  add(brand.name, DISTINCTIVE);
+  const stem = withoutTrade(own);
+  const isPlainStem = stem.every((word) => isOrdinary(word, brand.countries));
+  if (stem.length > 0)
+    add(stem.join(' '), isPlainStem ? QUALIFIED : LEADING, isPlainStem || !brand.branches ? 1 : 0);
+  for (const name of brand.otherNames) add(name, LEADING, nameWords(name).length === 1 ? 1 : 0);
+  if (stem[0] && brand.domain?.includes(stem[0]) && brand.domain.length >= LONG) add(brand.domain, LEADING);
+  return [...aliases.values()];
+}

@@ -1,0 +1,47 @@
+import opentype from 'opentype.js';
+import type { Drawing } from './drawImage';
+import { readPackageFile } from './packages';
+
+const FONT_SIZE = 100;
+const MINOR_WORDS = /^(?:the|of|and|a|n|de|do|da|du|des|la|le|el|der|van|&|\+)$/i;
+
+const file = readPackageFile('@fontsource/inter/files/inter-latin-800-normal.woff');
+const font = opentype.parse(new Uint8Array(file).buffer);
+
+/** A name that is initials already stays whole (BP, B&Q). Any other gives the first letters of two words. */
+export function initialsOf(name: string): string {
+  const plain = name.normalize('NFD').replace(/[^ -~]|['.!]/g, '');
+  const words = plain.split(/[ /-]+/).filter((word) => word && !MINOR_WORDS.test(word));
+  if (/^[A-Z\d&]{2,3}$/.test(words[0] ?? '')) return words[0]!;
+  return words
+    .slice(0, 2)
+    .map((word) => word[0]!.toUpperCase())
+    .join('');
+}
+
+/** Letter by letter, since opentype.js cannot apply this font's ligatures. */
+function outlineOf(letters: string): opentype.Path {
+  const outline = new opentype.Path();
+  let x = 0;
+  for (const letter of letters) {
+    const glyph = font.charToGlyph(letter);
+    outline.extend(glyph.getPath(x, 0, FONT_SIZE));
+    x += ((glyph.advanceWidth ?? 0) * FONT_SIZE) / font.unitsPerEm;
+  }
+  return outline;
+}
+
+/** Letters as outlines, so that the image does not depend on the fonts of the machine that builds it. */
+export function drawInitials(letters: string): Drawing {
+  const outline = outlineOf(letters);
+  const { x1, x2 } = outline.getBoundingBox();
+  const capHeight = -outlineOf('H').getBoundingBox().y1;
+  // Up to two letters are set at one size, so that a column of tiles looks even.
+  const side = Math.max(capHeight / 0.34, (x2 - x1) / 0.68);
+  return {
+    body: `<path fill="currentColor" d="${outline.toPathData(1)}"/>`,
+    width: side,
+    height: side,
+    frame: { x: (x1 + x2 - side) / 2, y: -(capHeight + side) / 2, side },
+  };
+}

@@ -1,0 +1,118 @@
+import type { Direction } from '@cashflow/core/model/rows';
+import type { Purpose } from '@cashflow/core/purposes/purposes';
+import { anyOf } from './words';
+
+// Lines that are not a purchase: cash, the bank's own charges, pay. The patterns read a text's words, joined by
+// single spaces, without case or accents.
+
+const phrases = (patterns: string): RegExp => new RegExp(`(?:^| )(?:${anyOf(patterns)})(?= |$)`);
+
+const CASH = phrases(String.raw`
+  atm(?! (?:milano|deposit|rebate|refund))|abm (?:withdrawal|w d)|^lnk|^vda|cash (?:machine|e?withdrawal|wdl|advance|point)s?|cash(?:point|zone)
+  ^cash(?= \d|$| (?:at|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet
+  (?:autobank|branch|teller|counter) (?:cash )?withdrawal|withdrawal made in a branch|cardless cash|^withdrawal$|^atw|^nwd
+  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|auszahlung (?:girocard|ga)|^ga nr|ban[ck]omat\w*|bankomacie
+  retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|levantamento
+  prelievo|prelevamento|^gea|geldmaat|geldopname|wyplata gotowki|kontantuttag|minibank|uttag
+`);
+
+/** Some banks have one word for a card's payments and its withdrawals. */
+const PURCHASE = phrases('pos|purchase|kortkop');
+
+const FEE = String.raw`fees?|charges?|chg|surcharge|\w*entgelte?|\w*gebue?hr(?:en)?|kosten|oplata|\w*avgift`;
+const OF_A_BANK = anyOf(String.raw`
+  overdra\w+|o d|nsf|insuff\w*|unpaid|returned|stop|late|monthly|annual|account|acct|maintenance|service|bank\w*|card(?! \d)|karty
+  atm|wire|transfer|trans|transaction|txn|withdrawal|advance|plan|usage|konto|rachunku|betaal\w+|\w+pakket
+  non (?:gbp|sterling|stg)|foreign|intl|overseas|currency|conversion|fx
+`);
+/** "School fees" are the school's, so a fee is the bank's only beside a bank's word, or first in the text. */
+const BANK_FEE = phrases(
+  `(?:${OF_A_BANK})(?: [a-z]+)? (?:${FEE})|(?:${FEE})(?: [a-z]+){0,2} (?:${OF_A_BANK})`,
+);
+const LEADING_FEE = phrases(String.raw`
+  ^(?:fees?|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|frais|cotis\w* (?:carte|cb|offre|compte)|comm?ission\w*)
+  ^(?:comision\w*|tarifa|tar|anuidade|iof|canone (?:mensile|conto|carta)|imposta (?:di )?bollo|prowizja|prow|oplata za|gebyr)
+`);
+/** A purchase abroad, with a note of the fee that is part of it. */
+const INCLUDES_FEE = phrases('incl|includes|including|inkl|final gbp');
+const ABROAD = phrases(String.raw`
+  non (?:gbp|sterling|stg)|foreign|international|intl|overseas|currency|conversion|fx|cross border|ausland\w*|fremdwa\w+|iof|przewalutowanie
+`);
+const OVERDRAFT = phrases(String.raw`overdra\w+|o d|od fee|nsf|insuff\w*`);
+
+const INTEREST = phrases(String.raw`
+  interest|(?:gross|net|credit|debit) int|\w*zinsen|interets?|agios|intereses|juros|rendimentos?|interessi|(?:credit|debet)rente|odsetki|odsetek|ranta
+`);
+const DIVIDEND = phrases(String.raw`dividend\w*`);
+const PAY = phrases(String.raw`
+  payroll|salary|salaries|wages?|paycheck|net pay|dir dep|direct dep(?:osit)?|reg salary|gehalt\w*|lohn\w*|bezuge|bezuege|besoldung|salaire|paie
+  nomina|sueldo|salario|folha|stipendio|emolumenti|salaris|loon|wynagrodzenie|pensja|mzda|lon|palkka
+`);
+const BENEFITS = phrases(String.raw`
+  pension|child benefit|universal credit|dwp|soc sec|ssa|unemployment|centrelink|kindergeld|familienkasse|elterngeld|bafog|bafoeg|renten? ?service
+  rv rente|bundesagentur|caf|retraite|pole emploi|france travail|inss|inps|\w*toeslag\w*|kinderbijslag|studiefinanciering|emerytura|zus
+`);
+const REFUND = phrases(String.raw`
+  refund|reversal|return|rebate|cash ?back|\w*erstattung|retoure|remboursement|avoir|devolucion|reembolso|estorno|rimborso|storno|terugbetaling|zwrot
+`);
+const PAYOUT = phrases('payouts?|^(?:stripe|sumup|square|zettle|shopify)');
+const INVOICE = phrases(String.raw`inv \d+|invoice`);
+const OWN_ACCOUNT = phrases(String.raw`
+  drawings|^top ?up(?: by|$)|own account|umbuchung|giroconto|traspaso|eigen rekening|przelew wlasny
+`);
+const CARD_REPAYMENT = phrases(String.raw`
+  (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|pagamento recebido|(?:pagamento|pagto)(?: de| da)? fatura
+  (?:credit card|credit crd|crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay)|mc payment|(?:payment|transfer|tfr) to (?:\w+ ){0,4}(?:credit card|crd|c c)
+  kreditkartenabrechnung|splata karty
+`);
+const SAVINGS = phrases(String.raw`
+  (?:to|from) (?:\w+ ){0,2}(?:savings?|sav|saver|isa(?! [a-z])|pot|pocket|vault)|keep the change|save the change|save as you go|round ?up
+  tagesgeld\w*|sparkonto|sparplan|livret|spaarrekening|poupanca
+`);
+
+export interface BankBusiness {
+  purpose: Purpose;
+  /** The one name for all such lines, which then belong to no merchant. */
+  name?: string;
+}
+
+function feeName(text: string): string {
+  if (OVERDRAFT.test(text)) return 'Overdraft fee';
+  if (ABROAD.test(text)) return 'Foreign transaction fee';
+  return CASH.test(text) ? 'Cash machine fee' : 'Bank fee';
+}
+
+function moneyIn(text: string, coded: Purpose | undefined, namesSeller: boolean): BankBusiness | undefined {
+  if (coded === 'pay' || PAY.test(text)) return { purpose: 'pay' };
+  if (DIVIDEND.test(text)) return { purpose: 'interest' };
+  if (coded === 'interest' || INTEREST.test(text)) return { purpose: 'interest', name: 'Interest' };
+  if (coded === 'benefits' || BENEFITS.test(text)) return { purpose: 'benefits' };
+  if (REFUND.test(text)) return { purpose: 'refund' };
+  if (PAYOUT.test(text)) return { purpose: 'sales' };
+  return !namesSeller && INVOICE.test(text) ? { purpose: 'client_work' } : undefined;
+}
+
+/** `namesSeller`: the text begins with a seller, whose own fees these then are ("DELTA SEAT FEE"). */
+function moneyOut(text: string, coded: Purpose | undefined, namesSeller: boolean): BankBusiness | undefined {
+  const isCharge =
+    LEADING_FEE.test(text) || (!namesSeller && BANK_FEE.test(text) && !INCLUDES_FEE.test(text));
+  if (coded === 'fees' || isCharge) return { purpose: 'fees', name: feeName(text) };
+  if (coded === 'cash' || (CASH.test(text) && !PURCHASE.test(text)))
+    return { purpose: 'cash', name: 'Cash withdrawal' };
+  const isInterest = coded === 'interest' || (!namesSeller && INTEREST.test(text));
+  return isInterest ? { purpose: 'interest_charged', name: 'Interest' } : undefined;
+}
+
+/** What a line is when it is no purchase. `coded` is what the bank's code for it says. */
+export function bankBusinessOf(
+  text: string,
+  { type, coded, namesSeller }: { type: Direction; coded: Purpose | undefined; namesSeller: boolean },
+): BankBusiness | undefined {
+  const business = type === 'income' ? moneyIn(text, coded, namesSeller) : moneyOut(text, coded, namesSeller);
+  if (business) return business;
+  if (CARD_REPAYMENT.test(text)) return { purpose: 'card_issuer' };
+  if (namesSeller) return undefined;
+  if (OWN_ACCOUNT.test(text))
+    return { purpose: 'own_account', name: /^top ?up/.test(text) ? 'Top-up' : undefined };
+  return SAVINGS.test(text) ? { purpose: 'savings' } : undefined;
+}

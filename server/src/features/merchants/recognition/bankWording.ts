@@ -1,0 +1,54 @@
+import { anyOf } from './words';
+
+// What banks and wallets put before the merchant, one pattern a line. A bank that is not here is learnt from
+// its own lines: see `learnWording.ts`.
+
+const OPENERS = anyOf(String.raw`
+  (?:purchase|payment|return|transfer) authorized on|purchase (?:return|intl)|round-up credit from purchase
+  purchase with cash back \$? ?[\d.]+ authorized on|recurring (?=payment)
+  (?:visa |debit |credit |cheque |check(?:ing)? ?|chk )*card(?= *(?:[\d#:-]|purchase|payment|transaction|credit|adj|debit))
+  check ?card|chkcard|ckcd|dbt(?: crd)?|debit|[aof]?pos(?:\d\d[a-z]{3})?|pin(?= pos| pur| \()|dda|nnt|ach(?: deposit| credit| hold)?
+  eft(?:pos)?|pur|recur(?:ring)?|pending|(?:idp|retail|interac|internet) (?:purchase|refund)|interac(?! e-)
+  electronic funds transfer|(?:internet|online|mobile) banking|(?:internet |online )?bill pay(?:ment)?(?: to)?|bpay|misc payment
+  (?:mobile|online|electronic|external|automatic|faster) (?:purchase|payment|withdrawal|pmt)s?(?: to)?
+  purchase(?: at| from)?|payment(?: to| from)?|(?:now )?withdrawal|subscription|refund(?: from)?|transaction|pre-?auth(?:ori[sz]ed)?
+  credit(?= -)|adjustment|claim adj|signature(?= \(| pur| deb)|\(credit\)|point of sale|business to business
+  direct (?:debit|credit)(?: to| from)?|standing order(?: to)?|contactless|visa(?: check| direct)?|vis|mastercard|maestro|d\/d|dd(?= [a-z])|vd[pc](?=-)
+  via(?= faster)|receipt ref.*? from|bank giro credit(?: ref)?|of [\d.,]+ [a-z]{3} issued by
+  apple ?pay|aplpay|google ?pay|gpay|samsung pay|twint|blik|upi
+  karten(?:zahlung|umsatz|verf[uü]e?gung)|(?:sepa[ -]?)?(?:basis|folge|erst|einmal)?[ -]?lastschrift|girocard|debitk(?:arte)?\.?|bezahlung karte
+  sepa(?: incasso(?: algemeen(?: doorlopend| eenmalig)?)?| ideal| overboeking)?|(?:einkauf|belastung|zahlung)(?: vom)?
+  paiement(?: par)?(?: carte)?|achat|facture carte(?: du)?|carte(?= x?\d)|cb|prlv|pr[eé]l[eè]vement|psc
+  compra(?: tarj(?:eta)?\.?| (?:com |no )?(?:cart[aã]o|d[eé]bito|elo|visa)(?: de| d[eé]bito| vista)*)?(?: en)?|pago(?: m[oó]vil)?(?: en)?|recibo|adeudo(?: de)?
+  pagamento(?! recebido| d?[ae]? ?fatura)(?: presso| de boleto(?: efetuado)?| efetuado)?|pagto(?: eletron)?(?: cobran[cç]a)?|rshop|d[eé]bito autom[aá]tico|addebito(?: diretto| sdd)?
+  vir(?:ement)?(?: sepa| inst)?(?: re[cç]u(?: de)?| [eé]mis)?(?: vers)?|bonifico(?: sepa)?
+  (?:sepa[ -]?|online-)?(?:(?:ü|ue)berweisung|dauerauftrag|gutschrift)|buchungstext
+  bea(?:, betaalpas)?|betaalautomaat|kortk[oö]p|varekj[oø]p|dankort(?:-nota|-k[oø]b)?|korttiosto
+  zakup(?: przy u[zż]yciu karty)?|p[lł]atno[sś][cć](?: kart[aą])?|transakcja kart[aą]|dop\.|platba kartou|n[aá]kup
+  \d{1,2} ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?: ?\d+)?
+  x?\d+(?:[/.:-]\d+)+(?:t[\d:]+)?\.?|[xv#*]*0000[\d*-]*|\/\d+
+`);
+
+/** These are the bank's only after one of its words: an amount, a currency, a terminal's or a card's number. */
+const FOLLOWERS = anyOf(String.raw`
+  \d+[.,]\d\d(?: at(?= k\d))?|eur|usd|gbp|pln|chf|sek|nok|dkk|czk|huf|cad|aud|nzd|brl|k\d{1,3}|nr[:.] ?\S+
+  [a-z\d*#/-]{0,4}0000(?:[\d*/-]+|[a-z]{1,4}\d+)*
+`);
+
+const ENDS_WORD = String.raw`(?![\p{L}\d'])[\s:;,/#*-]*`;
+
+export const BANK_PREFIX = new RegExp(
+  `^(?:${OPENERS})${ENDS_WORD}(?:(?:${OPENERS}|${FOLLOWERS})${ENDS_WORD})*`,
+  'iu',
+);
+
+/** A bank transfer to or from somebody who is named next. An account of one's own has no name to give. */
+export const TRANSFER_PREFIX = new RegExp(
+  String.raw`^(?:${anyOf(String.raw`
+    (?:fast |online |internet |bank |osko )?(?:transfer|tfr) (?:to|from)|(?:interac )?e-?transfer(?: sent| received)?(?: to| from)?
+    (?:transfe\w* )?pix(?: -| qr ?code| qrs| din| est\w*| transf| enviado| recebido)*(?: des:| rem:)?
+    transfer[eê]ncia(?: enviada| recebida)?(?: pelo pix)?(?: a favor de| de| a)?|bizum(?: a| de)?
+    przelew(?: (?:zewn|wewn|wych|przych|kraj)\S+)*(?: do| od| na telefon)?|swish|vipps|mobilepay
+  `)})(?:[\s:*-]|0000|\d+(?:[/.:]\d+)+)+(?!(?:chk|checking|sav|savings|acct|account|share|x+|c\/c)\b)(?=\p{L}{2})`,
+  'iu',
+);
