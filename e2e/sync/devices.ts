@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { planMove } from '@cashflow/core/ledgers/move';
 import { change, type RowPatch } from '@cashflow/core/sync/operations';
 import type { TestUser } from '@cashflow/server/testing/client';
 import { findTransactions } from '@/lib/db/transactionQueries';
 import type { Device } from '@/lib/sync/device';
-import { openNodeDevice, type NodeDeviceOptions } from '@/lib/sync/testing/nodeDevice';
+import { moveSideOf } from '@/lib/sync/moveSide';
+import { openNodeDevice, type NodeDevice, type NodeDeviceOptions } from '@/lib/sync/testing/nodeDevice';
 
 /** The app's data layer, signed in as this user. It has not synced yet. */
 export function newDevice(user: TestUser, options: Partial<NodeDeviceOptions> = {}) {
@@ -39,4 +41,28 @@ export async function addTransaction(
     id,
   });
   return id;
+}
+
+/** Brings the devices online, and syncs each twice so that all have seen what the others sent. */
+export async function reconnect(...devices: NodeDevice[]) {
+  for (const device of [...devices, ...devices]) {
+    device.network.online = true;
+    await device.sync();
+  }
+}
+
+export async function amountsOn(device: Device, ledgerId: string) {
+  return (await transactionsOn(device, ledgerId)).map(({ amountMinor }) => amountMinor).sort((a, b) => a - b);
+}
+
+export async function liveOnServer(user: TestUser, ledgerId: string) {
+  const rows = await user.rows(ledgerId, 'transaction');
+  return rows.filter(({ deletedAt }) => !deletedAt).sort((a, b) => a.amountMinor - b.amountMinor);
+}
+
+/** The changes that move a transaction, as this device sees it, and their undo. */
+export async function planMoveOn(device: Device, id: string, fromId: string, toId: string) {
+  const side = (ledgerId: string) => moveSideOf({ id: ledgerId, currency: 'EUR' }, device.scope(ledgerId).book);
+  const transactions = (await transactionsOn(device, fromId)).filter((transaction) => transaction.id === id);
+  return planMove({ transactions, from: side(fromId), to: side(toId) }, randomUUID, new Date().toISOString());
 }

@@ -6,7 +6,7 @@ import { serverForFile } from '@cashflow/server/testing/serverForFile';
 import { expect, test } from 'vitest';
 import { StillSyncing } from '@/lib/db/scope';
 import { sumMatching } from '@/lib/db/transactionQueries';
-import { addTransaction, editTransaction, transactionsOn, newDevice, syncedDevice } from './devices';
+import { addTransaction, editTransaction, transactionsOn, newDevice, reconnect, syncedDevice } from './devices';
 
 const server = await serverForFile();
 
@@ -15,13 +15,6 @@ async function twoDevices(clockOfA = Date.now) {
   const ledger = await user.createLedger();
   const { id } = await user.addTransaction(ledger.id, { amountMinor: 1000 });
   return { user, ledger, id, a: await syncedDevice(user, { now: clockOfA }), b: await syncedDevice(user) };
-}
-
-async function reconnect(...devices) {
-  for (const device of [...devices, ...devices]) {
-    device.network.online = true;
-    await device.sync();
-  }
 }
 
 test.each(['a', 'b'])(

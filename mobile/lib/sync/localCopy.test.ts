@@ -98,3 +98,22 @@ test('a database or a queue from a newer version is refused, untouched', async (
   await expect(openNodeDevice({ user: offlineUser(), storage })).rejects.toThrow(NEWER_DATA_MESSAGE);
   expect(storage.values.size).toBe(1);
 });
+
+test.each(['{"format":1,"operation":{"id"', '', 'null', '{"format":1,"operation":{"changes":[{"rows":7}]}}'])(
+  'a damaged queue value (%j) is set aside and reported, and the rest still open',
+  async (damage) => {
+    const storage = memoryStorage();
+    const { device, ledgerId, add } = await openOfflineLedger({ storage });
+    await add({ amountMinor: 100 });
+    await add({ amountMinor: 2000 });
+    const prefix = `queue/${offlineUser().id}`;
+    storage.values.set(`${prefix}/2`, damage).set(`${prefix}/3/refusal`, damage);
+
+    const reopened = await device.restart();
+    expect((await sumMatching(reopened.scope(ledgerId), {})).expenseMinor).toBe(2000);
+    expect(reopened.store.getState()).toMatchObject({ queue: [{}, { refusal: null }], notices: [{ type: 'damaged', count: 1 }] });
+    expect(storage.values.get(`damaged/${prefix}/2`)).toBe(damage);
+    await reopened.dismiss(reopened.store.getState().notices[0]);
+    expect((await reopened.restart()).store.getState().notices).toEqual([]);
+  },
+);
