@@ -7,7 +7,17 @@ import { recentlyDeleted } from '@/lib/db/recoveryQueries';
 import { deleteAccountOnServer } from '@/lib/session/deleteAccount';
 import { saveElsewhere, strandedIn, takeWayBack } from '@/lib/sync/rehome';
 import { transactionChanges, valuesOf } from '@/lib/transactions/transactionDraft';
-import { addTransaction, amountsOn, editTransaction, liveOnServer, newDevice, planMoveOn, reconnect, syncedDevice, transactionsOn } from './devices';
+import {
+  addTransaction,
+  amountsOn,
+  editTransaction,
+  liveOnServer,
+  newDevice,
+  planMoveOn,
+  reconnect,
+  syncedDevice,
+  transactionsOn,
+} from './devices';
 
 const server = await serverForFile();
 const now = () => new Date().toISOString();
@@ -16,7 +26,11 @@ const noticesOn = (device) => device.store.getState().notices;
 /** Two devices that have just gone offline, and three ledgers. Home has one transaction, tagged "old". */
 async function twoDevices() {
   const user = await server.signIn({ pro: true });
-  const [home, work, trip] = [await user.createLedger(), await user.createLedger({ name: 'Work' }), await user.createLedger({ name: 'Trip' })];
+  const [home, work, trip] = [
+    await user.createLedger(),
+    await user.createLedger({ name: 'Work' }),
+    await user.createLedger({ name: 'Trip' }),
+  ];
   const old = randomUUID();
   await user.write(change('tag', home.id, { id: old, name: 'old' }));
   const { id } = await user.addTransaction(home.id, { note: 'Lunch', tagIds: [old] });
@@ -25,7 +39,8 @@ async function twoDevices() {
   const options = { now: () => Date.now() + ++steps };
   const [a, b] = [await syncedDevice(user, options), await syncedDevice(user, options)];
   a.network.online = b.network.online = false;
-  const places = async () => Promise.all([home, work, trip].map(async (ledger) => (await liveOnServer(user, ledger.id)).length));
+  const places = async () =>
+    Promise.all([home, work, trip].map(async (ledger) => (await liveOnServer(user, ledger.id)).length));
   return { user, home, work, trip, id, old, a, b, places };
 }
 
@@ -47,32 +62,45 @@ describe.each(['a', 'b'])('when %s reconnects first', (first) => {
 
   test('tags that each added stay, and those that either removed go', async () => {
     const { home, old, a, b } = await twoDevices();
-    await (await openForm(a, home.id))('old', 'work', 'both');
-    await (await openForm(a, home.id))('old', 'work');
-    await (await openForm(b, home.id))('old', 'trip');
-    await b.write(retagTransactions(home.id, await transactionsOn(b, home.id), { add: [], remove: [old] }).changes);
+    await (
+      await openForm(a, home.id)
+    )('old', 'work', 'both');
+    await (
+      await openForm(a, home.id)
+    )('old', 'work');
+    await (
+      await openForm(b, home.id)
+    )('old', 'trip');
+    await b.write(
+      retagTransactions(home.id, await transactionsOn(b, home.id), { add: [], remove: [old] }).changes,
+    );
     await b.write([change('tag', home.id, { id: randomUUID(), name: 'Both' })]);
     await meet(a, b);
     for (const device of [a, b]) expect(await tagsOn(device, home.id)).toEqual(['trip', 'work']);
   });
 
-  test.each(['before', 'after'])('an edit made %s a deletion is reported to its author, who can restore it', async (when) => {
-    const { user, home, id, a, b } = await twoDevices();
-    const steps = [
-      () => editTransaction(a, home.id, { id, amountMinor: 2400 }),
-      () => editTransaction(b, home.id, { id, deletedAt: now() }),
-    ];
-    for (const step of when === 'before' ? steps : steps.reverse()) await step();
-    await meet(a, b);
-    expect(noticesOn(b)).toEqual([]);
-    const reopened = await a.restart();
-    expect(noticesOn(reopened)).toMatchObject([{ type: 'deleted', rows: [{ note: 'Lunch', amountMinor: 2400 }] }]);
+  test.each(['before', 'after'])(
+    'an edit made %s a deletion is reported to its author, who can restore it',
+    async (when) => {
+      const { user, home, id, a, b } = await twoDevices();
+      const steps = [
+        () => editTransaction(a, home.id, { id, amountMinor: 2400 }),
+        () => editTransaction(b, home.id, { id, deletedAt: now() }),
+      ];
+      for (const step of when === 'before' ? steps : steps.reverse()) await step();
+      await meet(a, b);
+      expect(noticesOn(b)).toEqual([]);
+      const reopened = await a.restart();
+      expect(noticesOn(reopened)).toMatchObject([
+        { type: 'deleted', rows: [{ note: 'Lunch', amountMinor: 2400 }] },
+      ]);
 
-    await takeWayBack(reopened, noticesOn(reopened)[0], randomUUID);
-    await reopened.sync();
-    expect(await liveOnServer(user, home.id)).toMatchObject([{ id, amountMinor: 2400 }]);
-    expect(noticesOn(reopened)).toEqual([]);
-  });
+      await takeWayBack(reopened, noticesOn(reopened)[0], randomUUID);
+      await reopened.sync();
+      expect(await liveOnServer(user, home.id)).toMatchObject([{ id, amountMinor: 2400 }]);
+      expect(noticesOn(reopened)).toEqual([]);
+    },
+  );
 
   test('an edit that a move missed is reported, and can be applied where it went', async () => {
     const { home, work, id, a, b, places } = await twoDevices();
@@ -82,7 +110,9 @@ describe.each(['a', 'b'])('when %s reconnects first', (first) => {
     expect(noticesOn(a)).toMatchObject([{ type: 'moved' }]);
     await takeWayBack(a, noticesOn(a)[0], randomUUID);
     await reconnect(a, b);
-    expect(await transactionsOn(b, work.id)).toMatchObject([{ note: 'Dinner', categoryId: work.category('Eating out') }]);
+    expect(await transactionsOn(b, work.id)).toMatchObject([
+      { note: 'Dinner', categoryId: work.category('Eating out') },
+    ]);
     expect(await places()).toEqual([0, 1, 0]);
   });
 
@@ -93,7 +123,9 @@ describe.each(['a', 'b'])('when %s reconnects first', (first) => {
     await meet(a, b);
     expect(await places()).toEqual(first === 'a' ? [0, 1, 0] : [0, 0, 1]);
     const second = first === 'a' ? b : a;
-    expect(second.store.getState().queue).toMatchObject([{ refusal: { message: expect.stringContaining('moved') } }]);
+    expect(second.store.getState().queue).toMatchObject([
+      { refusal: { message: expect.stringContaining('moved') } },
+    ]);
     expect([...(await amountsOn(second, work.id)), ...(await amountsOn(second, trip.id))]).toEqual([1000]);
   });
 
@@ -111,15 +143,29 @@ test('neither an open form nor a script brings back a transaction that lives in 
   const { user, home, work, id, a, places } = await twoDevices();
   await user.write(...(await planMoveOn(a, id, home.id, work.id)).changes);
   await reconnect(a);
-  await expect(editTransaction(a, home.id, { id, deletedAt: null })).rejects.toThrow('moved to another ledger');
+  await expect(editTransaction(a, home.id, { id, deletedAt: null })).rejects.toThrow(
+    'moved to another ledger',
+  );
   expect((await user.send('PUT', `/transactions/${id}`, { deletedAt: null })).status).toBe(409);
   expect(await places()).toEqual([0, 1, 0]);
+});
+
+test('a deleted copy cannot be restored once its original has been moved elsewhere', async () => {
+  const { user, home, work, trip, id, a, b, places } = await twoDevices();
+  await user.write(...(await planMoveOn(a, id, home.id, work.id)).changes);
+  const [copy] = await liveOnServer(user, work.id);
+  await user.delete(`/transactions/${copy.id}`);
+  await user.write(...(await planMoveOn(b, id, home.id, trip.id)).changes);
+  expect((await user.send('PUT', `/transactions/${copy.id}`, { deletedAt: null })).status).toBe(409);
+  expect(await places()).toEqual([0, 0, 1]);
 });
 
 test('a tag that arrives while a form is open survives its save', async () => {
   const { home, a, b } = await twoDevices();
   const save = await openForm(a, home.id);
-  await (await openForm(b, home.id))('old', 'trip');
+  await (
+    await openForm(b, home.id)
+  )('old', 'trip');
   await reconnect(b, a);
   await save('old', 'work');
   await reconnect(a, b);
@@ -143,25 +189,34 @@ test('an edit of any other kind of row that was deleted meanwhile is reported to
   await reconnect(a);
   await takeWayBack(a, noticesOn(a)[0], randomUUID);
   await a.sync();
-  expect((await user.get(`/ledgers/${home.id}/categories`)).categories).toContainEqual(expect.objectContaining({ name: 'Petrol' }));
+  expect((await user.get(`/ledgers/${home.id}/categories`)).categories).toContainEqual(
+    expect.objectContaining({ name: 'Petrol' }),
+  );
 });
 
-test.each(['categoryId', 'parts'])('a category that is deleted under an offline %s is reported, and can be brought back', async (field) => {
-  const { user, home, a } = await twoDevices();
-  const categoryId = home.category('Fuel');
-  const filing = { [field]: field === 'parts' ? [{ categoryId, amountMinor: 40 }] : categoryId };
-  await addTransaction(a, home.id, filing);
-  await user.delete(`/categories/${categoryId}`);
-  await reconnect(a);
-  expect(noticesOn(a)).toMatchObject([{ type: 'categoryDeleted', rows: [{ amountMinor: 100 }] }]);
-  await takeWayBack(a, noticesOn(a)[0], randomUUID);
-  await a.sync();
-  expect(await liveOnServer(user, home.id)).toMatchObject([filing, {}]);
-});
+test.each(['categoryId', 'parts'])(
+  'a category that is deleted under an offline %s is reported, and can be brought back',
+  async (field) => {
+    const { user, home, a } = await twoDevices();
+    const categoryId = home.category('Fuel');
+    const filing = { [field]: field === 'parts' ? [{ categoryId, amountMinor: 40 }] : categoryId };
+    await addTransaction(a, home.id, filing);
+    await user.delete(`/categories/${categoryId}`);
+    await reconnect(a);
+    expect(noticesOn(a)).toMatchObject([{ type: 'categoryDeleted', rows: [{ amountMinor: 100 }] }]);
+    await takeWayBack(a, noticesOn(a)[0], randomUUID);
+    await a.sync();
+    expect(await liveOnServer(user, home.id)).toMatchObject([filing, {}]);
+  },
+);
 
 test('recently deleted lists what people deleted on any device, and nothing that was moved', async () => {
   const { user, home, work, id, a } = await twoDevices();
-  const [first, second, undone] = await user.addTransactions(home.id, [{ note: 'First' }, { note: 'Second' }, {}]);
+  const [first, second, undone] = await user.addTransactions(home.id, [
+    { note: 'First' },
+    { note: 'Second' },
+    {},
+  ]);
   await user.delete(`/transactions/${first.id}`);
   await reconnect(a);
   await editTransaction(a, home.id, { id: second.id, deletedAt: now() });
@@ -170,7 +225,10 @@ test('recently deleted lists what people deleted on any device, and nothing that
   for (const step of [changes, undo]) await a.write(step);
   await a.sync();
 
-  expect(await recentlyDeleted(a.scope(home.id), Date.now())).toMatchObject([{ note: 'Second' }, { note: 'First' }]);
+  expect(await recentlyDeleted(a.scope(home.id), Date.now())).toMatchObject([
+    { note: 'Second' },
+    { note: 'First' },
+  ]);
   expect(await recentlyDeleted(a.scope(work.id), Date.now())).toEqual([]);
   expect(await recentlyDeleted(a.scope(home.id), Date.now() + 31 * 86_400_000)).toEqual([]);
   const guest = await syncedDevice(await server.addMember(home.id, 'editor'));
@@ -195,7 +253,9 @@ test('what the owner and a member entered during a lapse is sent on renewal', as
 test('a transaction whose ledger is gone can be saved to another, with its later edits, category and tags', async () => {
   const { user, work, trip, a } = await twoDevices();
   const id = await addTransaction(a, trip.id, { categoryId: trip.category('Fuel') });
-  await (await openForm(a, trip.id))('car');
+  await (
+    await openForm(a, trip.id)
+  )('car');
   await editTransaction(a, trip.id, { id, amountMinor: 4000 });
   await user.delete(`/ledgers/${trip.id}`);
   await reconnect(a);
@@ -205,17 +265,23 @@ test('a transaction whose ledger is gone can be saved to another, with its later
 
   await saveElsewhere(device, strandedIn(queue[0], queue), work, randomUUID);
   await device.sync();
-  expect(await liveOnServer(user, work.id)).toMatchObject([{ amountMinor: 4000, categoryId: work.category('Fuel') }]);
+  expect(await liveOnServer(user, work.id)).toMatchObject([
+    { amountMinor: 4000, categoryId: work.category('Fuel') },
+  ]);
   expect(await tagsOn(device, work.id)).toEqual(['car']);
   expect(device.store.getState().queue).toEqual([]);
 });
 
 test('another device learns that the account was deleted, even if it had been signed out first', async () => {
   const user = await server.signIn();
-  const [live, signedOut] = [await server.signIn({ email: user.email }), await server.signIn({ email: user.email })];
+  const [live, signedOut] = [
+    await server.signIn({ email: user.email }),
+    await server.signIn({ email: user.email }),
+  ];
   await signedOut.post('/auth/sign-out');
   await user.post('/account/deletion', { confirm: 'delete my account' });
-  for (const session of [live, signedOut]) expect((await syncedDevice(session)).network.sessionEnded).toBe('accountDeleted');
+  for (const session of [live, signedOut])
+    expect((await syncedDevice(session)).network.sessionEnded).toBe('accountDeleted');
 });
 
 test('deleting an account succeeds when its reply is lost, and fails when its request is', async () => {

@@ -8,7 +8,15 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { recentlyDeleted } from '@/lib/db/recoveryQueries';
 import { sumMatching, transactionsWithIds } from '@/lib/db/transactionQueries';
-import { addTransaction, editTransaction, liveOnServer, planMoveOn, reconnect, transactionsOn, syncedDevice } from './devices';
+import {
+  addTransaction,
+  editTransaction,
+  liveOnServer,
+  planMoveOn,
+  reconnect,
+  transactionsOn,
+  syncedDevice,
+} from './devices';
 import { writableFields } from './fieldValues';
 
 const START = Date.parse('2025-03-10T12:00:00Z');
@@ -147,56 +155,73 @@ test('every writable field of every kind converges, to its last write', async ()
   const count = 2 * writableFields({}).length;
   const order = fc.shuffledSubarray([...Array(count).keys()], { minLength: count });
   await fc.assert(
-    fc.asyncProperty(order, fc.array(mishap, { minLength: count, maxLength: count }), async (order, mishaps) => {
-      const { user, devices, act, settle, ledger, ids, others } = await twoDevicesOnBadNetwork(async (user) => {
-        const { ledger, ids } = await seedEveryKind(server, user, 'seed');
-        const tags = ['one', 'two'].map((name) => ({ id: randomUUID(), name }));
-        await user.write(change('tag', ledger.id, ...tags));
-        const spare = await user.createLedger({ name: 'Spare' });
-        const others = {
-          ledger: [ledger.id, spare.id],
-          category: [ledger.category('Groceries'), ledger.category('Fuel')],
-          tag: tags.map(({ id }) => id),
-          transaction: [(await user.addTransaction(ledger.id)).id],
+    fc.asyncProperty(
+      order,
+      fc.array(mishap, { minLength: count, maxLength: count }),
+      async (order, mishaps) => {
+        const { user, devices, act, settle, ledger, ids, others } = await twoDevicesOnBadNetwork(
+          async (user) => {
+            const { ledger, ids } = await seedEveryKind(server, user, 'seed');
+            const tags = ['one', 'two'].map((name) => ({ id: randomUUID(), name }));
+            await user.write(change('tag', ledger.id, ...tags));
+            const spare = await user.createLedger({ name: 'Spare' });
+            const others = {
+              ledger: [ledger.id, spare.id],
+              category: [ledger.category('Groceries'), ledger.category('Fuel')],
+              tag: tags.map(({ id }) => id),
+              transaction: [(await user.addTransaction(ledger.id)).id],
+            };
+            return { ledger, others, ids: { ...ids, ledger: spare.id, user: user.id } };
+          },
+        );
+        const targets = {
+          ...Object.fromEntries(Object.entries(ids).map(([kind, id]) => [kind, [id]])),
+          ...others,
         };
-        return { ledger, others, ids: { ...ids, ledger: spare.id, user: user.id } };
-      });
-      const targets = { ...Object.fromEntries(Object.entries(ids).map(([kind, id]) => [kind, [id]])), ...others };
-      const fields = writableFields({ ...targets, outside: [randomUUID()] });
-      expect(fields.filter(({ values }) => values.length === 0)).toEqual([]);
+        const fields = writableFields({ ...targets, outside: [randomUUID()] });
+        expect(fields.filter(({ values }) => values.length === 0)).toEqual([]);
 
-      const writes = [];
-      for (const [place, mishap] of mishaps.entries()) {
-        const { kind, name, field, values } = fields[order[place] % fields.length];
-        // A deleted ledger takes no more edits, and moves have a test of their own.
-        if (field.onlyWhileDeleted || (kind === 'ledger' && name === 'deletedAt')) continue;
-        const value = values[mishap.pick % values.length];
-        const ledgerId = kind === 'user' ? null : kind === 'ledger' ? ids.ledger : ledger.id;
-        const at = await act(mishap, (device) => device.write([change(kind, ledgerId, { id: ids[kind], [name]: value })]));
-        writes.push({ kind, name, field, value, at });
-      }
-      const refused = await settle();
-      expect(refused.length).toBeLessThan(writes.length / 8);
+        const writes = [];
+        for (const [place, mishap] of mishaps.entries()) {
+          const { kind, name, field, values } = fields[order[place] % fields.length];
+          // A deleted ledger takes no more edits, and moves have a test of their own.
+          if (field.onlyWhileDeleted || (kind === 'ledger' && name === 'deletedAt')) continue;
+          const value = values[mishap.pick % values.length];
+          const ledgerId = kind === 'user' ? null : kind === 'ledger' ? ids.ledger : ledger.id;
+          const at = await act(mishap, (device) =>
+            device.write([change(kind, ledgerId, { id: ids[kind], [name]: value })]),
+          );
+          writes.push({ kind, name, field, value, at });
+        }
+        const refused = await settle();
+        expect(refused.length).toBeLessThan(writes.length / 8);
 
-      const listing = await user.get('/ledgers');
-      const stored = { user: [listing.user], ledger: listing.ledgers.map(({ cursor, ...row }) => row) };
-      for (const kind of [...RECORD_KINDS, 'transaction']) stored[kind] = await user.rows(ledger.id, kind);
-      const last = new Map(writes.filter(({ at }) => !refused.includes(at)).map((write) => [write.kind + write.name, write]));
-      for (const { kind, name, field, value } of last.values()) {
-        if (FOLLOW_RULES.includes(name) || field.mergesByItem) continue;
-        const held = stored[kind].find(({ id }) => id === ids[kind])[name];
-        // The server dates a deletion itself.
-        const read = (value) => [kind, name, name === 'deletedAt' ? value !== null : value];
-        expect(read(held)).toEqual(read(value));
-      }
-      for (const device of devices) {
-        const { user, ledgers, books } = device.store.getState();
-        expect({ user: [user], ledger: ledgers }).toEqual({ user: stored.user, ledger: stored.ledger });
-        for (const kind of RECORD_KINDS) expect(byId(books[ledger.id].rows[kind])).toEqual(byId(stored[kind]));
-        const shown = await transactionsWithIds(device.scope(ledger.id), stored.transaction.map(({ id }) => id));
-        expect(byId(shown)).toEqual(byId(stored.transaction).map(({ status, ...row }) => row));
-      }
-    }),
+        const listing = await user.get('/ledgers');
+        const stored = { user: [listing.user], ledger: listing.ledgers.map(({ cursor, ...row }) => row) };
+        for (const kind of [...RECORD_KINDS, 'transaction']) stored[kind] = await user.rows(ledger.id, kind);
+        const last = new Map(
+          writes.filter(({ at }) => !refused.includes(at)).map((write) => [write.kind + write.name, write]),
+        );
+        for (const { kind, name, field, value } of last.values()) {
+          if (FOLLOW_RULES.includes(name) || field.mergesByItem) continue;
+          const held = stored[kind].find(({ id }) => id === ids[kind])[name];
+          // The server dates a deletion itself.
+          const read = (value) => [kind, name, name === 'deletedAt' ? value !== null : value];
+          expect(read(held)).toEqual(read(value));
+        }
+        for (const device of devices) {
+          const { user, ledgers, books } = device.store.getState();
+          expect({ user: [user], ledger: ledgers }).toEqual({ user: stored.user, ledger: stored.ledger });
+          for (const kind of RECORD_KINDS)
+            expect(byId(books[ledger.id].rows[kind])).toEqual(byId(stored[kind]));
+          const shown = await transactionsWithIds(
+            device.scope(ledger.id),
+            stored.transaction.map(({ id }) => id),
+          );
+          expect(byId(shown)).toEqual(byId(stored.transaction).map(({ status, ...row }) => row));
+        }
+      },
+    ),
     { numRuns: 2, endOnFailure: true },
   );
 });
@@ -219,8 +244,10 @@ test('however two devices move, undo, delete and restore it, a transaction is in
           const [gone] = await everywhere((id) => recentlyDeleted(device.scope(id), START));
           // The device refuses an undo that it can tell is out of date.
           if (action === 'undo') await device.write(undos[mishap.who] ?? []).catch(() => undefined);
-          if (action === 'restore' && gone) await editTransaction(device, gone.ledgerId, { id: gone.id, deletedAt: null });
-          if (action === 'delete' && row) await editTransaction(device, row.ledgerId, { id: row.id, deletedAt: row.updatedAt });
+          if (action === 'restore' && gone)
+            await editTransaction(device, gone.ledgerId, { id: gone.id, deletedAt: null });
+          if (action === 'delete' && row)
+            await editTransaction(device, row.ledgerId, { id: row.id, deletedAt: row.updatedAt });
           if (action !== 'move' || !row) return;
           const to = ledgerIds.filter((id) => id !== row.ledgerId)[mishap.pick % 2];
           const { changes, undo } = await planMoveOn(device, row.id, row.ledgerId, to);

@@ -62,7 +62,8 @@ export async function liveOnServer(user: TestUser, ledgerId: string) {
 
 /** The changes that move a transaction, as this device sees it, and their undo. */
 export async function planMoveOn(device: Device, id: string, fromId: string, toId: string) {
-  const side = (ledgerId: string) => moveSideOf({ id: ledgerId, currency: 'EUR' }, device.scope(ledgerId).book);
+  const side = (ledgerId: string) =>
+    moveSideOf({ id: ledgerId, currency: 'EUR' }, device.scope(ledgerId).book);
   const transactions = (await transactionsOn(device, fromId)).filter((transaction) => transaction.id === id);
   return planMove({ transactions, from: side(fromId), to: side(toId) }, randomUUID, new Date().toISOString());
 }

@@ -21,7 +21,9 @@ function enumValuesOf(schema): unknown[] {
 function valuesFor({ schema, refersTo, items }, targets: Targets): unknown[] {
   const ids = targets[refersTo] ?? [];
   const item = (place: number) =>
-    Object.fromEntries(Object.entries(items).map(([name, { refersTo }]) => [name, targets[refersTo]?.[place] ?? 1]));
+    Object.fromEntries(
+      Object.entries(items).map(([name, { refersTo }]) => [name, targets[refersTo]?.[place] ?? 1]),
+    );
   const lists = [[], ...ids.map((id) => [id]), ...(items ? [[item(0)], [item(1)]] : [])];
   return [...SAMPLES, ...enumValuesOf(schema), ...ids, ...lists].filter((value) => {
     const parsed = schema.safeParse(value);
@@ -31,6 +33,11 @@ function valuesFor({ schema, refersTo, items }, targets: Targets): unknown[] {
 
 export function writableFields(targets: Targets) {
   return WRITABLE_KINDS.flatMap((kind) =>
-    fieldsOf(kind, ({ writer }) => !writer).map(([name, field]) => ({ kind, name, field, values: valuesFor(field, targets) })),
+    fieldsOf(kind, ({ writer }) => !writer).map(([name, field]) => ({
+      kind,
+      name,
+      field,
+      values: valuesFor(field, targets),
+    })),
   );
 }

@@ -9,7 +9,16 @@ import { connectSandbox } from '@cashflow/server/features/banks/testing/linkPage
 import { seedEveryKind } from '@cashflow/server/testing/everyKind';
 import { serverForFile } from '@cashflow/server/testing/serverForFile';
 import { expect, test } from 'vitest';
-import { addTransaction, amountsOn, editTransaction, liveOnServer, planMoveOn, reconnect, syncedDevice, transactionsOn } from './devices';
+import {
+  addTransaction,
+  amountsOn,
+  editTransaction,
+  liveOnServer,
+  planMoveOn,
+  reconnect,
+  syncedDevice,
+  transactionsOn,
+} from './devices';
 
 const server = await serverForFile();
 const now = () => new Date().toISOString();
@@ -28,7 +37,8 @@ async function household() {
   return { user, ledger, old, a: await syncedDevice(user), b: await syncedDevice(user) };
 }
 
-const amountsOf = async (user, ledgerId) => (await liveOnServer(user, ledgerId)).map(({ amountMinor }) => amountMinor);
+const amountsOf = async (user, ledgerId) =>
+  (await liveOnServer(user, ledgerId)).map(({ amountMinor }) => amountMinor);
 
 test('what two devices synced after the backup comes back, and each says what it put back', async () => {
   const { user, ledger, a, b } = await household();
@@ -83,7 +93,9 @@ test('a ledger made after the backup comes back with every kind of row, although
     // A bank link cannot come back without its credentials, and its accounts lose it and their balance.
     for (const kind of LEDGER_KINDS.filter((kind) => kind !== 'connection')) {
       const rows = await user.rows(ledger.id, kind);
-      all[kind] = rows.map(({ connectionId, balanceMinor, ...row }) => row).sort((a, b) => a.id.localeCompare(b.id));
+      all[kind] = rows
+        .map(({ connectionId, balanceMinor, ...row }) => row)
+        .sort((a, b) => a.id.localeCompare(b.id));
     }
     return all;
   }
@@ -169,17 +181,27 @@ test('healing that is cut off at any request goes on after a restart', async () 
 
 test('an editor puts back their own entries, and neither a viewer nor a stranger can put anything in', async () => {
   const { user, ledger, old } = await household();
-  const [editor, viewer] = [await server.addMember(ledger.id, 'editor'), await server.addMember(ledger.id, 'viewer')];
+  const [editor, viewer] = [
+    await server.addMember(ledger.id, 'editor'),
+    await server.addMember(ledger.id, 'viewer'),
+  ];
   const restore = await backUp();
   const device = await syncedDevice(editor);
   await addTransaction(device, ledger.id, { amountMinor: 1100 });
   await device.sync();
   await restore();
   await device.sync();
-  expect(await liveOnServer(user, ledger.id)).toMatchObject([{}, { amountMinor: 1100, createdBy: editor.id }]);
+  expect(await liveOnServer(user, ledger.id)).toMatchObject([
+    {},
+    { amountMinor: 1100, createdBy: editor.id },
+  ]);
 
   const stamps = { '*': 0, name: Date.now() + 1e9 };
-  const body = { ledger: { ...ledger, name: 'Mine', stamps }, kind: 'transaction', rows: [{ ...old, id: randomUUID() }] };
+  const body = {
+    ledger: { ...ledger, name: 'Mine', stamps },
+    kind: 'transaction',
+    rows: [{ ...old, id: randomUUID() }],
+  };
   const statusFor = async (who) => (await who.send('POST', `/ledgers/${ledger.id}/recovery`, body)).status;
   expect([await statusFor(viewer), await statusFor(await server.signIn())]).toEqual([403, 404]);
   expect(await amountsOf(user, ledger.id)).toEqual([500, 1100]);
@@ -200,7 +222,10 @@ test('a ledger that the server will not take back is kept, and holds up nothing 
   await reconnect(a);
 
   expect(await amountsOn(a, id)).toEqual([1100]);
-  expect(a.store.getState().syncProblem).toMatchObject({ holdsOnlyCopy: true, message: expect.stringContaining('Trip') });
+  expect(a.store.getState().syncProblem).toMatchObject({
+    holdsOnlyCopy: true,
+    message: expect.stringContaining('Trip'),
+  });
   expect(await amountsOf(user, ledger.id)).toEqual([500, 2200]);
   expect(await amountsOf(other, id)).toEqual([]);
 });
@@ -229,46 +254,60 @@ const STATEMENT = `Date,Description,Amount
 2025-03-03,FLOWER STALL,-9.00
 `;
 
-test.each(['after', 'before'])('a file that is imported again %s the healing does not double', async (when) => {
-  const { user, ledger, a } = await household();
-  const importFile = async () =>
-    expect((await user.fetch(`/ledgers/${ledger.id}/statements`, { method: 'POST', body: STATEMENT })).status).toBe(200);
-  const restore = await backUp();
-  await importFile();
-  await a.sync();
-  const idOf = async (amount) => (await transactionsOn(a, ledger.id)).find(({ amountMinor }) => amountMinor === amount).id;
-  await editTransaction(a, ledger.id, { id: await idOf(4500), amountMinor: 4000, date: '2025-02-01', note: 'Paint' });
-  await editTransaction(a, ledger.id, { id: await idOf(900), deletedAt: now() });
-  await a.sync();
-  await restore();
-  if (when === 'before') await importFile();
-  await a.sync();
-  await importFile();
-  await a.sync();
+test.each(['after', 'before'])(
+  'a file that is imported again %s the healing does not double',
+  async (when) => {
+    const { user, ledger, a } = await household();
+    const importFile = async () =>
+      expect(
+        (await user.fetch(`/ledgers/${ledger.id}/statements`, { method: 'POST', body: STATEMENT })).status,
+      ).toBe(200);
+    const restore = await backUp();
+    await importFile();
+    await a.sync();
+    const idOf = async (amount) =>
+      (await transactionsOn(a, ledger.id)).find(({ amountMinor }) => amountMinor === amount).id;
+    await editTransaction(a, ledger.id, {
+      id: await idOf(4500),
+      amountMinor: 4000,
+      date: '2025-02-01',
+      note: 'Paint',
+    });
+    await editTransaction(a, ledger.id, { id: await idOf(900), deletedAt: now() });
+    await a.sync();
+    await restore();
+    if (when === 'before') await importFile();
+    await a.sync();
+    await importFile();
+    await a.sync();
 
-  expect(await amountsOn(a, ledger.id)).toEqual([320, 320, 500, 4000]);
-  expect((await liveOnServer(user, ledger.id)).at(-1)).toMatchObject({ note: 'Paint', date: '2025-02-01' });
-});
+    expect(await amountsOn(a, ledger.id)).toEqual([320, 320, 500, 4000]);
+    expect((await liveOnServer(user, ledger.id)).at(-1)).toMatchObject({ note: 'Paint', date: '2025-02-01' });
+  },
+);
 
-test.each(['after', 'before'])('a feed that lists its rows again %s the healing does not double', async (when) => {
-  const { user, ledger, a } = await household();
-  const bank = await connectSandbox(user, ledger.id);
-  const restore = await backUp();
-  await bank.run('purchases');
-  await a.sync();
-  const { id } = (await transactionsOn(a, ledger.id)).find(({ source }) => source === 'import');
-  await editTransaction(a, ledger.id, { id, note: 'Mine' });
-  await a.sync();
-  const amounts = await amountsOn(a, ledger.id);
-  expect(amounts).toHaveLength(3);
+test.each(['after', 'before'])(
+  'a feed that lists its rows again %s the healing does not double',
+  async (when) => {
+    const { user, ledger, a } = await household();
+    const bank = await connectSandbox(user, ledger.id);
+    const restore = await backUp();
+    await bank.run('purchases');
+    await a.sync();
+    const { id } = (await transactionsOn(a, ledger.id)).find(({ source }) => source === 'import');
+    await editTransaction(a, ledger.id, { id, note: 'Mine' });
+    await a.sync();
+    const amounts = await amountsOn(a, ledger.id);
+    expect(amounts).toHaveLength(3);
 
-  await restore();
-  if (when === 'after') await a.sync();
-  await bank.run('purchases');
-  await a.sync();
-  expect(await amountsOn(a, ledger.id)).toEqual(amounts);
-  expect((await liveOnServer(user, ledger.id)).filter(({ note }) => note === 'Mine')).toHaveLength(1);
-});
+    await restore();
+    if (when === 'after') await a.sync();
+    await bank.run('purchases');
+    await a.sync();
+    expect(await amountsOn(a, ledger.id)).toEqual(amounts);
+    expect((await liveOnServer(user, ledger.id)).filter(({ note }) => note === 'Mine')).toHaveLength(1);
+  },
+);
 
 test('a session that began after the backup keeps its copy, and heals once the user signs in again', async () => {
   const { user, ledger } = await household();
@@ -276,7 +315,8 @@ test('a session that began after the backup keeps its copy, and heals once the u
   const session = await server.signIn({ email: user.email });
   let token = session.token;
   const device = await syncedDevice(session, {
-    fetch: (url, init) => fetch(url, { ...init, headers: { ...init.headers, authorization: `Bearer ${token}` } }),
+    fetch: (url, init) =>
+      fetch(url, { ...init, headers: { ...init.headers, authorization: `Bearer ${token}` } }),
   });
   await addTransaction(device, ledger.id, { amountMinor: 1100 });
   await device.sync();

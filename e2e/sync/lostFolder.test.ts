@@ -41,9 +41,18 @@ async function addPlans(user, ledger) {
   await user.write(change('tag', ledger.id, { id: tagId, name: 'trip' }));
   await user.addTransaction(ledger.id, { amountMinor: 700, categoryId, tagIds: [tagId] });
   const inLedger = { ledgerId: ledger.id, categoryId };
-  await user.put(`/budgets/${randomUUID()}`, { ...inLedger, limitMinor: 9000, period: 'monthly', anchorDate: '2025-01-01' });
-  const rule = { amountMinor: 900, type: 'expense', frequency: 'monthly', nextRun: '2099-01-01' };
-  await user.put(`/rules/${randomUUID()}`, { ...inLedger, ...rule });
+  await user.put(`/budgets/${randomUUID()}`, {
+    ...inLedger,
+    limitMinor: 9000,
+    period: 'monthly',
+    anchorDate: '2025-01-01',
+  });
+  const rule = {
+    template: { amountMinor: 900, type: 'expense', categoryId },
+    frequency: 'monthly',
+    nextRun: '2099-01-01',
+  };
+  await user.put(`/rules/${randomUUID()}`, { ledgerId: ledger.id, ...rule });
 }
 
 async function contents(user, ledgerId) {
@@ -58,7 +67,10 @@ test('a destroyed data folder comes back whole from the automatic backup and two
   await home.restart(async () => rmSync(home.env.CASHFLOW_BACKUP_DIR, { recursive: true, force: true }));
   await expect.poll(backups, { timeout: 60_000 }).toHaveLength(1);
 
-  const [a, b] = [await syncedDevice(user, { fetch: home.fetch }), await syncedDevice(user, { fetch: home.fetch })];
+  const [a, b] = [
+    await syncedDevice(user, { fetch: home.fetch }),
+    await syncedDevice(user, { fetch: home.fetch }),
+  ];
   await addPlans(home.program.resume(user), ledger);
   await addTransaction(a, ledger.id, { amountMinor: 1100 });
   await a.sync();
@@ -68,7 +80,10 @@ test('a destroyed data folder comes back whole from the automatic backup and two
 
   await home.restart(async () => {
     await home.destroy();
-    const { code, output } = await runProgram(['restore', join(home.env.CASHFLOW_BACKUP_DIR, backups()[0])], home.env);
+    const { code, output } = await runProgram(
+      ['restore', join(home.env.CASHFLOW_BACKUP_DIR, backups()[0])],
+      home.env,
+    );
     expect([code, output]).toEqual([0, expect.stringContaining('1 transaction')]);
   });
   await reconnect(a, b);

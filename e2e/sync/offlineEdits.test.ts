@@ -6,7 +6,14 @@ import { serverForFile } from '@cashflow/server/testing/serverForFile';
 import { expect, test } from 'vitest';
 import { StillSyncing } from '@/lib/db/scope';
 import { sumMatching } from '@/lib/db/transactionQueries';
-import { addTransaction, editTransaction, transactionsOn, newDevice, reconnect, syncedDevice } from './devices';
+import {
+  addTransaction,
+  editTransaction,
+  transactionsOn,
+  newDevice,
+  reconnect,
+  syncedDevice,
+} from './devices';
 
 const server = await serverForFile();
 

@@ -23,10 +23,14 @@ test('an operation with a field that the server does not know is refused whole, 
     expect([status, body.error.message]).toEqual([400, expect.stringMatching(/^later: No such field/)]);
   }
   const inPart = { id: row.id, parts: [{ categoryId: null, amountMinor: 1, later: 1 }] };
-  expect((await user.send('POST', '/operations', user.operation(change('transaction', ledger.id, inPart)))).status).toBe(400);
+  expect(
+    (await user.send('POST', '/operations', user.operation(change('transaction', ledger.id, inPart)))).status,
+  ).toBe(400);
   expect(await liveOnServer(user, ledger.id)).toMatchObject([{ note: 'Before' }]);
 
-  const { transaction } = await user.write(change('transaction', ledger.id, { ...row, note: 'Sent back whole' }));
+  const { transaction } = await user.write(
+    change('transaction', ledger.id, { ...row, note: 'Sent back whole' }),
+  );
   expect(transaction).toMatchObject([{ note: 'Sent back whole' }]);
 });
 
@@ -40,7 +44,9 @@ function olderServer() {
       const reply = await fetch(url, init);
       if (!network.isOld) return reply;
       const isNewer = (name) => ['dataVersion', 'restores', 'parts', 'purpose'].includes(name);
-      return Response.json(JSON.parse(await reply.text(), (name, value) => (isNewer(name) ? undefined : value)));
+      return Response.json(
+        JSON.parse(await reply.text(), (name, value) => (isNewer(name) ? undefined : value)),
+      );
     },
   };
   return network;
@@ -75,7 +81,8 @@ test('an app that is older than its server keeps its queue and its figures, and 
   const ledger = await owner.createLedger();
   let version = DATA_VERSION;
   let device = await syncedDevice(owner, {
-    fetch: (url, init) => fetch(url, { ...init, headers: { ...init.headers, [DATA_VERSION_HEADER]: String(version) } }),
+    fetch: (url, init) =>
+      fetch(url, { ...init, headers: { ...init.headers, [DATA_VERSION_HEADER]: String(version) } }),
   });
   version--;
   await owner.addTransaction(ledger.id, { amountMinor: 500 });
@@ -101,9 +108,21 @@ test.each([
 ])('%s can write, and gets rows only if it does not count them', async (_, headers, statuses) => {
   const ledger = await user.createLedger();
   const statusOf = async (url, payload?) =>
-    (await server.api.inject({ method: payload ? 'POST' : 'GET', url, payload, headers: { ...headers, authorization: `Bearer ${user.token}` } })).statusCode;
+    (
+      await server.api.inject({
+        method: payload ? 'POST' : 'GET',
+        url,
+        payload,
+        headers: { ...headers, authorization: `Bearer ${user.token}` },
+      })
+    ).statusCode;
   expect([await statusOf('/ledgers'), await statusOf(`/ledgers/${ledger.id}/changes`)]).toEqual(statuses);
-  expect(await statusOf('/operations', user.operation(change('ledger', ledger.id, { id: ledger.id, name: 'New' })))).toBe(200);
+  expect(
+    await statusOf(
+      '/operations',
+      user.operation(change('ledger', ledger.id, { id: ledger.id, name: 'New' })),
+    ),
+  ).toBe(200);
 });
 
 test.each([

@@ -42,7 +42,7 @@ export const tagIdsField = z
 
 export const MAX_PARTS = 20;
 export const partsField = z
-  .array(z.object({ categoryId: idField.nullable(), amountMinor: amountField }))
+  .array(z.strictObject({ categoryId: idField.nullable(), amountMinor: amountField }))
   .max(MAX_PARTS, `Split a transaction into at most ${MAX_PARTS} parts`);
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.

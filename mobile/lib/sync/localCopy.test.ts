@@ -111,7 +111,10 @@ test.each(['{"format":1,"operation":{"id"', '', 'null', '{"format":1,"operation"
 
     const reopened = await device.restart();
     expect((await sumMatching(reopened.scope(ledgerId), {})).expenseMinor).toBe(2000);
-    expect(reopened.store.getState()).toMatchObject({ queue: [{}, { refusal: null }], notices: [{ type: 'damaged', count: 1 }] });
+    expect(reopened.store.getState()).toMatchObject({
+      queue: [{}, { refusal: null }],
+      notices: [{ type: 'damaged', count: 1 }],
+    });
     expect(storage.values.get(`damaged/${prefix}/2`)).toBe(damage);
     await reopened.dismiss(reopened.store.getState().notices[0]);
     expect((await reopened.restart()).store.getState().notices).toEqual([]);

@@ -1,7 +1,7 @@
 import type { Change } from '@cashflow/core/sync/operations';
-import { and, isNull } from 'drizzle-orm';
+import { and, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
-import { isAnyOf } from '../../platform/db/sql';
+import { isAnyOf, recordsOf } from '../../platform/db/sql';
 import { conflict } from '../../platform/errors';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import type { Edit } from '../../writes/types';
@@ -11,7 +11,7 @@ import { transactions } from '../transactions/tables';
 
 const MAX_HOPS = 100;
 
-/** By write, the rows that it brought back or moved again, each with where it had been moved to before. */
+/** By write: the earlier copy of each row that it brought back or moved again, with that row's id. */
 const earlierMoves = new WeakMap<LedgerWrite, Map<string, string>>();
 
 /** Notes each row that stops pointing at its copy. The check waits, as an undo deletes that copy afterwards. */
@@ -20,13 +20,13 @@ export function noteRevivals(write: LedgerWrite, edits: Edit<'transaction'>[]): 
     if (!after.deletedAt) after.movedToId = null;
     if (!before?.movedToId || after.movedToId === before.movedToId) continue;
     const noted = earlierMoves.get(write) ?? new Map<string, string>();
-    earlierMoves.set(write, noted.set(after.id, before.movedToId));
+    earlierMoves.set(write, noted.set(before.movedToId, after.id));
   }
 }
 
 export async function refuseSecondPlace(write: LedgerWrite): Promise<void> {
   const noted = earlierMoves.get(write);
-  if (noted) await refuseLiveCopies(write.tx, [...noted.values()], new Set(noted.keys()));
+  if (noted) await supersede(write.tx, noted);
 }
 
 /** For a write that puts back one ledger of several: the other end of a move may not have been put back yet. */
@@ -34,17 +34,29 @@ export function trustMoves(write: LedgerWrite): void {
   earlierMoves.delete(write);
 }
 
-/** Follows each copy through its later moves, but not back to where it started. */
-async function refuseLiveCopies(tx: Db, copyIds: string[], origins: ReadonlySet<string>): Promise<void> {
-  for (let hop = 0, ids = copyIds; ids.length > 0 && hop < MAX_HOPS; hop++) {
-    const copies = await tx
-      .select({ deletedAt: transactions.deletedAt, movedToId: transactions.movedToId })
-      .from(transactions)
-      .where(isAnyOf(transactions.id, ids));
-    if (copies.some(({ deletedAt }) => !deletedAt))
-      throw conflict('This was moved to another ledger on another device, and is there now.');
-    ids = copies.flatMap(({ movedToId }) => (movedToId && !origins.has(movedToId) ? movedToId : []));
+/** Follows each copy through its later moves. `origins` has, by copy, the row that takes its place. */
+async function supersede(tx: Db, origins: ReadonlyMap<string, string>, hop = 0): Promise<void> {
+  if (origins.size === 0 || hop === MAX_HOPS) return;
+  const copies = await tx
+    .select({ id: transactions.id, deletedAt: transactions.deletedAt, movedToId: transactions.movedToId })
+    .from(transactions)
+    .where(isAnyOf(transactions.id, [...origins.keys()]));
+  if (copies.some(({ deletedAt }) => !deletedAt))
+    throw conflict('This was moved to another ledger on another device, and is there now.');
+
+  const further = new Map<string, string>();
+  const ends = [];
+  for (const { id, movedToId } of copies) {
+    const origin = origins.get(id) as string;
+    if (!movedToId) ends.push({ id, movedToId: origin });
+    else if (movedToId !== origin) further.set(movedToId, origin);
   }
+  // A copy that was deleted must not be restored beside the row that takes its place. Only the server reads this.
+  if (ends.length > 0) {
+    await tx.execute(sql`update ${transactions} set "movedToId" = given."movedToId"
+      from ${recordsOf(transactions, ends)} given where ${transactions.id} = given.id`);
+  }
+  await supersede(tx, further, hop + 1);
 }
 
 /**
