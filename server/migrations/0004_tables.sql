@@ -51,6 +51,11 @@ ALTER TABLE "budget_revisions" ADD COLUMN "carriesIn" boolean;--> statement-brea
 ALTER TABLE "budget_revisions" ADD COLUMN "prorated" boolean;--> statement-breakpoint
 ALTER TABLE "budget_revisions" ADD COLUMN "spentMinor" bigint;--> statement-breakpoint
 ALTER TABLE "categories" ADD COLUMN "purpose" text;--> statement-breakpoint
+ALTER TABLE "ledgers" ADD COLUMN "rhythm" text DEFAULT 'month' NOT NULL;--> statement-breakpoint
+ALTER TABLE "ledgers" ADD COLUMN "payday" integer DEFAULT 25 NOT NULL;--> statement-breakpoint
+ALTER TABLE "ledgers" ADD COLUMN "totalBudgetMinor" bigint;--> statement-breakpoint
+ALTER TABLE "ledgers" ADD COLUMN "isBusiness" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "ledgers" ADD COLUMN "yearStart" text DEFAULT '01-01' NOT NULL;--> statement-breakpoint
 ALTER TABLE "merchant_choices" ADD COLUMN "mergedInto" text;--> statement-breakpoint
 ALTER TABLE "merchant_choices" ADD COLUMN "isTransfer" boolean;--> statement-breakpoint
 ALTER TABLE "statement_imports" ADD COLUMN "joined" integer DEFAULT 0 NOT NULL;--> statement-breakpoint

@@ -33,7 +33,7 @@ export async function applyChanges(
         if (change.kind === 'ledger' && row.id !== change.ledgerId)
           throw badInput("A ledger's change must have that ledger's id as its ledgerId.");
         for (const { rowWriters } of services.features)
-          await rowWriters?.[change.kind]?.(services, tx, { userId, at }, row);
+          await rowWriters?.[change.kind]?.(services, tx, { userId, at }, row, change.currency);
       }
       continue;
     }

@@ -40,6 +40,8 @@ export type RowWriter<K extends 'user' | 'ledger'> = (
   tx: Db,
   author: Required<Author>,
   patch: RowPatch<K>,
+  /** The currency that its amounts were entered in, where that is known. */
+  enteredIn?: string,
 ) => Promise<void>;
 
 declare module '../platform/services' {

@@ -2,6 +2,7 @@ import { MAX_LEDGERS_PER_USER } from '@cashflow/core/model/kinds/user';
 import { mayAddLedger } from '@cashflow/core/plans/limits';
 import { firstVersion, mergeFields } from '@cashflow/core/sync/merge';
 import type { RowPatch } from '@cashflow/core/sync/operations';
+import { relabelRow } from '@cashflow/core/sync/relabel';
 import { and, eq, isNull, max } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { checkAccess, type OpenLedger } from '../../platform/access/ledgerAccess';
@@ -26,13 +27,17 @@ export async function writeLedgerRow(
   tx: Db,
   { userId, at }: Required<Author>,
   patch: RowPatch<'ledger'>,
+  enteredIn?: string,
 ): Promise<void> {
   if ((await tx.$count(ledgers, eq(ledgers.id, patch.id))) === 0) {
     return createLedger(services, tx, { userId, at }, patch);
   }
   const write = await beginWrite(services, tx, { ledgerId: patch.id, userId, need: 'recover' });
   const before = write.ledger as OpenLedger;
-  const after = mergeFields(before, patch, at, write.now.getTime());
+  const merge = (row: OpenLedger, fields: object): OpenLedger =>
+    mergeFields(row, fields, at, write.now.getTime());
+  const { currency } = merge(before, patch);
+  const after = merge(relabelled(before, before.currency, currency), relabelled(patch, enteredIn, currency));
 
   if (before.deletedAt && (patch.deletedAt === undefined || before.deletedAt < restorableSince(write.now))) {
     throw notFound('ledger');
@@ -52,6 +57,14 @@ export async function writeLedgerRow(
   await actAsServer(tx);
   Object.assign(write.ledger, fields);
   await write.finish();
+}
+
+/** The ledger's own amounts read the same in a new currency, like those of its rows. */
+function relabelled<Row extends object>(row: Row, from: string | undefined, to: string): Row {
+  const result = relabelRow('ledger', row, from, to);
+  if ('refusal' in result)
+    throw conflict(`The total budget cannot be kept as it reads in ${to}. Change it first.`);
+  return result.row;
 }
 
 async function createLedger(
