@@ -68,7 +68,7 @@ export function AccountsScreen(): ReactNode {
           id,
           institutionName,
           accounts.filter(({ connectionId }) => connectionId === id),
-          lastSyncAt && `Balances as of ${instantLabel(lastSyncAt)}`,
+          lastSyncAt && `Last synced ${instantLabel(lastSyncAt)}`,
         ),
       )}
       {section('none', 'Not connected', unconnected, 'These have transactions, but no balance.')}

@@ -47,7 +47,7 @@ export async function saveAccounts(
   const patches = feed.accounts.map(({ id: providerRef, ...account }): Patch<'account'> => {
     const id = ids.get(providerRef) ?? randomUUID();
     ids.set(providerRef, id);
-    const updatedAt = write.now.toISOString();
+    const updatedAt = account.updatedAt ?? write.now.toISOString();
     return { ...account, id, providerRef, connectionId: connection.id, updatedAt, deletedAt: null };
   });
   // A complete reply that leaves an account out says that it is closed.

@@ -24,6 +24,7 @@ beforeEach(async () => {
   after(0);
   await server.db.delete(feeds);
   simpleFin.reset();
+  simpleFin.bank.now = () => server.services.now().getTime() / 1000;
   simpleFin.bank.accounts = [{ id: '1', name: 'Checking', currency: 'EUR', balance: '10', transactions: [] }];
 });
 
@@ -132,6 +133,32 @@ describe('the sync job', () => {
     expect(await transactions()).toHaveLength(1);
   });
 
+  it('keeps the balances when a SimpleFIN server lists no accounts', async () => {
+    const { user, id, connection } = await owner();
+    await connectSimpleFin(simpleFin, user, id);
+    simpleFin.bank.accounts = [];
+    expect(await user.post(`/connections/${(await connection()).id}/sync`)).toMatchObject({ status: 'error' });
+    expect(await user.get(`/ledgers/${id}/snapshots`)).toMatchObject({ snapshots: [{ assetsMinor: 1000 }] });
+  });
+
+  it('opens on the token field when SimpleFIN access was revoked', async () => {
+    const { user, id, connection } = await owner();
+    await connectSimpleFin(simpleFin, user, id);
+    const connectionId = (await connection()).id;
+    simpleFin.bank.override = { status: 403 };
+    await user.post(`/connections/${connectionId}/sync`);
+    simpleFin.bank.override = null;
+    const { url } = await user.post(`/ledgers/${id}/bank/link`, { connectionId });
+    const markup = await (await fetch(url)).text();
+    expect(markup).toMatch(/Access was revoked[^]*name="token"/);
+    expect(markup).not.toContain('<details');
+
+    const page = await openLinkPage(user, id, { connectionId });
+    await page.submit({ action: 'claim', token: simpleFin.newToken() });
+    await page.submit({ action: 'confirm' });
+    expect((await connection()).status).toBe('active');
+  });
+
   it('asks a SimpleFIN server at most 24 times a day', async () => {
     const { user, id, connection } = await owner();
     await connectSimpleFin(simpleFin, user, id);
@@ -171,6 +198,17 @@ describe('disconnecting', () => {
       before.map((transaction) => transaction.id).sort(),
     );
     expect(await user.rows(id, 'account')).toHaveLength(3);
+  });
+
+  it('keeps dismissed rows away after its transactions were removed and it is linked again', async () => {
+    const { user, id, transactions } = await owner();
+    const bank = await connectSandbox(user, id, 'everyday');
+    const before = await transactions();
+    await user.put(`/transactions/${before.find(({ bankState, isTransfer }) => bankState === 'posted' && !isTransfer)?.id}`, { status: 'dismissed' });
+    await user.delete(`/connections/${bank.id}?removeTransactions=true`);
+    expect(await transactions()).toEqual([]);
+    await connectSandbox(user, id, 'everyday');
+    expect(await transactions()).toHaveLength(before.length - 1);
   });
 
   it('can remove its transactions and leave the user’s own', async () => {

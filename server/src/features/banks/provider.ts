@@ -15,6 +15,8 @@ export interface FeedAccount extends Pick<Account, 'name' | 'kind' | 'currency' 
   id: string;
   /** Stays the same when a fresh link changes `id`. */
   fingerprint: string;
+  /** When the bank gave this balance. By default it is now. */
+  updatedAt?: string;
 }
 
 /** In its account's currency. */
@@ -42,6 +44,8 @@ export interface LinkContext extends FeedContext {
   today: CalendarDate;
   /** The page was opened for a connection that exists. */
   connected: boolean;
+  /** Why that connection needs to be reconnected, until something has been done about it. */
+  signedOutBecause?: string;
 }
 
 export type LinkForm = Readonly<Record<string, string>>;

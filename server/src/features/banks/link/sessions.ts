@@ -68,10 +68,11 @@ export async function openLink(services: Services, token: string): Promise<OpenL
   const connection = session.connectionId ? await requireConnection(services.db, session.connectionId) : null;
   const sealed = session.draft ?? connection?.feed.state;
   const { id: ledgerId, currency, timeZone } = ledger;
+  const isSignedOut = connection?.status === 'needs_reauth' && !session.draft;
   return {
     ...{ session, ledger, provider },
     state: sealed ? await openState(services, provider, sealed) : null,
-    context: { now, timeZone, ledgerId, currency, today: dateInZone(now, timeZone), connected: !!connection },
+    context: { now, timeZone, ledgerId, currency, today: dateInZone(now, timeZone), connected: !!connection, signedOutBecause: isSignedOut ? (connection.statusMessage ?? '') : undefined },
   };
 }
 

@@ -22,6 +22,7 @@ const accountSchema = z.object({
   name: z.string(),
   currency: z.string(),
   balance: decimal.nullish(),
+  'balance-date': seconds.nullish().catch(null),
   conn_id: z.string().nullish(),
   org: z.object({ name: z.string().nullish(), domain: z.string().nullish() }).nullish(),
   // One unreadable row must not cost the user all the others.

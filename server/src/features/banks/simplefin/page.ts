@@ -61,6 +61,14 @@ function accountFields(account: AccountSetup, index: number, ledgerCurrency: str
 
 export function renderSimpleFinPage(server: URL, state: SimpleFinState | null, context: LinkContext): Html {
   if (!state) return tokenForm(server, html`<button name="action" value="claim">Continue</button>`);
+  if (context.signedOutBecause !== undefined) {
+    return html`<p>${context.signedOutBecause}</p>
+      ${tokenForm(server, html`<button name="action" value="claim">Use this token</button>`)}
+      <form method="post">
+        <p>If you only had to sign in to your bank there, the old token still works.</p>
+        <button class="plain" name="action" value="list">Try the old token</button>
+      </form>`;
+  }
   const newToken = html`<details>
     <summary>Use a new token</summary>
     ${tokenForm(server, html`<button class="plain" name="action" value="claim">Use this token</button>`)}

@@ -47,6 +47,7 @@ export function simpleFinBank(server: SimpleFinServer, now: () => Date): Connect
     bank.accounts = [current, card];
 
     const time = () => now().getTime() / 1000;
+    bank.now = time;
     const add = (to: ServedAccount, amount: string, description: string, more?: Partial<ServedTransaction>) =>
       to.transactions.push({ id: crypto.randomUUID(), posted: time(), amount, description, ...more });
     const settle = (amount?: string) => {

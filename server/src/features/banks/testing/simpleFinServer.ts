@@ -15,6 +15,8 @@ export interface ServedAccount {
   name: string;
   currency: string;
   balance: string;
+  /** When the server last heard from the bank. By default it has just done so. */
+  'balance-date'?: number;
   transactions: ServedTransaction[];
 }
 
@@ -26,9 +28,11 @@ interface ServedError {
 }
 
 const MAX_WINDOW = 90 * 86_400;
+const RECOMMENDED_WINDOW = 45 * 86_400;
+export const RANGE_NOTICE = { code: 'gen.api', msg: 'Requested date range exceeds recommended range of 45 days.' };
 export const PASSWORD = 'p@ss/word';
 
-/** A SimpleFIN server written from the protocol, on a free local port. Tests change `bank` as they go. */
+/** A SimpleFIN server that follows the protocol and what is known of SimpleFIN Bridge, on a free local port. Tests change `bank` as they go. */
 export async function startSimpleFinServer() {
   const fresh = () => ({
     version: 2 as 1 | 2,
@@ -40,6 +44,8 @@ export async function startSimpleFinServer() {
     claimOverride: null as { status: number; body?: string; location?: string } | null,
     requests: [] as Record<string, string>[],
     hits: 0,
+    /** The server's clock, in Unix seconds. */
+    now: () => Date.now() / 1000,
   });
   const bank = fresh();
   const unclaimed = new Set<string>();
@@ -69,8 +75,8 @@ export async function startSimpleFinServer() {
       const start = Number(query['start-date'] ?? 0);
       const end = Math.min(Number(query['end-date'] ?? Infinity), start + MAX_WINDOW);
       const accounts = bank.accounts.map(({ transactions, ...account }) => ({
+        'balance-date': Math.floor(bank.now()),
         ...account,
-        'balance-date': start,
         ...(bank.version === 1
           ? { org: { name: 'Harbour Bank', 'sfin-url': root } }
           : { conn_id: 'harbour' }),
@@ -80,9 +86,11 @@ export async function startSimpleFinServer() {
               row.pending ? query.pending === '1' : row.posted >= start && row.posted < end,
             ),
       }));
-      if (bank.version === 1) return { errors: bank.errors.map(({ msg }) => msg), accounts };
+      const asked = Number(query['end-date'] ?? bank.now()) - start;
+      const errors = query['start-date'] && asked > RECOMMENDED_WINDOW ? [RANGE_NOTICE, ...bank.errors] : bank.errors;
+      if (bank.version === 1) return { errors: errors.map(({ msg }) => msg), accounts };
       const connections = [{ conn_id: 'harbour', name: 'Harbour Bank', org_id: 'hb', sfin_url: root }];
-      return { errlist: bank.errors, connections, accounts };
+      return { errlist: errors, connections, accounts };
     },
   );
 
