@@ -26,6 +26,9 @@ DECLARE
   ledger uuid;
   next_seq bigint;
 BEGIN
+  -- The app tells these ledgers' users of the transfers, refunds and doubles that it can find for them.
+  INSERT INTO offer_notices ("ledgerId")
+  SELECT DISTINCT "ledgerId" FROM transactions WHERE "bankText" IS NOT NULL ON CONFLICT DO NOTHING;
   FOR ledger IN
     SELECT DISTINCT t."ledgerId" FROM transactions t LEFT JOIN categories c ON c.id = t."categoryId"
     WHERE t."deletedAt" IS NULL AND (c.kind <> t.type OR (t."isTransfer" AND t."reviewState" <> 'dismissed'))

@@ -61,6 +61,7 @@ export async function seedTour(server: TestServer) {
     { route: 'bank', title: 'Bank connections' },
     { route: 'bank', taps: [/^Disconnect/], title: 'Disconnect' },
     { route: 'review', title: 'Review tray' },
+    { route: 'offers', title: 'Check your totals' },
     { route: 'accounts', title: 'net worth' },
     { route: 'import', title: 'Import' },
     { route: 'credits', title: 'Logo credits' },

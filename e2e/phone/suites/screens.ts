@@ -70,6 +70,7 @@ const VISITS: Record<string, Visit> = {
   paywall: { texts: [/You have Pro/] },
   'recurring/index': { href: () => '/recurring', texts: ['Rent', '−€900.00'] },
   'recurring/[id]': { href: () => `/recurring/${seeded.ids.rule}`, texts: ['Apr 1, 2026'], values: ['Rent'] },
+  offers: { texts: ['Nothing to correct'] },
   review: { ledger: 'Banked', texts: ['Netflix', '−€12.99'] },
   sort: { texts: [/of spending sorted/] },
   settings: { texts: ['owner@example.com', 'All sent'] },

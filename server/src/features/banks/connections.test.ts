@@ -137,7 +137,9 @@ describe('the sync job', () => {
     const { user, id, connection } = await owner();
     await connectSimpleFin(simpleFin, user, id);
     simpleFin.bank.accounts = [];
-    expect(await user.post(`/connections/${(await connection()).id}/sync`)).toMatchObject({ status: 'error' });
+    expect(await user.post(`/connections/${(await connection()).id}/sync`)).toMatchObject({
+      status: 'error',
+    });
     expect(await user.get(`/ledgers/${id}/snapshots`)).toMatchObject({ snapshots: [{ assetsMinor: 1000 }] });
   });
 
@@ -204,7 +206,10 @@ describe('disconnecting', () => {
     const { user, id, transactions } = await owner();
     const bank = await connectSandbox(user, id, 'everyday');
     const before = await transactions();
-    await user.put(`/transactions/${before.find(({ bankState, isTransfer }) => bankState === 'posted' && !isTransfer)?.id}`, { status: 'dismissed' });
+    await user.put(
+      `/transactions/${before.find(({ bankState, isTransfer }) => bankState === 'posted' && !isTransfer)?.id}`,
+      { status: 'dismissed' },
+    );
     await user.delete(`/connections/${bank.id}?removeTransactions=true`);
     expect(await transactions()).toEqual([]);
     await connectSandbox(user, id, 'everyday');

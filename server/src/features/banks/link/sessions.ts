@@ -72,7 +72,15 @@ export async function openLink(services: Services, token: string): Promise<OpenL
   return {
     ...{ session, ledger, provider },
     state: sealed ? await openState(services, provider, sealed) : null,
-    context: { now, timeZone, ledgerId, currency, today: dateInZone(now, timeZone), connected: !!connection, signedOutBecause: isSignedOut ? (connection.statusMessage ?? '') : undefined },
+    context: {
+      now,
+      timeZone,
+      ledgerId,
+      currency,
+      today: dateInZone(now, timeZone),
+      connected: !!connection,
+      signedOutBecause: isSignedOut ? (connection.statusMessage ?? '') : undefined,
+    },
   };
 }
 

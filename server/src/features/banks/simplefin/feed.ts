@@ -100,14 +100,19 @@ export async function simpleFinPage(
   let problem = problemIn(set);
   // Taken at its word, an empty reply would close every account.
   if (moneyAccounts(set).length === 0)
-    throw problem ?? new BankError('error', 'The SimpleFIN server listed no accounts. Check your banks there.');
+    throw (
+      problem ?? new BankError('error', 'The SimpleFIN server listed no accounts. Check your banks there.')
+    );
 
   const page: Pick<FeedPage, 'accounts' | 'rows' | 'listings'> = { accounts: [], rows: [], listings: [] };
   for (const wire of moneyAccounts(set)) {
     const account = setupOf(wire, set, state.accounts ?? []);
     const read = (wire.transactions ?? []).map((transaction) => rowOf(transaction, account, context));
     const rows = read.filter((row): row is FeedRow => row !== null && row.amountMinor !== 0);
-    page.accounts.push({ ...feedAccountOf(account), updatedAt: new Date(heardAt(wire, now) * 1000).toISOString() });
+    page.accounts.push({
+      ...feedAccountOf(account),
+      updatedAt: new Date(heardAt(wire, now) * 1000).toISOString(),
+    });
     page.rows = page.rows.concat(rows);
     if (read.includes(null)) {
       problem ??= new BankError('error', `Some transactions of ${account.name} could not be read.`);
@@ -117,6 +122,8 @@ export async function simpleFinPage(
   }
 
   const retryFrom = cursor.retryFrom ?? (problem ? from : undefined);
-  const next: Cursor = hasMore ? { from: from + WINDOW, retryFrom } : { from: retryFrom ?? nextStart(set, now) };
+  const next: Cursor = hasMore
+    ? { from: from + WINDOW, retryFrom }
+    : { from: retryFrom ?? nextStart(set, now) };
   return { ...page, removed: [], cursor: JSON.stringify(next), hasMore, problem };
 }

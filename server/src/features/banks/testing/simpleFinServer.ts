@@ -29,7 +29,10 @@ interface ServedError {
 
 const MAX_WINDOW = 90 * 86_400;
 const RECOMMENDED_WINDOW = 45 * 86_400;
-export const RANGE_NOTICE = { code: 'gen.api', msg: 'Requested date range exceeds recommended range of 45 days.' };
+export const RANGE_NOTICE = {
+  code: 'gen.api',
+  msg: 'Requested date range exceeds recommended range of 45 days.',
+};
 export const PASSWORD = 'p@ss/word';
 
 /** A SimpleFIN server that follows the protocol and what is known of SimpleFIN Bridge, on a free local port. Tests change `bank` as they go. */
@@ -87,7 +90,8 @@ export async function startSimpleFinServer() {
             ),
       }));
       const asked = Number(query['end-date'] ?? bank.now()) - start;
-      const errors = query['start-date'] && asked > RECOMMENDED_WINDOW ? [RANGE_NOTICE, ...bank.errors] : bank.errors;
+      const errors =
+        query['start-date'] && asked > RECOMMENDED_WINDOW ? [RANGE_NOTICE, ...bank.errors] : bank.errors;
       if (bank.version === 1) return { errors: errors.map(({ msg }) => msg), accounts };
       const connections = [{ conn_id: 'harbour', name: 'Harbour Bank', org_id: 'hb', sfin_url: root }];
       return { errlist: errors, connections, accounts };
