@@ -66,9 +66,9 @@ export const statementChoicesSchema = z
     dateOrder: z.enum(['dmy', 'mdy', 'ymd']),
     decimalMark: z.enum(['point', 'comma']),
     spending: textField(200)
-      .regex(/^(negative|positive|balance|debt|\d+=.*)$/)
+      .regex(/^(negative|positive|balance|debt|labels|\d+=.*)$/)
       .describe(
-        'How money out is told: its sign is "negative" or "positive", it lowers the "balance" or raises the "debt", or "3=C" where C in column 3 marks money in',
+        'How money out is told: its sign is "negative" or "positive", it lowers the "balance" or raises the "debt", the "labels" alone say, or "3=C" where C in column 3 marks money in',
       ),
     encoding: z.enum(Object.keys(ENCODING_LABELS) as TextEncoding[]),
     categories: z

@@ -71,25 +71,3 @@ export function endsProof(openingMinor: number, closingMinor: number, sum: numbe
 /** One proof for a file of several accounts or statements: the first that fails, else the first. */
 export const firstFailing = (proofs: readonly (BalanceProof | null)[]): BalanceProof | null =>
   proofs.find((proof) => proof?.gap) ?? proofs.find(Boolean) ?? null;
-
-/** The rows at the ends of a table that hold a balance or a total in the amount column, whatever they are called. */
-export function summaryRows(rows: readonly StatementRow[]): StatementRow[] {
-  const [first, last] = [rows[0], rows.at(-1)];
-  if (!first || !last || rows.length < 4) return [];
-  const between = sumOf(rows) - first.amountMinor - last.amountMinor;
-  const wordsOf = ({ text }: StatementRow): string[] => text.match(/\p{L}{4,}/gu) ?? [];
-  const isAlone = (end: StatementRow): boolean => rows.every((row) => row === end || row.text !== end.text);
-  const areTwins =
-    wordsOf(first).some((word) => wordsOf(last).includes(word)) && isAlone(first) && isAlone(last);
-  if (areTwins && between !== 0 && Math.abs(last.amountMinor - first.amountMinor) === Math.abs(between))
-    return [first, last];
-  return [first, last].filter((end) => {
-    const others = rows.filter((row) => row !== end);
-    const balances = [others[0]?.balanceMinor, others.at(-1)?.balanceMinor];
-    const isOpening =
-      balances.includes(end.amountMinor + sumOf(others)) && end.balanceMinor !== end.amountMinor;
-    return (
-      isOpening && !runningProof(others)?.gap && (end.balanceMinor === undefined || !!runningProof(rows)?.gap)
-    );
-  });
-}

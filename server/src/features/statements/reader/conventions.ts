@@ -35,7 +35,13 @@ export function findDateOrder(
   others: readonly Profile[],
   remembered?: DateOrder,
 ): Finding<DateOrder> {
-  const open = rows.filter(({ dates }) => dates.dmy ?? dates.mdy ?? dates.ymd);
+  // Among dates with the year last, one that only fits with the year first is a slip, as 31/04/17 is.
+  const yearLast = rows.filter(({ dates }) => dates.dmy ?? dates.mdy);
+  const undecided = rows.filter(({ dates }) => dates.dmy ?? dates.mdy ?? dates.ymd);
+  const open =
+    yearLast.some(({ dates }) => !dates.ymd) && yearLast.length > undecided.length * 0.9
+      ? yearLast
+      : undecided;
   if (open.length === 0) return {};
   const orders = Object.keys(ORDER_LABELS) as DateOrder[];
   const fitting = orders.filter((order) => open.every(({ dates }) => dates[order]));

@@ -20,6 +20,7 @@ function signTable(): Map<string, string[]> {
     ['ГРН', ['UAH']],
     ['원', ['KRW']],
     ['TL', ['TRY']],
+    ['دا', ['JOD']],
   ]);
   for (const { code } of CURRENCIES) {
     for (const [locale, currencyDisplay] of [

@@ -88,6 +88,24 @@ describe('opening and closing balances', () => {
     expect(await amountsOf(file)).toEqual([-400, -600, -700]);
   });
 
+  it('are no income beside the totals of each side, oldest or newest first', async () => {
+    const all = [
+      '2025-01-01,Alku,100.00',
+      ...rows,
+      '2025-01-20,Acme,50.00',
+      '2025-01-31,Otot,-17.00',
+      '2025-01-31,Panot,50.00',
+      '2025-01-31,Loppu,133.00',
+    ];
+    expect(await amountsOf(lines(...all))).toEqual([-400, -600, -700, 5000]);
+    expect(await amountsOf(lines(...all.toReversed()))).toEqual([5000, -700, -600, -400]);
+  });
+
+  it('are told by their word at either end, and a repayment of all purchases is none', async () => {
+    expect(await amountsOf(lines('2024-12-31,Saldo a fine anno,8.60', ...rows))).toEqual([-400, -600, -700]);
+    expect(await amountsOf(lines(...rows, '2025-01-31,Repayment,17.00'))).toEqual([-400, -600, -700, 1700]);
+  });
+
   it('are not confused with payments', async () => {
     const texts = ['NEW BALANCE', 'Balance transfer', 'Solde prix prestations', 'Saldo do dia'];
     const file = lines('Date,Text,Amount', ...texts.map((text, at) => `2025-01-10,${text},-${at + 1}.10`));
@@ -120,6 +138,15 @@ describe('a column that could be the direction', () => {
     expect((await read(file, { recall: async () => ({ spending: 'positive' }) })).questions).toHaveLength(1);
     expect((await read(file, { recall: async () => ({ spending: '3=Pano' }) })).reading.reused).toEqual([
       'spending',
+    ]);
+  });
+
+  it('is asked about where the signs contradict it', async () => {
+    const cells = ['D,-1.00', 'D,2.00', 'D,-3.00', 'D,4.00', 'K,50.00'];
+    const mixed = lines('Date,Payee,D/K,Amount', ...cells.map((row) => `2025-01-10,Shop,${row}`));
+    await expect(amountsOf(mixed)).rejects.toThrow('disagree');
+    expect(await amountsOf(mixed, { choices: { spending: 'labels' } })).toEqual([
+      -100, -200, -300, -400, 5000,
     ]);
   });
 
@@ -156,4 +183,14 @@ it("keeps all of a row's words, from the lines below it too, and no account numb
   );
   expect(rows).toMatchObject([{ text: 'Card payment', details: 'Lantern Bakery · Leeds' }]);
   expect(skipped).toEqual([]);
+});
+
+it('leaves out the newest rows while they have no booking date, and those that any label calls pending', async () => {
+  const booked = [1, 2, 3, 4, 5].map(
+    (day) => `2025-01-0${day},2025-01-0${day},Shop,-1.00,${day === 3 ? 'Autorizzato' : 'Ok'}`,
+  );
+  const { rows, skipped } = await read(
+    lines('Kelt,Konyveles,Nev,Osszeg,Jel', ...booked, '2025-01-09,,Shop,-1.00,Ok'),
+  );
+  expect([rows.length, skipped.map(({ row }) => row)]).toEqual([4, [4, 7]]);
 });

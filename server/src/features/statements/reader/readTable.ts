@@ -2,7 +2,6 @@ import { COLUMN_ROLES, NO_COLUMN, type StatementChoices } from '@cashflow/core/s
 import type { SampleRow } from '@cashflow/core/statements/reading';
 import { hasValue } from './amountCells';
 import { appOf, joinSplits, type App } from './apps';
-import { summaryRows } from './balances';
 import { Collector } from './collector';
 import { describeColumn, findColumns, type Columns } from './columns';
 import { findDateOrder, findDecimalMark, type Evidence } from './conventions';
@@ -11,6 +10,7 @@ import { eachInTurns } from './pacing';
 import { profileColumns, type Profile } from './profiles';
 import { onlyDescription, textColumnsOf } from './rowText';
 import { findSpending, signReader } from './signs';
+import { summaryRows } from './summaryRows';
 import { cellAt, shapeOf, type Table } from './table';
 import { checkStatedCurrency, proofOf, statedAccount } from './tableFacts';
 import { readEvidence, readTableRow, SUMMARY_ROW, type TableFormat } from './tableRows';
@@ -31,6 +31,20 @@ const tellsStatus = ({ heading, distinct }: Profile): boolean =>
   isType(heading) ||
   headingRank(heading, 'status') !== undefined ||
   (distinct.length < 8 && distinct.some((label) => PENDING_STATUS.exec(label)?.[0] === label));
+
+/** The rows at either end that still lack a date which nearly all others have: the day that the bank booked them. */
+function unbookedRows(rows: readonly Evidence[], others: readonly Profile[]): Set<Evidence> {
+  const dateColumns = others.filter(
+    ({ dates, filled, cells }) => dates === filled && dates >= Math.max(4, cells.length * 0.75),
+  );
+  const isBooked = ({ cells }: Evidence): boolean => dateColumns.every(({ index }) => cellAt(cells, index));
+  return new Set(
+    [
+      ...rows.slice(0, Math.max(0, rows.findIndex(isBooked))),
+      ...rows.slice(rows.findLastIndex(isBooked) + 1 || rows.length),
+    ].filter(({ balance }) => !balance),
+  );
+}
 
 const columnChoices = (columns: Columns): StatementChoices =>
   Object.fromEntries(
@@ -105,6 +119,7 @@ async function readRows(
               (column.index !== columns.description && tellsStatus(column)),
           )
           .map(({ index }) => index),
+    unbooked: app ? new Set() : unbookedRows(dated, unused),
     choices,
     currency,
     signOf: signReader(rows, choices.spending),

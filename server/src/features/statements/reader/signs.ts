@@ -21,7 +21,8 @@ function followsLabels(rows: readonly Evidence[]): boolean {
   const negatives = rows.filter(isNegative);
   const isUnsigned = (side: Direction): boolean => {
     const ofSide = labelled.filter(({ direction }) => direction === side);
-    return ofSide.filter(isNegative).length < ofSide.length / 2;
+    const reversals = ofSide.filter(isNegative).length;
+    return reversals < ofSide.length / 2 && reversals <= Math.max(1, ofSide.length / 10);
   };
   return (
     negatives.length === 0 ||
@@ -47,7 +48,8 @@ export function signReader(rows: readonly Evidence[], spending = ''): (row: Evid
   return (row) => {
     const written = isNegative(row) ? -1 : 1;
     if (row.amount?.direction) return SIGN_OF[row.amount.direction];
-    if (column) return cellAt(row.cells, Number(column) - 1) === label ? written : -written;
+    if (column) return cellAt(row.cells, Number(column) - 1) === label ? 1 : -1;
+    if (spending === 'labels' && row.direction) return SIGN_OF[row.direction];
     if (byLabels && row.direction) return SIGN_OF[row.direction] * written;
     if (spending === 'negative' || spending === 'positive')
       return spending === 'negative' ? written : -written;
@@ -163,6 +165,25 @@ function findUnsigned(all: readonly Evidence[], unused: readonly Profile[]): Fin
   ]);
 }
 
+/** Asks where many signs contradict the labels beside them, and no balance sides with the signs. */
+function askAboutLabels(rows: readonly Evidence[]): StatementQuestion | undefined {
+  const labelled = rows.filter(({ direction }) => direction);
+  const agreeing = labelled.filter((row) => isNegative(row) === (row.direction === 'out')).length;
+  if (Math.min(agreeing, labelled.length - agreeing) < Math.max(2, labelled.length / 10)) return undefined;
+  if ([...movesOf(rows)].filter(([row, move]) => isNegative(row) === move < 0).length > rows.length * 0.75)
+    return undefined;
+  return {
+    choice: 'spending',
+    message:
+      'The signs in this file disagree with its debit and credit labels. Which tell money out from money in?',
+    options: [
+      { value: 'labels', label: 'The labels' },
+      { value: 'negative', label: 'The signs: a minus is money out' },
+      { value: 'positive', label: 'The signs: a minus is money in' },
+    ],
+  };
+}
+
 /** How to tell money out from money in, for amounts that nothing labels as debit or credit. */
 export function findSpending(
   all: readonly Evidence[],
@@ -179,6 +200,9 @@ export function findSpending(
   if (marked.size === 1 && isUnsigned) return { value: marked.has('in') ? 'positive' : 'negative' };
 
   const unsigned = isUnsigned ? findUnsigned(all, unused) : undefined;
+  const conflict = askAboutLabels(rows);
+  if (conflict)
+    return remembered === 'labels' ? { value: remembered, isReused: true } : { question: conflict };
   const shown = unsigned ? unsigned.value : shownSign(rows);
   if (shown && (unsigned || (remembered ?? shown) === shown)) return { value: shown };
   const question =

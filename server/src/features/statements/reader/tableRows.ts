@@ -39,6 +39,7 @@ export interface TableFormat {
   texts: TextColumns;
   /** Any of them can say that a row is pending or failed. */
   statusColumns: number[];
+  unbooked: Set<Evidence>;
   choices: StatementChoices;
   currency: string;
   signOf: (row: Evidence) => number;
@@ -160,7 +161,8 @@ function amountOf(row: Evidence, format: TableFormat): { amountMinor: number; ro
 }
 
 /** Why a row is no transaction at all, or not yet one. */
-function refusalOf({ row, cells, dateText, text }: Evidence, format: TableFormat): string | undefined {
+function refusalOf(evidence: Evidence, format: TableFormat): string | undefined {
+  const { row, cells, dateText, text } = evidence;
   const { table, statusColumns } = format;
   if (isShifted(cells, format)) return 'It has more cells than the file has columns';
   // A column of yes and no is named for its state: "Pending".
@@ -177,7 +179,10 @@ function refusalOf({ row, cells, dateText, text }: Evidence, format: TableFormat
   // Among dated rows, "Total" is the petrol station.
   const isTotal =
     TOTAL_TEXT.test(dateText) || (TOTAL_TEXT.test(text) && (!dateText || row === table.rows.at(-1)?.number));
-  return isTotal || isBalanceText(text) || states.some(isBalanceText) ? SUMMARY_ROW : undefined;
+  if (isTotal || [text, ...states].some(isBalanceText)) return SUMMARY_ROW;
+  return format.unbooked.has(evidence)
+    ? 'It has no booking date yet; import it once it has posted'
+    : undefined;
 }
 
 /** Some banks write `EATING_OUT`, and some a path that is too long for a name. */

@@ -16,7 +16,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
   description: list(`bank text, payee, payee name, merchant, merchant name, counter party, counterparty,
     partner name, target name, name, name of sender receiver, to, description, descriptor, transaction description, original description, narrative,
     details, transaction details, particulars, title, beguenstigter zahlungspflichtiger,
-    begunstigter zahlungspflichtiger, begunstigter auftraggeber, name zahlungsbeteiligter, auftraggeber empfanger, zahlungsempfanger in,
+    begunstigter zahlungspflichtiger, begunstigter auftraggeber, name zahlungsbeteiligter, auftraggeber empfanger, auftraggeber begunstigter, zahlungsempfanger in,
     zahlungsempfanger, empfanger, beschreibung, libelle, libelle operation, intitule, concepto, descripcion,
     movimiento, descrizione completa, descrizione, descrizione operazione, descricao, descritivo, historico, naam omschrijving,
     naam tegenpartij, naam, omschrijving, kontrahent, opis, opis operacji, opis transakcji, tytul, beskrivning,
@@ -56,7 +56,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
 
 /** Words that give away a longer heading. They rank below every whole heading. */
 const KEYWORDS: Partial<Record<ColumnRole, RegExp>> = {
-  date: /\b(date|fecha|data|dato)\b|datum\b/,
+  date: /\b(date|fecha|data|dato)\b|datum\b|日付|日期/,
   status: /\b(status|statut|stato|estado|state type)\b/,
   moneyOut: /^(debit|withdrawals?|money out|paid out)\b/,
   moneyIn: /^(credit|deposits?|money in|paid in)\b/,
@@ -138,9 +138,9 @@ export const CARD_REPAYMENT_TEXT =
   /\b(payment|pymt|autopay|debit)\b.{0,20}\bthank ?you\b|^((internet |online )?payment received|payment by direct debit|direct debit payment|(auto|automatic |autopay )payment)$/i;
 
 const OPENING =
-  'opening|starting|beginning|previous|initial|brought forward|b f|forward|anfangs|alter|ancien|precedente?|anterior|inicial|iniziale|begin|vorig|poczatkowe|pocatecni|ingaende|nyito|входящий|期初|上期';
+  'opening|open|starting|beginning|previous|initial|brought forward|b f|forward|anfangs|alter|ancien|precedente?|anterior|inicial|iniziale|begin|vorig|poczatkowe|pocatecni|ingaende|nyito|входящий|期初|上期';
 const CLOSING =
-  'closing|ending|final|carried forward|c f|end|schluss|neuer|nouveau|actual|atual|finale|eind|nieuw|koncowe|konecny|utgaende|zaro|исходящий|期末';
+  'closing|close|ending|final|carried forward|c f|end|schluss|neuer|nouveau|actual|atual|finale|eind|nieuw|koncowe|konecny|utgaende|zaro|исходящий|期末';
 const OTHER =
   'do dia|del dia|total|available|ledger|current|disponivel|disponible|contabile|vortrag|daily|account|statement';
 const balanceLine = (kinds: string): RegExp =>
@@ -160,12 +160,22 @@ export function balanceEndOf(text: string): 'opening' | 'closing' | undefined {
   return OPENING_LINE.test(words) ? 'opening' : CLOSING_LINE.test(words) ? 'closing' : undefined;
 }
 
-/** "Saldo anterior" states a balance, while "Balance transfer" and "New Balance" are payments. */
+const BALANCE_WORD = new RegExp(`(?<![a-z])(${BALANCE}|s a l d o|turnover|apyvarta)|(saldo|kontostand)\\b`);
+const PAYMENT_WORD =
+  /\b(fees?|payment|transfers?|interest|charge|purchase|card|pos|inquiry|rebate|new balance|soldes|prix|frais|fattura|pagamento|bonifico|juros|zinsen|rente)\b/;
+
+/** "Saldo anterior" does, while "Balance transfer" and "New Balance" are payments. */
+export function mentionsBalance(text: string): boolean {
+  const words = plainWords(text);
+  return BALANCE_WORD.test(words) && !PAYMENT_WORD.test(words);
+}
+
+/** The text can only be a balance's, wherever its row stands. */
 export function isBalanceText(text: string): boolean {
   if (text.length > 60 || !MAY_BE_BALANCE.test(text)) return false;
   const words = plainWords(text);
   return (
-    !/\b(fee|payment|transfer|interest|charge)\b/.test(words) &&
+    mentionsBalance(words) &&
     [OPENING_LINE, CLOSING_LINE, OTHER_LINE, BARE_LINE].some((line) => line.test(words))
   );
 }
