@@ -12,12 +12,12 @@ import { SPACE } from '@/lib/theme/tokens';
 
 interface Props {
   questions: readonly StatementQuestion[];
-  currency?: string;
+  currency: string;
   onAnswer: (answer: StatementChoices) => void;
 }
 
 /** Asks one at a time, since an answer can settle the next. Each answer shows the rows that it leads to. */
-export function Questions({ questions: [question], currency = 'USD', onAnswer }: Props): ReactNode {
+export function Questions({ questions: [question], currency, onAnswer }: Props): ReactNode {
   if (!question) return null;
   const { choice, message, options } = question;
   const answer = ({ value, label }: (typeof options)[number]): ReactNode => (

@@ -19,7 +19,8 @@ const CONVENTIONS = [
     options: {
       negative: 'Negative',
       positive: 'Positive',
-      labels: 'Told by its label', balance: 'What lowers the balance',
+      labels: 'Told by its label',
+      balance: 'What lowers the balance',
       debt: 'What raises the balance',
     },
   },
@@ -42,7 +43,9 @@ const ONLY_WHEN_ASKED = ['labels', 'balance', 'debt'];
 
 /** An answer such as "3=C", where a label marks money in, is not among the fixed ones. */
 function optionsOf(names: Record<string, string>, current = ''): { value: string; label: string }[] {
-  const fixed = Object.entries(names).filter(([value]) => value === current || !ONLY_WHEN_ASKED.includes(value)).map(([value, label]) => ({ value, label }));
+  const fixed = Object.entries(names)
+    .filter(([value]) => value === current || !ONLY_WHEN_ASKED.includes(value))
+    .map(([value, label]) => ({ value, label }));
   return current in names
     ? fixed
     : [{ value: current, label: `Told by column ${parseInt(current, 10)}` }, ...fixed];

@@ -187,7 +187,8 @@ it("keeps all of a row's words, from the lines below it too, and no account numb
 
 it('leaves out the newest rows while they have no booking date, and those that any label calls pending', async () => {
   const booked = [1, 2, 3, 4, 5].map(
-    (day) => `2025-01-0${day},2025-01-0${day},Shop,-1.00,${day === 3 ? 'Autorizzato' : 'Ok'}`,
+    (day) =>
+      `2025-01-0${day},2025-01-0${day},${['Butcher', 'Baker', 'Chandler', 'Grocer', 'Florist'][day - 1]},-1.00,${day === 3 ? 'Autorizzato' : 'Ok'}`,
   );
   const { rows, skipped } = await read(
     lines('Kelt,Konyveles,Nev,Osszeg,Jel', ...booked, '2025-01-09,,Shop,-1.00,Ok'),

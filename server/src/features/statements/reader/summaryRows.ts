@@ -51,9 +51,7 @@ export function summaryRows(rows: readonly StatementRow[]): StatementRow[] {
   // A running balance that holds from end to end shows that those rows moved money.
   if (ends.every(({ balanceMinor }) => balanceMinor !== undefined) && runningProof(rows)?.gap === null)
     return [];
-  const named = ends.filter(({ text, details = '', note }) =>
-    mentionsBalance([text, details, note].join(' ')),
-  );
+  const named = ends.filter(({ text, note }) => mentionsBalance(text || note));
   return [
     ...new Set([
       ...named,

@@ -26,6 +26,7 @@ import {
   FAILED_STATUS,
   HOLD_TYPE,
   isBalanceText,
+  mentionsBalance,
   NO_CATEGORY,
   PENDING_STATUS,
   TOTAL_TEXT,
@@ -179,7 +180,8 @@ function refusalOf(evidence: Evidence, format: TableFormat): string | undefined 
   // Among dated rows, "Total" is the petrol station.
   const isTotal =
     TOTAL_TEXT.test(dateText) || (TOTAL_TEXT.test(text) && (!dateText || row === table.rows.at(-1)?.number));
-  if (isTotal || [text, ...states].some(isBalanceText)) return SUMMARY_ROW;
+  if (isTotal || ([text, ...states].some(isBalanceText) && mentionsBalance(cells.join(' '))))
+    return SUMMARY_ROW;
   return format.unbooked.has(evidence)
     ? 'It has no booking date yet; import it once it has posted'
     : undefined;
