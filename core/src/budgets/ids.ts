@@ -3,7 +3,16 @@ import type { CalendarDate } from '../calendar/dates';
 
 const NAMESPACE = '6f1d0c0e-5b7a-4c39-9a53-1f0b8de2a471';
 
-export type Term = 'cycles' | 'limits' | 'exceptions' | 'active' | 'rollover' | 'prorated' | 'finalSpending';
+export const TERMS = [
+  'cycles',
+  'limits',
+  'exceptions',
+  'active',
+  'rollover',
+  'prorated',
+  'finalSpending',
+] as const;
+export type Term = (typeof TERMS)[number];
 
 /** Two devices that edit the same term of the same period write the same row, and the later edit wins. */
 export function revisionId(budgetId: string, term: Term, from: CalendarDate): string {

@@ -1,4 +1,4 @@
-import { alertId, revisionId, type Term } from '@cashflow/core/budgets/ids';
+import { alertId, revisionId, TERMS } from '@cashflow/core/budgets/ids';
 import { correctionPatch } from '@cashflow/core/merchants/choices';
 import { fieldsOf, LEDGER_KINDS, nounOf } from '@cashflow/core/model/allKinds';
 import { mapIds, placesOf } from '@cashflow/core/model/derived';
@@ -13,8 +13,6 @@ import { splitParts } from '../export/partsCell';
 import type { ExportedRow, ExportedRows } from './readExport';
 
 type Row = ExportedRow & { id: string };
-
-const TERMS: Term[] = ['cycles', 'limits', 'exceptions', 'active', 'rollover'];
 
 /** One ledger of an export, checked, and under ids of its own. */
 export interface NewLedger {

@@ -6,7 +6,7 @@ import * as z from 'zod';
 import { badInput } from '../../platform/errors';
 import type { Feature } from '../../platform/services';
 import { addRowRoutes } from '../../writes/rowRoutes';
-import { guardDeletions } from './deletions';
+import { forgetBankDeletions } from './bankDeletions';
 import { keepTransfersSetAside } from './transfers';
 
 const STATES_OF: Record<TransactionStatus, Partial<Transaction>> = {
@@ -40,7 +40,7 @@ export const transactions: Feature = {
     transaction: {
       before(write, edits) {
         edits.forEach(keepTransfersSetAside);
-        return guardDeletions(write, edits);
+        forgetBankDeletions(edits);
       },
     },
   },
