@@ -30,7 +30,7 @@ export function RegularPaymentRow({ ledger, payment, onOwnPage }: Props): ReactN
       <View style={styles.body}>
         <View style={styles.headline}>
           <Text variant="strong" style={styles.title}>
-            {onOwnPage ? 'Regular payment' : payment.merchantName}
+            {onOwnPage ? 'Regular' : payment.merchantName}
           </Text>
           <Text variant="caption" tone="muted">
             <Money whole amountMinor={payment.yearlyMinor} currency={ledger.currency} /> a year

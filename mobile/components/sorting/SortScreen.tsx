@@ -2,8 +2,8 @@ import type { Direction, Ledger } from '@cashflow/core/model/rows';
 import { sortingProgress } from '@cashflow/core/sorting/progress';
 import { countOf } from '@cashflow/core/text/plural';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { EditGate } from '@/components/ledgers/EditGate';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -49,6 +49,11 @@ function Sorter({ ledger }: { ledger: Ledger }): ReactNode {
   const type = chosen ?? sides?.[0] ?? 'expense';
   const [merchant] = sorting.waiting(type);
   const other = type === 'expense' ? 'income' : 'expense';
+  // On a small screen the grid is below the fold, and the next merchant must be seen before it is filed.
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0 });
+  }, [merchant?.key]);
 
   function undo(): void {
     setChosen(sorting.last?.merchant.type);
@@ -64,7 +69,7 @@ function Sorter({ ledger }: { ledger: Ledger }): ReactNode {
   );
 
   return (
-    <Screen title={TITLE} footer={footer}>
+    <Screen title={TITLE} scrollRef={scroller} footer={footer}>
       {error ? <Failure error={error} /> : null}
       {!error && !queue && [36, 110, 96, 280].map((height) => <Skeleton key={height} height={height} />)}
       {sides?.length === 2 && (
@@ -143,7 +148,9 @@ function Finished({ queue, type, sorting, onOtherSide }: FinishedProps): ReactNo
         message={
           hasNameless
             ? `Still uncategorised, with no merchant: ${countOf(count, 'transaction')}.`
-            : 'New imports will follow what you chose.'
+            : sorting.last
+              ? 'New imports will follow what you chose.'
+              : 'Nothing here is uncategorised.'
         }
         action={next}
         secondary={hasNameless ? { label: 'See what is left', onPress: openNameless } : undefined}

@@ -1,6 +1,5 @@
 import type { Direction, Ledger } from '@cashflow/core/model/rows';
 import { sortingProgress, type SortingProgress } from '@cashflow/core/sorting/progress';
-import { countOf } from '@cashflow/core/text/plural';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Group } from '@/components/ui/Group';
@@ -44,7 +43,7 @@ export function SortingPrompt({ ledger, above = 0 }: Props): ReactNode {
       <Row
         icon="shape-plus"
         title={`${data.uncategorisedPercent}% of ${SIDE_NAMES[data.type]} is uncategorised`}
-        subtitle={`Sort ${amount} in ${countOf(data.count, 'transaction')}`}
+        subtitle={`Sort ${amount} by merchant`}
         onPress={() => router.push('/sort')}
       />
     </Group>

@@ -7,6 +7,7 @@ import * as z from 'zod';
 import { ApiError } from '../../platform/errors';
 import type { Api, Feature, Services } from '../../platform/services';
 import { followCatalogue, recogniseLedger } from './catchUp';
+import { releaseFollowers } from './followers';
 import { IMAGE_TYPES } from './operatorFolder';
 import { applyChoices } from './redescribe';
 import { countriesOfLedger } from './recognition/regions';
@@ -68,5 +69,13 @@ export const merchants: Feature = {
     );
   },
   jobs: [followCatalogue, recogniseLedger],
-  hooks: { merchantChoice: { after: applyChoices }, transaction: { before: recogniseTypedMerchants } },
+  hooks: {
+    merchantChoice: {
+      async after(write, edits) {
+        await releaseFollowers(write, edits);
+        await applyChoices(write, edits);
+      },
+    },
+    transaction: { before: recogniseTypedMerchants },
+  },
 };
