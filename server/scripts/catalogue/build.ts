@@ -29,7 +29,8 @@ const looks = readIndexLooks();
 for (const { id, aliases } of looks) {
   const merchant = byId.get(id);
   if (!merchant?.isIndexed) throw new Error(`The index has no brand ${id}`);
-  merchant.aliases.unshift(...aliases);
+  // These chains are well known, so their bare name is enough even where it is also a town or a trade.
+  merchant.aliases = [...aliases, ...merchant.aliases, `=${merchant.name}`];
 }
 
 const images = [...rows, ...looks].flatMap(({ id, color, ink, mark }) => {

@@ -20,7 +20,7 @@ interface Frame {
 }
 
 export interface Drawing {
-  /** SVG content, painted in `currentColor` unless it has colours of its own. */
+  /** SVG content, painted in `currentColor`. */
   body: string;
   width: number;
   height: number;
@@ -30,7 +30,7 @@ export interface Drawing {
 
 function svgOf(mark: Drawing, { x, y, side }: Frame, pixels: number, ink: string): Buffer {
   return Buffer.from(
-    `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${pixels}" height="${pixels}" viewBox="${x} ${y} ${side} ${side}">` +
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="${x} ${y} ${side} ${side}">` +
       `<svg width="${mark.width}" height="${mark.height}" overflow="visible" color="${ink}" stroke-width="${STROKE_WIDTH}">` +
       `${mark.body}</svg></svg>`,
   );

@@ -55,7 +55,7 @@ export function storedPayment(stored: StoredTransaction, describe: Describer): P
     ...{ id, accountId, batchId, date, amountMinor, text, transferHint },
     remarks: remarksOf(details, bankCode),
     isTransfer: stored.isTransfer || undefined,
-    description: describe(text, directionOf(stored), bankCode),
+    description: describe(`${text}\n${details}`, directionOf(stored), bankCode),
   };
 }
 

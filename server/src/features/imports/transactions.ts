@@ -26,7 +26,7 @@ export function reviewStateIn({ ledger }: LedgerWrite): Transaction['reviewState
 
 /** Without an `id`, the row is a new transaction. */
 export function describeRow(describe: Describer, row: IncomingRow, id = timeOrderedId()): DescribedRow {
-  return { id, row, description: describe(row.text, typeOf(row), row.bankCode) };
+  return { id, row, description: describe(bankTextOf(row) ?? '', typeOf(row), row.bankCode) };
 }
 
 /** The further text follows on a line of its own, so that the first line stays the bank's words for the payee. */

@@ -9,10 +9,6 @@ const BOILERPLATE = new Set(
    pos purchase ref sepa store stores sumup the tst visa www zettle`.split(/\s+/),
 );
 
-const WAGES = /\b(payroll|salary|wages|gehalt|lohn|salaire|nomina|stipendio|salaris|wynagrodzenie)\b/;
-const REFUND =
-  /\b(refund|reversal|return|erstattung|ruckerstattung|remboursement|devolucion|reembolso|rimborso)\b/;
-
 function wordsOf(text: string): string[] {
   return foldText(text).match(WORD) ?? [];
 }
@@ -44,11 +40,4 @@ export function isSamePayee(a: string, b: string): boolean {
     name !== undefined &&
     others.some((other) => other === name || (name.length >= 5 && other.startsWith(name)));
   return leads(first, second) || leads(second, first) || isSameLine(a, b);
-}
-
-/** The default income category that the text of money coming in points to. */
-export function incomeCategoryName(text: string): string | null {
-  const folded = foldText(text);
-  if (WAGES.test(folded)) return 'Salary';
-  return REFUND.test(folded) ? 'Refunds' : null;
 }

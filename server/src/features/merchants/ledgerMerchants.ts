@@ -4,6 +4,7 @@ import { categoryPlacer } from '@cashflow/core/merchants/placing';
 import { followForwarding } from '@cashflow/core/model/forwarding';
 import type { Direction } from '@cashflow/core/model/rows';
 import { PURPOSES, type Purpose } from '@cashflow/core/purposes/purposes';
+import { sameName } from '@cashflow/core/text/fold';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { categories } from '../categories/tables';
@@ -70,6 +71,11 @@ export async function ledgerMerchants(reader: LedgerReader, onlyKeys?: string[])
     return category?.archived ? null : category;
   };
 
+  /** An operator's list may name a category of the ledger's own, which no purpose stands for. */
+  const named = (name: string | undefined, kind: Direction): string | undefined =>
+    name &&
+    ownCategories.find((each) => each.kind === kind && !each.deletedAt && sameName(each.name, name))?.id;
+
   const filings = new Map<string, Filing[]>();
   for (const filing of await filingsIn(reader, onlyKeys?.flatMap(book.keysOf))) {
     const group = `${filing.type} ${book.mainKey(filing.merchantKey)}`;
@@ -97,7 +103,7 @@ export async function ledgerMerchants(reader: LedgerReader, onlyKeys?: string[])
       const picked = catalogue.merchants.get(correction.catalogueId ?? '');
       const merchant = picked ?? catalogue.merchants.get(catalogueId ?? '');
       const purpose = purposeAs(picked?.purpose ?? recognised, recognised, type);
-      const suggested = inUse(place(purpose));
+      const suggested = inUse(named(merchant?.categoryName, type) ?? place(purpose));
       const suggestedCategoryId = suggested?.kind === type ? suggested.id : null;
       // A line can say more than its merchant does: fuel at a supermarket, or cash from its machine.
       const isUnusual =

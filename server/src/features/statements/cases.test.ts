@@ -27,29 +27,26 @@ const cases: Case[] = JSON.parse(fixture('cases.json').toString());
 const inOrder = <T extends { date: string; amountMinor: number }>(rows: T[]) =>
   rows.toSorted((a, b) => a.date.localeCompare(b.date) || a.amountMinor - b.amountMinor);
 
-it.each(cases.filter(({ file }) => !/^(wrapper|wrong-logo)/.test(file)))(
-  'imports $file with no question',
-  async ({ file, currency, before = [], expected }) => {
-    const user = await server.signIn();
-    const { ledger, send, rows } = await importingLedger(user, { currency });
-    for (const typed of before)
-      await user.put(`/transactions/${crypto.randomUUID()}`, { ledgerId: ledger.id, ...typed });
-    await send(fixture(file));
+it.each(cases)('imports $file with no question', async ({ file, currency, before = [], expected }) => {
+  const user = await server.signIn();
+  const { ledger, send, rows } = await importingLedger(user, { currency });
+  for (const typed of before)
+    await user.put(`/transactions/${crypto.randomUUID()}`, { ledgerId: ledger.id, ...typed });
+  await send(fixture(file));
 
-    const stored = (await rows()).map((row) => ({
-      date: row.date,
-      amountMinor: row.type === 'income' ? row.amountMinor : -row.amountMinor,
-      text: [row.merchantName, row.note, row.bankText].join(' '),
-      merchant: row.merchantName,
-      logo: row.merchantLogoUrl,
-      isTransfer: row.isTransfer,
-    }));
-    expect(inOrder(stored)).toMatchObject(
-      inOrder(expected).map(({ text, merchant, ...rest }) => ({
-        ...rest,
-        ...(text && { text: expect.stringContaining(text) }),
-        ...(merchant && { merchant: expect.stringContaining(merchant) }),
-      })),
-    );
-  },
-);
+  const stored = (await rows()).map((row) => ({
+    date: row.date,
+    amountMinor: row.type === 'income' ? row.amountMinor : -row.amountMinor,
+    text: [row.merchantName, row.note, row.bankText].join(' '),
+    merchant: row.merchantName,
+    logo: row.merchantLogoUrl,
+    isTransfer: row.isTransfer,
+  }));
+  expect(inOrder(stored)).toMatchObject(
+    inOrder(expected).map(({ text, merchant, ...rest }) => ({
+      ...rest,
+      ...(text && { text: expect.stringContaining(text) }),
+      ...(merchant && { merchant: expect.stringContaining(merchant) }),
+    })),
+  );
+});

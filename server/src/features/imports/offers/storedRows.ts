@@ -69,7 +69,7 @@ export function paymentOf(row: OpenRow, describe: Describer): StoredPayment {
     transferHint: row.transferHint ?? false,
     isTransfer: row.isTransfer || undefined,
     // A usual category is how people put transfers aside before they could mark them.
-    description: { ...describe(text, type, bankCode), isUsualCategory: false },
+    description: { ...describe(row.bankText ?? '', type, bankCode), isUsualCategory: false },
   };
 }
 

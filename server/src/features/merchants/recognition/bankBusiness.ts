@@ -8,7 +8,7 @@ import { anyOf } from './words';
 const phrases = (patterns: string): RegExp => new RegExp(`(?:^| )(?:${anyOf(patterns)})(?= |$)`);
 
 const CASH = phrases(String.raw`
-  atm(?! (?:milano|deposit|rebate|refund))|abm (?:withdrawal|w d)|^lnk|^vda|cash (?:machine|e?withdrawal|wdl|advance|point)s?|cash(?:point|zone)
+  atm(?! (?:milano|deposit|rebate|refund))|abm (?:withdrawal|w d)|^lnk|^loyd|^vda|cash (?:machine|e?withdrawal|wdl|advance|point)s?|cash(?:point|zone)
   ^cash(?= \d|$| (?:at|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet
   (?:autobank|branch|teller|counter) (?:cash )?withdrawal|withdrawal made in a branch|cardless cash|^withdrawal$|^atw|^nwd
   geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|auszahlung (?:girocard|ga)|^ga nr|ban[ck]omat\w*|bankomacie
@@ -22,7 +22,7 @@ const PURCHASE = phrases('pos|purchase|kortkop');
 const FEE = String.raw`fees?|charges?|chg|surcharge|\w*entgelte?|\w*gebue?hr(?:en)?|kosten|oplata|\w*avgift`;
 const OF_A_BANK = anyOf(String.raw`
   overdra\w+|o d|nsf|insuff\w*|unpaid|returned|stop|late|monthly|annual|account|acct|maintenance|service|bank\w*|card(?! \d)|karty
-  atm|wire|transfer|trans|transaction|txn|withdrawal|advance|plan|usage|konto|rachunku|betaal\w+|\w+pakket
+  atm|wire|tfr|club lloyds|transfer|trans|transaction|txn|withdrawal|advance|plan|usage|konto|rachunku|betaal\w+|\w+pakket
   non (?:gbp|sterling|stg)|foreign|intl|overseas|currency|conversion|fx
 `);
 /** "School fees" are the school's, so a fee is the bank's only beside a bank's word, or first in the text. */
@@ -41,7 +41,7 @@ const ABROAD = phrases(String.raw`
 const OVERDRAFT = phrases(String.raw`overdra\w+|o d|od fee|nsf|insuff\w*`);
 
 const INTEREST = phrases(String.raw`
-  interest|(?:gross|net|credit|debit) int|\w*zinsen|interets?|agios|intereses|juros|rendimentos?|interessi|(?:credit|debet)rente|odsetki|odsetek|ranta
+  interest|(?:gross|net|credit|debit|od) int|\w*zinsen|interets?|agios|intereses|juros|rendimentos?|interessi|(?:credit|debet)rente|odsetki|odsetek|ranta
 `);
 const DIVIDEND = phrases(String.raw`dividend\w*`);
 const PAY = phrases(String.raw`
@@ -49,7 +49,7 @@ const PAY = phrases(String.raw`
   nomina|sueldo|salario|folha|stipendio|emolumenti|salaris|loon|wynagrodzenie|pensja|mzda|lon|palkka
 `);
 const BENEFITS = phrases(String.raw`
-  pension|child benefit|universal credit|dwp|soc sec|ssa|unemployment|centrelink|kindergeld|familienkasse|elterngeld|bafog|bafoeg|renten? ?service
+  pension|child benefit|universal credit|dwp|soc sec|ssa|unemployment|centrelink|^gst|canada (?:fed|pro|ccb)|kindergeld|familienkasse|elterngeld|bafog|bafoeg|renten? ?service
   rv rente|bundesagentur|caf|retraite|pole emploi|france travail|inss|inps|\w*toeslag\w*|kinderbijslag|studiefinanciering|emerytura|zus
 `);
 const REFUND = phrases(String.raw`
@@ -66,7 +66,7 @@ const CARD_REPAYMENT = phrases(String.raw`
   kreditkartenabrechnung|splata karty
 `);
 const SAVINGS = phrases(String.raw`
-  (?:to|from) (?:\w+ ){0,2}(?:savings?|sav|saver|isa(?! [a-z])|pot|pocket|vault)|keep the change|save the change|save as you go|round ?up
+  (?:to|from) (?:\w+ ){0,3}(?:savings?|sav|saver|isa(?! [a-z])|pot|pocket|vault)|keep the change|save the change|save as you go|round ?up
   tagesgeld\w*|sparkonto|sparplan|livret|spaarrekening|poupanca
 `);
 

@@ -16,7 +16,7 @@ const OPENERS = anyOf(String.raw`
   direct (?:debit|credit)(?: to| from)?|standing order(?: to)?|contactless|visa(?: check| direct)?|vis|mastercard|maestro|d\/d|dd(?= [a-z])|vd[pc](?=-)
   via(?= faster)|receipt ref.*? from|bank giro credit(?: ref)?|of [\d.,]+ [a-z]{3} issued by
   apple ?pay|aplpay|google ?pay|gpay|samsung pay|twint|blik|upi
-  karten(?:zahlung|umsatz|verf[uü]e?gung)|(?:sepa[ -]?)?(?:basis|folge|erst|einmal)?[ -]?lastschrift|girocard|debitk(?:arte)?\.?|bezahlung karte
+  karten(?:zahlung|umsatz|verf[uü]e?gung)|(?:sepa[ -]?)?(?:basis|folge|erst|einmal)?[ -]?lastschrift|girocard|debitk(?:arte)?\.?|bezahlung karte|danke,? ihre?|ec(?= 0000)|elv(?=\d| 0000)
   sepa(?: incasso(?: algemeen(?: doorlopend| eenmalig)?)?| ideal| overboeking)?|(?:einkauf|belastung|zahlung)(?: vom)?
   paiement(?: par)?(?: carte)?|achat|facture carte(?: du)?|carte(?= x?\d)|cb|prlv|pr[eé]l[eè]vement|psc
   compra(?: tarj(?:eta)?\.?| (?:com |no )?(?:cart[aã]o|d[eé]bito|elo|visa)(?: de| d[eé]bito| vista)*)?(?: en)?|pago(?: m[oó]vil)?(?: en)?|recibo|adeudo(?: de)?

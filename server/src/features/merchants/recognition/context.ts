@@ -33,7 +33,7 @@ export function nameStops(scene: Scene, end: number): boolean {
 
 /** The next word names the merchant's own trade, as in "COLES SUPERMARKET". */
 export function namesOwnTrade({ words }: Scene, { merchant, sector }: Alias, end: number): boolean {
-  const trade = tradeOfWord(words[end] ?? '');
+  const trade = tradeOfWord(words[end] ?? '') ?? tradeOfWord(words.slice(end, end + 2).join('_'));
   // Every town has a Sonic Cafe of its own, so for eating places the trade proves nothing.
   return (
     trade !== undefined &&

@@ -11,7 +11,7 @@ import { tidyName } from './tidyName';
 import { likelyTrade, purposeInMemo, sureTrade } from './trades';
 import { FUEL_WORDS } from './vocabulary';
 import { nameWords, wordsOf } from './words';
-import { unwrap, type Unwrapped } from './wrapping';
+import { namesShop, unwrap, type Unwrapped } from './wrapping';
 
 /** What is the same for every ledger. */
 export interface Knowledge {
@@ -39,6 +39,9 @@ export interface Seller {
 /** Toast's tills stand only in places to eat. */
 const RESTAURANT_TILL = /^tst\b/i;
 const TOP_UP = /\b(?:transfer|top ?up|cash ?out|add cash)\b/i;
+/** Firms that collect card payments and debits in their own name, and leave the shop's to the details. */
+const COLLECTOR =
+  /paypal|klarna|adyen|mollie|buckaroo|stripe|payone|concardis|telecash|first data|ingenico|worldline|nexi|unzer|payu|paypro|landesbank|derdengelden|pay\.nl/i;
 const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
 
 function merchantPaid(scene: Scene, { processor, payee }: Unwrapped): Sighting | undefined {
@@ -47,7 +50,7 @@ function merchantPaid(scene: Scene, { processor, payee }: Unwrapped): Sighting |
   // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal, nor is
   // "MS* Some Shop" one from M&S.
   const isPlatform = ({ alias, end }: Sighting): boolean =>
-    alias.sector !== 'finance' && !alias.merchant.isIndexed && end >= alias.wordCount;
+    alias.sector !== 'finance' && !alias.merchant.isIndexed && (end >= alias.wordCount || alias.length > 2);
   const platform =
     processor === null ? undefined : merchantAtStart({ ...scene, words: wordsOf(processor) }, isPlatform);
   const seller = merchantAtStart(scene, ({ alias }) => !platform || !alias.merchant.isIndexed);
@@ -96,3 +99,20 @@ export function readSeller({ index, regions, commonNames }: Knowledge, home: Hom
 
 export const sells = (purpose: Purpose | null): boolean =>
   purpose !== null && PURPOSES[purpose].kind === 'expense';
+
+/** What the details of a line add: the shop behind a collector, or what a payment to a person was for. */
+export function withDetails(
+  seller: Seller,
+  text: string,
+  details: string,
+  read: (text: string) => Seller,
+): Seller {
+  if (COLLECTOR.test(text)) {
+    const shop = read(details);
+    if (sells(shop.purpose) || namesShop(details)) return shop;
+  }
+  if (!seller.isGuess) return seller;
+  const words = wordsOf(details);
+  const purpose = purposeInMemo(words) ?? seller.purpose ?? sureTrade(words, []) ?? null;
+  return { ...seller, purpose };
+}

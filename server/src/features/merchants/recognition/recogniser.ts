@@ -3,9 +3,9 @@ import type { Direction } from '@cashflow/core/model/rows';
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import QuickLRU from 'quick-lru';
 import type { Merchant } from '../merchantList';
-import { bankBusinessOf } from './bankBusiness';
+import { bankBusinessOf, type BankBusiness } from './bankBusiness';
 import { purposeOfCode } from './bankCodes';
-import { readSeller, sells, type Knowledge, type Seller } from './readSeller';
+import { readSeller, sells, withDetails, type Knowledge, type Seller } from './readSeller';
 import { joinSpellings, type Written } from './spellings';
 import { studyHome, type LedgerPlace } from './studyHome';
 import { isSign, levelText, wordsOf } from './words';
@@ -40,8 +40,13 @@ export interface SampleText {
   merchantKey?: string | null;
 }
 
-/** A stored text has the bank's further details on a second line. */
-const levelled = (bankText: string): string => levelText(bankText.slice(0, READ_LENGTH).split('\n', 1)[0]!);
+/** A text's first line names the other party, and its second has the bank's further details. */
+function linesOf(bankText: string): [text: string, details: string] {
+  const [text = '', details = ''] = bankText
+    .split('\n', 2)
+    .map((line) => levelText(line.slice(0, READ_LENGTH)));
+  return [text, details];
+}
 
 const spelledOut = (text: string): string =>
   wordsOf(text)
@@ -63,13 +68,16 @@ function purposeOfMoneyIn({ merchant, purpose }: Seller): Purpose | null {
   return merchant ? 'refund' : null;
 }
 
-function recognise(seller: Seller, text: string, { type, bankCode }: BankLine): Recognition {
+function recognise(seller: Seller, [text, details]: string[], { type, bankCode }: BankLine): Recognition {
   const { merchant, written } = seller;
   const coded = bankCode ? purposeOfCode(bankCode) : undefined;
   const clues = { type, coded, namesSeller: sells(seller.purpose) && !seller.isGuess };
-  const business =
-    bankBusinessOf(spelledOut(text), clues) ??
-    (bankCode ? bankBusinessOf(spelledOut(bankCode), { ...clues, namesSeller: false }) : undefined);
+  const businessIn = (
+    words: string | null | undefined,
+    namesSeller = clues.namesSeller,
+  ): BankBusiness | undefined =>
+    words ? bankBusinessOf(spelledOut(words), { ...clues, namesSeller }) : undefined;
+  const business = businessIn(text) ?? businessIn(bankCode, false) ?? businessIn(details);
   if (business?.name) {
     const { name, purpose } = business;
     return { merchant: null, purpose, written: { name, key: writtenKeyOf(name) } };
@@ -86,7 +94,7 @@ export function createRecogniser(
   ledger: LedgerPlace,
   sample: SampleText[],
 ): Recogniser {
-  const texts = sample.map(({ bankText }) => levelled(bankText));
+  const texts = sample.map(({ bankText }) => linesOf(bankText)[0]);
   const home = studyHome(knowledge, ledger, new Set(texts));
   const sellers = memoised<Seller>();
   const sellerOf = (text: string): Seller => sellers(text, () => readSeller(knowledge, home, text));
@@ -100,10 +108,14 @@ export function createRecogniser(
 
   const recognitions = memoised<Recognition>();
   return (line) => {
-    const text = levelled(line.bankText);
-    return recognitions(`${line.type} ${line.bankCode ?? ''} ${text}`, () => {
-      const seller = sellerOf(text);
-      return recognise({ ...seller, written: seller.written && joined(seller.written) }, text, line);
+    const [text, details] = linesOf(line.bankText);
+    return recognitions(`${line.type} ${line.bankCode ?? ''} ${text}\n${details}`, () => {
+      const seller = details ? withDetails(sellerOf(text), text, details, sellerOf) : sellerOf(text);
+      return recognise(
+        { ...seller, written: seller.written && joined(seller.written) },
+        [text, details],
+        line,
+      );
     });
   };
 }

@@ -124,7 +124,8 @@ export const TRADE_WORDS: Lexicon = {
     waterwor-`,
   phone: `telecom- telekom- broadband wireless cellular mobilfunk telefonia telefone recarga doladowanie`,
   council_tax: `council_tax ctax borough_council district_council property_tax grundsteuer taxe_fonciere
-    taxe_habitation iptu gemeentebelasting-`,
+    taxe_habitation iptu gemeentebelasting- city_council city_cou city_counc county_council
+    london_borough mbc l_b`,
   insurance: `insuranc- insur ins_prem ins_co assurance -versicherung versicher- -versicherungen krankenkasse
     mutuelle seguro segurad- assicura- verzeker- -verzekering -verzekeringen zorgverzeker- ubezpiecz- pojist-
     forsakring- forsikring-`,
@@ -157,7 +158,7 @@ export const TRADE_WORDS: Lexicon = {
     'casino lottery lotto lotteries bookmaker betting bingo poker lotterie loteria- loterica loterij -loterij',
   supplies:
     'stationery stationer office_supplies printing copyshop schreibwaren papeterie papeleria papelaria cartoleria',
-  postage: 'post_office postage postal courier shipping correos correios poczta postfiliale',
+  postage: `post_office postage postal courier shipping correos correios poczta postfiliale lpo`,
   services:
     'solicitor attorney law_office law_firm accountant notary rechtsanw- steuerberat- notar notaire notaris',
   tax: `tax_payment tax_pymt tax_office tax_board dept_of_revenue revenue_dept finanzamt finanzkasse -steuer
@@ -190,8 +191,8 @@ export const LOOSE_TRADE_WORDS: Lexicon = {
   lodging: 'hotel -hotel hotel- inn resort lodge',
   shopping: `store shop outlet retail mall emporium sports loja tienda magasin negozio winkel bikes bike records
     music trading_post utilidades`,
-  education:
-    'school college university univ academy schule universit- hochschule ecole colegio escola szkola',
+  education: `school college university univ academy schule universit- hochschule ecole colegio escola szkola
+    studierendenwerk studentenwerk`,
   rent: 'properties realty',
   water: 'water',
   council_tax: 'council',

@@ -8,7 +8,7 @@ export const FILLER = wordSet(`
   plc ltd limited inc corp gmbh ag se sa sas sarl bv nv ab spa srl
   store stores superstore kiosk online web internet app fil filiale sagt danke
   purchase card payment payments pmt pymt bill billing billpay withdrawal debit subscription recurring refund order autopay
-  topup des ppd id ref on cd dd clp cpm bcc pty ltda llc ca au aus nz br canada australia kg ohg sp nr no
+  topup des ppd id ref on cd dd clp cpm bcc bpy pac pty ltda llc ca au aus nz br canada australia kg ohg sp nr no
 `);
 
 /** What a chain calls a part of itself. An ordinary word followed by one of these may still be anybody. */

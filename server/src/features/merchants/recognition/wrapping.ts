@@ -10,6 +10,8 @@ const NAME_FIELD =
 /** PayPal's and Klarna's German debits name the shop at the end. */
 const BOUGHT_AT = /\b(?:ihr ?einkauf ?bei|purchase at) ?(\p{L}.+)/iu;
 
+export const namesShop = (text: string): boolean => BOUGHT_AT.test(text);
+
 /** A card's repayment has no seller, so "Payment" is part of its name. */
 const THANKS = /^(?:received\W+)?thank\b/i;
 
@@ -26,7 +28,7 @@ const PROCESSOR = new RegExp(
   String.raw`^(?:${anyOf(String.raw`
     paypal(?: \(?europe\)?.*?cie,? s\.?c\.?a(?:[\s./]|0000|pp\b)*| +(?:des:)?inst xfer(?: +0000)?(?: +id:)?|(?=[ *]))
     (?:google|klarna|clearpay|afterpay|stripe|adyen|mollie|sumup|curve|paddle\.net|mercadopago|mercpago|pagseguro|ebanx|picpay|payu|zip|paytm|yoco) ?(?=\*)
-    dri(?=[ *])|wp-
+    (?:dri|payu|ccv)(?=[ *])|wp-
   `)})[\s*]*`,
   'i',
 );
