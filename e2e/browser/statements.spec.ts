@@ -58,7 +58,10 @@ test('an unclear file is asked about, corrected, imported once and undone', asyn
   await button(page, 'Description, Branch address').click();
   await radio(page, /^Shop/).click();
   await expect(page.getByText('Florist')).toBeVisible();
-  await field(page, 'Account (optional)').fill('Visa');
+  await button(page, /^Account, Credit card/).click();
+  await field(page, 'Account name').fill('Visa');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Account, Visa/)).toBeVisible();
   await button(page, 'Import 2 transactions').click();
   await button(page, 'Import another file').click();
   expect(await transactions()).toContainEqual(
