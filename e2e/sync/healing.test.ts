@@ -309,6 +309,37 @@ test.each(['after', 'before'])(
   },
 );
 
+test.each([
+  ['joined, and imported again after', true, false],
+  ['joined, and imported again before', true, true],
+  ['typed only, and imported before', false, true],
+])('a payment that was %s the healing is one row', async (_, wasJoined, importsFirst) => {
+  const { user, ledger, a } = await household();
+  const importFile = async () =>
+    (await user.fetch(`/ledgers/${ledger.id}/statements`, { method: 'POST', body: STATEMENT })).text();
+  const restore = await backUp();
+  const id = await addTransaction(a, ledger.id, {
+    amountMinor: 4500,
+    date: '2025-03-01',
+    note: 'Hardware store',
+  });
+  await a.sync();
+  if (wasJoined) await importFile();
+  await a.sync();
+  await restore();
+  if (importsFirst) await importFile();
+  await a.sync();
+  await importFile();
+
+  const rows = await user.rows(ledger.id, 'transaction');
+  const live = await liveOnServer(user, ledger.id);
+  expect(live).toMatchObject([{}, {}, {}, { amountMinor: 900 }, { id, bankText: 'HARDWARE STORE' }]);
+  expect(rows.find((row) => row.id === live[4].joinedWith)).toMatchObject({
+    mayJoin: id,
+    bankDate: '2025-03-02',
+  });
+});
+
 test('a session that began after the backup keeps its copy, and heals once the user signs in again', async () => {
   const { user, ledger } = await household();
   const restore = await backUp();

@@ -3,7 +3,10 @@ import type { Stamped, Stamps } from '../model/rows';
 import { fieldDefaults, writableSchemas, type WritableFields, type WritableKind } from '../model/writable';
 import { mergeList, type SeenLists } from './lists';
 
-const OF_DELETION = ROW_KINDS.flatMap((kind) => fieldNames(kind, ({ onlyWhileDeleted }) => onlyWhileDeleted));
+/** The fields that are null in a row that is not deleted. */
+export const OF_DELETION = ROW_KINDS.flatMap((kind) =>
+  fieldNames(kind, ({ onlyWhileDeleted }) => onlyWhileDeleted),
+);
 
 export function stampOf(stamps: Stamps, field: string): number {
   return stamps[field] ?? stamps['*'];

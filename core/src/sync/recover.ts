@@ -1,4 +1,5 @@
 import type { Stamped, Stamps } from '../model/rows';
+import { OF_DELETION } from './merge';
 
 type Values = Record<string, unknown>;
 
@@ -26,6 +27,7 @@ export function newerFields<Row extends Stamped>(
     }
   }
   if (Object.keys(newer).length === 0) return undefined;
+  if (newer.deletedAt === null) for (const field of OF_DELETION) if (field in stored) newer[field] = null;
   return { ...(newer as Partial<Row>), stamps, updatedAt: isLater ? held.updatedAt : stored.updatedAt };
 }
 

@@ -30,7 +30,7 @@ export function countHeld(db: Db, ledgerId: string): Promise<number> {
 }
 
 /**
- * What people deleted in the last days, the latest first. Moved rows are left out, and so are those that a bank or
+ * What people deleted in the last days, the latest first. Moved and joined rows are left out, and so are those that a bank or
  * an undone import took back, whose deletion nobody stamped. What a later guest gets blank is dated 1970.
  */
 export function recentlyDeleted({ db, ledgerId }: LedgerScope, now: number): Promise<Transaction[]> {
@@ -39,7 +39,7 @@ export function recentlyDeleted({ db, ledgerId }: LedgerScope, now: number): Pro
     db,
     sql`select * from ${transactions}
       where ledger_id = ${ledgerId} and standing <> 'posted' and standing = 'deleted' and date > '1970-01-01'
-        and ${deletedOn} > ${now - RECENT_DAYS * 86_400_000} and rest ->> 'movedToId' is null
+        and ${deletedOn} > ${now - RECENT_DAYS * 86_400_000} and coalesce(rest ->> 'movedToId', rest ->> 'mayJoin') is null
       order by ${deletedOn} desc, date desc limit ${MAX_RECENTLY_DELETED}`,
   );
 }

@@ -25,6 +25,11 @@ function editedUnseen({ stamps, deletedAsOf }: Row): string[] {
   );
 }
 
+/** The server also deletes a row that it has merged into another, such as a second tag "trip" or a bank's joined row. */
+function livesOn(kind: Kind, { replacedById, mayJoin, stamps }: Row): boolean {
+  return Boolean(replacedById ?? mayJoin) || (kind !== 'transaction' && stamps.deletedAt === undefined);
+}
+
 /** Among rows from the server, those that are live here and were deleted or moved by someone who missed an edit. */
 export async function lostToDeletion(
   replica: Replica,
@@ -33,7 +38,7 @@ export async function lostToDeletion(
 ): Promise<LostWork[]> {
   const suspects = KINDS.flatMap((kind) =>
     ((fromServer[kind] ?? []) as Row[]).flatMap((row) => {
-      if (!row.deletedAt || row.replacedById) return [];
+      if (!row.deletedAt || livesOn(kind, row)) return [];
       const queued = pending
         .get(keyOf({ kind, id: row.id }))
         ?.edits.flatMap(({ fields }) => Object.keys(fields));

@@ -52,7 +52,7 @@ export class LedgerWrite {
   ): Promise<Stored<K>[]> {
     const ids = patches.map(({ id }) => id);
     const existing = await loadRows(this.tx, kind, this.ledger.id, ids);
-    return this.apply(kind, planEdits(this, kind, patches, existing, options));
+    return this.apply(kind, planEdits(this, kind, patches, existing, options), options);
   }
 
   /** Like `put`, without the look-up, for rows that are known to be new. */
@@ -61,7 +61,7 @@ export class LedgerWrite {
     patches: readonly Patch<K>[],
     options: WriteOptions = {},
   ): Promise<Stored<K>[]> {
-    return this.apply(kind, planEdits(this, kind, patches, new Map(), options));
+    return this.apply(kind, planEdits(this, kind, patches, new Map(), options), options);
   }
 
   /** One UPDATE over the ledger's matching rows. It leaves stamps alone and runs no per-kind hooks. */
@@ -94,9 +94,14 @@ export class LedgerWrite {
     for (const { hooks } of this.services.features) await hooks?.finish?.(this);
   }
 
-  private async apply<K extends LedgerKind>(kind: K, edits: Edit<K>[]): Promise<Stored<K>[]> {
+  private async apply<K extends LedgerKind>(
+    kind: K,
+    edits: Edit<K>[],
+    options: WriteOptions,
+  ): Promise<Stored<K>[]> {
     if (edits.length === 0) return [];
-    const hooks = this.services.features.map(({ hooks }) => hooks?.[kind] as WriteHooks['tag']);
+    const features = options.hooks === false ? [] : this.services.features;
+    const hooks = features.map(({ hooks }) => hooks?.[kind] as WriteHooks['tag']);
     const hookEdits = edits as unknown as Edit<'tag'>[];
 
     for (const hook of hooks) await hook?.before?.(this, hookEdits);

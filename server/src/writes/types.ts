@@ -56,6 +56,8 @@ export interface WriteOptions {
   at?: number;
   /** False changes existing rows without stamping the fields, so that any user's edit still outranks it. */
   stamp?: boolean;
+  /** False skips the kind's hooks, for rows that they have been through already. */
+  hooks?: boolean;
 }
 
 type Deletable = { deletedAt: string | null };

@@ -29,11 +29,6 @@ export async function refuseSecondPlace(write: LedgerWrite): Promise<void> {
   if (noted) await supersede(write.tx, noted);
 }
 
-/** For a write that puts back one ledger of several: the other end of a move may not have been put back yet. */
-export function trustMoves(write: LedgerWrite): void {
-  earlierMoves.delete(write);
-}
-
 /** Follows each copy through its later moves. `origins` has, by copy, the row that takes its place. */
 async function supersede(tx: Db, origins: ReadonlyMap<string, string>, hop = 0): Promise<void> {
   if (origins.size === 0 || hop === MAX_HOPS) return;

@@ -3,8 +3,6 @@ import type { Transaction } from '@cashflow/core/model/rows';
 import { newerFields } from '@cashflow/core/sync/recover';
 import { foldText } from '@cashflow/core/text/fold';
 import { and, eq, gte, isNotNull, sql } from 'drizzle-orm';
-import { hashToken } from '../../../platform/access/sessions';
-import { readRestores } from '../../../platform/access/restores';
 import { recordsOf } from '../../../platform/db/sql';
 import type { Stored } from '../../../writes/kinds';
 import type { LedgerWrite } from '../../../writes/ledgerWrite';
@@ -12,8 +10,10 @@ import { loadRows } from '../../../writes/store';
 import type { Patch } from '../../../writes/types';
 import { accounts, connections } from '../../accounts/tables';
 import { externalIds } from '../../imports/tables';
+import { fingerprintOf } from '../../statements/knownAccounts';
 import { transactionIdsWhere } from '../../transactions/ids';
 import { transactions } from '../../transactions/tables';
+import { inServiceSince } from './ledger';
 
 type TransactionPatch = Patch<'transaction'>;
 
@@ -34,7 +34,7 @@ export async function recoverAccounts(
       : {
           ...account,
           ...(account.connectionId && { connectionId: null, balanceMinor: null }),
-          fingerprint: hashToken(foldText(account.name ?? '')),
+          fingerprint: fingerprintOf(foldText(account.name ?? '')),
         },
   );
 }
@@ -71,7 +71,7 @@ export async function recoverImports(
       const pointer = { ...row, stamps, deletedAt, updatedAt: deletedAt, movedToId: twin.id };
       return [
         { ...pointer, bankDate: null, bankAmount: null, externalId: null },
-        ...(edits ? [{ ...edits, id: twin.id }] : []),
+        { ...edits, ...(row.mayJoin && row.deletedAt && { mayJoin: row.mayJoin, deletedAt }), id: twin.id },
       ];
     }),
   ];
@@ -88,7 +88,7 @@ async function findTwins(
   const twins = new Map<string, Stored<'transaction'>>();
   if (rows.length === 0) return twins;
   const { tx, ledger } = write;
-  const { restoredAt } = await readRestores(tx);
+  const since = await inServiceSince(tx);
   const byFeedId = await tx.execute<{ id: string; twinId: string }>(sql`
     select named."transactionId" as id, known."transactionId" as "twinId" from ${recordsOf(externalIds, refsOf(write, rows))} named
     join ${externalIds} known using ("ledgerId", "accountId", "externalId")`);
@@ -99,7 +99,7 @@ async function findTwins(
     ledger.id,
     and(
       sql`"bankDate" = any(${sql.param(dates)}::date[])`,
-      restoredAt ? gte(transactions.createdAt, restoredAt) : undefined,
+      gte(transactions.createdAt, since),
       sql`id not in (select "movedToId" from ${transactions} where "ledgerId" = ${ledger.id} and "movedToId" is not null)`,
     ),
   );

@@ -18,11 +18,15 @@ import { attempt } from './attempt';
 const GRACE_MS = 30 * 86_400_000;
 const LEDGER_FIELDS = fieldNames('ledger', ({ writer }) => !writer);
 
+/** When the database was restored, or else when it got its first account. */
+export async function inServiceSince(tx: Db): Promise<string> {
+  const [{ opened } = {}] = await tx.select({ opened: min(users.createdAt) }).from(users);
+  return (await readRestores(tx)).restoredAt ?? opened ?? new Date(0).toISOString();
+}
+
 /** A purchase of Pro can be lost with the data. So for a while, a new or restored database waives the plan's limits. */
 async function waivesLimits({ now }: Services, tx: Db): Promise<boolean> {
-  const [{ opened } = {}] = await tx.select({ opened: min(users.createdAt) }).from(users);
-  const since = (await readRestores(tx)).restoredAt ?? opened;
-  return since != null && now().getTime() - Date.parse(since) < GRACE_MS;
+  return now().getTime() - Date.parse(await inServiceSince(tx)) < GRACE_MS;
 }
 
 async function recreate(

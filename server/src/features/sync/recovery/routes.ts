@@ -6,7 +6,6 @@ import { isWritable } from '@cashflow/core/model/writable';
 import * as z from 'zod';
 import { idParams } from '../../../platform/http/schemas';
 import type { Api, Services } from '../../../platform/services';
-import { trustMoves } from '../moves';
 import { capStamps, heldRowSchema } from './heldRows';
 import { beginRecovery, recoverLedgerRow } from './ledger';
 import { recoverRows } from './rows';
@@ -52,7 +51,6 @@ export function addRecoveryRoute(api: Api, services: Services): void {
         const { write, isOwner } = begun;
         if (maySend(kind, isOwner))
           await recoverRows({ write, userId, currency: held.currency, reply }, kind, rows);
-        trustMoves(write);
         await write.finish();
         return reply;
       }),

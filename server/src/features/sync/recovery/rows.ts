@@ -7,12 +7,14 @@ import { relabelRow } from '@cashflow/core/sync/relabel';
 import { eq } from 'drizzle-orm';
 import { memberships } from '../../../platform/access/ledgerTables';
 import { badInput, conflict, type ApiError } from '../../../platform/errors';
+import type { Stored } from '../../../writes/kinds';
 import type { LedgerWrite } from '../../../writes/ledgerWrite';
 import { loadRows } from '../../../writes/store';
 import type { Patch } from '../../../writes/types';
 import { attempt } from './attempt';
 import { capStamps, HELD_ROW_SCHEMAS } from './heldRows';
 import { recoverAccounts, recoverImports } from './imports';
+import { rejoin } from './joins';
 
 type Row = Stamped & { deletedAt: string | null; createdBy?: string | null };
 
@@ -88,7 +90,15 @@ async function merge(recovery: Recovery, kind: LedgerKind, rows: readonly Row[])
   let patches = [...missing, ...newer] as Patch<LedgerKind>[];
   if (kind === 'account') patches = await recoverAccounts(write, patches as Patch<'account'>[]);
   if (kind === 'transaction') patches = await recoverImports(write, missing as never, newer);
-  const saved = await write.put(kind, patches, { stamp: false });
+  // A transaction's hooks react to what a user does, by joining or recognising it. These rows are the outcome of that.
+  const saved = await write.put(kind, patches, { stamp: false, hooks: kind !== 'transaction' });
+  if (kind === 'transaction') {
+    const added = new Set(missing.map(({ id }) => id));
+    await rejoin(
+      write,
+      (saved as Stored<'transaction'>[]).filter(({ id }) => added.has(id)),
+    );
+  }
   const held = new Set(ids);
   const wasLive = (id: string): boolean => stored.get(id)?.deletedAt === null;
   return saved.filter(({ id, deletedAt }) => held.has(id) && (!deletedAt || wasLive(id))).length;
