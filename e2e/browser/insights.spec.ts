@@ -21,7 +21,7 @@ async function seed(user: TestUser, ledger: TestLedger) {
     // None of these belongs in a figure for spending.
     { ...lidl, date: '2025-03-05', amountMinor: 7_777, bankState: 'pending' },
     { ...lidl, date: '2025-02-05', amountMinor: 8_888, reviewState: 'needs_review' },
-    { ...groceries, date: '2025-03-06', amountMinor: 333, type: 'income' },
+    { date: '2025-03-06', amountMinor: 333, type: 'income' },
   ]);
 }
 
