@@ -133,7 +133,7 @@ export function ExistingTransactionEditor({ opened, live, ledger }: Props): Reac
       {!live && !deletedHere && (
         <Banner
           tone="warning"
-          message="This was just deleted or moved on another device. Saving brings it back here."
+          message="This was just deleted or moved on another device. Saving brings it back, or changes it where it now is."
         />
       )}
       <TransactionOrigin transaction={live ?? opened} ledger={ledger} />
