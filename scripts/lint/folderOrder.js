@@ -45,6 +45,7 @@ export const FOLDER_ORDER = [
   'server/src/features/sharing',
   'server/src/features/tags',
   'server/src/features/transactions',
+  'server/src/features/ledgerTransfers',
   'server/src/features/budgets',
   'server/src/features/merchants',
   'server/src/features/imports',

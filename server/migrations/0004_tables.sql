@@ -63,6 +63,12 @@ ALTER TABLE "statement_imports" ADD COLUMN "fileHash" text;--> statement-breakpo
 ALTER TABLE "statement_imports" ADD COLUMN "counts" json;--> statement-breakpoint
 ALTER TABLE "statement_imports" ADD COLUMN "alsoHolds" json;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "parts" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "transactions" ADD COLUMN "otherLedgerId" uuid;--> statement-breakpoint
+ALTER TABLE "transactions" ADD COLUMN "otherSideId" uuid;--> statement-breakpoint
+ALTER TABLE "transactions" ADD COLUMN "linkDeclined" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "transactions" ADD COLUMN "foreignAmountMinor" bigint;--> statement-breakpoint
+ALTER TABLE "transactions" ADD COLUMN "foreignCurrency" text;--> statement-breakpoint
+ALTER TABLE "transactions" ADD COLUMN "exchangeRate" text;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "purpose" text;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "joinedWith" uuid;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "mayJoin" uuid;--> statement-breakpoint

@@ -6,7 +6,7 @@ import { changeAll, type RowPatch } from '../sync/operations';
 import { fittedParts } from '../transactions/parts';
 import { nextPosition } from './categories';
 import { addedCategoryId, copyIdsIn } from './moveIds';
-import { canMove, previewMove, type MoveSide, type Pairing } from './movePreview';
+import { canMove, CANNOT_MOVE, previewMove, type MoveSide, type Pairing } from './movePreview';
 import type { UndoableEdit } from './transactionEdits';
 
 /** A rate as plain decimal text or, for a single transaction, its amount in the new currency. */
@@ -92,7 +92,7 @@ function placeTags(
 export function planMove(request: MoveRequest, newId: () => string, now: string): UndoableEdit {
   const { transactions, from, to } = request;
   if (from.id === to.id) throw new Error('Choose another ledger.');
-  if (!transactions.every(canMove)) throw new Error('A pending transaction can be moved once it has posted.');
+  if (!transactions.every(canMove)) throw new Error(CANNOT_MOVE);
 
   const preview = previewMove(transactions, from, to);
   const categories = placeCategories(preview.categories, request);
@@ -108,6 +108,8 @@ export function planMove(request: MoveRequest, newId: () => string, now: string)
       Math.max(1, Math.round((amountMinor / transaction.amountMinor) * moved));
     let fields = carriedFields('transaction', transaction);
     if (moved !== transaction.amountMinor) fields = amountMapper('transaction', scale)(fields);
+    // The rate was to the currency that it leaves.
+    if (from.currency !== to.currency) delete fields.exchangeRate;
     // Each part is rounded on its own, which can take their sum past the amount.
     if (fields.parts) fields.parts = fittedParts({ amountMinor: moved, parts: fields.parts });
     fields = mapIds(fields, categoryPlaces, (id) => categories.ids.get(id) ?? null);

@@ -11,3 +11,14 @@ export function convertAmount(amountMinor: number, from: string, to: string, rat
   const divisor = powerOfTen(fraction.length + decimalsOf(from));
   return Number((2n * product + divisor) / (2n * divisor));
 }
+
+/** The shortest rate that turns one amount into the other: 184.00 and 215.28 give "1.17". */
+export function impliedRate(fromMinor: number, from: string, toMinor: number, to: string): string {
+  const ratio = (toMinor / fromMinor) * 10 ** (decimalsOf(from) - decimalsOf(to));
+  let rate = '';
+  for (let decimals = 0; decimals <= 20; decimals++) {
+    rate = ratio.toFixed(decimals);
+    if (convertAmount(fromMinor, from, to, rate) === toMinor) break;
+  }
+  return rate;
+}

@@ -33,8 +33,8 @@ interface Props {
   from: Ledger;
   targets: [Ledger, ...Ledger[]];
   transactions: Transaction[];
-  /** How many of the chosen transactions stay, because they have not posted. */
-  pending: number;
+  /** How many of the chosen transactions cannot move. */
+  staying: number;
 }
 
 const WAYS = [
@@ -75,7 +75,7 @@ function outcomeOf(request: MoveRequest): { sums?: string; problem?: string } {
   }
 }
 
-export function MoveForm({ subject, from, targets, transactions, pending }: Props): ReactNode {
+export function MoveForm({ subject, from, targets, transactions, staying }: Props): ReactNode {
   const write = useUndoableWrite();
   const [toId, setToId] = useState(targets[0].id);
   const [wantedWay, setWay] = useState<Way>('amount');
@@ -110,10 +110,9 @@ export function MoveForm({ subject, from, targets, transactions, pending }: Prop
       submitLabel={`Move ${transactions.length.toLocaleString()}`}
       onSubmit={move}
     >
-      {pending > 0 && (
+      {staying > 0 && (
         <Banner
-          icon="clock-outline"
-          message={`${countOf(pending, 'pending transaction')} will stay in ${from.name}. Only posted ones can move.`}
+          message={`${countOf(staying, 'transaction')} will stay in ${from.name}. Pending ones and transfers between ledgers cannot move.`}
         />
       )}
       <Group>

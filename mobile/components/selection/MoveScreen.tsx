@@ -1,4 +1,4 @@
-import { canMove } from '@cashflow/core/ledgers/movePreview';
+import { canMove, CANNOT_MOVE } from '@cashflow/core/ledgers/movePreview';
 import { useState, type ReactNode } from 'react';
 import { useWritableLedgers } from '@/components/ledgers/LedgerPill';
 import { Screen } from '@/components/ui/Screen';
@@ -46,7 +46,7 @@ function Loaded({ subject }: { subject: MoveSubject }): ReactNode {
         from={from}
         targets={[first, ...others]}
         transactions={transactions}
-        pending={chosen.length - transactions.length}
+        staying={chosen.length - transactions.length}
       />
     );
   }
@@ -68,7 +68,7 @@ function Loaded({ subject }: { subject: MoveSubject }): ReactNode {
           icon="clock-outline"
           title="Nothing can be moved"
           message={
-            from ? 'A pending transaction can be moved once it has posted.' : 'This ledger is read-only.'
+            from ? CANNOT_MOVE : 'This ledger is read-only.'
           }
         />
       )}

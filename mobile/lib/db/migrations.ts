@@ -1,6 +1,6 @@
 import type { SqlDriver } from './connection';
 import { COUNTING_TRIGGERS, countTransaction } from './countingTriggers';
-import { SPLIT } from './tables';
+import { HAS_RATE, IS_BETWEEN_LEDGERS, SPLIT } from './tables';
 
 // In these two, setting `standing` makes the triggers count the row anew.
 
@@ -93,6 +93,8 @@ export const STEPS = [
    create index transactions_by_merchant
      on transactions (merchant_key, date, ledger_id, standing, type, amount_minor) where merchant_key is not null;
    create index transactions_tagged on transactions (ledger_id, date, standing, tag_ids) where tag_ids <> '[]';
+   create index transactions_between_ledgers on transactions (ledger_id, date) where ${IS_BETWEEN_LEDGERS};
+   create index transactions_with_rate on transactions (ledger_id) where ${HAS_RATE};
    create index transactions_uncounted on transactions (ledger_id, standing, date) where standing <> 'posted';`,
 ];
 

@@ -13,6 +13,10 @@ export const NO_CATEGORY = '';
 /** The category column of a split. Its categories are in `shares`, and the category index finds all splits. */
 export const SPLIT = 'split';
 
+/** The conditions of two partial indexes. `rest` holds a field only when it is set. */
+export const IS_BETWEEN_LEDGERS = `instr(rest, '"otherLedgerId":')`;
+export const HAS_RATE = `instr(rest, '"exchangeRate":')`;
+
 export const transactions = sqliteTable('transactions', {
   id: text('id').notNull(),
   ledgerId: text('ledger_id').notNull(),

@@ -10,6 +10,7 @@ import { editsByRow, type AnyRow, type EditedRow } from './edits';
 import { grantsMore, settlementOf } from './listing';
 import { lostCategories, lostToDeletion } from './lostWork';
 import { noticeNote, type LostWork } from './notices';
+import { otherSideChanges } from './otherSides';
 import { aboutOperation, refuseSecondPlace, stampAfter, withWhatWasSeen } from './prepare';
 import type { QueuedOperation, QueueStore } from './queue';
 import { progressNote } from './recordCache';
@@ -21,6 +22,13 @@ const pendingEdits = (queue: readonly QueuedOperation[]): Map<string, EditedRow>
   editsByRow(queue.filter(({ refusal }) => !refusal).map(({ operation }) => operation));
 
 const rowsOf = ({ operation }: QueuedOperation): EditedRow[] => [...editsByRow([operation]).values()];
+
+/** An operation, the rows that it edits, and those rows as the user sees them. */
+interface Prepared {
+  operation: Operation;
+  revisit: EditedRow[];
+  shown: Map<string, AnyRow>;
+}
 
 /** Refusals that more rights can lift: no Pro, too low a role, and no access. */
 const FOR_LACK_OF_RIGHTS = [402, 403, 404];
@@ -79,14 +87,13 @@ export class LocalCopy {
         at: now,
         changes: changes.map((change) => this.withCurrency(change)),
       });
-      const revisit = [...editsByRow([checked]).values()];
-      const shown = await this.replica.shown(revisit);
+      const { operation, revisit, shown } = await this.withOtherSides(checked);
       refuseSecondPlace(revisit, shown);
       const queued = this.nextInQueue(
         {
           id,
           at: stampAfter(now, revisit, shown),
-          changes: checked.changes.map((change) => withWhatWasSeen(change, shown)),
+          changes: operation.changes.map((change) => withWhatWasSeen(change, shown)),
         },
         shown,
       );
@@ -145,6 +152,17 @@ export class LocalCopy {
       ];
       await this.settle(this.queue, { fromServer: rows, clear: reset ? [ledgerId] : [], notes });
     });
+  }
+
+  private async withOtherSides(given: Operation): Promise<Prepared> {
+    const prepare = async (operation: Operation): Promise<Prepared> => {
+      const revisit = [...editsByRow([operation]).values()];
+      return { operation, revisit, shown: await this.replica.shown(revisit) };
+    };
+    const alone = await prepare(given);
+    const added = await otherSideChanges(alone.revisit, alone.shown, this.replica);
+    if (added.length === 0) return alone;
+    return prepare({ ...given, changes: [...given.changes, ...added.map((change) => this.withCurrency(change))] });
   }
 
   private nextInQueue(operation: Operation, shown: Map<string, AnyRow>): QueuedOperation {

@@ -11,6 +11,7 @@ import { dataExport } from './export/feature';
 import { imports } from './imports/feature';
 import { ledgerImport } from './ledgerImport/feature';
 import { ledgers } from './ledgers/feature';
+import { ledgerTransfers } from './ledgerTransfers/feature';
 import { merchants } from './merchants/feature';
 import { profile } from './profile/feature';
 import { recurring } from './recurring/feature';
@@ -33,6 +34,7 @@ export const features: readonly Feature[] = [
   categories,
   tags,
   transactions,
+  ledgerTransfers,
   merchants,
   accountEdits,
   imports,

@@ -4,6 +4,7 @@ import { PURPOSE_IDS } from '../../purposes/purposes';
 import { deletedAt, describeMovableKind, optional } from '../description';
 import {
   amountField,
+  currencyField,
   dateField,
   directionField,
   idField,
@@ -14,6 +15,7 @@ import {
   tagIdsField,
   textField,
 } from '../fields';
+import { rateField } from '../rateField';
 
 const otherTransaction = {
   ...optional(idField),
@@ -47,6 +49,17 @@ export const transaction = describeMovableKind({
     move: 'carry',
   },
   isTransfer: { schema: z.boolean(), default: false, move: 'carry' },
+  /** On one side of a transfer between ledgers: the other ledger. Its members alone can read more than this id. */
+  otherLedgerId: { ...optional(idField), refersTo: 'outside', move: 'leave' },
+  /** The side there, which is kept in step with this one for as long as each names the other. */
+  otherSideId: { ...optional(idField), refersTo: 'outside', move: 'leave' },
+  /** The user said that it is no transfer between ledgers, so that is not offered again. */
+  linkDeclined: { schema: z.boolean(), default: false, move: 'leave', exported: false },
+  /** What was paid in another currency. Only `amountMinor`, in the ledger's, counts. */
+  foreignAmountMinor: { ...optional(amountField), money: 'foreign', move: 'carry' },
+  foreignCurrency: { ...optional(currencyField), move: 'carry' },
+  /** What one unit of that currency cost in the ledger's. The latest is the rate that the ledger remembers. */
+  exchangeRate: { ...optional(rateField), move: 'carry' },
   bankText: { ...optional(textField(500)), move: 'carry' },
   merchantKey: { ...optional(merchantKeyField), move: 'carry' },
   merchantName: { ...optional(textField(80)), move: 'carry' },

@@ -14,7 +14,8 @@ import { typedRowsOf } from './typedRows';
 
 /** SQL for a posted row whose deletion would lose nothing of the user's. */
 export const IS_UNTOUCHED = sql`("bankState" = 'posted' and ("reviewState" <> 'dismissed' or "isTransfer")
-  and "pairedWith" is null and "fromApp" is null and not jsonb_exists_any(stamps::jsonb, '{note,tagIds,parts}'))`;
+  and "pairedWith" is null and "otherLedgerId" is null
+  and "fromApp" is null and not jsonb_exists_any(stamps::jsonb, '{note,tagIds,parts}'))`;
 
 /** Rows that were typed, or that a schedule made, after the bank had brought the same payment. */
 export async function lateJoins(
