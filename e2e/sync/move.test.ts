@@ -218,5 +218,5 @@ test('a pending transaction cannot move', async () => {
     ...transaction,
     bankState: 'pending' as const,
   }));
-  await expect(plan({ transactions })).rejects.toThrow('once it has posted');
+  await expect(plan({ transactions })).rejects.toThrow('while it is pending');
 });

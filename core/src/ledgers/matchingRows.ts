@@ -10,7 +10,9 @@ const OWN_MONEY =
   /\b(drawings?|draw|owners?|directors?|top.?up|own account|privatentnahme|entnahme|\w*einlage|umbuchung|apport|traspaso|giroconto|priveopname)\b/;
 /** These say how money went, and two unrelated rows can share them. */
 const COMMON_WORDS = new Set(
-  'payment payments faster transfer from with card bank credit debit direct standing order online mobile sepa'.split(' '),
+  'payment payments faster transfer from with card bank credit debit direct standing order online mobile sepa'.split(
+    ' ',
+  ),
 );
 
 /** Whether a row is free to become one side. A bank can still change a pending one. */
@@ -42,7 +44,8 @@ export function linkOffers(
   candidates: readonly MatchingRows[],
   ledgers: readonly Pick<Ledger, 'id' | 'name'>[],
 ): MatchingRows[] {
-  const nameOf = (ledgerId: string): string => foldText(ledgers.find(({ id }) => id === ledgerId)?.name ?? '');
+  const nameOf = (ledgerId: string): string =>
+    foldText(ledgers.find(({ id }) => id === ledgerId)?.name ?? '');
   const gap = ({ from, to }: MatchingRows): number => Math.abs(daysBetween(from.date, to.date));
   // A row whose other side is on another account of its own ledger is explained already.
   const isFree = (row: Transaction): boolean => mayLink(row) && !row.linkDeclined && row.pairedWith === null;

@@ -21,13 +21,17 @@ export interface MovePreview {
   tags: Pairing<Tag>[];
 }
 
-export const CANNOT_MOVE = 'A transaction cannot move while it is pending, or part of a transfer between ledgers.';
+export const CANNOT_MOVE =
+  'A transaction cannot move while it is pending, or part of a transfer between ledgers.';
 
 /**
  * The bank can still change or withdraw a pending transaction, and would do so in the ledger that it left.
  * One side of a transfer between ledgers says which ledger the money left or reached, and a move would falsify that.
  */
-export function canMove({ bankState, otherLedgerId }: Pick<Transaction, 'bankState' | 'otherLedgerId'>): boolean {
+export function canMove({
+  bankState,
+  otherLedgerId,
+}: Pick<Transaction, 'bankState' | 'otherLedgerId'>): boolean {
   return bankState !== 'pending' && !otherLedgerId;
 }
 

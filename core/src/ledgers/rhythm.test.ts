@@ -21,7 +21,11 @@ test('months follow each other without a gap, and a new budget has the same ones
       expect(rangeContains(ledgerMonth(ledger, today), today)).toBe(true);
       const month = ledgerMonth(ledger, today, steps);
       expect(ledgerMonth(ledger, today, steps + 1).start).toBe(plusDays(month.end, 1));
-      const cycle = { period: 'monthly', customDays: null, anchorDate: monthlyAnchor(ledger, today) } as const;
+      const cycle = {
+        period: 'monthly',
+        customDays: null,
+        anchorDate: monthlyAnchor(ledger, today),
+      } as const;
       expect(cycleRangeAt(cycle, month.start)).toEqual(month);
     }),
   );

@@ -27,7 +27,8 @@ export function mayChangeSideIn(ledger: Pick<Ledger, 'role' | 'locked' | 'delete
 /** Whether an edit makes a side something else: it turns round, leaves its ledger, or counts as spending. */
 export function endsTransfer(before: Transaction | null, after: Transaction): boolean {
   if (after.otherLedgerId === null) return false;
-  const turned = before?.otherLedgerId && before.otherSideId === after.otherSideId && before.type !== after.type;
+  const turned =
+    before?.otherLedgerId && before.otherSideId === after.otherSideId && before.type !== after.type;
   return Boolean(turned) || after.movedToId !== null || (after.type === 'expense' && !after.isTransfer);
 }
 

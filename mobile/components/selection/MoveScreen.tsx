@@ -67,9 +67,7 @@ function Loaded({ subject }: { subject: MoveSubject }): ReactNode {
         <Empty
           icon="clock-outline"
           title="Nothing can be moved"
-          message={
-            from ? CANNOT_MOVE : 'This ledger is read-only.'
-          }
+          message={from ? CANNOT_MOVE : 'This ledger is read-only.'}
         />
       )}
     </Screen>

@@ -1,4 +1,10 @@
-import { EARLIEST_DATE, plusDays, rangeContains, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import {
+  EARLIEST_DATE,
+  plusDays,
+  rangeContains,
+  type CalendarDate,
+  type DateRange,
+} from '@cashflow/core/calendar/dates';
 import type { MatchingRows } from '@cashflow/core/ledgers/ledgerTransfers';
 import { DAYS_BETWEEN_SIDES, mayLink } from '@cashflow/core/ledgers/matchingRows';
 import type { Transaction } from '@cashflow/core/model/rows';

@@ -162,7 +162,10 @@ export class LocalCopy {
     const alone = await prepare(given);
     const added = await otherSideChanges(alone.revisit, alone.shown, this.replica);
     if (added.length === 0) return alone;
-    return prepare({ ...given, changes: [...given.changes, ...added.map((change) => this.withCurrency(change))] });
+    return prepare({
+      ...given,
+      changes: [...given.changes, ...added.map((change) => this.withCurrency(change))],
+    });
   }
 
   private nextInQueue(operation: Operation, shown: Map<string, AnyRow>): QueuedOperation {

@@ -26,7 +26,9 @@ export async function otherSideChanges(
 ): Promise<Change[]> {
   const sides = edited.flatMap((row) => {
     const before = shown.get(keyOf(row)) as Transaction | undefined;
-    return row.kind === 'transaction' && before?.otherLedgerId ? { before, after: asEdited(before, row) } : [];
+    return row.kind === 'transaction' && before?.otherLedgerId
+      ? { before, after: asEdited(before, row) }
+      : [];
   });
   if (sides.length === 0) return [];
   const editsOf = new Map(edited.map((row) => [row.id, row]));

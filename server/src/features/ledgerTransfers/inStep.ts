@@ -49,7 +49,9 @@ export async function keepSidesInStep(write: LedgerWrite): Promise<void> {
   const edits = [...(editedSides.get(write)?.values() ?? [])];
   if (edits.length === 0) return;
   editedSides.delete(write);
-  const ids = edits.flatMap(({ before, after }) => [before?.otherSideId ?? [], after.otherSideId ?? []].flat());
+  const ids = edits.flatMap(({ before, after }) =>
+    [before?.otherSideId ?? [], after.otherSideId ?? []].flat(),
+  );
   const others = await write.tx.select().from(transactions).where(isAnyOf(transactions.id, ids));
   const editOf = new Map(edits.map((edit) => [edit.after.id, edit]));
   for (const ledgerId of new Set(others.map((other) => other.ledgerId))) {
@@ -65,10 +67,16 @@ export async function keepSidesInStep(write: LedgerWrite): Promise<void> {
 function amountOnLinking({ before, after }: RowEdit, other: Row): SharedFields {
   const isNewLink = areTwoSides(after, other) && before?.otherSideId !== other.id;
   const isLater = stampOf(after.stamps, 'amountMinor') >= stampOf(other.stamps, 'amountMinor');
-  return isNewLink && isLater && after.amountMinor !== other.amountMinor ? { amountMinor: after.amountMinor } : {};
+  return isNewLink && isLater && after.amountMinor !== other.amountMinor
+    ? { amountMinor: after.amountMinor }
+    : {};
 }
 
-async function follow(write: LedgerWrite, ledgerId: string, pairs: { edit: RowEdit; other: Row }[]): Promise<void> {
+async function follow(
+  write: LedgerWrite,
+  ledgerId: string,
+  pairs: { edit: RowEdit; other: Row }[],
+): Promise<void> {
   const { services, tx, userId } = write;
   const [ledger] = await tx.select().from(ledgers).where(eq(ledgers.id, ledgerId));
   const sameCurrency = ledger?.currency === write.ledger.currency;
@@ -76,7 +84,10 @@ async function follow(write: LedgerWrite, ledgerId: string, pairs: { edit: RowEd
     .map(({ edit, other }) => ({
       ownId: edit.after.id,
       id: other.id,
-      fields: { ...(sameCurrency && amountOnLinking(edit, other)), ...followingFields(edit, other, sameCurrency) },
+      fields: {
+        ...(sameCurrency && amountOnLinking(edit, other)),
+        ...followingFields(edit, other, sameCurrency),
+      },
     }))
     .filter(({ fields }) => Object.keys(fields).length > 0);
   if (due.length === 0) return;

@@ -13,7 +13,10 @@ async function twoLedgers(homeCurrency = 'EUR') {
   const home = await owner.createLedger({ name: 'Home', currency: homeCurrency });
   const id = randomUUID();
   const draw = { fromLedgerId: studio.id, toLedgerId: home.id, amountMinor: 80_000, date: '2025-03-05' };
-  const both = async () => [...(await owner.rows(studio.id, 'transaction')), ...(await owner.rows(home.id, 'transaction'))];
+  const both = async () => [
+    ...(await owner.rows(studio.id, 'transaction')),
+    ...(await owner.rows(home.id, 'transaction')),
+  ];
   return { owner, studio, home, id, path: `/ledger-transfers/${id}`, draw, both };
 }
 
@@ -29,7 +32,10 @@ test('a transfer is a row in each ledger that does not count, and is edited and 
   await owner.put(path, draw);
   await owner.put(path, draw);
   const side = { amountMinor: 80_000, date: '2025-03-05', isTransfer: true, status: 'dismissed' };
-  expect(await both()).toMatchObject([{ ...side, type: 'expense' }, { ...side, type: 'income' }]);
+  expect(await both()).toMatchObject([
+    { ...side, type: 'expense' },
+    { ...side, type: 'income' },
+  ]);
 
   const edit = { amountMinor: 90_000, date: '2025-03-06', note: 'March' };
   await owner.put(path, edit);
@@ -41,7 +47,10 @@ test('a transfer is a row in each ledger that does not count, and is edited and 
 test('the receiving side can count it as income, and the sending side never counts', async () => {
   const { owner, home, id, path, draw, both } = await twoLedgers();
   await owner.put(path, { ...draw, countsAsIncome: true, toCategoryId: home.category('Salary') });
-  expect(await both()).toMatchObject([{ status: 'dismissed' }, { status: 'posted', categoryId: home.category('Salary') }]);
+  expect(await both()).toMatchObject([
+    { status: 'dismissed' },
+    { status: 'posted', categoryId: home.category('Salary') },
+  ]);
 
   await owner.put(`/transactions/${id}`, { isTransfer: false });
   const ordinary = { status: 'posted', otherLedgerId: null, otherSideId: null };
@@ -61,7 +70,10 @@ test('an edit of one side as a plain transaction reaches the other', async () =>
 
 test('across currencies both amounts are needed, and each side keeps its own', async () => {
   const { owner, id, path, draw, both } = await twoLedgers('JPY');
-  expect(await owner.send('PUT', path, draw)).toMatchObject({ status: 400, body: { error: { message: /JPY/ } } });
+  expect(await owner.send('PUT', path, draw)).toMatchObject({
+    status: 400,
+    body: { error: { message: /JPY/ } },
+  });
   await owner.put(path, { ...draw, toAmountMinor: 130_000 });
   await owner.put(`/transactions/${id}`, { amountMinor: 81_000 });
   expect(await both()).toMatchObject([{ amountMinor: 81_000 }, { amountMinor: 130_000 }]);
@@ -82,8 +94,14 @@ test('a statement that brings the typed side adds no second row', async () => {
   const { owner, home, path, draw } = await twoLedgers();
   const { to } = await owner.put(path, draw);
   const body = 'Date,Description,Amount\n2025-03-06,FERN DESIGN DRAWINGS,800.00\n2025-03-06,TESCO,-12.00\n';
-  await owner.fetch(`/ledgers/${home.id}/statements`, { method: 'POST', body, headers: { 'content-type': 'text/csv' } });
-  const live = (await owner.rows(home.id, 'transaction')).filter((row) => !row.deletedAt && row.type === 'income');
+  await owner.fetch(`/ledgers/${home.id}/statements`, {
+    method: 'POST',
+    body,
+    headers: { 'content-type': 'text/csv' },
+  });
+  const live = (await owner.rows(home.id, 'transaction')).filter(
+    (row) => !row.deletedAt && row.type === 'income',
+  );
   expect(live).toMatchObject([{ id: to.id, isTransfer: true, bankText: 'FERN DESIGN DRAWINGS' }]);
 });
 
@@ -101,7 +119,10 @@ test('a member of one ledger sees that side alone, and cannot change the other',
   const { owner, studio, home, path, draw, both } = await twoLedgers();
   const editor = await editorOf(owner, home.id);
   const { from, to } = await owner.put(path, draw);
-  const seen = JSON.stringify([await editor.get(`/ledgers/${home.id}/transactions`), await editor.get('/export?format=json')]);
+  const seen = JSON.stringify([
+    await editor.get(`/ledgers/${home.id}/transactions`),
+    await editor.get('/export?format=json'),
+  ]);
   expect(seen).toContain(to.id);
   expect(seen).not.toContain(studio.name);
 
@@ -120,7 +141,9 @@ test('naming a row of another ledger does not link with it', async () => {
   const { from } = await owner.put(path, draw);
   const pointer = { otherLedgerId: studio.id, otherSideId: from.id };
   const { id } = await editor.addTransaction(home.id, { type: 'income', ...pointer });
-  await editor.write(change('transaction', home.id, { id, amountMinor: 7, deletedAt: '2025-03-10T12:00:00Z' }));
+  await editor.write(
+    change('transaction', home.id, { id, amountMinor: 7, deletedAt: '2025-03-10T12:00:00Z' }),
+  );
   expect(await owner.rows(studio.id, 'transaction')).toEqual([from]);
 });
 
@@ -130,5 +153,7 @@ test('deleting a ledger leaves the other side standing, and free to edit', async
   await owner.delete(`/ledgers/${studio.id}`);
   expect(await owner.rows(home.id, 'transaction')).toEqual([to]);
   await owner.put(`/transactions/${to.id}`, { amountMinor: 5 });
-  expect(await owner.rows(home.id, 'transaction')).toMatchObject([{ amountMinor: 5, isTransfer: true, deletedAt: null }]);
+  expect(await owner.rows(home.id, 'transaction')).toMatchObject([
+    { amountMinor: 5, isTransfer: true, deletedAt: null },
+  ]);
 });

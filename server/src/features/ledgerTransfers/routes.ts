@@ -44,7 +44,10 @@ interface Sides {
   to: Transaction;
 }
 
-async function visibleRow({ services, tx, userId }: Caller, id?: string | null): Promise<Transaction | undefined> {
+async function visibleRow(
+  { services, tx, userId }: Caller,
+  id?: string | null,
+): Promise<Transaction | undefined> {
   if (!id) return undefined;
   await actAsUser(tx, userId, services.now());
   const [row] = await readRows(tx, 'transaction', eq(transactions.id, id));
@@ -69,7 +72,8 @@ async function amountsFor(caller: Caller, fromId: string, toId: string, body: Bo
   const to = await requireLedger(services, tx, { ledgerId: toId, userId, need: 'write' });
   if (from.id === to.id) throw badInput('A transfer between ledgers needs two different ledgers.');
   const { amountMinor, toAmountMinor } = body;
-  if (from.currency !== to.currency) return { sentMinor: amountMinor, receivedMinor: toAmountMinor, currency: to.currency };
+  if (from.currency !== to.currency)
+    return { sentMinor: amountMinor, receivedMinor: toAmountMinor, currency: to.currency };
   if (amountMinor && toAmountMinor && amountMinor !== toAmountMinor)
     throw badInput(`Both ledgers are in ${to.currency}, so toAmountMinor must equal amountMinor.`);
   return { sentMinor: amountMinor ?? toAmountMinor, receivedMinor: amountMinor ?? toAmountMinor };
@@ -86,7 +90,9 @@ async function editChanges(caller: Caller, { from, to }: Sides, body: Body): Pro
   const { fromLedgerId = from.ledgerId, toLedgerId = to.ledgerId, toTransactionId = to.id } = body;
   const { sentMinor, receivedMinor } = await amountsFor(caller, from.ledgerId, to.ledgerId, body);
   if (fromLedgerId !== from.ledgerId || toLedgerId !== to.ledgerId || toTransactionId !== to.id)
-    throw badInput('A transfer cannot change its ledgers or rows. Delete it, and create another with a new id.');
+    throw badInput(
+      'A transfer cannot change its ledgers or rows. Delete it, and create another with a new id.',
+    );
   const { date, note, countsAsIncome, toCategoryId } = body;
   return [
     change('transaction', from.ledgerId, { id: from.id, amountMinor: sentMinor, date, note }),
@@ -101,7 +107,11 @@ async function newChanges(caller: Caller, id: string, body: Body): Promise<Chang
   const [sent, received] = [await visibleRow(caller, id), await visibleRow(caller, body.toTransactionId)];
   const { fromLedgerId = sent?.ledgerId, toLedgerId = received?.ledgerId, date, note } = body;
   if (!fromLedgerId || !toLedgerId)
-    throw new ApiError(404, 'not_found', `${notFound('transfer').message} A new one needs fromLedgerId and toLedgerId.`);
+    throw new ApiError(
+      404,
+      'not_found',
+      `${notFound('transfer').message} A new one needs fromLedgerId and toLedgerId.`,
+    );
   const { sentMinor, receivedMinor, currency } = await amountsFor(caller, fromLedgerId, toLedgerId, body);
   if (body.toTransactionId && !received) throw notFound('transaction');
   if (sent && !(mayLink(sent) && sent.type === 'expense' && sent.ledgerId === fromLedgerId))
@@ -113,13 +123,19 @@ async function newChanges(caller: Caller, id: string, body: Body): Promise<Chang
   const toAmountMinor = receivedMinor ?? received?.amountMinor ?? (currency ? undefined : amountMinor);
   if (currency && !toAmountMinor) throw badInput(`Give toAmountMinor too: what arrives in ${currency}.`);
   if (!currency && amountMinor !== toAmountMinor) throw badInput('The two rows must have the same amount.');
-  const dateOf = (own?: Transaction, other?: Transaction): string | undefined => date ?? (own ? undefined : other?.date);
+  const dateOf = (own?: Transaction, other?: Transaction): string | undefined =>
+    date ?? (own ? undefined : other?.date);
   return linkChanges(
     { id, ledgerId: fromLedgerId, fields: { amountMinor, date: dateOf(sent, received), note } },
     {
       id: received?.id ?? newSideId(sent ?? { id, type: 'expense' }, toLedgerId),
       ledgerId: toLedgerId,
-      fields: { amountMinor: toAmountMinor, date: dateOf(received, sent), note, categoryId: body.toCategoryId },
+      fields: {
+        amountMinor: toAmountMinor,
+        date: dateOf(received, sent),
+        note,
+        categoryId: body.toCategoryId,
+      },
     },
     body.countsAsIncome ?? false,
   );
@@ -140,7 +156,13 @@ export function ledgerTransferRoutes(api: Api, services: Services): void {
       const { from, to } = saved;
       const { amountMinor, date, note, deletedAt } = from;
       return {
-        ...{ id, fromLedgerId: from.ledgerId, toLedgerId: to.ledgerId, amountMinor, toAmountMinor: to.amountMinor },
+        ...{
+          id,
+          fromLedgerId: from.ledgerId,
+          toLedgerId: to.ledgerId,
+          amountMinor,
+          toAmountMinor: to.amountMinor,
+        },
         ...{ date, note, countsAsIncome: !to.isTransfer, deletedAt, from, to },
       };
     });
@@ -163,7 +185,9 @@ export function ledgerTransferRoutes(api: Api, services: Services): void {
       save(request, async (_caller, sides) => {
         if (!sides) throw notFound('transfer');
         const deletedAt = services.now().toISOString();
-        return [sides.from, sides.to].map(({ id, ledgerId }) => change('transaction', ledgerId, { id, deletedAt }));
+        return [sides.from, sides.to].map(({ id, ledgerId }) =>
+          change('transaction', ledgerId, { id, deletedAt }),
+        );
       }),
   );
 }
