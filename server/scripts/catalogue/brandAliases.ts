@@ -1,4 +1,5 @@
 import type { Regions } from '../../src/features/merchants/recognition/regions';
+import { isNearSector, sectorOf } from '../../src/features/merchants/recognition/sectors';
 import { anyTradeOfWord } from '../../src/features/merchants/recognition/trades';
 import { FILLER, GIVEN_NAMES } from '../../src/features/merchants/recognition/vocabulary';
 import { isNumber, nameWords, wordSet } from '../../src/features/merchants/recognition/words';
@@ -39,9 +40,11 @@ function strictnessOf(words: string[], { countries, branches }: Brand, regions: 
 }
 
 /** "Chipotle" for Chipotle Mexican Grill, and "Pacheco" for Drogarias Pacheco. */
-function withoutTrade(words: string[]): string[] {
-  const first = words.findIndex((word) => !isGeneric(word));
-  return words.slice(first, words.findLastIndex((word) => !isGeneric(word)) + 1);
+function withoutTrade(words: string[], { purpose }: Brand): string[] {
+  // The Hamburger Sparkasse is named after a city.
+  const isKept = (word: string): boolean =>
+    !isGeneric(word) || !isNearSector(sectorOf(anyTradeOfWord(word) ?? purpose), sectorOf(purpose));
+  return words.slice(words.findIndex(isKept), words.findLastIndex(isKept) + 1);
 }
 
 /** The spellings that a statement may have for a brand, each with the sign of its strictness. */
@@ -56,7 +59,7 @@ export function aliasesOf(brand: Brand, regions: Regions): string[] {
 
   const own = nameWords(brand.name);
   add(brand.name, DISTINCTIVE);
-  const stem = withoutTrade(own);
+  const stem = withoutTrade(own, brand);
   const isPlainStem = stem.every((word) => isOrdinary(word, brand.countries));
   if (stem.length > 0)
     add(stem.join(' '), isPlainStem ? QUALIFIED : LEADING, isPlainStem || !brand.branches ? 1 : 0);

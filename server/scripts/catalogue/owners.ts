@@ -36,8 +36,14 @@ export class Owners {
     return this.namesake(brand) ?? this.parent(brand);
   }
 
-  isNameOfAnother(key: string, merchant: Merchant): boolean {
-    return this.byKey.get(key)?.some((other) => other !== merchant && !other.isIndexed) ?? false;
+  /** Whether a listed merchant has this name, or has the start of it all to itself, as EDF has "EDF Energy". */
+  isNameOfAnother(name: string, merchant: Merchant): boolean {
+    const words = wordsOfName(name);
+    return words.some((_, at) => {
+      const key = words.slice(0, at + 1).join('');
+      const isTaken = at === words.length - 1 || this.distinctive.has(key);
+      return isTaken && this.byKey.get(key)?.some((other) => other !== merchant && !other.isIndexed);
+    });
   }
 
   /** Supermarkets run banks and filling stations under their own name, so in one country a name is one firm. */

@@ -42,7 +42,7 @@ function newAliases(merchant: Merchant, brands: Brand[], owners: Owners, regions
     .flatMap((brand) => aliasesOf(brand, regions))
     .filter((alias) => {
       const key = keyOf(alias);
-      const isWanted = !known.has(key) && (ownNames.has(key) || !owners.isNameOfAnother(key, merchant));
+      const isWanted = !known.has(key) && (ownNames.has(key) || !owners.isNameOfAnother(alias, merchant));
       known.add(key);
       return isWanted;
     });

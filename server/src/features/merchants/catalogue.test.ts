@@ -13,7 +13,7 @@ import { builtInCatalogue, recogniserOf } from './testing/builtInCatalogue';
 import { importTexts } from './testing/importTexts';
 
 const server = await serverForFile();
-const user = await server.signIn();
+const user = await server.signIn({ pro: true });
 const built: BuiltCatalogue = JSON.parse(await readFile(shippedPath('dist/logos/catalogue.json'), 'utf8'));
 const image = await readFile(shippedPath('dist/logos/lidl.png'));
 
@@ -127,6 +127,26 @@ describe('the operator’s folder', () => {
     const folder = path.join(dataDir, form);
     await writeFiles(folder, { 'merchants.csv': list });
     expect(recogniserOf(builtInCatalogue(folder))('FGY 12').merchant?.name).toBe('Café Fig');
+  });
+
+  it('files a merchant under the category that it names, also one that only this ledger has', async () => {
+    const ledger = await user.createLedger();
+    const id = crypto.randomUUID();
+    await user.put(`/categories/${id}`, {
+      ledgerId: ledger.id,
+      name: 'Allotment',
+      kind: 'expense',
+      icon: 'tag',
+      color: '#336699',
+    });
+    const before = catalogueOf(server.services);
+    await writeFiles(path.join(dataDir, 'merchants'), {
+      'merchants.csv': 'id,name,category\nkorn,Korn Seeds,Allotment',
+    });
+    await expect.poll(() => catalogueOf(server.services) !== before, { timeout: 20_000 }).toBe(true);
+    expect(await importTexts(server.services, ledger.id, ['KORN SEEDS 12'])).toMatchObject([
+      { categoryId: id },
+    ]);
   });
 
   it('gives old transactions its logos and merchants without a restart, and a broken list takes none away', async () => {

@@ -8,7 +8,7 @@ import { anyOf } from './words';
 const phrases = (patterns: string): RegExp => new RegExp(`(?:^| )(?:${anyOf(patterns)})(?= |$)`);
 
 const CASH = phrases(String.raw`
-  atm(?! (?:milano|deposit|rebate|refund))|abm (?:withdrawal|w d)|^lnk|^loyd|^vda|cash (?:machine|e?withdrawal|wdl|advance|point)s?|cash(?:point|zone)
+  atm(?! (?:milano|deposit|rebate|refund))|abm (?:withdrawal|w d)|withdrwl|^lnk|^loyd|^vda|cash (?:machine|e?withdrawal|wdl|advance|point)s?|cash(?:point|zone)
   ^cash(?= \d|$| (?:at|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet
   (?:autobank|branch|teller|counter) (?:cash )?withdrawal|withdrawal made in a branch|cardless cash|^withdrawal$|^atw|^nwd
   geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|auszahlung (?:girocard|ga)|^ga nr|ban[ck]omat\w*|bankomacie
@@ -45,7 +45,7 @@ const INTEREST = phrases(String.raw`
 `);
 const DIVIDEND = phrases(String.raw`dividend\w*`);
 const PAY = phrases(String.raw`
-  payroll|salary|salaries|wages?|paycheck|net pay|dir dep|direct dep(?:osit)?|reg salary|gehalt\w*|lohn\w*|bezuge|bezuege|besoldung|salaire|paie
+  payroll|salary|salaries|wages?|paycheck|net pay|pay$|dir dep|direct dep(?:osit)?|reg salary|gehalt\w*|lohn\w*|bezuge|bezuege|besoldung|salaire|paie
   nomina|sueldo|salario|folha|stipendio|emolumenti|salaris|loon|wynagrodzenie|pensja|mzda|lon|palkka
 `);
 const BENEFITS = phrases(String.raw`
@@ -94,8 +94,8 @@ function moneyIn(text: string, coded: Purpose | undefined, namesSeller: boolean)
 
 /** `namesSeller`: the text begins with a seller, whose own fees these then are ("DELTA SEAT FEE"). */
 function moneyOut(text: string, coded: Purpose | undefined, namesSeller: boolean): BankBusiness | undefined {
-  const isCharge =
-    LEADING_FEE.test(text) || (!namesSeller && BANK_FEE.test(text) && !INCLUDES_FEE.test(text));
+  const isNamedFee = BANK_FEE.test(text) || (CASH.test(text) && / fee(?: |$)/.test(text));
+  const isCharge = LEADING_FEE.test(text) || (!namesSeller && isNamedFee && !INCLUDES_FEE.test(text));
   if (coded === 'fees' || isCharge) return { purpose: 'fees', name: feeName(text) };
   if (coded === 'cash' || (CASH.test(text) && !PURCHASE.test(text)))
     return { purpose: 'cash', name: 'Cash withdrawal' };

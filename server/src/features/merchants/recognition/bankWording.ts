@@ -15,7 +15,7 @@ const OPENERS = anyOf(String.raw`
   credit(?= -)|adjustment|claim adj|signature(?= \(| pur| deb)|\(credit\)|point of sale|business to business
   direct (?:debit|credit)(?: to| from)?|standing order(?: to)?|contactless|visa(?: check| direct)?|vis|mastercard|maestro|d\/d|dd(?= [a-z])|vd[pc](?=-)
   via(?= faster)|receipt ref.*? from|bank giro credit(?: ref)?|of [\d.,]+ [a-z]{3} issued by
-  apple ?pay|aplpay|google ?pay|gpay|samsung pay|twint|blik|upi
+  apple ?pay|aplpay|google ?pay|gpay|samsung pay|twint|blik|upi|payto|int'l|return(?= paypal| \w+ ?\*)
   karten(?:zahlung|umsatz|verf[uü]e?gung)|(?:sepa[ -]?)?(?:basis|folge|erst|einmal)?[ -]?lastschrift|girocard|debitk(?:arte)?\.?|bezahlung karte|danke,? ihre?|ec(?= 0000)|elv(?=\d| 0000)
   sepa(?: incasso(?: algemeen(?: doorlopend| eenmalig)?)?| ideal| overboeking)?|(?:einkauf|belastung|zahlung)(?: vom)?
   paiement(?: par)?(?: carte)?|achat|facture carte(?: du)?|carte(?= x?\d)|cb|prlv|pr[eé]l[eè]vement|psc

@@ -22,18 +22,21 @@ function townBeginsAt({ words, region }: Scene, at: number): boolean {
 /** Only filler comes before a number, a town or the end of the text. */
 export function nameStops(scene: Scene, end: number): boolean {
   const { words } = scene;
+  // A web address is the whole name.
+  if (words[end] === 'com') return true;
   let next = end;
   while (FILLER.has(words[next] ?? '')) next++;
   const word = words[next];
   if (word === undefined || word === '*' || isNumber(word) || scene.endings.has(word)) return true;
   if (townBeginsAt(scene, next)) return true;
   if (next === words.length - 1 && COUNTRY_CODES.has(word)) return true;
-  return word.length === 1 && isNumber(words[next + 1]);
+  return word.length === 1 && (next === words.length - 1 || isNumber(words[next + 1]));
 }
 
 /** The next word names the merchant's own trade, as in "COLES SUPERMARKET". */
 export function namesOwnTrade({ words }: Scene, { merchant, sector }: Alias, end: number): boolean {
-  const trade = tradeOfWord(words[end] ?? '') ?? tradeOfWord(words.slice(end, end + 2).join('_'));
+  const tradeOf = sector === 'fuel' ? anyTradeOfWord : tradeOfWord;
+  const trade = tradeOf(words[end] ?? '') ?? tradeOf(words.slice(end, end + 2).join('_'));
   // Every town has a Sonic Cafe of its own, so for eating places the trade proves nothing.
   return (
     trade !== undefined &&

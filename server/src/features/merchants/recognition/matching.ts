@@ -8,6 +8,7 @@ import {
   nameStops,
 } from './context';
 import { COUNTRY_CODES, PLACE_ENDINGS, STOPOVERS } from './places';
+import type { Sector } from './sectors';
 import { sightingsAt, type Scene, type Sighting } from './sightings';
 import { tradeOfWord } from './trades';
 import { ASIDES, FILLING_STATIONS, GIVEN_NAMES, HAS_BRANCHES, OUTLET_WORDS, sectorNamed } from './vocabulary';
@@ -18,6 +19,9 @@ const SHORT_WORD = 3;
 const MIN_CODED_LENGTH = 7;
 /** A processor's code. One with a vowel could be a word, such as "la". */
 const CODE = /^[^aeiouy]{2,3}$/;
+
+/** Their branches are often written town first, whatever the name: "DANVERS GULF". */
+const ON_THE_WAY: ReadonlySet<Sector> = new Set(['fuel', 'transport']);
 
 /** "Waterstone Financial" is not a shortened Waterstones, but a ticket number cuts "AMERICAN AI" short. */
 function partHolds(scene: Scene, { alias, end }: Sighting): boolean {
@@ -52,9 +56,9 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
 }
 
 /** A name that no person and no market stall has. */
-export function isUnmistakable({ alias: { strictness, sector, merchant } }: Sighting): boolean {
+export function isUnmistakable({ alias: { strictness, sector, merchant, wordCount } }: Sighting): boolean {
   const isBiller = (sector === 'finance' || sector === 'bills') && !merchant.isIndexed;
-  return strictness === 'distinctive' || (strictness === 'leading' && isBiller);
+  return strictness === 'distinctive' || (strictness === 'leading' && (isBiller || wordCount > 2));
 }
 
 /** The merchant whose name the words begin with. */
@@ -91,6 +95,8 @@ function isBranch(scene: Scene, { alias, end }: Sighting, before: string[]): boo
   const followsTown = scene.region.isTown(before.join('')) || scene.region.isTown(before.at(-1)!);
   const isNamed = isDistinctive || (strictness === 'leading' && !alias.merchant.isIndexed);
   if (sector === 'travel') return isNamed && followsTown;
+  const isOnlyTown = scene.region.isTown(before.join(''));
+  if (isOnlyTown && ON_THE_WAY.has(sector) && strictness !== 'qualified') return nameStops(scene, end);
   const isLikely = isDistinctive
     ? HAS_BRANCHES.has(sector) || followsTown
     : followsTown && alias.wordCount > 1;
@@ -110,6 +116,8 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
     (sector !== 'eating_out' && tradeOfWord(word) === merchant.purpose);
   if (!isInitial && before.every(isOutletWord))
     return strictness === 'distinctive' || strictness === 'leading';
+  const isOwnName = strictness === 'distinctive' && !merchant.isIndexed;
+  if (start === 1 && isOwnName && sectorNamed(previous) === sector) return true;
   if (GIVEN_NAMES.has(previous)) return false;
   // A chain's company may be named after its country: "PL KFC".
   const followsCountry = start === 1 && scene.region.countries.includes(COUNTRY_CODES.get(previous) ?? '');

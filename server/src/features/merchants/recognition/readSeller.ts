@@ -42,6 +42,8 @@ const TOP_UP = /\b(?:transfer|top ?up|cash ?out|add cash)\b/i;
 /** Firms that collect card payments and debits in their own name, and leave the shop's to the details. */
 const COLLECTOR =
   /paypal|klarna|adyen|mollie|buckaroo|stripe|payone|concardis|telecash|first data|ingenico|worldline|nexi|unzer|payu|paypro|landesbank|derdengelden|pay\.nl/i;
+/** A friend's request to be paid back comes in the name of their bank. */
+const PAYMENT_REQUEST = /betaalverzoek|payment request/;
 const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
 
 function merchantPaid(scene: Scene, { processor, payee }: Unwrapped): Sighting | undefined {
@@ -65,6 +67,7 @@ function purposeAt({ alias: { merchant, sector }, end }: Sighting, { words }: Sc
   if (sector === 'groceries' && product === 'pharmacy') return product;
   if (sector !== 'finance') return merchant.purpose;
   if (BANK_PRODUCTS.has(product)) return product!;
+  if (PAYMENT_REQUEST.test(rest.join(' '))) return null;
   if (/^(?:credit )?(?:card|crd|cc|visa|mastercard)\b/.test(rest.join(' '))) return 'card_issuer';
   return merchant.purpose ?? (TOP_UP.test(rest.join(' ')) ? 'own_account' : null);
 }
@@ -112,7 +115,5 @@ export function withDetails(
     if (sells(shop.purpose) || namesShop(details)) return shop;
   }
   if (!seller.isGuess) return seller;
-  const words = wordsOf(details);
-  const purpose = purposeInMemo(words) ?? seller.purpose ?? sureTrade(words, []) ?? null;
-  return { ...seller, purpose };
+  return { ...seller, purpose: purposeInMemo(wordsOf(details)) ?? seller.purpose };
 }

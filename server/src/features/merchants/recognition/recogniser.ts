@@ -65,7 +65,9 @@ function memoised<T>(): (key: string, find: () => T) => T {
 /** Money in from a shop is a refund. From a trade that we only guess at, it is as likely wages or a sale. */
 function purposeOfMoneyIn({ merchant, purpose }: Seller): Purpose | null {
   if (!sells(purpose)) return purpose;
-  return merchant ? 'refund' : null;
+  if (!merchant) return null;
+  // Tax offices pay out allowances, and say so when it is a refund.
+  return purpose === 'tax' ? 'benefits' : 'refund';
 }
 
 function recognise(seller: Seller, [text, details]: string[], { type, bankCode }: BankLine): Recognition {

@@ -1,4 +1,4 @@
-import { purposeChain, PURPOSES, type Purpose } from '@cashflow/core/purposes/purposes';
+import { PURPOSE_IDS, purposeChain, PURPOSES, type Purpose } from '@cashflow/core/purposes/purposes';
 
 /** A broad line of business. A merchant's name does not come with the trade words of another one. */
 export type Sector = (typeof SECTORS)[number] | 'finance' | 'none';
@@ -26,15 +26,15 @@ const EXCEPTIONS: Partial<Record<Purpose, Sector>> = {
   advertising: 'subscriptions',
 };
 
-export function sectorOf(purpose: Purpose | null): Sector {
-  if (purpose === null || PURPOSES[purpose].kind === 'transfer') return 'finance';
-  const chain: readonly string[] = purposeChain(purpose);
-  return (
-    EXCEPTIONS[purpose] ??
-    (chain.find((each) => SECTORS.some((sector) => sector === each)) as Sector) ??
-    'none'
-  );
+function findSector(purpose: Purpose): Sector {
+  if (PURPOSES[purpose].kind === 'transfer') return 'finance';
+  const broader = purposeChain(purpose).flatMap((each) => SECTORS.find((sector) => sector === each) ?? []);
+  return EXCEPTIONS[purpose] ?? broader[0] ?? 'none';
 }
+
+const SECTOR_OF = new Map(PURPOSE_IDS.map((purpose) => [purpose, findSector(purpose)]));
+
+export const sectorOf = (purpose: Purpose | null): Sector => (purpose ? SECTOR_OF.get(purpose)! : 'finance');
 
 const NEIGHBOURS = new Set([
   'fuel groceries',

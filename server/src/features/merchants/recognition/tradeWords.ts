@@ -18,7 +18,7 @@ export const TRADE_WORDS: Lexicon = {
     alimentacion abarrotes verduleria alimentari macelleria ortofrutta salumeria slagerij kaashandel
     avondwinkel toko spozyw- delikates- warzyw- miesny potraviny livs dagligvare- provisions foodland
     foodmarket foodworks hypermarket yperagora masarnia frigorifico alimentos butchers meat_co
-    food_basket super_store  news_food food_news `,
+    food_basket super_store news_food food_news asian_food con_store newsagency orchard groc`,
   bakery: `bakery bakeries bakers bakehouse bake_house bakeshop bake_shop patisser- pastry pastries cakes
     cupcake -backerei backerei- backer -backer backhaus backstube backshop backwaren konditor- boulang-
     fournil panaderia pasteleria padaria panificad- paes confeitaria panifici- panetteria pasticceri-
@@ -45,14 +45,15 @@ export const TRADE_WORDS: Lexicon = {
     lanchonete lanches pastelaria pastel salgad- esfiha marmit- rosticceria piadin- paninoteca snackbar
     cafetaria frituur friet- broodje- horeca- zapiekank- shwarma gozleme pide sausage pretzel bratwurst
     baguette wraps nachos tamale- pupus- cheesesteak hoagie panini pies piri_piri peri_peri fry_bar
-    kebabs nasi_lemak cocacola coca_cola refreshments concession- tuck_shop refectory`,
+    kebabs nasi_lemak cocacola coca_cola refreshments concession- tuck_shop refectory calzone burito
+    temak- smokehaus`,
   cafe: `cafe -cafe caffe caffetteria coffee- -coffee espresso roaster- roastery roasting tearoom tea_room
     tea_house teahouse bubble_tea milk_tea boba matcha juice juicery smoothie- donut doughnut bagel-
     gelat- ice_cream icecream creamery yogurt froyo dessert churro acai kaffee- -kaffee rosterei eiscafe
     eisdiele salon_de_the glacier_artisan heladeria churreria sorvet- koffie- ijssalon lunchroom
     kawiarni- lodziarni- lody kavarna kahvila coff cof cafecito cappuccino macchiato latte barista
     beanery teashop tea_shop gelato frozen_yogurt custard milkshake shakes sweet_shop cafetaria kaffe
-    kafe`,
+    kafe froyo-`,
   bar: `pub -pub tavern taphouse tap_house taproom tap_room alehouse ale_house brewery brewing brewpub
     brewhouse brew_co saloon cocktail- wine_bar sports_bar nightclub night_club beer_garden beer_hall
     public_house arms kneipe biergarten brauhaus brauerei cerveceria taberna cervejaria boteco choperia
@@ -63,20 +64,21 @@ export const TRADE_WORDS: Lexicon = {
     -verkehr fahrkarte- fahrschein- deutschlandticket -bahn autobus- rodoviari- viacao bilhete_unico trasporti
     chipkaart biletomat- bilet komunikacj- koleje dopravni`,
   taxi: 'taxi- -taxi cab cabs minicab yellow_cab radio_cars private_hire limo limousine rideshare vtc',
-  car: `car_wash carwash auto_wash autowash auto_repair auto_parts auto_service auto_body auto_care auto_center
-    auto_centre automotive autos motors tire tyre lube oil_change towing smog muffler mot_centre mechanic
-    autohaus -werkstatt waschstrasse waschanlage waschpark reifen- kfz carrosserie controle_technique pneu
-    taller talleres neumatico- autolavado lava_rapido lava_jato autopecas auto_pecas mecanica autofficina
-    autolavaggio gommista autobedrijf wasstraat myjnia wulkaniz-`,
-  fuel: `petrol petroleum petro fuel gas_station gas_bar service_station service_stn filling_station sstn fstn
-    truck_stop travel_plaza travel_center ev_charging tankstelle -tankstelle tankcenter autohof carburant-
-    station_service gasolinera estacion_de_servicio posto autoposto combustive- tankstation paliw stacja_paliw
-    benzina bensin`,
+  car: `car_wash carwash auto_wash autowash auto_repair auto_parts auto_service auto_body auto_care
+    auto_center auto_centre automotive autos motors tire tyre lube oil_change towing smog muffler
+    mot_centre mechanic autohaus -werkstatt waschstrasse waschanlage waschpark reifen- kfz carrosserie
+    controle_technique pneu taller talleres neumatico- autolavado lava_rapido lava_jato autopecas
+    auto_pecas mecanica autofficina autolavaggio gommista autobedrijf wasstraat myjnia wulkaniz-
+    autoteile`,
+  fuel: `petrol petroleum petro fuel gas_station gas_bar service_station service_stn filling_station sstn
+    fstn truck_stop travel_plaza travel_center ev_charging tankstelle -tankstelle tankcenter autohof
+    carburant- station_service gasolinera estacion_de_servicio posto autoposto combustive- tankstation
+    paliw stacja_paliw benzina bensin s_stn f_stn s_station`,
   parking: `parking- -parking car_park carpark parkade park_meter meters toll tollway tollroad turnpike e_toll
     parkhaus parkgarage tiefgarage parkplatz parkschein- parkgebuhr- maut peage autoroute- stationnement
     horodateur aparcamiento- parquimetro peaje autopista- estacionam- pedagio parcheggi- autostrad-
     pedaggio parkeer- parkeren parkomat- parkowanie parkovani parkering- parkometr- park_lot parking_lot
-    pay_and_display pay_display`,
+    pay_and_display pay_display mautstelle mautgebuhr`,
   flights: 'airline- -airlines airways -airways air_lines airfare inflight linhas_aereas lineas_aereas',
   travel:
     'tours cruise holidays vacations duty_free dutyfree reiseburo -reisen voyages viajes viagens turismo',
@@ -84,9 +86,10 @@ export const TRADE_WORDS: Lexicon = {
     caravan_park holiday_park rv_park suites jugendherberge ferienwohnung gite hostal albergue pousada albergo
     agriturismo nocleg- pensjonat`,
   car_hire: 'rent_a_car rentacar car_rental car_hire van_hire autovermietung autonoleggio autoverhuur',
-  shopping: `department_store dollar_store discount_store variety thrift souvenir- jewel- antique tobacco- smoke_shop
-    vape- sporting_goods sports_shop outfitters cycles bicycle- bike_shop craft_store fabrics hobbies art_supply
-    kaufhaus juwelier fahrrad- tabak- bijouterie tabac estanco bazar joyeria tabacaria tabacch- gioielleria fietsen`,
+  shopping: `department_store dollar_store discount_store variety thrift souvenir- jewel- antique tobacco-
+    smoke_shop vape- sporting_goods sports_shop outfitters cycles bicycle- bike_shop craft_store fabrics
+    hobbies art_supply kaufhaus juwelier fahrrad- tabak- bijouterie tabac estanco bazar joyeria
+    tabacaria tabacch- gioielleria fietsen shopping_centre shopping_center`,
   clothes: `clothing clothes clothier apparel fashion- menswear womenswear footwear shoe boutique lingerie bridal
     tailor alterations modehaus schuh- bekleidung vetement chaussure zapateria calzado moda roupa calcado confeccoes
     abbigliamento calzature kleding schoenen odziez- obuwie`,
@@ -125,13 +128,13 @@ export const TRADE_WORDS: Lexicon = {
   phone: `telecom- telekom- broadband wireless cellular mobilfunk telefonia telefone recarga doladowanie`,
   council_tax: `council_tax ctax borough_council district_council property_tax grundsteuer taxe_fonciere
     taxe_habitation iptu gemeentebelasting- city_council city_cou city_counc county_council
-    london_borough mbc l_b`,
+    london_borough mbc `,
   insurance: `insuranc- insur ins_prem ins_co assurance -versicherung versicher- -versicherungen krankenkasse
     mutuelle seguro segurad- assicura- verzeker- -verzekering -verzekeringen zorgverzeker- ubezpiecz- pojist-
     forsakring- forsikring-`,
   loan: 'loan student_ln lending auto_finance car_finance darlehen- ratenkredit prestamo emprestimo financiamento',
   news: 'newspaper magazine zeitung -zeitung',
-  pharmacy: `pharmac- chemist drugstore drug_store drug_mart drugs apothe- -apotheke -apotheek farmac- drogari-
+  pharmacy: `pharmac- chemist drugstore drug_store drug_mart apothe- -apotheke -apotheek farmac- drogari-
     droga parafarmac- aptek- lekarna apotek -apotek apteekki pharm phar pharma rx`,
   doctor: `dental dentist- dentistry orthodont- dds dmd medical clinic physician doctor surgery urgent_care
     physio- chiropract- osteopath- optometr- optician optical eyecare eye_care dermatolog- pediatric-
@@ -144,10 +147,11 @@ export const TRADE_WORDS: Lexicon = {
     waxing brow lashes tanning tattoo perfum- friseur- frisor- kosmetik- drogerie- parfum- nagelstudio
     coiffure coiffeur peluqueria barberia estetica barbearia cabeleire- beleza cosmetico parrucchier-
     profumeria kapper kapsalon drogist- fryzjer- drogeria kadernictvi salo aesthetic- skincare`,
-  fitness: `gym -gym fitness- -fitness crossfit yoga pilates climbing bouldering leisure_centre
-    sports_centre swimming aquatic martial_arts jiu_jitsu karate tennis squash padel athletic_club health_club
-    sportverein turnverein schwimmbad hallenbad freibad kletter- boulderhalle piscine gimnasio polideportivo palestra
-    piscina sportschool sportcentrum zwembad silownia basen plywalnia`,
+  fitness: `gym -gym fitness- -fitness crossfit yoga pilates climbing bouldering leisure_centre sports_centre
+    swimming aquatic martial_arts jiu_jitsu karate tennis squash padel athletic_club health_club
+    sportverein turnverein schwimmbad hallenbad freibad kletter- boulderhalle piscine gimnasio
+    polideportivo palestra piscina sportschool sportcentrum zwembad silownia basen plywalnia klimhal
+    boulderhal`,
   entertainment: `cinema- -cinema cine cineplex movies theatre theater -theater playhouse opera concert- comedy
     festival box_office ticketing museum -museum zoo aquarium bowling lanes karaoke arcade escape_room karting
     paintball laser_tag mini_golf trampoline skating amusement theme_park waterpark national_park state_park ski
@@ -176,22 +180,22 @@ export const LOOSE_TRADE_WORDS: Lexicon = {
     marche mercado mercato emporio sklep marke food_shop news provision`,
   restaurant: `food chinese indian italian mexican japanese korean vietnamese greek turkish lebanese asian asia
     mediterranean szechuan sichuan saigon hanoi bombay spice rice fish crab lobster ribs grille bowls
-    gourmet tasty yummy hungry bites feast lunch eat chef sabor bowl rest dragon panda_garden
-    palace_chinese taiwan taiwanese cantonese mandarin peking shanghai tokyo osaka seoul bangkok siam
+    gourmet tasty yummy hungry bites feast lunch eat chef sabor bowl rest dragon
+    taiwan taiwanese cantonese mandarin peking shanghai tokyo osaka seoul bangkok siam
     punjab himalayan nepal persian moroccan ethiopian caribbean cajun cuban peruvian brazilian indo
-    malaysian bao mie wing pork duck beef lamb egg potato pickle chilli chili pepper basil ginger garlic
+    malaysian bao mie wing pork duck beef lamb egg pickle chilli chili pepper basil ginger garlic
     lemongrass saffron tortilla salsa fork spoon plate table oven flame grilled roast recipe taste
-    flavor flavour delight eatery chez zum zur`,
+    flavor flavour eatery chez zum zur`,
   cafe: `tea cha chai bean brew sweets cookie chocolat- candy eis cream scoop sugar cake cocoa grind roasted`,
   bar: `bar lounge beer bier ales tap brewery_tap ale pint hops barrel cask whisky whiskey`,
-  public_transport: 'bus metro train transport transports transporte stn',
+  public_transport: 'bus train transport transports transporte',
   car: 'auto garage motor',
   fuel: 'gas oil gasoline',
   travel: 'travel tour',
   lodging: 'hotel -hotel hotel- inn resort lodge',
-  shopping: `store shop outlet retail mall emporium sports loja tienda magasin negozio winkel bikes bike records
+  shopping: `store shop outlet mall emporium sports loja tienda magasin negozio winkel bikes bike records
     music trading_post utilidades`,
-  education: `school college university univ academy schule universit- hochschule ecole colegio escola szkola
+  education: `school college university univ schule universit- hochschule ecole colegio escola szkola
     studierendenwerk studentenwerk`,
   rent: 'properties realty',
   water: 'water',
@@ -209,7 +213,7 @@ export const MEMO_WORDS: Lexicon = {
   rent: 'rent miete -miete loyer alquiler aluguel affitto huur czynsz hyra husleje nebenkosten hausgeld',
   mortgage: 'mortgage',
   council_tax: 'council_tax',
-  insurance: 'insurance -versicherung',
+  insurance: `insurance -versicherung -verzekering verzekering- premie`,
   loan: 'loan darlehen',
   energy: 'electricity electric strom',
   phone: 'broadband wifi airtime',
@@ -222,6 +226,7 @@ export const MEMO_WORDS: Lexicon = {
   charity: 'donation spende',
   fitness: 'gym',
   workspace: 'desk coworking',
+  parking: `parking parken`,
 };
 
 /** Where a word means something else in one country. */

@@ -53,8 +53,8 @@ class Lexicon {
       parts?.find(({ letters }) => test(letters))?.purpose;
     return (
       this.whole(word) ??
-      has(this.endings.get(word.slice(-SHORTEST_PART)), (ending) => word.endsWith(ending)) ??
-      has(this.stems.get(word.slice(0, SHORTEST_PART)), (stem) => word.startsWith(stem))
+      has(this.stems.get(word.slice(0, SHORTEST_PART)), (stem) => word.startsWith(stem)) ??
+      has(this.endings.get(word.slice(-SHORTEST_PART)), (ending) => word.endsWith(ending))
     );
   }
 

@@ -6,8 +6,8 @@ import { wordSet } from './words';
 export const FILLER = wordSet(`
   com co net org uk us usa gb gbr de fr es it nl be ie at ch pl eu europe intl
   plc ltd limited inc corp gmbh ag se sa sas sarl bv nv ab spa srl
-  store stores superstore kiosk online web internet app fil filiale sagt danke
-  purchase card payment payments pmt pymt bill billing billpay withdrawal debit subscription recurring refund order autopay
+  store stores superstore kiosk online web internet app fil filiale sagt danke dankt
+  purchase card payment payments pmt pmts pymt pymts bill billing billpay withdrawal debit subscription recurring refund order autopay
   topup des ppd id ref on cd dd clp cpm bcc bpy pac pty ltda llc ca au aus nz br canada australia kg ohg sp nr no
 `);
 
