@@ -43,18 +43,19 @@ function monthlyPurposes(
   typical: number,
 ): Purpose[] {
   const gap = daysBetween(dates.start, dates.end) / (count - 1);
-  if (count < 3 || gap < 25 || gap > 45) return [];
+  if (count < 3 || gap < 20 || gap > 60) return [];
   if (type === 'income') return ['pay', 'client_work'];
-  if (distinctAmounts > count / 2) return [];
   const size = amountMinor / count / typical;
-  if (size > 6) return ['rent', 'utilities', 'loan'];
+  if (size > 6) return ['rent', 'loan', 'utilities'];
+  if (distinctAmounts > count / 2) return [];
   return size > 0.5 ? ['utilities', 'insurance', 'subscriptions'] : ['subscriptions', 'utilities'];
 }
 
-/** Busy categories whose average transaction is near this merchant's come first. */
-function bySize(average: number, totals: readonly CategoryTotal[]): (string | null)[] {
-  const score = ({ amountMinor, count }: CategoryTotal): number =>
-    Math.log(count) - 2 * Math.abs(Math.log(amountMinor / count / average));
+/** Categories whose average transaction is near this merchant's come first, and those that the user sorts into. */
+function bySize(average: number, totals: readonly CategoryTotal[], choices: LedgerHabits['choices']): (string | null)[] {
+  const timesChosen = (id: string | null): number => choices.filter(({ categoryId }) => categoryId === id).length;
+  const score = ({ categoryId, amountMinor, count }: CategoryTotal): number =>
+    Math.log(count) / 2 + Math.log(1 + timesChosen(categoryId)) - 2 * Math.abs(Math.log(amountMinor / count / average));
   return [...totals].sort((a, b) => score(b) - score(a)).map(({ categoryId }) => categoryId);
 }
 
@@ -93,9 +94,9 @@ export function likelyFor(merchant: Unsorted, { categories, choices, totals }: L
     ofType.reduce((all, total) => all + pick(total), 0);
   const typical = sum(({ amountMinor }) => amountMinor) / sum(({ count }) => count);
   const offered = categories.filter(({ deletedAt, archived }) => !deletedAt && !archived);
-  // An unknown shop is never cash or a bank's fee, since those are recognised by their wording.
+  // An unknown shop is seldom one of these, since they are recognised by their wording or their chains.
   const guessable = new Set(
-    offered.filter((one) => one.kind === type && !['cash', 'fees', 'refund'].includes(purposeOf(one) ?? '')),
+    offered.filter((one) => one.kind === type && !['cash', 'fees', 'fuel', 'refund'].includes(purposeOf(one) ?? '')),
   );
   const find = (id: string | null): Category | never[] => offered.find((one) => one.id === id) ?? [];
 
@@ -107,7 +108,7 @@ export function likelyFor(merchant: Unsorted, { categories, choices, totals }: L
       )
       .map(({ categoryId }) => categoryId),
     ...monthlyPurposes(merchant, typical).map(place),
-    ...bySize(merchant.amountMinor / merchant.count, ofType),
+    ...bySize(merchant.amountMinor / merchant.count, ofType, choices),
     ...offered.map(({ id }) => id),
   ].flatMap(find);
 
