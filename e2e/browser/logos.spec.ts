@@ -46,9 +46,9 @@ test('the switch trades logos for category icons on every device, in one ledger'
 
   const other = await openDevice(user, '/bank');
   const preview = other.getByRole('group', { name: 'Preview' });
-  await expect(preview.getByTestId('merchant-logo')).toHaveCount(2);
+  await expect(preview.getByTestId('merchant-logo')).toHaveCount(3);
   await other.getByRole('switch', { name: /^Merchant logos/ }).click();
-  await expect(preview.getByTestId('category-icon')).toHaveCount(2);
+  await expect(preview.getByTestId('category-icon')).toHaveCount(3);
   await expect(iconOf(page, 'Spotify')).toBeVisible();
   await expect(iconOf(page, 'Zorblat')).toBeVisible();
   expect(await row(page, 'Spotify').getByText('Spotify').boundingBox()).toEqual(placeWithLogo);

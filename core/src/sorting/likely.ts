@@ -52,10 +52,17 @@ function monthlyPurposes(
 }
 
 /** Categories whose average transaction is near this merchant's come first, and those that the user sorts into. */
-function bySize(average: number, totals: readonly CategoryTotal[], choices: LedgerHabits['choices']): (string | null)[] {
-  const timesChosen = (id: string | null): number => choices.filter(({ categoryId }) => categoryId === id).length;
+function bySize(
+  average: number,
+  totals: readonly CategoryTotal[],
+  choices: LedgerHabits['choices'],
+): (string | null)[] {
+  const timesChosen = (id: string | null): number =>
+    choices.filter(({ categoryId }) => categoryId === id).length;
   const score = ({ categoryId, amountMinor, count }: CategoryTotal): number =>
-    Math.log(count) / 2 + Math.log(1 + timesChosen(categoryId)) - 2 * Math.abs(Math.log(amountMinor / count / average));
+    Math.log(count) / 2 +
+    Math.log(1 + timesChosen(categoryId)) -
+    2 * Math.abs(Math.log(amountMinor / count / average));
   return [...totals].sort((a, b) => score(b) - score(a)).map(({ categoryId }) => categoryId);
 }
 
@@ -96,7 +103,9 @@ export function likelyFor(merchant: Unsorted, { categories, choices, totals }: L
   const offered = categories.filter(({ deletedAt, archived }) => !deletedAt && !archived);
   // An unknown shop is seldom one of these, since they are recognised by their wording or their chains.
   const guessable = new Set(
-    offered.filter((one) => one.kind === type && !['cash', 'fees', 'fuel', 'refund'].includes(purposeOf(one) ?? '')),
+    offered.filter(
+      (one) => one.kind === type && !['cash', 'fees', 'fuel', 'refund'].includes(purposeOf(one) ?? ''),
+    ),
   );
   const find = (id: string | null): Category | never[] => offered.find((one) => one.id === id) ?? [];
 
