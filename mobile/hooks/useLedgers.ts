@@ -13,6 +13,11 @@ export function useLedgers(): Ledger[] {
   return useDeviceState(({ ledgers }) => ledgers);
 }
 
+/** Undefined for a ledger that the user cannot open. */
+export function useLedger(id: string | null): Ledger | undefined {
+  return useDeviceState(({ ledgers }) => (id ? ledgers.find((ledger) => ledger.id === id) : undefined));
+}
+
 /** For screens behind the guard that asks for a first ledger. */
 export function useCurrentLedger(): Ledger {
   const ledger = useDeviceState(({ currentLedger }) => currentLedger);

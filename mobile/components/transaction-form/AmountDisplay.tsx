@@ -1,21 +1,20 @@
-import { currencySignOf } from '@cashflow/core/model/typedAmount';
+import type { Ledger } from '@cashflow/core/model/rows';
 import { useRef, type ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, Platform, Pressable, StyleSheet, View, type TextInput } from 'react-native';
 import { FieldError } from '@/components/ui/form/FieldFrame';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
-import { DEVICE_LOCALE } from '@/lib/locale/device';
 import { hasLargeText, TYPE } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
-import type { TransactionDraft, TransactionValues } from '@/lib/transactions/transactionDraft';
+import { CurrencyButton } from './CurrencyButton';
+import { setShownAmount, shownAmountOf } from './shownAmount';
+import type { TransactionForm } from './transactionForm';
 import { useStrayDigits } from './useStrayDigits';
 
-type TransactionControl = Control<TransactionDraft, unknown, TransactionValues>;
-
 interface Props {
-  control: TransactionControl;
-  currency: string;
+  form: TransactionForm;
+  ledger: Ledger;
   autoFocus: boolean;
   onFocus: () => void;
   onSubmit: () => void;
@@ -24,13 +23,17 @@ interface Props {
 const LONG_AMOUNT = 10;
 
 /** A real input, for pasting and hardware keyboards, that leaves the system's keyboard closed. */
-export function AmountDisplay({ control, currency, autoFocus, onFocus, onSubmit }: Props): ReactNode {
+export function AmountDisplay({ form, ledger, autoFocus, onFocus, onSubmit }: Props): ReactNode {
+  const { control } = form;
   const colors = useColors();
   const input = useRef<TextInput>(null);
   const { field, fieldState } = useController({ control, name: 'amount' });
-  const [type, nature] = useWatch({ control, name: ['type', 'nature'] });
+  const [type, nature, foreign] = useWatch({ control, name: ['type', 'nature', 'foreign'] });
+  const { errors } = useFormState({ control, name: 'foreign' });
+  const text = shownAmountOf({ amount: field.value, foreign });
+  const error = foreign.currency ? errors.foreign?.amount : fieldState.error;
   const isGain = type === 'income' && nature !== 'transfer';
-  const variant = field.value.length > LONG_AMOUNT || hasLargeText() ? 'figure' : 'hero';
+  const variant = text.length > LONG_AMOUNT || hasLargeText() ? 'figure' : 'hero';
   const { fontSize, fontFamily, letterSpacing } = TYPE[variant];
   useStrayDigits(input);
 
@@ -42,14 +45,13 @@ export function AmountDisplay({ control, currency, autoFocus, onFocus, onSubmit 
 
   return (
     <View style={styles.display}>
-      <Pressable accessible={false} tabIndex={-1} onPress={() => input.current?.focus()} style={styles.line}>
-        <Text variant="figure" weight="semibold" tone="muted">
-          {currencySignOf(currency, DEVICE_LOCALE)}
-        </Text>
+      <View style={styles.line}>
+        <Pressable accessible={false} tabIndex={-1} onPress={() => input.current?.focus()} style={StyleSheet.absoluteFill} />
+        <CurrencyButton form={form} ledger={ledger} currency={foreign.currency ?? ledger.currency} />
         <View style={styles.box}>
           {/* An input cannot size itself to its text, so this unseen twin does. */}
           <Text aria-hidden variant={variant} numberOfLines={1} tabular style={styles.twin}>
-            {field.value || '0'}
+            {text || '0'}
           </Text>
           <Input
             ref={(node) => {
@@ -57,10 +59,10 @@ export function AmountDisplay({ control, currency, autoFocus, onFocus, onSubmit 
               field.ref(node);
             }}
             aria-label="Amount"
-            aria-invalid={fieldState.invalid}
+            aria-invalid={error !== undefined}
             placeholder="0"
-            value={field.value}
-            onChangeText={field.onChange}
+            value={text}
+            onChangeText={(typed) => setShownAmount(form, ledger.currency, typed)}
             onFocus={takeOverFromKeyboard}
             onSubmitEditing={onSubmit}
             autoFocus={autoFocus}
@@ -73,8 +75,8 @@ export function AmountDisplay({ control, currency, autoFocus, onFocus, onSubmit 
             ]}
           />
         </View>
-      </Pressable>
-      <FieldError message={fieldState.error?.message} />
+      </View>
+      <FieldError message={error?.message} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { mayChangeSideIn } from '@cashflow/core/ledgers/transferSides';
 import { statusOf } from '@cashflow/core/transactions/status';
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
@@ -11,6 +12,7 @@ import { askToConfirm } from '@/lib/feedback/confirm';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { useDeleteTransaction } from '@/hooks/useDeleteTransaction';
 import { useDevice } from '@/hooks/useDevice';
+import { useLedger } from '@/hooks/useLedgers';
 import { useMerchantName } from '@/hooks/useMerchants';
 import { useTransferMarks } from '@/hooks/useTransferMarks';
 import {
@@ -21,7 +23,7 @@ import {
   type TransactionDraft,
   type TransactionValues,
 } from '@/lib/transactions/transactionDraft';
-import { amountRule, amountText } from '@/lib/locale/money';
+import { typingIn } from '@/lib/locale/money';
 import { RefundRow } from './RefundRow';
 import { TransactionEditor } from './TransactionEditor';
 import { TransactionOrigin } from './TransactionOrigin';
@@ -42,12 +44,12 @@ export function ExistingTransactionEditor({ opened, live, ledger }: Props): Reac
   const draftFor = (transaction: Transaction): TransactionDraft =>
     draftOf(
       transaction,
-      (amountMinor) => amountText(amountMinor, ledger.currency),
+      typingIn(ledger),
       device.scope(ledger.id).book,
     );
   const [firstDraft] = useState(() => draftFor(opened));
   const [deletedHere, setDeletedHere] = useState(false);
-  const form = useZodForm(transactionSchema(amountRule(ledger.currency)), firstDraft);
+  const form = useZodForm(transactionSchema(typingIn(ledger)), firstDraft);
   const awaitsReview = statusOf(live ?? opened) === 'needs_review';
 
   // An untouched form follows the transaction. Once it is edited, nothing changes under the user's hands.
@@ -75,6 +77,7 @@ export function ExistingTransactionEditor({ opened, live, ledger }: Props): Reac
     const transaction = shown.current;
     await saveTransaction(values, {
       before: valuesOf(transaction, device.scope(ledger.id).book),
+      stored: live ?? transaction,
       also: {
         ...(awaitsReview && nature !== 'transfer' && { reviewState: 'accepted' }),
         ...(!live && { deletedAt: null }),
@@ -87,9 +90,14 @@ export function ExistingTransactionEditor({ opened, live, ledger }: Props): Reac
       await offerMerchant(transaction, values.categoryId);
   }
 
+  const { otherLedgerId, otherSideId } = live ?? opened;
+  const otherLedger = useLedger(otherLedgerId);
+  const deletesOtherSide = otherSideId !== null && mayChangeSideIn(otherLedger);
+
   async function remove(): Promise<boolean> {
     const confirmed = await askToConfirm({
       title: 'Delete this transaction?',
+      message: deletesOtherSide ? `Its side in ${otherLedger?.name} is deleted too.` : undefined,
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -103,6 +111,7 @@ export function ExistingTransactionEditor({ opened, live, ledger }: Props): Reac
       title="Edit transaction"
       form={form}
       ledger={ledger}
+      stored={live ?? opened}
       submitLabel={awaitsReview && nature !== 'transfer' ? 'Save and accept' : 'Save'}
       typeNotice={
         merchantKey &&

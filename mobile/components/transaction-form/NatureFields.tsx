@@ -1,4 +1,4 @@
-import type { Ledger } from '@cashflow/core/model/rows';
+import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FieldError } from '@/components/ui/form/FieldFrame';
@@ -17,6 +17,7 @@ import { useKeptByKind } from './useKeptByKind';
 interface Props {
   form: TransactionForm;
   ledger: Ledger;
+  stored?: Transaction;
   /** A field here has taken the system's keyboard. */
   onTyping: () => void;
   /** Goes under the type. */
@@ -29,7 +30,7 @@ const NATURES = Object.entries(NATURE_LABELS).map(([value, label]) => ({ value: 
 const UNFILED: Filing = { categoryId: null, parts: [] };
 
 /** What the transaction is, and then its categories or, for a transfer, its direction. */
-export function NatureFields({ form, ledger, onTyping, notice }: Props): ReactNode {
+export function NatureFields({ form, ledger, stored, onTyping, notice }: Props): ReactNode {
   const { control } = form;
   const categories = useRecords(ledger.id, 'category');
   const nature = useWatch({ control, name: 'nature' });
@@ -72,7 +73,7 @@ export function NatureFields({ form, ledger, onTyping, notice }: Props): ReactNo
           <SplitFields form={form} ledger={ledger} kind={kind} onTyping={onTyping} />
         </>
       ) : (
-        <TransferFields form={form} />
+        <TransferFields form={form} ledger={ledger} stored={stored} onTyping={onTyping} />
       )}
     </>
   );

@@ -11,9 +11,11 @@ import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger, useLedgers, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { showToast } from '@/lib/feedback/toast';
-import { amountRule, amountText } from '@/lib/locale/money';
+import { typingIn } from '@/lib/locale/money';
 import { goBack } from '@/lib/navigation/goBack';
 import { clearRequest, waitingRequest } from '@/lib/navigation/newTransaction';
+import { NOT_FOREIGN } from '@/lib/transactions/foreignDraft';
+import { NO_LINK } from '@/lib/transactions/linkDraft';
 import {
   blankDraft,
   draftOf,
@@ -22,6 +24,7 @@ import {
   type TransactionValues,
 } from '@/lib/transactions/transactionDraft';
 import { AlreadyImported } from './AlreadyImported';
+import { shownAmountOf } from './shownAmount';
 import { TransactionEditor } from './TransactionEditor';
 import { useSaveTransaction } from './useSaveTransaction';
 
@@ -58,12 +61,12 @@ function NewTransactionEditor({ current }: { current: Ledger }): ReactNode {
     if (!refundOf) return blankDraft(today);
     const expense = draftOf(
       refundOf,
-      (minor) => amountText(minor, ledger.currency),
+      typingIn(ledger),
       device.scope(ledger.id).book,
     );
     return { ...expense, nature: 'refund', type: 'income', date: today };
   });
-  const form = useZodForm(transactionSchema(amountRule(ledger.currency)), firstDraft);
+  const form = useZodForm(transactionSchema(typingIn(ledger)), firstDraft);
 
   function changeLedger(next: Ledger): void {
     if (next.id === ledger.id) return;
@@ -79,6 +82,11 @@ function NewTransactionEditor({ current }: { current: Ledger }): ReactNode {
       parts.map((part) => ({ ...part, categoryId: twinOf(part.categoryId) })),
     );
     form.setValue('accountId', null);
+    form.setValue('link', NO_LINK);
+    if (next.currency !== ledger.currency) {
+      form.setValue('amount', shownAmountOf(form.getValues()));
+      form.setValue('foreign', NOT_FOREIGN);
+    }
     if (date === today) form.setValue('date', dateInZone(new Date(), next.timeZone));
     setChosen(next);
   }

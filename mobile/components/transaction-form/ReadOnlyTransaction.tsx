@@ -10,14 +10,14 @@ import { Group } from '@/components/ui/Group';
 import { Money } from '@/components/ui/Money';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useBook } from '@/hooks/useLedgers';
+import { useBook, useLedger } from '@/hooks/useLedgers';
 import { dateLabel } from '@/lib/locale/dates';
-import { moneyLabel } from '@/lib/locale/money';
+import { foreignLabel, moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { NATURE_LABELS, natureOf } from '@/lib/transactions/nature';
 import { tagNamesOf } from '@/lib/transactions/transactionDraft';
-import { categoryOf, UNCATEGORISED } from '@/lib/transactions/wording';
+import { categoryOf, routeLabel, UNCATEGORISED } from '@/lib/transactions/wording';
 import { TransactionOrigin } from './TransactionOrigin';
 
 export function ReadOnlyTransaction({
@@ -33,7 +33,10 @@ export function ReadOnlyTransaction({
     const name = categoryOf(share, book)?.name ?? UNCATEGORISED;
     return all.length > 1 ? `${name}: ${moneyLabel(share.amountMinor, ledger.currency)}` : name;
   });
+  const otherLedger = useLedger(transaction.otherLedgerId);
   const facts = {
+    Paid: foreignLabel(transaction, ledger.currency),
+    'Between ledgers': transaction.otherLedgerId && routeLabel(transaction, otherLedger?.name),
     Type: nature !== transaction.type && NATURE_LABELS[nature],
     Category: nature !== 'transfer' && shares.join('\n'),
     Date: dateLabel(transaction.date, 'weekdayDayYear'),

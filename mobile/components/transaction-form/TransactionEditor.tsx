@@ -1,4 +1,4 @@
-import type { Ledger } from '@cashflow/core/model/rows';
+import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -25,12 +25,16 @@ import { AmountDisplay } from './AmountDisplay';
 import { Keypad } from './Keypad';
 import { NatureFields } from './NatureFields';
 import { NoteField } from './NoteField';
+import { RateFields } from './RateFields';
+import { setShownAmount, shownAmountOf } from './shownAmount';
 import { setAsTyped } from './transactionForm';
 import { TransactionMerchant } from './TransactionMerchant';
 
 interface Props extends FormHandlers<TransactionDraft, TransactionValues>, PropsWithChildren {
   title: string;
   ledger: Ledger;
+  /** The transaction being edited. */
+  stored?: Transaction;
   /** Left out, the form only names its ledger. */
   onChangeLedger?: (ledger: Ledger) => void;
   submitLabel?: string;
@@ -48,6 +52,7 @@ const ROOM_ABOVE_FIELDS = 120;
 export function TransactionEditor({
   title,
   ledger,
+  stored,
   onChangeLedger,
   submitLabel,
   typeNotice,
@@ -60,10 +65,11 @@ export function TransactionEditor({
   const { saving, submit, finishWith } = useFormActions(handlers);
   const { tag, account } = useBook(ledger.id).rows;
   const today = useToday(ledger);
-  const [date, accountId] = useWatch({
+  const [date, accountId, foreignCurrency] = useWatch({
     control,
-    name: ['date', 'accountId'],
+    name: ['date', 'accountId', 'foreign.currency'],
   });
+  const paidIn = foreignCurrency ?? ledger.currency;
   const accounts = account.filter(({ id, currency }) => id === accountId || currency === ledger.currency);
   const [keypadOpen, setKeypadOpen] = useState(!onDelete);
   const closeKeypad = (): void => setKeypadOpen(false);
@@ -76,10 +82,9 @@ export function TransactionEditor({
   const keyedIn = useRef(false);
   const scroller = useRef<ScrollView>(null);
   function editAmount(edit: (text: string, untouched: boolean) => string): void {
-    const text = getValues('amount');
-    setAsTyped(handlers.form, {
-      amount: edit(text, !keyedIn.current && text === formState.defaultValues?.amount),
-    });
+    const text = shownAmountOf(getValues());
+    const untouched = !keyedIn.current && text === shownAmountOf(formState.defaultValues ?? {});
+    setShownAmount(handlers.form, ledger.currency, edit(text, untouched));
     keyedIn.current = true;
     // The keys stay in view when the amount has scrolled out of it.
     scroller.current?.scrollTo({ y: 0 });
@@ -89,7 +94,7 @@ export function TransactionEditor({
   const showSuggestions = (): void =>
     scroller.current?.scrollTo({ y: fieldsTop.current - ROOM_ABOVE_FIELDS });
   const addKey = useLatestCallback((key: string) =>
-    editAmount((text, untouched) => withKey(untouched ? '' : text, key, decimalsOf(ledger.currency))),
+    editAmount((text, untouched) => withKey(untouched ? '' : text, key, decimalsOf(paidIn))),
   );
   const erase = useLatestCallback(() => editAmount((text) => text.slice(0, -1)));
   const clear = useLatestCallback(() => editAmount(() => ''));
@@ -124,23 +129,27 @@ export function TransactionEditor({
       }
       footer={
         <>
-          {keypadOpen && <Keypad currency={ledger.currency} onKey={addKey} onErase={erase} onClear={clear} />}
+          {keypadOpen && <Keypad currency={paidIn} onKey={addKey} onErase={erase} onClear={clear} />}
           <FormButtons label={submitLabel} saving={saving} onSubmit={submit} />
         </>
       }
     >
       <AmountDisplay
-        control={control}
-        currency={ledger.currency}
+        form={handlers.form}
+        ledger={ledger}
         autoFocus={!onDelete}
         onFocus={() => setKeypadOpen(true)}
         onSubmit={submit}
       />
+      {foreignCurrency && (
+        <RateFields key={foreignCurrency} form={handlers.form} currency={ledger.currency} onTyping={closeKeypad} />
+      )}
       {children}
       <NatureFields
         key={ledger.id}
         form={handlers.form}
         ledger={ledger}
+        stored={stored}
         notice={typeNotice}
         onTyping={closeKeypad}
       />

@@ -7,10 +7,13 @@ import { useDevice } from '@/hooks/useDevice';
 import { showToast } from '@/lib/feedback/toast';
 import { applyWhereMoved, wasMoved } from '@/lib/sync/rehome';
 import { transactionChanges, type TransactionValues } from '@/lib/transactions/transactionDraft';
+import { linkedChanges } from './linkedChanges';
 
 interface Saving {
   /** What the form opened with. */
   before?: TransactionValues;
+  /** The row as it is stored now. */
+  stored?: Transaction;
   /** Fields that the form does not show. */
   also?: Partial<WritableFields['transaction']>;
   /** Transfers that stop being so along with this one. */
@@ -22,10 +25,11 @@ export function useSaveTransaction(
   id: string,
 ): (values: TransactionValues, saving?: Saving) => Promise<void> {
   const device = useDevice();
-  return async (values, { before, also = {}, otherSides = [] } = {}) => {
+  return async (values, { before, stored, also = {}, otherSides = [] } = {}) => {
     const changes = [
       ...transactionChanges(values, { ...device.scope(ledgerId), id, newId: randomUUID, before }),
       ...(Object.keys(also).length > 0 ? [change('transaction', ledgerId, { id, ...also })] : []),
+      ...(await linkedChanges(device, { id, ledgerId }, values, stored)),
       ...(otherSides.length > 0 ? markTransfers(ledgerId, otherSides, false).changes : []),
     ];
     if (also.deletedAt !== null || !(await wasMoved(device.scope(ledgerId), id)))

@@ -9,9 +9,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDeviceState } from '@/hooks/useDevice';
-import { useBook } from '@/hooks/useLedgers';
+import { useBook, useLedger } from '@/hooks/useLedgers';
 import { useMerchantName } from '@/hooks/useMerchants';
-import { moneyLabel } from '@/lib/locale/money';
+import { foreignLabel, moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
@@ -49,10 +49,11 @@ export function TransactionLine({
   const book = useBook(ledger.id);
   const unsynced = useDeviceState(({ unsyncedTransactionIds }) => unsyncedTransactionIds.has(transaction.id));
   const merchantName = useMerchantName(transaction);
-  const { title, detail: filing } = transactionWords({ ...transaction, merchantName }, book);
+  const otherLedger = useLedger(transaction.otherLedgerId);
+  const { title, detail: filing } = transactionWords({ ...transaction, merchantName }, book, otherLedger?.name);
   const shown = { ...transaction, ...sharesOf(transaction).find(({ categoryId }) => categoryId === shareOf) };
   const isPart = shown.amountMinor < transaction.amountMinor;
-  const detail = [isPart && `Part of ${moneyLabel(transaction.amountMinor, ledger.currency)}`, filing]
+  const detail = [foreignLabel(transaction, ledger.currency), isPart && `Part of ${moneyLabel(transaction.amountMinor, ledger.currency)}`, filing]
     .filter(Boolean)
     .join(' · ');
   const state = hideState ? null : stateLabel(transaction);

@@ -7,6 +7,7 @@ import {
 } from '@cashflow/core/calendar/dates';
 import type { MatchingRows } from '@cashflow/core/ledgers/ledgerTransfers';
 import { DAYS_BETWEEN_SIDES, mayLink } from '@cashflow/core/ledgers/matchingRows';
+import { areTwoSides } from '@cashflow/core/ledgers/transferSides';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { linesOf } from '@cashflow/core/transactions/counting';
 import type { CategoryTotal } from '@cashflow/core/transactions/totals';
@@ -91,4 +92,10 @@ export async function rowForSide(
       order by abs(julianday(date) - julianday(${date}))`,
   );
   return rows.find(mayLink);
+}
+
+/** The row of this ledger that is kept in step with another ledger's. */
+export async function otherSideOf(scope: LedgerScope, side: Transaction): Promise<Transaction | undefined> {
+  const rows = await readTransactionsById(scope.db, side.otherSideId ? [side.otherSideId] : []);
+  return rows.find((row) => areTwoSides(side, row));
 }

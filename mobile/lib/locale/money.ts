@@ -1,3 +1,4 @@
+import type { Transaction } from '@cashflow/core/model/rows';
 import { formatMoney, formatShortAmount, type MoneyStyle } from '@cashflow/core/money/format';
 import { toTypedAmount, typedAmountField } from '@cashflow/core/model/typedAmount';
 import type { ZodType } from 'zod';
@@ -19,4 +20,16 @@ export function amountText(amountMinor: number, currency: string): string {
 /** The rule of an amount field: typed text in, minor units out. */
 export function amountRule(currency: string): ZodType<number, string> {
   return typedAmountField(currency, DEVICE_LOCALE);
+}
+
+/** How amounts of a ledger are typed on this device. */
+export function typingIn({ currency }: { currency: string }): { currency: string; locale: string } {
+  return { currency, locale: DEVICE_LOCALE };
+}
+
+/** What a transaction was in the currency that it was paid in, where that is not the ledger's. */
+export function foreignLabel({ foreignAmountMinor, foreignCurrency }: Transaction, currency: string): string | null {
+  return foreignAmountMinor && foreignCurrency && foreignCurrency !== currency
+    ? moneyLabel(foreignAmountMinor, foreignCurrency)
+    : null;
 }

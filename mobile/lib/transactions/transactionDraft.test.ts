@@ -1,4 +1,3 @@
-import { typedAmountField } from '@cashflow/core/model/typedAmount';
 import { describe, expect, it } from 'vitest';
 import { EMPTY_BOOK } from '@/lib/db/book';
 import {
@@ -57,7 +56,7 @@ describe('editing a transaction', () => {
 
 describe('the form refuses', () => {
   const problems = (fields: object) =>
-    transactionSchema(typedAmountField('EUR', 'en'))
+    transactionSchema({ currency: 'EUR', locale: 'en' })
       .safeParse({ ...blankDraft('2025-04-30'), amount: '120', ...fields })
       .error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
   const parts = (...amounts: string[]) => amounts.map((amount) => ({ categoryId: 'gifts', amount }));

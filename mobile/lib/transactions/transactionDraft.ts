@@ -6,6 +6,7 @@ import {
   type TypedMerchant,
 } from '@cashflow/core/merchants/suggestions';
 import type { Transaction } from '@cashflow/core/model/rows';
+import { toTypedAmount, typedAmountField } from '@cashflow/core/model/typedAmount';
 import { writableSchemas } from '@cashflow/core/model/writable';
 import { change, type Change } from '@cashflow/core/sync/operations';
 import { fittedParts, PARTS_TOO_LARGE, restOf, type Part } from '@cashflow/core/transactions/parts';
@@ -14,6 +15,8 @@ import { resolveTags, seenTags, typedTagsField, type TypedTags } from '@cashflow
 import * as z from 'zod';
 import type { LedgerBook } from '@/lib/db/book';
 import { changedFields } from '@/lib/sync/changedFields';
+import { foreignDraftOf, foreignField, foreignFieldsOf, NOT_FOREIGN, type ForeignDraft, type ForeignFields, type Typing } from './foreignDraft';
+import { linkValuesOf, NO_LINK, readLink, type LinkDraft, type LinkValues } from './linkDraft';
 import { natureOf, type Nature } from './nature';
 
 type Plain = Pick<Transaction, 'type' | 'categoryId' | 'date' | 'note' | 'accountId'> & { nature: Nature };
@@ -24,17 +27,20 @@ export type TransactionDraft = Plain & {
   tags: TypedTags;
   parts: TypedPart[];
   merchant: TypedMerchant;
+  foreign: ForeignDraft;
+  link: LinkDraft;
 };
 export type TransactionValues = Plain & {
   amount: number;
   tags: string[];
   parts: Part[];
   merchant: TransactionMerchant;
+  foreign: ForeignFields;
+  link: LinkValues;
 };
 
-export function transactionSchema(
-  amount: z.ZodType<number, string>,
-): z.ZodType<TransactionValues, TransactionDraft> {
+export function transactionSchema({ currency, locale }: Typing): z.ZodType<TransactionValues, TransactionDraft> {
+  const amount = typedAmountField(currency, locale);
   const part = z
     .object({ categoryId: z.string().nullable(), amount })
     .transform(({ categoryId, amount: amountMinor }) => ({ categoryId, amountMinor }));
@@ -46,6 +52,8 @@ export function transactionSchema(
       tags: typedTagsField,
       parts: z.array(part),
       merchant: typedMerchantField,
+      foreign: foreignField(locale),
+      link: z.custom<LinkDraft>(),
     })
     .superRefine(({ nature, categoryId, amount: amountMinor, parts }, context) => {
       const refuse = (message: string, ...path: (string | number)[]): void =>
@@ -54,7 +62,11 @@ export function transactionSchema(
         refuse('Choose the category that the money comes back to', 'categoryId');
       if (nature !== 'transfer' && parts.length > 0 && restOf({ amountMinor, parts }) < 0)
         refuse(PARTS_TOO_LARGE, 'parts', parts.length - 1, 'amount');
-    });
+    })
+    .transform((values, context) => ({
+      ...values,
+      link: readLink(values.nature === 'transfer' ? values.link : NO_LINK, locale, context),
+    }));
 }
 
 export function blankDraft(date: CalendarDate): TransactionDraft {
@@ -69,6 +81,8 @@ export function blankDraft(date: CalendarDate): TransactionDraft {
     accountId: null,
     tags: { names: [], draft: '' },
     merchant: { text: '', picked: null },
+    foreign: NOT_FOREIGN,
+    link: NO_LINK,
   };
 }
 
@@ -78,7 +92,8 @@ export function tagNamesOf({ tagIds }: Pick<Transaction, 'tagIds'>, book: Ledger
 
 export function valuesOf(transaction: Transaction, book: LedgerBook): TransactionValues {
   const { amountMinor: amount, type, categoryId, parts, date, note, accountId } = transaction;
-  const nature = natureOf(transaction, book);
+  // Money from another ledger is a transfer to the form, also where it counts as income.
+  const nature = transaction.otherLedgerId ? 'transfer' : natureOf(transaction, book);
   return {
     amount,
     nature,
@@ -90,17 +105,22 @@ export function valuesOf(transaction: Transaction, book: LedgerBook): Transactio
     accountId,
     tags: tagNamesOf(transaction, book),
     merchant: merchantFieldsIn(transaction),
+    foreign: foreignFieldsOf(transaction),
+    link: linkValuesOf(transaction),
   };
 }
 
 export function draftOf(
   transaction: Transaction,
-  asTyped: (amountMinor: number) => string,
+  typing: Typing,
   book: LedgerBook,
 ): TransactionDraft {
   const values = valuesOf(transaction, book);
+  const asTyped = (amountMinor: number): string => toTypedAmount(amountMinor, typing.currency, typing.locale);
   return {
     ...values,
+    foreign: foreignDraftOf(transaction, typing),
+    link: { ...NO_LINK, ledgerId: transaction.otherLedgerId },
     amount: asTyped(values.amount),
     parts: fittedParts(transaction).map(({ categoryId, amountMinor }) => ({
       categoryId,
@@ -136,13 +156,14 @@ export function transactionChanges(
   values: TransactionValues,
   { id, ledgerId, book, newId, before }: Target,
 ): Change[] {
-  const { amount, tags, nature, merchant, ...plain } = before ? changedFields(before, values) : values;
+  const { amount, tags, nature, merchant, foreign, link, ...plain } = before ? changedFields(before, values) : values;
   const tagging = tags && resolveTags(tags, ledgerId, book.rows.tag, newId);
   const isTransfer = transferChange(values, before);
   const fields = {
     ...plain,
     ...((before ?? merchant?.merchantKey) && merchant),
     ...(amount && { amountMinor: amount }),
+    ...(foreign && (before ?? foreign.foreignCurrency) && { ...foreign, amountMinor: values.amount }),
     ...(tagging && { tagIds: tagging.tagIds }),
     ...(tagging && before && seenTags(before.tags, book.rows.tag)),
     ...(isTransfer !== undefined && (isTransfer ? TRANSFER_STATES : NOT_TRANSFER_STATES)),

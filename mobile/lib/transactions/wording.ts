@@ -15,6 +15,11 @@ export function categoryOf(
   return book.categoriesById.get(categoryId ?? '');
 }
 
+/** For one side of a transfer between ledgers. Only the other ledger's members know its name. */
+export function routeLabel({ type }: Pick<Transaction, 'type'>, otherLedgerName = 'another ledger'): string {
+  return `${type === 'income' ? 'From' : 'To'} ${otherLedgerName}`;
+}
+
 /** Where a transaction is filed: its categories, or for a transfer the way that the money went. */
 function filingOf(transaction: Transaction, book: LedgerBook): string {
   if (transaction.isTransfer) return transaction.type === 'income' ? 'Moved in' : 'Moved out';
@@ -27,10 +32,13 @@ function filingOf(transaction: Transaction, book: LedgerBook): string {
 export function transactionWords(
   transaction: Transaction,
   book: LedgerBook,
+  otherLedgerName?: string,
 ): { title: string; detail: string } {
   const filing = filingOf(transaction, book);
-  const title = transaction.merchantName || transaction.note || filing;
+  const route = transaction.otherLedgerId && routeLabel(transaction, otherLedgerName);
+  const title = transaction.merchantName || transaction.note || route || filing;
   const details = [
+    route,
     isRefund(transaction.type, categoryOf(transaction, book)?.kind) && !transaction.isTransfer && 'Refund',
     !transaction.isTransfer && filing,
     transaction.note,
