@@ -46,7 +46,12 @@ export function AmountDisplay({ form, ledger, autoFocus, onFocus, onSubmit }: Pr
   return (
     <View style={styles.display}>
       <View style={styles.line}>
-        <Pressable accessible={false} tabIndex={-1} onPress={() => input.current?.focus()} style={StyleSheet.absoluteFill} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => input.current?.focus()}
+          style={StyleSheet.absoluteFill}
+        />
         <CurrencyButton form={form} ledger={ledger} currency={foreign.currency ?? ledger.currency} />
         <View style={styles.box}>
           {/* An input cannot size itself to its text, so this unseen twin does. */}

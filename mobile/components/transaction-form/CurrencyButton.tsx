@@ -26,14 +26,19 @@ interface Props {
 /** The sign before the amount. It opens the other currencies, those that the ledger has a rate for first. */
 export function CurrencyButton({ form, ledger, currency }: Props): ReactNode {
   const [open, setOpen] = useState(false);
-  const { data: rates = {} } = useLedgerQuery(ledger.id, ['rememberedRates'], rememberedRates, { enabled: open });
+  const { data: rates = {} } = useLedgerQuery(ledger.id, ['rememberedRates'], rememberedRates, {
+    enabled: open,
+  });
   const rateOf = (code: string): string => toTypedRate(rates[code] ?? '', DEVICE_LOCALE);
   const subtitleOf = (code: string): string =>
     code === ledger.currency ? 'This ledger’s' : `1 ${code} = ${rateOf(code)} ${ledger.currency}`;
   const known = [...new Set([ledger.currency, ...Object.keys(rates)])];
   const options = [
     ...known.flatMap((code) =>
-      CURRENCY_OPTIONS.filter(({ value }) => value === code).map((option) => ({ ...option, subtitle: subtitleOf(code) })),
+      CURRENCY_OPTIONS.filter(({ value }) => value === code).map((option) => ({
+        ...option,
+        subtitle: subtitleOf(code),
+      })),
     ),
     ...CURRENCY_OPTIONS.filter(({ value }) => !known.includes(value)),
   ];
@@ -53,7 +58,14 @@ export function CurrencyButton({ form, ledger, currency }: Props): ReactNode {
           {currencySignOf(currency, DEVICE_LOCALE)}
         </Text>
       </Touchable>
-      <OptionSheet open={open} onClose={() => setOpen(false)} title="Paid in" options={options} value={currency} onChange={choose} />
+      <OptionSheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title="Paid in"
+        options={options}
+        value={currency}
+        onChange={choose}
+      />
     </>
   );
 }

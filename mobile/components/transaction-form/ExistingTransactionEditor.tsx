@@ -42,11 +42,7 @@ export function ExistingTransactionEditor({ opened, live, ledger }: Props): Reac
   const saveTransaction = useSaveTransaction(ledger.id, id);
   const deleteTransaction = useDeleteTransaction();
   const draftFor = (transaction: Transaction): TransactionDraft =>
-    draftOf(
-      transaction,
-      typingIn(ledger),
-      device.scope(ledger.id).book,
-    );
+    draftOf(transaction, typingIn(ledger), device.scope(ledger.id).book);
   const [firstDraft] = useState(() => draftFor(opened));
   const [deletedHere, setDeletedHere] = useState(false);
   const form = useZodForm(transactionSchema(typingIn(ledger)), firstDraft);

@@ -59,11 +59,7 @@ function NewTransactionEditor({ current }: { current: Ledger }): ReactNode {
   useEffect(clearRequest, []);
   const [firstDraft] = useState((): TransactionDraft => {
     if (!refundOf) return blankDraft(today);
-    const expense = draftOf(
-      refundOf,
-      typingIn(ledger),
-      device.scope(ledger.id).book,
-    );
+    const expense = draftOf(refundOf, typingIn(ledger), device.scope(ledger.id).book);
     return { ...expense, nature: 'refund', type: 'income', date: today };
   });
   const form = useZodForm(transactionSchema(typingIn(ledger)), firstDraft);

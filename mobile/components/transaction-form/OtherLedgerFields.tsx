@@ -41,14 +41,19 @@ export function OtherLedgerFields({ form, ledger, otherLedgerId, stored, onTypin
   const otherBook = useBook(otherLedgerId);
   const currency = other?.currency ?? ledger.currency;
   const linked = keepsLink(stored, type, otherLedgerId) ? stored : undefined;
-  const wanted = { type: oppositeOf(type), date, amountMinor: amountRule(currency).safeParse(link.other?.amount ?? amount).data ?? 0 };
+  const wanted = {
+    type: oppositeOf(type),
+    date,
+    amountMinor: amountRule(currency).safeParse(link.other?.amount ?? amount).data ?? 0,
+  };
   const { data: there } = useLedgerQuery(otherLedgerId, ['otherSide', linked?.id ?? wanted], (scope) =>
     linked ? otherSideOf(scope, linked) : rowForSide(scope, wanted),
   );
   const reachesOther = mayChangeSideIn(other) && (!linked || there !== undefined);
   const set = (changed: Partial<LinkDraft>): void => setAsTyped(form, { link: { ...link, ...changed } });
 
-  const [receiver, arrival] = type === 'income' ? [ledger, stored] : [other, link.addsRow ? undefined : there];
+  const [receiver, arrival] =
+    type === 'income' ? [ledger, stored] : [other, link.addsRow ? undefined : there];
   const categories = useRecords(receiver?.id ?? '', 'category').filter(
     ({ id, kind, archived }) => kind === 'income' && (!archived || id === arrival?.categoryId),
   );
@@ -90,7 +95,11 @@ export function OtherLedgerFields({ form, ledger, otherLedgerId, stored, onTypin
       {(type === 'income' || reachesOther) && (
         <SwitchRow
           title={`Income in ${receiver?.name}`}
-          subtitle={income.counts ? 'All ledgers still leaves it out.' : 'For your own pay. Otherwise neither side counts.'}
+          subtitle={
+            income.counts
+              ? 'All ledgers still leaves it out.'
+              : 'For your own pay. Otherwise neither side counts.'
+          }
           value={income.counts}
           onChange={(counts) => set({ income: { ...income, counts } })}
         />

@@ -30,7 +30,15 @@ export function RateFields({ form, currency, onTyping }: Props): ReactNode {
     const amountMinor = amountRule(currency).safeParse(amount).data ?? 0;
     const label = `${moneyLabel(amountMinor, currency)} at ${foreign.rate}`;
     return (
-      <Button compact kind="text" icon="swap-horizontal" label={label} aria-label={`${label}. Change the rate`} onPress={() => setOpen(true)} style={styles.line} />
+      <Button
+        compact
+        kind="text"
+        icon="swap-horizontal"
+        label={label}
+        aria-label={`${label}. Change the rate`}
+        onPress={() => setOpen(true)}
+        style={styles.line}
+      />
     );
   }
   const typing = { inputMode: 'decimal', autoComplete: 'off', onFocus: onTyping } as const;

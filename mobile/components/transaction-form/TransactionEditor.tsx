@@ -142,7 +142,12 @@ export function TransactionEditor({
         onSubmit={submit}
       />
       {foreignCurrency && (
-        <RateFields key={foreignCurrency} form={handlers.form} currency={ledger.currency} onTyping={closeKeypad} />
+        <RateFields
+          key={foreignCurrency}
+          form={handlers.form}
+          currency={ledger.currency}
+          onTyping={closeKeypad}
+        />
       )}
       {children}
       <NatureFields

@@ -28,7 +28,13 @@ export function TransferFields({ form, ledger, stored, onTyping }: Props): React
   const [type, link] = useWatch({ control: form.control, name: ['type', 'link'] });
   const others = useWritableLedgers().filter(({ id }) => id !== ledger.id);
   const details = link.ledgerId && (
-    <OtherLedgerFields form={form} ledger={ledger} otherLedgerId={link.ledgerId} stored={stored} onTyping={onTyping} />
+    <OtherLedgerFields
+      form={form}
+      ledger={ledger}
+      otherLedgerId={link.ledgerId}
+      stored={stored}
+      onTyping={onTyping}
+    />
   );
   if (keepsLink(stored, type, link.ledgerId)) return details;
 
@@ -36,7 +42,10 @@ export function TransferFields({ form, ledger, stored, onTyping }: Props): React
     const { currency = ledger.currency } = others.find(({ id }) => id === ledgerId) ?? {};
     const needsAmount = currency !== ledger.currency && !keepsLink(stored, direction, ledgerId);
     const amount = link.other?.currency === currency ? link.other.amount : '';
-    setAsTyped(form, { type: direction, link: { ...NO_LINK, ledgerId, other: needsAmount ? { amount, currency } : null } });
+    setAsTyped(form, {
+      type: direction,
+      link: { ...NO_LINK, ledgerId, other: needsAmount ? { amount, currency } : null },
+    });
   }
 
   return (
@@ -52,7 +61,10 @@ export function TransferFields({ form, ledger, stored, onTyping }: Props): React
         <Group>
           <OptionRow
             label={type === 'expense' ? 'To' : 'From'}
-            options={[{ value: null, label: 'Another account', subtitle: `Within ${ledger.name}` }, ...others.map(ledgerOption)]}
+            options={[
+              { value: null, label: 'Another account', subtitle: `Within ${ledger.name}` },
+              ...others.map(ledgerOption),
+            ]}
             value={link.ledgerId}
             onChange={(ledgerId) => choose(type, ledgerId)}
           />
@@ -60,7 +72,8 @@ export function TransferFields({ form, ledger, stored, onTyping }: Props): React
       )}
       {details || (
         <Text variant="caption" tone="muted" align="center">
-          Money between your own accounts, such as savings or a card repayment, is neither income nor spending.
+          Money between your own accounts, such as savings or a card repayment, is neither income nor
+          spending.
         </Text>
       )}
     </>

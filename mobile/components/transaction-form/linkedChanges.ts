@@ -17,7 +17,9 @@ async function leftBehind(device: Device, side: Transaction): Promise<Change[]> 
     confirmLabel: 'Remove',
     cancelLabel: 'Keep',
   });
-  return removes ? [change('transaction', side.ledgerId, { id: side.id, deletedAt: new Date().toISOString() })] : [];
+  return removes
+    ? [change('transaction', side.ledgerId, { id: side.id, deletedAt: new Date().toISOString() })]
+    : [];
 }
 
 /** What saving the form does to a transfer between ledgers. It goes after the row's own changes. */
@@ -27,10 +29,18 @@ export async function linkedChanges(
   { nature, link, type, amount: amountMinor, date, note }: TransactionValues,
   stored: Transaction | undefined,
 ): Promise<Change[]> {
-  const edit = { own: { id, ledgerId, type, amountMinor, date, note }, isTransfer: nature === 'transfer', link, stored };
-  const side = stored?.otherLedgerId ? await otherSideOf(device.scope(stored.otherLedgerId), stored) : undefined;
+  const edit = {
+    own: { id, ledgerId, type, amountMinor, date, note },
+    isTransfer: nature === 'transfer',
+    link,
+    stored,
+  };
+  const side = stored?.otherLedgerId
+    ? await otherSideOf(device.scope(stored.otherLedgerId), stored)
+    : undefined;
   if (keepsLink(stored, type, link.ledgerId)) return linkEditChanges({ ...edit, other: side });
   const wanted = { type: oppositeOf(type), amountMinor: link.otherAmountMinor ?? amountMinor, date };
-  const other = link.ledgerId && !link.addsRow ? await rowForSide(device.scope(link.ledgerId), wanted) : undefined;
+  const other =
+    link.ledgerId && !link.addsRow ? await rowForSide(device.scope(link.ledgerId), wanted) : undefined;
   return [...linkEditChanges({ ...edit, other }), ...(side ? await leftBehind(device, side) : [])];
 }

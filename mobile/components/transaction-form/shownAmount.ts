@@ -4,7 +4,13 @@ import { setAsTyped, type TransactionForm } from './transactionForm';
 
 // The form's large figure is what was paid, in whichever currency that was. `amount` is always in the ledger's.
 
-export function shownAmountOf({ amount, foreign }: { amount?: string; foreign?: Partial<ForeignDraft> }): string {
+export function shownAmountOf({
+  amount,
+  foreign,
+}: {
+  amount?: string;
+  foreign?: Partial<ForeignDraft>;
+}): string {
   return (foreign?.currency ? foreign.amount : amount) ?? '';
 }
 

@@ -50,10 +50,18 @@ export function TransactionLine({
   const unsynced = useDeviceState(({ unsyncedTransactionIds }) => unsyncedTransactionIds.has(transaction.id));
   const merchantName = useMerchantName(transaction);
   const otherLedger = useLedger(transaction.otherLedgerId);
-  const { title, detail: filing } = transactionWords({ ...transaction, merchantName }, book, otherLedger?.name);
+  const { title, detail: filing } = transactionWords(
+    { ...transaction, merchantName },
+    book,
+    otherLedger?.name,
+  );
   const shown = { ...transaction, ...sharesOf(transaction).find(({ categoryId }) => categoryId === shareOf) };
   const isPart = shown.amountMinor < transaction.amountMinor;
-  const detail = [foreignLabel(transaction, ledger.currency), isPart && `Part of ${moneyLabel(transaction.amountMinor, ledger.currency)}`, filing]
+  const detail = [
+    foreignLabel(transaction, ledger.currency),
+    isPart && `Part of ${moneyLabel(transaction.amountMinor, ledger.currency)}`,
+    filing,
+  ]
     .filter(Boolean)
     .join(' · ');
   const state = hideState ? null : stateLabel(transaction);

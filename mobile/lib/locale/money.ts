@@ -28,7 +28,10 @@ export function typingIn({ currency }: { currency: string }): { currency: string
 }
 
 /** What a transaction was in the currency that it was paid in, where that is not the ledger's. */
-export function foreignLabel({ foreignAmountMinor, foreignCurrency }: Transaction, currency: string): string | null {
+export function foreignLabel(
+  { foreignAmountMinor, foreignCurrency }: Transaction,
+  currency: string,
+): string | null {
   return foreignAmountMinor && foreignCurrency && foreignCurrency !== currency
     ? moneyLabel(foreignAmountMinor, foreignCurrency)
     : null;

@@ -33,7 +33,11 @@ export function foreignField(locale: string): z.ZodType<ForeignFields, ForeignDr
   });
 }
 
-export function foreignFieldsOf({ foreignCurrency, foreignAmountMinor, exchangeRate }: Transaction): ForeignFields {
+export function foreignFieldsOf({
+  foreignCurrency,
+  foreignAmountMinor,
+  exchangeRate,
+}: Transaction): ForeignFields {
   return { foreignCurrency, foreignAmountMinor, exchangeRate };
 }
 
@@ -43,19 +47,32 @@ export function foreignDraftOf(transaction: Transaction, { currency, locale }: T
   // The amount can have been changed without the rate, by a script or a bank.
   const holds = exchangeRate && convertAmount(paidMinor, paidIn, currency, exchangeRate) === amountMinor;
   const rate = holds ? exchangeRate : impliedRate(paidMinor, paidIn, amountMinor, currency);
-  return { currency: paidIn, amount: toTypedAmount(paidMinor, paidIn, locale), rate: toTypedRate(rate, locale) };
+  return {
+    currency: paidIn,
+    amount: toTypedAmount(paidMinor, paidIn, locale),
+    rate: toTypedRate(rate, locale),
+  };
 }
 
 /** What it comes to in the ledger's currency, as typed text. Empty until both figures can be read. */
 export function convertedText(foreign: ForeignDraft, { currency, locale }: Typing): string {
-  const { foreignCurrency, foreignAmountMinor, exchangeRate } = foreignField(locale).safeParse(foreign).data ?? {};
+  const { foreignCurrency, foreignAmountMinor, exchangeRate } =
+    foreignField(locale).safeParse(foreign).data ?? {};
   return foreignCurrency && foreignAmountMinor && exchangeRate
-    ? toTypedAmount(convertAmount(foreignAmountMinor, foreignCurrency, currency, exchangeRate), currency, locale)
+    ? toTypedAmount(
+        convertAmount(foreignAmountMinor, foreignCurrency, currency, exchangeRate),
+        currency,
+        locale,
+      )
     : '';
 }
 
 /** The rate at which it comes to this amount. Undefined until both amounts can be read. */
-export function rateTextFor(foreign: ForeignDraft, amount: string, { currency, locale }: Typing): string | undefined {
+export function rateTextFor(
+  foreign: ForeignDraft,
+  amount: string,
+  { currency, locale }: Typing,
+): string | undefined {
   if (!foreign.currency) return undefined;
   const paidMinor = typedAmountField(foreign.currency, locale).safeParse(foreign.amount).data;
   const amountMinor = typedAmountField(currency, locale).safeParse(amount).data;

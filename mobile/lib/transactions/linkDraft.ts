@@ -1,4 +1,9 @@
-import { arrivalStates, linkChanges, newSideId, type SideDraft } from '@cashflow/core/ledgers/ledgerTransfers';
+import {
+  arrivalStates,
+  linkChanges,
+  newSideId,
+  type SideDraft,
+} from '@cashflow/core/ledgers/ledgerTransfers';
 import { UNLINKED } from '@cashflow/core/ledgers/transferSides';
 import type { Direction, Transaction } from '@cashflow/core/model/rows';
 import { typedAmountField } from '@cashflow/core/model/typedAmount';
@@ -27,14 +32,23 @@ export function linkValuesOf({ otherLedgerId }: Transaction): LinkValues {
   return { ledgerId: otherLedgerId, otherAmountMinor: null, income: null, addsRow: false };
 }
 
-export function readLink({ other, ...link }: LinkDraft, locale: string, context: z.RefinementCtx): LinkValues {
+export function readLink(
+  { other, ...link }: LinkDraft,
+  locale: string,
+  context: z.RefinementCtx,
+): LinkValues {
   const amount = other && typedAmountField(other.currency, locale).safeParse(other.amount);
-  if (amount?.error) context.addIssue({ code: 'custom', message: amount.error.issues[0]?.message, path: ['link'] });
+  if (amount?.error)
+    context.addIssue({ code: 'custom', message: amount.error.issues[0]?.message, path: ['link'] });
   return { ...link, otherAmountMinor: amount?.data ?? null };
 }
 
 /** Whether the form still describes the transfer that the row is a side of. */
-export function keepsLink(stored: Transaction | undefined, type: Direction, ledgerId: string | null): boolean {
+export function keepsLink(
+  stored: Transaction | undefined,
+  type: Direction,
+  ledgerId: string | null,
+): boolean {
   return ledgerId !== null && stored?.otherLedgerId === ledgerId && stored.type === type;
 }
 
@@ -60,7 +74,9 @@ export function linkEditChanges({ own, isTransfer, link, stored, other }: LinkEd
   if (keepsLink(stored, own.type, ledgerId)) {
     return [
       ...(otherAmountMinor ? set(other, { amountMinor: otherAmountMinor }) : []),
-      ...(income ? set(own.type === 'income' ? own : other, { ...arrivalStates(income.counts), ...filing }) : []),
+      ...(income
+        ? set(own.type === 'income' ? own : other, { ...arrivalStates(income.counts), ...filing })
+        : []),
     ];
   }
   const there: SideDraft = other ?? {

@@ -15,7 +15,15 @@ import { resolveTags, seenTags, typedTagsField, type TypedTags } from '@cashflow
 import * as z from 'zod';
 import type { LedgerBook } from '@/lib/db/book';
 import { changedFields } from '@/lib/sync/changedFields';
-import { foreignDraftOf, foreignField, foreignFieldsOf, NOT_FOREIGN, type ForeignDraft, type ForeignFields, type Typing } from './foreignDraft';
+import {
+  foreignDraftOf,
+  foreignField,
+  foreignFieldsOf,
+  NOT_FOREIGN,
+  type ForeignDraft,
+  type ForeignFields,
+  type Typing,
+} from './foreignDraft';
 import { linkValuesOf, NO_LINK, readLink, type LinkDraft, type LinkValues } from './linkDraft';
 import { natureOf, type Nature } from './nature';
 
@@ -39,7 +47,10 @@ export type TransactionValues = Plain & {
   link: LinkValues;
 };
 
-export function transactionSchema({ currency, locale }: Typing): z.ZodType<TransactionValues, TransactionDraft> {
+export function transactionSchema({
+  currency,
+  locale,
+}: Typing): z.ZodType<TransactionValues, TransactionDraft> {
   const amount = typedAmountField(currency, locale);
   const part = z
     .object({ categoryId: z.string().nullable(), amount })
@@ -110,11 +121,7 @@ export function valuesOf(transaction: Transaction, book: LedgerBook): Transactio
   };
 }
 
-export function draftOf(
-  transaction: Transaction,
-  typing: Typing,
-  book: LedgerBook,
-): TransactionDraft {
+export function draftOf(transaction: Transaction, typing: Typing, book: LedgerBook): TransactionDraft {
   const values = valuesOf(transaction, book);
   const asTyped = (amountMinor: number): string => toTypedAmount(amountMinor, typing.currency, typing.locale);
   return {
@@ -156,7 +163,9 @@ export function transactionChanges(
   values: TransactionValues,
   { id, ledgerId, book, newId, before }: Target,
 ): Change[] {
-  const { amount, tags, nature, merchant, foreign, link, ...plain } = before ? changedFields(before, values) : values;
+  const { amount, tags, nature, merchant, foreign, link, ...plain } = before
+    ? changedFields(before, values)
+    : values;
   const tagging = tags && resolveTags(tags, ledgerId, book.rows.tag, newId);
   const isTransfer = transferChange(values, before);
   const fields = {

@@ -11,6 +11,7 @@ import { badInput } from '../../platform/errors';
 import { inBatches } from '../../writes/store';
 import { splitParts } from '../export/partsCell';
 import type { ExportedRow, ExportedRows } from './readExport';
+import { relinkTransfers } from './relink';
 
 type Row = ExportedRow & { id: string };
 
@@ -102,6 +103,7 @@ async function renumberLedger(
   place: number,
   own: Record<LedgerKind, ExportedRow[]>,
   userIds: ReadonlyMap<unknown, string>,
+  sideIds: Map<unknown, string>,
 ): Promise<NewLedger> {
   const ledger = { ...checkerOf('ledger')(source, place), id: randomUUID() } as Row;
   own.category.push(...deletedCategoriesOf(own));
@@ -112,6 +114,10 @@ async function renumberLedger(
       newIds.set(id, randomUUID());
     }
   }
+
+  sideIds.set(source.id, ledger.id);
+  for (const { id, otherSideId } of own.transaction)
+    if (id && otherSideId) sideIds.set(id, newIds.get(id) as string);
 
   const rows = Object.fromEntries(LEDGER_KINDS.map((kind) => [kind, [] as Row[]])) as NewLedger['rows'];
   for (const kind of IMPORTED_KINDS) {
@@ -149,7 +155,10 @@ export async function renumber(exported: ExportedRows, userId: string): Promise<
   }
   const userIds = new Map([[exported.user[0]?.id ?? userId, userId]]);
   const made: NewLedger[] = [];
+  // The new ids of the ledgers, and of the rows that another ledger's row may name.
+  const sideIds = new Map<unknown, string>();
   for (const [place, source] of exported.ledger.entries())
-    made.push(await renumberLedger(source, place, byLedger.get(source.id) ?? empty(), userIds));
+    made.push(await renumberLedger(source, place, byLedger.get(source.id) ?? empty(), userIds, sideIds));
+  for (const { rows } of made) relinkTransfers(rows.transaction, sideIds);
   return made;
 }

@@ -158,22 +158,31 @@ test('deleting a ledger leaves the other side standing, and free to edit', async
   ]);
 });
 
-test.each(['json', 'csv'])('an export as %s comes back linked, and never with the original', async (format) => {
-  const { owner, home, id, path, draw, both } = await twoLedgers();
-  await owner.put(path, draw);
-  const paid = { foreignCurrency: 'GBP', foreignAmountMinor: 68_376, exchangeRate: '1.17' };
-  await owner.put(`/transactions/${id}`, paid);
-  const before = await both();
-  async function copy(query = '') {
-    const body = await (await owner.fetch(`/export?format=${format}${query}`)).arrayBuffer();
-    const reply = await owner.fetch('/ledgers/import', { method: 'POST', body, headers: { 'content-type': 'application/octet-stream' } });
-    const { ledgers } = await reply.json();
-    return (await Promise.all(ledgers.map((ledger) => owner.rows(ledger.id, 'transaction')))).flat();
-  }
+test.each(['json', 'csv'])(
+  'an export as %s comes back linked, and never with the original',
+  async (format) => {
+    const { owner, home, id, path, draw, both } = await twoLedgers();
+    await owner.put(path, draw);
+    const paid = { foreignCurrency: 'GBP', foreignAmountMinor: 68_376, exchangeRate: '1.17' };
+    await owner.put(`/transactions/${id}`, paid);
+    const before = await both();
+    async function copy(query = '') {
+      const body = await (await owner.fetch(`/export?format=${format}${query}`)).arrayBuffer();
+      const reply = await owner.fetch('/ledgers/import', {
+        method: 'POST',
+        body,
+        headers: { 'content-type': 'application/octet-stream' },
+      });
+      const { ledgers } = await reply.json();
+      return (await Promise.all(ledgers.map((ledger) => owner.rows(ledger.id, 'transaction')))).flat();
+    }
 
-  const [from, to] = await copy();
-  expect(from).toMatchObject({ ...paid, otherLedgerId: to.ledgerId, otherSideId: to.id });
-  expect(await owner.put(`/ledger-transfers/${to.id}`, { amountMinor: 5 })).toMatchObject({ from: { id: from.id, amountMinor: 5 } });
-  expect(await copy(`&ledgerId=${home.id}`)).toMatchObject([{ isTransfer: true, otherSideId: null }]);
-  expect(await both()).toEqual(before);
-});
+    const [from, to] = await copy();
+    expect(from).toMatchObject({ ...paid, otherLedgerId: to.ledgerId, otherSideId: to.id });
+    expect(await owner.put(`/ledger-transfers/${to.id}`, { amountMinor: 5 })).toMatchObject({
+      from: { id: from.id, amountMinor: 5 },
+    });
+    expect(await copy(`&ledgerId=${home.id}`)).toMatchObject([{ isTransfer: true, otherSideId: null }]);
+    expect(await both()).toEqual(before);
+  },
+);

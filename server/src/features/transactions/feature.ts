@@ -7,6 +7,7 @@ import { badInput } from '../../platform/errors';
 import type { Feature } from '../../platform/services';
 import { addRowRoutes } from '../../writes/rowRoutes';
 import { forgetBankDeletions } from './bankDeletions';
+import { requireWholeForeignAmount } from './foreignAmounts';
 import { keepTransfersSetAside } from './transfers';
 
 const STATES_OF: Record<TransactionStatus, Partial<Transaction>> = {
@@ -40,6 +41,7 @@ export const transactions: Feature = {
     transaction: {
       before(write, edits) {
         edits.forEach(keepTransfersSetAside);
+        edits.forEach(requireWholeForeignAmount);
         forgetBankDeletions(edits);
       },
     },
