@@ -1,3 +1,4 @@
+import { PALETTE } from '@cashflow/core/ledgers/categorySets';
 import type { Category } from '@cashflow/core/model/rows';
 import {
   NEW_CATEGORY,
@@ -30,7 +31,7 @@ function targetsFor(
 ): Option<string>[] {
   const offered = categories.filter(({ id, archived }) => !archived || id === target);
   return [
-    { value: NEW_CATEGORY, label: `New: ${asNew.name}`, icon: asNew.icon },
+    { value: NEW_CATEGORY, label: `New: ${asNew.name}`, icon: asNew.icon, iconColor: PALETTE.slate },
     ...[...offered.filter((one) => one.kind === kind), ...offered.filter((one) => one.kind !== kind)].map(
       (one) => ({
         value: one.id,
@@ -40,7 +41,12 @@ function targetsFor(
         iconColor: one.color,
       }),
     ),
-    { value: NO_CATEGORY, label: 'Sort by merchant instead', icon: 'storefront-outline' },
+    {
+      value: NO_CATEGORY,
+      label: 'Sort by merchant instead',
+      icon: 'storefront-outline',
+      iconColor: PALETTE.slate,
+    },
   ];
 }
 

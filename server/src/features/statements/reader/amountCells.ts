@@ -76,6 +76,9 @@ export function magnitudeOf(
   currency: string,
   fileMark?: DecimalMark,
 ): Magnitude | Refusal {
+  // Nearly every amount is plain decimal text already.
+  const plain = amount.mark === 'point' ? fromDecimalText(amount.figure, currency) : null;
+  if (plain !== null && plain <= MAX_AMOUNT_MINOR) return { minor: plain, rounded: false };
   const mark = amount.mark === 'either' ? fileMark : amount.mark;
   const [whole = '', fraction = ''] = mark
     ? amount.figure.split(mark === 'comma' ? ',' : '.')

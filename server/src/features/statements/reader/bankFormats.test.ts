@@ -89,6 +89,22 @@ it.each([
     ],
   ],
   [
+    'net sides beside a gross amount and a fee',
+    [
+      'DATE,DESCRIPTION,NET_CREDIT_AMOUNT,NET_DEBIT_AMOUNT,GROSS_AMOUNT,FEE_AMOUNT',
+      '2025-01-15,Bakery,0.00,4.50,-4.50,0.00',
+      '2025-01-16,Acme,2500.00,0.00,2600.00,-100.00',
+    ],
+  ],
+  [
+    'a delimiter after every row',
+    ['Date,Name,Credit,Debit', '2025-01-15,Bakery,0,4.50,', '2025-01-16,Acme,2500,0.00,'],
+  ],
+  [
+    'both sides in the credit column',
+    ['Date,Name,Credit,Debit', '2025-01-15,Bakery,4.50Dr,', '2025-01-16,Acme,2500.00Cr,'],
+  ],
+  [
     'account numbers under Counterparty',
     [
       'Date;Amount;Counterparty;Name',

@@ -27,7 +27,7 @@ export const describeColumn = ({ index, heading, cells }: Profile): StatementCol
 const QUESTIONS: Partial<Record<ColumnRole, string>> = {
   date: 'No column looks like a date. Which one is it?',
   amount: 'The file does not show which column is the amount. Which one is it?',
-  moneyOut: 'Two columns hold amounts. Which one is money out?',
+  moneyOut: 'Several columns hold amounts. Which one is money out?',
 };
 
 function ask(choice: ColumnRole, candidates: Profile[]): StatementQuestion {

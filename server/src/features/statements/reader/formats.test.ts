@@ -164,6 +164,11 @@ describe('the encoding', () => {
     });
   });
 
+  it.each(['utf-8', 'windows-1252'])('is found to be %s by an accent far into the file', async (encoding) => {
+    const text = `Date,Amount,Payee\n${`2025-01-02,-1.00,${'Shop '.repeat(40)}\n`.repeat(2000)}2025-01-03,-1.00,Café`;
+    expect((await read(iconv.encode(text, encoding))).rows.at(-1)?.text).toBe('Café');
+  });
+
   it('can be picked', async () => {
     const { rows } = await read(file('Φούρνος', 'windows-1253'), { choices: { encoding: 'windows-1253' } });
     expect(rows[0]?.text).toBe('Φούρνος');

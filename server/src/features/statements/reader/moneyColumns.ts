@@ -87,13 +87,13 @@ function byHeading(free: Profile[], currency: string): MoneyColumns & { tied?: P
   for (const columns of [inCurrency, notForeign, free]) {
     const [[moneyOut], [moneyIn]] = [bestNamed(columns, 'moneyOut'), bestNamed(columns, 'moneyIn')];
     const [amount, ...rivals] = bestNamed(columns, 'amount');
-    // Two sides that are both filled in a row are the statement's totals.
-    if (
+    // Two sides that are both filled in most rows are the statement's totals.
+    const areSides =
       moneyOut &&
       moneyIn &&
-      moneyOut.values + moneyIn.values > 0 &&
-      (!amount || alternate(moneyOut, moneyIn))
-    )
+      moneyOut.numbers.filter((number, row) => number && moneyIn.numbers[row]).length <
+        moneyOut.cells.length / 2;
+    if (moneyOut && moneyIn && moneyOut.values + moneyIn.values > 0 && (!amount || areSides))
       return { moneyOut, moneyIn };
     if (amount)
       return rivals.every((rival) => isCopy(amount, rival)) ? { amount } : { tied: [amount, ...rivals] };
@@ -120,6 +120,8 @@ function byContent(numeric: Profile[], free: Profile[]): MoneyFinding {
   const first = likely.find((column) => numeric.some((other) => alternate(column, other)));
   const second = first && [...likely, ...numeric].find((other) => alternate(first, other));
   const isFull = ({ values, cells }: Profile): boolean => values >= cells.length * 0.9;
+  const paired = likely.filter((column) => likely.some((other) => alternate(column, other)));
+  if (paired.length > 2) return { ask: 'moneyOut', among: paired };
   if (first && second) return sidesOf(first.index < second.index ? [first, second] : [second, first]);
   const among = likely.filter(
     (column, at) =>
@@ -143,6 +145,7 @@ export function findMoney(free: Profile[], currency: string): MoneyFinding {
       : { amount: first, balance: proven.balance };
   }
   if (columns.length > 0) return { ...named, balance: proven?.balance };
+  if (tied && tied.length > 2) return { ask: 'amount', among: tied };
   return byContent(tied ?? free.filter(({ isMoney, isNamed }) => isMoney && !isNamed), free);
 }
 

@@ -7,6 +7,9 @@ const BYTES_PER_TURN = 64 * 1024;
 const MAX_LINES = 10 * MAX_STATEMENT_ROWS;
 const MAX_CELLS = 50 * MAX_STATEMENT_ROWS;
 
+/** Lets the server answer other requests. */
+export const nextTurn = (): Promise<void> => setImmediate();
+
 /** Visits every item, letting the server answer other requests in between. */
 export async function eachInTurns<T>(items: readonly T[], visit: (item: T) => void): Promise<void> {
   for (let start = 0; start < items.length; start += ROWS_PER_TURN) {

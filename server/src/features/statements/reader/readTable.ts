@@ -6,7 +6,7 @@ import { Collector } from './collector';
 import { describeColumn, findColumns, type Columns } from './columns';
 import { findDateOrder, findDecimalMark, type Evidence } from './conventions';
 import { isForeign } from './currencySigns';
-import { eachInTurns } from './pacing';
+import { eachInTurns, nextTurn } from './pacing';
 import { profileColumns, type Profile } from './profiles';
 import { onlyDescription, textColumnsOf } from './rowText';
 import { findSpending, signReader } from './signs';
@@ -106,6 +106,7 @@ async function readRows(
   );
   if (questions.length > 0) return statement;
 
+  await nextTurn();
   const tableFormat: TableFormat = {
     table,
     columns,
@@ -145,6 +146,7 @@ async function readRows(
   });
   if (!app) collector.withdraw(summaryRows, SUMMARY_ROW);
   const read = collector.finish();
+  await nextTurn();
   statement.reading.proof = app ? null : proofOf(read.rows, others.slice(0, 1000), tableFormat);
   markOwnAccounts(read.rows, statement.fromApp);
   return { ...statement, ...read, rows: app ? joinSplits(read.rows) : read.rows };

@@ -4,30 +4,38 @@ import { mentionsBalance } from './vocabulary';
 
 /** A closing balance can come with the totals of money in, of money out and of both. */
 const LONGEST_FOOTER = 4;
-/** With fewer rows, sums agree by chance. */
+/** With fewer different amounts, sums agree by chance. */
 const FEWEST_SUMMED = 3;
+
+/** The sums of money in and of money out. */
+function sidesOf(rows: readonly StatementRow[]): number[] {
+  let [received, spent] = [0, 0];
+  for (const { amountMinor } of rows) {
+    if (amountMinor > 0) received += amountMinor;
+    else spent += amountMinor;
+  }
+  return [received, spent];
+}
 
 /** The last rows, and perhaps the first, where they only restate the rows between them. */
 function byArithmetic(rows: readonly StatementRow[]): StatementRow[] {
-  const [opening] = rows;
-  for (let length = Math.min(LONGEST_FOOTER, rows.length - FEWEST_SUMMED); opening && length > 0; length--) {
-    const footer = rows.slice(-length);
-    for (const header of [[opening], []]) {
-      const body = rows.slice(header.length, -length);
-      const closing = sumOf(header) + sumOf(body);
-      const sides = [body.filter((row) => row.amountMinor > 0), body.filter((row) => row.amountMinor < 0)];
-      const totals = [
-        closing,
-        ...sides.filter((side) => length > 1 || side.length > FEWEST_SUMMED).map(sumOf),
-      ];
-      const isRestated =
-        body.length >= FEWEST_SUMMED &&
-        new Set(body.map(({ amountMinor }) => amountMinor)).size > 1 &&
-        footer.every(({ amountMinor }) => totals.includes(amountMinor)) &&
-        (header.length === 0 ||
-          (sumOf(body) !== 0 && footer.some(({ amountMinor }) => amountMinor === closing)));
+  const whole = sidesOf(rows);
+  for (let length = LONGEST_FOOTER; length > 0; length--) {
+    for (const header of [rows.slice(0, 1), []]) {
+      const footer = rows.slice(-length);
       const found = [...header, ...footer];
-      if (isRestated && !body.some(({ text }) => found.some((row) => row.text === text))) return found;
+      const [received = 0, spent = 0] = sidesOf(found).map((sum, side) => (whole[side] ?? 0) - sum);
+      const closing = sumOf(header) + received + spent;
+      const amounts = footer.map(({ amountMinor }) => amountMinor);
+      if (!amounts.every((amount) => [closing, received, spent].includes(amount))) continue;
+      if (header.length > 0 && (received + spent === 0 || !amounts.includes(closing))) continue;
+      // One side's total, standing alone, restates only that side's rows.
+      const isOneSide = length === 1 && !amounts.includes(closing);
+      const summed = rows
+        .slice(header.length, -length)
+        .filter((row) => !isOneSide || row.amountMinor * (amounts[0] ?? 0) > 0);
+      const isChance = new Set(summed.map(({ amountMinor }) => amountMinor)).size < FEWEST_SUMMED;
+      if (!isChance && !summed.some(({ text }) => found.some((row) => row.text === text))) return found;
     }
   }
   return [];
@@ -35,29 +43,25 @@ function byArithmetic(rows: readonly StatementRow[]): StatementRow[] {
 
 /** An end row that holds the balance from which the others' running balance starts. */
 function isOpening(end: StatementRow, rows: readonly StatementRow[]): boolean {
-  const others = rows.filter((row) => row !== end);
-  const balances = [others[0]?.balanceMinor, others.at(-1)?.balanceMinor];
-  return (
-    balances.includes(sumOf(rows)) &&
-    end.balanceMinor !== end.amountMinor &&
-    runningProof(others)?.gap === null
-  );
+  const [first, last] = end === rows[0] ? [rows[1], rows.at(-1)] : [rows[0], rows.at(-2)];
+  if (
+    ![first?.balanceMinor, last?.balanceMinor].includes(sumOf(rows)) ||
+    end.balanceMinor === end.amountMinor
+  )
+    return false;
+  return runningProof(rows.filter((row) => row !== end))?.gap === null;
 }
 
 /** The rows at the ends of a table that hold a balance or a total in the amount column, in any language. */
 export function summaryRows(rows: readonly StatementRow[]): StatementRow[] {
-  const ends = [...new Set([...rows.slice(0, 1), ...rows.slice(-1)])];
   if (rows.length < 2) return [];
+  const ends = [...rows.slice(0, 1), ...rows.slice(-1)];
+  const found = new Set([
+    ...ends.filter((end) => mentionsBalance(end.text || end.note) || isOpening(end, rows)),
+    ...byArithmetic(rows),
+    ...byArithmetic(rows.toReversed()),
+  ]);
   // A running balance that holds from end to end shows that those rows moved money.
-  if (ends.every(({ balanceMinor }) => balanceMinor !== undefined) && runningProof(rows)?.gap === null)
-    return [];
-  const named = ends.filter(({ text, note }) => mentionsBalance(text || note));
-  return [
-    ...new Set([
-      ...named,
-      ...byArithmetic(rows),
-      ...byArithmetic(rows.toReversed()),
-      ...ends.filter((end) => isOpening(end, rows)),
-    ]),
-  ];
+  const hasBalances = found.size > 0 && ends.every(({ balanceMinor }) => balanceMinor !== undefined);
+  return hasBalances && runningProof(rows)?.gap === null ? [] : [...found];
 }

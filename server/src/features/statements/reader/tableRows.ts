@@ -117,7 +117,9 @@ export async function readEvidence(
 /** An unquoted delimiter shifts every later cell, which could turn 1,234.50 into 1. */
 function isShifted(cells: readonly string[], { table, columns, texts }: TableFormat): boolean {
   const width = table.headings?.length ?? table.usualWidth;
-  if (cells.length <= width || !table.delimiter) return false;
+  // Some banks end every row with a delimiter.
+  const isPadded = cells.length === table.usualWidth && !cells.slice(width).some(Boolean);
+  if (cells.length <= width || isPadded || !table.delimiter) return false;
   if (table.headings && !texts.runsOn && !texts.followsMoney && cells.slice(width).some(Boolean)) return true;
   const splitsFigure = (index?: number): boolean =>
     index !== undefined &&
@@ -155,7 +157,10 @@ function amountOf(row: Evidence, format: TableFormat): { amountMinor: number; ro
     if ('reason' in size) return size;
     const isIn =
       role === 'amount' ? sign > 0 : ((cell.sign === '-') === isNegative[role]) === (role === 'moneyIn');
-    total.amountMinor += isIn ? size.minor : -size.minor;
+    // "Dr" or "Cr" beside a figure outranks its column.
+    total.amountMinor += (cell.direction && role !== 'fee' ? cell.direction === 'in' : isIn)
+      ? size.minor
+      : -size.minor;
     total.rounded ||= size.rounded;
   }
   return total;
@@ -227,7 +232,8 @@ export function readTableRow(row: Evidence, format: TableFormat): Outcome {
   return {
     row: row.row,
     date,
-    ...amount,
+    amountMinor: amount.amountMinor,
+    rounded: amount.rounded,
     balanceMinor: signedMinorOf(row.balance, currency, choices.decimalMark),
     text,
     details: detailsOf(others, text),

@@ -58,8 +58,8 @@ const HEADINGS: Record<ColumnRole, string[]> = {
 const KEYWORDS: Partial<Record<ColumnRole, RegExp>> = {
   date: /\b(date|fecha|data|dato)\b|datum\b|日付|日期/,
   status: /\b(status|statut|stato|estado|state type)\b/,
-  moneyOut: /^(debit|withdrawals?|money out|paid out)\b/,
-  moneyIn: /^(credit|deposits?|money in|paid in)\b/,
+  moneyOut: /^(net )?(debit|withdrawals?|money out|paid out)\b/,
+  moneyIn: /^(net )?(credit|deposits?|money in|paid in)\b/,
   amount: /\b(amount|montant|importe|importo|kwota|belopp)\b|(betrag|bedrag)\b/,
   description:
     /^(?!.*\b(id|no|number|code|iban|bic|address|adres|account|city|state|country)\b).*\b(description|payee|merchant|libelle|concepto|descrizione|omschrijving|empfanger)\d?\b/,
