@@ -48,7 +48,7 @@ test('an unclear file is asked about, corrected, imported once and undone', asyn
     (await user.rows(ledger.id, 'transaction')).filter(({ deletedAt }) => !deletedAt);
   await openApp('/import');
   await pickFile(page, 'Choose a file', 'scan.pdf', Buffer.from('%PDF-1.7'));
-  await expect(page.getByRole('alert')).toContainText('Only CSV, OFX and QFX files');
+  await expect(page.getByRole('alert')).toContainText('A PDF cannot be imported');
 
   await pickFile(page, 'Change file', 'card.csv', file);
   await button(page, 'Day first: 3 April 2024').click();

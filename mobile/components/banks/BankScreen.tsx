@@ -59,7 +59,7 @@ export function BankScreen(): ReactNode {
           <Row
             icon="file-upload-outline"
             title="Import a statement"
-            subtitle="CSV, OFX or QFX, on any plan"
+            subtitle="CSV, Excel, OFX and more, on any plan"
             onPress={() => router.push('/import')}
           />
         </Group>
