@@ -52,7 +52,7 @@ export function OffersScreen(): ReactNode {
 
 function Offers({ ledger }: { ledger: Ledger }): ReactNode {
   const { data: offers, error, refetch } = useOffers(ledger.id);
-  const { send, busy } = useOfferAnswers(ledger.id);
+  const { send, undoLast, busy } = useOfferAnswers(ledger.id);
   const once = useOncePerTap();
   const sure = sureOf(offers ?? []);
   const acceptAll = (chosen: Offer[]): void =>
@@ -90,6 +90,7 @@ function Offers({ ledger }: { ledger: Ledger }): ReactNode {
     <ListScreen
       title={TITLE}
       accessory={<LedgerPill />}
+      actions={[undoLast && { icon: 'undo', label: 'Undo the last answer', onPress: undoLast }]}
       footer={
         sure.length > 0 && (
           <Button

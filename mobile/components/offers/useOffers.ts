@@ -1,5 +1,6 @@
 import type { Offer, OfferAnswer } from '@cashflow/core/statements/offers';
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useDevice } from '@/hooks/useDevice';
 import { showError, showUndo } from '@/lib/feedback/toast';
 import { STATEMENT_TIMEOUT_MS } from '@/lib/statements/upload';
@@ -41,6 +42,8 @@ export function useOffers(ledgerId: string): UseQueryResult<Offer[]> {
 
 export interface OfferAnswers {
   busy: boolean;
+  /** Takes back the last answer, also once its toast has gone. Undefined when there is none. */
+  undoLast?: () => void;
   /** `done` is what the toast says. */
   send(answer: 'accept' | 'decline', offers: Offer[], done: string): void;
 }
@@ -55,15 +58,24 @@ export function useOfferAnswers(ledgerId: string): OfferAnswers {
     onSettled: () => void device.sync(),
   });
 
+  const [last, setLast] = useState<Offer[]>();
+
+  async function undo(offers: Offer[]): Promise<void> {
+    await mutateAsync({ answer: 'undo', offers });
+    setLast(undefined);
+    await reload();
+  }
+
   async function send(answer: 'accept' | 'decline', offers: Offer[], done: string): Promise<void> {
     await mutateAsync({ answer, offers });
     const answered = new Set(offers.map(({ rows }) => rows[0].id));
     const left = queries.setQueryData<Offer[]>(queryKey, (all) =>
       all?.filter(({ rows }) => !answered.has(rows[0].id)),
     );
-    showUndo(done, () => mutateAsync({ answer: 'undo', offers }).then(reload));
+    setLast(offers);
+    showUndo(done, () => undo(offers));
     // A long list comes a part at a time.
     if (left?.length === 0) await reload();
   }
-  return { busy: isPending, send: (...given) => void send(...given).catch(showError) };
+  return { busy: isPending, undoLast: last && (() => void undo(last).catch(showError)), send: (...given) => void send(...given).catch(showError) };
 }

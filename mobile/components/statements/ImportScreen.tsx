@@ -64,7 +64,7 @@ function Start({ ledger, onChoose }: { ledger: Ledger; onChoose: () => void }): 
         <Empty
           icon="file-upload-outline"
           title="Bring in your history"
-          message={`Choose your bank’s statement (CSV, Excel, OFX, QIF, CAMT or MT940), or an export from YNAB, Actual, Cashew, Monarch or Mint, of up to ${MAX_STATEMENT_MEGABYTES} MB. You see a preview first.`}
+          message={`Your bank’s statement (CSV, Excel, OFX, QIF, CAMT, MT940), or an export from YNAB, Actual, Cashew, Monarch or Mint. Up to ${MAX_STATEMENT_MEGABYTES} MB.`}
           action={{ label: 'Choose a file', onPress: onChoose }}
         />
       </Card>

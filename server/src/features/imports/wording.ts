@@ -45,7 +45,7 @@ const CUES = {
     'пополнение',
   ),
   creditCard: anyOf(
-    `credit ?ca?rd, cr(edit)? crd, crd, cc, c/card, ccard, card ?(member )?serv\\w*, card (repayment|bill|ending),
+    `credit ?ca?rd, cr(edit)? crd, crd, cc, c/card, ccard, card ?(member )?se?rv\\w*, card (repayment|bill|ending),
      (visa|mastercard|amex|card) (bill|pmt|pymt|autopay), payment to .*card, [a-z]{3,}(?<!master|check|debit|gift|oyster|rail|travel)card,
      kreditkarte\\w*, kartenabrechnung, carte de credit, debit differe, tarjeta de credito, liquidacion (de )?tarjeta,
      carta di credito, cartao de credito, fatura (do )?cartao, kart[ay] kredytow\\w+, kreditkort\\w*, kredittkort\\w*`,

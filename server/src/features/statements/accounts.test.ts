@@ -37,6 +37,12 @@ describe('a file’s account', () => {
     expect(await totals()).toEqual({ expense: 20, income: 180 });
   });
 
+  it('reads a short file’s dates as its long one showed them', async () => {
+    const { send } = await newLedger();
+    await send(householdFile('current-18m.csv'));
+    expect(await send(householdFile('current-week.csv'))).toMatchObject({ added: 8 });
+  });
+
   it('lends its sign to its own next file, and says so, but not to another account’s', async () => {
     const { send, preview } = await newLedger();
     const card = (month: string) =>

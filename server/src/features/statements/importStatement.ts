@@ -49,10 +49,13 @@ async function rememberFile(
   statement: Statement,
   placed: readonly Placed[],
 ): Promise<void> {
+  // How a long file wrote its dates and amounts settles a short one that leaves that open.
+  const { dateOrder, decimalMark } = statement.choices;
+  const choices = { ...statement.memory?.choices, ...(dateOrder && { dateOrder }), ...(decimalMark && { decimalMark }) };
   await remember(
     write,
     placed.flatMap(({ account: { id: accountId }, named }) => [
-      { accountId, clue: shapeClueOf(statement), choices: statement.memory?.choices ?? {} },
+      { accountId, clue: shapeClueOf(statement), choices },
       ...(named ? [{ accountId, clue: keyClue(named.key), choices: {} }] : []),
     ]),
   );

@@ -9,7 +9,9 @@ import type { Statement } from './reader/types';
 /** Each may cost a reading of the whole file. */
 const MAX_ACCOUNTS_TRIED = 4;
 
-const isEmpty = (choices: StatementChoices): boolean => Object.keys(choices).length === 0;
+/** These answers are used only where a file leaves them open. */
+const settlesOnlyDoubts = ({ choices }: Memory): boolean =>
+  Object.keys(choices).every((choice) => choice === 'dateOrder' || choice === 'decimalMark');
 
 /**
  * Reads a file with the answers that its own account was given, and no other's. Whose it is may show only in its
@@ -30,7 +32,8 @@ export async function readForAccount(
       return memories[0]?.choices ?? recallForLedger(view, shape);
     },
   });
-  if (memories.every((memory) => isEmpty(memory.choices))) return first;
+  const isPlain = first.questions.length === 0 && first.reading.reused.length === 0;
+  if (memories.length === 0 || (isPlain && memories.every(settlesOnlyDoubts))) return first;
 
   const readings = new Map([[JSON.stringify(memories[0]?.choices), first]]);
   async function readWith(answers: StatementChoices): Promise<Statement> {

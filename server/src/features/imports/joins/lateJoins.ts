@@ -45,7 +45,7 @@ export async function lateJoins(
   if (stored.length === 0) return [];
 
   const describe = await merchantDescriber(write);
-  const banks = stored.map((row) => storedPayment(row, describe));
+  const banks = stored.map((row) => ({ ...storedPayment(row, describe), partedFrom: row.partedFrom }));
   return (await findJoins(banks, typed, describe)).flatMap(
     ({ bank, typed, isUnsure }): TransactionPatch | [] => {
       if (!isUnsure) return { id: typed.id, joinedWith: bank.id };

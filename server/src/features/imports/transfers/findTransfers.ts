@@ -43,12 +43,13 @@ const PAIR_TESTS: PairTest[] = [
     const isToFirm = says.has('company') || says.has('bank');
     return received.side === 'repaid' && paid.side !== 'saved' && (isToFirm || !isRound(paid));
   },
-  // What a card issuer was paid arrives in an account whose kind is only a guess, or is not round.
-  (paid, received, { accounts }) => {
+  // What a card issuer or a bank was paid arrives in an account whose kind is only a guess, or is not round.
+  (paid, received, { accounts, wordingOf }) => {
     const account = accounts.get(received.accountId);
     const mayBeCard =
       !account || (account.fingerprint === null && !account.connectionId && !account.isKindChosen);
-    return paid.side === 'toIssuer' && received.side !== 'saved' && (mayBeCard || !isRound(paid));
+    const isToBank = paid.side === 'toIssuer' || (paid.side === 'unnamed' && wordingOf(paid).says.has('bank'));
+    return isToBank && received.side !== 'saved' && (mayBeCard || !isRound(paid));
   },
   // A transfer in the user's own name: to their savings, or with that name on both sides.
   (paid, received, evidence) =>
@@ -92,7 +93,9 @@ export async function findTransfers(
 
   const all = [...legs, ...old];
   const amounts = new Set(all.map(({ amountMinor }) => amountMinor));
-  const opposed = all.filter(({ amountMinor }) => amounts.has(-amountMinor));
+  // Every pair has a side that reads as a transfer, and few amounts do.
+  const telling = new Set(all.flatMap(({ side, amountMinor }) => (side === 'unknown' ? [] : Math.abs(amountMinor))));
+  const opposed = all.filter(({ amountMinor }) => amounts.has(-amountMinor) && telling.has(Math.abs(amountMinor)));
   const paid = new Set(opposed.filter(({ amountMinor }) => amountMinor < 0));
   const received = new Set(opposed.filter(({ amountMinor }) => amountMinor > 0));
   let pairs: Transfers['pairs'] = [];
