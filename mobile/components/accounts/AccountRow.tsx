@@ -26,6 +26,8 @@ export function AccountRow({ ledger, account, hasButton }: Props): ReactNode {
   const today = useToday(ledger);
   const balanceDate = dateInZone(new Date(account.updatedAt), ledger.timeZone);
   const isOld = balance !== null && daysBetween(balanceDate, today) > 1;
+  const label = ACCOUNT_KIND_LABELS[kind];
+  const facts = [label !== name && label, isOld && `Balance of ${dateLabel(balanceDate, 'day')}`];
   return (
     <Row
       icon={ACCOUNT_ICONS[kind]}
@@ -34,7 +36,7 @@ export function AccountRow({ ledger, account, hasButton }: Props): ReactNode {
       subtitle={
         isForeign
           ? `In ${currency}, so left out of this ${ledger.currency} ledger`
-          : `${ACCOUNT_KIND_LABELS[kind]}${isOld ? ` · Balance of ${dateLabel(balanceDate, 'day')}` : ''}`
+          : facts.filter(Boolean).join(' · ')
       }
       value={balance === null ? undefined : <Money amountMinor={balance} currency={currency} />}
       trailing={balance === null && !hasButton ? undefined : null}

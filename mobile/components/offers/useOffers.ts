@@ -77,5 +77,9 @@ export function useOfferAnswers(ledgerId: string): OfferAnswers {
     // A long list comes a part at a time.
     if (left?.length === 0) await reload();
   }
-  return { busy: isPending, undoLast: last && (() => void undo(last).catch(showError)), send: (...given) => void send(...given).catch(showError) };
+  return {
+    busy: isPending,
+    undoLast: last && (() => void undo(last).catch(showError)),
+    send: (...given) => void send(...given).catch(showError),
+  };
 }

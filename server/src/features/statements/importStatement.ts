@@ -51,7 +51,11 @@ async function rememberFile(
 ): Promise<void> {
   // How a long file wrote its dates and amounts settles a short one that leaves that open.
   const { dateOrder, decimalMark } = statement.choices;
-  const choices = { ...statement.memory?.choices, ...(dateOrder && { dateOrder }), ...(decimalMark && { decimalMark }) };
+  const choices = {
+    ...statement.memory?.choices,
+    ...(dateOrder && { dateOrder }),
+    ...(decimalMark && { decimalMark }),
+  };
   await remember(
     write,
     placed.flatMap(({ account: { id: accountId }, named }) => [

@@ -47,7 +47,9 @@ export async function incomingRows(
         date: row.date,
         amountMinor: row.amountMinor,
         text: row.text,
-        details: row.details,
+        // A bare code such as DEB is kept as the bank's code, and would only clutter its text.
+        details:
+          row.details === row.typeCode && /^[A-Z]{2,3}$/.test(row.details ?? '') ? undefined : row.details,
         bankCode: row.mcc || row.typeCode || undefined,
         transferHint: row.transferHint,
         categoryName: row.categoryName || undefined,

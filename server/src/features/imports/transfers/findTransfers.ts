@@ -48,7 +48,8 @@ const PAIR_TESTS: PairTest[] = [
     const account = accounts.get(received.accountId);
     const mayBeCard =
       !account || (account.fingerprint === null && !account.connectionId && !account.isKindChosen);
-    const isToBank = paid.side === 'toIssuer' || (paid.side === 'unnamed' && wordingOf(paid).says.has('bank'));
+    const isToBank =
+      paid.side === 'toIssuer' || (paid.side === 'unnamed' && wordingOf(paid).says.has('bank'));
     return isToBank && received.side !== 'saved' && (mayBeCard || !isRound(paid));
   },
   // A transfer in the user's own name: to their savings, or with that name on both sides.
@@ -94,8 +95,12 @@ export async function findTransfers(
   const all = [...legs, ...old];
   const amounts = new Set(all.map(({ amountMinor }) => amountMinor));
   // Every pair has a side that reads as a transfer, and few amounts do.
-  const telling = new Set(all.flatMap(({ side, amountMinor }) => (side === 'unknown' ? [] : Math.abs(amountMinor))));
-  const opposed = all.filter(({ amountMinor }) => amounts.has(-amountMinor) && telling.has(Math.abs(amountMinor)));
+  const telling = new Set(
+    all.flatMap(({ side, amountMinor }) => (side === 'unknown' ? [] : Math.abs(amountMinor))),
+  );
+  const opposed = all.filter(
+    ({ amountMinor }) => amounts.has(-amountMinor) && telling.has(Math.abs(amountMinor)),
+  );
   const paid = new Set(opposed.filter(({ amountMinor }) => amountMinor < 0));
   const received = new Set(opposed.filter(({ amountMinor }) => amountMinor > 0));
   let pairs: Transfers['pairs'] = [];
