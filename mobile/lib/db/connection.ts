@@ -1,6 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { logAs } from '../feedback/errorLog';
 import { migrate, storedVersion } from './migrations';
+import { indexNextBatch } from './searchIndex';
 import { createTaskLine } from './taskLine';
 
 /** The little that is asked of SQLite, so that expo-sqlite and better-sqlite3 run the same queries. */
@@ -18,6 +19,8 @@ export interface Connection {
   until(signal: AbortSignal): Db;
   /** Inside, use only the `Db` that is passed: the outer one waits for the transaction to end. */
   transaction<T>(work: (tx: Db) => Promise<T>): Promise<T>;
+  /** Indexes new rows for search, and empties the log. It also runs by itself, shortly after the last write. */
+  tidy(): Promise<void>;
 }
 
 function drizzleOver(query: SqlDriver['query']): Db {
@@ -43,16 +46,34 @@ export async function connect(driver: SqlDriver): Promise<Connection> {
   // One connection serves everything, so a read must not slip into another caller's transaction.
   const inTurn = createTaskLine();
   const tx = drizzleOver(driver.query);
-  // Nobody waits for the log to be emptied, but SQLite would read all of it at the next start.
-  let idle: ReturnType<typeof setTimeout> | undefined;
-  function emptyLogWhenIdle(): void {
-    clearTimeout(idle);
-    // The rows are safe either way.
-    const emptyLog = (): Promise<void> =>
-      driver.script('pragma wal_checkpoint(truncate)').catch(logAs('Tidy the database'));
-    idle = setTimeout(() => void inTurn(emptyLog), IDLE_MS);
+  async function atomically<T>(work: (tx: Db) => Promise<T>): Promise<T> {
+    await driver.script('begin');
+    try {
+      const result = await work(tx);
+      await driver.script('commit');
+      return result;
+    } catch (error) {
+      // On a full disk SQLite has already rolled back, and says so with a second error.
+      await driver.script('rollback').catch(() => undefined);
+      throw error;
+    }
   }
-  emptyLogWhenIdle();
+
+  let idle: ReturnType<typeof setTimeout> | undefined;
+  let writes = 0;
+  async function tidy(): Promise<void> {
+    const writesBefore = writes;
+    // Each batch is a turn of its own, so that reads get in between. A write ends the tidying until the next rest.
+    while (await inTurn(() => atomically(indexNextBatch))) if (writes !== writesBefore) return;
+    // SQLite would read all of the log at the next start.
+    await inTurn(() => driver.script('pragma wal_checkpoint(truncate)'));
+  }
+  function tidyWhenIdle(): void {
+    clearTimeout(idle);
+    // The rows are safe, and can be found, either way.
+    idle = setTimeout(() => void tidy().catch(logAs('Tidy the database')), IDLE_MS);
+  }
+  tidyWhenIdle();
   const until = (signal?: AbortSignal): Db =>
     drizzleOver((statement, params) =>
       inTurn(() =>
@@ -62,21 +83,12 @@ export async function connect(driver: SqlDriver): Promise<Connection> {
   return {
     db: until(),
     until,
+    tidy,
     transaction: (work) =>
-      inTurn(async () => {
+      inTurn(() => {
         clearTimeout(idle);
-        await driver.script('begin');
-        try {
-          const result = await work(tx);
-          await driver.script('commit');
-          return result;
-        } catch (error) {
-          // On a full disk SQLite has already rolled back, and says so with a second error.
-          await driver.script('rollback').catch(() => undefined);
-          throw error;
-        } finally {
-          emptyLogWhenIdle();
-        }
+        writes++;
+        return atomically(work).finally(tidyWhenIdle);
       }),
   };
 }

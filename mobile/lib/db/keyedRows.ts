@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from './connection';
 import { jsonRows } from './jsonLists';
+import { SEARCH_TABLES } from './searchIndex';
 import { merchantTotals, transactions, records, shadows, totals } from './tables';
 
 type KeyedTable = typeof records | typeof shadows;
@@ -39,12 +40,14 @@ export async function removeKeyed(db: Db, table: KeyedTable, rows: readonly RowA
 export async function clearLedger(db: Db, ledgerId: string): Promise<void> {
   for (const table of [transactions, totals, merchantTotals, records, shadows])
     await db.delete(table).where(eq(table.ledgerId, ledgerId));
+  for (const table of SEARCH_TABLES) await db.run(sql`delete from ${sql.raw(table)} where ledger_id = ${ledgerId}`);
 }
 
 /** Leaves nothing readable behind, in the file's free pages or in its log. */
 export async function eraseEverything(db: Db): Promise<void> {
   // The records go first: they name the user, so a copy that is half erased is never taken for theirs.
   for (const table of [records, shadows, transactions, totals, merchantTotals]) await db.delete(table);
+  for (const table of SEARCH_TABLES) await db.run(sql`delete from ${sql.raw(table)}`);
   await db.run(sql`vacuum`);
   await db.run(sql`pragma wal_checkpoint(truncate)`);
 }

@@ -1,5 +1,6 @@
 import type { SqlDriver } from './connection';
 import { COUNTING_TRIGGERS, countTransaction } from './countingTriggers';
+import { SEARCH_SCHEMA } from './searchIndex';
 import { HAS_RATE, IS_BETWEEN_LEDGERS, SPLIT } from './tables';
 
 // In these two, setting `standing` makes the triggers count the row anew.
@@ -86,6 +87,7 @@ export const STEPS = [
    ${COUNTING_TRIGGERS.join('\n')}
    ${KEEP_FIGURES}
    ${SHARE_OUT_SPLITS}
+   ${SEARCH_SCHEMA}
    create index transactions_by_date
      on transactions (ledger_id, date, standing, type, amount_minor, tag_ids, search_text);
    create index transactions_by_category

@@ -9,6 +9,8 @@ import { NO_CATEGORY } from './tables';
 export interface LedgerScope {
   db: Db;
   ledgerId: string;
+  /** Undefined once the ledger has left the device. */
+  currency: string | undefined;
   book: LedgerBook;
   /** Whether the device has every transaction from this date on. */
   holdsAllSince(date: CalendarDate): boolean;

@@ -1,10 +1,10 @@
-import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import { daysBetween, type CalendarDate } from '@cashflow/core/calendar/dates';
 import type { Direction } from '@cashflow/core/model/rows';
-import { foldText } from '@cashflow/core/text/fold';
 import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
 import { lineAmount, lineType } from './lineSql';
 import { storedCategoryIds, storedTagIds, type LedgerScope } from './scope';
+import { answersSearch, searchCandidates } from './searchSql';
 import { SPLIT, transactions, type Standing } from './tables';
 
 export interface TransactionFilter {
@@ -21,15 +21,14 @@ export interface TransactionFilter {
   type?: Direction;
   /** Left out, posted and pending transactions and transfers match. */
   status?: Exclude<Standing, 'deleted'>;
-  /** Every word must occur in the note, the merchant or the bank's text, whatever its case and accents. */
+  /** The member who added it. */
+  createdBy?: string;
+  /** Every word must be in the note, the merchant, the bank's text, a category or a tag, or be the amount. */
   search?: string;
 }
 
-const MAX_SEARCH_WORDS = 20;
-
-export function searchWords({ search = '' }: TransactionFilter): string[] {
-  return foldText(search).split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_WORDS);
-}
+/** Within fewer days than this, walking the rows by date beats the search index, which knows no dates. */
+const FEWEST_DAYS_FOR_INDEX = 100;
 
 // The device gathers no statistics, so the narrowest index is named rather than left to the planner.
 function indexFor({ status, merchantKey, tagId, categoryId }: TransactionFilter): string {
@@ -37,6 +36,17 @@ function indexFor({ status, merchantKey, tagId, categoryId }: TransactionFilter)
   if (merchantKey) return 'transactions_by_merchant';
   if (categoryId !== undefined) return 'transactions_by_category';
   return tagId === undefined ? 'transactions_by_date' : 'transactions_tagged';
+}
+
+/** `from … where …` on the narrowest way to the rows. `onOneDay` says that a further test names their date. */
+function rowsWhere(scope: LedgerScope, filter: TransactionFilter, test: SQL | undefined, onOneDay = false): SQL {
+  const { search, from, to } = filter;
+  const index = indexFor(filter);
+  const isBrief = onOneDay || (from && to && daysBetween(from, to) < FEWEST_DAYS_FOR_INDEX);
+  const candidates = search && index === 'transactions_by_date' && !isBrief && searchCandidates(scope, search);
+  return candidates
+    ? sql`from transactions not indexed where transactions.rowid in (${candidates}) and ${test}`
+    : sql`from transactions indexed by ${sql.raw(index)} where ${test}`;
 }
 
 function standingCondition({ status }: TransactionFilter): SQL {
@@ -64,12 +74,13 @@ function rowCondition(scope: LedgerScope, filter: TransactionFilter): SQL | unde
     sql`tag_ids <> '[]' and (${sql.join([sql`false`, ...ids.map((id) => sql`instr(tag_ids, ${id})`)], sql` or `)})`;
   return and(
     eq(transactions.ledgerId, scope.ledgerId),
-    ...searchWords(filter).map((word) => sql`instr(search_text, ${word})`),
+    answersSearch(scope, filter.search ?? ''),
     standingCondition(filter),
     given(filter.from, (from) => gte(transactions.date, from)),
     given(filter.to, (to) => lte(transactions.date, to)),
     given(filter.tagId, (id) => anyTag(storedTagIds(scope, id))),
     given(filter.accountId, (id) => eq(transactions.accountId, id)),
+    given(filter.createdBy, (id) => sql`rest ->> 'createdBy' = ${id}`),
     given(filter.merchantKey, (key) =>
       key === null ? sql`merchant_key is null` : isAmong(sql`merchant_key`, scope.book.merchants.keysOf(key)),
     ),
@@ -90,10 +101,10 @@ function shareCondition(scope: LedgerScope, filter: TransactionFilter, category:
   );
 }
 
-function unsplitRows(scope: LedgerScope, filter: TransactionFilter): SQL {
+function unsplitRows(scope: LedgerScope, filter: TransactionFilter, onOneDay?: boolean): SQL {
   const isUnsplit = filter.categoryId === undefined ? sql`not ${IS_SPLIT}` : undefined;
-  return sql`from transactions indexed by ${sql.raw(indexFor(filter))}
-    where ${and(rowCondition(scope, filter), isUnsplit, shareCondition(scope, filter, OWN_CATEGORY))}`;
+  const test = and(rowCondition(scope, filter), isUnsplit, shareCondition(scope, filter, OWN_CATEGORY));
+  return rowsWhere(scope, filter, test, onOneDay);
 }
 
 const SPLITS = sql`transactions indexed by transactions_by_category`;
@@ -105,7 +116,7 @@ const SPLITS = sql`transactions indexed by transactions_by_category`;
 export function matchingSets(scope: LedgerScope, filter: TransactionFilter): SQL[] {
   const rows = rowCondition(scope, filter);
   const share = shareCondition(scope, filter, SHARE_CATEGORY);
-  if (!share) return [sql`from transactions indexed by ${sql.raw(indexFor(filter))} where ${rows}`];
+  if (!share) return [rowsWhere(scope, filter, rows)];
   const hasShare = sql`exists (select 1 from json_each(shares) share where ${share})`;
   return [unsplitRows(scope, filter), sql`from ${SPLITS} where ${and(IS_SPLIT, rows, hasShare)}`];
 }
@@ -140,7 +151,7 @@ export function matchingLines(scope: LedgerScope, filter: TransactionFilter, onD
   // SQLite would not take a test against an outer query's column down to the indexes.
   const dated = onDate && sql`and date = ${onDate}`;
   return sql`from (
-    select ${lineColumns(scope, OWN_CATEGORY, sql`amount_minor`)} ${unsplitRows(scope, counted(filter))} ${dated}
+    select ${lineColumns(scope, OWN_CATEGORY, sql`amount_minor`)} ${unsplitRows(scope, counted(filter), Boolean(onDate))} ${dated}
     union all
     select ${lineColumns(scope, SHARE_CATEGORY, sql`share.value`)} ${splitLines(scope, counted(filter))} ${dated}
   ) lines where true`;

@@ -10,7 +10,6 @@ import {
   matchingLines,
   matchingSets,
   matchingTransactions,
-  searchWords,
   type TransactionFilter,
 } from './transactionFilter';
 import {
@@ -137,7 +136,8 @@ async function typeTotals(scope: LedgerScope, filter: TransactionFilter): Promis
     !filter.tagId &&
     !filter.accountId &&
     filter.merchantKey === undefined &&
-    searchWords(filter).length === 0
+    !filter.createdBy &&
+    !filter.search?.trim()
   ) {
     return totalsIn(
       scope,

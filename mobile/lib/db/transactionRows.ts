@@ -2,6 +2,7 @@ import { sharesOf } from '@cashflow/core/transactions/parts';
 import { statusOf } from '@cashflow/core/transactions/status';
 import { defaultsOf } from '@cashflow/core/model/derived';
 import type { Transaction } from '@cashflow/core/model/rows';
+import { toDecimalText } from '@cashflow/core/money/amounts';
 import { foldText } from '@cashflow/core/text/fold';
 import { sql, type SQL } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
@@ -21,6 +22,11 @@ function storedShares(transaction: Transaction): Record<string, number> {
   return Object.fromEntries(
     sharesOf(transaction).map((share) => [share.categoryId ?? NO_CATEGORY, share.amountMinor]),
   );
+}
+
+function searchTextOf({ note, merchantName, bankText, foreignAmountMinor, foreignCurrency }: Transaction): string {
+  const paid = foreignAmountMinor && foreignCurrency && `${toDecimalText(foreignAmountMinor, foreignCurrency)} ${foreignCurrency}`;
+  return foldText([note, merchantName, bankText, paid].filter(Boolean).join(' '));
 }
 
 /** The values of one row, in the table's column order. */
@@ -46,9 +52,6 @@ function toColumns(transaction: Transaction & { status?: string }): unknown[] {
   // A row that 0.1.0 queued or sent has no `parts`.
   const isSplit = Boolean(transaction.parts?.length);
   if (isSplit) rest.categoryId = categoryId;
-  const searchText = foldText(
-    [transaction.note, transaction.merchantName, transaction.bankText].filter(Boolean).join(' '),
-  );
   return [
     id,
     ledgerId,
@@ -61,7 +64,7 @@ function toColumns(transaction: Transaction & { status?: string }): unknown[] {
     tagIds,
     accountId,
     merchantKey,
-    searchText,
+    searchTextOf(transaction),
     rest,
     isSplit ? storedShares(transaction) : null,
   ];

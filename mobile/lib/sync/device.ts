@@ -94,10 +94,11 @@ export async function openDevice(parts: DeviceParts): Promise<Device> {
     store,
     ledgerChanges,
     scope(ledgerId, signal) {
-      const { books, progress } = store.getState();
+      const { ledgers, books, progress } = store.getState();
       return {
         db: signal ? connection.until(signal) : connection.db,
         ledgerId,
+        currency: ledgers.find(({ id }) => id === ledgerId)?.currency,
         book: books[ledgerId] ?? EMPTY_BOOK,
         holdsAllSince: (date) => holdsAllSince(progress[ledgerId], date),
       };

@@ -32,6 +32,8 @@ export interface NodeDeviceOptions {
 export interface NodeDevice extends Device {
   /** Set it to cut or restore the network. */
   network: { online: boolean; sessionEnded: false | 'ended' | 'accountDeleted' };
+  /** What the app does by itself when it has been idle for a moment. */
+  tidy(): Promise<void>;
   /** The app closed and opened again on the same storage. */
   restart(): Promise<NodeDevice>;
 }
@@ -48,8 +50,9 @@ export async function openNodeDevice(options: NodeDeviceOptions): Promise<NodeDe
   } = options;
   const network: NodeDevice['network'] = { online: serverUrl !== '', sessionEnded: false };
   const send = options.fetch ?? fetch;
+  const connection = await connect(driver);
   const device = await openDevice({
-    connection: await connect(driver),
+    connection,
     storage,
     api: createApi({
       serverUrl,
@@ -65,6 +68,7 @@ export async function openNodeDevice(options: NodeDeviceOptions): Promise<NodeDe
   return {
     ...device,
     network,
+    tidy: connection.tidy,
     async restart() {
       await device.stop();
       const next = await openNodeDevice({ ...options, driver, storage });
