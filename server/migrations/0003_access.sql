@@ -16,3 +16,12 @@ BEGIN
   LEFT JOIN entitlements e ON e."userId" = l."ownerId" AND e."expiresAt" > moment
   WHERE m."userId" = who AND (m.role = 'owner' OR (e."userId" IS NOT NULL AND l."deletedAt" IS NULL));
 END $$;
+--> statement-breakpoint
+-- The names of a ledger's members by their ids, for one of them. Users cannot read each other's rows.
+CREATE FUNCTION member_names(who uuid, ledger uuid) RETURNS jsonb
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN coalesce((
+    SELECT jsonb_object_agg(u.id, u."displayName") FROM memberships m JOIN users u ON u.id = m."userId"
+    WHERE m."ledgerId" = ledger HAVING bool_or(u.id = who)), '{}');
+END $$;

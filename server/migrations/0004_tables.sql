@@ -51,6 +51,7 @@ ALTER TABLE "budget_revisions" ADD COLUMN "carriesIn" boolean;--> statement-brea
 ALTER TABLE "budget_revisions" ADD COLUMN "prorated" boolean;--> statement-breakpoint
 ALTER TABLE "budget_revisions" ADD COLUMN "spentMinor" bigint;--> statement-breakpoint
 ALTER TABLE "categories" ADD COLUMN "purpose" text;--> statement-breakpoint
+ALTER TABLE "categories" ADD COLUMN "unlessUsed" boolean;--> statement-breakpoint
 ALTER TABLE "ledgers" ADD COLUMN "rhythm" text DEFAULT 'month' NOT NULL;--> statement-breakpoint
 ALTER TABLE "ledgers" ADD COLUMN "payday" integer DEFAULT 25 NOT NULL;--> statement-breakpoint
 ALTER TABLE "ledgers" ADD COLUMN "totalBudgetMinor" bigint;--> statement-breakpoint
@@ -62,6 +63,7 @@ ALTER TABLE "statement_imports" ADD COLUMN "joined" integer DEFAULT 0 NOT NULL;-
 ALTER TABLE "statement_imports" ADD COLUMN "fileHash" text;--> statement-breakpoint
 ALTER TABLE "statement_imports" ADD COLUMN "counts" json;--> statement-breakpoint
 ALTER TABLE "statement_imports" ADD COLUMN "alsoHolds" json;--> statement-breakpoint
+ALTER TABLE "tags" ADD COLUMN "unlessUsed" boolean;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "parts" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "otherLedgerId" uuid;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "otherSideId" uuid;--> statement-breakpoint
@@ -74,6 +76,7 @@ ALTER TABLE "transactions" ADD COLUMN "joinedWith" uuid;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "mayJoin" uuid;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "joinIsUnsure" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "movedToId" uuid;--> statement-breakpoint
+ALTER TABLE "transactions" ADD COLUMN "movedBy" uuid;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "deletedAsOf" bigint;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "bankCode" text;--> statement-breakpoint
 ALTER TABLE "transactions" ADD COLUMN "fromApp" boolean;--> statement-breakpoint

@@ -120,8 +120,9 @@ export function planMove(request: MoveRequest, newId: () => string, now: string)
   // Each tombstone names the row that took its place, so the server can refuse a second place for it.
   const departures = transactions.map((row) => ({ id: row.id, deletedAt: now, movedToId: copyId(row) }));
   const returns = departures.map(({ id, movedToId }) => ({ id: movedToId, deletedAt: now, movedToId: id }));
-  const tombstones = (rows: readonly { id: string }[]): { id: string; deletedAt: string }[] =>
-    rows.map(({ id }) => ({ id, deletedAt: now }));
+  // Someone may have used what the move added, and only the server can know.
+  const withdrawn = (rows: readonly { id: string }[]): { id: string; deletedAt: string; unlessUsed: true }[] =>
+    rows.map(({ id }) => ({ id, deletedAt: now, unlessUsed: true }));
 
   return {
     count: transactions.length,
@@ -138,8 +139,8 @@ export function planMove(request: MoveRequest, newId: () => string, now: string)
         transactions.map(({ id }) => ({ id, deletedAt: null })),
       ),
       changeAll('transaction', to.id, returns),
-      changeAll('tag', to.id, tombstones(tags.created)),
-      changeAll('category', to.id, tombstones(categories.created)),
+      changeAll('tag', to.id, withdrawn(tags.created)),
+      changeAll('category', to.id, withdrawn(categories.created)),
     ],
   };
 }

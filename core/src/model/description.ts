@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 import { idField, instantField } from './fields';
 
 /** Everything that the product needs to know about one field of a record kind. */
@@ -95,4 +95,12 @@ export const replacedById = {
   move: 'leave',
   exported: false,
   blank: 'keep',
+} as const;
+
+/** Makes the deletion of a category or tag hold only while nothing names it, now or later. An undo sets this. */
+export const unlessUsed = {
+  ...optional(z.boolean()),
+  onlyWhileDeleted: true,
+  move: 'leave',
+  exported: false,
 } as const;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { emailField } from '../model/fields';
-import type { Role } from '../model/rows';
+import type { Ledger, Role } from '../model/rows';
 
 export const INVITE_DAYS = 7;
 /** Members and pending invites together. */
@@ -50,3 +50,18 @@ export const ROLE_POWERS: Record<GuestRole, string> = {
   editor: 'add and change transactions, categories and budgets',
   viewer: 'see every figure, but change nothing',
 };
+
+/** `POST /ledgers/:id/bring-back` */
+export interface BringBackReply {
+  restored: number;
+  /** How many of those also stay in a ledger that the owner cannot change. */
+  copiesLeft: number;
+}
+
+export function isShared({ memberNames }: Pick<Ledger, 'memberNames'>): boolean {
+  return Object.keys(memberNames).length > 1;
+}
+
+export function memberName({ memberNames }: Pick<Ledger, 'memberNames'>, userId: string | null): string {
+  return memberNames[userId ?? ''] ?? 'Former member';
+}

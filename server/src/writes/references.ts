@@ -12,6 +12,7 @@ interface Forwarding {
   id: string;
   deletedAt: string | null;
   replacedById: string | null;
+  unlessUsed: boolean | null;
 }
 
 export async function loadForwarding(
@@ -20,7 +21,7 @@ export async function loadForwarding(
 ): Promise<Map<string, Forwarding>> {
   const table = tables[kind];
   const rows = await tx
-    .select({ id: table.id, deletedAt: table.deletedAt, replacedById: table.replacedById })
+    .select({ id: table.id, deletedAt: table.deletedAt, replacedById: table.replacedById, unlessUsed: table.unlessUsed })
     .from(table)
     .where(eq(table.ledgerId, ledger.id))
     .prepare(`${kind} forwarding`)
@@ -28,7 +29,10 @@ export async function loadForwarding(
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-/** Points rows that name a deleted category or tag, as an offline device's may, at what replaced it. */
+/**
+ * Points rows that name a deleted category or tag, as an offline device's may, at what replaced it.
+ * One that was deleted `unlessUsed` comes back instead.
+ */
 export async function forwardReferences<K extends LedgerKind>(
   write: LedgerWrite,
   kind: K,
@@ -38,8 +42,15 @@ export async function forwardReferences<K extends LedgerKind>(
     const places = referencesOf(kind, target);
     const named = new Set(edits.flatMap(({ after }) => idsAt(after, places)));
     if (named.size === 0) continue;
-    const byId = await loadForwarding(write, target);
+    let byId = await loadForwarding(write, target);
     if ([...named].some((id) => !byId.has(id))) throw notFound(target);
+    const withdrawn = [...named].filter((id) => byId.get(id)?.unlessUsed);
+    if (withdrawn.length > 0) {
+      const used = new Set(edits.flatMap(({ after }) => (after.deletedAt ? [] : idsAt(after, places))));
+      const revived = withdrawn.filter((id) => used.has(id)).map((id) => ({ id, deletedAt: null }));
+      await write.put(target, revived);
+      byId = await loadForwarding(write, target);
+    }
     for (const edit of edits)
       edit.after = mapIds(edit.after, places, (id) => followForwarding(byId, id)?.id ?? null);
   }

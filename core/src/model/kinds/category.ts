@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { PURPOSE_IDS } from '../../purposes/purposes';
-import { deletedAt, describeMovableKind, optional, replacedById } from '../description';
+import { deletedAt, describeMovableKind, optional, replacedById, unlessUsed } from '../description';
 import { colorField, directionField, iconField, nameField, wholeField } from '../fields';
 
 export const MAX_CATEGORY_NAME = 30;
@@ -15,5 +15,6 @@ export const category = describeMovableKind({
   /** Which merchants are suggested for it. While this is null, its name and icon decide. */
   purpose: { ...optional(z.enum(PURPOSE_IDS)), move: 'carry' },
   replacedById: { ...replacedById, refersTo: 'category' },
+  unlessUsed,
   deletedAt,
 });

@@ -37,6 +37,8 @@ export const ledger = describeKind({
   ownerId: { schema: idField, writer: 'server', refersTo: 'user', blank: 'keep' },
   /** The role of the user who asked. */
   role: { schema: z.enum(['owner', 'editor', 'viewer']), writer: 'server', blank: 'keep' },
+  /** Each member's name by their id, so that a device can say who did what while it is offline. */
+  memberNames: { schema: z.record(idField, z.string()), default: {}, writer: 'server', exported: false },
   archivedAt: optional(instantField),
   ownerIsPro: { schema: z.boolean(), default: false, writer: 'server', exported: false },
   /** The owner has no Pro and this is not their default ledger, so it is read-only. */

@@ -83,6 +83,8 @@ export const transaction = describeMovableKind({
   createdBy: { ...optional(idField), writer: 'server', refersTo: 'user', move: 'leave' },
   /** On a row that was deleted by a move: its copy in the other ledger. */
   movedToId: { ...optional(idField), ...ofDeletion, refersTo: 'outside' },
+  /** Who moved it out. Null where the row was itself a copy, and its move was undone. */
+  movedBy: { ...optional(idField), ...ofDeletion, writer: 'server', refersTo: 'user' },
   /** The row's latest stamp that its deleter had seen. Whoever made a later edit is told. */
   deletedAsOf: { ...optional(z.int().min(0)), ...ofDeletion },
   deletedAt,

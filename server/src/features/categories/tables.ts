@@ -19,6 +19,7 @@ export const categories = pgTable(
     archived: boolean().notNull(),
     purpose: text().$type<Purpose>(),
     replacedById: uuid(),
+    unlessUsed: boolean(),
   },
   (table) => [
     unique().on(table.ledgerId, table.id),

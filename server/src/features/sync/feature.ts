@@ -7,12 +7,14 @@ import { badInput } from '../../platform/errors';
 import { idParams, sendJsonText } from '../../platform/http/schemas';
 import type { Api, Feature, Services } from '../../platform/services';
 import { objectText } from '../../writes/readRows';
+import { addBringBackRoute } from './bringBack';
 import { readChanges, sinceQuery } from './changes';
-import { noteRevivals, refuseSecondPlace } from './moves';
+import { noteMoves, refuseSecondPlace } from './moves';
 import { applyOperation } from './operations';
 import { addRecoveryRoute } from './recovery/routes';
 import { addSessionStateRoute } from './sessionState';
 import { Streams } from './streams';
+import { keepIfUsed } from './unlessUsed';
 import { refuseUnnoticedRestore } from './unnoticedRestore';
 
 const MAX_OPERATION_BYTES = 16 * 1024 * 1024;
@@ -70,11 +72,12 @@ export const sync: Feature = {
       },
     );
 
+    addBringBackRoute(api, services);
     addRecoveryRoute(api, services);
     addSessionStateRoute(api, services);
     await addEventsRoute(api, services);
   },
-  hooks: { transaction: { before: noteRevivals }, finish: refuseSecondPlace },
+  hooks: { transaction: { before: noteMoves }, category: { before: keepIfUsed('category') }, tag: { before: keepIfUsed('tag') }, finish: refuseSecondPlace },
 };
 
 async function addEventsRoute(api: Api, services: Services): Promise<void> {

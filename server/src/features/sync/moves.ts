@@ -9,24 +9,39 @@ import { transactions } from '../transactions/tables';
 
 // A move leaves a tombstone whose `movedToId` names the copy. Of all the rows linked in this way, one may be live.
 
-const MAX_HOPS = 100;
+export const MAX_HOPS = 100;
 
 /** By write: the earlier copy of each row that it brought back or moved again, with that row's id. */
 const earlierMoves = new WeakMap<LedgerWrite, Map<string, string>>();
 
-/** Notes each row that stops pointing at its copy. The check waits, as an undo deletes that copy afterwards. */
-export function noteRevivals(write: LedgerWrite, edits: Edit<'transaction'>[]): void {
+/** By database transaction: the copies whose originals it brought back. Nobody is said to have moved those out. */
+const takenBack = new WeakMap<Db, Set<string>>();
+
+/**
+ * Names who moves a row out, and notes each row that stops pointing at its copy.
+ * The check of those waits, as an undo deletes that copy afterwards.
+ */
+export function noteMoves(write: LedgerWrite, edits: Edit<'transaction'>[]): void {
   for (const { before, after } of edits) {
     if (!after.deletedAt) after.movedToId = null;
-    if (!before?.movedToId || after.movedToId === before.movedToId) continue;
+    if (!before || after.movedToId === before.movedToId) continue;
+    after.movedBy = after.movedToId && !takenBack.get(write.tx)?.has(after.id) ? write.userId : null;
+    if (!before.movedToId) continue;
     const noted = earlierMoves.get(write) ?? new Map<string, string>();
     earlierMoves.set(write, noted.set(before.movedToId, after.id));
+    takenBack.set(write.tx, (takenBack.get(write.tx) ?? new Set<string>()).add(before.movedToId));
   }
 }
 
 export async function refuseSecondPlace(write: LedgerWrite): Promise<void> {
   const noted = earlierMoves.get(write);
   if (noted) await supersede(write.tx, noted);
+}
+
+/** Lets these rows come back although their copies stay, which are from then on rows of their own. */
+export function partFromCopies(write: LedgerWrite, originIds: ReadonlySet<string>): void {
+  const noted = earlierMoves.get(write);
+  for (const [copyId, originId] of noted ?? []) if (originIds.has(originId)) noted?.delete(copyId);
 }
 
 /** Follows each copy through its later moves. `origins` has, by copy, the row that takes its place. */

@@ -1,4 +1,4 @@
-import { pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { sameLedger, syncedColumns } from '../../platform/access/ledgerTables';
 import { stampedColumns } from '../../platform/db/columns';
 import { hideDrafts, ledgerPolicies } from '../../platform/db/security';
@@ -6,7 +6,7 @@ import { registerKind } from '../../writes/kinds';
 
 export const tags = pgTable(
   'tags',
-  { ...syncedColumns(), ...stampedColumns(), name: text().notNull(), replacedById: uuid() },
+  { ...syncedColumns(), ...stampedColumns(), name: text().notNull(), replacedById: uuid(), unlessUsed: boolean() },
   (table) => [
     unique().on(table.ledgerId, table.id),
     sameLedger(table, table.replacedById, table),

@@ -49,6 +49,7 @@ export const transactions = pgTable(
     recurringId: uuid(),
     createdBy: uuid(),
     movedToId: uuid(),
+    movedBy: uuid(),
     deletedAsOf: wholeNumber(),
     ...importColumns(),
   },

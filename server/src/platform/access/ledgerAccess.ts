@@ -32,8 +32,9 @@ export function accessOf(userId: string, now: Date): AccessJoin {
 /** The ledgers that the user can open, and their own deleted ones, oldest first. */
 export function ledgersOf({ now }: Services, tx: Db, userId: string, where?: SQL): Promise<OpenLedger[]> {
   const access = accessOf(userId, now());
+  const memberNames = sql<Ledger['memberNames']>`member_names(${userId}, access."ledgerId")`;
   return tx
-    .select({ ...getTableColumns(ledgers), ...access.fields })
+    .select({ ...getTableColumns(ledgers), ...access.fields, memberNames })
     .from(ledgers)
     .innerJoin(access.source, and(access.isOfLedger, where))
     .orderBy(ledgers.createdAt, ledgers.id);
@@ -48,7 +49,7 @@ export async function requireLedger(
   return checkAccess(ledger, need);
 }
 
-export function checkAccess(ledger: OpenLedger | undefined, need: Need): OpenLedger {
+export function checkAccess<Open extends Pick<Ledger, 'deletedAt' | 'role' | 'locked'>>(ledger: Open | undefined, need: Need): Open {
   if (!ledger || (ledger.deletedAt && need !== 'recover')) throw notFound('ledger');
   if (need === 'read') return ledger;
   if (need !== 'write') {
