@@ -65,7 +65,10 @@ test('what comes back leaves a ledger that the owner can edit, and what is back 
   const { owner, home, owners, movesOut } = await household();
   const work = await owner.createLedger({ name: 'Work' });
   await owners.sync();
-  const ids = [await addTransaction(owners, home.id), await addTransaction(owners, home.id, { amountMinor: 200 })];
+  const ids = [
+    await addTransaction(owners, home.id),
+    await addTransaction(owners, home.id, { amountMinor: 200 }),
+  ];
   for (const id of ids) await owners.write((await planMoveOn(owners, id, home.id, work.id)).changes);
   const [copy] = await transactionsOn(owners, work.id);
   await owners.write((await planMoveOn(owners, copy.id, work.id, home.id)).changes);

@@ -121,7 +121,9 @@ export function planMove(request: MoveRequest, newId: () => string, now: string)
   const departures = transactions.map((row) => ({ id: row.id, deletedAt: now, movedToId: copyId(row) }));
   const returns = departures.map(({ id, movedToId }) => ({ id: movedToId, deletedAt: now, movedToId: id }));
   // Someone may have used what the move added, and only the server can know.
-  const withdrawn = (rows: readonly { id: string }[]): { id: string; deletedAt: string; unlessUsed: true }[] =>
+  const withdrawn = (
+    rows: readonly { id: string }[],
+  ): { id: string; deletedAt: string; unlessUsed: true }[] =>
     rows.map(({ id }) => ({ id, deletedAt: now, unlessUsed: true }));
 
   return {

@@ -19,5 +19,9 @@ test.each([
 });
 
 test('other words stay apart', () => {
-  expect(searchTerms(' Café  12.50 #Trip', 'EUR').map(({ text }) => text)).toEqual(['cafe', '12.50', '#trip']);
+  expect(searchTerms(' Café  12.50 #Trip', 'EUR').map(({ text }) => text)).toEqual([
+    'cafe',
+    '12.50',
+    '#trip',
+  ]);
 });

@@ -73,6 +73,8 @@ export async function seedTour(server: TestServer) {
     { route: 'ledger/edit', title: 'Edit ledger' },
     { route: 'ledger/delete', title: 'Delete ledger' },
     { route: 'ledger/history', title: 'History' },
+    { route: 'ledger/report', title: 'Report' },
+    { route: 'ledger/moved', title: 'Moved out' },
     { route: 'ledger/categories', title: 'Categories' },
     { route: 'ledger/category/new', title: 'New category' },
     {

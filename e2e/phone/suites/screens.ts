@@ -54,6 +54,8 @@ const VISITS: Record<string, Visit> = {
   'ledger/history': { texts: ['+€1,896.50', '−€61.00'] },
   'ledger/invite': { texts: ['Editor', /This server sends no mail/] },
   'ledger/members': { texts: ['owner (you)', 'Editor'] },
+  'ledger/moved': { texts: ['Nothing moved out lately'] },
+  'ledger/report': { texts: ['+€1,896.50', 'Groceries', 'Share as a spreadsheet'] },
   'ledger/settings': { texts: [/EUR · Owner/] },
   'ledger/tag/[id]': { href: () => `/ledger/tag/${seeded.ids.tag}`, values: ['weekend'] },
   'ledger/tags': { texts: ['weekend', '1 transaction'] },

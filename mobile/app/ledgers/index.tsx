@@ -1,1 +1,1 @@
-export { LedgerOverview as default } from '@/components/ledgers/LedgerOverview';
+export { LedgerOverview as default } from '@/components/all-ledgers/LedgerOverview';

@@ -2,23 +2,34 @@ import type { Cashflow } from '@cashflow/core/transactions/totals';
 import { sumCashflows } from '@cashflow/core/ledgers/history';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { countOf } from '@cashflow/core/text/plural';
+import type { PeriodChoice } from '@cashflow/core/trends/periods';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { PeriodChips, PeriodStepper } from '@/components/insights/PeriodPicker';
+import { CashflowCard } from '@/components/ledgers/CashflowCard';
+import { DeletedLedgers } from '@/components/ledgers/DeletedLedgers';
+import { LedgerMenu } from '@/components/ledgers/LedgerMenu';
+import { ledgerCaption, LedgerNetRow, LedgerRow } from '@/components/ledgers/LedgerRow';
+import { useLedgerActions } from '@/components/ledgers/useLedgerActions';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Group } from '@/components/ui/Group';
 import { Note } from '@/components/ui/Note';
 import { ReorderList } from '@/components/ui/ReorderList';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useDeviceState } from '@/hooks/useDevice';
-import { useLedgers } from '@/hooks/useLedgers';
+import { useCurrentLedger, useLedgers } from '@/hooks/useLedgers';
 import { useNewLedger } from '@/hooks/useNewLedger';
 import { useSession } from '@/lib/session/store';
 import { preferredLedger } from '@/lib/sync/state';
-import { CashflowCard } from './CashflowCard';
-import { DeletedLedgers } from './DeletedLedgers';
-import { LedgerMenu } from './LedgerMenu';
-import { ledgerCaption, LedgerNetRow, LedgerRow } from './LedgerRow';
-import { useLedgerActions } from './useLedgerActions';
-import { useMonthCashflows } from './useMonthCashflows';
+import { SideBySide } from './SideBySide';
+import { useLedgerFigures } from './useLedgerFigures';
+
+const SEARCH = {
+  icon: 'magnify',
+  label: 'Search all ledgers',
+  onPress: () => router.push('/transactions?everywhere=true'),
+};
 
 /** Undefined until every part has loaded, so that a partial total never shows. */
 function totalOf(parts: readonly (Cashflow | undefined)[]): Cashflow | undefined {
@@ -29,7 +40,12 @@ export function LedgerOverview(): ReactNode {
   const ledgers = useLedgers();
   const active = ledgers.filter(({ archivedAt }) => !archivedAt);
   const archived = ledgers.filter(({ archivedAt }) => archivedAt);
-  const cashflows = useMonthCashflows(active);
+  const [choice, setChoice] = useState<PeriodChoice>({ kind: 'month', steps: 0 });
+  const figures = useLedgerFigures(choice);
+  const cashflowIn = ({ id }: Ledger): Cashflow | undefined => {
+    const course = figures.courses[id];
+    return course && sumCashflows(course);
+  };
   const defaultId = useDeviceState((state) => preferredLedger(state)?.id);
   const newLedger = useNewLedger();
   const { setOrder } = useLedgerActions();
@@ -37,24 +53,42 @@ export function LedgerOverview(): ReactNode {
   const [reordering, setReordering] = useState(false);
   const [opened, setOpened] = useState<Ledger | null>(null);
   const currencies = [...new Set(active.map(({ currency }) => currency))];
+  const [wanted, setCurrency] = useState(useCurrentLedger().currency);
+  const currency = currencies.includes(wanted) ? wanted : currencies[0];
+  const inCurrency = active.filter((ledger) => ledger.currency === currency);
 
   return (
     <Screen
       title="All ledgers"
+      actions={[SEARCH]}
       add={editable && !reordering && { label: 'New ledger', onPress: () => newLedger() }}
     >
-      {currencies.map((currency) => {
-        const own = active.filter((ledger) => ledger.currency === currency);
-        return (
-          <CashflowCard
-            key={currency}
-            title={`This month in ${currency} · ${countOf(own.length, 'ledger')}`}
-            currency={currency}
-            cashflow={totalOf(own.map(({ id }) => cashflows[id]))}
+      {currency && (
+        <>
+          <PeriodChips choice={choice} shown={figures.range} onChange={setChoice} />
+          <PeriodStepper
+            overview={figures}
+            onStep={(by) => setChoice({ ...choice, steps: choice.steps + by })}
           />
-        );
-      })}
-      {currencies.length > 1 && <Note>Different currencies are never added together.</Note>}
+          {currencies.length > 1 && (
+            <ChipRow>
+              {currencies.map((code) => (
+                <Chip
+                  key={code}
+                  label={code}
+                  selected={code === currency}
+                  onPress={() => setCurrency(code)}
+                />
+              ))}
+            </ChipRow>
+          )}
+          <CashflowCard
+            title={`Net in ${currency} · ${countOf(inCurrency.length, 'ledger')}`}
+            currency={currency}
+            cashflow={totalOf(inCurrency.map(cashflowIn))}
+          />
+        </>
+      )}
       {active.length > 0 && (
         <>
           <SectionHeading
@@ -77,13 +111,17 @@ export function LedgerOverview(): ReactNode {
                   key={ledger.id}
                   ledger={ledger}
                   subtitle={ledgerCaption(ledger, ledger.id === defaultId)}
-                  cashflow={cashflows[ledger.id]}
+                  cashflow={cashflowIn(ledger)}
                   onPress={() => setOpened(ledger)}
                 />
               ))}
             </Group>
           )}
         </>
+      )}
+      {currency && <SideBySide currency={currency} ledgers={inCurrency} figures={figures} />}
+      {active.length > 1 && (
+        <Note>Transfers between ledgers are left out here, and currencies are never added together.</Note>
       )}
       {archived.length > 0 && (
         <>

@@ -1,4 +1,3 @@
-import { PALETTE } from '@cashflow/core/ledgers/categorySets';
 import type { Direction } from '@cashflow/core/model/rows';
 import { sharesOf } from '@cashflow/core/trends/breakdown';
 import { trendOf } from '@cashflow/core/trends/points';
@@ -7,21 +6,13 @@ import { Chart } from '@/components/charts/Chart';
 import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useCategoryLook } from '@/hooks/useCategoryLook';
-import type { ChartModel, PointShape } from '@/lib/charts/model';
+import { distinctColors, SHAPES } from '@/lib/charts/lineLooks';
+import type { ChartModel } from '@/lib/charts/model';
 import { seriesOf, slotsOf } from '@/lib/trends/chartModels';
 import { CompareSheet } from './CompareSheet';
 import type { TypedSectionProps } from './OverviewSections';
 
-const SHAPES: PointShape[] = ['circle', 'square', 'diamond', 'triangleUp', 'triangleDown'];
 const COMPARED_AT_FIRST = 3;
-
-/** Two categories may share a colour, but two lines must not. */
-function distinctColors(wanted: string[]): string[] {
-  const spare = Object.values<string>(PALETTE).filter((color) => !wanted.includes(color));
-  return wanted.map((color, index) =>
-    wanted.indexOf(color) === index ? color : (spare[index * 2] ?? color),
-  );
-}
 
 export function CompareSection({ ledger, overview, type }: TypedSectionProps): ReactNode {
   const lookOf = useCategoryLook(ledger.id);

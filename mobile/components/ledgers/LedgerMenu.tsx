@@ -36,6 +36,11 @@ export function LedgerMenu({ ledger, isDefault, onClose }: Props): ReactNode {
         <Row icon="home-outline" title="Open" onPress={switchAnd(() => router.dismissTo('/'))} />
         <Row icon="history" title="History" onPress={switchAnd(() => router.push('/ledger/history'))} />
         <Row
+          icon="file-chart-outline"
+          title="Report"
+          onPress={switchAnd(() => router.push('/ledger/report'))}
+        />
+        <Row
           icon="tune-variant"
           title="Ledger settings"
           onPress={switchAnd(() => router.push('/ledger/settings'))}

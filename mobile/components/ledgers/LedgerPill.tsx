@@ -1,5 +1,6 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import { readOnlyReason } from '@cashflow/core/plans/access';
+import { isShared } from '@cashflow/core/sharing/members';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipFace } from '@/components/ui/Chip';
@@ -8,14 +9,16 @@ import { useCurrentLedger, useLedgers } from '@/hooks/useLedgers';
 import { ledgerCaption } from './LedgerRow';
 import { LedgerSwitcher } from './LedgerSwitcher';
 
+const labelOf = (ledger: Ledger): string => (isShared(ledger) ? `${ledger.name} · Shared` : ledger.name);
+
 function Pill({ ledger, hint, onPress }: { ledger: Ledger; hint: string; onPress: () => void }): ReactNode {
   return (
     <Chip
-      label={ledger.name}
+      label={labelOf(ledger)}
       icon={ledger.icon}
       iconColor={ledger.color}
       trailingIcon="chevron-down"
-      aria-label={`${hint}, ${ledger.name}`}
+      aria-label={`${hint}, ${labelOf(ledger)}`}
       onPress={onPress}
     />
   );
@@ -54,7 +57,7 @@ export function LedgerPicker({ ledger, onChange }: PickerProps): ReactNode {
   if (!onChange || ledgers.every(({ id }) => id === ledger.id)) {
     return (
       <View style={styles.fixed}>
-        <ChipFace label={ledger.name} icon={ledger.icon} iconColor={ledger.color} />
+        <ChipFace label={labelOf(ledger)} icon={ledger.icon} iconColor={ledger.color} />
       </View>
     );
   }

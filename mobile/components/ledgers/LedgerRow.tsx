@@ -1,5 +1,6 @@
 import type { Cashflow } from '@cashflow/core/transactions/totals';
 import type { Ledger, Role } from '@cashflow/core/model/rows';
+import { isShared } from '@cashflow/core/sharing/members';
 import type { ReactNode } from 'react';
 import { Money } from '@/components/ui/Money';
 import { Row, type RowProps } from '@/components/ui/Row';
@@ -12,7 +13,13 @@ export const ROLE_LABELS: Record<Role, string> = { owner: 'Owner', editor: 'Edit
 /** "EUR · Owner", then whatever sets the ledger apart. */
 export function ledgerCaption(ledger: Ledger, isDefault = false): string {
   const state = ledger.archivedAt ? 'Archived' : ledger.locked && 'Read-only';
-  return [ledger.currency, ROLE_LABELS[ledger.role], isDefault && 'Default', state]
+  return [
+    ledger.currency,
+    ROLE_LABELS[ledger.role],
+    isShared(ledger) && 'Shared',
+    isDefault && 'Default',
+    state,
+  ]
     .filter(Boolean)
     .join(' · ');
 }

@@ -21,7 +21,7 @@ export interface FilterProps {
 export const FilterBar = memo(function FilterBar(props: FilterProps): ReactNode {
   const { ledger, filter, onChange } = props;
   const [open, setOpen] = useState(false);
-  const active = activeFilters(filter, useBook(ledger.id), useToday(ledger));
+  const active = activeFilters(filter, ledger, useBook(ledger.id), useToday(ledger));
   return (
     <View style={styles.bar}>
       <View style={styles.line}>

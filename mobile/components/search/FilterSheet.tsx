@@ -1,3 +1,4 @@
+import { isShared } from '@cashflow/core/sharing/members';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ButtonPair } from '@/components/ui/ButtonPair';
@@ -61,6 +62,13 @@ export function FilterSheet({
         {tag.length > 0 && <OptionRow label="Tag" options={[any, ...namedOptions(tag)]} {...bind('tagId')} />}
         {account.length > 0 && (
           <OptionRow label="Account" options={[any, ...namedOptions(account)]} {...bind('accountId')} />
+        )}
+        {isShared(ledger) && (
+          <OptionRow
+            label="Added by"
+            options={[any, ...optionsOf(ledger.memberNames)]}
+            {...bind('createdBy')}
+          />
         )}
         <OptionRow
           label="Status"

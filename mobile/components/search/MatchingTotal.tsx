@@ -4,6 +4,7 @@ import type { Cashflow } from '@cashflow/core/transactions/totals';
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { Money } from '@/components/ui/Money';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -35,11 +36,13 @@ async function figuresOf(scope: LedgerScope, filter: TransactionFilter): Promise
 export function MatchingTotal({
   ledger,
   filter: listed,
+  onShare,
 }: {
   ledger: Ledger;
   filter: TransactionFilter;
+  onShare: () => void;
 }): ReactNode {
-  // A search's total reads the whole ledger. Asked for after the list's page, it runs while the rows are drawn.
+  // A search's total reads all of its matches. Asked for after the list's page, it runs while the rows are drawn.
   const filter = { ...listed, search: useDeferredValue(listed.search) };
   const { data, error } = useLedgerQuery(
     ledger.id,
@@ -61,24 +64,35 @@ export function MatchingTotal({
     transfers > 0 && `${moneyLabel(movedMinor, ledger.currency)} moved in ${countOf(transfers, 'transfer')}`,
   ].filter(Boolean);
   return (
-    <Card role="status" aria-label="Total" wash={ledger.color} style={styles.card}>
-      <View style={styles.line}>
-        <Text variant="strong">{countOf(rows, 'transaction')}</Text>
-        {count > 0 && (
-          <Money variant="heading" tone="sign" signed amountMinor={netMinor} currency={ledger.currency} />
+    <Card wash={ledger.color} style={styles.card}>
+      <View role="status" aria-label="Total" style={styles.figures}>
+        <View style={styles.line}>
+          <Text variant="strong">{countOf(rows, 'transaction')}</Text>
+          {count > 0 && (
+            <Money variant="heading" tone="sign" signed amountMinor={netMinor} currency={ledger.currency} />
+          )}
+        </View>
+        {notes.length > 0 && (
+          <Text variant="caption" tone="muted">
+            {notes.join('\n')}
+          </Text>
         )}
       </View>
-      {notes.length > 0 && (
-        <Text variant="caption" tone="muted">
-          {notes.join('\n')}
-        </Text>
-      )}
+      <IconButton icon="export-variant" tone="muted" label="Share as a spreadsheet" onPress={onShare} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingHorizontal: SPACE.rowX, paddingVertical: SPACE.rowY },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    paddingLeft: SPACE.rowX,
+    paddingRight: 2,
+    paddingVertical: 0,
+  },
+  figures: { flex: 1, gap: 2, paddingVertical: SPACE.rowY },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,15 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
+import { useShareReport } from '@/components/reports/useShareReport';
 import { SelectionBar } from '@/components/selection/SelectionBar';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { ADD_TRANSACTION, NoTransactionsYet } from '@/components/transactions/NoTransactionsYet';
 import { useTransactionList } from '@/components/transactions/useTransactionList';
-import { ListScreen } from '@/components/ui/ListScreen';
+import { ListScreen, type ListProps } from '@/components/ui/ListScreen';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { Segmented } from '@/components/ui/Segmented';
 import { Empty } from '@/components/ui/States';
 import { useDevice } from '@/hooks/useDevice';
-import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useBook, useCurrentLedger, useLedgers, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useToday } from '@/hooks/useToday';
 import { useTransactionSelection } from '@/hooks/useTransactionSelection';
 import { isListed } from '@/lib/db/listQueries';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
@@ -17,7 +20,16 @@ import { showError, showToast } from '@/lib/feedback/toast';
 import { openNewTransaction } from '@/lib/navigation/newTransaction';
 import { filterFromParams, NO_FILTER, paramsFromFilter } from '@/lib/transactions/filterParams';
 import { FilterBar } from './FilterBar';
+import { reportConditions } from './filterWords';
 import { MatchingTotal } from './MatchingTotal';
+import { useSearchEverywhere } from './useSearchEverywhere';
+
+const REACHES = [
+  { value: 'here', label: 'This ledger' },
+  { value: 'everywhere', label: 'All ledgers' },
+];
+const setReach = (reach: string): void =>
+  router.setParams({ everywhere: reach === 'everywhere' ? 'true' : undefined });
 
 const narrow = (parts: TransactionFilter): void => router.setParams(paramsFromFilter(parts));
 
@@ -26,7 +38,8 @@ export function TransactionsScreen(): ReactNode {
   const writable = useReadOnlyReason(ledger) === null;
   const params = useLocalSearchParams();
   const [search, setSearch] = useState(typeof params.q === 'string' ? params.q : '');
-  const chosen = filterFromParams(params, useBook(ledger.id));
+  const book = useBook(ledger.id);
+  const chosen = filterFromParams(params, book);
   const filter = { ...chosen, search: search.trim() || undefined };
   const selection = useTransactionSelection(ledger.id, filter);
 
@@ -56,25 +69,48 @@ export function TransactionsScreen(): ReactNode {
     onPress: () => openNewTransaction({ onAdded: (...added) => void sayIfHidden(...added).catch(showError) }),
   };
 
-  const selecting = writable && selection.ids !== null;
-  const idle = writable && !selecting;
+  const hasOthers = useLedgers().length > 1;
+  const everywhere = params.everywhere === 'true';
+  const matchesEverywhere = useSearchEverywhere(everywhere ? filter.search : undefined, ({ id }) => {
+    device.chooseLedger(id);
+    narrow(NO_FILTER);
+    setReach('here');
+  });
+
+  const today = useToday(ledger);
+  const { share } = useShareReport(ledger);
+  const shareList = (): void => share(filter, reportConditions(filter, ledger, book, today));
+
+  const selecting = writable && !everywhere && selection.ids !== null;
+  const idle = !selecting && !everywhere;
+  const hasRows = idle && Boolean(list.data?.length);
 
   return (
     <ListScreen
       title="Transactions"
       accessory={<LedgerPill />}
-      actions={[
-        idle &&
-          Boolean(list.data?.length) && { icon: 'playlist-check', label: 'Select', onPress: selection.start },
-      ]}
-      add={idle && add}
+      actions={[hasRows && writable && { icon: 'playlist-check', label: 'Select', onPress: selection.start }]}
+      add={idle && writable && add}
       footer={selecting && <SelectionBar selection={selection} />}
-      list={list}
+      list={(everywhere ? matchesEverywhere : list) as ListProps<unknown>}
     >
-      <SearchBox label="Search notes and merchants" value={search} onChange={setSearch} />
-      <FilterBar ledger={ledger} filter={chosen} onChange={narrow} />
+      <SearchBox
+        label="Search text, #tags or amounts"
+        value={search}
+        onChange={setSearch}
+        autoFocus={everywhere}
+      />
+      {(everywhere || (hasOthers && filter.search && !selecting)) && (
+        <Segmented
+          label="Search in"
+          options={REACHES}
+          value={everywhere ? 'everywhere' : 'here'}
+          onChange={setReach}
+        />
+      )}
+      {!everywhere && <FilterBar ledger={ledger} filter={chosen} onChange={narrow} />}
       <SyncBanners ledgerId={ledger.id} />
-      <MatchingTotal ledger={ledger} filter={filter} />
+      {!everywhere && <MatchingTotal ledger={ledger} filter={filter} onShare={shareList} />}
     </ListScreen>
   );
 }

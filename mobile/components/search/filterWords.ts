@@ -1,4 +1,6 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import type { Ledger } from '@cashflow/core/model/rows';
+import { memberName } from '@cashflow/core/sharing/members';
 import type { LedgerBook } from '@/lib/db/book';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
 import { dateLabel, rangeLabel } from '@/lib/locale/dates';
@@ -22,10 +24,11 @@ function datesLabel({ from, to }: TransactionFilter, today: CalendarDate): strin
 /** Each part of a filter in words, with the change that takes it away. */
 export function activeFilters(
   filter: TransactionFilter,
+  ledger: Ledger,
   book: LedgerBook,
   today: CalendarDate,
 ): { label: string; without: TransactionFilter }[] {
-  const { type, status, categoryId, tagId, accountId, merchantKey } = filter;
+  const { type, status, categoryId, tagId, accountId, merchantKey, createdBy } = filter;
   const parts: [string | undefined, TransactionFilter][] = [
     [
       categoryId === null ? UNCATEGORISED : book.categoriesById.get(categoryId ?? '')?.name,
@@ -34,9 +37,23 @@ export function activeFilters(
     [tagId && `#${book.tagsById.get(tagId)?.name}`, { tagId: undefined }],
     [merchantKey === null ? 'No merchant' : merchantKey && 'One merchant', { merchantKey: undefined }],
     [book.rows.account.find(({ id }) => id === accountId)?.name, { accountId: undefined }],
+    [createdBy && `Added by ${memberName(ledger, createdBy)}`, { createdBy: undefined }],
     [datesLabel(filter, today), { from: undefined, to: undefined }],
     [type && TYPE_LABELS[type], { type: undefined }],
     [status && STATUS_LABELS[status], { status: undefined }],
   ];
   return parts.flatMap(([label, without]) => (label ? { label, without } : []));
+}
+
+/** What a report of a list says that it is limited to, besides its dates. */
+export function reportConditions(
+  filter: TransactionFilter,
+  ledger: Ledger,
+  book: LedgerBook,
+  today: CalendarDate,
+): string[] {
+  const labels = activeFilters({ ...filter, from: undefined, to: undefined }, ledger, book, today).map(
+    ({ label }) => label,
+  );
+  return filter.search ? [...labels, `Search for "${filter.search}"`] : labels;
 }

@@ -3,6 +3,7 @@ import { movedAmount, planMove, type Conversion, type MoveRequest } from '@cashf
 import { previewMove } from '@cashflow/core/ledgers/movePreview';
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import { typedRateField } from '@cashflow/core/model/typedAmount';
+import { isShared } from '@cashflow/core/sharing/members';
 import { countOf } from '@cashflow/core/text/plural';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
@@ -19,7 +20,7 @@ import { Group } from '@/components/ui/Group';
 import { Note } from '@/components/ui/Note';
 import { Segmented } from '@/components/ui/Segmented';
 import { useDeviceState } from '@/hooks/useDevice';
-import { useBook } from '@/hooks/useLedgers';
+import { useBook, useUser } from '@/hooks/useLedgers';
 import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import { messageOf } from '@/lib/feedback/toast';
 import { DEVICE_LOCALE } from '@/lib/locale/device';
@@ -77,7 +78,7 @@ function outcomeOf(request: MoveRequest): { sums?: string; problem?: string } {
 
 export function MoveForm({ subject, from, targets, transactions, staying }: Props): ReactNode {
   const write = useUndoableWrite();
-  const [toId, setToId] = useState(targets[0].id);
+  const [toId, setToId] = useState((targets.find((ledger) => !isShared(ledger)) ?? targets[0]).id);
   const [wantedWay, setWay] = useState<Way>('amount');
   const [choices, setChoices] = useState(NO_CHOICES);
   const to = targets.find(({ id }) => id === toId) ?? targets[0];
@@ -90,6 +91,8 @@ export function MoveForm({ subject, from, targets, transactions, staying }: Prop
   const outcome = conversion && outcomeOf(request);
   // Before its first page a ledger seems to have no categories, and the move would duplicate them.
   const targetUnknown = useDeviceState(({ progress }) => progress[to.id]?.cursor === null);
+  const user = useUser();
+  const readers = Object.entries(to.memberNames).flatMap(([id, name]) => (id === user.id ? [] : name));
   const counted = countOf(transactions.length, 'transaction');
 
   async function move(): Promise<boolean> {
@@ -128,6 +131,13 @@ export function MoveForm({ subject, from, targets, transactions, staying }: Prop
           }}
         />
       </Group>
+      {readers.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="account-multiple-outline"
+          message={`${to.name} is shared. ${readers.join(', ')} will see what you move there.`}
+        />
+      )}
       {way && transactions.length === 1 && (
         <Segmented
           label="Convert by"
@@ -166,6 +176,9 @@ export function MoveForm({ subject, from, targets, transactions, staying }: Prop
         choices={choices}
         onChange={setChoices}
       />
+      {isShared(from) && (
+        <Note>{`The other members of ${from.name} will see what you moved out, but not where to.`}</Note>
+      )}
       {transactions.some(({ accountId }) => accountId) && (
         <Note>{`Accounts stay in ${from.name}. Imported transactions keep their merchant, and are not imported again.`}</Note>
       )}

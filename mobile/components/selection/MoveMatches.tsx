@@ -22,33 +22,42 @@ interface Props {
   onChange: (choices: Choices) => void;
 }
 
-const ADD = 'add';
+/** The choice to keep the category's name: it is added, or its archived namesake is used. */
+const BY_NAME = 'byName';
 const namesOf = (pairings: readonly Pairing<{ name: string }>[]): string =>
   pairings.map(({ source }) => source.name).join(', ');
 
-/** What the other ledger already has, and a choice for each category or tag that it lacks. */
+/** What the other ledger already has, and a choice for each category or tag that it lacks or has archived. */
 export function MoveMatches({ preview, to, choices, onChange }: Props): ReactNode {
   const theirs = useRecords(to.id, 'category');
-  const matched = [...preview.categories, ...preview.tags].filter(({ match }) => match);
+  const archived = preview.categories.filter(({ match }) => match?.archived);
+  const matched = [...preview.categories.filter(({ match }) => !match?.archived), ...preview.tags].filter(
+    ({ match }) => match,
+  );
   const strayCategories = preview.categories.filter(({ match }) => !match);
   const strayTags = preview.tags.filter(({ match }) => !match);
 
-  function choiceFor({ source, count }: Pairing<Category>): ReactNode {
+  function choiceFor({ source, match, count }: Pairing<Category>): ReactNode {
     const { id, name, kind, icon, color } = source;
     const chosen = choices.categoryChoices.get(id);
     return (
       <OptionRow<string | null>
         key={id}
         label={`${name} · ${countOf(count, 'transaction')}`}
-        value={chosen === undefined ? ADD : chosen}
+        value={chosen === undefined ? BY_NAME : chosen}
         options={[
-          { value: ADD, label: `Add it to ${to.name}`, icon, iconColor: color },
+          {
+            value: BY_NAME,
+            label: match ? `${match.name} (archived)` : `Add it to ${to.name}`,
+            icon,
+            iconColor: color,
+          },
           ...categoryOptions(theirs.filter((category) => category.kind === kind && !category.archived)),
           { value: null, label: 'Uncategorised', icon: 'help' },
         ]}
         onChange={(value) => {
           const categoryChoices = new Map(choices.categoryChoices).set(id, value);
-          if (value === ADD) categoryChoices.delete(id);
+          if (value === BY_NAME) categoryChoices.delete(id);
           onChange({ ...choices, categoryChoices });
         }}
       />
@@ -61,6 +70,12 @@ export function MoveMatches({ preview, to, choices, onChange }: Props): ReactNod
         <Group>
           <Row icon="check-circle-outline" title="Matched by name" subtitle={namesOf(matched)} />
         </Group>
+      )}
+      {archived.length > 0 && (
+        <>
+          <SectionHeading title={`Archived in ${to.name}`} />
+          <Group>{archived.map(choiceFor)}</Group>
+        </>
       )}
       {strayCategories.length + strayTags.length > 0 && (
         <>

@@ -1,6 +1,7 @@
 import { dateInZone } from '@cashflow/core/calendar/zones';
+import { currentPeriod } from '@cashflow/core/ledgers/rhythm';
 import type { Ledger } from '@cashflow/core/model/rows';
-import type { Invite } from '@cashflow/core/sharing/members';
+import { isShared, type Invite } from '@cashflow/core/sharing/members';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
@@ -17,15 +18,20 @@ import { Failure, Loading } from '@/components/ui/States';
 import { useCurrentLedger, useUser } from '@/hooks/useLedgers';
 import { useMembers } from '@/hooks/useMembers';
 import { useServerAction } from '@/hooks/useServerAction';
+import { useToday } from '@/hooks/useToday';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { dateLabel } from '@/lib/locale/dates';
 import { deviceTimeZone } from '@/lib/locale/device';
 import { openPaywall } from '@/lib/navigation/paywall';
 import { MemberRow } from './MemberRow';
+import { MemberTotals } from './MemberTotals';
+import { useMovesOut } from './useMovesOut';
 
 export function MembersScreen(): ReactNode {
   const ledger = useCurrentLedger();
   const { data, error, refetch } = useMembers(ledger.id);
+  const period = currentPeriod(ledger, useToday(ledger));
+  const { data: moves = [] } = useMovesOut(ledger);
   const invite = (): void => (ledger.ownerIsPro ? router.push('/ledger/invite') : openPaywall('sharing'));
   return (
     <Screen
@@ -58,6 +64,21 @@ export function MembersScreen(): ReactNode {
         <Note>Only you can see this ledger. Invite someone, and you both see the same figures live.</Note>
       )}
       {data && data.invites.length > 0 && <PendingInvites invites={data.invites} />}
+      <MemberTotals
+        ledger={ledger}
+        range={period}
+        title={ledger.rhythm === 'whole' ? 'Spent so far' : 'Spent this month'}
+      />
+      {(isShared(ledger) || moves.length > 0) && (
+        <Group>
+          <Row
+            icon="folder-move-outline"
+            title="Moved out"
+            subtitle="What members moved to other ledgers"
+            onPress={() => router.push('/ledger/moved')}
+          />
+        </Group>
+      )}
     </Screen>
   );
 }

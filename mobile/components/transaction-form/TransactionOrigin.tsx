@@ -1,13 +1,15 @@
 import { statusOf } from '@cashflow/core/transactions/status';
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import { cadenceLabel } from '@cashflow/core/recurrence/schedule';
+import { isShared, memberName } from '@cashflow/core/sharing/members';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MerchantRow } from '@/components/merchants/MerchantRow';
 import { JoinNotice } from '@/components/review/JoinNotice';
 import { SetAsideNotice } from '@/components/review/SetAsideNotice';
 import { Banner } from '@/components/ui/Banner';
-import { useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
+import { Note } from '@/components/ui/Note';
+import { useReadOnlyReason, useRecords, useUser } from '@/hooks/useLedgers';
 
 /** What the user did not type: why a transaction does not count, and what the bank said. */
 export function TransactionOrigin({
@@ -20,6 +22,8 @@ export function TransactionOrigin({
   const status = statusOf(transaction);
   const rule = useRecords(ledger.id, 'rule').find(({ id }) => id === transaction.recurringId);
   const readOnly = useReadOnlyReason(ledger);
+  const { createdBy } = transaction;
+  const author = createdBy === useUser().id ? 'you' : memberName(ledger, createdBy);
   return (
     <>
       {status === 'pending' && (
@@ -42,6 +46,7 @@ export function TransactionOrigin({
       )}
       <JoinNotice ledger={ledger} transaction={transaction} />
       <MerchantRow transaction={transaction} />
+      {isShared(ledger) && createdBy && <Note>{`Added by ${author}`}</Note>}
     </>
   );
 }

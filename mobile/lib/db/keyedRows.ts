@@ -40,7 +40,8 @@ export async function removeKeyed(db: Db, table: KeyedTable, rows: readonly RowA
 export async function clearLedger(db: Db, ledgerId: string): Promise<void> {
   for (const table of [transactions, totals, merchantTotals, records, shadows])
     await db.delete(table).where(eq(table.ledgerId, ledgerId));
-  for (const table of SEARCH_TABLES) await db.run(sql`delete from ${sql.raw(table)} where ledger_id = ${ledgerId}`);
+  for (const table of SEARCH_TABLES)
+    await db.run(sql`delete from ${sql.raw(table)} where ledger_id = ${ledgerId}`);
 }
 
 /** Leaves nothing readable behind, in the file's free pages or in its log. */

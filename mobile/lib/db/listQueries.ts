@@ -1,8 +1,16 @@
 import { monthOf, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import type { Transaction } from '@cashflow/core/model/rows';
 import { sql } from 'drizzle-orm';
 import type { LedgerScope } from './scope';
 import { matchingTransactions, type TransactionFilter } from './transactionFilter';
-import { transactionPage, transactionsWithIds, type TransactionPage } from './transactionQueries';
+import {
+  countMatching,
+  findTransactions,
+  sumMatching,
+  transactionPage,
+  transactionsWithIds,
+  type TransactionPage,
+} from './transactionQueries';
 
 /** This month and those that have transactions to list, newest first. */
 export async function listedMonths({ db, ledgerId }: LedgerScope, today: CalendarDate): Promise<DateRange[]> {
@@ -31,4 +39,22 @@ export async function isListed(scope: LedgerScope, filter: TransactionFilter, id
     sql`select count(*) ${matchingTransactions(scope, filter)} and date = ${transaction.date} and id = ${id}`,
   );
   return count > 0;
+}
+
+export interface Matches {
+  /** The newest few. */
+  transactions: Transaction[];
+  count: number;
+  netMinor: number;
+}
+
+export async function firstMatches(
+  scope: LedgerScope,
+  filter: TransactionFilter,
+  limit: number,
+): Promise<Matches> {
+  const transactions = await findTransactions(scope, filter, { limit });
+  if (transactions.length === 0) return { transactions, count: 0, netMinor: 0 };
+  const { netMinor } = await sumMatching(scope, filter);
+  return { transactions, count: await countMatching(scope, filter), netMinor };
 }

@@ -20,7 +20,9 @@ export async function totalsByMember(scope: LedgerScope, filter: TransactionFilt
     ${matchingLines(scope, filter)} group by 1, 2`);
   return [...new Set(rows.map(([userId]) => userId))]
     .map((userId) => {
-      const own = rows.filter(([id]) => id === userId).map(([, type, amountMinor]) => ({ type, amountMinor }));
+      const own = rows
+        .filter(([id]) => id === userId)
+        .map(([, type, amountMinor]) => ({ type, amountMinor }));
       return { userId, ...cashflowOf(own) };
     })
     .sort((a, b) => b.expenseMinor - a.expenseMinor);
@@ -48,5 +50,7 @@ export async function recentMovesOut({ db, ledgerId }: LedgerScope, now: number)
 
 /** Newest first. */
 export async function movedTransactions({ db }: LedgerScope, { ids }: MoveOut): Promise<Transaction[]> {
-  return (await readTransactionsById(db, ids)).sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date));
+  return (await readTransactionsById(db, ids)).sort(
+    (a, b) => Number(a.date < b.date) - Number(a.date > b.date),
+  );
 }

@@ -8,7 +8,10 @@ import { searchCandidates } from './searchSql';
 import { matchingIds, sumMatching, transactionPage } from './transactionQueries';
 
 /** Enough for the index to take them. */
-const FILLERS = Array.from({ length: 300 }, (_, place) => ({ note: `filler ref${place}`, amountMinor: 90_000 }));
+const FILLERS = Array.from({ length: 300 }, (_, place) => ({
+  note: `filler ref${place}`,
+  amountMinor: 90_000,
+}));
 
 describe.each([false, true])('with the rows indexed: %s', (indexed) => {
   test('search finds what a row shows', async () => {
@@ -18,14 +21,20 @@ describe.each([false, true])('with the rows indexed: %s', (indexed) => {
     const groceries = categoryId('Groceries');
     const [shop, split, tagged, noted, , abroad] = await add(
       { categoryId: groceries, amountMinor: 1575, merchantKey: 'aldi', merchantName: 'Aldi' },
-      { categoryId: categoryId('Fuel'), amountMinor: 6000, parts: [{ categoryId: groceries, amountMinor: 500 }] },
+      {
+        categoryId: categoryId('Fuel'),
+        amountMinor: 6000,
+        parts: [{ categoryId: groceries, amountMinor: 500 }],
+      },
       { tagIds: [trip], amountMinor: 1520, date: '2025-03-11' },
       { note: 'Invoice "A-15.75"\nfor Müller' },
       { categoryId: groceries, isTransfer: true, reviewState: 'dismissed' },
       { amountMinor: 21_500, foreignAmountMinor: 18_400, foreignCurrency: 'GBP' },
       ...FILLERS,
     );
-    await device.write([change('merchantChoice', ledgerId, { id: randomUUID(), merchantKey: 'aldi', name: 'Corner shop' })]);
+    await device.write([
+      change('merchantChoice', ledgerId, { id: randomUUID(), merchantKey: 'aldi', name: 'Corner shop' }),
+    ]);
     if (indexed) await device.tidy();
 
     const expected = {
@@ -46,15 +55,21 @@ describe.each([false, true])('with the rows indexed: %s', (indexed) => {
     };
     for (const [search, ids] of Object.entries(expected))
       expect((await matchingIds(scope(), { search }, 10)).sort(), search).toEqual(ids.sort());
-    expect(await sumMatching(scope(), { search: 'groceries' })).toMatchObject({ count: 2, expenseMinor: 7575 });
-    expect((await transactionPage(scope(), { search: '#road' }, { limit: 5 })).netByDay).toEqual({ '2025-03-11': -1520 });
+    expect(await sumMatching(scope(), { search: 'groceries' })).toMatchObject({
+      count: 2,
+      expenseMinor: 7575,
+    });
+    expect((await transactionPage(scope(), { search: '#road' }, { limit: 5 })).netByDay).toEqual({
+      '2025-03-11': -1520,
+    });
   });
 });
 
 test('an indexed search looks only at rows that have the word', async () => {
   const { device, add, scope } = await openOfflineLedger();
   await add({ note: 'Quinridge' }, ...FILLERS);
-  const lookedAt = async () => (await scope().db.values(sql`${searchCandidates(scope(), 'uinridge')}`)).length;
+  const lookedAt = async () =>
+    (await scope().db.values(sql`${searchCandidates(scope(), 'uinridge')}`)).length;
   expect(await lookedAt()).toBe(301);
   await device.tidy();
   expect(await lookedAt()).toBe(1);
@@ -71,7 +86,8 @@ test('rows that are edited, taken back or added after indexing are found as they
       for (const [action, note] of steps) {
         const { queue } = device.store.getState();
         if (action === 'add') await add(...FILLERS, { note: `x ${note}` });
-        if (action === 'edit') await device.write([changeAll('transaction', ledgerId, [{ id: first, note }])]);
+        if (action === 'edit')
+          await device.write([changeAll('transaction', ledgerId, [{ id: first, note }])]);
         if (action === 'discard' && queue.length > 2) await device.discard(queue.at(-1));
         if (action === 'tidy') await device.tidy();
       }

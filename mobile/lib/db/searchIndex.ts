@@ -67,6 +67,9 @@ export function rowsWithText(ledgerId: string, text: string): SQL {
 /** Selects the indexed rows whose amount may lie between these two. */
 export function rowsWithAmount(ledgerId: string, [least, most]: readonly [number, number]): SQL {
   const entryOf = (amountMinor: number): number => Math.floor(amountMinor / MINOR_UNITS_PER_ENTRY);
-  const words = Array.from({ length: entryOf(most) - entryOf(least) + 1 }, (_, n) => ` ${entryOf(least) + n}`);
+  const words = Array.from(
+    { length: entryOf(most) - entryOf(least) + 1 },
+    (_, n) => ` ${entryOf(least) + n}`,
+  );
   return rowsUnder(ledgerId, sql`select value from json_each(${JSON.stringify(words)})`);
 }

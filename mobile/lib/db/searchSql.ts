@@ -1,4 +1,9 @@
-import { nameAnswers, searchTerms, tagAnswers, type SearchTerm } from '@cashflow/core/transactions/searchTerms';
+import {
+  nameAnswers,
+  searchTerms,
+  tagAnswers,
+  type SearchTerm,
+} from '@cashflow/core/transactions/searchTerms';
 import { and, or, sql, type SQL } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
 import { storedCategoryIds, storedTagIds, type LedgerScope } from './scope';
@@ -38,7 +43,9 @@ function byCategory(scope: LedgerScope, text: string): Way[] {
 }
 
 function byTag(scope: LedgerScope, text: string): Way[] {
-  const ids = scope.book.rows.tag.flatMap(({ id, name }) => (tagAnswers(name, text) ? storedTagIds(scope, id) : []));
+  const ids = scope.book.rows.tag.flatMap(({ id, name }) =>
+    tagAnswers(name, text) ? storedTagIds(scope, id) : [],
+  );
   if (ids.length === 0) return [];
   const test = sql`(tag_ids <> '[]' and exists (select 1 from json_each(tag_ids) tag where ${amongJson(sql`tag.value`, ids)}))`;
   return [{ test, candidates: rowsIn(scope, 'transactions_tagged', test) }];

@@ -39,11 +39,17 @@ function indexFor({ status, merchantKey, tagId, categoryId }: TransactionFilter)
 }
 
 /** `from … where …` on the narrowest way to the rows. `onOneDay` says that a further test names their date. */
-function rowsWhere(scope: LedgerScope, filter: TransactionFilter, test: SQL | undefined, onOneDay = false): SQL {
+function rowsWhere(
+  scope: LedgerScope,
+  filter: TransactionFilter,
+  test: SQL | undefined,
+  onOneDay = false,
+): SQL {
   const { search, from, to } = filter;
   const index = indexFor(filter);
   const isBrief = onOneDay || (from && to && daysBetween(from, to) < FEWEST_DAYS_FOR_INDEX);
-  const candidates = search && index === 'transactions_by_date' && !isBrief && searchCandidates(scope, search);
+  const candidates =
+    search && index === 'transactions_by_date' && !isBrief && searchCandidates(scope, search);
   return candidates
     ? sql`from transactions not indexed where transactions.rowid in (${candidates}) and ${test}`
     : sql`from transactions indexed by ${sql.raw(index)} where ${test}`;

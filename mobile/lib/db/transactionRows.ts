@@ -24,8 +24,17 @@ function storedShares(transaction: Transaction): Record<string, number> {
   );
 }
 
-function searchTextOf({ note, merchantName, bankText, foreignAmountMinor, foreignCurrency }: Transaction): string {
-  const paid = foreignAmountMinor && foreignCurrency && `${toDecimalText(foreignAmountMinor, foreignCurrency)} ${foreignCurrency}`;
+function searchTextOf({
+  note,
+  merchantName,
+  bankText,
+  foreignAmountMinor,
+  foreignCurrency,
+}: Transaction): string {
+  const paid =
+    foreignAmountMinor &&
+    foreignCurrency &&
+    `${toDecimalText(foreignAmountMinor, foreignCurrency)} ${foreignCurrency}`;
   return foldText([note, merchantName, bankText, paid].filter(Boolean).join(' '));
 }
 

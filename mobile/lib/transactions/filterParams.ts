@@ -20,6 +20,7 @@ const paramsSchema = z.object({
   tagId: text,
   accountId: text,
   merchantKey: text,
+  createdBy: text,
 });
 
 /** Names every part, so that it clears them all. */

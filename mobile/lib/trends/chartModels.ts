@@ -30,7 +30,7 @@ const LONGEST_SPAN = { withoutYears: 350, withMonths: 3 * 366 };
 
 const joined = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');
 
-function ticksOf(ranges: readonly DateRange[], unit: PointUnit): (string | undefined)[] {
+export function ticksOf(ranges: readonly DateRange[], unit: PointUnit): (string | undefined)[] {
   const starts = ranges.map(({ start }) => start);
   const years = starts.map((start) => start.slice(0, 4));
   if (unit === 'year') return years;

@@ -21,7 +21,12 @@ export async function loadForwarding(
 ): Promise<Map<string, Forwarding>> {
   const table = tables[kind];
   const rows = await tx
-    .select({ id: table.id, deletedAt: table.deletedAt, replacedById: table.replacedById, unlessUsed: table.unlessUsed })
+    .select({
+      id: table.id,
+      deletedAt: table.deletedAt,
+      replacedById: table.replacedById,
+      unlessUsed: table.unlessUsed,
+    })
     .from(table)
     .where(eq(table.ledgerId, ledger.id))
     .prepare(`${kind} forwarding`)

@@ -69,7 +69,10 @@ async function bringBack(services: Services, tx: Db, request: Request): Promise<
   const away = departures.filter(({ copy }) => copy?.ledgerId !== ledgerId);
   const alreadyBack = departures.filter(({ copy }) => copy?.ledgerId === ledgerId).map(({ id }) => id);
   await home.update('transaction', { movedBy: null }, isAnyOf(transactions.id, alreadyBack));
-  await home.put('transaction', away.map(({ id }) => ({ id, deletedAt: null })));
+  await home.put(
+    'transaction',
+    away.map(({ id }) => ({ id, deletedAt: null })),
+  );
   for (const [holderId, write] of writes) {
     const deletedAt = write.now.toISOString();
     const copies = away.flatMap(({ id, copy }) =>
@@ -94,6 +97,8 @@ export function addBringBackRoute(api: Api, services: Services): void {
       },
     },
     ({ userId, params, body }) =>
-      services.db.transaction((tx) => bringBack(services, tx, { userId, ledgerId: params.id, ids: body.ids })),
+      services.db.transaction((tx) =>
+        bringBack(services, tx, { userId, ledgerId: params.id, ids: body.ids }),
+      ),
   );
 }

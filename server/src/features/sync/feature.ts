@@ -77,7 +77,12 @@ export const sync: Feature = {
     addSessionStateRoute(api, services);
     await addEventsRoute(api, services);
   },
-  hooks: { transaction: { before: noteMoves }, category: { before: keepIfUsed('category') }, tag: { before: keepIfUsed('tag') }, finish: refuseSecondPlace },
+  hooks: {
+    transaction: { before: noteMoves },
+    category: { before: keepIfUsed('category') },
+    tag: { before: keepIfUsed('tag') },
+    finish: refuseSecondPlace,
+  },
 };
 
 async function addEventsRoute(api: Api, services: Services): Promise<void> {

@@ -6,7 +6,13 @@ import { registerKind } from '../../writes/kinds';
 
 export const tags = pgTable(
   'tags',
-  { ...syncedColumns(), ...stampedColumns(), name: text().notNull(), replacedById: uuid(), unlessUsed: boolean() },
+  {
+    ...syncedColumns(),
+    ...stampedColumns(),
+    name: text().notNull(),
+    replacedById: uuid(),
+    unlessUsed: boolean(),
+  },
   (table) => [
     unique().on(table.ledgerId, table.id),
     sameLedger(table, table.replacedById, table),

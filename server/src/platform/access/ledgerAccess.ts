@@ -49,7 +49,10 @@ export async function requireLedger(
   return checkAccess(ledger, need);
 }
 
-export function checkAccess<Open extends Pick<Ledger, 'deletedAt' | 'role' | 'locked'>>(ledger: Open | undefined, need: Need): Open {
+export function checkAccess<Open extends Pick<Ledger, 'deletedAt' | 'role' | 'locked'>>(
+  ledger: Open | undefined,
+  need: Need,
+): Open {
   if (!ledger || (ledger.deletedAt && need !== 'recover')) throw notFound('ledger');
   if (need === 'read') return ledger;
   if (need !== 'write') {

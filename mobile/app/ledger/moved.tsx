@@ -1,0 +1,1 @@
+export { MovedOutScreen as default } from '@/components/sharing/MovedOutScreen';
