@@ -56,6 +56,11 @@ describe('a workbook', () => {
     expect(await transactionsOf(file, { choices: { sheet: 'Current' } })).toEqual(TRANSACTIONS);
   });
 
+  it('is refused when its cells share a text that unfolds past the limit', async () => {
+    const book = utils.book_new(utils.aoa_to_sheet(Array(2000).fill(['a'.repeat(30_000)])));
+    await expect(read(write(book, { type: 'buffer', bookSST: true }))).rejects.toThrow('too large');
+  });
+
   it('is refused when it is damaged, or too large once unpacked', async () => {
     await expect(read(workbook('xls', { Account: rows }).subarray(0, 700))).rejects.toThrow('damaged');
     const half = Buffer.alloc(MAX_STATEMENT_BYTES / 2 + 1);

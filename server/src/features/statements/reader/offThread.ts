@@ -7,7 +7,14 @@ const MAX_HEAP_MEGABYTES = 768;
 
 type Job =
   | { format: 'mt940'; text: string }
-  | { format: 'workbook'; bytes?: Buffer; text?: string; maxRows: number; maxColumns: number };
+  | {
+      format: 'workbook';
+      bytes?: Buffer;
+      text?: string;
+      maxRows: number;
+      maxColumns: number;
+      maxLetters: number;
+    };
 
 let lastJob: Promise<unknown> = Promise.resolve();
 
@@ -23,7 +30,8 @@ async function run<T>(job: Job, damaged: string): Promise<T> {
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     if (code?.includes('MODULE_NOT_FOUND')) throw error;
-    if (code !== 'ABORT_ERR' && code !== 'ERR_WORKER_OUT_OF_MEMORY') throw unreadable(damaged);
+    if (!['ABORT_ERR', 'ERR_WORKER_OUT_OF_MEMORY', 'TOO_LARGE'].includes(code ?? ''))
+      throw unreadable(damaged);
     throw tooLarge('This file is too large to read. Split it by year, or save it as CSV.');
   } finally {
     void worker.terminate();

@@ -21,6 +21,13 @@ it('takes the memo as the text when the name only says how it was paid', async (
   expect((await read(file)).rows).toMatchObject([{ text: 'KROGER 412', note: '' }]);
 });
 
+it('takes the memo when the name has only a date and a card number', async () => {
+  const file = ofxFile(
+    '<STMTTRN><DTPOSTED>20250102<TRNAMT>-4.50<NAME>250822 CB****0000<MEMO>OPTIQUE</STMTTRN>',
+  );
+  expect((await read(file)).rows).toMatchObject([{ text: 'OPTIQUE', details: '250822 CB****0000' }]);
+});
+
 it('reads XML with several accounts', async () => {
   const transaction = (amount: string, texts: string) =>
     `<STMTTRN><DTPOSTED>20250102</DTPOSTED><TRNAMT>${amount}</TRNAMT>${texts}</STMTTRN>`;

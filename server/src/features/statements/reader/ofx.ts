@@ -57,7 +57,8 @@ function readTransaction(
   const size = magnitudeOf(amount, currency, amount.figure.includes(',') ? 'comma' : 'point');
   if ('reason' in size) return size;
   // NAME is cut at 32 characters or only says how it was paid, and MEMO then holds the whole.
-  const text = memo.startsWith(name) || (memo && isOnlyBoilerplate(name)) ? memo : name;
+  const text =
+    memo.startsWith(name) || (memo && (isOnlyBoilerplate(name) || !/\p{L}{3}/u.test(name))) ? memo : name;
   return {
     row,
     date,
@@ -65,7 +66,8 @@ function readTransaction(
     rounded: size.rounded,
     text,
     note: text === memo || memo.includes(name) ? '' : memo,
-    details: text === memo ? detailsOf([name], text) : undefined,
+    // A memo is kept as the note, but behind PayPal it also names the shop.
+    details: detailsOf(/paypal/i.test(name) ? [name, memo] : [name], text),
     typeCode: fields.trntype,
     mcc: /^\d{4}$/.exec(fields.sic ?? '')?.[0],
     categoryName: '',

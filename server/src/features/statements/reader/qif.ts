@@ -12,6 +12,7 @@ import { unreadable, type ReadOptions, type Statement, type StatementRow } from 
 // the order of dates and the decimal mark as open as CSV does.
 
 const HEADINGS = ['Date', 'Payee', 'Amount', 'Memo', 'Account', 'Path', 'Section', 'Splits'];
+const MAX_SPLIT_LINES = 100;
 const MONEY_SECTION = /^type: ?(bank|cash|ccard|oth [al]|invst)/;
 
 export const isQif = (text: string): boolean => /^\s*!(type:|account\s|option:)/im.test(text.slice(0, 4096));
@@ -71,10 +72,9 @@ export async function readQif(text: string, options: ReadOptions): Promise<State
     else if (kind && D + T) {
       isCard ||= kind === 'ccard';
       // Quicken writes 2 October 2020 as "10/ 2'20".
-      const date = D.replace(/ *([/'.-]) */g, '$1').replace(
-        /^(\d+([/.-])\d+)'(\d+)$/,
-        (_, start, mark, year) => start + mark + year.padStart(2, '0'),
-      );
+      const date = D.slice(0, 50)
+        .replace(/ *([/'.-]) */g, '$1')
+        .replace(/^(\d+([/.-])\d+)'(\d+)$/, (_, start, mark, year) => start + mark + year.padStart(2, '0'));
       checkRowCount(
         rows.push({ number: rows.length + 1, cells: [date, P, T, M, account, L, kind, splits.join('\n')] }),
       );
@@ -87,6 +87,7 @@ export async function readQif(text: string, options: ReadOptions): Promise<State
       const [code = '', value] = [line.trimStart()[0], line.trim().slice(1).trim()];
       if (code === '^') endRecord();
       else if (code === '!') section = /^(option|clear):/i.test(value) ? section : value.toLowerCase();
+      else if (splits.length > MAX_SPLIT_LINES && 'S$'.includes(code)) continue;
       else if (code === 'S') splits.push(value);
       else if (code === '$') splits.push(`${splits.pop() ?? ''}\t${value}`);
       // A record that lacks its closing line must not swallow the next one.
@@ -94,7 +95,8 @@ export async function readQif(text: string, options: ReadOptions): Promise<State
         endRecord();
         fields.D = value;
       } else if (code)
-        fields[code] = code === 'M' && fields.M ? `${fields.M} ${value}` : (fields[code] ?? value);
+        fields[code] =
+          code === 'M' && fields.M ? `${fields.M} ${value}`.slice(0, 1000) : (fields[code] ?? value);
     }
   }
   endRecord();

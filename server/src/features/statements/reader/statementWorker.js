@@ -2,7 +2,7 @@
 // It is plain JavaScript because Node starts a worker from a file, in the source as in the bundle.
 import { parentPort, workerData } from 'node:worker_threads';
 
-async function workbook({ bytes, text, maxRows, maxColumns }) {
+async function workbook({ bytes, text, maxRows, maxColumns, maxLetters }) {
   const { read, SSF } = await import('@e965/xlsx');
   const options = {
     dense: true,
@@ -25,10 +25,18 @@ async function workbook({ bytes, text, maxRows, maxColumns }) {
     // A fourth decimal keeps the number 1.234 from reading as a thousand.
     return String(Number(cell.v.toFixed(7))).replace(/\.\d{3}$/, '$&0');
   }
+  // Cells can share one long text, so a small file can unfold into any amount. An empty cell costs memory too.
+  let letters = 0;
+  function countedTextOf(cell) {
+    const text = textOf(cell);
+    if ((letters += text.length + 4) > maxLetters)
+      throw Object.assign(new Error('Too much text'), { code: 'TOO_LARGE' });
+    return text;
+  }
   return book.SheetNames.filter((_, index) => !book.Workbook?.Sheets?.[index]?.Hidden).map((name) => ({
     name,
     rows: (book.Sheets[name]?.['!data'] ?? []).flatMap((cells, index) =>
-      cells ? { number: index + 1, cells: Array.from(cells.slice(0, maxColumns), textOf) } : [],
+      cells ? { number: index + 1, cells: Array.from(cells.slice(0, maxColumns), countedTextOf) } : [],
     ),
   }));
 }

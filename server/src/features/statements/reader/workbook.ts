@@ -1,4 +1,4 @@
-import { MAX_STATEMENT_ROWS } from '@cashflow/core/statements/choices';
+import { MAX_STATEMENT_BYTES, MAX_STATEMENT_ROWS } from '@cashflow/core/statements/choices';
 import { offThread } from './offThread';
 import { checkCellCount, checkRowCount, eachInTurns } from './pacing';
 import {
@@ -28,7 +28,11 @@ export async function readWorkbook(
   options: ReadOptions,
   readSheet: (table: Table) => Promise<Statement>,
 ): Promise<Statement> {
-  const limits = { maxRows: 2 * MAX_STATEMENT_ROWS, maxColumns: MAX_COLUMNS };
+  const limits = {
+    maxRows: 2 * MAX_STATEMENT_ROWS,
+    maxColumns: MAX_COLUMNS,
+    maxLetters: MAX_STATEMENT_BYTES,
+  };
   const all = await offThread<{ name: string; rows: TableRow[] }[]>(
     { format: 'workbook', ...file, ...limits },
     DAMAGED,
