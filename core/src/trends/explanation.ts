@@ -29,7 +29,7 @@ export type Cause = Movement & { source: Source; purchase?: Purchase };
 
 export interface Explanation extends Movement {
   change: Change;
-  /** The largest first. With `restMinor`, they add up to the difference. */
+  /** The largest first, and those that went the other way last. With `restMinor`, they add up to the difference. */
   causes: Cause[];
   restMinor: number;
 }
@@ -105,7 +105,8 @@ export function explainChange(
     })
     .sort((a, b) => size(b) - size(a));
   const least = ranked[0] ? size(ranked[0]) * LEAST_SHARE_OF_LARGEST : 0;
-  const causes = ranked.slice(0, MOST_CAUSES).filter((cause) => size(cause) >= least);
+  const opposes = ({ differenceMinor }: Movement): number => Number(differenceMinor * whole.differenceMinor < 0);
+  const causes = ranked.slice(0, MOST_CAUSES).filter((cause) => size(cause) >= least).sort((a, b) => opposes(a) - opposes(b));
   return {
     ...whole,
     change: changeBetween(whole.before.amountMinor, whole.now.amountMinor),

@@ -22,7 +22,7 @@ export function BudgetBar({ label, usage, forecast, alertPercent = null }: Props
       label={label}
       fraction={shareUsed(usage)}
       color={isOver(usage) ? colors.expenseBar : warns ? colors.warningBar : colors.incomeBar}
-      marker={isOver(usage) ? undefined : forecast?.evenShare}
+      marker={!isOver(usage) && forecast?.evenShare ? forecast.evenShare : undefined}
     />
   );
 }

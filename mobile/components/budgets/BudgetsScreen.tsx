@@ -29,7 +29,9 @@ export function BudgetsScreen(): ReactNode {
   const editable = !useReadOnlyReason(ledger);
   const syncing = useDeviceState(({ progress }) => progress[ledger.id]?.hasMore === true);
   const groups = budgetGroups(budgets, today);
-  const canSuggest = useCanSuggest() && editable;
+  const canSuggest = useCanSuggest();
+  // The first button must not change under a finger.
+  const isLoading = syncing || canSuggest === undefined;
 
   return (
     <Screen
@@ -40,8 +42,8 @@ export function BudgetsScreen(): ReactNode {
     >
       <ReadOnlyNotice />
       <BudgetAlerts />
-      {budgets.length === 0 && syncing && <Skeleton height={124} />}
-      {budgets.length === 0 && !syncing && (
+      {budgets.length === 0 && isLoading && <Skeleton height={124} />}
+      {budgets.length === 0 && !isLoading && (
         <Card>{editable ? <FirstBudget canSuggest={canSuggest} /> : <NoBudgets />}</Card>
       )}
       {groups.map((group, index) => (
@@ -64,7 +66,7 @@ export function BudgetsScreen(): ReactNode {
             subtitle="Every budget in every period"
             onPress={HISTORY.onPress}
           />
-          {canSuggest && (
+          {canSuggest && editable && (
             <Row
               icon="auto-fix"
               title="Suggested budgets"

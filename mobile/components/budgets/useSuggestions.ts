@@ -10,13 +10,14 @@ import { useToday } from '@/hooks/useToday';
 import { loadSuggestions, type SuggestedBudgets } from '@/lib/db/budgetOutlook';
 import { wholeSpan } from '@/lib/db/trendQueries';
 
-/** Whether the ledger has enough history to suggest from, and the plan has room. */
-export function useCanSuggest(): boolean {
+/** Whether the ledger has enough history to suggest from, and the plan has room. Undefined while it loads. */
+export function useCanSuggest(): boolean | undefined {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
   const cycle = useDefaultCycle();
   const hasRoom = mayAddBudget(ledger.ownerIsPro, useBudgets().length);
-  const { data: transactions } = useLedgerQuery(ledger.id, ['wholeSpan'], wholeSpan);
+  const { data: transactions, error } = useLedgerQuery(ledger.id, ['wholeSpan'], wholeSpan);
+  if (transactions === undefined && !error) return undefined;
   return (
     hasRoom &&
     !!transactions &&

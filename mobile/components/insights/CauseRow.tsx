@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { TransactionAvatar } from '@/components/transactions/TransactionAvatar';
+import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useCategoryLook } from '@/hooks/useCategoryLook';
@@ -20,7 +21,11 @@ interface Props {
   cause: Cause;
 }
 
-const NARROWEST_WITH_AVATARS = 340;
+const NARROWEST_WITH_FULL_AVATARS = 340;
+
+function useAvatarSize(): number {
+  return useWindowDimensions().width >= NARROWEST_WITH_FULL_AVATARS ? 40 : 28;
+}
 
 /** Opens the cause's transactions in the period in view or, where it has none there, the earlier ones. */
 function openCause({ subject, comparison }: ExplainedChange, { source, purchase, now }: Cause): void {
@@ -34,7 +39,7 @@ export function CauseRow({ ledger: { id: ledgerId, currency }, explained, cause 
   const { subject, comparison, merchants } = explained;
   const { source, purchase } = cause;
   const lookOf = useCategoryLook(ledgerId);
-  const isRoomy = useWindowDimensions().width >= NARROWEST_WITH_AVATARS;
+  const size = useAvatarSize();
   const face = {
     ledgerId,
     categoryId: null,
@@ -52,7 +57,7 @@ export function CauseRow({ ledger: { id: ledgerId, currency }, explained, cause 
     <Row
       title={merchantName ?? source.merchantKey ?? (purchase?.note || unnamed)}
       subtitle={reasonFor(cause, subject.type, comparison.basis, currency)}
-      leading={<TransactionAvatar transaction={face} badge={false} size={isRoomy ? undefined : 28} />}
+      leading={<TransactionAvatar transaction={face} badge={false} size={size} />}
       value={<Difference amountMinor={cause.differenceMinor} type={subject.type} currency={currency} />}
       trailing={null}
       onPress={() => openCause(explained, cause)}
@@ -60,7 +65,17 @@ export function CauseRow({ ledger: { id: ledgerId, currency }, explained, cause 
   );
 }
 
-export function Difference({
+export function RestRow({ explained, currency }: { explained: ExplainedChange; currency: string }): ReactNode {
+  return (
+    <Row
+      title="Everything else"
+      leading={<IconCircle icon="dots-horizontal" size={useAvatarSize()} />}
+      value={<Difference amountMinor={explained.restMinor} type={explained.subject.type} currency={currency} />}
+    />
+  );
+}
+
+function Difference({
   amountMinor,
   type,
   currency,

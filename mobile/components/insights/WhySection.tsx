@@ -5,7 +5,6 @@ import type { Subject } from '@cashflow/core/trends/points';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Group } from '@/components/ui/Group';
-import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Segmented } from '@/components/ui/Segmented';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -17,7 +16,7 @@ import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 import { BASIS_NAMES, differenceSentence, visitsOrPrices } from '@/lib/trends/explanationWording';
 import { spanLabel } from '@/lib/trends/wording';
-import { CauseRow, Difference } from './CauseRow';
+import { CauseRow, RestRow } from './CauseRow';
 
 interface Props {
   ledger: Ledger;
@@ -61,20 +60,7 @@ export function WhySection({ ledger, subject, comparisons, today }: Props): Reac
           {data.causes.map((cause, index) => (
             <CauseRow key={index} ledger={ledger} explained={data} cause={cause} />
           ))}
-          {data.restMinor !== 0 && (
-            <Row
-              icon="dots-horizontal"
-              iconColor="#8B95A1"
-              title="Everything else"
-              value={
-                <Difference
-                  amountMinor={data.restMinor}
-                  type={data.subject.type}
-                  currency={ledger.currency}
-                />
-              }
-            />
-          )}
+          {data.restMinor !== 0 && <RestRow explained={data} currency={ledger.currency} />}
         </Group>
       )}
     </>
