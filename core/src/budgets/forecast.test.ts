@@ -49,6 +49,24 @@ describe('a forecast', () => {
     expect((await forecast('2025-04-02', { limitMinor: 95_000 }, [90_000])).runsOutOn).toBeNull();
   });
 
+  it('takes the pace of all spending from small purchases in any category, and not from the rent', async () => {
+    const book = new BudgetBook()
+      .add({ categoryId: null, limitMinor: 100_000, anchorDate: '2025-04-01' })
+      .spend('2025-04-01', 96_000);
+    const period = (await book.history('2025-04-05'))[0]!;
+    const runsOutOn = (...amounts: number[]) =>
+      forecastOf(
+        { budget: book.budget, period },
+        '2025-04-05',
+        [],
+        amounts.map((amountMinor, index) => ({ categoryId: `${index}`, amountMinor, count: 1 })),
+      ).runsOutOn;
+    expect([runsOutOn(90_000, 2_000, 2_000, 2_000), runsOutOn(95_700, 100, 100, 100)]).toEqual([
+      '2025-04-11',
+      null,
+    ]);
+  });
+
   it('sets aside a payment that is still to come, and runs out on its day if it cannot be met', async () => {
     const rent = commitment('monthly', 90_000, '2025-04-28');
     expect(await forecast('2025-04-21', { limitMinor: 100_000 }, [5_000], [rent])).toMatchObject({

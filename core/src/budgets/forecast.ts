@@ -1,4 +1,4 @@
-import { daysBetween, plusDays, type CalendarDate } from '../calendar/dates';
+import { daysBetween, plusDays, type CalendarDate, type DateRange } from '../calendar/dates';
 import {
   billsAmong,
   dueIn,
@@ -35,8 +35,9 @@ export interface SpentSoFar {
   count: number;
 }
 
-/** One or two purchases may be a bill that nobody has scheduled. They are spent, but set no pace. */
 const FEWEST_FOR_A_PACE = 3;
+/** Fewer purchases than that in a category, each over this share of the limit, may be bills that nobody has scheduled. */
+const LARGE_SHARE = 0.15;
 /** The pace starts from the budget's own, as if that had been kept for this share of a period. */
 const STEADYING_SHARE = 1 / 6;
 /** A pace is a guess, so a narrow miss is not announced. */
@@ -61,16 +62,7 @@ export function forecastOf(
   const putByMinor = Math.max(0, Math.min(wantedMinor, period.leftMinor - dueMinor));
   const freeMinor = period.leftMinor - dueMinor - putByMinor;
 
-  const everydayMinor = sumOfAmounts(
-    soFar.map(({ categoryId, amountMinor, count }) => {
-      const paid = paidIn(
-        commitments.filter((each) => each.categoryId === categoryId),
-        passed,
-      );
-      const setsPace = count - paid.length >= FEWEST_FOR_A_PACE;
-      return { amountMinor: setsPace ? Math.max(0, amountMinor - sumOfAmounts(paid)) : 0 };
-    }),
-  );
+  const everydayMinor = everydaySpending(soFar, commitments, passed, period.limitMinor);
   const steadyingDays = days * STEADYING_SHARE;
   const plannedPace = Math.max(0, freeMinor + everydayMinor) / days;
   const pace =
@@ -91,6 +83,30 @@ export function forecastOf(
     evenShare: period.availableMinor > 0 ? Math.min(1, (paidMinor + evenMinor) / period.availableMinor) : 0,
     runsOutOn: runsOut ? firstDayShort(period.leftMinor, pace, due, today, period.end) : null,
   };
+}
+
+/** The spending that sets a pace, because more like it will follow. */
+function everydaySpending(
+  soFar: readonly SpentSoFar[],
+  commitments: readonly Commitment[],
+  passed: DateRange,
+  limitMinor: number,
+): number {
+  const everyday = soFar
+    .map(({ categoryId, amountMinor, count }) => {
+      const paid = paidIn(
+        commitments.filter((each) => each.categoryId === categoryId),
+        passed,
+      );
+      return { amountMinor: amountMinor - sumOfAmounts(paid), count: count - paid.length };
+    })
+    .filter(
+      ({ amountMinor, count }) =>
+        amountMinor > 0 && (count >= FEWEST_FOR_A_PACE || amountMinor <= count * limitMinor * LARGE_SHARE),
+    );
+  return everyday.reduce((sum, { count }) => sum + count, 0) >= FEWEST_FOR_A_PACE
+    ? sumOfAmounts(everyday)
+    : 0;
 }
 
 function firstDayShort(

@@ -2,7 +2,15 @@ import { describe, expect, it, vi } from 'vitest';
 import { anchorForChange, limitAdvice, recentRanges, suggestedAnchor } from '../trends/limitAdvice';
 import { spend, timelineOf } from '../trends/testing/recount';
 import { budgetHistories, percentUsed, recentRecord } from './history';
-import { budgetGroups, budgetState, combinedUsage, fullestFirst, outsideBudgets, progressOfGroup, progressOn } from './overview';
+import {
+  budgetGroups,
+  budgetState,
+  combinedUsage,
+  fullestFirst,
+  outsideBudgets,
+  progressOfGroup,
+  progressOn,
+} from './overview';
 import { retireBudgetChanges } from './retiring';
 import { BudgetBook, CAFE, clockOn, FOOD } from './testing/budgetBook';
 import { reachesAlert, staysDismissed } from './threshold';
@@ -163,9 +171,14 @@ it('groups budgets by the dates of their current period, led by the longest hist
 });
 
 it('keeps a budget in its old group’s past totals after a change of cycle, and says what none covers', async () => {
-  const book = new BudgetBook().add().add({ categoryId: CAFE, anchorDate: '2025-02-01', limitMinor: 40 }).spend('2025-02-05', 60);
+  const book = new BudgetBook()
+    .add()
+    .add({ categoryId: CAFE, anchorDate: '2025-02-01', limitMinor: 40 })
+    .spend('2025-02-05', 60);
   book.edit('2025-03-10', { period: 'weekly', anchorDate: '2025-03-03' });
-  const monthly = budgetGroups(book.budgets, '2025-03-10').find(({ current }) => current.end === '2025-03-31')!;
+  const monthly = budgetGroups(book.budgets, '2025-03-10').find(
+    ({ current }) => current.end === '2025-03-31',
+  )!;
   const february = progressOn(await book.histories('2025-02-28'), '2025-02-28');
   const shown = progressOfGroup(february, monthly, { start: '2025-02-01', end: '2025-02-28' });
   expect(combinedUsage(shown)).toEqual({ spentMinor: 60, availableMinor: 140 });

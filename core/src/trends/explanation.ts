@@ -105,8 +105,12 @@ export function explainChange(
     })
     .sort((a, b) => size(b) - size(a));
   const least = ranked[0] ? size(ranked[0]) * LEAST_SHARE_OF_LARGEST : 0;
-  const opposes = ({ differenceMinor }: Movement): number => Number(differenceMinor * whole.differenceMinor < 0);
-  const causes = ranked.slice(0, MOST_CAUSES).filter((cause) => size(cause) >= least).sort((a, b) => opposes(a) - opposes(b));
+  const opposes = ({ differenceMinor }: Movement): number =>
+    Number(differenceMinor * whole.differenceMinor < 0);
+  const causes = ranked
+    .slice(0, MOST_CAUSES)
+    .filter((cause) => size(cause) >= least)
+    .sort((a, b) => opposes(a) - opposes(b));
   return {
     ...whole,
     change: changeBetween(whole.before.amountMinor, whole.now.amountMinor),

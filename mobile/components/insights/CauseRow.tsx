@@ -65,12 +65,20 @@ export function CauseRow({ ledger: { id: ledgerId, currency }, explained, cause 
   );
 }
 
-export function RestRow({ explained, currency }: { explained: ExplainedChange; currency: string }): ReactNode {
+export function RestRow({
+  explained,
+  currency,
+}: {
+  explained: ExplainedChange;
+  currency: string;
+}): ReactNode {
   return (
     <Row
       title="Everything else"
       leading={<IconCircle icon="dots-horizontal" size={useAvatarSize()} />}
-      value={<Difference amountMinor={explained.restMinor} type={explained.subject.type} currency={currency} />}
+      value={
+        <Difference amountMinor={explained.restMinor} type={explained.subject.type} currency={currency} />
+      }
     />
   );
 }

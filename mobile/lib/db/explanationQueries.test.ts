@@ -24,7 +24,10 @@ test('each explanation adds up to the change in the totals, and each cause to it
       fc.boolean(),
       async (shapes, now, before, type, oneCategory) => {
         const { device, ledgerId, add, scope, categoryId } = await openOfflineLedger();
-        const rows = shapes.map(([shape, merchantKey]) => ({ ...withCategoryIds(shape, categoryId), merchantKey }));
+        const rows = shapes.map(([shape, merchantKey]) => ({
+          ...withCategoryIds(shape, categoryId),
+          merchantKey,
+        }));
         const ids = await add(...rows.slice(10));
         const edits = rows.slice(0, 10).map((row, index) => ({ ...row, id: ids[index]! }));
         await device.write([changeAll('transaction', ledgerId, edits)]);
@@ -33,10 +36,18 @@ test('each explanation adds up to the change in the totals, and each cause to it
         const subject = { type, ...(oneCategory && { categoryId: own }) };
         const listed = async ({ start, end }: DateRange, filter: TransactionFilter) =>
           (await sumMatching(scope(), { ...subject, ...filter, from: start, to: end }))[`${type}Minor`];
-        const differenceOf = async (filter: TransactionFilter) => (await listed(now, filter)) - (await listed(before, filter));
+        const differenceOf = async (filter: TransactionFilter) =>
+          (await listed(now, filter)) - (await listed(before, filter));
 
-        const { causes, restMinor } = await loadExplanation(scope(), subject, { basis: 'previous', now, earlier: [before], isPart: false });
-        expect(causes.reduce((sum, cause) => sum + cause.differenceMinor, restMinor)).toBe(await differenceOf({}));
+        const { causes, restMinor } = await loadExplanation(scope(), subject, {
+          basis: 'previous',
+          now,
+          earlier: [before],
+          isPart: false,
+        });
+        expect(causes.reduce((sum, cause) => sum + cause.differenceMinor, restMinor)).toBe(
+          await differenceOf({}),
+        );
         for (const { source, purchase, differenceMinor } of causes) {
           if (purchase) expect(ids).toContain(purchase.id);
           else expect(differenceMinor).toBe(await differenceOf(source));
@@ -50,7 +61,14 @@ test('each explanation adds up to the change in the totals, and each cause to it
 test('a forecast allows for a schedule, whose payment sets no pace', async () => {
   const { device, ledgerId, add, scope, categoryId } = await openOfflineLedger();
   const [id, housing] = [randomUUID(), categoryId('Housing')];
-  const budget = { id, ledgerId, categoryId: housing, limitMinor: 120_000, period: 'monthly', anchorDate: '2025-03-01' } as const;
+  const budget = {
+    id,
+    ledgerId,
+    categoryId: housing,
+    limitMinor: 120_000,
+    period: 'monthly',
+    anchorDate: '2025-03-01',
+  } as const;
   const monthly = { type: 'expense', categoryId: housing, frequency: 'monthly' } as const;
   await device.write([
     ...newBudgetChanges(budget, { today: '2025-03-01', now: '2025-03-01T00:00:00.000Z' }),
@@ -61,6 +79,16 @@ test('a forecast allows for a schedule, whose payment sets no pace', async () =>
       { ...monthly, id: randomUUID(), amountMinor: 7_000, nextRun: '2025-03-20', anchorDay: 20 },
     ),
   ]);
-  await add(...[90_000, 400, 300, 300].map((amountMinor, day) => ({ categoryId: housing, amountMinor, date: `2025-03-0${day + 1}` })));
-  expect((await loadForecasts(scope(), '2025-03-10'))[id]).toMatchObject({ dueMinor: 7_000, perDayMinor: 1_000, runsOutOn: null });
+  await add(
+    ...[90_000, 400, 300, 300].map((amountMinor, day) => ({
+      categoryId: housing,
+      amountMinor,
+      date: `2025-03-0${day + 1}`,
+    })),
+  );
+  expect((await loadForecasts(scope(), '2025-03-10'))[id]).toMatchObject({
+    dueMinor: 7_000,
+    perDayMinor: 1_000,
+    runsOutOn: null,
+  });
 });

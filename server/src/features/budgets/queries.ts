@@ -3,14 +3,12 @@ import { budgetTimelines, type BudgetRecords, type BudgetTimeline } from '@cashf
 import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
 import { followForwarding } from '@cashflow/core/model/forwarding';
 import type { Category } from '@cashflow/core/model/rows';
-import { COUNTED_STATES } from '@cashflow/core/transactions/status';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { ledgers } from '../../platform/access/ledgerTables';
 import type { Db } from '../../platform/db/database';
 import { rowsJson } from '../../writes/readRows';
 import { categories } from '../categories/tables';
-import { spendingByRange } from '../transactions/spending';
-import { transactions } from '../transactions/tables';
+import { firstCountedDate, spendingByRange } from '../transactions/spending';
 import { budgetRevisions, budgets } from './tables';
 
 /** A ledger's budgets that are not deleted, oldest first. */
@@ -32,9 +30,7 @@ type LedgerFacts = {
 
 async function readFacts(tx: Db, ledgerId: string): Promise<LedgerFacts> {
   const { rows } = await tx.execute<LedgerFacts>(sql`select "hasDraft",
-    (select date::text from ${transactions} where "ledgerId" = ${ledgerId} and "deletedAt" is null
-      and "bankState" = ${COUNTED_STATES.bankState} and "reviewState" = ${COUNTED_STATES.reviewState}
-      order by transactions.date limit 1) as "firstTransactionDate",
+    ${firstCountedDate(ledgerId)}::text as "firstTransactionDate",
     (select coalesce(json_agg(own), '[]') from
       (select id, "deletedAt", "replacedById" from ${categories} where "ledgerId" = ${ledgerId}) own) as categories
     from ${ledgers} where id = ${ledgerId}`);

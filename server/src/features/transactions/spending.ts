@@ -1,10 +1,12 @@
 import { earlierOf, laterOf, type DateRange } from '@cashflow/core/calendar/dates';
 import { piecesOf } from '@cashflow/core/calendar/pieces';
-import { sql } from 'drizzle-orm';
+import { COUNTED_STATES } from '@cashflow/core/transactions/status';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
 import { isAnyOf } from '../../platform/db/sql';
 import { categories } from '../categories/tables';
 import { countedLines } from './linesSql';
+import { transactions } from './tables';
 import { totals } from './totalsTables';
 
 /** The expenses of one range under one category. */
@@ -48,4 +50,14 @@ export async function spendingByRange(
       join pieces on date between first and last where type = 'expense'
     ) spent group by 1, 2`);
   return rows;
+}
+
+/** Read from the totals, since a table that has no statistics yet would be sorted whole to find it. */
+export function firstCountedDate(ledgerId: string): SQL {
+  const used = sql`"ledgerId" = ${ledgerId} and "amountMinor" > 0`;
+  const month = sql`(select min(period) from ${totals} where ${used} and grain = 'month')`;
+  return sql`least(
+    (select min(period) from ${totals} where ${used} and grain = 'day' and period between ${month} and ${month} + 30),
+    (select min(date) from ${transactions} where "ledgerId" = ${ledgerId} and parts <> '[]' and "deletedAt" is null
+      and "bankState" = ${COUNTED_STATES.bankState} and "reviewState" = ${COUNTED_STATES.reviewState}))`;
 }
