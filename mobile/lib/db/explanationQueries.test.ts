@@ -2,7 +2,7 @@ import { newBudgetChanges } from '@cashflow/core/budgets/edits';
 import { plusDays, type DateRange } from '@cashflow/core/calendar/dates';
 import { change, changeAll } from '@cashflow/core/sync/operations';
 import { anyDay, anyShape, withCategoryIds } from '@cashflow/core/transactions/testing/shapes';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
