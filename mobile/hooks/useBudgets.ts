@@ -68,11 +68,12 @@ export function useForecasts(enabled: boolean): Partial<Record<string, Forecast>
 
 /** The cycle that a new budget starts with, whether it is typed or suggested. */
 export function useDefaultCycle(): Cycle {
-  const today = useToday(useCurrentLedger());
+  const ledger = useCurrentLedger();
+  const today = useToday(ledger);
   return {
     period: 'monthly',
     customDays: null,
-    anchorDate: suggestedAnchor('monthly', useBudgets(), today, FIRST_WEEKDAY),
+    anchorDate: suggestedAnchor('monthly', useBudgets(), today, FIRST_WEEKDAY, ledger),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { BudgetProgress } from '@cashflow/core/budgets/overview';
-import { monthOf, plusDays, toUtcDate, type CalendarDate } from '@cashflow/core/calendar/dates';
+import { earlierOf, plusDays, toUtcDate, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import { currentPeriod, ledgerMonth } from '@cashflow/core/ledgers/rhythm';
 import { transactionCountOf, cashflowOf, type Cashflow } from '@cashflow/core/transactions/totals';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { daysOf } from '@cashflow/core/trends/buckets';
@@ -9,6 +10,7 @@ import type { LedgerScope } from '@/lib/db/scope';
 import { countedSpan, totalsByRange, totalsIn } from '@/lib/db/totalsQueries';
 
 const PATTERN_DAYS = 8 * 7;
+const TRIP_DAYS = 4 * 7;
 
 export interface DaySpend {
   date: CalendarDate;
@@ -20,8 +22,11 @@ export interface DaySpend {
 export interface Figures {
   ledger: Ledger;
   today: CalendarDate;
-  month: Cashflow;
-  /** Every day of the month. */
+  /** Of the ledger's current period. */
+  period: Cashflow;
+  spentToday: DaySpend | undefined;
+  /** What the charts show: the ledger's month, or the last weeks of a trip. */
+  charted: DateRange;
   days: DaySpend[];
   /** From Sunday. */
   weekdayAverages: number[];
@@ -31,14 +36,23 @@ export interface Figures {
 /** Reads the totals that Home reads, and throws `StillSyncing` as they do. */
 export async function loadFigures(scope: LedgerScope, ledger: Ledger, today: CalendarDate): Promise<Figures> {
   const progress = await loadCurrentProgress(scope, today);
+  const charted = await chartedDays(scope, ledger, today);
   return {
     ledger,
     today,
-    month: cashflowOf(await totalsIn(scope, monthOf(today))),
-    days: await spendingByDay(scope, monthOf(today).start, monthOf(today).end),
+    period: cashflowOf(await totalsIn(scope, currentPeriod(ledger, today))),
+    spentToday: (await spendingByDay(scope, today, today))[0],
+    charted,
+    days: await spendingByDay(scope, charted.start, charted.end),
     weekdayAverages: await averageByWeekday(scope, today),
     budgets: progress.map((each) => ({ ...each, name: budgetLook(scope.book, each.budget.categoryId).name })),
   };
+}
+
+async function chartedDays(scope: LedgerScope, ledger: Ledger, today: CalendarDate): Promise<DateRange> {
+  if (ledger.rhythm !== 'whole') return ledgerMonth(ledger, today);
+  const end = earlierOf(today, (await countedSpan(scope))?.end ?? today);
+  return { start: plusDays(end, 1 - TRIP_DAYS), end };
 }
 
 async function spendingByDay(

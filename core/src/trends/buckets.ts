@@ -12,6 +12,7 @@ import {
   type CalendarDate,
   type DateRange,
 } from '../calendar/dates';
+import type { Rhythm } from '../ledgers/rhythm';
 
 /** The length of one point on a chart. */
 export type Grain = 'day' | 'week' | 'month' | 'year';
@@ -29,6 +30,8 @@ export interface Timeline {
   transactions: HistorySpan | null;
   /** 0 is Sunday. */
   weekStartsOn: number;
+  /** Where the period picker's month and year begin. By default, as the calendar's do. */
+  rhythm?: Rhythm;
 }
 
 export interface Bucket extends DateRange {

@@ -2,6 +2,7 @@ import { cycleRangeAt, cycleRangesBefore, type Cycle, type PeriodKind } from '..
 import { hasFinishedPeriod, periodToEdit, standingTerms } from '../budgets/periods';
 import { valueOn, type BudgetTimeline } from '../budgets/timeline';
 import { dayOfMonth, plusDays, plusMonths, type CalendarDate, type DateRange } from '../calendar/dates';
+import { CALENDAR_RHYTHM, monthlyAnchor } from '../ledgers/rhythm';
 import { bucketAround, joinedLate, type Timeline } from './buckets';
 
 const RECENT_PERIODS = 6;
@@ -31,14 +32,16 @@ export function limitAdvice(spending: readonly number[], limitMinor: number | nu
   };
 }
 
-/** A start that lines up with the ledger's other budgets, such as on payday, or else with the calendar. */
+/** A start that lines up with the ledger's payday, else with its other budgets, else with the calendar. */
 export function suggestedAnchor(
   period: PeriodKind,
   others: readonly BudgetTimeline[],
   today: CalendarDate,
   weekStartsOn: number,
+  rhythm = CALENDAR_RHYTHM,
 ): CalendarDate {
   if (period === 'custom') return today;
+  if (period === 'monthly' && rhythm.rhythm === 'payday') return monthlyAnchor(rhythm, today);
   const model = others
     .map((budget) => standingTerms(budget, today))
     .find((terms) => terms.active && terms.period === period);

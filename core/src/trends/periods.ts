@@ -11,6 +11,7 @@ import {
   type CalendarDate,
   type DateRange,
 } from '../calendar/dates';
+import { CALENDAR_RHYTHM, ledgerMonth, ledgerYear, type Rhythm } from '../ledgers/rhythm';
 import { dateField } from '../model/fields';
 import { bucketAround, lengthInDays, type Timeline } from './buckets';
 
@@ -31,11 +32,16 @@ export function latestDate({ today, transactions }: Timeline): CalendarDate {
   return laterOf(today, transactions?.end ?? today);
 }
 
-function presetRange(preset: PeriodPreset, timeline: Timeline): DateRange {
+/** What Insights opens on. */
+export function firstPeriod({ rhythm }: Rhythm): PeriodChoice {
+  return { kind: rhythm === 'whole' ? 'all' : 'month', steps: 0 };
+}
+
+function presetRange(preset: Exclude<PeriodPreset, 'month' | 'year'>, timeline: Timeline): DateRange {
   const { today, transactions, weekStartsOn } = timeline;
-  if (preset === 'week' || preset === 'month' || preset === 'year') {
-    return bucketAround(preset, today, weekStartsOn);
-  }
+  if (preset === 'week') return bucketAround(preset, today, weekStartsOn);
+  if (preset === 'all' && transactions && timeline.rhythm?.rhythm === 'whole')
+    return { start: transactions.start, end: transactions.end };
   if (preset === 'all') {
     const start = monthStart(earlierOf(transactions?.start ?? today, today));
     return { start, end: monthEnd(latestDate(timeline)) };
@@ -60,19 +66,18 @@ export function shiftRange(range: DateRange, steps: number): DateRange {
   return { start: startAfter(steps), end: plusDays(startAfter(steps + 1), -1) };
 }
 
-function baseRange(choice: PeriodChoice, timeline: Timeline): DateRange {
-  return choice.kind === 'custom' ? choice.range : presetRange(choice.kind, timeline);
-}
-
 export function rangeOfChoice(choice: PeriodChoice, timeline: Timeline): DateRange {
-  return shiftRange(baseRange(choice, timeline), choice.steps);
+  const { today, rhythm = CALENDAR_RHYTHM } = timeline;
+  if (choice.kind === 'custom') return shiftRange(choice.range, choice.steps);
+  if (choice.kind === 'month') return ledgerMonth(rhythm, today, choice.steps);
+  if (choice.kind === 'year') return ledgerYear(rhythm, today, choice.steps);
+  return shiftRange(presetRange(choice.kind, timeline), choice.steps);
 }
 
 /** Up to `count` periods before the chosen one, nearest first. All time has none. */
 export function rangesBefore(choice: PeriodChoice, timeline: Timeline, count: number): DateRange[] {
-  const base = baseRange(choice, timeline);
   const length = choice.kind === 'all' ? 0 : count;
-  return Array.from({ length }, (_, index) => shiftRange(base, choice.steps - index - 1));
+  return Array.from({ length }, (_, index) => rangeOfChoice({ ...choice, steps: choice.steps - index - 1 }, timeline));
 }
 
 /** Whether there is anything to see before and after a range. */

@@ -53,7 +53,8 @@ export function CycleFields({
   control: BudgetControl;
   budget?: BudgetTimeline;
 }): ReactNode {
-  const today = useToday(useCurrentLedger());
+  const ledger = useCurrentLedger();
+  const today = useToday(ledger);
   const budgets = useBudgets();
   const { field: period } = useController({ control, name: 'period' });
   const { field: anchor, fieldState } = useController({ control, name: 'anchorDate' });
@@ -64,7 +65,7 @@ export function CycleFields({
   function choosePeriod(kind: PeriodKind): void {
     period.onChange(kind);
     if (anchorChosen.current) return;
-    const usual = suggestedAnchor(kind, budgets, today, FIRST_WEEKDAY);
+    const usual = suggestedAnchor(kind, budgets, today, FIRST_WEEKDAY, ledger);
     anchor.onChange(budget ? anchorForChange(budget, kind, usual, today) : usual);
   }
 

@@ -1,8 +1,10 @@
+import { ledgerMonth } from '@cashflow/core/ledgers/rhythm';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { ReconnectBanner } from '@/components/banks/ReconnectBanner';
 import { HomeBudgetCard } from '@/components/budgets/HomeBudgetCard';
 import { WaitingInvites } from '@/components/invites/WaitingInvites';
+import { LinkPrompt } from '@/components/ledger-transfers/LinkPrompt';
 import { LedgerCarousel } from '@/components/ledgers/LedgerCarousel';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
 import { OffersPrompt } from '@/components/offers/OffersPrompt';
@@ -13,9 +15,9 @@ import { ADD_TRANSACTION } from '@/components/transactions/NoTransactionsYet';
 import { Screen } from '@/components/ui/Screen';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
-import { dateLabel } from '@/lib/locale/dates';
+import { dateLabel, rangeLabel } from '@/lib/locale/dates';
+import { LedgerFigures } from './LedgerFigures';
 import { LedgerStarters } from './LedgerStarters';
-import { MonthFigures } from './MonthFigures';
 import { RecentTransactions } from './RecentTransactions';
 
 const SEARCH = {
@@ -33,7 +35,7 @@ export function HomeScreen(): ReactNode {
   useFocusEffect(useCallback(() => () => setOnLastPage(false), []));
   return (
     <Screen
-      title={dateLabel(today, 'monthYear')}
+      title={ledger.rhythm === 'whole' ? dateLabel(today, 'weekdayDay') : rangeLabel(ledgerMonth(ledger, today), today)}
       leading={SEARCH}
       actions={[SETTINGS]}
       add={writable && !onLastPage && ADD_TRANSACTION}
@@ -43,13 +45,14 @@ export function HomeScreen(): ReactNode {
         <LedgerStarters />
       ) : (
         <>
-          <MonthFigures ledger={ledger} />
+          <LedgerFigures ledger={ledger} />
           <SyncBanners ledgerId={ledger.id} />
           <ReadOnlyNotice />
           <WaitingInvites />
           <ReconnectBanner />
           <ReviewBadge />
           <OffersPrompt ledger={ledger} />
+          <LinkPrompt ledger={ledger} />
           <SortingPrompt ledger={ledger} above={1} />
           <HomeBudgetCard />
           <RecentTransactions ledger={ledger} />

@@ -13,7 +13,7 @@ import { usePeriodChoice } from './usePeriodChoice';
 
 export function InsightsScreen(): ReactNode {
   const ledger = useCurrentLedger();
-  const [choice, setChoice] = usePeriodChoice();
+  const [choice, setChoice] = usePeriodChoice(ledger);
   const { data: overview, error } = useOverview(ledger, choice);
   const hasFlow = useHasFlow(ledger);
   const isEmpty = overview?.timeline.transactions === null;

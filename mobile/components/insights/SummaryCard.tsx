@@ -1,6 +1,6 @@
 import { cashflowOf } from '@cashflow/core/transactions/totals';
 import { totalsOf } from '@cashflow/core/trends/overview';
-import { tallyOf } from '@cashflow/core/trends/points';
+import { tallyOf, type BucketTotals } from '@cashflow/core/trends/points';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +8,7 @@ import { HeroMoney } from '@/components/ui/HeroMoney';
 import { Money } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { cashflowWords, headlineOf } from '@/lib/locale/ledgerWords';
 import { moneyLabel } from '@/lib/locale/money';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
@@ -20,30 +21,32 @@ export function SummaryCard({ ledger, overview }: SectionProps): ReactNode {
   const styles = useStyles();
   const { range, totals, timeline } = overview;
   const { currency } = ledger;
-  const { netMinor } = cashflowOf(totalsOf(totals.whole));
-  const net = moneyLabel(netMinor, currency, { signed: true });
+  const { word, field, signed } = headlineOf(ledger);
+  const figureIn = (buckets: BucketTotals[]): number => cashflowOf(totalsOf(buckets))[field];
+  const figureMinor = figureIn(totals.whole);
+  const net = moneyLabel(figureMinor, currency, { signed });
   const [before] = totals.earlier;
-  const netChangeMinor =
-    cashflowOf(totalsOf(totals.elapsed)).netMinor - cashflowOf(totalsOf(totals.earlier)).netMinor;
-  const movement = `${moneyLabel(Math.abs(netChangeMinor), currency)} ${netChangeMinor > 0 ? 'higher' : 'lower'} than`;
-  const soFarMinor = cashflowOf(totalsOf(totals.elapsed)).netMinor;
+  const changeMinor =
+    figureIn(totals.elapsed) - figureIn(totals.earlier);
+  const movement = `${moneyLabel(Math.abs(changeMinor), currency)} ${changeMinor > 0 ? 'higher' : 'lower'} than`;
+  const soFarMinor = figureIn(totals.elapsed);
   // The change covers only the days that have passed, so it names its own figure when more is dated ahead.
   const soFar =
-    soFarMinor === netMinor ? '' : `${moneyLabel(soFarMinor, currency, { signed: true })} up to today. `;
+    soFarMinor === figureMinor ? '' : `${moneyLabel(soFarMinor, currency, { signed })} up to today. `;
   const netChange =
     before &&
-    `${soFar}${netChangeMinor === 0 ? 'Level with' : movement} ${spanLabel(before.range, timeline.today)}`;
+    `${soFar}${changeMinor === 0 ? 'Level with' : movement} ${spanLabel(before.range, timeline.today)}`;
   return (
     <Card wash={ledger.color}>
       <Touchable
-        aria-label={[`Net, ${net}`, netChange].filter(Boolean).join(', ')}
+        aria-label={[`${word}, ${net}`, netChange].filter(Boolean).join(', ')}
         onPress={() => openFigure(range)}
         style={styles.net}
       >
         <Text variant="label" tone="muted">
-          Net
+          {word}
         </Text>
-        <HeroMoney amountMinor={netMinor} currency={currency} signed tone="sign" align="center" />
+        <HeroMoney amountMinor={figureMinor} currency={currency} signed={signed} tone={signed ? 'sign' : 'text'} align="center" />
         {netChange ? (
           <Text variant="caption" tone="muted" align="center">
             {netChange}
@@ -59,11 +62,13 @@ export function SummaryCard({ ledger, overview }: SectionProps): ReactNode {
   );
 }
 
-function Side({ ledger: { currency }, overview: { range, totals }, type }: TypedSectionProps): ReactNode {
+function Side({ ledger, overview: { range, totals }, type }: TypedSectionProps): ReactNode {
+  const { currency } = ledger;
+  const name = (ledger.isBusiness ? cashflowWords(ledger) : TYPE_NAMES)[type];
   const styles = useStyles();
   const { amountMinor } = tallyOf(totalsOf(totals.whole), { type });
   const note = noteBeside(totals, { type }, currency);
-  const spoken = [TYPE_NAMES[type], moneyLabel(amountMinor, currency), note?.label];
+  const spoken = [name, moneyLabel(amountMinor, currency), note?.label];
   return (
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
@@ -71,7 +76,7 @@ function Side({ ledger: { currency }, overview: { range, totals }, type }: Typed
       style={styles.side}
     >
       <Text variant="label" tone="muted">
-        {TYPE_NAMES[type]}
+        {name}
       </Text>
       <Money amountMinor={amountMinor} currency={currency} variant="heading" align="center" />
       {note && (

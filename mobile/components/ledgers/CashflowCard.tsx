@@ -1,3 +1,4 @@
+import type { Ledger } from '@cashflow/core/model/rows';
 import type { Cashflow } from '@cashflow/core/transactions/totals';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Money } from '@/components/ui/Money';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { cashflowWords, headlineOf } from '@/lib/locale/ledgerWords';
 import { SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 
@@ -14,10 +16,16 @@ interface Props {
   /** Undefined while it loads. */
   cashflow: Cashflow | undefined;
   wash?: string;
+  /** Given for one ledger's figures, which then read as that ledger does. */
+  ledger?: Pick<Ledger, 'rhythm' | 'isBusiness'>;
 }
 
+const EVERYDAY = { rhythm: 'month', isBusiness: false } as const;
+
 /** A net figure, with the income and the expense behind it. */
-export function CashflowCard({ title, currency, cashflow, wash }: Props): ReactNode {
+export function CashflowCard({ title, currency, cashflow, wash, ledger = EVERYDAY }: Props): ReactNode {
+  const words = cashflowWords(ledger);
+  const { field, signed } = headlineOf(ledger);
   const part = (label: string, amountMinor: number): ReactNode => (
     <View style={styles.part}>
       <Text variant="caption" tone="muted">
@@ -34,18 +42,18 @@ export function CashflowCard({ title, currency, cashflow, wash }: Props): ReactN
         </Text>
         {cashflow && (
           <Money
-            signed
-            tone="sign"
+            signed={signed}
+            tone={signed ? 'sign' : 'text'}
             variant={hasLargeText() ? 'title' : 'figure'}
-            amountMinor={cashflow.netMinor}
+            amountMinor={cashflow[field]}
             currency={currency}
           />
         )}
       </View>
       {cashflow ? (
         <View style={styles.parts}>
-          {part('Income', cashflow.incomeMinor)}
-          {part('Expense', cashflow.expenseMinor)}
+          {part(words.income, cashflow.incomeMinor)}
+          {signed ? part(words.expense, cashflow.expenseMinor) : part(words.net, cashflow.netMinor)}
         </View>
       ) : (
         <Skeleton height={68} />

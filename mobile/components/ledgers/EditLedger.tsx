@@ -7,15 +7,19 @@ import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { useLedgerWrites } from '@/hooks/useLedgerWrites';
+import { useToday } from '@/hooks/useToday';
 import { changedFields } from '@/lib/sync/changedFields';
-import { ledgerDetailsRule, TIME_ZONE_HINT, timeZoneOptions } from './ledgerFields';
+import { ledgerFormRule, TIME_ZONE_HINT, timeZoneOptions } from './ledgerFields';
 import { LedgerNameField } from './LedgerNameField';
+import { RhythmFields } from './RhythmFields';
+import { rhythmDraftOf } from './rhythmForm';
 
 export function EditLedger(): ReactNode {
   const [ledger] = useState(useCurrentLedger());
   const { id, name, icon, color, timeZone } = ledger;
   const { update } = useLedgerWrites(id);
-  const form = useZodForm(ledgerDetailsRule, { name, icon, color, timeZone });
+  const rhythm = rhythmDraftOf(ledger, ledger.currency, useToday(ledger));
+  const form = useZodForm(ledgerFormRule, { name, icon, color, timeZone, ...rhythm });
   if (ledger.role !== 'owner') return <Redirect href="/ledger/settings" />;
   return (
     <FormPage form={form} title="Edit ledger" onSubmit={(values) => update(changedFields(ledger, values))}>
@@ -29,6 +33,7 @@ export function EditLedger(): ReactNode {
           options={timeZoneOptions(timeZone)}
         />
       </Group>
+      <RhythmFields control={form.control} />
       <LookFields control={form.control} />
     </FormPage>
   );

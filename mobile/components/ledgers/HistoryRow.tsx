@@ -1,5 +1,7 @@
-import { rangeContains, type CalendarDate } from '@cashflow/core/calendar/dates';
+import { rangeContains, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
 import type { HistoryMonth } from '@cashflow/core/ledgers/history';
+import type { Ledger } from '@cashflow/core/model/rows';
+import { isCalendarMonths } from '@cashflow/core/trends/buckets';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -7,6 +9,7 @@ import { Money } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { dateLabel } from '@/lib/locale/dates';
+import { headlineOf } from '@/lib/locale/ledgerWords';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
@@ -15,7 +18,7 @@ import { openFigure } from '@/lib/trends/links';
 
 interface Props {
   month: HistoryMonth;
-  currency: string;
+  ledger: Ledger;
   /** What a full bar stands for in the whole history, so that months can be compared down the list. */
   largestMinor: number;
   today: CalendarDate;
@@ -24,16 +27,26 @@ interface Props {
 /** The longest bar's share of the row. Its figure takes the rest. */
 const BAR_PERCENT = 55;
 
-export function HistoryRow({ month, currency, largestMinor, today }: Props): ReactNode {
+/** Under the heading of its year. */
+function nameOf(range: DateRange): string {
+  const { start, end } = range;
+  if (start === end) return dateLabel(start, 'weekdayDay');
+  return isCalendarMonths(range) ? dateLabel(start, 'month') : `${dateLabel(start, 'day')} – ${dateLabel(end, 'day')}`;
+}
+
+export function HistoryRow({ month, ledger, largestMinor, today }: Props): ReactNode {
   const colors = useColors();
-  const { start, incomeMinor, expenseMinor, netMinor, count } = month;
+  const { start, incomeMinor, expenseMinor, count } = month;
+  const { currency } = ledger;
+  const { field, signed } = headlineOf(ledger);
+  const [wordIn, wordOut] = ledger.isBusiness ? ['revenue', 'costs'] : ['in', 'out'];
   const money = (amountMinor: number): string => moneyLabel(amountMinor, currency);
-  const name = dateLabel(start, 'month');
+  const name = nameOf(month);
   const running = rangeContains(month, today);
   const figures = [
-    moneyLabel(netMinor, currency, { signed: true }),
-    `${money(incomeMinor)} in`,
-    `${money(expenseMinor)} out`,
+    moneyLabel(month[field], currency, { signed }),
+    `${money(incomeMinor)} ${wordIn}`,
+    `${money(expenseMinor)} ${wordOut}`,
   ];
   const spoken = [name, running && 'So far', ...(count > 0 ? figures : ['No transactions'])];
   const bar = (amountMinor: number, backgroundColor: string, word: string): ReactNode => (
@@ -65,15 +78,15 @@ export function HistoryRow({ month, currency, largestMinor, today }: Props): Rea
         </Text>
         {running && <Badge label="So far" />}
         {count > 0 ? (
-          <Money signed tone="sign" amountMinor={netMinor} currency={currency} style={styles.end} />
+          <Money signed={signed} tone={signed ? 'sign' : 'text'} amountMinor={month[field]} currency={currency} style={styles.end} />
         ) : (
           <Text variant="caption" tone="muted" style={styles.end}>
             No transactions
           </Text>
         )}
       </View>
-      {count > 0 && bar(incomeMinor, colors.incomeBar, 'in')}
-      {count > 0 && bar(expenseMinor, colors.expenseBar, 'out')}
+      {count > 0 && (signed || incomeMinor !== 0) && bar(incomeMinor, colors.incomeBar, wordIn)}
+      {count > 0 && bar(expenseMinor, colors.expenseBar, wordOut)}
     </Touchable>
   );
 }

@@ -12,11 +12,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useDevice } from '@/hooks/useDevice';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { useNewLedger } from '@/hooks/useNewLedger';
+import { useToday } from '@/hooks/useToday';
+import { headlineOf, periodPhrase } from '@/lib/locale/ledgerWords';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
 import { LedgerSwitcher, useSwitchableLedgers } from './LedgerSwitcher';
 import { PageDots } from './PageDots';
 import { Pager } from './Pager';
-import { useMonthCashflows } from './useMonthCashflows';
+import { usePeriodCashflows } from './usePeriodCashflows';
 
 const CIRCLE = 72;
 
@@ -38,7 +40,7 @@ export function LedgerCarousel({ onLastPage, setOnLastPage }: Props): ReactNode 
     ledgers.findIndex(({ id }) => id === current.id),
   );
   const page = onLastPage ? ledgers.length : place;
-  const cashflows = useMonthCashflows(ledgers.slice(Math.max(0, place - 1), place + 2));
+  const cashflows = usePeriodCashflows(ledgers.slice(Math.max(0, place - 1), place + 2));
   const turnTo = (target: number): void => {
     const ledger = ledgers[target];
     setOnLastPage(!ledger);
@@ -92,7 +94,10 @@ interface PageProps {
   onPress: () => void;
 }
 
-function LedgerPage({ ledger: { name, icon, color, currency }, cashflow, onPress }: PageProps): ReactNode {
+function LedgerPage({ ledger, cashflow, onPress }: PageProps): ReactNode {
+  const { name, icon, color, currency } = ledger;
+  const today = useToday(ledger);
+  const { word, field, signed } = headlineOf(ledger);
   return (
     <>
       <Touchable aria-label={`Switch ledger, ${name}`} onPress={onPress} style={styles.identity}>
@@ -106,13 +111,13 @@ function LedgerPage({ ledger: { name, icon, color, currency }, cashflow, onPress
       </Touchable>
       <View style={styles.figure}>
         {cashflow ? (
-          <HeroMoney signed tone="sign" align="center" amountMinor={cashflow.netMinor} currency={currency} />
+          <HeroMoney signed={signed} tone={signed ? 'sign' : 'text'} align="center" amountMinor={cashflow[field]} currency={currency} />
         ) : (
           <Skeleton height={32} width={160} />
         )}
       </View>
       <Text variant="caption" tone="muted" align="center">
-        Net this month
+        {`${word} ${periodPhrase(ledger, today)}`}
       </Text>
     </>
   );

@@ -1,6 +1,6 @@
+import { dateInZone } from '@cashflow/core/calendar/zones';
 import { PALETTE } from '@cashflow/core/ledgers/categorySets';
-import { LEDGER_TEMPLATES, templateOf } from '@cashflow/core/ledgers/templates';
-import { currencyField } from '@cashflow/core/model/fields';
+import { LEDGER_TEMPLATES, templateOf, type LedgerTemplate } from '@cashflow/core/ledgers/templates';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -24,12 +24,12 @@ import { useMayAddLedger } from '@/hooks/useNewLedger';
 import { DEVICE_CURRENCY, deviceTimeZone } from '@/lib/locale/device';
 import { paywallHref } from '@/lib/navigation/paywall';
 import { DeletedLedgers } from './DeletedLedgers';
-import { ledgerDetailsRule, TIME_ZONE_HINT, timeZoneOptions } from './ledgerFields';
+import { ledgerFormRule, TIME_ZONE_HINT, timeZoneOptions } from './ledgerFields';
 import { LedgerNameField } from './LedgerNameField';
+import { RhythmFields } from './RhythmFields';
+import { rhythmDraftOf, USUAL_RHYTHM } from './rhythmForm';
 import { StartingPoint } from './StartingPoint';
 import { useCreateLedger } from './useCreateLedger';
-
-const rule = ledgerDetailsRule.extend({ currency: currencyField });
 
 // Neighbours in the palette look alike, so it is walked in strides.
 const CONTRASTING = Object.values(PALETTE).map((color, place, all) => all[(place * 5) % all.length] ?? color);
@@ -57,10 +57,11 @@ export function LedgerForm({ first }: Props): ReactNode {
   const [timeZone] = useState(deviceTimeZone);
   const asked = useLocalSearchParams<{ start?: string }>().start ?? '';
   const [start, setStart] = useState(templateOf(asked) ? asked : 'everyday');
-  const { icon, color } = templateOf(start) ?? LEDGER_TEMPLATES.everyday;
-  const form = useZodForm(rule, {
+  const { icon, color, settings }: LedgerTemplate = templateOf(start) ?? LEDGER_TEMPLATES.everyday;
+  const today = dateInZone(new Date(), timeZone);
+  const form = useZodForm(ledgerFormRule, {
     name: '',
-    currency: ledgers[0]?.currency ?? DEVICE_CURRENCY,
+    ...rhythmDraftOf({ ...USUAL_RHYTHM, ...settings }, ledgers[0]?.currency ?? DEVICE_CURRENCY, today),
     timeZone,
     icon,
     color: freeColor(color, ledgers),
@@ -75,18 +76,25 @@ export function LedgerForm({ first }: Props): ReactNode {
     onDone: () => first || router.dismissTo('/'),
   });
 
-  /** A starting point suggests a look and a currency, but never overrides what the user chose. */
+  /** A starting point suggests a look, a currency and a rhythm, but never overrides what the user chose. */
   function startFrom(next: string): void {
     const source = ledgers.find(({ id }) => id === next);
     const look = source ?? templateOf(next);
+    const rhythm = source ?? { ...USUAL_RHYTHM, ...templateOf(next)?.settings };
     const suggested = {
+      ...rhythmDraftOf(rhythm, source?.currency ?? currency, today),
       icon: look?.icon,
       color: look && freeColor(look.color, ledgers),
       currency: source?.currency,
     };
     setStart(next);
-    for (const field of ['icon', 'color', 'currency'] as const) {
-      if (suggested[field] && !dirtyFields[field]) form.resetField(field, { defaultValue: suggested[field] });
+    for (const field of Object.keys(suggested) as (keyof typeof suggested)[]) {
+      const value = suggested[field];
+      if (value !== undefined && !dirtyFields[field]) {
+        // Only a registered field can be reset, and some are not on screen yet.
+        form.register(field);
+        form.resetField(field, { defaultValue: value });
+      }
     }
   }
 
@@ -115,6 +123,7 @@ export function LedgerForm({ first }: Props): ReactNode {
       </Group>
       {first && <DeletedLedgers />}
       <StartingPoint value={start} currency={currency} onChange={startFrom} />
+      <RhythmFields control={control} />
       <LookFields control={control} />
       <Group>
         <OptionField

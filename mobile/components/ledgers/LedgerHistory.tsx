@@ -1,4 +1,5 @@
 import { sumCashflows, type HistoryMonth, type HistoryYear } from '@cashflow/core/ledgers/history';
+import { rhythmOf } from '@cashflow/core/ledgers/rhythm';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ceilingOf } from '@/components/charts/valueAxis';
@@ -14,6 +15,7 @@ import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { ledgerHistory } from '@/lib/db/ledgerQueries';
 import { dateLabel } from '@/lib/locale/dates';
+import { headlineOf } from '@/lib/locale/ledgerWords';
 import { SPACE } from '@/lib/theme/tokens';
 import { CashflowCard } from './CashflowCard';
 import { HistoryRow } from './HistoryRow';
@@ -31,8 +33,10 @@ export function LedgerHistory(): ReactNode {
   const today = useToday(ledger);
   const readOnly = useReadOnlyReason(ledger);
   const until = ledger.archivedAt ? null : today;
-  const { data: years, error } = useLedgerQuery(ledger.id, ['history', until], (scope) =>
-    ledgerHistory(scope, until),
+  const cuts = { ...rhythmOf(ledger), isBusiness: ledger.isBusiness };
+  const { word, field, signed } = headlineOf(ledger);
+  const { data: years, error } = useLedgerQuery(ledger.id, ['history', cuts, until], (scope) =>
+    ledgerHistory(scope, cuts, until),
   );
   const months = years?.flatMap((year) => year.months) ?? [];
   const largestMinor = Math.max(
@@ -56,14 +60,14 @@ export function LedgerHistory(): ReactNode {
         renderItem: ({ item: { year, month }, index }) =>
           month ? (
             <GroupSlice first={!lines?.[index - 1]?.month} last={!lines?.[index + 1]?.month}>
-              <HistoryRow month={month} currency={currency} largestMinor={largestMinor} today={today} />
+              <HistoryRow month={month} ledger={ledger} largestMinor={largestMinor} today={today} />
             </GroupSlice>
           ) : (
             <View style={[styles.year, index > 0 && styles.laterYear]}>
               <Text variant="heading" role="heading" aria-level={2}>
                 {year.year}
               </Text>
-              <Money signed tone="muted" amountMinor={year.netMinor} currency={currency} />
+              <Money signed={signed} tone="muted" amountMinor={year[field]} currency={currency} />
             </View>
           ),
       }}
@@ -80,7 +84,8 @@ export function LedgerHistory(): ReactNode {
         />
       ) : (
         <CashflowCard
-          title={first ? `Net since ${dateLabel(first.start, 'monthYear')}` : 'Net'}
+          title={first ? `${word} since ${dateLabel(first.start, 'monthYear')}` : word}
+          ledger={ledger}
           wash={ledger.color}
           currency={currency}
           cashflow={years && sumCashflows(years)}

@@ -13,6 +13,7 @@ import { CurrencyRow } from './CurrencyRow';
 import { LedgerPill } from './LedgerPill';
 import { ledgerCaption, LedgerRow } from './LedgerRow';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
+import { rhythmName } from './RhythmFields';
 import { useLedgerActions } from './useLedgerActions';
 
 const open = (href: Href) => (): void => router.push(href);
@@ -41,6 +42,7 @@ export function LedgerSettings(): ReactNode {
           onPress={editable ? open('/ledger/edit') : undefined}
         />
         <CurrencyRow ledger={ledger} editable={editable} />
+        <Row icon="calendar-range" title="Period" value={rhythmName(ledger)} onPress={editable ? open('/ledger/edit') : undefined} />
         {(!isDefault || ledger.locked) && !ledger.archivedAt && readOnly !== 'expired' && (
           <Row
             icon="star-outline"
@@ -61,6 +63,7 @@ export function LedgerSettings(): ReactNode {
         <Row icon="tag-outline" title="Tags" value={countIfAny(rows.tag)} onPress={open('/ledger/tags')} />
         <Row icon="storefront-outline" title="Merchants" onPress={open('/merchants')} />
         <Row icon="history" title="History" onPress={open('/ledger/history')} />
+        <Row icon="swap-horizontal" title="Between ledgers" onPress={open('/ledger/transfers')} />
         <Row icon="delete-restore" title="Recently deleted" onPress={open('/ledger/deleted')} />
         <Row icon="autorenew" title="Recurring" value={countIfAny(rows.rule)} onPress={open('/recurring')} />
         <Row icon="account-multiple-outline" title="Members" onPress={open('/ledger/members')} />

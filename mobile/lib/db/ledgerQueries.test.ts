@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { reorderCategories } from '@cashflow/core/ledgers/categories';
+import { CALENDAR_RHYTHM } from '@cashflow/core/ledgers/rhythm';
 import { recategoriseTransactions, retagTransactions } from '@cashflow/core/ledgers/transactionEdits';
 import { change } from '@cashflow/core/sync/operations';
 import { expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
-import { transactionsInCategory, ledgerHistory, tagUse } from './ledgerQueries';
+import { costOverTime, transactionsInCategory, ledgerHistory, tagUse } from './ledgerQueries';
 import { transactionsWithIds } from './transactionQueries';
 
+const MONTHLY = { ...CALENDAR_RHYTHM, isBusiness: false };
 const DELETED_AT = '2025-04-01T00:00:00.000Z';
 
 test('history runs to this month, keeps empty months, and skips empty years and uncounted transactions', async () => {
@@ -19,7 +21,7 @@ test('history runs to this month, keeps empty months, and skips empty years and 
     { date: '2025-03-03', amountMinor: 999, bankState: 'pending' },
   );
 
-  const years = await ledgerHistory(scope(), '2025-04-10');
+  const years = await ledgerHistory(scope(), MONTHLY, '2025-04-10');
   expect(years.map(({ year, netMinor }) => [year, netMinor])).toEqual([
     ['2025', 450],
     ['1975', -1],
@@ -30,7 +32,7 @@ test('history runs to this month, keeps empty months, and skips empty years and 
     ['2025-02-01', 0, 0],
     ['2025-01-01', 0, 300],
   ]);
-  expect((await ledgerHistory(scope(), null))[0]!.months[0]!.start).toBe('2025-03-01');
+  expect((await ledgerHistory(scope(), MONTHLY, null))[0]!.months[0]!.start).toBe('2025-03-01');
 });
 
 test('a category is in use by uncounted transactions, and by those of a category that it replaced', async () => {
@@ -99,4 +101,25 @@ test('bulk edits skip what they do not suit, and their undo gives each transacti
 
   for (const { undo } of edits) await device.write(undo);
   expect(await filing()).toEqual(before);
+});
+
+test('history follows payday, a business year to the day, and the days of a trip', async () => {
+  const { add, scope } = await openOfflineLedger();
+  await add(
+    { date: '2025-03-24', amountMinor: 1 },
+    { date: '2025-04-05', amountMinor: 20 },
+    { date: '2025-04-06', amountMinor: 300 },
+    { date: '2025-04-07', amountMinor: 5000, type: 'income' },
+  );
+  const told = async (settings) =>
+    (await ledgerHistory(scope(), { ...MONTHLY, ...settings }, null)).flatMap(({ year, months }) =>
+      months.map(({ start, expenseMinor }) => `${year} ${start} ${expenseMinor}`),
+    );
+  expect(await told({ rhythm: 'payday', payday: 25 })).toEqual(['2025 2025-03-25 320', '2025 2025-02-25 1']);
+  expect(await told({ isBusiness: true, yearStart: '04-06' })).toEqual([
+    '2025–26 2025-04-06 300',
+    '2024–25 2025-04-01 20',
+    '2024–25 2025-03-01 1',
+  ]);
+  expect((await costOverTime(scope())).map(({ end }) => end)).toEqual(['2025-03-24', '2025-04-05', '2025-04-06']);
 });

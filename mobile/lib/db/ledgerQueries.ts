@@ -1,5 +1,6 @@
-import { EARLIEST_DATE, type CalendarDate } from '@cashflow/core/calendar/dates';
-import { historyYears, lifeMonths, type HistoryYear } from '@cashflow/core/ledgers/history';
+import { EARLIEST_DATE, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import { historyYears, lifeMonths, type HistoryLedger, type HistoryMonth, type HistoryYear } from '@cashflow/core/ledgers/history';
+import { CALENDAR_RHYTHM } from '@cashflow/core/ledgers/rhythm';
 import { forwardIds } from '@cashflow/core/model/forwarding';
 import { sql } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
@@ -7,13 +8,31 @@ import { requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
 import { SPLIT, transactions } from './tables';
 import { countedSpan, totalsByRange } from './totalsQueries';
 
+/** Past this, the whole of a ledger is told by months. */
+const MOST_DAYS_TOLD = 62;
+
+/** The days with transactions, oldest first. Undefined when there are too many to tell one by one. */
+async function activeDays({ db, ledgerId }: LedgerScope): Promise<DateRange[] | undefined> {
+  const days = await db.values<[CalendarDate]>(sql`
+    select distinct period from totals where ledger_id = ${ledgerId} and grain = 'day' and count > 0
+    order by period limit ${MOST_DAYS_TOLD + 1}`);
+  return days.length > MOST_DAYS_TOLD ? undefined : days.map(([day]) => ({ start: day, end: day }));
+}
+
+/** The days of a trip on which money was spent, or the months of a long project, oldest first. */
+export async function costOverTime(scope: LedgerScope): Promise<HistoryMonth[]> {
+  const years = await ledgerHistory(scope, { ...CALENDAR_RHYTHM, rhythm: 'whole', isBusiness: false }, null);
+  return years.flatMap(({ months }) => months.filter(({ expenseMinor }) => expenseMinor !== 0)).reverse();
+}
+
 /** With no `today`, the history ends at the last transaction. */
-export async function ledgerHistory(scope: LedgerScope, today: CalendarDate | null): Promise<HistoryYear[]> {
+export async function ledgerHistory(scope: LedgerScope, ledger: HistoryLedger, today: CalendarDate | null): Promise<HistoryYear[]> {
   requireAllSince(scope, EARLIEST_DATE);
   const span = await countedSpan(scope);
   if (!span) return [];
-  const months = lifeMonths(span, today);
-  return historyYears(months, await totalsByRange(scope, months));
+  const days = ledger.rhythm === 'whole' ? await activeDays(scope) : undefined;
+  const months = days ?? lifeMonths(ledger, span, today);
+  return historyYears(ledger, months, await totalsByRange(scope, months));
 }
 
 /** Every transaction that names the category, also those that are pending, in review or dismissed. */

@@ -1,23 +1,23 @@
-import { dayOfMonth, monthOf, type CalendarDate } from '@cashflow/core/calendar/dates';
+import { dayOfMonth, type CalendarDate } from '@cashflow/core/calendar/dates';
+import { currentPeriod } from '@cashflow/core/ledgers/rhythm';
 import { bucketsCovering } from '@cashflow/core/trends/buckets';
-import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
 import { FIRST_WEEKDAY } from '@/lib/locale/week';
 import type { Figures } from '../figures';
 import { bareTile, caption, figure, SPACE, strong, type Face, type Tile } from '../parts';
-import { costliestDay, nothingSpent, spendingLink, spendLabel, weekAround, weekdayInitials } from './shared';
+import { costliestDay, nothingSpent, periodName, spendingLink, spendLabel, weekAround, weekdayInitials } from './shared';
 
 /** Each keeps a contrast of 4.5 with its text, in both themes. */
 const SHADES = [0.15, 0.35, 0.58, 1];
 
 export function calendarHeatmap(figures: Figures): Face {
-  const { ledger, today, month } = figures;
-  if (month.expenseMinor === 0) return nothingSpent(figures);
-  const range = monthOf(today);
-  const title = `${dateLabel(today, 'month')} · ${ledger.name}`;
-  const spent = moneyLabel(month.expenseMinor, ledger.currency);
+  const { ledger, today, period, charted } = figures;
+  if (period.expenseMinor === 0) return nothingSpent(figures);
+  const range = currentPeriod(ledger, today);
+  const title = `${periodName(figures)} · ${ledger.name}`;
+  const spent = moneyLabel(period.expenseMinor, ledger.currency);
   const most = spendLabel(costliestDay(figures), ledger);
-  const weeks = bucketsCovering(range, 'week', FIRST_WEEKDAY).map(({ start }) =>
+  const weeks = bucketsCovering(charted, 'week', FIRST_WEEKDAY).map(({ start }) =>
     weekAround(start).map((date) => tileOf(date, figures)),
   );
   return {

@@ -3,6 +3,7 @@ import type { Ledger } from '@cashflow/core/model/rows';
 import { readOnlyReason } from '@cashflow/core/plans/access';
 import { bucketAround, daysOf } from '@cashflow/core/trends/buckets';
 import { dateLabel } from '@/lib/locale/dates';
+import { periodPhrase } from '@/lib/locale/ledgerWords';
 import { moneyLabel } from '@/lib/locale/money';
 import { FIRST_WEEKDAY } from '@/lib/locale/week';
 import type { DaySpend, Figures } from '../figures';
@@ -19,11 +20,22 @@ export function spendingLink({ id }: Ledger, from: CalendarDate, to: CalendarDat
   return widgetLink(id, 'transactions', { from, to, type: 'expense', status: 'posted' });
 }
 
-export function nothingSpent({ ledger, today }: Figures): Face {
+/** "in March", "since Feb 25" or "in all". A widget names the month, as it may be shown after that has ended. */
+export function during({ ledger, today }: Figures): string {
+  return periodPhrase(ledger, today, `in ${dateLabel(today, 'month')}`);
+}
+
+/** The same as a heading: "March", "Since Feb 25" or "In all". */
+export function periodName({ ledger, today }: Figures): string {
+  return periodPhrase(ledger, today, dateLabel(today, 'month')).replace(/^(since|in) /, (word) => word.charAt(0).toUpperCase() + word.slice(1));
+}
+
+export function nothingSpent(figures: Figures): Face {
+  const { ledger } = figures;
   const add = addLink(ledger);
   return notice(
     ledger.name,
-    `Nothing spent in ${dateLabel(today, 'month')}`,
+    `Nothing spent ${during(figures)}`,
     add ? 'Tap to add a transaction' : 'Tap to open the ledger',
     add ?? widgetLink(ledger.id, ''),
   );

@@ -15,9 +15,15 @@ test(
     const user = new TestUser(server.url, await seedDemo(server.services));
     const { ledgers } = await user.get<LedgersReply>('/ledgers');
     expect(user.session.user.isPro).toBe(true);
-    expect(ledgers.map(({ currency }) => currency)).toEqual(['EUR', 'EUR', 'GBP']);
+    expect(ledgers.map(({ currency }) => currency)).toEqual(['EUR', 'EUR', 'GBP', 'EUR']);
+    expect(ledgers).toMatchObject([{ rhythm: 'payday' }, { isBusiness: true }, {}, { rhythm: 'whole' }]);
+    const [home, studio, , trip] = ledgers;
+    const draws = (await user.rows(studio!.id, 'transaction')).filter((row) => row.otherLedgerId === home!.id);
+    expect(draws.map(({ isTransfer }) => isTransfer)).toEqual(Array(12).fill(true));
+    const paidIn = (await user.rows(trip!.id, 'transaction')).map(({ foreignCurrency }) => foreignCurrency);
+    expect(new Set(paidIn)).toEqual(new Set([null, 'DKK']));
 
-    for (const { id } of ledgers) {
+    for (const { id } of ledgers.slice(0, 3)) {
       const posted = (await user.rows(id, 'transaction')).filter(
         (transaction) => !transaction.deletedAt && statusOf(transaction) === 'posted',
       );

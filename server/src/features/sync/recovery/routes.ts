@@ -6,6 +6,7 @@ import { isWritable } from '@cashflow/core/model/writable';
 import * as z from 'zod';
 import { idParams } from '../../../platform/http/schemas';
 import type { Api, Services } from '../../../platform/services';
+import { trustSides } from '../../ledgerTransfers/inStep';
 import { capStamps, heldRowSchema } from './heldRows';
 import { beginRecovery, recoverLedgerRow } from './ledger';
 import { recoverRows } from './rows';
@@ -51,6 +52,7 @@ export function addRecoveryRoute(api: Api, services: Services): void {
         const { write, isOwner } = begun;
         if (maySend(kind, isOwner))
           await recoverRows({ write, userId, currency: held.currency, reply }, kind, rows);
+        trustSides(write);
         await write.finish();
         return reply;
       }),

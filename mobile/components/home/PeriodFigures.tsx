@@ -1,4 +1,4 @@
-import { monthOf } from '@cashflow/core/calendar/dates';
+import { currentPeriod } from '@cashflow/core/ledgers/rhythm';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -9,34 +9,37 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useToday';
+import { cashflowWords, periodPhrase } from '@/lib/locale/ledgerWords';
 import { moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 import { transactionsHref } from '@/lib/transactions/filterParams';
 import { useMatchingSum } from './useMatchingSum';
 
 const FIGURES = [
-  { label: 'Income', field: 'incomeMinor', type: 'income' },
-  { label: 'Expense', field: 'expenseMinor', type: 'expense' },
-  { label: 'Net', field: 'netMinor', type: undefined },
+  { word: 'income', field: 'incomeMinor', type: 'income' },
+  { word: 'expense', field: 'expenseMinor', type: 'expense' },
+  { word: 'net', field: 'netMinor', type: undefined },
 ] as const;
 
-/** This month's income, expense and net. Each opens the transactions behind it. */
-export function MonthFigures({ ledger }: { ledger: Ledger }): ReactNode {
-  const { start, end } = monthOf(useToday(ledger));
-  const month = { from: start, to: end, status: 'posted' } as const;
-  const sum = useMatchingSum(ledger.id, month);
+/** The current period's income, expense and net. Each opens the transactions behind it. */
+export function PeriodFigures({ ledger }: { ledger: Ledger }): ReactNode {
+  const today = useToday(ledger);
+  const words = cashflowWords(ledger);
+  const { start, end } = currentPeriod(ledger, today);
+  const period = { from: start, to: end, status: 'posted' } as const;
+  const sum = useMatchingSum(ledger.id, period);
   return (
     <Card flush wash={ledger.color} style={styles.card}>
-      {FIGURES.map(({ label, field, type }) => (
+      {FIGURES.map(({ word, field, type }) => (
         <Touchable
-          key={label}
+          key={word}
           feedback="shade"
-          aria-label={`${label}, ${sum ? moneyLabel(sum[field], ledger.currency, { signed: !type }) : 'loading'} this month`}
-          onPress={() => router.navigate(transactionsHref({ ...month, type }))}
+          aria-label={`${words[word]}, ${sum ? moneyLabel(sum[field], ledger.currency, { signed: !type }) : 'loading'} ${periodPhrase(ledger, today)}`}
+          onPress={() => router.navigate(transactionsHref({ ...period, type }))}
           style={styles.figure}
         >
           <Text variant="label" tone="muted">
-            {label}
+            {words[word]}
           </Text>
           {sum ? (
             <Money

@@ -1,0 +1,1 @@
+export { LedgerTransfersScreen as default } from '@/components/ledger-transfers/LedgerTransfersScreen';
