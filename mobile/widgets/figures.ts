@@ -1,5 +1,11 @@
 import type { BudgetProgress } from '@cashflow/core/budgets/overview';
-import { earlierOf, plusDays, toUtcDate, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import {
+  earlierOf,
+  plusDays,
+  toUtcDate,
+  type CalendarDate,
+  type DateRange,
+} from '@cashflow/core/calendar/dates';
 import { currentPeriod, ledgerMonth } from '@cashflow/core/ledgers/rhythm';
 import { transactionCountOf, cashflowOf, type Cashflow } from '@cashflow/core/transactions/totals';
 import type { Ledger } from '@cashflow/core/model/rows';

@@ -101,6 +101,7 @@ export const FOLDER_ORDER = [
   'mobile/components/profile',
   'mobile/components/sync',
   'mobile/components/ledgers',
+  'mobile/components/ledger-transfers',
   'mobile/components/budgets',
   'mobile/components/sorting',
   'mobile/components/categories',

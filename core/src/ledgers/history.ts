@@ -32,9 +32,11 @@ export function sumCashflows(cashflows: readonly Cashflow[]): Cashflow {
 export function lifeMonths(ledger: HistoryLedger, span: DateRange, today: CalendarDate | null): DateRange[] {
   const last = laterOf(span.end, today ?? span.end);
   const months: DateRange[] = [];
-  for (let date = earlierOf(span.start, today ?? span.start); date <= last; ) {
+  for (let date = earlierOf(span.start, today ?? span.start); date <= last;) {
     const [month, year] = [ledgerMonth(ledger, date), ledgerYear(ledger, date)];
-    const piece = ledger.isBusiness ? { start: laterOf(month.start, year.start), end: earlierOf(month.end, year.end) } : month;
+    const piece = ledger.isBusiness
+      ? { start: laterOf(month.start, year.start), end: earlierOf(month.end, year.end) }
+      : month;
     months.push(piece);
     date = plusDays(piece.end, 1);
   }

@@ -77,7 +77,9 @@ export function rangeOfChoice(choice: PeriodChoice, timeline: Timeline): DateRan
 /** Up to `count` periods before the chosen one, nearest first. All time has none. */
 export function rangesBefore(choice: PeriodChoice, timeline: Timeline, count: number): DateRange[] {
   const length = choice.kind === 'all' ? 0 : count;
-  return Array.from({ length }, (_, index) => rangeOfChoice({ ...choice, steps: choice.steps - index - 1 }, timeline));
+  return Array.from({ length }, (_, index) =>
+    rangeOfChoice({ ...choice, steps: choice.steps - index - 1 }, timeline),
+  );
 }
 
 /** Whether there is anything to see before and after a range. */

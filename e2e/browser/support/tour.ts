@@ -73,6 +73,7 @@ export async function seedTour(server: TestServer) {
     { route: 'ledger/edit', title: 'Edit ledger' },
     { route: 'ledger/delete', title: 'Delete ledger' },
     { route: 'ledger/history', title: 'History' },
+    { route: 'ledger/transfers', title: 'Between ledgers' },
     { route: 'ledger/report', title: 'Report' },
     { route: 'ledger/moved', title: 'Moved out' },
     { route: 'ledger/categories', title: 'Categories' },

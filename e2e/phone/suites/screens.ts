@@ -51,6 +51,7 @@ const VISITS: Record<string, Visit> = {
   'ledger/delete': { texts: [/3 transactions/] },
   'ledger/deleted': { texts: ['Nothing deleted lately'] },
   'ledger/edit': { texts: ['UTC'], values: ['Home'] },
+  'ledger/transfers': { texts: ['No money between ledgers yet'] },
   'ledger/history': { texts: ['+€1,896.50', '−€61.00'] },
   'ledger/invite': { texts: ['Editor', /This server sends no mail/] },
   'ledger/members': { texts: ['owner (you)', 'Editor'] },

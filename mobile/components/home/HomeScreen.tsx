@@ -35,7 +35,11 @@ export function HomeScreen(): ReactNode {
   useFocusEffect(useCallback(() => () => setOnLastPage(false), []));
   return (
     <Screen
-      title={ledger.rhythm === 'whole' ? dateLabel(today, 'weekdayDay') : rangeLabel(ledgerMonth(ledger, today), today)}
+      title={
+        ledger.rhythm === 'whole'
+          ? dateLabel(today, 'weekdayDay')
+          : rangeLabel(ledgerMonth(ledger, today), today)
+      }
       leading={SEARCH}
       actions={[SETTINGS]}
       add={writable && !onLastPage && ADD_TRANSACTION}

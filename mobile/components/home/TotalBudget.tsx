@@ -43,11 +43,21 @@ export function TotalBudget({ ledger }: { ledger: Ledger }): ReactNode {
           {`Budget ${moneyLabel(totalBudgetMinor, currency)}`}
         </Text>
       </View>
-      <ProgressBar label="Spent of the total budget" fraction={sum.expenseMinor / totalBudgetMinor} color={isOver ? colors.expenseBar : undefined} />
+      <ProgressBar
+        label="Spent of the total budget"
+        fraction={sum.expenseMinor / totalBudgetMinor}
+        color={isOver ? colors.expenseBar : undefined}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: SPACE.between },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.between,
+  },
 });

@@ -26,8 +26,7 @@ export function SummaryCard({ ledger, overview }: SectionProps): ReactNode {
   const figureMinor = figureIn(totals.whole);
   const net = moneyLabel(figureMinor, currency, { signed });
   const [before] = totals.earlier;
-  const changeMinor =
-    figureIn(totals.elapsed) - figureIn(totals.earlier);
+  const changeMinor = figureIn(totals.elapsed) - figureIn(totals.earlier);
   const movement = `${moneyLabel(Math.abs(changeMinor), currency)} ${changeMinor > 0 ? 'higher' : 'lower'} than`;
   const soFarMinor = figureIn(totals.elapsed);
   // The change covers only the days that have passed, so it names its own figure when more is dated ahead.
@@ -46,7 +45,13 @@ export function SummaryCard({ ledger, overview }: SectionProps): ReactNode {
         <Text variant="label" tone="muted">
           {word}
         </Text>
-        <HeroMoney amountMinor={figureMinor} currency={currency} signed={signed} tone={signed ? 'sign' : 'text'} align="center" />
+        <HeroMoney
+          amountMinor={figureMinor}
+          currency={currency}
+          signed={signed}
+          tone={signed ? 'sign' : 'text'}
+          align="center"
+        />
         {netChange ? (
           <Text variant="caption" tone="muted" align="center">
             {netChange}

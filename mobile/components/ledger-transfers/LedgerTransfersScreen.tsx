@@ -28,7 +28,9 @@ export function LedgerTransfersScreen(): ReactNode {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
   const offers = useLinkOffers(ledger, EARLIEST_DATE);
-  const { data: sides, error } = useLedgerQuery(ledger.id, ['ledgerTransfers'], (scope) => ledgerTransfersIn(scope));
+  const { data: sides, error } = useLedgerQuery(ledger.id, ['ledgerTransfers'], (scope) =>
+    ledgerTransfersIn(scope),
+  );
   return (
     <ListScreen<Transaction>
       title="Between ledgers"
@@ -50,11 +52,16 @@ export function LedgerTransfersScreen(): ReactNode {
     >
       {offers.length > 0 && (
         <Text tone="muted" align="center">
-          These look like one transfer, seen from both ledgers. Once linked, it is no longer a cost of the ledger that it left.
+          These look like one transfer, seen from both ledgers. Once linked, it is no longer a cost of the
+          ledger that it left.
         </Text>
       )}
       {offers.slice(0, OFFERS_SHOWN).map((pair) => (
-        <LinkOffer key={pair.from.id} pair={pair} alike={offers.filter((other) => routeOf(other) === routeOf(pair))} />
+        <LinkOffer
+          key={pair.from.id}
+          pair={pair}
+          alike={offers.filter((other) => routeOf(other) === routeOf(pair))}
+        />
       ))}
       {error ? (
         <Failure error={error} />
@@ -75,4 +82,6 @@ export function LedgerTransfersScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ day: { paddingHorizontal: 4, paddingTop: SPACE.between, paddingBottom: 6 } });
+const styles = StyleSheet.create({
+  day: { paddingHorizontal: 4, paddingTop: SPACE.between, paddingBottom: 6 },
+});

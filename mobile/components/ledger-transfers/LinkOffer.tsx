@@ -41,7 +41,12 @@ export function LinkOffer({ pair, alike }: Props): ReactNode {
           <Button label="Link" onPress={() => link([pair], countsAsIncome)} />
         </ButtonPair>
         {alike.length > 1 && (
-          <Button compact kind="text" label={`Link all ${countOf(alike.length, 'pair')}`} onPress={() => link(alike, countsAsIncome)} />
+          <Button
+            compact
+            kind="text"
+            label={`Link all ${countOf(alike.length, 'pair')}`}
+            onPress={() => link(alike, countsAsIncome)}
+          />
         )}
       </View>
     </Group>

@@ -12,7 +12,9 @@ export function useLinkActions(): LinkActions {
   const write = useUndoableWrite();
   return {
     link: (pairs, countsAsIncome) =>
-      void write(linkRows(pairs, countsAsIncome), `${countOf(pairs.length, 'transfer')} linked`).catch(showError),
+      void write(linkRows(pairs, countsAsIncome), `${countOf(pairs.length, 'transfer')} linked`).catch(
+        showError,
+      ),
     decline: (pair) => void write(declineLink(pair), 'Both stay as they are').catch(showError),
   };
 }

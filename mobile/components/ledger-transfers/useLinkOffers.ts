@@ -10,7 +10,9 @@ import { oppositeRows } from '@/lib/db/ledgerTransferQueries';
 
 /** Rows of this ledger and of another in its currency that look like the two sides of one transfer. */
 export function useLinkOffers(ledger: Ledger, since: CalendarDate): MatchingRows[] {
-  const others = useWritableLedgers().filter(({ id, currency }) => id !== ledger.id && currency === ledger.currency);
+  const others = useWritableLedgers().filter(
+    ({ id, currency }) => id !== ledger.id && currency === ledger.currency,
+  );
   const otherIds = others.map(({ id }) => id);
   const enabled = !useReadOnlyReason(ledger) && others.length > 0;
   // A query is read again when its own ledger changes. The cursors do the same for the others.

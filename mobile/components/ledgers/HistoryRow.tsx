@@ -31,7 +31,9 @@ const BAR_PERCENT = 55;
 function nameOf(range: DateRange): string {
   const { start, end } = range;
   if (start === end) return dateLabel(start, 'weekdayDay');
-  return isCalendarMonths(range) ? dateLabel(start, 'month') : `${dateLabel(start, 'day')} – ${dateLabel(end, 'day')}`;
+  return isCalendarMonths(range)
+    ? dateLabel(start, 'month')
+    : `${dateLabel(start, 'day')} – ${dateLabel(end, 'day')}`;
 }
 
 export function HistoryRow({ month, ledger, largestMinor, today }: Props): ReactNode {
@@ -78,7 +80,13 @@ export function HistoryRow({ month, ledger, largestMinor, today }: Props): React
         </Text>
         {running && <Badge label="So far" />}
         {count > 0 ? (
-          <Money signed={signed} tone={signed ? 'sign' : 'text'} amountMinor={month[field]} currency={currency} style={styles.end} />
+          <Money
+            signed={signed}
+            tone={signed ? 'sign' : 'text'}
+            amountMinor={month[field]}
+            currency={currency}
+            style={styles.end}
+          />
         ) : (
           <Text variant="caption" tone="muted" style={styles.end}>
             No transactions

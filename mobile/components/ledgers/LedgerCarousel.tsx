@@ -111,7 +111,13 @@ function LedgerPage({ ledger, cashflow, onPress }: PageProps): ReactNode {
       </Touchable>
       <View style={styles.figure}>
         {cashflow ? (
-          <HeroMoney signed={signed} tone={signed ? 'sign' : 'text'} align="center" amountMinor={cashflow[field]} currency={currency} />
+          <HeroMoney
+            signed={signed}
+            tone={signed ? 'sign' : 'text'}
+            align="center"
+            amountMinor={cashflow[field]}
+            currency={currency}
+          />
         ) : (
           <Skeleton height={32} width={160} />
         )}

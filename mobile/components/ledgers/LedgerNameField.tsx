@@ -4,19 +4,19 @@ import { useWatch, type Control, type Path } from 'react-hook-form';
 import { TextField } from '@/components/ui/form/TextField';
 import { useLedgers } from '@/hooks/useLedgers';
 
-interface Props<Values extends { name: string }> {
-  control: Control<Values, unknown, Values>;
+interface Props<Values extends { name: string }, Parsed> {
+  control: Control<Values, unknown, Parsed>;
   /** The ledger that is being renamed. */
   ledgerId?: string;
   placeholder?: string;
 }
 
 /** Two ledgers may share a name, as when a friend shares their "Home", but it should not happen by accident. */
-export function LedgerNameField<Values extends { name: string }>({
+export function LedgerNameField<Values extends { name: string }, Parsed>({
   control,
   ledgerId,
   placeholder,
-}: Props<Values>): ReactNode {
+}: Props<Values, Parsed>): ReactNode {
   const name = 'name' as Path<Values>;
   const typed = String(useWatch({ control, name }));
   const namesake = useLedgers().find(

@@ -42,7 +42,12 @@ export function LedgerSettings(): ReactNode {
           onPress={editable ? open('/ledger/edit') : undefined}
         />
         <CurrencyRow ledger={ledger} editable={editable} />
-        <Row icon="calendar-range" title="Period" value={rhythmName(ledger)} onPress={editable ? open('/ledger/edit') : undefined} />
+        <Row
+          icon="calendar-range"
+          title="Period"
+          value={rhythmName(ledger)}
+          onPress={editable ? open('/ledger/edit') : undefined}
+        />
         {(!isDefault || ledger.locked) && !ledger.archivedAt && readOnly !== 'expired' && (
           <Row
             icon="star-outline"

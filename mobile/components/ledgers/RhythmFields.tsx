@@ -20,19 +20,39 @@ export function rhythmName({ rhythm }: Pick<Ledger, 'rhythm'>): string | undefin
 }
 
 /** The period that a ledger is read by, and whether it reads as a business. */
-export function RhythmFields<Typed extends RhythmDraft, Parsed>(props: { control: Control<Typed, unknown, Parsed> }): ReactNode {
+export function RhythmFields<Typed extends RhythmDraft, Parsed>(props: {
+  control: Control<Typed, unknown, Parsed>;
+}): ReactNode {
   const control = props.control as unknown as Control<RhythmDraft>;
   const [rhythm, isBusiness, currency] = useWatch({ control, name: ['rhythm', 'isBusiness', 'currency'] });
   return (
     <Group>
       <OptionField control={control} name="rhythm" label="Period" options={RHYTHMS} />
       {rhythm === 'payday' && (
-        <TextField control={control} name="payday" label="Payday" hint="A day of the month. Use 31 for its last day." inputMode="numeric" maxLength={2} />
+        <TextField
+          control={control}
+          name="payday"
+          label="Payday"
+          hint="A day of the month. Use 31 for its last day."
+          inputMode="numeric"
+          maxLength={2}
+        />
       )}
       {rhythm === 'whole' && (
-        <AmountField control={control} name="totalBudget" label="Total budget" currency={currency} placeholder="Optional" />
+        <AmountField
+          control={control}
+          name="totalBudget"
+          label="Total budget"
+          currency={currency}
+          placeholder="Optional"
+        />
       )}
-      <SwitchField control={control} name="isBusiness" label="Business" hint="Reads as revenue, costs and profit." />
+      <SwitchField
+        control={control}
+        name="isBusiness"
+        label="Business"
+        hint="Reads as revenue, costs and profit."
+      />
       {isBusiness && <DateField control={control} name="yearBegan" label="This business year began" />}
     </Group>
   );

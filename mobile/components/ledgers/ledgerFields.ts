@@ -4,12 +4,15 @@ import type { Option } from '@/components/ui/OptionSheet';
 import { deviceTimeZone } from '@/lib/locale/device';
 import { readRhythm, rhythmShape } from './rhythmForm';
 
-export const ledgerFormRule = writableSchemas.ledger.pick({
-  name: true,
-  icon: true,
-  color: true,
-  timeZone: true,
-}).extend(rhythmShape).transform(readRhythm);
+export const ledgerFormRule = writableSchemas.ledger
+  .pick({
+    name: true,
+    icon: true,
+    color: true,
+    timeZone: true,
+  })
+  .extend(rhythmShape)
+  .transform(readRhythm);
 
 export const TIME_ZONE_HINT = 'Decides when a day, a month and a budget period begin.';
 

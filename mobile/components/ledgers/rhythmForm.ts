@@ -5,7 +5,10 @@ import { fieldDefaults, writableSchemas } from '@cashflow/core/model/writable';
 import * as z from 'zod';
 import { amountRule, amountText } from '@/lib/locale/money';
 
-export type RhythmSettings = Pick<Ledger, 'rhythm' | 'payday' | 'totalBudgetMinor' | 'isBusiness' | 'yearStart'>;
+export type RhythmSettings = Pick<
+  Ledger,
+  'rhythm' | 'payday' | 'totalBudgetMinor' | 'isBusiness' | 'yearStart'
+>;
 
 export const USUAL_RHYTHM = fieldDefaults.ledger as RhythmSettings;
 
@@ -32,9 +35,15 @@ export function readRhythm<Draft extends RhythmDraft>(
   { payday, totalBudget, yearBegan, ...others }: Draft,
   context: z.RefinementCtx,
 ): Omit<Draft, 'payday' | 'totalBudget' | 'yearBegan'> & Omit<RhythmSettings, 'rhythm' | 'isBusiness'> {
-  function read<Value>(name: keyof RhythmDraft, rule: z.ZodType<Value>, typed: unknown, message?: string): Value {
+  function read<Value>(
+    name: keyof RhythmDraft,
+    rule: z.ZodType<Value>,
+    typed: unknown,
+    message?: string,
+  ): Value {
     const { data, error } = rule.safeParse(typed);
-    if (error) context.addIssue({ code: 'custom', message: message ?? error.issues[0]?.message, path: [name] });
+    if (error)
+      context.addIssue({ code: 'custom', message: message ?? error.issues[0]?.message, path: [name] });
     return data as Value;
   }
   const { rhythm, isBusiness, currency } = others;

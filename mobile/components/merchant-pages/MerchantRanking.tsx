@@ -1,3 +1,4 @@
+import { rhythmOf } from '@cashflow/core/ledgers/rhythm';
 import type { Direction } from '@cashflow/core/model/rows';
 import { merchantsMatching } from '@cashflow/core/merchants/suggestions';
 import { countOf } from '@cashflow/core/text/plural';
@@ -29,13 +30,14 @@ export function MerchantRanking({
   children,
 }: MerchantsViewProps & { type: Direction }): ReactNode {
   const today = useToday(ledger);
-  const [choice, setChoice] = usePeriodChoice();
+  const [choice, setChoice] = usePeriodChoice(ledger);
+  const rhythm = rhythmOf(ledger);
   const [search, setSearch] = useState('');
   const { data, error } = useLedgerQuery(
     ledger.id,
-    ['merchantRanking', choice, type, today],
+    ['merchantRanking', choice, type, today, rhythm],
     async (scope) => {
-      const timeline = { today, transactions: await wholeSpan(scope), weekStartsOn: FIRST_WEEKDAY };
+      const timeline = { today, transactions: await wholeSpan(scope), weekStartsOn: FIRST_WEEKDAY, rhythm };
       const range = rangeOfChoice(choice, timeline);
       return { choice, timeline, range, merchants: await rankedMerchants(scope, range, type) };
     },

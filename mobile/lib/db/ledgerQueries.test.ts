@@ -121,5 +121,9 @@ test('history follows payday, a business year to the day, and the days of a trip
     '2024–25 2025-04-01 20',
     '2024–25 2025-03-01 1',
   ]);
-  expect((await costOverTime(scope())).map(({ end }) => end)).toEqual(['2025-03-24', '2025-04-05', '2025-04-06']);
+  expect((await costOverTime(scope())).map(({ end }) => end)).toEqual([
+    '2025-03-24',
+    '2025-04-05',
+    '2025-04-06',
+  ]);
 });

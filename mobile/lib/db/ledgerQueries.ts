@@ -1,5 +1,11 @@
 import { EARLIEST_DATE, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
-import { historyYears, lifeMonths, type HistoryLedger, type HistoryMonth, type HistoryYear } from '@cashflow/core/ledgers/history';
+import {
+  historyYears,
+  lifeMonths,
+  type HistoryLedger,
+  type HistoryMonth,
+  type HistoryYear,
+} from '@cashflow/core/ledgers/history';
 import { CALENDAR_RHYTHM } from '@cashflow/core/ledgers/rhythm';
 import { forwardIds } from '@cashflow/core/model/forwarding';
 import { sql } from 'drizzle-orm';
@@ -26,7 +32,11 @@ export async function costOverTime(scope: LedgerScope): Promise<HistoryMonth[]> 
 }
 
 /** With no `today`, the history ends at the last transaction. */
-export async function ledgerHistory(scope: LedgerScope, ledger: HistoryLedger, today: CalendarDate | null): Promise<HistoryYear[]> {
+export async function ledgerHistory(
+  scope: LedgerScope,
+  ledger: HistoryLedger,
+  today: CalendarDate | null,
+): Promise<HistoryYear[]> {
   requireAllSince(scope, EARLIEST_DATE);
   const span = await countedSpan(scope);
   if (!span) return [];

@@ -28,5 +28,7 @@ export function headlineOf(ledger: Reading): { word: string; field: keyof Cashfl
 /** Ends a phrase about the current period: "this month", "since Dec 25" or "in all". */
 export function periodPhrase(ledger: Rhythm, today: CalendarDate, forCalendarMonth = 'this month'): string {
   if (ledger.rhythm === 'whole') return 'in all';
-  return monthStartDay(ledger) === 1 ? forCalendarMonth : `since ${dateLabel(ledgerMonth(ledger, today).start, 'day')}`;
+  return monthStartDay(ledger) === 1
+    ? forCalendarMonth
+    : `since ${dateLabel(ledgerMonth(ledger, today).start, 'day')}`;
 }

@@ -5,7 +5,15 @@ import { moneyLabel } from '@/lib/locale/money';
 import { FIRST_WEEKDAY } from '@/lib/locale/week';
 import type { Figures } from '../figures';
 import { bareTile, caption, figure, SPACE, strong, type Face, type Tile } from '../parts';
-import { costliestDay, nothingSpent, periodName, spendingLink, spendLabel, weekAround, weekdayInitials } from './shared';
+import {
+  costliestDay,
+  nothingSpent,
+  periodName,
+  spendingLink,
+  spendLabel,
+  weekAround,
+  weekdayInitials,
+} from './shared';
 
 /** Each keeps a contrast of 4.5 with its text, in both themes. */
 const SHADES = [0.15, 0.35, 0.58, 1];

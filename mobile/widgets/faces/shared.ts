@@ -27,7 +27,10 @@ export function during({ ledger, today }: Figures): string {
 
 /** The same as a heading: "March", "Since Feb 25" or "In all". */
 export function periodName({ ledger, today }: Figures): string {
-  return periodPhrase(ledger, today, dateLabel(today, 'month')).replace(/^(since|in) /, (word) => word.charAt(0).toUpperCase() + word.slice(1));
+  return periodPhrase(ledger, today, dateLabel(today, 'month')).replace(
+    /^(since|in) /,
+    (word) => word.charAt(0).toUpperCase() + word.slice(1),
+  );
 }
 
 export function nothingSpent(figures: Figures): Face {

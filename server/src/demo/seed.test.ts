@@ -18,7 +18,9 @@ test(
     expect(ledgers.map(({ currency }) => currency)).toEqual(['EUR', 'EUR', 'GBP', 'EUR']);
     expect(ledgers).toMatchObject([{ rhythm: 'payday' }, { isBusiness: true }, {}, { rhythm: 'whole' }]);
     const [home, studio, , trip] = ledgers;
-    const draws = (await user.rows(studio!.id, 'transaction')).filter((row) => row.otherLedgerId === home!.id);
+    const draws = (await user.rows(studio!.id, 'transaction')).filter(
+      (row) => row.otherLedgerId === home!.id,
+    );
     expect(draws.map(({ isTransfer }) => isTransfer)).toEqual(Array(12).fill(true));
     const paidIn = (await user.rows(trip!.id, 'transaction')).map(({ foreignCurrency }) => foreignCurrency);
     expect(new Set(paidIn)).toEqual(new Set([null, 'DKK']));
