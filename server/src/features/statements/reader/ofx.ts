@@ -28,6 +28,9 @@ const STATEMENTS: Partial<Record<string, FileAccount['kind']>> = {
 const ACCOUNT_NAMES = { depository: 'Account', credit: 'Card', loan: 'Loan', investment: 'Investments' };
 const MAX_DEPTH = 100;
 
+/** Such as a date and a card number: "250822 CB****0000". */
+const isOnlyNumbers = (name: string): boolean => /\d{4}/.test(name) && !/\p{L}{3}/u.test(name);
+
 export const isOfx = (text: string): boolean => /<OFX[\s>]/i.test(text.slice(0, 4096));
 
 function accountOf({ acctid, accttype, tag = '' }: Fields): FileAccount | null {
@@ -58,7 +61,7 @@ function readTransaction(
   if ('reason' in size) return size;
   // NAME is cut at 32 characters or only says how it was paid, and MEMO then holds the whole.
   const text =
-    memo.startsWith(name) || (memo && (isOnlyBoilerplate(name) || !/\p{L}{3}/u.test(name))) ? memo : name;
+    memo.startsWith(name) || (memo && (isOnlyBoilerplate(name) || isOnlyNumbers(name))) ? memo : name;
   return {
     row,
     date,

@@ -107,9 +107,15 @@ describe('opening and closing balances', () => {
   });
 
   it('are not confused with payments', async () => {
-    const texts = ['NEW BALANCE', 'Balance transfer', 'Solde prix prestations', 'Saldo do dia'];
+    const texts = [
+      'NEW BALANCE',
+      'Balance transfer',
+      'Solde prix prestations',
+      'Saldo do dia',
+      'CARTA DI CREDITO SALDO E/C',
+    ];
     const file = lines('Date,Text,Amount', ...texts.map((text, at) => `2025-01-10,${text},-${at + 1}.10`));
-    expect(await amountsOf(file)).toEqual([-110, -210, -310]);
+    expect(await amountsOf(file)).toEqual([-110, -210, -310, -510]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { runningProof, sumOf } from './balances';
 import type { StatementRow } from './types';
-import { mentionsBalance } from './vocabulary';
+import { suggestsBalance } from './vocabulary';
 
 /** A closing balance can come with the totals of money in, of money out and of both. */
 const LONGEST_FOOTER = 4;
@@ -57,7 +57,7 @@ export function summaryRows(rows: readonly StatementRow[]): StatementRow[] {
   if (rows.length < 2) return [];
   const ends = [...rows.slice(0, 1), ...rows.slice(-1)];
   const found = new Set([
-    ...ends.filter((end) => mentionsBalance(end.text || end.note) || isOpening(end, rows)),
+    ...ends.filter((end) => suggestsBalance(end.text || end.note) || isOpening(end, rows)),
     ...byArithmetic(rows),
     ...byArithmetic(rows.toReversed()),
   ]);

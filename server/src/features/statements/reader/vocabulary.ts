@@ -162,12 +162,18 @@ export function balanceEndOf(text: string): 'opening' | 'closing' | undefined {
 
 const BALANCE_WORD = new RegExp(`(?<![a-z])(${BALANCE}|s a l d o|turnover|apyvarta)|(saldo|kontostand)\\b`);
 const PAYMENT_WORD =
-  /\b(fees?|payment|transfers?|interest|charge|purchase|card|pos|inquiry|rebate|new balance|soldes|prix|frais|fattura|pagamento|bonifico|juros|zinsen|rente)\b/;
+  /\b(fees?|payment|transfers?|interest|charge|purchase|card|carta|carte|cartao|tarjeta|kreditkarte|ausgleich|pago|pos|inquiry|rebate|new balance|soldes|prix|frais|fattura|pagamento|bonifico|juros|zinsen|rente)\b/;
 
 /** "Saldo anterior" does, while "Balance transfer" and "New Balance" are payments. */
 export function mentionsBalance(text: string): boolean {
   const words = plainWords(text);
   return BALANCE_WORD.test(words) && !PAYMENT_WORD.test(words);
+}
+
+/** At either end of a table it is enough that the text starts with the word, or is little else. */
+export function suggestsBalance(text: string): boolean {
+  const words = plainWords(text).split(' ');
+  return mentionsBalance(text) && (words.length <= 3 || BALANCE_WORD.test(words[0] ?? ''));
 }
 
 /** The text can only be a balance's, wherever its row stands. */
