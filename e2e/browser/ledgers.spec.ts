@@ -100,8 +100,9 @@ test('a ledger is copied, renamed, relabelled, reordered, archived, deleted and 
   }
 
   await fromSwitcher(page, 'All ledgers');
-  await expect(page.getByRole('group', { name: 'This month in EUR' })).toContainText('−€5.00');
-  await expect(page.getByRole('group', { name: 'This month in GBP' })).toContainText('£0.00');
+  await expect(page.getByRole('group', { name: 'Net in GBP' })).toContainText('£0.00');
+  await choice(page, 'EUR').click();
+  await expect(page.getByRole('group', { name: 'Net in EUR' })).toContainText('−€5.00');
   await button(page, 'Reorder').click();
   await button(page, 'Move Cottage up').click();
   await button(page, 'Done').click();

@@ -51,6 +51,7 @@ export function useSearchEverywhere(
         <GroupSlice first={!transaction} last={last}>
           {transaction ? (
             <TransactionLine
+              dated
               transaction={transaction}
               ledger={ledger}
               onPress={() => {

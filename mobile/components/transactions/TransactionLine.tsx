@@ -1,6 +1,7 @@
 import { sharesOf } from '@cashflow/core/transactions/parts';
 import { signedAmount } from '@cashflow/core/transactions/totals';
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
+import { memberName } from '@cashflow/core/sharing/members';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useDeviceState } from '@/hooks/useDevice';
 import { useBook, useLedger } from '@/hooks/useLedgers';
 import { useMerchantName } from '@/hooks/useMerchants';
+import { dateLabel } from '@/lib/locale/dates';
 import { foreignLabel, moneyLabel } from '@/lib/locale/money';
 import { SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
@@ -30,6 +32,8 @@ interface Props {
   hideState?: boolean;
   /** In one category's list, a split shows that category's share. Null is Uncategorised. */
   shareOf?: string | null;
+  /** For a list that has no heading for each day. */
+  dated?: boolean;
 }
 
 export function openTransaction({ id }: Transaction): void {
@@ -44,6 +48,7 @@ export function TransactionLine({
   selected,
   hideState,
   shareOf,
+  dated,
 }: Props): ReactNode {
   const styles = useStyles();
   const book = useBook(ledger.id);
@@ -57,7 +62,9 @@ export function TransactionLine({
   );
   const shown = { ...transaction, ...sharesOf(transaction).find(({ categoryId }) => categoryId === shareOf) };
   const isPart = shown.amountMinor < transaction.amountMinor;
-  const detail = [
+  const byOther = useDeviceState(({ user }) => transaction.createdBy !== null && transaction.createdBy !== user.id);
+  const author = byOther && memberName(ledger, transaction.createdBy);
+  const detail = [dated && dateLabel(transaction.date), 
     foreignLabel(transaction, ledger.currency),
     isPart && `Part of ${moneyLabel(transaction.amountMinor, ledger.currency)}`,
     filing,
@@ -72,7 +79,7 @@ export function TransactionLine({
       feedback="shade"
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      aria-label={[title, amount, detail, state, unsynced && 'Not synced'].filter(Boolean).join(', ')}
+      aria-label={[title, amount, detail, author && `Added by ${author}`, state, unsynced && 'Not synced'].filter(Boolean).join(', ')}
       onPress={onPress ?? (() => openTransaction(transaction))}
       onLongPress={onLongPress}
       style={[styles.row, selected && styles.selected]}
@@ -102,8 +109,9 @@ export function TransactionLine({
           </Text>
         ) : null}
 
-        {state || unsynced ? (
+        {author || state || unsynced ? (
           <View style={styles.badges}>
+            {author ? <Badge label={author} icon="account-outline" /> : null}
             {state ? <Badge label={state} tone={state === 'Pending' ? 'warning' : 'muted'} /> : null}
             {unsynced && <Badge label="Not synced" icon="cloud-off-outline" />}
           </View>

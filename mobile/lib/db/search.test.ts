@@ -5,6 +5,7 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
 import { searchCandidates } from './searchSql';
+import { planned } from './transactionFilter';
 import { matchingIds, sumMatching, transactionPage } from './transactionQueries';
 
 /** Enough for the index to take them. */
@@ -73,6 +74,8 @@ test('an indexed search looks only at rows that have the word', async () => {
   expect(await lookedAt()).toBe(301);
   await device.tidy();
   expect(await lookedAt()).toBe(1);
+  expect(await planned(scope(), { search: 'uinridge' })).toEqual({ search: 'uinridge' });
+  expect(await planned(scope(), { search: 'filler' })).toMatchObject({ isCommon: true });
 });
 
 test('rows that are edited, taken back or added after indexing are found as they are now', async () => {

@@ -73,3 +73,13 @@ export function rowsWithAmount(ledgerId: string, [least, most]: readonly [number
   );
   return rowsUnder(ledgerId, sql`select value from json_each(${JSON.stringify(words)})`);
 }
+
+/** Fetching a row costs about as much as walking past this many in an index. */
+const ROWS_WALKED_PER_FETCH = 12;
+
+/** Whether fetching the selected rows would take longer than walking past all of them. */
+export async function areMany(db: Db, rowids: SQL): Promise<boolean> {
+  const most = sql.raw(`(${LAST_ROW} / ${ROWS_WALKED_PER_FETCH})`);
+  const [many] = await db.get<[number]>(sql`select count(*) > ${most} from (select 1 from (${rowids}) limit ${most} + 1)`);
+  return many === 1;
+}

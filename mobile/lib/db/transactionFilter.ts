@@ -4,6 +4,7 @@ import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
 import { lineAmount, lineType } from './lineSql';
 import { storedCategoryIds, storedTagIds, type LedgerScope } from './scope';
+import { areMany } from './searchIndex';
 import { answersSearch, searchCandidates } from './searchSql';
 import { SPLIT, transactions, type Standing } from './tables';
 
@@ -25,6 +26,8 @@ export interface TransactionFilter {
   createdBy?: string;
   /** Every word must be in the note, the merchant, the bank's text, a category or a tag, or be the amount. */
   search?: string;
+  /** Set by `planned`: so many rows may match that walking them by date beats the search index. */
+  isCommon?: boolean;
 }
 
 /** Within fewer days than this, walking the rows by date beats the search index, which knows no dates. */
@@ -38,21 +41,26 @@ function indexFor({ status, merchantKey, tagId, categoryId }: TransactionFilter)
   return tagId === undefined ? 'transactions_by_date' : 'transactions_tagged';
 }
 
-/** `from … where …` on the narrowest way to the rows. `onOneDay` says that a further test names their date. */
-function rowsWhere(
-  scope: LedgerScope,
-  filter: TransactionFilter,
-  test: SQL | undefined,
-  onOneDay = false,
-): SQL {
-  const { search, from, to } = filter;
-  const index = indexFor(filter);
-  const isBrief = onOneDay || (from && to && daysBetween(from, to) < FEWEST_DAYS_FOR_INDEX);
-  const candidates =
-    search && index === 'transactions_by_date' && !isBrief && searchCandidates(scope, search);
+/** Undefined unless the search index is the narrowest way to the rows. */
+function candidatesFor(scope: LedgerScope, filter: TransactionFilter): SQL | undefined {
+  const { search, from, to, isCommon } = filter;
+  const isBrief = from && to && daysBetween(from, to) < FEWEST_DAYS_FOR_INDEX;
+  if (!search || isCommon || isBrief || indexFor(filter) !== 'transactions_by_date') return undefined;
+  return searchCandidates(scope, search);
+}
+
+/** The same filter, with the quickest way to search worked out. It matches the same rows. */
+export async function planned(scope: LedgerScope, filter: TransactionFilter): Promise<TransactionFilter> {
+  const candidates = candidatesFor(scope, filter);
+  return candidates && (await areMany(scope.db, candidates)) ? { ...filter, isCommon: true } : filter;
+}
+
+/** `from … where …`. `onOneDay` says that a further test names the rows' date. */
+function rowsWhere(scope: LedgerScope, filter: TransactionFilter, test: SQL | undefined, onOneDay = false): SQL {
+  const candidates = !onOneDay && candidatesFor(scope, filter);
   return candidates
     ? sql`from transactions not indexed where transactions.rowid in (${candidates}) and ${test}`
-    : sql`from transactions indexed by ${sql.raw(index)} where ${test}`;
+    : sql`from transactions indexed by ${sql.raw(indexFor(filter))} where ${test}`;
 }
 
 function standingCondition({ status }: TransactionFilter): SQL {

@@ -10,6 +10,7 @@ import {
   matchingLines,
   matchingSets,
   matchingTransactions,
+  planned,
   type TransactionFilter,
 } from './transactionFilter';
 import {
@@ -81,10 +82,11 @@ export async function transactionPage(
   request: PageRequest,
 ): Promise<TransactionPage> {
   const { limit, olderThan, newerThan } = request;
+  const selection = pageSelection(scope, await planned(scope, filter), { ...request, limit: limit + 1 });
   const lines = matchingLines(scope, { ...filter, from: undefined, to: undefined }, sql`day`);
   // One statement, so that no write comes between the rows and their days' totals.
   const [rowsText, daysText] = await scope.db.get<[string, string]>(sql`
-    with page as materialized (${pageSelection(scope, filter, { ...request, limit: limit + 1 })})
+    with page as materialized (${selection})
     select (select ${PACKED_TRANSACTIONS} from page), json_group_object(day, (
       select coalesce(sum(iif(type = 'income', amount_minor, -amount_minor)), 0) ${lines}
     )) from (select distinct date as day from page)`);
@@ -124,7 +126,8 @@ export async function matchingIds(
 }
 
 export async function countMatching(scope: LedgerScope, filter: TransactionFilter): Promise<number> {
-  return (await scope.db.get<[number]>(sql`select count(*) ${matchingTransactions(scope, filter)}`))[0];
+  const rows = matchingTransactions(scope, await planned(scope, filter));
+  return (await scope.db.get<[number]>(sql`select count(*) ${rows}`))[0];
 }
 
 type TypeTotal = Omit<CategoryTotal, 'categoryId'>;
@@ -147,7 +150,7 @@ async function typeTotals(scope: LedgerScope, filter: TransactionFilter): Promis
   }
   requireAllSince(scope, start);
   const rows = await scope.db.values<[Direction, number, number]>(
-    sql`select type, sum(amount_minor), count(*) ${matchingLines(scope, filter)} group by type`,
+    sql`select type, sum(amount_minor), count(*) ${matchingLines(scope, await planned(scope, filter))} group by type`,
   );
   return rows.map(([rowType, amountMinor, count]) => ({ type: rowType, amountMinor, count }));
 }

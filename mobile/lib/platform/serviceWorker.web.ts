@@ -15,6 +15,7 @@ interface AppWindow {
 }
 declare const clients: {
   matchAll(options: { type: 'window'; includeUncontrolled: boolean }): Promise<AppWindow[]>;
+  claim(): Promise<void>;
   openWindow(url: string): Promise<AppWindow | null>;
 };
 type NotificationTap = Event & { notification: Notification; waitUntil(work: Promise<unknown>): void };
@@ -58,3 +59,5 @@ registerRoute(
 );
 addRoute();
 void skipWaiting();
+// The first visit's page can then load the parts that it has not needed yet, such as reports, with no connection.
+addEventListener('activate', () => void clients.claim());
