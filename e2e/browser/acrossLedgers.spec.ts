@@ -9,7 +9,9 @@ test('a search covers every ledger, and its list can be shared offline', async (
   const home = await user.createLedger();
   const trip = await user.createLedger({ name: 'Trip', currency: 'GBP' });
   await user.addTransactions(home.id, [{ amountMinor: 1575, note: 'Market' }, { note: 'Parking' }]);
-  await user.addTransactions(trip.id, [{ amountMinor: 1575, note: '=Ferry', categoryId: trip.category('Travel') }]);
+  await user.addTransactions(trip.id, [
+    { amountMinor: 1575, note: '=Ferry', categoryId: trip.category('Travel') },
+  ]);
   const page = await openDevice(user, '/transactions');
 
   await page.getByRole('searchbox').fill('15,75');
@@ -20,14 +22,20 @@ test('a search covers every ledger, and its list can be shared offline', async (
 
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Share as a spreadsheet').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Share as a spreadsheet').click(),
+  ]);
   const { Sheets } = read(readFileSync(await download.path()));
   expect(utils.sheet_to_json(Sheets.Transactions)).toMatchObject([
     { Category: 'Travel', 'Amount (GBP)': 15.75, Note: '=Ferry' },
   ]);
 });
 
-test('a move says what is shared and what is archived, and the owner brings the row back', async ({ server, openDevice }) => {
+test('a move says what is shared and what is archived, and the owner brings the row back', async ({
+  server,
+  openDevice,
+}) => {
   const owner = await server.signIn({ pro: true });
   const home = await owner.createLedger();
   const sam = await server.addMember(home.id, 'editor');

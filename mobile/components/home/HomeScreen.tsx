@@ -9,6 +9,7 @@ import { LedgerCarousel } from '@/components/ledgers/LedgerCarousel';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
 import { OffersPrompt } from '@/components/offers/OffersPrompt';
 import { ReviewBadge } from '@/components/review/ReviewBadge';
+import { MovedOutNotice } from '@/components/sharing/MovedOutNotice';
 import { SortingPrompt } from '@/components/sorting/SortingPrompt';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { ADD_TRANSACTION } from '@/components/transactions/NoTransactionsYet';
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactNode {
           <SyncBanners ledgerId={ledger.id} />
           <ReadOnlyNotice />
           <WaitingInvites />
+          <MovedOutNotice ledger={ledger} />
           <ReconnectBanner />
           <ReviewBadge />
           <OffersPrompt ledger={ledger} />

@@ -69,6 +69,7 @@ export function LedgerSettings(): ReactNode {
         <Row icon="storefront-outline" title="Merchants" onPress={open('/merchants')} />
         <Row icon="history" title="History" onPress={open('/ledger/history')} />
         <Row icon="swap-horizontal" title="Between ledgers" onPress={open('/ledger/transfers')} />
+        <Row icon="file-chart-outline" title="Report" onPress={open('/ledger/report')} />
         <Row icon="delete-restore" title="Recently deleted" onPress={open('/ledger/deleted')} />
         <Row icon="autorenew" title="Recurring" value={countIfAny(rows.rule)} onPress={open('/recurring')} />
         <Row icon="account-multiple-outline" title="Members" onPress={open('/ledger/members')} />

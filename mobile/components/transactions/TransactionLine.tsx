@@ -62,9 +62,12 @@ export function TransactionLine({
   );
   const shown = { ...transaction, ...sharesOf(transaction).find(({ categoryId }) => categoryId === shareOf) };
   const isPart = shown.amountMinor < transaction.amountMinor;
-  const byOther = useDeviceState(({ user }) => transaction.createdBy !== null && transaction.createdBy !== user.id);
+  const byOther = useDeviceState(
+    ({ user }) => transaction.createdBy !== null && transaction.createdBy !== user.id,
+  );
   const author = byOther && memberName(ledger, transaction.createdBy);
-  const detail = [dated && dateLabel(transaction.date), 
+  const detail = [
+    dated && dateLabel(transaction.date),
     foreignLabel(transaction, ledger.currency),
     isPart && `Part of ${moneyLabel(transaction.amountMinor, ledger.currency)}`,
     filing,
@@ -79,7 +82,9 @@ export function TransactionLine({
       feedback="shade"
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      aria-label={[title, amount, detail, author && `Added by ${author}`, state, unsynced && 'Not synced'].filter(Boolean).join(', ')}
+      aria-label={[title, amount, detail, author && `Added by ${author}`, state, unsynced && 'Not synced']
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress ?? (() => openTransaction(transaction))}
       onLongPress={onLongPress}
       style={[styles.row, selected && styles.selected]}

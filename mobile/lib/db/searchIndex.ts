@@ -80,6 +80,8 @@ const ROWS_WALKED_PER_FETCH = 12;
 /** Whether fetching the selected rows would take longer than walking past all of them. */
 export async function areMany(db: Db, rowids: SQL): Promise<boolean> {
   const most = sql.raw(`(${LAST_ROW} / ${ROWS_WALKED_PER_FETCH})`);
-  const [many] = await db.get<[number]>(sql`select count(*) > ${most} from (select 1 from (${rowids}) limit ${most} + 1)`);
+  const [many] = await db.get<[number]>(
+    sql`select count(*) > ${most} from (select 1 from (${rowids}) limit ${most} + 1)`,
+  );
   return many === 1;
 }

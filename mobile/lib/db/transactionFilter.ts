@@ -56,7 +56,12 @@ export async function planned(scope: LedgerScope, filter: TransactionFilter): Pr
 }
 
 /** `from … where …`. `onOneDay` says that a further test names the rows' date. */
-function rowsWhere(scope: LedgerScope, filter: TransactionFilter, test: SQL | undefined, onOneDay = false): SQL {
+function rowsWhere(
+  scope: LedgerScope,
+  filter: TransactionFilter,
+  test: SQL | undefined,
+  onOneDay = false,
+): SQL {
   const candidates = !onOneDay && candidatesFor(scope, filter);
   return candidates
     ? sql`from transactions not indexed where transactions.rowid in (${candidates}) and ${test}`

@@ -44,7 +44,12 @@ const categoryName = (book: LedgerBook, id: string | null): string =>
 function detailColumns(ledger: Ledger, book: LedgerBook): Column<{ transaction: Transaction }>[] {
   const accounts = new Map(book.rows.account.map(({ id, name }) => [id, name]));
   const details: [string, number, (transaction: Transaction) => Cell][] = [
-    ['Paid abroad', 12, ({ foreignAmountMinor: amountMinor, foreignCurrency: currency }) => (amountMinor && currency ? { amountMinor, currency } : null)],
+    [
+      'Paid abroad',
+      12,
+      ({ foreignAmountMinor: amountMinor, foreignCurrency: currency }) =>
+        amountMinor && currency ? { amountMinor, currency } : null,
+    ],
     ['Paid in', 8, ({ foreignCurrency }) => foreignCurrency],
     ['Between ledgers', 16, ({ otherLedgerId }) => otherLedgerId && 'Yes'],
     ['Merchant', 26, (row) => book.merchants.correctionOf(row.merchantKey).name ?? row.merchantName],
