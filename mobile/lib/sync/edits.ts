@@ -22,6 +22,12 @@ export interface EditedRow extends RowAddress<WritableKind> {
 
 export const keyOf = ({ kind, id }: Pick<RowAddress, 'kind' | 'id'>): string => `${kind} ${id}`;
 
+/** A patch that sets these fields to what the row holds. */
+export function patchOf(row: { id: string }, fields: Iterable<string>): Edit['fields'] {
+  const values: Edit['fields'] = row;
+  return { ...Object.fromEntries([...fields].map((field) => [field, values[field]])), id: row.id };
+}
+
 export function editsByRow(operations: readonly Operation[]): Map<string, EditedRow> {
   const rows = new Map<string, EditedRow>();
   for (const { at, changes } of operations) {

@@ -4,7 +4,7 @@ import type { LedgerKind, RowsByKind, Stamped, Transaction } from '@cashflow/cor
 import { isWritable, type WritableKind } from '@cashflow/core/model/writable';
 import { stampOf } from '@cashflow/core/sync/merge';
 import { changeAll, type Change, type Operation } from '@cashflow/core/sync/operations';
-import { keyOf, type AnyRow, type EditedRow } from './edits';
+import { keyOf, patchOf, type AnyRow, type EditedRow } from './edits';
 import type { LostWork } from './notices';
 import type { Replica } from './replica';
 
@@ -13,9 +13,6 @@ type Row = Stamped & Partial<Transaction> & { ledgerId: string; replacedById?: s
 type Patch = { id: string } & Record<string, unknown>;
 
 const KINDS = LEDGER_KINDS.filter((kind): kind is Kind => isWritable(kind));
-
-const pick = (row: object, fields: Iterable<string>): object =>
-  Object.fromEntries([...fields].map((field) => [field, (row as Patch)[field]]));
 
 /** The fields of a tombstone that were edited after the version that its deleter had seen. */
 function editedUnseen({ stamps, deletedAsOf }: Row): string[] {
@@ -68,7 +65,7 @@ export async function lostToDeletion(
       patches: [],
     };
     notice.rows.push(here as AnyRow);
-    notice.patches.push(row.movedToId ? { ...pick(here, fields), id } : { id, deletedAt: null });
+    notice.patches.push(row.movedToId ? patchOf(here, fields) : { id, deletedAt: null });
     notices.set(group, notice);
   }
   return [...notices.values()].map(({ patches, ...notice }) => ({
@@ -92,13 +89,7 @@ export function lostCategories({ id, at, changes }: Operation, stored: RowsByKin
       );
       const kept = idsAt(row, emptied);
       const categoryIds = idsAt(patch, emptied).filter((id) => !kept.includes(id));
-      const fields = {
-        ...pick(
-          patch,
-          emptied.map(({ field }) => field),
-        ),
-        id: patch.id,
-      };
+      const fields = patchOf(patch, emptied.map(({ field }) => field));
       return emptied.length > 0 ? { row: row as AnyRow, categoryIds, fields } : [];
     });
     if (lost.length === 0) return [];

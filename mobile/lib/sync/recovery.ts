@@ -3,7 +3,7 @@ import { fieldNames, RECORD_KINDS } from '@cashflow/core/model/allKinds';
 import type { LedgerKind, RowKind, User } from '@cashflow/core/model/rows';
 import { isWritable } from '@cashflow/core/model/writable';
 import { changeAll, type Change } from '@cashflow/core/sync/operations';
-import type { AnyRow } from './edits';
+import { patchOf, type AnyRow } from './edits';
 import type { LocalCopy } from './localCopy';
 import { noticeNote } from './notices';
 
@@ -14,21 +14,14 @@ interface Sending {
   now(): number;
 }
 
-type Values = { id: string } & Record<string, unknown>;
-
 const writableFieldsOf = (kind: RowKind): string[] => fieldNames(kind, ({ writer }) => !writer);
-
-const pick = (row: AnyRow, fields: readonly string[]): Values => ({
-  ...Object.fromEntries(fields.map((field) => [field, (row as Values)[field]])),
-  id: row.id,
-});
 
 /** Writes the user's own settings again, where the server has older ones. */
 export function settingsToPutBack(held: User, stored: User): Change[] {
   const newer = writableFieldsOf('user').filter(
     (field) => (held.stamps[field] ?? 0) > (stored.stamps[field] ?? 0),
   );
-  return newer.length > 0 ? [changeAll('user', null, [pick(held, newer)])] : [];
+  return newer.length > 0 ? [changeAll('user', null, [patchOf(held, newer)])] : [];
 }
 
 /**
@@ -109,7 +102,7 @@ async function keepRefused(
     const { kind, status, message } = reason;
     const kept = refused.flatMap((one) => (one.message === message && live.get(one.id)) || []);
     if (!isWritable(kind) || kept.length === 0) continue;
-    const patches = kept.map((row) => pick(row, writableFieldsOf(kind)));
+    const patches = kept.map((row) => patchOf(row, writableFieldsOf(kind)));
     await copy.keepRefused(newId(), now(), [changeAll(kind, ledgerId, patches)], { status, message });
   }
 }
