@@ -179,7 +179,8 @@ test('every writable field of every kind converges, to its last write', async ()
           ...others,
         };
         const fields = writableFields({ ...targets, outside: [randomUUID()] });
-        expect(fields.filter(({ values }) => values.length === 0)).toEqual([]);
+        const unsampled = fields.filter(({ values }) => values.every((value) => value === null));
+        expect(unsampled.map(({ name }) => name), 'Add a sample to fieldValues.ts').toEqual([]);
 
         const writes = [];
         for (const [place, mishap] of mishaps.entries()) {

@@ -6,8 +6,8 @@ import * as z from 'zod';
 
 const SAMPLES = [
   ...[null, true, false, 2, 7, 12],
-  ...['lunch', 'taxi', '#112233', '#445566', '/logos/aldi', 'EUR', 'USD', 'UTC', 'Europe/Paris'],
-  ...['2098-02-01', '2098-03-01', '2025-03-10T00:00:00.000Z'],
+  ...['lunch', 'taxi', '1.17', '#112233', '#445566', '/logos/aldi', 'EUR', 'USD', 'UTC', 'Europe/Paris'],
+  ...['04-06', '2098-02-01', '2098-03-01', '2025-03-10T00:00:00.000Z'],
 ];
 
 /** The ids that a field may name, by the kind that it refers to. */

@@ -66,6 +66,8 @@ const KNOWN: Record<string, unknown> = {
   email: 'someone@example.com',
   currency: 'EUR',
   timeZone: 'UTC',
+  yearStart: '04-06',
+  exchangeRate: '1.17',
   color: '#123456',
   merchantLogoUrl: '/logos/tesco',
 };
@@ -97,7 +99,7 @@ function valuesOf(schema: Schema, name: string, idFor: IdSource, junkShare: numb
     if (schema.type === 'null') return fc.constant(null);
     if (schema.type === 'integer' || schema.type === 'number')
       return fc.constant(Math.max(schema.minimum ?? 1, 1));
-    return fc.constant(KNOWN[name] ?? 'word');
+    return fc.constant(KNOWN[/Currency$/.test(name) ? 'currency' : name] ?? 'word');
   };
   if (junkShare === 0) return fitting();
   return fc.oneof(
