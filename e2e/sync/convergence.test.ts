@@ -149,7 +149,15 @@ async function twoDevicesOnBadNetwork(prepare) {
 const byId = (rows) => rows.filter(({ deletedAt }) => !deletedAt).sort((a, b) => a.id.localeCompare(b.id));
 
 /** The server also sets these by rules of its own, so they must converge, but not to the last write. */
-const FOLLOW_RULES = ['reviewState', 'isTransfer', 'nextRun', 'joinedWith', 'mayJoin'];
+const FOLLOW_RULES = [
+  'reviewState',
+  'isTransfer',
+  'nextRun',
+  'joinedWith',
+  'mayJoin',
+  'otherLedgerId',
+  'otherSideId',
+];
 
 test('every writable field of every kind converges, to its last write', async () => {
   const count = 2 * writableFields({}).length;
@@ -180,7 +188,10 @@ test('every writable field of every kind converges, to its last write', async ()
         };
         const fields = writableFields({ ...targets, outside: [randomUUID()] });
         const unsampled = fields.filter(({ values }) => values.every((value) => value === null));
-        expect(unsampled.map(({ name }) => name), 'Add a sample to fieldValues.ts').toEqual([]);
+        expect(
+          unsampled.map(({ name }) => name),
+          'Add a sample to fieldValues.ts',
+        ).toEqual([]);
 
         const writes = [];
         for (const [place, mishap] of mishaps.entries()) {

@@ -89,7 +89,10 @@ export function lostCategories({ id, at, changes }: Operation, stored: RowsByKin
       );
       const kept = idsAt(row, emptied);
       const categoryIds = idsAt(patch, emptied).filter((id) => !kept.includes(id));
-      const fields = patchOf(patch, emptied.map(({ field }) => field));
+      const fields = patchOf(
+        patch,
+        emptied.map(({ field }) => field),
+      );
       return emptied.length > 0 ? { row: row as AnyRow, categoryIds, fields } : [];
     });
     if (lost.length === 0) return [];
