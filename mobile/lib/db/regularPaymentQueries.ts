@@ -11,6 +11,7 @@ import {
   type Payment,
   type RegularPayment,
 } from '@cashflow/core/merchants/regularPayments';
+import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { sql, type SQL } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
 import { merchantOf, type KnownMerchant } from './merchantQueries';
@@ -30,6 +31,9 @@ interface Narrowing {
 
 /** A merchant paid more often than this is a shop. Leaving those out bounds the cost in a huge ledger. */
 const MOST_PAYMENTS = 600;
+
+/** These can keep a rhythm, such as a holiday each July, without being a commitment. */
+const HABITS = new Set<Purpose | null>(['cash', 'lodging', 'flights', 'travel']);
 
 type StoredPayment = Payment & { rowid: number };
 
@@ -91,7 +95,7 @@ export async function loadRegularPayments(
   return found
     .flatMap((payment) => {
       const transaction = newest.get(newestOf(payment));
-      return transaction && transaction.purpose !== 'cash'
+      return transaction && !HABITS.has(transaction.purpose)
         ? { ...payment, ...merchantOf(scope, transaction) }
         : [];
     })
