@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { nameField, textField } from '../model/fields';
 import { parseCorrections } from './categoryMatches';
+import { parseRates } from './rates';
 
 export const MAX_STATEMENT_MEGABYTES = 50;
 export const MAX_STATEMENT_BYTES = MAX_STATEMENT_MEGABYTES * 1024 * 1024;
@@ -76,6 +77,13 @@ export const statementChoicesSchema = z
       .refine((text) => parseCorrections(text) !== null, 'Give the categories as a JSON object of texts')
       .describe(
         'Corrects where the categories of a file go: {"expense:Dining": a category id, "new" or "none"}',
+      ),
+    rates: z
+      .string()
+      .max(1000)
+      .refine((text) => parseRates(text) !== null, 'Give rates such as GBP:1.17,USD:skip')
+      .describe(
+        'For rows in other currencies, what one unit cost in the ledger\'s, or "skip": GBP:1.17,USD:skip',
       ),
     sheet: textField(200).describe('Which sheet to take from a workbook in which several hold transactions'),
     fromLedger: textField(200).describe('Which ledger to take from an export that holds several'),

@@ -17,6 +17,8 @@ export interface StatementQuestion {
   message: string;
   /** `rows` shows what the answer leads to, by a few rows on which the answers differ. */
   options: { value: string; label: string; rows?: SampleRow[] }[];
+  /** Any rate for this currency is an answer too. `earlier` holds the rates given so far. */
+  rate?: { currency: string; earlier?: string };
 }
 
 /** Whether the rows add up to the balances that the file states. */

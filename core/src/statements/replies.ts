@@ -9,6 +9,8 @@ export interface SkippedRow {
   row: number;
   reason: string;
   text: string;
+  /** For a row that was left out for being in another currency. */
+  currency?: string;
 }
 
 export interface StatementColumn {

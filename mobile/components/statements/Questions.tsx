@@ -1,4 +1,5 @@
 import type { StatementChoices } from '@cashflow/core/statements/choices';
+import { withRate } from '@cashflow/core/statements/rates';
 import type { SampleRow, StatementQuestion } from '@cashflow/core/statements/reading';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { dateLabel } from '@/lib/locale/dates';
 import { SPACE } from '@/lib/theme/tokens';
+import { RateQuestion } from './RateQuestion';
 
 interface Props {
   questions: readonly StatementQuestion[];
@@ -19,7 +21,7 @@ interface Props {
 /** Asks one at a time, since an answer can settle the next. Each answer shows the rows that it leads to. */
 export function Questions({ questions: [question], currency, onAnswer }: Props): ReactNode {
   if (!question) return null;
-  const { choice, message, options } = question;
+  const { choice, message, options, rate } = question;
   const answer = ({ value, label }: (typeof options)[number]): ReactNode => (
     <Row key={value} title={label} onPress={() => onAnswer({ [choice]: value })} />
   );
@@ -31,6 +33,14 @@ export function Questions({ questions: [question], currency, onAnswer }: Props):
         title="A question about this file"
         message={message}
       />
+      {rate && (
+        <RateQuestion
+          key={rate.currency}
+          from={rate.currency}
+          to={currency}
+          onAnswer={(typed) => onAnswer({ rates: withRate(rate.earlier, rate.currency, typed) })}
+        />
+      )}
       {options.some(({ rows }) => rows?.length) ? (
         options.map((option) => (
           <Group key={option.value}>

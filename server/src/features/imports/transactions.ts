@@ -94,6 +94,7 @@ export function transactionMaker(
     transaction.fromApp = row.fromApp ?? null;
     transaction.note = row.note ? cleanText(row.note, 200) : '';
     transaction.tagIds = row.tagNames?.length ? labels.tagsOf(row) : undefined;
+    if (row.foreign) Object.assign(transaction, row.foreign);
     if (row.parts) transaction.parts = labels.partsOf(row);
     transaction.batchId = origin.kind === 'file' ? origin.batchId : null;
     transaction.createdBy = createdBy;

@@ -10,6 +10,8 @@ export interface IncomingRow {
   date: CalendarDate;
   /** Positive is money in. Never 0. */
   amountMinor: number;
+  /** What the line says, where it is in another currency and was converted at the user's rate. */
+  foreign?: { foreignCurrency: string; foreignAmountMinor: number; exchangeRate: string };
   /** The bank's own text, untidied. */
   text: string;
   /** The row's further text, which is kept but plays no part in finding duplicates. */

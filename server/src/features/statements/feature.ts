@@ -1,5 +1,6 @@
 import type { ErrorReply } from '@cashflow/core/api/replies';
 import { idField } from '@cashflow/core/model/fields';
+import { withRate } from '@cashflow/core/statements/rates';
 import type { StatementQuestion } from '@cashflow/core/statements/reading';
 import type { StatementResult } from '@cashflow/core/statements/replies';
 import type { FastifyError, FastifyReply } from 'fastify';
@@ -13,12 +14,12 @@ import { idParams } from '../../platform/http/schemas';
 import { acceptFiles } from '../../platform/http/uploads';
 import type { Feature } from '../../platform/services';
 import type { LedgerView } from '../imports/payments';
+import { readWithRates } from './exchange';
 import { importStatement } from './importStatement';
 import { pastImports, undoStatement } from './pastImports';
 import { withLedgerCategories } from './matchCategories';
 import { previewOf } from './preview';
 import { statementQuery, type StatementQuery } from './query';
-import { readForAccount } from './readForAccount';
 import type { Statement } from './reader/types';
 import { uploadGate } from './uploads';
 
@@ -33,11 +34,13 @@ const importQuery = statementQuery.extend({
 });
 
 function askFirst(reply: FastifyReply, questions: StatementQuestion[]): object {
-  const sentences = questions.map(({ message, choice, options }) => {
-    return `${message} Answer with ${options.map(({ value, label }) => `${choice}=${value} (${label})`).join(' or ')}.`;
+  const sentences = questions.map(({ message, choice, options, rate }) => {
+    const typed = rate ? [{ value: withRate(rate.earlier, rate.currency, 'RATE'), label: 'your rate' }] : [];
+    return `${message} Answer with ${[...typed, ...options].map(({ value, label }) => `${choice}=${value} (${label})`).join(' or ')}.`;
   });
   void reply.code(400);
-  return { error: { code: 'ambiguous_statement', message: sentences.join(' '), questions } };
+  const code = questions[0]?.rate ? 'wrong_currency' : 'ambiguous_statement';
+  return { error: { code, message: sentences.join(' '), questions } };
 }
 
 async function streamProgress(
@@ -77,7 +80,7 @@ export const statements: Feature = {
         });
         const view = { services, tx: services.db, ledger };
         const fileHash = createHash('sha256').update(bytes).digest('base64url');
-        const read = await readForAccount(view, bytes, query);
+        const read = await readWithRates(view, bytes, query);
         return use(view, await withLedgerCategories(view.tx, ledger, read, query.categories), fileHash);
       });
     }

@@ -46,6 +46,7 @@ export async function incomingRows(
         externalId: row.externalId,
         date: row.date,
         amountMinor: row.amountMinor,
+        foreign: row.foreign,
         text: row.text,
         // A bare code such as DEB is kept as the bank's code, and would only clutter its text.
         details:

@@ -2,7 +2,7 @@ import { toDecimalText } from '@cashflow/core/money/amounts';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import type { SkippedRow } from '@cashflow/core/statements/replies';
 import { countOf } from '@cashflow/core/text/plural';
-import { wrongCurrency } from './currencySigns';
+import { likelyCurrency, wrongCurrency } from './currencySigns';
 import { clip, oneLine } from './text';
 import type { Refusal, Statement, StatementRow } from './types';
 
@@ -22,7 +22,8 @@ export class Collector {
     if ('isHeading' in outcome) return;
     if ('foreignSign' in outcome) {
       this.foreignSign = outcome.foreignSign;
-      this.skip(row, source, `It is in ${outcome.foreignSign}, and the ledger is in ${this.currency}`);
+      const reason = `It is in ${outcome.foreignSign}, and the ledger is in ${this.currency}`;
+      this.skip(row, source, reason, likelyCurrency(outcome.foreignSign));
     } else if ('reason' in outcome) this.skip(row, source, outcome.reason);
     else if (outcome.amountMinor === 0) this.skip(row, source, 'The amount is zero');
     else {
@@ -41,8 +42,13 @@ export class Collector {
     this.skipped.sort((a, b) => a.row - b.row);
   }
 
-  private skip(row: number, source: readonly string[], reason: string): void {
-    this.skipped.push({ row, reason, text: clip(oneLine(source.filter(Boolean).join(' · ')), 120) });
+  private skip(row: number, source: readonly string[], reason: string, currency?: string): void {
+    this.skipped.push({
+      row,
+      reason,
+      text: clip(oneLine(source.filter(Boolean).join(' · ')), 120),
+      currency,
+    });
   }
 
   finish(): Pick<Statement, 'rows' | 'skipped' | 'notices'> {

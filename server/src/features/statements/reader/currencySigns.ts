@@ -50,10 +50,27 @@ export function isForeign(sign: string, currency: string): boolean {
   return meanings.length > 0 && !meanings.includes(currency);
 }
 
-export function wrongCurrency(sign: string, currency: string): ApiError {
-  return new ApiError(
-    400,
-    'wrong_currency',
-    `This file is in ${sign}, and the ledger is in ${currency}. Amounts are never converted: import it into a ledger of its own currency.`,
-  );
+/** "$", "£" and "¥" stand for many currencies, but for these far more often than for the rest. */
+const USUAL_MEANINGS = ['USD', 'GBP', 'JPY'];
+
+/** Undefined for a sign such as "kr", which does not say. */
+export function likelyCurrency(sign: string): string | undefined {
+  const meanings = [...new Set(currenciesOf(sign))];
+  return meanings.length === 1 ? meanings[0] : USUAL_MEANINGS.find((code) => meanings.includes(code));
 }
+
+export class WrongCurrency extends ApiError {
+  /** The file's, where its sign says. */
+  readonly currency: string | undefined;
+
+  constructor(sign: string, currency: string) {
+    super(
+      400,
+      'wrong_currency',
+      `This file is in ${sign}, and the ledger is in ${currency}. Import it into a ledger of its own currency.`,
+    );
+    this.currency = likelyCurrency(sign);
+  }
+}
+
+export const wrongCurrency = (sign: string, currency: string): ApiError => new WrongCurrency(sign, currency);

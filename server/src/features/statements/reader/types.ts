@@ -55,6 +55,7 @@ export interface StatementRow {
   split?: { key: string; isFirst?: boolean };
   /** The running balance beside it. */
   balanceMinor?: number;
+  foreign?: IncomingRow['foreign'];
   exported?: ExportedState;
 }
 
