@@ -13,10 +13,10 @@ export function initialsOf(name: string): string {
   const plain = name.normalize('NFD').replace(/[^ -~]|['.!]/g, '');
   const words = plain.split(/[ /-]+/).filter((word) => word && !MINOR_WORDS.test(word));
   if (/^[A-Z\d&]{2,3}$/.test(words[0] ?? '')) return words[0]!;
-  return words
-    .slice(0, 2)
-    .map((word) => word[0]!.toUpperCase())
-    .join('');
+  const [first, second = ''] = words.map((word) => word[0]!.toUpperCase());
+  if (first === undefined) throw new Error(`${name} has no initials: give it a mark such as initials:AB`);
+  // A digit or a doubled letter reads as something else: "O2" for Optic 2000, "SS" for Shake Shack.
+  return /[A-Z]/.test(second) && second !== first ? first + second : first;
 }
 
 /** Letter by letter, since opentype.js cannot apply this font's ligatures. */

@@ -53,6 +53,9 @@ export class Owners {
     const countries = [merchant, ...own].flatMap((each) => each.countries);
     if (countries.some((country) => brand.countries.includes(country))) return true;
 
+    // Shell also runs power lines, and they are not another Shell.
+    if (!merchant.isIndexed && brand.branches === 0 && brand.countries.length === 0) return true;
+
     const isWide = [brand, ...own].some((each) => each.countries.length === 0);
     const isOwnName = !merchant.isIndexed && this.distinctive.has(key);
     if (isOwnName && (isWide || isInNearTrade(merchant, brand))) return true;
@@ -73,6 +76,7 @@ export class Owners {
       const rest = words.slice(length);
       const isDepartment = rest.every((word) => isBranchWord(word) || anyTradeOfWord(word));
       const parent = this.byKey.get(key)?.find((merchant) => {
+        if (!merchant.isIndexed && rest.every((word) => DIVISIONS.has(word)) && brand.branches === 0) return true;
         if (!this.isSameFirm(merchant, brand, key)) return false;
         const isOwnName = !merchant.isIndexed && this.distinctive.has(key);
         if (

@@ -8,7 +8,7 @@ const OPENERS = anyOf(String.raw`
   purchase with cash back \$? ?[\d.]+ authorized on|recurring (?=payment)
   (?:visa |debit |credit |cheque |check(?:ing)? ?|chk )*card(?= *(?:[\d#:-]|purchase|payment|transaction|credit|adj|debit))
   check ?card|chkcard|ckcd|dbt(?: crd)?|debit|[aof]?pos(?:\d\d[a-z]{3})?|pin(?= pos| pur| \()|dda|nnt|ach(?: deposit| credit| hold)?
-  eft(?:pos)?|pur|recur(?:ring)?|pending|(?:idp|retail|interac|internet) (?:purchase|refund)|interac(?! e-)
+  eft(?:pos)?|pur|recur(?:ring)?|pending|(?:idp|retail|interac|internet) (?:purchase|refund)|interac(?! e-?tr)
   electronic funds transfer|(?:internet|online|mobile) banking|(?:internet |online )?bill pay(?:ment)?(?: to)?|bpay|misc payment
   (?:mobile|online|electronic|external|automatic|faster) (?:purchase|payment|withdrawal|pmt)s?(?: to)?
   purchase(?: at| from)?|payment(?: to| from)?|(?:now )?withdrawal|subscription|refund(?: from)?|transaction|pre-?auth(?:ori[sz]ed)?
@@ -23,7 +23,7 @@ const OPENERS = anyOf(String.raw`
   pagamento(?! recebido| d?[ae]? ?fatura)(?: presso| de boleto(?: efetuado)?| efetuado)?|pagto(?: eletron)?(?: cobran[cç]a)?|rshop|d[eé]bito autom[aá]tico|addebito(?: diretto| sdd)?
   vir(?:ement)?(?: sepa| inst)?(?: re[cç]u(?: de)?| [eé]mis)?(?: vers)?|bonifico(?: sepa)?
   (?:sepa[ -]?|online-)?(?:(?:ü|ue)berweisung|dauerauftrag|gutschrift)|buchungstext
-  bea(?:, betaalpas)?|betaalautomaat|kortk[oö]p|varekj[oø]p|dankort(?:-nota|-k[oø]b)?|korttiosto
+  bea(?:, betaalpas)?|betaalautomaat|kortk[oö]p|varekj[oø]p|(?:nettgiro|nettbank) (?:til|fra)|dankort(?:-nota|-k[oø]b)?|korttiosto
   zakup(?: przy u[zż]yciu karty)?|p[lł]atno[sś][cć](?: kart[aą])?|transakcja kart[aą]|dop\.|platba kartou|n[aá]kup
   \d{1,2} ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?: ?\d+)?
   x?\d+(?:[/.:-]\d+)+(?:t[\d:]+)?\.?|[xv#*]*0000[\d*-]*|\/\d+
@@ -45,7 +45,7 @@ export const BANK_PREFIX = new RegExp(
 /** A bank transfer to or from somebody who is named next. An account of one's own has no name to give. */
 export const TRANSFER_PREFIX = new RegExp(
   String.raw`^(?:${anyOf(String.raw`
-    (?:fast |online |internet |bank |osko )?(?:transfer|tfr) (?:to|from)|(?:interac )?e-?transfer(?: sent| received)?(?: to| from)?
+    (?:fast |online |internet |bank |osko )?(?:transfer|tfr) (?:to|from)|(?:interac )?e-?tra?nsfe?r(?: sent| received| recvd)?(?: to| from)?
     (?:transfe\w* )?pix(?: -| qr ?code| qrs| din| est\w*| transf| enviado| recebido)*(?: des:| rem:)?
     transfer[eê]ncia(?: enviada| recebida)?(?: pelo pix)?(?: a favor de| de| a)?|bizum(?: a| de)?
     przelew(?: (?:zewn|wewn|wych|przych|kraj)\S+)*(?: do| od| na telefon)?|swish|vipps|mobilepay

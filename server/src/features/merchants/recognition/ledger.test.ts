@@ -23,6 +23,13 @@ describe('the ledger’s country', () => {
     expect(recogniserOf(catalogue, currency)(text).merchant?.id).toBe(id);
   });
 
+  it('and its other lines make an ordinary word a supermarket’s branch', () => {
+    expect(recogniserOf(catalogue, 'NOK')('KIWI STORGATEN').merchant).toBeNull();
+    const recognise = recogniserOf(catalogue, 'NOK', ['KIWI 512 OSLO']);
+    expect(recognise('KIWI STORGATEN').merchant?.id).toBe('kiwi');
+    expect(recognise('KIWI TAXI').merchant).toBeNull();
+  });
+
   it('gives way to the place that a text names', () => {
     const recognise = recogniserOf(catalogue, 'GBP');
     expect(recognise('COLES 0583 SYDNEY AUS').merchant?.id).toBe('coles');

@@ -10,7 +10,7 @@ import {
 import { COUNTRY_CODES, PLACE_ENDINGS, STOPOVERS } from './places';
 import type { Sector } from './sectors';
 import { sightingsAt, type Scene, type Sighting } from './sightings';
-import { tradeOfWord } from './trades';
+import { anyTradeOfWord, tradeOfWord } from './trades';
 import { ASIDES, FILLING_STATIONS, GIVEN_NAMES, HAS_BRANCHES, OUTLET_WORDS, sectorNamed } from './vocabulary';
 import { isNumber, isSign } from './words';
 
@@ -50,7 +50,11 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
   if (next === '&' || namesOtherTrade(alias, words, end)) return false;
   if (namesOwnTrade(scene, alias, end)) return true;
   if (strictness === 'qualified') return false;
-  if (strictness === 'alone') return nameStops(scene, end) || namesFormat(scene, end);
+  if (strictness === 'alone') {
+    if (nameStops(scene, end) || namesFormat(scene, end)) return true;
+    // Where somebody shops at Kiwi, "KIWI STORGATEN" is another branch.
+    if (isInitials || !scene.regulars.has(alias.merchant) || anyTradeOfWord(next)) return false;
+  }
   if (PLACE_ENDINGS.has(next)) return false;
   return alias.wordCount > 1 || !(namesPerson(words, end) || namesOtherCompany(scene, alias, end));
 }
@@ -67,6 +71,14 @@ export function merchantAtStart(
   isAllowed: (sighting: Sighting) => boolean = () => true,
 ): Sighting | undefined {
   return sightingsAt(scene, 0).find((sighting) => isAllowed(sighting) && holdsAtStart(scene, sighting));
+}
+
+/** A merchant after its branch's number, as in "171 BOOTS APOTEK". "12 Shell Street" is an address. */
+export function merchantAfterNumber(scene: Scene): Sighting | undefined {
+  if (!isNumber(scene.words[0])) return undefined;
+  const rest = { ...scene, words: scene.words.slice(1) };
+  const sighting = merchantAtStart(rest, ({ alias, end }) => namesOwnTrade(rest, alias, end));
+  return sighting && { ...sighting, end: sighting.end + 1 };
 }
 
 /** A merchant glued to a processor's code whose `*` the bank dropped, as in "DNHGODADDY.COM". */
@@ -126,6 +138,7 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
   if (isBranch(scene, sighting, before)) return true;
 
   if (strictness !== 'distinctive' || alias.length <= SHORT_WORD) return false;
+  if (words[end] === 'com' && isOwnName) return true;
   if (isNumber(previous) || previous === '*' || (start === 1 && previous === 'the')) return true;
   if (start === 1 && CODE.test(previous)) return true;
   // A franchise is itself after any owner's name: "SMITHS ACE HARDWARE", "CANOPY BY HILTON".

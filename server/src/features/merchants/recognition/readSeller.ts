@@ -3,7 +3,7 @@ import { PURPOSES, type Purpose } from '@cashflow/core/purposes/purposes';
 import type { Merchant } from '../merchantList';
 import type { AliasIndex } from './aliasIndex';
 import type { Wording } from './learnWording';
-import { isUnmistakable, merchantAfterCode, merchantAtStart, merchantWithin } from './matching';
+import { isUnmistakable, merchantAfterCode, merchantAfterNumber, merchantAtStart, merchantWithin } from './matching';
 import type { Regions } from './regions';
 import type { Scene, Sighting } from './sightings';
 import type { Written } from './spellings';
@@ -25,6 +25,7 @@ export interface Knowledge {
 export interface Home {
   countries: readonly string[];
   wording: Wording;
+  regulars: Scene['regulars'];
 }
 
 /** Who a text names, and what they sell. */
@@ -56,7 +57,7 @@ function merchantPaid(scene: Scene, { processor, payee }: Unwrapped): Sighting |
   const platform =
     processor === null ? undefined : merchantAtStart({ ...scene, words: wordsOf(processor) }, isPlatform);
   const seller = merchantAtStart(scene, ({ alias }) => !platform || !alias.merchant.isIndexed);
-  return seller ?? platform ?? merchantAfterCode(scene) ?? merchantWithin(scene);
+  return seller ?? platform ?? merchantAfterCode(scene) ?? merchantAfterNumber(scene) ?? merchantWithin(scene);
 }
 
 /** A supermarket also sells fuel and medicine, and a bank also lends and insures. */
@@ -76,7 +77,7 @@ export function readSeller({ index, regions, commonNames }: Knowledge, home: Hom
   const unwrapped = unwrap(home.wording.strip(text));
   const words = wordsOf(unwrapped.seller);
   const region = regions.around(words, home.countries);
-  const scene: Scene = { index, words, region, endings: home.wording.endings };
+  const scene: Scene = { index, words, region, endings: home.wording.endings, regulars: home.regulars };
   const name = tidyName(unwrapped.seller, scene);
   const written = name ? { name, key: writtenKeyOf(name) } : null;
 

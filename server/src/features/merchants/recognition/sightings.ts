@@ -1,3 +1,4 @@
+import type { Merchant } from '../merchantList';
 import type { Alias, AliasIndex } from './aliasIndex';
 import type { Region } from './regions';
 import { keysBeginning, someKeyBegins } from './sortedKeys';
@@ -11,6 +12,8 @@ export interface Scene {
   region: Region;
   /** Words that are no part of any name in this ledger's texts. */
   endings: ReadonlySet<string>;
+  /** The supermarkets and filling stations that this ledger's other texts name beyond doubt. */
+  regulars: ReadonlySet<Merchant>;
 }
 
 export interface Sighting {
@@ -29,9 +32,9 @@ const MIDDLING_NAME = 7;
 const SHORT_NAME = 4;
 const WHOLE_WORD = 6;
 /** A name that is cut off is known by this much of it, with some of its last word. */
-const SHORTEST_STUMP = 9;
+const SHORTEST_STUMP = 8;
 /** This much needs none of its last word. */
-const LONG_STUMP = 13;
+const LONG_STUMP = 11;
 
 /** A merchant that does not trade where the text is from is held to a stricter rule, or left out. */
 function seenFrom({ countries }: Region, alias: Alias): Alias | undefined {
@@ -100,6 +103,8 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
   const reaches = (alias: Alias): boolean =>
     stump.length >= alias.lastWordAt + 2 ||
     (stump.length >= LONG_STUMP && stump.length * 3 >= alias.length * 2);
+  // The start of one word is often another word, unless it is long.
+  if (stump.length === SHORTEST_STUMP && aliases.some(({ wordCount }) => wordCount === 1)) return undefined;
   const listed = aliases.filter((alias) => !alias.merchant.isIndexed && reaches(alias));
   const rivals = listed.length > 0 ? listed : aliases;
   return rivals.every(({ merchant }) => merchant === rivals[0]!.merchant) ? rivals.find(reaches) : undefined;

@@ -16,7 +16,7 @@ export interface LedgerPlace {
 const NATIONAL = 3;
 /** How many national chains show that somebody shops in a country. */
 const ENOUGH_CHAINS = 3;
-const NO_ENDINGS: ReadonlySet<string> = new Set();
+const NONE: ReadonlySet<never> = new Set();
 
 /** The countries whose own chains the texts name, the one with most first. */
 function countriesShoppedIn(chains: Set<Merchant>): { country: string; votes: number }[] {
@@ -34,7 +34,7 @@ export function studyHome({ index, regions }: Knowledge, ledger: LedgerPlace, te
   const region = regions.of(presumed);
   const isSeller = ({ alias }: Sighting): boolean => alias.sector !== 'finance';
   const sightingAtStart = (text: string): Sighting | undefined =>
-    merchantAtStart({ index, region, words: wordsOf(text), endings: NO_ENDINGS }, isSeller);
+    merchantAtStart({ index, region, words: wordsOf(text), endings: NONE, regulars: NONE }, isSeller);
   const sellerAtStart: SellerAtStart = (text) => {
     const sighting = sightingAtStart(text);
     return sighting && { id: sighting.alias.merchant.id, wordCount: sighting.end };
@@ -48,5 +48,6 @@ export function studyHome({ index, regions }: Knowledge, ledger: LedgerPlace, te
   // With the euro and no telling time zone, the best guess is better than none.
   const likeliest = presumed.length > 0 ? undefined : shoppedIn.find(({ country }) => isEuroCountry(country));
   const others = shoppedIn.filter((each) => each === likeliest || each.votes >= ENOUGH_CHAINS);
-  return { countries: [...new Set([...presumed, ...others.map(({ country }) => country)])], wording };
+  const regulars = new Set(chains.filter(({ purpose }) => purpose === 'groceries' || purpose === 'fuel'));
+  return { countries: [...new Set([...presumed, ...others.map(({ country }) => country)])], wording, regulars };
 }

@@ -23,7 +23,7 @@ export const TRADE_WORDS: Lexicon = {
     cupcake -backerei backerei- backer -backer backhaus backstube backshop backwaren konditor- boulang-
     fournil panaderia pasteleria padaria panificad- paes confeitaria panifici- panetteria pasticceri-
     bakkerij bakker piekarni- cukierni- pekarna pekarstvi bageri -bageri bakeri leipomo bread breads
-    bakes baking croissant- boulange sourdough confection- -cukiernia piekarz`,
+    bakes baking croissant- boulange sourdough confection- -cukiernia piekarz bakerne -bakerne`,
   alcohol: `liquor- off_licence off_license bottle_shop bottleshop bottlemart cellars wines wine_shop wine_store
     wine_spirits wine_and_spirits spirits beer_store winery vineyard distillery abc_store getranke- weinhandl-
     weingut caviste vinoteca adega bebidas enoteca slijterij alkohole monopolowy`,
@@ -82,9 +82,9 @@ export const TRADE_WORDS: Lexicon = {
   flights: 'airline- -airlines airways -airways air_lines airfare inflight linhas_aereas lineas_aereas',
   travel:
     'tours cruise holidays vacations duty_free dutyfree reiseburo -reisen voyages viajes viagens turismo',
-  lodging: `motel hostel- -hostel backpacker guesthouse guest_house bed_and_breakfast campground campsite camping-
-    caravan_park holiday_park rv_park suites jugendherberge ferienwohnung gite hostal albergue pousada albergo
-    agriturismo nocleg- pensjonat`,
+  lodging: `motel hostel- -hostel backpacker guesthouse guest_house bed_and_breakfast campground campsite
+    camping- caravan_park holiday_park rv_park suites jugendherberge ferienwohnung gite hostal albergue
+    pousada albergo agriturismo nocleg- pensjonat motor_hotel motor_inn`,
   car_hire: 'rent_a_car rentacar car_rental car_hire van_hire autovermietung autonoleggio autoverhuur',
   shopping: `department_store dollar_store discount_store variety thrift souvenir- jewel- antique tobacco-
     smoke_shop vape- sporting_goods sports_shop outfitters cycles bicycle- bike_shop craft_store fabrics
@@ -102,7 +102,7 @@ export const TRADE_WORDS: Lexicon = {
     gartnerei schornsteinfeger sanitar bricolage quincaillerie jardinerie ferreteria ferragens material_de_construcao
     ferramenta bouwmarkt tuincentrum budowlan-`,
   books: `books bookshop bookstore bookseller book_shop book_store comics buchhandl- bucher librairie libreria
-    livraria boekhandel ksiegarni- knihkupectvi bokhandel`,
+    livraria boekhandel ksiegarni- knihkupectvi bokhandel antiquariat`,
   gifts: `florist- flower floral gift gift_shop blumen- fleuriste fleurs floristeria floricultura flores fioraio
     bloemen- bloemist kwiaciarni- kvetin- blomster-`,
   pets: `pet pet_shop petshop pet_food kennel cattery dog_grooming aquatics tierbedarf zoohandl- animalerie mascota
@@ -111,13 +111,13 @@ export const TRADE_WORDS: Lexicon = {
     dierenkliniek weteryn-`,
   toys: 'toy toyshop spielwaren jouet jugueteria brinquedo giocattoli speelgoed zabawki',
   childcare: `childcare child_care daycare day_care day_nursery preschool pre_school montessori kindergarten kita
-    kindertages- creche guarderia asilo kinderopvang przedszkol- zlobek`,
+    kindertages- creche guarderia asilo kinderopvang przedszkol- zlobek -kindergarten barnehage`,
   education: `tuition tutor- driving_school school_fees student_fees fahrschule musikschule volkshochschule
     semesterbeitrag auto_ecole autoescuela autoescola faculdade rijschool collegegeld czesne
     university_fees`,
   rent: `lettings letting_agent property_management property_mgmt apartments housing_association landlord
-    hausverwaltung wohnungsbau- wohnungsgen- wohnungsges- wohnbau imobiliaria condominio woningstichting woonstichting
-    woningcorporatie mieszkaniow-`,
+    hausverwaltung wohnungsbau- wohnungsgen- wohnungsges- wohnbau imobiliaria condominio woningstichting
+    woonstichting woningcorporatie mieszkaniow- immobilien-`,
   mortgage: 'mortgage mtg home_loan baufinanz- hypothe- hipotec- mutuo',
   energy: `energy electricity electric_co power_co power_light gas_electric gas_and_electric gas_co natural_gas
     propane hydro utilities utility stadtwerk- energie -energie energieversorg- strom erdgas electricite energia
@@ -130,9 +130,10 @@ export const TRADE_WORDS: Lexicon = {
     taxe_habitation iptu gemeentebelasting- city_council city_cou city_counc county_council
     london_borough mbc `,
   insurance: `insuranc- insur ins_prem ins_co assurance -versicherung versicher- -versicherungen krankenkasse
-    mutuelle seguro segurad- assicura- verzeker- -verzekering -verzekeringen zorgverzeker- ubezpiecz- pojist-
-    forsakring- forsikring-`,
-  loan: 'loan student_ln lending auto_finance car_finance darlehen- ratenkredit prestamo emprestimo financiamento',
+    mutuelle seguro segurad- assicura- verzeker- -verzekering -verzekeringen zorgverzeker- ubezpiecz-
+    pojist- forsakring- forsikring- krankenhilfe -krankenhilfe lebensvers-`,
+  loan: `loan student_ln lending auto_finance car_finance darlehen- ratenkredit prestamo emprestimo
+    financiamento studntloan`,
   news: 'newspaper magazine zeitung -zeitung',
   pharmacy: `pharmac- chemist drugstore drug_store drug_mart apothe- -apotheke -apotheek farmac- drogari-
     droga parafarmac- aptek- lekarna apotek -apotek apteekki pharm phar pharma rx`,
@@ -142,7 +143,7 @@ export const TRADE_WORDS: Lexicon = {
     health_center zahnarzt- -arzt -praxis klinik- -klinik optik- -optik docteur medecin dentiste kine
     opticien clinica medico odonto- laboratorio optica otica ottica tandarts- huisarts- fysio-
     ziekenhuis przychodni- stomatolog- optyk acupunct- eyewear podiatr- hospital_trust med_ctr med_group
-    md dent`,
+    md dent lege legesenter tannlege`,
   personal_care: `barber- -barbers salon hair haircut hairdress- nail nail_bar beauty cosmetic massage day_spa med_spa
     waxing brow lashes tanning tattoo perfum- friseur- frisor- kosmetik- drogerie- parfum- nagelstudio
     coiffure coiffeur peluqueria barberia estetica barbearia cabeleire- beleza cosmetico parrucchier-

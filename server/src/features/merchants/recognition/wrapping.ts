@@ -17,7 +17,7 @@ const THANKS = /^(?:received\W+)?thank\b/i;
 
 /** Money sent to or from a person, who is named after the service or after its confirmation code. */
 const PERSON_PAID =
-  /^(?:(?:quickpay with )?zel(?:le)?\b(?:[^;]*?\b(?:to|from)\b|[^;]*;| ?[:*])|(?:venmo|cash ?app) ?\*(?! ?(?:cash ?out|add cash)))[\s:-]*(\p{L}.*?)(?= (?:for|on|ref|conf)\b| \S*\d|;|$)/iu;
+  /^(?:(?:quickpay with )?zel(?:le)?\b(?:[^;]*?\b(?:to|from)\b|[^;]*;| ?[:*])|(?:venmo|cash ?app) ?\*(?! ?(?:cash ?out|add cash|visa direct)))[\s:-]*(\p{L}.*?)(?= (?:for|on|ref|conf)\b| \S*\d|;|$)/iu;
 
 /** Card readers of small businesses. A chain is seldom paid through one. */
 const READER =
@@ -33,10 +33,10 @@ const PROCESSOR = new RegExp(
   'i',
 );
 /** The short code that other processors and card programmes put first, as in "CRV*". */
-const SHORT_CODE = /^[a-z\d]{1,3} ?\*[\s*]*/i;
+const SHORT_CODE = /^[a-z\d]{1,3}(?:\+[a-z]{3})? ?\*[\s*]*/i;
 /** What follows a processor's name when no seller does. */
 const NO_SELLER =
-  /^(?:\W*$|[#,]|0000|\d+\b(?! *[a-z]{3})|(?:transfer|payment|credit|des:|inst|echeck|cashout|add to|\.com)\b)/i;
+  /^(?:\W*$|[#,]|0000|\d+\b(?! *[a-z]{3})|(?:transfer|payment|credit|australia|des:|inst|echeck|cashout|add to|\.com)\b)/i;
 
 export interface Unwrapped {
   /** The text from the seller's name on. */
