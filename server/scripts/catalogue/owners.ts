@@ -76,7 +76,8 @@ export class Owners {
       const rest = words.slice(length);
       const isDepartment = rest.every((word) => isBranchWord(word) || anyTradeOfWord(word));
       const parent = this.byKey.get(key)?.find((merchant) => {
-        if (!merchant.isIndexed && rest.every((word) => DIVISIONS.has(word)) && brand.branches === 0) return true;
+        if (!merchant.isIndexed && rest.every((word) => DIVISIONS.has(word)) && brand.branches === 0)
+          return true;
         if (!this.isSameFirm(merchant, brand, key)) return false;
         const isOwnName = !merchant.isIndexed && this.distinctive.has(key);
         if (

@@ -14,7 +14,7 @@ interface Searchable {
   aliasKeys: string;
 }
 
-const keyOf = (text: string): string => nameWords(text).join('');
+const keyOf = (text: string): string => nameWords(text.replace(/^[~=?]?the (?=\S)/i, '')).join('');
 
 const searchables = new WeakMap<Catalogue, Searchable[]>();
 

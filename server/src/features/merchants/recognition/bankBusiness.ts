@@ -65,6 +65,8 @@ const CARD_REPAYMENT = phrases(String.raw`
   (?:credit card|credit crd|crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay)|mc payment|(?:payment|transfer|tfr) to (?:\w+ ){0,4}(?:credit card|crd|c c)
   kreditkartenabrechnung|splata karty
 `);
+/** On a card, money in that names nobody is the repayment. */
+const NAMELESS_PAYMENT = /^(?:payment(?: received)?(?: by)? direct debit|direct debit payment)$/;
 const SAVINGS = phrases(String.raw`
   (?:to|from) (?:\w+ ){0,3}(?:savings?|sav|saver|isa(?! [a-z])|pot|pocket|vault)|keep the change|save the change|save as you go|round ?up
   tagesgeld\w*|sparkonto|sparplan|livret|spaarrekening|poupanca
@@ -103,14 +105,26 @@ function moneyOut(text: string, coded: Purpose | undefined, namesSeller: boolean
   return isInterest ? { purpose: 'interest_charged', name: 'Interest' } : undefined;
 }
 
-/** What a line is when it is no purchase. `coded` is what the bank's code for it says. */
+interface Clues {
+  type: Direction;
+  /** What the bank's code for the line says. */
+  coded: Purpose | undefined;
+  namesSeller: boolean;
+  /** The catalogue knows the other party. */
+  namesFirm: boolean;
+}
+
+/** What a line is when it is no purchase. */
 export function bankBusinessOf(
   text: string,
-  { type, coded, namesSeller }: { type: Direction; coded: Purpose | undefined; namesSeller: boolean },
+  { type, coded, namesSeller, namesFirm }: Clues,
 ): BankBusiness | undefined {
   const business = type === 'income' ? moneyIn(text, coded, namesSeller) : moneyOut(text, coded, namesSeller);
   if (business) return business;
-  if (CARD_REPAYMENT.test(text)) return { purpose: 'card_issuer' };
+  const isRepayment = CARD_REPAYMENT.test(text) || (type === 'income' && NAMELESS_PAYMENT.test(text));
+  // The paying side keeps its own words, which say which card it was.
+  const isUnnamed = type === 'income' && !namesFirm;
+  if (isRepayment) return { purpose: 'card_issuer', name: isUnnamed ? 'Card repayment' : undefined };
   if (namesSeller) return undefined;
   if (OWN_ACCOUNT.test(text))
     return { purpose: 'own_account', name: /^top ?up/.test(text) ? 'Top-up' : undefined };

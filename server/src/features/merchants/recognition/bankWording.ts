@@ -11,7 +11,7 @@ const OPENERS = anyOf(String.raw`
   eft(?:pos)?|pur|recur(?:ring)?|pending|(?:idp|retail|interac|internet) (?:purchase|refund)|interac(?! e-?tr)
   electronic funds transfer|(?:internet|online|mobile) banking|(?:internet |online )?bill pay(?:ment)?(?: to)?|bpay|misc payment
   (?:mobile|online|electronic|external|automatic|faster) (?:purchase|payment|withdrawal|pmt)s?(?: to)?
-  purchase(?: at| from)?|payment(?: to| from)?|(?:now )?withdrawal|subscription|refund(?: from)?|transaction|pre-?auth(?:ori[sz]ed)?
+  purchase(?: at| from)?|payment(?! by )(?: to| from)?|(?:now )?withdrawal|subscription|refund(?: from)?|transaction|pre-?auth(?:ori[sz]ed)?
   credit(?= -)|adjustment|claim adj|signature(?= \(| pur| deb)|\(credit\)|point of sale|business to business
   direct (?:debit|credit)(?: to| from)?|standing order(?: to)?|contactless|visa(?: check| direct)?|vis|mastercard|maestro|d\/d|dd(?= [a-z])|vd[pc](?=-)
   via(?= faster)|receipt ref.*? from|bank giro credit(?: ref)?|of [\d.,]+ [a-z]{3} issued by

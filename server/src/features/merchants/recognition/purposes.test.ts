@@ -73,6 +73,7 @@ describe('money in', () => {
     ['Acme Joinery Ltd\nINV-100', 'client_work'],
     ['STRIPE PAYOUT', 'sales'],
     ['PAYMENT RECEIVED - THANK YOU', 'card_issuer'],
+    ['Payment By Direct Debit', 'card_issuer'],
     ['ATM DEPOSIT', null],
     ['OLLERTON CAFE', null],
   ])('%j is %s', (text, purpose) => expect(recognise(text, { type: 'income' }).purpose).toBe(purpose));

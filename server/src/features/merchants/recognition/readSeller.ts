@@ -3,7 +3,13 @@ import { PURPOSES, type Purpose } from '@cashflow/core/purposes/purposes';
 import type { Merchant } from '../merchantList';
 import type { AliasIndex } from './aliasIndex';
 import type { Wording } from './learnWording';
-import { isUnmistakable, merchantAfterCode, merchantAfterNumber, merchantAtStart, merchantWithin } from './matching';
+import {
+  isUnmistakable,
+  merchantAfterCode,
+  merchantAfterNumber,
+  merchantAtStart,
+  merchantWithin,
+} from './matching';
 import type { Regions } from './regions';
 import type { Scene, Sighting } from './sightings';
 import type { Written } from './spellings';
@@ -57,7 +63,9 @@ function merchantPaid(scene: Scene, { processor, payee }: Unwrapped): Sighting |
   const platform =
     processor === null ? undefined : merchantAtStart({ ...scene, words: wordsOf(processor) }, isPlatform);
   const seller = merchantAtStart(scene, ({ alias }) => !platform || !alias.merchant.isIndexed);
-  return seller ?? platform ?? merchantAfterCode(scene) ?? merchantAfterNumber(scene) ?? merchantWithin(scene);
+  return (
+    seller ?? platform ?? merchantAfterCode(scene) ?? merchantAfterNumber(scene) ?? merchantWithin(scene)
+  );
 }
 
 /** A supermarket also sells fuel and medicine, and a bank also lends and insures. */

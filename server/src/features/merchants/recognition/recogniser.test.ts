@@ -172,10 +172,14 @@ describe('an unknown merchant', () => {
     ['Empfänger: Hausverwaltung Nord Kto/IBAN: DE00123456789 Buchungstext: Miete', 'Hausverwaltung Nord'],
     ['BILL PAYMENT VIA FASTER PAYMENT TO MILL LETTINGS REFERENCE RENT', 'Mill Lettings'],
     ['FASTER PAYMENTS RECEIPT REF.JUNE FROM NORTHWIND LABS', 'Northwind Labs'],
-    ['ONLINE PAYMENT, THANK YOU', 'Online Payment'],
-    ['AUTOMATIC PAYMENT - THANK', 'Automatic Payment Thank'],
+    ['J HARGREAVES RENT 14 ELM RD', 'J Hargreaves'],
     ['Καφές Αθήνα', 'Καφές Αθήνα'],
   ])('gets a tidy name from %s', (text, name) => expect(recognise(text).written?.name).toBe(name));
+
+  it.each(['ONLINE PAYMENT, THANK YOU', 'AUTOMATIC PAYMENT - THANK', 'Payment By Direct Debit'])(
+    'is a card’s repayment when %s comes in',
+    (text) => expect(recognise(text, { type: 'income' }).written?.name).toBe('Card repayment'),
+  );
 
   it('keeps one key across store numbers, dates, case and processors', () => {
     const texts = [

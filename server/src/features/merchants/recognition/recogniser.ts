@@ -73,7 +73,12 @@ function purposeOfMoneyIn({ merchant, purpose }: Seller): Purpose | null {
 function recognise(seller: Seller, [text, details]: string[], { type, bankCode }: BankLine): Recognition {
   const { merchant, written } = seller;
   const coded = bankCode ? purposeOfCode(bankCode) : undefined;
-  const clues = { type, coded, namesSeller: sells(seller.purpose) && !seller.isGuess };
+  const clues = {
+    type,
+    coded,
+    namesSeller: sells(seller.purpose) && !seller.isGuess,
+    namesFirm: merchant !== null,
+  };
   const businessIn = (
     words: string | null | undefined,
     namesSeller = clues.namesSeller,

@@ -49,5 +49,9 @@ export function studyHome({ index, regions }: Knowledge, ledger: LedgerPlace, te
   const likeliest = presumed.length > 0 ? undefined : shoppedIn.find(({ country }) => isEuroCountry(country));
   const others = shoppedIn.filter((each) => each === likeliest || each.votes >= ENOUGH_CHAINS);
   const regulars = new Set(chains.filter(({ purpose }) => purpose === 'groceries' || purpose === 'fuel'));
-  return { countries: [...new Set([...presumed, ...others.map(({ country }) => country)])], wording, regulars };
+  return {
+    countries: [...new Set([...presumed, ...others.map(({ country }) => country)])],
+    wording,
+    regulars,
+  };
 }

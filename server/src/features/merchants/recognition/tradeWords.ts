@@ -23,7 +23,7 @@ export const TRADE_WORDS: Lexicon = {
     cupcake -backerei backerei- backer -backer backhaus backstube backshop backwaren konditor- boulang-
     fournil panaderia pasteleria padaria panificad- paes confeitaria panifici- panetteria pasticceri-
     bakkerij bakker piekarni- cukierni- pekarna pekarstvi bageri -bageri bakeri leipomo bread breads
-    bakes baking croissant- boulange sourdough confection- -cukiernia piekarz bakerne -bakerne`,
+    bakes baking croissant- boulange sourdough confection- -cukiernia piekarz bakerne -bakerne pasteis`,
   alcohol: `liquor- off_licence off_license bottle_shop bottleshop bottlemart cellars wines wine_shop wine_store
     wine_spirits wine_and_spirits spirits beer_store winery vineyard distillery abc_store getranke- weinhandl-
     weingut caviste vinoteca adega bebidas enoteca slijterij alkohole monopolowy`,
@@ -60,9 +60,10 @@ export const TRADE_WORDS: Lexicon = {
     birreria brouwerij proeflokaal piwiarnia pivnice hospoda beerworks taphaus cidery speakeasy
     social_club working_mens students_union student_union botequim`,
   public_transport: `railway- railroad rail trains transit buses busline bus_line coaches ferry ferries tram tramway
-    metrolink ticket_machine selfserve_ticket self_serve_ticket verkehrsbetrieb- verkehrsverbund- verkehrsges-
-    -verkehr fahrkarte- fahrschein- deutschlandticket -bahn autobus- rodoviari- viacao bilhete_unico trasporti
-    chipkaart biletomat- bilet komunikacj- koleje dopravni`,
+    metrolink ticket_machine selfserve_ticket self_serve_ticket verkehrsbetrieb- verkehrsverbund-
+    verkehrsges- -verkehr fahrkarte- fahrschein- deutschlandticket -bahn autobus- rodoviari- viacao
+    bilhete_unico trasporti chipkaart biletomat- bilet komunikacj- koleje dopravni metro_de metro_lisboa
+    metropolitano`,
   taxi: 'taxi- -taxi cab cabs minicab yellow_cab radio_cars private_hire limo limousine rideshare vtc',
   car: `car_wash carwash auto_wash autowash auto_repair auto_parts auto_service auto_body auto_care
     auto_center auto_centre automotive autos motors tire tyre lube oil_change towing smog muffler
@@ -154,10 +155,10 @@ export const TRADE_WORDS: Lexicon = {
     polideportivo palestra piscina sportschool sportcentrum zwembad silownia basen plywalnia klimhal
     boulderhal`,
   entertainment: `cinema- -cinema cine cineplex movies theatre theater -theater playhouse opera concert- comedy
-    festival box_office ticketing museum -museum zoo aquarium bowling lanes karaoke arcade escape_room karting
-    paintball laser_tag mini_golf trampoline skating amusement theme_park waterpark national_park state_park ski
-    kino -kino lichtspiel- tierpark freizeitpark therme musee billetterie museo teatro museu ingresso- bilheteria
-    bioscoop muzeum teatr`,
+    festival box_office ticketing museum -museum zoo aquarium bowling lanes karaoke arcade escape_room
+    karting paintball laser_tag mini_golf trampoline skating amusement theme_park waterpark
+    national_park state_park ski kino -kino lichtspiel- tierpark freizeitpark therme musee billetterie
+    museo teatro museu ingresso- bilheteria bioscoop muzeum teatr picture_house`,
   games: 'games gaming',
   gambling:
     'casino lottery lotto lotteries bookmaker betting bingo poker lotterie loteria- loterica loterij -loterij',
