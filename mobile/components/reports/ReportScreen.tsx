@@ -19,7 +19,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Empty, Failure, Loading } from '@/components/ui/States';
 import { useCategoryLook } from '@/hooks/useCategoryLook';
 import { useCurrentLedger } from '@/hooks/useLedgers';
-import { REPORT_WORDS } from '@/lib/reports/wording';
+import { cashflowWords, headlineOf } from '@/lib/locale/ledgerWords';
 import { openFigure } from '@/lib/trends/links';
 import { useReport, type PeriodReport } from './useReport';
 import { useShareReport } from './useShareReport';
@@ -68,7 +68,7 @@ function Figures({ ledger, report }: { ledger: Ledger; report: PeriodReport }): 
   const { range, totals, waiting } = report;
   const { currency } = ledger;
   const lookOf = useCategoryLook(ledger.id);
-  const words = REPORT_WORDS[ledger.isBusiness ? 'business' : 'personal'];
+  const words = cashflowWords(ledger);
 
   function section(type: Direction): ReactNode {
     const own = totals.filter((total) => total.type === type);
@@ -115,7 +115,7 @@ function Figures({ ledger, report }: { ledger: Ledger; report: PeriodReport }): 
       ) : (
         <>
           <CashflowCard
-            title={words.net}
+            title={headlineOf(ledger).word} ledger={ledger}
             wash={ledger.color}
             currency={currency}
             cashflow={cashflowOf(totals)}

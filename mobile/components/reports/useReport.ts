@@ -1,5 +1,5 @@
 import type { DateRange } from '@cashflow/core/calendar/dates';
-import { ledgerMonth, ledgerYear, rhythmOf } from '@cashflow/core/ledgers/rhythm';
+import { rhythmOf } from '@cashflow/core/ledgers/rhythm';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { largestFirst } from '@cashflow/core/reports/report';
 import type { CategoryTotal } from '@cashflow/core/transactions/totals';
@@ -21,20 +21,15 @@ export interface PeriodReport {
   waiting: number;
 }
 
-function rangeIn(ledger: Ledger, choice: PeriodChoice, timeline: Timeline): DateRange {
-  if (choice.kind === 'year') return ledgerYear(ledger, timeline.today, choice.steps);
-  if (choice.kind === 'month') return ledgerMonth(ledger, timeline.today, choice.steps);
-  return rangeOfChoice(choice, timeline);
-}
-
 export function useReport(ledger: Ledger, choice: PeriodChoice): LedgerResult<PeriodReport> {
   const today = useToday(ledger);
+  const rhythm = rhythmOf(ledger);
   return useLedgerQuery(
     ledger.id,
-    ['report', choice, today, rhythmOf(ledger)],
+    ['report', choice, today, rhythm],
     async (scope) => {
-      const timeline = { today, transactions: await wholeSpan(scope), weekStartsOn: FIRST_WEEKDAY };
-      const range = rangeIn(ledger, choice, timeline);
+      const timeline = { today, transactions: await wholeSpan(scope), weekStartsOn: FIRST_WEEKDAY, rhythm };
+      const range = rangeOfChoice(choice, timeline);
       const waiting = await countMatching(scope, {
         from: range.start,
         to: range.end,

@@ -6,7 +6,7 @@ import type { TransactionFilter } from '@/lib/db/transactionFilter';
 import { showError } from '@/lib/feedback/toast';
 import { shareFile } from '@/lib/platform/shareFile';
 import { reportSheets } from '@/lib/reports/reportSheets';
-import { reportFileName } from '@/lib/reports/wording';
+import { reportFileName } from '@/lib/reports/fileName';
 import { WORKBOOK_TYPE, workbookBytes } from '@/lib/reports/workbook';
 
 interface Sharing {

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { sumMatching } from '@/lib/db/transactionQueries';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
 import { reportSheets } from './reportSheets';
-import { reportFileName } from './wording';
+import { reportFileName } from './fileName';
 import { workbookBytes } from './workbook';
 
 const MARCH = { from: '2025-03-01', to: '2025-03-31' };
@@ -44,7 +44,7 @@ test("a period's report counts splits by part, refunds against their category, a
       ['Salary', '2,000.00', '1'],
       ['Fuel', '49.90', '1'],
       ['Groceries', '35.20', '3'],
-      ['Total expenses', '85.10'],
+      ['Total expense', '85.10'],
       ['NET', '1,914.90'],
       ['Left out: 1 imported transaction still waiting for review.'],
     ]),
@@ -52,10 +52,10 @@ test("a period's report counts splits by part, refunds against their category, a
   expect(rowsOf('Transactions').map((row) => row.filter(Boolean))).toEqual([
     ['Date', 'Counts as', 'Category', 'Amount (EUR)', 'Refund', 'Part of', 'Note'],
     ['2025-03-01', 'Income', 'Salary', '2,000.00', '007'],
-    ['2025-03-02', 'Expenses', 'Fuel', '49.90', '60.10'],
-    ['2025-03-02', 'Expenses', 'Groceries', '10.20', '60.10'],
-    ['2025-03-03', 'Expenses', 'Groceries', '30.00', HOSTILE],
-    ['2025-03-04', 'Expenses', 'Groceries', '-5.00', 'Refund'],
+    ['2025-03-02', 'Expense', 'Fuel', '49.90', '60.10'],
+    ['2025-03-02', 'Expense', 'Groceries', '10.20', '60.10'],
+    ['2025-03-03', 'Expense', 'Groceries', '30.00', HOSTILE],
+    ['2025-03-04', 'Expense', 'Groceries', '-5.00', 'Refund'],
   ]);
   expect(rowsOf('Not counted').slice(1)).toEqual([['2025-03-05', 'Transfer', '-800.00']]);
 });
@@ -72,7 +72,7 @@ test('text stays text, and amounts are numbers', async () => {
 test("a filtered list's report adds up to the total on screen", async () => {
   const { fileOf, scope, food } = await studio();
   expect((await sumMatching(scope(), { categoryId: food })).expenseMinor).toBe(3620);
-  expect((await fileOf({ categoryId: food })).rowsOf('Summary')).toContainEqual(['Total expenses', '36.20']);
+  expect((await fileOf({ categoryId: food })).rowsOf('Summary')).toContainEqual(['Total expense', '36.20']);
 });
 
 test("a ledger's name cannot lead the file out of its folder", () => {

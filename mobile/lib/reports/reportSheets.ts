@@ -8,8 +8,8 @@ import type { LedgerBook } from '@/lib/db/book';
 import { liveCategory, requireAllSince, type LedgerScope } from '@/lib/db/scope';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
 import { countMatching, findTransactions } from '@/lib/db/transactionQueries';
+import { cashflowWords } from '@/lib/locale/ledgerWords';
 import { stateLabel, UNCATEGORISED } from '@/lib/transactions/wording';
-import { REPORT_WORDS } from './wording';
 import type { Cell, Sheet } from './workbook';
 
 export interface ReportRequest {
@@ -75,7 +75,7 @@ const DATE: Column<{ transaction: Transaction }> = {
 
 function linesSheet({ lines }: Report, ledger: Ledger, book: LedgerBook): Sheet {
   const { currency } = ledger;
-  const words = REPORT_WORDS[ledger.isBusiness ? 'business' : 'personal'];
+  const words = cashflowWords(ledger);
   return tableOf('Transactions', lines, [
     DATE,
     { title: 'Counts as', width: 11, cell: ({ type }) => words[type] },
@@ -120,7 +120,7 @@ function uncountedSheet({ uncounted }: Report, ledger: Ledger, book: LedgerBook)
 
 function summarySheet(report: Report, request: ReportRequest, book: LedgerBook, waiting: number): Sheet {
   const { ledger, filter, conditions, today } = request;
-  const words = REPORT_WORDS[ledger.isBusiness ? 'business' : 'personal'];
+  const words = cashflowWords(ledger);
   const money = (amountMinor: number): Cell => ({ amountMinor, currency: ledger.currency });
   const section = (type: Direction): Cell[][] => [
     [],

@@ -1,8 +1,3 @@
-export const REPORT_WORDS = {
-  personal: { income: 'Income', expense: 'Expenses', net: 'Net' },
-  business: { income: 'Revenue', expense: 'Costs', net: 'Profit' },
-};
-
 /** "Studio 2025-04-06 to 2026-04-05.xlsx", without the characters that file systems refuse. */
 export function reportFileName(ledgerName: string, { from, to }: { from?: string; to?: string }): string {
   const name = ledgerName.replace(/[\\/:*?"<>|%#.\s]+/g, ' ').trim() || 'Ledger';
