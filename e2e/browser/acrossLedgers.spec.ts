@@ -4,6 +4,8 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from './support/fixtures';
 import { button, choice, dialog, switchLedger } from './support/ledgerSteps';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a search covers every ledger, and its list can be shared offline', async ({ server, openDevice }) => {
   const user = await server.signIn({ pro: true });
   const home = await user.createLedger();
@@ -47,7 +49,7 @@ test('a move says what is shared and what is archived, and the owner brings the 
   await sam.addTransactions(home.id, [{ note: 'Diesel', categoryId: home.category('Fuel') }]);
   await sam.addTransactions(own.id, [{ note: 'Gift' }]);
   const owners = await openDevice(owner);
-  await expect(button(owners, /^Diesel.*Added by Sam/)).toBeVisible();
+  await expect(button(owners, /^Diesel.*by Sam/)).toBeVisible();
 
   const sams = await openDevice(sam, '/transactions');
   await switchLedger(sams, 'Own');

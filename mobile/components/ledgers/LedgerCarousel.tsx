@@ -1,5 +1,6 @@
 import type { Cashflow } from '@cashflow/core/transactions/totals';
 import type { Ledger } from '@cashflow/core/model/rows';
+import { isShared } from '@cashflow/core/sharing/members';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HeroMoney } from '@/components/ui/HeroMoney';
@@ -123,7 +124,7 @@ function LedgerPage({ ledger, cashflow, onPress }: PageProps): ReactNode {
         )}
       </View>
       <Text variant="caption" tone="muted" align="center">
-        {`${word} ${periodPhrase(ledger, today)}`}
+        {`${word} ${periodPhrase(ledger, today)}${isShared(ledger) ? ' · Shared' : ''}`}
       </Text>
     </>
   );

@@ -115,7 +115,8 @@ function Figures({ ledger, report }: { ledger: Ledger; report: PeriodReport }): 
       ) : (
         <>
           <CashflowCard
-            title={headlineOf(ledger).word} ledger={ledger}
+            title={headlineOf(ledger).word}
+            ledger={ledger}
             wash={ledger.color}
             currency={currency}
             cashflow={cashflowOf(totals)}

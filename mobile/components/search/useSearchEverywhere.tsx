@@ -6,13 +6,13 @@ import { LedgerRow } from '@/components/ledgers/LedgerRow';
 import { openTransaction, TransactionLine } from '@/components/transactions/TransactionLine';
 import { GroupSlice } from '@/components/ui/Group';
 import type { ListProps } from '@/components/ui/ListScreen';
-import { Money } from '@/components/ui/Money';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Empty } from '@/components/ui/States';
 import { useDevice } from '@/hooks/useDevice';
 import { useEachLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useLedgers } from '@/hooks/useLedgers';
 import { firstMatches, type Matches } from '@/lib/db/listQueries';
+import { moneyLabel } from '@/lib/locale/money';
 import { withAlpha } from '@/lib/theme/colors';
 import { SPACE } from '@/lib/theme/tokens';
 
@@ -23,6 +23,11 @@ interface Item {
   ledger: Ledger;
   matches: Matches;
   place?: number;
+}
+
+function summaryOf({ count, netMinor }: Matches, { currency }: Ledger): string {
+  const counted = countOf(count, 'transaction');
+  return netMinor === 0 ? counted : `${counted} · ${moneyLabel(netMinor, currency, { signed: true })}`;
 }
 
 /** The `list` of a search through every ledger: a card for each that has matches, with the newest few. */
@@ -63,12 +68,7 @@ export function useSearchEverywhere(
             <View style={{ backgroundColor: withAlpha(ledger.color, 0.08) }}>
               <LedgerRow
                 ledger={ledger}
-                subtitle={countOf(matches.count, 'transaction')}
-                value={
-                  matches.netMinor ? (
-                    <Money signed amountMinor={matches.netMinor} currency={ledger.currency} />
-                  ) : null
-                }
+                subtitle={summaryOf(matches, ledger)}
                 onPress={() => onShowAll(ledger)}
               />
             </View>

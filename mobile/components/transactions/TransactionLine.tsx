@@ -65,12 +65,12 @@ export function TransactionLine({
   const byOther = useDeviceState(
     ({ user }) => transaction.createdBy !== null && transaction.createdBy !== user.id,
   );
-  const author = byOther && memberName(ledger, transaction.createdBy);
   const detail = [
     dated && dateLabel(transaction.date),
     foreignLabel(transaction, ledger.currency),
     isPart && `Part of ${moneyLabel(transaction.amountMinor, ledger.currency)}`,
     filing,
+    byOther && `by ${memberName(ledger, transaction.createdBy)}`,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -82,9 +82,7 @@ export function TransactionLine({
       feedback="shade"
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      aria-label={[title, amount, detail, author && `Added by ${author}`, state, unsynced && 'Not synced']
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[title, amount, detail, state, unsynced && 'Not synced'].filter(Boolean).join(', ')}
       onPress={onPress ?? (() => openTransaction(transaction))}
       onLongPress={onLongPress}
       style={[styles.row, selected && styles.selected]}
@@ -114,9 +112,8 @@ export function TransactionLine({
           </Text>
         ) : null}
 
-        {author || state || unsynced ? (
+        {state || unsynced ? (
           <View style={styles.badges}>
-            {author ? <Badge label={author} icon="account-outline" /> : null}
             {state ? <Badge label={state} tone={state === 'Pending' ? 'warning' : 'muted'} /> : null}
             {unsynced && <Badge label="Not synced" icon="cloud-off-outline" />}
           </View>

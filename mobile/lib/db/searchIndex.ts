@@ -45,7 +45,7 @@ export async function indexNextBatch(tx: Db): Promise<boolean> {
   if (last - done < FEWEST_IN_BATCH) return false;
   const end = Math.min(last, done + ROWS_PER_BATCH);
   await tx.run(sql`insert into search_rows
-    select ledger_id, value, json_group_array(transactions.rowid) from transactions, ${sql.raw(wordsOf('transactions'))}
+    select ledger_id, value, json_group_array(transactions.rowid) from transactions not indexed, ${sql.raw(wordsOf('transactions'))}
     where transactions.rowid > ${done} and transactions.rowid <= ${end} and value <> '' group by 1, 2`);
   await tx.run(sql`update search_progress set last_row = ${end}`);
   return true;

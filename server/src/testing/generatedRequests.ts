@@ -68,6 +68,7 @@ const KNOWN: Record<string, unknown> = {
   timeZone: 'UTC',
   yearStart: '04-06',
   exchangeRate: '1.17',
+  memberNames: {},
   color: '#123456',
   merchantLogoUrl: '/logos/tesco',
 };

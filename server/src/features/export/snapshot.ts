@@ -30,7 +30,7 @@ export interface Snapshot {
   exportedAt: string;
   user: object;
   lists: {
-    ledgers: Live<Ledger>[];
+    ledgers: Live<Omit<Ledger, 'memberNames'>>[];
     members: object[];
     /** Only for the user's own ledgers. */
     invites: object[];
@@ -121,7 +121,7 @@ export function takeSnapshot(services: Services, userId: string, onlyLedgerId?: 
       exportedAt: now.toISOString(),
       user: forExport(await readUser(services, tx, userId)),
       lists: {
-        ledgers: ledgers.map(forExport),
+        ledgers: ledgers.map(({ memberNames, ...ledger }) => forExport(ledger)),
         members,
         invites: await invitesTo(tx, owned, now),
         ...records,
