@@ -147,3 +147,16 @@ test('a widget’s link opens its ledger, if the user still has it, and other li
   expect(await followWidgetLink({ path })).toBe('cashflow:///transactions?type=expense');
   expect(current()).toBe('Home');
 });
+
+test.each([
+  [{ rhythm: 'payday', payday: 12 }, 'Net since Apr 12 · Home: −€112.50', 30],
+  [{ rhythm: 'whole' }, 'Spent in all · Home: €232.50', 28],
+  [{ isBusiness: true }, 'Profit in April · Home: +€2,267.50. Revenue €2,500.00, costs €232.50', 30],
+])('the widgets follow a ledger with %o', async (settings, summary, dayCount) => {
+  const { device, ledgerId } = await openFullLedger();
+  await device.write([change('ledger', ledgerId, { id: ledgerId, ...settings })]);
+  const snapshot = await takeSnapshot(device, NOON);
+  expect(faceOf(snapshot, 'MonthSummary').spoken).toContain(summary);
+  expect(faceOf(snapshot, 'TodaySpend').spoken).toContain('€12.50 spent on');
+  expect(partOf(faceOf(snapshot, 'MonthChart').parts, 'bars').bars).toHaveLength(dayCount);
+});

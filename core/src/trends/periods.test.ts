@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { plusDays } from '../calendar/dates';
+import { CALENDAR_RHYTHM } from '../ledgers/rhythm';
 import { bucketsUpTo, bucketsWithin, grainFor, type Timeline } from './buckets';
-import { rangeOfChoice, roomAround, type PeriodChoice } from './periods';
+import { firstPeriod, rangeOfChoice, roomAround, type PeriodChoice } from './periods';
 import { anyDate, anyRange } from './testing/recount';
 
 const timeline: Timeline = {
@@ -80,5 +81,23 @@ describe('buckets', () => {
     expect(bucketsUpTo('2025-03-12', 'month', 12, timeline)).toHaveLength(12);
     expect(bucketsUpTo('2025-03-12', 'month', 120, timeline)[0]?.start).toBe('2023-06-01');
     expect(bucketsUpTo('2023-07-01', 'month', 12, timeline)).toHaveLength(6);
+  });
+});
+
+describe("a ledger's rhythm", () => {
+  const rangeFor = (settings, choice?: PeriodChoice) => {
+    const rhythm = { ...CALENDAR_RHYTHM, ...settings };
+    return rangeOfChoice(choice ?? firstPeriod(rhythm), { ...timeline, rhythm });
+  };
+
+  it('sets the first view', () => {
+    expect(rangeFor({ rhythm: 'payday', payday: 25 })).toEqual({ start: '2025-02-25', end: '2025-03-24' });
+    expect(rangeFor({ rhythm: 'whole' })).toEqual({ start: '2023-06-20', end: '2025-03-11' });
+  });
+
+  it('sets earlier months and years', () => {
+    const endOfMonth = { rhythm: 'payday', payday: 31 };
+    expect(rangeFor(endOfMonth, { kind: 'month', steps: -1 })).toEqual({ start: '2025-01-31', end: '2025-02-27' });
+    expect(rangeFor({ yearStart: '04-06' }, { kind: 'year', steps: -1 })).toEqual({ start: '2023-04-06', end: '2024-04-05' });
   });
 });

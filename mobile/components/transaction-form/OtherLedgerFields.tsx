@@ -15,7 +15,7 @@ import { otherSideOf, rowForSide } from '@/lib/db/ledgerTransferQueries';
 import { dateLabel } from '@/lib/locale/dates';
 import { amountRule, amountText } from '@/lib/locale/money';
 import { keepsLink, NO_LINK, oppositeOf, type LinkDraft } from '@/lib/transactions/linkDraft';
-import { routeLabel, transactionWords } from '@/lib/transactions/wording';
+import { routeLabel, transactionWords, UNCATEGORISED } from '@/lib/transactions/wording';
 import { setAsTyped, type TransactionForm } from './transactionForm';
 
 interface Props {
@@ -57,9 +57,12 @@ export function OtherLedgerFields({ form, ledger, otherLedgerId, stored, onTypin
   const categories = useRecords(receiver?.id ?? '', 'category').filter(
     ({ id, kind, archived }) => kind === 'income' && (!archived || id === arrival?.categoryId),
   );
+  const counts = linked !== undefined && arrival?.isTransfer === false;
+  const filed = categories.find(({ id }) => id === arrival?.categoryId);
   const income = link.income ?? {
-    counts: linked !== undefined && arrival?.isTransfer === false,
-    categoryId: (categories.find(({ id }) => id === arrival?.categoryId) ?? categories[0])?.id ?? null,
+    counts,
+    // A category is suggested only for when it starts to count.
+    categoryId: (counts ? filed : (filed ?? categories[0]))?.id ?? null,
   };
 
   return (
@@ -101,12 +104,13 @@ export function OtherLedgerFields({ form, ledger, otherLedgerId, stored, onTypin
               : 'For your own pay. Otherwise neither side counts.'
           }
           value={income.counts}
-          onChange={(counts) => set({ income: { ...income, counts } })}
+          onChange={(on) => set({ income: { ...income, counts: on } })}
         />
       )}
       {income.counts && categories.length > 0 && (type === 'income' || reachesOther) && (
         <OptionRow
           label="Category"
+          placeholder={UNCATEGORISED}
           options={categoryOptions(categories)}
           value={income.categoryId}
           onChange={(categoryId) => set({ income: { ...income, categoryId } })}

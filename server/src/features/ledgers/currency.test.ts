@@ -18,3 +18,11 @@ test("a statement's account follows a change of currency, and a connected bank's
   expect(accounts.filter(({ currency }) => currency === 'CHF')).toMatchObject([{ name: 'Giro' }]);
   expect(accounts.map(({ currency }) => currency)).toContain('EUR');
 });
+
+test('a total budget reads the same after a change of currency, or the change is refused', async () => {
+  const user = await server.signIn();
+  const path = `/ledgers/${(await user.createLedger({ rhythm: 'whole', totalBudgetMinor: 90_050 })).id}`;
+  expect((await user.send('PUT', path, { currency: 'JPY' })).status).toBe(409);
+  await user.put(path, { totalBudgetMinor: 90_000 });
+  expect(await user.put(path, { currency: 'JPY' })).toMatchObject({ totalBudgetMinor: 900 });
+});
