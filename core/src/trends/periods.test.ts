@@ -97,7 +97,13 @@ describe("a ledger's rhythm", () => {
 
   it('sets earlier months and years', () => {
     const endOfMonth = { rhythm: 'payday', payday: 31 };
-    expect(rangeFor(endOfMonth, { kind: 'month', steps: -1 })).toEqual({ start: '2025-01-31', end: '2025-02-27' });
-    expect(rangeFor({ yearStart: '04-06' }, { kind: 'year', steps: -1 })).toEqual({ start: '2023-04-06', end: '2024-04-05' });
+    expect(rangeFor(endOfMonth, { kind: 'month', steps: -1 })).toEqual({
+      start: '2025-01-31',
+      end: '2025-02-27',
+    });
+    expect(rangeFor({ yearStart: '04-06' }, { kind: 'year', steps: -1 })).toEqual({
+      start: '2023-04-06',
+      end: '2024-04-05',
+    });
   });
 });

@@ -34,7 +34,8 @@ export function HomeBudgetCard(): ReactNode {
   const forecasts = useForecasts(!!data?.length);
   const running = budgets.filter((budget) => budgetState(budget, today) === 'running').length;
 
-  if (budgets.length === 0 && editable) {
+  // The whole of a trip has its total budget, so it is not asked for a monthly one.
+  if (budgets.length === 0 && editable && ledger.rhythm !== 'whole') {
     return (
       <Group>
         <Row

@@ -1,3 +1,4 @@
+import { dateInZone } from '@cashflow/core/calendar/zones';
 import type { Cashflow } from '@cashflow/core/transactions/totals';
 import type { Ledger, Role } from '@cashflow/core/model/rows';
 import { isShared } from '@cashflow/core/sharing/members';
@@ -5,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Money } from '@/components/ui/Money';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { headlineOf, periodPhrase } from '@/lib/locale/ledgerWords';
 import { moneyLabel } from '@/lib/locale/money';
 import { longestWord } from '@/lib/trends/wording';
 
@@ -43,16 +45,32 @@ export function LedgerRow({ ledger, ...row }: Props): ReactNode {
 /** On the narrowest phone. With more, the name would break inside a word. */
 const MOST_LETTERS_SIDE_BY_SIDE = 21;
 
-/** A ledger with its net, which is undefined while it loads. */
-export function LedgerNetRow({ cashflow, ...row }: Props & { cashflow: Cashflow | undefined }): ReactNode {
+interface NetProps extends Props {
+  /** Undefined while it loads. */
+  cashflow: Cashflow | undefined;
+  /** Shows the figure that heads the ledger on Home, and says which it is, in place of its net. */
+  asOnHome?: boolean;
+}
+
+export function LedgerNetRow({ cashflow, asOnHome, ...row }: NetProps): ReactNode {
   if (!cashflow) return <LedgerRow trailing={null} value={<Skeleton height={16} width={64} />} {...row} />;
-  const { currency, name } = row.ledger;
-  const figure = moneyLabel(cashflow.netMinor, currency, { signed: true });
+  const { ledger } = row;
+  const { word, field, signed } = headlineOf(asOnHome ? ledger : { rhythm: 'month', isBusiness: false });
+  const figure = moneyLabel(cashflow[field], ledger.currency, { signed });
+  const caption = asOnHome && `${word} ${periodPhrase(ledger, dateInZone(Date.now(), ledger.timeZone))}`;
   return (
     <LedgerRow
       trailing={null}
-      value={<Money signed tone="sign" amountMinor={cashflow.netMinor} currency={currency} />}
-      stacked={figure.length + longestWord(name) > MOST_LETTERS_SIDE_BY_SIDE}
+      value={
+        <Money
+          signed={signed}
+          tone={signed ? 'sign' : 'text'}
+          amountMinor={cashflow[field]}
+          currency={ledger.currency}
+        />
+      }
+      stacked={figure.length + longestWord(ledger.name) > MOST_LETTERS_SIDE_BY_SIDE}
+      subtitle={[ledgerCaption(ledger), caption].filter(Boolean).join('\n')}
       {...row}
     />
   );

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CURRENCY_OPTIONS } from '@/components/ui/form/options';
 import { Icon } from '@/components/ui/Icon';
-import { OptionSheet } from '@/components/ui/OptionSheet';
+import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
@@ -23,17 +23,19 @@ interface Props {
   currency: string;
 }
 
+const NO_RATES: Record<string, string> = {};
+
 /** The sign before the amount. It opens the other currencies, those that the ledger has a rate for first. */
 export function CurrencyButton({ form, ledger, currency }: Props): ReactNode {
   const [open, setOpen] = useState(false);
-  const { data: rates = {} } = useLedgerQuery(ledger.id, ['rememberedRates'], rememberedRates, {
+  const { data: rates = NO_RATES } = useLedgerQuery(ledger.id, ['rememberedRates'], rememberedRates, {
     enabled: open,
   });
   const rateOf = (code: string): string => toTypedRate(rates[code] ?? '', DEVICE_LOCALE);
   const subtitleOf = (code: string): string =>
     code === ledger.currency ? 'This ledger’s' : `1 ${code} = ${rateOf(code)} ${ledger.currency}`;
   const known = [...new Set([ledger.currency, ...Object.keys(rates)])];
-  const options = [
+  const optionsInOrder = (): Option<string>[] => [
     ...known.flatMap((code) =>
       CURRENCY_OPTIONS.filter(({ value }) => value === code).map((option) => ({
         ...option,
@@ -42,6 +44,8 @@ export function CurrencyButton({ form, ledger, currency }: Props): ReactNode {
     ),
     ...CURRENCY_OPTIONS.filter(({ value }) => !known.includes(value)),
   ];
+  // Each key of the keypad renders this, so the list waits until the sheet has been opened.
+  const options = open || rates !== NO_RATES ? optionsInOrder() : [];
 
   function choose(code: string): void {
     if (code === currency) return;

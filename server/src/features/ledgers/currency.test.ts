@@ -1,8 +1,6 @@
 import { expect, test } from 'vitest';
 import { serverForFile } from '../../testing/serverForFile';
-import { writeLedger } from '../../writes/ledgerWrite';
 import { connectSandbox } from '../banks/testing/linkPage';
-import { accountForFile } from '../imports/fileAccount';
 
 const server = await serverForFile();
 
@@ -10,9 +8,11 @@ test("a statement's account follows a change of currency, and a connected bank's
   const user = await server.signIn({ pro: true });
   const { id: ledgerId } = await user.createLedger();
   await connectSandbox(user, ledgerId);
-  await writeLedger(server.services, { ledgerId }, (write) =>
-    accountForFile(write, { key: '1234', name: 'Giro', kind: 'depository' }),
-  );
+  await user.fetch(`/ledgers/${ledgerId}/statements?accountName=Giro`, {
+    method: 'POST',
+    body: 'Date,Description,Amount\n2025-03-06,Bakery,-3.20\n2025-03-07,Salary,900.00\n',
+    headers: { 'content-type': 'text/csv' },
+  });
   await user.put(`/ledgers/${ledgerId}`, { currency: 'CHF' });
   const accounts = await user.rows(ledgerId, 'account');
   expect(accounts.filter(({ currency }) => currency === 'CHF')).toMatchObject([{ name: 'Giro' }]);
