@@ -1,4 +1,3 @@
-import { dateInZone } from '@cashflow/core/calendar/zones';
 import type { Cashflow } from '@cashflow/core/transactions/totals';
 import type { Ledger, Role } from '@cashflow/core/model/rows';
 import { isShared } from '@cashflow/core/sharing/members';
@@ -6,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Money } from '@/components/ui/Money';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useToday } from '@/hooks/useToday';
 import { headlineOf, periodPhrase } from '@/lib/locale/ledgerWords';
 import { moneyLabel } from '@/lib/locale/money';
 import { longestWord } from '@/lib/trends/wording';
@@ -53,11 +53,12 @@ interface NetProps extends Props {
 }
 
 export function LedgerNetRow({ cashflow, asOnHome, ...row }: NetProps): ReactNode {
+  const today = useToday(row.ledger);
   if (!cashflow) return <LedgerRow trailing={null} value={<Skeleton height={16} width={64} />} {...row} />;
   const { ledger } = row;
   const { word, field, signed } = headlineOf(asOnHome ? ledger : { rhythm: 'month', isBusiness: false });
   const figure = moneyLabel(cashflow[field], ledger.currency, { signed });
-  const caption = asOnHome && `${word} ${periodPhrase(ledger, dateInZone(Date.now(), ledger.timeZone))}`;
+  const caption = asOnHome && `${word} ${periodPhrase(ledger, today)}`;
   return (
     <LedgerRow
       trailing={null}
