@@ -63,7 +63,7 @@ export function useForecasts(enabled: boolean): Partial<Record<string, Forecast>
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
   const load = (scope: LedgerScope): Promise<Record<string, Forecast>> => loadForecasts(scope, today);
-  return useLedgerQuery(ledger.id, ['forecasts', today], load, { enabled }).data ?? {};
+  return useLedgerQuery(ledger.id, ['forecasts', today], load, { enabled, ahead: true }).data ?? {};
 }
 
 /** The cycle that a new budget starts with, whether it is typed or suggested. */
@@ -81,7 +81,9 @@ export function useDefaultCycle(): Cycle {
 export function useCurrentProgress(): LedgerResult<BudgetProgress[]> {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
-  return useLedgerQuery(ledger.id, ['currentBudgets', today], (scope) => loadCurrentProgress(scope, today));
+  return useLedgerQuery(ledger.id, ['currentBudgets', today], (scope) => loadCurrentProgress(scope, today), {
+    ahead: true,
+  });
 }
 
 /** The expense categories that have no budget, and that of the budget being edited. Null is all spending. */

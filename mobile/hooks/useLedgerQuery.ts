@@ -1,10 +1,13 @@
 import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { createContext, use, useEffect, useEffectEvent } from 'react';
 import { StillSyncing, type LedgerScope } from '@/lib/db/scope';
 import { ledgerQueryKey, queryCache } from '@/lib/session/queryCache';
 import type { Device } from '@/lib/sync/device';
 import { useDevice } from './useDevice';
 import { useHasFocus } from './useHasFocus';
 
+/** A function gives each ledger a key of its own. */
+type Key = readonly unknown[] | ((ledgerId: string) => readonly unknown[]);
 type Load<T> = (scope: LedgerScope) => Promise<T>;
 /** Null while the transactions that the result depends on are still on their way. */
 type Loaded<T> = { value: T } | null;
@@ -15,14 +18,29 @@ export interface LedgerResult<T> {
   error: Error | null;
 }
 
+interface Options {
+  enabled?: boolean;
+  /** Shows the last result while a new key loads, but never one from another ledger. */
+  keepPrevious?: boolean;
+  /** Also loads the query for the `NearbyLedgers`. Its `load` must take the ledger from the scope alone. */
+  ahead?: boolean;
+}
+
+/** The ids of the ledgers that are one tap away, so that a switch to one finds its figures ready. */
+export const NearbyLedgers = createContext<readonly string[]>([]);
+
+const NO_LEDGERS: readonly string[] = [];
+/** By then the screen is drawn, and a page that was turned has come to rest. */
+const AHEAD_AFTER_MS = 300;
+
 function optionsFor<T>(
   device: Device,
   ledgerId: string,
-  key: readonly unknown[],
+  key: Key,
   load: Load<T>,
 ): UseQueryOptions<Loaded<T>> {
   return {
-    queryKey: ledgerQueryKey(ledgerId, key),
+    queryKey: ledgerQueryKey(ledgerId, typeof key === 'function' ? key(ledgerId) : key),
     async queryFn({ signal }) {
       try {
         return { value: await load(device.scope(ledgerId, signal)) };
@@ -37,13 +55,12 @@ function optionsFor<T>(
 /**
  * Reads from the device's copy, and again whenever the ledger changes while the screen has focus.
  * `key` names the query and holds every argument that `load` closes over.
- * `keepPrevious` shows the last result while a new key loads, but never one from another ledger.
  */
 export function useLedgerQuery<T>(
   ledgerId: string,
   key: readonly unknown[],
   load: Load<T>,
-  { enabled = true, keepPrevious = false }: { enabled?: boolean; keepPrevious?: boolean } = {},
+  { enabled = true, keepPrevious = false, ahead = false }: Options = {},
 ): LedgerResult<T> {
   const hasFocus = useHasFocus();
   const { data, error } = useQuery<Loaded<T>>({
@@ -52,13 +69,28 @@ export function useLedgerQuery<T>(
     placeholderData: (previous, query) =>
       keepPrevious && query?.queryKey[1] === ledgerId ? previous : undefined,
   });
+  useLoadAhead(ahead && data ? use(NearbyLedgers) : NO_LEDGERS, key, load);
   return { data: data?.value, error };
+}
+
+/** Loads a query for these ledgers once the screen is at rest, for a screen that is likely to come next. */
+export function useLoadAhead<T>(ledgerIds: readonly string[], key: Key, load: Load<T>): void {
+  const device = useDevice();
+  const loadAll = useEffectEvent(() => {
+    for (const id of ledgerIds) void queryCache.prefetchQuery(optionsFor(device, id, key, load));
+  });
+  const wanted = ledgerIds.join();
+  useEffect(() => {
+    if (!wanted) return;
+    const timer = setTimeout(() => loadAll(), AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [wanted]);
 }
 
 /** The same query for several ledgers, in their order. */
 export function useEachLedgerQuery<T>(
   ledgerIds: readonly string[],
-  key: readonly unknown[],
+  key: Key,
   load: Load<T>,
 ): (T | undefined)[] {
   const device = useDevice();

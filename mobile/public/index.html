@@ -2,7 +2,10 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <title>%WEB_TITLE%</title>
     <meta name="theme-color" content="#f4f6f8" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#121418" media="(prefers-color-scheme: dark)" />
@@ -36,10 +39,16 @@
       [aria-modal]:focus-visible {
         outline: none;
       }
-      /* The navigator hides a covered screen with `display: none`, in which a virtual list loses its place. */
-      [aria-hidden='true'][style*='display: none']:has([data-testid='virtual-list']) {
+      /* The navigator hides a covered screen with `display: none`. That would lose a virtual list's place, and
+         the browser would lay the whole screen out again on the way back. */
+      [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        [aria-hidden='true'][style*='display: none'] {
+          visibility: hidden;
+        }
       }
       /* These lie unseen over the app's own rows, until the keyboard reaches them. */
       select:focus-visible,

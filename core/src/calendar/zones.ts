@@ -17,10 +17,17 @@ function formatFor(timeZone: string): Intl.DateTimeFormat {
   return format;
 }
 
+// Every row of a list asks for today, and formatting is slow.
+let last = { second: NaN, timeZone: '', date: '' };
+
 /** The calendar date that an instant falls on in an IANA time zone. */
 export function dateInZone(instant: Date | number, timeZone: string): CalendarDate {
-  const [month, day, year] = formatFor(timeZone).format(instant).match(/\d+/g) ?? [];
-  return `${year}-${month}-${day}`;
+  const second = Math.floor(Number(instant) / 1000);
+  if (second !== last.second || timeZone !== last.timeZone) {
+    const [month, day, year] = formatFor(timeZone).format(instant).match(/\d+/g) ?? [];
+    last = { second, timeZone, date: `${year}-${month}-${day}` };
+  }
+  return last.date;
 }
 
 export function isTimeZone(name: string): boolean {

@@ -9,12 +9,14 @@ export interface MoneyStyle {
 
 const formats = new Map<string, Intl.NumberFormat>();
 
-function formatFor(locale: string, currency: string, decimals: number): Intl.NumberFormat {
+/** With no currency, a plain number with up to that many decimals. */
+function formatFor(locale: string, currency: string | null, decimals: number): Intl.NumberFormat {
   const key = `${locale} ${currency} ${decimals}`;
   let format = formats.get(key);
   if (!format) {
-    const digits = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
-    format = new Intl.NumberFormat(locale, { style: 'currency', currency, ...digits });
+    const money =
+      currency !== null && ({ style: 'currency', currency, minimumFractionDigits: decimals } as const);
+    format = new Intl.NumberFormat(locale, { ...money, maximumFractionDigits: decimals });
     formats.set(key, format);
   }
   return format;
@@ -44,8 +46,6 @@ const SCALES: readonly (readonly [number, string])[] = [
 export function formatShortAmount(amountMinor: number, currency: string, locale: string): string {
   const units = Math.abs(amountMinor) / 10 ** decimalsOf(currency);
   const [scale, suffix] = SCALES.find(([size]) => units >= size) ?? [1, ''];
-  const figure = (units / scale).toLocaleString(locale, {
-    maximumFractionDigits: units / scale < 10 ? 2 : 1,
-  });
+  const figure = formatFor(locale, null, units / scale < 10 ? 2 : 1).format(units / scale);
   return `${amountMinor < 0 ? '−' : ''}${figure}${suffix}`;
 }

@@ -10,7 +10,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Text as SvgText } from 'react-native-svg';
-import { useWidth } from '@/components/charts/useWidth';
+import { INSET, useWidth } from '@/components/charts/useWidth';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -60,7 +60,7 @@ export function BudgetGrid({
   span: DateRange;
   most?: number;
 }): ReactNode {
-  const [outer, measuring] = useWidth();
+  const [outer, measuring] = useWidth(INSET.onPage);
   const width = outer - STRIP_INSET;
   const inOrder = useInCategoryOrder();
   return (

@@ -2,7 +2,7 @@ import { isBlank, recentRecord, RECORD_PERIODS, type BudgetRecord } from '@cashf
 import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWidth } from '@/components/charts/useWidth';
+import { INSET, useWidth } from '@/components/charts/useWidth';
 import { Button } from '@/components/ui/Button';
 import { Group } from '@/components/ui/Group';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -58,7 +58,7 @@ export function BudgetPeriods({ budget }: { budget: BudgetTimeline }): ReactNode
 
 function RecordHeading({ record }: { record: BudgetRecord }): ReactNode {
   const { currency } = useCurrentLedger();
-  const [width, measuring] = useWidth();
+  const [width, measuring] = useWidth(INSET.inCard);
   const { periods, lookBack, held, total } = record;
   const before =
     lookBack.length > 0 ? `. Before that, it would have held in ${held} of ${lookBack.length}` : '';

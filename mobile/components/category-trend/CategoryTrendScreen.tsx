@@ -5,7 +5,6 @@ import type { Subject } from '@cashflow/core/trends/points';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { BudgetHistorySection } from '@/components/budgets/BudgetHistorySection';
 import { NothingToChart } from '@/components/insights/NothingToChart';
-import { Staged } from '@/components/insights/Staged';
 import { WhySection } from '@/components/insights/WhySection';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented, type Choice } from '@/components/ui/Segmented';
@@ -93,11 +92,11 @@ const LowerSections = memo(function LowerSections({
 }: TrendProps & { budgetId?: string }): ReactNode {
   const { subject, comparisons, timeline } = props.trend;
   return (
-    <Staged>
+    <>
       <WhySection ledger={props.ledger} subject={subject} comparisons={comparisons} today={timeline.today} />
       <RunningTotalSection {...props} />
       <BudgetHistory subject={subject} budgetId={budgetId} />
       <TopSources {...props} />
-    </Staged>
+    </>
   );
 });

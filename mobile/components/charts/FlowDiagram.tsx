@@ -6,7 +6,7 @@ import { textScale } from '@/lib/theme/platformText';
 import { TOUCH } from '@/lib/theme/tokens';
 import { flowLayout, type FlowShare } from './flowLayout';
 import { FlowRibbons } from './FlowRibbons';
-import { useWidth } from './useWidth';
+import { INSET, useWidth } from './useWidth';
 
 export interface FlowItem {
   name: string;
@@ -38,7 +38,7 @@ function wantedWidth(items: readonly FlowItem[]): number {
 
 /** The labels have a column on either side, and the ribbons run between them, so the two never meet. */
 export function FlowDiagram({ inflows, outflows }: Props): ReactNode {
-  const [width, measuring] = useWidth();
+  const [width, measuring] = useWidth(INSET.inCard);
   const wanted = { in: wantedWidth(inflows), out: wantedWidth(outflows) };
   const squeeze = Math.min(1, (width - NARROWEST_RIBBONS) / (wanted.in + wanted.out));
   const columns = { in: wanted.in * squeeze, out: wanted.out * squeeze };

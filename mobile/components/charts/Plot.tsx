@@ -10,7 +10,7 @@ import { geometryOf, type Geometry } from './geometry';
 import { Marks } from './Marks';
 import { scrubGesture } from './scrubGesture';
 import { useReveal } from './useReveal';
-import { useWidth } from './useWidth';
+import { INSET, useWidth } from './useWidth';
 
 interface Props {
   model: ChartModel;
@@ -28,7 +28,7 @@ const HEIGHT = 190;
 const DOT = 12;
 
 export function Plot({ model, selected, onSelect }: Props): ReactNode {
-  const [width, measuring] = useWidth();
+  const [width, measuring] = useWidth(INSET.inCard);
   const geometry = useMemo(() => (width > 0 ? geometryOf(model, width, HEIGHT) : null), [model, width]);
   return (
     <View {...measuring} style={styles.plot}>

@@ -6,6 +6,7 @@ import { HomeBudgetCard } from '@/components/budgets/HomeBudgetCard';
 import { WaitingInvites } from '@/components/invites/WaitingInvites';
 import { LinkPrompt } from '@/components/ledger-transfers/LinkPrompt';
 import { LedgerCarousel } from '@/components/ledgers/LedgerCarousel';
+import { useSwitchableLedgers } from '@/components/ledgers/LedgerSwitcher';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
 import { OffersPrompt } from '@/components/offers/OffersPrompt';
 import { ReviewBadge } from '@/components/review/ReviewBadge';
@@ -14,6 +15,7 @@ import { SortingPrompt } from '@/components/sorting/SortingPrompt';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { ADD_TRANSACTION } from '@/components/transactions/NoTransactionsYet';
 import { Screen } from '@/components/ui/Screen';
+import { NearbyLedgers } from '@/hooks/useLedgerQuery';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { dateLabel, rangeLabel } from '@/lib/locale/dates';
@@ -34,6 +36,8 @@ export function HomeScreen(): ReactNode {
   const today = useToday(ledger);
   const [onLastPage, setOnLastPage] = useState(false);
   useFocusEffect(useCallback(() => () => setOnLastPage(false), []));
+  const ids = useSwitchableLedgers().map(({ id }) => id);
+  const neighbours = ids.filter((_, place) => [ids[place - 1], ids[place + 1]].includes(ledger.id));
   return (
     <Screen
       title={
@@ -49,7 +53,7 @@ export function HomeScreen(): ReactNode {
       {onLastPage ? (
         <LedgerStarters />
       ) : (
-        <>
+        <NearbyLedgers value={neighbours}>
           <LedgerFigures ledger={ledger} />
           <SyncBanners ledgerId={ledger.id} />
           <ReadOnlyNotice />
@@ -62,7 +66,7 @@ export function HomeScreen(): ReactNode {
           <SortingPrompt ledger={ledger} above={1} />
           <HomeBudgetCard />
           <RecentTransactions ledger={ledger} />
-        </>
+        </NearbyLedgers>
       )}
     </Screen>
   );

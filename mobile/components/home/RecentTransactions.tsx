@@ -18,8 +18,11 @@ const RECENT_COUNT = 8;
 
 export function RecentTransactions({ ledger }: { ledger: Ledger }): ReactNode {
   const today = useToday(ledger);
-  const { data: page, error } = useLedgerQuery(ledger.id, ['recentTransactions', today], (scope) =>
-    recentPage(scope, today, RECENT_COUNT),
+  const { data: page, error } = useLedgerQuery(
+    ledger.id,
+    ['recentTransactions', today],
+    (scope) => recentPage(scope, today, RECENT_COUNT),
+    { ahead: true },
   );
   const arriving = useDeviceState(({ progress }) => progress[ledger.id]?.hasMore === true);
 

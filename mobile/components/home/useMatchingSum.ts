@@ -8,5 +8,7 @@ export function useMatchingSum(
   ledgerId: string,
   filter: TransactionFilter,
 ): (Cashflow & { count: number }) | undefined {
-  return useLedgerQuery(ledgerId, ['matchingSum', filter], (scope) => sumMatching(scope, filter)).data;
+  return useLedgerQuery(ledgerId, ['matchingSum', filter], (scope) => sumMatching(scope, filter), {
+    ahead: true,
+  }).data;
 }

@@ -9,7 +9,6 @@ import { CompareSection } from './CompareSection';
 import { CourseCard } from './CourseCard';
 import { FlowSection } from './FlowSection';
 import { MoversSection } from './MoversSection';
-import { Staged } from './Staged';
 import { SummaryCard } from './SummaryCard';
 import type { Overview } from './useOverview';
 import { WhySection } from './WhySection';
@@ -57,7 +56,7 @@ const UpperSections = memo(function UpperSections({
 
 const LowerSections = memo(function LowerSections({ type, ...props }: TypedSectionProps): ReactNode {
   return (
-    <Staged>
+    <>
       <WhySection
         ledger={props.ledger}
         subject={{ type }}
@@ -70,6 +69,6 @@ const LowerSections = memo(function LowerSections({ type, ...props }: TypedSecti
       <CompareSection {...props} type={type} />
       <BudgetRecordSection {...props} type={type} />
       <FlowSection {...props} />
-    </Staged>
+    </>
   );
 });

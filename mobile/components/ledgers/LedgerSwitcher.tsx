@@ -13,7 +13,7 @@ import { useNewLedger } from '@/hooks/useNewLedger';
 import { SPACE } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/useColors';
 import { LedgerNetRow } from './LedgerRow';
-import { useMonthCashflows } from './useMonthCashflows';
+import { useMonthCashflows } from './useCashflows';
 
 /** An archived ledger is offered only while it is the one on screen. */
 export function useSwitchableLedgers(): Ledger[] {

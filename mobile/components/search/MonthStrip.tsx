@@ -39,8 +39,8 @@ export function MonthStrip({ ledger, filter, onChange }: FilterProps): ReactNode
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         data={choices}
-        windowSize={5}
-        initialNumToRender={6}
+        windowSize={3}
+        initialNumToRender={7}
         keyExtractor={({ start }) => start ?? 'all'}
         getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
         renderItem={({ item: { start, end }, index }) => (

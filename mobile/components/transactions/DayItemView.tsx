@@ -11,7 +11,7 @@ import { SPACE } from '@/lib/theme/tokens';
 import type { DayItem } from '@/lib/transactions/dayItems';
 import { DayHeading } from './DayHeading';
 import { SwipeToDelete } from './SwipeToDelete';
-import { TransactionLine, openTransaction } from './TransactionLine';
+import { TransactionLine } from './TransactionLine';
 
 /** One line of a list grouped by day: a heading, or a row that can be swiped away or selected. */
 export function DayItemView({
@@ -69,16 +69,14 @@ const ListedTransaction = memo(function ListedTransaction({
     <View style={last && styles.lastOfDay}>
       <GroupSlice first={first} last={last}>
         <SwipeToDelete enabled={writable && !selecting} onDelete={remove}>
-          {(isAside) => (
-            <TransactionLine
-              transaction={transaction}
-              ledger={ledger}
-              selected={selected}
-              shareOf={shareOf}
-              onPress={selecting ? toggle : () => isAside() || openTransaction(transaction)}
-              onLongPress={toggle}
-            />
-          )}
+          <TransactionLine
+            transaction={transaction}
+            ledger={ledger}
+            selected={selected}
+            shareOf={shareOf}
+            onPress={selecting ? toggle : undefined}
+            onLongPress={toggle}
+          />
         </SwipeToDelete>
       </GroupSlice>
     </View>

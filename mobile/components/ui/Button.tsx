@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, Button as PaperButton, TouchableRipple } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 import type { Action } from '@/lib/feedback/action';
 import { textScale } from '@/lib/theme/platformText';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
@@ -25,7 +26,20 @@ const MODES = { filled: 'contained', tonal: 'contained-tonal', text: 'text' } as
 /** The letters that fit one line on the narrowest phone. Paper's button would cut off the rest. */
 const LINE_LENGTH = 24;
 
-export function Button({ kind = 'filled', label, icon, compact, busy, style, ...props }: Props): ReactNode {
+export function Button({ onPress, ...looks }: Props): ReactNode {
+  return <SteadyButton {...looks} onPress={useLatestCallback(() => onPress())} />;
+}
+
+// Paper's button is slow to render, and its caller's new `onPress` is no reason to.
+const SteadyButton = memo(function SteadyButton({
+  kind = 'filled',
+  label,
+  icon,
+  compact,
+  busy,
+  style,
+  ...props
+}: Props): ReactNode {
   const colors = useColors();
   const [strong, soft] = props.destructive
     ? [colors.expense, colors.expenseTint]
@@ -36,7 +50,7 @@ export function Button({ kind = 'filled', label, icon, compact, busy, style, ...
   const control = {
     accessibilityLabel: props['aria-label'] ?? label,
     disabled: props.disabled || busy,
-    onPress: () => props.onPress(),
+    onPress: props.onPress,
   };
   const mark = (color: string): ReactNode =>
     icon && <Icon name={icon} size={20} color={busy ? 'transparent' : color} />;
@@ -76,7 +90,7 @@ export function Button({ kind = 'filled', label, icon, compact, busy, style, ...
       {busy && <ActivityIndicator aria-hidden size={18} color={ink} style={StyleSheet.absoluteFill} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   regular: { minHeight: 50 },

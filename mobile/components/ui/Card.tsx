@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
-import { Surface } from 'react-native-paper';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { withAlpha } from '@/lib/theme/colors';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
@@ -18,11 +17,7 @@ interface Props extends ViewProps {
 export function Card({ wash, alarming, flush, style, children, ...props }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Surface
-      elevation={0}
-      style={[styles.card, !flush && styles.padded, alarming && styles.alarming, style]}
-      {...props}
-    >
+    <View style={[styles.card, !flush && styles.padded, alarming && styles.alarming, style]} {...props}>
       {wash ? (
         <LinearGradient
           colors={[withAlpha(wash, 0.1), withAlpha(wash, 0.01)]}
@@ -32,7 +27,7 @@ export function Card({ wash, alarming, flush, style, children, ...props }: Props
         />
       ) : null}
       {children}
-    </Surface>
+    </View>
   );
 }
 

@@ -1,7 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 import type { Tone } from '@/lib/theme/colors';
-import { useColors } from '@/lib/theme/useColors';
+import { useTones } from './Text';
 
 type Glyph = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -13,16 +14,31 @@ interface Props {
   color?: string;
 }
 
+const boxes: Record<number, TextStyle> = {};
+
+function boxOf(size: number): TextStyle {
+  return (boxes[size] ??= StyleSheet.create({
+    box: {
+      width: size,
+      height: size,
+      lineHeight: size,
+      fontSize: size,
+      fontFamily: MaterialCommunityIcons.getFontFamily(),
+      fontWeight: 'normal',
+      fontStyle: 'normal',
+      userSelect: 'none',
+    },
+  }).box);
+}
+
+/** One letter of the icon font, which is loaded at the start. The set's own component checks for it at every icon. */
 export const Icon = memo(function Icon({ name, size = 22, tone = 'text', color }: Props): ReactNode {
-  const colors = useColors();
-  const glyph = Object.hasOwn(MaterialCommunityIcons.glyphMap, name) ? (name as Glyph) : 'tag';
+  const tones = useTones();
+  const { glyphMap } = MaterialCommunityIcons;
+  const glyph = glyphMap[Object.hasOwn(glyphMap, name) ? (name as Glyph) : 'tag'];
   return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={glyph}
-      size={size}
-      color={color ?? colors[tone]}
-      style={{ width: size, height: size, lineHeight: size }}
-    />
+    <Text aria-hidden allowFontScaling={false} style={[boxOf(size), color ? { color } : tones[tone]]}>
+      {String.fromCodePoint(Number(glyph))}
+    </Text>
   );
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 import { themedStyles } from '@/lib/theme/useColors';
 
 interface Props {
@@ -19,23 +18,25 @@ const clamped = (fraction: number): number => Math.min(1, Math.max(0, fraction))
 
 export function ProgressBar({ label, fraction, color, marker }: Props): ReactNode {
   const styles = useStyles();
+  const filled = fraction > 0 ? clamped(Math.max(LEAST_SHOWN, fraction)) : 0;
   return (
-    <View style={styles.bar}>
-      <PaperProgressBar
-        aria-label={label}
-        aria-busy={false}
-        aria-valuenow={Math.round(clamped(fraction) * 100)}
-        progress={fraction > 0 ? clamped(Math.max(LEAST_SHOWN, fraction)) : 0}
-        color={color}
-        style={styles.bar}
-        fillStyle={styles.bar}
-      />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(clamped(fraction) * 100)}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${filled * 100}%` }, !!color && { backgroundColor: color }]} />
       {marker !== undefined && <View style={[styles.marker, { left: `${clamped(marker) * 100}%` }]} />}
     </View>
   );
 }
 
-const useStyles = themedStyles(({ text }) => ({
-  bar: { height: HEIGHT, borderRadius: HEIGHT / 2 },
+const useStyles = themedStyles(({ text, fill, accent }) => ({
+  track: { height: HEIGHT, borderRadius: HEIGHT / 2, backgroundColor: fill },
+  fill: { height: HEIGHT, borderRadius: HEIGHT / 2, backgroundColor: accent },
   marker: { position: 'absolute', top: -3, bottom: -3, width: 2, marginLeft: -1, backgroundColor: text },
 }));

@@ -1,15 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, memo, use, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { FAB } from 'react-native-paper';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import type { Action } from '@/lib/feedback/action';
 import { goBack } from '@/lib/navigation/goBack';
 import { withAlpha } from '@/lib/theme/colors';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles, useColors } from '@/lib/theme/useColors';
+import { Fade } from './Fade';
 import { Icon } from './Icon';
 import { IconButton, type IconAction } from './IconButton';
 import { Text } from './Text';
@@ -39,7 +40,6 @@ export const InTabsContext = createContext(false);
 const BAR_HEIGHT = 56;
 const COLLAPSE_DISTANCE = 12;
 const ADD_BUTTON_SIZE = 56;
-const FADE = { transitionProperty: 'opacity', transitionDuration: 150 } as const;
 const BACK: IconAction = { icon: 'arrow-left', label: 'Back', onPress: goBack };
 
 /** The title scrolls and fades with the content, while the side actions stay and become round buttons. */
@@ -57,8 +57,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const inTabs = use(InTabsContext);
   const [collapsed, setCollapsed] = useState(false);
-  const fadeIn = [FADE, { opacity: Number(collapsed) }];
-  const fadeOut = [FADE, { opacity: Number(!collapsed) }];
+  const onAdd = useLatestCallback(() => add && add.onPress());
 
   const start = leading ?? (inTabs ? undefined : BACK);
   const end = actions.filter((action) => !!action);
@@ -74,19 +73,20 @@ export function ScreenFrame({
   };
   const barButton = (action: IconAction): ReactNode => (
     <View key={action.label}>
-      <Animated.View style={[styles.disc, fadeIn]} />
+      <Fade shown={collapsed} style={styles.disc} />
       <IconButton {...action} />
     </View>
   );
   const heading = (
     <View style={{ paddingTop: insets.top }}>
-      <Animated.View
-        style={[styles.title, { marginHorizontal: Math.max(1, end.length) * TOUCH - 4 }, fadeOut]}
+      <Fade
+        shown={!collapsed}
+        style={[styles.title, { marginHorizontal: Math.max(1, end.length) * TOUCH - 4 }]}
       >
         <Text variant={hasLargeText() ? 'strong' : 'title'} weight="bold" role="heading" align="center">
           {title}
         </Text>
-      </Animated.View>
+      </Fade>
       {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
     </View>
   );
@@ -94,26 +94,20 @@ export function ScreenFrame({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.bar, { paddingTop: insets.top, height: insets.top + BAR_HEIGHT }]}>
-        <Animated.View testID="header-backing" style={[styles.scrim, fadeIn]}>
+        <Fade testID="header-backing" shown={collapsed} style={styles.scrim}>
           <LinearGradient
             colors={[page, withAlpha(page, 0.9), withAlpha(page, 0)]}
             locations={[0, 0.6, 1]}
             style={styles.fill}
           />
-        </Animated.View>
+        </Fade>
         <View>{start && barButton(start)}</View>
         <View style={styles.actions}>{end.map(barButton)}</View>
       </View>
       <View style={styles.fill}>
         {children({ scrollProps, heading, endSpace })}
         {add ? (
-          <FAB
-            icon={() => <Icon name="plus" tone="onAccent" size={24} />}
-            animated={false}
-            accessibilityLabel={add.label}
-            onPress={() => add.onPress()}
-            style={[styles.add, { bottom: SPACE.screen + (footer ? 0 : bottom) }]}
-          />
+          <AddButton label={add.label} onPress={onAdd} bottom={SPACE.screen + (footer ? 0 : bottom)} />
         ) : null}
       </View>
       {footer ? (
@@ -122,6 +116,23 @@ export function ScreenFrame({
     </KeyboardAvoidingView>
   );
 }
+
+const AddButton = memo(function AddButton({
+  label,
+  onPress,
+  bottom,
+}: Action & { bottom: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <FAB
+      icon={() => <Icon name="plus" tone="onAccent" size={24} />}
+      animated={false}
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={[styles.add, { bottom }]}
+    />
+  );
+});
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },

@@ -1,20 +1,32 @@
-import { useEffect, type ReactNode } from 'react';
-import type { DimensionValue } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View, type DimensionValue } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { RADIUS } from '@/lib/theme/tokens';
-import { useColors } from '@/lib/theme/useColors';
+import { themedStyles } from '@/lib/theme/useColors';
+
+/** Most waits are shorter, and starting an animation would only add to them. */
+const PULSE_AFTER_MS = 800;
+const FAINTEST = 0.4;
+const PULSE = {
+  animationName: { from: { opacity: FAINTEST }, to: { opacity: 1 } },
+  animationDuration: 800,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+} as const;
 
 /** Holds the place of something that is loading. */
 export function Skeleton({ height, width = '100%' }: { height: number; width?: DimensionValue }): ReactNode {
-  const { fill } = useColors();
-  const opacity = useSharedValue(0.4);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withRepeat(withTiming(1, { duration: 800 }), -1, true)), [opacity]);
-  return (
-    <Animated.View
-      aria-hidden
-      aria-busy
-      style={[{ height, width, borderRadius: RADIUS, backgroundColor: fill }, pulse]}
-    />
-  );
+  const style = [useStyles().block, { height, width }];
+  const [pulsing, setPulsing] = useState(false);
+  const isStill = useReducedMotion();
+  useEffect(() => {
+    const timer = setTimeout(() => setPulsing(!isStill), PULSE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [isStill]);
+  if (pulsing) return <Animated.View aria-hidden aria-busy style={[style, PULSE]} />;
+  return <View aria-hidden aria-busy style={style} />;
 }
+
+const useStyles = themedStyles(({ fill }) => ({
+  block: { borderRadius: RADIUS, backgroundColor: fill, opacity: FAINTEST },
+}));

@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { customText } from 'react-native-paper';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { Tone } from '@/lib/theme/colors';
-import { FONTS, type TextVariant, type Weight } from '@/lib/theme/typography';
+import { FONTS, TYPE, type TextVariant, type Weight } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
-
-const PaperText = customText<TextVariant>();
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -28,23 +25,23 @@ export function Text({
 }: TextProps): ReactNode {
   const tones = useTones();
   return (
-    <PaperText
-      variant={variant}
+    <NativeText
       style={[
+        TYPE[variant],
         tones[tone],
         weight && styles[weight],
-        align && styles[align],
+        styles[align ?? 'left'],
         tabular && styles.tabular,
         style,
       ]}
       {...props}
     >
       {children}
-    </PaperText>
+    </NativeText>
   );
 }
 
-const useTones = themedStyles((colors) => ({
+export const useTones = themedStyles((colors) => ({
   text: { color: colors.text },
   muted: { color: colors.muted },
   accent: { color: colors.accent },
@@ -59,6 +56,7 @@ const styles = StyleSheet.create({
   medium: { fontFamily: FONTS.medium },
   semibold: { fontFamily: FONTS.semibold },
   bold: { fontFamily: FONTS.bold },
+  left: { textAlign: 'left' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },

@@ -1,8 +1,6 @@
-import { MutationCache, notifyManager, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { logAs } from '@/lib/feedback/errorLog';
-
-// The results that arrive within one frame then share one render.
-notifyManager.setScheduler((notify) => requestAnimationFrame(notify));
+import { showResultsTogether } from './resultBatches';
 
 /** Holds the results of SQLite queries, which stay true until their ledger changes, and of online-only requests. */
 export const queryCache = new QueryClient({
@@ -13,6 +11,8 @@ export const queryCache = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+showResultsTogether(queryCache.getQueryCache(), ({ queryKey }) => queryKey[0] === 'ledger');
 
 export const ledgerQueryKey = (ledgerId: string, key: readonly unknown[] = []): unknown[] => [
   'ledger',

@@ -5,7 +5,7 @@ import { COLORS, withAlpha, type Scheme } from './colors';
 import { RADIUS } from './tokens';
 import { FONTS, TYPE } from './typography';
 
-/** Paper's own controls take these variants. `Text` takes the app's, which join them in the theme. */
+/** The variants that Paper's own controls take. */
 const MATERIAL_FONTS = Object.assign(
   configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal' } }),
   {
@@ -22,9 +22,9 @@ export function paperThemeFor(scheme: Scheme): MD3Theme {
     ...MaterialTheme,
     dark: scheme === 'dark',
     roundness: RADIUS / 5,
-    // In a browser Paper animates by rendering every frame, which would slow a screen full of bars.
+    // In a browser Paper animates by rendering every frame.
     animation: { scale: 0 },
-    fonts: { ...MATERIAL_FONTS, ...TYPE },
+    fonts: MATERIAL_FONTS,
     colors: {
       primary: accent,
       onPrimary: onAccent,
