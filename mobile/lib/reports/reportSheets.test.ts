@@ -1,10 +1,12 @@
 import { read, utils } from '@e965/xlsx';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { sumMatching } from '@/lib/db/transactionQueries';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
 import { reportSheets } from './reportSheets';
 import { reportFileName } from './fileName';
 import { workbookBytes } from './workbook';
+
+vi.mock('@/lib/locale/device', () => ({ DEVICE_LOCALE: 'en-GB' }));
 
 const MARCH = { from: '2025-03-01', to: '2025-03-31' };
 const HOSTILE = '=HYPERLINK("http://example.com","x")';
