@@ -19,7 +19,7 @@ import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
 import { LedgerSwitcher, useSwitchableLedgers } from './LedgerSwitcher';
 import { PageDots } from './PageDots';
 import { Pager } from './Pager';
-import { useMonthCashflowsAhead, usePeriodCashflows } from './useCashflows';
+import { usePeriodCashflows, usePeriodCashflowsAhead } from './useCashflows';
 
 const CIRCLE = 72;
 
@@ -42,7 +42,7 @@ export function LedgerCarousel({ onLastPage, setOnLastPage }: Props): ReactNode 
   );
   const page = onLastPage ? ledgers.length : place;
   const cashflows = usePeriodCashflows(ledgers.slice(Math.max(0, place - 1), place + 2));
-  useMonthCashflowsAhead(ledgers);
+  usePeriodCashflowsAhead(ledgers);
   const turnTo = (target: number): void => {
     const ledger = ledgers[target];
     setOnLastPage(!ledger);

@@ -13,7 +13,7 @@ import { useNewLedger } from '@/hooks/useNewLedger';
 import { SPACE } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/useColors';
 import { LedgerNetRow } from './LedgerRow';
-import { useMonthCashflows } from './useCashflows';
+import { usePeriodCashflows } from './useCashflows';
 
 /** An archived ledger is offered only while it is the one on screen. */
 export function useSwitchableLedgers(): Ledger[] {
@@ -35,7 +35,9 @@ function Choices({ onClose }: { onClose: () => void }): ReactNode {
   const { pressed } = useColors();
   const current = useCurrentLedger();
   const ledgers = useSwitchableLedgers();
-  const cashflows = useMonthCashflows(ledgers);
+  const cashflows = usePeriodCashflows(ledgers);
+  // One heading serves for all, unless a ledger is read another way.
+  const areAlike = ledgers.every(({ rhythm, isBusiness }) => rhythm === 'month' && !isBusiness);
   const newLedger = useNewLedger();
   const closeAnd = (action: () => void) => (): void => {
     onClose();
@@ -44,9 +46,11 @@ function Choices({ onClose }: { onClose: () => void }): ReactNode {
 
   return (
     <>
-      <Text variant="label" tone="muted" align="right" style={styles.caption}>
-        Net this month
-      </Text>
+      {areAlike && (
+        <Text variant="label" tone="muted" align="right" style={styles.caption}>
+          Net this month
+        </Text>
+      )}
       <Group>
         {ledgers.map((ledger) => {
           const chosen = ledger.id === current.id;
@@ -54,6 +58,7 @@ function Choices({ onClose }: { onClose: () => void }): ReactNode {
             <View key={ledger.id} style={chosen && { backgroundColor: pressed }}>
               <LedgerNetRow
                 ledger={ledger}
+                asOnHome={!areAlike}
                 role="radio"
                 aria-checked={chosen}
                 icon={undefined}

@@ -1,4 +1,3 @@
-import { monthOf, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import { ALL_TIME, currentPeriod } from '@cashflow/core/ledgers/rhythm';
 import type { Ledger } from '@cashflow/core/model/rows';
@@ -9,17 +8,14 @@ import { useToday } from '@/hooks/useToday';
 import type { LedgerScope } from '@/lib/db/scope';
 import { totalsIn } from '@/lib/db/totalsQueries';
 
-type RangeOf = (ledger: Ledger, today: CalendarDate) => DateRange;
 /** By ledger id. One that is loading is absent. */
 type Cashflows = Record<string, Cashflow | undefined>;
 type Query = [ids: string[], key: (id: string) => unknown[], load: (scope: LedgerScope) => Promise<Cashflow>];
 
-const calendarMonth: RangeOf = (_, today) => monthOf(today);
-
 /** Each ledger goes by today in its own time zone. */
-function queryFor(ledgers: readonly Ledger[], rangeOf: RangeOf): Query {
+function queryFor(ledgers: readonly Ledger[]): Query {
   const ranges = new Map(
-    ledgers.map((ledger) => [ledger.id, rangeOf(ledger, dateInZone(Date.now(), ledger.timeZone))]),
+    ledgers.map((ledger) => [ledger.id, currentPeriod(ledger, dateInZone(Date.now(), ledger.timeZone))]),
   );
   return [
     [...ranges.keys()],
@@ -28,23 +24,15 @@ function queryFor(ledgers: readonly Ledger[], rangeOf: RangeOf): Query {
   ];
 }
 
-function useCashflows(ledgers: readonly Ledger[], rangeOf: RangeOf): Cashflows {
+/** The figures of each ledger's own current period. */
+export function usePeriodCashflows(ledgers: readonly Ledger[]): Cashflows {
   // Renders again at midnight, when a new period may begin.
   useToday(useCurrentLedger());
-  const cashflows = useEachLedgerQuery(...queryFor(ledgers, rangeOf));
+  const cashflows = useEachLedgerQuery(...queryFor(ledgers));
   return Object.fromEntries(ledgers.map(({ id }, place) => [id, cashflows[place]]));
 }
 
-/** The figures of each ledger's own current period. */
-export function usePeriodCashflows(ledgers: readonly Ledger[]): Cashflows {
-  return useCashflows(ledgers, currentPeriod);
-}
-
-export function useMonthCashflows(ledgers: readonly Ledger[]): Cashflows {
-  return useCashflows(ledgers, calendarMonth);
-}
-
 /** Lets the switcher open with its figures in place. */
-export function useMonthCashflowsAhead(ledgers: readonly Ledger[]): void {
-  useLoadAhead(...queryFor(ledgers, calendarMonth));
+export function usePeriodCashflowsAhead(ledgers: readonly Ledger[]): void {
+  useLoadAhead(...queryFor(ledgers));
 }
