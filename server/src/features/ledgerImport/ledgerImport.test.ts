@@ -43,7 +43,7 @@ async function contentsOf(user: TestUser, ledgerId: string) {
       ...row,
       updatedAt: 0,
       connectionId: 0,
-      ...('ownerId' in row && { createdAt: 0, ownerIsPro: 0 }),
+      ...('ownerId' in row && { createdAt: 0, ownerIsPro: 0, memberNames: 0 }),
     }).replace(/[0-9a-f-]{36}/g, 'ID');
   return Object.fromEntries(
     Object.entries<object[]>(lists).map(([name, rows]) => [name, rows.map(comparable).sort()]),
