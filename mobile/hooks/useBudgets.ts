@@ -63,7 +63,9 @@ export function useForecasts(enabled: boolean): Partial<Record<string, Forecast>
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
   const load = (scope: LedgerScope): Promise<Record<string, Forecast>> => loadForecasts(scope, today);
-  return useLedgerQuery(ledger.id, ['forecasts', today], load, { enabled, ahead: true }).data ?? {};
+  return (
+    useLedgerQuery(ledger.id, ['forecasts', today], load, { enabled, ahead: true, minor: true }).data ?? {}
+  );
 }
 
 /** The cycle that a new budget starts with, whether it is typed or suggested. */

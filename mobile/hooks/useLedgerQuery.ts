@@ -1,7 +1,7 @@
 import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { createContext, use, useEffect, useEffectEvent } from 'react';
 import { StillSyncing, type LedgerScope } from '@/lib/db/scope';
-import { ledgerQueryKey, queryCache } from '@/lib/session/queryCache';
+import { afterMainQueries, ledgerQueryKey, queryCache } from '@/lib/session/queryCache';
 import type { Device } from '@/lib/sync/device';
 import { useDevice } from './useDevice';
 import { useHasFocus } from './useHasFocus';
@@ -24,6 +24,8 @@ interface Options {
   keepPrevious?: boolean;
   /** Also loads the query for the `NearbyLedgers`. Its `load` must take the ledger from the scope alone. */
   ahead?: boolean;
+  /** For a hint or a notice, which loads after the screen's main figures. */
+  minor?: boolean;
 }
 
 /** The ids of the ledgers that are one tap away, so that a switch to one finds its figures ready. */
@@ -38,10 +40,13 @@ function optionsFor<T>(
   ledgerId: string,
   key: Key,
   load: Load<T>,
+  minor = false,
 ): UseQueryOptions<Loaded<T>> {
   return {
     queryKey: ledgerQueryKey(ledgerId, typeof key === 'function' ? key(ledgerId) : key),
+    meta: { minor },
     async queryFn({ signal }) {
+      if (minor) await afterMainQueries();
       try {
         return { value: await load(device.scope(ledgerId, signal)) };
       } catch (error) {
@@ -60,11 +65,11 @@ export function useLedgerQuery<T>(
   ledgerId: string,
   key: readonly unknown[],
   load: Load<T>,
-  { enabled = true, keepPrevious = false, ahead = false }: Options = {},
+  { enabled = true, keepPrevious = false, ahead = false, minor = false }: Options = {},
 ): LedgerResult<T> {
   const hasFocus = useHasFocus();
   const { data, error } = useQuery<Loaded<T>>({
-    ...optionsFor(useDevice(), ledgerId, key, load),
+    ...optionsFor(useDevice(), ledgerId, key, load, minor),
     enabled: enabled && hasFocus,
     placeholderData: (previous, query) =>
       keepPrevious && query?.queryKey[1] === ledgerId ? previous : undefined,

@@ -45,6 +45,10 @@
         display: flex !important;
         content-visibility: hidden;
       }
+      /* A tab that is not chosen lies under the others, and need not be drawn. */
+      [style*='z-index: -1'] > [aria-hidden='true'] {
+        content-visibility: hidden;
+      }
       @supports not (content-visibility: hidden) {
         [aria-hidden='true'][style*='display: none'] {
           visibility: hidden;

@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import { pie } from 'victory-vendor/d3-shape';
-import { useReveal } from './useReveal';
+import { Reveal } from './Reveal';
 import { Slice } from './victory';
 
 export interface DonutPart {
@@ -33,8 +32,6 @@ export function Donut({ label, parts, selected, onPressPart, children }: Props):
     .sort(null)
     .padAngle(parts.length > 1 ? Math.min(GAP, 1 / parts.length) : 0)
     .value(({ value }) => value)([...parts]);
-  const progress = useReveal(label);
-  const turning = useAnimatedStyle(() => ({ transform: [{ rotate: `${(progress.get() - 1) * 20}deg` }] }));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(10)
@@ -45,23 +42,25 @@ export function Donut({ label, parts, selected, onPressPart, children }: Props):
   return (
     <View style={styles.donut}>
       <GestureDetector gesture={tap} touchAction="pan-y">
-        <Animated.View accessible role="img" aria-label={label} style={turning}>
-          <Svg width={SIZE} height={SIZE} pointerEvents="none">
-            {arcs.map(({ data, ...slice }, index) => (
-              <Slice
-                key={index}
-                slice={slice}
-                origin={{ x: CENTRE, y: CENTRE }}
-                radius={index === selected ? CENTRE : OUTER}
-                innerRadius={INNER}
-                cornerRadius={4}
-                style={
-                  { fill: data.color, fillOpacity: selected < 0 || index === selected ? 1 : 0.3 } as object
-                }
-              />
-            ))}
-          </Svg>
-        </Animated.View>
+        <View accessible role="img" aria-label={label} collapsable={false}>
+          <Reveal subject={label} from={{ degrees: -20 }}>
+            <Svg width={SIZE} height={SIZE} pointerEvents="none">
+              {arcs.map(({ data, ...slice }, index) => (
+                <Slice
+                  key={index}
+                  slice={slice}
+                  origin={{ x: CENTRE, y: CENTRE }}
+                  radius={index === selected ? CENTRE : OUTER}
+                  innerRadius={INNER}
+                  cornerRadius={4}
+                  style={
+                    { fill: data.color, fillOpacity: selected < 0 || index === selected ? 1 : 0.3 } as object
+                  }
+                />
+              ))}
+            </Svg>
+          </Reveal>
+        </View>
       </GestureDetector>
       <View style={styles.hole}>{children}</View>
     </View>

@@ -8,8 +8,8 @@ import { useColors } from '@/lib/theme/useColors';
 import { Axes } from './Axes';
 import { geometryOf, type Geometry } from './geometry';
 import { Marks } from './Marks';
+import { Reveal } from './Reveal';
 import { scrubGesture } from './scrubGesture';
-import { useReveal } from './useReveal';
 import { INSET, useWidth } from './useWidth';
 
 interface Props {
@@ -26,6 +26,8 @@ interface Laid {
 
 const HEIGHT = 190;
 const DOT = 12;
+/** The marks rise from this share of their height. */
+const FIRST_HEIGHT = 0.7;
 
 export function Plot({ model, selected, onSelect }: Props): ReactNode {
   const [width, measuring] = useWidth(INSET.inCard);
@@ -49,11 +51,8 @@ export function Plot({ model, selected, onSelect }: Props): ReactNode {
 const Drawing = memo(function Drawing({ model, geometry }: Laid): ReactNode {
   const { width, height, bottom } = geometry;
   const { slots, series } = model;
-  const progress = useReveal([slots[0]?.title, slots.length, ...series.map(({ name }) => name)].join());
-  const rising = useAnimatedStyle(() => {
-    const scaleY = 0.7 + 0.3 * progress.get();
-    return { transform: [{ translateY: (bottom - height / 2) * (1 - scaleY) }, { scaleY }] };
-  });
+  const subject = [slots[0]?.title, slots.length, ...series.map(({ name }) => name)].join();
+  const squashed = { scaleY: FIRST_HEIGHT, translateY: (bottom - height / 2) * (1 - FIRST_HEIGHT) };
   return (
     <>
       <View style={styles.layer}>
@@ -61,11 +60,11 @@ const Drawing = memo(function Drawing({ model, geometry }: Laid): ReactNode {
           <Axes geometry={geometry} currency={model.currency} />
         </Svg>
       </View>
-      <Animated.View style={[styles.layer, rising]}>
+      <Reveal subject={subject} from={squashed} style={styles.layer}>
         <Svg width={width} height={height}>
           <Marks model={model} geometry={geometry} />
         </Svg>
-      </Animated.View>
+      </Reveal>
     </>
   );
 });

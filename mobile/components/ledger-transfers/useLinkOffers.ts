@@ -21,7 +21,7 @@ export function useLinkOffers(ledger: Ledger, since: CalendarDate): MatchingRows
     ledger.id,
     ['linkOffers', since, otherIds, cursors],
     async (scope) => linkOffers(await oppositeRows(scope, otherIds, since), [ledger, ...others]),
-    { enabled, keepPrevious: true },
+    { enabled, keepPrevious: true, minor: true },
   );
   return (enabled && data) || [];
 }

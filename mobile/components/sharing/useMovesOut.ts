@@ -8,7 +8,7 @@ import { useLedgerQuery, type LedgerResult } from '@/hooks/useLedgerQuery';
 import { recentMovesOut, type MoveOut } from '@/lib/db/memberQueries';
 
 export function useMovesOut({ id }: Ledger): LedgerResult<MoveOut[]> {
-  return useLedgerQuery(id, ['movesOut'], (scope) => recentMovesOut(scope, Date.now()));
+  return useLedgerQuery(id, ['movesOut'], (scope) => recentMovesOut(scope, Date.now()), { minor: true });
 }
 
 /** By user and ledger, the time of the latest move that was looked at on this device. */

@@ -35,6 +35,8 @@ export function SortingPrompt({ ledger, above = 0 }: Props): ReactNode {
   const writable = useReadOnlyReason(ledger) === null;
   const { data } = useLedgerQuery(ledger.id, ['mostToSort', above], (scope) => mostToSort(scope, above), {
     enabled: writable,
+    ahead: true,
+    minor: true,
   });
   if (!data || !writable) return null;
   const amount = moneyLabel(data.uncategorisedMinor, ledger.currency, { whole: true });

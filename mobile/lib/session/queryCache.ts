@@ -12,7 +12,29 @@ export const queryCache = new QueryClient({
   },
 });
 
-showResultsTogether(queryCache.getQueryCache(), ({ queryKey }) => queryKey[0] === 'ledger');
+/** Whether a screen is waiting for its main figures from the device's copy. */
+function areMainQueriesLoading(): boolean {
+  const isAwaited = (query: Query): boolean =>
+    query.state.fetchStatus === 'fetching' &&
+    query.queryKey[0] === 'ledger' &&
+    !query.meta?.minor &&
+    query.getObserversCount() > 0;
+  return queryCache.getQueryCache().getAll().some(isAwaited);
+}
+
+showResultsTogether(areMainQueriesLoading, queryCache.getQueryCache());
+
+const MINOR_PAUSE_MS = 50;
+/** During a first sync the main queries hardly rest. */
+const MOST_MINOR_PAUSES = 10;
+
+/** The database answers one statement at a time, so a minor query waits here for the main ones. */
+export async function afterMainQueries(): Promise<void> {
+  for (let pauses = 0; pauses < MOST_MINOR_PAUSES; pauses++) {
+    await new Promise((resume) => setTimeout(resume, MINOR_PAUSE_MS));
+    if (!areMainQueriesLoading()) return;
+  }
+}
 
 export const ledgerQueryKey = (ledgerId: string, key: readonly unknown[] = []): unknown[] => [
   'ledger',

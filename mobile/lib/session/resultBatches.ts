@@ -1,19 +1,17 @@
-import { notifyManager, type Query, type QueryCache } from '@tanstack/react-query';
+import { notifyManager, type QueryCache } from '@tanstack/react-query';
 
 /** The longest that a result waits for the others. */
 const PATIENCE_MS = 40;
 
 /**
- * Holds results back while quick queries are still running, and then hands them all to React at once.
+ * Holds results back while a screen's other queries are still running, and then hands them all to React at once.
  * A screen then renders once and not once for each query, with each render holding up the next answer.
  */
-export function showResultsTogether(cache: QueryCache, isQuick: (query: Query) => boolean): void {
+export function showResultsTogether(areLoading: () => boolean, cache: QueryCache): void {
   const waiting: (() => void)[] = [];
   let deadline: ReturnType<typeof setTimeout> | undefined;
   let isChecking = false;
 
-  const isAwaited = (query: Query): boolean =>
-    query.state.fetchStatus === 'fetching' && query.getObserversCount() > 0 && isQuick(query);
   function show(): void {
     clearTimeout(deadline);
     deadline = undefined;
@@ -25,7 +23,7 @@ export function showResultsTogether(cache: QueryCache, isQuick: (query: Query) =
     // One change to the cache sends many notices in a row.
     await Promise.resolve();
     isChecking = false;
-    if (!cache.getAll().some(isAwaited)) show();
+    if (!areLoading()) show();
   }
 
   notifyManager.setScheduler((notify) => {
