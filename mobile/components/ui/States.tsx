@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Action } from '@/lib/feedback/action';
 import { messageOf } from '@/lib/feedback/toast';
 import { SPACE } from '@/lib/theme/tokens';
+import { useColors } from '@/lib/theme/useColors';
 import { Button } from './Button';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
@@ -47,9 +47,11 @@ export function Empty({
 }
 
 export function Loading({ label = 'Loading' }: { label?: string }): ReactNode {
+  const { accent } = useColors();
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label={label} />
+      {/* The platform's own. In a browser Paper's renders every frame, and slows what it is waiting for. */}
+      <ActivityIndicator aria-label={label} size={24} color={accent} />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { deliverDeviceAlerts } from './deviceAlerts';
 
 const TASK = 'check-budget-alerts';
 
-// The system may start the app with no screen, so the transaction file imports this module.
+// The system may start the app with no screen, so index.ts imports this module.
 defineTask(TASK, async () => {
   await startSession();
   const { status, device } = useSession.getState();
