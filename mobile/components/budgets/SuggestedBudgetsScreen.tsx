@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import * as z from 'zod';
-import { useWidth } from '@/components/charts/useWidth';
+import { INSET, useWidth } from '@/components/charts/useWidth';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { FormPage } from '@/components/ui/form/FormPage';
 import { useZodForm } from '@/components/ui/form/useZodForm';
@@ -71,7 +71,7 @@ function limitsRule(
 function SuggestionsForm({ offered }: { offered: SuggestedBudgets & { cycle: Cycle } }): ReactNode {
   const ledger = useCurrentLedger();
   const write = useBudgetWrite();
-  const [width, measuring] = useWidth();
+  const [width, measuring] = useWidth(INSET.onPage);
   // A sync must not reorder the rows under what has been typed.
   const [{ suggestions, ranges, cycle, held }] = useState({ ...offered, held: useBudgets().length });
   const hasRoomAfter = (count: number): boolean => mayAddBudget(ledger.ownerIsPro, held + count);

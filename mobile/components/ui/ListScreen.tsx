@@ -14,6 +14,8 @@ interface Props<T> extends FrameProps {
 
 // The phones' default. A browser's is twice that, which each key of a search pays for in unseen rows.
 const DRAW_DISTANCE = 250;
+// The list lays out the first screenful in batches, and by default two rows at a time.
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 /** A screen whose rows are virtualised. */
 export function ListScreen<T>({ list, children, ...frame }: Props<T>): ReactNode {
@@ -23,6 +25,7 @@ export function ListScreen<T>({ list, children, ...frame }: Props<T>): ReactNode
         <FlashList
           testID="virtual-list"
           drawDistance={DRAW_DISTANCE}
+          overrideProps={FIRST_DRAW}
           maintainVisibleContentPosition={{ disabled: true }}
           {...scrollProps}
           {...list}

@@ -1,7 +1,7 @@
 import { notifyManager, type QueryCache } from '@tanstack/react-query';
 
 /** The longest that a result waits for the others. */
-const PATIENCE_MS = 40;
+const PATIENCE_MS = 80;
 
 /**
  * Holds results back while a screen's other queries are still running, and then hands them all to React at once.

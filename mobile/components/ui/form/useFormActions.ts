@@ -21,8 +21,8 @@ interface FormActions {
   finishWith: (action: () => Outcome) => void;
 }
 
-// Most saves are local and end sooner, and a spinner would only flicker.
-const SPINNER_AFTER_MS = 150;
+// Most saves are local and end sooner, also on a slow phone. A spinner would only flicker and hold them up.
+const SPINNER_AFTER_MS = 400;
 
 /** A form finishes once: a second tap on Save does nothing, and leaving unfinished asks first. */
 export function useFormActions<Typed extends FieldValues, Parsed>({
