@@ -101,6 +101,9 @@ SELECT count_totals();
 CREATE TRIGGER total_added AFTER INSERT ON transactions REFERENCING NEW TABLE AS added
 FOR EACH STATEMENT EXECUTE FUNCTION keep_totals();
 --> statement-breakpoint
+-- A large import turns ordinary triggers off, to skip the checks of foreign keys.
+ALTER TABLE transactions ENABLE ALWAYS TRIGGER total_added;
+--> statement-breakpoint
 CREATE TRIGGER total_edited AFTER UPDATE ON transactions REFERENCING OLD TABLE AS removed NEW TABLE AS added
 FOR EACH STATEMENT EXECUTE FUNCTION keep_totals();
 --> statement-breakpoint

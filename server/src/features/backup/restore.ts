@@ -59,11 +59,16 @@ async function withoutConstraints(tx: Db, tables: string[], load: () => Promise<
     for (const name of tables)
       await tx.execute(sql`alter table ${sql.identifier(name)} ${sql.raw(state)} trigger user`);
   };
+  // Enabling all of a table's triggers makes ordinary ones of those that must fire even in a large import.
+  const { rows: alwaysOn } = await tx.execute<{ enable: string }>(sql`
+    select format('alter table %s enable always trigger %I', tgrelid::regclass, tgname) as enable
+    from pg_trigger where tgenabled = 'A' and tgrelid = any(${sql.param(tables)}::text[]::regclass[])`);
   const keys = await listForeignKeys(tx, tables);
   for (const { drop } of keys) await tx.execute(sql.raw(drop));
   await setTriggers('disable');
   await load();
   await setTriggers('enable');
+  for (const { enable } of alwaysOn) await tx.execute(sql.raw(enable));
   for (const { add } of keys) await tx.execute(sql.raw(add));
 }
 
