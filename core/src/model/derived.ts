@@ -61,7 +61,15 @@ export function kindsReferringTo(target: RowKind): LedgerKind[] {
 
 export function idsAt(row: object, places: readonly Place[]): string[] {
   const ids: string[] = [];
-  mapPlaces(row, places, (value: string | string[]) => ids.push(...[value].flat()));
+  const add = (value: unknown): void => {
+    if (Array.isArray(value)) ids.push(...(value as string[]));
+    else if (value != null) ids.push(value as string);
+  };
+  for (const { field, item } of places) {
+    const value = (row as Values)[field];
+    if (item) (value as Values[] | undefined)?.forEach((one) => add(one[item]));
+    else add(value);
+  }
   return ids;
 }
 

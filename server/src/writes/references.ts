@@ -56,6 +56,8 @@ export async function forwardReferences<K extends LedgerKind>(
       await write.put(target, revived);
       byId = await loadForwarding(write, target);
     }
+    // Copying every row is a good part of a large import. A list of tags may still have repeats to drop.
+    if (target === 'category' && [...named].every((id) => followForwarding(byId, id)?.id === id)) continue;
     for (const edit of edits)
       edit.after = mapIds(edit.after, places, (id) => followForwarding(byId, id)?.id ?? null);
   }

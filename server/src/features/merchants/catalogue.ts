@@ -34,6 +34,8 @@ export interface Catalogue {
   merchants: ReadonlyMap<string, Merchant>;
   logoFiles: ReadonlyMap<string, string>;
   credits: CreditsReply;
+  /** Builds the index of names, for which the first import would otherwise wait. */
+  prepare(): void;
   recogniserFor(ledger: LedgerPlace, sample: SampleText[]): Recogniser;
   logoUrlOf(merchantId: string): string | null;
 }
@@ -59,22 +61,21 @@ function loadCatalogue({ builtFolder, operatorFolder, warn }: Sources): Catalogu
   const builtImages = built.imageIds.map((id) => [id, path.join(builtFolder, `${id}.png`)] as const);
   const logoFiles = new Map([...builtImages, ...own.files]);
   const contents = JSON.stringify([RECOGNISER_VERSION, merchants, [...logoFiles.keys()].sort()]);
-  // A server that imports nothing never pays for the index.
   let knowledge: Knowledge | undefined;
+  const indexed = (): Knowledge =>
+    (knowledge ??= {
+      index: indexAliases(merchants),
+      regions: new Regions(built.gazetteer),
+      commonNames: new Map(Object.entries(built.commonNames)),
+    });
   return {
     version: createHash('sha1').update(contents).digest('hex'),
     isComplete,
     merchants: new Map(merchants.map((merchant) => [merchant.id, merchant])),
     logoFiles,
     credits: { credits: built.credits, sources: built.sources },
-    recogniserFor(ledger, sample) {
-      knowledge ??= {
-        index: indexAliases(merchants),
-        regions: new Regions(built.gazetteer),
-        commonNames: new Map(Object.entries(built.commonNames)),
-      };
-      return createRecogniser(knowledge, ledger, sample);
-    },
+    prepare: () => void indexed(),
+    recogniserFor: (ledger, sample) => createRecogniser(indexed(), ledger, sample),
     logoUrlOf: (id) => (logoFiles.has(id) ? logoPathOf(id) : null),
   };
 }

@@ -22,7 +22,9 @@ export const followCatalogue: Job = {
   name: 'follow-catalogue',
   cron: '* * * * *',
   async run(services) {
-    const { version, isComplete } = catalogueOf(services);
+    const catalogue = catalogueOf(services);
+    catalogue.prepare();
+    const { version, isComplete } = catalogue;
     // A typing error in the operator's list must not strip their merchants from every ledger.
     if (!isComplete) return;
     await services.db.transaction(async (tx) => {

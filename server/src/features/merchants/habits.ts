@@ -1,5 +1,5 @@
 import type { Direction } from '@cashflow/core/model/rows';
-import { and, count, eq, inArray, isNotNull, isNull, max, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { transactions } from '../transactions/tables';
 
@@ -14,33 +14,23 @@ export interface Filing {
   lastDate: string | null;
 }
 
-export function filingsIn(
+export async function filingsIn(
   { tx, ledger }: Pick<LedgerWrite, 'tx' | 'ledger'>,
   merchantKeys?: string[],
 ): Promise<Filing[]> {
-  const { merchantKey, type, categoryId, stamps, date, deletedAt, isTransfer, ledgerId } = transactions;
-  // `isChosenCategory`, in SQL.
-  const isChosen = sql`${stamps} -> 'categoryId' is not null or ${stamps} ->> '*' <> '0'`;
-  return tx
-    .select({
-      merchantKey: sql<string>`${merchantKey}`,
-      type,
-      categoryId: sql<string>`${categoryId}`,
-      all: count(),
-      chosen: sql`count(*) filter (where ${isChosen})`.mapWith(Number),
-      lastDate: max(date),
-    })
-    .from(transactions)
-    .where(
-      and(
-        eq(ledgerId, ledger.id),
-        merchantKeys ? inArray(merchantKey, merchantKeys) : isNotNull(merchantKey),
-        isNotNull(categoryId),
-        isNull(deletedAt),
-        eq(isTransfer, false),
-      ),
-    )
-    .groupBy(merchantKey, type, categoryId);
+  if (merchantKeys?.length === 0) return [];
+  // `isChosenCategory`, in SQL. Imported rows are told by their text, which is much quicker than parsing it.
+  const isChosen = sql`stamps::text <> '{"*":0}' and (stamps::text like '%"categoryId"%' or stamps ->> '*' <> '0')`;
+  const isAsked = merchantKeys ? sql`= any(${sql.param(merchantKeys)}::text[])` : sql`is not null`;
+  const { rows } = await tx.execute<{ found: Filing[] | null }>(sql`
+    select json_agg(filing) as found from (
+      select "merchantKey", type, "categoryId", count(*) as "all", count(*) filter (where ${isChosen}) as chosen,
+        max(date) as "lastDate"
+      from ${transactions}
+      where "ledgerId" = ${ledger.id} and "merchantKey" ${isAsked} and "categoryId" is not null
+        and "deletedAt" is null and not "isTransfer"
+      group by 1, 2, 3) filing`);
+  return rows[0]?.found ?? [];
 }
 
 /**

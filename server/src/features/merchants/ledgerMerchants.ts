@@ -79,7 +79,8 @@ export async function ledgerMerchants(reader: LedgerReader, onlyKeys?: string[])
   const filings = new Map<string, Filing[]>();
   for (const filing of await filingsIn(reader, onlyKeys?.flatMap(book.keysOf))) {
     const group = `${filing.type} ${book.mainKey(filing.merchantKey)}`;
-    if (inUse(filing.categoryId)) filings.set(group, [...(filings.get(group) ?? []), filing]);
+    if (!filings.has(group)) filings.set(group, []);
+    if (inUse(filing.categoryId)) filings.get(group)?.push(filing);
   }
   const habits = new Map([...filings].map(([group, own]) => [group, habitAmong(own)]));
 

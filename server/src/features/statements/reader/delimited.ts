@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { MAX_STATEMENT_ROWS } from '@cashflow/core/statements/choices';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
-import { checkCellCount, checkLineCount, checkRowCount, spansOf } from './pacing';
+import { checkCellCount, checkLineCount, checkRowCount, nextTurn, spansOf } from './pacing';
 import {
   commonest,
   headerScore,
@@ -44,9 +44,31 @@ function findDelimiter(utf8: Buffer): { delimiter: string; width: number } {
   return tries.reduce((best, next) => (next.score > best.score ? next : best));
 }
 
-export async function readDelimited(text: string): Promise<Table> {
-  const utf8 = Buffer.from(text);
-  const { delimiter, width } = findDelimiter(utf8);
+const rowTooLong = (number: number): Error =>
+  unreadable(`Row ${number} is too long, or opens a quotation mark that is never closed.`);
+
+/** Without quotation marks a line is a row, and cutting it costs the same however uneven the rows are. */
+async function splitRows(text: string, delimiter: string): Promise<TableRow[]> {
+  const rows: TableRow[] = [];
+  let [number, recordCount, cellCount, pauseAt] = [0, 0, 0, BYTES_PER_TURN];
+  for (const { 1: line = '', index } of text.matchAll(/(?!$)([^\r\n]*)(?:\r\n?|\n|$)/g)) {
+    checkLineCount(++number);
+    if (line.length > MAX_ROW_BYTES) throw rowTooLong(number);
+    if (index > pauseAt) {
+      pauseAt = index + BYTES_PER_TURN;
+      await nextTurn();
+    }
+    if (line === '') continue;
+    const record = line.split(delimiter);
+    const cells = tidyCells(record);
+    if (cells.some(Boolean)) rows.push({ number, cells });
+    checkRowCount(Math.max(rows.length - OPENING_ROWS, ++recordCount - MAX_STATEMENT_ROWS));
+    checkCellCount((cellCount += record.length));
+  }
+  return rows;
+}
+
+async function parseRows(utf8: Buffer, delimiter: string, width: number): Promise<TableRow[]> {
   const rows: TableRow[] = [];
   let [cellCount, lastRow, lastRowStart] = [0, 0, 0];
   const parser = parse({
@@ -59,8 +81,7 @@ export async function readDelimited(text: string): Promise<Table> {
     },
   });
   const rowNumber = (): number => parser.info.records + parser.info.empty_lines;
-  const tooLong = (): Error =>
-    unreadable(`Row ${rowNumber()} is too long, or opens a quotation mark that is never closed.`);
+  const tooLong = (): Error => rowTooLong(rowNumber());
 
   async function* piecesWithinLimits(): AsyncGenerator<Buffer | string> {
     // The parser takes the first row's width as the usual one, and a title would make every other row unusual.
@@ -79,5 +100,12 @@ export async function readDelimited(text: string): Promise<Table> {
   } catch (error) {
     throw error instanceof CsvError ? tooLong() : error;
   }
-  return tableOf(rows, delimiter);
+  return rows;
+}
+
+export async function readDelimited(text: string): Promise<Table> {
+  const utf8 = Buffer.from(text);
+  const { delimiter, width } = findDelimiter(utf8);
+  const rows = text.includes('"') ? parseRows(utf8, delimiter, width) : splitRows(text, delimiter);
+  return tableOf(await rows, delimiter);
 }
