@@ -191,6 +191,18 @@ it("keeps all of a row's words, from the lines below it too, and no account numb
   expect(skipped).toEqual([]);
 });
 
+it("keeps an invoice's number, and not a bank's own code", async () => {
+  const { rows } = await read(
+    lines(
+      'Date,Counter Party,Reference,Amount',
+      '2025-07-19,Acme Joinery Ltd,INV-100,1532.67',
+      '2025-07-20,Duke Studios,DESK,-120.00',
+      '2025-07-21,Lantern Bakery,7F3K9Q2XB81LM0,-4.00',
+    ),
+  );
+  expect(rows.map(({ details }) => details)).toEqual(['INV-100', 'DESK', undefined]);
+});
+
 it('leaves out the newest rows while they have no booking date, and those that any label calls pending', async () => {
   const booked = [1, 2, 3, 4, 5].map(
     (day) =>

@@ -98,10 +98,13 @@ export function textOf(cells: readonly string[], { parts, runsOn, standIns, rema
   return text || bareText(cells[standIns.find((index) => isWording(cellAt(cells, index))) ?? -1] ?? '');
 }
 
-/** The texts that hold words, once each, without those that `known` already has. */
+/** A reference as a person writes it, such as "INV-100". A bank's own codes are longer, or run together. */
+const WRITTEN_REFERENCE = /^\p{L}{2,8}[-/#]?\d{1,6}([-/]\d{1,6})?$/u;
+
+/** The texts that hold words or a reference, once each, without those that `known` already has. */
 export function detailsOf(texts: readonly string[], known: string): string | undefined {
   const fresh = texts
-    .filter((text) => text && isWording(text))
+    .filter((text) => text && (isWording(text) || WRITTEN_REFERENCE.test(text)))
     .map(bareText)
     .filter((text) => !known.includes(text));
   return fresh.length > 0 ? [...new Set(fresh)].join(' · ') : undefined;
