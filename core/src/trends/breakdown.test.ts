@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { moversOf, sharesOf } from './breakdown';
+import { moversOf, breakdownOf } from './breakdown';
 import { flowGraphOf } from './flow';
 import { anyTransactions, recount, spend, sumOf } from './testing/recount';
 
@@ -10,14 +10,14 @@ const spent = (amounts: Record<string, number>) =>
 describe('shares', () => {
   it('rank the categories, Uncategorised included', () => {
     const totals = [...spent({ food: 100 }), ...recount([spend('2025-01-01', 200, null)])];
-    expect(sharesOf(totals, 'expense')).toMatchObject([
+    expect(breakdownOf(totals, 'expense')).toMatchObject([
       { categoryId: null, percent: 67 },
       { categoryId: 'food', percent: 33 },
     ]);
   });
 
   it('list a category that refunds took below zero last, without a percentage', () => {
-    expect(sharesOf(spent({ shoes: -189, food: 300 }), 'expense')).toMatchObject([
+    expect(breakdownOf(spent({ shoes: -189, food: 300 }), 'expense')).toMatchObject([
       { categoryId: 'food', percent: 100 },
       { categoryId: 'shoes', amountMinor: -189, percent: null },
     ]);
@@ -26,7 +26,7 @@ describe('shares', () => {
   it('add up to 100, each within a point of its true share', () => {
     fc.assert(
       fc.property(anyTransactions, (transactions) => {
-        const shares = sharesOf(recount(transactions), 'expense');
+        const shares = breakdownOf(recount(transactions), 'expense');
         expect(sumOf(shares)).toBe(sumOf(transactions.filter(({ type }) => type === 'expense')));
         expect(shares.reduce((sum, { percent }) => sum + percent, 0)).toBe(shares.length > 0 ? 100 : 0);
         for (const { percent, amountMinor } of shares) {

@@ -36,7 +36,7 @@ function wholePercentages(amounts: readonly number[]): number[] {
 }
 
 /** The categories with transactions of one type, largest first. */
-export function sharesOf(totals: Totals, type: Direction): CategoryShare[] {
+export function breakdownOf(totals: Totals, type: Direction): CategoryShare[] {
   const rows = categoriesIn(totals, type)
     .map((categoryId) => ({ categoryId, ...tallyOf(totals, { type, categoryId }) }))
     .filter(({ count }) => count > 0)

@@ -1,6 +1,6 @@
 import type { Direction } from '../model/rows';
 import { cashflowOf, type CategoryTotal } from '../transactions/totals';
-import { sharesOf } from './breakdown';
+import { breakdownOf } from './breakdown';
 
 export type Stream = { amountMinor: number } & (
   | { kind: 'category'; type: Direction; categoryId: string | null }
@@ -23,13 +23,13 @@ const sumOf = (streams: readonly Stream[]): number =>
 function streamsOf(totals: readonly CategoryTotal[], type: Direction, most: number): Stream[] {
   const other = type === 'income' ? 'expense' : 'income';
   const streams = [
-    ...sharesOf(totals, type).map(({ categoryId, amountMinor }): Stream => ({
+    ...breakdownOf(totals, type).map(({ categoryId, amountMinor }): Stream => ({
       kind: 'category',
       type,
       categoryId,
       amountMinor,
     })),
-    ...sharesOf(totals, other).map(({ categoryId, amountMinor }): Stream => ({
+    ...breakdownOf(totals, other).map(({ categoryId, amountMinor }): Stream => ({
       kind: 'refunded',
       type: other,
       categoryId,

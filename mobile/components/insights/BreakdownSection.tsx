@@ -1,5 +1,5 @@
 import { countOf } from '@cashflow/core/text/plural';
-import { sharesOf, type CategoryShare } from '@cashflow/core/trends/breakdown';
+import { breakdownOf, type CategoryShare } from '@cashflow/core/trends/breakdown';
 import { totalsOf } from '@cashflow/core/trends/overview';
 import { tallyOf } from '@cashflow/core/trends/points';
 import { Fragment, useState, type ReactNode } from 'react';
@@ -26,7 +26,7 @@ const FIRST_ROWS = 6;
 export function BreakdownSection(props: TypedSectionProps): ReactNode {
   const { overview, type } = props;
   const [showsAll, setShowsAll] = useState(false);
-  const shares = sharesOf(totalsOf(overview.totals.whole), type);
+  const shares = breakdownOf(totalsOf(overview.totals.whole), type);
   const slices = shares.filter(({ percent }) => percent !== null);
   const hasDonut = slices.length > 0 && !hasLargeText();
   const shown = showsAll || shares.length <= FIRST_ROWS + 2 ? shares : shares.slice(0, FIRST_ROWS);

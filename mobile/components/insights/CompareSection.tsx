@@ -1,5 +1,5 @@
 import type { Direction } from '@cashflow/core/model/rows';
-import { sharesOf } from '@cashflow/core/trends/breakdown';
+import { breakdownOf } from '@cashflow/core/trends/breakdown';
 import { trendOf } from '@cashflow/core/trends/points';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Chart } from '@/components/charts/Chart';
@@ -21,7 +21,7 @@ export function CompareSection({ ledger, overview, type }: TypedSectionProps): R
 
   const { ranked, compared, model } = useMemo(() => {
     const { totals, timeline, trendGrain } = overview;
-    const ranked = sharesOf(
+    const ranked = breakdownOf(
       totals.trend.flatMap((bucket) => bucket.totals),
       type,
     ).map(({ categoryId }) => categoryId);
