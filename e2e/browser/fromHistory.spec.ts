@@ -81,6 +81,7 @@ test('Insights says why December was dear, and each cause opens its transactions
   await expect(page.getByText('€1,097.84 more than December 2024')).toBeVisible();
   await button(page, /Market.*More purchases: 5 against 2.*\+€297.84/).click();
   await expect(page.getByRole('status', { name: 'Total' })).toContainText('€517.48');
+  await expect(button(page, 'Remove filter Market')).toBeVisible();
 });
 
 test.describe('with its service worker', () => {

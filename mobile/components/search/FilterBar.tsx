@@ -10,6 +10,7 @@ import { SPACE } from '@/lib/theme/tokens';
 import { FilterSheet } from './FilterSheet';
 import { activeFilters } from './filterWords';
 import { MonthStrip } from './MonthStrip';
+import { useFilterMerchantName } from './useFilterMerchantName';
 
 export interface FilterProps {
   ledger: Ledger;
@@ -21,7 +22,8 @@ export interface FilterProps {
 export const FilterBar = memo(function FilterBar(props: FilterProps): ReactNode {
   const { ledger, filter, onChange } = props;
   const [open, setOpen] = useState(false);
-  const active = activeFilters(filter, ledger, useBook(ledger.id), useToday(ledger));
+  const merchantName = useFilterMerchantName(ledger.id, filter);
+  const active = activeFilters(filter, ledger, useBook(ledger.id), useToday(ledger), merchantName);
   return (
     <View style={styles.bar}>
       <View style={styles.line}>

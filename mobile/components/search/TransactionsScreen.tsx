@@ -22,6 +22,7 @@ import { filterFromParams, NO_FILTER, paramsFromFilter } from '@/lib/transaction
 import { FilterBar } from './FilterBar';
 import { reportConditions } from './filterWords';
 import { MatchingTotal } from './MatchingTotal';
+import { useFilterMerchantName } from './useFilterMerchantName';
 import { useSearchEverywhere } from './useSearchEverywhere';
 
 const REACHES = [
@@ -79,7 +80,8 @@ export function TransactionsScreen(): ReactNode {
 
   const today = useToday(ledger);
   const { share } = useShareReport(ledger);
-  const shareList = (): void => share(filter, reportConditions(filter, ledger, book, today));
+  const merchantName = useFilterMerchantName(ledger.id, filter);
+  const shareList = (): void => share(filter, reportConditions(filter, ledger, book, today, merchantName));
 
   const selecting = writable && !everywhere && selection.ids !== null;
   const idle = !selecting && !everywhere;

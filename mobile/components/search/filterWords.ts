@@ -27,6 +27,7 @@ export function activeFilters(
   ledger: Ledger,
   book: LedgerBook,
   today: CalendarDate,
+  merchantName: string | null,
 ): { label: string; without: TransactionFilter }[] {
   const { type, status, categoryId, tagId, accountId, merchantKey, createdBy } = filter;
   const parts: [string | undefined, TransactionFilter][] = [
@@ -35,7 +36,7 @@ export function activeFilters(
       { categoryId: undefined },
     ],
     [tagId && `#${book.tagsById.get(tagId)?.name}`, { tagId: undefined }],
-    [merchantKey === null ? 'No merchant' : merchantKey && 'One merchant', { merchantKey: undefined }],
+    [merchantKey === null ? 'No merchant' : merchantKey && (merchantName ?? 'One merchant'), { merchantKey: undefined }],
     [book.rows.account.find(({ id }) => id === accountId)?.name, { accountId: undefined }],
     [createdBy && `Added by ${memberName(ledger, createdBy)}`, { createdBy: undefined }],
     [datesLabel(filter, today), { from: undefined, to: undefined }],
@@ -51,8 +52,9 @@ export function reportConditions(
   ledger: Ledger,
   book: LedgerBook,
   today: CalendarDate,
+  merchantName: string | null,
 ): string[] {
-  const labels = activeFilters({ ...filter, from: undefined, to: undefined }, ledger, book, today).map(
+  const labels = activeFilters({ ...filter, from: undefined, to: undefined }, ledger, book, today, merchantName).map(
     ({ label }) => label,
   );
   return filter.search ? [...labels, `Search for "${filter.search}"`] : labels;
