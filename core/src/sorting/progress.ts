@@ -4,7 +4,7 @@ import type { CategoryTotal } from '../transactions/totals';
 export interface SortingProgress {
   uncategorisedMinor: number;
   count: number;
-  /** Rounded up, so that it reads 0 only when nothing is left. */
+  /** It reads 0 only when nothing is left. */
   uncategorisedPercent: number;
 }
 
@@ -13,6 +13,6 @@ export function sortingProgress(totals: readonly CategoryTotal[], type: Directio
   const { amountMinor = 0, count = 0 } = ofType.find(({ categoryId }) => categoryId === null) ?? {};
   const all = ofType.reduce((sum, total) => sum + total.amountMinor, 0);
   const uncategorisedPercent =
-    amountMinor > 0 ? Math.ceil((100 * amountMinor) / Math.max(all, amountMinor)) : 0;
+    amountMinor > 0 ? Math.max(1, Math.round((100 * amountMinor) / Math.max(all, amountMinor))) : 0;
   return { uncategorisedMinor: amountMinor, count, uncategorisedPercent };
 }

@@ -89,6 +89,14 @@ it('never reads as all sorted while anything is left', () => {
   expect(sortingProgress([], 'expense').uncategorisedPercent).toBe(0);
 });
 
+it('gives the nearest percentage of what is uncategorised', () => {
+  const totals = [
+    { categoryId: 'a', type: 'expense', amountMinor: 9_790, count: 9 },
+    { categoryId: null, type: 'expense', amountMinor: 210, count: 1 },
+  ] as const;
+  expect(sortingProgress(totals, 'expense').uncategorisedPercent).toBe(2);
+});
+
 it('takes initials from the words that matter', () => {
   expect(['The Corner Deli Ltd', "Żabka's", '🍕'].map(initialsOf)).toEqual(['CD', 'Ż', '🍕']);
 });
