@@ -51,10 +51,10 @@ export function SuggestionRow({
   const periods = lookBackOver(ranges, spending, { cycle, limitMinor, bills });
   const held = periods.filter((period) => !isOver(period)).length;
   const opening =
-    openingMinor > 0 ? `, and starts with ${moneyLabel(openingMinor, currency)} to catch up` : '';
+    openingMinor > 0 ? `, and starts with ${moneyLabel(openingMinor, currency)} extra to catch up` : '';
   const saving =
     bills.length > 0
-      ? ` It rolls over, to put ${moneyLabel(shareOfBills(bills, cycle), currency)} by for ${billsLabel(bills)}${opening}.`
+      ? ` It rolls over, to put by ${moneyLabel(shareOfBills(bills, cycle), currency)} a ${periodNoun(cycle)} for ${billsLabel(bills)}${opening}.`
       : '';
   return (
     <View style={styles.row}>

@@ -3,6 +3,7 @@ import type { Direction } from '@cashflow/core/model/rows';
 import { merchantsMatching } from '@cashflow/core/merchants/suggestions';
 import { countOf } from '@cashflow/core/text/plural';
 import { rangeOfChoice } from '@cashflow/core/trends/periods';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { PeriodChips, PeriodStepper } from '@/components/insights/PeriodPicker';
 import { usePeriodChoice } from '@/components/insights/usePeriodChoice';
@@ -14,6 +15,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Empty, Failure } from '@/components/ui/States';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
+import { useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { rankedMerchants } from '@/lib/db/merchantQueries';
 import { wholeSpan } from '@/lib/db/trendQueries';
@@ -30,6 +32,7 @@ export function MerchantRanking({
   children,
 }: MerchantsViewProps & { type: Direction }): ReactNode {
   const today = useToday(ledger);
+  const writable = useReadOnlyReason(ledger) === null;
   const [choice, setChoice] = usePeriodChoice(ledger);
   const rhythm = rhythmOf(ledger);
   const [search, setSearch] = useState('');
@@ -55,6 +58,7 @@ export function MerchantRanking({
         icon="storefront-outline"
         title="No merchants in this period"
         message="Import a statement, or name the merchant when you add a transaction."
+        action={writable ? { label: 'Import a statement', onPress: () => router.push('/import') } : undefined}
       />
     );
   }

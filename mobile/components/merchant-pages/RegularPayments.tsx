@@ -55,7 +55,10 @@ function YearlyCost({ ledger, payments }: { ledger: Ledger; payments: MerchantPa
       <View role="group" aria-label="Yearly cost" style={styles.words}>
         <HeroMoney align="center" amountMinor={yearlyMinor} currency={ledger.currency} />
         <Text variant="caption" tone="muted" align="center">
-          A year for {countOf(payments.length, 'regular payment')}, or {about(monthlyMinor)} a month
+          a year, in {countOf(payments.length, 'regular payment')}
+        </Text>
+        <Text variant="caption" tone="muted" align="center">
+          About {about(monthlyMinor)} a month
         </Text>
         {rises > 0 && (
           <Text variant="label" tone="warning" align="center">

@@ -36,7 +36,10 @@ export function activeFilters(
       { categoryId: undefined },
     ],
     [tagId && `#${book.tagsById.get(tagId)?.name}`, { tagId: undefined }],
-    [merchantKey === null ? 'No merchant' : merchantKey && (merchantName ?? 'One merchant'), { merchantKey: undefined }],
+    [
+      merchantKey === null ? 'No merchant' : merchantKey && (merchantName ?? 'One merchant'),
+      { merchantKey: undefined },
+    ],
     [book.rows.account.find(({ id }) => id === accountId)?.name, { accountId: undefined }],
     [createdBy && `Added by ${memberName(ledger, createdBy)}`, { createdBy: undefined }],
     [datesLabel(filter, today), { from: undefined, to: undefined }],
@@ -54,8 +57,12 @@ export function reportConditions(
   today: CalendarDate,
   merchantName: string | null,
 ): string[] {
-  const labels = activeFilters({ ...filter, from: undefined, to: undefined }, ledger, book, today, merchantName).map(
-    ({ label }) => label,
-  );
+  const labels = activeFilters(
+    { ...filter, from: undefined, to: undefined },
+    ledger,
+    book,
+    today,
+    merchantName,
+  ).map(({ label }) => label);
   return filter.search ? [...labels, `Search for "${filter.search}"`] : labels;
 }

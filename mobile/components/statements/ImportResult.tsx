@@ -34,10 +34,10 @@ export function ImportResult({ ledger, fileName, result, range, onClose }: Props
     !waitsForAll &&
       toJoin > 0 &&
       `The review tray asks about ${toJoin.toLocaleString()} that you may have typed.`,
-    added > 0 && joined > 0 && `Joined with what you typed: ${joined.toLocaleString()}.`,
-    duplicates > joined && `Already in this ledger: ${(duplicates - joined).toLocaleString()}.`,
-    transfers > 0 && `Transfers, kept out of the totals: ${transfers.toLocaleString()}.`,
-    refunds > 0 && `Refunds, taken off their categories: ${refunds.toLocaleString()}.`,
+    added > 0 && joined > 0 && `${countOf(joined, 'more was', 'more were')} joined with what you typed.`,
+    duplicates > joined && `${countOf(duplicates - joined, 'was', 'were')} already in this ledger.`,
+    transfers > 0 && `${countOf(transfers, 'transfer is', 'transfers are')} kept out of the totals.`,
+    refunds > 0 && `${countOf(refunds, 'refund lowers its category', 'refunds lower their categories')}.`,
   ];
   const onlyJoined =
     joined > 0 ? `${countOf(joined, 'transaction')} joined with yours` : 'Nothing new to add';

@@ -15,11 +15,12 @@ interface Props {
   onChange: (account: AccountFields) => void;
 }
 
+/** Among several accounts the usual kind goes unsaid, since it includes cash. */
 function factsOf({ name, kind, isNew, rowCount }: PreviewAccount, isOnly: boolean): string {
   const label = ACCOUNT_KIND_LABELS[kind];
   const facts = [
     isNew ? 'New account' : 'Your account',
-    label !== name && label,
+    label !== name && (isOnly || kind !== 'depository') && label,
     !isOnly && countOf(rowCount, 'row'),
   ];
   return facts.filter(Boolean).join(' · ');
