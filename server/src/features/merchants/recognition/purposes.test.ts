@@ -13,6 +13,11 @@ describe('an unknown shop', () => {
     ['Padaria Estrela Azul', 'bakery'],
     ['TIERARZT DR. KORN', 'vet'],
     ['GOLDEN LOTUS RESTAU', 'restaurant'],
+    ['THE OLLERTON HOTE', 'lodging'],
+    ['OLLERTON MINI MAR', 'groceries'],
+    ['OLLERTONRESTAURAN', 'restaurant'],
+    ['SP OLLERTON', 'shopping'],
+    ['OLLERTON MAIL SERVICES', null],
     ['OLLERTON PET INSURANCE', 'insurance'],
     ['OLLERTON HOTEL CAR PARK', 'parking'],
     ['OLLERTON BOROUGH COUNCIL', 'council_tax'],
@@ -23,6 +28,17 @@ describe('an unknown shop', () => {
     ['OLLERTON MARKET STREET', null],
     ['OLLERTON STATION', null],
   ])('%j is for %s', (text, purpose) => expect(recognise(text)).toMatchObject({ merchant: null, purpose }));
+
+  it('is read without its town, in Colorado too', () => {
+    const inStates = recogniserOf(catalogue, 'USD');
+    const texts = ['OLLERTON DENVER CO', 'OLLERTON NEW YORK NY', 'OLLERTON BISCUIT CO'];
+    expect(texts.map((text) => inStates(text).written?.name)).toEqual([
+      'Ollerton',
+      'Ollerton',
+      'Ollerton Biscuit',
+    ]);
+    expect(inStates('BUFFALO WILD WNGS CENTENNIAL CO').merchant?.id).toBe('buffalo-wild-wings');
+  });
 
   it('means what its word means in the ledger’s country', () => {
     expect(recognise('OLLERTON INN').purpose).toBe('bar');

@@ -14,7 +14,7 @@ import type { Regions } from './regions';
 import type { Scene, Sighting } from './sightings';
 import type { Written } from './spellings';
 import { tidyName } from './tidyName';
-import { likelyTrade, purposeInMemo, sureTrade } from './trades';
+import { likelyTrade, mangledTrade, purposeInMemo, sureTrade } from './trades';
 import { FUEL_WORDS } from './vocabulary';
 import { nameWords, wordsOf } from './words';
 import { namesShop, unwrap, type Unwrapped } from './wrapping';
@@ -43,8 +43,10 @@ export interface Seller {
   isGuess: boolean;
 }
 
-/** Toast's tills stand only in places to eat. */
-const RESTAURANT_TILL = /^tst\b/i;
+/** The tills of Toast, SpotOn, PAR and Cake stand only in places to eat. */
+const RESTAURANT_TILL = /^(?:tst\b|(?:spo|par|cke) ?\*)/i;
+/** Shopify's sellers mostly send goods. */
+const WEB_SHOP = /^sp(?:\+aff)?[ *]/i;
 const TOP_UP = /\b(?:transfer|top ?up|cash ?out|add cash)\b/i;
 /** Firms that collect card payments and debits in their own name, and leave the shop's to the details. */
 const COLLECTOR =
@@ -105,7 +107,9 @@ export function readSeller({ index, regions, commonNames }: Knowledge, home: Hom
     commonNames.get(named.join('').replace(/^the/, '')) ??
     (RESTAURANT_TILL.test(unwrapped.processor ?? '') ? 'restaurant' : undefined) ??
     likelyTrade(named, region.countries) ??
-    (named.length > 0 ? sureTrade(words, region.countries) : undefined);
+    (named.length > 0 ? sureTrade(words, region.countries) : undefined) ??
+    mangledTrade(named) ??
+    (WEB_SHOP.test(unwrapped.processor ?? '') ? 'shopping' : undefined);
   return { merchant: null, written, purpose: guess ?? null, isGuess: sure === undefined };
 }
 

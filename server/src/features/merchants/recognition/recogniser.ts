@@ -11,7 +11,7 @@ import { studyHome, type LedgerPlace } from './studyHome';
 import { isSign, levelText, wordsOf } from './words';
 
 /** Raise this when a change to these files should reach the transactions that are already stored. */
-export const RECOGNISER_VERSION = 4;
+export const RECOGNISER_VERSION = 5;
 
 const MEMO_SIZE = 20_000;
 /** The merchant comes early in a text; what follows is references. */
@@ -118,11 +118,12 @@ export function createRecogniser(
     const [text, details] = linesOf(line.bankText);
     return recognitions(`${line.type} ${line.bankCode ?? ''} ${text}\n${details}`, () => {
       const seller = details ? withDetails(sellerOf(text), text, details, sellerOf) : sellerOf(text);
-      return recognise(
-        { ...seller, written: seller.written && joined(seller.written) },
-        [text, details],
-        line,
-      );
+      const written = seller.written && joined(seller.written);
+      // The fuller spelling of a cut-off name may say its trade.
+      const isRespelt = written && !seller.merchant && written.name !== seller.written?.name;
+      const fuller = isRespelt && !seller.purpose ? sellerOf(written.name) : undefined;
+      const purpose = fuller && !fuller.merchant ? fuller.purpose : seller.purpose;
+      return recognise({ ...seller, written, purpose }, [text, details], line);
     });
   };
 }

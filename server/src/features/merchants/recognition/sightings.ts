@@ -110,6 +110,21 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
   return rivals.every(({ merchant }) => merchant === rivals[0]!.merchant) ? rivals.find(reaches) : undefined;
 }
 
+/** The one name that `start` begins and `word` ends without its vowels: "BUFFALO WILD WNGS". */
+function abbreviatedAlias(scene: Scene, start: string, word: string): Alias | undefined {
+  if (start.length < SHORTEST_STUMP || word.length < 3 || /[aeiou]/.test(word.slice(1))) return undefined;
+  const [key, rival] = keysBeginning(scene.index.sortedKeys, start + word[0]).filter((whole) =>
+    whole
+      .slice(start.length + 1)
+      .replace(/[aeiou]/g, '')
+      .startsWith(word.slice(1)),
+  );
+  if (key === undefined || rival !== undefined) return undefined;
+  return aliasesWithKey(scene, key).find(
+    ({ strictness, lastWordAt }) => lastWordAt === start.length && strictness !== 'qualified',
+  );
+}
+
 /** Every alias that begins at `start`, longest first. */
 export function sightingsAt(scene: Scene, start: number): Sighting[] {
   const sightings: Sighting[] = [];
@@ -121,6 +136,8 @@ export function sightingsAt(scene: Scene, start: number): Sighting[] {
     key += word;
     const canGrow = someKeyBegins(scene.index.sortedKeys, key);
     const wholes = canGrow ? aliasesWithKey(scene, key, end - start) : pluralAliases(scene, key);
+    const abbreviated = canGrow ? undefined : abbreviatedAlias(scene, key.slice(0, lengthBefore), word);
+    if (abbreviated) wholes.push(abbreviated);
     sightings.unshift(...wholes.map((alias) => ({ alias, end, isPartial: false })));
     if (wholes.length === 0) {
       const part = (canGrow ? stumpAlias(scene, key) : undefined) ?? gluedAlias(scene, key, lengthBefore);

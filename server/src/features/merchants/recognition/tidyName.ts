@@ -28,6 +28,7 @@ const SMALL_WORDS = wordSet(
 /** A name shorter than this fits every bank's field, so it was not cut off. */
 export const SHORTEST_FIELD = 13;
 const LONGEST_TOWN = 3;
+const TOWN_PREFIXES = wordSet('new north south east west');
 /** The first half of a British postcode. */
 const POSTCODE = /^[a-z]{1,2}\d[a-z\d]?$/;
 /** Words that banks often cut off, and that are known by their first six letters. */
@@ -62,9 +63,10 @@ function withoutPlace(words: string[], setting: Setting): string[] {
     return drops;
   };
   const { countries } = setting.region;
-  // A final "CO" is more often a company than Colorado.
+  // A final "CO" is a company, unless it follows a town.
   const isState = (word: string): boolean =>
-    word !== 'co' && (COUNTRY_OF_STATE.get(word) ?? []).some((country) => countries.includes(country));
+    (COUNTRY_OF_STATE.get(word) ?? []).some((country) => countries.includes(country)) &&
+    (word !== 'co' || (!anyTradeOfWord(plain(kept.at(-2))) && !!withoutTown(kept.slice(0, -1), setting)));
   const hasState = kept.length > 2 && dropLast(isState);
   if (!hasState) dropLast((word) => COUNTRY_CODES.has(word));
   const isPlaced =
@@ -73,8 +75,12 @@ function withoutPlace(words: string[], setting: Setting): string[] {
 
   const named = withoutTown(kept, setting);
   // A branch may have its town twice: "SUSHI HUB SYDNEY SYDNEY".
-  if (named)
-    return plain(named.at(-1)) === plain(kept.at(-1)) && named.length > 1 ? named.slice(0, -1) : named;
+  if (named) {
+    const last = plain(named.at(-1));
+    // The list of towns has York and Eastham, but not New York or North Eastham.
+    const isOfTown = last === plain(kept.at(-1)) || (hasState && TOWN_PREFIXES.has(last));
+    return isOfTown && named.length > 1 ? named.slice(0, -1) : named;
+  }
   if (!isPlaced) return kept;
   const hasTwoWords = CITY_ENDS.has(plain(kept.at(-1))) || CITY_STARTS.has(plain(kept.at(-2)));
   return kept.slice(0, Math.max(1, kept.length - (hasTwoWords ? 2 : 1)));

@@ -7,12 +7,29 @@ const LONGEST_PHRASE = 3;
 const SHORTEST_PART = 3;
 /** A word that a bank cut off is known by this many letters: "RESTAU", "DRYCLE". */
 const SHORTEST_STUMP = 6;
+/** Fewer will do at the end of a name of this many letters, if little is missing: "THE INVERNESS HOTE". */
+const SHORTEST_CUT_NAME = 12;
+/** Four letters of a word may lack one more, and five may lack two. */
+const isNearlyWhole = (kept: number, missing: number): boolean => kept >= Math.max(4, 3 + missing);
+/** A trade this long is still itself inside a longer word: "BRICKHOUSERESTAURA". */
+const SHORTEST_GLUED = 7;
+/** Words of their own, though they begin a trade's. */
+const NOT_STUMPS = wordSet(`
+  amend backpack baker barb base bent bile brewer brood carve cater chick chill cider cloth coach compute dine done
+  eater electric flora grin karat linger march mark mascot match metro metropolitan muffle muse optic organ parka
+  past paste plum post power prime roster services smooth solicit spat spend student surge whisk
+  india korea
+`);
 /** These decide wherever they stand in a name: "Pet insurance", "Cinema parking". */
 const DECISIVE: ReadonlySet<Purpose> = new Set(['insurance', 'parking', 'vet', 'mortgage', 'car_hire']);
 
 interface Part {
   letters: string;
   purpose: Purpose;
+}
+
+function noteStump(stumps: Map<string, Purpose | null>, stump: string, purpose: Purpose): void {
+  stumps.set(stump, stumps.has(stump) && stumps.get(stump) !== purpose ? null : purpose);
 }
 
 class Lexicon {
@@ -23,6 +40,9 @@ class Lexicon {
   private readonly phraseStarts = new Set<string>();
   /** Null where words of two purposes share the stump. */
   private readonly stumps = new Map<string, Purpose | null>();
+
+  /** The words, and phrases run together, that the last two letters or so may be missing from. */
+  private readonly nearlyWhole = new Map<string, Purpose | null>();
 
   constructor(lists: Partial<Record<Purpose, string>>) {
     for (const [purpose, list] of Object.entries(lists) as [Purpose, string][]) {
@@ -37,11 +57,15 @@ class Lexicon {
     if (entry.startsWith('-')) file(this.endings, letters.slice(-SHORTEST_PART));
     else if (entry.endsWith('-')) file(this.stems, letters.slice(0, SHORTEST_PART));
     else this.entries.set(entry, purpose);
-    if (entry.includes('_')) return void this.phraseStarts.add(entry.split('_')[0]!);
-    for (let length = SHORTEST_STUMP; length < letters.length; length++) {
-      const stump = letters.slice(0, length);
-      this.stumps.set(stump, this.stumps.has(stump) && this.stumps.get(stump) !== purpose ? null : purpose);
+    const run = letters.replaceAll('_', '');
+    for (const missing of [0, 1, 2]) {
+      const stump = run.slice(0, run.length - missing);
+      if (isNearlyWhole(stump.length, missing) && !NOT_STUMPS.has(stump) && !SITES.has(stump))
+        noteStump(this.nearlyWhole, stump, purpose);
     }
+    if (entry.includes('_')) return void this.phraseStarts.add(entry.split('_')[0]!);
+    for (let length = SHORTEST_STUMP; length < letters.length; length++)
+      noteStump(this.stumps, letters.slice(0, length), purpose);
   }
 
   private whole(text: string): Purpose | undefined {
@@ -68,6 +92,21 @@ class Lexicon {
   ofStump(word: string): Purpose | undefined {
     // "Station" is a word of its own, not the start of "stationery".
     return SITES.has(word) ? undefined : (this.stumps.get(word) ?? undefined);
+  }
+
+  /** The trade whose last letters were cut from the end of a name. */
+  ofCutEnd(name: string[]): Purpose | undefined {
+    if (name.length < 2 || name.join('').length < SHORTEST_CUT_NAME) return undefined;
+    return this.nearlyWhole.get(name.slice(-2).join('')) ?? this.nearlyWhole.get(name.at(-1)!) ?? undefined;
+  }
+
+  /** The trade that a run of words ends with, as in a web address. */
+  ofGlued(word: string): Purpose | undefined {
+    for (let start = 0; start <= word.length - SHORTEST_GLUED; start += start === 0 ? SHORTEST_PART : 1) {
+      const purpose = this.nearlyWhole.get(word.slice(start));
+      if (purpose) return purpose;
+    }
+    return undefined;
   }
 
   /** The purposes that the words name, in order, taking the longest phrase at each place. */
@@ -112,6 +151,11 @@ export function sureTrade(words: string[], countries: readonly string[]): Purpos
 /** What a name hints at when no word of it is sure: a trade that was cut off, or a loose word. */
 export function likelyTrade(name: string[], countries: readonly string[]): Purpose | undefined {
   return best(loose, unsigned(name), countries) ?? (name.length > 1 ? sure.ofStump(name.at(-1)!) : undefined);
+}
+
+/** The last resort: a trade that lost its last letters, or that was run into another word. */
+export function mangledTrade(name: string[]): Purpose | undefined {
+  return sure.ofCutEnd(name) ?? loose.ofCutEnd(name) ?? name.map((word) => sure.ofGlued(word)).find(Boolean);
 }
 
 export function purposeInMemo(words: string[]): Purpose | undefined {
