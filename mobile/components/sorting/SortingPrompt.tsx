@@ -30,7 +30,7 @@ interface Props {
   above?: number;
 }
 
-/** Says how much is uncategorised, and leads to sorting it. */
+/** Says how much is uncategorised, and leads to sorting it. It says "all time", as it stands under one month's figures. */
 export function SortingPrompt({ ledger, above = 0 }: Props): ReactNode {
   const writable = useReadOnlyReason(ledger) === null;
   const { data } = useLedgerQuery(ledger.id, ['mostToSort', above], (scope) => mostToSort(scope, above), {
@@ -45,7 +45,7 @@ export function SortingPrompt({ ledger, above = 0 }: Props): ReactNode {
       <Row
         icon="shape-plus"
         title={`${data.uncategorisedPercent}% of ${SIDE_NAMES[data.type]} is uncategorised`}
-        subtitle={`Sort ${amount} by merchant`}
+        subtitle={`${amount} over all time. Sort it by merchant`}
         onPress={() => router.push('/sort')}
       />
     </Group>
