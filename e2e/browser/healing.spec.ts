@@ -30,18 +30,21 @@ test('what two devices typed after a backup is back after its restore, on the se
   for (const device of devices) await expect(homeFigure(device, 'Expense')).toContainText('€33.00');
 
   await restore();
-  for (const device of devices) {
-    await wake(device);
-    // The first to notice puts back both, which leaves the second nothing to say.
-    await expect(page.getByText('This device put back 2 transactions.')).toBeVisible({ timeout: 45_000 });
-  }
+  for (const device of devices) await wake(device);
+  // Whichever notices first puts back both, which leaves the other nothing to say.
+  const healer = await Promise.any(
+    devices.map(async (device) => {
+      await device.getByText('This device put back 2 transactions.').waitFor({ timeout: 45_000 });
+      return device;
+    }),
+  );
   expect((await user.rows(ledger.id, 'transaction')).map(({ amountMinor }) => amountMinor).sort()).toEqual([
     1100, 2200,
   ]);
   await user.addTransaction(ledger.id, { amountMinor: 100 });
   for (const device of devices) await expect(homeFigure(device, 'Expense')).toContainText('€34.00');
-  await button(page, 'OK').click();
-  await expect(page.getByText('This device put back')).toBeHidden();
+  await button(healer, 'OK').click();
+  await expect(healer.getByText('This device put back')).toBeHidden();
 });
 
 test('a device that the server does not know keeps its copy and uploads it, and a deleted account erases it', async ({

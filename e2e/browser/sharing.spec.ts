@@ -120,7 +120,7 @@ test('an invite reaches an open app, and a transaction begun in a ledger that is
   await owner.delete(`/ledgers/${flat.id}/members/${user.id}`);
   await expect(page.getByText('Flat is no longer available')).toBeVisible();
   await button(page, 'Save').click();
-  await button(page, 'Ledger, Flat').click();
+  await button(page, /^Ledger, Flat/).click();
   await radio(page, /^Home/).click();
   await button(page, 'Save').click();
   await expect.poll(() => user.rows(ledger.id, 'transaction')).toMatchObject([{ amountMinor: 900 }]);

@@ -68,7 +68,8 @@ test('an unclear file is asked about, corrected, imported once and undone', asyn
     expect.objectContaining({
       date: '2024-04-03',
       type: 'expense',
-      bankText: 'Bakery',
+      merchantName: 'Bakery',
+      bankText: 'Bakery\n1 High Street',
       accountId: expect.any(String),
     }),
   );

@@ -65,7 +65,7 @@ function SampleRows({ rows, currency }: { rows: SampleRow[]; currency: string })
       )}
       {rows.map(({ row, date, text, amountMinor }) => (
         <View key={row} style={styles.row}>
-          <Text variant="caption" tone="muted" numberOfLines={1} style={styles.words}>
+          <Text variant="caption" tone="muted" style={styles.words}>
             {[dateLabel(date), text].filter(Boolean).join(' · ')}
           </Text>
           <Money signed tone="sign" variant="caption" currency={currency} amountMinor={amountMinor} />
