@@ -91,6 +91,7 @@ export const FOLDER_ORDER = [
   'mobile/hooks',
 
   'mobile/components/ui',
+  'mobile/components/forms',
   'mobile/components/charts',
   'mobile/components/invites',
   'mobile/components/logos',

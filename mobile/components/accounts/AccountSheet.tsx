@@ -4,7 +4,7 @@ import { sameName } from '@cashflow/core/text/fold';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { TextRow } from '@/components/ui/form/TextField';
+import { TextRow } from '@/components/forms/TextField';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';

@@ -6,9 +6,9 @@ import { standingDate, type BudgetTimeline } from '@cashflow/core/budgets/timeli
 import { laterOf, plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';
 import { useRef, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { DateRow } from '@/components/ui/form/DateField';
-import { PickerRow } from '@/components/ui/form/PickerField';
-import { TextField } from '@/components/ui/form/TextField';
+import { DateRow } from '@/components/forms/DateField';
+import { PickerRow } from '@/components/forms/PickerField';
+import { TextField } from '@/components/forms/TextField';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { useBudgets } from '@/hooks/useBudgets';

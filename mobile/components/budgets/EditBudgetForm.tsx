@@ -5,9 +5,9 @@ import { standingDate, type BudgetTimeline } from '@cashflow/core/budgets/timeli
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { useState, type ReactNode } from 'react';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
-import { FormPage } from '@/components/ui/form/FormPage';
-import { SwitchField } from '@/components/ui/form/SwitchField';
-import { useZodForm } from '@/components/ui/form/useZodForm';
+import { FormPage } from '@/components/forms/FormPage';
+import { SwitchField } from '@/components/forms/SwitchField';
+import { useZodForm } from '@/components/forms/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { useBudgetWrite } from '@/hooks/useBudgets';
 import { useCurrentLedger } from '@/hooks/useLedgers';

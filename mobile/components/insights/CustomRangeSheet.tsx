@@ -2,8 +2,8 @@ import type { DateRange } from '@cashflow/core/calendar/dates';
 import { customRangeSchema } from '@cashflow/core/trends/periods';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
-import { DateField } from '@/components/ui/form/DateField';
-import { useZodForm } from '@/components/ui/form/useZodForm';
+import { DateField } from '@/components/forms/DateField';
+import { useZodForm } from '@/components/forms/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { Sheet } from '@/components/ui/Sheet';
 

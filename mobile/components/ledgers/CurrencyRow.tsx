@@ -1,7 +1,7 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import { useState, type ReactNode } from 'react';
-import { CURRENCY_OPTIONS } from '@/components/ui/form/options';
+import { CURRENCY_OPTIONS } from '@/components/forms/options';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Row } from '@/components/ui/Row';
 import { useDevice } from '@/hooks/useDevice';

@@ -1,9 +1,9 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LookFields } from '@/components/looks/LookFields';
-import { FormPage } from '@/components/ui/form/FormPage';
-import { OptionField } from '@/components/ui/form/OptionField';
-import { useZodForm } from '@/components/ui/form/useZodForm';
+import { FormPage } from '@/components/forms/FormPage';
+import { OptionField } from '@/components/forms/OptionField';
+import { useZodForm } from '@/components/forms/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { useLedgerWrites } from '@/hooks/useLedgerWrites';

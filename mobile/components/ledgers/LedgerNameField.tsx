@@ -1,7 +1,7 @@
 import { sameName } from '@cashflow/core/text/fold';
 import type { ReactNode } from 'react';
 import { useWatch, type Control, type Path } from 'react-hook-form';
-import { TextField } from '@/components/ui/form/TextField';
+import { TextField } from '@/components/forms/TextField';
 import { useLedgers } from '@/hooks/useLedgers';
 
 interface Props<Values extends { name: string }, Parsed> {

@@ -1,10 +1,10 @@
 import type { Ledger } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { DateField } from '@/components/ui/form/DateField';
-import { OptionField } from '@/components/ui/form/OptionField';
-import { SwitchField } from '@/components/ui/form/SwitchField';
-import { AmountField, TextField } from '@/components/ui/form/TextField';
+import { DateField } from '@/components/forms/DateField';
+import { OptionField } from '@/components/forms/OptionField';
+import { SwitchField } from '@/components/forms/SwitchField';
+import { AmountField, TextField } from '@/components/forms/TextField';
 import { Group } from '@/components/ui/Group';
 import type { Option } from '@/components/ui/OptionSheet';
 import type { RhythmDraft } from './rhythmForm';

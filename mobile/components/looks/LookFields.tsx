@@ -2,7 +2,7 @@ import { PALETTE } from '@cashflow/core/ledgers/categorySets';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { FieldFrame, FieldValue } from '@/components/ui/form/FieldFrame';
+import { FieldFrame, FieldValue } from '@/components/forms/FieldFrame';
 import { Group } from '@/components/ui/Group';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Sheet } from '@/components/ui/Sheet';

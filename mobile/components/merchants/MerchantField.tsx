@@ -2,7 +2,7 @@ import { merchantFieldsIn, type TypedMerchant } from '@cashflow/core/merchants/s
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { TransactionAvatar } from '@/components/transactions/TransactionAvatar';
-import { FieldFrame } from '@/components/ui/form/FieldFrame';
+import { FieldFrame } from '@/components/forms/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Row } from '@/components/ui/Row';

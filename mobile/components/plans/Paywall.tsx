@@ -5,7 +5,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { PickerRow } from '@/components/ui/form/PickerField';
+import { PickerRow } from '@/components/forms/PickerField';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';

@@ -1,9 +1,9 @@
 import { cadenceLabel } from '@cashflow/core/recurrence/schedule';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { DateField } from '@/components/ui/form/DateField';
-import { PickerField } from '@/components/ui/form/PickerField';
-import { SwitchField } from '@/components/ui/form/SwitchField';
+import { DateField } from '@/components/forms/DateField';
+import { PickerField } from '@/components/forms/PickerField';
+import { SwitchField } from '@/components/forms/SwitchField';
 import { Group } from '@/components/ui/Group';
 import { mayMeanMonthEnd, type RuleDraft, type RuleValues } from '@/lib/recurring/ruleDraft';
 

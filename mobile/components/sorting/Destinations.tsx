@@ -6,7 +6,7 @@ import { leastUsedColor } from '@cashflow/core/sorting/newCategory';
 import type { CategoryTotal } from '@cashflow/core/transactions/totals';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CategoryGrid } from '@/components/ui/CategoryGrid';
+import { CategoryGrid } from '@/components/forms/CategoryGrid';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { useBook } from '@/hooks/useLedgers';

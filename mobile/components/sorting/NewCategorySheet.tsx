@@ -8,8 +8,8 @@ import { categoryCalled, leastUsedColor } from '@cashflow/core/sorting/newCatego
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { TextField } from '@/components/ui/form/TextField';
-import { useZodForm } from '@/components/ui/form/useZodForm';
+import { TextField } from '@/components/forms/TextField';
+import { useZodForm } from '@/components/forms/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { Sheet } from '@/components/ui/Sheet';
 

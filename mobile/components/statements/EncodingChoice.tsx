@@ -1,6 +1,6 @@
 import { ENCODING_LABELS, type StatementChoices, type TextEncoding } from '@cashflow/core/statements/choices';
 import type { ReactNode } from 'react';
-import { OptionRow } from '@/components/ui/form/OptionField';
+import { OptionRow } from '@/components/forms/OptionField';
 import { Group } from '@/components/ui/Group';
 
 const OPTIONS = Object.entries(ENCODING_LABELS).map(([value, label]) => ({

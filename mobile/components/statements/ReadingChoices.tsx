@@ -6,7 +6,7 @@ import {
 } from '@cashflow/core/statements/choices';
 import type { StatementPreview } from '@cashflow/core/statements/replies';
 import { useState, type ReactNode } from 'react';
-import { OptionRow } from '@/components/ui/form/OptionField';
+import { OptionRow } from '@/components/forms/OptionField';
 import { Group } from '@/components/ui/Group';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';

@@ -2,7 +2,7 @@ import type { Ledger } from '@cashflow/core/model/rows';
 import { useRef, type ReactNode } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, Platform, Pressable, StyleSheet, View, type TextInput } from 'react-native';
-import { FieldError } from '@/components/ui/form/FieldFrame';
+import { FieldError } from '@/components/forms/FieldFrame';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { hasLargeText, TYPE } from '@/lib/theme/typography';

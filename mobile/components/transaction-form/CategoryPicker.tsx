@@ -1,6 +1,6 @@
 import type { Category, Direction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
-import { CategoryGrid } from '@/components/ui/CategoryGrid';
+import { CategoryGrid } from '@/components/forms/CategoryGrid';
 import { Text } from '@/components/ui/Text';
 
 interface Props {

@@ -3,7 +3,7 @@ import type { Ledger } from '@cashflow/core/model/rows';
 import { currencySignOf } from '@cashflow/core/model/typedAmount';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CURRENCY_OPTIONS } from '@/components/ui/form/options';
+import { CURRENCY_OPTIONS } from '@/components/forms/options';
 import { Icon } from '@/components/ui/Icon';
 import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';

@@ -9,7 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Group } from '@/components/ui/Group';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { askToConfirm } from '@/lib/feedback/confirm';
-import { useZodForm } from '@/components/ui/form/useZodForm';
+import { useZodForm } from '@/components/forms/useZodForm';
 import { useDeleteTransaction } from '@/hooks/useDeleteTransaction';
 import { useDevice } from '@/hooks/useDevice';
 import { useLedger } from '@/hooks/useLedgers';

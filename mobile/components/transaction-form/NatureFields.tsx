@@ -1,7 +1,7 @@
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { FieldError } from '@/components/ui/form/FieldFrame';
+import { FieldError } from '@/components/forms/FieldFrame';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { useRecords } from '@/hooks/useLedgers';

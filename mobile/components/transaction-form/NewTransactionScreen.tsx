@@ -4,7 +4,7 @@ import type { Ledger } from '@cashflow/core/model/rows';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
-import { useZodForm } from '@/components/ui/form/useZodForm';
+import { useZodForm } from '@/components/forms/useZodForm';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
 import { useDevice } from '@/hooks/useDevice';

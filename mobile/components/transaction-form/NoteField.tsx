@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { FieldFrame } from '@/components/ui/form/FieldFrame';
-import type { Bound } from '@/components/ui/form/useZodForm';
+import { FieldFrame } from '@/components/forms/FieldFrame';
+import type { Bound } from '@/components/forms/useZodForm';
 import { Input, type InputProps } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { TYPE } from '@/lib/theme/typography';

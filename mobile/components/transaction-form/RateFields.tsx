@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { TextRow } from '@/components/ui/form/TextField';
+import { TextRow } from '@/components/forms/TextField';
 import { Group } from '@/components/ui/Group';
 import { DEVICE_LOCALE } from '@/lib/locale/device';
 import { amountRule, amountText, moneyLabel } from '@/lib/locale/money';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TransactionAvatar } from '@/components/transactions/TransactionAvatar';
 import { Badge } from '@/components/ui/Badge';
-import { FieldFrame } from '@/components/ui/form/FieldFrame';
+import { FieldFrame } from '@/components/forms/FieldFrame';
 import { Group } from '@/components/ui/Group';
 import { Money } from '@/components/ui/Money';
 import { Screen } from '@/components/ui/Screen';

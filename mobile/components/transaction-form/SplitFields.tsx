@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { categoryOptions } from '@/components/ui/form/options';
+import { categoryOptions } from '@/components/forms/options';
 import { Group } from '@/components/ui/Group';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useCategoryLook } from '@/hooks/useCategoryLook';

@@ -3,7 +3,7 @@ import { restOf } from '@cashflow/core/transactions/parts';
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { FieldError } from '@/components/ui/form/FieldFrame';
+import { FieldError } from '@/components/forms/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Input } from '@/components/ui/Input';

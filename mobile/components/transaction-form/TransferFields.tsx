@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { ledgerOption, useWritableLedgers } from '@/components/ledgers/LedgerPill';
-import { OptionRow } from '@/components/ui/form/OptionField';
+import { OptionRow } from '@/components/forms/OptionField';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';

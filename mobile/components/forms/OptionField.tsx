@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { IconCircle } from '../IconCircle';
-import { OptionSheet, type Option } from '../OptionSheet';
-import { Touchable } from '../Touchable';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
+import { Touchable } from '@/components/ui/Touchable';
 import { FieldFrame, FieldValue, type FieldLabels } from './FieldFrame';
 import type { Bound } from './useZodForm';
 

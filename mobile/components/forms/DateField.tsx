@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { dateLabel } from '@/lib/locale/dates';
-import { IconButton } from '../IconButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { DateTarget, type DateTargetProps } from './DateTarget';
 import { FieldFrame, FieldValue, type FieldLabels } from './FieldFrame';
 import type { Bound } from './useZodForm';

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/lib/theme/tokens';
-import { Chip, ChipRow } from '../Chip';
-import { Input, type InputProps } from '../Input';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Input, type InputProps } from '@/components/ui/Input';
 import { FieldFrame } from './FieldFrame';
 import type { Bound } from './useZodForm';
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/lib/theme/tokens';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 
 export interface FieldLabels {
   label: string;

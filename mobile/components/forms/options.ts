@@ -1,7 +1,7 @@
 import type { Category } from '@cashflow/core/model/rows';
 import { CURRENCIES } from '@cashflow/core/money/currencies';
 import { DEVICE_CURRENCY } from '@/lib/locale/device';
-import type { Option } from '../OptionSheet';
+import type { Option } from '@/components/ui/OptionSheet';
 
 const FIRST_CURRENCIES = [DEVICE_CURRENCY, 'EUR', 'USD', 'GBP'];
 const rankOf = (code: string): number =>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { amountText } from '@/lib/locale/money';
-import { Input, type InputProps } from '../Input';
+import { Input, type InputProps } from '@/components/ui/Input';
 import { FieldFrame, type FieldLabels } from './FieldFrame';
 import type { Bound } from './useZodForm';
 

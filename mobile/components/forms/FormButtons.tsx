@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { goBack } from '@/lib/navigation/goBack';
-import { Button } from '../Button';
-import { ButtonPair } from '../ButtonPair';
+import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 
 interface Props {
   label?: string;

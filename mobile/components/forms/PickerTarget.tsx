@@ -2,10 +2,10 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useColors } from '@/lib/theme/useColors';
-import { Button } from '../Button';
-import type { Choice } from '../Segmented';
-import { Sheet } from '../Sheet';
-import { Touchable } from '../Touchable';
+import { Button } from '@/components/ui/Button';
+import type { Choice } from '@/components/ui/Segmented';
+import { Sheet } from '@/components/ui/Sheet';
+import { Touchable } from '@/components/ui/Touchable';
 
 export interface PickerTargetProps<T> {
   label: string;

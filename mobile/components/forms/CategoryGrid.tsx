@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { textScale } from '@/lib/theme/platformText';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '@/lib/theme/tokens';
-import { IconCircle } from './IconCircle';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 
 interface Props {
   categories: readonly Pick<Category, 'id' | 'name' | 'icon' | 'color'>[];

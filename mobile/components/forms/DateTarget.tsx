@@ -11,9 +11,9 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { dateLabel } from '@/lib/locale/dates';
 import { useColors, useScheme } from '@/lib/theme/useColors';
-import { Button } from '../Button';
-import { Sheet } from '../Sheet';
-import { Touchable } from '../Touchable';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Touchable } from '@/components/ui/Touchable';
 
 export interface DateTargetProps {
   label: string;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { SwitchRow } from '../SwitchRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { FieldLabels } from './FieldFrame';
 import type { Bound } from './useZodForm';
 

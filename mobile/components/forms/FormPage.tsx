@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Screen } from '../Screen';
-import type { FrameProps } from '../ScreenFrame';
+import { Screen } from '@/components/ui/Screen';
+import type { FrameProps } from '@/components/ui/ScreenFrame';
 import { FormButtons } from './FormButtons';
 import { useFormActions, type FormHandlers, type Outcome } from './useFormActions';
 
