@@ -71,7 +71,7 @@ it('brings the categories, notes and tags of another app’s export', async () =
       tagNames: ['Trip', 'trip', 'x'.repeat(40)],
     }),
     row('TESCO 2', -200, { categoryName: 'EATING OUT' }),
-    row('TESCO 3', 300, { categoryName: 'Groceries' }),
+    row('TESCO 3', 300, { categoryName: 'Groceries', categoryKind: 'expense' }),
   ]);
   const [pets, lunch, refund] = (await transactions()).sort((a, b) => a.amountMinor - b.amountMinor);
   const categories = await user.rows(ledger.id, 'category');
@@ -81,6 +81,17 @@ it('brings the categories, notes and tags of another app’s export', async () =
   });
   expect(pets).toMatchObject({ note: 'Cat food', tagIds: [expect.any(String), expect.any(String)] });
   expect([lunch?.categoryId, refund?.categoryId]).toEqual(['Eating out', 'Groceries'].map(ledger.category));
+});
+
+it('takes money in under a file’s expense category for a refund, and adds no category for it', async () => {
+  const { ledger, transactions } = await newLedger();
+  const body =
+    'Date,Payee,Category,Amount\n2025-03-13,Tesco,Groceries,-20.00\n2025-03-14,Tesco,Groceries,3.00\n';
+  await user.fetch(`/ledgers/${ledger.id}/statements`, { method: 'POST', body });
+  expect((await transactions()).map(({ categoryId }) => categoryId)).toEqual(
+    Array(2).fill(ledger.category('Groceries')),
+  );
+  expect(await user.rows(ledger.id, 'category')).toHaveLength(ledger.categories.length);
 });
 
 it('does not repeat a transaction that was typed in and then exported', async () => {
