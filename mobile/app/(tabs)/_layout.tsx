@@ -9,7 +9,7 @@ const LOAD_CHARTS_AFTER_MS = 1_000;
 const ANIMATION = Platform.OS === 'web' ? 'none' : 'fade';
 
 export default function TabsLayout(): ReactNode {
-  // A module runs when it is first used, and the chart library would hold up that tap.
+  // A route's code first runs when it is opened, and the chart library would hold up that tap.
   useEffect(() => {
     const timer = setTimeout(() => void import('victory-native'), LOAD_CHARTS_AFTER_MS);
     return () => clearTimeout(timer);
