@@ -20,6 +20,7 @@ import { backUpBeforeUpgrade } from './automatic';
 import { listTables } from './catalogue';
 import { checkBackup, rowCountsOf } from './file';
 import { restoreBackup } from './restore';
+import { withSnapshot } from './snapshot';
 import { HOUSEHOLD_TIME, seedHousehold } from './testing/household';
 import { writeBackup } from './write';
 
@@ -100,6 +101,19 @@ test('a damaged, foreign or newer file changes nothing', async () => {
     await expect(restoreBackup(target.db, join(folder, 'bad'), { replace: true })).rejects.toThrow(message);
   }
   expect(await dumpTables(target.db)).toEqual(before);
+});
+
+test('the embedded database takes writes while a snapshot is read, and the snapshot has none of them', async () => {
+  const note = 'written meanwhile';
+  let text = '';
+  await withSnapshot(source.db)(async (lines) => {
+    for await (const line of lines) {
+      if (!text) await owner.addTransaction(ledgerId, { note });
+      text += line;
+    }
+  });
+  expect(text).toContain('transactions\t[');
+  expect(text).not.toContain(note);
 });
 
 test('a backup that cannot be written says so', async () => {

@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { createWriteStream, lstatSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
@@ -6,20 +5,9 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import type { Db } from '../../platform/db/database';
 import { syncPath } from '../../platform/db/durableFiles';
-import { storedSchemaVersion } from '../../platform/db/migrate';
 import { SetupError } from '../../platform/errors';
-import { countRows, listTables } from './catalogue';
-import { FORMAT, readHeader, rowCountsOf, type Header, type RowCounts } from './file';
-
-const ROWS_PER_LINE = 1_000;
-
-/** Lends the text of one consistent snapshot to `use`. */
-export type SnapshotSource = (use: (text: AsyncIterable<string>) => Promise<void>) => Promise<void>;
-
-export function withSnapshot(db: Db): SnapshotSource {
-  return (use) =>
-    db.transaction((tx) => use(linesOf(tx)), { isolationLevel: 'repeatable read', accessMode: 'read only' });
-}
+import { readHeader, rowCountsOf, type Header, type RowCounts } from './file';
+import { withSnapshot, type SnapshotSource } from './snapshot';
 
 export const writeBackup = (db: Db, path: string): Promise<RowCounts> => saveSnapshot(withSnapshot(db), path);
 
@@ -52,28 +40,5 @@ async function refuseLoss(path: string, header: Header): Promise<void> {
   if (!earlier) throw new SetupError(`${path} exists and is not a backup file. No backup was made.`);
   if (rowCountsOf(earlier).users && !rowCountsOf(header).users) {
     throw new SetupError(`${path} has accounts and the database has none. No backup was made.`);
-  }
-}
-
-async function describeDatabase(tx: Db): Promise<Header> {
-  const tables: Header['tables'] = {};
-  for (const { name, columns } of await listTables(tx))
-    tables[name] = { columns, rows: await countRows(tx, name) };
-  const schemaVersion = await storedSchemaVersion(tx);
-  return { format: FORMAT, schemaVersion, createdAt: new Date().toISOString(), tables };
-}
-
-async function* linesOf(tx: Db): AsyncGenerator<string> {
-  const header = await describeDatabase(tx);
-  yield `${JSON.stringify(header)}\n`;
-  for (const [name, { rows: count }] of Object.entries(header.tables)) {
-    await tx.execute(sql`declare backup no scroll cursor for
-      select row_to_json(stored)::text as json from ${sql.identifier(name)} stored`);
-    for (let sent = 0; sent < count; sent += ROWS_PER_LINE) {
-      const { rows } = await tx.execute<{ json: string }>(sql.raw(`fetch ${ROWS_PER_LINE} from backup`));
-      // A json column keeps the line breaks between its values.
-      yield `${name}\t[${rows.map(({ json }) => json.replace(/[\r\n]/g, ' ')).join(',')}]\n`;
-    }
-    await tx.execute(sql`close backup`);
   }
 }

@@ -14,7 +14,9 @@ export const tidyEmbedded: Job = {
   cron: '*/10 * * * *',
   async run({ database }) {
     if (!database.embedded) return;
-    const { rows } = await database.run(`select relid::regclass::text as name from pg_stat_user_tables`);
+    const { rows } = await database.run(
+      `select relid::regclass::text as name from pg_stat_user_tables where schemaname not like 'pg_temp%'`,
+    );
     for (const { name } of rows as { name: string }[]) {
       await database.run(`vacuum (analyze) ${name}`);
       await new Promise(setImmediate);
