@@ -1,3 +1,4 @@
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import { expect, test } from './support/fixtures';
 import { addExpense, button, cutOffApi, transactionLine, field, homeFigure } from './support/transactions';
 
@@ -66,7 +67,7 @@ test('an expired session with no server opens read-only', async ({ page, user, l
   await openApp();
   await expect(transactionLine(page, 'Bread')).toBeVisible();
   await cutOffApi(page);
-  await page.clock.setSystemTime(Date.parse(user.session.expiresAt) + 86_400_000);
+  await page.clock.setSystemTime(Date.parse(user.session.expiresAt) + DAY_MS);
   await page.reload();
 
   await expect(page.getByText('Your session has expired')).toBeVisible();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import { retagTransactions } from '@cashflow/core/ledgers/transactionEdits';
 import { change } from '@cashflow/core/sync/operations';
 import { serverForFile } from '@cashflow/server/testing/serverForFile';
@@ -230,7 +231,7 @@ test('recently deleted lists what people deleted on any device, and nothing that
     { note: 'First' },
   ]);
   expect(await recentlyDeleted(a.scope(work.id), Date.now())).toEqual([]);
-  expect(await recentlyDeleted(a.scope(home.id), Date.now() + 31 * 86_400_000)).toEqual([]);
+  expect(await recentlyDeleted(a.scope(home.id), Date.now() + 31 * DAY_MS)).toEqual([]);
   const guest = await syncedDevice(await server.addMember(home.id, 'editor'));
   expect(await recentlyDeleted(guest.scope(home.id), Date.now())).toEqual([]);
 });

@@ -14,7 +14,7 @@ export interface DateRange {
 
 export const EARLIEST_DATE: CalendarDate = '1970-01-01';
 export const LATEST_DATE: CalendarDate = '2099-12-31';
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 export function toUtcDate(date: CalendarDate): UTCDate {
   return new UTCDate(Date.parse(date));

@@ -126,10 +126,6 @@ export type Purpose = keyof typeof TABLE;
 export const PURPOSES: Record<Purpose, Facts<Purpose>> = TABLE;
 export const PURPOSE_IDS = Object.keys(TABLE) as [Purpose, ...Purpose[]];
 
-export function isPurpose(text: string): text is Purpose {
-  return Object.hasOwn(TABLE, text);
-}
-
 /** The purpose itself, then those that may stand in for it. */
 export function purposeChain(purpose: Purpose): readonly Purpose[] {
   return [purpose, ...PURPOSES[purpose].broader];

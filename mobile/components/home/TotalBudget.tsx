@@ -2,7 +2,7 @@ import { ALL_TIME } from '@cashflow/core/ledgers/rhythm';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Spread } from '@/components/budgets/Spread';
 import { Card } from '@/components/ui/Card';
 import { Group } from '@/components/ui/Group';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -11,7 +11,6 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
 import { moneyLabel } from '@/lib/locale/money';
-import { SPACE } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/useColors';
 import { useMatchingSum } from './useMatchingSum';
 
@@ -35,14 +34,14 @@ export function TotalBudget({ ledger }: { ledger: Ledger }): ReactNode {
   const isOver = leftMinor < 0;
   return (
     <Card role="group" aria-label="Total budget" wash={isOver ? undefined : ledger.color} alarming={isOver}>
-      <View style={styles.line}>
+      <Spread>
         <Text variant="strong" weight="bold" tabular tone={isOver ? 'expense' : 'text'}>
           {`${moneyLabel(Math.abs(leftMinor), currency)} ${isOver ? 'over' : 'left'}`}
         </Text>
         <Text variant="caption" tone="muted" tabular>
           {`Budget ${moneyLabel(totalBudgetMinor, currency)}`}
         </Text>
-      </View>
+      </Spread>
       <ProgressBar
         label="Spent of the total budget"
         fraction={sum.expenseMinor / totalBudgetMinor}
@@ -51,13 +50,3 @@ export function TotalBudget({ ledger }: { ledger: Ledger }): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACE.between,
-  },
-});

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useToday';
 import type { MerchantPayment } from '@/lib/db/regularPaymentQueries';
 import { openMerchant } from '@/lib/merchants/links';
-import { SPACE } from '@/lib/theme/tokens';
+import { ROW, SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { nextLabel, priceLabel, riseLabel } from './regularWording';
 
@@ -56,13 +56,7 @@ export function RegularPaymentRow({ ledger, payment, onOwnPage }: Props): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.between,
-    paddingHorizontal: SPACE.rowX,
-    paddingVertical: SPACE.rowY,
-  },
+  row: ROW,
   body: { flex: 1, gap: 2 },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.tight },
   title: { flexGrow: 1, flexBasis: hasLargeText() ? '100%' : 90 },

@@ -14,7 +14,7 @@ import { useBook, useLedger } from '@/hooks/useLedgers';
 import { useMerchantName } from '@/hooks/useMerchants';
 import { dateLabel } from '@/lib/locale/dates';
 import { foreignLabel, moneyLabel } from '@/lib/locale/money';
-import { SPACE } from '@/lib/theme/tokens';
+import { ROW, SPACE } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
 import { transactionWords, stateLabel } from '@/lib/transactions/wording';
@@ -124,14 +124,7 @@ export function TransactionLine({
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.between,
-    paddingHorizontal: SPACE.rowX,
-    paddingVertical: SPACE.rowY,
-    userSelect: 'none',
-  },
+  row: { ...ROW, userSelect: 'none' },
   selected: { backgroundColor: colors.pressed },
   body: { flex: 1, gap: 2 },
   // A long amount, or large text, moves the amount under the title.

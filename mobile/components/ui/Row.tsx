@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '@/lib/theme/tokens';
+import { ROW } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -95,14 +95,7 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 54,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.between,
-    paddingHorizontal: SPACE.rowX,
-    paddingVertical: SPACE.rowY,
-  },
+  row: { ...ROW, minHeight: 54 },
   body: { flex: 1, gap: 2 },
   below: { alignItems: 'flex-start' },
   value: hasLargeText() ? {} : { maxWidth: '50%', textAlign: 'right' },

@@ -1,4 +1,4 @@
-import { EARLIEST_DATE } from '@cashflow/core/calendar/dates';
+import { DAY_MS, EARLIEST_DATE } from '@cashflow/core/calendar/dates';
 import type { Direction, Transaction } from '@cashflow/core/model/rows';
 import { cashflowOf, type Cashflow } from '@cashflow/core/transactions/totals';
 import { sql, type SQL } from 'drizzle-orm';
@@ -43,7 +43,7 @@ const movesOut = (ledgerId: string, since: string): SQL => sql`
 
 /** The last days' moves out of a ledger, the latest first. */
 export async function recentMovesOut({ db, ledgerId }: LedgerScope, now: number): Promise<MoveOut[]> {
-  const since = new Date(now - RECENT_DAYS * 86_400_000).toISOString();
+  const since = new Date(now - RECENT_DAYS * DAY_MS).toISOString();
   const rows = await db.values<[string, string, string]>(movesOut(ledgerId, since));
   return rows.map(([movedBy, movedAt, ids]) => ({ movedBy, movedAt, ids: JSON.parse(ids) as string[] }));
 }

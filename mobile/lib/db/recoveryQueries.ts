@@ -1,3 +1,4 @@
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Db } from './connection';
@@ -39,7 +40,7 @@ export function recentlyDeleted({ db, ledgerId }: LedgerScope, now: number): Pro
     db,
     sql`select * from ${transactions}
       where ledger_id = ${ledgerId} and standing <> 'posted' and standing = 'deleted' and date > '1970-01-01'
-        and ${deletedOn} > ${now - RECENT_DAYS * 86_400_000} and coalesce(rest ->> 'movedToId', rest ->> 'mayJoin') is null
+        and ${deletedOn} > ${now - RECENT_DAYS * DAY_MS} and coalesce(rest ->> 'movedToId', rest ->> 'mayJoin') is null
       order by ${deletedOn} desc, date desc limit ${MAX_RECENTLY_DELETED}`,
   );
 }

@@ -12,3 +12,12 @@ export const SPACE = {
   rowY: 12,
   tight: 8,
 } as const;
+
+/** The layout of a row in a list. */
+export const ROW = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACE.between,
+  paddingHorizontal: SPACE.rowX,
+  paddingVertical: SPACE.rowY,
+} as const;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import { emailField, wholeField } from '@cashflow/core/model/fields';
 import { countOf } from '@cashflow/core/text/plural';
 import { eq } from 'drizzle-orm';
@@ -60,7 +61,7 @@ export async function grantProTo(
     .optional()
     .safeParse(days && Number(days));
   if (!term.success) throw new SetupError('--days takes a whole number from 1 to 36500.');
-  const expiresAt = term.data ? new Date(Date.now() + term.data * 86_400_000).toISOString() : FOR_GOOD;
+  const expiresAt = term.data ? new Date(Date.now() + term.data * DAY_MS).toISOString() : FOR_GOOD;
 
   return withDatabase(settings, (db) =>
     db.transaction(async (tx) => {

@@ -1,5 +1,6 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import { users } from '../../platform/access/userTables';
 import type { Db } from '../../platform/db/database';
 import { databaseFailureOf } from '../../platform/db/failures';
@@ -9,7 +10,6 @@ import { readHeader, rowCountsOf, timeInName } from './file';
 import { backupsToKeep } from './thinning';
 import { writeBackup } from './write';
 
-const DAY_MS = 86_400_000;
 const UPGRADES_KEPT = 3;
 
 type Occasion = 'daily' | 'before-upgrade';

@@ -1,4 +1,6 @@
-const dayNumber = (time: Date): number => Math.floor(time.getTime() / 86_400_000);
+import { DAY_MS } from '@cashflow/core/calendar/dates';
+
+const dayNumber = (time: Date): number => Math.floor(time.getTime() / DAY_MS);
 
 const TIERS: { count: number; periodOf: (time: Date) => number }[] = [
   { count: 7, periodOf: dayNumber },

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import { and, eq, lt, notBetween, type SQL } from 'drizzle-orm';
 import { ledgers } from '../../platform/access/ledgerTables';
 import { ApiError } from '../../platform/errors';
@@ -8,7 +9,7 @@ import { syncConnection, type SyncedLedger } from './sync';
 import { feeds, linkSessions } from './tables';
 
 /** A sync that is further off than this was planned while the clock ran ahead, and is due. */
-const LONGEST_WAIT_MS = 2 * 86_400_000;
+const LONGEST_WAIT_MS = 2 * DAY_MS;
 
 function dueConnections({ db, now }: Services, where?: SQL): Promise<{ id: string; ledger: SyncedLedger }[]> {
   return db

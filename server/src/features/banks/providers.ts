@@ -1,3 +1,4 @@
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import { ApiError } from '../../platform/errors';
 import { spendAllowance } from '../../platform/http/rateLimits';
 import type { Services } from '../../platform/services';
@@ -7,7 +8,7 @@ import { bankSettings } from './settings';
 import { simpleFinProvider } from './simplefin/provider';
 
 /** What SimpleFIN servers expect of a client. They block one that goes far beyond it. */
-const SIMPLEFIN_BUDGET = { max: 24, timeWindow: 86_400_000 };
+const SIMPLEFIN_BUDGET = { max: 24, timeWindow: DAY_MS };
 
 async function spendSimpleFinRequest(services: Services, accessUrl: string): Promise<void> {
   try {

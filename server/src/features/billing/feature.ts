@@ -1,3 +1,4 @@
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import type { User } from '@cashflow/core/model/rows';
 import { PRODUCT_IDS, type ProductId } from '@cashflow/core/plans/limits';
 import * as z from 'zod';
@@ -37,7 +38,7 @@ export const billing: Feature = {
         schema: { summary: 'Local billing: take Pro', body: z.object({ productId: z.enum(PRODUCT_IDS) }) },
       },
       async ({ userId, body: { productId } }) => {
-        const expiresAt = new Date(now().getTime() + TERM_DAYS[productId] * 86_400_000).toISOString();
+        const expiresAt = new Date(now().getTime() + TERM_DAYS[productId] * DAY_MS).toISOString();
         await grantPro(db, userId, { productId, expiresAt, source: 'local' });
         return planOf(userId);
       },

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import { DAY_MS, type CalendarDate } from '@cashflow/core/calendar/dates';
 import type { Account, Direction } from '@cashflow/core/model/rows';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import type { Description } from '../merchants/describer';
@@ -38,7 +38,7 @@ export interface Payment {
 export const directionOf = ({ amountMinor }: { amountMinor: number }): Direction =>
   amountMinor > 0 ? 'income' : 'expense';
 
-export const dayNumber = ({ date }: { date: CalendarDate }): number => Date.parse(date) / 86_400_000;
+export const dayNumber = ({ date }: { date: CalendarDate }): number => Date.parse(date) / DAY_MS;
 
 /** Unrelated payments often share a round amount, and seldom any other. */
 export const isRound = ({ amountMinor }: { amountMinor: number }): boolean => amountMinor % 500 === 0;

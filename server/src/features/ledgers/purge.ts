@@ -1,3 +1,4 @@
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import { RESTORE_DAYS } from '@cashflow/core/ledgers/retention';
 import { eq, getTableName, lt, sql } from 'drizzle-orm';
 import { ledgers } from '../../platform/access/ledgerTables';
@@ -10,7 +11,7 @@ const ROWS_PER_STEP = 5_000;
 
 /** A ledger that was deleted before this time is gone for good. */
 export function restorableSince(now: Date): string {
-  return new Date(now.getTime() - RESTORE_DAYS * 86_400_000).toISOString();
+  return new Date(now.getTime() - RESTORE_DAYS * DAY_MS).toISOString();
 }
 
 /** For a ledger that no one can open or restore. It goes in steps, so that others are served in between. */

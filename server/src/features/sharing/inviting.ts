@@ -1,3 +1,4 @@
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import {
   INVITE_DAYS,
   inviteSchema,
@@ -18,7 +19,7 @@ import { readUser } from '../auth/users';
 import { isOpen, membersOf, openInvitesOf } from './queries';
 import { invites } from './tables';
 
-const INVITES_PER_USER = { max: 100, timeWindow: 86_400_000 };
+const INVITES_PER_USER = { max: 100, timeWindow: DAY_MS };
 
 /** Line breaks, and the marks that turn the direction of the text after them. */
 const NOT_INLINE = /[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu;
@@ -66,7 +67,7 @@ export function invitingRoutes(api: Api, services: Services): void {
     }): Promise<Invite & { link: string }> => {
       await spendAllowance(services, `invites ${userId}`, INVITES_PER_USER);
       const secret = newToken();
-      const expiresAt = new Date(now().getTime() + INVITE_DAYS * 86_400_000).toISOString();
+      const expiresAt = new Date(now().getTime() + INVITE_DAYS * DAY_MS).toISOString();
       const invite = { ...body, id: randomUUID(), ledgerId, status: 'pending', expiresAt } as const;
       const names = await writeLedger(services, { ledgerId, userId, need: 'own' }, async (write) => {
         await checkRoom(write, body.email);

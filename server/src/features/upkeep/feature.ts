@@ -1,3 +1,4 @@
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import { lt } from 'drizzle-orm';
 import { sessions } from '../../platform/access/userTables';
 import { rateCounts } from '../../platform/http/tables';
@@ -6,7 +7,7 @@ import type { Job, Feature } from '../../platform/services';
 import { signInCodes } from '../auth/tables';
 import { appliedOperations } from '../sync/tables';
 
-const OPERATION_MEMORY_MS = 180 * 86_400_000;
+const OPERATION_MEMORY_MS = 180 * DAY_MS;
 
 /** The embedded database has no background processes to vacuum it and to recycle its log. */
 export const tidyEmbedded: Job = {

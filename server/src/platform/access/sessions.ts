@@ -1,10 +1,10 @@
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import { and, eq, gt } from 'drizzle-orm';
 import { createHash, randomBytes } from 'node:crypto';
 import type { Db } from '../db/database';
 import type { Services } from '../services';
 import { sessions } from './userTables';
 
-const DAY_MS = 86_400_000;
 const LIFETIME_MS = 90 * DAY_MS;
 
 export type Session = typeof sessions.$inferSelect;

@@ -1,7 +1,7 @@
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import type { Db } from '../db/database';
 import { serverClock } from './tables';
 
-const DAY_MS = 86_400_000;
 const LEAP_MS = 2 * DAY_MS;
 const PROOF_MS = 7 * DAY_MS;
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@cashflow/core/calendar/dates';
 import { fieldNames } from '@cashflow/core/model/allKinds';
 import { MAX_LEDGERS_PER_USER } from '@cashflow/core/model/kinds/user';
 import type { Ledger } from '@cashflow/core/model/rows';
@@ -15,7 +16,7 @@ import { beginWrite, type LedgerWrite } from '../../../writes/ledgerWrite';
 import { writeLedgerRow } from '../../ledgers/ledgerRow';
 import { attempt } from './attempt';
 
-const GRACE_MS = 30 * 86_400_000;
+const GRACE_MS = 30 * DAY_MS;
 const LEDGER_FIELDS = fieldNames('ledger', ({ writer }) => !writer);
 
 /** When the database was restored, or else when it got its first account. */
