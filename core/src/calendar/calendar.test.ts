@@ -1,6 +1,9 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { daysBetween, monthsCovering, plusDays, plusMonths } from './dates';
+import { daysBetween, monthEnd, monthsCovering, plusDays, plusMonths, toUtcDate } from './dates';
 import { dateInZone, isTimeZone } from './zones';
 
 test('an instant takes the date of the zone, not of UTC', () => {
@@ -26,6 +29,18 @@ test('a month step clamps to the last day and returns to the day asked for', () 
   expect(plusMonths('2025-01-31', 1)).toBe('2025-02-28');
   expect(plusMonths('2025-02-28', 1, 31)).toBe('2025-03-31');
   expect(plusMonths('2024-03-30', -1)).toBe('2024-02-29');
+});
+
+test('steps of days and months agree with date-fns', () => {
+  const text = (date) => date.toISOString().slice(0, 10);
+  const anyDate = fc.date({ min: new Date('0080-01-01'), max: new Date('2200-01-01'), noInvalidDate: true });
+  fc.assert(
+    fc.property(anyDate.map(text), fc.integer({ min: -800, max: 800 }), (date, steps) => {
+      expect(plusDays(date, steps)).toBe(text(addDays(toUtcDate(date), steps)));
+      expect(plusMonths(date, steps)).toBe(text(addMonths(toUtcDate(date), steps)));
+      expect(monthEnd(date)).toBe(text(endOfMonth(toUtcDate(date))));
+    }),
+  );
 });
 
 test('the months of a range tile it', () => {

@@ -37,6 +37,12 @@ export class NativeStatement {
     return this.prepared.columns().map(({ name }) => name);
   }
 
+  async stepAsync() {
+    return this.laterRows.shift() ?? null;
+  }
+
+  async resetAsync() {}
+
   async finalizeAsync() {}
 }
 

@@ -1,13 +1,13 @@
+import { Semaphore } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { logAs } from '../feedback/errorLog';
 import { migrate, storedVersion } from './migrations';
 import { indexNextBatch } from './searchIndex';
-import { createTaskLine } from './taskLine';
 
 /** The little that is asked of SQLite, so that expo-sqlite and better-sqlite3 run the same queries. */
 export interface SqlDriver {
-  /** Runs one statement and returns its rows as arrays. */
-  query(statement: string, params: unknown[]): Promise<unknown[][]>;
+  /** Runs one statement and returns its rows as arrays. Several reads may be under way at once. */
+  query(statement: string, params: unknown[], onlyFirstRow?: boolean): Promise<unknown[][]>;
   script(statements: string): Promise<void>;
 }
 
@@ -23,9 +23,11 @@ export interface Connection {
   tidy(): Promise<void>;
 }
 
-function drizzleOver(query: SqlDriver['query']): Db {
+type Query = SqlDriver['query'];
+
+function drizzleOver(read: Query, write: Query): Db {
   return drizzle(async (statement, params, method) => {
-    const rows = await query(statement, params);
+    const rows = await (method === 'run' ? write : read)(statement, params, method === 'get');
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
 }
@@ -37,15 +39,32 @@ const SETTINGS = `
 
 const IDLE_MS = 2_000;
 
+/** Reads go to SQLite's thread together, so that a screen waits for one trip there and not for one each. */
+const MOST_READS_AT_ONCE = 12;
+
+/** Parts of one screen often ask the same thing at the same moment, and can share the answer. */
+function sharingAnswers(read: Query): Query {
+  const running = new Map<string, ReturnType<Query>>();
+  return (statement, params, onlyFirstRow) => {
+    const key = JSON.stringify([onlyFirstRow, params]) + statement;
+    const answer =
+      running.get(key) ?? read(statement, params, onlyFirstRow).finally(() => running.delete(key));
+    running.set(key, answer);
+    return answer;
+  };
+}
+
 export async function connect(driver: SqlDriver): Promise<Connection> {
   // Exclusive locking lets the browser's SQLite use the write-ahead log without shared memory.
   await driver.script('pragma locking_mode = exclusive');
   const version = await storedVersion(driver);
   await driver.script(SETTINGS);
   await migrate(driver, version);
-  // One connection serves everything, so a read must not slip into another caller's transaction.
-  const inTurn = createTaskLine();
-  const tx = drizzleOver(driver.query);
+  // One connection serves everything, so a write runs alone, or a read would see half of it.
+  const turns = new Semaphore(MOST_READS_AT_ONCE);
+  const alone = <T>(write: () => Promise<T>): Promise<T> => turns.runExclusive(write, MOST_READS_AT_ONCE);
+  const read = sharingAnswers(driver.query);
+  const tx = drizzleOver(driver.query, driver.query);
   async function atomically<T>(work: (tx: Db) => Promise<T>): Promise<T> {
     await driver.script('begin');
     try {
@@ -64,9 +83,9 @@ export async function connect(driver: SqlDriver): Promise<Connection> {
   async function tidy(): Promise<void> {
     const writesBefore = writes;
     // Each batch is a turn of its own, so that reads get in between. A write ends the tidying until the next rest.
-    while (await inTurn(() => atomically(indexNextBatch))) if (writes !== writesBefore) return;
+    while (await alone(() => atomically(indexNextBatch))) if (writes !== writesBefore) return;
     // SQLite would read all of the log at the next start.
-    await inTurn(() => driver.script('pragma wal_checkpoint(truncate)'));
+    await alone(() => driver.script('pragma wal_checkpoint(truncate)'));
   }
   function tidyWhenIdle(): void {
     clearTimeout(idle);
@@ -75,17 +94,19 @@ export async function connect(driver: SqlDriver): Promise<Connection> {
   }
   tidyWhenIdle();
   const until = (signal?: AbortSignal): Db =>
-    drizzleOver((statement, params) =>
-      inTurn(() =>
-        signal?.aborted ? Promise.reject(new Error('No longer needed')) : driver.query(statement, params),
-      ),
+    drizzleOver(
+      (...query) =>
+        turns.runExclusive(() =>
+          signal?.aborted ? Promise.reject(new Error('No longer needed')) : read(...query),
+        ),
+      (...query) => alone(() => driver.query(...query)),
     );
   return {
     db: until(),
     until,
     tidy,
     transaction: (work) =>
-      inTurn(() => {
+      alone(() => {
         clearTimeout(idle);
         writes++;
         return atomically(work).finally(tidyWhenIdle);
