@@ -1,4 +1,5 @@
 import expo from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 import { oneWay } from './scripts/lint/oneWay.js';
@@ -49,8 +50,17 @@ export default defineConfig(
   {
     files: ['{core,server}/src/**/*.ts', 'mobile/{app,components,hooks,lib,widgets}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.{ts,tsx}', '**/testing/**'],
-    plugins: { layout: { rules: { 'one-way': oneWay } } },
-    rules: { 'layout/one-way': 'error' },
+    plugins: { ...importPlugin.flatConfigs.recommended.plugins, layout: { rules: { 'one-way': oneWay } } },
+    settings: {
+      'import/extensions': ['.ts', '.tsx'],
+      'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      // `layout/one-way` leaves only relative imports able to form a cycle, so aliases need no resolving.
+      'import/resolver': { node: { extensions: ['.ts', '.tsx'] } },
+    },
+    rules: {
+      'layout/one-way': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
+    },
   },
   { files: ['core/**'], rules: forbidImports(...app, ...server) },
   { files: ['mobile/**'], rules: forbidImports(...server) },

@@ -20,6 +20,7 @@ export const oneWay = {
   meta: {
     messages: {
       unlisted: 'Give this folder a place in scripts/lint/folderOrder.js.',
+      roundabout: 'Inside a folder, import by a relative path, which the check for cycles follows.',
       backwards: '{{from}} may not import {{to}}, which comes after it in scripts/lint/folderOrder.js.',
     },
   },
@@ -29,6 +30,8 @@ export const oneWay = {
     const check = ({ source }) => {
       const to =
         typeof source?.value === 'string' && folderOf(targetOf(context.filename, source.value) ?? '');
+      if (to === from && !source.value.startsWith('.'))
+        context.report({ node: source, messageId: 'roundabout' });
       if (to && FOLDER_ORDER.indexOf(to) > FOLDER_ORDER.indexOf(from))
         context.report({ node: source, messageId: 'backwards', data: { from, to } });
     };

@@ -19,6 +19,7 @@ export function BudgetBar({ label, usage, forecast, alertPercent = null }: Props
   const warns = forecast?.runsOutOn || reachesAlert(usage, alertPercent);
   return (
     <ProgressBar
+      inList
       label={label}
       fraction={shareUsed(usage)}
       color={isOver(usage) ? colors.expenseBar : warns ? colors.warningBar : colors.incomeBar}

@@ -60,7 +60,7 @@ export function BudgetCard({ budget, period, showDates, forecast }: Props): Reac
   );
 
   return (
-    <Card flush alarming={over} wash={leads && !over ? ledger.color : undefined}>
+    <Card inList flush alarming={over} wash={leads && !over ? ledger.color : undefined}>
       <Touchable
         aria-label={spoken.join(', ')}
         onPress={() => openBudgetTrend(budget, running ? undefined : period.end)}

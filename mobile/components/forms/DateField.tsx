@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { dateLabel } from '@/lib/locale/dates';
 import { IconButton } from '@/components/ui/IconButton';
 import { DateTarget, type DateTargetProps } from './DateTarget';
+import { bound } from './bound';
 import { FieldFrame, FieldValue, type FieldLabels } from './FieldFrame';
-import type { Bound } from './useZodForm';
 
 interface RowProps extends FieldLabels, DateTargetProps {
   placeholder?: string;
@@ -33,26 +32,14 @@ export function DateRow({ hint, error, placeholder, onClear, ...target }: RowPro
   );
 }
 
-type FieldProps = Omit<RowProps, 'value' | 'onChange' | 'onClear'> & { optional?: boolean };
+type FieldProps = Omit<RowProps, 'onChange'> & {
+  optional?: boolean;
+  onChange: (date: string | null) => void;
+};
 
-export function DateField<Typed extends FieldValues, Parsed>({
-  control,
-  name,
-  optional,
-  ...row
-}: Bound<Typed, Parsed> & FieldProps): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  const onClear = optional ? () => field.onChange(null) : undefined;
-  return (
-    <DateRow
-      value={field.value}
-      onChange={field.onChange}
-      onClear={onClear}
-      error={fieldState.error?.message}
-      {...row}
-    />
-  );
-}
+export const DateField = bound(({ optional, ...row }: FieldProps) => (
+  <DateRow onClear={optional ? () => row.onChange(null) : undefined} {...row} />
+));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

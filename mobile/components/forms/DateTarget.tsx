@@ -7,13 +7,11 @@ import {
   type CalendarDate,
 } from '@cashflow/core/calendar/dates';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState, type ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { dateLabel } from '@/lib/locale/dates';
 import { useColors, useScheme } from '@/lib/theme/useColors';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import { Touchable } from '@/components/ui/Touchable';
+import { SheetTarget } from './SheetTarget';
 
 export interface DateTargetProps {
   label: string;
@@ -29,14 +27,8 @@ const localDay = (date: Date): CalendarDate =>
   fromUtcDate(new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate())));
 
 /** Lies unseen over its parent, and opens the platform's date picker. */
-export function DateTarget({
-  label,
-  value,
-  onChange,
-  min = EARLIEST_DATE,
-  max = LATEST_DATE,
-}: DateTargetProps): ReactNode {
-  const [open, setOpen] = useState(false);
+export function DateTarget(props: DateTargetProps): ReactNode {
+  const { label, value, onChange, min = EARLIEST_DATE, max = LATEST_DATE } = props;
   const { accent } = useColors();
   const scheme = useScheme();
   // The calendar never selects a day outside its range, and Done takes the day that it shows.
@@ -49,41 +41,25 @@ export function DateTarget({
     onValueChange: (_: unknown, date: Date) => onChange(localDay(date)),
   } as const;
 
-  function show(): void {
+  function showDialog(): void {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
-    else setOpen(true);
-  }
-
-  function accept(): void {
-    onChange(shown);
-    setOpen(false);
+    DateTimePickerAndroid.open(picker);
   }
 
   return (
-    <>
-      <Touchable
-        feedback="shade"
-        aria-label={value ? `${label}, ${dateLabel(value)}` : label}
-        onPress={show}
-        style={StyleSheet.absoluteFill}
+    <SheetTarget
+      label={label}
+      text={value && dateLabel(value)}
+      onPress={Platform.OS === 'android' ? showDialog : undefined}
+      onDone={() => onChange(shown)}
+    >
+      <DateTimePicker
+        {...picker}
+        display="inline"
+        accentColor={accent}
+        themeVariant={scheme}
+        style={{ alignSelf: 'center' }}
       />
-      <Sheet
-        open={open}
-        onClose={() => setOpen(false)}
-        title={label}
-        footer={<Button label="Done" onPress={accept} />}
-      >
-        <DateTimePicker
-          {...picker}
-          display="inline"
-          accentColor={accent}
-          themeVariant={scheme}
-          style={styles.calendar}
-        />
-      </Sheet>
-    </>
+    </SheetTarget>
   );
 }
-
-const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
 import { Touchable } from '@/components/ui/Touchable';
+import { bound } from './bound';
 import { FieldFrame, FieldValue, type FieldLabels } from './FieldFrame';
-import type { Bound } from './useZodForm';
 
 interface RowProps<T> extends FieldLabels {
   options: readonly Option<T>[];
@@ -39,13 +38,4 @@ export function OptionRow<T extends string | null>({
   );
 }
 
-export function OptionField<Typed extends FieldValues, Parsed>({
-  control,
-  name,
-  ...row
-}: Bound<Typed, Parsed> & Omit<RowProps<string | null>, 'value' | 'onChange'>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <OptionRow value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...row} />
-  );
-}
+export const OptionField = bound(OptionRow<string | null>);

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { bound } from './bound';
 import { FieldFrame, FieldValue, type FieldLabels } from './FieldFrame';
 import { PickerTarget, type PickerTargetProps } from './PickerTarget';
-import type { Bound } from './useZodForm';
 
 type RowProps<T> = FieldLabels & PickerTargetProps<T>;
 
@@ -18,13 +17,4 @@ export function PickerRow<T extends string>({ hint, error, ...target }: RowProps
   );
 }
 
-export function PickerField<Typed extends FieldValues, Parsed>({
-  control,
-  name,
-  ...row
-}: Bound<Typed, Parsed> & Omit<RowProps<string>, 'value' | 'onChange'>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <PickerRow value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...row} />
-  );
-}
+export const PickerField = bound(PickerRow<string>);

@@ -1,11 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useColors } from '@/lib/theme/useColors';
-import { Button } from '@/components/ui/Button';
 import type { Choice } from '@/components/ui/Segmented';
-import { Sheet } from '@/components/ui/Sheet';
-import { Touchable } from '@/components/ui/Touchable';
+import { SheetTarget } from './SheetTarget';
 
 export interface PickerTargetProps<T> {
   label: string;
@@ -15,13 +13,8 @@ export interface PickerTargetProps<T> {
 }
 
 /** Lies unseen over its parent, and opens the platform's picker: a menu, or on iOS a wheel in a sheet. */
-export function PickerTarget<T extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: PickerTargetProps<T>): ReactNode {
-  const [open, setOpen] = useState(false);
+export function PickerTarget<T extends string>(props: PickerTargetProps<T>): ReactNode {
+  const { label, options, value, onChange } = props;
   const { text } = useColors();
   const isWheel = Platform.OS === 'ios';
   const picker = (
@@ -39,21 +32,10 @@ export function PickerTarget<T extends string>({
     </Picker>
   );
   if (!isWheel) return picker;
-
-  const close = (): void => setOpen(false);
-  const chosen = options.find((option) => option.value === value);
   return (
-    <>
-      <Touchable
-        feedback="shade"
-        aria-label={`${label}, ${chosen?.label ?? ''}`}
-        onPress={() => setOpen(true)}
-        style={StyleSheet.absoluteFill}
-      />
-      <Sheet open={open} onClose={close} title={label} footer={<Button label="Done" onPress={close} />}>
-        {picker}
-      </Sheet>
-    </>
+    <SheetTarget label={label} text={options.find((option) => option.value === value)?.label}>
+      {picker}
+    </SheetTarget>
   );
 }
 

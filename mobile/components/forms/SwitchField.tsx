@@ -1,15 +1,9 @@
-import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { bound } from './bound';
 import type { FieldLabels } from './FieldFrame';
-import type { Bound } from './useZodForm';
 
-export function SwitchField<Typed extends FieldValues, Parsed>({
-  control,
-  name,
-  label,
-  hint,
-}: Bound<Typed, Parsed> & Omit<FieldLabels, 'error'>): ReactNode {
-  const { field } = useController({ control, name });
-  return <SwitchRow title={label} subtitle={hint} value={field.value} onChange={field.onChange} />;
-}
+type Props = FieldLabels & { value: boolean; onChange: (value: boolean) => void };
+
+export const SwitchField = bound(({ label, hint, value, onChange }: Props) => (
+  <SwitchRow title={label} subtitle={hint} value={value} onChange={onChange} />
+));

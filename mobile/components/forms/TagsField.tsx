@@ -1,34 +1,24 @@
 import { withTagNames, type TypedTags } from '@cashflow/core/transactions/tagging';
 import { foldText, sameName } from '@cashflow/core/text/fold';
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/lib/theme/tokens';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Input, type InputProps } from '@/components/ui/Input';
+import { bound } from './bound';
 import { FieldFrame } from './FieldFrame';
-import type { Bound } from './useZodForm';
 
-interface RowProps {
+interface RowProps extends Pick<InputProps, 'ref' | 'onFocus'> {
   /** The ledger's tags, which are offered as the user types. */
   known: readonly { name: string }[];
   value: TypedTags;
   onChange: (value: TypedTags) => void;
-  onFocus?: () => void;
-  inputRef?: InputProps['ref'];
   error?: string;
 }
 
 const MAX_SUGGESTIONS = 8;
 
-function TagsRow({
-  known,
-  value: { names, draft },
-  onChange,
-  onFocus,
-  inputRef,
-  error,
-}: RowProps): ReactNode {
+function TagsRow({ known, value: { names, draft }, onChange, error, ...input }: RowProps): ReactNode {
   const typed = foldText(draft.replace(/^\s*#/, '').trim());
   const suggestions = known
     .map(({ name }) => name)
@@ -52,13 +42,12 @@ function TagsRow({
           />
         ))}
         <Input
-          ref={inputRef}
+          {...input}
           aria-label="Tags"
           placeholder="Add a tag"
           value={draft}
           onChangeText={(text) => (text.includes(',') ? commit(text) : onChange({ names, draft: text }))}
           onSubmitEditing={() => commit(draft)}
-          onFocus={onFocus}
           blurOnSubmit={draft === ''}
           autoCapitalize="none"
           autoComplete="off"
@@ -84,22 +73,7 @@ function TagsRow({
   );
 }
 
-export function TagsField<Typed extends FieldValues, Parsed>({
-  control,
-  name,
-  ...row
-}: Bound<Typed, Parsed> & Pick<RowProps, 'known' | 'onFocus'>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <TagsRow
-      inputRef={field.ref}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-      {...row}
-    />
-  );
-}
+export const TagsField = bound(TagsRow, ({ ref, onChange }) => ({ ref, onChange }));
 
 const styles = StyleSheet.create({
   line: {

@@ -1,61 +1,61 @@
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
 import { amountText } from '@/lib/locale/money';
-import { Input, type InputProps } from '@/components/ui/Input';
+import { TOUCH } from '@/lib/theme/tokens';
+import { TYPE, WEIGHTS } from '@/lib/theme/typography';
+import { bound, type Handlers } from './bound';
 import { FieldFrame, type FieldLabels } from './FieldFrame';
-import type { Bound } from './useZodForm';
 
-type RowProps = FieldLabels & InputProps;
+type RowProps = FieldLabels & Omit<TextInputProps, keyof FieldLabels | 'style'>;
 
-export function TextRow({ label, hint, error, style, ...input }: RowProps): ReactNode {
+/** The label is the frame's, because Paper's floating label does not grow with large text. */
+export function TextRow({ label, hint, error, ...input }: RowProps): ReactNode {
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Input aria-label={label} aria-invalid={!!error} style={[styles.input, style]} {...input} />
+      <TextInput
+        dense
+        aria-label={label}
+        aria-invalid={!!error}
+        error={!!error}
+        maxFontSizeMultiplier={0}
+        underlineColor="transparent"
+        style={styles.box}
+        underlineStyle={styles.underline}
+        contentStyle={[TYPE.input, styles.input, !input.value && WEIGHTS.regular]}
+        {...input}
+      />
     </FieldFrame>
   );
 }
 
-export function TextField<Typed extends FieldValues, Parsed>({
-  control,
-  name,
-  ...row
-}: Bound<Typed, Parsed> & RowProps): ReactNode {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
+const typing = ({ ref, onBlur, onChange }: Handlers): object => ({
+  ref,
+  onBlur,
+  onChangeText: onChange,
+});
+
+export const TextField = bound(TextRow, typing);
+
+function AmountRow({ currency, label, ...row }: RowProps & { currency: string }): ReactNode {
   return (
     <TextRow
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
+      label={`${label} (${currency})`}
+      inputMode={decimalsOf(currency) === 0 ? 'numeric' : 'decimal'}
+      placeholder={amountText(0, currency)}
+      autoComplete="off"
       {...row}
     />
   );
 }
 
 /** Holds text; `amountRule` turns it into minor units. */
-export function AmountField<Typed extends FieldValues, Parsed>({
-  currency,
-  label,
-  ...field
-}: Bound<Typed, Parsed> & RowProps & { currency: string }): ReactNode {
-  return (
-    <TextField
-      label={`${label} (${currency})`}
-      inputMode={decimalsOf(currency) === 0 ? 'numeric' : 'decimal'}
-      placeholder={amountText(0, currency)}
-      autoComplete="off"
-      {...field}
-    />
-  );
-}
+export const AmountField = bound(AmountRow, typing);
 
 const styles = StyleSheet.create({
   // The input is a full touch target, which reaches into the space around its line.
-  input: { marginVertical: -10, paddingVertical: 10 },
+  box: { marginVertical: -10, paddingHorizontal: 0, backgroundColor: 'transparent' },
+  input: { minHeight: TOUCH, paddingTop: 10, paddingBottom: 10 },
+  underline: { bottom: 7 },
 });

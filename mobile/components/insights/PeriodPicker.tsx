@@ -3,7 +3,7 @@ import { roomAround, type PeriodChoice } from '@cashflow/core/trends/periods';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { OptionSheet } from '@/components/ui/OptionSheet';
+import { OptionMenu } from '@/components/ui/OptionMenu';
 import { Stepper } from '@/components/ui/Stepper';
 import { spanLabel } from '@/lib/trends/wording';
 import { CustomRangeSheet } from './CustomRangeSheet';
@@ -40,22 +40,24 @@ export function PeriodChips({ choice, shown, onChange }: ChipsProps): ReactNode 
       {ON_CHIPS.map((kind) => (
         <Chip key={kind} label={NAMES[kind]} selected={kind === choice.kind} onPress={() => choose(kind)} />
       ))}
-      <Chip
-        role="button"
-        label="More"
-        aria-label={inMenu ? `More periods, ${NAMES[choice.kind]}` : 'More periods'}
-        trailingIcon="chevron-down"
-        selected={inMenu}
-        onPress={() => setSheet('menu')}
-      />
-      <OptionSheet
-        open={sheet === 'menu'}
-        onClose={() => setSheet(null)}
-        title="Period"
-        options={IN_MENU.map((value) => ({ value, label: NAMES[value] }))}
-        value={choice.kind}
-        onChange={choose}
-      />
+      <View>
+        <Chip
+          role="button"
+          label="More"
+          aria-label={inMenu ? `More periods, ${NAMES[choice.kind]}` : 'More periods'}
+          trailingIcon="chevron-down"
+          selected={inMenu}
+          onPress={() => setSheet('menu')}
+        />
+        <OptionMenu
+          open={sheet === 'menu'}
+          onClose={() => setSheet(null)}
+          title="Period"
+          options={IN_MENU.map((value) => ({ value, label: NAMES[value] }))}
+          value={choice.kind}
+          onChange={choose}
+        />
+      </View>
       {shown && (
         <CustomRangeSheet
           open={sheet === 'custom'}

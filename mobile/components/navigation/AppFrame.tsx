@@ -2,6 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Portal } from 'react-native-paper';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { useIsOverlayOpen } from '@/components/ui/Overlay';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -15,29 +16,32 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
   const wide = useWindowDimensions().width > COLUMN_WIDTH + 2;
   return (
     <GestureHandlerRootView style={styles.window}>
-      <View style={[styles.column, wide && styles.outlined]}>
-        <PortalProvider>
-          {/* A phone would flatten this view away, and move the whole stack each time that it is covered. */}
-          <View
-            collapsable={false}
-            role="main"
-            aria-hidden={covered}
-            style={styles.screens}
-            {...{ inert: covered }}
-          >
-            {children}
-          </View>
-        </PortalProvider>
-        <ConfirmHost />
-        <ToastHost />
-      </View>
+      {/* Paper places a menu by its position in the window, so its host fills the window. */}
+      <Portal.Host>
+        <View style={[styles.column, wide && styles.outlined]}>
+          <PortalProvider>
+            {/* A phone would flatten this view away, and move the whole stack each time that it is covered. */}
+            <View
+              collapsable={false}
+              role="main"
+              aria-hidden={covered}
+              style={styles.screens}
+              {...{ inert: covered }}
+            >
+              {children}
+            </View>
+          </PortalProvider>
+          <ConfirmHost />
+          <ToastHost />
+        </View>
+      </Portal.Host>
     </GestureHandlerRootView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  window: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, overflow: 'hidden' },
+  window: { flex: 1, backgroundColor: colors.page },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH, overflow: 'hidden' },
   outlined: {
     maxWidth: COLUMN_WIDTH + 2,
     borderLeftWidth: 1,

@@ -23,7 +23,7 @@ export function SyncCard({
   children,
 }: PropsWithChildren<Props>): ReactNode {
   return (
-    <Card style={styles.card}>
+    <Card inList style={styles.card}>
       <View style={styles.heading}>
         <Text variant="strong" style={styles.title}>
           {title}

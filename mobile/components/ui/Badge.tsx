@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { RADIUS } from '@/lib/theme/tokens';
-import { themedStyles } from '@/lib/theme/useColors';
+import { StyleSheet, View } from 'react-native';
+import { Badge as PaperBadge } from 'react-native-paper';
+import { TYPE, WEIGHTS } from '@/lib/theme/typography';
+import { useColors } from '@/lib/theme/useColors';
 import { Icon } from './Icon';
-import { Text } from './Text';
 
 interface Props {
   label: string;
@@ -13,32 +13,30 @@ interface Props {
 
 /** A small label for a state or a count. */
 export function Badge({ label, icon, tone = 'muted' }: Props): ReactNode {
-  const styles = useStyles();
-  const ink = tone === 'accent' ? 'onAccent' : tone;
+  const colors = useColors();
+  const color = colors[tone === 'accent' ? 'onAccent' : tone];
+  const backgroundColor =
+    colors[tone === 'muted' ? 'fill' : tone === 'accent' ? tone : (`${tone}Tint` as const)];
+  const style = [TYPE.micro, WEIGHTS.semibold, styles.badge, { color, backgroundColor }];
   return (
-    <View style={[styles.badge, styles[tone]]}>
-      {icon ? <Icon name={icon} size={12} tone={ink} /> : null}
-      <Text variant="micro" weight="semibold" tone={ink} style={styles.label}>
+    <View style={styles.box}>
+      <PaperBadge numberOfLines={0} style={[style, !!icon && styles.afterIcon]}>
         {label}
-      </Text>
+      </PaperBadge>
+      {icon ? <Icon name={icon} size={12} color={color} style={styles.icon} /> : null}
     </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
+  box: { maxWidth: '100%', justifyContent: 'center' },
   badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
+    height: 'auto',
+    alignSelf: 'flex-start',
     paddingHorizontal: 8,
     paddingVertical: 2,
-    borderRadius: RADIUS,
-    maxWidth: '100%',
+    borderRadius: 16,
   },
-  label: { flexShrink: 1 },
-  muted: { backgroundColor: colors.fill },
-  accent: { backgroundColor: colors.accent },
-  income: { backgroundColor: colors.incomeTint },
-  expense: { backgroundColor: colors.expenseTint },
-  warning: { backgroundColor: colors.warningTint },
-}));
+  afterIcon: { paddingLeft: 24 },
+  icon: { position: 'absolute', left: 8 },
+});

@@ -1,13 +1,12 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, Button as PaperButton, TouchableRipple } from 'react-native-paper';
-import useLatestCallback from 'use-latest-callback';
 import type { Action } from '@/lib/feedback/action';
-import { textScale } from '@/lib/theme/platformText';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
-import { FONTS, TYPE } from '@/lib/theme/typography';
+import { fitsOneLine, TYPE, WEIGHTS } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
 import { Icon } from './Icon';
+import { steady } from './steady';
 import { Text } from './Text';
 
 interface Props extends Action {
@@ -23,23 +22,9 @@ interface Props extends Action {
 }
 
 const MODES = { filled: 'contained', tonal: 'contained-tonal', text: 'text' } as const;
-/** The letters that fit one line on the narrowest phone. Paper's button would cut off the rest. */
-const LINE_LENGTH = 24;
 
-export function Button({ onPress, ...looks }: Props): ReactNode {
-  return <SteadyButton {...looks} onPress={useLatestCallback(() => onPress())} />;
-}
-
-// Paper's button is slow to render, and its caller's new `onPress` is no reason to.
-const SteadyButton = memo(function SteadyButton({
-  kind = 'filled',
-  label,
-  icon,
-  compact,
-  busy,
-  style,
-  ...props
-}: Props): ReactNode {
+export const Button = steady(function Button(props: Props) {
+  const { kind = 'filled', label, icon, compact, busy, disabled, onPress } = props;
   const colors = useColors();
   const [strong, soft] = props.destructive
     ? [colors.expense, colors.expenseTint]
@@ -47,23 +32,19 @@ const SteadyButton = memo(function SteadyButton({
   const ink = kind === 'filled' ? colors.onAccent : strong;
   const backgroundColor = { filled: strong, tonal: soft, text: 'transparent' }[kind];
   const size = compact ? styles.compact : styles.regular;
-  const control = {
-    accessibilityLabel: props['aria-label'] ?? label,
-    disabled: props.disabled || busy,
-    onPress: props.onPress,
-  };
+  const control = { accessibilityLabel: props['aria-label'] ?? label, disabled: disabled || busy, onPress };
   const mark = (color: string): ReactNode =>
     icon && <Icon name={icon} size={20} color={busy ? 'transparent' : color} />;
-  const labelStyle = [compact && [TYPE.label, styles.semibold], styles.label, busy && styles.unseen];
+  const labelStyle = [compact && [TYPE.label, WEIGHTS.semibold], styles.label, busy && styles.unseen];
 
   return (
-    <View aria-busy={busy} style={style}>
-      {label.length * textScale() > LINE_LENGTH ? (
+    <View aria-busy={busy} style={props.style}>
+      {!fitsOneLine(label) ? (
         <TouchableRipple
           borderless
           role="button"
           {...control}
-          style={[size, styles.wrapping, { backgroundColor }, props.disabled && styles.dimmed]}
+          style={[size, styles.wrapping, { backgroundColor }, disabled && styles.dimmed]}
         >
           <>
             {mark(ink)}
@@ -95,7 +76,6 @@ const SteadyButton = memo(function SteadyButton({
 const styles = StyleSheet.create({
   regular: { minHeight: 50 },
   compact: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: 6 },
-  semibold: { fontFamily: FONTS.semibold },
   label: { flexShrink: 1 },
   wrapping: {
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Card as PaperCard } from 'react-native-paper';
 import { withAlpha } from '@/lib/theme/colors';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
@@ -12,22 +13,32 @@ interface Props extends ViewProps {
   alarming?: boolean;
   /** No padding or gap, for rows that run from edge to edge. */
   flush?: boolean;
+  /** Draws a plain view, since Paper's card takes several times as long to render. */
+  inList?: boolean;
+  /** Lays out the content. */
+  style?: ViewProps['style'];
 }
 
-export function Card({ wash, alarming, flush, style, children, ...props }: Props): ReactNode {
+const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 }, style: StyleSheet.absoluteFill };
+
+export function Card({ wash, alarming, flush, inList, style, children, ...props }: Props): ReactNode {
   const styles = useStyles();
-  return (
-    <View style={[styles.card, !flush && styles.padded, alarming && styles.alarming, style]} {...props}>
-      {wash ? (
-        <LinearGradient
-          colors={[withAlpha(wash, 0.1), withAlpha(wash, 0.01)]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+  const frame = [styles.card, alarming && styles.alarming];
+  const layout = [!flush && styles.padded, style];
+  const content = (
+    <>
+      {wash ? <LinearGradient colors={[withAlpha(wash, 0.1), withAlpha(wash, 0.01)]} {...DIAGONAL} /> : null}
       {children}
+    </>
+  );
+  return inList ? (
+    <View style={[frame, layout]} {...props}>
+      {content}
     </View>
+  ) : (
+    <PaperCard mode="contained" style={frame} {...props}>
+      <View style={layout}>{content}</View>
+    </PaperCard>
   );
 }
 

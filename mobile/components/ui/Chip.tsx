@@ -1,10 +1,12 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
-import { themedStyles } from '@/lib/theme/useColors';
+import { fitsOneLine, hasLargeText, TYPE, WEIGHTS } from '@/lib/theme/typography';
+import { useColors } from '@/lib/theme/useColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { FOR_SHOW, Touchable } from './Touchable';
 
 interface FaceProps {
   label: string;
@@ -14,43 +16,61 @@ interface FaceProps {
   selected?: boolean;
 }
 
-interface Props extends FaceProps, Pick<TouchableProps, 'aria-label' | 'disabled'> {
+interface Props extends FaceProps {
   /** A chip with `selected` is a radio unless this says otherwise. */
   role?: 'button' | 'radio' | 'checkbox';
+  'aria-label'?: string;
   onPress: () => void;
 }
 
 /** A chip's looks alone, for showing a value or for lying under a picker. */
-export function ChipFace({ label, icon, iconColor, trailingIcon, selected }: FaceProps): ReactNode {
-  const styles = useStyles();
-  const tone = selected ? 'onAccent' : 'text';
+export const ChipFace = memo(function ChipFace({
+  label,
+  icon,
+  iconColor,
+  trailingIcon,
+  selected,
+}: FaceProps) {
+  const { accent, onAccent, card, outline, text, muted } = useColors();
+  const face = [
+    styles.face,
+    { backgroundColor: selected ? accent : card, borderColor: selected ? accent : outline },
+  ];
+  const words = [TYPE.label, WEIGHTS.semibold, styles.label, { color: selected ? onAccent : text }];
+  const start = icon && <Icon name={icon} size={16} color={selected ? onAccent : (iconColor ?? muted)} />;
+  const end = trailingIcon && <Icon name={trailingIcon} size={16} color={selected ? onAccent : muted} />;
+  if (!fitsOneLine(label)) {
+    return (
+      <View style={[face, styles.wrapping]}>
+        {start}
+        <Text style={words}>{label}</Text>
+        {end}
+      </View>
+    );
+  }
   return (
-    <View style={[styles.face, selected && styles.selected]}>
-      {icon ? (
-        <Icon
-          name={icon}
-          size={16}
-          tone={selected ? tone : 'muted'}
-          color={selected ? undefined : iconColor}
-        />
-      ) : null}
-      <Text variant="label" weight="semibold" tone={tone} style={styles.label}>
+    <View {...FOR_SHOW} style={styles.box}>
+      <PaperChip
+        compact
+        icon={start && (() => start)}
+        style={[face, !!icon && styles.withIcon]}
+        textStyle={[words, !!end && styles.beforeIcon]}
+      >
         {label}
-      </Text>
-      {trailingIcon ? <Icon name={trailingIcon} size={16} tone={selected ? tone : 'muted'} /> : null}
+      </PaperChip>
+      {end ? <View style={styles.end}>{end}</View> : null}
     </View>
   );
-}
+});
 
-export function Chip({ onPress, disabled, 'aria-label': name, role, ...face }: Props): ReactNode {
-  const styles = useStyles();
+/** Paper's chip is under 44 points and cannot tell a browser that it is chosen, so this takes its presses. */
+export function Chip({ onPress, 'aria-label': name, role, ...face }: Props): ReactNode {
   const kind = role ?? (face.selected === undefined ? 'button' : 'radio');
   return (
     <Touchable
       role={kind}
       aria-label={name ?? face.label}
       aria-checked={kind === 'button' ? undefined : face.selected}
-      disabled={disabled}
       onPress={() => onPress()}
       style={styles.target}
     >
@@ -61,7 +81,6 @@ export function Chip({ onPress, disabled, 'aria-label': name, role, ...face }: P
 
 /** Chips on one line that scrolls out to the screen's edges, or on several lines with `wrap`. */
 export function ChipRow({ wrap, children }: PropsWithChildren<{ wrap?: boolean }>): ReactNode {
-  const styles = useStyles();
   if (wrap) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
@@ -76,31 +95,16 @@ export function ChipRow({ wrap, children }: PropsWithChildren<{ wrap?: boolean }
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  target: {
-    minHeight: TOUCH,
-    minWidth: TOUCH,
-    maxWidth: '100%',
-    paddingVertical: 4,
-    justifyContent: 'center',
-    borderRadius: RADIUS,
-  },
-  face: {
-    minHeight: 36,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: SPACE.rowX,
-    paddingVertical: 4,
-    borderRadius: RADIUS,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-  },
-  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
-  label: { flexShrink: 1 },
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', paddingVertical: 4, borderRadius: RADIUS },
+  box: { justifyContent: 'center' },
+  face: { borderRadius: RADIUS, borderWidth: 1, paddingHorizontal: 2 },
+  wrapping: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: SPACE.rowX },
+  label: { flexShrink: 1, marginVertical: hasLargeText() ? 4 : 8 },
+  withIcon: { paddingLeft: 6 },
+  beforeIcon: { marginRight: 34 },
+  end: { position: 'absolute', right: SPACE.rowX },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.tight },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.screen },
   line: { alignItems: 'center', gap: SPACE.tight, paddingHorizontal: SPACE.screen },
-}));
+});

@@ -1,8 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 import type { Tone } from '@/lib/theme/colors';
-import { useTones } from './Text';
+import { useTones } from '@/lib/theme/useColors';
 
 type Glyph = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -12,6 +12,7 @@ interface Props {
   size?: number;
   tone?: Tone;
   color?: string;
+  style?: TextStyle;
 }
 
 const boxes: Record<number, TextStyle> = {};
@@ -32,12 +33,12 @@ function boxOf(size: number): TextStyle {
 }
 
 /** One letter of the icon font, which is loaded at the start. The set's own component checks for it at every icon. */
-export const Icon = memo(function Icon({ name, size = 22, tone = 'text', color }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'text', color, style }: Props) {
   const tones = useTones();
   const { glyphMap } = MaterialCommunityIcons;
   const glyph = glyphMap[Object.hasOwn(glyphMap, name) ? (name as Glyph) : 'tag'];
   return (
-    <Text aria-hidden allowFontScaling={false} style={[boxOf(size), color ? { color } : tones[tone]]}>
+    <Text aria-hidden allowFontScaling={false} style={[boxOf(size), color ? { color } : tones[tone], style]}>
       {String.fromCodePoint(Number(glyph))}
     </Text>
   );

@@ -11,7 +11,7 @@ import { Empty } from './States';
 
 export interface Option<T> extends Choice<T>, Pick<RowProps, 'subtitle' | 'icon' | 'iconColor' | 'leading'> {}
 
-interface Props<T> {
+export interface OptionsProps<T> {
   open: boolean;
   onClose: () => void;
   title: string;
@@ -22,46 +22,33 @@ interface Props<T> {
 
 const SEARCH_FROM = 10;
 
-/** Picks one option and closes. A long list gets a search box. */
-export function OptionSheet<T extends string | null>({
-  open,
-  onClose,
-  title,
-  options,
-  value,
-  onChange,
-}: Props<T>): ReactNode {
-  const searchable = options.length >= SEARCH_FROM;
-  const renderOption = ({ value: own, label, ...row }: Option<T>): ReactNode => (
-    <Row
-      key={own}
-      title={label}
-      selected={own === value}
-      onPress={() => {
-        onClose();
-        onChange(own);
-      }}
-      {...row}
-    />
-  );
+export function optionRow<T>({ value, label, ...row }: Option<T>, choice: OptionsProps<T>): ReactNode {
+  function choose(): void {
+    choice.onClose();
+    choice.onChange(value);
+  }
   return (
-    <Sheet open={open} onClose={onClose} title={title} tall={searchable}>
-      {searchable ? (
-        <SearchableOptions options={options} renderOption={renderOption} />
-      ) : (
-        <Group>{options.map(renderOption)}</Group>
-      )}
+    <Row key={String(value)} title={label} selected={value === choice.value} onPress={choose} {...row} />
+  );
+}
+
+/** Picks one option and closes. A long list gets a search box. */
+export function OptionSheet<T extends string | null>(props: OptionsProps<T>): ReactNode {
+  const searchable = props.options.length >= SEARCH_FROM;
+  return (
+    <Sheet open={props.open} onClose={props.onClose} title={props.title} tall={searchable}>
+      {searchable ? <SearchableOptions {...props} /> : <FewOptions {...props} />}
     </Sheet>
   );
 }
 
-function SearchableOptions<T>({
-  options,
-  renderOption,
-}: {
-  options: readonly Option<T>[];
-  renderOption: (option: Option<T>) => ReactNode;
-}): ReactNode {
+// A component of its own, so that a closed sheet builds no rows.
+function FewOptions<T>(props: OptionsProps<T>): ReactNode {
+  return <Group>{props.options.map((option) => optionRow(option, props))}</Group>;
+}
+
+function SearchableOptions<T>(props: OptionsProps<T>): ReactNode {
+  const { options } = props;
   const [search, setSearch] = useState('');
   const wanted = foldText(search.trim());
   const isExact = ({ label, subtitle = '' }: Option<T>): number =>
@@ -85,7 +72,7 @@ function SearchableOptions<T>({
         ListEmptyComponent={<Empty icon="magnify" title="Nothing matches" message="Try fewer letters." />}
         renderItem={({ item, index }) => (
           <GroupSlice first={index === 0} last={index === matches.length - 1}>
-            {renderOption(item)}
+            {optionRow(item, props)}
           </GroupSlice>
         )}
       />

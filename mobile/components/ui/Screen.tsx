@@ -4,20 +4,17 @@ import { SPACE } from '@/lib/theme/tokens';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 
 interface Props extends FrameProps, PropsWithChildren {
-  /** Turn off while a drag inside the screen is under way. */
-  scrollEnabled?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
 
 /** A scrolling screen. It pads its children and spaces them evenly. */
-export function Screen({ children, scrollEnabled, scrollRef, ...frame }: Props): ReactNode {
+export function Screen({ children, scrollRef, ...frame }: Props): ReactNode {
   return (
     <ScreenFrame {...frame}>
       {({ scrollProps, heading, endSpace }) => (
         <ScrollView
           {...scrollProps}
           ref={scrollRef}
-          scrollEnabled={scrollEnabled}
           contentContainerStyle={[styles.content, { paddingBottom: endSpace }]}
         >
           {heading}

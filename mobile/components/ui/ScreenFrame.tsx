@@ -1,9 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { createContext, memo, use, useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useLatestCallback from 'use-latest-callback';
 import type { Action } from '@/lib/feedback/action';
 import { goBack } from '@/lib/navigation/goBack';
 import { withAlpha } from '@/lib/theme/colors';
@@ -13,6 +12,7 @@ import { themedStyles, useColors } from '@/lib/theme/useColors';
 import { Fade } from './Fade';
 import { Icon } from './Icon';
 import { IconButton, type IconAction } from './IconButton';
+import { steady } from './steady';
 import { Text } from './Text';
 
 export interface FrameProps {
@@ -43,26 +43,19 @@ const ADD_BUTTON_SIZE = 56;
 const BACK: IconAction = { icon: 'arrow-left', label: 'Back', onPress: goBack };
 
 /** The title scrolls and fades with the content, while the side actions stay and become round buttons. */
-export function ScreenFrame({
-  title,
-  leading,
-  actions = [],
-  accessory,
-  add,
-  footer,
-  children,
-}: Props): ReactNode {
+export function ScreenFrame(props: Props): ReactNode {
+  const { title, leading, actions = [], accessory, add, footer, children } = props;
   const styles = useStyles();
   const { page } = useColors();
   const insets = useSafeAreaInsets();
   const inTabs = use(InTabsContext);
   const [collapsed, setCollapsed] = useState(false);
-  const onAdd = useLatestCallback(() => add && add.onPress());
 
   const start = leading ?? (inTabs ? undefined : BACK);
   const end = actions.filter((action) => !!action);
   const bottom = inTabs ? 0 : insets.bottom;
-  const endSpace = SPACE.screen + (footer ? 0 : bottom) + (add ? ADD_BUTTON_SIZE + SPACE.screen : 0);
+  const clearance = SPACE.screen + (footer ? 0 : bottom);
+  const endSpace = clearance + (add ? ADD_BUTTON_SIZE + SPACE.screen : 0);
   const scrollProps: ScrollProps = {
     scrollEventThrottle: 16,
     keyboardShouldPersistTaps: 'handled',
@@ -106,9 +99,7 @@ export function ScreenFrame({
       </View>
       <View style={styles.fill}>
         {children({ scrollProps, heading, endSpace })}
-        {add ? (
-          <AddButton label={add.label} onPress={onAdd} bottom={SPACE.screen + (footer ? 0 : bottom)} />
-        ) : null}
+        {add ? <AddButton {...add} bottom={clearance} /> : null}
       </View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACE.between) }]}>{footer}</View>
@@ -117,11 +108,7 @@ export function ScreenFrame({
   );
 }
 
-const AddButton = memo(function AddButton({
-  label,
-  onPress,
-  bottom,
-}: Action & { bottom: number }): ReactNode {
+const AddButton = steady(function AddButton({ label, onPress, bottom }: Action & { bottom: number }) {
   const styles = useStyles();
   return (
     <FAB
@@ -153,11 +140,8 @@ const useStyles = themedStyles((colors) => ({
   actions: { flexDirection: 'row' },
   disc: {
     position: 'absolute',
-    top: 2,
-    left: 2,
-    width: 40,
-    height: 40,
-    borderRadius: 20,
+    inset: 2,
+    borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.card,

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { customText } from 'react-native-paper';
 import type { Tone } from '@/lib/theme/colors';
-import { FONTS, TYPE, type TextVariant, type Weight } from '@/lib/theme/typography';
-import { themedStyles } from '@/lib/theme/useColors';
+import { WEIGHTS, type TextVariant, type Weight } from '@/lib/theme/typography';
+import { useTones } from '@/lib/theme/useColors';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,50 +14,19 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
-export function Text({
-  variant = 'body',
-  tone = 'text',
-  weight,
-  align,
-  tabular,
-  style,
-  children,
-  ...props
-}: TextProps): ReactNode {
-  const tones = useTones();
+const PaperText = customText<TextVariant>();
+
+export function Text({ variant, tone, weight, align, tabular, style, ...props }: TextProps): ReactNode {
+  const ink = useTones()[tone ?? 'text'];
+  const looks = [ink, weight && WEIGHTS[weight], align && styles[align], tabular && styles.tabular, style];
   return (
-    <NativeText
-      style={[
-        TYPE[variant],
-        tones[tone],
-        weight && styles[weight],
-        styles[align ?? 'left'],
-        tabular && styles.tabular,
-        style,
-      ]}
-      {...props}
-    >
-      {children}
-    </NativeText>
+    <PaperText variant={variant ?? 'body'} style={looks} {...props}>
+      {props.children}
+    </PaperText>
   );
 }
 
-export const useTones = themedStyles((colors) => ({
-  text: { color: colors.text },
-  muted: { color: colors.muted },
-  accent: { color: colors.accent },
-  onAccent: { color: colors.onAccent },
-  income: { color: colors.income },
-  expense: { color: colors.expense },
-  warning: { color: colors.warning },
-}));
-
 const styles = StyleSheet.create({
-  regular: { fontFamily: FONTS.regular },
-  medium: { fontFamily: FONTS.medium },
-  semibold: { fontFamily: FONTS.semibold },
-  bold: { fontFamily: FONTS.bold },
-  left: { textAlign: 'left' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },

@@ -8,6 +8,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** For a view that only shows a control, whose presses and name belong to something around it. */
+export const FOR_SHOW = { 'aria-hidden': true, inert: true, pointerEvents: 'none' } as const;
+
 export function Touchable({ feedback = 'fade', style, ...props }: TouchableProps): ReactNode {
   const styles = useStyles();
   return (

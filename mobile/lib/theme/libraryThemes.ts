@@ -5,10 +5,11 @@ import { COLORS, withAlpha, type Scheme } from './colors';
 import { RADIUS } from './tokens';
 import { FONTS, TYPE } from './typography';
 
-/** The variants that Paper's own controls take. */
+/** Our own variants of text, and those that Paper's controls take. */
 const MATERIAL_FONTS = Object.assign(
   configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal' } }),
   {
+    ...TYPE,
     labelLarge: TYPE.strong,
     bodyLarge: TYPE.input,
     headlineSmall: TYPE.title,

@@ -9,6 +9,13 @@ export const FONTS = {
 };
 export type Weight = keyof typeof FONTS;
 
+export const WEIGHTS = StyleSheet.create({
+  regular: { fontFamily: FONTS.regular },
+  medium: { fontFamily: FONTS.medium },
+  semibold: { fontFamily: FONTS.semibold },
+  bold: { fontFamily: FONTS.bold },
+});
+
 function face(size: number, lineHeight: number, weight: Weight, letterSpacing = 0): TextStyle {
   return {
     fontSize: scalable(size),
@@ -46,6 +53,17 @@ const ROW_WIDTH = 280;
 export function hasLargeText(): boolean {
   const scale = textScale();
   return scale >= 1.4 || (scale > 1 && scale * ROW_WIDTH > WINDOW_WIDTH);
+}
+
+/** The letters that fit a button or a chip on the narrowest phone, at the usual text size. */
+const LINE_LENGTH = 24;
+
+/** Whether Paper's button or chip can show a label whole. They cut it off at one line. */
+export function fitsOneLine(label: string): boolean {
+  // Capitals are wider than the average letter, and the letters of East Asian scripts twice as wide.
+  const capitals = label.match(/[A-ZΑ-ΩА-Я]/g)?.length ?? 0;
+  const wide = label.match(/[\u2e80-\ud7ff]/g)?.length ?? 0;
+  return (label.length + capitals / 3 + wide) * textScale() <= LINE_LENGTH;
 }
 
 /** The hero's type, made as much smaller as an amount needs to stay on one line of this width. */

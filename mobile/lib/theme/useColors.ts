@@ -20,3 +20,13 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors
     return sheetFor(useScheme());
   };
 }
+
+export const useTones = themedStyles((colors) => ({
+  text: { color: colors.text },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  onAccent: { color: colors.onAccent },
+  income: { color: colors.income },
+  expense: { color: colors.expense },
+  warning: { color: colors.warning },
+}));
