@@ -21,7 +21,8 @@ test('an expense added with the keypad and the date picker changes the total and
   await press('Eating out', 'radio');
   await type('Note', 'Lunch');
   await pickDate(/^Date/, new Date(2026, 2, 17, 23, 30).getTime());
-  await see('Yesterday');
+  await screen.findByRole('button', { name: 'Date, Mar 17, 2026' });
+  screen.getByText('Yesterday', { includeHiddenElements: true });
   await press('Save');
 
   await screen.findByRole('button', { name: 'Expense, €55.00 this month' });

@@ -8,6 +8,8 @@ interface Visit {
   href?: () => string;
   ledger?: 'Banked';
   texts?: (string | RegExp)[];
+  /** What a screen reader calls its chips. */
+  chips?: (string | RegExp)[];
   /** What its inputs hold. */
   values?: string[];
   charts?: string[];
@@ -35,10 +37,10 @@ const VISITS: Record<string, Visit> = {
   credits: { texts: ['Simple Icons'] },
   'transaction/[id]': {
     href: () => `/transaction/${seeded.ids.transaction}`,
-    texts: ['weekend'],
+    chips: ['Remove tag weekend'],
     values: ['42.50', 'Market'],
   },
-  'transaction/new': { texts: ['Today', 'Eating out'] },
+  'transaction/new': { texts: ['Eating out'], chips: ['Date, Mar 18, 2026'] },
   import: { texts: ['Choose a file'] },
   'invite/[token]': { href: () => `/invite/${seeded.invite}`, texts: ['friend invited you to Allotment'] },
   'ledger/categories': { texts: ['Groceries', 'Travel'] },
@@ -47,21 +49,21 @@ const VISITS: Record<string, Visit> = {
     href: () => `/ledger/category/delete?id=${seeded.ids.category}`,
     texts: [/2 transactions/],
   },
-  'ledger/category/new': { texts: ['New category'] },
+  'ledger/category/new': { texts: ['New category'], chips: ['Ledger, Home · Shared'] },
   'ledger/delete': { texts: [/3 transactions/] },
   'ledger/deleted': { texts: ['Nothing deleted lately'] },
   'ledger/edit': { texts: ['UTC'], values: ['Home'] },
   'ledger/transfers': { texts: ['No money between ledgers yet'] },
   'ledger/history': { texts: ['+€1,896.50', '−€61.00'] },
   'ledger/invite': { texts: ['Editor', /This server sends no mail/] },
-  'ledger/members': { texts: ['owner (you)', 'Editor'] },
+  'ledger/members': { texts: ['owner (you)'], chips: [/^Role of /] },
   'ledger/moved': { texts: ['Nothing moved out lately'] },
   'ledger/report': { texts: ['+€1,896.50', 'Groceries', 'Share as a spreadsheet'] },
   'ledger/settings': { texts: [/EUR · Owner/] },
   'ledger/tag/[id]': { href: () => `/ledger/tag/${seeded.ids.tag}`, values: ['weekend'] },
   'ledger/tags': { texts: ['weekend', '1 transaction'] },
   'ledgers/index': { href: () => '/ledgers', texts: ['Banked', '+€1,957.50'] },
-  'ledgers/new': { texts: ['America/New York', 'Side business'] },
+  'ledgers/new': { texts: ['America/New York'], chips: ['Side business'] },
   'merchant/[key]': { href: () => '/merchant/netflix', ledger: 'Banked', texts: ['Netflix'] },
   'merchant/correct': {
     href: () => '/merchant/correct?key=netflix',
@@ -90,9 +92,10 @@ test('every route has a visit', () => {
 });
 
 test.each(Object.entries(VISITS))('%s shows its content', async (route, visited) => {
-  const { href, ledger, texts = [], values = [], charts = [] } = visited;
+  const { href, ledger, texts = [], chips = [], values = [], charts = [] } = visited;
   visit(href?.() ?? `/${route}`, ledger);
   for (const text of texts) await see(text);
+  for (const name of chips) await screen.findByLabelText(name);
   for (const value of values) await screen.findByDisplayValue(value);
   for (const name of charts) await screen.findByRole('img', { name });
   expect(store.getRouteInfo().segments.join('/')).toBe(route.replace(/\/index$/, ''));

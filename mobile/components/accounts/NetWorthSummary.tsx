@@ -3,8 +3,7 @@ import type { Account, Ledger } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { HeroMoney } from '@/components/ui/HeroMoney';
-import { Money } from '@/components/ui/Money';
+import { HeroMoney, Money } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/lib/theme/tokens';
 

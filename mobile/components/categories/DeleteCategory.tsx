@@ -8,7 +8,7 @@ import * as z from 'zod';
 import { EditGate } from '@/components/ledgers/EditGate';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { Banner } from '@/components/ui/Banner';
-import { FormButtons } from '@/components/forms/FormButtons';
+import { FormButtons } from '@/components/forms/FormPage';
 import { OptionField } from '@/components/forms/OptionField';
 import { categoryOptions } from '@/components/forms/options';
 import { useFormActions } from '@/components/forms/useFormActions';

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { Button, ButtonPair } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import type { FrameProps } from '@/components/ui/ScreenFrame';
-import { FormButtons } from './FormButtons';
+import { goBack } from '@/lib/navigation/goBack';
 import { useFormActions, type FormHandlers, type Outcome } from './useFormActions';
 
 interface Props<Typed extends FieldValues, Parsed>
@@ -38,5 +39,20 @@ export function FormPage<Typed extends FieldValues, Parsed>({
     >
       {children}
     </Screen>
+  );
+}
+
+interface ButtonsProps {
+  label?: string;
+  saving: boolean;
+  destructive?: boolean;
+  onSubmit: () => void;
+}
+
+export function FormButtons({ label = 'Save', saving, destructive, onSubmit }: ButtonsProps): ReactNode {
+  return (
+    <ButtonPair secondary={{ label: 'Cancel', onPress: goBack }}>
+      <Button label={label} busy={saving} destructive={destructive} onPress={onSubmit} />
+    </ButtonPair>
   );
 }

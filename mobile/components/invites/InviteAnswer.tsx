@@ -1,7 +1,6 @@
 import { ROLE_POWERS, type InviteOffer } from '@cashflow/core/sharing/members';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
-import { ButtonPair } from '@/components/ui/ButtonPair';
+import { Button, ButtonPair } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/States';
 import { useDevice } from '@/hooks/useDevice';

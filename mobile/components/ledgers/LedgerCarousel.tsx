@@ -3,7 +3,7 @@ import type { Ledger } from '@cashflow/core/model/rows';
 import { isShared } from '@cashflow/core/sharing/members';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HeroMoney } from '@/components/ui/HeroMoney';
+import { HeroMoney } from '@/components/ui/Money';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';

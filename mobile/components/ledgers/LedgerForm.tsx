@@ -10,7 +10,7 @@ import { WaitingInvites } from '@/components/invites/WaitingInvites';
 import { LookFields } from '@/components/looks/LookFields';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { Button } from '@/components/ui/Button';
-import { FormButtons } from '@/components/forms/FormButtons';
+import { FormButtons } from '@/components/forms/FormPage';
 import { OptionField } from '@/components/forms/OptionField';
 import { CURRENCY_OPTIONS } from '@/components/forms/options';
 import { useFormActions } from '@/components/forms/useFormActions';

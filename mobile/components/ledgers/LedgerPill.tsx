@@ -56,7 +56,7 @@ export function LedgerPicker({ ledger, onChange }: PickerProps): ReactNode {
   const ledgers = useWritableLedgers();
   if (!onChange || ledgers.every(({ id }) => id === ledger.id)) {
     return (
-      <View style={styles.fixed}>
+      <View accessible role="img" aria-label={`Ledger, ${labelOf(ledger)}`} style={styles.fixed}>
         <ChipFace label={labelOf(ledger)} icon={ledger.icon} iconColor={ledger.color} />
       </View>
     );

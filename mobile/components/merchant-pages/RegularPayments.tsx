@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { GroupSlice } from '@/components/ui/Group';
-import { HeroMoney } from '@/components/ui/HeroMoney';
+import { HeroMoney } from '@/components/ui/Money';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Empty, Failure } from '@/components/ui/States';

@@ -1,7 +1,6 @@
 import { isShared } from '@cashflow/core/sharing/members';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
-import { ButtonPair } from '@/components/ui/ButtonPair';
+import { Button, ButtonPair } from '@/components/ui/Button';
 import { DateRow } from '@/components/forms/DateField';
 import { OptionRow } from '@/components/forms/OptionField';
 import { categoryOptions, namedOptions } from '@/components/forms/options';

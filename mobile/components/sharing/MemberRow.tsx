@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ROLE_LABELS } from '@/components/ledgers/LedgerRow';
 import { Button } from '@/components/ui/Button';
 import { ChipFace } from '@/components/ui/Chip';
-import { PickerTarget } from '@/components/forms/PickerTarget';
+import { PickerTarget } from '@/components/forms/PickerField';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useUser } from '@/hooks/useLedgers';

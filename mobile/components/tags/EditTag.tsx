@@ -6,7 +6,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { EditGate } from '@/components/ledgers/EditGate';
-import { FormButtons } from '@/components/forms/FormButtons';
+import { FormButtons } from '@/components/forms/FormPage';
 import { namedOptions } from '@/components/forms/options';
 import { TextField } from '@/components/forms/TextField';
 import { useFormActions } from '@/components/forms/useFormActions';

@@ -7,7 +7,7 @@ import useLatestCallback from 'use-latest-callback';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { ChipFace } from '@/components/ui/Chip';
 import { DateTarget } from '@/components/forms/DateTarget';
-import { FormButtons } from '@/components/forms/FormButtons';
+import { FormButtons } from '@/components/forms/FormPage';
 import { OptionField } from '@/components/forms/OptionField';
 import { namedOptions } from '@/components/forms/options';
 import { TagsField } from '@/components/forms/TagsField';

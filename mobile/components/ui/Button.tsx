@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, Button as PaperButton, TouchableRipple } from 'react-native-paper';
 import type { Action } from '@/lib/feedback/action';
@@ -73,6 +73,16 @@ export const Button = steady(function Button(props: Props) {
   );
 });
 
+/** A footer's main button, with a quieter one before it. They stack when they do not fit. */
+export function ButtonPair({ secondary, children }: PropsWithChildren<{ secondary: Action }>): ReactNode {
+  return (
+    <View style={styles.pair}>
+      <Button kind="tonal" style={styles.secondary} {...secondary} />
+      <View style={styles.main}>{children}</View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   regular: { minHeight: 50 },
   compact: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: 6 },
@@ -88,4 +98,7 @@ const styles = StyleSheet.create({
   },
   unseen: { opacity: 0 },
   dimmed: { opacity: 0.4 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
+  secondary: { flexGrow: 1 },
+  main: { flexGrow: 6, maxWidth: '100%' },
 });

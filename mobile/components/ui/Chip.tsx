@@ -23,7 +23,7 @@ interface Props extends FaceProps {
   onPress: () => void;
 }
 
-/** A chip's looks alone, for showing a value or for lying under a picker. */
+/** A chip's looks alone. Screen readers pass over it, so what holds or covers it gives the name. */
 export const ChipFace = memo(function ChipFace({
   label,
   icon,

@@ -1,23 +1,33 @@
+import { StyleSheet } from 'react-native';
 import { IconButton as PaperIconButton } from 'react-native-paper';
 import type { Action } from '@/lib/feedback/action';
 import type { Tone } from '@/lib/theme/colors';
 import { TOUCH } from '@/lib/theme/tokens';
 import { Icon } from './Icon';
 import { steady } from './steady';
+import { Touchable } from './Touchable';
 
 export interface IconAction extends Action {
   icon: string;
   tone?: Tone;
   disabled?: boolean;
+  /** Draws a plain view, since Paper's button takes several times as long to render. */
+  inList?: boolean;
 }
 
-export const IconButton = steady(({ icon, label, onPress, tone, disabled }: IconAction) => (
-  <PaperIconButton
-    icon={() => <Icon name={icon} tone={tone} />}
-    accessibilityLabel={label}
-    disabled={disabled}
-    hitSlop={0}
-    onPress={onPress}
-    style={{ width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, margin: 0, opacity: disabled ? 0.4 : 1 }}
-  />
-));
+export const IconButton = steady(({ icon, label, tone, inList, disabled, onPress }: IconAction) => {
+  const glyph = <Icon name={icon} tone={tone} />;
+  const control = { accessibilityLabel: label, disabled, onPress, hitSlop: 0 };
+  return inList ? (
+    <Touchable feedback="shade" {...control} style={[styles.round, styles.centred]}>
+      {glyph}
+    </Touchable>
+  ) : (
+    <PaperIconButton icon={() => glyph} {...control} style={[styles.round, disabled && { opacity: 0.4 }]} />
+  );
+});
+
+const styles = StyleSheet.create({
+  round: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, margin: 0 },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+});

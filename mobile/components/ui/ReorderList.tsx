@@ -69,12 +69,14 @@ export function ReorderList<T extends Item>({ items: initial, onChange }: Props<
             {name}
           </Text>
           <IconButton
+            inList
             icon="arrow-up"
             label={`Move ${name} up`}
             disabled={place === 0}
             onPress={() => move(place, place - 1)}
           />
           <IconButton
+            inList
             icon="arrow-down"
             label={`Move ${name} down`}
             disabled={place === items.length - 1}

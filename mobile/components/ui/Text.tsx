@@ -6,6 +6,7 @@ import { WEIGHTS, type TextVariant, type Weight } from '@/lib/theme/typography';
 import { useTones } from '@/lib/theme/useColors';
 
 export interface TextProps extends NativeTextProps {
+  children: ReactNode;
   variant?: TextVariant;
   tone?: Tone;
   weight?: Weight;
@@ -19,11 +20,7 @@ const PaperText = customText<TextVariant>();
 export function Text({ variant, tone, weight, align, tabular, style, ...props }: TextProps): ReactNode {
   const ink = useTones()[tone ?? 'text'];
   const looks = [ink, weight && WEIGHTS[weight], align && styles[align], tabular && styles.tabular, style];
-  return (
-    <PaperText variant={variant ?? 'body'} style={looks} {...props}>
-      {props.children}
-    </PaperText>
-  );
+  return <PaperText variant={variant ?? 'body'} style={looks} {...props} />;
 }
 
 const styles = StyleSheet.create({
