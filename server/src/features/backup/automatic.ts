@@ -71,6 +71,7 @@ async function isDue(db: Db, folder: string, now: Date): Promise<boolean> {
 export const backUpDaily: Job = {
   name: 'back-up-daily',
   cron: '*/10 * * * *',
+  waitsAtStart: true,
   async run({ db, settings, now }) {
     try {
       if (await isDue(db, settings.backupDir, now())) await addBackup(db, settings.backupDir, 'daily', now());

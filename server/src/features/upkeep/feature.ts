@@ -13,6 +13,7 @@ const OPERATION_MEMORY_MS = 180 * DAY_MS;
 export const tidyEmbedded: Job = {
   name: 'tidy-embedded',
   cron: '*/10 * * * *',
+  waitsAtStart: true,
   async run({ database }) {
     if (!database.embedded) return;
     const { rows } = await database.run(

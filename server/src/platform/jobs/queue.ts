@@ -7,6 +7,8 @@ export interface JobFor<Services, Data extends object | void = void> {
   name: string;
   /** In UTC. A scheduled job also runs at start-up, to make up for the time the server was off. */
   cron?: string;
+  /** For heavy work that can wait: it leaves the first moments after a start to the devices that come back. */
+  waitsAtStart?: boolean;
   run: (services: Services, data: Data) => Promise<void>;
 }
 
@@ -26,6 +28,13 @@ const QUEUE_OPTIONS = {
   retentionMinutes: 7 * 24 * 60,
 } as const;
 
+const START_WAIT_MS = 20_000;
+
+// Each worker would ask the database for its own jobs. One query a second for all of them costs far less.
+const POLL_MS = 1_000;
+const WORKER_OPTIONS = { pollingIntervalSeconds: 60, batchSize: 10 };
+const QUEUES_WITH_WORK = `select distinct name from pgboss.job where state < 'active' and start_after < now()`;
+
 // pg-boss waits for the times that it has recorded. Those from a clock that ran ahead would stop it until then.
 const FORGET_FUTURE_TIMES = `
   update pgboss.version set cron_on = null, maintained_on = null
@@ -36,7 +45,11 @@ const FORGET_FUTURE_TIMES = `
 export class JobQueue<Services> {
   private readonly boss: PgBoss;
   private readonly running = new Set<Promise<void>>();
+  private readonly workerIds = new Map<string, string>();
   private clockWatch?: NodeJS.Timeout;
+  private nextPoll?: NodeJS.Timeout;
+  private isStopped = false;
+  private readonly report = (err: unknown): void => this.log.error({ err }, 'The job queue failed');
 
   constructor(
     private readonly database: Database,
@@ -48,7 +61,7 @@ export class JobQueue<Services> {
       archiveCompletedAfterSeconds: 3_600,
       deleteAfterDays: 1,
     });
-    this.boss.on('error', (err) => log.error({ err }, 'The job queue failed'));
+    this.boss.on('error', this.report);
   }
 
   async start(): Promise<void> {
@@ -68,10 +81,13 @@ export class JobQueue<Services> {
         await this.boss.schedule(job.name, job.cron);
         await this.boss.send(job.name, {});
       }
-      await this.boss.work(job.name, { pollingIntervalSeconds: 1, batchSize: 10 }, (batch) =>
-        this.runBatch(services, job, batch),
-      );
     }
+    const startedAt = performance.now();
+    const poll = async (): Promise<void> => {
+      await this.wakeWorkers(services, performance.now() - startedAt < START_WAIT_MS).catch(this.report);
+      if (!this.isStopped) this.nextPoll = setTimeout(() => void poll(), POLL_MS);
+    };
+    await poll();
   }
 
   async enqueue<Data extends object | void>(
@@ -101,13 +117,28 @@ export class JobQueue<Services> {
   async forgetFutureTimes(): Promise<void> {
     await this.database
       .run(FORGET_FUTURE_TIMES)
-      .catch((err: unknown) => this.log.error({ err }, 'The job queue failed'));
+      .catch(this.report);
   }
 
   async stop(): Promise<void> {
     clearInterval(this.clockWatch);
+    clearTimeout(this.nextPoll);
+    this.isStopped = true;
     await this.boss.stop({ graceful: false });
     await Promise.all(this.running);
+  }
+
+  /** A job's worker is started the first time that there is work for it. */
+  private async wakeWorkers(services: Services, isJustStarted: boolean): Promise<void> {
+    const { rows } = await this.database.run(QUEUES_WITH_WORK);
+    const names = new Set((rows as { name: string }[]).map(({ name }) => name));
+    for (const job of this.jobs) {
+      if (this.isStopped || !names.has(job.name) || (job.waitsAtStart && isJustStarted)) continue;
+      const workerId = this.workerIds.get(job.name);
+      const run = (batch: PgBoss.Job<unknown>[]): Promise<void> => this.runBatch(services, job, batch);
+      if (workerId) this.boss.notifyWorker(workerId);
+      else this.workerIds.set(job.name, await this.boss.work(job.name, WORKER_OPTIONS, run));
+    }
   }
 
   /** One job's failure must not fail the others that were fetched with it. */
