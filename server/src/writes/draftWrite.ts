@@ -3,7 +3,7 @@ import type { LedgerKind } from '@cashflow/core/model/rows';
 import { ledgers } from '../platform/access/ledgerTables';
 import type { Services } from '../platform/services';
 import { DRAFT_KINDS, draftsUnderWay } from './draftState';
-import type { Stored } from './kinds';
+import { tables, type Stored } from './kinds';
 import { beginWrite, LedgerWrite, writeLedger } from './ledgerWrite';
 import type { Patch, WriteOptions } from './types';
 
@@ -85,6 +85,8 @@ export async function writeLedgerInBulk<T>(
       });
     });
     release?.();
+    // Nothing else would tell the planner of so many rows in time, and it would sort them all for a few.
+    await db.execute(sql`analyze ${tables.transaction}`);
     return result;
   } catch (error) {
     release?.();

@@ -1,3 +1,4 @@
+import { dayOfMonth, monthStart } from '@cashflow/core/calendar/dates';
 import { PGlite } from '@electric-sql/pglite';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
@@ -5,6 +6,7 @@ import { drizzle } from 'drizzle-orm/pglite';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { brotliDecompressSync, gunzipSync, gzipSync } from 'node:zlib';
 import { afterAll, describe, expect, test } from 'vitest';
 import { shippedPath } from '../../paths';
@@ -16,6 +18,7 @@ import { openEmptyInMemory } from '../../testing/databases';
 import { dumpTables } from '../../testing/everyKind';
 import { startTestServer, type TestServer } from '../../testing/server';
 import { serverForFile } from '../../testing/serverForFile';
+import { monthTotals } from '../transactions/totalsTables';
 import { backUpBeforeUpgrade } from './automatic';
 import { listTables } from './catalogue';
 import { checkBackup, rowCountsOf } from './file';
@@ -154,6 +157,19 @@ async function expectFailedUpgradeToChangeNothing(dataDir: string) {
   await old.close();
 }
 
+type FormerTotal = Record<'ledgerId' | 'grain' | 'period' | 'categoryId' | 'type', string> & { amountMinor: number };
+
+/** 0.2.0 kept a row for each day and each month. */
+async function expectSameTotals(db: Db, former: FormerTotal[]) {
+  const stored = await db.select().from(monthTotals);
+  for (const { grain, period, amountMinor, ...key } of former) {
+    const { upToDay = Array(31).fill(0) } =
+      stored.find(({ upToDay, ...own }) => isDeepStrictEqual(own, { ...key, month: monthStart(period) })) ?? {};
+    const day = dayOfMonth(period);
+    expect(grain === 'month' ? upToDay[30] : upToDay[day - 1] - (upToDay[day - 2] ?? 0)).toBe(amountMinor);
+  }
+}
+
 const fixtures = shippedPath('server/fixtures');
 
 describe.each(readdirSync(fixtures).filter((name) => /^\d/.test(name)))(
@@ -164,7 +180,9 @@ describe.each(readdirSync(fixtures).filter((name) => /^\d/.test(name)))(
 
     async function expectWhole(server: TestServer) {
       const tables = await dumpTables(server.db);
-      for (const [name, rows] of Object.entries<object[]>(withoutEpochs(expected.tables))) {
+      const { totals: formerTotals = [], ...kept } = withoutEpochs(expected.tables);
+      await expectSameTotals(server.db, formerTotals as FormerTotal[]);
+      for (const [name, rows] of Object.entries<object[]>(kept)) {
         expect(tables[name], name).toHaveLength(rows.length);
         expect(tables[name], name).toEqual(
           expect.arrayContaining(rows.map((row) => expect.objectContaining(row))),

@@ -11,6 +11,9 @@ import { damaged, checkBackup, readLines, rowCountsOf, type Header, type RowCoun
 
 const identifiers = (names: string[]): SQL => sql.join(names.map(sql.identifier), sql`, `);
 
+/** A backup from 0.2.0 has this table. What it held is counted afresh. */
+const FORMER_TOTALS = 'totals';
+
 export interface RestoreOptions {
   replace: boolean;
   /** Devices drop what was done since the backup, instead of sending it back. */
@@ -34,7 +37,7 @@ export async function restoreBackup(
     const tables = (await listTables(tx)).map(({ name }) => name);
     await tx.execute(sql`truncate ${identifiers(tables)}`);
     await withoutConstraints(tx, tables, () => loadRows(tx, path, header));
-    if (!header.tables.totals) await tx.execute(sql`select count_totals()`);
+    if (!header.tables.month_totals) await tx.execute(sql`select count_totals()`);
     if (!header.tables.transactions?.columns.includes('parts'))
       await tx.execute(sql`select keep_figures_from_before_refunds()`);
     // Devices hold sequence numbers from the history that has just been replaced.
@@ -82,12 +85,13 @@ async function loadRows(tx: Db, path: string, header: Header): Promise<void> {
     const name = line.slice(0, line.indexOf('\t'));
     const table = header.tables[name];
     if (!table || !line.endsWith(']')) throw damaged(path);
+    if (name === FORMER_TOTALS) continue;
     // Only the backup's columns are named, so those added by later versions get their defaults.
     const columns = identifiers(table.columns);
     await tx.execute(sql`insert into ${sql.identifier(name)} (${columns}) select ${columns}
       from json_populate_recordset(null::${sql.identifier(name)}, ${line.slice(name.length + 1)}::text::json)`);
   }
   for (const [name, { rows }] of Object.entries(header.tables)) {
-    if ((await countRows(tx, name)) !== rows) throw damaged(path);
+    if (name !== FORMER_TOTALS && (await countRows(tx, name)) !== rows) throw damaged(path);
   }
 }

@@ -6,6 +6,7 @@ import type { Db } from '../../platform/db/database';
 import { isAnyOf } from '../../platform/db/sql';
 import { inBatches } from '../../writes/store';
 import { accounts } from '../accounts/tables';
+import { hasBankDateIn } from '../transactions/bankDateSql';
 import { transactions } from '../transactions/tables';
 import { HOLD_DAYS } from './matchFeed';
 import { spanOf, type History, type KnownTransaction } from './matching';
@@ -49,9 +50,8 @@ export function bankAmountMinor({ currency }: LedgerMoney): SQL {
 /** Transactions that a row could be, or could be the other side of. */
 function nearRows(ledger: LedgerMoney, rows: readonly Sought[], span: DateRange): SQL {
   const amounts = [...new Set(rows.map(({ amountMinor }) => Math.abs(amountMinor)))];
-  return sql`(coalesce("bankDate", date)
-      between ${plusDays(span.start, -TRANSFER_DAYS)} and ${plusDays(span.end, TRANSFER_DAYS)}
-    and abs(${bankAmountMinor(ledger)}) = any(${sql.param(amounts)}::bigint[]))`;
+  const near = { start: plusDays(span.start, -TRANSFER_DAYS), end: plusDays(span.end, TRANSFER_DAYS) };
+  return sql`(${hasBankDateIn(near)} and abs(${bankAmountMinor(ledger)}) = any(${sql.param(amounts)}::bigint[]))`;
 }
 
 /** Transactions that a sync could post or withdraw without naming them. */
@@ -97,7 +97,7 @@ export async function readTransactions(
   return stored;
 }
 
-/** Reads, in one pass over the ledger, the transactions that bear on these rows. Deleted ones are among them. */
+/** Reads the transactions that bear on these rows. Deleted ones are among them. */
 export async function loadHistory(
   tx: Db,
   ledger: LedgerMoney,

@@ -1,6 +1,7 @@
-import { rangeContains, type DateRange } from '@cashflow/core/calendar/dates';
+import { plusDays, rangeContains, type DateRange } from '@cashflow/core/calendar/dates';
 import { sql } from 'drizzle-orm';
 import { isSamePayee } from '../merchants/bankText';
+import { hasBankDateIn } from '../transactions/bankDateSql';
 import { transactions } from '../transactions/tables';
 import { loadHistory } from './history';
 import { DATE_DRIFT_DAYS, spanOf, type KnownTransaction } from './matching';
@@ -10,6 +11,9 @@ import type { IncomingRow } from './types';
 
 /** Enough to tell two accounts apart, however long the file is. */
 const SAMPLE_ROWS = 60;
+
+/** An import that has no row for longer than this says nothing about the days in between. */
+const MAX_QUIET_DAYS = 370;
 
 type Line = Pick<IncomingRow, 'date' | 'amountMinor' | 'text'>;
 
@@ -22,9 +26,11 @@ export interface Overlap {
 }
 
 async function coveredDays({ tx, ledger }: LedgerView, span: DateRange): Promise<Map<string, DateRange[]>> {
+  const near = { start: plusDays(span.start, -MAX_QUIET_DAYS), end: plusDays(span.end, MAX_QUIET_DAYS) };
   const { rows } = await tx.execute<{ accountId: string; start: string; end: string }>(sql`
     select "bankAccountId" as "accountId", min("bankDate")::text as start, max("bankDate")::text as end
     from ${transactions} where "ledgerId" = ${ledger.id} and "bankDate" is not null and "bankAccountId" is not null
+      and ${hasBankDateIn(near)}
     group by 1, "batchId", "linkId"
     having max("bankDate") >= ${span.start} and min("bankDate") <= ${span.end}`);
   return groupedBy(rows, ({ accountId }) => accountId);

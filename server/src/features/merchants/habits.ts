@@ -14,6 +14,9 @@ export interface Filing {
   lastDate: string | null;
 }
 
+/** Habits are learnt from a ledger's latest transactions. This many are about six years of a household's. */
+const RECENT_ROWS = 10_000;
+
 export async function filingsIn(
   { tx, ledger }: Pick<LedgerWrite, 'tx' | 'ledger'>,
   merchantKeys?: string[],
@@ -26,9 +29,10 @@ export async function filingsIn(
     select json_agg(filing) as found from (
       select "merchantKey", type, "categoryId", count(*) as "all", count(*) filter (where ${isChosen}) as chosen,
         max(date) as "lastDate"
-      from ${transactions}
-      where "ledgerId" = ${ledger.id} and "merchantKey" ${isAsked} and "categoryId" is not null
-        and "deletedAt" is null and not "isTransfer"
+      from (select "merchantKey", type, "categoryId", date, stamps, "isTransfer" from ${transactions}
+        where "ledgerId" = ${ledger.id} and "deletedAt" is null
+        order by date desc, id desc limit ${RECENT_ROWS}) recent
+      where "merchantKey" ${isAsked} and "categoryId" is not null and not "isTransfer"
       group by 1, 2, 3) filing`);
   return rows[0]?.found ?? [];
 }

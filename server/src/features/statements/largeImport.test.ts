@@ -6,7 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { serverForFile } from '../../testing/serverForFile';
 import { restoreBackup } from '../backup/restore';
 import { writeBackup } from '../backup/write';
-import { totals } from '../transactions/totalsTables';
+import { monthTotals } from '../transactions/totalsTables';
 import { importingLedger } from './testing/importingLedger';
 
 const server = await serverForFile();
@@ -15,8 +15,8 @@ test('a file too large for one transaction reaches the totals that budgets read,
   const { ledger, into } = await importingLedger(await server.signIn());
   const importOn = (date: string) => into('Current', ...Array(2_501).fill(`${date},Corner Cafe,-2.00`));
   async function days() {
-    const stored = await server.db.select().from(totals).where(eq(totals.ledgerId, ledger.id));
-    return stored.filter(({ grain }) => grain === 'day').map(({ amountMinor }) => amountMinor);
+    const stored = await server.db.select().from(monthTotals).where(eq(monthTotals.ledgerId, ledger.id));
+    return stored.map(({ upToDay }) => upToDay[12]! - upToDay[11]!);
   }
   await importOn('2025-01-13');
   expect(await days()).toEqual([500_200]);

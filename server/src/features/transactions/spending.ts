@@ -1,5 +1,4 @@
 import { earlierOf, laterOf, type DateRange } from '@cashflow/core/calendar/dates';
-import { piecesOf } from '@cashflow/core/calendar/pieces';
 import { COUNTED_STATES } from '@cashflow/core/transactions/status';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
@@ -7,7 +6,7 @@ import { isAnyOf } from '../../platform/db/sql';
 import { categories } from '../categories/tables';
 import { countedLines } from './linesSql';
 import { transactions } from './tables';
-import { totals } from './totalsTables';
+import { monthTotals } from './totalsTables';
 
 /** The expenses of one range under one category. */
 export type Spent = { place: number; categoryId: string | null; amountMinor: number };
@@ -30,34 +29,35 @@ export async function spendingByRange(
     start: ranges.map(({ start }) => start).reduce(earlierOf),
     end: ranges.map(({ end }) => end).reduce(laterOf),
   };
-  const pieces = ranges.flatMap((range, place) =>
-    piecesOf(range).map(([size, first, last]) => ({ place, size, first, last })),
-  );
-  // `offset 0` keeps the planner from joining the other way round, which would compare every total with every piece.
+  const asked = ranges.map(({ start, end }, place) => ({ place, first: start, last: end }));
+  // `offset 0` keeps the planner from joining the other way round, which would compare every total with every range.
   const { rows } = await tx.execute<Spent>(sql`
-    with pieces as materialized (
-      select * from json_to_recordset(${JSON.stringify(pieces)}::text::json) as piece(place int, size text, first date, last date))
+    with asked as materialized (
+      select * from json_to_recordset(${JSON.stringify(asked)}::text::json) as given(place int, first date, last date))
     select place, "categoryId", sum(amount)::float8 as "amountMinor" from (
       select place, ${categories.id} as "categoryId", case when type = 'expense' then amount else -amount end as amount
-      from pieces cross join lateral (
-        select "categoryId" as stored, type, "amountMinor" as amount from ${totals}
-        where "ledgerId" = ${ledgerId} and grain = size and period between first and last
-          and ${categoryIds ? isAnyOf(totals.categoryId, categoryIds) : sql`true`} offset 0
+      from asked cross join lateral (
+        select "categoryId" as stored, type,
+          "upToDay"[least(last - month + 1, 31)] - coalesce("upToDay"[first - month], 0) as amount
+        from ${monthTotals}
+        where "ledgerId" = ${ledgerId} and month between first - date_part('day', first)::int + 1 and last
+          and ${categoryIds ? isAnyOf(monthTotals.categoryId, categoryIds) : sql`true`} offset 0
       ) own left join ${categories} on ${categories.id} = stored
-      where ${sql.raw(String(!hasDraft))} and coalesce(kind, type) = 'expense'
+      where ${sql.raw(String(!hasDraft))} and amount <> 0 and coalesce(kind, type) = 'expense'
       union all
       select place, "categoryId", "amountMinor" from ${countedLines(ledgerId, span, categoryIds, { splitsOnly: !hasDraft })} lines
-      join pieces on date between first and last where type = 'expense'
+      join asked on date between first and last where type = 'expense'
     ) spent group by 1, 2`);
   return rows;
 }
 
 /** Read from the totals, since a table that has no statistics yet would be sorted whole to find it. */
 export function firstCountedDate(ledgerId: string): SQL {
-  const used = sql`"ledgerId" = ${ledgerId} and "amountMinor" > 0`;
-  const month = sql`(select min(period) from ${totals} where ${used} and grain = 'month')`;
+  const used = sql`"ledgerId" = ${ledgerId} and "upToDay"[31] > 0`;
+  const firstMonth = sql`(select min(month) from ${monthTotals} where ${used})`;
   return sql`least(
-    (select min(period) from ${totals} where ${used} and grain = 'day' and period between ${month} and ${month} + 30),
+    (select min(month + day - 1) from ${monthTotals}, generate_series(1, 31) day
+      where ${used} and month = ${firstMonth} and "upToDay"[day] > 0),
     (select min(date) from ${transactions} where "ledgerId" = ${ledgerId} and parts <> '[]' and "deletedAt" is null
       and "bankState" = ${COUNTED_STATES.bankState} and "reviewState" = ${COUNTED_STATES.reviewState}))`;
 }

@@ -62,6 +62,10 @@ export const transactions = pgTable(
     index('transactions_splits')
       .on(table.ledgerId, table.date)
       .where(sql`parts <> '[]'`),
+    // An import finds most rows by `date`. This holds the few others: a feed's, and those whose date was changed.
+    index('transactions_bank_dates')
+      .on(table.ledgerId, table.bankDate)
+      .where(sql`"linkId" is not null or "bankDate" <> date`),
     check('transactions_amount_positive', sql`"amountMinor" > 0`),
     sameLedger(table, table.categoryId, categories),
     sameLedger(table, table.accountId, accounts),

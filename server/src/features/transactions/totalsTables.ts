@@ -5,21 +5,22 @@ import { wholeNumber } from '../../platform/db/columns';
 import { ledgerPolicies } from '../../platform/db/security';
 
 /**
- * The counted transactions that are not split, summed by day, and by month under the month's first day.
- * Triggers keep it, and it is never synced. Uncategorised has the id of all zeros, since a key cannot be null.
+ * The counted transactions that are not split, summed by month and category. Triggers keep it, and it is never
+ * synced. Uncategorised has the id of all zeros, since a key cannot be null.
  */
-export const totals = pgTable(
-  'totals',
+export const monthTotals = pgTable(
+  'month_totals',
   {
     ledgerId: ledgerReference(),
-    grain: text().$type<'day' | 'month'>().notNull(),
-    period: date().notNull(),
+    /** Its first day. */
+    month: date().notNull(),
     categoryId: uuid().notNull(),
     type: text().$type<Direction>().notNull(),
-    amountMinor: wholeNumber().notNull(),
+    /** The month's sum up to and including each of 31 days, so any range of days is one less another. */
+    upToDay: wholeNumber().array().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.ledgerId, table.grain, table.period, table.categoryId, table.type] }),
+    primaryKey({ columns: [table.ledgerId, table.month, table.categoryId, table.type] }),
     ...ledgerPolicies('server'),
   ],
 );
