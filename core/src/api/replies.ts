@@ -37,6 +37,8 @@ export interface LedgersReply {
 /** `POST /operations`: the present state of every row that the operation named, also on a replay. */
 export interface OperationReply {
   rows: RowsByKind;
+  /** By ledger, where `rows` has all that changed in it. A device whose cursor was `from` is now at `to`. */
+  cursors?: Record<string, { from: string; to: string }>;
 }
 
 /** `GET /ledgers/:id/changes?since=` */

@@ -38,11 +38,35 @@ export function columnsOf(kind: LedgerKind): Record<string, PgColumn> {
   return getTableColumns(tables[kind] as SyncedTable);
 }
 
+interface SelectedField {
+  name: string;
+  /** SQL text. */
+  value: string;
+  isInstant: boolean;
+}
+
+function storedFields(kind: LedgerKind): SelectedField[] {
+  return Object.entries(columnsOf(kind)).map(([name, column]) => ({
+    name,
+    value: `"${name}"`,
+    isInstant: column.getSQLType().startsWith('timestamp'),
+  }));
+}
+
+/** What clients are sent of a row. */
+export function clientFields(kind: LedgerKind): SelectedField[] {
+  const { serverOnly = {}, computed = {} } = registrations.get(kind) ?? {};
+  return [
+    ...storedFields(kind).filter(({ name }) => name !== 'seq' && !(name in serverOnly)),
+    ...Object.entries(computed).map(([name, value]) => ({ name, value, isInstant: false })),
+  ];
+}
+
 /**
  * A deleted row keeps its contents, for an undo. But what was deleted or moved away before a ledger was shared
- * is not for its guests, so the acting user gets it blank if they joined later.
+ * is not for its guests. This is SQL text for whether the acting user joined later, and so gets the row blank.
  */
-function blankedForLaterGuests(kind: LedgerKind, json: string): string {
+export function isHiddenFromGuest(kind: LedgerKind): string {
   const table = getTableName(tables[kind]);
   const joinedAt = `((select guest_since()) ->> ${table}."ledgerId"::text)::timestamptz`;
   const deletions = [`${table}."deletedAt"`];
@@ -52,23 +76,30 @@ function blankedForLaterGuests(kind: LedgerKind, json: string): string {
     deletions.push(`(select whole."deletedAt" from ${whole} whole where whole.id = ${table}."${field}")`);
   }
   const deletedAt = `least(${deletions.join(', ')})`;
-  const blank = { ...blankValues(kind), ...(kind === 'transaction' && { status: 'posted' }) };
-  return `case when ${deletedAt} is not null and ${deletedAt} < ${joinedAt}
-    then (${json}::jsonb || '${JSON.stringify(blank)}')::json else ${json} end`;
+  return `(${deletedAt} is not null and ${deletedAt} < ${joinedAt})`;
 }
 
+export function blankForGuests(kind: LedgerKind): Record<string, unknown> {
+  return { ...blankValues(kind), ...(kind === 'transaction' && { status: 'posted' }) };
+}
+
+type Audience = 'client' | 'server';
+
+function buildRowJson(kind: LedgerKind, audience: Audience): SQL {
+  const fields = (audience === 'client' ? clientFields(kind) : storedFields(kind)).map(
+    ({ name, value, isInstant }) => `${isInstant ? isoText(name) : value} as "${name}"`,
+  );
+  const whole = 'row_to_json(fields)';
+  const blanked = `case when ${isHiddenFromGuest(kind)}
+    then (${whole}::jsonb || '${JSON.stringify(blankForGuests(kind))}')::json else ${whole} end`;
+  return sql.raw(
+    `(select ${audience === 'client' ? blanked : whole} from (select ${fields.join(', ')}) fields)`,
+  );
+}
+
+const builtJson: Record<string, SQL> = {};
+
 /** SQL for one row of the kind's table as JSON, which the database builds faster than the driver does. */
-export function rowJson(kind: LedgerKind, audience: 'client' | 'server'): SQL {
-  const { serverOnly = {}, computed = {} } = registrations.get(kind) ?? {};
-  const fields = Object.entries(columnsOf(kind))
-    .filter(([name]) => audience === 'server' || !(name === 'seq' || name in serverOnly))
-    .map(([name, column]) =>
-      column.getSQLType().startsWith('timestamp') ? `${isoText(name)} as "${name}"` : `"${name}"`,
-    );
-  let json = 'row_to_json(fields)';
-  if (audience === 'client') {
-    fields.push(...Object.entries(computed).map(([name, value]) => `${value} as "${name}"`));
-    json = blankedForLaterGuests(kind, json);
-  }
-  return sql.raw(`(select ${json} from (select ${fields.join(', ')}) fields)`);
+export function rowJson(kind: LedgerKind, audience: Audience): SQL {
+  return (builtJson[`${kind} ${audience}`] ??= buildRowJson(kind, audience));
 }

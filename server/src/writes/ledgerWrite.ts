@@ -19,6 +19,7 @@ import { dateDeletions, keepHiddenFromGuest } from './laterGuests';
 import { forwardReferences } from './references';
 import { loadRows, storeEdits } from './store';
 import type { Edit, Patch, WriteHooks, WriteOptions } from './types';
+import { logLock, logRows } from './writeLog';
 
 export type LedgerRecord = typeof ledgers.$inferSelect & { ownerIsPro: boolean };
 
@@ -75,6 +76,7 @@ export class LedgerWrite {
       .update(table)
       .set({ ...values, seq: this.ledger.seq })
       .where(and(eq(table.ledgerId, this.ledger.id), where));
+    logRows(this);
     this.kinds.add(kind);
     if (kind === 'transaction') this.countedTransactionsChanged = true;
   }
@@ -122,7 +124,9 @@ export class LedgerWrite {
       );
     }
     for (const hook of hooks) await hook?.after?.(this, hookEdits);
-    return edits.map(({ after }) => after);
+    const rows = edits.map(({ after }) => after);
+    logRows(this, rows);
+    return rows;
   }
 }
 
@@ -151,6 +155,7 @@ export async function writeLedger<T>(
 
 export async function beginWrite(services: Services, tx: Db, target: WriteTarget): Promise<LedgerWrite> {
   const write = await lockLedger(services, tx, target);
+  logLock(write);
   if (write.ledger.hasDraft) await clearDraft(services, tx, write.ledger);
   return write;
 }

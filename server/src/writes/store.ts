@@ -4,7 +4,7 @@ import type { LedgerKind } from '@cashflow/core/model/rows';
 import type { Db } from '../platform/db/database';
 import { databaseFailureOf } from '../platform/db/failures';
 import { executePlanned } from '../platform/db/planned';
-import { isAnyOf, recordsOf } from '../platform/db/sql';
+import { insertInto, isAnyOf, recordsOf } from '../platform/db/sql';
 import { forbidden, notFound } from '../platform/errors';
 import { columnsOf, rowJson, tables, type Stored, type SyncedTable } from './kinds';
 import type { Edit } from './types';
@@ -46,11 +46,11 @@ export async function storeEdits<K extends LedgerKind>(tx: Db, kind: K, edits: E
   const table: SyncedTable = tables[kind];
   for await (const batch of inBatches(edits.filter(({ before }) => !before))) {
     const rows = batch.map(({ after }) => after);
-    await executePlanned(tx, sql`insert into ${table} select * from ${recordsOf(table, rows)}`).catch(
-      (error: unknown) => {
-        throw databaseFailureOf(error)?.constraint?.endsWith('_pkey') ? notFound(nounOf(kind)) : error;
-      },
-    );
+    const insert = sql`${insertInto(table)} ${recordsOf(table, rows)}`;
+    // Only the statement for one row is always the same.
+    await (rows.length === 1 ? executePlanned(tx, insert) : tx.execute(insert)).catch((error: unknown) => {
+      throw databaseFailureOf(error)?.constraint?.endsWith('_pkey') ? notFound(nounOf(kind)) : error;
+    });
   }
   for await (const batch of inBatches(edits.filter(({ before }) => before))) {
     const names = changedColumns(kind, batch);

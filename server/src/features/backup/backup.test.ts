@@ -157,14 +157,17 @@ async function expectFailedUpgradeToChangeNothing(dataDir: string) {
   await old.close();
 }
 
-type FormerTotal = Record<'ledgerId' | 'grain' | 'period' | 'categoryId' | 'type', string> & { amountMinor: number };
+type FormerTotal = Record<'ledgerId' | 'grain' | 'period' | 'categoryId' | 'type', string> & {
+  amountMinor: number;
+};
 
 /** 0.2.0 kept a row for each day and each month. */
 async function expectSameTotals(db: Db, former: FormerTotal[]) {
   const stored = await db.select().from(monthTotals);
   for (const { grain, period, amountMinor, ...key } of former) {
     const { upToDay = Array(31).fill(0) } =
-      stored.find(({ upToDay, ...own }) => isDeepStrictEqual(own, { ...key, month: monthStart(period) })) ?? {};
+      stored.find(({ upToDay, ...own }) => isDeepStrictEqual(own, { ...key, month: monthStart(period) })) ??
+      {};
     const day = dayOfMonth(period);
     expect(grain === 'month' ? upToDay[30] : upToDay[day - 1] - (upToDay[day - 2] ?? 0)).toBe(amountMinor);
   }

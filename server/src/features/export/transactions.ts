@@ -1,12 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
-import { statusOf, type TransactionStatus } from '@cashflow/core/transactions/status';
+import { rowsOfColumns, type Columns } from '@cashflow/core/api/columns';
+import type { TransactionStatus } from '@cashflow/core/transactions/status';
 import { exportedFields } from '@cashflow/core/model/derived';
 import type { Transaction } from '@cashflow/core/model/rows';
-import { sql } from 'drizzle-orm';
-import type { Db } from '../../platform/db/database';
 import { readAsUser } from '../../platform/db/security';
 import { isAnyOf } from '../../platform/db/sql';
 import type { Services } from '../../platform/services';
+import { readColumns } from '../../writes/readColumns';
 import { transactions } from '../transactions/tables';
 import type { Snapshot } from './snapshot';
 
@@ -18,17 +18,8 @@ export type ExportedTransaction = Omit<Transaction, 'stamps' | 'deletedAt'> & {
   account: string | null;
 };
 
-const FIELDS = exportedFields('transaction') as Exclude<keyof Transaction, 'stamps' | 'deletedAt'>[];
-const BATCH_ROWS = 1_000;
-
-/** A list of values for each field, which the database builds several times as fast as a list of rows. */
-async function readColumns(tx: Db, ids: readonly string[]): Promise<unknown[][]> {
-  const lists = Object.fromEntries(
-    FIELDS.map((field) => [field, sql<unknown[] | null>`json_agg(${transactions[field]})`]),
-  );
-  const [found] = await tx.select(lists).from(transactions).where(isAnyOf(transactions.id, ids));
-  return FIELDS.map((field) => found?.[field] ?? []);
-}
+const FIELDS = [...exportedFields('transaction'), 'status'];
+const BATCH_ROWS = 2_500;
 
 /**
  * Each batch is a short transaction of its own, so neither a large export nor a slow download holds up others.
@@ -41,35 +32,22 @@ export async function* transactionBatches(
   const names = new Map(
     [...lists.categories, ...lists.tags, ...lists.accounts].map(({ id, name }) => [id, name]),
   );
-  const blank = Object.fromEntries(
-    [...FIELDS, 'status', 'category', 'tags', 'account'].map((field) => [field, null]),
-  );
-
-  // Neighbours from one import share their times, and so do the two times of an unedited transaction.
-  let last = { stored: '', iso: '' };
-  function isoTime(stored: string): string {
-    if (stored !== last.stored) last = { stored, iso: new Date(stored).toISOString() };
-    return last.iso;
-  }
-
-  function transactionOf(columns: unknown[][], row: number): ExportedTransaction {
-    const fields: Record<string, unknown> = { ...blank };
-    FIELDS.forEach((field, at) => (fields[field] = columns[at]?.[row]));
-    const transaction = fields as ExportedTransaction;
-    transaction.createdAt = isoTime(transaction.createdAt);
-    transaction.updatedAt = isoTime(transaction.updatedAt);
-    transaction.status = statusOf(transaction);
-    transaction.category = names.get(transaction.categoryId ?? '') ?? null;
-    transaction.tags = transaction.tagIds.flatMap((id) => names.get(id) ?? []);
-    transaction.account = names.get(transaction.accountId ?? '') ?? null;
-    return transaction;
-  }
+  const blank = Object.fromEntries([...FIELDS, 'category', 'tags', 'account'].map((field) => [field, null]));
 
   for (let start = 0; start < transactionIds.length; start += BATCH_ROWS) {
     await setImmediate();
     const ids = transactionIds.slice(start, start + BATCH_ROWS);
-    const columns = await readAsUser(services, userId, (tx) => readColumns(tx, ids));
-    const byId = new Map(columns[0]?.map((id, row) => [id, transactionOf(columns, row)]));
+    const columns = await readAsUser(services, userId, (tx) =>
+      readColumns(tx, 'transaction', [{ where: isAnyOf(transactions.id, ids) }], FIELDS),
+    );
+    const withNames = { ...columns, shared: { ...blank, ...columns.shared } } as Columns<ExportedTransaction>;
+    const byId = new Map<string, ExportedTransaction>();
+    for (const transaction of rowsOfColumns(withNames)) {
+      transaction.category = names.get(transaction.categoryId ?? '') ?? null;
+      transaction.tags = transaction.tagIds.flatMap((id) => names.get(id) ?? []);
+      transaction.account = names.get(transaction.accountId ?? '') ?? null;
+      byId.set(transaction.id, transaction);
+    }
     yield ids.flatMap((id) => byId.get(id) ?? []);
   }
 }

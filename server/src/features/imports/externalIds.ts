@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { recordsOf } from '../../platform/db/sql';
+import { insertInto, recordsOf } from '../../platform/db/sql';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { refKey } from './matchFeed';
 import { externalIds } from './tables';
@@ -38,6 +38,6 @@ export async function rememberIds(
     }
   }
   if (fresh.size === 0) return;
-  await tx.execute(sql`insert into ${externalIds} select * from ${recordsOf(externalIds, [...fresh.values()])}
+  await tx.execute(sql`${insertInto(externalIds)} ${recordsOf(externalIds, [...fresh.values()])}
     on conflict ("ledgerId", "accountId", "externalId") do update set "transactionId" = excluded."transactionId"`);
 }

@@ -1,14 +1,16 @@
+import { rowsOfColumns } from '@cashflow/core/api/columns';
 import { RECORD_KINDS } from '@cashflow/core/model/allKinds';
 import { operationSchema } from '@cashflow/core/sync/operations';
 import { unknownFieldIn } from '@cashflow/core/sync/unknownFields';
 import sse from '@fastify/sse';
+import * as z from 'zod';
 import { requireLedger } from '../../platform/access/ledgerAccess';
 import { badInput } from '../../platform/errors';
 import { idParams, sendJsonText } from '../../platform/http/schemas';
 import type { Api, Feature, Services } from '../../platform/services';
-import { objectText } from '../../writes/readRows';
 import { addBringBackRoute } from './bringBack';
-import { readChanges, sinceQuery } from './changes';
+import { changesQuery, readChanges, sinceQuery } from './changes';
+import { layoutField, replyText } from './layout';
 import { noteMoves, refuseSecondPlace } from './moves';
 import { applyOperation } from './operations';
 import { addRecoveryRoute } from './recovery/routes';
@@ -34,10 +36,14 @@ export const sync: Feature = {
         },
         schema: {
           summary: 'Apply a list of changes: all or nothing, and at most once',
+          querystring: z.object({ layout: layoutField }),
           body: operationSchema,
         },
       },
-      async ({ userId, body }, reply) => sendJsonText(reply, await applyOperation(services, userId, body)),
+      async ({ userId, body, query: { layout } }, reply) => {
+        const { cursors, ...rows } = await applyOperation(services, userId, body, layout);
+        return sendJsonText(reply, replyText(rows, layout, { cursors }));
+      },
     );
 
     api.get(
@@ -46,13 +52,13 @@ export const sync: Feature = {
         schema: {
           summary: "A page of a ledger's rows of every kind, or of those changed since a cursor",
           params: idParams,
-          querystring: sinceQuery,
+          querystring: changesQuery,
         },
       },
       async ({ userId, params, query }, reply) => {
         const request = { userId, ledgerId: params.id, since: query.since };
-        const { rows, paging } = await readChanges(services, request, RECORD_KINDS);
-        return sendJsonText(reply, objectText({ rows: objectText(rows), ...paging }));
+        const changes = await readChanges(services, request, RECORD_KINDS);
+        return sendJsonText(reply, replyText(changes, query.layout, changes.paging));
       },
     );
 
@@ -65,10 +71,10 @@ export const sync: Feature = {
           querystring: sinceQuery,
         },
       },
-      async ({ userId, params, query }, reply) => {
+      async ({ userId, params, query }) => {
         const request = { userId, ledgerId: params.id, since: query.since };
-        const { rows, paging } = await readChanges(services, request, []);
-        return sendJsonText(reply, objectText({ transactions: rows.transaction ?? '[]', ...paging }));
+        const { transactions, paging } = await readChanges(services, request, []);
+        return { transactions: rowsOfColumns(transactions), ...paging };
       },
     );
 

@@ -64,7 +64,7 @@ async function supersede(tx: Db, origins: ReadonlyMap<string, string>, hop = 0):
   // A copy that was deleted must not be restored beside the row that takes its place. Only the server reads this.
   if (ends.length > 0) {
     await tx.execute(sql`update ${transactions} set "movedToId" = given."movedToId"
-      from ${recordsOf(transactions, ends)} given where ${transactions.id} = given.id`);
+      from ${recordsOf(transactions, ends, ['id', 'movedToId'])} given where ${transactions.id} = given.id`);
   }
   await supersede(tx, further, hop + 1);
 }

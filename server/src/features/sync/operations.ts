@@ -1,6 +1,8 @@
-import type { RowKind } from '@cashflow/core/model/rows';
+import type { OperationReply } from '@cashflow/core/api/replies';
+import type { LedgerKind, RowKind } from '@cashflow/core/model/rows';
 import { changeAll, type Operation } from '@cashflow/core/sync/operations';
 import { LEDGER_KINDS } from '@cashflow/core/model/allKinds';
+import type { SQL } from 'drizzle-orm';
 import { forClient, ledgersOf } from '../../platform/access/ledgerAccess';
 import { ledgers } from '../../platform/access/ledgerTables';
 import type { Db } from '../../platform/db/database';
@@ -8,14 +10,23 @@ import { actAsUser } from '../../platform/db/security';
 import { isAnyOf } from '../../platform/db/sql';
 import type { Services } from '../../platform/services';
 import { applyChanges } from '../../writes/applyChanges';
+import { formatCursor } from '../../writes/cursor';
 import { tables } from '../../writes/kinds';
-import { objectText, readRowsText } from '../../writes/readRows';
+import { readColumns } from '../../writes/readColumns';
+import { readRowsText } from '../../writes/readRows';
+import { logWrites, type LedgerLog } from '../../writes/writeLog';
 import { readUser } from '../auth/users';
+import { suitsColumns, type Layout, type RowsReply } from './layout';
 import { outrankedMoves } from './moves';
 import { appliedOperations } from './tables';
 
-/** Applies an operation unless it has been already. Returns an `OperationReply` as JSON text. */
-export function applyOperation(services: Services, userId: string, operation: Operation): Promise<string> {
+/** Applies an operation unless it has been already. Returns the rows that it names. */
+export function applyOperation(
+  services: Services,
+  userId: string,
+  operation: Operation,
+  layout: Layout,
+): Promise<RowsReply & Pick<OperationReply, 'cursors'>> {
   return services.db.transaction(async (tx) => {
     // A concurrent copy of the operation waits here until this one commits or fails.
     const [isFirst] = await tx
@@ -25,13 +36,32 @@ export function applyOperation(services: Services, userId: string, operation: Op
       .returning({ id: appliedOperations.id })
       .prepare('claim operation')
       .execute();
+    const written = logWrites(tx);
     if (isFirst) {
       await applyChanges(services, tx, { userId, at: operation.at }, operation.changes);
       await completeMoves(services, tx, userId, operation);
     }
     await actAsUser(tx, userId, services.now());
-    return objectText({ rows: objectText(await readNamedRows(services, tx, userId, operation)) });
+    const named = await readNamedRows(services, tx, userId, operation, layout);
+    return { ...named, cursors: cursorsPassed(operation, written) };
   });
+}
+
+/** Where an operation changed only the rows that it names, its reply spares the device a pull. */
+function cursorsPassed(
+  { changes }: Operation,
+  written: ReadonlyMap<string, LedgerLog>,
+): OperationReply['cursors'] {
+  // These can change the ledger itself, or what the user may read of it.
+  if (changes.some(({ kind }) => kind === 'user' || kind === 'ledger')) return {};
+  const named = new Set(changes.flatMap(({ rows }) => rows.map(({ id }) => id)));
+  const covered = [...written].filter(([, { ids }]) => ids && [...ids].every((id) => named.has(id)));
+  return Object.fromEntries(
+    covered.map(([ledgerId, { epoch, fromSeq, toSeq }]) => [
+      ledgerId,
+      { from: formatCursor({ epoch, seq: fromSeq }), to: formatCursor({ epoch, seq: toSeq }) },
+    ]),
+  );
 }
 
 /** The copy of a moved transaction is stored, so its original must go, whatever was done to it since. */
@@ -53,19 +83,24 @@ async function readNamedRows(
   tx: Db,
   userId: string,
   { changes }: Operation,
-): Promise<Record<string, string>> {
+  layout: Layout,
+): Promise<RowsReply> {
   const names = (kind: RowKind): boolean => changes.some((change) => change.kind === kind);
   const idsOf = (kind: RowKind): string[] =>
     changes.flatMap((change) => (change.kind === kind ? change.rows.map(({ id }) => id) : []));
 
-  const rows = await readRowsText(
+  const isNamed = (kind: LedgerKind): SQL => isAnyOf(tables[kind].id, idsOf(kind));
+  const inColumns = suitsColumns(layout, idsOf('transaction').length);
+  const asRows = LEDGER_KINDS.filter((kind) => names(kind) && !(kind === 'transaction' && inColumns));
+  const records = await readRowsText(
     tx,
-    LEDGER_KINDS.filter(names).map((kind) => [kind, isAnyOf(tables[kind].id, idsOf(kind))]),
+    asRows.map((kind) => [kind, isNamed(kind)]),
   );
-  if (names('user')) rows.user = JSON.stringify([await readUser(services, tx, userId)]);
+  if (names('user')) records.user = JSON.stringify([await readUser(services, tx, userId)]);
   if (names('ledger')) {
     const named = await ledgersOf(services, tx, userId, isAnyOf(ledgers.id, idsOf('ledger')));
-    rows.ledger = JSON.stringify(named.map(forClient));
+    records.ledger = JSON.stringify(named.map(forClient));
   }
-  return rows;
+  if (!inColumns) return { records };
+  return { records, transactions: await readColumns(tx, 'transaction', [{ where: isNamed('transaction') }]) };
 }

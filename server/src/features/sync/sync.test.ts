@@ -1,6 +1,8 @@
+import { IN_COLUMNS, withRows } from '@cashflow/core/api/columns';
 import type { ChangesReply, LedgersReply } from '@cashflow/core/api/replies';
 import { plusDays } from '@cashflow/core/calendar/dates';
 import type { Transaction } from '@cashflow/core/model/rows';
+import { change, changeAll } from '@cashflow/core/sync/operations';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
@@ -63,6 +65,55 @@ describe('changes', () => {
     expect(device.get(newest)?.deletedAt).not.toBeNull();
 
     expect(Object.keys((await pull(ledgerId, page.cursor)).rows)).toEqual(['ledger']);
+  });
+
+  test('are the same in columns as in rows, and so is the reply to an operation', async () => {
+    const { id: ledgerId, category } = await user.createLedger();
+    const tag = await user.put(`/tags/${randomUUID()}`, { ledgerId, name: 'trip' });
+    const notes = ['', 'NULL', 'a "b", {c} \\ d', 'Żabka 🛒'];
+    const rows = Array.from({ length: 60 }, (_, index) => ({
+      id: randomUUID(),
+      ...({ amountMinor: 100 + index, type: 'expense', date: plusDays('2024-01-01', index) } as const),
+      note: notes[index % notes.length]!,
+      tagIds: index % 2 ? [tag.id] : [],
+      parts: index % 7 ? [] : [{ categoryId: category('Groceries'), amountMinor: 10 }],
+      deletedAt: index % 9 ? null : '2024-06-01T00:00:00.000Z',
+    }));
+    const operation = user.operation(changeAll('transaction', ledgerId, rows));
+    const byDate = ({ rows }: Pick<ChangesReply, 'rows'>) =>
+      rows.transaction?.toSorted((a, b) => a.date.localeCompare(b.date));
+
+    const reply = await user.post(`/operations?${IN_COLUMNS}`, operation);
+    expect(reply.transactionColumns).toMatchObject({ count: 60, shared: { ledgerId, movedToId: null } });
+    const stored = byDate(await user.post('/operations', operation));
+    expect(stored).toMatchObject(rows.map(({ deletedAt, ...fields }) => fields));
+    expect(byDate(withRows(reply))).toEqual(stored);
+    expect(byDate(await pull(ledgerId))).toEqual(stored);
+    expect(withRows(await user.get(`/ledgers/${ledgerId}/changes?${IN_COLUMNS}`))).toEqual(
+      await pull(ledgerId),
+    );
+  });
+
+  test('need no pull after an operation, unless it changed rows that it does not name', async () => {
+    const { id: ledgerId, category } = await user.createLedger();
+    const [from, categoryId] = [await headOf(ledgerId), category('Groceries')];
+    const fields = {
+      id: randomUUID(),
+      amountMinor: 5,
+      type: 'expense',
+      date: '2024-01-01',
+      categoryId,
+    } as const;
+    const saving = user.operation(change('transaction', ledgerId, fields));
+    const { cursors } = await user.post('/operations', saving);
+    expect(cursors).toEqual({ [ledgerId]: { from, to: await headOf(ledgerId) } });
+    expect((await user.post('/operations', saving)).cursors).toEqual({});
+
+    const deletedAt = new Date().toISOString();
+    const deleting = user.operation(
+      change('category', ledgerId, { id: categoryId, deletedAt, replacedById: category('Transport') }),
+    );
+    expect((await user.post('/operations', deleting)).cursors).toEqual({});
   });
 
   test('start afresh for a cursor from the future, from another ledger, or from nowhere', async () => {

@@ -1,29 +1,64 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 
 /** `column = any(ids)`. One parameter, however long the list. */
 export function isAnyOf(column: SQLWrapper, ids: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
-/**
- * Objects with the same keys as a set of rows of the table's type: much faster than a long VALUES list.
- * The fields that all of them share, which in an import is most, are sent and parsed once.
- * With `names`, only those fields are meant to be read.
- */
-export function recordsOf(table: SQLWrapper, objects: readonly object[], names?: readonly string[]): SQL {
-  const rows = objects as readonly Record<string, unknown>[];
-  const [first = {}] = rows;
-  const varying = (names ?? Object.keys(first)).filter((name) =>
-    rows.some((row) => row[name] !== first[name]),
-  );
-  const slim = rows.map((row) => {
-    const own: Record<string, unknown> = {};
-    for (const name of varying) own[name] = row[name] ?? null;
-    return own;
-  });
-  const base = sql`json_populate_record(null::${table}, ${JSON.stringify(first)}::text::json)`;
-  return sql`json_populate_recordset(${base}, ${JSON.stringify(slim)}::text::json)`;
+type Values = Record<string, unknown>;
+
+/** A value as PostgreSQL reads it from text. The only arrays in columns are of ids, which need no quotes. */
+function asText(value: unknown, type: string): string | null {
+  if (value === null || value === undefined) return null;
+  if (type.startsWith('json')) return JSON.stringify(value);
+  return Array.isArray(value) ? `{${value.join()}}` : String(value);
 }
+
+function differingFields(rows: readonly Values[]): Set<string> {
+  const [first = {}] = rows;
+  const [names, values] = [Object.keys(first), Object.values(first)];
+  const differing = new Set<string>();
+  for (const row of rows) {
+    // Going through a row's fields in order is many times quicker than looking each up by name.
+    let place = 0;
+    for (const name in row) {
+      if (row[name] !== (name === names[place] ? values[place] : first[name])) differing.add(name);
+      place++;
+    }
+  }
+  return differing;
+}
+
+/**
+ * Distinct objects with the same keys, as a subquery that has the table's columns, or only those in `names`.
+ * The fields that all of them share, which in an import is most, are sent and parsed once. The others go as one
+ * array each, which PostgreSQL reads several times as fast as JSON rows or a long VALUES list.
+ */
+export function recordsOf(
+  table: PgTable,
+  objects: readonly object[],
+  names = Object.keys(getTableColumns(table)),
+): SQL {
+  const rows = objects as readonly Values[];
+  const columns = getTableColumns(table);
+  const differing = differingFields(rows);
+  const shared = sql`json_populate_record(null::${table}, ${JSON.stringify(rows[0])}::text::json)`;
+  if (rows.length === 1) return sql`(select ${columnList(names)} from ${shared})`;
+  const values = names.map((name) => {
+    if (!differing.has(name)) return sql.identifier(name);
+    const type = columns[name]?.getSQLType() ?? 'text';
+    const texts = rows.map((row) => asText(row[name], type));
+    return sql`unnest(${sql.param(texts)}::text[])::${sql.raw(type)} as ${sql.identifier(name)}`;
+  });
+  return sql`(select ${sql.join(values, sql`, `)} from ${shared})`;
+}
+
+const columnList = (names: readonly string[]): SQL => sql.raw(`"${names.join('", "')}"`);
+
+/** The start of an insert that a select of `recordsOf` completes. Migrations leave columns in an order of their own. */
+export const insertInto = (table: PgTable): SQL =>
+  sql`insert into ${table} (${columnList(Object.keys(getTableColumns(table)))})`;
 
 /** SQL text that reads a `timestamptz` column as ISO 8601 text. */
 export function isoText(column: string): string {

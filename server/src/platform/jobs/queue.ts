@@ -115,9 +115,7 @@ export class JobQueue<Services> {
   }
 
   async forgetFutureTimes(): Promise<void> {
-    await this.database
-      .run(FORGET_FUTURE_TIMES)
-      .catch(this.report);
+    await this.database.run(FORGET_FUTURE_TIMES).catch(this.report);
   }
 
   async stop(): Promise<void> {

@@ -3,7 +3,7 @@ import type { Transaction } from '@cashflow/core/model/rows';
 import { newerFields } from '@cashflow/core/sync/recover';
 import { foldText } from '@cashflow/core/text/fold';
 import { and, eq, gte, isNotNull, sql } from 'drizzle-orm';
-import { recordsOf } from '../../../platform/db/sql';
+import { insertInto, recordsOf } from '../../../platform/db/sql';
 import type { Stored } from '../../../writes/kinds';
 import type { LedgerWrite } from '../../../writes/ledgerWrite';
 import { loadRows } from '../../../writes/store';
@@ -132,7 +132,7 @@ async function rememberFeedIds(write: LedgerWrite, rows: readonly Transaction[])
   const refs = refsOf(write, rows);
   if (refs.length === 0) return;
   await write.tx
-    .execute(sql`insert into ${externalIds} select named.* from ${recordsOf(externalIds, refs)} named
+    .execute(sql`${insertInto(externalIds)} select named.* from ${recordsOf(externalIds, refs)} named
     join ${accounts} on ${accounts.id} = named."accountId" and ${isNotNull(accounts.connectionId)}
     on conflict do nothing`);
 }
