@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { nameField, textField } from '../model/fields';
+import { currencyField, nameField, textField } from '../model/fields';
 import { parseCorrections } from './categoryMatches';
 import { parseRates } from './rates';
 
@@ -85,6 +85,7 @@ export const statementChoicesSchema = z
       .describe(
         'For rows in other currencies, what one unit cost in the ledger\'s, or "skip": GBP:1.17,USD:skip',
       ),
+    signCurrency: currencyField.describe('The currency that a sign such as "kr" stands for'),
     sheet: textField(200).describe('Which sheet to take from a workbook in which several hold transactions'),
     fromLedger: textField(200).describe('Which ledger to take from an export that holds several'),
     accountName: nameField(60).describe('The account of rows that name none'),

@@ -9,7 +9,9 @@ export interface SkippedRow {
   row: number;
   reason: string;
   text: string;
-  /** For a row that was left out for being in another currency. */
+  /** It moved no money, as a balance or a total does not, so nothing is missing without it. */
+  isRoutine?: true;
+  /** For a row that was left out for being in another currency: its code, or a sign such as "kr". */
   currency?: string;
 }
 

@@ -17,13 +17,14 @@ export function SkippedRows({
   count?: number;
 }): ReactNode {
   const [open, setOpen] = useState(false);
-  const [first] = rows;
+  const first = rows.find(({ isRoutine }) => !isRoutine) ?? rows[0];
   if (!first) return null;
+  const isRoutine = first.isRoutine && count === rows.length;
   return (
     <>
       <Banner
-        tone="warning"
-        title={`${countOf(count, 'row')} skipped`}
+        tone={isRoutine ? 'info' : 'warning'}
+        title={`${countOf(count, 'row')} ${isRoutine ? 'moved no money' : 'skipped'}`}
         message={`Row ${first.row}: ${first.reason}`}
         action={{ label: 'Show all', onPress: () => setOpen(true) }}
       />

@@ -64,3 +64,15 @@ test('a whole file in another currency is converted too', async () => {
     { amountMinor: 6838, type: 'expense', foreignAmountMinor: 5698 },
   ]);
 });
+
+test.each([
+  ['every row', '', 1],
+  ['some rows', '2027-01-03,Baker,-4.50\n', 2],
+])('"kr" in %s asks which currency it is, and then for its rate', async (_, other, added) => {
+  const { send, stored } = await euroLedger();
+  const file = `Date,Payee,Amount\n${other}2027-01-02,Kiosk,-100.00 kr\n`;
+  expect((await send(file)).error.questions).toMatchObject([{ choice: 'signCurrency' }]);
+  expect((await send(file, '?signCurrency=NOK')).error.message).toContain('rates=NOK:RATE');
+  expect(await send(file, '?signCurrency=NOK&rates=NOK:0.085')).toMatchObject({ added, skipped: [] });
+  expect((await stored())[0]).toMatchObject({ amountMinor: 850, foreignCurrency: 'NOK' });
+});

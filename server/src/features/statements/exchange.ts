@@ -1,5 +1,5 @@
 import { MAX_AMOUNT_MINOR } from '@cashflow/core/money/amounts';
-import { decimalsOf } from '@cashflow/core/money/currencies';
+import { decimalsOf, isCurrency } from '@cashflow/core/money/currencies';
 import { convertAmount, impliedRate } from '@cashflow/core/money/exchange';
 import { LEAVE_OUT, parseRates, withRate } from '@cashflow/core/statements/rates';
 import type { StatementQuestion } from '@cashflow/core/statements/reading';
@@ -9,8 +9,8 @@ import { badInput } from '../../platform/errors';
 import type { LedgerView } from '../imports/payments';
 import { transactions } from '../transactions/tables';
 import type { StatementQuery } from './query';
-import { WrongCurrency } from './reader/currencySigns';
-import type { Statement, StatementRow } from './reader/types';
+import { currenciesOf, WrongCurrency } from './reader/currencySigns';
+import { emptyStatement, type Statement, type StatementRow } from './reader/types';
 import { readForAccount } from './readForAccount';
 
 // A reader takes one currency, and skips the rows in any other. So a file is read once for each of its currencies.
@@ -93,6 +93,15 @@ function rateQuestion(
   };
 }
 
+function signQuestion(sign: string): StatementQuestion {
+  const names = new Intl.DisplayNames('en', { type: 'currency' });
+  return {
+    choice: 'signCurrency',
+    message: `This file has amounts in “${sign}”. Which currency is that?`,
+    options: currenciesOf(sign).map((value) => ({ value, label: names.of(value) ?? value })),
+  };
+}
+
 /** Reads a file, with its rows in other currencies converted at the user's rates. It asks for a rate that it lacks. */
 export async function readWithRates(
   view: LedgerView,
@@ -102,22 +111,33 @@ export async function readWithRates(
   const own = view.ledger.currency;
   const readIn = (currency: string, choices = {}): Promise<Statement> =>
     readForAccount({ ...view, ledger: { ...view.ledger, currency } }, bytes, { ...choices, ...query });
+  const { signCurrency = '' } = query;
+  const meaningOf = (sign = ''): string => (currenciesOf(sign).includes(signCurrency) ? signCurrency : sign);
   let firstCurrency = own;
   const first = await readIn(own).catch((error: unknown) => {
-    if (!(error instanceof WrongCurrency) || !error.currency) throw error;
-    return readIn((firstCurrency = error.currency));
+    if (!(error instanceof WrongCurrency)) throw error;
+    firstCurrency = meaningOf(error.currency);
+    return isCurrency(firstCurrency) ? readIn(firstCurrency) : emptyStatement('CSV');
   });
-  const currencies = new Set([firstCurrency, ...first.skipped.flatMap(({ currency }) => currency ?? [])]);
+  const currencies = new Set([
+    firstCurrency,
+    ...first.skipped.flatMap((row) => meaningOf(row.currency) || []),
+  ]);
+  const unclear = [...currencies].find((currency) => !isCurrency(currency));
+  if (unclear && (!signCurrency || unclear === firstCurrency))
+    return { ...first, rows: [], skipped: [], questions: [signQuestion(unclear)] };
   if (first.questions.length > 0 || (firstCurrency === own && currencies.size === 1)) return first;
 
   const answers = parseRates(rates);
   const result: Statement = { ...first, rows: [], notices: [...first.notices] };
   if (firstCurrency !== own)
     Object.assign(result, { budgets: [], reading: { ...first.reading, proof: null } });
-  for (const currency of [...currencies].slice(0, MAX_CURRENCIES)) {
+  for (const currency of [...currencies].filter(isCurrency).slice(0, MAX_CURRENCIES)) {
     const answer = answers?.get(currency);
     if (answer === LEAVE_OUT && currency !== own) continue;
-    const numbers = new Set(first.skipped.flatMap((row) => (row.currency === currency ? row.row : [])));
+    const numbers = new Set(
+      first.skipped.flatMap((row) => (meaningOf(row.currency) === currency ? row.row : [])),
+    );
     const read = currency === firstCurrency ? first : await readIn(currency, first.choices);
     if (read.questions.length > 0) return read;
     let rows = read === first ? first.rows : read.rows.filter(({ row }) => numbers.has(row));

@@ -5,7 +5,7 @@ import { sumOf } from './balances';
 import type { Outcome } from './collector';
 import type { Table } from './table';
 import { oneLine } from './text';
-import type { StatementRow } from './types';
+import type { Refusal, StatementRow } from './types';
 
 /** A program whose files we know, and what its rows mean beyond their columns. */
 export interface App {
@@ -18,8 +18,9 @@ export interface App {
   adjust(row: StatementRow, cell: (heading: string) => string, currency: string): Outcome;
 }
 
-export const NOT_MONEY = {
+export const NOT_MONEY: Refusal = {
   reason: 'It is a starting balance or a correction, and neither income nor spending',
+  isRoutine: true,
 };
 const ADJUSTMENT = /^(starting balances?|((reconciliation|manual) )?balance (adjustments?|correction))$/i;
 const MOVED = /^(transfers?( for cash spending)?|credit card payments?)$/i;

@@ -13,6 +13,7 @@ import { oneLine, quoted } from './text';
 import {
   bankRow,
   emptyStatement,
+  PENDING_ROW,
   unreadable,
   type FileAccount,
   type ReadOptions,
@@ -51,8 +52,7 @@ function amountOf(fields: Fields, currency: string): { amountMinor: number; roun
 function readEntry(row: number, fields: Fields, account: FileAccount | null, currency: string): Outcome {
   const sign = valueAt(fields, /^Amt@$/);
   if (isForeign(sign, currency)) return { foreignSign: sign };
-  if (/^(PDNG|INFO|FUTR)$/.test(valueAt(fields, /^Sts(\/Cd)?$/)))
-    return { reason: 'It is pending; import it once it has posted' };
+  if (/^(PDNG|INFO|FUTR)$/.test(valueAt(fields, /^Sts(\/Cd)?$/))) return PENDING_ROW;
   // The day is the bank's own, so its zone is not applied.
   const day = (valueAt(fields, /^BookgDt\//) || valueAt(fields, /^ValDt\//)).slice(0, 10);
   const date = dateReadings(day).certain;

@@ -2,7 +2,7 @@ import { toDecimalText } from '@cashflow/core/money/amounts';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import type { SkippedRow } from '@cashflow/core/statements/replies';
 import { countOf } from '@cashflow/core/text/plural';
-import { likelyCurrency, wrongCurrency } from './currencySigns';
+import { likelyCurrency, WrongCurrency } from './currencySigns';
 import { clip, oneLine } from './text';
 import type { Refusal, Statement, StatementRow } from './types';
 
@@ -23,9 +23,10 @@ export class Collector {
     if ('foreignSign' in outcome) {
       this.foreignSign = outcome.foreignSign;
       const reason = `It is in ${outcome.foreignSign}, and the ledger is in ${this.currency}`;
-      this.skip(row, source, reason, likelyCurrency(outcome.foreignSign));
-    } else if ('reason' in outcome) this.skip(row, source, outcome.reason);
-    else if (outcome.amountMinor === 0) this.skip(row, source, 'The amount is zero');
+      this.skip(row, source, { reason, currency: likelyCurrency(outcome.foreignSign) });
+    } else if ('reason' in outcome) this.skip(row, source, outcome);
+    else if (outcome.amountMinor === 0)
+      this.skip(row, source, { reason: 'The amount is zero', isRoutine: true });
     else {
       this.rounded += Number(outcome.rounded);
       this.rows.push(outcome);
@@ -33,27 +34,22 @@ export class Collector {
   }
 
   /** Skips rows that turn out to be no transactions once all are known. */
-  withdraw(find: (rows: readonly StatementRow[]) => StatementRow[], reason: string): void {
+  withdraw(find: (rows: readonly StatementRow[]) => StatementRow[], refusal: Refusal): void {
     const found = find(this.rows);
     if (found.length === 0) return;
     for (const { row, date, text, amountMinor } of found)
-      this.skip(row, [date, text, toDecimalText(amountMinor, this.currency)], reason);
+      this.skip(row, [date, text, toDecimalText(amountMinor, this.currency)], refusal);
     this.rows = this.rows.filter((row) => !found.includes(row));
     this.skipped.sort((a, b) => a.row - b.row);
   }
 
-  private skip(row: number, source: readonly string[], reason: string, currency?: string): void {
-    this.skipped.push({
-      row,
-      reason,
-      text: clip(oneLine(source.filter(Boolean).join(' · ')), 120),
-      currency,
-    });
+  private skip(row: number, source: readonly string[], why: Refusal & { currency?: string }): void {
+    this.skipped.push({ row, ...why, text: clip(oneLine(source.filter(Boolean).join(' · ')), 120) });
   }
 
   finish(): Pick<Statement, 'rows' | 'skipped' | 'notices'> {
     const { rows, skipped, rounded, currency, foreignSign } = this;
-    if (rows.length === 0 && foreignSign) throw wrongCurrency(foreignSign, currency);
+    if (rows.length === 0 && foreignSign) throw new WrongCurrency(foreignSign, currency);
     const notice = `Rounded to ${decimalsOf(currency)} decimals: ${countOf(rounded, 'amount')}.`;
     return { rows, skipped, notices: rounded > 0 ? [notice] : [] };
   }

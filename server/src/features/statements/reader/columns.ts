@@ -8,12 +8,13 @@ import {
 import type { StatementQuestion } from '@cashflow/core/statements/reading';
 import type { StatementColumn } from '@cashflow/core/statements/replies';
 import { sameName } from '@cashflow/core/text/fold';
+import { isForeign } from './currencySigns';
 import { dateRefusal } from './dateCells';
-import { bestNamed, findBalance, findMoney, movesOf, withOtherSide } from './moneyColumns';
-import { rankOf, type Profile } from './profiles';
+import { amountsOf, bestNamed, currencyBeside, findMoney, movesOf } from './moneyColumns';
+import type { Profile } from './profiles';
 import { clip, oneLine, quoted } from './text';
 import { unreadable } from './types';
-import { BANK_PRODUCT, directionOf, headingRank, isCurrencyOf, isPersonalNote } from './vocabulary';
+import { BANK_PRODUCT, directionOf, ranksOf } from './vocabulary';
 
 /** Each role's column, counted from 0. */
 export type Columns = Partial<Record<ColumnRole, number>>;
@@ -57,6 +58,44 @@ function holdsDirections({ cells, directions }: Profile): boolean {
   return directions >= labels.length * 0.9 && (sides.size > 1 || isFlag);
 }
 
+/** These roles go to the column with the best heading. */
+const BY_HEADING = ['direction', 'balance', 'category', 'note', 'tags', 'account', 'status'] as const;
+
+const holdsDates = ({ dates, cells }: Profile): boolean => dates > cells.length / 2;
+
+function findDate(free: Profile[]): Profile | undefined {
+  // One date in every row is the statement's own, if another column has several.
+  const varying = free.filter((column) => holdsDates(column) && column.distinct.length > 2);
+  const dated = free.filter(
+    (column) => holdsDates(column) && (column.distinct.length > 1 || varying.length === 0),
+  );
+  const date = bestNamed(dated, 'date')[0] ?? dated[0] ?? bestNamed(free, 'date')[0];
+  const unread = free.find(
+    ({ heading, dates, serials, filled }) =>
+      filled > 0 && dates + serials === 0 && 'date' in ranksOf(heading),
+  );
+  if (date || !unread) return date;
+  throw unreadable(
+    `${dateRefusal(unread.distinct[0] ?? '').reason}. Each row needs a day, a month and a year.`,
+  );
+}
+
+function findCurrency(
+  amount: Profile | undefined,
+  free: Profile[],
+  profiles: Profile[],
+  currency: string,
+): Profile | undefined {
+  const beside = amount && currencyBeside(amount, profiles);
+  const unit =
+    bestNamed(free, 'currency')[0] ??
+    free.find(({ heading, currencies, filled }) => !heading && filled > 0 && currencies === filled);
+  if (beside ?? !unit) return beside;
+  // Where a row has the price abroad and the sum that was charged, a column of changing currencies is the price's.
+  const hasPriceAbroad = free.some(({ ranks }) => ranks.foreignAmount !== undefined);
+  return hasPriceAbroad && !unit?.cells.every((cell) => isForeign(cell, currency)) ? undefined : unit;
+}
+
 /** Gives each column at most one role: first as chosen, then by its heading and what it holds. */
 export function findColumns(
   profiles: Profile[],
@@ -75,21 +114,7 @@ export function findColumns(
     if (choice && choice !== NO_COLUMN) given[role] = chosenColumn(profiles, role, choice);
   }
 
-  const holdsDates = ({ dates, cells }: Profile): boolean => dates > cells.length / 2;
-  give(
-    'date',
-    bestNamed(free().filter(holdsDates), 'date')[0] ??
-      free().find(holdsDates) ??
-      bestNamed(free(), 'date')[0],
-  );
-  const unread = free().find(
-    ({ heading, dates, serials, filled }) =>
-      filled > 0 && dates + serials === 0 && headingRank(heading, 'date') !== undefined,
-  );
-  if (!given.date && unread)
-    throw unreadable(
-      `${dateRefusal(unread.distinct[0] ?? '').reason}. Each row needs a day, a month and a year.`,
-    );
+  if (!given.date) give('date', findDate(free()));
   if (!given.date)
     questions.push(
       ask(
@@ -98,51 +123,25 @@ export function findColumns(
       ),
     );
 
-  const { amount, moneyOut, moneyIn } = given;
-  if (amount && (moneyOut ?? moneyIn))
+  if (given.amount && (given.moneyOut ?? given.moneyIn))
     throw unreadable('Choose either an Amount column, or Money out and Money in.');
-  const money = amount
-    ? {}
-    : (moneyOut ?? moneyIn)
-      ? withOtherSide({ moneyOut, moneyIn }, free())
-      : findMoney(
-          free().filter((column) => !holdsDates(column)),
-          currency,
-        );
-  if ('ask' in money) questions.push(ask(money.ask, money.among));
-  else
-    for (const [role, column] of Object.entries(money))
-      if (role !== 'amount' || !(moneyOut ?? moneyIn)) give(role as ColumnRole, column);
-  const amounts = [given.amount, given.moneyOut, given.moneyIn].filter((column) => column !== undefined);
-  give('balance', findBalance(free(), amounts));
-
-  const amountHeading = given.amount?.heading ?? '';
-  give(
-    'currency',
-    free().find(({ heading, currencies }) => currencies > 0 && isCurrencyOf(heading, amountHeading)),
+  const money = findMoney(
+    given,
+    free().filter((column) => !holdsDates(column)),
+    profiles,
+    currency,
   );
-  for (const role of [
-    'direction',
-    'balance',
-    'category',
-    'note',
-    'tags',
-    'account',
-    'currency',
-    'status',
-  ] as const) {
-    give(role, bestNamed(free(), role)[0]);
-  }
+  if ('ask' in money) questions.push(ask(money.ask, money.among));
+  else for (const [role, column] of Object.entries(money)) give(role as ColumnRole, column);
+
+  give('currency', findCurrency(given.amount, free(), profiles, currency));
+  for (const role of BY_HEADING) give(role, bestNamed(free(), role)[0]);
   // A net amount has its fee taken off already, and so has one that alone moves the balance.
   const [fee] = bestNamed(free(), 'fee');
   const isIncluded =
-    given.balance && movesOf(given.balance, amounts).some((move, row) => move && fee?.numbers[row]);
-  if (!isIncluded && !/net/i.test(amountHeading)) give('fee', fee);
+    given.balance && movesOf(given.balance, amountsOf(given)).some((move, row) => move && fee?.numbers[row]);
+  if (!isIncluded && !/net/i.test(given.amount?.heading ?? '')) give('fee', fee);
   give('direction', unnamed().find(holdsDirections));
-  give(
-    'currency',
-    unnamed().find(({ heading, currencies, filled }) => !heading && currencies === filled),
-  );
   give(
     'account',
     unnamed().find(
@@ -151,7 +150,7 @@ export function findColumns(
   );
 
   // The same text in every row names the account, and not the payee.
-  const described = free().filter((column) => rankOf(column, 'description') < Infinity);
+  const described = free().filter(({ ranks }) => 'description' in ranks);
   const varies = ({ distinct, filled, cells, heading }: Profile): boolean =>
     distinct.length > 1 || filled < cells.length || /1$|^to$/i.test(heading);
   give(
@@ -159,7 +158,7 @@ export function findColumns(
     bestNamed(described.filter(varies), 'description')[0] ?? bestNamed(described, 'description')[0],
   );
   const { note } = given;
-  if (!given.description && !choices.description && note && !choices.note && !isPersonalNote(note.heading)) {
+  if (!given.description && !choices.description && note && !choices.note && !note.ranks.ownNote) {
     // A bank's "Memo" is all the description that it gives.
     given.description = note;
     delete given.note;

@@ -3,7 +3,6 @@ import { decimalsOf } from '@cashflow/core/money/currencies';
 import type { DateOrder, DecimalMark } from '@cashflow/core/statements/choices';
 import type { AmountCell, Direction } from './amountCells';
 import { dateReadings, isDate, type DateReadings } from './dateCells';
-import type { Profile } from './profiles';
 import { quoted } from './text';
 import type { Finding } from './types';
 
@@ -11,6 +10,7 @@ import type { Finding } from './types';
 export interface Evidence {
   row: number;
   cells: string[];
+  section?: string;
   /** The rows below that only go on with its text. */
   sequels: string[][];
   dateText: string;
@@ -30,28 +30,35 @@ const ORDER_LABELS: Record<DateOrder, string> = { dmy: 'Day first', mdy: 'Month 
 const LONG_DATE = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 const spell = (date?: CalendarDate): string => (date ? `: ${LONG_DATE.format(toUtcDate(date))}` : '');
 
+/** A short year is taken to come last, unless coming first puts the rows in fewer years, or as few with dashes. */
+function mayStartWithYear(rows: readonly Evidence[]): boolean {
+  const yearLast = rows.filter(({ dates }) => dates.dmy ?? dates.mdy);
+  const yearsIn = (dayOf: (dates: DateReadings) => string | undefined): number =>
+    new Set(yearLast.map(({ dates }) => dayOf(dates)?.slice(0, 4))).size;
+  const [first, last] = [yearsIn(({ ymd }) => ymd), yearsIn(({ dmy, mdy }) => dmy ?? mdy)];
+  // A few dates that only fit with the year first are slips, as 31/04/17 is.
+  if (yearLast.length <= rows.length * 0.9) return true;
+  return (
+    yearLast.every(({ dates }) => dates.ymd) &&
+    (first < last || (first === last && /^\d+-/.test(rows[0]?.dateText ?? '')))
+  );
+}
+
+/** `otherDates` are those in the title and in other columns, which are written in the same order. */
 export function findDateOrder(
   rows: readonly Evidence[],
-  others: readonly Profile[],
+  otherDates: readonly string[],
   remembered?: DateOrder,
 ): Finding<DateOrder> {
-  // Among dates with the year last, one that only fits with the year first is a slip, as 31/04/17 is.
-  const yearLast = rows.filter(({ dates }) => dates.dmy ?? dates.mdy);
-  const undecided = rows.filter(({ dates }) => dates.dmy ?? dates.mdy ?? dates.ymd);
-  const open =
-    yearLast.some(({ dates }) => !dates.ymd) && yearLast.length > undecided.length * 0.9
-      ? yearLast
-      : undecided;
+  const undecided = rows.filter(({ dates }) => !dates.certain);
+  const orders: DateOrder[] = mayStartWithYear(undecided) ? ['dmy', 'mdy', 'ymd'] : ['dmy', 'mdy'];
+  const open = undecided.filter(({ dates }) => orders.some((order) => dates[order]));
   if (open.length === 0) return {};
-  const orders = Object.keys(ORDER_LABELS) as DateOrder[];
   const fitting = orders.filter((order) => open.every(({ dates }) => dates[order]));
-  // Another column of dates, such as the value date, is written in the same order.
-  const more = others
-    .filter(({ dates, filled }) => dates === filled)
-    .flatMap(({ distinct }) => distinct.map((cell) => dateReadings(cell)));
-  const narrowed = fitting.filter((order) =>
-    more.every((dates) => dates.certain ?? dates[order] ?? !isDate(dates)),
-  );
+  const more = otherDates
+    .map((cell) => dateReadings(cell))
+    .filter((dates) => !dates.certain && isDate(dates));
+  const narrowed = fitting.filter((order) => more.every((dates) => dates[order]));
   const possible = narrowed.length > 0 ? narrowed : fitting;
 
   const offered =

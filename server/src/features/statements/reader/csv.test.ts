@@ -180,7 +180,7 @@ it('lists every row that it skips, with the reason', async () => {
     '11: The amount is too large',
     '12: It has no date',
     '13: “1925-01-02” is not a date from 1970 to 2099',
-    '14: A stray quotation mark joins it to the rows below',
+    '14: A stray quotation mark runs its cells or rows together',
   ]);
 });
 

@@ -1,48 +1,24 @@
-import { CURRENCIES, isCurrency } from '@cashflow/core/money/currencies';
+import { isCurrency } from '@cashflow/core/money/currencies';
 import { ApiError } from '../../../platform/errors';
 
-let bySign: Map<string, string[]> | undefined;
-
-function signTable(): Map<string, string[]> {
-  const table = new Map([
-    ['FR', ['CHF']],
-    ['EURO', ['EUR']],
-    ['EUROS', ['EUR']],
-    ['円', ['JPY']],
-    // Japanese Windows shows this byte as ¥.
-    ['\\', ['JPY', 'KRW']],
-    ['RS', ['INR', 'PKR', 'LKR', 'NPR']],
-    ['元', ['CNY', 'TWD']],
-    ['人民币', ['CNY']],
-    ['RMB', ['CNY']],
-    ['РУБ', ['RUB']],
-    ['RUR', ['RUB']],
-    ['ГРН', ['UAH']],
-    ['원', ['KRW']],
-    ['TL', ['TRY']],
-    ['دا', ['JOD']],
-  ]);
-  for (const { code } of CURRENCIES) {
-    for (const [locale, currencyDisplay] of [
-      ['en', 'narrowSymbol'],
-      ['en-001', 'symbol'],
-      ['ar', 'symbol'],
-    ] as const) {
-      const parts = new Intl.NumberFormat(locale, { style: 'currency', currency: code, currencyDisplay });
-      const sign = keyOf(parts.formatToParts(0).find(({ type }) => type === 'currency')?.value ?? code);
-      table.set(sign, [...(table.get(sign) ?? []), code]);
-    }
-  }
-  return table;
-}
+/** Each sign in capitals, and then the currencies that it can stand for. Japanese Windows shows a backslash as ¥. */
+const SIGNS = `$ USD ARS AUD BBD BMD BND BSD BZD CAD CLP COP CUP DOP FJD GYD HKD JMD KYD LRD MXN NAD NZD SBD SGD SRD TTD TWD UYU XCD,
+  US$ USD, A$ AUD, AU$ AUD, CA$ CAD, C$ CAD NIO, EC$ XCD, HK$ HKD, MX$ MXN, NT$ TWD, NZ$ NZD, R$ BRL, S$ SGD, T$ TOP,
+  £ GBP EGP FKP GIP SHP SSP SYP, UK£ GBP, E£ EGP, L£ LBP, € EUR, EURO EUR, EUROS EUR, FR CHF, KR SEK NOK DKK ISK,
+  ¥ JPY CNY, JP¥ JPY, CN¥ CNY, 円 JPY, \\ JPY KRW, 元 CNY TWD, 人民币 CNY, RMB CNY, ₩ KRW, 원 KRW, ZŁ PLN, KČ CZK, FT HUF,
+  LEI RON, KM BAM, ₽ RUB, РУБ RUB, RUR RUB, ₴ UAH, ГРН UAH, ₺ TRY, TL TRY, ₹ INR, RS INR PKR LKR NPR MUR, RP IDR, RM MYR,
+  ₱ PHP, ฿ THB, ₫ VND, ₪ ILS, ₦ NGN, R ZAR, KSH KES, GH₵ GHS, ZK ZMW, P BWP, Q GTQ, L HNL, K MMK, BS BOB, S/ PEN, KZ AOA,
+  AR MGA, FCFA XAF XOF, CFPF XPF, ؋ AFN, ֏ AMD, ₼ AZN, ৳ BDT, ₡ CRC, ₾ GEL, ៛ KHR, ₸ KZT, ₭ LAK, ₮ MNT, ₲ PYG,
+  دإ AED, دب BHD, دج DZD, جم EGP, دع IQD, دأ JOD, دا JOD, دك KWD, لل LBP, دل LYD, دم MAD, رع OMR, رق QAR, رس SAR, دت TND`;
+const BY_SIGN = new Map(SIGNS.split(/,\s*/).map((line) => [line.split(' ')[0], line.split(' ').slice(1)]));
 
 const keyOf = (sign: string): string => sign.toUpperCase().replace(/[.\p{Cf}]/gu, '');
 
 /** The currencies that a code or a sign such as "$" can stand for. Empty when it is neither. */
 export function currenciesOf(sign: string): readonly string[] {
-  if (sign === '') return [];
+  if (sign === '' || sign.length > 8) return [];
   const key = keyOf(sign);
-  return isCurrency(key) ? [key] : ((bySign ??= signTable()).get(key) ?? []);
+  return isCurrency(key) ? [key] : (BY_SIGN.get(key) ?? []);
 }
 
 export function isForeign(sign: string, currency: string): boolean {
@@ -50,18 +26,24 @@ export function isForeign(sign: string, currency: string): boolean {
   return meanings.length > 0 && !meanings.includes(currency);
 }
 
-/** "$", "£" and "¥" stand for many currencies, but for these far more often than for the rest. */
-const USUAL_MEANINGS = ['USD', 'GBP', 'JPY'];
+/** The codes and signs in a heading such as "Amount (USD)" or "Crédito (R$)". */
+export const currencySignsIn = (heading: string): string[] =>
+  (heading.match(/\b[A-Z]{3}\b|(\b[A-Z]{1,2})?\p{Sc}/gu) ?? []).filter(
+    (sign) => currenciesOf(sign).length > 0,
+  );
 
-/** Undefined for a sign such as "kr", which does not say. */
-export function likelyCurrency(sign: string): string | undefined {
-  const meanings = [...new Set(currenciesOf(sign))];
-  return meanings.length === 1 ? meanings[0] : USUAL_MEANINGS.find((code) => meanings.includes(code));
+/**
+ * A currency's code, or the sign itself where that does not say which it is, as "kr" does not. "$", "£" and "¥" stand
+ * for their first currency far more often than for the rest.
+ */
+export function likelyCurrency(sign: string): string {
+  const [first = '', second] = currenciesOf(sign);
+  return !second || /\p{Sc}/u.test(sign) ? first : keyOf(sign).toLowerCase();
 }
 
 export class WrongCurrency extends ApiError {
-  /** The file's, where its sign says. */
-  readonly currency: string | undefined;
+  /** The file's, as `likelyCurrency` gives it. */
+  readonly currency: string;
 
   constructor(sign: string, currency: string) {
     super(
@@ -72,5 +54,3 @@ export class WrongCurrency extends ApiError {
     this.currency = likelyCurrency(sign);
   }
 }
-
-export const wrongCurrency = (sign: string, currency: string): ApiError => new WrongCurrency(sign, currency);

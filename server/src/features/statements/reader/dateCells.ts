@@ -39,6 +39,7 @@ for (const language of LANGUAGES.toReversed()) {
   }
 }
 
+const ISO = /^\d{4}-\d\d-\d\d$/;
 const ZONED = /^(\d{4}-\d\d-\d\d)[t ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(z|utc|[+-]\d\d:?\d\d)$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:t?\d{4}(?:\d\d(?:\.\d+)?)?)?\s*(?:\[.*\])?$/;
 const TIME = /(?:[ t,]+|\sat\s)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[a-z]{1,4})?(?: ?[+-][\d:]+)?/;
@@ -72,8 +73,10 @@ function readInstant([, day = '', time = '', zone = '']: string[], timeZone: str
 }
 
 export function dateReadings(cell: string, timeZone = 'UTC'): DateReadings {
-  if (cell.length < 6 || cell.length > 50) return {};
-  const text = foldText(cell);
+  if (cell.length < 6 || cell.length > 50 || !/\d\d/.test(cell)) return {};
+  if (ISO.test(cell)) return { certain: realDate(cell.slice(0, 4), cell.slice(5, 7), cell.slice(8)) };
+  // Some banks put an apostrophe before a date, to keep a spreadsheet from changing it.
+  const text = foldText(cell).replace(/^'|'$/g, '');
   const zoned = ZONED.exec(text);
   if (zoned) return readInstant(zoned, timeZone);
   const compact = COMPACT.exec(text);
@@ -83,12 +86,10 @@ export function dateReadings(cell: string, timeZone = 'UTC'): DateReadings {
   const [, a, separator, b, c] = NUMERIC.exec(dayText) ?? [];
   if (a === undefined) return { certain: readNamedMonth(dayText) };
   if (a.length === 4) return { certain: realDate(a, b, c) };
-  const dmy = realDate(c, b, a);
+  const [dmy, ymd] = [realDate(c, b, a), realDate(a, b, c)];
   // No country writes the month first with points.
-  if (separator === '.' && dmy) return { certain: dmy };
-  const mdy = realDate(c, a, b);
-  // A short year comes first only with dashes, or when nothing else fits.
-  return { dmy, mdy, ymd: separator === '-' || !(dmy ?? mdy) ? realDate(a, b, c) : undefined };
+  if (separator === '.' && dmy) return c?.length === 4 ? { certain: dmy } : { dmy, ymd };
+  return { dmy, mdy: realDate(c, a, b), ymd };
 }
 
 /** For a column known to hold dates, where a bare number is a spreadsheet's count of days. */
@@ -101,7 +102,7 @@ export function dateColumnReadings(cell: string, timeZone = 'UTC'): DateReadings
 }
 
 export function isDate(readings: DateReadings): boolean {
-  return Object.values(readings).some(Boolean);
+  return !!(readings.certain ?? readings.dmy ?? readings.mdy ?? readings.ymd);
 }
 
 /** Why a row is skipped whose date cannot be read. */

@@ -1,10 +1,8 @@
-import { pipeline } from 'node:stream/promises';
+import { Readable } from 'node:stream';
 import { MAX_STATEMENT_ROWS } from '@cashflow/core/statements/choices';
-import { CsvError, parse, type Options } from 'csv-parse';
-import { parse as parseAtOnce } from 'csv-parse/sync';
-import { checkCellCount, checkLineCount, checkRowCount, nextTurn, spansOf } from './pacing';
+import Papa from 'papaparse';
+import { checkCellCount, checkLineCount, checkRowCount, spansOf } from './pacing';
 import {
-  commonest,
   headerScore,
   looksLikeData,
   OPENING_ROWS,
@@ -16,96 +14,69 @@ import {
 import { unreadable } from './types';
 
 const DELIMITERS = ['\t', ';', '|', ','];
-const MAX_ROW_BYTES = 64 * 1024;
-/** A row of an unusual width costs the parser many times a usual one, so a piece must be small. */
-const BYTES_PER_TURN = 8 * 1024;
+const MAX_ROW_LENGTH = 64 * 1024;
 
-const parserOptions = (delimiter: string): Options => ({
-  delimiter,
-  record_delimiter: ['\r\n', '\n', '\r'],
-  relax_quotes: true,
-  relax_column_count: true,
-  skip_empty_lines: true,
-  ltrim: true,
-});
+/** Mends the quoting that banks get wrong, after which the parser would run cells together. */
+function withPlainQuotes(text: string, delimiter: string): string {
+  if (!text.includes('"')) return text;
+  const [start, end, bare] = [`(^|[${delimiter}])`, `(?=[${delimiter}]|$)`, `[^"\n${delimiter}]`];
+  // These are `, "Shop"`, `"Joe's" Pizza` and `"The "Crown" Inn"`.
+  const spaceBefore = new RegExp(`${start} {1,200}"(?!${end}|"(?!${end}))`, 'gm');
+  const quotedWord = new RegExp(`${start}(?="${bare}{1,200}"${bare}{1,200}(?<!\\s)${end})`, 'gm');
+  const notDoubled = new RegExp(
+    `${start}"(${bare}[^"\n]{0,500}"(?!"|\\s{0,200}${end}).{1,500}?)"${end}`,
+    'gm',
+  );
+  return text
+    .replace(spaceBefore, '$1"')
+    .replace(quotedWord, '$1 ')
+    .replace(notDoubled, (_, before, cell) => `${before}"${cell.replace(/\\?"/g, '""')}"`);
+}
 
 /** The delimiter under which the opening rows look most like a statement; a comma often is a decimal mark. */
-function findDelimiter(utf8: Buffer): { delimiter: string; width: number } {
-  const opening = utf8.subarray(0, 32 * 1024);
-  const tries = DELIMITERS.map((delimiter) => {
-    const options = { ...parserOptions(delimiter), to: OPENING_ROWS, skip_records_with_error: true };
-    const split = parseAtOnce(opening, options)
-      .map(tidyCells)
-      .filter((cells) => cells.length > 1);
-    const data = split.filter(looksLikeData);
-    const score = split.length / 100 + data.length + Math.max(0, ...split.map(headerScore)) * 10;
-    return { delimiter, score, width: commonest(data.map(({ length }) => length)) ?? 2 };
+function findDelimiter(opening: string): string {
+  const scores = DELIMITERS.map((delimiter) => {
+    const rows = Papa.parse<string[]>(withPlainQuotes(opening, delimiter), { delimiter, newline: '\n' })
+      .data.filter((cells) => cells.length > 1)
+      .slice(0, OPENING_ROWS)
+      .map(tidyCells);
+    return rows.length / 100 + rows.filter(looksLikeData).length + Math.max(0, ...rows.map(headerScore)) * 10;
   });
-  return tries.reduce((best, next) => (next.score > best.score ? next : best));
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-const rowTooLong = (number: number): Error =>
-  unreadable(`Row ${number} is too long, or opens a quotation mark that is never closed.`);
-
-/** Without quotation marks a line is a row, and cutting it costs the same however uneven the rows are. */
-async function splitRows(text: string, delimiter: string): Promise<TableRow[]> {
+export async function readDelimited(file: string): Promise<Table> {
+  const lines = file.replace(/\r\n?/g, '\n');
+  const delimiter = findDelimiter(lines.slice(0, 32 * 1024));
+  const text = withPlainQuotes(lines, delimiter);
   const rows: TableRow[] = [];
-  let [number, recordCount, cellCount, pauseAt] = [0, 0, 0, BYTES_PER_TURN];
-  for (const { 1: line = '', index } of text.matchAll(/(?!$)([^\r\n]*)(?:\r\n?|\n|$)/g)) {
-    checkLineCount(++number);
-    if (line.length > MAX_ROW_BYTES) throw rowTooLong(number);
-    if (index > pauseAt) {
-      pauseAt = index + BYTES_PER_TURN;
-      await nextTurn();
+  let [number, recordCount, cellCount, rowStart] = [0, 0, 0, 0];
+  const tooLong = (): Error =>
+    unreadable(`Row ${number + 1} is too long, or opens a quotation mark that is never closed.`);
+
+  async function* pieces(): AsyncGenerator<string> {
+    for await (const [start, end] of spansOf(text)) {
+      if (start - rowStart > MAX_ROW_LENGTH) throw tooLong();
+      yield text.slice(start, end);
     }
-    if (line === '') continue;
-    const record = line.split(delimiter);
-    const cells = tidyCells(record);
-    if (cells.some(Boolean)) rows.push({ number, cells });
-    checkRowCount(Math.max(rows.length - OPENING_ROWS, ++recordCount - MAX_STATEMENT_ROWS));
-    checkCellCount((cellCount += record.length));
   }
-  return rows;
-}
-
-async function parseRows(utf8: Buffer, delimiter: string, width: number): Promise<TableRow[]> {
-  const rows: TableRow[] = [];
-  let [cellCount, lastRow, lastRowStart] = [0, 0, 0];
-  const parser = parse({
-    ...parserOptions(delimiter),
-    on_record(record: string[], { records, empty_lines }) {
+  function keep({ data, errors, meta }: Papa.ParseResult<string[]>): void {
+    if (errors.some(({ code }) => code === 'MissingQuotes')) throw tooLong();
+    for (const record of data) {
+      number++;
+      if (record.length === 1 && record[0] === '') continue;
+      [recordCount, cellCount] = [recordCount + 1, cellCount + record.length];
       const cells = tidyCells(record);
-      cellCount += record.length;
-      if (cells.some(Boolean)) rows.push({ number: records + empty_lines - 1, cells });
-      return null;
-    },
-  });
-  const rowNumber = (): number => parser.info.records + parser.info.empty_lines;
-  const tooLong = (): Error => rowTooLong(rowNumber());
-
-  async function* piecesWithinLimits(): AsyncGenerator<Buffer | string> {
-    // The parser takes the first row's width as the usual one, and a title would make every other row unusual.
-    yield `${delimiter.repeat(width - 1)}\n`;
-    for await (const [start, end] of spansOf(utf8, BYTES_PER_TURN)) {
-      if (rowNumber() > lastRow) [lastRow, lastRowStart] = [rowNumber(), start];
-      if (start - lastRowStart > MAX_ROW_BYTES) throw tooLong();
-      checkRowCount(Math.max(rows.length - OPENING_ROWS, parser.info.records - MAX_STATEMENT_ROWS));
-      checkLineCount(lastRow);
-      checkCellCount(cellCount);
-      yield utf8.subarray(start, end);
+      if (cells.some(Boolean)) rows.push({ number, cells });
     }
+    rowStart = meta.cursor;
+    checkRowCount(Math.max(rows.length - OPENING_ROWS, recordCount - MAX_STATEMENT_ROWS));
+    checkLineCount(number);
+    checkCellCount(cellCount);
   }
-  try {
-    await pipeline(piecesWithinLimits, parser.resume());
-  } catch (error) {
-    throw error instanceof CsvError ? tooLong() : error;
-  }
-  return rows;
-}
-
-export async function readDelimited(text: string): Promise<Table> {
-  const utf8 = Buffer.from(text);
-  const { delimiter, width } = findDelimiter(utf8);
-  const rows = text.includes('"') ? parseRows(utf8, delimiter, width) : splitRows(text, delimiter);
-  return tableOf(await rows, delimiter);
+  const source = Readable.from(pieces(), { highWaterMark: 1 });
+  await new Promise((complete, error) =>
+    Papa.parse<string[]>(source, { delimiter, newline: '\n', chunk: keep, complete, error }),
+  ).finally(() => source.destroy());
+  return tableOf(rows, delimiter);
 }

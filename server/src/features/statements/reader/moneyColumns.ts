@@ -1,7 +1,7 @@
 import type { ColumnRole } from '@cashflow/core/statements/choices';
 import { balanceMoves } from './balances';
-import { isForeign } from './currencySigns';
-import { rankOf, type Profile } from './profiles';
+import { currencySignsIn, isForeign } from './currencySigns';
+import type { Profile } from './profiles';
 
 /** One way to find the money in a table: a signed column, or one for each side. */
 export type MoneyColumns = Partial<Record<'amount' | 'moneyOut' | 'moneyIn' | 'balance', Profile>>;
@@ -11,6 +11,9 @@ export type MoneyFinding = MoneyColumns | { ask: ColumnRole; among: Profile[] };
 
 /** A balance is tried against every column and pair, so a very wide table has only its first ones tried. */
 const MOST_TRIED = 16;
+
+export const amountsOf = ({ amount, moneyOut, moneyIn }: MoneyColumns): Profile[] =>
+  [amount, moneyOut, moneyIn].filter((column) => column !== undefined);
 
 /** Two columns of which each row fills one. */
 const alternate = (a: Profile, b: Profile): boolean =>
@@ -29,23 +32,27 @@ export function movesOf(balance: Profile, columns: Profile[]): number[] {
 
 /** The columns with the best heading for a role. One that is empty counts only when all are. */
 export function bestNamed(profiles: Profile[], role: ColumnRole): Profile[] {
-  const fitting = profiles.filter((column) => rankOf(column, role) < Infinity);
+  const fitting = profiles.filter(({ ranks }) => role in ranks);
   const used = fitting.filter(({ filled }) => filled > 0);
   const candidates = used.length > 0 ? used : fitting;
-  const best = Math.min(...candidates.map((column) => rankOf(column, role)));
-  return candidates.filter((column) => rankOf(column, role) === best);
+  const best = Math.min(...candidates.map(({ ranks }) => ranks[role] ?? Infinity));
+  return candidates.filter(({ ranks }) => ranks[role] === best);
 }
 
-/** The amounts that explain most of the steps of another column, which is then the balance. `preferred` wins a tie. */
+/** Where several columns name currencies, each stands on the same side of the amount that it belongs to. */
+export function currencyBeside(amount: Profile, profiles: Profile[]): Profile | undefined {
+  const units = profiles.filter(({ currencies, filled }) => currencies > filled / 2);
+  const side = [1, -1].find((step) => units.every(({ index }) => profiles[index - step]?.amounts));
+  return side && units.length > 1 ? units.find(({ index }) => index === amount.index + side) : undefined;
+}
+
+/** Of several ways to read the amounts, the one that explains most steps of a balance. `preferred` wins a tie. */
 function findProven(
-  free: Profile[],
+  numeric: Profile[],
   preferred: Profile[],
+  rivals: Profile[][],
 ): { columns: Profile[]; balance: Profile } | undefined {
-  const numeric = free.filter(({ isMoney }) => isMoney).slice(0, MOST_TRIED);
-  const pairs = numeric.flatMap((a, at) =>
-    numeric.slice(at + 1).flatMap((b) => (alternate(a, b) ? [[a, b]] : [])),
-  );
-  const tries = [preferred, ...pairs, ...numeric.map((column) => [column])].flatMap((columns) =>
+  const tries = [preferred, ...rivals].flatMap((columns) =>
     numeric
       // A row counter moves by 1 beside any column of ones.
       .filter(
@@ -67,34 +74,37 @@ function findProven(
 /** Which of two columns is money out: the one with minus signs, else what the order, the count and the balance agree on. */
 function sidesOf([first, second]: [Profile, Profile], balance?: Profile): MoneyFinding {
   const signed = [first, second].filter(({ negatives, values }) => negatives > values / 2);
-  const lowers = (column: Profile): boolean => !!balance && movesOf(balance, [column]).includes(-1);
-  const busier = first.values > second.values ? first : second.values > first.values ? second : undefined;
-  const lowering = [first, second].filter(lowers);
-  const likely = balance
-    ? lowering.find((column) => lowering.length === 1 && column === (busier ?? first))
-    : busier === first
-      ? first
-      : undefined;
-  const moneyOut = signed.length === 1 ? signed[0] : likely;
+  const busier = second.values > first.values ? second : first;
+  const isLikely = balance
+    ? [first, second].every((side) => movesOf(balance, [side]).includes(-1) === (side === busier))
+    : first.values >= 2 * second.values;
+  const moneyOut = signed.length === 1 ? signed[0] : isLikely ? busier : undefined;
   if (!moneyOut) return { ask: 'moneyOut', among: [first, second] };
   return { moneyOut, moneyIn: moneyOut === first ? second : first, balance };
 }
 
-function byHeading(free: Profile[], currency: string): MoneyColumns & { tied?: Profile[] } {
-  const signsIn = ({ heading }: Profile): string[] => heading.match(/\b[A-Z]{3}\b|\p{Sc}/gu) ?? [];
-  const inCurrency = free.filter((column) => signsIn(column).includes(currency));
-  const notForeign = free.filter((column) => !signsIn(column).some((sign) => isForeign(sign, currency)));
+/** Columns in the ledger's currency come first. `tied` are amounts with equally good headings. */
+function byHeading(
+  free: Profile[],
+  profiles: Profile[],
+  currency: string,
+): MoneyColumns & { tied?: Profile[] } {
+  const isOwn = (signs: string[] = []): boolean => !signs.some((sign) => isForeign(sign, currency));
+  const unitsOf = (column: Profile): string[] | undefined => currencyBeside(column, profiles)?.distinct;
+  const inCurrency = free.filter(({ heading }) => currencySignsIn(heading).includes(currency));
+  const notForeign = free.filter(({ heading }) => isOwn(currencySignsIn(heading)));
   for (const columns of [inCurrency, notForeign, free]) {
     const [[moneyOut], [moneyIn]] = [bestNamed(columns, 'moneyOut'), bestNamed(columns, 'moneyIn')];
-    const [amount, ...rivals] = bestNamed(columns, 'amount');
-    // Two sides that are both filled in most rows are the statement's totals.
-    const areSides =
-      moneyOut &&
-      moneyIn &&
-      moneyOut.numbers.filter((number, row) => number && moneyIn.numbers[row]).length <
-        moneyOut.cells.length / 2;
-    if (moneyOut && moneyIn && moneyOut.values + moneyIn.values > 0 && (!amount || areSides))
-      return { moneyOut, moneyIn };
+    const isAbroad = bestNamed(columns, 'amount').some((column) => !isOwn(unitsOf(column)));
+    const billed = isAbroad
+      ? columns.filter((column) => 'amount' in column.ranks && unitsOf(column) && isOwn(unitsOf(column)))
+      : [];
+    const [amount, ...rivals] = bestNamed(billed.length > 0 ? billed : columns, 'amount');
+    if (moneyOut && moneyIn && moneyOut.values + moneyIn.values > 0) {
+      // Two sides that are both filled in most rows are the statement's totals.
+      const inBoth = moneyOut.numbers.filter((number, row) => number && moneyIn.numbers[row]).length;
+      if (!amount || inBoth < moneyOut.cells.length / 2) return { moneyOut, moneyIn };
+    }
     if (amount)
       return rivals.every((rival) => isCopy(amount, rival)) ? { amount } : { tied: [amount, ...rivals] };
   }
@@ -102,13 +112,13 @@ function byHeading(free: Profile[], currency: string): MoneyColumns & { tied?: P
 }
 
 /** Finds the other side of a lone one. Alone and with both signs, it is a signed column whatever its heading says. */
-export function withOtherSide(found: MoneyColumns, free: Profile[]): MoneyColumns {
+function withOtherSide(found: MoneyColumns, free: Profile[]): MoneyColumns {
   const half = found.moneyOut ?? found.moneyIn;
   if (!half || (found.moneyOut && found.moneyIn)) return found;
   const role = found.moneyOut ? 'moneyIn' : 'moneyOut';
-  const other =
-    bestNamed(free, role)[0] ??
-    free.find((column) => column.isMoney && !column.isNamed && alternate(half, column));
+  const [named] = bestNamed(free, role);
+  const beside = free.find((column) => column.isMoney && !('fee' in column.ranks) && alternate(half, column));
+  const other = named?.values || (named && !beside?.looksPriced) ? named : beside;
   if (other) return { ...found, [role]: other };
   return half.negatives > 0 && half.negatives < half.values ? { amount: half } : found;
 }
@@ -117,12 +127,12 @@ function byContent(numeric: Profile[], free: Profile[]): MoneyFinding {
   // Cheque numbers and codes are whole and unsigned.
   const priced = numeric.filter(({ looksPriced }) => looksPriced);
   const likely = priced.length > 0 ? priced : numeric;
-  const first = likely.find((column) => numeric.some((other) => alternate(column, other)));
-  const second = first && [...likely, ...numeric].find((other) => alternate(first, other));
-  const isFull = ({ values, cells }: Profile): boolean => values >= cells.length * 0.9;
   const paired = likely.filter((column) => likely.some((other) => alternate(column, other)));
   if (paired.length > 2) return { ask: 'moneyOut', among: paired };
+  const first = likely.find((column) => numeric.some((other) => alternate(column, other)));
+  const second = first && [...likely, ...numeric].find((other) => alternate(first, other));
   if (first && second) return sidesOf(first.index < second.index ? [first, second] : [second, first]);
+  const isFull = ({ values, cells }: Profile): boolean => values >= cells.length * 0.9;
   const among = likely.filter(
     (column, at) =>
       !likely.slice(0, at).some((other) => isCopy(column, other)) &&
@@ -132,28 +142,49 @@ function byContent(numeric: Profile[], free: Profile[]): MoneyFinding {
   return { ask: 'amount', among: among.length > 0 ? among : free.filter(({ amounts }) => amounts > 0) };
 }
 
-/** The columns that add up to a running balance; else those that the headings name; else those that look like money. */
-export function findMoney(free: Profile[], currency: string): MoneyFinding {
-  const { tied, ...headed } = byHeading(free, currency);
+/**
+ * The columns that the user chose; else those that add up to a running balance; else those that the headings name;
+ * else those that look like money.
+ */
+export function findMoney(
+  chosen: MoneyColumns,
+  free: Profile[],
+  profiles: Profile[],
+  currency: string,
+): MoneyFinding {
+  const numeric = free.filter(({ isMoney }) => isMoney).slice(0, MOST_TRIED);
+  if (amountsOf(chosen).length > 0) {
+    const { moneyOut, moneyIn } = withOtherSide(chosen, free);
+    const columns = {
+      amount: chosen.amount,
+      moneyOut: chosen.moneyOut ?? moneyOut,
+      moneyIn: chosen.moneyIn ?? moneyIn,
+    };
+    return { ...columns, balance: findProven(numeric, amountsOf(columns), [])?.balance };
+  }
+  const { tied, ...headed } = byHeading(free, profiles, currency);
   const named = withOtherSide(headed, free);
-  const columns = [named.amount, named.moneyOut, named.moneyIn].filter((column) => column !== undefined);
-  const proven = findProven(free, columns);
+  const columns = amountsOf(named);
+  const pairs = numeric.flatMap((a, at) =>
+    numeric.slice(at + 1).flatMap((b) => (alternate(a, b) ? [[a, b]] : [])),
+  );
+  const proven = findProven(numeric, columns, [...pairs, ...numeric.map((column) => [column])]);
   if (proven && proven.columns !== columns) {
     const [first, second] = proven.columns;
     return first && second
       ? sidesOf([first, second], proven.balance)
       : { amount: first, balance: proven.balance };
   }
-  if (columns.length > 0) return { ...named, balance: proven?.balance };
-  if (tied && tied.length > 2) return { ask: 'amount', among: tied };
-  return byContent(tied ?? free.filter(({ isMoney, isNamed }) => isMoney && !isNamed), free);
-}
-
-/** The balance beside amounts that the user chose. */
-export function findBalance(free: Profile[], columns: Profile[]): Profile | undefined {
-  return free.find(
-    (balance) =>
-      balance.isMoney &&
-      movesOf(balance, columns).filter(Boolean).length > Math.max(0, (balance.filled - 1) / 2),
+  const unnamed = numeric.filter(({ isNamed }) => !isNamed);
+  // Money in the rows that the named columns leave empty shows that the headings mislead.
+  const missed = unnamed.filter(
+    (other) =>
+      other.looksPriced &&
+      other.values > other.cells.length / 4 &&
+      columns.every((own) => alternate(own, other)),
   );
+  const [used, otherUsed] = columns.filter(({ values }) => values > 0);
+  if (used && !otherUsed && missed.length > 0) return { ask: 'moneyOut', among: [...missed, used] };
+  if (columns.length > 0) return { ...named, balance: proven?.balance };
+  return tied && tied.length > 2 ? { ask: 'amount', among: tied } : byContent(tied ?? unnamed, free);
 }

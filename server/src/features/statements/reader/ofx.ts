@@ -9,7 +9,15 @@ import { withTrueSigns } from './ofxSigns';
 import { checkRowCount, spansOf } from './pacing';
 import { detailsOf } from './rowText';
 import { oneLine, quoted } from './text';
-import { emptyStatement, unreadable, type FileAccount, type ReadOptions, type Statement } from './types';
+import {
+  bankRow,
+  emptyStatement,
+  unreadable,
+  type FileAccount,
+  type ReadOptions,
+  type Statement,
+} from './types';
+import { namesNobody } from './vocabulary';
 
 /** The values inside a statement or a transaction, by their tag in lower case. */
 type Fields = Partial<Record<string, string>>;
@@ -27,9 +35,6 @@ const STATEMENTS: Partial<Record<string, FileAccount['kind']>> = {
 };
 const ACCOUNT_NAMES = { depository: 'Account', credit: 'Card', loan: 'Loan', investment: 'Investments' };
 const MAX_DEPTH = 100;
-
-/** Such as a date and a card number: "250822 CB****0000". */
-const isOnlyNumbers = (name: string): boolean => /\d{4}/.test(name) && !/\p{L}{3}/u.test(name);
 
 export const isOfx = (text: string): boolean => /<OFX[\s>]/i.test(text.slice(0, 4096));
 
@@ -61,8 +66,8 @@ function readTransaction(
   if ('reason' in size) return size;
   // NAME is cut at 32 characters or only says how it was paid, and MEMO then holds the whole.
   const text =
-    memo.startsWith(name) || (memo && (isOnlyBoilerplate(name) || isOnlyNumbers(name))) ? memo : name;
-  return {
+    memo.startsWith(name) || (memo && (isOnlyBoilerplate(name) || namesNobody(name))) ? memo : name;
+  return bankRow({
     row,
     date,
     amountMinor: amount.sign === '-' ? -size.minor : size.minor,
@@ -73,12 +78,10 @@ function readTransaction(
     details: detailsOf(/paypal/i.test(name) ? [name, memo] : [name], text),
     typeCode: fields.trntype,
     mcc: /^\d{4}$/.exec(fields.sic ?? '')?.[0],
-    categoryName: '',
-    tagNames: [],
     account,
     externalId: fields.fitid ?? null,
     transferHint: fields.trntype === 'XFER',
-  };
+  });
 }
 
 /** Reads both dialects: XML, and the older SGML, whose values have no closing tags. */

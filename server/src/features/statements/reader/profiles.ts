@@ -4,13 +4,15 @@ import { hasValue, isBlank, readAmountCell, roughValueOf } from './amountCells';
 import { currenciesOf } from './currencySigns';
 import { dateColumnReadings, dateReadings, isDate } from './dateCells';
 import { hasDate, type Table } from './table';
-import { directionOf, headingRank } from './vocabulary';
+import { directionOf, ranksOf, type Ranks } from './vocabulary';
 
 /** What a column holds, counted over a sample of rows. */
 export interface Profile {
   index: number;
   heading: string;
-  /** The heading says what the column is, and the cells agree. */
+  /** What the heading says that the column is, where the cells agree. */
+  ranks: Ranks;
+  /** One of those is a role. */
   isNamed: boolean;
   cells: string[];
   /** The different cells that are not blank. */
@@ -34,7 +36,7 @@ export interface Profile {
   looksPriced: boolean;
 }
 
-const SAMPLE_CELLS = 4_000;
+const SAMPLE = { rows: 300, cells: 4_000 };
 
 /** Words, rather than a number or a reference. */
 export const isWording = (cell: string): boolean =>
@@ -42,9 +44,8 @@ export const isWording = (cell: string): boolean =>
 
 function wordingOf(texts: string[]): number {
   const counts = new Map<string, number>();
-  for (const word of texts.flatMap((text) => [...new Set(text.match(/\p{L}{2,}/gu))])) {
-    counts.set(word, (counts.get(word) ?? 0) + 1);
-  }
+  for (const text of texts)
+    for (const word of new Set(text.match(/\p{L}{2,}/gu))) counts.set(word, (counts.get(word) ?? 0) + 1);
   // A word in most rows, such as "Card", is the bank's and not a name.
   return [...counts].reduce(
     (sum, [word, count]) => sum + word.length / (count > Math.max(1, texts.length / 2) ? 100 : 1),
@@ -68,15 +69,13 @@ const FITS: Partial<Record<ColumnRole, (column: Profile) => boolean>> = {
   currency: ({ currencies, filled }) => filled > 0 && currencies >= filled / 2,
 };
 
-/** How well a column suits a role by its heading: lower is better, and Infinity is not at all. */
-export function rankOf(column: Profile, role: ColumnRole): number {
-  const rank = headingRank(column.heading, role);
-  return rank !== undefined && (FITS[role]?.(column) ?? true) ? rank : Infinity;
-}
-
 function profile(index: number, heading: string, cells: string[]): Profile {
   const filled = cells.filter((cell) => !isBlank(cell));
-  const count = (test: (cell: string) => unknown): number => filled.filter(test).length;
+  const distinct = [...new Set(filled)];
+  function count(test: (cell: string) => unknown): number {
+    const passing = new Set(distinct.filter(test));
+    return filled.filter((cell) => passing.has(cell)).length;
+  }
   const read = cells.map(readAmountCell);
   const amounts = read.filter((amount) => amount !== null);
   const dates = count((cell) => isDate(dateReadings(cell)));
@@ -86,12 +85,13 @@ function profile(index: number, heading: string, cells: string[]): Profile {
   const column: Profile = {
     index,
     heading,
+    ranks: ranksOf(heading),
     isNamed: false,
     cells,
-    distinct: [...new Set(filled)],
+    distinct,
     filled: filled.length,
     dates,
-    serials: count((cell) => isDate(dateColumnReadings(cell))) - dates,
+    serials: dates === filled.length ? 0 : count((cell) => isDate(dateColumnReadings(cell))) - dates,
     amounts: amounts.length,
     negatives: amounts.filter(({ sign }) => sign === '-').length,
     numbers: read.map((amount) => roughValueOf(amount, mark)),
@@ -103,16 +103,18 @@ function profile(index: number, heading: string, cells: string[]): Profile {
     isMoney:
       amounts.some(hasValue) && amounts.length > filled.length / 2 && (looksPriced || !looksLikeReference),
   };
-  return { ...column, isNamed: COLUMN_ROLES.some((role) => rankOf(column, role) < Infinity) };
+  for (const role of COLUMN_ROLES)
+    if (role in column.ranks && FITS[role]?.(column) === false) delete column.ranks[role];
+  return { ...column, isNamed: COLUMN_ROLES.some((role) => role in column.ranks) };
 }
 
 export function profileColumns({ headings, rows, usualWidth }: Table): Profile[] {
   const width =
     headings?.length ?? Math.max(usualWidth, ...rows.slice(0, 100).map(({ cells }) => cells.length));
   // A row of totals, a title or a row with shifted cells would blur what the columns hold.
-  const opening = rows.slice(0, SAMPLE_CELLS / width);
+  const opening = rows.slice(0, Math.min(SAMPLE.rows, SAMPLE.cells / width));
   const dated = opening.filter(({ cells }) => hasDate(cells) && (headings ?? cells.length <= usualWidth));
-  const sample = dated.length > opening.length / 5 ? dated : opening;
+  const sample = dated.length > opening.length / 10 ? dated : opening;
   return Array.from({ length: width }, (_, index) =>
     profile(
       index,

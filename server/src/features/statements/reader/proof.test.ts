@@ -183,11 +183,11 @@ it("keeps all of a row's words, from the lines below it too, and no account numb
   const { rows, skipped } = await read(
     lines(
       'Date,Name,Info 2,IBAN,Amount',
-      '2025-01-10,Card,Lantern Bakery,DE02 1203 0000 0000 2020 51,-4.00',
-      ',payment,Leeds,,',
+      '2025-01-10,Lantern,Bread and cakes,DE02 1203 0000 0000 2020 51,-4.00',
+      ',Bakery,Leeds,,',
     ),
   );
-  expect(rows).toMatchObject([{ text: 'Card payment', details: 'Lantern Bakery · Leeds' }]);
+  expect(rows).toMatchObject([{ text: 'Lantern Bakery', details: 'Bread and cakes · Leeds' }]);
   expect(skipped).toEqual([]);
 });
 

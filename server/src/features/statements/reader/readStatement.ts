@@ -1,8 +1,9 @@
+import { isAscii } from 'node:buffer';
+import { decodeText, encodingOf } from '../../../platform/decodeText';
 import { isZip } from '../../../platform/unzip';
 import { isFrom } from './apps';
 import { isCamt, readCamt } from './camt';
 import { readDelimited } from './delimited';
-import { textOfFile } from './encodings';
 import { isMt940, readMt940 } from './mt940';
 import { isOfx, readOfx } from './ofx';
 import { cashflow, readOwnExport } from './ownExport';
@@ -64,7 +65,7 @@ async function readZip(bytes: Buffer, options: ReadOptions): Promise<Statement> 
   const statement = await readFile(await unpack(main), options);
   const plan = named(/(Plan|Budget)\.[ct]sv$/);
   if (!plan || statement.reading.format !== 'YNAB' || statement.rows.length === 0) return statement;
-  const { text } = textOfFile(await unpack(plan), options);
+  const text = decodeText(await unpack(plan), options.choices?.encoding);
   // A plan with no months has only its header.
   const hasMonths = text.trim().includes('\n');
   return {
@@ -81,9 +82,10 @@ async function readFile(bytes: Buffer, options: ReadOptions): Promise<Statement>
   // PNG, JPEG, gzip, or a zip inside a zip.
   if (['\x89PNG', '\xff\xd8\xff', '\x1f\x8b', 'PK\x03\x04'].some((start) => opening.startsWith(start)))
     throw unreadable(OTHER_FORMAT);
-  const { text, encoding } = textOfFile(bytes, options);
-  const statement = await readText(text, options);
-  return { ...statement, reading: { ...statement.reading, encoding } };
+  const encoding = options.choices?.encoding ?? encodingOf(bytes);
+  const statement = await readText(decodeText(bytes, encoding), options);
+  const isEnglish = !options.choices?.encoding && encoding === 'utf-8' && isAscii(bytes);
+  return { ...statement, reading: { ...statement.reading, encoding: isEnglish ? null : encoding } };
 }
 
 /** Reads a bank's statement or a money app's export, whose format is told by its content. */

@@ -16,7 +16,7 @@ import { checkStatedCurrency, proofOf, statedAccount } from './tableFacts';
 import { readEvidence, readTableRow, SUMMARY_ROW, type TableFormat } from './tableRows';
 import { clip } from './text';
 import { emptyStatement, type Finding, type ReadOptions, type Statement, type StatementRow } from './types';
-import { headingRank, isType, PENDING_STATUS } from './vocabulary';
+import { PENDING_STATUS } from './vocabulary';
 
 const SAMPLE = { rowsRead: 100, rowsShown: 3, options: 14 };
 
@@ -27,9 +27,9 @@ function isMostlyNegative(rows: readonly Evidence[], side: 'moneyOut' | 'moneyIn
 }
 
 /** By its heading, or because one of its few labels is a word for pending. */
-const tellsStatus = ({ heading, distinct }: Profile): boolean =>
-  isType(heading) ||
-  headingRank(heading, 'status') !== undefined ||
+const tellsStatus = ({ ranks, distinct }: Profile): boolean =>
+  'type' in ranks ||
+  'status' in ranks ||
   (distinct.length < 8 && distinct.some((label) => PENDING_STATUS.exec(label)?.[0] === label));
 
 /** The rows at either end that still lack a date which nearly all others have: the day that the bank booked them. */
@@ -95,7 +95,11 @@ async function readRows(
     else if (value) choices[key] = value;
     if (isReused) statement.reading.reused.push(key);
   }
-  settle('dateOrder', () => findDateOrder(dated, unused, remembered.dateOrder));
+  const otherDates = [
+    ...unused.flatMap(({ dates, filled, distinct }) => (dates === filled ? distinct : [])),
+    ...table.above.flatMap(({ cells }) => cells.join(' ').match(/\b\d\d?[-/]\d\d?[-/]\d{2,4}\b/g) ?? []),
+  ];
+  settle('dateOrder', () => findDateOrder(dated, otherDates, remembered.dateOrder));
   settle('decimalMark', () => findDecimalMark(dated, currency, remembered.decimalMark));
   settle('spending', () =>
     findSpending(
@@ -187,6 +191,22 @@ async function sampleOf(
   }));
 }
 
+/** Rows that the answers treat alike would tell nothing, so first comes one row for each way in which they differ. */
+function tellingRows(samples: SampleRow[][]): number[] {
+  const numbers = samples.flat().map(({ row }) => row);
+  const byKind = new Map<string, number>();
+  for (const number of numbers) {
+    const [first, ...rest] = samples.map((rows) => rows.find(({ row }) => row === number));
+    const differences = rest.flatMap((row) => [
+      row?.date !== first?.date,
+      row?.amountMinor !== first?.amountMinor,
+    ]);
+    const kind = [Math.sign(first?.amountMinor ?? 0), ...differences].join();
+    if (differences.includes(true) && !byKind.has(kind)) byKind.set(kind, number);
+  }
+  return [...new Set([...byKind.values(), ...numbers])].slice(0, SAMPLE.rowsShown);
+}
+
 /** Reads the rows of a table, or asks about them. Each answer to the first question shows the rows that it leads to. */
 export async function readTable(
   table: Table,
@@ -203,24 +223,7 @@ export async function readTable(
     const choices = { ...statement.choices, [question.choice]: value };
     samples.push(await sampleOf(opening, app, { ...options, recall: undefined, choices }));
   }
-  // Rows that the answers treat alike would tell nothing, so one row is shown for each way in which they differ.
-  const differenceAt = (number: number): string => {
-    const [first, ...rest] = samples.map((rows) => rows.find(({ row }) => row === number));
-    return [
-      Math.sign(first?.amountMinor ?? 0),
-      ...rest.map((row) => `${row?.date !== first?.date}${row?.amountMinor !== first?.amountMinor}`),
-    ].join();
-  };
-  const numbers = [...new Set(samples.flat().map(({ row }) => row))];
-  const differing = numbers.filter((number) => differenceAt(number).includes('true'));
-  const kinds = differing.map(differenceAt);
-  const shown = [
-    ...new Set([
-      ...differing.filter((_, at) => kinds.indexOf(kinds[at] ?? '') === at),
-      ...differing,
-      ...numbers,
-    ]),
-  ].slice(0, SAMPLE.rowsShown);
+  const shown = tellingRows(samples);
   question.options.forEach(
     (option, at) => (option.rows = samples[at]?.filter(({ row }) => shown.includes(row))),
   );

@@ -1,8 +1,8 @@
 import type { Columns } from './columns';
-import { isWording, rankOf, type Profile } from './profiles';
+import { isWording, type Profile } from './profiles';
 import { cellAt, commonest } from './table';
 import { oneLine } from './text';
-import { isMcc, isPayee, isPayer, isPersonalNote, isType } from './vocabulary';
+import { namesNobody } from './vocabulary';
 
 /** Where a row's text is, beside its description column. */
 export interface TextColumns {
@@ -12,7 +12,7 @@ export interface TextColumns {
   runsOn: boolean;
   /** All the words come after the money, so an unquoted delimiter in them shifts no figure. */
   followsMoney?: boolean;
-  /** For a row whose description is empty, best first. */
+  /** For a row whose description is empty or names nobody, best first. */
   standIns: number[];
   /** Every other column of words. */
   details: number[];
@@ -48,9 +48,9 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
       withoutNumber(heading) === withoutNumber(own.heading),
   );
   const named = free
-    .filter((column) => rankOf(column, 'description') < Infinity)
-    .sort((a, b) => rankOf(a, 'description') - rankOf(b, 'description'));
-  const bankNote = note && !isPersonalNote(note.heading) ? [note] : [];
+    .filter((column) => 'description' in column.ranks)
+    .sort((a, b) => Number(a.ranks.description) - Number(b.ranks.description));
+  const bankNote = note && !note.ranks.ownNote ? [note] : [];
   // A column can be empty in the sample and hold words further down. One text in every row is not about the row.
   const details = free.filter(
     ({ wording, filled, distinct, cells }) =>
@@ -62,9 +62,7 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
   const lastFigure = Math.max(
     ...[date, amount, moneyOut, moneyIn, fee, direction, currency, status].map((index) => index ?? -1),
   );
-  const payer = free.find(
-    ({ heading }) => isPayer(heading) && profiles.some((other) => isPayee(other.heading)),
-  );
+  const payer = free.find(({ ranks }) => ranks.payer && profiles.some((other) => other.ranks.payee));
   const sides = own && payer ? own.distinct.filter((name) => payer.distinct.includes(name)) : [];
   return {
     parts: own ? indexes([own, ...sequels]) : [],
@@ -79,15 +77,15 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
       [...(own?.cells ?? []), ...(payer?.cells ?? [])].filter((name) => sides.includes(name)),
     ),
     remark: bankNote[0]?.index,
-    type: profiles.find(({ heading }) => isType(heading))?.index,
-    mcc: free.find(({ heading }) => isMcc(heading))?.index,
+    type: profiles.find(({ ranks }) => ranks.type)?.index,
+    mcc: free.find(({ ranks }) => ranks.mcc)?.index,
   };
 }
 
 /** Without the apostrophe or the quotation marks that some banks put around every text. */
 export function bareText(cell: string): string {
   const text = oneLine(cell);
-  return text[0] === "'" || text[0] === '"' ? text.replace(/^'|^"(.*)"$/, '$1') : text;
+  return text[0] === "'" || text[0] === '"' ? text.replace(/^(?:'([^']*)'|"(.*)")$|^'/, '$1$2') : text;
 }
 
 export function textOf(cells: readonly string[], { parts, runsOn, standIns, remark }: TextColumns): string {
@@ -95,7 +93,9 @@ export function textOf(cells: readonly string[], { parts, runsOn, standIns, rema
   const text = bareText(pieces.filter(Boolean).join(runsOn ? ', ' : ' '));
   if (remark !== undefined && /^paypal \(?europe/i.test(text))
     return bareText(`${text} ${cellAt(cells, remark)}`);
-  return text || bareText(cells[standIns.find((index) => isWording(cellAt(cells, index))) ?? -1] ?? '');
+  if (text && !(standIns.length > 0 && namesNobody(text))) return text;
+  const words = standIns.map((index) => cellAt(cells, index)).filter(isWording);
+  return bareText(words.find((other) => !namesNobody(other)) ?? (text || (words[0] ?? '')));
 }
 
 /** A reference as a person writes it, such as "INV-100". A bank's own codes are longer, or run together. */
@@ -104,7 +104,7 @@ const WRITTEN_REFERENCE = /^\p{L}{2,8}[-/#]?\d{1,6}([-/]\d{1,6})?$/u;
 /** The texts that hold words or a reference, once each, without those that `known` already has. */
 export function detailsOf(texts: readonly string[], known: string): string | undefined {
   const fresh = texts
-    .filter((text) => text && (isWording(text) || WRITTEN_REFERENCE.test(text)))
+    .filter((text) => text && text !== known && (isWording(text) || WRITTEN_REFERENCE.test(text)))
     .map(bareText)
     .filter((text) => !known.includes(text));
   return fresh.length > 0 ? [...new Set(fresh)].join(' · ') : undefined;

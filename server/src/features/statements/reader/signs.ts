@@ -53,7 +53,8 @@ export function signReader(rows: readonly Evidence[], spending = ''): (row: Evid
     if (byLabels && row.direction) return SIGN_OF[row.direction] * written;
     if (spending === 'negative' || spending === 'positive')
       return spending === 'negative' ? written : -written;
-    return ((moves ??= movesOf(rows)).get(row) ?? 0) * (spending === 'debt' ? -1 : 1);
+    const move = (moves ??= movesOf(rows)).get(row);
+    return move ? move * (spending === 'debt' ? -1 : 1) : Number(MONEY_IN_TEXT.test(row.text));
   };
 }
 
@@ -71,16 +72,20 @@ function shownSign(rows: readonly Evidence[]): string | undefined {
   if (labelled) return labelled;
   const negatives = rows.filter(isNegative).length;
   if (negatives === 0) return rows.every(({ text }) => MONEY_IN_TEXT.test(text)) ? 'negative' : undefined;
-  if (negatives >= rows.length * 0.75) return 'negative';
-  const byRepayment = vote(
-    rows.filter(({ text }) => CARD_REPAYMENT_TEXT.test(text)),
-    () => false,
+  if (negatives >= rows.length * 0.75) {
+    // In a quiet month, a card's file holds little but its repayments and refunds.
+    const isMoneyBack = ({ text }: Evidence): boolean =>
+      CARD_REPAYMENT_TEXT.test(text) || REFUND_TEXT.test(text);
+    const sample = rows.filter(isNegative).slice(0, 100);
+    return sample.filter(isMoneyBack).length < sample.length / 2 ? 'negative' : undefined;
+  }
+  const [byRepayment, byWords] = [CARD_REPAYMENT_TEXT, MONEY_IN_TEXT].map((words) =>
+    vote(
+      rows.filter(({ text }) => words.test(text)),
+      () => false,
+    ),
   );
   // A business pays wages, so beside a bank balance those words do not turn a file's signs round.
-  const byWords = vote(
-    rows.filter(({ text }) => MONEY_IN_TEXT.test(text)),
-    () => false,
-  );
   if (!byRepayment && byWords === 'positive' && rows.some(({ balance }) => balance)) return undefined;
   // A card's refunds have a minus, and so have a shop's.
   if (!byRepayment && !byWords && rows.some((row) => isNegative(row) && REFUND_TEXT.test(row.text)))
@@ -150,8 +155,9 @@ function findUnsigned(all: readonly Evidence[], unused: readonly Profile[]): Fin
     question: { choice: 'spending', message: `The amounts in this file have no signs. ${message}`, options },
   });
   if (moves.length >= rows.length / 2 && falls > 0) {
-    if (falls > moves.length / 2)
-      return { value: agreeing(1) ?? (falls === moves.length ? 'positive' : 'balance') };
+    // The oldest row has no balance before it, so only its words can show that it is money in.
+    const isAllSpent = falls === moves.length && !rows.some(({ text }) => MONEY_IN_TEXT.test(text));
+    if (falls > moves.length / 2) return { value: agreeing(1) ?? (isAllSpent ? 'positive' : 'balance') };
     return ask('Is its balance money that you have, or money that you owe?', [
       { value: agreeing(1) ?? 'balance', label: 'Money that I have' },
       { value: agreeing(-1) ?? 'debt', label: 'Money that I owe' },

@@ -5,12 +5,14 @@ import { dateReadings, isDate } from './dateCells';
 import { checkRowCount } from './pacing';
 import { oneLine } from './text';
 import { unreadable } from './types';
-import { headingRank } from './vocabulary';
+import { ranksOf } from './vocabulary';
 
 export interface TableRow {
   /** As a spreadsheet numbers it. */
   number: number;
   cells: string[];
+  /** The last title above it. */
+  section?: string;
 }
 
 /** The rows of a CSV file, a workbook's sheet or a QIF file. */
@@ -29,11 +31,10 @@ export interface Table {
 export const OPENING_ROWS = 60;
 export const MAX_COLUMNS = 200;
 
-/** Also unwraps `="0042"`, which keeps a spreadsheet from reformatting a cell, and `"-8.00"` with a tab after it. */
+/** Also unwraps `="0042"`, which keeps a spreadsheet from reformatting a cell. */
 function tidy(cell: string): string {
   const text = cell.trim();
-  const isWrapped = text.endsWith('"') && (text.startsWith('="') || (text[0] === '"' && text !== cell));
-  return isWrapped ? text.slice(text.indexOf('"') + 1, -1).trim() : unescapeFormula(text);
+  return text[0] === '=' && /^=".*"$/s.test(text) ? text.slice(2, -1).trim() : unescapeFormula(text);
 }
 
 export const tidyCells = (cells: string[]): string[] => cells.slice(0, MAX_COLUMNS).map(tidy);
@@ -49,7 +50,7 @@ const isRecord = (cells: string[]): boolean => filled(cells) >= 2 && cells.some(
 /** The number of known headings in a row. One alone is as likely a word of a description. */
 export function headerScore(cells: string[]): number {
   if (hasDate(cells) || cells.some((cell) => /^-?\d+[.,]\d+$/.test(cell))) return 0;
-  const known = cells.filter((cell) => COLUMN_ROLES.some((role) => headingRank(cell, role) !== undefined));
+  const known = cells.map(ranksOf).filter((ranks) => COLUMN_ROLES.some((role) => role in ranks));
   return known.length >= 2 ? known.length : 0;
 }
 
@@ -73,22 +74,40 @@ function findHeader(opening: TableRow[]): number {
 
 export const NO_TRANSACTIONS = 'No transactions were found in this file.';
 
+/** It names a date and money, as the header of a further table in the same file does. */
+function isFullHeader(cells: string[]): boolean {
+  if (cells.some((cell) => /\d\d/.test(cell)) || headerScore(cells) < 3) return false;
+  const ranks = Object.assign({}, ...cells.map(ranksOf));
+  return 'date' in ranks && ('amount' in ranks || 'moneyOut' in ranks);
+}
+
 export function tableOf(all: TableRow[], delimiter = ''): Table {
-  const header = findHeader(all.slice(0, OPENING_ROWS));
+  const opening = all.slice(0, OPENING_ROWS);
+  const header = findHeader(opening);
   const headings = all[header]?.cells.map(oneLine) ?? null;
+  const firstHeader = opening.findIndex((row, index) => index === header || isFullHeader(row.cells));
   // Below a header can come a row of units, and a file with no header can still have a title.
-  const start = all.findIndex(({ cells }, index) => index > header && isRecord(cells));
+  const start = all.findIndex(({ cells }, index) => index > firstHeader && isRecord(cells));
   if (start < 0) throw unreadable(NO_TRANSACTIONS);
-  const repeatsHeader = ({ cells }: TableRow): boolean => cells.every((cell, at) => cell === headings?.[at]);
-  const rows = all.slice(start).filter((row) => !repeatsHeader(row));
+  const [above, rows]: [TableRow[], TableRow[]] = [[], []];
+  let section: string | undefined;
+  // Where each heading stands in a table that orders its columns in another way.
+  let places: number[] | undefined;
+  all.forEach(({ number, cells }, index) => {
+    if (headings && cells.every((cell, at) => oneLine(cell) === headings[at])) places = undefined;
+    else if (headings && isFullHeader(cells)) places = headings.map((own) => cells.indexOf(own));
+    else {
+      if (cells[0] && !cells[1] && filled(cells) === 1) section = cells[0];
+      (index < start ? above : rows).push({
+        number,
+        cells: (index >= start && places?.map((at) => cellAt(cells, at))) || cells,
+        section,
+      });
+    }
+  });
   checkRowCount(rows.length);
-  return {
-    delimiter,
-    headings,
-    above: all.slice(0, start).filter((_, index) => index !== header),
-    rows,
-    usualWidth: commonest(rows.map(({ cells }) => cells.length).sort((a, b) => a - b)) ?? 0,
-  };
+  const usualWidth = commonest(rows.map(({ cells }) => cells.length).sort((a, b) => a - b)) ?? 0;
+  return { delimiter, headings, above, rows, usualWidth };
 }
 
 /** The same for every file with these columns. */

@@ -3,13 +3,13 @@ import { isAccountNumber, numberedAccount } from './accounts';
 import { readAmountCell, signedMinorOf } from './amountCells';
 import { endsProof, firstFailing, runningProof, sumOf } from './balances';
 import type { Columns } from './columns';
-import { currenciesOf, isForeign, wrongCurrency } from './currencySigns';
+import { currenciesOf, currencySignsIn, isForeign, WrongCurrency } from './currencySigns';
 import type { Profile } from './profiles';
 import { bareText } from './rowText';
 import type { Table, TableRow } from './table';
 import type { TableFormat } from './tableRows';
 import type { FileAccount, StatementRow } from './types';
-import { balanceEndOf, headingRank, isOwnAccountHeading } from './vocabulary';
+import { balanceEndOf, ranksOf } from './vocabulary';
 
 // What a table says of itself outside its transactions: in its title, its headings and its summary rows.
 
@@ -21,12 +21,12 @@ const labelled = ({ cells }: TableRow): string[] =>
 export function checkStatedCurrency({ headings, above }: Table, columns: Columns, currency: string): void {
   if (columns.currency !== undefined) return;
   const moneyColumn = columns.amount ?? columns.moneyOut ?? columns.moneyIn ?? -1;
-  const inHeading = headings?.[moneyColumn]?.match(/\b[A-Z]{3}\b|\p{Sc}/gu) ?? [];
+  const inHeading = currencySignsIn(headings?.[moneyColumn] ?? '');
   const inTitle = above
     .map(labelled)
-    .flatMap(([label = '', value = '']) => (headingRank(label, 'currency') === undefined ? [] : value));
+    .flatMap(([label = '', value = '']) => ('currency' in ranksOf(label) ? value : []));
   const stated = [...inHeading, ...inTitle].find((sign) => currenciesOf(sign).length > 0);
-  if (stated && isForeign(stated, currency)) throw wrongCurrency(stated, currency);
+  if (stated && isForeign(stated, currency)) throw new WrongCurrency(stated, currency);
 }
 
 /** The account's number, from the title or from a column that repeats it in every row. */
@@ -36,7 +36,7 @@ export function statedAccount({ above }: Table, profiles: readonly Profile[]): F
   );
   const [, number] =
     [...above.map(labelled), ...repeated.map(({ heading, distinct }) => [heading, ...distinct])].find(
-      ([label = '', value = '']) => isOwnAccountHeading(label) && isAccountNumber(bareText(value)),
+      ([label = '', value = '']) => 'ownAccount' in ranksOf(label) && isAccountNumber(bareText(value)),
     ) ?? [];
   return number ? numberedAccount(number, 'Account', 'depository') : null;
 }

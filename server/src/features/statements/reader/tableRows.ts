@@ -20,7 +20,7 @@ import { eachInTurns } from './pacing';
 import { bareText, detailsOf, textOf, type TextColumns } from './rowText';
 import { cellAt, type Table } from './table';
 import { oneLine, quoted, storableText } from './text';
-import type { Refusal } from './types';
+import { PENDING_ROW, type Refusal } from './types';
 import {
   directionOf,
   FAILED_STATUS,
@@ -28,6 +28,7 @@ import {
   isBalanceText,
   mentionsBalance,
   NO_CATEGORY,
+  PENDING_SECTION,
   PENDING_STATUS,
   TOTAL_TEXT,
   TRANSFER_TEXT,
@@ -52,7 +53,7 @@ export interface TableFormat {
   fromApp: boolean;
 }
 
-export const SUMMARY_ROW = 'It is a total or a balance';
+export const SUMMARY_ROW: Refusal = { reason: 'It is a total or a balance', isRoutine: true };
 const MONEY_ROLES = ['amount', 'moneyOut', 'moneyIn', 'fee'] as const;
 
 /** Where a column marks only one side, as a card's "CR" does, its empty cells are the other side. */
@@ -76,7 +77,7 @@ export async function readEvidence(
   const unmarked = unmarkedSide(table, columns);
   const rows: Evidence[] = [];
   let lastNumber = 0;
-  await eachInTurns(table.rows, ({ number, cells }) => {
+  await eachInTurns(table.rows, ({ number, cells, section }) => {
     const cell = (role: ColumnRole): string => cellAt(cells, columns[role]);
     const money = (role: ColumnRole): AmountCell | null => (cell(role) ? readAmountCell(cell(role)) : null);
     const [dateText, text, above] = [cell('date'), textOf(cells, texts), rows.at(-1)];
@@ -98,6 +99,7 @@ export async function readEvidence(
     rows.push({
       row: number,
       cells,
+      section,
       sequels: [],
       dateText,
       dates,
@@ -128,15 +130,14 @@ function isShifted(cells: readonly string[], { table, columns, texts }: TableFor
   return table.delimiter === ',' && MONEY_ROLES.some((role) => splitsFigure(columns[role]));
 }
 
-/** A stray quotation mark swallows the rows up to the next one. */
-function swallowsRows(cells: readonly string[], { delimiter, usualWidth }: Table): boolean {
-  return cells.some(
-    (cell) =>
-      cell.includes('\n') &&
-      !!delimiter &&
-      cell.split(delimiter).length >= usualWidth &&
-      /[\n,;\t|]\d{1,4}[-/.]\d\d?[-/.]\d{2,4}[,;\t|]/.test(cell),
-  );
+/** A stray quotation mark swallows the cells, or the rows, up to the next one. */
+function swallowsCells(cells: readonly string[], { delimiter, usualWidth }: Table): boolean {
+  const holdsRow = (cell: string): boolean =>
+    cell.includes('\n') &&
+    cell.split(delimiter).length >= usualWidth &&
+    /[\n,;\t|]\d{1,4}[-/.]\d\d?[-/.]\d{2,4}[,;\t|]/.test(cell);
+  const isShort = cells.length < usualWidth;
+  return !!delimiter && cells.some((cell) => holdsRow(cell) || (isShort && cell.includes(`"${delimiter}`)));
 }
 
 function amountOf(row: Evidence, format: TableFormat): { amountMinor: number; rounded: boolean } | Refusal {
@@ -167,28 +168,33 @@ function amountOf(row: Evidence, format: TableFormat): { amountMinor: number; ro
 }
 
 /** Why a row is no transaction at all, or not yet one. */
-function refusalOf(evidence: Evidence, format: TableFormat): string | undefined {
-  const { row, cells, dateText, text } = evidence;
+function refusalOf(evidence: Evidence, format: TableFormat): Refusal | undefined {
+  const { row, cells, section, dateText, isDated, text } = evidence;
   const { table, statusColumns } = format;
-  if (isShifted(cells, format)) return 'It has more cells than the file has columns';
+  if (isShifted(cells, format)) return { reason: 'It has more cells than the file has columns' };
   // A column of yes and no is named for its state: "Pending".
-  const stateAt = (index: number): string =>
-    oneLine(cellAt(/^(true|yes|y|1)$/i.test(cellAt(cells, index)) ? (table.headings ?? []) : cells, index));
-  const states = [dateText, ...statusColumns.map(stateAt)];
-  if (states.some((state) => PENDING_STATUS.test(state)))
-    return 'It is pending; import it once it has posted';
+  const states = statusColumns.map((index) =>
+    oneLine(cellAt(/^(true|yes|y|1)$/i.test(cellAt(cells, index)) ? (table.headings ?? []) : cells, index)),
+  );
+  if (!isDated) states.push(dateText);
+  if (states.some((state) => PENDING_STATUS.test(state)) || (section && PENDING_SECTION.test(section)))
+    return PENDING_ROW;
   const failure = states.find((state) => FAILED_STATUS.test(state));
-  if (failure) return `Its status is ${quoted(failure)}`;
-  if (states.some((state) => HOLD_TYPE.test(state))) return 'It is only a hold; the payment has its own row';
+  if (failure) return { reason: `Its status is ${quoted(failure)}` };
+  if (states.some((state) => HOLD_TYPE.test(state)))
+    return { reason: 'It is only a hold; the payment has its own row', isRoutine: true };
   if (format.fromApp) return undefined;
-  if (swallowsRows(cells, table)) return 'A stray quotation mark joins it to the rows below';
+  if (cells[0] === section && !/\d/.test(cells.join(''))) return { reason: 'It is a title', isRoutine: true };
+  if (swallowsCells(cells, table))
+    return { reason: 'A stray quotation mark runs its cells or rows together' };
   // Among dated rows, "Total" is the petrol station.
-  const isTotal =
-    TOTAL_TEXT.test(dateText) || (TOTAL_TEXT.test(text) && (!dateText || row === table.rows.at(-1)?.number));
-  if (isTotal || ([text, ...states].some(isBalanceText) && mentionsBalance(cells.join(' '))))
+  const isTotal = isDated
+    ? row === table.rows.at(-1)?.number && TOTAL_TEXT.test(text)
+    : TOTAL_TEXT.test(dateText) || TOTAL_TEXT.test(text);
+  if (isTotal || ((isBalanceText(text) || states.some(isBalanceText)) && mentionsBalance(cells.join(' '))))
     return SUMMARY_ROW;
   return format.unbooked.has(evidence)
-    ? 'It has no booking date yet; import it once it has posted'
+    ? { reason: 'It has no booking date yet; import it once it has posted' }
     : undefined;
 }
 
@@ -203,8 +209,8 @@ export function readTableRow(row: Evidence, format: TableFormat): Outcome {
   const { cells, sequels, dates, dateText } = row;
   const { columns, texts, choices, currency } = format;
   const cell = (role: ColumnRole): string => oneLine(cellAt(cells, columns[role]));
-  const reason = refusalOf(row, format);
-  if (reason) return { reason };
+  const refusal = refusalOf(row, format);
+  if (refusal) return refusal;
   const date = dates.certain ?? (choices.dateOrder && dates[choices.dateOrder]);
   if (!date) return dateRefusal(dateText);
   const signs = [cell('currency'), ...MONEY_ROLES.map((role) => row[role]?.currencySign ?? '')];
@@ -223,6 +229,7 @@ export function readTableRow(row: Evidence, format: TableFormat): Outcome {
   const note = storableText(cellAt(cells, columns.note));
   const others = [
     row.text,
+    cell('description'),
     ...texts.details.map((index) => cellAt(cells, index)),
     ...cells.slice(format.table.headings?.length ?? Infinity),
     ...sequels.flat(),

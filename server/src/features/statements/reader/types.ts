@@ -129,9 +129,9 @@ export interface Finding<T> {
 }
 
 /** Why one row cannot be imported. */
-export interface Refusal {
-  reason: string;
-}
+export type Refusal = Pick<SkippedRow, 'reason' | 'isRoutine'>;
+
+export const PENDING_ROW: Refusal = { reason: 'It is pending; import it once it has posted' };
 
 /** The whole file is refused; the message tells the user why. */
 export const unreadable = (message: string): ApiError => new ApiError(400, 'unreadable_statement', message);

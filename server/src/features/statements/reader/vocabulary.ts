@@ -12,7 +12,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     data operacji, data transakcji, transactiedatum, boekdatum, transaktionsdatum, bokforingsdag, dato,
     kirjauspaiva, paivamaara, booking date, completed date, posting date, posted date, post date, posted,
     started date, date de comptabilisation, data contabile, data ksiegowania, value date, wertstellung, valuta,
-    valutadatum, date de valeur, fecha valor, data valuta, data valor, day, created, timestamp, time, datum provedeni, datum zauctovani, дата операции, дата, 交易日期, 交易时间, 交易日, 日付, 取引日, 利用日`),
+    valutadatum, date de valeur, fecha valor, data valuta, data valor, day, created, timestamp, time, datum provedeni, datum zauctovani, tarih, tanggal, 거래일시, 거래일자, дата операции, дата, 交易日期, 交易时间, 交易日, 日付, 取引日, 利用日`),
   description: list(`bank text, payee, payee name, merchant, merchant name, counter party, counterparty,
     partner name, target name, name, name of sender receiver, to, description, descriptor, transaction description, original description, narrative,
     details, transaction details, particulars, title, beguenstigter zahlungspflichtiger,
@@ -20,19 +20,19 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     zahlungsempfanger, empfanger, beschreibung, libelle, libelle operation, intitule, concepto, descripcion,
     movimiento, descrizione completa, descrizione, descrizione operazione, descricao, descritivo, historico, naam omschrijving,
     naam tegenpartij, naam, omschrijving, kontrahent, opis, opis operacji, opis transakcji, tytul, beskrivning,
-    beskrivelse, rubrik, tekst, text, saaja maksaja, popis, nadawca odbiorca, nazev protiuctu, partner neve, beneficiary, handelaar, booking text, desc, описание, контрагент, 交易对方, 商户名称, 对方户名, 交易描述, 交易说明, 摘要, 内容, reason, label, item, transactions, transaction`),
+    beskrivelse, rubrik, tekst, text, saaja maksaja, popis, nadawca odbiorca, nazev protiuctu, partner neve, beneficiary, handelaar, booking text, desc, narration, aciklama, keterangan, lancamento, forklaring, 적요, описание, контрагент, 交易对方, 商户名称, 对方户名, 交易描述, 交易说明, 摘要, 内容, reason, label, item, transactions, transaction`),
   amount:
     list(`amount, net, net amount, billed amount, billing amount, buchungsbetrag, 入账金额, transaction amount, source amount,
     betrag, umsatz,
     montant, importe, importo, bedrag, montante, valor, kwota, kwota operacji, belopp, belop, belob, maara,
-    castka, zauctovana castka, summa, suma, osszeg, tutar, сумма, 金额, 交易金额, 金額, monto, cantidad, value, sum, total, gross, brutto, price, debit credit, credit debit, soll haben`),
+    castka, zauctovana castka, summa, suma, osszeg, tutar, сумма операции, сумма в валюте счета, сумма пересчитанная в валюту счета, сумма платежа, сумма, 金额, 交易金额, 金額, monto, cantidad, value, sum, total, gross, brutto, price, debit credit, credit debit, soll haben`),
   moneyOut: list(`debit, debits, debit amount, amount debit, money out, paid out, out, outflow, withdrawal,
     withdrawals, withdrawal amount, expense, expenses, expense amount, spent, spending, cost, charges, soll,
     ausgang, ausgaben, belastung, debet, depenses, debe, cargo, cargos, gastos, uscite, addebiti, dare, debito,
-    af, obciazenia, uttag, ut, расход, 记账金额 支出, 支出, 出金, お支払金額`),
+    af, obciazenia, uttag, ut, utbetalt, haevet, saida, saidas, retiro, retiros, retrait, retraits, borc, terheles, wydatki, 출금, 출금액, 出金金額, списание, расход, 记账金额 支出, 支出, 出金, お支払金額`),
   moneyIn: list(`credit, credits, credit amount, amount credit, money in, paid in, in, inflow, deposit,
     deposits, deposit amount, income, income amount, received, haben, eingang, einnahmen, gutschrift, recettes,
-    haber, abono, abonos, ingresos, entrate, accrediti, avere, credito, bij, uznania, insattning, inn, приход, 记账金额 收入, 收入, 存入, 入金, お預り金額`),
+    haber, abono, abonos, ingresos, entrate, accrediti, avere, credito, bij, uznania, insattning, inn, innbetalt, indsat, entrada, entradas, deposito, depositos, depot, depots, kredit, alacak, jovairas, wplywy, 입금, 입금액, 入金金額, зачисление, приход, 记账金额 收入, 收入, 存入, 入金, お預り金額`),
   direction: list(`debit credit, credit debit, dr cr, cr dr, d c, debit or credit, credit debit indicator,
     direction, af bij, soll haben, s h, sens, income expense, in out, type, transaction type, typ, tipo, d k, credit debet, 收 支, 借贷`),
   fee: list('fee, fees, source fee amount, gebuhr'),
@@ -54,20 +54,35 @@ const HEADINGS: Record<ColumnRole, string[]> = {
   ),
 };
 
+/** What a heading can say beside a column's role. `ownNote` is the user's note, and not the bank's remark. */
+type Meaning = ColumnRole | 'foreignAmount' | 'payee' | 'payer' | 'type' | 'mcc' | 'ownAccount' | 'ownNote';
+
+/** How well a heading names each meaning: lower is better. */
+export type Ranks = Partial<Record<Meaning, number>>;
+
 /** Words that give away a longer heading. They rank below every whole heading. */
-const KEYWORDS: Partial<Record<ColumnRole, RegExp>> = {
-  date: /\b(date|fecha|data|dato)\b|datum\b|日付|日期/,
+const KEYWORDS: Partial<Record<Meaning, RegExp>> = {
+  date: /\b(date|fecha|data|dato|tarihi?|tanggal)\b|datum\b|日付|日期/,
   status: /\b(status|statut|stato|estado|state type)\b/,
-  moneyOut: /^(net )?(debit|withdrawals?|money out|paid out)\b/,
-  moneyIn: /^(net )?(credit|deposits?|money in|paid in)\b/,
-  amount: /\b(amount|montant|importe|importo|kwota|belopp)\b|(betrag|bedrag)\b/,
+  moneyOut:
+    /^(net )?(debits?|withdrawals?|money out|paid out|ut (fra|av))\b(?! (card|credit))|^(dr (amount|amt)|(amount|amt) (dr|out|withdrawn|debited))\b/,
+  moneyIn:
+    /^(net )?(credits?|deposits?|money in|paid in|inn pa)\b(?! (card|debit|limit))|^(cr (amount|amt)|(amount|amt) (cr|deposited|credited))\b/,
+  amount: /\b(amount|amt|montant|importe|importo|kwota|belopp|tutari)\b|(betrag|bedrag)\b/,
   description:
     /^(?!.*\b(id|no|number|code|iban|bic|address|adres|account|city|state|country)\b).*\b(description|payee|merchant|libelle|concepto|descrizione|omschrijving|empfanger)\d?\b/,
+  payee: /^(to|payee( name)?|target name|zahlungsempfanger( in)?|empfanger)$/,
+  payer: /^(from|payer( name)?|source name|zahlungspflichtige( r)?|auftraggeber)$/,
+  type: /^((transaction )?type?|transaktionstyp|umsatzart|buchungsart|vorgang|mutatiesoort|typ (operacji|transakcji|transakce)|type d operation)$/,
+  mcc: /^(mcc( code)?|merchant category code|sic)$/,
+  ownAccount:
+    /^(iban( bban)?|account( number| no)?|(auftrags)?konto(nummer)?|rekeningnummer|numero de (compte|cuenta))$/,
+  ownNote: /^(not|comment|kommentar)/,
 };
 const KEYWORD_RANK = 1000;
 
-const OTHER_CURRENCY = /\b(original|foreign|local|ursprunglich\w*|fremdwahrung)\b/;
-const MONEY_ROLES: readonly ColumnRole[] = ['amount', 'moneyOut', 'moneyIn', 'currency'];
+const OTHER_CURRENCY =
+  /\b(original|foreign|local|ursprunglich\w*|fremdwahrung|utl|utlandsk\w*|origine|originale|extranjera)\b/;
 
 function plainWords(text: string): string {
   return foldText(text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
@@ -78,43 +93,21 @@ function plainWords(text: string): string {
 const BALANCE = 'balance|saldo|solde|kontostand|egyenleg|zustatek|likutis|bakiye|остаток|余额|残高';
 const BALANCE_HEADING = new RegExp(`(${BALANCE})(?! (impact|currency))`);
 
-/** How well a heading names a role: lower is better, and undefined is not at all. */
-export function headingRank(heading: string, role: ColumnRole): number | undefined {
-  if (heading === '' || heading.length > 80) return undefined;
-  const words = plainWords(heading);
-  if (BALANCE_HEADING.test(words)) return role === 'balance' ? KEYWORD_RANK : undefined;
-  if (MONEY_ROLES.includes(role) && OTHER_CURRENCY.test(words)) return undefined;
+export function ranksOf(heading: string): Ranks {
+  const words = heading.length > 80 ? '' : plainWords(heading);
+  if (BALANCE_HEADING.test(words)) return { balance: KEYWORD_RANK };
+  const ranks: Ranks = {};
+  if (words === '') return ranks;
+  for (const [meaning, pattern] of Object.entries(KEYWORDS))
+    if (pattern.test(words)) ranks[meaning as Meaning] = KEYWORD_RANK;
   const withoutUnit = plainWords(heading.replace(/[([].*[)\]]|\s(in |en )?[A-Z]{3}$/, ''));
-  const rank = HEADINGS[role].findIndex((known) => known === withoutUnit || known === words);
-  if (rank >= 0) return rank;
-  return KEYWORDS[role]?.test(words) ? KEYWORD_RANK : undefined;
+  for (const [role, headings] of Object.entries(HEADINGS)) {
+    const rank = headings.findIndex((known) => known === withoutUnit || known === words);
+    if (rank >= 0) ranks[role as ColumnRole] = rank;
+  }
+  const { amount, moneyOut, moneyIn, currency, ...others } = ranks;
+  return OTHER_CURRENCY.test(words) ? { ...others, foreignAmount: amount } : ranks;
 }
-
-export const isPersonalNote = (heading: string): boolean =>
-  /^(not|comment|kommentar)/.test(plainWords(heading));
-
-export const isPayee = (heading: string): boolean =>
-  /^(to|payee( name)?|target name|zahlungsempfanger( in)?|empfanger)$/.test(plainWords(heading));
-
-export const isPayer = (heading: string): boolean =>
-  /^(from|payer( name)?|source name|zahlungspflichtige( r)?|auftraggeber)$/.test(plainWords(heading));
-
-export const isType = (heading: string): boolean =>
-  /^((transaction )?type?|transaktionstyp|umsatzart|buchungsart|vorgang|mutatiesoort|typ (operacji|transakcji|transakce)|type d operation)$/.test(
-    plainWords(heading),
-  );
-
-export const isMcc = (heading: string): boolean =>
-  /^(mcc( code)?|merchant category code|sic)$/.test(plainWords(heading));
-
-export const isOwnAccountHeading = (heading: string): boolean =>
-  /^(iban( bban)?|account( number| no)?|(auftrags)?konto(nummer)?|rekeningnummer|numero de (compte|cuenta))$/.test(
-    plainWords(heading),
-  );
-
-/** "Source currency" belongs to "Source amount", whatever other currency columns there are. */
-export const isCurrencyOf = (heading: string, amountHeading: string): boolean =>
-  plainWords(heading) === plainWords(amountHeading).replace(/ amount\b.*|$/, ' currency');
 
 const DIRECTIONS = new Map<string, Direction>([
   ...list(`-, debit, dr, db, d, dbit, expense, expenses, exp, out, outflow, withdrawal, sale, purchase, installment, s, soll,
@@ -132,10 +125,10 @@ export const directionOf = (cell: string): Direction | undefined =>
 
 /** Text that is money in on any statement, and so shows which sign money in has. */
 export const MONEY_IN_TEXT =
-  /\b(salary|payroll|wages|gehalt|lohn|salaire|nomina|stipendio|salaris|payment received)\b/i;
+  /\b(salary|payroll|wages|gehalt|lohn|salaire|nomina|stipendio|salaris|salario|wynagrodzenie|direct dep(osit)?|payment received)\b/i;
 /** How a card's own statement words its repayment. A bank account's would name who was paid. */
 export const CARD_REPAYMENT_TEXT =
-  /\b(payment|pymt|autopay|debit)\b.{0,20}\bthank ?you\b|^((internet |online )?payment received|payment by direct debit|direct debit payment|(auto|automatic |autopay )payment)$/i;
+  /\b(payment|pymt|autopay|debit)\b.{0,20}\bthank ?you\b|^((internet |online )?payment received|payment by direct debit|direct debit payment|(auto|automatic |autopay )payment|pagamento recebido|(ihre )?zahlung.{0,12}dank(e)?)$|\bpaiement\b.{0,12}\bmerci\b/i;
 
 const OPENING =
   'opening|open|starting|beginning|previous|initial|brought forward|b f|forward|anfangs|alter|ancien|precedente?|anterior|inicial|iniziale|begin|vorig|poczatkowe|pocatecni|ingaende|nyito|входящий|期初|上期';
@@ -143,16 +136,11 @@ const CLOSING =
   'closing|close|ending|final|carried forward|c f|end|schluss|neuer|nouveau|actual|atual|finale|eind|nieuw|koncowe|konecny|utgaende|zaro|исходящий|期末';
 const OTHER =
   'do dia|del dia|total|available|ledger|current|disponivel|disponible|contabile|vortrag|daily|account|statement';
-const balanceLine = (kinds: string): RegExp =>
-  new RegExp(`^((${kinds}) ?(${BALANCE})( .*)?|(${BALANCE}) ?(${kinds})( .*)?)$`);
-const [OPENING_LINE, CLOSING_LINE, OTHER_LINE] = [
-  balanceLine(OPENING),
-  balanceLine(CLOSING),
-  balanceLine(OTHER),
-];
-const BARE_LINE = new RegExp(
-  `^((${BALANCE})( (as )?(at|of|on|am|per|au|al|em|na)\\b)?[\\d ]*|s a l d o|turnover|apyvarta)$`,
-);
+const balanceLine = (kinds: string): string => `((${kinds}) ?(${BALANCE})|(${BALANCE}) ?(${kinds}))( .*)?`;
+const OPENING_LINE = new RegExp(`^${balanceLine(OPENING)}$`);
+const CLOSING_LINE = new RegExp(`^${balanceLine(CLOSING)}$`);
+const BARE_LINE = `(${BALANCE})( (as )?(at|of|on|am|per|au|al|em|na)\\b)?[\\d ]*|s a l d o|turnover|apyvarta`;
+const BALANCE_LINE = new RegExp(`^(${balanceLine(`${OPENING}|${CLOSING}|${OTHER}`)}|${BARE_LINE})$`);
 const MAY_BE_BALANCE = /bal|sald|s a l|sold|stand|egyen|statek|likut|bakiye|turnov|apyv|остат|余额|残高/i;
 
 export function balanceEndOf(text: string): 'opening' | 'closing' | undefined {
@@ -177,14 +165,16 @@ export function suggestsBalance(text: string): boolean {
 }
 
 /** The text can only be a balance's, wherever its row stands. */
-export function isBalanceText(text: string): boolean {
-  if (text.length > 60 || !MAY_BE_BALANCE.test(text)) return false;
-  const words = plainWords(text);
-  return (
-    mentionsBalance(words) &&
-    [OPENING_LINE, CLOSING_LINE, OTHER_LINE, BARE_LINE].some((line) => line.test(words))
-  );
-}
+export const isBalanceText = (text: string): boolean =>
+  text.length <= 60 &&
+  MAY_BE_BALANCE.test(text) &&
+  mentionsBalance(text) &&
+  BALANCE_LINE.test(plainWords(text));
+
+/** A text that names nobody: only how it was paid, as in "POS Card purchase", or a card's number. */
+const NAMELESS =
+  /^([^\p{L}\d]*(card|purchase|pos|debit|credit|payment|bill|ach|deposit|direct|signature|pin|visa|mastercard|contactless|online|recurring|eftpos|paiement|achat|carte|cb|kartenzahlung|lastschrift|sepa|compra|pago|pagamento|tarjeta|carta|kortköp|varekjøp|\d+)\b){1,8}[^\p{L}\d]*$|^[\d -]*(\p{L}\p{L})?[\d -]*\*{4}[\d *-]*(\p{L}\p{L}?)?$/iu;
+export const namesNobody = (text: string): boolean => text.length < 50 && NAMELESS.test(text);
 
 export const REFUND_TEXT = /\b(refund|reembolso|rimborso|remboursement)\b|erstattung|退款|返金/i;
 export const TOTAL_TEXT = /^((sub|grand )?totals?|summe|totale|totaal|razem|итого|合计|合計):?$/i;
@@ -194,9 +184,12 @@ export const TRANSFER_TEXT =
 export const BANK_PRODUCT = /^(current|savings|deposit|pocket)$/i;
 export const NO_CATEGORY = /^(uncategori[sz]ed|non catégorisé|ready to assign|none|-)$/i;
 export const PENDING_STATUS =
-  /^(pending|offen|(umsatz )?vorgemerkt|ausstehend|en attente|pendiente|in sospeso|autorizzato|authori[sz]ed|processing|reserved|reserverat|reservert|gereserveerd|in behandeling|pendente|oczekując[ae]|blokada|в обработке|处理中)(?!\p{L})/iu;
+  /^(pending|offen|(umsatz )?vorgemerkt|ausstehend|en attente|pendiente|in sospeso|autorizzato|authori[sz]ed|processing|reserved|uncleared|unposted|on hold|in progress|in bearbeitung|en cours|non contabilizzat[oa]|reserverat|reservert|gereserveerd|in behandeling|pendente|oczekując[ae]|blokada|в обработке|处理中)(?!\p{L})/iu;
+/** The title above a part of a file. */
+export const PENDING_SECTION =
+  /^(pending|uncleared|authori[sz]ed|vorgemerkte) (transactions|charges|payments|ums)/i;
 /** PayPal lists these, as completed, beside the payment itself. */
 export const HOLD_TYPE = /^((general|void of) authori[sz]ation|(reversal of general )?account hold\b.*)$/i;
 /** "Memo" is PayPal's word for a row that moved no money. */
 export const FAILED_STATUS =
-  /^(declined|denied|failed|reverted|reversed|cancell?ed|void(ed)?|rejected|storniert|交易关闭|memo)$/i;
+  /^(declined|denied|failed|reverted|reversed|cancell?ed|void(ed)?|rejected|expired|storniert|abgelehnt|fehlgeschlagen|annul[ée]e?|refus[ée]e?|rechazad[oa]|cancelad[oa]|rifiutat[oa]|geweigerd|odrzucon[ae]|交易关闭|memo)$/i;

@@ -1,0 +1,118 @@
+import { describe, expect, it } from 'vitest';
+import { lines, read, transactionsOf } from '../testing/read';
+
+// Files that look as if they had been read, while their figures or names are wrong.
+
+const amountsOf = async (...file: Parameters<typeof transactionsOf>) =>
+  (await transactionsOf(...file)).map(([, amountMinor]) => amountMinor);
+const askedOf = async (...rows: string[]) => (await read(lines(...rows))).questions[0]?.choice;
+
+describe('quoting that a bank got wrong', () => {
+  it.each([
+    ['2025-01-02, "Smith, Jones", "-4.50"', 'Smith, Jones'],
+    ['2025-01-02,"Joe\'s" Pizza,"-4.50"', '"Joe\'s" Pizza'],
+    ['2025-01-02,"The "Crown" Inn, Leeds","-4.50"', 'The "Crown" Inn, Leeds'],
+    ['"2025-01-02","UAB "Naktida"","-4.50"', 'UAB "Naktida"'],
+    ['2025-01-02,"Bar \\"Sol\\"",-4.50', 'Bar "Sol"'],
+    ['2025-01-02,"Shop, ""Main"", Leeds,","-4.50"\t', 'Shop, "Main", Leeds,'],
+  ])('shifts no cell: %s', async (row, text) => {
+    expect(await transactionsOf(lines('Date,Payee,Amount', row, '2025-01-03,"Grocer",-1.00'))).toEqual([
+      ['2025-01-02', -450, text],
+      ['2025-01-03', -100, 'Grocer'],
+    ]);
+  });
+});
+
+describe('a file of several tables', () => {
+  it('is read by the header of each', async () => {
+    const file = lines(
+      'Date,Payee,Debit,Credit',
+      '2025-01-02,Baker,4.50,',
+      'Card',
+      'Date,Payee,Credit,Debit,Category',
+      '2025-01-03,Grocer,,7.00,Food',
+      '2025-01-04,Florist,2.00,,Gifts',
+    );
+    expect(await amountsOf(file)).toEqual([-450, -700, 200]);
+  });
+
+  it('has the pending one left out', async () => {
+    const part = (title: string, row: string) => lines(title, 'Date,Payee,Amount', row);
+    const file = lines(
+      part('Pending transactions', '2025-01-09,Hotel,-90.00'),
+      part('Posted transactions', '2025-01-02,Baker,-4.50'),
+    );
+    expect(await read(file)).toMatchObject({
+      rows: [{ text: 'Baker' }],
+      skipped: [{ row: 3 }, { isRoutine: true }],
+    });
+  });
+});
+
+describe('a short year', () => {
+  const file = (...dates: string[]) => ['Date,Payee,Amount', ...dates.map((date) => `${date},Shop,-1.00`)];
+
+  it('is asked about where it could come first', async () => {
+    expect(await askedOf(...file('25/01/13', '25/01/20', '25/02/03'))).toBe('dateOrder');
+    expect(await askedOf(...file('25.01.13', '25.01.20', '25.02.03'))).toBe('dateOrder');
+  });
+
+  it('comes last where that keeps the rows in one year', async () => {
+    expect((await transactionsOf(lines(...file('13-01-25', '20-01-25'))))[0]?.[0]).toBe('2025-01-13');
+  });
+});
+
+it('takes the order of dates from the title', async () => {
+  const file = lines('Period: 01/01/2025 - 01/31/2025', 'Date,Payee,Amount', '01/02/2025,Shop,-1.00');
+  expect(await transactionsOf(file)).toEqual([['2025-01-02', -100, 'Shop']]);
+});
+
+it("dates rows by their own column, and not by the statement's date", async () => {
+  const rows = [1, 2, 3].map((day) => `2025-01-31;2025-01-0${day};Shop;-1.00`);
+  expect((await transactionsOf(lines(...rows)))[2]?.[0]).toBe('2025-01-03');
+});
+
+it('asks where the money is not under its headings', async () => {
+  const rows = ['Date,Payee,,Debit,Credit', '2025-01-02,Baker,4.50,,', '2025-01-03,Acme,,900.00,'];
+  expect(await askedOf(...rows)).toBe('moneyOut');
+  expect(await amountsOf(lines(...rows), { choices: { moneyOut: '3' } })).toEqual([-450, 90_000]);
+});
+
+it("asks about a card's month of little but repayments", async () => {
+  const rows = ['Payment - thank you,-80.00', 'Refund,-9.00', 'Autopay payment,-20.00', 'Baker,4.50'];
+  expect(await askedOf('Date,Payee,Amount', ...rows.map((row) => `2025-01-02,${row}`))).toBe('spending');
+});
+
+it('does not take unsigned pay in the first row for spending', async () => {
+  const rows = ['Salary,900.00,1000.00', 'Baker,4.00,996.00', 'Grocer,6.00,990.00', 'Florist,9.00,981.00'];
+  const file = lines('Date,Payee,Amount,Balance', ...rows.map((row) => `2025-01-02,${row}`));
+  expect(await amountsOf(file)).toEqual([90_000, -400, -600, -900]);
+});
+
+it.each([
+  ['Date,Payee,Currency,Foreign amount,Amount', 'EUR,0,-4.50', 'USD,-10.00,-9.20'],
+  ['Date,Payee,Amount,Currency,Amount on card,Card currency', '-4.50,EUR,-4.50,EUR', '-10.00,USD,-9.20,EUR'],
+])('takes what was charged, and not the price abroad: %s', async (header, ...rows) => {
+  expect(await amountsOf(lines(header, ...rows.map((row) => `2025-01-02,Shop,${row}`)))).toEqual([
+    -450, -920,
+  ]);
+});
+
+it('knows R$ in a heading for the real', async () => {
+  expect(await amountsOf('Data;Histórico;Valor (R$)\n13/01/2025;Padaria;-4,50', { currency: 'BRL' })).toEqual(
+    [-450],
+  );
+});
+
+it.each(['POS Card purchase', '4835-****-****-5733 Df'])('looks for the shop beside “%s”', async (kind) => {
+  const { rows } = await read(
+    lines('Date,Description,Memo,Amount', `2025-01-02,${kind},Lantern Bakery,-4.50`),
+  );
+  expect(rows).toMatchObject([{ text: 'Lantern Bakery', details: kind }]);
+});
+
+it('tells the rows that moved no money from those that could not be read', async () => {
+  const rows = ['2025-01-01,Opening balance,90.00', '2025-01-02,Shop,-1.00', '2025-01-03,Shop,n/a'];
+  const { skipped } = await read(lines('Date,Payee,Amount', ...rows));
+  expect(skipped.map(({ isRoutine }) => isRoutine)).toEqual([true, undefined]);
+});
