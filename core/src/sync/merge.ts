@@ -37,12 +37,14 @@ export function mergeFields<T extends Stamped>(row: T, fields: object, at: numbe
   return merged;
 }
 
+const requiredFields: Partial<Record<WritableKind, string[]>> = {};
+
 /** The fields that a first write must name and these leave out. */
 export function missingFields(kind: WritableKind, fields: object): string[] {
-  const given: Record<string, unknown> = { ...fields };
-  return Object.keys(writableSchemas[kind].shape).filter(
-    (field) => given[field] === undefined && !(field in fieldDefaults[kind]),
-  );
+  const required = (requiredFields[kind] ??= Object.keys(writableSchemas[kind].shape).filter(
+    (field) => !(field in fieldDefaults[kind]),
+  ));
+  return required.filter((field) => (fields as Record<string, unknown>)[field] === undefined);
 }
 
 /** A row as its first write makes it. The caller has checked `missingFields`. */

@@ -13,7 +13,7 @@ import type { IncomingRow } from './types';
 const SAMPLE_ROWS = 60;
 
 /** An import that has no row for longer than this says nothing about the days in between. */
-const MAX_QUIET_DAYS = 370;
+const MAX_QUIET_DAYS = 100;
 
 type Line = Pick<IncomingRow, 'date' | 'amountMinor' | 'text'>;
 

@@ -56,8 +56,8 @@ function bankFields(
     bankAccountId: row.accountId,
     transferHint: row.transferHint ?? null,
     linkId: origin.kind === 'feed' ? origin.linkId : null,
-    ...merchantFieldsOf(description),
     categoryId: description.categoryId,
+    ...merchantFieldsOf(description),
   };
 }
 

@@ -23,5 +23,15 @@ export async function merchantDescriber(
 ): Promise<Describer> {
   const recognise = await ledgerRecogniser(reader, incoming);
   const { identify, describe } = await ledgerMerchants(reader);
-  return (bankText, type, bankCode) => describe(identify(recognise({ bankText, type, bankCode })), type);
+  // A long file has few different lines, and equal lines are given the same recognition.
+  const known: Record<Direction, WeakMap<object, Description>> = {
+    income: new WeakMap(),
+    expense: new WeakMap(),
+  };
+  return (bankText, type, bankCode) => {
+    const recognition = recognise({ bankText, type, bankCode });
+    const description = known[type].get(recognition) ?? describe(identify(recognition), type);
+    known[type].set(recognition, description);
+    return description;
+  };
 }

@@ -8,11 +8,21 @@ export function isAnyOf(column: SQLWrapper, ids: readonly string[]): SQL {
 
 type Values = Record<string, unknown>;
 
-/** A value as PostgreSQL reads it from text. The only arrays in columns are of ids, which need no quotes. */
-function asText(value: unknown, type: string): string | null {
-  if (value === null || value === undefined) return null;
-  if (type.startsWith('json')) return JSON.stringify(value);
-  return Array.isArray(value) ? `{${value.join()}}` : String(value);
+const quoted = (text: string): string => `"${/["\\]/.test(text) ? text.replace(/["\\]/g, '\\$&') : text}"`;
+
+/** One item of an array literal. The only arrays in written columns are of ids, which need no quotes of their own. */
+function arrayItem(value: unknown, isJson: boolean): string {
+  if (value === null || value === undefined) return 'NULL';
+  if (isJson) return quoted(JSON.stringify(value));
+  return quoted(Array.isArray(value) ? `{${value.join()}}` : String(value));
+}
+
+/** A column's values as a set. The drivers can write the array too, but take three times as long. */
+function unnested(values: readonly unknown[], type: string): SQL {
+  const isJson = type.startsWith('json');
+  const literal = `{${values.map((value) => arrayItem(value, isJson)).join()}}`;
+  // An array of arrays would be flattened, so those go as text.
+  return sql`unnest(${literal}::${sql.raw(type.endsWith('[]') ? 'text' : type)}[])::${sql.raw(type)}`;
 }
 
 function differingFields(rows: readonly Values[]): Set<string> {
@@ -47,9 +57,8 @@ export function recordsOf(
   if (rows.length === 1) return sql`(select ${columnList(names)} from ${shared})`;
   const values = names.map((name) => {
     if (!differing.has(name)) return sql.identifier(name);
-    const type = columns[name]?.getSQLType() ?? 'text';
-    const texts = rows.map((row) => asText(row[name], type));
-    return sql`unnest(${sql.param(texts)}::text[])::${sql.raw(type)} as ${sql.identifier(name)}`;
+    const own = rows.map((row) => row[name]);
+    return sql`${unnested(own, columns[name]?.getSQLType() ?? 'text')} as ${sql.identifier(name)}`;
   });
   return sql`(select ${sql.join(values, sql`, `)} from ${shared})`;
 }

@@ -86,7 +86,7 @@ export async function findTransfers(
   const legsOf = (payments: readonly Payment[]): Leg[] =>
     payments.flatMap((payment) => {
       const side = sideOf(payment, evidence, usual.get(payment.accountId) ?? 0);
-      return side === 'never' ? [] : { ...payment, side };
+      return side === 'never' ? [] : Object.assign({ side }, payment);
     });
   const legs: Leg[] = [];
   for await (const batch of inBatches(fresh)) legs.push(...legsOf(batch));
