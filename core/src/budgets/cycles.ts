@@ -22,20 +22,19 @@ export function sameCycle(a: Cycle, b: Cycle): boolean {
 }
 
 export function cycleRangeAt(cycle: Cycle, date: CalendarDate): DateRange {
-  return nthRange(cycle, indexAt(cycle, date));
+  return rangesOf(cycle)(indexAt(cycle, date));
 }
 
 /** The whole periods that a range touches, oldest first. */
 export function cycleRangesIn(cycle: Cycle, { start, end }: DateRange): DateRange[] {
   if (start > end) return [];
   const first = indexAt(cycle, start);
-  return Array.from({ length: indexAt(cycle, end) - first + 1 }, (_, step) => nthRange(cycle, first + step));
+  return rangesFrom(cycle, first, indexAt(cycle, end) - first + 1);
 }
 
 /** The `count` periods before the one that holds `date`, oldest first. */
 export function cycleRangesBefore(cycle: Cycle, date: CalendarDate, count: number): DateRange[] {
-  const first = indexAt(cycle, date) - count;
-  return Array.from({ length: count }, (_, step) => nthRange(cycle, first + step));
+  return rangesFrom(cycle, indexAt(cycle, date) - count, count);
 }
 
 /** How many periods lie from the one that holds `start` to the one that holds `end`, both included. */
@@ -67,7 +66,7 @@ function indexAt(cycle: Cycle, date: CalendarDate): number {
     return Math.floor(daysBetween(cycle.anchorDate, date) / lengthInDays(cycle));
   }
   const index = monthsBetween(cycle.anchorDate, date);
-  return date < nthRange(cycle, index).start ? index - 1 : index;
+  return date < rangesOf(cycle)(index).start ? index - 1 : index;
 }
 
 // Always from the anchor: stepping from the previous period would leave the 31st at the 28th after February.
@@ -78,16 +77,33 @@ function nthStart(cycle: Cycle, index: number): CalendarDate {
 }
 
 // A ledger's budgets mostly share a cycle, and date arithmetic would otherwise dominate loading their history.
-const knownRanges = new Map<string, DateRange>();
+const knownRanges = new Map<string, Map<number, DateRange>>();
 const MAX_KNOWN_RANGES = 20_000;
+let knownCount = 0;
 
-function nthRange(cycle: Cycle, index: number): DateRange {
-  const key = `${cycle.anchorDate} ${cycle.customDays ?? cycle.period} ${index}`;
-  let range = knownRanges.get(key);
-  if (!range) {
-    if (knownRanges.size >= MAX_KNOWN_RANGES) knownRanges.clear();
-    range = { start: nthStart(cycle, index), end: plusDays(nthStart(cycle, index + 1), -1) };
-    knownRanges.set(key, range);
+/** Gives a cycle's periods by their distance from the one that starts on its anchor. */
+function rangesOf(cycle: Cycle): (index: number) => DateRange {
+  if (knownCount >= MAX_KNOWN_RANGES) {
+    knownRanges.clear();
+    knownCount = 0;
   }
-  return range;
+  const key = `${cycle.anchorDate} ${cycle.customDays ?? cycle.period}`;
+  const known = knownRanges.get(key) ?? new Map<number, DateRange>();
+  knownRanges.set(key, known);
+  return (index) => {
+    let range = known.get(index);
+    if (!range) {
+      range = { start: nthStart(cycle, index), end: plusDays(nthStart(cycle, index + 1), -1) };
+      known.set(index, range);
+      knownCount++;
+    }
+    return range;
+  };
+}
+
+function rangesFrom(cycle: Cycle, first: number, count: number): DateRange[] {
+  const rangeAt = rangesOf(cycle);
+  const ranges: DateRange[] = [];
+  for (let step = 0; step < count; step++) ranges.push(rangeAt(first + step));
+  return ranges;
 }

@@ -39,7 +39,7 @@ export type SpendingReader = (queries: readonly SpendingQuery[]) => Promise<numb
 
 export interface SpendingSource {
   read: SpendingReader;
-  /** Of the ledger's counted transactions. */
+  /** Of the ledger's counted transactions. Only rollover depends on it. */
   firstTransactionDate: CalendarDate | null;
 }
 
@@ -172,6 +172,20 @@ function addFigures(
 
 export function withFigures(period: BudgetPeriod, spentMinor: number, carriedMinor: number): PeriodFigures {
   const availableMinor = period.limitMinor + carriedMinor;
-  const leftMinor = availableMinor - spentMinor;
-  return { ...period, spentMinor, carriedMinor, availableMinor, leftMinor, isLookBack: false };
+  // Field by field, since a long history makes thousands of these and a spread is many times slower.
+  return {
+    start: period.start,
+    end: period.end,
+    limitMinor: period.limitMinor,
+    isException: period.isException,
+    isCutShort: period.isCutShort,
+    active: period.active,
+    rollover: period.rollover,
+    carriesIn: period.carriesIn,
+    spentMinor,
+    carriedMinor,
+    availableMinor,
+    leftMinor: availableMinor - spentMinor,
+    isLookBack: false,
+  };
 }

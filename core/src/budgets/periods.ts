@@ -25,9 +25,10 @@ export interface BudgetPeriod extends DateRange {
 
 /** The whole periods that a range touches, stopped ones too. They tile time from the budget's start. */
 export function periodsIn(budget: BudgetTimeline, range: DateRange): BudgetPeriod[] {
-  return cyclesIn(budget, range).flatMap(({ cycle, clip }) =>
+  const byCycle = cyclesIn(budget, range).map(({ cycle, clip }) =>
     cycleRangesIn(cycle, clip(range)).map((whole) => withTerms(budget, clip(whole), whole)),
   );
+  return ([] as BudgetPeriod[]).concat(...byCycle);
 }
 
 /** The length of `periodsIn`, without making the periods. */

@@ -80,7 +80,8 @@ export function datedOn<D extends { from: CalendarDate }>(
   list: readonly D[],
   date: CalendarDate,
 ): D | undefined {
-  let [low, high] = [0, list.length];
+  let low = 0;
+  let high = list.length;
   while (low < high) {
     const middle = (low + high) >> 1;
     if ((list[middle] as D).from > date) high = middle;

@@ -39,11 +39,12 @@ export async function loadBudgetHistories(
 ): Promise<BudgetHistory[]> {
   const budgets = budgetsOf(scope.book).filter(({ id }) => budgetIds?.includes(id) ?? true);
   // Rollover starts with the ledger's first transaction, which a ledger that is still syncing may not hold yet.
-  for (const { start, rollover } of budgets)
-    if (rollover.some(({ value }) => value)) requireAllSince(scope, start);
+  const rollingOver = budgets.filter(({ rollover }) => rollover.some(({ value }) => value));
+  for (const { start } of rollingOver) requireAllSince(scope, start);
+  const span = rollingOver.length > 0 ? await countedSpan(scope) : null;
   return budgetHistories(budgets, range, {
     read: (queries) => readSpending(scope, queries),
-    firstTransactionDate: (await countedSpan(scope))?.start ?? null,
+    firstTransactionDate: span?.start ?? null,
   });
 }
 
@@ -54,8 +55,12 @@ export async function loadWithLookBack(
   rangeOf: (budget: BudgetTimeline) => DateRange,
   budgetIds?: readonly string[],
 ): Promise<BudgetHistory[]> {
-  const timeline = { today, transactions: await wholeSpan(scope) };
-  const plans = (await loadBudgetHistories(scope, rangeOf, budgetIds)).map(({ budget, periods }) => {
+  const [transactions, histories] = await Promise.all([
+    wholeSpan(scope),
+    loadBudgetHistories(scope, rangeOf, budgetIds),
+  ]);
+  const timeline = { today, transactions };
+  const plans = histories.map(({ budget, periods }) => {
     const { start, end } = rangeOf(budget);
     const ranges = lookBackRanges(budget, timeline).filter(
       (range) => range.end >= start && range.start <= end,
@@ -64,12 +69,11 @@ export async function loadWithLookBack(
     const saves = ranges.length > 0 && periodToEdit(budget, budget.start).rollover;
     return { budget, periods, categoryId: budget.categoryId, ranges, saves };
   });
-  const spending = await readSpending(scope, plans);
-  const commitments = await loadCommitments(
-    scope,
-    today,
-    plans.filter(({ saves }) => saves).map(({ categoryId }) => categoryId),
-  );
+  const saving = plans.filter(({ saves }) => saves).map(({ categoryId }) => categoryId);
+  const [spending, commitments] = await Promise.all([
+    readSpending(scope, plans),
+    loadCommitments(scope, today, saving),
+  ]);
   return plans.map(({ budget, periods, categoryId, ranges, saves }, place) => {
     const cycle = budget.cycles[0].value;
     const bills = saves ? billsAmong(commitmentsOf(commitments, categoryId), cycle) : [];

@@ -3,6 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { logAs } from '../feedback/errorLog';
 import { migrate, storedVersion } from './migrations';
 import { indexNextBatch } from './searchIndex';
+import { mergeNextMonths } from './storedSums';
 
 /** The little that is asked of SQLite, so that expo-sqlite and better-sqlite3 run the same queries. */
 export interface SqlDriver {
@@ -19,7 +20,7 @@ export interface Connection {
   until(signal: AbortSignal): Db;
   /** Inside, use only the `Db` that is passed: the outer one waits for the transaction to end. */
   transaction<T>(work: (tx: Db) => Promise<T>): Promise<T>;
-  /** Indexes new rows for search, and empties the log. It also runs by itself, shortly after the last write. */
+  /** Indexes new rows for search, merges the stored sums, and empties the log. It also runs by itself, shortly after the last write. */
   tidy(): Promise<void>;
 }
 
@@ -83,7 +84,8 @@ export async function connect(driver: SqlDriver): Promise<Connection> {
   async function tidy(): Promise<void> {
     const writesBefore = writes;
     // Each batch is a turn of its own, so that reads get in between. A write ends the tidying until the next rest.
-    while (await alone(() => atomically(indexNextBatch))) if (writes !== writesBefore) return;
+    for (const chore of [indexNextBatch, mergeNextMonths])
+      while (await alone(() => atomically(chore))) if (writes !== writesBefore) return;
     // SQLite would read all of the log at the next start.
     await alone(() => driver.script('pragma wal_checkpoint(truncate)'));
   }

@@ -1,4 +1,4 @@
-// The triggers that keep the stored totals. They only add up what `sharesOf` worked out when a row was saved.
+// The triggers that kept the totals up to 0.2.0. The first two migration steps still need them.
 
 /** Adds a counted transaction to its day's and its month's total, or takes it away. */
 export const countTransaction = (row: 'new' | 'old', sign: '+' | '-'): string => {

@@ -5,8 +5,10 @@ export function amongJson(column: SQLWrapper, values: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
-/** A table with each row as its `value`. Held as JSONB, or SQLite would parse a row again for each column read. */
+/**
+ * A table with each row as its `value`. It is JSONB, or SQLite would parse a row again for each column read.
+ * The offset keeps SQLite from folding this query into the outer one, which would do the same.
+ */
 export function jsonRows(rows: readonly object[]): SQL {
-  return sql`(with given as materialized (select jsonb(value) as value from json_each(${JSON.stringify(rows)}))
-    select value from given)`;
+  return sql`(select jsonb(value) as value from json_each(${JSON.stringify(rows)}) limit -1 offset 0)`;
 }

@@ -1,8 +1,12 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from './connection';
+import { withDefaults, withoutDefaults } from './defaults';
 import { jsonRows } from './jsonLists';
 import { SEARCH_TABLES } from './searchIndex';
-import { merchantTotals, transactions, records, shadows, totals } from './tables';
+import { transactions, records, shadows } from './tables';
+
+/** What is worked out from the transactions. */
+const DERIVED_TABLES = ['sums', ...SEARCH_TABLES];
 
 type KeyedTable = typeof records | typeof shadows;
 
@@ -17,16 +21,27 @@ export interface KeyedRow<Kind = string, Body = unknown> extends RowAddress<Kind
   body: Body;
 }
 
+type PackedRow = [address: [kind: string, id: string, ledgerId: string], body: unknown];
+
 export async function readKeyed<T extends KeyedRow>(db: Db, table: KeyedTable): Promise<T[]> {
-  const [text] = await db.get<[string]>(sql`select json_group_array(
-    json_object('kind', kind, 'id', id, 'ledgerId', ledger_id, 'body', json(body))) from ${table}`);
-  return JSON.parse(text) as T[];
+  const [text] = await db.get<[string]>(sql`select '[' || coalesce(group_concat(
+    concat('[', json_array(kind, id, ledger_id), ',', coalesce(body, 'null'), ']')), '') || ']' from ${table}`);
+  return (JSON.parse(text) as PackedRow[]).map(
+    ({ 0: { 0: kind, 1: id, 2: ledgerId }, 1: body }) => ({ kind, id, ledgerId, body: withDefaults(kind, body) }) as T,
+  );
 }
 
 export async function saveKeyed(db: Db, table: KeyedTable, rows: readonly KeyedRow[]): Promise<void> {
   if (rows.length === 0) return;
+  const values = rows.map(({ kind, id, ledgerId, body }) => [
+    kind,
+    id,
+    ledgerId,
+    // A large action shadows thousands of transactions, and most of their fields are empty.
+    kind === 'transaction' && body ? withoutDefaults(kind, body) : body,
+  ]);
   await db.run(sql`insert or replace into ${table}
-    select value ->> 'kind', value ->> 'id', value ->> 'ledgerId', value ->> 'body' from ${jsonRows(rows)}`);
+    select value ->> 0, value ->> 1, value ->> 2, nullif(value -> 3, 'null') from ${jsonRows(values)}`);
 }
 
 export async function removeKeyed(db: Db, table: KeyedTable, rows: readonly RowAddress[]): Promise<void> {
@@ -38,17 +53,17 @@ export async function removeKeyed(db: Db, table: KeyedTable, rows: readonly RowA
 }
 
 export async function clearLedger(db: Db, ledgerId: string): Promise<void> {
-  for (const table of [transactions, totals, merchantTotals, records, shadows])
+  for (const table of [transactions, records, shadows])
     await db.delete(table).where(eq(table.ledgerId, ledgerId));
-  for (const table of SEARCH_TABLES)
+  for (const table of DERIVED_TABLES)
     await db.run(sql`delete from ${sql.raw(table)} where ledger_id = ${ledgerId}`);
 }
 
 /** Leaves nothing readable behind, in the file's free pages or in its log. */
 export async function eraseEverything(db: Db): Promise<void> {
   // The records go first: they name the user, so a copy that is half erased is never taken for theirs.
-  for (const table of [records, shadows, transactions, totals, merchantTotals]) await db.delete(table);
-  for (const table of SEARCH_TABLES) await db.run(sql`delete from ${sql.raw(table)}`);
+  for (const table of [records, shadows, transactions]) await db.delete(table);
+  for (const table of DERIVED_TABLES) await db.run(sql`delete from ${sql.raw(table)}`);
   await db.run(sql`vacuum`);
   await db.run(sql`pragma wal_checkpoint(truncate)`);
 }

@@ -12,17 +12,15 @@ import { sql } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
 import { requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
 import { SPLIT, transactions } from './tables';
-import { countedSpan, totalsByRange } from './totalsQueries';
+import { countedSpan, firstCountedDays, totalsByRange } from './totalsQueries';
 
 /** Past this, the whole of a ledger is told by months. */
 const MOST_DAYS_TOLD = 62;
 
 /** The days with transactions, oldest first. Undefined when there are too many to tell one by one. */
-async function activeDays({ db, ledgerId }: LedgerScope): Promise<DateRange[] | undefined> {
-  const days = await db.values<[CalendarDate]>(sql`
-    select distinct period from totals where ledger_id = ${ledgerId} and grain = 'day' and count > 0
-    order by period limit ${MOST_DAYS_TOLD + 1}`);
-  return days.length > MOST_DAYS_TOLD ? undefined : days.map(([day]) => ({ start: day, end: day }));
+async function activeDays(scope: LedgerScope): Promise<DateRange[] | undefined> {
+  const days = await firstCountedDays(scope, MOST_DAYS_TOLD + 1);
+  return days.length > MOST_DAYS_TOLD ? undefined : days.map((day) => ({ start: day, end: day }));
 }
 
 /** The days of a trip on which money was spent, or the months of a long project, oldest first. */

@@ -14,12 +14,17 @@ import {
 
 /** This month and those that have transactions to list, newest first. */
 export async function listedMonths({ db, ledgerId }: LedgerScope, today: CalendarDate): Promise<DateRange[]> {
-  const starts = await db.values<[CalendarDate]>(sql`
-    select period from totals where ledger_id = ${ledgerId} and grain = 'month' and count > 0
-    union select substr(date, 1, 8) || '01' from transactions indexed by transactions_uncounted
-      where ledger_id = ${ledgerId} and standing <> 'posted' and standing in ('pending', 'transfer')
-    union select ${monthOf(today).start} order by 1 desc`);
-  return starts.map(([start]) => monthOf(start));
+  // Each step looks at one transaction: the last before the month that was found before.
+  const [text] = await db.get<[string]>(sql`
+    with recursive months (start) as (
+      select '9999' union all
+      select (select substr(date, 1, 8) || '01' from transactions indexed by transactions_by_date
+        where ledger_id = ${ledgerId} and date < start and +standing in ('posted', 'pending', 'transfer')
+        order by date desc limit 1)
+      from months where start is not null)
+    select json_group_array(start) from months where start < '9999'`);
+  const starts = new Set([...(JSON.parse(text) as CalendarDate[]), monthOf(today).start]);
+  return [...starts].sort().reverse().map(monthOf);
 }
 
 /** The latest transactions up to today. Those dated ahead appear only in a ledger that has no others. */
@@ -55,6 +60,6 @@ export async function firstMatches(
 ): Promise<Matches> {
   const transactions = await findTransactions(scope, filter, { limit });
   if (transactions.length === 0) return { transactions, count: 0, netMinor: 0 };
-  const { netMinor } = await sumMatching(scope, filter);
-  return { transactions, count: await countMatching(scope, filter), netMinor };
+  const [{ netMinor }, count] = await Promise.all([sumMatching(scope, filter), countMatching(scope, filter)]);
+  return { transactions, count, netMinor };
 }

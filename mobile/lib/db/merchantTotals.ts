@@ -1,11 +1,10 @@
 import type { DateRange } from '@cashflow/core/calendar/dates';
 import { piecesOf, type Piece } from '@cashflow/core/calendar/pieces';
-import type { Direction } from '@cashflow/core/model/rows';
-import { lineOf } from '@cashflow/core/transactions/counting';
+import { lineOf, type Line } from '@cashflow/core/transactions/counting';
 import type { Subject, Tally } from '@cashflow/core/trends/points';
-import { sql, type SQL } from 'drizzle-orm';
-import { amongJson } from './jsonLists';
-import { liveCategory, requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
+import { sql } from 'drizzle-orm';
+import { liveCategory, liveCategoryId, requireAllSince, type LedgerScope } from './scope';
+import { addEntry, forEachEntry, readMerchantSums, type Entries } from './storedSums';
 import { matchingLines } from './transactionFilter';
 
 /** What one merchant was paid under one category, or what it refunded. A pair can have several. */
@@ -25,45 +24,61 @@ export interface MerchantFace {
 /** With the category in which it has the most. */
 export type MerchantTally = MerchantFace & Tally & { categoryId: string | null };
 
-type StoredLine = [
-  categoryId: string,
-  merchantKey: string | null,
-  went: Direction,
-  amountMinor: number,
-  count: number,
-];
+type DayLine = [categoryId: string, merchantKey: string | null, isRefund: 0 | 1, amountMinor: number, count: number];
 
-function storedLines(scope: LedgerScope, [grain, from, to]: Piece, subject: Subject): SQL {
-  const { type, categoryId } = subject;
-  if (grain === 'day') {
-    const back = type === 'expense' ? 'income' : 'expense';
-    return sql`select category_id, merchant_key, iif(amount_minor > 0, ${type}, ${back}) went,
-        sum(abs(amount_minor)) amount, count(*) uses
-      ${matchingLines(scope, { ...subject, from, to })} group by 1, 2, 3`;
-  }
-  const inCategory =
-    categoryId !== undefined && amongJson(sql`+category_id`, storedCategoryIds(scope, [categoryId]));
-  return sql`select category_id, merchant_key, type went, sum(amount_minor) amount, sum(count) uses from merchant_totals
-    where ledger_id = ${scope.ledgerId} and period between ${from} and ${to} and count > 0 and ${inCategory || sql`true`}
-    group by 1, 2, 3`;
+async function linesOfDays(scope: LedgerScope, pieces: Piece[], subject: Subject): Promise<MerchantLine[]> {
+  if (pieces.length === 0) return [];
+  const sums = pieces.map(
+    ([, from, to]) => sql`select json_array(category_id, merchant_key, amount_minor < 0, sum(amount_minor), count(*)) line
+      ${matchingLines(scope, { ...subject, from, to })} group by category_id, merchant_key, amount_minor < 0`,
+  );
+  const [text] = await scope.db.get<[string]>(
+    sql`select '[' || coalesce(group_concat(line), '') || ']' from (${sql.join(sums, sql` union all `)})`,
+  );
+  return (JSON.parse(text) as DayLine[]).map(({ 0: storedId, 1: key, 3: amountMinor, 4: count }) => ({
+    merchantKey: key ? scope.book.merchants.mainKey(key) : null,
+    categoryId: liveCategoryId(scope, storedId),
+    amountMinor,
+    count,
+  }));
 }
 
-/** Whole months come from stored totals, so only the days at either end of the range read transactions. */
+async function linesOfMonths(scope: LedgerScope, piece: Piece | undefined, subject: Subject): Promise<MerchantLine[]> {
+  if (!piece) return [];
+  const byUnit = new Map<string, { unit: Line; entries: Entries }>();
+  for (const stored of await readMerchantSums(scope.db, scope.ledgerId, { start: piece[1], end: piece[2] })) {
+    const unit = lineOf(stored[1], 1, liveCategory(scope, stored[0]));
+    if (unit.type !== subject.type || (subject.categoryId !== undefined && unit.categoryId !== subject.categoryId))
+      continue;
+    const key = stored[0] + stored[1];
+    const entries = byUnit.get(key)?.entries ?? new Map();
+    byUnit.set(key, { unit, entries });
+    forEachEntry(stored, (merchant, amountMinor, count) => addEntry(entries, merchant, amountMinor, count, 0));
+  }
+  const lines: MerchantLine[] = [];
+  for (const [, { unit, entries }] of [...byUnit].sort(([a], [b]) => (a < b ? -1 : 1))) {
+    entries.forEach(({ amountMinor, count }, key) => {
+      if (count === 0) return;
+      const merchantKey = key ? scope.book.merchants.mainKey(key as string) : null;
+      lines.push({ merchantKey, categoryId: unit.categoryId, amountMinor: unit.amountMinor * amountMinor, count });
+    });
+  }
+  return lines;
+}
+
+/** Whole months come from stored sums, so only the days at either end of the range read transactions. */
 export async function merchantLinesIn(
   scope: LedgerScope,
   range: DateRange,
   subject: Subject,
 ): Promise<MerchantLine[]> {
   requireAllSince(scope, range.start);
-  const pieces = piecesOf(range).map((piece) => storedLines(scope, piece, subject));
-  const [text] = await scope.db.get<[string]>(sql`
-    select json_group_array(json_array(category_id, merchant_key, went, amount, uses))
-    from (${sql.join(pieces, sql` union all `)})`);
-  return (JSON.parse(text) as StoredLine[]).flatMap(([storedId, key, went, sum, count]) => {
-    const { categoryId, type, amountMinor } = lineOf(went, sum, liveCategory(scope, storedId));
-    const merchantKey = key ? scope.book.merchants.mainKey(key) : null;
-    return type === subject.type ? { merchantKey, categoryId, amountMinor, count } : [];
-  });
+  const pieces = piecesOf(range);
+  const [ofMonths, ofDays] = await Promise.all([
+    linesOfMonths(scope, pieces.find(([grain]) => grain === 'month'), subject),
+    linesOfDays(scope, pieces.filter(([grain]) => grain === 'day'), subject),
+  ]);
+  return ofMonths.concat(ofDays);
 }
 
 /** In the order of the keys. */
@@ -94,12 +109,17 @@ export async function topMerchants(
   subject: Subject,
   limit: number,
 ): Promise<MerchantTally[]> {
-  const lines = (await merchantLinesIn(scope, range, subject)).sort((a, b) => b.amountMinor - a.amountMinor);
   const sums = new Map<string, Omit<MerchantLine, 'merchantKey'>>();
-  for (const { merchantKey, categoryId, amountMinor, count } of lines) {
+  const largest = new Map<string, number>();
+  for (const { merchantKey, categoryId, amountMinor, count } of await merchantLinesIn(scope, range, subject)) {
     if (merchantKey === null) continue;
-    const sum = sums.get(merchantKey) ?? { categoryId, amountMinor: 0, count: 0 };
-    sums.set(merchantKey, { ...sum, amountMinor: sum.amountMinor + amountMinor, count: sum.count + count });
+    let sum = sums.get(merchantKey);
+    if (!sum) sums.set(merchantKey, (sum = { categoryId, amountMinor: 0, count: 0 }));
+    sum.amountMinor += amountMinor;
+    sum.count += count;
+    if (amountMinor <= (largest.get(merchantKey) ?? -Infinity)) continue;
+    largest.set(merchantKey, amountMinor);
+    sum.categoryId = categoryId;
   }
   const top = [...sums]
     .sort(([a, x], [b, y]) => y.amountMinor - x.amountMinor || (a < b ? -1 : 1))

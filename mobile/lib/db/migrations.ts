@@ -29,10 +29,35 @@ const SHARE_OUT_SPLITS = `
       where amount > 0 group by category))
   where instr(rest, '"parts":[{');`;
 
+/** Repacks the totals that triggers kept. `storedSums.ts` describes the result. */
+const PACK_SUMS = `
+  create table sums (
+    ledger_id text not null, month text not null, by_month text not null, by_day text not null, by_merchant text not null
+  );
+  with entries as (
+    select ledger_id, period, category_id, type, grain,
+      json_array(iif(grain = 'day', cast(substr(period, 9) as integer), 0), amount_minor, count, repeats) as entry
+    from totals where count > 0
+    union all
+    select ledger_id, period, category_id, type, 'merchant', json_array(merchant_key, amount_minor, count, 0)
+    from merchant_totals where count > 0
+  ), lines as (
+    select ledger_id, substr(period, 1, 8) || '01' as month, grain,
+      '[' || json_quote(category_id) || ',' || json_quote(type) || ','
+        || group_concat(substr(entry, 2, length(entry) - 2)) || ']' as line
+    from entries group by 1, 2, 3, category_id, type
+  )
+  insert into sums select ledger_id, month,
+    '[' || coalesce(group_concat(line) filter (where grain = 'month'), '') || ']',
+    '[' || coalesce(group_concat(line) filter (where grain = 'day'), '') || ']',
+    '[' || coalesce(group_concat(line) filter (where grain = 'merchant'), '') || ']'
+  from lines group by 1, 2;
+  create index sums_by_month on sums (ledger_id, month);
+  drop table totals; drop table merchant_totals;`;
+
 /**
  * Append only: a device runs the steps that it has not run yet.
  * The indexes hold what sums and searches read, so that those never fetch whole rows.
- * An upsert rewrites every index, so `keep_unindexed` first takes the changes that touch none, such as new stamps.
  */
 export const STEPS = [
   `create table records (
@@ -98,6 +123,12 @@ export const STEPS = [
    create index transactions_between_ledgers on transactions (ledger_id, date) where ${IS_BETWEEN_LEDGERS};
    create index transactions_with_rate on transactions (ledger_id) where ${HAS_RATE};
    create index transactions_uncounted on transactions (ledger_id, standing, date) where standing <> 'posted';`,
+
+  `drop trigger keep_unindexed;
+   drop trigger count_added; drop trigger count_edited; drop trigger uncount_edited; drop trigger uncount_removed;
+   drop trigger count_added_split; drop trigger count_edited_split;
+   drop trigger uncount_edited_split; drop trigger uncount_removed_split;
+   ${PACK_SUMS}`,
 ];
 
 export const NEWER_DATA_MESSAGE =

@@ -1,6 +1,5 @@
 import {
   earlierOf,
-  monthStart,
   plusDays,
   type CalendarDate,
   type DateRange,
@@ -12,10 +11,11 @@ import {
   type RegularPayment,
 } from '@cashflow/core/merchants/regularPayments';
 import type { Purpose } from '@cashflow/core/purposes/purposes';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
 import { merchantOf, type KnownMerchant } from './merchantQueries';
 import { requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
+import { forEachEntry, readMerchantSums } from './storedSums';
 import { transactions } from './tables';
 import { countedSpan } from './totalsQueries';
 import { readTransactionsAt } from './transactionRows';
@@ -37,18 +37,32 @@ const HABITS = new Set<Purpose | null>(['cash', 'lodging', 'flights', 'travel'])
 
 type StoredPayment = Payment & { rowid: number };
 
-function candidateKeys(
+async function candidateKeys(
   scope: LedgerScope,
-  { start, end }: DateRange,
+  range: DateRange,
   { merchantKey, categoryIds }: Narrowing,
-): SQL {
-  const ofMerchant = merchantKey && amongJson(sql`merchant_key`, scope.book.merchants.keysOf(merchantKey));
-  const inCategory = categoryIds && amongJson(sql`category_id`, storedCategoryIds(scope, categoryIds));
-  return sql`select merchant_key from merchant_totals
-    where ledger_id = ${scope.ledgerId} and period between ${monthStart(start)} and ${end}
-      and type = 'expense' and count > 0 and merchant_key <> '' and ${ofMerchant || sql`true`}
-    group by merchant_key having sum(count) <= ${MOST_PAYMENTS} and max(${inCategory ?? sql`true`})`;
+): Promise<string[]> {
+  const ownKeys = merchantKey ? scope.book.merchants.keysOf(merchantKey) : undefined;
+  const storedIds = categoryIds && new Set(storedCategoryIds(scope, categoryIds));
+  const tallies = new Map<string, { payments: number; inCategories: number }>();
+  for (const line of await readMerchantSums(scope.db, scope.ledgerId, range)) {
+    if (line[1] !== 'expense') continue;
+    const isInCategories = storedIds?.has(line[0]) ?? true;
+    forEachEntry(line, (key, _amountMinor, count) => {
+      let tally = tallies.get(key as string);
+      if (!tally) tallies.set(key as string, (tally = { payments: 0, inCategories: 0 }));
+      tally.payments += count;
+      if (isInCategories) tally.inCategories += count;
+    });
+  }
+  return [...tallies].flatMap(([key, { payments, inCategories }]) =>
+    key && inCategories > 0 && payments <= MOST_PAYMENTS && (ownKeys?.includes(key) ?? true) ? key : [],
+  );
 }
+
+type PackedPayments = [merchantKey: string, dates: string, amounts: number[], rowids: number[]];
+
+const DATE_LENGTH = 10;
 
 /** Each merchant's counted payments, oldest first. */
 async function paymentsByMerchant(
@@ -56,25 +70,27 @@ async function paymentsByMerchant(
   range: DateRange,
   narrowing: Narrowing,
 ): Promise<StoredPayment[][]> {
-  const [text] = await scope.db.get<[string]>(sql`
-    select json_group_array(json_array(merchant_key, date, amount_minor, rowid))
+  const keys = await candidateKeys(scope, range, narrowing);
+  if (keys.length === 0) return [];
+  const [text] = await scope.db.get<[string]>(sql`select '[' || coalesce(group_concat(payments), '') || ']' from (
+    select concat('[', json_quote(merchant_key), ',"', group_concat(date, ''),
+      '",[', group_concat(amount_minor), '],[', group_concat(rowid), ']]') payments
     from transactions indexed by transactions_by_merchant
-    where merchant_key is not null and ${transactions.merchantKey} in (${candidateKeys(scope, range, narrowing)})
+    where merchant_key is not null and ${amongJson(transactions.merchantKey, keys)}
       and date between ${range.start} and ${range.end}
-      and ledger_id = ${scope.ledgerId} and standing = 'posted' and type = 'expense'`);
+      and ledger_id = ${scope.ledgerId} and standing = 'posted' and type = 'expense'
+    group by merchant_key)`);
   const byMerchant = new Map<string, StoredPayment[]>();
-  for (const [storedKey, date, amountMinor, rowid] of JSON.parse(text) as [
-    string,
-    string,
-    number,
-    number,
-  ][]) {
+  for (const [storedKey, dates, amounts, rowids] of JSON.parse(text) as PackedPayments[]) {
     const key = scope.book.merchants.mainKey(storedKey);
-    const payments = byMerchant.get(key) ?? [];
-    payments.push({ date, amountMinor, rowid });
-    byMerchant.set(key, payments);
+    const payments = amounts.map((amountMinor, place) => ({
+      date: dates.slice(place * DATE_LENGTH, (place + 1) * DATE_LENGTH),
+      amountMinor,
+      rowid: rowids[place] as number,
+    }));
+    byMerchant.set(key, byMerchant.get(key)?.concat(payments) ?? payments);
   }
-  const byDate = (a: Payment, b: Payment): number => Number(a.date > b.date) - Number(a.date < b.date);
+  const byDate = (a: Payment, b: Payment): number => (a.date < b.date ? -1 : Number(a.date > b.date));
   return [...byMerchant.values()].map((payments) => payments.sort(byDate));
 }
 
@@ -86,10 +102,13 @@ export async function loadRegularPayments(
 ): Promise<MerchantPayment[]> {
   const start = plusDays(today, -LOOK_BACK_DAYS);
   requireAllSince(scope, start);
-  const latest = earlierOf(today, (await countedSpan(scope))?.end ?? today);
-  const found = (await paymentsByMerchant(scope, { start, end: today }, narrowing)).flatMap((payments) =>
-    noticeRegularPayments(payments, { today, latest }),
-  );
+  const [span, byMerchant] = await Promise.all([
+    countedSpan(scope),
+    paymentsByMerchant(scope, { start, end: today }, narrowing),
+  ]);
+  const latest = earlierOf(today, span?.end ?? today);
+  const found = byMerchant.flatMap((payments) => noticeRegularPayments(payments, { today, latest }));
+  if (found.length === 0) return [];
   const newestOf = ({ payments }: RegularPayment): number => (payments.at(-1) as StoredPayment).rowid;
   const newest = await readTransactionsAt(scope.db, found.map(newestOf));
   return found

@@ -1,25 +1,41 @@
 import type { SpendingQuery } from '@cashflow/core/budgets/history';
-import { tallyOf } from '@cashflow/core/trends/points';
+import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
 import type { LedgerScope } from './scope';
-import { totalsForEach } from './trendQueries';
+import { totalsByRange } from './totalsQueries';
 
 /** The device's `SpendingReader`. Budgets that share a cycle share one reading of each period. */
 export async function readSpending(
   scope: LedgerScope,
   queries: readonly SpendingQuery[],
 ): Promise<number[][]> {
-  const asked = queries.filter(({ ranges }) => ranges.length > 0);
-  if (asked.length === 0) return queries.map(() => []);
-  const categoryIds = asked.map(({ categoryId }) => categoryId);
-  const totals = await totalsForEach(
-    scope,
-    Object.fromEntries(queries.map(({ ranges }, place) => [place, [...ranges]])),
-    { type: 'expense', categoryIds: categoryIds.includes(null) ? undefined : categoryIds },
+  const distinct: DateRange[] = [];
+  const placesByStart = new Map<CalendarDate, number[]>();
+  function placeOf(range: DateRange): number {
+    const sharingStart = placesByStart.get(range.start) ?? [];
+    const known = sharingStart.find((place) => distinct[place]?.end === range.end);
+    if (known !== undefined) return known;
+    placesByStart.set(range.start, [...sharingStart, distinct.length]);
+    return distinct.push(range) - 1;
+  }
+  const places = queries.map(({ ranges }) => ranges.map(placeOf));
+  const asked = queries.filter(({ ranges }) => ranges.length > 0).map(({ categoryId }) => categoryId);
+  const totals = await totalsByRange(scope, distinct, {
+    type: 'expense',
+    categoryIds: asked.includes(null) ? undefined : asked,
+  });
+
+  // A query's null is all spending, and a total's is Uncategorised.
+  const spent = new Map(asked.map((categoryId) => [categoryId, distinct.map(() => 0)]));
+  const allSpending = spent.get(null);
+  totals.forEach((inRange, place) =>
+    inRange.forEach(({ categoryId, amountMinor }) => {
+      const own = categoryId && spent.get(categoryId);
+      if (own) own[place] = amountMinor;
+      if (allSpending) (allSpending[place] as number) += amountMinor;
+    }),
   );
-  return queries.map(({ categoryId }, place) =>
-    (totals[place] ?? []).map(
-      (bucket) =>
-        tallyOf(bucket.totals, { type: 'expense', categoryId: categoryId ?? undefined }).amountMinor,
-    ),
-  );
+  return queries.map(({ categoryId }, query) => {
+    const own = spent.get(categoryId);
+    return (places[query] as number[]).map((place) => own?.[place] ?? 0);
+  });
 }

@@ -2,7 +2,7 @@ import type { TransactionStatus } from '@cashflow/core/transactions/status';
 import type { Direction } from '@cashflow/core/model/rows';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-// For queries. migrations.ts creates these, with the indexes and the triggers that keep `totals`.
+// For queries. migrations.ts creates these, with their indexes and the tables of sums and of search.
 
 /** A transaction's status, with transfers and tombstones told apart. Only `posted` counts. */
 export type Standing = TransactionStatus | 'transfer' | 'deleted';
@@ -34,32 +34,6 @@ export const transactions = sqliteTable('transactions', {
   rest: text('rest').notNull(),
   /** For a split, `sharesOf` as a JSON object from category to amount. */
   shares: text('shares'),
-});
-
-/**
- * The shares of counted transactions, summed by day, and by month under the month's first day.
- * `type` is the way the money went. Reading applies the category's kind, which may reach the device later.
- */
-export const totals = sqliteTable('totals', {
-  ledgerId: text('ledger_id').notNull(),
-  grain: text('grain').$type<'day' | 'month'>().notNull(),
-  period: text('period').notNull(),
-  categoryId: text('category_id').notNull(),
-  type: text('type').$type<Direction>().notNull(),
-  amountMinor: integer('amount_minor').notNull(),
-  count: integer('count').notNull(),
-  repeats: integer('repeats').notNull(),
-});
-
-/** Counted transactions summed by month and merchant. Those without a merchant have an empty key. */
-export const merchantTotals = sqliteTable('merchant_totals', {
-  ledgerId: text('ledger_id').notNull(),
-  period: text('period').notNull(),
-  categoryId: text('category_id').notNull(),
-  merchantKey: text('merchant_key').notNull(),
-  type: text('type').$type<Direction>().notNull(),
-  amountMinor: integer('amount_minor').notNull(),
-  count: integer('count').notNull(),
 });
 
 const keyedJson = {

@@ -1,13 +1,18 @@
-import { earlierOf, LATEST_DATE, type DateRange } from '@cashflow/core/calendar/dates';
-import { piecesOf } from '@cashflow/core/calendar/pieces';
-import { lineOf } from '@cashflow/core/transactions/counting';
+import {
+  dayOfMonth,
+  earlierOf,
+  LATEST_DATE,
+  monthEnd,
+  type CalendarDate,
+  type DateRange,
+} from '@cashflow/core/calendar/dates';
+import { piecesOf, type Piece } from '@cashflow/core/calendar/pieces';
+import { lineOf, type Line } from '@cashflow/core/transactions/counting';
 import type { CategoryTotal } from '@cashflow/core/transactions/totals';
 import type { Direction } from '@cashflow/core/model/rows';
 import { sql } from 'drizzle-orm';
-import { amongJson } from './jsonLists';
-import { lineType } from './lineSql';
-import { liveCategory, requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
-import { totals } from './tables';
+import { liveCategory, requireAllSince, type LedgerScope } from './scope';
+import { forEachEntry, readSums, type StoredMonth, type SumLine } from './storedSums';
 
 export interface TotalsFilter {
   type?: Direction;
@@ -15,16 +20,52 @@ export interface TotalsFilter {
   categoryIds?: readonly (string | null)[];
 }
 
-type StoredTotal = [
-  place: number,
-  categoryId: string,
-  type: Direction,
-  amountMinor: number,
-  count: number,
-  repeats: number,
-];
+/** One category's total in each range. */
+type Series = (CategoryTotal | undefined)[];
 
-/** For each range, its lines summed by category. The cost follows the ranges, not the number of transactions. */
+/** Where stored lines count. `unit` is the line that 1 of their money makes. */
+interface Target {
+  unit: Line;
+  series: Series;
+}
+
+/** Finds each stored category's target once. It is null for those that the filter leaves out. */
+function targetsIn(
+  scope: LedgerScope,
+  { type, categoryIds }: TotalsFilter,
+  allSeries: Map<string, Series>,
+): (line: SumLine) => Target | null {
+  const known = { expense: new Map<string, Target | null>(), income: new Map<string, Target | null>() };
+  function find(storedId: string, went: Direction): Target | null {
+    const unit = lineOf(went, 1, liveCategory(scope, storedId));
+    if ((type && unit.type !== type) || categoryIds?.includes(unit.categoryId) === false) return null;
+    const key = `${unit.categoryId ?? ''} ${unit.type}`;
+    const series = allSeries.get(key) ?? [];
+    allSeries.set(key, series);
+    return { unit, series };
+  }
+  return ({ 0: storedId, 1: went }) => {
+    let target = known[went].get(storedId);
+    if (target === undefined) known[went].set(storedId, (target = find(storedId, went)));
+    return target;
+  };
+}
+
+/** By the key of each of a stored month's entries, the places of the ranges that hold it. */
+function placesByKey({ grain, month }: StoredMonth, pieces: readonly Piece[], places: number[]): number[][] {
+  const byKey: number[][] = [];
+  const last = grain === 'month' ? month : monthEnd(month);
+  for (let at = 0; at < pieces.length; at++) {
+    const piece = pieces[at] as Piece;
+    if (piece[2] < month || piece[1] > last || piece[0] !== grain) continue;
+    const from = grain === 'month' ? 0 : piece[1] < month ? 1 : dayOfMonth(piece[1]);
+    const to = grain === 'month' ? 0 : dayOfMonth(earlierOf(piece[2], last));
+    for (let key = from; key <= to; key++) (byKey[key] ??= []).push(places[at] as number);
+  }
+  return byKey;
+}
+
+/** For each range, its lines summed by category. The cost follows the months, not the number of transactions. */
 export async function totalsByRange(
   scope: LedgerScope,
   ranges: readonly DateRange[],
@@ -34,45 +75,43 @@ export async function totalsByRange(
     scope,
     ranges.reduce((first, { start }) => earlierOf(first, start), LATEST_DATE),
   );
-  const pieces = ranges.flatMap((range, place) => piecesOf(range).map((piece) => [place, ...piece]));
-  const countsAs = lineType(scope, sql`category_id`, sql`type`);
-  const [text] = await scope.db.get<[string]>(sql`
-    with pieces as materialized (select value ->> 0 place, value ->> 1 size, value ->> 2 first, value ->> 3 last
-      from json_each(${JSON.stringify(pieces)}))
-    select json_group_array(json_array(place, category_id, type, amount, transactions, repeats)) from (
-      select place, category_id, type, sum(amount_minor) amount, sum(count) transactions, sum(repeats) repeats
-      from pieces cross join totals
-        on ledger_id = ${scope.ledgerId} and grain = size and period between first and last
-      where count > 0
-        ${filter.categoryIds && sql`and ${amongJson(sql`+${totals.categoryId}`, storedCategoryIds(scope, filter.categoryIds))}`}
-      group by place, category_id, type ${filter.type && sql`having ${countsAs} = ${filter.type}`})`);
+  const piecesByRange = ranges.map(piecesOf);
+  const pieces = piecesByRange.flat();
+  const places = piecesByRange.flatMap((own, place) => own.map(() => place));
+  const allSeries = new Map<string, Series>();
+  const targetOf = targetsIn(scope, filter, allSeries);
+
+  let target: Target | null;
+  let placesOf: number[][];
+  function add(key: number | string, amountMinor: number, count: number, repeats: number): void {
+    const { unit, series } = target as Target;
+    const holders = placesOf[key as number];
+    for (let at = 0; holders && at < holders.length; at++) {
+      const total = (series[holders[at] as number] ??= {
+        categoryId: unit.categoryId,
+        type: unit.type,
+        amountMinor: 0,
+        count: 0,
+      });
+      total.amountMinor += unit.amountMinor * amountMinor;
+      total.count += count;
+      if (repeats) total.repeats = (total.repeats ?? 0) + repeats;
+      if (total.repeats === 0) delete total.repeats;
+    }
+  }
+  for (const stored of await readSums(scope.db, scope.ledgerId, pieces)) {
+    placesOf = placesByKey(stored, pieces, places);
+    stored.lines.forEach((line) => {
+      target = targetOf(line);
+      if (target) forEachEntry(line, add);
+    });
+  }
 
   const result = ranges.map((): CategoryTotal[] => []);
-  const mayHaveTwin: [CategoryTotal[], CategoryTotal][] = [];
-  // By index, since taking thousands of rows apart through iterators costs as much as the query.
-  (JSON.parse(text) as StoredTotal[]).forEach(
-    ({ 0: place, 1: storedId, 2: went, 3: sum, 4: count, 5: repeats }) => {
-      const { categoryId, type, amountMinor } = lineOf(went, sum, liveCategory(scope, storedId));
-      const list = result[place] ?? [];
-      const total: CategoryTotal = { categoryId, type, amountMinor, count };
-      if (repeats > 0) total.repeats = repeats;
-      if (categoryId === (storedId || null) && type === went) list.push(total);
-      else mayHaveTwin.push([list, total]);
-    },
-  );
-  for (const [list, total] of mayHaveTwin) addTotal(list, total);
+  // Sorted, so that every device breaks a tie between categories in the same way.
+  for (const key of [...allSeries.keys()].sort())
+    allSeries.get(key)?.forEach((total, place) => total && total.count > 0 && result[place]?.push(total));
   return result;
-}
-
-function addTotal(list: CategoryTotal[], total: CategoryTotal): void {
-  const twin = list.find(({ categoryId, type }) => categoryId === total.categoryId && type === total.type);
-  if (!twin) {
-    list.push(total);
-    return;
-  }
-  twin.amountMinor += total.amountMinor;
-  twin.count += total.count;
-  if (total.repeats) twin.repeats = (twin.repeats ?? 0) + total.repeats;
 }
 
 export async function totalsIn(
@@ -83,11 +122,24 @@ export async function totalsIn(
   return (await totalsByRange(scope, [range], filter))[0] ?? [];
 }
 
+const COUNTED_DATES = sql.raw(
+  `select date from transactions indexed by transactions_by_date where standing = 'posted' and ledger_id =`,
+);
+
 /** From the first counted transaction that the device holds to the last; null when there is none. */
 export async function countedSpan({ db, ledgerId }: LedgerScope): Promise<DateRange | null> {
-  const days = sql`select period from totals where ledger_id = ${ledgerId} and grain = 'day' and count > 0`;
-  const [start, end] = await db.get<(string | null)[]>(
-    sql`select (${days} order by period limit 1), (${days} order by period desc limit 1)`,
-  );
+  const [start, end] = await db.get<(string | null)[]>(sql`select
+    (${COUNTED_DATES} ${ledgerId} order by date limit 1), (${COUNTED_DATES} ${ledgerId} order by date desc limit 1)`);
   return start && end ? { start, end } : null;
+}
+
+/** The first days that have counted transactions, oldest first. It looks at one transaction of each. */
+export async function firstCountedDays({ db, ledgerId }: LedgerScope, most: number): Promise<CalendarDate[]> {
+  const [text] = await db.get<[string]>(sql`
+    with recursive days (day, place) as (
+      select '', 0 union all
+      select (${COUNTED_DATES} ${ledgerId} and date > day order by date limit 1), place + 1
+      from days where day is not null and place < ${most})
+    select json_group_array(day) from days where day > ''`);
+  return JSON.parse(text) as CalendarDate[];
 }

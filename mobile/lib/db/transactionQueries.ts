@@ -38,9 +38,12 @@ export interface TransactionPage {
 }
 
 export function withLiveIds(scope: LedgerScope, transaction: Transaction): Transaction {
+  const categoryId = liveCategoryId(scope, transaction.categoryId);
+  if (categoryId === transaction.categoryId && transaction.parts.length + transaction.tagIds.length === 0)
+    return transaction;
   return {
     ...transaction,
-    categoryId: liveCategoryId(scope, transaction.categoryId),
+    categoryId,
     parts: transaction.parts.map((part) => ({ ...part, categoryId: liveCategoryId(scope, part.categoryId) })),
     tagIds: forwardIds(scope.book.tagsById, transaction.tagIds),
   };
@@ -58,10 +61,10 @@ function pageSelection(
     edge &&
     sql`and date ${beyond}= ${edge.date} and (date, created_at, id) ${beyond} (${edge.date}, ${edge.createdAt}, ${edge.id})`;
   const firstRows = sql`order by date ${order}, created_at ${order}, id ${order} limit ${limit}`;
-  const pages = matchingSets(scope, filter).map(
-    (set) => sql`select * from (select * ${set} ${pastEdge} ${firstRows})`,
-  );
-  return sql`${sql.join(pages, sql` union all `)} ${firstRows}`;
+  const pages = matchingSets(scope, filter).map((set) => sql`select * ${set} ${pastEdge} ${firstRows}`);
+  if (pages.length === 1) return pages[0] as SQL;
+  const both = pages.map((page) => sql`select * from (${page})`);
+  return sql`${sql.join(both, sql` union all `)} ${firstRows}`;
 }
 
 /** The matching transactions, newest first. */
@@ -160,7 +163,7 @@ export async function sumMatching(
   scope: LedgerScope,
   filter: TransactionFilter,
 ): Promise<Cashflow & { count: number }> {
-  const totals = await typeTotals(scope, filter);
+  const [totals, extraLines] = await Promise.all([typeTotals(scope, filter), countExtraLines(scope, filter)]);
   const lines = totals.reduce((count, total) => count + total.count, 0);
-  return { ...cashflowOf(totals), count: lines && lines - (await countExtraLines(scope, filter)) };
+  return { ...cashflowOf(totals), count: lines && lines - extraLines };
 }

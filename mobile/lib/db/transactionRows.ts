@@ -5,12 +5,10 @@ import type { Transaction } from '@cashflow/core/model/rows';
 import { toDecimalText } from '@cashflow/core/money/amounts';
 import { foldText } from '@cashflow/core/text/fold';
 import { sql, type SQL } from 'drizzle-orm';
-import isEqual from 'fast-deep-equal';
 import type { Db } from './connection';
-import { amongJson, jsonRows } from './jsonLists';
+import { withoutDefaults } from './defaults';
+import { amongJson } from './jsonLists';
 import { transactions, NO_CATEGORY, SPLIT, type Standing } from './tables';
-
-const DEFAULTS = defaultsOf('transaction');
 
 function standingOf(transaction: Transaction): Standing {
   if (transaction.deletedAt) return 'deleted';
@@ -38,107 +36,84 @@ function searchTextOf({
   return foldText([note, merchantName, bankText, paid].filter(Boolean).join(' '));
 }
 
-/** The values of one row, in the table's column order. */
-function toColumns(transaction: Transaction & { status?: string }): unknown[] {
-  const {
-    id,
-    ledgerId,
-    date,
-    createdAt,
-    type,
-    amountMinor,
-    categoryId,
-    tagIds,
-    accountId,
-    merchantKey,
-    status,
-    ...others
-  } = transaction;
-  const rest: Record<string, unknown> = {};
-  for (const [field, value] of Object.entries(others)) {
-    if (!isEqual(value, DEFAULTS[field])) rest[field] = value;
-  }
+/** A row of the table. `rest` is sent to SQLite as it is, and the other JSON columns as text. */
+export type StoredTransaction = Omit<typeof transactions.$inferSelect, 'rest'> & { rest: Record<string, unknown> };
+
+/** The fields that have a column of their own, and the status, which the server derives. */
+const NOT_IN_REST = new Set(
+  'id ledgerId date createdAt type amountMinor categoryId tagIds accountId merchantKey status'.split(' '),
+);
+
+export function toStored(transaction: Transaction): StoredTransaction {
+  const { createdAt, categoryId, tagIds } = transaction;
+  const rest = withoutDefaults('transaction', transaction, NOT_IN_REST);
+  if (rest.updatedAt === createdAt) rest.updatedAt = undefined;
   // A row that 0.1.0 queued or sent has no `parts`.
   const isSplit = Boolean(transaction.parts?.length);
   if (isSplit) rest.categoryId = categoryId;
-  return [
-    id,
-    ledgerId,
-    date,
+  return {
+    id: transaction.id,
+    ledgerId: transaction.ledgerId,
+    date: transaction.date,
     createdAt,
-    standingOf(transaction),
-    type,
-    amountMinor,
-    isSplit ? SPLIT : (categoryId ?? NO_CATEGORY),
-    tagIds,
-    accountId,
-    merchantKey,
-    searchTextOf(transaction),
+    standing: standingOf(transaction),
+    type: transaction.type,
+    amountMinor: transaction.amountMinor,
+    categoryId: isSplit ? SPLIT : (categoryId ?? NO_CATEGORY),
+    tagIds: tagIds.length > 0 ? JSON.stringify(tagIds) : '[]',
+    accountId: transaction.accountId,
+    merchantKey: transaction.merchantKey,
+    searchText: searchTextOf(transaction),
     rest,
-    isSplit ? storedShares(transaction) : null,
-  ];
-}
-
-const COLUMNS =
-  'id ledger_id date created_at standing type amount_minor category_id tag_ids account_id merchant_key search_text rest shares'.split(
-    ' ',
-  );
-const SELECT_COLUMNS = sql.raw(COLUMNS.map((_, place) => `value ->> ${place}`).join());
-const UPDATE_COLUMNS = sql.raw(
-  COLUMNS.slice(1)
-    .map((column) => `${column} = excluded.${column}`)
-    .join(),
-);
-
-// The server's answer to a write comes again with the next pull.
-const DIFFERS = sql.raw(COLUMNS.map((column) => `${column} is not excluded.${column}`).join(' or '));
-
-export async function saveTransactions(db: Db, rows: readonly Transaction[]): Promise<void> {
-  if (rows.length === 0) return;
-  // In date order the indexes' pages end up full. Newest first, as the server sends them, leaves them half empty.
-  const oldestFirst = [...rows].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
-  await db.run(sql`insert into transactions select ${SELECT_COLUMNS} from ${jsonRows(oldestFirst.map(toColumns))}
-    where true on conflict (id) do update set ${UPDATE_COLUMNS} where ${DIFFERS}`);
-}
-
-export async function removeTransactions(db: Db, ids: readonly string[]): Promise<void> {
-  if (ids.length > 0) await db.delete(transactions).where(amongJson(transactions.id, ids));
+    shares: isSplit ? JSON.stringify(storedShares(transaction)) : null,
+  };
 }
 
 type PackedTransaction = [
-  string,
-  string,
-  string,
-  string,
-  Transaction['type'],
-  number,
-  string,
-  string[],
-  string | null,
-  string | null,
-  Transaction,
+  columns: [
+    id: string,
+    ledgerId: string,
+    date: string,
+    createdAt: string,
+    type: Transaction['type'],
+    amountMinor: number,
+    categoryId: string,
+    accountId: string | null,
+    merchantKey: string | null,
+  ],
+  tagIds: string[],
+  rest: Partial<Transaction>,
 ];
 
 /** Whole transactions cross to JavaScript as one text, which is far cheaper than cells. */
-export const PACKED_TRANSACTIONS = sql`json_group_array(json_array(id, ledger_id, date, created_at, type,
-  amount_minor, category_id, json(tag_ids), account_id, merchant_key, json(rest)))`;
+export const PACKED_TRANSACTIONS = sql.raw(`'[' || coalesce(group_concat(concat('[',
+  json_array(id, ledger_id, date, created_at, type, amount_minor, category_id, account_id, merchant_key),
+  ',', tag_ids, ',', rest, ']')), '') || ']'`);
+
+// Copying an object that already has every field is several times quicker than adding the fields one by one.
+const BLANK = {
+  ...{ id: '', ledgerId: '', date: '', createdAt: '', updatedAt: '', type: '', amountMinor: 0, stamps: {} },
+  ...defaultsOf('transaction'),
+} as unknown as Transaction;
+
+function unpack({ 0: columns, 1: tagIds, 2: rest }: PackedTransaction): Transaction {
+  const transaction = Object.assign({ ...BLANK }, rest);
+  transaction.id = columns[0];
+  transaction.ledgerId = columns[1];
+  transaction.date = columns[2];
+  transaction.createdAt = columns[3];
+  transaction.updatedAt ||= columns[3];
+  transaction.type = columns[4];
+  transaction.amountMinor = columns[5];
+  if (columns[6] !== SPLIT) transaction.categoryId = columns[6] || null;
+  transaction.accountId = columns[7];
+  transaction.merchantKey = columns[8];
+  transaction.tagIds = tagIds;
+  return transaction;
+}
 
 export function unpackTransactions(text: string): Transaction[] {
-  return (JSON.parse(text) as PackedTransaction[]).map(
-    ([id, ledgerId, date, createdAt, type, amountMinor, categoryId, tagIds, accountId, merchantKey, rest]) =>
-      Object.assign({}, DEFAULTS, rest, {
-        id,
-        ledgerId,
-        date,
-        createdAt,
-        type,
-        amountMinor,
-        categoryId: categoryId === SPLIT ? rest.categoryId : categoryId || null,
-        tagIds,
-        accountId,
-        merchantKey,
-      }),
-  );
+  return (JSON.parse(text) as PackedTransaction[]).map(unpack);
 }
 
 /** Whole transactions for a selection from the table. */

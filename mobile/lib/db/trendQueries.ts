@@ -1,11 +1,11 @@
-import { EARLIEST_DATE, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
+import { EARLIEST_DATE, type DateRange } from '@cashflow/core/calendar/dates';
 import { knownFrom, OPENING_DAYS, type Bucket, type HistorySpan } from '@cashflow/core/trends/buckets';
 import type { WithTotals } from '@cashflow/core/trends/overview';
 import type { Tally } from '@cashflow/core/trends/points';
 import { forwardIds } from '@cashflow/core/model/forwarding';
 import { sql } from 'drizzle-orm';
 import { requireAllSince, type LedgerScope } from './scope';
-import { countedSpan, totalsByRange, type TotalsFilter } from './totalsQueries';
+import { countedSpan, firstCountedDays, totalsByRange, type TotalsFilter } from './totalsQueries';
 import { matchingLines, type TransactionFilter } from './transactionFilter';
 
 export interface TagTally extends Tally {
@@ -15,13 +15,8 @@ export interface TagTally extends Tally {
 /** Averages and blanks depend on where the ledger begins, so this waits for all of it. */
 export async function wholeSpan(scope: LedgerScope): Promise<HistorySpan | null> {
   requireAllSince(scope, EARLIEST_DATE);
-  const span = await countedSpan(scope);
-  if (!span) return null;
-  const nextDays = await scope.db.values<[CalendarDate]>(sql`
-    select distinct period from totals
-    where ledger_id = ${scope.ledgerId} and grain = 'day' and count > 0 and period > ${span.start}
-    order by period limit ${OPENING_DAYS - 1}`);
-  return { ...span, knownFrom: knownFrom([span.start, ...nextDays.flat()]) };
+  const [span, days] = await Promise.all([countedSpan(scope), firstCountedDays(scope, OPENING_DAYS)]);
+  return span && { ...span, knownFrom: knownFrom([span.start, ...days.slice(1)]) };
 }
 
 /** The totals of several lists of ranges, in one query that reads a range they share once. */

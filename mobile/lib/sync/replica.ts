@@ -1,5 +1,6 @@
 import type { Ledger, RecordKind, RowKind, RowsByKind, Transaction, User } from '@cashflow/core/model/rows';
 import type { Connection } from '@/lib/db/connection';
+import { withDefaults } from '@/lib/db/defaults';
 import {
   clearLedger,
   readKeyed,
@@ -10,11 +11,11 @@ import {
 } from '@/lib/db/keyedRows';
 import { countHeld, transactionsAfter } from '@/lib/db/recoveryQueries';
 import { records, shadows } from '@/lib/db/tables';
-import { readTransactionsById, removeTransactions, saveTransactions } from '@/lib/db/transactionRows';
+import { readTransactionsById } from '@/lib/db/transactionRows';
+import { writeTransactions } from '@/lib/db/transactionWrites';
 import { keyOf, replayEdits, type AnyRow, type EditedRow } from './edits';
 import { progressNote, RecordCache } from './recordCache';
 import { FIRST_NOTE, SERVER_NOTE, type ServerNote } from './serverNote';
-import { withDefaults } from './withDefaults';
 
 type Version = KeyedRow<RowKind, AnyRow | null>;
 
@@ -57,13 +58,12 @@ export class Replica {
 
   static async load(connection: Connection, user: User): Promise<Replica> {
     const replica = new Replica(connection, user);
-    const filled = <Row extends KeyedRow>(row: Row): Row => ({
-      ...row,
-      body: withDefaults(row.kind, row.body),
-    });
-    for (const row of await readKeyed(connection.db, records)) replica.cache.put(filled(row));
-    for (const row of await readKeyed<Version>(connection.db, shadows))
-      replica.shadows.set(keyOf(row), filled(row));
+    const [stored, shadowed] = await Promise.all([
+      readKeyed(connection.db, records),
+      readKeyed<Version>(connection.db, shadows),
+    ]);
+    for (const row of stored) replica.cache.put(row);
+    for (const row of shadowed) replica.shadows.set(keyOf(row), row);
     return replica;
   }
 
@@ -140,7 +140,7 @@ export class Replica {
     return rows;
   }
 
-  /** Brings the copy up to date in one transaction. Callers take turns. */
+  /** Brings the copy up to date in one transaction. Callers take turns. `alreadyRead` is `shown` of all its rows. */
   async settle(settlement: Settlement, alreadyRead?: Map<string, AnyRow>): Promise<Changed> {
     const { pending, clear = [], notes = [] } = settlement;
     const bases = await this.serverVersions(settlement, alreadyRead);
@@ -181,14 +181,11 @@ export class Replica {
         records,
         changedRecords.filter(({ body }) => body !== null),
       );
-      await removeTransactions(
-        tx,
-        transactions.flatMap(({ id, body }) => (body ? [] : id)),
-      );
-      await saveTransactions(
-        tx,
-        transactions.flatMap(({ body }) => (body as Transaction | null) ?? []),
-      );
+      await writeTransactions(tx, {
+        saved: transactions.flatMap(({ body }) => (body as Transaction | null) ?? []),
+        removedIds: transactions.flatMap(({ id, body }) => (body ? [] : id)),
+        isNew: (id) => alreadyRead?.has(keyOf({ kind: 'transaction', id })) === false,
+      });
     });
 
     for (const ledgerId of clear) this.cache.clearLedger(ledgerId);
