@@ -27,7 +27,8 @@ export async function readKeyed<T extends KeyedRow>(db: Db, table: KeyedTable): 
   const [text] = await db.get<[string]>(sql`select '[' || coalesce(group_concat(
     concat('[', json_array(kind, id, ledger_id), ',', coalesce(body, 'null'), ']')), '') || ']' from ${table}`);
   return (JSON.parse(text) as PackedRow[]).map(
-    ({ 0: { 0: kind, 1: id, 2: ledgerId }, 1: body }) => ({ kind, id, ledgerId, body: withDefaults(kind, body) }) as T,
+    ({ 0: { 0: kind, 1: id, 2: ledgerId }, 1: body }) =>
+      ({ kind, id, ledgerId, body: withDefaults(kind, body) }) as T,
   );
 }
 

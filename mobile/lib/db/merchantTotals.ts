@@ -24,12 +24,22 @@ export interface MerchantFace {
 /** With the category in which it has the most. */
 export type MerchantTally = MerchantFace & Tally & { categoryId: string | null };
 
-type DayLine = [categoryId: string, merchantKey: string | null, isRefund: 0 | 1, amountMinor: number, count: number];
+type DayLine = [
+  categoryId: string,
+  merchantKey: string | null,
+  isRefund: 0 | 1,
+  amountMinor: number,
+  count: number,
+];
 
 async function linesOfDays(scope: LedgerScope, pieces: Piece[], subject: Subject): Promise<MerchantLine[]> {
   if (pieces.length === 0) return [];
   const sums = pieces.map(
-    ([, from, to]) => sql`select json_array(category_id, merchant_key, amount_minor < 0, sum(amount_minor), count(*)) line
+    ([
+      ,
+      from,
+      to,
+    ]) => sql`select json_array(category_id, merchant_key, amount_minor < 0, sum(amount_minor), count(*)) line
       ${matchingLines(scope, { ...subject, from, to })} group by category_id, merchant_key, amount_minor < 0`,
   );
   const [text] = await scope.db.get<[string]>(
@@ -43,24 +53,38 @@ async function linesOfDays(scope: LedgerScope, pieces: Piece[], subject: Subject
   }));
 }
 
-async function linesOfMonths(scope: LedgerScope, piece: Piece | undefined, subject: Subject): Promise<MerchantLine[]> {
+async function linesOfMonths(
+  scope: LedgerScope,
+  piece: Piece | undefined,
+  subject: Subject,
+): Promise<MerchantLine[]> {
   if (!piece) return [];
   const byUnit = new Map<string, { unit: Line; entries: Entries }>();
   for (const stored of await readMerchantSums(scope.db, scope.ledgerId, { start: piece[1], end: piece[2] })) {
     const unit = lineOf(stored[1], 1, liveCategory(scope, stored[0]));
-    if (unit.type !== subject.type || (subject.categoryId !== undefined && unit.categoryId !== subject.categoryId))
+    if (
+      unit.type !== subject.type ||
+      (subject.categoryId !== undefined && unit.categoryId !== subject.categoryId)
+    )
       continue;
     const key = stored[0] + stored[1];
     const entries = byUnit.get(key)?.entries ?? new Map();
     byUnit.set(key, { unit, entries });
-    forEachEntry(stored, (merchant, amountMinor, count) => addEntry(entries, merchant, amountMinor, count, 0));
+    forEachEntry(stored, (merchant, amountMinor, count) =>
+      addEntry(entries, merchant, amountMinor, count, 0),
+    );
   }
   const lines: MerchantLine[] = [];
   for (const [, { unit, entries }] of [...byUnit].sort(([a], [b]) => (a < b ? -1 : 1))) {
     entries.forEach(({ amountMinor, count }, key) => {
       if (count === 0) return;
       const merchantKey = key ? scope.book.merchants.mainKey(key as string) : null;
-      lines.push({ merchantKey, categoryId: unit.categoryId, amountMinor: unit.amountMinor * amountMinor, count });
+      lines.push({
+        merchantKey,
+        categoryId: unit.categoryId,
+        amountMinor: unit.amountMinor * amountMinor,
+        count,
+      });
     });
   }
   return lines;
@@ -75,8 +99,16 @@ export async function merchantLinesIn(
   requireAllSince(scope, range.start);
   const pieces = piecesOf(range);
   const [ofMonths, ofDays] = await Promise.all([
-    linesOfMonths(scope, pieces.find(([grain]) => grain === 'month'), subject),
-    linesOfDays(scope, pieces.filter(([grain]) => grain === 'day'), subject),
+    linesOfMonths(
+      scope,
+      pieces.find(([grain]) => grain === 'month'),
+      subject,
+    ),
+    linesOfDays(
+      scope,
+      pieces.filter(([grain]) => grain === 'day'),
+      subject,
+    ),
   ]);
   return ofMonths.concat(ofDays);
 }
@@ -111,7 +143,11 @@ export async function topMerchants(
 ): Promise<MerchantTally[]> {
   const sums = new Map<string, Omit<MerchantLine, 'merchantKey'>>();
   const largest = new Map<string, number>();
-  for (const { merchantKey, categoryId, amountMinor, count } of await merchantLinesIn(scope, range, subject)) {
+  for (const { merchantKey, categoryId, amountMinor, count } of await merchantLinesIn(
+    scope,
+    range,
+    subject,
+  )) {
     if (merchantKey === null) continue;
     let sum = sums.get(merchantKey);
     if (!sum) sums.set(merchantKey, (sum = { categoryId, amountMinor: 0, count: 0 }));

@@ -21,10 +21,10 @@ async function upgraded(rows) {
     );
   }
   await migrate(driver, 1);
-  const totals = await driver.query(
-    `select category_id, type, amount_minor from totals where grain = 'month' and count > 0 order by 1, 2`,
-    [],
-  );
+  const totals = (await driver.query('select by_month from sums', []))
+    .flatMap(([lines]) => JSON.parse(lines))
+    .map(([categoryId, went, , amountMinor]) => [categoryId, went, amountMinor])
+    .sort();
   const rests = (await driver.query('select rest from transactions order by id', [])).map(([rest]) =>
     JSON.parse(rest),
   );

@@ -1,9 +1,4 @@
-import {
-  earlierOf,
-  plusDays,
-  type CalendarDate,
-  type DateRange,
-} from '@cashflow/core/calendar/dates';
+import { earlierOf, plusDays, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
 import {
   LOOK_BACK_DAYS,
   noticeRegularPayments,
@@ -72,7 +67,9 @@ async function paymentsByMerchant(
 ): Promise<StoredPayment[][]> {
   const keys = await candidateKeys(scope, range, narrowing);
   if (keys.length === 0) return [];
-  const [text] = await scope.db.get<[string]>(sql`select '[' || coalesce(group_concat(payments), '') || ']' from (
+  const [text] = await scope.db.get<
+    [string]
+  >(sql`select '[' || coalesce(group_concat(payments), '') || ']' from (
     select concat('[', json_quote(merchant_key), ',"', group_concat(date, ''),
       '",[', group_concat(amount_minor), '],[', group_concat(rowid), ']]') payments
     from transactions indexed by transactions_by_merchant

@@ -80,7 +80,13 @@ interface Figures {
 export type Entries = Map<EntryKey, Figures>;
 type OpenLine = Record<Grain, Entries> & { categoryId: string; went: Direction };
 
-export function addEntry(entries: Entries, key: EntryKey, amountMinor: number, count: number, repeats: number): void {
+export function addEntry(
+  entries: Entries,
+  key: EntryKey,
+  amountMinor: number,
+  count: number,
+  repeats: number,
+): void {
   const held = entries.get(key);
   if (!held) {
     entries.set(key, { amountMinor, count, repeats });
@@ -137,7 +143,9 @@ export class NewSums {
   include(ledgerId: string, { grain, month, lines }: StoredMonth): void {
     for (const stored of lines) {
       const entries = this.line(ledgerId, month, stored[0], stored[1])[grain];
-      forEachEntry(stored, (key, amountMinor, count, repeats) => addEntry(entries, key, amountMinor, count, repeats));
+      forEachEntry(stored, (key, amountMinor, count, repeats) =>
+        addEntry(entries, key, amountMinor, count, repeats),
+      );
     }
   }
 
@@ -184,7 +192,9 @@ const MONTHS_PER_MERGE = 8;
 export async function mergeNextMonths(tx: Db): Promise<boolean> {
   const scattered = sql`(ledger_id, month) in (
     select ledger_id, month from sums group by 1, 2 having count(*) > 1 limit ${sql.raw(`${MONTHS_PER_MERGE}`)})`;
-  const rows = await tx.values<[string, CalendarDate, ...string[]]>(sql`select * from sums where ${scattered}`);
+  const rows = await tx.values<[string, CalendarDate, ...string[]]>(
+    sql`select * from sums where ${scattered}`,
+  );
   if (rows.length === 0) return false;
   const merged = new NewSums();
   for (const [ledgerId, month, ...columns] of rows) {

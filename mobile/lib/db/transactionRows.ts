@@ -37,7 +37,9 @@ function searchTextOf({
 }
 
 /** A row of the table. `rest` is sent to SQLite as it is, and the other JSON columns as text. */
-export type StoredTransaction = Omit<typeof transactions.$inferSelect, 'rest'> & { rest: Record<string, unknown> };
+export type StoredTransaction = Omit<typeof transactions.$inferSelect, 'rest'> & {
+  rest: Record<string, unknown>;
+};
 
 /** The fields that have a column of their own, and the status, which the server derives. */
 const NOT_IN_REST = new Set(

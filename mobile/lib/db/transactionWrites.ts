@@ -93,7 +93,10 @@ export interface TransactionWrite {
 }
 
 /** Call it inside a database transaction, and name each transaction once. */
-export async function writeTransactions(tx: Db, { saved, removedIds, isNew }: TransactionWrite): Promise<void> {
+export async function writeTransactions(
+  tx: Db,
+  { saved, removedIds, isNew }: TransactionWrite,
+): Promise<void> {
   const held = await readHeld(tx, [...saved.map(({ id }) => id).filter((id) => !isNew(id)), ...removedIds]);
   const sums = new NewSums();
   for (const id of removedIds) {
@@ -121,6 +124,8 @@ export async function writeTransactions(tx: Db, { saved, removedIds, isNew }: Tr
   const oldestFirst = [...saved].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
   let ready: SQL[] = [];
   for (let first = 0; first < oldestFirst.length; first += ROWS_PER_BATCH)
-    ready = await during(ready, () => statementsFor(oldestFirst.slice(first, first + ROWS_PER_BATCH), held, sums));
+    ready = await during(ready, () =>
+      statementsFor(oldestFirst.slice(first, first + ROWS_PER_BATCH), held, sums),
+    );
   await saveSums(tx, await during(ready, () => sums.rows()));
 }

@@ -1,4 +1,4 @@
-import type { ChangesReply, LedgersReply } from '@cashflow/core/api/replies';
+import type { ChangesReply, LedgersReply, OperationReply } from '@cashflow/core/api/replies';
 import type { RowsByKind, User } from '@cashflow/core/model/rows';
 import { enteredAmountsOf } from '@cashflow/core/model/derived';
 import { operationSchema, type Change, type Operation } from '@cashflow/core/sync/operations';
@@ -48,8 +48,11 @@ export class LocalCopy {
   }
 
   static async open(connection: Connection, queueStore: QueueStore, user: User): Promise<LocalCopy> {
-    const { queue, damaged } = await queueStore.load();
-    let replica = await Replica.load(connection, user);
+    const [{ queue, damaged }, stored] = await Promise.all([
+      queueStore.load(),
+      Replica.load(connection, user),
+    ]);
+    let replica = stored;
     const fromServer: RowsByKind = replica.storedUser ? {} : { user: [user] };
     if (!replica.storedUser) {
       await eraseEverything(connection.db);
@@ -119,12 +122,18 @@ export class LocalCopy {
     });
   }
 
-  /** Ends an operation that the server took, with the rows it answered, or one that the user discards. */
-  finish(queued: QueuedOperation, fromServer: RowsByKind = {}): Promise<void> {
+  /** Ends an operation that the server took, with its reply, or one that the user discards. */
+  finish(
+    queued: QueuedOperation,
+    { rows: fromServer, cursors }: OperationReply = { rows: {} },
+  ): Promise<void> {
     return this.inTurn(async () => {
       const queue = this.queue.filter(({ operation }) => operation.id !== queued.operation.id);
       if (queue.length === this.queue.length) return;
-      const notes = await this.noticesOfLoss(fromServer, lostCategories(queued.operation, fromServer));
+      const notes = [
+        ...this.replica.cursorsMoved(cursors),
+        ...(await this.noticesOfLoss(fromServer, lostCategories(queued.operation, fromServer))),
+      ];
       // Leaving the stored queue last makes a crash in between a harmless replay.
       await this.settle(queue, { fromServer, revisit: rowsOf(queued), notes });
       await this.queueStore.remove(queued);

@@ -1,3 +1,4 @@
+import type { OperationReply } from '@cashflow/core/api/replies';
 import type { Ledger, RecordKind, RowKind, RowsByKind, Transaction, User } from '@cashflow/core/model/rows';
 import type { Connection } from '@/lib/db/connection';
 import { withDefaults } from '@/lib/db/defaults';
@@ -87,6 +88,14 @@ export class Replica {
   pullAfresh(ledgerId: string): KeyedRow[] {
     const progress = this.cache.one('progress', ledgerId);
     return progress ? [progressNote(ledgerId, { ...progress, cursor: null })] : [];
+  }
+
+  /** The notes that spare a pull, for the ledgers in which an operation's reply has all that is new. */
+  cursorsMoved(cursors: OperationReply['cursors'] = {}): KeyedRow[] {
+    return Object.entries(cursors).flatMap(([ledgerId, { from, to }]) => {
+      const progress = this.cache.one('progress', ledgerId);
+      return progress?.cursor === from ? progressNote(ledgerId, { ...progress, cursor: to }) : [];
+    });
   }
 
   countTransactions(ledgerId: string): Promise<number> {

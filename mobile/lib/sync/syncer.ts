@@ -1,3 +1,4 @@
+import { IN_COLUMNS, withRows } from '@cashflow/core/api/columns';
 import type { RecoveryReply } from '@cashflow/core/api/recovery';
 import type { ChangesReply, LedgersReply, OperationReply } from '@cashflow/core/api/replies';
 import { DATA_VERSION, RESTORED_AT_HEADER } from '@cashflow/core/api/versions';
@@ -25,6 +26,11 @@ export interface SyncHooks {
   onSessionEnded(reason: SessionEnd): void;
 }
 
+interface AskedPage {
+  ledgerId: string;
+  page: Promise<ChangesReply>;
+}
+
 /** Sends the queue and pulls what is new. One request runs at a time, so a reply is never older than the copy. */
 export class Syncer {
   private running: Promise<boolean> | null = null;
@@ -36,8 +42,8 @@ export class Syncer {
   private readonly notRecovered = new Map<string, string>();
   private stopped = false;
   private serverFaults = 0;
-  /** The next page of a long pull, asked for while the last one is stored. */
-  private ahead: { ledgerId: string; page: Promise<ChangesReply> } | null = null;
+  /** The next page to pull, asked for while the last one is stored. */
+  private ahead: AskedPage | null = null;
   private readonly behind = new Set<string>();
 
   constructor(
@@ -110,20 +116,21 @@ export class Syncer {
       if (queued) return () => this.send(queued);
     }
     if (this.listingDue) return () => this.list();
-    const ledgerId = this.mostUrgent();
-    if (ledgerId === undefined) return undefined;
-    return () => this.pull(ledgerId, this.askForPage(ledgerId, this.cursorOf(ledgerId)));
+    const next = this.askForMostUrgent((id) => this.progressOf(id));
+    return next ? () => this.pull(next.ledgerId, next.page) : undefined;
   }
 
   /** First what Home needs, then every ledger's first page, and only then old history. */
-  private mostUrgent(): string | undefined {
+  private askForMostUrgent(progressOf: (ledgerId: string) => PullProgress | undefined): AskedPage | null {
     const current = this.hooks.currentLedgerId();
     const monthAgo = plusDays(fromUtcDate(new Date(this.hooks.now())), -31);
     const urgency = (id: string): number => {
-      if (id === current) return holdsAllSince(this.progressOf(id), monthAgo) ? 1 : 3;
-      return this.cursorOf(id) ? 0 : 2;
+      if (id === current) return holdsAllSince(progressOf(id), monthAgo) ? 1 : 3;
+      return progressOf(id)?.cursor ? 0 : 2;
     };
-    return [...this.behind].sort((a, b) => urgency(b) - urgency(a))[0];
+    const [ledgerId] = [...this.behind].sort((a, b) => urgency(b) - urgency(a));
+    if (ledgerId === undefined) return null;
+    return { ledgerId, page: this.askForPage(ledgerId, progressOf(ledgerId)?.cursor ?? null) };
   }
 
   private progressOf(ledgerId: string): PullProgress | undefined {
@@ -143,10 +150,10 @@ export class Syncer {
 
   private async send(queued: QueuedOperation): Promise<void> {
     try {
-      const { rows } = await this.whileRunning(
-        this.api.post<OperationReply>('/operations', queued.operation, this.requestOptions()),
+      const reply = await this.whileRunning(
+        this.api.post<OperationReply>(`/operations?${IN_COLUMNS}`, queued.operation, this.requestOptions()),
       );
-      await this.copy.finish(queued, rows);
+      await this.copy.finish(queued, withRows(reply));
     } catch (error) {
       if (this.stopped || !(error instanceof ApiError)) throw error;
       if (!isRefusal(error) && !(error.status === 500 && ++this.serverFaults >= MAX_SERVER_FAULTS))
@@ -213,8 +220,9 @@ export class Syncer {
   }
 
   private askForPage(ledgerId: string, cursor: string | null): Promise<ChangesReply> {
-    const path = `/ledgers/${ledgerId}/changes${cursor ? `?since=${encodeURIComponent(cursor)}` : ''}`;
-    const page = this.api.get<ChangesReply>(path, this.requestOptions());
+    const since = cursor ? `&since=${encodeURIComponent(cursor)}` : '';
+    const path = `/ledgers/${ledgerId}/changes?${IN_COLUMNS}${since}`;
+    const page = this.api.get<ChangesReply>(path, this.requestOptions()).then(withRows);
     // A page that was asked for ahead may fail before anything waits for it.
     page.catch(() => undefined);
     return page;
@@ -223,10 +231,10 @@ export class Syncer {
   private async pull(ledgerId: string, asked: Promise<ChangesReply>): Promise<void> {
     try {
       const page = await this.whileRunning(asked);
-      if (page.hasMore && !page.reset && !this.listingDue && this.mostUrgent() === ledgerId)
-        this.ahead = { ledgerId, page: this.askForPage(ledgerId, page.cursor) };
-      await this.copy.takePage(ledgerId, page);
       if (!page.hasMore) this.behind.delete(ledgerId);
+      if (!this.listingDue)
+        this.ahead = this.askForMostUrgent((id) => (id === ledgerId ? page : this.progressOf(id)));
+      await this.copy.takePage(ledgerId, page);
     } catch (error) {
       if (!(error instanceof ApiError) || error.status !== 404) throw error;
       // Access was lost since the listing, which will now say so.
