@@ -70,7 +70,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   // The web build sets this to /app. A phone build must not have it: it would prefix its links and assets.
-  experiments: { baseUrl: process.env.EXPO_BASE_URL },
+  experiments: { baseUrl: process.env.EXPO_BASE_URL, reactCompiler: true },
   plugins: [
     // Plugins edit a file last to first, and this one undoes part of what expo-widgets does.
     './plugins/withoutRemotePush',

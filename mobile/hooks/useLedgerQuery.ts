@@ -57,6 +57,11 @@ function optionsFor<T>(
   };
 }
 
+/** A query would start once its screen is drawn. Started while rendering, it is answered meanwhile. */
+function startLoading<T>(options: UseQueryOptions<Loaded<T>>): void {
+  if (!queryCache.getQueryState(options.queryKey)) void queryCache.prefetchQuery(options);
+}
+
 /**
  * Reads from the device's copy, and again whenever the ledger changes while the screen has focus.
  * `key` names the query and holds every argument that `load` closes over.
@@ -68,8 +73,10 @@ export function useLedgerQuery<T>(
   { enabled = true, keepPrevious = false, ahead = false, minor = false }: Options = {},
 ): LedgerResult<T> {
   const hasFocus = useHasFocus();
+  const options = optionsFor(useDevice(), ledgerId, key, load, minor);
+  if (enabled && hasFocus()) startLoading(options);
   const { data, error } = useQuery<Loaded<T>>({
-    ...optionsFor(useDevice(), ledgerId, key, load, minor),
+    ...options,
     enabled: enabled && hasFocus,
     placeholderData: (previous, query) =>
       keepPrevious && query?.queryKey[1] === ledgerId ? previous : undefined,

@@ -1,5 +1,6 @@
 import type { Ledger, RecordKind, RecordRows, User } from '@cashflow/core/model/rows';
 import { readOnlyReason, type ReadOnlyReason } from '@cashflow/core/plans/access';
+import { createContext, use } from 'react';
 import { EMPTY_BOOK, type LedgerBook } from '@/lib/db/book';
 import { useSession } from '@/lib/session/store';
 import { useDeviceState } from './useDevice';
@@ -18,9 +19,15 @@ export function useLedger(id: string | null): Ledger | undefined {
   return useDeviceState(({ ledgers }) => (id ? ledgers.find((ledger) => ledger.id === id) : undefined));
 }
 
+/** Given where a screen may lag behind a switch of ledger. */
+export const ShownLedgerId = createContext<string | undefined>(undefined);
+
 /** For screens behind the guard that asks for a first ledger. */
 export function useCurrentLedger(): Ledger {
-  const ledger = useDeviceState(({ currentLedger }) => currentLedger);
+  const shownId = use(ShownLedgerId);
+  const ledger = useDeviceState(
+    ({ ledgers, currentLedger }) => ledgers.find(({ id }) => id === shownId) ?? currentLedger,
+  );
   if (!ledger) throw new Error('This screen needs a ledger.');
   return ledger;
 }

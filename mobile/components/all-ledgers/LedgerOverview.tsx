@@ -9,10 +9,11 @@ import { PeriodChips, PeriodStepper } from '@/components/insights/PeriodPicker';
 import { CashflowCard } from '@/components/ledgers/CashflowCard';
 import { DeletedLedgers } from '@/components/ledgers/DeletedLedgers';
 import { LedgerMenu } from '@/components/ledgers/LedgerMenu';
-import { ledgerCaption, LedgerNetRow, LedgerRow } from '@/components/ledgers/LedgerRow';
+import { LEDGER_ROW_HEIGHT, ledgerCaption, LedgerNetRow, LedgerRow } from '@/components/ledgers/LedgerRow';
 import { useLedgerActions } from '@/components/ledgers/useLedgerActions';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Group } from '@/components/ui/Group';
+import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Note } from '@/components/ui/Note';
 import { ReorderList } from '@/components/ui/ReorderList';
 import { Screen } from '@/components/ui/Screen';
@@ -30,6 +31,8 @@ const SEARCH = {
   label: 'Search all ledgers',
   onPress: () => router.push('/transactions?everywhere=true'),
 };
+
+const FOLD = { after: 360, each: LEDGER_ROW_HEIGHT };
 
 /** Undefined until every part has loaded, so that a partial total never shows. */
 function totalOf(parts: readonly (Cashflow | undefined)[]): Cashflow | undefined {
@@ -105,7 +108,7 @@ export function LedgerOverview(): ReactNode {
               onChange={(order) => setOrder([...order, ...archived].map(({ id }) => id))}
             />
           ) : (
-            <Group>
+            <Group fold={FOLD}>
               {active.map((ledger) => (
                 <LedgerNetRow
                   key={ledger.id}
@@ -119,21 +122,23 @@ export function LedgerOverview(): ReactNode {
           )}
         </>
       )}
-      {currency && <SideBySide currency={currency} ledgers={inCurrency} figures={figures} />}
-      {active.length > 1 && (
-        <Note>Transfers between ledgers are left out here, and currencies are never added together.</Note>
-      )}
-      {archived.length > 0 && (
-        <>
-          <SectionHeading title="Archived" />
-          <Group>
-            {archived.map((ledger) => (
-              <LedgerRow key={ledger.id} ledger={ledger} onPress={() => setOpened(ledger)} />
-            ))}
-          </Group>
-        </>
-      )}
-      <DeletedLedgers />
+      <InViewFirst after={FOLD.after + active.length * FOLD.each}>
+        {currency && <SideBySide currency={currency} ledgers={inCurrency} figures={figures} />}
+        {active.length > 1 && (
+          <Note>Transfers between ledgers are left out here, and currencies are never added together.</Note>
+        )}
+        {archived.length > 0 && (
+          <>
+            <SectionHeading title="Archived" />
+            <Group>
+              {archived.map((ledger) => (
+                <LedgerRow key={ledger.id} ledger={ledger} onPress={() => setOpened(ledger)} />
+              ))}
+            </Group>
+          </>
+        )}
+        <DeletedLedgers />
+      </InViewFirst>
       <LedgerMenu ledger={opened} isDefault={opened?.id === defaultId} onClose={() => setOpened(null)} />
     </Screen>
   );

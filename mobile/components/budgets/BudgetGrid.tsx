@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Text as SvgText } from 'react-native-svg';
 import { INSET, useWidth } from '@/components/charts/useWidth';
 import { Card } from '@/components/ui/Card';
+import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useBudgetLook, type BudgetFigures } from '@/hooks/useBudgets';
@@ -67,11 +68,13 @@ export function BudgetGrid({
     <View {...measuring}>
       <Card flush style={styles.grid}>
         <MonthHeadings span={span} width={width} />
-        {inOrder(rows)
-          .slice(0, most)
-          .map((row) => (
-            <Line key={row.budget.id} {...row} span={span} width={width} />
-          ))}
+        <InViewFirst after={190} each={66}>
+          {inOrder(rows)
+            .slice(0, most)
+            .map((row) => (
+              <Line key={row.budget.id} {...row} span={span} width={width} />
+            ))}
+        </InViewFirst>
       </Card>
     </View>
   );

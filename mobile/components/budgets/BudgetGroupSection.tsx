@@ -10,6 +10,7 @@ import { daysBetween, plusDays, type CalendarDate } from '@cashflow/core/calenda
 import { countOf } from '@cashflow/core/text/plural';
 import { useState, type ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
+import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
 import { Stepper } from '@/components/ui/Stepper';
@@ -30,6 +31,9 @@ interface Props {
   /** The first group also accounts for what no budget covers. */
   isFirst: boolean;
 }
+
+/** The cards come after the header, the stepper and a total, and the tab bar is under them. */
+const FOLD = { after: 370, each: 130 };
 
 /** The budgets that share a cycle, under one stepper. */
 export function BudgetGroupSection({ group, isFirst }: Props): ReactNode {
@@ -90,7 +94,7 @@ export function BudgetGroupSection({ group, isFirst }: Props): ReactNode {
         <BudgetTotalCard progress={oneForEachCategory(byCategory)} forecasts={forecasts} />
       )}
       {data && isFirst && byCategory.length > 0 && <OutsideBudgets {...data} />}
-      {byCategory.map(cardOf)}
+      <InViewFirst {...FOLD}>{byCategory.map(cardOf)}</InViewFirst>
     </>
   );
 }

@@ -23,6 +23,13 @@ import { Spread } from './Spread';
 const BARS = 3;
 const BAR_ROW_HEIGHT = 55;
 
+/** Zero when no budget is running. */
+export function useBudgetBarsHeight(): number {
+  const today = useToday(useCurrentLedger());
+  const running = useBudgets().filter((budget) => budgetState(budget, today) === 'running');
+  return Math.min(running.length, BARS) * BAR_ROW_HEIGHT;
+}
+
 /** The fullest budgets, under any open alert. */
 export function HomeBudgetCard(): ReactNode {
   const ledger = useCurrentLedger();
@@ -32,7 +39,7 @@ export function HomeBudgetCard(): ReactNode {
   const editable = !useReadOnlyReason(ledger);
   const { data, error } = useCurrentProgress();
   const forecasts = useForecasts(!!data?.length);
-  const running = budgets.filter((budget) => budgetState(budget, today) === 'running').length;
+  const barsHeight = useBudgetBarsHeight();
 
   // The whole of a trip has its total budget, so it is not asked for a monthly one.
   if (budgets.length === 0 && editable && ledger.rhythm !== 'whole') {
@@ -47,7 +54,7 @@ export function HomeBudgetCard(): ReactNode {
       </Group>
     );
   }
-  if (running === 0) return null;
+  if (barsHeight === 0) return null;
 
   const rows = data?.slice(0, BARS).map(({ budget, period }) => {
     const category = lookOf(budget.categoryId);
@@ -91,11 +98,7 @@ export function HomeBudgetCard(): ReactNode {
       />
       <BudgetAlerts />
       {error ? <Failure error={error} /> : null}
-      {rows ? (
-        <Group>{rows}</Group>
-      ) : (
-        !error && <Skeleton height={Math.min(running, BARS) * BAR_ROW_HEIGHT} />
-      )}
+      {rows ? <Group>{rows}</Group> : !error && <Skeleton height={barsHeight} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { countOf } from '@cashflow/core/text/plural';
 import { randomUUID } from 'expo-crypto';
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import * as z from 'zod';
 import { INSET, useWidth } from '@/components/charts/useWidth';
@@ -14,8 +14,8 @@ import { FormPage } from '@/components/forms/FormPage';
 import { useZodForm } from '@/components/forms/useZodForm';
 import { Group } from '@/components/ui/Group';
 import { Note } from '@/components/ui/Note';
+import { Opening } from '@/components/ui/Opening';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Empty, Failure } from '@/components/ui/States';
 import { useBudgets, useBudgetWrite } from '@/hooks/useBudgets';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
@@ -37,12 +37,11 @@ export function SuggestedBudgetsScreen(): ReactNode {
 function Suggestions(): ReactNode {
   const { data, error } = useSuggestions();
   if (data && data.suggestions.length > 0) return <SuggestionsForm offered={data} />;
+  if (!data && !error) return <Opening title={TITLE} />;
   return (
     <Screen title={TITLE}>
       {error ? (
         <Failure error={error} />
-      ) : !data ? (
-        <Skeleton height={400} />
       ) : (
         <Empty
           icon="auto-fix"
@@ -82,6 +81,7 @@ function SuggestionsForm({ offered }: { offered: SuggestedBudgets & { cycle: Cyc
     })),
   });
   const rows = useWatch({ control: form.control, name: 'rows' });
+  const { errors, isSubmitted } = useFormState({ control: form.control });
   const count = rows.filter(({ chosen }) => chosen).length;
 
   function tick(place: number, chosen: boolean): void {
@@ -131,12 +131,12 @@ function SuggestionsForm({ offered }: { offered: SuggestedBudgets & { cycle: Cyc
               cycle={cycle}
               width={width}
               typed={rows[place] ?? { chosen: false, limit: '' }}
-              error={form.formState.errors.rows?.[place]?.limit?.message}
+              error={errors.rows?.[place]?.limit?.message}
               onTick={(chosen) => tick(place, chosen)}
               onType={(limit) =>
                 form.setValue(`rows.${place}.limit`, limit, {
                   shouldDirty: true,
-                  shouldValidate: form.formState.isSubmitted,
+                  shouldValidate: isSubmitted,
                 })
               }
             />

@@ -66,7 +66,9 @@ export function CategoryManager(): ReactNode {
           {reordering ? (
             <ReorderList key={ledger.id + kind} items={inUse} onChange={saveOrder} />
           ) : (
-            <Group>{inUse.map(rowOf)}</Group>
+            <Group key={ledger.id + kind} fold={{ after: 210, each: 65 }}>
+              {inUse.map(rowOf)}
+            </Group>
           )}
         </>
       )}

@@ -2,10 +2,11 @@ import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { Ledger } from '@cashflow/core/model/rows';
 import type { TrendGrain, TrendView } from '@cashflow/core/trends/categoryTrend';
 import type { Subject } from '@cashflow/core/trends/points';
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { BudgetHistorySection } from '@/components/budgets/BudgetHistorySection';
 import { NothingToChart } from '@/components/insights/NothingToChart';
 import { WhySection } from '@/components/insights/WhySection';
+import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented, type Choice } from '@/components/ui/Segmented';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -39,13 +40,14 @@ const GRAINS: Choice<TrendGrain>[] = [
   { value: 'custom', label: 'Custom' },
 ];
 
+/** The header, the verdict and the chart. */
+const TREND_HEIGHT = 820;
+
 export function CategoryTrendScreen({ ledger, subject, budget, initialView }: Props): ReactNode {
   const today = useToday(ledger);
   const { name } = useSubjectLook(ledger.id, subject);
   const [view, setView] = useState(initialView);
   const { data: trend, error } = useCategoryTrend(ledger, subject, view, budget);
-  // What is below the first screenful is drawn after it, so that a tap is answered at once.
-  const laterTrend = useDeferredValue<CategoryTrend | null>(trend ?? null, null);
   const lacking = [!(budget && budget.start <= today) && 'budget', !view.custom && 'custom'];
   const grains = GRAINS.filter(({ value }) => !lacking.includes(value));
   return (
@@ -69,7 +71,17 @@ export function CategoryTrendScreen({ ledger, subject, budget, initialView }: Pr
             onChange={(grain) => setView({ ...view, grain })}
           />
           <TrendCard ledger={ledger} trend={trend} view={view} onChange={setView} />
-          {laterTrend && <LowerSections ledger={ledger} trend={laterTrend} budgetId={budget?.id} />}
+          <InViewFirst after={TREND_HEIGHT}>
+            <WhySection
+              ledger={ledger}
+              subject={trend.subject}
+              comparisons={trend.comparisons}
+              today={trend.timeline.today}
+            />
+            <RunningTotalSection ledger={ledger} trend={trend} />
+            <BudgetHistory subject={subject} budgetId={budget?.id} />
+            <TopSources ledger={ledger} trend={trend} />
+          </InViewFirst>
         </>
       )}
     </Screen>
@@ -85,18 +97,3 @@ function BudgetHistory({
     categoryId !== null && <BudgetHistorySection categoryId={categoryId ?? null} budgetId={budgetId} />
   );
 }
-
-const LowerSections = memo(function LowerSections({
-  budgetId,
-  ...props
-}: TrendProps & { budgetId?: string }): ReactNode {
-  const { subject, comparisons, timeline } = props.trend;
-  return (
-    <>
-      <WhySection ledger={props.ledger} subject={subject} comparisons={comparisons} today={timeline.today} />
-      <RunningTotalSection {...props} />
-      <BudgetHistory subject={subject} budgetId={budgetId} />
-      <TopSources {...props} />
-    </>
-  );
-});

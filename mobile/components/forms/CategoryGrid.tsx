@@ -16,10 +16,13 @@ interface Props {
 
 /** Wide enough for "Subscriptions" on one line. */
 const CELL_WIDTH = 80;
+const MOST_COLUMNS = 4;
+/** The least that a category adds to the grid's height. */
+export const LEAST_CELL_SHARE = 64 / MOST_COLUMNS;
 
 export function CategoryGrid({ categories, value, onChange }: Props): ReactNode {
   const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * SPACE.screen;
-  const columns = Math.min(4, Math.max(1, Math.floor(room / (CELL_WIDTH * textScale()))));
+  const columns = Math.min(MOST_COLUMNS, Math.max(1, Math.floor(room / (CELL_WIDTH * textScale()))));
   const choose = useLatestCallback(onChange);
   return (
     <View role="radiogroup" aria-label="Category" style={styles.grid}>

@@ -2,7 +2,7 @@ import { ledgerMonth } from '@cashflow/core/ledgers/rhythm';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { ReconnectBanner } from '@/components/banks/ReconnectBanner';
-import { HomeBudgetCard } from '@/components/budgets/HomeBudgetCard';
+import { HomeBudgetCard, useBudgetBarsHeight } from '@/components/budgets/HomeBudgetCard';
 import { WaitingInvites } from '@/components/invites/WaitingInvites';
 import { LinkPrompt } from '@/components/ledger-transfers/LinkPrompt';
 import { LedgerCarousel } from '@/components/ledgers/LedgerCarousel';
@@ -30,12 +30,16 @@ const SEARCH = {
 };
 const SETTINGS = { icon: 'cog-outline', label: 'Settings', onPress: () => router.navigate('/settings') };
 
+/** With the header and the tab bar. */
+const FIGURES_HEIGHT = 350;
+
 export function HomeScreen(): ReactNode {
   const ledger = useCurrentLedger();
   const writable = useReadOnlyReason(ledger) === null;
   const today = useToday(ledger);
   const [onLastPage, setOnLastPage] = useState(false);
   useFocusEffect(useCallback(() => () => setOnLastPage(false), []));
+  const budgetsHeight = useBudgetBarsHeight();
   const ids = useSwitchableLedgers().map(({ id }) => id);
   const neighbours = ids.filter((_, place) => [ids[place - 1], ids[place + 1]].includes(ledger.id));
   return (
@@ -65,7 +69,7 @@ export function HomeScreen(): ReactNode {
           <LinkPrompt ledger={ledger} />
           <SortingPrompt ledger={ledger} above={1} />
           <HomeBudgetCard />
-          <RecentTransactions ledger={ledger} />
+          <RecentTransactions ledger={ledger} after={FIGURES_HEIGHT + budgetsHeight} />
         </NearbyLedgers>
       )}
     </Screen>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DayItemView } from '@/components/transactions/DayItemView';
 import { NoTransactionsYet } from '@/components/transactions/NoTransactionsYet';
+import { InViewFirst } from '@/components/ui/InViewFirst';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
@@ -15,8 +16,12 @@ import { refreshLedgerQueries } from '@/lib/session/queryCache';
 import { dayItems } from '@/lib/transactions/dayItems';
 
 const RECENT_COUNT = 8;
+const HEADING_HEIGHT = 56;
+/** The mean of a day's heading and its one row. */
+const ITEM_HEIGHT = 50;
 
-export function RecentTransactions({ ledger }: { ledger: Ledger }): ReactNode {
+/** `after` is the least height of the rest of Home. */
+export function RecentTransactions({ ledger, after }: { ledger: Ledger; after: number }): ReactNode {
   const today = useToday(ledger);
   const { data: page, error } = useLedgerQuery(
     ledger.id,
@@ -36,9 +41,11 @@ export function RecentTransactions({ ledger }: { ledger: Ledger }): ReactNode {
         action={{ label: 'View all', onPress: () => router.navigate('/transactions') }}
       />
       <View>
-        {dayItems([page]).map((item) => (
-          <DayItemView key={item.key} item={item} ledger={ledger} />
-        ))}
+        <InViewFirst key={ledger.id} after={after + HEADING_HEIGHT} each={ITEM_HEIGHT}>
+          {dayItems([page]).map((item) => (
+            <DayItemView key={item.key} item={item} ledger={ledger} />
+          ))}
+        </InViewFirst>
       </View>
     </>
   );

@@ -1,6 +1,9 @@
 import type { Direction, Ledger } from '@cashflow/core/model/rows';
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { totalsOf } from '@cashflow/core/trends/overview';
+import { tallyOf } from '@cashflow/core/trends/points';
+import { useState, type ReactNode } from 'react';
 import { TopMerchants } from '@/components/merchants/TopMerchants';
+import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Segmented } from '@/components/ui/Segmented';
 import { TYPE_NAMES } from '@/lib/trends/wording';
 import { BreakdownSection } from './BreakdownSection';
@@ -24,51 +27,33 @@ export interface TypedSectionProps extends SectionProps {
 
 const TYPES = (['expense', 'income'] as const).map((value) => ({ value, label: TYPE_NAMES[value] }));
 
-export const OverviewSections = memo(function OverviewSections({
-  ledger,
-  overview,
-}: SectionProps): ReactNode {
+/** The header, the period, the summary, the choice of type and the tab bar. */
+const SUMMARY_HEIGHT = 530;
+const COURSE_HEIGHT = 340;
+
+export function OverviewSections({ ledger, overview }: SectionProps): ReactNode {
   const [type, setType] = useState<Direction>('expense');
-  // What is below the first screenful is drawn after it, so that a tap is answered at once.
-  const laterOverview = useDeferredValue<Overview | null>(overview, null);
-  const laterType = useDeferredValue(type);
+  const typed = { ledger, overview, type };
+  const hasCourse = tallyOf(totalsOf(overview.totals.course), { type }).amountMinor > 0;
   return (
     <>
-      <UpperSections ledger={ledger} overview={overview} type={type} onType={setType} />
-      {laterOverview && <LowerSections ledger={ledger} overview={laterOverview} type={laterType} />}
+      <SummaryCard ledger={ledger} overview={overview} />
+      <Segmented label="Kind of transaction" options={TYPES} value={type} onChange={setType} />
+      <CourseCard {...typed} />
+      <InViewFirst after={SUMMARY_HEIGHT + (hasCourse ? COURSE_HEIGHT : 0)}>
+        <WhySection
+          ledger={ledger}
+          subject={{ type }}
+          comparisons={overview.comparisons}
+          today={overview.timeline.today}
+        />
+        <BreakdownSection {...typed} />
+        <MoversSection {...typed} />
+        <TopMerchants ledger={ledger} range={overview.range} type={type} />
+        <CompareSection {...typed} />
+        <BudgetRecordSection {...typed} />
+        <FlowSection ledger={ledger} overview={overview} />
+      </InViewFirst>
     </>
   );
-});
-
-const UpperSections = memo(function UpperSections({
-  type,
-  onType,
-  ...props
-}: TypedSectionProps & { onType: (type: Direction) => void }): ReactNode {
-  return (
-    <>
-      <SummaryCard {...props} />
-      <Segmented label="Kind of transaction" options={TYPES} value={type} onChange={onType} />
-      <CourseCard {...props} type={type} />
-    </>
-  );
-});
-
-const LowerSections = memo(function LowerSections({ type, ...props }: TypedSectionProps): ReactNode {
-  return (
-    <>
-      <WhySection
-        ledger={props.ledger}
-        subject={{ type }}
-        comparisons={props.overview.comparisons}
-        today={props.overview.timeline.today}
-      />
-      <BreakdownSection {...props} type={type} />
-      <MoversSection {...props} type={type} />
-      <TopMerchants ledger={props.ledger} range={props.overview.range} type={type} />
-      <CompareSection {...props} type={type} />
-      <BudgetRecordSection {...props} type={type} />
-      <FlowSection {...props} />
-    </>
-  );
-});
+}

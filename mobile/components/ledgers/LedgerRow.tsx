@@ -10,6 +10,9 @@ import { headlineOf, periodPhrase } from '@/lib/locale/ledgerWords';
 import { moneyLabel } from '@/lib/locale/money';
 import { longestWord } from '@/lib/trends/wording';
 
+/** With one line under the name. */
+export const LEDGER_ROW_HEIGHT = 65;
+
 export const ROLE_LABELS: Record<Role, string> = { owner: 'Owner', editor: 'Editor', viewer: 'Viewer' };
 
 /** "EUR · Owner", then whatever sets the ledger apart. */

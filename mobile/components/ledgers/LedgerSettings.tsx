@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ExportRows } from '@/components/export/ExportRows';
 import { Group } from '@/components/ui/Group';
 import { Icon } from '@/components/ui/Icon';
+import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -74,32 +75,41 @@ export function LedgerSettings(): ReactNode {
         <Row icon="autorenew" title="Recurring" value={countIfAny(rows.rule)} onPress={open('/recurring')} />
         <Row icon="account-multiple-outline" title="Members" onPress={open('/ledger/members')} />
       </Group>
-      <SectionHeading title="Bank" />
-      <Group>
-        <Row
-          icon="bank-outline"
-          title="Bank connections"
-          subtitle="Import mode and merchant logos"
-          onPress={open('/bank')}
-        />
-        <Row icon="scale-balance" title="Accounts & net worth" onPress={open('/accounts')} />
-        {!readOnly && <Row icon="file-upload-outline" title="Import a statement" onPress={open('/import')} />}
-      </Group>
-      <ExportRows ledgerId={ledger.id} />
-      {manages && (
+      <InViewFirst after={800}>
+        <SectionHeading title="Bank" />
         <Group>
-          {!ledger.archivedAt && (
-            <Row
-              icon="archive-outline"
-              title="Archive ledger"
-              subtitle="For a finished ledger. It keeps its history, and you can bring it back."
-              trailing={null}
-              onPress={() => setArchived(ledger, true)}
-            />
+          <Row
+            icon="bank-outline"
+            title="Bank connections"
+            subtitle="Import mode and merchant logos"
+            onPress={open('/bank')}
+          />
+          <Row icon="scale-balance" title="Accounts & net worth" onPress={open('/accounts')} />
+          {!readOnly && (
+            <Row icon="file-upload-outline" title="Import a statement" onPress={open('/import')} />
           )}
-          <Row destructive icon="trash-can-outline" title="Delete ledger" onPress={open('/ledger/delete')} />
         </Group>
-      )}
+        <ExportRows ledgerId={ledger.id} />
+        {manages && (
+          <Group>
+            {!ledger.archivedAt && (
+              <Row
+                icon="archive-outline"
+                title="Archive ledger"
+                subtitle="For a finished ledger. It keeps its history, and you can bring it back."
+                trailing={null}
+                onPress={() => setArchived(ledger, true)}
+              />
+            )}
+            <Row
+              destructive
+              icon="trash-can-outline"
+              title="Delete ledger"
+              onPress={open('/ledger/delete')}
+            />
+          </Group>
+        )}
+      </InViewFirst>
     </Screen>
   );
 }

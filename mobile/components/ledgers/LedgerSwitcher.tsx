@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Group } from '@/components/ui/Group';
 import { IconCircle } from '@/components/ui/IconCircle';
+import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -12,8 +13,10 @@ import { useCurrentLedger, useLedgers } from '@/hooks/useLedgers';
 import { useNewLedger } from '@/hooks/useNewLedger';
 import { SPACE } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/useColors';
-import { LedgerNetRow } from './LedgerRow';
+import { LEDGER_ROW_HEIGHT, LedgerNetRow } from './LedgerRow';
 import { usePeriodCashflows } from './useCashflows';
+
+const FOLD = { after: 110, each: LEDGER_ROW_HEIGHT };
 
 /** An archived ledger is offered only while it is the one on screen. */
 export function useSwitchableLedgers(): Ledger[] {
@@ -51,7 +54,7 @@ function Choices({ onClose }: { onClose: () => void }): ReactNode {
           Net this month
         </Text>
       )}
-      <Group>
+      <Group fold={FOLD}>
         {ledgers.map((ledger) => {
           const chosen = ledger.id === current.id;
           return (
@@ -70,19 +73,21 @@ function Choices({ onClose }: { onClose: () => void }): ReactNode {
           );
         })}
       </Group>
-      <Group>
-        <Row icon="plus" title="New ledger" onPress={closeAnd(newLedger)} />
-        <Row
-          icon="book-multiple-outline"
-          title="All ledgers"
-          onPress={closeAnd(() => router.navigate('/ledgers'))}
-        />
-        <Row
-          icon="tune-variant"
-          title="Ledger settings"
-          onPress={closeAnd(() => router.navigate('/ledger/settings'))}
-        />
-      </Group>
+      <InViewFirst after={FOLD.after + ledgers.length * FOLD.each}>
+        <Group>
+          <Row icon="plus" title="New ledger" onPress={closeAnd(newLedger)} />
+          <Row
+            icon="book-multiple-outline"
+            title="All ledgers"
+            onPress={closeAnd(() => router.navigate('/ledgers'))}
+          />
+          <Row
+            icon="tune-variant"
+            title="Ledger settings"
+            onPress={closeAnd(() => router.navigate('/ledger/settings'))}
+          />
+        </Group>
+      </InViewFirst>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Group } from '@/components/ui/Group';
 import { Icon } from '@/components/ui/Icon';
+import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Failure, Loading } from '@/components/ui/States';
@@ -22,12 +23,11 @@ export function CreditsScreen(): ReactNode {
         outlines, and share the result under the same licence. A well-known chain with no mark gets its
         initials.
       </Text>
-      {data?.credits.map((credit) => (
-        <CreditCard key={credit.title + credit.licence} credit={credit} />
-      ))}
-      {data?.sources.map((source) => (
-        <CreditCard key={source.title} credit={source} />
-      ))}
+      <InViewFirst after={170} each={190}>
+        {[...(data?.credits ?? []), ...(data?.sources ?? [])].map((credit) => (
+          <CreditCard key={credit.title + credit.licence} credit={credit} />
+        ))}
+      </InViewFirst>
       {!data && (error ? <Failure error={error} onRetry={() => void refetch()} /> : <Loading />)}
       <Text variant="caption" tone="muted">
         Names and logos are their owners’ trademarks. They are shown only to say who was paid, and imply no

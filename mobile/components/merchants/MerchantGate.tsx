@@ -1,7 +1,8 @@
 import type { Transaction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
+import { Opening } from '@/components/ui/Opening';
 import { Screen } from '@/components/ui/Screen';
-import { Empty, Failure, Loading } from '@/components/ui/States';
+import { Empty, Failure } from '@/components/ui/States';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { useTypicalTransaction } from '@/hooks/useMerchants';
 import { goBack } from '@/lib/navigation/goBack';
@@ -16,10 +17,10 @@ export function MerchantGate({ merchantKey, children }: Props): ReactNode {
   const ledger = useCurrentLedger();
   const { data: typical, error } = useTypicalTransaction(ledger.id, merchantKey);
   if (typical) return children(typical);
+  if (!error && typical === undefined) return <Opening title="Merchant" />;
   return (
     <Screen title="Merchant">
       {error ? <Failure error={error} /> : null}
-      {!error && typical === undefined && <Loading />}
       {typical === null && (
         <Empty
           icon="store-search-outline"

@@ -23,7 +23,6 @@ export function useMerchantSuggestions(ledgerId: string, text: string, enabled: 
   const searches = enabled && matching.length < SHOWN && text.trim().length >= FEWEST_LETTERS_TO_SEARCH;
   const found = useCatalogueSearch(text, searches).data?.merchants ?? [];
 
-  const place = categoryPlacer([...categoriesById.values()]);
   const listed = (searches ? found : [])
     .filter(({ id }) => !own.some(({ merchantKey }) => merchantKey === merchants.mainKey(id)))
     .map(({ id, name, logoUrl, purpose }) => ({
@@ -32,7 +31,7 @@ export function useMerchantSuggestions(ledgerId: string, text: string, enabled: 
       merchantName: name,
       merchantLogoUrl: logoUrl,
       purpose,
-      categoryId: place(purpose),
+      categoryId: categoryPlacer([...categoriesById.values()])(purpose),
     }));
   return {
     // The last search's answer stays while the next loads, so it is matched against the text again.

@@ -6,8 +6,15 @@ import { Portal } from 'react-native-paper';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { useIsOverlayOpen } from '@/components/ui/Overlay';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { postponeRest } from '@/lib/navigation/rest';
 import { COLUMN_WIDTH } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
+
+/** Sees every touch, and claims none. */
+function noteTouch(): boolean {
+  postponeRest();
+  return false;
+}
 
 /** The phone-width column that holds the screens, with sheets, dialogs and toasts above them. */
 export function AppFrame({ children }: PropsWithChildren): ReactNode {
@@ -18,7 +25,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
     <GestureHandlerRootView style={styles.window}>
       {/* Paper places a menu by its position in the window, so its host fills the window. */}
       <Portal.Host>
-        <View style={[styles.column, wide && styles.outlined]}>
+        <View style={[styles.column, wide && styles.outlined]} onStartShouldSetResponderCapture={noteTouch}>
           <PortalProvider>
             {/* A phone would flatten this view away, and move the whole stack each time that it is covered. */}
             <View

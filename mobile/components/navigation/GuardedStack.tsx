@@ -5,6 +5,7 @@ import { KeptCopyScreen } from '@/components/session/KeptCopyScreen';
 import { SignInScreen } from '@/components/session/SignInScreen';
 import { FetchingLedgers, OpenInOtherTab, Starting, StartFailed } from '@/components/session/StartScreens';
 import { useDeviceState } from '@/hooks/useDevice';
+import { resumeLedgerQueries } from '@/lib/session/queryCache';
 import { useSession } from '@/lib/session/store';
 import { useSignInLink } from './useSignInLink';
 
@@ -17,6 +18,7 @@ export function GuardedStack(): ReactNode {
     <Stack
       // iOS 26 goes back on a swipe from anywhere, which is also how a chart is read.
       screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      screenListeners={{ focus: resumeLedgerQueries }}
       screenLayout={({ route, children }) => (
         <SessionGuard followingLink={followingLink}>
           {ROUTES_WITHOUT_LEDGER.includes(route.name) ? children : <LedgerGuard>{children}</LedgerGuard>}

@@ -5,6 +5,7 @@ import { NotificationsRow } from '@/components/budgets/NotificationsRow';
 import { ExportRows } from '@/components/export/ExportRows';
 import { Group } from '@/components/ui/Group';
 import { IconCircle } from '@/components/ui/IconCircle';
+import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -71,19 +72,21 @@ export function SettingsScreen(): ReactNode {
       <SectionHeading title="Appearance" />
       <Segmented label="Appearance" options={APPEARANCES} value={appearance} onChange={setAppearance} />
 
-      <SectionHeading title="Your data" />
-      <ExportRows />
+      <InViewFirst after={800}>
+        <SectionHeading title="Your data" />
+        <ExportRows />
 
-      <SectionHeading title="App" />
-      <Group>
-        <NotificationsRow />
-        <Row icon="copyright" title="Credits" onPress={open('/credits')} />
-        <ErrorLogRow />
-        <Row icon="information-outline" title="Version" value={Constants.expoConfig?.version} />
-      </Group>
-      <Group>
-        <Row icon="logout" title="Sign out" trailing={null} onPress={signOut} />
-      </Group>
+        <SectionHeading title="App" />
+        <Group>
+          <NotificationsRow />
+          <Row icon="copyright" title="Credits" onPress={open('/credits')} />
+          <ErrorLogRow />
+          <Row icon="information-outline" title="Version" value={Constants.expoConfig?.version} />
+        </Group>
+        <Group>
+          <Row icon="logout" title="Sign out" trailing={null} onPress={signOut} />
+        </Group>
+      </InViewFirst>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } f
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { LEAST_CELL_SHARE } from '@/components/forms/CategoryGrid';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { ChipFace } from '@/components/ui/Chip';
 import { DateTarget } from '@/components/forms/DateTarget';
@@ -13,6 +14,7 @@ import { namedOptions } from '@/components/forms/options';
 import { TagsField } from '@/components/forms/TagsField';
 import { useFormActions, type FormHandlers, type Outcome } from '@/components/forms/useFormActions';
 import { Group } from '@/components/ui/Group';
+import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Screen } from '@/components/ui/Screen';
 import { useBook } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
@@ -20,6 +22,7 @@ import { hideToast } from '@/lib/feedback/toast';
 import { dayLabel } from '@/lib/locale/dates';
 import { SPACE } from '@/lib/theme/tokens';
 import { withKey } from '@/lib/transactions/keypad';
+import { CATEGORY_KINDS } from '@/lib/transactions/nature';
 import type { TransactionDraft, TransactionValues } from '@/lib/transactions/transactionDraft';
 import { AmountDisplay } from './AmountDisplay';
 import { Keypad } from './Keypad';
@@ -48,6 +51,9 @@ interface Props extends FormHandlers<TransactionDraft, TransactionValues>, Props
 
 /** Clears the status bar and the header's buttons. */
 const ROOM_ABOVE_FIELDS = 120;
+/** The header, the amount, the type and the buttons. */
+const FRAME_HEIGHT = 350;
+const KEYPAD_HEIGHT = 190;
 
 export function TransactionEditor({
   title,
@@ -63,7 +69,7 @@ export function TransactionEditor({
 }: Props): ReactNode {
   const { control, getValues, formState } = handlers.form;
   const { saving, submit, finishWith } = useFormActions(handlers);
-  const { tag, account } = useBook(ledger.id).rows;
+  const { tag, account, category } = useBook(ledger.id).rows;
   const today = useToday(ledger);
   const [date, accountId, foreignCurrency] = useWatch({
     control,
@@ -72,6 +78,12 @@ export function TransactionEditor({
   const paidIn = foreignCurrency ?? ledger.currency;
   const accounts = account.filter(({ id, currency }) => id === accountId || currency === ledger.currency);
   const [keypadOpen, setKeypadOpen] = useState(!onDelete);
+  // Fixed on opening, or a field would be built anew as it takes the keypad's place.
+  const [aboveFields] = useState(() => {
+    const kind = CATEGORY_KINDS[getValues('nature')];
+    const cells = category.filter((each) => each.kind === kind && !each.archived).length;
+    return FRAME_HEIGHT + (keypadOpen ? KEYPAD_HEIGHT : 0) + cells * LEAST_CELL_SHARE;
+  });
   const closeKeypad = (): void => setKeypadOpen(false);
   // A toast left from the screen before would lie on the keys.
   useEffect(() => {
@@ -158,28 +170,30 @@ export function TransactionEditor({
         notice={typeNotice}
         onTyping={closeKeypad}
       />
-      <View onLayout={({ nativeEvent }) => (fieldsTop.current = nativeEvent.layout.y)}>
-        <Group>
-          <TransactionMerchant
-            form={handlers.form}
-            ledgerId={ledger.id}
-            isStored={!!onDelete}
-            onFocus={closeKeypad}
-            onSuggest={showSuggestions}
-          />
-          <NoteField control={control} name="note" placeholder="What was it for?" onFocus={closeKeypad} />
-          <TagsField control={control} name="tags" known={tag} onFocus={closeKeypad} />
-          {accounts.length > 0 && (
-            <OptionField
-              control={control}
-              name="accountId"
-              label="Account"
-              options={[{ value: null, label: 'None' }, ...namedOptions(accounts)]}
+      <InViewFirst after={aboveFields}>
+        <View onLayout={({ nativeEvent }) => (fieldsTop.current = nativeEvent.layout.y)}>
+          <Group>
+            <TransactionMerchant
+              form={handlers.form}
+              ledgerId={ledger.id}
+              isStored={!!onDelete}
+              onFocus={closeKeypad}
+              onSuggest={showSuggestions}
             />
-          )}
-        </Group>
-      </View>
-      {closing}
+            <NoteField control={control} name="note" placeholder="What was it for?" onFocus={closeKeypad} />
+            <TagsField control={control} name="tags" known={tag} onFocus={closeKeypad} />
+            {accounts.length > 0 && (
+              <OptionField
+                control={control}
+                name="accountId"
+                label="Account"
+                options={[{ value: null, label: 'None' }, ...namedOptions(accounts)]}
+              />
+            )}
+          </Group>
+        </View>
+        {closing}
+      </InViewFirst>
     </Screen>
   );
 }

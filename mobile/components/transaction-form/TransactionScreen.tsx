@@ -1,8 +1,9 @@
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { Opening } from '@/components/ui/Opening';
 import { Screen } from '@/components/ui/Screen';
-import { Empty, Failure, Loading } from '@/components/ui/States';
+import { Empty, Failure } from '@/components/ui/States';
 import { useDeviceState } from '@/hooks/useDevice';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
@@ -30,11 +31,11 @@ function LoadedTransaction({ ledger, id }: { ledger: Ledger; id: string }): Reac
 
   if (live && readOnly) return <ReadOnlyTransaction transaction={live} ledger={ledger} />;
   if (opened && !readOnly) return <ExistingTransactionEditor opened={opened} live={live} ledger={ledger} />;
+  if (!error && (!data || arriving)) return <Opening title="Transaction" />;
   return (
     <Screen title="Transaction">
       {error ? <Failure error={error} /> : null}
-      {!error && (!data || arriving) && <Loading />}
-      {data && !arriving && (
+      {!error && (
         <Empty
           icon="receipt-text-remove-outline"
           title="Transaction not found"

@@ -4,21 +4,19 @@ import { Divider as PaperDivider } from 'react-native-paper';
 import { RADIUS } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 import { Card } from './Card';
+import { InViewFirst, type Fold } from './InViewFirst';
 
-/** One card of rows or fields, with a line between each two. */
-export function Group({ children }: PropsWithChildren): ReactNode {
-  return (
-    <Card flush>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((child, index) => (
-          <Fragment key={child.key}>
-            {index > 0 && <Divider />}
-            {child}
-          </Fragment>
-        ))}
-    </Card>
-  );
+/** One card of rows or fields, with a line between each two. Give a long one its `fold`. */
+export function Group({ fold, children }: PropsWithChildren<{ fold?: Fold }>): ReactNode {
+  const rows = Children.toArray(children)
+    .filter(isValidElement)
+    .map((child, index) => (
+      <Fragment key={child.key}>
+        {index > 0 && <Divider />}
+        {child}
+      </Fragment>
+    ));
+  return <Card flush>{fold ? <InViewFirst {...fold}>{rows}</InViewFirst> : rows}</Card>;
 }
 
 export function Divider(): ReactNode {

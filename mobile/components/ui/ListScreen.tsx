@@ -12,8 +12,9 @@ interface Props<T> extends FrameProps {
   children?: ReactNode;
 }
 
-// The phones' default. A browser's is twice that, which each key of a search pays for in unseen rows.
 const DRAW_DISTANCE = 250;
+// Opening a list and each key of a search would otherwise pay for rows that nobody has scrolled towards.
+const DRAW_DISTANCE_AT_TOP = 30;
 // The list lays out the first screenful in batches, and by default two rows at a time.
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
@@ -21,10 +22,10 @@ const FIRST_DRAW = { initialDrawBatchSize: 12 };
 export function ListScreen<T>({ list, children, ...frame }: Props<T>): ReactNode {
   return (
     <ScreenFrame {...frame}>
-      {({ scrollProps, heading, endSpace }) => (
+      {({ scrollProps, heading, endSpace, collapsed }) => (
         <FlashList
           testID="virtual-list"
-          drawDistance={DRAW_DISTANCE}
+          drawDistance={collapsed ? DRAW_DISTANCE : DRAW_DISTANCE_AT_TOP}
           overrideProps={FIRST_DRAW}
           maintainVisibleContentPosition={{ disabled: true }}
           {...scrollProps}

@@ -12,6 +12,7 @@ import { themedStyles, useColors } from '@/lib/theme/useColors';
 import { Fade } from './Fade';
 import { Icon } from './Icon';
 import { IconButton, type IconAction } from './IconButton';
+import { ScrolledContext } from './InViewFirst';
 import { steady } from './steady';
 import { Text } from './Text';
 
@@ -32,7 +33,12 @@ type ScrollProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle' | 'k
 
 interface Props extends FrameProps {
   /** Draws the scrolling part, which starts with `heading` and ends with `endSpace` left clear. */
-  children: (parts: { scrollProps: ScrollProps; heading: ReactNode; endSpace: number }) => ReactNode;
+  children: (parts: {
+    scrollProps: ScrollProps;
+    heading: ReactNode;
+    endSpace: number;
+    collapsed: boolean;
+  }) => ReactNode;
 }
 
 export const InTabsContext = createContext(false);
@@ -50,6 +56,9 @@ export function ScreenFrame(props: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const inTabs = use(InTabsContext);
   const [collapsed, setCollapsed] = useState(false);
+  // The backing behind the actions is not drawn until it is first needed.
+  const [hasBacking, setHasBacking] = useState(false);
+  if (collapsed && !hasBacking) setHasBacking(true);
 
   const start = leading ?? (inTabs ? undefined : BACK);
   const end = actions.filter((action) => !!action);
@@ -88,17 +97,21 @@ export function ScreenFrame(props: Props): ReactNode {
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.bar, { paddingTop: insets.top, height: insets.top + BAR_HEIGHT }]}>
         <Fade testID="header-backing" shown={collapsed} style={styles.scrim}>
-          <LinearGradient
-            colors={[page, withAlpha(page, 0.9), withAlpha(page, 0)]}
-            locations={[0, 0.6, 1]}
-            style={styles.fill}
-          />
+          {hasBacking && (
+            <LinearGradient
+              colors={[page, withAlpha(page, 0.9), withAlpha(page, 0)]}
+              locations={[0, 0.6, 1]}
+              style={styles.fill}
+            />
+          )}
         </Fade>
         <View>{start && barButton(start)}</View>
         <View style={styles.actions}>{end.map(barButton)}</View>
       </View>
       <View style={styles.fill}>
-        {children({ scrollProps, heading, endSpace })}
+        <ScrolledContext value={collapsed}>
+          {children({ scrollProps, heading, endSpace, collapsed })}
+        </ScrolledContext>
         {add ? <AddButton {...add} bottom={clearance} /> : null}
       </View>
       {footer ? (

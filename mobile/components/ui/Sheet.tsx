@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 import { IconButton } from './IconButton';
+import { ScrolledContext } from './InViewFirst';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -55,6 +56,7 @@ function Layer({ open, onClose, title, footer, tall, children }: Props): ReactNo
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const [scrolled, setScrolled] = useState(false);
   const pulled = useSharedValue(0);
   const shown = useSharedValue(0);
   const fade = useAnimatedStyle(() => ({ opacity: shown.get() }));
@@ -94,8 +96,13 @@ function Layer({ open, onClose, title, footer, tall, children }: Props): ReactNo
       {tall ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          onScroll={() => setScrolled(true)}
+          scrollEventThrottle={100}
+        >
+          <ScrolledContext value={scrolled}>{children}</ScrolledContext>
         </ScrollView>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
