@@ -125,8 +125,8 @@ export const FOLDER_ORDER = [
   'mobile/components/recurring',
   'mobile/components/search',
   'mobile/components/session',
-  'mobile/components/navigation',
   'mobile/components/settings',
+  'mobile/components/navigation',
 
   'mobile/app',
 ];
