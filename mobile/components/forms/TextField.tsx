@@ -23,7 +23,7 @@ export function TextRow({ label, hint, error, ...input }: RowProps): ReactNode {
         underlineColor="transparent"
         style={styles.box}
         underlineStyle={styles.underline}
-        contentStyle={[TYPE.input, styles.input, !input.value && WEIGHTS.regular]}
+        contentStyle={[styles.input, !input.value && WEIGHTS.regular]}
         {...input}
       />
     </FieldFrame>
@@ -56,6 +56,6 @@ export const AmountField = bound(AmountRow, typing);
 const styles = StyleSheet.create({
   // The input is a full touch target, which reaches into the space around its line.
   box: { marginVertical: -10, paddingHorizontal: 0, backgroundColor: 'transparent' },
-  input: { minHeight: TOUCH, paddingTop: 10, paddingBottom: 10 },
+  input: { fontSize: TYPE.input.fontSize, minHeight: TOUCH, paddingTop: 10, paddingBottom: 10 },
   underline: { bottom: 7 },
 });
