@@ -113,6 +113,7 @@ export function BudgetCard({ budget, period, showDates, forecast }: Props): Reac
       {editable && (
         <View style={styles.button}>
           <IconButton
+            inList
             icon="pencil-outline"
             tone="muted"
             label={running ? `Edit the ${category.name} budget` : `Correct the ${category.name} limit`}

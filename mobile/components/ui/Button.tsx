@@ -6,7 +6,6 @@ import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
 import { fitsOneLine, TYPE, WEIGHTS } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
 import { Icon } from './Icon';
-import { steady } from './steady';
 import { Text } from './Text';
 
 interface Props extends Action {
@@ -23,7 +22,7 @@ interface Props extends Action {
 
 const MODES = { filled: 'contained', tonal: 'contained-tonal', text: 'text' } as const;
 
-export const Button = steady(function Button(props: Props) {
+export function Button(props: Props): ReactNode {
   const { kind = 'filled', label, icon, compact, busy, disabled, onPress } = props;
   const colors = useColors();
   const [strong, soft] = props.destructive
@@ -32,7 +31,11 @@ export const Button = steady(function Button(props: Props) {
   const ink = kind === 'filled' ? colors.onAccent : strong;
   const backgroundColor = { filled: strong, tonal: soft, text: 'transparent' }[kind];
   const size = compact ? styles.compact : styles.regular;
-  const control = { accessibilityLabel: props['aria-label'] ?? label, disabled: disabled || busy, onPress };
+  const control = {
+    accessibilityLabel: props['aria-label'] ?? label,
+    disabled: disabled || busy,
+    onPress: () => onPress(),
+  };
   const mark = (color: string): ReactNode =>
     icon && <Icon name={icon} size={20} color={busy ? 'transparent' : color} />;
   const labelStyle = [compact && [TYPE.label, WEIGHTS.semibold], styles.label, busy && styles.unseen];
@@ -71,7 +74,7 @@ export const Button = steady(function Button(props: Props) {
       {busy && <ActivityIndicator aria-hidden size={18} color={ink} style={StyleSheet.absoluteFill} />}
     </View>
   );
-});
+}
 
 /** A footer's main button, with a quieter one before it. They stack when they do not fit. */
 export function ButtonPair({ secondary, children }: PropsWithChildren<{ secondary: Action }>): ReactNode {

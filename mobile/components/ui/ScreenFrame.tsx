@@ -13,7 +13,6 @@ import { Fade } from './Fade';
 import { Icon } from './Icon';
 import { IconButton, type IconAction } from './IconButton';
 import { ScrolledContext } from './InViewFirst';
-import { steady } from './steady';
 import { Text } from './Text';
 
 export interface FrameProps {
@@ -121,18 +120,18 @@ export function ScreenFrame(props: Props): ReactNode {
   );
 }
 
-const AddButton = steady(function AddButton({ label, onPress, bottom }: Action & { bottom: number }) {
+function AddButton({ label, onPress, bottom }: Action & { bottom: number }): ReactNode {
   const styles = useStyles();
   return (
     <FAB
       icon={() => <Icon name="plus" tone="onAccent" size={24} />}
       animated={false}
       accessibilityLabel={label}
-      onPress={onPress}
+      onPress={() => onPress()}
       style={[styles.add, { bottom }]}
     />
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
