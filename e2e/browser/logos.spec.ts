@@ -117,15 +117,15 @@ test('a merchant shows its total, and takes corrections, offline too', async ({
   openApp,
 }) => {
   const [first] = await importTexts(server.services, ledger.id, [
-    { bankText: 'TSC EXPRESS 0412', amountMinor: 1250 },
-    { bankText: 'POS TSC EXPRESS 9981', amountMinor: 750 },
-    { bankText: 'TSC EXPRESS 0412', amountMinor: 9900, bankState: 'pending' },
+    { bankText: 'TSX EXPRESS 0412', amountMinor: 1250 },
+    { bankText: 'POS TSX EXPRESS 9981', amountMinor: 750 },
+    { bankText: 'TSX EXPRESS 0412', amountMinor: 9900, bankState: 'pending' },
     'LIDL GB',
   ]);
   await openApp(`/transaction/${first!.id}`);
-  await button(page, 'TSC Express TSC EXPRESS 0412').click();
+  await button(page, 'TSX Express TSX EXPRESS 0412').click();
   await expect(page.getByRole('group', { name: 'Spent' })).toContainText('€20.00Spent in 2 transactions');
-  await expect(row(page, 'TSC Express')).toHaveCount(3);
+  await expect(row(page, 'TSX Express')).toHaveCount(3);
   await expect(row(page, 'Lidl')).toHaveCount(0);
 
   await button(page, 'Edit merchant').click();
@@ -151,5 +151,5 @@ test('a merchant shows its total, and takes corrections, offline too', async ({
     (await user.rows(ledger.id, 'transaction')).find(({ id }) => id === first!.id)?.merchantName;
   await expect.poll(storedName).toBe('Lunch spot');
   await button(page, 'Reset name, logo and category').click();
-  await expect(page.getByRole('button', { name: /^TSC Express, .*Uncategorised/ })).toHaveCount(3);
+  await expect(page.getByRole('button', { name: /^TSX Express, .*Uncategorised/ })).toHaveCount(3);
 });

@@ -75,7 +75,7 @@ describe('what is likely for a merchant', () => {
   });
 
   it('may be a new category, or a transfer', () => {
-    expect(likely({ purpose: 'vet' })).toMatchObject({ missing: 'pets', isTransfer: false });
+    expect(likely({ purpose: 'charity' })).toMatchObject({ missing: 'charity', isTransfer: false });
     expect(likely({ purpose: 'broker' })).toMatchObject({ missing: null, isTransfer: true });
   });
 });

@@ -20,7 +20,9 @@ const SMALL_WORDS = wordSet('the of de la le el les du des do da di der die das 
 const isGeneric = (word: string): boolean =>
   SMALL_WORDS.has(word) || FILLER.has(word) || anyTradeOfWord(word) !== undefined;
 
-function strictnessOf(words: string[], { countries, branches }: Brand, regions: Regions): number {
+type Spread = Pick<Brand, 'countries' | 'branches'>;
+
+function strictnessOf(words: string[], { countries, branches }: Spread, regions: Regions): number {
   const key = words.join('');
   const isCommon = branches > 0;
   const isTown = regions.of(countries).isTown(key);
@@ -37,6 +39,16 @@ function strictnessOf(words: string[], { countries, branches }: Brand, regions: 
   if (key.length < LONG) return isCommon && !words.every(isPlain) ? LEADING : ALONE;
   if (words.every(isPlain)) return isCommon || words.length > 2 ? LEADING : ALONE;
   return GIVEN_NAMES.has(words[0]!) ? LEADING : DISTINCTIVE;
+}
+
+/** A well-known firm's spelling, with the sign that it came with or else the one that the rule gives it. */
+export function signedAlias(alias: string, countries: string[], regions: Regions): string | undefined {
+  if (/^[~=?]/.test(alias)) return alias;
+  const words = nameWords(alias);
+  const strictness = strictnessOf(words, { countries, branches: 1 }, regions);
+  const isPhrase = words.length > 1 && !SMALL_WORDS.has(words[0]!) && words.join('').length >= LONG - 1;
+  const sign = SIGNS[strictness === ALONE && isPhrase ? LEADING : strictness];
+  return sign === undefined ? undefined : sign + alias;
 }
 
 /** "Chipotle" for Chipotle Mexican Grill, and "Pacheco" for Drogarias Pacheco. */

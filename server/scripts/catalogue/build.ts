@@ -2,51 +2,58 @@ import { readFileSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { BuiltCatalogue } from '../../src/features/merchants/catalogue';
+import { isListed, type Merchant } from '../../src/features/merchants/merchantList';
 import { Regions } from '../../src/features/merchants/recognition/regions';
 import { shippedPath } from '../../src/paths';
+import { signedAlias } from './brandAliases';
 import { readBrands, readCommonNames } from './brandIndex';
 import { creditsFor, SOURCES } from './credits';
 import { buildGazetteer } from './gazetteer';
 import { writeImages } from './imageFolder';
-import { drawInitials, initialsOf } from './initials';
-import { readIndexLooks, readLists } from './lists';
-import { findMark } from './marks';
+import { assignImages } from './images';
+import { readLists, readLooks, readRegional, readTradeWords } from './lists';
+import { findStumps } from './stumps';
 import { withBrands } from './withBrands';
+import { promote, withRegional } from './withRegional';
 
 const OUTPUT = shippedPath('dist/logos');
-const INITIALS = 'initials:';
 
 const rows = readLists();
 const gazetteer = buildGazetteer();
-const merchants = withBrands(
-  rows.map(({ id, name, purpose, countries, aliases }) => ({ id, name, purpose, countries, aliases })),
-  readBrands(),
-  new Regions(gazetteer),
-);
+const regions = new Regions(gazetteer);
+const listed = rows.map(({ id, name, purpose, countries, aliases }) => ({
+  id,
+  name,
+  purpose,
+  countries,
+  aliases,
+}));
+const merchants = withRegional(withBrands(listed, readBrands(), regions), readRegional(), regions);
 
 const byId = new Map(merchants.map((merchant) => [merchant.id, merchant]));
-const looks = readIndexLooks();
+const looks = readLooks();
 for (const { id, aliases } of looks) {
   const merchant = byId.get(id);
-  if (!merchant?.isIndexed) throw new Error(`The index has no brand ${id}`);
+  if (!merchant || isListed(merchant)) throw new Error(`${id} is in no regional list or index`);
   // These chains are well known, so their bare name is enough even where it is also a town or a trade.
-  merchant.aliases = [...aliases, ...merchant.aliases, `=${merchant.name}`];
+  const own = signedAlias(merchant.name, merchant.countries, regions);
+  const isLooser = own?.startsWith('~') && merchant.name.includes(' ');
+  merchant.aliases = [...new Set([...aliases, ...merchant.aliases, isLooser ? own! : `=${merchant.name}`])];
+  promote(merchant);
 }
 
-const images = [...rows, ...looks].flatMap(({ id, color, ink, mark }) => {
-  const { name } = byId.get(id)!;
-  if (color === null) return [];
-  const logo = mark === null || mark.startsWith(INITIALS) ? undefined : findMark(mark);
-  const drawing = logo ?? drawInitials(mark?.slice(INITIALS.length) ?? initialsOf(name));
-  return [{ id, name, color, ink, logo, drawing }];
-});
-
+const { images, logos } = assignImages(merchants, [...rows, ...looks]);
+const turnOf = ({ isIndexed, isRegional }: Merchant): number => (isIndexed ? 2 : Number(!!isRegional));
+const tradeWords = readTradeWords();
 const catalogue: BuiltCatalogue = {
-  merchants,
+  merchants: merchants.toSorted((a, b) => turnOf(a) - turnOf(b)),
   gazetteer,
-  commonNames: readCommonNames(),
-  imageIds: images.map(({ id }) => id),
-  credits: creditsFor(images.flatMap(({ name, logo }) => (logo ? [{ name, mark: logo }] : []))),
+  trades: {
+    lists: tradeWords,
+    stumps: findStumps(tradeWords, Object.keys(gazetteer.countryOfCity)),
+    commonNames: readCommonNames(),
+  },
+  credits: creditsFor(logos),
   sources: SOURCES,
 };
 

@@ -1,3 +1,4 @@
+import { foldText } from '@cashflow/core/text/fold';
 import opentype from 'opentype.js';
 import type { Drawing } from './drawImage';
 import { readPackageFile } from './packages';
@@ -9,12 +10,15 @@ const file = readPackageFile('@fontsource/inter/files/inter-latin-800-normal.wof
 const font = opentype.parse(new Uint8Array(file).buffer);
 
 /** A name that is initials already stays whole (BP, B&Q). Any other gives the first letters of two words. */
-export function initialsOf(name: string): string {
-  const plain = name.normalize('NFD').replace(/[^ -~]|['.!]/g, '');
+export function initialsOf(name: string): string | undefined {
+  const plain = name
+    .replace(/[ØŁÆĐ]/gi, (letter) => foldText(letter))
+    .normalize('NFD')
+    .replace(/[^ -~]|['.!]/g, '');
   const words = plain.split(/[ /-]+/).filter((word) => word && !MINOR_WORDS.test(word));
   if (/^[A-Z\d&]{2,3}$/.test(words[0] ?? '')) return words[0]!;
   const [first, second = ''] = words.map((word) => word[0]!.toUpperCase());
-  if (first === undefined) throw new Error(`${name} has no initials: give it a mark such as initials:AB`);
+  if (first === undefined || !/[A-Z\d]/.test(first)) return undefined;
   // A digit or a doubled letter reads as something else: "O2" for Optic 2000, "SS" for Shake Shack.
   return /[A-Z]/.test(second) && second !== first ? first + second : first;
 }

@@ -2,13 +2,19 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { catalogueIdField, colorField, nameField } from '@cashflow/core/model/fields';
 import { PURPOSE_IDS } from '@cashflow/core/purposes/purposes';
+import { parse } from 'csv-parse/sync';
 import * as z from 'zod';
-import { aliasesColumn, optional, parseMerchantList } from '../../src/features/merchants/merchantList';
+import { aliasesColumn, optional } from '../../src/features/merchants/merchantList';
+import type { WordList } from '../../src/features/merchants/recognition/tradeGuesser';
 import { shippedPath } from '../../src/paths';
 
 const LISTS = shippedPath('server/catalogue');
-/** Images and further aliases for brands that the index supplies. Every other file lists merchants of our own. */
-const INDEX_LOOKS = 'index-looks.csv';
+/** Images and further aliases for the merchants of the index and of the regional lists. */
+const LOOKS = 'looks.csv';
+const REGIONAL = 'regions';
+const TRADE_WORDS = 'trade-words.csv';
+
+const spaced = z.string().transform((cell) => cell.split(' ').filter(Boolean));
 
 const lookColumns = z.object({
   id: catalogueIdField,
@@ -22,22 +28,39 @@ const lookColumns = z.object({
 const listColumns = lookColumns.extend({
   name: nameField(80),
   purpose: optional(z.enum(PURPOSE_IDS)),
-  countries: z.string().transform((cell) => cell.split(' ').filter(Boolean)),
+  countries: spaced,
 });
 
+const regionalColumns = listColumns
+  .pick({ name: true, countries: true, aliases: true })
+  .extend({ purpose: z.enum(PURPOSE_IDS) });
+
+const wordColumns = z.object({ countries: spaced, purpose: z.enum(PURPOSE_IDS), words: z.string() });
+
 export type Look = z.output<typeof lookColumns>;
+export type RegionalRow = z.output<typeof regionalColumns>;
 
 function read<T>(name: string, columns: z.ZodType<T>): T[] {
   try {
-    return parseMerchantList(readFileSync(path.join(LISTS, name), 'utf8'), columns);
+    return z.array(columns).parse(parse(readFileSync(path.join(LISTS, name)), { columns: true }));
   } catch (cause) {
     throw new Error(`${name} cannot be read`, { cause });
   }
 }
 
-export const readIndexLooks = (): Look[] => read(INDEX_LOOKS, lookColumns);
+const filesIn = (folder: string): string[] =>
+  readdirSync(path.join(LISTS, folder))
+    .filter((name) => name.endsWith('.csv'))
+    .sort();
+
+export const readLooks = (): Look[] => read(LOOKS, lookColumns);
+
+export const readTradeWords = (): WordList[] => read(TRADE_WORDS, wordColumns);
+
+export const readRegional = (): RegionalRow[] =>
+  filesIn(REGIONAL).flatMap((name) => read(path.join(REGIONAL, name), regionalColumns));
 
 export function readLists(): z.output<typeof listColumns>[] {
-  const names = readdirSync(LISTS).filter((name) => name !== INDEX_LOOKS);
-  return names.sort().flatMap((name) => read(name, listColumns));
+  const names = filesIn('.').filter((name) => name !== LOOKS && name !== TRADE_WORDS);
+  return names.flatMap((name) => read(name, listColumns));
 }

@@ -7,7 +7,7 @@ import { keyOf, Owners } from './owners';
 
 const MAX_ID_LENGTH = 56;
 
-function idOf(name: string): string {
+export function idOf(name: string): string {
   const words = wordsOf(name.replaceAll('+', ' plus ')).map((word) => (word === '&' ? 'and' : word));
   return words
     .filter((word) => word !== '*')

@@ -8,6 +8,7 @@ import { shippedPath } from '../../paths';
 import { serverForFile } from '../../testing/serverForFile';
 import type { BuiltCatalogue } from './catalogue';
 import { followCatalogue } from './catchUp';
+import { isListed } from './merchantList';
 import { catalogueOf } from './serverCatalogue';
 import { builtInCatalogue, recogniserOf } from './testing/builtInCatalogue';
 import { importTexts } from './testing/importTexts';
@@ -28,7 +29,7 @@ describe('the built-in catalogue', () => {
   it('credits each of its logos, and counts tiles of initials apart', async () => {
     const { credits, sources } = await server.anonymous.get<CreditsReply>('/merchants/credits');
     const credited = credits.flatMap(({ merchantNames }) => merchantNames);
-    const lists = await readdir(shippedPath('server/catalogue'));
+    const lists = (await readdir(shippedPath('server/catalogue'))).filter((name) => name.endsWith('.csv'));
     const csv = await Promise.all(
       lists.map((name) => readFile(shippedPath(`server/catalogue/${name}`), 'utf8')),
     );
@@ -48,7 +49,7 @@ describe('the built-in catalogue', () => {
   it('recognises each listed merchant by its first alias in its own country, bare and as a card line', () => {
     const recognisers = new Map<string, ReturnType<typeof recogniserOf>>();
     const strays = built.merchants
-      .filter(({ isIndexed }) => !isIndexed)
+      .filter(isListed)
       .flatMap(({ id, aliases, countries: [country = 'xx'] }) => {
         // A currency's code begins with its country's.
         if (!recognisers.has(country)) recognisers.set(country, recogniserOf(catalogue, `${country}x`));
@@ -92,7 +93,7 @@ describe('a logo', () => {
     expect((await server.anonymous.fetch('/logos/lidl', { headers })).status).toBe(304);
   });
 
-  it.each(['bagietka', 'catalogue', 'lidl.png', '..%2Flogos%2Flidl'])(
+  it.each(['rogalik', 'catalogue', 'lidl.png', '..%2Flogos%2Flidl'])(
     'is an uncached 404 for %s',
     async (id) => {
       const { status, headers } = await server.anonymous.send('GET', `/logos/${id}`);
@@ -107,15 +108,15 @@ describe('the operator’s folder', () => {
   it('refuses what cannot be a logo, and says why', async () => {
     const folder = path.join(dataDir, 'refused');
     await writeFiles(folder, {
-      'bagietka.svg': '<svg/>',
+      'rogalik.svg': '<svg/>',
       'aktiv.png': Buffer.alloc(200_000),
       'merchants.csv': 'id\nnameless',
     });
     const warnings: string[] = [];
     const catalogue = builtInCatalogue(folder, (warning) => warnings.push(warning));
-    expect([catalogue.logoUrlOf('bagietka'), catalogue.logoUrlOf('aktiv')]).toEqual([null, null]);
+    expect([catalogue.logoUrlOf('rogalik'), catalogue.logoUrlOf('aktiv')]).toEqual([null, null]);
     expect(warnings.join('\n')).toMatch(
-      /nameless.*needs a name\naktiv.png.*100 kB.*\nbagietka.svg.*PNG, JPEG or WebP/,
+      /nameless.*needs a name\naktiv.png.*100 kB.*\nrogalik.svg.*PNG, JPEG or WebP/,
     );
   });
 

@@ -2,9 +2,8 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { logoPathOf, type CreditsReply } from '@cashflow/core/merchants/catalogue';
-import type { Purpose } from '@cashflow/core/purposes/purposes';
 import type { Merchant } from './merchantList';
-import { folderState, logosIn, withOperatorList } from './operatorFolder';
+import { folderState, logosIn, operatorMerchants } from './operatorFolder';
 import { indexAliases } from './recognition/aliasIndex';
 import type { Knowledge } from './recognition/readSeller';
 import {
@@ -15,15 +14,14 @@ import {
 } from './recognition/recogniser';
 import { Regions, type Gazetteer } from './recognition/regions';
 import type { LedgerPlace } from './recognition/studyHome';
+import { TradeGuesser, type TradeKnowledge } from './recognition/tradeGuesser';
 
 /** `catalogue.json`, which the build writes beside the logos. */
 export interface BuiltCatalogue extends CreditsReply {
   /** Where two have the same alias in one country, the earlier one has it. */
   merchants: Merchant[];
   gazetteer: Gazetteer;
-  commonNames: Record<string, Purpose>;
-  /** The merchants that have a logo or a tile of initials. */
-  imageIds: string[];
+  trades: TradeKnowledge;
 }
 
 export interface Catalogue {
@@ -32,11 +30,11 @@ export interface Catalogue {
   /** False while the operator's list cannot be read, and its merchants are missing. */
   isComplete: boolean;
   merchants: ReadonlyMap<string, Merchant>;
-  logoFiles: ReadonlyMap<string, string>;
   credits: CreditsReply;
   /** Builds the index of names, for which the first import would otherwise wait. */
   prepare(): void;
   recogniserFor(ledger: LedgerPlace, sample: SampleText[]): Recogniser;
+  logoFileOf(merchantId: string): string | undefined;
   logoUrlOf(merchantId: string): string | null;
 }
 
@@ -47,36 +45,42 @@ interface Sources {
 }
 
 function loadCatalogue({ builtFolder, operatorFolder, warn }: Sources): Catalogue {
-  const built: BuiltCatalogue = JSON.parse(readFileSync(path.join(builtFolder, 'catalogue.json'), 'utf8'));
-  let { merchants } = built;
+  const file = readFileSync(path.join(builtFolder, 'catalogue.json'));
+  const built: BuiltCatalogue = JSON.parse(file.toString());
+  let added: Merchant[] = [];
   let isComplete = true;
   try {
-    merchants = withOperatorList(merchants, operatorFolder);
+    added = operatorMerchants(built.merchants, operatorFolder);
   } catch (error) {
     isComplete = false;
     warn(`merchants.csv is ignored: ${(error as Error).message}`);
   }
   const own = logosIn(operatorFolder);
   own.refusals.forEach((refusal) => warn(refusal));
-  const builtImages = built.imageIds.map((id) => [id, path.join(builtFolder, `${id}.png`)] as const);
-  const logoFiles = new Map([...builtImages, ...own.files]);
-  const contents = JSON.stringify([RECOGNISER_VERSION, merchants, [...logoFiles.keys()].sort()]);
+  const additions = [RECOGNISER_VERSION, added, [...own.files.keys()].sort()];
+  // The operator's come first, where their aliases win over the built-in ones.
+  const replaced = new Set(added.map(({ id }) => id));
+  const merchants = [...added, ...built.merchants.filter(({ id }) => !replaced.has(id))];
+  const byId = new Map(merchants.map((merchant) => [merchant.id, merchant]));
   let knowledge: Knowledge | undefined;
   const indexed = (): Knowledge =>
     (knowledge ??= {
       index: indexAliases(merchants),
       regions: new Regions(built.gazetteer),
-      commonNames: new Map(Object.entries(built.commonNames)),
+      trades: new TradeGuesser(built.trades),
     });
   return {
-    version: createHash('sha1').update(contents).digest('hex'),
+    version: createHash('sha1').update(file).update(JSON.stringify(additions)).digest('hex'),
     isComplete,
-    merchants: new Map(merchants.map((merchant) => [merchant.id, merchant])),
-    logoFiles,
+    merchants: byId,
     credits: { credits: built.credits, sources: built.sources },
     prepare: () => void indexed(),
     recogniserFor: (ledger, sample) => createRecogniser(indexed(), ledger, sample),
-    logoUrlOf: (id) => (logoFiles.has(id) ? logoPathOf(id) : null),
+    logoFileOf(id) {
+      const image = byId.get(id)?.image;
+      return own.files.get(id) ?? (image && path.join(builtFolder, `${image}.png`));
+    },
+    logoUrlOf: (id) => (own.files.has(id) || byId.get(id)?.image ? logoPathOf(id) : null),
   };
 }
 

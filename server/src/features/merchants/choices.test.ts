@@ -175,9 +175,9 @@ describe('a correction', () => {
   it('reaches past and future transactions of that merchant, in that ledger alone', async () => {
     const { add, correct, stored, ledger, user } = await openLedger();
     const work = await user.createLedger({ name: 'Work' });
-    await importTexts(server.services, work.id, ['TSC EXPRESS 0412']);
-    const past = await add('TSC EXPRESS 0412', 'LIDL GB');
-    await correct('~tscexpress', { catalogueId: 'tesco', name: 'Little Tesco' });
+    await importTexts(server.services, work.id, ['TSX EXPRESS 0412']);
+    const past = await add('TSX EXPRESS 0412', 'LIDL GB');
+    await correct('~tsxexpress', { catalogueId: 'tesco', name: 'Little Tesco' });
 
     const corrected = {
       merchantName: 'Little Tesco',
@@ -185,9 +185,9 @@ describe('a correction', () => {
       categoryId: ledger.category('Groceries'),
     };
     expect(await stored(past)).toMatchObject([corrected, { merchantName: 'Lidl' }]);
-    expect(await add('POS TSC EXPRESS 9981')).toMatchObject([corrected]);
+    expect(await add('POS TSX EXPRESS 9981')).toMatchObject([corrected]);
     expect(await user.rows(work.id, 'transaction')).toMatchObject([
-      { merchantName: 'TSC Express', merchantLogoUrl: null },
+      { merchantName: 'TSX Express', merchantLogoUrl: null },
     ]);
   });
 

@@ -29,7 +29,7 @@ function addLogoRoute(api: Api, services: Services): void {
       },
     },
     async ({ params, headers }, reply) => {
-      const file = catalogueOf(services).logoFiles.get(params.merchantId);
+      const file = catalogueOf(services).logoFileOf(params.merchantId);
       if (!file) throw new ApiError(404, 'not_found', 'That merchant has no logo.');
       const image = await readFile(file);
       const etag = `"${createHash('sha1').update(image).digest('base64url')}"`;

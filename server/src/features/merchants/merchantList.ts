@@ -20,9 +20,16 @@ export interface Merchant {
   aliases: string[];
   /** It comes from the Name Suggestion Index alone, so its aliases were made by rule. */
   isIndexed?: true;
+  /** A well-known firm whose aliases were made by rule, for its own countries. */
+  isRegional?: true;
+  /** Its built-in image's file, without the ending. */
+  image?: string;
   /** The category that an operator's list names for it. */
   categoryName?: string;
 }
+
+/** Its aliases were written for it, and hold in any country. */
+export const isListed = ({ isIndexed, isRegional }: Merchant): boolean => !isIndexed && !isRegional;
 
 /** The first line with a cell that reads "id". */
 const HEADER = /^(?:.*[,;\t])?[ "]*id[ "]*(?:[,;\t].*)?$/i;

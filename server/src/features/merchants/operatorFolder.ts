@@ -4,7 +4,7 @@ import { catalogueIdField, nameField } from '@cashflow/core/model/fields';
 import { purposeOfName } from '@cashflow/core/purposes/inferPurpose';
 import * as z from 'zod';
 import { decodeText } from '../../platform/decodeText';
-import { aliasesColumn, optional, parseMerchantList, type Merchant } from './merchantList';
+import { aliasesColumn, isListed, optional, parseMerchantList, type Merchant } from './merchantList';
 
 const LIST_NAME = 'merchants.csv';
 const MAX_LOGO_BYTES = 100 * 1024;
@@ -56,8 +56,8 @@ export function logosIn(folder: string): { files: Map<string, string>; refusals:
   return { files, refusals };
 }
 
-/** The built-in merchants with the operator's list laid over them. Throws when that list is not valid. */
-export function withOperatorList(builtIn: readonly Merchant[], folder: string): Merchant[] {
+/** The merchants that the operator's list adds or changes. Throws when that list is not valid. */
+export function operatorMerchants(builtIn: readonly Merchant[], folder: string): Merchant[] {
   const file = path.join(folder, LIST_NAME);
   const list = existsSync(file) ? decodeText(readFileSync(file)) : '';
   const own = new Map<string, Merchant>();
@@ -65,16 +65,16 @@ export function withOperatorList(builtIn: readonly Merchant[], folder: string): 
     const known = own.get(id) ?? builtIn.find((merchant) => merchant.id === id);
     const name = row.name ?? known?.name;
     if (name === undefined) throw new Error(`${id} is a new merchant, so it needs a name`);
-    const isNew = !known || known.isIndexed;
+    const isNew = !known || !isListed(known);
     own.set(id, {
       id,
       name,
       purpose: purposeOfName(category ?? '', 'expense') ?? known?.purpose ?? null,
       categoryName: category ?? known?.categoryName,
+      image: known?.image,
       countries: [],
       aliases: [...(isNew && row.name ? [`~${name}`] : []), ...(known?.aliases ?? []), ...row.aliases],
     });
   }
-  // The operator's come first, where their aliases win over the built-in ones.
-  return [...own.values(), ...builtIn.filter(({ id }) => !own.has(id))];
+  return [...own.values()];
 }

@@ -28,7 +28,11 @@ export interface AliasIndex {
   /** The aliases that share a key, in the catalogue's order. */
   whole: Map<string, Alias[]>;
   sortedKeys: string[];
+  /** The keys of well-known merchants, by what is left of them without vowels. */
+  byConsonants: Map<string, string[]>;
 }
+
+export const withoutVowels = (key: string): string => key.replace(/(?<!^)[aeiou]/g, '');
 
 const STRICTNESS_SIGNS: Record<string, Strictness> = { '~': 'leading', '=': 'alone', '?': 'qualified' };
 
@@ -55,5 +59,11 @@ export function indexAliases(merchants: readonly Merchant[]): AliasIndex {
       add(merchant, wordsOf(levelText(alias)), STRICTNESS_SIGNS[alias.charAt(0)] ?? 'distinctive');
     }
   }
-  return { whole, sortedKeys: [...whole.keys()].sort() };
+  const byConsonants = new Map<string, string[]>();
+  for (const [key, [alias]] of whole) {
+    if (alias!.merchant.isIndexed) continue;
+    const consonants = withoutVowels(key);
+    byConsonants.set(consonants, [...(byConsonants.get(consonants) ?? []), key]);
+  }
+  return { whole, sortedKeys: [...whole.keys()].sort(), byConsonants };
 }

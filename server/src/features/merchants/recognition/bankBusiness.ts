@@ -22,7 +22,7 @@ const PURCHASE = phrases('pos|purchase|kortkop');
 const FEE = String.raw`fees?|charges?|chg|surcharge|\w*entgelte?|\w*gebue?hr(?:en)?|kosten|oplata|\w*avgift`;
 const OF_A_BANK = anyOf(String.raw`
   overdra\w+|o d|nsf|insuff\w*|unpaid|returned|stop|late|monthly|annual|account|acct|maintenance|service|bank\w*|card(?! \d)|karty
-  atm|wire|tfr|club lloyds|transfer|trans|transaction|txn|withdrawal|advance|plan|usage|konto|rachunku|betaal\w+|\w+pakket
+  atm|wire|tfr|passbook|statement|dishonou?r|excess|club lloyds|transfer|trans|transaction|txn|withdrawal|advance|plan|usage|konto|rachunku|betaal\w+|\w+pakket
   non (?:gbp|sterling|stg)|foreign|intl|overseas|currency|conversion|fx
 `);
 /** "School fees" are the school's, so a fee is the bank's only beside a bank's word, or first in the text. */
@@ -41,7 +41,7 @@ const ABROAD = phrases(String.raw`
 const OVERDRAFT = phrases(String.raw`overdra\w+|o d|od fee|nsf|insuff\w*`);
 
 const INTEREST = phrases(String.raw`
-  interest|(?:gross|net|credit|debit|od) int|\w*zinsen|interets?|agios|intereses|juros|rendimentos?|interessi|(?:credit|debet)rente|odsetki|odsetek|ranta
+  interest|(?:gross|net|credit|debit|od) int|\w*zinsen|interets?|agios|intereses|juros|rendimentos?|interessi|verzinsung|renter|excess int|(?:credit|debet)rente|odsetki|odsetek|ranta
 `);
 const DIVIDEND = phrases(String.raw`dividend\w*`);
 const PAY = phrases(String.raw`
@@ -49,27 +49,33 @@ const PAY = phrases(String.raw`
   nomina|sueldo|salario|folha|stipendio|emolumenti|salaris|loon|wynagrodzenie|pensja|mzda|lon|palkka
 `);
 const BENEFITS = phrases(String.raw`
-  pension|child benefit|universal credit|dwp|soc sec|ssa|unemployment|centrelink|^gst|canada (?:fed|pro|ccb)|kindergeld|familienkasse|elterngeld|bafog|bafoeg|renten? ?service
+  pension|child benefit|universal credit|dwp|soc sec|ssa|unemployment|centrelink|^gst|canada (?:fed|pro|ccb|cai|gst|rit)|cdacarbonrebate|\w*ta?x ?re?fu?n?d|tax ref|medicare benefit|mcare|winz|c ?p ?a ?m|barnetrygd|barnbidrag|forsakringskassan|bolsa familia|kindergeld|familienkasse|elterngeld|bafog|bafoeg|renten? ?service
   rv rente|bundesagentur|caf|retraite|pole emploi|france travail|inss|inps|\w*toeslag\w*|kinderbijslag|studiefinanciering|emerytura|zus
 `);
 const REFUND = phrases(String.raw`
   refund|reversal|return|rebate|cash ?back|\w*erstattung|retoure|remboursement|avoir|devolucion|reembolso|estorno|rimborso|storno|terugbetaling|zwrot
 `);
+const REWARD = phrases('rewards?|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn');
+/** Cash or a cheque that was paid in. */
+const PAID_IN = phrases(String.raw`
+  (?:atm|mobile|cash|che(?:ck|que)|chq|branch|counter|remote|teller) (?:dep|deposit)|e ?deposit|^deposit(?= \d|$| made)|counter credit|paid in at
+  \w*einzahlung|remise (?:de )?(?:cheques?|chq)|(?:versement|depot) (?:d )?especes|ingreso (?:en )?efectivo|deposito (?:em )?dinheiro|versamento contanti|wplata gotowki|wplatomat\w*
+`);
 const PAYOUT = phrases('payouts?|^(?:stripe|sumup|square|zettle|shopify)');
 const INVOICE = phrases(String.raw`inv \d+|invoice`);
 const OWN_ACCOUNT = phrases(String.raw`
-  drawings|^top ?up(?: by|$)|own account|umbuchung|giroconto|traspaso|eigen rekening|przelew wlasny
+  drawings|^top ?up(?: by|$)|own account|umbuchung|giroconto|traspaso|eigen rekening|przelew wlasny|kontoubertrag|(?:transfer|tfr) (?:to|from) (?:chk |checking |xx)?\d+(?= |$)|virement interne|tfr (?:to|fr)$
 `);
 const CARD_REPAYMENT = phrases(String.raw`
   (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|pagamento recebido|(?:pagamento|pagto)(?: de| da)? fatura
-  (?:credit card|credit crd|crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay)|mc payment|(?:payment|transfer|tfr) to (?:\w+ ){0,4}(?:credit card|crd|c c)
-  kreditkartenabrechnung|splata karty
+  (?:credit card|credit crd|(?<!debit )crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay)|mc payment|(?:payment|transfer|tfr) to (?:\w+ ){0,4}(?:credit card|platinum card|visa signature|crd|c c)
+  kreditkartenabrechnung|kreditkarten abr\w*|splata karty
 `);
 /** On a card, money in that names nobody is the repayment. */
 const NAMELESS_PAYMENT = /^(?:payment(?: received)?(?: by)? direct debit|direct debit payment)$/;
 const SAVINGS = phrases(String.raw`
   (?:to|from) (?:\w+ ){0,3}(?:savings?|sav|saver|isa(?! [a-z])|pot|pocket|vault)|keep the change|save the change|save as you go|round ?up
-  tagesgeld\w*|sparkonto|sparplan|livret|spaarrekening|poupanca
+  tagesgeld\w*|sparkonto|sparplan|livret|spaarrekening|poupanca|sparen|\w*sparrate|^aplicacao|^apl invest|^resg(?:ate)?|epargne|sparekonto|sparing
 `);
 
 export interface BankBusiness {
@@ -89,7 +95,8 @@ function moneyIn(text: string, coded: Purpose | undefined, namesSeller: boolean)
   if (DIVIDEND.test(text)) return { purpose: 'interest' };
   if (coded === 'interest' || INTEREST.test(text)) return { purpose: 'interest', name: 'Interest' };
   if (coded === 'benefits' || BENEFITS.test(text)) return { purpose: 'benefits' };
-  if (REFUND.test(text)) return { purpose: 'refund' };
+  if (REFUND.test(text) || REWARD.test(text)) return { purpose: 'refund' };
+  if (PAID_IN.test(text)) return { purpose: 'other_income', name: 'Deposit' };
   if (PAYOUT.test(text)) return { purpose: 'sales' };
   return !namesSeller && INVOICE.test(text) ? { purpose: 'client_work' } : undefined;
 }

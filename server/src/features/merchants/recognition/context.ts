@@ -1,16 +1,26 @@
 import type { Alias } from './aliasIndex';
-import { COUNTRY_CODES, LANDMARKS, PLACE_ENDINGS, SITES } from './places';
+import { COUNTRY_CODES, LANDMARKS, MALLS, PLACE_ENDINGS, SITES, STREETS } from './places';
 import { isNearSector, sectorOf } from './sectors';
 import type { Scene } from './sightings';
 import { anyTradeOfWord, tradeOfWord } from './trades';
-import { COMPANY_FORMS, DIVISIONS, FILLER, FORMATS, GIVEN_NAMES, sectorNamed } from './vocabulary';
+import {
+  COMPANY_FORMS,
+  DIVISIONS,
+  FILLER,
+  FORMATS,
+  GIVEN_NAMES,
+  isCutFiller,
+  sectorNamed,
+} from './vocabulary';
 import { isNumber } from './words';
 
 // What the words from `end` on say about the name that comes before them.
 
 const LONGEST_TOWN = 3;
+const SHORTEST_PLACE = 4;
+const LONGEST_CODE = 3;
 
-const endsPlace = (word = ''): boolean => PLACE_ENDINGS.has(word) || SITES.has(word);
+export const endsPlace = (word = ''): boolean => PLACE_ENDINGS.has(word) || SITES.has(word);
 
 function townBeginsAt({ words, region }: Scene, at: number): boolean {
   for (let length = 1; length <= LONGEST_TOWN && at + length <= words.length; length++) {
@@ -19,18 +29,31 @@ function townBeginsAt({ words, region }: Scene, at: number): boolean {
   return false;
 }
 
+/** A suburb that the text names twice, a street, a shopping centre, or a place where the ledger's other chains have shops. */
+function namesBranch({ words, places }: Scene, at: number): boolean {
+  const word = words[at]!;
+  if (word.length < SHORTEST_PLACE || anyTradeOfWord(word)) return false;
+  return (
+    places.has(word) || MALLS.has(word) || STREETS.has(words[at + 1] ?? '') || words.includes(word, at + 1)
+  );
+}
+
 /** Only filler comes before a number, a town or the end of the text. */
 export function nameStops(scene: Scene, end: number): boolean {
   const { words } = scene;
   // A web address is the whole name.
-  if (words[end] === 'com') return true;
+  if (words[end] === 'com' || words[end] === 'gov') return true;
+  if (COMPANY_FORMS.has(words[DIVISIONS.has(words[end] ?? '') ? end + 1 : end] ?? '')) return true;
   let next = end;
-  while (FILLER.has(words[next] ?? '')) next++;
+  while (FILLER.has(words[next] ?? '') || isCutFiller(words[next] ?? '')) next++;
   const word = words[next];
   if (word === undefined || word === '*' || isNumber(word) || scene.endings.has(word)) return true;
-  if (townBeginsAt(scene, next)) return true;
+  if (townBeginsAt(scene, next) || namesBranch(scene, next)) return true;
   if (next === words.length - 1 && COUNTRY_CODES.has(word)) return true;
-  return word.length === 1 && (next === words.length - 1 || isNumber(words[next + 1]));
+  // A branch's code may have letters: "TOTAL NB005631".
+  const isCode = word.length <= LONGEST_CODE && (words[next + 1]?.length ?? 0) > 2 && !anyTradeOfWord(word);
+  if (isNumber(words[next + 1])) return word.length === 1 || isCode;
+  return word.length === 1 && next === words.length - 1;
 }
 
 /** The next word names the merchant's own trade, as in "COLES SUPERMARKET". */
@@ -64,6 +87,11 @@ export function isOtherTrade({ merchant, sector }: Alias, words: string[], at: n
   const word = words[at] ?? '';
   const named = sectorNamed(word);
   if (named === undefined || named === sector || anyTradeOfWord(word) === merchant.purpose) return false;
+  if (
+    words[at + 1] === 'pay' ||
+    (sector === 'travel' && named === 'eating_out' && merchant.purpose === 'lodging')
+  )
+    return false;
   const isForecourt = [named, sector].includes('fuel') && named !== 'other' && isNearSector(named, sector);
   return !isForecourt && (!LANDMARKS.has(word) || !endsPlace(words[at + 1]));
 }
@@ -74,8 +102,9 @@ export function namesOtherTrade(alias: Alias, words: string[], end: number): boo
 
 /** A company whose name only begins alike, such as "Uber Prints Ltd". */
 export function namesOtherCompany(scene: Scene, { sector }: Alias, end: number): boolean {
-  // Banks, insurers and utilities collect through subsidiaries with every kind of name.
-  if (sector === 'finance' || sector === 'bills') return false;
+  // Banks, insurers and utilities collect through subsidiaries with every kind of name, as do franchises.
+  if (sector === 'finance' || sector === 'bills' || sector === 'fuel' || sector === 'eating_out')
+    return false;
   const [next = '', ...rest] = restOfName(scene.words, end);
   const isOwnWord = FILLER.has(next) || DIVISIONS.has(next) || scene.region.isTown(next) || sectorNamed(next);
   return !isOwnWord && rest.some((word) => COMPANY_FORMS.has(word));

@@ -1,4 +1,6 @@
+import { isListed } from '../merchantList';
 import {
+  endsPlace,
   isOtherTrade,
   namesFormat,
   namesOtherCompany,
@@ -23,9 +25,12 @@ const CODE = /^[^aeiouy]{2,3}$/;
 /** Their branches are often written town first, whatever the name: "DANVERS GULF". */
 const ON_THE_WAY: ReadonlySet<Sector> = new Set(['fuel', 'transport']);
 
+const FRANCHISED: ReadonlySet<Sector> = new Set(['groceries', 'fuel']);
+
 /** "Waterstone Financial" is not a shortened Waterstones, but a ticket number cuts "AMERICAN AI" short. */
 function partHolds(scene: Scene, { alias, end }: Sighting): boolean {
-  if (alias.wordCount === 1 || alias.merchant.isIndexed) return nameStops(scene, end);
+  const isRunTogether = end === 1 && !isListed(alias.merchant);
+  if (alias.wordCount === 1 || alias.merchant.isIndexed || isRunTogether) return nameStops(scene, end);
   return scene.words[end - 1]!.length >= SHORT_WORD || nameStops(scene, end);
 }
 
@@ -44,7 +49,7 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
   const strictness = isInitials && alias.strictness !== 'qualified' ? 'alone' : alias.strictness;
   if (strictness === 'distinctive' && !isPartial) {
     const trade = sectorNamed(next);
-    const isSuspect = trade === 'none' || trade === 'finance' || alias.merchant.isIndexed;
+    const isSuspect = trade === 'none' || trade === 'finance' || !isListed(alias.merchant);
     return !isSuspect || !isOtherTrade(alias, words, end);
   }
   if (next === '&' || namesOtherTrade(alias, words, end)) return false;
@@ -60,9 +65,15 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
 }
 
 /** A name that no person and no market stall has. */
-export function isUnmistakable({ alias: { strictness, sector, merchant, wordCount } }: Sighting): boolean {
-  const isBiller = (sector === 'finance' || sector === 'bills') && !merchant.isIndexed;
-  return strictness === 'distinctive' || (strictness === 'leading' && (isBiller || wordCount > 2));
+export function isUnmistakable({ alias: { strictness, wordCount, merchant } }: Sighting): boolean {
+  return (
+    strictness === 'distinctive' || (strictness === 'leading' && wordCount > (merchant.isIndexed ? 2 : 1))
+  );
+}
+
+/** One that people pay by transfer, and whose name is not an ordinary word. */
+export function isBiller({ alias: { strictness, sector, merchant } }: Sighting): boolean {
+  return strictness === 'leading' && (sector === 'finance' || sector === 'bills') && !merchant.isIndexed;
 }
 
 /** The merchant whose name the words begin with. */
@@ -77,7 +88,10 @@ export function merchantAtStart(
 export function merchantAfterNumber(scene: Scene): Sighting | undefined {
   if (!isNumber(scene.words[0])) return undefined;
   const rest = { ...scene, words: scene.words.slice(1) };
-  const sighting = merchantAtStart(rest, ({ alias, end }) => namesOwnTrade(rest, alias, end));
+  const isBranchOf = ({ alias, end }: Sighting): boolean =>
+    namesOwnTrade(rest, alias, end) ||
+    (alias.strictness === 'leading' && !alias.merchant.isIndexed && !endsPlace(rest.words[end]));
+  const sighting = merchantAtStart(rest, isBranchOf);
   return sighting && { ...sighting, end: sighting.end + 1 };
 }
 
@@ -109,6 +123,13 @@ function isBranch(scene: Scene, { alias, end }: Sighting, before: string[]): boo
   if (sector === 'travel') return isNamed && followsTown;
   const isOnlyTown = scene.region.isTown(before.join(''));
   if (isOnlyTown && ON_THE_WAY.has(sector) && strictness !== 'qualified') return nameStops(scene, end);
+  // Franchised shops put their owner or their suburb first: "ASHLEY'S NO FRILLS", "LEICHHARDT IGA".
+  const isFranchise = FRANCHISED.has(sector) && !alias.merchant.isIndexed && strictness !== 'qualified';
+  const isPlaced = followsTown || scene.places.has(before.at(-1)!) || scene.words.includes(before[0]!, end);
+  const isSited = (isDistinctive || strictness === 'leading') && end < scene.words.length;
+  const isChain =
+    isFranchise || (HAS_BRANCHES.has(sector) && isNamed && (isDistinctive || alias.wordCount > 1));
+  if (isChain && (isPlaced || isSited) && alias.length >= SHORT_WORD && nameStops(scene, end)) return true;
   const isLikely = isDistinctive
     ? HAS_BRANCHES.has(sector) || followsTown
     : followsTown && alias.wordCount > 1;
@@ -130,6 +151,7 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
     return strictness === 'distinctive' || strictness === 'leading';
   const isOwnName = strictness === 'distinctive' && !merchant.isIndexed;
   if (start === 1 && isOwnName && sectorNamed(previous) === sector) return true;
+  if (start === 1 && previous === 'the' && merchant.isRegional && strictness === 'leading') return true;
   if (GIVEN_NAMES.has(previous)) return false;
   // A chain's company may be named after its country: "PL KFC".
   const followsCountry = start === 1 && scene.region.countries.includes(COUNTRY_CODES.get(previous) ?? '');

@@ -9,6 +9,8 @@ export const PLACE_ENDINGS = wordSet(`
 /** These end a place's name too, but may also come straight after a brand: Shell Station, Hilton Park Lane. */
 export const SITES = wordSet('st station stn park square sq green airport');
 
+export const MALLS = wordSet('westfield stockland mall dfo downtown hbf hauptbahnhof gare centraal');
+
 /** Trades that streets and towns are named after. */
 export const LANDMARKS = wordSet('church school college university hospital county farm lodge');
 

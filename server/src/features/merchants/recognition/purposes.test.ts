@@ -90,7 +90,7 @@ describe('money in', () => {
     ['STRIPE PAYOUT', 'sales'],
     ['PAYMENT RECEIVED - THANK YOU', 'card_issuer'],
     ['Payment By Direct Debit', 'card_issuer'],
-    ['ATM DEPOSIT', null],
+    ['ATM DEPOSIT', 'other_income'],
     ['OLLERTON CAFE', null],
   ])('%j is %s', (text, purpose) => expect(recognise(text, { type: 'income' }).purpose).toBe(purpose));
 });

@@ -4,6 +4,7 @@ import type { Merchant } from '../merchantList';
 import type { AliasIndex } from './aliasIndex';
 import type { Wording } from './learnWording';
 import {
+  isBiller,
   isUnmistakable,
   merchantAfterCode,
   merchantAfterNumber,
@@ -14,7 +15,9 @@ import type { Regions } from './regions';
 import type { Scene, Sighting } from './sightings';
 import type { Written } from './spellings';
 import { tidyName } from './tidyName';
-import { likelyTrade, mangledTrade, purposeInMemo, sureTrade } from './trades';
+import { tradeOfTill } from './tills';
+import type { TradeGuesser } from './tradeGuesser';
+import { memos, notes, sureTrades } from './trades';
 import { FUEL_WORDS } from './vocabulary';
 import { nameWords, wordsOf } from './words';
 import { namesShop, unwrap, type Unwrapped } from './wrapping';
@@ -23,14 +26,14 @@ import { namesShop, unwrap, type Unwrapped } from './wrapping';
 export interface Knowledge {
   index: AliasIndex;
   regions: Regions;
-  /** The trade of names that many unrelated places share, by key. */
-  commonNames: ReadonlyMap<string, Purpose>;
+  trades: TradeGuesser;
 }
 
 /** What is known of one ledger's bank. */
 export interface Home {
   countries: readonly string[];
   wording: Wording;
+  places: Scene['places'];
   regulars: Scene['regulars'];
 }
 
@@ -41,23 +44,26 @@ export interface Seller {
   purpose: Purpose | null;
   /** The purpose comes from a loose word, so a merchant category code is better. */
   isGuess: boolean;
+  /** The money went by a service that people use among themselves. */
+  isPerson: boolean;
 }
 
-/** The tills of Toast, SpotOn, PAR and Cake stand only in places to eat. */
-const RESTAURANT_TILL = /^(?:tst\b|(?:spo|par|cke) ?\*)/i;
-/** Shopify's sellers mostly send goods. */
-const WEB_SHOP = /^sp(?:\+aff)?[ *]/i;
 const TOP_UP = /\b(?:transfer|top ?up|cash ?out|add cash)\b/i;
 /** Firms that collect card payments and debits in their own name, and leave the shop's to the details. */
 const COLLECTOR =
-  /paypal|klarna|adyen|mollie|buckaroo|stripe|payone|concardis|telecash|first data|ingenico|worldline|nexi|unzer|payu|paypro|landesbank|derdengelden|pay\.nl/i;
+  /paypal|klarna|adyen|mollie|buckaroo|stripe|payone|concardis|telecash|first data|ingenico|worldline|nexi|unzer|payu|paypro|landesbank|derdengelden|pay\.nl|worldpay|heidelpay|omnikassa|multisafepay|globalcollect|cardprocess|intercard|easycash|hobex|ppro|computop|novalnet|przelewy24|checkout\.com|^issuer$|^(?:lastschrift aus )?kartenzahlung$/i;
 /** A friend's request to be paid back comes in the name of their bank. */
 const PAYMENT_REQUEST = /betaalverzoek|payment request/;
+const PEOPLES_SERVICE =
+  /zel(?:le)?\b|venmo|cash ?app|payid|osko|fast transfer|\be-?tra?nsfe?r|\bpix\b|bizum|swish|vipps|mobilepay|na telefon/i;
+const FIRM = /\b(?:ltda?|limited|llc|inc|pty|corp|s\.?a|eireli)\b/i;
 const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
 
 function merchantPaid(scene: Scene, { processor, payee }: Unwrapped): Sighting | undefined {
   if (payee === 'person') return undefined;
   if (payee === 'seldom a chain') return merchantAtStart(scene, isUnmistakable);
+  if (payee === 'often a person')
+    return merchantAtStart(scene, (each) => isUnmistakable(each) || isBiller(each));
   // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal, nor is
   // "MS* Some Shop" one from M&S.
   const isPlatform = ({ alias, end }: Sighting): boolean =>
@@ -74,7 +80,7 @@ function merchantPaid(scene: Scene, { processor, payee }: Unwrapped): Sighting |
 function purposeAt({ alias: { merchant, sector }, end }: Sighting, { words }: Scene): Purpose | null {
   const rest = words.slice(end);
   if (sector === 'groceries' && words.some((word) => FUEL_WORDS.has(word))) return 'fuel';
-  const product = sureTrade(rest.slice(0, 3), []);
+  const product = sureTrades.ofName(rest.slice(0, 3));
   if (sector === 'groceries' && product === 'pharmacy') return product;
   if (sector !== 'finance') return merchant.purpose;
   if (BANK_PRODUCTS.has(product)) return product!;
@@ -83,11 +89,18 @@ function purposeAt({ alias: { merchant, sector }, end }: Sighting, { words }: Sc
   return merchant.purpose ?? (TOP_UP.test(rest.join(' ')) ? 'own_account' : null);
 }
 
-export function readSeller({ index, regions, commonNames }: Knowledge, home: Home, text: string): Seller {
+export function readSeller({ index, regions, trades }: Knowledge, home: Home, text: string): Seller {
   const unwrapped = unwrap(home.wording.strip(text));
   const words = wordsOf(unwrapped.seller);
   const region = regions.around(words, home.countries);
-  const scene: Scene = { index, words, region, endings: home.wording.endings, regulars: home.regulars };
+  const scene: Scene = {
+    index,
+    words,
+    region,
+    endings: home.wording.endings,
+    places: home.places,
+    regulars: home.regulars,
+  };
   const name = tidyName(unwrapped.seller, scene);
   const written = name ? { name, key: writtenKeyOf(name) } : null;
 
@@ -98,19 +111,25 @@ export function readSeller({ index, regions, commonNames }: Knowledge, home: Hom
       written,
       purpose: purposeAt(sighting, scene),
       isGuess: false,
+      isPerson: false,
     };
   }
   const named = unwrapped.payee === 'person' ? [] : nameWords(name);
-  const sure = sureTrade(named, region.countries) ?? purposeInMemo(wordsOf(text));
-  const guess =
-    sure ??
-    commonNames.get(named.join('').replace(/^the/, '')) ??
-    (RESTAURANT_TILL.test(unwrapped.processor ?? '') ? 'restaurant' : undefined) ??
-    likelyTrade(named, region.countries) ??
-    (named.length > 0 ? sureTrade(words, region.countries) : undefined) ??
-    mangledTrade(named) ??
-    (WEB_SHOP.test(unwrapped.processor ?? '') ? 'shopping' : undefined);
-  return { merchant: null, written, purpose: guess ?? null, isGuess: sure === undefined };
+  const isSent = unwrapped.payee === 'person' || unwrapped.payee === 'often a person';
+  const all = wordsOf(text);
+  const sure = sureTrades.ofName(named) ?? memos.ofName(all);
+  const till = tradeOfTill(unwrapped.processor);
+  // The names of people are full of loose words: Baker, Rice, Church.
+  const guess = isSent
+    ? (sure ?? notes.ofName(all))
+    : (sure ??
+      (till === 'restaurant' ? till : undefined) ??
+      trades.likely(named, region) ??
+      trades.possible(named, region) ??
+      (named.length > 0 ? sureTrades.ofName(words) : undefined) ??
+      till);
+  const isPerson = isSent && PEOPLES_SERVICE.test(text) && !sureTrades.ofName(named) && !FIRM.test(text);
+  return { merchant: null, written, purpose: guess ?? null, isGuess: sure === undefined, isPerson };
 }
 
 export const sells = (purpose: Purpose | null): boolean =>
@@ -128,5 +147,6 @@ export function withDetails(
     if (sells(shop.purpose) || namesShop(details)) return shop;
   }
   if (!seller.isGuess) return seller;
-  return { ...seller, purpose: purposeInMemo(wordsOf(details)) ?? seller.purpose };
+  const words = wordsOf(details);
+  return { ...seller, purpose: memos.ofName(words) ?? seller.purpose ?? notes.ofName(words) ?? null };
 }

@@ -11,7 +11,7 @@ import { studyHome, type LedgerPlace } from './studyHome';
 import { isSign, levelText, wordsOf } from './words';
 
 /** Raise this when a change to these files should reach the transactions that are already stored. */
-export const RECOGNISER_VERSION = 5;
+export const RECOGNISER_VERSION = 6;
 
 const MEMO_SIZE = 20_000;
 /** The merchant comes early in a text; what follows is references. */
@@ -63,7 +63,8 @@ function memoised<T>(): (key: string, find: () => T) => T {
 }
 
 /** Money in from a shop is a refund. From a trade that we only guess at, it is as likely wages or a sale. */
-function purposeOfMoneyIn({ merchant, purpose }: Seller): Purpose | null {
+function purposeOfMoneyIn({ merchant, purpose, isPerson }: Seller): Purpose | null {
+  if (isPerson) return 'contributions';
   if (!sells(purpose)) return purpose;
   if (!merchant) return null;
   // Tax offices pay out allowances, and say so when it is a refund.

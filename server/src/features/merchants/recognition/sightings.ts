@@ -1,8 +1,8 @@
 import type { Merchant } from '../merchantList';
-import type { Alias, AliasIndex } from './aliasIndex';
+import { withoutVowels, type Alias, type AliasIndex } from './aliasIndex';
 import type { Region } from './regions';
 import { keysBeginning, someKeyBegins } from './sortedKeys';
-import { DIVISIONS, FILLER, FORMATS, sectorNamed } from './vocabulary';
+import { DIVISIONS, FILLER, FORMATS, isCutFiller, sectorNamed } from './vocabulary';
 import { isSign } from './words';
 
 /** A text that is being searched for a merchant. */
@@ -12,7 +12,9 @@ export interface Scene {
   region: Region;
   /** Words that are no part of any name in this ledger's texts. */
   endings: ReadonlySet<string>;
-  /** The supermarkets and filling stations that this ledger's other texts name beyond doubt. */
+  /** Words that follow the names of several chains in this ledger's texts. */
+  places: ReadonlySet<string>;
+  /** The supermarkets, cafés and filling stations that this ledger's other texts name beyond doubt. */
   regulars: ReadonlySet<Merchant>;
 }
 
@@ -36,6 +38,11 @@ const SHORTEST_STUMP = 8;
 /** This much needs none of its last word. */
 const LONG_STUMP = 11;
 
+const SHORTEST_SKELETON = 5;
+const LONGEST_ABBREVIATION = 3;
+/** A word that cannot be said as it stands. */
+const CLIPPED = /^[^aeiouy\d]{3,}$|^[^aeiouy\d]{4}|[^aeiouy\d]{5}|[^aeiouy\d]{2}[^aeiouy\dsht]$/;
+
 /** A merchant that does not trade where the text is from is held to a stricter rule, or left out. */
 function seenFrom({ countries }: Region, alias: Alias): Alias | undefined {
   const { merchant, strictness, length } = alias;
@@ -46,6 +53,10 @@ function seenFrom({ countries }: Region, alias: Alias): Alias | undefined {
     return strictness === 'distinctive' && length >= LONG_NAME
       ? { ...alias, strictness: 'alone' }
       : undefined;
+  }
+  if (merchant.isRegional) {
+    const isNamed = strictness === 'distinctive' && length >= MIDDLING_NAME;
+    return isNamed ? { ...alias, strictness: alias.wordCount > 1 ? 'leading' : 'alone' } : undefined;
   }
   if (countries.length === 0 || strictness === 'distinctive') return alias;
   return { ...alias, strictness: strictness === 'leading' ? 'alone' : 'qualified' };
@@ -68,7 +79,9 @@ function survivesGlue({ region }: Scene, alias: Alias, glued: string): boolean {
   if (strictness === 'qualified') return false;
   const trade = sectorNamed(glued);
   if (trade) return trade === sector;
-  if (strictness === 'alone' || (length === SHORT_NAME && glued.length < WHOLE_WORD)) return false;
+  if (strictness === 'alone') return false;
+  if (!merchant.isIndexed && (length > SHORT_NAME ? isCutFiller(glued) : glued === 'pos')) return true;
+  if (length === SHORT_NAME && glued.length < WHOLE_WORD) return false;
   if (FILLER.has(glued) || DIVISIONS.has(glued)) return glued.length > 2 || !merchant.isIndexed;
   if (glued.length > SHORT_NAME && (FORMATS.has(glued) || region.isTown(glued))) return true;
   if (strictness !== 'distinctive') return false;
@@ -102,7 +115,8 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
     .filter(({ strictness }) => strictness === 'distinctive' || strictness === 'leading');
   const reaches = (alias: Alias): boolean =>
     stump.length >= alias.lastWordAt + 2 ||
-    (stump.length >= LONG_STUMP && stump.length * 3 >= alias.length * 2);
+    (stump.length >= LONG_STUMP &&
+      stump.length / alias.length >= (alias.merchant.isRegional ? 3 / 4 : 2 / 3));
   // The start of one word is often another word, unless it is long.
   if (stump.length === SHORTEST_STUMP && aliases.some(({ wordCount }) => wordCount === 1)) return undefined;
   const listed = aliases.filter((alias) => !alias.merchant.isIndexed && reaches(alias));
@@ -110,19 +124,16 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
   return rivals.every(({ merchant }) => merchant === rivals[0]!.merchant) ? rivals.find(reaches) : undefined;
 }
 
-/** The one name that `start` begins and `word` ends without its vowels: "BUFFALO WILD WNGS". */
-function abbreviatedAlias(scene: Scene, start: string, word: string): Alias | undefined {
-  if (start.length < SHORTEST_STUMP || word.length < 3 || /[aeiou]/.test(word.slice(1))) return undefined;
-  const [key, rival] = keysBeginning(scene.index.sortedKeys, start + word[0]).filter((whole) =>
-    whole
-      .slice(start.length + 1)
-      .replace(/[aeiou]/g, '')
-      .startsWith(word.slice(1)),
-  );
-  if (key === undefined || rival !== undefined) return undefined;
-  return aliasesWithKey(scene, key).find(
-    ({ strictness, lastWordAt }) => lastWordAt === start.length && strictness !== 'qualified',
-  );
+/** The one well-known name that gives these letters when vowels are left out: "SHPRTE", "BUFFALO WILD WNGS". */
+function abbreviatedAlias(scene: Scene, letters: string): Alias | undefined {
+  const consonants = withoutVowels(letters);
+  if (consonants.length < SHORTEST_SKELETON) return undefined;
+  const pattern = new RegExp(`^${[...letters].join('[aeiou]*')}[aeiou]*$`);
+  const aliases = (scene.index.byConsonants.get(consonants) ?? [])
+    .filter((key) => key.length > letters.length && pattern.test(key))
+    .flatMap((key) => aliasesWithKey(scene, key))
+    .filter(({ strictness }) => strictness === 'distinctive' || strictness === 'leading');
+  return aliases.every(({ merchant }) => merchant === aliases[0]!.merchant) ? aliases[0] : undefined;
 }
 
 /** Every alias that begins at `start`, longest first. */
@@ -136,14 +147,19 @@ export function sightingsAt(scene: Scene, start: number): Sighting[] {
     key += word;
     const canGrow = someKeyBegins(scene.index.sortedKeys, key);
     const wholes = canGrow ? aliasesWithKey(scene, key, end - start) : pluralAliases(scene, key);
-    const abbreviated = canGrow ? undefined : abbreviatedAlias(scene, key.slice(0, lengthBefore), word);
-    if (abbreviated) wholes.push(abbreviated);
     sightings.unshift(...wholes.map((alias) => ({ alias, end, isPartial: false })));
     if (wholes.length === 0) {
       const part = (canGrow ? stumpAlias(scene, key) : undefined) ?? gluedAlias(scene, key, lengthBefore);
       if (part) sightings.unshift({ alias: part, end, isPartial: true });
     }
     if (!canGrow) break;
+  }
+  if (start > 0) return sightings;
+  const longest = sightings.find(({ isPartial }) => !isPartial)?.end ?? 0;
+  for (let end = Math.min(scene.words.length, LONGEST_ABBREVIATION); end > longest; end--) {
+    const words = scene.words.slice(0, end).filter((word) => !isSign(word));
+    const alias = words.some((word) => CLIPPED.test(word)) && abbreviatedAlias(scene, words.join(''));
+    if (alias) return [{ alias, end, isPartial: true }, ...sightings];
   }
   return sightings;
 }

@@ -3,8 +3,10 @@ import { learnWording, type SellerAtStart } from './learnWording';
 import { merchantAtStart } from './matching';
 import type { Home, Knowledge } from './readSeller';
 import { countriesOfLedger, isEuroCountry } from './regions';
+import { sectorOf } from './sectors';
 import type { Sighting } from './sightings';
-import { wordsOf } from './words';
+import { HAS_BRANCHES } from './vocabulary';
+import { isNumber, wordsOf } from './words';
 import { unwrap } from './wrapping';
 
 export interface LedgerPlace {
@@ -28,30 +30,56 @@ function countriesShoppedIn(chains: Set<Merchant>): { country: string; votes: nu
   return [...votes].map(([country, votes]) => ({ country, votes })).sort((a, b) => b.votes - a.votes);
 }
 
+interface Branch {
+  chain: Merchant;
+  /** The words after the chain's name. */
+  rest: string[];
+}
+
+/** A word that follows the names of two chains is where they stand. */
+function placesOf(branches: Branch[]): Set<string> {
+  const firstChain = new Map<string, Merchant>();
+  const places = new Set<string>();
+  for (const { chain, rest } of branches) {
+    const word = rest.find((each) => !isNumber(each));
+    if (word === undefined) continue;
+    if (!firstChain.has(word)) firstChain.set(word, chain);
+    else if (firstChain.get(word) !== chain) places.add(word);
+  }
+  return places;
+}
+
 /** Where a ledger's owner shops, and how their bank words its lines. */
 export function studyHome({ index, regions }: Knowledge, ledger: LedgerPlace, texts: Set<string>): Home {
   const presumed = countriesOfLedger(ledger);
   const region = regions.of(presumed);
   const isSeller = ({ alias }: Sighting): boolean => alias.sector !== 'finance';
   const sightingAtStart = (text: string): Sighting | undefined =>
-    merchantAtStart({ index, region, words: wordsOf(text), endings: NONE, regulars: NONE }, isSeller);
+    merchantAtStart(
+      { index, region, words: wordsOf(text), endings: NONE, places: NONE, regulars: NONE },
+      isSeller,
+    );
   const sellerAtStart: SellerAtStart = (text) => {
     const sighting = sightingAtStart(text);
     return sighting && { id: sighting.alias.merchant.id, wordCount: sighting.end };
   };
   const wording = learnWording(texts, sellerAtStart);
 
-  const chains = [...texts].flatMap(
-    (text) => sightingAtStart(unwrap(wording.strip(text)).seller)?.alias.merchant ?? [],
-  );
+  const branches = [...texts].flatMap((text): Branch[] => {
+    const { seller } = unwrap(wording.strip(text));
+    const sighting = sightingAtStart(seller);
+    return sighting ? [{ chain: sighting.alias.merchant, rest: wordsOf(seller).slice(sighting.end) }] : [];
+  });
+  const chains = branches.map(({ chain }) => chain);
   const shoppedIn = countriesShoppedIn(new Set(chains));
   // With the euro and no telling time zone, the best guess is better than none.
   const likeliest = presumed.length > 0 ? undefined : shoppedIn.find(({ country }) => isEuroCountry(country));
   const others = shoppedIn.filter((each) => each === likeliest || each.votes >= ENOUGH_CHAINS);
-  const regulars = new Set(chains.filter(({ purpose }) => purpose === 'groceries' || purpose === 'fuel'));
+  const regulars = new Set(chains.filter(({ purpose }) => HAS_BRANCHES.has(sectorOf(purpose))));
   return {
     countries: [...new Set([...presumed, ...others.map(({ country }) => country)])],
     wording,
+    places: placesOf(branches),
     regulars,
   };
 }

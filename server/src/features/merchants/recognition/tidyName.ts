@@ -11,7 +11,7 @@ const MAX_NAME_LENGTH = 60;
 const END_OF_NAME = new RegExp(
   String.raw`(?<=\S)(?:${anyOf(String.raw`
     \s*[#*;,|>\\]|\s{3}|\/\/|\s\/\s|\s*\b\p{L}?\d{3}|0000|\s+\d+[/.:-]\d|\s+\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)
-    \s+(?:des:|ppd\b|ccd\b|web id|id:|ref(?:erence)?\b|conf|https?|on \d|card(?:#| purchase| 0000| \d)|iat paypal|value date|payid|sagt danke|sp\.? ?z ?o)
+    \s+(?:des:|ppd\b|ccd\b|web id|id:|ref(?:erence)?\b|conf|https?|on \d|card(?:#| purchase| 0000| \d)|iat paypal|value date|tap and pay|payid|sagt danke|sp\.? ?z ?oo?|sp[oó][lł]ka|betalingskenm)
     \s+(?:cd|dd|dda|pos|pmt|pymt|purchase|ltda?|llc|inc|plc|pty|gmbh|b\.v|iban|datum|via (?:mollie|adyen|stripe|multisafepay))\b
     \s+- parcela|\s+(?:from )?commbank|\s+rent\b(?![ -]a\b)|\s+to payid|\s+\p{L}*\d+\p{L}+\d|\s+\p{L}{1,2}\d\d\b
   `)})`,

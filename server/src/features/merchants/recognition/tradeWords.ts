@@ -1,8 +1,8 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 
-// Words in a shop's name that say what it sells, without case or accents. `a_b` is a phrase, `stem-` matches
-// any word that begins so, and `-ending` any that ends so. English comes first, then German, French, Spanish,
-// Portuguese, Italian, Dutch, Polish, Czech and the Nordic languages. A plural in -s needs no entry.
+// Words in a shop's name that say what it sells, without case or accents, in the form that `lexicon.ts` reads.
+// A plural in -s needs no entry. These also tell a chain from its namesakes; the words that only give an unknown
+// shop its category are in `catalogue/trade-words.csv`.
 
 type Lexicon = Partial<Record<Purpose, string>>;
 
@@ -190,21 +190,20 @@ export const LOOSE_TRADE_WORDS: Lexicon = {
     flavor flavour eatery chez zum zur`,
   cafe: `tea cha chai bean brew sweets cookie chocolat- candy eis cream scoop sugar cake cocoa grind roasted`,
   bar: `bar lounge beer bier ales tap brewery_tap ale pint hops barrel cask whisky whiskey`,
-  public_transport: 'bus train transport transports transporte',
+  public_transport: 'transports transporte',
   car: 'auto garage motor',
   fuel: 'gas oil gasoline',
   travel: 'travel tour',
   lodging: 'hotel -hotel hotel- inn resort lodge',
-  shopping: `store shop outlet mall emporium sports loja tienda magasin negozio winkel bikes bike records
-    music trading_post utilidades`,
+  shopping: `store shop outlet mall emporium sports loja tienda magasin negozio winkel bikes records
+    trading_post sport utilidades`,
   education: `school college university univ schule universit- hochschule ecole colegio escola szkola
     studierendenwerk studentenwerk`,
   rent: 'properties realty',
-  water: 'water',
   council_tax: 'council',
   doctor: `hospital health dr`,
-  fitness: 'golf athletic sport',
-  entertainment: 'ticket entertainment stadium arena events leisure',
+  fitness: 'athletic',
+  entertainment: 'ticket entertainment stadium arena events golf',
   charity: 'church ministries',
   software: 'software hosting domains vpn',
   repairs: `garden_shop gardening`,
@@ -231,11 +230,21 @@ export const MEMO_WORDS: Lexicon = {
   parking: `parking parken`,
 };
 
-/** Where a word means something else in one country. */
-export const LOCAL_MEANINGS: Record<string, Record<string, Purpose>> = {
-  gb: { inn: 'bar', gas: 'energy' },
-  ie: { inn: 'bar', gas: 'energy' },
-  au: { hotel: 'bar', council: 'government' },
-  br: { academia: 'fitness' },
-  fr: { casino: 'groceries' },
+/** What people write on a payment to a friend. In a shop's name, these would say little. */
+export const NOTE_WORDS: Lexicon = {
+  rent: 'accommodation lodgings bond kaution',
+  utilities: `utilities utility bills power internet water_bill gas_bill abschlag- heizkosten energie luz
+    bolletta prad`,
+  groceries: 'grocery einkauf einkaufe courses mercado spesa zakupy',
+  restaurant: `lunch brunch breakfast food meal pizza sushi takeaway curry burger bbq coffee drinks beer essen
+    mittagessen abendessen resto cena comida almoco jantar pranzo eten etentje borrel obiad middag`,
+  taxi: 'taxi uber lyft cab',
+  fuel: 'petrol fuel benzin tanken essence gasolina benzine paliwo bensin',
+  travel: 'holiday vacation flight hotel airbnb urlaub vacances viaje viagem vacanza vakantie wakacje',
+  entertainment: 'concert cinema movie festival kino konzert',
+  personal_care: 'haircut nails massage',
+  doctor: 'dentist physio therapy zahnarzt- arztrechnung behandlung',
+  home: 'cleaner cleaning faxina diarista',
+  gifts: 'gift present bday geburtstag- regalo presente prezent verjaardag',
+  insurance: 'versicherungsschein- versicherungsn- polisa polis polisnummer polizza',
 };

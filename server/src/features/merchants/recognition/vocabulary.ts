@@ -9,6 +9,7 @@ export const FILLER = wordSet(`
   store stores superstore kiosk online web internet app fil filiale sagt danke dankt
   purchase card payment payments pmt pmts pymt pymts bill billing billpay withdrawal debit subscription recurring refund order autopay
   topup des ppd id ref on cd dd clp cpm bcc bpy pac pty ltda llc ca au aus nz br canada australia kg ohg sp nr no
+  crd ach qps qp ecomm ecom mktp sco as asa oy aps sl sau nordic norge sverige polska nederland brasil
 `);
 
 /** What a chain calls a part of itself. An ordinary word followed by one of these may still be anybody. */
@@ -23,7 +24,18 @@ export const FORMATS = wordSet(`
   supercenter neighborhood warehouse factory home kids
 `);
 
-export const COMPANY_FORMS = wordSet('ltd limited llc inc');
+const OFTEN_CUT = [
+  ...wordSet(`
+    online limited ptyltd corporation company australia america international ireland deutschland stores services
+    holdings industries payments subscription membership marketplace enterprises
+  `),
+];
+
+/** What is left of such a word where the bank's field ended: "ONLI", "PTYL". */
+export const isCutFiller = (word: string): boolean =>
+  word.length > 2 && OFTEN_CUT.some((whole) => whole.startsWith(word));
+
+export const COMPANY_FORMS = wordSet('ltd limited llc inc gmbh pty ltda');
 
 /**
  * Words that show a name to be another firm's than a chain's, besides those of `tradeWords.ts`. `none` has the

@@ -24,7 +24,7 @@ export function levelText(text: string): string {
 export function wordsOf(text: string): string[] {
   const words =
     foldText(text)
-      .replaceAll("'", '')
+      .replace(/['`]/g, '')
       .match(/\p{L}+|\d+|[*&@]/gu) ?? [];
   return words.map((word) => SIGN_FOR.get(word) ?? word);
 }

@@ -21,14 +21,14 @@ const PERSON_PAID =
 
 /** Card readers of small businesses. A chain is seldom paid through one. */
 const READER =
-  /^(?:(?:sq|tst|iz|izettle|zettle_?|ztl|clv|cke|py|in|intuit|smp|zlr|lsp?|pag|pg|mp) ?\*|(?:sq|tst|sp|iz|sumup|zettle_?) )[\s*]*/i;
+  /^(?:(?:sq|tst|iz|izettle|zettle_?|ztl|clv|cke|py|in|intuit|smp|zlr|lsp?|pag|pg|mp|dojo|uep|spo) ?\*|(?:sq|tst|sp|iz|ls|sumup|zettle_?) |tst-|sc[-.])[\s*]*/i;
 
 /** Services that pass on the seller's name. */
 const PROCESSOR = new RegExp(
   String.raw`^(?:${anyOf(String.raw`
     paypal(?: \(?europe\)?.*?cie,? s\.?c\.?a(?:[\s./]|0000|pp\b)*| +(?:des:)?inst xfer(?: +0000)?(?: +id:)?|(?=[ *]))
-    (?:google|klarna|clearpay|afterpay|stripe|adyen|mollie|sumup|curve|paddle\.net|mercadopago|mercpago|pagseguro|ebanx|picpay|payu|zip|paytm|yoco) ?(?=\*)
-    (?:dri|payu|ccv)(?=[ *])|wp-
+    (?:google|klarna|clearpay|afterpay|stripe|adyen|mollie|sumup|curve|paddle\.net|mercadopago|mercpago|pagseguro|ebanx|picpay|payu|zip|paytm|yoco|merpago|yapay|icepay|ctlp|avangate|lemsqzy|sunday|menufy|snack|toast|glossgenius|fbpay|pypl|epoch|ccbill\.com|pay\.nl|mypos|viva|square|wix|gocardless|nayax|2co\.com|iugu|asaas|stone|cielo|getnet|appmax|dlocal|htm|vipps|swish|mobilepay|satispay|trustly|tpay|dotpay|nets) ?(?=\*)
+    (?:dri|payu|ccv|fsprg\.com)(?=[ *])|wp-|smile&p ?(?=\*)
   `)})[\s*]*`,
   'i',
 );
@@ -44,7 +44,7 @@ export interface Unwrapped {
   /** The text from the processor's name on, when one came before the seller. */
   processor: string | null;
   /** What the way of paying says about who was paid. */
-  payee: 'anyone' | 'seldom a chain' | 'person';
+  payee: 'anyone' | 'seldom a chain' | 'often a person' | 'person';
 }
 
 /** Takes off what the bank and the wallet put before the other party. */
@@ -60,10 +60,12 @@ export function unwrap(text: string): Unwrapped {
   const person = PERSON_PAID.exec(named)?.[1];
   if (person) return { seller: person, processor: null, payee: 'person' };
 
-  const unbranded = READER.exec(named) ?? TRANSFER_PREFIX.exec(named);
-  const prefix = unbranded ?? PROCESSOR.exec(named) ?? SHORT_CODE.exec(named);
+  const reader = READER.exec(named);
+  const transfer = TRANSFER_PREFIX.exec(named);
+  const prefix = reader ?? transfer ?? PROCESSOR.exec(named) ?? SHORT_CODE.exec(named);
   const rest = named.slice(prefix?.[0].length);
   if (!prefix || NO_SELLER.test(rest)) return { seller: named, processor: null, payee: 'anyone' };
   const { seller, payee } = unwrap(rest);
-  return { seller, processor: named, payee: unbranded ? 'seldom a chain' : payee };
+  if (transfer) return { seller, processor: null, payee: 'often a person' };
+  return { seller, processor: named, payee: reader ? 'seldom a chain' : payee };
 }
