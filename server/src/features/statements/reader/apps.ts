@@ -56,7 +56,7 @@ const ynab: App = {
 const actual: App = {
   name: 'Actual',
   headings: ['Account', 'Date', 'Payee', 'Notes', 'Category', 'Amount', 'Cleared'],
-  choices: { description: 'Payee', amount: 'Amount', spending: 'negative', decimalMark: 'point' },
+  choices: { description: 'Payee', amount: 'Amount', spending: 'negative' },
   isMoneyApp: true,
   adjust(row) {
     if ([row.text, row.note, row.categoryName].some((text) => ADJUSTMENT.test(text))) return NOT_MONEY;
@@ -80,7 +80,6 @@ const cashew: App = {
     amount: 'amount',
     direction: 'none',
     spending: 'negative',
-    decimalMark: 'point',
   },
   isMoneyApp: true,
   adjust(row, cell) {

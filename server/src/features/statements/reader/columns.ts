@@ -61,7 +61,8 @@ function holdsDirections({ cells, directions }: Profile): boolean {
 /** These roles go to the column with the best heading. */
 const BY_HEADING = ['direction', 'balance', 'category', 'note', 'tags', 'account', 'status'] as const;
 
-const holdsDates = ({ dates, cells }: Profile): boolean => dates > cells.length / 2;
+const holdsDates = ({ dates, serials, ranks, cells }: Profile): boolean =>
+  dates + (ranks.date === 0 ? serials : 0) > cells.length / 2;
 
 function findDate(free: Profile[]): Profile | undefined {
   // One date in every row is the statement's own, if another column has several.
@@ -92,7 +93,7 @@ function findCurrency(
     free.find(({ heading, currencies, filled }) => !heading && filled > 0 && currencies === filled);
   if (beside ?? !unit) return beside;
   // Where a row has the price abroad and the sum that was charged, a column of changing currencies is the price's.
-  const hasPriceAbroad = free.some(({ ranks }) => ranks.foreignAmount !== undefined);
+  const hasPriceAbroad = free.some(({ ranks }) => ranks.foreignAmount !== undefined) && !free.some(({ ranks }) => ranks.foreignUnit);
   return hasPriceAbroad && !unit?.cells.every((cell) => isForeign(cell, currency)) ? undefined : unit;
 }
 

@@ -97,6 +97,7 @@ export function findDecimalMark(
   const asThousands = asDecimal === 'comma' ? 'point' : 'comma';
   if (proven.size === 1) return { value: [...proven][0] };
   if (decimalsOf(currency) === 0) return { value: asThousands };
+  if (decimalsOf(currency) === 3 && asDecimal === 'point' && proven.size === 0) return { value: asDecimal };
   if (remembered) return { value: remembered, isReused: true };
   const [whole, rest] = figure.split(/[.,]/);
   return {

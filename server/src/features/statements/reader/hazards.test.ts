@@ -116,3 +116,10 @@ it('tells the rows that moved no money from those that could not be read', async
   const { skipped } = await read(lines('Date,Payee,Amount', ...rows));
   expect(skipped.map(({ isRoutine }) => isRoutine)).toEqual([true, undefined]);
 });
+
+it("reads an app's export that a spreadsheet saved again with decimal commas", async () => {
+  const rows = ['Shop;;Food;-4,50', 'Landlord;;Rent;-1.250'].map((row) => `Current;2025-01-02;${row};true`);
+  expect(await amountsOf(lines('Account;Date;Payee;Notes;Category;Amount;Cleared', ...rows))).toEqual([
+    -450, -125_000,
+  ]);
+});

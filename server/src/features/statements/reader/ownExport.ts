@@ -12,12 +12,12 @@ export const cashflow: App = {
   headings: ['id', 'ledgerId', 'ledger', 'merchantName', 'reviewState', 'isTransfer'],
   // Fixed, because a column of hand-typed transactions can be empty in the rows that are sampled.
   choices: {
+    date: 'date',
     amount: 'amount',
     description: 'bankText',
     note: 'note',
     balance: 'none',
     spending: 'negative',
-    decimalMark: 'point',
   },
   isMoneyApp: false,
   adjust(row, cell, currency) {
@@ -47,6 +47,8 @@ export async function readOwnExport(table: Table, options: ReadOptions): Promise
     table.headings?.findIndex((own) => sameName(own, heading)),
   );
   const names = new Map(table.rows.map(({ cells }) => [cellAt(cells, idColumn), cellAt(cells, nameColumn)]));
+  // A total below the rows belongs to no ledger.
+  for (const [id, name] of names) if (!name) names.delete(id);
   const choice = options.choices?.fromLedger;
   const matches = [...names]
     .map(([value, label]) => ({ value, label }))
@@ -58,7 +60,9 @@ export async function readOwnExport(table: Table, options: ReadOptions): Promise
     const questions = [{ choice: 'fromLedger' as const, message, options: matches.slice(0, 200) }];
     return { ...emptyStatement(cashflow.name, options.choices), questions };
   }
-  const rows = table.rows.filter(({ cells }) => cellAt(cells, idColumn) === match.value);
+  const rows = table.rows.filter(
+    ({ cells }) => cellAt(cells, idColumn) === match.value || !cellAt(cells, nameColumn),
+  );
   const choices = { ...options.choices, fromLedger: match.value };
   return {
     ...(await readTable({ ...table, rows }, 'CSV', { ...options, choices, recall: undefined }, cashflow)),

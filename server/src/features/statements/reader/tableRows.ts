@@ -183,14 +183,14 @@ function refusalOf(evidence: Evidence, format: TableFormat): Refusal | undefined
   if (failure) return { reason: `Its status is ${quoted(failure)}` };
   if (states.some((state) => HOLD_TYPE.test(state)))
     return { reason: 'It is only a hold; the payment has its own row', isRoutine: true };
+  if (!isDated && [dateText, text, cellAt(cells, 0)].some((cell) => TOTAL_TEXT.test(cell)))
+    return SUMMARY_ROW;
   if (format.fromApp) return undefined;
   if (cells[0] === section && !/\d/.test(cells.join(''))) return { reason: 'It is a title', isRoutine: true };
   if (swallowsCells(cells, table))
     return { reason: 'A stray quotation mark runs its cells or rows together' };
   // Among dated rows, "Total" is the petrol station.
-  const isTotal = isDated
-    ? row === table.rows.at(-1)?.number && TOTAL_TEXT.test(text)
-    : TOTAL_TEXT.test(dateText) || TOTAL_TEXT.test(text);
+  const isTotal = row === table.rows.at(-1)?.number && TOTAL_TEXT.test(text);
   if (isTotal || ((isBalanceText(text) || states.some(isBalanceText)) && mentionsBalance(cells.join(' '))))
     return SUMMARY_ROW;
   return format.unbooked.has(evidence)

@@ -55,7 +55,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
 };
 
 /** What a heading can say beside a column's role. `ownNote` is the user's note, and not the bank's remark. */
-type Meaning = ColumnRole | 'foreignAmount' | 'payee' | 'payer' | 'type' | 'mcc' | 'ownAccount' | 'ownNote';
+type Meaning = ColumnRole | 'foreignAmount' | 'foreignUnit' | 'payee' | 'payer' | 'type' | 'mcc' | 'ownAccount' | 'ownNote';
 
 /** How well a heading names each meaning: lower is better. */
 export type Ranks = Partial<Record<Meaning, number>>;
@@ -77,6 +77,7 @@ const KEYWORDS: Partial<Record<Meaning, RegExp>> = {
   mcc: /^(mcc( code)?|merchant category code|sic)$/,
   ownAccount:
     /^(iban( bban)?|account( number| no)?|(auftrags)?konto(nummer)?|rekeningnummer|numero de (compte|cuenta))$/,
+  foreignUnit: /^(?=.*\b(original|foreign|local)\b).*\bcurrency\b/,
   ownNote: /^(not|comment|kommentar)/,
 };
 const KEYWORD_RANK = 1000;
