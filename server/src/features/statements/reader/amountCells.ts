@@ -2,6 +2,7 @@ import { fromDecimalText, MAX_AMOUNT_MINOR } from '@cashflow/core/money/amounts'
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import type { DecimalMark } from '@cashflow/core/statements/choices';
 import { currenciesOf } from './currencySigns';
+import { quoted } from './text';
 import type { Refusal } from './types';
 
 export type Direction = 'in' | 'out';
@@ -27,6 +28,7 @@ const WELL_FORMED: Record<DecimalMark, RegExp> = {
 };
 
 export function readAmountCell(cell: string): AmountCell | null {
+  if (cell === '') return null;
   const plain = PLAIN.exec(cell);
   if (plain) return { figure: plain[2] ?? '', sign: plain[1] as '', currencySign: '', mark: 'point' };
   if (cell.length > 40) return null;
@@ -90,6 +92,19 @@ export function magnitudeOf(
   const kept = fromDecimalText(`0${whole.replace(/\D/g, '')}.${fraction.slice(0, decimals)}`, currency) ?? 0;
   const minor = kept + (dropped >= '5' ? 1 : 0);
   return minor > MAX_AMOUNT_MINOR ? { reason: 'The amount is too large' } : { minor, rounded };
+}
+
+/** An amount of OFX, CAMT or MT940, none of which has thousands marks. */
+export function readBankAmount(
+  figure: string,
+  currency: string,
+): { amountMinor: number; rounded: boolean } | Refusal {
+  const amount = readAmountCell(figure);
+  if (!amount) return { reason: figure ? `${quoted(figure)} is not an amount` : 'It has no amount' };
+  const size = magnitudeOf(amount, currency, figure.includes(',') ? 'comma' : 'point');
+  return 'reason' in size
+    ? size
+    : { amountMinor: amount.sign === '-' ? 0 - size.minor : size.minor, rounded: size.rounded };
 }
 
 const isMinus = ({ sign, direction }: AmountCell): boolean => sign === '-' || direction === 'out';

@@ -1,7 +1,7 @@
 import type { BalanceProof } from '@cashflow/core/statements/reading';
 import { Parser } from 'htmlparser2';
 import { numberedAccount } from './accounts';
-import { magnitudeOf, readAmountCell } from './amountCells';
+import { readBankAmount } from './amountCells';
 import { endsProof, firstFailing } from './balances';
 import { Collector, type Outcome } from './collector';
 import { isForeign } from './currencySigns';
@@ -9,7 +9,7 @@ import { dateReadings, dateRefusal } from './dateCells';
 import { checkRowCount, spansOf } from './pacing';
 import { detailsOf } from './rowText';
 import { NO_TRANSACTIONS } from './table';
-import { oneLine, quoted } from './text';
+import { oneLine } from './text';
 import {
   bankRow,
   emptyStatement,
@@ -39,14 +39,9 @@ const valueAt = (fields: Fields, path: RegExp): string => fields.find(([at]) => 
 
 function amountOf(fields: Fields, currency: string): { amountMinor: number; rounded: boolean } | Refusal {
   const [figure, side] = [valueAt(fields, /^Amt$/), valueAt(fields, /^CdtDbtInd$/)];
-  const amount = readAmountCell(figure);
-  if (!amount) return { reason: figure ? `${quoted(figure)} is not an amount` : 'It has no amount' };
   if (side !== 'DBIT' && side !== 'CRDT')
     return { reason: 'Nothing says whether it is money in or money out' };
-  const size = magnitudeOf(amount, currency, figure.includes(',') ? 'comma' : 'point');
-  return 'reason' in size
-    ? size
-    : { amountMinor: side === 'DBIT' ? -size.minor : size.minor, rounded: size.rounded };
+  return readBankAmount(figure && (side === 'DBIT' ? '-' : '') + figure.replace(/^[-+]/, ''), currency);
 }
 
 function readEntry(row: number, fields: Fields, account: FileAccount | null, currency: string): Outcome {

@@ -93,7 +93,9 @@ function findCurrency(
     free.find(({ heading, currencies, filled }) => !heading && filled > 0 && currencies === filled);
   if (beside ?? !unit) return beside;
   // Where a row has the price abroad and the sum that was charged, a column of changing currencies is the price's.
-  const hasPriceAbroad = free.some(({ ranks }) => ranks.foreignAmount !== undefined) && !free.some(({ ranks }) => ranks.foreignUnit);
+  const hasPriceAbroad =
+    free.some(({ ranks }) => ranks.foreignAmount !== undefined) &&
+    !free.some(({ ranks }) => ranks.foreignUnit);
   return hasPriceAbroad && !unit?.cells.every((cell) => isForeign(cell, currency)) ? undefined : unit;
 }
 

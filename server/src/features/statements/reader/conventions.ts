@@ -45,11 +45,7 @@ function mayStartWithYear(rows: readonly Evidence[]): boolean {
 }
 
 /** `otherDates` are those in the title and in other columns, which are written in the same order. */
-export function findDateOrder(
-  rows: readonly Evidence[],
-  otherDates: readonly string[],
-  remembered?: DateOrder,
-): Finding<DateOrder> {
+export function findDateOrder(rows: readonly Evidence[], otherDates: readonly string[]): Finding<DateOrder> {
   const undecided = rows.filter(({ dates }) => !dates.certain);
   const orders: DateOrder[] = mayStartWithYear(undecided) ? ['dmy', 'mdy', 'ymd'] : ['dmy', 'mdy'];
   const open = undecided.filter(({ dates }) => orders.some((order) => dates[order]));
@@ -65,7 +61,6 @@ export function findDateOrder(
     possible.length > 0 ? possible : orders.filter((order) => open.some(({ dates }) => dates[order]));
   const example = open.find(({ dates }) => new Set(offered.map((order) => dates[order])).size > 1);
   if (!example) return { value: offered[0] };
-  if (remembered && possible.includes(remembered)) return { value: remembered, isReused: true };
   const cause =
     possible.length > 0
       ? `Row ${example.row} has the date ${quoted(example.dateText)}, and no date in the file shows whether the day or the month comes first.`
@@ -74,14 +69,10 @@ export function findDateOrder(
     value,
     label: ORDER_LABELS[value] + spell(example.dates[value]),
   }));
-  return { question: { choice: 'dateOrder', message: cause, options } };
+  return { question: { choice: 'dateOrder', message: cause, options }, reusable: possible };
 }
 
-export function findDecimalMark(
-  rows: readonly Evidence[],
-  currency: string,
-  remembered?: DecimalMark,
-): Finding<DecimalMark> {
+export function findDecimalMark(rows: readonly Evidence[], currency: string): Finding<DecimalMark> {
   const proven = new Set<DecimalMark>();
   let example: { row: number; figure: string } | undefined;
   for (const { row, amount, moneyOut, moneyIn, fee, balance } of rows) {
@@ -98,7 +89,6 @@ export function findDecimalMark(
   if (proven.size === 1) return { value: [...proven][0] };
   if (decimalsOf(currency) === 0) return { value: asThousands };
   if (decimalsOf(currency) === 3 && asDecimal === 'point' && proven.size === 0) return { value: asDecimal };
-  if (remembered) return { value: remembered, isReused: true };
   const [whole, rest] = figure.split(/[.,]/);
   return {
     question: {

@@ -36,7 +36,11 @@ function withPlainQuotes(text: string, delimiter: string): string {
 /** The delimiter under which the opening rows look most like a statement; a comma often is a decimal mark. */
 function findDelimiter(opening: string): string {
   const scores = DELIMITERS.map((delimiter) => {
-    const rows = Papa.parse<string[]>(withPlainQuotes(opening, delimiter), { delimiter, newline: '\n' })
+    const rows = Papa.parse<string[]>(withPlainQuotes(opening, delimiter), {
+      delimiter,
+      newline: '\n',
+      preview: 2 * OPENING_ROWS,
+    })
       .data.filter((cells) => cells.length > 1)
       .slice(0, OPENING_ROWS)
       .map(tidyCells);

@@ -132,12 +132,7 @@ function byContent(numeric: Profile[], free: Profile[]): MoneyFinding {
   const first = likely.find((column) => numeric.some((other) => alternate(column, other)));
   const second = first && [...likely, ...numeric].find((other) => alternate(first, other));
   if (first && second) return sidesOf(first.index < second.index ? [first, second] : [second, first]);
-  const isFull = ({ values, cells }: Profile): boolean => values >= cells.length * 0.9;
-  const among = likely.filter(
-    (column, at) =>
-      !likely.slice(0, at).some((other) => isCopy(column, other)) &&
-      (column.looksPriced || isFull(column) || !likely.some(isFull)),
-  );
+  const among = likely.filter((column, at) => !likely.slice(0, at).some((other) => isCopy(column, other)));
   if (among.length === 1) return { amount: among[0] };
   return { ask: 'amount', among: among.length > 0 ? among : free.filter(({ amounts }) => amounts > 0) };
 }

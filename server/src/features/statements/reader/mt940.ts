@@ -1,7 +1,7 @@
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import type { BalanceInfo, Statement as Page, Transaction } from 'mt940-js';
 import { numberedAccount } from './accounts';
-import { magnitudeOf, readAmountCell } from './amountCells';
+import { readBankAmount } from './amountCells';
 import { endsProof, firstFailing } from './balances';
 import { Collector, type Outcome } from './collector';
 import { isForeign } from './currencySigns';
@@ -48,17 +48,15 @@ function dayOf({ valueDate, entryDate }: Transaction): string {
 function readLine(row: number, line: Transaction, { accountId }: Page, currency: string): Outcome {
   if (isForeign(line.currency, currency)) return { foreignSign: line.currency };
   const date = dateReadings(dayOf(line)).certain ?? dateReadings(line.valueDate).certain;
-  const amount = readAmountCell(line.amount.toFixed(4));
-  if (!date || !amount) return dateRefusal(line.valueDate);
-  const size = magnitudeOf(amount, currency);
-  if ('reason' in size) return size;
+  if (!date) return dateRefusal(line.valueDate);
+  const amount = readBankAmount((line.isCredit ? line.amount : -line.amount).toFixed(4), currency);
+  if ('reason' in amount) return amount;
   const { text, others, typeCode } = wordsOf(oneLine(line.description));
   const number = accountId?.replace(/(?<=\d) ?[A-Z]{3}$/, '');
   return bankRow({
     row,
     date,
-    amountMinor: line.isCredit ? size.minor : -size.minor,
-    rounded: size.rounded,
+    ...amount,
     text,
     details: detailsOf(
       [...others, line.customerReference.replace(/^(NONREF|EREF|MARF|KREF|PREF)\b.*/, '')],

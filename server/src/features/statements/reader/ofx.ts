@@ -1,14 +1,14 @@
 import { Parser } from 'htmlparser2';
 import { isOnlyBoilerplate } from '../../merchants/bankText';
 import { numberedAccount } from './accounts';
-import { magnitudeOf, readAmountCell } from './amountCells';
+import { readBankAmount } from './amountCells';
 import { Collector, type Outcome } from './collector';
 import { isForeign } from './currencySigns';
 import { dateReadings, dateRefusal } from './dateCells';
 import { withTrueSigns } from './ofxSigns';
 import { checkRowCount, spansOf } from './pacing';
 import { detailsOf } from './rowText';
-import { oneLine, quoted } from './text';
+import { oneLine } from './text';
 import {
   bankRow,
   emptyStatement,
@@ -59,19 +59,15 @@ function readTransaction(
   // The day is the bank's own, so its zone is not applied.
   const date = dateReadings(dtposted.slice(0, 8)).certain ?? dateReadings(dtposted).certain;
   if (!date) return dateRefusal(dtposted);
-  const amount = readAmountCell(trnamt);
-  if (!amount) return { reason: trnamt ? `${quoted(trnamt)} is not an amount` : 'It has no amount' };
-  // OFX has no thousands marks.
-  const size = magnitudeOf(amount, currency, amount.figure.includes(',') ? 'comma' : 'point');
-  if ('reason' in size) return size;
+  const amount = readBankAmount(trnamt, currency);
+  if ('reason' in amount) return amount;
   // NAME is cut at 32 characters or only says how it was paid, and MEMO then holds the whole.
   const text =
     memo.startsWith(name) || (memo && (isOnlyBoilerplate(name) || namesNobody(name))) ? memo : name;
   return bankRow({
     row,
     date,
-    amountMinor: amount.sign === '-' ? -size.minor : size.minor,
-    rounded: size.rounded,
+    ...amount,
     text,
     note: text === memo || memo.includes(name) ? '' : memo,
     // A memo is kept as the note, but behind PayPal it also names the shop.

@@ -1,50 +1,23 @@
 import { COLUMN_ROLES, NO_COLUMN, type StatementChoices } from '@cashflow/core/statements/choices';
 import type { SampleRow } from '@cashflow/core/statements/reading';
-import { hasValue } from './amountCells';
 import { appOf, joinSplits, type App } from './apps';
 import { Collector } from './collector';
 import { describeColumn, findColumns, type Columns } from './columns';
-import { findDateOrder, findDecimalMark, type Evidence } from './conventions';
+import { findDateOrder, findDecimalMark } from './conventions';
 import { isForeign } from './currencySigns';
 import { eachInTurns, nextTurn } from './pacing';
-import { profileColumns, type Profile } from './profiles';
+import { profileColumns } from './profiles';
 import { onlyDescription, textColumnsOf } from './rowText';
-import { findSpending, signReader } from './signs';
+import { findSpending } from './signs';
 import { summaryRows } from './summaryRows';
 import { cellAt, shapeOf, type Table } from './table';
 import { checkStatedCurrency, proofOf, statedAccount } from './tableFacts';
-import { readEvidence, readTableRow, SUMMARY_ROW, type TableFormat } from './tableRows';
+import { rowRefuser, SUMMARY_ROW } from './refusals';
+import { readEvidence, rowReader, type TableFormat } from './tableRows';
 import { clip } from './text';
 import { emptyStatement, type Finding, type ReadOptions, type Statement, type StatementRow } from './types';
-import { PENDING_STATUS } from './vocabulary';
 
 const SAMPLE = { rowsRead: 100, rowsShown: 3, options: 14 };
-
-function isMostlyNegative(rows: readonly Evidence[], side: 'moneyOut' | 'moneyIn' | 'fee'): boolean {
-  const amounts = rows.map((row) => row[side]).filter(hasValue);
-  const negatives = amounts.filter(({ sign }) => sign === '-').length;
-  return side === 'fee' ? negatives >= amounts.length / 2 : negatives > amounts.length / 2;
-}
-
-/** By its heading, or because one of its few labels is a word for pending. */
-const tellsStatus = ({ ranks, distinct }: Profile): boolean =>
-  'type' in ranks ||
-  'status' in ranks ||
-  (distinct.length < 8 && distinct.some((label) => PENDING_STATUS.exec(label)?.[0] === label));
-
-/** The rows at either end that still lack a date which nearly all others have: the day that the bank booked them. */
-function unbookedRows(rows: readonly Evidence[], others: readonly Profile[]): Set<Evidence> {
-  const dateColumns = others.filter(
-    ({ dates, filled, cells }) => dates === filled && dates >= Math.max(4, cells.length * 0.75),
-  );
-  const isBooked = ({ cells }: Evidence): boolean => dateColumns.every(({ index }) => cellAt(cells, index));
-  return new Set(
-    [
-      ...rows.slice(0, Math.max(0, rows.findIndex(isBooked))),
-      ...rows.slice(rows.findLastIndex(isBooked) + 1 || rows.length),
-    ].filter(({ balance }) => !balance),
-  );
-}
 
 const columnChoices = (columns: Columns): StatementChoices =>
   Object.fromEntries(
@@ -90,57 +63,32 @@ async function readRows(
     ({ index }) => index === columns.status || !Object.values(columns).includes(index),
   );
   function settle<K extends keyof StatementChoices>(key: K, find: () => Finding<StatementChoices[K]>): void {
-    const { value, question, isReused }: Finding<StatementChoices[K]> = given[key] ? {} : find();
-    if (question) questions.push(question);
-    else if (value) choices[key] = value;
-    if (isReused) statement.reading.reused.push(key);
+    const { value, question, reusable }: Finding<StatementChoices[K]> = given[key] ? {} : find();
+    const earlier = (reusable ?? question?.options.map((option) => option.value))?.includes(
+      remembered[key] ?? '',
+    );
+    if (earlier) statement.reading.reused.push(key);
+    else if (question) questions.push(question);
+    if (earlier || value) choices[key] = earlier ? remembered[key] : value;
   }
   const otherDates = [
     ...unused.flatMap(({ dates, filled, distinct }) => (dates === filled ? distinct : [])),
     ...table.above.flatMap(({ cells }) => cells.join(' ').match(/\b\d\d?[-/]\d\d?[-/]\d{2,4}\b/g) ?? []),
   ];
-  settle('dateOrder', () => findDateOrder(dated, otherDates, remembered.dateOrder));
-  settle('decimalMark', () => findDecimalMark(dated, currency, remembered.decimalMark));
-  settle('spending', () =>
-    findSpending(
-      rows.filter(({ cells }) => !isForeign(cellAt(cells, columns.currency), currency)),
-      unused,
-      remembered.spending,
-    ),
-  );
+  settle('dateOrder', () => findDateOrder(dated, otherDates));
+  settle('decimalMark', () => findDecimalMark(dated, currency));
+  const own = rows.filter(({ cells }) => !isForeign(cellAt(cells, columns.currency), currency));
+  settle('spending', () => findSpending(own, unused, remembered.spending));
   if (questions.length > 0) return statement;
 
   await nextTurn();
-  const tableFormat: TableFormat = {
-    table,
-    columns,
-    texts,
-    statusColumns: app
-      ? []
-      : profiles
-          .filter(
-            (column) =>
-              column.index === columns.status ||
-              (column.index !== columns.description && tellsStatus(column)),
-          )
-          .map(({ index }) => index),
-    unbooked: app ? new Set() : unbookedRows(dated, unused),
-    choices,
-    currency,
-    signOf: signReader(rows, choices.spending),
-    isNegative: {
-      moneyOut: isMostlyNegative(dated, 'moneyOut'),
-      moneyIn: isMostlyNegative(dated, 'moneyIn'),
-      fee: isMostlyNegative(dated, 'fee'),
-    },
-    isAfterFees: /after fees/i.test(profiles[columns.amount ?? -1]?.heading ?? ''),
-    fromApp: !!app,
-  };
+  const tableFormat: TableFormat = { table, profiles, columns, texts, choices, currency };
+  const [refusalOf, readRow] = [rowRefuser(tableFormat, dated, unused, !!app), rowReader(tableFormat, rows)];
   const collector = new Collector(currency);
   const headings = new Map(table.headings?.map((heading, index) => [heading.toLowerCase(), index]));
   const others = [...table.above];
   await eachInTurns(rows, (row) => {
-    const read = readTableRow(row, tableFormat);
+    const read = refusalOf(row) ?? readRow(row);
     if ('reason' in read) others.push({ number: row.row, cells: row.cells });
     const adjusted =
       app &&
@@ -167,22 +115,14 @@ function markOwnAccounts(rows: readonly StatementRow[], fromApp: boolean): void 
 
 /** The first rows under some choices. Any further question gets its first answer. */
 async function sampleOf(
-  table: Table,
-  app: App | undefined,
-  options: ReadOptions,
+  read: (choices: StatementChoices) => Promise<Statement>,
+  given: StatementChoices,
   turns = 5,
 ): Promise<SampleRow[]> {
-  const { rows, questions, choices } = await readRows(table, app, '', options).catch(() =>
-    emptyStatement(''),
-  );
+  const { rows, questions, choices } = await read(given).catch(() => emptyStatement(''));
   const [next] = questions;
   if (next && turns > 0)
-    return sampleOf(
-      table,
-      app,
-      { ...options, choices: { ...choices, [next.choice]: next.options[0]?.value } },
-      turns - 1,
-    );
+    return sampleOf(read, { ...choices, [next.choice]: next.options[0]?.value }, turns - 1);
   return rows.map(({ row, date, amountMinor, text, note }) => ({
     row,
     date,
@@ -218,11 +158,11 @@ export async function readTable(
   const [question] = statement.questions;
   if (!question || question.options.length > SAMPLE.options) return statement;
   const opening = { ...table, rows: table.rows.slice(0, SAMPLE.rowsRead) };
-  const samples: SampleRow[][] = [];
-  for (const { value } of question.options) {
-    const choices = { ...statement.choices, [question.choice]: value };
-    samples.push(await sampleOf(opening, app, { ...options, recall: undefined, choices }));
-  }
+  const read = (choices: StatementChoices): Promise<Statement> =>
+    readRows(opening, app, '', { ...options, recall: undefined, choices });
+  const samples = await Promise.all(
+    question.options.map(({ value }) => sampleOf(read, { ...statement.choices, [question.choice]: value })),
+  );
   const shown = tellingRows(samples);
   question.options.forEach(
     (option, at) => (option.rows = samples[at]?.filter(({ row }) => shown.includes(row))),

@@ -110,28 +110,15 @@ export function spendingQuestion(row: number, text: string, figure: string): Sta
 
 /** A column with a few short labels could be the direction, in words that we do not know. Each label may be money in. */
 function labelOptions(rows: readonly Evidence[], unused: readonly Profile[]): StatementQuestion['options'] {
-  const columns = unused
-    .filter(
-      ({ dates, looksPriced, directions, distinct }) =>
-        dates === 0 && (!looksPriced || directions > 0) && distinct.length <= MOST_LABELS,
-    )
-    .map((column) => ({
-      ...column,
-      labels: [...new Set(rows.map(({ cells }) => cellAt(cells, column.index)))],
-    }))
-    .filter(
-      ({ labels }) =>
-        labels.length > 1 &&
-        labels.length <= MOST_LABELS &&
-        labels.every((label) => /^(\D{0,24}|\d)$/.test(label)),
-    )
-    .filter(({ labels }) => labels.length < rows.length || (labels.length === 2 && !/\d/.test(labels.join())))
-    .sort(
-      (a, b) =>
-        Math.sign(b.directions) - Math.sign(a.directions) ||
-        a.labels.length - b.labels.length ||
-        a.labels.join('').length - b.labels.join('').length,
-    );
+  const columns = unused.flatMap(({ index, heading, dates, looksPriced, directions, distinct }) => {
+    if (dates > 0 || (looksPriced && directions === 0) || distinct.length > MOST_LABELS) return [];
+    const labels = [...new Set(rows.map(({ cells }) => cellAt(cells, index)))];
+    const areFew = labels.length > 1 && labels.length <= MOST_LABELS;
+    const repeat = labels.length < rows.length || (labels.length === 2 && !/\d/.test(labels.join()));
+    const areLabels = areFew && repeat && labels.every((label) => /^(\D{0,24}|\d)$/.test(label));
+    return areLabels ? { index, heading, labels } : [];
+  });
+  columns.sort((a, b) => a.labels.join().length - b.labels.join().length);
   return columns.slice(0, 2).flatMap(({ index, heading, labels }) =>
     labels.map((label) => ({
       value: `${index + 1}=${label}`,
@@ -153,6 +140,8 @@ function findUnsigned(all: readonly Evidence[], unused: readonly Profile[]): Fin
     })?.value;
   const ask = (message: string, options: StatementQuestion['options']): Finding<string> => ({
     question: { choice: 'spending', message: `The amounts in this file have no signs. ${message}`, options },
+    // An earlier file may have had no labels, or only one.
+    reusable: options.map(({ value }) => value).filter((value) => !/^(nega|posi)tive$/.test(value)),
   });
   if (moves.length >= rows.length / 2 && falls > 0) {
     // The oldest row has no balance before it, so only its words can show that it is money in.
@@ -202,22 +191,20 @@ export function findSpending(
   if (!example || followsLabels(rows)) return {};
   const isUnsigned = !rows.some(isNegative);
   // A card statement marks only its credits with "CR", and some banks only their debits.
-  const marked = new Set(priced.map(({ amount }) => amount?.direction).filter(Boolean));
-  if (marked.size === 1 && isUnsigned) return { value: marked.has('in') ? 'positive' : 'negative' };
+  const marked = new Set(isUnsigned ? priced.flatMap(({ amount }) => amount?.direction ?? []) : []);
+  if (marked.size === 1) return { value: marked.has('in') ? 'positive' : 'negative' };
 
-  const unsigned = isUnsigned ? findUnsigned(all, unused) : undefined;
   const conflict = askAboutLabels(rows);
-  if (conflict)
-    return remembered === 'labels' ? { value: remembered, isReused: true } : { question: conflict };
-  const shown = unsigned ? unsigned.value : shownSign(rows);
-  if (shown && (unsigned || (remembered ?? shown) === shown)) return { value: shown };
-  const question =
-    unsigned?.question ??
-    spendingQuestion(example.row, example.text, `${example.amount?.sign}${example.amount?.figure}`);
-  // An earlier answer is not used where this file contradicts it, or has labels that the earlier one lacked.
-  const fits =
-    !shown &&
-    question.options.some(({ value }) => value === remembered) &&
-    !(unsigned && /^(nega|posi)tive$/.test(remembered ?? ''));
-  return fits ? { value: remembered, isReused: true } : { question };
+  if (conflict) return { question: conflict, reusable: ['labels'] };
+  const unsigned = isUnsigned ? findUnsigned(all, unused) : undefined;
+  if (unsigned) return unsigned;
+  const shown = shownSign(rows);
+  if (shown && (remembered ?? shown) === shown) return { value: shown };
+  const question = spendingQuestion(
+    example.row,
+    example.text,
+    `${example.amount?.sign}${example.amount?.figure}`,
+  );
+  // An earlier answer is not used where this file contradicts it.
+  return { question, reusable: shown ? [] : undefined };
 }

@@ -37,7 +37,8 @@ function tidy(cell: string): string {
   return text[0] === '=' && /^=".*"$/s.test(text) ? text.slice(2, -1).trim() : unescapeFormula(text);
 }
 
-export const tidyCells = (cells: string[]): string[] => cells.slice(0, MAX_COLUMNS).map(tidy);
+export const tidyCells = (cells: string[]): string[] =>
+  (cells.length > MAX_COLUMNS ? cells.slice(0, MAX_COLUMNS) : cells).map(tidy);
 export const cellAt = (cells: readonly string[], index?: number): string =>
   index === undefined ? '' : (cells[index] ?? '');
 
@@ -93,20 +94,25 @@ export function tableOf(all: TableRow[], delimiter = ''): Table {
   let section: string | undefined;
   // Where each heading stands in a table that orders its columns in another way.
   let places: number[] | undefined;
-  all.forEach(({ number, cells }, index) => {
-    if (headings && cells.every((cell, at) => oneLine(cell) === headings[at])) places = undefined;
-    else if (headings && isFullHeader(cells)) places = headings.map((own) => cells.indexOf(own));
+  all.forEach((row, index) => {
+    const { cells } = row;
+    if (headings && cells.every((cell, at) => cell === all[header]?.cells[at])) places = undefined;
+    else if (headings && isFullHeader(cells)) places = headings.map((own) => cells.map(oneLine).indexOf(own));
     else {
       if (cells[0] && !cells[1] && filled(cells) === 1) section = cells[0];
-      (index < start ? above : rows).push({
-        number,
-        cells: (index >= start && places?.map((at) => cellAt(cells, at))) || cells,
-        section,
-      });
+      if (section) row.section = section;
+      if (places && index >= start) row.cells = places.map((at) => cellAt(cells, at));
+      (index < start ? above : rows).push(row);
     }
   });
   checkRowCount(rows.length);
-  const usualWidth = commonest(rows.map(({ cells }) => cells.length).sort((a, b) => a - b)) ?? 0;
+  const usualWidth =
+    commonest(
+      rows
+        .slice(0, 1000)
+        .map(({ cells }) => cells.length)
+        .sort((a, b) => a - b),
+    ) ?? 0;
   return { delimiter, headings, above, rows, usualWidth };
 }
 

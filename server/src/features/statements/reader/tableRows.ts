@@ -1,60 +1,33 @@
-import type { ColumnRole, StatementChoices } from '@cashflow/core/statements/choices';
+import type { StatementChoices } from '@cashflow/core/statements/choices';
 import { MAX_CATEGORY_NAME } from '@cashflow/core/model/kinds/category';
 import { splitNames } from '../../export/csvText';
 import { namedAccount } from './accounts';
-import {
-  hasValue,
-  isBlank,
-  magnitudeOf,
-  readAmountCell,
-  signedMinorOf,
-  type AmountCell,
-  type Direction,
-} from './amountCells';
+import { hasValue, isBlank, magnitudeOf, readAmountCell, signedMinorOf, type Direction } from './amountCells';
 import type { Outcome } from './collector';
 import type { Columns } from './columns';
 import type { Evidence } from './conventions';
 import { isForeign } from './currencySigns';
 import { dateColumnReadings, dateRefusal, isDate, type DateReadings } from './dateCells';
 import { eachInTurns } from './pacing';
+import type { Profile } from './profiles';
+import { signReader } from './signs';
 import { bareText, detailsOf, textOf, type TextColumns } from './rowText';
 import { cellAt, type Table } from './table';
 import { oneLine, quoted, storableText } from './text';
-import { PENDING_ROW, type Refusal } from './types';
-import {
-  directionOf,
-  FAILED_STATUS,
-  HOLD_TYPE,
-  isBalanceText,
-  mentionsBalance,
-  NO_CATEGORY,
-  PENDING_SECTION,
-  PENDING_STATUS,
-  TOTAL_TEXT,
-  TRANSFER_TEXT,
-} from './vocabulary';
+import type { Refusal } from './types';
+import { directionOf, NO_CATEGORY, TRANSFER_TEXT } from './vocabulary';
 
 /** All that is known about a table once its questions are answered. */
 export interface TableFormat {
   table: Table;
+  profiles: Profile[];
   columns: Columns;
   texts: TextColumns;
-  /** Any of them can say that a row is pending or failed. */
-  statusColumns: number[];
-  unbooked: Set<Evidence>;
   choices: StatementChoices;
   currency: string;
-  signOf: (row: Evidence) => number;
-  /** The usual sign in each of these columns. An amount with the other sign is a reversal. */
-  isNegative: Record<'moneyOut' | 'moneyIn' | 'fee', boolean>;
-  /** The amount is what arrived, so the fee adds to money out and is already off money in. */
-  isAfterFees: boolean;
-  /** A money app's rows are all transactions, whatever their text says. */
-  fromApp: boolean;
 }
 
-export const SUMMARY_ROW: Refusal = { reason: 'It is a total or a balance', isRoutine: true };
-const MONEY_ROLES = ['amount', 'moneyOut', 'moneyIn', 'fee'] as const;
+export const MONEY_ROLES = ['amount', 'moneyOut', 'moneyIn', 'fee'] as const;
 
 /** Where a column marks only one side, as a card's "CR" does, its empty cells are the other side. */
 function unmarkedSide({ rows }: Table, { direction, amount }: Columns): Direction | undefined {
@@ -75,27 +48,17 @@ export async function readEvidence(
   // Ten years have only 3,653 days.
   const known = new Map<string, DateReadings>();
   const unmarked = unmarkedSide(table, columns);
+  const figures = [columns.balance, ...MONEY_ROLES.map((role) => columns[role])];
   const rows: Evidence[] = [];
   let lastNumber = 0;
   await eachInTurns(table.rows, ({ number, cells, section }) => {
-    const cell = (role: ColumnRole): string => cellAt(cells, columns[role]);
-    const money = (role: ColumnRole): AmountCell | null => (cell(role) ? readAmountCell(cell(role)) : null);
-    const [dateText, text, above] = [cell('date'), textOf(cells, texts), rows.at(-1)];
-    const isNext = number === lastNumber + 1;
+    const [dateText, above, isNext] = [cellAt(cells, columns.date), rows.at(-1), number === lastNumber + 1];
     lastNumber = number;
-    if (
-      !dateText &&
-      isNext &&
-      above?.isDated &&
-      above.sequels.length < 20 &&
-      !cell('balance') &&
-      !MONEY_ROLES.some(cell)
-    ) {
-      above.sequels.push(cells);
-      return;
-    }
+    const goesOn = !dateText && isNext && above?.isDated && above.sequels.length < 20;
+    if (goesOn && !figures.some((index) => cellAt(cells, index))) return void above.sequels.push(cells);
     const dates = known.get(dateText) ?? dateColumnReadings(dateText, timeZone);
     known.set(dateText, dates);
+    const label = cellAt(cells, columns.direction);
     rows.push({
       row: number,
       cells,
@@ -104,98 +67,56 @@ export async function readEvidence(
       dateText,
       dates,
       isDated: isDate(dates),
-      amount: money('amount'),
-      moneyOut: money('moneyOut'),
-      moneyIn: money('moneyIn'),
-      fee: money('fee'),
-      balance: money('balance'),
-      direction: cell('direction') ? directionOf(cell('direction')) : unmarked,
-      text,
+      amount: readAmountCell(cellAt(cells, columns.amount)),
+      moneyOut: readAmountCell(cellAt(cells, columns.moneyOut)),
+      moneyIn: readAmountCell(cellAt(cells, columns.moneyIn)),
+      fee: readAmountCell(cellAt(cells, columns.fee)),
+      balance: readAmountCell(cellAt(cells, columns.balance)),
+      direction: label ? directionOf(label) : unmarked,
+      text: textOf(cells, texts),
     });
   });
   return rows;
 }
 
-/** An unquoted delimiter shifts every later cell, which could turn 1,234.50 into 1. */
-function isShifted(cells: readonly string[], { table, columns, texts }: TableFormat): boolean {
-  const width = table.headings?.length ?? table.usualWidth;
-  // Some banks end every row with a delimiter.
-  const isPadded = cells.length === table.usualWidth && !cells.slice(width).some(Boolean);
-  if (cells.length <= width || isPadded || !table.delimiter) return false;
-  if (table.headings && !texts.runsOn && !texts.followsMoney && cells.slice(width).some(Boolean)) return true;
-  const splitsFigure = (index?: number): boolean =>
-    index !== undefined &&
-    /^\d{1,3}(\.\d+)?$/.test(cellAt(cells, index + 1)) &&
-    /^[^.]*\d$/.test(cellAt(cells, index));
-  return table.delimiter === ',' && MONEY_ROLES.some((role) => splitsFigure(columns[role]));
-}
+type Amount = { amountMinor: number; rounded: boolean };
 
-/** A stray quotation mark swallows the cells, or the rows, up to the next one. */
-function swallowsCells(cells: readonly string[], { delimiter, usualWidth }: Table): boolean {
-  const holdsRow = (cell: string): boolean =>
-    cell.includes('\n') &&
-    cell.split(delimiter).length >= usualWidth &&
-    /[\n,;\t|]\d{1,4}[-/.]\d\d?[-/.]\d{2,4}[,;\t|]/.test(cell);
-  const isShort = cells.length < usualWidth;
-  return !!delimiter && cells.some((cell) => holdsRow(cell) || (isShort && cell.includes(`"${delimiter}`)));
-}
-
-function amountOf(row: Evidence, format: TableFormat): { amountMinor: number; rounded: boolean } | Refusal {
-  const { columns, choices, currency, isNegative } = format;
-  for (const role of MONEY_ROLES) {
-    const cell = cellAt(row.cells, columns[role]);
-    if (!row[role] && !isBlank(cell)) return { reason: `${quoted(cell)} is not an amount` };
-  }
-  if (!row.amount && !row.moneyOut && !row.moneyIn) return { reason: 'It has no amount' };
-  const sign = hasValue(row.amount) ? format.signOf(row) : 1;
-  if (!sign) return { reason: 'Nothing says whether it is money in or money out' };
-
-  const total = { amountMinor: 0, rounded: false };
-  for (const role of MONEY_ROLES) {
-    const cell = row[role];
-    if (!cell || (role === 'fee' && format.isAfterFees && sign > 0)) continue;
-    const size = magnitudeOf(cell, currency, choices.decimalMark);
-    if ('reason' in size) return size;
-    const isIn =
-      role === 'amount' ? sign > 0 : ((cell.sign === '-') === isNegative[role]) === (role === 'moneyIn');
-    // "Dr" or "Cr" beside a figure outranks its column.
-    total.amountMinor += (cell.direction && role !== 'fee' ? cell.direction === 'in' : isIn)
-      ? size.minor
-      : -size.minor;
-    total.rounded ||= size.rounded;
-  }
-  return total;
-}
-
-/** Why a row is no transaction at all, or not yet one. */
-function refusalOf(evidence: Evidence, format: TableFormat): Refusal | undefined {
-  const { row, cells, section, dateText, isDated, text } = evidence;
-  const { table, statusColumns } = format;
-  if (isShifted(cells, format)) return { reason: 'It has more cells than the file has columns' };
-  // A column of yes and no is named for its state: "Pending".
-  const states = statusColumns.map((index) =>
-    oneLine(cellAt(/^(true|yes|y|1)$/i.test(cellAt(cells, index)) ? (table.headings ?? []) : cells, index)),
-  );
-  if (!isDated) states.push(dateText);
-  if (states.some((state) => PENDING_STATUS.test(state)) || (section && PENDING_SECTION.test(section)))
-    return PENDING_ROW;
-  const failure = states.find((state) => FAILED_STATUS.test(state));
-  if (failure) return { reason: `Its status is ${quoted(failure)}` };
-  if (states.some((state) => HOLD_TYPE.test(state)))
-    return { reason: 'It is only a hold; the payment has its own row', isRoutine: true };
-  if (!isDated && [dateText, text, cellAt(cells, 0)].some((cell) => TOTAL_TEXT.test(cell)))
-    return SUMMARY_ROW;
-  if (format.fromApp) return undefined;
-  if (cells[0] === section && !/\d/.test(cells.join(''))) return { reason: 'It is a title', isRoutine: true };
-  if (swallowsCells(cells, table))
-    return { reason: 'A stray quotation mark runs its cells or rows together' };
-  // Among dated rows, "Total" is the petrol station.
-  const isTotal = row === table.rows.at(-1)?.number && TOTAL_TEXT.test(text);
-  if (isTotal || ((isBalanceText(text) || states.some(isBalanceText)) && mentionsBalance(cells.join(' '))))
-    return SUMMARY_ROW;
-  return format.unbooked.has(evidence)
-    ? { reason: 'It has no booking date yet; import it once it has posted' }
-    : undefined;
+/** Adds up a row's columns of money. */
+function amountReader(
+  { profiles, columns, choices, currency }: TableFormat,
+  rows: readonly Evidence[],
+): (row: Evidence) => Amount | Refusal | { foreignSign: string } {
+  const signOf = signReader(rows, choices.spending);
+  // Such an amount is what arrived, so the fee adds to money out and is already off money in.
+  const isAfterFees = /after fees/i.test(profiles[columns.amount ?? -1]?.heading ?? '');
+  // An amount without its column's usual sign is a reversal.
+  const used = MONEY_ROLES.filter((role) => role in columns).map((role) => {
+    const amounts = rows.filter((row) => row.isDated && hasValue(row[role]));
+    const share = amounts.filter((row) => row[role]?.sign === '-').length / amounts.length;
+    return { role, isUsuallyNegative: role === 'fee' ? share >= 0.5 : share > 0.5 };
+  });
+  return (row) => {
+    const unit = cellAt(row.cells, columns.currency);
+    if (isForeign(unit, currency)) return { foreignSign: unit };
+    const sign = hasValue(row.amount) ? signOf(row) : 1;
+    const total = { amountMinor: 0, rounded: false };
+    for (const { role, isUsuallyNegative } of used) {
+      const [cell, text] = [row[role], cellAt(row.cells, columns[role])];
+      if (!cell && !isBlank(text)) return { reason: `${quoted(text)} is not an amount` };
+      if (!cell || (role === 'fee' && isAfterFees && sign > 0)) continue;
+      if (isForeign(cell.currencySign, currency)) return { foreignSign: cell.currencySign };
+      const size = magnitudeOf(cell, currency, choices.decimalMark);
+      if ('reason' in size) return size;
+      const byColumn =
+        role === 'amount' ? sign > 0 : ((cell.sign === '-') === isUsuallyNegative) === (role === 'moneyIn');
+      // "Dr" or "Cr" beside a figure outranks its column.
+      const isIn = cell.direction && role !== 'fee' ? cell.direction === 'in' : byColumn;
+      total.amountMinor += isIn ? size.minor : -size.minor;
+      total.rounded ||= size.rounded;
+    }
+    if (!row.amount && !row.moneyOut && !row.moneyIn) return { reason: 'It has no amount' };
+    return sign ? total : { reason: 'Nothing says whether it is money in or money out' };
+  };
 }
 
 /** Some banks write `EATING_OUT`, and some a path that is too long for a name. */
@@ -205,53 +126,62 @@ function categoryNameOf(cell: string): string {
   return /^[A-Z_]{5,}$/.test(cell) ? cell[0] + cell.slice(1).toLowerCase().replaceAll('_', ' ') : cell;
 }
 
-export function readTableRow(row: Evidence, format: TableFormat): Outcome {
-  const { cells, sequels, dates, dateText } = row;
-  const { columns, texts, choices, currency } = format;
-  const cell = (role: ColumnRole): string => oneLine(cellAt(cells, columns[role]));
-  const refusal = refusalOf(row, format);
-  if (refusal) return refusal;
-  const date = dates.certain ?? (choices.dateOrder && dates[choices.dateOrder]);
-  if (!date) return dateRefusal(dateText);
-  const signs = [cell('currency'), ...MONEY_ROLES.map((role) => row[role]?.currencySign ?? '')];
-  const foreignSign = signs.find((sign) => isForeign(sign, currency));
-  if (foreignSign) return { foreignSign };
-  const amount = amountOf(row, format);
-  if ('reason' in amount) return amount;
+/** Remembers what a cell reads as, since a file repeats its few accounts and categories in every row. */
+function columnReader<T>(index: number | undefined, read: (cell: string) => T): (cells: string[]) => T {
+  const known = new Map<string, T>();
+  return (cells) => {
+    const cell = cellAt(cells, index);
+    if (!known.has(cell)) known.set(cell, read(oneLine(cell)));
+    return known.get(cell) as T;
+  };
+}
 
-  const payer = bareText(cellAt(cells, texts.payer));
-  const namesHolder = texts.holder ? row.text === texts.holder && payer !== texts.holder : false;
-  const lead = ((namesHolder || (amount.amountMinor > 0 && payer !== texts.holder)) && payer) || row.text;
-  const text = sequels.reduce(
-    (all, more) => `${all} ${bareText(cellAt(more, columns.description))}`.trim(),
-    lead,
-  );
-  const note = storableText(cellAt(cells, columns.note));
-  const others = [
-    row.text,
-    cell('description'),
-    ...texts.details.map((index) => cellAt(cells, index)),
-    ...cells.slice(format.table.headings?.length ?? Infinity),
-    ...sequels.flat(),
-  ];
+export function rowReader(format: TableFormat, rows: readonly Evidence[]): (row: Evidence) => Outcome {
+  const { table, columns, texts, choices, currency } = format;
+  const amountOf = amountReader(format, rows);
+  const accountOf = columnReader(columns.account, (cell) => namedAccount(bareText(cell)));
+  const categoryOf = columnReader(columns.category, (cell) => ({
+    name: categoryNameOf(cell),
+    isTransfer: TRANSFER_TEXT.test(cell),
+  }));
   // Money Manager puts the other account of a transfer where the category would be.
-  const isMoved = /^transfer.(in|out)$/i.test(cell('direction'));
-  return {
-    row: row.row,
-    date,
-    amountMinor: amount.amountMinor,
-    rounded: amount.rounded,
-    balanceMinor: signedMinorOf(row.balance, currency, choices.decimalMark),
-    text,
-    details: detailsOf(others, text),
-    typeCode: oneLine(cellAt(cells, texts.type)) || undefined,
-    mcc: /^\d{4}\b/.exec(cellAt(cells, texts.mcc))?.[0],
-    note: note === text ? '' : note,
-    categoryName: isMoved ? '' : categoryNameOf(cell('category')),
-    tagNames: cell('tags') ? splitNames(cell('tags')) : [],
-    account: namedAccount(bareText(cellAt(cells, columns.account))),
-    externalId: null,
-    transferHint: TRANSFER_TEXT.test(cell('category')),
-    isTransfer: isMoved || undefined,
+  const isMoved = columnReader(columns.direction, (cell) => /^transfer.(in|out)$/i.test(cell));
+  const detailColumns = [columns.description, ...texts.details];
+  return (row) => {
+    const { cells, sequels, dates } = row;
+    const date = dates.certain ?? (choices.dateOrder && dates[choices.dateOrder]);
+    if (!date) return dateRefusal(row.dateText);
+    const amount = amountOf(row);
+    if (!('amountMinor' in amount)) return amount;
+
+    const payer = bareText(cellAt(cells, texts.payer));
+    const isFromPayer =
+      payer && payer !== texts.holder && (amount.amountMinor > 0 || row.text === texts.holder);
+    let text = isFromPayer ? payer : row.text;
+    for (const more of sequels) text = `${text} ${bareText(cellAt(more, columns.description))}`.trim();
+    const others = detailColumns.map((index) => cellAt(cells, index));
+    if (isFromPayer) others.unshift(row.text);
+    others.push(...cells.slice(table.headings?.length ?? Infinity));
+    for (const more of sequels) others.push(...more);
+    const [note, tags] = [storableText(cellAt(cells, columns.note)), cellAt(cells, columns.tags)];
+    const [category, isTransfer] = [categoryOf(cells), isMoved(cells) || undefined];
+    return {
+      row: row.row,
+      date,
+      amountMinor: amount.amountMinor,
+      rounded: amount.rounded,
+      balanceMinor: signedMinorOf(row.balance, currency, choices.decimalMark),
+      text,
+      details: detailsOf(others, text),
+      typeCode: oneLine(cellAt(cells, texts.type)) || undefined,
+      mcc: /^\d{4}\b/.exec(cellAt(cells, texts.mcc))?.[0],
+      note: note === text ? '' : note,
+      categoryName: isTransfer ? '' : category.name,
+      tagNames: tags ? splitNames(oneLine(tags)) : [],
+      account: accountOf(cells),
+      externalId: null,
+      transferHint: category.isTransfer,
+      isTransfer,
+    };
   };
 }

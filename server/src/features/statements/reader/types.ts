@@ -124,8 +124,8 @@ export const emptyStatement = (format: string, choices: StatementChoices = {}): 
 export interface Finding<T> {
   value?: T;
   question?: StatementQuestion;
-  /** The value is an earlier file's answer. */
-  isReused?: boolean;
+  /** The answers to the question that an earlier file can supply, where not all of them. */
+  reusable?: string[];
 }
 
 /** Why one row cannot be imported. */

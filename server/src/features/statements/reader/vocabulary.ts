@@ -55,7 +55,16 @@ const HEADINGS: Record<ColumnRole, string[]> = {
 };
 
 /** What a heading can say beside a column's role. `ownNote` is the user's note, and not the bank's remark. */
-type Meaning = ColumnRole | 'foreignAmount' | 'foreignUnit' | 'payee' | 'payer' | 'type' | 'mcc' | 'ownAccount' | 'ownNote';
+type Meaning =
+  | ColumnRole
+  | 'foreignAmount'
+  | 'foreignUnit'
+  | 'payee'
+  | 'payer'
+  | 'type'
+  | 'mcc'
+  | 'ownAccount'
+  | 'ownNote';
 
 /** How well a heading names each meaning: lower is better. */
 export type Ranks = Partial<Record<Meaning, number>>;

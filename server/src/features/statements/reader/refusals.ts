@@ -1,0 +1,95 @@
+import type { Evidence } from './conventions';
+import type { Profile } from './profiles';
+import { cellAt, type Table } from './table';
+import { MONEY_ROLES, type TableFormat } from './tableRows';
+import { oneLine, quoted } from './text';
+import { PENDING_ROW, type Refusal } from './types';
+import * as words from './vocabulary';
+
+export const SUMMARY_ROW: Refusal = { reason: 'It is a total or a balance', isRoutine: true };
+
+/** An unquoted delimiter shifts every later cell, which could turn 1,234.50 into 1. */
+function isShifted(cells: readonly string[], { table, columns, texts }: TableFormat): boolean {
+  const width = table.headings?.length ?? table.usualWidth;
+  // Some banks end every row with a delimiter.
+  const isPadded = cells.length === table.usualWidth && !cells.slice(width).some(Boolean);
+  if (cells.length <= width || isPadded || !table.delimiter) return false;
+  if (table.headings && !texts.runsOn && !texts.followsMoney && cells.slice(width).some(Boolean)) return true;
+  const splitsFigure = (index?: number): boolean =>
+    index !== undefined &&
+    /^\d{1,3}(\.\d+)?$/.test(cellAt(cells, index + 1)) &&
+    /^[^.]*\d$/.test(cellAt(cells, index));
+  return table.delimiter === ',' && MONEY_ROLES.some((role) => splitsFigure(columns[role]));
+}
+
+/** A stray quotation mark swallows the cells, or the rows, up to the next one. */
+function swallowsCells(cells: readonly string[], { delimiter, usualWidth }: Table): boolean {
+  const holdsRow = (cell: string): boolean =>
+    cell.includes('\n') &&
+    cell.split(delimiter).length >= usualWidth &&
+    /[\n,;\t|]\d{1,4}[-/.]\d\d?[-/.]\d{2,4}[,;\t|]/.test(cell);
+  const isShort = cells.length < usualWidth;
+  return !!delimiter && cells.some((cell) => holdsRow(cell) || (isShort && cell.includes(`"${delimiter}`)));
+}
+
+/** By its heading, or because one of its few labels is a word for pending. */
+const tellsStatus = ({ ranks, distinct }: Profile): boolean =>
+  'type' in ranks ||
+  'status' in ranks ||
+  (distinct.length < 8 && distinct.some((label) => words.PENDING_STATUS.exec(label)?.[0] === label));
+
+function refusalOfState(state: string): Refusal | undefined {
+  if (words.PENDING_STATUS.test(state)) return PENDING_ROW;
+  if (words.FAILED_STATUS.test(state)) return { reason: `Its status is ${quoted(state)}` };
+  return words.HOLD_TYPE.test(state)
+    ? { reason: 'It is only a hold; the payment has its own row', isRoutine: true }
+    : undefined;
+}
+
+/** Tells why a row is no transaction at all, or not yet one. A money app's rows all are, whatever their words. */
+export function rowRefuser(
+  format: TableFormat,
+  dated: readonly Evidence[],
+  unused: readonly Profile[],
+  fromApp: boolean,
+): (row: Evidence) => Refusal | undefined {
+  const { table, profiles, columns } = format;
+  const statusColumns = (fromApp ? [] : profiles).filter(
+    (column) =>
+      column.index === columns.status || (column.index !== columns.description && tellsStatus(column)),
+  );
+  // The rows at either end can still lack a date which nearly all others have: the day that the bank booked them.
+  const dateColumns = unused.filter(
+    ({ dates, filled, cells }) => dates === filled && dates >= Math.max(4, cells.length * 0.75),
+  );
+  const isBooked = ({ cells }: Evidence): boolean => dateColumns.every(({ index }) => cellAt(cells, index));
+  const [firstBooked, lastBooked] = [
+    dated.find(isBooked)?.row ?? 0,
+    dated.findLast(isBooked)?.row ?? Infinity,
+  ];
+
+  return ({ row, cells, section, dateText, isDated, text, balance }) => {
+    if (isShifted(cells, format)) return { reason: 'It has more cells than the file has columns' };
+    // A column of yes and no is named for its state: "Pending".
+    const states = statusColumns.map(({ index, heading }) =>
+      /^(true|yes|y|1)$/i.test(cellAt(cells, index)) ? heading : oneLine(cellAt(cells, index)),
+    );
+    if (!isDated) states.push(dateText);
+    const refusal =
+      section && words.PENDING_SECTION.test(section) ? PENDING_ROW : states.map(refusalOfState).find(Boolean);
+    if (refusal) return refusal;
+    if (!isDated && [dateText, text, cellAt(cells, 0)].some((cell) => words.TOTAL_TEXT.test(cell)))
+      return SUMMARY_ROW;
+    if (fromApp) return undefined;
+    if (cells[0] === section && !/\d/.test(cells.join('')))
+      return { reason: 'It is a title', isRoutine: true };
+    if (swallowsCells(cells, table))
+      return { reason: 'A stray quotation mark runs its cells or rows together' };
+    // Among dated rows, "Total" is the petrol station.
+    const isTotal = row === table.rows.at(-1)?.number && words.TOTAL_TEXT.test(text);
+    const isBalance = words.isBalanceText(text) || states.some(words.isBalanceText);
+    if (isTotal || (isBalance && words.mentionsBalance(cells.join(' ')))) return SUMMARY_ROW;
+    if (!isDated || balance || (row >= firstBooked && row <= lastBooked)) return undefined;
+    return { reason: 'It has no booking date yet; import it once it has posted' };
+  };
+}
