@@ -3,7 +3,7 @@ import { type WritableKind, isWritable } from '@cashflow/core/model/writable';
 import { firstVersion, mergeFields, missingFields } from '@cashflow/core/sync/merge';
 import { nounOf } from '@cashflow/core/model/allKinds';
 import { badInput } from '../platform/errors';
-import { columnsOf, type Stored } from './kinds';
+import { byKind, columnsOf, type Stored } from './kinds';
 import type { LedgerWrite } from './ledgerWrite';
 import type { Edit, Patch, WriteOptions } from './types';
 
@@ -24,7 +24,8 @@ export function planEdits<K extends LedgerKind>(
   const place = { ledgerId: write.ledger.id, seq: write.ledger.seq };
   // Copying one finished object is many times faster than building each new row key by key.
   const template = {
-    ...blankRow(kind, write.userId),
+    ...blankRow(kind),
+    ...('createdBy' in columnsOf(kind) && { createdBy: write.userId }),
     ...(isWritable(kind) && firstVersion<WritableKind>(kind, { id: '' }, Math.min(at, now))),
   };
 
@@ -52,10 +53,6 @@ function withFields(row: object, fields: Record<string, unknown>): object {
 }
 
 /** Rows reach the database as JSON, where a missing key means null and not the column's default. */
-function blankRow(kind: LedgerKind, userId: string | null): object {
-  const blank: Record<string, unknown> = {};
-  for (const [name, column] of Object.entries(columnsOf(kind))) {
-    blank[name] = name === 'createdBy' ? userId : (column.default ?? null);
-  }
-  return blank;
-}
+const blankRow = byKind((kind) =>
+  Object.fromEntries(Object.entries(columnsOf(kind)).map(([name, column]) => [name, column.default ?? null])),
+);

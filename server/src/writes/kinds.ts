@@ -3,6 +3,7 @@ import { blankValues } from '@cashflow/core/model/derived';
 import type { LedgerKind, Rows } from '@cashflow/core/model/rows';
 import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { isInstant } from '../platform/db/columns';
 import { isoText } from '../platform/db/sql';
 
 export type SyncedTable = PgTable & Record<'id' | 'ledgerId' | 'seq' | 'deletedAt', PgColumn>;
@@ -17,12 +18,21 @@ export type Stored<K extends LedgerKind> = KindTables[K]['$inferSelect'];
 interface Registration<K extends LedgerKind> {
   /** The columns that never reach a client. A column that core does not describe must be listed to compile. */
   serverOnly: Record<Exclude<keyof Stored<K>, keyof Rows[K] | 'seq'>, true>;
-  /** SQL for further fields that clients are sent, by name. */
-  computed?: Record<string, string>;
+  /** Further fields that clients are sent, by name. */
+  computed?: Record<string, ComputedField<Stored<K>>>;
+}
+
+interface ComputedField<Row> {
+  of: (row: Row) => unknown;
+  /** SQL text for the same. */
+  sql: string;
 }
 
 export const tables = {} as KindTables;
-const registrations = new Map<LedgerKind, { serverOnly: object; computed?: Record<string, string> }>();
+const registrations = new Map<
+  LedgerKind,
+  { serverOnly: object; computed?: Record<string, ComputedField<never>> }
+>();
 
 /** The table must have a column for each field that core describes. */
 export function registerKind<K extends LedgerKind>(
@@ -32,6 +42,12 @@ export function registerKind<K extends LedgerKind>(
 ): void {
   tables[kind] = table;
   registrations.set(kind, registration);
+}
+
+/** Makes something once for each kind, when it is first needed, since features register their tables later. */
+export function byKind<T>(make: (kind: LedgerKind) => T): (kind: LedgerKind) => T {
+  const made: Partial<Record<LedgerKind, T>> = {};
+  return (kind) => (made[kind] ??= make(kind));
 }
 
 export function columnsOf(kind: LedgerKind): Record<string, PgColumn> {
@@ -45,21 +61,25 @@ interface SelectedField {
   isInstant: boolean;
 }
 
-function storedFields(kind: LedgerKind): SelectedField[] {
-  return Object.entries(columnsOf(kind)).map(([name, column]) => ({
-    name,
-    value: `"${name}"`,
-    isInstant: column.getSQLType().startsWith('timestamp'),
-  }));
-}
-
 /** What clients are sent of a row. */
-export function clientFields(kind: LedgerKind): SelectedField[] {
+export const clientFields = byKind((kind): SelectedField[] => {
   const { serverOnly = {}, computed = {} } = registrations.get(kind) ?? {};
+  const stored = Object.entries(columnsOf(kind)).filter(([name]) => name !== 'seq' && !(name in serverOnly));
   return [
-    ...storedFields(kind).filter(({ name }) => name !== 'seq' && !(name in serverOnly)),
-    ...Object.entries(computed).map(([name, value]) => ({ name, value, isInstant: false })),
+    ...stored.map(([name, column]) => ({ name, value: `"${name}"`, isInstant: isInstant(column) })),
+    ...Object.entries(computed).map(([name, field]) => ({ name, value: field.sql, isInstant: false })),
   ];
+});
+
+/** A row that is not deleted, as clients see it. A deleted one may have to be blank, so it is read with `rowJson`. */
+export function liveRowForClient<K extends LedgerKind>(kind: K, row: Stored<K>): Rows[K] {
+  const { computed = {} } = registrations.get(kind) ?? {};
+  const values = row as Record<string, unknown>;
+  const valueOf = (name: string): unknown =>
+    computed[name] ? computed[name].of(row as never) : values[name];
+  return Object.fromEntries(
+    clientFields(kind).map(({ name }) => [name, valueOf(name)]),
+  ) as unknown as Rows[K];
 }
 
 /**
@@ -83,23 +103,13 @@ export function blankForGuests(kind: LedgerKind): Record<string, unknown> {
   return { ...blankValues(kind), ...(kind === 'transaction' && { status: 'posted' }) };
 }
 
-type Audience = 'client' | 'server';
-
-function buildRowJson(kind: LedgerKind, audience: Audience): SQL {
-  const fields = (audience === 'client' ? clientFields(kind) : storedFields(kind)).map(
+/** SQL for one row as clients see it, as JSON, which the database builds faster than the driver does. */
+export const rowJson = byKind((kind): SQL => {
+  const fields = clientFields(kind).map(
     ({ name, value, isInstant }) => `${isInstant ? isoText(name) : value} as "${name}"`,
   );
   const whole = 'row_to_json(fields)';
-  const blanked = `case when ${isHiddenFromGuest(kind)}
-    then (${whole}::jsonb || '${JSON.stringify(blankForGuests(kind))}')::json else ${whole} end`;
-  return sql.raw(
-    `(select ${audience === 'client' ? blanked : whole} from (select ${fields.join(', ')}) fields)`,
-  );
-}
-
-const builtJson: Record<string, SQL> = {};
-
-/** SQL for one row of the kind's table as JSON, which the database builds faster than the driver does. */
-export function rowJson(kind: LedgerKind, audience: Audience): SQL {
-  return (builtJson[`${kind} ${audience}`] ??= buildRowJson(kind, audience));
-}
+  const blanked = `(${whole}::jsonb || '${JSON.stringify(blankForGuests(kind))}')::json`;
+  return sql.raw(`(select case when ${isHiddenFromGuest(kind)} then ${blanked} else ${whole} end
+    from (select ${fields.join(', ')}) fields)`);
+});

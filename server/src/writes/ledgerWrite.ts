@@ -6,9 +6,11 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { isWritable } from '@cashflow/core/model/writable';
 import type { LedgerKind } from '@cashflow/core/model/rows';
 import { isProAt } from '../platform/access/entitlements';
-import { accessOf, checkAccess, type Need } from '../platform/access/ledgerAccess';
+import { accessOf, checkAccess, type Need, type OpenLedger } from '../platform/access/ledgerAccess';
 import { ledgers } from '../platform/access/ledgerTables';
+import { jsonRowReader } from '../platform/db/columns';
 import type { Db } from '../platform/db/database';
+import { planned } from '../platform/db/planned';
 import { actAsServer, actAsUser } from '../platform/db/security';
 import { notFound } from '../platform/errors';
 import type { Services } from '../platform/services';
@@ -117,6 +119,8 @@ export class LedgerWrite {
     await storeEdits(this.tx, kind, edits);
     if (actingUser) await actAsServer(this.tx);
 
+    const rows = edits.map(({ after }) => after);
+    logRows(this, rows);
     this.kinds.add(kind);
     if (kind === 'transaction') {
       this.countedTransactionsChanged ||= (edits as Edit<'transaction'>[]).some(
@@ -124,8 +128,6 @@ export class LedgerWrite {
       );
     }
     for (const hook of hooks) await hook?.after?.(this, hookEdits);
-    const rows = edits.map(({ after }) => after);
-    logRows(this, rows);
     return rows;
   }
 }
@@ -160,26 +162,33 @@ export async function beginWrite(services: Services, tx: Db, target: WriteTarget
   return write;
 }
 
+const readLedger = jsonRowReader(ledgers);
+
+const lockForUser = planned<
+  { ledgerId: string; userId: string; now: string },
+  { stored: object } & Pick<OpenLedger, 'role' | 'ownerIsPro' | 'locked'>
+>(({ ledgerId, userId, now }) => {
+  const { source, isOfLedger, fields } = accessOf(userId, now);
+  return sql`update ${ledgers} set seq = seq + 1 from ${source} where id = ${ledgerId} and ${isOfLedger}
+    returning to_json(${ledgers}) as stored, ${sql.join(Object.values(fields), sql`, `)}`;
+});
+
 async function lockLedger(
   services: Services,
   tx: Db,
   { ledgerId, userId, need = 'write' }: WriteTarget,
 ): Promise<LedgerWrite> {
   const now = services.now();
-  const next = tx.update(ledgers).set({ seq: sql`${ledgers.seq} + 1` });
   if (!userId) {
-    const [ledger] = await next
+    const [ledger] = await tx
+      .update(ledgers)
+      .set({ seq: sql`${ledgers.seq} + 1` })
       .where(eq(ledgers.id, ledgerId))
       .returning({ ...getTableColumns(ledgers), ownerIsPro: isProAt(ledgers.ownerId, now) });
     if (!ledger) throw notFound('ledger');
     return new LedgerWrite(services, tx, ledger, null);
   }
-  const access = accessOf(userId, now);
-  const [ledger] = await next
-    .from(access.source)
-    .where(and(eq(ledgers.id, ledgerId), access.isOfLedger))
-    .returning({ ...getTableColumns(ledgers), ...access.fields })
-    .prepare('lock ledger')
-    .execute();
+  const found = await lockForUser(tx, { ledgerId, userId, now: now.toISOString() });
+  const [ledger] = found.map(({ stored, ...access }) => Object.assign(readLedger(stored), access));
   return new LedgerWrite(services, tx, checkAccess(ledger, need), userId);
 }

@@ -1,13 +1,12 @@
 import type { Rows, LedgerKind } from '@cashflow/core/model/rows';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../platform/db/database';
-import { executePlanned } from '../platform/db/planned';
 import { rowJson, tables } from './kinds';
 
 /** SQL for a JSON array of the matching rows, as clients see them. It is null when there are none. */
 export function rowsJson(kind: LedgerKind, where: SQL | undefined, orderBy?: SQL): SQL {
   const order = orderBy && sql`order by ${orderBy}`;
-  return sql`(select json_agg(${rowJson(kind, 'client')} ${order}) from ${tables[kind]} where ${where})`;
+  return sql`(select json_agg(${rowJson(kind)} ${order}) from ${tables[kind]} where ${where})`;
 }
 
 /** The matching rows as clients see them: without server-only columns. */
@@ -32,11 +31,7 @@ export async function readRowsText(
   const lists = filters.map(
     ([kind, where]) => sql`${rowsJson(kind, where)}::text as ${sql.identifier(kind)}`,
   );
-  const query = sql`select ${sql.join(lists, sql`, `)}`;
-  // One kind is the usual answer to a write. A plan for each mix of kinds would only fill memory.
-  const rows = await (lists.length === 1
-    ? executePlanned<Record<string, string>>(tx, query)
-    : tx.execute<Record<string, string>>(query).then(({ rows }) => rows));
+  const { rows } = await tx.execute<Record<string, string>>(sql`select ${sql.join(lists, sql`, `)}`);
   return Object.fromEntries(Object.entries<string>(rows[0] ?? {}).filter(([, text]) => text));
 }
 

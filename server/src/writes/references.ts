@@ -1,36 +1,39 @@
 import { idsAt, mapIds, referencesOf } from '@cashflow/core/model/derived';
 import { followForwarding } from '@cashflow/core/model/forwarding';
 import type { SeenLists } from '@cashflow/core/sync/lists';
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { LedgerKind } from '@cashflow/core/model/rows';
+import { planned } from '../platform/db/planned';
 import { notFound } from '../platform/errors';
-import { tables } from './kinds';
+import { byKind, tables } from './kinds';
 import type { LedgerWrite } from './ledgerWrite';
 import type { Edit } from './types';
 
 interface Forwarding {
   id: string;
+  /** Only for telling whether it is deleted: this is the database's own text. */
   deletedAt: string | null;
   replacedById: string | null;
   unlessUsed: boolean | null;
 }
 
+const forwardingOf = byKind((kind) =>
+  planned<{ ledgerId: string }, Forwarding>(
+    ({ ledgerId }) =>
+      sql`select id, "deletedAt", "replacedById", "unlessUsed" from ${tables[kind]} where "ledgerId" = ${ledgerId}`,
+  ),
+);
+
+const placesIn = byKind((kind) => ({
+  category: referencesOf(kind, 'category'),
+  tag: referencesOf(kind, 'tag'),
+}));
+
 export async function loadForwarding(
   { tx, ledger }: LedgerWrite,
   kind: 'category' | 'tag',
 ): Promise<Map<string, Forwarding>> {
-  const table = tables[kind];
-  const rows = await tx
-    .select({
-      id: table.id,
-      deletedAt: table.deletedAt,
-      replacedById: table.replacedById,
-      unlessUsed: table.unlessUsed,
-    })
-    .from(table)
-    .where(eq(table.ledgerId, ledger.id))
-    .prepare(`${kind} forwarding`)
-    .execute();
+  const rows = await forwardingOf(kind)(tx, { ledgerId: ledger.id });
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -44,7 +47,7 @@ export async function forwardReferences<K extends LedgerKind>(
   edits: Edit<K>[],
 ): Promise<void> {
   for (const target of ['category', 'tag'] as const) {
-    const places = referencesOf(kind, target);
+    const places = placesIn(kind)[target];
     const named = new Set(edits.flatMap(({ after }) => idsAt(after, places)));
     if (named.size === 0) continue;
     let byId = await loadForwarding(write, target);
@@ -69,7 +72,7 @@ export async function forwardSeenTags<Row extends { seen?: SeenLists }>(
   kind: LedgerKind,
   patches: Row[],
 ): Promise<Row[]> {
-  const places = referencesOf(kind, 'tag');
+  const places = placesIn(kind).tag;
   if (!patches.some(({ seen }) => seen && idsAt(seen, places).length > 0)) return patches;
   const byId = await loadForwarding(write, 'tag');
   const forward = <T extends object>(row: T): T =>

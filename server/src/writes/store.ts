@@ -1,12 +1,13 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { nounOf } from '@cashflow/core/model/allKinds';
 import type { LedgerKind } from '@cashflow/core/model/rows';
+import { jsonRowReader } from '../platform/db/columns';
 import type { Db } from '../platform/db/database';
 import { databaseFailureOf } from '../platform/db/failures';
-import { executePlanned } from '../platform/db/planned';
-import { insertInto, isAnyOf, recordsOf } from '../platform/db/sql';
+import { planned } from '../platform/db/planned';
+import { insertInto, insertOneInto, isAnyOf, recordsOf } from '../platform/db/sql';
 import { forbidden, notFound } from '../platform/errors';
-import { columnsOf, rowJson, tables, type Stored, type SyncedTable } from './kinds';
+import { byKind, columnsOf, tables, type Stored, type SyncedTable } from './kinds';
 import type { Edit } from './types';
 
 const BATCH_ROWS = 2_500;
@@ -19,6 +20,31 @@ export async function* inBatches<T>(items: readonly T[]): AsyncGenerator<T[]> {
   }
 }
 
+type Loaded = { stored: object[] | null };
+
+/** Most writes are of one row, so those have statements that are planned once. */
+const storeOf = byKind((kind) => {
+  const table: SyncedTable = tables[kind];
+  // By id alone: with stale statistics, naming the ledger too can make the planner scan all of it.
+  const select = (where: SQL): SQL => sql`select json_agg(${table}) as stored from ${table} where ${where}`;
+  const loadOne = planned<{ id: unknown }, Loaded>(({ id }) => select(sql`id = ${id}`));
+  const insertOne = planned<{ json: string }>(({ json }) => insertOneInto(table, json));
+  const readRow = jsonRowReader(table);
+  return {
+    async load(tx: Db, ids: readonly string[]): Promise<object[]> {
+      const [found] =
+        ids.length === 1
+          ? await loadOne(tx, { id: ids[0] })
+          : (await tx.execute<Loaded>(select(isAnyOf(table.id, ids)))).rows;
+      return found?.stored?.map(readRow) ?? [];
+    },
+    async insert(tx: Db, rows: readonly object[]): Promise<void> {
+      if (rows.length === 1) await insertOne(tx, { json: JSON.stringify(rows[0]) });
+      else await tx.execute(sql`${insertInto(table)} ${recordsOf(table, rows)}`);
+    },
+  };
+});
+
 /** The rows that exist among these ids. An id that another ledger holds is refused. */
 export async function loadRows<K extends LedgerKind>(
   tx: Db,
@@ -26,15 +52,9 @@ export async function loadRows<K extends LedgerKind>(
   ledgerId: string,
   ids: readonly string[],
 ): Promise<Map<string, Stored<K>>> {
-  const table: SyncedTable = tables[kind];
   const found = new Map<string, Stored<K>>();
   for await (const batch of inBatches(ids)) {
-    // By id alone: with stale statistics, naming the ledger too can make the planner scan all of it.
-    const rows = await executePlanned<{ stored: Stored<K>[] | null }>(
-      tx,
-      sql`select json_agg(${rowJson(kind, 'server')}) as stored from ${table} where ${isAnyOf(table.id, batch)}`,
-    );
-    for (const row of rows[0]?.stored ?? []) {
+    for (const row of (await storeOf(kind).load(tx, batch)) as Stored<K>[]) {
       if (row.ledgerId !== ledgerId) throw notFound(nounOf(kind));
       found.set(row.id, row);
     }
@@ -46,11 +66,11 @@ export async function storeEdits<K extends LedgerKind>(tx: Db, kind: K, edits: E
   const table: SyncedTable = tables[kind];
   for await (const batch of inBatches(edits.filter(({ before }) => !before))) {
     const rows = batch.map(({ after }) => after);
-    const insert = sql`${insertInto(table)} ${recordsOf(table, rows)}`;
-    // Only the statement for one row is always the same.
-    await (rows.length === 1 ? executePlanned(tx, insert) : tx.execute(insert)).catch((error: unknown) => {
-      throw databaseFailureOf(error)?.constraint?.endsWith('_pkey') ? notFound(nounOf(kind)) : error;
-    });
+    await storeOf(kind)
+      .insert(tx, rows)
+      .catch((error: unknown) => {
+        throw databaseFailureOf(error)?.constraint?.endsWith('_pkey') ? notFound(nounOf(kind)) : error;
+      });
   }
   for await (const batch of inBatches(edits.filter(({ before }) => before))) {
     const names = changedColumns(kind, batch);

@@ -6,8 +6,8 @@ export interface LedgerLog {
   /** The ledger's sequence number before and after. */
   fromSeq: number;
   toSeq: number;
-  /** The rows that it stored. Null where they are not all known. */
-  ids: Set<string> | null;
+  /** The rows that it stored, as they now are, by id. Null where they are not all known. */
+  rows: Map<string, object> | null;
 }
 
 interface Write {
@@ -26,14 +26,14 @@ export function logWrites(tx: Db): ReadonlyMap<string, LedgerLog> {
 
 export function logLock({ tx, ledger: { id, epoch, seq } }: Write): void {
   const byLedger = logs.get(tx);
-  const log = byLedger?.get(id) ?? { epoch, fromSeq: seq - 1, toSeq: seq - 1, ids: new Set() };
-  byLedger?.set(id, { ...log, toSeq: seq, ids: log.toSeq === seq - 1 ? log.ids : null });
+  const log = byLedger?.get(id) ?? { epoch, fromSeq: seq - 1, toSeq: seq - 1, rows: new Map() };
+  byLedger?.set(id, { ...log, toSeq: seq, rows: log.toSeq === seq - 1 ? log.rows : null });
 }
 
 /** Without `rows`, the write has changed some that it cannot name. */
 export function logRows({ tx, ledger }: Write, rows?: readonly { id: string }[]): void {
   const log = logs.get(tx)?.get(ledger.id);
   if (!log) return;
-  if (!rows) log.ids = null;
-  for (const { id } of rows ?? []) log.ids?.add(id);
+  if (!rows) log.rows = null;
+  for (const row of rows ?? []) log.rows?.set(row.id, row);
 }

@@ -8,7 +8,7 @@ import { and, eq, exists, isNotNull, isNull, sql } from 'drizzle-orm';
 import { ledgers, memberships } from '../../platform/access/ledgerTables';
 import { users } from '../../platform/access/userTables';
 import type { Db } from '../../platform/db/database';
-import { executePlanned } from '../../platform/db/planned';
+import { planned } from '../../platform/db/planned';
 import { isAnyOf } from '../../platform/db/sql';
 import type { Job } from '../../platform/services';
 import { writeLedger, type LedgerWrite } from '../../writes/ledgerWrite';
@@ -61,6 +61,10 @@ async function raiseAlerts(write: LedgerWrite): Promise<void> {
   );
 }
 
+const findWatched = planned<{ ledgerId: string }>(
+  ({ ledgerId }) => sql`select from ${budgets} where "ledgerId" = ${ledgerId} and ${hasAlert} limit 1`,
+);
+
 /** Every way that spending or a limit changes ends in a ledger write, and so here. */
 export async function raiseAlertsAfter(write: LedgerWrite): Promise<void> {
   const { tx, ledger, kinds } = write;
@@ -70,8 +74,7 @@ export async function raiseAlertsAfter(write: LedgerWrite): Promise<void> {
     kinds.has('budgetRevision') ||
     kinds.has('category');
   if (!relevant || ledger.archivedAt) return;
-  const watched = sql`select from ${budgets} where ${eq(budgets.ledgerId, ledger.id)} and ${hasAlert} limit 1`;
-  if ((await executePlanned(tx, watched)).length > 0) await raiseAlerts(write);
+  if ((await findWatched(tx, { ledgerId: ledger.id })).length > 0) await raiseAlerts(write);
 }
 
 /** A period can begin with its alert already reached, through transactions that were dated ahead. */

@@ -1,14 +1,17 @@
 import type { Columns } from '@cashflow/core/api/columns';
 import type { ChangesReply } from '@cashflow/core/api/replies';
 import { plusDays } from '@cashflow/core/calendar/dates';
+import { RECORD_KINDS } from '@cashflow/core/model/allKinds';
 import type { RecordKind, Transaction } from '@cashflow/core/model/rows';
 import { sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { forClient, requireLedger } from '../../platform/access/ledgerAccess';
 import type { Db } from '../../platform/db/database';
+import { planned } from '../../platform/db/planned';
 import { readAsUser } from '../../platform/db/security';
 import type { Services } from '../../platform/services';
 import { formatCursor, parseCursor, type Cursor } from '../../writes/cursor';
+import { tables } from '../../writes/kinds';
 import { readColumns, type Selection } from '../../writes/readColumns';
 import { readRowsText } from '../../writes/readRows';
 import { transactions } from '../transactions/tables';
@@ -50,7 +53,10 @@ export function readChanges(
     const from = given?.epoch === head.epoch && given.seq <= head.seq ? given : undefined;
 
     const changed = sql`"ledgerId" = ${ledgerId} and seq > ${from?.seq ?? -1}`;
-    const filters = from?.seq === head.seq ? [] : recordKinds.map((kind) => [kind, changed] as const);
+    const kinds = from ? await changedKinds(tx, ledgerId, head, from) : RECORD_KINDS;
+    const filters = recordKinds
+      .filter((kind) => kinds.includes(kind))
+      .map((kind) => [kind, changed] as const);
     const records = await readRowsText(tx, filters);
     records.ledger = JSON.stringify([forClient(ledger)]);
 
@@ -72,6 +78,24 @@ export function readChanges(
       },
     };
   });
+}
+
+const findChanged = planned<{ ledgerId: string; seq: number }, { kind: RecordKind }>(({ ledgerId, seq }) => {
+  const probes = RECORD_KINDS.map(
+    (kind) =>
+      sql`(select ${kind}::text as kind from ${tables[kind]} where "ledgerId" = ${ledgerId} and seq > ${seq} limit 1)`,
+  );
+  return sql.join(probes, sql` union all `);
+});
+
+/** Most pulls bring only transactions, and this is far quicker than reading nothing of every other kind. */
+async function changedKinds(
+  tx: Db,
+  ledgerId: string,
+  head: Cursor,
+  { seq }: Cursor,
+): Promise<readonly RecordKind[]> {
+  return seq === head.seq ? [] : (await findChanged(tx, { ledgerId, seq })).map(({ kind }) => kind);
 }
 
 interface Page {

@@ -31,8 +31,11 @@ export class Streams {
   async start(): Promise<void> {
     const { database } = this.services;
     const catchUp = (): void => void this.recheck(this.all(), { announce: true });
-    await database.listen('ledger_moved', (payload) => this.onLedgerMoved(payload), catchUp);
-    await database.listen('access_changed', (userId) => this.onAccessChanged(userId), catchUp);
+    const byChannel = {
+      ledger_moved: (payload: string) => this.onLedgerMoved(payload),
+      access_changed: (userId: string) => this.onAccessChanged(userId),
+    };
+    await database.listen(byChannel, catchUp);
     this.timer = setInterval(() => void this.recheck(this.all(), { announce: false }), RECHECK_MS);
   }
 

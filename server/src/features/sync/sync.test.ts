@@ -105,7 +105,8 @@ describe('changes', () => {
       categoryId,
     } as const;
     const saving = user.operation(change('transaction', ledgerId, fields));
-    const { cursors } = await user.post('/operations', saving);
+    const { rows, cursors } = await user.post('/operations', saving);
+    expect(rows.transaction).toEqual((await pull(ledgerId, from)).rows.transaction);
     expect(cursors).toEqual({ [ledgerId]: { from, to: await headOf(ledgerId) } });
     expect((await user.post('/operations', saving)).cursors).toEqual({});
 

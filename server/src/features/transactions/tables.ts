@@ -1,5 +1,6 @@
 import type { Direction, Transaction } from '@cashflow/core/model/rows';
 import type { Purpose } from '@cashflow/core/purposes/purposes';
+import { statusOf } from '@cashflow/core/transactions/status';
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { sameLedger, syncedColumns } from '../../platform/access/ledgerTables';
@@ -79,4 +80,7 @@ declare module '../../writes/kinds' {
     transaction: typeof transactions;
   }
 }
-registerKind('transaction', transactions, { serverOnly: IMPORT_COLUMNS, computed: { status: STATUS } });
+registerKind('transaction', transactions, {
+  serverOnly: IMPORT_COLUMNS,
+  computed: { status: { of: statusOf, sql: STATUS } },
+});

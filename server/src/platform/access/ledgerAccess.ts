@@ -1,5 +1,5 @@
 import type { Ledger, Role } from '@cashflow/core/model/rows';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { forbidden, needsPro, notFound } from '../errors';
 import type { Services } from '../services';
@@ -21,9 +21,9 @@ interface AccessJoin {
 }
 
 /** The parts of a join from `ledgers` to the database's own account of a user's access. */
-export function accessOf(userId: string, now: Date): AccessJoin {
+export function accessOf(userId: string | Placeholder, now: string | Placeholder): AccessJoin {
   return {
-    source: sql`ledger_access(${userId}, ${now.toISOString()}) access`,
+    source: sql`ledger_access(${userId}, ${now}) access`,
     isOfLedger: sql`access."ledgerId" = ${ledgers.id}`,
     fields: { role: sql`access.role`, ownerIsPro: sql`access."ownerIsPro"`, locked: sql`access.locked` },
   };
@@ -31,7 +31,7 @@ export function accessOf(userId: string, now: Date): AccessJoin {
 
 /** The ledgers that the user can open, and their own deleted ones, oldest first. */
 export function ledgersOf({ now }: Services, tx: Db, userId: string, where?: SQL): Promise<OpenLedger[]> {
-  const access = accessOf(userId, now());
+  const access = accessOf(userId, now().toISOString());
   const memberNames = sql<Ledger['memberNames']>`member_names(${userId}, access."ledgerId")`;
   return tx
     .select({ ...getTableColumns(ledgers), ...access.fields, memberNames })

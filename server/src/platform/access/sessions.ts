@@ -1,7 +1,8 @@
 import { DAY_MS } from '@cashflow/core/calendar/dates';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { createHash, randomBytes } from 'node:crypto';
 import type { Db } from '../db/database';
+import { planned } from '../db/planned';
 import type { Services } from '../services';
 import { sessions } from './userTables';
 
@@ -24,12 +25,21 @@ export async function openSession(
   return { token, expiresAt };
 }
 
+const findLive = planned<{ tokenHash: string; now: string }, Pick<Session, 'userId' | 'expiresAt'>>(
+  ({ tokenHash, now }) =>
+    sql`select "userId", "expiresAt" from ${sessions} where "tokenHash" = ${tokenHash} and "expiresAt" > ${now}`,
+);
+
 /** The live session that a token opens. Using one extends it, with at most one write a day. */
 export async function useSession({ db, now }: Services, token: string): Promise<Session | undefined> {
-  const isLive = and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.expiresAt, now().toISOString()));
-  const [session] = await db.select().from(sessions).where(isLive).prepare('live session').execute();
+  const tokenHash = hashToken(token);
+  const [live] = await findLive(db, { tokenHash, now: now().toISOString() });
+  if (!live) return undefined;
   const renewed = now().getTime() + LIFETIME_MS;
-  if (!session || Date.parse(session.expiresAt) > renewed - DAY_MS) return session;
+  const expiry = new Date(live.expiresAt);
+  if (expiry.getTime() > renewed - DAY_MS) return { ...live, tokenHash, expiresAt: expiry.toISOString() };
   const expiresAt = new Date(renewed).toISOString();
-  return (await db.update(sessions).set({ expiresAt }).where(isLive).returning())[0];
+  return (
+    await db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash)).returning()
+  )[0];
 }

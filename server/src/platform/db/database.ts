@@ -16,7 +16,7 @@ export interface Database {
   /** Plain SQL. Without `values` it may hold several statements. */
   run: (text: string, values?: unknown[]) => Promise<{ rows: unknown[] }>;
   /** `onGap` is called after a spell in which notifications may have been missed. */
-  listen: (channel: string, onMessage: (payload: string) => void, onGap: () => void) => Promise<void>;
+  listen: (byChannel: Record<string, (payload: string) => void>, onGap: () => void) => Promise<void>;
   /** For set-up that instances which start together must do one at a time. */
   inTurn: (work: () => Promise<void>) => Promise<void>;
   isReady: () => Promise<boolean>;

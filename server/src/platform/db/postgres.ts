@@ -25,18 +25,18 @@ export async function openPostgres(
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const listeners = new Set<pg.Client>();
 
-  const listen: Database['listen'] = async (channel, onMessage, onGap) => {
+  const listen: Database['listen'] = async (byChannel, onGap) => {
     const client = new pg.Client(config).on('error', ignore);
-    client.on('notification', ({ payload }) => onMessage(payload ?? ''));
+    client.on('notification', ({ channel, payload }) => byChannel[channel]?.(payload ?? ''));
     await client.connect();
-    await client.query(`listen ${channel}`);
+    for (const channel of Object.keys(byChannel)) await client.query(`listen ${channel}`);
     if (pool.ending) return client.end();
     listeners.add(client);
     client.once('end', async () => {
       listeners.delete(client);
       while (!pool.ending) {
         try {
-          await listen(channel, onMessage, onGap);
+          await listen(byChannel, onGap);
           return onGap();
         } catch {
           await delay(1000);

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { pgPolicy, type PgPolicy } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
+import { planned } from './planned';
 
 /**
  * The role that requests run as. Every database has it and its owner may assume it, so a hosted
@@ -31,10 +32,14 @@ export function hideDrafts(): PgPolicy {
   return pgPolicy('hide_drafts', { as: 'restrictive', to: USER_ROLE, for: 'select', using });
 }
 
+const setUser = planned<{ userId: string; now: string }>(
+  ({ userId, now }) => sql`select set_config('role', ${USER_ROLE}, true),
+    set_config('cashflow.user', ${userId}, true), set_config('cashflow.now', ${now}, true)`,
+);
+
 /** From here to the end of the transaction, or to `actAsServer`, the database enforces this user's access. */
 export async function actAsUser(tx: Db, userId: string, now: Date): Promise<void> {
-  await tx.execute(sql`select set_config('role', ${USER_ROLE}, true),
-    set_config('cashflow.user', ${userId}, true), set_config('cashflow.now', ${now.toISOString()}, true)`);
+  await setUser(tx, { userId, now: now.toISOString() });
 }
 
 export async function actAsServer(tx: Db): Promise<void> {

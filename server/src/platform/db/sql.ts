@@ -54,7 +54,6 @@ export function recordsOf(
   const columns = getTableColumns(table);
   const differing = differingFields(rows);
   const shared = sql`json_populate_record(null::${table}, ${JSON.stringify(rows[0])}::text::json)`;
-  if (rows.length === 1) return sql`(select ${columnList(names)} from ${shared})`;
   const values = names.map((name) => {
     if (!differing.has(name)) return sql.identifier(name);
     const own = rows.map((row) => row[name]);
@@ -68,6 +67,11 @@ const columnList = (names: readonly string[]): SQL => sql.raw(`"${names.join('",
 /** The start of an insert that a select of `recordsOf` completes. Migrations leave columns in an order of their own. */
 export const insertInto = (table: PgTable): SQL =>
   sql`insert into ${table} (${columnList(Object.keys(getTableColumns(table)))})`;
+
+/** The same insert for any one row, which `json` holds whole. */
+export function insertOneInto(table: PgTable, json: SQLWrapper): SQL {
+  return sql`insert into ${table} select * from json_populate_record(null::${table}, ${json}::text::json)`;
+}
 
 /** SQL text that reads a `timestamptz` column as ISO 8601 text. */
 export function isoText(column: string): string {

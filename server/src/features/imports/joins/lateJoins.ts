@@ -1,9 +1,9 @@
 import { bookingDays } from '@cashflow/core/transactions/joins';
-import { and, between, isNotNull, isNull, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { planned } from '../../../platform/db/planned';
 import type { LedgerWrite } from '../../../writes/ledgerWrite';
 import { becameLive, type Edit } from '../../../writes/types';
 import { merchantDescriber } from '../../merchants/describer';
-import { transactionIdsWhere } from '../../transactions/ids';
 import { transactions } from '../../transactions/tables';
 import { readTransactions } from '../history';
 import { spanOf } from '../matching';
@@ -16,6 +16,15 @@ import { typedRowsOf } from './typedRows';
 export const IS_UNTOUCHED = sql`("bankState" = 'posted' and ("reviewState" <> 'dismissed' or "isTransfer")
   and "pairedWith" is null and "otherLedgerId" is null
   and "fromApp" is null and not jsonb_exists_any(stamps::jsonb, '{note,tagIds,parts}'))`;
+
+const findBankRows = planned<
+  { ledgerId: string; start: string; end: string; amounts: number[] },
+  { id: string }
+>(
+  ({ ledgerId, start, end, amounts }) => sql`select id from ${transactions}
+    where "ledgerId" = ${ledgerId} and date between ${start} and ${end} and "amountMinor" = any(${amounts}::bigint[])
+      and "bankDate" is not null and "deletedAt" is null and ${IS_UNTOUCHED}`,
+);
 
 /** Rows that were typed, or that a schedule made, after the bank had brought the same payment. */
 export async function lateJoins(
@@ -31,15 +40,9 @@ export async function lateJoins(
   const span = spanOf(typed);
   if (!span) return [];
   const amounts = [...new Set(typed.map(({ amountMinor }) => Math.abs(amountMinor)))];
-  const ids = await transactionIdsWhere(
-    write.tx,
-    write.ledger.id,
-    and(
-      between(transactions.date, bookingDays(span.start).start, bookingDays(span.end).end),
-      isNotNull(transactions.bankDate),
-      isNull(transactions.deletedAt),
-      sql`"amountMinor" = any(${sql.param(amounts)}::bigint[]) and ${IS_UNTOUCHED}`,
-    ),
+  const days = { start: bookingDays(span.start).start, end: bookingDays(span.end).end };
+  const ids = (await findBankRows(write.tx, { ledgerId: write.ledger.id, ...days, amounts })).map(
+    ({ id }) => id,
   );
   const stored = (await readTransactions(write.tx, write.ledger, ids)).filter(({ mayJoin }) => !mayJoin);
   if (stored.length === 0) return [];
