@@ -12,7 +12,7 @@ const CASH = phrases(String.raw`
   ^cash(?= \d|$| (?:at|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet
   (?:autobank|branch|teller|counter) (?:cash )?withdrawal|withdrawal made in a branch|cardless cash|^withdrawal$|^atw|^nwd
   geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|auszahlung (?:girocard|ga)|^ga nr|ban[ck]omat\w*|bankomacie
-  retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|levantamento
+  retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait(?! direct)|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|levantamento
   prelievo|prelevamento|^gea|geldmaat|geldopname|wyplata gotowki|kontantuttag|minibank|uttag
 `);
 
@@ -30,8 +30,8 @@ const BANK_FEE = phrases(
   `(?:${OF_A_BANK})(?: [a-z]+)? (?:${FEE})|(?:${FEE})(?: [a-z]+){0,2} (?:${OF_A_BANK})`,
 );
 const LEADING_FEE = phrases(String.raw`
-  ^(?:fees?|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|frais|cotis\w* (?:carte|cb|offre|compte)|comm?ission\w*)
-  ^(?:comision\w*|tarifa|tar|anuidade|iof|canone (?:mensile|conto|carta)|imposta (?:di )?bollo|prowizja|prow|oplata za|gebyr)
+  ^(?:fees?|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|frais|(?:f )?cotis\w*(?! assur| club| annuelle asso)|comm?ission\w*)
+  ^(?:comision\w*|tarifa|tar|anuidade|iof|canone (?:mensile|conto|carta)|imposta (?:di )?bollo|prowizja|prow|oplata za|gebyr|neposchg\w*|government stamp duty|\w+pakket|arsavgift|arspris)
 `);
 /** A purchase abroad, with a note of the fee that is part of it. */
 const INCLUDES_FEE = phrases('incl|includes|including|inkl|final gbp');
@@ -64,18 +64,18 @@ const PAID_IN = phrases(String.raw`
 const PAYOUT = phrases('payouts?|^(?:stripe|sumup|square|zettle|shopify)');
 const INVOICE = phrases(String.raw`inv \d+|invoice`);
 const OWN_ACCOUNT = phrases(String.raw`
-  drawings|^top ?up(?: by|$)|own account|umbuchung|giroconto|traspaso|eigen rekening|przelew wlasny|kontoubertrag|(?:transfer|tfr) (?:to|from) (?:chk |checking |xx)?\d+(?= |$)|virement interne|tfr (?:to|fr)$
+  drawings|^top ?up(?: by|$)|own account|umbuchung|giroconto|traspaso|eigen rekening|przelew wlasny|kontoubertrag|(?:transfer|tfr) (?:to|from) (?:chk |checking |xx)?\d+(?= |$)|virement interne|egne kontoer|^overforing \d+|www (?:trf|tfr)|^mb transfer|ricarica carta|tfr (?:to|fr)$
 `);
 const CARD_REPAYMENT = phrases(String.raw`
   (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|pagamento recebido|(?:pagamento|pagto)(?: de| da)? fatura
   (?:credit card|credit crd|(?<!debit )crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay)|mc payment|(?:payment|transfer|tfr) to (?:\w+ ){0,4}(?:credit card|platinum card|visa signature|crd|c c)
-  kreditkartenabrechnung|kreditkarten abr\w*|splata karty
+  kreditkartenabrechnung|kreditkarten abr\w*|splata karty|liquidacion (?:de )?tarjeta|tarj crdto
 `);
 /** On a card, money in that names nobody is the repayment. */
 const NAMELESS_PAYMENT = /^(?:payment(?: received)?(?: by)? direct debit|direct debit payment)$/;
 const SAVINGS = phrases(String.raw`
   (?:to|from) (?:\w+ ){0,3}(?:savings?|sav|saver|isa(?! [a-z])|pot|pocket|vault)|keep the change|save the change|save as you go|round ?up
-  tagesgeld\w*|sparkonto|sparplan|livret|spaarrekening|poupanca|sparen|\w*sparrate|^aplicacao|^apl invest|^resg(?:ate)?|epargne|sparekonto|sparing
+  ^(?:inet|mobi) savings?|tagesgeld\w*|sparkonto|sparplan|livret|spaarrekening|poupanca|sparen|\w*sparrate|^aplicacao|^apl invest|^resg(?:ate)?|epargne|sparekonto|sparing
 `);
 
 export interface BankBusiness {

@@ -43,6 +43,7 @@ export function nameStops(scene: Scene, end: number): boolean {
   const { words } = scene;
   // A web address is the whole name.
   if (words[end] === 'com' || words[end] === 'gov') return true;
+  if (words[end] === 's' && words[end + 1] === 'a') return true;
   if (COMPANY_FORMS.has(words[DIVISIONS.has(words[end] ?? '') ? end + 1 : end] ?? '')) return true;
   let next = end;
   while (FILLER.has(words[next] ?? '') || isCutFiller(words[next] ?? '')) next++;

@@ -25,6 +25,7 @@ const CODE = /^[^aeiouy]{2,3}$/;
 /** Their branches are often written town first, whatever the name: "DANVERS GULF". */
 const ON_THE_WAY: ReadonlySet<Sector> = new Set(['fuel', 'transport']);
 
+const PAID_BY_TRANSFER: ReadonlySet<Sector> = new Set(['finance', 'bills', 'transport', 'subscriptions']);
 const FRANCHISED: ReadonlySet<Sector> = new Set(['groceries', 'fuel']);
 
 /** "Waterstone Financial" is not a shortened Waterstones, but a ticket number cuts "AMERICAN AI" short. */
@@ -71,9 +72,10 @@ export function isUnmistakable({ alias: { strictness, wordCount, merchant } }: S
   );
 }
 
-/** One that people pay by transfer, and whose name is not an ordinary word. */
-export function isBiller({ alias: { strictness, sector, merchant } }: Sighting): boolean {
-  return strictness === 'leading' && (sector === 'finance' || sector === 'bills') && !merchant.isIndexed;
+/** A firm that people pay by transfer. One with an ordinary name must be all that the text names. */
+export function isBiller(scene: Scene, { alias: { strictness, sector, merchant }, end }: Sighting): boolean {
+  if (merchant.isIndexed || !PAID_BY_TRANSFER.has(sector)) return false;
+  return strictness === 'leading' || nameStops(scene, end);
 }
 
 /** The merchant whose name the words begin with. */
@@ -106,6 +108,9 @@ export function merchantAfterCode(scene: Scene): Sighting | undefined {
   return undefined;
 }
 
+const isTownName = ({ region }: Scene, words: string[]): boolean =>
+  region.isTown(words.join('').replace(/^st(?=...)/, 'saint'));
+
 /** A branch named after its place. The more ordinary the name, the better known the place must be. */
 function isBranch(scene: Scene, { alias, end }: Sighting, before: string[]): boolean {
   const { sector, strictness } = alias;
@@ -121,6 +126,8 @@ function isBranch(scene: Scene, { alias, end }: Sighting, before: string[]): boo
   const followsTown = scene.region.isTown(before.join('')) || scene.region.isTown(before.at(-1)!);
   const isNamed = isDistinctive || (strictness === 'leading' && !alias.merchant.isIndexed);
   if (sector === 'travel') return isNamed && followsTown;
+  // Some French banks put the town first on every line.
+  if (isNamed && isNumber(scene.words[end]) && isTownName(scene, before)) return true;
   const isOnlyTown = scene.region.isTown(before.join(''));
   if (isOnlyTown && ON_THE_WAY.has(sector) && strictness !== 'qualified') return nameStops(scene, end);
   // Franchised shops put their owner or their suburb first: "ASHLEY'S NO FRILLS", "LEICHHARDT IGA".

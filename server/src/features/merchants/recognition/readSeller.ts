@@ -63,7 +63,7 @@ function merchantPaid(scene: Scene, { processor, payee }: Unwrapped): Sighting |
   if (payee === 'person') return undefined;
   if (payee === 'seldom a chain') return merchantAtStart(scene, isUnmistakable);
   if (payee === 'often a person')
-    return merchantAtStart(scene, (each) => isUnmistakable(each) || isBiller(each));
+    return merchantAtStart(scene, (each) => isUnmistakable(each) || isBiller(scene, each));
   // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal, nor is
   // "MS* Some Shop" one from M&S.
   const isPlatform = ({ alias, end }: Sighting): boolean =>

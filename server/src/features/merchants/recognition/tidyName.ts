@@ -126,7 +126,7 @@ export function tidyName(seller: string, setting: Setting): string {
     LEGAL_FORMS.has(word) || ['&', 'and', 'uk', 'no', 'nr'].includes(word);
   while (words.length > 1 && isSurplus(plain(words.at(-1)))) words.pop();
 
-  const joined = words.join(' ').replace(/[\s,.:/-]+$/, '');
+  const joined = words.join(' ').replace(/[\s,.:/"-]+$/, '');
   if (!/\p{L}/u.test(joined) || /^(?:0000|\d+h\d+$)/.test(joined)) return '';
   const hasOwnCase = joined !== joined.toUpperCase() && joined !== joined.toLowerCase();
   const cased = hasOwnCase ? joined : joined.split(' ').map(capitalise).join(' ');

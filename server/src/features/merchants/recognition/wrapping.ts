@@ -6,7 +6,7 @@ const GLUED_PREFIX = /^(?:(?:https?:?\/*)?www\.?|https?:\/\/|[a-z]{2}\d{3} (?=tf
 
 /** Some banks write a row of labelled fields, of which one holds the other party. */
 const NAME_FIELD =
-  /(?:\/NAME\/|\b(?:naam|auftraggeber|empf(?:ä|ae)nger|orig co name|adres|lokalizacja): ?)(?!adres:)(.+?)(?=\/[a-z]{3,4}\/| (?:co entry descr|orig id|[\p{L}/]+):|$)/iu;
+  /(?:\/NAME\/|\b(?:naam|auftraggeber|empf(?:ä|ae)nger|orig co name|adres|lokalizacja|nome|de|til|forretning): ?|\b(?:presso|c\/o(?<=^pagament.*)|a favore di|no estabelecimento) )(?!adres:)(.+?)(?=\/[a-z]{3,4}\/| mandato\b| (?:co entry descr|orig id|[\p{L}/]+):|$)/iu;
 /** PayPal's and Klarna's German debits name the shop at the end. */
 const BOUGHT_AT = /\b(?:ihr ?einkauf ?bei|purchase at) ?(\p{L}.+)/iu;
 
@@ -21,7 +21,7 @@ const PERSON_PAID =
 
 /** Card readers of small businesses. A chain is seldom paid through one. */
 const READER =
-  /^(?:(?:sq|tst|iz|izettle|zettle_?|ztl|clv|cke|py|in|intuit|smp|zlr|lsp?|pag|pg|mp|dojo|uep|spo) ?\*|(?:sq|tst|sp|iz|ls|sumup|zettle_?) |tst-|sc[-.])[\s*]*/i;
+  /^(?:(?:sq|tst|iz|izettle|zettle_?|ztl|clv|cke|py|in|intuit|smp|zlr|lsp?|pag|pg|mp|dojo|uep|spo) ?\*|(?:sq|tst|sp(?! aff)|iz|ls|sumup|zettle_?) |tst-|sc[-.])[\s*]*/i;
 
 /** Services that pass on the seller's name. */
 const PROCESSOR = new RegExp(
@@ -33,7 +33,7 @@ const PROCESSOR = new RegExp(
   'i',
 );
 /** The short code that other processors and card programmes put first, as in "CRV*". */
-const SHORT_CODE = /^[a-z\d]{1,3}(?:\+[a-z]{3})? ?\*[\s*]*/i;
+const SHORT_CODE = /^[a-z\d]{1,3}(?:[+ ]aff)? ?\*[\s*]*/i;
 /** What follows a processor's name when no seller does. */
 const NO_SELLER =
   /^(?:\W*$|[#,]|0000|\d+\b(?! *[a-z]{3})|(?:transfer|payment|credit|australia|des:|inst|echeck|cashout|add to|\.com)\b)/i;
@@ -49,7 +49,7 @@ export interface Unwrapped {
 
 /** Takes off what the bank and the wallet put before the other party. */
 export function withoutBankWording(text: string): string {
-  const field = text.includes(':') || text.startsWith('/') ? NAME_FIELD.exec(text)?.[1] : undefined;
+  const field = NAME_FIELD.exec(text)?.[1];
   const bare = (field ?? text).replace(BANK_PREFIX, '').replace(GLUED_PREFIX, '');
   return !/\p{L}/u.test(bare) || THANKS.test(bare) ? text : bare;
 }
