@@ -123,3 +123,8 @@ it("reads an app's export that a spreadsheet saved again with decimal commas", a
     -450, -125_000,
   ]);
 });
+
+it('asks where a lone credit has the sign of the debits', async () => {
+  const rows = ['Debit,4.00', 'Debit,6.00', 'Credit,900.00', 'Adjustment,-1.00'];
+  expect(await askedOf('Date,Type,Amount', ...rows.map((row) => `2025-01-02,${row}`))).toBe('spending');
+});

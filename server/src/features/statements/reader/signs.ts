@@ -160,11 +160,13 @@ function findUnsigned(all: readonly Evidence[], unused: readonly Profile[]): Fin
   ]);
 }
 
-/** Asks where many signs contradict the labels beside them, and no balance sides with the signs. */
+/** Asks where many signs contradict their labels or both sides have one sign, and no balance sides with the signs. */
 function askAboutLabels(rows: readonly Evidence[]): StatementQuestion | undefined {
   const labelled = rows.filter(({ direction }) => direction);
   const agreeing = labelled.filter((row) => isNegative(row) === (row.direction === 'out')).length;
-  if (Math.min(agreeing, labelled.length - agreeing) < Math.max(2, labelled.length / 10)) return undefined;
+  const areMany = Math.min(agreeing, labelled.length - agreeing) >= Math.max(2, labelled.length / 10);
+  const haveOneSign = new Set(labelled.map(isNegative)).size < new Set(labelled.map((row) => row.direction)).size;
+  if (!areMany && !haveOneSign) return undefined;
   if ([...movesOf(rows)].filter(([row, move]) => isNegative(row) === move < 0).length > rows.length * 0.75)
     return undefined;
   return {
