@@ -165,7 +165,8 @@ function askAboutLabels(rows: readonly Evidence[]): StatementQuestion | undefine
   const labelled = rows.filter(({ direction }) => direction);
   const agreeing = labelled.filter((row) => isNegative(row) === (row.direction === 'out')).length;
   const areMany = Math.min(agreeing, labelled.length - agreeing) >= Math.max(2, labelled.length / 10);
-  const haveOneSign = new Set(labelled.map(isNegative)).size < new Set(labelled.map((row) => row.direction)).size;
+  const haveOneSign =
+    new Set(labelled.map(isNegative)).size < new Set(labelled.map((row) => row.direction)).size;
   if (!areMany && !haveOneSign) return undefined;
   if ([...movesOf(rows)].filter(([row, move]) => isNegative(row) === move < 0).length > rows.length * 0.75)
     return undefined;
