@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { InTabsContext } from '@/components/ui/ScreenFrame';
 import { useDeviceState } from '@/hooks/useDevice';
 import { ShownLedgerId } from '@/hooks/useLedgers';
 import { atRest } from '@/lib/navigation/rest';
@@ -12,5 +13,9 @@ export function TabScene({ children }: PropsWithChildren): ReactNode {
   const isBehind = shownId !== currentId;
   if (isFocused && isBehind) setShownId(currentId);
   useEffect(() => (isBehind ? atRest(() => setShownId(currentId)) : undefined), [isBehind, currentId]);
-  return <ShownLedgerId value={shownId}>{children}</ShownLedgerId>;
+  return (
+    <InTabsContext value>
+      <ShownLedgerId value={shownId}>{children}</ShownLedgerId>
+    </InTabsContext>
+  );
 }
