@@ -1,6 +1,7 @@
 import { isSameLine } from '../merchants/bankText';
 import { DATE_DRIFT_DAYS, Matcher, type History, type KnownTransaction, type Matching } from './matching';
 import { daysAround } from './pairing';
+import { isReadAgain } from './readAgain';
 import type { IncomingRow } from './types';
 
 /** Some banks number each file's rows from 1, so an id alone proves nothing. */
@@ -62,7 +63,9 @@ export async function matchFile(rows: readonly IncomingRow[], history: History):
   await matcher.applyExact(idsAllow);
   await matcher.applyByAmount(
     [0],
-    (row, transaction) => idsAllow(row, transaction) && isSameLine(row.text, transaction.text),
+    (row, transaction) =>
+      idsAllow(row, transaction) &&
+      (isSameLine(row.text, transaction.text) || isReadAgain(row, transaction.text)),
   );
   if ([rows, transactions].some((lines) => lines.some(({ fromApp }) => fromApp)))
     await matcher.applyAcrossApps();

@@ -7,6 +7,7 @@ import { loadHistory } from './history';
 import { DATE_DRIFT_DAYS, spanOf, type KnownTransaction } from './matching';
 import { daysAround, pairOff } from './pairing';
 import { groupedBy, type LedgerView } from './payments';
+import { isReadAgain } from './readAgain';
 import type { IncomingRow } from './types';
 
 /** Enough to tell two accounts apart, however long the file is. */
@@ -15,7 +16,7 @@ const SAMPLE_ROWS = 60;
 /** An import that has no row for longer than this says nothing about the days in between. */
 const MAX_QUIET_DAYS = 100;
 
-type Line = Pick<IncomingRow, 'date' | 'amountMinor' | 'text'>;
+type Line = Pick<IncomingRow, 'date' | 'amountMinor' | 'text' | 'details'>;
 
 /** How a file's rows compare with an account's, on the days that the account's imports cover. */
 export interface Overlap {
@@ -49,7 +50,10 @@ async function countFound(sample: Line[], stored: KnownTransaction[], fromApp: b
     dayOffsets: daysAround(DATE_DRIFT_DAYS),
     accepts: (row, other) => {
       const isOtherSource = other.linkId !== null || other.fromApp !== fromApp;
-      return isOtherSource || (row.date === other.date && isSamePayee(row.text, other.text));
+      return (
+        isOtherSource ||
+        (row.date === other.date && (isSamePayee(row.text, other.text) || isReadAgain(row, other.text)))
+      );
     },
   });
   return pairs.length;

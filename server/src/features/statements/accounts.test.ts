@@ -74,6 +74,20 @@ describe('rows that seem to be in the ledger', () => {
     expect(await send(march(1, 6), { accountName: 'My card' })).toMatchObject(counts);
   });
 
+  it('are known again when the payee is taken from another column', async () => {
+    const { send } = await newLedger();
+    await send(csv('2026-03-01,POS Card purchase,-4.50'));
+    const withMemo = 'Date,Description,Memo,Amount\n2026-03-01,POS Card purchase,LIDL,-4.50';
+    expect(await send(withMemo)).toMatchObject({ added: 0, duplicates: 1 });
+  });
+
+  it('are known again after other letters were picked', async () => {
+    const { send } = await newLedger();
+    const file = Buffer.from(csv('2026-03-01,\xa3\xb9ka,-4.50'), 'latin1');
+    await send(file, { encoding: 'windows-1252' });
+    expect(await send(file, { encoding: 'windows-1250' })).toMatchObject({ added: 0, duplicates: 1 });
+  });
+
   it('are listed, and can be put back', async () => {
     const { send, preview, rows } = await newLedger();
     await send(march(1, 2), { accountName: 'Visa' });
