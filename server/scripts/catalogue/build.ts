@@ -3,6 +3,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { BuiltCatalogue } from '../../src/features/merchants/catalogue';
 import { isListed, type Merchant } from '../../src/features/merchants/merchantList';
+import { aliasTableOf } from '../../src/features/merchants/recognition/aliasIndex';
 import { Regions } from '../../src/features/merchants/recognition/regions';
 import { shippedPath } from '../../src/paths';
 import { signedAlias } from './brandAliases';
@@ -44,9 +45,11 @@ for (const { id, aliases } of looks) {
 
 const { images, logos } = assignImages(merchants, [...rows, ...looks]);
 const turnOf = ({ isIndexed, isRegional }: Merchant): number => (isIndexed ? 2 : Number(!!isRegional));
+merchants.sort((a, b) => turnOf(a) - turnOf(b));
 const tradeWords = readTradeWords();
 const catalogue: BuiltCatalogue = {
-  merchants: merchants.toSorted((a, b) => turnOf(a) - turnOf(b)),
+  merchants,
+  aliasTable: aliasTableOf(merchants),
   gazetteer,
   trades: {
     lists: tradeWords,

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { logoPathOf, type CreditsReply } from '@cashflow/core/merchants/catalogue';
 import type { Merchant } from './merchantList';
 import { folderState, logosIn, operatorMerchants } from './operatorFolder';
-import { indexAliases } from './recognition/aliasIndex';
+import { AliasIndex, aliasTableOf, type AliasTable } from './recognition/aliasIndex';
 import type { Knowledge } from './recognition/readSeller';
 import {
   createRecogniser,
@@ -20,6 +20,7 @@ import { TradeGuesser, type TradeKnowledge } from './recognition/tradeGuesser';
 export interface BuiltCatalogue extends CreditsReply {
   /** Where two have the same alias in one country, the earlier one has it. */
   merchants: Merchant[];
+  aliasTable: AliasTable;
   gazetteer: Gazetteer;
   trades: TradeKnowledge;
 }
@@ -65,7 +66,7 @@ function loadCatalogue({ builtFolder, operatorFolder, warn }: Sources): Catalogu
   let knowledge: Knowledge | undefined;
   const indexed = (): Knowledge =>
     (knowledge ??= {
-      index: indexAliases(merchants),
+      index: new AliasIndex(merchants, added.length > 0 ? aliasTableOf(merchants) : built.aliasTable),
       regions: new Regions(built.gazetteer),
       trades: new TradeGuesser(built.trades),
     });

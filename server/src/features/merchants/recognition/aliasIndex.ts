@@ -1,5 +1,6 @@
 import type { Merchant } from '../merchantList';
 import { sectorOf, type Sector } from './sectors';
+import { firstFrom } from './sortedKeys';
 import { isSign, levelText, wordsOf } from './words';
 
 /**
@@ -23,47 +24,69 @@ export interface Alias {
   wordCount: number;
 }
 
-/** Keys have no spaces, so "WAL MART", "Wal-Mart" and "WALMART" are one. */
-export interface AliasIndex {
-  /** The aliases that share a key, in the catalogue's order. */
-  whole: Map<string, Alias[]>;
-  sortedKeys: string[];
-  /** The keys of well-known merchants, by what is left of them without vowels. */
-  byConsonants: Map<string, string[]>;
-}
-
-export const withoutVowels = (key: string): string => key.replace(/(?<!^)[aeiou]/g, '');
-
 const STRICTNESS_SIGNS: Record<string, Strictness> = { '~': 'leading', '=': 'alone', '?': 'qualified' };
 
-export function indexAliases(merchants: readonly Merchant[]): AliasIndex {
-  const whole = new Map<string, Alias[]>();
-  function add(merchant: Merchant, spelling: string[], strictness: Strictness): void {
-    const words = spelling.filter((word) => !isSign(word));
-    const key = words.join('');
-    const alias: Alias = {
-      merchant,
-      sector: sectorOf(merchant.purpose),
-      strictness,
-      length: key.length,
-      lastWordAt: key.length - (words.at(-1)?.length ?? 0),
-      wordCount: spelling.length,
-    };
-    whole.set(key, [...(whole.get(key) ?? []), alias]);
-    const keepsMeaning = strictness === 'distinctive' || (strictness === 'leading' && words.length > 2);
-    if (words[0] === 'the' && keepsMeaning) add(merchant, spelling.slice(1), strictness);
+/** Keys have no spaces, so "WAL MART", "Wal-Mart" and "WALMART" are one. */
+function aliasesOf(merchant: Merchant): [key: string, alias: Alias][] {
+  return merchant.aliases.flatMap((written) => {
+    const strictness = STRICTNESS_SIGNS[written.charAt(0)] ?? 'distinctive';
+    const whole = wordsOf(levelText(written));
+    const keepsMeaning = strictness === 'distinctive' || (strictness === 'leading' && whole.length > 2);
+    const spellings = whole[0] === 'the' && keepsMeaning ? [whole, whole.slice(1)] : [whole];
+    return spellings.map((spelling): [string, Alias] => {
+      const words = spelling.filter((word) => !isSign(word));
+      const key = words.join('');
+      const sector = sectorOf(merchant.purpose);
+      const lastWordAt = key.length - (words.at(-1)?.length ?? 0);
+      return [
+        key,
+        { merchant, sector, strictness, length: key.length, lastWordAt, wordCount: spelling.length },
+      ];
+    });
+  });
+}
+
+/** The build works this out, which spares the server from reading 40,000 aliases at its start. */
+export interface AliasTable {
+  /** Sorted. A key that several merchants have is there once for each. */
+  keys: string[];
+  /** For each key, its merchant's position in the catalogue. */
+  owners: number[];
+}
+
+export function aliasTableOf(merchants: readonly Merchant[]): AliasTable {
+  const rows = merchants
+    .flatMap((merchant, owner) => [...new Map(aliasesOf(merchant)).keys()].map((key) => ({ key, owner })))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key));
+  return { keys: rows.map(({ key }) => key), owners: rows.map(({ owner }) => owner) };
+}
+
+const NONE: readonly Alias[] = [];
+
+export class AliasIndex {
+  readonly sortedKeys: readonly string[];
+  private readonly owners: readonly number[];
+  private readonly found = new Map<string, Alias[]>();
+
+  constructor(
+    private readonly merchants: readonly Merchant[],
+    { keys, owners }: AliasTable,
+  ) {
+    this.sortedKeys = keys;
+    this.owners = owners;
   }
 
-  for (const merchant of merchants) {
-    for (const alias of merchant.aliases) {
-      add(merchant, wordsOf(levelText(alias)), STRICTNESS_SIGNS[alias.charAt(0)] ?? 'distinctive');
+  /** The aliases that share a key, in the catalogue's order. */
+  withKey(key: string): readonly Alias[] {
+    let aliases = this.found.get(key);
+    if (aliases) return aliases;
+    let at = firstFrom(this.sortedKeys, key);
+    if (this.sortedKeys[at] !== key) return NONE;
+    this.found.set(key, (aliases = []));
+    for (; this.sortedKeys[at] === key; at++) {
+      for (const [own, alias] of aliasesOf(this.merchants[this.owners[at]!]!))
+        if (own === key) aliases.push(alias);
     }
+    return aliases;
   }
-  const byConsonants = new Map<string, string[]>();
-  for (const [key, [alias]] of whole) {
-    if (alias!.merchant.isIndexed) continue;
-    const consonants = withoutVowels(key);
-    byConsonants.set(consonants, [...(byConsonants.get(consonants) ?? []), key]);
-  }
-  return { whole, sortedKeys: [...whole.keys()].sort(), byConsonants };
 }

@@ -101,7 +101,7 @@ export function merchantAfterNumber(scene: Scene): Sighting | undefined {
 export function merchantAfterCode(scene: Scene): Sighting | undefined {
   for (const codeLength of [2, 3]) {
     const name = scene.words[0]?.slice(codeLength) ?? '';
-    const alias = name.length >= MIN_CODED_LENGTH ? scene.index.whole.get(name)?.[0] : undefined;
+    const alias = name.length >= MIN_CODED_LENGTH ? scene.index.withKey(name)[0] : undefined;
     const isSure = alias?.strictness === 'distinctive' && !alias.merchant.isIndexed;
     if (isSure && nameStops(scene, 1)) return { alias, end: 1, isPartial: true };
   }

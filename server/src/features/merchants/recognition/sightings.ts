@@ -1,7 +1,7 @@
 import type { Merchant } from '../merchantList';
-import { withoutVowels, type Alias, type AliasIndex } from './aliasIndex';
+import type { Alias, AliasIndex } from './aliasIndex';
 import type { Region } from './regions';
-import { keysBeginning, someKeyBegins } from './sortedKeys';
+import { keysBeginning, keysWithVowelsAdded, someKeyBegins } from './sortedKeys';
 import { DIVISIONS, FILLER, FORMATS, isCutFiller, sectorNamed } from './vocabulary';
 import { isSign } from './words';
 
@@ -38,7 +38,7 @@ const SHORTEST_STUMP = 8;
 /** This much needs none of its last word. */
 const LONG_STUMP = 11;
 
-const SHORTEST_SKELETON = 5;
+const FEWEST_CONSONANTS = 5;
 const LONGEST_ABBREVIATION = 3;
 /** A word that cannot be said as it stands. */
 const CLIPPED = /^[^aeiouy\d]{3,}$|^[^aeiouy\d]{4}|[^aeiouy\d]{5}|[^aeiouy\d]{2}[^aeiouy\dsht]$/;
@@ -64,7 +64,8 @@ function seenFrom({ countries }: Region, alias: Alias): Alias | undefined {
 
 /** Of merchants that share a key, those of the likeliest country come first, then those spaced like the text. */
 function aliasesWithKey({ index, region }: Scene, key: string, wordCount?: number): Alias[] {
-  const aliases = index.whole.get(key)?.flatMap((alias) => seenFrom(region, alias) ?? []) ?? [];
+  const aliases = index.withKey(key).flatMap((alias) => seenFrom(region, alias) ?? []);
+  if (aliases.length < 2) return aliases;
   const distance = ({ merchant }: Alias): number => {
     const nearest = region.countries.findIndex((country) => merchant.countries.includes(country));
     if (merchant.countries.length === 0) return merchant.isIndexed ? region.countries.length : 0;
@@ -92,7 +93,7 @@ function gluedAlias(scene: Scene, key: string, from: number): Alias | undefined 
   let found: Alias | undefined;
   for (let length = Math.max(from + 1, SHORT_NAME); length < key.length; length++) {
     const name = key.slice(0, length);
-    if (!scene.index.whole.has(name)) continue;
+    if (!someKeyBegins(scene.index.sortedKeys, name)) break;
     found =
       aliasesWithKey(scene, name).find((alias) => survivesGlue(scene, alias, key.slice(length))) ?? found;
   }
@@ -110,7 +111,7 @@ function pluralAliases(scene: Scene, key: string): Alias[] {
 /** The one merchant whose name was cut off to leave this. Those that we list come before the index's. */
 function stumpAlias(scene: Scene, stump: string): Alias | undefined {
   if (stump.length < SHORTEST_STUMP) return undefined;
-  const aliases = keysBeginning(scene.index.sortedKeys, stump)
+  const aliases = [...new Set(keysBeginning(scene.index.sortedKeys, stump))]
     .flatMap((key) => aliasesWithKey(scene, key))
     .filter(({ strictness }) => strictness === 'distinctive' || strictness === 'leading');
   const reaches = (alias: Alias): boolean =>
@@ -126,14 +127,26 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
 
 /** The one well-known name that gives these letters when vowels are left out: "SHPRTE", "BUFFALO WILD WNGS". */
 function abbreviatedAlias(scene: Scene, letters: string): Alias | undefined {
-  const consonants = withoutVowels(letters);
-  if (consonants.length < SHORTEST_SKELETON) return undefined;
-  const pattern = new RegExp(`^${[...letters].join('[aeiou]*')}[aeiou]*$`);
-  const aliases = (scene.index.byConsonants.get(consonants) ?? [])
-    .filter((key) => key.length > letters.length && pattern.test(key))
+  if (letters.replace(/[aeiou]/g, '').length < FEWEST_CONSONANTS) return undefined;
+  const aliases = keysWithVowelsAdded(scene.index.sortedKeys, letters)
+    .filter((key) => key.length > letters.length)
     .flatMap((key) => aliasesWithKey(scene, key))
-    .filter(({ strictness }) => strictness === 'distinctive' || strictness === 'leading');
+    .filter(
+      ({ strictness, merchant }) =>
+        !merchant.isIndexed && (strictness === 'distinctive' || strictness === 'leading'),
+    );
   return aliases.every(({ merchant }) => merchant === aliases[0]!.merchant) ? aliases[0] : undefined;
+}
+
+function abbreviationAtStart(scene: Scene, found: Sighting[]): Sighting | undefined {
+  const known = found.find(({ isPartial }) => !isPartial)?.end ?? 0;
+  const first = scene.words.slice(0, LONGEST_ABBREVIATION);
+  const clipped = first.findIndex((word, at) => at >= known && CLIPPED.test(word) && !FILLER.has(word));
+  for (let end = first.length; clipped >= 0 && end > clipped; end--) {
+    const alias = abbreviatedAlias(scene, first.slice(0, end).join('').replace(/[*&]/g, ''));
+    if (alias) return { alias, end, isPartial: true };
+  }
+  return undefined;
 }
 
 /** Every alias that begins at `start`, longest first. */
@@ -154,12 +167,6 @@ export function sightingsAt(scene: Scene, start: number): Sighting[] {
     }
     if (!canGrow) break;
   }
-  if (start > 0) return sightings;
-  const longest = sightings.find(({ isPartial }) => !isPartial)?.end ?? 0;
-  for (let end = Math.min(scene.words.length, LONGEST_ABBREVIATION); end > longest; end--) {
-    const words = scene.words.slice(0, end).filter((word) => !isSign(word));
-    const alias = words.some((word) => CLIPPED.test(word)) && abbreviatedAlias(scene, words.join(''));
-    if (alias) return [{ alias, end, isPartial: true }, ...sightings];
-  }
-  return sightings;
+  const abbreviated = start === 0 ? abbreviationAtStart(scene, sightings) : undefined;
+  return abbreviated ? [abbreviated, ...sightings] : sightings;
 }

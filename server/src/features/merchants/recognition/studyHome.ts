@@ -54,11 +54,14 @@ export function studyHome({ index, regions }: Knowledge, ledger: LedgerPlace, te
   const presumed = countriesOfLedger(ledger);
   const region = regions.of(presumed);
   const isSeller = ({ alias }: Sighting): boolean => alias.sector !== 'finance';
-  const sightingAtStart = (text: string): Sighting | undefined =>
-    merchantAtStart(
-      { index, region, words: wordsOf(text), endings: NONE, places: NONE, regulars: NONE },
-      isSeller,
-    );
+  const seen = new Map<string, Sighting | undefined>();
+  const sightingAtStart = (text: string): Sighting | undefined => {
+    if (!seen.has(text)) {
+      const scene = { index, region, words: wordsOf(text), endings: NONE, places: NONE, regulars: NONE };
+      seen.set(text, merchantAtStart(scene, isSeller));
+    }
+    return seen.get(text);
+  };
   const sellerAtStart: SellerAtStart = (text) => {
     const sighting = sightingAtStart(text);
     return sighting && { id: sighting.alias.merchant.id, wordCount: sighting.end };

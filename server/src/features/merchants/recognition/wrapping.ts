@@ -7,6 +7,7 @@ const GLUED_PREFIX = /^(?:(?:https?:?\/*)?www\.?|https?:\/\/|[a-z]{2}\d{3} (?=tf
 /** Some banks write a row of labelled fields, of which one holds the other party. */
 const NAME_FIELD =
   /(?:\/NAME\/|\b(?:naam|auftraggeber|empf(?:ä|ae)nger|orig co name|adres|lokalizacja|nome|de|til|forretning): ?|\b(?:presso|c\/o(?<=^pagament.*)|a favore di|no estabelecimento) )(?!adres:)(.+?)(?=\/[a-z]{3,4}\/| mandato\b| (?:co entry descr|orig id|[\p{L}/]+):|$)/iu;
+const HAS_FIELDS = /:|^\/|presso|favore|c\/o/i;
 /** PayPal's and Klarna's German debits name the shop at the end. */
 const BOUGHT_AT = /\b(?:ihr ?einkauf ?bei|purchase at) ?(\p{L}.+)/iu;
 
@@ -49,7 +50,7 @@ export interface Unwrapped {
 
 /** Takes off what the bank and the wallet put before the other party. */
 export function withoutBankWording(text: string): string {
-  const field = NAME_FIELD.exec(text)?.[1];
+  const field = HAS_FIELDS.test(text) ? NAME_FIELD.exec(text)?.[1] : undefined;
   const bare = (field ?? text).replace(BANK_PREFIX, '').replace(GLUED_PREFIX, '');
   return !/\p{L}/u.test(bare) || THANKS.test(bare) ? text : bare;
 }
