@@ -16,6 +16,8 @@ import { holdsAllSince, type SyncProblem } from './state';
 const BULK_TIMEOUT_MS = 60_000;
 // One operation that the server keeps failing on must not hold up those behind it for good.
 const MAX_SERVER_FAULTS = 5;
+/** The server makes the next pages while the device stores one. */
+const MOST_PAGES_UNSTORED = 3;
 
 export interface SyncHooks {
   now(): number;
@@ -26,10 +28,7 @@ export interface SyncHooks {
   onSessionEnded(reason: SessionEnd): void;
 }
 
-interface AskedPage {
-  ledgerId: string;
-  page: Promise<ChangesReply>;
-}
+type ProgressReader = (ledgerId: string) => PullProgress | undefined;
 
 /** Sends the queue and pulls what is new. One request runs at a time, so a reply is never older than the copy. */
 export class Syncer {
@@ -42,8 +41,6 @@ export class Syncer {
   private readonly notRecovered = new Map<string, string>();
   private stopped = false;
   private serverFaults = 0;
-  /** The next page to pull, asked for while the last one is stored. */
-  private ahead: AskedPage | null = null;
   private readonly behind = new Set<string>();
 
   constructor(
@@ -81,7 +78,7 @@ export class Syncer {
       if (!this.stopped) await this.report(error);
       return false;
     } finally {
-      this.running = this.ahead = null;
+      this.running = null;
     }
   }
 
@@ -100,10 +97,6 @@ export class Syncer {
   }
 
   private nextStep(): (() => Promise<void>) | undefined {
-    // It comes before anything else, so that no newer reply is stored ahead of it.
-    const { ahead } = this;
-    this.ahead = null;
-    if (ahead) return () => this.pull(ahead.ledgerId, ahead.page);
     if (!this.serverChecked) return () => this.list();
     if (!this.serverIsOlder) {
       const { toRecover } = this.copy.replica.server;
@@ -115,22 +108,29 @@ export class Syncer {
       );
       if (queued) return () => this.send(queued);
     }
-    if (this.listingDue) return () => this.list();
-    const next = this.askForMostUrgent((id) => this.progressOf(id));
-    return next ? () => this.pull(next.ledgerId, next.page) : undefined;
+    // A new device shows Home before it asks again which ledgers there are.
+    if (this.listingDue && !this.lacksHome((id) => this.progressOf(id))) return () => this.list();
+    return this.behind.size > 0 ? () => this.pull() : undefined;
   }
 
-  /** First what Home needs, then every ledger's first page, and only then old history. */
-  private askForMostUrgent(progressOf: (ledgerId: string) => PullProgress | undefined): AskedPage | null {
+  private lacksHome(progressOf: ProgressReader): boolean {
     const current = this.hooks.currentLedgerId();
     const monthAgo = plusDays(fromUtcDate(new Date(this.hooks.now())), -31);
+    return current !== undefined && this.behind.has(current) && !holdsAllSince(progressOf(current), monthAgo);
+  }
+
+  /**
+   * First what Home needs. Then the current ledger's history takes turns with the other ledgers' first pages, which
+   * are quick to store, and the other ledgers' history comes last.
+   */
+  private mostUrgent(progressOf: ProgressReader, lastPulled?: string): string | undefined {
+    const current = this.hooks.currentLedgerId();
+    if (this.lacksHome(progressOf)) return current;
     const urgency = (id: string): number => {
-      if (id === current) return holdsAllSince(progressOf(id), monthAgo) ? 1 : 3;
+      if (id === current) return id === lastPulled ? 1 : 3;
       return progressOf(id)?.cursor ? 0 : 2;
     };
-    const [ledgerId] = [...this.behind].sort((a, b) => urgency(b) - urgency(a));
-    if (ledgerId === undefined) return null;
-    return { ledgerId, page: this.askForPage(ledgerId, progressOf(ledgerId)?.cursor ?? null) };
+    return [...this.behind].sort((a, b) => urgency(b) - urgency(a))[0];
   }
 
   private progressOf(ledgerId: string): PullProgress | undefined {
@@ -219,26 +219,45 @@ export class Syncer {
     return { timeoutMs: BULK_TIMEOUT_MS, headers: { [RESTORED_AT_HEADER]: restoredAt } };
   }
 
-  private askForPage(ledgerId: string, cursor: string | null): Promise<ChangesReply> {
+  /** Null when access was lost since the listing. */
+  private async askForPage(ledgerId: string, cursor?: string | null): Promise<ChangesReply | null> {
     const since = cursor ? `&since=${encodeURIComponent(cursor)}` : '';
     const path = `/ledgers/${ledgerId}/changes?${IN_COLUMNS}${since}`;
-    const page = this.api.get<ChangesReply>(path, this.requestOptions()).then(withRows);
-    // A page that was asked for ahead may fail before anything waits for it.
-    page.catch(() => undefined);
-    return page;
+    try {
+      return withRows(await this.whileRunning(this.api.get<ChangesReply>(path, this.requestOptions())));
+    } catch (error) {
+      if (error instanceof ApiError && error.status === 404) return null;
+      throw error;
+    }
   }
 
-  private async pull(ledgerId: string, asked: Promise<ChangesReply>): Promise<void> {
+  /** Pulls until something else is due. Every page that arrived is stored by then, so no newer reply gets ahead of one. */
+  private async pull(): Promise<void> {
+    const arrived = new Map<string, PullProgress>();
+    const progressOf: ProgressReader = (id) => arrived.get(id) ?? this.progressOf(id);
+    const stores: Promise<void>[] = [];
     try {
-      const page = await this.whileRunning(asked);
-      if (!page.hasMore) this.behind.delete(ledgerId);
-      if (!this.listingDue)
-        this.ahead = this.askForMostUrgent((id) => (id === ledgerId ? page : this.progressOf(id)));
-      await this.copy.takePage(ledgerId, page);
-    } catch (error) {
-      if (!(error instanceof ApiError) || error.status !== 404) throw error;
-      // Access was lost since the listing, which will now say so.
-      this.listingDue = true;
+      for (let id = this.mostUrgent(progressOf); id; id = this.mostUrgent(progressOf, id)) {
+        const ledgerId = id;
+        const page = await this.askForPage(ledgerId, progressOf(ledgerId)?.cursor);
+        if (!page?.hasMore) this.behind.delete(ledgerId);
+        if (!page) {
+          this.listingDue = true;
+          return;
+        }
+        arrived.set(ledgerId, { cursor: page.cursor, hasMore: page.hasMore, completeFrom: page.completeFrom });
+        // If a page cannot be stored, neither are those after it.
+        const store = this.whileRunning(stores.at(-1) ?? Promise.resolve()).then(() =>
+          this.copy.takePage(ledgerId, page),
+        );
+        // It may fail before anything waits for it.
+        store.catch(() => undefined);
+        stores.push(store);
+        await stores.at(-MOST_PAGES_UNSTORED);
+        if (this.listingDue) return;
+      }
+    } finally {
+      await stores.at(-1);
     }
   }
 }
