@@ -40,9 +40,11 @@ export const ROW_KINDS = Object.keys(kinds) as RowKind[];
 export const LEDGER_KINDS = Object.keys(ledgerKinds) as LedgerKind[];
 export const RECORD_KINDS = LEDGER_KINDS.filter((kind): kind is RecordKind => kind !== 'transaction');
 
+const FIELD_LISTS = new Map(ROW_KINDS.map((kind) => [kind, Object.entries(kinds[kind] as Record<string, Field>)]));
+
 /** The kind's fields by name: all of them, or those that pass the test. */
 export function fieldsOf(kind: RowKind, test: (field: Field) => unknown = () => true): [string, Field][] {
-  return Object.entries(kinds[kind] as Record<string, Field>).filter(([, field]) => test(field));
+  return (FIELD_LISTS.get(kind) ?? []).filter((entry) => test(entry[1]));
 }
 
 export function fieldNames(kind: RowKind, test?: (field: Field) => unknown): string[] {

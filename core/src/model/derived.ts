@@ -14,7 +14,7 @@ export interface Place {
 }
 
 export function placesOf(kind: RowKind, test: (field: Partial<Field>) => unknown): Place[] {
-  return fieldsOf(kind).flatMap(([field, described]): Place[] => {
+  return fieldsOf(kind, (field) => field.items ?? test(field)).flatMap(([field, described]): Place[] => {
     const items = Object.entries(described.items ?? {}).filter(([, item]) => test(item));
     return test(described) ? [{ field }] : items.map(([item]) => ({ field, item }));
   });

@@ -25,8 +25,7 @@ export function inUserOrder<T extends Orderable>(
     (a, b) =>
       place(a) - place(b) ||
       shared(a) - shared(b) ||
-      a.createdAt.localeCompare(b.createdAt) ||
-      a.id.localeCompare(b.id),
+      (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1),
   );
 }
 

@@ -17,13 +17,12 @@ export async function loadForecasts(
 ): Promise<Record<string, Forecast>> {
   const progress = await loadCurrentProgress(scope, today);
   if (progress.length === 0) return {};
-  const commitments = await loadCommitments(
-    scope,
-    today,
-    progress.map(({ budget }) => budget.categoryId),
-  );
   const passed = progress.map(({ period }) => ({ start: period.start, end: today }));
-  const totals = await totalsForEach(scope, { passed }, { type: 'expense' });
+  const covered = progress.map(({ budget }) => budget.categoryId);
+  const [commitments, totals] = await Promise.all([
+    loadCommitments(scope, today, covered),
+    totalsForEach(scope, { passed }, { type: 'expense' }),
+  ]);
   return Object.fromEntries(
     progress.map((each, place) => {
       const { id, categoryId } = each.budget;
@@ -49,7 +48,9 @@ export async function loadSuggestions(
 ): Promise<SuggestedBudgets> {
   const { cycle, today } = basis;
   const ranges = recentRanges(cycle, { today, transactions: await wholeSpan(scope) }, RECORD_PERIODS);
-  const { history } = await totalsForEach(scope, { history: ranges }, { type: 'expense' });
-  const commitments = await loadCommitments(scope, today, [null]);
+  const [{ history }, commitments] = await Promise.all([
+    totalsForEach(scope, { history: ranges }, { type: 'expense' }),
+    loadCommitments(scope, today, [null]),
+  ]);
   return { ranges, suggestions: suggestBudgets(candidates, { ...basis, history, commitments }) };
 }

@@ -45,7 +45,11 @@ export async function loadCommitments(
 ): Promise<Commitment[]> {
   if (covered.length === 0) return [];
   const categoryIds = covered.includes(null) ? undefined : covered;
-  const noticed = (await loadRegularPayments(scope, today, { categoryIds })).map(
+  const [regular, schedules] = await Promise.all([
+    loadRegularPayments(scope, today, { categoryIds }),
+    scheduled(scope, today, (id) => categoryIds?.includes(id) ?? true),
+  ]);
+  const noticed = regular.map(
     ({ merchantName, merchantKey, categoryId, amountMinor, cadence, nextDate, payments }): Commitment => ({
       name: merchantName ?? merchantKey,
       categoryId,
@@ -54,5 +58,5 @@ export async function loadCommitments(
       payments,
     }),
   );
-  return mergeCommitments(await scheduled(scope, today, (id) => categoryIds?.includes(id) ?? true), noticed);
+  return mergeCommitments(schedules, noticed);
 }

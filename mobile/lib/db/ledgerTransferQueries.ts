@@ -20,7 +20,7 @@ import { readTransactions, readTransactionsById } from './transactionRows';
 const LINKABLE = ['posted', 'needs_review', 'transfer'];
 
 /** The ledger's sides of transfers between ledgers, newest first. */
-export function ledgerTransfersIn(scope: LedgerScope, since = EARLIEST_DATE): Promise<Transaction[]> {
+export async function ledgerTransfersIn(scope: LedgerScope, since = EARLIEST_DATE): Promise<Transaction[]> {
   requireAllSince(scope, since);
   return readTransactions(
     scope.db,
@@ -35,9 +35,10 @@ export async function totalsWithoutLedgerTransfers(
   scope: LedgerScope,
   ranges: readonly DateRange[],
 ): Promise<CategoryTotal[][]> {
-  const totals = await totalsByRange(scope, ranges);
   const [since] = ranges.map(({ start }) => start).sort();
-  for (const side of since ? await ledgerTransfersIn(scope, since) : []) {
+  if (!since) return [];
+  const [totals, sides] = await Promise.all([totalsByRange(scope, ranges), ledgerTransfersIn(scope, since)]);
+  for (const side of sides) {
     const lines = linesOf(side, (id) => liveCategory(scope, id ?? ''));
     const within = totals.filter((_, place) => rangeContains(ranges[place] as DateRange, side.date));
     for (const total of within.flat()) {

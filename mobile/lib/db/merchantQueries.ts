@@ -64,20 +64,16 @@ export async function merchantFigures(
   month: DateRange,
 ): Promise<MerchantFigures> {
   const ofType = (flow: Cashflow): number => flow[`${type}Minor`];
-  const all = await sumMatching(scope, { merchantKey });
-  const inMonth = await sumMatching(scope, { merchantKey, from: month.start, to: month.end });
-  const [count, firstDate, returnedMinor] = await scope.db.get<[number, CalendarDate | null, number]>(sql`
-    select count(*) filter (where type = ${type}), min(date) filter (where type = ${type}),
-      coalesce(sum(amount_minor) filter (where type <> ${type}), 0)
-    ${matchingTransactions(scope, { merchantKey, status: 'posted' })}`);
-  return {
-    totalMinor: ofType(all),
-    count,
-    firstDate,
-    monthMinor: ofType(inMonth),
-    returnedMinor,
-    movedMinor: await movedSum(scope, { merchantKey }),
-  };
+  const [all, inMonth, [count, firstDate, returnedMinor], movedMinor] = await Promise.all([
+    sumMatching(scope, { merchantKey }),
+    sumMatching(scope, { merchantKey, from: month.start, to: month.end }),
+    scope.db.get<[number, CalendarDate | null, number]>(sql`
+      select count(*) filter (where type = ${type}), min(date) filter (where type = ${type}),
+        coalesce(sum(amount_minor) filter (where type <> ${type}), 0)
+      ${matchingTransactions(scope, { merchantKey, status: 'posted' })}`),
+    movedSum(scope, { merchantKey }),
+  ]);
+  return { totalMinor: ofType(all), count, firstDate, monthMinor: ofType(inMonth), returnedMinor, movedMinor };
 }
 
 /** A merchant as the ledger shows it, under its main key and with its corrections. */

@@ -127,16 +127,10 @@ export class NewSums {
 
   /** A sign of -1 takes the transaction out of the sums. */
   count(transaction: Counted, sign: 1 | -1): void {
-    const { ledgerId, date, type, shares } = transaction;
-    const addShare = (categoryId: string, amountMinor: number, repeats: number): void => {
-      const line = this.line(ledgerId, monthStart(date), categoryId, type);
-      addEntry(line.month, 0, sign * amountMinor, sign, repeats);
-      addEntry(line.day, dayOfMonth(date), sign * amountMinor, sign, repeats);
-      addEntry(line.merchant, transaction.merchantKey ?? '', sign * amountMinor, sign, 0);
-    };
-    if (shares === null) return addShare(transaction.categoryId, transaction.amountMinor, 0);
-    Object.entries(JSON.parse(shares) as Record<string, number>).forEach(([categoryId, amountMinor], place) =>
-      addShare(categoryId, amountMinor, place > 0 ? sign : 0),
+    const { categoryId, amountMinor, shares } = transaction;
+    if (shares === null) return this.countShare(transaction, categoryId, sign * amountMinor, sign, 0);
+    Object.entries(JSON.parse(shares) as Record<string, number>).forEach(([shareId, shareMinor], place) =>
+      this.countShare(transaction, shareId, sign * shareMinor, sign, place > 0 ? sign : 0),
     );
   }
 
@@ -158,6 +152,13 @@ export class NewSums {
         return [[ledgerId, month, ...columns.map((column) => JSON.stringify(column))]];
       }),
     );
+  }
+
+  private countShare(whole: Counted, categoryId: string, amountMinor: number, count: number, repeats: number): void {
+    const line = this.line(whole.ledgerId, monthStart(whole.date), categoryId, whole.type);
+    addEntry(line.month, 0, amountMinor, count, repeats);
+    addEntry(line.day, dayOfMonth(whole.date), amountMinor, count, repeats);
+    addEntry(line.merchant, whole.merchantKey ?? '', amountMinor, count, 0);
   }
 
   private line(ledgerId: string, month: CalendarDate, categoryId: string, went: Direction): OpenLine {

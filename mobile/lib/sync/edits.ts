@@ -1,7 +1,6 @@
-import { kinds } from '@cashflow/core/model/allKinds';
-import { defaultsOf } from '@cashflow/core/model/derived';
+import { fieldsOf, kinds } from '@cashflow/core/model/allKinds';
 import type { RowKind, Rows, Stamped, User } from '@cashflow/core/model/rows';
-import type { WritableKind } from '@cashflow/core/model/writable';
+import { WRITABLE_KINDS, type WritableKind } from '@cashflow/core/model/writable';
 import { relabelRow } from '@cashflow/core/sync/relabel';
 import { firstVersion, mergeFields, missingFields } from '@cashflow/core/sync/merge';
 import type { Operation } from '@cashflow/core/sync/operations';
@@ -43,6 +42,14 @@ export function editsByRow(operations: readonly Operation[]): Map<string, Edited
   return rows;
 }
 
+/** The defaults of the fields that no device writes. */
+const SERVER_DEFAULTS = new Map(
+  WRITABLE_KINDS.map((kind) => {
+    const fields = fieldsOf(kind, (field) => field.writer && 'default' in field);
+    return [kind, Object.fromEntries(fields.map(([name, field]) => [name, field.default]))];
+  }),
+);
+
 /** What the server will add to a row that this user creates. */
 function serverFields({ kind, ledgerId }: EditedRow, user: User): object {
   if (kind === 'ledger') return { ownerId: user.id, role: 'owner', ownerIsPro: user.isPro, locked: false };
@@ -64,11 +71,8 @@ export function replayEdits(
     const fields = relabelled.row;
     if (row) row = mergeFields(row, fields, edit.at);
     else if (missingFields(edited.kind, fields).length === 0) {
-      row = {
-        ...defaultsOf(edited.kind),
-        ...firstVersion(edited.kind, fields, edit.at),
-        ...serverFields(edited, user),
-      };
+      const first = firstVersion(edited.kind, fields, edit.at);
+      row = Object.assign(first, SERVER_DEFAULTS.get(edited.kind), serverFields(edited, user));
     }
   }
   return row as AnyRow | null;

@@ -81,14 +81,15 @@ function readStored(text: string): Stored | undefined {
 }
 
 function partsOf({ operation, about }: Stored): string[] {
-  // Escaping keeps a cut from falling inside a surrogate pair.
-  const text = JSON.stringify({ format: FORMAT, operation, about }).replace(
-    /[\ud800-\udfff]/g,
-    (half) => `\\u${half.charCodeAt(0).toString(16)}`,
-  );
-  return Array.from({ length: Math.ceil(text.length / PART_LENGTH) }, (_, part) =>
-    text.slice(part * PART_LENGTH, (part + 1) * PART_LENGTH),
-  );
+  const text = JSON.stringify({ format: FORMAT, operation, about });
+  const parts: string[] = [];
+  for (let start = 0, end; start < text.length; start = end) {
+    end = start + PART_LENGTH;
+    // A cut must not fall inside a surrogate pair, since storage would mangle both halves.
+    if (/[\ud800-\udbff]/.test(text.charAt(end - 1))) end--;
+    parts.push(text.slice(start, end));
+  }
+  return parts;
 }
 
 /** Each user has a queue of their own, so a change of account never drops or sends another's writes. */
@@ -98,6 +99,8 @@ export function openQueueStore(storage: KeyValueStorage, userId: string): QueueS
     `${prefix}${place}${part === 0 ? '' : `/${part}`}`;
   const partKeys = (place: number, count: number): string[] =>
     Array.from({ length: count }, (_, part) => keyOf(place, part));
+  /** By place, how many keys each stored operation takes. */
+  const partCounts = new Map<number, number>();
 
   return {
     async load() {
@@ -118,6 +121,7 @@ export function openQueueStore(storage: KeyValueStorage, userId: string): QueueS
           damaged.push(...own.map((key): [string, string] => [`damaged/${key}`, values.get(key) ?? '']));
           continue;
         }
+        partCounts.set(place, parts);
         for (const key of [...own, keyOf(place, 'refusal')]) unused.delete(key);
         const refusal = refusalSchema.safeParse(parseJson(values.get(keyOf(place, 'refusal')) ?? 'null'));
         queue.push({ place, ...stored, refusal: refusal.data ?? null });
@@ -130,6 +134,7 @@ export function openQueueStore(storage: KeyValueStorage, userId: string): QueueS
     async add(queued) {
       const { place } = queued;
       const pairs = partsOf(queued).map((text, part): [string, string] => [keyOf(place, part), text]);
+      partCounts.set(place, pairs.length);
       try {
         // The first key is written last and removed first, so an operation is found whole or not at all.
         if (pairs.length > 1) await storage.multiSet(pairs.slice(1));
@@ -143,10 +148,7 @@ export function openQueueStore(storage: KeyValueStorage, userId: string): QueueS
     saveRefusal: ({ place, refusal }) =>
       storage.multiSet([[keyOf(place, 'refusal'), JSON.stringify(refusal)]]),
 
-    remove: (queued) =>
-      storage.multiRemove([
-        ...partKeys(queued.place, partsOf(queued).length),
-        keyOf(queued.place, 'refusal'),
-      ]),
+    remove: ({ place }) =>
+      storage.multiRemove([...partKeys(place, partCounts.get(place) ?? 1), keyOf(place, 'refusal')]),
   };
 }
