@@ -40,19 +40,26 @@ const LEAST_SHARE_OF_LARGEST = 0.1;
 const LEAST_SHARE_FOR_A_PURCHASE = 0.3;
 const NOTHING: Tally = { amountMinor: 0, count: 0 };
 
-const keyOf = (source: Source): string =>
-  source.merchantKey === null ? `category ${source.categoryId}` : `merchant ${source.merchantKey}`;
-
 const plus = (a: Tally, b: Tally): Tally => ({
   amountMinor: a.amountMinor + b.amountMinor,
   count: a.count + b.count,
 });
 
-function bySource(tallies: readonly SourceTally[]): Map<string, Tally> {
-  const sums = new Map<string, Tally>();
-  for (const tally of tallies)
-    sums.set(keyOf(tally.source), plus(sums.get(keyOf(tally.source)) ?? NOTHING, tally));
-  return sums;
+/** Each source, with its sum in each of the periods. */
+function bySource(periods: readonly (readonly SourceTally[])[]): { source: Source; sums: Tally[] }[] {
+  const merchants = new Map<string | null, { source: Source; sums: Tally[] }>();
+  const categories: typeof merchants = new Map();
+  periods.forEach((tallies, place) =>
+    tallies.forEach((tally) => {
+      const { source } = tally;
+      const known = source.merchantKey === null ? categories : merchants;
+      const key = source.merchantKey === null ? source.categoryId : source.merchantKey;
+      let own = known.get(key);
+      if (!own) known.set(key, (own = { source, sums: periods.map(() => NOTHING) }));
+      own.sums[place] = plus(own.sums[place] as Tally, tally);
+    }),
+  );
+  return [...categories.values(), ...merchants.values()];
 }
 
 /** Against one period, or against the median of several. */
@@ -92,15 +99,10 @@ export function explainChange(
 ): Explanation {
   const total = (tallies: readonly Tally[]): Tally => tallies.reduce(plus, NOTHING);
   const whole = movementOf(total(now), earlier.map(total));
-  const [nowSums, earlierSums] = [bySource(now), earlier.map(bySource)];
-  const sources = new Map([now, ...earlier].flat().map(({ source }) => [keyOf(source), source]));
   const size = ({ differenceMinor }: Movement): number => Math.abs(differenceMinor);
-  const ranked = [...sources]
-    .flatMap(([key, source]) => {
-      const movement = movementOf(
-        nowSums.get(key) ?? NOTHING,
-        earlierSums.map((sums) => sums.get(key) ?? NOTHING),
-      );
+  const ranked = bySource([now, ...earlier])
+    .flatMap(({ source, sums }) => {
+      const movement = movementOf(sums[0] as Tally, sums.slice(1));
       return movement.differenceMinor === 0 ? [] : singleOut({ ...movement, source }, purchases);
     })
     .sort((a, b) => size(b) - size(a));

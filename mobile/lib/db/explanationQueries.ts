@@ -62,24 +62,25 @@ export async function loadExplanation(
   const [now = [], ...earlier] = lines.map(asSources);
 
   // Single purchases are looked for only in the categories that turn out to matter. The usual has none of its own.
-  const purchases: Purchase[] = [];
-  for (const { source, differenceMinor } of explainChange(now, earlier).causes) {
-    if (source.merchantKey !== null || (differenceMinor < 0 && earlier.length > 1)) continue;
-    const [range, side] =
-      differenceMinor > 0 ? [comparison.now, 'now' as const] : [comparison.earlier[0], 'before' as const];
-    purchases.push(
-      ...(await largestPurchases(scope, { type: subject.type, categoryId: source.categoryId }, range, side)),
-    );
-  }
+  const withoutPurchases = explainChange(now, earlier);
+  const purchases = await Promise.all(
+    withoutPurchases.causes.map(({ source, differenceMinor }) => {
+      if (source.merchantKey !== null || (differenceMinor < 0 && earlier.length > 1)) return [];
+      const [range, side] =
+        differenceMinor > 0 ? [comparison.now, 'now' as const] : [comparison.earlier[0], 'before' as const];
+      return largestPurchases(scope, { type: subject.type, categoryId: source.categoryId }, range, side);
+    }),
+  ).then((lists) => lists.flat());
 
-  const explanation = explainChange(now, earlier, purchases);
+  const explanation = purchases.length > 0 ? explainChange(now, earlier, purchases) : withoutPurchases;
   const faces = await merchantFaces(
     scope,
     explanation.causes.flatMap(({ source }) => source.merchantKey ?? []),
   );
+  const allLines = lines.flat();
   const merchants = faces.map((face) => ({
     ...face,
-    categoryId: lines.flat().find(({ merchantKey }) => merchantKey === face.merchantKey)?.categoryId ?? null,
+    categoryId: allLines.find(({ merchantKey }) => merchantKey === face.merchantKey)?.categoryId ?? null,
   }));
   return { ...explanation, subject, comparison, merchants };
 }

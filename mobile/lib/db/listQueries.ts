@@ -2,7 +2,7 @@ import { monthOf, type CalendarDate, type DateRange } from '@cashflow/core/calen
 import type { Transaction } from '@cashflow/core/model/rows';
 import { sql } from 'drizzle-orm';
 import type { LedgerScope } from './scope';
-import { matchingTransactions, type TransactionFilter } from './transactionFilter';
+import { matchingTransactions, planned, type TransactionFilter } from './transactionFilter';
 import {
   countMatching,
   findTransactions,
@@ -58,8 +58,9 @@ export async function firstMatches(
   filter: TransactionFilter,
   limit: number,
 ): Promise<Matches> {
-  const transactions = await findTransactions(scope, filter, { limit });
+  const quickest = await planned(scope, filter);
+  const transactions = await findTransactions(scope, quickest, { limit });
   if (transactions.length === 0) return { transactions, count: 0, netMinor: 0 };
-  const [{ netMinor }, count] = await Promise.all([sumMatching(scope, filter), countMatching(scope, filter)]);
+  const [{ netMinor }, count] = await Promise.all([sumMatching(scope, quickest), countMatching(scope, quickest)]);
   return { transactions, count, netMinor };
 }

@@ -118,15 +118,17 @@ export async function merchantFaces(
   scope: LedgerScope,
   merchantKeys: readonly string[],
 ): Promise<MerchantFace[]> {
+  if (merchantKeys.length === 0) return [];
   const asked = merchantKeys.flatMap((main) => scope.book.merchants.keysOf(main).map((key) => [main, key]));
   // A merged merchant is named after its main key's transactions if there are any, so those come last.
-  const rows = await scope.db.values<[string, string | null, string | null]>(sql`
-    select asked.value ->> 0, rest ->> 'merchantName', rest ->> 'merchantLogoUrl'
+  const [text] = await scope.db.get<[string]>(sql`
+    select json_group_array(json_array(asked.value ->> 0, rest ->> 'merchantName', rest ->> 'merchantLogoUrl')
+      order by asked.value ->> 0 = asked.value ->> 1)
     from json_each(${JSON.stringify(asked)}) asked cross join transactions on transactions.rowid = (
       select rowid from transactions indexed by transactions_by_merchant
       where merchant_key = cast(asked.value ->> 1 as text) and ledger_id = ${scope.ledgerId} and standing = 'posted'
-      order by date desc limit 1)
-    order by asked.value ->> 0 = asked.value ->> 1`);
+      order by date desc limit 1)`);
+  const rows = JSON.parse(text) as [string, string | null, string | null][];
   const newest = new Map(rows.map(([key, ...face]) => [key, face]));
   return merchantKeys.map((merchantKey) => {
     const [merchantName = null, merchantLogoUrl = null] = newest.get(merchantKey) ?? [];

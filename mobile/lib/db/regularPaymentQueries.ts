@@ -20,7 +20,7 @@ export type MerchantPayment = RegularPayment & KnownMerchant;
 
 interface Narrowing {
   merchantKey?: string;
-  /** Only the merchants that were paid under one of these. */
+  /** Without a `merchantKey`: only the merchants that were paid under one of these. */
   categoryIds?: readonly (string | null)[];
 }
 
@@ -37,7 +37,7 @@ async function candidateKeys(
   range: DateRange,
   { merchantKey, categoryIds }: Narrowing,
 ): Promise<string[]> {
-  const ownKeys = merchantKey ? scope.book.merchants.keysOf(merchantKey) : undefined;
+  if (merchantKey) return scope.book.merchants.keysOf(merchantKey);
   const storedIds = categoryIds && new Set(storedCategoryIds(scope, categoryIds));
   const tallies = new Map<string, { payments: number; inCategories: number }>();
   for (const line of await readMerchantSums(scope.db, scope.ledgerId, range)) {
@@ -51,7 +51,7 @@ async function candidateKeys(
     });
   }
   return [...tallies].flatMap(([key, { payments, inCategories }]) =>
-    key && inCategories > 0 && payments <= MOST_PAYMENTS && (ownKeys?.includes(key) ?? true) ? key : [],
+    key && inCategories > 0 && payments <= MOST_PAYMENTS ? key : [],
   );
 }
 
@@ -76,7 +76,7 @@ async function paymentsByMerchant(
     where merchant_key is not null and ${amongJson(transactions.merchantKey, keys)}
       and date between ${range.start} and ${range.end}
       and ledger_id = ${scope.ledgerId} and standing = 'posted' and type = 'expense'
-    group by merchant_key)`);
+    group by merchant_key having count(*) <= ${MOST_PAYMENTS})`);
   const byMerchant = new Map<string, StoredPayment[]>();
   for (const [storedKey, dates, amounts, rowids] of JSON.parse(text) as PackedPayments[]) {
     const key = scope.book.merchants.mainKey(storedKey);

@@ -54,8 +54,10 @@ describe.each([false, true])('with the rows indexed: %s', (indexed) => {
       '"a-15': [noted],
       'fuel aldi': [],
     };
-    for (const [search, ids] of Object.entries(expected))
-      expect((await matchingIds(scope(), { search }, 10)).sort(), search).toEqual(ids.sort());
+    for (const [search, ids] of Object.entries(expected)) {
+      for (const filter of [{ search }, await planned(scope(), { search })])
+        expect((await matchingIds(scope(), filter, 10)).sort(), search).toEqual(ids.sort());
+    }
     expect(await sumMatching(scope(), { search: 'groceries' })).toMatchObject({
       count: 2,
       expenseMinor: 7575,
@@ -74,8 +76,10 @@ test('an indexed search looks only at rows that have the word', async () => {
   expect(await lookedAt()).toBe(301);
   await device.tidy();
   expect(await lookedAt()).toBe(1);
-  expect(await planned(scope(), { search: 'uinridge' })).toEqual({ search: 'uinridge' });
-  expect(await planned(scope(), { search: 'filler' })).toMatchObject({ isCommon: true });
+  const planFor = async (search) => (await planned(scope(), { search })).searchPlan;
+  expect(await planFor('uinridge')).toBe(0);
+  expect(await planFor('filler')).toBe('walk');
+  expect(await planFor('filler qu')).toBe(1);
 });
 
 test('rows that are edited, taken back or added after indexing are found as they are now', async () => {

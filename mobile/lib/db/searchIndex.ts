@@ -53,35 +53,41 @@ export async function indexNextBatch(tx: Db): Promise<boolean> {
 
 export const UNINDEXED_ROWS = sql.raw(`select rowid from transactions where rowid > ${INDEXED_TO}`);
 
-const rowsUnder = (ledgerId: string, words: SQL): SQL =>
-  sql`select value from search_rows, json_each(rowids) where ledger_id = ${ledgerId} and word in (${words})`;
+/** Some rows among which are all the indexed ones that a search wants. */
+export interface Candidates {
+  rowids: SQL;
+  /** About how many they are. It is quick to work out, and may stop at `MANY_ROWS`. */
+  count: SQL;
+}
 
-/** Selects the indexed rows that may hold this text, which has no space in it. */
-export function rowsWithText(ledgerId: string, text: string): SQL {
+/** Fetching a row costs about as much as walking past this many in an index. */
+const ROWS_WALKED_PER_FETCH = 12;
+
+/** From this many on, fetching rows takes longer than walking past all of them. */
+export const MANY_ROWS = sql.raw(`(${LAST_ROW} / ${ROWS_WALKED_PER_FETCH} + 1)`);
+
+function rowsUnder(ledgerId: string, words: SQL): Candidates {
+  const under = sql`where ledger_id = ${ledgerId} and word in (${words})`;
+  return {
+    rowids: sql`select value from search_rows, json_each(rowids) ${under}`,
+    count: sql`select total(octet_length(rowids)) / ${sql.raw(`(length(${LAST_ROW}) + 1)`)} from search_rows ${under}`,
+  };
+}
+
+/** The indexed rows that may hold this text, which has no space in it. */
+export function rowsWithText(ledgerId: string, text: string): Candidates {
   return rowsUnder(
     ledgerId,
     sql`select word from search_words where ledger_id = ${ledgerId} and instr(word, ${text.replace(/\d/g, '0')})`,
   );
 }
 
-/** Selects the indexed rows whose amount may lie between these two. */
-export function rowsWithAmount(ledgerId: string, [least, most]: readonly [number, number]): SQL {
+/** The indexed rows whose amount may lie between these two. */
+export function rowsWithAmount(ledgerId: string, [least, most]: readonly [number, number]): Candidates {
   const entryOf = (amountMinor: number): number => Math.floor(amountMinor / MINOR_UNITS_PER_ENTRY);
   const words = Array.from(
     { length: entryOf(most) - entryOf(least) + 1 },
     (_, n) => ` ${entryOf(least) + n}`,
   );
   return rowsUnder(ledgerId, sql`select value from json_each(${JSON.stringify(words)})`);
-}
-
-/** Fetching a row costs about as much as walking past this many in an index. */
-const ROWS_WALKED_PER_FETCH = 12;
-
-/** Whether fetching the selected rows would take longer than walking past all of them. */
-export async function areMany(db: Db, rowids: SQL): Promise<boolean> {
-  const most = sql.raw(`(${LAST_ROW} / ${ROWS_WALKED_PER_FETCH})`);
-  const [many] = await db.get<[number]>(
-    sql`select count(*) > ${most} from (select 1 from (${rowids}) limit ${most} + 1)`,
-  );
-  return many === 1;
 }

@@ -7,21 +7,22 @@ import {
 import { and, or, sql, type SQL } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
 import { storedCategoryIds, storedTagIds, type LedgerScope } from './scope';
-import { rowsWithAmount, rowsWithText, UNINDEXED_ROWS } from './searchIndex';
+import { MANY_ROWS, rowsWithAmount, rowsWithText, UNINDEXED_ROWS, type Candidates } from './searchIndex';
 import { SPLIT } from './tables';
 
 /** One way in which a transaction can answer a term. */
 interface Way {
   test: SQL;
-  /** Selects rowids, among which are all the indexed rows that pass the test. */
-  candidates: SQL;
+  candidates: Candidates;
 }
 
-/** Shorter text is in so many rows that walking them by date fills a page sooner. */
+/** Shorter text is usually in so many rows that walking them by date fills a page sooner. */
 const FEWEST_LETTERS_FOR_INDEX = 3;
 
-const rowsIn = ({ ledgerId }: LedgerScope, index: string, test: SQL): SQL =>
-  sql`select rowid from transactions indexed by ${sql.raw(index)} where ledger_id = ${ledgerId} and ${test}`;
+function rowsIn({ ledgerId }: LedgerScope, index: string, test: SQL): Candidates {
+  const rowids = sql`select rowid from transactions indexed by ${sql.raw(index)} where ledger_id = ${ledgerId} and ${test}`;
+  return { rowids, count: sql`select count(*) from (${rowids} limit ${MANY_ROWS})` };
+}
 
 function byText({ ledgerId }: LedgerScope, text: string): Way {
   const words = text.split(' ');
@@ -82,12 +83,36 @@ export function answersSearch(scope: LedgerScope, search: string): SQL | undefin
   );
 }
 
+/** Where a search looks: among the candidates of the term in this place, or along the whole ledger by date. */
+export type SearchPlan = number | 'walk';
+
 /** Selects the rowids that are worth testing. Undefined when the index would not narrow them. */
-export function searchCandidates(scope: LedgerScope, search: string): SQL | undefined {
+export function searchCandidates(scope: LedgerScope, search: string, plan?: SearchPlan): SQL | undefined {
   const ofTerms = searchTerms(search, scope.currency)
-    .filter(({ text }) => text.length >= FEWEST_LETTERS_FOR_INDEX)
-    .map((term) => waysFor(scope, term).map(({ candidates }) => candidates))
+    .filter(({ text }, place) => (plan === undefined ? text.length >= FEWEST_LETTERS_FOR_INDEX : place === plan))
+    .map((term) => waysFor(scope, term).map(({ candidates }) => candidates.rowids))
     .map((ways) => sql`select * from (${sql.join(ways, sql` union all `)})`);
   if (ofTerms.length === 0) return undefined;
   return sql`${sql.join(ofTerms, sql` intersect `)} union all ${UNINDEXED_ROWS}`;
+}
+
+/** With this many matches, one page of them is soon found by date. */
+const PLENTY_FOR_A_PAGE = 10_000;
+
+/** Picks the term with the fewest candidates, unless even those are too many. */
+export async function planSearch(scope: LedgerScope, search: string, isForOnePage: boolean): Promise<SearchPlan> {
+  const terms = searchTerms(search, scope.currency);
+  if (terms.length === 0) return 'walk';
+  const counts = terms.map((term) =>
+    sql.join(
+      waysFor(scope, term).map(({ candidates }) => sql`(${candidates.count})`),
+      sql` + `,
+    ),
+  );
+  const [many, unindexed, ...ofTerms] = await scope.db.get<[number, number, ...number[]]>(sql`
+    select ${MANY_ROWS}, (select count(*) from (${UNINDEXED_ROWS} limit ${MANY_ROWS})), ${sql.join(counts, sql`, `)}`);
+  const fewest = Math.min(...ofTerms);
+  // The candidates of several terms, or of one with digits, may be far more than the matches.
+  const arePlenty = isForOnePage && terms.length === 1 && !/\d/.test(search) && fewest >= PLENTY_FOR_A_PAGE;
+  return arePlenty || fewest + unindexed >= many ? 'walk' : ofTerms.indexOf(fewest);
 }

@@ -67,20 +67,25 @@ async function unsortedSums(scope: LedgerScope): Promise<Sums[]> {
   return [...byMerchant.values()].sort((a, b) => b.amountMinor - a.amountMinor || (a.key < b.key ? -1 : 1));
 }
 
+/** Enough of a merchant's newest transactions to tell where it is usually filed. */
+const TELLING_TRANSACTIONS = 500;
+
 async function withDetails(scope: LedgerScope, merchants: Sums[]): Promise<UnsortedMerchant[]> {
   const { keysOf, mainKey } = scope.book.merchants;
-  const samples = await readTransactionsAt(
-    scope.db,
-    merchants.map(({ rowid }) => rowid),
-  );
-  const filed = await scope.db.values<[string, Direction, string]>(sql`
-    select merchant_key, type, category_id from transactions indexed by transactions_by_merchant
-    where merchant_key is not null and ${amongJson(
-      transactions.merchantKey,
-      merchants.flatMap(({ key }) => keysOf(key)),
-    )}
-      and ledger_id = ${scope.ledgerId} and standing = 'posted'
-    group by merchant_key, type, category_id order by count(*) desc`);
+  const keys = JSON.stringify(merchants.flatMap(({ key }) => keysOf(key)));
+  const [samples, filed] = await Promise.all([
+    readTransactionsAt(
+      scope.db,
+      merchants.map(({ rowid }) => rowid),
+    ),
+    scope.db.values<[string, Direction, string]>(sql`
+      select merchant_key, transactions.type, category_id from json_each(${keys}) asked
+      cross join transactions on transactions.rowid in (
+        select rowid from transactions indexed by transactions_by_merchant
+        where merchant_key = cast(asked.value as text) and ledger_id = ${scope.ledgerId} and standing = 'posted'
+        order by date desc limit ${TELLING_TRANSACTIONS})
+      group by 1, 2, 3 order by count(*) desc`),
+  ]);
   return merchants.flatMap((merchant) => {
     const sample = samples.get(merchant.rowid);
     const ownCategoryIds = filed
@@ -91,13 +96,13 @@ async function withDetails(scope: LedgerScope, merchants: Sums[]): Promise<Unsor
 }
 
 export async function sortingQueue(scope: LedgerScope, limit: number): Promise<SortingQueue> {
-  const totals = await allTimeTotals(scope);
-  const sums = await unsortedSums(scope);
+  const [totals, sums] = await Promise.all([allTimeTotals(scope), unsortedSums(scope)]);
   async function side(type: Direction): Promise<SortingQueue['merchants'][Direction]> {
     const all = sums.filter((merchant) => merchant.type === type);
     return { first: await withDetails(scope, all.slice(0, limit)), count: all.length };
   }
-  return { totals, merchants: { expense: await side('expense'), income: await side('income') } };
+  const [expense, income] = await Promise.all([side('expense'), side('income')]);
+  return { totals, merchants: { expense, income } };
 }
 
 /** Everything that filing a merchant can change. Uncategorised rows come first, in case there are too many. */

@@ -4,8 +4,7 @@ import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
 import { lineAmount, lineType } from './lineSql';
 import { storedCategoryIds, storedTagIds, type LedgerScope } from './scope';
-import { areMany } from './searchIndex';
-import { answersSearch, searchCandidates } from './searchSql';
+import { answersSearch, planSearch, searchCandidates, type SearchPlan } from './searchSql';
 import { SPLIT, transactions, type Standing } from './tables';
 
 export interface TransactionFilter {
@@ -15,8 +14,7 @@ export interface TransactionFilter {
   categoryId?: string | null;
   tagId?: string;
   accountId?: string;
-  /** With the merchants that were merged into it. */
-  /** Null is the transactions that have no merchant. */
+  /** With the merchants that were merged into it. Null is the transactions that have no merchant. */
   merchantKey?: string | null;
   /** The total that it counts in, so a refund from a shop is among the expenses. */
   type?: Direction;
@@ -26,8 +24,8 @@ export interface TransactionFilter {
   createdBy?: string;
   /** Every word must be in the note, the merchant, the bank's text, a category or a tag, or be the amount. */
   search?: string;
-  /** Set by `planned`: so many rows may match that walking them by date beats the search index. */
-  isCommon?: boolean;
+  /** Set by `planned`. */
+  searchPlan?: SearchPlan;
 }
 
 /** Within fewer days than this, walking the rows by date beats the search index, which knows no dates. */
@@ -35,24 +33,31 @@ const FEWEST_DAYS_FOR_INDEX = 100;
 
 // The device gathers no statistics, so the narrowest index is named rather than left to the planner.
 function indexFor({ status, merchantKey, tagId, categoryId }: TransactionFilter): string {
-  if (status && status !== 'posted') return 'transactions_uncounted';
   if (merchantKey) return 'transactions_by_merchant';
+  if (status && status !== 'posted') return 'transactions_uncounted';
   if (categoryId !== undefined) return 'transactions_by_category';
   return tagId === undefined ? 'transactions_by_date' : 'transactions_tagged';
 }
 
+function mayUseSearchIndex(filter: TransactionFilter): filter is TransactionFilter & { search: string } {
+  const { search, from, to } = filter;
+  const isBrief = from && to && daysBetween(from, to) < FEWEST_DAYS_FOR_INDEX;
+  return Boolean(search) && !isBrief && indexFor(filter) === 'transactions_by_date';
+}
+
 /** Undefined unless the search index is the narrowest way to the rows. */
 function candidatesFor(scope: LedgerScope, filter: TransactionFilter): SQL | undefined {
-  const { search, from, to, isCommon } = filter;
-  const isBrief = from && to && daysBetween(from, to) < FEWEST_DAYS_FOR_INDEX;
-  if (!search || isCommon || isBrief || indexFor(filter) !== 'transactions_by_date') return undefined;
-  return searchCandidates(scope, search);
+  return mayUseSearchIndex(filter) ? searchCandidates(scope, filter.search, filter.searchPlan) : undefined;
 }
 
 /** The same filter, with the quickest way to search worked out. It matches the same rows. */
-export async function planned(scope: LedgerScope, filter: TransactionFilter): Promise<TransactionFilter> {
-  const candidates = candidatesFor(scope, filter);
-  return candidates && (await areMany(scope.db, candidates)) ? { ...filter, isCommon: true } : filter;
+export async function planned(
+  scope: LedgerScope,
+  filter: TransactionFilter,
+  { isForOnePage = false } = {},
+): Promise<TransactionFilter> {
+  if (!mayUseSearchIndex(filter) || filter.searchPlan !== undefined) return filter;
+  return { ...filter, searchPlan: await planSearch(scope, filter.search, isForOnePage) };
 }
 
 /** `from … where …`. `onOneDay` says that a further test names the rows' date. */
@@ -154,8 +159,15 @@ function lineColumns(scope: LedgerScope, category: SQL, amount: SQL): SQL {
     ${countsAs} as type, ${lineAmount(countsAs, WENT, amount)} as amount_minor`;
 }
 
-function splitLines(scope: LedgerScope, filter: TransactionFilter): SQL {
-  const condition = and(IS_SPLIT, rowCondition(scope, filter), shareCondition(scope, filter, SHARE_CATEGORY));
+function splitLines(scope: LedgerScope, filter: TransactionFilter, onOneDay = false): SQL {
+  const candidates = !onOneDay && candidatesFor(scope, filter);
+  const condition = and(
+    IS_SPLIT,
+    // The index alone answers this, so the other splits are not fetched.
+    candidates ? sql`+transactions.rowid in (${candidates})` : undefined,
+    rowCondition(scope, filter),
+    shareCondition(scope, filter, SHARE_CATEGORY),
+  );
   return sql`from ${SPLITS} cross join json_each(shares) share where ${condition}`;
 }
 
@@ -172,7 +184,7 @@ export function matchingLines(scope: LedgerScope, filter: TransactionFilter, onD
   return sql`from (
     select ${lineColumns(scope, OWN_CATEGORY, sql`amount_minor`)} ${unsplitRows(scope, counted(filter), Boolean(onDate))} ${dated}
     union all
-    select ${lineColumns(scope, SHARE_CATEGORY, sql`share.value`)} ${splitLines(scope, counted(filter))} ${dated}
+    select ${lineColumns(scope, SHARE_CATEGORY, sql`share.value`)} ${splitLines(scope, counted(filter), Boolean(onDate))} ${dated}
   ) lines where true`;
 }
 

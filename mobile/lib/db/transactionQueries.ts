@@ -1,9 +1,9 @@
 import { EARLIEST_DATE, LATEST_DATE, type CalendarDate } from '@cashflow/core/calendar/dates';
-import { cashflowOf, type Cashflow, type CategoryTotal } from '@cashflow/core/transactions/totals';
+import { cashflowOf, transactionCountOf, type Cashflow } from '@cashflow/core/transactions/totals';
 import { forwardIds } from '@cashflow/core/model/forwarding';
-import type { Direction, Transaction } from '@cashflow/core/model/rows';
+import type { Transaction } from '@cashflow/core/model/rows';
 import { sql, type SQL } from 'drizzle-orm';
-import { liveCategoryId, requireAllSince, type LedgerScope } from './scope';
+import { liveCategoryId, requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
 import { totalsIn } from './totalsQueries';
 import {
   countExtraLines,
@@ -85,7 +85,8 @@ export async function transactionPage(
   request: PageRequest,
 ): Promise<TransactionPage> {
   const { limit, olderThan, newerThan } = request;
-  const selection = pageSelection(scope, await planned(scope, filter), { ...request, limit: limit + 1 });
+  const quickest = await planned(scope, filter, { isForOnePage: true });
+  const selection = pageSelection(scope, quickest, { ...request, limit: limit + 1 });
   const lines = matchingLines(scope, { ...filter, from: undefined, to: undefined }, sql`day`);
   // One statement, so that no write comes between the rows and their days' totals.
   const [rowsText, daysText] = await scope.db.get<[string, string]>(sql`
@@ -133,37 +134,43 @@ export async function countMatching(scope: LedgerScope, filter: TransactionFilte
   return (await scope.db.get<[number]>(sql`select count(*) ${rows}`))[0];
 }
 
-type TypeTotal = Omit<CategoryTotal, 'categoryId'>;
+type Sum = Cashflow & { count: number };
 
-async function typeTotals(scope: LedgerScope, filter: TransactionFilter): Promise<TypeTotal[]> {
+const lineCountOf = (totals: readonly { count: number }[]): number =>
+  totals.reduce((lines, { count }) => lines + count, 0);
+
+/** For a filter of dates, type and category, which the stored sums can answer. */
+async function sumStored(scope: LedgerScope, filter: TransactionFilter): Promise<Sum> {
   const { from: start = EARLIEST_DATE, to: end = LATEST_DATE, type, categoryId } = filter;
-  if (!countsAnything(filter)) return [];
-  if (
-    !filter.tagId &&
-    !filter.accountId &&
-    filter.merchantKey === undefined &&
-    !filter.createdBy &&
-    !filter.search?.trim()
-  ) {
-    return totalsIn(
-      scope,
-      { start, end },
-      { type, categoryIds: categoryId === undefined ? undefined : [categoryId] },
-    );
+  const categoryIds = categoryId === undefined ? undefined : [categoryId];
+  const loading = totalsIn(scope, { start, end }, { type, categoryIds });
+  if (!type && !categoryIds) {
+    const totals = await loading;
+    return { ...cashflowOf(totals), count: transactionCountOf(totals) };
   }
-  requireAllSince(scope, start);
-  const rows = await scope.db.values<[Direction, number, number]>(
-    sql`select type, sum(amount_minor), count(*) ${matchingLines(scope, await planned(scope, filter))} group by type`,
-  );
-  return rows.map(([rowType, amountMinor, count]) => ({ type: rowType, amountMinor, count }));
+  // A split has one line in each stored category.
+  const hasOneLineEach = categoryIds && storedCategoryIds(scope, categoryIds).length === 1;
+  const [totals, extraLines] = await Promise.all([loading, hasOneLineEach ? 0 : countExtraLines(scope, filter)]);
+  return { ...cashflowOf(totals), count: lineCountOf(totals) - extraLines };
+}
+
+async function sumLines(scope: LedgerScope, filter: TransactionFilter): Promise<Sum> {
+  requireAllSince(scope, filter.from ?? EARLIEST_DATE);
+  const [incomeMinor, expenseMinor, count] = await scope.db.get<[number, number, number]>(sql`
+    select coalesce(sum(amount_minor) filter (where type = 'income'), 0),
+      coalesce(sum(amount_minor) filter (where type = 'expense'), 0), count(distinct rowid)
+    ${matchingLines(scope, await planned(scope, filter))}`);
+  const cashflow = cashflowOf([
+    { type: 'income', amountMinor: incomeMinor },
+    { type: 'expense', amountMinor: expenseMinor },
+  ]);
+  return { ...cashflow, count };
 }
 
 /** Income, expense, net and number of the counted transactions among those that match. */
-export async function sumMatching(
-  scope: LedgerScope,
-  filter: TransactionFilter,
-): Promise<Cashflow & { count: number }> {
-  const [totals, extraLines] = await Promise.all([typeTotals(scope, filter), countExtraLines(scope, filter)]);
-  const lines = totals.reduce((count, total) => count + total.count, 0);
-  return { ...cashflowOf(totals), count: lines && lines - extraLines };
+export async function sumMatching(scope: LedgerScope, filter: TransactionFilter): Promise<Sum> {
+  if (!countsAnything(filter)) return { ...cashflowOf([]), count: 0 };
+  const { tagId, accountId, merchantKey, createdBy, search } = filter;
+  const readsRows = tagId || accountId || merchantKey !== undefined || createdBy || search?.trim();
+  return readsRows ? sumLines(scope, filter) : sumStored(scope, filter);
 }

@@ -17,14 +17,15 @@ export async function movedSum(scope: LedgerScope, filter: TransactionFilter): P
   const { from: start = EARLIEST_DATE, to: end = LATEST_DATE } = filter;
   requireAllSince(scope, start);
   const transfers = (from: CalendarDate, to: CalendarDate): SQL =>
-    sql`select type, date, amount_minor, account_id ${matchingTransactions(scope, { ...filter, from, to, status: 'transfer' })}`;
+    sql`select rowid as place, type, date, amount_minor, account_id ${matchingTransactions(scope, { ...filter, from, to, status: 'transfer' })}`;
+  // As a join, so that SQLite indexes the amounts. A subquery for each arrival would read all that was sent again.
   const [sum] = await scope.db.get<[number]>(sql`
-    with sent as materialized (${transfers(plusDays(start, -DAYS_UNDER_WAY), plusDays(end, DAYS_UNDER_WAY))} and transactions.type = 'expense')
-    select coalesce(sum(amount_minor), 0) from (${transfers(start, end)}) moved
-    where type = 'expense' or not exists (
-      select 1 from sent where sent.amount_minor = moved.amount_minor
-        and abs(julianday(sent.date) - julianday(moved.date)) <= ${DAYS_UNDER_WAY}
-        and coalesce(sent.account_id <> moved.account_id, true))`);
+    with near as materialized (${transfers(plusDays(start, -DAYS_UNDER_WAY), plusDays(end, DAYS_UNDER_WAY))})
+    select coalesce(sum(amount_minor), 0) from near where date between ${start} and ${end} and place not in (
+      select arrived.place from near arrived cross join near sent on sent.amount_minor = arrived.amount_minor
+      where arrived.type = 'income' and sent.type = 'expense'
+        and abs(julianday(sent.date) - julianday(arrived.date)) <= ${DAYS_UNDER_WAY}
+        and coalesce(sent.account_id <> arrived.account_id, true))`);
   return sum;
 }
 
