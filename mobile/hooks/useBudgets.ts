@@ -49,11 +49,13 @@ export function useBudgetHistories<Span extends DateRange | { last: number }>(
   return useLedgerQuery(
     ledger.id,
     ['budgetHistories', ids, span, today],
-    async (scope) => ({
-      span,
-      histories: await loadWithLookBack(scope, today, rangeOf, ids),
-      firstTransactionDate: (await countedSpan(scope))?.start ?? null,
-    }),
+    async (scope) => {
+      const [histories, counted] = await Promise.all([
+        loadWithLookBack(scope, today, rangeOf, ids),
+        countedSpan(scope),
+      ]);
+      return { span, histories, firstTransactionDate: counted?.start ?? null };
+    },
     { keepPrevious: true },
   );
 }

@@ -40,7 +40,9 @@ export const ROW_KINDS = Object.keys(kinds) as RowKind[];
 export const LEDGER_KINDS = Object.keys(ledgerKinds) as LedgerKind[];
 export const RECORD_KINDS = LEDGER_KINDS.filter((kind): kind is RecordKind => kind !== 'transaction');
 
-const FIELD_LISTS = new Map(ROW_KINDS.map((kind) => [kind, Object.entries(kinds[kind] as Record<string, Field>)]));
+const FIELD_LISTS = new Map(
+  ROW_KINDS.map((kind) => [kind, Object.entries(kinds[kind] as Record<string, Field>)]),
+);
 
 /** The kind's fields by name: all of them, or those that pass the test. */
 export function fieldsOf(kind: RowKind, test: (field: Field) => unknown = () => true): [string, Field][] {

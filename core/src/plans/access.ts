@@ -23,9 +23,7 @@ export function inUserOrder<T extends Orderable>(
   const shared = ({ role }: T): number => Number(role !== 'owner');
   return [...ledgers].sort(
     (a, b) =>
-      place(a) - place(b) ||
-      shared(a) - shared(b) ||
-      (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1),
+      place(a) - place(b) || shared(a) - shared(b) || (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1),
   );
 }
 

@@ -1,6 +1,12 @@
 import { fieldNames, ROW_KINDS } from '../model/allKinds';
 import type { Stamped, Stamps } from '../model/rows';
-import { fieldDefaults, WRITABLE_KINDS, writableSchemas, type WritableFields, type WritableKind } from '../model/writable';
+import {
+  fieldDefaults,
+  WRITABLE_KINDS,
+  writableSchemas,
+  type WritableFields,
+  type WritableKind,
+} from '../model/writable';
 import { mergeList, type SeenLists } from './lists';
 
 /** The fields that are null in a row that is not deleted. */
@@ -48,7 +54,9 @@ const REQUIRED_FIELDS = new Map(
 
 /** The fields that a first write must name and these leave out. */
 export function missingFields(kind: WritableKind, fields: object): string[] {
-  return (REQUIRED_FIELDS.get(kind) ?? []).filter((field) => (fields as Record<string, unknown>)[field] === undefined);
+  return (REQUIRED_FIELDS.get(kind) ?? []).filter(
+    (field) => (fields as Record<string, unknown>)[field] === undefined,
+  );
 }
 
 /** A row as its first write makes it. The caller has checked `missingFields`. */

@@ -77,11 +77,13 @@ export function useTopSources(
   return useLedgerQuery(
     ledgerId,
     ['topSources', filter],
-    async (scope) => ({
-      range,
-      merchants: await topMerchants(scope, range, subject, TOP_ROWS),
-      tags: await topTags(scope, filter, TOP_ROWS),
-    }),
+    async (scope) => {
+      const [merchants, tags] = await Promise.all([
+        topMerchants(scope, range, subject, TOP_ROWS),
+        topTags(scope, filter, TOP_ROWS),
+      ]);
+      return { range, merchants, tags };
+    },
     { keepPrevious: true },
   );
 }

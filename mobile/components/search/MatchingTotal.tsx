@@ -21,15 +21,12 @@ type Figures = Cashflow & Record<'count' | 'uncounted' | 'transfers' | 'movedMin
 async function figuresOf(scope: LedgerScope, filter: TransactionFilter): Promise<Figures> {
   const { status = 'pending' } = filter;
   const listsUncounted = status !== 'posted' && status !== 'transfer';
-  const transfers = listsTransfers(filter)
-    ? await countMatching(scope, { ...filter, status: 'transfer' })
-    : 0;
-  return {
-    ...(await sumMatching(scope, filter)),
-    uncounted: listsUncounted ? await countMatching(scope, { ...filter, status }) : 0,
-    transfers,
-    movedMinor: transfers && (await movedSum(scope, filter)),
-  };
+  const [sum, uncounted, transfers] = await Promise.all([
+    sumMatching(scope, filter),
+    listsUncounted ? countMatching(scope, { ...filter, status }) : 0,
+    listsTransfers(filter) ? countMatching(scope, { ...filter, status: 'transfer' }) : 0,
+  ]);
+  return { ...sum, uncounted, transfers, movedMinor: transfers && (await movedSum(scope, filter)) };
 }
 
 /** How many transactions the whole filter matches, and what those that count add up to. */

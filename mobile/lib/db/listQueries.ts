@@ -61,6 +61,9 @@ export async function firstMatches(
   const quickest = await planned(scope, filter);
   const transactions = await findTransactions(scope, quickest, { limit });
   if (transactions.length === 0) return { transactions, count: 0, netMinor: 0 };
-  const [{ netMinor }, count] = await Promise.all([sumMatching(scope, quickest), countMatching(scope, quickest)]);
+  const [{ netMinor }, count] = await Promise.all([
+    sumMatching(scope, quickest),
+    countMatching(scope, quickest),
+  ]);
   return { transactions, count, netMinor };
 }

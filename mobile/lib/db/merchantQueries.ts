@@ -73,7 +73,14 @@ export async function merchantFigures(
       ${matchingTransactions(scope, { merchantKey, status: 'posted' })}`),
     movedSum(scope, { merchantKey }),
   ]);
-  return { totalMinor: ofType(all), count, firstDate, monthMinor: ofType(inMonth), returnedMinor, movedMinor };
+  return {
+    totalMinor: ofType(all),
+    count,
+    firstDate,
+    monthMinor: ofType(inMonth),
+    returnedMinor,
+    movedMinor,
+  };
 }
 
 /** A merchant as the ledger shows it, under its main key and with its corrections. */

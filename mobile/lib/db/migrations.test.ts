@@ -3,6 +3,7 @@ import { anyShape, KINDS } from '@cashflow/core/transactions/testing/shapes';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { migrate, STEPS } from './migrations';
+import { NewSums } from './storedSums';
 import { openNodeDriver } from './testing/nodeDriver';
 
 /** Stores counted rows as 0.1.0 did, with the fields that it did not know in `rest`, and upgrades. */
@@ -56,5 +57,34 @@ test('the refunds and splits that a newer server sent to 0.1.0 count as such aft
       if (parts.length > 0) expect(rests).toEqual([{ parts, categoryId }]);
     }),
     { numRuns: 60 },
+  );
+});
+
+test('the totals that 0.2.0 kept are repacked as the sums that saving its rows would give', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(anyShape, { maxLength: 12 }), async (shapes) => {
+      const driver = openNodeDriver();
+      await driver.script(STEPS[0] + STEPS[1]);
+      const difference = new NewSums();
+      for (const [place, shape] of shapes.entries()) {
+        const { date, type, amountMinor, merchantKey = null } = shape;
+        const split = sharesOf(shape).map((share) => [share.categoryId ?? '', share.amountMinor]);
+        const shares = shape.parts.length > 0 ? JSON.stringify(Object.fromEntries(split)) : null;
+        const categoryId = shares ? 'split' : (shape.categoryId ?? '');
+        await driver.query(
+          `insert into transactions values (?, 'home', ?, '', 'posted', ?, cast(? as integer), ?, '[]', null, ?, '', '{}', ?)`,
+          [String(place), date, type, amountMinor, categoryId, merchantKey, shares],
+        );
+        difference.count({ ledgerId: 'home', date, type, amountMinor, categoryId, merchantKey, shares }, -1);
+      }
+      await migrate(driver, 2);
+      for (const [, month, ...columns] of await driver.query('select * from sums', [])) {
+        for (const [place, grain] of ['month', 'day', 'merchant'].entries())
+          difference.include('home', { grain, month, lines: JSON.parse(columns[place]) });
+      }
+      driver.close();
+      expect(difference.rows()).toEqual([]);
+    }),
+    { numRuns: 30 },
   );
 });

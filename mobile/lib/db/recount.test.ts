@@ -9,9 +9,11 @@ import {
   withCategoryIds,
 } from '@cashflow/core/transactions/testing/shapes';
 import { cashflowOf, transactionCountOf } from '@cashflow/core/transactions/totals';
+import { sql } from 'drizzle-orm';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
+import { merchantLinesIn } from './merchantTotals';
 import { totalsByRange } from './totalsQueries';
 import { countMatching, sumMatching, transactionPage } from './transactionQueries';
 
@@ -26,6 +28,11 @@ async function ledgerAfter(writes) {
   for (const [slot, shape] of writes) {
     latest.set(ids[slot], shape);
     await ledger.add({ ...withCategoryIds(shape, ledger.categoryId), id: ids[slot] });
+    if (slot % 4 === 0) await ledger.device.tidy();
+    if (slot % 4 !== 1) continue;
+    // Taking a write back removes a new row, or restores an edited one.
+    await ledger.add({ id: ids[slot], date: '2025-02-02', amountMinor: 99_999 }, {});
+    await ledger.device.discard(ledger.device.store.getState().queue.at(-1));
   }
   const lines = [...latest].flatMap(([id, shape]) =>
     linesOf(shape, categoryNamed).map((line) => ({
@@ -61,6 +68,32 @@ test('totals equal a recount of transfers, refunds and splits, for any edits and
       });
     }),
     { numRuns: 25 },
+  );
+});
+
+test('merchants’ sums equal a recount too, and tidying leaves one row for each month', async () => {
+  await fc.assert(
+    fc.asyncProperty(edits, anyRange, fc.constantFrom('income', 'expense'), async (writes, range, type) => {
+      const { scope, lines, device } = await ledgerAfter(writes);
+      const byMerchant = (own) => {
+        const sums = {};
+        for (const { merchantKey, categoryId, amountMinor, count = 1 } of own) {
+          const sum = (sums[`${merchantKey ?? null} ${categoryId}`] ??= [0, 0]);
+          sum[0] += amountMinor;
+          sum[1] += count;
+        }
+        return sums;
+      };
+      const recount = byMerchant(
+        lines.filter((line) => line.type === type && rangeContains(range, line.date)),
+      );
+      expect(byMerchant(await merchantLinesIn(scope(), range, { type }))).toEqual(recount);
+      await device.tidy();
+      expect(byMerchant(await merchantLinesIn(scope(), range, { type }))).toEqual(recount);
+      const months = new Set(lines.map(({ date }) => date.slice(0, 7)));
+      expect(await scope().db.get(sql`select count(*) from sums`)).toEqual([months.size]);
+    }),
+    { numRuns: 20 },
   );
 });
 

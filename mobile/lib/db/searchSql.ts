@@ -89,7 +89,9 @@ export type SearchPlan = number | 'walk';
 /** Selects the rowids that are worth testing. Undefined when the index would not narrow them. */
 export function searchCandidates(scope: LedgerScope, search: string, plan?: SearchPlan): SQL | undefined {
   const ofTerms = searchTerms(search, scope.currency)
-    .filter(({ text }, place) => (plan === undefined ? text.length >= FEWEST_LETTERS_FOR_INDEX : place === plan))
+    .filter(({ text }, place) =>
+      plan === undefined ? text.length >= FEWEST_LETTERS_FOR_INDEX : place === plan,
+    )
     .map((term) => waysFor(scope, term).map(({ candidates }) => candidates.rowids))
     .map((ways) => sql`select * from (${sql.join(ways, sql` union all `)})`);
   if (ofTerms.length === 0) return undefined;
@@ -100,7 +102,11 @@ export function searchCandidates(scope: LedgerScope, search: string, plan?: Sear
 const PLENTY_FOR_A_PAGE = 10_000;
 
 /** Picks the term with the fewest candidates, unless even those are too many. */
-export async function planSearch(scope: LedgerScope, search: string, isForOnePage: boolean): Promise<SearchPlan> {
+export async function planSearch(
+  scope: LedgerScope,
+  search: string,
+  isForOnePage: boolean,
+): Promise<SearchPlan> {
   const terms = searchTerms(search, scope.currency);
   if (terms.length === 0) return 'walk';
   const counts = terms.map((term) =>

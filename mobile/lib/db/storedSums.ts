@@ -154,7 +154,13 @@ export class NewSums {
     );
   }
 
-  private countShare(whole: Counted, categoryId: string, amountMinor: number, count: number, repeats: number): void {
+  private countShare(
+    whole: Counted,
+    categoryId: string,
+    amountMinor: number,
+    count: number,
+    repeats: number,
+  ): void {
     const line = this.line(whole.ledgerId, monthStart(whole.date), categoryId, whole.type);
     addEntry(line.month, 0, amountMinor, count, repeats);
     addEntry(line.day, dayOfMonth(whole.date), amountMinor, count, repeats);

@@ -150,7 +150,10 @@ async function sumStored(scope: LedgerScope, filter: TransactionFilter): Promise
   }
   // A split has one line in each stored category.
   const hasOneLineEach = categoryIds && storedCategoryIds(scope, categoryIds).length === 1;
-  const [totals, extraLines] = await Promise.all([loading, hasOneLineEach ? 0 : countExtraLines(scope, filter)]);
+  const [totals, extraLines] = await Promise.all([
+    loading,
+    hasOneLineEach ? 0 : countExtraLines(scope, filter),
+  ]);
   return { ...cashflowOf(totals), count: lineCountOf(totals) - extraLines };
 }
 

@@ -48,6 +48,7 @@ export async function topTags(
   filter: TransactionFilter,
   limit: number,
 ): Promise<TagTally[]> {
+  if (scope.book.rows.tag.length === 0) return [];
   const combinations = await scope.db.values<[string, number, number]>(sql`
     select tag_ids, sum(amount_minor), count(distinct rowid) ${matchingLines(scope, filter)} group by tag_ids`);
   const byTag = new Map<string, TagTally>();

@@ -245,7 +245,11 @@ export class Syncer {
           this.listingDue = true;
           return;
         }
-        arrived.set(ledgerId, { cursor: page.cursor, hasMore: page.hasMore, completeFrom: page.completeFrom });
+        arrived.set(ledgerId, {
+          cursor: page.cursor,
+          hasMore: page.hasMore,
+          completeFrom: page.completeFrom,
+        });
         // If a page cannot be stored, neither are those after it.
         const store = this.whileRunning(stores.at(-1) ?? Promise.resolve()).then(() =>
           this.copy.takePage(ledgerId, page),
