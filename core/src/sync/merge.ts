@@ -1,12 +1,6 @@
 import { fieldNames, ROW_KINDS } from '../model/allKinds';
 import type { Stamped, Stamps } from '../model/rows';
-import {
-  fieldDefaults,
-  WRITABLE_KINDS,
-  writableSchemas,
-  type WritableFields,
-  type WritableKind,
-} from '../model/writable';
+import { fieldDefaults, writableSchemas, type WritableFields, type WritableKind } from '../model/writable';
 import { mergeList, type SeenLists } from './lists';
 
 /** The fields that are null in a row that is not deleted. */
@@ -25,7 +19,6 @@ export function stampOf(stamps: Stamps, field: string): number {
  */
 export function mergeFields<T extends Stamped>(row: T, fields: object, at: number, now = Infinity): T {
   const merged: T = { ...row, stamps: { ...row.stamps } };
-  const values = merged as Record<string, unknown>;
   let latest = Date.parse(row.updatedAt);
   const { seen } = fields as { seen?: SeenLists };
   for (const [field, value] of Object.entries(fields)) {
@@ -34,10 +27,11 @@ export function mergeFields<T extends Stamped>(row: T, fields: object, at: numbe
     const list = seen?.[field] && mergeList(field, row[field as keyof T] as string[], seen[field], value);
     if (at < held && !list) continue;
     const stamp = Math.max(held, Math.min(at, now));
-    values[field] = list ?? value;
+    Object.assign(merged, { [field]: list ?? value });
     merged.stamps[field] = stamp;
     latest = Math.max(latest, stamp);
   }
+  const values = merged as Record<string, unknown>;
   if (!values.deletedAt) for (const field of OF_DELETION) if (field in values) values[field] = null;
   merged.updatedAt = new Date(latest).toISOString();
   return merged;
@@ -45,18 +39,12 @@ export function mergeFields<T extends Stamped>(row: T, fields: object, at: numbe
 
 const requiredFields: Partial<Record<WritableKind, string[]>> = {};
 
-const REQUIRED_FIELDS = new Map(
-  WRITABLE_KINDS.map((kind) => [
-    kind,
-    Object.keys(writableSchemas[kind].shape).filter((field) => !(field in fieldDefaults[kind])),
-  ]),
-);
-
 /** The fields that a first write must name and these leave out. */
 export function missingFields(kind: WritableKind, fields: object): string[] {
-  return (REQUIRED_FIELDS.get(kind) ?? []).filter(
-    (field) => (fields as Record<string, unknown>)[field] === undefined,
-  );
+  const required = (requiredFields[kind] ??= Object.keys(writableSchemas[kind].shape).filter(
+    (field) => !(field in fieldDefaults[kind]),
+  ));
+  return required.filter((field) => (fields as Record<string, unknown>)[field] === undefined);
 }
 
 /** A row as its first write makes it. The caller has checked `missingFields`. */
