@@ -1,8 +1,9 @@
 import { daysBetween, type DateRange } from '../calendar/dates';
 import { categoryPlacer, purposeOf } from '../merchants/placing';
-import type { Category, Direction, MerchantChoice } from '../model/rows';
+import type { Category, Direction, MerchantChoice, Transaction } from '../model/rows';
 import { PURPOSES, type Purpose } from '../purposes/purposes';
 import type { CategoryTotal } from '../transactions/totals';
+import { hunchesFor } from './hunches';
 
 /** A merchant's uncategorised transactions of one type. */
 export interface Unsorted {
@@ -15,6 +16,7 @@ export interface Unsorted {
   purpose: Purpose | null;
   /** Where its other transactions are, the fullest first. */
   ownCategoryIds: string[];
+  sample?: Pick<Transaction, 'bankText'>;
 }
 
 export interface LedgerHabits {
@@ -117,6 +119,7 @@ export function likelyFor(merchant: Unsorted, { categories, choices, totals }: L
       )
       .map(({ categoryId }) => categoryId),
     ...monthlyPurposes(merchant, typical).map(place),
+    ...(type === 'expense' ? hunchesFor(merchant.sample?.bankText ?? '') : []).map(place),
     ...bySize(merchant.amountMinor / merchant.count, ofType, choices),
     ...offered.map(({ id }) => id),
   ].flatMap(find);

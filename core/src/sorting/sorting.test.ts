@@ -74,6 +74,16 @@ describe('what is likely for a merchant', () => {
     expect([first({ amountMinor: 450 }), first({ amountMinor: 5200 })]).toEqual(['Eating out', 'Groceries']);
   });
 
+  it.each([
+    ['SQ *OLLERTON', 'Eating out'],
+    ['THE OLLERTON', 'Eating out'],
+    ['PAYPAL *OLLERTON', 'Shopping'],
+    ['OLLERTON.IO', 'Subscriptions'],
+    ['DIRECT DEBIT OLLERTON', 'Bills'],
+  ])('follows the way that %s was paid', (bankText, name) => {
+    expect(first({ amountMinor: 5200, sample: { bankText } })).toBe(name);
+  });
+
   it('may be a new category, or a transfer', () => {
     expect(likely({ purpose: 'charity' })).toMatchObject({ missing: 'charity', isTransfer: false });
     expect(likely({ purpose: 'broker' })).toMatchObject({ missing: null, isTransfer: true });

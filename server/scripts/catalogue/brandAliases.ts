@@ -72,9 +72,8 @@ export function aliasesOf(brand: Brand, regions: Regions): string[] {
   const own = nameWords(brand.name);
   add(brand.name, DISTINCTIVE);
   const stem = withoutTrade(own, brand);
-  const isPlainStem = stem.every((word) => isOrdinary(word, brand.countries));
-  if (stem.length > 0)
-    add(stem.join(' '), isPlainStem ? QUALIFIED : LEADING, isPlainStem || !brand.branches ? 1 : 0);
+  const isPlainStem = stem.every((word) => isNumber(word) || isOrdinary(word, brand.countries));
+  if (!isPlainStem) add(stem.join(' '), LEADING, brand.branches ? 0 : 1);
   for (const name of brand.otherNames) add(name, LEADING, nameWords(name).length === 1 ? 1 : 0);
   if (stem[0] && brand.domain?.includes(stem[0]) && brand.domain.length >= LONG) add(brand.domain, LEADING);
   return [...aliases.values()];

@@ -68,8 +68,9 @@ export class Lexicon {
       while (length > 1 && !this.whole(words.slice(at, at + length).join('_'))) length--;
       const purpose = length > 1 ? this.whole(words.slice(at, at + length).join('_')) : this.ofWord(word);
       at += length - 1;
-      // "Market Street" is an address.
-      if (!purpose || STREETS.has(words[at + 1] ?? '')) continue;
+      // "Market Street" is an address, and "SP ZOO" a Polish company.
+      if (!purpose || STREETS.has(words[at + 1] ?? '') || (word === 'zoo' && words[at - 1] === 'sp'))
+        continue;
       if (DECISIVE.has(purpose)) return purpose;
       // A theatre's bar and a hotel's restaurant are places to eat.
       if (!first || (VENUES.has(first) && sectorOf(purpose) === 'eating_out')) first = purpose;

@@ -14,7 +14,7 @@ import type { Sector } from './sectors';
 import { sightingsAt, type Scene, type Sighting } from './sightings';
 import { anyTradeOfWord, tradeOfWord } from './trades';
 import { ASIDES, FILLING_STATIONS, GIVEN_NAMES, HAS_BRANCHES, OUTLET_WORDS, sectorNamed } from './vocabulary';
-import { isNumber, isSign } from './words';
+import { isNumber, isSign, wordsOf } from './words';
 
 /** Up to this length, a word may be a stump or somebody's initials. */
 const SHORT_WORD = 3;
@@ -59,7 +59,13 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
   if (strictness === 'alone') {
     if (nameStops(scene, end) || namesFormat(scene, end)) return true;
     // Where somebody shops at Kiwi, "KIWI STORGATEN" is another branch.
-    if (isInitials || !scene.regulars.has(alias.merchant) || anyTradeOfWord(next)) return false;
+    if (
+      isInitials ||
+      GIVEN_NAMES.has(words[0]!) ||
+      !scene.regulars.has(alias.merchant) ||
+      anyTradeOfWord(next)
+    )
+      return false;
   }
   if (PLACE_ENDINGS.has(next)) return false;
   return alias.wordCount > 1 || !(namesPerson(words, end) || namesOtherCompany(scene, alias, end));
@@ -192,4 +198,17 @@ export function merchantWithin(scene: Scene): Sighting | undefined {
     if (sighting) return sighting;
   }
   return undefined;
+}
+
+const WEB_ADDRESS =
+  /([a-z\d-]{3,})\.(?:com|co|net|org|io|de|at|ch|nl|be|fr|es|it|pl|se|no|dk|fi|ie|ca|eu)\b(?!\.[a-z]{4})/i;
+
+/** The well-known merchant whose web address a text gives: "EBOK.ENERGA.PL", "HELP.UBER.COM". */
+export function merchantAtAddress(scene: Scene, text: string): Sighting | undefined {
+  const label = text.includes('.') ? WEB_ADDRESS.exec(text)?.[1] : undefined;
+  const words = wordsOf(label ?? '');
+  const isOwner = ({ alias, end, isPartial }: Sighting): boolean =>
+    end === words.length && !isPartial && !alias.merchant.isIndexed && alias.sector !== 'finance';
+  const sighting = merchantAtStart({ ...scene, words }, isOwner);
+  return sighting && { ...sighting, end: scene.words.length };
 }

@@ -16,6 +16,13 @@ describe('an unknown shop', () => {
     ['THE OLLERTON HOTE', 'lodging'],
     ['OLLERTON MINI MAR', 'groceries'],
     ['OLLERTONRESTAURAN', 'restaurant'],
+    ['OLLERTON NATURAL KITC', 'restaurant'],
+    ['OLLERTON ANIMAL HOS', 'vet'],
+    ['OLLERTON HOSPITALITY', null],
+    ['OLLERTON BIBIMBAP', 'restaurant'],
+    ['OLLERTON THEATRE CAFE', 'cafe'],
+    ['OLLERTON SP ZOO', null],
+    ['FSPRG*OLLERTON', 'software'],
     ['SP OLLERTON', 'shopping'],
     ['OLLERTON MAIL SERVICES', null],
     ['OLLERTON PET INSURANCE', 'insurance'],
@@ -25,6 +32,8 @@ describe('an unknown shop', () => {
     ['TST* OLLERTON', 'restaurant'],
     ['K PATEL RENT MAY', 'rent'],
     ['Klaus Korn\nMiete Mai', 'rent'],
+    ['ZELLE TO KLAUS KORN FOR LUNCH', 'restaurant'],
+    ['Transfer to Anna Baker-Rice', null],
     ['OLLERTON MARKET STREET', null],
     ['OLLERTON STATION', null],
   ])('%j is for %s', (text, purpose) => expect(recognise(text)).toMatchObject({ merchant: null, purpose }));
@@ -43,6 +52,8 @@ describe('an unknown shop', () => {
   it('means what its word means in the ledger’s country', () => {
     expect(recognise('OLLERTON INN').purpose).toBe('bar');
     expect(recogniserOf(catalogue, 'USD')('OLLERTON INN').purpose).toBe('lodging');
+    expect(recogniserOf(catalogue, 'NOK')('OLLERTON KRO').purpose).toBe('restaurant');
+    expect(recognise('OLLERTON KRO').purpose).toBeNull();
   });
 
   it('takes its category code’s purpose over a guess, but not over a sure word or a known chain', () => {
@@ -91,6 +102,9 @@ describe('money in', () => {
     ['PAYMENT RECEIVED - THANK YOU', 'card_issuer'],
     ['Payment By Direct Debit', 'card_issuer'],
     ['ATM DEPOSIT', 'other_income'],
+    ['ZELLE FROM KLAUS KORN', 'contributions'],
+    ['Pix recebido - Ollerton Ltda', null],
+    ['Transfer from xx4821', 'own_account'],
     ['OLLERTON CAFE', null],
   ])('%j is %s', (text, purpose) => expect(recognise(text, { type: 'income' }).purpose).toBe(purpose));
 });

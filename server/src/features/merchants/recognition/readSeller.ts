@@ -1,6 +1,6 @@
 import { writtenKeyOf } from '@cashflow/core/merchants/keys';
 import { PURPOSES, type Purpose } from '@cashflow/core/purposes/purposes';
-import type { Merchant } from '../merchantList';
+import { isListed, type Merchant } from '../merchantList';
 import type { AliasIndex } from './aliasIndex';
 import type { Wording } from './learnWording';
 import {
@@ -8,10 +8,12 @@ import {
   isUnmistakable,
   merchantAfterCode,
   merchantAfterNumber,
+  merchantAtAddress,
   merchantAtStart,
   merchantWithin,
 } from './matching';
 import type { Regions } from './regions';
+import { isNearSector, sectorOf } from './sectors';
 import type { Scene, Sighting } from './sightings';
 import type { Written } from './spellings';
 import { tidyName } from './tidyName';
@@ -51,7 +53,7 @@ export interface Seller {
 const TOP_UP = /\b(?:transfer|top ?up|cash ?out|add cash)\b/i;
 /** Firms that collect card payments and debits in their own name, and leave the shop's to the details. */
 const COLLECTOR =
-  /paypal|klarna|adyen|mollie|buckaroo|stripe|payone|concardis|telecash|first data|ingenico|worldline|nexi|unzer|payu|paypro|landesbank|derdengelden|pay\.nl|worldpay|heidelpay|omnikassa|multisafepay|globalcollect|cardprocess|intercard|easycash|hobex|ppro|computop|novalnet|przelewy24|checkout\.com|^issuer$|^(?:lastschrift aus )?kartenzahlung$/i;
+  /paypal|klarna|adyen|mollie|buckaroo|stripe|payone|concardis|telecash|first data|ingenico|worldline|nexi|unzer|payu|paypro|landesbank|derdengelden|pay\.nl|worldpay|heidelpay|omnikassa|multisafepay|globalcollect|cardprocess|intercard|easycash|hobex|ppro|computop|novalnet|przelewy24|tpay|dotpay|blue media|cashbill|checkout\.com|^issuer$|^(?:lastschrift aus )?kartenzahlung$/i;
 /** A friend's request to be paid back comes in the name of their bank. */
 const PAYMENT_REQUEST = /betaalverzoek|payment request/;
 const PEOPLES_SERVICE =
@@ -59,7 +61,7 @@ const PEOPLES_SERVICE =
 const FIRM = /\b(?:ltda?|limited|llc|inc|pty|corp|s\.?a|eireli)\b/i;
 const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
 
-function merchantPaid(scene: Scene, { processor, payee }: Unwrapped): Sighting | undefined {
+function merchantPaid(scene: Scene, { seller: text, processor, payee }: Unwrapped): Sighting | undefined {
   if (payee === 'person') return undefined;
   if (payee === 'seldom a chain') return merchantAtStart(scene, isUnmistakable);
   if (payee === 'often a person')
@@ -72,7 +74,12 @@ function merchantPaid(scene: Scene, { processor, payee }: Unwrapped): Sighting |
     processor === null ? undefined : merchantAtStart({ ...scene, words: wordsOf(processor) }, isPlatform);
   const seller = merchantAtStart(scene, ({ alias }) => !platform || !alias.merchant.isIndexed);
   return (
-    seller ?? platform ?? merchantAfterCode(scene) ?? merchantAfterNumber(scene) ?? merchantWithin(scene)
+    seller ??
+    platform ??
+    merchantAfterCode(scene) ??
+    merchantAfterNumber(scene) ??
+    merchantWithin(scene) ??
+    merchantAtAddress(scene, text)
   );
 }
 
@@ -87,6 +94,13 @@ function purposeAt({ alias: { merchant, sector }, end }: Sighting, { words }: Sc
   if (PAYMENT_REQUEST.test(rest.join(' '))) return null;
   if (/^(?:credit )?(?:card|crd|cc|visa|mastercard)\b/.test(rest.join(' '))) return 'card_issuer';
   return merchant.purpose ?? (TOP_UP.test(rest.join(' ')) ? 'own_account' : null);
+}
+
+/** "Lakeland Windscreens" only shares a word with a chain. The main lists say for themselves where that can be. */
+function isNamesake({ alias, end }: Sighting, { words, region }: Scene, trades: TradeGuesser): boolean {
+  if (isListed(alias.merchant) || alias.wordCount > 1 || alias.sector === 'finance') return false;
+  const trade = trades.ofWords(words.slice(end, end + 2), region);
+  return trade !== undefined && !isNearSector(sectorOf(trade), alias.sector);
 }
 
 export function readSeller({ index, regions, trades }: Knowledge, home: Home, text: string): Seller {
@@ -105,7 +119,7 @@ export function readSeller({ index, regions, trades }: Knowledge, home: Home, te
   const written = name ? { name, key: writtenKeyOf(name) } : null;
 
   const sighting = merchantPaid(scene, unwrapped);
-  if (sighting) {
+  if (sighting && !isNamesake(sighting, scene, trades)) {
     return {
       merchant: sighting.alias.merchant,
       written,

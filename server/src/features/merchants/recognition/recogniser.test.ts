@@ -36,6 +36,11 @@ describe('recognising a merchant', () => {
     ['/TRTP/iDEAL/IBAN/NL00BANK0123456789/BIC/BANKNL2A/NAME/Coolblue/REMI/123', 'coolblue'],
     ['Auftraggeber: Telekom Deutschland GmbH Buchungstext: Festnetz', 'telekom'],
     ['ORIG CO NAME:VERIZON ORIG ID:123456 CO TRANSACTION DESCR:BILL IND NAME:JO DOE', 'verizon'],
+    ['CHECK CRD PURCHASE 03/12 STARBUCKS 4821', 'starbucks'],
+    ['PRELEVEMENT EUROPEEN 4821 DE: EDF clients particuliers ID: FR00ZZZ', 'edf'],
+    ['Operazione Mastercard del 12/03/2025 alle ore 12:30 presso ESSELUNGA', 'esselunga'],
+    ['Adeudo a su cargo Vodafone', 'vodafone'],
+    ['Withdrawal Debit Card/ WENDYS 4821', 'wendys'],
   ])('sees past the wording, dates and places in %s', (text, id) => expect(merchantOf(text)).toBe(id));
 
   it.each([
@@ -55,6 +60,8 @@ describe('recognising a merchant', () => {
     ['DOORDASHTHAIPALACE', 'doordash'],
     ['WHOLEFDS MKT 10234', 'whole-foods-market'],
     ['AMZNMktplace*2K4LM01Z2', 'amazon'],
+    ['STRBCKS 4821', 'starbucks'],
+    ['MENULOGPTYL', 'menulog'],
     ['AMZN Mktp US*2K4LM01Z2', 'amazon'],
   ])('reads the spelling of %s', (text, id) => expect(merchantOf(text)).toBe(id));
 

@@ -18,6 +18,8 @@ export interface LedgerPlace {
 const NATIONAL = 3;
 /** How many national chains show that somebody shops in a country. */
 const ENOUGH_CHAINS = 3;
+/** And their share beside those of the first country. A long history has a few from everywhere. */
+const ENOUGH_SHARE = 0.15;
 const NONE: ReadonlySet<never> = new Set();
 
 /** The countries whose own chains the texts name, the one with most first. */
@@ -77,7 +79,8 @@ export function studyHome({ index, regions }: Knowledge, ledger: LedgerPlace, te
   const shoppedIn = countriesShoppedIn(new Set(chains));
   // With the euro and no telling time zone, the best guess is better than none.
   const likeliest = presumed.length > 0 ? undefined : shoppedIn.find(({ country }) => isEuroCountry(country));
-  const others = shoppedIn.filter((each) => each === likeliest || each.votes >= ENOUGH_CHAINS);
+  const enough = Math.max(ENOUGH_CHAINS, (shoppedIn[0]?.votes ?? 0) * ENOUGH_SHARE);
+  const others = shoppedIn.filter((each) => each === likeliest || each.votes >= enough);
   const regulars = new Set(chains.filter(({ purpose }) => HAS_BRANCHES.has(sectorOf(purpose))));
   return {
     countries: [...new Set([...presumed, ...others.map(({ country }) => country)])],

@@ -77,11 +77,16 @@ export class TradeGuesser {
     return undefined;
   }
 
-  /** From a name that many places have, or a word that the language of the place leaves little doubt about. */
-  likely(name: string[], { countries }: Region): Purpose | undefined {
-    let found = this.commonNames.get(name.join('').replace(/^the/, ''));
-    for (const country of ['', ...countries]) found ??= this.lexiconOf(country).ofName(name);
+  /** From a word that leaves little doubt, everywhere or in the language of the place. */
+  ofWords(words: string[], { countries }: Region): Purpose | undefined {
+    let found: Purpose | undefined;
+    for (const country of ['', ...countries]) found ??= this.lexiconOf(country).ofName(words);
     return found;
+  }
+
+  /** From such a word, or from a name that many places have. */
+  likely(name: string[], region: Region): Purpose | undefined {
+    return this.commonNames.get(name.join('').replace(/^the/, '')) ?? this.ofWords(name, region);
   }
 
   /** From a trade that lost its last letters, a loose word, or a trade that was run into another word. */
