@@ -3,7 +3,7 @@ import type { Tally } from '@cashflow/core/trends/points';
 import type { ReactNode } from 'react';
 import { TransactionAvatar } from '@/components/transactions/TransactionAvatar';
 import { Group } from '@/components/ui/Group';
-import { IconCircle } from '@/components/ui/IconCircle';
+import { IconCircle } from '@/components/ui/Icon';
 import { Money } from '@/components/ui/Money';
 import { Note } from '@/components/ui/Note';
 import { Row, type RowProps } from '@/components/ui/Row';

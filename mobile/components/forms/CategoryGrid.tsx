@@ -2,9 +2,9 @@ import type { Category } from '@cashflow/core/model/rows';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { IconCircle } from '@/components/ui/Icon';
 import { textScale } from '@/lib/theme/platformText';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '@/lib/theme/tokens';
-import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
@@ -16,6 +16,7 @@ interface Props {
 
 /** Wide enough for "Subscriptions" on one line. */
 const CELL_WIDTH = 80;
+const CIRCLE = 38;
 const MOST_COLUMNS = 4;
 /** The least that a category adds to the grid's height. */
 export const LEAST_CELL_SHARE = 64 / MOST_COLUMNS;
@@ -60,9 +61,12 @@ const Cell = memo(function Cell({
       onPress={() => onChoose(id)}
       style={[styles.cell, columns === 1 && styles.line, { width: `${Math.floor(1000 / columns) / 10}%` }]}
     >
-      <View style={[styles.ring, chosen && { borderColor: color }]}>
-        <IconCircle icon={icon} color={color} size={38} solid={chosen} />
-      </View>
+      {chosen && (
+        <View
+          style={[styles.ring, columns > 1 ? styles.ringAbove : styles.ringBeside, { borderColor: color }]}
+        />
+      )}
+      <IconCircle icon={icon} color={color} size={CIRCLE} solid={chosen} />
       <Text
         variant="micro"
         align={columns > 1 ? 'center' : undefined}
@@ -78,9 +82,11 @@ const Cell = memo(function Cell({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { alignItems: 'center', paddingVertical: 2, borderRadius: RADIUS },
-  ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: 999 },
+  cell: { alignItems: 'center', gap: 4, paddingTop: 6, paddingBottom: 2, borderRadius: RADIUS },
+  ring: { position: 'absolute', width: CIRCLE + 8, height: CIRCLE + 8, borderWidth: 2, borderRadius: 999 },
+  ringAbove: { top: 2 },
+  ringBeside: { left: 0 },
   name: { alignSelf: 'stretch' },
-  line: { flexDirection: 'row', gap: SPACE.tight },
+  line: { flexDirection: 'row', gap: SPACE.between, paddingBottom: 6, paddingLeft: 4 },
   nameBeside: { flex: 1 },
 });

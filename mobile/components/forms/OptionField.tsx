@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { IconCircle } from '@/components/ui/IconCircle';
+import { IconCircle } from '@/components/ui/Icon';
 import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { bound } from './bound';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Group } from '@/components/ui/Group';
-import { IconCircle } from '@/components/ui/IconCircle';
+import { IconCircle } from '@/components/ui/Icon';
 import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';

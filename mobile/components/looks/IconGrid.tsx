@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { IconCircle } from '@/components/ui/IconCircle';
+import { IconCircle } from '@/components/ui/Icon';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Empty } from '@/components/ui/States';
 import { Touchable } from '@/components/ui/Touchable';

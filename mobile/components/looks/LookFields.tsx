@@ -4,7 +4,7 @@ import { useController, type Control, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FieldFrame, FieldValue } from '@/components/forms/FieldFrame';
 import { Group } from '@/components/ui/Group';
-import { IconCircle } from '@/components/ui/IconCircle';
+import { IconCircle } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { TOUCH } from '@/lib/theme/tokens';

@@ -51,6 +51,7 @@ function MerchantTransactions({
       accessory={<LedgerPicker ledger={ledger} />}
       actions={[writable && { icon: 'pencil-outline', label: 'Edit merchant', onPress: edit }]}
       list={list}
+      rowsLater
     >
       <MerchantFiguresCard ledger={ledger} merchantKey={merchantKey} typical={typical} />
       {regular.length > 0 && (

@@ -47,7 +47,7 @@ export function MerchantTrend({ ledger, merchantKey, typical }: Props): ReactNod
     },
     { keepPrevious: true },
   );
-  if (!data) return <Skeleton height={280} />;
+  if (!data) return <Skeleton height={380} />;
   const { timeline, points } = data;
   if (typical.isTransfer && points.every(({ count }) => count === 0)) return null;
   const setting = { label: `By ${data.grain}`, subject, color, currency: ledger.currency, timeline, colors };

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TransactionAvatar } from '@/components/transactions/TransactionAvatar';
 import { Badge } from '@/components/ui/Badge';
-import { IconCircle } from '@/components/ui/IconCircle';
+import { IconCircle } from '@/components/ui/Icon';
 import { Money } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

@@ -2,7 +2,7 @@ import { signedAmount } from '@cashflow/core/transactions/totals';
 import type { Ledger, Rule } from '@cashflow/core/model/rows';
 import { cadenceLabel, hasEnded } from '@cashflow/core/recurrence/schedule';
 import type { ReactNode } from 'react';
-import { IconCircle } from '@/components/ui/IconCircle';
+import { IconCircle } from '@/components/ui/Icon';
 import { Money } from '@/components/ui/Money';
 import { Row } from '@/components/ui/Row';
 import { useBook } from '@/hooks/useLedgers';

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Money } from '@/components/ui/Money';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useLedgerQuery } from '@/hooks/useLedgerQuery';
+import { useLedgerQuery, type LedgerResult } from '@/hooks/useLedgerQuery';
 import type { LedgerScope } from '@/lib/db/scope';
 import { listsTransfers, type TransactionFilter } from '@/lib/db/transactionFilter';
 import { countMatching, sumMatching } from '@/lib/db/transactionQueries';
@@ -29,6 +29,12 @@ async function figuresOf(scope: LedgerScope, filter: TransactionFilter): Promise
   return { ...sum, uncounted, transfers, movedMinor: transfers && (await movedSum(scope, filter)) };
 }
 
+export function useMatchingFigures(ledgerId: string, filter: TransactionFilter): LedgerResult<Figures> {
+  return useLedgerQuery(ledgerId, ['matchingTotal', filter], (scope) => figuresOf(scope, filter), {
+    keepPrevious: true,
+  });
+}
+
 /** How many transactions the whole filter matches, and what those that count add up to. */
 export function MatchingTotal({
   ledger,
@@ -41,12 +47,7 @@ export function MatchingTotal({
 }): ReactNode {
   // A search's total reads all of its matches. Asked for after the list's page, it runs while the rows are drawn.
   const filter = { ...listed, search: useDeferredValue(listed.search) };
-  const { data, error } = useLedgerQuery(
-    ledger.id,
-    ['matchingTotal', filter],
-    (scope) => figuresOf(scope, filter),
-    { keepPrevious: true },
-  );
+  const { data, error } = useMatchingFigures(ledger.id, filter);
   if (!data) return !error && <Skeleton height={66} />;
   const { count, uncounted, transfers, movedMinor, incomeMinor, expenseMinor, netMinor } = data;
   const rows = count + uncounted + transfers;

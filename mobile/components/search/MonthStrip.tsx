@@ -1,4 +1,5 @@
 import { monthOf, type DateRange } from '@cashflow/core/calendar/dates';
+import type { Ledger } from '@cashflow/core/model/rows';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -14,13 +15,16 @@ import type { FilterProps } from './FilterBar';
 
 const CELL_WIDTH = 84;
 
+export function useListedMonths(ledger: Ledger): DateRange[] | undefined {
+  const today = useToday(ledger);
+  return useLedgerQuery(ledger.id, ['listedMonths', today], (scope) => listedMonths(scope, today)).data;
+}
+
 /** All time, then the months that have transactions, from the newest back. */
 export function MonthStrip({ ledger, filter, onChange }: FilterProps): ReactNode {
   const styles = useStyles();
   const today = useToday(ledger);
-  const months = useLedgerQuery(ledger.id, ['listedMonths', today], (scope) =>
-    listedMonths(scope, today),
-  ).data;
+  const months = useListedMonths(ledger);
   const choices = useMemo((): Partial<DateRange>[] => [{}, ...(months ?? [monthOf(today)])], [months, today]);
   const chosen = choices.findIndex(({ start, end }) => start === filter.from && end === filter.to);
   const width = CELL_WIDTH * textScale();

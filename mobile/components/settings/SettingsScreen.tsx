@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { NotificationsRow } from '@/components/budgets/NotificationsRow';
 import { ExportRows } from '@/components/export/ExportRows';
 import { Group } from '@/components/ui/Group';
-import { IconCircle } from '@/components/ui/IconCircle';
+import { IconCircle } from '@/components/ui/Icon';
 import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';

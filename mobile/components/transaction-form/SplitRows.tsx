@@ -4,8 +4,8 @@ import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } fro
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { FieldError } from '@/components/forms/FieldFrame';
+import { IconCircle } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { IconCircle } from '@/components/ui/IconCircle';
 import { Input } from '@/components/ui/Input';
 import { Money } from '@/components/ui/Money';
 import { Text } from '@/components/ui/Text';

@@ -67,7 +67,7 @@ export function TransactionEditor({
   children,
   ...handlers
 }: Props): ReactNode {
-  const { control, getValues, formState } = handlers.form;
+  const { control, getValues } = handlers.form;
   const { saving, submit, finishWith } = useFormActions(handlers);
   const { tag, account, category } = useBook(ledger.id).rows;
   const today = useToday(ledger);
@@ -95,7 +95,7 @@ export function TransactionEditor({
   const scroller = useRef<ScrollView>(null);
   function editAmount(edit: (text: string, untouched: boolean) => string): void {
     const text = shownAmountOf(getValues());
-    const untouched = !keyedIn.current && text === shownAmountOf(formState.defaultValues ?? {});
+    const untouched = !keyedIn.current && text === shownAmountOf(handlers.form.formState.defaultValues ?? {});
     setShownAmount(handlers.form, ledger.currency, edit(text, untouched));
     keyedIn.current = true;
     // The keys stay in view when the amount has scrolled out of it.

@@ -1,7 +1,7 @@
 import type { Ledger, Transaction } from '@cashflow/core/model/rows';
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GroupSlice } from '@/components/ui/Group';
 import { useDeleteTransaction } from '@/hooks/useDeleteTransaction';
 import { useReadOnlyReason } from '@/hooks/useLedgers';
@@ -66,21 +66,19 @@ const ListedTransaction = memo(function ListedTransaction({
   const toggle = writable && onToggle ? () => onToggle(transaction.id) : undefined;
   const selecting = selected !== undefined;
   return (
-    <View style={last && styles.lastOfDay}>
-      <GroupSlice first={first} last={last}>
-        <SwipeToDelete enabled={writable && !selecting} onDelete={remove}>
-          <TransactionLine
-            transaction={transaction}
-            ledger={ledger}
-            selected={selected}
-            shareOf={shareOf}
-            onPress={selecting ? toggle : undefined}
-            onLongPress={toggle}
-          />
-        </SwipeToDelete>
-      </GroupSlice>
-    </View>
+    <GroupSlice first={first} last={last} style={last && styles.lastOfDay}>
+      <SwipeToDelete enabled={writable && !selecting} onDelete={remove}>
+        <TransactionLine
+          transaction={transaction}
+          ledger={ledger}
+          selected={selected}
+          shareOf={shareOf}
+          onPress={selecting ? toggle : undefined}
+          onLongPress={toggle}
+        />
+      </SwipeToDelete>
+    </GroupSlice>
   );
 }, isEqual);
 
-const styles = StyleSheet.create({ lastOfDay: { paddingBottom: SPACE.between } });
+const styles = StyleSheet.create({ lastOfDay: { marginBottom: SPACE.between } });

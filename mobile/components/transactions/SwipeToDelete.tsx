@@ -11,12 +11,12 @@ interface Props extends PropsWithChildren {
   onDelete: () => void;
 }
 
-/** A swipe to the left past the red panel's label deletes; a shorter one springs back. */
+/** A swipe to the left past the red panel's label deletes; a shorter one springs back. The panel fills its parent. */
 export function SwipeToDelete({ enabled, onDelete, children }: Props): ReactNode {
   const styles = useStyles();
   const [swiping, setSwiping] = useState(false);
   return (
-    <View>
+    <>
       {swiping && (
         <View aria-hidden style={styles.panel}>
           <Icon name="trash-can-outline" tone="onAccent" />
@@ -28,7 +28,7 @@ export function SwipeToDelete({ enabled, onDelete, children }: Props): ReactNode
       <Slide enabled={enabled} onAside={setSwiping} onFar={onDelete} style={styles.row}>
         {children}
       </Slide>
-    </View>
+    </>
   );
 }
 

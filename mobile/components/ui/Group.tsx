@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Divider as PaperDivider } from 'react-native-paper';
 import { RADIUS } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
@@ -27,25 +27,22 @@ export function Divider(): ReactNode {
 export function GroupSlice({
   first,
   last,
+  style,
   children,
-}: PropsWithChildren<{ first: boolean; last: boolean }>): ReactNode {
+}: ViewProps & { first: boolean; last: boolean }): ReactNode {
   const styles = useStyles();
-  return (
-    <View style={[styles.slice, first && styles.first, last && styles.last]}>
-      {!first && <Divider />}
-      {children}
-    </View>
-  );
+  return <View style={[styles.slice, first && styles.first, last && styles.last, style]}>{children}</View>;
 }
 
 const useStyles = themedStyles((colors) => ({
   slice: {
     backgroundColor: colors.card,
     borderColor: colors.outline,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
+    borderTopColor: colors.divider,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     overflow: 'hidden',
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  first: { borderTopColor: colors.outline, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
 }));

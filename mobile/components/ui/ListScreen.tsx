@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { atRest } from '@/lib/navigation/rest';
 import { SPACE } from '@/lib/theme/tokens';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 
@@ -10,6 +11,8 @@ interface Props<T> extends FrameProps {
   list: ListProps<T>;
   /** Above the rows, scrolling with them. */
   children?: ReactNode;
+  /** The children fill a phone's window, so the rows wait for a scroll or a pause. */
+  rowsLater?: boolean;
 }
 
 const DRAW_DISTANCE = 250;
@@ -18,8 +21,12 @@ const DRAW_DISTANCE_AT_TOP = 30;
 // The list lays out the first screenful in batches, and by default two rows at a time.
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
+const NO_ROWS = { data: [], ListEmptyComponent: <View aria-busy /> };
+
 /** A screen whose rows are virtualised. */
-export function ListScreen<T>({ list, children, ...frame }: Props<T>): ReactNode {
+export function ListScreen<T>({ list, children, rowsLater, ...frame }: Props<T>): ReactNode {
+  const [waits, setWaits] = useState(rowsLater);
+  useEffect(() => (waits ? atRest(() => setWaits(false)) : undefined), [waits]);
   return (
     <ScreenFrame {...frame}>
       {({ scrollProps, heading, endSpace, collapsed }) => (
@@ -30,6 +37,7 @@ export function ListScreen<T>({ list, children, ...frame }: Props<T>): ReactNode
           maintainVisibleContentPosition={{ disabled: true }}
           {...scrollProps}
           {...list}
+          {...(waits && !collapsed && NO_ROWS)}
           contentContainerStyle={{ paddingHorizontal: SPACE.screen, paddingBottom: endSpace }}
           ListHeaderComponent={
             <View style={styles.header}>

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROW } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
-import { Icon } from './Icon';
-import { IconCircle } from './IconCircle';
+import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -55,22 +54,30 @@ export function Row({
     ) : (
       value
     );
+  const hasMore = subtitle || (below && figure);
+  const name = (
+    <Text variant="strong" tone={destructive ? 'expense' : 'text'} style={!hasMore && styles.body}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {leading}
       {glyph && iconColor ? <IconCircle icon={glyph} color={iconColor} /> : null}
       {glyph && !iconColor ? <Icon name={glyph} tone={destructive ? 'expense' : 'muted'} /> : null}
-      <View style={styles.body}>
-        <Text variant="strong" tone={destructive ? 'expense' : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-        {below && figure ? <View style={styles.below}>{figure}</View> : null}
-      </View>
+      {hasMore ? (
+        <View style={styles.body}>
+          {name}
+          {subtitle ? (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {below && figure ? <View style={styles.below}>{figure}</View> : null}
+        </View>
+      ) : (
+        name
+      )}
       {!below && figure}
       {trailing}
       {selected ? <Icon name="check" tone="accent" /> : null}

@@ -5,7 +5,7 @@ import { messageOf } from '@/lib/feedback/toast';
 import { SPACE } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/useColors';
 import { Button } from './Button';
-import { IconCircle } from './IconCircle';
+import { IconCircle } from './Icon';
 import { Text } from './Text';
 
 interface EmptyProps extends PropsWithChildren {
