@@ -8,7 +8,7 @@ import {
 import type { StatementQuestion } from '@cashflow/core/statements/reading';
 import type { StatementColumn } from '@cashflow/core/statements/replies';
 import { sameName } from '@cashflow/core/text/fold';
-import { isForeign } from './currencySigns';
+import { currencySignsIn, isForeign } from './currencySigns';
 import { dateRefusal } from './dateCells';
 import { amountsOf, bestNamed, currencyBeside, findMoney, movesOf } from './moneyColumns';
 import type { Profile } from './profiles';
@@ -91,12 +91,24 @@ function findCurrency(
   const unit =
     bestNamed(free, 'currency')[0] ??
     free.find(({ heading, currencies, filled }) => !heading && filled > 0 && currencies === filled);
-  if (beside ?? !unit) return beside;
-  // Where a row has the price abroad and the sum that was charged, a column of changing currencies is the price's.
-  const hasPriceAbroad =
-    free.some(({ ranks }) => ranks.foreignAmount !== undefined) &&
-    !free.some(({ ranks }) => ranks.foreignUnit);
-  return hasPriceAbroad && !unit?.cells.every((cell) => isForeign(cell, currency)) ? undefined : unit;
+  // An amount's heading can name its currency, and the column is then another figure's.
+  if (beside || !unit || currencySignsIn(amount?.heading ?? '').length > 0) return beside;
+  const isAbroad = unit.cells.map((cell) => isForeign(cell, currency));
+  // A price abroad is told by its heading, or by differing from the charge in just the rows in other currencies.
+  const isPriceAbroad = ({ ranks, index, looksPriced, numbers }: Profile): boolean =>
+    ranks.foreignAmount !== undefined ||
+    (looksPriced &&
+      !free.some((other) => 'fee' in other.ranks) &&
+      Math.abs(index - unit.index) === 1 &&
+      Math.abs((amount?.index ?? unit.index) - unit.index) > 1 &&
+      isAbroad.includes(true) &&
+      numbers.every(
+        (number, row) =>
+          isAbroad[row] === (!!number && Math.abs(number) !== Math.abs(amount?.numbers[row] ?? 0)),
+      ));
+  const isOfPrice =
+    free.some(isPriceAbroad) && !free.some(({ ranks }) => ranks.foreignUnit) && isAbroad.includes(false);
+  return isOfPrice ? undefined : unit;
 }
 
 /** Gives each column at most one role: first as chosen, then by its heading and what it holds. */

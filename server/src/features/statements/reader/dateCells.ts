@@ -1,4 +1,11 @@
-import { EARLIEST_DATE, LATEST_DATE, plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';
+import {
+  EARLIEST_DATE,
+  LATEST_DATE,
+  plusDays,
+  rangeContains,
+  type CalendarDate,
+  type DateRange,
+} from '@cashflow/core/calendar/dates';
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import type { DateOrder } from '@cashflow/core/statements/choices';
 import { foldText } from '@cashflow/core/text/fold';
@@ -45,6 +52,7 @@ const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:t?\d{4}(?:\d\d(?:\.\d+)?)?)?\s*(?:\[.*\]
 const TIME = /(?:[ t,]+|\sat\s)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[a-z]{1,4})?(?: ?[+-][\d:]+)?/;
 const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4})([-/. ]|(?<=\d{4}):) ?(\d{1,2})\2 ?(\d{1,4})\.?$/u;
 const EAST_ASIAN = /^(\d{4})\p{L}+ ?(\d\d?)\p{L}+ ?(\d\d?)\p{L}+$/u;
+const YEARLESS = /^'?(\d\d?[-/. ](\d\d?|\p{L}{3,9})\.?|\p{L}{3,9} \d\d?)$/u;
 const SERIAL = /^[2-7]\d{4}(?:[.,]\d+)?$/;
 
 function realDate(year = '', month: string | number = '', day = ''): CalendarDate | undefined {
@@ -92,8 +100,35 @@ export function dateReadings(cell: string, timeZone = 'UTC'): DateReadings {
   return { dmy, mdy: realDate(c, a, b), ymd };
 }
 
+/** How far from the dates in its title a statement's rows can lie. */
+const NEAR_DAYS = 100;
+
+/** The days that a title's dates span, where that is short enough to give a row its year. */
+export function periodOf(titleDates: readonly string[]): DateRange | undefined {
+  const days = titleDates
+    .map((cell) => dateReadings(cell))
+    .flatMap(({ certain, dmy, mdy }) => [certain, dmy, mdy]);
+  const [start, ...later] = days.filter((day) => day !== undefined).sort();
+  const end = later.at(-1) ?? start;
+  return start && end && end <= plusDays(start, 365) ? { start, end } : undefined;
+}
+
+/** A day and a month, in the year that puts them in the period or else near it. */
+function inPeriod(cell: string, period: DateRange): DateReadings {
+  const near = { start: plusDays(period.start, -NEAR_DAYS), end: plusDays(period.end, NEAR_DAYS) };
+  const withYears = [near.start, period.start, period.end, near.end].map((day) =>
+    dateReadings(cell.replace(/\.$/, '') + (/[-/.]/.exec(cell)?.[0] ?? ' ') + day.slice(0, 4)),
+  );
+  function dayIn(order: keyof DateReadings): CalendarDate | undefined {
+    const days = withYears.flatMap((readings) => readings[order] ?? []);
+    return days.find((day) => rangeContains(period, day)) ?? days.find((day) => rangeContains(near, day));
+  }
+  return { certain: dayIn('certain'), dmy: dayIn('dmy'), mdy: dayIn('mdy') };
+}
+
 /** For a column known to hold dates, where a bare number is a spreadsheet's count of days. */
-export function dateColumnReadings(cell: string, timeZone = 'UTC'): DateReadings {
+export function dateColumnReadings(cell: string, timeZone = 'UTC', period?: DateRange): DateReadings {
+  if (period && YEARLESS.test(cell)) return inPeriod(cell, period);
   // 14032025 has its year last.
   if (/^\d{4}20\d\d$/.test(cell)) return dateReadings(cell.replace(/^(..)(..)/, '$1/$2/'));
   if (!SERIAL.test(cell)) return dateReadings(cell, timeZone);

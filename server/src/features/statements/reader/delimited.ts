@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { MAX_STATEMENT_ROWS } from '@cashflow/core/statements/choices';
 import Papa from 'papaparse';
-import { checkCellCount, checkLineCount, checkRowCount, spansOf } from './pacing';
+import { checkCellCount, checkLineCount, checkRowCount, nextTurn } from './pacing';
 import {
   headerScore,
   looksLikeData,
@@ -50,18 +50,20 @@ function findDelimiter(opening: string): string {
 }
 
 export async function readDelimited(file: string): Promise<Table> {
-  const lines = file.replace(/\r\n?/g, '\n');
-  const delimiter = findDelimiter(lines.slice(0, 32 * 1024));
-  const text = withPlainQuotes(lines, delimiter);
+  const text = `${file}\n`.replace(/\r\n?/g, '\n');
+  const delimiter = findDelimiter(text.slice(0, 32 * 1024));
   const rows: TableRow[] = [];
   let [number, recordCount, cellCount, rowStart] = [0, 0, 0, 0];
   const tooLong = (): Error =>
     unreadable(`Row ${number + 1} is too long, or opens a quotation mark that is never closed.`);
 
   async function* pieces(): AsyncGenerator<string> {
-    for await (const [start, end] of spansOf(text)) {
-      if (start - rowStart > MAX_ROW_LENGTH) throw tooLong();
-      yield text.slice(start, end);
+    for (let start = 0, given = 0; start < text.length; await nextTurn()) {
+      const end = text.lastIndexOf('\n', start + MAX_ROW_LENGTH) + 1;
+      if (end <= start || given - rowStart > MAX_ROW_LENGTH) throw tooLong();
+      const piece = withPlainQuotes(text.slice(start, end), delimiter);
+      [start, given] = [end, given + piece.length];
+      yield piece;
     }
   }
   function keep({ data, errors, meta }: Papa.ParseResult<string[]>): void {

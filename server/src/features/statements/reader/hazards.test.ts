@@ -128,3 +128,41 @@ it('asks where a lone credit has the sign of the debits', async () => {
   const rows = ['Debit,4.00', 'Debit,6.00', 'Credit,900.00', 'Adjustment,-1.00'];
   expect(await askedOf('Date,Type,Amount', ...rows.map((row) => `2025-01-02,${row}`))).toBe('spending');
 });
+
+it('leaves out the rows under a title that calls them future ones', async () => {
+  const file = lines(
+    'data;lançamento;valor',
+    '31/10/2025;Padaria;-4,50',
+    'lançamentos futuros;;',
+    '04/11/2025;IOF;-1,00',
+  );
+  expect(await amountsOf(file)).toEqual([-450]);
+  expect(await amountsOf(lines('Excludes pending transactions', 'Date,Amount', '2025-01-02,-4.50'))).toEqual([
+    -450,
+  ]);
+});
+
+it('pairs two sides under unknown headings, though one row fills both', async () => {
+  const rows = [...Array(12).fill('4.50;0.00'), ...Array(5).fill('0.00;9.00'), '3.00;1.00'];
+  const amounts = await amountsOf(lines('Kelt;Nev;Aa;Bb', ...rows.map((row) => `2025-01-02;Shop;${row}`)));
+  expect([...new Set(amounts)]).toEqual([-450, 900, -200]);
+});
+
+it.each(['Date,Payee,Amount (EUR),Hinta,Currency', 'Date,Payee,Amount,Hinta,Currency'])(
+  'gives a column of currencies to the price beside it: %s',
+  async (header) => {
+    const file = lines(header, '2025-01-02,Shop,-4.50,-4.50,EUR', '2025-01-03,Shop,-9.20,-10.00,USD');
+    expect(await amountsOf(file)).toEqual([-450, -920]);
+  },
+);
+
+it('takes the year from the title, across New Year too, and refuses a file that has none', async () => {
+  const rows = ['Fecha;Concepto;Importe', '01/12;Tienda;-1,00', '28/12;Tienda;-1,00', '05/01;Tienda;-1,00'];
+  const dates = (await transactionsOf(lines('Emitido;15/01/2026', ...rows))).map(([date]) => date);
+  expect(dates).toEqual(['2025-12-01', '2025-12-28', '2026-01-05']);
+  await expect(read(lines(...rows))).rejects.toThrow('Each row needs a day, a month and a year');
+});
+
+it('reads a last cell with a space after its quotation mark', async () => {
+  expect(await amountsOf('"Date","Amount"\n"2025-01-02","-4.50" ')).toEqual([-450]);
+});

@@ -15,9 +15,11 @@ const MOST_TRIED = 16;
 export const amountsOf = ({ amount, moneyOut, moneyIn }: MoneyColumns): Profile[] =>
   [amount, moneyOut, moneyIn].filter((column) => column !== undefined);
 
-/** Two columns of which each row fills one. */
-const alternate = (a: Profile, b: Profile): boolean =>
-  a !== b && a.numbers.every((number, row) => !(number && b.numbers[row]));
+/** Two columns of which each row fills one, but for an odd row such as the totals. */
+function alternate(a: Profile, b: Profile): boolean {
+  const inBoth = a.numbers.filter((number, row) => number && b.numbers[row]).length;
+  return a !== b && inBoth * 5 <= Math.min(a.values, b.values);
+}
 
 const isCopy = (a: Profile, b: Profile): boolean =>
   a.numbers.every((number, row) => Object.is(number, b.numbers[row]));

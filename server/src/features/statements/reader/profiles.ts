@@ -1,9 +1,10 @@
+import type { DateRange } from '@cashflow/core/calendar/dates';
 import { COLUMN_ROLES, type ColumnRole } from '@cashflow/core/statements/choices';
 import { isAccountNumber } from './accounts';
 import { hasValue, isBlank, readAmountCell, roughValueOf } from './amountCells';
 import { currenciesOf } from './currencySigns';
-import { dateColumnReadings, dateReadings, isDate } from './dateCells';
-import { hasDate, type Table } from './table';
+import { dateColumnReadings, dateReadings, isDate, periodOf } from './dateCells';
+import { hasDate, titleDatesOf, type Table } from './table';
 import { directionOf, ranksOf, type Ranks } from './vocabulary';
 
 /** What a column holds, counted over a sample of rows. */
@@ -19,6 +20,7 @@ export interface Profile {
   distinct: string[];
   filled: number;
   dates: number;
+  /** Dates that only a column of dates would be taken for: a spreadsheet's day numbers, or days with no year. */
   serials: number;
   amounts: number;
   negatives: number;
@@ -69,8 +71,9 @@ const FITS: Partial<Record<ColumnRole, (column: Profile) => boolean>> = {
   currency: ({ currencies, filled }) => filled > 0 && currencies >= filled / 2,
 };
 
-function profile(index: number, heading: string, cells: string[]): Profile {
+function profile(index: number, heading: string, cells: string[], period?: DateRange): Profile {
   const filled = cells.filter((cell) => !isBlank(cell));
+  const ranks = ranksOf(heading);
   const distinct = [...new Set(filled)];
   function count(test: (cell: string) => unknown): number {
     const passing = new Set(distinct.filter(test));
@@ -85,13 +88,18 @@ function profile(index: number, heading: string, cells: string[]): Profile {
   const column: Profile = {
     index,
     heading,
-    ranks: ranksOf(heading),
+    ranks,
     isNamed: false,
     cells,
     distinct,
     filled: filled.length,
     dates,
-    serials: dates === filled.length ? 0 : count((cell) => isDate(dateColumnReadings(cell))) - dates,
+    serials:
+      dates === filled.length
+        ? 0
+        : count((cell) =>
+            isDate(dateColumnReadings(cell, 'UTC', ranks.date === undefined ? undefined : period)),
+          ) - dates,
     amounts: amounts.length,
     negatives: amounts.filter(({ sign }) => sign === '-').length,
     numbers: read.map((amount) => roughValueOf(amount, mark)),
@@ -108,7 +116,9 @@ function profile(index: number, heading: string, cells: string[]): Profile {
   return { ...column, isNamed: COLUMN_ROLES.some((role) => role in column.ranks) };
 }
 
-export function profileColumns({ headings, rows, usualWidth }: Table): Profile[] {
+export function profileColumns(table: Table): Profile[] {
+  const { headings, rows, usualWidth } = table;
+  const period = periodOf(titleDatesOf(table));
   const width =
     headings?.length ?? Math.max(usualWidth, ...rows.slice(0, 100).map(({ cells }) => cells.length));
   // A row of totals, a title or a row with shifted cells would blur what the columns hold.
@@ -120,6 +130,7 @@ export function profileColumns({ headings, rows, usualWidth }: Table): Profile[]
       index,
       headings?.[index] ?? '',
       sample.map(({ cells }) => cells[index]?.slice(0, 200) ?? ''),
+      period,
     ),
   );
 }

@@ -10,7 +10,7 @@ import { profileColumns } from './profiles';
 import { onlyDescription, textColumnsOf } from './rowText';
 import { findSpending } from './signs';
 import { summaryRows } from './summaryRows';
-import { cellAt, shapeOf, type Table } from './table';
+import { cellAt, shapeOf, titleDatesOf, type Table } from './table';
 import { checkStatedCurrency, proofOf, statedAccount } from './tableFacts';
 import { rowRefuser, SUMMARY_ROW } from './refusals';
 import { readEvidence, rowReader, type TableFormat } from './tableRows';
@@ -73,7 +73,7 @@ async function readRows(
   }
   const otherDates = [
     ...unused.flatMap(({ dates, filled, distinct }) => (dates === filled ? distinct : [])),
-    ...table.above.flatMap(({ cells }) => cells.join(' ').match(/\b\d\d?[-/]\d\d?[-/]\d{2,4}\b/g) ?? []),
+    ...titleDatesOf(table),
   ];
   settle('dateOrder', () => findDateOrder(dated, otherDates));
   settle('decimalMark', () => findDecimalMark(dated, currency));

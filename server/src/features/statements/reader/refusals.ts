@@ -81,8 +81,8 @@ export function rowRefuser(
     if (!isDated && [dateText, text, cellAt(cells, 0)].some((cell) => words.TOTAL_TEXT.test(cell)))
       return SUMMARY_ROW;
     if (fromApp) return undefined;
-    if (cells[0] === section && !/\d/.test(cells.join('')))
-      return { reason: 'It is a title', isRoutine: true };
+    if (cells[0] === section && !/\d[.,]\d\d\b/.test(cells.join(' ')) && !isDated)
+      return { reason: 'It is a title or a remark', isRoutine: true };
     if (swallowsCells(cells, table))
       return { reason: 'A stray quotation mark runs its cells or rows together' };
     // Among dated rows, "Total" is the petrol station.

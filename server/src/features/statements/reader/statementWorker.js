@@ -53,6 +53,11 @@ async function mt940({ text }) {
     )
     // It needs the comma that some banks leave off a whole amount.
     .replace(/^:61:\d+[CD][A-Z]?\d+(?=[A-Z])/gm, '$&,')
+    // It drops a name that follows the reference.
+    .replace(
+      /^(:61:\d+[CD]\d+,\d*N\d{3}[^/\n]{16})(\p{L}[^/\n]{0,40})\n:86:/gmu,
+      (_, line, name) => `${line}\n:86:${name.trim()}\n:86:`,
+    )
     // It keeps only the first description of a payment, and joins short lines with no space between them.
     .replace(/^:86:.*(\n:86:.*)+/gm, (lines) => lines.replaceAll('\n:86:', ' '))
     .replace(/^((?::86:|[^:\n]).{0,50})\n(?![-:?~<>^/])/gm, (whole, line) =>

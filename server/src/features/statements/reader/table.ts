@@ -82,6 +82,17 @@ function isFullHeader(cells: string[]): boolean {
   return 'date' in ranks && ('amount' in ranks || 'moneyOut' in ranks);
 }
 
+/** The dates that the title rows mention. */
+export const titleDatesOf = ({ above }: Table): string[] =>
+  above
+    .slice(0, OPENING_ROWS)
+    .flatMap(
+      ({ cells }) =>
+        cells
+          .join('|')
+          .match(/\b\d{1,4}[-/.]\d\d?[-/.]\d{2,4}\b|\b(\d\d? \p{L}{3,9}|\p{L}{3,9} \d\d?,) \d{4}\b/gu) ?? [],
+    );
+
 export function tableOf(all: TableRow[], delimiter = ''): Table {
   const opening = all.slice(0, OPENING_ROWS);
   const header = findHeader(opening);

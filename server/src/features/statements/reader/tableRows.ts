@@ -7,12 +7,12 @@ import type { Outcome } from './collector';
 import type { Columns } from './columns';
 import type { Evidence } from './conventions';
 import { isForeign } from './currencySigns';
-import { dateColumnReadings, dateRefusal, isDate, type DateReadings } from './dateCells';
+import { dateColumnReadings, dateRefusal, isDate, periodOf, type DateReadings } from './dateCells';
 import { eachInTurns } from './pacing';
 import type { Profile } from './profiles';
 import { signReader } from './signs';
 import { bareText, detailsOf, textOf, type TextColumns } from './rowText';
-import { cellAt, type Table } from './table';
+import { cellAt, titleDatesOf, type Table } from './table';
 import { oneLine, quoted, storableText } from './text';
 import type { Refusal } from './types';
 import { directionOf, NO_CATEGORY, TRANSFER_TEXT } from './vocabulary';
@@ -47,6 +47,7 @@ export async function readEvidence(
 ): Promise<Evidence[]> {
   // Ten years have only 3,653 days.
   const known = new Map<string, DateReadings>();
+  const period = periodOf(titleDatesOf(table));
   const unmarked = unmarkedSide(table, columns);
   const figures = [columns.balance, ...MONEY_ROLES.map((role) => columns[role])];
   const rows: Evidence[] = [];
@@ -56,7 +57,7 @@ export async function readEvidence(
     lastNumber = number;
     const goesOn = !dateText && isNext && above?.isDated && above.sequels.length < 20;
     if (goesOn && !figures.some((index) => cellAt(cells, index))) return void above.sequels.push(cells);
-    const dates = known.get(dateText) ?? dateColumnReadings(dateText, timeZone);
+    const dates = known.get(dateText) ?? dateColumnReadings(dateText, timeZone, period);
     known.set(dateText, dates);
     const label = cellAt(cells, columns.direction);
     rows.push({

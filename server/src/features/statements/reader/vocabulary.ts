@@ -19,8 +19,8 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     begunstigter zahlungspflichtiger, begunstigter auftraggeber, name zahlungsbeteiligter, auftraggeber empfanger, auftraggeber begunstigter, zahlungsempfanger in,
     zahlungsempfanger, empfanger, beschreibung, libelle, libelle operation, intitule, concepto, descripcion,
     movimiento, descrizione completa, descrizione, descrizione operazione, descricao, descritivo, historico, naam omschrijving,
-    naam tegenpartij, naam, omschrijving, kontrahent, opis, opis operacji, opis transakcji, tytul, beskrivning,
-    beskrivelse, rubrik, tekst, text, saaja maksaja, popis, nadawca odbiorca, nazev protiuctu, partner neve, beneficiary, handelaar, booking text, desc, narration, aciklama, keterangan, lancamento, forklaring, 적요, описание, контрагент, 交易对方, 商户名称, 对方户名, 交易描述, 交易说明, 摘要, 内容, reason, label, item, transactions, transaction`),
+    naam tegenpartij, naam, omschrijving, kontrahent, nadawca odbiorca, opis, opis operacji, opis transakcji, tytul, beskrivning,
+    beskrivelse, rubrik, tekst, text, saaja maksaja, popis, nazev protiuctu, partner neve, beneficiary, handelaar, booking text, desc, narration, aciklama, keterangan, lancamento, forklaring, 적요, контрагент, наименование контрагента, описание, деталі операції, опис, 交易对方, 商户名称, 对方户名, 交易描述, 交易说明, 摘要, 内容, reason, label, item, transactions, transaction`),
   amount:
     list(`amount, net, net amount, billed amount, billing amount, buchungsbetrag, 入账金额, transaction amount, source amount,
     betrag, umsatz,
@@ -34,7 +34,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     deposits, deposit amount, income, income amount, received, haben, eingang, einnahmen, gutschrift, recettes,
     haber, abono, abonos, ingresos, entrate, accrediti, avere, credito, bij, uznania, insattning, inn, innbetalt, indsat, entrada, entradas, deposito, depositos, depot, depots, kredit, alacak, jovairas, wplywy, 입금, 입금액, 入金金額, зачисление, приход, 记账金额 收入, 收入, 存入, 入金, お預り金額`),
   direction: list(`debit credit, credit debit, dr cr, cr dr, d c, debit or credit, credit debit indicator,
-    direction, af bij, soll haben, s h, sens, income expense, in out, type, transaction type, typ, tipo, d k, credit debet, 收 支, 借贷`),
+    direction, balance impact, auswirkung auf guthaben, af bij, soll haben, s h, sens, income expense, in out, type, transaction type, typ, tipo, d k, credit debet, 收 支, 借贷`),
   fee: list('fee, fees, source fee amount, gebuhr'),
   balance: [],
   category: list(`category, category name, kategorie, categorie, categoria, kategoria, kategori,
@@ -74,10 +74,10 @@ const KEYWORDS: Partial<Record<Meaning, RegExp>> = {
   date: /\b(date|fecha|data|dato|tarihi?|tanggal)\b|datum\b|日付|日期/,
   status: /\b(status|statut|stato|estado|state type)\b/,
   moneyOut:
-    /^(net )?(debits?|withdrawals?|money out|paid out|ut (fra|av))\b(?! (card|credit))|^(dr (amount|amt)|(amount|amt) (dr|out|withdrawn|debited))\b/,
+    /^(net )?(debits?|withdrawals?|money out|paid out|ut (fra|av))\b(?! (card|credit))|^(dr (amount|amt)|(amount|amt) (dr|out|withdrawn|debited))\b|^дебет/,
   moneyIn:
-    /^(net )?(credits?|deposits?|money in|paid in|inn pa)\b(?! (card|debit|limit))|^(cr (amount|amt)|(amount|amt) (cr|deposited|credited))\b/,
-  amount: /\b(amount|amt|montant|importe|importo|kwota|belopp|tutari)\b|(betrag|bedrag)\b/,
+    /^(net )?(credits?|deposits?|money in|paid in|inn pa)\b(?! (card|debit|limit))|^(cr (amount|amt)|(amount|amt) (cr|deposited|credited))\b|^кредит(?!н)/,
+  amount: /\b(amount|amt|montant|importe|importo|kwota|belopp|tutari)\b|(betrag|bedrag)\b|^сумм?а /,
   description:
     /^(?!.*\b(id|no|number|code|iban|bic|address|adres|account|city|state|country)\b).*\b(description|payee|merchant|libelle|concepto|descrizione|omschrijving|empfanger)\d?\b/,
   payee: /^(to|payee( name)?|target name|zahlungsempfanger( in)?|empfanger)$/,
@@ -183,7 +183,7 @@ export const isBalanceText = (text: string): boolean =>
 
 /** A text that names nobody: only how it was paid, as in "POS Card purchase", or a card's number. */
 const NAMELESS =
-  /^([^\p{L}\d]*(card|purchase|pos|debit|credit|payment|bill|ach|deposit|direct|signature|pin|visa|mastercard|contactless|online|recurring|eftpos|paiement|achat|carte|cb|kartenzahlung|lastschrift|sepa|compra|pago|pagamento|tarjeta|carta|kortköp|varekjøp|\d+)\b){1,8}[^\p{L}\d]*$|^[\d -]*(\p{L}\p{L})?[\d -]*\*{4}[\d *-]*(\p{L}\p{L}?)?$/iu;
+  /^([^\p{L}\d]*((ach|pos|electronic|external) withdrawal|card|purchase|pos|debit|credit|payment|bill|ach|deposit|direct|signature|pin|visa|mastercard|contactless|online|recurring|eftpos|paiement|achat|carte|cb|kartenzahlung|lastschrift|sepa|compra|pago|pagamento|tarjeta|carta|kortköp|varekjøp|\d+)\b){1,8}[^\p{L}\d]*$|^[\d -]*(\p{L}\p{L})?[\d -]*\*{4}[\d *-]*(\p{L}\p{L}?)?$/iu;
 export const namesNobody = (text: string): boolean => text.length < 50 && NAMELESS.test(text);
 
 export const REFUND_TEXT = /\b(refund|reembolso|rimborso|remboursement)\b|erstattung|退款|返金/i;
@@ -197,7 +197,7 @@ export const PENDING_STATUS =
   /^(pending|offen|(umsatz )?vorgemerkt|ausstehend|en attente|pendiente|in sospeso|autorizzato|authori[sz]ed|processing|reserved|uncleared|unposted|on hold|in progress|in bearbeitung|en cours|non contabilizzat[oa]|reserverat|reservert|gereserveerd|in behandeling|pendente|oczekując[ae]|blokada|в обработке|处理中)(?!\p{L})/iu;
 /** The title above a part of a file. */
 export const PENDING_SECTION =
-  /^(pending|uncleared|authori[sz]ed|vorgemerkte) (transactions|charges|payments|ums)/i;
+  /^(pending|uncleared|scheduled|upcoming|(authori[sz]ed|future|reserved)( \w+)? (trans|pay|entr|charg)|vorgemerkt|nicht gebucht|offene ums|reserver|\p{L}+ (futur[oa]s|agendad|pendientes|pendentes|retenid|programad|en attente|à venir|non contabilizzat|oczekując|в обработке))[\p{L} :]{0,25}$/iu;
 /** PayPal lists these, as completed, beside the payment itself. */
 export const HOLD_TYPE = /^((general|void of) authori[sz]ation|(reversal of general )?account hold\b.*)$/i;
 /** "Memo" is PayPal's word for a row that moved no money. */
