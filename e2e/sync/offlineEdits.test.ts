@@ -5,9 +5,11 @@ import { change } from '@cashflow/core/sync/operations';
 import { serverForFile } from '@cashflow/server/testing/serverForFile';
 import { expect, test } from 'vitest';
 import { StillSyncing } from '@/lib/db/scope';
+import { openNodeDriver } from '@/lib/db/testing/nodeDriver';
 import { sumMatching } from '@/lib/db/transactionQueries';
 import {
   addTransaction,
+  amountsOn,
   editTransaction,
   transactionsOn,
   newDevice,
@@ -191,4 +193,54 @@ test('a new device gets all of this month before it turns to other ledgers', asy
   device.chooseLedger(busy.id);
   await device.sync();
   expect(pulled.filter(Boolean)).toEqual([busy.id, busy.id, other.id]);
+});
+
+test('a page that cannot be stored takes those that were fetched ahead with it, and leaves no gap', async () => {
+  const user = await server.signIn({ pro: true });
+  const [busy, other] = [await user.createLedger(), await user.createLedger({ name: 'Other' })];
+  const dated = (_, n) => ({ date: plusDays('2025-03-31', -Math.floor(n / 10)), amountMinor: 1 });
+  await user.addTransactions(busy.id, Array.from({ length: 1200 }, dated));
+  await user.addTransactions(other.id, [{ amountMinor: 7 }]);
+  const driver = openNodeDriver();
+  let fetched = 0;
+  let hasFailed = false;
+  const device = await newDevice(user, {
+    fetch: (url, init) =>
+      fetch(url, init).finally(() => (fetched += Number(String(url).includes('/changes')))),
+    driver: {
+      ...driver,
+      async query(text, params) {
+        if (hasFailed || !text.startsWith('insert into transactions')) return driver.query(text, params);
+        await expect.poll(() => fetched).toBe(3);
+        hasFailed = true;
+        throw new Error('SQLITE_FULL');
+      },
+    },
+  });
+  device.chooseLedger(busy.id);
+  await device.sync();
+  expect(device.store.getState().syncProblem.message).toContain('Free some space');
+  expect(await transactionsOn(device, busy.id)).toEqual([]);
+
+  await device.sync();
+  expect((await sumMatching(device.scope(busy.id), {})).expenseMinor).toBe(1200);
+  expect((await sumMatching(device.scope(other.id), {})).expenseMinor).toBe(7);
+});
+
+test('a save needs no pull after it, unless another device wrote in between', async () => {
+  const user = await server.signIn();
+  const ledger = await user.createLedger();
+  let pulls = 0;
+  const device = await syncedDevice(user, {
+    fetch: (url, init) => ((pulls += Number(String(url).includes('/changes'))), fetch(url, init)),
+  });
+  pulls = 0;
+  await addTransaction(device, ledger.id, { amountMinor: 1 });
+  await device.sync();
+  expect(pulls).toBe(0);
+
+  await user.addTransactions(ledger.id, [{ amountMinor: 2 }]);
+  await addTransaction(device, ledger.id, { amountMinor: 3 });
+  await device.sync();
+  expect(await amountsOn(device, ledger.id)).toEqual([1, 2, 3]);
 });

@@ -7,7 +7,15 @@ import {
   type DateRange,
 } from '../calendar/dates';
 import { countCycleRanges, cycleRangesIn, type Cycle } from './cycles';
-import { cycleOn, datedOn, standingDate, valueOn, type BudgetTerms, type BudgetTimeline } from './timeline';
+import {
+  cycleOn,
+  datedOn,
+  revisionsOf,
+  standingDate,
+  valueOn,
+  type BudgetTerms,
+  type BudgetTimeline,
+} from './timeline';
 
 export interface BudgetPeriod extends DateRange {
   /** The limit that was set for this period, before any rollover. */
@@ -25,10 +33,21 @@ export interface BudgetPeriod extends DateRange {
 
 /** The whole periods that a range touches, stopped ones too. They tile time from the budget's start. */
 export function periodsIn(budget: BudgetTimeline, range: DateRange): BudgetPeriod[] {
-  const byCycle = cyclesIn(budget, range).map(({ cycle, clip }) =>
-    cycleRangesIn(cycle, clip(range)).map((whole) => withTerms(budget, clip(whole), whole)),
-  );
-  return ([] as BudgetPeriod[]).concat(...byCycle);
+  const revisions = revisionsOf(budget);
+  const periods: BudgetPeriod[] = [];
+  for (const { cycle, clip } of cyclesIn(budget, range)) {
+    // A period without a revision has the terms of the one before, if that had none either.
+    let unrevised: BudgetPeriod | null = null;
+    cycleRangesIn(cycle, clip(range)).forEach((whole) => {
+      const { start, end } = whole;
+      const isRevised = (datedOn(revisions, end)?.from ?? '') >= start;
+      const period =
+        unrevised && !isRevised ? { ...unrevised, start, end } : withTerms(budget, clip(whole), whole);
+      unrevised = isRevised ? null : (unrevised ?? period);
+      periods.push(period);
+    });
+  }
+  return periods;
 }
 
 /** The length of `periodsIn`, without making the periods. */

@@ -1,6 +1,6 @@
 import { laterOf, plusDays, type CalendarDate } from '../calendar/dates';
 import { countPeriodsIn, periodToEdit, type BudgetPeriod } from './periods';
-import type { BudgetTimeline } from './timeline';
+import { revisionsOf, type BudgetTimeline } from './timeline';
 
 /** Whether what a period has left, or has overspent, passes to the next. */
 export function handsOn(
@@ -22,10 +22,7 @@ export function carryingInto(
   firstTransactionDate: CalendarDate | null,
 ): BudgetPeriod | null {
   if (!period.rollover || firstTransactionDate === null) return null;
-  const { cycles, limits, exceptions, active, rollover, prorated } = budget;
-  const revised = [cycles, limits, exceptions, active, rollover, prorated]
-    .flatMap((list) => list.map(({ from }) => from))
-    .sort();
+  const revised = revisionsOf(budget).map(({ from }) => from);
   let earliest = period;
   let limitMinor = 0;
   while (earliest.start > budget.start) {

@@ -56,14 +56,14 @@ export function budgetTimelines({ budgets, revisions, categories }: BudgetRecord
   const held = [...budgets]
     .filter(({ deletedAt }) => !deletedAt)
     .sort((a, b) => compare(a.createdAt, b.createdAt) || compare(a.id, b.id));
-  const revisionsOf = new Map<string, BudgetRevision[]>(held.map(({ id }) => [id, []]));
+  const byBudget = new Map<string, BudgetRevision[]>(held.map(({ id }) => [id, []]));
   for (const revision of revisions) {
-    if (!revision.deletedAt) revisionsOf.get(revision.budgetId)?.push(revision);
+    if (!revision.deletedAt) byBudget.get(revision.budgetId)?.push(revision);
   }
 
   const budgeted = new Set(held.map(({ categoryId }) => categoryId));
   return held.flatMap(({ id, ledgerId, alertPercent, createdAt, categoryId: ownId }) => {
-    const terms = sortByTerm(revisionsOf.get(id) ?? []);
+    const terms = sortByTerm(byBudget.get(id) ?? []);
     if (!terms) return [];
     const row = { id, ledgerId, alertPercent, createdAt, ...terms };
     if (ownId === null) return { ...row, categoryId: null, retired: false };
@@ -73,6 +73,22 @@ export function budgetTimelines({ budgets, revisions, categories }: BudgetRecord
     budgeted.add(categoryId);
     return { ...row, categoryId, retired };
   });
+}
+
+const revisionsOfTimeline = new WeakMap<BudgetTimeline, Dated<unknown>[]>();
+
+/** The revisions of every term that shapes a period, oldest first. */
+export function revisionsOf(budget: BudgetTimeline): readonly Dated<unknown>[] {
+  let revisions = revisionsOfTimeline.get(budget);
+  if (!revisions) {
+    const { cycles, limits, exceptions, active, rollover, prorated } = budget;
+    revisions = [...cycles, ...limits, ...exceptions, ...active, ...rollover, ...prorated];
+    revisionsOfTimeline.set(
+      budget,
+      revisions.sort((a, b) => compare(a.from, b.from)),
+    );
+  }
+  return revisions;
 }
 
 /** The last of a list that is dated on or before a day. */

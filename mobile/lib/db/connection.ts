@@ -34,8 +34,9 @@ function drizzleOver(read: Query, write: Query): Db {
 }
 
 // The queue is the durable record of a write, so a commit here need not wait for the disk.
+// The log is emptied when the device is idle. SQLite's own limit is high, so that it seldom stops a first sync.
 const SETTINGS = `
-  pragma page_size = 16384; pragma journal_mode = wal; pragma synchronous = normal; pragma wal_autocheckpoint = 8000;
+  pragma page_size = 16384; pragma journal_mode = wal; pragma synchronous = normal; pragma wal_autocheckpoint = 20000;
   pragma cache_size = -48000; pragma temp_store = memory; pragma secure_delete = fast;`;
 
 const IDLE_MS = 2_000;

@@ -9,13 +9,13 @@ export async function readSpending(
   queries: readonly SpendingQuery[],
 ): Promise<number[][]> {
   const distinct: DateRange[] = [];
-  const placesByStart = new Map<CalendarDate, number[]>();
+  const placesByDates = new Map<CalendarDate, Map<CalendarDate, number>>();
   function placeOf(range: DateRange): number {
-    const sharingStart = placesByStart.get(range.start) ?? [];
-    const known = sharingStart.find((place) => distinct[place]?.end === range.end);
-    if (known !== undefined) return known;
-    placesByStart.set(range.start, [...sharingStart, distinct.length]);
-    return distinct.push(range) - 1;
+    let byEnd = placesByDates.get(range.start);
+    if (!byEnd) placesByDates.set(range.start, (byEnd = new Map()));
+    let place = byEnd.get(range.end);
+    if (place === undefined) byEnd.set(range.end, (place = distinct.push(range) - 1));
+    return place;
   }
   const places = queries.map(({ ranges }) => ranges.map(placeOf));
   const asked = queries.filter(({ ranges }) => ranges.length > 0).map(({ categoryId }) => categoryId);

@@ -121,11 +121,15 @@ export async function writeTransactions(
   }
 
   // In date order the indexes' pages end up full. Newest first, as the server sends them, leaves them half empty.
-  const oldestFirst = [...saved].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+  const oldestFirst = [...saved].sort((a, b) => (a.date < b.date ? -1 : Number(a.date > b.date)));
+  // Kept apart, new and held rows take one statement for each batch.
+  const ordered = oldestFirst
+    .filter(({ id }) => !held.has(id))
+    .concat(oldestFirst.filter(({ id }) => held.has(id)));
   let ready: SQL[] = [];
-  for (let first = 0; first < oldestFirst.length; first += ROWS_PER_BATCH)
+  for (let first = 0; first < ordered.length; first += ROWS_PER_BATCH)
     ready = await during(ready, () =>
-      statementsFor(oldestFirst.slice(first, first + ROWS_PER_BATCH), held, sums),
+      statementsFor(ordered.slice(first, first + ROWS_PER_BATCH), held, sums),
     );
   await saveSums(tx, await during(ready, () => sums.rows()));
 }

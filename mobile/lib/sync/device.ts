@@ -1,6 +1,6 @@
 import type { User } from '@cashflow/core/model/rows';
 import type { Change } from '@cashflow/core/sync/operations';
-import { Subject, type Observable } from 'rxjs';
+import { asyncScheduler, groupBy, merge, mergeMap, Subject, throttleTime, type Observable } from 'rxjs';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/lib/api/client';
 import { EMPTY_BOOK } from '@/lib/db/book';
@@ -41,6 +41,9 @@ export interface Device {
   stop(): Promise<void>;
 }
 
+/** Reading a screen again after each page of a long pull would slow both. */
+const PAGES_SHOWN_EVERY_MS = 1_000;
+
 const chosenLedgerKey = (userId: string): string => `ledger/${userId}`;
 
 /** A form that is saved unchanged gives a row with only its id. */
@@ -75,11 +78,16 @@ export async function openDevice(parts: DeviceParts): Promise<Device> {
     ...describe(describeCopy(copy.replica)),
     syncProblem: null,
   }));
-  const ledgerChanges = new Subject<string>();
-  copy.onChange = ({ ledgerIds, bookIds }) => {
+  const changes = new Subject<string>();
+  const pages = new Subject<string>();
+  copy.onChange = ({ ledgerIds, bookIds }, isMidPull) => {
     store.setState((state) => describe(describeCopy(copy.replica, state, bookIds), state));
-    for (const ledgerId of ledgerIds) if (ledgerId) ledgerChanges.next(ledgerId);
+    for (const ledgerId of ledgerIds) if (ledgerId) (isMidPull ? pages : changes).next(ledgerId);
   };
+  const pacedPages = pages.pipe(
+    groupBy((ledgerId) => ledgerId),
+    mergeMap(throttleTime(PAGES_SHOWN_EVERY_MS, asyncScheduler, { leading: true, trailing: true })),
+  );
 
   const syncer = new Syncer(copy, api, {
     ...parts,
@@ -92,7 +100,7 @@ export async function openDevice(parts: DeviceParts): Promise<Device> {
   return {
     api,
     store,
-    ledgerChanges,
+    ledgerChanges: merge(changes, pacedPages),
     scope(ledgerId, signal) {
       const { ledgers, books, progress } = store.getState();
       return {

@@ -36,7 +36,8 @@ const FOR_LACK_OF_RIGHTS = [402, 403, 404];
 /** The queue and the replica, changed together and one step at a time. It never touches the network. */
 export class LocalCopy {
   pending: ReadonlyMap<string, EditedRow>;
-  onChange: (changed: Changed) => void = () => undefined;
+  /** `isMidPull` says that the change is a page, and that more of them follow. */
+  onChange: (changed: Changed, isMidPull: boolean) => void = () => undefined;
   private readonly inTurn = createTaskLine();
 
   private constructor(
@@ -102,7 +103,7 @@ export class LocalCopy {
       );
       try {
         await this.queueStore.add(queued);
-        await this.settle([...this.queue, queued], { revisit }, shown);
+        await this.settle([...this.queue, queued], { revisit }, { shown });
       } catch (cause) {
         logError('Save a change', cause);
         await this.queueStore.remove(queued).catch(logAs('Take back a failed save'));
@@ -159,7 +160,11 @@ export class LocalCopy {
         progressNote(ledgerId, { cursor, hasMore, completeFrom }),
         ...(await this.noticesOfLoss(rows)),
       ];
-      await this.settle(this.queue, { fromServer: rows, clear: reset ? [ledgerId] : [], notes });
+      await this.settle(
+        this.queue,
+        { fromServer: rows, clear: reset ? [ledgerId] : [], notes },
+        { isMidPull: hasMore && !reset },
+      );
     });
   }
 
@@ -201,13 +206,13 @@ export class LocalCopy {
   private async settle(
     queue: QueuedOperation[],
     settlement: Omit<Settlement, 'pending'>,
-    shown?: Map<string, AnyRow>,
+    { shown, isMidPull = false }: { shown?: Map<string, AnyRow>; isMidPull?: boolean } = {},
   ): Promise<void> {
     const pending = queue === this.queue ? this.pending : pendingEdits(queue);
     const changed = await this.replica.settle({ ...settlement, pending }, shown);
     this.queue = queue;
     this.pending = pending;
-    this.onChange(changed);
+    this.onChange(changed, isMidPull);
   }
 
   /** A form can outlive its ledger, and what was typed is better left there than queued for a refusal. */

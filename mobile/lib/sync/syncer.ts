@@ -18,6 +18,8 @@ const BULK_TIMEOUT_MS = 60_000;
 const MAX_SERVER_FAULTS = 5;
 /** The server makes the next pages while the device stores one. */
 const MOST_PAGES_UNSTORED = 3;
+/** During a long history, one page in this many is another ledger's first. */
+const PAGES_PER_TURN = 4;
 
 export interface SyncHooks {
   now(): number;
@@ -120,14 +122,14 @@ export class Syncer {
   }
 
   /**
-   * First what Home needs. Then the current ledger's history takes turns with the other ledgers' first pages, which
-   * are quick to store, and the other ledgers' history comes last.
+   * First the current ledger, then the other ledgers' first pages, and last their history. A long history gives way
+   * to a first page now and then, so that the other ledgers are not blank until it ends.
    */
-  private mostUrgent(progressOf: ProgressReader, lastPulled?: string): string | undefined {
+  private mostUrgent(progressOf: ProgressReader, pagesPulled: number): string | undefined {
     const current = this.hooks.currentLedgerId();
     if (this.lacksHome(progressOf)) return current;
     const urgency = (id: string): number => {
-      if (id === current) return id === lastPulled ? 1 : 3;
+      if (id === current) return (pagesPulled + 1) % PAGES_PER_TURN === 0 ? 1 : 3;
       return progressOf(id)?.cursor ? 0 : 2;
     };
     return [...this.behind].sort((a, b) => urgency(b) - urgency(a))[0];
@@ -237,8 +239,9 @@ export class Syncer {
     const progressOf: ProgressReader = (id) => arrived.get(id) ?? this.progressOf(id);
     const stores: Promise<void>[] = [];
     try {
-      for (let id = this.mostUrgent(progressOf); id; id = this.mostUrgent(progressOf, id)) {
-        const ledgerId = id;
+      for (;;) {
+        const ledgerId = this.mostUrgent(progressOf, stores.length);
+        if (ledgerId === undefined) return;
         const page = await this.askForPage(ledgerId, progressOf(ledgerId)?.cursor);
         if (!page?.hasMore) this.behind.delete(ledgerId);
         if (!page) {
