@@ -7,7 +7,7 @@ import { fittedParts } from '@cashflow/core/transactions/parts';
 import { signedAmount } from '@cashflow/core/transactions/totals';
 import { toDecimalText } from '@cashflow/core/money/amounts';
 import { stringify } from 'csv-stringify/sync';
-import JSZip from 'jszip';
+import { ZipFile } from 'yazl';
 import { joinNames } from './csvText';
 import { joinParts } from './partsCell';
 import type { Snapshot } from './snapshot';
@@ -97,16 +97,18 @@ export function csvExport(
     user: [snapshot.user],
     ...snapshot.lists,
   };
-  const zip = new JSZip();
-  zip.file('transactions.csv', Readable.from(transactionLines(snapshot, batches), { objectMode: false }));
+  const zip = new ZipFile();
+  const output = zip.outputStream as Readable;
+  const lines = Readable.from(transactionLines(snapshot, batches), { objectMode: false });
+  // The library passes on neither a failure of what it reads nor the end of a download that was given up.
+  lines.on('error', (error) => output.destroy(error));
+  output.on('close', () => lines.destroy());
+  zip.addReadStream(lines, 'transactions.csv', { compressionLevel: 1 });
   for (const [entity, rows] of Object.entries(small) as [Entity, Fields[]][]) {
     const columns = COLUMNS[entity];
     const records = rows.map((row) => columns.map((column) => row[column]));
-    zip.file(`${nounOf(entity).replaceAll(' ', '_')}.csv`, csvOf(columns, records, true));
+    zip.addBuffer(csvOf(columns, records, true), `${nounOf(entity).replaceAll(' ', '_')}.csv`);
   }
-  return zip.generateNodeStream({
-    streamFiles: true,
-    compression: 'DEFLATE',
-    compressionOptions: { level: 1 },
-  });
+  zip.end();
+  return output;
 }

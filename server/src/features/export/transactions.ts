@@ -19,7 +19,7 @@ export type ExportedTransaction = Omit<Transaction, 'stamps' | 'deletedAt'> & {
 };
 
 const FIELDS = [...exportedFields('transaction'), 'status'];
-const BATCH_ROWS = 2_500;
+const BATCH_ROWS = 1_000;
 
 /**
  * Each batch is a short transaction of its own, so neither a large export nor a slow download holds up others.
