@@ -74,8 +74,10 @@ async function createLedger(
   patch: RowPatch<'ledger'>,
 ): Promise<void> {
   requireFields('ledger', patch);
-  await createHiddenLedger(services, tx, userId, patch, at);
-  await revealLedger(services, tx, userId, patch.id, at);
+  const row = firstVersion('ledger', patch, Math.min(at, services.now().getTime()));
+  await giveToOwner(services, tx, { userId, ledgerId: patch.id, at }, (fields) =>
+    tx.insert(ledgers).values({ ...row, ...fields, ownerId: userId }),
+  );
 }
 
 /** A ledger with no member, which no one can open. It counts as deleted, so one that is left so is purged. */
@@ -84,26 +86,31 @@ export async function createHiddenLedger(
   tx: Db,
   ownerId: string,
   patch: RowPatch<'ledger'>,
-  at = Infinity,
 ): Promise<void> {
-  const row = firstVersion('ledger', patch, Math.min(at, now().getTime()));
+  const row = firstVersion('ledger', patch, now().getTime());
   await tx
     .insert(ledgers)
     .values({ ...row, createdAt: new Date(0).toISOString(), ownerId, deletedAt: now().toISOString() });
 }
 
-/** Gives a hidden ledger to its owner, if their plan has room. The caller holds the user's lock. */
-export async function revealLedger(
+/** The caller holds the user's lock. */
+export function revealLedger(services: Services, tx: Db, userId: string, ledgerId: string): Promise<void> {
+  return giveToOwner(services, tx, { userId, ledgerId, at: Infinity }, (fields) =>
+    tx.update(ledgers).set(fields).where(eq(ledgers.id, ledgerId)),
+  );
+}
+
+/** Makes a ledger the user's newest, if their plan has room. `save` stores it with the fields that say so. */
+async function giveToOwner(
   services: Services,
   tx: Db,
-  userId: string,
-  ledgerId: string,
-  at = Infinity,
+  { userId, ledgerId, at }: Required<Author> & { ledgerId: string },
+  save: (fields: { createdAt: string; deletedAt: null }) => PromiseLike<unknown>,
 ): Promise<void> {
   await requireRoom(services, tx, userId);
   const now = services.now();
   const createdAt = await afterOwnLedgers(tx, userId, new Date(Math.min(at, now.getTime())).toISOString());
-  await tx.update(ledgers).set({ createdAt, deletedAt: null }).where(eq(ledgers.id, ledgerId));
+  await save({ createdAt, deletedAt: null });
   await tx.insert(memberships).values({ ledgerId, userId, role: 'owner', joinedAt: now.toISOString() });
 }
 
