@@ -6,6 +6,7 @@ import { instantField } from '@cashflow/core/model/fields';
 import type { LedgerKind, RowKind } from '@cashflow/core/model/rows';
 import { isWritable } from '@cashflow/core/model/writable';
 import { randomUUID } from 'node:crypto';
+import { v7 as timeOrderedId } from 'uuid';
 import * as z from 'zod';
 import { badInput } from '../../platform/errors';
 import { inBatches } from '../../writes/store';
@@ -111,7 +112,8 @@ async function renumberLedger(
   for (const kind of IMPORTED_KINDS) {
     for (const { id } of own[kind]) {
       if (id !== undefined && newIds.has(id)) throw badInput(`The export has a ${nounOf(kind)} twice.`);
-      newIds.set(id, randomUUID());
+      // Ids in order of time go into an index much faster than random ones.
+      newIds.set(id, timeOrderedId());
     }
   }
 
@@ -129,11 +131,8 @@ async function renumberLedger(
         const row = mapIds(checked, references, (id) => newIds.get(id) ?? null);
         const id =
           derivedId(kind, old, row, ledger.id) ?? (old.id ? newIds.get(old.id) : undefined) ?? randomUUID();
-        rows[kind].push({
-          ...row,
-          id,
-          ...(old.isDeleted === true && { deletedAt: new Date().toISOString() }),
-        });
+        if (old.isDeleted === true) row.deletedAt = new Date().toISOString();
+        rows[kind].push(Object.assign(row, { id }));
       }
     }
   }

@@ -51,7 +51,7 @@ export async function loadOpenRows({ tx, ledger }: LedgerView): Promise<OpenRow[
           coalesce((stamps ->> 'categoryId')::float8, 0) > 0 as "isFiledByUser"
         from ${transactions}
         where ${isAnyOf(transactions.id, batch)}
-          and ("isTransfer" or "bankText" is null or not jsonb_exists(stamps::jsonb, 'isTransfer'))) candidate`);
+          and ("isTransfer" or "bankText" is null or stamps -> 'isTransfer' is null)) candidate`);
     rows.push(...(found.rows[0]?.found ?? []));
   }
   return rows;
@@ -60,8 +60,14 @@ export async function loadOpenRows({ tx, ledger }: LedgerView): Promise<OpenRow[
 export function paymentOf(row: OpenRow, describe: Describer): StoredPayment {
   const { id, date, type, bankCode, batchId, partedFrom } = row;
   const [text = '', details] = (row.bankText ?? '').split('\n');
+  const description = describe(row.bankText ?? '', type, bankCode);
   return {
-    ...{ id, date, text, batchId, partedFrom, row },
+    id,
+ date,
+ text,
+ batchId,
+ partedFrom,
+ row,
     // Files that were imported without an account each stand for one.
     accountId: row.accountId ?? batchId,
     amountMinor: signedAmount(row),
@@ -69,7 +75,7 @@ export function paymentOf(row: OpenRow, describe: Describer): StoredPayment {
     transferHint: row.transferHint ?? false,
     isTransfer: row.isTransfer || undefined,
     // A usual category is how people put transfers aside before they could mark them.
-    description: { ...describe(row.bankText ?? '', type, bankCode), isUsualCategory: false },
+    description: description.isUsualCategory ? { ...description, isUsualCategory: false } : description,
   };
 }
 
