@@ -1,5 +1,5 @@
 import type { Change } from '@cashflow/core/sync/operations';
-import { and, isNull, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
 import { isAnyOf, recordsOf } from '../../platform/db/sql';
 import { conflict } from '../../platform/errors';
@@ -80,30 +80,13 @@ export async function outrankedMoves(
   const outranked = [];
   for (const change of changes) {
     if (change.kind !== 'transaction' || !change.ledgerId) continue;
-    const wanted = new Map(change.rows.flatMap(({ id, movedToId }) => (movedToId ? [[id, movedToId]] : [])));
-    if (wanted.size === 0) continue;
-    const origins = await tx
-      .select({ id: transactions.id, movedToId: transactions.movedToId })
-      .from(transactions)
-      .where(isAnyOf(transactions.id, [...wanted.keys()]));
-    const missed = origins.flatMap(({ id, movedToId }) =>
-      movedToId === wanted.get(id) ? [] : { id, movedToId: wanted.get(id) as string },
-    );
-    if (missed.length === 0) continue;
-    const stored = await tx
-      .select({ id: transactions.id })
-      .from(transactions)
-      .where(
-        and(
-          isAnyOf(
-            transactions.id,
-            missed.map(({ movedToId }) => movedToId),
-          ),
-          isNull(transactions.deletedAt),
-        ),
-      );
-    const live = new Set(stored.map(({ id }) => id));
-    const rows = missed.filter(({ movedToId }) => live.has(movedToId));
+    const latest = new Map(change.rows.flatMap(({ id, movedToId }) => (movedToId ? [[id, movedToId]] : [])));
+    if (latest.size === 0) continue;
+    const wanted = [...latest].map(([id, movedToId]) => ({ id, movedToId }));
+    const { rows } = await tx.execute<(typeof wanted)[number]>(sql`
+      select wanted.* from ${recordsOf(transactions, wanted, ['id', 'movedToId'])} wanted
+      join ${transactions} origin on origin.id = wanted.id and origin."movedToId" is distinct from wanted."movedToId"
+      join ${transactions} copy on copy.id = wanted."movedToId" and copy."deletedAt" is null`);
     if (rows.length > 0) outranked.push({ ledgerId: change.ledgerId, rows });
   }
   return outranked;
