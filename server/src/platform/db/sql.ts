@@ -41,7 +41,7 @@ function differingFields(rows: readonly Values[]): Set<string> {
 }
 
 /**
- * Distinct objects with the same keys, as a subquery that has the table's columns, or only those in `names`.
+ * Objects with the same keys, as a subquery that has the table's columns, or only those in `names`.
  * The fields that all of them share, which in an import is most, are sent and parsed once. The others go as one
  * array each, which PostgreSQL reads several times as fast as JSON rows or a long VALUES list.
  */
@@ -53,9 +53,10 @@ export function recordsOf(
   const rows = objects as readonly Values[];
   const columns = getTableColumns(table);
   const differing = differingFields(rows);
-  const shared = sql`json_populate_record(null::${table}, ${JSON.stringify(rows[0])}::text::json)`;
-  const values = names.map((name) => {
-    if (!differing.has(name)) return sql.identifier(name);
+  const shared = sql`json_populate_record(null::${table}, ${JSON.stringify(rows[0] ?? {})}::text::json)`;
+  const values = names.map((name, place) => {
+    // The first column is always an array, so that there are as many rows as objects.
+    if (place > 0 && !differing.has(name)) return sql.identifier(name);
     const own = rows.map((row) => row[name]);
     return sql`${unnested(own, columns[name]?.getSQLType() ?? 'text')} as ${sql.identifier(name)}`;
   });

@@ -63,11 +63,11 @@ export function paymentOf(row: OpenRow, describe: Describer): StoredPayment {
   const description = describe(row.bankText ?? '', type, bankCode);
   return {
     id,
- date,
- text,
- batchId,
- partedFrom,
- row,
+    date,
+    text,
+    batchId,
+    partedFrom,
+    row,
     // Files that were imported without an account each stand for one.
     accountId: row.accountId ?? batchId,
     amountMinor: signedAmount(row),
