@@ -85,3 +85,27 @@ test('a list that loads another page while it is covered still catches up', asyn
   await button(page, 'Cancel').click();
   await expect(transactionLine(page, 'Item 0')).toContainText('€42.00');
 });
+
+test('a hidden tab, and what is below the fold, catch up before they are seen', async ({
+  page,
+  server,
+  user,
+  ledger,
+}) => {
+  await server.makePro(user);
+  const trip = await user.createLedger({ name: 'Trip' });
+  await user.addTransaction(ledger.id, { amountMinor: 1_100, categoryId: ledger.category('Groceries') });
+  await user.addTransaction(trip.id, { amountMinor: 2_200, categoryId: trip.category('Groceries') });
+  await page.setViewportSize({ width: 390, height: 600 });
+  await page.goto(`${user.url}/app/insights?token=${user.token}`);
+  await expect(page).toHaveURL(/\/app\/insights$/);
+  await expect(button(page, /^Groceries transactions/)).toHaveAccessibleName(/€11\.00/);
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await switchLedger(page, 'Trip');
+  await page.getByRole('tab', { name: 'Insights' }).click();
+  // Read once and not awaited, so that a first frame with the other ledger's figure fails.
+  expect(await button(page, /^Expenses, €/).getAttribute('aria-label')).toContain('€22.00');
+  await page.mouse.wheel(0, 600);
+  expect(await button(page, /^Groceries transactions/).getAttribute('aria-label')).toContain('€22.00');
+});

@@ -20,6 +20,7 @@ import { useCurrentLedger } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { cycleLabel, periodNoun } from '@/lib/budgets/wording';
 import { rangeLabel } from '@/lib/locale/dates';
+import { TAB_BAR_HEIGHT } from '@/lib/theme/tokens';
 import { BudgetCard } from './BudgetCard';
 import { BudgetTotalCard } from './BudgetTotalCard';
 import { OutsideBudgets } from './OutsideBudgets';
@@ -32,8 +33,8 @@ interface Props {
   isFirst: boolean;
 }
 
-/** The cards come after the header, the stepper and a total, and the tab bar is under them. */
-const FOLD = { after: 370, each: 130 };
+/** The cards come after the header, the stepper and a total. */
+const FOLD = { after: 300, each: 135, footer: TAB_BAR_HEIGHT };
 
 /** The budgets that share a cycle, under one stepper. */
 export function BudgetGroupSection({ group, isFirst }: Props): ReactNode {

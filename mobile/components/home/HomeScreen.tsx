@@ -30,8 +30,8 @@ const SEARCH = {
 };
 const SETTINGS = { icon: 'cog-outline', label: 'Settings', onPress: () => router.navigate('/settings') };
 
-/** With the header and the tab bar. */
-const FIGURES_HEIGHT = 350;
+/** With the header and the carousel. */
+const FIGURES_HEIGHT = 340;
 
 export function HomeScreen(): ReactNode {
   const ledger = useCurrentLedger();

@@ -13,6 +13,7 @@ import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useToday } from '@/hooks/useToday';
 import { recentPage } from '@/lib/db/listQueries';
 import { refreshLedgerQueries } from '@/lib/session/queryCache';
+import { TAB_BAR_HEIGHT } from '@/lib/theme/tokens';
 import { dayItems } from '@/lib/transactions/dayItems';
 
 const RECENT_COUNT = 8;
@@ -20,7 +21,7 @@ const HEADING_HEIGHT = 56;
 /** The mean of a day's heading and its one row. */
 const ITEM_HEIGHT = 50;
 
-/** `after` is the least height of the rest of Home. */
+/** `after` is the least height of what is above. */
 export function RecentTransactions({ ledger, after }: { ledger: Ledger; after: number }): ReactNode {
   const today = useToday(ledger);
   const { data: page, error } = useLedgerQuery(
@@ -41,7 +42,12 @@ export function RecentTransactions({ ledger, after }: { ledger: Ledger; after: n
         action={{ label: 'View all', onPress: () => router.navigate('/transactions') }}
       />
       <View>
-        <InViewFirst key={ledger.id} after={after + HEADING_HEIGHT} each={ITEM_HEIGHT}>
+        <InViewFirst
+          key={ledger.id}
+          after={after + HEADING_HEIGHT}
+          each={ITEM_HEIGHT}
+          footer={TAB_BAR_HEIGHT}
+        >
           {dayItems([page]).map((item) => (
             <DayItemView key={item.key} item={item} ledger={ledger} />
           ))}

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { TopMerchants } from '@/components/merchants/TopMerchants';
 import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Segmented } from '@/components/ui/Segmented';
+import { TAB_BAR_HEIGHT } from '@/lib/theme/tokens';
 import { TYPE_NAMES } from '@/lib/trends/wording';
 import { BreakdownSection } from './BreakdownSection';
 import { BudgetRecordSection } from './BudgetRecordSection';
@@ -27,8 +28,8 @@ export interface TypedSectionProps extends SectionProps {
 
 const TYPES = (['expense', 'income'] as const).map((value) => ({ value, label: TYPE_NAMES[value] }));
 
-/** The header, the period, the summary, the choice of type and the tab bar. */
-const SUMMARY_HEIGHT = 530;
+/** With the header, the period and the choice of type. */
+const SUMMARY_HEIGHT = 490;
 const COURSE_HEIGHT = 340;
 
 export function OverviewSections({ ledger, overview }: SectionProps): ReactNode {
@@ -40,7 +41,7 @@ export function OverviewSections({ ledger, overview }: SectionProps): ReactNode 
       <SummaryCard ledger={ledger} overview={overview} />
       <Segmented label="Kind of transaction" options={TYPES} value={type} onChange={setType} />
       <CourseCard {...typed} />
-      <InViewFirst after={SUMMARY_HEIGHT + (hasCourse ? COURSE_HEIGHT : 0)}>
+      <InViewFirst after={SUMMARY_HEIGHT + (hasCourse ? COURSE_HEIGHT : 0)} footer={TAB_BAR_HEIGHT}>
         <WhySection
           ledger={ledger}
           subject={{ type }}

@@ -14,7 +14,7 @@ import { namedOptions } from '@/components/forms/options';
 import { TagsField } from '@/components/forms/TagsField';
 import { useFormActions, type FormHandlers, type Outcome } from '@/components/forms/useFormActions';
 import { Group } from '@/components/ui/Group';
-import { InViewFirst } from '@/components/ui/InViewFirst';
+import { InViewFirst, type Fold } from '@/components/ui/InViewFirst';
 import { Screen } from '@/components/ui/Screen';
 import { useBook } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
@@ -51,8 +51,8 @@ interface Props extends FormHandlers<TransactionDraft, TransactionValues>, Props
 
 /** Clears the status bar and the header's buttons. */
 const ROOM_ABOVE_FIELDS = 120;
-/** The header, the amount, the type and the buttons. */
-const FRAME_HEIGHT = 350;
+const ABOVE_CATEGORIES = 260;
+const BUTTONS_HEIGHT = 74;
 const KEYPAD_HEIGHT = 190;
 
 export function TransactionEditor({
@@ -79,10 +79,13 @@ export function TransactionEditor({
   const accounts = account.filter(({ id, currency }) => id === accountId || currency === ledger.currency);
   const [keypadOpen, setKeypadOpen] = useState(!onDelete);
   // Fixed on opening, or a field would be built anew as it takes the keypad's place.
-  const [aboveFields] = useState(() => {
+  const [fold] = useState((): Fold => {
     const kind = CATEGORY_KINDS[getValues('nature')];
     const cells = category.filter((each) => each.kind === kind && !each.archived).length;
-    return FRAME_HEIGHT + (keypadOpen ? KEYPAD_HEIGHT : 0) + cells * LEAST_CELL_SHARE;
+    return {
+      after: ABOVE_CATEGORIES + cells * LEAST_CELL_SHARE,
+      footer: BUTTONS_HEIGHT + (keypadOpen ? KEYPAD_HEIGHT : 0),
+    };
   });
   const closeKeypad = (): void => setKeypadOpen(false);
   // A toast left from the screen before would lie on the keys.
@@ -170,7 +173,7 @@ export function TransactionEditor({
         notice={typeNotice}
         onTyping={closeKeypad}
       />
-      <InViewFirst after={aboveFields}>
+      <InViewFirst {...fold}>
         <View onLayout={({ nativeEvent }) => (fieldsTop.current = nativeEvent.layout.y)}>
           <Group>
             <TransactionMerchant

@@ -4,6 +4,7 @@ import {
   startTransition,
   use,
   useEffect,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -18,42 +19,46 @@ export const ScrolledContext = createContext(false);
 
 /** So little of a section is only the space above it, or its heading. */
 const SLIVER = 48;
-const PLACEHOLDER_HEIGHT = 240;
+const PLACEHOLDER = { height: 240 };
 
 export interface Fold {
-  /** The least height that the rest of the screen takes above these children, and in its footer. */
+  /** The height of what comes before these children. An estimate on the low side serves. */
   after: number;
   /** The least height of each child. Without it, they are in view together or not at all. */
   each?: number;
+  /** The height of what covers the bottom of the window. */
+  footer?: number;
 }
 
 /** Draws the children that start inside the window. The others follow, and catch up, on a scroll or a pause. */
-export function InViewFirst({ after, each, children }: PropsWithChildren<Fold>): ReactNode {
+export function InViewFirst({ after, each, footer = 0, children }: PropsWithChildren<Fold>): ReactNode {
   // Read once, since a browser's keyboard shrinks the window.
-  const [height] = useState(() => Dimensions.get('window').height);
-  const room = height - useSafeAreaInsets().top - after;
-  if (each === undefined) return room > SLIVER ? children : <OutOfView>{children}</OutOfView>;
+  const [bottom] = useState(() => Dimensions.get('window').height - footer);
+  const room = bottom - useSafeAreaInsets().top - after;
+  if (each === undefined) return room > SLIVER ? children : <OutOfView bottom={bottom}>{children}</OutOfView>;
   const all = Children.toArray(children);
   const inView = Math.max(0, Math.ceil(room / each));
   return (
     <>
       {all.slice(0, inView)}
-      {all.length > inView && <OutOfView>{all.slice(inView)}</OutOfView>}
+      {all.length > inView && <OutOfView bottom={bottom}>{all.slice(inView)}</OutOfView>}
     </>
   );
 }
 
-function OutOfView({ children }: PropsWithChildren): ReactNode {
-  const scrolled = use(ScrolledContext);
-  const [drawn, setDrawn] = useState<{ children: ReactNode }>();
+function OutOfView({ bottom, children }: PropsWithChildren<{ bottom: number }>): ReactNode {
+  const placeholder = useRef<View>(null);
+  const [wasMisjudged, setMisjudged] = useState(false);
+  const mayBeSeen = use(ScrolledContext) || wasMisjudged;
+  const [drawn, setDrawn] = useState<PropsWithChildren>();
   useEffect(() => {
     const draw = (): void => startTransition(() => setDrawn({ children }));
-    return scrolled ? draw() : atRest(draw);
-  }, [children, scrolled]);
+    return mayBeSeen ? draw() : atRest(draw);
+  }, [children, mayBeSeen]);
+
   if (drawn) return drawn.children;
-  return scrolled ? (
-    <Skeleton height={PLACEHOLDER_HEIGHT} />
-  ) : (
-    <View aria-busy style={{ height: PLACEHOLDER_HEIGHT }} />
-  );
+  if (mayBeSeen) return <Skeleton {...PLACEHOLDER} />;
+  const checkPlace = (): void =>
+    placeholder.current?.measureInWindow((_, y) => setMisjudged(y < bottom - SLIVER));
+  return <View ref={placeholder} aria-busy onLayout={checkPlace} style={PLACEHOLDER} />;
 }

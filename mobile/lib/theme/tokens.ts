@@ -21,3 +21,5 @@ export const ROW = {
   paddingHorizontal: SPACE.rowX,
   paddingVertical: SPACE.rowY,
 } as const;
+/** Above the home bar, at the usual text size. */
+export const TAB_BAR_HEIGHT = 63;
