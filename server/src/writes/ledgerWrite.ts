@@ -14,6 +14,7 @@ import { planned } from '../platform/db/planned';
 import { actAsServer, actAsUser } from '../platform/db/security';
 import { notFound } from '../platform/errors';
 import type { Services } from '../platform/services';
+import { announceOnCommit } from './announce';
 import { clearDraft } from './draftState';
 import { planEdits } from './edits';
 import { tables, type Stored, type SyncedTable } from './kinds';
@@ -158,6 +159,7 @@ export async function writeLedger<T>(
 export async function beginWrite(services: Services, tx: Db, target: WriteTarget): Promise<LedgerWrite> {
   const write = await lockLedger(services, tx, target);
   logLock(write);
+  announceOnCommit(services, tx, write.ledger.id);
   if (write.ledger.hasDraft) await clearDraft(services, tx, write.ledger);
   return write;
 }

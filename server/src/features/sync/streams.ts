@@ -3,11 +3,11 @@ import { ledgers } from '../../platform/access/ledgerTables';
 import { sessions } from '../../platform/access/userTables';
 import { ApiError } from '../../platform/errors';
 import type { Services } from '../../platform/services';
-import { formatCursor } from '../../writes/cursor';
+import { formatCursor, type Cursor } from '../../writes/cursor';
 
 export const MAX_STREAMS_PER_USER = 20;
 const MAX_STREAMS = 10_000;
-/** Pro and sessions also end by the clock, which sends no notification. */
+/** Pro and sessions also end by the clock, which sends no notification, and a killed instance may not have sent its own. */
 const RECHECK_MS = 5_000;
 
 export interface Stream {
@@ -23,6 +23,7 @@ export interface Stream {
 export class Streams {
   private readonly byLedger = new Map<string, Set<Stream>>();
   private readonly countByUser = new Map<string, number>();
+  private readonly lastSent = new WeakMap<Stream, Cursor>();
   private count = 0;
   private timer?: NodeJS.Timeout;
 
@@ -75,8 +76,19 @@ export class Streams {
 
   private onLedgerMoved(payload: string): void {
     const [ledgerId = '', epoch = '', seq] = payload.split(' ');
-    const cursor = formatCursor({ epoch, seq: Number(seq) });
-    for (const stream of this.byLedger.get(ledgerId) ?? []) stream.send(cursor);
+    for (const stream of this.byLedger.get(ledgerId) ?? [])
+      this.sendIfNew(stream, { epoch, seq: Number(seq) });
+  }
+
+  private send(stream: Stream, head: Cursor): void {
+    this.lastSent.set(stream, head);
+    stream.send(formatCursor(head));
+  }
+
+  /** The same news can come twice, and from two instances out of order. */
+  private sendIfNew(stream: Stream, head: Cursor): void {
+    const last = this.lastSent.get(stream);
+    if (last?.epoch !== head.epoch || last.seq < head.seq) this.send(stream, head);
   }
 
   private onAccessChanged(userId: string): void {
@@ -84,7 +96,7 @@ export class Streams {
     void this.recheck(affected, { announce: true });
   }
 
-  /** Closes the streams that have lost their session or their ledger, in one query. */
+  /** Closes the streams that have lost their session or their ledger, and brings the others up to date, in one query. */
   private async recheck(streams: Stream[], { announce }: { announce: boolean }): Promise<void> {
     if (streams.length === 0) return;
     const now = this.services.now().toISOString();
@@ -105,7 +117,8 @@ export class Streams {
     streams.forEach((stream, place) => {
       const head = heads.get(place);
       if (!head) stream.close();
-      else if (announce) stream.send(formatCursor(head));
+      else if (announce) this.send(stream, head);
+      else this.sendIfNew(stream, head);
     });
   }
 }

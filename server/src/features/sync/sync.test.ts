@@ -6,9 +6,10 @@ import { change, changeAll } from '@cashflow/core/sync/operations';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { memberships } from '../../platform/access/ledgerTables';
+import { ledgers, memberships } from '../../platform/access/ledgerTables';
 import { openEvents } from '../../testing/events';
 import { serverForFile } from '../../testing/serverForFile';
+import { parseCursor } from '../../writes/cursor';
 import { writeLedger } from '../../writes/ledgerWrite';
 import { MAX_STREAMS_PER_USER } from './streams';
 
@@ -134,6 +135,25 @@ describe('the event stream', () => {
     await user.addTransaction(id);
     const moved = await headOf(id);
     expect(await events.until(moved)).toBe(moved);
+    events.close();
+  });
+
+  test('hears of a write from a notification, or else finds it for itself', async () => {
+    const { id } = await user.createLedger();
+    const heard: string[] = [];
+    await server.services.database.listen({ ledger_moved: (payload) => heard.push(payload) }, () => {});
+    await user.addTransaction(id);
+    const { epoch, seq } = parseCursor(await headOf(id))!;
+    await expect.poll(() => heard, { timeout: 20_000 }).toContain(`${id} ${epoch} ${seq}`);
+
+    const events = await openEvents(user, id);
+    await events.next();
+    // As when an instance is killed between its commit and its announcement.
+    await server.db
+      .update(ledgers)
+      .set({ seq: seq + 1 })
+      .where(eq(ledgers.id, id));
+    expect(await events.next()).toBe(await headOf(id));
     events.close();
   });
 

@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import { SetupError } from '../errors';
+import { withAfterCommit } from './afterCommit';
 import type { BeforeUpgrade, Database, Db } from './database';
 import { bringUpToDate, migrations } from './migrate';
 
@@ -46,7 +47,7 @@ export async function openPostgres(
   };
 
   return {
-    db: drizzle(pool) as unknown as Db,
+    db: withAfterCommit(drizzle(pool) as unknown as Db),
     embedded: false,
     run: (text, values) => pool.query(text, values),
     listen,
