@@ -2,6 +2,7 @@ import { Semaphore } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { logAs } from '../feedback/errorLog';
 import { migrate, storedVersion } from './migrations';
+import { PAGE_BYTES } from './pageSize';
 import { indexNextBatch } from './searchIndex';
 import { mergeNextMonths } from './storedSums';
 
@@ -33,10 +34,13 @@ function drizzleOver(read: Query, write: Query): Db {
   });
 }
 
+/** The log is emptied when the device is idle. This limit is high, so that it seldom holds up a first sync. */
+const MOST_LOG_BYTES = 384 * 2 ** 20;
+
 // The queue is the durable record of a write, so a commit here need not wait for the disk.
-// The log is emptied when the device is idle. SQLite's own limit is high, so that it seldom stops a first sync.
 const SETTINGS = `
-  pragma page_size = 16384; pragma journal_mode = wal; pragma synchronous = normal; pragma wal_autocheckpoint = 20000;
+  pragma page_size = ${PAGE_BYTES}; pragma journal_mode = wal; pragma synchronous = normal;
+  pragma wal_autocheckpoint = ${MOST_LOG_BYTES / PAGE_BYTES};
   pragma cache_size = -48000; pragma temp_store = memory; pragma secure_delete = fast;`;
 
 const IDLE_MS = 2_000;

@@ -3,6 +3,7 @@ import { cashflowOf, transactionCountOf, type Cashflow } from '@cashflow/core/tr
 import { forwardIds } from '@cashflow/core/model/forwarding';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { sql, type SQL } from 'drizzle-orm';
+import { amongJson } from './jsonLists';
 import { liveCategoryId, requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
 import { totalsIn } from './totalsQueries';
 import {
@@ -13,12 +14,7 @@ import {
   planned,
   type TransactionFilter,
 } from './transactionFilter';
-import {
-  PACKED_TRANSACTIONS,
-  readTransactions,
-  readTransactionsById,
-  unpackTransactions,
-} from './transactionRows';
+import { PACKED_TRANSACTIONS, readTransactions, unpackTransactions } from './transactionRows';
 
 export type TransactionPosition = Pick<Transaction, 'date' | 'createdAt' | 'id'>;
 
@@ -112,10 +108,13 @@ export async function transactionsWithIds(
   scope: LedgerScope,
   ids: readonly string[],
 ): Promise<Transaction[]> {
-  const found = await readTransactionsById(scope.db, ids);
-  return found
-    .filter(({ ledgerId, deletedAt }) => ledgerId === scope.ledgerId && !deletedAt)
-    .map((transaction) => withLiveIds(scope, transaction));
+  if (ids.length === 0) return [];
+  const found = await readTransactions(
+    scope.db,
+    sql`select * from transactions
+      where ${amongJson(sql`id`, ids)} and +ledger_id = ${scope.ledgerId} and +standing <> 'deleted'`,
+  );
+  return found.map((transaction) => withLiveIds(scope, transaction));
 }
 
 export async function matchingIds(

@@ -41,49 +41,74 @@ async function readHeld(tx: Db, ids: readonly string[]): Promise<Map<string, Hel
   return held;
 }
 
-// A row is sent as a list: what finds it, the two columns that no index holds, and then the others.
-const UNINDEXED_COLUMNS = ['created_at', 'rest'];
-const COLUMNS = [...UNINDEXED_COLUMNS, ...Object.values(INDEXED)];
-const valuesFor = (columns: string[]): string => columns.map((_, place) => `value ->> ${place + 1}`).join();
+/** A row to write, and what finds it: its id when it is new, and otherwise its rowid. */
+type Write = [finder: string | number, row: StoredTransaction];
 
-function listed(finder: string | number, row: StoredTransaction): unknown[] {
-  const values: unknown[] = [finder, row.createdAt, row.rest];
-  for (const field of INDEXED_FIELDS) values.push(row[field]);
-  return values;
+const UNINDEXED = { createdAt: 'created_at', rest: 'rest' } as const;
+const EVERY_COLUMN = { ...UNINDEXED, ...INDEXED };
+type Columns = Partial<typeof EVERY_COLUMN>;
+
+/** An import's rows agree in these, and SQLite's time goes with the length of the text that it parses. */
+const OFTEN_ALIKE = new Set<string>(['createdAt', 'ledgerId', 'standing', 'type', 'accountId']);
+
+/** The writes as a table, and the values of the columns in it. A field that all rows share is sent once. */
+function sent(columns: Columns, writes: readonly Write[]): { names: SQL; values: SQL; table: SQL } {
+  const first = (writes[0] as Write)[1];
+  const fields = Object.keys(columns) as (keyof Columns)[];
+  const alike = fields.filter(
+    (field) => OFTEN_ALIKE.has(field) && writes.every(({ 1: row }) => row[field] === first[field]),
+  );
+  const listed = fields.filter((field) => !alike.includes(field));
+  const values = fields.map((field) =>
+    alike.includes(field) ? sql`${first[field]}` : sql.raw(`value ->> ${listed.indexOf(field) + 1}`),
+  );
+  const lists = writes.map(({ 0: finder, 1: row }) => {
+    const list: unknown[] = [finder];
+    for (let place = 0; place < listed.length; place++) list.push(row[listed[place] as keyof Columns]);
+    return list;
+  });
+  return {
+    names: sql.raw(Object.values(columns).join()),
+    values: sql.join(values, sql`,`),
+    table: jsonRows(lists),
+  };
 }
 
-const insert = (rows: unknown[][]): SQL =>
-  sql`${sql.raw(`insert into transactions (id, ${COLUMNS.join()}) select value ->> 0, ${valuesFor(COLUMNS)}`)}
-    from ${jsonRows(rows)}`;
+function insert(writes: readonly Write[]): SQL {
+  const { names, values, table } = sent(EVERY_COLUMN, writes);
+  return sql`insert into transactions (id, ${names}) select value ->> 0, ${values} from ${table}`;
+}
 
-const update = (columns: string[], rows: unknown[][]): SQL =>
-  sql`update transactions set ${sql.raw(`(${columns.join()}) = (${valuesFor(columns)})`)}
-    from ${jsonRows(rows)} where transactions.rowid = value ->> 0`;
+function update(columns: Columns, writes: readonly Write[]): SQL {
+  const { names, values, table } = sent(columns, writes);
+  return sql`update transactions set (${names}) = (${values}) from ${table} where transactions.rowid = value ->> 0`;
+}
 
 function statementsFor(batch: readonly Transaction[], held: Map<string, Held>, sums: NewSums): SQL[] {
-  const added: unknown[][] = [];
-  const changed: unknown[][] = [];
-  const restamped: unknown[][] = [];
+  const added: Write[] = [];
+  const changed: Write[] = [];
+  const restamped: Write[] = [];
   for (const transaction of batch) {
     const row = toStored(transaction);
     const before = held.get(row.id);
     if (before && INDEXED_FIELDS.every((field) => before[field] === row[field])) {
-      restamped.push([before.rowid, row.createdAt, row.rest]);
+      restamped.push([before.rowid, row]);
       continue;
     }
     if (before?.standing === 'posted') sums.count(before, -1);
     if (row.standing === 'posted') sums.count(row, 1);
-    (before ? changed : added).push(listed(before?.rowid ?? row.id, row));
+    (before ? changed : added).push([before?.rowid ?? row.id, row]);
   }
   return [
     ...(added.length > 0 ? [insert(added)] : []),
-    ...(changed.length > 0 ? [update(COLUMNS, changed)] : []),
-    ...(restamped.length > 0 ? [update(UNINDEXED_COLUMNS, restamped)] : []),
+    ...(changed.length > 0 ? [update(EVERY_COLUMN, changed)] : []),
+    ...(restamped.length > 0 ? [update(UNINDEXED, restamped)] : []),
   ];
 }
 
-/** SQLite stores one batch on its own thread while the next is made ready. */
-const ROWS_PER_BATCH = 1_250;
+// SQLite stores one batch on its own thread while the next is made ready. The first is small, so that it starts soon.
+const FIRST_BATCH_ROWS = 1_000;
+const BATCH_ROWS = 4_000;
 
 export interface TransactionWrite {
   saved: readonly Transaction[];
@@ -127,9 +152,7 @@ export async function writeTransactions(
     .filter(({ id }) => !held.has(id))
     .concat(oldestFirst.filter(({ id }) => held.has(id)));
   let ready: SQL[] = [];
-  for (let first = 0; first < ordered.length; first += ROWS_PER_BATCH)
-    ready = await during(ready, () =>
-      statementsFor(ordered.slice(first, first + ROWS_PER_BATCH), held, sums),
-    );
+  for (let start = 0, end = FIRST_BATCH_ROWS; start < ordered.length; start = end, end += BATCH_ROWS)
+    ready = await during(ready, () => statementsFor(ordered.slice(start, end), held, sums));
   await saveSums(tx, await during(ready, () => sums.rows()));
 }
