@@ -104,10 +104,14 @@ export function useEachLedgerQuery<T>(
   ledgerIds: readonly string[],
   key: Key,
   load: Load<T>,
+  { minor }: Pick<Options, 'minor'> = {},
 ): (T | undefined)[] {
   const device = useDevice();
   const enabled = useHasFocus();
-  const queries = ledgerIds.map((ledgerId) => ({ ...optionsFor(device, ledgerId, key, load), enabled }));
+  const queries = ledgerIds.map((ledgerId) => ({
+    ...optionsFor(device, ledgerId, key, load, minor),
+    enabled,
+  }));
   // Those that load together cause one render, not one each. Meanwhile the rest show from the cache.
   const loaded = useQueries({
     queries,

@@ -1,5 +1,4 @@
 import { MAX_TRANSACTIONS_PER_ACTION } from '@cashflow/core/sync/operations';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useState } from 'react';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
 import { matchingIds } from '@/lib/db/transactionQueries';
@@ -30,7 +29,6 @@ export function useTransactionSelection(ledgerId: string, filter: TransactionFil
   if (held.listKey !== listKey) setHeld({ listKey, ids: null });
   const ids = held.listKey === listKey ? held.ids : null;
   const end = (): void => setHeld({ listKey, ids: null });
-  usePreventRemove(ids !== null, end);
 
   // Stable, so that ticking a row or typing a search does not render every row again.
   const toggle = useCallback(

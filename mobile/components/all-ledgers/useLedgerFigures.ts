@@ -30,7 +30,8 @@ export interface LedgerFigures {
 export function useLedgerFigures(choice: PeriodChoice): LedgerFigures {
   const today = useToday(useCurrentLedger());
   const ids = useLedgers().map(({ id }) => id);
-  const span = spanOfAll(useEachLedgerQuery(ids, ['countedSpan'], countedSpan).map((own) => own ?? null));
+  const spans = useEachLedgerQuery(ids, ['countedSpan'], countedSpan, { minor: choice.kind !== 'all' });
+  const span = spanOfAll(spans.map((own) => own ?? null));
   const timeline = {
     today,
     transactions: span && { ...span, knownFrom: span.start },

@@ -5,6 +5,7 @@ import {
 } from '@cashflow/core/ledgers/transactionEdits';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { countOf } from '@cashflow/core/text/plural';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -43,11 +44,12 @@ const TRANSFER_CHOICES = [
   },
 ];
 
-/** The footer of a list that is selecting. */
+/** The footer of a list that is selecting. Going back ends the selection first. */
 export function SelectionBar({ selection }: { selection: TransactionSelection }): ReactNode {
   const device = useDevice();
   const write = useUndoableWrite();
   const { ledgerId, end } = selection;
+  usePreventRemove(true, end);
   const transactionIds = [...(selection.ids ?? [])];
   const categories = useRecords(ledgerId, 'category');
   const [sheet, setSheet] = useState<{
