@@ -21,7 +21,7 @@ export interface AmountCell {
 
 const PLAIN = /^([+-]?)(\d+\.\d\d)$/;
 const PARTS = /^([^\d]*?)([.,]?\d(?:[\d.,]|[ '’](?=\d{3}))*)(?:e([+-]?\d{1,2}))?([^\d]*)$/i;
-const MARKER = /(?<!\p{L})(cr|dr|db|c|d|h|s)\.?$/iu;
+const MARKER = /(?<!\p{L})(credit|debit|cr|dr|db|c|d|h|s)\.?$/iu;
 const WELL_FORMED: Record<DecimalMark, RegExp> = {
   point: /^(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?$/,
   comma: /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/,
@@ -37,7 +37,12 @@ export function readAmountCell(cell: string): AmountCell | null {
     .replace(/[−–—‒]/g, '-')
     .replace(/\p{Cf}/gu, '');
   // "12,-" is twelve with no cents, and the point of "kr." belongs to the sign.
-  const parts = PARTS.exec(text.replace(/(\d)[.,]-+/, '$1').replace(/(\p{L})\./gu, '$1'));
+  const parts = PARTS.exec(
+    text
+      .replace(/^(cr|dr) (.*)/i, '$2 $1')
+      .replace(/(\d)[.,]-+/, '$1')
+      .replace(/(\p{L})\./gu, '$1'),
+  );
   if (!parts) return null;
   const [, before = '', digits = '', exponent, after = ''] = parts;
   const marker = MARKER.exec(after)?.[1];

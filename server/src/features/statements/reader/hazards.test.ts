@@ -166,3 +166,35 @@ it('takes the year from the title, across New Year too, and refuses a file that 
 it('reads a last cell with a space after its quotation mark', async () => {
   expect(await amountsOf('"Date","Amount"\n"2025-01-02","-4.50" ')).toEqual([-450]);
 });
+
+it.each(['Total for January', 'Subtotal', 'B/F', 'Brought forward', 'PENDING - Hotel'])(
+  'leaves out “%s” among the rows',
+  async (text) => {
+    const rows = ['Baker,-4.50', `${text},-90.00`, 'Grocer,-1.00'].map((row) => `2025-01-02,${row}`);
+    expect(await amountsOf(lines('Date,Payee,Amount', ...rows))).toEqual([-450, -100]);
+  },
+);
+
+it('imports neither cents as whole units, nor amounts cut at their decimal comma', async () => {
+  await expect(read('date,amount_cents\n2025-01-02,-450')).rejects.toThrow('not in whole units');
+  expect((await read('2025-01-02,Baker,-4,50\n2025-01-03,Grocer,-12,99')).skipped).toHaveLength(2);
+});
+
+it("does not take a shop's sales for a card's purchases", async () => {
+  const rows = ['Sale,40.50', 'Sale,12.99', 'Sale,3.00', 'Payout,-30.00'];
+  expect(await askedOf('Date,Type,Amount', ...rows.map((row) => `2025-01-02,${row}`))).toBe('spending');
+});
+
+it('offers a column of unknown labels although one amount is a reversal', async () => {
+  const rows = ['Otto,4.50', 'Otto,9.00', 'Otto,-9.00', 'Pano,900.00'];
+  const file = lines('Date,Laji,Amount,Payee', ...rows.map((row) => `2025-01-02,${row},Shop`));
+  expect((await read(file)).questions[0]?.options.map(({ value }) => value)).toContain('2=Pano');
+  expect(await amountsOf(file, { choices: { spending: '2=Pano' } })).toEqual([-450, -900, 900, 90_000]);
+});
+
+it.each([
+  ['Date,Type,Amount', 'ACH Debit,4.50', 'Interest Credit,9.00'],
+  ['Date,Amount', 'DR 4.50', '9.00 Credit'],
+])('reads the side from its word: %s', async (header, ...rows) => {
+  expect(await amountsOf(lines(header, ...rows.map((row) => `2025-01-02,${row}`)))).toEqual([-450, 900]);
+});

@@ -68,8 +68,18 @@ export function rowRefuser(
     dated.findLast(isBooked)?.row ?? Infinity,
   ];
 
+  // With no header to count the cells by, unquoted decimal commas show as whole amounts beside a column of two digits.
+  const [amounts, next] = profiles.slice(columns.amount ?? profiles.length);
+  const areSplit =
+    table.delimiter === ',' &&
+    !table.headings &&
+    amounts?.cells.every((cell) => /^-?\d+$/.test(cell)) &&
+    next?.cells.every((cell) => /^\d\d$/.test(cell)) &&
+    next.distinct.length > 1;
+
   return ({ row, cells, section, dateText, isDated, text, balance }) => {
-    if (isShifted(cells, format)) return { reason: 'It has more cells than the file has columns' };
+    if (areSplit || isShifted(cells, format))
+      return { reason: 'It has more cells than the file has columns' };
     // A column of yes and no is named for its state: "Pending".
     const states = statusColumns.map(({ index, heading }) =>
       /^(true|yes|y|1)$/i.test(cellAt(cells, index)) ? heading : oneLine(cellAt(cells, index)),
@@ -81,6 +91,7 @@ export function rowRefuser(
     if (!isDated && [dateText, text, cellAt(cells, 0)].some((cell) => words.TOTAL_TEXT.test(cell)))
       return SUMMARY_ROW;
     if (fromApp) return undefined;
+    if (words.PENDING_TEXT.test(text)) return PENDING_ROW;
     if (cells[0] === section && !/\d[.,]\d\d\b/.test(cells.join(' ')) && !isDated)
       return { reason: 'It is a title or a remark', isRoutine: true };
     if (swallowsCells(cells, table))
@@ -88,7 +99,8 @@ export function rowRefuser(
     // Among dated rows, "Total" is the petrol station.
     const isTotal = row === table.rows.at(-1)?.number && words.TOTAL_TEXT.test(text);
     const isBalance = words.isBalanceText(text) || states.some(words.isBalanceText);
-    if (isTotal || (isBalance && words.mentionsBalance(cells.join(' ')))) return SUMMARY_ROW;
+    if (isTotal || words.SUMMARY_TEXT.test(text) || (isBalance && words.mentionsBalance(cells.join(' '))))
+      return SUMMARY_ROW;
     if (!isDated || balance || (row >= firstBooked && row <= lastBooked)) return undefined;
     return { reason: 'It has no booking date yet; import it once it has posted' };
   };

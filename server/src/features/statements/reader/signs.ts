@@ -48,7 +48,7 @@ export function signReader(rows: readonly Evidence[], spending = ''): (row: Evid
   return (row) => {
     const written = isNegative(row) ? -1 : 1;
     if (row.amount?.direction) return SIGN_OF[row.amount.direction];
-    if (column) return cellAt(row.cells, Number(column) - 1) === label ? 1 : -1;
+    if (column) return cellAt(row.cells, Number(column) - 1) === label ? written : -written;
     if (spending === 'labels' && row.direction) return SIGN_OF[row.direction];
     if (byLabels && row.direction) return SIGN_OF[row.direction] * written;
     if (spending === 'negative' || spending === 'positive')
@@ -208,6 +208,12 @@ export function findSpending(
     example.text,
     `${example.amount?.sign}${example.amount?.figure}`,
   );
+  // Amounts with a few reversals among them can still have their direction in a column of two short words.
+  const labels =
+    rows.filter(isNegative).length <= rows.length / 4
+      ? unused.filter(({ distinct }) => /^\S{1,8} \S{1,8}$/.test(distinct.join(' ')))
+      : [];
+  question.options.push(...labelOptions(rows, labels));
   // An earlier answer is not used where this file contradicts it.
   return { question, reusable: shown ? [] : undefined };
 }

@@ -8,7 +8,8 @@ import type { Profile } from './profiles';
 import { bareText } from './rowText';
 import type { Table, TableRow } from './table';
 import type { TableFormat } from './tableRows';
-import type { FileAccount, StatementRow } from './types';
+import { quoted } from './text';
+import { unreadable, type FileAccount, type StatementRow } from './types';
 import { balanceEndOf, ranksOf } from './vocabulary';
 
 // What a table says of itself outside its transactions: in its title, its headings and its summary rows.
@@ -17,11 +18,14 @@ import { balanceEndOf, ranksOf } from './vocabulary';
 const labelled = ({ cells }: TableRow): string[] =>
   cells.flatMap((cell) => cell.split(/:\s*/)).filter(Boolean);
 
-/** Refuses a file whose amount heading, such as "Amount (USD)", or title rows name another currency. */
+/** Refuses a file whose amount heading, such as "Amount (USD)", or title rows name another unit. */
 export function checkStatedCurrency({ headings, above }: Table, columns: Columns, currency: string): void {
-  if (columns.currency !== undefined) return;
   const moneyColumn = columns.amount ?? columns.moneyOut ?? columns.moneyIn ?? -1;
-  const inHeading = currencySignsIn(headings?.[moneyColumn] ?? '');
+  const heading = headings?.[moneyColumn] ?? '';
+  if (/(?<![a-z])(cents|pence|minor|milliunits)(?![a-z])/i.test(heading.replace(/(?<=[a-z])(?=[A-Z])/g, ' ')))
+    throw unreadable(`${quoted(heading)} is not in whole units of money. Give amounts such as 12.50.`);
+  if (columns.currency !== undefined) return;
+  const inHeading = currencySignsIn(heading);
   const inTitle = above
     .map(labelled)
     .flatMap(([label = '', value = '']) => ('currency' in ranksOf(label) ? value : []));

@@ -120,7 +120,7 @@ export function ranksOf(heading: string): Ranks {
 }
 
 const DIRECTIONS = new Map<string, Direction>([
-  ...list(`-, debit, dr, db, d, dbit, expense, expenses, exp, out, outflow, withdrawal, sale, purchase, installment, s, soll,
+  ...list(`-, debit, dr, db, d, dbit, expense, expenses, exp, out, outflow, withdrawal, debit card, purchase, installment, s, soll,
     ausgabe, ausgang, af, debet, depense, gasto, cargo, debito, uscita, despesa, wydatek, transfer-out, money out, paid out, belastung, lastschrift, obciazenie, расход, 支出, 借, 借 dr`).map(
     (word) => [word, 'out'] as const,
   ),
@@ -130,8 +130,9 @@ const DIRECTIONS = new Map<string, Direction>([
   ),
 ]);
 
+/** Also for a kind that ends in its side, as "ACH Credit" does. */
 export const directionOf = (cell: string): Direction | undefined =>
-  DIRECTIONS.get(foldText(cell).replace(/\.$/, ''));
+  DIRECTIONS.get(foldText(cell).replace(/^\p{L}+ (?=(debit|credit)$)|\.$/gu, ''));
 
 /** Text that is money in on any statement, and so shows which sign money in has. */
 export const MONEY_IN_TEXT =
@@ -187,6 +188,10 @@ const NAMELESS =
 export const namesNobody = (text: string): boolean => text.length < 50 && NAMELESS.test(text);
 
 export const REFUND_TEXT = /\b(refund|reembolso|rimborso|remboursement)\b|erstattung|退款|返金/i;
+/** A total or a balance wherever it stands, which the bare word "Total" is not. */
+export const SUMMARY_TEXT =
+  /^(sub-? ?total|zwischensumme|totals? for |(daily|weekly|monthly|page) total|(brought|carried) (forward|fwd)|[bc]\/f(wd)?$|report à nouveau)/i;
+export const PENDING_TEXT = /^\(?pending\)? ?[-:*]|\(pending\)$/i;
 export const TOTAL_TEXT = /^((sub|grand )?totals?|summe|totale|totaal|razem|итого|合计|合計):?$/i;
 export const TRANSFER_TEXT =
   /^(transfers?|(credit card )?payments?(\/credit| and credits)?|umbuchung|virement interne|traspaso|(to|from) '.+')$/i;
