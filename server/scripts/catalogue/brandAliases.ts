@@ -5,6 +5,7 @@ import { FILLER, GIVEN_NAMES } from '../../src/features/merchants/recognition/vo
 import { isNumber, nameWords, wordSet } from '../../src/features/merchants/recognition/words';
 import type { Brand } from './brandIndex';
 import { isOrdinary } from './ordinaryWords';
+import { isPersonalName } from './personalNames';
 
 // Nobody has read the index's names against bank texts, so each alias gets its strictness by rule. The more a
 // name looks like ordinary words, and the fewer branches bear it, the less else a text may say.
@@ -32,7 +33,7 @@ function strictnessOf(words: string[], { countries, branches }: Spread, regions:
   if (isTown || GIVEN_NAMES.has(key)) return isCommon ? QUALIFIED : UNUSABLE;
   if (key.length < SHORT) return isCommon && !isPlain(key) ? ALONE : QUALIFIED;
   if (words.length === 1 || (words.length === 2 && SMALL_WORDS.has(words[0]!))) {
-    if (isPlain(words.at(-1)!)) return isCommon || words.length === 2 ? ALONE : QUALIFIED;
+    if (isPlain(words.at(-1)!) || isPersonalName(key)) return isCommon || words.length === 2 ? ALONE : QUALIFIED;
     if (key.length >= LONG) return isCommon ? DISTINCTIVE : LEADING;
     return isCommon ? LEADING : ALONE;
   }
@@ -46,6 +47,9 @@ export function signedAlias(alias: string, countries: string[], regions: Regions
   if (/^[~=?]/.test(alias)) return alias;
   const words = nameWords(alias);
   const strictness = strictnessOf(words, { countries, branches: 1 }, regions);
+  // "Fatburger" only reads like a trade, and "T2" is too short for the index.
+  if (strictness === UNUSABLE && words.length <= 2 && !isOrdinary(words.join(''), countries))
+    return SIGNS[words.join('').length >= LONG ? LEADING : ALONE] + alias;
   const isPhrase = words.length > 1 && !SMALL_WORDS.has(words[0]!) && words.join('').length >= LONG - 1;
   const sign = SIGNS[strictness === ALONE && isPhrase ? LEADING : strictness];
   return sign === undefined ? undefined : sign + alias;

@@ -13,11 +13,14 @@ import { buildGazetteer } from './gazetteer';
 import { writeImages } from './imageFolder';
 import { assignImages } from './images';
 import { readLists, readLooks, readRegional, readTradeWords } from './lists';
+import { FIRST_NAMES, isPersonalName } from './personalNames';
 import { findStumps } from './stumps';
 import { withBrands } from './withBrands';
 import { promote, withRegional } from './withRegional';
 
 const OUTPUT = shippedPath('dist/logos');
+
+const SHORT_NAME = 5;
 
 const rows = readLists();
 const gazetteer = buildGazetteer();
@@ -38,8 +41,8 @@ for (const { id, aliases } of looks) {
   if (!merchant || isListed(merchant)) throw new Error(`${id} is in no regional list or index`);
   // These chains are well known, so their bare name is enough even where it is also a town or a trade.
   const own = signedAlias(merchant.name, merchant.countries, regions);
-  const isLooser = own?.startsWith('~') && merchant.name.includes(' ');
-  merchant.aliases = [...new Set([...aliases, ...merchant.aliases, isLooser ? own! : `=${merchant.name}`])];
+  const isLooser = own !== undefined && !/^[=?]/.test(own) && own.length > SHORT_NAME && !isPersonalName(merchant.name);
+  merchant.aliases = [...new Set([...aliases, ...merchant.aliases, (isLooser ? '~' : '=') + merchant.name])];
   promote(merchant);
 }
 
@@ -51,6 +54,7 @@ const catalogue: BuiltCatalogue = {
   merchants,
   aliasTable: aliasTableOf(merchants),
   gazetteer,
+  firstNames: [...FIRST_NAMES].sort().join(' '),
   trades: {
     lists: tradeWords,
     stumps: findStumps(tradeWords, Object.keys(gazetteer.countryOfCity)),

@@ -29,6 +29,13 @@ export const SOURCES: SourceCredit[] = [
     gives: 'Names of towns',
   },
   {
+    title: 'Faker',
+    author: 'Faker contributors',
+    url: 'https://fakerjs.dev',
+    ...licenceOf('MIT'),
+    gives: 'First names, which tell people from firms',
+  },
+  {
     title: 'Inter',
     author: 'The Inter Project Authors',
     url: 'https://github.com/rsms/inter',

@@ -21,7 +21,8 @@ const KINDS: Partial<Record<Purpose, string>> = {
   clothes: 'clothes shoes fashion_accessories bag leather tailor',
   electronics: 'electronics computer hifi camera appliance mobile_phone_accessories electronics_repair',
   home: `furniture bed houseware interior_decoration kitchen household_linen carpet curtain window_blind lighting
-    dry_cleaning laundry storage_rental candles`,
+    candles`,
+  housing: 'dry_cleaning laundry storage_rental',
   repairs: `doityourself hardware trade paint tiles flooring garden_centre bathroom_furnishing tool_hire electrical
     locksmith pest_control plumber`,
   books: 'books',

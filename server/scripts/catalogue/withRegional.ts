@@ -8,6 +8,14 @@ import { idOf } from './withBrands';
 
 /** Two firms in one trade may share a shorter name across a border. */
 const TRAVELLING_NAME = 6;
+const SHARED_START = 4;
+
+/** The index also files a name under its former owner, or under a namesake in another trade. */
+function canBe(merchant: Merchant, { name, purpose }: RegionalRow): boolean {
+  if (keyOf(merchant.name) === keyOf(name)) return true;
+  const isNear = merchant.purpose === null || isNearSector(sectorOf(merchant.purpose), sectorOf(purpose));
+  return isNear && (isListed(merchant) || keyOf(merchant.name).includes(keyOf(name).slice(0, SHARED_START)));
+}
 
 /** Of the merchants that have the row's name, the one of its country, else one in its trade from next door. */
 function sameFirm(namesakes: Merchant[], { name, purpose, countries }: RegionalRow): Merchant | undefined {
@@ -41,14 +49,17 @@ export function withRegional(known: Merchant[], rows: RegionalRow[], regions: Re
 
   for (const row of rows) {
     const { name, purpose, countries } = row;
-    let merchant = sameFirm(byKey.get(keyOf(name)) ?? [], row);
+    const namesakes = byKey.get(keyOf(name)) ?? [];
+    let merchant = sameFirm(namesakes.filter((each) => canBe(each, row)), row);
     if (!merchant) {
       const id = merchants.has(idOf(name)) ? `${idOf(name)}-${countries[0] ?? 'intl'}` : idOf(name);
       if (merchants.has(id)) throw new Error(`${name} needs another name: the id ${id} is taken`);
       merchants.set(id, (merchant = { id, name, purpose, countries, aliases: [], isIndexed: true }));
+      for (const other of namesakes.filter((each) => keyOf(each.name) !== keyOf(name) && isListed(each)))
+        other.aliases = other.aliases.filter((alias, at) => at === 0 || keyOf(alias) !== keyOf(name));
       file(merchant, name);
     }
-    if (merchant.isIndexed) merchant.purpose = purpose;
+    if (merchant.isIndexed) Object.assign(merchant, { purpose }, name.length < merchant.name.length && { name });
     if (merchant.countries.length > 0)
       merchant.countries = countries.length > 0 ? [...new Set([...merchant.countries, ...countries])] : [];
     // What the main lists say of a spelling stands, and the regional ones outrank the index.

@@ -31,7 +31,7 @@ function namesIn(text: string): string[] {
 
 /** "POS DEBIT" and the like. */
 export const isOnlyBoilerplate = (text: string): boolean =>
-  wordsOf(text).every((word) => BOILERPLATE.has(word));
+  wordsOf(text).every((word) => BOILERPLATE.has(word) || word === 'withdrawal' || word === 'deposit');
 
 /** Either text has the other's first name in it. Later words are often a town that many payees share. */
 export function isSamePayee(a: string, b: string): boolean {

@@ -22,6 +22,8 @@ export interface BuiltCatalogue extends CreditsReply {
   merchants: Merchant[];
   aliasTable: AliasTable;
   gazetteer: Gazetteer;
+  /** Sorted, and joined by spaces. */
+  firstNames: string;
   trades: TradeKnowledge;
 }
 
@@ -68,6 +70,7 @@ function loadCatalogue({ builtFolder, operatorFolder, warn }: Sources): Catalogu
     (knowledge ??= {
       index: new AliasIndex(merchants, added.length > 0 ? aliasTableOf(merchants) : built.aliasTable),
       regions: new Regions(built.gazetteer),
+      firstNames: built.firstNames.split(' '),
       trades: new TradeGuesser(built.trades),
     });
   return {

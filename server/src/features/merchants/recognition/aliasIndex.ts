@@ -26,9 +26,16 @@ export interface Alias {
 
 const STRICTNESS_SIGNS: Record<string, Strictness> = { '~': 'leading', '=': 'alone', '?': 'qualified' };
 
+const TWO_LETTERS: Record<string, string> = { ä: 'ae', ö: 'oe', ø: 'oe', ü: 'ue', å: 'aa' };
+
+/** Card terminals write Mömax as MOMAX or as MOEMAX. */
+function withTwoLetterVowels(alias: string): string[] {
+  return [...new Set([alias, alias.replace(/[äöøüå]/gi, (vowel) => TWO_LETTERS[vowel.toLowerCase()]!)])];
+}
+
 /** Keys have no spaces, so "WAL MART", "Wal-Mart" and "WALMART" are one. */
 function aliasesOf(merchant: Merchant): [key: string, alias: Alias][] {
-  return merchant.aliases.flatMap((written) => {
+  return merchant.aliases.flatMap(withTwoLetterVowels).flatMap((written) => {
     const strictness = STRICTNESS_SIGNS[written.charAt(0)] ?? 'distinctive';
     const whole = wordsOf(levelText(written));
     const keepsMeaning = strictness === 'distinctive' || (strictness === 'leading' && whole.length > 2);

@@ -31,7 +31,7 @@ const BANK_FEE = phrases(
 );
 const LEADING_FEE = phrases(String.raw`
   ^(?:fees?|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|frais|(?:f )?cotis\w*(?! assur| club| annuelle asso)|comm?ission\w*)
-  ^(?:comision\w*|tarifa|tar|anuidade|iof|canone (?:mensile|conto|carta)|imposta (?:di )?bollo|prowizja|prow|oplata za|gebyr|neposchg\w*|government stamp duty|\w+pakket|arsavgift|arspris)
+  ^(?:comision\w*|tarifa|tar|anuidade|iof|canone (?:mensile|conto|carta)|imposta (?:di )?bollo|prowizja|prow|oplata za|gebyr|neposchg\w*|government stamp duty|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
 `);
 /** A purchase abroad, with a note of the fee that is part of it. */
 const INCLUDES_FEE = phrases('incl|includes|including|inkl|final gbp');
@@ -55,16 +55,16 @@ const BENEFITS = phrases(String.raw`
 const REFUND = phrases(String.raw`
   refund|reversal|return|rebate|cash ?back|\w*erstattung|retoure|remboursement|avoir|devolucion|reembolso|estorno|rimborso|storno|terugbetaling|zwrot
 `);
-const REWARD = phrases('rewards?|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn');
+const REWARD = phrases('rewards?|(?:referral|cash|welcome) bonus|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn');
 /** Cash or a cheque that was paid in. */
 const PAID_IN = phrases(String.raw`
-  (?:atm|mobile|cash|che(?:ck|que)|chq|branch|counter|remote|teller) (?:dep|deposit)|e ?deposit|^deposit(?= \d|$| made)|counter credit|paid in at
+  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote|teller) (?:dep|deposit)|e ?deposit|^deposit(?= \d|$| made)|counter credit|paid in at
   \w*einzahlung|remise (?:de )?(?:cheques?|chq)|(?:versement|depot) (?:d )?especes|ingreso (?:en )?efectivo|deposito (?:em )?dinheiro|versamento contanti|wplata gotowki|wplatomat\w*
 `);
 const PAYOUT = phrases('payouts?|^(?:stripe|sumup|square|zettle|shopify)');
 const INVOICE = phrases(String.raw`inv \d+|invoice`);
 const OWN_ACCOUNT = phrases(String.raw`
-  drawings|^top ?up(?: by|$)|own account|umbuchung|giroconto|traspaso|eigen rekening|przelew wlasny|kontoubertrag|(?:transfer|tfr) (?:to|from) (?:chk |checking |xx)?\d+(?= |$)|virement interne|egne kontoer|^overforing \d+|www (?:trf|tfr)|^mb transfer|ricarica carta|tfr (?:to|fr)$
+  drawings|^top ?up(?: by|$)|own account|umbuchung|giroconto|traspaso|eigen rekening|przelew wlasny|kontoubertrag|(?:transfer|tfr) (?:to|from) (?:chk |checking |xx)?\d+(?= |$)|virement interne|egne kontoer|^overforing \d+|www (?:trf|tfr)|^mb transfer|ricarica carta|tfr (?:to|fr)(?: \d+)?$|transfer (?:to|from) (?:\w+ ){1,3}checking|transfer (?:to|from) share
 `);
 const CARD_REPAYMENT = phrases(String.raw`
   (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|pagamento recebido|(?:pagamento|pagto)(?: de| da)? fatura
@@ -74,7 +74,7 @@ const CARD_REPAYMENT = phrases(String.raw`
 /** On a card, money in that names nobody is the repayment. */
 const NAMELESS_PAYMENT = /^(?:payment(?: received)?(?: by)? direct debit|direct debit payment)$/;
 const SAVINGS = phrases(String.raw`
-  (?:to|from) (?:\w+ ){0,3}(?:savings?|sav|saver|isa(?! [a-z])|pot|pocket|vault)|keep the change|save the change|save as you go|round ?up
+  (?:to|from) (?:\w+ ){0,3}(?:way 2 save|savings?|sav|saver|isa(?! [a-z])|pot|pocket|vault)|pot transfer|^ssv (?:to|fr\w*)|keep the change|save the change|save as you go|round ?up
   ^(?:inet|mobi) savings?|tagesgeld\w*|sparkonto|sparplan|livret|spaarrekening|poupanca|sparen|\w*sparrate|^aplicacao|^apl invest|^resg(?:ate)?|epargne|sparekonto|sparing
 `);
 

@@ -22,7 +22,7 @@ const CODES: Partial<Record<Purpose, string>> = {
   marketplace: '5262',
   clothes: '5137 5139 5611-5699',
   electronics: '5045 5732 5946',
-  home: '5712-5722 5950 7210-7217 7349',
+  home: '5712-5722 5950',
   repairs: '0780 1520-1799 5200-5261 7342 7622-7699',
   books: '5192 5942',
   gifts: '5193 5947 5992',
@@ -31,6 +31,7 @@ const CODES: Partial<Record<Purpose, string>> = {
   toys: '5945',
   childcare: '8351',
   education: '8211-8299',
+  housing: '4225 7210-7217 7349',
   rent: '6513',
   utilities: '4900',
   energy: '5983',
@@ -54,7 +55,7 @@ const CODES: Partial<Record<Purpose, string>> = {
   cash: '6010 6011',
   broker: '6211',
   tax: '9311',
-  government: '9211 9222 9399',
+  government: '9211 9222 9223 9399',
   charity: '8398 8661',
 };
 
@@ -79,4 +80,12 @@ const TYPE_CODES = new Map<string, Purpose>(
 export function purposeOfCode(code: string): Purpose | undefined {
   if (!/^\d{4}$/.test(code)) return TYPE_CODES.get(code.toLowerCase());
   return RANGES.find(({ from, to }) => from <= code && code <= to)?.purpose;
+}
+
+const CODE_IN_TEXT = /^[^,\n]+, (\d{4}), [^,\n]+, [A-Z]{2},|\bMCC:? ?(\d{4})\b/;
+
+/** Some banks write the merchant category code into the text: "OLLERTON MART, 5541, RENO, NV, 0412". */
+export function codeInText(text: string): string | undefined {
+  const [, afterName, labelled] = CODE_IN_TEXT.exec(text) ?? [];
+  return afterName ?? labelled;
 }

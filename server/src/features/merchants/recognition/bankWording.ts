@@ -7,16 +7,16 @@ const OPENERS = anyOf(String.raw`
   (?:purchase|payment|return|transfer) authorized on|purchase (?:return|intl)|round-up credit from purchase
   purchase with cash back \$? ?[\d.]+ authorized on|recurring (?=payment)
   (?:visa |debit |credit |cheque |check(?:ing)? ?|chk |digital )*card(?= *(?:[\d#:/-]|purchase|payment|transaction|credit|adj|debit|refund|return))
-  check ?card|chkcard|ckcd|(?:check|chk|debit|dbt) ?crd|dbcrd|dbt|debit|[aof]?posc?(?:\d\d[a-z]{3})?|pin(?= pos| pur| \()|dda|nnt
+  check ?card|chkcard|ckcd|(?:check|chk|debit|dbt) ?crd|dbcrd|dbt|debit|[aof]?posc?(?:\d\d[a-z]{3})?|pin(?= pos| pur| \()|dda|nnt|nst|return(?= \p{L}{3})|misc(?:ellaneous)? payments?
   ach(?: deposit| credit| hold)?|eft(?:pos)?|pur|recur(?:ring)?|pending|offer(?=:)|interac(?! e-?tr)
   (?:(?:c-)?idp|retail|interac|internet) (?:purchase|refund)|electronic funds transfer|(?:internet|online|mobile) banking
-  (?:internet |online |cheque )?bill pay(?:ment)?(?: bpay)?|bpay|misc payment|pay anyone
+  (?:internet |online |cheque )?bill pay(?:ment)?(?: bpay)?|bpay|pay anyone
   (?:mobile|online|electronic|external|automatic|faster|descriptive|iat) (?:purchase|payment|withdrawal|pmt|debit)s?
   purchase(?: at)?|payment(?! by )|(?:now )?withdrawal|subscription|refund|transaction|pre-?auth(?:ori[sz]ed)?
   credit(?= -| 0000)|adjustment|claim adj|signature(?= \(| pur| deb)|\(credit\)|point of sale|business to business
   direct (?:debit|credit)|standing order|contactless|visa(?:\/dankort| check| direct)?|vis|mastercard|maestro|d\/d|dd(?= [a-z])|vd[pc](?=-)
   via(?= faster)|receipt ref.*? from|bank giro credit(?: ref)?|of [\d.,]+ [a-z]{3} issued by
-  apple ?pay|aplpay|google ?pay|gpay|samsung pay|twint|blik|upi|payto|int'l|return(?= paypal| \w+ ?\*)
+  apple ?pay|aplpay|google ?pay|gpay|samsung pay|twint|blik|upi|payto|int'l
   karten(?:zahlung|umsatz|verf[uü]e?gung)|(?:sepa[ -]?)?(?:basis|folge|erst|einmal)?[ -]?lastschrift(?:einzug|verfahren)?(?: von)?
   girocard|debitk(?:arte)?\.?|bezahlung karte|danke,? ihre?|filial[ae]\.?(?: der)?|ec(?= 0000)|elv(?=\d| 0000)|buchungstext
   (?:einkauf|belastung|zahlung)(?: vom)?|e-?banking (?:dauer)?auftrag(?: an)?
@@ -40,7 +40,7 @@ const OPENERS = anyOf(String.raw`
 const FOLLOWERS = anyOf(String.raw`
   \d+[.,]\d\d(?: at(?= k\d))?|eur|usd|gbp|pln|chf|sek|nok|dkk|czk|huf|cad|aud|nzd|brl|k\d{1,3}|nr(?:[:.] ?| karty | transakcji )\S+
   (?![a-z]{4}0000 )[a-z\d*#/-]{0,4}0000(?:[\d*/-]+|[a-z]{1,4}\d+)*|pmt[\d/]+
-  to|from|(?:with )?pin|rtrn|w\/?d|df|(?<=-)international|betaalpas|europ[eé]en|acc|acc[eè]sd internet|via nupay|efetuado|vare|bg|pg(?= \d)
+  to|from|credit(?<=eft credit)|merchandise|(?:with )?pin|rtrn|w\/?d|df|(?<=-)international|betaalpas|europ[eé]en|acc|acc[eè]sd internet|via nupay|efetuado|vare|bg|pg(?= \d)
   tramite|effettuato|con carta|sdd|core
 `);
 
@@ -54,7 +54,7 @@ export const BANK_PREFIX = new RegExp(
 /** A bank transfer to or from somebody who is named next. An account of one's own has no name to give. */
 export const TRANSFER_PREFIX = new RegExp(
   String.raw`^(?:${anyOf(String.raw`
-    (?:fast |online |internet |bank |osko |commbank app )?(?:transfer|tfr) (?:to|from)|(?:osko|payid) (?:payment|deposit|withdrawal)(?: to| from)?|(?:interac )?e-?tra?nsfe?r(?: sent| received| recvd)?(?: to| from)?
+    (?:fast |online |internet |bank |osko |commbank app )?(?:transfer|tfr) (?:to|from)|(?:osko|payid) (?:payment|deposit|withdrawal)(?: to| from)?|(?:interac )?e-?tra?nsfe?r(?: sen[dt]| receive| received| recvd)?(?: to| from)?
     (?:transfe\w* )?pix(?: -| qr ?code| qrs| din| est\w*| transf| enviado| recebido| automatico)*(?: des:| rem:|:? "?cp ?:\d*)?
     transfer[eê]ncia(?: enviada| recebida)?(?: pelo pix)?(?: a favor de| de| a)?|bizum(?: a| de)?
     przelew(?: (?:zewn|wewn|wych|przych|kraj)\S+)*(?: do| od| na telefon)?|swish(?: betalning| till| fr[aå]n)?|vipps|mobilepay

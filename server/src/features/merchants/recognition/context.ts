@@ -59,7 +59,7 @@ export function nameStops(scene: Scene, end: number): boolean {
 
 /** The next word names the merchant's own trade, as in "COLES SUPERMARKET". */
 export function namesOwnTrade({ words }: Scene, { merchant, sector }: Alias, end: number): boolean {
-  const tradeOf = sector === 'fuel' ? anyTradeOfWord : tradeOfWord;
+  const tradeOf = sector === 'fuel' || sector === 'travel' ? anyTradeOfWord : tradeOfWord;
   const trade = tradeOf(words[end] ?? '') ?? tradeOf(words.slice(end, end + 2).join('_'));
   // Every town has a Sonic Cafe of its own, so for eating places the trade proves nothing.
   return (

@@ -61,6 +61,7 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
     // Where somebody shops at Kiwi, "KIWI STORGATEN" is another branch.
     if (
       isInitials ||
+      alias.length < SHORT_WORD ||
       GIVEN_NAMES.has(words[0]!) ||
       !scene.regulars.has(alias.merchant) ||
       anyTradeOfWord(next)

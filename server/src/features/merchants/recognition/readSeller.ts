@@ -12,6 +12,7 @@ import {
   merchantAtStart,
   merchantWithin,
 } from './matching';
+import { isPersonsName, isSentByPerson } from './people';
 import type { Regions } from './regions';
 import { isNearSector, sectorOf } from './sectors';
 import type { Scene, Sighting } from './sightings';
@@ -22,13 +23,15 @@ import type { TradeGuesser } from './tradeGuesser';
 import { memos, notes, sureTrades } from './trades';
 import { FUEL_WORDS } from './vocabulary';
 import { nameWords, wordsOf } from './words';
-import { namesShop, unwrap, type Unwrapped } from './wrapping';
+import { unwrap, type Unwrapped } from './wrapping';
 
 /** What is the same for every ledger. */
 export interface Knowledge {
   index: AliasIndex;
   regions: Regions;
   trades: TradeGuesser;
+  /** Sorted. */
+  firstNames: readonly string[];
 }
 
 /** What is known of one ledger's bank. */
@@ -46,19 +49,16 @@ export interface Seller {
   purpose: Purpose | null;
   /** The purpose comes from a loose word, so a merchant category code is better. */
   isGuess: boolean;
-  /** The money went by a service that people use among themselves. */
-  isPerson: boolean;
+  isPerson?: boolean;
+  /** It was paid by card or through a processor, so money from it is a refund. */
+  isByCard?: boolean;
 }
 
 const TOP_UP = /\b(?:transfer|top ?up|cash ?out|add cash)\b/i;
-/** Firms that collect card payments and debits in their own name, and leave the shop's to the details. */
-const COLLECTOR =
-  /paypal|klarna|adyen|mollie|buckaroo|stripe|payone|concardis|telecash|first data|ingenico|worldline|nexi|unzer|payu|paypro|landesbank|derdengelden|pay\.nl|worldpay|heidelpay|omnikassa|multisafepay|globalcollect|cardprocess|intercard|easycash|hobex|ppro|computop|novalnet|przelewy24|tpay|dotpay|blue media|cashbill|checkout\.com|^issuer$|^(?:lastschrift aus )?kartenzahlung$/i;
 /** A friend's request to be paid back comes in the name of their bank. */
 const PAYMENT_REQUEST = /betaalverzoek|payment request/;
-const PEOPLES_SERVICE =
-  /zel(?:le)?\b|venmo|cash ?app|payid|osko|fast transfer|\be-?tra?nsfe?r|\bpix\b|bizum|swish|vipps|mobilepay|na telefon/i;
-const FIRM = /\b(?:ltda?|limited|llc|inc|pty|corp|s\.?a|eireli)\b/i;
+/** A trade that is named after this many words is part of an address. */
+const LONGEST_NAME = 5;
 const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
 
 function merchantPaid(scene: Scene, { seller: text, processor, payee }: Unwrapped): Sighting | undefined {
@@ -103,7 +103,8 @@ function isNamesake({ alias, end }: Sighting, { words, region }: Scene, trades: 
   return trade !== undefined && !isNearSector(sectorOf(trade), alias.sector);
 }
 
-export function readSeller({ index, regions, trades }: Knowledge, home: Home, text: string): Seller {
+export function readSeller(knowledge: Knowledge, home: Home, text: string): Seller {
+  const { index, regions, trades, firstNames } = knowledge;
   const unwrapped = unwrap(home.wording.strip(text));
   const words = wordsOf(unwrapped.seller);
   const region = regions.around(words, home.countries);
@@ -125,7 +126,6 @@ export function readSeller({ index, regions, trades }: Knowledge, home: Home, te
       written,
       purpose: purposeAt(sighting, scene),
       isGuess: false,
-      isPerson: false,
     };
   }
   const named = unwrapped.payee === 'person' ? [] : nameWords(name);
@@ -140,27 +140,12 @@ export function readSeller({ index, regions, trades }: Knowledge, home: Home, te
       (till === 'restaurant' ? till : undefined) ??
       trades.likely(named, region) ??
       trades.possible(named, region) ??
-      (named.length > 0 ? sureTrades.ofName(words) : undefined) ??
+      (named.length > 0 ? sureTrades.ofName(words.slice(0, LONGEST_NAME)) : undefined) ??
       till);
-  const isPerson = isSent && PEOPLES_SERVICE.test(text) && !sureTrades.ofName(named) && !FIRM.test(text);
-  return { merchant: null, written, purpose: guess ?? null, isGuess: sure === undefined, isPerson };
+  const isByCard = unwrapped.processor !== null && !/^(?:paypal|vipps|swish|mobilepay)/i.test(unwrapped.processor);
+  const isPerson = !isByCard && !sureTrades.ofName(named) && (isSentByPerson(text) || isPersonsName(named, text, firstNames));
+  return { merchant: null, written, purpose: guess ?? null, isGuess: sure === undefined, isPerson, isByCard };
 }
 
 export const sells = (purpose: Purpose | null): boolean =>
   purpose !== null && PURPOSES[purpose].kind === 'expense';
-
-/** What the details of a line add: the shop behind a collector, or what a payment to a person was for. */
-export function withDetails(
-  seller: Seller,
-  text: string,
-  details: string,
-  read: (text: string) => Seller,
-): Seller {
-  if (COLLECTOR.test(text)) {
-    const shop = read(details);
-    if (sells(shop.purpose) || namesShop(details)) return shop;
-  }
-  if (!seller.isGuess) return seller;
-  const words = wordsOf(details);
-  return { ...seller, purpose: memos.ofName(words) ?? seller.purpose ?? notes.ofName(words) ?? null };
-}

@@ -4,8 +4,9 @@ import type { Purpose } from '@cashflow/core/purposes/purposes';
 import QuickLRU from 'quick-lru';
 import type { Merchant } from '../merchantList';
 import { bankBusinessOf, type BankBusiness } from './bankBusiness';
-import { purposeOfCode } from './bankCodes';
-import { readSeller, sells, withDetails, type Knowledge, type Seller } from './readSeller';
+import { codeInText, purposeOfCode } from './bankCodes';
+import { withDetails } from './details';
+import { readSeller, sells, type Knowledge, type Seller } from './readSeller';
 import { joinSpellings, type Written } from './spellings';
 import { studyHome, type LedgerPlace } from './studyHome';
 import { isSign, levelText, wordsOf } from './words';
@@ -63,8 +64,9 @@ function memoised<T>(): (key: string, find: () => T) => T {
 }
 
 /** Money in from a shop is a refund. From a trade that we only guess at, it is as likely wages or a sale. */
-function purposeOfMoneyIn({ merchant, purpose, isPerson }: Seller): Purpose | null {
+function purposeOfMoneyIn({ merchant, purpose, isPerson, isByCard }: Seller): Purpose | null {
   if (isPerson) return 'contributions';
+  if (isByCard) return 'refund';
   if (!sells(purpose)) return purpose;
   if (!merchant) return null;
   // Tax offices pay out allowances, and say so when it is a refund.
@@ -115,7 +117,8 @@ export function createRecogniser(
   );
 
   const recognitions = memoised<Recognition>();
-  return (line) => {
+  return (given) => {
+    const line = { ...given, bankCode: codeInText(given.bankText) ?? given.bankCode };
     const [text, details] = linesOf(line.bankText);
     return recognitions(`${line.type} ${line.bankCode ?? ''} ${text}\n${details}`, () => {
       const seller = details ? withDetails(sellerOf(text), text, details, sellerOf) : sellerOf(text);

@@ -1,4 +1,4 @@
-import type { Merchant } from '../merchantList';
+import { isListed, type Merchant } from '../merchantList';
 import type { Alias, AliasIndex } from './aliasIndex';
 import type { Region } from './regions';
 import { keysBeginning, keysWithVowelsAdded, someKeyBegins } from './sortedKeys';
@@ -66,13 +66,17 @@ function seenFrom({ countries }: Region, alias: Alias): Alias | undefined {
 function aliasesWithKey({ index, region }: Scene, key: string, wordCount?: number): Alias[] {
   const aliases = index.withKey(key).flatMap((alias) => seenFrom(region, alias) ?? []);
   if (aliases.length < 2) return aliases;
+  const far = region.countries.length + 1;
+  // A firm of the text's own country comes before a worldwide one, unless only the index knows it.
   const distance = ({ merchant }: Alias): number => {
     const nearest = region.countries.findIndex((country) => merchant.countries.includes(country));
-    if (merchant.countries.length === 0) return merchant.isIndexed ? region.countries.length : 0;
-    return nearest < 0 ? region.countries.length : nearest;
+    if (merchant.countries.length === 0) return merchant.isIndexed ? far : 0.5;
+    return nearest < 0 ? far : nearest + (merchant.isIndexed ? 0.75 : 0);
   };
   const spacing = (alias: Alias): number => Number(alias.wordCount !== wordCount);
-  return aliases.sort((a, b) => distance(a) - distance(b) || spacing(a) - spacing(b));
+  const nearest = Math.min(...aliases.map(distance));
+  const isForeign = (alias: Alias): boolean => distance(alias) > nearest && distance(alias) === far;
+  return aliases.filter((alias) => !isForeign(alias)).sort((a, b) => distance(a) - distance(b) || spacing(a) - spacing(b));
 }
 
 function survivesGlue({ region }: Scene, alias: Alias, glued: string): boolean {
@@ -86,6 +90,7 @@ function survivesGlue({ region }: Scene, alias: Alias, glued: string): boolean {
   if (FILLER.has(glued) || DIVISIONS.has(glued)) return glued.length > 2 || !merchant.isIndexed;
   if (glued.length > SHORT_NAME && (FORMATS.has(glued) || region.isTown(glued))) return true;
   if (strictness !== 'distinctive') return false;
+  if (isListed(merchant) && length >= LONG_NAME - 1) return true;
   return length >= (wordCount === 1 && glued.length >= WHOLE_WORD ? MIDDLING_NAME : LONG_NAME);
 }
 

@@ -13,14 +13,14 @@ const END_OF_NAME = new RegExp(
     \s*[#*;,|>\\]|\s{3}|\/\/|\s\/\s|\s*\b\p{L}?\d{3}|0000|\s+\d+[/.:-]\d|\s+\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)
     \s+(?:des:|ppd\b|ccd\b|web id|id:|ref(?:erence)?\b|conf|https?|on \d|card(?:#| purchase| 0000| \d)|iat paypal|value date|tap and pay|payid|sagt danke|sp\.? ?z ?oo?|sp[oó][lł]ka|betalingskenm)
     \s+(?:cd|dd|dda|pos|pmt|pymt|purchase|ltda?|llc|inc|plc|pty|gmbh|b\.v|iban|datum|via (?:mollie|adyen|stripe|multisafepay))\b
-    \s+- parcela|\s+(?:from )?commbank|\s+rent\b(?![ -]a\b)|\s+to payid|\s+\p{L}*\d+\p{L}+\d|\s+\p{L}{1,2}\d\d\b
+    \s*-ct\b|qps\b|\s+- parcela|\s+(?:from )?commbank|\s+rent\b(?![ -]a\b)|\s+to payid|\s+\p{L}*\d+\p{L}+\d|\s+\p{L}{1,2}\d\d\b
   `)})`,
   'iu',
 );
 const WEB_SUFFIX = /\.(?:com?|org|net|gov|io|de|fr|es|it|nl|ie|eu|uk|ca|pl)\b.*$/i;
 
 const LEGAL_FORMS = wordSet(
-  'ltd limited lt limite limit llc llp inc plc corp co gmbh kg ag bv sarl srl sl sa pt ug ohg gbr eireli oy aps kft sro',
+  'pl ltd limited lt limite limit llc llp inc plc corp co gmbh kg ag bv sarl srl sl sa pt ug ohg gbr eireli oy aps kft sro',
 );
 const SMALL_WORDS = wordSet(
   'of the and for on in at to by de la le du des del di da el en et und von van am im',

@@ -93,7 +93,7 @@ export class TradeGuesser {
   possible(name: string[], region: Region): Purpose | undefined {
     const isCut = name.length > 1 && name.join('').length >= SHORTEST_CUT_NAME;
     const cut = isCut ? (this.ofStump(name.slice(-2).join('')) ?? this.ofStump(name.at(-1)!)) : undefined;
-    let found = cut ?? looseTrades.ofName(name);
+    let found = cut ?? looseTrades.ofName(name) ?? (name[0] === 'dr' ? 'doctor' : undefined);
     for (const word of name)
       if (!found && !region.isTown(word) && !NOT_GLUED.test(word)) found = this.ofGlued(word);
     return found;

@@ -18,7 +18,7 @@ export const TRADE_WORDS: Lexicon = {
     alimentacion abarrotes verduleria alimentari macelleria ortofrutta salumeria slagerij kaashandel
     avondwinkel toko spozyw- delikates- warzyw- miesny potraviny livs dagligvare- provisions foodland
     foodmarket foodworks hypermarket yperagora masarnia frigorifico alimentos butchers meat_co
-    food_basket super_store news_food food_news asian_food con_store newsagency orchard groc`,
+    food_basket super_store news_food food_news asian_food con_store orchard groc`,
   bakery: `bakery bakeries bakers bakehouse bake_house bakeshop bake_shop patisser- pastry pastries cakes
     cupcake -backerei backerei- backer -backer backhaus backstube backshop backwaren konditor- boulang-
     fournil panaderia pasteleria padaria panificad- paes confeitaria panifici- panetteria pasticceri-
@@ -95,9 +95,10 @@ export const TRADE_WORDS: Lexicon = {
     tailor alterations modehaus schuh- bekleidung vetement chaussure zapateria calzado moda roupa calcado confeccoes
     abbigliamento calzature kleding schoenen odziez- obuwie`,
   electronics: 'electronic_store electronics computer phone_repair camera elektronik informatica eletronic-',
-  home: `furniture furnishing homeware mattress bedding carpet interiors appliance laundry laundr- launder-
-    dry_clean dry_cleaner dry_cleaning drycleaner cleaners mobel- -mobel einrichtung- waschsalon textilreinigung
-    meuble pressing laverie mueble lavanderia tintoreria moveis arredament- meubel- stomerij wasserette meble pralnia`,
+  home: `furniture furnishing homeware mattress bedding carpet interiors appliance mobel- -mobel einrichtung- meuble mueble
+    moveis arredament- meubel- meble`,
+  housing: `laundry laundr- launder- dry_clean dry_cleaner dry_cleaning drycleaner cleaners waschsalon
+    textilreinigung pressing laverie lavanderia tintoreria stomerij wasserette pralnia`,
   repairs: `hardware lumber timber diy plumb- roofing locksmith electrician hvac handyman landscap- lawn pest_control
     garden_centre garden_center builders_merchant building_supplies paints baumarkt -baumarkt baustoff- gartencenter
     gartnerei schornsteinfeger sanitar bricolage quincaillerie jardinerie ferreteria ferragens material_de_construcao
@@ -144,7 +145,7 @@ export const TRADE_WORDS: Lexicon = {
     health_center zahnarzt- -arzt -praxis klinik- -klinik optik- -optik docteur medecin dentiste kine
     opticien clinica medico odonto- laboratorio optica otica ottica tandarts- huisarts- fysio-
     ziekenhuis przychodni- stomatolog- optyk acupunct- eyewear podiatr- hospital_trust med_ctr med_group
-    md dent lege legesenter tannlege`,
+    dent lege legesenter tannlege`,
   personal_care: `barber- -barbers salon hair haircut hairdress- nail nail_bar beauty cosmetic massage day_spa med_spa
     waxing brow lashes tanning tattoo perfum- friseur- frisor- kosmetik- drogerie- parfum- nagelstudio
     coiffure coiffeur peluqueria barberia estetica barbearia cabeleire- beleza cosmetico parrucchier-
@@ -181,8 +182,8 @@ export const LOOSE_TRADE_WORDS: Lexicon = {
   groceries: `market mart foods food_co produce fruit meats organic bodega kiosk kiosko dairy superstore markt
     marche mercado mercato emporio sklep marke food_shop news provision`,
   restaurant: `food chinese indian italian mexican japanese korean vietnamese greek turkish lebanese asian asia
-    mediterranean szechuan sichuan saigon hanoi bombay spice rice fish crab lobster ribs grille bowls
-    gourmet tasty yummy hungry bites feast lunch eat chef sabor bowl rest dragon
+    mediterranean szechuan sichuan saigon hanoi bombay rice fish crab lobster ribs grille
+    gourmet tasty yummy hungry bites feast lunch eat chef sabor rest dragon
     taiwan taiwanese cantonese mandarin peking shanghai tokyo osaka seoul bangkok siam
     punjab himalayan nepal persian moroccan ethiopian caribbean cajun cuban peruvian brazilian indo
     malaysian bao mie wing pork duck beef lamb egg pickle chilli chili pepper basil ginger garlic
@@ -201,7 +202,7 @@ export const LOOSE_TRADE_WORDS: Lexicon = {
     studierendenwerk studentenwerk`,
   rent: 'properties realty',
   council_tax: 'council',
-  doctor: `hospital health dr`,
+  doctor: 'hospital health',
   fitness: 'athletic',
   entertainment: 'ticket entertainment stadium arena events golf',
   charity: 'church ministries',
@@ -211,7 +212,7 @@ export const LOOSE_TRADE_WORDS: Lexicon = {
 
 /** What people and billers write after the payee. They count anywhere in a text. */
 export const MEMO_WORDS: Lexicon = {
-  rent: 'rent miete -miete loyer alquiler aluguel affitto huur czynsz hyra husleje nebenkosten hausgeld',
+  rent: 'rent rental_bond miete -miete loyer alquiler aluguel affitto huur czynsz hyra husleje nebenkosten hausgeld',
   mortgage: 'mortgage',
   council_tax: 'council_tax',
   insurance: `insurance -versicherung -verzekering verzekering- premie`,
@@ -233,19 +234,20 @@ export const MEMO_WORDS: Lexicon = {
 
 /** What people write on a payment to a friend. In a shop's name, these would say little. */
 export const NOTE_WORDS: Lexicon = {
-  rent: 'accommodation lodgings bond kaution',
+  rent: 'accommodation lodgings kaution',
   utilities: `utilities utility bills power internet water_bill gas_bill abschlag- heizkosten energie luz
     bolletta prad`,
   groceries: 'grocery einkauf einkaufe courses mercado spesa zakupy',
   restaurant: `lunch brunch breakfast food meal pizza sushi takeaway curry burger bbq coffee drinks beer essen
     mittagessen abendessen resto cena comida almoco jantar pranzo eten etentje borrel obiad middag`,
+  public_transport: 'bus train',
   taxi: 'taxi uber lyft cab',
   fuel: 'petrol fuel benzin tanken essence gasolina benzine paliwo bensin',
   travel: 'holiday vacation flight hotel airbnb urlaub vacances viaje viagem vacanza vakantie wakacje',
   entertainment: 'concert cinema movie festival kino konzert',
   personal_care: 'haircut nails massage',
   doctor: 'dentist physio therapy zahnarzt- arztrechnung behandlung',
-  home: 'cleaner cleaning faxina diarista',
+  housing: 'cleaner cleaning faxina diarista',
   gifts: 'gift present bday geburtstag- regalo presente prezent verjaardag',
   insurance: 'versicherungsschein- versicherungsn- polisa polis polisnummer polizza',
 };

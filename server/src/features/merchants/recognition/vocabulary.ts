@@ -9,7 +9,7 @@ export const FILLER = wordSet(`
   store stores superstore kiosk online web internet app fil filiale sagt danke dankt
   purchase card payment payments pmt pmts pymt pymts bill billing billpay withdrawal debit subscription recurring refund order autopay
   topup des ppd id ref on cd dd clp cpm bcc bpy pac pty ltda llc ca au aus nz br canada australia kg ohg sp nr no
-  crd ach qps qp ecomm ecom mktp sco as asa oy aps sl sau nordic norge sverige polska nederland brasil
+  crd ach ct qps qp ecomm ecom mktp sco as asa oy aps sl sau nordic norge sverige polska nederland brasil
 `);
 
 /** What a chain calls a part of itself. An ordinary word followed by one of these may still be anybody. */
