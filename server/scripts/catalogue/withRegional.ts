@@ -64,9 +64,10 @@ export function withRegional(known: Merchant[], rows: RegionalRow[], regions: Re
       merchant.countries = countries.length > 0 ? [...new Set([...merchant.countries, ...countries])] : [];
     // What the main lists say of a spelling stands, and the regional ones outrank the index.
     const signed = (alias: string): string | never[] => signedAlias(alias, countries, regions) ?? [];
+    const isSpelt = row.aliases.some((alias) => /^[~=?]/.test(alias) && keyOf(alias) === keyOf(name));
     const [kept, rest] = isListed(merchant)
       ? [merchant.aliases, row.aliases.flatMap(signed)]
-      : [[...row.aliases, name].flatMap(signed), merchant.aliases];
+      : [[...row.aliases, ...(isSpelt ? [] : [name])].flatMap(signed), merchant.aliases];
     const keys = new Set(kept.map(keyOf));
     merchant.aliases = [...kept, ...rest.filter((alias) => !keys.has(keyOf(alias)))];
     promote(merchant);

@@ -11,7 +11,7 @@ const CASH = phrases(String.raw`
   atm(?! (?:milano|deposit|rebate|refund))|abm (?:withdrawal|w d)|withdrwl|^lnk|^loyd|^vda|cash (?:machine|e?withdrawal|wdl|advance|point)s?|cash(?:point|zone)
   ^cash(?= \d|$| (?:at|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet
   (?:autobank|branch|teller|counter) (?:cash )?withdrawal|withdrawal made in a branch|cardless cash|^withdrawal$|^atw|^nwd
-  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|auszahlung (?:girocard|ga)|^ga nr|ban[ck]omat\w*|bankomacie
+  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|auszahlung (?:girocard|ga|maestro)|^ga nr|ban[ck]omat\w*|bankomacie
   retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait(?! direct)|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|levantamento
   prelievo|prelevamento|^gea|geldmaat|geldopname|wyplata gotowki|kontantuttag|minibank|uttag
 `);
@@ -30,8 +30,8 @@ const BANK_FEE = phrases(
   `(?:${OF_A_BANK})(?: [a-z]+)? (?:${FEE})|(?:${FEE})(?: [a-z]+){0,2} (?:${OF_A_BANK})`,
 );
 const LEADING_FEE = phrases(String.raw`
-  ^(?:fees?|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|frais|(?:f )?cotis\w*(?! assur| club| annuelle asso)|comm?ission\w*)
-  ^(?:comision\w*|tarifa|tar|anuidade|iof|canone (?:mensile|conto|carta)|imposta (?:di )?bollo|prowizja|prow|oplata za|gebyr|neposchg\w*|government stamp duty|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
+  ^(?:fees?|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|frais|(?:f )?cotis\w*(?! assur| club| annuelle asso)|comm?ission\w*|costo bonifico|solde prix prestations)
+  ^(?:membership fee$|comision\w*|tarifa|tar|anuidade|iof|cobranca de i o f|cuota de (?:manejo|mantenimiento)|canone (?:mensile|conto|carta)|imposta (?:di )?bollo|prowizja|prow|oplata za|gebyr|neposchg\w*|government stamp duty|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
 `);
 /** A purchase abroad, with a note of the fee that is part of it. */
 const INCLUDES_FEE = phrases('incl|includes|including|inkl|final gbp');
@@ -67,7 +67,7 @@ const OWN_ACCOUNT = phrases(String.raw`
   drawings|^top ?up(?: by|$)|own account|umbuchung|giroconto|traspaso|eigen rekening|przelew wlasny|kontoubertrag|(?:transfer|tfr) (?:to|from) (?:chk |checking |xx)?\d+(?= |$)|virement interne|egne kontoer|^overforing \d+|www (?:trf|tfr)|^mb transfer|ricarica carta|tfr (?:to|fr)(?: \d+)?$|transfer (?:to|from) (?:\w+ ){1,3}checking|transfer (?:to|from) share
 `);
 const CARD_REPAYMENT = phrases(String.raw`
-  (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|pagamento recebido|(?:pagamento|pagto)(?: de| da)? fatura
+  (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|pagamento recebido|(?:pagamento|pagto)(?: de| da)? (?:fatura|cartao credito)
   (?:credit card|credit crd|(?<!debit )crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay)|mc payment|(?:payment|transfer|tfr) to (?:\w+ ){0,4}(?:credit card|platinum card|visa signature|crd|c c)
   kreditkartenabrechnung|kreditkarten abr\w*|splata karty|liquidacion (?:de )?tarjeta|tarj crdto
 `);

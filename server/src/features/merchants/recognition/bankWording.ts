@@ -18,18 +18,18 @@ const OPENERS = anyOf(String.raw`
   via(?= faster)|receipt ref.*? from|bank giro credit(?: ref)?|of [\d.,]+ [a-z]{3} issued by
   apple ?pay|aplpay|google ?pay|gpay|samsung pay|twint|blik|upi|payto|int'l
   karten(?:zahlung|umsatz|verf[uü]e?gung)|(?:sepa[ -]?)?(?:basis|folge|erst|einmal)?[ -]?lastschrift(?:einzug|verfahren)?(?: von)?
-  girocard|debitk(?:arte)?\.?|bezahlung karte|danke,? ihre?|filial[ae]\.?(?: der)?|ec(?= 0000)|elv(?=\d| 0000)|buchungstext
+  girocard|debitk(?:arte)?\.?|bezahlung karte|danke,? ihre?|filial[ae]\.?(?: der)?|ec(?= 0000)|elv(?=\d| 0000)|buchungstext|abbuchung (?:einzugserm\S+|onlinebanking)
   (?:einkauf|belastung|zahlung)(?: vom)?|e-?banking (?:dauer)?auftrag(?: an)?
-  (?:sepa[ -]?|online-|echtzeit)?(?:(?:ü|ue)berweisung|dauerauftrag|gutschrift)(?: an| von)?
+  (?:sepa[ -]?|online-|internet-|echtzeit)?(?:(?:ü|ue)berweisung|dauerauftrag|gutschrift)(?: an| von)?
   sepa(?: incasso(?: algemeen(?: doorlopend| eenmalig)?)?| ideal| overboeking)?|bea|ecom|betaalautomaat
   paiement(?: par)?(?: carte| facture)?|achat|facture carte(?: du)?|carte(?= x?\d)|cb|evi|prlv|pr[eé]l[eè]vement(?: de(?!:))?|psc|retrait direct
   vir(?:ement)?(?: sepa| inst)?(?: re[cç]u(?: de(?!:))?| [eé]mis| en votre faveur)?(?: vers)?|s\.?a\.?r\.?l\.?|sas(?= \p{L}{2})(?! air)|eurl|snc
   compras?(?: internet| con)?(?: tarj(?:eta)?\.?| (?:com |no )?(?:cart(?:[aã]o)?|d[eé]bito|elo|visa)(?: de| d[eé]bito| vista| elo)*)?(?: en)?
   pago(?: m[oó]vil)?(?: en)?|recibo(?: de)?(?: luz| gas| agua)?|adeudo(?: de| a su cargo)?|transacci[oó]n contactless(?: en)?|domiciliaci[oó]n|cargo compra(?: en)?
-  pagamento (?:de )?conta(?: de)? \p{L}+(?= -)|pagamento(?! recebido| d?[ae]? ?fatura)(?: de boleto)?|pagto(?: eletron)?(?: cobran[cç]a)?
+  pagamento (?:de )?conta(?: de)? \p{L}+(?= -)|pagamento(?! recebido| d?[ae]? ?fatura)(?: de boleto| de t[ií]tulo)?|pagto(?! cart)(?: eletron)?(?: cobran[cç]a)?
   rshop|elcss|pay(?= -)|int pag tit|da(?=  )|d[eé]b(?:ito)?\.? aut(?:om[aá]tico|or)?
-  addebito(?: diretto)?|bonifico|pagobancomat|operazione|acquisto|disposizione di pagamento
-  kortk(?:[oö]p|j[oø]p)|varekj[oø]p|(?:nettgiro|nettbank) (?:til|fra)|reservation|(?:auto|avtale)?giro(?! d)|efaktura|betal(?:ning|ing)(?:sservice)?
+  addebito(?: diretto)?|bonifico(?: instant\w*)?(?: in (?:uscita|entrata))?|pagobancomat|operazione|acquisto|disposizione di pagamento
+  kortk(?:[oö]p|j[oø]p)|varekj[oø]p|(?:nettgiro|nettbank) (?:til|fra)|reservation|(?:auto|avtale)?giro(?! d)|efaktura|betal(?:ning|ing)(?:sservice| aan)?
   bankaxept|kontaktl[oø]s|dankort(?:-nota|-k[oø]b)?|(?:dk-)?nota(?= ?[a-z]?0000)(?: ?[a-z]?0000)?|vdk|bs(?= \p{L}{3})|korttiosto
   zakup(?: przy u[zż]yciu karty)?|p[lł]atno[sś][cć](?: kart[aą])?|transakcja kart[aą]|dop\.|p?phu|f\.?h\.?u\.?|platba kartou|n[aá]kup
   \d{1,2} ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?: ?\d+)?
@@ -38,9 +38,9 @@ const OPENERS = anyOf(String.raw`
 
 /** These are the bank's only after one of its words: an amount, a currency, a number, or the rest of a phrase. */
 const FOLLOWERS = anyOf(String.raw`
-  \d+[.,]\d\d(?: at(?= k\d))?|eur|usd|gbp|pln|chf|sek|nok|dkk|czk|huf|cad|aud|nzd|brl|k\d{1,3}|nr(?:[:.] ?| karty | transakcji )\S+
+  \d+[.,]\d\d(?: at(?= k\d))?|eur|usd|gbp|pln|chf|sek|nok|dkk|czk|huf|cad|aud|nzd|brl|k\d{1,3}|nr(?:[:.] ?| (?=\S*\d)| karty | transakcji )\S+
   (?![a-z]{4}0000 )[a-z\d*#/-]{0,4}0000(?:[\d*/-]+|[a-z]{1,4}\d+)*|pmt[\d/]+
-  to|from|credit(?<=eft credit)|merchandise|(?:with )?pin|rtrn|w\/?d|df|(?<=-)international|betaalpas|europ[eé]en|acc|acc[eè]sd internet|via nupay|efetuado|vare|bg|pg(?= \d)
+  to|from|(?<=payment )(?:out|in)(?= -)|credit(?<=eft credit)|merchandise|(?:with )?pin|rtrn|w\/?d|df|(?<=-)international|betaalpas|europ[eé]en|acc|acc[eè]sd internet|via nupay|efetuado|vare|bg|pg(?= \d)
   tramite|effettuato|con carta|sdd|core
 `);
 
@@ -56,8 +56,8 @@ export const TRANSFER_PREFIX = new RegExp(
   String.raw`^(?:${anyOf(String.raw`
     (?:fast |online |internet |bank |osko |commbank app )?(?:transfer|tfr) (?:to|from)|(?:osko|payid) (?:payment|deposit|withdrawal)(?: to| from)?|(?:interac )?e-?tra?nsfe?r(?: sen[dt]| receive| received| recvd)?(?: to| from)?
     (?:transfe\w* )?pix(?: -| qr ?code| qrs| din| est\w*| transf| enviado| recebido| automatico)*(?: des:| rem:|:? "?cp ?:\d*)?
-    transfer[eê]ncia(?: enviada| recebida)?(?: pelo pix)?(?: a favor de| de| a)?|bizum(?: a| de)?
+    transfer[eê]ncia(?: bizum)?(?: enviada| recebida| emitida| recibida)?(?: pelo pix)?(?: a favor de| de| a)?|(?:envio |abono )?bizum(?: enviado| recibido)?(?: a| de)?|wero|ted(?: transf\S*)?(?= -| \d)
     przelew(?: (?:zewn|wewn|wych|przych|kraj)\S+)*(?: do| od| na telefon)?|swish(?: betalning| till| fr[aå]n)?|vipps|mobilepay
-  `)})(?:[\s:*-]|0000|\d+(?:[/.:]\d+)+)+(?!(?:chk|checking|sav|savings|acct|account|share|x+|c\/c)\b)(?=\p{L}{2})`,
+  `)})(?:[\s:*-]|\d+(?:[/.:]\d+)*)+(?!(?:chk|checking|sav|savings|acct|account|share|x+|c\/c)\b)(?=\p{L} ?\p{L})`,
   'iu',
 );

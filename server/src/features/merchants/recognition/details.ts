@@ -1,6 +1,6 @@
 import { isSentByPerson } from './people';
 import { sells, type Seller } from './readSeller';
-import { memos, notes } from './trades';
+import { memos, notes, sureTrades } from './trades';
 import { anyOf, wordsOf } from './words';
 import { namesShop } from './wrapping';
 
@@ -39,8 +39,10 @@ export function withDetails(seller: Seller, text: string, details: string, read:
 
   const words = wordsOf(details);
   if (!BY_CARD.test(details)) {
+    // A word or two may be the bank's name for the trade.
+    const named = words.length <= 2 ? sureTrades.ofName(words) : undefined;
     const isPerson = seller.isPerson || (!seller.purpose && isSentByPerson(`${text} ${details}`));
-    return { ...seller, isPerson, purpose: memos.ofName(words) ?? seller.purpose ?? notes.ofName(words) ?? null };
+    return { ...seller, isPerson, purpose: memos.ofName(words) ?? seller.purpose ?? notes.ofName(words) ?? named ?? null };
   }
   const fuller = columns.filter((column) => isFullerText(column, seller)).map(read);
   const purpose = seller.purpose ?? fuller.find((each) => each.purpose)?.purpose ?? null;

@@ -12,7 +12,7 @@ import {
 import { COUNTRY_CODES, PLACE_ENDINGS, STOPOVERS } from './places';
 import type { Sector } from './sectors';
 import { sightingsAt, type Scene, type Sighting } from './sightings';
-import { anyTradeOfWord, tradeOfWord } from './trades';
+import { anyTradeOfWord, sureTrades, tradeOfWord } from './trades';
 import { ASIDES, FILLING_STATIONS, GIVEN_NAMES, HAS_BRANCHES, OUTLET_WORDS, sectorNamed } from './vocabulary';
 import { isNumber, isSign, wordsOf } from './words';
 
@@ -35,6 +35,14 @@ function partHolds(scene: Scene, { alias, end }: Sighting): boolean {
   return scene.words[end - 1]!.length >= SHORT_WORD || nameStops(scene, end);
 }
 
+/** "Corner Shop" is not Cornershop. Outside the main lists, a name that is written apart needs its branch after it. */
+function isSpacedOut(scene: Scene, { alias, end }: Sighting): boolean {
+  const name = scene.words.slice(0, end);
+  if (isListed(alias.merchant)) return false;
+  if (name.filter((word) => word.length >= SHORT_WORD).length <= alias.wordCount) return false;
+  return end === scene.words.length || !nameStops(scene, end) || sureTrades.ofName(name) !== undefined;
+}
+
 function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
   const { words } = scene;
   const { alias, end, isPartial } = sighting;
@@ -43,6 +51,7 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
   // "H M" and "HM" begin many names besides H&M, and the number 11 is not 1&1.
   const isSplit = alias.length <= SHORT_WORD && end !== alias.wordCount;
   if (isSplit && isNumber(words[0])) return false;
+  if (isSpacedOut(scene, sighting)) return false;
   if (alias.sector === 'fuel' && words.some((word) => FILLING_STATIONS.has(word))) return true;
 
   // The "EB" of "EB TO SAVINGS" is a bank's code.
@@ -162,7 +171,7 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
     OUTLET_WORDS.get(sector)?.has(word) ||
     (sector !== 'eating_out' && tradeOfWord(word) === merchant.purpose);
   if (!isInitial && before.every(isOutletWord))
-    return strictness === 'distinctive' || strictness === 'leading';
+    return strictness === 'distinctive' || strictness === 'leading' || (strictness === 'alone' && sector === 'fuel');
   const isOwnName = strictness === 'distinctive' && !merchant.isIndexed;
   if (start === 1 && isOwnName && sectorNamed(previous) === sector) return true;
   if (start === 1 && previous === 'the' && merchant.isRegional && strictness === 'leading') return true;

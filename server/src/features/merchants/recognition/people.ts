@@ -5,7 +5,7 @@ import { GIVEN_NAMES } from './vocabulary';
 const LONGEST_NAME = 5;
 /** Ways of paying that people use among themselves. */
 const PEOPLES_SERVICE =
-  /zel(?:le)?\b|venmo ?\*|cash ?app ?\*|payid|osko|fast transfer|\be-?t(?:ra?ns)?fe?r|\bpix\b|bizum|swish|vipps|mobilepay|na telefon|monzo-to-monzo|tikkie/i;
+  /zel(?:le)?\b|venmo ?\*|cash ?app ?\*|payid|osko|fast transfer|\be-?t(?:ra?ns)?fe?r|\bpix\b|bizum|swish|vipps|mobilepay|na telefon|monzo-to-monzo|wero|tikkie/i;
 /** A firm, or an account of one's own. */
 const FIRM =
   /\b(?:ltda?|limited|llc|inc|plc|pty|corp|gmbh|ag|kg|e\.?v|[bn]\.?v|ab|as|aps|oy|s\.?a|s\.?l|srl|sarl|sas|eireli|sp\.? z|bank|group|services?|stop payment|cheque|banking|savings?|checking|\w*konto)\b/i;

@@ -24,7 +24,7 @@ describe('an unknown shop', () => {
     ['OLLERTON SP ZOO', null],
     ['FSPRG*OLLERTON', 'software'],
     ['SP OLLERTON', 'shopping'],
-    ['OLLERTON MAIL SERVICES', null],
+    ['OLLERTON GENERAL SERVICES', null],
     ['OLLERTON PET INSURANCE', 'insurance'],
     ['OLLERTON HOTEL CAR PARK', 'parking'],
     ['OLLERTON BOROUGH COUNCIL', 'council_tax'],
@@ -40,11 +40,13 @@ describe('an unknown shop', () => {
 
   it('is read without its town, in Colorado too', () => {
     const inStates = recogniserOf(catalogue, 'USD');
-    const texts = ['OLLERTON DENVER CO', 'OLLERTON NEW YORK NY', 'OLLERTON BISCUIT CO'];
+    const texts = ['OLLERTON DENVER CO', 'OLLERTON NEW YORK NY', 'OLLERTON BISCUIT CO', 'OLLERTON SAN FRANCISCOCA', 'OLLERTON NATURAL KITC'];
     expect(texts.map((text) => inStates(text).written?.name)).toEqual([
       'Ollerton',
       'Ollerton',
       'Ollerton Biscuit',
+      'Ollerton',
+      'Ollerton Natural Kitchen',
     ]);
     expect(inStates('BUFFALO WILD WNGS CENTENNIAL CO').merchant?.id).toBe('buffalo-wild-wings');
   });

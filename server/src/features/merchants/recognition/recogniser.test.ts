@@ -61,6 +61,7 @@ describe('recognising a merchant', () => {
     ['WHOLEFDS MKT 10234', 'whole-foods-market'],
     ['AMZNMktplace*2K4LM01Z2', 'amazon'],
     ['STRBCKS 4821', 'starbucks'],
+    ['HOEFFNER BERLIN', 'hoffner'],
     ['MENULOGPTYL', 'menulog'],
     ['AMZN Mktp US*2K4LM01Z2', 'amazon'],
   ])('reads the spelling of %s', (text, id) => expect(merchantOf(text)).toBe(id));

@@ -21,6 +21,9 @@ describe('a regional firm', () => {
 
   it.each([
     ['GBP', 'MAMBO LONDON'],
+    ['MXN', 'Corner Shop'],
+    ['MXN', 'CORNER SHOP 12'],
+    ['USD', 'FIRE STONE'],
     ['GBP', 'LAKELAND WINDSCREENS'],
     ['USD', 'ROCKY MOUNTAIN VAIL CO'],
     ['USD', 'SQ *AVANT OLLERTON'],

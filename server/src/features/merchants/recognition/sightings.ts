@@ -90,7 +90,7 @@ function survivesGlue({ region }: Scene, alias: Alias, glued: string): boolean {
   if (FILLER.has(glued) || DIVISIONS.has(glued)) return glued.length > 2 || !merchant.isIndexed;
   if (glued.length > SHORT_NAME && (FORMATS.has(glued) || region.isTown(glued))) return true;
   if (strictness !== 'distinctive') return false;
-  if (isListed(merchant) && length >= LONG_NAME - 1) return true;
+  if (isListed(merchant) && length >= LONG_NAME - 1 && glued.length > 1) return true;
   return length >= (wordCount === 1 && glued.length >= WHOLE_WORD ? MIDDLING_NAME : LONG_NAME);
 }
 

@@ -10,10 +10,10 @@ const MAX_NAME_LENGTH = 60;
 /** Where a name ends: a store or phone number, a date, a reference, or a gap between fixed-width fields. */
 const END_OF_NAME = new RegExp(
   String.raw`(?<=\S)(?:${anyOf(String.raw`
-    \s*[#*;,|>\\]|\s{3}|\/\/|\s\/\s|\s*\b\p{L}?\d{3}|0000|\s+\d+[/.:-]\d|\s+\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)
+    \s*[#*;,|>\\]|\s{3}|\/\/|\s\/\s|\s*\b\p{L}?\d{3}|0000|\s*\d\d\p{L}{5}|\s+\d+[/.:-]\d|\s+\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)
     \s+(?:des:|ppd\b|ccd\b|web id|id:|ref(?:erence)?\b|conf|https?|on \d|card(?:#| purchase| 0000| \d)|iat paypal|value date|tap and pay|payid|sagt danke|sp\.? ?z ?oo?|sp[oó][lł]ka|betalingskenm)
     \s+(?:cd|dd|dda|pos|pmt|pymt|purchase|ltda?|llc|inc|plc|pty|gmbh|b\.v|iban|datum|via (?:mollie|adyen|stripe|multisafepay))\b
-    \s*-ct\b|qps\b|\s+- parcela|\s+(?:from )?commbank|\s+rent\b(?![ -]a\b)|\s+to payid|\s+\p{L}*\d+\p{L}+\d|\s+\p{L}{1,2}\d\d\b
+    \s*-ct\b|qps\b|(?<=payroll)\s|\s+kurs:|\s+- parcela|\s+(?:from )?commbank|\s+rent\b(?![ -]a\b)|\s+to payid|\s+\p{L}*\d+\p{L}+\d|\s+\p{L}{1,2}\d\d\b
   `)})`,
   'iu',
 );
@@ -31,8 +31,13 @@ const LONGEST_TOWN = 3;
 const TOWN_PREFIXES = wordSet('new north south east west');
 /** The first half of a British postcode. */
 const POSTCODE = /^[a-z]{1,2}\d[a-z\d]?$/;
-/** Words that banks often cut off, and that are known by their first six letters. */
-const LONG_WORDS = [...wordSet('Restaurant Supermarket Convenience University International')];
+/** Words that banks often cut off, each with a bar after the letters that it is known by. */
+const LONG_WORDS = [
+  ...wordSet(`
+    Restau|rant Superm|arket Conven|ience Univer|sity Intern|ational Kitc|hen Compa|ny Marke|t Massa|ge Insura|nce
+    Pharmac|y Coff|ee Taver|n Boulang|erie Servi|ces Espres|so Pizzer|ia Hardwa|re Cleane|rs Sandwi|ch Enterp|rises
+  `),
+].map((word) => ({ whole: word.replace('|', ''), least: word.indexOf('|') }));
 const SHORT_WORDS = wordSet('st dr mr mrs my go up no do oh us we me gym');
 
 const plain = (word: string | undefined): string => foldText(word ?? '').replace(/[.()]/g, '');
@@ -55,8 +60,16 @@ function withoutTown(words: string[], { region }: Setting): string[] | undefined
   return undefined;
 }
 
+/** A town that fills its field runs into the state: "San FranciscoCA", "campbelltownnsw". */
+function withStateApart(words: string[], { region }: Setting): string[] {
+  const [, town, state] = /^(.{4,}?)(nsw|vic|qld|[a-z]{2})$/i.exec(words.at(-1) ?? '') ?? [];
+  if (!town || !COUNTRY_OF_STATE.get(plain(state))?.includes(region.countries[0]!)) return [...words];
+  const isTown = region.isTown(plain(town)) || region.isTown(plain(words.at(-2)) + plain(town));
+  return isTown && !region.isTown(plain(town + state)) && words.length > 1 ? [...words.slice(0, -1), town, state!] : [...words];
+}
+
 function withoutPlace(words: string[], setting: Setting): string[] {
-  const kept = [...words];
+  const kept = withStateApart(words, setting);
   const dropLast = (isPlace: (word: string) => boolean): boolean => {
     const drops = kept.length > 1 && isPlace(plain(kept.at(-1))) && !SMALL_WORDS.has(plain(kept.at(-2)));
     if (drops) kept.pop();
@@ -98,7 +111,9 @@ function beforeEnding(words: string[], { endings }: Setting): string[] {
 function mended(words: string[]): string[] {
   const last = plain(words.at(-1));
   if (words.length < 2 || words.join(' ').length < SHORTEST_FIELD) return words;
-  const whole = last.length >= 6 && LONG_WORDS.find((word) => word.toLowerCase().startsWith(last));
+  const whole = LONG_WORDS.find(
+    ({ whole, least }) => last.length >= least && whole.toLowerCase().startsWith(last) && whole.toLowerCase() !== `${last}s`,
+  )?.whole;
   if (whole) return words.with(-1, words.at(-1) === last.toUpperCase() ? whole.toUpperCase() : whole);
   const isStub =
     words.length > 2 &&
@@ -118,7 +133,7 @@ function capitalise(word: string, position: number, words: string[]): string {
 
 /** A readable name from bank text that begins with the seller. Empty when the text has no letters. */
 export function tidyName(seller: string, setting: Setting): string {
-  const named = seller.replace(/^[^\p{L}\d]+/u, '');
+  const named = seller.replace(/^[^\p{L}\d]+/u, '').replaceAll('`', "'");
   const name = named.split(END_OF_NAME, 1)[0]!.replace(WEB_SUFFIX, '');
   const written = name.split(/\s+/).filter((word) => /[\p{L}\d&]/u.test(word));
   const words = mended(beforeEnding(withoutPlace(written, setting), setting));

@@ -239,7 +239,7 @@ export const NOTE_WORDS: Lexicon = {
     bolletta prad`,
   groceries: 'grocery einkauf einkaufe courses mercado spesa zakupy',
   restaurant: `lunch brunch breakfast food meal pizza sushi takeaway curry burger bbq coffee drinks beer essen
-    mittagessen abendessen resto cena comida almoco jantar pranzo eten etentje borrel obiad middag`,
+    mittagessen abendessen resto cena desayuno comida almoco jantar pranzo eten etentje borrel obiad middag`,
   public_transport: 'bus train',
   taxi: 'taxi uber lyft cab',
   fuel: 'petrol fuel benzin tanken essence gasolina benzine paliwo bensin',

@@ -28,8 +28,8 @@ const READER =
 const PROCESSOR = new RegExp(
   String.raw`^(?:${anyOf(String.raw`
     paypal(?: \(?europe\)?.*?cie,? s\.?c\.?a(?:[\s./]|0000|pp\b)*| +(?:des:)?inst xfer(?: +0000)?(?: +id:)?|(?=[ *]))
-    (?:google|klarna|clearpay|afterpay|stripe|adyen|mollie|sumup|curve|paddle\.net|mercadopago|mercpago|pagseguro|ebanx|picpay|payu|zip|paytm|yoco|merpago|yapay|icepay|ctlp|avangate|fsprg|lemsqzy|sunday|menufy|snack|toast|glossgenius|fbpay|pypl|epoch|ccbill\.com|pay\.nl|mypos|viva|square|wix|gocardless|nayax|2co\.com|iugu|asaas|stone|cielo|getnet|appmax|dlocal|htm|vipps|swish|mobilepay|satispay|trustly|tpay|dotpay|nets) ?(?=\*)
-    (?:dri|payu|ccv|fsprg\.com)(?=[ *])|wp-|smile&p ?(?=\*)
+    (?:google|klarna|clearpay|afterpay|stripe|adyen|mollie|sumup|curve|paddle\.net|mercadopago|mercpago|pagseguro|ebanx|picpay|payu|zip|paytm|yoco|merpago|yapay|icepay|ctlp|avangate|fsprg|lemsqzy|sunday|menufy|snack|toast|glossgenius|fbpay|pypl|epoch|ccbill\.com|pay\.nl|mypos|viva|square|wix|gocardless|nayax|2co\.com|stelo s\.a\.?|iugu|asaas|stone|cielo|getnet|appmax|dlocal|htm|vipps|swish|mobilepay|satispay|trustly|tpay|dotpay|nets) ?(?=\*)
+    (?:dri|payu|ccv|ebanx|fsprg\.com)(?=[ *])|wp-|smile&p ?(?=\*)
   `)})[\s*]*`,
   'i',
 );
