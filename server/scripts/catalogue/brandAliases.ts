@@ -33,7 +33,8 @@ function strictnessOf(words: string[], { countries, branches }: Spread, regions:
   if (isTown || GIVEN_NAMES.has(key)) return isCommon ? QUALIFIED : UNUSABLE;
   if (key.length < SHORT) return isCommon && !isPlain(key) ? ALONE : QUALIFIED;
   if (words.length === 1 || (words.length === 2 && SMALL_WORDS.has(words[0]!))) {
-    if (isPlain(words.at(-1)!) || isPersonalName(key)) return isCommon || words.length === 2 ? ALONE : QUALIFIED;
+    if (isPlain(words.at(-1)!) || isPersonalName(key))
+      return isCommon || words.length === 2 ? ALONE : QUALIFIED;
     if (key.length >= LONG) return isCommon ? DISTINCTIVE : LEADING;
     return isCommon ? LEADING : ALONE;
   }

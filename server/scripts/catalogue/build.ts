@@ -41,7 +41,8 @@ for (const { id, aliases } of looks) {
   if (!merchant || isListed(merchant)) throw new Error(`${id} is in no regional list or index`);
   // These chains are well known, so their bare name is enough even where it is also a town or a trade.
   const own = signedAlias(merchant.name, merchant.countries, regions);
-  const isLooser = own !== undefined && !/^[=?]/.test(own) && own.length > SHORT_NAME && !isPersonalName(merchant.name);
+  const isLooser =
+    own !== undefined && !/^[=?]/.test(own) && own.length > SHORT_NAME && !isPersonalName(merchant.name);
   merchant.aliases = [...new Set([...aliases, ...merchant.aliases, (isLooser ? '~' : '=') + merchant.name])];
   promote(merchant);
 }

@@ -50,7 +50,10 @@ export function withRegional(known: Merchant[], rows: RegionalRow[], regions: Re
   for (const row of rows) {
     const { name, purpose, countries } = row;
     const namesakes = byKey.get(keyOf(name)) ?? [];
-    let merchant = sameFirm(namesakes.filter((each) => canBe(each, row)), row);
+    let merchant = sameFirm(
+      namesakes.filter((each) => canBe(each, row)),
+      row,
+    );
     if (!merchant) {
       const id = merchants.has(idOf(name)) ? `${idOf(name)}-${countries[0] ?? 'intl'}` : idOf(name);
       if (merchants.has(id)) throw new Error(`${name} needs another name: the id ${id} is taken`);
@@ -59,7 +62,8 @@ export function withRegional(known: Merchant[], rows: RegionalRow[], regions: Re
         other.aliases = other.aliases.filter((alias, at) => at === 0 || keyOf(alias) !== keyOf(name));
       file(merchant, name);
     }
-    if (merchant.isIndexed) Object.assign(merchant, { purpose }, name.length < merchant.name.length && { name });
+    if (merchant.isIndexed)
+      Object.assign(merchant, { purpose }, name.length < merchant.name.length && { name });
     if (merchant.countries.length > 0)
       merchant.countries = countries.length > 0 ? [...new Set([...merchant.countries, ...countries])] : [];
     // What the main lists say of a spelling stands, and the regional ones outrank the index.

@@ -37,7 +37,12 @@ describe('the built-in catalogue', () => {
     expect(credited).toContain('Lidl');
     expect(credited).not.toContain('Waitrose');
     expect(catalogue.logoUrlOf('waitrose')).toBe('/logos/waitrose');
-    expect(sources.map(({ title }) => title)).toEqual(['Name Suggestion Index', 'GeoNames', 'Faker', 'Inter']);
+    expect(sources.map(({ title }) => title)).toEqual([
+      'Name Suggestion Index',
+      'GeoNames',
+      'Faker',
+      'Inter',
+    ]);
   });
 
   it('has over 15,000 merchants, with distinct ids that can be stored', () => {

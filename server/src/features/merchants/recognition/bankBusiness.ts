@@ -55,7 +55,9 @@ const BENEFITS = phrases(String.raw`
 const REFUND = phrases(String.raw`
   refund|reversal|return|rebate|cash ?back|\w*erstattung|retoure|remboursement|avoir|devolucion|reembolso|estorno|rimborso|storno|terugbetaling|zwrot
 `);
-const REWARD = phrases('rewards?|(?:referral|cash|welcome) bonus|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn');
+const REWARD = phrases(
+  'rewards?|(?:referral|cash|welcome) bonus|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn',
+);
 /** Cash or a cheque that was paid in. */
 const PAID_IN = phrases(String.raw`
   (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote|teller) (?:dep|deposit)|e ?deposit|^deposit(?= \d|$| made)|counter credit|paid in at

@@ -26,13 +26,21 @@ function isFullerText(column: string, { written }: Seller): boolean {
 }
 
 /** What the details of a line add: the shop behind a collector or a tidied name, or what a payment was for. */
-export function withDetails(seller: Seller, text: string, details: string, read: (text: string) => Seller): Seller {
+export function withDetails(
+  seller: Seller,
+  text: string,
+  details: string,
+  read: (text: string) => Seller,
+): Seller {
   const columns = details.split(COLUMN_MARK).reverse();
   if (COLLECTOR.test(text)) {
     const shops = columns.map((column) => ({ ...read(column), isNamed: namesShop(column) }));
     const shop =
       shops.find(({ merchant, purpose }) => merchant && merchant !== seller.merchant && sells(purpose)) ??
-      shops.find(({ isNamed, merchant, purpose }) => isNamed || (!merchant && sells(purpose) && !BY_CARD.test(details)));
+      shops.find(
+        ({ isNamed, merchant, purpose }) =>
+          isNamed || (!merchant && sells(purpose) && !BY_CARD.test(details)),
+      );
     if (shop) return shop;
   }
   if (!seller.isGuess) return seller;
@@ -42,7 +50,11 @@ export function withDetails(seller: Seller, text: string, details: string, read:
     // A word or two may be the bank's name for the trade.
     const named = words.length <= 2 ? sureTrades.ofName(words) : undefined;
     const isPerson = seller.isPerson || (!seller.purpose && isSentByPerson(`${text} ${details}`));
-    return { ...seller, isPerson, purpose: memos.ofName(words) ?? seller.purpose ?? notes.ofName(words) ?? named ?? null };
+    return {
+      ...seller,
+      isPerson,
+      purpose: memos.ofName(words) ?? seller.purpose ?? notes.ofName(words) ?? named ?? null,
+    };
   }
   const fuller = columns.filter((column) => isFullerText(column, seller)).map(read);
   const purpose = seller.purpose ?? fuller.find((each) => each.purpose)?.purpose ?? null;

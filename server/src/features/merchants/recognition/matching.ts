@@ -171,7 +171,11 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
     OUTLET_WORDS.get(sector)?.has(word) ||
     (sector !== 'eating_out' && tradeOfWord(word) === merchant.purpose);
   if (!isInitial && before.every(isOutletWord))
-    return strictness === 'distinctive' || strictness === 'leading' || (strictness === 'alone' && sector === 'fuel');
+    return (
+      strictness === 'distinctive' ||
+      strictness === 'leading' ||
+      (strictness === 'alone' && sector === 'fuel')
+    );
   const isOwnName = strictness === 'distinctive' && !merchant.isIndexed;
   if (start === 1 && isOwnName && sectorNamed(previous) === sector) return true;
   if (start === 1 && previous === 'the' && merchant.isRegional && strictness === 'leading') return true;

@@ -40,7 +40,13 @@ describe('an unknown shop', () => {
 
   it('is read without its town, in Colorado too', () => {
     const inStates = recogniserOf(catalogue, 'USD');
-    const texts = ['OLLERTON DENVER CO', 'OLLERTON NEW YORK NY', 'OLLERTON BISCUIT CO', 'OLLERTON SAN FRANCISCOCA', 'OLLERTON NATURAL KITC'];
+    const texts = [
+      'OLLERTON DENVER CO',
+      'OLLERTON NEW YORK NY',
+      'OLLERTON BISCUIT CO',
+      'OLLERTON SAN FRANCISCOCA',
+      'OLLERTON NATURAL KITC',
+    ];
     expect(texts.map((text) => inStates(text).written?.name)).toEqual([
       'Ollerton',
       'Ollerton',

@@ -142,8 +142,12 @@ export function readSeller(knowledge: Knowledge, home: Home, text: string): Sell
       trades.possible(named, region) ??
       (named.length > 0 ? sureTrades.ofName(words.slice(0, LONGEST_NAME)) : undefined) ??
       till);
-  const isByCard = unwrapped.processor !== null && !/^(?:paypal|vipps|swish|mobilepay)/i.test(unwrapped.processor);
-  const isPerson = !isByCard && !sureTrades.ofName(named) && (isSentByPerson(text) || isPersonsName(named, text, firstNames));
+  const isByCard =
+    unwrapped.processor !== null && !/^(?:paypal|vipps|swish|mobilepay)/i.test(unwrapped.processor);
+  const isPerson =
+    !isByCard &&
+    !sureTrades.ofName(named) &&
+    (isSentByPerson(text) || isPersonsName(named, text, firstNames));
   return { merchant: null, written, purpose: guess ?? null, isGuess: sure === undefined, isPerson, isByCard };
 }
 

@@ -76,7 +76,9 @@ function aliasesWithKey({ index, region }: Scene, key: string, wordCount?: numbe
   const spacing = (alias: Alias): number => Number(alias.wordCount !== wordCount);
   const nearest = Math.min(...aliases.map(distance));
   const isForeign = (alias: Alias): boolean => distance(alias) > nearest && distance(alias) === far;
-  return aliases.filter((alias) => !isForeign(alias)).sort((a, b) => distance(a) - distance(b) || spacing(a) - spacing(b));
+  return aliases
+    .filter((alias) => !isForeign(alias))
+    .sort((a, b) => distance(a) - distance(b) || spacing(a) - spacing(b));
 }
 
 function survivesGlue({ region }: Scene, alias: Alias, glued: string): boolean {

@@ -35,9 +35,9 @@ const POSTCODE = /^[a-z]{1,2}\d[a-z\d]?$/;
 const LONG_WORDS = [
   ...wordSet(`
     Restau|rant Superm|arket Conven|ience Univer|sity Intern|ational Kitc|hen Compa|ny Marke|t Massa|ge Insura|nce
-    Pharmac|y Coff|ee Taver|n Boulang|erie Servi|ces Espres|so Pizzer|ia Hardwa|re Cleane|rs Sandwi|ch Enterp|rises
+    Pharmac|y Coff|ee Taver|n Boulang|erie Espres|so Pizzer|ia Hardwa|re Cleane|rs Sandwi|ch Enterp|rises
   `),
-].map((word) => ({ whole: word.replace('|', ''), least: word.indexOf('|') }));
+].map((word) => ({ whole: word.replace('|', '').toLowerCase(), least: word.indexOf('|') }));
 const SHORT_WORDS = wordSet('st dr mr mrs my go up no do oh us we me gym');
 
 const plain = (word: string | undefined): string => foldText(word ?? '').replace(/[.()]/g, '');
@@ -65,7 +65,9 @@ function withStateApart(words: string[], { region }: Setting): string[] {
   const [, town, state] = /^(.{4,}?)(nsw|vic|qld|[a-z]{2})$/i.exec(words.at(-1) ?? '') ?? [];
   if (!town || !COUNTRY_OF_STATE.get(plain(state))?.includes(region.countries[0]!)) return [...words];
   const isTown = region.isTown(plain(town)) || region.isTown(plain(words.at(-2)) + plain(town));
-  return isTown && !region.isTown(plain(town + state)) && words.length > 1 ? [...words.slice(0, -1), town, state!] : [...words];
+  return isTown && !region.isTown(plain(town + state)) && words.length > 1
+    ? [...words.slice(0, -1), town, state!]
+    : [...words];
 }
 
 function withoutPlace(words: string[], setting: Setting): string[] {
@@ -111,10 +113,11 @@ function beforeEnding(words: string[], { endings }: Setting): string[] {
 function mended(words: string[]): string[] {
   const last = plain(words.at(-1));
   if (words.length < 2 || words.join(' ').length < SHORTEST_FIELD) return words;
-  const whole = LONG_WORDS.find(
-    ({ whole, least }) => last.length >= least && whole.toLowerCase().startsWith(last) && whole.toLowerCase() !== `${last}s`,
-  )?.whole;
-  if (whole) return words.with(-1, words.at(-1) === last.toUpperCase() ? whole.toUpperCase() : whole);
+  const word = LONG_WORDS.find(({ whole, least }) => last.length >= least && whole.startsWith(last));
+  if (word) {
+    const rest = word.whole.slice(last.length);
+    return words.with(-1, words.at(-1) + (words.at(-1) === last.toUpperCase() ? rest.toUpperCase() : rest));
+  }
   const isStub =
     words.length > 2 &&
     /^(?:[a-z]{1,2}|\d+)$/.test(last) &&
