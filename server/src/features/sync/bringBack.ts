@@ -90,6 +90,7 @@ export function addBringBackRoute(api: Api, services: Services): void {
   api.post(
     '/ledgers/:id/bring-back',
     {
+      bodyLimit: 64 * MAX_TRANSACTIONS_PER_ACTION,
       schema: {
         summary: 'For the owner: restore transactions that were moved to another ledger',
         params: idParams,

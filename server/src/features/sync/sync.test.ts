@@ -2,7 +2,7 @@ import { IN_COLUMNS, withRows } from '@cashflow/core/api/columns';
 import type { ChangesReply, LedgersReply } from '@cashflow/core/api/replies';
 import { plusDays } from '@cashflow/core/calendar/dates';
 import type { Transaction } from '@cashflow/core/model/rows';
-import { change, changeAll } from '@cashflow/core/sync/operations';
+import { change, changeAll, MAX_TRANSACTIONS_PER_ACTION } from '@cashflow/core/sync/operations';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
@@ -125,6 +125,12 @@ describe('changes', () => {
       expect(await pull(id, since)).toMatchObject({ reset: true, cursor });
     }
   });
+});
+
+test('as many rows can be brought back at once as can be moved', async () => {
+  const { id } = await user.createLedger();
+  const ids = Array.from({ length: MAX_TRANSACTIONS_PER_ACTION }, () => randomUUID());
+  expect(await user.post(`/ledgers/${id}/bring-back`, { ids })).toEqual({ restored: 0, copiesLeft: 0 });
 });
 
 describe('the event stream', () => {
