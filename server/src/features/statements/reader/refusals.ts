@@ -90,10 +90,10 @@ export function rowRefuser(
     if (refusal) return refusal;
     if (!isDated && [dateText, text, cellAt(cells, 0)].some((cell) => words.TOTAL_TEXT.test(cell)))
       return SUMMARY_ROW;
-    if (fromApp) return undefined;
-    if (words.PENDING_TEXT.test(text)) return PENDING_ROW;
     if (cells[0] === section && !/\d[.,]\d\d\b/.test(cells.join(' ')) && !isDated)
       return { reason: 'It is a title or a remark', isRoutine: true };
+    if (fromApp) return undefined;
+    if (words.PENDING_TEXT.test(text)) return PENDING_ROW;
     if (swallowsCells(cells, table))
       return { reason: 'A stray quotation mark runs its cells or rows together' };
     // Among dated rows, "Total" is the petrol station.
