@@ -34,7 +34,7 @@ const POSTCODE = /^[a-z]{1,2}\d[a-z\d]?$/;
 /** Words that banks often cut off, each with a bar after the letters that it is known by. */
 const LONG_WORDS = [
   ...wordSet(`
-    Restau|rant Superm|arket Conven|ience Univer|sity Intern|ational Kitc|hen Compa|ny Marke|t Massa|ge Insura|nce
+    Restau|rant Superm|arket Conven|ience Univer|sity Intern|ational Kitc|hen Marke|t Massa|ge Insura|nce
     Pharmac|y Coff|ee Taver|n Boulang|erie Espres|so Pizzer|ia Hardwa|re Cleane|rs Sandwi|ch Enterp|rises
   `),
 ].map((word) => ({ whole: word.replace('|', '').toLowerCase(), least: word.indexOf('|') }));
