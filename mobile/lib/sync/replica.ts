@@ -38,9 +38,9 @@ export interface Changed {
   bookIds: Set<string>;
 }
 
-function addressOf(kind: RowKind, row: AnyRow): RowAddress<RowKind> {
-  if ('ledgerId' in row) return { kind, id: row.id, ledgerId: row.ledgerId };
-  return { kind, id: row.id, ledgerId: kind === 'ledger' ? row.id : '' };
+function ledgerIdOf(kind: RowKind, row: AnyRow): string {
+  if ('ledgerId' in row) return row.ledgerId;
+  return kind === 'ledger' ? row.id : '';
 }
 
 /**
@@ -191,8 +191,8 @@ export class Replica {
         changedRecords.filter(({ body }) => body !== null),
       );
       await writeTransactions(tx, {
-        saved: transactions.flatMap(({ body }) => (body as Transaction | null) ?? []),
-        removedIds: transactions.flatMap(({ id, body }) => (body ? [] : id)),
+        saved: transactions.filter(({ body }) => body).map(({ body }) => body as Transaction),
+        removedIds: transactions.filter(({ body }) => !body).map(({ id }) => id),
         isNew: (id) => alreadyRead?.has(keyOf({ kind: 'transaction', id })) === false,
       });
     });
@@ -221,11 +221,10 @@ export class Replica {
   ): Promise<Map<string, Version>> {
     const versions = new Map<string, Version>();
     for (const [kind, rows] of Object.entries(fromServer) as [RowKind, AnyRow[]][]) {
-      for (const body of rows)
-        versions.set(keyOf({ kind, id: body.id }), {
-          ...addressOf(kind, body),
-          body: withDefaults(kind, body),
-        });
+      for (const row of rows) {
+        const version = { kind, id: row.id, ledgerId: ledgerIdOf(kind, row), body: withDefaults(kind, row) };
+        versions.set(keyOf(version), version);
+      }
     }
     for (const [key, shadow] of clear.length > 0 ? this.shadows : []) {
       if (clear.includes(shadow.ledgerId) && !versions.has(key)) versions.set(key, { ...shadow, body: null });
