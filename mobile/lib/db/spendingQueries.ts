@@ -18,6 +18,7 @@ export async function readSpending(
     return place;
   }
   const places = queries.map(({ ranges }) => ranges.map(placeOf));
+  if (distinct.length === 0) return queries.map(() => []);
   const asked = queries.filter(({ ranges }) => ranges.length > 0).map(({ categoryId }) => categoryId);
   const totals = await totalsByRange(scope, distinct, {
     type: 'expense',
