@@ -1,4 +1,4 @@
-import { earlierOf, laterOf, type DateRange } from '@cashflow/core/calendar/dates';
+import { earlierOf, laterOf, monthStart, type DateRange } from '@cashflow/core/calendar/dates';
 import { COUNTED_STATES } from '@cashflow/core/transactions/status';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
@@ -29,18 +29,19 @@ export async function spendingByRange(
     start: ranges.map(({ start }) => start).reduce(earlierOf),
     end: ranges.map(({ end }) => end).reduce(laterOf),
   };
-  const asked = ranges.map(({ start, end }, place) => ({ place, first: start, last: end }));
+  // Under row-level security, an index cannot serve a bound that SQL works out, so the first month is given.
+  const asked = ranges.map(({ start, end }, place) => ({ place, first: start, last: end, opening: monthStart(start) }));
   // `offset 0` keeps the planner from joining the other way round, which would compare every total with every range.
   const { rows } = await tx.execute<Spent>(sql`
     with asked as materialized (
-      select * from json_to_recordset(${JSON.stringify(asked)}::text::json) as given(place int, first date, last date))
+      select * from json_to_recordset(${JSON.stringify(asked)}::text::json) as given(place int, first date, last date, opening date))
     select place, "categoryId", sum(amount)::float8 as "amountMinor" from (
       select place, ${categories.id} as "categoryId", case when type = 'expense' then amount else -amount end as amount
       from asked cross join lateral (
         select "categoryId" as stored, type,
           "upToDay"[least(last - month + 1, 31)] - coalesce("upToDay"[first - month], 0) as amount
         from ${monthTotals}
-        where "ledgerId" = ${ledgerId} and month between first - date_part('day', first)::int + 1 and last
+        where "ledgerId" = ${ledgerId} and month between opening and last
           and ${categoryIds ? isAnyOf(monthTotals.categoryId, categoryIds) : sql`true`} offset 0
       ) own left join ${categories} on ${categories.id} = stored
       where ${sql.raw(String(!hasDraft))} and amount <> 0 and coalesce(kind, type) = 'expense'
