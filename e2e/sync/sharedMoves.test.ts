@@ -61,6 +61,18 @@ test("the owner sees what a member moved out, and brings it back without touchin
   expect(await movesOut()).toEqual([]);
 });
 
+test('a move that is undone and made again still names the member', async () => {
+  const { editor, home, own, owners, editors, movesOut } = await household();
+  const id = await addTransaction(editors, home.id);
+  const { changes, undo } = await planMoveOn(editors, id, home.id, own.id);
+  await editors.write(changes);
+  await editors.write(undo);
+  await editors.write((await planMoveOn(editors, id, home.id, own.id)).changes);
+  await reconnect(editors, owners);
+  expect(await movesOut()).toMatchObject([{ movedBy: editor.id, ids: [id] }]);
+  expect(await movesOut(editors, own.id)).toEqual([]);
+});
+
 test('what comes back leaves a ledger that the owner can edit, and what is back already is not doubled', async () => {
   const { owner, home, owners, movesOut } = await household();
   const work = await owner.createLedger({ name: 'Work' });

@@ -29,7 +29,9 @@ export function noteMoves(write: LedgerWrite, edits: Edit<'transaction'>[]): voi
     if (!before.movedToId) continue;
     const noted = earlierMoves.get(write) ?? new Map<string, string>();
     earlierMoves.set(write, noted.set(before.movedToId, after.id));
-    takenBack.set(write.tx, (takenBack.get(write.tx) ?? new Set<string>()).add(before.movedToId));
+    // A copy that comes back is a move made again, whose original must name who moved it.
+    if (before.movedBy)
+      takenBack.set(write.tx, (takenBack.get(write.tx) ?? new Set<string>()).add(before.movedToId));
   }
 }
 

@@ -30,7 +30,12 @@ export async function spendingByRange(
     end: ranges.map(({ end }) => end).reduce(laterOf),
   };
   // Under row-level security, an index cannot serve a bound that SQL works out, so the first month is given.
-  const asked = ranges.map(({ start, end }, place) => ({ place, first: start, last: end, opening: monthStart(start) }));
+  const asked = ranges.map(({ start, end }, place) => ({
+    place,
+    first: start,
+    last: end,
+    opening: monthStart(start),
+  }));
   // `offset 0` keeps the planner from joining the other way round, which would compare every total with every range.
   const { rows } = await tx.execute<Spent>(sql`
     with asked as materialized (
