@@ -8,9 +8,9 @@ import { GIVEN_NAMES } from '../../src/features/merchants/recognition/vocabulary
 import { wordSet } from '../../src/features/merchants/recognition/words';
 import { ENGLISH, ENGLISH_DICTIONARY, EVERYDAY_ENGLISH } from './ordinaryWords';
 
-const SHORTEST_STUMP = 4;
-/** Places to eat are so common that less will do: "PIZ", "CAF". */
-const SHORTEST_FOR_FOOD = 3;
+const SHORTEST_STUMP = 5;
+/** Places to eat and hotels are so common that less will do: "PIZ", "HOTE". */
+const SHORTEST_FOR_COMMON = 3;
 /** Of a phrase's last word, this much must be left. */
 const SHORTEST_TAIL = 2;
 /** No shop is named after "cleaned" or "cleanest", so they are no rivals of "cleaners". */
@@ -47,8 +47,9 @@ export function findStumps(lists: WordList[], cities: string[]): Stumps {
       const isEnough = (stump: string): boolean =>
         !ENGLISH_DICTIONARY.has(stump) && !ENGLISH.has(stump) && keysBeginning(rivals, stump).every(isAlike);
       const lastWordAt = word.length - entry.split('_').at(-1)!.length;
-      const isFood = sectorOf(purpose) === 'eating_out' && tradeOfWord(word) !== undefined;
-      const least = Math.max(isFood ? SHORTEST_FOR_FOOD : SHORTEST_STUMP, lastWordAt + SHORTEST_TAIL);
+      const isCommon =
+        word === 'hotel' || (sectorOf(purpose) === 'eating_out' && tradeOfWord(word) !== undefined);
+      const least = Math.max(isCommon ? SHORTEST_FOR_COMMON : SHORTEST_STUMP, lastWordAt + SHORTEST_TAIL);
       let length = word.length;
       while (length > least && isEnough(word.slice(0, length - 1))) length--;
       return [word, [purpose, length]];

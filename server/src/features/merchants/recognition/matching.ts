@@ -11,7 +11,7 @@ import {
 } from './context';
 import { COUNTRY_CODES, PLACE_ENDINGS, STOPOVERS } from './places';
 import type { Sector } from './sectors';
-import { sightingsAt, type Scene, type Sighting } from './sightings';
+import { abbreviationAtStart, sightingsAt, type Scene, type Sighting } from './sightings';
 import { anyTradeOfWord, sureTrades, tradeOfWord } from './trades';
 import { ASIDES, FILLING_STATIONS, GIVEN_NAMES, HAS_BRANCHES, OUTLET_WORDS, sectorNamed } from './vocabulary';
 import { isNumber, isSign, wordsOf } from './words';
@@ -100,6 +100,12 @@ export function merchantAtStart(
   isAllowed: (sighting: Sighting) => boolean = () => true,
 ): Sighting | undefined {
   return sightingsAt(scene, 0).find((sighting) => isAllowed(sighting) && holdsAtStart(scene, sighting));
+}
+
+/** A merchant whose name lost its vowels. This search is the slowest, so it comes last. */
+export function merchantAbbreviated(scene: Scene): Sighting | undefined {
+  const sighting = abbreviationAtStart(scene);
+  return sighting && holdsAtStart(scene, sighting) ? sighting : undefined;
 }
 
 /** A merchant after its branch's number, as in "171 BOOTS APOTEK". "12 Shell Street" is an address. */

@@ -6,6 +6,7 @@ import type { Wording } from './learnWording';
 import {
   isBiller,
   isUnmistakable,
+  merchantAbbreviated,
   merchantAfterCode,
   merchantAfterNumber,
   merchantAtAddress,
@@ -79,7 +80,8 @@ function merchantPaid(scene: Scene, { seller: text, processor, payee }: Unwrappe
     merchantAfterCode(scene) ??
     merchantAfterNumber(scene) ??
     merchantWithin(scene) ??
-    merchantAtAddress(scene, text)
+    merchantAtAddress(scene, text) ??
+    merchantAbbreviated(scene)
   );
 }
 

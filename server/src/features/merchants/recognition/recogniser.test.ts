@@ -174,6 +174,7 @@ describe('an unknown merchant', () => {
     ['VIR SEPA ATELIER DUPONT', 'Atelier Dupont'],
     ['SEPA-Dauerauftrag Hausverwaltung Nord', 'Hausverwaltung Nord'],
     ['Zettle_*Café Müller', 'Café Müller'],
+    ['PAG*CasaDoOllerton', 'Casa Do Ollerton'],
     ['www.fernandfig.co.uk', 'Fernandfig'],
     ['ACME CORP PAYROLL PPD ID: 123456', 'Acme Corp Payroll'],
     ['NORTHWIND LABS LTD SALARY BGC', 'Northwind Labs'],

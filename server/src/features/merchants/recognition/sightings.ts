@@ -145,10 +145,9 @@ function abbreviatedAlias(scene: Scene, letters: string): Alias | undefined {
   return aliases.every(({ merchant }) => merchant === aliases[0]!.merchant) ? aliases[0] : undefined;
 }
 
-function abbreviationAtStart(scene: Scene, found: Sighting[]): Sighting | undefined {
-  const known = found.find(({ isPartial }) => !isPartial)?.end ?? 0;
+export function abbreviationAtStart(scene: Scene): Sighting | undefined {
   const first = scene.words.slice(0, LONGEST_ABBREVIATION);
-  const clipped = first.findIndex((word, at) => at >= known && CLIPPED.test(word) && !FILLER.has(word));
+  const clipped = first.findIndex((word) => CLIPPED.test(word) && !FILLER.has(word));
   for (let end = first.length; clipped >= 0 && end > clipped; end--) {
     const alias = abbreviatedAlias(scene, first.slice(0, end).join('').replace(/[*&]/g, ''));
     if (alias) return { alias, end, isPartial: true };
@@ -174,6 +173,5 @@ export function sightingsAt(scene: Scene, start: number): Sighting[] {
     }
     if (!canGrow) break;
   }
-  const abbreviated = start === 0 ? abbreviationAtStart(scene, sightings) : undefined;
-  return abbreviated ? [abbreviated, ...sightings] : sightings;
+  return sightings;
 }

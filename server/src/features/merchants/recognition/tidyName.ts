@@ -34,7 +34,7 @@ const POSTCODE = /^[a-z]{1,2}\d[a-z\d]?$/;
 /** Words that banks often cut off, each with a bar after the letters that it is known by. */
 const LONG_WORDS = [
   ...wordSet(`
-    Restau|rant Superm|arket Conven|ience Univer|sity Intern|ational Kitc|hen Marke|t Massa|ge Insura|nce
+    Restau|rant Superm|arket Conven|ience Univer|sity Intern|ational Kitc|hen Compan|y Marke|t Massa|ge Insura|nce
     Pharmac|y Coff|ee Taver|n Boulang|erie Espres|so Pizzer|ia Hardwa|re Cleane|rs Sandwi|ch Enterp|rises
   `),
 ].map((word) => ({ whole: word.replace('|', '').toLowerCase(), least: word.indexOf('|') }));
@@ -134,11 +134,18 @@ function capitalise(word: string, position: number, words: string[]): string {
   return lower.replace(/(?:^|[-/(&.]|^[odl]['’])\p{L}/gu, (start) => start.toUpperCase());
 }
 
+/** Brazilian card readers leave out the spaces: "CasaDeCarnes". */
+function spacedOut(name: string): string {
+  return /^(?:\p{Lu}\p{Ll}+){3,}\p{Lu}?$/u.test(name) ? name.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ') : name;
+}
+
 /** A readable name from bank text that begins with the seller. Empty when the text has no letters. */
 export function tidyName(seller: string, setting: Setting): string {
   const named = seller.replace(/^[^\p{L}\d]+/u, '').replaceAll('`', "'");
   const name = named.split(END_OF_NAME, 1)[0]!.replace(WEB_SUFFIX, '');
-  const written = name.split(/\s+/).filter((word) => /[\p{L}\d&]/u.test(word));
+  const written = spacedOut(name)
+    .split(/\s+/)
+    .filter((word) => /[\p{L}\d&]/u.test(word));
   const words = mended(beforeEnding(withoutPlace(written, setting), setting));
   const isSurplus = (word: string): boolean =>
     LEGAL_FORMS.has(word) || ['&', 'and', 'uk', 'no', 'nr'].includes(word);

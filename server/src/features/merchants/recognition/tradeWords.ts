@@ -139,7 +139,7 @@ export const TRADE_WORDS: Lexicon = {
   news: 'newspaper magazine zeitung -zeitung',
   pharmacy: `pharmac- chemist drugstore drug_store drug_mart apothe- -apotheke -apotheek farmac- drogari-
     droga parafarmac- aptek- lekarna apotek -apotek apteekki pharm phar pharma rx`,
-  doctor: `dental dentist- dentistry orthodont- dds dmd medical clinic physician doctor surgery urgent_care
+  doctor: `cab_medical dental dentist- dentistry orthodont- dds dmd medical clinic physician doctor surgery urgent_care
     physio- chiropract- osteopath- optometr- optician optical eyecare eye_care dermatolog- pediatric-
     radiolog- patholog- psycholog- psychiatr- therapy counseling counselling healthcare health_centre
     health_center zahnarzt- -arzt -praxis klinik- -klinik optik- -optik docteur medecin dentiste kine

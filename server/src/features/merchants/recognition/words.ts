@@ -2,7 +2,7 @@ import { foldText } from '@cashflow/core/text/fold';
 
 /** What every long number and every masked one becomes. */
 const ANY_NUMBER = '0000';
-const GLUED_WORDING = /(?<=[A-Z])(?:Debit|Withdrawal|Purchase|Payment)[a-z]* ?/;
+const GLUED_WORDING = /([A-Z])((?:Debit|Withdrawal|Purchase|Payment)[a-z]*) ?/;
 const SIGN_FOR = new Map([
   ['and', '&'],
   ['@', '*'],
@@ -16,7 +16,7 @@ export function levelText(text: string): string {
   return text
     .replace(/(?:\bxx+)?\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER)
     .replace(/\b\d\d\/\d\d\b/g, '00/00')
-    .replace(GLUED_WORDING, (word) => ` ${word.trim()} `)
+    .replace(GLUED_WORDING, '$1 $2 ')
     .replaceAll('&amp;', '&')
     .trim();
 }
