@@ -64,7 +64,11 @@ const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'lo
 
 function merchantPaid(scene: Scene, { seller: text, processor, payee }: Unwrapped): Sighting | undefined {
   if (payee === 'person') return undefined;
-  if (payee === 'seldom a chain') return merchantAtStart(scene, isUnmistakable);
+  if (payee === 'seldom a chain')
+    return merchantAtStart(
+      scene,
+      (each) => isUnmistakable(each) && each.alias.merchant.purpose !== 'insurance',
+    );
   if (payee === 'often a person')
     return merchantAtStart(scene, (each) => isUnmistakable(each) || isBiller(scene, each));
   // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal, nor is
