@@ -6,8 +6,8 @@ import type { Tally } from './points';
 /** A merchant, whatever its categories, or the transactions of one category that have no merchant. */
 export type Source = { merchantKey: string } | { merchantKey: null; categoryId: string | null };
 
-/** Refunds lower the amount, and are left out of the count. */
-export type SourceTally = Tally & { source: Source };
+/** Refunds lower the amount, and are left out of the count. `repeats` are splits that another tally counts too. */
+export type SourceTally = Tally & { source: Source; repeats?: number };
 
 /** One transaction without a merchant, or its share in a category. */
 export interface Purchase {
@@ -45,6 +45,11 @@ const plus = (a: Tally, b: Tally): Tally => ({
   count: a.count + b.count,
 });
 
+const withoutRepeats = ({ amountMinor, count, repeats = 0 }: SourceTally): Tally => ({
+  amountMinor,
+  count: count - repeats,
+});
+
 /** Each source, with its sum in each of the periods. */
 function bySource(periods: readonly (readonly SourceTally[])[]): { source: Source; sums: Tally[] }[] {
   const merchants = new Map<string | null, { source: Source; sums: Tally[] }>();
@@ -56,7 +61,7 @@ function bySource(periods: readonly (readonly SourceTally[])[]): { source: Sourc
       const key = source.merchantKey === null ? source.categoryId : source.merchantKey;
       let own = known.get(key);
       if (!own) known.set(key, (own = { source, sums: periods.map(() => NOTHING) }));
-      own.sums[place] = plus(own.sums[place] as Tally, tally);
+      own.sums[place] = plus(own.sums[place] as Tally, known === merchants ? withoutRepeats(tally) : tally);
     }),
   );
   return [...categories.values(), ...merchants.values()];
@@ -97,7 +102,7 @@ export function explainChange(
   earlier: readonly (readonly SourceTally[])[],
   purchases: readonly Purchase[] = [],
 ): Explanation {
-  const total = (tallies: readonly Tally[]): Tally => tallies.reduce(plus, NOTHING);
+  const total = (tallies: readonly SourceTally[]): Tally => tallies.map(withoutRepeats).reduce(plus, NOTHING);
   const whole = movementOf(total(now), earlier.map(total));
   const size = ({ differenceMinor }: Movement): number => Math.abs(differenceMinor);
   const ranked = bySource([now, ...earlier])

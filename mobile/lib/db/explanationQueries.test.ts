@@ -8,6 +8,7 @@ import { expect, test } from 'vitest';
 import { openOfflineLedger } from '@/lib/sync/testing/offlineLedger';
 import { loadForecasts } from './budgetOutlook';
 import { loadExplanation } from './explanationQueries';
+import { topMerchants } from './merchantTotals';
 import type { TransactionFilter } from './transactionFilter';
 import { sumMatching } from './transactionQueries';
 
@@ -56,6 +57,35 @@ test('each explanation adds up to the change in the totals, and each cause to it
     ),
     { numRuns: 25 },
   );
+});
+
+test('a split is one purchase, for its merchant and in all', async () => {
+  const { add, scope, categoryId } = await openOfflineLedger();
+  const split = {
+    amountMinor: 5_000,
+    categoryId: categoryId('Groceries'),
+    parts: [{ categoryId: categoryId('Health'), amountMinor: 1_000 }],
+  };
+  await add(
+    { ...split, merchantKey: 'lidl', date: '2025-03-05' },
+    { ...split, merchantKey: 'lidl', date: '2025-04-02' },
+    { ...split, merchantKey: 'lidl', date: '2025-03-09', type: 'income', amountMinor: 2_000 },
+    { ...split, date: '2025-03-06' },
+  );
+  // A whole month from the stored sums, and some days from the transactions.
+  const now = { start: '2025-03-01', end: '2025-04-10' };
+  const earlier = [{ start: '2025-01-01', end: '2025-02-10' }];
+  const explain = (subject) => loadExplanation(scope(), subject, { basis: 'previous', now, earlier, isPart: false });
+
+  const all = await explain({ type: 'expense' });
+  expect(all.now).toEqual({ amountMinor: 13_000, count: 3 });
+  expect(all.causes.map((cause) => cause.now)).toEqual([
+    { amountMinor: 8_000, count: 2 },
+    { amountMinor: 4_000, count: 1 },
+    { amountMinor: 1_000, count: 1 },
+  ]);
+  expect((await explain({ type: 'expense', categoryId: categoryId('Health') })).now.count).toBe(3);
+  expect(await topMerchants(scope(), now, { type: 'expense' }, 1)).toMatchObject([{ amountMinor: 8_000, count: 3 }]);
 });
 
 test('a forecast allows for a schedule, whose payment sets no pace', async () => {

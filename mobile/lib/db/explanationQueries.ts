@@ -22,10 +22,10 @@ export interface ExplainedChange extends Explanation {
 const PURCHASES_TRIED = 3;
 
 function asSources(lines: readonly MerchantLine[]): SourceTally[] {
-  return lines.map(({ merchantKey, categoryId, amountMinor, count }) => ({
+  return lines.map(({ merchantKey, categoryId, amountMinor, count, repeats }) => ({
     source: merchantKey === null ? { merchantKey, categoryId } : { merchantKey },
     amountMinor,
-    count: amountMinor > 0 ? count : 0,
+    ...(amountMinor > 0 ? { count, repeats } : { count: 0 }),
   }));
 }
 

@@ -5,13 +5,15 @@ import type { Subject, Tally } from '@cashflow/core/trends/points';
 import { sql } from 'drizzle-orm';
 import { liveCategory, liveCategoryId, requireAllSince, type LedgerScope } from './scope';
 import { addEntry, forEachEntry, readMerchantSums, type Entries } from './storedSums';
-import { matchingLines } from './transactionFilter';
+import { extraLinesByMerchant, matchingLines } from './transactionFilter';
 
 /** What one merchant was paid under one category, or what it refunded. A pair can have several. */
 export interface MerchantLine extends Tally {
   /** Null for the transactions without a merchant. Merged merchants have their main key. */
   merchantKey: string | null;
   categoryId: string | null;
+  /** What to take off the sum of the merchant's counts, since a split is in the line of each of its categories. */
+  repeats?: number;
 }
 
 /** What a merchant's row shows: its newest name and logo. */
@@ -90,7 +92,7 @@ async function linesOfMonths(
   return lines;
 }
 
-/** Whole months come from stored sums, so only the days at either end of the range read transactions. */
+/** Whole months come from stored sums, so only the splits and the days at either end read transactions. */
 export async function merchantLinesIn(
   scope: LedgerScope,
   range: DateRange,
@@ -98,7 +100,7 @@ export async function merchantLinesIn(
 ): Promise<MerchantLine[]> {
   requireAllSince(scope, range.start);
   const pieces = piecesOf(range);
-  const [ofMonths, ofDays] = await Promise.all([
+  const [ofMonths, ofDays, extras] = await Promise.all([
     linesOfMonths(
       scope,
       pieces.find(([grain]) => grain === 'month'),
@@ -109,8 +111,18 @@ export async function merchantLinesIn(
       pieces.filter(([grain]) => grain === 'day'),
       subject,
     ),
+    subject.categoryId === undefined
+      ? extraLinesByMerchant(scope, { type: subject.type, from: range.start, to: range.end })
+      : [],
   ]);
-  return ofMonths.concat(ofDays);
+  const lines = ofMonths.concat(ofDays);
+  for (const [storedKey, went, extra] of extras) {
+    const merchantKey = storedKey ? scope.book.merchants.mainKey(storedKey) : null;
+    const isRefund = went !== subject.type;
+    const line = lines.find((each) => each.merchantKey === merchantKey && each.amountMinor < 0 === isRefund);
+    if (line) line.repeats = (line.repeats ?? 0) + extra;
+  }
+  return lines;
 }
 
 /** In the order of the keys. */
@@ -145,7 +157,7 @@ export async function topMerchants(
 ): Promise<MerchantTally[]> {
   const sums = new Map<string, Omit<MerchantLine, 'merchantKey'>>();
   const largest = new Map<string, number>();
-  for (const { merchantKey, categoryId, amountMinor, count } of await merchantLinesIn(
+  for (const { merchantKey, categoryId, amountMinor, count, repeats = 0 } of await merchantLinesIn(
     scope,
     range,
     subject,
@@ -154,7 +166,7 @@ export async function topMerchants(
     let sum = sums.get(merchantKey);
     if (!sum) sums.set(merchantKey, (sum = { categoryId, amountMinor: 0, count: 0 }));
     sum.amountMinor += amountMinor;
-    sum.count += count;
+    sum.count += count - repeats;
     if (amountMinor <= (largest.get(merchantKey) ?? -Infinity)) continue;
     largest.set(merchantKey, amountMinor);
     sum.categoryId = categoryId;

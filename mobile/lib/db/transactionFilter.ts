@@ -195,3 +195,12 @@ export async function countExtraLines(scope: LedgerScope, filter: TransactionFil
   );
   return extra;
 }
+
+/** The same for each merchant, apart for the money that went out and the money that came in. */
+export function extraLinesByMerchant(
+  scope: LedgerScope,
+  filter: TransactionFilter,
+): Promise<[merchantKey: string | null, went: Direction, extra: number][]> {
+  return scope.db.values(sql`select merchant_key, ${WENT}, count(*) - count(distinct transactions.rowid)
+    ${splitLines(scope, counted(filter))} group by 1, 2`);
+}
