@@ -13,6 +13,7 @@ import { Dimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { atRest } from '@/lib/navigation/rest';
 import { Skeleton } from './Skeleton';
+import { useComesIntoView } from './useComesIntoView';
 
 /** Whether the screen or sheet has been scrolled away from its top. */
 export const ScrolledContext = createContext(false);
@@ -47,7 +48,6 @@ export function InViewFirst({ after, each, footer = 0, children }: PropsWithChil
 }
 
 function OutOfView({ bottom, children }: PropsWithChildren<{ bottom: number }>): ReactNode {
-  const placeholder = useRef<View>(null);
   const [wasMisjudged, setMisjudged] = useState(false);
   const mayBeSeen = use(ScrolledContext) || wasMisjudged;
   const [drawn, setDrawn] = useState<PropsWithChildren>();
@@ -58,7 +58,12 @@ function OutOfView({ bottom, children }: PropsWithChildren<{ bottom: number }>):
 
   if (drawn) return drawn.children;
   if (mayBeSeen) return <Skeleton {...PLACEHOLDER} />;
-  const checkPlace = (): void =>
-    placeholder.current?.measureInWindow((_, y) => setMisjudged(y < bottom - SLIVER));
-  return <View ref={placeholder} aria-busy onLayout={checkPlace} style={PLACEHOLDER} />;
+  return <UnseenSpace bottom={bottom} onSeen={() => setMisjudged(true)} />;
+}
+
+/** Stands in for content that is thought to be out of view, and says when that is not so. */
+export function UnseenSpace({ bottom, onSeen }: { bottom: number; onSeen: () => void }): ReactNode {
+  const view = useRef<View>(null);
+  const onLayout = useComesIntoView(view, { least: SLIVER, bottom, onSeen });
+  return <View ref={view} aria-busy onLayout={onLayout} style={PLACEHOLDER} />;
 }

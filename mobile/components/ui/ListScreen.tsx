@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import { atRest } from '@/lib/navigation/rest';
 import { SPACE } from '@/lib/theme/tokens';
+import { UnseenSpace } from './InViewFirst';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 
 export type ListProps<T> = FlashListProps<T> & { ref?: Ref<FlashListRef<T>> };
@@ -21,12 +22,14 @@ const DRAW_DISTANCE_AT_TOP = 30;
 // The list lays out the first screenful in batches, and by default two rows at a time.
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
-const NO_ROWS = { data: [], ListEmptyComponent: <View aria-busy /> };
-
 /** A screen whose rows are virtualised. */
 export function ListScreen<T>({ list, children, rowsLater, ...frame }: Props<T>): ReactNode {
   const [waits, setWaits] = useState(rowsLater);
   useEffect(() => (waits ? atRest(() => setWaits(false)) : undefined), [waits]);
+  const noRows = waits && {
+    data: [],
+    ListEmptyComponent: <UnseenSpace bottom={Dimensions.get('window').height} onSeen={() => setWaits(false)} />,
+  };
   return (
     <ScreenFrame {...frame}>
       {({ scrollProps, heading, endSpace, collapsed }) => (
@@ -37,7 +40,7 @@ export function ListScreen<T>({ list, children, rowsLater, ...frame }: Props<T>)
           maintainVisibleContentPosition={{ disabled: true }}
           {...scrollProps}
           {...list}
-          {...(waits && !collapsed && NO_ROWS)}
+          {...(!collapsed && noRows)}
           contentContainerStyle={{ paddingHorizontal: SPACE.screen, paddingBottom: endSpace }}
           ListHeaderComponent={
             <View style={styles.header}>
