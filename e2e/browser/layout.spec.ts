@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { eq } from 'drizzle-orm';
 import { expect, test } from './support/fixtures';
 import { layoutFaults } from './support/layoutFaults';
-import { button, transactionLine } from './support/transactions';
+import { button, field, radio, transactionLine } from './support/transactions';
 
 async function setTextSize(page: Page, percent: number) {
   const browserSettings = await page.context().newCDPSession(page);
@@ -68,6 +68,46 @@ test('the header is still backed on returning to a scrolled screen', async ({ pa
   await button(page, 'Back').click();
   await expect(button(page, 'Credits')).toBeInViewport();
   await expect(page.getByTestId('header-backing').filter({ visible: true })).toHaveCSS('opacity', '1');
+});
+
+test('a section that waits for a pause is drawn at once when it lies in view', async ({ page, user, ledger, openApp }) => {
+  await user.addTransaction(ledger.id, { merchantKey: 'bakery', merchantName: 'Bakery', amountMinor: 450 });
+  await page.setViewportSize({ width: 390, height: 720 });
+  await openApp();
+  // Someone who keeps tapping never pauses.
+  await button(page, 'Add transaction').waitFor();
+  await page.evaluate(() => {
+    const later = window.setTimeout;
+    window.setTimeout = ((task, ms) => later(task, ms === 1000 ? 600_000 : ms)) as typeof setTimeout;
+  });
+  await button(page, 'Add transaction').click();
+  await expect(radio(page, 'Groceries')).toBeVisible();
+  await expect(field(page, 'Merchant')).toHaveCount(0);
+  await radio(page, 'Income').click();
+  await expect(field(page, 'Merchant')).toBeInViewport();
+  await button(page, 'Cancel').click();
+  await button(page, 'Discard').click();
+
+  await page.setViewportSize({ width: 480, height: 1300 });
+  await transactionLine(page, 'Bakery').click();
+  await button(page, /^Bakery/).click();
+  await expect(page.getByRole('heading', { name: 'Bakery' })).toBeVisible();
+  await expect(transactionLine(page, 'Bakery')).toBeInViewport();
+});
+
+test('selecting among search results moves no row, and the keyboard has no unseen stop', async ({ page, server, user, ledger, openApp }) => {
+  await server.makePro(user);
+  await user.createLedger({ name: 'Work' });
+  await user.addTransaction(ledger.id, { note: 'Bread' });
+  await openApp('/transactions?q=bread');
+  await expect(page.getByRole('status', { name: 'Total' })).toContainText('1 transaction');
+  const { y } = (await transactionLine(page, 'Bread').boundingBox())!;
+  await button(page, 'Select').click();
+  expect((await page.getByRole('checkbox', { name: /^Bread/ }).boundingBox())!.y).toBe(y);
+
+  await page.getByRole('button').last().focus();
+  await page.keyboard.press('Tab');
+  await expect(page.locator(':focus:not([role], button, input)')).toHaveCount(0);
 });
 
 test('large text splits no category name and no negative net worth', async ({

@@ -86,7 +86,7 @@ export function SuggestionRow({
         />
       </View>
       <PeriodStrip periods={periods} width={width - STRIP_INSET} />
-      <Text variant="caption" tone={error ? 'expense' : 'muted'}>
+      <Text variant="caption" tone={error ? 'expense' : 'muted'} role={error ? 'alert' : undefined}>
         {error ?? `Would have held in ${held} of ${countOf(periods.length, periodNoun(cycle))}.${saving}`}
       </Text>
     </View>

@@ -102,7 +102,7 @@ export function TransactionsScreen(): ReactNode {
         onChange={setSearch}
         autoFocus={everywhere}
       />
-      {(everywhere || (hasOthers && filter.search && !selecting)) && (
+      {(everywhere || (hasOthers && filter.search)) && (
         <Segmented
           label="Search in"
           options={REACHES}

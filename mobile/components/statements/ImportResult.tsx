@@ -52,7 +52,6 @@ export function ImportResult({ ledger, fileName, result, range, onClose }: Props
         />
       </Card>
       <SkippedRows rows={skipped} />
-      <SortingPrompt ledger={ledger} />
       <Group>
         {needsReview ? (
           <Row icon="inbox-outline" title="Open the review tray" onPress={() => router.push('/review')} />
@@ -72,6 +71,8 @@ export function ImportResult({ ledger, fileName, result, range, onClose }: Props
         />
         <Row icon="file-plus-outline" title="Import another file" onPress={onClose} />
       </Group>
+      {/* It comes once the rows have synced, so above the others it would move them under the finger. */}
+      <SortingPrompt ledger={ledger} />
       {id && (
         <UndoButton
           ledgerId={ledger.id}

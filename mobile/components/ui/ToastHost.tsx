@@ -36,7 +36,8 @@ function Message({ type, text1, props: { action }, hide }: Params): ReactNode {
 }
 
 const render = (params: Params): ReactNode => params.isVisible && <Message {...params} />;
-const config = { info: render, error: render };
+// Until the first toast, the library would draw its own "success": unseen, but a stop for keyboards and screen readers.
+const config = { info: render, error: render, success: render };
 
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
