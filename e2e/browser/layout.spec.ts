@@ -70,7 +70,12 @@ test('the header is still backed on returning to a scrolled screen', async ({ pa
   await expect(page.getByTestId('header-backing').filter({ visible: true })).toHaveCSS('opacity', '1');
 });
 
-test('a section that waits for a pause is drawn at once when it lies in view', async ({ page, user, ledger, openApp }) => {
+test('a section that waits for a pause is drawn at once when it lies in view', async ({
+  page,
+  user,
+  ledger,
+  openApp,
+}) => {
   await user.addTransaction(ledger.id, { merchantKey: 'bakery', merchantName: 'Bakery', amountMinor: 450 });
   await page.setViewportSize({ width: 390, height: 720 });
   await openApp();
@@ -95,7 +100,13 @@ test('a section that waits for a pause is drawn at once when it lies in view', a
   await expect(transactionLine(page, 'Bakery')).toBeInViewport();
 });
 
-test('selecting among search results moves no row, and the keyboard has no unseen stop', async ({ page, server, user, ledger, openApp }) => {
+test('selecting among search results moves no row, and the keyboard has no unseen stop', async ({
+  page,
+  server,
+  user,
+  ledger,
+  openApp,
+}) => {
   await server.makePro(user);
   await user.createLedger({ name: 'Work' });
   await user.addTransaction(ledger.id, { note: 'Bread' });

@@ -28,7 +28,9 @@ export function ListScreen<T>({ list, children, rowsLater, ...frame }: Props<T>)
   useEffect(() => (waits ? atRest(() => setWaits(false)) : undefined), [waits]);
   const noRows = waits && {
     data: [],
-    ListEmptyComponent: <UnseenSpace bottom={Dimensions.get('window').height} onSeen={() => setWaits(false)} />,
+    ListEmptyComponent: (
+      <UnseenSpace bottom={Dimensions.get('window').height} onSeen={() => setWaits(false)} />
+    ),
   };
   return (
     <ScreenFrame {...frame}>

@@ -75,7 +75,8 @@ test('a split is one purchase, for its merchant and in all', async () => {
   // A whole month from the stored sums, and some days from the transactions.
   const now = { start: '2025-03-01', end: '2025-04-10' };
   const earlier = [{ start: '2025-01-01', end: '2025-02-10' }];
-  const explain = (subject) => loadExplanation(scope(), subject, { basis: 'previous', now, earlier, isPart: false });
+  const explain = (subject) =>
+    loadExplanation(scope(), subject, { basis: 'previous', now, earlier, isPart: false });
 
   const all = await explain({ type: 'expense' });
   expect(all.now).toEqual({ amountMinor: 13_000, count: 3 });
@@ -85,7 +86,9 @@ test('a split is one purchase, for its merchant and in all', async () => {
     { amountMinor: 1_000, count: 1 },
   ]);
   expect((await explain({ type: 'expense', categoryId: categoryId('Health') })).now.count).toBe(3);
-  expect(await topMerchants(scope(), now, { type: 'expense' }, 1)).toMatchObject([{ amountMinor: 8_000, count: 3 }]);
+  expect(await topMerchants(scope(), now, { type: 'expense' }, 1)).toMatchObject([
+    { amountMinor: 8_000, count: 3 },
+  ]);
 });
 
 test('a forecast allows for a schedule, whose payment sets no pace', async () => {
