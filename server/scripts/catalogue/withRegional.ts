@@ -38,6 +38,29 @@ export function promote(merchant: Merchant): void {
   delete merchant.isIndexed;
 }
 
+function addRow(
+  merchant: Merchant,
+  { name, purpose, countries, aliases }: RegionalRow,
+  regions: Regions,
+): void {
+  if (merchant.isIndexed) {
+    merchant.purpose = purpose;
+    if (name.length < merchant.name.length) merchant.name = name;
+  }
+  if (merchant.countries.length > 0)
+    merchant.countries = countries.length > 0 ? [...new Set([...merchant.countries, ...countries])] : [];
+
+  const signed = (alias: string): string | never[] => signedAlias(alias, countries, regions) ?? [];
+  const isNameSigned = aliases.some((alias) => /^[~=?]/.test(alias) && keyOf(alias) === keyOf(name));
+  // What the main lists say of a spelling stands, and the regional ones outrank the index.
+  const [kept, rest] = isListed(merchant)
+    ? [merchant.aliases, aliases.flatMap(signed)]
+    : [(isNameSigned ? aliases : [...aliases, name]).flatMap(signed), merchant.aliases];
+  const keys = new Set(kept.map(keyOf));
+  merchant.aliases = [...kept, ...rest.filter((alias) => !keys.has(keyOf(alias)))];
+  promote(merchant);
+}
+
 /** Adds the regional lists. A row that names a merchant of the catalogue gives it more spellings. */
 export function withRegional(known: Merchant[], rows: RegionalRow[], regions: Regions): Merchant[] {
   const merchants = new Map(known.map((merchant) => [merchant.id, merchant]));
@@ -58,23 +81,12 @@ export function withRegional(known: Merchant[], rows: RegionalRow[], regions: Re
       const id = merchants.has(idOf(name)) ? `${idOf(name)}-${countries[0] ?? 'intl'}` : idOf(name);
       if (merchants.has(id)) throw new Error(`${name} needs another name: the id ${id} is taken`);
       merchants.set(id, (merchant = { id, name, purpose, countries, aliases: [], isIndexed: true }));
+      // The index gives Total Wireless to TotalEnergies, and the like.
       for (const other of namesakes.filter((each) => keyOf(each.name) !== keyOf(name) && isListed(each)))
         other.aliases = other.aliases.filter((alias, at) => at === 0 || keyOf(alias) !== keyOf(name));
       file(merchant, name);
     }
-    if (merchant.isIndexed)
-      Object.assign(merchant, { purpose }, name.length < merchant.name.length && { name });
-    if (merchant.countries.length > 0)
-      merchant.countries = countries.length > 0 ? [...new Set([...merchant.countries, ...countries])] : [];
-    // What the main lists say of a spelling stands, and the regional ones outrank the index.
-    const signed = (alias: string): string | never[] => signedAlias(alias, countries, regions) ?? [];
-    const isSpelt = row.aliases.some((alias) => /^[~=?]/.test(alias) && keyOf(alias) === keyOf(name));
-    const [kept, rest] = isListed(merchant)
-      ? [merchant.aliases, row.aliases.flatMap(signed)]
-      : [[...row.aliases, ...(isSpelt ? [] : [name])].flatMap(signed), merchant.aliases];
-    const keys = new Set(kept.map(keyOf));
-    merchant.aliases = [...kept, ...rest.filter((alias) => !keys.has(keyOf(alias)))];
-    promote(merchant);
+    addRow(merchant, row, regions);
   }
   return [...merchants.values()].filter(({ aliases }) => aliases.length > 0);
 }
