@@ -2,7 +2,6 @@ import type { Cashflow } from '@cashflow/core/transactions/totals';
 import { sumCashflows } from '@cashflow/core/ledgers/history';
 import type { Ledger } from '@cashflow/core/model/rows';
 import { countOf } from '@cashflow/core/text/plural';
-import type { PeriodChoice } from '@cashflow/core/trends/periods';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { PeriodChips, PeriodStepper } from '@/components/insights/PeriodPicker';
@@ -24,7 +23,7 @@ import { useNewLedger } from '@/hooks/useNewLedger';
 import { useSession } from '@/lib/session/store';
 import { preferredLedger } from '@/lib/sync/state';
 import { SideBySide } from './SideBySide';
-import { useLedgerFigures } from './useLedgerFigures';
+import { THIS_MONTH, useLedgerFigures } from './useLedgerFigures';
 
 const SEARCH = {
   icon: 'magnify',
@@ -43,7 +42,7 @@ export function LedgerOverview(): ReactNode {
   const ledgers = useLedgers();
   const active = ledgers.filter(({ archivedAt }) => !archivedAt);
   const archived = ledgers.filter(({ archivedAt }) => archivedAt);
-  const [choice, setChoice] = useState<PeriodChoice>({ kind: 'month', steps: 0 });
+  const [choice, setChoice] = useState(THIS_MONTH);
   const figures = useLedgerFigures(choice);
   const cashflowIn = ({ id }: Ledger): Cashflow | undefined => {
     const course = figures.courses[id];

@@ -26,6 +26,8 @@ export interface LedgerFigures {
   courses: Record<string, Cashflow[] | undefined>;
 }
 
+export const THIS_MONTH: PeriodChoice = { kind: 'month', steps: 0 };
+
 /** Every ledger over one period. Months are the calendar's here, since each ledger may have its own. */
 export function useLedgerFigures(choice: PeriodChoice): LedgerFigures {
   const today = useToday(useCurrentLedger());

@@ -6,6 +6,7 @@ import { LogoSwitchCard } from '@/components/merchants/LogoSwitchCard';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Group } from '@/components/ui/Group';
+import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -18,6 +19,8 @@ import { ConnectButton } from './ConnectButton';
 import { ConnectionCard } from './ConnectionCard';
 import { ImportModeCard } from './ImportModeCard';
 import { ReconnectBanner } from './ReconnectBanner';
+
+const ABOVE_IMPORT_MODE = 800;
 
 export function BankScreen(): ReactNode {
   const ledger = useCurrentLedger();
@@ -67,24 +70,26 @@ export function BankScreen(): ReactNode {
 
       <SectionHeading title="Imported transactions" />
       <LogoSwitchCard />
-      <SectionHeading title="Import mode" />
-      <ImportModeCard ledger={ledger} />
-      <SectionHeading title="More" />
-      <Group>
-        <Row icon="scale-balance" title="Accounts & net worth" onPress={() => router.push('/accounts')} />
-        <Row
-          icon="inbox-arrow-down"
-          title="Review tray"
-          value={waiting ? waiting.toLocaleString() : undefined}
-          onPress={() => router.push('/review')}
-        />
-        <Row
-          icon="swap-horizontal"
-          title="Transfers"
-          subtitle="Between your own accounts"
-          onPress={() => router.push(transactionsHref({ status: 'transfer' }))}
-        />
-      </Group>
+      <InViewFirst after={ABOVE_IMPORT_MODE}>
+        <SectionHeading title="Import mode" />
+        <ImportModeCard ledger={ledger} />
+        <SectionHeading title="More" />
+        <Group>
+          <Row icon="scale-balance" title="Accounts & net worth" onPress={() => router.push('/accounts')} />
+          <Row
+            icon="inbox-arrow-down"
+            title="Review tray"
+            value={waiting ? waiting.toLocaleString() : undefined}
+            onPress={() => router.push('/review')}
+          />
+          <Row
+            icon="swap-horizontal"
+            title="Transfers"
+            subtitle="Between your own accounts"
+            onPress={() => router.push(transactionsHref({ status: 'transfer' }))}
+          />
+        </Group>
+      </InViewFirst>
     </Screen>
   );
 }

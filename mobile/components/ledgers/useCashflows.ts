@@ -26,7 +26,8 @@ function queryFor(ledgers: readonly Ledger[]): Query {
 
 /** The figures of each ledger's own current period. */
 export function usePeriodCashflows(ledgers: readonly Ledger[]): Cashflows {
-  // Renders again at midnight, when a new period may begin.
+  // It reads the clock, so it must run again at midnight, when a new period may begin.
+  'use no memo';
   useToday(useCurrentLedger());
   const cashflows = useEachLedgerQuery(...queryFor(ledgers));
   return Object.fromEntries(ledgers.map(({ id }, place) => [id, cashflows[place]]));

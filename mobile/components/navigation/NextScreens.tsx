@@ -3,6 +3,7 @@ import { periodToEdit } from '@cashflow/core/budgets/periods';
 import { firstPeriod } from '@cashflow/core/trends/periods';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { THIS_MONTH, useLedgerFigures } from '@/components/all-ledgers/useLedgerFigures';
 import { useBudgetsIn } from '@/components/budgets/useBudgetsIn';
 import { useCanSuggest } from '@/components/budgets/useSuggestions';
 import { useOverview } from '@/components/insights/useOverview';
@@ -16,7 +17,7 @@ import { logAs } from '@/lib/feedback/errorLog';
 import { atRest } from '@/lib/navigation/rest';
 import { NO_FILTER } from '@/lib/transactions/filterParams';
 
-/** Draws nothing. While the user reads Home, it loads the figures of the screens one tap away. */
+/** Draws nothing. While the user reads Home, it loads the figures of the screens that are likely to come next. */
 export function NextScreens(): ReactNode {
   const { id } = useCurrentLedger();
   const [restingIn, setRestingIn] = useState<string>();
@@ -40,6 +41,7 @@ function TheirFigures(): ReactNode {
   useTransactionPages(ledger.id, NO_FILTER);
   useMatchingFigures(ledger.id, NO_FILTER);
   useListedMonths(ledger);
+  useLedgerFigures(THIS_MONTH);
   // A library's code first runs when it is used, and these two would hold up that tap.
   useEffect(() => {
     Promise.all([import('victory-native'), import('@shopify/flash-list')]).catch(logAs('Load libraries'));

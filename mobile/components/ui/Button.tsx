@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator, Button as PaperButton, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Button as PaperButton, TouchableRipple } from 'react-native-paper';
 import type { Action } from '@/lib/feedback/action';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
 import { fitsOneLine, TYPE, WEIGHTS } from '@/lib/theme/typography';

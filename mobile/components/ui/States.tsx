@@ -50,7 +50,6 @@ export function Loading({ label = 'Loading' }: { label?: string }): ReactNode {
   const { accent } = useColors();
   return (
     <View style={styles.state}>
-      {/* The platform's own. In a browser Paper's renders every frame, and slows what it is waiting for. */}
       <ActivityIndicator aria-label={label} size={24} color={accent} />
     </View>
   );
