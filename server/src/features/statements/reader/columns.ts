@@ -88,9 +88,18 @@ function findCurrency(
   currency: string,
 ): Profile | undefined {
   const beside = amount && currencyBeside(amount, profiles);
+  // Under an unknown heading, codes are the amount's when the row has no other figure that they could belong to.
+  const isOnlyUnit = ({ ranks, distinct }: Profile): boolean =>
+    !ranks.foreignUnit &&
+    distinct.includes(currency) &&
+    !free.some(({ looksPriced, isMoney }) => looksPriced && isMoney) &&
+    !profiles.some(({ ranks }) => ranks.balance);
   const unit =
     bestNamed(free, 'currency')[0] ??
-    free.find(({ heading, currencies, filled }) => !heading && filled > 0 && currencies === filled);
+    free.find(
+      (column) =>
+        column.filled > 0 && column.currencies === column.filled && (!column.heading || isOnlyUnit(column)),
+    );
   // An amount's heading can name its currency, and the column is then another figure's.
   if (beside || !unit || currencySignsIn(amount?.heading ?? '').length > 0) return beside;
   const isAbroad = unit.cells.map((cell) => isForeign(cell, currency));
@@ -155,7 +164,7 @@ export function findColumns(
   const [fee] = bestNamed(free(), 'fee');
   const isIncluded =
     given.balance && movesOf(given.balance, amountsOf(given)).some((move, row) => move && fee?.numbers[row]);
-  if (!isIncluded && !/net/i.test(given.amount?.heading ?? '')) give('fee', fee);
+  if (!isIncluded && !amountsOf(given).some(({ heading }) => /net/i.test(heading))) give('fee', fee);
   give('direction', unnamed().find(holdsDirections));
   give(
     'account',
@@ -182,7 +191,7 @@ export function findColumns(
     give(
       'description',
       unnamed()
-        .filter(({ wording }) => wording > 0)
+        .filter(({ wording, ranks }) => wording > 0 && !ranks.noName)
         .sort((a, b) => b.wording - a.wording)[0],
     );
   }

@@ -198,3 +198,45 @@ it.each([
 ])('reads the side from its word: %s', async (header, ...rows) => {
   expect(await amountsOf(lines(header, ...rows.map((row) => `2025-01-02,${row}`)))).toEqual([-450, 900]);
 });
+
+it('does not take a balance under the table for a day number', async () => {
+  const rows = ['2025-01-02,Baker,4.50,', '2025-01-03,Grocer,1.25,', '45661,Kiosk,2.00,'];
+  const file = lines('Date,Payee,Debit,Credit', ...rows, 'Opening,,Debits,Credits', '45100.5,,7.75,0');
+  expect(await amountsOf(file)).toEqual([-450, -125, -200]);
+});
+
+it('reads a web page whose statement runs on in a second table', async () => {
+  const table = (...rows: string[]) =>
+    `<table>${rows.map((row) => `<tr><td>${row.replaceAll(',', '</td><td>')}</td></tr>`).join('')}</table>`;
+  const page = table('Date,Payee,Amount', '2025-01-02,Baker,-4.50') + table('2025-01-03,Grocer,-1.25');
+  expect(await amountsOf(`<html>${page}</html>`)).toEqual([-450, -125]);
+});
+
+it.each([
+  ['Beneficiary/Payer,Details', 'Baker,Bread for the week'],
+  ['Wording,Sector', 'Baker,Bread and pastry shops'],
+  ['Transaction ID,Notes,Name', 'qwzrtplk,Baker,'],
+])('takes the name from the right one of %s', async (headings, cells) => {
+  const file = lines(`Date,Amount,${headings}`, `2025-01-02,-4.50,${cells}`);
+  expect(await transactionsOf(file)).toEqual([['2025-01-02', -450, 'Baker']]);
+});
+
+it('takes off a fee that is headed in another language', async () => {
+  const file = lines('Date;Libellé;Montant;Frais', '2025-01-02;Retrait;-40,00;1,50');
+  expect(await amountsOf(file)).toEqual([-4150]);
+});
+
+it('sees a second currency under a heading that it does not know', async () => {
+  const file = lines('Date,Payee,Amount,Pénznem', '2025-01-02,Baker,-4.50,EUR', '2025-01-03,Shop,-9.00,USD');
+  expect((await read(file)).skipped).toMatchObject([{ row: 3, currency: 'USD' }]);
+});
+
+it('tells a dated total of one side from the petrol station', async () => {
+  const rows = ['2025-01-02,Total,-4.50', '2025-01-04,Bus,-2.00', '2025-01-31,Total debits,-6.50'];
+  expect(await amountsOf(lines('Date,Payee,Amount', ...rows))).toEqual([-450, -200]);
+});
+
+it("knows a card's repayment in Spanish", async () => {
+  const rows = ['2025-01-02,Baker,4.50', '2025-01-03,Su pago gracias,-90.00', '2025-01-04,Shop,-2.00'];
+  expect(await amountsOf(lines('Date,Payee,Amount', ...rows))).toEqual([-450, 9000, 200]);
+});

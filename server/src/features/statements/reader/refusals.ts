@@ -2,8 +2,9 @@ import type { Evidence } from './conventions';
 import type { Profile } from './profiles';
 import { cellAt, type Table } from './table';
 import { MONEY_ROLES, type TableFormat } from './tableRows';
-import { oneLine, quoted } from './text';
+import { oneLine } from './text';
 import { PENDING_ROW, type Refusal } from './types';
+import { refusalOfState, unbookedRefuser } from './unbooked';
 import * as words from './vocabulary';
 
 export const SUMMARY_ROW: Refusal = { reason: 'It is a total or a balance', isRoutine: true };
@@ -38,14 +39,6 @@ const tellsStatus = ({ ranks, distinct }: Profile): boolean =>
   'status' in ranks ||
   (distinct.length < 8 && distinct.some((label) => words.PENDING_STATUS.exec(label)?.[0] === label));
 
-function refusalOfState(state: string): Refusal | undefined {
-  if (words.PENDING_STATUS.test(state)) return PENDING_ROW;
-  if (words.FAILED_STATUS.test(state)) return { reason: `Its status is ${quoted(state)}` };
-  return words.HOLD_TYPE.test(state)
-    ? { reason: 'It is only a hold; the payment has its own row', isRoutine: true }
-    : undefined;
-}
-
 /** Tells why a row is no transaction at all, or not yet one. A money app's rows all are, whatever their words. */
 export function rowRefuser(
   format: TableFormat,
@@ -58,15 +51,7 @@ export function rowRefuser(
     (column) =>
       column.index === columns.status || (column.index !== columns.description && tellsStatus(column)),
   );
-  // The rows at either end can still lack a date which nearly all others have: the day that the bank booked them.
-  const dateColumns = unused.filter(
-    ({ dates, filled, cells }) => dates === filled && dates >= Math.max(4, cells.length * 0.75),
-  );
-  const isBooked = ({ cells }: Evidence): boolean => dateColumns.every(({ index }) => cellAt(cells, index));
-  const [firstBooked, lastBooked] = [
-    dated.find(isBooked)?.row ?? 0,
-    dated.findLast(isBooked)?.row ?? Infinity,
-  ];
+  const refusalAsUnbooked = unbookedRefuser(format, dated, unused);
 
   // With no header to count the cells by, unquoted decimal commas show as whole amounts beside a column of two digits.
   const [amounts, next] = profiles.slice(columns.amount ?? profiles.length);
@@ -77,7 +62,8 @@ export function rowRefuser(
     next?.cells.every((cell) => /^\d\d$/.test(cell)) &&
     next.distinct.length > 1;
 
-  return ({ row, cells, section, dateText, isDated, text, balance }) => {
+  return (evidence) => {
+    const { row, cells, section, dateText, isDated, text } = evidence;
     if (areSplit || isShifted(cells, format))
       return { reason: 'It has more cells than the file has columns' };
     // A column of yes and no is named for its state: "Pending".
@@ -93,7 +79,8 @@ export function rowRefuser(
     if (cells[0] === section && !/\d[.,]\d\d\b/.test(cells.join(' ')) && !isDated)
       return { reason: 'It is a title or a remark', isRoutine: true };
     if (fromApp) return undefined;
-    if (words.PENDING_TEXT.test(text)) return PENDING_ROW;
+    if (cells.some((cell) => words.PENDING_TEXT.test(cell)) || words.PENDING_TEXT.test(text))
+      return PENDING_ROW;
     if (swallowsCells(cells, table))
       return { reason: 'A stray quotation mark runs its cells or rows together' };
     // Among dated rows, "Total" is the petrol station.
@@ -101,7 +88,6 @@ export function rowRefuser(
     const isBalance = words.isBalanceText(text) || states.some(words.isBalanceText);
     if (isTotal || words.SUMMARY_TEXT.test(text) || (isBalance && words.mentionsBalance(cells.join(' '))))
       return SUMMARY_ROW;
-    if (!isDated || balance || (row >= firstBooked && row <= lastBooked)) return undefined;
-    return { reason: 'It has no booking date yet; import it once it has posted' };
+    return isDated ? refusalAsUnbooked(evidence) : undefined;
   };
 }

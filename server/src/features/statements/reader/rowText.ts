@@ -57,7 +57,8 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
       (wording > 0 || filled === 0) && (distinct.length !== 1 || filled < Math.max(3, cells.length)),
   );
   // Beside a category, a type is a money app's own code and says nothing of the payee.
-  const others = columns.category === undefined ? details.toSorted((a, b) => b.wording - a.wording) : [];
+  const wordy = details.filter(({ ranks }) => !ranks.noName).sort((a, b) => b.wording - a.wording);
+  const others = columns.category === undefined ? [...(note ? [note] : []), ...wordy] : [];
   const { date, amount, moneyOut, moneyIn, fee, direction, currency, status } = columns;
   const lastFigure = Math.max(
     ...[date, amount, moneyOut, moneyIn, fee, direction, currency, status].map((index) => index ?? -1),

@@ -7,12 +7,19 @@ import type { Outcome } from './collector';
 import type { Columns } from './columns';
 import type { Evidence } from './conventions';
 import { isForeign } from './currencySigns';
-import { dateColumnReadings, dateRefusal, isDate, periodOf, type DateReadings } from './dateCells';
+import {
+  dateColumnReadings,
+  dateReadings,
+  dateRefusal,
+  isDate,
+  periodOf,
+  type DateReadings,
+} from './dateCells';
 import { eachInTurns } from './pacing';
-import type { Profile } from './profiles';
+import { isWording, type Profile } from './profiles';
 import { signReader } from './signs';
 import { bareText, detailsOf, textOf, type TextColumns } from './rowText';
-import { cellAt, titleDatesOf, type Table } from './table';
+import { cellAt, OPENING_ROWS, titleDatesOf, type Table } from './table';
 import { oneLine, quoted, storableText } from './text';
 import type { Refusal } from './types';
 import { directionOf, NO_CATEGORY, TRANSFER_TEXT } from './vocabulary';
@@ -51,14 +58,20 @@ export async function readEvidence(
   const unmarked = unmarkedSide(table, columns);
   const figures = [columns.balance, ...MONEY_ROLES.map((role) => columns[role])];
   const rows: Evidence[] = [];
+  const hasWrittenDates = table.rows
+    .slice(0, OPENING_ROWS)
+    .some(({ cells }) => isDate(dateReadings(cellAt(cells, columns.date))));
   let lastNumber = 0;
   await eachInTurns(table.rows, ({ number, cells, section }) => {
     const [dateText, above, isNext] = [cellAt(cells, columns.date), rows.at(-1), number === lastNumber + 1];
     lastNumber = number;
     const goesOn = !dateText && isNext && above?.isDated && above.sequels.length < 20;
     if (goesOn && !figures.some((index) => cellAt(cells, index))) return void above.sequels.push(cells);
-    const dates = known.get(dateText) ?? dateColumnReadings(dateText, timeZone, period);
-    known.set(dateText, dates);
+    if (!known.has(dateText)) known.set(dateText, dateColumnReadings(dateText, timeZone, period));
+    const text = textOf(cells, texts);
+    // Among written dates, a number in a row with no words is a summary's figure and not a spreadsheet's day.
+    const isFigure = hasWrittenDates && /^\d{5}([.,]\d+)?$/.test(dateText) && !isWording(text);
+    const dates = (!isFigure && known.get(dateText)) || {};
     const label = cellAt(cells, columns.direction);
     rows.push({
       row: number,
@@ -74,7 +87,7 @@ export async function readEvidence(
       fee: readAmountCell(cellAt(cells, columns.fee)),
       balance: readAmountCell(cellAt(cells, columns.balance)),
       direction: label ? directionOf(label) : unmarked,
-      text: textOf(cells, texts),
+      text,
     });
   });
   return rows;

@@ -14,13 +14,13 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     started date, date de comptabilisation, data contabile, data ksiegowania, value date, wertstellung, valuta,
     valutadatum, date de valeur, fecha valor, data valuta, data valor, day, created, timestamp, time, datum provedeni, datum zauctovani, tarih, tanggal, 거래일시, 거래일자, дата операции, дата, 交易日期, 交易时间, 交易日, 日付, 取引日, 利用日`),
   description: list(`bank text, payee, payee name, merchant, merchant name, counter party, counterparty,
-    partner name, target name, name, name of sender receiver, to, description, descriptor, transaction description, original description, narrative,
+    beneficiary payer, payer beneficiary, payee payer, payer payee, partner name, target name, name, name of sender receiver, to, description, descriptor, transaction description, original description, narrative,
     details, transaction details, particulars, title, beguenstigter zahlungspflichtiger,
     begunstigter zahlungspflichtiger, begunstigter auftraggeber, name zahlungsbeteiligter, auftraggeber empfanger, auftraggeber begunstigter, zahlungsempfanger in,
-    zahlungsempfanger, empfanger, beschreibung, libelle, libelle operation, intitule, concepto, descripcion,
+    zahlungsempfanger, empfanger, beschreibung, libelle, libelle operation, texte comptable, intitule, concepto, descripcion,
     movimiento, descrizione completa, descrizione, descrizione operazione, descricao, descritivo, historico, naam omschrijving,
     naam tegenpartij, naam, omschrijving, kontrahent, nadawca odbiorca, opis, opis operacji, opis transakcji, tytul, beskrivning,
-    beskrivelse, rubrik, tekst, text, saaja maksaja, popis, nazev protiuctu, partner neve, beneficiary, handelaar, booking text, desc, narration, aciklama, keterangan, lancamento, forklaring, 적요, контрагент, наименование контрагента, описание, деталі операції, опис, 交易对方, 商户名称, 对方户名, 交易描述, 交易说明, 摘要, 内容, reason, label, item, transactions, transaction`),
+    beskrivelse, rubrik, tekst, text, saaja maksaja, popis, nazev protiuctu, partner neve, beneficiary, handelaar, booking text, desc, narration, aciklama, keterangan, lancamento, forklaring, 적요, контрагент, наименование контрагента, описание, деталі операції, опис, 交易对方, 商户名称, 对方户名, 交易地点 附言, 对方账号与户名, 交易描述, 交易说明, 摘要, 内容, reason, label, item, transactions, transaction`),
   amount:
     list(`amount, net, net amount, billed amount, billing amount, buchungsbetrag, 入账金额, transaction amount, source amount,
     betrag, umsatz,
@@ -35,7 +35,9 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     haber, abono, abonos, ingresos, entrate, accrediti, avere, credito, bij, uznania, insattning, inn, innbetalt, indsat, entrada, entradas, deposito, depositos, depot, depots, kredit, alacak, jovairas, wplywy, 입금, 입금액, 入金金額, зачисление, приход, 记账金额 收入, 收入, 存入, 入金, お預り金額`),
   direction: list(`debit credit, credit debit, dr cr, cr dr, d c, debit or credit, credit debit indicator,
     direction, balance impact, auswirkung auf guthaben, af bij, soll haben, s h, sens, income expense, in out, type, transaction type, typ, tipo, d k, credit debet, 收 支, 借贷`),
-  fee: list('fee, fees, source fee amount, gebuhr'),
+  fee: list(
+    'fee, fees, source fee amount, fee amount, transaction fee, gebuhr, gebuhren, frais, comision, comissao, oplata, комиссия',
+  ),
   balance: [],
   category: list(`category, category name, kategorie, categorie, categoria, kategoria, kategori,
     spending category, master category`),
@@ -50,7 +52,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     list(`billed currency, billing currency, currency, currency code, account currency, ccy, wahrung, waehrung, devise,
     moneda, divisa, moeda, munt, waluta, valuta, mena, buchungswahrung, валюта, 币种, 货币`),
   status: list(
-    'status, state, statut, etat, estado, stato, balance impact, auswirkung auf guthaben, transaction status, pending, is pending, статус, 交易状态, info',
+    'status, state, statut, etat, estado, stato, balance impact, auswirkung auf guthaben, transaction status, pending, is pending, situacao, статус, 交易状态, 当前状态, 状态, info',
   ),
 };
 
@@ -63,6 +65,7 @@ type Meaning =
   | 'payer'
   | 'type'
   | 'mcc'
+  | 'noName'
   | 'ownAccount'
   | 'ownNote';
 
@@ -72,7 +75,7 @@ export type Ranks = Partial<Record<Meaning, number>>;
 /** Words that give away a longer heading. They rank below every whole heading. */
 const KEYWORDS: Partial<Record<Meaning, RegExp>> = {
   date: /\b(date|fecha|data|dato|tarihi?|tanggal)\b|datum\b|日付|日期/,
-  status: /\b(status|statut|stato|estado|state type)\b/,
+  status: /status\b|\b(statut|stato|estado|state type)\b/,
   moneyOut:
     /^(net )?(debits?|withdrawals?|money out|paid out|ut (fra|av))\b(?! (card|credit))|^(dr (amount|amt)|(amount|amt) (dr|out|withdrawn|debited))\b|^дебет/,
   moneyIn:
@@ -83,6 +86,7 @@ const KEYWORDS: Partial<Record<Meaning, RegExp>> = {
   payee: /^(to|payee( name)?|target name|zahlungsempfanger( in)?|empfanger)$/,
   payer: /^(from|payer( name)?|source name|zahlungspflichtige( r)?|auftraggeber)$/,
   type: /^((transaction )?type?|transaktionstyp|umsatzart|buchungsart|vorgang|mutatiesoort|typ (operacji|transakcji|transakce)|type d operation)$/,
+  noName: /\b(id|sector|secteur|settore|branche|industry|(card ?)?holder|titulaire|titular|karteninhaber)\b/,
   mcc: /^(mcc( code)?|merchant category code|sic)$/,
   ownAccount:
     /^(iban( bban)?|account( number| no)?|(auftrags)?konto(nummer)?|rekeningnummer|numero de (compte|cuenta))$/,
@@ -139,7 +143,7 @@ export const MONEY_IN_TEXT =
   /\b(salary|payroll|wages|gehalt|lohn|salaire|nomina|stipendio|salaris|salario|wynagrodzenie|direct dep(osit)?|payment received)\b/i;
 /** How a card's own statement words its repayment. A bank account's would name who was paid. */
 export const CARD_REPAYMENT_TEXT =
-  /\b(payment|pymt|autopay|debit)\b.{0,20}\bthank ?you\b|^((internet |online )?payment received|payment by direct debit|direct debit payment|(auto|automatic |autopay )payment|pagamento recebido|(ihre )?zahlung.{0,12}dank(e)?)$|\bpaiement\b.{0,12}\bmerci\b/i;
+  /\b(payment|pymt|autopay|debit)\b.{0,20}\bthank ?you\b|^((internet |online )?payment received|payment by direct debit|direct debit payment|(auto|automatic |autopay )payment|pagamento (recebido|ricevuto)|pago recibido|betaling ontvangen|(ihre )?zahlung.{0,12}dank(e)?)$|\bpaiement\b.{0,12}\bmerci\b|\b(pago|pagamento)\b.{0,12}\b(gracias|grazie|obrigado)\b|\bgracias por su pago\b/i;
 
 const OPENING =
   'opening|open|starting|beginning|previous|initial|brought forward|b f|forward|anfangs|alter|ancien|precedente?|anterior|inicial|iniziale|begin|vorig|poczatkowe|pocatecni|ingaende|nyito|входящий|期初|上期';
@@ -187,11 +191,20 @@ const NAMELESS =
   /^([^\p{L}\d]*((ach|pos|electronic|external) withdrawal|card|purchase|pos|debit|credit|payment|bill|ach|deposit|direct|signature|pin|visa|mastercard|contactless|online|recurring|eftpos|paiement|achat|carte|cb|kartenzahlung|lastschrift|sepa|compra|pago|pagamento|tarjeta|carta|kortköp|varekjøp|\d+)\b){1,8}[^\p{L}\d]*$|^[\d -]*(\p{L}\p{L})?[\d -]*\*{4}[\d *-]*(\p{L}\p{L}?)?$/iu;
 export const namesNobody = (text: string): boolean => text.length < 50 && NAMELESS.test(text);
 
-export const REFUND_TEXT = /\b(refund|reembolso|rimborso|remboursement)\b|erstattung|退款|返金/i;
+export const REFUND_TEXT =
+  /\b(refund|devoluci[oó]n|estorno|terugbetaling|zwrot|reembolso|rimborso|remboursement)\b|erstattung|退款|返金/i;
 /** A total or a balance wherever it stands, which the bare word "Total" is not. */
 export const SUMMARY_TEXT =
-  /^(sub-? ?total|zwischensumme|totals? for |(daily|weekly|monthly|page) total|(brought|carried) (forward|fwd)|[bc]\/f(wd)?$|report à nouveau)/i;
-export const PENDING_TEXT = /^\(?pending\)? ?[-:*]|\(pending\)$/i;
+  /^(sub-? ?total|zwischensumme|totals? (for |(of )?(debits?|credits?|withdrawals|deposits|purchases|payments|spent|amount|due)( due)?:?$)|(daily|weekly|monthly|page) total|(brought|carried) (forward|fwd)|[bc]\/f(wd)?$|report à nouveau)/i;
+const PENDING_MARK =
+  'pending|vorgemerkt|en attente|pendiente|pendente|in sospeso|in behandeling|reserverat|reservert|reserveret|prelimin[äa]r[ty]?|agendad[oa]';
+/** The word is set apart, or is followed by a bank's words, so "Pending Records" and "Prelude" are shops. */
+export const PENDING_TEXT = new RegExp(
+  `^[(*]?(${PENDING_MARK})\\)? ?[-:*]|[([](${PENDING_MARK})[)\\]]|^prel\\.? |` +
+    `^(${PENDING_MARK}) (debit|credit|(check ?)?card|pos|visa|purchase|trans(action|aksjon)|auth\\w*|belopp|beløp|(kort)?köp)\\b|` +
+    '^(authori[sz]ation (only|hold)|temp(orary)? (auth\\w*|hold))\\b',
+  'i',
+);
 export const TOTAL_TEXT = /^((sub|grand )?totals?|summe|totale|totaal|razem|итого|合计|合計):?$/i;
 export const TRANSFER_TEXT =
   /^(transfers?|(credit card )?payments?(\/credit| and credits)?|umbuchung|virement interne|traspaso|(to|from) '.+')$/i;
@@ -200,6 +213,17 @@ export const BANK_PRODUCT = /^(current|savings|deposit|pocket)$/i;
 export const NO_CATEGORY = /^(uncategori[sz]ed|non catégorisé|ready to assign|none|-)$/i;
 export const PENDING_STATUS =
   /^(pending|offen|(umsatz )?vorgemerkt|ausstehend|en attente|pendiente|in sospeso|autorizzato|authori[sz]ed|processing|reserved|uncleared|unposted|on hold|in progress|in bearbeitung|en cours|non contabilizzat[oa]|reserverat|reservert|gereserveerd|in behandeling|pendente|oczekując[ae]|blokada|в обработке|处理中)(?!\p{L})/iu;
+/** A whole status that says that the bank has booked the row. "Approved" can be a card's hold. */
+export const BOOKED_STATUS =
+  /^((transaction|umsatz) )?(posted|booked|completed?|cleared|settled|executed|success(ful)?|succeeded|gebucht|abgeschlossen|ausgefuhrt|(comptabilise|termine|effectue|execute)e?|(completad|contabilizad|realizad|concluid|efetivad|liquidad)[oa]|(contabilizzat|completat|eseguit)[oa]|voltooid|geboekt|bokford|bokfort|bogfort|utford|udfort|zaksiegowan[ae]|zakonczon[aeo]|выполнен[ао]?|проведен[ао]?|исполнен[ао]?|交易成功)( transaction)?$/;
+/** Other words of a status whose money has moved. A refund has its own row, and reconciling is the user's work. */
+export const MOVED_WORD =
+  /\b(paid|sent|received|charged|issued|deposited|credited|debited|processed|posted|cleared|settled|completed?|done|ok|bezahlt|erhalten|pagad[oa]|pagat[oa])\b|refund|erstattet|ruckgezahlt|rembours|reembols|rimbors|reconcil|review|billed|pointe|abgerechnet|成功|已|[收发]货|^[cxr]$/;
+/** In a status, one of these outweighs any other word. */
+export const UNBOOKED_WORD =
+  /^(not|non|no|nicht|niet|nao|nie|ej|ikke|не) (?!reconcil|review|billed|pointe|abgerechnet)|\b(pending|await|waiting|to be|schedul|upcoming|planned|prelim|declin|denied|fail|cancel|reject|expir|unpaid|unsuccess|incomplete|geplant|terminiert|vorgemerkt|storn|abgelehnt|abgelaufen|annul|refus|rejet|a venir|rechaz|denegad|programad|agendad|recusad|rifiutat|scadut|geannuleerd|mislukt|avvis|afvis|nekad)|отклон|отмен|ошибк|失败|关闭|取消|撤销|待付款|待支付/;
+export const BOOKING_HEADING =
+  /\b(post(ed|ing)?|book(ed|ing)|completed)\b|buchung|reskontra|bokf|bogf|boekdatum|comptab|contab|ksiegow|kirjaus|zauctov|入账|记账/;
 /** The title above a part of a file. */
 export const PENDING_SECTION =
   /^(pending|uncleared|scheduled|upcoming|(authori[sz]ed|future|reserved)( \w+)? (trans|pay|entr|charg)|vorgemerkt|nicht gebucht|offene ums|reserver|\p{L}+ (futur[oa]s|agendad|pendientes|pendentes|retenid|programad|en attente|à venir|non contabilizzat|oczekując|в обработке))[\p{L} :]{0,25}$/iu;

@@ -2,6 +2,8 @@ import { MAX_STATEMENT_BYTES, MAX_STATEMENT_ROWS } from '@cashflow/core/statemen
 import { offThread } from './offThread';
 import { checkCellCount, checkRowCount, eachInTurns } from './pacing';
 import {
+  commonest,
+  headerScore,
   looksLikeData,
   MAX_COLUMNS,
   NO_TRANSACTIONS,
@@ -22,6 +24,32 @@ const MAX_SHEETS = 50;
 export const isTextWorkbook = (text: string): boolean =>
   /^\s*</.test(text.slice(0, 1024)) && /<table|office:spreadsheet/i.test(text.slice(0, 200_000));
 
+type Sheet = { name: string; rows: TableRow[] };
+
+const openingOf = ({ rows }: Sheet): string[][] =>
+  rows.slice(0, OPENING_ROWS).map(({ cells }) => tidyCells(cells));
+const hasHeader = (sheet: Sheet): boolean => openingOf(sheet).some(headerScore);
+const widthOf = (sheet: Sheet): number | undefined =>
+  commonest(
+    openingOf(sheet)
+      .filter(looksLikeData)
+      .map(({ length }) => length),
+  );
+
+/** The sheets that hold transactions. One that starts with them, under no header, goes on with the table before it. */
+function datedSheets(all: Sheet[]): Sheet[] {
+  const sheets: Sheet[] = [];
+  for (const sheet of all.filter(widthOf)) {
+    const last = sheets.at(-1);
+    const startsWithData = looksLikeData(openingOf(sheet).find((cells) => cells.some(Boolean)) ?? []);
+    if (last && startsWithData && hasHeader(last) && !hasHeader(sheet) && widthOf(last) === widthOf(sheet)) {
+      const offset = last.rows.at(-1)?.number ?? 0;
+      for (const { number, cells } of sheet.rows) last.rows.push({ number: number + offset, cells });
+    } else sheets.push(sheet);
+  }
+  return sheets;
+}
+
 /** Reads the sheet that holds transactions, and asks which when several do. */
 export async function readWorkbook(
   file: { bytes: Buffer } | { text: string },
@@ -33,14 +61,9 @@ export async function readWorkbook(
     maxColumns: MAX_COLUMNS,
     maxLetters: MAX_STATEMENT_BYTES,
   };
-  const all = await offThread<{ name: string; rows: TableRow[] }[]>(
-    { format: 'workbook', ...file, ...limits },
-    DAMAGED,
-  );
+  const all = await offThread<Sheet[]>({ format: 'workbook', ...file, ...limits }, DAMAGED);
   const choice = options.choices?.sheet;
-  const dated = all
-    .slice(0, MAX_SHEETS)
-    .filter(({ rows }) => rows.slice(0, OPENING_ROWS).some(({ cells }) => looksLikeData(tidyCells(cells))));
+  const dated = datedSheets(all.slice(0, MAX_SHEETS));
   const [sheet, other] = choice
     ? all.filter(({ name }) => name === choice)
     : dated.length > 0
@@ -57,7 +80,7 @@ export async function readWorkbook(
     };
   }
   // The library stops at `maxRows` without a word.
-  if (sheet.rows.at(-1)?.number === limits.maxRows) checkRowCount(Infinity);
+  if ((sheet.rows.at(-1)?.number ?? 0) >= limits.maxRows) checkRowCount(Infinity);
   checkCellCount(sheet.rows.reduce((count, { cells }) => count + cells.length, 0));
   await eachInTurns(sheet.rows, (row) => (row.cells = tidyCells(row.cells)));
   return readSheet(tableOf(sheet.rows.filter(({ cells }) => cells.some(Boolean))));
