@@ -1,4 +1,5 @@
 import { isSameLine } from '../merchants/bankText';
+import { instalmentOf } from './instalments';
 import { DATE_DRIFT_DAYS, Matcher, type History, type KnownTransaction, type Matching } from './matching';
 import { daysAround } from './pairing';
 import { isReadAgain } from './readAgain';
@@ -18,7 +19,7 @@ function withoutRepeats(rows: readonly IncomingRow[]): IncomingRow[] {
   return rows.filter((row, index) => {
     if (row.date !== rows[index - 1]?.date) listing++;
     if (row.externalId === null) return true;
-    const key = `${row.date} ${idAndAmount(row)} ${row.text}`;
+    const key = `${row.date} ${idAndAmount(row)} ${row.text} ${instalmentOf(row)}`;
     if (!listingOf.has(key)) listingOf.set(key, listing);
     return listingOf.get(key) === listing;
   });

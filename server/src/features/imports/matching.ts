@@ -6,6 +6,7 @@ import {
   type DateRange,
 } from '@cashflow/core/calendar/dates';
 import { isSamePayee, textKey } from '../merchants/bankText';
+import { instalmentOf } from './instalments';
 import { daysAround, pairOff, type PairingRule } from './pairing';
 import type { IncomingRow } from './types';
 
@@ -22,6 +23,7 @@ export interface KnownTransaction {
   date: CalendarDate;
   amountMinor: number;
   text: string;
+  details?: string;
   pending: boolean;
   /** The bank took it back in an earlier sync. */
   withdrawn: boolean;
@@ -65,6 +67,7 @@ export class Matcher {
   readonly transactions: Set<KnownTransaction>;
   readonly matched = new Map<IncomingRow, KnownTransaction>();
   readonly span: DateRange | null;
+  private readonly hasInstalments: boolean;
 
   constructor(
     rows: readonly IncomingRow[],
@@ -73,6 +76,7 @@ export class Matcher {
     this.rows = new Set(rows);
     this.transactions = new Set(history.transactions);
     this.span = spanOf(rows);
+    this.hasInstalments = this.transactions.size > 0 && rows.some((row) => instalmentOf(row) !== undefined);
   }
 
   claim(row: IncomingRow, transaction: KnownTransaction | undefined): void {
@@ -81,9 +85,16 @@ export class Matcher {
     this.matched.set(row, transaction);
   }
 
+  /** Under every rule, two instalments of one purchase are two rows. */
   async apply(rule: MatchRule): Promise<void> {
-    for (const [row, transaction] of await pairOff(this.rows, this.transactions, rule))
-      this.matched.set(row, transaction);
+    if (!this.hasInstalments) return this.pair(rule);
+    const where = (test: (a?: number, b?: number) => boolean): MatchRule => ({
+      ...rule,
+      accepts: (row, other) => rule.accepts(row, other) && test(instalmentOf(row), instalmentOf(other)),
+    });
+    await this.pair(where((a, b) => a === b));
+    // A row that was stored without its number can be any instalment, so it goes to one that is left over.
+    await this.pair(where((a, b) => a === undefined || b === undefined));
   }
 
   /** The same day, amount and text. */
@@ -137,6 +148,11 @@ export class Matcher {
 
   result(): Matching {
     return { added: [...this.rows], matched: this.matched };
+  }
+
+  private async pair(rule: MatchRule): Promise<void> {
+    for (const [row, transaction] of await pairOff(this.rows, this.transactions, rule))
+      this.matched.set(row, transaction);
   }
 
   private sharesAccount({ accountId: a }: IncomingRow, { accountId: b }: KnownTransaction): boolean {

@@ -14,7 +14,7 @@ export interface IncomingRow {
   foreign?: { foreignCurrency: string; foreignAmountMinor: number; exchangeRate: string };
   /** The bank's own text, untidied. */
   text: string;
-  /** The row's further text, which is kept but plays no part in finding duplicates. */
+  /** The row's further text, which is kept. Only an instalment's number in it tells two rows apart. */
   details?: string;
   /** The card network's code for the kind of shop, else the bank's for the kind of payment. */
   bankCode?: string;

@@ -1,3 +1,4 @@
+import { isInstalmentHeading } from '../../imports/instalments';
 import type { Columns } from './columns';
 import { isWording, type Profile } from './profiles';
 import { cellAt, commonest } from './table';
@@ -24,6 +25,7 @@ export interface TextColumns {
   remark?: number;
   type?: number;
   mcc?: number;
+  instalment?: number;
 }
 
 const withoutNumber = (heading: string): string => heading.replace(/\W*\d$/, '');
@@ -80,6 +82,7 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
     remark: bankNote[0]?.index,
     type: profiles.find(({ ranks }) => ranks.type)?.index,
     mcc: free.find(({ ranks }) => ranks.mcc)?.index,
+    instalment: free.find(({ heading, looksPriced }) => !looksPriced && isInstalmentHeading(heading))?.index,
   };
 }
 

@@ -1,6 +1,7 @@
 import type { StatementChoices } from '@cashflow/core/statements/choices';
 import { MAX_CATEGORY_NAME } from '@cashflow/core/model/kinds/category';
 import { splitNames } from '../../export/csvText';
+import { instalmentInWords, instalmentOf } from '../../imports/instalments';
 import { namedAccount } from './accounts';
 import { hasValue, isBlank, magnitudeOf, readAmountCell, signedMinorOf, type Direction } from './amountCells';
 import type { Outcome } from './collector';
@@ -175,9 +176,12 @@ export function rowReader(format: TableFormat, rows: readonly Evidence[]): (row:
     for (const more of sequels) text = `${text} ${bareText(cellAt(more, columns.description))}`.trim();
     const others = detailColumns.map((index) => cellAt(cells, index));
     if (isFromPayer) others.unshift(row.text);
+    if (texts.instalment !== undefined) others.unshift(instalmentInWords(cellAt(cells, texts.instalment)));
     others.push(...cells.slice(table.headings?.length ?? Infinity));
     for (const more of sequels) others.push(...more);
     const [note, tags] = [storableText(cellAt(cells, columns.note)), cellAt(cells, columns.tags)];
+    // A note can be edited, so an instalment's number in it is kept with the bank's words too.
+    if (instalmentOf({ text: note }) !== undefined) others.unshift(note);
     const [category, isTransfer] = [categoryOf(cells), isMoved(cells) || undefined];
     return {
       row: row.row,
