@@ -65,8 +65,13 @@ const PAID_IN = phrases(String.raw`
 `);
 const PAYOUT = phrases('payouts?|^(?:stripe|sumup|square|zettle|shopify)');
 const INVOICE = phrases(String.raw`inv \d+|invoice`);
+/** Says so outright, which outweighs a memo such as "rent" or "loan". */
+const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
+  own accounts?|between (?:my |your )?accounts|(?:transfer|tfr) (?:to|from) (?:self|\d+ (?:netbank|commbank))|self transfer
+  eigene[sn]? kont(?:o|en)|compte a compte|cuentas? propias?|entre mis cuentas|mesma titularidade|eigen rekening|przelew wlasny|eget konto|egne kontoer
+`);
 const OWN_ACCOUNT = phrases(String.raw`
-  drawings|^top ?up(?: by|$)|own account|umbuchung|giroconto|traspaso|eigen rekening|przelew wlasny|kontoubertrag|(?:transfer|tfr) (?:to|from) (?:chk |checking |xx)?\d+(?= |$)|virement interne|egne kontoer|^overforing \d+|www (?:trf|tfr)|^mb transfer|ricarica carta|tfr (?:to|fr)(?: \d+)?$|transfer (?:to|from) (?:\w+ ){1,3}checking|transfer (?:to|from) share
+  drawings|^top ?up(?: by|$)|umbuchung|giroconto|traspaso|kontoubertrag|(?:transfer|tfr) (?:to|from) (?:chk |checking |xx)?\d+(?= |$)|virement interne|^overforing \d+|www (?:trf|tfr)|^mb transfer|ricarica carta|tfr (?:to|fr)(?: \d+)?$|transfer (?:to|from) (?:\w+ ){1,3}checking|transfer (?:to|from) share
 `);
 const CARD_REPAYMENT = phrases(String.raw`
   (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|pagamento recebido|(?:pagamento|pagto)(?: de| da)? (?:fatura|cartao credito)
@@ -134,6 +139,7 @@ export function bankBusinessOf(
   // The paying side keeps its own words, which say which card it was.
   const isUnnamed = type === 'income' && !namesFirm;
   if (isRepayment) return { purpose: 'card_issuer', name: isUnnamed ? 'Card repayment' : undefined };
+  if (!(namesSeller && namesFirm) && BETWEEN_OWN_ACCOUNTS.test(text)) return { purpose: 'own_account' };
   if (namesSeller) return undefined;
   if (OWN_ACCOUNT.test(text))
     return { purpose: 'own_account', name: /^top ?up/.test(text) ? 'Top-up' : undefined };

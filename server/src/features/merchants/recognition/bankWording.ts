@@ -10,7 +10,7 @@ const OPENERS = anyOf(String.raw`
   check ?card|chkcard|ckcd|(?:check|chk|debit|dbt) ?crd|dbcrd|dbt|debit|[aof]?posc?(?:\d\d[a-z]{3})?|pin(?= pos| pur| \()|dda|nnt|nst|return(?= \p{L}{3})|misc(?:ellaneous)? payments?
   ach(?: deposit| credit| hold)?|eft(?:pos)?|pur|recur(?:ring)?|pending|offer(?=:)|interac(?! e-?tr)
   (?:(?:c-)?idp|retail|interac|internet) (?:purchase|refund)|electronic funds transfer|(?:internet|online|mobile) banking
-  (?:internet |online |cheque )?bill pay(?:ment)?(?: bpay)?|bpay|pay anyone
+  (?:internet |online |cheque )?bill pay(?:ment)?(?: bpay)?|bpay|pay anyone|utility bill pmt|accounts? payable pmt|credit from
   (?:mobile|online|electronic|external|automatic|faster|descriptive|iat) (?:purchase|payment|withdrawal|pmt|debit)s?
   purchase(?: at)?|payment(?! by )|(?:now )?withdrawal|subscription|refund|transaction|pre-?auth(?:ori[sz]ed)?
   credit(?= -| 0000)|adjustment|claim adj|signature(?= \(| pur| deb)|\(credit\)|point of sale|business to business

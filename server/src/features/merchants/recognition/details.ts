@@ -1,3 +1,4 @@
+import { COLUMN_MARK } from './labelledCells';
 import { isSentByPerson } from './people';
 import { sells, type Seller } from './readSeller';
 import { memos, notes, sureTrades } from './trades';
@@ -14,9 +15,7 @@ const COLLECTOR = new RegExp(
   `),
   'i',
 );
-const BY_CARD = /\bcard (?:payment|purchase|refund)|kartenzahlung|debitk/i;
-/** The importer puts this between the columns that it joins. */
-const COLUMN_MARK = ' · ';
+const BY_CARD = /\bcard (?:payment|purchase|refund)|kartenzahlung|debitk|p[lł]atno[sś][cć]i? kart/i;
 const SHARED_START = 4;
 
 /** A bank that tidies the name may give the shop's own text too: "Monop", and "MONOP PARIS 1 FRA". */

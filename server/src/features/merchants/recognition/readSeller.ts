@@ -51,6 +51,8 @@ export interface Seller {
   /** The purpose comes from a loose word, so a merchant category code is better. */
   isGuess: boolean;
   isPerson?: boolean;
+  /** That person is the account's holder, moving their own money. */
+  isHolder?: boolean;
   /** It was paid by card or through a processor, so money from it is a refund. */
   isByCard?: boolean;
 }

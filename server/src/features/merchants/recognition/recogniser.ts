@@ -5,14 +5,17 @@ import QuickLRU from 'quick-lru';
 import type { Merchant } from '../merchantList';
 import { bankBusinessOf, type BankBusiness } from './bankBusiness';
 import { codeInText, purposeOfCode } from './bankCodes';
+import { learnBankName } from './bankName';
 import { withDetails } from './details';
+import { withoutLabels } from './labelledCells';
+import { holderTest, withoutMailDomains } from './people';
 import { readSeller, sells, type Knowledge, type Seller } from './readSeller';
 import { joinSpellings, type Written } from './spellings';
 import { studyHome, type LedgerPlace } from './studyHome';
 import { isSign, levelText, wordsOf } from './words';
 
 /** Raise this when a change to these files should reach the transactions that are already stored. */
-export const RECOGNISER_VERSION = 6;
+export const RECOGNISER_VERSION = 7;
 
 const MEMO_SIZE = 20_000;
 /** The merchant comes early in a text; what follows is references. */
@@ -43,10 +46,10 @@ export interface SampleText {
 
 /** A text's first line names the other party, and its second has the bank's further details. */
 function linesOf(bankText: string): [text: string, details: string] {
-  const [text = '', details = ''] = bankText
-    .split('\n', 2)
-    .map((line) => levelText(line.slice(0, READ_LENGTH)));
-  return [text, details];
+  const [first = '', second = ''] = bankText.split('\n', 2);
+  const [text, details] = withoutLabels(first, second);
+  const level = (line: string): string => levelText(withoutMailDomains(line.slice(0, READ_LENGTH)));
+  return [level(text), level(details)];
 }
 
 const spelledOut = (text: string): string =>
@@ -93,6 +96,7 @@ function recognise(seller: Seller, [text, details]: string[], { type, bankCode }
     return { merchant: null, purpose, written: { name, key: writtenKeyOf(name) } };
   }
   if (business) return { merchant, purpose: business.purpose, written };
+  if (seller.isHolder) return { merchant, purpose: null, written };
   if (type === 'income') return { merchant, purpose: purposeOfMoneyIn(seller), written };
   const isCodeBetter = sells(coded ?? null) && (seller.isGuess || seller.purpose === null);
   return { merchant, purpose: isCodeBetter ? coded! : seller.purpose, written };
@@ -104,14 +108,16 @@ export function createRecogniser(
   ledger: LedgerPlace,
   sample: SampleText[],
 ): Recogniser {
-  const texts = sample.map(({ bankText }) => linesOf(bankText)[0]);
-  const home = studyHome(knowledge, ledger, new Set(texts));
+  const lines = sample.map(({ bankText }) => linesOf(bankText));
+  const home = studyHome(knowledge, ledger, new Set(lines.map(([text]) => text)));
   const sellers = memoised<Seller>();
   const sellerOf = (text: string): Seller => sellers(text, () => readSeller(knowledge, home, text));
+  const behindBankName = learnBankName(lines, sellerOf);
+  const namesHolder = holderTest(ledger.holder);
 
   const joined = joinSpellings(
     sample.flatMap(({ merchantKey }, at) => {
-      const { merchant, written } = sellerOf(texts[at]!);
+      const { merchant, written } = behindBankName(lines[at]!) ?? sellerOf(lines[at]![0]);
       return written && !merchant ? { ...written, storedKey: merchantKey } : [];
     }),
   );
@@ -121,13 +127,16 @@ export function createRecogniser(
     const line = { ...given, bankCode: codeInText(given.bankText) ?? given.bankCode };
     const [text, details] = linesOf(line.bankText);
     return recognitions(`${line.type} ${line.bankCode ?? ''} ${text}\n${details}`, () => {
-      const seller = details ? withDetails(sellerOf(text), text, details, sellerOf) : sellerOf(text);
+      const seller =
+        behindBankName([text, details]) ??
+        (details ? withDetails(sellerOf(text), text, details, sellerOf) : sellerOf(text));
       const written = seller.written && joined(seller.written);
       // The fuller spelling of a cut-off name may say its trade.
       const isRespelt = written && !seller.merchant && written.name !== seller.written?.name;
       const fuller = isRespelt && !seller.purpose ? sellerOf(written.name) : undefined;
       const purpose = fuller && !fuller.merchant ? fuller.purpose : seller.purpose;
-      return recognise({ ...seller, written, purpose }, [text, details], line);
+      const isHolder = seller.isPerson && !!written && namesHolder(written.name);
+      return recognise({ ...seller, written, purpose, isHolder }, [text, details], line);
     });
   };
 }

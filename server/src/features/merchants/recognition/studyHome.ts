@@ -12,6 +12,8 @@ import { unwrap } from './wrapping';
 export interface LedgerPlace {
   currency: string;
   timeZone: string;
+  /** The account holder's name. Money to or from it is their own. */
+  holder?: string;
 }
 
 /** A chain of more countries than this says little about where it was paid. */

@@ -28,7 +28,7 @@ const READER =
 const PROCESSOR = new RegExp(
   String.raw`^(?:${anyOf(String.raw`
     paypal(?: \(?europe\)?.*?cie,? s\.?c\.?a(?:[\s./]|0000|pp\b)*| +(?:des:)?inst xfer(?: +0000)?(?: +id:)?|(?=[ *]))
-    (?:google|klarna|clearpay|afterpay|stripe|adyen|mollie|sumup|curve|paddle\.net|mercadopago|mercpago|pagseguro|ebanx|picpay|payu|zip|paytm|yoco|merpago|yapay|icepay|ctlp|avangate|fsprg|lemsqzy|sunday|menufy|snack|toast|glossgenius|fbpay|pypl|epoch|ccbill\.com|pay\.nl|mypos|viva|square|wix|gocardless|nayax|2co\.com|stelo s\.a\.?|iugu|asaas|stone|cielo|getnet|appmax|dlocal|htm|vipps|swish|mobilepay|satispay|trustly|tpay|dotpay|nets) ?(?=\*)
+    (?:google|klarna|clearpay|afterpay|stripe|adyen|mollie|sumup|curve|paddle\.net|mercadopago|mercpago|pagseguro|ebanx|picpay|payu|zip|paytm|yoco|merpago|yapay|icepay|ctlp|avangate|fsprg|lemsqzy|sunday|menufy|snack|toast|glossgenius|fbpay|pypl|epoch|ccbill\.com|pay\.nl|mypos|viva|square|wix|gocardless|nayax|2co\.com|stelo s\.a\.?|iugu|asaas|stone|cielo|getnet|appmax|dlocal|htm|vipps|swish|mobilepay|satispay|trustly|tpay|dotpay|nets|weixin|alipay) ?(?=\*)
     (?:dri|payu|ccv|ebanx|fsprg\.com)(?=[ *])|wp-|smile&p ?(?=\*)
   `)})[\s*]*`,
   'i',
@@ -37,7 +37,7 @@ const PROCESSOR = new RegExp(
 const SHORT_CODE = /^(?!e\*trade)[a-z\d]{1,3}(?:[+ ]aff)? ?\*[\s*]*/i;
 /** What follows a processor's name when no seller does. */
 const NO_SELLER =
-  /^(?:\W*$|[#,]|0000|\d+\b(?! *[a-z]{3})|(?:transfer|payment|credit|australia|des:|inst|echeck|cashout|add to|\.com)\b)/i;
+  /^(?:\W*$|[#,]|0000|\d+\b(?! *[a-z]{3})|(?:transfer|payment|credit|australia|des:|inst|echeck|cashout|add to|\.com|s\.?a(?=\.?$))\b)/i;
 
 export interface Unwrapped {
   /** The text from the seller's name on. */

@@ -1,0 +1,57 @@
+import { foldText } from '@cashflow/core/text/fold';
+import { anyOf } from './words';
+
+// Some banks spread a row's details over cells that each begin with a label. A label is never a name.
+
+/** The importer puts this between the columns that it joins. */
+export const COLUMN_MARK = ' · ';
+
+const labels = (patterns: string): RegExp => new RegExp(`^(?:${anyOf(patterns)})$`);
+
+const PARTY = labels(String.raw`
+  (?:recipient|sender|payee|payer|beneficiary|merchant|counterparty)(?: name)?|name
+  nazwa (?:odbiorcy|nadawcy|kontrahenta)|odbiorca|nadawca|kontrahent|(?:zahlungs)?empfanger|auftraggeber|handler
+  beneficiaire|emetteur|commercant|beneficiario|ordenante|ordinante|comercio|esercente|favorecido|estabelecimento|naam
+`);
+/** Where a card was used. The shop is its last part: "Country: PL Town: Kielce Address: LIDL 12". */
+const PLACE = labels('lokalizacja|adres|location|address');
+const MEMO = labels(String.raw`
+  tytul|opis|title|memo|description|message|verwendungszweck|motif|libelle|concepto|causale|descricao|omschrijving
+`);
+const OTHER = labels(String.raw`
+  (?:rachunek|adres|referencje|numer|nr)(?: \S+){1,2}|(?:recipient|sender|payee|payer|beneficiary) (?:account|address)
+  account(?: number)?|reference|iban
+`);
+
+const LABELLED = /^(\p{L}[\p{L} ./]{1,40}): ?(.*)$/u;
+
+interface Cell {
+  /** Empty for a cell without one. */
+  label: string;
+  value: string;
+}
+
+function cellOf(text: string): Cell {
+  const [, label = '', value = text] = LABELLED.exec(text) ?? [];
+  return { label: foldText(label), value };
+}
+
+/** What follows the last label of a cell. */
+export const lastValueOf = (cell: string): string => cell.replace(/^.*\p{L}: /u, '');
+
+/** The other party and the remarks of a row of labelled cells. Any other row comes back as it is. */
+export function withoutLabels(text: string, details: string): [text: string, details: string] {
+  if (!text.includes(':')) return [text, details];
+  const first = cellOf(text);
+  const isKnown = [PARTY, PLACE, MEMO, OTHER].some((kind) => kind.test(first.label));
+  // Several fields in one text are read by `withoutBankWording`.
+  if (!isKnown || (!PLACE.test(first.label) && !details && first.value.includes(': ')))
+    return [text, details];
+
+  const cells = [first, ...details.split(COLUMN_MARK).map(cellOf)];
+  const valuesOf = (kind: RegExp): string[] =>
+    cells.filter(({ label, value }) => kind.test(label) && /\p{L}/u.test(value)).map(({ value }) => value);
+  const remarks = [...valuesOf(MEMO), ...valuesOf(/^$/)];
+  const party = valuesOf(PARTY)[0] ?? valuesOf(PLACE).map(lastValueOf)[0] ?? remarks.shift() ?? '';
+  return [party, remarks.join(COLUMN_MARK)];
+}
