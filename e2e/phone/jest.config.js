@@ -10,7 +10,7 @@ function project(preset) {
   delete preset.watchPlugins;
   const [, { caller }] = preset.transform[SOURCES];
   const babelOptions = {
-    caller: { ...caller, engine: 'hermes' },
+    caller: { ...caller, engine: 'hermes', supportsReactCompiler: true },
     configFile: inRepository('mobile/babel.config.js'),
     plugins: ['@babel/plugin-transform-dynamic-import'],
   };

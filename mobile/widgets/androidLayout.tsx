@@ -1,3 +1,6 @@
+// The library calls these as plain functions, so the React Compiler must not add hooks to them.
+'use no memo';
+
 import type { ReactElement } from 'react';
 import {
   FlexWidget,
