@@ -124,7 +124,10 @@ export function sortMerchant(merchant: MerchantRows, type: Direction, category: 
 /** The same for transfers, which go both ways. */
 export function sortMerchantAsTransfer(merchant: MerchantRows): UndoableEdit {
   const counting = merchant.transactions.filter(({ isTransfer }) => !isTransfer);
-  const loose = counting.filter(({ categoryId }) => categoryId === null);
+  // An import guesses that money from a person or a till is income, and the user now says otherwise.
+  const loose = counting.filter((row) =>
+    row.type === 'income' ? !isChosenCategory(row) : row.categoryId === null,
+  );
   return joinEdits(
     markTransfers(merchant.ledgerId, loose, true),
     loose.length === counting.length && correctionEdit(merchant, { isTransfer: true }),

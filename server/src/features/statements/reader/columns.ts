@@ -8,7 +8,7 @@ import {
 import type { StatementQuestion } from '@cashflow/core/statements/reading';
 import type { StatementColumn } from '@cashflow/core/statements/replies';
 import { sameName } from '@cashflow/core/text/fold';
-import { currencySignsIn, isForeign } from './currencySigns';
+import { currenciesOf, currencySignsIn, isForeign } from './currencySigns';
 import { dateRefusal } from './dateCells';
 import { amountsOf, bestNamed, currencyBeside, findMoney, movesOf } from './moneyColumns';
 import type { Profile } from './profiles';
@@ -91,7 +91,7 @@ function findCurrency(
   // Under an unknown heading, codes are the amount's when the row has no other figure that they could belong to.
   const isOnlyUnit = ({ ranks, distinct }: Profile): boolean =>
     !ranks.foreignUnit &&
-    distinct.includes(currency) &&
+    distinct.some((sign) => currenciesOf(sign).includes(currency)) &&
     !free.some(({ looksPriced, isMoney }) => looksPriced && isMoney) &&
     !profiles.some(({ ranks }) => ranks.balance);
   const unit =

@@ -240,3 +240,17 @@ it("knows a card's repayment in Spanish", async () => {
   const rows = ['2025-01-02,Baker,4.50', '2025-01-03,Su pago gracias,-90.00', '2025-01-04,Shop,-2.00'];
   expect(await amountsOf(lines('Date,Payee,Amount', ...rows))).toEqual([-450, 9000, 200]);
 });
+
+it('leaves out a row in another currency where signs stand under an unknown heading', async () => {
+  const rows = ['2025-01-02,Shop,-4.50,€', '2025-01-03,Cafe,-3.00,€', '2025-01-04,Store,-9.20,usd'];
+  expect(await amountsOf(lines('Date,Payee,Amount,Penznem', ...rows))).toEqual([-450, -300]);
+});
+
+it('leaves out a hold that only its reference marks', async () => {
+  const rows = [
+    '2025-01-02,A17,Hold Fast Cafe,-4.50',
+    '2025-01-03,HOLD,Shop,-9.20',
+    '2025-01-04,A18,Shop,-1.00',
+  ];
+  expect(await amountsOf(lines('Date,Reference,Payee,Amount', ...rows))).toEqual([-450, -100]);
+});

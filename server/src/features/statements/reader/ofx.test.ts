@@ -83,3 +83,8 @@ it.each([
   ['with no transactions', ofxFile(''), 'no transactions'],
   ['nested without end', `<OFX>${'<A>'.repeat(500)}`, 'damaged'],
 ])('refuses a file %s', (_, file, message) => expect(transactionsOf(file)).rejects.toThrow(message));
+
+it('dates a row that has no posting date by the day that it was made', async () => {
+  const file = ofxFile('<STMTTRN><DTUSER>20250102<TRNAMT>1.90<MEMO>Interest</STMTTRN>');
+  expect((await read(file)).rows).toMatchObject([{ date: '2025-01-02', amountMinor: 190 }]);
+});

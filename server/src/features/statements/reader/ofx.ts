@@ -51,7 +51,7 @@ function readTransaction(
   { curdef, account }: Heading,
   currency: string,
 ): Outcome {
-  const { dtposted = '', trnamt = '', name = '', memo = '' } = fields;
+  const { dtuser = '', dtposted = dtuser, trnamt = '', name = '', memo = '' } = fields;
   // CURRENCY means that the amount is in that currency; ORIGCURRENCY, that it was converted from it.
   const sign = ('currency' in fields ? fields.cursym : undefined) ?? curdef ?? '';
   if (isForeign(sign, currency)) return { foreignSign: sign };

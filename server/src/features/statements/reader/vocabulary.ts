@@ -202,7 +202,7 @@ const PENDING_MARK =
 export const PENDING_TEXT = new RegExp(
   `^[(*]?(${PENDING_MARK})\\)? ?[-:*]|[([](${PENDING_MARK})[)\\]]|^prel\\.? |` +
     `^(${PENDING_MARK}) (debit|credit|(check ?)?card|pos|visa|purchase|trans(action|aksjon)|auth\\w*|belopp|beløp|(kort)?köp)\\b|` +
-    '^(authori[sz]ation (only|hold)|temp(orary)? (auth\\w*|hold))\\b',
+    '^(authori[sz]ation (only|hold)|temp(orary)? (auth\\w*|hold))\\b|^(on )?hold$',
   'i',
 );
 export const TOTAL_TEXT = /^((sub|grand )?totals?|summe|totale|totaal|razem|итого|合计|合計):?$/i;
