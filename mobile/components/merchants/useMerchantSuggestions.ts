@@ -23,7 +23,10 @@ export function useMerchantSuggestions(ledgerId: string, text: string, enabled: 
   const searches = enabled && matching.length < SHOWN && text.trim().length >= FEWEST_LETTERS_TO_SEARCH;
   const found = useCatalogueSearch(text, searches).data?.merchants ?? [];
 
-  const listed = (searches ? found : [])
+  const offered = searches ? found : [];
+  // Placing reads every category's name, which would delay a form that has nothing to suggest yet.
+  const place = categoryPlacer(offered.length > 0 ? [...categoriesById.values()] : []);
+  const listed = offered
     .filter(({ id }) => !own.some(({ merchantKey }) => merchantKey === merchants.mainKey(id)))
     .map(({ id, name, logoUrl, purpose }) => ({
       ledgerId,
@@ -31,7 +34,7 @@ export function useMerchantSuggestions(ledgerId: string, text: string, enabled: 
       merchantName: name,
       merchantLogoUrl: logoUrl,
       purpose,
-      categoryId: categoryPlacer([...categoriesById.values()])(purpose),
+      categoryId: place(purpose),
     }));
   return {
     // The last search's answer stays while the next loads, so it is matched against the text again.
