@@ -12,3 +12,8 @@ export function amongJson(column: SQLWrapper, values: readonly string[]): SQL {
 export function jsonRows(rows: readonly object[]): SQL {
   return sql`(select jsonb(value) as value from json_each(${JSON.stringify(rows)}) limit -1 offset 0)`;
 }
+
+/** Gathers the JSON text that `item` gives for each row into a list. `json_group_array` would parse each again. */
+export function jsonListOf(item: SQL): SQL {
+  return sql`'[' || coalesce(group_concat(${item}), '') || ']'`;
+}

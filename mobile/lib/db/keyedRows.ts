@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from './connection';
 import { withDefaults, withoutDefaults } from './defaults';
-import { jsonRows } from './jsonLists';
+import { jsonListOf, jsonRows } from './jsonLists';
 import { SEARCH_TABLES } from './searchIndex';
 import { transactions, records, shadows } from './tables';
 
@@ -22,10 +22,10 @@ export interface KeyedRow<Kind = string, Body = unknown> extends RowAddress<Kind
 }
 
 type PackedRow = [address: [kind: string, id: string, ledgerId: string], body: unknown];
+const PACKED_ROW = sql`concat('[', json_array(kind, id, ledger_id), ',', coalesce(body, 'null'), ']')`;
 
 export async function readKeyed<T extends KeyedRow>(db: Db, table: KeyedTable): Promise<T[]> {
-  const [text] = await db.get<[string]>(sql`select '[' || coalesce(group_concat(
-    concat('[', json_array(kind, id, ledger_id), ',', coalesce(body, 'null'), ']')), '') || ']' from ${table}`);
+  const [text] = await db.get<[string]>(sql`select ${jsonListOf(PACKED_ROW)} from ${table}`);
   return (JSON.parse(text) as PackedRow[]).map(
     ({ 0: { 0: kind, 1: id, 2: ledgerId }, 1: body }) =>
       ({ kind, id, ledgerId, body: withDefaults(kind, body) }) as T,

@@ -3,6 +3,7 @@ import { piecesOf, type Piece } from '@cashflow/core/calendar/pieces';
 import { lineOf, type Line } from '@cashflow/core/transactions/counting';
 import type { Subject, Tally } from '@cashflow/core/trends/points';
 import { sql } from 'drizzle-orm';
+import { jsonListOf } from './jsonLists';
 import { liveCategory, liveCategoryId, requireAllSince, type LedgerScope } from './scope';
 import { addEntry, forEachEntry, readMerchantSums, type Entries } from './storedSums';
 import { extraLinesByMerchant, matchingLines } from './transactionFilter';
@@ -34,6 +35,10 @@ type DayLine = [
   count: number,
 ];
 
+/** The merchant that a stored key counts under, after merges. Null for rows that have none. */
+const merchantUnder = ({ book }: LedgerScope, key: string | null): string | null =>
+  key ? book.merchants.mainKey(key) : null;
+
 async function linesOfDays(scope: LedgerScope, pieces: Piece[], subject: Subject): Promise<MerchantLine[]> {
   if (pieces.length === 0) return [];
   const sums = pieces.map(
@@ -45,10 +50,10 @@ async function linesOfDays(scope: LedgerScope, pieces: Piece[], subject: Subject
       ${matchingLines(scope, { ...subject, from, to })} group by category_id, merchant_key, amount_minor < 0`,
   );
   const [text] = await scope.db.get<[string]>(
-    sql`select '[' || coalesce(group_concat(line), '') || ']' from (${sql.join(sums, sql` union all `)})`,
+    sql`select ${jsonListOf(sql`line`)} from (${sql.join(sums, sql` union all `)})`,
   );
   return (JSON.parse(text) as DayLine[]).map(({ 0: storedId, 1: key, 3: amountMinor, 4: count }) => ({
-    merchantKey: key ? scope.book.merchants.mainKey(key) : null,
+    merchantKey: merchantUnder(scope, key),
     categoryId: liveCategoryId(scope, storedId),
     amountMinor,
     count,
@@ -80,7 +85,7 @@ async function linesOfMonths(
   for (const [, { unit, entries }] of [...byUnit].sort(([a], [b]) => (a < b ? -1 : 1))) {
     entries.forEach(({ amountMinor, count }, key) => {
       if (count === 0) return;
-      const merchantKey = key ? scope.book.merchants.mainKey(key as string) : null;
+      const merchantKey = merchantUnder(scope, key as string);
       lines.push({
         merchantKey,
         categoryId: unit.categoryId,
@@ -117,7 +122,7 @@ export async function merchantLinesIn(
   ]);
   const lines = ofMonths.concat(ofDays);
   for (const [storedKey, went, extra] of extras) {
-    const merchantKey = storedKey ? scope.book.merchants.mainKey(storedKey) : null;
+    const merchantKey = merchantUnder(scope, storedKey);
     const isRefund = went !== subject.type;
     const line = lines.find((each) => each.merchantKey === merchantKey && each.amountMinor < 0 === isRefund);
     if (line) line.repeats = (line.repeats ?? 0) + extra;

@@ -7,7 +7,7 @@ import {
 } from '@cashflow/core/merchants/regularPayments';
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { sql } from 'drizzle-orm';
-import { amongJson } from './jsonLists';
+import { amongJson, jsonListOf } from './jsonLists';
 import { merchantOf, type KnownMerchant } from './merchantQueries';
 import { requireAllSince, storedCategoryIds, type LedgerScope } from './scope';
 import { forEachEntry, readMerchantSums } from './storedSums';
@@ -67,9 +67,7 @@ async function paymentsByMerchant(
 ): Promise<StoredPayment[][]> {
   const keys = await candidateKeys(scope, range, narrowing);
   if (keys.length === 0) return [];
-  const [text] = await scope.db.get<
-    [string]
-  >(sql`select '[' || coalesce(group_concat(payments), '') || ']' from (
+  const [text] = await scope.db.get<[string]>(sql`select ${jsonListOf(sql`payments`)} from (
     select concat('[', json_quote(merchant_key), ',"', group_concat(date, ''),
       '",[', group_concat(amount_minor), '],[', group_concat(rowid), ']]') payments
     from transactions indexed by transactions_by_merchant

@@ -2,6 +2,7 @@ import { dayOfMonth, monthStart, type CalendarDate, type DateRange } from '@cash
 import type { Direction } from '@cashflow/core/model/rows';
 import { sql } from 'drizzle-orm';
 import type { Db } from './connection';
+import { jsonListOf } from './jsonLists';
 
 // Each row of the `sums` table holds one month of one ledger, packed as JSON, so a chart reads a row for each month.
 // A write does not change these rows. It adds one with the difference that it makes, and readers add up all of a
@@ -52,9 +53,9 @@ function withoutOverlaps(spans: readonly Span[]): Span[] {
   return joined;
 }
 
-const ASKED_MONTHS = sql.raw(`'[' || coalesce(group_concat(concat(
+const ASKED_MONTHS = jsonListOf(sql`concat(
   '{"grain":"', grain, '","month":"', month, '","lines":',
-  case grain when 'month' then by_month when 'day' then by_day else by_merchant end, '}')), '') || ']'`);
+  case grain when 'month' then by_month when 'day' then by_day else by_merchant end, '}')`);
 
 /** The stored rows of every month that the spans touch, in no order. */
 export async function readSums(db: Db, ledgerId: string, spans: readonly Span[]): Promise<StoredMonth[]> {

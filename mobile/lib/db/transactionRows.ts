@@ -7,7 +7,7 @@ import { foldText } from '@cashflow/core/text/fold';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from './connection';
 import { withoutDefaults } from './defaults';
-import { amongJson } from './jsonLists';
+import { amongJson, jsonListOf } from './jsonLists';
 import { transactions, NO_CATEGORY, SPLIT, type Standing } from './tables';
 
 function standingOf(transaction: Transaction): Standing {
@@ -88,9 +88,11 @@ type PackedTransaction = [
 ];
 
 /** Whole transactions cross to JavaScript as one text, which is far cheaper than cells. */
-export const PACKED_TRANSACTIONS = sql.raw(`'[' || coalesce(group_concat(concat('[',
+export const PACKED_TRANSACTIONS = jsonListOf(
+  sql.raw(`concat('[',
   json_array(id, ledger_id, date, created_at, type, amount_minor, category_id, account_id, merchant_key),
-  ',', tag_ids, ',', rest, ']')), '') || ']'`);
+  ',', tag_ids, ',', rest, ']')`),
+);
 
 // Copying an object that already has every field is several times quicker than adding the fields one by one.
 const BLANK = {
