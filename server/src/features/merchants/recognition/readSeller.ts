@@ -14,14 +14,14 @@ import {
   merchantWithin,
 } from './matching';
 import { isPersonsName, isSentByPerson } from './people';
+import { readTrade } from './readTrade';
 import type { Regions } from './regions';
 import { isNearSector, sectorOf } from './sectors';
 import type { Scene, Sighting } from './sightings';
 import type { Written } from './spellings';
 import { tidyName } from './tidyName';
-import { tradeOfTill } from './tills';
 import type { TradeGuesser } from './tradeGuesser';
-import { memos, notes, sureTrades } from './trades';
+import { sureTrades } from './trades';
 import { FUEL_WORDS } from './vocabulary';
 import { nameWords, wordsOf } from './words';
 import { unwrap, type Unwrapped } from './wrapping';
@@ -60,8 +60,6 @@ export interface Seller {
 const TOP_UP = /\b(?:transfer|top ?up|cash ?out|add cash)\b/i;
 /** A friend's request to be paid back comes in the name of their bank. */
 const PAYMENT_REQUEST = /betaalverzoek|payment request/;
-/** A trade that is named after this many words is part of an address. */
-const LONGEST_NAME = 5;
 const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
 
 function merchantPaid(scene: Scene, { seller: text, processor, payee }: Unwrapped): Sighting | undefined {
@@ -137,26 +135,14 @@ export function readSeller(knowledge: Knowledge, home: Home, text: string): Sell
     };
   }
   const named = unwrapped.payee === 'person' ? [] : nameWords(name);
-  const isSent = unwrapped.payee === 'person' || unwrapped.payee === 'often a person';
-  const all = wordsOf(text);
-  const sure = sureTrades.ofName(named) ?? memos.ofName(all);
-  const till = tradeOfTill(unwrapped.processor);
-  // The names of people are full of loose words: Baker, Rice, Church.
-  const guess = isSent
-    ? (sure ?? notes.ofName(all))
-    : (sure ??
-      (till === 'restaurant' ? till : undefined) ??
-      trades.likely(named, region) ??
-      trades.possible(named, region) ??
-      (named.length > 0 ? sureTrades.ofName(words.slice(0, LONGEST_NAME)) : undefined) ??
-      till);
+  const { purpose, isGuess } = readTrade(trades, { text, unwrapped, name: named, words, region });
   const isByCard =
     unwrapped.processor !== null && !/^(?:paypal|vipps|swish|mobilepay)/i.test(unwrapped.processor);
   const isPerson =
     !isByCard &&
     !sureTrades.ofName(named) &&
     (isSentByPerson(text) || isPersonsName(named, text, firstNames));
-  return { merchant: null, written, purpose: guess ?? null, isGuess: sure === undefined, isPerson, isByCard };
+  return { merchant: null, written, purpose, isGuess, isPerson, isByCard };
 }
 
 export const sells = (purpose: Purpose | null): boolean =>
