@@ -1,4 +1,3 @@
-import { isAscii } from 'node:buffer';
 import { decodeText, encodingOf } from '../../../platform/decodeText';
 import { isZip } from '../../../platform/unzip';
 import { isFrom } from './apps';
@@ -65,7 +64,7 @@ async function readZip(bytes: Buffer, options: ReadOptions): Promise<Statement> 
   const statement = await readFile(await unpack(main), options);
   const plan = named(/(Plan|Budget)\.[ct]sv$/);
   if (!plan || statement.reading.format !== 'YNAB' || statement.rows.length === 0) return statement;
-  const text = decodeText(await unpack(plan), options.choices?.encoding);
+  const text = decodeText(await unpack(plan), 'utf-8');
   // A plan with no months has only its header.
   const hasMonths = text.trim().includes('\n');
   return {
@@ -83,9 +82,12 @@ async function readFile(bytes: Buffer, options: ReadOptions): Promise<Statement>
   if (['\x89PNG', '\xff\xd8\xff', '\x1f\x8b', 'PK\x03\x04'].some((start) => opening.startsWith(start)))
     throw unreadable(OTHER_FORMAT);
   const encoding = options.choices?.encoding ?? encodingOf(bytes);
+  if (!encoding) throw unreadable(OTHER_FORMAT);
   const statement = await readText(decodeText(bytes, encoding), options);
-  const isEnglish = !options.choices?.encoding && encoding === 'utf-8' && isAscii(bytes);
-  return { ...statement, reading: { ...statement.reading, encoding: isEnglish ? null : encoding } };
+  return {
+    ...statement,
+    reading: { ...statement.reading, encoding: encoding === 'ascii' ? null : encoding },
+  };
 }
 
 /** Reads a bank's statement or a money app's export, whose format is told by its content. */
