@@ -1,6 +1,9 @@
+import type { Day } from 'date-fns';
+import { startOfWeek } from 'date-fns/startOfWeek';
 import {
   daysBetween,
   earlierOf,
+  fromUtcDate,
   laterOf,
   monthEnd,
   monthOf,
@@ -76,7 +79,7 @@ export function bucketAround(grain: Grain, date: CalendarDate, weekStartsOn: num
   if (grain === 'day') return { start: date, end: date };
   if (grain === 'month') return monthOf(date);
   if (grain === 'year') return { start: `${date.slice(0, 4)}-01-01`, end: `${date.slice(0, 4)}-12-31` };
-  const start = plusDays(date, -((toUtcDate(date).getDay() - weekStartsOn + 7) % 7));
+  const start = fromUtcDate(startOfWeek(toUtcDate(date), { weekStartsOn: weekStartsOn as Day }));
   return { start, end: plusDays(start, 6) };
 }
 
