@@ -1,7 +1,7 @@
 import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { createContext, use, useEffect, useEffectEvent } from 'react';
 import { StillSyncing, type LedgerScope } from '@/lib/db/scope';
-import { afterMainQueries, ledgerQueryKey, queryCache } from '@/lib/session/queryCache';
+import { afterMainQueries, ledgerQueryKey, queryCache, startLoading } from '@/lib/session/queryCache';
 import type { Device } from '@/lib/sync/device';
 import { useDevice } from './useDevice';
 import { useHasFocus } from './useHasFocus';
@@ -55,11 +55,6 @@ function optionsFor<T>(
       }
     },
   };
-}
-
-/** A query would start once its screen is drawn. Started while rendering, it is answered meanwhile. */
-function startLoading<T>(options: UseQueryOptions<Loaded<T>>): void {
-  if (!queryCache.getQueryState(options.queryKey)) void queryCache.prefetchQuery(options);
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { ServerConfig } from '@cashflow/core/api/replies';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { queryCache } from '@/lib/session/queryCache';
+import { queryCache, startLoading } from '@/lib/session/queryCache';
 import { publicApi } from '@/lib/session/signIn';
 import { useSession } from '@/lib/session/store';
 import { useDevice } from './useDevice';
@@ -11,7 +11,9 @@ export function useServerQuery<T>(
   { enabled = true }: { enabled?: boolean } = {},
 ): UseQueryResult<T> {
   const { api } = useDevice();
-  return useQuery({ queryKey: ['server', path], queryFn: () => api.get<T>(path), staleTime: 0, enabled });
+  const options = { queryKey: ['server', path], queryFn: () => api.get<T>(path), staleTime: 0 };
+  if (enabled) startLoading(options);
+  return useQuery({ ...options, enabled });
 }
 
 export function refreshServerQueries(): Promise<void> {
@@ -21,10 +23,11 @@ export function refreshServerQueries(): Promise<void> {
 /** Also works before sign-in. */
 export function useServerConfig(): UseQueryResult<ServerConfig> {
   const serverUrl = useSession((session) => session.serverUrl);
-  return useQuery({
+  const options = {
     queryKey: ['config', serverUrl],
     queryFn: () => publicApi().get<ServerConfig>('/config'),
     staleTime: 60_000,
-    enabled: serverUrl !== null,
-  });
+  };
+  if (serverUrl !== null) startLoading(options);
+  return useQuery({ ...options, enabled: serverUrl !== null });
 }

@@ -20,7 +20,7 @@ import { ConnectionCard } from './ConnectionCard';
 import { ImportModeCard } from './ImportModeCard';
 import { ReconnectBanner } from './ReconnectBanner';
 
-const ABOVE_IMPORT_MODE = 800;
+const FOLD = { after: 770, each: 45 };
 
 export function BankScreen(): ReactNode {
   const ledger = useCurrentLedger();
@@ -70,7 +70,7 @@ export function BankScreen(): ReactNode {
 
       <SectionHeading title="Imported transactions" />
       <LogoSwitchCard />
-      <InViewFirst after={ABOVE_IMPORT_MODE}>
+      <InViewFirst {...FOLD}>
         <SectionHeading title="Import mode" />
         <ImportModeCard ledger={ledger} />
         <SectionHeading title="More" />

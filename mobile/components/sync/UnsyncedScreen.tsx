@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListScreen } from '@/components/ui/ListScreen';
+import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
 import { useDevice, useDeviceState } from '@/hooks/useDevice';
 import { isLostWork, type LostWork } from '@/lib/sync/notices';
@@ -19,6 +20,27 @@ export function UnsyncedScreen(): ReactNode {
   const queue = useDeviceState((state) => state.queue);
   const lost = useDeviceState(({ notices }) => notices).filter(isLostWork);
   const problem = useDeviceState(({ syncProblem }) => syncProblem);
+  const banner = problem && (
+    <Banner
+      icon="cloud-off-outline"
+      message={problem.offline ? OFFLINE : problem.message}
+      action={problem.needsSignIn ? SIGN_IN : { label: 'Sync now', onPress: device.sync }}
+    />
+  );
+  if (lost.length + queue.length === 0) {
+    return (
+      <Screen title="Sync">
+        {banner}
+        {(!problem || problem.offline) && (
+          <Empty
+            icon="cloud-check-outline"
+            title="Everything is synced"
+            message="The server has all that you saved here."
+          />
+        )}
+      </Screen>
+    );
+  }
   return (
     <ListScreen
       title="Sync"
@@ -27,23 +49,9 @@ export function UnsyncedScreen(): ReactNode {
         keyExtractor: (item) => ('operation' in item ? item.operation.id : item.id),
         renderItem: ({ item }) =>
           'operation' in item ? <QueuedCard queued={item} /> : <LostWorkCard lost={item} />,
-        ListEmptyComponent:
-          !problem || problem.offline ? (
-            <Empty
-              icon="cloud-check-outline"
-              title="Everything is synced"
-              message="The server has all that you saved here."
-            />
-          ) : null,
       }}
     >
-      {problem && (
-        <Banner
-          icon="cloud-off-outline"
-          message={problem.offline ? OFFLINE : problem.message}
-          action={problem.needsSignIn ? SIGN_IN : { label: 'Sync now', onPress: device.sync }}
-        />
-      )}
+      {banner}
     </ListScreen>
   );
 }

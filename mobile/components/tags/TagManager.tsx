@@ -8,6 +8,7 @@ import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
 import { GroupSlice } from '@/components/ui/Group';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Empty } from '@/components/ui/States';
 import { useCurrentLedger, useReadOnlyReason, useRecords } from '@/hooks/useLedgers';
@@ -27,6 +28,18 @@ export function TagManager(): ReactNode {
     ? tags.filter(({ name }) => foldText(name).includes(foldText(search.trim())))
     : tags;
 
+  if (tags.length === 0) {
+    return (
+      <Screen title="Tags" accessory={<LedgerPill />}>
+        <ReadOnlyNotice />
+        <Empty
+          icon="tag-outline"
+          title="No tags yet"
+          message="Tags group spending across categories, such as a trip or a project. Type one on any transaction."
+        />
+      </Screen>
+    );
+  }
   return (
     <ListScreen<Tag>
       title="Tags"
@@ -49,16 +62,7 @@ export function TagManager(): ReactNode {
     >
       <ReadOnlyNotice />
       {searchable && <SearchBox label="Search tags" value={search} onChange={setSearch} />}
-      {tags.length === 0 && (
-        <Empty
-          icon="tag-outline"
-          title="No tags yet"
-          message="Tags group spending across categories, such as a trip or a project. Type one on any transaction."
-        />
-      )}
-      {tags.length > 0 && shown.length === 0 && (
-        <Empty icon="magnify" title="No tag matches" message="Try fewer letters." />
-      )}
+      {shown.length === 0 && <Empty icon="magnify" title="No tag matches" message="Try fewer letters." />}
     </ListScreen>
   );
 }

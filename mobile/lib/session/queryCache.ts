@@ -1,4 +1,10 @@
-import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  type FetchQueryOptions,
+  type Query,
+} from '@tanstack/react-query';
 import { logAs } from '@/lib/feedback/errorLog';
 import { showResultsTogether } from './resultBatches';
 
@@ -11,6 +17,11 @@ export const queryCache = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** A query would start once its screen is drawn. Started while rendering, it is answered meanwhile. */
+export function startLoading<T>(options: FetchQueryOptions<T>): void {
+  if (!queryCache.getQueryState(options.queryKey)) void queryCache.prefetchQuery(options);
+}
 
 /** Whether a screen is waiting for its main figures from the device's copy. */
 function areMainQueriesLoading(): boolean {
