@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { instantLabel } from '@/lib/locale/dates';
-import { SPACE } from '@/lib/theme/tokens';
+import { SPACE, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { DisconnectSheet } from './DisconnectSheet';
 import { useBankAccess } from './useBankAccess';
 import { useBankActions } from './useBankActions';
@@ -105,7 +105,7 @@ export function ConnectionCard({
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.between },
   words: { flex: 1, gap: 2 },
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.tight },
+  wrapping: { ...WRAPPING_ROW, gap: SPACE.tight },
   title: { rowGap: 2 },
   name: { flexShrink: 1 },
   action: { flexGrow: 1, maxWidth: '100%' },

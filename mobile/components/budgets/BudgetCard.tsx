@@ -60,7 +60,7 @@ export function BudgetCard({ budget, period, showDates, forecast }: Props): Reac
   );
 
   return (
-    <Card inList flush alarming={over} wash={leads && !over ? ledger.color : undefined}>
+    <Card flush alarming={over} wash={leads && !over ? ledger.color : undefined}>
       <Touchable
         aria-label={spoken.join(', ')}
         onPress={() => openBudgetTrend(budget, running ? undefined : period.end)}
@@ -113,7 +113,6 @@ export function BudgetCard({ budget, period, showDates, forecast }: Props): Reac
       {editable && (
         <View style={styles.button}>
           <IconButton
-            inList
             icon="pencil-outline"
             tone="muted"
             label={running ? `Edit the ${category.name} budget` : `Correct the ${category.name} limit`}

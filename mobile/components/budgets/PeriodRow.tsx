@@ -86,7 +86,6 @@ export function PeriodRow(props: Props): ReactNode {
       {editable && (
         <View style={styles.button}>
           <IconButton
-            inList
             icon="pencil-outline"
             tone="muted"
             label={`Change the limit for ${dates}`}

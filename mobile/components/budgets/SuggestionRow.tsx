@@ -16,7 +16,7 @@ import { useCurrentLedger } from '@/hooks/useLedgers';
 import { billsLabel, isOver, periodNoun } from '@/lib/budgets/wording';
 import { amountRule, moneyLabel } from '@/lib/locale/money';
 import { textScale } from '@/lib/theme/platformText';
-import { SPACE, TOUCH } from '@/lib/theme/tokens';
+import { SPACE, TOUCH, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { FONTS } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
 import { PeriodStrip, STRIP_INSET } from './PeriodStrip';
@@ -95,13 +95,7 @@ export function SuggestionRow({
 
 const useStyles = themedStyles((colors) => ({
   row: { paddingHorizontal: SPACE.rowX, paddingTop: SPACE.tight, paddingBottom: SPACE.rowY, gap: 6 },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: SPACE.tight,
-  },
+  top: { ...WRAPPING_ROW, justifyContent: 'flex-end', columnGap: SPACE.tight },
   choice: {
     flexGrow: 1,
     flexBasis: 130 * textScale(),

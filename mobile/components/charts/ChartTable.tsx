@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { figureOf, type ChartModel, type Series, type Slot } from '@/lib/charts/model';
 import { moneyLabel } from '@/lib/locale/money';
-import { SPACE, TOUCH } from '@/lib/theme/tokens';
+import { SPACE, TOUCH, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
 import { SlotNote } from './Readout';
@@ -112,24 +112,11 @@ function Figure({ series, slot, index, currency, named }: FigureProps): ReactNod
 
 const useStyles = themedStyles((colors) => ({
   row: { borderTopWidth: 1, borderColor: colors.divider, paddingTop: SPACE.tight },
-  columns: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexWrap: 'wrap',
-    columnGap: SPACE.tight,
-    paddingTop: 0,
-  },
+  columns: { ...WRAPPING_ROW, columnGap: SPACE.tight, paddingTop: 0 },
   note: { width: '100%', marginTop: -12, marginBottom: SPACE.tight, pointerEvents: 'none' },
   title: { flex: 4.5, paddingVertical: SPACE.tight },
   column: { flex: 3 },
-  figure: {
-    minHeight: TOUCH,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: SPACE.tight,
-  },
+  figure: { ...WRAPPING_ROW, minHeight: TOUCH, alignContent: 'center', columnGap: SPACE.tight },
   name: { maxWidth: '100%' },
   amount: { maxWidth: '100%', marginLeft: 'auto' },
   guide: { borderTopWidth: 1, borderColor: colors.divider, paddingTop: SPACE.between },

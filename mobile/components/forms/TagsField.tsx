@@ -2,7 +2,7 @@ import { withTagNames, type TypedTags } from '@cashflow/core/transactions/taggin
 import { foldText, sameName } from '@cashflow/core/text/fold';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '@/lib/theme/tokens';
+import { SPACE, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Input, type InputProps } from '@/components/ui/Input';
 import { bound } from './bound';
@@ -76,12 +76,6 @@ function TagsRow({ known, value: { names, draft }, onChange, error, ...input }: 
 export const TagsField = bound(TagsRow, ({ ref, onChange }) => ({ ref, onChange }));
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACE.tight,
-    marginVertical: -4,
-  },
+  line: { ...WRAPPING_ROW, columnGap: SPACE.tight, marginVertical: -4 },
   input: { flexGrow: 1, flexBasis: 100 },
 });

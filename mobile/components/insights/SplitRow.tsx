@@ -6,7 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { CategoryLook } from '@/hooks/useCategoryLook';
 import type { Action } from '@/lib/feedback/action';
 import { textScale } from '@/lib/theme/platformText';
-import { COLUMN_WIDTH, SPACE, TOUCH } from '@/lib/theme/tokens';
+import { COLUMN_WIDTH, SPACE, TOUCH, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { longestWord } from '@/lib/trends/wording';
 
 interface Props extends PropsWithChildren {
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   beside: { flex: 1 },
   above: { paddingRight: SPACE.rowX, paddingBottom: 0 },
   body: { flex: 1, gap: 2 },
-  detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
+  detail: { ...WRAPPING_ROW, columnGap: 4 },
   figureBelow: {
     minHeight: TOUCH,
     flexDirection: 'row',

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { dateLabel } from '@/lib/locale/dates';
 import { headlineOf } from '@/lib/locale/ledgerWords';
 import { moneyLabel } from '@/lib/locale/money';
-import { SPACE } from '@/lib/theme/tokens';
+import { SPACE, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
 import { openFigure } from '@/lib/trends/links';
@@ -101,7 +101,7 @@ export function HistoryRow({ month, ledger, largestMinor, today }: Props): React
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.rowX, paddingVertical: SPACE.rowY, gap: 2 },
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.tight },
+  top: { ...WRAPPING_ROW, columnGap: SPACE.tight },
   end: { marginLeft: 'auto' },
   measure: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   bar: { height: 6, minWidth: 2, borderRadius: 3 },

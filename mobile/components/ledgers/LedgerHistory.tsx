@@ -16,7 +16,7 @@ import { useToday } from '@/hooks/useToday';
 import { ledgerHistory } from '@/lib/db/ledgerQueries';
 import { dateLabel } from '@/lib/locale/dates';
 import { headlineOf } from '@/lib/locale/ledgerWords';
-import { SPACE } from '@/lib/theme/tokens';
+import { SPACE, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { CashflowCard } from './CashflowCard';
 import { HistoryRow } from './HistoryRow';
 import { LedgerPill } from './LedgerPill';
@@ -97,9 +97,7 @@ export function LedgerHistory(): ReactNode {
 
 const styles = StyleSheet.create({
   year: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    ...WRAPPING_ROW,
     justifyContent: 'space-between',
     columnGap: SPACE.between,
     paddingLeft: 4,

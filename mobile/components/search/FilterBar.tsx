@@ -6,7 +6,7 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useBook } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import type { TransactionFilter } from '@/lib/db/transactionFilter';
-import { SPACE } from '@/lib/theme/tokens';
+import { SPACE, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { FilterSheet } from './FilterSheet';
 import { activeFilters } from './filterWords';
 import { MonthStrip } from './MonthStrip';
@@ -50,5 +50,5 @@ export const FilterBar = memo(function FilterBar(props: FilterProps): ReactNode 
 
 const styles = StyleSheet.create({
   bar: { marginVertical: -4 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.tight },
+  line: { ...WRAPPING_ROW, columnGap: SPACE.tight },
 });

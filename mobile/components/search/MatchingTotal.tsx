@@ -14,7 +14,7 @@ import { listsTransfers, type TransactionFilter } from '@/lib/db/transactionFilt
 import { countMatching, sumMatching } from '@/lib/db/transactionQueries';
 import { movedSum } from '@/lib/db/transferQueries';
 import { moneyLabel } from '@/lib/locale/money';
-import { SPACE } from '@/lib/theme/tokens';
+import { SPACE, WRAPPING_ROW } from '@/lib/theme/tokens';
 
 type Figures = Cashflow & Record<'count' | 'uncounted' | 'transfers' | 'movedMinor', number>;
 
@@ -91,11 +91,5 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
   },
   figures: { flex: 1, gap: 2, paddingVertical: SPACE.rowY },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACE.tight,
-  },
+  line: { ...WRAPPING_ROW, justifyContent: 'space-between', columnGap: SPACE.tight },
 });

@@ -22,7 +22,7 @@ import { transactionsWithIds } from '@/lib/db/transactionQueries';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showError } from '@/lib/feedback/toast';
 import { openMove } from '@/lib/navigation/move';
-import { RADIUS, TOUCH } from '@/lib/theme/tokens';
+import { RADIUS, TOUCH, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { categoryChoices } from './categoryChoices';
 import { RetagSheet } from './RetagSheet';
@@ -153,7 +153,7 @@ export function SelectionBar({ selection }: { selection: TransactionSelection })
 
 const styles = StyleSheet.create({
   bar: { gap: 4, marginVertical: -4 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  line: { ...WRAPPING_ROW, justifyContent: 'flex-end' },
   count: { flexGrow: 1, paddingLeft: 4 },
   action: {
     flexGrow: 1,

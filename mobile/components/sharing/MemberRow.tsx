@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useUser } from '@/hooks/useLedgers';
 import { useServerAction } from '@/hooks/useServerAction';
 import { askToConfirm } from '@/lib/feedback/confirm';
-import { SPACE } from '@/lib/theme/tokens';
+import { SPACE, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { GUEST_ROLES } from './roles';
 
@@ -69,9 +69,7 @@ export function MemberRow({ ledger, member }: { ledger: Ledger; member: Member }
 
 const styles = StyleSheet.create({
   controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    ...WRAPPING_ROW,
     justifyContent: 'space-between',
     marginTop: -SPACE.tight,
     paddingLeft: hasLargeText() ? SPACE.rowX : UNDER_NAME,

@@ -23,7 +23,7 @@ import type { LedgerScope } from '@/lib/db/scope';
 import { askToConfirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 import { dateLabel, instantLabel } from '@/lib/locale/dates';
-import { SPACE } from '@/lib/theme/tokens';
+import { SPACE, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { transactionWords } from '@/lib/transactions/wording';
 import { seenKey, useSeenMoves, whoMoved } from './useMovesOut';
 
@@ -136,9 +136,7 @@ function MovedRow({ ledger, transaction }: { ledger: Ledger; transaction: Transa
 
 const styles = StyleSheet.create({
   heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    ...WRAPPING_ROW,
     gap: SPACE.tight,
     paddingLeft: 4,
     paddingTop: SPACE.between,

@@ -9,7 +9,7 @@ import { Money } from '@/components/ui/Money';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { dateLabel } from '@/lib/locale/dates';
-import { SPACE } from '@/lib/theme/tokens';
+import { SPACE, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { RateQuestion } from './RateQuestion';
 
 interface Props {
@@ -77,6 +77,6 @@ function SampleRows({ rows, currency }: { rows: SampleRow[]; currency: string })
 
 const styles = StyleSheet.create({
   rows: { gap: 6, paddingHorizontal: SPACE.screen, paddingVertical: 12 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  row: { ...WRAPPING_ROW, columnGap: 8 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/lib/theme/tokens';
+import { SPACE, WRAPPING_ROW } from '@/lib/theme/tokens';
 
 interface Props {
   title: string;
@@ -23,7 +23,7 @@ export function SyncCard({
   children,
 }: PropsWithChildren<Props>): ReactNode {
   return (
-    <Card inList style={styles.card}>
+    <Card style={styles.card}>
       <View style={styles.heading}>
         <Text variant="strong" style={styles.title}>
           {title}
@@ -50,13 +50,7 @@ export function SyncCard({
 
 const styles = StyleSheet.create({
   card: { gap: 4, marginBottom: SPACE.between },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACE.tight,
-  },
+  heading: { ...WRAPPING_ROW, justifyContent: 'space-between', gap: SPACE.tight },
   title: { flexShrink: 1 },
   actions: {
     flexDirection: 'row',

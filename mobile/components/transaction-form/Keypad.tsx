@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { DEVICE_LOCALE } from '@/lib/locale/device';
+import { outlined } from '@/lib/theme/surfaces';
 import { RADIUS, TOUCH } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
@@ -52,12 +53,10 @@ export const Keypad = memo(function Keypad({ currency, onKey, onErase, onClear }
 
 const useStyles = themedStyles((colors) => ({
   pad: {
+    ...outlined(colors),
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: RADIUS,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
     overflow: 'hidden',
   },
   key: {

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import type { CategoryLook } from '@/hooks/useCategoryLook';
 import { amountRule, amountText } from '@/lib/locale/money';
 import { textScale } from '@/lib/theme/platformText';
-import { SPACE, TOUCH } from '@/lib/theme/tokens';
+import { SPACE, TOUCH, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 import type { TransactionForm } from './transactionForm';
 
@@ -122,11 +122,9 @@ export function PartRow({ form, place, look, currency, isNew, onFocus, onRemove 
 
 const useStyles = themedStyles((colors) => ({
   line: {
+    ...WRAPPING_ROW,
     minHeight: TOUCH + SPACE.between,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     alignContent: 'center',
-    alignItems: 'center',
     gap: 4,
     paddingLeft: SPACE.rowX,
     paddingVertical: 6,

@@ -20,7 +20,7 @@ import { useBook } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import { hideToast } from '@/lib/feedback/toast';
 import { dayLabel } from '@/lib/locale/dates';
-import { SPACE } from '@/lib/theme/tokens';
+import { SPACE, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { withKey } from '@/lib/transactions/keypad';
 import { CATEGORY_KINDS } from '@/lib/transactions/nature';
 import type { TransactionDraft, TransactionValues } from '@/lib/transactions/transactionDraft';
@@ -202,13 +202,6 @@ export function TransactionEditor({
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: SPACE.tight,
-  },
+  chips: { ...WRAPPING_ROW, maxWidth: '100%', justifyContent: 'center', columnGap: SPACE.tight },
   date: { maxWidth: '100%', paddingVertical: 4 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Action } from '@/lib/feedback/action';
 import { textScale } from '@/lib/theme/platformText';
-import { RADIUS, SPACE } from '@/lib/theme/tokens';
+import { RADIUS, SPACE, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -50,7 +50,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 4,
     borderRadius: RADIUS,
   },
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  body: { ...WRAPPING_ROW, flex: 1, justifyContent: 'flex-end' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale(), gap: 2, paddingVertical: SPACE.tight },
   longWords: { flexBasis: 190 * textScale() },
   action: { marginRight: -SPACE.tight },

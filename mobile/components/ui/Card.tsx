@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Card as PaperCard } from 'react-native-paper';
 import { withAlpha } from '@/lib/theme/colors';
+import { outlined } from '@/lib/theme/surfaces';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 
@@ -13,43 +14,26 @@ interface Props extends ViewProps {
   alarming?: boolean;
   /** No padding or gap, for rows that run from edge to edge. */
   flush?: boolean;
-  /** Draws a plain view, since Paper's card takes several times as long to render. */
-  inList?: boolean;
   /** Lays out the content. */
   style?: ViewProps['style'];
 }
 
 const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 }, style: StyleSheet.absoluteFill };
 
-export function Card({ wash, alarming, flush, inList, style, children, ...props }: Props): ReactNode {
+export function Card({ wash, alarming, flush, style, children, ...props }: Props): ReactNode {
   const styles = useStyles();
-  const frame = [styles.card, alarming && styles.alarming];
-  const layout = [!flush && styles.padded, style];
-  const content = (
-    <>
-      {wash ? <LinearGradient colors={[withAlpha(wash, 0.1), withAlpha(wash, 0.01)]} {...DIAGONAL} /> : null}
-      {children}
-    </>
-  );
-  return inList ? (
-    <View style={[frame, layout]} {...props}>
-      {content}
-    </View>
-  ) : (
-    <PaperCard mode="contained" style={frame} {...props}>
-      <View style={layout}>{content}</View>
+  return (
+    <PaperCard mode="contained" style={[styles.card, alarming && styles.alarming]} {...props}>
+      <View style={[!flush && styles.padded, style]}>
+        {!!wash && <LinearGradient colors={[withAlpha(wash, 0.1), withAlpha(wash, 0.01)]} {...DIAGONAL} />}
+        {children}
+      </View>
     </PaperCard>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: {
-    backgroundColor: colors.card,
-    borderColor: colors.outline,
-    borderWidth: 1,
-    borderRadius: RADIUS,
-    overflow: 'hidden',
-  },
+  card: { ...outlined(colors), borderRadius: RADIUS, overflow: 'hidden' },
   padded: { padding: SPACE.card, gap: SPACE.between },
   alarming: { backgroundColor: colors.expenseTint, borderColor: withAlpha(colors.expenseBar, 0.3) },
 }));

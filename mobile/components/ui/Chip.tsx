@@ -1,7 +1,7 @@
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
-import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
+import { RADIUS, SPACE, TOUCH, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { fitsOneLine, hasLargeText, TYPE, WEIGHTS } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
 import { Icon } from './Icon';
@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   withIcon: { paddingLeft: 6 },
   beforeIcon: { marginRight: 34 },
   end: { position: 'absolute', right: SPACE.rowX },
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.tight },
+  wrapped: { ...WRAPPING_ROW, columnGap: SPACE.tight },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.screen },
   line: { alignItems: 'center', gap: SPACE.tight, paddingHorizontal: SPACE.screen },
 });

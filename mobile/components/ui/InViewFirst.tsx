@@ -4,23 +4,19 @@ import {
   startTransition,
   use,
   useEffect,
-  useRef,
   useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { Dimensions, View } from 'react-native';
+import { Dimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { atRest } from '@/lib/navigation/rest';
+import { SECTION } from '@/lib/theme/tokens';
 import { Skeleton } from './Skeleton';
-import { useComesIntoView } from './useComesIntoView';
+import { UnseenSpace } from './UnseenSpace';
 
 /** Whether the screen or sheet has been scrolled away from its top. */
 export const ScrolledContext = createContext(false);
-
-/** So little of a section is only the space above it, or its heading. */
-const SLIVER = 48;
-const PLACEHOLDER = { height: 240 };
 
 export interface Fold {
   /** The height of what comes before these children. An estimate on the low side serves. */
@@ -36,7 +32,8 @@ export function InViewFirst({ after, each, footer = 0, children }: PropsWithChil
   // Read once, since a browser's keyboard shrinks the window.
   const [bottom] = useState(() => Dimensions.get('window').height - footer);
   const room = bottom - useSafeAreaInsets().top - after;
-  if (each === undefined) return room > SLIVER ? children : <OutOfView bottom={bottom}>{children}</OutOfView>;
+  if (each === undefined)
+    return room > SECTION.sliver ? children : <OutOfView bottom={bottom}>{children}</OutOfView>;
   const all = Children.toArray(children);
   const inView = Math.max(0, Math.ceil(room / each));
   return (
@@ -57,13 +54,6 @@ function OutOfView({ bottom, children }: PropsWithChildren<{ bottom: number }>):
   }, [children, mayBeSeen]);
 
   if (drawn) return drawn.children;
-  if (mayBeSeen) return <Skeleton {...PLACEHOLDER} />;
+  if (mayBeSeen) return <Skeleton height={SECTION.height} />;
   return <UnseenSpace bottom={bottom} onSeen={() => setMisjudged(true)} />;
-}
-
-/** Stands in for content that is thought to be out of view, and says when that is not so. */
-export function UnseenSpace({ bottom, onSeen }: { bottom: number; onSeen: () => void }): ReactNode {
-  const view = useRef<View>(null);
-  const onLayout = useComesIntoView(view, { least: SLIVER, bottom, onSeen });
-  return <View ref={view} aria-busy onLayout={onLayout} style={PLACEHOLDER} />;
 }

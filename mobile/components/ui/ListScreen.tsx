@@ -3,8 +3,8 @@ import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { Dimensions, StyleSheet, View } from 'react-native';
 import { atRest } from '@/lib/navigation/rest';
 import { SPACE } from '@/lib/theme/tokens';
-import { UnseenSpace } from './InViewFirst';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
+import { UnseenSpace } from './UnseenSpace';
 
 export type ListProps<T> = FlashListProps<T> & { ref?: Ref<FlashListRef<T>> };
 

@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLasted } from '@/hooks/useHasLasted';
 import { Screen } from './Screen';
 import { Loading } from './States';
 
@@ -8,12 +9,7 @@ const BLANK_MS = 300;
 
 /** Stands in for a screen that needs its record before it can draw anything. */
 export function Opening({ title }: { title: string }): ReactNode {
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), BLANK_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!isSlow) return <View aria-busy />;
+  if (!useHasLasted(BLANK_MS)) return <View aria-busy />;
   return (
     <Screen title={title}>
       <Loading />

@@ -2,7 +2,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { TOUCH } from '@/lib/theme/tokens';
+import { TOUCH, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles } from '@/lib/theme/useColors';
 import { Card } from './Card';
@@ -23,17 +23,12 @@ interface Props<T> {
   onChange: (items: T[]) => void;
 }
 
-interface Drag {
-  from: number;
-  to: number;
-}
-
 /** Rows that are dragged by their handle, or moved a step at a time with their arrows. */
 export function ReorderList<T extends Item>({ items: initial, onChange }: Props<T>): ReactNode {
   const styles = useStyles();
   const [items, setItems] = useState(initial);
   const [rowHeight, setRowHeight] = useState(1);
-  const [drag, setDrag] = useState<Drag | null>(null);
+  const [drag, setDrag] = useState<{ from: number; to: number } | null>(null);
 
   const placeAt = (from: number, pulled: number): number =>
     Math.min(items.length - 1, Math.max(0, from + Math.round(pulled / rowHeight)));
@@ -50,6 +45,14 @@ export function ReorderList<T extends Item>({ items: initial, onChange }: Props<
     if (drag.from < place && place <= drag.to) return -rowHeight;
     return drag.to <= place && place < drag.from ? rowHeight : 0;
   }
+  const arrow = (way: 'up' | 'down', name: string, from: number, to: number): ReactNode => (
+    <IconButton
+      icon={`arrow-${way}`}
+      label={`Move ${name} ${way}`}
+      disabled={!items[to]}
+      onPress={() => move(from, to)}
+    />
+  );
 
   return (
     <Card flush onLayout={({ nativeEvent }) => setRowHeight(nativeEvent.layout.height / items.length)}>
@@ -68,20 +71,8 @@ export function ReorderList<T extends Item>({ items: initial, onChange }: Props<
           <Text variant="strong" style={styles.name}>
             {name}
           </Text>
-          <IconButton
-            inList
-            icon="arrow-up"
-            label={`Move ${name} up`}
-            disabled={place === 0}
-            onPress={() => move(place, place - 1)}
-          />
-          <IconButton
-            inList
-            icon="arrow-down"
-            label={`Move ${name} down`}
-            disabled={place === items.length - 1}
-            onPress={() => move(place, place + 1)}
-          />
+          {arrow('up', name, place, place - 1)}
+          {arrow('down', name, place, place + 1)}
         </DraggableRow>
       ))}
     </Card>
@@ -125,14 +116,7 @@ function DraggableRow({ lifted, shift, onPull, onDrop, children }: RowProps): Re
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    paddingVertical: 6,
-    paddingRight: 4,
-  },
+  row: { ...WRAPPING_ROW, justifyContent: 'flex-end', paddingVertical: 6, paddingRight: 4 },
   lifted: { backgroundColor: colors.fill },
   handle: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
   // Large text takes the whole line, and the arrows go under it.

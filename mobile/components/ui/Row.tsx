@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import { ROW } from '@/lib/theme/tokens';
-import { hasLargeText } from '@/lib/theme/typography';
+import { hasLargeText, type TextVariant } from '@/lib/theme/typography';
 import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -28,6 +28,12 @@ export interface RowProps extends Pick<
   onPress?: () => void;
 }
 
+const muted = (variant: TextVariant, words: string, style?: TextStyle): ReactNode => (
+  <Text variant={variant} tone="muted" style={style}>
+    {words}
+  </Text>
+);
+
 export function Row({
   title,
   subtitle,
@@ -40,20 +46,13 @@ export function Row({
   selected,
   destructive,
   onPress,
-  ...props
+  ...control
 }: RowProps): ReactNode {
   const isChoice = selected !== undefined;
   const below = stacked || hasLargeText();
   // Large text needs the icon's room, or a word such as "Subscriptions" is split.
   const glyph = hasLargeText() ? undefined : icon;
-  const figure =
-    typeof value === 'string' ? (
-      <Text tone="muted" style={styles.value}>
-        {value}
-      </Text>
-    ) : (
-      value
-    );
+  const figure = typeof value === 'string' ? muted('body', value, styles.value) : value;
   const hasMore = subtitle || (below && figure);
   const name = (
     <Text variant="strong" tone={destructive ? 'expense' : 'text'} style={!hasMore && styles.body}>
@@ -68,11 +67,7 @@ export function Row({
       {hasMore ? (
         <View style={styles.body}>
           {name}
-          {subtitle ? (
-            <Text variant="caption" tone="muted">
-              {subtitle}
-            </Text>
-          ) : null}
+          {subtitle ? muted('caption', subtitle) : null}
           {below && figure ? <View style={styles.below}>{figure}</View> : null}
         </View>
       ) : (
@@ -94,7 +89,7 @@ export function Row({
       aria-checked={selected}
       onPress={() => onPress()}
       style={styles.row}
-      {...props}
+      {...control}
     >
       {content}
     </Touchable>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from '@/lib/feedback/action';
 import { goBack } from '@/lib/navigation/goBack';
 import { withAlpha } from '@/lib/theme/colors';
+import { footerStrip, outlined } from '@/lib/theme/surfaces';
 import { RADIUS, SPACE, TOUCH } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { themedStyles, useColors } from '@/lib/theme/useColors';
@@ -46,6 +47,7 @@ const BAR_HEIGHT = 56;
 const COLLAPSE_DISTANCE = 12;
 const ADD_BUTTON_SIZE = 56;
 const BACK: IconAction = { icon: 'arrow-left', label: 'Back', onPress: goBack };
+const PLUS = (): ReactNode => <Icon name="plus" tone="onAccent" size={24} />;
 
 /** The title scrolls and fades with the content, while the side actions stay and become round buttons. */
 export function ScreenFrame(props: Props): ReactNode {
@@ -111,25 +113,20 @@ export function ScreenFrame(props: Props): ReactNode {
         <ScrolledContext value={collapsed}>
           {children({ scrollProps, heading, endSpace, collapsed })}
         </ScrolledContext>
-        {add ? <AddButton {...add} bottom={clearance} /> : null}
+        {add && (
+          <FAB
+            icon={PLUS}
+            animated={false}
+            accessibilityLabel={add.label}
+            onPress={() => add.onPress()}
+            style={[styles.add, { bottom: clearance }]}
+          />
+        )}
       </View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACE.between) }]}>{footer}</View>
       ) : null}
     </KeyboardAvoidingView>
-  );
-}
-
-function AddButton({ label, onPress, bottom }: Action & { bottom: number }): ReactNode {
-  const styles = useStyles();
-  return (
-    <FAB
-      icon={() => <Icon name="plus" tone="onAccent" size={24} />}
-      animated={false}
-      accessibilityLabel={label}
-      onPress={() => onPress()}
-      style={[styles.add, { bottom }]}
-    />
   );
 }
 
@@ -150,24 +147,10 @@ const useStyles = themedStyles((colors) => ({
   },
   scrim: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   actions: { flexDirection: 'row' },
-  disc: {
-    position: 'absolute',
-    inset: 2,
-    borderRadius: RADIUS,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-  },
+  disc: { ...outlined(colors), position: 'absolute', inset: 2, borderRadius: RADIUS },
   title: { minHeight: BAR_HEIGHT, justifyContent: 'center', paddingVertical: SPACE.tight },
   accessory: { minHeight: TOUCH, alignItems: 'center', justifyContent: 'center', marginTop: -SPACE.tight },
   // Centred, because amounts stand at the right edge of every list.
   add: { position: 'absolute', alignSelf: 'center', borderRadius: RADIUS, backgroundColor: colors.accent },
-  footer: {
-    gap: SPACE.tight,
-    paddingHorizontal: SPACE.screen,
-    paddingTop: SPACE.between,
-    borderTopWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.page,
-  },
+  footer: footerStrip(colors),
 }));

@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { Searchbar } from 'react-native-paper';
+import { outlined } from '@/lib/theme/surfaces';
 import { RADIUS, TOUCH } from '@/lib/theme/tokens';
 import { hasLargeText } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
@@ -15,7 +16,7 @@ interface Props {
 }
 
 export function SearchBox({ label, value, onChange, autoFocus }: Props): ReactNode {
-  const { card, outline, text, muted } = useColors();
+  const colors = useColors();
   const input = useRef<TextInput>(null);
   const clear = (
     <IconButton icon="close-circle" label="Clear search" tone="muted" onPress={() => onChange('')} />
@@ -26,7 +27,7 @@ export function SearchBox({ label, value, onChange, autoFocus }: Props): ReactNo
       role="searchbox"
       aria-label={label}
       placeholder={hasLargeText() ? 'Search' : label}
-      placeholderTextColor={muted}
+      placeholderTextColor={colors.muted}
       value={value}
       onChangeText={onChange}
       autoFocus={autoFocus}
@@ -38,8 +39,8 @@ export function SearchBox({ label, value, onChange, autoFocus }: Props): ReactNo
       onIconPress={() => input.current?.focus()}
       // Paper's own clear button stays in the tab order while it is invisible.
       right={() => value !== '' && clear}
-      style={{ borderRadius: RADIUS, borderWidth: 1, borderColor: outline, backgroundColor: card }}
-      inputStyle={{ minHeight: TOUCH, flexShrink: 1, color: text }}
+      style={{ ...outlined(colors), borderRadius: RADIUS }}
+      inputStyle={{ minHeight: TOUCH, flexShrink: 1, color: colors.text }}
     />
   );
 }

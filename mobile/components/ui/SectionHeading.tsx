@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Action } from '@/lib/feedback/action';
-import { SPACE, TOUCH } from '@/lib/theme/tokens';
+import { SPACE, TOUCH, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -18,10 +18,8 @@ export function SectionHeading({ title, action }: { title: string; action?: Acti
 
 const styles = StyleSheet.create({
   row: {
+    ...WRAPPING_ROW,
     minHeight: TOUCH,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'space-between',
     marginBottom: -SPACE.tight,

@@ -12,6 +12,7 @@ import {
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { footerStrip } from '@/lib/theme/surfaces';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 import { IconButton } from './IconButton';
@@ -152,11 +153,5 @@ const useStyles = themedStyles((colors) => ({
   },
   fill: { flex: 1 },
   content: { padding: SPACE.screen, paddingTop: 4, gap: SPACE.between },
-  footer: {
-    padding: SPACE.screen,
-    paddingTop: SPACE.between,
-    gap: SPACE.tight,
-    borderTopWidth: 1,
-    borderColor: colors.outline,
-  },
+  footer: footerStrip(colors),
 }));

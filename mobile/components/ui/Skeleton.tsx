@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useHasLasted } from '@/hooks/useHasLasted';
 import { RADIUS } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useColors';
 
@@ -17,14 +18,9 @@ const PULSE = {
 /** Holds the place of something that is loading. */
 export function Skeleton({ height, width = '100%' }: { height: number; width?: DimensionValue }): ReactNode {
   const style = [useStyles().block, { height, width }];
-  const [pulsing, setPulsing] = useState(false);
   const isStill = useReducedMotion();
-  useEffect(() => {
-    const timer = setTimeout(() => setPulsing(!isStill), PULSE_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [isStill]);
-  if (pulsing) return <Animated.View aria-hidden aria-busy style={[style, PULSE]} />;
-  return <View aria-hidden aria-busy style={style} />;
+  if (!useHasLasted(PULSE_AFTER_MS, !isStill)) return <View aria-hidden aria-busy style={style} />;
+  return <Animated.View aria-hidden aria-busy style={[style, PULSE]} />;
 }
 
 const useStyles = themedStyles(({ fill }) => ({

@@ -17,15 +17,8 @@ interface EmptyProps extends PropsWithChildren {
   secondary?: Action;
 }
 
-export function Empty({
-  icon,
-  iconColor,
-  title,
-  message,
-  action,
-  secondary,
-  children,
-}: EmptyProps): ReactNode {
+export function Empty(props: EmptyProps): ReactNode {
+  const { icon, iconColor, title, message, action, secondary, children } = props;
   return (
     <View style={styles.state}>
       <IconCircle icon={icon} color={iconColor} size={56} />

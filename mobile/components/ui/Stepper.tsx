@@ -13,15 +13,14 @@ interface Props {
   onNext?: () => void;
 }
 
+const arrow = (icon: string, label: string, step?: () => void): ReactNode => (
+  <IconButton icon={icon} label={label} disabled={!step} onPress={() => step?.()} />
+);
+
 export function Stepper({ label, caption, unit = 'period', onPrevious, onNext }: Props): ReactNode {
   return (
     <View style={styles.row}>
-      <IconButton
-        icon="chevron-left"
-        label={`Previous ${unit}`}
-        disabled={!onPrevious}
-        onPress={() => onPrevious?.()}
-      />
+      {arrow('chevron-left', `Previous ${unit}`, onPrevious)}
       <View aria-live="polite" style={styles.middle}>
         <Text variant="heading" align="center">
           {label}
@@ -32,7 +31,7 @@ export function Stepper({ label, caption, unit = 'period', onPrevious, onNext }:
           </Text>
         ) : null}
       </View>
-      <IconButton icon="chevron-right" label={`Next ${unit}`} disabled={!onNext} onPress={() => onNext?.()} />
+      {arrow('chevron-right', `Next ${unit}`, onNext)}
     </View>
   );
 }

@@ -23,3 +23,9 @@ export const ROW = {
 } as const;
 /** Above the home bar, at the usual text size. */
 export const TAB_BAR_HEIGHT = 63;
+
+/** Parts that stand side by side while they fit, and on further lines when they do not. */
+export const WRAPPING_ROW = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' } as const;
+
+/** A section that is not drawn yet has this `height`. A `sliver` of one is only its heading or the space above. */
+export const SECTION = { height: 240, sliver: 48 } as const;
