@@ -218,6 +218,25 @@ describe('an alert', () => {
     ]);
   });
 
+  test('that arrives late gives the figures of now', async () => {
+    const { user, home, categoryId, shown, deliver } = await raised();
+    await user.addTransaction(home.id, { categoryId, amountMinor: 1000, date: TODAY });
+    await deliver();
+    expect(shown).toMatchObject([
+      { title: 'Groceries budget at 95%', body: '€95.00 of €100.00 spent in Home.' },
+    ]);
+  });
+
+  test('that a refund has made untrue waits until spending reaches it again', async () => {
+    const { user, home, categoryId, shown, deliver } = await raised();
+    await user.addTransaction(home.id, { categoryId, type: 'income', amountMinor: 3000, date: TODAY });
+    await deliver();
+    expect(shown).toEqual([]);
+    await user.addTransaction(home.id, { categoryId, amountMinor: 2700, date: TODAY });
+    await deliver();
+    expect(shown).toMatchObject([{ title: 'Groceries budget at 82%' }]);
+  });
+
   test('names no limit when rollover has used it up', async () => {
     const { user, home, id, categoryId, shown, deliver } = await raised('granted', {
       rollover: true,

@@ -1,6 +1,6 @@
 import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { createContext, use, useEffect, useEffectEvent } from 'react';
-import { StillSyncing, type LedgerScope } from '@/lib/db/scope';
+import { unlessSyncing, type LedgerScope } from '@/lib/db/scope';
 import { afterMainQueries, ledgerQueryKey, queryCache, startLoading } from '@/lib/session/queryCache';
 import type { Device } from '@/lib/sync/device';
 import { useDevice } from './useDevice';
@@ -47,12 +47,8 @@ function optionsFor<T>(
     meta: { minor },
     async queryFn({ signal }) {
       if (minor) await afterMainQueries();
-      try {
-        return { value: await load(device.scope(ledgerId, signal)) };
-      } catch (error) {
-        if (error instanceof StillSyncing) return null;
-        throw error;
-      }
+      const loaded = async (): Promise<Loaded<T>> => ({ value: await load(device.scope(ledgerId, signal)) });
+      return unlessSyncing(loaded());
     },
   };
 }

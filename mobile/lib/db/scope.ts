@@ -42,3 +42,8 @@ export function storedCategoryIds(scope: LedgerScope, categoryIds: readonly (str
 export function storedTagIds({ book }: LedgerScope, tagId: string): string[] {
   return [...book.tagsById.keys()].filter((id) => followForwarding(book.tagsById, id)?.id === tagId);
 }
+
+/** A query's result, or null while the transactions that it depends on are still on their way. */
+export function unlessSyncing<T>(query: Promise<T>): Promise<T | null> {
+  return query.catch((error: unknown) => (error instanceof StillSyncing ? null : Promise.reject(error)));
+}
