@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -5,6 +6,7 @@ import type { BuiltCatalogue } from '../../src/features/merchants/catalogue';
 import { isListed, type Merchant } from '../../src/features/merchants/merchantList';
 import { aliasTableOf } from '../../src/features/merchants/recognition/aliasIndex';
 import { Regions } from '../../src/features/merchants/recognition/regions';
+import { WORD_FILES, wordListsIn } from '../../src/features/merchants/recognition/tradeWords';
 import { shippedPath } from '../../src/paths';
 import { signedAlias } from './brandAliases';
 import { readBrands, readCommonNames } from './brandIndex';
@@ -12,7 +14,7 @@ import { creditsFor, SOURCES } from './credits';
 import { buildGazetteer } from './gazetteer';
 import { writeImages } from './imageFolder';
 import { assignImages } from './images';
-import { readLists, readLooks, readRegional, readTradeWords } from './lists';
+import { readLists, readLooks, readRegional } from './lists';
 import { FIRST_NAMES, isPersonalName } from './personalNames';
 import { findStumps } from './stumps';
 import { withBrands } from './withBrands';
@@ -50,15 +52,16 @@ for (const { id, aliases } of looks) {
 const { images, logos } = assignImages(merchants, [...rows, ...looks]);
 const turnOf = ({ isIndexed, isRegional }: Merchant): number => (isIndexed ? 2 : Number(!!isRegional));
 merchants.sort((a, b) => turnOf(a) - turnOf(b));
-const tradeWords = readTradeWords();
 const catalogue: BuiltCatalogue = {
   merchants,
   aliasTable: aliasTableOf(merchants),
   gazetteer,
   firstNames: [...FIRST_NAMES].sort().join(' '),
   trades: {
-    lists: tradeWords,
-    stumps: findStumps(tradeWords, Object.keys(gazetteer.countryOfCity)),
+    digest: createHash('sha1')
+      .update(JSON.stringify(WORD_FILES.map(wordListsIn)))
+      .digest('hex'),
+    stumps: findStumps(Object.keys(gazetteer.countryOfCity)),
     commonNames: readCommonNames(),
   },
   credits: creditsFor(logos),

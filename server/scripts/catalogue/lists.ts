@@ -5,14 +5,12 @@ import { PURPOSE_IDS } from '@cashflow/core/purposes/purposes';
 import { parse } from 'csv-parse/sync';
 import * as z from 'zod';
 import { aliasesColumn, optional } from '../../src/features/merchants/merchantList';
-import type { WordList } from '../../src/features/merchants/recognition/tradeGuesser';
 import { shippedPath } from '../../src/paths';
 
 const LISTS = shippedPath('server/catalogue');
 /** Images and further aliases for the merchants of the index and of the regional lists. */
 const LOOKS = 'looks.csv';
 const REGIONAL = 'regions';
-const TRADE_WORDS = 'trade-words.csv';
 
 const spaced = z.string().transform((cell) => cell.split(' ').filter(Boolean));
 
@@ -35,8 +33,6 @@ const regionalColumns = listColumns
   .pick({ name: true, countries: true, aliases: true })
   .extend({ purpose: z.enum(PURPOSE_IDS) });
 
-const wordColumns = z.object({ countries: spaced, purpose: z.enum(PURPOSE_IDS), words: z.string() });
-
 export type Look = z.output<typeof lookColumns>;
 export type RegionalRow = z.output<typeof regionalColumns>;
 
@@ -55,12 +51,10 @@ const filesIn = (folder: string): string[] =>
 
 export const readLooks = (): Look[] => read(LOOKS, lookColumns);
 
-export const readTradeWords = (): WordList[] => read(TRADE_WORDS, wordColumns);
-
 export const readRegional = (): RegionalRow[] =>
   filesIn(REGIONAL).flatMap((name) => read(path.join(REGIONAL, name), regionalColumns));
 
 export function readLists(): z.output<typeof listColumns>[] {
-  const names = filesIn('.').filter((name) => name !== LOOKS && name !== TRADE_WORDS);
+  const names = filesIn('.').filter((name) => name !== LOOKS);
   return names.flatMap((name) => read(name, listColumns));
 }

@@ -47,6 +47,10 @@ const LANGUAGES = Object.entries(SPOKEN_IN).map(([language, countries]) => ({
   words: folded(getWordsList(language)),
 }));
 
+/** The common words of a country's languages, besides English. */
+export const wordsSpokenIn = (country: string): string[] =>
+  LANGUAGES.filter(({ countries }) => countries.has(country)).flatMap(({ words }) => [...words]);
+
 /** Whether people in these countries use the word for anything but a brand. No countries means any. */
 export function isOrdinary(word: string, countries: readonly string[]): boolean {
   const forms = [word, word.replace(/s$/, '')];

@@ -1,80 +1,150 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { STREETS } from './places';
 import { sectorOf } from './sectors';
-import { isSign, wordSet } from './words';
+import { EVERYWHERE, wordListsFor, type WordFile } from './tradeWords';
+import { isSign } from './words';
 
-const LONGEST_PHRASE = 3;
+const LONGEST_PHRASE = 4;
 const SHORTEST_PART = 2;
 /** These decide wherever they stand in a name: "Pet insurance", "Cinema parking". */
 const DECISIVE: ReadonlySet<Purpose> = new Set(['insurance', 'parking', 'vet', 'mortgage', 'car_hire']);
 
 const VENUES: ReadonlySet<Purpose> = new Set(['entertainment', 'fitness', 'education', 'lodging', 'books']);
 
-interface Part {
-  letters: string;
+/** What a word or phrase stands for, and the file that says so. */
+export interface Meaning {
   purpose: Purpose;
+  file: WordFile;
+}
+
+interface Part extends Meaning {
+  letters: string;
+}
+
+interface Entries {
+  whole: Map<string, Meaning>;
+  /** By their first letters, and by their last. */
+  stems: Map<string, Part[]>;
+  endings: Map<string, Part[]>;
+  phraseStarts: Set<string>;
+}
+
+/** Keeps the longest first, so that `-eiscafe` is tried before `-cafe`. */
+function addPart(parts: Map<string, Part[]>, key: string, part: Part): void {
+  const alike = parts.get(key) ?? [];
+  const at = alike.findIndex(({ letters }) => letters.length < part.letters.length);
+  alike.splice(at < 0 ? alike.length : at, 0, part);
+  parts.set(key, alike);
+}
+
+function readEntries(files: readonly WordFile[], country: string): Entries {
+  const entries: Entries = {
+    whole: new Map(),
+    stems: new Map(),
+    endings: new Map(),
+    phraseStarts: new Set(),
+  };
+  for (const file of files)
+    for (const { purpose, words } of wordListsFor(file, country)) {
+      const meaning = { purpose, file };
+      for (const entry of words) {
+        const letters = entry.replaceAll('-', '').replaceAll('_and_', '_');
+        if (entry.startsWith('-'))
+          addPart(entries.endings, letters.slice(-SHORTEST_PART), { ...meaning, letters });
+        else if (entry.endsWith('-'))
+          addPart(entries.stems, letters.slice(0, SHORTEST_PART), { ...meaning, letters });
+        else if (!entries.whole.has(letters)) entries.whole.set(letters, meaning);
+        if (entry.includes('_')) entries.phraseStarts.add(entry.slice(0, entry.indexOf('_')));
+      }
+    }
+  return entries;
 }
 
 /** Words that name trades. `a_b` is a phrase, `stem-` is any word that begins so, and `-ending` any that ends so. */
 export class Lexicon {
-  private readonly entries = new Map<string, Purpose>();
-  /** By their first letters, and by their last. */
-  private readonly stems = new Map<string, Part[]>();
-  private readonly endings = new Map<string, Part[]>();
-  private readonly phraseStarts = new Set<string>();
+  private read: Entries | undefined;
 
-  constructor(lists: [purpose: string, words: string][]) {
-    for (const [purpose, list] of lists)
-      for (const entry of wordSet(list)) this.add(entry, purpose as Purpose);
+  /** The files are read at the first question. */
+  constructor(
+    private readonly files: readonly WordFile[],
+    private readonly country = EVERYWHERE,
+  ) {}
+
+  private get entries(): Entries {
+    return (this.read ??= readEntries(this.files, this.country));
   }
 
-  private add(entry: string, purpose: Purpose): void {
-    const letters = entry.replaceAll('-', '');
-    const file = (parts: Map<string, Part[]>, key: string): unknown =>
-      parts.set(key, [...(parts.get(key) ?? []), { letters, purpose }]);
-    if (entry.startsWith('-')) file(this.endings, letters.slice(-SHORTEST_PART));
-    else if (entry.endsWith('-')) file(this.stems, letters.slice(0, SHORTEST_PART));
-    else this.entries.set(entry.replace('_and_', '_'), purpose);
-    if (entry.includes('_')) this.phraseStarts.add(entry.split('_')[0]!);
+  /** A plural in -s needs no entry. */
+  private listed(text: string): Meaning | undefined {
+    const { whole } = this.entries;
+    return whole.get(text) ?? (text.endsWith('s') ? whole.get(text.slice(0, -1)) : undefined);
   }
 
-  private whole(text: string): Purpose | undefined {
-    return this.entries.get(text) ?? (text.endsWith('s') ? this.entries.get(text.slice(0, -1)) : undefined);
-  }
-
-  private spelt(word: string): Purpose | undefined {
+  private spelt(word: string): Meaning | undefined {
+    const { stems, endings } = this.entries;
     return (
-      this.whole(word) ??
-      this.stems.get(word.slice(0, SHORTEST_PART))?.find(({ letters }) => word.startsWith(letters))
-        ?.purpose ??
-      this.endings.get(word.slice(-SHORTEST_PART))?.find(({ letters }) => word.endsWith(letters))?.purpose
+      this.listed(word) ??
+      stems.get(word.slice(0, SHORTEST_PART))?.find(({ letters }) => word.startsWith(letters)) ??
+      endings.get(word.slice(-SHORTEST_PART))?.find(({ letters }) => word.endsWith(letters))
     );
   }
 
   /** German banks write "ae" for "ä". */
-  ofWord(word: string): Purpose | undefined {
+  private meaningOf(word: string): Meaning | undefined {
     return (
       this.spelt(word) ?? (/[aou]e/.test(word) ? this.spelt(word.replace(/([aou])e/g, '$1')) : undefined)
     );
   }
 
-  /** The first trade that the words name, taking the longest phrase at each place. */
-  ofName(name: string[]): Purpose | undefined {
-    const words = name.filter((word) => !isSign(word));
-    let first: Purpose | undefined;
-    for (let at = 0; at < words.length; at++) {
-      const word = words[at]!;
-      let length = this.phraseStarts.has(word) ? Math.min(LONGEST_PHRASE, words.length - at) : 1;
-      while (length > 1 && !this.whole(words.slice(at, at + length).join('_'))) length--;
-      const purpose = length > 1 ? this.whole(words.slice(at, at + length).join('_')) : this.ofWord(word);
-      at += length - 1;
-      // "Market Street" is an address, and "SP ZOO" a Polish company.
-      if (!purpose || STREETS.has(words[at + 1] ?? '') || (word === 'zoo' && words[at - 1] === 'sp'))
-        continue;
-      if (DECISIVE.has(purpose)) return purpose;
-      // A theatre's bar and a hotel's restaurant are places to eat.
-      if (!first || (VENUES.has(first) && sectorOf(purpose) === 'eating_out')) first = purpose;
+  /** The longest phrase that begins at this word, or else the word alone. */
+  private longestAt(words: string[], at: number): [Meaning | undefined, length: number] {
+    const most = this.entries.phraseStarts.has(words[at]!) ? Math.min(LONGEST_PHRASE, words.length - at) : 1;
+    for (let length = most; length > 1; length--) {
+      const phrase = this.listed(words.slice(at, at + length).join('_'));
+      if (phrase) return [phrase, length];
     }
-    return first;
+    return [this.meaningOf(words[at]!), 1];
   }
+
+  /** Every trade in a name, in order. Where two lexicons know the same words, the earlier one is believed. */
+  static meaningsIn(name: string[], lexicons: readonly Lexicon[]): Meaning[] {
+    const words = name.filter((word) => !isSign(word));
+    const meanings: Meaning[] = [];
+    for (let at = 0; at < words.length;) {
+      let [meaning, length]: [Meaning | undefined, number] = [undefined, 1];
+      for (const lexicon of lexicons) {
+        const [found, foundLength] = lexicon.longestAt(words, at);
+        const isBetter = !meaning || foundLength > length || (foundLength === length && isWeak(meaning));
+        if (found && isBetter) [meaning, length] = [found, foundLength];
+      }
+      // "Market Street" is an address, and "SP ZOO" a Polish company.
+      const isAddress = STREETS.has(words[at + length] ?? '');
+      if (meaning && !isAddress && !(words[at] === 'zoo' && words[at - 1] === 'sp')) meanings.push(meaning);
+      at += length;
+    }
+    return meanings;
+  }
+
+  ofWord(word: string): Purpose | undefined {
+    return this.meaningOf(word)?.purpose;
+  }
+
+  ofName(name: string[]): Purpose | undefined {
+    return mainOf(Lexicon.meaningsIn(name, [this]))?.purpose;
+  }
+}
+
+const isWeak = ({ file }: Meaning): boolean => file === 'hints';
+
+/**
+ * Of several trades in one name, the one that the shop is. An English name ends with it ("Orchard Dental"), and
+ * others begin with it ("Farmacia del Mercado").
+ */
+export function mainOf(meanings: Meaning[], isEnglish = false): Meaning | undefined {
+  const decisive = meanings.find(({ purpose, file }) => file === 'sure' && DECISIVE.has(purpose));
+  const main = isEnglish ? meanings.at(-1) : meanings[0];
+  if (decisive || !main) return decisive;
+  // A theatre's bar and a hotel's restaurant are places to eat.
+  const eating = meanings.find(({ purpose }) => sectorOf(purpose) === 'eating_out');
+  return VENUES.has(main.purpose) ? (eating ?? main) : main;
 }

@@ -1,6 +1,6 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
+import { Lexicon } from './lexicon';
 import type { Region } from './regions';
-import { tradeOfTill } from './tills';
 import type { TradeGuesser } from './tradeGuesser';
 import { memos, notes, sureTrades } from './trades';
 import { wordsOf } from './words';
@@ -8,6 +8,8 @@ import type { Unwrapped } from './wrapping';
 
 /** A trade that is named after this many words is part of an address. */
 const LONGEST_NAME = 5;
+
+const tills = new Lexicon(['tills']);
 
 /** A text that names no merchant of the catalogue. */
 export interface UnknownPayee {
@@ -25,21 +27,30 @@ export interface Trade {
   isGuess: boolean;
 }
 
+/** The till or payment service whose code stands before the seller, as in "TST* OLLERTON". */
+function tradeOfTill({ text, unwrapped }: UnknownPayee): Purpose | undefined {
+  const code = /^[a-z]+/i.exec(unwrapped.processor ?? '') ?? /[a-z]+(?=_? ?\*)/i.exec(text);
+  return code ? tills.ofWord(code[0].toLowerCase()) : undefined;
+}
+
 /** What a payment to an unknown shop or a person was for. */
 export function readTrade(trades: TradeGuesser, payee: UnknownPayee): Trade {
   const { text, unwrapped, name, words, region } = payee;
-  const isSent = unwrapped.payee === 'person' || unwrapped.payee === 'often a person';
   const all = wordsOf(text);
-  const sure = sureTrades.ofName(name) ?? memos.ofName(all);
-  const till = tradeOfTill(unwrapped.processor);
   // The names of people are full of loose words: Baker, Rice, Church.
-  const guess = isSent
-    ? (sure ?? notes.ofName(all))
-    : (sure ??
-      (till === 'restaurant' ? till : undefined) ??
-      trades.likely(name, region) ??
-      trades.possible(name, region) ??
-      (name.length > 0 ? sureTrades.ofName(words.slice(0, LONGEST_NAME)) : undefined) ??
-      till);
-  return { purpose: guess ?? null, isGuess: sure === undefined };
+  if (unwrapped.payee === 'person' || unwrapped.payee === 'often a person') {
+    const sure = sureTrades.ofName(name) ?? memos.ofName(all);
+    return { purpose: sure ?? notes.ofName(all) ?? null, isGuess: sure === undefined };
+  }
+
+  const named = trades.ofName(name, region);
+  const sure = named?.isSure ? named.purpose : memos.ofName(all);
+  if (sure) return { purpose: sure, isGuess: false };
+  const till = tradeOfTill(payee);
+  const guess =
+    (till === 'restaurant' ? till : undefined) ??
+    named?.purpose ??
+    (name.length > 0 ? sureTrades.ofName(words.slice(0, LONGEST_NAME)) : undefined) ??
+    till;
+  return { purpose: guess ?? null, isGuess: true };
 }

@@ -1,101 +1,117 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
-import { Lexicon } from './lexicon';
+import { Lexicon, mainOf, type Meaning } from './lexicon';
 import type { Region } from './regions';
-import { keysBeginning } from './sortedKeys';
-import { looseTrades } from './trades';
+import { sectorOf } from './sectors';
+import { StumpReader, type Stumps } from './stumpReader';
+import { EVERYWHERE, wordListsFor, type WordFile } from './tradeWords';
 
-/** A row of `trade-words.csv`. With no countries, its words mean the same everywhere. */
-export interface WordList {
-  countries: string[];
-  purpose: Purpose;
-  words: string;
-}
-
-/** Each trade word, or phrase run together, with how many of its letters are enough to know it by. */
-export type Stumps = Record<string, [purpose: Purpose, enough: number]>;
-
+/** What the build works out from the trade words and the index. */
 export interface TradeKnowledge {
-  lists: WordList[];
-  stumps: Stumps;
+  /** Changes with any trade word, and so changes the catalogue's version. */
+  digest: string;
+  /** For each group of countries that has words of its own, joined by spaces. */
+  stumps: Record<string, Stumps>;
   /** The trade of names that many unrelated places share, by key. */
   commonNames: Record<string, Purpose>;
 }
 
+/** The words of one country, or those that hold everywhere. */
+interface Vocabulary {
+  lexicon: Lexicon;
+  stumps: StumpReader[];
+  names: ReadonlyMap<string, Purpose>;
+}
+
 /** A shorter name was not cut off by its bank. */
 const SHORTEST_CUT_NAME = 12;
-/** A trade this long is still itself at the end of a longer word, at its start, and inside it. */
-const [SHORTEST_GLUED, SHORTEST_LEADING, SHORTEST_INNER] = [6, 7, 8];
-/** Less than this before or after a trade makes another word of it. */
-const SHORTEST_REST = 3;
-
 const NOT_GLUED = /hospitali|marketi|marketp|dental|collection/;
+const SPEAKS_ENGLISH = /^(?:gb|ie|us|ca|au|nz|za|sg|in)$/;
 
-/** Reads the trade from an unknown shop's name, where no word of it is sure. */
+const from = (meanings: Meaning[], ...files: WordFile[]): Meaning[] =>
+  meanings.filter(({ file }) => files.includes(file));
+
+function firstOf<T>(items: readonly T[], read: (item: T) => Purpose | undefined): Purpose | undefined {
+  for (const item of items) {
+    const purpose = read(item);
+    if (purpose) return purpose;
+  }
+  return undefined;
+}
+
+/** Reads the trade from an unknown shop's name. */
 export class TradeGuesser {
-  private readonly lexicons = new Map<string, Lexicon>();
-  private readonly stumps: ReadonlyMap<string, Stumps[string]>;
-  private readonly sortedWords: string[];
+  private readonly vocabularies = new Map<string, Vocabulary>();
   private readonly commonNames: ReadonlyMap<string, Purpose>;
-  private readonly lists: WordList[];
 
-  constructor({ lists, stumps, commonNames }: TradeKnowledge) {
-    this.lists = lists;
-    this.stumps = new Map(Object.entries(stumps));
-    this.sortedWords = Object.keys(stumps).sort();
-    this.commonNames = new Map(Object.entries(commonNames));
+  constructor(private readonly knowledge: TradeKnowledge) {
+    this.commonNames = new Map(Object.entries(knowledge.commonNames));
   }
 
-  /** The empty country has the words that hold everywhere. */
-  private lexiconOf(country: string): Lexicon {
-    let lexicon = this.lexicons.get(country);
-    if (!lexicon) {
-      const own = this.lists.filter(({ countries }) =>
-        country ? countries.includes(country) : !countries[0],
+  private vocabularyOf(country: string): Vocabulary {
+    let vocabulary = this.vocabularies.get(country);
+    if (!vocabulary) {
+      const stumps = Object.entries(this.knowledge.stumps).filter(([group]) =>
+        group.split(' ').includes(country),
       );
-      this.lexicons.set(country, (lexicon = new Lexicon(own.map(({ purpose, words }) => [purpose, words]))));
+      const names = wordListsFor('names', country).flatMap(({ purpose, words }) =>
+        words.map((name) => [name.replaceAll('_', ''), purpose] as const),
+      );
+      vocabulary = {
+        lexicon: new Lexicon(['sure', 'likely', 'loose', 'hints'], country),
+        stumps: stumps.map(([, each]) => new StumpReader(each)),
+        names: new Map(names),
+      };
+      this.vocabularies.set(country, vocabulary);
     }
-    return lexicon;
+    return vocabulary;
   }
 
-  private ofStump(stump: string): Purpose | undefined {
-    const word = keysBeginning(this.sortedWords, stump).find(
-      (each) => this.stumps.get(each)![1] <= stump.length,
+  private vocabulariesIn({ countries }: Region): Vocabulary[] {
+    return [...countries, EVERYWHERE].map((country) => this.vocabularyOf(country));
+  }
+
+  private meaningsIn(words: string[], region: Region): Meaning[] {
+    return Lexicon.meaningsIn(
+      words,
+      this.vocabulariesIn(region).map(({ lexicon }) => lexicon),
     );
-    return word === undefined ? undefined : this.stumps.get(word)![0];
-  }
-
-  private ofGlued(word: string): Purpose | undefined {
-    for (let start = 0; start <= word.length - SHORTEST_GLUED; start += start === 0 ? SHORTEST_REST : 1) {
-      const last = start > 0 ? this.ofStump(word.slice(start)) : undefined;
-      if (last) return last;
-      const least = start + (start === 0 ? SHORTEST_LEADING : SHORTEST_INNER);
-      for (let end = word.length - SHORTEST_REST; end >= least; end--) {
-        const within = this.stumps.get(word.slice(start, end));
-        if (within) return within[0];
-      }
-    }
-    return undefined;
   }
 
   /** From a word that leaves little doubt, everywhere or in the language of the place. */
-  ofWords(words: string[], { countries }: Region): Purpose | undefined {
-    let found: Purpose | undefined;
-    for (const country of ['', ...countries]) found ??= this.lexiconOf(country).ofName(words);
-    return found;
+  ofWords(words: string[], region: Region): Purpose | undefined {
+    return mainOf(from(this.meaningsIn(words, region), 'sure', 'likely'))?.purpose;
   }
 
-  /** From such a word, or from a name that many places have. */
-  likely(name: string[], region: Region): Purpose | undefined {
-    return this.commonNames.get(name.join('').replace(/^the/, '')) ?? this.ofWords(name, region);
-  }
+  /** The trade by the best sign that the name gives, and whether that leaves no doubt. */
+  ofName(name: string[], region: Region): { purpose: Purpose; isSure: boolean } | undefined {
+    const vocabularies = this.vocabulariesIn(region);
+    const meanings = this.meaningsIn(name, region);
+    const isEnglish = SPEAKS_ENGLISH.test(region.countries[0] ?? '');
+    const key = name.join('').replace(/^the/, '');
+    const common = firstOf(vocabularies, ({ names }) => names.get(key)) ?? this.commonNames.get(key);
+    const strong = mainOf(from(meanings, 'sure', 'likely'), isEnglish);
+    // The Railway is a pub, whatever its one word says.
+    if (strong && (!common || sectorOf(common) === sectorOf(strong.purpose)))
+      return { purpose: strong.purpose, isSure: strong.file === 'sure' };
 
-  /** From a trade that lost its last letters, a loose word, or a trade that was run into another word. */
-  possible(name: string[], region: Region): Purpose | undefined {
-    const isCut = name.length > 1 && name.join('').length >= SHORTEST_CUT_NAME;
-    const cut = isCut ? (this.ofStump(name.slice(-2).join('')) ?? this.ofStump(name.at(-1)!)) : undefined;
-    let found = cut ?? looseTrades.ofName(name) ?? (name[0] === 'dr' ? 'doctor' : undefined);
-    for (const word of name)
-      if (!found && !region.isTown(word) && !NOT_GLUED.test(word)) found = this.ofGlued(word);
-    return found;
+    const stumps = vocabularies.flatMap((each) => each.stumps);
+    const isCut = name.length > 1 && key.length >= SHORTEST_CUT_NAME;
+    const ends = isCut ? [name.slice(-2).join(''), name.at(-1)!] : [];
+    const glued = name.filter((word) => !region.isTown(word) && !NOT_GLUED.test(word));
+    const purpose =
+      common ??
+      firstOf(ends, (end) => firstOf(stumps, (each) => each.ofStump(end))) ??
+      mainOf(from(meanings, 'loose'), isEnglish)?.purpose ??
+      (name[0] === 'dr' ? 'doctor' : undefined) ??
+      firstOf(glued, (word) => firstOf(stumps, (each) => each.ofGlued(word))) ??
+      agreed(from(meanings, 'hints'));
+    return purpose && { purpose, isSure: false };
   }
+}
+
+/** Hints count only when none of them says otherwise. */
+function agreed([first, ...others]: Meaning[]): Purpose | undefined {
+  return first && others.every(({ purpose }) => sectorOf(purpose) === sectorOf(first.purpose))
+    ? first.purpose
+    : undefined;
 }
