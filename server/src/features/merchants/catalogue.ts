@@ -5,6 +5,7 @@ import { logoPathOf, type CreditsReply } from '@cashflow/core/merchants/catalogu
 import type { Merchant } from './merchantList';
 import { folderState, logosIn, operatorMerchants } from './operatorFolder';
 import { AliasIndex, aliasTableOf, type AliasTable } from './recognition/aliasIndex';
+import { FirstNames } from './recognition/people';
 import type { Knowledge } from './recognition/readSeller';
 import {
   createRecogniser,
@@ -70,7 +71,7 @@ function loadCatalogue({ builtFolder, operatorFolder, warn }: Sources): Catalogu
     (knowledge ??= {
       index: new AliasIndex(merchants, added.length > 0 ? aliasTableOf(merchants) : built.aliasTable),
       regions: new Regions(built.gazetteer),
-      firstNames: built.firstNames.split(' '),
+      firstNames: new FirstNames(built.firstNames.split(' ')),
       trades: new TradeGuesser(built.trades),
     });
   return {

@@ -1,4 +1,5 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
+import { readOpening, type Way } from './opening';
 import { wordSet } from './words';
 
 /** Merchant category codes (ISO 18245), singly and in ranges. */
@@ -70,7 +71,7 @@ const TYPE_CODES = new Map<string, Purpose>(
       ['cash', 'atm cash cpt csh c/l cwdl gm gea'],
       ['fees', 'fee srvchg chg chrg comm'],
       ['interest', 'int div intr'],
-      ['pay', 'sala'],
+      ['pay', 'sala directdep'],
       ['benefits', 'pens bene ssbe'],
     ] as const
   ).flatMap(([purpose, codes]) => [...wordSet(codes)].map((code) => [code, purpose] as const)),
@@ -82,7 +83,13 @@ export function purposeOfCode(code: string): Purpose | undefined {
   return RANGES.find(({ from, to }) => from <= code && code <= to)?.purpose;
 }
 
-const CODE_IN_TEXT = /^[^,\n]+, (\d{4}), [^,\n]+, [A-Z]{2},|\bMCC:? ?(\d{4})\b/;
+/** British banks' codes for a transfer or a standing order. */
+const TRANSFER_CODES = wordSet('fpi fpo so s/o sto bp ft tfr xfer');
+
+export const wayOfCode = (code: string): Way | null =>
+  TRANSFER_CODES.has(code.toLowerCase()) ? 'transfer' : readOpening(code).way;
+
+const CODE_IN_TEXT = /^[^,\n]+, (\d{4}), [^,\n]+, [A-Z]{2},|\bMCC[:=]? ?(\d{4})\b/;
 
 /** Some banks write the merchant category code into the text: "OLLERTON MART, 5541, RENO, NV, 0412". */
 export function codeInText(text: string): string | undefined {

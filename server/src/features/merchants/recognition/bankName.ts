@@ -8,7 +8,7 @@ type Line = readonly [text: string, details: string];
 const ENOUGH_LINES = 10;
 /** Fewer known shops than this could be the memos of payments to one friend. */
 const ENOUGH_SHOPS = 3;
-const NOBODY: Seller = { merchant: null, written: null, purpose: null, isGuess: true };
+const NOBODY: Seller = { merchant: null, written: null, purpose: null, isGuess: true, way: null };
 
 /** Where else a line can name its shop. */
 const partsOf = ([text, details]: Line): string[] =>

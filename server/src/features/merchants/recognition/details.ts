@@ -1,22 +1,21 @@
+import type { Purpose } from '@cashflow/core/purposes/purposes';
+import { namesShop } from './fields';
 import { COLUMN_MARK } from './labelledCells';
-import { isSentByPerson } from './people';
-import { sells, type Seller } from './readSeller';
+import { readOpening, type Way } from './opening';
+import { COLLECTOR } from './processors';
+import { sells, type Seller, type SellerReader } from './readSeller';
 import { memos, notes, sureTrades } from './trades';
-import { anyOf, wordsOf } from './words';
-import { namesShop } from './wrapping';
+import { wordsOf } from './words';
 
-/** Firms that collect card payments and debits in their own name, and leave the shop's to the details. */
-const COLLECTOR = new RegExp(
-  anyOf(String.raw`
-    paypal|klarna|clearpay|afterpay|adyen|mollie|buckaroo|stripe|payone|concardis|telecash|first data|ingenico|worldline
-    nexi|unzer|payu|paypro|landesbank|derdengelden|pay\.nl|worldpay|heidelpay|omnikassa|multisafepay|globalcollect
-    cardprocess|intercard|easycash|hobex|ppro|computop|novalnet|przelewy24|tpay|dotpay|blue media|cashbill|checkout\.com
-    ^issuer$|^(?:lastschrift aus )?kartenzahlung$|^(?:ach |pos )?(?:withdrawal|debit|purchase)$
-  `),
-  'i',
-);
-const BY_CARD = /\bcard (?:payment|purchase|refund)|kartenzahlung|debitk|p[lł]atno[sś][cć]i? kart/i;
+// What the further columns of a row add to its first.
+
 const SHARED_START = 4;
+
+/** How the money went, where a column begins by saying so. */
+export function wayInDetails(details: string): Way | null {
+  const ways = details.split(COLUMN_MARK).map((column) => readOpening(column).way);
+  return ways.find(Boolean) ?? (/\bdebitk|kartenzahlung/i.test(details) ? 'card' : null);
+}
 
 /** A bank that tidies the name may give the shop's own text too: "Monop", and "MONOP PARIS 1 FRA". */
 function isFullerText(column: string, { written }: Seller): boolean {
@@ -24,38 +23,48 @@ function isFullerText(column: string, { written }: Seller): boolean {
   return !!start && wordsOf(column).join('').includes(start);
 }
 
-/** What the details of a line add: the shop behind a collector or a tidied name, or what a payment was for. */
-export function withDetails(
-  seller: Seller,
-  text: string,
-  details: string,
-  read: (text: string) => Seller,
-): Seller {
-  const columns = details.split(COLUMN_MARK).reverse();
-  if (COLLECTOR.test(text)) {
-    const shops = columns.map((column) => ({ ...read(column), isNamed: namesShop(column) }));
-    const shop =
-      shops.find(({ merchant, purpose }) => merchant && merchant !== seller.merchant && sells(purpose)) ??
-      shops.find(
-        ({ isNamed, merchant, purpose }) =>
-          isNamed || (!merchant && sells(purpose) && !BY_CARD.test(details)),
-      );
-    if (shop) return shop;
-  }
-  if (!seller.isGuess) return seller;
+const isKnownShop = ({ merchant, purpose }: Seller): boolean => merchant !== null && sells(purpose);
 
-  const words = wordsOf(details);
-  if (!BY_CARD.test(details)) {
-    // A word or two may be the bank's name for the trade.
-    const named = words.length <= 2 ? sureTrades.ofName(words) : undefined;
-    const isPerson = seller.isPerson || (!seller.purpose && isSentByPerson(`${text} ${details}`));
-    return {
-      ...seller,
-      isPerson,
-      purpose: memos.ofName(words) ?? seller.purpose ?? notes.ofName(words) ?? named ?? null,
-    };
-  }
-  const fuller = columns.filter((column) => isFullerText(column, seller)).map(read);
-  const purpose = seller.purpose ?? fuller.find((each) => each.purpose)?.purpose ?? null;
-  return fuller.find(({ merchant }) => merchant) ?? { ...seller, purpose, isPerson: false, isByCard: true };
+/** The shop behind a firm that only collected the money. */
+function shopBehind(collector: Seller, columns: string[], read: SellerReader): Seller | undefined {
+  const shops = columns.toReversed().map((column) => ({ ...read(column), isNamed: namesShop(column) }));
+  return (
+    shops.find((shop) => isKnownShop(shop) && shop.merchant !== collector.merchant) ??
+    shops.find(
+      ({ isNamed, merchant, purpose }) => isNamed || (!merchant && sells(purpose) && collector.way !== 'card'),
+    )
+  );
+}
+
+/** The other party of a row whose first column only says how the money went. */
+function partyIn({ way }: Seller, columns: string[], read: SellerReader): Seller | undefined {
+  const parties = columns.map((column) => read(column, way)).filter((each) => each.written && !each.isNameless);
+  return parties.find(({ merchant, isNamedPerson }) => merchant || isNamedPerson) ?? parties[0];
+}
+
+/** A word or two may be the bank's name for the trade. */
+function tradeNamed(column: string): Purpose | undefined {
+  const words = wordsOf(column);
+  return words.length <= 2 ? sureTrades.ofName(words) : undefined;
+}
+
+function withMemo(seller: Seller, columns: string[]): Seller {
+  const words = wordsOf(columns.filter((column) => readOpening(column).rest !== '').join(' '));
+  const purpose = memos.ofName(words) ?? seller.purpose ?? notes.ofName(words) ?? tradeNamed(columns.at(-1)!);
+  return { ...seller, purpose: purpose ?? null };
+}
+
+/** Adds the shop behind a collector, a bank's label or a tidied name, or what a payment was for. */
+export function withDetails(first: Seller, text: string, details: string, read: SellerReader): Seller {
+  const columns = details.split(COLUMN_MARK);
+  const isCollector = COLLECTOR.test(text) || (!isKnownShop(first) && /bank|sparkasse/i.test(text) && namesShop(details));
+  const shop = isCollector ? shopBehind(first, columns, read) : undefined;
+  if (shop) return shop;
+  const seller = (first.isNameless && !first.merchant && partyIn(first, columns, read)) || first;
+  if (!seller.isGuess) return seller;
+  if (seller.way !== 'card') return withMemo(seller, columns);
+
+  const fuller = columns.filter((column) => isFullerText(column, seller)).map((column) => read(column, 'card'));
+  const purpose = seller.purpose ?? fuller.findLast((each) => each.purpose)?.purpose ?? tradeNamed(columns.at(-1)!) ?? null;
+  return fuller.findLast(({ merchant }) => merchant) ?? { ...seller, purpose };
 }

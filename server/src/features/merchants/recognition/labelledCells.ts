@@ -1,4 +1,5 @@
 import { foldText } from '@cashflow/core/text/fold';
+import { namedField } from './fields';
 import { anyOf } from './words';
 
 // Some banks spread a row's details over cells that each begin with a label. A label is never a name.
@@ -13,7 +14,7 @@ const PARTY = labels(String.raw`
   nazwa (?:odbiorcy|nadawcy|kontrahenta)|odbiorca|nadawca|kontrahent|(?:zahlungs)?empfanger|auftraggeber|handler
   beneficiaire|emetteur|commercant|beneficiario|ordenante|ordinante|comercio|esercente|favorecido|estabelecimento|naam
 `);
-/** Where a card was used. The shop is its last part: "Country: PL Town: Kielce Address: LIDL 12". */
+/** Where a card was used. The shop is given as its address: "Country: PL Town: Kielce Address: LIDL 12". */
 const PLACE = labels('lokalizacja|adres|location|address');
 const MEMO = labels(String.raw`
   tytul|opis|title|memo|description|message|verwendungszweck|motif|libelle|concepto|causale|descricao|omschrijving
@@ -33,7 +34,7 @@ interface Cell {
 
 function cellOf(text: string): Cell {
   const [, label = '', value = text] = LABELLED.exec(text) ?? [];
-  return { label: foldText(label), value };
+  return { label: foldText(label).trim(), value };
 }
 
 /** What follows the last label of a cell. */
@@ -52,6 +53,6 @@ export function withoutLabels(text: string, details: string): [text: string, det
   const valuesOf = (kind: RegExp): string[] =>
     cells.filter(({ label, value }) => kind.test(label) && /\p{L}/u.test(value)).map(({ value }) => value);
   const remarks = [...valuesOf(MEMO), ...valuesOf(/^$/)];
-  const party = valuesOf(PARTY)[0] ?? valuesOf(PLACE).map(lastValueOf)[0] ?? remarks.shift() ?? '';
+  const party = valuesOf(PARTY)[0] ?? valuesOf(PLACE).map((place) => namedField(place) ?? lastValueOf(place))[0] ?? remarks.shift() ?? '';
   return [party, remarks.join(COLUMN_MARK)];
 }

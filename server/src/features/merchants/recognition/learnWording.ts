@@ -100,8 +100,8 @@ function endingsOf(texts: string[], sellerAtStart: SellerAtStart): Set<string> {
 }
 
 export interface Wording {
-  /** The text from the other party's name on. */
-  strip(text: string): string;
+  /** Takes it off a text that has lost the wording that we list. */
+  strip(named: string): string;
   endings: ReadonlySet<string>;
 }
 
@@ -118,7 +118,7 @@ export function learnWording(sample: Iterable<string>, sellerAtStart: SellerAtSt
     texts = texts.map((text) => withoutOpening(text, openings));
   }
   return {
-    strip: (text) => (rounds.length > 0 ? rounds.reduce(withoutOpening, withoutBankWording(text)) : text),
+    strip: (named) => rounds.reduce(withoutOpening, named),
     endings: endingsOf(texts, sellerAtStart),
   };
 }

@@ -1,25 +1,82 @@
+import { foldText } from '@cashflow/core/text/fold';
 import { hasKey } from './sortedKeys';
-import { anyTradeOfWord } from './trades';
+import { readable } from './tidyName';
 import { GIVEN_NAMES } from './vocabulary';
-import { nameWords } from './words';
+import { anyOf, nameWords, wordSet } from './words';
 
-const LONGEST_NAME = 5;
+// Tells people from firms, and reads a person's name out of the memo and the references that follow it.
+
+const LONGEST_NAME = 6;
+const TITLES = wordSet('mr mrs ms miss master herr frau mme mlle madame monsieur hr mw dhr mevr sr sra pan pani');
+/** These join the parts of a name. */
+const PARTICLES = wordSet('de da do dos das del della di du la le van von der den ten al el bin binti md st e y');
+
+/** A legal form, a word that only firms and offices have, a Brazilian company number, or an account of one's own. */
+const FIRM = new RegExp(
+  String.raw`\b(?:${anyOf(String.raw`
+    ltda?|limited|ll[cp]|inc|plc|pty|corp|co|company|\w*mbh|ag|kg|ug|gbr|e\.? ?v|[bn]\.?v|ab|as|aps|oy|s[./]?a|s\.?l|srl|sarl|sas|eireli|sp\.? ?[zjk]|sp[oó][lł]ka
+    bank|group|servi[cç]\w+|securities|capital|financial|fund|trust|holdings?|partners|solutions|systems|technolog\w+|consult\w*|international
+    universi\w+|college|council|society|club|association|dept|department|government|stadt(?:werke)?|\w+kasse|\w*verein|\w+amt|urz[aą]d|comercio|pagamentos
+    stop payment|cheque|savings?|checking|account|pot|\w*konto
+  `)})\b|\d\/0000-\d\d`,
+  'iu',
+);
+/** What follows these is a memo, or the other party's bank. */
+const AFTER_PARTY = / - (?!\d\d\.)|\s{3}|\b(?:ref(?:erence)?|conf|for|payid|commbank|netbank|credit to)\b/i;
+
+export const namesFirm = (seller: string): boolean => FIRM.test(seller.split(AFTER_PARTY, 1)[0]!);
+
+/** The words of a memo that is marked as one. */
+export const memoAfter = (seller: string): string[] =>
+  nameWords(/\b(?:ref(?:erence)?|for|commbank app|netbank|concepto|motif)\b(.*)/i.exec(seller)?.[1] ?? '');
+
 /** Ways of paying that people use among themselves. */
-const PEOPLES_SERVICE =
-  /zel(?:le)?\b|venmo ?\*|cash ?app ?\*|payid|osko|fast transfer|\be-?t(?:ra?ns)?fe?r|\bpix\b|bizum|swish|vipps|mobilepay|na telefon|monzo-to-monzo|wero|tikkie/i;
-/** A firm, or an account of one's own. */
-const FIRM =
-  /\b(?:ltda?|limited|llc|inc|plc|pty|corp|gmbh|ag|kg|e\.?v|[bn]\.?v|ab|as|aps|oy|s\.?a|s\.?l|srl|sarl|sas|eireli|sp\.? z|bank|group|services?|stop payment|cheque|banking|savings?|checking|\w*konto)\b/i;
+export const PEOPLES_SERVICE = /zelle|osko|\be.?t(?:ra?ns)?fe?r|\bpix\b|bizum|swish|vipps|mobilepay|na telefon|p2p/i;
 
-/** Nothing in it names a firm, and the money went by a service for people. */
-export const isSentByPerson = (text: string): boolean => PEOPLES_SERVICE.test(text) && !FIRM.test(text);
+const plain = (word = ''): string => foldText(word).replace(/[^a-z]/g, '');
 
-/** `name` has a title, an initial or a first name at either end, as in "J Korn" and "Korn, Klaus". */
-export function isPersonsName(name: string[], text: string, firstNames: readonly string[]): boolean {
-  if (name.length === 0 || name.length > LONGEST_NAME || FIRM.test(text)) return false;
-  const isFirstName = (word: string): boolean =>
-    (word.length === 1 && name.length > 1) || GIVEN_NAMES.has(word) || hasKey(firstNames, word);
-  return (isFirstName(name[0]!) || isFirstName(name.at(-1)!)) && !name.some(anyTradeOfWord);
+export class FirstNames {
+  constructor(private readonly sorted: readonly string[]) {}
+
+  has(word: string | undefined): boolean {
+    const key = plain(word?.split('-')[0]);
+    return GIVEN_NAMES.has(key) || TITLES.has(key) || hasKey(this.sorted, key);
+  }
+
+  /** The words have a title, an initial or a first name at either end, as in "J Korn" and "Korn Klaus". */
+  areIn(words: string[]): boolean {
+    const isFirst = (word: string | undefined): boolean =>
+      this.has(word) || (words.length > 1 && /^\p{L}\.?$/u.test(word ?? ''));
+    return isFirst(words[0]) || (words.length <= LONGEST_NAME && isFirst(words.at(-1)));
+  }
+
+  /** "KORN, KLAUS" becomes "KLAUS KORN". */
+  turnedRound(seller: string): string {
+    const [whole, last, first] = /^(\p{L}[\p{L}' -]+), ?(\p{L}+)(?![\p{L}\d])/u.exec(seller) ?? [];
+    const isName = whole && last!.split(' ').length <= 2 && this.has(first) && !this.has(last!.split(' ')[0]);
+    return isName ? `${first} ${last}   ${seller.slice(whole.length)}` : seller;
+  }
+
+  /** The words up to the first that can be a surname. Whatever follows may be a memo. */
+  upToSurname(words: string[]): string[] {
+    const isSurname = (word: string, at: number): boolean =>
+      at > 0 && plain(word).length > 1 && !PARTICLES.has(plain(word)) && !this.has(word);
+    return words.slice(0, words.findIndex(isSurname) + 1 || undefined);
+  }
+}
+
+const isUpper = (word: string): boolean => word === word.toUpperCase();
+
+/** A person's name without its title, and without a reference or a memo that is written differently. */
+export function personsName(words: string[]): string {
+  const isTitle = (word: string): boolean => TITLES.has(plain(word)) || /^(?:ou|et|and|&)$/i.test(word);
+  const start = words.findIndex((word) => !isTitle(word));
+  const named = words.length - start > 1 ? words.slice(start) : words;
+  const isShouted = named.length > 2 && isUpper(named[0]!) && isUpper(named[1]!) && named[1]!.length > 1;
+  const end = named.findIndex(
+    (word, at) => at > 0 && (/\d|^(?:for|per)$/i.test(word) || (isShouted && !isUpper(word))),
+  );
+  return readable(end < 0 ? named : named.slice(0, end));
 }
 
 /** A mail address's domain is the provider's, and says nothing of who was paid. A bank may cut its end off. */
@@ -29,13 +86,3 @@ const MAIL_DOMAIN =
 /** The gap that is left ends the name. */
 export const withoutMailDomains = (text: string): string =>
   text.includes('@') ? text.replace(MAIL_DOMAIN, '   ') : text;
-
-/** Whether a name has the holder's first and last names, in any order. One word alone is too many people's. */
-export function holderTest(holder = ''): (name: string) => boolean {
-  const words = nameWords(holder);
-  if (words.length < 2) return () => false;
-  return (name) => {
-    const found = nameWords(name);
-    return found.includes(words[0]!) && found.includes(words.at(-1)!);
-  };
-}

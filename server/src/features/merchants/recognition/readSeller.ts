@@ -1,38 +1,27 @@
 import { writtenKeyOf } from '@cashflow/core/merchants/keys';
 import { PURPOSES, type Purpose } from '@cashflow/core/purposes/purposes';
-import { isListed, type Merchant } from '../merchantList';
+import type { Merchant } from '../merchantList';
 import type { AliasIndex } from './aliasIndex';
+import { knownMerchant } from './knownMerchant';
 import type { Wording } from './learnWording';
-import {
-  isBiller,
-  isUnmistakable,
-  merchantAbbreviated,
-  merchantAfterCode,
-  merchantAfterNumber,
-  merchantAtAddress,
-  merchantAtStart,
-  merchantWithin,
-} from './matching';
-import { isPersonsName, isSentByPerson } from './people';
+import type { Way } from './opening';
+import { memoAfter, namesFirm, PEOPLES_SERVICE, personsName, type FirstNames } from './people';
 import { readTrade } from './readTrade';
 import type { Regions } from './regions';
-import { isNearSector, sectorOf } from './sectors';
-import type { Scene, Sighting } from './sightings';
+import type { Scene } from './sightings';
 import type { Written } from './spellings';
-import { tidyName } from './tidyName';
+import { leadingWords, tidyName } from './tidyName';
 import type { TradeGuesser } from './tradeGuesser';
-import { sureTrades } from './trades';
-import { FUEL_WORDS } from './vocabulary';
+import { anyTradeOfWord, sureTrades } from './trades';
 import { nameWords, wordsOf } from './words';
-import { unwrap, type Unwrapped } from './wrapping';
+import { isSent, unwrap, type Unwrapped } from './wrapping';
 
 /** What is the same for every ledger. */
 export interface Knowledge {
   index: AliasIndex;
   regions: Regions;
   trades: TradeGuesser;
-  /** Sorted. */
-  firstNames: readonly string[];
+  firstNames: FirstNames;
 }
 
 /** What is known of one ledger's bank. */
@@ -50,99 +39,66 @@ export interface Seller {
   purpose: Purpose | null;
   /** The purpose comes from a loose word, so a merchant category code is better. */
   isGuess: boolean;
+  way: Way | null;
   isPerson?: boolean;
-  /** That person is the account's holder, moving their own money. */
-  isHolder?: boolean;
-  /** It was paid by card or through a processor, so money from it is a refund. */
-  isByCard?: boolean;
+  /** A first name or an initial shows it, and not only the way of paying. */
+  isNamedPerson?: boolean;
+  /** The text has nothing but the bank's words. */
+  isNameless?: boolean;
 }
 
-const TOP_UP = /\b(?:transfer|top ?up|cash ?out|add cash)\b/i;
-/** A friend's request to be paid back comes in the name of their bank. */
-const PAYMENT_REQUEST = /betaalverzoek|payment request/;
-const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
+/** `way` is how the row's other columns say that the money went. */
+export type SellerReader = (text: string, way?: Way | null) => Seller;
 
-function merchantPaid(scene: Scene, { seller: text, processor, payee }: Unwrapped): Sighting | undefined {
-  if (payee === 'person') return undefined;
-  if (payee === 'seldom a chain')
-    return merchantAtStart(
-      scene,
-      (each) => isUnmistakable(each) && each.alias.merchant.purpose !== 'insurance',
-    );
-  if (payee === 'often a person')
-    return merchantAtStart(scene, (each) => isUnmistakable(each) || isBiller(scene, each));
-  // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal, nor is
-  // "MS* Some Shop" one from M&S.
-  const isPlatform = ({ alias, end }: Sighting): boolean =>
-    alias.sector !== 'finance' && !alias.merchant.isIndexed && (end >= alias.wordCount || alias.length > 2);
-  const platform =
-    processor === null ? undefined : merchantAtStart({ ...scene, words: wordsOf(processor) }, isPlatform);
-  const seller = merchantAtStart(scene, ({ alias }) => !platform || !alias.merchant.isIndexed);
-  return (
-    seller ??
-    platform ??
-    merchantAfterCode(scene) ??
-    merchantAfterNumber(scene) ??
-    merchantWithin(scene) ??
-    merchantAtAddress(scene, text) ??
-    merchantAbbreviated(scene)
-  );
+/** Whether an unknown payee is a person. Money that was sent, and not paid by card, is unless its name says otherwise. */
+function isPersonIn({ trades, firstNames }: Knowledge, unwrapped: Unwrapped, { region }: Scene, written: string[]): boolean {
+  const { seller, way, payee } = unwrapped;
+  if (payee === 'nobody') return PEOPLES_SERVICE.test(seller);
+  if (way === 'card' || way === 'bill' || written.length === 0 || namesFirm(seller)) return false;
+  const name = nameWords(personsName(written));
+  if (!isSent(unwrapped)) return firstNames.areIn(written) && !name.some(anyTradeOfWord);
+  // Jessica Lawn is a person, and Duke Law Office is not.
+  if (firstNames.has(written[0])) return name.length <= 2 || !sureTrades.ofName(name.slice(1));
+  return !sureTrades.ofName(name) && (firstNames.areIn(written) || !trades.ofWords(name, region));
 }
 
-/** A supermarket also sells fuel and medicine, and a bank also lends and insures. */
-function purposeAt({ alias: { merchant, sector }, end }: Sighting, { words }: Scene): Purpose | null {
-  const rest = words.slice(end);
-  if (sector === 'groceries' && words.some((word) => FUEL_WORDS.has(word))) return 'fuel';
-  const product = sureTrades.ofName(rest.slice(0, 3));
-  if (sector === 'groceries' && product === 'pharmacy') return product;
-  if (sector !== 'finance') return merchant.purpose;
-  if (BANK_PRODUCTS.has(product)) return product!;
-  if (PAYMENT_REQUEST.test(rest.join(' '))) return null;
-  if (/^(?:credit )?(?:card|crd|cc|visa|mastercard)\b/.test(rest.join(' '))) return 'card_issuer';
-  return merchant.purpose ?? (TOP_UP.test(rest.join(' ')) ? 'own_account' : null);
-}
-
-/** "Lakeland Windscreens" only shares a word with a chain. The main lists say for themselves where that can be. */
-function isNamesake({ alias, end }: Sighting, { words, region }: Scene, trades: TradeGuesser): boolean {
-  if (isListed(alias.merchant) || alias.wordCount > 1 || alias.sector === 'finance') return false;
-  const trade = trades.ofWords(words.slice(end, end + 2), region);
-  return trade !== undefined && !isNearSector(sectorOf(trade), alias.sector);
-}
-
-export function readSeller(knowledge: Knowledge, home: Home, text: string): Seller {
+export function readSeller(knowledge: Knowledge, home: Home, text: string, hinted: Way | null = null): Seller {
   const { index, regions, trades, firstNames } = knowledge;
-  const unwrapped = unwrap(home.wording.strip(text));
+  const unwrapped = unwrap(text, { strip: home.wording.strip, way: hinted });
+  const { processor, payee } = unwrapped;
+  const isTill = processor !== null && !/^(?:paypal|vipps|swish|mobilepay)/i.test(processor);
+  const way = isTill ? 'card' : unwrapped.way;
   const words = wordsOf(unwrapped.seller);
   const region = regions.around(words, home.countries);
-  const scene: Scene = {
-    index,
+  const { places, regulars, wording } = home;
+  const scene: Scene = { index, words, region, endings: wording.endings, places, regulars };
+  const leading = leadingWords(way === 'card' ? unwrapped.seller : firstNames.turnedRound(unwrapped.seller), payee === 'nobody');
+  const isNamedPerson = leading.length > 1 && firstNames.areIn(leading);
+  const writtenAs = (name: string): Written | null => (name ? { name, key: writtenKeyOf(name) } : null);
+
+  const known = knownMerchant(scene, { text, unwrapped, hasFirstName: firstNames.has(leading[0]) }, trades);
+  if (known) return { ...known, written: writtenAs(tidyName(leading, scene)), isGuess: false, way };
+
+  const isPerson = isPersonIn(knowledge, { ...unwrapped, way }, scene, leading);
+  const isSentToPerson = isPerson && isSent(unwrapped);
+  const name = isSentToPerson || (isPerson && leading.length <= 2) ? personsName(leading) : tidyName(leading, scene);
+  const trade = readTrade(trades, {
+    // A person's name says nothing of a trade, but their memo may.
+    text: isSentToPerson ? words.slice(firstNames.upToSurname(leading).length).join(' ') : text,
+    unwrapped: { ...unwrapped, payee: isSentToPerson ? 'person' : 'anyone' },
+    name: payee === 'nobody' ? [] : isSentToPerson ? memoAfter(unwrapped.seller) : nameWords(name),
     words,
     region,
-    endings: home.wording.endings,
-    places: home.places,
-    regulars: home.regulars,
+  });
+  return {
+    merchant: null,
+    written: writtenAs(name),
+    ...trade,
+    way,
+    isPerson,
+    isNamedPerson: isPerson && isNamedPerson,
+    isNameless: payee === 'nobody',
   };
-  const name = tidyName(unwrapped.seller, scene);
-  const written = name ? { name, key: writtenKeyOf(name) } : null;
-
-  const sighting = merchantPaid(scene, unwrapped);
-  if (sighting && !isNamesake(sighting, scene, trades)) {
-    return {
-      merchant: sighting.alias.merchant,
-      written,
-      purpose: purposeAt(sighting, scene),
-      isGuess: false,
-    };
-  }
-  const named = unwrapped.payee === 'person' ? [] : nameWords(name);
-  const { purpose, isGuess } = readTrade(trades, { text, unwrapped, name: named, words, region });
-  const isByCard =
-    unwrapped.processor !== null && !/^(?:paypal|vipps|swish|mobilepay)/i.test(unwrapped.processor);
-  const isPerson =
-    !isByCard &&
-    !sureTrades.ofName(named) &&
-    (isSentByPerson(text) || isPersonsName(named, text, firstNames));
-  return { merchant: null, written, purpose, isGuess, isPerson, isByCard };
 }
 
 export const sells = (purpose: Purpose | null): boolean =>

@@ -3,19 +3,21 @@ import type { Direction } from '@cashflow/core/model/rows';
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import QuickLRU from 'quick-lru';
 import type { Merchant } from '../merchantList';
-import { bankBusinessOf, type BankBusiness } from './bankBusiness';
-import { codeInText, purposeOfCode } from './bankCodes';
+import { accountEndIn, bankBusinessOf, type BankBusiness } from './bankBusiness';
+import { codeInText, purposeOfCode, wayOfCode } from './bankCodes';
 import { learnBankName } from './bankName';
-import { withDetails } from './details';
+import { wayInDetails, withDetails } from './details';
+import { learnHolder, type Holder } from './holder';
 import { withoutLabels } from './labelledCells';
-import { holderTest, withoutMailDomains } from './people';
-import { readSeller, sells, type Knowledge, type Seller } from './readSeller';
+import { withoutMailDomains } from './people';
+import { readSeller, sells, type Knowledge, type Seller, type SellerReader } from './readSeller';
+import { joinPeople } from './samePerson';
 import { joinSpellings, type Written } from './spellings';
 import { studyHome, type LedgerPlace } from './studyHome';
 import { isSign, levelText, wordsOf } from './words';
 
 /** Raise this when a change to these files should reach the transactions that are already stored. */
-export const RECOGNISER_VERSION = 7;
+export const RECOGNISER_VERSION = 8;
 
 const MEMO_SIZE = 20_000;
 /** The merchant comes early in a text; what follows is references. */
@@ -34,18 +36,22 @@ export interface Recognition {
   purpose: Purpose | null;
   /** The seller as the text names it, tidied. Null when the text names nobody. */
   written: Written | null;
+  /** It moved between the holder's own accounts, beyond doubt. */
+  isOwnMoney?: boolean;
 }
 
 export type Recogniser = (line: BankLine) => Recognition;
 
 /** A text of the ledger's, stored or about to be. */
-export interface SampleText {
+export interface SampleText extends Partial<BankLine> {
   bankText: string;
   merchantKey?: string | null;
 }
 
 /** A text's first line names the other party, and its second has the bank's further details. */
-function linesOf(bankText: string): [text: string, details: string] {
+type Line = [text: string, details: string];
+
+function linesOf(bankText: string): Line {
   const [first = '', second = ''] = bankText.split('\n', 2);
   const [text, details] = withoutLabels(first, second);
   const level = (line: string): string => levelText(withoutMailDomains(line.slice(0, READ_LENGTH)));
@@ -53,7 +59,7 @@ function linesOf(bankText: string): [text: string, details: string] {
 }
 
 const spelledOut = (text: string): string =>
-  wordsOf(text)
+  wordsOf(text.replace(/\bref ?# ?\w+/i, ''))
     .filter((word) => !isSign(word))
     .join(' ');
 
@@ -67,39 +73,54 @@ function memoised<T>(): (key: string, find: () => T) => T {
 }
 
 /** Money in from a shop is a refund. From a trade that we only guess at, it is as likely wages or a sale. */
-function purposeOfMoneyIn({ merchant, purpose, isPerson, isByCard }: Seller): Purpose | null {
+function purposeOfMoneyIn({ merchant, purpose, isPerson, way }: Seller): Purpose | null {
   if (isPerson) return 'contributions';
-  if (isByCard) return 'refund';
+  if (way === 'card' && (!merchant || sells(purpose))) return 'refund';
   if (!sells(purpose)) return purpose;
   if (!merchant) return null;
   // Tax offices pay out allowances, and say so when it is a refund.
   return purpose === 'tax' ? 'benefits' : 'refund';
 }
 
-function recognise(seller: Seller, [text, details]: string[], { type, bankCode }: BankLine): Recognition {
-  const { merchant, written } = seller;
-  const coded = bankCode ? purposeOfCode(bankCode) : undefined;
+function businessOf(seller: Seller, texts: string[], { type, bankCode }: BankLine): BankBusiness | undefined {
   const clues = {
     type,
-    coded,
-    namesSeller: sells(seller.purpose) && !seller.isGuess,
-    namesFirm: merchant !== null,
+    coded: bankCode ? purposeOfCode(bankCode) : undefined,
+    namesSeller: sells(seller.purpose) && !seller.isGuess && !seller.isPerson,
+    namesFirm: seller.merchant !== null && seller.way !== 'transfer',
+    namesPerson: !!seller.isNamedPerson && (seller.way === 'transfer' || seller.way === 'person'),
   };
-  const businessIn = (
-    words: string | null | undefined,
-    namesSeller = clues.namesSeller,
-  ): BankBusiness | undefined =>
-    words ? bankBusinessOf(spelledOut(words), { ...clues, namesSeller }) : undefined;
-  const business = businessIn(text) ?? businessIn(bankCode, false) ?? businessIn(details);
-  if (business?.name) {
-    const { name, purpose } = business;
-    return { merchant: null, purpose, written: { name, key: writtenKeyOf(name) } };
+  const [text = '', details] = texts;
+  const businessIn = (words: string | null | undefined, given = clues): BankBusiness | undefined =>
+    words ? bankBusinessOf(spelledOut(words), given) : undefined;
+  return businessIn(text) ?? businessIn(bankCode, { ...clues, namesSeller: false }) ?? businessIn(details);
+}
+
+const named = (name: string): Written => ({ name, key: writtenKeyOf(name) });
+
+function recognise(seller: Seller, texts: string[], line: BankLine, holder?: Holder): Recognition {
+  const { merchant, written } = seller;
+  const business = businessOf(seller, texts, line);
+  if (business) {
+    const { name, ...facts } = business;
+    // A shop's name on a move between one's own accounts is a memo.
+    const isMemo = facts.isOwnMoney && sells(seller.purpose);
+    return { ...facts, merchant: name || isMemo ? null : merchant, written: name ? named(name) : written };
   }
-  if (business) return { merchant, purpose: business.purpose, written };
-  if (seller.isHolder) return { merchant, purpose: null, written };
-  if (type === 'income') return { merchant, purpose: purposeOfMoneyIn(seller), written };
-  const isCodeBetter = sells(coded ?? null) && (seller.isGuess || seller.purpose === null);
-  return { merchant, purpose: isCodeBetter ? coded! : seller.purpose, written };
+  if (holder === 'sure') return { merchant, purpose: 'own_account', written, isOwnMoney: true };
+  if (line.type === 'income') return { merchant, purpose: holder ? null : purposeOfMoneyIn(seller), written };
+  // What is lent to a friend, or paid back to one, is no instalment of a loan.
+  if (seller.isPerson && seller.purpose === 'loan') return { merchant, purpose: null, written };
+  const coded = (line.bankCode && purposeOfCode(line.bankCode)) || null;
+  const isCodeBetter = sells(coded) && (seller.isGuess || seller.purpose === null);
+  return { merchant, purpose: isCodeBetter ? coded : seller.purpose, written };
+}
+
+/** A move to or from an account that is known by its number is named after that. */
+function withAccount(recognition: Recognition, end: string | undefined): Recognition {
+  const { merchant, purpose } = recognition;
+  if (!end || merchant || (purpose !== 'own_account' && purpose !== 'savings')) return recognition;
+  return { ...recognition, written: named(`${purpose === 'savings' ? 'Savings' : 'Account'} ${end}`) };
 }
 
 /** A recogniser for one ledger, which learns the country, the bank's wording and the spellings from `sample`. */
@@ -109,34 +130,48 @@ export function createRecogniser(
   sample: SampleText[],
 ): Recogniser {
   const lines = sample.map(({ bankText }) => linesOf(bankText));
-  const home = studyHome(knowledge, ledger, new Set(lines.map(([text]) => text)));
-  const sellers = memoised<Seller>();
-  const sellerOf = (text: string): Seller => sellers(text, () => readSeller(knowledge, home, text));
-  const behindBankName = learnBankName(lines, sellerOf);
-  const namesHolder = holderTest(ledger.holder);
+  const texts = new Set(lines.map(([text]) => text));
+  const home = studyHome(knowledge, ledger, texts);
+  const [sellers, parties] = [memoised<Seller>(), memoised<Seller>()];
+  const read: SellerReader = (text, way) =>
+    sellers(`${way ?? ''} ${text}`, () => readSeller(knowledge, home, text, way));
+  const behindBankName = learnBankName(lines, read);
+  const partyOf = ([text, details]: Line, bankCode?: string | null): Seller =>
+    parties(`${bankCode ?? ''} ${text}\n${details}`, () => {
+      const first = read(text, (details && wayInDetails(details)) || (bankCode ? wayOfCode(bankCode) : null));
+      return behindBankName([text, details]) ?? (details ? withDetails(first, text, details, read) : first);
+    });
 
+  const unknown = sample.flatMap(({ merchantKey, type, bankCode }, at) => {
+    const { merchant, written, isPerson, isNameless } = partyOf(lines[at]!, bankCode);
+    return written && !merchant ? { written, isPerson: isPerson && !isNameless, type, storedKey: merchantKey } : [];
+  });
+  const people = unknown.filter(({ isPerson }) => isPerson);
+  const personOf = joinPeople(people.map(({ written }) => written), knowledge.firstNames, home.countries[0]);
   const joined = joinSpellings(
-    sample.flatMap(({ merchantKey }, at) => {
-      const { merchant, written } = behindBankName(lines[at]!) ?? sellerOf(lines[at]![0]);
-      return written && !merchant ? { ...written, storedKey: merchantKey } : [];
-    }),
+    unknown.map(({ written, isPerson, storedKey }) => ({ ...(isPerson ? personOf(written) : written), storedKey })),
   );
+  const dealings = people.map(({ written, type }) => ({ name: joined(personOf(written)).name, type }));
+  const holderNamed = learnHolder(ledger, [...texts], dealings);
+
+  function recogniseAnew(texts: Line, line: BankLine): Recognition {
+    const seller = partyOf(texts, line.bankCode);
+    const written = seller.written && joined(seller.isPerson ? personOf(seller.written) : seller.written);
+    if (!written || seller.merchant) return recognise({ ...seller, written }, texts, line);
+    if (seller.isPerson) return recognise({ ...seller, written }, texts, line, holderNamed(written.name));
+    // The fuller spelling of a cut-off name may say its trade.
+    const fuller = !seller.purpose && written.name !== seller.written?.name ? read(written.name) : undefined;
+    const purpose = fuller && !fuller.merchant ? fuller.purpose : seller.purpose;
+    return recognise({ ...seller, written, purpose }, texts, line);
+  }
 
   const recognitions = memoised<Recognition>();
   return (given) => {
     const line = { ...given, bankCode: codeInText(given.bankText) ?? given.bankCode };
-    const [text, details] = linesOf(line.bankText);
-    return recognitions(`${line.type} ${line.bankCode ?? ''} ${text}\n${details}`, () => {
-      const seller =
-        behindBankName([text, details]) ??
-        (details ? withDetails(sellerOf(text), text, details, sellerOf) : sellerOf(text));
-      const written = seller.written && joined(seller.written);
-      // The fuller spelling of a cut-off name may say its trade.
-      const isRespelt = written && !seller.merchant && written.name !== seller.written?.name;
-      const fuller = isRespelt && !seller.purpose ? sellerOf(written.name) : undefined;
-      const purpose = fuller && !fuller.merchant ? fuller.purpose : seller.purpose;
-      const isHolder = seller.isPerson && !!written && namesHolder(written.name);
-      return recognise({ ...seller, written, purpose, isHolder }, [text, details], line);
-    });
+    const texts = linesOf(line.bankText);
+    const account = accountEndIn(line.bankText);
+    return recognitions(`${line.type} ${line.bankCode ?? ''} ${account ?? ''} ${texts.join('\n')}`, () =>
+      withAccount(recogniseAnew(texts, line), account),
+    );
   };
 }

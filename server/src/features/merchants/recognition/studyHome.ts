@@ -14,6 +14,8 @@ export interface LedgerPlace {
   timeZone: string;
   /** The account holder's name. Money to or from it is their own. */
   holder?: string;
+  /** It has several members, and what one of them pays in may be their contribution. */
+  isShared?: boolean;
 }
 
 /** A chain of more countries than this says little about where it was paid. */
@@ -73,7 +75,7 @@ export function studyHome({ index, regions }: Knowledge, ledger: LedgerPlace, te
   const wording = learnWording(texts, sellerAtStart);
 
   const branches = [...texts].flatMap((text): Branch[] => {
-    const { seller } = unwrap(wording.strip(text));
+    const { seller } = unwrap(text, wording);
     const sighting = sightingAtStart(seller);
     return sighting ? [{ chain: sighting.alias.merchant, rest: wordsOf(seller).slice(sighting.end) }] : [];
   });

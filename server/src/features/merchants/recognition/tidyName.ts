@@ -1,4 +1,5 @@
 import { foldText } from '@cashflow/core/text/fold';
+import { beginsWithBankWord } from './opening';
 import { CITY_ENDS, CITY_STARTS, COUNTRY_CODES, COUNTRY_OF_STATE } from './places';
 import type { Scene } from './sightings';
 import { anyTradeOfWord } from './trades';
@@ -7,13 +8,13 @@ import { anyOf, nameWords, wordSet } from './words';
 
 const MAX_NAME_LENGTH = 60;
 
-/** Where a name ends: a store or phone number, a date, a reference, or a gap between fixed-width fields. */
+/** Where a name ends: a store or phone number, a date, a reference, an address, or a gap between fixed-width fields. */
 const END_OF_NAME = new RegExp(
   String.raw`(?<=\S)(?:${anyOf(String.raw`
-    \s*[#*;,|>\\]|\s{3}|\/\/|\s\/\s|\s*\b\p{L}?\d{3}|0000|\s*\d\d\p{L}{5}|\s+\d+[/.:-]\d|\s+\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)
-    \s+(?:des:|ppd\b|ccd\b|web id|id:|ref(?:erence)?\b|conf|https?|on \d|card(?:#| purchase| 0000| \d)|iat paypal|value date|tap and pay|payid|sagt danke|sp\.? ?z ?oo?|sp[oó][lł]ka|betalingskenm)
-    \s+(?:cd|dd|dda|pos|pmt|pymt|purchase|ltda?|llc|inc|plc|pty|gmbh|b\.v|iban|datum|via (?:mollie|adyen|stripe|multisafepay))\b
-    \s*-ct\b|qps\b|(?<=payroll)\s|\s+kurs:|\s+- parcela|\s+(?:from )?commbank|\s+rent\b(?![ -]a\b)|\s+to payid|\s+\p{L}*\d+\p{L}+\d|\s+\p{L}{1,2}\d\d\b
+    \s*[#*;,|>\\•{]|\s{3}|\/\/|\s\/|\s+\p{L}+ ?:|\s*\b\p{L}?\d{3}|0000|\s*\d\d\p{L}{5}|\s+\d+[/.:-]\d
+    \s+(?:on )?\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|\s+on \d|\s+\(via |\s+https?\b|\s+(?:ul|al|os)\. ?\p{L}
+    \s+(?:ltda?|llc|inc|plc|pty|gmbh|[bn]\.v|sp\.? ?z ?o\.? ?o?|sp\. ?[jk]|sp[oó][lł]ka)\b
+    \s*-ct\b|qps\b|(?<=payroll)\s|\s+rent\b(?![ -]a\b)|\s+\p{L}*\d+\p{L}+\d|\s+\p{L}{1,2}\d\d\b|\s+[a-z]{4}de[a-z\d]{2}(?:0000)? de0000
   `)})`,
   'iu',
 );
@@ -23,7 +24,7 @@ const LEGAL_FORMS = wordSet(
   'pl ltd limited lt limite limit llc llp inc plc corp co gmbh kg ag bv sarl srl sl sa pt ug ohg gbr eireli oy aps kft sro',
 );
 const SMALL_WORDS = wordSet(
-  'of the and for on in at to by de la le du des del di da el en et und von van am im',
+  'of the and for on in at to by de la le du des del di da dos das el en et und von van am im',
 );
 /** A name shorter than this fits every bank's field, so it was not cut off. */
 export const SHORTEST_FIELD = 13;
@@ -48,6 +49,7 @@ type Setting = Pick<Scene, 'region' | 'endings'>;
 function canStand(words: string[]): boolean {
   const last = plain(words.at(-1));
   if (words.length === 0 || SMALL_WORDS.has(last)) return false;
+  if (words.length === 1 && last.length < 3) return false;
   return words.length > 1 || !(anyTradeOfWord(last) || GIVEN_NAMES.has(last));
 }
 
@@ -70,8 +72,14 @@ function withStateApart(words: string[], { region }: Setting): string[] {
     : [...words];
 }
 
+/** Some banks join the town to the name: "MERCADO SOL-MADRID", "BUCHLADEN/Kassel". */
+function withTownApart(words: string[], { region }: Setting): string[] {
+  const [, name, town] = /^(.{3,})[/-](\p{L}{4,})$/u.exec(words.at(-1) ?? '') ?? [];
+  return town && region.isTown(plain(town)) ? [...words.slice(0, -1), name!, town] : words;
+}
+
 function withoutPlace(words: string[], setting: Setting): string[] {
-  const kept = withStateApart(words, setting);
+  const kept = withStateApart(withTownApart(words, setting), setting);
   const dropLast = (isPlace: (word: string) => boolean): boolean => {
     const drops = kept.length > 1 && isPlace(plain(kept.at(-1))) && !SMALL_WORDS.has(plain(kept.at(-2)));
     if (drops) kept.pop();
@@ -139,21 +147,33 @@ function spacedOut(name: string): string {
   return /^(?:\p{Lu}\p{Ll}+){3,}\p{Lu}?$/u.test(name) ? name.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ') : name;
 }
 
-/** A readable name from bank text that begins with the seller. Empty when the text has no letters. */
-export function tidyName(seller: string, setting: Setting): string {
+/** The words of the name that a text begins with, as they are written, and any place after it. */
+export function leadingWords(seller: string, isNameless: boolean): string[] {
   const named = seller.replace(/^[^\p{L}\d]+/u, '').replaceAll('`', "'");
   const name = named.split(END_OF_NAME, 1)[0]!.replace(WEB_SUFFIX, '');
-  const written = spacedOut(name)
+  const words = [...name.matchAll(/\S+/g)];
+  const end = isNameless
+    ? undefined
+    : words.find(({ index }) => index > 0 && beginsWithBankWord(named.slice(index)))?.index;
+  return spacedOut(name.slice(0, end).trim())
     .split(/\s+/)
     .filter((word) => /[\p{L}\d&]/u.test(word));
-  const words = mended(beforeEnding(withoutPlace(written, setting), setting));
-  const isSurplus = (word: string): boolean =>
-    LEGAL_FORMS.has(word) || ['&', 'and', 'uk', 'no', 'nr'].includes(word);
-  while (words.length > 1 && isSurplus(plain(words.at(-1)))) words.pop();
+}
 
-  const joined = words.join(' ').replace(/[\s,.:/"-]+$/, '');
+/** Empty when the words have no letters. */
+export function readable(words: string[]): string {
+  const joined = words.join(' ').replace(/[\s,.:/"_-]+$/, '');
   if (!/\p{L}/u.test(joined) || /^(?:0000|\d+h\d+$)/.test(joined)) return '';
   const hasOwnCase = joined !== joined.toUpperCase() && joined !== joined.toLowerCase();
   const cased = hasOwnCase ? joined : joined.split(' ').map(capitalise).join(' ');
   return cased.slice(0, MAX_NAME_LENGTH).replace(/[\s\ud800-\udbff]+$/, '');
+}
+
+/** A firm's name, without its place and its legal form. */
+export function tidyName(written: string[], setting: Setting): string {
+  const words = mended(beforeEnding(withoutPlace(written, setting), setting));
+  const isSurplus = (word: string): boolean =>
+    LEGAL_FORMS.has(word) || ['&', 'and', 'uk', 'no', 'nr'].includes(word);
+  while (words.length > 1 && isSurplus(plain(words.at(-1)))) words.pop();
+  return readable(words);
 }

@@ -38,7 +38,7 @@ export const isCutFiller = (word: string): boolean =>
 export const COMPANY_FORMS = wordSet('ltd limited llc inc gmbh pty ltda');
 
 /**
- * Words that show a name to be another firm's than a chain's, besides those of `tradeWords.ts`. `none` has the
+ * Words that show a name to be another firm's than a chain's, besides those of `trade-words/sure.csv`. `none` has the
  * trades that no chain adds to its name, such as the "dental" in "Best Buy Dental". Those of `other` may follow
  * a distinctive name: Adobe Systems, Starbucks University.
  */

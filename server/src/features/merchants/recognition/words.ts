@@ -15,7 +15,7 @@ const SIGN_FOR = new Map([
 export function levelText(text: string): string {
   return text
     .replace(/(?:\bxx+)?\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER)
-    .replace(/\b\d\d\/\d\d\b/g, '00/00')
+    .replace(/(\p{L})?(?<!\d)\d\d\/\d\d\b/gu, (_, letter?: string) => (letter ? `${letter} 00/00` : '00/00'))
     .replace(GLUED_WORDING, '$1 $2 ')
     .replaceAll('&amp;', '&')
     .trim();

@@ -1,0 +1,123 @@
+import { anyOf } from './words';
+
+// How banks word the lines that are no purchase. The patterns read a text's words, joined by single spaces,
+// without case or accents.
+
+const phrases = (patterns: string): RegExp => new RegExp(`(?:^| )(?:${anyOf(patterns)})(?= |$)`);
+
+export const CASH = phrases(String.raw`
+  atm(?! (?:milano|deposit|rebate|refund))|ab?m (?:withdrawal|w d)|withdrwl|^lnk|^loyd|^vda|cash (?:machine|e?withdrawal|wdl|advance|point)s?|cash(?:point|zone)
+  ^cash(?= \d|$| (?:at|out|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet|yourcash|allpoint|moneypass
+  (?:autobank|branch|teller|counter|customer) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|at handybank)|cardless cash|^withdrawal$|^atw|^nwd|^ptb wd|(?:nab|anz|cba|redi|wbc)atm|atmx|\w*bank atm\w+
+  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|ga|maestro)|^ga nr|ban[ck]omat\w*|bankomacie|planet cash|wyplata (?:gotowki|blik)
+  retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait(?! direct)|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|levantamento|banco ?24 ?h(?:oras)?
+  prelievo|prelevamento|^gea|geldmaat|geldopname|kontantuttag|minibank|uttag
+`);
+
+/** Some banks have one word for a card's payments and its withdrawals. */
+export const PURCHASE = phrases('pos|purchase|kortkop');
+
+const FEE = String.raw`fees?|charges?|chg|surcharge|\w*entgelte?|\w*gebue?hr(?:en)?|kosten|oplata|\w*avgift`;
+const OF_A_BANK = anyOf(String.raw`
+  overdra\w+|o d(?: p)?|od|nsf|insuff\w*|unpaid|returned|stop|late|monthly|annual|account|acct|maintenance|service|svc|bank\w*|card(?! \d)|\w*karte|karty
+  atm|wire|tfr|passbook|statement|dishonou?r|excess|club lloyds|transfer|trans?|transaction|txn|withdrawal|advance|plan|usage|konto|rachunku|betaal\w+|\w+pakket
+  non (?:gbp|sterling|stg)|foreign|intl|overseas|currency|conversion|fx|adj|isa|rewards?|courtesy|renewal|notified|paper|inactivity|overlimit|interac
+`);
+/** "School fees" are the school's, so a fee is the bank's only beside a bank's word, or first in the text. */
+export const BANK_FEE = phrases(
+  `(?:${OF_A_BANK})(?: [a-z]+)? (?:${FEE})|(?:${FEE})(?: [a-z]+){0,2} (?:${OF_A_BANK})|(?:atm|abm|withdrwl) .* fee`,
+);
+export const LEADING_FEE = phrases(String.raw`
+  ^(?:fees?(?! dues)|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|saldo der abschlussposten|rechnung entg|(?:karten|grund|jahres|monats)preis|jahresbeitrag \w*karte)
+  ^(?:frais|(?:f )?cotis\w*(?! assur| club| annuelle asso)|comm?ission\w*|costo bonifico|solde prix prestations|canone (?:mensile|conto|carta)|imposta (?:di )?bollo)
+  ^(?:membership fee$|(?:government )?stamp duty|sc (?:\w+ ){1,2}plan|interac sc|check or supply order|monzo (?:plus|premium|extra|perks|max))
+  ^(?:comision\w*|cuota de (?:manejo|mantenimiento)|tarifas?|tar|anuidade|iof|cobranca de i o f|(?:deb )?cesta(?! basica)|(?:mensalidade )?pacote (?:de )?servicos|multa (?:de|por) atraso)
+  ^(?:prowizja|prow|oplata (?:za (?:kart|prowadz|przelew|rachun|obslug|wyplat|pakiet|konto|sms|powiadom)\w*|miesieczna|roczna|przelew)|gebyr|neposchg\w*|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
+  fu?e?r auslandseinsatz|auslandseinsatzentgelt
+`);
+/** A purchase abroad, with a note of the fee that is part of it. */
+export const INCLUDES_FEE = phrases('incl|includes|including|inkl|final gbp');
+export const ABROAD = phrases(String.raw`
+  non (?:gbp|sterling|stg)|foreign|international|intn?l|overseas|currency|conversion|fx|cross border|ausland\w*|fremdwa\w+|iof|przewalutowanie
+`);
+export const OVERDRAFT = phrases(String.raw`overdra\w+|o d|od fee|nsf|insuff\w*`);
+
+export const INTEREST = phrases(String.raw`
+  interest|(?:gross|net|credit|debit|od|excess) int(?! visa)|finance charges?|\w*zinsenz?|interets?|agios|intereses|interessi|verzinsung|renter|(?:credit|debet)rente|odsetki|odsetek|ranta
+  juros|encargos|rendimentos?|rend pago|rent inv|rem basica|remuneracao (?:aplicacao|basica)|^in$
+`);
+export const DIVIDEND = phrases(String.raw`dividend\w*|dywidend\w*|ertragsgutschrift|ausschu?e?ttung|\w*ertrae?gnis\w*`);
+export const PAY = phrases(String.raw`
+  payroll|payrll|payrl|salary|salaries|wages?|paycheck|paycheque|net pay|pay$|pay (?:\d+|for \d+|ppd|pay)|pr payment|dir ?dep|direct[ ]?dep(?:osit)?|reg salary|quickbooks|fed sal
+  gehalt\w*|lohn\w*|bezu?e?ge|besoldung|verdienst\w*|entgelt\w*|\w*vergu?e?tung|salaire|paie
+  nomina|sueldo|salari(?:o|al)|folha|proventos|remuneracao(?! aplic| basica)|liquido de vencimento|trans sal|ferias|pro labore|stipendio|emolumenti|salaris|loon
+  wynagrodz\w*|wynagr|pensja|pobory|uposazenie|lista plac|umow[ay] (?:zlecen\w+|o dzielo|o prace)|wyplata(?: za)? \d+|premia|mzda|lon|palkka
+`);
+export const BENEFITS = phrases(String.raw`
+  pension|child (?:tax )?ben(?:efit)?|universal credit|dwp|slc|student (?:loans? co\w*|finance)|saas|soc sec|ssa|treas \d+|unemployment|ui (?:dd|benefit\w*)|\w*ta?x ?re?fu?n?d|tax ref
+  centrelink|ctrlink|aus gov|medicare benefit|mcare|winz|^gst|tps gst|canada (?:fed|pro|ccb|cai|gst|rit|fpt|carbon|workers)|(?:ei|cpp|oas|ccb) canada|cdacarbonrebate|(?:federal|gvt) payment|trillium
+  kindergeld|familienkasse|elterngeld|wohngeld|bafoe?g|renten? ?service|rv rente|bundesagentur|jobcenter|est veranl|steuererstattung
+  c ?p ?a ?m|caf|retraite|pole emploi|france travail|inps|\w*toeslag\w*|kinderbijslag|studiefinanciering|barnetrygd|barnbidrag|forsakringskassan
+  bolsa familia|inss|fgts|restituicao (?:de )?ir(?:pf)?|seguro desemprego|auxilio (?:brasil|emergencial)|emerytura|zus|swiadczenie|zasilek|stypendium|zwrot (?:podatku|nadplaty)
+`);
+export const REFUND = phrases(String.raw`
+  refund|reversal|return|rebate|reimburse\w*|cash ?back|\w*erstattung|retoure|remboursement|avoir|devolucion|devolucao|reembolso|estorno|rimborso|storno|terugbetaling|zwrot|aterkop
+  rewards?|(?:referral|cash|welcome) bonus|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn|moneyback|e transfer cancel\w*
+`);
+/** Cash or a cheque that was paid in. */
+export const PAID_IN = phrases(String.raw`
+  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^deposit(?= \d|$| made| id)|counter credit|paid in at
+  \w*einzahlung|remise (?:de )?(?:cheques?|chq)|(?:versement|depot) (?:d )?especes|ingreso (?:en )?efectivo|versamento contanti
+  dep(?:osito)? (?:em )?(?:dinheiro|cheque|online|atm)|wplata (?:gotowk\w+|we wplatomacie)|wplatomat\w*
+`);
+export const PAYOUT = phrases('payouts?|^(?:stripe|sumup|square|zettle|shopify)');
+export const INVOICE = phrases(String.raw`inv \d+|invoice|rechnung(?:snr)?(?: nr)? \d+|faktur[ay]|fv \d+|facture \d+`);
+
+const OWN = String.raw`(?:chk|ck|checking|chequing|share|spending|everyday|current|deposit account|main account|self)`;
+/** Says so outright, which outweighs a memo such as "rent" or "loan". */
+export const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
+  own accounts?|between (?:my |your )?accounts|(?:self|internal|inter account|mb|customer) transfer|linked acc|overdraft (?:protection|transfer)(?: xfer)? (?:from|to)|^exchanged? to [a-z]{3}
+  (?:transfer|tfr|xfer)(?: \d+)* (?:to|from) (?:${OWN}|(?:\w+ ){1,3}checking|\d+ (?:netbank|commbank))|^(?:to|from) ${OWN}
+  (?:online|mobile) banking transfer(?: withdrawal| deposit)?(?: \d+)?$|internet transfer \d+$|www (?:trf|tfr)|tfr (?:to|fr) \d+$|^br to br|^cw tf|funds tfer|\d+ tfr westpac|usaa funds transfer|mobile xfer|mobile channel
+  eigene[sn]? kont(?:o|en)|umbuchung|(?:konto)?ue?bertrag|compte a compte|virement interne|virement accesd|cuentas? propias?|entre mis cuentas|traspaso|giroconto|eigen rekening
+  mesma titularidade|mesmo titular|entre (?:minhas )?contas|valor adicionado na conta|przelew (?:wewnetrzny )?wlasny|miedzy (?:rachunkami|kontami|swoimi)|eget konto|egne kontoer
+`);
+/** An account that is known only by its number may be somebody else's. */
+export const OWN_ACCOUNT = phrases(String.raw`
+  drawings|(?:transfer|tfr|withdrawal \d+ \w+(?: \d+)*) (?:to|from) \d+|^(?:to|from) a c|\d+ internet transfer|^overforing \d+|ricarica carta|zasilenie (?:konta|rachunku)|tfr (?:to|fr)$
+`);
+export const TOP_UP = phrases('^(?:(?:apple|google) pay |auto )?top ?up(?: by|$)');
+
+const CARD = String.raw`(?:(?:credit|platinum|visa|cash|signature|rewards) ?ca?rd|visa signature|crd|c c)`;
+export const CARD_REPAYMENT = phrases(String.raw`
+  (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|directpay (?:full|minimum)
+  (?:credit ca?rd|(?<!debit )crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay|loc pay)|mc payment|(?:payment|transfer|tfr)(?: \d+)* to (?:card \d+|(?:\w+ ){0,5}${CARD})
+  (?:bill pay\w*|banking payment|www payment|bpay|misc payment)(?: \w+){0,3} (?:visa|mastercard|mastercd|mc|amex|credit card)|^(?:\w+ ){1,2}(?:mastercard|credit ?card)(?: \d+)?$
+  kreditkarten ?abr\w*|ausgleich kreditkarte|splata karty|liquidacion (?:de )?tarjeta|tarj crdto
+  (?:pagamento|pagto|pgto|pag)(?: de| da)? (?:fatura(?! de (?:gas|agua|luz|energia|tele))|cartao(?: de)? credito)|gasto c credito|^(?:int )?itau (?:black|mc|visa|platinum|click|uniclass)|fatura paga
+`);
+/** On a card, money in that names nobody is the repayment. */
+export const REPAYMENT_ARRIVING = phrases(String.raw`
+  ^(?:payment(?: received)?(?: by)? direct debit|direct debit payment|pre ?authori[sz]ed payment)$|^(?:online )?payment from (?:chk|sav)|^trsf from de acct|^internet payment linked
+  ^zahlung erhalten|^pagamento (?:recebido|efetuado|em)|^inclusao de pagamento|^pa?gto(?: por)? deb\w*
+`);
+export const SAVINGS = phrases(String.raw`
+  (?:to|from) (?:\w+ ){0,3}(?:way 2 save|savings?|sav|saver|isa(?! [a-z])|pot|pocket|vault|money market|find save)|pot transfer|^ssv (?:to|fr\w*)|keep the change|save ?the ?change|save as you go|round ?up
+  ^(?:inet|mobi) savings?|savings maximiser|smart saver|(?:tfsa|rr?sp|resp|fhsa|ira|hsa) contrib\w*
+  tagesgeld\w*|sparkonto|sparplan|sparen|\w*sparrate|extra konto|rue?cklagen?|livret|epargne|spaarrekening|sparekonto|sparing
+  poupanca|^aplic(?:acao)?|^apl (?:invest|aplic)|^res aplic|^resg(?:ate)?|rende facil|dinheiro (?:guardado|reservado|retirado|resgatado)|cofrinho|caixinha|twoje cele|\w*oszczed\w+|lokat[ay]
+`);
+export const INVESTING = phrases(String.raw`
+  mutual funds?|wertpapier\w*|wp abrechnung|isin|(?:compra|venda) de (?:acoes|criptomoedas?|fii|etf|bdr)|tesouro direto
+`);
+
+export const MORTGAGE = phrases(String.raw`
+  mtge?|home loan|prest hab|(?:financiamento|credito) (?:habitacional|imobiliario)|baufinanzierung|kredyt\w* (?:hipoteczn|mieszkaniow)\w+
+`);
+export const LOAN = phrases(String.raw`
+  loan (?:re)?pa?y?m\w+|ln repay|auto (?:draft|loan|finance)|darl(?:ehen)? leistung|tilgung|(?:echeance|ech) pret|omsattning lan
+  splata (?:kredytu|kapitalu|raty|pozyczki)|rata (?:kredytu|pozyczki|kapitalowa)|emprestimo|parcelamento (?:de )?fatura|parc cred pess\w*|cdc
+`);
+export const TAX = phrases(String.raw`
+  dept? of rev\w*|\w*taxpy?mt|ccra|withholding tax|kapitalertrags?steuer|solidaritae?tszuschlag|kest|podatek od odsetek|darf|irrf
+`);

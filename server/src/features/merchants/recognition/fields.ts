@@ -1,0 +1,51 @@
+import { anyOf } from './words';
+
+// Layouts in which the other party is not first, but has a marked place further in.
+
+const LABEL = anyOf(String.raw`
+  naam|auftraggeber|empf(?:ä|ae)nger|orig co name|(?<!ind |co )name|from|nazwa (?:odbiorcy|nadawcy)|adres|nome|de|til|forretning
+`);
+const NEXT_LABEL = anyOf(String.raw`
+  \/[a-z]{3,5}[/ ]|kto\/iban| mandato\b
+  (?: co entry descr| orig id| adres \p{L}+| (?!\S+kto\/)[\p{L}/]+) ?:
+`);
+const FIELD = new RegExp(
+  String.raw`(?:${anyOf(String.raw`
+    \b(?:${LABEL}) ?: ?(?!adres ?:)|\/NAME\/|(?<=^vir.* )\/(?:de|ben) |\babw[ae]\+
+    \b(?:presso|c\/o(?<=^pagament.*)|a favore di|no estabelecimento) (?=\S)
+  `)})(.+?)(?=${NEXT_LABEL}|$)`,
+  'iu',
+);
+const HAS_FIELDS = /[:+]|(?:^| )\/|presso|favore|c\/o/i;
+
+/** The value of the field that names the other party, in a text made of labelled fields. */
+export const namedField = (text: string): string | undefined =>
+  HAS_FIELDS.test(text) ? FIELD.exec(text)?.[1] : undefined;
+
+/** A transfer whose memo or confirmation code comes before the name. */
+const AFTER_MEMO = /^(?:faster payments receipt ref.*? from|zelle[^;]*conf#? ?\w+;(?= ?\p{L})|.* - (?=osko payment to))/iu;
+
+export const afterMemo = (text: string): string | undefined => {
+  const [opening] = AFTER_MEMO.exec(text) ?? [];
+  return opening && text.slice(opening.length).trim();
+};
+
+/** German banks break a long remark at fixed places, also inside words. */
+const broken = (words: string): string => [...words.replaceAll(' ', '')].join(' ?');
+
+/** How a collector's remark names the shop: PayPal's and Klarna's debits, and a girocard terminal's own line. */
+const SHOP = new RegExp(
+  anyOf(String.raw`
+    (?:\bPP|0000|^)[ /]*\. ([\p{L}\d][^,]*), ?${broken('ihr ein')}
+    \b(?:${broken('ihr einkauf bei')}|(?<!card |pos )purchase at) ?(\p{L}.+)
+  `),
+  'iu',
+);
+const TERMINAL_LINE = /^[^/]{3,}\/[^/]*\/[^/]*\/?[A-Z]{2}\b/;
+
+export function shopIn(text: string): string | undefined {
+  const [, before, after] = SHOP.exec(text) ?? [];
+  return before ?? after;
+}
+
+export const namesShop = (text: string): boolean => SHOP.test(text) || TERMINAL_LINE.test(text);

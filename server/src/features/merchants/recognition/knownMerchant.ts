@@ -1,0 +1,115 @@
+import type { Purpose } from '@cashflow/core/purposes/purposes';
+import { isListed, type Merchant } from '../merchantList';
+import { nameStops } from './context';
+import {
+  isBiller,
+  isUnmistakable,
+  merchantAbbreviated,
+  merchantAfterCode,
+  merchantAfterNumber,
+  merchantAtAddress,
+  merchantAtStart,
+  merchantWithin,
+} from './matching';
+import { COLLECTOR } from './processors';
+import { isNearSector, sectorOf } from './sectors';
+import type { Scene, Sighting } from './sightings';
+import type { TradeGuesser } from './tradeGuesser';
+import { sureTrades } from './trades';
+import { FUEL_WORDS } from './vocabulary';
+import { wordsOf } from './words';
+import type { Unwrapped } from './wrapping';
+
+// Which merchant of the catalogue was paid, and for what.
+
+interface Line {
+  text: string;
+  unwrapped: Unwrapped;
+  /** The other party's name begins with a person's first name. */
+  hasFirstName: boolean;
+}
+
+const TOP_UP = /\b(?:transfer|top ?up|cash ?out|add cash)\b/i;
+/** A friend's request to be paid back comes in the name of their bank. */
+const PAYMENT_REQUEST = /betaalverzoek|payment request/;
+const CARD = /^(?:\w+ )?(?:credit ?)?(?:cards?|crd|cc|visa|mc|masterc\w+|platin\w*)\b(?! \d)/;
+const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
+
+function merchantPaid(scene: Scene, { unwrapped, hasFirstName }: Line): Sighting | undefined {
+  const { seller: text, processor, payee } = unwrapped;
+  if (payee === 'person') return undefined;
+  if (payee === 'seldom a chain')
+    return merchantAtStart(
+      scene,
+      (each) => isUnmistakable(each) && each.alias.merchant.purpose !== 'insurance',
+    );
+  if (payee === 'often a person') {
+    const isWholeName = ({ alias, end, isPartial }: Sighting): boolean =>
+      !hasFirstName && !isPartial && !alias.merchant.isIndexed && nameStops(scene, end);
+    return merchantAtStart(scene, (each) => isUnmistakable(each) || isBiller(scene, each) || isWholeName(each));
+  }
+  // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal, nor is
+  // "MS* Some Shop" one from M&S.
+  const isPlatform = ({ alias, end }: Sighting): boolean =>
+    alias.sector !== 'finance' && !alias.merchant.isIndexed && (end >= alias.wordCount || alias.length > 2);
+  const platform =
+    processor === null ? undefined : merchantAtStart({ ...scene, words: wordsOf(processor) }, isPlatform);
+  const seller = merchantAtStart(scene, ({ alias }) => !platform || !alias.merchant.isIndexed);
+  return (
+    seller ??
+    platform ??
+    merchantAfterCode(scene) ??
+    merchantAfterNumber(scene) ??
+    merchantWithin(scene) ??
+    merchantAtAddress(scene, text) ??
+    merchantAbbreviated(scene)
+  );
+}
+
+/** A supermarket also sells fuel and medicine, and a bank also lends and insures. */
+function purposeAt({ alias: { merchant, sector }, end }: Sighting, { words }: Scene): Purpose | null {
+  const rest = words.slice(end);
+  if (sector === 'groceries' && words.some((word) => FUEL_WORDS.has(word))) return 'fuel';
+  const product = sureTrades.ofName(rest.slice(0, 3));
+  if (sector === 'groceries' && product === 'pharmacy') return product;
+  if (sector !== 'finance') return merchant.purpose;
+  if (BANK_PRODUCTS.has(product)) return product!;
+  if (PAYMENT_REQUEST.test(rest.join(' '))) return null;
+  if (CARD.test(rest.join(' '))) return 'card_issuer';
+  return merchant.purpose ?? (TOP_UP.test(rest.join(' ')) ? 'own_account' : null);
+}
+
+/** "Lakeland Windscreens" only shares a word with a chain. The main lists say for themselves where that can be. */
+function isNamesake({ alias, end }: Sighting, { words, region }: Scene, trades: TradeGuesser): boolean {
+  if (isListed(alias.merchant) || alias.wordCount > 1 || alias.sector === 'finance') return false;
+  const trade = trades.ofWords(words.slice(end, end + 2), region);
+  return trade !== undefined && !isNearSector(sectorOf(trade), alias.sector);
+}
+
+/** The shop that follows the name of a firm that collected for it: "KLARNA SHEIN.COM". */
+function shopAfter(scene: Scene, { alias, end }: Sighting): Sighting | undefined {
+  if (!COLLECTOR.test(alias.merchant.name)) return undefined;
+  const rest = { ...scene, words: scene.words.slice(end) };
+  const shop = merchantAtStart(rest, (each) => each.alias.sector !== 'finance' && !each.alias.merchant.isIndexed);
+  return shop && { ...shop, end: shop.end + end };
+}
+
+/** A name that begins like a bank's wording: "DEPOSIT PROTECTION SERVICE". */
+function merchantUnderWording(scene: Scene, { text, unwrapped }: Line): Sighting | undefined {
+  if (unwrapped.seller === text || unwrapped.processor !== null) return undefined;
+  const words = wordsOf(text);
+  const taken = words.length - scene.words.length;
+  const whole = merchantAtStart({ ...scene, words }, ({ end, isPartial }) => end > taken && !isPartial);
+  return whole && { ...whole, end: whole.end - taken };
+}
+
+export function knownMerchant(
+  scene: Scene,
+  line: Line,
+  trades: TradeGuesser,
+): { merchant: Merchant; purpose: Purpose | null } | undefined {
+  const paid = merchantPaid(scene, line) ?? merchantUnderWording(scene, line);
+  const sighting = paid && (shopAfter(scene, paid) ?? paid);
+  if (!sighting || isNamesake(sighting, scene, trades)) return undefined;
+  return { merchant: sighting.alias.merchant, purpose: purposeAt(sighting, scene) };
+}
