@@ -1,7 +1,6 @@
 import { isAnyOf } from '../../platform/db/sql';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { loadRows } from '../../writes/store';
-import { merchantDescriber } from '../merchants/describer';
 import { transactions } from '../transactions/tables';
 import { rememberIds, transactionIdsByRef } from './externalIds';
 import { loadAccounts } from './evidence';
@@ -10,7 +9,7 @@ import { matchFeed } from './matchFeed';
 import type { KnownTransaction } from './matching';
 import { planRows } from './plan';
 import { withdrawTransactions } from './removal';
-import { describeRow, refreshedTransaction, type DescribedRow } from './transactions';
+import { describerFor, describeRow, refreshedTransaction, type DescribedRow } from './transactions';
 import type { FeedOrigin, ImportRequest, ImportResult, IncomingRow } from './types';
 import { writePlan } from './writePlan';
 
@@ -46,10 +45,7 @@ export async function importFeed(
     if (imported.has(id)) transactionByRef.set(ref, imported.get(id) as KnownTransaction);
   const matching = await matchFeed(rows, origin, history, transactionByRef);
 
-  const describe = await merchantDescriber(
-    write,
-    rows.map(({ text }) => text),
-  );
+  const describe = await describerFor(write, rows);
   const matches = [...matching.matched].map(([row, transaction]) => ({
     id: transaction.id,
     row,

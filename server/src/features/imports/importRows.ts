@@ -1,6 +1,5 @@
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { inBatches } from '../../writes/store';
-import { merchantDescriber } from '../merchants/describer';
 import { cleanText } from './cleanText';
 import { loadAccounts } from './evidence';
 import { loadHistory } from './history';
@@ -9,7 +8,7 @@ import { matchFile } from './matchFile';
 import type { AccountRelations, Matching } from './matching';
 import type { KnownAccounts, LedgerView } from './payments';
 import { planRows, type Plan } from './plan';
-import { MAX_BANK_TEXT } from './transactions';
+import { describerFor, MAX_BANK_TEXT } from './transactions';
 import type { ImportRequest, ImportResult, IncomingRow } from './types';
 import { writePlan } from './writePlan';
 
@@ -45,10 +44,7 @@ export async function planFile(
   const history = await loadHistory(view.tx, view.ledger, all);
   const { added, matched } = await matchFile(all, { ...history, relations });
   const rows = [...added, ...[...matched.keys()].filter(({ answer }) => answer === 'keep')];
-  const describe = await merchantDescriber(
-    view,
-    rows.map(({ text }) => text),
-  );
+  const describe = await describerFor(view, rows);
   const { transactions: earlier, typed } = history;
   return { ...(await planRows(view, describe, { accounts, batchId, rows, earlier, typed })), matched };
 }

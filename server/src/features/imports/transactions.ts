@@ -4,9 +4,16 @@ import { v7 as timeOrderedId } from 'uuid';
 import type { Stored } from '../../writes/kinds';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import type { Patch } from '../../writes/types';
-import { merchantFieldsOf, type Describer, type Description } from '../merchants/describer';
+import {
+  merchantDescriber,
+  merchantFieldsOf,
+  type Describer,
+  type Description,
+} from '../merchants/describer';
+import { sampleOf } from '../merchants/ledgerRecogniser';
 import { cleanText } from './cleanText';
 import { typeOf, type Labels } from './labels';
+import type { LedgerView } from './payments';
 import type { ImportSource, IncomingRow } from './types';
 
 export const MAX_BANK_TEXT = 500;
@@ -22,6 +29,16 @@ export interface DescribedRow {
 
 export function reviewStateIn({ ledger }: LedgerWrite): Transaction['reviewState'] {
   return ledger.importMode === 'review' ? 'needs_review' : 'accepted';
+}
+
+/** A describer that has learnt the bank's wording from these rows. */
+export function describerFor(view: LedgerView, rows: readonly IncomingRow[]): Promise<Describer> {
+  const lines = sampleOf(rows).map((row) => ({
+    bankText: bankTextOf(row) ?? '',
+    type: typeOf(row),
+    bankCode: row.bankCode,
+  }));
+  return merchantDescriber(view, lines);
 }
 
 /** Without an `id`, the row is a new transaction. */

@@ -2,6 +2,7 @@ import type { TransactionMerchant } from '@cashflow/core/merchants/choices';
 import type { Direction } from '@cashflow/core/model/rows';
 import { ledgerMerchants, type Description, type LedgerReader } from './ledgerMerchants';
 import { ledgerRecogniser } from './ledgerRecogniser';
+import type { BankLine } from './recognition/recogniser';
 
 export type { Description };
 
@@ -15,11 +16,11 @@ export function merchantFieldsOf(description: Description): TransactionMerchant 
 
 /**
  * Reads the ledger once; the function that it gives then needs no database.
- * `incoming` holds the texts that are about to be described, from which the bank's own wording is learnt.
+ * `incoming` holds the lines that are about to be described, from which the bank's own wording is learnt.
  */
 export async function merchantDescriber(
   reader: LedgerReader,
-  incoming: readonly string[] = [],
+  incoming: readonly BankLine[] = [],
 ): Promise<Describer> {
   const recognise = await ledgerRecogniser(reader, incoming);
   const { identify, describe } = await ledgerMerchants(reader);

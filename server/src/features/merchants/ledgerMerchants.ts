@@ -21,6 +21,7 @@ export interface Identity {
   name: string | null;
   catalogueId: string | null;
   purpose: Purpose | null;
+  isOwnMoney?: boolean;
 }
 
 export interface Description extends TransactionMerchant {
@@ -32,6 +33,8 @@ export interface Description extends TransactionMerchant {
   isUsualCategory: boolean;
   /** It is known as a business that sells something, so it is not one of the user's accounts. */
   isSeller: boolean;
+  /** Its words leave no doubt that it moved between the user's own accounts. */
+  isOwnMoney: boolean;
   /** What the user has said of this merchant. Null leaves it to the import. */
   isTransfer: boolean | null;
 }
@@ -88,7 +91,7 @@ export async function ledgerMerchants(reader: LedgerReader, onlyKeys?: string[])
     book,
     kindOf: (id) => followForwarding(categoriesById, id)?.kind,
 
-    identify({ merchant, written, purpose }) {
+    identify({ merchant, written, purpose, isOwnMoney }) {
       // A correction made while the merchant was unknown keeps its transactions after the catalogue learns it.
       const isKept = written && isCorrected(book.correctionOf(written.key));
       return {
@@ -96,10 +99,11 @@ export async function ledgerMerchants(reader: LedgerReader, onlyKeys?: string[])
         name: merchant?.name ?? written?.name ?? null,
         catalogueId: merchant?.id ?? null,
         purpose,
+        isOwnMoney,
       };
     },
 
-    describe({ key, name, catalogueId, purpose: recognised }, type) {
+    describe({ key, name, catalogueId, purpose: recognised, isOwnMoney = false }, type) {
       const correction = book.correctionOf(key);
       const picked = catalogue.merchants.get(correction.catalogueId ?? '');
       const merchant = picked ?? catalogue.merchants.get(catalogueId ?? '');
@@ -124,6 +128,7 @@ export async function ledgerMerchants(reader: LedgerReader, onlyKeys?: string[])
         suggestedCategoryId,
         isUsualCategory,
         isSeller: isSpending(merchant?.purpose) || isSpending(purpose),
+        isOwnMoney,
         isTransfer: correction.isTransfer,
       };
     },

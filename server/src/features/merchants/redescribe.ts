@@ -111,8 +111,7 @@ export async function applyChoices(write: LedgerWrite, edits: ChoiceEdit[]): Pro
   const { mainKey, keysOf } = merchants.book;
   const stored = await storedImports(write, inArray(merchantKey, [...editOf.keys()].flatMap(keysOf)));
   // Only the bank's text still has the name that a correction replaced.
-  const texts = stored.map(({ bankText }) => bankText);
-  const recognise = edits.some(changesLook) ? await ledgerRecogniser(write, texts) : null;
+  const recognise = edits.some(changesLook) ? await ledgerRecogniser(write, stored) : null;
 
   function identityOf(transaction: StoredImport): Identity {
     const recognition = recognise?.(transaction);
@@ -133,10 +132,7 @@ export async function applyChoices(write: LedgerWrite, edits: ChoiceEdit[]): Pro
 /** Recognises all of a ledger's imports again. */
 export async function redescribe(write: LedgerWrite): Promise<void> {
   const stored = await storedImports(write);
-  const recognise = await ledgerRecogniser(
-    write,
-    stored.map(({ bankText }) => bankText),
-  );
+  const recognise = await ledgerRecogniser(write, stored);
   const { identify, book } = await ledgerMerchants(write, []);
   const identified = stored.map((transaction): [StoredImport, Identity] => {
     const recognition = recognise(transaction);

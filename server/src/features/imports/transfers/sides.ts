@@ -60,7 +60,7 @@ function accountNamed(
 
 function byWording(payment: Payment, wording: Wording, evidence: Evidence): Side {
   const { says, names } = wording;
-  const { purpose, isSeller, merchantKey } = payment.description;
+  const { purpose, isSeller, isOwnMoney, merchantKey } = payment.description;
   const isOut = payment.amountMinor < 0;
   // The catalogue's keys have no tilde, and those of its merchants that sell nothing are banks and wallets.
   const isBank =
@@ -76,12 +76,13 @@ function byWording(payment: Payment, wording: Wording, evidence: Evidence): Side
   }
   if (says.has('ownAccount') && !isSeller) return 'moved';
   if (says.has('topUp') && (!isOut || (isBank && !isSeller))) return 'moved';
-  if (says.has('bill')) return 'never';
+  if (says.has('bill') && !isOwnMoney) return 'never';
   if (isOut && (purpose === 'card_issuer' || says.has('creditCard'))) return 'toIssuer';
   if (isSeller) return isOut && says.has('bank') ? 'unnamed' : 'never';
 
   const other = accountNamed(payment, wording, evidence);
   if (other) return isLiability(other) ? 'toIssuer' : 'moved';
+  if (isOwnMoney) return 'moved';
   if (says.has('cardPurchase') && !isBank) return 'never';
   const saysPaid = says.has('payment') || says.has('thanks') || says.has('creditCard');
   if (names.length === 0) return saysMoved || saysPaid || isBank ? 'unnamed' : 'unknown';

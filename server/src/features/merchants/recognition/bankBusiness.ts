@@ -58,7 +58,8 @@ function moneyOut(text: string, { coded, namesSeller, namesPerson }: Clues): Ban
 
 function repayment(text: string, { type, namesFirm }: Clues): BankBusiness | undefined {
   const isArriving = type === 'income';
-  if (!words.CARD_REPAYMENT.test(text) && !(isArriving && words.REPAYMENT_ARRIVING.test(text))) return undefined;
+  if (!words.CARD_REPAYMENT.test(text) && !(isArriving && words.REPAYMENT_ARRIVING.test(text)))
+    return undefined;
   // The paying side keeps its own words, which say which card it was.
   return { purpose: 'card_issuer', name: isArriving && !namesFirm ? 'Card repayment' : undefined };
 }

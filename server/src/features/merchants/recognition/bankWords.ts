@@ -101,7 +101,8 @@ const SPANISH: BankWords = {
   transfer: 'transferencia bizum',
   any: 'pago devolucion',
   before: 'cargo envio abono con',
-  after: 'tarj tarjeta con_tarjeta internet a_su_cargo enviada enviado recibida recibido emitida inmediata luz agua',
+  after:
+    'tarj tarjeta con_tarjeta internet a_su_cargo enviada enviado recibida recibido emitida inmediata luz agua',
   links: 'en de a a_favor_de',
 };
 
@@ -111,7 +112,8 @@ const ITALIAN: BankWords = {
   transfer: 'bonifico',
   any: 'pagamento disposizione_di_pagamento',
   before: 'tramite del carta di',
-  after: 'diretto istantaneo instantaneo in_uscita in_entrata effettuato disposto con_carta core a_vostro_favore',
+  after:
+    'diretto istantaneo instantaneo in_uscita in_entrata effettuato disposto con_carta core a_vostro_favore',
   links: 'da a',
 };
 

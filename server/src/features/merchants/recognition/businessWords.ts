@@ -46,7 +46,9 @@ export const INTEREST = phrases(String.raw`
   interest|(?:gross|net|credit|debit|od|excess) int(?! visa)|finance charges?|\w*zinsenz?|interets?|agios|intereses|interessi|verzinsung|renter|(?:credit|debet)rente|odsetki|odsetek|ranta
   juros|encargos|rendimentos?|rend pago|rent inv|rem basica|remuneracao (?:aplicacao|basica)|^in$
 `);
-export const DIVIDEND = phrases(String.raw`dividend\w*|dywidend\w*|ertragsgutschrift|ausschu?e?ttung|\w*ertrae?gnis\w*`);
+export const DIVIDEND = phrases(
+  String.raw`dividend\w*|dywidend\w*|ertragsgutschrift|ausschu?e?ttung|\w*ertrae?gnis\w*`,
+);
 export const PAY = phrases(String.raw`
   payroll|payrll|payrl|salary|salaries|wages?|paycheck|paycheque|net pay|pay$|pay (?:\d+|for \d+|ppd|pay)|pr payment|dir ?dep|direct[ ]?dep(?:osit)?|reg salary|quickbooks|fed sal
   gehalt\w*|lohn\w*|bezu?e?ge|besoldung|verdienst\w*|entgelt\w*|\w*vergu?e?tung|salaire|paie
@@ -71,7 +73,9 @@ export const PAID_IN = phrases(String.raw`
   dep(?:osito)? (?:em )?(?:dinheiro|cheque|online|atm)|wplata (?:gotowk\w+|we wplatomacie)|wplatomat\w*
 `);
 export const PAYOUT = phrases('payouts?|^(?:stripe|sumup|square|zettle|shopify)');
-export const INVOICE = phrases(String.raw`inv \d+|invoice|rechnung(?:snr)?(?: nr)? \d+|faktur[ay]|fv \d+|facture \d+`);
+export const INVOICE = phrases(
+  String.raw`inv \d+|invoice|rechnung(?:snr)?(?: nr)? \d+|faktur[ay]|fv \d+|facture \d+`,
+);
 
 const OWN = String.raw`(?:chk|ck|checking|chequing|share|spending|everyday|current|deposit account|main account|self)`;
 /** Says so outright, which outweighs a memo such as "rent" or "loan". */

@@ -31,14 +31,17 @@ function shopBehind(collector: Seller, columns: string[], read: SellerReader): S
   return (
     shops.find((shop) => isKnownShop(shop) && shop.merchant !== collector.merchant) ??
     shops.find(
-      ({ isNamed, merchant, purpose }) => isNamed || (!merchant && sells(purpose) && collector.way !== 'card'),
+      ({ isNamed, merchant, purpose }) =>
+        isNamed || (!merchant && sells(purpose) && collector.way !== 'card'),
     )
   );
 }
 
 /** The other party of a row whose first column only says how the money went. */
 function partyIn({ way }: Seller, columns: string[], read: SellerReader): Seller | undefined {
-  const parties = columns.map((column) => read(column, way)).filter((each) => each.written && !each.isNameless);
+  const parties = columns
+    .map((column) => read(column, way))
+    .filter((each) => each.written && !each.isNameless);
   return parties.find(({ merchant, isNamedPerson }) => merchant || isNamedPerson) ?? parties[0];
 }
 
@@ -57,14 +60,18 @@ function withMemo(seller: Seller, columns: string[]): Seller {
 /** Adds the shop behind a collector, a bank's label or a tidied name, or what a payment was for. */
 export function withDetails(first: Seller, text: string, details: string, read: SellerReader): Seller {
   const columns = details.split(COLUMN_MARK);
-  const isCollector = COLLECTOR.test(text) || (!isKnownShop(first) && /bank|sparkasse/i.test(text) && namesShop(details));
+  const isCollector =
+    COLLECTOR.test(text) || (!isKnownShop(first) && /bank|sparkasse/i.test(text) && namesShop(details));
   const shop = isCollector ? shopBehind(first, columns, read) : undefined;
   if (shop) return shop;
   const seller = (first.isNameless && !first.merchant && partyIn(first, columns, read)) || first;
   if (!seller.isGuess) return seller;
   if (seller.way !== 'card') return withMemo(seller, columns);
 
-  const fuller = columns.filter((column) => isFullerText(column, seller)).map((column) => read(column, 'card'));
-  const purpose = seller.purpose ?? fuller.findLast((each) => each.purpose)?.purpose ?? tradeNamed(columns.at(-1)!) ?? null;
+  const fuller = columns
+    .filter((column) => isFullerText(column, seller))
+    .map((column) => read(column, 'card'));
+  const purpose =
+    seller.purpose ?? fuller.findLast((each) => each.purpose)?.purpose ?? tradeNamed(columns.at(-1)!) ?? null;
   return fuller.findLast(({ merchant }) => merchant) ?? { ...seller, purpose };
 }

@@ -23,7 +23,8 @@ export const namedField = (text: string): string | undefined =>
   HAS_FIELDS.test(text) ? FIELD.exec(text)?.[1] : undefined;
 
 /** A transfer whose memo or confirmation code comes before the name. */
-const AFTER_MEMO = /^(?:faster payments receipt ref.*? from|zelle[^;]*conf#? ?\w+;(?= ?\p{L})|.* - (?=osko payment to))/iu;
+const AFTER_MEMO =
+  /^(?:faster payments receipt ref.*? from|zelle[^;]*conf#? ?\w+;(?= ?\p{L})|.* - (?=osko payment to))/iu;
 
 export const afterMemo = (text: string): string | undefined => {
   const [opening] = AFTER_MEMO.exec(text) ?? [];

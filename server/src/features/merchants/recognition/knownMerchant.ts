@@ -33,6 +33,7 @@ const TOP_UP = /\b(?:transfer|top ?up|cash ?out|add cash)\b/i;
 /** A friend's request to be paid back comes in the name of their bank. */
 const PAYMENT_REQUEST = /betaalverzoek|payment request/;
 const CARD = /^(?:\w+ )?(?:credit ?)?(?:cards?|crd|cc|visa|mc|masterc\w+|platin\w*)\b(?! \d)/;
+const LAST_WORDS = 2;
 const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
 
 function merchantPaid(scene: Scene, { unwrapped, hasFirstName }: Line): Sighting | undefined {
@@ -46,7 +47,10 @@ function merchantPaid(scene: Scene, { unwrapped, hasFirstName }: Line): Sighting
   if (payee === 'often a person') {
     const isWholeName = ({ alias, end, isPartial }: Sighting): boolean =>
       !hasFirstName && !isPartial && !alias.merchant.isIndexed && nameStops(scene, end);
-    return merchantAtStart(scene, (each) => isUnmistakable(each) || isBiller(scene, each) || isWholeName(each));
+    return merchantAtStart(
+      scene,
+      (each) => isUnmistakable(each) || isBiller(scene, each) || isWholeName(each),
+    );
   }
   // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal, nor is
   // "MS* Some Shop" one from M&S.
@@ -90,17 +94,26 @@ function isNamesake({ alias, end }: Sighting, { words, region }: Scene, trades: 
 function shopAfter(scene: Scene, { alias, end }: Sighting): Sighting | undefined {
   if (!COLLECTOR.test(alias.merchant.name)) return undefined;
   const rest = { ...scene, words: scene.words.slice(end) };
-  const shop = merchantAtStart(rest, (each) => each.alias.sector !== 'finance' && !each.alias.merchant.isIndexed);
+  const shop = merchantAtStart(
+    rest,
+    (each) => each.alias.sector !== 'finance' && !each.alias.merchant.isIndexed,
+  );
   return shop && { ...shop, end: shop.end + end };
 }
 
-/** A name that begins like a bank's wording: "DEPOSIT PROTECTION SERVICE". */
+/** A name that begins with what we took for the bank's last words: "POS DEBIT CARD FACTORY". */
 function merchantUnderWording(scene: Scene, { text, unwrapped }: Line): Sighting | undefined {
-  if (unwrapped.seller === text || unwrapped.processor !== null) return undefined;
-  const words = wordsOf(text);
-  const taken = words.length - scene.words.length;
-  const whole = merchantAtStart({ ...scene, words }, ({ end, isPartial }) => end > taken && !isPartial);
-  return whole && { ...whole, end: whole.end - taken };
+  const isNameless = unwrapped.payee === 'nobody';
+  if ((unwrapped.seller === text && !isNameless) || unwrapped.processor !== null) return undefined;
+  const all = wordsOf(text);
+  const taken = all.length - (isNameless ? 0 : scene.words.length);
+  for (let start = Math.max(0, taken - LAST_WORDS); start < taken; start++) {
+    const isWhole = ({ alias, end, isPartial }: Sighting): boolean =>
+      !isPartial && !alias.merchant.isIndexed && (isNameless || start + end > taken);
+    const sighting = merchantAtStart({ ...scene, words: all.slice(start) }, isWhole);
+    if (sighting) return { ...sighting, end: start + sighting.end - (isNameless ? 0 : taken) };
+  }
+  return undefined;
 }
 
 export function knownMerchant(

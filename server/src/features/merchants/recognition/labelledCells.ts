@@ -53,6 +53,10 @@ export function withoutLabels(text: string, details: string): [text: string, det
   const valuesOf = (kind: RegExp): string[] =>
     cells.filter(({ label, value }) => kind.test(label) && /\p{L}/u.test(value)).map(({ value }) => value);
   const remarks = [...valuesOf(MEMO), ...valuesOf(/^$/)];
-  const party = valuesOf(PARTY)[0] ?? valuesOf(PLACE).map((place) => namedField(place) ?? lastValueOf(place))[0] ?? remarks.shift() ?? '';
+  const party =
+    valuesOf(PARTY)[0] ??
+    valuesOf(PLACE).map((place) => namedField(place) ?? lastValueOf(place))[0] ??
+    remarks.shift() ??
+    '';
   return [party, remarks.join(COLUMN_MARK)];
 }

@@ -63,7 +63,7 @@ function tokenAt(text: string, at: number): Token | undefined {
 /** The longest known phrase that begins with this token, as one token. */
 function phraseFrom(text: string, first: Token): Token {
   let [longest, next]: [Token, Token | undefined] = [first, first];
-  for (let phrase = first.word; PHRASE_STARTS.has(phrase) && (next = tokenAt(text, next!.end)); ) {
+  for (let phrase = first.word; PHRASE_STARTS.has(phrase) && (next = tokenAt(text, next!.end));) {
     phrase += `_${next.word}`;
     if (USES.has(phrase) || CLOSERS.has(phrase)) longest = { ...first, word: phrase, end: next.end };
   }
@@ -84,14 +84,17 @@ export function readOpening(text: string): Opening {
   let [end, at] = [0, 0];
   let [isLinked, followsNumber] = [false, false];
 
-  for (let first; (first = tokenAt(text, at)) && !matchEnd(STARRED, text, at + first.gap.length); ) {
+  for (let first; (first = tokenAt(text, at)) && !matchEnd(STARRED, text, at + first.gap.length);) {
     const token = phraseFrom(text, first);
     const uses = USES.get(token.word) ?? [];
     const has = (role: keyof BankWords): boolean =>
       uses.some((use) => use.role === role && languages.has(use.language));
     const sure = uses.filter(isSure);
     // "De" and "A" begin names too, so they link only straight after a word.
-    const isLink = has('links') && (/^(?:to|from)$/.test(token.word) || (token.gap.length < 3 && !followsNumber));
+    const isLink =
+      has('links') &&
+      text[token.end] !== '&' &&
+      (/^(?:to|from)$/.test(token.word) || (token.gap.length < 3 && !followsNumber));
     const code = way === 'transfer' || way === 'person' ? matchEnd(CODE, text, at) : undefined;
 
     if (sure.length > 0) {

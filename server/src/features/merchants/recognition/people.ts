@@ -7,9 +7,13 @@ import { anyOf, nameWords, wordSet } from './words';
 // Tells people from firms, and reads a person's name out of the memo and the references that follow it.
 
 const LONGEST_NAME = 6;
-const TITLES = wordSet('mr mrs ms miss master herr frau mme mlle madame monsieur hr mw dhr mevr sr sra pan pani');
+const TITLES = wordSet(
+  'mr mrs ms miss master herr frau mme mlle madame monsieur hr mw dhr mevr sr sra pan pani',
+);
 /** These join the parts of a name. */
-const PARTICLES = wordSet('de da do dos das del della di du la le van von der den ten al el bin binti md st e y');
+const PARTICLES = wordSet(
+  'de da do dos das del della di du la le van von der den ten al el bin binti md st e y',
+);
 
 /** A legal form, a word that only firms and offices have, a Brazilian company number, or an account of one's own. */
 const FIRM = new RegExp(
@@ -31,7 +35,8 @@ export const memoAfter = (seller: string): string[] =>
   nameWords(/\b(?:ref(?:erence)?|for|commbank app|netbank|concepto|motif)\b(.*)/i.exec(seller)?.[1] ?? '');
 
 /** Ways of paying that people use among themselves. */
-export const PEOPLES_SERVICE = /zelle|osko|\be.?t(?:ra?ns)?fe?r|\bpix\b|bizum|swish|vipps|mobilepay|na telefon|p2p/i;
+export const PEOPLES_SERVICE =
+  /zelle|osko|\be.?t(?:ra?ns)?fe?r|\bpix\b|bizum|swish|vipps|mobilepay|na telefon|p2p/i;
 
 const plain = (word = ''): string => foldText(word).replace(/[^a-z]/g, '');
 

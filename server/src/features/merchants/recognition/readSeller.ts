@@ -51,7 +51,12 @@ export interface Seller {
 export type SellerReader = (text: string, way?: Way | null) => Seller;
 
 /** Whether an unknown payee is a person. Money that was sent, and not paid by card, is unless its name says otherwise. */
-function isPersonIn({ trades, firstNames }: Knowledge, unwrapped: Unwrapped, { region }: Scene, written: string[]): boolean {
+function isPersonIn(
+  { trades, firstNames }: Knowledge,
+  unwrapped: Unwrapped,
+  { region }: Scene,
+  written: string[],
+): boolean {
   const { seller, way, payee } = unwrapped;
   if (payee === 'nobody') return PEOPLES_SERVICE.test(seller);
   if (way === 'card' || way === 'bill' || written.length === 0 || namesFirm(seller)) return false;
@@ -62,7 +67,12 @@ function isPersonIn({ trades, firstNames }: Knowledge, unwrapped: Unwrapped, { r
   return !sureTrades.ofName(name) && (firstNames.areIn(written) || !trades.ofWords(name, region));
 }
 
-export function readSeller(knowledge: Knowledge, home: Home, text: string, hinted: Way | null = null): Seller {
+export function readSeller(
+  knowledge: Knowledge,
+  home: Home,
+  text: string,
+  hinted: Way | null = null,
+): Seller {
   const { index, regions, trades, firstNames } = knowledge;
   const unwrapped = unwrap(text, { strip: home.wording.strip, way: hinted });
   const { processor, payee } = unwrapped;
@@ -72,7 +82,10 @@ export function readSeller(knowledge: Knowledge, home: Home, text: string, hinte
   const region = regions.around(words, home.countries);
   const { places, regulars, wording } = home;
   const scene: Scene = { index, words, region, endings: wording.endings, places, regulars };
-  const leading = leadingWords(way === 'card' ? unwrapped.seller : firstNames.turnedRound(unwrapped.seller), payee === 'nobody');
+  const leading = leadingWords(
+    way === 'card' ? unwrapped.seller : firstNames.turnedRound(unwrapped.seller),
+    payee === 'nobody',
+  );
   const isNamedPerson = leading.length > 1 && firstNames.areIn(leading);
   const writtenAs = (name: string): Written | null => (name ? { name, key: writtenKeyOf(name) } : null);
 
@@ -81,7 +94,8 @@ export function readSeller(knowledge: Knowledge, home: Home, text: string, hinte
 
   const isPerson = isPersonIn(knowledge, { ...unwrapped, way }, scene, leading);
   const isSentToPerson = isPerson && isSent(unwrapped);
-  const name = isSentToPerson || (isPerson && leading.length <= 2) ? personsName(leading) : tidyName(leading, scene);
+  const name =
+    isSentToPerson || (isPerson && leading.length <= 2) ? personsName(leading) : tidyName(leading, scene);
   const trade = readTrade(trades, {
     // A person's name says nothing of a trade, but their memo may.
     text: isSentToPerson ? words.slice(firstNames.upToSurname(leading).length).join(' ') : text,

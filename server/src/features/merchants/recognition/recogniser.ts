@@ -144,12 +144,21 @@ export function createRecogniser(
 
   const unknown = sample.flatMap(({ merchantKey, type, bankCode }, at) => {
     const { merchant, written, isPerson, isNameless } = partyOf(lines[at]!, bankCode);
-    return written && !merchant ? { written, isPerson: isPerson && !isNameless, type, storedKey: merchantKey } : [];
+    return written && !merchant
+      ? { written, isPerson: isPerson && !isNameless, type, storedKey: merchantKey }
+      : [];
   });
   const people = unknown.filter(({ isPerson }) => isPerson);
-  const personOf = joinPeople(people.map(({ written }) => written), knowledge.firstNames, home.countries[0]);
+  const personOf = joinPeople(
+    people.map(({ written }) => written),
+    knowledge.firstNames,
+    home.countries[0],
+  );
   const joined = joinSpellings(
-    unknown.map(({ written, isPerson, storedKey }) => ({ ...(isPerson ? personOf(written) : written), storedKey })),
+    unknown.map(({ written, isPerson, storedKey }) => ({
+      ...(isPerson ? personOf(written) : written),
+      storedKey,
+    })),
   );
   const dealings = people.map(({ written, type }) => ({ name: joined(personOf(written)).name, type }));
   const holderNamed = learnHolder(ledger, [...texts], dealings);
