@@ -105,6 +105,7 @@ function shopAfter(scene: Scene, { alias, end }: Sighting): Sighting | undefined
 function merchantUnderWording(scene: Scene, { text, unwrapped }: Line): Sighting | undefined {
   const isNameless = unwrapped.payee === 'nobody';
   if ((unwrapped.seller === text && !isNameless) || unwrapped.processor !== null) return undefined;
+  if (unwrapped.payee === 'person') return undefined;
   const all = wordsOf(text);
   const taken = all.length - (isNameless ? 0 : scene.words.length);
   for (let start = Math.max(0, taken - LAST_WORDS); start < taken; start++) {
