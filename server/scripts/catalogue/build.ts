@@ -15,6 +15,7 @@ import { buildGazetteer } from './gazetteer';
 import { writeImages } from './imageFolder';
 import { assignImages } from './images';
 import { readLists, readLooks, readRegional } from './lists';
+import { ENGLISH } from './ordinaryWords';
 import { FIRST_NAMES, isPersonalName } from './personalNames';
 import { findStumps } from './stumps';
 import { withBrands } from './withBrands';
@@ -56,6 +57,7 @@ const catalogue: BuiltCatalogue = {
   merchants,
   aliasTable: aliasTableOf(merchants),
   gazetteer,
+  commonWords: [...ENGLISH].sort().join(' '),
   firstNames: [...FIRST_NAMES].sort().join(' '),
   trades: {
     digest: createHash('sha1')

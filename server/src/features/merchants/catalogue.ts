@@ -25,6 +25,8 @@ export interface BuiltCatalogue extends CreditsReply {
   gazetteer: Gazetteer;
   /** Sorted, and joined by spaces. */
   firstNames: string;
+  /** The commonest English words, likewise. */
+  commonWords: string;
   trades: TradeKnowledge;
 }
 
@@ -71,6 +73,7 @@ function loadCatalogue({ builtFolder, operatorFolder, warn }: Sources): Catalogu
     (knowledge ??= {
       index: new AliasIndex(merchants, added.length > 0 ? aliasTableOf(merchants) : built.aliasTable),
       regions: new Regions(built.gazetteer),
+      commonWords: built.commonWords.split(' '),
       firstNames: new FirstNames(built.firstNames.split(' ')),
       trades: new TradeGuesser(built.trades),
     });

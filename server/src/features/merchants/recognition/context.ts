@@ -1,5 +1,15 @@
 import type { Alias } from './aliasIndex';
-import { COUNTRY_CODES, LANDMARKS, MALLS, PLACE_ENDINGS, SITES, STREETS } from './places';
+import { beginsWithBankWord } from './opening';
+import {
+  COUNTRY_CODES,
+  COUNTRY_OF_STATE,
+  LANDMARKS,
+  MALLS,
+  PLACE_ENDINGS,
+  SITES,
+  STREET_WORD,
+  STREETS,
+} from './places';
 import { isNearSector, sectorOf } from './sectors';
 import type { Scene } from './sightings';
 import { anyTradeOfWord, tradeOfWord } from './trades';
@@ -24,7 +34,8 @@ export const endsPlace = (word = ''): boolean => PLACE_ENDINGS.has(word) || SITE
 
 function townBeginsAt({ words, region }: Scene, at: number): boolean {
   for (let length = 1; length <= LONGEST_TOWN && at + length <= words.length; length++) {
-    if (region.beginsTown(words.slice(at, at + length).join(''))) return true;
+    const name = words.slice(at, at + length).join('');
+    if (region.beginsTown(name) || (length > 1 && region.isTown(name.replace(/^st/, 'saint')))) return true;
   }
   return false;
 }
@@ -32,6 +43,7 @@ function townBeginsAt({ words, region }: Scene, at: number): boolean {
 /** A suburb that the text names twice, a street, a shopping centre, or a place where the ledger's other chains have shops. */
 function namesBranch({ words, places }: Scene, at: number): boolean {
   const word = words[at]!;
+  if (STREET_WORD.test(word)) return true;
   if (word.length < SHORTEST_PLACE || anyTradeOfWord(word)) return false;
   return (
     places.has(word) || MALLS.has(word) || STREETS.has(words[at + 1] ?? '') || words.includes(word, at + 1)
@@ -50,7 +62,8 @@ export function nameStops(scene: Scene, end: number): boolean {
   const word = words[next];
   if (word === undefined || word === '*' || isNumber(word) || scene.endings.has(word)) return true;
   if (townBeginsAt(scene, next) || namesBranch(scene, next)) return true;
-  if (next === words.length - 1 && COUNTRY_CODES.has(word)) return true;
+  if (beginsWithBankWord(words.slice(next, next + 3).join(' '))) return true;
+  if (next === words.length - 1 && (COUNTRY_CODES.has(word) || COUNTRY_OF_STATE.has(word))) return true;
   // A branch's code may have letters: "TOTAL NB005631".
   const isCode = word.length <= LONGEST_CODE && (words[next + 1]?.length ?? 0) > 2 && !anyTradeOfWord(word);
   if (isNumber(words[next + 1])) return word.length === 1 || isCode;

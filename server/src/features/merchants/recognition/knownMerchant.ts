@@ -2,6 +2,7 @@ import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { isListed, type Merchant } from '../merchantList';
 import { nameStops } from './context';
 import {
+  billerAtStart,
   isBiller,
   isUnmistakable,
   merchantAbbreviated,
@@ -9,6 +10,7 @@ import {
   merchantAfterNumber,
   merchantAtAddress,
   merchantAtStart,
+  merchantCutOff,
   merchantWithin,
 } from './matching';
 import { COLLECTOR } from './processors';
@@ -25,8 +27,6 @@ import type { Unwrapped } from './wrapping';
 interface Line {
   text: string;
   unwrapped: Unwrapped;
-  /** The other party's name begins with a person's first name. */
-  hasFirstName: boolean;
 }
 
 const TOP_UP = /\b(?:transfer|top ?up|cash ?out|add cash)\b/i;
@@ -36,7 +36,7 @@ const CARD = /^(?:\w+ )?(?:credit ?)?(?:cards?|crd|cc|visa|mc|masterc\w+|platin\
 const LAST_WORDS = 2;
 const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
 
-function merchantPaid(scene: Scene, { unwrapped, hasFirstName }: Line): Sighting | undefined {
+function merchantPaid(scene: Scene, { unwrapped }: Line): Sighting | undefined {
   const { seller: text, processor, payee } = unwrapped;
   if (payee === 'person') return undefined;
   if (payee === 'seldom a chain')
@@ -46,7 +46,10 @@ function merchantPaid(scene: Scene, { unwrapped, hasFirstName }: Line): Sighting
     );
   if (payee === 'often a person') {
     const isWholeName = ({ alias, end, isPartial }: Sighting): boolean =>
-      !hasFirstName && !isPartial && !alias.merchant.isIndexed && nameStops(scene, end);
+      !scene.firstNames.has(scene.words[0]) &&
+      !isPartial &&
+      !alias.merchant.isIndexed &&
+      nameStops(scene, end);
     return merchantAtStart(
       scene,
       (each) => isUnmistakable(each) || isBiller(scene, each) || isWholeName(each),
@@ -62,10 +65,12 @@ function merchantPaid(scene: Scene, { unwrapped, hasFirstName }: Line): Sighting
   return (
     seller ??
     platform ??
+    (unwrapped.way === 'bill' ? billerAtStart(scene) : undefined) ??
     merchantAfterCode(scene) ??
     merchantAfterNumber(scene) ??
     merchantWithin(scene) ??
     merchantAtAddress(scene, text) ??
+    merchantCutOff(scene) ??
     merchantAbbreviated(scene)
   );
 }

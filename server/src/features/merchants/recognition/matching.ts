@@ -10,8 +10,16 @@ import {
   nameStops,
 } from './context';
 import { COUNTRY_CODES, PLACE_ENDINGS, STOPOVERS } from './places';
-import type { Sector } from './sectors';
-import { abbreviationAtStart, sightingsAt, type Scene, type Sighting } from './sightings';
+import { sectorOf, type Sector } from './sectors';
+import {
+  abbreviationAtStart,
+  nearlyWholeAlias,
+  sightingsAt,
+  tradesIn,
+  type Scene,
+  type Sighting,
+} from './sightings';
+import { hasKey } from './sortedKeys';
 import { anyTradeOfWord, sureTrades, tradeOfWord } from './trades';
 import { ASIDES, FILLING_STATIONS, GIVEN_NAMES, HAS_BRANCHES, OUTLET_WORDS, sectorNamed } from './vocabulary';
 import { isNumber, isSign, wordsOf } from './words';
@@ -19,6 +27,7 @@ import { isNumber, isSign, wordsOf } from './words';
 /** Up to this length, a word may be a stump or somebody's initials. */
 const SHORT_WORD = 3;
 const MIN_CODED_LENGTH = 7;
+const SHORTEST_FIELD = 15;
 /** A processor's code. One with a vowel could be a word, such as "la". */
 const CODE = /^[^aeiouy]{2,3}$/;
 
@@ -28,11 +37,23 @@ const ON_THE_WAY: ReadonlySet<Sector> = new Set(['fuel', 'transport']);
 const PAID_BY_TRANSFER: ReadonlySet<Sector> = new Set(['finance', 'bills', 'transport', 'subscriptions']);
 const FRANCHISED: ReadonlySet<Sector> = new Set(['groceries', 'fuel']);
 
-/** "Waterstone Financial" is not a shortened Waterstones, but a ticket number cuts "AMERICAN AI" short. */
+/**
+ * "Waterstone Financial" is not a shortened Waterstones, but a ticket number cuts "AMERICAN AI" short. Whole
+ * ordinary words, such as "ROCKY MOUNTAIN", begin too many names unless they fill the bank's field.
+ */
 function partHolds(scene: Scene, { alias, end }: Sighting): boolean {
+  const name = scene.words.slice(0, end);
+  const isCommon = (word: string): boolean => hasKey(scene.commonWords, word);
+  const isStump = name.join('').length < alias.length;
+  if (isStump && isCommon(name.at(-1)!) && name.at(-1)!.length > SHORT_WORD)
+    return (
+      nameStops(scene, end) &&
+      (isListed(alias.merchant) || !name.every(isCommon) || name.join(' ').length >= SHORTEST_FIELD)
+    );
+  if (isStump && /^(?:of|the|de)$/.test(name.at(-1)!)) return false;
   const isRunTogether = end === 1 && !isListed(alias.merchant);
   if (alias.wordCount === 1 || alias.merchant.isIndexed || isRunTogether) return nameStops(scene, end);
-  return scene.words[end - 1]!.length >= SHORT_WORD || nameStops(scene, end);
+  return name.at(-1)!.length >= SHORT_WORD || nameStops(scene, end);
 }
 
 /** "Corner Shop" is not Cornershop. Outside the main lists, a name that is written apart needs its branch after it. */
@@ -70,7 +91,7 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
     // Where somebody shops at Kiwi, "KIWI STORGATEN" is another branch.
     if (
       isInitials ||
-      alias.length < SHORT_WORD ||
+      (alias.length < SHORT_WORD && alias.sector !== 'transport') ||
       GIVEN_NAMES.has(words[0]!) ||
       !scene.regulars.has(alias.merchant) ||
       anyTradeOfWord(next)
@@ -100,6 +121,20 @@ export function merchantAtStart(
   isAllowed: (sighting: Sighting) => boolean = () => true,
 ): Sighting | undefined {
   return sightingsAt(scene, 0).find((sighting) => isAllowed(sighting) && holdsAtStart(scene, sighting));
+}
+
+/** A firm with an ordinary name that collects direct debits, before whatever reference it gives them. */
+export function billerAtStart(scene: Scene): Sighting | undefined {
+  return sightingsAt(scene, 0).find(
+    ({ alias, end, isPartial }) =>
+      !isPartial &&
+      !alias.merchant.isIndexed &&
+      alias.strictness !== 'qualified' &&
+      tradesIn(scene.region, alias.merchant) &&
+      PAID_BY_TRANSFER.has(alias.sector) &&
+      !namesOtherTrade(alias, scene.words, end) &&
+      !namesPerson(scene.words, end),
+  );
 }
 
 /** A merchant whose name lost its vowels. This search is the slowest, so it comes last. */
@@ -186,13 +221,32 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
   if (start === 1 && isOwnName && sectorNamed(previous) === sector) return true;
   if (start === 1 && previous === 'the' && merchant.isRegional && strictness === 'leading') return true;
   if (GIVEN_NAMES.has(previous)) return false;
+  const isWellKnown = !merchant.isIndexed && (strictness === 'distinctive' || strictness === 'leading');
+  const trade = anyTradeOfWord(previous);
+  if (
+    isWellKnown &&
+    start <= 2 &&
+    trade &&
+    sector !== 'eating_out' &&
+    sector !== 'travel' &&
+    sectorOf(trade) === sector &&
+    nameStops(scene, end)
+  )
+    return true;
   // A chain's company may be named after its country: "PL KFC".
   const followsCountry = start === 1 && scene.region.countries.includes(COUNTRY_CODES.get(previous) ?? '');
   if (followsCountry && strictness === 'distinctive') return true;
   if (before.some((word) => sectorNamed(word) && !STOPOVERS.has(word))) return false;
   if (isBranch(scene, sighting, before)) return true;
 
+  if (isWellKnown && scene.regulars.has(merchant) && alias.length > SHORT_WORD && nameStops(scene, end))
+    return true;
+
   if (strictness !== 'distinctive' || alias.length <= SHORT_WORD) return false;
+  // An unmistakable name is itself after any wording. After a person's name, it is a memo.
+  const followsPerson =
+    (start > 1 && previous.length === 1) || before.some((word) => scene.firstNames.has(word));
+  if (isOwnName && !followsPerson && (alias.length >= MIN_CODED_LENGTH || nameStops(scene, end))) return true;
   if (words[end] === 'com' && isOwnName) return true;
   if (isNumber(previous) || previous === '*' || (start === 1 && previous === 'the')) return true;
   if (start === 1 && CODE.test(previous)) return true;
@@ -203,7 +257,14 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
 function holdsWithin(scene: Scene, sighting: Sighting, start: number): boolean {
   const { words } = scene;
   const { alias, end, isPartial } = sighting;
-  if (isPartial || end - start > alias.wordCount || PLACE_ENDINGS.has(words[end] ?? '')) return false;
+  const isCut =
+    isPartial &&
+    !hasKey(scene.commonWords, words[end - 1]!) &&
+    alias.strictness === 'distinctive' &&
+    !alias.merchant.isIndexed &&
+    nameStops(scene, end);
+  if ((isPartial && !isCut) || end - start > alias.wordCount || PLACE_ENDINGS.has(words[end] ?? ''))
+    return false;
   // A bank or payment service named here only carried the payment.
   if (alias.sector === 'finance' || namesOtherTrade(alias, words, end)) return false;
   return isIntroduced(scene, sighting, start);
@@ -216,6 +277,30 @@ export function merchantWithin(scene: Scene): Sighting | undefined {
     if (isSign(words[start])) continue;
     const sighting = sightingsAt(scene, start).find((candidate) => holdsWithin(scene, candidate, start));
     if (sighting) return sighting;
+  }
+  return undefined;
+}
+
+/** A well-known name that was cut off at the end of a field that other words had nearly filled. */
+export function merchantCutOff(scene: Scene): Sighting | undefined {
+  const { words } = scene;
+  for (
+    let start = 0;
+    start < words.length && !ASIDES.has(words[start - 1]!) && !isNumber(words[start]);
+    start++
+  ) {
+    for (const end of [start + 1, start + 2]) {
+      const isFull =
+        end <= words.length &&
+        words.slice(0, end).join(' ').length >= (start > 0 ? SHORTEST_FIELD : MIN_CODED_LENGTH);
+      const alias =
+        isFull && !hasKey(scene.commonWords, words[end - 1]!)
+          ? nearlyWholeAlias(scene, words.slice(start, end).join(''))
+          : undefined;
+      const sighting = alias && { alias, end, isPartial: false };
+      if (sighting && nameStops(scene, end) && (start === 0 || holdsWithin(scene, sighting, start)))
+        return sighting;
+    }
   }
   return undefined;
 }

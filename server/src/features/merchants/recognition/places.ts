@@ -29,6 +29,10 @@ export const STREETS = wordSet(
   'st street rd road ave avenue blvd lane ln drive sq square str strasse straat',
 );
 
+/** A word that begins an address, or a street's name written as one word. */
+export const STREET_WORD =
+  /^(?:ul|ulica|aleja|rua|av|avenida|rue|calle|viale|piazza|galeria)$|...(?:strasse|str|platz|allee|damm|straat|plein|gatan|vagen|torget|gata|veien|gade|vej|katu)$/;
+
 const STATES = {
   us: `al ak az ar ca co ct de dc fl ga hi id il in ia ks ky la me md ma mi mn ms mo mt ne nv nh nj nm ny nc nd
     oh ok or pa ri sc sd tn tx ut vt va wa wv wi wy`,
@@ -46,14 +50,22 @@ for (const [country, states] of Object.entries(STATES)) {
 /** Each country's two letters, then the other codes that banks write for it. Codes that are words are left out. */
 const CODES = `us usa, gb uk gbr, ie irl, de deu, fr fra, es esp, it ita, nl nld, be bel, at aut, ch che, pl pol, pt prt,
   se swe, no nor, dk dnk, fi fin, cz cze, hu hun, ro rou, gr grc, hr hrv, lu lux, cy cyp, tr tur, ca can, au aus, nz nzl,
-  br bra, mx mex, za zaf, jp jpn, sg sgp, th tha`;
-const WORDS = wordSet('it be at no');
+  br bra, mx mex, za zaf, jp jpn, sg sgp, th tha, lt ltu, lv lva, ee est, sk svk, si svn, bg bgr, mt mlt, is isl, ua ukr,
+  rs srb, cn chn, hk hkg, tw twn, kr kor, in ind, id idn, my mys, ph phl, vn vnm, ae are, il isr, eg egy, ma mar,
+  ar arg, cl chl, co col, pe per, uy ury, cr cri`;
+const WORDS = wordSet('it be at no is in id my si ee co ma il ar pe sk mt lt rs cr est are mar per col');
+
+/** The currencies of one country, which a payment abroad names beside its amount. */
+export const CURRENCIES = wordSet(
+  'gbp cad aud nzd chf sek nok dkk pln czk huf ron isk jpy cny hkd twd krw sgd myr thb idr vnd inr aed zar mxn brl',
+);
 
 export const COUNTRY_CODES: ReadonlyMap<string, string> = new Map([
   ...CODES.split(',').flatMap((line) => {
     const codes = [...wordSet(line)];
     return codes.filter((code) => !WORDS.has(code)).map((code) => [code, codes[0]!] as const);
   }),
+  ...[...wordSet(STATES.ca)].filter((state) => state !== 'ab').map((state) => [`${state}ca`, 'ca'] as const),
   // Some banks join the state to the country: "ORUS", "NSWAU".
   ...[...wordSet(STATES.us)].map((state) => [`${state}us`, 'us'] as const),
   ...[...wordSet(STATES.au)].map((state) => [`${state}au`, 'au'] as const),

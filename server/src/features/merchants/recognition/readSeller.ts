@@ -22,6 +22,8 @@ export interface Knowledge {
   regions: Regions;
   trades: TradeGuesser;
   firstNames: FirstNames;
+  /** Sorted. */
+  commonWords: readonly string[];
 }
 
 /** What is known of one ledger's bank. */
@@ -73,7 +75,7 @@ export function readSeller(
   text: string,
   hinted: Way | null = null,
 ): Seller {
-  const { index, regions, trades, firstNames } = knowledge;
+  const { index, regions, trades, firstNames, commonWords } = knowledge;
   const unwrapped = unwrap(text, { strip: home.wording.strip, way: hinted });
   const { processor, payee } = unwrapped;
   const isTill = processor !== null && !/^(?:paypal|vipps|swish|mobilepay)/i.test(processor);
@@ -81,7 +83,16 @@ export function readSeller(
   const words = wordsOf(unwrapped.seller);
   const region = regions.around(words, home.countries);
   const { places, regulars, wording } = home;
-  const scene: Scene = { index, words, region, endings: wording.endings, places, regulars };
+  const scene: Scene = {
+    index,
+    firstNames,
+    commonWords,
+    words,
+    region,
+    endings: wording.endings,
+    places,
+    regulars,
+  };
   const leading = leadingWords(
     way === 'card' ? unwrapped.seller : firstNames.turnedRound(unwrapped.seller),
     payee === 'nobody',
@@ -89,7 +100,7 @@ export function readSeller(
   const isNamedPerson = leading.length > 1 && firstNames.areIn(leading);
   const writtenAs = (name: string): Written | null => (name ? { name, key: writtenKeyOf(name) } : null);
 
-  const known = knownMerchant(scene, { text, unwrapped, hasFirstName: firstNames.has(leading[0]) }, trades);
+  const known = knownMerchant(scene, { text, unwrapped }, trades);
   if (known) return { ...known, written: writtenAs(tidyName(leading, scene)), isGuess: false, way };
 
   const isPerson = isPersonIn(knowledge, { ...unwrapped, way }, scene, leading);

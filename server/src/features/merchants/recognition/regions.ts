@@ -1,5 +1,6 @@
 import { getCountryForTimezone } from 'countries-and-timezones';
-import { CITIES, COUNTRY_CODES, COUNTRY_OF_STATE } from './places';
+import { beginsWithBankWord } from './opening';
+import { CITIES, COUNTRY_CODES, COUNTRY_OF_STATE, CURRENCIES } from './places';
 import { hasKey, someKeyBegins } from './sortedKeys';
 import { isNumber, wordSet } from './words';
 
@@ -57,7 +58,20 @@ export class Regions {
     for (let at = words.length - 1; at > 0; at--) {
       const word = words[at]!;
       const next = words[at + 1];
-      if (next !== undefined && next.length > 1 && next !== 'card' && !isNumber(next)) continue;
+      if (
+        CURRENCIES.has(word) &&
+        (isNumber(next) || isNumber(words[at - 1])) &&
+        !home.includes(word.slice(0, 2))
+      )
+        return word.slice(0, 2);
+      if (
+        next !== undefined &&
+        next.length > 1 &&
+        !isNumber(next) &&
+        !beginsWithBankWord(words.slice(at + 1, at + 4).join(' ')) &&
+        next !== 'card'
+      )
+        continue;
       // "CA" is California after San Jose, and Canada after Toronto.
       const city = Object.hasOwn(countryOfCity, words[at - 1]!) ? countryOfCity[words[at - 1]!] : undefined;
       const meanings = [COUNTRY_CODES.get(word), ...(COUNTRY_OF_STATE.get(word) ?? [])].filter(Boolean);

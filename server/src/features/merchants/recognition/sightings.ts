@@ -1,20 +1,25 @@
-import { isListed, type Merchant } from '../merchantList';
+import type { Merchant } from '../merchantList';
 import type { Alias, AliasIndex } from './aliasIndex';
+import type { FirstNames } from './people';
 import type { Region } from './regions';
-import { keysBeginning, keysWithVowelsAdded, someKeyBegins } from './sortedKeys';
-import { DIVISIONS, FILLER, FORMATS, isCutFiller, sectorNamed } from './vocabulary';
+import { hasKey, keysBeginning, keysWithVowelsAdded, someKeyBegins } from './sortedKeys';
+import { anyTradeOfWord } from './trades';
+import { DIVISIONS, FILLER, FORMATS, HAS_BRANCHES, isCutFiller, sectorNamed } from './vocabulary';
 import { isSign } from './words';
 
 /** A text that is being searched for a merchant. */
 export interface Scene {
   index: AliasIndex;
+  firstNames: FirstNames;
+  /** Sorted. */
+  commonWords: readonly string[];
   words: string[];
   region: Region;
   /** Words that are no part of any name in this ledger's texts. */
   endings: ReadonlySet<string>;
   /** Words that follow the names of several chains in this ledger's texts. */
   places: ReadonlySet<string>;
-  /** The supermarkets, cafés and filling stations that this ledger's other texts name beyond doubt. */
+  /** The chains that this ledger's other texts name beyond doubt. */
   regulars: ReadonlySet<Merchant>;
 }
 
@@ -43,12 +48,13 @@ const LONGEST_ABBREVIATION = 3;
 /** A word that cannot be said as it stands. */
 const CLIPPED = /^[^aeiouy\d]{3,}$|^[^aeiouy\d]{4}|[^aeiouy\d]{5}|[^aeiouy\d]{2}[^aeiouy\dsht]$/;
 
+export const tradesIn = (region: Region, { countries }: Merchant): boolean =>
+  countries.length === 0 || countries.some((each) => region.countries.includes(each));
+
 /** A merchant that does not trade where the text is from is held to a stricter rule, or left out. */
-function seenFrom({ countries }: Region, alias: Alias): Alias | undefined {
+function seenFrom(region: Region, alias: Alias): Alias | undefined {
   const { merchant, strictness, length } = alias;
-  const isHome =
-    merchant.countries.length === 0 || merchant.countries.some((each) => countries.includes(each));
-  if (isHome) return alias;
+  if (tradesIn(region, merchant)) return alias;
   if (merchant.isIndexed) {
     return strictness === 'distinctive' && length >= LONG_NAME
       ? { ...alias, strictness: 'alone' }
@@ -58,7 +64,7 @@ function seenFrom({ countries }: Region, alias: Alias): Alias | undefined {
     const isNamed = strictness === 'distinctive' && length >= MIDDLING_NAME;
     return isNamed ? { ...alias, strictness: alias.wordCount > 1 ? 'leading' : 'alone' } : undefined;
   }
-  if (countries.length === 0 || strictness === 'distinctive') return alias;
+  if (region.countries.length === 0 || strictness === 'distinctive') return alias;
   return { ...alias, strictness: strictness === 'leading' ? 'alone' : 'qualified' };
 }
 
@@ -89,10 +95,13 @@ function survivesGlue({ region }: Scene, alias: Alias, glued: string): boolean {
   if (strictness === 'alone') return false;
   if (!merchant.isIndexed && (length > SHORT_NAME ? isCutFiller(glued) : glued === 'pos')) return true;
   if (length === SHORT_NAME && glued.length < WHOLE_WORD) return false;
+  // "MOBILES" is a word of its own.
+  if (glued.length <= 2 && strictness !== 'distinctive' && glued.endsWith('s') && glued !== 'us')
+    return false;
   if (FILLER.has(glued) || DIVISIONS.has(glued)) return glued.length > 2 || !merchant.isIndexed;
   if (glued.length > SHORT_NAME && (FORMATS.has(glued) || region.isTown(glued))) return true;
-  if (strictness !== 'distinctive') return false;
-  if (isListed(merchant) && length >= LONG_NAME - 1 && glued.length > 1) return true;
+  if (strictness !== 'distinctive') return wordCount > 1 && length >= LONG_STUMP && !merchant.isIndexed;
+  if (!merchant.isIndexed && length >= LONG_NAME - 1 && glued.length > 1) return true;
   return length >= (wordCount === 1 && glued.length >= WHOLE_WORD ? MIDDLING_NAME : LONG_NAME);
 }
 
@@ -107,17 +116,18 @@ function gluedAlias(scene: Scene, key: string, from: number): Alias | undefined 
   return found;
 }
 
-/** "DAYS INNS" is Days Inn. A single word is not safe: Eurostars is a hotel chain. */
+/** "DAYS INNS" is Days Inn, and "TESCOS" is Tesco. Other single words are not safe: Eurostars is a hotel chain. */
 function pluralAliases(scene: Scene, key: string): Alias[] {
-  if (key.length <= MIDDLING_NAME || !key.endsWith('s')) return [];
+  if (key.length <= SHORT_NAME + 1 || !key.endsWith('s')) return [];
   return aliasesWithKey(scene, key.slice(0, -1)).filter(
-    ({ strictness, wordCount }) => strictness === 'distinctive' && wordCount > 1,
+    ({ strictness, wordCount, sector, merchant }) =>
+      strictness === 'distinctive' && (wordCount > 1 || (HAS_BRANCHES.has(sector) && !merchant.isIndexed)),
   );
 }
 
 /** The one merchant whose name was cut off to leave this. Those that we list come before the index's. */
 function stumpAlias(scene: Scene, stump: string): Alias | undefined {
-  if (stump.length < SHORTEST_STUMP) return undefined;
+  if (stump.length < SHORTEST_STUMP || hasKey(scene.commonWords, stump)) return undefined;
   const aliases = [...new Set(keysBeginning(scene.index.sortedKeys, stump))]
     .flatMap((key) => aliasesWithKey(scene, key))
     .filter(({ strictness }) => strictness === 'distinctive' || strictness === 'leading');
@@ -130,6 +140,22 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
   const listed = aliases.filter((alias) => !alias.merchant.isIndexed && reaches(alias));
   const rivals = listed.length > 0 ? listed : aliases;
   return rivals.every(({ merchant }) => merchant === rivals[0]!.merchant) ? rivals.find(reaches) : undefined;
+}
+
+/** The one well-known name that lost only its last letters where the bank's field ended: "MOSES LAKE CONOC". */
+export function nearlyWholeAlias(scene: Scene, stump: string): Alias | undefined {
+  if (stump.length <= SHORT_NAME || anyTradeOfWord(stump) || scene.region.isTown(stump)) return undefined;
+  const aliases = keysBeginning(scene.index.sortedKeys, stump)
+    .filter(
+      (key) => key.length > stump.length && key.length <= stump.length + (stump.length > WHOLE_WORD ? 3 : 1),
+    )
+    .filter((key) => !key.endsWith('s') || key.length > MIDDLING_NAME + 1 || key.length > stump.length + 1)
+    .flatMap((key) => aliasesWithKey(scene, key))
+    .filter(
+      ({ strictness, merchant }) =>
+        !merchant.isIndexed && (strictness === 'distinctive' || scene.regulars.has(merchant)),
+    );
+  return aliases.every(({ merchant }) => merchant === aliases[0]!.merchant) ? aliases[0] : undefined;
 }
 
 /** The one well-known name that gives these letters when vowels are left out: "SHPRTE", "BUFFALO WILD WNGS". */

@@ -4,7 +4,8 @@ import { merchantAtStart } from './matching';
 import type { Home, Knowledge } from './readSeller';
 import { countriesOfLedger, isEuroCountry } from './regions';
 import { sectorOf } from './sectors';
-import type { Sighting } from './sightings';
+import { sightingsAt, type Scene, type Sighting } from './sightings';
+import { anyTradeOfWord } from './trades';
 import { HAS_BRANCHES } from './vocabulary';
 import { isNumber, wordsOf } from './words';
 import { unwrap } from './wrapping';
@@ -24,6 +25,9 @@ const NATIONAL = 3;
 const ENOUGH_CHAINS = 3;
 /** And their share beside those of the first country. A long history has a few from everywhere. */
 const ENOUGH_SHARE = 0.15;
+/** This many are enough in any history. */
+const MANY_CHAINS = 10;
+const ENOUGH_BRANCHES = 2;
 const NONE: ReadonlySet<never> = new Set();
 
 /** The countries whose own chains the texts name, the one with most first. */
@@ -55,17 +59,38 @@ function placesOf(branches: Branch[]): Set<string> {
   return places;
 }
 
+/** Chains with ordinary names, which show by beginning the names of several branches: "SL SLUSSEN", "SL ODENPLAN". */
+function chainsByBranches(scenes: Scene[]): Merchant[] {
+  const branches = new Map<Merchant, Set<string>>();
+  for (const scene of scenes) {
+    const [{ alias, end, isPartial } = {}] = sightingsAt(scene, 0);
+    if (!alias || isPartial || alias.merchant.isIndexed || alias.strictness !== 'alone') continue;
+    branches.set(alias.merchant, (branches.get(alias.merchant) ?? new Set()).add(scene.words[end!] ?? ''));
+  }
+  const areBranches = (words: Set<string>): boolean =>
+    words.size >= ENOUGH_BRANCHES && ![...words].some(anyTradeOfWord);
+  return [...branches].flatMap(([chain, words]) => (areBranches(words) ? chain : []));
+}
+
 /** Where a ledger's owner shops, and how their bank words its lines. */
-export function studyHome({ index, regions }: Knowledge, ledger: LedgerPlace, texts: Set<string>): Home {
+export function studyHome(knowledge: Knowledge, ledger: LedgerPlace, texts: Set<string>): Home {
+  const { index, regions, firstNames, commonWords } = knowledge;
   const presumed = countriesOfLedger(ledger);
   const region = regions.of(presumed);
   const isSeller = ({ alias }: Sighting): boolean => alias.sector !== 'finance';
+  const sceneOf = (text: string): Scene => ({
+    index,
+    firstNames,
+    commonWords,
+    region,
+    words: wordsOf(text),
+    endings: NONE,
+    places: NONE,
+    regulars: NONE,
+  });
   const seen = new Map<string, Sighting | undefined>();
   const sightingAtStart = (text: string): Sighting | undefined => {
-    if (!seen.has(text)) {
-      const scene = { index, region, words: wordsOf(text), endings: NONE, places: NONE, regulars: NONE };
-      seen.set(text, merchantAtStart(scene, isSeller));
-    }
+    if (!seen.has(text)) seen.set(text, merchantAtStart(sceneOf(text), isSeller));
     return seen.get(text);
   };
   const sellerAtStart: SellerAtStart = (text) => {
@@ -74,18 +99,24 @@ export function studyHome({ index, regions }: Knowledge, ledger: LedgerPlace, te
   };
   const wording = learnWording(texts, sellerAtStart);
 
+  const unknown: Scene[] = [];
   const branches = [...texts].flatMap((text): Branch[] => {
-    const { seller } = unwrap(text, wording);
+    const unwrapped = unwrap(text, wording);
+    const { seller } = unwrapped;
     const sighting = sightingAtStart(seller);
+    if (!sighting && unwrapped.payee === 'anyone') unknown.push(sceneOf(seller));
     return sighting ? [{ chain: sighting.alias.merchant, rest: wordsOf(seller).slice(sighting.end) }] : [];
   });
   const chains = branches.map(({ chain }) => chain);
   const shoppedIn = countriesShoppedIn(new Set(chains));
   // With the euro and no telling time zone, the best guess is better than none.
   const likeliest = presumed.length > 0 ? undefined : shoppedIn.find(({ country }) => isEuroCountry(country));
-  const enough = Math.max(ENOUGH_CHAINS, (shoppedIn[0]?.votes ?? 0) * ENOUGH_SHARE);
+  const enough = Math.min(MANY_CHAINS, Math.max(ENOUGH_CHAINS, (shoppedIn[0]?.votes ?? 0) * ENOUGH_SHARE));
   const others = shoppedIn.filter((each) => each === likeliest || each.votes >= enough);
-  const regulars = new Set(chains.filter(({ purpose }) => HAS_BRANCHES.has(sectorOf(purpose))));
+  const regulars = new Set([
+    ...chains.filter(({ purpose }) => HAS_BRANCHES.has(sectorOf(purpose))),
+    ...chainsByBranches(unknown),
+  ]);
   return {
     countries: [...new Set([...presumed, ...others.map(({ country }) => country)])],
     wording,
