@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { currencyField, nameField, textField } from '../model/fields';
 import { parseCorrections } from './categoryMatches';
+import { ODD_ROWS_PATTERN } from './oddRows';
 import { parseRates } from './rates';
 
 export const MAX_STATEMENT_MEGABYTES = 50;
@@ -67,10 +68,19 @@ export const statementChoicesSchema = z
     dateOrder: z.enum(['dmy', 'mdy', 'ymd']),
     decimalMark: z.enum(['point', 'comma']),
     spending: textField(200)
-      .regex(/^(negative|positive|balance|debt|labels|\d+=.*)$/)
+      .regex(/^(negative|positive|balance|debt|labels|words|\d+!?=.*)$/)
       .describe(
-        'How money out is told: its sign is "negative" or "positive", it lowers the "balance" or raises the "debt", the "labels" alone say, or "3=C" where C in column 3 marks money in',
+        'How money out is told: its sign is "negative" or "positive", it lowers the "balance" or raises the "debt", the "labels" alone say, the "words" of pay and refunds mark money in, or C in column 3 marks money in ("3=C") or money out ("3!=C")',
       ),
+    oddRows: textField(1000)
+      .regex(ODD_ROWS_PATTERN)
+      .describe(
+        'Whether to "import" or "skip" rows that are unlike the rest, or an answer from their question',
+      ),
+    year: z
+      .string()
+      .regex(/^(19[7-9]|20\d)\d$/)
+      .describe('The year of the last row, for a file whose dates have none'),
     encoding: z.enum(Object.keys(ENCODING_LABELS) as TextEncoding[]),
     categories: z
       .string()

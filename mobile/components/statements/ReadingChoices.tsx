@@ -20,6 +20,7 @@ const CONVENTIONS = [
       negative: 'Negative',
       positive: 'Positive',
       labels: 'Told by its label',
+      words: 'All but pay and refunds',
       balance: 'What lowers the balance',
       debt: 'What raises the balance',
     },
@@ -30,25 +31,26 @@ const CONVENTIONS = [
     options: { dmy: 'The day', mdy: 'The month', ymd: 'The year' },
   },
   { choice: 'decimalMark', label: 'Decimals follow', options: { point: 'A point', comma: 'A comma' } },
+  { choice: 'oddRows', label: 'Unusual rows are', options: { import: 'Imported', skip: 'Left out' } },
 ] as const;
 
 const REUSED: Partial<Record<keyof StatementChoices, string>> = {
   spending: 'the sign of spending',
   dateOrder: 'the order of dates',
   decimalMark: 'the decimal mark',
+  oddRows: 'the answer on unusual rows',
 };
 
 /** These need a column that most files lack. */
-const ONLY_WHEN_ASKED = ['labels', 'balance', 'debt'];
+const ONLY_WHEN_ASKED = ['labels', 'words', 'balance', 'debt'];
 
-/** An answer such as "3=C", where a label marks money in, is not among the fixed ones. */
+/** An answer that names a label, as "3=C" and "skip:5=HOLD" do, is not among the fixed ones. */
 function optionsOf(names: Record<string, string>, current = ''): { value: string; label: string }[] {
   const fixed = Object.entries(names)
     .filter(([value]) => value === current || !ONLY_WHEN_ASKED.includes(value))
     .map(([value, label]) => ({ value, label }));
-  return current in names
-    ? fixed
-    : [{ value: current, label: `Told by column ${parseInt(current, 10)}` }, ...fixed];
+  const label = /^\d/.test(current) ? `Told by column ${parseInt(current, 10)}` : 'As you answered';
+  return current in names ? fixed : [{ value: current, label }, ...fixed];
 }
 
 interface Props {

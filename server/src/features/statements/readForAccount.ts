@@ -1,3 +1,4 @@
+import { dateInZone } from '@cashflow/core/calendar/zones';
 import type { StatementChoices } from '@cashflow/core/statements/choices';
 import type { LedgerView } from '../imports/payments';
 import { recall, recallForLedger, shapeClue, withoutSign, type Memory } from './memory';
@@ -11,7 +12,7 @@ const MAX_ACCOUNTS_TRIED = 4;
 
 /** These answers are used only where a file leaves them open. */
 const settlesOnlyDoubts = ({ choices }: Memory): boolean =>
-  Object.keys(choices).every((choice) => choice === 'dateOrder' || choice === 'decimalMark');
+  Object.keys(choices).every((choice) => ['dateOrder', 'decimalMark', 'oddRows'].includes(choice));
 
 /**
  * Reads a file with the answers that its own account was given, and no other's. Whose it is may show only in its
@@ -24,9 +25,10 @@ export async function readForAccount(
 ): Promise<Statement> {
   const { fileName, accountName, accountKind, keep, join, ...choices } = query;
   const { currency, timeZone } = view.ledger;
+  const options = { currency, timeZone, choices, today: dateInZone(view.services.now(), timeZone) };
   let memories: Memory[] = [];
   const first = await readStatement(bytes, {
-    ...{ currency, timeZone, choices },
+    ...options,
     async recall(shape) {
       memories = await recall(view, shapeClue(shape));
       return memories[0]?.choices ?? recallForLedger(view, shape);
@@ -39,8 +41,7 @@ export async function readForAccount(
   async function readWith(answers: StatementChoices): Promise<Statement> {
     const key = JSON.stringify(answers);
     const statement =
-      readings.get(key) ??
-      (await readStatement(bytes, { currency, timeZone, choices, recall: async () => answers }));
+      readings.get(key) ?? (await readStatement(bytes, { ...options, recall: async () => answers }));
     readings.set(key, statement);
     return statement;
   }

@@ -20,16 +20,16 @@ export function balanceMoves(balances: readonly number[], sizes: readonly number
   return backward.filter(Boolean).length > forward.filter(Boolean).length ? backward : forward;
 }
 
-/** Follows rows from oldest to newest. Some banks give a balance only on a day's last row. */
+/** Follows rows from oldest to newest. Some banks give only a day's or the file's last balance, on one row or on each. */
 function gapsIn(
   rows: readonly Step[],
   direction: number,
 ): { checked: number; gaps: NonNullable<BalanceProof['gap']>[] } {
   const gaps = [];
   let [computedMinor, checked] = [NaN, 0];
-  for (const { row, amountMinor, balanceMinor: statedMinor } of rows) {
+  for (const [at, { row, amountMinor, balanceMinor: statedMinor }] of rows.entries()) {
     computedMinor += direction * amountMinor;
-    if (statedMinor === undefined) continue;
+    if (statedMinor === undefined || statedMinor === rows[at + 1]?.balanceMinor) continue;
     if (!Number.isNaN(computedMinor)) {
       checked++;
       if (computedMinor !== statedMinor) gaps.push({ row, statedMinor, computedMinor });

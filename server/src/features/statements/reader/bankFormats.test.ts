@@ -121,7 +121,7 @@ it.each([
 
 it('gives back a fee that was refunded', async () => {
   const cells = ['100.00,-3.00', '-100.00,3.00'];
-  const { rows } = await read(lines('Date,Amount,Fees', ...cells.map((row) => `2025-01-15,${row}`)));
+  const { rows } = await read(lines('Date,Gross,Fees', ...cells.map((row) => `2025-01-15,${row}`)));
   expect(rows.map(({ amountMinor }) => amountMinor)).toEqual([9700, -9700]);
 });
 

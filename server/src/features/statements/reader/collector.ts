@@ -32,13 +32,17 @@ export class Collector {
     }
   }
 
+  get added(): readonly StatementRow[] {
+    return this.rows;
+  }
+
   /** Skips rows that turn out to be no transactions once all are known. */
-  withdraw(find: (rows: readonly StatementRow[]) => StatementRow[], refusal: Refusal): void {
-    const found = find(this.rows);
+  withdraw(found: readonly StatementRow[], refusal: Refusal): void {
     if (found.length === 0) return;
-    for (const { row, date, text, amountMinor } of found)
+    const gone = new Set(found);
+    for (const { row, date, text, amountMinor } of this.rows.filter((row) => gone.has(row)))
       this.skip(row, [date, text, toDecimalText(amountMinor, this.currency)], refusal);
-    this.rows = this.rows.filter((row) => !found.includes(row));
+    this.rows = this.rows.filter((row) => !gone.has(row));
     this.skipped.sort((a, b) => a.row - b.row);
   }
 

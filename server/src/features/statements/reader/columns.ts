@@ -8,10 +8,12 @@ import {
 import type { StatementQuestion } from '@cashflow/core/statements/reading';
 import type { StatementColumn } from '@cashflow/core/statements/replies';
 import { sameName } from '@cashflow/core/text/fold';
+import { isAccountNumber } from './accounts';
 import { currenciesOf, currencySignsIn, isForeign } from './currencySigns';
 import { dateRefusal } from './dateCells';
-import { amountsOf, bestNamed, currencyBeside, findMoney, movesOf } from './moneyColumns';
+import { amountsOf, bestNamed, currencyBeside, findFee, findMoney } from './moneyColumns';
 import type { Profile } from './profiles';
+import { bareText } from './rowText';
 import { clip, oneLine, quoted } from './text';
 import { unreadable } from './types';
 import { BANK_PRODUCT, directionOf, ranksOf } from './vocabulary';
@@ -41,6 +43,15 @@ function ask(choice: ColumnRole, candidates: Profile[]): StatementQuestion {
   return { choice, message: QUESTIONS[choice] ?? '', options };
 }
 
+const askAboutFee = ({ heading, index }: Profile): StatementQuestion => ({
+  choice: 'fee',
+  message: `The file does not show whether its amounts already include ${quoted(heading)}. Do they?`,
+  options: [
+    { value: NO_COLUMN, label: 'Yes, it is included' },
+    { value: String(index + 1), label: 'No, it was charged on top' },
+  ],
+});
+
 function chosenColumn(profiles: Profile[], role: ColumnRole, choice: string): Profile {
   const column =
     profiles.find(({ index }) => String(index + 1) === choice) ??
@@ -55,11 +66,21 @@ function holdsDirections({ cells, directions }: Profile): boolean {
   const labels = cells.filter(Boolean);
   const sides = new Set(labels.map(directionOf).filter(Boolean));
   const isFlag = labels.length < cells.length && labels.every(({ length }) => length > 1);
-  return directions >= labels.length * 0.9 && (sides.size > 1 || isFlag);
+  return sides.size > 1 ? directions >= labels.length * 0.75 : isFlag && directions >= labels.length * 0.9;
+}
+
+/** The other party's number is missing from card payments, and neither leads the row nor stays the same for long. */
+function holdsOwnAccounts({ index, ranks, cells, distinct }: Profile): boolean {
+  const changes = cells.filter((cell, row) => cell !== cells[row - 1]).length;
+  const repeats = distinct.length <= cells.length / 2;
+  const isOwn = ranks.ownAccount
+    ? index < 2 || (repeats && changes === distinct.length)
+    : index === 0 && repeats && cells.every(({ length }) => length >= 10);
+  return isOwn && distinct.length > 1 && distinct.length <= 10 && cells.map(bareText).every(isAccountNumber);
 }
 
 /** These roles go to the column with the best heading. */
-const BY_HEADING = ['direction', 'balance', 'category', 'note', 'tags', 'account', 'status'] as const;
+const BY_HEADING = ['direction', 'balance', 'category', 'note', 'tags', 'account'] as const;
 
 const holdsDates = ({ dates, serials, ranks, cells }: Profile): boolean =>
   dates + (ranks.date === 0 ? serials : 0) > cells.length / 2;
@@ -91,9 +112,8 @@ function findCurrency(
   // Under an unknown heading, codes are the amount's when the row has no other figure that they could belong to.
   const isOnlyUnit = ({ ranks, distinct }: Profile): boolean =>
     !ranks.foreignUnit &&
-    distinct.some((sign) => currenciesOf(sign).includes(currency)) &&
-    !free.some(({ looksPriced, isMoney }) => looksPriced && isMoney) &&
-    !profiles.some(({ ranks }) => ranks.balance);
+    distinct.some((sign) => currenciesOf(sign).includes(currency) || /^[A-Z]{3}$|\p{Sc}/u.test(sign)) &&
+    !free.some((other) => other.looksPriced && other.isMoney && !other.isNamed);
   const unit =
     bestNamed(free, 'currency')[0] ??
     free.find(
@@ -160,17 +180,37 @@ export function findColumns(
 
   give('currency', findCurrency(given.amount, free(), profiles, currency));
   for (const role of BY_HEADING) give(role, bestNamed(free(), role)[0]);
-  // A net amount has its fee taken off already, and so has one that alone moves the balance.
-  const [fee] = bestNamed(free(), 'fee');
-  const isIncluded =
-    given.balance && movesOf(given.balance, amountsOf(given)).some((move, row) => move && fee?.numbers[row]);
-  if (!isIncluded && !amountsOf(given).some(({ heading }) => /net/i.test(heading))) give('fee', fee);
+  const fee = choices.fee || questions.length > 0 ? undefined : findFee(given, free());
+  if (fee?.isSure) give('fee', fee.column);
+  else if (fee) questions.push(askAboutFee(fee.column));
+  const headings = amountsOf(given)
+    .map(({ heading }) => heading)
+    .join();
+  if (
+    /(?<![a-z])(cents|pence|minor|milliunits)(?![a-z])/i.test(headings.replace(/(?<=[a-z])(?=[A-Z])/g, ' '))
+  )
+    throw unreadable(`${quoted(headings)} is not in whole units of money. Give amounts such as 12.50.`);
+  // Beside an address, a state is part of it.
+  const hasAddress = profiles.some(({ heading }) => /\b(city|zip|cidade|ciudad|citt)/i.test(heading));
+  give(
+    'status',
+    bestNamed(
+      free().filter(({ heading }) => !hasAddress || /statu/i.test(heading)),
+      'status',
+    )[0],
+  );
   give('direction', unnamed().find(holdsDirections));
   give(
     'account',
     unnamed().find(
       ({ heading, cells }) => sameName(heading, 'Product') && cells.every((cell) => BANK_PRODUCT.test(cell)),
     ),
+  );
+  give(
+    'account',
+    free()
+      .filter((column) => !holdsDates(column))
+      .find(holdsOwnAccounts),
   );
 
   // The same text in every row names the account, and not the payee.
@@ -181,19 +221,18 @@ export function findColumns(
     'description',
     bestNamed(described.filter(varies), 'description')[0] ?? bestNamed(described, 'description')[0],
   );
-  const { note } = given;
-  if (!given.description && !choices.description && note && !choices.note && !note.ranks.ownNote) {
-    // A bank's "Memo" is all the description that it gives.
+  const { note, category } = given;
+  const [wordiest] = unnamed()
+    .filter(({ wording, ranks }) => wording > 0 && !ranks.noName)
+    .sort((a, b) => b.wording - a.wording);
+  // A bank's "Memo" is all the description that it gives.
+  const isOnlyText = note && !choices.note && (!note.ranks.ownNote || (!category && !wordiest));
+  if (!given.description && !choices.description && isOnlyText) {
     given.description = note;
     delete given.note;
-  } else if (!note || !given.category) {
+  } else if (!note || !category) {
     // With a note and a category it is a money app's export, which may well have no payee.
-    give(
-      'description',
-      unnamed()
-        .filter(({ wording, ranks }) => wording > 0 && !ranks.noName)
-        .sort((a, b) => b.wording - a.wording)[0],
-    );
+    give('description', wordiest);
   }
   return {
     columns: Object.fromEntries(Object.entries(given).map(([role, { index }]) => [role, index])),

@@ -1,34 +1,52 @@
 import { toUtcDate, type CalendarDate } from '@cashflow/core/calendar/dates';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import type { DateOrder, DecimalMark } from '@cashflow/core/statements/choices';
-import type { AmountCell, Direction } from './amountCells';
-import { dateReadings, isDate, type DateReadings } from './dateCells';
+import {
+  dateColumnReadings,
+  dateReadings,
+  isDate,
+  periodEndingIn,
+  periodOf,
+  YEARLESS,
+  type Period,
+  type DateReadings,
+} from './dateCells';
+import type { Evidence } from './evidence';
+import { cellAt, hasDate, titleDatesOf, type Table } from './table';
 import { quoted } from './text';
 import type { Finding } from './types';
-
-/** A row's cells, read as far as they can be without knowing the file's conventions. */
-export interface Evidence {
-  row: number;
-  cells: string[];
-  section?: string;
-  /** The rows below that only go on with its text. */
-  sequels: string[][];
-  dateText: string;
-  dates: DateReadings;
-  isDated: boolean;
-  /** The signed amount column. */
-  amount: AmountCell | null;
-  moneyOut: AmountCell | null;
-  moneyIn: AmountCell | null;
-  fee: AmountCell | null;
-  balance: AmountCell | null;
-  direction: Direction | undefined;
-  text: string;
-}
+import { ranksOf } from './vocabulary';
 
 const ORDER_LABELS: Record<DateOrder, string> = { dmy: 'Day first', mdy: 'Month first', ymd: 'Year first' };
 const LONG_DATE = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 const spell = (date?: CalendarDate): string => (date ? `: ${LONG_DATE.format(toUtcDate(date))}` : '');
+
+const YEARS_OFFERED = 8;
+
+/** The days among which a date with no year lies: those of the title, or of the year that the user gives. */
+export function findPeriod(table: Table, year?: string, today = new Date().toISOString()): Finding<Period> {
+  const value = periodOf(titleDatesOf(table));
+  const rows = table.rows.slice(0, 1000).map(({ cells }) => cells);
+  const index = table.headings?.findIndex((heading) => 'date' in ranksOf(heading));
+  // An instalment keeps the date of its purchase, which can be months old.
+  const yearless = rows.filter((cells) => YEARLESS.test(cellAt(cells, index)));
+  const recent = yearless.filter((cells) => !cells.some((cell) => /\p{L}.* \d\d?\/\d\d?$/u.test(cell)));
+  const days = (recent.length > 0 ? recent : yearless).map((cells) => cellAt(cells, index));
+  if (year) return { value: periodEndingIn(year, days) };
+  if (value || yearless.length <= rows.filter(hasDate).length) return { value };
+  const thisYear = periodEndingIn(today.slice(0, 4), days);
+  const isAhead = (cell: string): boolean =>
+    Object.values(dateColumnReadings(cell, 'UTC', thisYear)).every((day) => !day || day > today);
+  const latest = parseInt(today, 10) - Number(days.some(isAhead));
+  const options = Array.from({ length: YEARS_OFFERED }, (_, ago) => String(latest - ago));
+  return {
+    question: {
+      choice: 'year',
+      message: `The dates in this file, such as ${quoted(days[0] ?? '')}, have no year. In which year does it end?`,
+      options: options.map((label) => ({ value: label, label })),
+    },
+  };
+}
 
 /** A short year is taken to come last, unless coming first puts the rows in fewer years, or as few with dashes. */
 function mayStartWithYear(rows: readonly Evidence[]): boolean {
@@ -87,7 +105,8 @@ export function findDecimalMark(rows: readonly Evidence[], currency: string): Fi
   const asDecimal = figure.includes(',') ? 'comma' : 'point';
   const asThousands = asDecimal === 'comma' ? 'point' : 'comma';
   if (proven.size === 1) return { value: [...proven][0] };
-  if (decimalsOf(currency) === 0) return { value: asThousands };
+  // These have cents in name only.
+  if (decimalsOf(currency) === 0 || /^(IDR|COP|HUF|TWD)$/.test(currency)) return { value: asThousands };
   if (decimalsOf(currency) === 3 && asDecimal === 'point' && proven.size === 0) return { value: asDecimal };
   const [whole, rest] = figure.split(/[.,]/);
   return {

@@ -55,6 +55,9 @@ describe('a file as it is really saved gives the same transactions', () => {
     ['20250102', '20250113120000[0:GMT]', '20250328'],
     ['02-Jan-25', 'Mon, January 13th, 2025', '28 Mar 2025'],
     ['2 janv. 2025', 'mar 13 de enero de 2025', '28. März 2025'],
+    ['02/01/2568', '13/01/2568', '28/03/68'],
+    ['114/01/02', '114/01/13', '114/03/28'],
+    ['٢٠٢٥/٠١/٠٢', '٢٠٢٥/٠١/١٣', '٢٠٢٥/٠٣/٢٨'],
     ['45659', '45670', '45744.5'],
   ])('with dates like %s', async (...dates) =>
     expect(await transactionsOf(statement({ dates }))).toEqual(TRANSACTIONS),
@@ -81,8 +84,11 @@ describe('a file as it is really saved gives the same transactions', () => {
     ['Date;Payee;+/-;Amount', '-;4.50', '-;1234.50', '+;2500.00'],
     ['Fecha;Concepto;Saldo;Importe', '1,00;-4,50', '2,00;-1234,50', '3,00;2500,00'],
     ['Data operazione;Descrizione;Uscite;Entrate', '4,50;', '1234,50;', ';2500,00'],
+    ['거래일시;적요;출금액;입금액', '4.50;0', '1234.50;0', '0;2500.00'],
+    ['Date;Payee;Kind;Amount', 'WITHDRAWAL;4.50', 'TRANSFER_OUT;1234.50', 'TRANSFER_IN;2500.00'],
     ['Date;Payee;Original amount;Billed amount', '-5.00;-4.50', '-1400;-1234.50', '2800;2500'],
-    ['Date;Payee;Amount;Fee', '-4.00;0.50', '-1234.50;0.00', '2501.00;1.00'],
+    ['Date;Payee;Gross;Fee', '-4.00;0.50', '-1234.50;0.00', '2501.00;1.00'],
+    ['Date;Payee;Amount;Fee;Net', '--;-4.50;-4.50', '-1234.50;0;-1234.50', '2501;1;2500'],
     ['Date;Name;Gross;Fee;Net', '-4.00;-0.50;-4.50', '-1234.50;0;-1234.50', '2501;-1;2500'],
     ['', '4.50;;95.50', '1234.50;;-1139.00', ';2500.00;1361.00'],
   ])('with the columns "%s"', async (header, ...amounts) => {

@@ -1,13 +1,17 @@
 import { isCurrency } from '@cashflow/core/money/currencies';
 import { ApiError } from '../../../platform/errors';
 
-/** Each sign in capitals, and then the currencies that it can stand for. Japanese Windows shows a backslash as ¥. */
+/**
+ * Each sign in capitals, and then the currencies that it can stand for.
+ * Japanese Windows shows a backslash as ¥, and Central European Windows shows £ as Ł.
+ */
 const SIGNS = `$ USD ARS AUD BBD BMD BND BSD BZD CAD CLP COP CUP DOP FJD GYD HKD JMD KYD LRD MXN NAD NZD SBD SGD SRD TTD TWD UYU XCD,
   US$ USD, A$ AUD, AU$ AUD, CA$ CAD, C$ CAD NIO, EC$ XCD, HK$ HKD, MX$ MXN, NT$ TWD, NZ$ NZD, R$ BRL, S$ SGD, T$ TOP,
-  £ GBP EGP FKP GIP SHP SSP SYP, UK£ GBP, E£ EGP, L£ LBP, € EUR, EURO EUR, EUROS EUR, FR CHF, KR SEK NOK DKK ISK,
+  Ł GBP, £ GBP EGP FKP GIP SHP SSP SYP, UK£ GBP, E£ EGP, L£ LBP, € EUR, EURO EUR, EUROS EUR, FR CHF, KR SEK NOK DKK ISK,
   ¥ JPY CNY, JP¥ JPY, CN¥ CNY, 円 JPY, \\ JPY KRW, 元 CNY TWD, 人民币 CNY, RMB CNY, ₩ KRW, 원 KRW, ZŁ PLN, KČ CZK, FT HUF,
   LEI RON, KM BAM, ₽ RUB, РУБ RUB, RUR RUB, ₴ UAH, ГРН UAH, ₺ TRY, TL TRY, ₹ INR, RS INR PKR LKR NPR MUR, RP IDR, RM MYR,
-  ₱ PHP, ฿ THB, ₫ VND, ₪ ILS, ₦ NGN, R ZAR, KSH KES, GH₵ GHS, ZK ZMW, P BWP, Q GTQ, L HNL, K MMK, BS BOB, S/ PEN, KZ AOA,
+  ₱ PHP, ฿ THB, ₫ VND, Đ VND, VNĐ VND, ЛВ BGN, DIN RSD, ДИН RSD, บาท THB, ש״ח ILS, ש"ח ILS, 美元 USD, 港币 HKD, 欧元 EUR, Р RUB,
+  DÓLARES USD, DOLARES USD, SOLES PEN, ₪ ILS, ₦ NGN, R ZAR, KSH KES, GH₵ GHS, ZK ZMW, P BWP, Q GTQ, L HNL, K MMK, BS BOB, S/ PEN, KZ AOA,
   AR MGA, FCFA XAF XOF, CFPF XPF, ؋ AFN, ֏ AMD, ₼ AZN, ৳ BDT, ₡ CRC, ₾ GEL, ៛ KHR, ₸ KZT, ₭ LAK, ₮ MNT, ₲ PYG,
   دإ AED, دب BHD, دج DZD, جم EGP, دع IQD, دأ JOD, دا JOD, دك KWD, لل LBP, دل LYD, دم MAD, رع OMR, رق QAR, رس SAR, دت TND`;
 const BY_SIGN = new Map(SIGNS.split(/,\s*/).map((line) => [line.split(' ')[0], line.split(' ').slice(1)]));
@@ -28,7 +32,7 @@ export function isForeign(sign: string, currency: string): boolean {
 
 /** The codes and signs in a heading such as "Amount (USD)" or "Crédito (R$)". */
 export const currencySignsIn = (heading: string): string[] =>
-  (heading.match(/\b[A-Z]{3}\b|(\b[A-Z]{1,2})?\p{Sc}/gu) ?? []).filter(
+  (heading.match(/\b[A-Z]{3}\b|(\b[A-Z]{1,2})?\p{Sc}|\b([Dd][oó]lares|[Ss]oles)\b/gu) ?? []).filter(
     (sign) => currenciesOf(sign).length > 0,
   );
 

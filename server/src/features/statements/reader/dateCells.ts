@@ -1,4 +1,5 @@
 import {
+  daysBetween,
   EARLIEST_DATE,
   LATEST_DATE,
   plusDays,
@@ -52,13 +53,25 @@ const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:t?\d{4}(?:\d\d(?:\.\d+)?)?)?\s*(?:\[.*\]
 const TIME = /(?:[ t,]+|\sat\s)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[a-z]{1,4})?(?: ?[+-][\d:]+)?/;
 const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4})([-/. ]|(?<=\d{4}):) ?(\d{1,2})\2 ?(\d{1,4})\.?$/u;
 const EAST_ASIAN = /^(\d{4})\p{L}+ ?(\d\d?)\p{L}+ ?(\d\d?)\p{L}+$/u;
-const YEARLESS = /^'?(\d\d?[-/. ](\d\d?|\p{L}{3,9})\.?|\p{L}{3,9} \d\d?)$/u;
+export const YEARLESS = /^'?(\d\d?[-/. ](\d\d?|\p{L}{3,9})\.?|\p{L}{3,9} \d\d?|\d\d?[月월] ?\d\d?[日일])$/u;
 const SERIAL = /^[2-7]\d{4}(?:[.,]\d+)?$/;
 
+/** Thailand counts years from 543 BC, so 2568 and 68 are 2025. Taiwan counts from 1912, so 114 is too. */
+function commonYear(written: string): number {
+  const year = Number(written);
+  if (written.length === 2) return year + (year < 55 ? 2000 : year < 80 ? 1957 : 1900);
+  return written.length === 3
+    ? year >= 100 && year < 130
+      ? year + 1911
+      : 0
+    : year > 2500 && year < 2600
+      ? year - 543
+      : year;
+}
+
 function realDate(year = '', month: string | number = '', day = ''): CalendarDate | undefined {
-  if ((year.length !== 2 && year.length !== 4) || day.length > 2) return undefined;
-  const century = year.length === 4 ? '' : year < '70' ? '20' : '19';
-  const date = `${century}${year}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
+  if (year.length < 2 || year.length > 4 || day.length > 2) return undefined;
+  const date = `${commonYear(year)}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
   const exists = new Date(date).getUTCDate() === Number(day);
   return exists && date >= EARLIEST_DATE && date <= LATEST_DATE ? date : undefined;
 }
@@ -93,7 +106,7 @@ export function dateReadings(cell: string, timeZone = 'UTC'): DateReadings {
   const dayText = text.replace(TIME, '').replace(EAST_ASIAN, '$1-$2-$3');
   const [, a, separator, b, c] = NUMERIC.exec(dayText) ?? [];
   if (a === undefined) return { certain: readNamedMonth(dayText) };
-  if (a.length === 4) return { certain: realDate(a, b, c) };
+  if (a.length > 2) return { certain: realDate(a, b, c) };
   const [dmy, ymd] = [realDate(c, b, a), realDate(a, b, c)];
   // No country writes the month first with points.
   if (separator === '.' && dmy) return c?.length === 4 ? { certain: dmy } : { dmy, ymd };
@@ -103,31 +116,55 @@ export function dateReadings(cell: string, timeZone = 'UTC'): DateReadings {
 /** How far from the dates in its title a statement's rows can lie. */
 const NEAR_DAYS = 100;
 
+/** The days among which a date with no year lies, which can depend on the order of its day and month. */
+export type Period = (order: keyof DateReadings) => DateRange;
+
 /** The days that a title's dates span, where that is short enough to give a row its year. */
-export function periodOf(titleDates: readonly string[]): DateRange | undefined {
+export function periodOf(titleDates: readonly string[]): Period | undefined {
   const days = titleDates
     .map((cell) => dateReadings(cell))
     .flatMap(({ certain, dmy, mdy }) => [certain, dmy, mdy]);
   const [start, ...later] = days.filter((day) => day !== undefined).sort();
   const end = later.at(-1) ?? start;
-  return start && end && end <= plusDays(start, 365) ? { start, end } : undefined;
+  return start && end && end <= plusDays(start, 365) ? () => ({ start, end }) : undefined;
+}
+
+const inYear = (cell: string, year: string): DateReadings =>
+  dateReadings(
+    /[日일]$/.test(cell)
+      ? `${year}年${cell}`
+      : cell.replace(/\.$/, '') + (/[-/.]/.exec(cell)?.[0] ?? ' ') + year,
+  );
+
+/** The twelve months that end with the last of these dates in `year`. Those after a long pause are of the year before. */
+export function periodEndingIn(year: string, cells: readonly string[]): Period {
+  const readings = [...new Set(cells)].map((cell) => inYear(cell, year));
+  return (order) => {
+    const days = readings.flatMap((dates) => dates[order] ?? []).sort();
+    const pauses = days.map((day, at) => daysBetween(day, days[at + 1] ?? plusDays(days[0] ?? day, 365)));
+    const longest = Math.max(...pauses);
+    const end = longest > NEAR_DAYS ? (days[pauses.lastIndexOf(longest)] ?? '') : `${year}-12-31`;
+    return { start: plusDays(end, -364), end };
+  };
 }
 
 /** A day and a month, in the year that puts them in the period or else near it. */
-function inPeriod(cell: string, period: DateRange): DateReadings {
-  const near = { start: plusDays(period.start, -NEAR_DAYS), end: plusDays(period.end, NEAR_DAYS) };
-  const withYears = [near.start, period.start, period.end, near.end].map((day) =>
-    dateReadings(cell.replace(/\.$/, '') + (/[-/.]/.exec(cell)?.[0] ?? ' ') + day.slice(0, 4)),
-  );
+function inPeriod(cell: string, period: Period): DateReadings {
   function dayIn(order: keyof DateReadings): CalendarDate | undefined {
-    const days = withYears.flatMap((readings) => readings[order] ?? []);
-    return days.find((day) => rangeContains(period, day)) ?? days.find((day) => rangeContains(near, day));
+    const { start, end } = period(order);
+    const near = { start: plusDays(start, -NEAR_DAYS), end: plusDays(end, NEAR_DAYS) };
+    const days = [near.start, start, end, near.end].flatMap(
+      (day) => inYear(cell, day.slice(0, 4))[order] ?? [],
+    );
+    return (
+      days.find((day) => rangeContains({ start, end }, day)) ?? days.find((day) => rangeContains(near, day))
+    );
   }
   return { certain: dayIn('certain'), dmy: dayIn('dmy'), mdy: dayIn('mdy') };
 }
 
 /** For a column known to hold dates, where a bare number is a spreadsheet's count of days. */
-export function dateColumnReadings(cell: string, timeZone = 'UTC', period?: DateRange): DateReadings {
+export function dateColumnReadings(cell: string, timeZone = 'UTC', period?: Period): DateReadings {
   if (period && YEARLESS.test(cell)) return inPeriod(cell, period);
   // 14032025 has its year last.
   if (/^\d{4}20\d\d$/.test(cell)) return dateReadings(cell.replace(/^(..)(..)/, '$1/$2/'));

@@ -2,6 +2,7 @@ import type { ColumnRole } from '@cashflow/core/statements/choices';
 import { balanceMoves } from './balances';
 import { currencySignsIn, isForeign } from './currencySigns';
 import type { Profile } from './profiles';
+import { KEYWORD_RANK, MONEY_IN_TEXT } from './vocabulary';
 
 /** One way to find the money in a table: a signed column, or one for each side. */
 export type MoneyColumns = Partial<Record<'amount' | 'moneyOut' | 'moneyIn' | 'balance', Profile>>;
@@ -79,7 +80,7 @@ function sidesOf([first, second]: [Profile, Profile], balance?: Profile): MoneyF
   const busier = second.values > first.values ? second : first;
   const isLikely = balance
     ? [first, second].every((side) => movesOf(balance, [side]).includes(-1) === (side === busier))
-    : first.values >= 2 * second.values;
+    : !first.heading && first.values >= 2 * second.values;
   const moneyOut = signed.length === 1 ? signed[0] : isLikely ? busier : undefined;
   if (!moneyOut) return { ask: 'moneyOut', among: [first, second] };
   return { moneyOut, moneyIn: moneyOut === first ? second : first, balance };
@@ -101,7 +102,13 @@ function byHeading(
     const billed = isAbroad
       ? columns.filter((column) => 'amount' in column.ranks && unitsOf(column) && isOwn(unitsOf(column)))
       : [];
-    const [amount, ...rivals] = bestNamed(billed.length > 0 ? billed : columns, 'amount');
+    const net = columns.some(({ ranks }) => 'fee' in ranks)
+      ? columns.filter(({ heading }) => /^net/i.test(heading))
+      : [];
+    const [amount, ...rivals] = bestNamed(
+      [billed, net].find(({ length }) => length > 0) ?? columns,
+      'amount',
+    );
     if (moneyOut && moneyIn && moneyOut.values + moneyIn.values > 0) {
       // Two sides that are both filled in most rows are the statement's totals.
       const inBoth = moneyOut.numbers.filter((number, row) => number && moneyIn.numbers[row]).length;
@@ -123,6 +130,56 @@ function withOtherSide(found: MoneyColumns, free: Profile[]): MoneyColumns {
   const other = named?.values || (named && !beside?.looksPriced) ? named : beside;
   if (other) return { ...found, [role]: other };
   return half.negatives > 0 && half.negatives < half.values ? { amount: half } : found;
+}
+
+/** Other figures that are the amount or close to it in some rows and not in all, as a price before its fee is. */
+function rivalsOf(amount: Profile, numeric: Profile[], profiles: Profile[], currency: string): Profile[] {
+  const units = [...currencySignsIn(amount.heading), ...(currencyBeside(amount, profiles)?.distinct ?? [])];
+  const hasFee = numeric.some(({ ranks }) => 'fee' in ranks);
+  if (amount.ranks.charged || hasFee || units.some((sign) => !isForeign(sign, currency))) return [];
+  const hasUnit = ({ index }: Profile): boolean => !!profiles[index + 1]?.currencies;
+  return numeric.filter((other) => {
+    const isConstant = other.distinct.length === 1 && amount.distinct.length > 1;
+    const isPriceAbroad = hasUnit(other) && !hasUnit(amount) && other.index > amount.index;
+    if (other === amount || other.ranks.balance || other.ranks.aside || isConstant || isPriceAbroad)
+      return false;
+    const ratios = other.numbers
+      .map((number, row) => Math.abs(number / (amount.numbers[row] || 0)))
+      .filter(Boolean);
+    const close = ratios.filter((ratio) => Math.abs(ratio - 1) < 0.15).length;
+    return close >= Math.max(1, amount.values / 3) && ratios.some((ratio) => ratio !== 1);
+  });
+}
+
+/** The column of fees that are not in the amounts yet. A net amount has them in it, as has one that alone moves the balance. */
+export function findFee(
+  money: MoneyColumns,
+  free: Profile[],
+): { column: Profile; isSure: boolean } | undefined {
+  const [[column], amounts, { balance }] = [bestNamed(free, 'fee'), amountsOf(money), money];
+  const headings = amounts.map(({ heading }) => heading).join();
+  if (!column || /net|total/i.test(headings)) return undefined;
+  const isLessFee = (net?: Profile, gross?: Profile): boolean =>
+    column.numbers.every(
+      (fee, row) => !fee || net?.numbers[row] === (gross?.numbers[row] ?? NaN) - Math.abs(fee),
+    );
+  const isGross = /gross|brut|after fees/i.test(headings) || free.some((net) => isLessFee(net, money.amount));
+  if (!balance) return { column, isSure: isGross };
+  const movesBy = (columns: Profile[]): boolean =>
+    movesOf(balance, columns).some((move, row) => move && column.numbers[row]);
+  const isPlainlyNamed = (column.ranks.fee ?? 0) < KEYWORD_RANK;
+  return !movesBy(amounts) && (isPlainlyNamed || movesBy([...amounts, column]))
+    ? { column, isSure: true }
+    : undefined;
+}
+
+/** A cash book has pay under "Debit", which raises its balance. A card's debits raise a debt, but hold no pay. */
+function seemsReversed({ moneyOut, moneyIn }: MoneyColumns, profiles: Profile[], balance?: Profile): boolean {
+  if (!moneyOut || !moneyIn || !balance) return false;
+  if (!movesOf(balance, [moneyOut]).includes(1) && !movesOf(balance, [moneyIn]).includes(-1)) return false;
+  return moneyOut.numbers.some(
+    (number, row) => number && profiles.some(({ cells }) => MONEY_IN_TEXT.test(cells[row] ?? '')),
+  );
 }
 
 function byContent(numeric: Profile[], free: Profile[]): MoneyFinding {
@@ -172,7 +229,11 @@ export function findMoney(
       ? sidesOf([first, second], proven.balance)
       : { amount: first, balance: proven.balance };
   }
-  const unnamed = numeric.filter(({ isNamed }) => !isNamed);
+  const isAbroad = ({ heading }: Profile): boolean =>
+    currencySignsIn(heading).some((sign) => isForeign(sign, currency));
+  const unnamed = numeric.filter(
+    (column) => !column.isNamed && (!isAbroad(column) || numeric.every(isAbroad)),
+  );
   // Money in the rows that the named columns leave empty shows that the headings mislead.
   const missed = unnamed.filter(
     (other) =>
@@ -182,6 +243,9 @@ export function findMoney(
   );
   const [used, otherUsed] = columns.filter(({ values }) => values > 0);
   if (used && !otherUsed && missed.length > 0) return { ask: 'moneyOut', among: [...missed, used] };
+  if (seemsReversed(named, profiles, proven?.balance)) return { ask: 'moneyOut', among: columns };
+  const rivals = named.amount && !proven ? rivalsOf(named.amount, numeric, profiles, currency) : [];
+  if (rivals.length > 0) return { ask: 'amount', among: [...columns, ...rivals] };
   if (columns.length > 0) return { ...named, balance: proven?.balance };
   return tied && tied.length > 2 ? { ask: 'amount', among: tied } : byContent(tied ?? unnamed, free);
 }

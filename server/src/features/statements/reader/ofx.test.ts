@@ -88,3 +88,13 @@ it('dates a row that has no posting date by the day that it was made', async () 
   const file = ofxFile('<STMTTRN><DTUSER>20250102<TRNAMT>1.90<MEMO>Interest</STMTTRN>');
   expect((await read(file)).rows).toMatchObject([{ date: '2025-01-02', amountMinor: 190 }]);
 });
+
+it('leaves out the balances and holds that a bank lists as transactions', async () => {
+  const line = (type: string, name: string) =>
+    `<STMTTRN><TRNTYPE>${type}<DTPOSTED>20250102<TRNAMT>-4.50<MEMO>${name}</STMTTRN>`;
+  const file = ofxFile(line('OTHER', 'Saldo do dia') + line('HOLD', 'Hotel') + line('DEBIT', 'Padaria'));
+  expect(await read(file)).toMatchObject({
+    rows: [{ text: 'Padaria' }],
+    skipped: [{ isRoutine: true }, { row: 2 }],
+  });
+});

@@ -12,12 +12,14 @@ import { oneLine } from './text';
 import {
   bankRow,
   emptyStatement,
+  PENDING_ROW,
+  SUMMARY_ROW,
   unreadable,
   type FileAccount,
   type ReadOptions,
   type Statement,
 } from './types';
-import { namesNobody } from './vocabulary';
+import { isBalanceText, namesNobody } from './vocabulary';
 
 /** The values inside a statement or a transaction, by their tag in lower case. */
 type Fields = Partial<Record<string, string>>;
@@ -64,6 +66,9 @@ function readTransaction(
   // NAME is cut at 32 characters or only says how it was paid, and MEMO then holds the whole.
   const text =
     memo.startsWith(name) || (memo && (isOnlyBoilerplate(name) || namesNobody(name))) ? memo : name;
+  // Some banks list each day's balance as a transaction.
+  if (isBalanceText(text)) return SUMMARY_ROW;
+  if (fields.trntype === 'HOLD') return PENDING_ROW;
   return bankRow({
     row,
     date,

@@ -1,4 +1,5 @@
 import { toDecimalText } from '@cashflow/core/money/amounts';
+import { sampleRow } from './oddRowsQuestion';
 import { spendingQuestion } from './signs';
 import type { ReadOptions, Statement, StatementRow } from './types';
 
@@ -25,5 +26,8 @@ export function withTrueSigns(
   if (choices?.spending === 'positive') return { ...statement, rows: rows.map(reversed) };
   // Other banks have the signs right and the types reversed.
   const question = spendingQuestion(suspect.row, suspect.text, toDecimalText(suspect.amountMinor, currency));
+  const shown = [suspect, ...rows.filter((row) => row !== suspect).slice(0, 2)];
+  for (const option of question.options)
+    option.rows = (option.value === 'positive' ? shown.map(reversed) : shown).map(sampleRow);
   return { ...statement, rows: [], skipped: [], notices: [], questions: [question] };
 }

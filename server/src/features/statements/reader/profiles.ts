@@ -1,10 +1,9 @@
-import type { DateRange } from '@cashflow/core/calendar/dates';
 import { COLUMN_ROLES, type ColumnRole } from '@cashflow/core/statements/choices';
 import { isAccountNumber } from './accounts';
 import { hasValue, isBlank, readAmountCell, roughValueOf } from './amountCells';
 import { currenciesOf } from './currencySigns';
-import { dateColumnReadings, dateReadings, isDate, periodOf } from './dateCells';
-import { hasDate, titleDatesOf, type Table } from './table';
+import { dateColumnReadings, dateReadings, isDate, YEARLESS, type Period } from './dateCells';
+import { hasDate, type Table } from './table';
 import { directionOf, ranksOf, type Ranks } from './vocabulary';
 
 /** What a column holds, counted over a sample of rows. */
@@ -71,7 +70,7 @@ const FITS: Partial<Record<ColumnRole, (column: Profile) => boolean>> = {
   currency: ({ currencies, filled }) => filled > 0 && currencies >= filled / 2,
 };
 
-function profile(index: number, heading: string, cells: string[], period?: DateRange): Profile {
+function profile(index: number, heading: string, cells: string[], period?: Period): Profile {
   const filled = cells.filter((cell) => !isBlank(cell));
   const ranks = ranksOf(heading);
   const distinct = [...new Set(filled)];
@@ -104,7 +103,10 @@ function profile(index: number, heading: string, cells: string[], period?: DateR
     negatives: amounts.filter(({ sign }) => sign === '-').length,
     numbers: read.map((amount) => roughValueOf(amount, mark)),
     values: amounts.filter(hasValue).length,
-    directions: cells.filter(directionOf).length,
+    // Beside a letter that we do not know, C is as likely "cargo" and D "deposit".
+    directions: distinct.some((cell) => /^\p{L}$/u.test(cell) && !directionOf(cell))
+      ? 0
+      : cells.filter(directionOf).length,
     currencies: count((cell) => currenciesOf(cell).length),
     wording: Math.max(dates, amounts.length) > filled.length / 2 ? 0 : wordingOf(filled.filter(isWording)),
     looksPriced,
@@ -116,14 +118,17 @@ function profile(index: number, heading: string, cells: string[], period?: DateR
   return { ...column, isNamed: COLUMN_ROLES.some((role) => role in column.ranks) };
 }
 
-export function profileColumns(table: Table): Profile[] {
+export function profileColumns(table: Table, period?: Period): Profile[] {
   const { headings, rows, usualWidth } = table;
-  const period = periodOf(titleDatesOf(table));
   const width =
     headings?.length ?? Math.max(usualWidth, ...rows.slice(0, 100).map(({ cells }) => cells.length));
   // A row of totals, a title or a row with shifted cells would blur what the columns hold.
   const opening = rows.slice(0, Math.min(SAMPLE.rows, SAMPLE.cells / width));
-  const dated = opening.filter(({ cells }) => hasDate(cells) && (headings ?? cells.length <= usualWidth));
+  const dated = opening.filter(
+    ({ cells }) =>
+      (hasDate(cells) || (period && cells.some((cell) => YEARLESS.test(cell) && !readAmountCell(cell)))) &&
+      (headings ?? cells.length <= usualWidth),
+  );
   const sample = dated.length > opening.length / 10 ? dated : opening;
   return Array.from({ length: width }, (_, index) =>
     profile(

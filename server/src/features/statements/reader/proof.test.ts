@@ -50,6 +50,18 @@ describe('a running balance', () => {
     });
   });
 
+  it("can be the day's or the file's last, repeated on each row", async () => {
+    const file = (...balances: string[]) =>
+      lines(
+        'Date,Amount,Balance',
+        ...['10,-4.00', '11,-6.00', '11,-1.00', '12,-9.00'].map(
+          (row, at) => `2025-01-${row},${balances[at]}`,
+        ),
+      );
+    expect(await proofOf(file('96.00', '89.00', '89.00', '80.00'))).toEqual({ kind: 'running', gap: null });
+    expect(await proofOf(file('80.00', '80.00', '80.00', '80.00'))).toBeNull();
+  });
+
   it('tells the direction of unsigned amounts, and what an unknown label means', async () => {
     const rows = ['M,4.00,96.00', 'M,6.00,90.00', 'T,50.00,140.00', 'M,9.00,131.00'];
     const dated = rows.map((row, at) => `2025-01-1${at},${row}`);
@@ -132,9 +144,9 @@ describe('a column that could be the direction', () => {
     expect(
       question?.options.map(({ value, rows }) => [value, rows?.map(({ amountMinor }) => amountMinor)]),
     ).toEqual([
+      ['positive', [-400, -90_000, -700]],
       ['3=Otto', [400, -90_000, 700]],
       ['3=Pano', [-400, 90_000, -700]],
-      ['positive', [-400, -90_000, -700]],
       ['negative', [400, 90_000, 700]],
     ]);
     expect(await amountsOf(file, { choices: { spending: '3=Pano' } })).toEqual([-400, 90_000, -700]);
@@ -210,6 +222,7 @@ it('leaves out the newest rows while they have no booking date, and those that a
   );
   const { rows, skipped } = await read(
     lines('Kelt,Konyveles,Nev,Osszeg,Jel', ...booked, '2025-01-09,,Shop,-1.00,Ok'),
+    { choices: { oddRows: 'skip' } },
   );
   expect([rows.length, skipped.map(({ row }) => row)]).toEqual([4, [4, 7]]);
 });

@@ -1,23 +1,35 @@
 import { COLUMN_ROLES, NO_COLUMN, type StatementChoices } from '@cashflow/core/statements/choices';
+import { formatOddRows, parseOddRows, verdictOn } from '@cashflow/core/statements/oddRows';
 import type { SampleRow } from '@cashflow/core/statements/reading';
+import { isAccountNumber, namedAccount } from './accounts';
 import { appOf, joinSplits, type App } from './apps';
 import { Collector } from './collector';
 import { describeColumn, findColumns, type Columns } from './columns';
-import { findDateOrder, findDecimalMark } from './conventions';
+import { findDateOrder, findDecimalMark, findPeriod } from './conventions';
 import { isForeign } from './currencySigns';
+import { readEvidence, type Evidence } from './evidence';
+import { findOddRows, oddOpening } from './oddRows';
+import { oddRowsQuestion, sampleRow } from './oddRowsQuestion';
 import { eachInTurns, nextTurn } from './pacing';
 import { profileColumns } from './profiles';
-import { onlyDescription, textColumnsOf } from './rowText';
+import { rowRefuser } from './refusals';
+import { bareText, onlyDescription, textColumnsOf } from './rowText';
 import { findSpending } from './signs';
 import { summaryRows } from './summaryRows';
 import { cellAt, shapeOf, titleDatesOf, type Table } from './table';
-import { checkStatedCurrency, proofOf, statedAccount } from './tableFacts';
-import { rowRefuser, SUMMARY_ROW } from './refusals';
-import { readEvidence, rowReader, type TableFormat } from './tableRows';
-import { clip } from './text';
-import { emptyStatement, type Finding, type ReadOptions, type Statement, type StatementRow } from './types';
+import { prover } from './tableProof';
+import { rowReader, type ReadRow, type TableFormat } from './tableRows';
+import {
+  emptyStatement,
+  SUMMARY_ROW,
+  type FileAccount,
+  type Finding,
+  type ReadOptions,
+  type Statement,
+  type StatementRow,
+} from './types';
 
-const SAMPLE = { rowsRead: 100, rowsShown: 3, options: 14 };
+const SAMPLE = { rowsRead: 100, rowsShown: 3, options: 18 };
 
 const columnChoices = (columns: Columns): StatementChoices =>
   Object.fromEntries(
@@ -27,38 +39,54 @@ const columnChoices = (columns: Columns): StatementChoices =>
 const columnsIn = (choices: StatementChoices): StatementChoices =>
   Object.fromEntries(COLUMN_ROLES.flatMap((role) => (choices[role] ? [[role, choices[role]]] : [])));
 
+/** The account's number, from the title or from a column that repeats it in every row. */
+function statedAccount(dated: readonly Evidence[], { profiles }: TableFormat): FileAccount | null {
+  const [first, last] = [dated[0]?.titles.account, dated.at(-1)?.titles.account];
+  if (first || last) return (first?.key === last?.key && first) || null;
+  const [number = ''] =
+    profiles.find(
+      ({ ranks, distinct, filled, cells }) =>
+        ranks.ownAccount && distinct.length === 1 && filled === cells.length && filled > 2,
+    )?.distinct ?? [];
+  return isAccountNumber(bareText(number)) ? namedAccount(bareText(number)) : null;
+}
+
+/** Works out the columns and conventions, or asks about them, and then reads the rows. */
 async function readRows(
   table: Table,
   app: App | undefined,
   format: string,
   options: ReadOptions,
 ): Promise<Statement> {
-  const { currency, timeZone } = options;
-  const profiles = profileColumns(table);
-  const [shape, account] = [shapeOf(table), statedAccount(table, profiles)];
-  const remembered = (await options.recall?.(shape, account)) ?? {};
+  const { currency, timeZone, today } = options;
+  const shape = shapeOf(table);
+  const remembered = (await options.recall?.(shape)) ?? {};
   const given = { ...app?.choices, ...options.choices };
+  const period = findPeriod(table, given.year, today);
+  if (period.question) return { ...emptyStatement(format, given), questions: [period.question] };
+  const profiles = profileColumns(table, period.value);
   // Columns are chosen as a set, so a remembered one never clashes with a new choice.
   const rememberedColumns = Object.keys(columnsIn(given)).length > 0 ? {} : columnsIn(remembered);
   const { dateOrder, decimalMark, spending } = { ...remembered, ...given };
+  const oddRows = formatOddRows([remembered.oddRows, given.oddRows].flatMap(parseOddRows)) || undefined;
   const chosenColumns = { ...rememberedColumns, ...columnsIn(given) };
   const { columns, questions } = findColumns(profiles, chosenColumns, currency);
   const choices = { ...given, ...(questions.length > 0 ? chosenColumns : columnChoices(columns)) };
   const statement: Statement = {
     ...emptyStatement(app?.name ?? format, choices),
-    memory: { shape, choices: { ...chosenColumns, dateOrder, decimalMark, spending } },
+    memory: { shape, choices: { ...chosenColumns, dateOrder, decimalMark, spending, oddRows } },
     columns: profiles.filter(({ heading, filled }) => heading !== '' || filled > 0).map(describeColumn),
     questions,
-    account,
     fromApp: app?.isMoneyApp ?? false,
   };
   statement.reading.reused = COLUMN_ROLES.filter((role) => rememberedColumns[role]);
   if (questions.length > 0) return statement;
-  checkStatedCurrency(table, columns, currency);
 
   const texts = app ? onlyDescription(columns) : textColumnsOf(profiles, columns);
-  const rows = await readEvidence(table, columns, texts, timeZone);
+  const tableFormat: TableFormat = { table, profiles, columns, texts, choices, currency };
+  const rows = await readEvidence(table, columns, texts, timeZone, period.value);
   const dated = rows.filter(({ isDated }) => isDated);
+  statement.account = statedAccount(dated, tableFormat);
   const unused = profiles.filter(
     ({ index }) => index === columns.status || !Object.values(columns).includes(index),
   );
@@ -77,31 +105,67 @@ async function readRows(
   ];
   settle('dateOrder', () => findDateOrder(dated, otherDates));
   settle('decimalMark', () => findDecimalMark(dated, currency));
-  const own = rows.filter(({ cells }) => !isForeign(cellAt(cells, columns.currency), currency));
+  const own = rows.filter(({ unit }) => !isForeign(unit, currency));
   settle('spending', () => findSpending(own, unused, remembered.spending));
   if (questions.length > 0) return statement;
 
   await nextTurn();
-  const tableFormat: TableFormat = { table, profiles, columns, texts, choices, currency };
-  const [refusalOf, readRow] = [rowRefuser(tableFormat, dated, unused, !!app), rowReader(tableFormat, rows)];
+  const [refusalOf, readRow] = [rowRefuser(tableFormat, !!app), rowReader(tableFormat, rows)];
   const collector = new Collector(currency);
   const headings = new Map(table.headings?.map((heading, index) => [heading.toLowerCase(), index]));
-  const others = [...table.above];
+  const others = table.above.map(({ cells }) => cells);
   await eachInTurns(rows, (row) => {
     const read = refusalOf(row) ?? readRow(row);
-    if ('reason' in read) others.push({ number: row.row, cells: row.cells });
+    if ('reason' in read) others.push(row.cells);
     const adjusted =
       app &&
       'date' in read &&
       app.adjust(read, (heading) => cellAt(row.cells, headings.get(heading.toLowerCase())), currency);
     collector.add(row.row, row.cells, adjusted || read);
   });
-  if (!app) collector.withdraw(summaryRows, SUMMARY_ROW);
+  if (!app) await checkRows(statement, collector, tableFormat, others, today);
+  if (questions.length > 0) return statement;
   const read = collector.finish();
-  await nextTurn();
-  statement.reading.proof = app ? null : proofOf(read.rows, others.slice(0, 1000), tableFormat);
+  // A row's cells are no longer needed, and a long file's take much memory.
+  for (const row of read.rows) (row as Partial<ReadRow>).source = undefined;
   markOwnAccounts(read.rows, statement.fromApp);
   return { ...statement, ...read, rows: app ? joinSplits(read.rows) : read.rows };
+}
+
+/** Takes out totals and proves the rest by the balances. Rows that stand apart, and that no balance proves, are asked about. */
+async function checkRows(
+  statement: Statement,
+  collector: Collector,
+  format: TableFormat,
+  others: string[][],
+  today?: string,
+): Promise<void> {
+  const { choices, reading, memory } = statement;
+  const prove = prover(others, format);
+  collector.withdraw(summaryRows(collector.added), SUMMARY_ROW);
+  const rows = collector.added as ReadRow[];
+  await nextTurn();
+  reading.proof = prove(rows);
+  const holds = reading.proof?.gap === null;
+  if (holds && reading.proof?.kind === 'ends') return;
+  // The balance says nothing of the rows before its first figure and after its last.
+  const hasBalance = ({ balanceMinor }: ReadRow): boolean => holds && balanceMinor !== undefined;
+  const [first = Infinity, last = 0] = [rows.find(hasBalance)?.row, rows.findLast(hasBalance)?.row];
+  const isProven = ({ row }: ReadRow): boolean => row >= first && row <= last;
+  const groups = rows.every(isProven)
+    ? []
+    : findOddRows(rows, format, today).filter((odd) => !odd.rows.some(isProven));
+
+  const open = [];
+  for (const group of [...groups, ...oddOpening(rows)]) {
+    const verdict = verdictOn(group.key, choices.oddRows) ?? verdictOn(group.key, memory?.choices.oddRows);
+    if (!verdict) open.push(group);
+    else if (!verdictOn(group.key, choices.oddRows)) reading.reused.push('oddRows');
+    if (verdict === 'skip') collector.withdraw(group.rows, { reason: `You left out rows ${group.sign}` });
+  }
+  if (reading.reused.includes('oddRows')) choices.oddRows = memory?.choices.oddRows;
+  if (open.length > 0) statement.questions.push(oddRowsQuestion(open, collector.added, choices.oddRows));
+  if (collector.added !== rows) reading.proof = prove(collector.added);
 }
 
 /** Money apps name the other account as the payee of a transfer. */
@@ -123,28 +187,26 @@ async function sampleOf(
   const [next] = questions;
   if (next && turns > 0)
     return sampleOf(read, { ...choices, [next.choice]: next.options[0]?.value }, turns - 1);
-  return rows.map(({ row, date, amountMinor, text, note }) => ({
-    row,
-    date,
-    amountMinor,
-    text: clip(text || note, 60),
-  }));
+  return rows.map(sampleRow);
 }
 
-/** Rows that the answers treat alike would tell nothing, so first comes one row for each way in which they differ. */
+/** A few rows on which no two answers agree, where there are such. */
 function tellingRows(samples: SampleRow[][]): number[] {
-  const numbers = samples.flat().map(({ row }) => row);
-  const byKind = new Map<string, number>();
-  for (const number of numbers) {
-    const [first, ...rest] = samples.map((rows) => rows.find(({ row }) => row === number));
-    const differences = rest.flatMap((row) => [
-      row?.date !== first?.date,
-      row?.amountMinor !== first?.amountMinor,
-    ]);
-    const kind = [Math.sign(first?.amountMinor ?? 0), ...differences].join();
-    if (differences.includes(true) && !byKind.has(kind)) byKind.set(kind, number);
+  const readings = samples.map(
+    (rows) => new Map(rows.map((one) => [one.row, `${one.date} ${one.amountMinor}`])),
+  );
+  const numbers = [...new Set(samples.flat().map(({ row }) => row))];
+  const kindsBy = (shown: number[]): number =>
+    new Set(readings.map((reading) => shown.map((row) => reading.get(row)).join())).size;
+  const isTelling = (row: number): number => Number(kindsBy([row]) > 1);
+  const shown: number[] = [];
+  while (numbers.length > 0) {
+    numbers.sort((a, b) => kindsBy([...shown, b]) - kindsBy([...shown, a]) || isTelling(b) - isTelling(a));
+    const [next = 0] = numbers.splice(0, 1);
+    if (shown.length >= SAMPLE.rowsShown && kindsBy([...shown, next]) === kindsBy(shown)) break;
+    shown.push(next);
   }
-  return [...new Set([...byKind.values(), ...numbers])].slice(0, SAMPLE.rowsShown);
+  return shown;
 }
 
 /** Reads the rows of a table, or asks about them. Each answer to the first question shows the rows that it leads to. */
@@ -156,7 +218,7 @@ export async function readTable(
 ): Promise<Statement> {
   const statement = await readRows(table, app, format, options);
   const [question] = statement.questions;
-  if (!question || question.options.length > SAMPLE.options) return statement;
+  if (!question || question.options.length > SAMPLE.options || question.options[0]?.rows) return statement;
   const opening = { ...table, rows: table.rows.slice(0, SAMPLE.rowsRead) };
   const read = (choices: StatementChoices): Promise<Statement> =>
     readRows(opening, app, '', { ...options, recall: undefined, choices });

@@ -1,13 +1,13 @@
-import type { Evidence } from './conventions';
+import { foldText } from '@cashflow/core/text/fold';
+import { MONEY_ROLES, type Evidence } from './evidence';
 import type { Profile } from './profiles';
-import { cellAt, type Table } from './table';
-import { MONEY_ROLES, type TableFormat } from './tableRows';
-import { oneLine } from './text';
-import { PENDING_ROW, type Refusal } from './types';
-import { refusalOfState, unbookedRefuser } from './unbooked';
+import { cellAt, columnReader, type Table } from './table';
+import type { TableFormat } from './tableRows';
+import { quoted } from './text';
+import { PENDING_ROW, SUMMARY_ROW, type Refusal } from './types';
 import * as words from './vocabulary';
 
-export const SUMMARY_ROW: Refusal = { reason: 'It is a total or a balance', isRoutine: true };
+// The rows that are certainly no transactions, or not yet. Those that may be none are in oddRows.ts.
 
 /** An unquoted delimiter shifts every later cell, which could turn 1,234.50 into 1. */
 function isShifted(cells: readonly string[], { table, columns, texts }: TableFormat): boolean {
@@ -23,6 +23,16 @@ function isShifted(cells: readonly string[], { table, columns, texts }: TableFor
   return table.delimiter === ',' && MONEY_ROLES.some((role) => splitsFigure(columns[role]));
 }
 
+/** With no header to count the cells by, unquoted decimal commas show as whole amounts beside a column of two digits. */
+function areAllSplit({ table, profiles, columns }: TableFormat): boolean {
+  const [amounts, next] = profiles.slice(columns.amount ?? profiles.length);
+  if (table.delimiter !== ',' || table.headings || !amounts || !next || next.distinct.length < 2)
+    return false;
+  return (
+    amounts.cells.every((cell) => /^-?\d+$/.test(cell)) && next.cells.every((cell) => /^\d\d$/.test(cell))
+  );
+}
+
 /** A stray quotation mark swallows the cells, or the rows, up to the next one. */
 function swallowsCells(cells: readonly string[], { delimiter, usualWidth }: Table): boolean {
   const holdsRow = (cell: string): boolean =>
@@ -33,61 +43,64 @@ function swallowsCells(cells: readonly string[], { delimiter, usualWidth }: Tabl
   return !!delimiter && cells.some((cell) => holdsRow(cell) || (isShort && cell.includes(`"${delimiter}`)));
 }
 
+/** In the status column itself, a word is enough: "Payment failed". */
+function refusalOfState(state: string, isStatus = false): Refusal | undefined {
+  if (words.PENDING_STATUS.test(state)) return PENDING_ROW;
+  if (words.FAILED_STATUS.test(state) || (isStatus && words.UNBOOKED_WORD.test(foldText(state))))
+    return { reason: `Its status is ${quoted(state)}` };
+  if (words.isBalanceText(state)) return SUMMARY_ROW;
+  return words.HOLD_TYPE.test(state)
+    ? { reason: 'It is only a hold; the payment has its own row', isRoutine: true }
+    : undefined;
+}
+
 /** By its heading, or because one of its few labels is a word for pending. */
 const tellsStatus = ({ ranks, distinct }: Profile): boolean =>
   'type' in ranks ||
-  'status' in ranks ||
+  ('status' in ranks && 'direction' in ranks) ||
   (distinct.length < 8 && distinct.some((label) => words.PENDING_STATUS.exec(label)?.[0] === label));
 
-/** Tells why a row is no transaction at all, or not yet one. A money app's rows all are, whatever their words. */
-export function rowRefuser(
-  format: TableFormat,
-  dated: readonly Evidence[],
-  unused: readonly Profile[],
-  fromApp: boolean,
-): (row: Evidence) => Refusal | undefined {
-  const { table, profiles, columns } = format;
-  const statusColumns = (fromApp ? [] : profiles).filter(
-    (column) =>
-      column.index === columns.status || (column.index !== columns.description && tellsStatus(column)),
-  );
-  const refusalAsUnbooked = unbookedRefuser(format, dated, unused);
+/** For each column that can tell, what a cell of it says against its row. */
+function cellChecks({ profiles, columns }: TableFormat): ((cells: string[]) => Refusal | undefined)[] {
+  return profiles.flatMap((column) => {
+    const { index, heading, dates, filled } = column;
+    if (index === columns.description || index === columns.date) return [];
+    if (dates > filled / 2 && words.BOOKING_HEADING.test(foldText(heading)))
+      return (cells) =>
+        /[1-9]/.test(cellAt(cells, index))
+          ? undefined
+          : { reason: 'It has no booking date yet; import it once it has posted' };
+    if (index !== columns.status && !tellsStatus(column)) return [];
+    // A column of yes and no is named for its state: "Pending".
+    return columnReader(index, (cell) =>
+      /^(true|yes|y|1)$/i.test(cell)
+        ? refusalOfState(heading)
+        : refusalOfState(cell, index === columns.status),
+    );
+  });
+}
 
-  // With no header to count the cells by, unquoted decimal commas show as whole amounts beside a column of two digits.
-  const [amounts, next] = profiles.slice(columns.amount ?? profiles.length);
-  const areSplit =
-    table.delimiter === ',' &&
-    !table.headings &&
-    amounts?.cells.every((cell) => /^-?\d+$/.test(cell)) &&
-    next?.cells.every((cell) => /^\d\d$/.test(cell)) &&
-    next.distinct.length > 1;
-
-  return (evidence) => {
-    const { row, cells, section, dateText, isDated, text } = evidence;
+/** Tells why a row is left out. A money app's rows all count, whatever their words. */
+export function rowRefuser(format: TableFormat, fromApp: boolean): (row: Evidence) => Refusal | undefined {
+  const checks = fromApp ? [] : cellChecks(format);
+  const areSplit = areAllSplit(format);
+  return ({ row, cells, titles, isTitle, dateText, isDated, text }) => {
+    if (isTitle && !refusalOfState(dateText)) return { reason: 'It is a title or a remark', isRoutine: true };
     if (areSplit || isShifted(cells, format))
       return { reason: 'It has more cells than the file has columns' };
-    // A column of yes and no is named for its state: "Pending".
-    const states = statusColumns.map(({ index, heading }) =>
-      /^(true|yes|y|1)$/i.test(cellAt(cells, index)) ? heading : oneLine(cellAt(cells, index)),
-    );
-    if (!isDated) states.push(dateText);
-    const refusal =
-      section && words.PENDING_SECTION.test(section) ? PENDING_ROW : states.map(refusalOfState).find(Boolean);
-    if (refusal) return refusal;
     if (!isDated && [dateText, text, cellAt(cells, 0)].some((cell) => words.TOTAL_TEXT.test(cell)))
       return SUMMARY_ROW;
-    if (cells[0] === section && !/\d[.,]\d\d\b/.test(cells.join(' ')) && !isDated)
-      return { reason: 'It is a title or a remark', isRoutine: true };
     if (fromApp) return undefined;
+    if (titles.section && words.PENDING_SECTION.test(titles.section)) return PENDING_ROW;
     if (cells.some((cell) => words.PENDING_TEXT.test(cell)) || words.PENDING_TEXT.test(text))
       return PENDING_ROW;
-    if (swallowsCells(cells, table))
+    if (swallowsCells(cells, format.table))
       return { reason: 'A stray quotation mark runs its cells or rows together' };
     // Among dated rows, "Total" is the petrol station.
-    const isTotal = row === table.rows.at(-1)?.number && words.TOTAL_TEXT.test(text);
-    const isBalance = words.isBalanceText(text) || states.some(words.isBalanceText);
-    if (isTotal || words.SUMMARY_TEXT.test(text) || (isBalance && words.mentionsBalance(cells.join(' '))))
-      return SUMMARY_ROW;
-    return isDated ? refusalAsUnbooked(evidence) : undefined;
+    const isTotal = row === format.table.rows.at(-1)?.number && words.TOTAL_TEXT.test(text);
+    const isBalance = words.isBalanceText(text) && words.mentionsBalance(cells.join(' '));
+    if (isTotal || isBalance || words.SUMMARY_TEXT.test(text)) return SUMMARY_ROW;
+    const refusal = isDated ? undefined : refusalOfState(dateText);
+    return checks.reduce((found, check) => found ?? check(cells), refusal);
   };
 }

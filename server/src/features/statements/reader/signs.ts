@@ -1,12 +1,12 @@
 import type { StatementQuestion } from '@cashflow/core/statements/reading';
 import { hasValue, roughValueOf, type Direction } from './amountCells';
 import { balanceMoves } from './balances';
-import type { Evidence } from './conventions';
+import type { Evidence } from './evidence';
 import type { Profile } from './profiles';
 import { cellAt } from './table';
 import { quoted } from './text';
 import type { Finding } from './types';
-import { CARD_REPAYMENT_TEXT, MONEY_IN_TEXT, REFUND_TEXT } from './vocabulary';
+import { CARD_REPAYMENT_TEXT, MONEY_IN_TEXT, REFUND_TEXT, saysMoneyIn } from './vocabulary';
 
 const MOST_LABELS = 6;
 const SIGN_OF = { in: 1, out: -1 };
@@ -42,13 +42,14 @@ function movesOf(rows: readonly Evidence[]): Map<Evidence, number> {
 
 /** Gives the sign of each row's amount: 1 for money in, -1 for money out, and 0 when nothing says. */
 export function signReader(rows: readonly Evidence[], spending = ''): (row: Evidence) => number {
-  const [, column, label] = /^(\d+)=(.*)$/.exec(spending) ?? [];
+  const [, column, not, label] = /^(\d+)(!?)=(.*)$/.exec(spending) ?? [];
   const byLabels = !column && followsLabels(rows);
   let moves: Map<Evidence, number> | undefined;
   return (row) => {
     const written = isNegative(row) ? -1 : 1;
     if (row.amount?.direction) return SIGN_OF[row.amount.direction];
-    if (column) return cellAt(row.cells, Number(column) - 1) === label ? written : -written;
+    if (column) return (cellAt(row.cells, Number(column) - 1) === label) === !not ? written : -written;
+    if (spending === 'words') return saysMoneyIn(row.cells) ? 1 : -1;
     if (spending === 'labels' && row.direction) return SIGN_OF[row.direction];
     if (byLabels && row.direction) return SIGN_OF[row.direction] * written;
     if (spending === 'negative' || spending === 'positive')
@@ -85,15 +86,23 @@ function shownSign(rows: readonly Evidence[]): string | undefined {
       () => false,
     ),
   );
+  const hasBalance = rows.some(({ balance }) => balance);
   // A business pays wages, so beside a bank balance those words do not turn a file's signs round.
-  if (!byRepayment && byWords === 'positive' && rows.some(({ balance }) => balance)) return undefined;
+  if (!byRepayment && byWords === 'positive' && hasBalance) return undefined;
   // A card's refunds have a minus, and so have a shop's.
   if (!byRepayment && !byWords && rows.some((row) => isNegative(row) && REFUND_TEXT.test(row.text)))
     return undefined;
   const isPlusIn = rows.some(
     (row) => row.amount?.sign === '+' || (!isNegative(row) && REFUND_TEXT.test(row.text)),
   );
-  return byRepayment ?? byWords ?? (negatives >= rows.length / 2 || isPlusIn ? 'negative' : undefined);
+  // Purchases are many and small, and a card's repayments few and large.
+  const [minus = 0, plus = 0] = [true, false].map((side) => {
+    const sizes = rows.flatMap((row) => (isNegative(row) === side ? Math.abs(roughValueOf(row.amount)) : []));
+    return sizes.sort((a, b) => a - b)[sizes.length >> 1];
+  });
+  const looksSpent =
+    negatives > rows.length / 2 || (negatives === rows.length / 2 && (minus <= plus || hasBalance));
+  return byRepayment ?? byWords ?? (looksSpent || isPlusIn ? 'negative' : undefined);
 }
 
 export function spendingQuestion(row: number, text: string, figure: string): StatementQuestion {
@@ -119,11 +128,14 @@ function labelOptions(rows: readonly Evidence[], unused: readonly Profile[]): St
     return areLabels ? { index, heading, labels } : [];
   });
   columns.sort((a, b) => a.labels.join().length - b.labels.join().length);
-  return columns.slice(0, 2).flatMap(({ index, heading, labels }) =>
-    labels.map((label) => ({
-      value: `${index + 1}=${label}`,
-      label: `Money in where ${heading ? quoted(heading) : `column ${index + 1}`} ${label ? `says ${quoted(label)}` : 'is empty'}`,
-    })),
+  return columns.slice(0, 2).flatMap(({ index, heading, labels }, rank) =>
+    // Of three labels, two can be money in.
+    (rank === 0 && labels.length === 3 ? ['', '!'] : ['']).flatMap((not) =>
+      labels.map((label) => ({
+        value: `${index + 1}${not}=${label}`,
+        label: `Money in ${not ? 'unless' : 'where'} ${heading ? quoted(heading) : `column ${index + 1}`} ${label ? `says ${quoted(label)}` : 'is empty'}`,
+      })),
+    ),
   );
 }
 
@@ -152,12 +164,29 @@ function findUnsigned(all: readonly Evidence[], unused: readonly Profile[]): Fin
       { value: agreeing(-1) ?? 'debt', label: 'Money that I owe' },
     ]);
   }
+  const worded = rows.slice(0, 1000).filter(({ cells }) => saysMoneyIn(cells)).length;
+  if (worded > 0 && worded < rows.length)
+    labels.push({ value: 'words', label: 'Pay, deposits, interest and refunds' });
   if (labels.length === 0) return undefined;
   return ask('Which rows are money in?', [
-    ...labels,
     { value: 'positive', label: 'None: it is all money out' },
+    ...labels,
     { value: 'negative', label: 'All of them' },
   ]);
+}
+
+/** Among debits and credits, rows of one other kind are asked about. A transfer can run either way. */
+function askAboutUnlabelled(rows: readonly Evidence[]): Finding<string> {
+  const signOf = signReader(rows);
+  const [first, ...rest] = rows.filter((row) => signOf(row) === 0);
+  if (
+    !first ||
+    /transfer|neutral|不计|^[-/]?$/i.test(first.label) ||
+    rest.some(({ label }) => label !== first.label)
+  )
+    return {};
+  const text = first.label || first.text;
+  return { question: spendingQuestion(first.row, text, first.amount?.figure ?? ''), reusable: [] };
 }
 
 /** Asks where many signs contradict their labels or both sides have one sign, and no balance sides with the signs. */
@@ -191,7 +220,8 @@ export function findSpending(
   const priced = all.filter((row) => row.isDated && isPriced(row));
   const rows = priced.filter(({ amount }) => !amount?.direction);
   const example = rows.find((row) => !isNegative(row)) ?? rows[0];
-  if (!example || followsLabels(rows)) return {};
+  if (!example) return {};
+  if (followsLabels(rows)) return askAboutUnlabelled(rows);
   const isUnsigned = !rows.some(isNegative);
   // A card statement marks only its credits with "CR", and some banks only their debits.
   const marked = new Set(isUnsigned ? priced.flatMap(({ amount }) => amount?.direction ?? []) : []);

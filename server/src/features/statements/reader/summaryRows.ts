@@ -1,11 +1,13 @@
 import { runningProof, sumOf } from './balances';
 import type { StatementRow } from './types';
-import { suggestsBalance } from './vocabulary';
+import { suggestsBalance, TOTAL_TEXT } from './vocabulary';
 
 /** A closing balance can come with the totals of money in, of money out and of both. */
 const LONGEST_FOOTER = 4;
 /** With fewer different amounts, sums agree by chance. */
 const FEWEST_SUMMED = 3;
+
+const LONGEST_PART = 2_000;
 
 /** The sums of money in and of money out. */
 function sidesOf(rows: readonly StatementRow[]): number[] {
@@ -52,16 +54,46 @@ function isOpening(end: StatementRow, rows: readonly StatementRow[]): boolean {
   return runningProof(rows.filter((row) => row !== end))?.gap === null;
 }
 
-/** The rows at the ends of a table that hold a balance or a total in the amount column, in any language. */
+/** The rows that surely hold a balance or a total in the amount column. At the ends of a table, that is in any language. */
 export function summaryRows(rows: readonly StatementRow[]): StatementRow[] {
   if (rows.length < 2) return [];
   const ends = [...rows.slice(0, 1), ...rows.slice(-1)];
   const found = new Set([
     ...ends.filter((end) => suggestsBalance(end.text || end.note) || isOpening(end, rows)),
+    ...runningTotals(rows).filter(({ text }) => TOTAL_TEXT.test(text)),
     ...byArithmetic(rows),
     ...byArithmetic(rows.toReversed()),
   ]);
   // A running balance that holds from end to end shows that those rows moved money.
   const hasBalances = found.size > 0 && ends.every(({ balanceMinor }) => balanceMinor !== undefined);
   return hasBalances && runningProof(rows)?.gap === null ? [] : [...found];
+}
+
+/** The rows whose amount is the sum of the rows since the last such row, or of one side of them. */
+function sumsAbove<Row extends StatementRow>(rows: readonly Row[]): Row[] {
+  const found: Row[] = [];
+  let [received, spent, start] = [0, 0, 0];
+  rows.forEach((row, at) => {
+    const { amountMinor, text } = row;
+    const last = found.at(-1);
+    // A balance goes on from the one before it, and a total can lack its sign.
+    const sums = [received, spent, received + spent, received + spent + (last?.amountMinor ?? NaN)];
+    const isSum = sums.includes(amountMinor) || (sums.includes(-amountMinor) && TOTAL_TEXT.test(text));
+    // Round amounts add up by chance, and so do equal ones.
+    const isChance = (): boolean =>
+      (amountMinor % 1000 === 0 && !TOTAL_TEXT.test(text)) ||
+      rows.slice(start, at).some((one) => one.amountMinor === amountMinor || one.text === text);
+    if (isSum && (text === last?.text || (at - start < LONGEST_PART && !isChance()))) {
+      found.push(row);
+      [received, spent, start] = [0, 0, at + 1];
+    } else if (amountMinor > 0) received += amountMinor;
+    else spent += amountMinor;
+  });
+  return found;
+}
+
+/** Totals and balances among the rows, which can run from oldest to newest or the other way. */
+export function runningTotals<Row extends StatementRow>(rows: readonly Row[]): Row[] {
+  const [above, below] = [sumsAbove(rows), sumsAbove(rows.toReversed()).reverse()];
+  return above.length >= below.length ? above : below;
 }

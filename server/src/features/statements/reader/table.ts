@@ -11,8 +11,6 @@ export interface TableRow {
   /** As a spreadsheet numbers it. */
   number: number;
   cells: string[];
-  /** The last title above it. */
-  section?: string;
 }
 
 /** The rows of a CSV file, a workbook's sheet or a QIF file. */
@@ -31,9 +29,15 @@ export interface Table {
 export const OPENING_ROWS = 60;
 export const MAX_COLUMNS = 200;
 
+const withLatinDigits = (text: string): string =>
+  text
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/٫/g, '.')
+    .replace(/٬/g, ',');
+
 /** Also unwraps `="0042"`, which keeps a spreadsheet from reformatting a cell. */
 function tidy(cell: string): string {
-  const text = cell.trim();
+  const text = /[٠-۹]/.test(cell) ? withLatinDigits(cell.trim()) : cell.trim();
   return text[0] === '=' && /^=".*"$/s.test(text) ? text.slice(2, -1).trim() : unescapeFormula(text);
 }
 
@@ -41,6 +45,19 @@ export const tidyCells = (cells: string[]): string[] =>
   (cells.length > MAX_COLUMNS ? cells.slice(0, MAX_COLUMNS) : cells).map(tidy);
 export const cellAt = (cells: readonly string[], index?: number): string =>
   index === undefined ? '' : (cells[index] ?? '');
+
+/** Remembers what a cell reads as, since a file repeats its few accounts and categories in every row. */
+export function columnReader<T>(
+  index: number | undefined,
+  read: (cell: string) => T,
+): (cells: string[]) => T {
+  const known = new Map<string, T>();
+  return (cells) => {
+    const cell = cellAt(cells, index);
+    if (!known.has(cell)) known.set(cell, read(oneLine(cell)));
+    return known.get(cell) as T;
+  };
+}
 
 const filled = (cells: string[]): number => cells.filter(Boolean).length;
 export const hasDate = (cells: string[]): boolean => cells.some((cell) => isDate(dateReadings(cell)));
@@ -102,7 +119,6 @@ export function tableOf(all: TableRow[], delimiter = ''): Table {
   const start = all.findIndex(({ cells }, index) => index > firstHeader && isRecord(cells));
   if (start < 0) throw unreadable(NO_TRANSACTIONS);
   const [above, rows]: [TableRow[], TableRow[]] = [[], []];
-  let section: string | undefined;
   // Where each heading stands in a table that orders its columns in another way.
   let places: number[] | undefined;
   all.forEach((row, index) => {
@@ -110,8 +126,6 @@ export function tableOf(all: TableRow[], delimiter = ''): Table {
     if (headings && cells.every((cell, at) => cell === all[header]?.cells[at])) places = undefined;
     else if (headings && isFullHeader(cells)) places = headings.map((own) => cells.map(oneLine).indexOf(own));
     else {
-      if (cells[0] && !cells[1] && filled(cells) === 1) section = cells[0];
-      if (section) row.section = section;
       if (places && index >= start) row.cells = places.map((at) => cellAt(cells, at));
       (index < start ? above : rows).push(row);
     }

@@ -3,27 +3,19 @@ import { MAX_CATEGORY_NAME } from '@cashflow/core/model/kinds/category';
 import { splitNames } from '../../export/csvText';
 import { instalmentInWords, instalmentOf } from '../../imports/instalments';
 import { namedAccount } from './accounts';
-import { hasValue, isBlank, magnitudeOf, readAmountCell, signedMinorOf, type Direction } from './amountCells';
+import { hasValue, isBlank, magnitudeOf, signedMinorOf } from './amountCells';
 import type { Outcome } from './collector';
 import type { Columns } from './columns';
-import type { Evidence } from './conventions';
 import { isForeign } from './currencySigns';
-import {
-  dateColumnReadings,
-  dateReadings,
-  dateRefusal,
-  isDate,
-  periodOf,
-  type DateReadings,
-} from './dateCells';
-import { eachInTurns } from './pacing';
-import { isWording, type Profile } from './profiles';
+import { dateRefusal } from './dateCells';
+import { MONEY_ROLES, type Evidence } from './evidence';
+import type { Profile } from './profiles';
 import { signReader } from './signs';
-import { bareText, detailsOf, textOf, type TextColumns } from './rowText';
-import { cellAt, OPENING_ROWS, titleDatesOf, type Table } from './table';
+import { bareText, detailsOf, type TextColumns } from './rowText';
+import { cellAt, columnReader, type Table } from './table';
 import { oneLine, quoted, storableText } from './text';
-import type { Refusal } from './types';
-import { directionOf, NO_CATEGORY, TRANSFER_TEXT } from './vocabulary';
+import type { Refusal, StatementRow } from './types';
+import { NO_CATEGORY, TRANSFER_TEXT } from './vocabulary';
 
 /** All that is known about a table once its questions are answered. */
 export interface TableFormat {
@@ -35,64 +27,7 @@ export interface TableFormat {
   currency: string;
 }
 
-export const MONEY_ROLES = ['amount', 'moneyOut', 'moneyIn', 'fee'] as const;
-
-/** Where a column marks only one side, as a card's "CR" does, its empty cells are the other side. */
-function unmarkedSide({ rows }: Table, { direction, amount }: Columns): Direction | undefined {
-  if (direction === undefined || rows.some(({ cells }) => /[-−(]/.test(cellAt(cells, amount))))
-    return undefined;
-  const marks = new Set(rows.map(({ cells }) => cellAt(cells, direction)).filter(Boolean));
-  const [side, ...more] = new Set([...marks].map(directionOf));
-  return side && more.length === 0 ? (side === 'in' ? 'out' : 'in') : undefined;
-}
-
-/** A row with words but no date or amount goes on with the text of the row above it. */
-export async function readEvidence(
-  table: Table,
-  columns: Columns,
-  texts: TextColumns,
-  timeZone: string,
-): Promise<Evidence[]> {
-  // Ten years have only 3,653 days.
-  const known = new Map<string, DateReadings>();
-  const period = periodOf(titleDatesOf(table));
-  const unmarked = unmarkedSide(table, columns);
-  const figures = [columns.balance, ...MONEY_ROLES.map((role) => columns[role])];
-  const rows: Evidence[] = [];
-  const hasWrittenDates = table.rows
-    .slice(0, OPENING_ROWS)
-    .some(({ cells }) => isDate(dateReadings(cellAt(cells, columns.date))));
-  let lastNumber = 0;
-  await eachInTurns(table.rows, ({ number, cells, section }) => {
-    const [dateText, above, isNext] = [cellAt(cells, columns.date), rows.at(-1), number === lastNumber + 1];
-    lastNumber = number;
-    const goesOn = !dateText && isNext && above?.isDated && above.sequels.length < 20;
-    if (goesOn && !figures.some((index) => cellAt(cells, index))) return void above.sequels.push(cells);
-    if (!known.has(dateText)) known.set(dateText, dateColumnReadings(dateText, timeZone, period));
-    const text = textOf(cells, texts);
-    // Among written dates, a number in a row with no words is a summary's figure and not a spreadsheet's day.
-    const isFigure = hasWrittenDates && /^\d{5}([.,]\d+)?$/.test(dateText) && !isWording(text);
-    const dates = (!isFigure && known.get(dateText)) || {};
-    const label = cellAt(cells, columns.direction);
-    rows.push({
-      row: number,
-      cells,
-      section,
-      sequels: [],
-      dateText,
-      dates,
-      isDated: isDate(dates),
-      amount: readAmountCell(cellAt(cells, columns.amount)),
-      moneyOut: readAmountCell(cellAt(cells, columns.moneyOut)),
-      moneyIn: readAmountCell(cellAt(cells, columns.moneyIn)),
-      fee: readAmountCell(cellAt(cells, columns.fee)),
-      balance: readAmountCell(cellAt(cells, columns.balance)),
-      direction: label ? directionOf(label) : unmarked,
-      text,
-    });
-  });
-  return rows;
-}
+export type ReadRow = StatementRow & { source: Evidence };
 
 type Amount = { amountMinor: number; rounded: boolean };
 
@@ -111,8 +46,7 @@ function amountReader(
     return { role, isUsuallyNegative: role === 'fee' ? share >= 0.5 : share > 0.5 };
   });
   return (row) => {
-    const unit = cellAt(row.cells, columns.currency);
-    if (isForeign(unit, currency)) return { foreignSign: unit };
+    if (isForeign(row.unit, currency)) return { foreignSign: row.unit };
     const sign = hasValue(row.amount) ? signOf(row) : 1;
     const total = { amountMinor: 0, rounded: false };
     for (const { role, isUsuallyNegative } of used) {
@@ -129,7 +63,8 @@ function amountReader(
       total.amountMinor += isIn ? size.minor : -size.minor;
       total.rounded ||= size.rounded;
     }
-    if (!row.amount && !row.moneyOut && !row.moneyIn) return { reason: 'It has no amount' };
+    if (!row.amount && !row.moneyOut && !row.moneyIn && !hasValue(row.fee))
+      return { reason: 'It has no amount' };
     return sign ? total : { reason: 'Nothing says whether it is money in or money out' };
   };
 }
@@ -141,20 +76,16 @@ function categoryNameOf(cell: string): string {
   return /^[A-Z_]{5,}$/.test(cell) ? cell[0] + cell.slice(1).toLowerCase().replaceAll('_', ' ') : cell;
 }
 
-/** Remembers what a cell reads as, since a file repeats its few accounts and categories in every row. */
-function columnReader<T>(index: number | undefined, read: (cell: string) => T): (cells: string[]) => T {
-  const known = new Map<string, T>();
-  return (cells) => {
-    const cell = cellAt(cells, index);
-    if (!known.has(cell)) known.set(cell, read(oneLine(cell)));
-    return known.get(cell) as T;
-  };
-}
-
-export function rowReader(format: TableFormat, rows: readonly Evidence[]): (row: Evidence) => Outcome {
+export function rowReader(
+  format: TableFormat,
+  rows: readonly Evidence[],
+): (row: Evidence) => ReadRow | Exclude<Outcome, StatementRow> {
   const { table, columns, texts, choices, currency } = format;
   const amountOf = amountReader(format, rows);
   const accountOf = columnReader(columns.account, (cell) => namedAccount(bareText(cell)));
+  const hasParts = rows.some(
+    ({ isDated, titles }) => isDated && titles.account?.key !== rows[0]?.titles.account?.key,
+  );
   const categoryOf = columnReader(columns.category, (cell) => ({
     name: categoryNameOf(cell),
     isTransfer: TRANSFER_TEXT.test(cell),
@@ -196,10 +127,11 @@ export function rowReader(format: TableFormat, rows: readonly Evidence[]): (row:
       note: note === text ? '' : note,
       categoryName: isTransfer ? '' : category.name,
       tagNames: tags ? splitNames(oneLine(tags)) : [],
-      account: accountOf(cells),
+      account: accountOf(cells) ?? ((hasParts && row.titles.account) || null),
       externalId: null,
       transferHint: category.isTransfer,
       isTransfer,
+      source: row,
     };
   };
 }

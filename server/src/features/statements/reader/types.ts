@@ -76,8 +76,10 @@ export interface ReadOptions {
   currency: string;
   timeZone: string;
   choices?: StatementChoices;
-  /** The choices made for the account's last file of this shape. The account is null when the file names none. */
-  recall?: (shape: string, account: FileAccount | null) => Promise<StatementChoices | undefined>;
+  /** Rows after it may only be scheduled. */
+  today?: CalendarDate;
+  /** The choices made for the account's last file of this shape. */
+  recall?: (shape: string) => Promise<StatementChoices | undefined>;
 }
 
 /** What another app's budget gave a category in one month. */
@@ -132,6 +134,8 @@ export interface Finding<T> {
 export type Refusal = Pick<SkippedRow, 'reason' | 'isRoutine'>;
 
 export const PENDING_ROW: Refusal = { reason: 'It is pending; import it once it has posted' };
+
+export const SUMMARY_ROW: Refusal = { reason: 'It is a total or a balance', isRoutine: true };
 
 /** The whole file is refused; the message tells the user why. */
 export const unreadable = (message: string): ApiError => new ApiError(400, 'unreadable_statement', message);

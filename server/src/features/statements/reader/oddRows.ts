@@ -1,0 +1,171 @@
+import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import { foldText } from '@cashflow/core/text/fold';
+import { hasValue } from './amountCells';
+import type { Profile } from './profiles';
+import { runningTotals } from './summaryRows';
+import { cellAt } from './table';
+import type { ReadRow, TableFormat } from './tableRows';
+import { quoted } from './text';
+import * as words from './vocabulary';
+
+// No list of words for "pending" or "total" is ever whole. But in any language such rows differ from the rest,
+// so every cell that the reading does not use is checked for a few rows that stand apart.
+
+/** Rows that may not be transactions. */
+export interface OddRows {
+  /** The same for such rows in the account's next file. */
+  key: string;
+  /** Goes on from "Row 4 …", without a verb: "with no balance". */
+  sign: string;
+  rows: ReadRow[];
+}
+
+/** More kinds than this, and a column holds free text. */
+const MOST_LABELS = 8;
+const ANY_TEXT = '#';
+const NO_VALUE = /^([-–—/\\]*|null|none|n\/a|nonref|not ?provided)$/i;
+
+type Group = [label: string, rows: ReadRow[]];
+
+/** The rows by their label, the commonest first. All references, dates and figures are one kind, as is all free text. */
+function byLabel(rows: readonly ReadRow[], cellOf: (row: ReadRow) => string): Group[] {
+  const groups = new Map<string, ReadRow[]>();
+  for (const row of rows) {
+    const cell = cellOf(row);
+    const label = NO_VALUE.test(cell) ? '' : cell.length > 1 && /\d/.test(cell) ? ANY_TEXT : cell;
+    if (!groups.get(label)?.push(row)) groups.set(label, [row]);
+    if (groups.size > MOST_LABELS)
+      return byLabel(rows, (one) => (NO_VALUE.test(cellOf(one)) ? '' : ANY_TEXT));
+  }
+  return [...groups].sort(([, a], [, b]) => b.length - a.length);
+}
+
+const isBooked = (label: string): boolean => words.BOOKED_STATUS.test(foldText(label));
+const isAgainst = (label: string): boolean =>
+  words.UNBOOKED_WORD.test(foldText(label)) ||
+  words.PENDING_STATUS.test(label) ||
+  words.FAILED_STATUS.test(label);
+
+/** A bank lists what it has not booked after all that it has, and a balance that it starts from before. */
+function endOf(odd: readonly ReadRow[], rows: readonly ReadRow[]): 'newest' | 'oldest' | undefined {
+  const [first, last] = [rows[0], rows.at(-1)] as [ReadRow, ReadRow];
+  const [isFirst, isLast] = [odd.at(-1) === rows[odd.length - 1], odd[0] === rows.at(-odd.length)];
+  if (!isFirst && !isLast) return undefined;
+  return (isFirst ? first.date >= last.date : last.date >= first.date) ? 'newest' : 'oldest';
+}
+
+/** Where some status is known to mean booked, any other is in doubt. Where none is, all but the usual one are. */
+function byStatus(groups: Group[], rows: readonly ReadRow[]): Group[] {
+  return groups
+    .slice(groups.some(([label]) => isBooked(label)) ? 0 : 1)
+    .filter(([label, odd]) =>
+      label ? !isBooked(label) && !words.MOVED_WORD.test(foldText(label)) : endOf(odd, rows) === 'newest',
+    );
+}
+
+function inColumn(
+  { index, heading, ranks, dates, currencies }: Profile,
+  rows: readonly ReadRow[],
+  { columns }: TableFormat,
+): Group[] {
+  const isStatus = index === columns.status;
+  const groups = byLabel(rows, ({ source }) => {
+    const cell = cellAt(source.cells, index);
+    return isStatus ? cell.replace(/\d[\d.,]+/g, '') : cell;
+  });
+  if (isStatus || groups.some(([label]) => isBooked(label))) return byStatus(groups, rows);
+  const [[usual, usualRows] = ['', []]] = groups;
+  const sides = new Set(usualRows.map(({ amountMinor }) => amountMinor > 0));
+  const isExplained =
+    (ranks.aside ?? ranks.type ?? ranks.description ?? ranks.note) !== undefined ||
+    (currencies > 0 && columns.currency !== undefined);
+
+  return groups.filter(([label, odd]) => {
+    if (isAgainst(label) && (!isExplained || !label.includes(' '))) return true;
+    if (label && odd !== usualRows && isAgainst(heading)) return true;
+    const end = endOf(odd, rows);
+    // What a row gains as it is booked: a second date, a balance, a reference.
+    if (!label && (dates > 0 || index === columns.balance))
+      return end === 'newest' ? odd.length < rows.length : dates > 0 && odd.length <= rows.length / 4;
+    if (isExplained || odd === usualRows) return false;
+    if (!label)
+      return end === 'newest' ? rows.length > 5 * odd.length : !!end && odd.length === 1 && rows.length > 4;
+    // A flag is a word or two. One that only tells money in from money out says nothing more.
+    const isFlag = label !== ANY_TEXT && /^\S{1,16}( \S{1,16})?$/.test(label) && !words.directionOf(label);
+    if (!isFlag || odd.every(({ amountMinor }) => !sides.has(amountMinor > 0))) return false;
+    if (usual === ANY_TEXT)
+      return groups.length === 2 && usualRows.length >= 3 * odd.length && !/\d/.test(label);
+    return groups.length <= (usual ? 3 : 2) && usualRows.length >= rows.length * (usual ? 0.6 : 0.7);
+  });
+}
+
+/** A run of rows that the file has listed before, as where two downloads were pasted together. */
+function repeated(rows: readonly ReadRow[]): ReadRow[] {
+  const [rises, falls] = [1, -1].map((step) =>
+    rows.some((row, at) => row.date > (rows[at - step]?.date ?? row.date)),
+  );
+  if (!rises || !falls) return [];
+  const keys = rows.map(
+    ({ date, amountMinor, text, source }) => `${date} ${amountMinor} ${text} ${source.titles.account?.key}`,
+  );
+  const firstAt = new Map(keys.map((key, at) => [key, at] as const).reverse());
+  const distances = keys.map((key, at) => at - (firstAt.get(key) ?? at));
+  const startsRun = (at: number): boolean =>
+    (distances[at] ?? 0) >= 3 && distances[at + 1] === distances[at] && distances[at + 2] === distances[at];
+  return rows.filter((_, at) => startsRun(at) || startsRun(at - 1) || startsRun(at - 2));
+}
+
+/** No balance can prove its own first figure, and a bare row whose amount equals it is often the opening balance. */
+export function oddOpening(rows: readonly ReadRow[]): OddRows[] {
+  const isOpening = ({ amountMinor, balanceMinor, source }: ReadRow): boolean =>
+    amountMinor === balanceMinor &&
+    source.cells.filter(Boolean).length <= 5 &&
+    !words.saysMoneyIn(source.cells);
+  const found = [...rows.slice(0, 1), ...rows.slice(-1)].find(
+    (row) => isOpening(row) && endOf([row], rows) === 'oldest',
+  );
+  return found ? [{ key: 'opening', sign: 'with the whole balance as the amount', rows: [found] }] : [];
+}
+
+export function findOddRows(rows: readonly ReadRow[], format: TableFormat, today?: CalendarDate): OddRows[] {
+  const { profiles, columns, choices } = format;
+  const { status, balance, ...used } = columns;
+  const inColumns = profiles
+    .filter(
+      ({ index }) =>
+        !Object.values(used).includes(index) && parseInt(choices.spending ?? '', 10) !== index + 1,
+    )
+    // The user can turn the status off.
+    .filter(({ ranks }) => status !== undefined || !('status' in ranks))
+    .flatMap((column) => {
+      const name = column.heading ? quoted(column.heading) : `column ${column.index + 1}`;
+      return inColumn(column, rows, format).map(([label, odd]) => ({
+        key: `${column.index + 1}=${label}`,
+        sign: `with ${label === ANY_TEXT ? 'something' : label ? quoted(label) : 'nothing'} under ${name}`,
+        rows: odd,
+      }));
+    });
+  // The title of a part with a date or a number in it names a month or a card.
+  const sections = byLabel(rows, ({ source }) => source.titles.section ?? '')
+    .slice(1)
+    .filter(([title]) => title && title !== ANY_TEXT && title.length < 35)
+    .filter(([, [first]]) => !first?.source.titles.direction)
+    .map(([title, odd]) => ({ key: `title=${title}`, sign: `under the title ${quoted(title)}`, rows: odd }));
+  const totals = runningTotals(rows);
+  const twoSided = new Set(
+    rows.flatMap(({ source, text }) => (hasValue(source.moneyOut) && hasValue(source.moneyIn) ? text : [])),
+  );
+  return [
+    ...inColumns,
+    ...sections,
+    { key: `sum=${totals[0]?.text}`, sign: 'with the sum of other rows as the amount', rows: totals },
+    { key: 'sides', sign: 'with money both out and in', rows: rows.filter(({ text }) => twoSided.has(text)) },
+    {
+      key: 'mark',
+      sign: 'marked as not gone through',
+      rows: rows.filter(({ text, details }) => words.FAILED_MARK.test(`${text} · ${details}`)),
+    },
+    { key: 'twice', sign: 'listed a second time', rows: repeated(rows) },
+    { key: 'future', sign: 'dated after today', rows: today ? rows.filter(({ date }) => date > today) : [] },
+  ].filter((group) => group.rows.length > 0 && (group.key !== 'sides' || group.rows.length < rows.length));
+}
