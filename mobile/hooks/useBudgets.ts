@@ -3,6 +3,7 @@ import type { EditClock } from '@cashflow/core/budgets/edits';
 import type { Forecast } from '@cashflow/core/budgets/forecast';
 import { rangeOfLast, type BudgetHistory } from '@cashflow/core/budgets/history';
 import type { BudgetProgress } from '@cashflow/core/budgets/overview';
+import { standingTerms } from '@cashflow/core/budgets/periods';
 import type { BudgetTimeline } from '@cashflow/core/budgets/timeline';
 import type { CalendarDate, DateRange } from '@cashflow/core/calendar/dates';
 import { dateInZone } from '@cashflow/core/calendar/zones';
@@ -16,7 +17,7 @@ import { countedSpan } from '@/lib/db/totalsQueries';
 import { FIRST_WEEKDAY } from '@/lib/locale/week';
 import type { CategoryLook } from './useCategoryLook';
 import { useDevice } from './useDevice';
-import { useLedgerQuery, type LedgerResult } from './useLedgerQuery';
+import { useLedgerQuery, useLoadAhead, type LedgerResult } from './useLedgerQuery';
 import { useBook, useCurrentLedger, useRecords } from './useLedgers';
 import { useToday } from './useToday';
 
@@ -101,12 +102,29 @@ export function useBudgetable(editing?: BudgetTimeline): (string | null)[] {
   );
 }
 
+function recentSpendingQuery(
+  categoryId: string | null,
+  { period, customDays, anchorDate }: Cycle,
+  today: CalendarDate,
+): [key: unknown[], load: (scope: LedgerScope) => Promise<number[]>] {
+  const cycle = { period, customDays, anchorDate };
+  return [
+    ['recentSpending', categoryId, cycle, today],
+    (scope) => loadRecentSpending(scope, categoryId, cycle, today),
+  ];
+}
+
 export function useRecentSpending(categoryId: string | null, cycle: Cycle): LedgerResult<number[]> {
   const ledger = useCurrentLedger();
+  return useLedgerQuery(ledger.id, ...recentSpendingQuery(categoryId, cycle, useToday(ledger)));
+}
+
+/** Loads what a budget's form shows under its limit, so that the form opens whole and its fields do not jump. */
+export function useRecentSpendingAhead(budget: BudgetTimeline, isWanted: boolean): void {
+  const ledger = useCurrentLedger();
   const today = useToday(ledger);
-  return useLedgerQuery(ledger.id, ['recentSpending', categoryId, cycle, today], (scope) =>
-    loadRecentSpending(scope, categoryId, cycle, today),
-  );
+  const query = recentSpendingQuery(budget.categoryId, standingTerms(budget, today), today);
+  useLoadAhead(isWanted ? [ledger.id] : [], ...query);
 }
 
 /** Saves the changes that one of core's budget edits makes at this moment. */

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useBudgetLook } from '@/hooks/useBudgets';
+import { useBudgetLook, useRecentSpendingAhead } from '@/hooks/useBudgets';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useToday } from '@/hooks/useToday';
 import {
@@ -43,6 +43,7 @@ export function BudgetCard({ budget, period, showDates, forecast }: Props): Reac
 
   const { currency } = ledger;
   const running = period.end >= today;
+  useRecentSpendingAhead(budget, editable && running);
   // A budget for all spending is the screen's answer.
   const leads = budget.categoryId === null;
   const over = isOver(period);

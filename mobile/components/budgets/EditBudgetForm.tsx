@@ -9,6 +9,7 @@ import { FormPage } from '@/components/forms/FormPage';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { useZodForm } from '@/components/forms/useZodForm';
 import { Group } from '@/components/ui/Group';
+import { InViewFirst } from '@/components/ui/InViewFirst';
 import { useBudgetWrite } from '@/hooks/useBudgets';
 import { useCurrentLedger } from '@/hooks/useLedgers';
 import { askForPushPermission } from '@/hooks/usePushPermission';
@@ -27,6 +28,8 @@ function valuesOf(budget: BudgetTimeline, today: CalendarDate): ParsedBudget {
   const fields = budgetFields(budget, today);
   return isException ? { ...fields, limitMinor, scope: 'once' } : { ...fields, scope: 'onward' };
 }
+
+const BELOW_FIELDS = { after: 730, footer: 74 };
 
 interface Props {
   budget: BudgetTimeline;
@@ -78,14 +81,17 @@ export function EditBudgetForm({ budget, onDelete }: Props): ReactNode {
       remove={{ label: 'Delete budget', onPress: remove }}
     >
       <BudgetFields control={form.control} budget={budget} />
-      <Group>
-        <SwitchField
-          control={form.control}
-          name="active"
-          label="Running"
-          hint="Turn off to stop from this period on. Finished periods stay in its history."
-        />
-      </Group>
+      <InViewFirst {...BELOW_FIELDS}>
+        {' '}
+        <Group>
+          <SwitchField
+            control={form.control}
+            name="active"
+            label="Running"
+            hint="Turn off to stop from this period on. Finished periods stay in its history."
+          />
+        </Group>
+      </InViewFirst>
     </FormPage>
   );
 }

@@ -12,6 +12,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Segmented } from '@/components/ui/Segmented';
 import { useDeviceState } from '@/hooks/useDevice';
 import { useCurrentLedger, useUser, useReadOnlyReason } from '@/hooks/useLedgers';
+import { useServerConfig } from '@/hooks/useServerQuery';
 import { useSignOut } from '@/hooks/useSignOut';
 import { setAppearance, useAppearance } from '@/lib/theme/appearance';
 import { ErrorLogRow } from './ErrorLogRow';
@@ -31,6 +32,8 @@ export function SettingsScreen(): ReactNode {
   const signOut = useSignOut();
   const { appearance } = useAppearance();
   const unsynced = useDeviceState(({ queue }) => queue.length);
+  // Plan, Bank connections and Accounts would each open with a spinner for it.
+  useServerConfig();
   return (
     <Screen title="Settings">
       <Group>
