@@ -87,7 +87,7 @@ it('takes money in under a file’s expense category for a refund, and adds no c
   const { ledger, transactions } = await newLedger();
   const body =
     'Date,Payee,Category,Amount\n2025-03-13,Tesco,Groceries,-20.00\n2025-03-14,Tesco,Groceries,3.00\n';
-  await user.fetch(`/ledgers/${ledger.id}/statements`, { method: 'POST', body });
+  await user.fetch(`/ledgers/${ledger.id}/statements?spending=negative`, { method: 'POST', body });
   expect((await transactions()).map(({ categoryId }) => categoryId)).toEqual(
     Array(2).fill(ledger.category('Groceries')),
   );

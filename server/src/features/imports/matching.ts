@@ -20,6 +20,8 @@ export interface KnownTransaction {
   externalId: string | null;
   /** The feed that last listed it. Null when only a file has. */
   linkId: string | null;
+  /** The import that added it. */
+  batchId?: string | null;
   date: CalendarDate;
   amountMinor: number;
   text: string;
@@ -61,6 +63,18 @@ export function spanOf(rows: readonly { date: CalendarDate }[]): DateRange | nul
   return span;
 }
 
+/** Tells the transactions that came in a file which has none of the ordinary purchases among these rows. */
+function otherBills(
+  rows: readonly IncomingRow[],
+  stored: readonly KnownTransaction[],
+): (transaction: KnownTransaction) => boolean {
+  const keyOf = ({ date, amountMinor }: IncomingRow | KnownTransaction): string => `${date} ${amountMinor}`;
+  const ordinary = new Set(rows.filter((row) => instalmentOf(row) === undefined).map(keyOf));
+  if (ordinary.size === 0) return () => false;
+  const sameBill = new Set(stored.filter((one) => ordinary.has(keyOf(one))).map(({ batchId }) => batchId));
+  return ({ batchId, linkId }) => !!batchId && linkId === null && !sameBill.has(batchId);
+}
+
 /** Applies rules in turn, surest first. Each transaction answers for one row, so two real coffees stay two. */
 export class Matcher {
   readonly rows: Set<IncomingRow>;
@@ -68,6 +82,7 @@ export class Matcher {
   readonly matched = new Map<IncomingRow, KnownTransaction>();
   readonly span: DateRange | null;
   private readonly hasInstalments: boolean;
+  private readonly isOfOtherBill: (transaction: KnownTransaction) => boolean;
 
   constructor(
     rows: readonly IncomingRow[],
@@ -77,6 +92,7 @@ export class Matcher {
     this.transactions = new Set(history.transactions);
     this.span = spanOf(rows);
     this.hasInstalments = this.transactions.size > 0 && rows.some((row) => instalmentOf(row) !== undefined);
+    this.isOfOtherBill = otherBills(this.hasInstalments ? rows : [], history.transactions);
   }
 
   claim(row: IncomingRow, transaction: KnownTransaction | undefined): void {
@@ -88,13 +104,19 @@ export class Matcher {
   /** Under every rule, two instalments of one purchase are two rows. */
   async apply(rule: MatchRule): Promise<void> {
     if (!this.hasInstalments) return this.pair(rule);
-    const where = (test: (a?: number, b?: number) => boolean): MatchRule => ({
+    const where = (test: MatchRule['accepts']): MatchRule => ({
       ...rule,
-      accepts: (row, other) => rule.accepts(row, other) && test(instalmentOf(row), instalmentOf(other)),
+      accepts: (row, other) => rule.accepts(row, other) && test(row, other),
     });
-    await this.pair(where((a, b) => a === b));
-    // A row that was stored without its number can be any instalment, so it goes to one that is left over.
-    await this.pair(where((a, b) => a === undefined || b === undefined));
+    await this.pair(where((row, other) => instalmentOf(row) === instalmentOf(other)));
+    // A row that was stored without its number can be any instalment of its own bill.
+    await this.pair(
+      where(
+        (row, other) =>
+          instalmentOf(row) === undefined ||
+          (instalmentOf(other) === undefined && !this.isOfOtherBill(other)),
+      ),
+    );
   }
 
   /** The same day, amount and text. */

@@ -40,6 +40,14 @@ describe('the instalments of one purchase', () => {
     expect(await added(bill('1/3', '3/3'), { description: 'Branch' })).toBe(0);
   });
 
+  it('are not hidden by one that an earlier release stored from another bill', async () => {
+    const { added } = await newLedger();
+    const [march, april] = ['2026-03-20,PADARIA,,Centro,-6.00', '2026-04-18,POSTO,,Centro,-90.00'];
+    await added(csv('2026-03-14,LOJA ZORBLAT,-40.00', '2026-03-20,PADARIA,-6.00'));
+    expect(await added(`${bill('2/3')}\n${april}`)).toBe(2);
+    expect(await added(`${bill('1/3')}\n${march}`)).toBe(0);
+  });
+
   it('are not doubled where an earlier release stored one without its number', async () => {
     const { added } = await newLedger();
     await added(csv('2026-03-14,LOJA ZORBLAT,-40.00'));

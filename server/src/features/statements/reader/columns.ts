@@ -45,10 +45,10 @@ function ask(choice: ColumnRole, candidates: Profile[]): StatementQuestion {
 
 const askAboutFee = ({ heading, index }: Profile): StatementQuestion => ({
   choice: 'fee',
-  message: `The file does not show whether its amounts already include ${quoted(heading)}. Do they?`,
+  message: `The file does not show whether ${heading ? quoted(heading) : `column ${index + 1}`} is a fee on top of the amount. Is it?`,
   options: [
-    { value: NO_COLUMN, label: 'Yes, it is included' },
-    { value: String(index + 1), label: 'No, it was charged on top' },
+    { value: NO_COLUMN, label: 'No, the amount is all that moved' },
+    { value: String(index + 1), label: 'Yes, it was charged on top' },
   ],
 });
 
@@ -82,8 +82,8 @@ function holdsOwnAccounts({ index, ranks, cells, distinct }: Profile): boolean {
 /** These roles go to the column with the best heading. */
 const BY_HEADING = ['direction', 'balance', 'category', 'note', 'tags', 'account'] as const;
 
-const holdsDates = ({ dates, serials, ranks, cells }: Profile): boolean =>
-  dates + (ranks.date === 0 ? serials : 0) > cells.length / 2;
+const holdsDates = ({ dates, serials, amounts, ranks, cells }: Profile): boolean =>
+  dates + (ranks.date === 0 || amounts === 0 ? serials : 0) > cells.length / 2;
 
 function findDate(free: Profile[]): Profile | undefined {
   // One date in every row is the statement's own, if another column has several.
@@ -224,7 +224,7 @@ export function findColumns(
   const { note, category } = given;
   const [wordiest] = unnamed()
     .filter(({ wording, ranks }) => wording > 0 && !ranks.noName)
-    .sort((a, b) => b.wording - a.wording);
+    .sort((a, b) => b.wording * b.filled - a.wording * a.filled);
   // A bank's "Memo" is all the description that it gives.
   const isOnlyText = note && !choices.note && (!note.ranks.ownNote || (!category && !wordiest));
   if (!given.description && !choices.description && isOnlyText) {

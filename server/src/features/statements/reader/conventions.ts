@@ -1,6 +1,7 @@
 import { toUtcDate, type CalendarDate } from '@cashflow/core/calendar/dates';
 import { decimalsOf } from '@cashflow/core/money/currencies';
 import type { DateOrder, DecimalMark } from '@cashflow/core/statements/choices';
+import { readAmountCell } from './amountCells';
 import {
   dateColumnReadings,
   dateReadings,
@@ -12,7 +13,7 @@ import {
   type DateReadings,
 } from './dateCells';
 import type { Evidence } from './evidence';
-import { cellAt, hasDate, titleDatesOf, type Table } from './table';
+import { cellAt, commonest, hasDate, titleDatesOf, type Table } from './table';
 import { quoted } from './text';
 import type { Finding } from './types';
 import { ranksOf } from './vocabulary';
@@ -27,7 +28,9 @@ const YEARS_OFFERED = 8;
 export function findPeriod(table: Table, year?: string, today = new Date().toISOString()): Finding<Period> {
   const value = periodOf(titleDatesOf(table));
   const rows = table.rows.slice(0, 1000).map(({ cells }) => cells);
-  const index = table.headings?.findIndex((heading) => 'date' in ranksOf(heading));
+  const isDay = (cell: string): boolean => YEARLESS.test(cell) && !readAmountCell(cell);
+  const headed = table.headings?.findIndex((heading) => 'date' in ranksOf(heading)) ?? -1;
+  const index = headed >= 0 ? headed : commonest(rows.map((cells) => cells.findIndex(isDay)));
   // An instalment keeps the date of its purchase, which can be months old.
   const yearless = rows.filter((cells) => YEARLESS.test(cellAt(cells, index)));
   const recent = yearless.filter((cells) => !cells.some((cell) => /\p{L}.* \d\d?\/\d\d?$/u.test(cell)));

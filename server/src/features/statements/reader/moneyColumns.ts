@@ -74,17 +74,27 @@ function findProven(
     .sort((a, b) => b.steps - a.steps || likelihoodOf(b.columns) - likelihoodOf(a.columns))[0];
 }
 
-/** Which of two columns is money out: the one with minus signs, else what the order, the count and the balance agree on. */
+/**
+ * The busier of two columns is money out, where the balance or its minus signs agree. With no header, so is a much
+ * busier first one. Minus signs alone do not tell, since a card has them on its credits.
+ */
 function sidesOf([first, second]: [Profile, Profile], balance?: Profile): MoneyFinding {
-  const signed = [first, second].filter(({ negatives, values }) => negatives > values / 2);
-  const busier = second.values > first.values ? second : first;
+  const [moneyOut, moneyIn] =
+    second.values > first.values || (second.values === first.values && second.negatives > 0)
+      ? [second, first]
+      : [first, second];
+  const isSigned = ({ negatives, values }: Profile): boolean => negatives > values / 2;
   const isLikely = balance
-    ? [first, second].every((side) => movesOf(balance, [side]).includes(-1) === (side === busier))
+    ? !movesOf(balance, [moneyOut]).includes(1) && !movesOf(balance, [moneyIn]).includes(-1)
     : !first.heading && first.values >= 2 * second.values;
-  const moneyOut = signed.length === 1 ? signed[0] : isLikely ? busier : undefined;
-  if (!moneyOut) return { ask: 'moneyOut', among: [first, second] };
-  return { moneyOut, moneyIn: moneyOut === first ? second : first, balance };
+  if (isLikely || (isSigned(moneyOut) && !isSigned(moneyIn))) return { moneyOut, moneyIn, balance };
+  return { ask: 'moneyOut', among: [first, second] };
 }
+
+/** Wherever it has a figure, that is a small part of the other column's. */
+const isSmallBeside = (small: Profile, { numbers }: Profile): boolean =>
+  small.looksPriced &&
+  small.numbers.every((number, row) => !number || Math.abs(number) < Math.abs(numbers[row] || 0) / 10);
 
 /** Columns in the ledger's currency come first. `tied` are amounts with equally good headings. */
 function byHeading(
@@ -156,18 +166,22 @@ export function findFee(
   money: MoneyColumns,
   free: Profile[],
 ): { column: Profile; isSure: boolean } | undefined {
-  const [[column], amounts, { balance }] = [bestNamed(free, 'fee'), amountsOf(money), money];
+  const [amounts, { amount, balance }] = [amountsOf(money), money];
+  const mayBeFee = (other: Profile): boolean =>
+    other.isMoney && !other.isNamed && !other.ranks.aside && !!amount && isSmallBeside(other, amount);
+  const column = bestNamed(free, 'fee')[0] ?? free.find(mayBeFee);
   const headings = amounts.map(({ heading }) => heading).join();
   if (!column || /net|total/i.test(headings)) return undefined;
   const isLessFee = (net?: Profile, gross?: Profile): boolean =>
     column.numbers.every(
       (fee, row) => !fee || net?.numbers[row] === (gross?.numbers[row] ?? NaN) - Math.abs(fee),
     );
-  const isGross = /gross|brut|after fees/i.test(headings) || free.some((net) => isLessFee(net, money.amount));
+  const isGross =
+    (column.isNamed && /gross|brut|after fees/i.test(headings)) || free.some((net) => isLessFee(net, amount));
   if (!balance) return { column, isSure: isGross };
   const movesBy = (columns: Profile[]): boolean =>
     movesOf(balance, columns).some((move, row) => move && column.numbers[row]);
-  const isPlainlyNamed = (column.ranks.fee ?? 0) < KEYWORD_RANK;
+  const isPlainlyNamed = (column.ranks.fee ?? Infinity) < KEYWORD_RANK;
   return !movesBy(amounts) && (isPlainlyNamed || movesBy([...amounts, column]))
     ? { column, isSure: true }
     : undefined;
@@ -191,7 +205,13 @@ function byContent(numeric: Profile[], free: Profile[]): MoneyFinding {
   const first = likely.find((column) => numeric.some((other) => alternate(column, other)));
   const second = first && [...likely, ...numeric].find((other) => alternate(first, other));
   if (first && second) return sidesOf(first.index < second.index ? [first, second] : [second, first]);
-  const among = likely.filter((column, at) => !likely.slice(0, at).some((other) => isCopy(column, other)));
+  const among = likely.filter(
+    (column, at) =>
+      !likely.some(
+        (other, before) =>
+          (before < at && isCopy(column, other)) || (other.negatives > 0 && isSmallBeside(column, other)),
+      ),
+  );
   if (among.length === 1) return { amount: among[0] };
   return { ask: 'amount', among: among.length > 0 ? among : free.filter(({ amounts }) => amounts > 0) };
 }

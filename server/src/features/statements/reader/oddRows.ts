@@ -91,11 +91,15 @@ function inColumn(
     if (!label)
       return end === 'newest' ? rows.length > 5 * odd.length : !!end && odd.length === 1 && rows.length > 4;
     // A flag is a word or two. One that only tells money in from money out says nothing more.
-    const isFlag = label !== ANY_TEXT && /^\S{1,16}( \S{1,16})?$/.test(label) && !words.directionOf(label);
+    const isFlag = label !== ANY_TEXT && /^\S{1,16}( \S{1,16})?$/.test(label);
     if (!isFlag || odd.every(({ amountMinor }) => !sides.has(amountMinor > 0))) return false;
     if (usual === ANY_TEXT)
       return groups.length === 2 && usualRows.length >= 3 * odd.length && !/\d/.test(label);
-    return groups.length <= (usual ? 3 : 2) && usualRows.length >= rows.length * (usual ? 0.6 : 0.7);
+    return (
+      groups.length <= (usual ? 3 : 2) &&
+      usualRows.length >= rows.length * (usual ? 0.5 : 0.7) &&
+      usualRows.length > 1
+    );
   });
 }
 

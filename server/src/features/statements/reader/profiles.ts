@@ -97,7 +97,13 @@ function profile(index: number, heading: string, cells: string[], period?: Perio
       dates === filled.length
         ? 0
         : count((cell) =>
-            isDate(dateColumnReadings(cell, 'UTC', ranks.date === undefined ? undefined : period)),
+            isDate(
+              dateColumnReadings(
+                cell,
+                'UTC',
+                ranks.date === undefined && readAmountCell(cell) ? undefined : period,
+              ),
+            ),
           ) - dates,
     amounts: amounts.length,
     negatives: amounts.filter(({ sign }) => sign === '-').length,

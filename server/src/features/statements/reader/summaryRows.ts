@@ -80,9 +80,11 @@ function sumsAbove<Row extends StatementRow>(rows: readonly Row[]): Row[] {
     const sums = [received, spent, received + spent, received + spent + (last?.amountMinor ?? NaN)];
     const isSum = sums.includes(amountMinor) || (sums.includes(-amountMinor) && TOTAL_TEXT.test(text));
     // Round amounts add up by chance, and so do equal ones.
-    const isChance = (): boolean =>
-      (amountMinor % 1000 === 0 && !TOTAL_TEXT.test(text)) ||
-      rows.slice(start, at).some((one) => one.amountMinor === amountMinor || one.text === text);
+    const isChance = (summed = rows.slice(start, at)): boolean =>
+      (amountMinor % 1000 === 0 &&
+        !TOTAL_TEXT.test(text) &&
+        summed.every((one) => one.amountMinor % 1000 === 0 || one.amountMinor * amountMinor < 0)) ||
+      summed.some((one) => one.amountMinor === amountMinor || one.text === text);
     if (isSum && (text === last?.text || (at - start < LONGEST_PART && !isChance()))) {
       found.push(row);
       [received, spent, start] = [0, 0, at + 1];

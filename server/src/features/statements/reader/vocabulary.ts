@@ -115,7 +115,7 @@ const KEYWORDS: Partial<Record<Meaning, RegExp>> = {
   noName:
     /\b(id|sector|secteur|settore|branche|industry|(card ?)?holder|titulaire|titular|karteninhaber)\b|[ck]ategor|категор/,
   aside:
-    /\b(name|naam|nom|nombre|nome|member|holder|from|to|destination|source|method|mode|channel|branch|address|adres+e?|city|town|zip|post ?code|country|land|region|zone|card|account|acct|partner|other party|payee|che(ck|que)|invoice|foreign|local|exchange|rate|tax|vat|mcc|symbol|blz|iban|bic|swift|particulars|analysis|narrative|details?|subject|info|tags?|text|type|tipo|typ)\b|currency|wahrung|valuta|валют|[ck]ategor|konto|rekening|mandat|glaubiger|kurs|original|ursprunglich|abgerechnet|备注|方式|渠道|类型|利用者/,
+    /\b(name|naam|nom|nombre|nome|member|holder|from|to|destination|source|method|mode|channel|branch|address|adres+e?|city|town|zip|post ?code|country|land|region|zone|card|account|acct|partner|other party|payee|che(ck|que)|invoice|foreign|local|exchange|rate|tax|vat|mcc|symbol|blz|iban|bic|swift|particulars|analysis|narrative|details?|subject|cash ?back|bonus|points|rewards?|round ?up|info|tags?|text|type|tipo|typ)\b|currency|wahrung|valuta|валют|[ck]ategor|konto|rekening|mandat|glaubiger|kurs|cotac|cambio|кэшб|бонус|original|ursprunglich|abgerechnet|备注|方式|渠道|类型|利用者/,
   charged: /\b(net|billed|billing|after fees)\b|buchungsbetrag|zauctovana|入账|валюте (счета|карты)/,
   mcc: /^(mcc( code)?|merchant category code|sic)$/,
   ownAccount:
