@@ -7,8 +7,6 @@ import type { Payment } from './payments';
 const PAY_VARIES_BY = 0.15;
 /** Like sums in this many months are pay. */
 const PAY_MONTHS = 3;
-/** Only firms and offices pay in these ways. */
-const FIRMS_CREDIT = /\b(?:bacs|giro credit|direct credit|ppd|sp\. z)\b/i;
 
 /** What money from a shop is. `purchase` is null when the ledger does not hold what was bought. */
 export type Credit = { kind: 'refund'; purchase: Dealing | null } | { kind: 'pay' };
@@ -18,11 +16,11 @@ function comesRegularly({ amountMinor }: Payment, dealings: readonly Dealing[]):
   return new Set(alike.map(({ date }) => monthStart(date))).size >= PAY_MONTHS;
 }
 
-/** Null for money that comes neither from anyone whom the user pays, nor month after month from a firm. */
+/** Null for money that does not come from anyone whom the user pays. */
 export function judgeCredit(credit: Payment, evidence: Evidence): Credit | null {
   const { accounts, wordingOf, purchasesBefore, creditsAround } = evidence;
   const { says, names } = wordingOf(credit);
-  const { isSeller, purpose } = credit.description;
+  const { isSeller } = credit.description;
   if (says.has('pay')) return null;
   const purchases = purchasesBefore(credit);
   const exact = purchases.find(({ amountMinor }) => amountMinor === -credit.amountMinor);
@@ -34,12 +32,7 @@ export function judgeCredit(credit: Payment, evidence: Evidence): Credit | null 
     return { kind: 'refund', purchase: covering ?? purchases[0] ?? null };
   if (!isSeller) {
     const isFromShop = names.length > 0 && !says.has('transfer') && !says.has('bankItem');
-    if (exact && isFromShop) return { kind: 'refund', purchase: exact };
-    const isFromFirm = says.has('company') || FIRMS_CREDIT.test(`${credit.text} ${credit.remarks}`);
-    const isUnexplained = purpose === null && names.length > 0 && !says.has('bank');
-    return isFromFirm && isUnexplained && comesRegularly(credit, creditsAround(credit))
-      ? { kind: 'pay' }
-      : null;
+    return exact && isFromShop ? { kind: 'refund', purchase: exact } : null;
   }
   if (exact) return { kind: 'refund', purchase: exact };
   if (comesRegularly(credit, creditsAround(credit))) return { kind: 'pay' };

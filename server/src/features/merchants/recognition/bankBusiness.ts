@@ -22,6 +22,8 @@ export interface Clues {
   namesFirm: boolean;
   /** It was sent to or by a person, so any further words are a memo. */
   namesPerson: boolean;
+  /** Nothing shows a shop, a trade or a way of paying. */
+  isBare: boolean;
 }
 
 function feeName(text: string): string {
@@ -37,14 +39,21 @@ function moneyIn(text: string, { coded, namesSeller, namesPerson }: Clues): Bank
     return { purpose: 'interest', name: 'Interest' };
   if (coded === 'benefits' || words.BENEFITS.test(text)) return { purpose: 'benefits' };
   if (words.REFUND.test(text)) return { purpose: 'refund' };
+  if (words.SAVINGS.test(text)) return undefined;
   if (words.PAID_IN.test(text)) return { purpose: 'other_income', name: 'Deposit' };
   if (words.PAYOUT.test(text)) return { purpose: 'sales' };
   return !namesSeller && words.INVOICE.test(text) ? { purpose: 'client_work' } : undefined;
 }
 
-function moneyOut(text: string, { coded, namesSeller, namesPerson }: Clues): BankBusiness | undefined {
+function moneyOut(
+  text: string,
+  { coded, namesSeller, namesPerson, isBare }: Clues,
+): BankBusiness | undefined {
   const isBanks = !namesSeller && !namesPerson;
-  const isNamedFee = isBanks && words.BANK_FEE.test(text) && !words.INCLUDES_FEE.test(text);
+  const isNamedFee =
+    isBanks &&
+    (words.BANK_FEE.test(text) || (isBare && words.PLAIN_FEE.test(text))) &&
+    !words.INCLUDES_FEE.test(text);
   if (isBanks && words.TAX.test(text)) return { purpose: 'tax' };
   if (coded === 'fees' || isNamedFee || words.LEADING_FEE.test(text))
     return { purpose: 'fees', name: feeName(text) };
@@ -64,8 +73,10 @@ function repayment(text: string, { type, namesFirm }: Clues): BankBusiness | und
   return { purpose: 'card_issuer', name: isArriving && !namesFirm ? 'Card repayment' : undefined };
 }
 
+export const saysOwnMoney = (text: string): boolean => words.BETWEEN_OWN_ACCOUNTS.test(text);
+
 function ownMoney(text: string, { namesSeller, namesFirm }: Clues): BankBusiness | undefined {
-  if ((namesSeller && namesFirm) || !words.BETWEEN_OWN_ACCOUNTS.test(text)) return undefined;
+  if ((namesSeller && namesFirm) || !saysOwnMoney(text)) return undefined;
   if (words.LEADING_FEE.test(text) || / fee$/.test(text)) return undefined;
   return { purpose: words.SAVINGS.test(text) ? 'savings' : 'own_account', isOwnMoney: true };
 }

@@ -25,7 +25,7 @@ const ENGLISH: BankWords = {
     card_transaction card_refund card_credit card_adj card_return credit_card_debit credit_from sign_based
     payment_authorized_on transfer_authorized_on with_cash_back w_cash round_up_credit_from
     presentment twint visa_direct`,
-  bill: `ach bpay payto billpay bill_pay bill_payment bill_pmt direct_debit d_d dd preauthorized preauthorised preauth
+  bill: `ach bpay payto billpay bill_pay bill_payment bill_payment_#_bp bill_pmt direct_debit d_d dd preauthorized preauthorised preauth
     pre_authorized pre_authorised pre_auth by_authority misc_payment misc_payments miscellaneous_payment fees_dues
     payable_pmt webpayment autopay_to web_single web_recur mb_bill_payment pc_bill_payment eft_credit ach_credit`,
   transfer: `transfer transfers tfr xfer trsf tfer trnsfr etransfer etrnsfr etfr e_transfer e_tfr osko payid sct_deposit
@@ -36,7 +36,7 @@ const ENGLISH: BankWords = {
   any: `payment payments pmt pmt_web pymt pymnt pmnt debit withdrawal wdl deposit refund return reversal recurring recur eft dda
     interac transaction pending adjustment paid_to banking anz_internet_banking netbank commbank_app intl funds_transfer
     credit_# claim_adj business_to_business initial_payment first_payment`,
-  before: `online internet mobile electronic external ext automatic auto descriptive iat web www digital card check
+  before: `ib online internet mobile electronic external ext automatic auto descriptive iat web www digital card check
     checking cheque credit pin non sig signature retail merchant terminal fast bank instant real time regular third
     party made via scheduled money now utility telephone hydro water account accounts int deb
     email send home branch authorized with at rtrn vi line db cr`,
@@ -60,7 +60,7 @@ const GERMAN: BankWords = {
 };
 
 const POLISH: BankWords = {
-  card: `zakup platnosc transakcja blik dop tr_kart przy_uzyciu_karty fiz_uzycie_karty platba_kartou nakup`,
+  card: `zakup platnosc platnosci transakcja transakcji blik dop tr_kart przy_uzyciu_karty fiz_uzycie_karty platba_kartou nakup`,
   bill: 'polecenie_zaplaty',
   transfer: 'przelew zlecenie_stale blik_p2p przelew_na_telefon',
   any: 'zwrot mtransfer phu pphu fhu fhup p_h_u p_p_h_u f_h_u',
@@ -79,7 +79,7 @@ const PORTUGUESE: BankWords = {
   any: 'pagamento pagto pgto pagamentos_de recebimento liquidacao estorno reembolso devolucao debito sispag',
   before: 'envio com no pelo int pag de qr em via cartao telefone celular conta',
   after: `enviado enviada recebido recebida efetuado efetuada realizada agendado automatico qrs qrcode qr_code din est
-    dinamico estatico com_cartao no_cartao cartao cart elo vista a_vista deb mc master nacionais nacional internacional
+    dinamico estatico com_cartao no_cartao cartao cartao_credito cart elo vista a_vista deb mc master nacionais nacional internacional
     brasil via_nupay des rem remet cp eletron elet eletr dispon disponiv outra_inst dif_tit outros_bancos tit titulo
     de_titulo conta_luz conta_agua conta_gas conta_telefone telefone_celular em_canais_internet`,
   links: 'de para em',

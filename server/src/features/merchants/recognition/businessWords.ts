@@ -8,8 +8,8 @@ const phrases = (patterns: string): RegExp => new RegExp(`(?:^| )(?:${anyOf(patt
 export const CASH = phrases(String.raw`
   atm(?! (?:milano|deposit|rebate|refund))|ab?m (?:withdrawal|w d)|withdrwl|^lnk|^loyd|^vda|cash (?:machine|e?withdrawal|wdl|advance|point)s?|cash(?:point|zone)
   ^cash(?= \d|$| (?:at|out|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet|yourcash|allpoint|moneypass
-  (?:autobank|branch|teller|counter|customer) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|at handybank)|cardless cash|^withdrawal$|^atw|^nwd|^ptb wd|(?:nab|anz|cba|redi|wbc)atm|atmx|\w*bank atm\w+
-  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|ga|maestro)|^ga nr|ban[ck]omat\w*|bankomacie|planet cash|wyplata (?:gotowki|blik)
+  (?:autobank|branch|teller|counter|customer) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|cash$|at handybank)|cardless cash|^withdrawal$|^atw|^nwd|^ptb wd|(?:nab|anz|cba|redi|wbc)atm|atmx|\w*bank atm\w+
+  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|gaa?|maestro)|ga nr \d+|ban[ck]omat\w*|bankomacie|planet cash|wyplata (?:gotowki|blik)
   retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait(?! direct)|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|levantamento|banco ?24 ?h(?:oras)?
   prelievo|prelevamento|^gea|geldmaat|geldopname|kontantuttag|minibank|uttag
 `);
@@ -35,6 +35,8 @@ export const LEADING_FEE = phrases(String.raw`
   ^(?:prowizja|prow|oplata (?:za (?:kart|prowadz|przelew|rachun|obslug|wyplat|pakiet|konto|sms|powiadom)\w*|miesieczna|roczna|przelew)|gebyr|neposchg\w*|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
   fu?e?r auslandseinsatz|auslandseinsatzentgelt
 `);
+/** A short text that ends its name with the word, and names no trade: "LOW BALANCE FEE". */
+export const PLAIN_FEE = phrases(String.raw`^(?:[a-z]+ ){1,3}fee|cobranca referente`);
 /** A purchase abroad, with a note of the fee that is part of it. */
 export const INCLUDES_FEE = phrases('incl|includes|including|inkl|final gbp');
 export const ABROAD = phrases(String.raw`
@@ -57,22 +59,22 @@ export const PAY = phrases(String.raw`
 `);
 export const BENEFITS = phrases(String.raw`
   pension|child (?:tax )?ben(?:efit)?|universal credit|dwp|slc|student (?:loans? co\w*|finance)|saas|soc sec|ssa|treas \d+|unemployment|ui (?:dd|benefit\w*)|\w*ta?x ?re?fu?n?d|tax ref
-  centrelink|ctrlink|aus gov|medicare benefit|mcare|winz|^gst|tps gst|canada (?:fed|pro|ccb|cai|gst|rit|fpt|carbon|workers)|(?:ei|cpp|oas|ccb) canada|cdacarbonrebate|(?:federal|gvt) payment|trillium
+  centrelink|ctrlink|aus gov|medicare benefit|mcare|winz|^gst|tps gst|canada (?:gsl|fed|pro|ccb|cai|gst|rit|fpt|carbon|workers)|(?:ei|cpp|oas|ccb) canada|cdacarbonrebate|(?:federal|gvt) payment|trillium
   kindergeld|familienkasse|elterngeld|wohngeld|bafoe?g|renten? ?service|rv rente|bundesagentur|jobcenter|est veranl|steuererstattung
   c ?p ?a ?m|caf|retraite|pole emploi|france travail|inps|\w*toeslag\w*|kinderbijslag|studiefinanciering|barnetrygd|barnbidrag|forsakringskassan
   bolsa familia|inss|fgts|restituicao (?:de )?ir(?:pf)?|seguro desemprego|auxilio (?:brasil|emergencial)|emerytura|zus|swiadczenie|zasilek|stypendium|zwrot (?:podatku|nadplaty)
 `);
 export const REFUND = phrases(String.raw`
   refund|reversal|return|rebate|reimburse\w*|cash ?back|\w*erstattung|retoure|remboursement|avoir|devolucion|devolucao|reembolso|estorno|rimborso|storno|terugbetaling|zwrot|aterkop
-  rewards?|(?:referral|cash|welcome) bonus|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn|moneyback|e transfer cancel\w*
+  rewards?|(?:referral|cash|welcome) bonus|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn|moneyback|rev \d+|e transfer cancel\w*
 `);
 /** Cash or a cheque that was paid in. */
 export const PAID_IN = phrases(String.raw`
-  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^deposit(?= \d|$| made| id)|counter credit|paid in at
+  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|counter credit|paid in at
   \w*einzahlung|remise (?:de )?(?:cheques?|chq)|(?:versement|depot) (?:d )?especes|ingreso (?:en )?efectivo|versamento contanti
   dep(?:osito)? (?:em )?(?:dinheiro|cheque|online|atm)|wplata (?:gotowk\w+|we wplatomacie)|wplatomat\w*
 `);
-export const PAYOUT = phrases('payouts?|^(?:stripe|sumup|square|zettle|shopify)');
+export const PAYOUT = phrases('payouts?|stripe|^(?:sumup|square|zettle|shopify)');
 export const INVOICE = phrases(
   String.raw`inv \d+|invoice|rechnung(?:snr)?(?: nr)? \d+|faktur[ay]|fv \d+|facture \d+`,
 );
@@ -83,12 +85,12 @@ export const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
   own accounts?|between (?:my |your )?accounts|(?:self|internal|inter account|mb|customer) transfer|linked acc|overdraft (?:protection|transfer)(?: xfer)? (?:from|to)|^exchanged? to [a-z]{3}
   (?:transfer|tfr|xfer)(?: \d+)* (?:to|from) (?:${OWN}|(?:\w+ ){1,3}checking|\d+ (?:netbank|commbank))|^(?:to|from) ${OWN}
   (?:online|mobile) banking transfer(?: withdrawal| deposit)?(?: \d+)?$|internet transfer \d+$|www (?:trf|tfr)|tfr (?:to|fr) \d+$|^br to br|^cw tf|funds tfer|\d+ tfr westpac|usaa funds transfer|mobile xfer|mobile channel
-  eigene[sn]? kont(?:o|en)|umbuchung|(?:konto)?ue?bertrag|compte a compte|virement interne|virement accesd|cuentas? propias?|entre mis cuentas|traspaso|giroconto|eigen rekening
+  eigene[sn]? kont(?:o|en)|umbuchung|(?:konto)?ue?bertrag(?! ue?berweisung)|compte a compte|virement interne|virement accesd|cuentas? propias?|entre mis cuentas|traspaso|giroconto|eigen rekening
   mesma titularidade|mesmo titular|entre (?:minhas )?contas|valor adicionado na conta|przelew (?:wewnetrzny )?wlasny|miedzy (?:rachunkami|kontami|swoimi)|eget konto|egne kontoer
 `);
 /** An account that is known only by its number may be somebody else's. */
 export const OWN_ACCOUNT = phrases(String.raw`
-  drawings|(?:transfer|tfr|withdrawal \d+ \w+(?: \d+)*) (?:to|from) \d+|^(?:to|from) a c|\d+ internet transfer|^overforing \d+|ricarica carta|zasilenie (?:konta|rachunku)|tfr (?:to|fr)$
+  drawings|(?:transfer|tfr|withdrawal \d+ \w+(?: \d+)*) (?:to|from) \d+|^(?:to|from) a c|\d+ internet transfer|^overforing \d+|transfer \d+ to \d+|ricarica carta|zasilenie (?:konta|rachunku)|tfr (?:to|fr)$
 `);
 export const TOP_UP = phrases('^(?:(?:apple|google) pay |auto )?top ?up(?: by|$)');
 
@@ -97,7 +99,7 @@ export const CARD_REPAYMENT = phrases(String.raw`
   (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|directpay (?:full|minimum)
   (?:credit ca?rd|(?<!debit )crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay|loc pay)|mc payment|(?:payment|transfer|tfr)(?: \d+)* to (?:card \d+|(?:\w+ ){0,5}${CARD})
   (?:bill pay\w*|banking payment|www payment|bpay|misc payment)(?: \w+){0,3} (?:visa|mastercard|mastercd|mc|amex|credit card)|^(?:\w+ ){1,2}(?:mastercard|credit ?card)(?: \d+)?$
-  kreditkarten ?abr\w*|ausgleich kreditkarte|splata karty|liquidacion (?:de )?tarjeta|tarj crdto
+  kreditkarten ?abr\w*|(?:visa|mastercard) monatsabrechnung|splata zadluzenia karty|ausgleich kreditkarte|splata karty|liquidacion (?:de )?tarjeta|tarj crdto
   (?:pagamento|pagto|pgto|pag)(?: de| da)? (?:fatura(?! de (?:gas|agua|luz|energia|tele))|cartao(?: de)? credito)|gasto c credito|^(?:int )?itau (?:black|mc|visa|platinum|click|uniclass)|fatura paga
 `);
 /** On a card, money in that names nobody is the repayment. */
@@ -120,8 +122,8 @@ export const MORTGAGE = phrases(String.raw`
 `);
 export const LOAN = phrases(String.raw`
   loan (?:re)?pa?y?m\w+|ln repay|auto (?:draft|loan|finance)|darl(?:ehen)? leistung|tilgung|(?:echeance|ech) pret|omsattning lan
-  splata (?:kredytu|kapitalu|raty|pozyczki)|rata (?:kredytu|pozyczki|kapitalowa)|emprestimo|parcelamento (?:de )?fatura|parc cred pess\w*|cdc
+  (?:platnosc|rata) kredytu|(?:to|from) (?:\w+ ){0,3}loan \d+|splata (?:kredytu|kapitalu|raty|pozyczki)|rata (?:kredytu|pozyczki|kapitalowa)|emprestimo|parcelamento (?:de )?fatura|parc cred pess\w*|cdc
 `);
 export const TAX = phrases(String.raw`
-  dept? of rev\w*|\w*taxpy?mt|ccra|withholding tax|kapitalertrags?steuer|solidaritae?tszuschlag|kest|podatek od odsetek|darf|irrf
+  dept? of rev\w*|\w*taxpy?mt|ccra|withholding tax|kapitalertrags?steuer|solidaritae?tszuschlag|kest|podatek od odset\w*|darf|irrf|de impostos?
 `);

@@ -12,6 +12,7 @@ import {
 } from './places';
 import { isNearSector, sectorOf } from './sectors';
 import type { Scene } from './sightings';
+import { hasKey } from './sortedKeys';
 import { anyTradeOfWord, tradeOfWord } from './trades';
 import {
   COMPANY_FORMS,
@@ -29,6 +30,8 @@ import { isNumber } from './words';
 const LONGEST_TOWN = 3;
 const SHORTEST_PLACE = 4;
 const LONGEST_CODE = 3;
+/** The letters of a hexadecimal reference, or any without a vowel. */
+const UNSPEAKABLE = /^(?:[a-f]+|[^aeiouy]+)$/;
 
 export const endsPlace = (word = ''): boolean => PLACE_ENDINGS.has(word) || SITES.has(word);
 
@@ -46,7 +49,10 @@ function namesBranch({ words, places }: Scene, at: number): boolean {
   if (STREET_WORD.test(word)) return true;
   if (word.length < SHORTEST_PLACE || anyTradeOfWord(word)) return false;
   return (
-    places.has(word) || MALLS.has(word) || STREETS.has(words[at + 1] ?? '') || words.includes(word, at + 1)
+    places.has(word) ||
+    MALLS.has(word) ||
+    STREETS.has(words[at + 1] ?? '') ||
+    words.some((later, place) => place > at && later.startsWith(word))
   );
 }
 
@@ -61,25 +67,32 @@ export function nameStops(scene: Scene, end: number): boolean {
   while (FILLER.has(words[next] ?? '') || isCutFiller(words[next] ?? '')) next++;
   const word = words[next];
   if (word === undefined || word === '*' || isNumber(word) || scene.endings.has(word)) return true;
-  if (townBeginsAt(scene, next) || namesBranch(scene, next)) return true;
+  const place = (word === 'of' || word === 'at') && next + 1 < words.length ? next + 1 : next;
+  if (townBeginsAt(scene, place) || namesBranch(scene, place)) return true;
+  if (scene.region.countries.includes(COUNTRY_CODES.get(word) ?? '')) return true;
   if (beginsWithBankWord(words.slice(next, next + 3).join(' '))) return true;
   if (next === words.length - 1 && (COUNTRY_CODES.has(word) || COUNTRY_OF_STATE.has(word))) return true;
   // A branch's code may have letters: "TOTAL NB005631".
   const isCode = word.length <= LONGEST_CODE && (words[next + 1]?.length ?? 0) > 2 && !anyTradeOfWord(word);
-  if (isNumber(words[next + 1])) return word.length === 1 || isCode;
+  if (isNumber(words[next + 1])) return word.length === 1 || isCode || UNSPEAKABLE.test(word);
   return word.length === 1 && next === words.length - 1;
 }
 
 /** The next word names the merchant's own trade, as in "COLES SUPERMARKET". */
-export function namesOwnTrade({ words }: Scene, { merchant, sector }: Alias, end: number): boolean {
-  const tradeOf = sector === 'fuel' || sector === 'travel' ? anyTradeOfWord : tradeOfWord;
+export function namesOwnTrade(scene: Scene, { merchant, sector, length }: Alias, end: number): boolean {
+  const { words, commonWords, firstNames } = scene;
+  const name = words.slice(0, end).join('');
+  // Every town has a Sonic Cafe of its own, but no Lagunitas Brewing.
+  const isRare =
+    length > SHORTEST_PLACE &&
+    !merchant.isIndexed &&
+    !hasKey(commonWords, name) &&
+    !firstNames.has(name.replace(/s$/, ''));
+  const tradeOf = isRare || sector === 'fuel' || sector === 'travel' ? anyTradeOfWord : tradeOfWord;
   const trade = tradeOf(words[end] ?? '') ?? tradeOf(words.slice(end, end + 2).join('_'));
-  // Every town has a Sonic Cafe of its own, so for eating places the trade proves nothing.
-  return (
-    trade !== undefined &&
-    sector !== 'eating_out' &&
-    (trade === merchant.purpose || (sector === 'groceries' && sectorOf(trade) === sector))
-  );
+  if (trade === undefined) return false;
+  if (sector === 'eating_out') return isRare && trade === merchant.purpose;
+  return trade === merchant.purpose || (sector === 'groceries' && sectorOf(trade) === sector);
 }
 
 /** A kind of branch, with no more of a name after it: "COLES EXPRESS 1234". */

@@ -25,7 +25,7 @@ describe('money in from somebody unknown', () => {
     ['KORN KONRAD', 'contributions'],
     ['Zorblat\nMonzo-to-Monzo', 'contributions'],
     ['SQ *ZORBLAT', 'refund'],
-    ['Konrad Korn GmbH', null],
+    ['Konrad Korn GmbH', 'client_work'],
     ['Zorblat Securities\nFaster payment', null],
   ])('%j is %s', (text, purpose) => expect(recognise(text, { type: 'income' }).purpose).toBe(purpose));
 });

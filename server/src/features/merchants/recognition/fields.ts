@@ -3,20 +3,20 @@ import { anyOf } from './words';
 // Layouts in which the other party is not first, but has a marked place further in.
 
 const LABEL = anyOf(String.raw`
-  naam|auftraggeber|empf(?:ä|ae)nger|orig co name|(?<!ind |co )name|from|nazwa (?:odbiorcy|nadawcy)|adres|nome|de|til|forretning
+  naam|auftraggeber|empf(?:ä|ae)nger|orig co name|(?<=^|^zelle.*)name|(?<=transfer.*)from|nazwa (?:odbiorcy|nadawcy)|adres|nome|de|til|forretning
 `);
 const NEXT_LABEL = anyOf(String.raw`
-  \/[a-z]{3,5}[/ ]|kto\/iban| mandato\b
+  \/[a-z]{3,5}[/ ]| ?kto\/iban| mandato\b
   (?: co entry descr| orig id| adres \p{L}+| (?!\S+kto\/)[\p{L}/]+) ?:
 `);
 const FIELD = new RegExp(
   String.raw`(?:${anyOf(String.raw`
     \b(?:${LABEL}) ?: ?(?!adres ?:)|\/NAME\/|(?<=^vir.* )\/(?:de|ben) |\babw[ae]\+
-    \b(?:presso|c\/o(?<=^pagament.*)|a favore di|no estabelecimento) (?=\S)
+    \b(?:presso|c\/o(?<=^pagament.*)|a favore di|no estabelecimento|t\/a|dba) (?=\S)|^pag(?:amento|to)(?: \p{L}+){1,3} - (?!data\b)
   `)})(.+?)(?=${NEXT_LABEL}|$)`,
   'iu',
 );
-const HAS_FIELDS = /[:+]|(?:^| )\/|presso|favore|c\/o/i;
+const HAS_FIELDS = /[:+]|(?:^| )\/|presso|favore|c\/o|t\/a| dba |^pag/i;
 
 /** The value of the field that names the other party, in a text made of labelled fields. */
 export const namedField = (text: string): string | undefined =>
@@ -38,7 +38,7 @@ const broken = (words: string): string => [...words.replaceAll(' ', '')].join(' 
 const SHOP = new RegExp(
   anyOf(String.raw`
     (?:\bPP|0000|^)[ /]*\. ([\p{L}\d][^,]*), ?${broken('ihr ein')}
-    \b(?:${broken('ihr einkauf bei')}|(?<!card |pos )purchase at) ?(\p{L}.+)
+    \b(?:${broken('ihr einkauf bei')}|(?<=^|\d )purchase at ) ?(\p{L}.+)
   `),
   'iu',
 );

@@ -10,6 +10,8 @@ export type Holder = 'sure' | 'likely';
 export interface Dealing {
   name: string;
   type: Direction | undefined;
+  /** Its words say that it moved between one's own accounts. */
+  saysOwn: boolean;
 }
 
 /** American banks name the holder on each direct debit. */
@@ -17,22 +19,46 @@ const HOLDER_FIELD = /\bIND(?:N| NAME): ?(.+?)(?: +(?:CO ID|TRN):|$)/;
 /** How often money must go each way. */
 const BOTH_WAYS = 2;
 
-/** The person with whom money goes both ways most often. */
-function closestOf(dealings: Dealing[]): string | undefined {
-  const counts = new Map<string, Record<Direction, number>>();
-  for (const { name, type } of dealings) {
-    const count = counts.get(name) ?? { income: 0, expense: 0 };
-    if (type) counts.set(name, { ...count, [type]: count[type] + 1 });
-  }
-  return [...counts]
-    .filter(([, { income, expense }]) => Math.min(income, expense) >= BOTH_WAYS)
-    .sort(([, a], [, b]) => b.income + b.expense - a.income - a.expense)[0]?.[0];
+/** Whether two names are one person's: the same first word, and a surname of either, whole or cut off. */
+function isAlike(name: string, other = ''): boolean {
+  const [found, [first, ...rest]] = [nameWords(name), nameWords(other)];
+  const isCutOr = (a: string, b: string): boolean =>
+    Math.min(a.length, b.length) > 2 && (a.startsWith(b) || b.startsWith(a));
+  return (
+    found.includes(first!) && found.some((word) => word !== first && rest.some((each) => isCutOr(word, each)))
+  );
 }
 
 /** Whether a name has the other's first and last words, in any order. One word alone is too many people's. */
 function isNamed(name: string, other = ''): boolean {
   const [found, words] = [nameWords(name), nameWords(other)];
   return words.length > 1 && found.includes(words[0]!) && found.includes(words.at(-1)!);
+}
+
+/** The person named on most lines that say "own transfer", else the one with whom money goes both ways most often. */
+function closestOf(dealings: Dealing[]): string | undefined {
+  const byFirstWord = new Map<string, Dealing[][]>();
+  for (const dealing of dealings) {
+    const first = nameWords(dealing.name)[0] ?? '';
+    const namesakes = byFirstWord.get(first) ?? [];
+    const own = namesakes.find(([each]) => each!.name === dealing.name || isAlike(dealing.name, each!.name));
+    if (own) own.push(dealing);
+    else byFirstWord.set(first, [...namesakes, [dealing]]);
+  }
+  const people = [...byFirstWord.values()].flat().map((own) => {
+    const count = (isCounted: (dealing: Dealing) => boolean): number => own.filter(isCounted).length;
+    const leastWay = Math.min(
+      count(({ type }) => type === 'income'),
+      count(({ type }) => type === 'expense'),
+    );
+    return {
+      name: own[0]!.name,
+      saidOwn: count(({ saysOwn }) => saysOwn),
+      bothWays: leastWay >= BOTH_WAYS ? own.length : 0,
+    };
+  });
+  const [closest] = people.sort((a, b) => b.saidOwn - a.saidOwn || b.bothWays - a.bothWays);
+  return closest && closest.saidOwn + closest.bothWays > 0 ? closest.name : undefined;
 }
 
 /** `dealings` are the ledger's payments with people. */
@@ -45,5 +71,5 @@ export function learnHolder(
   const stated = texts.map((text) => HOLDER_FIELD.exec(text)?.[1]).find(Boolean);
   const isKnown = dealings.some(({ name }) => isNamed(name, holder));
   const likely = isKnown ? undefined : (stated ?? closestOf(dealings));
-  return (name) => (isNamed(name, holder) ? 'sure' : isNamed(name, likely) ? 'likely' : undefined);
+  return (name) => (isNamed(name, holder) ? 'sure' : isAlike(name, likely) ? 'likely' : undefined);
 }

@@ -15,11 +15,11 @@ import {
 } from './matching';
 import { COLLECTOR } from './processors';
 import { isNearSector, sectorOf } from './sectors';
-import type { Scene, Sighting } from './sightings';
+import { sightingsAt, type Scene, type Sighting } from './sightings';
 import type { TradeGuesser } from './tradeGuesser';
 import { sureTrades } from './trades';
 import { FUEL_WORDS } from './vocabulary';
-import { wordsOf } from './words';
+import { withHumpsApart, wordsOf } from './words';
 import type { Unwrapped } from './wrapping';
 
 // Which merchant of the catalogue was paid, and for what.
@@ -106,6 +106,26 @@ function shopAfter(scene: Scene, { alias, end }: Sighting): Sighting | undefined
   return shop && { ...shop, end: shop.end + end };
 }
 
+/** A part of the same firm that the text names further on: "UBER CANADA/UBEREATS". */
+function branchAfter(scene: Scene, { alias: { merchant }, end }: Sighting): Sighting | undefined {
+  if (!isListed(merchant) || merchant.purpose === null) return undefined;
+  for (let start = end; start < Math.min(scene.words.length, end + LAST_WORDS); start++) {
+    const part = sightingsAt(scene, start).find(({ alias }) =>
+      alias.merchant.id.startsWith(`${merchant.id}-`),
+    );
+    if (part && !part.isPartial) return part;
+  }
+  return undefined;
+}
+
+/** A name whose words are told apart only by their capitals: "JustCutsWestfield". */
+function merchantInHumps(scene: Scene, { unwrapped: { seller, payee } }: Line): Sighting | undefined {
+  const apart = withHumpsApart(seller);
+  if (apart === seller || payee !== 'anyone') return undefined;
+  const sighting = merchantAtStart({ ...scene, words: wordsOf(apart) }, isUnmistakable);
+  return sighting && { ...sighting, end: 1 };
+}
+
 /** A name that begins with what we took for the bank's last words: "POS DEBIT CARD FACTORY". */
 function merchantUnderWording(scene: Scene, { text, unwrapped }: Line): Sighting | undefined {
   const isNameless = unwrapped.payee === 'nobody';
@@ -127,8 +147,8 @@ export function knownMerchant(
   line: Line,
   trades: TradeGuesser,
 ): { merchant: Merchant; purpose: Purpose | null } | undefined {
-  const paid = merchantPaid(scene, line) ?? merchantUnderWording(scene, line);
-  const sighting = paid && (shopAfter(scene, paid) ?? paid);
+  const paid = merchantPaid(scene, line) ?? merchantUnderWording(scene, line) ?? merchantInHumps(scene, line);
+  const sighting = paid && (shopAfter(scene, paid) ?? branchAfter(scene, paid) ?? paid);
   if (!sighting || isNamesake(sighting, scene, trades)) return undefined;
   return { merchant: sighting.alias.merchant, purpose: purposeAt(sighting, scene) };
 }

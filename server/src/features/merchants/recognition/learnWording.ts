@@ -27,7 +27,10 @@ const shapeOf = (token: string): string =>
 
 /** Each way to split a text into an opening, as its shape, and the rest. A run of numbers is not split. */
 function* splits(text: string): Generator<{ opening: string; rest: string }> {
-  const tokens = [...text.matchAll(/\S+/g)].slice(0, LONGEST_OPENING + 1);
+  const tokens = [...text.matchAll(/\S+?(?:(?<=\p{L}{3})\/(?=\p{L})|(?!\S))/gu)].slice(
+    0,
+    LONGEST_OPENING + 1,
+  );
   const shapes = tokens.map(([token]) => shapeOf(token));
   let opening = '';
   for (let at = 0; at < tokens.length - 1; at++) {

@@ -9,6 +9,7 @@ import {
   namesPerson,
   nameStops,
 } from './context';
+import { beginsWithBankWord } from './opening';
 import { COUNTRY_CODES, PLACE_ENDINGS, STOPOVERS } from './places';
 import { sectorOf, type Sector } from './sectors';
 import {
@@ -21,7 +22,15 @@ import {
 } from './sightings';
 import { hasKey } from './sortedKeys';
 import { anyTradeOfWord, sureTrades, tradeOfWord } from './trades';
-import { ASIDES, FILLING_STATIONS, GIVEN_NAMES, HAS_BRANCHES, OUTLET_WORDS, sectorNamed } from './vocabulary';
+import {
+  ASIDES,
+  FILLING_STATIONS,
+  FUEL_WORDS,
+  GIVEN_NAMES,
+  HAS_BRANCHES,
+  OUTLET_WORDS,
+  sectorNamed,
+} from './vocabulary';
 import { isNumber, isSign, wordsOf } from './words';
 
 /** Up to this length, a word may be a stump or somebody's initials. */
@@ -74,6 +83,7 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
   if (isSplit && isNumber(words[0])) return false;
   if (isSpacedOut(scene, sighting)) return false;
   if (alias.sector === 'fuel' && words.some((word) => FILLING_STATIONS.has(word))) return true;
+  if (alias.sector === 'groceries' && !alias.merchant.isIndexed && FUEL_WORDS.has(next)) return true;
 
   // The "EB" of "EB TO SAVINGS" is a bank's code.
   const isInitials = isSplit || (alias.length <= SHORT_WORD && (next === 'to' || next === 'from'));
@@ -83,7 +93,7 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
     const isSuspect = trade === 'none' || trade === 'finance' || !isListed(alias.merchant);
     return !isSuspect || !isOtherTrade(alias, words, end);
   }
-  if (next === '&' || namesOtherTrade(alias, words, end)) return false;
+  if ((next === '&' && alias.wordCount === 1) || namesOtherTrade(alias, words, end)) return false;
   if (namesOwnTrade(scene, alias, end)) return true;
   if (strictness === 'qualified') return false;
   if (strictness === 'alone') {
@@ -259,6 +269,7 @@ function holdsWithin(scene: Scene, sighting: Sighting, start: number): boolean {
   const { alias, end, isPartial } = sighting;
   const isCut =
     isPartial &&
+    (isListed(alias.merchant) || words.slice(start, end).join('').length < alias.length) &&
     !hasKey(scene.commonWords, words[end - 1]!) &&
     alias.strictness === 'distinctive' &&
     !alias.merchant.isIndexed &&
@@ -274,7 +285,8 @@ function holdsWithin(scene: Scene, sighting: Sighting, start: number): boolean {
 export function merchantWithin(scene: Scene): Sighting | undefined {
   const { words } = scene;
   for (let start = 1; start < words.length && !ASIDES.has(words[start - 1]!); start++) {
-    if (isSign(words[start])) continue;
+    // The "GOOGLE PAY" after a name is the wallet.
+    if (isSign(words[start]) || beginsWithBankWord(words.slice(start, start + 2).join(' '))) continue;
     const sighting = sightingsAt(scene, start).find((candidate) => holdsWithin(scene, candidate, start));
     if (sighting) return sighting;
   }

@@ -33,7 +33,7 @@ const CURRENCY = 'eur|usd|gbp|cad|aud|nzd|brl|pln|chf|sek|nok|dkk|czk|huf';
 const TOKEN = new RegExp(
   String.raw`([^\p{L}\d&]*)(?:(${anyOf(String.raw`
     \d{1,2} ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?![a-z])(?: ?\d+(?::\d\d)?)?
-    (?:[a-z]?|[a-z\d]{0,3}\d|(?<=\d[/-])[a-z]{2})0000(?:[\d*-]|[/.:]\d)*(?:[a-z]{1,4}\d[a-z\d]*|[a-z]{1,2}\b)?
+    (?:[a-z]?|[a-z\d]{0,3}\d|(?<=\d[/-])[a-z]{2})0000(?:[\d*-]|[/.:]\d)*(?:[a-z]{1,4}\d[a-z\d]*|[a-z]{1,2}(?!\p{L}))?
     (?:x|(?:${CURRENCY}) ?)?\d+(?:[/.:,-]\d+)+(?:t[\d:.]+|[ap]m?\b|-?x\b| (?:${CURRENCY})\b(?! ?\d+[.,]))?|(?:at )?k\d{1,3}(?= \d)
     (?<=\*{3})\w{1,3}\b|(?<=#)\d+|(?<=nr:)\w+
   `)})|p2p|[\p{L}']+|\d+)`,

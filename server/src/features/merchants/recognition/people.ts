@@ -15,13 +15,19 @@ const PARTICLES = wordSet(
   'de da do dos das del della di du la le van von der den ten al el bin binti md st e y',
 );
 
+const MONEY_WORDS = anyOf(String.raw`
+  \w*bank|banco|sparkasse|securities|capital|financ\w+|funds?|trust|invest\w*|stop payment|cheque|savings?|checking|account|loan|pot|\w*konto
+`);
+/** A bank, a broker or an account, from which money may be one's own. */
+export const KEEPS_MONEY = new RegExp(String.raw`^.{0,40}\b(?:${MONEY_WORDS})\b`, 'i');
+
 /** A legal form, a word that only firms and offices have, a Brazilian company number, or an account of one's own. */
 const FIRM = new RegExp(
   String.raw`\b(?:${anyOf(String.raw`
     ltda?|limited|ll[cp]|inc|plc|pty|corp|co|company|\w*mbh|ag|kg|ug|gbr|e\.? ?v|[bn]\.?v|ab|as|aps|oy|s[./]?a|s\.?l|srl|sarl|sas|eireli|sp\.? ?[zjk]|sp[oó][lł]ka
-    bank|group|servi[cç]\w+|securities|capital|financial|fund|trust|holdings?|partners|solutions|systems|technolog\w+|consult\w*|international
+    group|servi[cç]\w+|holdings?|partners|solutions|systems|technolog\w+|consult\w*|international
     universi\w+|college|council|society|club|association|dept|department|government|stadt(?:werke)?|\w+kasse|\w*verein|\w+amt|urz[aą]d|comercio|pagamentos
-    stop payment|cheque|savings?|checking|account|pot|\w*konto
+    ${MONEY_WORDS}
   `)})\b|\d\/0000-\d\d`,
   'iu',
 );

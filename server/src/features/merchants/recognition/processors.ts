@@ -5,7 +5,7 @@ import { anyOf } from './words';
 /** Card readers of small businesses. A chain is seldom paid through one. */
 const READER = new RegExp(
   String.raw`^(?:${anyOf(String.raw`
-    (?:sq|tst|iz|izettle|zettle_?|ztl|clv|clr|cke|py|in|intuit|smp|zlr|lsp?|pag|pg|mp|dojo|uep|spo|ppoint_?) ?\*(?: ?ton )?
+    (?:sq|tst|iz|izettle|zettle_?|ztl|clv|clr|cke|py|in|intuit|smp|zlr|lsp?|pag|pg|mp|dojo|uep|spo|nyx|ppoint_?) ?\*(?: ?ton )?
     (?:sq|tst|sp(?! aff)|iz|ls|sumup|zettle_?) |tst-|sc[-.]
   `)})[\s*]*`,
   'i',
@@ -32,7 +32,7 @@ export const COLLECTOR = new RegExp(
   anyOf(String.raw`
     paypal|klarna|clearpay|afterpay|adyen|mollie|buckaroo|stripe|payone|concardis|telecash|first data|ingenico|worldline
     nexi|unzer|payu|paypro|landesbank|dz bank|derdengelden|pay\.nl|worldpay|heidelpay|omnikassa|multisafepay|globalcollect
-    cardprocess|intercard|easycash|hobex|ppro|computop|novalnet|przelewy24|tpay|dotpay|blue media|autopay s|cashbill
+    cardprocess|intercard|easycash|hobex|ppro|computop|novalnet|przelewy24|tpay|dotpay|blue ?media|autopay s|cashbill
     checkout\.com|krajowy integrator|ecard s|elavon|gocardless|ratepay|riverty|vr payment|secupay|^issuer$
   `),
   'i',

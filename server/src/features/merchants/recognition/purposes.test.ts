@@ -111,7 +111,7 @@ describe('money in', () => {
     ['Payment By Direct Debit', 'card_issuer'],
     ['ATM DEPOSIT', 'other_income'],
     ['ZELLE FROM KLAUS KORN', 'contributions'],
-    ['Pix recebido - Ollerton Ltda', null],
+    ['Pix recebido - Ollerton Ltda', 'client_work'],
     ['Transfer from xx4821', 'own_account'],
     ['OLLERTON CAFE', null],
   ])('%j is %s', (text, purpose) => expect(recognise(text, { type: 'income' }).purpose).toBe(purpose));

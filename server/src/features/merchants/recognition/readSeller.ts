@@ -5,7 +5,7 @@ import type { AliasIndex } from './aliasIndex';
 import { knownMerchant } from './knownMerchant';
 import type { Wording } from './learnWording';
 import type { Way } from './opening';
-import { memoAfter, namesFirm, PEOPLES_SERVICE, personsName, type FirstNames } from './people';
+import { KEEPS_MONEY, memoAfter, namesFirm, PEOPLES_SERVICE, personsName, type FirstNames } from './people';
 import { readTrade } from './readTrade';
 import type { Regions } from './regions';
 import type { Scene } from './sightings';
@@ -13,7 +13,7 @@ import type { Written } from './spellings';
 import { leadingWords, tidyName } from './tidyName';
 import type { TradeGuesser } from './tradeGuesser';
 import { anyTradeOfWord, sureTrades } from './trades';
-import { nameWords, wordsOf } from './words';
+import { nameWords, withHumpsApart, wordsOf } from './words';
 import { isSent, unwrap, type Unwrapped } from './wrapping';
 
 /** What is the same for every ledger. */
@@ -45,6 +45,8 @@ export interface Seller {
   isPerson?: boolean;
   /** A first name or an initial shows it, and not only the way of paying. */
   isNamedPerson?: boolean;
+  /** Its legal form, its trade or the way of paying shows a firm, and not one that looks after money. */
+  isFirm?: boolean;
   /** The text has nothing but the bank's words. */
   isNameless?: boolean;
 }
@@ -111,7 +113,12 @@ export function readSeller(
     // A person's name says nothing of a trade, but their memo may.
     text: isSentToPerson ? words.slice(firstNames.upToSurname(leading).length).join(' ') : text,
     unwrapped: { ...unwrapped, payee: isSentToPerson ? 'person' : 'anyone' },
-    name: payee === 'nobody' ? [] : isSentToPerson ? memoAfter(unwrapped.seller) : nameWords(name),
+    name:
+      payee === 'nobody'
+        ? []
+        : isSentToPerson
+          ? memoAfter(unwrapped.seller)
+          : nameWords(withHumpsApart(name)),
     words,
     region,
   });
@@ -122,6 +129,11 @@ export function readSeller(
     way,
     isPerson,
     isNamedPerson: isPerson && isNamedPerson,
+    isFirm:
+      !isPerson &&
+      payee !== 'nobody' &&
+      (namesFirm(unwrapped.seller) || way === 'bill' || (way === 'transfer' && !!trade.purpose)) &&
+      !KEEPS_MONEY.test(unwrapped.seller),
     isNameless: payee === 'nobody',
   };
 }

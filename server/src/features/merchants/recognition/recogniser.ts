@@ -3,7 +3,7 @@ import type { Direction } from '@cashflow/core/model/rows';
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import QuickLRU from 'quick-lru';
 import type { Merchant } from '../merchantList';
-import { accountEndIn, bankBusinessOf, type BankBusiness } from './bankBusiness';
+import { accountEndIn, bankBusinessOf, saysOwnMoney, type BankBusiness } from './bankBusiness';
 import { codeInText, purposeOfCode, wayOfCode } from './bankCodes';
 import { learnBankName } from './bankName';
 import { wayInDetails, withDetails } from './details';
@@ -72,12 +72,13 @@ function memoised<T>(): (key: string, find: () => T) => T {
   };
 }
 
-/** Money in from a shop is a refund. From a trade that we only guess at, it is as likely wages or a sale. */
-function purposeOfMoneyIn({ merchant, purpose, isPerson, way }: Seller): Purpose | null {
+/** Money in from a shop is a refund. From an unknown firm it is earnings, which most ledgers file as Other income. */
+function purposeOfMoneyIn({ merchant, purpose, isPerson, isFirm, way }: Seller): Purpose | null {
   if (isPerson) return 'contributions';
   if (way === 'card' && (!merchant || sells(purpose))) return 'refund';
+  if (!merchant) return isFirm ? 'client_work' : null;
   if (!sells(purpose)) return purpose;
-  if (!merchant) return null;
+  if (way === 'transfer' && purpose !== 'tax') return 'client_work';
   // Tax offices pay out allowances, and say so when it is a refund.
   return purpose === 'tax' ? 'benefits' : 'refund';
 }
@@ -88,6 +89,7 @@ function businessOf(seller: Seller, texts: string[], { type, bankCode }: BankLin
     coded: bankCode ? purposeOfCode(bankCode) : undefined,
     namesSeller: sells(seller.purpose) && !seller.isGuess && !seller.isPerson,
     namesFirm: seller.merchant !== null && seller.way !== 'transfer',
+    isBare: !seller.purpose && seller.way !== 'card' && seller.way !== 'transfer',
     namesPerson: !!seller.isNamedPerson && (seller.way === 'transfer' || seller.way === 'person'),
   };
   const [text = '', details] = texts;
@@ -101,7 +103,9 @@ const named = (name: string): Written => ({ name, key: writtenKeyOf(name) });
 function recognise(seller: Seller, texts: string[], line: BankLine, holder?: Holder): Recognition {
   const { merchant, written } = seller;
   const business = businessOf(seller, texts, line);
-  if (business) {
+  // People also write "own transfer" to their partners, and some banks write it on every transfer.
+  const isOthers = business?.isOwnMoney && !holder && (seller.isNamedPerson || seller.isFirm);
+  if (business && !isOthers) {
     const { name, ...facts } = business;
     // A shop's name on a move between one's own accounts is a memo.
     const isMemo = facts.isOwnMoney && sells(seller.purpose);
@@ -143,9 +147,10 @@ export function createRecogniser(
     });
 
   const unknown = sample.flatMap(({ merchantKey, type, bankCode }, at) => {
-    const { merchant, written, isPerson, isNameless } = partyOf(lines[at]!, bankCode);
-    return written && !merchant
-      ? { written, isPerson: isPerson && !isNameless, type, storedKey: merchantKey }
+    const seller = partyOf(lines[at]!, bankCode);
+    const isPerson = seller.isPerson && !seller.isNameless;
+    return seller.written && !seller.merchant
+      ? { written: seller.written, isPerson, type, storedKey: merchantKey, line: lines[at]! }
       : [];
   });
   const people = unknown.filter(({ isPerson }) => isPerson);
@@ -160,7 +165,11 @@ export function createRecogniser(
       storedKey,
     })),
   );
-  const dealings = people.map(({ written, type }) => ({ name: joined(personOf(written)).name, type }));
+  const dealings = people.map(({ written, type, line }) => ({
+    name: joined(personOf(written)).name,
+    type,
+    saysOwn: saysOwnMoney(spelledOut(line.join(' '))),
+  }));
   const holderNamed = learnHolder(ledger, [...texts], dealings);
 
   function recogniseAnew(texts: Line, line: BankLine): Recognition {

@@ -3,7 +3,7 @@ import type { Alias, AliasIndex } from './aliasIndex';
 import type { FirstNames } from './people';
 import type { Region } from './regions';
 import { hasKey, keysBeginning, keysWithVowelsAdded, someKeyBegins } from './sortedKeys';
-import { anyTradeOfWord } from './trades';
+import { anyTradeOfWord, tradeOfWord } from './trades';
 import { DIVISIONS, FILLER, FORMATS, HAS_BRANCHES, isCutFiller, sectorNamed } from './vocabulary';
 import { isSign } from './words';
 
@@ -135,6 +135,9 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
     stump.length >= alias.lastWordAt + 2 ||
     (stump.length >= LONG_STUMP &&
       stump.length / alias.length >= (alias.merchant.isRegional ? 3 / 4 : 2 / 3));
+  // "SUPERMERCADO" begins many names, and is none.
+  if (scene.words.includes(stump) && tradeOfWord(stump) && aliases.some(({ wordCount }) => wordCount > 1))
+    return undefined;
   // The start of one word is often another word, unless it is long.
   if (stump.length === SHORTEST_STUMP && aliases.some(({ wordCount }) => wordCount === 1)) return undefined;
   const listed = aliases.filter((alias) => !alias.merchant.isIndexed && reaches(alias));

@@ -30,6 +30,9 @@ export function wordsOf(text: string): string[] {
   return words.map((word) => SIGN_FOR.get(word) ?? word);
 }
 
+/** Card readers leave out the spaces: "CasaDeCarnes". */
+export const withHumpsApart = (text: string): string => text.replace(/(?<=\p{Ll}{2})(?=\p{Lu}\p{Ll})/gu, ' ');
+
 /** Banks drop and add these freely, so they are no part of a name. */
 export function isSign(word: string | undefined): boolean {
   return word === '*' || word === '&';

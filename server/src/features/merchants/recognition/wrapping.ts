@@ -57,7 +57,7 @@ interface Hints {
 /** Takes off what the bank, the wallet and the payment processor put before the other party's name. */
 export function unwrap(text: string, hints: Hints = {}): Unwrapped {
   const opening = afterBankWording(shopIn(text) ?? text);
-  const way = opening.way ?? hints.way ?? null;
+  const way = opening.way ?? hints.way ?? (/^(?:To|From) /.test(text) ? 'transfer' : null);
   if (!opening.named) return { seller: text, processor: null, way, payee: 'nobody' };
   let named = hints.strip?.(opening.named) ?? opening.named;
   if (way === 'transfer') named = named.replace(TO_OR_FROM, '');
