@@ -1,6 +1,6 @@
 import { followForwarding } from '../model/forwarding';
 import type { Category } from '../model/rows';
-import { inferPurpose } from '../purposes/inferPurpose';
+import { inferPurpose, purposeOfName } from '../purposes/inferPurpose';
 import { purposeChain, PURPOSES, type Purpose } from '../purposes/purposes';
 
 type Described = Pick<Category, 'name' | 'kind' | 'icon' | 'purpose'>;
@@ -28,13 +28,13 @@ export function categoryPlacer(categories: readonly PlaceableCategory[]): Placer
   for (const category of inOrder) {
     const purpose = purposeOf(category);
     const live = followForwarding(byId, category.id);
-    if (!purpose || purpose === 'other' || places.has(purpose) || !live || live.archived) continue;
+    // "Other" is also the purpose of any category that the user wants no suggestions for.
+    if (purpose === 'other' && purposeOfName(category.name, category.kind) !== 'other') continue;
+    if (!purpose || places.has(purpose) || !live || live.archived) continue;
     if ((PURPOSES[purpose].kind === 'income') === (live.kind === 'income')) places.set(purpose, live.id);
   }
-  return (purpose) =>
-    (purpose &&
-      purposeChain(purpose)
-        .map((each) => places.get(each))
-        .find(Boolean)) ??
-    null;
+  return (purpose) => {
+    const chain = purpose === null || purpose === 'other' ? [] : purposeChain(purpose);
+    return chain.map((each) => places.get(each)).find(Boolean) ?? null;
+  };
 }

@@ -57,7 +57,7 @@ const TABLE = {
   gifts: spent('Gifts', 'gift', 'shopping'),
   pets: spent('Pets', 'paw', 'shopping'),
   vet: spent('Vet', 'dog', 'pets', 'health'),
-  children: spent('Children', 'baby-carriage'),
+  children: spent('Children', 'baby-carriage', 'other'),
   toys: spent('Toys', 'teddy-bear', 'children', 'shopping'),
   childcare: spent('Childcare', 'baby-face', 'children', 'education', 'bills'),
   education: spent('Education', 'school', 'bills'),
@@ -92,17 +92,17 @@ const TABLE = {
 
   supplies: spent('Supplies', 'package-variant', 'shopping'),
   postage: spent('Postage', 'email-fast', 'supplies', 'shopping'),
-  workspace: spent('Workspace', 'office-building'),
-  advertising: spent('Marketing', 'bullhorn'),
-  services: spent('Professional services', 'account-tie'),
+  workspace: spent('Workspace', 'office-building', 'bills'),
+  advertising: spent('Marketing', 'bullhorn', 'other'),
+  services: spent('Professional services', 'account-tie', 'bills'),
 
   cash: spent('Cash', 'cash'),
   fees: spent('Fees', 'percent', 'bills'),
   interest_charged: spent('Interest', 'percent-box', 'fees', 'loan', 'bills'),
   tax: spent('Tax', 'bank', 'bills'),
   government: spent('Fines and permits', 'gavel', 'fees', 'tax', 'bills'),
-  charity: spent('Charity', 'hand-heart', 'gifts'),
-  /** Nothing is suggested for it. */
+  charity: spent('Charity', 'hand-heart', 'gifts', 'other'),
+  /** Nothing is suggested for it, except that a category named so takes the purposes that list it. */
   other: spent('Other', 'dots-horizontal'),
 
   other_income: earned('Other income', 'cash-plus'),

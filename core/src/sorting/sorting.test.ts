@@ -28,7 +28,10 @@ describe('a purpose', () => {
     ['business', 'cafe', 'Meals'],
     ['trip', 'entertainment', 'Activities'],
     ['everyday', 'insurance', 'Insurance'],
-    ['everyday', 'charity', null],
+    ['everyday', 'charity', 'Other'],
+    ['everyday', 'services', 'Bills'],
+    ['everyday', 'other', null],
+    ['trip', 'doctor', null],
   ] as const)('in a %s ledger, %s goes under %s', (template, purpose, name) => {
     expect(categoryPlacer(stored(LEDGER_TEMPLATES[template].categories))(purpose)).toBe(name);
   });
@@ -36,6 +39,11 @@ describe('a purpose', () => {
   it('reaches categories that were made without one, the narrowest first', () => {
     const place = categoryPlacer(stored([{ name: 'Food' }, { name: '🛒 Groceries' }]));
     expect([place('groceries'), place('cafe')]).toEqual(['🛒 Groceries', 'Food']);
+  });
+
+  it('falls back on a category named Other, and not on any that wants no suggestions', () => {
+    const placeIn = (name: string) => categoryPlacer(stored([{ name, purpose: 'other' }]))('charity');
+    expect(['Miscellaneous', 'Wedding'].map(placeIn)).toEqual(['Miscellaneous', null]);
   });
 
   it('survives a new name, unless that means something else', () => {
@@ -49,7 +57,7 @@ describe('what is likely for a merchant', () => {
     { categoryId: 'Groceries', type: 'expense', amountMinor: 400_000, count: 100 },
     { categoryId: 'Eating out', type: 'expense', amountMinor: 60_000, count: 100 },
   ] as const;
-  const likely = (merchant: Partial<Unsorted>) =>
+  const likely = (merchant: Partial<Unsorted>, categories = everyday) =>
     likelyFor(
       {
         key: '~someone',
@@ -62,7 +70,7 @@ describe('what is likely for a merchant', () => {
         ownCategoryIds: [],
         ...merchant,
       },
-      { categories: everyday, choices: [{ merchantKey: '~climbingworks', categoryId: 'Leisure' }], totals },
+      { categories, choices: [{ merchantKey: '~climbingworks', categoryId: 'Leisure' }], totals },
     );
   const first = (merchant: Partial<Unsorted>) => likely(merchant).categories[0]?.name;
 
@@ -85,7 +93,11 @@ describe('what is likely for a merchant', () => {
   });
 
   it('may be a new category, or a transfer', () => {
-    expect(likely({ purpose: 'charity' })).toMatchObject({ missing: 'charity', isTransfer: false });
+    const withoutOther = everyday.filter(({ name }) => name !== 'Other');
+    expect(likely({ purpose: 'charity' }, withoutOther)).toMatchObject({
+      missing: 'charity',
+      isTransfer: false,
+    });
     expect(likely({ purpose: 'broker' })).toMatchObject({ missing: null, isTransfer: true });
   });
 });

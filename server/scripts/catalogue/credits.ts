@@ -22,6 +22,27 @@ export const SOURCES: SourceCredit[] = [
     gives: 'Chains’ names, trades and countries',
   },
   {
+    title: 'Food Hygiene Ratings',
+    author: 'Food Standards Agency',
+    url: 'https://ratings.food.gov.uk/open-data',
+    ...licenceOf('OGL-UK-3.0'),
+    gives: 'Words and names that many places to eat share',
+  },
+  {
+    title: 'OpenStreetMap',
+    author: 'OpenStreetMap contributors',
+    url: 'https://www.openstreetmap.org/copyright',
+    ...licenceOf('ODbL-1.0'),
+    gives: 'Words and names that tell a shop’s trade',
+  },
+  {
+    title: 'Overture Places',
+    author: 'Overture Maps Foundation',
+    url: 'https://overturemaps.org',
+    ...licenceOf('CDLA-Permissive-2.0'),
+    gives: 'Words that tell a shop’s trade',
+  },
+  {
     title: 'GeoNames',
     author: 'GeoNames',
     url: 'https://www.geonames.org',

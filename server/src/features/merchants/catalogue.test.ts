@@ -39,6 +39,9 @@ describe('the built-in catalogue', () => {
     expect(catalogue.logoUrlOf('waitrose')).toBe('/logos/waitrose');
     expect(sources.map(({ title }) => title)).toEqual([
       'Name Suggestion Index',
+      'Food Hygiene Ratings',
+      'OpenStreetMap',
+      'Overture Places',
       'GeoNames',
       'Faker',
       'Inter',

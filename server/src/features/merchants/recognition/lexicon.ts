@@ -9,28 +9,26 @@ const SHORTEST_PART = 2;
 /** These decide wherever they stand in a name: "Pet insurance", "Cinema parking". */
 const DECISIVE: ReadonlySet<Purpose> = new Set(['insurance', 'parking', 'vet', 'mortgage', 'car_hire']);
 
-const VENUES: ReadonlySet<Purpose> = new Set(['entertainment', 'fitness', 'education', 'lodging', 'books']);
+const VENUES: ReadonlySet<Purpose> = new Set(['entertainment', 'fitness', 'education', 'lodging']);
 
 /** What a word or phrase stands for, and the file that says so. */
 export interface Meaning {
   purpose: Purpose;
   file: WordFile;
-}
-
-interface Part extends Meaning {
+  /** The entry without its dashes. */
   letters: string;
 }
 
 interface Entries {
   whole: Map<string, Meaning>;
   /** By their first letters, and by their last. */
-  stems: Map<string, Part[]>;
-  endings: Map<string, Part[]>;
+  stems: Map<string, Meaning[]>;
+  endings: Map<string, Meaning[]>;
   phraseStarts: Set<string>;
 }
 
 /** Keeps the longest first, so that `-eiscafe` is tried before `-cafe`. */
-function addPart(parts: Map<string, Part[]>, key: string, part: Part): void {
+function addPart(parts: Map<string, Meaning[]>, key: string, part: Meaning): void {
   const alike = parts.get(key) ?? [];
   const at = alike.findIndex(({ letters }) => letters.length < part.letters.length);
   alike.splice(at < 0 ? alike.length : at, 0, part);
@@ -46,13 +44,11 @@ function readEntries(files: readonly WordFile[], country: string): Entries {
   };
   for (const file of files)
     for (const { purpose, words } of wordListsFor(file, country)) {
-      const meaning = { purpose, file };
       for (const entry of words) {
         const letters = entry.replaceAll('-', '').replaceAll('_and_', '_');
-        if (entry.startsWith('-'))
-          addPart(entries.endings, letters.slice(-SHORTEST_PART), { ...meaning, letters });
-        else if (entry.endsWith('-'))
-          addPart(entries.stems, letters.slice(0, SHORTEST_PART), { ...meaning, letters });
+        const meaning = { purpose, file, letters };
+        if (entry.startsWith('-')) addPart(entries.endings, letters.slice(-SHORTEST_PART), meaning);
+        else if (entry.endsWith('-')) addPart(entries.stems, letters.slice(0, SHORTEST_PART), meaning);
         else if (!entries.whole.has(letters)) entries.whole.set(letters, meaning);
         if (entry.includes('_')) entries.phraseStarts.add(entry.slice(0, entry.indexOf('_')));
       }
@@ -106,7 +102,7 @@ export class Lexicon {
     return [this.meaningOf(words[at]!), 1];
   }
 
-  /** Every trade in a name, in order. Where two lexicons know the same words, the earlier one is believed. */
+  /** Every trade in a name, in order. Of two lexicons' entries the longer is believed, and else the earlier. */
   static meaningsIn(name: string[], lexicons: readonly Lexicon[]): Meaning[] {
     const words = name.filter((word) => !isSign(word));
     const meanings: Meaning[] = [];
@@ -114,12 +110,10 @@ export class Lexicon {
       let [meaning, length]: [Meaning | undefined, number] = [undefined, 1];
       for (const lexicon of lexicons) {
         const [found, foundLength] = lexicon.longestAt(words, at);
-        const isBetter = !meaning || foundLength > length || (foundLength === length && isWeak(meaning));
-        if (found && isBetter) [meaning, length] = [found, foundLength];
+        if (found && (!meaning || found.letters.length > meaning.letters.length))
+          [meaning, length] = [found, foundLength];
       }
-      // "Market Street" is an address, and "SP ZOO" a Polish company.
-      const isAddress = STREETS.has(words[at + length] ?? '');
-      if (meaning && !isAddress && !(words[at] === 'zoo' && words[at - 1] === 'sp')) meanings.push(meaning);
+      if (meaning && isMeant(meaning, words[at - 1], words[at + length])) meanings.push(meaning);
       at += length;
     }
     return meanings;
@@ -134,7 +128,11 @@ export class Lexicon {
   }
 }
 
-const isWeak = ({ file }: Meaning): boolean => file === 'hints';
+/** "Market Street" is an address, "SP ZOO" a Polish company, and "Concrete Jungle" no builder. */
+function isMeant({ file, letters }: Meaning, before: string | undefined, after: string | undefined): boolean {
+  if (file === 'heads') return after === undefined;
+  return !STREETS.has(after ?? '') && !(letters === 'zoo' && before === 'sp');
+}
 
 /**
  * Of several trades in one name, the one that the shop is. An English name ends with it ("Orchard Dental"), and

@@ -3,11 +3,12 @@ import { Lexicon } from './lexicon';
 import type { Region } from './regions';
 import type { TradeGuesser } from './tradeGuesser';
 import { memos, notes, sureTrades } from './trades';
-import { wordsOf } from './words';
+import { isNumber, wordsOf } from './words';
 import type { Unwrapped } from './wrapping';
 
 /** A trade that is named after this many words is part of an address. */
 const LONGEST_NAME = 5;
+const CAPITAL_WITHIN = /(?<=\p{Ll})(?=\p{Lu})/gu;
 
 const tills = new Lexicon(['tills']);
 
@@ -33,9 +34,25 @@ function tradeOfTill({ text, unwrapped }: UnknownPayee): Purpose | undefined {
   return code ? tills.ofWord(code[0].toLowerCase()) : undefined;
 }
 
+/** The trade in what tidying took off the name, or in a name whose capitals show its words: "RainbowFood". */
+function tradeAroundName(
+  trades: TradeGuesser,
+  { unwrapped, words, region }: UnknownPayee,
+): Purpose | undefined {
+  const early = words.slice(0, LONGEST_NAME);
+  const end = early.findIndex((word, at) => at > 0 && isNumber(word));
+  const [first = ''] = unwrapped.seller.split(' ', 1);
+  const parted = first.replace(CAPITAL_WITHIN, ' ');
+  return (
+    sureTrades.ofName(early) ??
+    trades.ofWords(end < 0 ? early : early.slice(0, end), region) ??
+    (parted === first ? undefined : trades.ofName(wordsOf(parted), region)?.purpose)
+  );
+}
+
 /** What a payment to an unknown shop or a person was for. */
 export function readTrade(trades: TradeGuesser, payee: UnknownPayee): Trade {
-  const { text, unwrapped, name, words, region } = payee;
+  const { text, unwrapped, name, region } = payee;
   const all = wordsOf(text);
   // The names of people are full of loose words: Baker, Rice, Church.
   if (unwrapped.payee === 'person' || unwrapped.payee === 'often a person') {
@@ -50,7 +67,7 @@ export function readTrade(trades: TradeGuesser, payee: UnknownPayee): Trade {
   const guess =
     (till === 'restaurant' ? till : undefined) ??
     named?.purpose ??
-    (name.length > 0 ? sureTrades.ofName(words.slice(0, LONGEST_NAME)) : undefined) ??
+    (name.length > 0 ? tradeAroundName(trades, payee) : undefined) ??
     till;
   return { purpose: guess ?? null, isGuess: true };
 }

@@ -38,6 +38,13 @@ function firstOf<T>(items: readonly T[], read: (item: T) => Purpose | undefined)
   return undefined;
 }
 
+/** A town of two words says nothing of the shops in it: Market Drayton, Breakfast Point. */
+function withoutTowns(name: string[], { isTown }: Region): string[] {
+  const beginsTown = (at: number): boolean =>
+    at >= 0 && at + 1 < name.length && isTown(name[at]! + name[at + 1]);
+  return name.filter((_, at) => !beginsTown(at) && !beginsTown(at - 1));
+}
+
 /** Reads the trade from an unknown shop's name. */
 export class TradeGuesser {
   private readonly vocabularies = new Map<string, Vocabulary>();
@@ -57,7 +64,7 @@ export class TradeGuesser {
         words.map((name) => [name.replaceAll('_', ''), purpose] as const),
       );
       vocabulary = {
-        lexicon: new Lexicon(['sure', 'likely', 'loose', 'hints'], country),
+        lexicon: new Lexicon(['sure', 'likely', 'heads', 'loose', 'hints'], country),
         stumps: stumps.map(([, each]) => new StumpReader(each)),
         names: new Map(names),
       };
@@ -79,23 +86,24 @@ export class TradeGuesser {
 
   /** From a word that leaves little doubt, everywhere or in the language of the place. */
   ofWords(words: string[], region: Region): Purpose | undefined {
-    return mainOf(from(this.meaningsIn(words, region), 'sure', 'likely'))?.purpose;
+    const meanings = this.meaningsIn(withoutTowns(words, region), region);
+    return mainOf(from(meanings, 'sure', 'likely').filter(({ letters }) => !region.isTown(letters)))?.purpose;
   }
 
   /** The trade by the best sign that the name gives, and whether that leaves no doubt. */
   ofName(name: string[], region: Region): { purpose: Purpose; isSure: boolean } | undefined {
     const vocabularies = this.vocabulariesIn(region);
-    const meanings = this.meaningsIn(name, region);
+    const meanings = this.meaningsIn(withoutTowns(name, region), region);
     const isEnglish = SPEAKS_ENGLISH.test(region.countries[0] ?? '');
-    const key = name.join('').replace(/^the/, '');
-    const common = firstOf(vocabularies, ({ names }) => names.get(key)) ?? this.commonNames.get(key);
-    const strong = mainOf(from(meanings, 'sure', 'likely'), isEnglish);
+    const common = this.ofCommonName(name, vocabularies);
+    const strong =
+      mainOf(from(meanings, 'sure'), isEnglish) ?? mainOf(from(meanings, 'likely', 'heads'), isEnglish);
     // The Railway is a pub, whatever its one word says.
     if (strong && (!common || sectorOf(common) === sectorOf(strong.purpose)))
       return { purpose: strong.purpose, isSure: strong.file === 'sure' };
 
     const stumps = vocabularies.flatMap((each) => each.stumps);
-    const isCut = name.length > 1 && key.length >= SHORTEST_CUT_NAME;
+    const isCut = name.length > 1 && name.join('').length >= SHORTEST_CUT_NAME;
     const ends = isCut ? [name.slice(-2).join(''), name.at(-1)!] : [];
     const glued = name.filter((word) => !region.isTown(word) && !NOT_GLUED.test(word));
     const purpose =
@@ -104,14 +112,33 @@ export class TradeGuesser {
       mainOf(from(meanings, 'loose'), isEnglish)?.purpose ??
       (name[0] === 'dr' ? 'doctor' : undefined) ??
       firstOf(glued, (word) => firstOf(stumps, (each) => each.ofGlued(word))) ??
-      agreed(from(meanings, 'hints'));
+      this.ofHints(name, region);
     return purpose && { purpose, isSure: false };
   }
-}
 
-/** Hints count only when none of them says otherwise. */
-function agreed([first, ...others]: Meaning[]): Purpose | undefined {
-  return first && others.every(({ purpose }) => sectorOf(purpose) === sectorOf(first.purpose))
-    ? first.purpose
-    : undefined;
+  /** "The" may be left off a name of two words, but the Swan is a pub where Swan is anything. */
+  private ofCommonName(name: string[], vocabularies: Vocabulary[]): Purpose | undefined {
+    const key = name.join('');
+    const bare = name[0] === 'the' ? name.slice(1).join('') : key;
+    const keys = name.length > 1 ? [key, bare, `the${bare}`] : [key];
+    return (
+      firstOf(keys, (each) => firstOf(vocabularies, ({ names }) => names.get(each))) ??
+      this.commonNames.get(bare)
+    );
+  }
+
+  /**
+   * Hints count only when they agree, and a common name with a branch after it is one more. Those of the ledger's
+   * country do not travel: "Mumbai" names a restaurant in Leeds, but any shop in Mumbai.
+   */
+  private ofHints(name: string[], region: Region): Purpose | undefined {
+    const there = { ...region, countries: region.countries.slice(0, 1) };
+    const vocabularies = this.vocabulariesIn(there);
+    const hints = from(this.meaningsIn(name, there), 'hints');
+    const beginnings = [3, 2].filter((length) => length < name.length).map((length) => name.slice(0, length));
+    const common = firstOf(beginnings, (words) => this.ofCommonName(words, vocabularies));
+    const [first, ...others] = [common ?? [], hints.map(({ purpose }) => purpose)].flat();
+    const isAgreed = first && others.every((purpose) => sectorOf(purpose) === sectorOf(first));
+    return isAgreed && first !== 'other' ? first : undefined;
+  }
 }

@@ -5,7 +5,17 @@ import * as z from 'zod';
 import { shippedPath } from '../../../paths';
 
 /** The files of `server/catalogue/trade-words`, which `docs/merchant-logos.md` describes. */
-export const WORD_FILES = ['sure', 'likely', 'loose', 'hints', 'names', 'memos', 'notes', 'tills'] as const;
+export const WORD_FILES = [
+  'sure',
+  'likely',
+  'heads',
+  'loose',
+  'hints',
+  'names',
+  'memos',
+  'notes',
+  'tills',
+] as const;
 export type WordFile = (typeof WORD_FILES)[number];
 
 /** A row of one of them. With no countries, its words mean the same everywhere. */
