@@ -81,8 +81,18 @@ function pricingOf(payments: readonly Payment[], { cadence }: Rhythm): 'fixed' |
   return share(pairs, ([a, b]) => isWithin(a.amountMinor, b.amountMinor, 1.5)) >= 0.75 ? 'varies' : null;
 }
 
+/** A past sum that is far from those on either side, such as a first part month, was never the price. */
+function withoutOddSums(payments: readonly Payment[]): Payment[] {
+  const isNear = (payment: Payment, other?: Payment): boolean =>
+    other !== undefined && isWithin(payment.amountMinor, other.amountMinor, 1.5);
+  return payments.filter(
+    (payment, place) =>
+      place === payments.length - 1 || isNear(payment, payments[place - 1]) || isNear(payment, payments[place + 1]),
+  );
+}
+
 function riseIn(payments: readonly Payment[], asOf: CalendarDate): RegularPayment['rise'] {
-  const changes = steps(payments).filter(([a, b]) => a.amountMinor !== b.amountMinor);
+  const changes = steps(withoutOddSums(payments)).filter(([a, b]) => a.amountMinor !== b.amountMinor);
   const [before, after] = changes.at(-1) ?? [];
   if (!before || !after || after.amountMinor < before.amountMinor || daysBetween(after.date, asOf) > 365)
     return null;

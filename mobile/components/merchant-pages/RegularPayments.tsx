@@ -19,8 +19,8 @@ import type { MerchantsViewProps } from './viewProps';
 const NONE = (
   <Empty
     icon="calendar-sync"
-    title="No regular payments yet"
-    message="Bills and subscriptions appear here after three payments to the same merchant, or two yearly ones."
+    title="No regular payments"
+    message="Bills and subscriptions that are still being paid appear here, after three payments or two yearly ones."
   />
 );
 
