@@ -1,5 +1,5 @@
 import type { Correction, TransactionMerchant } from '@cashflow/core/merchants/choices';
-import type { Transaction } from '@cashflow/core/model/rows';
+import type { Direction, Transaction } from '@cashflow/core/model/rows';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ownMerchants, typicalTransaction, type OwnMerchant } from '@/lib/db/merchantQueries';
 import { createLogoStates, type LogoStates } from '@/lib/merchants/logoStates';
@@ -43,9 +43,10 @@ function logoStatesOf(device: Device): LogoStates {
 export function useTypicalTransaction(
   ledgerId: string,
   merchantKey: string,
+  type: Direction = 'expense',
 ): LedgerResult<Transaction | null> {
-  return useLedgerQuery(ledgerId, ['typicalTransaction', merchantKey], (scope) =>
-    typicalTransaction(scope, merchantKey),
+  return useLedgerQuery(ledgerId, ['typicalTransaction', merchantKey, type], (scope) =>
+    typicalTransaction(scope, merchantKey, type),
   );
 }
 

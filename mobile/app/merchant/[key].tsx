@@ -3,5 +3,6 @@ import type { ReactNode } from 'react';
 import { MerchantScreen } from '@/components/merchant-pages/MerchantScreen';
 
 export default function MerchantRoute(): ReactNode {
-  return <MerchantScreen askedKey={useLocalSearchParams<{ key: string }>().key} />;
+  const { key, type } = useLocalSearchParams<{ key: string; type?: string }>();
+  return <MerchantScreen askedKey={key} askedType={type === 'income' ? type : 'expense'} />;
 }

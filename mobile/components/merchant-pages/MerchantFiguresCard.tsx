@@ -1,5 +1,5 @@
 import { monthOf } from '@cashflow/core/calendar/dates';
-import type { Ledger, Transaction } from '@cashflow/core/model/rows';
+import type { Direction, Ledger, Transaction } from '@cashflow/core/model/rows';
 import { countOf } from '@cashflow/core/text/plural';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,18 +16,18 @@ import { dateLabel } from '@/lib/locale/dates';
 import { SPACE } from '@/lib/theme/tokens';
 
 const WORDS = {
-  expense: { total: 'Spent', returned: 'Money in' },
-  income: { total: 'Received', returned: 'Money out' },
+  expense: { total: 'Spent', refunded: 'Refunded', other: 'Received' },
+  income: { total: 'Received', refunded: 'Paid back', other: 'Spent' },
 };
 
 interface Props {
   ledger: Ledger;
   merchantKey: string;
+  type: Direction;
   typical: Transaction;
 }
 
-export function MerchantFiguresCard({ ledger, merchantKey, typical }: Props): ReactNode {
-  const { type } = typical;
+export function MerchantFiguresCard({ ledger, merchantKey, type, typical }: Props): ReactNode {
   const month = monthOf(useToday(ledger));
   const { data } = useLedgerQuery(ledger.id, ['merchantFigures', merchantKey, type, month], (scope) =>
     merchantFigures(scope, { merchantKey, type }, month),
@@ -69,8 +69,9 @@ export function MerchantFiguresCard({ ledger, merchantKey, typical }: Props): Re
           <Divider />
           <View style={styles.figures}>
             {figure('This month', data.monthMinor)}
-            {figure('Average', Math.round(data.totalMinor / data.count))}
-            {data.returnedMinor > 0 && figure(WORDS[type].returned, data.returnedMinor)}
+            {data.averageMinor > 0 && figure(data.refundedMinor > 0 ? 'Average paid' : 'Average', data.averageMinor)}
+            {data.refundedMinor > 0 && figure(WORDS[type].refunded, data.refundedMinor)}
+{data.otherMinor !== 0 && figure(WORDS[type].other, data.otherMinor)}
           </View>
         </>
       ) : null}

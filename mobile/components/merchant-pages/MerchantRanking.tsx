@@ -72,7 +72,7 @@ export function MerchantRanking({
         ListEmptyComponent: <>{whenEmpty()}</>,
         renderItem: ({ item, index }) => (
           <GroupSlice first={index === 0} last={index === shown.length - 1}>
-            <MerchantTotalRow merchant={item} currency={ledger.currency} />
+            <MerchantTotalRow merchant={item} type={type} currency={ledger.currency} />
           </GroupSlice>
         ),
       }}

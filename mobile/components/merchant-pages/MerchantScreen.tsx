@@ -1,8 +1,9 @@
-import type { Transaction } from '@cashflow/core/model/rows';
+import type { Direction, Transaction } from '@cashflow/core/model/rows';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { MerchantGate } from '@/components/merchants/MerchantGate';
+import { useTotalOf } from '@/components/merchants/useTotalOf';
 import { useTransactionList } from '@/components/transactions/useTransactionList';
 import { Group } from '@/components/ui/Group';
 import { ListScreen } from '@/components/ui/ListScreen';
@@ -23,10 +24,10 @@ const NOTHING_LISTED = (
   />
 );
 
-export function MerchantScreen({ askedKey }: { askedKey: string }): ReactNode {
+export function MerchantScreen({ askedKey, askedType }: { askedKey: string; askedType: Direction }): ReactNode {
   const merchantKey = useBook(useCurrentLedger().id).merchants.mainKey(askedKey);
   return (
-    <MerchantGate merchantKey={merchantKey}>
+    <MerchantGate merchantKey={merchantKey} type={askedType}>
       {(typical) => <MerchantTransactions merchantKey={merchantKey} typical={typical} />}
     </MerchantGate>
   );
@@ -42,6 +43,7 @@ function MerchantTransactions({
   const ledger = useCurrentLedger();
   const writable = useReadOnlyReason(ledger) === null;
   const name = useMerchantName(typical);
+  const type = useTotalOf(typical);
   const list = useTransactionList(ledger, { merchantKey }, { empty: NOTHING_LISTED });
   const regular = useRegularPayments(ledger, merchantKey).data ?? [];
   const edit = (): void => router.push({ pathname: '/merchant/correct', params: { key: merchantKey } });
@@ -53,7 +55,7 @@ function MerchantTransactions({
       list={list}
       rowsLater
     >
-      <MerchantFiguresCard ledger={ledger} merchantKey={merchantKey} typical={typical} />
+      <MerchantFiguresCard ledger={ledger} merchantKey={merchantKey} type={type} typical={typical} />
       {regular.length > 0 && (
         <Group>
           {regular.map((payment, place) => (
@@ -61,8 +63,8 @@ function MerchantTransactions({
           ))}
         </Group>
       )}
-      <MerchantTrend ledger={ledger} merchantKey={merchantKey} typical={typical} />
-      {writable && <MerchantSettings ledgerId={ledger.id} merchantKey={merchantKey} type={typical.type} />}
+      <MerchantTrend ledger={ledger} merchantKey={merchantKey} type={type} typical={typical} />
+      {writable && <MerchantSettings ledgerId={ledger.id} merchantKey={merchantKey} type={type} />}
     </ListScreen>
   );
 }

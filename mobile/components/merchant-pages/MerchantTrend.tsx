@@ -1,5 +1,5 @@
 import { laterOf, monthsBetween, plusMonths } from '@cashflow/core/calendar/dates';
-import type { Ledger, Transaction } from '@cashflow/core/model/rows';
+import type { Direction, Ledger, Transaction } from '@cashflow/core/model/rows';
 import { bucketsUpTo } from '@cashflow/core/trends/buckets';
 import { trendOf } from '@cashflow/core/trends/points';
 import { useState, type ReactNode } from 'react';
@@ -25,16 +25,17 @@ const BARS = 12;
 interface Props {
   ledger: Ledger;
   merchantKey: string;
+  type: Direction;
   /** The merchant's newest transaction. */
   typical: Transaction;
 }
 
-export function MerchantTrend({ ledger, merchantKey, typical }: Props): ReactNode {
+export function MerchantTrend({ ledger, merchantKey, type, typical }: Props): ReactNode {
   const colors = useColors();
   const today = useToday(ledger);
   const { color } = useCategoryLook(ledger.id)(typical.categoryId);
   const [grain, setGrain] = useState<'month' | 'year'>('month');
-  const subject = { merchantKey, type: typical.type };
+  const subject = { merchantKey, type };
   // A merchant that was last paid long ago is shown up to then, and not as a row of zeroes.
   const end = typical.date < plusMonths(today, 1 - BARS, 1) ? typical.date : laterOf(today, typical.date);
   const { data } = useLedgerQuery(

@@ -1,4 +1,4 @@
-import type { Transaction } from '@cashflow/core/model/rows';
+import type { Direction, Transaction } from '@cashflow/core/model/rows';
 import type { ReactNode } from 'react';
 import { Opening } from '@/components/ui/Opening';
 import { Screen } from '@/components/ui/Screen';
@@ -9,13 +9,14 @@ import { goBack } from '@/lib/navigation/goBack';
 
 interface Props {
   merchantKey: string;
+  type?: Direction;
   children: (typical: Transaction) => ReactNode;
 }
 
 /** A merchant exists only through its transactions, so its screens wait for one of them. */
-export function MerchantGate({ merchantKey, children }: Props): ReactNode {
+export function MerchantGate({ merchantKey, type, children }: Props): ReactNode {
   const ledger = useCurrentLedger();
-  const { data: typical, error } = useTypicalTransaction(ledger.id, merchantKey);
+  const { data: typical, error } = useTypicalTransaction(ledger.id, merchantKey, type);
   if (typical) return children(typical);
   if (!error && typical === undefined) return <Opening title="Merchant" />;
   return (

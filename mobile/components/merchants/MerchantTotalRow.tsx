@@ -1,3 +1,4 @@
+import type { Direction } from '@cashflow/core/model/rows';
 import { countOf } from '@cashflow/core/text/plural';
 import type { ReactNode } from 'react';
 import { TransactionAvatar } from '@/components/transactions/TransactionAvatar';
@@ -8,9 +9,11 @@ import { openMerchant } from '@/lib/merchants/links';
 
 export function MerchantTotalRow({
   merchant,
+  type,
   currency,
 }: {
   merchant: MerchantTotal;
+  type: Direction;
   currency: string;
 }): ReactNode {
   return (
@@ -20,7 +23,7 @@ export function MerchantTotalRow({
       leading={<TransactionAvatar transaction={merchant} />}
       value={<Money amountMinor={merchant.amountMinor} currency={currency} />}
       trailing={null}
-      onPress={() => openMerchant(merchant.merchantKey)}
+      onPress={() => openMerchant(merchant.merchantKey, type)}
     />
   );
 }

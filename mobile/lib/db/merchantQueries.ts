@@ -5,15 +5,14 @@ import {
   type DateRange,
 } from '@cashflow/core/calendar/dates';
 import { correctedLogo, type TransactionMerchant } from '@cashflow/core/merchants/choices';
-import type { Cashflow } from '@cashflow/core/transactions/totals';
 import type { Direction, Transaction } from '@cashflow/core/model/rows';
 import type { BucketTotals, Tally } from '@cashflow/core/trends/points';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { amongJson } from './jsonLists';
 import { topMerchants } from './merchantTotals';
 import { liveCategoryId, requireAllSince, type LedgerScope } from './scope';
-import { matchingLines, matchingTransactions } from './transactionFilter';
-import { findTransactions, sumMatching } from './transactionQueries';
+import { counted, matchingLines, matchingTransactions } from './transactionFilter';
+import { findTransactions } from './transactionQueries';
 import { readTransactions, readTransactionsAt } from './transactionRows';
 import { movedSum } from './transferQueries';
 
@@ -29,11 +28,19 @@ export async function recentLogoTransactions(scope: LedgerScope, count: number):
   return [...byMerchant.values()].slice(0, count);
 }
 
-/** The transaction that stands for a merchant: its newest expense, else its newest income, counted or not. */
+/**
+ * The transaction that stands for a merchant: its newest one that counts in the total asked for, else in the
+ * other total, else its newest expense or income that does not count.
+ */
 export async function typicalTransaction(
   scope: LedgerScope,
   merchantKey: string,
+  type: Direction = 'expense',
 ): Promise<Transaction | null> {
+  for (const filter of [{ merchantKey, type }, { merchantKey }]) {
+    const [newest] = await findTransactions(scope, counted(filter), { limit: 1 });
+    if (newest) return newest;
+  }
   const [transaction] = await readTransactions(
     scope.db,
     sql`select * from transactions where rowid = (select rowid from transactions indexed by transactions_by_merchant
@@ -45,15 +52,19 @@ export async function typicalTransaction(
   return transaction ?? null;
 }
 
-/** Of the counted transactions of one type. */
+/** Of what a merchant adds to one total, spending or income. They agree with its row in a ranking. */
 interface MerchantFigures {
-  /** Net of refunds. */
+  /** Net of refunds, like `monthMinor`. */
   totalMinor: number;
+  monthMinor: number;
+  /** Refunds included. */
   count: number;
   firstDate: CalendarDate | null;
-  monthMinor: number;
-  /** The money that went the other way: refunds from a shop, or money sent back to a payer. */
-  returnedMinor: number;
+  /** Of one payment, before refunds. */
+  averageMinor: number;
+  refundedMinor: number;
+  /** What it adds to the other total. */
+  otherMinor: number;
   /** What its transfers moved. */
   movedMinor: number;
 }
@@ -63,24 +74,21 @@ export async function merchantFigures(
   { merchantKey, type }: { merchantKey: string; type: Direction },
   month: DateRange,
 ): Promise<MerchantFigures> {
-  const ofType = (flow: Cashflow): number => flow[`${type}Minor`];
-  const [all, inMonth, [count, firstDate, returnedMinor], movedMinor] = await Promise.all([
-    sumMatching(scope, { merchantKey }),
-    sumMatching(scope, { merchantKey, from: month.start, to: month.end }),
-    scope.db.get<[number, CalendarDate | null, number]>(sql`
-      select count(*) filter (where type = ${type}), min(date) filter (where type = ${type}),
-        coalesce(sum(amount_minor) filter (where type <> ${type}), 0)
-      ${matchingTransactions(scope, { merchantKey, status: 'posted' })}`),
-    movedSum(scope, { merchantKey }),
-  ]);
-  return {
-    totalMinor: ofType(all),
-    count,
-    firstDate,
-    monthMinor: ofType(inMonth),
-    returnedMinor,
-    movedMinor,
-  };
+  requireAllSince(scope, EARLIEST_DATE);
+  const own = sql`type = ${type}`;
+  const sumWhere = (test: SQL): SQL => sql`coalesce(sum(amount_minor) filter (where ${test}), 0)`;
+  const [[totalMinor, monthMinor, refundedMinor, otherMinor, count, payments, firstDate], movedMinor] =
+    await Promise.all([
+      scope.db.get<[number, number, number, number, number, number, CalendarDate | null]>(sql`
+        select ${sumWhere(own)}, ${sumWhere(sql`${own} and date between ${month.start} and ${month.end}`)},
+          -${sumWhere(sql`${own} and amount_minor < 0`)}, ${sumWhere(sql`not ${own}`)},
+          count(distinct rowid) filter (where ${own}),
+          count(distinct rowid) filter (where ${own} and amount_minor > 0), min(date) filter (where ${own})
+        ${matchingLines(scope, { merchantKey })}`),
+      movedSum(scope, { merchantKey }),
+    ]);
+  const averageMinor = payments > 0 ? Math.round((totalMinor + refundedMinor) / payments) : 0;
+  return { totalMinor, monthMinor, count, firstDate, averageMinor, refundedMinor, otherMinor, movedMinor };
 }
 
 /** A merchant as the ledger shows it, under its main key and with its corrections. */
