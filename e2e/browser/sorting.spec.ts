@@ -1,8 +1,8 @@
 import { importTexts } from '@cashflow/server/features/merchants/testing/importTexts';
 import { expect, test } from './support/fixtures';
-import { button, cutOffApi, field, radio, tapKeys, transactionLine } from './support/transactions';
+import { button, cutOffApi, doubleTap, field, radio, tapKeys, transactionLine } from './support/transactions';
 
-test('uncategorised spending is sorted offline, one tap a merchant, with undo', async ({
+test('uncategorised spending is sorted offline, one merchant even for a double tap, with undo', async ({
   page,
   server,
   user,
@@ -18,11 +18,11 @@ test('uncategorised spending is sorted offline, one tap a merchant, with undo', 
   const merchant = page.getByTestId('unsorted-merchant');
 
   await expect(merchant).toContainText('Quuxly');
-  await button(page, 'Transfer').click();
+  await doubleTap(page, button(page, 'Transfer'));
   await expect(merchant).toContainText('Zorblat');
   await button(page, 'Undo').click();
   await expect(merchant).toContainText('Quuxly');
-  await radio(page, 'Housing').click();
+  await doubleTap(page, radio(page, 'Housing'));
   await expect(page.getByText('80% of spending sorted')).toBeVisible();
   await button(page, 'New category').click();
   await field(page, 'Name').fill('Climbing');

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, field, pickFile, radio } from './support/transactions';
+import { button, doubleTap, field, pickFile, radio } from './support/transactions';
 
 /** A year as a German bank saves it: Windows text, title rows, semicolons and decimal commas. */
 function yearOfBanking() {
@@ -51,7 +51,7 @@ test('an unclear file is asked about, corrected, imported once and undone', asyn
   await expect(page.getByRole('alert')).toContainText('A PDF cannot be imported');
 
   await pickFile(page, 'Change file', 'card.csv', file);
-  await button(page, 'Day first: 3 April 2024').click();
+  await doubleTap(page, button(page, 'Day first: 3 April 2024'));
   await button(page, 'Money out').click();
   await expect(page.getByText('Row 4: “n/a” is not a date')).toBeVisible();
   await button(page, /^Correct the columns/).click();

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 const DOUBLE_TAP_MS = 500;
 
 /**
- * For a list whose rows leave when they are tapped, so that the next row's button comes under the finger.
+ * For rows or questions that leave when they are answered, so that the next one's button comes under the finger.
  * The function that it gives runs an action, unless one has only just been run.
  */
 export function useOncePerTap(): (action: () => void) => void {

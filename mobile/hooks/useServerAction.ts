@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Api } from '@/lib/api/client';
-import { showError } from '@/lib/feedback/toast';
+import { hideError, showError } from '@/lib/feedback/toast';
 import { useDevice } from './useDevice';
 import { refreshServerQueries } from './useServerQuery';
 
@@ -14,6 +14,7 @@ export function useServerAction(): ServerAction {
   const device = useDevice();
   const { isPending, mutateAsync } = useMutation({
     mutationFn: (action: (api: Api) => Promise<unknown>) => action(device.api),
+    onMutate: hideError,
     onError: (error) => showError(error),
     onSuccess: () => Promise.all([device.sync(), refreshServerQueries()]),
   });

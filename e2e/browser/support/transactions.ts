@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -12,6 +12,15 @@ export const homeFigure = (page: Page, name: 'Income' | 'Expense' | 'Net') =>
 
 export async function tapKeys(page: Page, keys: string) {
   for (const key of keys) await button(page, /\d/.test(key) ? key : 'Decimal separator').click();
+}
+
+/** Taps one spot twice, and returns when a further tap would count as a new one. */
+export async function doubleTap(page: Page, target: Locator) {
+  await target.click();
+  await page.waitForTimeout(100);
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.waitForTimeout(500);
 }
 
 export async function pickFile(page: Page, trigger: string, name: string, buffer: Buffer) {

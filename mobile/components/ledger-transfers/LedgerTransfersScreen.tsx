@@ -12,6 +12,7 @@ import { Empty, Failure, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useCurrentLedger } from '@/hooks/useLedgers';
+import { useOncePerTap } from '@/hooks/useOncePerTap';
 import { useToday } from '@/hooks/useToday';
 import { ledgerTransfersIn } from '@/lib/db/ledgerTransferQueries';
 import { dayLabel } from '@/lib/locale/dates';
@@ -27,6 +28,7 @@ const routeOf = ({ from, to }: MatchingRows): string => `${from.ledgerId} ${to.l
 export function LedgerTransfersScreen(): ReactNode {
   const ledger = useCurrentLedger();
   const today = useToday(ledger);
+  const once = useOncePerTap();
   const offers = useLinkOffers(ledger, EARLIEST_DATE);
   const { data: sides, error } = useLedgerQuery(ledger.id, ['ledgerTransfers'], (scope) =>
     ledgerTransfersIn(scope),
@@ -59,7 +61,7 @@ export function LedgerTransfersScreen(): ReactNode {
       {offers.slice(0, OFFERS_SHOWN).map((pair) => (
         <LinkOffer
           key={pair.from.id}
-          pair={pair}
+          pair={pair} once={once}
           alike={offers.filter((other) => routeOf(other) === routeOf(pair))}
         />
       ))}

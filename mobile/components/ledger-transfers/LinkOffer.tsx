@@ -19,9 +19,11 @@ interface Props {
   pair: MatchingRows;
   /** All the offers from the same ledger to the same ledger, this one included. */
   alike: readonly MatchingRows[];
+  /** Shared by the offers, so that a double tap decides one of them. */
+  once: (action: () => void) => void;
 }
 
-export function LinkOffer({ pair, alike }: Props): ReactNode {
+export function LinkOffer({ pair, alike, once }: Props): ReactNode {
   const { link, decline } = useLinkActions();
   const [countsAsIncome, setCountsAsIncome] = useState(false);
   const receiver = useLedger(pair.to.ledgerId);
@@ -36,15 +38,15 @@ export function LinkOffer({ pair, alike }: Props): ReactNode {
         onChange={setCountsAsIncome}
       />
       <View style={styles.buttons}>
-        <ButtonPair secondary={{ label: 'Keep apart', onPress: () => decline(pair) }}>
-          <Button label="Link" onPress={() => link([pair], countsAsIncome)} />
+        <ButtonPair secondary={{ label: 'Keep apart', onPress: () => once(() => decline(pair)) }}>
+          <Button label="Link" onPress={() => once(() => link([pair], countsAsIncome))} />
         </ButtonPair>
         {alike.length > 1 && (
           <Button
             compact
             kind="text"
             label={`Link all ${countOf(alike.length, 'pair')}`}
-            onPress={() => link(alike, countsAsIncome)}
+            onPress={() => once(() => link(alike, countsAsIncome))}
           />
         )}
       </View>

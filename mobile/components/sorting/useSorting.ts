@@ -17,6 +17,7 @@ import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useDevice } from '@/hooks/useDevice';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
+import { useOncePerTap } from '@/hooks/useOncePerTap';
 import {
   merchantRows,
   sortingQueue,
@@ -56,6 +57,7 @@ const isSame = (a: UnsortedMerchant, b: UnsortedMerchant): boolean => a.key === 
 export function useSorting(ledgerId: string): Sorting {
   const device = useDevice();
   const [steps, setSteps] = useState<Step[]>([]);
+  const once = useOncePerTap();
   const isWriting = useRef(false);
   const skippedSteps = steps.filter(({ undo }) => undo === null);
   const limit = (Math.ceil(skippedSteps.length / BATCH) + 1) * BATCH;
@@ -80,12 +82,13 @@ export function useSorting(ledgerId: string): Sorting {
     outcome: string,
     plan: (rows: MerchantRows) => UndoableEdit | Promise<UndoableEdit>,
   ): void {
-    oneAtATime(async () => {
+    const save = async (): Promise<void> => {
       const { changes, undo, count } = await plan(await merchantRows(device.scope(ledgerId), merchant.key));
       await device.write(changes);
       const message = `${countOf(count, 'transaction')} ${outcome}`;
       setSteps((earlier) => [...earlier, { merchant, message, undo }]);
-    });
+    };
+    once(() => oneAtATime(save));
   }
 
   async function newCategoryPlan(

@@ -1,3 +1,4 @@
+import { namesakeOf } from '@cashflow/core/ledgers/categories';
 import { PALETTE } from '@cashflow/core/ledgers/categorySets';
 import type { Category } from '@cashflow/core/model/rows';
 import {
@@ -30,8 +31,11 @@ function targetsFor(
   categories: readonly Category[],
 ): Option<string>[] {
   const offered = categories.filter(({ id, archived }) => !archived || id === target);
+  const asNewOption = { value: NEW_CATEGORY, label: `New: ${asNew.name}`, icon: asNew.icon, iconColor: PALETTE.slate };
+  // No second category of one name is ever made.
+  const canBeNew = target === NEW_CATEGORY || !namesakeOf(categories, { name: asNew.name, kind });
   return [
-    { value: NEW_CATEGORY, label: `New: ${asNew.name}`, icon: asNew.icon, iconColor: PALETTE.slate },
+    ...(canBeNew ? [asNewOption] : []),
     ...[...offered.filter((one) => one.kind === kind), ...offered.filter((one) => one.kind !== kind)].map(
       (one) => ({
         value: one.id,

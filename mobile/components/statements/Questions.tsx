@@ -8,6 +8,7 @@ import { Group } from '@/components/ui/Group';
 import { Money } from '@/components/ui/Money';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useOncePerTap } from '@/hooks/useOncePerTap';
 import { dateLabel } from '@/lib/locale/dates';
 import { SPACE, WRAPPING_ROW } from '@/lib/theme/tokens';
 import { RateQuestion } from './RateQuestion';
@@ -20,10 +21,11 @@ interface Props {
 
 /** Asks one at a time, since an answer can settle the next. Each answer shows the rows that it leads to. */
 export function Questions({ questions: [question], currency, onAnswer }: Props): ReactNode {
+  const once = useOncePerTap();
   if (!question) return null;
   const { choice, message, options, rate } = question;
   const answer = ({ value, label }: (typeof options)[number]): ReactNode => (
-    <Row key={value} title={label} onPress={() => onAnswer({ [choice]: value })} />
+    <Row key={value} title={label} onPress={() => once(() => onAnswer({ [choice]: value }))} />
   );
   return (
     <>

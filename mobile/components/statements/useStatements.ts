@@ -16,6 +16,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useDevice } from '@/hooks/useDevice';
 import { useServerQuery } from '@/hooks/useServerQuery';
+import { hideError } from '@/lib/feedback/toast';
 import {
   importStatement,
   previewStatement,
@@ -64,6 +65,7 @@ export function useStatementImport(
   const [importId] = useState(randomUUID);
   const mutation = useMutation({
     networkMode: 'always',
+    onMutate: hideError,
     mutationFn(choices: ImportChoices) {
       setProgress(null);
       return importStatement(device.api, ledgerId, file, { ...choices, importId }, setProgress);

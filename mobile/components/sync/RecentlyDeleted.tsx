@@ -10,6 +10,7 @@ import { Empty, Failure, Loading } from '@/components/ui/States';
 import { useLedgerQuery } from '@/hooks/useLedgerQuery';
 import { useBook, useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
 import { useMerchantName } from '@/hooks/useMerchants';
+import { useOncePerTap } from '@/hooks/useOncePerTap';
 import { RECENT_DAYS, recentlyDeleted } from '@/lib/db/recoveryQueries';
 import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
@@ -22,6 +23,7 @@ export function RecentlyDeleted(): ReactNode {
     recentlyDeleted(scope, Date.now()),
   );
   const rows = data ?? [];
+  const once = useOncePerTap();
   return (
     <ListScreen
       title="Recently deleted"
@@ -30,7 +32,7 @@ export function RecentlyDeleted(): ReactNode {
         keyExtractor: ({ id }) => id,
         renderItem: ({ item, index }) => (
           <GroupSlice first={index === 0} last={index === rows.length - 1}>
-            <DeletedRow transaction={item} />
+            <DeletedRow transaction={item} once={once} />
           </GroupSlice>
         ),
         ListEmptyComponent: error ? (
@@ -53,7 +55,12 @@ export function RecentlyDeleted(): ReactNode {
   );
 }
 
-function DeletedRow({ transaction }: { transaction: Transaction }): ReactNode {
+interface RowProps {
+  transaction: Transaction;
+  once: (action: () => void) => void;
+}
+
+function DeletedRow({ transaction, once }: RowProps): ReactNode {
   const ledger = useCurrentLedger();
   const readOnly = useReadOnlyReason(ledger);
   const { restore } = useSyncActions();
@@ -71,7 +78,7 @@ function DeletedRow({ transaction }: { transaction: Transaction }): ReactNode {
             kind="tonal"
             label="Restore"
             aria-label={`Restore ${title}, ${amount}`}
-            onPress={() => restore(transaction)}
+            onPress={() => once(() => restore(transaction))}
           />
         )
       }
