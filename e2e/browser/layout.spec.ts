@@ -79,8 +79,9 @@ test('a section that waits for a pause is drawn at once when it lies in view', a
   await user.addTransaction(ledger.id, { merchantKey: 'bakery', merchantName: 'Bakery', amountMinor: 450 });
   await page.setViewportSize({ width: 390, height: 720 });
   await openApp();
+  // Until the ledger has synced, the form has no categories to fill its window.
+  await transactionLine(page, 'Bakery').waitFor();
   // Someone who keeps tapping never pauses.
-  await button(page, 'Add transaction').waitFor();
   await page.evaluate(() => {
     const later = window.setTimeout;
     window.setTimeout = ((task, ms) => later(task, ms === 1000 ? 600_000 : ms)) as typeof setTimeout;
@@ -119,6 +120,51 @@ test('selecting among search results moves no row, and the keyboard has no unsee
   await page.getByRole('button').last().focus();
   await page.keyboard.press('Tab');
   await expect(page.locator(':focus:not([role], button, input)')).toHaveCount(0);
+});
+
+test('Tab follows the rows after a search, and Back ends a selection first', async ({
+  page,
+  user,
+  ledger,
+  openApp,
+}) => {
+  const notes = ['Apples', 'Bread', 'Cheese', 'Dates', 'Eggs'];
+  await user.addTransactions(
+    ledger.id,
+    notes.map((note, place) => ({ note, date: `2025-03-0${9 - place}` })),
+  );
+  await openApp();
+  await button(page, 'Search transactions').click();
+  await page.getByRole('searchbox').fill('eggs');
+  await expect(page.getByRole('status', { name: 'Total' })).toContainText('1 transaction');
+  await page.getByRole('searchbox').clear();
+  await expect(page.getByRole('status', { name: 'Total' })).toContainText('5 transactions');
+  await transactionLine(page, 'Apples').focus();
+  for (const note of notes.slice(1)) {
+    await page.keyboard.press('Tab');
+    await expect(transactionLine(page, note)).toBeFocused();
+  }
+
+  await button(page, 'Select').click();
+  await expect(page.getByRole('checkbox')).toHaveCount(5);
+  // The app cancels this navigation, so it never finishes.
+  page.goBack().catch(() => undefined);
+  await expect(page.getByRole('checkbox')).toHaveCount(0);
+  await expect(button(page, 'Select')).toBeVisible();
+  await page.goBack();
+  await expect(button(page, 'Search transactions')).toBeVisible();
+});
+
+test('on a small phone, an empty Home has one add button, in view and under its words', async ({
+  page,
+  ledger: _,
+  openApp,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp();
+  const words = (await page.getByText('What you spend and earn').boundingBox())!;
+  await expect(button(page, 'Add transaction')).toBeInViewport({ ratio: 1 });
+  expect((await button(page, 'Add transaction').boundingBox())!.y).toBeGreaterThan(words.y + words.height);
 });
 
 test('large text splits no category name and no negative net worth', async ({

@@ -45,7 +45,9 @@ describe('a regular payment', () => {
   });
 
   it('has not risen from a first part month, but has from an opening offer', () => {
-    expect(notice(monthly('2026-08-05', [7531, 100845, 100845, 100845, 100845]))).toMatchObject([{ rise: null }]);
+    expect(notice(monthly('2026-08-05', [7531, 100845, 100845, 100845, 100845]))).toMatchObject([
+      { rise: null },
+    ]);
     expect(notice(monthly('2026-09-05', [100, 100, 100, 999]))).toMatchObject([{ rise: { fromMinor: 100 } }]);
   });
 

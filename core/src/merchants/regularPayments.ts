@@ -87,7 +87,9 @@ function withoutOddSums(payments: readonly Payment[]): Payment[] {
     other !== undefined && isWithin(payment.amountMinor, other.amountMinor, 1.5);
   return payments.filter(
     (payment, place) =>
-      place === payments.length - 1 || isNear(payment, payments[place - 1]) || isNear(payment, payments[place + 1]),
+      place === payments.length - 1 ||
+      isNear(payment, payments[place - 1]) ||
+      isNear(payment, payments[place + 1]),
   );
 }
 

@@ -1,13 +1,11 @@
 import { useEffect } from 'react';
 import { goBack } from '@/lib/navigation/goBack';
 
-/** The browser's Back and Reload bypass the navigator. Back is handed to it, and Reload asks first. */
-export function useBrowserLeaveGuard(active: boolean): void {
+/** The browser's Back bypasses the navigator. While `active` it is handed to it, so that a screen can hold it up. */
+export function useBrowserBack(active: boolean): void {
   useEffect(() => {
     if (!active) return;
     const listening = new AbortController();
-    const { signal } = listening;
-    window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
     window.navigation?.addEventListener(
       'navigate',
       (event) => {
@@ -15,8 +13,19 @@ export function useBrowserLeaveGuard(active: boolean): void {
         event.preventDefault();
         goBack();
       },
-      { signal },
+      { signal: listening.signal },
     );
     return () => listening.abort();
+  }, [active]);
+}
+
+/** For unsaved work: Back goes to the navigator, and Reload asks first. */
+export function useBrowserLeaveGuard(active: boolean): void {
+  useBrowserBack(active);
+  useEffect(() => {
+    if (!active) return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
   }, [active]);
 }

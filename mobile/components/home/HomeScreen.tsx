@@ -13,7 +13,7 @@ import { ReviewBadge } from '@/components/review/ReviewBadge';
 import { MovedOutNotice } from '@/components/sharing/MovedOutNotice';
 import { SortingPrompt } from '@/components/sorting/SortingPrompt';
 import { SyncBanners } from '@/components/sync/SyncBanners';
-import { ADD_TRANSACTION } from '@/components/transactions/NoTransactionsYet';
+import { ADD_TRANSACTION, NoTransactionsYet } from '@/components/transactions/NoTransactionsYet';
 import { Screen } from '@/components/ui/Screen';
 import { NearbyLedgers } from '@/hooks/useLedgerQuery';
 import { useCurrentLedger, useReadOnlyReason } from '@/hooks/useLedgers';
@@ -22,6 +22,7 @@ import { dateLabel, rangeLabel } from '@/lib/locale/dates';
 import { LedgerFigures } from './LedgerFigures';
 import { LedgerStarters } from './LedgerStarters';
 import { RecentTransactions } from './RecentTransactions';
+import { useRecentTransactions } from './useRecentTransactions';
 
 const SEARCH = {
   icon: 'magnify',
@@ -39,6 +40,7 @@ export function HomeScreen(): ReactNode {
   const today = useToday(ledger);
   const [onLastPage, setOnLastPage] = useState(false);
   useFocusEffect(useCallback(() => () => setOnLastPage(false), []));
+  const isEmpty = useRecentTransactions(ledger).data?.transactions.length === 0;
   const budgetsHeight = useBudgetBarsHeight();
   const ids = useSwitchableLedgers().map(({ id }) => id);
   const neighbours = ids.filter((_, place) => [ids[place - 1], ids[place + 1]].includes(ledger.id));
@@ -51,7 +53,7 @@ export function HomeScreen(): ReactNode {
       }
       leading={SEARCH}
       actions={[SETTINGS]}
-      add={writable && !onLastPage && ADD_TRANSACTION}
+      add={writable && !onLastPage && !isEmpty && ADD_TRANSACTION}
     >
       <LedgerCarousel onLastPage={onLastPage} setOnLastPage={setOnLastPage} />
       {onLastPage ? (
@@ -68,6 +70,7 @@ export function HomeScreen(): ReactNode {
           <OffersPrompt ledger={ledger} />
           <LinkPrompt ledger={ledger} />
           <SortingPrompt ledger={ledger} above={1} />
+          {isEmpty && <NoTransactionsYet ledger={ledger} />}
           <HomeBudgetCard />
           <RecentTransactions ledger={ledger} after={FIGURES_HEIGHT + budgetsHeight} />
         </NearbyLedgers>

@@ -3,38 +3,25 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DayItemView } from '@/components/transactions/DayItemView';
-import { NoTransactionsYet } from '@/components/transactions/NoTransactionsYet';
 import { InViewFirst } from '@/components/ui/InViewFirst';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
-import { useDeviceState } from '@/hooks/useDevice';
-import { useLedgerQuery } from '@/hooks/useLedgerQuery';
-import { useToday } from '@/hooks/useToday';
-import { recentPage } from '@/lib/db/listQueries';
 import { refreshLedgerQueries } from '@/lib/session/queryCache';
 import { TAB_BAR_HEIGHT } from '@/lib/theme/tokens';
 import { dayItems } from '@/lib/transactions/dayItems';
+import { useRecentTransactions } from './useRecentTransactions';
 
-const RECENT_COUNT = 8;
 const HEADING_HEIGHT = 56;
 /** The mean of a day's heading and its one row. */
 const ITEM_HEIGHT = 50;
 
 /** `after` is the least height of what is above. */
 export function RecentTransactions({ ledger, after }: { ledger: Ledger; after: number }): ReactNode {
-  const today = useToday(ledger);
-  const { data: page, error } = useLedgerQuery(
-    ledger.id,
-    ['recentTransactions', today],
-    (scope) => recentPage(scope, today, RECENT_COUNT),
-    { ahead: true },
-  );
-  const arriving = useDeviceState(({ progress }) => progress[ledger.id]?.hasMore === true);
-
+  const { data: page, error } = useRecentTransactions(ledger);
   if (error) return <Failure error={error} onRetry={() => refreshLedgerQueries(ledger.id)} />;
-  if (!page || (arriving && page.transactions.length === 0)) return <Skeleton height={196} />;
-  if (page.transactions.length === 0) return <NoTransactionsYet ledger={ledger} />;
+  if (!page) return <Skeleton height={196} />;
+  if (page.transactions.length === 0) return null;
   return (
     <>
       <SectionHeading

@@ -61,7 +61,8 @@ export function LedgerTransfersScreen(): ReactNode {
       {offers.slice(0, OFFERS_SHOWN).map((pair) => (
         <LinkOffer
           key={pair.from.id}
-          pair={pair} once={once}
+          pair={pair}
+          once={once}
           alike={offers.filter((other) => routeOf(other) === routeOf(pair))}
         />
       ))}

@@ -24,7 +24,13 @@ const NOTHING_LISTED = (
   />
 );
 
-export function MerchantScreen({ askedKey, askedType }: { askedKey: string; askedType: Direction }): ReactNode {
+export function MerchantScreen({
+  askedKey,
+  askedType,
+}: {
+  askedKey: string;
+  askedType: Direction;
+}): ReactNode {
   const merchantKey = useBook(useCurrentLedger().id).merchants.mainKey(askedKey);
   return (
     <MerchantGate merchantKey={merchantKey} type={askedType}>

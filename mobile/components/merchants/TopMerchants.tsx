@@ -35,7 +35,12 @@ export function TopMerchants({
       <SectionHeading title="Merchants" action={{ label: 'All merchants', onPress: () => open(type) }} />
       <Group>
         {data.map((merchant) => (
-          <MerchantTotalRow key={merchant.merchantKey} merchant={merchant} type={type} currency={ledger.currency} />
+          <MerchantTotalRow
+            key={merchant.merchantKey}
+            merchant={merchant}
+            type={type}
+            currency={ledger.currency}
+          />
         ))}
         {type === 'expense' && (
           <Row icon="calendar-sync" title="Regular payments" onPress={() => open('regular')} />

@@ -48,7 +48,8 @@ export function TransactionsScreen(): ReactNode {
     setSearch('');
     narrow(NO_FILTER);
   }
-  const empty = Object.values(filter).some((part) => part !== undefined) ? (
+  const isFiltered = Object.values(filter).some((part) => part !== undefined);
+  const empty = isFiltered ? (
     <Empty
       icon="magnify"
       title="No matching transactions"
@@ -86,13 +87,14 @@ export function TransactionsScreen(): ReactNode {
   const selecting = writable && !everywhere && selection.ids !== null;
   const idle = !selecting && !everywhere;
   const hasRows = idle && Boolean(list.data?.length);
+  const isLedgerEmpty = !isFiltered && list.data?.length === 0 && list.ListEmptyComponent === empty;
 
   return (
     <ListScreen
       title="Transactions"
       accessory={<LedgerPill />}
       actions={[hasRows && writable && { icon: 'playlist-check', label: 'Select', onPress: selection.start }]}
-      add={idle && writable && add}
+      add={idle && writable && !isLedgerEmpty && add}
       footer={selecting && <SelectionBar selection={selection} />}
       list={(everywhere ? matchesEverywhere : list) as ListProps<unknown>}
     >

@@ -5,9 +5,11 @@ import {
 } from '@cashflow/core/ledgers/transactionEdits';
 import type { Transaction } from '@cashflow/core/model/rows';
 import { countOf } from '@cashflow/core/text/plural';
+import { useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBrowserBack } from '@/components/forms/useBrowserLeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -50,6 +52,7 @@ export function SelectionBar({ selection }: { selection: TransactionSelection })
   const write = useUndoableWrite();
   const { ledgerId, end } = selection;
   usePreventRemove(true, end);
+  useBrowserBack(useIsFocused());
   const transactionIds = [...(selection.ids ?? [])];
   const categories = useRecords(ledgerId, 'category');
   const [sheet, setSheet] = useState<{

@@ -31,7 +31,12 @@ function targetsFor(
   categories: readonly Category[],
 ): Option<string>[] {
   const offered = categories.filter(({ id, archived }) => !archived || id === target);
-  const asNewOption = { value: NEW_CATEGORY, label: `New: ${asNew.name}`, icon: asNew.icon, iconColor: PALETTE.slate };
+  const asNewOption = {
+    value: NEW_CATEGORY,
+    label: `New: ${asNew.name}`,
+    icon: asNew.icon,
+    iconColor: PALETTE.slate,
+  };
   // No second category of one name is ever made.
   const canBeNew = target === NEW_CATEGORY || !namesakeOf(categories, { name: asNew.name, kind });
   return [

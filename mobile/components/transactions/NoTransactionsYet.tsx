@@ -11,6 +11,7 @@ export const ADD_TRANSACTION: Action = {
   onPress: () => router.navigate('/transaction/new'),
 };
 
+/** It has an add button of its own, so its screen leaves out the floating one, which would cover its words. */
 export function NoTransactionsYet({ ledger }: { ledger: Ledger }): ReactNode {
   const writable = useReadOnlyReason(ledger) === null;
   return (
@@ -19,7 +20,7 @@ export function NoTransactionsYet({ ledger }: { ledger: Ledger }): ReactNode {
         icon="receipt-text-outline"
         title="No transactions yet"
         message={writable ? 'What you spend and earn will be listed here.' : undefined}
-        action={writable ? { ...ADD_TRANSACTION, label: 'Add your first one' } : undefined}
+        action={writable ? ADD_TRANSACTION : undefined}
         secondary={
           writable ? { label: 'Import a statement', onPress: () => router.navigate('/import') } : undefined
         }

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { Dimensions, StyleSheet, View } from 'react-native';
 import { atRest } from '@/lib/navigation/rest';
+import { ListCell } from '@/lib/platform/ListCell';
 import { SPACE } from '@/lib/theme/tokens';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 import { UnseenSpace } from './UnseenSpace';
@@ -38,6 +39,7 @@ export function ListScreen<T>({ list, children, rowsLater, ...frame }: Props<T>)
         <FlashList
           testID="virtual-list"
           drawDistance={collapsed ? DRAW_DISTANCE : DRAW_DISTANCE_AT_TOP}
+          CellRendererComponent={ListCell}
           overrideProps={FIRST_DRAW}
           maintainVisibleContentPosition={{ disabled: true }}
           {...scrollProps}

@@ -15,7 +15,8 @@ test('a merchant’s figures agree with its rankings, and keep refunds apart fro
     { ...acme, amountMinor: 400, categoryId: shopping, type: 'income' },
     { ...acme, amountMinor: 90_000, categoryId: salary, type: 'income' },
   );
-  const figures = (type: 'expense' | 'income') => merchantFigures(scope(), { merchantKey: 'acme', type }, MARCH);
+  const figures = (type: 'expense' | 'income') =>
+    merchantFigures(scope(), { merchantKey: 'acme', type }, MARCH);
 
   expect(await rankedMerchants(scope(), YEAR, 'expense')).toMatchObject([{ amountMinor: 3600, count: 3 }]);
   expect(await figures('expense')).toMatchObject({
@@ -28,7 +29,12 @@ test('a merchant’s figures agree with its rankings, and keep refunds apart fro
     firstDate: '2025-02-01',
   });
   expect(await rankedMerchants(scope(), YEAR, 'income')).toMatchObject([{ amountMinor: 90_000, count: 1 }]);
-  expect(await figures('income')).toMatchObject({ totalMinor: 90_000, count: 1, averageMinor: 90_000, otherMinor: 3600 });
+  expect(await figures('income')).toMatchObject({
+    totalMinor: 90_000,
+    count: 1,
+    averageMinor: 90_000,
+    otherMinor: 3600,
+  });
 });
 
 test('a merchant’s page stands on a transaction that counts in the total asked for, if there is one', async () => {
@@ -40,6 +46,11 @@ test('a merchant’s page stands on a transaction that counts in the total asked
   const [pay] = await add({ ...acme, type: 'income', categoryId: categoryId('Salary') });
   expect(await typical('expense')).toBe(pay);
 
-  const [refund] = await add({ ...acme, type: 'income', categoryId: categoryId('Shopping'), date: '2025-03-15' });
+  const [refund] = await add({
+    ...acme,
+    type: 'income',
+    categoryId: categoryId('Shopping'),
+    date: '2025-03-15',
+  });
   expect([await typical('expense'), await typical('income')]).toEqual([refund, pay]);
 });
