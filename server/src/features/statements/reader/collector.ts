@@ -25,7 +25,8 @@ export class Collector {
       const reason = `It is in ${outcome.foreignSign}, and the ledger is in ${this.currency}`;
       this.skip(row, source, { reason, currency: likelyCurrency(outcome.foreignSign) });
     } else if ('reason' in outcome) this.skip(row, source, outcome);
-    else if (outcome.amountMinor === 0) this.skip(row, source, { reason: 'The amount is zero' });
+    else if (outcome.amountMinor === 0)
+      this.skip(row, source, { reason: 'The amount is zero', isRoutine: true });
     else {
       this.rounded += Number(outcome.rounded);
       this.rows.push(outcome);

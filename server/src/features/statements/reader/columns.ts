@@ -11,7 +11,7 @@ import { sameName } from '@cashflow/core/text/fold';
 import { isAccountNumber } from './accounts';
 import { currenciesOf, currencySignsIn, isForeign } from './currencySigns';
 import { dateRefusal } from './dateCells';
-import { amountsOf, bestNamed, currencyBeside, findFee, findMoney } from './moneyColumns';
+import { amountsOf, bestNamed, currencyBeside, findFee, findMoney, partsBalance } from './moneyColumns';
 import type { Profile } from './profiles';
 import { bareText } from './rowText';
 import { clip, oneLine, quoted } from './text';
@@ -210,7 +210,11 @@ export function findColumns(
     'account',
     free()
       .filter((column) => !holdsDates(column))
-      .find(holdsOwnAccounts),
+      .find(
+        (column) =>
+          holdsOwnAccounts(column) ||
+          (!column.isNamed && !column.looksPriced && !column.ranks.type && partsBalance(column, given)),
+      ),
   );
 
   // The same text in every row names the account, and not the payee.

@@ -13,7 +13,7 @@ import {
 } from './table';
 import { unreadable } from './types';
 
-const DELIMITERS = ['\t', ';', '|', ','];
+const DELIMITERS = ['\t', ';', '~|~', '|', ','];
 const MAX_ROW_LENGTH = 64 * 1024;
 
 /** Mends the quoting that banks get wrong, after which the parser would run cells together. */

@@ -367,3 +367,14 @@ it('leaves out a hold that only its reference marks', async () => {
   ];
   expect(await amountsOf(lines('Date,Reference,Payee,Amount', ...rows))).toEqual([-450, -100]);
 });
+
+it('does not offer a count of instalments as the amount', async () => {
+  const file = lines('2025/7/3,Baker,1402,1,1,1402', '2025/7/4,Bus,66,1,1,66');
+  expect(await amountsOf(file, { currency: 'JPY', choices: { spending: 'positive' } })).toEqual([-1402, -66]);
+});
+
+it("does not take the amount for a fee beside a card's number", async () => {
+  expect(
+    await askedOf('Kelt,Nev,Kartya,Aa', '2025-01-02,Baker,-51002,4.50', '2025-01-03,Bus,-51002,2.00'),
+  ).toBe('amount');
+});

@@ -23,7 +23,10 @@ function alternate(a: Profile, b: Profile): boolean {
 }
 
 const isCopy = (a: Profile, b: Profile): boolean =>
-  a.numbers.every((number, row) => Object.is(number, b.numbers[row]));
+  a.numbers.every(
+    (number, row) =>
+      Object.is(Math.abs(number), Math.abs(b.numbers[row] ?? NaN)) && a.negatives >= b.negatives,
+  );
 
 /** For each row, whether it raises (1) or lowers (-1) the balance by just its amount, or neither (0). */
 export function movesOf(balance: Profile, columns: Profile[]): number[] {
@@ -31,6 +34,24 @@ export function movesOf(balance: Profile, columns: Profile[]): number[] {
     columns.reduce((sum, { numbers }) => sum + Math.abs(numbers[row] || 0), 0),
   );
   return balanceMoves(balance.numbers, sizes);
+}
+
+/** Whether each of its labels has a balance of its own, which the rows as a whole do not follow. */
+export function partsBalance({ cells, distinct, currencies }: Profile, money: MoneyColumns): boolean {
+  const { balance } = money;
+  if (!balance || currencies > 0 || distinct.length < 2 || distinct.length > Math.min(10, cells.length - 1))
+    return false;
+  const stepsOf = (has: (row: number) => boolean): number => {
+    const part = (column: Profile): Profile => ({
+      ...column,
+      numbers: column.numbers.filter((_, row) => has(row)),
+    });
+    return movesOf(part(balance), amountsOf(money).map(part)).filter(Boolean).length;
+  };
+  const steps = distinct.reduce((sum, label) => sum + stepsOf((row) => cells[row] === label), 0);
+  // Any column can cut the rows just where their balance breaks, so it must explain more, or hold cards' numbers.
+  const isCards = distinct.every((label) => /[*x•]{2} ?\d{4}$/i.test(label));
+  return steps === cells.length - distinct.length && stepsOf(() => true) < steps + Number(isCards);
 }
 
 /** The columns with the best heading for a role. One that is empty counts only when all are. */
@@ -67,7 +88,7 @@ function findProven(
   );
   // With a balance before and after each row, any of the three columns can explain another's steps.
   const likelihoodOf = (columns: Profile[]): number =>
-    columns === preferred ? Infinity : columns.length + (columns[0]?.negatives ?? 0);
+    columns === preferred ? Infinity : columns.length * 1000 + (columns[0]?.negatives ?? 0);
   return tries
     .filter(({ balance, steps }) => steps > (balance.filled - 1) / 2 && steps > 0)
     .filter(({ columns, steps }) => columns === preferred || preferred.length === 0 || steps > 2)
@@ -92,7 +113,9 @@ function sidesOf([first, second]: [Profile, Profile], balance?: Profile): MoneyF
 }
 
 /** Wherever it has a figure, that is a small part of the other column's. */
-const isSmallBeside = (small: Profile, { numbers }: Profile): boolean =>
+const isSmallBeside = (small: Profile, { numbers, distinct }: Profile): boolean =>
+  // The end of a card's number, such as -51002, is large too.
+  distinct.some((cell) => /[.,]/.test(cell)) &&
   small.looksPriced &&
   small.numbers.every((number, row) => !number || Math.abs(number) < Math.abs(numbers[row] || 0) / 10);
 
@@ -115,8 +138,9 @@ function byHeading(
     const net = columns.some(({ ranks }) => 'fee' in ranks)
       ? columns.filter(({ heading }) => /^net/i.test(heading))
       : [];
+    const charged = bestNamed(columns, 'amount').filter(({ ranks }) => ranks.charged);
     const [amount, ...rivals] = bestNamed(
-      [billed, net].find(({ length }) => length > 0) ?? columns,
+      [billed, net, charged].find(({ length }) => length > 0) ?? columns,
       'amount',
     );
     if (moneyOut && moneyIn && moneyOut.values + moneyIn.values > 0) {
@@ -199,7 +223,9 @@ function seemsReversed({ moneyOut, moneyIn }: MoneyColumns, profiles: Profile[],
 function byContent(numeric: Profile[], free: Profile[]): MoneyFinding {
   // Cheque numbers and codes are whole and unsigned.
   const priced = numeric.filter(({ looksPriced }) => looksPriced);
-  const likely = priced.length > 0 ? priced : numeric;
+  // So are counts, which have one digit.
+  const long = numeric.filter(({ distinct }) => distinct.some(({ length }) => length > 1));
+  const likely = [priced, long].find(({ length }) => length > 0) ?? numeric;
   const paired = likely.filter((column) => likely.some((other) => alternate(column, other)));
   if (paired.length > 2) return { ask: 'moneyOut', among: paired };
   const first = likely.find((column) => numeric.some((other) => alternate(column, other)));
@@ -209,7 +235,7 @@ function byContent(numeric: Profile[], free: Profile[]): MoneyFinding {
     (column, at) =>
       !likely.some(
         (other, before) =>
-          (before < at && isCopy(column, other)) || (other.negatives > 0 && isSmallBeside(column, other)),
+          (before < at && isCopy(other, column)) || (other.negatives > 0 && isSmallBeside(column, other)),
       ),
   );
   if (among.length === 1) return { amount: among[0] };

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import { plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';
 import { foldText } from '@cashflow/core/text/fold';
 import { hasValue } from './amountCells';
 import type { Profile } from './profiles';
@@ -22,6 +22,8 @@ export interface OddRows {
 
 /** More kinds than this, and a column holds free text. */
 const MOST_LABELS = 8;
+/** Over a long weekend, a bank dates a payment by its next working day. */
+const BOOKED_AHEAD_DAYS = 4;
 const ANY_TEXT = '#';
 const NO_VALUE = /^([-–—/\\]*|null|none|n\/a|nonref|not ?provided)$/i;
 
@@ -131,45 +133,51 @@ export function oddOpening(rows: readonly ReadRow[]): OddRows[] {
   return found ? [{ key: 'opening', sign: 'with the whole balance as the amount', rows: [found] }] : [];
 }
 
-export function findOddRows(rows: readonly ReadRow[], format: TableFormat, today?: CalendarDate): OddRows[] {
-  const { profiles, columns, choices } = format;
-  const { status, balance, ...used } = columns;
-  const inColumns = profiles
-    .filter(
-      ({ index }) =>
-        !Object.values(used).includes(index) && parseInt(choices.spending ?? '', 10) !== index + 1,
-    )
+function byColumns(rows: readonly ReadRow[], format: TableFormat): OddRows[] {
+  const { status, balance, ...used } = format.columns;
+  const explained = [...Object.values(used), parseInt(format.choices.spending ?? '', 10) - 1];
+  return format.profiles.flatMap((column) => {
+    const { index, heading, ranks } = column;
     // The user can turn the status off.
-    .filter(({ ranks }) => status !== undefined || !('status' in ranks))
-    .flatMap((column) => {
-      const name = column.heading ? quoted(column.heading) : `column ${column.index + 1}`;
-      return inColumn(column, rows, format).map(([label, odd]) => ({
-        key: `${column.index + 1}=${label}`,
-        sign: `with ${label === ANY_TEXT ? 'something' : label ? quoted(label) : 'nothing'} under ${name}`,
-        rows: odd,
-      }));
-    });
-  // The title of a part with a date or a number in it names a month or a card.
-  const sections = byLabel(rows, ({ source }) => source.titles.section ?? '')
+    if (explained.includes(index) || (status === undefined && 'status' in ranks)) return [];
+    const name = heading ? quoted(heading) : `column ${index + 1}`;
+    return inColumn(column, rows, format).map(([label, odd]) => ({
+      key: `${index + 1}=${label}`,
+      sign: `with ${label === ANY_TEXT ? 'something' : label ? quoted(label) : 'nothing'} under ${name}`,
+      rows: odd,
+    }));
+  });
+}
+
+/** A title with a number in it names a month or a card, and a long one is a remark. */
+const byTitles = (rows: readonly ReadRow[]): OddRows[] =>
+  byLabel(rows, ({ source }) => source.titles.section ?? '')
     .slice(1)
-    .filter(([title]) => title && title !== ANY_TEXT && title.length < 35)
-    .filter(([, [first]]) => !first?.source.titles.direction)
+    .filter(([title, [first]]) => /^[^#].{0,33}$/.test(title) && !first?.source.titles.direction)
     .map(([title, odd]) => ({ key: `title=${title}`, sign: `under the title ${quoted(title)}`, rows: odd }));
+
+export function findOddRows(rows: readonly ReadRow[], format: TableFormat, today?: CalendarDate): OddRows[] {
   const totals = runningTotals(rows);
-  const twoSided = new Set(
-    rows.flatMap(({ source, text }) => (hasValue(source.moneyOut) && hasValue(source.moneyIn) ? text : [])),
-  );
+  const twoSided = rows.filter(({ source }) => hasValue(source.moneyOut) && hasValue(source.moneyIn));
+  const twoSidedTexts = new Set(twoSided.map(({ text }) => text));
+  const lastDay = today && plusDays(today, BOOKED_AHEAD_DAYS);
+  const where = (key: string, sign: string, test: (row: ReadRow) => unknown): OddRows[] =>
+    rows.every(test) ? [] : [{ key, sign, rows: rows.filter(test) }];
   return [
-    ...inColumns,
-    ...sections,
+    ...byColumns(rows, format),
+    ...byTitles(rows),
     { key: `sum=${totals[0]?.text}`, sign: 'with the sum of other rows as the amount', rows: totals },
-    { key: 'sides', sign: 'with money both out and in', rows: rows.filter(({ text }) => twoSided.has(text)) },
-    {
-      key: 'mark',
-      sign: 'marked as not gone through',
-      rows: rows.filter(({ text, details }) => words.FAILED_MARK.test(`${text} · ${details}`)),
-    },
     { key: 'twice', sign: 'listed a second time', rows: repeated(rows) },
-    { key: 'future', sign: 'dated after today', rows: today ? rows.filter(({ date }) => date > today) : [] },
-  ].filter((group) => group.rows.length > 0 && (group.key !== 'sides' || group.rows.length < rows.length));
+    ...where(
+      'sides',
+      'with money both out and in',
+      ({ text }) => twoSided.length > 0 && twoSidedTexts.has(text),
+    ),
+    ...where(
+      'mark',
+      'marked as not gone through',
+      ({ text, details = '' }) => words.FAILED_MARK.test(text) || words.FAILED_MARK.test(details),
+    ),
+    ...where('future', 'dated in the future', ({ date }) => lastDay && date > lastDay),
+  ].filter((group) => group.rows.length > 0);
 }

@@ -98,3 +98,28 @@ it('leaves out the balances and holds that a bank lists as transactions', async 
     skipped: [{ isRoutine: true }, { row: 2 }],
   });
 });
+
+it('takes a correction in place of the row that it corrects', async () => {
+  const line = (id: string, amount: string, more = '') =>
+    `<STMTTRN><TRNTYPE>DEBIT<DTPOSTED>20250102<TRNAMT>${amount}<FITID>${id}<NAME>Shop${more}</STMTTRN>`;
+  const corrects = (id: string, action: string) => `<CORRECTFITID>${id}<CORRECTACTION>${action}`;
+  const file = ofxFile(
+    line('1', '-60.00') +
+      line('2', '-7.00') +
+      line('3', '-65.00', corrects('1', 'REPLACE')) +
+      line('4', '-7.00', corrects('2', 'DELETE')),
+  );
+  expect((await read(file)).rows).toMatchObject([{ amountMinor: -6500 }]);
+});
+
+it('asks about a card whose rows are nearly all credits', async () => {
+  const line = (amount: string) =>
+    `<STMTTRN><TRNTYPE>OTHER<DTPOSTED>20250102<TRNAMT>${amount}<NAME>Shop</STMTTRN>`;
+  const file = ofxFile(['4.50', '9.00', '2.00', '-15.50'].map(line).join('')).replaceAll(
+    'STMTRS>',
+    'CCSTMTRS>',
+  );
+  expect((await read(file)).questions[0]?.options.map(({ rows }) => rows?.[0]?.amountMinor)).toEqual([
+    -450, 450,
+  ]);
+});

@@ -17,7 +17,9 @@ import {
   unreadable,
   type FileAccount,
   type ReadOptions,
+  type Refusal,
   type Statement,
+  type StatementRow,
 } from './types';
 import { isBalanceText, namesNobody } from './vocabulary';
 
@@ -57,7 +59,6 @@ function readTransaction(
   // CURRENCY means that the amount is in that currency; ORIGCURRENCY, that it was converted from it.
   const sign = ('currency' in fields ? fields.cursym : undefined) ?? curdef ?? '';
   if (isForeign(sign, currency)) return { foreignSign: sign };
-  if (fields.correctaction) return { reason: 'It corrects an earlier transaction; change that one by hand' };
   // The day is the bank's own, so its zone is not applied.
   const date = dateReadings(dtposted.slice(0, 8)).certain ?? dateReadings(dtposted).certain;
   if (!date) return dateRefusal(dtposted);
@@ -90,6 +91,8 @@ export async function readOfx(text: string, options: ReadOptions): Promise<State
   const { currency, choices = {} } = options;
   const collector = new Collector(currency);
   const types: string[] = [];
+  const byId = new Map<string, StatementRow>();
+  const corrected: StatementRow[] = [];
   let statement: Fields = {};
   let heading: Heading | null = null;
   let transaction: Fields | null = null;
@@ -100,13 +103,26 @@ export async function readOfx(text: string, options: ReadOptions): Promise<State
     if (tag) fields[tag] ||= oneLine(value) || undefined;
     [tag, value] = ['', ''];
   };
+  /** A correction takes back an earlier row of the file. It is undefined where the row is to be read. */
+  const correction = ({ correctaction, correctfitid }: Fields, { account }: Heading): Refusal | undefined => {
+    if (!correctaction) return undefined;
+    const earlier = byId.get(`${account?.key} ${correctfitid}`);
+    if (!earlier) return { reason: 'It corrects an earlier transaction; change that one by hand' };
+    corrected.push(earlier);
+    return correctaction === 'DELETE'
+      ? { reason: 'It takes back an earlier row', isRoutine: true }
+      : undefined;
+  };
   const endTransaction = (): void => {
     if (!transaction) return;
     checkRowCount(++count);
     const { dtposted = '', name = '', trnamt = '', trntype = '' } = transaction;
     types[count] = trntype.toUpperCase();
     heading ??= { curdef: statement.curdef, account: accountOf(statement) };
-    collector.add(count, [dtposted, name, trnamt], readTransaction(count, transaction, heading, currency));
+    const outcome =
+      correction(transaction, heading) ?? readTransaction(count, transaction, heading, currency);
+    if ('externalId' in outcome) byId.set(`${heading.account?.key} ${outcome.externalId}`, outcome);
+    collector.add(count, [dtposted, name, trnamt], outcome);
     transaction = null;
   };
   const parser = new Parser(
@@ -139,5 +155,6 @@ export async function readOfx(text: string, options: ReadOptions): Promise<State
 
   if (!isComplete) throw unreadable('This OFX file ends too early. Download it again.');
   if (count === 0) throw unreadable('This OFX file holds no transactions.');
+  collector.withdraw(corrected, { reason: 'A later row corrects it', isRoutine: true });
   return withTrueSigns({ ...emptyStatement('OFX', choices), ...collector.finish() }, types, options);
 }

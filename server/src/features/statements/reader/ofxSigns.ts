@@ -17,8 +17,13 @@ export function withTrueSigns(
 ): Statement {
   const { rows, notices } = statement;
   const debits = rows.filter(({ row }) => types[row] === 'DEBIT');
-  const suspect = debits.every(isPositive) ? debits[0] : undefined;
-  if (suspect && rows.every(isPositive)) {
+  const credits = rows.filter(isPositive);
+  // On a card, nearly all rows are purchases.
+  const isOddCard =
+    credits.length > Math.max(2, rows.length * 0.7) &&
+    rows.every(({ account }) => account?.kind === 'credit');
+  const suspect = (debits.every(isPositive) ? debits[0] : undefined) ?? (isOddCard ? credits[0] : undefined);
+  if (debits.length > 0 && credits.length === rows.length) {
     const signed = rows.map((row) => (SPENDING_TYPES.test(types[row.row] ?? '') ? reversed(row) : row));
     return { ...statement, rows: signed, notices: [...notices, UNSIGNED_NOTICE] };
   }

@@ -60,7 +60,7 @@ const holdsMoney = ({ amounts, filled }: Profile): boolean => amounts >= filled 
 const FITS: Partial<Record<ColumnRole, (column: Profile) => boolean>> = {
   date: ({ dates, serials, filled }) => filled > 0 && dates + serials >= filled / 2,
   description: ({ cells, filled, amounts }) =>
-    Math.max(amounts, cells.filter(isAccountNumber).length) <= filled * 0.9,
+    amounts <= filled * 0.9 && cells.filter(isAccountNumber).length <= filled * 0.6,
   amount: (column) => column.filled > 0 && holdsMoney(column),
   moneyOut: holdsMoney,
   moneyIn: holdsMoney,

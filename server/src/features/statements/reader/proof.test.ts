@@ -62,6 +62,16 @@ describe('a running balance', () => {
     expect(await proofOf(file('80.00', '80.00', '80.00', '80.00'))).toBeNull();
   });
 
+  it('tells apart the cards that each have their own', async () => {
+    const rows = ['Blue,-4.00,96.00', 'Gold,-6.00,494.00', 'Blue,-1.00,95.00', 'Gold,-9.00,485.00'];
+    const file = lines('Date,Payee,Kortti,Amount,Balance', ...rows.map((row) => `2025-01-10,Shop,${row}`));
+    const { rows: found, reading } = await read(file);
+    expect([found.map(({ account }) => account?.name).join(), reading.proof?.gap]).toEqual([
+      'Blue,Gold,Blue,Gold',
+      null,
+    ]);
+  });
+
   it('tells the direction of unsigned amounts, and what an unknown label means', async () => {
     const rows = ['M,4.00,96.00', 'M,6.00,90.00', 'T,50.00,140.00', 'M,9.00,131.00'];
     const dated = rows.map((row, at) => `2025-01-1${at},${row}`);

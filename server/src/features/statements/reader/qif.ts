@@ -36,16 +36,16 @@ function withSplits(row: StatementRow, cell: string, currency: string): Statemen
   return { ...row, categoryName: first.categoryName, parts };
 }
 
-const quicken = (isCard: boolean): App => ({
+const quicken = (isSigned: boolean): App => ({
   name: 'QIF',
   headings: HEADINGS,
-  // Some card issuers write purchases as positive.
+  // Some card issuers write purchases as positive, and not all of them say that it is a card.
   choices: {
     date: 'Date',
     amount: 'Amount',
     description: 'Payee',
     direction: 'none',
-    ...(!isCard && { spending: 'negative' }),
+    ...(isSigned && { spending: 'negative' }),
   },
   isMoneyApp: false,
   adjust(row, cell, currency) {
@@ -102,5 +102,13 @@ export async function readQif(text: string, options: ReadOptions): Promise<State
   endRecord();
   if (rows.length === 0) throw unreadable(NO_TRANSACTIONS);
   const table = { delimiter: '', headings: HEADINGS, above: [], rows, usualWidth: HEADINGS.length };
-  return { ...(await readTable(table, 'QIF', options, quicken(isCard))), columns: [] };
+  return {
+    ...(await readTable(
+      table,
+      'QIF',
+      options,
+      quicken(!isCard && rows.some(({ cells }) => cells[2]?.includes('-'))),
+    )),
+    columns: [],
+  };
 }

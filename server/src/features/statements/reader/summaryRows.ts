@@ -6,8 +6,8 @@ import { suggestsBalance, TOTAL_TEXT } from './vocabulary';
 const LONGEST_FOOTER = 4;
 /** With fewer different amounts, sums agree by chance. */
 const FEWEST_SUMMED = 3;
-
-const LONGEST_PART = 2_000;
+/** Over more rows than this, a running sum meets some amount by chance. */
+const LONGEST_PART = 500;
 
 /** The sums of money in and of money out. */
 function sidesOf(rows: readonly StatementRow[]): number[] {
@@ -36,8 +36,8 @@ function byArithmetic(rows: readonly StatementRow[]): StatementRow[] {
       const summed = rows
         .slice(header.length, -length)
         .filter((row) => !isOneSide || row.amountMinor * (amounts[0] ?? 0) > 0);
-      const isChance = new Set(summed.map(({ amountMinor }) => amountMinor)).size < FEWEST_SUMMED;
-      if (!isChance && !summed.some(({ text }) => found.some((row) => row.text === text))) return found;
+      const areFew = new Set(summed.map(({ amountMinor }) => amountMinor)).size < FEWEST_SUMMED;
+      if (!areFew && !summed.some(({ text }) => found.some((row) => row.text === text))) return found;
     }
   }
   return [];
@@ -69,29 +69,38 @@ export function summaryRows(rows: readonly StatementRow[]): StatementRow[] {
   return hasBalances && runningProof(rows)?.gap === null ? [] : [...found];
 }
 
+const isRound = ({ amountMinor }: StatementRow): boolean => /^-?\d\d?0*$/.test(String(amountMinor));
+
+/** Round amounts add up by chance, as do equal ones, and a name that other rows have is a payee's. */
+function isChance(total: StatementRow, summed: readonly StatementRow[]): boolean {
+  const side = summed.filter(({ amountMinor }) => amountMinor * total.amountMinor > 0);
+  if ([total, ...side].every(isRound) && !TOTAL_TEXT.test(total.text)) return true;
+  return summed.some(({ amountMinor, text }) => amountMinor === total.amountMinor || text === total.text);
+}
+
 /** The rows whose amount is the sum of the rows since the last such row, or of one side of them. */
 function sumsAbove<Row extends StatementRow>(rows: readonly Row[]): Row[] {
   const found: Row[] = [];
   let [received, spent, start] = [0, 0, 0];
   rows.forEach((row, at) => {
-    const { amountMinor, text } = row;
-    const last = found.at(-1);
+    const [{ amountMinor, text }, last, net] = [row, found.at(-1), received + spent];
     // A balance goes on from the one before it, and a total can lack its sign.
-    const sums = [received, spent, received + spent, received + spent + (last?.amountMinor ?? NaN)];
-    const isSum = sums.includes(amountMinor) || (sums.includes(-amountMinor) && TOTAL_TEXT.test(text));
-    // Round amounts add up by chance, and so do equal ones.
-    const isChance = (summed = rows.slice(start, at)): boolean =>
-      (amountMinor % 1000 === 0 &&
-        !TOTAL_TEXT.test(text) &&
-        summed.every((one) => one.amountMinor % 1000 === 0 || one.amountMinor * amountMinor < 0)) ||
-      summed.some((one) => one.amountMinor === amountMinor || one.text === text);
-    if (isSum && (text === last?.text || (at - start < LONGEST_PART && !isChance()))) {
+    const isSum =
+      amountMinor === (amountMinor > 0 ? received : spent) ||
+      amountMinor === net ||
+      amountMinor - net === last?.amountMinor ||
+      (amountMinor === -spent && TOTAL_TEXT.test(text));
+    if (
+      isSum &&
+      (text === last?.text || (at - start < LONGEST_PART && !isChance(row, rows.slice(start, at))))
+    ) {
       found.push(row);
       [received, spent, start] = [0, 0, at + 1];
     } else if (amountMinor > 0) received += amountMinor;
     else spent += amountMinor;
   });
-  return found;
+  const [only, second] = found;
+  return only && !second && rows.filter(({ text }) => text === only.text).length > 2 ? [] : found;
 }
 
 /** Totals and balances among the rows, which can run from oldest to newest or the other way. */

@@ -68,7 +68,11 @@ const isRecord = (cells: string[]): boolean => filled(cells) >= 2 && cells.some(
 /** The number of known headings in a row. One alone is as likely a word of a description. */
 export function headerScore(cells: string[]): number {
   if (hasDate(cells) || cells.some((cell) => /^-?\d+[.,]\d+$/.test(cell))) return 0;
-  const known = cells.map(ranksOf).filter((ranks) => COLUMN_ROLES.some((role) => role in ranks));
+  // "Date: 28/11/2020" is a title, and merged cells repeat theirs.
+  const known = [...new Set(cells)]
+    .filter((cell) => !/:.*\d/.test(cell))
+    .map(ranksOf)
+    .filter((ranks) => COLUMN_ROLES.some((role) => role in ranks));
   return known.length >= 2 ? known.length : 0;
 }
 

@@ -3,7 +3,7 @@ import { MAX_CATEGORY_NAME } from '@cashflow/core/model/kinds/category';
 import { splitNames } from '../../export/csvText';
 import { instalmentInWords, instalmentOf } from '../../imports/instalments';
 import { namedAccount } from './accounts';
-import { hasValue, isBlank, magnitudeOf, signedMinorOf } from './amountCells';
+import { hasValue, isBlank, magnitudeOf, readAmountCell, signedMinorOf } from './amountCells';
 import type { Outcome } from './collector';
 import type { Columns } from './columns';
 import { isForeign } from './currencySigns';
@@ -92,6 +92,9 @@ export function rowReader(
   }));
   // Money Manager puts the other account of a transfer where the category would be.
   const isMoved = columnReader(columns.direction, (cell) => /^transfer.(in|out)$/i.test(cell));
+  const otherFigures = format.profiles.filter(
+    ({ index, looksPriced }) => looksPriced && index !== columns.balance,
+  );
   const detailColumns = [columns.description, ...texts.details];
   return (row) => {
     const { cells, sequels, dates } = row;
@@ -99,6 +102,11 @@ export function rowReader(
     if (!date) return dateRefusal(row.dateText);
     const amount = amountOf(row);
     if (!('amountMinor' in amount)) return amount;
+    if (
+      amount.amountMinor === 0 &&
+      otherFigures.some(({ index }) => hasValue(readAmountCell(cellAt(cells, index))))
+    )
+      return { reason: 'The amount is zero, but another column has a figure' };
 
     const payer = bareText(cellAt(cells, texts.payer));
     const isFromPayer =

@@ -116,7 +116,7 @@ const KEYWORDS: Partial<Record<Meaning, RegExp>> = {
     /\b(id|sector|secteur|settore|branche|industry|(card ?)?holder|titulaire|titular|karteninhaber)\b|[ck]ategor|категор/,
   aside:
     /\b(name|naam|nom|nombre|nome|member|holder|from|to|destination|source|method|mode|channel|branch|address|adres+e?|city|town|zip|post ?code|country|land|region|zone|card|account|acct|partner|other party|payee|che(ck|que)|invoice|foreign|local|exchange|rate|tax|vat|mcc|symbol|blz|iban|bic|swift|particulars|analysis|narrative|details?|subject|cash ?back|bonus|points|rewards?|round ?up|info|tags?|text|type|tipo|typ)\b|currency|wahrung|valuta|валют|[ck]ategor|konto|rekening|mandat|glaubiger|kurs|cotac|cambio|кэшб|бонус|original|ursprunglich|abgerechnet|备注|方式|渠道|类型|利用者/,
-  charged: /\b(net|billed|billing|after fees)\b|buchungsbetrag|zauctovana|入账|валюте (счета|карты)/,
+  charged: /\b(net|billed|billing|after fees)\b|buchungsbetrag|zauctovana|入账|валют. (счета|карт)/,
   mcc: /^(mcc( code)?|merchant category code|sic)$/,
   ownAccount:
     /^(iban( bban)?|account( number| no)?|(auftrags)?konto(nummer)?|rekeningnummer|numero de (compte|cuenta))$/,
@@ -127,7 +127,7 @@ export const KEYWORD_RANK = 1000;
 
 /** Such a column is a better name than any description, in whatever words its heading goes on. */
 const OTHER_PARTY =
-  /^(?!.*(\b(id|no|nr|number|code|iban|bic|inn|account|type)\b|adres|address|bank|konto|ucet|uctu|nummer|ссылк|счет|инн|账号|口座)).*(counter ?party|beneficiar|recipient|beg.?nstigter|zahlungsbeteiligt|tegenrekeninghouder|tegenpartij|contrepartie|contraparte|controparte|kontrahen|protistran|favorecido|контрагент|получатель|отримувач|对方|相手|取引先|^名前$|店[名舗])/;
+  /^(?!.*(\b(id|no|nr|number|code|iban|bic|inn|account|type)\b|adres|address|bank|konto|ucet|uctu|nummer|ссылк|счет|инн|账号|口座)).*(counter ?party|beneficiar|recipient|begunstigter|zahlungsbeteiligt|tegenrekeninghouder|tegenpartij|contrepartie|contraparte|controparte|kontrahen|protistran|favorecido|контрагент|получатель|отримувач|对方|相手|取引先|^名前$|店[名舗])/;
 
 const OTHER_CURRENCY =
   /\b(original|foreign|local|ursprunglich\w*|fremdwahrung|utl|utlandsk\w*|origine|originale|extranjera)\b/;
@@ -148,6 +148,9 @@ const BALANCE =
 const BALANCE_HEADING = new RegExp(`(${BALANCE})(?! (impact|currency))`);
 
 export function ranksOf(heading: string): Ranks {
+  // A file that was once saved in the wrong encoding has lost its accented letters for good.
+  if (heading.includes('\ufffd') && heading.length <= 80)
+    return Object.assign({}, ...[...'aceou'].map((letter) => ranksOf(heading.replaceAll('\ufffd', letter))));
   const words = heading.length > 80 ? '' : plainWords(heading);
   if (BALANCE_HEADING.test(words)) return { balance: KEYWORD_RANK };
   const ranks: Ranks = {};
@@ -234,7 +237,7 @@ export const isBalanceText = (text: string): boolean =>
 
 /** A text that names nobody: only how it was paid, as in "POS Card purchase", or a card's number. */
 const NAMELESS =
-  /^([^\p{L}\d]*((ach|pos|electronic|external) withdrawal|card|purchase|pos|debit|credit|payment|bill|ach|deposit|direct|signature|pin|visa|mastercard|contactless|online|recurring|eftpos|paiement|achat|carte|cb|kartenzahlung|lastschrift|sepa|compra|pago|pagamento|tarjeta|carta|kortköp|varekjøp|\d+)\b){1,8}[^\p{L}\d]*$|^[\d -]*(\p{L}\p{L})?[\d -]*\*{4}[\d *-]*(\p{L}\p{L}?)?$/iu;
+  /^([^\p{L}\d]*((ach|pos|electronic|external) withdrawal|card|purchase|pos|debit|credit|payment|bill|ach|deposit|direct|signature|pin|visa|mastercard|contactless|online|recurring|eftpos|paiement|achat|carte|cb|kartenzahlung|lastschrift|sepa|compra|pago|pagamento|tarjeta|carta|con|com|met|mit|par|betaling|bankkaart|płatność|kartą|cartão|débito|kortköp|varekjøp|\d+)(?![\p{L}\d])){1,8}[^\p{L}\d]*$|^[\d -]*(\p{L}\p{L})?[\d -]*\*{4}[\d *-]*(\p{L}\p{L}?)?$/iu;
 export const namesNobody = (text: string): boolean => text.length < 50 && NAMELESS.test(text);
 
 export const REFUND_TEXT =
