@@ -34,7 +34,7 @@ export function readAmountCell(cell: string): AmountCell | null {
   if (cell.length > 40) return null;
   const text = cell
     .normalize('NFKC')
-    .replace(/[−–—‒]/g, '-')
+    .replace(/[−–—‒△▲]/g, '-')
     .replace(/\p{Cf}/gu, '');
   // "12,-" is twelve with no cents, and the point of "kr." belongs to the sign.
   const parts = PARTS.exec(

@@ -8,15 +8,15 @@ import {
 import type { StatementQuestion } from '@cashflow/core/statements/reading';
 import type { StatementColumn } from '@cashflow/core/statements/replies';
 import { sameName } from '@cashflow/core/text/fold';
-import { isAccountNumber } from './accounts';
+import { findAccountColumn } from './accountColumn';
 import { currenciesOf, currencySignsIn, isForeign } from './currencySigns';
 import { dateRefusal } from './dateCells';
-import { amountsOf, bestNamed, currencyBeside, findFee, findMoney, partsBalance } from './moneyColumns';
+import { findFee } from './feeColumn';
+import { amountsOf, bestNamed, currencyBeside, findMoney } from './moneyColumns';
 import type { Profile } from './profiles';
-import { bareText } from './rowText';
 import { clip, oneLine, quoted } from './text';
 import { unreadable } from './types';
-import { BANK_PRODUCT, directionOf, ranksOf } from './vocabulary';
+import { directionOf, ranksOf } from './vocabulary';
 
 /** Each role's column, counted from 0. */
 export type Columns = Partial<Record<ColumnRole, number>>;
@@ -43,15 +43,6 @@ function ask(choice: ColumnRole, candidates: Profile[]): StatementQuestion {
   return { choice, message: QUESTIONS[choice] ?? '', options };
 }
 
-const askAboutFee = ({ heading, index }: Profile): StatementQuestion => ({
-  choice: 'fee',
-  message: `The file does not show whether ${heading ? quoted(heading) : `column ${index + 1}`} is a fee on top of the amount. Is it?`,
-  options: [
-    { value: NO_COLUMN, label: 'No, the amount is all that moved' },
-    { value: String(index + 1), label: 'Yes, it was charged on top' },
-  ],
-});
-
 function chosenColumn(profiles: Profile[], role: ColumnRole, choice: string): Profile {
   const column =
     profiles.find(({ index }) => String(index + 1) === choice) ??
@@ -67,16 +58,6 @@ function holdsDirections({ cells, directions }: Profile): boolean {
   const sides = new Set(labels.map(directionOf).filter(Boolean));
   const isFlag = labels.length < cells.length && labels.every(({ length }) => length > 1);
   return sides.size > 1 ? directions >= labels.length * 0.75 : isFlag && directions >= labels.length * 0.9;
-}
-
-/** The other party's number is missing from card payments, and neither leads the row nor stays the same for long. */
-function holdsOwnAccounts({ index, ranks, cells, distinct }: Profile): boolean {
-  const changes = cells.filter((cell, row) => cell !== cells[row - 1]).length;
-  const repeats = distinct.length <= cells.length / 2;
-  const isOwn = ranks.ownAccount
-    ? index < 2 || (repeats && changes === distinct.length)
-    : index === 0 && repeats && cells.every(({ length }) => length >= 10);
-  return isOwn && distinct.length > 1 && distinct.length <= 10 && cells.map(bareText).every(isAccountNumber);
 }
 
 /** These roles go to the column with the best heading. */
@@ -180,9 +161,9 @@ export function findColumns(
 
   give('currency', findCurrency(given.amount, free(), profiles, currency));
   for (const role of BY_HEADING) give(role, bestNamed(free(), role)[0]);
-  const fee = choices.fee || questions.length > 0 ? undefined : findFee(given, free());
-  if (fee?.isSure) give('fee', fee.column);
-  else if (fee) questions.push(askAboutFee(fee.column));
+  const fee = choices.fee || questions.length > 0 ? {} : findFee(given, free());
+  give('fee', fee.value);
+  if (fee.question) questions.push(fee.question);
   const headings = amountsOf(given)
     .map(({ heading }) => heading)
     .join();
@@ -200,22 +181,7 @@ export function findColumns(
     )[0],
   );
   give('direction', unnamed().find(holdsDirections));
-  give(
-    'account',
-    unnamed().find(
-      ({ heading, cells }) => sameName(heading, 'Product') && cells.every((cell) => BANK_PRODUCT.test(cell)),
-    ),
-  );
-  give(
-    'account',
-    free()
-      .filter((column) => !holdsDates(column))
-      .find(
-        (column) =>
-          holdsOwnAccounts(column) ||
-          (!column.isNamed && !column.looksPriced && !column.ranks.type && partsBalance(column, given)),
-      ),
-  );
+  give('account', findAccountColumn(free(), given));
 
   // The same text in every row names the account, and not the payee.
   const described = free().filter(({ ranks }) => 'description' in ranks);

@@ -76,7 +76,9 @@ export function findDateOrder(rows: readonly Evidence[], otherDates: readonly st
     .map((cell) => dateReadings(cell))
     .filter((dates) => !dates.certain && isDate(dates));
   const narrowed = fitting.filter((order) => more.every((dates) => dates[order]));
-  const possible = narrowed.length > 0 ? narrowed : fitting;
+  // No country writes the month first with points, though a program can.
+  const isDotted = fitting.includes('dmy') && /^\D*\d\d?\./.test(open[0]?.dateText ?? '');
+  const possible = (narrowed.length > 0 ? narrowed : fitting).filter((order) => !isDotted || order !== 'mdy');
 
   const offered =
     possible.length > 0 ? possible : orders.filter((order) => open.some(({ dates }) => dates[order]));

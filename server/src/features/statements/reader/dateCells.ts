@@ -104,13 +104,10 @@ export function dateReadings(cell: string, timeZone = 'UTC'): DateReadings {
   if (compact) return { certain: realDate(compact[1], compact[2], compact[3]) };
 
   const dayText = text.replace(TIME, '').replace(EAST_ASIAN, '$1-$2-$3');
-  const [, a, separator, b, c] = NUMERIC.exec(dayText) ?? [];
+  const [, a, , b, c] = NUMERIC.exec(dayText) ?? [];
   if (a === undefined) return { certain: readNamedMonth(dayText) };
   if (a.length > 2) return { certain: realDate(a, b, c) };
-  const [dmy, ymd] = [realDate(c, b, a), realDate(a, b, c)];
-  // No country writes the month first with points.
-  if (separator === '.' && dmy) return c?.length === 4 ? { certain: dmy } : { dmy, ymd };
-  return { dmy, mdy: realDate(c, a, b), ymd };
+  return { dmy: realDate(c, b, a), mdy: realDate(c, a, b), ymd: realDate(a, b, c) };
 }
 
 /** How far from the dates in its title a statement's rows can lie. */

@@ -232,6 +232,7 @@ it.each([
   ['Dane kontrahenta,Tytuł', 'Baker,Płatność kartą'],
   ['Verwendungszweck,Beg\ufffdnstigter/Zahlungspflichtiger', 'EC 1001 CE3,Baker'],
   ['Comment', 'Baker'],
+  ['Opis,Odbiorca/Zleceniodawca', 'Czynsz,Baker'],
   ['Wording,Sector', 'Baker,Bread and pastry shops'],
   ['Transaction ID,Notes,Name', 'qwzrtplk,Baker,'],
 ])('takes the name from the right one of %s', async (headings, cells) => {
@@ -377,4 +378,10 @@ it("does not take the amount for a fee beside a card's number", async () => {
   expect(
     await askedOf('Kelt,Nev,Kartya,Aa', '2025-01-02,Baker,-51002,4.50', '2025-01-03,Bus,-51002,2.00'),
   ).toBe('amount');
+});
+
+it('lists the rows of a first table whose header it does not know', async () => {
+  const first = ['Pvm,Saaja,Euroa', '2025-01-02,Baker,-4.50', '2025-01-03,Bus,-2.00'];
+  const { skipped } = await read(lines(...first, 'Date,Payee,Amount', '2025-01-04,Shop,-1.00'));
+  expect(skipped).toMatchObject([{ row: 2 }, { row: 3 }]);
 });

@@ -2,7 +2,7 @@ import type { ColumnRole } from '@cashflow/core/statements/choices';
 import { balanceMoves } from './balances';
 import { currencySignsIn, isForeign } from './currencySigns';
 import type { Profile } from './profiles';
-import { KEYWORD_RANK, MONEY_IN_TEXT } from './vocabulary';
+import { MONEY_IN_TEXT } from './vocabulary';
 
 /** One way to find the money in a table: a signed column, or one for each side. */
 export type MoneyColumns = Partial<Record<'amount' | 'moneyOut' | 'moneyIn' | 'balance', Profile>>;
@@ -36,23 +36,12 @@ export function movesOf(balance: Profile, columns: Profile[]): number[] {
   return balanceMoves(balance.numbers, sizes);
 }
 
-/** Whether each of its labels has a balance of its own, which the rows as a whole do not follow. */
-export function partsBalance({ cells, distinct, currencies }: Profile, money: MoneyColumns): boolean {
-  const { balance } = money;
-  if (!balance || currencies > 0 || distinct.length < 2 || distinct.length > Math.min(10, cells.length - 1))
-    return false;
-  const stepsOf = (has: (row: number) => boolean): number => {
-    const part = (column: Profile): Profile => ({
-      ...column,
-      numbers: column.numbers.filter((_, row) => has(row)),
-    });
-    return movesOf(part(balance), amountsOf(money).map(part)).filter(Boolean).length;
-  };
-  const steps = distinct.reduce((sum, label) => sum + stepsOf((row) => cells[row] === label), 0);
-  // Any column can cut the rows just where their balance breaks, so it must explain more, or hold cards' numbers.
-  const isCards = distinct.every((label) => /[*x•]{2} ?\d{4}$/i.test(label));
-  return steps === cells.length - distinct.length && stepsOf(() => true) < steps + Number(isCards);
-}
+/** Wherever it has a figure, that is a small part of the other column's. */
+export const isSmallBeside = (small: Profile, { numbers, distinct }: Profile): boolean =>
+  // The end of a card's number, such as -51002, is large too.
+  distinct.some((cell) => /[.,]/.test(cell)) &&
+  small.looksPriced &&
+  small.numbers.every((number, row) => !number || Math.abs(number) < Math.abs(numbers[row] || 0) / 10);
 
 /** The columns with the best heading for a role. One that is empty counts only when all are. */
 export function bestNamed(profiles: Profile[], role: ColumnRole): Profile[] {
@@ -111,13 +100,6 @@ function sidesOf([first, second]: [Profile, Profile], balance?: Profile): MoneyF
   if (isLikely || (isSigned(moneyOut) && !isSigned(moneyIn))) return { moneyOut, moneyIn, balance };
   return { ask: 'moneyOut', among: [first, second] };
 }
-
-/** Wherever it has a figure, that is a small part of the other column's. */
-const isSmallBeside = (small: Profile, { numbers, distinct }: Profile): boolean =>
-  // The end of a card's number, such as -51002, is large too.
-  distinct.some((cell) => /[.,]/.test(cell)) &&
-  small.looksPriced &&
-  small.numbers.every((number, row) => !number || Math.abs(number) < Math.abs(numbers[row] || 0) / 10);
 
 /** Columns in the ledger's currency come first. `tied` are amounts with equally good headings. */
 function byHeading(
@@ -183,32 +165,6 @@ function rivalsOf(amount: Profile, numeric: Profile[], profiles: Profile[], curr
     const close = ratios.filter((ratio) => Math.abs(ratio - 1) < 0.15).length;
     return close >= Math.max(1, amount.values / 3) && ratios.some((ratio) => ratio !== 1);
   });
-}
-
-/** The column of fees that are not in the amounts yet. A net amount has them in it, as has one that alone moves the balance. */
-export function findFee(
-  money: MoneyColumns,
-  free: Profile[],
-): { column: Profile; isSure: boolean } | undefined {
-  const [amounts, { amount, balance }] = [amountsOf(money), money];
-  const mayBeFee = (other: Profile): boolean =>
-    other.isMoney && !other.isNamed && !other.ranks.aside && !!amount && isSmallBeside(other, amount);
-  const column = bestNamed(free, 'fee')[0] ?? free.find(mayBeFee);
-  const headings = amounts.map(({ heading }) => heading).join();
-  if (!column || /net|total/i.test(headings)) return undefined;
-  const isLessFee = (net?: Profile, gross?: Profile): boolean =>
-    column.numbers.every(
-      (fee, row) => !fee || net?.numbers[row] === (gross?.numbers[row] ?? NaN) - Math.abs(fee),
-    );
-  const isGross =
-    (column.isNamed && /gross|brut|after fees/i.test(headings)) || free.some((net) => isLessFee(net, amount));
-  if (!balance) return { column, isSure: isGross };
-  const movesBy = (columns: Profile[]): boolean =>
-    movesOf(balance, columns).some((move, row) => move && column.numbers[row]);
-  const isPlainlyNamed = (column.ranks.fee ?? Infinity) < KEYWORD_RANK;
-  return !movesBy(amounts) && (isPlainlyNamed || movesBy([...amounts, column]))
-    ? { column, isSure: true }
-    : undefined;
 }
 
 /** A cash book has pay under "Debit", which raises its balance. A card's debits raise a debt, but hold no pay. */

@@ -2,7 +2,7 @@ import { plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';
 import { foldText } from '@cashflow/core/text/fold';
 import { hasValue } from './amountCells';
 import type { Profile } from './profiles';
-import { runningTotals } from './summaryRows';
+import { restatingRows } from './summaryRows';
 import { cellAt } from './table';
 import type { ReadRow, TableFormat } from './tableRows';
 import { quoted } from './text';
@@ -79,26 +79,27 @@ function inColumn(
   const [[usual, usualRows] = ['', []]] = groups;
   const sides = new Set(usualRows.map(({ amountMinor }) => amountMinor > 0));
   const isExplained =
-    (ranks.aside ?? ranks.type ?? ranks.description ?? ranks.note) !== undefined ||
+    (ranks.aside ?? ranks.type ?? ranks.description ?? ranks.payer ?? ranks.note) !== undefined ||
     (currencies > 0 && columns.currency !== undefined);
 
   return groups.filter(([label, odd]) => {
     if (isAgainst(label) && (!isExplained || !label.includes(' '))) return true;
     if (label && odd !== usualRows && isAgainst(heading)) return true;
     const end = endOf(odd, rows);
-    // What a row gains as it is booked: a second date, a balance, a reference.
-    if (!label && (dates > 0 || index === columns.balance))
-      return end === 'newest' ? odd.length < rows.length : dates > 0 && odd.length <= rows.length / 4;
+    // A row gains a second date, a balance and a reference as it is booked. An opening balance has none of them.
+    const isFigure = dates > 0 || index === columns.balance;
+    if (!label && (isFigure || !isExplained) && odd.length < rows.length) {
+      if (end === 'newest') return isFigure || rows.length > 5 * odd.length;
+      return (!!end && odd.length === 1 && rows.length > 4) || (dates > 0 && odd.length <= rows.length / 4);
+    }
     if (isExplained || odd === usualRows) return false;
-    if (!label)
-      return end === 'newest' ? rows.length > 5 * odd.length : !!end && odd.length === 1 && rows.length > 4;
     // A flag is a word or two. One that only tells money in from money out says nothing more.
     const isFlag = label !== ANY_TEXT && /^\S{1,16}( \S{1,16})?$/.test(label);
     if (!isFlag || odd.every(({ amountMinor }) => !sides.has(amountMinor > 0))) return false;
     if (usual === ANY_TEXT)
       return groups.length === 2 && usualRows.length >= 3 * odd.length && !/\d/.test(label);
     return (
-      groups.length <= (usual ? 3 : 2) &&
+      groups.length <= (/\p{L}/u.test(usual) ? 3 : 2) &&
       usualRows.length >= rows.length * (usual ? 0.5 : 0.7) &&
       usualRows.length > 1
     );
@@ -157,7 +158,7 @@ const byTitles = (rows: readonly ReadRow[]): OddRows[] =>
     .map(([title, odd]) => ({ key: `title=${title}`, sign: `under the title ${quoted(title)}`, rows: odd }));
 
 export function findOddRows(rows: readonly ReadRow[], format: TableFormat, today?: CalendarDate): OddRows[] {
-  const totals = runningTotals(rows);
+  const totals = restatingRows(rows);
   const twoSided = rows.filter(({ source }) => hasValue(source.moneyOut) && hasValue(source.moneyIn));
   const twoSidedTexts = new Set(twoSided.map(({ text }) => text));
   const lastDay = today && plusDays(today, BOOKED_AHEAD_DAYS);

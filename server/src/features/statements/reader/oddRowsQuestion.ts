@@ -1,18 +1,11 @@
 import { formatOddRows, parseOddRows, type Verdict } from '@cashflow/core/statements/oddRows';
-import type { SampleRow, StatementQuestion } from '@cashflow/core/statements/reading';
+import type { StatementQuestion } from '@cashflow/core/statements/reading';
 import { countOf } from '@cashflow/core/text/plural';
 import type { OddRows } from './oddRows';
-import { clip } from './text';
+import { sampleRow } from './samples';
 import type { StatementRow } from './types';
 
 const MOST_NAMED = 3;
-
-export const sampleRow = ({ row, date, amountMinor, text, note }: StatementRow): SampleRow => ({
-  row,
-  date,
-  amountMinor,
-  text: clip(text || note, 60),
-});
 
 function describe({ rows, sign }: OddRows): string {
   const numbers = rows.slice(0, MOST_NAMED).map(({ row }) => row);

@@ -1,5 +1,5 @@
 import { toDecimalText } from '@cashflow/core/money/amounts';
-import { sampleRow } from './oddRowsQuestion';
+import { sampleRow } from './samples';
 import { spendingQuestion } from './signs';
 import type { ReadOptions, Statement, StatementRow } from './types';
 

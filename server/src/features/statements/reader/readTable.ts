@@ -1,27 +1,23 @@
 import { COLUMN_ROLES, NO_COLUMN, type StatementChoices } from '@cashflow/core/statements/choices';
-import { formatOddRows, parseOddRows, verdictOn } from '@cashflow/core/statements/oddRows';
-import type { SampleRow } from '@cashflow/core/statements/reading';
+import { formatOddRows, parseOddRows } from '@cashflow/core/statements/oddRows';
 import { isAccountNumber, namedAccount } from './accounts';
 import { appOf, joinSplits, type App } from './apps';
+import { checkRows } from './checkRows';
 import { Collector } from './collector';
 import { describeColumn, findColumns, type Columns } from './columns';
 import { findDateOrder, findDecimalMark, findPeriod } from './conventions';
 import { isForeign } from './currencySigns';
 import { readEvidence, type Evidence } from './evidence';
-import { findOddRows, oddOpening } from './oddRows';
-import { oddRowsQuestion, sampleRow } from './oddRowsQuestion';
 import { eachInTurns, nextTurn } from './pacing';
 import { profileColumns } from './profiles';
 import { rowRefuser } from './refusals';
 import { bareText, onlyDescription, textColumnsOf } from './rowText';
+import { showRows } from './samples';
 import { findSpending } from './signs';
-import { summaryRows } from './summaryRows';
-import { cellAt, shapeOf, titleDatesOf, type Table } from './table';
-import { prover } from './tableProof';
+import { cellAt, shapeOf, strayRows, titleDatesOf, type Table } from './table';
 import { rowReader, type ReadRow, type TableFormat } from './tableRows';
 import {
   emptyStatement,
-  SUMMARY_ROW,
   type FileAccount,
   type Finding,
   type ReadOptions,
@@ -29,7 +25,7 @@ import {
   type StatementRow,
 } from './types';
 
-const SAMPLE = { rowsRead: 100, rowsShown: 3, options: 18 };
+const ROWS_SAMPLED = 100;
 
 const columnChoices = (columns: Columns): StatementChoices =>
   Object.fromEntries(
@@ -114,6 +110,8 @@ async function readRows(
   const collector = new Collector(currency);
   const headings = new Map(table.headings?.map((heading, index) => [heading.toLowerCase(), index]));
   const others = table.above.map(({ cells }) => cells);
+  for (const { number, cells } of strayRows(table))
+    collector.add(number, cells, { reason: 'It stands above the header of the table' });
   await eachInTurns(rows, (row) => {
     const read = refusalOf(row) ?? readRow(row);
     if ('reason' in read) others.push(row.cells);
@@ -132,42 +130,6 @@ async function readRows(
   return { ...statement, ...read, rows: app ? joinSplits(read.rows) : read.rows };
 }
 
-/** Takes out totals and proves the rest by the balances. Rows that stand apart, and that no balance proves, are asked about. */
-async function checkRows(
-  statement: Statement,
-  collector: Collector,
-  format: TableFormat,
-  others: string[][],
-  today?: string,
-): Promise<void> {
-  const { choices, reading, memory } = statement;
-  const prove = prover(others, format);
-  collector.withdraw(summaryRows(collector.added), SUMMARY_ROW);
-  const rows = collector.added as ReadRow[];
-  await nextTurn();
-  reading.proof = prove(rows);
-  const holds = reading.proof?.gap === null;
-  if (holds && reading.proof?.kind === 'ends') return;
-  // The balance says nothing of the rows before its first figure and after its last.
-  const hasBalance = ({ balanceMinor }: ReadRow): boolean => holds && balanceMinor !== undefined;
-  const [first = Infinity, last = 0] = [rows.find(hasBalance)?.row, rows.findLast(hasBalance)?.row];
-  const isProven = ({ row }: ReadRow): boolean => row >= first && row <= last;
-  const groups = rows.every(isProven)
-    ? []
-    : findOddRows(rows, format, today).filter((odd) => !odd.rows.some(isProven));
-
-  const open = [];
-  for (const group of [...groups, ...oddOpening(rows)]) {
-    const verdict = verdictOn(group.key, choices.oddRows) ?? verdictOn(group.key, memory?.choices.oddRows);
-    if (!verdict) open.push(group);
-    else if (!verdictOn(group.key, choices.oddRows)) reading.reused.push('oddRows');
-    if (verdict === 'skip') collector.withdraw(group.rows, { reason: `You left out rows ${group.sign}` });
-  }
-  if (reading.reused.includes('oddRows')) choices.oddRows = memory?.choices.oddRows;
-  if (open.length > 0) statement.questions.push(oddRowsQuestion(open, collector.added, choices.oddRows));
-  if (collector.added !== rows) reading.proof = prove(collector.added);
-}
-
 /** Money apps name the other account as the payee of a transfer. */
 function markOwnAccounts(rows: readonly StatementRow[], fromApp: boolean): void {
   const names = new Set(rows.map(({ account }) => account?.name));
@@ -175,38 +137,6 @@ function markOwnAccounts(rows: readonly StatementRow[], fromApp: boolean): void 
     row.transferHint = true;
     if (fromApp && !row.categoryName) row.isTransfer = true;
   }
-}
-
-/** The first rows under some choices. Any further question gets its first answer. */
-async function sampleOf(
-  read: (choices: StatementChoices) => Promise<Statement>,
-  given: StatementChoices,
-  turns = 5,
-): Promise<SampleRow[]> {
-  const { rows, questions, choices } = await read(given).catch(() => emptyStatement(''));
-  const [next] = questions;
-  if (next && turns > 0)
-    return sampleOf(read, { ...choices, [next.choice]: next.options[0]?.value }, turns - 1);
-  return rows.map(sampleRow);
-}
-
-/** A few rows on which no two answers agree, where there are such. */
-function tellingRows(samples: SampleRow[][]): number[] {
-  const readings = samples.map(
-    (rows) => new Map(rows.map((one) => [one.row, `${one.date} ${one.amountMinor}`])),
-  );
-  const numbers = [...new Set(samples.flat().map(({ row }) => row))];
-  const kindsBy = (shown: number[]): number =>
-    new Set(readings.map((reading) => shown.map((row) => reading.get(row)).join())).size;
-  const isTelling = (row: number): number => Number(kindsBy([row]) > 1);
-  const shown: number[] = [];
-  while (numbers.length > 0) {
-    numbers.sort((a, b) => kindsBy([...shown, b]) - kindsBy([...shown, a]) || isTelling(b) - isTelling(a));
-    const [next = 0] = numbers.splice(0, 1);
-    if (shown.length >= SAMPLE.rowsShown && kindsBy([...shown, next]) === kindsBy(shown)) break;
-    shown.push(next);
-  }
-  return shown;
 }
 
 /** Reads the rows of a table, or asks about them. Each answer to the first question shows the rows that it leads to. */
@@ -218,16 +148,10 @@ export async function readTable(
 ): Promise<Statement> {
   const statement = await readRows(table, app, format, options);
   const [question] = statement.questions;
-  if (!question || question.options.length > SAMPLE.options || question.options[0]?.rows) return statement;
-  const opening = { ...table, rows: table.rows.slice(0, SAMPLE.rowsRead) };
-  const read = (choices: StatementChoices): Promise<Statement> =>
-    readRows(opening, app, '', { ...options, recall: undefined, choices });
-  const samples = await Promise.all(
-    question.options.map(({ value }) => sampleOf(read, { ...statement.choices, [question.choice]: value })),
-  );
-  const shown = tellingRows(samples);
-  question.options.forEach(
-    (option, at) => (option.rows = samples[at]?.filter(({ row }) => shown.includes(row))),
-  );
+  const opening = { ...table, rows: table.rows.slice(0, ROWS_SAMPLED) };
+  if (question)
+    await showRows(question, statement.choices, (choices) =>
+      readRows(opening, app, '', { ...options, recall: undefined, choices }),
+    );
   return statement;
 }

@@ -31,6 +31,9 @@ export interface TextColumns {
 const withoutNumber = (heading: string): string => heading.replace(/\W*\d$/, '');
 const indexes = (columns: Profile[]): number[] => columns.map(({ index }) => index);
 
+/** A few texts in many rows are kinds of payment, and not names. */
+const isKind = ({ distinct, filled }: Profile): number => Number(distinct.length <= Math.min(15, filled / 3));
+
 /** For a known app, whose other columns hold its own settings. */
 export const onlyDescription = ({ description }: Columns): TextColumns => ({
   parts: description === undefined ? [] : [description],
@@ -45,9 +48,10 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
   const sequels = free.filter(
     ({ heading }) =>
       own &&
-      /\D1$/.test(own.heading) &&
-      /\d$/.test(heading) &&
-      withoutNumber(heading) === withoutNumber(own.heading),
+      (/^sub.?description$/i.test(heading) ||
+        (/\D1$/.test(own.heading) &&
+          /\d$/.test(heading) &&
+          withoutNumber(heading) === withoutNumber(own.heading))),
   );
   const named = free
     .filter((column) => 'description' in column.ranks)
@@ -73,7 +77,7 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
     followsMoney:
       profiles.every(({ index, wording }) => wording === 0 || index === currency || index > lastFigure) &&
       !!profiles.at(-1)?.wording,
-    standIns: own ? indexes([...named, ...bankNote, ...others]) : [],
+    standIns: own ? indexes([...named, ...bankNote, ...others].sort((a, b) => isKind(a) - isKind(b))) : [],
     details: indexes(details),
     payer: payer?.index,
     holder: commonest(

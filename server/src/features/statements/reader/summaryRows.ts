@@ -20,7 +20,7 @@ function sidesOf(rows: readonly StatementRow[]): number[] {
 }
 
 /** The last rows, and perhaps the first, where they only restate the rows between them. */
-function byArithmetic(rows: readonly StatementRow[]): StatementRow[] {
+function atEnds<Row extends StatementRow>(rows: readonly Row[]): Row[] {
   const whole = sidesOf(rows);
   for (let length = LONGEST_FOOTER; length > 0; length--) {
     for (const header of [rows.slice(0, 1), []]) {
@@ -52,21 +52,6 @@ function isOpening(end: StatementRow, rows: readonly StatementRow[]): boolean {
   )
     return false;
   return runningProof(rows.filter((row) => row !== end))?.gap === null;
-}
-
-/** The rows that surely hold a balance or a total in the amount column. At the ends of a table, that is in any language. */
-export function summaryRows(rows: readonly StatementRow[]): StatementRow[] {
-  if (rows.length < 2) return [];
-  const ends = [...rows.slice(0, 1), ...rows.slice(-1)];
-  const found = new Set([
-    ...ends.filter((end) => suggestsBalance(end.text || end.note) || isOpening(end, rows)),
-    ...runningTotals(rows).filter(({ text }) => TOTAL_TEXT.test(text)),
-    ...byArithmetic(rows),
-    ...byArithmetic(rows.toReversed()),
-  ]);
-  // A running balance that holds from end to end shows that those rows moved money.
-  const hasBalances = found.size > 0 && ends.every(({ balanceMinor }) => balanceMinor !== undefined);
-  return hasBalances && runningProof(rows)?.gap === null ? [] : [...found];
 }
 
 const isRound = ({ amountMinor }: StatementRow): boolean => /^-?\d\d?0*$/.test(String(amountMinor));
@@ -103,8 +88,22 @@ function sumsAbove<Row extends StatementRow>(rows: readonly Row[]): Row[] {
   return only && !second && rows.filter(({ text }) => text === only.text).length > 2 ? [] : found;
 }
 
-/** Totals and balances among the rows, which can run from oldest to newest or the other way. */
-export function runningTotals<Row extends StatementRow>(rows: readonly Row[]): Row[] {
-  const [above, below] = [sumsAbove(rows), sumsAbove(rows.toReversed()).reverse()];
-  return above.length >= below.length ? above : below;
+/** The rows that restate others as a total or a balance, in any language. The rows can run either way in time. */
+export function restatingRows<Row extends StatementRow>(rows: readonly Row[]): Row[] {
+  const reversed = rows.toReversed();
+  const found = [atEnds(rows), atEnds(reversed).reverse(), sumsAbove(rows), sumsAbove(reversed).reverse()];
+  return found.sort((a, b) => b.length - a.length)[0] ?? [];
+}
+
+/** The rows that are surely a total or a balance: their words or the running balance say so too. */
+export function summaryRows(rows: readonly StatementRow[]): StatementRow[] {
+  const ends = rows.length > 1 ? [...rows.slice(0, 1), ...rows.slice(-1)] : [];
+  const isTotal = ({ text }: StatementRow): boolean => TOTAL_TEXT.test(text);
+  const found = [
+    ...ends.filter((end) => suggestsBalance(end.text || end.note) || isOpening(end, rows)),
+    ...(rows.some(isTotal) ? restatingRows(rows).filter(isTotal) : []),
+  ];
+  // A running balance that holds from end to end shows that those rows moved money.
+  const hasBalances = found.length > 0 && ends.every(({ balanceMinor }) => balanceMinor !== undefined);
+  return hasBalances && runningProof(rows)?.gap === null ? [] : found;
 }

@@ -5,7 +5,7 @@ import { dateReadings, isDate } from './dateCells';
 import { checkRowCount } from './pacing';
 import { oneLine } from './text';
 import { unreadable } from './types';
-import { ranksOf } from './vocabulary';
+import { mentionsBalance, ranksOf } from './vocabulary';
 
 export interface TableRow {
   /** As a spreadsheet numbers it. */
@@ -101,6 +101,14 @@ function isFullHeader(cells: string[]): boolean {
   if (cells.some((cell) => /\d\d/.test(cell)) || headerScore(cells) < 3) return false;
   const ranks = Object.assign({}, ...cells.map(ranksOf));
   return 'date' in ranks && ('amount' in ranks || 'moneyOut' in ranks);
+}
+
+/** Rows among the titles that look like transactions, as those of a first table with no known header do. */
+export function strayRows({ above }: Table): TableRow[] {
+  const stray = above
+    .slice(0, OPENING_ROWS)
+    .filter(({ cells }) => filled(cells) > 2 && looksLikeData(cells) && !mentionsBalance(cells.join(' ')));
+  return stray.length > 1 ? stray : [];
 }
 
 /** The dates that the title rows mention. */

@@ -24,7 +24,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     begunstigter zahlungspflichtiger, begunstigter auftraggeber, name zahlungsbeteiligter,
     auftraggeber empfanger, auftraggeber begunstigter, zahlungsempfanger in, zahlungsempfanger, empfanger,
     beschreibung, libelle, libelle operation, texte comptable, intitule, concepto, descripcion, movimiento,
-    descrizione completa, descrizione, descrizione operazione, descricao, descritivo, historico,
+    descrizione completa, descrizione, descrizione operazione, descricao, descritivo, detalhes, historico,
     naam omschrijving, naam tegenpartij, naam, omschrijving, kontrahent, nadawca odbiorca, opis,
     opis operacji, opis transakcji, tytul, beskrivning, beskrivelse, rubrik, tekst, text, saaja maksaja,
     popis, nazev protiuctu, partner neve, beneficiary, handelaar, booking text, desc, narration, aciklama,
@@ -109,8 +109,8 @@ const KEYWORDS: Partial<Record<Meaning, RegExp>> = {
   amount: /\b(amount|amt|montant|importe|importo|kwota|belopp|tutari)\b|(betrag|bedrag)\b|^сумм?а /,
   description:
     /^(?!.*\b(id|no|number|code|iban|bic|address|adres|account|city|state|country)\b).*\b(description|payee|merchant|libelle|concepto|descrizione|omschrijving|empfanger)\d?\b/,
-  payee: /^(to|payee( name)?|target name|zahlungsempfanger( in)?|empfanger)$/,
-  payer: /^(from|payer( name)?|source name|zahlungspflichtige( r)?|auftraggeber)$/,
+  payee: /^(to|payee( name)?|target name|nazwa odbiorcy|zahlungsempfanger( in)?|empfanger)$/,
+  payer: /^(from|payer( name)?|source name|nazwa nadawcy|zahlungspflichtige( r)?|auftraggeber)$/,
   type: /^((transaction )?type?|transaktionstyp|umsatzart|buchungsart|vorgang|mutatiesoort|typ (operacji|transakcji|transakce)|type d operation)$/,
   noName:
     /\b(id|sector|secteur|settore|branche|industry|(card ?)?holder|titulaire|titular|karteninhaber)\b|[ck]ategor|категор/,
@@ -127,7 +127,7 @@ export const KEYWORD_RANK = 1000;
 
 /** Such a column is a better name than any description, in whatever words its heading goes on. */
 const OTHER_PARTY =
-  /^(?!.*(\b(id|no|nr|number|code|iban|bic|inn|account|type)\b|adres|address|bank|konto|ucet|uctu|nummer|ссылк|счет|инн|账号|口座)).*(counter ?party|beneficiar|recipient|begunstigter|zahlungsbeteiligt|tegenrekeninghouder|tegenpartij|contrepartie|contraparte|controparte|kontrahen|protistran|favorecido|контрагент|получатель|отримувач|对方|相手|取引先|^名前$|店[名舗])/;
+  /^(?!.*(\b(id|no|nr|number|code|iban|bic|inn|account|type)\b|adres|address|bank|konto|rachun|ucet|uctu|nummer|ссылк|счет|инн|账号|口座)).*(counter ?party|beneficiar|recipient|begunstigter|zahlungsbeteiligt|tegenrekeninghouder|tegenpartij|contrepartie|contraparte|controparte|kontrahen|odbiorc|protistran|favorecido|контрагент|получатель|отримувач|对方|相手|取引先|^名前$|店[名舗])/;
 
 const OTHER_CURRENCY =
   /\b(original|foreign|local|ursprunglich\w*|fremdwahrung|utl|utlandsk\w*|origine|originale|extranjera)\b/;

@@ -1,0 +1,84 @@
+import type { CalendarDate } from '@cashflow/core/calendar/dates';
+import { verdictOn } from '@cashflow/core/statements/oddRows';
+import type { BalanceProof } from '@cashflow/core/statements/reading';
+import { readAmountCell, signedMinorOf } from './amountCells';
+import { endsProof, firstFailing, runningProof, sumOf } from './balances';
+import type { Collector } from './collector';
+import { findOddRows, oddOpening } from './oddRows';
+import { oddRowsQuestion } from './oddRowsQuestion';
+import { nextTurn } from './pacing';
+import { summaryRows } from './summaryRows';
+import type { ReadRow, TableFormat } from './tableRows';
+import { labelled } from './titles';
+import { SUMMARY_ROW, type Statement, type StatementRow } from './types';
+import { balanceEndOf } from './vocabulary';
+
+/** Checks rows against a running balance, else against opening and closing balances among the `others`. */
+function prover(
+  others: readonly string[][],
+  { columns, currency, choices }: TableFormat,
+): (rows: readonly StatementRow[]) => BalanceProof | null {
+  const ends = { opening: [] as number[], closing: [] as number[] };
+  for (const pieces of others.slice(0, 1000).map(labelled)) {
+    const end = pieces.map(balanceEndOf).find(Boolean);
+    const amounts = pieces.map(readAmountCell).filter((amount) => amount?.mark ?? amount?.currencySign);
+    if (end)
+      ends[end].push(
+        ...amounts.flatMap((amount) => signedMinorOf(amount, currency, choices.decimalMark) ?? []),
+      );
+  }
+  return (rows) => {
+    const byAccount = new Map<string | undefined, StatementRow[]>();
+    for (const row of columns.balance === undefined ? [] : rows) {
+      if (!byAccount.get(row.account?.key)?.push(row)) byAccount.set(row.account?.key, [row]);
+    }
+    const running = firstFailing([...byAccount.values()].map(runningProof));
+    if (running) return running;
+    // A card states what is owed, so its balances count the other way.
+    const sum = sumOf(rows);
+    const proofs = ends.opening
+      .slice(0, 10)
+      .flatMap((opening) =>
+        ends.closing
+          .slice(-10)
+          .flatMap((closing) => [endsProof(opening, closing, sum), endsProof(opening, closing, -sum)]),
+      );
+    return proofs.find(({ gap }) => !gap) ?? proofs[0] ?? null;
+  };
+}
+
+/** Takes out totals and proves the rest by the balances. Rows that stand apart, and that no balance proves, are asked about. */
+export async function checkRows(
+  statement: Statement,
+  collector: Collector,
+  format: TableFormat,
+  others: string[][],
+  today?: CalendarDate,
+): Promise<void> {
+  const { choices, reading, memory } = statement;
+  const prove = prover(others, format);
+  collector.withdraw(summaryRows(collector.added), SUMMARY_ROW);
+  const rows = collector.added as ReadRow[];
+  await nextTurn();
+  reading.proof = prove(rows);
+  const holds = reading.proof?.gap === null;
+  if (holds && reading.proof?.kind === 'ends') return;
+  // The balance says nothing of the rows before its first figure and after its last.
+  const hasBalance = ({ balanceMinor }: ReadRow): boolean => holds && balanceMinor !== undefined;
+  const [first = Infinity, last = 0] = [rows.find(hasBalance)?.row, rows.findLast(hasBalance)?.row];
+  const isProven = ({ row }: ReadRow): boolean => row >= first && row <= last;
+  const groups = rows.every(isProven)
+    ? []
+    : findOddRows(rows, format, today).filter((odd) => !odd.rows.some(isProven));
+
+  const open = [];
+  for (const group of [...groups, ...oddOpening(rows)]) {
+    const verdict = verdictOn(group.key, choices.oddRows) ?? verdictOn(group.key, memory?.choices.oddRows);
+    if (!verdict) open.push(group);
+    else if (!verdictOn(group.key, choices.oddRows)) reading.reused.push('oddRows');
+    if (verdict === 'skip') collector.withdraw(group.rows, { reason: `You left out rows ${group.sign}` });
+  }
+  if (reading.reused.includes('oddRows')) choices.oddRows = memory?.choices.oddRows;
+  if (open.length > 0) statement.questions.push(oddRowsQuestion(open, collector.added, choices.oddRows));
+  if (collector.added !== rows) reading.proof = prove(collector.added);
+}
