@@ -1,6 +1,6 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { readOpening, type Way } from './opening';
-import { wordSet } from './words';
+import { anyOf, wordSet } from './words';
 
 /** Merchant category codes (ISO 18245), singly and in ranges. */
 const CODES: Partial<Record<Purpose, string>> = {
@@ -90,11 +90,15 @@ const TRANSFER_CODES = wordSet('fpi fpo so s/o sto bp ft tfr xfer');
 export const wayOfCode = (code: string): Way | null =>
   TRANSFER_CODES.has(code.toLowerCase()) ? 'transfer' : readOpening(code).way;
 
-const CODE_IN_TEXT =
-  /^[^,\n]+, (\d{4}), [^,\n]+, [A-Z]{2},|(?:\bMCC|\bSIC|(?:Category|MCC) Code)[:=]? ?(\d{4})\b/;
+const CODE_IN_TEXT = new RegExp(
+  anyOf(String.raw`
+    ^[^,\n]+, (\d{4}), [^,\n]+, [A-Z]{2},
+    (?:\bMCC|\bSIC|(?:Category|MCC) Code|. CKCD)[:=]? ?(\d{4})\b(?![-/])
+    Date [\d/]{8} [\d ]+ (\d{4}) ?(?:Card|$)
+  `),
+);
 
 /** Some banks write the merchant category code into the text: "OLLERTON MART, 5541, RENO, NV, 0412". */
 export function codeInText(text: string): string | undefined {
-  const [, afterName, labelled] = CODE_IN_TEXT.exec(text) ?? [];
-  return afterName ?? labelled;
+  return CODE_IN_TEXT.exec(text)?.slice(1).find(Boolean);
 }

@@ -40,7 +40,7 @@ const ENGLISH: BankWords = {
     checking cheque credit pin non sig signature retail merchant terminal fast bank instant real time regular third
     party made via scheduled money now utility telephone hydro water account accounts int deb
     email send home branch authorized with at rtrn vi line db cr`,
-  after: `sent send received receive recd recvd ad_recvd autodeposit request_fulfilled cancel cancelled authorized_on
+  after: `out in_from merchandisereturn sent send received receive recd recvd ad_recvd autodeposit request_fulfilled cancel cancelled authorized_on
     authorised_on authorized deb w_d wd df merchandise with_pin pin rtrn hold aut ap international o_seas receipt ref
     money via_internet issued_by db cr of_# date pmt_# visa_check`,
   links: 'to from by at',
@@ -63,7 +63,7 @@ const POLISH: BankWords = {
   card: `zakup platnosc platnosci transakcja transakcji blik dop tr_kart przy_uzyciu_karty fiz_uzycie_karty platba_kartou nakup`,
   bill: 'polecenie_zaplaty',
   transfer: 'przelew zlecenie_stale blik_p2p przelew_na_telefon',
-  any: 'zwrot mtransfer phu pphu fhu fhup p_h_u p_p_h_u f_h_u',
+  any: 'zwrot mtransfer phu puh fpuh pphu fhu fhup p_h_u p_p_h_u f_h_u',
   before: 'sel plat mc',
   after: `karta karty debetowa platnicza kredytowa w_kraju za_granica e_commerce web kod_mobilny zewnetrzny wewnetrzny
     wychodzacy przychodzacy krajowy natychmiastowy ekspresowy internetowy elixir na_rachunek z_rachunku nr_karty

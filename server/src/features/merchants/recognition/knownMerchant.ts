@@ -45,15 +45,12 @@ function merchantPaid(scene: Scene, { unwrapped }: Line): Sighting | undefined {
       (each) => isUnmistakable(each) && each.alias.merchant.purpose !== 'insurance',
     );
   if (payee === 'often a person') {
+    const isFirstName = scene.firstNames.has(scene.words[0]);
     const isWholeName = ({ alias, end, isPartial }: Sighting): boolean =>
-      !scene.firstNames.has(scene.words[0]) &&
-      !isPartial &&
-      !alias.merchant.isIndexed &&
-      nameStops(scene, end);
-    return merchantAtStart(
-      scene,
-      (each) => isUnmistakable(each) || isBiller(scene, each) || isWholeName(each),
-    );
+      !isFirstName && !isPartial && !alias.merchant.isIndexed && nameStops(scene, end);
+    // Italo Ferraz is not the railway.
+    const isPersons = ({ alias, end }: Sighting): boolean => isFirstName && alias.wordCount === 1 && !nameStops(scene, end);
+    return merchantAtStart(scene, (each) => !isPersons(each) && (isUnmistakable(each) || isBiller(scene, each) || isWholeName(each)));
   }
   // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal, nor is
   // "MS* Some Shop" one from M&S.
@@ -98,12 +95,13 @@ function isNamesake({ alias, end }: Sighting, { words, region }: Scene, trades: 
 /** The shop that follows the name of a firm that collected for it: "KLARNA SHEIN.COM". */
 function shopAfter(scene: Scene, { alias, end }: Sighting): Sighting | undefined {
   if (!COLLECTOR.test(alias.merchant.name)) return undefined;
-  const rest = { ...scene, words: scene.words.slice(end) };
+  const start = Math.max(end, scene.words.indexOf('*') + 1);
+  const rest = { ...scene, words: scene.words.slice(start) };
   const shop = merchantAtStart(
     rest,
     (each) => each.alias.sector !== 'finance' && !each.alias.merchant.isIndexed,
   );
-  return shop && { ...shop, end: shop.end + end };
+  return shop && { ...shop, end: shop.end + start };
 }
 
 /** A part of the same firm that the text names further on: "UBER CANADA/UBEREATS". */

@@ -24,6 +24,9 @@ const OTHER = labels(String.raw`
   account(?: number)?|reference|iban
 `);
 
+/** Other banks write the remark after the party, in the same cell. */
+const INLINE_REMARK = / (?:Buchungstext|Verwendungszweck|Omschrijving|Tytu[lł]) ?: /;
+
 const LABELLED = /^(\p{L}[\p{L} ./]{1,40}): ?(.*)$/u;
 
 interface Cell {
@@ -43,6 +46,8 @@ export const lastValueOf = (cell: string): string => cell.replace(/^.*\p{L}: /u,
 /** The other party and the remarks of a row of labelled cells. Any other row comes back as it is. */
 export function withoutLabels(text: string, details: string): [text: string, details: string] {
   if (!text.includes(':')) return [text, details];
+  const [party, remark] = text.split(INLINE_REMARK, 2);
+  if (remark && namedField(party!)) return [party!, details ? remark + COLUMN_MARK + details : remark];
   const first = cellOf(text);
   const isKnown = [PARTY, PLACE, MEMO, OTHER].some((kind) => kind.test(first.label));
   // Several fields in one text are read by `withoutBankWording`.
@@ -53,10 +58,10 @@ export function withoutLabels(text: string, details: string): [text: string, det
   const valuesOf = (kind: RegExp): string[] =>
     cells.filter(({ label, value }) => kind.test(label) && /\p{L}/u.test(value)).map(({ value }) => value);
   const remarks = [...valuesOf(MEMO), ...valuesOf(/^$/)];
-  const party =
+  const named =
     valuesOf(PARTY)[0] ??
     valuesOf(PLACE).map((place) => namedField(place) ?? lastValueOf(place))[0] ??
     remarks.shift() ??
     '';
-  return [party, remarks.join(COLUMN_MARK)];
+  return [named, remarks.join(COLUMN_MARK)];
 }

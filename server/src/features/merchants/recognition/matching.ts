@@ -21,7 +21,7 @@ import {
   type Sighting,
 } from './sightings';
 import { hasKey } from './sortedKeys';
-import { anyTradeOfWord, sureTrades, tradeOfWord } from './trades';
+import { anyTradeOfWord, memos, sureTrades, tradeOfWord } from './trades';
 import {
   ASIDES,
   FILLING_STATIONS,
@@ -31,7 +31,7 @@ import {
   OUTLET_WORDS,
   sectorNamed,
 } from './vocabulary';
-import { isNumber, isSign, wordsOf } from './words';
+import { isNumber, isSign, nameWords, withHumpsApart, wordsOf } from './words';
 
 /** Up to this length, a word may be a stump or somebody's initials. */
 const SHORT_WORD = 3;
@@ -53,7 +53,7 @@ const FRANCHISED: ReadonlySet<Sector> = new Set(['groceries', 'fuel']);
 function partHolds(scene: Scene, { alias, end }: Sighting): boolean {
   const name = scene.words.slice(0, end);
   const isCommon = (word: string): boolean => hasKey(scene.commonWords, word);
-  const isStump = name.join('').length < alias.length;
+  const isStump = name.join('').length < alias.length - 1;
   if (isStump && isCommon(name.at(-1)!) && name.at(-1)!.length > SHORT_WORD)
     return (
       nameStops(scene, end) &&
@@ -68,7 +68,8 @@ function partHolds(scene: Scene, { alias, end }: Sighting): boolean {
 /** "Corner Shop" is not Cornershop. Outside the main lists, a name that is written apart needs its branch after it. */
 function isSpacedOut(scene: Scene, { alias, end }: Sighting): boolean {
   const name = scene.words.slice(0, end);
-  if (isListed(alias.merchant)) return false;
+  const isOwnSpelling = nameWords(withHumpsApart(alias.merchant.name)).join() === name.join();
+  if (isListed(alias.merchant) || (isOwnSpelling && !memos.ofName(name))) return false;
   if (name.filter((word) => word.length >= SHORT_WORD).length <= alias.wordCount) return false;
   return end === scene.words.length || !nameStops(scene, end) || sureTrades.ofName(name) !== undefined;
 }
@@ -82,6 +83,8 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
   const isSplit = alias.length <= SHORT_WORD && end !== alias.wordCount;
   if (isSplit && isNumber(words[0])) return false;
   if (isSpacedOut(scene, sighting)) return false;
+  // "POINTS" is not Point S.
+  if (end === 1 && alias.wordCount > 1 && !isListed(alias.merchant) && hasKey(scene.commonWords, words[0]!)) return false;
   if (alias.sector === 'fuel' && words.some((word) => FILLING_STATIONS.has(word))) return true;
   if (alias.sector === 'groceries' && !alias.merchant.isIndexed && FUEL_WORDS.has(next)) return true;
 
@@ -93,7 +96,7 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
     const isSuspect = trade === 'none' || trade === 'finance' || !isListed(alias.merchant);
     return !isSuspect || !isOtherTrade(alias, words, end);
   }
-  if ((next === '&' && alias.wordCount === 1) || namesOtherTrade(alias, words, end)) return false;
+  if ((next === '&' && alias.wordCount === 1) || namesOtherTrade(scene, alias, end)) return false;
   if (namesOwnTrade(scene, alias, end)) return true;
   if (strictness === 'qualified') return false;
   if (strictness === 'alone') {
@@ -142,7 +145,7 @@ export function billerAtStart(scene: Scene): Sighting | undefined {
       alias.strictness !== 'qualified' &&
       tradesIn(scene.region, alias.merchant) &&
       PAID_BY_TRANSFER.has(alias.sector) &&
-      !namesOtherTrade(alias, scene.words, end) &&
+      !namesOtherTrade(scene, alias, end) &&
       !namesPerson(scene.words, end),
   );
 }
@@ -277,7 +280,7 @@ function holdsWithin(scene: Scene, sighting: Sighting, start: number): boolean {
   if ((isPartial && !isCut) || end - start > alias.wordCount || PLACE_ENDINGS.has(words[end] ?? ''))
     return false;
   // A bank or payment service named here only carried the payment.
-  if (alias.sector === 'finance' || namesOtherTrade(alias, words, end)) return false;
+  if (alias.sector === 'finance' || namesOtherTrade(scene, alias, end)) return false;
   return isIntroduced(scene, sighting, start);
 }
 

@@ -7,7 +7,7 @@ import type { Wording } from './learnWording';
 import type { Way } from './opening';
 import { KEEPS_MONEY, memoAfter, namesFirm, PEOPLES_SERVICE, personsName, type FirstNames } from './people';
 import { readTrade } from './readTrade';
-import type { Regions } from './regions';
+import { withTownUnglued, type Regions } from './regions';
 import type { Scene } from './sightings';
 import type { Written } from './spellings';
 import { leadingWords, tidyName } from './tidyName';
@@ -78,7 +78,7 @@ export function readSeller(
   hinted: Way | null = null,
 ): Seller {
   const { index, regions, trades, firstNames, commonWords } = knowledge;
-  const unwrapped = unwrap(text, { strip: home.wording.strip, way: hinted });
+  const unwrapped = unwrap(withTownUnglued(text, regions.of(home.countries)), { strip: home.wording.strip, way: hinted });
   const { processor, payee } = unwrapped;
   const isTill = processor !== null && !/^(?:paypal|vipps|swish|mobilepay)/i.test(processor);
   const way = isTill ? 'card' : unwrapped.way;
@@ -111,7 +111,7 @@ export function readSeller(
     isSentToPerson || (isPerson && leading.length <= 2) ? personsName(leading) : tidyName(leading, scene);
   const trade = readTrade(trades, {
     // A person's name says nothing of a trade, but their memo may.
-    text: isSentToPerson ? words.slice(firstNames.upToSurname(leading).length).join(' ') : text,
+    text: isSentToPerson ? words.slice(isNamedPerson ? firstNames.upToSurname(leading).length : 0).join(' ') : text,
     unwrapped: { ...unwrapped, payee: isSentToPerson ? 'person' : 'anyone' },
     name:
       payee === 'nobody'

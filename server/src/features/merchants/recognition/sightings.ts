@@ -43,6 +43,9 @@ const SHORTEST_STUMP = 8;
 /** This much needs none of its last word. */
 const LONG_STUMP = 11;
 
+/** PayPal runs a company's whole name together and cuts it off: "TARGETCORPO". */
+const COMPANY_GLUED = /^(?:inc(?![aeilor])|corp|ltd|llc|usa|gmbh|pty|limite)/;
+
 const FEWEST_CONSONANTS = 5;
 const LONGEST_ABBREVIATION = 3;
 /** A word that cannot be said as it stands. */
@@ -92,6 +95,7 @@ function survivesGlue({ region }: Scene, alias: Alias, glued: string): boolean {
   if (strictness === 'qualified') return false;
   const trade = sectorNamed(glued);
   if (trade) return trade === sector;
+  if (!merchant.isIndexed && COMPANY_GLUED.test(glued)) return true;
   if (strictness === 'alone') return false;
   if (!merchant.isIndexed && (length > SHORT_NAME ? isCutFiller(glued) : glued === 'pos')) return true;
   if (length === SHORT_NAME && glued.length < WHOLE_WORD) return false;
@@ -130,7 +134,8 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
   if (stump.length < SHORTEST_STUMP || hasKey(scene.commonWords, stump)) return undefined;
   const aliases = [...new Set(keysBeginning(scene.index.sortedKeys, stump))]
     .flatMap((key) => aliasesWithKey(scene, key))
-    .filter(({ strictness }) => strictness === 'distinctive' || strictness === 'leading');
+    .filter(({ strictness, length, merchant }) =>
+      strictness === 'alone' ? !merchant.isIndexed && length > LONG_STUMP && length <= stump.length + 2 : strictness !== 'qualified');
   const reaches = (alias: Alias): boolean =>
     stump.length >= alias.lastWordAt + 2 ||
     (stump.length >= LONG_STUMP &&

@@ -4,7 +4,7 @@ import { CITY_ENDS, CITY_STARTS, COUNTRY_CODES, COUNTRY_OF_STATE } from './place
 import type { Scene } from './sightings';
 import { anyTradeOfWord } from './trades';
 import { GIVEN_NAMES } from './vocabulary';
-import { anyOf, nameWords, wordSet } from './words';
+import { anyOf, nameWords, withHumpsApart, wordSet } from './words';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -13,7 +13,7 @@ const END_OF_NAME = new RegExp(
   String.raw`(?<=\S)(?:${anyOf(String.raw`
     \s*[#*;,|>\\•{]|\s{3}|\/\/|\/[^/]+\/[A-Z]{2}\b|\s\/|[\s/]+\p{L}+ ?:|\s*_[a-z]$|\s+rev(?= \d)|\s*\b\p{L}?\d{3}|0000|\s*\d\d\p{L}{5}|\s+\d+[/.:-]\d
     \s+(?:on )?\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|\s+on \d|\s+\(via |\s+https?\b|\s+(?:ul|al|os)\. ?\p{L}
-    \s+(?:ltda?|llc|inc|plc|pty|gmbh|[bn]\.v|sp\.? ?z ?o\.? ?o?|sp\. ?[jk]|sp[oó][lł]ka)\b
+    \s+(?:ltda?|llc|inc|plc|pty|gmbh|[bn]\.v|sp\.? ?z\.? ?o\.? ?o?|sp\. ?[jk]|sp[oó][lł]ka)\b
     \s*-ct\b|qps\b|(?<=payroll)\s|\s+rent\b(?![ -]a\b)|\s+\p{L}*\d+\p{L}+\d|\s+\p{L}{1,2}\d\d\b|\s+[a-z]{4}de[a-z\d]{2}(?:0000)? de0000
   `)})`,
   'iu',
@@ -29,6 +29,7 @@ const SMALL_WORDS = wordSet(
 /** A name shorter than this fits every bank's field, so it was not cut off. */
 export const SHORTEST_FIELD = 13;
 const LONGEST_TOWN = 3;
+const NEEDS_TOWN = wordSet('stadt hansestadt gemeinde landkreis gmina miasto mairie gemeente comune sparkasse volksbank');
 const TOWN_PREFIXES = wordSet('new north south east west');
 /** The first half of a British postcode. */
 const POSTCODE = /^[a-z]{1,2}\d[a-z\d]?$/;
@@ -50,7 +51,7 @@ function canStand(words: string[]): boolean {
   const last = plain(words.at(-1));
   if (words.length === 0 || SMALL_WORDS.has(last)) return false;
   if (words.length === 1 && last.length < 3) return false;
-  return words.length > 1 || !(anyTradeOfWord(last) || GIVEN_NAMES.has(last));
+  return words.length > 1 || !(anyTradeOfWord(last) || GIVEN_NAMES.has(last) || NEEDS_TOWN.has(last));
 }
 
 function withoutTown(words: string[], { region }: Setting): string[] | undefined {
@@ -146,7 +147,7 @@ function capitalise(word: string, position: number, words: string[]): string {
 
 /** Brazilian card readers leave out the spaces: "CasaDeCarnes". */
 function spacedOut(name: string): string {
-  return /^(?:\p{Lu}\p{Ll}+){3,}\p{Lu}?$/u.test(name) ? name.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ') : name;
+  return /^(?:\p{Lu}\p{Ll}+){3,}\p{Lu}?$/u.test(name) ? withHumpsApart(name) : name;
 }
 
 /** The words of the name that a text begins with, as they are written, and any place after it. */

@@ -2,7 +2,7 @@ import { foldText } from '@cashflow/core/text/fold';
 
 /** What every long number and every masked one becomes. */
 const ANY_NUMBER = '0000';
-const GLUED_WORDING = /([A-Z])((?:Debit|Withdrawal|Purchase|Payment)[a-z]*) ?/;
+const GLUED_WORDING = /([A-Z])((?:Debit|Withdrawal|Purchase|Payment|Date\b|Card\b)[a-z]*) ?/;
 const SIGN_FOR = new Map([
   ['and', '&'],
   ['@', '*'],
@@ -31,7 +31,7 @@ export function wordsOf(text: string): string[] {
 }
 
 /** Card readers leave out the spaces: "CasaDeCarnes". */
-export const withHumpsApart = (text: string): string => text.replace(/(?<=\p{Ll}{2})(?=\p{Lu}\p{Ll})/gu, ' ');
+export const withHumpsApart = (text: string): string => text.replace(/(?<=\p{Ll}{2}|\p{Ll}\p{Lu}\p{Ll})(?=\p{Lu}\p{Ll})/gu, ' ');
 
 /** Banks drop and add these freely, so they are no part of a name. */
 export function isSign(word: string | undefined): boolean {
