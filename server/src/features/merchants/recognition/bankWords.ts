@@ -40,7 +40,7 @@ const ENGLISH: BankWords = {
     checking cheque credit pin non sig signature retail merchant terminal fast bank instant real time regular third
     party made via scheduled money now utility telephone hydro water account accounts int deb
     email send home branch authorized with at rtrn vi line db cr`,
-  after: `out in_from merchandisereturn sent send received receive recd recvd ad_recvd autodeposit request_fulfilled cancel cancelled authorized_on
+  after: `out in_from merchandisereturn sent send received receive recd recvd ad_recvd autodeposit request_fulfilled fulfill cancel cancelled authorized_on
     authorised_on authorized deb w_d wd df merchandise with_pin pin rtrn hold aut ap international o_seas receipt ref
     money via_internet issued_by db cr of_# date pmt_# visa_check`,
   links: 'to from by at',

@@ -7,7 +7,7 @@ const phrases = (patterns: string): RegExp => new RegExp(`(?:^| )(?:${anyOf(patt
 
 export const CASH = phrases(String.raw`
   atm(?! (?:milano|deposit|rebate|refund))|ab?m (?:withdrawal|w d)|withdrwl|^lnk|^loyd|^vda|cash ?(?:machine|e?withdrawal|wdl|advance|disbursed)s?|cash(?:point|zone)
-  ^cash(?= \d|$| (?:at|out|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet|yourcash|allpoint|moneypass
+  ^cash(?= \d|$| (?:at|out|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet|yourcash|allpoint|^pai iso|moneypass
   (?:autobank|branch|teller|counter|customer) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|cash$|at handybank)|cardless cash|^withdrawal$|^atw|^nwd|^ptb wd|(?:nab|anz|cba|redi|wbc)atm|atmx|\w*bank atm\w+
   geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|gaa?|maestro)|ga nr \d+|ban[ck]omat\w*|bankomacie|planet cash|wyplata (?:gotowki|blik)
   retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait(?! direct)|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|levantamento|banco ?24 ?h(?:oras)?
@@ -70,7 +70,7 @@ export const REFUND = phrases(String.raw`
 `);
 /** Cash or a cheque that was paid in. */
 export const PAID_IN = phrases(String.raw`
-  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^gc \d+ deposit|deposit atm|deposito recebido|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|counter credit|paid in at
+  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^gc \d+ deposit|deposit (?:atm|mobile)|deposito recebido|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|counter credit|paid in at
   \w*einzahlung|remise (?:de )?(?:cheques?|chq)|(?:versement|depot) (?:d )?especes|ingreso (?:en )?efectivo|versamento contanti
   dep(?:osito)? (?:em )?(?:dinheiro|cheque|online|atm)|wplata (?:gotowk\w+|we wplatomacie)|wplatomat\w*
 `);
@@ -98,7 +98,7 @@ const CARD = String.raw`(?:(?:credit|platinum|visa|cash|signature|rewards) ?ca?r
 export const CARD_REPAYMENT = phrases(String.raw`
   (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|directpay (?:full|minimum)
   (?:credit ca?rd|(?<!debit )crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay|loc pay)|mc payment|(?:payment|transfer|tfr)(?: \d+)* to (?:card \d+|(?:\w+ ){0,5}${CARD})
-  (?:bill pay\w*|banking payment|www payment|bpay|misc payment)(?: \w+){0,3} (?:visa|mastercard|mastercd|mc|amex|credit card)|^(?:\w+ ){1,2}(?:mastercard|credit ?card)(?: \d+)?$
+  (?:^cw|bill pay\w*|banking payment|www payment|bpay|misc payment)(?: \w+){0,3} (?:visa|mastercard|mastercd|m ?c|amex|credit card)|^(?:\w+ ){1,2}(?:mastercard|credit ?card)(?: \d+)?$
   kreditkarten ?abr\w*|(?:visa|mastercard) monatsabrechnung|splata zadluzenia karty|ausgleich kreditkarte|splata karty|liquidacion (?:de )?tarjeta|tarj crdto
   (?:pagamento|pagto|pgto|pag)(?: de| da)? (?:fatura(?! de (?:gas|agua|luz|energia|tele))|cartao(?: de)? credito)|gasto c credito|^(?:int )?itau (?:black|mc|visa|platinum|click|uniclass)|fatura paga
 `);
@@ -122,8 +122,8 @@ export const MORTGAGE = phrases(String.raw`
 `);
 export const LOAN = phrases(String.raw`
   loan (?:re)?pa?y?m\w+|ln repay|auto (?:draft|loan|finance)|darl(?:ehen)? leistung|tilgung|(?:echeance|ech) pret|omsattning lan
-  (?:platnosc|rata) kredytu|(?:to|from) (?:\w+ ){0,3}loan \d+|splata (?:kredytu|kapitalu|raty|pozyczki)|rata (?:kredytu|pozyczki|kapitalowa)|emprestimo|parcelamento (?:de )?fatura|parc cred pess\w*|cdc
+  (?:platnosc|rata) kredytu|(?:to|from) (?:\w+ ){0,3}loan \d+|splata (?:kredytu|kapitalu|raty|pozyczki)|rata (?:kredytu|pozyczki|kapitalowa)|emprestimo|parcelamen\w* (?:de )?fatura|lns pre|parc cred pess\w*|cdc
 `);
 export const TAX = phrases(String.raw`
-  dept? of rev\w*|\w*taxpy?mt|ccra|withholding tax|kapitalertrags?steuer|solidaritae?tszuschlag|kest|podatek od odset\w*|darf|irrf|de impostos?
+  dept? of rev\w*|\w*taxpy?mt|ccra|withholding tax|kapitalertrags?steuer|solidaritae?tszuschlag|kest|podatek od odset\w*|tax tax|darf|irrf|de impostos?
 `);

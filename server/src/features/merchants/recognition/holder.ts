@@ -16,8 +16,8 @@ export interface Dealing {
 
 /** American banks name the holder on each direct debit. */
 const HOLDER_FIELD = /\bIND(?:N| NAME): ?(.+?)(?: +(?:CO ID|TRN):|$)/;
-/** How often money must go each way. */
-const BOTH_WAYS = 2;
+/** Fewer than this could be a loan to a friend, and its return. */
+const ENOUGH_DEALINGS = 4;
 
 /** Whether two names are one person's: the same first word, and a surname of either, whole or cut off. */
 function isAlike(name: string, other = ''): boolean {
@@ -54,7 +54,7 @@ function closestOf(dealings: Dealing[]): string | undefined {
     return {
       name: own[0]!.name,
       saidOwn: count(({ saysOwn }) => saysOwn),
-      bothWays: leastWay >= BOTH_WAYS ? own.length : 0,
+      bothWays: leastWay > 0 && own.length >= ENOUGH_DEALINGS ? own.length : 0,
     };
   });
   const [closest] = people.sort((a, b) => b.saidOwn - a.saidOwn || b.bothWays - a.bothWays);

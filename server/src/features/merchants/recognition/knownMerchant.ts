@@ -10,6 +10,7 @@ import {
   merchantAfterNumber,
   merchantAtAddress,
   merchantAtStart,
+  merchantBeforeDash,
   merchantCutOff,
   merchantWithin,
 } from './matching';
@@ -36,13 +37,17 @@ const CARD = /^(?:\w+ )?(?:credit ?)?(?:cards?|crd|cc|visa|mc|masterc\w+|platin\
 const LAST_WORDS = 2;
 const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
 
+/** Regional cafés and restaurants do use the card readers of small businesses. */
+const isSmallChain = ({ alias: { merchant, sector, strictness }, isPartial }: Sighting): boolean =>
+  !!merchant.isRegional && sector === 'eating_out' && strictness === 'leading' && !isPartial;
+
 function merchantPaid(scene: Scene, { unwrapped }: Line): Sighting | undefined {
   const { seller: text, processor, payee } = unwrapped;
   if (payee === 'person') return undefined;
   if (payee === 'seldom a chain')
     return merchantAtStart(
       scene,
-      (each) => isUnmistakable(each) && each.alias.merchant.purpose !== 'insurance',
+      (each) => (isUnmistakable(each) && each.alias.merchant.purpose !== 'insurance') || isSmallChain(each),
     );
   if (payee === 'often a person') {
     const isFirstName = scene.firstNames.has(scene.words[0]);
@@ -63,6 +68,7 @@ function merchantPaid(scene: Scene, { unwrapped }: Line): Sighting | undefined {
     seller ??
     platform ??
     (unwrapped.way === 'bill' ? billerAtStart(scene) : undefined) ??
+    merchantBeforeDash(scene, text) ??
     merchantAfterCode(scene) ??
     merchantAfterNumber(scene) ??
     merchantWithin(scene) ??

@@ -98,7 +98,10 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
   }
   if ((next === '&' && alias.wordCount === 1) || namesOtherTrade(scene, alias, end)) return false;
   if (namesOwnTrade(scene, alias, end)) return true;
-  if (strictness === 'qualified') return false;
+  if (strictness === 'qualified') {
+    const isNumbered = /^\d{3}$/.test(next) && nameStops(scene, end + 1);
+    return isNumbered && !alias.merchant.isIndexed && tradesIn(scene.region, alias.merchant);
+  }
   if (strictness === 'alone') {
     if (nameStops(scene, end) || namesFormat(scene, end)) return true;
     // Where somebody shops at Kiwi, "KIWI STORGATEN" is another branch.
@@ -148,6 +151,15 @@ export function billerAtStart(scene: Scene): Sighting | undefined {
       !namesOtherTrade(scene, alias, end) &&
       !namesPerson(scene.words, end),
   );
+}
+
+/** A chain with an ordinary name, which a dash sets apart from its branch: "76 - BAY AREA OIL". */
+export function merchantBeforeDash(scene: Scene, text: string): Sighting | undefined {
+  if (!text.includes(' - ')) return undefined;
+  const words = wordsOf(text.slice(0, text.indexOf(' - ')));
+  const isChain = ({ alias, end, isPartial }: Sighting): boolean =>
+    end === words.length && !isPartial && !alias.merchant.isIndexed && tradesIn(scene.region, alias.merchant) && !namesOtherTrade(scene, alias, end);
+  return merchantAtStart({ ...scene, words }, isChain);
 }
 
 /** A merchant whose name lost its vowels. This search is the slowest, so it comes last. */
@@ -233,7 +245,7 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
   const isOwnName = strictness === 'distinctive' && !merchant.isIndexed;
   if (start === 1 && isOwnName && sectorNamed(previous) === sector) return true;
   if (start === 1 && previous === 'the' && merchant.isRegional && strictness === 'leading') return true;
-  if (GIVEN_NAMES.has(previous)) return false;
+  if (GIVEN_NAMES.has(previous) && !(alias.wordCount > 1 && FRANCHISED.has(sector))) return false;
   const isWellKnown = !merchant.isIndexed && (strictness === 'distinctive' || strictness === 'leading');
   const trade = anyTradeOfWord(previous);
   if (

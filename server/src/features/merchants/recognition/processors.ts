@@ -22,7 +22,7 @@ const PROCESSOR = new RegExp(
   'i',
 );
 /** The short code that other processors and card programmes put first, as in "CRV*". */
-const SHORT_CODE = /^(?!e\*trade)[a-z\d]{1,3}(?:[+ ]aff)? ?\*[\s*]*/i;
+const SHORT_CODE = /^(?!e\*trade)(?:[a-z\d]{1,3}|[a-z] [a-z])(?:[+ ]aff)? ?\*[\s*]*/i;
 /** What follows a processor's name when no seller does. */
 const NO_SELLER =
   /^(?:\W*$|[#,]|0000|\d+\b(?![ -]*[a-z]{3})|(?:transfer|payment|credit(?! one)|australia|des:|inst|msp|cashout|add to|\.com|s\.?a(?=\.?$))\b)/i;

@@ -2,12 +2,13 @@ import { writtenKeyOf } from '@cashflow/core/merchants/keys';
 import { PURPOSES, type Purpose } from '@cashflow/core/purposes/purposes';
 import type { Merchant } from '../merchantList';
 import type { AliasIndex } from './aliasIndex';
+import { withPlaceApart } from './gluedPlaces';
 import { knownMerchant } from './knownMerchant';
 import type { Wording } from './learnWording';
 import type { Way } from './opening';
 import { KEEPS_MONEY, memoAfter, namesFirm, PEOPLES_SERVICE, personsName, type FirstNames } from './people';
 import { readTrade } from './readTrade';
-import { withTownUnglued, type Regions } from './regions';
+import type { Regions } from './regions';
 import type { Scene } from './sightings';
 import type { Written } from './spellings';
 import { leadingWords, tidyName } from './tidyName';
@@ -78,7 +79,7 @@ export function readSeller(
   hinted: Way | null = null,
 ): Seller {
   const { index, regions, trades, firstNames, commonWords } = knowledge;
-  const unwrapped = unwrap(withTownUnglued(text, regions.of(home.countries)), { strip: home.wording.strip, way: hinted });
+  const unwrapped = unwrap(withPlaceApart(text, regions.of(home.countries)), { strip: home.wording.strip, way: hinted });
   const { processor, payee } = unwrapped;
   const isTill = processor !== null && !/^(?:paypal|vipps|swish|mobilepay)/i.test(processor);
   const way = isTill ? 'card' : unwrapped.way;

@@ -91,18 +91,3 @@ export class Regions {
     return this.of(named === undefined ? home : [named, ...home.filter((country) => country !== named)]);
   }
 }
-
-const BEFORE_STATE = /(\p{L}{7,})((?: \p{L}+){0,2}) +([A-Z]{2})(?=$|,| \d| [A-Z]{3}\b)/gu;
-const SHORTEST_GLUED_TOWN = 6;
-
-/** A name that fills its field runs into the town: "WRIGHTS NATURAL MARFAIRFAX VA". */
-export function withTownUnglued(text: string, region: Region): string {
-  return text.replace(BEFORE_STATE, (whole, word: string, more: string, state: string) => {
-    const key = (word + more).toLowerCase().replaceAll(' ', '');
-    const isState = COUNTRY_OF_STATE.get(state.toLowerCase())?.includes(region.countries[0] ?? '');
-    if (!isState || region.beginsTown(key) || region.isTown(more.toLowerCase().replaceAll(' ', ''))) return whole;
-    for (let at = 2; at < word.length - 2 && key.length - at >= SHORTEST_GLUED_TOWN; at++)
-      if (region.isTown(key.slice(at))) return `${whole.slice(0, at)} ${whole.slice(at)}`;
-    return whole;
-  });
-}

@@ -15,7 +15,8 @@ const SIGN_FOR = new Map([
 export function levelText(text: string): string {
   return text
     .replace(/(?:\bxx+)?\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER)
-    .replace(/(\p{L})?(?<!\d)\d\d\/\d\d\b/gu, (_, letter?: string) => (letter ? `${letter} 00/00` : '00/00'))
+    .replace(/(?<!\d)\d\d\/\d\d(?!\d)/g, '00/00')
+    .replace(/(?<=\p{L})(?=00\/00)|(?<=00\/00)(?=\p{L}{2})/gu, ' ')
     .replace(GLUED_WORDING, '$1 $2 ')
     .replaceAll('&amp;', '&')
     .trim();

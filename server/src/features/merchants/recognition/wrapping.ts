@@ -20,6 +20,13 @@ const WALLET_TO_PERSON = /^(?:venmo|cash ?app) ?\*(?! ?(?:cash ?out|add cash|vis
 /** Some apps write no more than this before a person's name. */
 const TO_OR_FROM = /^(?:to|from) (?=\p{L})/iu;
 
+/** How the money went, where no word says so. The codes are the Bank of Montreal's. */
+const WAYS_BY_START: [RegExp, Way][] = [
+  [/^(?:To|From) /, 'transfer'],
+  [/^\[(?:PR|OP)\]/, 'card'],
+  [/^\[(?:CW|DS|DN)\]/, 'bill'],
+];
+
 export interface Unwrapped {
   /** The text from the seller's name on. */
   seller: string;
@@ -57,7 +64,7 @@ interface Hints {
 /** Takes off what the bank, the wallet and the payment processor put before the other party's name. */
 export function unwrap(text: string, hints: Hints = {}): Unwrapped {
   const opening = afterBankWording(shopIn(text) ?? text);
-  const way = opening.way ?? hints.way ?? (/^(?:To|From) /.test(text) ? 'transfer' : null);
+  const way = opening.way ?? hints.way ?? WAYS_BY_START.find(([start]) => start.test(text))?.[1] ?? null;
   if (!opening.named) return { seller: text, processor: null, way, payee: 'nobody' };
   let named = hints.strip?.(opening.named) ?? opening.named;
   if (way === 'transfer') named = named.replace(TO_OR_FROM, '');
