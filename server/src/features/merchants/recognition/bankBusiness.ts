@@ -98,10 +98,3 @@ export function bankBusinessOf(text: string, clues: Clues): BankBusiness | undef
     (clues.namesSeller ? undefined : otherMove(text))
   );
 }
-
-const ACCOUNT_NUMBER =
-  /\b(?:to|from|fr|a\/c)\b[\s:]*(?:(?:chk|ck|checking|sav|savings|share|acct|(?:deposit )?account|a\/c)\b)?[\s.:#*x-]*(\d[\d -]{2,}\d)(?![/\d])/i;
-
-/** The last digits of the account that a transfer names. Each account is then a merchant of its own. */
-export const accountEndIn = (text: string): string | undefined =>
-  ACCOUNT_NUMBER.exec(text)?.[1]?.replace(/\D/g, '').slice(-4);

@@ -72,7 +72,7 @@ const TYPE_CODES = new Map<string, Purpose>(
       ['cash', 'atm cash cpt csh c/l cwdl gm gea'],
       ['fees', 'fee srvchg chg chrg comm'],
       ['interest', 'int div intr'],
-      ['pay', 'sala directdep'],
+      ['pay', 'sala'],
       ['benefits', 'pens bene ssbe'],
     ] as const
   ).flatMap(([purpose, codes]) => [...wordSet(codes)].map((code) => [code, purpose] as const)),
@@ -84,8 +84,8 @@ export function purposeOfCode(code: string): Purpose | undefined {
   return RANGES.find(({ from, to }) => from <= code && code <= to)?.purpose;
 }
 
-/** British banks' codes for a transfer or a standing order. */
-const TRANSFER_CODES = wordSet('fpi fpo so s/o sto bp ft tfr xfer');
+/** Codes for a transfer, a standing order or a credit from another bank. */
+const TRANSFER_CODES = wordSet('fpi fpo so s/o sto bp ft tfr xfer bac bgc dpc dep deposit directdep');
 
 export const wayOfCode = (code: string): Way | null =>
   TRANSFER_CODES.has(code.toLowerCase()) ? 'transfer' : readOpening(code).way;

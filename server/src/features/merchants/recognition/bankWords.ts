@@ -27,13 +27,13 @@ const ENGLISH: BankWords = {
     presentment twint visa_direct`,
   bill: `ach bpay payto billpay bill_pay bill_payment bill_payment_#_bp bill_pmt direct_debit d_d dd preauthorized preauthorised preauth
     pre_authorized pre_authorised pre_auth by_authority misc_payment misc_payments miscellaneous_payment fees_dues
-    payable_pmt webpayment autopay_to web_single web_recur mb_bill_payment pc_bill_payment eft_credit ach_credit`,
-  transfer: `transfer transfers tfr xfer trsf tfer trnsfr etransfer etrnsfr etfr e_transfer e_tfr osko payid sct_deposit
+    payable_pmt webpayment autopay_to web_single web_recur mb_bill_payment pc_bill_payment bill_payment_mb bill_payment_pc directdebit eft_credit ach_credit`,
+  transfer: `transfer transfers customer_transfer customer_transfer_dr free_interac tfr xfer trsf tfer trnsfr etransfer etrnsfr etfr e_transfer e_tfr osko payid sct_deposit
     faster_payment faster_payments standing_order sent_money received_money pay_anyone inward_payment outward_payment
     outward_faster bank_credit direct_credit bank_giro_credit fulfill_request monzo_to_monzo payment_from received_from upi
     anz_mobile_banking_payment_#_to anz_internet_banking_payment_#_to mobile_#_pymt ap_#_to call_ref_no 365_online`,
   person: 'zelle zel quickpay td_zelle chase_quickpay',
-  any: `payment payments pmt pmt_web pymt pymnt pmnt debit withdrawal wdl deposit refund return reversal recurring recur eft dda
+  any: `payment payments pmt pmt_web pymt pymnt pmnt debit withdrawal wdl deposit payroll_deposit refund return reversal recurring recur eft dda
     interac transaction pending adjustment paid_to banking anz_internet_banking netbank commbank_app intl funds_transfer
     credit_# claim_adj business_to_business initial_payment first_payment`,
   before: `ib online internet mobile electronic external ext automatic auto descriptive iat web www digital card check
@@ -47,12 +47,12 @@ const ENGLISH: BankWords = {
 };
 
 const GERMAN: BankWords = {
-  card: `kartenzahlung kartenumsatz kartenverfugung kartenverfuegung karteneinsatz debitkartenumsatz kaufumsatz girocard
+  card: `kartenzahlung kartenumsatz kartenverfugung kartenverfuegung karteneinsatz debitkartenumsatz kaufumsatz girocard dig_karte
     debitk debitkarte bezahlung_karte abrechnung_karte ec_# elv_# einkauf_vom einkauf_#`,
   bill: `lastschrift basislastschrift folgelastschrift erstlastschrift einmallastschrift lastschrifteinzug
     lastschriftverfahren lastschrifteinlosung einzugsermachtigung einzugsermaechtigung`,
   transfer: `uberweisung ueberweisung echtzeituberweisung echtzeitueberweisung terminuberweisung dauerauftrag gutschrift
-    gutschr uberweisungsgutschrift banking_auftrag`,
+    gutschr moneybeam terminueberweisung uberweisungsgutschrift banking_auftrag`,
   any: 'sepa buchungstext abbuchung belastung zahlung svwz danke_ihr danke_ihre filiale es_bedankt_sich',
   before: 'basis folge erst echtzeit e onlinebanking aus',
   after: 'vom der onlinebanking nr_# umrechnungskurs',
@@ -66,7 +66,7 @@ const POLISH: BankWords = {
   any: 'zwrot mtransfer phu puh fpuh pphu fhu fhup p_h_u p_p_h_u f_h_u',
   before: 'sel plat mc',
   after: `karta karty debetowa platnicza kredytowa w_kraju za_granica e_commerce web kod_mobilny zewnetrzny wewnetrzny
-    wychodzacy przychodzacy krajowy natychmiastowy ekspresowy internetowy elixir na_rachunek z_rachunku nr_karty
+    wychodzacy przychodzacy krajowy natychmiastowy ekspresowy internetowy elixir na_rachunek z_rachunku towaru srodkow wlasny w_internecie do_innego_banku mobile nr_karty
     nr_transakcji`,
   links: 'do od dla',
 };
@@ -79,7 +79,7 @@ const PORTUGUESE: BankWords = {
   any: 'pagamento pagto pgto pagamentos_de recebimento liquidacao estorno reembolso devolucao debito sispag',
   before: 'envio com no pelo int pag de qr em via cartao telefone celular conta',
   after: `enviado enviada recebido recebida efetuado efetuada realizada agendado automatico qrs qrcode qr_code din est
-    dinamico estatico com_cartao no_cartao cartao cartao_credito cart elo vista a_vista deb mc master nacionais nacional internacional
+    dinamico estatico no_credito energia_eletrica de_proventos de_convenio com_cartao no_cartao cartao cartao_credito cart elo vista a_vista deb mc master nacionais nacional internacional
     brasil via_nupay des rem remet cp eletron elet eletr dispon disponiv outra_inst dif_tit outros_bancos tit titulo
     de_titulo conta_luz conta_agua conta_gas conta_telefone telefone_celular em_canais_internet`,
   links: 'de para em',
@@ -140,7 +140,7 @@ const NORDIC: BankWords = {
 export const BANK_WORDS = [ENGLISH, GERMAN, POLISH, PORTUGUESE, FRENCH, SPANISH, ITALIAN, DUTCH, NORDIC];
 
 /** Codes and labels that only ever come after a name. */
-export const CLOSING_WORDS = `ppd ccd web_id ref reference with_reference conf confirmation receipt cd bpy msp
+export const CLOSING_WORDS = `ppd ccd eref mref web_id ref reference with_reference conf confirmation receipt cd bpy msp
   ddr bcc clp cpm sto bgc null on_line iat_paypal value_date date_# card_no ending_in qps credit_to_account to_payid
   from_commbank commbank via_mobile via_online sagt_danke iban datum kurs kundennr kd_nr end_to_end mandatsref eref
   betalingskenm concepto motif ech_# fact_# google_# parcela data_transakcji via_mollie via_adyen via_stripe via_multisafepay

@@ -52,8 +52,8 @@ export const DIVIDEND = phrases(
   String.raw`dividend\w*|dywidend\w*|ertragsgutschrift|ausschu?e?ttung|\w*ertrae?gnis\w*`,
 );
 export const PAY = phrases(String.raw`
-  payroll|payrll|payrl|salary|salaries|wages?|paycheck|paycheque|net pay|pay$|pay (?:\d+|for \d+|ppd|pay)|pr payment|dir ?dep|direct[ ]?dep(?:osit)?|reg salary|quickbooks|fed sal
-  gehalt\w*|lohn\w*|bezu?e?ge|besoldung|verdienst\w*|entgelt\w*|\w*vergu?e?tung|salaire|paie
+  payroll|payrll|payrl|salary|salaries|wages?|paycheck|paycheque|net pay|pay$|pay (?:\d+|for \d+|ppd|pay)|pr payment|dir ?dep|direct dep(?:osit)?|reg salary|quickbooks|fed sal
+  gehalt\w*|lohn\w*|bezu?e?ge|besoldung|verdienst\w*|entgelt(?:abrechnung)?|\w*vergu?e?tung|salaire|paie
   nomina|sueldo|salari(?:o|al)|folha|proventos|remuneracao(?! aplic| basica)|liquido de vencimento|trans sal|ferias|pro labore|stipendio|emolumenti|salaris|loon
   wynagrodz\w*|wynagr|pensja|pobory|uposazenie|lista plac|umow[ay] (?:zlecen\w+|o dzielo|o prace)|wyplata(?: za)? \d+|premia|mzda|lon|palkka
 `);
@@ -66,11 +66,11 @@ export const BENEFITS = phrases(String.raw`
 `);
 export const REFUND = phrases(String.raw`
   refund|reversal|return|rebate|reimburse\w*|cash ?back|\w*erstattung|retoure|remboursement|avoir|devolucion|devolucao|reembolso|estorno|rimborso|storno|terugbetaling|zwrot|aterkop
-  rewards?|(?:referral|cash|welcome) bonus|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn|moneyback|rev \d+|e transfer cancel\w*
+  rewards?|(?:referral|cash|welcome) bonus|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn|moneyback|rev \d+|ajuste a credito|desconto antecipacao|e transfer cancel\w*
 `);
 /** Cash or a cheque that was paid in. */
 export const PAID_IN = phrases(String.raw`
-  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^gc \d+ deposit|deposit (?:atm|mobile)|deposito recebido|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|counter credit|paid in at
+  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^gc \d+ deposit|deposit (?:atm|mobile)|deposito recebido|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|^counter credit$|paid in at
   \w*einzahlung|remise (?:de )?(?:cheques?|chq)|(?:versement|depot) (?:d )?especes|ingreso (?:en )?efectivo|versamento contanti
   dep(?:osito)? (?:em )?(?:dinheiro|cheque|online|atm)|wplata (?:gotowk\w+|we wplatomacie)|wplatomat\w*
 `);
@@ -82,7 +82,7 @@ export const INVOICE = phrases(
 const OWN = String.raw`(?:chk|ck|checking|chequing|share|spending|everyday|current|deposit account|main account|self)`;
 /** Says so outright, which outweighs a memo such as "rent" or "loan". */
 export const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
-  own accounts?|between (?:my |your )?accounts|(?:self|internal|inter account|mb|customer) transfer|linked acc|overdraft (?:protection|transfer)(?: xfer)? (?:from|to)|^exchanged? to [a-z]{3}
+  own accounts?|between (?:my |your )?accounts|(?:self|internal|inter account|mb) transfer|^customer transfer|linked acc|overdraft (?:protection|transfer)(?: xfer)? (?:from|to)|^exchanged? to [a-z]{3}
   (?:transfer|tfr|xfer)(?: \d+)* (?:to|from) (?:${OWN}|(?:\w+ ){1,3}checking|\d+ (?:netbank|commbank))|^(?:to|from) ${OWN}
   (?:online|mobile) banking transfer(?: withdrawal| deposit)?(?: \d+)?$|internet transfer \d+$|www (?:trf|tfr)|tfr (?:to|fr) \d+$|^br to br|^cw tf|funds tfer|\d+ tfr westpac|usaa funds transfer|mobile xfer|mobile channel
   eigene[sn]? kont(?:o|en)|umbuchung|(?:konto)?ue?bertrag(?! ue?berweisung)|compte a compte|virement interne|virement accesd|cuentas? propias?|entre mis cuentas|traspaso|giroconto|eigen rekening
@@ -100,7 +100,7 @@ export const CARD_REPAYMENT = phrases(String.raw`
   (?:credit ca?rd|(?<!debit )crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay|loc pay)|mc payment|(?:payment|transfer|tfr)(?: \d+)* to (?:card \d+|(?:\w+ ){0,5}${CARD})
   (?:^cw|bill pay\w*|banking payment|www payment|bpay|misc payment)(?: \w+){0,3} (?:visa|mastercard|mastercd|m ?c|amex|credit card)|^(?:\w+ ){1,2}(?:mastercard|credit ?card)(?: \d+)?$
   kreditkarten ?abr\w*|(?:visa|mastercard) monatsabrechnung|splata zadluzenia karty|ausgleich kreditkarte|splata karty|liquidacion (?:de )?tarjeta|tarj crdto
-  (?:pagamento|pagto|pgto|pag)(?: de| da)? (?:fatura(?! de (?:gas|agua|luz|energia|tele))|cartao(?: de)? credito)|gasto c credito|^(?:int )?itau (?:black|mc|visa|platinum|click|uniclass)|fatura paga
+  ^fatura (?:d[eo] )?cartao|(?:pagamento|pagto|pgto|pag)(?: de| da)? (?:fat(?:ura)?(?! de (?:gas|agua|luz|energia|tele))|cartao(?: de)? credito)|gasto c credito|^(?:int )?itau (?:black|mc|visa|platinum|click|uniclass)|fatura paga
 `);
 /** On a card, money in that names nobody is the repayment. */
 export const REPAYMENT_ARRIVING = phrases(String.raw`

@@ -126,8 +126,12 @@ export function isOtherTrade({ merchant, sector }: Alias, words: string[], at: n
 /** The "church" of "FALLS CHURCH" is the town's. */
 export function namesOtherTrade({ words, region }: Scene, alias: Alias, end: number): boolean {
   const isOfTown = (at: number): boolean =>
-    [at - 1, at].some((start) => start >= end && start + 1 < words.length && region.isTown(words[start]! + words[start + 1]!));
-  return restOfName(words, end).some((_, offset) => isOtherTrade(alias, words, end + offset) && !isOfTown(end + offset));
+    [at - 1, at].some(
+      (start) => start >= end && start + 1 < words.length && region.isTown(words[start]! + words[start + 1]!),
+    );
+  return restOfName(words, end).some(
+    (_, offset) => isOtherTrade(alias, words, end + offset) && !isOfTown(end + offset),
+  );
 }
 
 /** A company whose name only begins alike, such as "Uber Prints Ltd". */

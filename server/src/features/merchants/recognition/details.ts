@@ -2,6 +2,7 @@ import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { namesShop } from './fields';
 import { COLUMN_MARK } from './labelledCells';
 import { readOpening, type Way } from './opening';
+import { KEEPS_MONEY, namesFirm } from './people';
 import { COLLECTOR } from './processors';
 import { sells, type Seller, type SellerReader } from './readSeller';
 import { memos, notes, sureTrades } from './trades';
@@ -10,11 +11,13 @@ import { wordsOf } from './words';
 // What the further columns of a row add to its first.
 
 const SHARED_START = 4;
+/** As Polish banks write it. */
+const PARTY_WITH_ADDRESS = /^\p{L}[\p{L} .-]{4,40} (?:ul\. ?\p{L}|s\.a\.|sp\.? ?z ?o)/iu;
 
 /** How the money went, where a column begins by saying so. */
 export function wayInDetails(details: string): Way | null {
   const ways = details.split(COLUMN_MARK).map((column) => readOpening(column).way);
-  return ways.find(Boolean) ?? (/\bdebitk|kartenzahlung/i.test(details) ? 'card' : null);
+  return /\bdebitk|kartenzahlung|kaufumsatz/i.test(details) ? 'card' : (ways.find(Boolean) ?? null);
 }
 
 /** A bank that tidies the name may give the shop's own text too: "Monop", and "MONOP PARIS 1 FRA". */
@@ -45,6 +48,15 @@ function partyIn({ way }: Seller, columns: string[], read: SellerReader): Seller
   return parties.find(({ merchant, isNamedPerson }) => merchant || isNamedPerson) ?? parties[0];
 }
 
+/** Where a transfer's title comes first, the other party is the column with an address or a legal form. */
+function partyBesideTitle(title: Seller, columns: string[], read: SellerReader): Seller | undefined {
+  if (title.way === 'card' || title.isNamedPerson || namesFirm(title.written?.name ?? '')) return undefined;
+  const column = columns.find((each) => PARTY_WITH_ADDRESS.test(each) && !KEEPS_MONEY.test(each));
+  const party = column === undefined ? undefined : read(column, 'transfer');
+  if (party?.merchant || party?.purpose) return party;
+  return party?.isNamedPerson || party?.isFirm ? { ...party, purpose: title.purpose } : undefined;
+}
+
 /** A word or two may be the bank's name for the trade. */
 function tradeNamed(column: string): Purpose | undefined {
   const words = wordsOf(column);
@@ -60,11 +72,17 @@ function withMemo(seller: Seller, columns: string[]): Seller {
 /** Adds the shop behind a collector, a bank's label or a tidied name, or what a payment was for. */
 export function withDetails(first: Seller, text: string, details: string, read: SellerReader): Seller {
   const columns = details.split(COLUMN_MARK);
-  const isCollector =
-    COLLECTOR.test(text) || (!isKnownShop(first) && /bank|sparkasse/i.test(text) && namesShop(details));
-  const shop = isCollector ? shopBehind(first, columns, read) : undefined;
-  if (shop) return shop;
-  const seller = (first.isNameless && !first.merchant && partyIn(first, columns, read)) || first;
+  const isCollector = COLLECTOR.test(text) || first.purpose === 'own_account';
+  const isHidden = COLLECTOR.test(text) || (!isKnownShop(first) && columns.some(namesShop));
+  const shop = isHidden ? shopBehind(first, columns, read) : undefined;
+  // A shop's owner may be the account's holder, and the terminal then has the name over the door.
+  if (shop && (isCollector || shop.purpose)) return shop;
+  const seller =
+    (first.merchant
+      ? undefined
+      : first.isNameless
+        ? partyIn(first, columns, read)
+        : partyBesideTitle(first, columns, read)) ?? first;
   if (!seller.isGuess) return seller;
   if (seller.way !== 'card') return withMemo(seller, columns);
 

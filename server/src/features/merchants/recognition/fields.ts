@@ -38,11 +38,11 @@ const broken = (words: string): string => [...words.replaceAll(' ', '')].join(' 
 const SHOP = new RegExp(
   anyOf(String.raw`
     (?:\bPP|0000|^)[ /]*\. ([\p{L}\d][^,]*), ?${broken('ihr ein')}
-    \b(?:${broken('ihr einkauf bei')}|(?<=^|\d )purchase at ) ?(\p{L}.+)
+    \b(?:${broken('ihr einkauf bei')}|(?<=^|\d )purchase at ) ?(?!eref)(\p{L}.+)
   `),
   'iu',
 );
-const TERMINAL_LINE = /^[^/]{3,}\/[^/]*\/[^/]*\/?[A-Z]{2}\b/;
+const TERMINAL_LINE = /\p{L}\/\/[\p{L} .-]+\/[A-Z]{2}\b|\p{L}\/[\p{L} .-]+\/[A-Z]{2} \d\d\.| Umsatz vom \d/u;
 
 export function shopIn(text: string): string | undefined {
   const [, before, after] = SHOP.exec(text) ?? [];

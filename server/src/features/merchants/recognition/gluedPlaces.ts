@@ -21,17 +21,22 @@ function withCodeApart(text: string, region: Region): string {
   if (!code || !isCodeIn(region, code[0])) return text;
   const before = text.slice(0, code.index);
   const letters = keyOf(before).slice(-LONGEST_TOWN);
-  const endsInTown = [...letters.slice(0, 1 - SHORTEST_TOWN)].some((_, at) => region.beginsTown(letters.slice(at)));
+  const endsInTown = [...letters.slice(0, 1 - SHORTEST_TOWN)].some((_, at) =>
+    region.beginsTown(letters.slice(at)),
+  );
   return endsInTown || /\p{Ll}$/u.test(before) ? `${before} ${code[0]}` : text;
 }
 
 /** Puts back the spaces in "NATURAL MARFAIRFAX VA" and "CASA E CIASAO PAULOBRA". */
 export function withPlaceApart(text: string, region: Region): string {
-  return withCodeApart(text, region).replace(BEFORE_CODE, (whole, word: string, more: string, code: string) => {
-    const key = keyOf(word + more);
-    if (!isCodeIn(region, code) || region.beginsTown(key) || region.isTown(keyOf(more))) return whole;
-    for (let at = 2; at < word.length - 2 && key.length - at >= SHORTEST_TOWN; at++)
-      if (region.isTown(key.slice(at))) return `${whole.slice(0, at)} ${whole.slice(at)}`;
-    return whole;
-  });
+  return withCodeApart(text, region).replace(
+    BEFORE_CODE,
+    (whole, word: string, more: string, code: string) => {
+      const key = keyOf(word + more);
+      if (!isCodeIn(region, code) || region.beginsTown(key) || region.isTown(keyOf(more))) return whole;
+      for (let at = 2; at < word.length - 2 && key.length - at >= SHORTEST_TOWN; at++)
+        if (region.isTown(key.slice(at))) return `${whole.slice(0, at)} ${whole.slice(at)}`;
+      return whole;
+    },
+  );
 }

@@ -44,6 +44,7 @@ const isSmallChain = ({ alias: { merchant, sector, strictness }, isPartial }: Si
 function merchantPaid(scene: Scene, { unwrapped }: Line): Sighting | undefined {
   const { seller: text, processor, payee } = unwrapped;
   if (payee === 'person') return undefined;
+  if (payee === 'nobody') return merchantAtStart(scene);
   if (payee === 'seldom a chain')
     return merchantAtStart(
       scene,
@@ -54,8 +55,12 @@ function merchantPaid(scene: Scene, { unwrapped }: Line): Sighting | undefined {
     const isWholeName = ({ alias, end, isPartial }: Sighting): boolean =>
       !isFirstName && !isPartial && !alias.merchant.isIndexed && nameStops(scene, end);
     // Italo Ferraz is not the railway.
-    const isPersons = ({ alias, end }: Sighting): boolean => isFirstName && alias.wordCount === 1 && !nameStops(scene, end);
-    return merchantAtStart(scene, (each) => !isPersons(each) && (isUnmistakable(each) || isBiller(scene, each) || isWholeName(each)));
+    const isPersons = ({ alias, end }: Sighting): boolean =>
+      isFirstName && alias.wordCount === 1 && !nameStops(scene, end);
+    return merchantAtStart(
+      scene,
+      (each) => !isPersons(each) && (isUnmistakable(each) || isBiller(scene, each) || isWholeName(each)),
+    );
   }
   // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal, nor is
   // "MS* Some Shop" one from M&S.
@@ -139,7 +144,9 @@ function merchantUnderWording(scene: Scene, { text, unwrapped }: Line): Sighting
   const taken = all.length - (isNameless ? 0 : scene.words.length);
   for (let start = Math.max(0, taken - LAST_WORDS); start < taken; start++) {
     const isWhole = ({ alias, end, isPartial }: Sighting): boolean =>
-      !isPartial && !alias.merchant.isIndexed && (isNameless || start + end > taken);
+      !isPartial &&
+      !alias.merchant.isIndexed &&
+      (isNameless ? alias.sector === 'finance' : start + end > taken);
     const sighting = merchantAtStart({ ...scene, words: all.slice(start) }, isWhole);
     if (sighting) return { ...sighting, end: start + sighting.end - (isNameless ? 0 : taken) };
   }

@@ -24,6 +24,7 @@ import { hasKey } from './sortedKeys';
 import { anyTradeOfWord, memos, sureTrades, tradeOfWord } from './trades';
 import {
   ASIDES,
+  FILLER,
   FILLING_STATIONS,
   FUEL_WORDS,
   GIVEN_NAMES,
@@ -84,7 +85,8 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
   if (isSplit && isNumber(words[0])) return false;
   if (isSpacedOut(scene, sighting)) return false;
   // "POINTS" is not Point S.
-  if (end === 1 && alias.wordCount > 1 && !isListed(alias.merchant) && hasKey(scene.commonWords, words[0]!)) return false;
+  if (end === 1 && alias.wordCount > 1 && !isListed(alias.merchant) && hasKey(scene.commonWords, words[0]!))
+    return false;
   if (alias.sector === 'fuel' && words.some((word) => FILLING_STATIONS.has(word))) return true;
   if (alias.sector === 'groceries' && !alias.merchant.isIndexed && FUEL_WORDS.has(next)) return true;
 
@@ -158,7 +160,11 @@ export function merchantBeforeDash(scene: Scene, text: string): Sighting | undef
   if (!text.includes(' - ')) return undefined;
   const words = wordsOf(text.slice(0, text.indexOf(' - ')));
   const isChain = ({ alias, end, isPartial }: Sighting): boolean =>
-    end === words.length && !isPartial && !alias.merchant.isIndexed && tradesIn(scene.region, alias.merchant) && !namesOtherTrade(scene, alias, end);
+    end === words.length &&
+    !isPartial &&
+    !alias.merchant.isIndexed &&
+    tradesIn(scene.region, alias.merchant) &&
+    !namesOtherTrade(scene, alias, end);
   return merchantAtStart({ ...scene, words }, isChain);
 }
 
@@ -325,7 +331,12 @@ export function merchantCutOff(scene: Scene): Sighting | undefined {
           ? nearlyWholeAlias(scene, words.slice(start, end).join(''))
           : undefined;
       const sighting = alias && { alias, end, isPartial: false };
-      if (sighting && nameStops(scene, end) && (start === 0 || holdsWithin(scene, sighting, start)))
+      if (
+        sighting &&
+        !FILLER.has(words[end] ?? '') &&
+        nameStops(scene, end) &&
+        (start === 0 || holdsWithin(scene, sighting, start))
+      )
         return sighting;
     }
   }

@@ -64,7 +64,12 @@ export class FirstNames {
   /** "KORN, KLAUS" becomes "KLAUS KORN". */
   turnedRound(seller: string): string {
     const [whole, last, first] = /^(\p{L}[\p{L}' -]+), ?(\p{L}+)(?![\p{L}\d])/u.exec(seller) ?? [];
-    const isName = whole && !FIRM.test(whole) && last!.split(' ').length <= 2 && this.has(first) && !this.has(last!.split(' ')[0]);
+    const isName =
+      whole &&
+      !FIRM.test(whole) &&
+      last!.split(' ').length <= 2 &&
+      this.has(first) &&
+      !this.has(last!.split(' ')[0]);
     return isName ? `${first} ${last}   ${seller.slice(whole.length)}` : seller;
   }
 

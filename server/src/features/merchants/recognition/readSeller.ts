@@ -69,6 +69,8 @@ function isPersonIn(
   if (!isSent(unwrapped)) return firstNames.areIn(written) && !name.some(anyTradeOfWord);
   // Jessica Lawn is a person, and Duke Law Office is not.
   if (firstNames.has(written[0])) return name.length <= 2 || !sureTrades.ofName(name.slice(1));
+  if (written[0]!.length === 1 && written[1]?.length !== 1)
+    return !sureTrades.ofName(nameWords(firstNames.upToSurname(written).join(' ')));
   return !sureTrades.ofName(name) && (firstNames.areIn(written) || !trades.ofWords(name, region));
 }
 
@@ -79,7 +81,10 @@ export function readSeller(
   hinted: Way | null = null,
 ): Seller {
   const { index, regions, trades, firstNames, commonWords } = knowledge;
-  const unwrapped = unwrap(withPlaceApart(text, regions.of(home.countries)), { strip: home.wording.strip, way: hinted });
+  const unwrapped = unwrap(withPlaceApart(text, regions.of(home.countries)), {
+    strip: home.wording.strip,
+    way: hinted,
+  });
   const { processor, payee } = unwrapped;
   const isTill = processor !== null && !/^(?:paypal|vipps|swish|mobilepay)/i.test(processor);
   const way = isTill ? 'card' : unwrapped.way;
@@ -112,7 +117,9 @@ export function readSeller(
     isSentToPerson || (isPerson && leading.length <= 2) ? personsName(leading) : tidyName(leading, scene);
   const trade = readTrade(trades, {
     // A person's name says nothing of a trade, but their memo may.
-    text: isSentToPerson ? words.slice(isNamedPerson ? firstNames.upToSurname(leading).length : 0).join(' ') : text,
+    text: isSentToPerson
+      ? words.slice(isNamedPerson ? firstNames.upToSurname(leading).length : 0).join(' ')
+      : text,
     unwrapped: { ...unwrapped, payee: isSentToPerson ? 'person' : 'anyone' },
     name:
       payee === 'nobody'

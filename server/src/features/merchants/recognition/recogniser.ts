@@ -3,7 +3,7 @@ import type { Direction } from '@cashflow/core/model/rows';
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import QuickLRU from 'quick-lru';
 import type { Merchant } from '../merchantList';
-import { accountEndIn, bankBusinessOf, saysOwnMoney, type BankBusiness } from './bankBusiness';
+import { accountEndIn, businessOf, isSaidToBeOwn } from './rowBusiness';
 import { codeInText, purposeOfCode, wayOfCode } from './bankCodes';
 import { learnBankName } from './bankName';
 import { wayInDetails, withDetails } from './details';
@@ -14,7 +14,7 @@ import { readSeller, sells, type Knowledge, type Seller, type SellerReader } fro
 import { joinPeople } from './samePerson';
 import { joinSpellings, type Written } from './spellings';
 import { studyHome, type LedgerPlace } from './studyHome';
-import { isSign, levelText, wordsOf } from './words';
+import { levelText } from './words';
 
 /** Raise this when a change to these files should reach the transactions that are already stored. */
 export const RECOGNISER_VERSION = 8;
@@ -58,11 +58,6 @@ function linesOf(bankText: string): Line {
   return [level(text), level(details)];
 }
 
-const spelledOut = (text: string): string =>
-  wordsOf(text.replace(/\bref ?# ?\w+/i, ''))
-    .filter((word) => !isSign(word))
-    .join(' ');
-
 function memoised<T>(): (key: string, find: () => T) => T {
   const memo = new QuickLRU<string, T>({ maxSize: MEMO_SIZE });
   return (key, find) => {
@@ -83,24 +78,9 @@ function purposeOfMoneyIn({ merchant, purpose, isPerson, isFirm, way }: Seller):
   return purpose === 'tax' ? 'benefits' : 'refund';
 }
 
-function businessOf(seller: Seller, texts: string[], { type, bankCode }: BankLine): BankBusiness | undefined {
-  const clues = {
-    type,
-    coded: bankCode ? purposeOfCode(bankCode) : undefined,
-    namesSeller: sells(seller.purpose) && !seller.isGuess && !seller.isPerson,
-    namesFirm: seller.merchant !== null && seller.way !== 'transfer',
-    isBare: !seller.purpose && seller.way !== 'card' && seller.way !== 'transfer',
-    namesPerson: !!seller.isNamedPerson && (seller.way === 'transfer' || seller.way === 'person'),
-  };
-  const [text = '', details] = texts;
-  const businessIn = (words: string | null | undefined, given = clues): BankBusiness | undefined =>
-    words ? bankBusinessOf(spelledOut(words), given) : undefined;
-  return businessIn(text) ?? businessIn(bankCode, { ...clues, namesSeller: false }) ?? businessIn(details);
-}
-
 const named = (name: string): Written => ({ name, key: writtenKeyOf(name) });
 
-function recognise(seller: Seller, texts: string[], line: BankLine, holder?: Holder): Recognition {
+function recognise(seller: Seller, texts: Line, line: BankLine, holder?: Holder): Recognition {
   const { merchant, written } = seller;
   const business = businessOf(seller, texts, line);
   // People also write "own transfer" to their partners, and some banks write it on every transfer.
@@ -168,7 +148,7 @@ export function createRecogniser(
   const dealings = people.map(({ written, type, line }) => ({
     name: joined(personOf(written)).name,
     type,
-    saysOwn: saysOwnMoney(spelledOut(line.join(' '))),
+    saysOwn: isSaidToBeOwn(line.join(' ')),
   }));
   const holderNamed = learnHolder(ledger, [...texts], dealings);
 

@@ -135,7 +135,10 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
   const aliases = [...new Set(keysBeginning(scene.index.sortedKeys, stump))]
     .flatMap((key) => aliasesWithKey(scene, key))
     .filter(({ strictness, length, merchant }) =>
-      strictness === 'alone' ? !merchant.isIndexed && length > LONG_STUMP && length <= stump.length + 2 : strictness !== 'qualified');
+      strictness === 'alone'
+        ? !merchant.isIndexed && length > LONG_STUMP && length <= stump.length + 2
+        : strictness !== 'qualified',
+    );
   const reaches = (alias: Alias): boolean =>
     stump.length >= alias.lastWordAt + 2 ||
     (stump.length >= LONG_STUMP &&

@@ -11,7 +11,7 @@ const MAX_NAME_LENGTH = 60;
 /** Where a name ends: a store or phone number, a date, a reference, an address, or a gap between fixed-width fields. */
 const END_OF_NAME = new RegExp(
   String.raw`(?<=\S)(?:${anyOf(String.raw`
-    \s*[#*;,|>\\•{]|\s{3}|\/\/|\/[^/]+\/[A-Z]{2}\b|\s\/|[\s/]+\p{L}+ ?:|\s*_[a-z]$|\s+rev(?= \d)|\s[a-z]{3}\/[a-z]{3}$|\s*\b\p{L}?\d{3}|0000|\s*\d\d\p{L}{5}|\s+\d+[/.:-]\d
+    \s*[#*;,|>\\•{]|\s{3}|\/\/|(?:\/[^/]+){1,2}\/[A-Z]{2}\b|\s+s\.a\. |\s\/|[\s/]+\p{L}+ ?:|\s*_[a-z]$|\s+rev(?= \d)|\s[a-z]{3}\/[a-z]{3}$|\s*\b\p{L}?\d{3}|0000|\s*\d\d\p{L}{5}|\s+\d+[/.:-]\d
     \s+(?:on )?\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|\s+on \d|\s+\(via |\s+https?\b|\s+(?:ul|al|os)\. ?\p{L}
     \s+(?:ltda?|llc|inc|plc|pty|gmbh|[bn]\.v|sp\.? ?z\.? ?o\.? ?o?|sp\. ?[jk]|sp[oó][lł]ka)\b
     \s*-ct\b|qps\b|(?<=payroll)\s|\s+rent\b(?![ -]a\b)|\s+\p{L}*\d+\p{L}+\d|\s+\p{L}{1,2}\d\d\b|\s+[a-z]{4}de[a-z\d]{2}(?:0000)? de0000
@@ -29,7 +29,9 @@ const SMALL_WORDS = wordSet(
 /** A name shorter than this fits every bank's field, so it was not cut off. */
 export const SHORTEST_FIELD = 13;
 const LONGEST_TOWN = 3;
-const NEEDS_TOWN = wordSet('stadt hansestadt gemeinde landkreis gmina miasto mairie gemeente comune sparkasse volksbank');
+const NEEDS_TOWN = wordSet(
+  'stadt hansestadt gemeinde landkreis gmina miasto mairie gemeente comune sparkasse volksbank',
+);
 const TOWN_PREFIXES = wordSet('new north south east west');
 /** The first half of a British postcode. */
 const POSTCODE = /^[a-z]{1,2}\d[a-z\d]?$/;
@@ -145,8 +147,10 @@ function capitalise(word: string, position: number, words: string[]): string {
   return lower.replace(/(?:^|[-/(&.]|^[odl]['’])\p{L}/gu, (start) => start.toUpperCase());
 }
 
-/** Brazilian card readers leave out the spaces: "CasaDeCarnes". */
+/** Some banks write full stops for the spaces, and Brazilian card readers leave them out: "CasaDeCarnes". */
 function spacedOut(name: string): string {
+  if (/^(?:\p{L}{2,}\.){2,}\p{L}{4,}|^\p{L}{4,}\.\p{L}{5,}/u.test(name) && !name.includes(' '))
+    return name.replaceAll('.', ' ');
   return /^(?:\p{Lu}\p{Ll}+){3,}\p{Lu}?$/u.test(name) ? withHumpsApart(name) : name;
 }
 

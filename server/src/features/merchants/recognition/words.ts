@@ -32,7 +32,8 @@ export function wordsOf(text: string): string[] {
 }
 
 /** Card readers leave out the spaces: "CasaDeCarnes". */
-export const withHumpsApart = (text: string): string => text.replace(/(?<=\p{Ll}{2}|\p{Ll}\p{Lu}\p{Ll})(?=\p{Lu}\p{Ll})/gu, ' ');
+export const withHumpsApart = (text: string): string =>
+  text.replace(/(?<=\p{Ll}{2}|\p{Ll}\p{Lu}\p{Ll})(?=\p{Lu}\p{Ll})/gu, ' ');
 
 /** Banks drop and add these freely, so they are no part of a name. */
 export function isSign(word: string | undefined): boolean {

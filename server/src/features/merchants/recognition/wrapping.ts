@@ -7,7 +7,7 @@ import { anyOf } from './words';
 const GLUED_PREFIX = new RegExp(
   `^(?:${anyOf(String.raw`
     (?:https?:?\/*)?www(?:\.|(?=[a-z]{4}))|https?:\/\/
-    [a-z]{2}\d{3} (?=tfr)|\[[a-z]{2}\]\s*|\*(?:inet|mobi) |offer: *|(?:pay|credit) +- *|(?:da|int)  +
+    [a-z]{2}\d{3} (?=tfr)|\[[a-z]{2}\]\s*|\*(?:inet|mobi) |offer: *|mb-(?!bill|transfer|credit)|0000 \d\d[a-z]{3}\d\d (?:c|d|cd) ?, *|(?:pay|credit) +- *|(?:da|int)  +
   `)})`,
   'i',
 );
@@ -20,9 +20,9 @@ const WALLET_TO_PERSON = /^(?:venmo|cash ?app) ?\*(?! ?(?:cash ?out|add cash|vis
 /** Some apps write no more than this before a person's name. */
 const TO_OR_FROM = /^(?:to|from) (?=\p{L})/iu;
 
-/** How the money went, where no word says so. The codes are the Bank of Montreal's. */
-const WAYS_BY_START: [RegExp, Way][] = [
-  [/^(?:To|From) /, 'transfer'],
+/** How the money went, where no word says so. The codes are Barclays' and the Bank of Montreal's. */
+const WAYS_BY_MARK: [RegExp, Way][] = [
+  [/^(?:To|From) | (?:BGC|STO|FT)$/, 'transfer'],
   [/^\[(?:PR|OP)\]/, 'card'],
   [/^\[(?:CW|DS|DN)\]/, 'bill'],
 ];
@@ -64,7 +64,7 @@ interface Hints {
 /** Takes off what the bank, the wallet and the payment processor put before the other party's name. */
 export function unwrap(text: string, hints: Hints = {}): Unwrapped {
   const opening = afterBankWording(shopIn(text) ?? text);
-  const way = opening.way ?? hints.way ?? WAYS_BY_START.find(([start]) => start.test(text))?.[1] ?? null;
+  const way = opening.way ?? hints.way ?? WAYS_BY_MARK.find(([mark]) => mark.test(text))?.[1] ?? null;
   if (!opening.named) return { seller: text, processor: null, way, payee: 'nobody' };
   let named = hints.strip?.(opening.named) ?? opening.named;
   if (way === 'transfer') named = named.replace(TO_OR_FROM, '');

@@ -119,8 +119,9 @@ export function rowReader(
     others.push(...cells.slice(table.headings?.length ?? Infinity));
     for (const more of sequels) others.push(...more);
     const [note, tags] = [storableText(cellAt(cells, columns.note)), cellAt(cells, columns.tags)];
-    // A note can be edited, so an instalment's number in it is kept with the bank's words too.
+    // A note can be edited, so the bank's remark and an instalment's number are kept with its other words too.
     if (instalmentOf({ text: note }) !== undefined) others.unshift(note);
+    else if (texts.remark !== undefined) others.push(note);
     const [category, isTransfer] = [categoryOf(cells), isMoved(cells) || undefined];
     return {
       row: row.row,
