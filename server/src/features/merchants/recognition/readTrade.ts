@@ -1,6 +1,7 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { Lexicon } from './lexicon';
 import type { Region } from './regions';
+import { isNearSector, sectorOf } from './sectors';
 import type { TradeGuesser } from './tradeGuesser';
 import { memos, notes, sureTrades } from './trades';
 import { isNumber, wordsOf } from './words';
@@ -8,6 +9,7 @@ import type { Unwrapped } from './wrapping';
 
 /** A trade that is named after this many words is part of an address. */
 const LONGEST_NAME = 5;
+const POSSESSIVE = /^(?:\S+ )?\p{L}{3,}['’]s\b/iu;
 const CAPITAL_WITHIN = /(?<=\p{Ll})(?=\p{Lu})/gu;
 
 const tills = new Lexicon(['tills']);
@@ -50,6 +52,12 @@ function tradeAroundName(
   );
 }
 
+/** A name that is only "Lou's" or "Big Lou's" is nine times in ten a place to eat. */
+const isSomeonesPlace = ({ name, unwrapped }: UnknownPayee): boolean =>
+  name.length > 0 &&
+  name.length <= 2 &&
+  wordsOf(POSSESSIVE.exec(unwrapped.seller)?.[0] ?? '').join() === name.join();
+
 /** What a payment to an unknown shop or a person was for. */
 export function readTrade(trades: TradeGuesser, payee: UnknownPayee): Trade {
   const { text, unwrapped, name, region } = payee;
@@ -62,12 +70,15 @@ export function readTrade(trades: TradeGuesser, payee: UnknownPayee): Trade {
 
   const named = trades.ofName(name, region);
   const sure = named?.isSure ? named.purpose : memos.ofName(all);
-  if (sure) return { purpose: sure, isGuess: false };
   const till = tradeOfTill(payee);
+  // A restaurant's till stands in nothing else, even in the Tailor's Son.
+  if (till === 'restaurant' && !(sure && isNearSector(sectorOf(sure), 'eating_out')))
+    return { purpose: till, isGuess: true };
+  if (sure) return { purpose: sure, isGuess: false };
   const guess =
-    (till === 'restaurant' ? till : undefined) ??
     named?.purpose ??
     (name.length > 0 ? tradeAroundName(trades, payee) : undefined) ??
-    till;
+    till ??
+    (isSomeonesPlace(payee) ? 'restaurant' : undefined);
   return { purpose: guess ?? null, isGuess: true };
 }

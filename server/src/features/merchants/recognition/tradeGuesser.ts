@@ -18,6 +18,7 @@ export interface TradeKnowledge {
 /** The words of one country, or those that hold everywhere. */
 interface Vocabulary {
   lexicon: Lexicon;
+  cuts: Lexicon;
   stumps: StumpReader[];
   names: ReadonlyMap<string, Purpose>;
 }
@@ -25,7 +26,11 @@ interface Vocabulary {
 /** A shorter name was not cut off by its bank. */
 const SHORTEST_CUT_NAME = 12;
 const NOT_GLUED = /hospitali|marketi|marketp|dental|collection/;
+/** Where English is spoken, it is restaurants that begin so: El Faro, Il Molo. */
+const FOREIGN_NAME = /^(?:el|los|il|chez) \p{L}{3}/u;
 const SPEAKS_ENGLISH = /^(?:gb|ie|us|ca|au|nz|za|sg|in)$/;
+
+const speaksEnglish = ({ countries }: Region): boolean => SPEAKS_ENGLISH.test(countries[0] ?? '');
 
 const from = (meanings: Meaning[], ...files: WordFile[]): Meaning[] =>
   meanings.filter(({ file }) => files.includes(file));
@@ -43,6 +48,24 @@ function withoutTowns(name: string[], { isTown }: Region): string[] {
   const beginsTown = (at: number): boolean =>
     at >= 0 && at + 1 < name.length && isTown(name[at]! + name[at + 1]);
   return name.filter((_, at) => !beginsTown(at) && !beginsTown(at - 1));
+}
+
+/** A trade that lost its last letters when the bank cut the name off. */
+function ofCutEnd(name: string[], vocabularies: Vocabulary[]): Purpose | undefined {
+  if (name.length < 2 || name.join('').length < SHORTEST_CUT_NAME) return undefined;
+  const stumps = vocabularies.flatMap((each) => each.stumps);
+  const last = name.at(-1)!;
+  return (
+    firstOf([name.slice(-2).join(''), last], (end) => firstOf(stumps, (each) => each.ofStump(end))) ??
+    firstOf(vocabularies, ({ cuts }) => cuts.ofWord(last))
+  );
+}
+
+/** A trade that was run into another word. */
+function ofGluedWord(name: string[], vocabularies: Vocabulary[], region: Region): Purpose | undefined {
+  const stumps = vocabularies.flatMap((each) => each.stumps);
+  const words = name.filter((word) => !region.isTown(word) && !NOT_GLUED.test(word));
+  return firstOf(words, (word) => firstOf(stumps, (each) => each.ofGlued(word)));
 }
 
 /** Reads the trade from an unknown shop's name. */
@@ -65,6 +88,7 @@ export class TradeGuesser {
       );
       vocabulary = {
         lexicon: new Lexicon(['sure', 'likely', 'heads', 'loose', 'hints'], country),
+        cuts: new Lexicon(['cuts'], country),
         stumps: stumps.map(([, each]) => new StumpReader(each)),
         names: new Map(names),
       };
@@ -93,8 +117,9 @@ export class TradeGuesser {
   /** The trade by the best sign that the name gives, and whether that leaves no doubt. */
   ofName(name: string[], region: Region): { purpose: Purpose; isSure: boolean } | undefined {
     const vocabularies = this.vocabulariesIn(region);
-    const meanings = this.meaningsIn(withoutTowns(name, region), region);
-    const isEnglish = SPEAKS_ENGLISH.test(region.countries[0] ?? '');
+    const own = withoutTowns(name, region);
+    const meanings = this.meaningsIn(own, region);
+    const isEnglish = speaksEnglish(region);
     const common = this.ofCommonName(name, vocabularies);
     const strong =
       mainOf(from(meanings, 'sure'), isEnglish) ?? mainOf(from(meanings, 'likely', 'heads'), isEnglish);
@@ -102,17 +127,13 @@ export class TradeGuesser {
     if (strong && (!common || sectorOf(common) === sectorOf(strong.purpose)))
       return { purpose: strong.purpose, isSure: strong.file === 'sure' };
 
-    const stumps = vocabularies.flatMap((each) => each.stumps);
-    const isCut = name.length > 1 && name.join('').length >= SHORTEST_CUT_NAME;
-    const ends = isCut ? [name.slice(-2).join(''), name.at(-1)!] : [];
-    const glued = name.filter((word) => !region.isTown(word) && !NOT_GLUED.test(word));
     const purpose =
       common ??
-      firstOf(ends, (end) => firstOf(stumps, (each) => each.ofStump(end))) ??
+      ofCutEnd(name, vocabularies) ??
       mainOf(from(meanings, 'loose'), isEnglish)?.purpose ??
       (name[0] === 'dr' ? 'doctor' : undefined) ??
-      firstOf(glued, (word) => firstOf(stumps, (each) => each.ofGlued(word))) ??
-      this.ofHints(name, region);
+      ofGluedWord(name, vocabularies, region) ??
+      this.ofHints(own, region);
     return purpose && { purpose, isSure: false };
   }
 
@@ -137,7 +158,11 @@ export class TradeGuesser {
     const hints = from(this.meaningsIn(name, there), 'hints');
     const beginnings = [3, 2].filter((length) => length < name.length).map((length) => name.slice(0, length));
     const common = firstOf(beginnings, (words) => this.ofCommonName(words, vocabularies));
-    const [first, ...others] = [common ?? [], hints.map(({ purpose }) => purpose)].flat();
+    const foreign = speaksEnglish(region) && FOREIGN_NAME.test(name.join(' '));
+    const [first, ...others] = [
+      common ?? (foreign ? ('restaurant' as const) : []),
+      hints.map(({ purpose }) => purpose),
+    ].flat();
     const isAgreed = first && others.every((purpose) => sectorOf(purpose) === sectorOf(first));
     return isAgreed && first !== 'other' ? first : undefined;
   }

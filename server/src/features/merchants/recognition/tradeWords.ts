@@ -9,6 +9,7 @@ export const WORD_FILES = [
   'sure',
   'likely',
   'heads',
+  'cuts',
   'loose',
   'hints',
   'names',

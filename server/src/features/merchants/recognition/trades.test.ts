@@ -35,6 +35,9 @@ describe('a trade word that is cut off or run together', () =>
     ['br', 'OLLERTON COMERCIO DE ALIM', 'groceries'],
     ['br', 'PAG*ZqLavagem', 'car'],
     ['pl', 'OLLERTON I SYN KWIACIAR', 'gifts'],
+    ['us', 'OLLERTON MAIL ORDER PHA', 'pharmacy'],
+    ['us', 'ZQ PHA', null],
+    ['au', 'OLLERTONFOODS', 'groceries'],
   ]));
 
 describe('a name with two trades', () =>
@@ -58,6 +61,10 @@ describe('a hint', () =>
     ['gb', 'OLLERTON MUMBAI IND', null],
     ['us', 'OLLERTON SPICE', 'restaurant'],
     ['us', 'OLLERTON SPICE CONSULTING', null],
+    ['us', 'EL OLLERTON', 'restaurant'],
+    ['us', 'EL PASO OLLERTON', null],
+    ['us', "OLLERTON'S", 'restaurant'],
+    ['us', "OLLERTON'S WIDGETRY", null],
   ]));
 
 describe('a name that many places share', () =>
@@ -69,6 +76,7 @@ describe('a name that many places share', () =>
 
 it('knows a till that serves one trade', () => {
   expect(recognisers.us('BOPPLE*OLLERTON').purpose).toBe('restaurant');
+  expect(recognisers.us('TST* OLLERTON THE TAILOR').purpose).toBe('restaurant');
   expect(recognisers.us('SQ *OLLERTON').purpose).toBeNull();
 });
 
