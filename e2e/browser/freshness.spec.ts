@@ -109,3 +109,18 @@ test('a hidden tab, and what is below the fold, catch up before they are seen', 
   await page.mouse.wheel(0, 600);
   expect(await button(page, /^Groceries transactions/).getAttribute('aria-label')).toContain('€22.00');
 });
+
+test('an app older than its server says so on every tab', async ({ page, user, ledger, openApp }) => {
+  await user.addTransaction(ledger.id, { note: 'Bread' });
+  await openApp();
+  await transactionLine(page, 'Bread').waitFor();
+  await page.route('**/ledgers', (route) =>
+    route.continue({ headers: { ...route.request().headers(), 'cashflow-data-version': '1' } }),
+  );
+  await page.reload();
+  for (const name of ['Budgets', 'Insights', 'Home']) {
+    await page.getByRole('tab', { name }).click();
+    await expect(page.getByRole('status').filter({ hasText: 'Update Cashflow' })).toHaveCount(1);
+    await expect(page.getByRole('tab', { name })).toHaveAttribute('aria-selected', 'true');
+  }
+});

@@ -2,6 +2,7 @@ import { budgetGroups } from '@cashflow/core/budgets/overview';
 import type { ReactNode } from 'react';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
 import { ReadOnlyNotice } from '@/components/ledgers/ReadOnlyNotice';
+import { SyncStoppedBanner } from '@/components/sync/SyncBanners';
 import { Card } from '@/components/ui/Card';
 import { Group } from '@/components/ui/Group';
 import { Note } from '@/components/ui/Note';
@@ -40,6 +41,7 @@ export function BudgetsScreen(): ReactNode {
       add={editable && budgets.length > 0 && ADD}
       actions={[budgets.length > 0 && { ...HISTORY, label: 'Every budget in every period' }]}
     >
+      <SyncStoppedBanner ledgerId={ledger.id} />
       <ReadOnlyNotice />
       <BudgetAlerts />
       {budgets.length === 0 && isLoading && <Skeleton height={124} />}

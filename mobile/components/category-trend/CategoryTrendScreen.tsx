@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { BudgetHistorySection } from '@/components/budgets/BudgetHistorySection';
 import { NothingToChart } from '@/components/insights/NothingToChart';
 import { WhySection } from '@/components/insights/WhySection';
+import { SyncStoppedBanner } from '@/components/sync/SyncBanners';
 import { InViewFirst } from '@/components/ui/InViewFirst';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented, type Choice } from '@/components/ui/Segmented';
@@ -52,6 +53,7 @@ export function CategoryTrendScreen({ ledger, subject, budget, initialView }: Pr
   const grains = GRAINS.filter(({ value }) => !lacking.includes(value));
   return (
     <Screen title={name} accessory={<Breadcrumb ledger={ledger} type={subject.type} />}>
+      <SyncStoppedBanner ledgerId={ledger.id} />
       {error ? (
         <Failure error={error} />
       ) : !trend ? (

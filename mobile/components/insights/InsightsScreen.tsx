@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { LedgerPill } from '@/components/ledgers/LedgerPill';
+import { SyncStoppedBanner } from '@/components/sync/SyncBanners';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Failure } from '@/components/ui/States';
@@ -19,6 +20,7 @@ export function InsightsScreen(): ReactNode {
   const isEmpty = overview?.timeline.transactions === null;
   return (
     <Screen title="Insights" accessory={<LedgerPill />}>
+      <SyncStoppedBanner ledgerId={ledger.id} />
       {!isEmpty && <PeriodChips choice={choice} shown={overview?.range} onChange={setChoice} />}
       {error ? (
         <Failure error={error} />

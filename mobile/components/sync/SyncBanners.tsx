@@ -29,6 +29,12 @@ export function SyncBanners({ ledgerId = '' }: { ledgerId?: string }): ReactNode
   );
 }
 
+/** For a screen of figures. It says why they are not kept up to date, unless the device is merely offline. */
+export function SyncStoppedBanner({ ledgerId }: { ledgerId: string }): ReactNode {
+  const hasStopped = useDeviceState(({ syncProblem }) => syncProblem?.offline === false);
+  return hasStopped && <ConnectionBanner ledgerId={ledgerId} />;
+}
+
 function NoticeBanners(): ReactNode {
   const notices = useDeviceState((state) => state.notices);
   const { dismiss } = useSyncActions();
