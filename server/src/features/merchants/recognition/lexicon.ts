@@ -2,7 +2,7 @@ import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { STREETS } from './places';
 import { sectorOf } from './sectors';
 import { EVERYWHERE, wordListsFor, type WordFile } from './tradeWords';
-import { isSign } from './words';
+import { isNumber, isSign } from './words';
 
 const LONGEST_PHRASE = 4;
 const SHORTEST_PART = 2;
@@ -70,6 +70,11 @@ export class Lexicon {
     return (this.read ??= readEntries(this.files, this.country));
   }
 
+  /** Reads the files now, so that the first question need not wait. */
+  prepare(): void {
+    void this.entries;
+  }
+
   /** A plural in -s needs no entry. */
   private listed(text: string): Meaning | undefined {
     const { whole } = this.entries;
@@ -87,6 +92,7 @@ export class Lexicon {
 
   /** German banks write "ae" for "ä". */
   private meaningOf(word: string): Meaning | undefined {
+    if (word.length < SHORTEST_PART || isNumber(word)) return undefined;
     return (
       this.spelt(word) ?? (/[aou]e/.test(word) ? this.spelt(word.replace(/([aou])e/g, '$1')) : undefined)
     );

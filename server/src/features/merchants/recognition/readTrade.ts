@@ -9,6 +9,7 @@ import type { Unwrapped } from './wrapping';
 
 /** A trade that is named after this many words is part of an address. */
 const LONGEST_NAME = 5;
+const CODE_BEFORE_STAR = /\b[a-z]+(?=_? ?\*)/i;
 const POSSESSIVE = /^(?:\S+ )?\p{L}{3,}['’]s\b/iu;
 const CAPITAL_WITHIN = /(?<=\p{Ll})(?=\p{Lu})/gu;
 
@@ -32,7 +33,7 @@ export interface Trade {
 
 /** The till or payment service whose code stands before the seller, as in "TST* OLLERTON". */
 function tradeOfTill({ text, unwrapped }: UnknownPayee): Purpose | undefined {
-  const code = /^[a-z]+/i.exec(unwrapped.processor ?? '') ?? /[a-z]+(?=_? ?\*)/i.exec(text);
+  const code = /^[a-z]+/i.exec(unwrapped.processor ?? '') ?? CODE_BEFORE_STAR.exec(text);
   return code ? tills.ofWord(code[0].toLowerCase()) : undefined;
 }
 

@@ -45,9 +45,8 @@ function firstOf<T>(items: readonly T[], read: (item: T) => Purpose | undefined)
 
 /** A town of two words says nothing of the shops in it: Market Drayton, Breakfast Point. */
 function withoutTowns(name: string[], { isTown }: Region): string[] {
-  const beginsTown = (at: number): boolean =>
-    at >= 0 && at + 1 < name.length && isTown(name[at]! + name[at + 1]);
-  return name.filter((_, at) => !beginsTown(at) && !beginsTown(at - 1));
+  const endsTown = name.map((word, at) => at > 0 && isTown(name[at - 1] + word));
+  return name.filter((_, at) => !endsTown[at] && !endsTown[at + 1]);
 }
 
 /** A trade that lost its last letters when the bank cut the name off. */
@@ -75,6 +74,7 @@ export class TradeGuesser {
 
   constructor(private readonly knowledge: TradeKnowledge) {
     this.commonNames = new Map(Object.entries(knowledge.commonNames));
+    this.vocabularyOf(EVERYWHERE).lexicon.prepare();
   }
 
   private vocabularyOf(country: string): Vocabulary {
