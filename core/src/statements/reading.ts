@@ -39,6 +39,8 @@ export interface Reading {
   proof: BalanceProof | null;
   /** The answers that were taken from the account's last file. */
   reused: (keyof StatementChoices)[];
+  /** Rows that are unlike the rest, but are imported. `message` is a notice too, and `leaveOut` a value for `oddRows`. */
+  oddRows?: { message: string; leaveOut: string };
   /** Where each category that the file names goes. */
   categories?: CategoryMatch[];
   /** The categories that gain a budget from another app's monthly amounts, and how many more the plan has no room for. */

@@ -65,6 +65,7 @@ export function FileImport({ ledger, file, onChoose, onImported, onClose }: Prop
     importing.mutate(choices, { onSuccess: onImported, onError: (error) => showError(error) });
   const fresh = preview ? preview.added + preview.joined : 0;
   const isRead = preview?.questions.length === 0;
+  const oddRows = preview?.reading.oddRows;
   const recover =
     error instanceof ApiError && error.status === 400
       ? Object.keys(choices).length > 0 && { label: 'Start over', onPress: () => setChoices({}) }
@@ -115,6 +116,14 @@ export function FileImport({ ledger, file, onChoose, onImported, onClose }: Prop
         <>
           <PreviewFigures ledger={ledger} preview={preview}>
             <ReadingProof reading={preview.reading} currency={ledger.currency} />
+            {oddRows && (
+              <Banner
+                tone="warning"
+                title="Check these rows"
+                message={oddRows.message}
+                action={{ label: 'Leave out', onPress: () => choose({ oddRows: oddRows.leaveOut }) }}
+              />
+            )}
             {preview.earlierImport && (
               <Group>
                 <Row

@@ -22,7 +22,9 @@ export function PreviewFigures({
 }: PropsWithChildren<{ ledger: Ledger; preview: StatementPreview }>): ReactNode {
   const today = useToday(ledger);
   const { currency } = ledger;
-  const { range, rowCount, cashflow, firstRows, notices } = preview;
+  const { range, rowCount, cashflow, firstRows, reading } = preview;
+  // That one has a banner of its own, with an action.
+  const notices = preview.notices.filter((notice) => notice !== reading.oddRows?.message);
   const skipped = <SkippedRows rows={preview.skipped} count={preview.skippedCount} />;
   if (!range) {
     return (

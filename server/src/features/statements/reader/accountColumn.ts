@@ -30,7 +30,7 @@ function partsBalance({ cells, distinct, currencies }: Profile, money: MoneyColu
   const steps = distinct.reduce((sum, label) => sum + stepsOf((row) => cells[row] === label), 0);
   // Any column can cut the rows just where their balance breaks, so it must explain more, or hold cards' numbers.
   const isCards = distinct.every((label) => /[*x•]{2} ?\d{4}$/i.test(label));
-  return steps === cells.length - distinct.length && stepsOf(() => true) < steps + Number(isCards);
+  return steps >= (cells.length - distinct.length) * 0.9 && stepsOf(() => true) < steps + Number(isCards);
 }
 
 /** The column that tells a file's accounts apart, where no heading plainly says so. */

@@ -4,8 +4,8 @@ import type { BalanceProof } from '@cashflow/core/statements/reading';
 import { readAmountCell, signedMinorOf } from './amountCells';
 import { endsProof, firstFailing, runningProof, sumOf } from './balances';
 import type { Collector } from './collector';
-import { findOddRows, oddOpening } from './oddRows';
-import { oddRowsQuestion } from './oddRowsQuestion';
+import { findOddRows, oddOpening, unmoved } from './oddRows';
+import { oddRowsQuestion, oddRowsWarning } from './oddRowsQuestion';
 import { nextTurn } from './pacing';
 import { summaryRows } from './summaryRows';
 import type { ReadRow, TableFormat } from './tableRows';
@@ -13,13 +13,20 @@ import { labelled } from './titles';
 import { SUMMARY_ROW, type Statement, type StatementRow } from './types';
 import { balanceEndOf } from './vocabulary';
 
+/** The rows of a table that are not transactions. */
+export interface OtherRows {
+  cells: string[][];
+  /** Holds and pending rows, which some balances count. */
+  held: StatementRow[];
+}
+
 /** Checks rows against a running balance, else against opening and closing balances among the `others`. */
 function prover(
-  others: readonly string[][],
+  { cells, held }: OtherRows,
   { columns, currency, choices }: TableFormat,
 ): (rows: readonly StatementRow[]) => BalanceProof | null {
   const ends = { opening: [] as number[], closing: [] as number[] };
-  for (const pieces of others.slice(0, 1000).map(labelled)) {
+  for (const pieces of cells.slice(0, 1000).map(labelled)) {
     const end = pieces.map(balanceEndOf).find(Boolean);
     const amounts = pieces.map(readAmountCell).filter((amount) => amount?.mark ?? amount?.currencySign);
     if (end)
@@ -27,7 +34,7 @@ function prover(
         ...amounts.flatMap((amount) => signedMinorOf(amount, currency, choices.decimalMark) ?? []),
       );
   }
-  return (rows) => {
+  function prove(rows: readonly StatementRow[]): BalanceProof | null {
     const byAccount = new Map<string | undefined, StatementRow[]>();
     for (const row of columns.balance === undefined ? [] : rows) {
       if (!byAccount.get(row.account?.key)?.push(row)) byAccount.set(row.account?.key, [row]);
@@ -44,15 +51,20 @@ function prover(
           .flatMap((closing) => [endsProof(opening, closing, sum), endsProof(opening, closing, -sum)]),
       );
     return proofs.find(({ gap }) => !gap) ?? proofs[0] ?? null;
+  }
+  return (rows) => {
+    const proof = prove(rows);
+    const withHeld = proof?.gap && held.length > 0 && prove([...rows, ...held].sort((a, b) => a.row - b.row));
+    return withHeld && !withHeld.gap ? withHeld : proof;
   };
 }
 
-/** Takes out totals and proves the rest by the balances. Rows that stand apart, and that no balance proves, are asked about. */
+/** Takes out totals and proves the rest by the balances. Rows that stand apart, and that no balance proves, are asked or warned about. */
 export async function checkRows(
   statement: Statement,
   collector: Collector,
   format: TableFormat,
-  others: string[][],
+  others: OtherRows,
   today?: CalendarDate,
 ): Promise<void> {
   const { choices, reading, memory } = statement;
@@ -72,13 +84,17 @@ export async function checkRows(
     : findOddRows(rows, format, today).filter((odd) => !odd.rows.some(isProven));
 
   const open = [];
-  for (const group of [...groups, ...oddOpening(rows)]) {
+  for (const group of [...groups, ...oddOpening(rows), ...unmoved(rows, prove)]) {
     const verdict = verdictOn(group.key, choices.oddRows) ?? verdictOn(group.key, memory?.choices.oddRows);
     if (!verdict) open.push(group);
     else if (!verdictOn(group.key, choices.oddRows)) reading.reused.push('oddRows');
     if (verdict === 'skip') collector.withdraw(group.rows, { reason: `You left out rows ${group.sign}` });
   }
   if (reading.reused.includes('oddRows')) choices.oddRows = memory?.choices.oddRows;
-  if (open.length > 0) statement.questions.push(oddRowsQuestion(open, collector.added, choices.oddRows));
+  const asked = open.filter(({ isSlight }) => !isSlight);
+  const kept = new Set(open.length > 0 ? collector.added : []);
+  const slight = open.filter((group) => group.rows.some((row) => kept.has(row)));
+  if (asked.length > 0) statement.questions.push(oddRowsQuestion(asked, collector.added, choices.oddRows));
+  else if (slight.length > 0) reading.oddRows = oddRowsWarning(slight, choices.oddRows);
   if (collector.added !== rows) reading.proof = prove(collector.added);
 }

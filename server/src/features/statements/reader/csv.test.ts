@@ -28,6 +28,7 @@ describe('a file as it is really saved gives the same transactions', () => {
   it.each([
     ['commas', CLEAN],
     ['tabs', CLEAN.replaceAll(',', '\t')],
+    ['each line saved as one cell', CLEAN.replace(/[^,\n]+/g, '""$&""').replace(/.+/g, '"$&"')],
     ['a separator of three signs', CLEAN.replaceAll(',', '~|~')],
     [
       'a title of labelled dates',
@@ -91,6 +92,7 @@ describe('a file as it is really saved gives the same transactions', () => {
     ['Fecha;Concepto;Saldo;Importe', '1,00;-4,50', '2,00;-1234,50', '3,00;2500,00'],
     ['Data operazione;Descrizione;Uscite;Entrate', '4,50;', '1234,50;', ';2500,00'],
     ['Date;Libell\ufffd;D\ufffdbit;Cr\ufffddit', '4,50;', '1234,50;', ';2500,00'],
+    ['Ngày/Date;Zzz/Details;Nợ/Debit;Có/Credit', '4.50;', '1234.50;', ';2500.00'],
     ['거래일시;적요;출금액;입금액', '4.50;0', '1234.50;0', '0;2500.00'],
     ['Date;Payee;Kind;Amount', 'WITHDRAWAL;4.50', 'TRANSFER_OUT;1234.50', 'TRANSFER_IN;2500.00'],
     ['Date;Payee;Original amount;Billed amount', '-5.00;-4.50', '-1400;-1234.50', '2800;2500'],

@@ -33,6 +33,14 @@ function withPlainQuotes(text: string, delimiter: string): string {
     .replace(notDoubled, (_, before, cell) => `${before}"${cell.replace(/\\?"/g, '""')}"`);
 }
 
+/** A spreadsheet that does not know the delimiter takes each line for one cell, and saves it in quotation marks. */
+function unwrapped(text: string): string {
+  const lines = text.slice(0, 4096).split('\n').slice(0, -1).filter(Boolean);
+  const wrapped = lines.filter((line) => /^"([^"]|"")*[,;]([^"]|"")*"[,;]*$/.test(line));
+  if (wrapped.length <= lines.length / 2) return text;
+  return text.replace(/^"(.{1,5000})"[,;]{0,200}$/gm, (_, line: string) => line.replaceAll('""', '"'));
+}
+
 /** The delimiter under which the opening rows look most like a statement; a comma often is a decimal mark. */
 function findDelimiter(opening: string): string {
   const scores = DELIMITERS.map((delimiter) => {
@@ -50,7 +58,7 @@ function findDelimiter(opening: string): string {
 }
 
 export async function readDelimited(file: string): Promise<Table> {
-  const text = `${file}\n`.replace(/\r\n?/g, '\n');
+  const text = unwrapped(`${file}\n`.replace(/\r\n?/g, '\n'));
   const delimiter = findDelimiter(text.slice(0, 32 * 1024));
   const rows: TableRow[] = [];
   let [number, recordCount, cellCount, rowStart] = [0, 0, 0, 0];

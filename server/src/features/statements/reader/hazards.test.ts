@@ -385,3 +385,14 @@ it('lists the rows of a first table whose header it does not know', async () => 
   const { skipped } = await read(lines(...first, 'Date,Payee,Amount', '2025-01-04,Shop,-1.00'));
   expect(skipped).toMatchObject([{ row: 2 }, { row: 3 }]);
 });
+
+it('takes the charge where the first purchase abroad is far down a long file', async () => {
+  const row = (price: string, charge: string) => `2025-01-02,Shop,${price},${charge},EUR`;
+  const usual = Array.from({ length: 900 }, (_, at) => row(`-${at + 1}.13,EUR`, `-${at + 1}.13`));
+  const file = lines(
+    'Date,Payee,Amount,Currency,Amount on card,Card currency',
+    ...usual,
+    row('-10.00,USD', '-9.20'),
+  );
+  expect((await amountsOf(file)).at(-1)).toBe(-920);
+});

@@ -108,15 +108,14 @@ function byHeading(
   currency: string,
 ): MoneyColumns & { tied?: Profile[] } {
   const isOwn = (signs: string[] = []): boolean => !signs.some((sign) => isForeign(sign, currency));
-  const unitsOf = (column: Profile): string[] | undefined => currencyBeside(column, profiles)?.distinct;
+  const rowsAbroad = (column: Profile): number =>
+    currencyBeside(column, profiles)?.cells.filter((sign) => isForeign(sign, currency)).length ?? NaN;
   const inCurrency = free.filter(({ heading }) => currencySignsIn(heading).includes(currency));
   const notForeign = free.filter(({ heading }) => isOwn(currencySignsIn(heading)));
   for (const columns of [inCurrency, notForeign, free]) {
     const [[moneyOut], [moneyIn]] = [bestNamed(columns, 'moneyOut'), bestNamed(columns, 'moneyIn')];
-    const isAbroad = bestNamed(columns, 'amount').some((column) => !isOwn(unitsOf(column)));
-    const billed = isAbroad
-      ? columns.filter((column) => 'amount' in column.ranks && unitsOf(column) && isOwn(unitsOf(column)))
-      : [];
+    const mostAbroad = Math.max(...bestNamed(columns, 'amount').map(rowsAbroad));
+    const billed = columns.filter((column) => 'amount' in column.ranks && rowsAbroad(column) < mostAbroad);
     const net = columns.some(({ ranks }) => 'fee' in ranks)
       ? columns.filter(({ heading }) => /^net/i.test(heading))
       : [];
@@ -163,7 +162,11 @@ function rivalsOf(amount: Profile, numeric: Profile[], profiles: Profile[], curr
       .map((number, row) => Math.abs(number / (amount.numbers[row] || 0)))
       .filter(Boolean);
     const close = ratios.filter((ratio) => Math.abs(ratio - 1) < 0.15).length;
-    return close >= Math.max(1, amount.values / 3) && ratios.some((ratio) => ratio !== 1);
+    return (
+      close >= Math.max(1, amount.values / 3) &&
+      other.values > amount.values * 0.7 &&
+      ratios.some((ratio) => ratio !== 1)
+    );
   });
 }
 
@@ -191,7 +194,9 @@ function byContent(numeric: Profile[], free: Profile[]): MoneyFinding {
     (column, at) =>
       !likely.some(
         (other, before) =>
-          (before < at && isCopy(other, column)) || (other.negatives > 0 && isSmallBeside(column, other)),
+          (before < at && isCopy(other, column)) ||
+          (other.negatives > 0 && isSmallBeside(column, other)) ||
+          column.values < other.values / 2,
       ),
   );
   if (among.length === 1) return { amount: among[0] };

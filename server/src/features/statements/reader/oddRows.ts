@@ -1,6 +1,8 @@
 import { plusDays, type CalendarDate } from '@cashflow/core/calendar/dates';
+import type { BalanceProof } from '@cashflow/core/statements/reading';
 import { foldText } from '@cashflow/core/text/fold';
 import { hasValue } from './amountCells';
+import type { Columns } from './columns';
 import type { Profile } from './profiles';
 import { restatingRows } from './summaryRows';
 import { cellAt } from './table';
@@ -18,6 +20,8 @@ export interface OddRows {
   /** Goes on from "Row 4 …", without a verb: "with no balance". */
   sign: string;
   rows: ReadRow[];
+  /** Most rows with such a sign are ordinary ones, so they get a warning and not a question. */
+  isSlight?: boolean;
 }
 
 /** More kinds than this, and a column holds free text. */
@@ -48,6 +52,11 @@ const isAgainst = (label: string): boolean =>
   words.PENDING_STATUS.test(label) ||
   words.FAILED_STATUS.test(label);
 
+/** Its heading shows it to be about something else: the payee, the card, the price abroad. */
+const isExplained = ({ ranks, currencies }: Profile, columns: Columns): boolean =>
+  (ranks.aside ?? ranks.type ?? ranks.description ?? ranks.payer ?? ranks.note) !== undefined ||
+  (currencies > 0 && columns.currency !== undefined);
+
 /** A bank lists what it has not booked after all that it has, and a balance that it starts from before. */
 function endOf(odd: readonly ReadRow[], rows: readonly ReadRow[]): 'newest' | 'oldest' | undefined {
   const [first, last] = [rows[0], rows.at(-1)] as [ReadRow, ReadRow];
@@ -65,44 +74,62 @@ function byStatus(groups: Group[], rows: readonly ReadRow[]): Group[] {
     );
 }
 
-function inColumn(
-  { index, heading, ranks, dates, currencies }: Profile,
+/** The labels that speak against their rows, in words or by lacking what a row gains as it is booked. */
+function unbookedLabels(
+  groups: Group[],
+  column: Profile,
   rows: readonly ReadRow[],
   { columns }: TableFormat,
 ): Group[] {
-  const isStatus = index === columns.status;
-  const groups = byLabel(rows, ({ source }) => {
-    const cell = cellAt(source.cells, index);
-    return isStatus ? cell.replace(/\d[\d.,]+/g, '') : cell;
-  });
-  if (isStatus || groups.some(([label]) => isBooked(label))) return byStatus(groups, rows);
-  const [[usual, usualRows] = ['', []]] = groups;
-  const sides = new Set(usualRows.map(({ amountMinor }) => amountMinor > 0));
-  const isExplained =
-    (ranks.aside ?? ranks.type ?? ranks.description ?? ranks.payer ?? ranks.note) !== undefined ||
-    (currencies > 0 && columns.currency !== undefined);
+  const isFigure = column.dates > 0 || column.index === columns.balance;
+  return groups.filter(([label, odd], rank) =>
+    label
+      ? (isAgainst(label) && !isExplained(column, columns)) || (rank > 0 && isAgainst(column.heading))
+      : isFigure && groups.length > 1 && endOf(odd, rows) === 'newest',
+  );
+}
 
-  return groups.filter(([label, odd]) => {
-    if (isAgainst(label) && (!isExplained || !label.includes(' '))) return true;
-    if (label && odd !== usualRows && isAgainst(heading)) return true;
+/** The labels that only a few rows have, in a column that is otherwise all alike. */
+function rareLabels(
+  groups: Group[],
+  column: Profile,
+  rows: readonly ReadRow[],
+  { columns }: TableFormat,
+): Group[] {
+  const [[usual, usualRows] = ['', []], ...others] = groups;
+  const sides = new Set(usualRows.map(({ amountMinor }) => amountMinor > 0));
+  return others.filter(([label, odd]) => {
+    if (!label && column.dates > 0) return odd.length <= rows.length / 4;
+    if (isExplained(column, columns)) return isAgainst(label) && !label.includes(' ');
+    // A hold has no reference yet, and an opening balance never has one.
     const end = endOf(odd, rows);
-    // A row gains a second date, a balance and a reference as it is booked. An opening balance has none of them.
-    const isFigure = dates > 0 || index === columns.balance;
-    if (!label && (isFigure || !isExplained) && odd.length < rows.length) {
-      if (end === 'newest') return isFigure || rows.length > 5 * odd.length;
-      return (!!end && odd.length === 1 && rows.length > 4) || (dates > 0 && odd.length <= rows.length / 4);
-    }
-    if (isExplained || odd === usualRows) return false;
+    if (!label)
+      return end === 'newest' ? rows.length > 5 * odd.length : !!end && odd.length === 1 && rows.length > 4;
     // A flag is a word or two. One that only tells money in from money out says nothing more.
     const isFlag = label !== ANY_TEXT && /^\S{1,16}( \S{1,16})?$/.test(label);
     if (!isFlag || odd.every(({ amountMinor }) => !sides.has(amountMinor > 0))) return false;
     if (usual === ANY_TEXT)
-      return groups.length === 2 && usualRows.length >= 3 * odd.length && !/\d/.test(label);
-    return (
-      groups.length <= (/\p{L}/u.test(usual) ? 3 : 2) &&
-      usualRows.length >= rows.length * (usual ? 0.5 : 0.7) &&
-      usualRows.length > 1
-    );
+      return others.length === 1 && usualRows.length >= 3 * odd.length && !/\d/.test(label);
+    const isUsual = usualRows.length > 1 && usualRows.length >= rows.length * (usual ? 0.5 : 0.7);
+    return isUsual && others.length <= (/\p{L}/u.test(usual) ? 2 : 1);
+  });
+}
+
+function inColumn(column: Profile, rows: readonly ReadRow[], format: TableFormat): OddRows[] {
+  const { index, heading } = column;
+  const isStatus = index === format.columns.status;
+  const groups = byLabel(rows, ({ source }) => {
+    const cell = cellAt(source.cells, index);
+    return isStatus ? cell.replace(/\d[\d.,]+/g, '') : cell;
+  });
+  const tellsStatus = isStatus || groups.some(([label]) => isBooked(label));
+  const likely = tellsStatus ? byStatus(groups, rows) : unbookedLabels(groups, column, rows, format);
+  const rare = tellsStatus ? [] : rareLabels(groups, column, rows, format);
+  const name = heading ? quoted(heading) : `column ${index + 1}`;
+  return [...new Set([...likely, ...rare])].map((group) => {
+    const [label, odd] = group;
+    const sign = `with ${label === ANY_TEXT ? 'something' : label ? quoted(label) : 'nothing'} under ${name}`;
+    return { key: `${index + 1}=${label}`, sign, rows: odd, isSlight: !likely.includes(group) };
   });
 }
 
@@ -134,20 +161,29 @@ export function oddOpening(rows: readonly ReadRow[]): OddRows[] {
   return found ? [{ key: 'opening', sign: 'with the whole balance as the amount', rows: [found] }] : [];
 }
 
+/** The rows that leave the balance as it was, such as failed debits, where all the others add up without them. */
+export function unmoved(
+  rows: readonly ReadRow[],
+  prove: (rows: ReadRow[]) => BalanceProof | null,
+): OddRows[] {
+  for (const toEarlier of [-1, 1]) {
+    const isStill = ({ balanceMinor }: ReadRow, at: number): boolean =>
+      balanceMinor !== undefined && balanceMinor === rows[at + toEarlier]?.balanceMinor;
+    if (rows.some(isStill) && prove(rows.filter((row, at) => !isStill(row, at)))?.gap === null)
+      return [{ key: 'still', sign: 'with no change in the balance', rows: rows.filter(isStill) }];
+  }
+  return [];
+}
+
 function byColumns(rows: readonly ReadRow[], format: TableFormat): OddRows[] {
   const { status, balance, ...used } = format.columns;
   const explained = [...Object.values(used), parseInt(format.choices.spending ?? '', 10) - 1];
-  return format.profiles.flatMap((column) => {
-    const { index, heading, ranks } = column;
-    // The user can turn the status off.
-    if (explained.includes(index) || (status === undefined && 'status' in ranks)) return [];
-    const name = heading ? quoted(heading) : `column ${index + 1}`;
-    return inColumn(column, rows, format).map(([label, odd]) => ({
-      key: `${index + 1}=${label}`,
-      sign: `with ${label === ANY_TEXT ? 'something' : label ? quoted(label) : 'nothing'} under ${name}`,
-      rows: odd,
-    }));
-  });
+  // The user can turn the status off.
+  return format.profiles
+    .filter(
+      ({ index, ranks }) => !explained.includes(index) && (status !== undefined || !('status' in ranks)),
+    )
+    .flatMap((column) => inColumn(column, rows, format));
 }
 
 /** A title with a number in it names a month or a card, and a long one is a remark. */
@@ -173,7 +209,7 @@ export function findOddRows(rows: readonly ReadRow[], format: TableFormat, today
       'sides',
       'with money both out and in',
       ({ text }) => twoSided.length > 0 && twoSidedTexts.has(text),
-    ),
+    ).map((group) => ({ ...group, isSlight: true })),
     ...where(
       'mark',
       'marked as not gone through',

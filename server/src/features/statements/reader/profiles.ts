@@ -3,7 +3,7 @@ import { isAccountNumber } from './accounts';
 import { hasValue, isBlank, readAmountCell, roughValueOf } from './amountCells';
 import { currenciesOf } from './currencySigns';
 import { dateColumnReadings, dateReadings, isDate, YEARLESS, type Period } from './dateCells';
-import { hasDate, type Table } from './table';
+import { hasDate, type Table, type TableRow } from './table';
 import { directionOf, ranksOf, type Ranks } from './vocabulary';
 
 /** What a column holds, counted over a sample of rows. */
@@ -37,7 +37,7 @@ export interface Profile {
   looksPriced: boolean;
 }
 
-const SAMPLE = { rows: 300, cells: 4_000 };
+const SAMPLE = { rows: 300, cells: 4_000, labels: 4 };
 
 /** Words, rather than a number or a reference. */
 export const isWording = (cell: string): boolean =>
@@ -81,6 +81,7 @@ function profile(index: number, heading: string, cells: string[], period?: Perio
   const read = cells.map(readAmountCell);
   const amounts = read.filter((amount) => amount !== null);
   const dates = count((cell) => isDate(dateReadings(cell)));
+  const currencies = count((cell) => currenciesOf(cell).length);
   const looksPriced = amounts.some(({ mark, sign, currencySign }) => mark ?? (sign || currencySign));
   const looksLikeReference = amounts.some(({ figure }) => /^0\d|^\d{8}/.test(figure));
   const mark = amounts.find(({ mark }) => mark && mark !== 'either')?.mark;
@@ -113,8 +114,11 @@ function profile(index: number, heading: string, cells: string[], period?: Perio
     directions: distinct.some((cell) => /^\p{L}$/u.test(cell) && !directionOf(cell))
       ? 0
       : cells.filter(directionOf).length,
-    currencies: count((cell) => currenciesOf(cell).length),
-    wording: Math.max(dates, amounts.length) > filled.length / 2 ? 0 : wordingOf(filled.filter(isWording)),
+    currencies,
+    wording:
+      Math.max(dates, amounts.length, currencies) > filled.length / 2
+        ? 0
+        : wordingOf(filled.filter(isWording)),
     looksPriced,
     isMoney:
       amounts.some(hasValue) && amounts.length > filled.length / 2 && (looksPriced || !looksLikeReference),
@@ -122,6 +126,24 @@ function profile(index: number, heading: string, cells: string[], period?: Perio
   for (const role of COLUMN_ROLES)
     if (role in column.ranks && FITS[role]?.(column) === false) delete column.ranks[role];
   return { ...column, isNamed: COLUMN_ROLES.some((role) => role in column.ranks) };
+}
+
+/** The rows after the first `count` that bring a new label to a column of few, as the first purchase abroad does. */
+function novelRows(rows: readonly TableRow[], count: number, width: number): TableRow[] {
+  const opening = rows.slice(0, count);
+  const columns = Array.from({ length: width }, (_, index) => ({
+    index,
+    labels: new Set(opening.map(({ cells }) => cells[index])),
+  })).filter(({ labels }) => labels.size < SAMPLE.labels);
+  const found: TableRow[] = [];
+  for (const row of rows.slice(count)) {
+    const novel = columns.filter(
+      ({ index, labels }) => labels.size < SAMPLE.labels && !labels.has(row.cells[index]),
+    );
+    for (const { index, labels } of novel) labels.add(row.cells[index]);
+    if (novel.length > 0 && hasDate(row.cells) && found.push(row) >= count / 10) break;
+  }
+  return found;
 }
 
 export function profileColumns(table: Table, period?: Period): Profile[] {
@@ -135,7 +157,8 @@ export function profileColumns(table: Table, period?: Period): Profile[] {
       (hasDate(cells) || (period && cells.some((cell) => YEARLESS.test(cell) && !readAmountCell(cell)))) &&
       (headings ?? cells.length <= usualWidth),
   );
-  const sample = dated.length > opening.length / 10 ? dated : opening;
+  const sample =
+    dated.length > opening.length / 10 ? [...dated, ...novelRows(rows, opening.length, width)] : opening;
   return Array.from({ length: width }, (_, index) =>
     profile(
       index,

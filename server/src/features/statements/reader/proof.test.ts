@@ -72,6 +72,20 @@ describe('a running balance', () => {
     ]);
   });
 
+  it('can count the holds that are left out', async () => {
+    const rows = [
+      'Payment,-4.00,96.00',
+      'General Authorization,-6.00,90.00',
+      'Payment,-6.00,84.00',
+      'Void of Authorization,6.00,90.00',
+      'Payment,-1.00,89.00',
+    ];
+    const { rows: found, reading } = await read(
+      lines('Date,Name,Type,Amount,Balance', ...rows.map((row) => `2025-01-10,Shop,${row}`)),
+    );
+    expect([found.length, reading.proof?.gap]).toEqual([3, null]);
+  });
+
   it('tells the direction of unsigned amounts, and what an unknown label means', async () => {
     const rows = ['M,4.00,96.00', 'M,6.00,90.00', 'T,50.00,140.00', 'M,9.00,131.00'];
     const dated = rows.map((row, at) => `2025-01-1${at},${row}`);

@@ -2,7 +2,7 @@ import { COLUMN_ROLES, NO_COLUMN, type StatementChoices } from '@cashflow/core/s
 import { formatOddRows, parseOddRows } from '@cashflow/core/statements/oddRows';
 import { isAccountNumber, namedAccount } from './accounts';
 import { appOf, joinSplits, type App } from './apps';
-import { checkRows } from './checkRows';
+import { checkRows, type OtherRows } from './checkRows';
 import { Collector } from './collector';
 import { describeColumn, findColumns, type Columns } from './columns';
 import { findDateOrder, findDecimalMark, findPeriod } from './conventions';
@@ -18,6 +18,8 @@ import { cellAt, shapeOf, strayRows, titleDatesOf, type Table } from './table';
 import { rowReader, type ReadRow, type TableFormat } from './tableRows';
 import {
   emptyStatement,
+  HOLD_ROW,
+  PENDING_ROW,
   type FileAccount,
   type Finding,
   type ReadOptions,
@@ -109,12 +111,14 @@ async function readRows(
   const [refusalOf, readRow] = [rowRefuser(tableFormat, !!app), rowReader(tableFormat, rows)];
   const collector = new Collector(currency);
   const headings = new Map(table.headings?.map((heading, index) => [heading.toLowerCase(), index]));
-  const others = table.above.map(({ cells }) => cells);
+  const others: OtherRows = { cells: table.above.map(({ cells }) => cells), held: [] };
   for (const { number, cells } of strayRows(table))
     collector.add(number, cells, { reason: 'It stands above the header of the table' });
   await eachInTurns(rows, (row) => {
     const read = refusalOf(row) ?? readRow(row);
-    if ('reason' in read) others.push(row.cells);
+    if ('reason' in read) others.cells.push(row.cells);
+    const held = (read === HOLD_ROW || read === PENDING_ROW) && readRow(row);
+    if (held && 'date' in held) others.held.push(held);
     const adjusted =
       app &&
       'date' in read &&
@@ -127,6 +131,7 @@ async function readRows(
   // A row's cells are no longer needed, and a long file's take much memory.
   for (const row of read.rows) (row as Partial<ReadRow>).source = undefined;
   markOwnAccounts(read.rows, statement.fromApp);
+  if (statement.reading.oddRows) read.notices.push(statement.reading.oddRows.message);
   return { ...statement, ...read, rows: app ? joinSplits(read.rows) : read.rows };
 }
 

@@ -4,7 +4,7 @@ import type { Profile } from './profiles';
 import { cellAt, columnReader, type Table } from './table';
 import type { TableFormat } from './tableRows';
 import { quoted } from './text';
-import { PENDING_ROW, SUMMARY_ROW, type Refusal } from './types';
+import { HOLD_ROW, PENDING_ROW, SUMMARY_ROW, type Refusal } from './types';
 import * as words from './vocabulary';
 
 // The rows that are certainly no transactions, or not yet. Those that may be none are in oddRows.ts.
@@ -49,9 +49,7 @@ function refusalOfState(state: string, isStatus = false): Refusal | undefined {
   if (words.FAILED_STATUS.test(state) || (isStatus && words.UNBOOKED_WORD.test(foldText(state))))
     return { reason: `Its status is ${quoted(state)}` };
   if (words.isBalanceText(state)) return SUMMARY_ROW;
-  return words.HOLD_TYPE.test(state)
-    ? { reason: 'It is only a hold; the payment has its own row', isRoutine: true }
-    : undefined;
+  return words.HOLD_TYPE.test(state) ? HOLD_ROW : undefined;
 }
 
 /** By its heading, or because one of its few labels is a word for pending. */

@@ -6,7 +6,7 @@ import type { Profile } from './profiles';
 import { cellAt } from './table';
 import { quoted } from './text';
 import type { Finding } from './types';
-import { CARD_REPAYMENT_TEXT, MONEY_IN_TEXT, REFUND_TEXT, saysMoneyIn } from './vocabulary';
+import { CARD_REPAYMENT_TEXT, isBalanceText, MONEY_IN_TEXT, REFUND_TEXT, saysMoneyIn } from './vocabulary';
 
 const MOST_LABELS = 6;
 const SIGN_OF = { in: 1, out: -1 };
@@ -219,7 +219,7 @@ export function findSpending(
 ): Finding<string> {
   const priced = all.filter((row) => row.isDated && isPriced(row));
   const rows = priced.filter(({ amount }) => !amount?.direction);
-  const example = rows.find((row) => !isNegative(row)) ?? rows[0];
+  const example = rows.find((row) => !isNegative(row) && !isBalanceText(row.text)) ?? rows[0];
   if (!example) return {};
   if (followsLabels(rows)) return askAboutUnlabelled(rows);
   const isUnsigned = !rows.some(isNegative);

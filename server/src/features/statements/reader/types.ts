@@ -135,6 +135,11 @@ export type Refusal = Pick<SkippedRow, 'reason' | 'isRoutine'>;
 
 export const PENDING_ROW: Refusal = { reason: 'It is pending; import it once it has posted' };
 
+export const HOLD_ROW: Refusal = {
+  reason: 'It is only a hold; the payment has its own row',
+  isRoutine: true,
+};
+
 export const SUMMARY_ROW: Refusal = { reason: 'It is a total or a balance', isRoutine: true };
 
 /** The whole file is refused; the message tells the user why. */

@@ -3,23 +3,33 @@ import { lines, read, transactionsOf } from '../testing/read';
 
 /** The rows that were left out with a warning, with no question. */
 async function warnedOf(...rows: string[]) {
-  const { skipped, questions } = await read(lines(...rows));
-  expect(questions).toEqual([]);
+  const { skipped, questions, notices } = await read(lines(...rows));
+  expect([questions, notices]).toEqual([[], []]);
   return skipped.filter(({ isRoutine }) => !isRoutine).map(({ row }) => row);
 }
 
+const options = { today: '2025-06-01' };
+const rowsOf = async (file: string, oddRows: string) => {
+  const { rows, questions } = await read(file, { ...options, choices: { oddRows } });
+  expect(questions).toEqual([]);
+  return rows.map(({ row }) => row);
+};
+
 /** The rows that the one question is about. */
 async function askedOf(...rows: string[]) {
-  const options = { today: '2025-06-01' };
-  const { questions } = await read(lines(...rows), options);
+  const file = lines(...rows);
+  const { questions } = await read(file, options);
   expect(questions.map(({ choice }) => choice)).toEqual(['oddRows']);
-  const [all, rest] = await Promise.all(
-    questions[0]!.options
-      .slice(0, 2)
-      .map(({ value }) => read(lines(...rows), { ...options, choices: { oddRows: value } })),
-  );
-  expect([all?.questions, rest?.questions]).toEqual([[], []]);
-  return all!.rows.map(({ row }) => row).filter((row) => !rest!.rows.some((kept) => kept.row === row));
+  const [all, rest] = await Promise.all(questions[0]!.options.map(({ value }) => rowsOf(file, value)));
+  return all!.filter((row) => !rest!.includes(row));
+}
+
+/** The rows that are imported with a warning, which offers to leave them out. */
+async function flaggedOf(...rows: string[]) {
+  const { rows: all, reading, notices } = await read(lines(...rows), options);
+  expect(notices).toEqual([reading.oddRows?.message]);
+  const rest = await rowsOf(lines(...rows), reading.oddRows!.leaveOut);
+  return all.map(({ row }) => row).filter((row) => !rest.includes(row));
 }
 
 const withStatuses = (heading: string, ...labels: string[]) => [
@@ -41,13 +51,18 @@ describe('a status column', () => {
     ['Status', 'Teljesült', 'Függőben'],
     ['Buchungsstatus', 'Gebucht', 'In Prüfung'],
     ['Stage', 'Settled', 'Lapsed'],
-    ['Hasil', 'Berhasil', 'Gagal'],
-    ['매입구분', '매입', '승인취소'],
-    ['Cleared', 'Y', 'N'],
     ['Storno', '', 'X'],
     ['decline_reason', '', 'INSUFFICIENT_FUNDS'],
   ])('headed %s, among "%s", asks about "%s"', async (heading, usual, odd) => {
     expect(await askedOf(...withStatuses(heading, usual, usual, odd))).toEqual([4]);
+  });
+
+  it.each([
+    ['Hasil', 'Berhasil', 'Gagal'],
+    ['매입구분', '매입', '승인취소'],
+    ['Cleared', 'Y', 'N'],
+  ])('under the unknown heading %s, among "%s", warns of "%s"', async (heading, usual, odd) => {
+    expect(await flaggedOf(...withStatuses(heading, usual, usual, odd))).toEqual([4]);
   });
 
   it('leaves out rows that failed even when they are the most', async () => {
@@ -119,6 +134,11 @@ describe('a row that is unlike the rest, in any language,', () => {
     ],
     ['no reference, as the newest', [...coded, '2025-01-07,Hotelli,-90.00,'], [7]],
     ['no reference, as the oldest', ['2025-01-01,Alku,812.44,', ...coded], [2]],
+  ])('is warned of for %s', async (_, rows, odd) => {
+    expect(await flaggedOf('Date,Payee,Amount,Arkisto', ...rows)).toEqual(odd);
+  });
+
+  it.each([
     ['a title of its own', [...usual, 'Katevaraukset', '2025-01-07,Hotelli,-90.00'], [8]],
     ['a sum', [...usual.slice(0, 2), '2025-01-03,Yhteensä,-15.67', ...usual.slice(2)], [4]],
     [
@@ -140,7 +160,7 @@ describe('a row that is unlike the rest, in any language,', () => {
     expect(await askedOf('Date,Payee,Amount,Arkisto', ...(rows as string[]))).toEqual(odd);
   });
 
-  it('is asked about for money on both sides, or for being the whole balance', async () => {
+  it('is warned of for money on both sides, and asked about for being the whole balance', async () => {
     const sides = [
       'Rimi,4.50,',
       'Käive,4.50,0',
@@ -149,7 +169,7 @@ describe('a row that is unlike the rest, in any language,', () => {
       'Käive,2.00,90.00',
       'Elron,1.10,',
     ];
-    expect(await askedOf('Date,Payee,Debit,Credit', ...sides.map((row) => `2025-01-02,${row}`))).toEqual([
+    expect(await flaggedOf('Date,Payee,Debit,Credit', ...sides.map((row) => `2025-01-02,${row}`))).toEqual([
       3, 6,
     ]);
     const opened = [
@@ -158,6 +178,11 @@ describe('a row that is unlike the rest, in any language,', () => {
       '2025-01-03,Bolt,-2.00,73.50',
     ];
     expect(await askedOf('Date,Payee,Amount,Balance', ...opened)).toEqual([2]);
+  });
+
+  it('is asked about for leaving the balance as it was', async () => {
+    const rows = ['02,Rimi,-4.00,96.00', '03,Katse,-98.00,96.00', '04,Bolt,-6.00,90.00', '05,VR,-2.00,88.00'];
+    expect(await askedOf('Date,Payee,Amount,Balance', ...rows.map((row) => `2025-01-${row}`))).toEqual([3]);
   });
 
   it('is left out with no question when it is both called a total and one', async () => {
@@ -178,9 +203,9 @@ describe('a row that is unlike the rest, in any language,', () => {
   });
 
   it('is named in the question, whose answers show their rows', async () => {
-    const [question] = (await read(lines(...withStatuses('Hasil', 'Berhasil', 'Gagal', 'Berhasil'))))
+    const [question] = (await read(lines(...withStatuses('Status', 'Berhasil', 'Gagal', 'Berhasil'))))
       .questions;
-    expect(question?.message).toContain('row 3, with “Gagal” under “Hasil”');
+    expect(question?.message).toContain('row 3, with “Gagal” under “Status”');
     expect(question?.options.map(({ value, rows }) => [value, rows?.map(({ row }) => row)])).toEqual([
       ['import:4=Gagal', [2, 3]],
       ['skip:4=Gagal', [2]],
@@ -189,7 +214,7 @@ describe('a row that is unlike the rest, in any language,', () => {
 
   it('is answered for by the last file, but only if it is of the same kind', async () => {
     const recall = async () => ({ oddRows: 'skip:4=Gagal' });
-    const file = (odd: string) => lines(...withStatuses('Hasil', 'Berhasil', odd, 'Berhasil'));
+    const file = (odd: string) => lines(...withStatuses('Status', 'Berhasil', odd, 'Berhasil'));
     expect(await read(file('Gagal'), { recall })).toMatchObject({
       skipped: [{ row: 3 }],
       reading: { reused: ['oddRows'] },

@@ -34,13 +34,13 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     dien giai, mo ta, detalii, descriere, kozlemeny, περιγραφή, รายละเอียด, البيان, الوصف, التفاصيل,
     שם בית העסק, שם בית עסק, תיאור, הפעולה, назначение платежа, призначення платежу, основание, 가맹점명, 이용가맹점,
     내용, 거래내용, 利用店名・商品名, ご利用店名, お取引内容, 說明, estabelecimento, establecimiento, comercio, detalle, glosa`),
-  amount: list(`amount, net, net amount, billed amount, billing amount, buchungsbetrag, 入账金额,
+  amount: list(`amount, net, net amount, netto, neto, billed amount, billing amount, buchungsbetrag, 入账金额,
     transaction amount, source amount, betrag, umsatz, montant, importe, importo, bedrag, montante, valor,
     kwota, kwota operacji, belopp, belop, belob, maara, castka, zauctovana castka, summa, suma, osszeg,
     tutar, сумма операции, сумма в валюте счета, сумма пересчитанная в валюту счета, сумма платежа, сумма,
     金额, 交易金额, 金額, monto, cantidad, value, sum, total, gross, brutto, price, debit credit, credit debit,
     soll haben, סכום חיוב, סכום, jumlah, nominal, so tien, iznos, znesek, ciastka, objem, upphæð, ποσό,
-    จำนวนเงิน, المبلغ, сума, 금액, 거래금액, 이용금액, 利用金額, ご利用金額`),
+    จำนวนเงิน, المبلغ, сума, 금액, 거래금액, 이용금액, 利用金額, 利用額, ご利用金額`),
   moneyOut: list(`debit, debits, debit amount, amount debit, money out, paid out, out, outflow, withdrawal,
     withdrawals, withdrawal amount, expense, expenses, expense amount, spent, spending, cost, charges, soll,
     ausgang, ausgaben, belastung, debet, depenses, debe, cargo, cargos, gastos, uscite, addebiti, dare,
@@ -58,7 +58,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
   direction: list(`debit credit, credit debit, dr cr, cr dr, d c, debit or credit, credit debit indicator,
     direction, balance impact, auswirkung auf guthaben, af bij, soll haben, s h, sens, income expense,
     in out, type, transaction type, typ, tipo, d k, credit debet, 收 支, 收支, 借贷`),
-  fee: list(`fee, fees, source fee amount, fee amount, transaction fee, gebuhr, gebuhren, frais, comision,
+  fee: list(`fee, fees, source fee amount, fee amount, transaction fee, gebuhr, gebuhren, entgelt, frais, comision,
     comissao, oplata, комиссия`),
   balance: [],
   category: list(`category, category name, kategorie, categorie, categoria, kategoria, kategori,
@@ -113,9 +113,9 @@ const KEYWORDS: Partial<Record<Meaning, RegExp>> = {
   payer: /^(from|payer( name)?|source name|nazwa nadawcy|zahlungspflichtige( r)?|auftraggeber)$/,
   type: /^((transaction )?type?|transaktionstyp|umsatzart|buchungsart|vorgang|mutatiesoort|typ (operacji|transakcji|transakce)|type d operation)$/,
   noName:
-    /\b(id|sector|secteur|settore|branche|industry|(card ?)?holder|titulaire|titular|karteninhaber)\b|[ck]ategor|категор/,
+    /\b(id|sector|secteur|settore|branche|industry|(card ?)?holder|titulaire|titular|karteninhaber|account)\b|zone|[ck]ategor|категор/,
   aside:
-    /\b(name|naam|nom|nombre|nome|member|holder|from|to|destination|source|method|mode|channel|branch|address|adres+e?|city|town|zip|post ?code|country|land|region|zone|card|account|acct|partner|other party|payee|che(ck|que)|invoice|foreign|local|exchange|rate|tax|vat|mcc|symbol|blz|iban|bic|swift|particulars|analysis|narrative|details?|subject|cash ?back|bonus|points|rewards?|round ?up|info|tags?|text|type|tipo|typ)\b|currency|wahrung|valuta|валют|[ck]ategor|konto|rekening|mandat|glaubiger|kurs|cotac|cambio|кэшб|бонус|original|ursprunglich|abgerechnet|备注|方式|渠道|类型|利用者/,
+    /\b(name|naam|nom|nombre|nome|member|holder|from|to|destination|source|method|mode|channel|branch|bank|institution|city|town|zip|post ?code|country|land|region|card|account|acct|partner|other party|payee|che(ck|que)|invoice|foreign|local|exchange|rate|tax|vat|mcc|symbol|blz|iban|bic|swift|particulars|analysis|narrative|details?|subject|cash ?back|bonus|points|rewards?|round ?up|info|tags?|text|type|tipo|typ)\b|currency|addr|adres|zone|wahrung|valuta|валют|[ck]ategor|konto|rekening|mandat|glaubiger|kurs|cotac|cambio|кэшб|бонус|original|ursprunglich|abgerechnet|备注|方式|渠道|类型|利用者/,
   charged: /\b(net|billed|billing|after fees)\b|buchungsbetrag|zauctovana|入账|валют. (счета|карт)/,
   mcc: /^(mcc( code)?|merchant category code|sic)$/,
   ownAccount:
@@ -127,7 +127,7 @@ export const KEYWORD_RANK = 1000;
 
 /** Such a column is a better name than any description, in whatever words its heading goes on. */
 const OTHER_PARTY =
-  /^(?!.*(\b(id|no|nr|number|code|iban|bic|inn|account|type)\b|adres|address|bank|konto|rachun|ucet|uctu|nummer|ссылк|счет|инн|账号|口座)).*(counter ?party|beneficiar|recipient|begunstigter|zahlungsbeteiligt|tegenrekeninghouder|tegenpartij|contrepartie|contraparte|controparte|kontrahen|odbiorc|protistran|favorecido|контрагент|получатель|отримувач|对方|相手|取引先|^名前$|店[名舗])/;
+  /^(?!.*(\b(id|no|nr|number|code|iban|bic|inn|account|type)\b|adres|address|bank|konto|rachun|ucet|uctu|nummer|ссылк|счет|инн|账号|口座)).*(counter ?party|beneficiar|recipient|begue?nstigter|zahlungsbeteiligt|tegenrekeninghouder|tegenpartij|contrepartie|contraparte|controparte|kontrahen|odbiorc|protistran|favorecido|контрагент|получатель|отримувач|对方|对手|相手|取引先|^名前$|店[名舗])/;
 
 const OTHER_CURRENCY =
   /\b(original|foreign|local|ursprunglich\w*|fremdwahrung|utl|utlandsk\w*|origine|originale|extranjera)\b/;
@@ -142,7 +142,7 @@ const PLAIN_HEADINGS = COLUMN_ROLES.map((role) => [role, HEADINGS[role].map(plai
 
 const BALANCE =
   list(`balance, saldo, solde, kontostand, egyenleg, zustatek, zostatok, likutis, atlikums, bakiye, so du,
-  остаток, залишок, баланс, υπόλοιπο, יתרה, رصيد, คงเหลือ, 잔액, 余额, 餘額, 残高`)
+  остаток, залишок, баланс, υπόλοιπο, יתרה, رصيد, คงเหลือ, 잔액, 余额, 餘額, 残高, 残額`)
     .map(plainWords)
     .join('|');
 const BALANCE_HEADING = new RegExp(`(${BALANCE})(?! (impact|currency))`);
@@ -157,10 +157,16 @@ export function ranksOf(heading: string): Ranks {
   if (words === '') return ranks;
   for (const [meaning, pattern] of Object.entries(KEYWORDS))
     if (pattern.test(words)) ranks[meaning as Meaning] = KEYWORD_RANK;
-  const withoutUnit = plainWords(heading.replace(/[([].*[)\]]|\s(in |en )?[A-Z]{3}$/, ''));
+  const withoutUnit = plainWords(heading.replace(/[([（].*[)\]）]|\s(in |en )?[A-Z]{3}$/, ''));
   for (const [role, headings] of PLAIN_HEADINGS) {
     const rank = headings.findIndex((known) => known === withoutUnit || known === words);
     if (rank >= 0) ranks[role] = rank;
+  }
+  // A heading can say the same twice, as in two languages: "Ghi nợ/Debit".
+  if (heading.includes('/') && !COLUMN_ROLES.some((role) => role in ranks)) {
+    const parts: Ranks = Object.assign({}, ...heading.split('/').map(ranksOf));
+    const [role, other] = COLUMN_ROLES.filter((one) => one in parts);
+    if (role && !other) ranks[role] = KEYWORD_RANK + 1;
   }
   if (OTHER_PARTY.test(words))
     ranks.description = Math.min(ranks.description ?? Infinity, HEADINGS.description.indexOf('name'));
@@ -285,7 +291,8 @@ export const BOOKING_HEADING =
 export const PENDING_SECTION =
   /^(pending|uncleared|scheduled|upcoming|(authori[sz]ed|future|reserved)( \w+)? (trans|pay|entr|charg)|vorgemerkt|nicht gebucht|offene ums|reserver|\p{L}+ (futur[oa]s|agendad|pendientes|pendentes|retenid|programad|en attente|à venir|non contabilizzat|oczekując|в обработке))[\p{L} :]{0,25}$/iu;
 /** PayPal lists these, as completed, beside the payment itself. */
-export const HOLD_TYPE = /^((general|void of) authori[sz]ation|(reversal of general )?account hold\b.*)$/i;
+export const HOLD_TYPE =
+  /^((general|void of) authori[sz]ation|(reversal of general )?account hold\b.*|einbehaltung für offene autorisierung|rückbuchung allgemeiner einbehaltung)$/i;
 /** "Memo" is PayPal's word for a row that moved no money. */
 export const FAILED_STATUS =
   /^(declined|denied|failed|reverted|reversed|cancell?ed|void(ed)?|rejected|expired|storniert|abgelehnt|fehlgeschlagen|annul[ée]e?|refus[ée]e?|rechazad[oa]|cancelad[oa]|rifiutat[oa]|geweigerd|odrzucon[ae]|交易关闭|memo)$/i;
