@@ -6,7 +6,7 @@ import type { Merchant } from './merchantList';
 import { folderState, logosIn, operatorMerchants } from './operatorFolder';
 import { AliasIndex, aliasTableOf, type AliasTable } from './recognition/aliasIndex';
 import { FirstNames } from './recognition/people';
-import type { Knowledge } from './recognition/readSeller';
+import type { Knowledge } from './recognition/seller';
 import {
   createRecogniser,
   RECOGNISER_VERSION,

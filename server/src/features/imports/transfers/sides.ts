@@ -75,7 +75,7 @@ function byWording(payment: Payment, wording: Wording, evidence: Evidence): Side
     if (names.length === 1 && !says.has('bank')) return 'saved';
   }
   if (says.has('ownAccount') && !isSeller) return 'moved';
-  if (says.has('topUp') && (!isOut || (isBank && !isSeller))) return 'moved';
+  if (says.has('topUp') && (isOut ? isBank && !isSeller : purpose !== 'contributions')) return 'moved';
   if (says.has('bill') && !isOwnMoney) return 'never';
   if (isOut && (purpose === 'card_issuer' || says.has('creditCard'))) return 'toIssuer';
   if (isSeller) return isOut && says.has('bank') ? 'unnamed' : 'never';

@@ -81,8 +81,9 @@ function ownMoney(text: string, { namesSeller, namesFirm }: Clues): BankBusiness
   return { purpose: words.SAVINGS.test(text) ? 'savings' : 'own_account', isOwnMoney: true };
 }
 
-function otherMove(text: string): BankBusiness | undefined {
-  if (words.TOP_UP.test(text)) return { purpose: 'own_account', name: 'Top-up' };
+function otherMove(text: string, { namesPerson }: Clues): BankBusiness | undefined {
+  // Some apps call a friend's payment a top-up.
+  if (!namesPerson && words.TOP_UP.test(text)) return { purpose: 'own_account', name: 'Top-up' };
   if (words.INVESTING.test(text)) return { purpose: 'broker' };
   if (words.SAVINGS.test(text)) return { purpose: 'savings' };
   return words.OWN_ACCOUNT.test(text) ? { purpose: 'own_account' } : undefined;
@@ -95,6 +96,6 @@ export function bankBusinessOf(text: string, clues: Clues): BankBusiness | undef
     (repaid ? undefined : ownMoney(text, clues)) ??
     (clues.type === 'income' ? moneyIn(text, clues) : moneyOut(text, clues)) ??
     repaid ??
-    (clues.namesSeller ? undefined : otherMove(text))
+    (clues.namesSeller ? undefined : otherMove(text, clues))
   );
 }

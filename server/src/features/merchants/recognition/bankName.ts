@@ -1,9 +1,8 @@
 import { COLUMN_MARK, lastValueOf } from './labelledCells';
-import { sells, type Seller } from './readSeller';
+import type { Line } from './lines';
+import { sells, type Seller } from './seller';
 
 // A name that most rows share, though they are about different shops, is the bank talking.
-
-type Line = readonly [text: string, details: string];
 
 const ENOUGH_LINES = 10;
 /** Fewer known shops than this could be the memos of payments to one friend. */
@@ -13,6 +12,16 @@ const NOBODY: Seller = { merchant: null, written: null, purpose: null, isGuess: 
 /** Where else a line can name its shop. */
 const partsOf = ([text, details]: Line): string[] =>
   [text.includes(': ') ? text : '', ...details.split(COLUMN_MARK)].map(lastValueOf);
+
+/** A quick test, which spares most ledgers the reading of every line. */
+function startAlike(lines: Line[]): boolean {
+  const counts = new Map<string, number>();
+  for (const [text, details] of lines) {
+    const start = /\p{L}+/u.exec(text)?.[0];
+    if (start && (details || text.includes(': '))) counts.set(start, (counts.get(start) ?? 0) + 1);
+  }
+  return [...counts.values()].some((count) => count * 2 > lines.length);
+}
 
 function keyOfMost(lines: Line[], read: (text: string) => Seller): string | undefined {
   const counts = new Map<string, number>();
@@ -29,7 +38,7 @@ export function learnBankName(
   read: (text: string) => Seller,
 ): (line: Line) => Seller | undefined {
   const lines = [...new Map(sample.map((line) => [line.join('\n'), line])).values()];
-  const key = keyOfMost(lines, read);
+  const key = startAlike(lines) ? keyOfMost(lines, read) : undefined;
   if (key === undefined) return () => undefined;
   const hasIt = ([text]: Line): boolean => !read(text).merchant && read(text).written?.key === key;
 

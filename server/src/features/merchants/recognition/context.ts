@@ -1,5 +1,5 @@
 import type { Alias } from './aliasIndex';
-import { beginsWithBankWord } from './opening';
+import { isBankWordAt } from './opening';
 import {
   COUNTRY_CODES,
   COUNTRY_OF_STATE,
@@ -70,7 +70,7 @@ export function nameStops(scene: Scene, end: number): boolean {
   const place = (word === 'of' || word === 'at') && next + 1 < words.length ? next + 1 : next;
   if (townBeginsAt(scene, place) || namesBranch(scene, place)) return true;
   if (scene.region.countries.includes(COUNTRY_CODES.get(word) ?? '')) return true;
-  if (beginsWithBankWord(words.slice(next, next + 3).join(' '))) return true;
+  if (isBankWordAt(words, next)) return true;
   if (next === words.length - 1 && (COUNTRY_CODES.has(word) || COUNTRY_OF_STATE.has(word))) return true;
   // A branch's code may have letters: "TOTAL NB005631".
   const isCode = word.length <= LONGEST_CODE && (words[next + 1]?.length ?? 0) > 2 && !anyTradeOfWord(word);

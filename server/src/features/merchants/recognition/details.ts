@@ -4,7 +4,7 @@ import { COLUMN_MARK } from './labelledCells';
 import { readOpening, type Way } from './opening';
 import { KEEPS_MONEY, namesFirm } from './people';
 import { COLLECTOR } from './processors';
-import { sells, type Seller, type SellerReader } from './readSeller';
+import { sells, type Seller, type SellerReader } from './seller';
 import { memos, notes, sureTrades } from './trades';
 import { wordsOf } from './words';
 
@@ -69,20 +69,23 @@ function withMemo(seller: Seller, columns: string[]): Seller {
   return { ...seller, purpose: purpose ?? null };
 }
 
+/** The shop that a collector's or a card terminal's remark names. */
+function hiddenShop(first: Seller, text: string, columns: string[], read: SellerReader): Seller | undefined {
+  if (COLLECTOR.test(text)) return shopBehind(first, columns, read);
+  const shop = !isKnownShop(first) && columns.some(namesShop) ? shopBehind(first, columns, read) : undefined;
+  // A shop's account may be in its owner's name, and the terminal then has the name over the door.
+  return shop?.purpose || first.purpose === 'own_account' ? shop : undefined;
+}
+
 /** Adds the shop behind a collector, a bank's label or a tidied name, or what a payment was for. */
 export function withDetails(first: Seller, text: string, details: string, read: SellerReader): Seller {
   const columns = details.split(COLUMN_MARK);
-  const isCollector = COLLECTOR.test(text) || first.purpose === 'own_account';
-  const isHidden = COLLECTOR.test(text) || (!isKnownShop(first) && columns.some(namesShop));
-  const shop = isHidden ? shopBehind(first, columns, read) : undefined;
-  // A shop's owner may be the account's holder, and the terminal then has the name over the door.
-  if (shop && (isCollector || shop.purpose)) return shop;
-  const seller =
-    (first.merchant
-      ? undefined
-      : first.isNameless
-        ? partyIn(first, columns, read)
-        : partyBesideTitle(first, columns, read)) ?? first;
+  const shop = hiddenShop(first, text, columns, read);
+  if (shop) return shop;
+  const party = first.merchant
+    ? undefined
+    : (first.isNameless ? partyIn : partyBesideTitle)(first, columns, read);
+  const seller = party ?? first;
   if (!seller.isGuess) return seller;
   if (seller.way !== 'card') return withMemo(seller, columns);
 

@@ -42,10 +42,11 @@ const SHOP = new RegExp(
   `),
   'iu',
 );
+const MAY_NAME_SHOP = /i ?h ?r|purchase at/i;
 const TERMINAL_LINE = /\p{L}\/\/[\p{L} .-]+\/[A-Z]{2}\b|\p{L}\/[\p{L} .-]+\/[A-Z]{2} \d\d\.| Umsatz vom \d/u;
 
 export function shopIn(text: string): string | undefined {
-  const [, before, after] = SHOP.exec(text) ?? [];
+  const [, before, after] = (MAY_NAME_SHOP.test(text) && SHOP.exec(text)) || [];
   return before ?? after;
 }
 

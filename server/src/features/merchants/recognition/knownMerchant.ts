@@ -8,12 +8,10 @@ import {
   merchantAbbreviated,
   merchantAfterCode,
   merchantAfterNumber,
-  merchantAtAddress,
   merchantAtStart,
   merchantBeforeDash,
-  merchantCutOff,
-  merchantWithin,
-} from './matching';
+} from './matchAtStart';
+import { merchantAtAddress, merchantCutOff, merchantWithin } from './matchWithin';
 import { COLLECTOR } from './processors';
 import { isNearSector, sectorOf } from './sectors';
 import { sightingsAt, type Scene, type Sighting } from './sightings';
@@ -25,7 +23,7 @@ import type { Unwrapped } from './wrapping';
 
 // Which merchant of the catalogue was paid, and for what.
 
-interface Line {
+interface Given {
   text: string;
   unwrapped: Unwrapped;
 }
@@ -34,14 +32,29 @@ const TOP_UP = /\b(?:transfer|top ?up|cash ?out|add cash)\b/i;
 /** A friend's request to be paid back comes in the name of their bank. */
 const PAYMENT_REQUEST = /betaalverzoek|payment request/;
 const CARD = /^(?:\w+ )?(?:credit ?)?(?:cards?|crd|cc|visa|mc|masterc\w+|platin\w*)\b(?! \d)/;
-const LAST_WORDS = 2;
+/** How far from a name its other words are looked for. */
+const NEARBY = 2;
 const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
 
 /** Regional cafés and restaurants do use the card readers of small businesses. */
 const isSmallChain = ({ alias: { merchant, sector, strictness }, isPartial }: Sighting): boolean =>
   !!merchant.isRegional && sector === 'eating_out' && strictness === 'leading' && !isPartial;
 
-function merchantPaid(scene: Scene, { unwrapped }: Line): Sighting | undefined {
+/** A firm that was paid by a transfer, as people are. */
+function merchantSentTo(scene: Scene): Sighting | undefined {
+  const isFirstName = scene.firstNames.has(scene.words[0]);
+  const isWholeName = ({ alias, end, isPartial }: Sighting): boolean =>
+    !isFirstName && !isPartial && !alias.merchant.isIndexed && nameStops(scene, end);
+  // Italo Ferraz is not the railway.
+  const isPersons = ({ alias, end }: Sighting): boolean =>
+    isFirstName && alias.wordCount === 1 && !nameStops(scene, end);
+  return merchantAtStart(
+    scene,
+    (each) => !isPersons(each) && (isUnmistakable(each) || isBiller(scene, each) || isWholeName(each)),
+  );
+}
+
+function merchantPaid(scene: Scene, { unwrapped }: Given): Sighting | undefined {
   const { seller: text, processor, payee } = unwrapped;
   if (payee === 'person') return undefined;
   if (payee === 'nobody') return merchantAtStart(scene);
@@ -50,18 +63,7 @@ function merchantPaid(scene: Scene, { unwrapped }: Line): Sighting | undefined {
       scene,
       (each) => (isUnmistakable(each) && each.alias.merchant.purpose !== 'insurance') || isSmallChain(each),
     );
-  if (payee === 'often a person') {
-    const isFirstName = scene.firstNames.has(scene.words[0]);
-    const isWholeName = ({ alias, end, isPartial }: Sighting): boolean =>
-      !isFirstName && !isPartial && !alias.merchant.isIndexed && nameStops(scene, end);
-    // Italo Ferraz is not the railway.
-    const isPersons = ({ alias, end }: Sighting): boolean =>
-      isFirstName && alias.wordCount === 1 && !nameStops(scene, end);
-    return merchantAtStart(
-      scene,
-      (each) => !isPersons(each) && (isUnmistakable(each) || isBiller(scene, each) || isWholeName(each)),
-    );
-  }
+  if (payee === 'often a person') return merchantSentTo(scene);
   // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal, nor is
   // "MS* Some Shop" one from M&S.
   const isPlatform = ({ alias, end }: Sighting): boolean =>
@@ -118,7 +120,7 @@ function shopAfter(scene: Scene, { alias, end }: Sighting): Sighting | undefined
 /** A part of the same firm that the text names further on: "UBER CANADA/UBEREATS". */
 function branchAfter(scene: Scene, { alias: { merchant }, end }: Sighting): Sighting | undefined {
   if (!isListed(merchant) || merchant.purpose === null) return undefined;
-  for (let start = end; start < Math.min(scene.words.length, end + LAST_WORDS); start++) {
+  for (let start = end; start < Math.min(scene.words.length, end + NEARBY); start++) {
     const part = sightingsAt(scene, start).find(({ alias }) =>
       alias.merchant.id.startsWith(`${merchant.id}-`),
     );
@@ -128,7 +130,7 @@ function branchAfter(scene: Scene, { alias: { merchant }, end }: Sighting): Sigh
 }
 
 /** A name whose words are told apart only by their capitals: "JustCutsWestfield". */
-function merchantInHumps(scene: Scene, { unwrapped: { seller, payee } }: Line): Sighting | undefined {
+function merchantInHumps(scene: Scene, { unwrapped: { seller, payee } }: Given): Sighting | undefined {
   const apart = withHumpsApart(seller);
   if (apart === seller || payee !== 'anyone') return undefined;
   const sighting = merchantAtStart({ ...scene, words: wordsOf(apart) }, isUnmistakable);
@@ -136,13 +138,13 @@ function merchantInHumps(scene: Scene, { unwrapped: { seller, payee } }: Line): 
 }
 
 /** A name that begins with what we took for the bank's last words: "POS DEBIT CARD FACTORY". */
-function merchantUnderWording(scene: Scene, { text, unwrapped }: Line): Sighting | undefined {
+function merchantUnderWording(scene: Scene, { text, unwrapped }: Given): Sighting | undefined {
   const isNameless = unwrapped.payee === 'nobody';
   if ((unwrapped.seller === text && !isNameless) || unwrapped.processor !== null) return undefined;
   if (unwrapped.payee === 'person') return undefined;
   const all = wordsOf(text);
   const taken = all.length - (isNameless ? 0 : scene.words.length);
-  for (let start = Math.max(0, taken - LAST_WORDS); start < taken; start++) {
+  for (let start = Math.max(0, taken - NEARBY); start < taken; start++) {
     const isWhole = ({ alias, end, isPartial }: Sighting): boolean =>
       !isPartial &&
       !alias.merchant.isIndexed &&
@@ -155,10 +157,11 @@ function merchantUnderWording(scene: Scene, { text, unwrapped }: Line): Sighting
 
 export function knownMerchant(
   scene: Scene,
-  line: Line,
+  given: Given,
   trades: TradeGuesser,
 ): { merchant: Merchant; purpose: Purpose | null } | undefined {
-  const paid = merchantPaid(scene, line) ?? merchantUnderWording(scene, line) ?? merchantInHumps(scene, line);
+  const paid =
+    merchantPaid(scene, given) ?? merchantUnderWording(scene, given) ?? merchantInHumps(scene, given);
   const sighting = paid && (shopAfter(scene, paid) ?? branchAfter(scene, paid) ?? paid);
   if (!sighting || isNamesake(sighting, scene, trades)) return undefined;
   return { merchant: sighting.alias.merchant, purpose: purposeAt(sighting, scene) };

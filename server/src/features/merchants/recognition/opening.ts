@@ -1,6 +1,6 @@
 import { foldText } from '@cashflow/core/text/fold';
 import { BANK_WORDS, CLOSING_WORDS, type BankWords } from './bankWords';
-import { anyOf, wordSet } from './words';
+import { anyOf, isNumber, wordSet } from './words';
 
 // Reads the run of a bank's words, dates and numbers that a text opens with.
 
@@ -34,7 +34,7 @@ const TOKEN = new RegExp(
   String.raw`([^\p{L}\d&]*)(?:(${anyOf(String.raw`
     \d{1,2} ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?![a-z])(?: ?\d+(?::\d\d)?)?
     (?:[a-z]?|[a-z\d]{0,3}\d|(?<=\d[/-])[a-z]{2})0000(?:[\d*-]|[/.:]\d)*(?:[a-z]{1,4}\d[a-z\d]*|[a-z]{1,2}(?!\p{L}))?
-    (?:x|(?:${CURRENCY}) ?)?\d+(?:[/.:,-]\d+)+(?:t[\d:.]+|[ap]m?\b|-?x\b| (?:${CURRENCY})\b(?! ?\d+[.,]))?|(?:at )?k\d{1,3}(?= \d)
+    (?:x|(?:${CURRENCY}) ?)?\d+(?:[/.:,-]\d+)+(?:t[\d:.]+|[ap]m?\b|-?x\b| (?:${CURRENCY})\b(?! ?\d+[.,]))?|(?:at )?k\d{1,3}(?= \d)|1 (?:${CURRENCY})(?==)
     (?<=\*{3})\w{1,3}\b|(?<=#|^ted - )\d+|(?<=nr:)\w+
   `)})|p2p|[\p{L}']+|\d+)`,
   'iuy',
@@ -113,9 +113,20 @@ export function readOpening(text: string): Opening {
   return { rest: end === 0 ? text : text.slice(end).replace(/^[^\p{L}\d]+/u, ''), way };
 }
 
-/** Whether a word of the bank's stands here, in the rest of a text that began with a name. */
+const endsName = (phrase: string): boolean => CLOSERS.has(phrase) || !!USES.get(phrase)?.some(isSure);
+
+/** Whether the rest of a text, after a name, begins with a word of the bank's. */
 export function beginsWithBankWord(rest: string): boolean {
   const first = tokenAt(rest, 0);
-  const phrase = first ? phraseFrom(rest, first).word : '';
-  return CLOSERS.has(phrase) || !!USES.get(phrase)?.some(isSure);
+  return !!first && endsName(phraseFrom(rest, first).word);
+}
+
+/** The same, for a text that is already split into words. */
+export function isBankWordAt(words: string[], at: number): boolean {
+  let phrase = words[at] ?? '';
+  for (let next = at + 1; !endsName(phrase); next++) {
+    if (next >= words.length || !PHRASE_STARTS.has(phrase)) return false;
+    phrase += `_${isNumber(words[next]) ? NUMBER : words[next]}`;
+  }
+  return true;
 }

@@ -36,11 +36,36 @@ describe('a regional firm', () => {
   });
 });
 
+describe('a well-known name', () => {
+  it.each([
+    ['USD', 'MOSES LAKE CONOC', 'conoco'],
+    ['USD', 'ZZK VELOITUS WALGREENS 4821', 'walgreens'],
+    ['USD', 'PAYPAL *TARGETCORPO', 'target'],
+    ['USD', 'TARGET FALLS CHURCH VA', 'target'],
+    ['GBP', 'Klarna shein.co.uk', 'shein'],
+    ['CAD', 'UBER CANADA/UBEREATS TORONTO', 'uber-eats'],
+    ['GBP', 'POS DEBIT CARD FACTORY 4821', 'card-factory'],
+  ])('is found in %s in %s', (currency, text, id) => expect(merchantOf(currency, text)).toBe(id));
+
+  it.each([
+    'OLLERTON HARBOUR PAYMENT',
+    'OLLERTON HARBOUR EXPRESS',
+    'OLLERTON DENVER CO GOOGLE PAY ENDING IN 4821',
+    'OLLERTON K A R SPOTIFY',
+    'SUPERMERCADO L',
+  ])('is not read into %s', (text) => expect(merchantOf('USD', text)).toBeNull());
+});
+
 describe('a chain with an ordinary name', () => {
   it.each(['REBEL OLLERBY, OLLERBY', 'REBEL OLLERBY STREET', 'REBEL WESTFIELD', 'REBEL PTY LTD'])(
     'is itself in %s',
     (text) => expect(merchantOf('AUD', text)).toBe('rebel'),
   );
+
+  it('is itself where it begins the names of several branches', () => {
+    expect(merchantOf('AUD', 'REBEL OLLERBY')).toBeNull();
+    expect(merchantOf('AUD', 'REBEL OLLERBY', ['REBEL OLLERBY', 'REBEL ZORBLAT'])).toBe('rebel');
+  });
 
   it('is itself before a place where two other chains have shops', () => {
     expect(merchantOf('AUD', 'REBEL OLLERBY')).toBeNull();

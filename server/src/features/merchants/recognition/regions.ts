@@ -1,5 +1,5 @@
 import { getCountryForTimezone } from 'countries-and-timezones';
-import { beginsWithBankWord } from './opening';
+import { isBankWordAt } from './opening';
 import { CITIES, COUNTRY_CODES, COUNTRY_OF_STATE, CURRENCIES } from './places';
 import { hasKey, someKeyBegins } from './sortedKeys';
 import { isNumber, wordSet } from './words';
@@ -68,7 +68,7 @@ export class Regions {
         next !== undefined &&
         next.length > 1 &&
         !isNumber(next) &&
-        !beginsWithBankWord(words.slice(at + 1, at + 4).join(' ')) &&
+        !isBankWordAt(words, at + 1) &&
         next !== 'card'
       )
         continue;

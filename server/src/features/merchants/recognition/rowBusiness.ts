@@ -3,7 +3,7 @@ import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { bankBusinessOf, saysOwnMoney, type BankBusiness, type Clues } from './bankBusiness';
 import { purposeOfCode } from './bankCodes';
 import { COLUMN_MARK } from './labelledCells';
-import { sells, type Seller } from './readSeller';
+import { sells, type Seller } from './seller';
 import { isSign, wordsOf } from './words';
 
 // Looks for the bank's own business in each part of a row: its text, its type code and its further columns.

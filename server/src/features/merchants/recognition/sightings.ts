@@ -73,7 +73,9 @@ function seenFrom(region: Region, alias: Alias): Alias | undefined {
 
 /** Of merchants that share a key, those of the likeliest country come first, then those spaced like the text. */
 function aliasesWithKey({ index, region }: Scene, key: string, wordCount?: number): Alias[] {
-  const aliases = index.withKey(key).flatMap((alias) => seenFrom(region, alias) ?? []);
+  const all = index.withKey(key);
+  if (all.length === 0) return [];
+  const aliases = all.flatMap((alias) => seenFrom(region, alias) ?? []);
   if (aliases.length < 2) return aliases;
   const far = region.countries.length + 1;
   // A firm of the text's own country comes before a worldwide one, unless only the index knows it.

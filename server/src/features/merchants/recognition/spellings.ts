@@ -7,6 +7,8 @@ export interface Written {
   key: string;
 }
 
+export const writtenAs = (name: string): Written | null => (name ? { name, key: writtenKeyOf(name) } : null);
+
 /** A name that was read from a text, and the key that the ledger already has for that text. */
 export interface Spelling extends Written {
   storedKey?: string | null;

@@ -1,7 +1,7 @@
 import type { Merchant } from '../merchantList';
 import { learnWording, type SellerAtStart } from './learnWording';
-import { merchantAtStart } from './matching';
-import type { Home, Knowledge } from './readSeller';
+import { merchantAtStart } from './matchAtStart';
+import type { Home, Knowledge } from './seller';
 import { countriesOfLedger, isEuroCountry } from './regions';
 import { sectorOf } from './sectors';
 import { sightingsAt, type Scene, type Sighting } from './sightings';

@@ -8,6 +8,14 @@ const SIGN_FOR = new Map([
   ['@', '*'],
 ]);
 
+const isLetter = (character = ''): boolean => character.toLowerCase() !== character.toUpperCase();
+
+/** Some banks print the day, or an instalment's number, in the middle of the name. */
+function levelledDay(day: string, at: number, text: string): string {
+  const isGluedAfter = isLetter(text[at + day.length]) && isLetter(text[at + day.length + 1]);
+  return `${isLetter(text[at - 1]) ? ' ' : ''}00/00${isGluedAfter ? ' ' : ''}`;
+}
+
 /**
  * Bank text with the parts that differ on every purchase made alike, which keeps the memo small.
  * A mask or a bank's own word that is glued to the name comes off it: H&MXXXX, ATTWithdrawal.
@@ -15,8 +23,7 @@ const SIGN_FOR = new Map([
 export function levelText(text: string): string {
   return text
     .replace(/(?:\bxx+)?\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER)
-    .replace(/(?<!\d)\d\d\/\d\d(?!\d)/g, '00/00')
-    .replace(/(?<=\p{L})(?=00\/00)|(?<=00\/00)(?=\p{L}{2})/gu, ' ')
+    .replace(/\d\d\/\d\d(?!\d)/g, levelledDay)
     .replace(GLUED_WORDING, '$1 $2 ')
     .replaceAll('&amp;', '&')
     .trim();
