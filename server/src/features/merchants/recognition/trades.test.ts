@@ -25,6 +25,7 @@ describe('a trade word of the country', () =>
     ['pl', 'WULKANIZACJA OLLERTON', 'car'],
     ['de', 'BLUMENLADEN OLLERTON', 'gifts'],
     ['de', 'OLLERTON ALLG. VERS', 'insurance'],
+    ['au', 'OLLERTON IMPERIAL HOTEL', 'bar'],
     ['gb', 'OLLERTON ROVERS', null],
     ['gb', 'OLLERTON PHOTOLAND', null],
   ]));
