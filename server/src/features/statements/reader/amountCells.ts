@@ -39,6 +39,8 @@ export function readAmountCell(cell: string): AmountCell | null {
   // "12,-" is twelve with no cents, and the point of "kr." belongs to the sign.
   const parts = PARTS.exec(
     text
+      .replace(/^'|['*]$/g, '')
+      .replace(/\((cr|dr)\)/i, '$1')
       .replace(/^(cr|dr) (.*)/i, '$2 $1')
       .replace(/(\d)[.,]-+/, '$1')
       .replace(/(\p{L})\./gu, '$1'),

@@ -59,6 +59,19 @@ function prover(
   };
 }
 
+/** A running balance says nothing of an account's rows before its first figure and after its last. */
+function betweenBalances(rows: readonly StatementRow[]): (row: StatementRow) => boolean {
+  const spans = new Map<string | undefined, { first: number; last: number }>();
+  for (const { row, account, balanceMinor } of rows) {
+    if (balanceMinor !== undefined)
+      spans.set(account?.key, { first: spans.get(account?.key)?.first ?? row, last: row });
+  }
+  return ({ row, account }) => {
+    const span = spans.get(account?.key);
+    return !!span && row >= span.first && row <= span.last;
+  };
+}
+
 /** Takes out totals and proves the rest by the balances. Rows that stand apart, and that no balance proves, are asked or warned about. */
 export async function checkRows(
   statement: Statement,
@@ -75,10 +88,7 @@ export async function checkRows(
   reading.proof = prove(rows);
   const holds = reading.proof?.gap === null;
   if (holds && reading.proof?.kind === 'ends') return;
-  // The balance says nothing of the rows before its first figure and after its last.
-  const hasBalance = ({ balanceMinor }: ReadRow): boolean => holds && balanceMinor !== undefined;
-  const [first = Infinity, last = 0] = [rows.find(hasBalance)?.row, rows.findLast(hasBalance)?.row];
-  const isProven = ({ row }: ReadRow): boolean => row >= first && row <= last;
+  const isProven = holds ? betweenBalances(rows) : () => false;
   const groups = rows.every(isProven)
     ? []
     : findOddRows(rows, format, today).filter((odd) => !odd.rows.some(isProven));

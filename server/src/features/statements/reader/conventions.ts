@@ -36,7 +36,7 @@ export function findPeriod(table: Table, year?: string, today = new Date().toISO
   const recent = yearless.filter((cells) => !cells.some((cell) => /\p{L}.* \d\d?\/\d\d?$/u.test(cell)));
   const days = (recent.length > 0 ? recent : yearless).map((cells) => cellAt(cells, index));
   if (year) return { value: periodEndingIn(year, days) };
-  if (value || yearless.length <= rows.filter(hasDate).length) return { value };
+  if (value || yearless.length === 0 || yearless.length <= rows.filter(hasDate).length) return { value };
   const thisYear = periodEndingIn(today.slice(0, 4), days);
   const isAhead = (cell: string): boolean =>
     Object.values(dateColumnReadings(cell, 'UTC', thisYear)).every((day) => !day || day > today);

@@ -65,6 +65,12 @@ describe('a file as it is really saved gives the same transactions', () => {
     ['02/01/2568', '13/01/2568', '28/03/68'],
     ['114/01/02', '114/01/13', '114/03/28'],
     ['٢٠٢٥/٠١/٠٢', '٢٠٢٥/٠١/١٣', '٢٠٢٥/٠٣/٢٨'],
+    ['10:00 02/01/2025', '13/01/2025 - 10:00 a. m.', '28/03/2025 10.15.00'],
+    ['2025/01/02(木)', '2025-01-13 오전 10:00', '20250328 10:00:00'],
+    ['R7.1.2', '令和7年1月13日', 'R07.03.28'],
+    ['1735819200', '1736769600000', '1743163200'],
+    ['020125', '130125', '280325'],
+    ['2 січня 2025', '13 Ιαν 2025', '28 Maret 2025'],
     ['45659', '45670', '45744.5'],
   ])('with dates like %s', async (...dates) =>
     expect(await transactionsOf(statement({ dates }))).toEqual(TRANSACTIONS),
@@ -77,6 +83,7 @@ describe('a file as it is really saved gives the same transactions', () => {
     ['4.50-', "1'234.50-", "2'500.-"],
     ['EUR -4.50', '-1.2345E+03', '2500'],
     ['4.50', '1234.50', '2500.00 CR'],
+    ['4.50 (Dr)', "'1234.50 Dr", '2500.00(Cr)'],
     ['4,50 S', '1.234,50 S', '2.500,00 H'],
     ['4.50', '1234.50', '-2500.00'],
   ])('with amounts like %s, %s and %s', async (...amounts) => {
@@ -93,6 +100,7 @@ describe('a file as it is really saved gives the same transactions', () => {
     ['Data operazione;Descrizione;Uscite;Entrate', '4,50;', '1234,50;', ';2500,00'],
     ['Date;Libell\ufffd;D\ufffdbit;Cr\ufffddit', '4,50;', '1234,50;', ';2500,00'],
     ['Ngày/Date;Zzz/Details;Nợ/Debit;Có/Credit', '4.50;', '1234.50;', ';2500.00'],
+    ['Date;Payee;Amount;\n;;Credit;Debit', ';4.50', ';1234.50', '2500.00;'],
     ['거래일시;적요;출금액;입금액', '4.50;0', '1234.50;0', '0;2500.00'],
     ['Date;Payee;Kind;Amount', 'WITHDRAWAL;4.50', 'TRANSFER_OUT;1234.50', 'TRANSFER_IN;2500.00'],
     ['Date;Payee;Original amount;Billed amount', '-5.00;-4.50', '-1400;-1234.50', '2800;2500'],

@@ -11,7 +11,7 @@ const SIGNS = `$ USD ARS AUD BBD BMD BND BSD BZD CAD CLP COP CUP DOP FJD GYD HKD
   ¥ JPY CNY, JP¥ JPY, CN¥ CNY, 円 JPY, \\ JPY KRW, 元 CNY TWD, 人民币 CNY, RMB CNY, ₩ KRW, 원 KRW, ZŁ PLN, KČ CZK, FT HUF,
   LEI RON, KM BAM, ₽ RUB, РУБ RUB, RUR RUB, ₴ UAH, ГРН UAH, ₺ TRY, TL TRY, ₹ INR, RS INR PKR LKR NPR MUR, RP IDR, RM MYR,
   ₱ PHP, ฿ THB, ₫ VND, Đ VND, VNĐ VND, ЛВ BGN, DIN RSD, ДИН RSD, บาท THB, ש״ח ILS, ש"ח ILS, 美元 USD, 港币 HKD, 欧元 EUR, Р RUB,
-  DÓLARES USD, DOLARES USD, SOLES PEN, ₪ ILS, ₦ NGN, R ZAR, KSH KES, GH₵ GHS, ZK ZMW, P BWP, Q GTQ, L HNL, K MMK, BS BOB, S/ PEN, KZ AOA,
+  DÓLARES USD, DOLARES USD, SOLES PEN, U$S USD, $U UYU, RD$ DOP, GS PYG, СУМ UZS, ТГ KZT, ₪ ILS, ₦ NGN, R ZAR, KSH KES, GH₵ GHS, ZK ZMW, P BWP, Q GTQ, L HNL, K MMK, BS BOB, S/ PEN, KZ AOA,
   AR MGA, FCFA XAF XOF, CFPF XPF, ؋ AFN, ֏ AMD, ₼ AZN, ৳ BDT, ₡ CRC, ₾ GEL, ៛ KHR, ₸ KZT, ₭ LAK, ₮ MNT, ₲ PYG,
   دإ AED, دب BHD, دج DZD, جم EGP, دع IQD, دأ JOD, دا JOD, دك KWD, لل LBP, دل LYD, دم MAD, رع OMR, رق QAR, رس SAR, دت TND`;
 const BY_SIGN = new Map(SIGNS.split(/,\s*/).map((line) => [line.split(' ')[0], line.split(' ').slice(1)]));

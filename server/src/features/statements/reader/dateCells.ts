@@ -16,25 +16,8 @@ import type { Refusal } from './types';
 /** The days that a cell can mean: one for certain, or one for each order that gives a real date. */
 export type DateReadings = Partial<Record<DateOrder | 'certain', CalendarDate>>;
 
-const LANGUAGES = [
-  'en',
-  'de',
-  'fr',
-  'es',
-  'it',
-  'nl',
-  'pt',
-  'sv',
-  'da',
-  'nb',
-  'pl',
-  'cs',
-  'fi',
-  'ro',
-  'hu',
-  'tr',
-  'ru',
-];
+/** Where two languages give one word to different months, the first wins. */
+const LANGUAGES = 'en de fr es it nl pt sv da nb pl cs fi ro hu tr ru uk el id ar bg'.split(' ');
 
 const MONTHS = new Map<string, number>([['mrz', 3]]);
 for (const language of LANGUAGES.toReversed()) {
@@ -49,8 +32,22 @@ for (const language of LANGUAGES.toReversed()) {
 
 const ISO = /^\d{4}-\d\d-\d\d$/;
 const ZONED = /^(\d{4}-\d\d-\d\d)[t ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(z|utc|[+-]\d\d:?\d\d)$/;
-const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:t?\d{4}(?:\d\d(?:\.\d+)?)?)?\s*(?:\[.*\])?$/;
-const TIME = /(?:[ t,]+|\sat\s)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[a-z]{1,4})?(?: ?[+-][\d:]+)?/;
+const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:[t ]?\d{4}(?:\d\d(?:\.\d+)?)?)?\s*(?:\[.*\])?$/;
+/** What a bank writes around a day: a time after or before it, a time with points, a weekday, a zone or a star. */
+const BESIDE_DAY = new RegExp(
+  [
+    /(?:[\st,-]+|\s(?:at|as|um|[\p{sc=Han}\p{sc=Hangul}]+)\s)\d\d?[:h]\d\d(?:[:.,]\d+){0,2}(?: ?[ap]\. ?m\.| [a-z]+\/[a-z_]+| ?[a-z]{1,4})?(?: ?[+-][\d:]+)?(?: utc)?/u,
+    /^\d\d?:\d\d(?::\d\d)?,? /u,
+    /(?<=^\d+[-./]\d+[-./]\d+)[ -]\d\d(?:\.\d+){1,3}$/u,
+    /\s?\(\p{L}{1,3}\)/u,
+    /(?<=\d)(?:z|\*|\+\d\d:\d\d)$/u,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'gu',
+);
+/** Japan's eras, by the year before each began. */
+const ERAS: Partial<Record<string, number>> = { r: 2018, 令和: 2018, h: 1988, 平成: 1988 };
 const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4})([-/. ]|(?<=\d{4}):) ?(\d{1,2})\2 ?(\d{1,4})\.?$/u;
 const EAST_ASIAN = /^(\d{4})\p{L}+ ?(\d\d?)\p{L}+ ?(\d\d?)\p{L}+$/u;
 export const YEARLESS = /^'?(\d\d?[-/. ](\d\d?|\p{L}{3,9})\.?|\p{L}{3,9} \d\d?|\d\d?[月월] ?\d\d?[日일])'?$/u;
@@ -60,13 +57,8 @@ const SERIAL = /^[2-7]\d{4}(?:[.,]\d+)?$/;
 function commonYear(written: string): number {
   const year = Number(written);
   if (written.length === 2) return year + (year < 55 ? 2000 : year < 80 ? 1957 : 1900);
-  return written.length === 3
-    ? year >= 100 && year < 130
-      ? year + 1911
-      : 0
-    : year > 2500 && year < 2600
-      ? year - 543
-      : year;
+  if (written.length === 3) return year >= 100 && year < 130 ? year + 1911 : 0;
+  return year > 2500 && year < 2600 ? year - 543 : year;
 }
 
 function realDate(year = '', month: string | number = '', day = ''): CalendarDate | undefined {
@@ -94,16 +86,22 @@ function readInstant([, day = '', time = '', zone = '']: string[], timeZone: str
 }
 
 export function dateReadings(cell: string, timeZone = 'UTC'): DateReadings {
-  if (cell.length < 6 || cell.length > 50 || !/\d\d/.test(cell)) return {};
+  if (cell.length < 6 || cell.length > 50 || !/\d\d|^R\d/.test(cell)) return {};
+  // Most other cells with digits are amounts.
+  if (/^-?\d{1,7}\.\d\d$/.test(cell)) return {};
   if (ISO.test(cell)) return { certain: realDate(cell.slice(0, 4), cell.slice(5, 7), cell.slice(8)) };
   // Some banks put an apostrophe before a date, to keep a spreadsheet from changing it.
   const text = foldText(cell).replace(/^'|'$/g, '');
   const zoned = ZONED.exec(text);
   if (zoned) return readInstant(zoned, timeZone);
-  const compact = COMPACT.exec(text);
+  const dayText = text
+    .replace(BESIDE_DAY, '')
+    .replace(/^(r|h|令和|平成)(\d\d?)(?=[./年])/, (_, era: string, year: string) =>
+      String((ERAS[era] ?? 0) + Number(year)),
+    )
+    .replace(EAST_ASIAN, '$1-$2-$3');
+  const compact = COMPACT.exec(text) ?? COMPACT.exec(dayText);
   if (compact) return { certain: realDate(compact[1], compact[2], compact[3]) };
-
-  const dayText = text.replace(TIME, '').replace(EAST_ASIAN, '$1-$2-$3');
   const [, a, , b, c] = NUMERIC.exec(dayText) ?? [];
   if (a === undefined) return { certain: readNamedMonth(dayText) };
   if (a.length > 2) return { certain: realDate(a, b, c) };
@@ -163,8 +161,10 @@ function inPeriod(cell: string, period: Period): DateReadings {
 /** For a column known to hold dates, where a bare number is a spreadsheet's count of days. */
 export function dateColumnReadings(cell: string, timeZone = 'UTC', period?: Period): DateReadings {
   if (period && YEARLESS.test(cell)) return inPeriod(cell, period);
-  // 14032025 has its year last.
-  if (/^\d{4}20\d\d$/.test(cell)) return dateReadings(cell.replace(/^(..)(..)/, '$1/$2/'));
+  // Seconds or milliseconds since 1970.
+  if (/^1\d{9}(\d{3})?$/.test(cell)) return { certain: dateInZone(Number(cell.padEnd(13, '0')), timeZone) };
+  // 14032025 has its year last, and 140325 may have.
+  if (/^\d{4}(20)?\d\d$/.test(cell)) return dateReadings(cell.replace(/^(..)(..)/, '$1/$2/'));
   if (!SERIAL.test(cell)) return dateReadings(cell, timeZone);
   const date = plusDays('1899-12-30', parseInt(cell, 10));
   return date >= EARLIEST_DATE && date <= LATEST_DATE ? { certain: date } : {};

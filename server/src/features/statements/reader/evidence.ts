@@ -78,7 +78,7 @@ export async function readEvidence(
     if (!known.has(dateText)) known.set(dateText, dateColumnReadings(dateText, timeZone, period));
     const text = textOf(cells, texts);
     // Among written dates, a number in a row with no words is a summary's figure and not a spreadsheet's day.
-    const isFigure = hasWrittenDates && /^\d{5}([.,]\d+)?$/.test(dateText) && !isWording(text);
+    const isFigure = hasWrittenDates && /^\d{5,6}([.,]\d+)?$/.test(dateText) && !isWording(text);
     const dates = (!isFigure && known.get(dateText)) || {};
     const isDated = isDate(dates);
 

@@ -245,7 +245,7 @@ export function findMoney(
   const missed = unnamed.filter(
     (other) =>
       other.looksPriced &&
-      other.values > other.cells.length / 4 &&
+      (other.values > other.cells.length / 4 || !other.heading) &&
       columns.every((own) => alternate(own, other)),
   );
   const [used, otherUsed] = columns.filter(({ values }) => values > 0);

@@ -82,6 +82,12 @@ function profile(index: number, heading: string, cells: string[], period?: Perio
   const amounts = read.filter((amount) => amount !== null);
   const dates = count((cell) => isDate(dateReadings(cell)));
   const currencies = count((cell) => currenciesOf(cell).length);
+  const isSerial = (cell: string): boolean =>
+    (/^\d{5}/.test(cell) || YEARLESS.test(cell)) &&
+    !isDate(dateReadings(cell)) &&
+    isDate(
+      dateColumnReadings(cell, 'UTC', ranks.date === undefined && readAmountCell(cell) ? undefined : period),
+    );
   const looksPriced = amounts.some(({ mark, sign, currencySign }) => mark ?? (sign || currencySign));
   const looksLikeReference = amounts.some(({ figure }) => /^0\d|^\d{8}/.test(figure));
   const mark = amounts.find(({ mark }) => mark && mark !== 'either')?.mark;
@@ -94,18 +100,7 @@ function profile(index: number, heading: string, cells: string[], period?: Perio
     distinct,
     filled: filled.length,
     dates,
-    serials:
-      dates === filled.length
-        ? 0
-        : count((cell) =>
-            isDate(
-              dateColumnReadings(
-                cell,
-                'UTC',
-                ranks.date === undefined && readAmountCell(cell) ? undefined : period,
-              ),
-            ),
-          ) - dates,
+    serials: dates === filled.length ? 0 : count(isSerial),
     amounts: amounts.length,
     negatives: amounts.filter(({ sign }) => sign === '-').length,
     numbers: read.map((amount) => roughValueOf(amount, mark)),

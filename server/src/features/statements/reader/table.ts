@@ -125,7 +125,13 @@ export const titleDatesOf = ({ above }: Table): string[] =>
 export function tableOf(all: TableRow[], delimiter = ''): Table {
   const opening = all.slice(0, OPENING_ROWS);
   const header = findHeader(opening);
-  const headings = all[header]?.cells.map(oneLine) ?? null;
+  // "Debit" and "Credit" can stand in a second row, under one "Amount".
+  const below = all[header + 1]?.cells ?? [];
+  const lower = header >= 0 && headerScore(below) > 0 && !isRecord(below) ? below : [];
+  const headings =
+    all[header]?.cells.map((cell, at) =>
+      oneLine(headerScore([cellAt(lower, at), 'Date']) ? cellAt(lower, at) : cell),
+    ) ?? null;
   const firstHeader = opening.findIndex((row, index) => index === header || isFullHeader(row.cells));
   // Below a header can come a row of units, and a file with no header can still have a title.
   const start = all.findIndex(({ cells }, index) => index > firstHeader && isRecord(cells));

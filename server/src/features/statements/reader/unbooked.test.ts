@@ -190,6 +190,16 @@ describe('a row that is unlike the rest, in any language,', () => {
     expect(await transactionsOf(lines('Date,Payee,Amount', ...rows))).toHaveLength(5);
   });
 
+  it("is not proven by another account's balance", async () => {
+    const own = ['02,Rimi,-4.00,96.00,Kész', '03,Bolt,-6.00,90.00,Kész', '04,Hotel,-70.00,,Függő'].map(
+      (row) => `Main,2025-01-${row}`,
+    );
+    const saved = ['02,Pank,1.10,501.10,Kész', '04,Pank,1.20,502.30,Kész'].map(
+      (row) => `Spare,2025-01-${row}`,
+    );
+    expect(await askedOf('Account,Date,Payee,Amount,Balance,Status', ...own, ...saved)).toEqual([4]);
+  });
+
   it('is not asked about where the balance proves it', async () => {
     const rows = [
       '02,Rimi,-4.00,96.00,A',

@@ -255,7 +255,7 @@ export const saysMoneyIn = (cells: readonly string[]): boolean =>
 
 /** A total or a balance wherever it stands, which the bare word "Total" is not. */
 export const SUMMARY_TEXT =
-  /^(sub-? ?total|zwischensumme|totals? (for |(of )?(debits?|credits?|withdrawals|deposits|purchases|payments|spent|amount|due)( due)?:?$)|(daily|weekly|monthly|page) total|(brought|carried) (forward|fwd)|[bc]\/f(wd)?$|report à nouveau)/i;
+  /^(sub-? ?total|zwischensumme|totals? (for |(of )?(debits?|credits?|withdrawals|deposits|purchases|payments|spent|amount|due)( due)?:?$)|(daily|weekly|monthly|page) total|(brought|carried) (forward|fwd)|[bc]\/f(wd)?$|report à nouveau|sold (initial|inițial|final|anterior)|(početno|prethodno|novo|začetno|končno) stanje|(входящее|исходящее|начално|крайно) саль?до|devreden|ยอดยก|前?[月頁]?繰越|전?월?이월)/i;
 const PENDING_MARK =
   'pending|vorgemerkt|en attente|pendiente|pendente|in sospeso|in behandeling|reserverat|reservert|reserveret|prelimin[äa]r[ty]?|agendad[oa]';
 /** The word is set apart, or is followed by a bank's words, so "Pending Records" and "Prelude" are shops. */
