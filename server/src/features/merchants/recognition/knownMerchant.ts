@@ -45,9 +45,11 @@ function merchantSentTo(scene: Scene): Sighting | undefined {
   const isFirstName = scene.firstNames.has(scene.words[0]);
   const isWholeName = ({ alias, end, isPartial }: Sighting): boolean =>
     !isFirstName && !isPartial && !alias.merchant.isIndexed && nameStops(scene, end);
-  // Italo Ferraz is not the railway.
+  const isFollowedByName = (end: number): boolean =>
+    end === scene.words.length - 1 && (/^\p{L}$/u.test(scene.words[end]!) || scene.firstNames.has(scene.words[end]));
+  // Italo Ferraz is not the railway, nor "HYATT C" the hotel.
   const isPersons = ({ alias, end }: Sighting): boolean =>
-    isFirstName && alias.wordCount === 1 && !nameStops(scene, end);
+    alias.wordCount === 1 && ((isFirstName && !nameStops(scene, end)) || isFollowedByName(end));
   return merchantAtStart(
     scene,
     (each) => !isPersons(each) && (isUnmistakable(each) || isBiller(scene, each) || isWholeName(each)),

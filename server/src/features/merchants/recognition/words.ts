@@ -8,6 +8,10 @@ const SIGN_FOR = new Map([
   ['@', '*'],
 ]);
 
+/** A date, a time or an amount. */
+const CHANGING =
+  /(?<![\d.,:/-])(?:\d\d([.-])\d\d\1\d\d(?:00)?|0000-\d\d-\d\d|\d\d:\d\d(?::\d\d)?|\d{1,3}[.,]\d\d|\d\d ?(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)(?:\d\d)?\b)(?!\d)/gi;
+
 const isLetter = (character = ''): boolean => character.toLowerCase() !== character.toUpperCase();
 
 /** Some banks print the day, or an instalment's number, in the middle of the name. */
@@ -24,6 +28,7 @@ export function levelText(text: string): string {
   return text
     .replace(/(?:\bxx+)?\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER)
     .replace(/\d\d\/\d\d(?!\d)/g, levelledDay)
+    .replace(CHANGING, (part) => part.replace(/\d/g, '0').replace(/[a-z]{3}/i, 'JAN'))
     .replace(GLUED_WORDING, '$1 $2 ')
     .replaceAll('&amp;', '&')
     .trim();
