@@ -4,7 +4,7 @@ import type { Region } from './regions';
 // A card's text has a field each for the name, the town and the state or country. One that is full runs into the next.
 
 /** The last word of a name, perhaps with the town's other words, and then the code. */
-const BEFORE_CODE = /(\p{L}{7,})((?: \p{L}+){0,2}) +([A-Z]{2,3})(?=$|,| \d| [A-Z]{3}\b)/gu;
+const BEFORE_CODE = /(?<!\p{L})(\p{L}{7,})((?: \p{L}+){0,2}) +([A-Z]{2,3})(?=$|,| \d| [A-Z]{3}\b)/gu;
 const GLUED_CODE = /(?<=\p{Ll}{3})[A-Z]{2,3}$|(?<=\p{L}{4})(?:BRA|GBR|DEU|POL|AUS|USA|IRL)$/u;
 const SHORTEST_TOWN = 6;
 const LONGEST_TOWN = 22;

@@ -46,7 +46,8 @@ function merchantSentTo(scene: Scene): Sighting | undefined {
   const isWholeName = ({ alias, end, isPartial }: Sighting): boolean =>
     !isFirstName && !isPartial && !alias.merchant.isIndexed && nameStops(scene, end);
   const isFollowedByName = (end: number): boolean =>
-    end === scene.words.length - 1 && (/^\p{L}$/u.test(scene.words[end]!) || scene.firstNames.has(scene.words[end]));
+    end === scene.words.length - 1 &&
+    (/^\p{L}$/u.test(scene.words[end]!) || scene.firstNames.has(scene.words[end]));
   // Italo Ferraz is not the railway, nor "HYATT C" the hotel.
   const isPersons = ({ alias, end }: Sighting): boolean =>
     alias.wordCount === 1 && ((isFirstName && !nameStops(scene, end)) || isFollowedByName(end));
@@ -80,7 +81,7 @@ function merchantPaid(scene: Scene, { unwrapped }: Given): Sighting | undefined 
     merchantBeforeDash(scene, text) ??
     merchantAfterCode(scene) ??
     merchantAfterNumber(scene) ??
-    merchantWithin(scene) ??
+    merchantWithin(scene, unwrapped.way === 'card') ??
     merchantAtAddress(scene, text) ??
     merchantCutOff(scene) ??
     merchantAbbreviated(scene)

@@ -8,7 +8,7 @@ import { nearlyWholeAlias, sightingsAt, type Scene, type Sighting } from './sigh
 import { hasKey } from './sortedKeys';
 import { anyTradeOfWord, tradeOfWord } from './trades';
 import { ASIDES, FILLER, GIVEN_NAMES, HAS_BRANCHES, OUTLET_WORDS, sectorNamed } from './vocabulary';
-import { isNumber, isSign, wordsOf } from './words';
+import { ANY_NUMBER, isNumber, isSign, wordsOf } from './words';
 
 // Whether a name further into a text is the merchant's, given what comes before it.
 
@@ -124,42 +124,41 @@ function holdsWithin(scene: Scene, sighting: Sighting, start: number): boolean {
   return isIntroduced(scene, sighting, start);
 }
 
-/** A merchant named further in: after a place ("READING S/W GREGGS") or after wording that we do not know. */
-export function merchantWithin(scene: Scene): Sighting | undefined {
+/**
+ * A merchant named further in: after a place ("READING S/W GREGGS") or after wording that we do not know. In a
+ * card's text, the bank's next word or long number ends the name.
+ */
+export function merchantWithin(scene: Scene, isByCard: boolean): Sighting | undefined {
   const { words } = scene;
   for (let start = 1; start < words.length && !ASIDES.has(words[start - 1]!); start++) {
     // The "GOOGLE PAY" after a name is the wallet.
-    if (words[start] === '0000' || isSign(words[start]) || isBankWordAt(words, start)) continue;
+    const isBanks = words[start] === ANY_NUMBER || isBankWordAt(words, start);
+    if (isBanks && isByCard && start > 1) break;
+    if (isBanks || isSign(words[start])) continue;
     const sighting = sightingsAt(scene, start).find((candidate) => holdsWithin(scene, candidate, start));
     if (sighting) return sighting;
   }
   return undefined;
 }
 
+function cutOffAt(scene: Scene, start: number, end: number): Sighting | undefined {
+  const { words, commonWords } = scene;
+  const alias = end <= words.length ? nearlyWholeAlias(scene, words.slice(start, end).join('')) : undefined;
+  if (!alias || hasKey(commonWords, words[end - 1]!) || FILLER.has(words[end] ?? '')) return undefined;
+  const isFull = words.slice(0, end).join(' ').length >= (start > 0 ? FULL_FIELD : LONG_ENOUGH);
+  const sighting = { alias, end, isPartial: false };
+  return isFull && nameStops(scene, end) && (start === 0 || holdsWithin(scene, sighting, start))
+    ? sighting
+    : undefined;
+}
+
 /** A well-known name that was cut off at the end of a field that other words had nearly filled. */
 export function merchantCutOff(scene: Scene): Sighting | undefined {
   const { words } = scene;
-  for (
-    let start = 0;
-    start < words.length && !ASIDES.has(words[start - 1]!) && !isNumber(words[start]);
-    start++
-  ) {
-    for (const end of [start + 1, start + 2]) {
-      const isFull =
-        end <= words.length && words.slice(0, end).join(' ').length >= (start > 0 ? FULL_FIELD : LONG_ENOUGH);
-      const alias =
-        isFull && !hasKey(scene.commonWords, words[end - 1]!)
-          ? nearlyWholeAlias(scene, words.slice(start, end).join(''))
-          : undefined;
-      const sighting = alias && { alias, end, isPartial: false };
-      if (
-        sighting &&
-        !FILLER.has(words[end] ?? '') &&
-        nameStops(scene, end) &&
-        (start === 0 || holdsWithin(scene, sighting, start))
-      )
-        return sighting;
-    }
+  for (let start = 0; start < words.length && !isNumber(words[start]); start++) {
+    if (ASIDES.has(words[start - 1] ?? '')) break;
+    const sighting = cutOffAt(scene, start, start + 1) ?? cutOffAt(scene, start, start + 2);
+    if (sighting) return sighting;
   }
   return undefined;
 }

@@ -28,5 +28,11 @@ export function readSeller(knowledge: Knowledge, home: Home, text: string, hinte
   const leading = leadingWords(way === 'card' ? seller : firstNames.turnedRound(seller), payee === 'nobody');
   const known = knownMerchant(scene, { text, unwrapped }, trades);
   if (!known) return unknownPayee(scene, { text, unwrapped, leading }, trades);
-  return { ...known, written: writtenAs(tidyName(leading, scene)), isGuess: false, way };
+  return {
+    merchant: known.merchant,
+    purpose: known.purpose,
+    written: writtenAs(tidyName(leading, scene)),
+    isGuess: false,
+    way,
+  };
 }

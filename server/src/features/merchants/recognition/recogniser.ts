@@ -1,3 +1,4 @@
+import { catalogueIdOf } from '@cashflow/core/merchants/keys';
 import QuickLRU from 'quick-lru';
 import { codeInText, wayOfCode } from './bankCodes';
 import { learnBankName } from './bankName';
@@ -46,13 +47,20 @@ export function createRecogniser(
   const read: SellerReader = (text, way) =>
     sellers(`${way ?? ''} ${text}`, () => readSeller(knowledge, home, text, way));
   const behindBankName = learnBankName(lines, read);
-  const partyOf = ([text, details]: Line, bankCode?: string | null): Seller =>
-    parties(`${bankCode ?? ''} ${text}\n${details}`, () => {
-      const first = read(text, (details && wayInDetails(details)) || (bankCode ? wayOfCode(bankCode) : null));
-      return behindBankName([text, details]) ?? (details ? withDetails(first, text, details, read) : first);
-    });
+  function partyOf(line: Line, bankCode?: string | null): Seller {
+    const [text, details] = line;
+    const coded = bankCode ? wayOfCode(bankCode) : null;
+    if (!details) return behindBankName(line) ?? read(text, coded);
+    return parties(
+      `${coded} ${text}\n${details}`,
+      () =>
+        behindBankName(line) ?? withDetails(read(text, wayInDetails(details) ?? coded), text, details, read),
+    );
+  }
 
-  const rows = sample.map(({ merchantKey, type, bankCode }, at) => {
+  // A stored row of a known merchant says nothing of the unknown ones, and need not be read again.
+  const rows = sample.flatMap(({ merchantKey, type, bankCode }, at) => {
+    if (merchantKey && catalogueIdOf(merchantKey)) return [];
     const line = lines[at]!;
     return { line, seller: partyOf(line, bankCode), type, storedKey: merchantKey };
   });

@@ -157,7 +157,8 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
 
 /** The one well-known name that lost only its last letters where the bank's field ended: "MOSES LAKE CONOC". */
 export function nearlyWholeAlias(scene: Scene, stump: string): Alias | undefined {
-  if (stump.length <= SHORT_NAME || anyTradeOfWord(stump) || scene.region.isTown(stump)) return undefined;
+  if (stump.length <= SHORT_NAME || !someKeyBegins(scene.index.sortedKeys, stump)) return undefined;
+  if (anyTradeOfWord(stump) || scene.region.isTown(stump)) return undefined;
   const aliases = keysBeginning(scene.index.sortedKeys, stump)
     .filter(
       (key) => key.length > stump.length && key.length <= stump.length + (stump.length > WHOLE_WORD ? 3 : 1),

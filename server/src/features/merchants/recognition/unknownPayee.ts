@@ -93,5 +93,6 @@ function business(scene: Scene, given: Given, trades: TradeGuesser): Seller {
 
 export function unknownPayee(scene: Scene, given: Given, trades: TradeGuesser): Seller {
   const seller = (isPerson(scene, given, trades) ? person : business)(scene, given, trades);
-  return { ...seller, isNameless: given.unwrapped.payee === 'nobody' };
+  seller.isNameless = given.unwrapped.payee === 'nobody';
+  return seller;
 }

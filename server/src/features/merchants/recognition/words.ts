@@ -1,16 +1,16 @@
 import { foldText } from '@cashflow/core/text/fold';
 
 /** What every long number and every masked one becomes. */
-const ANY_NUMBER = '0000';
+export const ANY_NUMBER = '0000';
 const GLUED_WORDING = /([A-Z])((?:Debit|Withdrawal|Purchase|Payment|Date\b|Card\b)[a-z]*) ?/;
 const SIGN_FOR = new Map([
   ['and', '&'],
   ['@', '*'],
 ]);
 
-/** A date, a time or an amount. */
+/** A phone number, a branch's number, a date, a time or an amount. */
 const CHANGING =
-  /(?<![\d.,:/-])(?:\d\d([.-])\d\d\1\d\d(?:00)?|0000-\d\d-\d\d|\d\d:\d\d(?::\d\d)?|\d{1,3}[.,]\d\d|\d\d ?(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)(?:\d\d)?\b)(?!\d)/gi;
+  /(?<![\d.,:/-])(?:\d{3}-\d{3}-0000|(?<=#)\d{1,3}|\d\d([.-])\d\d\1\d\d(?:00)?|0000-\d\d-\d\d|\d\d:\d\d(?::\d\d)?|\d{1,3}[.,]\d\d|\d\d ?(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)(?:\d\d)?\b)(?!\d)/gi;
 
 const isLetter = (character = ''): boolean => character.toLowerCase() !== character.toUpperCase();
 
@@ -36,10 +36,9 @@ export function levelText(text: string): string {
 
 /** Runs of letters, runs of digits, `*` and `&`, without case, accents or apostrophes. */
 export function wordsOf(text: string): string[] {
-  const words =
-    foldText(text)
-      .replace(/['`]/g, '')
-      .match(/\p{L}+|\d+|[*&@]/gu) ?? [];
+  const folded = foldText(text).replace(/['`]/g, '');
+  // The pattern for English letters is several times as quick.
+  const words = folded.match(/[^ -~]/.test(folded) ? /\p{L}+|\d+|[*&@]/gu : /[a-z]+|\d+|[*&@]/g) ?? [];
   return words.map((word) => SIGN_FOR.get(word) ?? word);
 }
 
