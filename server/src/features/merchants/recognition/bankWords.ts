@@ -27,10 +27,10 @@ const ENGLISH: BankWords = {
     presentment twint visa_direct`,
   bill: `ach bpay payto billpay bill_pay bill_payment bill_payment_#_bp bill_pmt direct_debit d_d dd preauthorized preauthorised preauth
     pre_authorized pre_authorised pre_auth by_authority misc_payment misc_payments miscellaneous_payment fees_dues
-    payable_pmt webpayment autopay_to web_single web_recur mb_bill_payment pc_bill_payment bill_payment_mb bill_payment_pc directdebit eft_credit ach_credit`,
-  transfer: `transfer transfers customer_transfer customer_transfer_dr free_interac tfr tf_# xfer trsf tfer trnsfr etransfer etrnsfr etfr e_transfer e_tfr osko payid sct_deposit
+    payable_pmt webpayment autopay_to inter_fi_fund_tr_dr inter_fi_fund_tr_cr web_single web_recur mb_bill_payment pc_bill_payment bill_payment_mb bill_payment_pc directdebit eft_credit ach_credit`,
+  transfer: `transfer transfers transfer_to_other_bank transfer_to_cba_a_c customer_transfer customer_transfer_dr free_interac tfr tf_# xfer trsf tfer trnsfr etransfer etrnsfr etfr e_transfer e_tfr osko payid sct_deposit
     faster_payment faster_payments standing_order sent_money received_money pay_anyone inward_payment outward_payment
-    outward_faster bank_credit direct_credit bank_giro_credit fulfill_request monzo_to_monzo payment_from received_from upi
+    outward_faster bank_credit direct_credit bank_giro_credit fulfill_request monzo_to_monzo payment_from received_from upi upi_dr upi_cr
     anz_mobile_banking_payment_#_to anz_internet_banking_payment_#_to mobile_#_pymt ap_#_to call_ref_no 365_online`,
   person: 'zelle zel quickpay td_zelle chase_quickpay',
   any: `payment payments pmt pmt_web pymt pymnt pmnt debit withdrawal wdl deposit payroll_deposit refund return reversal recurring recur eft dda

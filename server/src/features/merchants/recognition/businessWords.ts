@@ -9,7 +9,7 @@ export const CASH = phrases(String.raw`
   atm(?! (?:milano|deposit|rebate|refund))|ab?m (?:withdrawal|w d)|withdrwl|^lnk|^loyd|^vda|cash ?(?:machine|e?withdrawal|wdl|advance|disbursed)s?|cash(?:point|zone)
   ^cash(?= \d|$| (?:at|out|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet|yourcash|allpoint|^pai iso|moneypass
   (?:autobank|branch|teller|counter|customer) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|cash$|at handybank)|cardless cash|^withdrawal$|^atw|^nwd|^ptb wd|(?:nab|anz|cba|redi|wbc)atm|atmx|\w*bank atm\w+
-  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|gaa?|maestro)|ga nr \d+|ban[ck]omat\w*|bankomacie|planet cash|wyplata (?:gotowki|blik)
+  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|gaa?|maestro)|ga nr \d+|ban[ck]omat\w*|bankomacie|planet cash|wyplata (?:gotowk\w+|blik)
   retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait(?! direct)|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|levantamento|banco ?24 ?h(?:oras)?
   prelievo|prelevamento|^gea|geldmaat|geldopname|kontantuttag|minibank|uttag
 `);
@@ -94,12 +94,12 @@ export const OWN_ACCOUNT = phrases(String.raw`
 `);
 export const TOP_UP = phrases('^(?:(?:apple|google) pay |auto )?top ?up(?: by|$)');
 
-const CARD = String.raw`(?:(?:credit|platinum|visa|cash|signature|rewards) ?ca?rd|visa signature|crd|c c)`;
+const CARD = String.raw`(?:(?:credit|platinum|visa|cash|signature|rewards) ?ca?rd|visa (?:signature|\d+)|crd|c c)`;
 export const CARD_REPAYMENT = phrases(String.raw`
   (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|directpay (?:full|minimum)
   (?:credit ca?rd|(?<!debit )crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay|loc pay)|mc payment|(?:payment|transfer|tfr)(?: \d+)* to (?:card \d+|(?:\w+ ){0,5}${CARD})
   (?:^cw|bill pay\w*|banking payment|www payment|bpay|misc payment)(?: \w+){0,3} (?:visa|mastercard|mastercd|m ?c|amex|credit card)|^(?:\w+ ){1,2}(?:mastercard|credit ?card)(?: \d+)?$
-  kreditkarten ?abr\w*|(?:visa|mastercard) monatsabrechnung|splata zadluzenia karty|ausgleich kreditkarte|splata karty|liquidacion (?:de )?tarjeta|tarj crdto
+  kreditkarten ?abr\w*|(?:visa|mastercard) monatsabrechnung|ausgleich kreditkarte|splata (?:\w+ ){0,2}karty|liquidacion (?:de )?tarjeta|tarj crdto
   ^fatura (?:d[eo] )?cartao|(?:pagamento|pagto|pgto|pag)(?: de| da)? (?:fat(?:ura)?(?! de (?:gas|agua|luz|energia|tele))|cartao(?: de)? credito)|gasto c credito|^(?:int )?itau (?:black|mc|visa|platinum|click|uniclass)|fatura paga
 `);
 /** On a card, money in that names nobody is the repayment. */

@@ -62,9 +62,21 @@ export function conclude(seller: Seller, texts: Line, line: BankLine, holder?: H
   return { merchant, purpose: isCodeBetter ? coded : seller.purpose, written };
 }
 
+const ACCOUNT_NAMES: Partial<Record<Purpose, string>> = {
+  own_account: 'Account',
+  savings: 'Savings',
+  card_issuer: 'Card',
+};
+
 /** A move to or from an account that is known by its number is named after that. */
-export function withAccount(recognition: Recognition, end: string | undefined): Recognition {
+export function withAccount(
+  recognition: Recognition,
+  { type }: BankLine,
+  end: string | undefined,
+): Recognition {
   const { merchant, purpose } = recognition;
-  if (!end || merchant || (purpose !== 'own_account' && purpose !== 'savings')) return recognition;
-  return { ...recognition, written: writtenAs(`${purpose === 'savings' ? 'Savings' : 'Account'} ${end}`) };
+  const kind = purpose && ACCOUNT_NAMES[purpose];
+  // A repayment that arrives on a card gives the number of the account that paid it.
+  if (!end || !kind || merchant || (purpose === 'card_issuer' && type === 'income')) return recognition;
+  return { ...recognition, written: writtenAs(`${kind} ${end}`) };
 }

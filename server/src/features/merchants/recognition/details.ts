@@ -1,5 +1,5 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
-import { namesShop } from './fields';
+import { namesShop, webShopIn } from './fields';
 import { COLUMN_MARK } from './labelledCells';
 import { readOpening, type Way } from './opening';
 import { KEEPS_MONEY, namesFirm } from './people';
@@ -71,7 +71,12 @@ function withMemo(seller: Seller, columns: string[]): Seller {
 
 /** The shop that a collector's or a card terminal's remark names. */
 function hiddenShop(first: Seller, text: string, columns: string[], read: SellerReader): Seller | undefined {
-  if (COLLECTOR.test(text)) return shopBehind(first, columns, read);
+  if (COLLECTOR.test(text)) {
+    const address = columns.map(webShopIn).find((each) => each && !COLLECTOR.test(each));
+    return (
+      shopBehind(first, columns, read) ?? (address && !first.merchant ? read(address, 'card') : undefined)
+    );
+  }
   const shop = !isKnownShop(first) && columns.some(namesShop) ? shopBehind(first, columns, read) : undefined;
   // A shop's account may be in its owner's name, and the terminal then has the name over the door.
   return shop?.purpose || first.purpose === 'own_account' ? shop : undefined;

@@ -35,7 +35,7 @@ const TOKEN = new RegExp(
     \d{1,2} ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?![a-z])(?: ?\d+(?::\d\d)?)?
     (?:[a-z]?|[a-z\d]{0,3}\d|(?<=\d[/-])[a-z]{2})0000(?:[\d*-]|[/.:]\d)*(?:[a-z]{1,4}\d[a-z\d]*|[a-z]{1,2}(?!\p{L}))?
     (?:x|(?:${CURRENCY}) ?)?\d+(?:[/.:,-]\d+)+(?:t[\d:.]+|[ap]m?\b|-?x\b| (?:${CURRENCY})\b(?! ?\d+[.,]))?|(?:at )?k\d{1,3}(?= \d)|1 (?:${CURRENCY})(?==)
-    (?<=\*{3})\w{1,3}\b|(?<=#|^ted - )\d+|(?<=nr:|bea nr )\w+
+    (?<=\*{3})\w{1,3}\b|(?<=#|^ted - )\d+|(?<=nr:|bea nr |ref #)\w+
   `)})|p2p|[\p{L}']+|\d+)`,
   'iuy',
 );

@@ -31,7 +31,7 @@ export function readSeller(knowledge: Knowledge, home: Home, text: string, hinte
   return {
     merchant: known.merchant,
     purpose: known.purpose,
-    written: writtenAs(tidyName(leading, scene)),
+    written: writtenAs(tidyName(leading, scene, way)),
     isGuess: false,
     way,
   };

@@ -183,6 +183,10 @@ describe('an unknown merchant', () => {
     ['FASTER PAYMENTS RECEIPT REF.JUNE FROM NORTHWIND LABS', 'Northwind Labs'],
     ['J HARGREAVES RENT 14 ELM RD', 'J Hargreaves'],
     ['Καφές Αθήνα', 'Καφές Αθήνα'],
+    ['კაფე თბილისი', 'კაფე თბილისი'],
+    ['UPI/DR/482148214821/OLLERTON', 'Ollerton'],
+    ['PayU S.A.\nPłatność BLIK 12.03.2025 Nr transakcji 4821 www.ollerton.pl', 'Ollerton'],
+    ['ONLINE TRANSFER REF #IBABCDEFGH TO VISA XXXXXXXXXXXX4821 ON 12/07/25', 'Card 4821'],
   ])('gets a tidy name from %s', (text, name) => expect(recognise(text).written?.name).toBe(name));
 
   it.each(['ONLINE PAYMENT, THANK YOU', 'AUTOMATIC PAYMENT - THANK', 'Payment By Direct Debit'])(

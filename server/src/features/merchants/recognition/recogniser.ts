@@ -84,7 +84,7 @@ export function createRecogniser(
     const texts = linesOf(line.bankText);
     const account = accountEndIn(line.bankText);
     return recognitions(`${line.type} ${line.bankCode ?? ''} ${account ?? ''} ${texts.join('\n')}`, () =>
-      withAccount(recognise(texts, line), account),
+      withAccount(recognise(texts, line), line, account),
     );
   };
 }

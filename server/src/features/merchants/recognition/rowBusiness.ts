@@ -55,7 +55,7 @@ export function businessOf(
 }
 
 const ACCOUNT_NUMBER =
-  /\b(?:to|from|fr|a\/c)\b[\s:]*(?:(?:chk|ck|checking|sav|savings|share|acct|(?:deposit )?account|a\/c)\b)?[\s.:#*x-]*(\d[\d -]{2,}\d)(?![/\d])/i;
+  /\b(?:to|from|fr|a\/c)\b[\s:]*(?:(?:chk|ck|checking|sav|savings|share|acct|(?:deposit )?account|a\/c|visa|(?:\w+ )?ca?rd)\b)?[\s.:#*x-]*(\d[\d -]{2,}\d)(?![/\d])/i;
 
 /** The last digits of the account that a transfer names. Each account is then a merchant of its own. */
 export const accountEndIn = (text: string): string | undefined =>

@@ -1,5 +1,5 @@
 import { foldText } from '@cashflow/core/text/fold';
-import { beginsWithBankWord } from './opening';
+import { beginsWithBankWord, type Way } from './opening';
 import { CITY_ENDS, CITY_STARTS, COUNTRY_CODES, COUNTRY_OF_STATE } from './places';
 import type { Scene } from './sightings';
 import { anyTradeOfWord } from './trades';
@@ -141,6 +141,8 @@ function mended(words: string[]): string[] {
 
 function capitalise(word: string, position: number, words: string[]): string {
   const lower = word.toLowerCase();
+  // Georgian has capitals, but does not begin a word with one.
+  if (/\p{Script=Georgian}/u.test(word)) return lower;
   if (SMALL_WORDS.has(lower) && position > 0 && position < words.length - 1) return lower;
   const isInitials = /^(?:[a-z]{1,2}|[b-df-hj-np-tv-xz]{3,4}|[a-z]&[a-z]|atm)$/.test(lower);
   if (isInitials && !SMALL_WORDS.has(lower) && !SHORT_WORDS.has(lower)) return word.toUpperCase();
@@ -176,9 +178,10 @@ export function readable(words: string[]): string {
   return cased.slice(0, MAX_NAME_LENGTH).replace(/[\s\ud800-\udbff]+$/, '');
 }
 
-/** A firm's name, without its place and its legal form. */
-export function tidyName(written: string[], setting: Setting): string {
-  const words = mended(beforeEnding(withoutPlace(written, setting), setting));
+/** A firm's name, without its legal form and its place. A debit or a transfer gives no place after the name. */
+export function tidyName(written: string[], setting: Setting, way: Way | null): string {
+  const isPlaced = way !== 'bill' && way !== 'transfer';
+  const words = mended(beforeEnding(isPlaced ? withoutPlace(written, setting) : [...written], setting));
   const isSurplus = (word: string): boolean =>
     LEGAL_FORMS.has(word) || ['&', 'and', 'uk', 'no', 'nr'].includes(word);
   while (words.length > 1 && isSurplus(plain(words.at(-1)))) words.pop();

@@ -68,9 +68,15 @@ function person(scene: Scene, given: Given, trades: TradeGuesser): Seller {
   const { unwrapped, leading } = given;
   const isNamedPerson = leading.length > 1 && firstNames.areIn(leading);
   // At a till, a longer name may end in the town.
-  const name = isSent(unwrapped) || leading.length <= 2 ? personsName(leading) : tidyName(leading, scene);
+  const name =
+    isSent(unwrapped) || leading.length <= 2 ? personsName(leading) : tidyName(leading, scene, unwrapped.way);
   const trade = isSent(unwrapped)
-    ? tradeOfMemo(scene, given, trades, isNamedPerson ? firstNames.upToSurname(leading).length : 0)
+    ? tradeOfMemo(
+        scene,
+        given,
+        trades,
+        firstNames.areIn(leading.slice(0, 2)) ? firstNames.upToSurname(leading).length : 0,
+      )
     : tradeOfName(scene, given, trades, name);
   return {
     merchant: null,
@@ -84,7 +90,7 @@ function person(scene: Scene, given: Given, trades: TradeGuesser): Seller {
 
 function business(scene: Scene, given: Given, trades: TradeGuesser): Seller {
   const { seller, way, payee } = given.unwrapped;
-  const name = tidyName(given.leading, scene);
+  const name = tidyName(given.leading, scene, way);
   const trade = tradeOfName(scene, given, trades, name);
   const readsAsFirm = way === 'bill' || (way === 'transfer' && trade.purpose !== null) || namesFirm(seller);
   const isFirm = payee !== 'nobody' && readsAsFirm && !KEEPS_MONEY.test(seller);

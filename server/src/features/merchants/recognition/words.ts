@@ -2,6 +2,8 @@ import { foldText } from '@cashflow/core/text/fold';
 
 /** What every long number and every masked one becomes. */
 export const ANY_NUMBER = '0000';
+/** The place before a German bank's tag, which it writes straight after the last one's value. */
+const GLUED_TAG = /\B(?=DATUM \d|(?:ABW[AE]|SVWZ|[EMK]REF|CRED)\+)/g;
 const GLUED_WORDING = /([A-Z])((?:Debit|Withdrawal|Purchase|Payment|Date\b|Card\b)[a-z]*) ?/;
 const SIGN_FOR = new Map([
   ['and', '&'],
@@ -29,6 +31,7 @@ export function levelText(text: string): string {
     .replace(/(?:\bxx+)?\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER)
     .replace(/\d\d\/\d\d(?!\d)/g, levelledDay)
     .replace(CHANGING, (part) => part.replace(/\d/g, '0').replace(/[a-z]{3}/i, 'JAN'))
+    .replace(GLUED_TAG, ' ')
     .replace(GLUED_WORDING, '$1 $2 ')
     .replaceAll('&amp;', '&')
     .trim();
