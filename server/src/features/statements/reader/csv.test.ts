@@ -101,6 +101,8 @@ describe('a file as it is really saved gives the same transactions', () => {
     ['Date;Libell\ufffd;D\ufffdbit;Cr\ufffddit', '4,50;', '1234,50;', ';2500,00'],
     ['Ngày/Date;Zzz/Details;Nợ/Debit;Có/Credit', '4.50;', '1234.50;', ';2500.00'],
     ['Date;Payee;Amount;\n;;Credit;Debit', ';4.50', ';1234.50', '2500.00;'],
+    ['Date;Payee;Операція;Amount', 'Дебет;4.50', 'Дебет;1234.50', 'Кредит;2500.00'],
+    ['Date;Payee;Amount;Billed (with fees)', '-4.50;-4.50', '-1234.50;-1234.50', '2500;2500'],
     ['거래일시;적요;출금액;입금액', '4.50;0', '1234.50;0', '0;2500.00'],
     ['Date;Payee;Kind;Amount', 'WITHDRAWAL;4.50', 'TRANSFER_OUT;1234.50', 'TRANSFER_IN;2500.00'],
     ['Date;Payee;Original amount;Billed amount', '-5.00;-4.50', '-1400;-1234.50', '2800;2500'],

@@ -18,17 +18,22 @@ const askAboutFee = ({ heading, index }: Profile): StatementQuestion => ({
 /** The column of fees that were charged on top of the amounts. A net amount has its fee in it already. */
 export function findFee(money: MoneyColumns, free: Profile[]): Finding<Profile> {
   const [amounts, { amount, balance }] = [amountsOf(money), money];
-  const mayBeFee = (other: Profile): boolean =>
-    other.isMoney && !other.isNamed && !other.ranks.aside && !!amount && isSmallBeside(other, amount);
-  const fee = bestNamed(free, 'fee')[0] ?? free.find(mayBeFee);
   const headings = amounts.map(({ heading }) => heading).join();
-  if (!fee || /net|total/i.test(headings)) return {};
+  // A longer heading can mention a fee, as "Charged (with fees)" does, and hold the amount itself.
+  const [named] = bestNamed(free, 'fee').filter(
+    ({ ranks, numbers }) => ranks.fee !== KEYWORD_RANK || !numbers.some((one, row) => one && one === amount?.numbers[row]),
+  );
+  const unnamed = free.filter(({ isMoney, looksPriced, isNamed, ranks }) => isMoney && looksPriced && !isNamed && !ranks.aside);
+  if (/net|total/i.test(headings)) return {};
   if (balance) {
-    const movesBy = (columns: Profile[]): boolean =>
+    const movesBy = (columns: Profile[], fee: Profile): boolean =>
       movesOf(balance, columns).some((move, row) => move && fee.numbers[row]);
-    const isPlainlyNamed = (fee.ranks.fee ?? Infinity) < KEYWORD_RANK;
-    return !movesBy(amounts) && (isPlainlyNamed || movesBy([...amounts, fee])) ? { value: fee } : {};
+    const isCharged = (fee: Profile): boolean =>
+      !movesBy(amounts, fee) && ((fee.ranks.fee ?? Infinity) < KEYWORD_RANK || movesBy([...amounts, fee], fee));
+    return { value: (named ? [named] : unnamed).find(isCharged) };
   }
+  const fee = named ?? (amount && unnamed.find((other) => isSmallBeside(other, amount)));
+  if (!fee) return {};
   const isNet = ({ numbers }: Profile): boolean =>
     fee.numbers.every(
       (charged, row) => !charged || numbers[row] === (amount?.numbers[row] ?? NaN) - Math.abs(charged),

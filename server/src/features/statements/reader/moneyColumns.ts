@@ -36,12 +36,12 @@ export function movesOf(balance: Profile, columns: Profile[]): number[] {
   return balanceMoves(balance.numbers, sizes);
 }
 
-/** Wherever it has a figure, that is a small part of the other column's. */
+/** Wherever it has a figure, that is a small part of the other column's, or the other is zero. */
 export const isSmallBeside = (small: Profile, { numbers, distinct }: Profile): boolean =>
   // The end of a card's number, such as -51002, is large too.
   distinct.some((cell) => /[.,]/.test(cell)) &&
   small.looksPriced &&
-  small.numbers.every((number, row) => !number || Math.abs(number) < Math.abs(numbers[row] || 0) / 10);
+  small.numbers.every((number, row) => !number || numbers[row] === 0 || Math.abs(number) < Math.abs(numbers[row] || 0) / 10);
 
 /** The columns with the best heading for a role. One that is empty counts only when all are. */
 export function bestNamed(profiles: Profile[], role: ColumnRole): Profile[] {

@@ -45,14 +45,14 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     withdrawals, withdrawal amount, expense, expenses, expense amount, spent, spending, cost, charges, soll,
     ausgang, ausgaben, belastung, debet, depenses, debe, cargo, cargos, gastos, uscite, addebiti, dare,
     debito, af, obciazenia, uttag, ut, utbetalt, haevet, saida, saidas, retiro, retiros, retrait, retraits,
-    borc, terheles, wydatki, 출금, 출금액, 出金金額, списание, расход, 记账金额 支出, 支出, 出金, お支払金額, pengeluaran, ghi no,
+    borc, terheles, wydatki, 출금, 출금액, 出金金額, дебет, დებეტი, списание, расход, 记账金额 支出, 支出, 出金, お支払金額, pengeluaran, ghi no,
     so tien ghi no, isplata, duguje, χρέωση, ถอน, ถอนเงิน, مدين, חובה, витрати, 출금금액, 찾으신금액, お引出し, お引出し金額,
     お支払い金額, 支払い金額, 支出金額, 支出金额, 借方, 借方金额, 借方发生额, 提款, egreso, egresos, debitos, ausgabe, auszahlung`),
   moneyIn: list(`credit, credits, credit amount, amount credit, money in, paid in, in, inflow, deposit,
     deposits, deposit amount, income, income amount, received, haben, eingang, einnahmen, gutschrift,
     recettes, haber, abono, abonos, ingresos, entrate, accrediti, avere, credito, bij, uznania, insattning,
     inn, innbetalt, indsat, entrada, entradas, deposito, depositos, depot, depots, kredit, alacak, jovairas,
-    wplywy, 입금, 입금액, 入金金額, зачисление, приход, 记账金额 收入, 收入, 存入, 入金, お預り金額, pemasukan, ghi co,
+    wplywy, 입금, 입금액, 入金金額, кредит, კრედიტი, зачисление, приход, 记账金额 收入, 收入, 存入, 入金, お預り金額, pemasukan, ghi co,
     so tien ghi co, uplata, potrazuje, πίστωση, ฝาก, ฝากเงิน, دائن, זכות, поступление, 입금금액, 맡기신금액, お預入れ,
     お預入れ金額, お預かり金額, 預かり金額, 存入金額, 收入金额, 贷方, 贷方金额, 贷方发生额, 存款, ingreso, creditos, einnahme, einzahlung`),
   direction: list(`debit credit, credit debit, dr cr, cr dr, d c, debit or credit, credit debit indicator,
@@ -174,15 +174,12 @@ export function ranksOf(heading: string): Ranks {
   return OTHER_CURRENCY.test(words) ? { ...others, foreignAmount: amount } : ranks;
 }
 
+/** What heads a side can also label a row as that side. */
 const DIRECTIONS = new Map<string, Direction>([
-  ...list(`-, debit, dr, db, d, dbit, expense, expenses, exp, out, outflow, withdrawal, debit card, purchase, installment, s, soll,
-    ausgabe, ausgang, af, debet, depense, gasto, cargo, debito, uscita, despesa, wydatek, money out, paid out, belastung, lastschrift, obciazenie, расход, списание, borç, gider, keluar, pengeluaran, egreso, saída, 출금, 지출, 出金, 支出, 借, 借 dr`).map(
-    (word) => [foldText(word), 'out'] as const,
-  ),
-  ...list(`+, credit, cr, c, crdt, income, in, inflow, deposit, refund, return, h, haben, einnahme, eingang, bij,
-    revenu, recette, ingreso, abono, credito, entrata, receita, przychod, money in, paid in, k, kredit, gutschrift, uznanie, приход, доход, зачисление, alacak, gelir, masuk, pemasukan, 입금, 수입, 入金, 収入, 收入, 贷, 贷 cr`).map(
-    (word) => [foldText(word), 'in'] as const,
-  ),
+  ...[...HEADINGS.moneyOut, ...list(`-, dr, db, d, dbit, exp, debit card, purchase, installment, s, depense, gasto, uscita, despesa,
+    wydatek, lastschrift, obciazenie, gider, keluar, 지출, 借, 借 dr`)].map((word) => [foldText(word), 'out'] as const),
+  ...[...HEADINGS.moneyIn, ...list(`+, cr, c, crdt, refund, return, h, revenu, recette, entrata, receita, przychod, k, uznanie,
+    доход, gelir, masuk, 수입, 収入, 贷, 贷 cr`)].map((word) => [foldText(word), 'in'] as const),
 ]);
 
 /** Also for a kind that ends in its side, as "ACH Credit" does. */
