@@ -43,6 +43,24 @@ describe('a file’s account', () => {
     expect(await send(householdFile('current-week.csv'))).toMatchObject({ added: 8 });
   });
 
+  it('remembers what was said of unusual rows', async () => {
+    const { send, preview } = await importingLedger(await server.signIn());
+    const file = (month: string) =>
+      [
+        'Date,Payee,Amount,Status',
+        ...['Baker,-4.50,Kész', 'Hotel,-90.00,Függő', 'Bus,-2.10,Kész'].map(
+          (row) => `2025-${month}-02,${row}`,
+        ),
+      ].join('\n');
+    const [question] = (await preview(file('01'))).questions;
+    await send(file('01'), { oddRows: question!.options[1]!.value });
+    expect(await preview(file('02'))).toMatchObject({
+      rowCount: 2,
+      skippedCount: 1,
+      reading: { reused: ['oddRows'] },
+    });
+  });
+
   it('lends its sign to its own next file, and says so, but not to another account’s', async () => {
     const { send, preview } = await newLedger();
     const card = (month: string) =>

@@ -134,13 +134,15 @@ const inYear = (cell: string, year: string): DateReadings =>
 /** The twelve months that end with the last of these dates in `year`. Those after a long pause are of the year before. */
 export function periodEndingIn(year: string, cells: readonly string[]): Period {
   const readings = [...new Set(cells)].map((cell) => inYear(cell, year));
-  return (order) => {
+  function periodIn(order: keyof DateReadings): DateRange {
     const days = readings.flatMap((dates) => dates[order] ?? []).sort();
     const pauses = days.map((day, at) => daysBetween(day, days[at + 1] ?? plusDays(days[0] ?? day, 365)));
     const longest = Math.max(...pauses);
     const end = longest > NEAR_DAYS ? (days[pauses.lastIndexOf(longest)] ?? '') : `${year}-12-31`;
     return { start: plusDays(end, -364), end };
-  };
+  }
+  const known: Partial<Record<keyof DateReadings, DateRange>> = {};
+  return (order) => (known[order] ??= periodIn(order));
 }
 
 /** A day and a month, in the year that puts them in the period or else near it. */

@@ -21,15 +21,19 @@ export function findFee(money: MoneyColumns, free: Profile[]): Finding<Profile> 
   const headings = amounts.map(({ heading }) => heading).join();
   // A longer heading can mention a fee, as "Charged (with fees)" does, and hold the amount itself.
   const [named] = bestNamed(free, 'fee').filter(
-    ({ ranks, numbers }) => ranks.fee !== KEYWORD_RANK || !numbers.some((one, row) => one && one === amount?.numbers[row]),
+    ({ ranks, numbers }) =>
+      ranks.fee !== KEYWORD_RANK || !numbers.some((one, row) => one && one === amount?.numbers[row]),
   );
-  const unnamed = free.filter(({ isMoney, looksPriced, isNamed, ranks }) => isMoney && looksPriced && !isNamed && !ranks.aside);
+  const unnamed = free.filter(
+    ({ isMoney, looksPriced, isNamed, ranks }) => isMoney && looksPriced && !isNamed && !ranks.aside,
+  );
   if (/net|total/i.test(headings)) return {};
   if (balance) {
     const movesBy = (columns: Profile[], fee: Profile): boolean =>
       movesOf(balance, columns).some((move, row) => move && fee.numbers[row]);
     const isCharged = (fee: Profile): boolean =>
-      !movesBy(amounts, fee) && ((fee.ranks.fee ?? Infinity) < KEYWORD_RANK || movesBy([...amounts, fee], fee));
+      !movesBy(amounts, fee) &&
+      ((fee.ranks.fee ?? Infinity) < KEYWORD_RANK || movesBy([...amounts, fee], fee));
     return { value: (named ? [named] : unnamed).find(isCharged) };
   }
   const fee = named ?? (amount && unnamed.find((other) => isSmallBeside(other, amount)));

@@ -172,6 +172,14 @@ describe('the encoding', () => {
     expect((await read(iconv.encode(text, encoding))).rows.at(-1)?.text).toBe('Café');
   });
 
+  it('does not lose the pounds of a short Windows file, whichever it is found to be', async () => {
+    const bytes = iconv.encode('Date,Payee,Amount\n2025-01-02,FERN GARDEN CENTRE,-£31.00\n', 'windows-1252');
+    for (const encoding of [undefined, 'windows-1250'] as const)
+      expect((await read(bytes, { currency: 'GBP', choices: { encoding } })).rows).toMatchObject([
+        { amountMinor: -3100 },
+      ]);
+  });
+
   it('can be picked', async () => {
     const { rows } = await read(file('Φούρνος', 'windows-1253'), { choices: { encoding: 'windows-1253' } });
     expect(rows[0]?.text).toBe('Φούρνος');

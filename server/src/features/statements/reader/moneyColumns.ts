@@ -41,7 +41,9 @@ export const isSmallBeside = (small: Profile, { numbers, distinct }: Profile): b
   // The end of a card's number, such as -51002, is large too.
   distinct.some((cell) => /[.,]/.test(cell)) &&
   small.looksPriced &&
-  small.numbers.every((number, row) => !number || numbers[row] === 0 || Math.abs(number) < Math.abs(numbers[row] || 0) / 10);
+  small.numbers.every(
+    (number, row) => !number || numbers[row] === 0 || Math.abs(number) < Math.abs(numbers[row] || 0) / 10,
+  );
 
 /** The columns with the best heading for a role. One that is empty counts only when all are. */
 export function bestNamed(profiles: Profile[], role: ColumnRole): Profile[] {

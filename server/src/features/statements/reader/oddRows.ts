@@ -7,7 +7,7 @@ import type { Profile } from './profiles';
 import { restatingRows } from './summaryRows';
 import { cellAt } from './table';
 import type { ReadRow, TableFormat } from './tableRows';
-import { oneLine, quoted } from './text';
+import { quoted } from './text';
 import * as words from './vocabulary';
 
 // No list of words for "pending" or "total" is ever whole. But in any language such rows differ from the rest,
@@ -38,7 +38,7 @@ function byLabel(rows: readonly ReadRow[], cellOf: (row: ReadRow) => string): Gr
   const groups = new Map<string, ReadRow[]>();
   for (const row of rows) {
     const cell = cellOf(row);
-    const label = NO_VALUE.test(cell) ? '' : cell.length > 1 && /\d/.test(cell) ? ANY_TEXT : oneLine(cell);
+    const label = NO_VALUE.test(cell) ? '' : cell.length > 1 && /\d/.test(cell) ? ANY_TEXT : cell;
     if (!groups.get(label)?.push(row)) groups.set(label, [row]);
     if (groups.size > MOST_LABELS)
       return byLabel(rows, (one) => (NO_VALUE.test(cellOf(one)) ? '' : ANY_TEXT));

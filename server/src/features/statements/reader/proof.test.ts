@@ -99,7 +99,13 @@ describe('a running balance', () => {
   });
 
   it('finds a fee under any heading', async () => {
-    const rows = ['-4.00,0.00,96.00', '-6.00,0.00,90.00', '-20.00,0.50,69.50', '0.00,7.99,61.51', '-1.00,0.00,60.51'];
+    const rows = [
+      '-4.00,0.00,96.00',
+      '-6.00,0.00,90.00',
+      '-20.00,0.50,69.50',
+      '0.00,7.99,61.51',
+      '-1.00,0.00,60.51',
+    ];
     const file = lines('Datum,Bedrag,Kosten,Saldo', ...rows.map((row) => `2025-01-10,${row}`));
     expect(await amountsOf(file)).toEqual([-400, -600, -2050, -799, -100]);
   });

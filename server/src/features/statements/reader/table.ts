@@ -29,15 +29,17 @@ export interface Table {
 export const OPENING_ROWS = 60;
 export const MAX_COLUMNS = 200;
 
-const withLatinDigits = (text: string): string =>
+/** Composes accents, and writes Arabic and Persian digits as ours. */
+const inOneSpelling = (text: string): string =>
   text
+    .normalize('NFC')
     .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/٫/g, '.')
     .replace(/٬/g, ',');
 
 /** Also unwraps `="0042"`, which keeps a spreadsheet from reformatting a cell. */
 function tidy(cell: string): string {
-  const text = /[٠-۹]/.test(cell) ? withLatinDigits(cell.trim()) : cell.trim();
+  const text = /[٠-۹\p{Mn}]/u.test(cell) ? inOneSpelling(cell.trim()) : cell.trim();
   return text[0] === '=' && /^=".*"$/s.test(text) ? text.slice(2, -1).trim() : unescapeFormula(text);
 }
 

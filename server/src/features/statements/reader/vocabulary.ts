@@ -176,10 +176,16 @@ export function ranksOf(heading: string): Ranks {
 
 /** What heads a side can also label a row as that side. */
 const DIRECTIONS = new Map<string, Direction>([
-  ...[...HEADINGS.moneyOut, ...list(`-, dr, db, d, dbit, exp, debit card, purchase, installment, s, depense, gasto, uscita, despesa,
-    wydatek, lastschrift, obciazenie, gider, keluar, 지출, 借, 借 dr`)].map((word) => [foldText(word), 'out'] as const),
-  ...[...HEADINGS.moneyIn, ...list(`+, cr, c, crdt, refund, return, h, revenu, recette, entrata, receita, przychod, k, uznanie,
-    доход, gelir, masuk, 수입, 収入, 贷, 贷 cr`)].map((word) => [foldText(word), 'in'] as const),
+  ...[
+    ...HEADINGS.moneyOut,
+    ...list(`-, dr, db, d, dbit, exp, debit card, purchase, installment, s, depense, gasto, uscita, despesa,
+    wydatek, lastschrift, obciazenie, gider, keluar, 지출, 借, 借 dr`),
+  ].map((word) => [foldText(word), 'out'] as const),
+  ...[
+    ...HEADINGS.moneyIn,
+    ...list(`+, cr, c, crdt, refund, return, h, revenu, recette, entrata, receita, przychod, k, uznanie,
+    доход, gelir, masuk, 수입, 収入, 贷, 贷 cr`),
+  ].map((word) => [foldText(word), 'in'] as const),
 ]);
 
 /** Also for a kind that ends in its side, as "ACH Credit" does. */
