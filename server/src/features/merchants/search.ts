@@ -41,7 +41,7 @@ function closeness({ key, aliasKeys }: Searchable, wanted: string): number {
 function remoteness({ isIndexed, countries }: Merchant, home: readonly string[]): number {
   if (countries.length === 0 || countries.some((country) => home.includes(country)))
     return isIndexed ? 1.5 : 0;
-  return isIndexed ? 6 : Number(home.length > 0) * 2;
+  return isIndexed ? 6 : Number(home.length > 0) * 4;
 }
 
 function defaultCategoryName(purpose: Purpose | null): string | null {

@@ -34,7 +34,9 @@ function creditOnDebt(
   usualPurchase: number,
 ): Side {
   if (says.has('refund') || says.has('bankItem')) return 'never';
-  if (names.length === 0 || says.has('thanks') || says.has('bank')) return 'repaid';
+  // A shop's address may have the word "bank" in it.
+  const isFromBank = says.has('bank') && !payment.description.isSeller;
+  if (names.length === 0 || says.has('thanks') || isFromBank) return 'repaid';
   const isShop =
     payment.description.isSeller ||
     /\w ?\*\s*\p{L}/u.test(payment.text) ||

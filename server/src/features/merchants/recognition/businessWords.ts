@@ -90,7 +90,7 @@ export const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
 `);
 /** An account that is known only by its number may be somebody else's. */
 export const OWN_ACCOUNT = phrases(String.raw`
-  drawings|(?:transfer|tfr|withdrawal \d+ \w+(?: \d+)*) (?:to|from) \d+|^(?:to|from) a c|\d+ internet transfer|^overforing \d+|transfer \d+ to \d+|ricarica carta|zasilenie (?:konta|rachunku)|tfr (?:to|fr)$
+  drawings|(?:transfer|tfr|withdrawal \d+ \w+(?: \d+)*) (?:to|from) \d+|^(?:to|from) a c|\d+ internet transfer|^overforing \d+|transfer \d+ to \d+|banking transfer \d+|ricarica carta|zasilenie (?:konta|rachunku)|tfr (?:to|fr)$
 `);
 export const TOP_UP = phrases('^(?:(?:apple|google) pay |auto )?top ?up(?: by|$)');
 

@@ -26,6 +26,7 @@ describe('one person', () => {
       '+Fast Transfer From MR KLAUS KORN see you soon',
       'Transfer to KORN, KLAUS',
       'Transfer to Korn Klaus',
+      'TRANSFER TO KLAUS KORN THANKS',
     ];
     expect(new Set(namesIn('CAD', texts))).toEqual(new Set(['Klaus Korn']));
   });
@@ -83,6 +84,18 @@ describe('an import', () => {
       ['Account 5678', false],
       ['Klaus Korn', false],
     ]);
+  });
+
+  it('takes a shop’s refund on a card for no repayment, though its address names a bank', async () => {
+    const { send, rows } = await importingLedger(await server.signIn());
+    await send(
+      'Date,Description,Amount,Address\n2026-03-13,GREGGS,-5.00,MILL ROAD\n2026-03-14,ARGOS,20.00,RIVER BANK',
+      {
+        accountName: 'Credit card',
+        spending: 'negative',
+      },
+    );
+    expect((await rows()).map(({ isTransfer }) => !!isTransfer)).toEqual([false, false]);
   });
 
   it('reads the bank’s remark, which is also the note', async () => {

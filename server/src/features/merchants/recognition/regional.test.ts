@@ -27,6 +27,7 @@ describe('a regional firm', () => {
     ['GBP', 'LAKELAND WINDSCREENS'],
     ['USD', 'ROCKY MOUNTAIN VAIL CO'],
     ['USD', 'SQ *AVANT OLLERTON'],
+    ['AUD', 'QUALITAS SYDNEY NSW'],
   ])('is not its namesake in %s, %s', (currency, text) => expect(merchantOf(currency, text)).toBeNull());
 
   it('has a tile of its initials, which it shares with others', () => {

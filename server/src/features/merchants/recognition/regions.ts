@@ -13,6 +13,8 @@ export interface Gazetteer {
 /** The countries where a text was probably written, the likeliest first. */
 export interface Region {
   countries: readonly string[];
+  /** The text itself names the first of them. */
+  isStated?: boolean;
   isTown(key: string): boolean;
   /** A town's name, whole or cut off as in "CHARLOTTESVIL". */
   beginsTown(key: string): boolean;
@@ -88,6 +90,7 @@ export class Regions {
   /** The ledger's countries, after the one that the text itself names. */
   around(words: string[], home: readonly string[]): Region {
     const named = this.countryNamed(words, home);
-    return this.of(named === undefined ? home : [named, ...home.filter((country) => country !== named)]);
+    if (named === undefined) return this.of(home);
+    return { ...this.of([named, ...home.filter((country) => country !== named)]), isStated: true };
   }
 }

@@ -6,6 +6,8 @@ import { nameWords, wordSet } from './words';
 /** People here have several surnames, so two who share the first one are still two. */
 const SEVERAL_SURNAMES = wordSet('br pt es mx ar cl co pe');
 
+export const hasSeveralSurnames = (country = ''): boolean => SEVERAL_SURNAMES.has(country);
+
 const inAnyOrder = (name: string): string => nameWords(name).sort().join(' ');
 
 /** Gives one name to a person whom the ledger has surname first and last, or with different memos after the name. */
@@ -15,7 +17,7 @@ export function joinPeople(
   country = '',
 ): (written: Written) => Written {
   const stemOf = (name: string): string =>
-    SEVERAL_SURNAMES.has(country) ? name : firstNames.upToSurname(name.split(' ')).join(' ');
+    hasSeveralSurnames(country) ? name : firstNames.upToSurname(name.split(' ')).join(' ');
   const groups = new Map<string, Map<string, Written>>();
   for (const written of people) {
     const group = inAnyOrder(stemOf(written.name));

@@ -1,4 +1,4 @@
-import type { Merchant } from '../merchantList';
+import { isListed, type Merchant } from '../merchantList';
 import type { Alias, AliasIndex } from './aliasIndex';
 import type { FirstNames } from './people';
 import type { Region } from './regions';
@@ -58,6 +58,7 @@ export const tradesIn = (region: Region, { countries }: Merchant): boolean =>
 function seenFrom(region: Region, alias: Alias): Alias | undefined {
   const { merchant, strictness, length } = alias;
   if (tradesIn(region, merchant)) return alias;
+  if (region.isStated && !isListed(merchant)) return undefined;
   if (merchant.isIndexed) {
     return strictness === 'distinctive' && length >= LONG_NAME
       ? { ...alias, strictness: 'alone' }

@@ -12,7 +12,7 @@ const MAX_NAME_LENGTH = 60;
 const END_OF_NAME = new RegExp(
   String.raw`(?<=\S)(?:${anyOf(String.raw`
     \s*[#*;,|>\\•{]|\s*[£$€@] ?\d+[.,:]\d|\s{3}|\/\/|(?:\/[^/]+){1,2}\/[A-Z]{2}\b|\s+s\.a\. |\s\/|[\s/]+\p{L}+ ?:|\s*_[a-z]$|\s+rev(?= \d)|\s[a-z]{3}\/[a-z]{3}$|\s*\b\p{L}?\d{3}|0000|\s*\d\d\p{L}{5}|[\s/-]+\d+[/.:-]\d
-    \s+(?:on )?\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|\s+on \d|\s+\(via |\s+https?\b|\s+(?:ul|al|os)\. ?\p{L}
+    \s+(?:on )?\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|\s+on \d|\s+\((?:via |[^)]*(?:,|$))|\s+https?\b|\s+(?:ul|al|os)\. ?\p{L}
     \s+(?:ltda?|llc|inc|plc|pty|gmbh|[bn]\.v|sp\.? ?z\.? ?o\.? ?o?|sp\. ?[jk]|sp[oó][lł]ka)\b
     \s*-ct\b|qps\b|(?<=payroll)\s|\s+rent\b(?![ -]a\b)|\s+\p{L}*\d+\p{L}+\d|\s+\p{L}{1,2}\d\d\b|\s+[a-z]{4}de[a-z\d]{2}(?:0000)? de0000
   `)})`,
@@ -30,7 +30,7 @@ const SMALL_WORDS = wordSet(
 export const SHORTEST_FIELD = 13;
 const LONGEST_TOWN = 3;
 const NEEDS_TOWN = wordSet(
-  'stadt hansestadt gemeinde landkreis gmina miasto mairie gemeente comune sparkasse volksbank',
+  'stadt hansestadt gemeinde landkreis gmina miasto mairie gemeente comune sparkasse volksbank metro aeroport aeropuerto flughafen',
 );
 const TOWN_PREFIXES = wordSet('new north south east west');
 /** The first half of a British postcode. */
@@ -144,7 +144,9 @@ function capitalise(word: string, position: number, words: string[]): string {
   // Georgian has capitals, but does not begin a word with one.
   if (/\p{Script=Georgian}/u.test(word)) return lower;
   if (SMALL_WORDS.has(lower) && position > 0 && position < words.length - 1) return lower;
-  const isInitials = /^(?:[a-z]{1,2}|[b-df-hj-np-tv-xz]{3,4}|[a-z]&[a-z]|atm)$/.test(lower);
+  const isInitials = /^(?:[a-z]{1,2}|[b-df-hj-np-tv-xz]{3,4}|[a-z]&[a-z]|atm|mot|diy|usa|ymca|rsl)$/.test(
+    lower,
+  );
   if (isInitials && !SMALL_WORDS.has(lower) && !SHORT_WORDS.has(lower)) return word.toUpperCase();
   return lower.replace(/(?:^|[-/(&.]|^[odl]['’])\p{L}/gu, (start) => start.toUpperCase());
 }

@@ -1,11 +1,13 @@
 import { KEEPS_MONEY, memoAfter, namesFirm, PEOPLES_SERVICE, personsName } from './people';
 import { readTrade, type Trade } from './readTrade';
+import { hasSeveralSurnames } from './samePerson';
 import type { Seller } from './seller';
 import type { Scene } from './sightings';
+import { hasKey } from './sortedKeys';
 import { writtenAs } from './spellings';
 import { tidyName } from './tidyName';
 import type { TradeGuesser } from './tradeGuesser';
-import { anyTradeOfWord, sureTrades } from './trades';
+import { anyTradeOfWord, notes, sureTrades } from './trades';
 import { nameWords, withHumpsApart } from './words';
 import { isSent, type Unwrapped } from './wrapping';
 
@@ -63,13 +65,26 @@ function tradeOfMemo(
   return readTrade(trades, { text, unwrapped: { ...unwrapped, payee: 'person' }, name, words, region });
 }
 
+/** Some banks write the memo straight after the name, and in the same capitals: "D WALSH THANKS". */
+function beforeMemo({ firstNames, commonWords, region }: Scene, leading: string[]): string[] {
+  if (hasSeveralSurnames(region.countries[0]) || !firstNames.areIn(leading.slice(0, 2))) return leading;
+  const { length } = firstNames.upToSurname(leading);
+  const isMemo = (word: string): boolean => hasKey(commonWords, word) || notes.ofWord(word) !== undefined;
+  const memo = leading.findIndex(
+    (word, at) => at >= length && !firstNames.has(word) && word.length > 3 && isMemo(word.toLowerCase()),
+  );
+  return memo < 0 ? leading : leading.slice(0, memo);
+}
+
 function person(scene: Scene, given: Given, trades: TradeGuesser): Seller {
   const { firstNames } = scene;
   const { unwrapped, leading } = given;
   const isNamedPerson = leading.length > 1 && firstNames.areIn(leading);
   // At a till, a longer name may end in the town.
   const name =
-    isSent(unwrapped) || leading.length <= 2 ? personsName(leading) : tidyName(leading, scene, unwrapped.way);
+    isSent(unwrapped) || leading.length <= 2
+      ? personsName(beforeMemo(scene, leading))
+      : tidyName(leading, scene, unwrapped.way);
   const trade = isSent(unwrapped)
     ? tradeOfMemo(
         scene,
