@@ -34,11 +34,20 @@ const PAYMENT_REQUEST = /betaalverzoek|payment request/;
 const CARD = /^(?:\w+ )?(?:credit ?)?(?:cards?|crd|cc|visa|mc|masterc\w+|platin\w*)\b(?! \d)/;
 /** How far from a name its other words are looked for. */
 const NEARBY = 2;
+const ONLINE: ReadonlySet<Purpose | null> = new Set(['games', 'streaming', 'marketplace']);
 const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
 
 /** Regional cafés and restaurants do use the card readers of small businesses. */
 const isSmallChain = ({ alias: { merchant, sector, strictness }, isPartial }: Sighting): boolean =>
   !!merchant.isRegional && sector === 'eating_out' && strictness === 'leading' && !isPartial;
+
+/** Brazil's readers also take payments on the web, and then the firm's name is all that the text has. */
+const isOnline = ({ words }: Scene, { alias: { merchant, strictness }, end, isPartial }: Sighting): boolean =>
+  ONLINE.has(merchant.purpose) &&
+  strictness !== 'qualified' &&
+  !merchant.isIndexed &&
+  !isPartial &&
+  end === words.length;
 
 /** A firm that was paid by a transfer, as people are. */
 function merchantSentTo(scene: Scene): Sighting | undefined {
@@ -64,7 +73,10 @@ function merchantPaid(scene: Scene, { unwrapped }: Given): Sighting | undefined 
   if (payee === 'seldom a chain')
     return merchantAtStart(
       scene,
-      (each) => (isUnmistakable(each) && each.alias.merchant.purpose !== 'insurance') || isSmallChain(each),
+      (each) =>
+        (isUnmistakable(each) && each.alias.merchant.purpose !== 'insurance') ||
+        isSmallChain(each) ||
+        (scene.region.countries[0] === 'br' && isOnline(scene, each)),
     );
   if (payee === 'often a person') return merchantSentTo(scene);
   // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal, nor is

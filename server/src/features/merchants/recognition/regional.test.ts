@@ -43,6 +43,7 @@ describe('a well-known name', () => {
     ['USD', 'ZZK VELOITUS WALGREENS 4821', 'walgreens'],
     ['USD', 'PAYPAL *TARGETCORPO', 'target'],
     ['USD', 'TARGET FALLS CHURCH VA', 'target'],
+    ['BRL', 'Pag*Steam', 'steam'],
     ['GBP', 'Klarna shein.co.uk', 'shein'],
     ['CAD', 'UBER CANADA/UBEREATS TORONTO', 'uber-eats'],
     ['GBP', 'POS DEBIT CARD FACTORY 4821', 'card-factory'],
