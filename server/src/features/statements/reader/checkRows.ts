@@ -4,7 +4,7 @@ import type { BalanceProof } from '@cashflow/core/statements/reading';
 import { readAmountCell, signedMinorOf } from './amountCells';
 import { endsProof, firstFailing, runningProof, sumOf } from './balances';
 import type { Collector } from './collector';
-import { findOddRows, oddOpening, unmoved } from './oddRows';
+import { byColumns, findOddRows, oddOpening, unmoved } from './oddRows';
 import { oddRowsQuestion, oddRowsWarning } from './oddRowsQuestion';
 import { nextTurn } from './pacing';
 import { summaryRows } from './summaryRows';
@@ -89,9 +89,10 @@ export async function checkRows(
   const holds = reading.proof?.gap === null;
   if (holds && reading.proof?.kind === 'ends') return;
   const isProven = holds ? betweenBalances(rows) : () => false;
-  const groups = rows.every(isProven)
-    ? []
-    : findOddRows(rows, format, today).filter((odd) => !odd.rows.some(isProven));
+  // An available balance counts holds too, so what speaks against a row that it counts is still worth a warning.
+  const groups = (rows.every(isProven) ? byColumns(rows, format) : findOddRows(rows, format, today))
+    .filter((odd) => !odd.isSlight || !odd.rows.some(isProven))
+    .map((odd) => (odd.rows.some(isProven) ? { ...odd, isSlight: true } : odd));
 
   const open = [];
   for (const group of [...groups, ...oddOpening(rows), ...unmoved(rows, prove)]) {

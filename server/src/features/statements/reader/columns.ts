@@ -9,6 +9,7 @@ import type { StatementQuestion } from '@cashflow/core/statements/reading';
 import type { StatementColumn } from '@cashflow/core/statements/replies';
 import { sameName } from '@cashflow/core/text/fold';
 import { findAccountColumn } from './accountColumn';
+import { isBlank } from './amountCells';
 import { currenciesOf, currencySignsIn, isForeign } from './currencySigns';
 import { dateRefusal } from './dateCells';
 import { findFee } from './feeColumn';
@@ -116,6 +117,11 @@ function findCurrency(
         (number, row) =>
           isAbroad[row] === (!!number && Math.abs(number) !== Math.abs(amount?.numbers[row] ?? 0)),
       ));
+  // A column that is filled in just the rows that have some other figure is that figure's.
+  const goesWithUnit = ({ numbers }: Profile): boolean =>
+    unit.filled < unit.cells.length &&
+    numbers.every((number, row) => !number === isBlank(unit.cells[row] ?? ''));
+  if (free.some((other) => !('fee' in other.ranks) && goesWithUnit(other))) return undefined;
   const isOfPrice =
     free.some(isPriceAbroad) && !free.some(({ ranks }) => ranks.foreignUnit) && isAbroad.includes(false);
   return isOfPrice ? undefined : unit;

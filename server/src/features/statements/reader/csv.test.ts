@@ -85,7 +85,6 @@ describe('a file as it is really saved gives the same transactions', () => {
     ['4.50', '1234.50', '2500.00 CR'],
     ['4.50 (Dr)', "'1234.50 Dr", '2500.00(Cr)'],
     ['4,50 S', '1.234,50 S', '2.500,00 H'],
-    ['4.50', '1234.50', '-2500.00'],
   ])('with amounts like %s, %s and %s', async (...amounts) => {
     expect(await transactionsOf(statement({ amounts }))).toEqual(TRANSACTIONS);
   });
@@ -154,6 +153,7 @@ describe('what the file does not settle is asked', () => {
   it.each([
     ['dateOrder', table('13/04/2025,Shop,-1.00', '04/13/2025,Shop,-1.00')],
     ['decimalMark', table('2025-01-02,Shop,-1.250')],
+    ['spending', statement({ amounts: ['4.50', '1234.50', '-2500.00'] })],
     ['spending', table('2025-01-02,Shop,12.00', '2025-01-03,Bakery,3.00')],
     ['amount', lines('2025-01-02,Shop,-12.00,-13.10', '2025-01-03,Bakery,-3.00,-3.30')],
     ['moneyOut', lines('2025-01-02,Shop,12.00,', '2025-01-03,Bakery,,3.00')],

@@ -396,3 +396,24 @@ it('takes the charge where the first purchase abroad is far down a long file', a
   );
   expect((await amountsOf(file)).at(-1)).toBe(-920);
 });
+
+it('gives a currency that only some rows have to the figure that only they have', async () => {
+  const rows = ['4.50,-,-,-,Baker', '-,90.00,-,-,Acme', '9.20,-,10,USD,Shop'].map(
+    (row) => `2025-01-02,${row}`,
+  );
+  expect(await amountsOf(lines('Date,Debit,Credit,Ulkomaan,Currency,Payee', ...rows))).toEqual([
+    -450, 9000, -920,
+  ]);
+});
+
+it.each([
+  ['Sale,400.00', 'Sale,600.00', 'Payroll,-500.00'],
+  ['Automatic Payment,-50.00', 'Baker,-4.50', 'Acme,900.00'],
+])('does not turn the signs round for a word alone: %s', async (...rows) => {
+  expect(await askedOf('Date,Payee,Amount', ...rows.map((row) => `2025-01-02,${row}`))).toBe('spending');
+});
+
+it('follows the labels beside a lone column of costs', async () => {
+  const rows = ['Expense,4.50', 'Income,900.00'].map((row) => `2025-01-02,Shop,${row}`);
+  expect(await amountsOf(lines('Date,Payee,Type,Cost', ...rows))).toEqual([-450, 90_000]);
+});

@@ -2,7 +2,7 @@ import type { ColumnRole } from '@cashflow/core/statements/choices';
 import { balanceMoves } from './balances';
 import { currencySignsIn, isForeign } from './currencySigns';
 import type { Profile } from './profiles';
-import { MONEY_IN_TEXT } from './vocabulary';
+import { directionOf, MONEY_IN_TEXT } from './vocabulary';
 
 /** One way to find the money in a table: a signed column, or one for each side. */
 export type MoneyColumns = Partial<Record<'amount' | 'moneyOut' | 'moneyIn' | 'balance', Profile>>;
@@ -137,7 +137,7 @@ function byHeading(
   return { moneyOut: bestNamed(free, 'moneyOut')[0], moneyIn: bestNamed(free, 'moneyIn')[0] };
 }
 
-/** Finds the other side of a lone one. Alone and with both signs, it is a signed column whatever its heading says. */
+/** Finds the other side of a lone one. Alone and with both signs or labels, it is a signed column whatever its heading says. */
 function withOtherSide(found: MoneyColumns, free: Profile[]): MoneyColumns {
   const half = found.moneyOut ?? found.moneyIn;
   if (!half || (found.moneyOut && found.moneyIn)) return found;
@@ -146,7 +146,8 @@ function withOtherSide(found: MoneyColumns, free: Profile[]): MoneyColumns {
   const beside = free.find((column) => column.isMoney && !('fee' in column.ranks) && alternate(half, column));
   const other = named?.values || (named && !beside?.looksPriced) ? named : beside;
   if (other) return { ...found, [role]: other };
-  return half.negatives > 0 && half.negatives < half.values ? { amount: half } : found;
+  const isLabelled = free.some(({ cells }) => new Set(cells.map(directionOf).filter(Boolean)).size > 1);
+  return isLabelled || (half.negatives > 0 && half.negatives < half.values) ? { amount: half } : found;
 }
 
 /** Other figures that are the amount or close to it in some rows and not in all, as a price before its fee is. */
@@ -228,8 +229,13 @@ export function findMoney(
   const { tied, ...headed } = byHeading(free, profiles, currency);
   const named = withOtherSide(headed, free);
   const columns = amountsOf(named);
-  const pairs = numeric.flatMap((a, at) =>
-    numeric.slice(at + 1).flatMap((b) => (alternate(a, b) ? [[a, b]] : [])),
+  // A side has one sign, but for a reversal or two. An amount and its fees are no pair.
+  const sides = numeric.filter(
+    ({ ranks, negatives, values }) =>
+      !('fee' in ranks) && Math.min(negatives, values - negatives) <= Math.max(1, values / 10),
+  );
+  const pairs = sides.flatMap((a, at) =>
+    sides.slice(at + 1).flatMap((b) => (alternate(a, b) ? [[a, b]] : [])),
   );
   const proven = findProven(numeric, columns, [...pairs, ...numeric.map((column) => [column])]);
   if (proven && proven.columns !== columns) {

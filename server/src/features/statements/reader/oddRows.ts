@@ -175,7 +175,7 @@ export function unmoved(
   return [];
 }
 
-function byColumns(rows: readonly ReadRow[], format: TableFormat): OddRows[] {
+export function byColumns(rows: readonly ReadRow[], format: TableFormat): OddRows[] {
   const { status, balance, ...used } = format.columns;
   const explained = [...Object.values(used), parseInt(format.choices.spending ?? '', 10) - 1];
   // The user can turn the status off.

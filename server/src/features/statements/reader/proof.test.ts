@@ -98,6 +98,33 @@ describe('a running balance', () => {
     expect(await amountsOf(bare)).toEqual([-400, -600, 5000, -900]);
   });
 
+  it('is asked about where a minus raises it, whatever the words suggest', async () => {
+    const rows = [
+      'Abono,-250.00,1250.00',
+      'Luz,8.50,1241.50',
+      'Pago nomina,80.00,1161.50',
+      'Abono,-50.00,1211.50',
+    ];
+    const file = lines('Fecha,Concepto,Importe,Saldo', ...rows.map((row) => `2025-01-10,${row}`));
+    expect((await read(file)).questions[0]?.choice).toBe('spending');
+  });
+
+  it.each(['Comissão', 'Kulu'])(
+    'does not make money in of a fee that has its own row, under “%s”',
+    async (heading) => {
+      const rows = [
+        '34.00,0.00,134.00',
+        '-4.00,0.00,130.00',
+        '-6.00,0.00,124.00',
+        '0.00,20.79,103.21',
+        '9.00,0.00,112.21',
+        '-1.00,0.00,111.21',
+      ];
+      const file = lines(`Data,Montante,${heading},Saldo`, ...rows.map((row) => `2025-01-10,${row}`));
+      expect(await amountsOf(file)).toEqual([3400, -400, -600, -2079, 900, -100]);
+    },
+  );
+
   it('finds a fee under any heading', async () => {
     const rows = [
       '-4.00,0.00,96.00',

@@ -59,6 +59,18 @@ export function signReader(rows: readonly Evidence[], spending = ''): (row: Evid
   };
 }
 
+/** A minus that raises the balance is money in, unless that balance is a debt. */
+function minusRaisesBalance(rows: readonly Evidence[]): boolean {
+  const dayOf = (row?: Evidence): string => row?.dates.certain ?? row?.dates.dmy ?? row?.dates.mdy ?? '';
+  if (!rows.some(({ balance }) => balance)) return false;
+  const inOrder = dayOf(rows[0]) > dayOf(rows.at(-1)) ? rows.toReversed() : rows;
+  const balances = inOrder.map(({ balance }) => roughValueOf(balance));
+  const against = inOrder.filter(
+    ({ amount }, at) => (balances[at - 1] ?? NaN) - roughValueOf(amount) === balances[at],
+  );
+  return against.length > (rows.length - 1) / 2;
+}
+
 /** What the labels, signs and words of the rows show about the sign of spending. */
 function shownSign(rows: readonly Evidence[]): string | undefined {
   const vote = (voters: readonly Evidence[], isOut: (row: Evidence) => boolean): string | undefined => {
@@ -86,9 +98,15 @@ function shownSign(rows: readonly Evidence[]): string | undefined {
       () => false,
     ),
   );
-  const hasBalance = rows.some(({ balance }) => balance);
-  // A business pays wages, so beside a bank balance those words do not turn a file's signs round.
-  if (!byRepayment && byWords === 'positive' && hasBalance) return undefined;
+  // A business pays wages, so those words do not turn a file's signs round.
+  if (!byRepayment && byWords === 'positive') return undefined;
+  // A bank account makes an "automatic payment" too, among other payments with a minus.
+  if (
+    byRepayment === 'positive' &&
+    negatives > rows.length / 2 &&
+    rows.some(({ text }) => /automatic|direct debit/i.test(text))
+  )
+    return undefined;
   // A card's refunds have a minus, and so have a shop's.
   if (!byRepayment && !byWords && rows.some((row) => isNegative(row) && REFUND_TEXT.test(row.text)))
     return undefined;
@@ -101,7 +119,8 @@ function shownSign(rows: readonly Evidence[]): string | undefined {
     return sizes.sort((a, b) => a - b)[sizes.length >> 1];
   });
   const looksSpent =
-    negatives > rows.length / 2 || (negatives === rows.length / 2 && (minus <= plus || hasBalance));
+    negatives > rows.length / 2 ||
+    (negatives === rows.length / 2 && (minus <= plus || rows.some(({ balance }) => balance)));
   return byRepayment ?? byWords ?? (looksSpent || isPlusIn ? 'negative' : undefined);
 }
 
@@ -231,7 +250,8 @@ export function findSpending(
   if (conflict) return { question: conflict, reusable: ['labels'] };
   const unsigned = isUnsigned ? findUnsigned(all, unused) : undefined;
   if (unsigned) return unsigned;
-  const shown = shownSign(rows);
+  const guess = shownSign(rows);
+  const shown = guess === 'negative' && minusRaisesBalance(rows) ? undefined : guess;
   if (shown && (remembered ?? shown) === shown) return { value: shown };
   const question = spendingQuestion(
     example.row,

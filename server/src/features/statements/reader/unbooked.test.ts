@@ -105,6 +105,28 @@ describe('a mark in the text', () => {
   ])('is not the name %s', async (name) => expect(await warnedOf(...file(`${name},Shops`))).toEqual([]));
 });
 
+it('leaves out a hold that the available balance counts', async () => {
+  const rows = [
+    '04,Visa Hold,Kiosk,-2.00,92.25',
+    '03,EFTPOS,Grocer,-1.25,94.25',
+    '02,EFTPOS,Baker,-4.50,95.50',
+  ];
+  expect(await warnedOf('Date,Type,Details,Amount,Balance', ...rows.map((row) => `2025-01-${row}`))).toEqual([
+    2,
+  ]);
+});
+
+it('warns of the newest row with no second date, although the balance counts it', async () => {
+  const rows = [
+    '04,,Kiosk,-2.00,92.25',
+    '03,2025-01-04,Grocer,-1.25,94.25',
+    '02,2025-01-03,Baker,-4.50,95.50',
+  ];
+  expect(
+    await flaggedOf('Date,Käsitelty,Details,Amount,Balance', ...rows.map((row) => `2025-01-${row}`)),
+  ).toEqual([2]);
+});
+
 describe('what only booked rows have', () => {
   it('is a booking date, even beside a balance', async () => {
     const rows = [',2025-01-04,Kiosk,-2.00,93.50', '2025-01-03,2025-01-02,Baker,-4.50,95.50'];

@@ -16,7 +16,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     data valuta, data valor, day, created, timestamp, time, datum provedeni, datum zauctovani, tarih,
     tanggal, 거래일시, 거래일자, дата операции, дата, 交易日期, 交易时间, 交易日, 日付, 取引日, 利用日, islem tarihi,
     tanggal transaksi, ngay giao dich, ngay, วันที่, التاريخ, تاريخ العملية, תאריך, תאריך עסקה, ημερομηνία,
-    dagsetning, kuupaev, datums, datum transakce, 거래일, 이용일, 日期, 年月日, 取扱日, ご利用日`),
+    dagsetning, kuupaev, datums, datum transakce, 거래일, 이용일, 日期, 年月日, 月日, 取扱日, ご利用日`),
   description: list(`bank text, payee, payee name, merchant, merchant name, counter party, counterparty,
     beneficiary payer, payer beneficiary, payee payer, payer payee, partner name, target name, name,
     name of sender receiver, to, description, descriptor, transaction description, original description,
@@ -40,7 +40,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     tutar, сумма операции, сумма в валюте счета, сумма пересчитанная в валюту счета, сумма платежа, сумма,
     金额, 交易金额, 金額, monto, cantidad, value, sum, total, gross, brutto, price, debit credit, credit debit,
     soll haben, סכום חיוב, סכום, jumlah, nominal, so tien, iznos, znesek, ciastka, objem, upphæð, ποσό,
-    จำนวนเงิน, المبلغ, сума, 금액, 거래금액, 이용금액, 利用金額, 利用額, ご利用金額`),
+    จำนวนเงิน, المبلغ, сума, 금액, 거래금액, 이용금액, 利用金額, 利用額, 入金・利用額, ご利用金額`),
   moneyOut: list(`debit, debits, debit amount, amount debit, money out, paid out, out, outflow, withdrawal,
     withdrawals, withdrawal amount, expense, expenses, expense amount, spent, spending, cost, charges, soll,
     ausgang, ausgaben, belastung, debet, depenses, debe, cargo, cargos, gastos, uscite, addebiti, dare,
@@ -278,7 +278,7 @@ export const TRANSFER_TEXT =
 export const BANK_PRODUCT = /^(current|savings|deposit|pocket)$/i;
 export const NO_CATEGORY = /^(uncategori[sz]ed|non catégorisé|ready to assign|none|-)$/i;
 export const PENDING_STATUS =
-  /^(pending|offen|(umsatz )?vorgemerkt|ausstehend|en attente|pendiente|in sospeso|autorizzato|authori[sz](ed|ation$)|processing|reserved|uncleared|unposted|on hold|in progress|in bearbeitung|en cours|non contabilizzat[oa]|reserverat|reservert|gereserveerd|in behandeling|pendente|oczekując[ae]|blokada|в обработке|处理中)(?!\p{L})/iu;
+  /^(pending|offen|(umsatz )?vorgemerkt|ausstehend|en attente|pendiente|in sospeso|autorizzato|authori[sz](ed|ation$)|processing|reserved|uncleared|unposted|\p{L}+ hold$|in progress|in bearbeitung|en cours|non contabilizzat[oa]|reserverat|reservert|gereserveerd|in behandeling|pendente|oczekując[ae]|blokada|в обработке|处理中)(?!\p{L})/iu;
 /** A whole status that says that the bank has booked the row. "Approved" can be a card's hold. */
 export const BOOKED_STATUS =
   /^((transaction|umsatz) )?(posted|booked|completed?|cleared|settled|executed|success(ful)?|succeeded|gebucht|abgeschlossen|ausgefuhrt|(comptabilise|termine|effectue|execute)e?|(completad|contabilizad|realizad|concluid|efetivad|liquidad)[oa]|(contabilizzat|completat|eseguit)[oa]|voltooid|geboekt|bokford|bokfort|bogfort|utford|udfort|zaksiegowan[ae]|zakonczon[aeo]|выполнен[ао]?|проведен[ао]?|исполнен[ао]?|交易成功)( transaction)?$/;
