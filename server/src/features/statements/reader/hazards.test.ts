@@ -273,8 +273,8 @@ it.each(['EUR;USD', 'Importe en euros;Importe en dólares'])(
   },
 );
 
-it('asks about a cash book, whose debits are money in', async () => {
-  const rows = ['Baker,,4.50,95.50', 'Salary,900.00,,995.50', 'Rent,,300.00,695.50'];
+it.each(['Salary', 'Acme'])('asks about a cash book, whose debit from %s is money in', async (payer) => {
+  const rows = ['Baker,,4.50,95.50', `${payer},900.00,,995.50`, 'Rent,,300.00,695.50'];
   expect(await askedOf('Date,Text,Debit,Credit,Balance', ...rows.map((row) => `2025-01-02,${row}`))).toBe(
     'moneyOut',
   );

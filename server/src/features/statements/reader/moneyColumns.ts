@@ -173,12 +173,15 @@ function rivalsOf(amount: Profile, numeric: Profile[], profiles: Profile[], curr
   });
 }
 
-/** A cash book has pay under "Debit", which raises its balance. A card's debits raise a debt, but hold no pay. */
+/** A cash book has pay under "Debit", which raises its balance. A card's debits raise a debt, but are its busier side and hold no pay. */
 function seemsReversed({ moneyOut, moneyIn }: MoneyColumns, profiles: Profile[], balance?: Profile): boolean {
   if (!moneyOut || !moneyIn || !balance) return false;
   if (!movesOf(balance, [moneyOut]).includes(1) && !movesOf(balance, [moneyIn]).includes(-1)) return false;
-  return moneyOut.numbers.some(
-    (number, row) => number && profiles.some(({ cells }) => MONEY_IN_TEXT.test(cells[row] ?? '')),
+  return (
+    moneyIn.values > moneyOut.values ||
+    moneyOut.numbers.some(
+      (number, row) => number && profiles.some(({ cells }) => MONEY_IN_TEXT.test(cells[row] ?? '')),
+    )
   );
 }
 
