@@ -82,7 +82,6 @@ export function EditBudgetForm({ budget, onDelete }: Props): ReactNode {
     >
       <BudgetFields control={form.control} budget={budget} />
       <InViewFirst {...BELOW_FIELDS}>
-        {' '}
         <Group>
           <SwitchField
             control={form.control}
