@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native/pure';
 import { store } from 'expo-router/build/global-state/router-store';
-import { routeFiles, see, visit } from '../support/app';
+import { routeFiles, scrollDown, see, visit } from '../support/app';
 import { seeded } from '../support/server';
 
 interface Visit {
@@ -99,4 +99,5 @@ test.each(Object.entries(VISITS))('%s shows its content', async (route, visited)
   for (const value of values) await screen.findByDisplayValue(value);
   for (const name of charts) await screen.findByRole('img', { name });
   expect(store.getRouteInfo().segments.join('/')).toBe(route.replace(/\/index$/, ''));
+  await scrollDown();
 });

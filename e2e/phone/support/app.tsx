@@ -3,7 +3,7 @@ import { ExpoRoot, router, type Href } from 'expo-router';
 import { requireContext } from 'expo-router/build/testing-library/context-stubs';
 import { join } from 'node:path';
 import { format } from 'node:util';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform, ScrollView } from 'react-native';
 import { queryCache } from '@/lib/session/queryCache';
 import { useSession } from '@/lib/session/store';
 import { NOW, seeded } from './server';
@@ -64,6 +64,14 @@ export async function press(name: string | RegExp, role: 'button' | 'radio' | 'c
 
 export async function type(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Draws the sections that wait below the window, so that they are checked too. */
+export async function scrollDown() {
+  const size = { width: 390, height: 844 };
+  const nativeEvent = { contentOffset: { x: 0, y: 100 }, contentSize: size, layoutMeasurement: size };
+  const pages = screen.UNSAFE_getAllByType(ScrollView).filter(({ props }) => !props.horizontal);
+  await act(async () => pages.at(-1)?.props.onScroll?.({ nativeEvent }));
 }
 
 /** Sends an event as the phone's native side would. */
