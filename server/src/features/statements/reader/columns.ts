@@ -167,7 +167,7 @@ export function findColumns(
 
   give('currency', findCurrency(given.amount, free(), profiles, currency));
   for (const role of BY_HEADING) give(role, bestNamed(free(), role)[0]);
-  const fee = choices.fee || questions.length > 0 ? {} : findFee(given, free());
+  const fee = choices.fee || questions.length > 0 ? {} : findFee(given, free(), currency);
   give('fee', fee.value);
   if (fee.question) questions.push(fee.question);
   const headings = amountsOf(given)

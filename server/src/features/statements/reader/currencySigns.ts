@@ -16,7 +16,7 @@ const SIGNS = `$ USD ARS AUD BBD BMD BND BSD BZD CAD CLP COP CUP DOP FJD GYD HKD
   دإ AED, دب BHD, دج DZD, جم EGP, دع IQD, دأ JOD, دا JOD, دك KWD, لل LBP, دل LYD, دم MAD, رع OMR, رق QAR, رس SAR, دت TND`;
 const BY_SIGN = new Map(SIGNS.split(/,\s*/).map((line) => [line.split(' ')[0], line.split(' ').slice(1)]));
 
-const keyOf = (sign: string): string => sign.toUpperCase().replace(/[.\p{Cf}]/gu, '');
+const keyOf = (sign: string): string => sign.toUpperCase().replace('DOLLARS', '$').replace(/[.\p{Cf}]/gu, '');
 
 /** The currencies that a code or a sign such as "$" can stand for. Empty when it is neither. */
 export function currenciesOf(sign: string): readonly string[] {
@@ -32,7 +32,7 @@ export function isForeign(sign: string, currency: string): boolean {
 
 /** The codes and signs in a heading such as "Amount (USD)" or "Crédito (R$)". */
 export const currencySignsIn = (heading: string): string[] =>
-  (heading.match(/\b[A-Z]{3}\b|(\b[A-Z]{1,2})?\p{Sc}|\b([Dd][oó]lares|[Ss]oles)\b/gu) ?? []).filter(
+  (heading.match(/\b[A-Z]{3}\b|(\b[A-Z]{1,2})?\p{Sc}|\b([Dd]([oó]lares|ollars)|[Ss]oles)\b/gu) ?? []).filter(
     (sign) => currenciesOf(sign).length > 0,
   );
 

@@ -119,6 +119,7 @@ it('reads MT940 with its reversals, structured texts and a booking across New Ye
     ':61:250114RC40,NTRFNONREF',
     ':86:Credit',
     ':86:taken back',
+    ':90D:2EUR44,50',
     ':62F:C250114EUR1200,00',
     '-}',
   );

@@ -4,7 +4,7 @@ import { balanceMoves } from './balances';
 import type { Evidence } from './evidence';
 import type { Profile } from './profiles';
 import { cellAt } from './table';
-import { quoted } from './text';
+import { oneLine, quoted } from './text';
 import type { Finding } from './types';
 import { CARD_REPAYMENT_TEXT, isBalanceText, MONEY_IN_TEXT, REFUND_TEXT, saysMoneyIn } from './vocabulary';
 
@@ -48,7 +48,7 @@ export function signReader(rows: readonly Evidence[], spending = ''): (row: Evid
   return (row) => {
     const written = isNegative(row) ? -1 : 1;
     if (row.amount?.direction) return SIGN_OF[row.amount.direction];
-    if (column) return (cellAt(row.cells, Number(column) - 1) === label) === !not ? written : -written;
+    if (column) return (oneLine(cellAt(row.cells, Number(column) - 1)) === label) === !not ? written : -written;
     if (spending === 'words') return saysMoneyIn(row.cells) ? 1 : -1;
     if (spending === 'labels' && row.direction) return SIGN_OF[row.direction];
     if (byLabels && row.direction) return SIGN_OF[row.direction] * written;
@@ -140,7 +140,7 @@ export function spendingQuestion(row: number, text: string, figure: string): Sta
 function labelOptions(rows: readonly Evidence[], unused: readonly Profile[]): StatementQuestion['options'] {
   const columns = unused.flatMap(({ index, heading, dates, looksPriced, directions, distinct }) => {
     if (dates > 0 || (looksPriced && directions === 0) || distinct.length > MOST_LABELS) return [];
-    const labels = [...new Set(rows.map(({ cells }) => cellAt(cells, index)))];
+    const labels = [...new Set(rows.map(({ cells }) => oneLine(cellAt(cells, index))))];
     const areFew = labels.length > 1 && labels.length <= MOST_LABELS;
     const repeat = labels.length < rows.length || (labels.length === 2 && !/\d/.test(labels.join()));
     const areLabels = areFew && repeat && labels.every((label) => /^(\D{0,24}|\d)$/.test(label));

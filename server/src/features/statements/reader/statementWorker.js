@@ -46,6 +46,8 @@ async function mt940({ text }) {
   const plain = text
     .replace(/\r\n?|(?<=\{4:)/g, '\n')
     .replace(/^[ \t]+(?=:\d\d[A-Z]?:)/gm, '')
+    // The library would take an interim report's totals for more of the last description.
+    .replace(/^:90[CD]:.*\n?/gm, '')
     // The library reads a reversed credit (RC) as a credit, and a reversed debit as a debit.
     .replace(
       /^(:61:\d{6})(?:(\d{4})| {4})?(R?[CD])/gm,

@@ -88,7 +88,13 @@ export function commonest<T>(values: readonly T[]): T | undefined {
 /** The row that names the most known columns, else the widest row of plain text directly above data. */
 function findHeader(opening: TableRow[]): number {
   const scores = opening.map(({ cells }) => headerScore(cells));
-  if (Math.max(...scores) > 0) return scores.indexOf(Math.max(...scores));
+  const best = scores.indexOf(Math.max(...scores));
+  // A card's summary can have a wider header, with more known words, than its transactions have.
+  const width = commonest(opening.flatMap(({ cells }) => (looksLikeData(cells) ? cells.length : []))) ?? Infinity;
+  const narrower = opening.findIndex(
+    ({ cells }, at) => at > best && cells.length === width && !/\d/.test(cells.join()) && cells.some((cell) => 'date' in ranksOf(cell)),
+  );
+  if (scores[best]) return narrower >= 0 && filled(opening[best]?.cells ?? []) > width ? narrower : best;
   const dataWidths = opening.map(({ cells }) => (looksLikeData(cells) ? filled(cells) : 0));
   const firstData = dataWidths.findIndex((width) => width > Math.max(...dataWidths) / 2);
   const candidate = opening[firstData - 1]?.cells ?? [];
