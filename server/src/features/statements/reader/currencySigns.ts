@@ -16,7 +16,11 @@ const SIGNS = `$ USD ARS AUD BBD BMD BND BSD BZD CAD CLP COP CUP DOP FJD GYD HKD
   دإ AED, دب BHD, دج DZD, جم EGP, دع IQD, دأ JOD, دا JOD, دك KWD, لل LBP, دل LYD, دم MAD, رع OMR, رق QAR, رس SAR, دت TND`;
 const BY_SIGN = new Map(SIGNS.split(/,\s*/).map((line) => [line.split(' ')[0], line.split(' ').slice(1)]));
 
-const keyOf = (sign: string): string => sign.toUpperCase().replace('DOLLARS', '$').replace(/[.\p{Cf}]/gu, '');
+const keyOf = (sign: string): string =>
+  sign
+    .toUpperCase()
+    .replace('DOLLARS', '$')
+    .replace(/[.\p{Cf}]/gu, '');
 
 /** The currencies that a code or a sign such as "$" can stand for. Empty when it is neither. */
 export function currenciesOf(sign: string): readonly string[] {

@@ -18,7 +18,9 @@ const askAboutFee = ({ heading, index }: Profile): StatementQuestion => ({
 
 /** The column of fees that were charged on top of the amounts. A net amount has its fee in it already. */
 export function findFee(money: MoneyColumns, all: Profile[], currency: string): Finding<Profile> {
-  const free = all.filter(({ heading }) => !currencySignsIn(heading).some((sign) => isForeign(sign, currency)));
+  const free = all.filter(
+    ({ heading }) => !currencySignsIn(heading).some((sign) => isForeign(sign, currency)),
+  );
   const [amounts, { amount, balance }] = [amountsOf(money), money];
   const headings = amounts.map(({ heading }) => heading).join();
   // A longer heading can mention a fee, as "Charged (with fees)" does, and hold the amount itself.

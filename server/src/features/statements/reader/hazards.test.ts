@@ -420,7 +420,9 @@ it('follows the labels beside a lone column of costs', async () => {
 });
 
 it('takes the answer that it offers for a label with a line break', async () => {
-  const rows = ['"Pix\nEnviado",4.50', '"Pix\nRecebido",9.00', '"Pix\nEnviado",2.00'].map((row) => `2025-01-02,Shop,${row}`);
+  const rows = ['"Pix\nEnviado",4.50', '"Pix\nRecebido",9.00', '"Pix\nEnviado",2.00'].map(
+    (row) => `2025-01-02,Shop,${row}`,
+  );
   const file = lines('Data,Payee,Operação,Valor', ...rows);
   const spending = (await read(file)).questions[0]?.options[2]?.value;
   expect(statementChoicesSchema.parse({ spending })).toEqual({ spending: '3=Pix Recebido' });
@@ -428,7 +430,10 @@ it('takes the answer that it offers for a label with a line break', async () => 
 });
 
 it("takes the header of a card's rows, and not its summary's", async () => {
-  const summary = ['Name,Date,Due date,Minimum amount,Cash amount,Dollar amount', 'Jo,2025-02-06,2025-02-21,27.00,63.00,2.00'];
+  const summary = [
+    'Name,Date,Due date,Minimum amount,Cash amount,Dollar amount',
+    'Jo,2025-02-06,2025-02-21,27.00,63.00,2.00',
+  ];
   const rows = ['2025-01-05,Baker,42.00,0.00', '2025-01-06,Bus,11.50,0.00', '2025-01-07,Shop,0.00,9.00'];
   const file = lines(...summary, 'Date,,Local,Dollars', ...rows);
   expect(await read(file, { currency: 'CRC', choices: { spending: 'positive' } })).toMatchObject({

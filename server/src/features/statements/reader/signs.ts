@@ -48,7 +48,8 @@ export function signReader(rows: readonly Evidence[], spending = ''): (row: Evid
   return (row) => {
     const written = isNegative(row) ? -1 : 1;
     if (row.amount?.direction) return SIGN_OF[row.amount.direction];
-    if (column) return (oneLine(cellAt(row.cells, Number(column) - 1)) === label) === !not ? written : -written;
+    if (column)
+      return (oneLine(cellAt(row.cells, Number(column) - 1)) === label) === !not ? written : -written;
     if (spending === 'words') return saysMoneyIn(row.cells) ? 1 : -1;
     if (spending === 'labels' && row.direction) return SIGN_OF[row.direction];
     if (byLabels && row.direction) return SIGN_OF[row.direction] * written;

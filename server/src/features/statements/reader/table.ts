@@ -90,9 +90,14 @@ function findHeader(opening: TableRow[]): number {
   const scores = opening.map(({ cells }) => headerScore(cells));
   const best = scores.indexOf(Math.max(...scores));
   // A card's summary can have a wider header, with more known words, than its transactions have.
-  const width = commonest(opening.flatMap(({ cells }) => (looksLikeData(cells) ? cells.length : []))) ?? Infinity;
+  const width =
+    commonest(opening.flatMap(({ cells }) => (looksLikeData(cells) ? cells.length : []))) ?? Infinity;
   const narrower = opening.findIndex(
-    ({ cells }, at) => at > best && cells.length === width && !/\d/.test(cells.join()) && cells.some((cell) => 'date' in ranksOf(cell)),
+    ({ cells }, at) =>
+      at > best &&
+      cells.length === width &&
+      !/\d/.test(cells.join()) &&
+      cells.some((cell) => 'date' in ranksOf(cell)),
   );
   if (scores[best]) return narrower >= 0 && filled(opening[best]?.cells ?? []) > width ? narrower : best;
   const dataWidths = opening.map(({ cells }) => (looksLikeData(cells) ? filled(cells) : 0));
