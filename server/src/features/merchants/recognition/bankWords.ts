@@ -31,12 +31,12 @@ const ENGLISH: BankWords = {
   transfer: `transfer transfers transfer_to_other_bank transfer_to_cba_a_c customer_transfer customer_transfer_dr free_interac tfr tf_# xfer trsf tfer trnsfr etransfer etrnsfr etfr e_transfer e_tfr osko payid sct_deposit
     faster_payment faster_payments standing_order sent_money received_money pay_anyone inward_payment outward_payment
     outward_faster bank_credit direct_credit bank_giro_credit fulfill_request monzo_to_monzo payment_from received_from upi upi_dr upi_cr
-    anz_mobile_banking_payment_#_to anz_internet_banking_payment_#_to mobile_#_pymt ap_#_to call_ref_no 365_online`,
+    m_banking_payment mobile_banking_payment internet_banking_payment mobile_#_pymt ap_#_to call_ref_no 365_online`,
   person: 'zelle zel quickpay td_zelle chase_quickpay',
   any: `payment payments pmt pmt_web pymt pymnt pmnt debit withdrawal wdl deposit payroll_deposit refund return reversal recurring recur eft dda
-    interac transaction pending adjustment paid_to banking anz_internet_banking netbank commbank_app intl funds_transfer
+    interac transaction pending adjustment paid_to banking m_banking netbank commbank_app intl funds_transfer
     credit_# claim_adj business_to_business initial_payment first_payment`,
-  before: `ib online internet mobile electronic external ext automatic auto descriptive iat web www digital card check
+  before: `ib funds online internet mobile electronic external ext automatic auto descriptive iat web www digital card check
     checking cheque credit pin non sig signature retail merchant terminal fast bank instant real time regular third
     party made via scheduled money now utility telephone hydro water account accounts int deb
     email send home branch authorized with at rtrn vi line db cr`,

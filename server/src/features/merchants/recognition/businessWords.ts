@@ -33,14 +33,18 @@ export const LEADING_FEE = phrases(String.raw`
   ^(?:membership fee$|(?:government )?stamp duty|sc (?:\w+ ){1,2}plan|interac sc|check or supply order|monzo (?:plus|premium|extra|perks|max))
   ^(?:comision\w*|cuota de (?:manejo|mantenimiento)|tarifas?|tar|anuidade|iof|cobranca de i o f|(?:deb )?cesta(?! basica)|(?:mensalidade )?pacote (?:de )?servicos|multa (?:de|por) atraso)
   ^(?:prowizja|prow|oplata (?:za (?:kart|prowadz|przelew|rachun|obslug|wyplat|pakiet|konto|sms|powiadom)\w*|miesieczna|roczna|przelew)|gebyr|neposchg\w*|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
-  fu?e?r auslandseinsatz|auslandseinsatzentgelt
+  fu?e?r auslandseinsatz|auslandseinsatzentgelt|wechselkursgebue?hr
 `);
 /** A short text that ends its name with the word, and names no trade: "LOW BALANCE FEE". */
 export const PLAIN_FEE = phrases(String.raw`^(?:[a-z]+ ){1,3}fee|cobranca referente`);
+/** A remark that makes the whole row the bank's charge or cash, whichever shop it names. */
+export const WHOLE_ROW_CHARGED = phrases(
+  String.raw`^fee|^(?!.*kaufumsatz).*(?:wechselkursgebue?hr|auslandseinsatzentgelt)|bargeldauszahlung(?! \d+ \d+ eur)`,
+);
 /** A purchase abroad, with a note of the fee that is part of it. */
-export const INCLUDES_FEE = phrases('incl|includes|including|inkl|final gbp');
+export const INCLUDES_FEE = phrases('inc o s|incl|includes|including|inkl|final gbp');
 export const ABROAD = phrases(String.raw`
-  non (?:gbp|sterling|stg)|foreign|international|intn?l|overseas|currency|conversion|fx|cross border|ausland\w*|fremdwa\w+|iof|przewalutowanie
+  non (?:gbp|sterling|stg)|foreign|international|intn?l|overseas|currency|conversion|fx|cross border|ausland\w*|fremdwa\w+|wechselkurs\w+|iof|przewalutowanie
 `);
 export const OVERDRAFT = phrases(String.raw`overdra\w+|o d|od fee|nsf|insuff\w*`);
 
@@ -84,7 +88,7 @@ const OWN = String.raw`(?:chk|ck|checking|chequing|share|spending|everyday|curre
 export const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
   own accounts?|between (?:my |your )?accounts|(?:self|internal|inter account|mb) transfer|^customer transfer|linked acc|overdraft (?:protection|transfer)(?: xfer)? (?:from|to)|^exchanged? to [a-z]{3}
   (?:transfer|tfr|xfer)(?: \d+)* (?:to|from) (?:${OWN}|(?:\w+ ){1,3}checking|\d+ (?:netbank|commbank))|^(?:to|from) ${OWN}
-  (?:online|mobile) banking transfer(?: withdrawal| deposit)?(?: \d+)?$|internet transfer \d+$|www (?:trf|tfr)|tfr (?:to|fr) \d+$|^br to br|^cw tf|funds tfer|\d+ tfr westpac|usaa funds transfer|mobile xfer|mobile channel
+  (?:online|mobile) banking transfer(?: withdrawal| deposit)?(?: \d+)?$|internet transfer \d+$|www (?:trf|tfr)|tfr (?:to|fr) \d+$|^br to br|^cw tf|funds tfer transfer \d+ (?:to|from) \d+|\d+ tfr westpac|usaa funds transfer|mobile xfer|mobile channel
   eigene[sn]? kont(?:o|en)|umbuchung|(?:konto)?ue?bertrag(?! ue?berweisung)|compte a compte|virement interne|virement accesd|cuentas? propias?|entre mis cuentas|traspaso|giroconto|eigen rekening
   mesma titularidade|mesmo titular|entre (?:minhas )?contas|valor adicionado na conta|przelew (?:wewnetrzny )?wlasny|miedzy (?:rachunkami|kontami|swoimi)|eget konto|egne kontoer
 `);

@@ -2,6 +2,7 @@ import type { Direction } from '@cashflow/core/model/rows';
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { bankBusinessOf, saysOwnMoney, type BankBusiness, type Clues } from './bankBusiness';
 import { purposeOfCode } from './bankCodes';
+import { WHOLE_ROW_CHARGED } from './businessWords';
 import { COLUMN_MARK } from './labelledCells';
 import { sells, type Seller } from './seller';
 import { isSign, wordsOf } from './words';
@@ -44,7 +45,10 @@ export function businessOf(
   const businessInColumn = (column: string): BankBusiness | undefined => {
     const business = businessIn(column);
     const isTheirs =
-      business && isOutsider && column.split(' ').length > LONGEST_LABEL && !/^fee\b/i.test(column);
+      business &&
+      isOutsider &&
+      column.split(' ').length > LONGEST_LABEL &&
+      !WHOLE_ROW_CHARGED.test(spelledOut(column));
     return isTheirs && CHARGED_BY_BANK.has(business.purpose) ? undefined : business;
   };
   return (
