@@ -40,6 +40,7 @@ const BESIDE_DAY = new RegExp(
     /^\d\d?:\d\d(?::\d\d)?,? /u,
     /(?<=^\d+[-./]\d+[-./]\d+)[ -]\d\d(?:\.\d+){1,3}$/u,
     /\s?\(\p{L}{1,3}\)/u,
+    /(?<=\d),? +(?:mon|tue|wed|thu|fri|sat|sun)(?:[a-z]{0,3}day)?$/u,
     /(?<=\d)(?:z|\*|\+\d\d:\d\d)$/u,
   ]
     .map(({ source }) => source)

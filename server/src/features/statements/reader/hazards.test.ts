@@ -79,6 +79,22 @@ it('asks where the money is not under its headings', async () => {
   expect(await amountsOf(lines(...rows), { choices: { moneyOut: '3' } })).toEqual([-450, 90_000]);
 });
 
+it('asks about a column of unknown name that holds the money of a few rows', async () => {
+  const rows = Array.from(
+    { length: 40 },
+    (_, row) => `2025-01-02,Shop ${row},${row % 8 ? '4.50,' : ',80.10'}`,
+  );
+  expect(await askedOf('Date,Merchant,Amount,Payback', ...rows)).toBe('moneyOut');
+  const amounts = await amountsOf(lines('Date,Merchant,Amount,Payback', ...rows), {
+    choices: { moneyOut: '3' },
+  });
+  expect([amounts.length, ...amounts.slice(0, 2)]).toEqual([40, 8010, -450]);
+});
+
+it.each(['01/15/2025  Wed', '01/15/2025, Wednesday'])('reads a weekday after the date: %s', async (date) => {
+  expect(await transactionsOf(`"${date}",Baker,-4.50`)).toEqual([['2025-01-15', -450, 'Baker']]);
+});
+
 it("asks about a card's month of little but repayments", async () => {
   const rows = ['Payment - thank you,-80.00', 'Refund,-9.00', 'Autopay payment,-20.00', 'Baker,4.50'];
   expect(await askedOf('Date,Payee,Amount', ...rows.map((row) => `2025-01-02,${row}`))).toBe('spending');

@@ -12,6 +12,8 @@ export type MoneyFinding = MoneyColumns | { ask: ColumnRole; among: Profile[] };
 
 /** A balance is tried against every column and pair, so a very wide table has only its first ones tried. */
 const MOST_TRIED = 16;
+/** So few figures in a column of their own can be balances and totals. */
+const SUMMARY_LINES = 4;
 
 export const amountsOf = ({ amount, moneyOut, moneyIn }: MoneyColumns): Profile[] =>
   [amount, moneyOut, moneyIn].filter((column) => column !== undefined);
@@ -256,7 +258,7 @@ export function findMoney(
   const missed = unnamed.filter(
     (other) =>
       other.looksPriced &&
-      (other.values > other.cells.length / 4 || !other.heading) &&
+      (other.values > Math.min(SUMMARY_LINES, other.cells.length / 4) || !other.heading) &&
       columns.every((own) => alternate(own, other)),
   );
   const [used, otherUsed] = columns.filter(({ values }) => values > 0);
