@@ -2,7 +2,7 @@ import { plusDays } from '@cashflow/core/calendar/dates';
 import { dayStartInZone } from '@cashflow/core/calendar/dayStart';
 import { dateInZone } from '@cashflow/core/calendar/zones';
 import type { Ledger } from '@cashflow/core/model/rows';
-import { StillSyncing, type LedgerScope } from '@/lib/db/scope';
+import { unlessSyncing, type LedgerScope } from '@/lib/db/scope';
 import type { Device } from '@/lib/sync/device';
 import { preferredLedger } from '@/lib/sync/state';
 import { budgetProgress } from './faces/budgetProgress';
@@ -38,12 +38,7 @@ export async function takeSnapshot(
   const state = device.store.getState();
   const ledger = preferredLedger(state);
   if (!ledger) return state.ledgersKnown ? [noticeFrame('No ledger yet', 'Tap to create one')] : syncing();
-  try {
-    return await comingDays(device.scope(ledger.id), ledger, now);
-  } catch (error) {
-    if (error instanceof StillSyncing) return syncing();
-    throw error;
-  }
+  return (await unlessSyncing(comingDays(device.scope(ledger.id), ledger, now))) ?? syncing();
 }
 
 // A widget cannot read the database at midnight, so each coming day is worked out now.

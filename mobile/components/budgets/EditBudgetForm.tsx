@@ -5,7 +5,7 @@ import { standingDate, type BudgetTimeline } from '@cashflow/core/budgets/timeli
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { useState, type ReactNode } from 'react';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
-import { FormPage } from '@/components/forms/FormPage';
+import { BUTTONS_HEIGHT, FormPage } from '@/components/forms/FormPage';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { useZodForm } from '@/components/forms/useZodForm';
 import { Group } from '@/components/ui/Group';
@@ -29,7 +29,7 @@ function valuesOf(budget: BudgetTimeline, today: CalendarDate): ParsedBudget {
   return isException ? { ...fields, limitMinor, scope: 'once' } : { ...fields, scope: 'onward' };
 }
 
-const BELOW_FIELDS = { after: 730, footer: 74 };
+const BELOW_FIELDS = { after: 730, footer: BUTTONS_HEIGHT };
 
 interface Props {
   budget: BudgetTimeline;

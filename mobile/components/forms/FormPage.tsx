@@ -49,6 +49,9 @@ interface ButtonsProps {
   onSubmit: () => void;
 }
 
+/** With the footer around them, at the usual text size. */
+export const BUTTONS_HEIGHT = 74;
+
 export function FormButtons({ label = 'Save', saving, destructive, onSubmit }: ButtonsProps): ReactNode {
   return (
     <ButtonPair secondary={{ label: 'Cancel', onPress: goBack }}>

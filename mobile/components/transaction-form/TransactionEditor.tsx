@@ -8,7 +8,7 @@ import { LEAST_CELL_SHARE } from '@/components/forms/CategoryGrid';
 import { LedgerPicker } from '@/components/ledgers/LedgerPill';
 import { ChipFace } from '@/components/ui/Chip';
 import { DateTarget } from '@/components/forms/DateTarget';
-import { FormButtons } from '@/components/forms/FormPage';
+import { BUTTONS_HEIGHT, FormButtons } from '@/components/forms/FormPage';
 import { OptionField } from '@/components/forms/OptionField';
 import { namedOptions } from '@/components/forms/options';
 import { TagsField } from '@/components/forms/TagsField';
@@ -52,7 +52,6 @@ interface Props extends FormHandlers<TransactionDraft, TransactionValues>, Props
 /** Clears the status bar and the header's buttons. */
 const ROOM_ABOVE_FIELDS = 120;
 const ABOVE_CATEGORIES = 260;
-const BUTTONS_HEIGHT = 74;
 const KEYPAD_HEIGHT = 190;
 
 export function TransactionEditor({

@@ -19,7 +19,7 @@ const PULSE = {
 export function Skeleton({ height, width = '100%' }: { height: number; width?: DimensionValue }): ReactNode {
   const style = [useStyles().block, { height, width }];
   const isStill = useReducedMotion();
-  if (!useHasLasted(PULSE_AFTER_MS, !isStill)) return <View aria-hidden aria-busy style={style} />;
+  if (!useHasLasted(PULSE_AFTER_MS) || isStill) return <View aria-hidden aria-busy style={style} />;
   return <Animated.View aria-hidden aria-busy style={[style, PULSE]} />;
 }
 
