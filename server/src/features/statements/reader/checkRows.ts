@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@cashflow/core/calendar/dates';
 import { verdictOn } from '@cashflow/core/statements/oddRows';
 import type { BalanceProof } from '@cashflow/core/statements/reading';
+import { groupedBy } from '../../imports/payments';
 import { readAmountCell, signedMinorOf } from './amountCells';
 import { endsProof, firstFailing, runningProof, sumOf } from './balances';
 import type { Collector } from './collector';
@@ -35,10 +36,7 @@ function prover(
       );
   }
   function prove(rows: readonly StatementRow[]): BalanceProof | null {
-    const byAccount = new Map<string | undefined, StatementRow[]>();
-    for (const row of columns.balance === undefined ? [] : rows) {
-      if (!byAccount.get(row.account?.key)?.push(row)) byAccount.set(row.account?.key, [row]);
-    }
+    const byAccount = groupedBy(columns.balance === undefined ? [] : rows, ({ account }) => account?.key);
     const running = firstFailing([...byAccount.values()].map(runningProof));
     if (running) return running;
     // A card states what is owed, so its balances count the other way.
