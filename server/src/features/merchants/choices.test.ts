@@ -96,6 +96,20 @@ describe('what the user files', () => {
     expect(await add('TESCO PETROL 3312')).toMatchObject([{ categoryId: ledger.category('Fuel') }]);
   });
 
+  it.each(['CHEQUE 000123', 'VENMO PAYMENT 1020', 'ONLINE PAYMENT'])(
+    'under %s, which hides who was paid, teaches only when three agree and none differs',
+    async (text) => {
+      const { add, ledger, user } = await openLedger();
+      const rows = await add(...Array(4).fill(text));
+      await user.write(file(ledger, rows.slice(0, 2), 'Housing'));
+      expect(await add(text)).toMatchObject([{ categoryId: null }]);
+      await user.write(file(ledger, rows.slice(2, 3), 'Housing'));
+      expect(await add(text)).toMatchObject([{ categoryId: ledger.category('Housing') }]);
+      await user.write(file(ledger, rows.slice(3), 'Leisure'));
+      expect(await add(text)).toMatchObject([{ categoryId: null }]);
+    },
+  );
+
   it('teaches nothing when it is one exception among many', async () => {
     const { add, ledger, user } = await openLedger();
     const rows = await add(...Array(5).fill('TESCO STORES 2211'));

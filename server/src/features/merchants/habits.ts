@@ -56,3 +56,12 @@ export function habitAmong(filings: readonly Filing[]): string | null {
   );
   return best?.[1].isChosen ? best[0] : null;
 }
+
+/** One cheque for a gift says nothing of the next, but this many for the rent do, if none was for anything else. */
+const STEADY_HABIT = 3;
+
+export function steadyHabitAmong(filings: readonly Filing[]): string | null {
+  const chosen = filings.reduce((sum, filing) => sum + filing.chosen, 0);
+  const isUnanimous = new Set(filings.map(({ categoryId }) => categoryId)).size === 1;
+  return isUnanimous && chosen >= STEADY_HABIT ? habitAmong(filings) : null;
+}

@@ -8,7 +8,9 @@ import { sameName } from '@cashflow/core/text/fold';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { categories } from '../categories/tables';
-import { filingsIn, habitAmong, type Filing } from './habits';
+import { isGoBetween } from './goBetweens';
+import { filingsIn, habitAmong, steadyHabitAmong, type Filing } from './habits';
+import type { Merchant } from './merchantList';
 import type { Recognition } from './recognition/recogniser';
 import { catalogueOf } from './serverCatalogue';
 import { merchantChoices } from './tables';
@@ -85,7 +87,17 @@ export async function ledgerMerchants(reader: LedgerReader, onlyKeys?: string[])
     if (!filings.has(group)) filings.set(group, []);
     if (inUse(filing.categoryId)) filings.get(group)?.push(filing);
   }
-  const habits = new Map([...filings].map(([group, own]) => [group, habitAmong(own)]));
+
+  function habitOf(
+    key: string,
+    type: Direction,
+    merchant: Merchant | undefined,
+    name: string | null,
+  ): string | null {
+    const own = filings.get(`${type} ${book.mainKey(key)}`) ?? [];
+    const habit = habitAmong(own);
+    return habit && isGoBetween(merchant, name) ? steadyHabitAmong(own) : habit;
+  }
 
   return {
     book,
@@ -118,7 +130,7 @@ export async function ledgerMerchants(reader: LedgerReader, onlyKeys?: string[])
         purpose !== merchant?.purpose;
       const usual = inUse(correction.categoryId);
       const isUsualCategory = usual?.kind === type && !(isUnusual && purpose === 'cash');
-      const habit = key === null || isUnusual ? null : habits.get(`${type} ${book.mainKey(key)}`);
+      const habit = key === null || isUnusual ? null : habitOf(key, type, merchant, name);
       return {
         merchantKey: key,
         merchantName: correction.name ?? picked?.name ?? name,
