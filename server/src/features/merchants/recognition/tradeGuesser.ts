@@ -1,4 +1,5 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
+import { Landmarks } from './landmarks';
 import { Lexicon, mainOf, type Meaning } from './lexicon';
 import type { Region } from './regions';
 import { sectorOf } from './sectors';
@@ -21,6 +22,7 @@ interface Vocabulary {
   cuts: Lexicon;
   stumps: StumpReader[];
   names: ReadonlyMap<string, Purpose>;
+  landmarks: Landmarks;
 }
 
 /** A shorter name was not cut off by its bank. */
@@ -47,6 +49,11 @@ function firstOf<T>(items: readonly T[], read: (item: T) => Purpose | undefined)
 function withoutTowns(name: string[], { isTown }: Region): string[] {
   const endsTown = name.map((word, at) => at > 0 && isTown(name[at - 1] + word));
   return name.filter((_, at) => !endsTown[at] && !endsTown[at + 1]);
+}
+
+function ofLandmark(name: string[], vocabularies: Vocabulary[], { isTown }: Region): Purpose | undefined {
+  const key = name.slice(name[0] === 'the' ? 1 : 0).join('');
+  return isTown(key) ? undefined : firstOf(vocabularies, ({ landmarks }) => landmarks.ofKey(key));
 }
 
 /** A trade that lost its last letters when the bank cut the name off. */
@@ -91,6 +98,7 @@ export class TradeGuesser {
         cuts: new Lexicon(['cuts'], country),
         stumps: stumps.map(([, each]) => new StumpReader(each)),
         names: new Map(names),
+        landmarks: new Landmarks(country),
       };
       this.vocabularies.set(country, vocabulary);
     }
@@ -129,6 +137,7 @@ export class TradeGuesser {
 
     const purpose =
       common ??
+      ofLandmark(name, vocabularies, region) ??
       ofCutEnd(name, vocabularies) ??
       mainOf(from(meanings, 'loose'), isEnglish)?.purpose ??
       (name[0] === 'dr' ? 'doctor' : undefined) ??

@@ -13,6 +13,7 @@ export const WORD_FILES = [
   'loose',
   'hints',
   'names',
+  'landmarks',
   'memos',
   'notes',
   'tills',
