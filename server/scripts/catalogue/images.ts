@@ -22,6 +22,13 @@ function plainTile(letters: string): Image {
   return { id: `_${letters.toLowerCase()}`, drawing: drawInitials(letters), color, ink: '#FFFFFF' };
 }
 
+/** The start of a longer acronym must not read as something else, as "SS" for SSP would. */
+const plainLetters = (name: string): string | undefined =>
+  initialsOf(name)
+    ?.replace('&', '')
+    .slice(0, PLAIN_LETTERS)
+    .replace(/^(\D)\1/, '$1');
+
 function ownInitials(name: string): string {
   const letters = initialsOf(name);
   if (!letters) throw new Error(`${name} has no initials: give it a mark such as initials:AB`);
@@ -37,7 +44,7 @@ export function assignImages(merchants: Merchant[], looks: Look[]): Images {
     const { id, name } = merchant;
     const { color = null, ink = null, mark = null } = lookOf.get(id) ?? {};
     if (color === null) {
-      const letters = initialsOf(name)?.replace('&', '').slice(0, PLAIN_LETTERS);
+      const letters = plainLetters(name);
       if (!letters) continue;
       if (!images.has(letters)) images.set(letters, plainTile(letters));
       merchant.image = images.get(letters)!.id;

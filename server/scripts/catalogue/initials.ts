@@ -4,18 +4,19 @@ import type { Drawing } from './drawImage';
 import { readPackageFile } from './packages';
 
 const FONT_SIZE = 100;
-const MINOR_WORDS = /^(?:the|of|and|a|n|de|do|da|du|des|la|le|el|der|van|&|\+)$/i;
+const MINOR_WORDS = /^(?:the|of|and|und|et|for|in|im|on|a|n|o|y|de|do|da|du|des|la|le|el|der|van|&|\+)$/i;
 
 const file = readPackageFile('@fontsource/inter/files/inter-latin-800-normal.woff');
 const font = opentype.parse(new Uint8Array(file).buffer);
 
-/** A name that is initials already stays whole (BP, B&Q). Any other gives the first letters of two words. */
+/** A name that is initials already stays whole (BP, B&Q, H-E-B). Any other gives the first letters of two words. */
 export function initialsOf(name: string): string | undefined {
   const plain = name
     .replace(/[ØŁÆĐ]/gi, (letter) => foldText(letter))
     .normalize('NFD')
-    .replace(/[^ -~]|['.!]/g, '');
-  const words = plain.split(/[ /-]+/).filter((word) => word && !MINOR_WORDS.test(word));
+    .replace(/[^ -~]|['.!]|^the |(?<=\b\w)-(?=\w\b)/gi, '');
+  // Any other first word is part of the name: La Quinta, In-N-Out.
+  const words = (plain.match(/[^ /-]+/g) ?? []).filter((word, at) => at === 0 || !MINOR_WORDS.test(word));
   if (/^[A-Z\d&]{2,3}$/.test(words[0] ?? '')) return words[0]!;
   const [first, second = ''] = words.map((word) => word[0]!.toUpperCase());
   if (first === undefined || !/[A-Z\d]/.test(first)) return undefined;
