@@ -70,7 +70,7 @@ export function MerchantFiguresCard({ ledger, merchantKey, type, typical }: Prop
           <View style={styles.figures}>
             {figure('This month', data.monthMinor)}
             {data.averageMinor > 0 &&
-              figure(data.refundedMinor > 0 ? 'Average paid' : 'Average', data.averageMinor)}
+              figure('Average payment', data.averageMinor)}
             {data.refundedMinor > 0 && figure(WORDS[type].refunded, data.refundedMinor)}
             {data.otherMinor !== 0 && figure(WORDS[type].other, data.otherMinor)}
           </View>

@@ -99,7 +99,7 @@ export function TransactionsScreen(): ReactNode {
       list={(everywhere ? matchesEverywhere : list) as ListProps<unknown>}
     >
       <SearchBox
-        label="Search text, #tags or amounts"
+        label="Search text, #tags, amounts"
         value={search}
         onChange={setSearch}
         autoFocus={everywhere}

@@ -75,7 +75,7 @@ function Sorter({ ledger }: { ledger: Ledger }): ReactNode {
       {sides?.length === 2 && (
         <Segmented label="What to sort" options={SIDES} value={type} onChange={setChosen} />
       )}
-      {queue && <Progress queue={queue} type={type} />}
+      {queue && sides?.length !== 0 && <Progress queue={queue} type={type} />}
       {queue && merchant && (
         <>
           <UnsortedCard ledger={ledger} merchant={merchant} />
