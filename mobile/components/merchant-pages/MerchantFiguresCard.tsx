@@ -69,8 +69,7 @@ export function MerchantFiguresCard({ ledger, merchantKey, type, typical }: Prop
           <Divider />
           <View style={styles.figures}>
             {figure('This month', data.monthMinor)}
-            {data.averageMinor > 0 &&
-              figure('Average payment', data.averageMinor)}
+            {data.averageMinor > 0 && figure('Average payment', data.averageMinor)}
             {data.refundedMinor > 0 && figure(WORDS[type].refunded, data.refundedMinor)}
             {data.otherMinor !== 0 && figure(WORDS[type].other, data.otherMinor)}
           </View>

@@ -14,6 +14,10 @@ import { labelled } from './titles';
 import { SUMMARY_ROW, type Statement, type StatementRow } from './types';
 import { balanceEndOf } from './vocabulary';
 
+/** Opening and closing balances are looked for in this many other rows, and this many of each are paired. */
+const ROWS_SEARCHED = 1000;
+const BALANCES_PAIRED = 10;
+
 /** The rows of a table that are not transactions. */
 export interface OtherRows {
   cells: string[][];
@@ -27,7 +31,7 @@ function prover(
   { columns, currency, choices }: TableFormat,
 ): (rows: readonly StatementRow[]) => BalanceProof | null {
   const ends = { opening: [] as number[], closing: [] as number[] };
-  for (const pieces of cells.slice(0, 1000).map(labelled)) {
+  for (const pieces of cells.slice(0, ROWS_SEARCHED).map(labelled)) {
     const end = pieces.map(balanceEndOf).find(Boolean);
     const amounts = pieces.map(readAmountCell).filter((amount) => amount?.mark ?? amount?.currencySign);
     if (end)
@@ -42,10 +46,10 @@ function prover(
     // A card states what is owed, so its balances count the other way.
     const sum = sumOf(rows);
     const proofs = ends.opening
-      .slice(0, 10)
+      .slice(0, BALANCES_PAIRED)
       .flatMap((opening) =>
         ends.closing
-          .slice(-10)
+          .slice(-BALANCES_PAIRED)
           .flatMap((closing) => [endsProof(opening, closing, sum), endsProof(opening, closing, -sum)]),
       );
     return proofs.find(({ gap }) => !gap) ?? proofs[0] ?? null;

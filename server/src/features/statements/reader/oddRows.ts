@@ -28,6 +28,20 @@ export interface OddRows {
 const MOST_LABELS = 8;
 /** Over a long weekend, a bank dates a payment by its next working day. */
 const BOOKED_AHEAD_DAYS = 4;
+/** The largest share of the rows that stand apart by having no date in a column, or nothing at the newest end. */
+const MOST_UNDATED = 1 / 4;
+const MOST_HOLDS = 1 / 5;
+/** In a shorter file, one empty cell is no exception. */
+const FEWEST_ROWS = 5;
+/** A label is the usual one when this share of the rows has it. An empty cell needs more. */
+const USUAL_SHARE = 0.5;
+const USUAL_EMPTY_SHARE = 0.7;
+/** A flag that stands in place of a reference is outnumbered by this much. */
+const REFERENCES_PER_FLAG = 3;
+/** A word or two. */
+const FLAG = /^\S{1,16}( \S{1,16})?$/;
+/** An opening balance's row has little beside its dates, label and figures. */
+const MOST_OPENING_CELLS = 5;
 const ANY_TEXT = '#';
 const NO_VALUE = /^([-–—/\\]*|null|none|n\/a|nonref|not ?provided)$/i;
 
@@ -99,18 +113,19 @@ function rareLabels(
   const [[usual, usualRows] = ['', []], ...others] = groups;
   const sides = new Set(usualRows.map(({ amountMinor }) => amountMinor > 0));
   return others.filter(([label, odd]) => {
-    if (!label && column.dates > 0) return odd.length <= rows.length / 4;
+    if (!label && column.dates > 0) return odd.length <= rows.length * MOST_UNDATED;
     if (isExplained(column, columns)) return isAgainst(label) && !label.includes(' ');
     // A hold has no reference yet, and an opening balance never has one.
     const end = endOf(odd, rows);
-    if (!label)
-      return end === 'newest' ? rows.length > 5 * odd.length : !!end && odd.length === 1 && rows.length > 4;
-    // A flag is a word or two. One that only tells money in from money out says nothing more.
-    const isFlag = label !== ANY_TEXT && /^\S{1,16}( \S{1,16})?$/.test(label);
+    if (!label && end === 'newest') return odd.length / rows.length < MOST_HOLDS;
+    if (!label) return end === 'oldest' && odd.length === 1 && rows.length >= FEWEST_ROWS;
+    // A flag that only tells money in from money out says nothing more.
+    const isFlag = label !== ANY_TEXT && FLAG.test(label);
     if (!isFlag || odd.every(({ amountMinor }) => !sides.has(amountMinor > 0))) return false;
     if (usual === ANY_TEXT)
-      return others.length === 1 && usualRows.length >= 3 * odd.length && !/\d/.test(label);
-    const isUsual = usualRows.length > 1 && usualRows.length >= rows.length * (usual ? 0.5 : 0.7);
+      return others.length === 1 && usualRows.length >= REFERENCES_PER_FLAG * odd.length && !/\d/.test(label);
+    const isUsual =
+      usualRows.length > 1 && usualRows.length >= rows.length * (usual ? USUAL_SHARE : USUAL_EMPTY_SHARE);
     return isUsual && others.length <= (/\p{L}/u.test(usual) ? 2 : 1);
   });
 }
@@ -153,7 +168,7 @@ function repeated(rows: readonly ReadRow[]): ReadRow[] {
 export function oddOpening(rows: readonly ReadRow[]): OddRows[] {
   const isOpening = ({ amountMinor, balanceMinor, source }: ReadRow): boolean =>
     amountMinor === balanceMinor &&
-    source.cells.filter(Boolean).length <= 5 &&
+    source.cells.filter(Boolean).length <= MOST_OPENING_CELLS &&
     !words.saysMoneyIn(source.cells);
   const found = [...rows.slice(0, 1), ...rows.slice(-1)].find(
     (row) => isOpening(row) && endOf([row], rows) === 'oldest',
