@@ -84,6 +84,9 @@ export function purposeOfCode(code: string): Purpose | undefined {
   return RANGES.find(({ from, to }) => from <= code && code <= to)?.purpose;
 }
 
+/** "Miscellaneous" food shops, shops and public services. The name says more, if it says anything. */
+export const isVagueCode = (code: string): boolean => /^(?:5[349]|93)99$/.test(code);
+
 /** Codes for a transfer, a standing order or a credit from another bank. */
 const TRANSFER_CODES = wordSet('fpi fpo so s/o sto bp ft tfr xfer bac bgc dpc dep deposit directdep');
 
@@ -98,7 +101,16 @@ const CODE_IN_TEXT = new RegExp(
   `),
 );
 
+/** A branch's number stands here too, and about one in six of those is also a code. */
+const BEFORE_STATE = / (\d{4}) +[A-Z]{2}\b/;
+const ENOUGH_CODES = 5;
+const ENOUGH_SHARE = 2 / 3;
+
 /** Some banks write the merchant category code into the text: "OLLERTON MART, 5541, RENO, NV, 0412". */
-export function codeInText(text: string): string | undefined {
-  return CODE_IN_TEXT.exec(text)?.slice(1).find(Boolean);
+export function learnCodesInText(texts: string[]): (text: string) => string | undefined {
+  const numbers = [...new Set(texts.flatMap((text) => BEFORE_STATE.exec(text)?.[1] ?? []))];
+  const areCodes =
+    numbers.filter(purposeOfCode).length >= Math.max(ENOUGH_CODES, numbers.length * ENOUGH_SHARE);
+  return (text) =>
+    (CODE_IN_TEXT.exec(text) ?? (areCodes ? BEFORE_STATE.exec(text) : null))?.slice(1).find(Boolean);
 }

@@ -25,7 +25,7 @@ const ENGLISH: BankWords = {
     card_transaction card_refund card_credit card_adj card_return credit_card_debit credit_from sign_based
     payment_authorized_on transfer_authorized_on with_cash_back w_cash round_up_credit_from
     presentment twint visa_direct`,
-  bill: `ach bpay payto billpay bill_pay bill_payment bill_payment_#_bp bill_pmt direct_debit d_d dd preauthorized preauthorised preauth
+  bill: `ach ach_trans bpay payto billpay bill_pay bill_payment bill_payment_#_bp bill_pmt direct_debit d_d dd preauthorized preauthorised preauth
     pre_authorized pre_authorised pre_auth by_authority misc_payment misc_payments miscellaneous_payment fees_dues
     payable_pmt webpayment autopay_to inter_fi_fund_tr_dr inter_fi_fund_tr_cr web_single web_recur mb_bill_payment pc_bill_payment bill_payment_mb bill_payment_pc directdebit eft_credit ach_credit`,
   transfer: `transfer transfers transfer_to_other_bank transfer_to_cba_a_c customer_transfer customer_transfer_dr free_interac tfr tf_# xfer trsf tfer trnsfr etransfer etrnsfr etfr e_transfer e_tfr osko payid sct_deposit
@@ -48,40 +48,55 @@ const ENGLISH: BankWords = {
 
 const GERMAN: BankWords = {
   card: `kartenzahlung kartenumsatz kartenverfugung kartenverfuegung karteneinsatz debitkartenumsatz kaufumsatz girocard dig_karte
-    debitk debitkarte bezahlung_karte abrechnung_karte ec_# elv_# einkauf_vom einkauf_#`,
+    debitk debitkarte debitkartenzahlung kartentransaktion kartenlastschrift kartenbelastung kreditkartenumsatz visa_umsatz
+    bargeldlose_zahlung lastschrift_aus_kartenzahlung bezahlung_karte abrechnung_karte ec_# elv_# einkauf_vom einkauf_#`,
   bill: `lastschrift basislastschrift folgelastschrift erstlastschrift einmallastschrift lastschrifteinzug
+    lastschr basislastschr firmenlastschrift wiederholungslastschrift sonstiger_einzug
     lastschriftverfahren lastschrifteinlosung einzugsermachtigung einzugsermaechtigung`,
   transfer: `uberweisung ueberweisung echtzeituberweisung echtzeitueberweisung terminuberweisung dauerauftrag gutschrift
-    gutschr moneybeam terminueberweisung uberweisungsgutschrift banking_auftrag`,
-  any: 'sepa buchungstext abbuchung belastung zahlung svwz danke_ihr danke_ihre filiale es_bedankt_sich',
-  before: 'basis folge erst echtzeit e onlinebanking aus',
-  after: 'vom der onlinebanking nr_# umrechnungskurs',
+    gutschr moneybeam terminueberweisung uberweisungsgutschrift banking_auftrag ueberweisungsgutschrift
+    uberweisungsgutschr uberweisungs_gutschrift uberweisungsauftrag ueberweisungsauftrag uberweisg einzeluberweisung
+    sofortuberweisung dauerauftragsbelast dauerauftragsgutschr dauerauftragsgutschrift zahlungseingang echtzeitgutschrift
+    ubertrag_uberweisung uebertrag_ueberweisung`,
+  any: `sepa buchungstext abbuchung belastung zahlung svwz danke_ihr danke_ihre filiale es_bedankt_sich danke_sagt_ihr
+    vielen_dank_ihr vielen_dank_ihre vielen_dank_sagt gute_fahrt_mit gute_fahrt_wunscht notprovided reference_e_2_e_ref`,
+  before: 'basis folge erst echtzeit e onlinebanking aus euro',
+  after: 'vom der onlinebanking nr_# umrechnungskurs einzug abrechnung eingang ausgang',
   links: 'an von bei',
 };
 
 const POLISH: BankWords = {
-  card: `zakup platnosc platnosci transakcja transakcji blik dop tr_kart przy_uzyciu_karty fiz_uzycie_karty platba_kartou nakup`,
+  card: `zakup platnosc platnosci transakcja transakcji blik dop tr_kart przy_uzyciu_karty fiz_uzycie_karty platba_kartou nakup
+    fiz_uzycia_karty operacja_karta operacja_kartowa blokada_kartowa`,
   bill: 'polecenie_zaplaty',
   transfer: 'przelew zlecenie_stale blik_p2p przelew_na_telefon',
-  any: 'zwrot mtransfer phu puh fpuh pphu fhu fhup p_h_u p_p_h_u f_h_u',
-  before: 'sel plat mc',
+  any: `zwrot mtransfer obciazenie uznanie phu puh fpuh pphu fhu fhup pph fph fuh zph zphu fphu p_h_u p_p_h_u f_h_u p_p_h
+    f_p_h_u f_u_h p_u_h firma_handlowa firma_handlowo_uslugowa przedsiebiorstwo_handlowe przedsiebiorstwo_handlowo_uslugowe`,
+  before: 'sel plat mc bez realizacja',
   after: `karta karty debetowa platnicza kredytowa w_kraju za_granica e_commerce web kod_mobilny zewnetrzny wewnetrzny
     wychodzacy przychodzacy krajowy natychmiastowy ekspresowy internetowy elixir na_rachunek z_rachunku towaru srodkow wlasny w_internecie do_innego_banku mobile nr_karty
-    nr_transakcji`,
+    nr_transakcji ref nfc w_terminalu internet internetowa zblizeniowa bezgotowkowa telefonem zew wew przych wych express
+    zagraniczny przychodzace wychodzace`,
   links: 'do od dla',
 };
 
 const PORTUGUESE: BankWords = {
-  card: `compra compras rshop rscss rsccs elcss visa_electron debito_de_cartao cartao_de_debito`,
+  card: `compra compras rshop rscss rsccs elcss visa_electron debito_de_cartao cartao_de_debito comp_master
+    comp_maestro comp_visa comp_elo cp_elo cp_maestro cp_visa`,
   bill: `boleto sisdeb mobilepag pag_tit debito_aut debito_automatico deb_aut deb_autor debito_em_conta debito_convenios
-    cobranca fatura_de_gas conta_de_luz conta_de_agua conta_de_gas conta_de_telefone`,
-  transfer: 'pix transferencia transfe transf ted_# ted_transf mb_way',
+    pagamento_de_conta pagamento_de_contas pagamento_de_convenio pagamento_de_telefone deb_conv deb_tit debito_autorizado
+    deb_autorizado cobranca fatura_de_gas conta_de_luz conta_de_agua conta_de_gas conta_de_telefone`,
+  transfer:
+    'pix transferencia transfe transf ted_# mb_way cred_tev cred_ted envio_tev envio_ted pix_sicredi ordem_bancaria',
   any: 'pagamento pagto pgto pagamentos_de recebimento liquidacao estorno reembolso devolucao debito sispag',
-  before: 'envio com no pelo int pag de qr em via cartao telefone celular conta',
+  before: 'envio com no pelo int pag de qr em via cartao telefone celular conta dev cred codigo',
   after: `enviado enviada recebido recebida efetuado efetuada realizada agendado automatico qrs qrcode qr_code din est
     dinamico estatico no_credito energia_eletrica de_proventos de_convenio com_cartao no_cartao cartao cartao_credito cart elo vista a_vista deb mc master nacionais nacional internacional
     brasil via_nupay des rem remet cp eletron elet eletr dispon disponiv outra_inst dif_tit outros_bancos tit titulo
-    de_titulo conta_luz conta_agua conta_gas conta_telefone telefone_celular em_canais_internet`,
+    de_titulo conta_luz conta_agua conta_gas conta_telefone telefone_celular em_canais_internet
+    agendamento agendada periodico devolvido devolvida emitido emitida autoriz eletronico eletronica disponivel on_line internet
+    via_open_banking via_open_finance saldo_compartilhado diferente_titularidade outra_if cip str compe efetivado csal_p_ccor
+    de_assinatura de_servicos em_conta tit_banco tit_banc`,
   links: 'de para em',
 };
 

@@ -9,8 +9,8 @@ export const CASH = phrases(String.raw`
   atm(?! (?:milano|deposit|rebate|refund))|ab?m (?:withdrawal|w d)|withdrwl|^lnk|^loyd|^vda|cash ?(?:machine|e?withdrawal|wdl|advance|disbursed)s?|cash(?:point|zone)
   ^cash(?= \d|$| (?:at|out|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet|yourcash|allpoint|^pai iso|moneypass
   (?:autobank|branch|teller|counter|customer) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|cash$|at handybank)|cardless cash|^withdrawal$|^atw|^nwd|^ptb wd|(?:nab|anz|cba|redi|wbc)atm|atmx|\w*bank atm\w+
-  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|gaa?|maestro)|ga nr \d+|ban[ck]omat\w*|bankomacie|planet cash|wyplata (?:gotowk\w+|blik)
-  retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait(?! direct)|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|levantamento|banco ?24 ?h(?:oras)?
+  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|gaa?|maestro)|gaa auszahlung|ga nr \d+|ban[ck]omat\w*|bankomacie|planet cash|wyplata (?:gotowk\w+|blik)
+  retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait(?! direct)|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|^sq c c|levantamento|(?:banco|bco|b) ?24 ?h(?:oras)?
   prelievo|prelevamento|^gea|geldmaat|geldopname|kontantuttag|minibank|uttag
 `);
 
@@ -28,37 +28,37 @@ export const BANK_FEE = phrases(
   `(?:${OF_A_BANK})(?: [a-z]+)? (?:${FEE})|(?:${FEE})(?: [a-z]+){0,2} (?:${OF_A_BANK})|(?:atm|abm|withdrwl) .* fee`,
 );
 export const LEADING_FEE = phrases(String.raw`
-  ^(?:fees?(?! dues)|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|saldo der abschlussposten|rechnung entg|(?:karten|grund|jahres|monats)preis|jahresbeitrag \w*karte)
+  ^(?:fees?(?! dues)|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|saldo der abschlussposten|balance of settlement|abrechnung(?: \d+)* (?:siehe|information)|rechnung entg|(?:karten|grund|jahres|monats)preis|jahresbeitrag \w*karte)
   ^(?:frais|(?:f )?cotis\w*(?! assur| club| annuelle asso)|comm?ission\w*|costo bonifico|solde prix prestations|canone (?:mensile|conto|carta)|imposta (?:di )?bollo)
   ^(?:membership fee$|(?:government )?stamp duty|sc (?:\w+ ){1,2}plan|interac sc|check or supply order|monzo (?:plus|premium|extra|perks|max))
-  ^(?:comision\w*|cuota de (?:manejo|mantenimiento)|tarifas?|tar|anuidade|iof|cobranca de i o f|(?:deb )?cesta(?! basica)|(?:mensalidade )?pacote (?:de )?servicos|multa (?:de|por) atraso)
-  ^(?:prowizja|prow|oplata (?:za (?:kart|prowadz|przelew|rachun|obslug|wyplat|pakiet|konto|sms|powiadom)\w*|miesieczna|roczna|przelew)|gebyr|neposchg\w*|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
+  ^(?:comision\w*|cuota de (?:manejo|mantenimiento)|tarifas?|tar|anuidade|iof|cobranca de i o f|(?:de?b )?cesta?(?! basica)|(?:mensalidade )?pacote (?:de )?servicos|multa (?:de|por) atraso)
+  ^(?:prowizj[ae]|prow|przewalutowanie|oplata (?:za (?:kart|wyslan|uzytkow|prowadz|przelew|rachun|obslug|wyplat|pakiet|konto|sms|powiadom)\w*|miesieczna|roczna|przelew)|gebyr|neposchg\w*|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
   fu?e?r auslandseinsatz|auslandseinsatzentgelt|wechselkursgebue?hr
 `);
 /** A short text that ends its name with the word, and names no trade: "LOW BALANCE FEE". */
 export const PLAIN_FEE = phrases(String.raw`^(?:[a-z]+ ){1,3}fee|cobranca referente`);
 /** A remark that makes the whole row the bank's charge or cash, whichever shop it names. */
 export const WHOLE_ROW_CHARGED = phrases(
-  String.raw`^fee|^(?!.*kaufumsatz).*(?:wechselkursgebue?hr|auslandseinsatzentgelt)|bargeldauszahlung(?! \d+ \d+ eur)`,
+  String.raw`^fee|rahmenkredit|sollzinsen|^(?!.*kaufumsatz).*(?:wechselkursgebue?hr|auslandseinsatzentgelt)|bargeldauszahlung(?! \d+ \d+ eur)`,
 );
 /** A purchase abroad, with a note of the fee that is part of it. */
 export const INCLUDES_FEE = phrases('inc o s|incl|includes|including|inkl|final gbp');
 export const ABROAD = phrases(String.raw`
-  non (?:gbp|sterling|stg)|foreign|international|intn?l|overseas|currency|conversion|fx|cross border|ausland\w*|fremdwa\w+|wechselkurs\w+|iof|przewalutowanie
+  non (?:gbp|sterling|stg)|foreign|international|intn?l|overseas|currency|conversion|fx|cross border|ausland\w*|fremdwa\w+|wechselkurs\w+|internacional|exterior|iof de|przewalutowanie
 `);
 export const OVERDRAFT = phrases(String.raw`overdra\w+|o d|od fee|nsf|insuff\w*`);
 
 export const INTEREST = phrases(String.raw`
-  interest|(?:gross|net|credit|debit|od|excess) int(?! visa)|finance charges?|\w*zinsenz?|interets?|agios|intereses|interessi|verzinsung|renter|(?:credit|debet)rente|odsetki|odsetek|ranta
+  interest|(?:gross|net|credit|debit|od|excess) int(?! visa)|finance charges?|\w*zinsenz?|zins(?:zahlung|gutschrift|ertrag)|interets?|agios|intereses|interessi|verzinsung|renter|(?:credit|debet)rente|odsetki|odsetek|ranta
   juros|encargos|rendimentos?|rend pago|rent inv|rem basica|remuneracao (?:aplicacao|basica)|^in$
 `);
 export const DIVIDEND = phrases(
-  String.raw`dividend\w*|dywidend\w*|ertragsgutschrift|ausschu?e?ttung|\w*ertrae?gnis\w*`,
+  String.raw`dividend\w*|dywidend\w*|ertragsgutschrift|\w*ausschue?tt\w*|\w*ertrae?gnis\w*|jscp|jcp|^cor (?:rend|divid)\w*`,
 );
 export const PAY = phrases(String.raw`
   payroll|payrll|payrl|salary|salaries|wages?|paycheck|paycheque|net pay|pay$|pay (?:\d+|for \d+|ppd|pay)|pr payment|dir ?dep|direct dep(?:osit)?|reg salary|quickbooks|fed sal
   gehalt\w*|lohn\w*|bezu?e?ge|besoldung|verdienst\w*|entgelt(?:abrechnung)?|\w*vergu?e?tung|salaire|paie
-  nomina|sueldo|salari(?:o|al)|folha|proventos|remuneracao(?! aplic| basica)|liquido de vencimento|trans sal|ferias|pro labore|stipendio|emolumenti|salaris|loon
+  nomina|sueldo|salari(?:o|al)|folha|proventos|remuneracao(?! aplic| basica)|liquido de vencimento|trans sal|c ?sal|ferias|pro labore|stipendio|emolumenti|salaris|loon
   wynagrodz\w*|wynagr|pensja|pobory|uposazenie|lista plac|umow[ay] (?:zlecen\w+|o dzielo|o prace)|wyplata(?: za)? \d+|premia|mzda|lon|palkka
 `);
 export const BENEFITS = phrases(String.raw`
@@ -66,10 +66,10 @@ export const BENEFITS = phrases(String.raw`
   centrelink|ctrlink|aus gov|medicare benefit|mcare|winz|^gst|tps gst|canada (?:gsl|fed|pro|ccb|cai|gst|rit|fpt|carbon|workers)|(?:ei|cpp|oas|ccb) canada|cdacarbonrebate|(?:federal|gvt) payment|trillium
   kindergeld|familienkasse|elterngeld|wohngeld|bafoe?g|renten? ?service|rv rente|bundesagentur|jobcenter|est veranl|steuererstattung
   c ?p ?a ?m|caf|retraite|pole emploi|france travail|inps|\w*toeslag\w*|kinderbijslag|studiefinanciering|barnetrygd|barnbidrag|forsakringskassan
-  bolsa familia|inss|fgts|restituicao (?:de )?ir(?:pf)?|seguro desemprego|auxilio (?:brasil|emergencial)|emerytura|zus|swiadczenie|zasilek|stypendium|zwrot (?:podatku|nadplaty)
+  bolsa familia|nota fiscal paulista|abono salarial|pis pasep|inss|fgts|restituicao (?:de )?ir(?:pf)?|seguro desemprego|auxilio (?:brasil|emergencial)|emerytura|zus|swiadczenie|zasilek|stypendium|zwrot (?:podatku|nadplaty)
 `);
 export const REFUND = phrases(String.raw`
-  refund|reversal|return|rebate|reimburse\w*|cash ?back|\w*erstattung|retoure|remboursement|avoir|devolucion|devolucao|reembolso|estorno|rimborso|storno|terugbetaling|zwrot|aterkop
+  refund|reversal|return|rebate|reimburse\w*|cash ?back|\w*erstattung|retoure|rue?ck(?:buchung|lastschrift)|amzn mktp|saveback|devolvid[oa]|^dev pix|^credito de(?! salario| atraso| rotativo)|remboursement|avoir|devolucion|devolucao|reembolso|estorno|rimborso|storno|terugbetaling|zwrot|aterkop
   rewards?|(?:referral|cash|welcome) bonus|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn|moneyback|rev \d+|ajuste a credito|desconto antecipacao|e transfer cancel\w*
 `);
 /** Cash or a cheque that was paid in. */
@@ -86,15 +86,19 @@ export const INVOICE = phrases(
 const OWN = String.raw`(?:chk|ck|checking|chequing|share|spending|everyday|current|deposit account|main account|self)`;
 /** Says so outright, which outweighs a memo such as "rent" or "loan". */
 export const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
-  own accounts?|between (?:my |your )?accounts|(?:self|internal|inter account|mb) transfer|^customer transfer|linked acc|overdraft (?:protection|transfer)(?: xfer)? (?:from|to)|^exchanged? to [a-z]{3}
+  own accounts?|between (?:my |your )?accounts|(?:self(?: service)?|internal|inter account|mb) transfer|^customer transfer|linked acc|overdraft (?:protection|transfer)(?: xfer)? (?:from|to)|^exchanged? to [a-z]{3}
   (?:transfer|tfr|xfer)(?: \d+)* (?:to|from) (?:${OWN}|(?:\w+ ){1,3}checking|\d+ (?:netbank|commbank))|^(?:to|from) ${OWN}
   (?:online|mobile) banking transfer(?: withdrawal| deposit)?(?: \d+)?$|internet transfer \d+$|www (?:trf|tfr)|tfr (?:to|fr) \d+$|^br to br|^cw tf|funds tfer transfer \d+ (?:to|from) \d+|\d+ tfr westpac|usaa funds transfer|mobile xfer|mobile channel
-  eigene[sn]? kont(?:o|en)|umbuchung|(?:konto)?ue?bertrag(?! ue?berweisung)|compte a compte|virement interne|virement accesd|cuentas? propias?|entre mis cuentas|traspaso|giroconto|eigen rekening
+  eigene[sn]? kont(?:o|en)|umbuchung|(?:konto)?ue?bertrag(?! ue?berweisung)|kontoausgleich|compte a compte|virement interne|virement accesd|cuentas? propias?|entre mis cuentas|traspaso|giroconto|eigen rekening
   mesma titularidade|mesmo titular|entre (?:minhas )?contas|valor adicionado na conta|przelew (?:wewnetrzny )?wlasny|miedzy (?:rachunkami|kontami|swoimi)|eget konto|egne kontoer
 `);
 /** An account that is known only by its number may be somebody else's. */
 export const OWN_ACCOUNT = phrases(String.raw`
-  drawings|(?:transfer|tfr|withdrawal \d+ \w+(?: \d+)*) (?:to|from) \d+|^(?:to|from) a c|\d+ internet transfer|^overforing \d+|transfer \d+ to \d+|banking transfer \d+|ricarica carta|zasilenie (?:konta|rachunku)|tfr (?:to|fr)$
+  drawings|(?:transfer|tfr|withdrawal \d+ \w+(?: \d+)*) (?:to|from) \d+|^(?:to|from) a c|\d+ internet transfer|^overforing \d+|transfer \d+ to \d+|banking transfer \d+|^tbi \d+|via open (?:banking|finance)|abbuchung vom paypal|ricarica carta|zasilenie (?:konta|rachunku)|tfr (?:to|fr)$
+`);
+/** A German bank that is paid by card has given out cash. */
+export const BRANCH_BANK = phrases(String.raw`
+  \w*sparkasse|spk|ksk|haspa|\w*(?:volks|raiffeisen|commerz|post|targo|hypovereins|geno)bank|raiffbk|(?:vr|sparda|deutsche|psd) bank|bbbank
 `);
 export const TOP_UP = phrases('^(?:(?:apple|google) pay |auto )?top ?up(?: by|$)');
 
@@ -103,8 +107,8 @@ export const CARD_REPAYMENT = phrases(String.raw`
   (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|directpay (?:full|minimum)
   (?:credit ca?rd|(?<!debit )crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay|loc pay)|mc payment|(?:payment|transfer|tfr)(?: \d+)* to (?:card \d+|(?:\w+ ){0,5}${CARD})
   (?:^cw|bill pay\w*|banking payment|www payment|bpay|misc payment)(?: \w+){0,3} (?:visa|mastercard|mastercd|m ?c|amex|credit card)|^(?:\w+ ){1,2}(?:mastercard|credit ?card)(?: \d+)?$
-  kreditkarten ?abr\w*|(?:visa|mastercard) monatsabrechnung|ausgleich kreditkarte|splata (?:\w+ ){0,2}karty|liquidacion (?:de )?tarjeta|tarj crdto
-  ^fatura (?:d[eo] )?cartao|(?:pagamento|pagto|pgto|pag)(?: de| da)? (?:fat(?:ura)?(?! de (?:gas|agua|luz|energia|tele))|cartao(?: de)? credito)|gasto c credito|^(?:int )?itau (?:black|mc|visa|platinum|click|uniclass)|fatura paga
+  (?:kredit|visa )karten ?abr\w*|(?:visa|mastercard) monatsabrechnung|monatsabrechnung (?:visa|mastercard)|ausgleich kreditkarte|splata (?:\w+ ){0,2}karty|liquidacion (?:de )?tarjeta|tarj crdto
+  ^fatura (?:d[eo] )?cartao|(?:pagamento|pagto|pgto|pag)(?: de| da)? (?:fat(?:ura)?(?! de (?:gas|agua|luz|energia|tele))|cartao(?: de)? credito)|gasto c credito|^(?:int )?(?:itau|pers) (?:black|mc|visa|platinum|click|uniclass|infinit)|fatura paga|fat cartao|deb cta fatura
 `);
 /** On a card, money in that names nobody is the repayment. */
 export const REPAYMENT_ARRIVING = phrases(String.raw`
@@ -115,19 +119,20 @@ export const SAVINGS = phrases(String.raw`
   (?:to|from) (?:\w+ ){0,3}(?:way 2 save|savings?|sav|saver|isa(?! [a-z])|pot|pocket|vault|money market|find save)|pot transfer|^ssv (?:to|fr\w*)|keep the change|save ?the ?change|save as you go|round ?up
   ^(?:inet|mobi) savings?|savings maximiser|smart saver|(?:tfsa|rr?sp|resp|fhsa|ira|hsa) contrib\w*
   tagesgeld\w*|sparkonto|sparplan|sparen|\w*sparrate|extra konto|rue?cklagen?|livret|epargne|spaarrekening|sparekonto|sparing
-  poupanca|^aplic(?:acao)?|^apl (?:invest|aplic)|^res aplic|^resg(?:ate)?|rende facil|dinheiro (?:guardado|reservado|retirado|resgatado)|cofrinho|caixinha|twoje cele|\w*oszczed\w+|lokat[ay]
+  poupanca|^aplic(?:acao)?|^apl (?:invest|aplic)|^res aplic|^resg(?:ate)?|rende facil|dinheiro (?:guardado|reservado|retirado|resgatado)|cofrinho|caixinha|porquinho|^reserva (?:por|programada)|twoje cele|\w*oszczed\w+|lokat[ay]
 `);
 export const INVESTING = phrases(String.raw`
-  mutual funds?|wertpapier\w*|wp abrechnung|isin|(?:compra|venda) de (?:acoes|criptomoedas?|fii|etf|bdr)|tesouro direto
+  mutual funds?|wertpapier\w*|wp abrechnung|isin|(?:compra|venda) de (?:acoes|criptomoedas?|fii|etf|bdr)|tesouro direto|cdb|lc[ia] (?:liq|di|pos|pre)|^bb (?:rf|cp|acoes)|integr capital|sparplanausfue?hrung
 `);
 
 export const MORTGAGE = phrases(String.raw`
-  mtge?|home loan|prest hab|(?:financiamento|credito) (?:habitacional|imobiliario)|baufinanzierung|kredyt\w* (?:hipoteczn|mieszkaniow)\w+
+  mtge?|home loan|prest hab|(?:financiamento|fin(?:anc)?|cred(?:ito)?) (?:habitacional|imob(?:iliario)?)|baufinanzierung|kredyt\w* (?:hipoteczn|mieszkaniow)\w+
 `);
 export const LOAN = phrases(String.raw`
   loan (?:re)?pa?y?m\w+|ln repay|auto (?:draft|loan|finance)|darl(?:ehen)? leistung|tilgung|(?:echeance|ech) pret|omsattning lan
-  (?:platnosc|rata) kredytu|(?:to|from) (?:\w+ ){0,3}loan \d+|splata (?:kredytu|kapitalu|raty|pozyczki)|rata (?:kredytu|pozyczki|kapitalowa)|emprestimo|parcelamen\w* (?:de )?fatura|lns pre|parc cred pess\w*|cdc
+  (?:platnosc|rata) kredytu|(?:to|from) (?:\w+ ){0,3}loan \d+|splata (?:kredytu|kapitalu|raty|pozyczki)|rata (?:kredytu|pozyczki|kapitalowa)|emprestimo|parcelamen\w* (?:de )?fatura|lns pre|(?:parc|mora) cred pess\w*|cdc
+  financ(?:iamento)? (?:de )?veic\w*|consignado|crediario|bb credito|prest de emprest|kapital(?: \d+)+ odsetki|darlehens(?:tilgung|rate)|finanzierungs(?:nr|rate)|consumer bank|kreditrate|ratenkredit
 `);
 export const TAX = phrases(String.raw`
-  dept? of rev\w*|\w*taxpy?mt|ccra|withholding tax|kapitalertrags?steuer|solidaritae?tszuschlag|kest|podatek od odset\w*|tax tax|darf|irrf|de impostos?
+  dept? of rev\w*|\w*taxpy?mt|ccra|withholding tax|kapitalertrags?steuer|solidaritae?tszuschlag|kest|podatek od odset\w*|tax tax|darf|irrf|de impostos?|tributos?|arrecadacao|przelew podatkowy
 `);

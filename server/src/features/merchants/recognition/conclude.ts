@@ -1,7 +1,7 @@
 import type { Direction } from '@cashflow/core/model/rows';
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import type { Merchant } from '../merchantList';
-import { purposeOfCode } from './bankCodes';
+import { isVagueCode, purposeOfCode } from './bankCodes';
 import type { Holder } from './holder';
 import type { Line } from './lines';
 import { businessOf } from './rowBusiness';
@@ -58,7 +58,7 @@ export function conclude(seller: Seller, texts: Line, line: BankLine, holder?: H
   // What is lent to a friend, or paid back to one, is no instalment of a loan.
   if (seller.isPerson && seller.purpose === 'loan') return { merchant, purpose: null, written };
   const coded = (line.bankCode && purposeOfCode(line.bankCode)) || null;
-  const isCodeBetter = sells(coded) && (seller.isGuess || seller.purpose === null);
+  const isCodeBetter = sells(coded) && (!seller.purpose || (seller.isGuess && !isVagueCode(line.bankCode!)));
   return { merchant, purpose: isCodeBetter ? coded : seller.purpose, written };
 }
 

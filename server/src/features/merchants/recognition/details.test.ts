@@ -29,3 +29,50 @@ describe('money in from somebody unknown', () => {
     ['Zorblat Securities\nFaster payment', null],
   ])('%j is %s', (text, purpose) => expect(recognise(text, { type: 'income' }).purpose).toBe(purpose));
 });
+
+describe('a row whose first column is a reference', () => {
+  const german = recogniserOf(builtInCatalogue(), 'EUR', [], 'Europe/Berlin');
+
+  it.each([
+    ['Kd 4821482 Wir sagen danke\nVodafone GmbH · Lastschrift', 'Vodafone'],
+    ['Rechnungsnr. 482/2026\nVexley Quorn GmbH · Überweisung', 'Vexley Quorn'],
+    ['Xiu Zorblat\nÜberweisung · Netflix', 'Xiu Zorblat'],
+  ])('%j names %s', (text, name) => {
+    const { merchant, written } = german(text);
+    expect((merchant ?? written)?.name).toBe(name);
+  });
+});
+
+describe('what a ledger’s other rows show', () => {
+  const nameAmong = (currency: string, texts: string[]) => {
+    const { merchant, written } = recogniserOf(builtInCatalogue(), currency, texts)(texts[0]!);
+    return (merchant ?? written)?.name;
+  };
+
+  it('a bank’s word with a typo that repeats, or with a lost letter, is still the bank’s', () => {
+    const people = ['Anna Korn', 'Jens Korn', 'Eva Zorblat'];
+    expect(
+      nameAmong(
+        'EUR',
+        people.map((name) => `SEPA « berweisung an ${name}`),
+      ),
+    ).toBe('Anna Korn');
+    expect(nameAmong('PLN', ['ZAKUP PRZY U\ufffdYCIU KARTY\nVEXLEY QUORN /Kielce'])).toBe('Vexley Quorn');
+    expect(nameAmong('BRL', ['Compra no dÃ©bito - Vexley Quorn'])).toBe('Vexley Quorn');
+    expect(
+      nameAmong(
+        'EUR',
+        people.map((name) => `Maestros ${name}`),
+      ),
+    ).toBe('Maestros Anna Korn');
+  });
+
+  it('a number before the state is a category code only if most such numbers are', () => {
+    const purposeAmong = (numbers: number[]) => {
+      const texts = numbers.map((number) => `POS PURCH - ZORBLAT ${number} NV RENO`);
+      return recogniserOf(builtInCatalogue(), 'USD', texts)(texts[0]!).purpose;
+    };
+    expect(purposeAmong([5541, 5411, 5812, 5814, 5912])).toBe('fuel');
+    expect(purposeAmong([5541, 1204, 2231, 9087, 2412])).toBeNull();
+  });
+});

@@ -6,7 +6,7 @@ import { KEEPS_MONEY, namesFirm } from './people';
 import { COLLECTOR } from './processors';
 import { sells, type Seller, type SellerReader } from './seller';
 import { memos, notes, sureTrades } from './trades';
-import { wordsOf } from './words';
+import { anyOf, wordsOf } from './words';
 
 // What the further columns of a row add to its first.
 
@@ -14,10 +14,22 @@ const SHARED_START = 4;
 /** As Polish banks write it. */
 const PARTY_WITH_ADDRESS = /^\p{L}[\p{L} .-]{4,40} (?:ul\. ?\p{L}|s\.a\.|sp\.? ?z ?o)/iu;
 
+/** A text that begins like this is what a payment was for. */
+const REFERENCE = new RegExp(
+  String.raw`^(?:\S{0,4}0000|(?:${anyOf(String.raw`
+    nr|ref|kd|kdnr|kn|rg|re|az|vers|(?:kunden|rechnungs?|vertrags?|beitrags?|versicherungs|bestell|beleg)-?(?:nr|nummer|konto)?|abschlag|miete
+    faktura|fv|za|op[lł]ata|zam[oó]wienie|invoice|inv
+  `)})\b)`,
+  'i',
+);
+
+/** What German banks put in a card payment's remark. They may still call it a direct debit. */
+const BY_CARD = /\bdebitk|kartenzahlung|kaufumsatz|folgenr|verfalld|\b(?:[EO]LV|EC) ?0000/i;
+
 /** How the money went, where a column begins by saying so. */
 export function wayInDetails(details: string): Way | null {
   const ways = details.split(COLUMN_MARK).map((column) => readOpening(column).way);
-  return /\bdebitk|kartenzahlung|kaufumsatz/i.test(details) ? 'card' : (ways.find(Boolean) ?? null);
+  return BY_CARD.test(details) ? 'card' : (ways.find(Boolean) ?? null);
 }
 
 /** A bank that tidies the name may give the shop's own text too: "Monop", and "MONOP PARIS 1 FRA". */
@@ -63,9 +75,14 @@ function tradeNamed(column: string): Purpose | undefined {
   return words.length <= 2 ? sureTrades.ofName(words) : undefined;
 }
 
+/** A known firm, or one with a legal form, says more than a reference does. */
+function partyBesideReference({ way }: Seller, columns: string[], read: SellerReader): Seller | undefined {
+  return columns.map((column) => read(column, way)).find(({ merchant, isFirm }) => merchant ?? isFirm);
+}
+
 function withMemo(seller: Seller, columns: string[]): Seller {
   const words = wordsOf(columns.filter((column) => readOpening(column).rest !== '').join(' '));
-  const purpose = memos.ofName(words) ?? seller.purpose ?? notes.ofName(words) ?? tradeNamed(columns.at(-1)!);
+  const purpose = memos.ofName(words) ?? seller.purpose ?? notes.ofName(words) ?? sureTrades.ofName(words);
   return { ...seller, purpose: purpose ?? null };
 }
 
@@ -82,15 +99,21 @@ function hiddenShop(first: Seller, text: string, columns: string[], read: Seller
   return shop?.purpose || first.purpose === 'own_account' ? shop : undefined;
 }
 
+function otherParty(first: Seller, text: string, columns: string[], read: SellerReader): Seller | undefined {
+  if (first.isNameless) return partyIn(first, columns, read);
+  const isReference = REFERENCE.test(text) && !first.isNamedPerson && !namesFirm(text);
+  return (
+    (isReference ? partyBesideReference(first, columns, read) : undefined) ??
+    partyBesideTitle(first, columns, read)
+  );
+}
+
 /** Adds the shop behind a collector, a bank's label or a tidied name, or what a payment was for. */
 export function withDetails(first: Seller, text: string, details: string, read: SellerReader): Seller {
   const columns = details.split(COLUMN_MARK);
   const shop = hiddenShop(first, text, columns, read);
   if (shop) return shop;
-  const party = first.merchant
-    ? undefined
-    : (first.isNameless ? partyIn : partyBesideTitle)(first, columns, read);
-  const seller = party ?? first;
+  const seller = (first.merchant ? undefined : otherParty(first, text, columns, read)) ?? first;
   if (!seller.isGuess) return seller;
   if (seller.way !== 'card') return withMemo(seller, columns);
 

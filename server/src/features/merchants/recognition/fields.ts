@@ -34,15 +34,15 @@ export const afterMemo = (text: string): string | undefined => {
 /** German banks break a long remark at fixed places, also inside words. */
 const broken = (words: string): string => [...words.replaceAll(' ', '')].join(' ?');
 
-/** How a collector's remark names the shop: PayPal's and Klarna's debits, and a girocard terminal's own line. */
+/** How a collector's remark names the shop: PayPal's and Klarna's debits, Pekao's card refunds, and a girocard terminal's own line. */
 const SHOP = new RegExp(
   anyOf(String.raw`
     (?:\bPP|0000|^)[ /]*\. ([\p{L}\d][^,]*), ?${broken('ihr ein')}
-    \b(?:${broken('ihr einkauf bei')}|(?<=^|\d )purchase at ) ?(?!eref)(\p{L}.+)
+    \b(?:${broken('ihr einkauf bei')}|(?<=^|\d )purchase at |wykonanej:) ?(?!eref)(\p{L}.+)
   `),
   'iu',
 );
-const MAY_NAME_SHOP = /i ?h ?r|purchase at/i;
+const MAY_NAME_SHOP = /i ?h ?r|purchase at|wykonanej/i;
 const TERMINAL_LINE = /\p{L}\/\/[\p{L} .-]+\/[A-Z]{2}\b|\p{L}\/[\p{L} .-]+\/[A-Z]{2} \d\d\.| Umsatz vom \d/u;
 
 export function shopIn(text: string): string | undefined {

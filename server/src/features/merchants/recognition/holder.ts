@@ -1,4 +1,5 @@
 import type { Direction } from '@cashflow/core/model/rows';
+import { foldText } from '@cashflow/core/text/fold';
 import type { LedgerPlace } from './studyHome';
 import { nameWords } from './words';
 
@@ -7,6 +8,12 @@ import { nameWords } from './words';
 /** The profile's name is sure. A name that the rows suggest may be a partner's. */
 export type Holder = 'sure' | 'likely';
 
+/** A row's whole text, and the name of its other party. */
+interface Mention {
+  text: string;
+  party: string;
+}
+
 export interface Dealing {
   name: string;
   type: Direction | undefined;
@@ -14,8 +21,10 @@ export interface Dealing {
   saysOwn: boolean;
 }
 
-/** American banks name the holder on each direct debit. */
-const HOLDER_FIELD = /\bIND(?:N| NAME): ?(.+?)(?: +(?:CO ID|TRN):|$)/;
+/** Firms name the holder on their direct debits, and some banks do on every transfer. */
+const ENOUGH_MENTIONS = 2;
+/** A longer name may have a memo in it. */
+const LONGEST_NAME = 3;
 /** Fewer than this could be a loan to a friend, and its return. */
 const ENOUGH_DEALINGS = 4;
 
@@ -61,15 +70,32 @@ function closestOf(dealings: Dealing[]): string | undefined {
   return closest && closest.saidOwn + closest.bothWays > 0 ? closest.name : undefined;
 }
 
+/** The people who paid money in, and whom the rows of other parties name too. */
+function mentionedIn(rows: Mention[], dealings: Dealing[]): string[] {
+  const payers = new Set(dealings.flatMap(({ name, type }) => (type === 'income' ? name : [])));
+  const texts = payers.size > 0 ? rows.map(({ text, party }) => ({ text: foldText(text), party })) : [];
+  return [...payers].filter((name) => {
+    const words = nameWords(name).filter((word) => word.length > 2);
+    const mentions = texts.filter(
+      ({ text, party }) => text.includes(words[0]!) && text.includes(words.at(-1)!) && !isAlike(party, name),
+    );
+    return (
+      words.length > 1 &&
+      words.length <= LONGEST_NAME &&
+      new Set(mentions.map(({ party }) => party)).size >= ENOUGH_MENTIONS
+    );
+  });
+}
+
 /** `dealings` are the ledger's payments with people. */
 export function learnHolder(
   { holder, isShared }: LedgerPlace,
-  texts: string[],
+  rows: Mention[],
   dealings: Dealing[],
 ): (name: string) => Holder | undefined {
   if (isShared) return () => undefined;
-  const stated = texts.map((text) => HOLDER_FIELD.exec(text)?.[1]).find(Boolean);
   const isKnown = dealings.some(({ name }) => isNamed(name, holder));
-  const likely = isKnown ? undefined : (stated ?? closestOf(dealings));
-  return (name) => (isNamed(name, holder) ? 'sure' : isAlike(name, likely) ? 'likely' : undefined);
+  const likely = isKnown ? [] : [...mentionedIn(rows, dealings), closestOf(dealings)];
+  return (name) =>
+    isNamed(name, holder) ? 'sure' : likely.some((each) => isAlike(name, each)) ? 'likely' : undefined;
 }

@@ -21,9 +21,9 @@ const MANY = 10;
 const COMMON = 0.08;
 const ARTICLES = wordSet('the and a la le les el il o de der die das st mr mrs');
 
-/** Dates, amounts and card numbers differ from line to line, so they all look alike here. */
+/** Dates, amounts and card numbers differ from line to line, so they all look alike here. A name may run into one. */
 const shapeOf = (token: string): string =>
-  /\d/.test(token) || !/\p{L}/u.test(token) ? NUMBER : foldText(token);
+  /^\P{L}*$|^(?!\p{L}{4}).*\d/u.test(token) ? NUMBER : foldText(token).replace(/\d.*/, '');
 
 /** Each way to split a text into an opening, as its shape, and the rest. A run of numbers is not split. */
 function* splits(text: string): Generator<{ opening: string; rest: string }> {

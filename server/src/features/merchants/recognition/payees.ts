@@ -50,7 +50,7 @@ export function learnPayees(
     nameOf,
     holderNamed: learnHolder(
       ledger,
-      rows.map(({ line: [text] }) => text),
+      rows.map(({ line, seller }) => ({ text: line.join(' '), party: seller.written?.name ?? '' })),
       dealings,
     ),
   };

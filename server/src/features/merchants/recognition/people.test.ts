@@ -64,6 +64,13 @@ describe('the account’s holder', () => {
     ]);
   });
 
+  it('is likely somebody whom the firms’ direct debits name', () => {
+    const debits = ['VEXNUM LTD\nDirect debit · 4821 Klaus Korn', 'ZORBLAT LTD\nDirect debit · KORN, KLAUS'];
+    expect(
+      purposes(['+Transfer from Klaus Korn', '+Transfer from Anna Korn', ...debits]).slice(0, 2),
+    ).toEqual([null, 'contributions']);
+  });
+
   it('is the only person to whom an “own transfer” is one', () => {
     const texts = ['JAN KORN\nPrzelew własny', '+JAN KORN\nPrzelew własny', 'EWA NOWAK\nPrzelew własny'];
     expect(recognised('PLN', texts).map(({ isOwnMoney }) => !!isOwnMoney)).toEqual([true, true, false]);

@@ -27,6 +27,7 @@ const FIRM = new RegExp(
     ltda?|limited|ll[cp]|inc|plc|pty|corp|co|company|\w*mbh|ag|kg|ug|gbr|e\.? ?v|[bn]\.?v|ab|as|aps|oy|s[./]?a|s\.?l|srl|sarl|sas|eireli|sp\.? ?[zjk]|sp[oó][lł]ka
     group|servi[cç]\w+|holdings?|partners|solutions|systems|technolog\w+|consult\w*|international
     universi\w+|college|council|society|club|association|dept|department|government|stadt(?:werke)?|\w+kasse|\w*verein|\w+amt|urz[aą]d|comercio|pagamentos
+    companhia|institui[cç]\w+|associa[cç]\w+|empresa|fundacja|stowarzyszenie|towarzystwo|sp[oó][lł]dzielnia|wsp[oó]lnota|stiftung|\w*gesellschaft
     ${MONEY_WORDS}
   `)})\b|\d\/0000-\d\d`,
   'iu',
@@ -81,6 +82,9 @@ export class FirstNames {
   }
 }
 
+/** Two capitals that are a name and not initials: Jo, Li, Ed. */
+const SHORT_NAME = /(?<!\S)(?:[B-DF-HJ-NP-Z][AEIOU]|ED|AL)(?!\S)/g;
+
 const isUpper = (word: string): boolean => word === word.toUpperCase();
 
 /** A person's name without its title, and without a reference or a memo that is written differently. */
@@ -92,7 +96,10 @@ export function personsName(words: string[]): string {
   const end = named.findIndex(
     (word, at) => at > 0 && (/\d|^(?:for|per)$/i.test(word) || (isShouted && !isUpper(word))),
   );
-  return readable(end < 0 ? named : named.slice(0, end));
+  return readable(end < 0 ? named : named.slice(0, end)).replace(
+    SHORT_NAME,
+    (name) => name[0] + name[1]!.toLowerCase(),
+  );
 }
 
 /** A mail address's domain is the provider's, and says nothing of who was paid. A bank may cut its end off. */

@@ -1,10 +1,12 @@
 import { catalogueIdOf } from '@cashflow/core/merchants/keys';
 import QuickLRU from 'quick-lru';
-import { codeInText, wayOfCode } from './bankCodes';
+import { learnCodesInText, wayOfCode } from './bankCodes';
 import { learnBankName } from './bankName';
 import { conclude, withAccount, type BankLine, type Recognition } from './conclude';
 import { wayInDetails, withDetails } from './details';
+import { shopIn } from './fields';
 import { linesOf, type Line } from './lines';
+import { learnMisspellings } from './misspellings';
 import { learnPayees } from './payees';
 import { readSeller } from './readSeller';
 import { accountEndIn } from './rowBusiness';
@@ -41,7 +43,10 @@ export function createRecogniser(
   ledger: LedgerPlace,
   sample: SampleText[],
 ): Recogniser {
-  const lines = sample.map(({ bankText }) => linesOf(bankText));
+  const bankTexts = sample.map(({ bankText }) => bankText);
+  const [respelt, codeInText] = [learnMisspellings(bankTexts), learnCodesInText(bankTexts)];
+  const lineOf = (bankText: string): Line => linesOf(respelt(bankText), ledger.currency);
+  const lines = bankTexts.map(lineOf);
   const home = studyHome(knowledge, ledger, new Set(lines.map(([text]) => text)));
   const [sellers, parties] = [memoised<Seller>(), memoised<Seller>()];
   const read: SellerReader = (text, way) =>
@@ -49,6 +54,8 @@ export function createRecogniser(
   const behindBankName = learnBankName(lines, read);
   function partyOf(line: Line, bankCode?: string | null): Seller {
     const [text, details] = line;
+    // PayPal's debits and credits are purchases and refunds, whatever the bank calls them.
+    if (shopIn(text)) return read(text, 'card');
     const coded = bankCode ? wayOfCode(bankCode) : null;
     if (!details) return behindBankName(line) ?? read(text, coded);
     return parties(
@@ -81,7 +88,7 @@ export function createRecogniser(
   const recognitions = memoised<Recognition>();
   return (given) => {
     const line = { ...given, bankCode: codeInText(given.bankText) ?? given.bankCode };
-    const texts = linesOf(line.bankText);
+    const texts = lineOf(line.bankText);
     const account = accountEndIn(line.bankText);
     return recognitions(`${line.type} ${line.bankCode ?? ''} ${account ?? ''} ${texts.join('\n')}`, () =>
       withAccount(recognise(texts, line), line, account),

@@ -2,7 +2,7 @@ import type { Direction } from '@cashflow/core/model/rows';
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { bankBusinessOf, saysOwnMoney, type BankBusiness, type Clues } from './bankBusiness';
 import { purposeOfCode } from './bankCodes';
-import { WHOLE_ROW_CHARGED } from './businessWords';
+import { BRANCH_BANK, PURCHASE, WHOLE_ROW_CHARGED } from './businessWords';
 import { COLUMN_MARK } from './labelledCells';
 import { sells, type Seller } from './seller';
 import { isSign, wordsOf } from './words';
@@ -28,9 +28,14 @@ export function businessOf(
   { type, bankCode }: { type: Direction; bankCode?: string | null },
 ): BankBusiness | undefined {
   const { merchant, purpose, way } = seller;
+  const isAtBank =
+    way === 'card' &&
+    !sells(purpose) &&
+    BRANCH_BANK.test(spelledOut(seller.written?.name ?? '')) &&
+    !PURCHASE.test(spelledOut(text));
   const clues: Clues = {
     type,
-    coded: bankCode ? purposeOfCode(bankCode) : undefined,
+    coded: (bankCode && purposeOfCode(bankCode)) || (isAtBank ? 'cash' : undefined),
     namesSeller: sells(purpose) && !seller.isGuess && !seller.isPerson,
     namesFirm: merchant !== null && way !== 'transfer',
     namesPerson: !!seller.isNamedPerson && (way === 'transfer' || way === 'person'),
@@ -53,7 +58,7 @@ export function businessOf(
   };
   return (
     businessIn(text) ??
-    businessIn(bankCode, { ...clues, namesSeller: false }) ??
+    businessIn(bankCode === 'IN' ? null : bankCode, { ...clues, namesSeller: false }) ??
     details.split(COLUMN_MARK).map(businessInColumn).find(Boolean)
   );
 }

@@ -1,6 +1,7 @@
 import { KEEPS_MONEY, memoAfter, namesFirm, PEOPLES_SERVICE, personsName } from './people';
 import { readTrade, type Trade } from './readTrade';
 import { hasSeveralSurnames } from './samePerson';
+import { sectorOf } from './sectors';
 import type { Seller } from './seller';
 import type { Scene } from './sightings';
 import { hasKey } from './sortedKeys';
@@ -106,7 +107,10 @@ function person(scene: Scene, given: Given, trades: TradeGuesser): Seller {
 function business(scene: Scene, given: Given, trades: TradeGuesser): Seller {
   const { seller, way, payee } = given.unwrapped;
   const name = tidyName(given.leading, scene, way);
-  const trade = tradeOfName(scene, given, trades, name);
+  const named = tradeOfName(scene, given, trades, name);
+  // Nobody pays for a meal by direct debit.
+  const isUnlikely = way === 'bill' && named.isGuess && sectorOf(named.purpose) === 'eating_out';
+  const trade = isUnlikely ? { ...named, purpose: null } : named;
   const readsAsFirm = way === 'bill' || (way === 'transfer' && trade.purpose !== null) || namesFirm(seller);
   const isFirm = payee !== 'nobody' && readsAsFirm && !KEEPS_MONEY.test(seller);
   return { merchant: null, written: writtenAs(name), way, ...trade, isFirm };

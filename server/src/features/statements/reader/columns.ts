@@ -14,7 +14,7 @@ import { currenciesOf, currencySignsIn, isForeign } from './currencySigns';
 import { dateRefusal } from './dateCells';
 import { findFee } from './feeColumn';
 import { amountsOf, bestNamed, currencyBeside, findMoney } from './moneyColumns';
-import type { Profile } from './profiles';
+import { isKind, type Profile } from './profiles';
 import { clip, oneLine, quoted } from './text';
 import { unreadable } from './types';
 import { directionOf, ranksOf } from './vocabulary';
@@ -127,6 +127,21 @@ function findCurrency(
   return isOfPrice ? undefined : unit;
 }
 
+/** A column of names has at least this share of a memo column's words. A column of kinds of payment has far less. */
+const NAMES_SHARE = 1 / 4;
+
+/** The column with the most words, unless that is a memo full of references beside a column of plain names. */
+function likeliestPayee(columns: Profile[]): Profile | undefined {
+  const weight = ({ wording, filled }: Profile): number => wording * filled;
+  const isMemo = ({ distinct }: Profile): boolean =>
+    distinct.filter((cell) => /\d{4}/.test(cell)).length > distinct.length / 2;
+  const [wordiest, ...others] = columns.toSorted((a, b) => weight(b) - weight(a));
+  if (!wordiest || !isMemo(wordiest)) return wordiest;
+  // Banks put the payee before the memo. What follows a description is its town or its category.
+  const names = others.find((column) => column.index < wordiest.index && !isMemo(column) && !isKind(column));
+  return names && weight(names) >= weight(wordiest) * NAMES_SHARE ? names : wordiest;
+}
+
 /** Gives each column at most one role: first as chosen, then by its heading and what it holds. */
 export function findColumns(
   profiles: Profile[],
@@ -198,9 +213,7 @@ export function findColumns(
     bestNamed(described.filter(varies), 'description')[0] ?? bestNamed(described, 'description')[0],
   );
   const { note, category } = given;
-  const [wordiest] = unnamed()
-    .filter(({ wording, ranks }) => wording > 0 && !ranks.noName)
-    .sort((a, b) => b.wording * b.filled - a.wording * a.filled);
+  const wordiest = likeliestPayee(unnamed().filter(({ wording, ranks }) => wording > 0 && !ranks.noName));
   // A bank's "Memo" is all the description that it gives.
   const isOnlyText = note && !choices.note && (!note.ranks.ownNote || (!category && !wordiest));
   if (!given.description && !choices.description && isOnlyText) {

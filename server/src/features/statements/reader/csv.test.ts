@@ -262,3 +262,18 @@ it.each([
   ['a PDF', '%PDF-1.7', 'A PDF cannot be imported'],
   ['half a zip', 'PK\x03\x04', 'This zip file is damaged'],
 ])('refuses a file with %s', (_, file, message) => expect(read(file)).rejects.toThrow(message));
+
+describe('a file without headings', () => {
+  it('has its payee in the column of names, though the memo after it has more words', async () => {
+    const file = lines(
+      '13.03.2026;Vexley GmbH;Lastschrift;Kundennummer 482148 Abschlag Februar;-11,00',
+      '14.03.2026;Quorn Markt;Lastschrift;NR482148 Kassel Kaufumsatz;-12,50',
+      '15.03.2026;Anna Korn;Überweisung;Rechnung 2026 Klavierstunden;-40,00',
+    );
+    expect((await transactionsOf(file)).map(([, , text]) => text)).toEqual([
+      'Vexley GmbH',
+      'Quorn Markt',
+      'Anna Korn',
+    ]);
+  });
+});

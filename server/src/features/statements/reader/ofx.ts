@@ -76,8 +76,8 @@ function readTransaction(
     ...amount,
     text,
     note: text === memo || memo.includes(name) ? '' : memo,
-    // A memo is kept as the note, but behind PayPal it also names the shop.
-    details: detailsOf(/paypal/i.test(name) ? [name, memo] : [name], text),
+    // A note can be edited, so the memo is kept with the bank's other words too.
+    details: detailsOf([name, memo], text),
     typeCode: fields.trntype,
     mcc: /^\d{4}$/.exec(fields.sic ?? '')?.[0],
     account,

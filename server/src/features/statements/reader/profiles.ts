@@ -43,6 +43,9 @@ const SAMPLE = { rows: 300, cells: 4_000, labels: 4 };
 export const isWording = (cell: string): boolean =>
   /\p{L}{2}/u.test(cell) && !(/\d/.test(cell) && (/^[!-~]+$/.test(cell) || isAccountNumber(cell)));
 
+/** A few texts in many rows are kinds of payment, and not names. */
+export const isKind = ({ distinct, filled }: Profile): boolean => distinct.length <= Math.min(15, filled / 3);
+
 function wordingOf(texts: string[]): number {
   const counts = new Map<string, number>();
   for (const text of texts)

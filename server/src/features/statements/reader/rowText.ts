@@ -1,6 +1,6 @@
 import { isInstalmentHeading } from '../../imports/instalments';
 import type { Columns } from './columns';
-import { isWording, type Profile } from './profiles';
+import { isKind, isWording, type Profile } from './profiles';
 import { cellAt, commonest } from './table';
 import { oneLine } from './text';
 import { namesNobody } from './vocabulary';
@@ -30,9 +30,6 @@ export interface TextColumns {
 
 const withoutNumber = (heading: string): string => heading.replace(/\W*\d$/, '');
 const indexes = (columns: Profile[]): number[] => columns.map(({ index }) => index);
-
-/** A few texts in many rows are kinds of payment, and not names. */
-const isKind = ({ distinct, filled }: Profile): number => Number(distinct.length <= Math.min(15, filled / 3));
 
 /** For a known app, whose other columns hold its own settings. */
 export const onlyDescription = ({ description }: Columns): TextColumns => ({
@@ -77,7 +74,9 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
     followsMoney:
       profiles.every(({ index, wording }) => wording === 0 || index === currency || index > lastFigure) &&
       !!profiles.at(-1)?.wording,
-    standIns: own ? indexes([...named, ...bankNote, ...others].sort((a, b) => isKind(a) - isKind(b))) : [],
+    standIns: own
+      ? indexes([...named, ...bankNote, ...others].sort((a, b) => Number(isKind(a)) - Number(isKind(b))))
+      : [],
     details: indexes(details),
     payer: payer?.index,
     holder: commonest(

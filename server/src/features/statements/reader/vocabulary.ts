@@ -23,6 +23,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     narrative, details, transaction details, particulars, title, beguenstigter zahlungspflichtiger,
     begunstigter zahlungspflichtiger, begunstigter auftraggeber, name zahlungsbeteiligter,
     auftraggeber empfanger, auftraggeber begunstigter, zahlungsempfanger in, zahlungsempfanger, empfanger,
+    auftraggeber empfaenger, empfaenger auftraggeber, empfanger auftraggeber, zahlungsempfaenger,
     beschreibung, libelle, libelle operation, texte comptable, intitule, concepto, descripcion, movimiento,
     descrizione completa, descrizione, descrizione operazione, descricao, descritivo, detalhes, historico,
     naam omschrijving, naam tegenpartij, naam, omschrijving, kontrahent, nadawca odbiorca, opis,
@@ -108,7 +109,7 @@ const KEYWORDS: Partial<Record<Meaning, RegExp>> = {
   fee: /^(?!.*\b(after|incl\w*|currency|rate|type)\b).*\b(fees?|commission[ie]?|comision(es)?|tarifa|gebuhr(en)?|frais|avgift|gebyr|prowizja|poplat(ek|ky)|komisyon|biaya)\b|комис|коміс|手[续續]费|手数料/,
   amount: /\b(amount|amt|montant|importe|importo|kwota|belopp|tutari)\b|(betrag|bedrag)\b|^сумм?а /,
   description:
-    /^(?!.*\b(id|no|number|code|iban|bic|address|adres|account|city|state|country)\b).*\b(description|payee|merchant|libelle|concepto|descrizione|omschrijving|empfanger)\d?\b/,
+    /^(?!.*\b(id|no|number|code|iban|bic|address|adres|account|city|state|country)\b).*\b(description|payee|merchant|libelle|concepto|descrizione|omschrijving|empfae?nger)\d?\b/,
   payee: /^(to|payee( name)?|target name|nazwa odbiorcy|zahlungsempfanger( in)?|empfanger)$/,
   payer: /^(from|payer( name)?|source name|nazwa nadawcy|zahlungspflichtige( r)?|auftraggeber)$/,
   type: /^((transaction )?type?|transaktionstyp|umsatzart|buchungsart|vorgang|mutatiesoort|typ (operacji|transakcji|transakce)|type d operation)$/,
@@ -157,7 +158,7 @@ export function ranksOf(heading: string): Ranks {
   if (words === '') return ranks;
   for (const [meaning, pattern] of Object.entries(KEYWORDS))
     if (pattern.test(words)) ranks[meaning as Meaning] = KEYWORD_RANK;
-  const withoutUnit = plainWords(heading.replace(/[([（].*[)\]）]|\s(in |en )?[A-Z]{3}$/, ''));
+  const withoutUnit = plainWords(heading.replace(/[([（].*[)\]）]|\s(in |en )?(?!BIC|BLZ)[A-Z]{3}$/, ''));
   for (const [role, headings] of PLAIN_HEADINGS) {
     const rank = headings.findIndex((known) => known === withoutUnit || known === words);
     if (rank >= 0) ranks[role] = rank;
