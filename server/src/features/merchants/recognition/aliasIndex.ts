@@ -18,8 +18,8 @@ export interface Alias {
   strictness: Strictness;
   /** Of the key. */
   length: number;
-  /** Where in the key its last word begins. */
-  lastWordAt: number;
+  /** The words that the key is made of. */
+  words: string[];
   /** An `&` counts as a word. */
   wordCount: number;
 }
@@ -44,11 +44,7 @@ function aliasesOf(merchant: Merchant): [key: string, alias: Alias][] {
       const words = spelling.filter((word) => !isSign(word));
       const key = words.join('');
       const sector = sectorOf(merchant.purpose);
-      const lastWordAt = key.length - (words.at(-1)?.length ?? 0);
-      return [
-        key,
-        { merchant, sector, strictness, length: key.length, lastWordAt, wordCount: spelling.length },
-      ];
+      return [key, { merchant, sector, strictness, length: key.length, words, wordCount: spelling.length }];
     });
   });
 }

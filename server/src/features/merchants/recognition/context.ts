@@ -1,6 +1,7 @@
 import type { Alias } from './aliasIndex';
 import { isBankWordAt } from './opening';
 import {
+  BRANCH_SITES,
   COUNTRY_CODES,
   COUNTRY_OF_STATE,
   LANDMARKS,
@@ -35,7 +36,7 @@ const UNSPEAKABLE = /^(?:[a-f]+|[^aeiouy]+)$/;
 
 export const endsPlace = (word = ''): boolean => PLACE_ENDINGS.has(word) || SITES.has(word);
 
-function townBeginsAt({ words, region }: Scene, at: number): boolean {
+export function townBeginsAt({ words, region }: Scene, at: number): boolean {
   for (let length = 1; length <= LONGEST_TOWN && at + length <= words.length; length++) {
     const name = words.slice(at, at + length).join('');
     if (region.beginsTown(name) || (length > 1 && region.isTown(name.replace(/^st/, 'saint')))) return true;
@@ -43,7 +44,7 @@ function townBeginsAt({ words, region }: Scene, at: number): boolean {
   return false;
 }
 
-/** A suburb that the text names twice, a street, a shopping centre, or a place where the ledger's other chains have shops. */
+/** A suburb that the text names twice, a street, a station, a shopping centre, or a place where the ledger's other chains have shops. */
 function namesBranch({ words, places }: Scene, at: number): boolean {
   const word = words[at]!;
   if (STREET_WORD.test(word)) return true;
@@ -52,6 +53,7 @@ function namesBranch({ words, places }: Scene, at: number): boolean {
     places.has(word) ||
     MALLS.has(word) ||
     STREETS.has(words[at + 1] ?? '') ||
+    BRANCH_SITES.has(words[at + 1] ?? '') ||
     words.some((later, place) => place > at && later.startsWith(word))
   );
 }

@@ -33,7 +33,7 @@ export function withPlaceApart(text: string, region: Region): string {
     BEFORE_CODE,
     (whole, word: string, more: string, code: string) => {
       const key = keyOf(word + more);
-      if (!isCodeIn(region, code) || region.beginsTown(key) || region.isTown(keyOf(more))) return whole;
+      if (!isCodeIn(region, code) || region.beginsTown(key)) return whole;
       for (let at = 2; at < word.length - 2 && key.length - at >= SHORTEST_TOWN; at++)
         if (region.isTown(key.slice(at))) return `${whole.slice(0, at)} ${whole.slice(at)}`;
       return whole;

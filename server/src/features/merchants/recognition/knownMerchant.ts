@@ -28,14 +28,19 @@ interface Given {
   unwrapped: Unwrapped;
 }
 
-const TOP_UP = /\b(?:transfer|top ?up|cash ?out|add cash)\b/i;
 /** A friend's request to be paid back comes in the name of their bank. */
 const PAYMENT_REQUEST = /betaalverzoek|payment request/;
-const CARD = /^(?:\w+ )?(?:credit ?)?(?:cards?|crd|cc|visa|mc|masterc\w+|platin\w*)\b(?! \d)/;
+/** What the words after a bank's name say that it was paid for. */
+const BANK_PRODUCTS: [RegExp, Purpose][] = [
+  [/^(?:\w+ ){0,2}(?:mortg\w*|mtg\w*|home (?:loan|lending))\b/, 'mortgage'],
+  [/^(?:\w+ ){0,2}(?:loans?|ln|auto (?:fin\w*|carpay|directpay)|pl pymt)\b/, 'loan'],
+  [/^(?:\w+ ){0,2}(?:credit ?)?(?:cards?|crd|cc|visa|mc|masterc\w+|platin\w*)\b(?! \d)/, 'card_issuer'],
+];
+const OWN_TRANSFER = /\b(?:\w*transfer|\w*trnsfr|xfer|acctverify|top ?up|cash ?out|add cash)\b/;
 /** How far from a name its other words are looked for. */
 const NEARBY = 2;
 const ONLINE: ReadonlySet<Purpose | null> = new Set(['games', 'streaming', 'marketplace']);
-const BANK_PRODUCTS: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
+const LENT_OR_INSURED: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
 
 /** Regional cafés and restaurants do use the card readers of small businesses. */
 const isSmallChain = ({ alias: { merchant, sector, strictness }, isPartial }: Sighting): boolean =>
@@ -66,10 +71,22 @@ function merchantSentTo(scene: Scene): Sighting | undefined {
   );
 }
 
+/**
+ * "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal, nor is
+ * "MS* Some Shop" one from M&S.
+ */
+function platformIn(scene: Scene, processor: string | null): Sighting | undefined {
+  const isPlatform = ({ alias, end }: Sighting): boolean =>
+    alias.sector !== 'finance' && !alias.merchant.isIndexed && (end >= alias.wordCount || alias.length > 2);
+  return processor === null
+    ? undefined
+    : merchantAtStart({ ...scene, words: wordsOf(processor) }, isPlatform);
+}
+
 function merchantPaid(scene: Scene, { unwrapped }: Given): Sighting | undefined {
   const { seller: text, processor, payee } = unwrapped;
   if (payee === 'person') return undefined;
-  if (payee === 'nobody') return merchantAtStart(scene);
+  if (payee === 'nobody') return merchantAtStart(scene) ?? platformIn(scene, processor);
   if (payee === 'seldom a chain')
     return merchantAtStart(
       scene,
@@ -79,12 +96,7 @@ function merchantPaid(scene: Scene, { unwrapped }: Given): Sighting | undefined 
         (scene.region.countries[0] === 'br' && isOnline(scene, each)),
     );
   if (payee === 'often a person') return merchantSentTo(scene);
-  // "GOOGLE *Some App" is a purchase from Google, but "PAYPAL *Some Shop" is not one from PayPal, nor is
-  // "MS* Some Shop" one from M&S.
-  const isPlatform = ({ alias, end }: Sighting): boolean =>
-    alias.sector !== 'finance' && !alias.merchant.isIndexed && (end >= alias.wordCount || alias.length > 2);
-  const platform =
-    processor === null ? undefined : merchantAtStart({ ...scene, words: wordsOf(processor) }, isPlatform);
+  const platform = platformIn(scene, processor);
   const seller = merchantAtStart(scene, ({ alias }) => !platform || !alias.merchant.isIndexed);
   return (
     seller ??
@@ -107,10 +119,13 @@ function purposeAt({ alias: { merchant, sector }, end }: Sighting, { words }: Sc
   const product = sureTrades.ofName(rest.slice(0, 3));
   if (sector === 'groceries' && product === 'pharmacy') return product;
   if (sector !== 'finance') return merchant.purpose;
-  if (BANK_PRODUCTS.has(product)) return product!;
-  if (PAYMENT_REQUEST.test(rest.join(' '))) return null;
-  if (CARD.test(rest.join(' '))) return 'card_issuer';
-  return merchant.purpose ?? (TOP_UP.test(rest.join(' ')) ? 'own_account' : null);
+  if (merchant.purpose === 'mortgage') return merchant.purpose;
+  const said = rest.join(' ');
+  if (PAYMENT_REQUEST.test(said)) return null;
+  const named = BANK_PRODUCTS.find(([pattern]) => pattern.test(said))?.[1];
+  if (named ?? LENT_OR_INSURED.has(product)) return named ?? product!;
+  const isAnyBank = merchant.purpose === null || merchant.purpose === 'card_issuer';
+  return isAnyBank && OWN_TRANSFER.test(said) ? 'own_account' : merchant.purpose;
 }
 
 /** "Lakeland Windscreens" only shares a word with a chain. The main lists say for themselves where that can be. */
@@ -120,14 +135,16 @@ function isNamesake({ alias, end }: Sighting, { words, region }: Scene, trades: 
   return trade !== undefined && !isNearSector(sectorOf(trade), alias.sector);
 }
 
-/** The shop that follows the name of a firm that collected for it: "KLARNA SHEIN.COM". */
+/** The shop that follows the name of a firm that collected for it, or of its campus: "KLARNA SHEIN.COM". */
 function shopAfter(scene: Scene, { alias, end }: Sighting): Sighting | undefined {
-  if (!COLLECTOR.test(alias.merchant.name)) return undefined;
+  const isCampus = alias.merchant.purpose === 'education';
+  if (!isCampus && !COLLECTOR.test(alias.merchant.name)) return undefined;
   const start = Math.max(end, scene.words.indexOf('*') + 1);
   const rest = { ...scene, words: scene.words.slice(start) };
   const shop = merchantAtStart(
     rest,
-    (each) => each.alias.sector !== 'finance' && !each.alias.merchant.isIndexed,
+    ({ alias: { sector, merchant } }) =>
+      (isCampus ? sector === 'eating_out' : sector !== 'finance') && !merchant.isIndexed,
   );
   return shop && { ...shop, end: shop.end + start };
 }
@@ -156,8 +173,9 @@ function merchantInHumps(scene: Scene, { unwrapped: { seller, payee } }: Given):
 function merchantUnderWording(scene: Scene, { text, unwrapped }: Given): Sighting | undefined {
   const isNameless = unwrapped.payee === 'nobody';
   if ((unwrapped.seller === text && !isNameless) || unwrapped.processor !== null) return undefined;
-  if (unwrapped.payee === 'person') return undefined;
   const all = wordsOf(text);
+  // "ANZ INTERNET BANKING" only carried the money.
+  if (unwrapped.payee === 'person' || (isNameless && all.includes('banking'))) return undefined;
   const taken = all.length - (isNameless ? 0 : scene.words.length);
   for (let start = Math.max(0, taken - NEARBY); start < taken; start++) {
     const isWhole = ({ alias, end, isPartial }: Sighting): boolean =>

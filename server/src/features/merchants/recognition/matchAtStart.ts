@@ -8,8 +8,9 @@ import {
   namesOwnTrade,
   namesPerson,
   nameStops,
+  townBeginsAt,
 } from './context';
-import { PLACE_ENDINGS } from './places';
+import { COUNTRY_OF_STATE, PLACE_ENDINGS } from './places';
 import type { Sector } from './sectors';
 import { abbreviationAtStart, sightingsAt, tradesIn, type Scene, type Sighting } from './sightings';
 import { hasKey } from './sortedKeys';
@@ -60,9 +61,10 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
   const { alias, end, isPartial } = sighting;
   const next = words[end] ?? '';
   if (isPartial && !partHolds(scene, sighting)) return false;
-  // "H M" and "HM" begin many names besides H&M, and the number 11 is not 1&1.
+  // "H M" and "HM" begin many names besides H&M, the number 11 is not 1&1, and California is not C&A.
   const isSplit = alias.length <= SHORT_WORD && end !== alias.wordCount;
-  if (isSplit && isNumber(words[0])) return false;
+  const isState = COUNTRY_OF_STATE.get(words[0]!)?.includes(scene.region.countries[0]!);
+  if (isSplit && (isNumber(words[0]) || isState)) return false;
   if (isSpacedOut(scene, sighting)) return false;
   // "POINTS" is not Point S.
   if (end === 1 && alias.wordCount > 1 && !isListed(alias.merchant) && hasKey(scene.commonWords, words[0]!))
@@ -96,7 +98,9 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
     )
       return false;
   }
-  if (PLACE_ENDINGS.has(next)) return false;
+  // Shell Beach is a place, but Lane Cove is where the Ampol is.
+  const isPlaceLike = alias.wordCount === 1 || alias.words.every((word) => hasKey(scene.commonWords, word));
+  if (PLACE_ENDINGS.has(next) && isPlaceLike && !townBeginsAt(scene, end)) return false;
   return alias.wordCount > 1 || !(namesPerson(words, end) || namesOtherCompany(scene, alias, end));
 }
 

@@ -12,6 +12,8 @@ import { unwrap, type Unwrapped } from './wrapping';
 /** People are paid through these too. */
 const WALLET = /^(?:paypal|vipps|swish|mobilepay)/i;
 
+const RUNS_TOGETHER = /^(?:paypal|pp|pypl)\b/i;
+
 /** Reads one text. `hinted` is how the row's other columns say that the money went. */
 export function readSeller(knowledge: Knowledge, home: Home, text: string, hinted?: Way | null): Seller {
   const { index, regions, trades, firstNames, commonWords } = knowledge;
@@ -24,7 +26,18 @@ export function readSeller(knowledge: Knowledge, home: Home, text: string, hinte
   const words = wordsOf(seller);
   const region = regions.around(words, countries);
   const { endings } = wording;
-  const scene: Scene = { index, firstNames, commonWords, words, region, endings, places, regulars };
+  const isRunTogether = RUNS_TOGETHER.test(read.processor ?? '');
+  const scene: Scene = {
+    index,
+    firstNames,
+    commonWords,
+    words,
+    isRunTogether,
+    region,
+    endings,
+    places,
+    regulars,
+  };
   const leading = leadingWords(way === 'card' ? seller : firstNames.turnedRound(seller), payee === 'nobody');
   const known = knownMerchant(scene, { text, unwrapped }, trades);
   if (!known) return unknownPayee(scene, { text, unwrapped, leading }, trades);

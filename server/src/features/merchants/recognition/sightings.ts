@@ -14,6 +14,8 @@ export interface Scene {
   /** Sorted. */
   commonWords: readonly string[];
   words: string[];
+  /** PayPal wrote the name, so it is a company's whole name without spaces, and cut off. */
+  isRunTogether?: boolean;
   region: Region;
   /** Words that are no part of any name in this ledger's texts. */
   endings: ReadonlySet<string>;
@@ -44,15 +46,22 @@ const SHORTEST_STUMP = 8;
 const LONG_STUMP = 11;
 
 /** PayPal runs a company's whole name together and cuts it off: "TARGETCORPO". */
-const COMPANY_GLUED = /^(?:inc(?![aeilor])|corp|ltd|llc|usa|gmbh|pty|limite)/;
+const COMPANY_GLUED =
+  /^(?:com?)?(?:inc(?![aeilor])|corp|ltd|llc|us[am]|gmbh|pty|limite)|^com(?:l|lt|i|in|au|us|uk\w*)?$|^couk/;
 
 const FEWEST_CONSONANTS = 5;
 const LONGEST_ABBREVIATION = 3;
+/** The share of a name's letters that an abbreviation keeps. */
+const LEAST_KEPT = 0.55;
 /** A word that cannot be said as it stands. */
 const CLIPPED = /^[^aeiouy\d]{3,}$|^[^aeiouy\d]{4}|[^aeiouy\d]{5}|[^aeiouy\d]{2}[^aeiouy\dsht]$/;
 
 export const tradesIn = (region: Region, { countries }: Merchant): boolean =>
   countries.length === 0 || countries.some((each) => region.countries.includes(each));
+
+/** The first of the aliases, if they are all one merchant's. */
+const soleAlias = (aliases: Alias[]): Alias | undefined =>
+  aliases.every(({ merchant }) => merchant === aliases[0]!.merchant) ? aliases[0] : undefined;
 
 /** A merchant that does not trade where the text is from is held to a stricter rule, or left out. */
 function seenFrom(region: Region, alias: Alias): Alias | undefined {
@@ -93,13 +102,34 @@ function aliasesWithKey({ index, region }: Scene, key: string, wordCount?: numbe
     .sort((a, b) => distance(a) - distance(b) || spacing(a) - spacing(b));
 }
 
-function survivesGlue({ region }: Scene, alias: Alias, glued: string): boolean {
+/** Letters that can follow a name: a code, or an ordinary word that may be cut off or run on. */
+function isWordOrCode({ commonWords }: Scene, glued: string): boolean {
+  if (glued.length <= 2) return false;
+  if (!/[aeiouy]/.test(glued.slice(0, SHORT_NAME))) return true;
+  return glued.length >= SHORT_NAME && someKeyBegins(commonWords, glued.slice(0, SHORT_NAME));
+}
+
+/** "GRUBHUBFOOD" is Grubhub, since nothing else begins with a name that is made up. */
+function isCoinedName({ commonWords, firstNames, isRunTogether }: Scene, alias: Alias): boolean {
+  const { words, strictness, length, merchant } = alias;
+  const name = words.join('');
+  if (merchant.isIndexed || words.at(-1)!.length < 2 || hasKey(commonWords, name) || firstNames.has(name))
+    return false;
+  if (strictness === 'distinctive') return length >= (isRunTogether ? SHORT_NAME : WHOLE_WORD);
+  return !!isRunTogether && length > (isListed(merchant) ? SHORT_NAME : MIDDLING_NAME);
+}
+
+function survivesGlue(scene: Scene, alias: Alias, glued: string): boolean {
+  const { region } = scene;
   const { sector, strictness, wordCount, length, merchant } = alias;
   if (strictness === 'qualified') return false;
+  if (!merchant.isIndexed && COMPANY_GLUED.test(glued) && (length >= SHORT_NAME || isListed(merchant)))
+    return true;
+  if (length < SHORT_NAME) return false;
   const trade = sectorNamed(glued);
   if (trade) return trade === sector;
-  if (!merchant.isIndexed && COMPANY_GLUED.test(glued)) return true;
   if (strictness === 'alone') return false;
+  if (isCoinedName(scene, alias) && isWordOrCode(scene, glued)) return true;
   if (!merchant.isIndexed && (length > SHORT_NAME ? isCutFiller(glued) : glued === 'pos')) return true;
   if (length === SHORT_NAME && glued.length < WHOLE_WORD) return false;
   // "MOBILES" is a word of its own.
@@ -114,7 +144,7 @@ function survivesGlue({ region }: Scene, alias: Alias, glued: string): boolean {
 
 function gluedAlias(scene: Scene, key: string, from: number): Alias | undefined {
   let found: Alias | undefined;
-  for (let length = Math.max(from + 1, SHORT_NAME); length < key.length; length++) {
+  for (let length = Math.max(from + 1, SHORT_NAME - 1); length < key.length; length++) {
     const name = key.slice(0, length);
     if (!someKeyBegins(scene.index.sortedKeys, name)) break;
     found =
@@ -126,9 +156,10 @@ function gluedAlias(scene: Scene, key: string, from: number): Alias | undefined 
 /** "DAYS INNS" is Days Inn, and "TESCOS" is Tesco. Other single words are not safe: Eurostars is a hotel chain. */
 function pluralAliases(scene: Scene, key: string): Alias[] {
   if (key.length <= SHORT_NAME + 1 || !key.endsWith('s')) return [];
-  return aliasesWithKey(scene, key.slice(0, -1)).filter(
-    ({ strictness, wordCount, sector, merchant }) =>
-      strictness === 'distinctive' && (wordCount > 1 || (HAS_BRANCHES.has(sector) && !merchant.isIndexed)),
+  return aliasesWithKey(scene, key.slice(0, -1)).filter(({ strictness, wordCount, sector, merchant }) =>
+    HAS_BRANCHES.has(sector) && !merchant.isIndexed
+      ? strictness === 'distinctive' || (strictness === 'leading' && wordCount > 1)
+      : strictness === 'distinctive' && wordCount > 1,
   );
 }
 
@@ -143,7 +174,7 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
         : strictness !== 'qualified',
     );
   const reaches = (alias: Alias): boolean =>
-    stump.length >= alias.lastWordAt + 2 ||
+    stump.length >= alias.length - alias.words.at(-1)!.length + 2 ||
     (stump.length >= LONG_STUMP &&
       stump.length / alias.length >= (alias.merchant.isRegional ? 3 / 4 : 2 / 3));
   // "SUPERMERCADO" begins many names, and is none.
@@ -153,7 +184,7 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
   if (stump.length === SHORTEST_STUMP && aliases.some(({ wordCount }) => wordCount === 1)) return undefined;
   const listed = aliases.filter((alias) => !alias.merchant.isIndexed && reaches(alias));
   const rivals = listed.length > 0 ? listed : aliases;
-  return rivals.every(({ merchant }) => merchant === rivals[0]!.merchant) ? rivals.find(reaches) : undefined;
+  return soleAlias(rivals) && rivals.find(reaches);
 }
 
 /** The one well-known name that lost only its last letters where the bank's field ended: "MOSES LAKE CONOC". */
@@ -170,7 +201,7 @@ export function nearlyWholeAlias(scene: Scene, stump: string): Alias | undefined
       ({ strictness, merchant }) =>
         !merchant.isIndexed && (strictness === 'distinctive' || scene.regulars.has(merchant)),
     );
-  return aliases.every(({ merchant }) => merchant === aliases[0]!.merchant) ? aliases[0] : undefined;
+  return soleAlias(aliases);
 }
 
 /** The one well-known name that gives these letters when vowels are left out: "SHPRTE", "BUFFALO WILD WNGS". */
@@ -183,7 +214,41 @@ function abbreviatedAlias(scene: Scene, letters: string): Alias | undefined {
       ({ strictness, merchant }) =>
         !merchant.isIndexed && (strictness === 'distinctive' || strictness === 'leading'),
     );
-  return aliases.every(({ merchant }) => merchant === aliases[0]!.merchant) ? aliases[0] : undefined;
+  return soleAlias(aliases);
+}
+
+/** Whether a word is the other with letters left out after its first: "WAREHS", "BRO". */
+function shortens(short = '', whole: string): boolean {
+  let at = 0;
+  return short[0] === whole[0] && [...short].every((letter) => (at = whole.indexOf(letter, at) + 1) > 0);
+}
+
+/** The one well-known name whose words were each shortened: "CHEM WAREHS", "PATEL BRO". */
+function shortenedAtStart(scene: Scene): Sighting | undefined {
+  const { words, commonWords, firstNames, region } = scene;
+  const [first = '', second = ''] = words;
+  if (first.length < SHORT_NAME || !/^\p{L}{2}/u.test(second)) return undefined;
+  const isNoWord = (word: string): boolean =>
+    /^...|^[^aeiou]{2}/.test(word) &&
+    !hasKey(commonWords, word) &&
+    !firstNames.has(word) &&
+    !anyTradeOfWord(word);
+  const isShortened = ({ words: wholes, length, strictness, merchant }: Alias): boolean =>
+    !merchant.isIndexed &&
+    (strictness === 'distinctive' || strictness === 'leading') &&
+    tradesIn(region, merchant) &&
+    wholes.length > 1 &&
+    // A longer first word is one of its own: Stadt is not short for Stadtwerke.
+    (first === wholes[0] || first.length === SHORT_NAME) &&
+    wholes.every((whole, at) => shortens(words[at], whole)) &&
+    wholes.some((whole, at) => words[at] !== whole && isNoWord(words[at]!)) &&
+    words.slice(0, wholes.length).join('').length >= Math.max(SHORTEST_STUMP, length * LEAST_KEPT);
+  const aliases = keysBeginning(scene.index.sortedKeys, first)
+    .filter((key) => shortens(first + second, key))
+    .flatMap((key) => aliasesWithKey(scene, key))
+    .filter(isShortened);
+  const alias = soleAlias(aliases);
+  return alias && { alias, end: alias.words.length, isPartial: true };
 }
 
 export function abbreviationAtStart(scene: Scene): Sighting | undefined {
@@ -193,7 +258,7 @@ export function abbreviationAtStart(scene: Scene): Sighting | undefined {
     const alias = abbreviatedAlias(scene, first.slice(0, end).join('').replace(/[*&]/g, ''));
     if (alias) return { alias, end, isPartial: true };
   }
-  return undefined;
+  return shortenedAtStart(scene);
 }
 
 /** Every alias that begins at `start`, longest first. */
