@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { plusDays, plusMonths } from '../calendar/dates';
-import { expectedDates, noticeRegularPayments, type Payment } from './regularPayments';
+import { expectedDates, isCommitment, noticeRegularPayments, type Payment } from './regularPayments';
 
 const TODAY = '2026-12-20';
 const monthly = (first: string, amounts: number[]): Payment[] =>
@@ -30,6 +30,31 @@ describe('a regular payment', () => {
     const dates = ['2026-07-31', '2026-08-31', '2026-09-30', '2026-11-02'];
     const payments = dates.map((date) => ({ date, amountMinor: 90000 }));
     expect(notice(payments, '2026-11-10')).toMatchObject([{ nextDate: '2026-11-30' }]);
+  });
+
+  it('follows its day when that has moved', () => {
+    const payments = [...monthly('2026-03-21', Array(7).fill(1499)), ...monthly('2026-11-02', [1499, 1499])];
+    expect(notice(payments)).toMatchObject([{ nextDate: '2027-01-02' }]);
+  });
+
+  it('leaves one large purchase out of a varying price', () => {
+    expect(notice(monthly('2026-03-03', [735, 740, 745, 750, 7200, 735, 740, 745, 750, 760]))).toMatchObject([
+      { varies: true, amountMinor: 744 },
+    ]);
+  });
+
+  it('shows a new price that a small purchase follows', () => {
+    const snacks = every(16, '2026-09-15', [608, 350, 425, 510, 290, 615]);
+    expect(notice([...monthly('2026-08-03', [9286, 9286, 9286, 9286, 10268]), ...snacks])).toMatchObject([
+      { amountMinor: 10268, nextDate: '2027-01-03', rise: { fromMinor: 9286 } },
+    ]);
+  });
+
+  it('is no commitment when it is fuel, a card’s repayment or a few meals', () => {
+    const [short, long] = [3, 6].map((count) => notice(every(-30, TODAY, Array(count).fill(2500)))[0]!);
+    const kept = (payment) =>
+      ['fuel', 'card_issuer', 'cafe', 'phone'].filter((one) => isCommitment(payment, one));
+    expect([kept(short), kept(long)]).toEqual([['phone'], ['cafe', 'phone']]);
   });
 
   it('may vary, as an energy bill does, and then has no rise', () => {

@@ -1,4 +1,5 @@
 import { dayOfMonth, daysBetween, laterOf, plusDays, plusMonths, type CalendarDate } from '../calendar/dates';
+import { purposeChain, type Purpose } from '../purposes/purposes';
 import { dueRuns, type Schedule } from '../recurrence/schedule';
 
 export interface Payment {
@@ -48,6 +49,20 @@ export const LOOK_BACK_DAYS = 2 * 365 + 30;
 const TELLING_PAYMENTS = 13;
 /** How far behind today a ledger may be before its silence means that a payment has stopped. */
 const IMPORT_LAG_DAYS = 45;
+
+/** A price that moves by more than this is another product's. */
+const LARGEST_PRICE_STEP = 1.35;
+/** These can keep a rhythm, such as a holiday each July or a card's repayment, without being a cost to come. */
+const NO_COMMITMENT = new Set<Purpose | null>([
+  'cash',
+  'lodging',
+  'flights',
+  'travel',
+  'fuel',
+  'card_issuer',
+]);
+/** The same pizza three months running is chance. A café's subscription shows after this many payments. */
+const MEAL_PLAN_PAYMENTS = 6;
 
 const share = <T>(items: readonly T[], test: (item: T) => boolean): number =>
   items.filter(test).length / items.length;
@@ -110,14 +125,16 @@ function usualDay(payments: readonly Payment[]): number {
   return days.reduce((best, day) => (uses(day) >= uses(best) ? day : best));
 }
 
-function dateAfter(payments: readonly Payment[], { cadence, days, perYear }: Rhythm): CalendarDate {
+function dateAfter(payments: readonly Payment[], { cadence, days, slack, perYear }: Rhythm): CalendarDate {
   const { date: last } = payments.at(-1) as Payment;
   if (cadence.frequency === 'weekly') return plusDays(last, days);
   // A payment due on the 31st can fall on the 2nd, so the nearest usual day may be in a neighbouring month.
   const miss = (date: CalendarDate): number => Math.abs(daysBetween(last, date) - days);
-  return [-1, 0, 1]
+  const usual = [-1, 0, 1]
     .map((shift) => plusMonths(last, 12 / perYear + shift, usualDay(payments)))
-    .reduce((best, date) => (miss(date) < miss(best) ? date : best));
+    .find((date) => miss(date) <= slack);
+  // Where none is near, the payment has moved to another day.
+  return usual ?? plusMonths(last, 12 / perYear);
 }
 
 function asRegular(payments: Payment[], asOf: CalendarDate): RegularPayment | null {
@@ -129,7 +146,7 @@ function asRegular(payments: Payment[], asOf: CalendarDate): RegularPayment | nu
   const hasStopped = daysBetween(nextDate, asOf) > Math.max(7, Math.min(rhythm.days / 2, 31));
   if (hasStopped) return null;
   const varies = pricing === 'varies';
-  const priced = telling.slice(varies ? -rhythm.perYear : -1);
+  const priced = withoutOddSums(telling).slice(varies ? -rhythm.perYear : -1);
   const amountMinor = Math.round(
     priced.reduce((sum, payment) => sum + payment.amountMinor, 0) / priced.length,
   );
@@ -159,10 +176,14 @@ function priceRuns(payments: readonly Payment[]): Payment[][] {
       const last = earlier.at(-1) as Payment;
       const usualGap = median(steps(earlier).map(([a, b]) => daysBetween(a.date, b.date)));
       const isOnTime = Math.abs(daysBetween(last.date, first.date) - usualGap) <= 4;
-      return isOnTime && isWithin(last.amountMinor, first.amountMinor, 1.35) && rhythmOf(earlier);
+      return (
+        isOnTime && isWithin(last.amountMinor, first.amountMinor, LARGEST_PRICE_STEP) && rhythmOf(earlier)
+      );
     });
-    // One purchase on the right day may be chance, unless it is the merchant's newest.
-    if (continued && (run.length > 1 || first === payments.at(-1))) continued.push(...run);
+    // One purchase on the right day may be chance, unless it is the merchant's newest of that size.
+    const isAlike = ({ amountMinor }: Payment): boolean =>
+      isWithin(amountMinor, first.amountMinor, LARGEST_PRICE_STEP);
+    if (continued && (run.length > 1 || first === payments.findLast(isAlike))) continued.push(...run);
     else if (run.length >= 3) runs.push(run);
   }
   return runs;
@@ -180,6 +201,12 @@ export function noticeRegularPayments(
   const asOf = laterOf(latest, plusDays(today, -IMPORT_LAG_DAYS));
   const whole = asRegular(payments, asOf);
   return whole ? [whole] : priceRuns(payments).flatMap((run) => asRegular(run, asOf) ?? []);
+}
+
+/** Whether a payment that keeps a rhythm is a commitment, given what it is for. */
+export function isCommitment({ varies, payments }: RegularPayment, purpose: Purpose | null): boolean {
+  const isMeal = purpose !== null && purposeChain(purpose).includes('eating_out');
+  return isMeal ? !varies && payments.length >= MEAL_PLAN_PAYMENTS : !NO_COMMITMENT.has(purpose);
 }
 
 /** The dates on which it is expected, from the next one up to `until`. */

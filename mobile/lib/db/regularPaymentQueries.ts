@@ -1,11 +1,11 @@
 import { earlierOf, plusDays, type CalendarDate, type DateRange } from '@cashflow/core/calendar/dates';
 import {
+  isCommitment,
   LOOK_BACK_DAYS,
   noticeRegularPayments,
   type Payment,
   type RegularPayment,
 } from '@cashflow/core/merchants/regularPayments';
-import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { sql } from 'drizzle-orm';
 import { amongJson, jsonListOf } from './jsonLists';
 import { merchantOf, type KnownMerchant } from './merchantQueries';
@@ -26,9 +26,6 @@ interface Narrowing {
 
 /** A merchant paid more often than this is a shop. Leaving those out bounds the cost in a huge ledger. */
 const MOST_PAYMENTS = 600;
-
-/** These can keep a rhythm, such as a holiday each July, without being a commitment. */
-const HABITS = new Set<Purpose | null>(['cash', 'lodging', 'flights', 'travel']);
 
 type StoredPayment = Payment & { rowid: number };
 
@@ -109,7 +106,7 @@ export async function loadRegularPayments(
   return found
     .flatMap((payment) => {
       const transaction = newest.get(newestOf(payment));
-      return transaction && !HABITS.has(transaction.purpose)
+      return transaction && isCommitment(payment, transaction.purpose)
         ? { ...payment, ...merchantOf(scope, transaction) }
         : [];
     })
