@@ -4,6 +4,8 @@ import type { Category, Direction } from '../model/rows';
 import { inferPurpose, purposeOfName } from '../purposes/inferPurpose';
 import { purposeChain, PURPOSES, type Purpose } from '../purposes/purposes';
 
+const LIST_MARK = /[&+/,]| and /i;
+
 export function leastUsedColor(categories: readonly Pick<Category, 'color'>[]): string {
   const uses = (color: string): number => categories.filter((category) => category.color === color).length;
   return Object.values(PALETTE).reduce((best, color) => (uses(color) < uses(best) ? color : best));
@@ -26,6 +28,8 @@ export function purposeAfterRenaming(category: Category, name: string): Purpose 
   const held = purposeOf(category);
   const named = name === category.name ? null : purposeOfName(name, category.kind);
   if (!held || !named) return held ?? named;
-  const isRelated = purposeChain(held).includes(named) || purposeChain(named).includes(held);
-  return isRelated ? held : named;
+  const isRelated = (other: Purpose | null): boolean =>
+    !!other && (purposeChain(held).includes(other) || purposeChain(other).includes(held));
+  const listed = name.split(LIST_MARK).map((part) => purposeOfName(part, category.kind));
+  return [named, ...listed].some(isRelated) ? held : named;
 }

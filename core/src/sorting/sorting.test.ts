@@ -49,6 +49,7 @@ describe('a purpose', () => {
   it('survives a new name, unless that means something else', () => {
     const renamed = (name: string) => purposeAfterRenaming(everyday[0]!, name);
     expect(['The big shop', 'Food', 'Pets'].map(renamed)).toEqual(['groceries', 'groceries', 'pets']);
+    expect(['Pets & groceries', 'Pets and toys'].map(renamed)).toEqual(['groceries', 'pets']);
   });
 });
 
