@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { seedFor } from '@cashflow/core/ledgers/categorySets';
 import { correctionChange } from '@cashflow/core/merchants/choices';
-import { setUsualCategory, sortMerchant, sortMerchantAsTransfer } from '@cashflow/core/sorting/filing';
+import {
+  fileUnder,
+  setUsualCategory,
+  sortMerchant,
+  sortMerchantAsTransfer,
+} from '@cashflow/core/sorting/filing';
 import { change } from '@cashflow/core/sync/operations';
 import { importTexts } from '@cashflow/server/features/merchants/testing/importTexts';
 import { serverForFile } from '@cashflow/server/testing/serverForFile';
@@ -81,7 +86,7 @@ test('a usual category moves what was suggested or sorted, and leaves an excepti
   expect(await filed()).toEqual(['Health', 'Groceries']);
 });
 
-test('a new category is offered what belongs in it, with its refunds, but nothing that the user filed', async () => {
+test('a new category is offered what belongs in it, with its refunds, but no exception that the user made', async () => {
   const { device, ledger, scope, rows, add } = await imported(
     { bankText: 'STARBUCKS 1', purpose: 'cafe' },
     { bankText: 'STARBUCKS 2', purpose: 'cafe' },
@@ -90,6 +95,9 @@ test('a new category is offered what belongs in it, with its refunds, but nothin
   const [refund] = await add({ bankText: 'STARBUCKS 1', type: 'income', categoryId: rows[0]!.categoryId });
   await device.sync();
   await editTransaction(device, ledger.id, { id: rows[1]!.id, categoryId: ledger.category('Travel') });
+  const undone = fileUnder(ledger.id, [rows[0]!, refund!], ledger.category('Leisure'));
+  await device.write(undone.changes);
+  await device.write(undone.undo);
   const id = randomUUID();
   await device.write([change('category', ledger.id, { id, ...seedFor('cafe', '#000000') })]);
   const offered = await transactionsBelongingIn(scope(), scope().book.categoriesById.get(id)!);

@@ -2,6 +2,7 @@ import { v5 } from 'uuid';
 import type { MerchantChoice, Transaction } from '../model/rows';
 import { change, type Change, type RowPatch } from '../sync/operations';
 import { logoPathOf } from './catalogue';
+import type { Placer } from './placing';
 
 const NAMESPACE = 'b3c1a7de-42f6-4d0b-8a6e-97c5d2f0e318';
 
@@ -60,6 +61,10 @@ export function isChosenCategory({
 }: Pick<Transaction, 'categoryId' | 'stamps'>): boolean {
   return categoryId !== null && ('categoryId' in stamps || stamps['*'] > 0);
 }
+
+/** A person chose another category than the suggested one. An undo writes a suggestion back as if it were chosen. */
+export const isException = (transaction: Transaction, place: Placer): boolean =>
+  isChosenCategory(transaction) && transaction.categoryId !== place(transaction.purpose);
 
 /** The logo to draw, or null for the category icon. It does not know of the ledger's switch. */
 export function correctedLogo(logoUrl: string | null, correction: Correction = NO_CORRECTION): string | null {

@@ -1,5 +1,5 @@
 import { markTransfers, type UndoableEdit } from '../ledgers/transactionEdits';
-import { correctionChange, isChosenCategory, type Correction } from '../merchants/choices';
+import { correctionChange, isChosenCategory, isException, type Correction } from '../merchants/choices';
 import type { Placer } from '../merchants/placing';
 import type { Category, Direction, Transaction } from '../model/rows';
 import { change, changeAll, type RowPatch } from '../sync/operations';
@@ -126,7 +126,7 @@ export function sortMerchantAsTransfer(merchant: MerchantRows): UndoableEdit {
   const counting = merchant.transactions.filter(({ isTransfer }) => !isTransfer);
   // An import guesses that money from a person or a till is income, and the user now says otherwise.
   const loose = counting.filter((row) =>
-    row.type === 'income' ? !isChosenCategory(row) : row.categoryId === null,
+    row.type === 'income' ? !isException(row, merchant.place) : row.categoryId === null,
   );
   return joinEdits(
     markTransfers(merchant.ledgerId, loose, true),
@@ -144,15 +144,15 @@ export function setUsualCategory(
   replacing: string | null = null,
 ): UndoableEdit {
   const left = [null, merchant.correction.categoryId, replacing];
-  // An undo writes the suggestion back as if it were chosen.
-  const isAsSuggested = ({ categoryId, purpose }: Transaction): boolean =>
-    merchant.correction.categoryId === null && categoryId === merchant.place(purpose);
+  const isUsersOwn = (transaction: Transaction): boolean =>
+    merchant.correction.categoryId === null
+      ? isException(transaction, merchant.place)
+      : isChosenCategory(transaction);
   const all = going(merchant, category.kind);
   // Cash from a shop's machine is not spent at the shop.
   const bought = all.filter(({ purpose }) => purpose !== 'cash');
   const rows = (bought.length > 0 ? bought : all).filter(
-    (transaction) =>
-      left.includes(transaction.categoryId) || !isChosenCategory(transaction) || isAsSuggested(transaction),
+    (transaction) => left.includes(transaction.categoryId) || !isUsersOwn(transaction),
   );
   return joinEdits(
     fileUnder(merchant.ledgerId, rows, category.id),

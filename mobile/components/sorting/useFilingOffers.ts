@@ -58,7 +58,7 @@ export function useFilingOffers(ledgerId: string): FilingOffers {
     const counted = countOf(rows.length, 'transaction');
     const agreed = await askToConfirm({
       title: `File ${counted} under ${category.name}?`,
-      message: `From ${namesLabel(names)}. Whatever you filed yourself stays where it is.`,
+      message: `From ${namesLabel(names)}. Exceptions that you made stay where they are.`,
       confirmLabel: 'File them',
       cancelLabel: 'Not now',
     });

@@ -142,8 +142,6 @@ export async function transactionsBelongingIn(
           or (category_id = '' and instr(search_text, ${foldText(category.name)})))`,
   );
   const candidates = found.map((transaction) => withLiveIds(scope, transaction));
-  return belongingIn(category, purposes, candidates, scope.book.merchants).slice(
-    0,
-    MAX_TRANSACTIONS_PER_ACTION,
-  );
+  const ledger = { merchants: scope.book.merchants, placeBefore: categoryPlacer(others) };
+  return belongingIn(category, purposes, candidates, ledger).slice(0, MAX_TRANSACTIONS_PER_ACTION);
 }
