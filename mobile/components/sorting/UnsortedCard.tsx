@@ -13,16 +13,19 @@ import { useMerchantName } from '@/hooks/useMerchants';
 import type { UnsortedMerchant } from '@/lib/db/sortingQueries';
 import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
-import { hasLargeText } from '@/lib/theme/typography';
+import { hasLargeText, TYPE } from '@/lib/theme/typography';
 import { SPACE } from '@/lib/theme/tokens';
 import { transactionsHref } from '@/lib/transactions/filterParams';
+
+/** Banks put their own words first, so one line often ends before the telling ones. */
+const BANK_TEXT_LINES = 2;
 
 function datesLabel({ start, end }: UnsortedMerchant['dates']): string {
   if (start === end) return dateLabel(start);
   return [...new Set([start, end].map((date) => dateLabel(date, 'shortMonthYear')))].join(' – ');
 }
 
-/** The merchant that is being sorted. Its lines do not wrap, so that the choices below stay in place. */
+/** The merchant that is being sorted. Its height is fixed, so that the choices below stay in place. */
 export function UnsortedCard({
   ledger,
   merchant,
@@ -69,7 +72,12 @@ export function UnsortedCard({
           <Text variant="caption" tone="muted" numberOfLines={numberOfLines}>
             {datesLabel(merchant.dates)}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={numberOfLines}>
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={numberOfLines && BANK_TEXT_LINES}
+            style={styles.bankText}
+          >
             {sample.bankText ?? (sample.note || 'Typed by hand')}
           </Text>
         </View>
@@ -83,4 +91,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.between },
   words: { flex: 1 },
   details: { gap: 2 },
+  bankText: { minHeight: BANK_TEXT_LINES * (TYPE.caption.lineHeight ?? 0) },
 });
