@@ -44,7 +44,7 @@ test('the form offers a merchant’s other transactions, suggests merchants, and
   ledger,
   openApp,
 }) => {
-  await importTexts(server.services, ledger.id, ['SQ *ZORBLAT', 'SQ *ZORBLAT']);
+  await importTexts(server.services, ledger.id, ['SQ *ZORBLAT', 'SQ *ZORBLAT', 'LIDL GB']);
   await openApp();
   await transactionLine(page, 'Zorblat').first().click();
   await radio(page, 'Leisure').click();
@@ -69,4 +69,12 @@ test('the form offers a merchant’s other transactions, suggests merchants, and
   await button(page, 'Save').click();
   await expect(transactionLine(page, 'Spotify').getByTestId('merchant-logo')).toBeVisible();
   await expect(transactionLine(page, 'Zorblat')).toHaveCount(2);
+
+  await transactionLine(page, 'Lidl').click();
+  await field(page, 'Merchant').fill('m&s');
+  await expect(radio(page, 'Groceries')).toBeChecked();
+  await expect(button(page, /^Marks & Spencer/)).toBeVisible();
+  await field(page, 'Merchant').fill('spoti');
+  await button(page, /^Spotify/).click();
+  await expect(radio(page, 'Subscriptions')).toBeChecked();
 });

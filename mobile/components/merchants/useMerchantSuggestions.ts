@@ -21,24 +21,27 @@ export function useMerchantSuggestions(ledgerId: string, text: string, enabled: 
   const own = useOwnMerchants(ledgerId, enabled).data ?? [];
   const matching = merchantsMatching(own, text);
   const searches = enabled && matching.length < SHOWN && text.trim().length >= FEWEST_LETTERS_TO_SEARCH;
-  const found = useCatalogueSearch(text, searches).data?.merchants ?? [];
+  const { data, isPlaceholderData } = useCatalogueSearch(text, searches);
 
-  const offered = searches ? found : [];
+  const offered = (searches && data?.merchants) || [];
   // Placing reads every category's name, which would delay a form that has nothing to suggest yet.
   const place = categoryPlacer(offered.length > 0 ? [...categoriesById.values()] : []);
-  const listed = offered
-    .filter(({ id }) => !own.some(({ merchantKey }) => merchantKey === merchants.mainKey(id)))
-    .map(({ id, name, logoUrl, purpose }) => ({
-      ledgerId,
-      merchantKey: id,
-      merchantName: name,
-      merchantLogoUrl: logoUrl,
-      purpose,
-      categoryId: place(purpose),
-    }));
+  const listed = offered.map(({ id, name, logoUrl, purpose }) => ({
+    ledgerId,
+    merchantKey: id,
+    merchantName: name,
+    merchantLogoUrl: logoUrl,
+    purpose,
+    categoryId: place(purpose),
+  }));
+  // The last search's answer stays while the next loads, so it is matched against the text again.
+  const found = isPlaceholderData ? merchantsMatching(listed, text) : listed;
+  const ownAs = ({ merchantKey: key }: KnownMerchant): KnownMerchant | undefined =>
+    own.find(({ merchantKey }) => merchantKey === merchants.mainKey(key));
+  // The catalogue also finds the ledger's own merchants by their other names, such as "M&S".
+  const ownFirst = new Set([...matching, ...found.flatMap((merchant) => ownAs(merchant) ?? [])]);
   return {
-    // The last search's answer stays while the next loads, so it is matched against the text again.
-    suggestions: [...matching, ...merchantsMatching(listed, text)].slice(0, SHOWN),
+    suggestions: [...ownFirst, ...found.filter((merchant) => !ownAs(merchant))].slice(0, SHOWN),
     ownCalled: (name) => own.find(({ merchantName }) => writtenKeyOf(merchantName) === writtenKeyOf(name)),
   };
 }

@@ -178,7 +178,7 @@ export function TransactionEditor({
             <TransactionMerchant
               form={handlers.form}
               ledgerId={ledger.id}
-              isStored={!!onDelete}
+              stored={stored}
               onFocus={closeKeypad}
               onSuggest={showSuggestions}
             />

@@ -33,7 +33,7 @@ function searchablesOf(catalogue: Catalogue): Searchable[] {
 /** Lower is better; -1 is no match. */
 function closeness({ key, aliasKeys }: Searchable, wanted: string): number {
   if (key.startsWith(wanted)) return key === wanted ? 0 : 1;
-  if (aliasKeys.includes(` ${wanted}`)) return 2;
+  if (aliasKeys.includes(` ${wanted}`)) return `${aliasKeys} `.includes(` ${wanted} `) ? 0.5 : 2;
   return key.includes(wanted) ? 3 : -1;
 }
 
