@@ -5,7 +5,7 @@ import { isBankWordAt } from './opening';
 import { COUNTRY_CODES, PLACE_ENDINGS, STOPOVERS } from './places';
 import { sectorOf, type Sector } from './sectors';
 import { nearlyWholeAlias, sightingsAt, type Scene, type Sighting } from './sightings';
-import { hasKey } from './sortedKeys';
+import { hasKey, someKeyBegins } from './sortedKeys';
 import { anyTradeOfWord, tradeOfWord } from './trades';
 import { ASIDES, FILLER, GIVEN_NAMES, HAS_BRANCHES, OUTLET_WORDS, sectorNamed } from './vocabulary';
 import { ANY_NUMBER, isNumber, isSign, wordsOf } from './words';
@@ -119,6 +119,10 @@ function holdsWithin(scene: Scene, sighting: Sighting, start: number): boolean {
     nameStops(scene, end);
   if ((isPartial && !isCut) || end - start > alias.wordCount || PLACE_ENDINGS.has(words[end] ?? ''))
     return false;
+  // Any shop may sell WHOLEFOODS, and any firm be cut off as ASSOCIA.
+  const word = end - start === 1 && words[start]!.length >= LONG_ENOUGH ? words[start]! : undefined;
+  const isCutWord = word && someKeyBegins(scene.commonWords, word) && !hasKey(scene.commonWords, word);
+  if (isCutWord || (word && alias.wordCount > 1 && anyTradeOfWord(word))) return false;
   // A bank or payment service named here only carried the payment.
   if (alias.sector === 'finance' || namesOtherTrade(scene, alias, end)) return false;
   return isIntroduced(scene, sighting, start);

@@ -12,13 +12,14 @@ const MAX_NAME_LENGTH = 60;
 const END_OF_NAME = new RegExp(
   String.raw`(?<=\S)(?:${anyOf(String.raw`
     \s*[#*;,|>\\•{]|\s*[£$€@] ?\d+[.,:]\d|\s{3}|\/\/|(?:\/[^/]+){1,2}\/[A-Z]{2}\b|\s+s\.a\. |\s\/|[\s/]+\p{L}+ ?:|\s*_[a-z]$|\s+rev(?= \d)|\s[a-z]{3}\/[a-z]{3}$|\s*\b\p{L}?\d{3}|0000|\s*\d\d\p{L}{5}|[\s/-]+\d+[/.:-]\d
-    \s+(?:on )?\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|\s+on \d|\s+\((?:via |[^)]*(?:,|$))|\s+https?\b|\s+(?:ul|al|os)\. ?\p{L}
+    \s+(?:on )?\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|\s+on \d|\s+\((?:via |[^)]*(?:,|$))|\s+https?|\s+(?:ul|al|os)\. ?\p{L}
     \s+(?:ltda?|llc|inc|plc|pty|gmbh|[bn]\.v|sp\.? ?z\.? ?o\.? ?o?|sp\. ?[jk]|sp[oó][lł]ka)\b
     \s*-ct\b|qps\b|(?<=payroll)\s|\s+rent\b(?![ -]a\b)|\s+\p{L}*\d+\p{L}+\d|\s+\p{L}{1,2}\d\d\b|\s+[a-z]{4}de[a-z\d]{2}(?:0000)? de0000
   `)})`,
   'iu',
 );
-const WEB_SUFFIX = /\.(?:com?|org|net|gov|io|de|fr|es|it|nl|ie|eu|uk|ca|pl)\b.*$/i;
+/** The bank may have cut it off: "VEXLEY.OR". */
+const WEB_SUFFIX = /\.(?:com?|org|net|gov|edu|io|de|fr|es|it|nl|ie|eu|uk|ca|pl)\b.*$|(?<=\p{L}{6})\.(?:c|or?|ne?)\b.*$/iu;
 
 const LEGAL_FORMS = wordSet(
   'pl ltd limited lt limite limit llc llp inc plc corp co gmbh kg ag bv sarl srl sl sa pt ug ohg gbr eireli oy aps kft sro',
