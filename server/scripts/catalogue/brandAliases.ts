@@ -78,7 +78,8 @@ export function aliasesOf(brand: Brand, regions: Regions): string[] {
     const words = nameWords(name);
     const key = words.join('');
     const sign = SIGNS[Math.max(atLeast, strictnessOf(words, brand, regions) + penalty)];
-    if (sign !== undefined && !aliases.has(key) && !SHARED_NAMES.has(key)) aliases.set(key, sign + name.replace(/^[~=?]/, ''));
+    if (sign !== undefined && !aliases.has(key) && !SHARED_NAMES.has(key))
+      aliases.set(key, sign + name.replace(/^[~=?]/, ''));
   }
 
   const own = nameWords(brand.name);

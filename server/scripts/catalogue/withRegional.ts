@@ -77,15 +77,20 @@ export function withRegional(known: Merchant[], rows: RegionalRow[], regions: Re
       namesakes.filter((each) => canBe(each, row)),
       row,
     );
+    const isNew = !merchant;
     if (!merchant) {
       const id = merchants.has(idOf(name)) ? `${idOf(name)}-${countries[0] ?? 'intl'}` : idOf(name);
       if (merchants.has(id)) throw new Error(`${name} needs another name: the id ${id} is taken`);
       merchants.set(id, (merchant = { id, name, purpose, countries, aliases: [], isIndexed: true }));
-      // The index gives Total Wireless to TotalEnergies, and the like.
-      for (const other of namesakes.filter((each) => keyOf(each.name) !== keyOf(name) && isListed(each)))
-        other.aliases = other.aliases.filter((alias, at) => at === 0 || keyOf(alias) !== keyOf(name));
       file(merchant, name);
     }
+    // The index gives Total Wireless to TotalEnergies, and Ampol to a firm that runs some of its stations.
+    const isRival = (other: Merchant): boolean =>
+      other !== merchant &&
+      keyOf(other.name) !== keyOf(name) &&
+      (isListed(other) ? isNew : !!other.isIndexed);
+    for (const other of namesakes.filter(isRival))
+      other.aliases = other.aliases.filter((alias, at) => at === 0 || keyOf(alias) !== keyOf(name));
     addRow(merchant, row, regions);
   }
   return [...merchants.values()].filter(({ aliases }) => aliases.length > 0);

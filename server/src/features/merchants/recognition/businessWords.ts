@@ -6,7 +6,7 @@ import { anyOf } from './words';
 const phrases = (patterns: string): RegExp => new RegExp(`(?:^| )(?:${anyOf(patterns)})(?= |$)`);
 
 export const CASH = phrases(String.raw`
-  atm(?! (?:milano|deposit|rebate|refund))|ab?m (?:withdrawal|w d)|withdrwl|^lnk|^loyd|^vda|cash ?(?:machine|e?withdrawal|wdl|advance|disbursed)s?|cash(?:point|zone)
+  atm(?! (?:milano|deposit|rebate|refund))|ab?m (?:withdrawal|w d)|withdrwl|^(?:cash )?lnk|^dda withdraw|^loyd|^vda|cash ?(?:machine|e?withdrawal|wdl|advance|disbursed)s?|cash(?:point|zone)
   ^cash(?= \d|$| (?:at|out|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet|yourcash|allpoint|^pai iso|moneypass
   (?:autobank|branch|teller|counter|customer) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|cash$|at handybank)|cardless cash|^withdrawal$|^atw|^nwd|^ptb wd|(?:nab|anz|cba|redi|wbc)atm|atmx|\w*bank atm\w+
   geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|gaa?|maestro)|gaa auszahlung|ga nr \d+|ban[ck]omat\w*|bankomacie|planet cash|wyplata (?:gotowk\w+|blik)
@@ -30,7 +30,7 @@ export const BANK_FEE = phrases(
 export const LEADING_FEE = phrases(String.raw`
   ^(?:fees?(?! dues)|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|saldo der abschlussposten|balance of settlement|abrechnung(?: \d+)* (?:siehe|information)|rechnung entg|(?:karten|grund|jahres|monats)preis|jahresbeitrag \w*karte)
   ^(?:frais|(?:f )?cotis\w*(?! assur| club| annuelle asso)|comm?ission\w*|costo bonifico|solde prix prestations|canone (?:mensile|conto|carta)|imposta (?:di )?bollo)
-  ^(?:membership fee$|(?:government )?stamp duty|sc (?:\w+ ){1,2}plan|interac sc|check or supply order|monzo (?:plus|premium|extra|perks|max))
+  ^(?:membership fee$|(?:government )?stamp duty|sc (?:\w+ ){1,2}plan|interac sc|check or supply order|cash adv\w*(?: \w+){0,3} fee|monzo (?:plus|premium|extra|perks|max))
   ^(?:comision\w*|cuota de (?:manejo|mantenimiento)|tarifas?|tar|anuidade|iof|cobranca de i o f|(?:de?b )?cesta?(?! basica)|(?:mensalidade )?pacote (?:de )?servicos|multa (?:de|por) atraso)
   ^(?:prowizj[ae]|prow|przewalutowanie|oplata (?:za (?:kart|wyslan|uzytkow|prowadz|przelew|rachun|obslug|wyplat|pakiet|konto|sms|powiadom)\w*|miesieczna|roczna|przelew)|gebyr|neposchg\w*|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
   fu?e?r auslandseinsatz|auslandseinsatzentgelt|wechselkursgebue?hr
@@ -71,10 +71,11 @@ export const BENEFITS = phrases(String.raw`
 export const REFUND = phrases(String.raw`
   refund|reversal|return|rebate|reimburse\w*|cash ?back|\w*erstattung|retoure|rue?ck(?:buchung|lastschrift)|amzn mktp|saveback|devolvid[oa]|^dev pix|^credito de(?! salario| atraso| rotativo)|remboursement|avoir|devolucion|devolucao|reembolso|estorno|rimborso|storno|terugbetaling|zwrot|aterkop
   rewards?|(?:referral|cash|welcome) bonus|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn|moneyback|rev \d+|ajuste a credito|desconto antecipacao|e transfer cancel\w*
+  (?:travel|entertainment|dining|hotel|airline|promo\w*|courtesy|payyourselfback) credit|daily cash|waived|dispute
 `);
 /** Cash or a cheque that was paid in. */
 export const PAID_IN = phrases(String.raw`
-  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^gc \d+ deposit|deposit (?:atm|mobile)|deposito recebido|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|^counter credit$|paid in at
+  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^gc \d+ deposit|deposit (?:atm|mobile)|deposito recebido|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|^counter credit$|atm|abm|mb dep|paid in at
   \w*einzahlung|remise (?:de )?(?:cheques?|chq)|(?:versement|depot) (?:d )?especes|ingreso (?:en )?efectivo|versamento contanti
   dep(?:osito)? (?:em )?(?:dinheiro|cheque|online|atm)|wplata (?:gotowk\w+|we wplatomacie)|wplatomat\w*
 `);
@@ -83,11 +84,12 @@ export const INVOICE = phrases(
   String.raw`inv \d+|invoice|rechnung(?:snr)?(?: nr)? \d+|faktur[ay]|fv \d+|facture \d+`,
 );
 
-const OWN = String.raw`(?:chk|ck|checking|chequing|share|spending|everyday|current|deposit account|main account|self)`;
+const OWN = String.raw`(?:(?:acct )?(?:chk|ck|ch|sv)|checking|chequing|shares?|spending|everyday|current|deposit account|main account|self)`;
 /** Says so outright, which outweighs a memo such as "rent" or "loan". */
 export const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
   own accounts?|between (?:my |your )?accounts|(?:self(?: service)?|internal|inter account|mb) transfer|^customer transfer|linked acc|overdraft (?:protection|transfer)(?: xfer)? (?:from|to)|^exchanged? to [a-z]{3}
-  (?:transfer|tfr|xfer)(?: \d+)* (?:to|from) (?:${OWN}|(?:\w+ ){1,3}checking|\d+ (?:netbank|commbank))|^(?:to|from) ${OWN}
+  (?:transfer|tfr|xfer)(?: \d+)* (?:to|from) (?:${OWN}|(?:\w+ ){1,3}checking|\d+ (?:netbank|commbank))|^(?:eb )?(?:to|from) ${OWN}
+  (?:deposit from|withdrawal to) (?:\w+ ){0,2}che(?:ck|qu)ing|transfer ${OWN} x?(?: ?\d+) to|^pts (?:to|frm)|^sweep (?:into|from)
   (?:online|mobile) banking transfer(?: withdrawal| deposit)?(?: \d+)?$|internet transfer \d+$|www (?:trf|tfr)|tfr (?:to|fr) \d+$|^br to br|^cw tf|funds tfer transfer \d+ (?:to|from) \d+|\d+ tfr westpac|usaa funds transfer|mobile xfer|mobile channel
   eigene[sn]? kont(?:o|en)|umbuchung|(?:konto)?ue?bertrag(?! ue?berweisung)|kontoausgleich|compte a compte|virement interne|virement accesd|cuentas? propias?|entre mis cuentas|traspaso|giroconto|eigen rekening
   mesma titularidade|mesmo titular|entre (?:minhas )?contas|valor adicionado na conta|przelew (?:wewnetrzny )?wlasny|miedzy (?:rachunkami|kontami|swoimi)|eget konto|egne kontoer
@@ -95,6 +97,8 @@ export const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
 /** An account that is known only by its number may be somebody else's. */
 export const OWN_ACCOUNT = phrases(String.raw`
   drawings|(?:transfer|tfr|withdrawal \d+ \w+(?: \d+)*) (?:to|from) \d+|^(?:to|from) a c|\d+ internet transfer|^overforing \d+|transfer \d+ to \d+|banking transfer \d+|^tbi \d+|via open (?:banking|finance)|abbuchung vom paypal|ricarica carta|zasilenie (?:konta|rachunku)|tfr (?:to|fr)$
+  ^transf (?:to|from) x \d+|^online transfer tf|^(?:cover from|forward to|(?:quick save|auto) transfer (?:to|from))|(?:to|from) brokerage|funds transfer (?:paid|received)
+  (?:f?cu|credit union)(?: \w+){0,2} (?:xfer|transfer)|ext(?:ernal)? (?:trnsfr|xfer)|dda to dda|acctverify|verifybank|trial ?(?:credit|debit|deposit)
 `);
 /** A German bank that is paid by card has given out cash. */
 export const BRANCH_BANK = phrases(String.raw`
@@ -105,14 +109,16 @@ export const TOP_UP = phrases('^(?:(?:apple|google) pay |auto )?top ?up(?: by|$)
 const CARD = String.raw`(?:(?:credit|platinum|visa|cash|signature|rewards) ?ca?rd|visa (?:signature|\d+)|crd|c c)`;
 export const CARD_REPAYMENT = phrases(String.raw`
   (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|directpay (?:full|minimum)
-  (?:credit ca?rd|(?<!debit )crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay|loc pay)|mc payment|(?:payment|transfer|tfr)(?: \d+)* to (?:card \d+|(?:\w+ ){0,5}${CARD})
+  (?:(?:credit|crd?) ca?rd|(?<!debit )crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay|loc pay)|mc payment|(?:payment|transfer|tfr)(?: \d+)* to (?:card \d+|(?:\w+ ){0,5}${CARD})
   (?:^cw|bill pay\w*|banking payment|www payment|bpay|misc payment)(?: \w+){0,3} (?:visa|mastercard|mastercd|m ?c|amex|credit card)|^(?:\w+ ){1,2}(?:mastercard|credit ?card)(?: \d+)?$
+  syf pay\w*|^(?:best buy|home depot|macys|nordstrom|kohls|sears)(?: \w+){0,3} (?:payment|pymt|pmt)(?= web| ppd| \d+$|$)|^can tire mc|to credit builder
   (?:kredit|visa )karten ?abr\w*|(?:visa|mastercard) monatsabrechnung|monatsabrechnung (?:visa|mastercard)|ausgleich kreditkarte|splata (?:\w+ ){0,2}karty|liquidacion (?:de )?tarjeta|tarj crdto
   ^fatura (?:d[eo] )?cartao|(?:pagamento|pagto|pgto|pag)(?: de| da)? (?:fat(?:ura)?(?! de (?:gas|agua|luz|energia|tele))|cartao(?: de)? credito)|gasto c credito|^(?:int )?(?:itau|pers) (?:black|mc|visa|platinum|click|uniclass|infinit)|fatura paga|fat cartao|deb cta fatura
 `);
 /** On a card, money in that names nobody is the repayment. */
 export const REPAYMENT_ARRIVING = phrases(String.raw`
   ^(?:payment(?: received)?(?: by)? direct debit|direct debit payment|pre ?authori[sz]ed payment)$|^(?:online )?payment from (?:chk|sav)|^trsf from de acct|^internet payment linked
+  ^(?:bill pay|ba electronic) payment$|^payment web$|^autopay|transfer from account ending|^from(?: \d+)+$|^scotiabank transit
   ^zahlung erhalten|^pagamento (?:recebido|efetuado|em)|^inclusao de pagamento|^pa?gto(?: por)? deb\w*
 `);
 export const SAVINGS = phrases(String.raw`
@@ -126,7 +132,7 @@ export const INVESTING = phrases(String.raw`
 `);
 
 export const MORTGAGE = phrases(String.raw`
-  mtge?|home loan|prest hab|(?:financiamento|fin(?:anc)?|cred(?:ito)?) (?:habitacional|imob(?:iliario)?)|baufinanzierung|kredyt\w* (?:hipoteczn|mieszkaniow)\w+
+  mtge?s?|mtgpmt|home loan|prest hab|(?:financiamento|fin(?:anc)?|cred(?:ito)?) (?:habitacional|imob(?:iliario)?)|baufinanzierung|kredyt\w* (?:hipoteczn|mieszkaniow)\w+
 `);
 export const LOAN = phrases(String.raw`
   loan (?:re)?pa?y?m\w+|ln repay|auto (?:draft|loan|finance)|darl(?:ehen)? leistung|tilgung|(?:echeance|ech) pret|omsattning lan
@@ -134,5 +140,5 @@ export const LOAN = phrases(String.raw`
   financ(?:iamento)? (?:de )?veic\w*|consignado|crediario|bb credito|prest de emprest|kapital(?: \d+)+ odsetki|darlehens(?:tilgung|rate)|finanzierungs(?:nr|rate)|consumer bank|kreditrate|ratenkredit
 `);
 export const TAX = phrases(String.raw`
-  dept? of rev\w*|\w*taxpy?mt|ccra|withholding tax|kapitalertrags?steuer|solidaritae?tszuschlag|kest|podatek od odset\w*|tax tax|darf|irrf|de impostos?|tributos?|arrecadacao|przelew podatkowy
+  dept? of rev\w*|^cra rev|tax (?:pmt|pymt|paymn?t)|\w*taxpy?mt|ccra|withholding tax|kapitalertrags?steuer|solidaritae?tszuschlag|kest|podatek od odset\w*|tax tax|darf|irrf|de impostos?|tributos?|arrecadacao|przelew podatkowy
 `);

@@ -17,7 +17,7 @@ import { isNearSector, sectorOf } from './sectors';
 import { sightingsAt, type Scene, type Sighting } from './sightings';
 import type { TradeGuesser } from './tradeGuesser';
 import { sureTrades } from './trades';
-import { FUEL_WORDS } from './vocabulary';
+import { COMPANY_FORMS, FUEL_WORDS } from './vocabulary';
 import { withHumpsApart, wordsOf } from './words';
 import type { Unwrapped } from './wrapping';
 
@@ -32,13 +32,14 @@ interface Given {
 const PAYMENT_REQUEST = /betaalverzoek|payment request/;
 /** What the words after a bank's name say that it was paid for. */
 const BANK_PRODUCTS: [RegExp, Purpose][] = [
-  [/^(?:\w+ ){0,2}(?:mortg\w*|mtg\w*|home (?:loan|lending))\b/, 'mortgage'],
-  [/^(?:\w+ ){0,2}(?:loans?|ln|auto (?:fin\w*|carpay|directpay)|pl pymt)\b/, 'loan'],
-  [/^(?:\w+ ){0,2}(?:credit ?)?(?:cards?|crd|cc|visa|mc|masterc\w+|platin\w*)\b(?! \d)/, 'card_issuer'],
+  [/^(?:\w+ ){0,3}(?:mortg\w*|mtg\w*|home (?:loan|lending))\b/, 'mortgage'],
+  [/^(?:\w+ ){0,3}(?:loans?|ln|auto (?:fin\w*|carpay|directpay)|pl pymt)\b/, 'loan'],
+  [/^(?:\w+ ){0,3}(?:credit ?)?(?:cards?|crd|cc|visa|mc|masterc\w+|platin\w*)\b(?! \d)/, 'card_issuer'],
 ];
 const OWN_TRANSFER = /\b(?:\w*transfer|\w*trnsfr|xfer|acctverify|top ?up|cash ?out|add cash)\b/;
 /** How far from a name its other words are looked for. */
 const NEARBY = 2;
+const LONGEST_FIRM = 6;
 const ONLINE: ReadonlySet<Purpose | null> = new Set(['games', 'streaming', 'marketplace']);
 const LENT_OR_INSURED: ReadonlySet<Purpose | undefined> = new Set(['mortgage', 'loan', 'insurance']);
 
@@ -53,6 +54,10 @@ const isOnline = ({ words }: Scene, { alias: { merchant, strictness }, end, isPa
   !merchant.isIndexed &&
   !isPartial &&
   end === words.length;
+
+/** Whoever has one early in their name is no person. */
+const hasLegalForm = ({ words, firstNames }: Scene): boolean =>
+  !firstNames.has(words[0]) && words.slice(1, LONGEST_FIRM).some((word) => COMPANY_FORMS.has(word));
 
 /** A firm that was paid by a transfer, as people are. */
 function merchantSentTo(scene: Scene): Sighting | undefined {
@@ -95,7 +100,7 @@ function merchantPaid(scene: Scene, { unwrapped }: Given): Sighting | undefined 
         isSmallChain(each) ||
         (scene.region.countries[0] === 'br' && isOnline(scene, each)),
     );
-  if (payee === 'often a person') return merchantSentTo(scene);
+  if (payee === 'often a person' && !hasLegalForm(scene)) return merchantSentTo(scene);
   const platform = platformIn(scene, processor);
   const seller = merchantAtStart(scene, ({ alias }) => !platform || !alias.merchant.isIndexed);
   return (
@@ -120,7 +125,8 @@ function purposeAt({ alias: { merchant, sector }, end }: Sighting, { words }: Sc
   if (sector === 'groceries' && product === 'pharmacy') return product;
   if (sector !== 'finance') return merchant.purpose;
   if (merchant.purpose === 'mortgage') return merchant.purpose;
-  const said = rest.join(' ');
+  // The product may be part of the alias.
+  const said = words.slice(1).join(' ');
   if (PAYMENT_REQUEST.test(said)) return null;
   const named = BANK_PRODUCTS.find(([pattern]) => pattern.test(said))?.[1];
   if (named ?? LENT_OR_INSURED.has(product)) return named ?? product!;
@@ -173,9 +179,8 @@ function merchantInHumps(scene: Scene, { unwrapped: { seller, payee } }: Given):
 function merchantUnderWording(scene: Scene, { text, unwrapped }: Given): Sighting | undefined {
   const isNameless = unwrapped.payee === 'nobody';
   if ((unwrapped.seller === text && !isNameless) || unwrapped.processor !== null) return undefined;
+  if (unwrapped.payee === 'person') return undefined;
   const all = wordsOf(text);
-  // "ANZ INTERNET BANKING" only carried the money.
-  if (unwrapped.payee === 'person' || (isNameless && all.includes('banking'))) return undefined;
   const taken = all.length - (isNameless ? 0 : scene.words.length);
   for (let start = Math.max(0, taken - NEARBY); start < taken; start++) {
     const isWhole = ({ alias, end, isPartial }: Sighting): boolean =>
@@ -193,6 +198,8 @@ export function knownMerchant(
   given: Given,
   trades: TradeGuesser,
 ): { merchant: Merchant; purpose: Purpose | null } | undefined {
+  // The bank of "ANZ INTERNET BANKING" only carried the money.
+  if (given.unwrapped.payee === 'nobody' && scene.words.includes('banking')) return undefined;
   const paid =
     merchantPaid(scene, given) ?? merchantUnderWording(scene, given) ?? merchantInHumps(scene, given);
   const sighting = paid && (shopAfter(scene, paid) ?? branchAfter(scene, paid) ?? paid);

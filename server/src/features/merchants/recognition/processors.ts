@@ -5,7 +5,7 @@ import { anyOf } from './words';
 /** Card readers of small businesses. A chain is seldom paid through one. */
 const READER = new RegExp(
   String.raw`^(?:${anyOf(String.raw`
-    (?:sq|tst|iz|izettle|zettle_?|ztl|clv|clr|cke|py|in|intuit|smp|zlr|lsp?|pag|pg|mp|dojo|uep|spo|nyx|ppoint_?) ?\*(?: ?ton )?
+    (?:sq|tst|iz|izettle|zettle_?|ztl|clv|clr|cke|py|in|intuit|smp|zlr|lsp?|pag|pg|mp|dojo|uep|spo|nyx|ppoint_?|frogpay|valori|pagbem|pinbank|pagveloz|zigpay) ?\*(?: ?ton )?
     (?:sq|tst|sp(?! aff)|iz|ls|sumup|zettle_?) |(?:sq|sumup|zettle|iz)\.\.|tst-|sc[-.]
   `)})[\s*]*`,
   'i',
@@ -15,9 +15,9 @@ const PROCESSOR = new RegExp(
   String.raw`^(?:${anyOf(String.raw`
     paypal(?: \(?europe\)?.*?cie\.?,? s\.? ?c\.?a(?:[\s./]|0000|pp\b)*| +(?:des:)?(?:inst xfer|echeck|purchase|retry pymt)(?: +0000)?(?: +id:)?|(?=[ *]))
     (?:google|klarna|clearpay|afterpay|stripe|adyen|mollie|sumup|curve|paddle\.net|zip|paytm|yoco|icepay|ctlp|avangate|fsprg|lemsqzy|sunday|menufy|snack|toast|glossgenius|fbpay|pypl|epoch|ccbill\.com|pay\.nl|mypos|viva|square|wix|gocardless|nayax|2co\.com|satispay|trustly|nets|weixin|alipay) ?(?=[*|])
-    (?:mercadopago|mercpago|merpago|mercadop|pagseguro|picpay|yapay|stelo s\.a\.?|iugu|asaas|stone|cielo|getnet|appmax|dlocal|jim\.com|cappta|vindi|ppro|pagarme|pagbank|moip|zoop|infinitepay|safrapay|pagali|paygo) ?(?=\*)
-    (?:tpay|dotpay|autopay|przelewy24|paynow|imoje|payone|unzer|nexi|worldpay|worldline|pinpay|ezidebit|windcave|shopify|bolt\.eu\/o|global-e|xsolla\.com) ?(?=\*)
-    (?:dri|payu|ccv|ebanx|fsprg\.com)(?=[ *])(?! s\.?a\b| sp[oó])|wp-|smile&p ?(?=\*)
+    (?:mercadopago|mercpago|merpago|mercadop|pagseguro|picpay|yapay|stelo s\.a\.?|iugu|asaas|stone|cielo|getnet|appmax|dlocal|jim\.com|cappta|vindi|ppro|pagarme|pagbank|moip|zoop|infinitepay|safrapay|pagali|paygo|nuvem(?:pago)?|infinitypay|gerencianet|juno|mercpag|paghiper) ?(?=\*)
+    (?:tpay|dotpay|autopay|przelewy24|paynow|imoje|payone|unzer|nexi|worldpay|worldline|pinpay|ezidebit|windcave|wodify pay|hubbl|nochex|shopify|bolt\.eu\/o|global-e|xsolla\.com) ?(?=\*)
+    (?:dri|payu|ccv|ebanx|fsprg\.com)(?=[ *])(?! s\.?a\b| sp[oó])|wp-|nochex[-.]|hubbl - |gocardless (?=[a-z]{4})(?!ltd|limited)|smile&p ?(?=\*)
   `)})[\s*|]*`,
   'i',
 );

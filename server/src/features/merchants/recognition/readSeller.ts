@@ -18,7 +18,10 @@ const RUNS_TOGETHER = /^(?:paypal|pp|pypl)\b/i;
 export function readSeller(knowledge: Knowledge, home: Home, text: string, hinted?: Way | null): Seller {
   const { index, regions, trades, firstNames, commonWords } = knowledge;
   const { countries, wording, places, regulars } = home;
-  const read = unwrap(withPlaceApart(text, regions.of(countries), commonWords), { strip: wording.strip, way: hinted });
+  const read = unwrap(withPlaceApart(text, regions.of(countries), commonWords), {
+    strip: wording.strip,
+    way: hinted,
+  });
   const isTill = read.processor !== null && !WALLET.test(read.processor);
   const unwrapped: Unwrapped = isTill ? { ...read, way: 'card' } : read;
   const { seller, way, payee } = unwrapped;

@@ -191,7 +191,8 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
 export function nearlyWholeAlias(scene: Scene, stump: string): Alias | undefined {
   if (stump.length <= SHORT_NAME || !someKeyBegins(scene.index.sortedKeys, stump)) return undefined;
   // "PRIMAR" is more often a primary school than Primark.
-  if (anyTradeOfWord(stump) || scene.region.isTown(stump) || someKeyBegins(scene.commonWords, stump)) return undefined;
+  if (anyTradeOfWord(stump) || scene.region.isTown(stump) || someKeyBegins(scene.commonWords, stump))
+    return undefined;
   const aliases = keysBeginning(scene.index.sortedKeys, stump)
     .filter(
       (key) => key.length > stump.length && key.length <= stump.length + (stump.length > WHOLE_WORD ? 3 : 1),

@@ -19,7 +19,8 @@ const END_OF_NAME = new RegExp(
   'iu',
 );
 /** The bank may have cut it off: "VEXLEY.OR". */
-const WEB_SUFFIX = /\.(?:com?|org|net|gov|edu|io|de|fr|es|it|nl|ie|eu|uk|ca|pl)\b.*$|(?<=\p{L}{6})\.(?:c|or?|ne?)\b.*$/iu;
+const WEB_SUFFIX =
+  /\.(?:com?|org|net|gov|edu|io|de|fr|es|it|nl|ie|eu|uk|ca|pl)\b.*$|(?<=\p{L}{6})\.(?:c|or?|ne?)\b.*$/iu;
 
 const LEGAL_FORMS = wordSet(
   'pl ltd limited lt limite limit llc llp inc plc corp co gmbh kg ag bv sarl srl sl sa pt ug ohg gbr eireli oy aps kft sro',
