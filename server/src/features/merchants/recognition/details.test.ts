@@ -9,9 +9,12 @@ describe('the details of a line', () => {
     ['Ollerton Party\nCard payment · GBP · EB *Ollerton Party', 'eventbrite'],
     ['PayPro S.A.\nNr transakcji 4821 www.doladowania.t-mobile.pl', 't-mobile'],
     ['Ollerton\nCard payment · GBP · Tesco Retail Park', null],
+    ['Visa Debit - Purchase - WATERST\nWATERSTONES LEEDS GB', 'waterstones'],
+    ['Uber\nUBER *EATS HELP.UBER.COM', 'uber-eats'],
   ])('%j name %s', (text, id) => expect(recognise(text).merchant?.id ?? null).toBe(id));
 
   it.each([
+    ['The Ollerton\nTST* THE OLLERTON LEEDS', 'restaurant'],
     ['Klaus Korn\nFaster payment · GBP · Train', 'public_transport'],
     ['Food Pot\nPot transfer · GBP', 'savings'],
     ['Ollerton\nCard payment · GBP · 4 Coffee Yard', null],
@@ -30,12 +33,14 @@ describe('money in from somebody unknown', () => {
   ])('%j is %s', (text, purpose) => expect(recognise(text, { type: 'income' }).purpose).toBe(purpose));
 });
 
-describe('a row whose first column is a reference', () => {
+describe('a German row whose party is not first', () => {
   const german = recogniserOf(builtInCatalogue(), 'EUR', [], 'Europe/Berlin');
 
   it.each([
     ['Kd 4821482 Wir sagen danke\nVodafone GmbH · Lastschrift', 'Vodafone'],
     ['Rechnungsnr. 482/2026\nVexley Quorn GmbH · Überweisung', 'Vexley Quorn'],
+    ['PayPal Europe S.a.r.l. et Cie S.C.A . Vex ley Quorn, Ihr Einkauf bei Vexley Qu orn', 'Vexley Quorn'],
+    ['Klarna Bank AB\nLastschrift · Vexley Quorn', 'Vexley Quorn'],
     ['Xiu Zorblat\nÜberweisung · Netflix', 'Xiu Zorblat'],
   ])('%j names %s', (text, name) => {
     const { merchant, written } = german(text);

@@ -11,6 +11,10 @@ import { anyOf, wordsOf } from './words';
 // What the further columns of a row add to its first.
 
 const SHARED_START = 4;
+/** How many letters a till or a wallet may put before the name. */
+const LONGEST_PREFIX = 11;
+/** A first column this long may have been cut off. */
+const FULL_COLUMN = 30;
 /** As Polish banks write it. */
 const PARTY_WITH_ADDRESS = /^\p{L}[\p{L} .-]{4,40} (?:ul\. ?\p{L}|s\.a\.|sp\.? ?z ?o)/iu;
 
@@ -35,14 +39,25 @@ export function wayInDetails(details: string): Way | null {
 /** A bank that tidies the name may give the shop's own text too: "Monop", and "MONOP PARIS 1 FRA". */
 function isFullerText(column: string, { written }: Seller): boolean {
   const start = written?.key.slice(1, 1 + SHARED_START);
-  return !!start && wordsOf(column).join('').includes(start);
+  return (
+    !!start &&
+    wordsOf(readOpening(column).rest)
+      .join('')
+      .slice(0, LONGEST_PREFIX + SHARED_START)
+      .includes(start)
+  );
 }
 
 const isKnownShop = ({ merchant, purpose }: Seller): boolean => merchant !== null && sells(purpose);
 
 /** The shop behind a firm that only collected the money. */
 function shopBehind(collector: Seller, columns: string[], read: SellerReader): Seller | undefined {
-  const shops = columns.toReversed().map((column) => ({ ...read(column), isNamed: namesShop(column) }));
+  // Klarna's direct debits have nothing but the shop's name for a remark.
+  const isBareName = (column: string, at: number): boolean =>
+    at === 0 && collector.way === 'bill' && /^\D{3,30}$/.test(column) && !read(column).isNameless;
+  const shops = columns
+    .toReversed()
+    .map((column, at) => ({ ...read(column), isNamed: namesShop(column) || isBareName(column, at) }));
   return (
     shops.find((shop) => isKnownShop(shop) && shop.merchant !== collector.merchant) ??
     shops.find(
@@ -108,19 +123,32 @@ function otherParty(first: Seller, text: string, columns: string[], read: Seller
   );
 }
 
+/** The first column is the bank's tidied name for the shop, or is cut off, and `column` is the shop's own text. */
+function withFullerText(seller: Seller, text: string, column: string, read: SellerReader): Seller {
+  const fuller = read(column, seller.way);
+  // Uber may turn out to be Uber Eats.
+  if (seller.merchant) return fuller.merchant?.id.startsWith(seller.merchant.id) ? fuller : seller;
+  const isCut = text.length >= FULL_COLUMN && fuller.written?.key.startsWith(seller.written!.key);
+  if (fuller.merchant || isCut) return fuller;
+  const saysMore = fuller.purpose && (!seller.purpose || (seller.isGuess && !fuller.isGuess));
+  return saysMore ? { ...fuller, written: seller.written } : seller;
+}
+
 /** Adds the shop behind a collector, a bank's label or a tidied name, or what a payment was for. */
 export function withDetails(first: Seller, text: string, details: string, read: SellerReader): Seller {
   const columns = details.split(COLUMN_MARK);
   const shop = hiddenShop(first, text, columns, read);
-  if (shop) return shop;
-  const seller = (first.merchant ? undefined : otherParty(first, text, columns, read)) ?? first;
+  // Whatever is paid for in instalments was bought in a shop.
+  if (shop) return shop.purpose || !sells(first.purpose) ? shop : { ...shop, purpose: first.purpose };
+  const party = first.merchant ? undefined : otherParty(first, text, columns, read);
+  const isAtTill = !party && (first.way ?? 'card') === 'card';
+  const fuller = isAtTill ? columns.findLast((column) => isFullerText(column, first)) : undefined;
+  const seller = party ?? (fuller ? withFullerText(first, text, fuller, read) : first);
   if (!seller.isGuess) return seller;
-  if (seller.way !== 'card') return withMemo(seller, columns);
-
-  const fuller = columns
-    .filter((column) => isFullerText(column, seller))
-    .map((column) => read(column, 'card'));
-  const purpose =
-    seller.purpose ?? fuller.findLast((each) => each.purpose)?.purpose ?? tradeNamed(columns.at(-1)!) ?? null;
-  return fuller.findLast(({ merchant }) => merchant) ?? { ...seller, purpose };
+  if (seller.way !== 'card')
+    return withMemo(
+      seller,
+      columns.filter((column) => column !== fuller || seller.isPerson),
+    );
+  return { ...seller, purpose: seller.purpose ?? tradeNamed(columns.at(-1)!) ?? null };
 }

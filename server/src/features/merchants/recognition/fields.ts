@@ -3,7 +3,7 @@ import { anyOf } from './words';
 // Layouts in which the other party is not first, but has a marked place further in.
 
 const LABEL = anyOf(String.raw`
-  naam|auftraggeber|empf(?:ä|ae)nger|orig co name|(?<=^|^zelle.*)name|(?<=transfer.*)from|nazwa (?:odbiorcy|nadawcy)|adres|nome|de|til|forretning
+  naam|auftraggeber|empf(?:ä|ae)nger|orig co name|(?<=^|^zelle.*)name|(?<=transfer.*)from|(?<=^wire type.*)(?:bnf|orig)|(?<=wire transfer.*)a\/c|nazwa (?:odbiorcy|nadawcy)|adres|nome|de|til|forretning
 `);
 const NEXT_LABEL = anyOf(String.raw`
   \/[a-z]{3,5}[/ ]| ?kto\/iban| mandato\b
@@ -37,7 +37,7 @@ const broken = (words: string): string => [...words.replaceAll(' ', '')].join(' 
 /** How a collector's remark names the shop: PayPal's and Klarna's debits, Pekao's card refunds, and a girocard terminal's own line. */
 const SHOP = new RegExp(
   anyOf(String.raw`
-    (?:\bPP|0000|^)[ /]*\. ([\p{L}\d][^,]*), ?${broken('ihr ein')}
+    (?:\bPP|0000|C\.A\.? |^)[ /]*\. ([\p{L}\d][^,]*), ?${broken('ihr ein')}
     \b(?:${broken('ihr einkauf bei')}|(?<=^|\d )purchase at |wykonanej:) ?(?!eref)(\p{L}.+)
   `),
   'iu',
@@ -45,9 +45,22 @@ const SHOP = new RegExp(
 const MAY_NAME_SHOP = /i ?h ?r|purchase at|wykonanej/i;
 const TERMINAL_LINE = /\p{L}\/\/[\p{L} .-]+\/[A-Z]{2}\b|\p{L}\/[\p{L} .-]+\/[A-Z]{2} \d\d\.| Umsatz vom \d/u;
 
+const SHOP_AGAIN = new RegExp(`${broken('ihr einkauf bei')} ?(.+)`, 'iu');
+
+/** PayPal names the shop twice, so a space that only one spelling has is a break in the line. */
+function withoutBreaks(name: string, again: string): string {
+  const spaces = (text: string): number[] =>
+    [...text.matchAll(/ /g)].map(({ index }, count) => index - count);
+  const [letters, real] = [name.replaceAll(' ', ''), spaces(again)];
+  if (!again.replaceAll(' ', '').startsWith(letters)) return name;
+  const kept = spaces(name).filter((at) => real.includes(at));
+  return letters.replace(/./g, (letter, at: number) => (kept.includes(at) ? ` ${letter}` : letter));
+}
+
 export function shopIn(text: string): string | undefined {
   const [, before, after] = (MAY_NAME_SHOP.test(text) && SHOP.exec(text)) || [];
-  return before ?? after;
+  const again = before && SHOP_AGAIN.exec(text)?.[1];
+  return again ? withoutBreaks(before, again) : (before ?? after);
 }
 
 export const namesShop = (text: string): boolean => SHOP.test(text) || TERMINAL_LINE.test(text);

@@ -9,6 +9,8 @@ const REAL: Rewording[] = [
   [/^(?:PAY|ON)[ -]+(?=.*\d\d\/\d\d$)|^ELECTRON(?!IC)/, 'COMPRA '],
   [/^(?:INT|DA) +\/?(?=.*\d{5}$|ITAUCARD)/, 'DEBITO AUT '],
   [/^(?:TED|DOC|TEF|TEV)\b(?! BAKER)/i, 'TRANSF'],
+  // Instalments.
+  [/^PARC=\d{3}| (?:PARC )?\d\d DE \d\d\b/g, '   '],
   // Nubank adds the other party's bank.
   [/(?<=\/\d{4}-\d\d) - .*| - \S{3,9}\.\d{3}\.\d{3}-.*/, ''],
 ];
@@ -22,7 +24,11 @@ const EURO: Rewording[] = [
   [/^.* EC \w+(?: \d+)? PAN [\d ]+(?=\p{L})/u, 'Kartenzahlung '],
 ];
 
-const ZLOTY: Rewording[] = [[/^(Zakup BLIK) (?:PayU|PayPro|Tpay) (?!S\.?A|Sp)/i, '$1 ']];
+const ZLOTY: Rewording[] = [
+  [/^(Zakup BLIK) (?:PayU|PayPro|Tpay) (?!S\.?A|Sp)/i, '$1 '],
+  // ING leaves out the full stops of a web address.
+  [/^(?:www)?([a-z]{3,}?)(?:com)?pl(?= )/, '$1.pl'],
+];
 
 const CHEQUES: Rewording[] = [
   [/^(?:SHR DRAFT - )?SHARE DRAFT/i, 'Check'],
