@@ -1,4 +1,5 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
+import { purposeOfEmoji } from './emoji';
 import { namesShop, webShopIn } from './fields';
 import { COLUMN_MARK } from './labelledCells';
 import { readOpening, type Way } from './opening';
@@ -98,7 +99,7 @@ function partyBesideReference({ way }: Seller, columns: string[], read: SellerRe
 function withMemo(seller: Seller, columns: string[]): Seller {
   const words = wordsOf(columns.filter((column) => readOpening(column).rest !== '').join(' '));
   const purpose = memos.ofName(words) ?? seller.purpose ?? notes.ofName(words) ?? sureTrades.ofName(words);
-  return { ...seller, purpose: purpose ?? null };
+  return { ...seller, purpose: purpose ?? purposeOfEmoji(columns.join('')) ?? null };
 }
 
 /** The shop that a collector's or a card terminal's remark names. */
