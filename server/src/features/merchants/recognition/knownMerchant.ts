@@ -10,11 +10,12 @@ import {
   merchantAfterNumber,
   merchantAtStart,
   merchantBeforeDash,
+  SHORT_WORD,
 } from './matchAtStart';
 import { merchantAtAddress, merchantCutOff, merchantWithin } from './matchWithin';
 import { COLLECTOR } from './processors';
 import { isNearSector, sectorOf } from './sectors';
-import { sightingsAt, type Scene, type Sighting } from './sightings';
+import { isWord, sightingsAt, type Scene, type Sighting } from './sightings';
 import type { TradeGuesser } from './tradeGuesser';
 import { sureTrades } from './trades';
 import { COMPANY_FORMS, FUEL_WORDS } from './vocabulary';
@@ -46,6 +47,14 @@ const LENT_OR_INSURED: ReadonlySet<Purpose | undefined> = new Set(['mortgage', '
 /** Regional cafés and restaurants do use the card readers of small businesses. */
 const isSmallChain = ({ alias: { merchant, sector, strictness }, isPartial }: Sighting): boolean =>
   !!merchant.isRegional && sector === 'eating_out' && strictness === 'leading' && !isPartial;
+
+/** Shopify's code stands before large web shops too. */
+const isWebShop = (scene: Scene, { alias, end }: Sighting, processor: string | null): boolean =>
+  /^sp\b/i.test(processor ?? '') &&
+  !alias.merchant.isIndexed &&
+  alias.length > SHORT_WORD &&
+  !isWord(scene, alias.words.join('')) &&
+  nameStops(scene, end);
 
 /** Brazil's readers also take payments on the web, and then the firm's name is all that the text has. */
 const isOnline = ({ words }: Scene, { alias: { merchant, strictness }, end, isPartial }: Sighting): boolean =>
@@ -98,6 +107,7 @@ function merchantPaid(scene: Scene, { unwrapped }: Given): Sighting | undefined 
       (each) =>
         (isUnmistakable(each) && each.alias.merchant.purpose !== 'insurance') ||
         isSmallChain(each) ||
+        isWebShop(scene, each, processor) ||
         (scene.region.countries[0] === 'br' && isOnline(scene, each)),
     );
   if (payee === 'often a person' && !hasLegalForm(scene)) return merchantSentTo(scene);

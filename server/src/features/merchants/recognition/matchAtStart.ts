@@ -12,7 +12,7 @@ import {
 } from './context';
 import { COUNTRY_OF_STATE, PLACE_ENDINGS } from './places';
 import type { Sector } from './sectors';
-import { abbreviationAtStart, sightingsAt, tradesIn, type Scene, type Sighting } from './sightings';
+import { abbreviationAtStart, FULL_FIELD, sightingsAt, tradesIn, type Scene, type Sighting } from './sightings';
 import { hasKey } from './sortedKeys';
 import { anyTradeOfWord, memos, sureTrades } from './trades';
 import { FILLING_STATIONS, FUEL_WORDS, GIVEN_NAMES, sectorNamed } from './vocabulary';
@@ -24,8 +24,6 @@ import { isNumber, nameWords, withHumpsApart, wordsOf } from './words';
 export const SHORT_WORD = 3;
 /** A name this long is seldom part of another word. */
 export const LONG_ENOUGH = 7;
-/** A text of this length may have filled its bank's field. */
-export const FULL_FIELD = 15;
 const PAID_BY_TRANSFER: ReadonlySet<Sector> = new Set(['finance', 'bills', 'transport', 'subscriptions']);
 
 /**

@@ -1,10 +1,10 @@
 import { isListed } from '../merchantList';
 import { namesOtherTrade, nameStops } from './context';
-import { FULL_FIELD, LONG_ENOUGH, merchantAtStart, SHORT_WORD } from './matchAtStart';
+import { LONG_ENOUGH, merchantAtStart, SHORT_WORD } from './matchAtStart';
 import { isBankWordAt } from './opening';
 import { COUNTRY_CODES, PLACE_ENDINGS, STOPOVERS } from './places';
 import { sectorOf, type Sector } from './sectors';
-import { nearlyWholeAlias, sightingsAt, type Scene, type Sighting } from './sightings';
+import { FULL_FIELD, isWord, nearlyWholeAlias, sightingsAt, type Scene, type Sighting } from './sightings';
 import { hasKey, someKeyBegins } from './sortedKeys';
 import { anyTradeOfWord, tradeOfWord } from './trades';
 import { ASIDES, FILLER, GIVEN_NAMES, HAS_BRANCHES, OUTLET_WORDS, sectorNamed } from './vocabulary';
@@ -16,6 +16,7 @@ import { ANY_NUMBER, isNumber, isSign, wordsOf } from './words';
 const ON_THE_WAY: ReadonlySet<Sector> = new Set(['fuel', 'transport']);
 /** A processor's code. One with a vowel could be a word, such as "la". */
 const CODE = /^[^aeiouy]{2,3}$/;
+const SITE_CODE = /^[a-z]{3}$|^u[a-z]{1,3}$|^[a-z]{1,3}u$/;
 const FRANCHISED: ReadonlySet<Sector> = new Set(['groceries', 'fuel']);
 
 const isTownName = ({ region }: Scene, words: string[]): boolean =>
@@ -91,6 +92,9 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
   if (followsCountry && strictness === 'distinctive') return true;
   if (before.some((word) => sectorNamed(word) && !STOPOVERS.has(word))) return false;
   if (isBranch(scene, sighting, before)) return true;
+  // An airport or a campus puts its initials first: "ORD CHIPOTLE".
+  const isSite = start === 1 && SITE_CODE.test(previous) && !isWord(scene, previous);
+  if (isSite && isWellKnown && sector === 'eating_out' && alias.length > SHORT_WORD && nameStops(scene, end)) return true;
 
   if (isWellKnown && scene.regulars.has(merchant) && alias.length > SHORT_WORD && nameStops(scene, end))
     return true;

@@ -3,8 +3,8 @@ import type { Alias, AliasIndex } from './aliasIndex';
 import type { FirstNames } from './people';
 import type { Region } from './regions';
 import { hasKey, keysBeginning, keysWithVowelsAdded, someKeyBegins } from './sortedKeys';
-import { anyTradeOfWord, tradeOfWord } from './trades';
-import { DIVISIONS, FILLER, FORMATS, HAS_BRANCHES, isCutFiller, sectorNamed } from './vocabulary';
+import { anyTradeOfWord } from './trades';
+import { DIVISIONS, FILLER, FORMATS, HAS_BRANCHES, isCutFiller, sectorNamed, SMALL_WORDS } from './vocabulary';
 import { isSign } from './words';
 
 /** A text that is being searched for a merchant. */
@@ -44,10 +44,14 @@ const WHOLE_WORD = 6;
 const SHORTEST_STUMP = 8;
 /** This much needs none of its last word. */
 const LONG_STUMP = 11;
+/** A text of this length may have filled its bank's field. */
+export const FULL_FIELD = 15;
 
 /** PayPal runs a company's whole name together and cuts it off: "TARGETCORPO". */
 const COMPANY_GLUED =
   /^(?:com?)?(?:inc(?![aeilor])|corp|ltd|llc|us[am]|gmbh|pty|limite)|^com(?:l|lt|i|in|au|us|uk\w*)?$|^couk/;
+
+const COMPANY_CUT = /^(?:in?|l[ilt]?|co?|pt?|gm?)$/;
 
 const FEWEST_CONSONANTS = 5;
 const LONGEST_ABBREVIATION = 3;
@@ -58,6 +62,10 @@ const CLIPPED = /^[^aeiouy\d]{3,}$|^[^aeiouy\d]{4}|[^aeiouy\d]{5}|[^aeiouy\d]{2}
 
 export const tradesIn = (region: Region, { countries }: Merchant): boolean =>
   countries.length === 0 || countries.some((each) => region.countries.includes(each));
+
+/** An ordinary word or a first name, and so no code and no made-up name. */
+export const isWord = ({ commonWords, firstNames }: Scene, word: string): boolean =>
+  hasKey(commonWords, word) || firstNames.has(word);
 
 /** The first of the aliases, if they are all one merchant's. */
 const soleAlias = (aliases: Alias[]): Alias | undefined =>
@@ -110,11 +118,9 @@ function isWordOrCode({ commonWords }: Scene, glued: string): boolean {
 }
 
 /** "GRUBHUBFOOD" is Grubhub, since nothing else begins with a name that is made up. */
-function isCoinedName({ commonWords, firstNames, isRunTogether }: Scene, alias: Alias): boolean {
-  const { words, strictness, length, merchant } = alias;
-  const name = words.join('');
-  if (merchant.isIndexed || words.at(-1)!.length < 2 || hasKey(commonWords, name) || firstNames.has(name))
-    return false;
+function isCoinedName(scene: Scene, { words, strictness, length, merchant }: Alias): boolean {
+  const { isRunTogether } = scene;
+  if (merchant.isIndexed || words.at(-1)!.length < 2 || isWord(scene, words.join(''))) return false;
   if (strictness === 'distinctive') return length >= (isRunTogether ? SHORT_NAME : WHOLE_WORD);
   return !!isRunTogether && length > (isListed(merchant) ? SHORT_NAME : MIDDLING_NAME);
 }
@@ -126,6 +132,7 @@ function survivesGlue(scene: Scene, alias: Alias, glued: string): boolean {
   if (!merchant.isIndexed && COMPANY_GLUED.test(glued) && (length >= SHORT_NAME || isListed(merchant)))
     return true;
   if (length < SHORT_NAME) return false;
+  if (scene.isRunTogether && !merchant.isIndexed && length >= LONG_NAME && COMPANY_CUT.test(glued)) return true;
   const trade = sectorNamed(glued);
   if (trade) return trade === sector;
   if (strictness === 'alone') return false;
@@ -163,8 +170,15 @@ function pluralAliases(scene: Scene, key: string): Alias[] {
   );
 }
 
+/** How much of a name must be left when none of its last word is. The longer a stump, the fewer names it begins. */
+function leastShare(written: string[], { merchant }: Alias): number {
+  if (written.length > 1 && written.join(' ').length >= FULL_FIELD && !merchant.isIndexed) return 1 / 2;
+  return merchant.isRegional ? 3 / 4 : 2 / 3;
+}
+
 /** The one merchant whose name was cut off to leave this. Those that we list come before the index's. */
-function stumpAlias(scene: Scene, stump: string): Alias | undefined {
+function stumpAlias(scene: Scene, written: string[]): Alias | undefined {
+  const stump = written.filter((word) => !isSign(word)).join('');
   if (stump.length < SHORTEST_STUMP || hasKey(scene.commonWords, stump)) return undefined;
   const aliases = [...new Set(keysBeginning(scene.index.sortedKeys, stump))]
     .flatMap((key) => aliasesWithKey(scene, key))
@@ -175,11 +189,10 @@ function stumpAlias(scene: Scene, stump: string): Alias | undefined {
     );
   const reaches = (alias: Alias): boolean =>
     stump.length >= alias.length - alias.words.at(-1)!.length + 2 ||
-    (stump.length >= LONG_STUMP &&
-      stump.length / alias.length >= (alias.merchant.isRegional ? 3 / 4 : 2 / 3));
-  // "SUPERMERCADO" begins many names, and is none.
-  if (scene.words.includes(stump) && tradeOfWord(stump) && aliases.some(({ wordCount }) => wordCount > 1))
-    return undefined;
+    (stump.length >= LONG_STUMP && stump.length / alias.length >= leastShare(written, alias));
+  // "SUPERMERCADO" and "FARMACIA MI" begin many names, and are none.
+  const ownLetters = written.filter((word) => !anyTradeOfWord(word) && !SMALL_WORDS.has(word)).join('');
+  if (ownLetters.length < SHORT_NAME && aliases.some(({ wordCount }) => wordCount > 1)) return undefined;
   // The start of one word is often another word, unless it is long.
   if (stump.length === SHORTEST_STUMP && aliases.some(({ wordCount }) => wordCount === 1)) return undefined;
   const listed = aliases.filter((alias) => !alias.merchant.isIndexed && reaches(alias));
@@ -227,14 +240,11 @@ function shortens(short = '', whole: string): boolean {
 
 /** The one well-known name whose words were each shortened: "CHEM WAREHS", "PATEL BRO". */
 function shortenedAtStart(scene: Scene): Sighting | undefined {
-  const { words, commonWords, firstNames, region } = scene;
+  const { words, region } = scene;
   const [first = '', second = ''] = words;
   if (first.length < SHORT_NAME || !/^\p{L}{2}/u.test(second)) return undefined;
   const isNoWord = (word: string): boolean =>
-    /^...|^[^aeiou]{2}/.test(word) &&
-    !hasKey(commonWords, word) &&
-    !firstNames.has(word) &&
-    !anyTradeOfWord(word);
+    /^...|^[^aeiou]{2}/.test(word) && !isWord(scene, word) && !anyTradeOfWord(word);
   const isShortened = ({ words: wholes, length, strictness, merchant }: Alias): boolean =>
     !merchant.isIndexed &&
     (strictness === 'distinctive' || strictness === 'leading') &&
@@ -276,7 +286,7 @@ export function sightingsAt(scene: Scene, start: number): Sighting[] {
     const wholes = canGrow ? aliasesWithKey(scene, key, end - start) : pluralAliases(scene, key);
     sightings.unshift(...wholes.map((alias) => ({ alias, end, isPartial: false })));
     if (wholes.length === 0) {
-      const part = (canGrow ? stumpAlias(scene, key) : undefined) ?? gluedAlias(scene, key, lengthBefore);
+      const part = (canGrow ? stumpAlias(scene, scene.words.slice(start, end)) : undefined) ?? gluedAlias(scene, key, lengthBefore);
       if (part) sightings.unshift({ alias: part, end, isPartial: true });
     }
     if (!canGrow) break;

@@ -3,7 +3,7 @@ import { beginsWithBankWord, type Way } from './opening';
 import { CITY_ENDS, CITY_STARTS, COUNTRY_CODES, COUNTRY_OF_STATE } from './places';
 import type { Scene } from './sightings';
 import { anyTradeOfWord } from './trades';
-import { GIVEN_NAMES } from './vocabulary';
+import { GIVEN_NAMES, SMALL_WORDS } from './vocabulary';
 import { anyOf, nameWords, withHumpsApart, wordSet } from './words';
 
 const MAX_NAME_LENGTH = 60;
@@ -24,9 +24,6 @@ const WEB_SUFFIX =
 
 const LEGAL_FORMS = wordSet(
   'pl ltd limited lt limite limit llc llp inc plc corp co gmbh kg ag bv sarl srl sl sa pt ug ohg gbr eireli oy aps kft sro',
-);
-const SMALL_WORDS = wordSet(
-  'of the and for on in at to by de la le du des del di da dos das el en et und von van am im',
 );
 /** A name shorter than this fits every bank's field, so it was not cut off. */
 export const SHORTEST_FIELD = 13;

@@ -118,3 +118,8 @@ export const GIVEN_NAMES = wordSet(`
   richard robert ryan sabine sam sandra sara sarah simon sophie stefan stephen steve steven susan thomas tom
   william
 `);
+
+/** These join the words of a name. */
+export const SMALL_WORDS = wordSet(
+  'of the and for on in at to by de la le du des del di da dos das el en et und von van am im',
+);
