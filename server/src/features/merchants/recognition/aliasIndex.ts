@@ -43,7 +43,8 @@ function aliasesOf(merchant: Merchant): [key: string, alias: Alias][] {
     const keepsMeaning = strictness === 'distinctive' || (strictness === 'leading' && whole.length > 2);
     const spellings = whole[0] === 'the' && keepsMeaning ? [whole, whole.slice(1)] : [whole];
     // A web address spells the sign out: frankandoak.com.
-    if (whole.includes('&') && whole.join('').length > SHORT_NAME) spellings.push(whole.map((word) => (word === '&' ? 'and' : word)));
+    if (whole.includes('&') && whole.join('').length > SHORT_NAME)
+      spellings.push(whole.map((word) => (word === '&' ? 'and' : word)));
     return spellings.map((spelling): [string, Alias] => {
       const words = spelling.filter((word) => !isSign(word));
       const key = words.join('');

@@ -2,6 +2,7 @@ import type { Alias } from './aliasIndex';
 import { isBankWordAt } from './opening';
 import {
   BRANCH_SITES,
+  CAMPUSES,
   COUNTRY_CODES,
   COUNTRY_OF_STATE,
   LANDMARKS,
@@ -12,15 +13,17 @@ import {
   STREETS,
 } from './places';
 import { isNearSector, sectorOf } from './sectors';
-import type { Scene } from './sightings';
+import { isWord, type Scene } from './sightings';
 import { hasKey } from './sortedKeys';
 import { anyTradeOfWord, tradeOfWord } from './trades';
 import {
   COMPANY_FORMS,
+  CORPORATE,
   DIVISIONS,
   FILLER,
   FORMATS,
   GIVEN_NAMES,
+  HAS_BRANCHES,
   isCutFiller,
   sectorNamed,
 } from './vocabulary';
@@ -112,9 +115,11 @@ function restOfName(words: string[], end: number): string[] {
 }
 
 /** A trade that this merchant is not in. "Church Road" and "College Station" are places, not trades. */
-export function isOtherTrade({ merchant, sector }: Alias, words: string[], at: number): boolean {
+export function isOtherTrade({ merchant, sector, wordCount }: Alias, words: string[], at: number): boolean {
   const word = words[at] ?? '';
   const named = sectorNamed(word);
+  // A café on a campus or in a hospital is named after it.
+  if (HAS_BRANCHES.has(sector) && CAMPUSES.has(word) && wordCount > 1) return false;
   if (named === undefined || named === sector || anyTradeOfWord(word) === merchant.purpose) return false;
   if (
     words[at + 1] === 'pay' ||
@@ -125,8 +130,17 @@ export function isOtherTrade({ merchant, sector }: Alias, words: string[], at: n
   return !isForecourt && (!LANDMARKS.has(word) || !endsPlace(words[at + 1]));
 }
 
+/** A made-up name is still the brand's before a word like "Labs". */
+export const namesOwnCompany = (scene: Scene, { words, length, merchant }: Alias, end: number): boolean =>
+  CORPORATE.has(scene.words[end] ?? '') &&
+  !merchant.isIndexed &&
+  length >= SHORTEST_PLACE &&
+  !isWord(scene, words.join(''));
+
 /** The "church" of "FALLS CHURCH" is the town's. */
-export function namesOtherTrade({ words, region }: Scene, alias: Alias, end: number): boolean {
+export function namesOtherTrade(scene: Scene, alias: Alias, end: number): boolean {
+  const { words, region } = scene;
+  if (namesOwnCompany(scene, alias, end)) return false;
   const isOfTown = (at: number): boolean =>
     [at - 1, at].some(
       (start) => start >= end && start + 1 < words.length && region.isTown(words[start]! + words[start + 1]!),
@@ -142,7 +156,12 @@ export function namesOtherCompany(scene: Scene, { sector }: Alias, end: number):
   if (sector === 'finance' || sector === 'bills' || sector === 'fuel' || sector === 'eating_out')
     return false;
   const [next = '', ...rest] = restOfName(scene.words, end);
-  const isOwnWord = FILLER.has(next) || DIVISIONS.has(next) || scene.region.isTown(next) || sectorNamed(next);
+  const isOwnWord =
+    FILLER.has(next) ||
+    DIVISIONS.has(next) ||
+    scene.region.isTown(next) ||
+    sectorNamed(next) ||
+    CORPORATE.has(next);
   return !isOwnWord && rest.some((word) => COMPANY_FORMS.has(word));
 }
 

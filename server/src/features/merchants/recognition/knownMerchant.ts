@@ -1,6 +1,6 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { isListed, type Merchant } from '../merchantList';
-import { nameStops } from './context';
+import { namesOwnCompany, nameStops } from './context';
 import {
   billerAtStart,
   isBiller,
@@ -54,7 +54,7 @@ const isWebShop = (scene: Scene, { alias, end }: Sighting, processor: string | n
   !alias.merchant.isIndexed &&
   alias.length > SHORT_WORD &&
   !isWord(scene, alias.words.join('')) &&
-  nameStops(scene, end);
+  (nameStops(scene, end) || namesOwnCompany(scene, alias, end));
 
 /** Brazil's readers also take payments on the web, and then the firm's name is all that the text has. */
 const isOnline = ({ words }: Scene, { alias: { merchant, strictness }, end, isPartial }: Sighting): boolean =>
@@ -145,7 +145,9 @@ function purposeAt({ alias: { merchant, sector }, end }: Sighting, { words }: Sc
 }
 
 /** "Lakeland Windscreens" only shares a word with a chain. The main lists say for themselves where that can be. */
-function isNamesake({ alias, end }: Sighting, { words, region }: Scene, trades: TradeGuesser): boolean {
+function isNamesake({ alias, end }: Sighting, scene: Scene, trades: TradeGuesser): boolean {
+  const { words, region } = scene;
+  if (namesOwnCompany(scene, alias, end)) return false;
   if (isListed(alias.merchant) || alias.wordCount > 1 || alias.sector === 'finance') return false;
   const trade = trades.ofWords(words.slice(end, end + 2), region);
   return trade !== undefined && !isNearSector(sectorOf(trade), alias.sector);

@@ -12,7 +12,14 @@ import {
 } from './context';
 import { COUNTRY_OF_STATE, PLACE_ENDINGS } from './places';
 import type { Sector } from './sectors';
-import { abbreviationAtStart, FULL_FIELD, sightingsAt, tradesIn, type Scene, type Sighting } from './sightings';
+import {
+  abbreviationAtStart,
+  FULL_FIELD,
+  sightingsAt,
+  tradesIn,
+  type Scene,
+  type Sighting,
+} from './sightings';
 import { hasKey } from './sortedKeys';
 import { anyTradeOfWord, memos, sureTrades } from './trades';
 import { FILLING_STATIONS, FUEL_WORDS, GIVEN_NAMES, sectorNamed } from './vocabulary';

@@ -94,7 +94,8 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
   if (isBranch(scene, sighting, before)) return true;
   // An airport or a campus puts its initials first: "ORD CHIPOTLE".
   const isSite = start === 1 && SITE_CODE.test(previous) && !isWord(scene, previous);
-  if (isSite && isWellKnown && sector === 'eating_out' && alias.length > SHORT_WORD && nameStops(scene, end)) return true;
+  if (isSite && isWellKnown && sector === 'eating_out' && alias.length > SHORT_WORD && nameStops(scene, end))
+    return true;
 
   if (isWellKnown && scene.regulars.has(merchant) && alias.length > SHORT_WORD && nameStops(scene, end))
     return true;

@@ -16,6 +16,8 @@ export const MALLS = wordSet(
   'westfield stockland mall dfo downtown uptown midtown cbd hbf hauptbahnhof gare centraal galleria passeio',
 );
 
+export const CAMPUSES = wordSet('college university hospital');
+
 /** Trades that streets and towns are named after. */
 export const LANDMARKS = wordSet('church school college university hospital county farm lodge');
 
@@ -53,7 +55,7 @@ for (const [country, states] of Object.entries(STATES)) {
 }
 
 /** Each country's two letters, then the other codes that banks write for it. Codes that are words are left out. */
-const CODES = `us usa, gb uk gbr, ie irl, de deu, fr fra, es esp, it ita, nl nld, be bel, at aut, ch che, pl pol, pt prt,
+const CODES = `us usa, gb uk gbr eng lnd, ie irl, de deu, fr fra, es esp, it ita, nl nld, be bel, at aut, ch che, pl pol, pt prt,
   se swe, no nor, dk dnk, fi fin, cz cze, hu hun, ro rou, gr grc, hr hrv, lu lux, cy cyp, tr tur, ca can, au aus, nz nzl,
   br bra, mx mex, za zaf, jp jpn, sg sgp, th tha, lt ltu, lv lva, ee est, sk svk, si svn, bg bgr, mt mlt, is isl, ua ukr,
   rs srb, cn chn, hk hkg, tw twn, kr kor, in ind, id idn, my mys, ph phl, vn vnm, ae are, il isr, eg egy, ma mar,

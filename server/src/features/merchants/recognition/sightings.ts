@@ -4,7 +4,15 @@ import type { FirstNames } from './people';
 import type { Region } from './regions';
 import { hasKey, keysBeginning, keysWithVowelsAdded, someKeyBegins } from './sortedKeys';
 import { anyTradeOfWord } from './trades';
-import { DIVISIONS, FILLER, FORMATS, HAS_BRANCHES, isCutFiller, sectorNamed, SMALL_WORDS } from './vocabulary';
+import {
+  DIVISIONS,
+  FILLER,
+  FORMATS,
+  HAS_BRANCHES,
+  isCutFiller,
+  sectorNamed,
+  SMALL_WORDS,
+} from './vocabulary';
 import { isSign } from './words';
 
 /** A text that is being searched for a merchant. */
@@ -132,7 +140,8 @@ function survivesGlue(scene: Scene, alias: Alias, glued: string): boolean {
   if (!merchant.isIndexed && COMPANY_GLUED.test(glued) && (length >= SHORT_NAME || isListed(merchant)))
     return true;
   if (length < SHORT_NAME) return false;
-  if (scene.isRunTogether && !merchant.isIndexed && length >= LONG_NAME && COMPANY_CUT.test(glued)) return true;
+  if (scene.isRunTogether && !merchant.isIndexed && length >= LONG_NAME && COMPANY_CUT.test(glued))
+    return true;
   const trade = sectorNamed(glued);
   if (trade) return trade === sector;
   if (strictness === 'alone') return false;
@@ -286,7 +295,9 @@ export function sightingsAt(scene: Scene, start: number): Sighting[] {
     const wholes = canGrow ? aliasesWithKey(scene, key, end - start) : pluralAliases(scene, key);
     sightings.unshift(...wholes.map((alias) => ({ alias, end, isPartial: false })));
     if (wholes.length === 0) {
-      const part = (canGrow ? stumpAlias(scene, scene.words.slice(start, end)) : undefined) ?? gluedAlias(scene, key, lengthBefore);
+      const part =
+        (canGrow ? stumpAlias(scene, scene.words.slice(start, end)) : undefined) ??
+        gluedAlias(scene, key, lengthBefore);
       if (part) sightings.unshift({ alias: part, end, isPartial: true });
     }
     if (!canGrow) break;

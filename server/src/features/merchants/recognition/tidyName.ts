@@ -12,7 +12,7 @@ const MAX_NAME_LENGTH = 60;
 const END_OF_NAME = new RegExp(
   String.raw`(?<=\S)(?:${anyOf(String.raw`
     \s*[#*;,|>\\•{]|\s*[£$€@] ?\d+[.,:]\d|\s{3}|\/\/|(?:\/[^/]+){1,2}\/[A-Z]{2}\b|\s+s\.a\. |\s\/|[\s/]+\p{L}+ ?:|\s*_[a-z]$|\s+rev(?= \d)|\s[a-z]{3}\/[a-z]{3}$|\s*\b\p{L}?\d{3}|0000|\s*\d\d\p{L}{5}|[\s/-]+\d+[/.:-]\d
-    \s+(?:on )?\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|\s+on \d|\s+\((?:via |[^)]*(?:,|$))|\s+https?|\s+(?:ul|al|os)\. ?\p{L}
+    \s+(?:on )?\d\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|\s+on \d|\s+\((?:via |[^)]*(?:,|$))|\s+https?|\s+%%|\s+united (?:kingdom|states)\b|\s+(?:ul|al|os)\. ?\p{L}
     \s+(?:ltda?|llc|inc|plc|pty|gmbh|[bn]\.v|sp\.? ?z\.? ?o\.? ?o?|sp\. ?[jk]|sp[oó][lł]ka)\b
     \s*-ct\b|qps\b|(?<=payroll)\s|\s+rent\b(?![ -]a\b)|\s+\p{L}*\d+\p{L}+\d|\s+\p{L}{1,2}\d\d\b|\s+[a-z]{4}de[a-z\d]{2}(?:0000)? de0000
   `)})`,
@@ -92,6 +92,8 @@ function withoutPlace(words: string[], setting: Setting): string[] {
   const isState = (word: string): boolean =>
     (COUNTRY_OF_STATE.get(word) ?? []).some((country) => countries.includes(country)) &&
     (word !== 'co' || (!anyTradeOfWord(plain(kept.at(-2))) && !!withoutTown(kept.slice(0, -1), setting)));
+  if (isState(plain(kept.at(-2))) && plain(kept.at(-1)).length > 2)
+    dropLast((word) => COUNTRY_CODES.has(word));
   const hasState = kept.length > 2 && dropLast(isState);
   if (!hasState) dropLast((word) => COUNTRY_CODES.has(word));
   const isPlaced =

@@ -18,6 +18,11 @@ export const DIVISIONS = wordSet(`
   holdings international america ireland deutschland france espana italia
 `);
 
+/** These follow a brand in the name of its company. */
+export const CORPORATE = wordSet(
+  'labs products distribution publishing technologies systems software brands',
+);
+
 /** What a chain calls a kind of branch: Tesco Extra, Carrefour City. */
 export const FORMATS = wordSet(`
   extra local metro city central centre center super hyper hiper mini maxi plus go to contact daily fresh xl select

@@ -28,7 +28,7 @@ function levelledDay(day: string, at: number, text: string): string {
  */
 export function levelText(text: string): string {
   return text
-    .replace(/(?:\bxx+)?\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER)
+    .replace(/(?:\bxx+|\bXX)?\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER)
     .replace(/\d\d\/\d\d(?!\d)/g, levelledDay)
     .replace(CHANGING, (part) => part.replace(/\d/g, '0').replace(/[a-z]{3}/i, 'JAN'))
     .replace(GLUED_TAG, ' ')
