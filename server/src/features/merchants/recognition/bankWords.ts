@@ -84,28 +84,29 @@ const POLISH: BankWords = {
 
 const PORTUGUESE: BankWords = {
   card: `compra compras rshop rscss rsccs elcss visa_electron debito_de_cartao cartao_de_debito comp_master
-    comp_maestro comp_visa comp_elo cp_elo cp_maestro cp_visa`,
+    comp_maestro comp_visa comp_elo cp_elo cp_maestro cp_visa cartao_da_conta`,
   bill: `boleto sisdeb mobilepag pag_tit debito_aut debito_automatico deb_aut deb_autor debito_em_conta debito_convenios
     pagamento_de_conta pagamento_de_contas pagamento_de_convenio pagamento_de_telefone deb_conv deb_tit debito_autorizado
     deb_autorizado cobranca fatura_de_gas conta_de_luz conta_de_agua conta_de_gas conta_de_telefone`,
   transfer:
     'pix transferencia transfe transf ted_# mb_way cred_tev cred_ted envio_tev envio_ted pix_sicredi ordem_bancaria',
   any: 'pagamento pagto pgto pagamentos_de recebimento liquidacao estorno reembolso devolucao debito sispag',
-  before: 'envio com no pelo int pag de qr em via cartao telefone celular conta dev cred codigo',
+  before:
+    'envio com no pelo int pag de qr em via cartao telefone celular conta dev cred codigo qr_code saida entrada da',
   after: `enviado enviada recebido recebida efetuado efetuada realizada agendado automatico qrs qrcode qr_code din est
     dinamico estatico no_credito energia_eletrica de_proventos de_convenio com_cartao no_cartao cartao cartao_credito cart elo vista a_vista deb mc master nacionais nacional internacional
     brasil via_nupay des rem remet cp eletron elet eletr dispon disponiv outra_inst dif_tit outros_bancos tit titulo
     de_titulo conta_luz conta_agua conta_gas conta_telefone telefone_celular em_canais_internet
     agendamento agendada periodico devolvido devolvida emitido emitida autoriz eletronico eletronica disponivel on_line internet
     via_open_banking via_open_finance saldo_compartilhado diferente_titularidade outra_if cip str compe efetivado csal_p_ccor
-    de_assinatura de_servicos em_conta tit_banco tit_banc`,
+    de_assinatura de_parcela chave qr_cod autorizada aprovada de_servicos em_conta tit_banco tit_banc`,
   links: 'de para em',
 };
 
 const FRENCH: BankWords = {
   card: 'achat cb psc carte_# facture_carte paiement_par_carte paiement_carte avoir_#',
   bill: 'prlv prelevement paiement_facture retrait_direct',
-  transfer: 'vir virement virt wero',
+  transfer: 'vir virement virt wero depot_direct',
   any: 'paiement evi sarl eurl snc s_a_r_l',
   before: 'tdf recu via',
   after: 'du inst instantane recu emis permanent web en_votre_faveur europeen acc accesd accesd_internet',

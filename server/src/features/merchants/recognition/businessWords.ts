@@ -8,8 +8,8 @@ const phrases = (patterns: string): RegExp => new RegExp(`(?:^| )(?:${anyOf(patt
 export const CASH = phrases(String.raw`
   atm(?! (?:milano|deposit|rebate|refund))|ab?m (?:withdrawal|w d)|withdrwl|^(?:cash )?lnk|^dda withdraw|^loyd|^vda|cash ?(?:machine|e?withdrawal|wdl|advance|disbursed)s?|cash(?:point|zone)
   ^cash(?= \d|$| (?:at|out|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet|yourcash|allpoint|^pai iso|moneypass
-  (?:autobank|branch|teller|counter|customer) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|cash$|at handybank)|cardless cash|^withdrawal$|^atw|^nwd|^ptb wd|(?:nab|anz|cba|redi|wbc)atm|atmx|\w*bank atm\w+
-  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|gaa?|maestro)|gaa auszahlung|ga nr \d+|ban[ck]omat\w*|bankomacie|planet cash|wyplata (?:gotowk\w+|blik)
+  (?:autobank|branch|teller|counter|customer) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|cash$|at handybank)|cardless cash|^withdrawal$|^atw|^nwd|ptb wd|(?:nab|anz|cba|redi|wbc)atm|atmx|\w*bank atm\w+
+  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|gaa?|maestro)|gaa auszahlung|uhr ga \d+|ga nr \d+|ban[ck]omat\w*|bankomacie|planet cash|wyplata (?:gotowk\w+|blik)
   retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait(?! direct)|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|^sq c c|levantamento|(?:banco|bco|b) ?24 ?h(?:oras)?
   prelievo|prelevamento|^gea|geldmaat|geldopname|kontantuttag|minibank|uttag
 `);
@@ -28,9 +28,9 @@ export const BANK_FEE = phrases(
   `(?:${OF_A_BANK})(?: [a-z]+)? (?:${FEE})|(?:${FEE})(?: [a-z]+){0,2} (?:${OF_A_BANK})|(?:atm|abm|withdrwl) .* fee`,
 );
 export const LEADING_FEE = phrases(String.raw`
-  ^(?:fees?(?! dues)|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|saldo der abschlussposten|balance of settlement|abrechnung(?: \d+)* (?:siehe|information)|rechnung entg|(?:karten|grund|jahres|monats)preis|jahresbeitrag \w*karte)
+  ^(?:fees?(?! dues)|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|saldo der abschlussposten|balance of settlement|abrechnung(?: \d+)* (?:siehe|information)|siehe anlage|rechnung entg|(?:karten|grund|jahres|monats)preis|jahresbeitrag \w*karte)
   ^(?:frais|(?:f )?cotis\w*(?! assur| club| annuelle asso)|comm?ission\w*|costo bonifico|solde prix prestations|canone (?:mensile|conto|carta)|imposta (?:di )?bollo)
-  ^(?:membership fee$|(?:government )?stamp duty|sc (?:\w+ ){1,2}plan|interac sc|check or supply order|cash adv\w*(?: \w+){0,3} fee|monzo (?:plus|premium|extra|perks|max))
+  ^(?:membership fee$|(?:government )?stamp duty|sc (?:\w+ ){1,2}plan|interac sc|check or supply order|cash adv\w*(?: \w+){0,3} fee|wise charges|monzo (?:plus|premium|extra|perks|max))
   ^(?:comision\w*|cuota de (?:manejo|mantenimiento)|tarifas?|tar|anuidade|iof|cobranca de i o f|(?:de?b )?cesta?(?! basica)|(?:mensalidade )?pacote (?:de )?servicos|multa (?:de|por) atraso)
   ^(?:prowizj[ae]|prow|przewalutowanie|oplata (?:za (?:kart|wyslan|uzytkow|prowadz|przelew|rachun|obslug|wyplat|pakiet|konto|sms|powiadom)\w*|miesieczna|roczna|przelew)|gebyr|neposchg\w*|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
   fu?e?r auslandseinsatz|auslandseinsatzentgelt|wechselkursgebue?hr
@@ -39,7 +39,7 @@ export const LEADING_FEE = phrases(String.raw`
 export const PLAIN_FEE = phrases(String.raw`^(?:[a-z]+ ){1,3}fee|cobranca referente`);
 /** A remark that makes the whole row the bank's charge or cash, whichever shop it names. */
 export const WHOLE_ROW_CHARGED = phrases(
-  String.raw`^fee|rahmenkredit|sollzinsen|^(?!.*kaufumsatz).*(?:wechselkursgebue?hr|auslandseinsatzentgelt)|bargeldauszahlung(?! \d+ \d+ eur)`,
+  String.raw`^fee|uhr ga \d+|rahmenkredit|sollzinsen|^(?!.*kaufumsatz).*(?:wechselkursgebue?hr|auslandseinsatzentgelt)|bargeldauszahlung(?! \d+ \d+ eur)`,
 );
 /** A purchase abroad, with a note of the fee that is part of it. */
 export const INCLUDES_FEE = phrases('inc o s|incl|includes|including|inkl|final gbp');
@@ -58,28 +58,30 @@ export const DIVIDEND = phrases(
 export const PAY = phrases(String.raw`
   payroll|payrll|payrl|salary|salaries|wages?|paycheck|paycheque|net pay|pay$|pay (?:\d+|for \d+|ppd|pay)|pr payment|dir ?dep|direct dep(?:osit)?|reg salary|quickbooks|fed sal
   gehalt\w*|lohn\w*|bezu?e?ge|besoldung|verdienst\w*|entgelt(?:abrechnung)?|\w*vergu?e?tung|salaire|paie
-  nomina|sueldo|salari(?:o|al)|folha|proventos|remuneracao(?! aplic| basica)|liquido de vencimento|trans sal|c ?sal|ferias|pro labore|stipendio|emolumenti|salaris|loon
+  nomina|sueldo|salari(?:o|al)|folha|proventos|remuneracao(?! aplic| basica)|liquido de vencimento|trans sal|c ?sal|ferias|pro labore|adiantamento quinzenal|plr|rescisao|decimo terceiro|stipendio|emolumenti|salaris|loon
   wynagrodz\w*|wynagr|pensja|pobory|uposazenie|lista plac|umow[ay] (?:zlecen\w+|o dzielo|o prace)|wyplata(?: za)? \d+|premia|mzda|lon|palkka
 `);
 export const BENEFITS = phrases(String.raw`
   pension|child (?:tax )?ben(?:efit)?|universal credit|dwp|slc|student (?:loans? co\w*|finance)|saas|soc sec|ssa|treas \d+|unemployment|ui (?:dd|benefit\w*)|\w*ta?x ?re?fu?n?d|tax ref
-  centrelink|ctrlink|aus gov|medicare benefit|mcare|winz|^gst|tps gst|canada (?:gsl|fed|pro|ccb|cai|gst|rit|fpt|carbon|workers)|(?:ei|cpp|oas|ccb) canada|cdacarbonrebate|(?:federal|gvt) payment|trillium
+  centrelink|ctrlink|aus gov|medicare benefit|mcare|winz|^gst|tps gst|canada (?:gsl|fed|pro|ccb|cai|gst|rit|fpt|carbon|workers)|(?:ei|cpp|oas|ccb) canada|cdacarbonrebate|(?:federal|provincial|gvt) payment|gouv (?:du )?(?:quebec|canada)|province of \w+|trillium
   kindergeld|familienkasse|elterngeld|wohngeld|bafoe?g|renten? ?service|rv rente|bundesagentur|jobcenter|est veranl|steuererstattung
   c ?p ?a ?m|caf|retraite|pole emploi|france travail|inps|\w*toeslag\w*|kinderbijslag|studiefinanciering|barnetrygd|barnbidrag|forsakringskassan
   bolsa familia|nota fiscal paulista|abono salarial|pis pasep|inss|fgts|restituicao (?:de )?ir(?:pf)?|seguro desemprego|auxilio (?:brasil|emergencial)|emerytura|zus|swiadczenie|zasilek|stypendium|zwrot (?:podatku|nadplaty)
 `);
 export const REFUND = phrases(String.raw`
-  refund|reversal|return|rebate|reimburse\w*|cash ?back|\w*erstattung|retoure|rue?ck(?:buchung|lastschrift)|amzn mktp|saveback|devolvid[oa]|^dev pix|^credito de(?! salario| atraso| rotativo)|remboursement|avoir|devolucion|devolucao|reembolso|estorno|rimborso|storno|terugbetaling|zwrot|aterkop
+  refund|reversal|return|rebate|reimburse\w*|cash ?back|\w*erstattung|retoure|rue?ck(?:buchung|lastschrift)|guthaben|fahrgastrechte|nadplat[ay]|amzn mktp|saveback|devolvid[oa]|^dev pix|^credito de(?! salario| atraso| rotativo)|remboursement|avoir|devolucion|devolucao|reembolso|estorno|rimborso|storno|terugbetaling|zwrot|aterkop
   rewards?|(?:referral|cash|welcome) bonus|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn|moneyback|rev \d+|ajuste a credito|desconto antecipacao|e transfer cancel\w*
   (?:travel|entertainment|dining|hotel|airline|promo\w*|courtesy|payyourselfback) credit|daily cash|waived|dispute
 `);
 /** Cash or a cheque that was paid in. */
 export const PAID_IN = phrases(String.raw`
-  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^gc \d+ deposit|deposit (?:atm|mobile)|deposito recebido|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|^counter credit$|atm|abm|mb dep|paid in at
+  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^gc \d+ deposit|deposit (?:atm|mobile)|(?:deposito|dinheiro) recebido|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|^counter credit$|atm|abm|mb dep|paid in at
   \w*einzahlung|remise (?:de )?(?:cheques?|chq)|(?:versement|depot) (?:d )?especes|ingreso (?:en )?efectivo|versamento contanti
   dep(?:osito)? (?:em )?(?:dinheiro|cheque|online|atm)|wplata (?:gotowk\w+|we wplatomacie)|wplatomat\w*
 `);
-export const PAYOUT = phrases('payouts?|stripe|^(?:sumup|square|zettle|shopify)');
+export const PAYOUT = phrases(
+  'payouts?|stripe|^(?:sumup|square|zettle|shopify|vendas|liberacao de dinheiro)',
+);
 export const INVOICE = phrases(
   String.raw`inv \d+|invoice|rechnung(?:snr)?(?: nr)? \d+|faktur[ay]|fv \d+|facture \d+`,
 );
@@ -96,7 +98,7 @@ export const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
 `);
 /** An account that is known only by its number may be somebody else's. */
 export const OWN_ACCOUNT = phrases(String.raw`
-  drawings|(?:transfer|tfr|withdrawal \d+ \w+(?: \d+)*) (?:to|from) \d+|^(?:to|from) a c|\d+ internet transfer|^overforing \d+|transfer \d+ to \d+|banking transfer \d+|^tbi \d+|via open (?:banking|finance)|abbuchung vom paypal|ricarica carta|zasilenie (?:konta|rachunku)|tfr (?:to|fr)$
+  drawings|(?:transfer|tfr|withdrawal \d+ \w+(?: \d+)*) (?:to|from) \d+|^(?:to|from) a c|\d+ internet transfer|^overforing \d+|transfer \d+ to \d+|banking transfer \d+|^tbi \d+|via open (?:banking|finance)|abbuchung vom paypal|ricarica carta|zasilenie (?:konta|rachunku|o|przez)|tfr (?:to|fr)$
   ^transf (?:to|from) x \d+|^online transfer tf|^(?:cover from|forward to|(?:quick save|auto) transfer (?:to|from))|(?:to|from) brokerage|funds transfer (?:paid|received)
   (?:f?cu|credit union)(?: \w+){0,2} (?:xfer|transfer)|ext(?:ernal)? (?:trnsfr|xfer)|dda to dda|acctverify|verifybank|trial ?(?:credit|debit|deposit)
 `);
@@ -122,17 +124,17 @@ export const REPAYMENT_ARRIVING = phrases(String.raw`
   ^zahlung erhalten|^pagamento (?:recebido|efetuado|em)|^inclusao de pagamento|^pa?gto(?: por)? deb\w*
 `);
 export const SAVINGS = phrases(String.raw`
-  (?:to|from) (?:\w+ ){0,3}(?:way 2 save|savings?|sav|saver|isa(?! [a-z])|pot|pocket|vault|money market|find save)|pot transfer|^ssv (?:to|fr\w*)|keep the change|save ?the ?change|save as you go|round ?up
+  (?:in)?to space|(?:to|from) (?:\w+ ){0,3}(?:way 2 save|savings?|sav|saver|isa(?! [a-z])|pot|pocket|vault|money market|find save)|pot transfer|^ssv (?:to|fr\w*)|keep the change|save ?the ?change|save as you go|round ?up
   ^(?:inet|mobi) savings?|savings maximiser|smart saver|(?:tfsa|rr?sp|resp|fhsa|ira|hsa) contrib\w*
   tagesgeld\w*|sparkonto|sparplan|sparen|\w*sparrate|extra konto|rue?cklagen?|livret|epargne|spaarrekening|sparekonto|sparing
   poupanca|^aplic(?:acao)?|^apl (?:invest|aplic)|^res aplic|^resg(?:ate)?|rende facil|dinheiro (?:guardado|reservado|retirado|resgatado)|cofrinho|caixinha|porquinho|^reserva (?:por|programada)|twoje cele|\w*oszczed\w+|lokat[ay]
 `);
 export const INVESTING = phrases(String.raw`
-  mutual funds?|wertpapier\w*|wp abrechnung|isin|(?:compra|venda) de (?:acoes|criptomoedas?|fii|etf|bdr)|tesouro direto|cdb|lc[ia] (?:liq|di|pos|pre)|^bb (?:rf|cp|acoes)|integr capital|sparplanausfue?hrung
+  mutual funds?|wertpapier\w*|wp abrechnung|isin|(?:compra|venda) de (?:acoes|criptomoedas?|fii|etf|bdr)|tesouro direto|cdb|lc[ia] (?:liq|di|pos|pre)|^bb (?:rf|cp|acoes)|integr capital|tes direto|contrb [pv]gbl|sparplanausfue?hrung
 `);
 
 export const MORTGAGE = phrases(String.raw`
-  mtge?s?|mtgpmt|home loan|prest hab|(?:financiamento|fin(?:anc)?|cred(?:ito)?) (?:habitacional|imob(?:iliario)?)|baufinanzierung|kredyt\w* (?:hipoteczn|mieszkaniow)\w+
+  mtge?s?|mtgpmt|home loan|prest hab|caixa habitacao|(?:financiamento|fin(?:anc)?|cred(?:ito)?) (?:habitacional|imob(?:iliario)?)|baufinanzierung|kredyt\w* (?:hipoteczn|mieszkaniow)\w+
 `);
 export const LOAN = phrases(String.raw`
   loan (?:re)?pa?y?m\w+|ln repay|auto (?:draft|loan|finance)|darl(?:ehen)? leistung|tilgung|(?:echeance|ech) pret|omsattning lan

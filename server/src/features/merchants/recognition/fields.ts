@@ -43,7 +43,7 @@ const SHOP = new RegExp(
   'iu',
 );
 const MAY_NAME_SHOP = /i ?h ?r|purchase at|wykonanej/i;
-const TERMINAL_LINE = /\p{L}\/\/[\p{L} .-]+\/[A-Z]{2}\b|\p{L}\/[\p{L} .-]+\/[A-Z]{2} \d\d\.| Umsatz vom \d/u;
+const TERMINAL_LINE = /[^:\s]\/\/[^/]+\/[a-z] ?[a-z]\b|\/[^/]+\/[a-z] ?[a-z] ?\d\d\.\d| Umsatz vom \d/i;
 
 const SHOP_AGAIN = new RegExp(`${broken('ihr einkauf bei')} ?(.+)`, 'iu');
 

@@ -60,7 +60,7 @@ export function withoutLabels(text: string, details: string): [text: string, det
   const remarks = [...valuesOf(MEMO), ...valuesOf(/^$/)];
   const named =
     valuesOf(PARTY)[0] ??
-    valuesOf(PLACE).map((place) => namedField(place) ?? lastValueOf(place))[0] ??
+    valuesOf(PLACE).map((place) => namedField(place) ?? place.replace(/ Data \p{L}+:.*/u, ''))[0] ??
     remarks.shift() ??
     '';
   return [named, remarks.join(COLUMN_MARK)];

@@ -25,7 +25,7 @@ const PROCESSOR = new RegExp(
 const SHORT_CODE = /^(?!e\*trade)(?:[a-z\d]{1,3}|[a-z] [a-z])(?:[+ ]aff)? ?\*[\s*]*/i;
 /** What follows a processor's name when no seller does. */
 const NO_SELLER =
-  /^(?:\W*$|[#,]|0000|\d+\b(?![ -]*[a-z]{3})|(?:transfer|payment|credit(?! one)|australia|des:|inst|msp|cashout|add to|\.com|s\.?a(?=\.?$))\b)/i;
+  /^(?:\W*$|[#,]|0000|\d+\b(?![ -]*[a-z]{3})|(?:transfer|payment|credit(?! one)|australia|\(?europe|inc|des:|inst|msp|cashout|add to|\.com|s\.?a(?=\.?$))\b)/i;
 
 /** Firms that collect card payments and debits in their own name, and leave the shop's to the rest of the row. */
 export const COLLECTOR = new RegExp(
@@ -33,7 +33,7 @@ export const COLLECTOR = new RegExp(
     paypal|klarna|clearpay|afterpay|^(?:zip|affirm|sezzle|zilch)\b|adyen|mollie|buckaroo|stripe|payone|concardis|telecash|first data|ingenico|worldline
     nexi|unzer|payu|paypro|landesbank|dz bank|derdengelden|pay\.nl|worldpay|heidelpay|omnikassa|multisafepay|globalcollect
     cardprocess|intercard|easycash|hobex|ppro|computop|novalnet|przelewy2|platnosci\.pl|tpay|dotpay|blue ?media|autopay s|cashbill
-    checkout\.com|krajowy integrator|ecard s|elavon|gocardless|ratepay|riverty|vr payment|secupay|^issuer$
+    checkout\.com|krajowy integrator|ecard s|elavon|gocardless|ratepay|riverty|vr payment|secupay|payback pay|eservice|polskie ep[lł]atno|imoje|melements|paynow|^issuer$
   `),
   'i',
 );

@@ -9,8 +9,8 @@ import { isSign, wordsOf } from './words';
 
 // Looks for the bank's own business in each part of a row: its text, its type code and its further columns.
 
-/** These mean cash only when the row says no more. */
-const BARE_LABEL = /^(?:withdrawal|deposit|counter credit)$/i;
+/** These mean cash or a fee only when the row says no more. */
+const BARE_LABEL = /^(?:withdrawal|deposit|counter credit|charge)$/i;
 /** A column this short is the bank's word for the kind of payment. A longer one is a remark. */
 const LONGEST_LABEL = 3;
 const CHARGED_BY_BANK: ReadonlySet<Purpose> = new Set(['fees', 'cash', 'interest_charged']);

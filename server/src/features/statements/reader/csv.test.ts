@@ -277,3 +277,17 @@ describe('a file without headings', () => {
     ]);
   });
 });
+
+describe('a row’s further words', () => {
+  it('leave out a bank’s code and a type that every row has, and keep a payment’s message', async () => {
+    const { rows } = await read(
+      lines(
+        'Date,Type,From,To,BIC,Note,Amount',
+        '2026-03-13,Cash,Jo Korn,Anna Vogt,COBADEFFXXX,Rent,-400.00',
+        '2026-03-14,Cash,Jo Korn,Tom Vogt,PBNKDEFF,Pizza,-12.50',
+        '2026-03-15,Cash,Jo Korn,Eva Vogt,GENODEFF,Tickets,-30.00',
+      ),
+    );
+    expect(rows[1]).toMatchObject({ text: 'Tom Vogt', details: 'Pizza', typeCode: undefined });
+  });
+});

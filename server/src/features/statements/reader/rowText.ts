@@ -28,7 +28,13 @@ export interface TextColumns {
   instalment?: number;
 }
 
+/** A bank's code, such as COBADEFF, looks like a word. */
+const BANK_CODE = /\b(bic|swift|blz)\b/i;
+
 const withoutNumber = (heading: string): string => heading.replace(/\W*\d$/, '');
+/** One text in every row is not about the row. */
+const isAboutRow = ({ distinct, filled, cells }: Profile): boolean =>
+  distinct.length !== 1 || filled < Math.max(3, cells.length);
 const indexes = (columns: Profile[]): number[] => columns.map(({ index }) => index);
 
 /** For a known app, whose other columns hold its own settings. */
@@ -53,11 +59,13 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
   const named = free
     .filter((column) => 'description' in column.ranks)
     .sort((a, b) => Number(a.ranks.description) - Number(b.ranks.description));
-  const bankNote = note && !note.ranks.ownNote ? [note] : [];
-  // A column can be empty in the sample and hold words further down. One text in every row is not about the row.
+  const payer = free.find(({ ranks }) => ranks.payer && profiles.some((other) => other.ranks.payee));
+  // Between a payer and a payee, a note is the payment's message.
+  const bankNote = note && (!note.ranks.ownNote || payer) ? [note] : [];
+  // A column can be empty in the sample and hold words further down.
   const details = free.filter(
-    ({ wording, filled, distinct, cells }) =>
-      (wording > 0 || filled === 0) && (distinct.length !== 1 || filled < Math.max(3, cells.length)),
+    (column) =>
+      !BANK_CODE.test(column.heading) && (column.wording > 0 || column.filled === 0) && isAboutRow(column),
   );
   // Beside a category, a type is a money app's own code and says nothing of the payee.
   const wordy = details.filter(({ ranks }) => !ranks.noName).sort((a, b) => b.wording - a.wording);
@@ -66,7 +74,6 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
   const lastFigure = Math.max(
     ...[date, amount, moneyOut, moneyIn, fee, direction, currency, status].map((index) => index ?? -1),
   );
-  const payer = free.find(({ ranks }) => ranks.payer && profiles.some((other) => other.ranks.payee));
   const sides = own && payer ? own.distinct.filter((name) => payer.distinct.includes(name)) : [];
   return {
     parts: own ? indexes([own, ...sequels]) : [],
@@ -83,7 +90,7 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
       [...(own?.cells ?? []), ...(payer?.cells ?? [])].filter((name) => sides.includes(name)),
     ),
     remark: bankNote[0]?.index,
-    type: profiles.find(({ ranks }) => ranks.type)?.index,
+    type: profiles.find((column) => column.ranks.type && isAboutRow(column))?.index,
     mcc: free.find(({ ranks }) => ranks.mcc)?.index,
     instalment: free.find(({ heading, looksPriced }) => !looksPriced && isInstalmentHeading(heading))?.index,
   };

@@ -34,7 +34,8 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     transaction, partner, ellenoldali nev, gavejas, saaja, sanemejs, selite, uraian, deskripsi, noi dung,
     dien giai, mo ta, detalii, descriere, kozlemeny, περιγραφή, รายละเอียด, البيان, الوصف, التفاصيل,
     שם בית העסק, שם בית עסק, תיאור, הפעולה, назначение платежа, призначення платежу, основание, 가맹점명, 이용가맹점,
-    내용, 거래내용, 利用店名・商品名, ご利用店名, お取引内容, 說明, estabelecimento, establecimiento, comercio, detalle, glosa`),
+    내용, 거래내용, 利用店名・商品名, ご利用店名, お取引内容, 說明, estabelecimento, establecimiento, comercio, detalle, glosa,
+    action`),
   amount: list(`amount, net, net amount, netto, neto, billed amount, billing amount, buchungsbetrag, 入账金额,
     transaction amount, source amount, betrag, umsatz, montant, importe, importo, bedrag, montante, valor,
     kwota, kwota operacji, belopp, belop, belob, maara, castka, zauctovana castka, summa, suma, osszeg,
@@ -110,8 +111,8 @@ const KEYWORDS: Partial<Record<Meaning, RegExp>> = {
   amount: /\b(amount|amt|montant|importe|importo|kwota|belopp|tutari)\b|(betrag|bedrag)\b|^сумм?а /,
   description:
     /^(?!.*\b(id|no|number|code|iban|bic|address|adres|account|city|state|country)\b).*\b(description|payee|merchant|libelle|concepto|descrizione|omschrijving|empfae?nger)\d?\b/,
-  payee: /^(to|payee( name)?|target name|nazwa odbiorcy|zahlungsempfanger( in)?|empfanger)$/,
-  payer: /^(from|payer( name)?|source name|nazwa nadawcy|zahlungspflichtige( r)?|auftraggeber)$/,
+  payee: /^(to|payee( name)?|target name|nazwa odbiorcy|odbiorca|zahlungsempfanger( in)?|empfanger)$/,
+  payer: /^(from|payer( name)?|source name|nazwa nadawcy|nadawca|zahlungspflichtige( r)?|auftraggeber)$/,
   type: /^((transaction )?type?|transaktionstyp|umsatzart|buchungsart|vorgang|mutatiesoort|typ (operacji|transakcji|transakce)|type d operation)$/,
   noName:
     /\b(id|sector|secteur|settore|branche|industry|(card ?)?holder|titulaire|titular|karteninhaber|account)\b|zone|[ck]ategor|категор/,
@@ -247,7 +248,7 @@ export const isBalanceText = (text: string): boolean =>
 
 /** A text that names nobody: only how it was paid, as in "POS Card purchase", or a card's number. */
 const NAMELESS =
-  /^([^\p{L}\d]*((ach|pos|electronic|external) withdrawal|card|purchase|pos|debit|credit|payment|bill|ach|deposit|direct|signature|pin|visa|mastercard|contactless|online|recurring|eftpos|paiement|achat|carte|cb|kartenzahlung|lastschrift|sepa|compra|pago|pagamento|tarjeta|carta|con|com|met|mit|par|betaling|bankkaart|płatność|kartą|cartão|débito|kortköp|varekjøp|\d+)(?![\p{L}\d])){1,8}[^\p{L}\d]*$|^[\d -]*(\p{L}\p{L})?[\d -]*\*{4}[\d *-]*(\p{L}\p{L}?)?$/iu;
+  /^([^\p{L}\d]*((ach|pos|electronic|external) withdrawal|card|purchase|pos|debit|credit|payment|bill|ach|deposit|direct|signature|pin|visa|mastercard|contactless|online|recurring|eftpos|paiement|achat|carte|cb|kartenzahlung|lastschrift|sepa|compra|pago|pagamento|tarjeta|carta|con|com|met|mit|par|betaling|bankkaart|płatność|kartą|cartão|débito|kortköp|varekjøp|no description|\d+)(?![\p{L}\d])){1,8}[^\p{L}\d]*$|^[\d -]*(\p{L}\p{L})?[\d -]*\*{4}[\d *-]*(\p{L}\p{L}?)?$/iu;
 export const namesNobody = (text: string): boolean => text.length < 50 && NAMELESS.test(text);
 
 export const REFUND_TEXT =
