@@ -31,7 +31,7 @@ const SHORT_NAME = 6;
 const TWO_LETTERS: Record<string, string> = { ä: 'ae', ö: 'oe', ø: 'oe', ü: 'ue', å: 'aa' };
 
 /** Card terminals write Mömax as MOMAX or as MOEMAX. */
-function withTwoLetterVowels(alias: string): string[] {
+export function withTwoLetterVowels(alias: string): string[] {
   return [...new Set([alias, alias.replace(/[äöøüå]/gi, (vowel) => TWO_LETTERS[vowel.toLowerCase()]!)])];
 }
 

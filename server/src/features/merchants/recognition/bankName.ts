@@ -1,60 +1,56 @@
 import { COLUMN_MARK, lastValueOf } from './labelledCells';
 import type { Line } from './lines';
-import { sells, type Seller } from './seller';
+import { COLLECTOR } from './processors';
+import { isKnownShop, type Seller } from './seller';
 
-// A name that most rows share, though they are about different shops, is the bank talking.
+// A name that many rows share, though they are about different shops, is the bank talking.
 
-const ENOUGH_LINES = 10;
+const ENOUGH_LINES = 8;
 /** Fewer known shops than this could be the memos of payments to one friend. */
-const ENOUGH_SHOPS = 3;
+const ENOUGH_SHOPS = 4;
 const NOBODY: Seller = { merchant: null, written: null, purpose: null, isGuess: true, way: null };
+
+type Reader = (text: string) => Seller;
+
+const labelOf = ([text]: Line): string => text.split(': ', 1)[0]!.replace(/\P{L}/gu, '');
 
 /** Where else a line can name its shop. */
 const partsOf = ([text, details]: Line): string[] =>
   [text.includes(': ') ? text : '', ...details.split(COLUMN_MARK)].map(lastValueOf);
 
-/** A quick test, which spares most ledgers the reading of every line. */
-function startAlike(lines: Line[]): boolean {
-  const counts = new Map<string, number>();
-  for (const [text, details] of lines) {
-    const start = /\p{L}+/u.exec(text)?.[0];
-    if (start && (details || text.includes(': '))) counts.set(start, (counts.get(start) ?? 0) + 1);
+/** The part that names the most different shops, if the lines' own name is nobody's. */
+function partWithShops(lines: Line[], read: Reader): number | undefined {
+  const firsts = lines.map(([text]) => read(text));
+  const isOneName = firsts.every(({ written }) => written?.key === firsts[0]!.written?.key);
+  // These have rules of their own.
+  const isRead = (first: Seller): boolean => isKnownShop(first) || !!first.isPerson || !!first.isNameless;
+  if (!isOneName || firsts.some(isRead) || COLLECTOR.test(lines[0]![0])) return undefined;
+  const shopsByPart = new Map<number, Set<Seller['merchant']>>();
+  for (const line of lines) {
+    for (const [at, shop] of partsOf(line)
+      .map((part) => read(part))
+      .entries())
+      if (isKnownShop(shop)) shopsByPart.set(at, (shopsByPart.get(at) ?? new Set()).add(shop.merchant));
   }
-  return [...counts.values()].some((count) => count * 2 > lines.length);
-}
-
-function keyOfMost(lines: Line[], read: (text: string) => Seller): string | undefined {
-  const counts = new Map<string, number>();
-  for (const [text] of lines) {
-    const { merchant, written, isPerson } = read(text);
-    if (written && !merchant && !isPerson) counts.set(written.key, (counts.get(written.key) ?? 0) + 1);
-  }
-  return [...counts].find(([, count]) => count >= ENOUGH_LINES && count * 2 > lines.length)?.[0];
+  const [best] = [...shopsByPart].sort(([, a], [, b]) => b.size - a.size);
+  return best && best[1].size >= ENOUGH_SHOPS ? best[0] : undefined;
 }
 
 /** Gives a function that finds the real seller of a line that has only the bank's name, and of no other. */
-export function learnBankName(
-  sample: Line[],
-  read: (text: string) => Seller,
-): (line: Line) => Seller | undefined {
-  const lines = [...new Map(sample.map((line) => [line.join('\n'), line])).values()];
-  const key = startAlike(lines) ? keyOfMost(lines, read) : undefined;
-  if (key === undefined) return () => undefined;
-  const hasIt = ([text]: Line): boolean => !read(text).merchant && read(text).written?.key === key;
+export function learnBankName(sample: Line[], read: Reader): (line: Line) => Seller | undefined {
+  const byLabel = new Map<string, Map<string, Line>>();
+  for (const line of sample.filter(([text, details]) => details || text.includes(': ')))
+    byLabel.set(labelOf(line), (byLabel.get(labelOf(line)) ?? new Map()).set(line.join('\n'), line));
 
-  const shopsByPart = new Map<number, Set<string>>();
-  for (const line of lines.filter(hasIt)) {
-    for (const [at, part] of partsOf(line).entries()) {
-      const { merchant, purpose } = read(part);
-      if (merchant && sells(purpose))
-        shopsByPart.set(at, (shopsByPart.get(at) ?? new Set()).add(merchant.id));
-    }
+  const parts = new Map<string, number>();
+  for (const [label, lines] of byLabel) {
+    const part = lines.size >= ENOUGH_LINES ? partWithShops([...lines.values()], read) : undefined;
+    if (part !== undefined) parts.set(label, part);
   }
-  const [best] = [...shopsByPart].sort(([, a], [, b]) => b.size - a.size);
-  if (!best || best[1].size < ENOUGH_SHOPS) return () => undefined;
   return (line) => {
-    if (!hasIt(line)) return undefined;
-    const part = partsOf(line)[best[0]];
+    const at = parts.size > 0 ? parts.get(labelOf(line)) : undefined;
+    if (at === undefined) return undefined;
+    const part = partsOf(line)[at];
     return part ? read(part) : NOBODY;
   };
 }

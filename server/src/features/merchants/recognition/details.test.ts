@@ -14,6 +14,7 @@ describe('the details of a line', () => {
   ])('%j name %s', (text, id) => expect(recognise(text).merchant?.id ?? null).toBe(id));
 
   it.each([
+    ['OLLERTON QUORN RENO NV\n4821 GROCERY STORE OLLERTON QUORN RENO NV · 4 HOSPITAL WAY', 'groceries'],
     ['The Ollerton\nTST* THE OLLERTON LEEDS', 'restaurant'],
     ['Klaus Korn\nFaster payment · GBP · Train', 'public_transport'],
     ['Food Pot\nPot transfer · GBP', 'savings'],

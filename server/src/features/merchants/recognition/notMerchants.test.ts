@@ -24,7 +24,7 @@ describe('labelled cells', () => {
   ])('%j name %s', (text, name) => expect(nameOf(recognise(text))).toBe(name));
 });
 
-describe('a name that most rows share', () => {
+describe('a name that many rows share', () => {
   const shops = ['TESCO', 'LIDL', 'GREGGS', 'IKEA', ...[...'BCDFGHJK'].map((letter) => `${letter}ORBLAT`)];
   const namesUnder = (payee: string, details: string[]) => {
     const texts = details.map((each) => `${payee}\n${each}`);

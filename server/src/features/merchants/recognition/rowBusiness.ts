@@ -30,7 +30,7 @@ export function businessOf(
   const { merchant, purpose, way } = seller;
   const isAtBank =
     way === 'card' &&
-    !sells(purpose) &&
+    (seller.isGuess || !sells(purpose)) &&
     BRANCH_BANK.test(spelledOut(seller.written?.name ?? '')) &&
     !PURCHASE.test(spelledOut(text));
   const clues: Clues = {

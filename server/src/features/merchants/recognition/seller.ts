@@ -49,3 +49,5 @@ export type SellerReader = (text: string, way?: Way | null) => Seller;
 
 export const sells = (purpose: Purpose | null): boolean =>
   purpose !== null && PURPOSES[purpose].kind === 'expense';
+
+export const isKnownShop = ({ merchant, purpose }: Seller): boolean => merchant !== null && sells(purpose);

@@ -27,7 +27,7 @@ const LEGAL_FORMS = wordSet(
 );
 /** A name shorter than this fits every bank's field, so it was not cut off. */
 export const SHORTEST_FIELD = 13;
-const LONGEST_TOWN = 3;
+const LONGEST_TOWN = 4;
 const NEEDS_TOWN = wordSet(
   'stadt hansestadt gemeinde landkreis gmina miasto mairie gemeente comune sparkasse volksbank metro aeroport aeropuerto flughafen',
 );

@@ -33,7 +33,8 @@ function isPerson(
   const name = nameWords(personsName(leading));
   if (!isSent(unwrapped)) return firstNames.areIn(leading) && !name.some(anyTradeOfWord);
   // Jessica Lawn is a person, and Duke Law Office is not.
-  if (firstNames.has(leading[0])) return name.length <= 2 || !sureTrades.ofName(name.slice(1));
+  if (firstNames.has(leading[0]))
+    return name.length <= 2 || !sureTrades.ofName(name.filter((word) => !firstNames.has(word)));
   const hasInitial = leading[0]!.length === 1 && leading[1]?.length !== 1;
   if (hasInitial) return !sureTrades.ofName(nameWords(firstNames.upToSurname(leading).join(' ')));
   return !sureTrades.ofName(name) && (firstNames.areIn(leading) || !trades.ofWords(name, region));

@@ -1,0 +1,48 @@
+import { BRANCH_BANK } from './businessWords';
+import { namesShop, webShopIn } from './fields';
+import { COLLECTOR } from './processors';
+import { isKnownShop, sells, type Seller, type SellerReader } from './seller';
+import { wordsOf } from './words';
+
+// A row's first column may name whoever collected the money, and leave the shop to its remark.
+
+function shopBehind(collector: Seller, columns: string[], read: SellerReader): Seller | undefined {
+  // Klarna's direct debits have nothing but the shop's name for a remark.
+  const isBareName = (column: string, at: number): boolean =>
+    at === 0 && collector.way === 'bill' && /^\D{3,30}$/.test(column) && !read(column).isNameless;
+  const shops = columns
+    .toReversed()
+    .map((column, at) => ({ ...read(column), isNamed: namesShop(column) || isBareName(column, at) }));
+  return (
+    shops.find((shop) => isKnownShop(shop) && shop.merchant !== collector.merchant) ??
+    // Beside a card payment, a trade word may be part of the address.
+    shops.find(
+      ({ isNamed, merchant, purpose, way }) =>
+        isNamed || (!merchant && sells(purpose) && (way === 'card' || collector.way !== 'card')),
+    )
+  );
+}
+
+function shopOfCollector(collector: Seller, columns: string[], read: SellerReader): Seller | undefined {
+  const address = columns.map(webShopIn).find((each) => each && !COLLECTOR.test(each));
+  const shop =
+    shopBehind(collector, columns, read) ??
+    (address && !collector.merchant ? read(address, 'card') : undefined);
+  // Whatever Klarna collects for was bought in a shop.
+  return shop && !shop.purpose && sells(collector.purpose) ? { ...shop, purpose: collector.purpose } : shop;
+}
+
+/** The shop that a collector's or a card terminal's remark names. */
+export function hiddenShop(
+  first: Seller,
+  text: string,
+  columns: string[],
+  read: SellerReader,
+): Seller | undefined {
+  if (COLLECTOR.test(text)) return shopOfCollector(first, columns, read);
+  const shop = !isKnownShop(first) && columns.some(namesShop) ? shopBehind(first, columns, read) : undefined;
+  // A shop's account may be in its owner's name, and the terminal then has the name over the door.
+  if (shop?.purpose) return shop;
+  // A cash machine's line has the name of its street.
+  return first.purpose === 'own_account' && !BRANCH_BANK.test(wordsOf(text).join(' ')) ? shop : undefined;
+}
