@@ -24,11 +24,14 @@ const ENGLISH: BankWords = {
     check_card chk_card cheque_card checking_card mastermoney_card check_crd chk_crd debit_crd dbt_crd card_payment
     card_transaction card_refund card_credit card_adj card_return credit_card_debit credit_from sign_based
     payment_authorized_on transfer_authorized_on with_cash_back w_cash round_up_credit_from
-    presentment twint visa_direct purch_w_cb pos_mac p2p_w_d miscellaneous_debit`,
+    presentment twint visa_direct purch_w_cb pos_mac p2p_w_d miscellaneous_debit
+    visa_check_card visa_checking vsa_pur vsa_recur atm_pos pos_atm atm_debit_card p_o_s db_crd d_c_set d_c_settlement chkcardpos
+    pos_wdr dbt_wdr purchase_on_# purchase_sig pos_signature pos_settlement pos_authorisation authorisation_only temp_auth
+    interac_flash epos paywave tap_go wlt cls_# spent_at purchase_ret`,
   bill: `ach ach_trans bpay payto billpay bill_pay bill_payment bill_payment_#_bp bill_pmt direct_debit d_d dd preauthorized preauthorised preauth
     pre_authorized pre_authorised pre_auth by_authority misc_payment misc_payments miscellaneous_payment miscellaneous_payments fees_dues
     payable_pmt webpayment autopay_to inter_fi_fund_tr_dr inter_fi_fund_tr_cr web_single web_recur mb_bill_payment pc_bill_payment bill_payment_mb bill_payment_pc directdebit eft_credit ach_credit
-    ach_trans websingle webrecur tel_single direct_withdrawal web_initiated_payment payment_no_fee gc_re obp`,
+    websingle webrecur tel_single direct_withdrawal web_initiated_payment payment_no_fee gc_re obp`,
   transfer: `transfer transfers transfer_to_other_bank transfer_to_cba_a_c customer_transfer customer_transfer_dr free_interac tfr tf_# xfer trsf tfer trnsfr etransfer etrnsfr etfr e_transfer e_tfr osko payid sct_deposit
     faster_payment faster_payments standing_order sent_money received_money pay_anyone inward_payment outward_payment
     outward_faster bank_credit direct_credit bank_giro_credit fulfill_request monzo_to_monzo payment_from received_from upi upi_dr upi_cr
@@ -37,14 +40,15 @@ const ENGLISH: BankWords = {
   person: 'zelle zel quickpay td_zelle chase_quickpay',
   any: `payment payments pmt pmt_web pymt pymnt pmnt debit withdrawal wdl deposit payroll_deposit refund return reversal recurring recur eft dda
     interac transaction pending adjustment paid_to banking m_banking netbank commbank_app intl funds_transfer
-    credit_# claim_adj business_to_business initial_payment first_payment`,
+    credit_# share_withdrawal direct_payment claim_adj business_to_business initial_payment first_payment`,
   before: `ib funds online internet mobile electronic external ext automatic auto descriptive iat web www digital card check
     checking cheque credit pin non sig signature retail merchant terminal fast bank instant real time regular third
     party made via scheduled money now utility telephone hydro water account accounts int deb
+    chk m_c misc other memo force_pay nyce interlink pinless pinned prepaid
     domestic email send home branch authorized with at rtrn vi line db cr`,
   after: `out in_from merchandisereturn sent send received receive recd recvd ad_recvd autodeposit request_fulfilled fulfill cancel cancelled authorized_on
     authorised_on authorized deb w_d wd df merchandise with_pin pin rtrn hold aut ap international o_seas receipt ref
-    standard_pmt paid_from correction authorization_expired money via_internet issued_by db cr of_# date pmt_# visa_check`,
+    w_o_pin l_340 time_# time_#_pm time_#_am standard_pmt paid_from correction authorization_expired money via_internet issued_by db cr of_# date pmt_# visa_check`,
   links: 'to from by at',
 };
 
@@ -159,7 +163,7 @@ export const BANK_WORDS = [ENGLISH, GERMAN, POLISH, PORTUGUESE, FRENCH, SPANISH,
 
 /** Codes and labels that only ever come after a name. */
 export const CLOSING_WORDS = `ppd ccd eref mref web_id ref reference with_reference conf confirmation receipt cd bpy msp
-  ddr bcc clp cpm sto bgc null on_line iat_paypal value_date date_# card_no card_ending_in ending_in qps credit_to_account to_payid
+  ddr bcc clp cpm sto bgc null on_line iat_paypal value_date date_# card_no card_used trace_# seq_# digital_account_number amount_in vrate card_ending_in ending_in qps credit_to_account to_payid
   from_commbank commbank via_mobile via_online sagt_danke iban datum kurs kundennr kd_nr end_to_end mandatsref eref
   betalingskenm concepto motif ech_# fact_# google_# parcela data_transakcji via_mollie via_adyen via_stripe via_multisafepay
   by_buckaroo by_adyen by_mollie`;

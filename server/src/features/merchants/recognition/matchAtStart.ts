@@ -154,7 +154,11 @@ export function merchantBeforeDash(scene: Scene, text: string): Sighting | undef
     !alias.merchant.isIndexed &&
     tradesIn(scene.region, alias.merchant) &&
     !namesOtherTrade(scene, alias, end);
-  return merchantAtStart({ ...scene, words }, isChain);
+  // Filling stations are written so often that even a number will do.
+  const station = sightingsAt({ ...scene, words }, 0).find(
+    (each) => each.alias.sector === 'fuel' && isChain(each),
+  );
+  return station ?? merchantAtStart({ ...scene, words }, isChain);
 }
 
 /** A merchant whose name lost its vowels. This search is the slowest, so it comes last. */

@@ -17,6 +17,8 @@ const ON_THE_WAY: ReadonlySet<Sector> = new Set(['fuel', 'transport']);
 /** A processor's code. One with a vowel could be a word, such as "la". */
 const CODE = /^[^aeiouy]{2,3}$/;
 const SITE_CODE = /^[a-z]{3}$|^u[a-z]{1,3}$|^[a-z]{1,3}u$/;
+/** As in "ROB & TINA'S". */
+const OWNERS_WORDS = 3;
 const FRANCHISED: ReadonlySet<Sector> = new Set(['groceries', 'fuel']);
 
 const isTownName = ({ region }: Scene, words: string[]): boolean =>
@@ -45,6 +47,15 @@ function isBranch(scene: Scene, { alias, end }: Sighting, before: string[]): boo
   const isFranchise = FRANCHISED.has(sector) && !alias.merchant.isIndexed && strictness !== 'qualified';
   const isPlaced = followsTown || scene.places.has(before.at(-1)!) || scene.words.includes(before[0]!, end);
   const isSited = (isDistinctive || strictness === 'leading') && end < scene.words.length;
+  const isOwned = before.at(-1)!.endsWith('s') && !isWord(scene, alias.words.join(''));
+  if (
+    isFranchise &&
+    isOwned &&
+    sector === 'groceries' &&
+    before.length <= OWNERS_WORDS &&
+    nameStops(scene, end)
+  )
+    return true;
   const isChain =
     isFranchise || (HAS_BRANCHES.has(sector) && isNamed && (isDistinctive || alias.wordCount > 1));
   if (isChain && (isPlaced || isSited) && alias.length >= SHORT_WORD && nameStops(scene, end)) return true;
@@ -124,10 +135,14 @@ function holdsWithin(scene: Scene, sighting: Sighting, start: number): boolean {
     nameStops(scene, end);
   if ((isPartial && !isCut) || end - start > alias.wordCount || PLACE_ENDINGS.has(words[end] ?? ''))
     return false;
-  // Any shop may sell WHOLEFOODS, and any firm be cut off as ASSOCIA.
-  const word = end - start === 1 && words[start]!.length >= LONG_ENOUGH ? words[start]! : undefined;
-  const isCutWord = word && someKeyBegins(scene.commonWords, word) && !hasKey(scene.commonWords, word);
-  if (isCutWord || (word && alias.wordCount > 1 && anyTradeOfWord(word))) return false;
+  // ASSOCIA is the start of "associates" more often than it is the firm.
+  const word = words.slice(start, end).join(' ');
+  if (
+    word.length >= LONG_ENOUGH &&
+    someKeyBegins(scene.commonWords, word) &&
+    !hasKey(scene.commonWords, word)
+  )
+    return false;
   // A bank or payment service named here only carried the payment.
   if (alias.sector === 'finance' || namesOtherTrade(scene, alias, end)) return false;
   return isIntroduced(scene, sighting, start);
