@@ -11,7 +11,6 @@ export const WORD_FILES = [
   'heads',
   'cuts',
   'loose',
-  'hints',
   'names',
   'landmarks',
   'memos',
