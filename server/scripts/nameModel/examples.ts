@@ -40,7 +40,9 @@ function example(list: string, country: string, name: string, purpose: Purpose):
   return { list, language: languageOf(country), name: name.replace(LEGAL_FORM, ''), trade };
 }
 
-const places = z.array(z.object({ country: z.string().length(2), name: z.string(), purpose: z.enum(PURPOSE_IDS) }));
+const places = z.array(
+  z.object({ country: z.string().length(2), name: z.string(), purpose: z.enum(PURPOSE_IDS) }),
+);
 
 export function placesIn(file: string): Example[] {
   return places
@@ -49,7 +51,9 @@ export function placesIn(file: string): Example[] {
 }
 
 export function catalogueMerchants(): Example[] {
-  const { merchants } = JSON.parse(readFileSync(shippedPath('dist/logos/catalogue.json'), 'utf8')) as BuiltCatalogue;
+  const { merchants } = JSON.parse(
+    readFileSync(shippedPath('dist/logos/catalogue.json'), 'utf8'),
+  ) as BuiltCatalogue;
   return merchants.flatMap(({ countries: [country = 'us'], name, purpose }) =>
     purpose ? example(`catalogue ${languageOf(country)}`, country, name, purpose) : [],
   );
@@ -58,7 +62,8 @@ export function catalogueMerchants(): Example[] {
 /** Each trade word beside words that only one place begins with, so that the model knows it cut off or glued. */
 export function tradeWordNames(others: Example[], pick: Picker): Example[] {
   const counts = new Map<string, number>();
-  for (const word of others.flatMap(({ name }) => nameWords(name))) counts.set(word, (counts.get(word) ?? 0) + 1);
+  for (const word of others.flatMap(({ name }) => nameWords(name)))
+    counts.set(word, (counts.get(word) ?? 0) + 1);
   const fillers = [...counts.keys()].filter((word) => counts.get(word) === 1 && /^[a-z]{3,8}$/.test(word));
 
   const lists = (['sure', 'likely', 'heads', 'loose'] as const).flatMap(wordListsIn);

@@ -32,7 +32,11 @@ const examples = [...named, ...tradeWordNames(named, pick)].map((example) => ({
 const sharesOfList = new Map<string, number[]>();
 const namesWith = new Map<string, number>();
 for (const { list, trade, language, printings } of examples) {
-  if (!sharesOfList.has(list)) sharesOfList.set(list, TRADES.map(() => 0));
+  if (!sharesOfList.has(list))
+    sharesOfList.set(
+      list,
+      TRADES.map(() => 0),
+    );
   sharesOfList.get(list)![trade]!++;
   for (const feature of new Set([...new Set(printings)].flatMap((name) => featuresOf(name, language))))
     namesWith.set(feature, (namesWith.get(feature) ?? 0) + 1);
@@ -42,9 +46,13 @@ const features = [...namesWith.keys()].filter((feature) => namesWith.get(feature
 const ids = new Map(features.map((feature, id) => [feature, id]));
 const learner = new Learner(features.length);
 for (let pass = 0; pass < PASSES; pass++) {
-  const shuffled = examples.map((example) => ({ example, turn: below(2 ** 30) })).sort((a, b) => a.turn - b.turn);
+  const shuffled = examples
+    .map((example) => ({ example, turn: below(2 ** 30) }))
+    .sort((a, b) => a.turn - b.turn);
   for (const { example } of shuffled) {
-    const known = featuresOf(example.printings[pass]!, example.language).flatMap((each) => ids.get(each) ?? []);
+    const known = featuresOf(example.printings[pass]!, example.language).flatMap(
+      (each) => ids.get(each) ?? [],
+    );
     learner.learn(known, example.trade, sharesOfList.get(example.list)!);
   }
 }

@@ -5,7 +5,13 @@ export const SHORTEST_CUT_NAME = 12;
 const RUN_LENGTHS = [3, 5];
 const POSSESSIVE = /\p{L}['’]s\b(.?)/iu;
 
-const LANGUAGES = { en: 'gb ie us ca au nz za', de: 'de at ch', pt: 'br pt', es: 'es mx ar cl co', fr: 'fr be' };
+const LANGUAGES = {
+  en: 'gb ie us ca au nz za',
+  de: 'de at ch',
+  pt: 'br pt',
+  es: 'es mx ar cl co',
+  fr: 'fr be',
+};
 const LANGUAGE_OF = new Map(
   Object.entries(LANGUAGES).flatMap(([language, countries]) =>
     countries.split(' ').map((country) => [country, language]),

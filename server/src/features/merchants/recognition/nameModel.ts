@@ -115,6 +115,9 @@ export function guessTrade(name: string, till: Till): Purpose | undefined {
   }
   const chances = chancesOf(sums, sharesAt(till, language));
   const best = chances.indexOf(Math.max(...chances));
-  const chance = chances.reduce((sum, each, at) => sum + (GROUP_COLUMNS[at] === GROUP_COLUMNS[best] ? each : 0), 0);
+  const chance = chances.reduce(
+    (sum, each, at) => sum + (GROUP_COLUMNS[at] === GROUP_COLUMNS[best] ? each : 0),
+    0,
+  );
   return chance >= LEAST_CHANCE && TRADES[best] !== 'other' ? TRADES[best] : undefined;
 }

@@ -79,9 +79,6 @@ export function readTrade(trades: TradeGuesser, payee: UnknownPayee): Trade {
   if (till === 'restaurant' && !(sure && isNearSector(sectorOf(sure), 'eating_out')))
     return { purpose: till, isGuess: true };
   if (sure) return { purpose: sure, isGuess: false };
-  const guess =
-    named?.purpose ??
-    (name.length > 0 ? tradeAroundName(trades, payee) : undefined) ??
-    till;
+  const guess = named?.purpose ?? (name.length > 0 ? tradeAroundName(trades, payee) : undefined) ?? till;
   return { purpose: guess ?? null, isGuess: true };
 }
