@@ -20,11 +20,11 @@ const partsOf = ([text, details]: Line): string[] =>
 
 /** The part that names the most different shops, if the lines' own name is nobody's. */
 function partWithShops(lines: Line[], read: Reader): number | undefined {
-  const firsts = lines.map(([text]) => read(text));
-  const isOneName = firsts.every(({ written }) => written?.key === firsts[0]!.written?.key);
+  const [text] = lines[0]!;
+  const first = read(text);
   // These have rules of their own.
-  const isRead = (first: Seller): boolean => isKnownShop(first) || !!first.isPerson || !!first.isNameless;
-  if (!isOneName || firsts.some(isRead) || COLLECTOR.test(lines[0]![0])) return undefined;
+  if (isKnownShop(first) || first.isPerson || first.isNameless || COLLECTOR.test(text)) return undefined;
+  if (lines.some(([other]) => read(other).written?.key !== first.written?.key)) return undefined;
   const shopsByPart = new Map<number, Set<Seller['merchant']>>();
   for (const line of lines) {
     for (const [at, shop] of partsOf(line)

@@ -10,8 +10,8 @@ const READ_LENGTH = 200;
 export type Line = [text: string, details: string];
 
 export function linesOf(bankText: string, currency: string): Line {
-  const [first = '', second = ''] = bankText.split('\n', 2);
-  const [text, details] = withoutLabels(reworded(first, currency), second);
+  const [first = '', second = ''] = reworded(bankText, currency).split('\n', 2);
+  const [text, details] = withoutLabels(first, second);
   const level = (line: string): string => levelText(withoutMailDomains(line.slice(0, READ_LENGTH)));
   return [level(text), details && level(details)];
 }

@@ -106,7 +106,12 @@ const SHOP = 'tienda magasin negozio loja lojas sklep';
 /** For each sector, the words that announce a branch: "HOTEL IBIS", "E.S. SHELL", "TIENDA NIKE". */
 export const OUTLET_WORDS: ReadonlyMap<Sector, ReadonlySet<string>> = new Map([
   ['fuel', wordSet(STATION)],
-  ['groceries', wordSet(`${STATION} ${SHOP} supermercado supermarche supermercato hiper centre`)],
+  [
+    'groceries',
+    wordSet(
+      `${STATION} ${SHOP} supermercado supermercados superm sup hipermercado supermarche supermercato hiper centre`,
+    ),
+  ],
   ['travel', wordSet('hotel hotels grand suite')],
   ['shopping', wordSet(SHOP)],
   ['bills', wordSet(SHOP)],
