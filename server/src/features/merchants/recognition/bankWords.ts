@@ -27,7 +27,7 @@ const ENGLISH: BankWords = {
     presentment twint visa_direct purch_w_cb pos_mac p2p_w_d miscellaneous_debit
     visa_check_card visa_checking vsa_pur vsa_recur atm_pos pos_atm atm_debit_card p_o_s db_crd d_c_set d_c_settlement chkcardpos
     pos_wdr dbt_wdr purchase_on_# purchase_sig pos_signature pos_settlement pos_authorisation authorisation_only temp_auth
-    interac_flash epos paywave tap_go wlt cls_# spent_at purchase_ret`,
+    interac_flash epos paywave tap_go wlt cls_# spent_at credit_voucher merchandise_service_return adjustment_credit purchase_ret`,
   bill: `ach ach_trans bpay payto billpay bill_pay bill_payment bill_payment_#_bp bill_pmt direct_debit d_d dd preauthorized preauthorised preauth
     pre_authorized pre_authorised pre_auth by_authority misc_payment misc_payments miscellaneous_payment miscellaneous_payments fees_dues
     payable_pmt webpayment autopay_to inter_fi_fund_tr_dr inter_fi_fund_tr_cr web_single web_recur mb_bill_payment pc_bill_payment bill_payment_mb bill_payment_pc directdebit eft_credit ach_credit
@@ -36,7 +36,7 @@ const ENGLISH: BankWords = {
     faster_payment faster_payments standing_order sent_money received_money pay_anyone inward_payment outward_payment
     outward_faster bank_credit direct_credit bank_giro_credit fulfill_request monzo_to_monzo payment_from received_from upi upi_dr upi_cr
     m_banking_payment mobile_banking_payment internet_banking_payment mobile_#_pymt ap_#_to call_ref_no 365_online
-    s_o fpo fpi npp sct_withdrawal inter_bank_credit self_service_transfer requested_transfer wire_transfer`,
+    rtp send_money p2p_payment popmoney periodical_payment fast_pymt_in olb_xfer net_# transfer_credit s_o fpo fpi npp sct_withdrawal inter_bank_credit self_service_transfer requested_transfer wire_transfer`,
   person: 'zelle zel quickpay td_zelle chase_quickpay',
   any: `payment payments pmt pmt_web pymt pymnt pmnt debit withdrawal wdl deposit payroll_deposit refund return reversal recurring recur eft dda
     interac transaction pending adjustment paid_to banking m_banking netbank commbank_app intl funds_transfer
@@ -48,7 +48,7 @@ const ENGLISH: BankWords = {
     domestic email send home branch authorized with at rtrn vi line db cr`,
   after: `out in_from merchandisereturn sent send received receive recd recvd ad_recvd autodeposit request_fulfilled fulfill cancel cancelled authorized_on
     authorised_on authorized deb w_d wd df merchandise with_pin pin rtrn hold aut ap international o_seas receipt ref
-    w_o_pin l_340 time_# time_#_pm time_#_am standard_pmt paid_from correction authorization_expired money via_internet issued_by db cr of_# date pmt_# visa_check`,
+    rcvd w_o_pin l_340 time_# time_#_pm time_#_am standard_pmt paid_from correction authorization_expired money via_internet issued_by db cr of_# date pmt_# visa_check`,
   links: 'to from by at',
 };
 

@@ -8,7 +8,7 @@ const phrases = (patterns: string): RegExp => new RegExp(`(?:^| )(?:${anyOf(patt
 export const CASH = phrases(String.raw`
   atm(?! (?:milano|deposit|rebate|refund))|ab?m (?:withdrawal|w d)|withdrwl|^(?:cash )?lnk|^dda withdraw|^loyd|^vda|cash ?(?:machine|e?withdrawal|wdl|advance|disbursed)s?|cash(?:point|zone)
   ^cash(?= \d|$| (?:at|out|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet|yourcash|allpoint|^pai iso|moneypass
-  (?:autobank|branch|teller|counter|customer) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|cash$|at handybank)|cardless cash|^withdrawal$|^atw|^nwd|ptb wd|(?:nab|anz|cba|redi|wbc)atm|atmx|\w*bank atm\w+
+  (?:autobank|branch|teller|counter|customer|otc) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|cash$|at handybank)|cardless cash|^withdrawal(?: \d\d \d\d)?$|^cpt|^atw|^nwd|ptb wd|(?:nab|anz|cba|redi|wbc)atm|atmx|\w*bank atm\w+
   geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|gaa?|maestro)|gaa auszahlung|uhr ga \d+|ga nr \d+|ban[ck]omat\w*|bankomacie|planet cash|wyplata (?:gotowk\w+|blik)
   retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait(?! direct)|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|^sq c c|levantamento|(?:banco|bco|b) ?24 ?h(?:oras)?
   prelievo|prelevamento|^gea|geldmaat|geldopname|kontantuttag|minibank|uttag
@@ -30,7 +30,7 @@ export const BANK_FEE = phrases(
 export const LEADING_FEE = phrases(String.raw`
   ^(?:fees?(?! dues)|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|saldo der abschlussposten|balance of settlement|abrechnung(?: \d+)* (?:siehe|information)|siehe anlage|rechnung entg|(?:karten|grund|jahres|monats)preis|jahresbeitrag \w*karte)
   ^(?:frais|(?:f )?cotis\w*(?! assur| club| annuelle asso)|comm?ission\w*|costo bonifico|solde prix prestations|canone (?:mensile|conto|carta)|imposta (?:di )?bollo)
-  ^(?:membership fee$|(?:government )?stamp duty|sc (?:\w+ ){1,2}plan|interac sc|check or supply order|cash adv\w*(?: \w+){0,3} fee|wise charges|monzo (?:plus|premium|extra|perks|max))
+  ^(?:membership fee$|(?:government )?stamp duty|sc (?:\w+ ){1,2}plan|interac sc|check or supply order|(?:visa )?int\w*l service assessment|foreign exchange rate adj\w*|safe deposit box|loan service fee|cash adv\w*(?: \w+){0,3} fee|wise charges|monzo (?:plus|premium|extra|perks|max))
   ^(?:comision\w*|cuota de (?:manejo|mantenimiento)|tarifas?|tar|anuidade|iof|cobranca de i o f|(?:de?b )?cesta?(?! basica)|(?:mensalidade )?pacote (?:de )?servicos|multa (?:de|por) atraso)
   ^(?:prowizj[ae]|prow|przewalutowanie|oplata (?:za (?:kart|wyslan|uzytkow|prowadz|przelew|rachun|obslug|wyplat|pakiet|konto|sms|powiadom)\w*|miesieczna|roczna|przelew)|gebyr|neposchg\w*|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
   fu?e?r auslandseinsatz|auslandseinsatzentgelt|wechselkursgebue?hr
@@ -49,20 +49,20 @@ export const ABROAD = phrases(String.raw`
 export const OVERDRAFT = phrases(String.raw`overdra\w+|o d|od fee|nsf|insuff\w*`);
 
 export const INTEREST = phrases(String.raw`
-  interest|(?:gross|net|credit|debit|od|excess) int(?! visa)|finance charges?|\w*zinsenz?|zins(?:zahlung|gutschrift|ertrag)|interets?|agios|intereses|interessi|verzinsung|renter|(?:credit|debet)rente|odsetki|odsetek|ranta
+  interest|(?:gross|net|credit|debit|od|excess) int(?! visa)|finance charges?|apy earned|\w*zinsenz?|zins(?:zahlung|gutschrift|ertrag)|interets?|agios|intereses|interessi|verzinsung|renter|(?:credit|debet)rente|odsetki|odsetek|ranta
   juros|encargos|rendimentos?|rend pago|rent inv|rem basica|remuneracao (?:aplicacao|basica)|^in$
 `);
 export const DIVIDEND = phrases(
   String.raw`dividend\w*|dywidend\w*|ertragsgutschrift|\w*ausschue?tt\w*|\w*ertrae?gnis\w*|jscp|jcp|^cor (?:rend|divid)\w*`,
 );
 export const PAY = phrases(String.raw`
-  payroll|payrll|payrl|salary|salaries|wages?|paycheck|paycheque|net pay|pay$|pay (?:\d+|for \d+|ppd|pay)|pr payment|dir ?dep|direct dep(?:osit)?|reg salary|quickbooks|fed sal
+  payroll|payrll|payrl|salary|salaries|wages?|paycheck|paycheque|net pay|(?<!(?:apple|google|samsung|bill|auto|and) )pay$|pay (?:\d+|for \d+|ppd|pay)|pr payment|dir ?dep|direct dep(?:osit)?|reg salary|quickbooks|fed sal
   gehalt\w*|lohn\w*|bezu?e?ge|besoldung|verdienst\w*|entgelt(?:abrechnung)?|\w*vergu?e?tung|salaire|paie
   nomina|sueldo|salari(?:o|al)|folha|proventos|remuneracao(?! aplic| basica)|liquido de vencimento|trans sal|c ?sal|ferias|pro labore|adiantamento quinzenal|plr|rescisao|decimo terceiro|stipendio|emolumenti|salaris|loon
   wynagrodz\w*|wynagr|pensja|pobory|uposazenie|lista plac|umow[ay] (?:zlecen\w+|o dzielo|o prace)|wyplata(?: za)? \d+|premia|mzda|lon|palkka
 `);
 export const BENEFITS = phrases(String.raw`
-  pension|child (?:tax )?ben(?:efit)?|universal credit|dwp|slc|student (?:loans? co\w*|finance)|saas|soc sec|ssa|treas \d+|unemployment|ui (?:dd|benefit\w*)|\w*ta?x ?re?fu?n?d|tax ref
+  pension|child (?:tax )?ben(?:efit)?|universal credit|dwp|slc|student (?:loans? co\w*|finance)|saas|soc sec|ssa|treas \d+|unemployment|ui (?:dd|deposit|benefit\w*)|maintenance (?:loan|grant)|\w*ta?x ?re?fu?n?d|tax ref
   centrelink|ctrlink|aus gov|medicare benefit|mcare|winz|^gst|tps gst|canada (?:gsl|fed|pro|ccb|cai|gst|rit|fpt|carbon|workers)|(?:ei|cpp|oas|ccb) canada|cdacarbonrebate|(?:federal|provincial|gvt) payment|gouv (?:du )?(?:quebec|canada)|province of \w+|trillium
   kindergeld|familienkasse|elterngeld|wohngeld|bafoe?g|renten? ?service|rv rente|bundesagentur|jobcenter|est veranl|steuererstattung
   c ?p ?a ?m|caf|retraite|pole emploi|france travail|inps|\w*toeslag\w*|kinderbijslag|studiefinanciering|barnetrygd|barnbidrag|forsakringskassan
@@ -70,12 +70,12 @@ export const BENEFITS = phrases(String.raw`
 `);
 export const REFUND = phrases(String.raw`
   refund|reversal|return|rebate|reimburse\w*|cash ?back|\w*erstattung|retoure|rue?ck(?:buchung|lastschrift)|guthaben|fahrgastrechte|nadplat[ay]|amzn mktp|saveback|devolvid[oa]|^dev pix|^credito de(?! salario| atraso| rotativo)|remboursement|avoir|devolucion|devolucao|reembolso|estorno|rimborso|storno|terugbetaling|zwrot|aterkop
-  rewards?|(?:referral|cash|welcome) bonus|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn|moneyback|rev \d+|ajuste a credito|desconto antecipacao|e transfer cancel\w*
+  rewards?|(?:referral|cash|welcome|promotional) bonus|^points for|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn|moneyback|rev \d+|ajuste a credito|desconto antecipacao|e transfer cancel\w*
   (?:travel|entertainment|dining|hotel|airline|promo\w*|courtesy|payyourselfback) credit|daily cash|waived|dispute
 `);
 /** Cash or a cheque that was paid in. */
 export const PAID_IN = phrases(String.raw`
-  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^gc \d+ deposit|deposit (?:atm|mobile)|(?:deposito|dinheiro) recebido|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|^counter credit$|atm|abm|mb dep|paid in at
+  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^gc \d+ deposit|deposit (?:atm|mobile)|(?:deposito|dinheiro) recebido|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|^counter credit$|atm|abm|mb dep|paid in(?: at|$)|^cash in at|rdc deposit
   \w*einzahlung|remise (?:de )?(?:cheques?|chq)|(?:versement|depot) (?:d )?especes|ingreso (?:en )?efectivo|versamento contanti
   dep(?:osito)? (?:em )?(?:dinheiro|cheque|online|atm)|wplata (?:gotowk\w+|we wplatomacie)|wplatomat\w*
 `);
@@ -86,10 +86,10 @@ export const INVOICE = phrases(
   String.raw`inv \d+|invoice|rechnung(?:snr)?(?: nr)? \d+|faktur[ay]|fv \d+|facture \d+`,
 );
 
-const OWN = String.raw`(?:(?:acct )?(?:chk|ck|ch|sv)|checking|chequing|shares?|spending|everyday|current|deposit account|main account|self)`;
+const OWN = String.raw`(?:(?:acct )?(?:chk|ck|ch|sv|dda)|checking|chequing|shares?|spending|everyday|current|deposit account|main account|self)`;
 /** Says so outright, which outweighs a memo such as "rent" or "loan". */
 export const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
-  own accounts?|between (?:my |your )?accounts|(?:self(?: service)?|internal|inter account|mb) transfer|^customer transfer|linked acc|overdraft (?:protection|transfer)(?: xfer)? (?:from|to)|^exchanged? to [a-z]{3}
+  own accounts?|between (?:my |your )?accounts|(?:self(?: service)?|internal|inter account|mb) transfer|^customer transfer|linked acc|overdraft (?:protection|transfer)(?: xfer)? (?:from|to)|^exchanged? to [a-z]{3}|^converted(?: \d+)* [a-z]{3} to|entre folios|linked account
   (?:transfer|tfr|xfer)(?: \d+)* (?:to|from) (?:${OWN}|(?:\w+ ){1,3}checking|\d+ (?:netbank|commbank))|^(?:eb )?(?:to|from) ${OWN}
   (?:deposit from|withdrawal to) (?:\w+ ){0,2}che(?:ck|qu)ing|transfer ${OWN} x?(?: ?\d+) to|^pts (?:to|frm)|^sweep (?:into|from)
   (?:online|mobile) banking transfer(?: withdrawal| deposit)?(?: \d+)?$|internet transfer \d+$|www (?:trf|tfr)|tfr (?:to|fr) \d+$|^br to br|^cw tf|funds tfer transfer \d+ (?:to|from) \d+|\d+ tfr westpac|usaa funds transfer|mobile xfer|mobile channel
@@ -99,19 +99,21 @@ export const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
 /** An account that is known only by its number may be somebody else's. */
 export const OWN_ACCOUNT = phrases(String.raw`
   drawings|(?:transfer|tfr|withdrawal \d+ \w+(?: \d+)*) (?:to|from) \d+|^(?:to|from) a c|\d+ internet transfer|^overforing \d+|transfer \d+ to \d+|banking transfer \d+|^tbi \d+|via open (?:banking|finance)|abbuchung vom paypal|ricarica carta|zasilenie (?:konta|rachunku|o|przez)|tfr (?:to|fr)$
-  ^transf (?:to|from) x \d+|^online transfer tf|^(?:cover from|forward to|(?:quick save|auto) transfer (?:to|from))|(?:to|from) brokerage|funds transfer (?:paid|received)
+  ^transf (?:to|from) x \d+|^online transfer tf|^(?:cover from|forward to|(?:quick save|auto) transfer (?:to|from))|(?:to|from) (?:brokerage|investment account)|^from account \d+|transfer (?:deposit|credit) from \d+|a 2 a transfer|^account transfer|deposit to pp account|^general card deposit|funds transfer (?:paid|received)
   (?:f?cu|credit union)(?: \w+){0,2} (?:xfer|transfer)|ext(?:ernal)? (?:trnsfr|xfer)|dda to dda|acctverify|verifybank|trial ?(?:credit|debit|deposit)
 `);
 /** A German bank that is paid by card has given out cash. */
 export const BRANCH_BANK = phrases(String.raw`
   \w*sparkasse|spk|ksk|haspa|\w*(?:volks|raiffeisen|commerz|post|targo|hypovereins|geno)bank|raiffbk|(?:vr|sparda|deutsche|psd) bank|bbbank
 `);
-export const TOP_UP = phrases('^(?:(?:apple|google) pay |auto )?top ?up(?: by|$)');
+export const TOP_UP = phrases(
+  '^(?:(?:apple|google) pay |auto )?top ?up(?: by|$)|^(?:money added via|add money from|topped up|open banking top up|instant transfer from (?:visa )?debit)',
+);
 
 const CARD = String.raw`(?:(?:credit|platinum|visa|cash|signature|rewards) ?ca?rd|visa (?:signature|\d+)|crd|c c)`;
 export const CARD_REPAYMENT = phrases(String.raw`
   (?:payment|pymt|autopay)(?: received)? thank\w*|thank you for your payment|paiement merci|directpay (?:full|minimum)
-  (?:(?:credit|crd?) ca?rd|(?<!debit )crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay|loc pay)|mc payment|(?:payment|transfer|tfr)(?: \d+)* to (?:card \d+|(?:\w+ ){0,5}${CARD})
+  (?:(?:credit|crd?) ca?rd|(?<!debit )crd|cc) (?:bill|payment|pmt|pymt|autopay|epay|auto pay|loc pay)|mc payment|^visa payment$|^paiement visa|(?:payment|transfer|tfr)(?: \d+)* to (?:card \d+|(?:\w+ ){0,5}${CARD})
   (?:^cw|bill pay\w*|banking payment|www payment|bpay|misc payment)(?: \w+){0,3} (?:visa|mastercard|mastercd|m ?c|amex|credit card)|^(?:\w+ ){1,2}(?:mastercard|credit ?card)(?: \d+)?$
   syf pay\w*|^(?:best buy|home depot|macys|nordstrom|kohls|sears)(?: \w+){0,3} (?:payment|pymt|pmt)(?= web| ppd| \d+$|$)|^can tire mc|to credit builder
   (?:kredit|visa )karten ?abr\w*|(?:visa|mastercard) monatsabrechnung|monatsabrechnung (?:visa|mastercard)|ausgleich kreditkarte|splata (?:\w+ ){0,2}karty|liquidacion (?:de )?tarjeta|tarj crdto
@@ -124,7 +126,7 @@ export const REPAYMENT_ARRIVING = phrases(String.raw`
   ^zahlung erhalten|^pagamento (?:recebido|efetuado|em)|^inclusao de pagamento|^pa?gto(?: por)? deb\w*
 `);
 export const SAVINGS = phrases(String.raw`
-  (?:in)?to space|(?:to|from) (?:\w+ ){0,3}(?:way 2 save|savings?|sav|saver|isa(?! [a-z])|pot|pocket|vault|money market|find save)|pot transfer|^ssv (?:to|fr\w*)|keep the change|save ?the ?change|save as you go|round ?up
+  (?:in)?to space|(?:to|from) (?:\w+ ){0,3}(?:way 2 save|savings?|sav|saver|isa(?! [a-z])|tfsa|rrsp|fhsa|pot|pocket|vault|money market|find save)|pot transfer|^ssv (?:to|fr\w*)|keep the change|save ?the ?change|save as you go|round ?ups?|autosave|spare change|529 .*contrib\w*
   ^(?:inet|mobi) savings?|savings maximiser|smart saver|(?:tfsa|rr?sp|resp|fhsa|ira|hsa) contrib\w*
   tagesgeld\w*|sparkonto|sparplan|sparen|\w*sparrate|extra konto|rue?cklagen?|livret|epargne|spaarrekening|sparekonto|sparing
   poupanca|^aplic(?:acao)?|^apl (?:invest|aplic)|^res aplic|^resg(?:ate)?|rende facil|dinheiro (?:guardado|reservado|retirado|resgatado)|cofrinho|caixinha|porquinho|^reserva (?:por|programada)|twoje cele|\w*oszczed\w+|lokat[ay]
@@ -137,7 +139,7 @@ export const MORTGAGE = phrases(String.raw`
   mtge?s?|mtgpmt|home loan|prest hab|caixa habitacao|(?:financiamento|fin(?:anc)?|cred(?:ito)?) (?:habitacional|imob(?:iliario)?)|baufinanzierung|kredyt\w* (?:hipoteczn|mieszkaniow)\w+
 `);
 export const LOAN = phrases(String.raw`
-  loan (?:re)?pa?y?m\w+|ln repay|auto (?:draft|loan|finance)|darl(?:ehen)? leistung|tilgung|(?:echeance|ech) pret|omsattning lan
+  loan (?:re)?pa?y?m\w+|heloc|^(?:principal|loc) payment|ln repay|auto (?:draft|loan|finance)|darl(?:ehen)? leistung|tilgung|(?:echeance|ech) pret|omsattning lan
   (?:platnosc|rata) kredytu|(?:to|from) (?:\w+ ){0,3}loan \d+|splata (?:kredytu|kapitalu|raty|pozyczki)|rata (?:kredytu|pozyczki|kapitalowa)|emprestimo|parcelamen\w* (?:de )?fatura|lns pre|(?:parc|mora) cred pess\w*|cdc
   financ(?:iamento)? (?:de )?veic\w*|consignado|crediario|bb credito|prest de emprest|kapital(?: \d+)+ odsetki|darlehens(?:tilgung|rate)|finanzierungs(?:nr|rate)|consumer bank|kreditrate|ratenkredit
 `);
