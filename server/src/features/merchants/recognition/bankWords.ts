@@ -94,6 +94,7 @@ const PORTUGUESE: BankWords = {
     deb_autorizado cobranca fatura_de_gas conta_de_luz conta_de_agua conta_de_gas conta_de_telefone`,
   transfer:
     'pix transferencia transfe transf ted_# mb_way cred_tev cred_ted envio_tev envio_ted pix_sicredi ordem_bancaria',
+  person: 'pessoa_fisica',
   any: 'pagamento pagto pgto pagamentos_de recebimento liquidacao estorno reembolso devolucao debito sispag',
   before:
     'envio com no pelo int pag de qr em via cartao telefone celular conta dev cred codigo qr_code saida entrada da',

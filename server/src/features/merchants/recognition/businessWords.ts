@@ -9,7 +9,7 @@ export const CASH = phrases(String.raw`
   atm(?! (?:milano|deposit|rebate|refund))|ab?m (?:withdrawal|w d)|withdrwl|^(?:cash )?lnk|^dda withdraw|^loyd|^vda|cash ?(?:machine|e?withdrawal|wdl|advance|disbursed)s?|cash(?:point|zone)
   ^cash(?= \d|$| (?:at|out|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet|yourcash|allpoint|^pai iso|moneypass
   (?:autobank|branch|teller|counter|customer|otc) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|cash$|at handybank)|cardless cash|^withdrawal(?: \d\d \d\d)?$|^cpt|^atw|^nwd|ptb wd|(?:nab|anz|cba|redi|wbc)atm|atmx|\w*bank atm\w+
-  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|gaa?|maestro)|gaa auszahlung|uhr ga \d+|ga nr \d+|ban[ck]omat\w*|bankomacie|planet cash|wyplata (?:gotowk\w+|blik)
+  geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|gaa?|maestro)|gaa auszahlung|uhr ga \d+|ga nr \d+|ban[ck]omat\w*|bankomacie|planet cash|cash ?back wyplata|wyplata (?:gotowk\w+|blik)
   retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait(?! direct)|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|^sq c c|levantamento|(?:banco|bco|b) ?24 ?h(?:oras)?
   prelievo|prelevamento|^gea|geldmaat|geldopname|kontantuttag|minibank|uttag
 `);
@@ -28,11 +28,11 @@ export const BANK_FEE = phrases(
   `(?:${OF_A_BANK})(?: [a-z]+)? (?:${FEE})|(?:${FEE})(?: [a-z]+){0,2} (?:${OF_A_BANK})|(?:atm|abm|withdrwl) .* fee`,
 );
 export const LEADING_FEE = phrases(String.raw`
-  ^(?:fees?(?! dues)|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|saldo der abschlussposten|balance of settlement|abrechnung(?: \d+)* (?:siehe|information)|siehe anlage|rechnung entg|(?:karten|grund|jahres|monats)preis|jahresbeitrag \w*karte)
+  ^(?:fees?(?! dues)|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|saldo der abschlussposten|balance of settlement|abrechnung(?: \d+)* (?:siehe|information)|siehe anlage|n 26 gebue?hr|rechnung entg|(?:karten|grund|jahres|monats)preis|jahresbeitrag \w*karte)
   ^(?:frais|(?:f )?cotis\w*(?! assur| club| annuelle asso)|comm?ission\w*|costo bonifico|solde prix prestations|canone (?:mensile|conto|carta)|imposta (?:di )?bollo)
   ^(?:membership fee$|(?:government )?stamp duty|sc (?:\w+ ){1,2}plan|interac sc|check or supply order|(?:visa )?int\w*l service assessment|foreign exchange rate adj\w*|safe deposit box|loan service fee|cash adv\w*(?: \w+){0,3} fee|wise charges|monzo (?:plus|premium|extra|perks|max))
   ^(?:comision\w*|cuota de (?:manejo|mantenimiento)|tarifas?|tar|anuidade|iof|cobranca de i o f|(?:de?b )?cesta?(?! basica)|(?:mensalidade )?pacote (?:de )?servicos|multa (?:de|por) atraso)
-  ^(?:prowizj[ae]|prow|przewalutowanie|oplata (?:za (?:kart|wyslan|uzytkow|prowadz|przelew|rachun|obslug|wyplat|pakiet|konto|sms|powiadom)\w*|miesieczna|roczna|przelew)|gebyr|neposchg\w*|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
+  ^(?:pobranie oplaty|prowizj[ae]|prow|przewalutowanie|oplata (?:za (?:kart|wyslan|uzytkow|prowadz|przelew|rachun|obslug|wyplat|pakiet|konto|sms|powiadom)\w*|miesieczna|roczna|przelew)|gebyr|neposchg\w*|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
   fu?e?r auslandseinsatz|auslandseinsatzentgelt|wechselkursgebue?hr
 `);
 /** A short text that ends its name with the word, and names no trade: "LOW BALANCE FEE". */
@@ -57,7 +57,7 @@ export const DIVIDEND = phrases(
 );
 export const PAY = phrases(String.raw`
   payroll|payrll|payrl|salary|salaries|wages?|paycheck|paycheque|net pay|(?<!(?:apple|google|samsung|bill|auto|and) )pay$|pay (?:\d+|for \d+|ppd|pay)|pr payment|dir ?dep|direct dep(?:osit)?|reg salary|quickbooks|fed sal
-  gehalt\w*|lohn\w*|bezu?e?ge|besoldung|verdienst\w*|entgelt(?:abrechnung)?|\w*vergu?e?tung|salaire|paie
+  gehalt\w*|lohn\w*|bezu?e?ge|besoldung|verdienst\w*|(?<!erstattung )entgelt(?:abrechnung)?|\w*vergu?e?tung|salaire|paie
   nomina|sueldo|salari(?:o|al)|folha|proventos|remuneracao(?! aplic| basica)|liquido de vencimento|trans sal|c ?sal|ferias|pro labore|adiantamento quinzenal|plr|rescisao|decimo terceiro|stipendio|emolumenti|salaris|loon
   wynagrodz\w*|wynagr|pensja|pobory|uposazenie|lista plac|umow[ay] (?:zlecen\w+|o dzielo|o prace)|wyplata(?: za)? \d+|premia|mzda|lon|palkka
 `);
@@ -69,14 +69,14 @@ export const BENEFITS = phrases(String.raw`
   bolsa familia|nota fiscal paulista|abono salarial|pis pasep|inss|fgts|restituicao (?:de )?ir(?:pf)?|seguro desemprego|auxilio (?:brasil|emergencial)|emerytura|zus|swiadczenie|zasilek|stypendium|zwrot (?:podatku|nadplaty)
 `);
 export const REFUND = phrases(String.raw`
-  refund|reversal|return|rebate|reimburse\w*|cash ?back|\w*erstattung|retoure|rue?ck(?:buchung|lastschrift)|guthaben|fahrgastrechte|nadplat[ay]|amzn mktp|saveback|devolvid[oa]|^dev pix|^credito de(?! salario| atraso| rotativo)|remboursement|avoir|devolucion|devolucao|reembolso|estorno|rimborso|storno|terugbetaling|zwrot|aterkop
+  refund|reversal|return|rebate|reimburse\w*|cash ?back|\w*erstattung|retoure|rue?ck(?:buchung|lastschrift)|guthaben|fahrgastrechte|nadplat[ay]|amzn mktp|saveback|devolvid[oa]|iof de volta|^dev pix|^credito de(?! salario| atraso| rotativo)|remboursement|avoir|devolucion|devolucao|reembolso|estorno|rimborso|storno|terugbetaling|zwrot|aterkop
   rewards?|(?:referral|cash|welcome|promotional) bonus|^points for|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn|moneyback|rev \d+|ajuste a credito|desconto antecipacao|e transfer cancel\w*
   (?:travel|entertainment|dining|hotel|airline|promo\w*|courtesy|payyourselfback) credit|daily cash|waived|dispute
 `);
 /** Cash or a cheque that was paid in. */
 export const PAID_IN = phrases(String.raw`
   (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^gc \d+ deposit|deposit (?:atm|mobile)|(?:deposito|dinheiro) recebido|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|^counter credit$|atm|abm|mb dep|paid in(?: at|$)|^cash in at|rdc deposit
-  \w*einzahlung|remise (?:de )?(?:cheques?|chq)|(?:versement|depot) (?:d )?especes|ingreso (?:en )?efectivo|versamento contanti
+  \w*einzahlung(?! vielen)|remise (?:de )?(?:cheques?|chq)|(?:versement|depot) (?:d )?especes|ingreso (?:en )?efectivo|versamento contanti
   dep(?:osito)? (?:em )?(?:dinheiro|cheque|online|atm)|wplata (?:gotowk\w+|we wplatomacie)|wplatomat\w*
 `);
 export const PAYOUT = phrases(
@@ -93,7 +93,7 @@ export const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
   (?:transfer|tfr|xfer)(?: \d+)* (?:to|from) (?:${OWN}|(?:\w+ ){1,3}checking|\d+ (?:netbank|commbank))|^(?:eb )?(?:to|from) ${OWN}
   (?:deposit from|withdrawal to) (?:\w+ ){0,2}che(?:ck|qu)ing|transfer ${OWN} x?(?: ?\d+) to|^pts (?:to|frm)|^sweep (?:into|from)
   (?:online|mobile) banking transfer(?: withdrawal| deposit)?(?: \d+)?$|internet transfer \d+$|www (?:trf|tfr)|tfr (?:to|fr) \d+$|^br to br|^cw tf|funds tfer transfer \d+ (?:to|from) \d+|\d+ tfr westpac|usaa funds transfer|mobile xfer|mobile channel
-  eigene[sn]? kont(?:o|en)|umbuchung|(?:konto)?ue?bertrag(?! ue?berweisung)|kontoausgleich|compte a compte|virement interne|virement accesd|cuentas? propias?|entre mis cuentas|traspaso|giroconto|eigen rekening
+  eigene[sn]? kont(?:o|en)|umbuchung|(?:konto)?ue?bertrag(?! ue?berweisung)|kontoausgleich|(?:von|nach) hauptkonto|compte a compte|virement interne|virement accesd|cuentas? propias?|entre mis cuentas|traspaso|giroconto|eigen rekening
   mesma titularidade|mesmo titular|entre (?:minhas )?contas|valor adicionado na conta|przelew (?:wewnetrzny )?wlasny|miedzy (?:rachunkami|kontami|swoimi)|eget konto|egne kontoer
 `);
 /** An account that is known only by its number may be somebody else's. */
@@ -117,13 +117,14 @@ export const CARD_REPAYMENT = phrases(String.raw`
   (?:^cw|bill pay\w*|banking payment|www payment|bpay|misc payment)(?: \w+){0,3} (?:visa|mastercard|mastercd|m ?c|amex|credit card)|^(?:\w+ ){1,2}(?:mastercard|credit ?card)(?: \d+)?$
   syf pay\w*|^(?:best buy|home depot|macys|nordstrom|kohls|sears)(?: \w+){0,3} (?:payment|pymt|pmt)(?= web| ppd| \d+$|$)|^can tire mc|to credit builder
   (?:kredit|visa )karten ?abr\w*|(?:visa|mastercard) monatsabrechnung|monatsabrechnung (?:visa|mastercard)|ausgleich kreditkarte|splata (?:\w+ ){0,2}karty|liquidacion (?:de )?tarjeta|tarj crdto
-  ^fatura (?:d[eo] )?cartao|(?:pagamento|pagto|pgto|pag)(?: de| da)? (?:fat(?:ura)?(?! de (?:gas|agua|luz|energia|tele))|cartao(?: de)? credito)|gasto c credito|^(?:int )?(?:itau|pers) (?:black|mc|visa|platinum|click|uniclass|infinit)|fatura paga|fat cartao|deb cta fatura
+  ^fatura (?:d[eo] )?cartao|(?:pagamento|pagto|pgto|pag)(?: de| da)? (?:fat(?:ura)?(?! de (?:gas|agua|luz|energia|tele))|cartao(?: de)? credito)|gasto c credito|^(?:int )?(?:itau|pers) (?:black|mc|visa|platinum|click|uniclass|infinit)|fatura paga|fat cartao|deb cta fatura|(?:credito|saldo) (?:de|em) (?:rotativo|atraso)
 `);
 /** On a card, money in that names nobody is the repayment. */
 export const REPAYMENT_ARRIVING = phrases(String.raw`
   ^(?:payment(?: received)?(?: by)? direct debit|direct debit payment|pre ?authori[sz]ed payment)$|^(?:online )?payment from (?:chk|sav)|^trsf from de acct|^internet payment linked
   ^(?:bill pay|ba electronic) payment$|^payment web$|^autopay|transfer from account ending|^from(?: \d+)+$|^scotiabank transit
-  ^zahlung erhalten|^pagamento (?:recebido|efetuado|em)|^inclusao de pagamento|^pa?gto(?: por)? deb\w*
+  ^zahlung (?:ue?berweisung )?erhalten|^einzahlung vielen dank|^ihre zahlung|^(?:gutschrift )?(?:manuelle )?lastschrift\w*(?: kreditkarte)?$
+  ^pagamento (?:recebido|efetuado|em)|^inclusao de pagamento|^pa?gto(?: por)? deb\w*
 `);
 export const SAVINGS = phrases(String.raw`
   (?:in)?to space|(?:to|from) (?:\w+ ){0,3}(?:way 2 save|savings?|sav|saver|isa(?! [a-z])|tfsa|rrsp|fhsa|pot|pocket|vault|money market|find save)|pot transfer|^ssv (?:to|fr\w*)|keep the change|save ?the ?change|save as you go|round ?ups?|autosave|spare change|529 .*contrib\w*

@@ -82,3 +82,11 @@ describe('what a ledger’s other rows show', () => {
     expect(purposeAmong([5541, 1204, 2231, 9087, 2412])).toBeNull();
   });
 });
+
+it('a Brazilian taxpayer’s masked number shows a person, whatever their name', () => {
+  const read = recogniserOf(builtInCatalogue(), 'BRL');
+  const sentTo = (number: string) =>
+    read(`Transferência enviada pelo Pix - Coelho Diniz - ${number} - BANCO`);
+  expect(sentTo('•••.482.482-••')).toMatchObject({ merchant: null, written: { name: 'Coelho Diniz' } });
+  expect(sentTo('12.345.678/0001-90').merchant?.name).toBe('Coelho Diniz');
+});

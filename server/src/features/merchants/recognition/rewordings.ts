@@ -12,8 +12,9 @@ const REAL: Rewording[] = [
   [/^(?:TED|DOC|TEF|TEV)\b(?! BAKER)/i, 'TRANSF'],
   // Instalments.
   [/^PARC=\d{3}| (?:PARC )?\d\d DE \d\d\b/g, '   '],
-  // Nubank adds the other party's bank.
-  [/(?<=\/\d{4}-\d\d) - .*| - \S{3,9}\.\d{3}\.\d{3}-.*/, ''],
+  // Nubank adds a firm's number or a person's masked one, and then their bank.
+  [/(?<=\/\d{4}-\d\d) - .*/, ''],
+  [/^(.*) - \D{3,9}\.\d{3}\.\d{3}-.*/, 'Pessoa física $1'],
 ];
 
 const EURO: Rewording[] = [
