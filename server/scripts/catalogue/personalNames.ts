@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { allLocales } from '@faker-js/faker';
-import { nameWords } from '../../src/features/merchants/recognition/words';
+import { nameWords, wordSet } from '../../src/features/merchants/recognition/words';
+import { shippedPath } from '../../src/paths';
 import { ENGLISH_DICTIONARY } from './ordinaryWords';
 
 const LOCALES = [
@@ -14,7 +16,9 @@ function namesOf(kind: 'first_name' | 'last_name'): Set<string> {
   return new Set(keys.filter((key) => /^[a-z]{3,}$/.test(key) && !ENGLISH_DICTIONARY.has(key)));
 }
 
-export const FIRST_NAMES = namesOf('first_name');
+const listed = readFileSync(shippedPath('server/catalogue/first-names.txt'), 'utf8').replace(/^#.*/gm, '');
+
+export const FIRST_NAMES = new Set([...namesOf('first_name'), ...wordSet(listed)]);
 const LAST_NAMES = namesOf('last_name');
 
 export function isPersonalName(name: string): boolean {
