@@ -66,7 +66,7 @@ export async function matchFile(rows: readonly IncomingRow[], history: History):
     [0],
     (row, transaction) =>
       idsAllow(row, transaction) &&
-      (isSameLine(row.text, transaction.text) || isReadAgain(row, transaction.text)),
+      (isSameLine(row.text, transaction.text) || isReadAgain(row, transaction)),
   );
   if ([rows, transactions].some((lines) => lines.some(({ fromApp }) => fromApp)))
     await matcher.applyAcrossApps();

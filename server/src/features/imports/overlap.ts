@@ -52,7 +52,7 @@ async function countFound(sample: Line[], stored: KnownTransaction[], fromApp: b
       const isOtherSource = other.linkId !== null || other.fromApp !== fromApp;
       return (
         isOtherSource ||
-        (row.date === other.date && (isSamePayee(row.text, other.text) || isReadAgain(row, other.text)))
+        (row.date === other.date && (isSamePayee(row.text, other.text) || isReadAgain(row, other)))
       );
     },
   });

@@ -99,6 +99,13 @@ describe('rows that seem to be in the ledger', () => {
     expect(await send(withMemo)).toMatchObject({ added: 0, duplicates: 1 });
   });
 
+  it('are known again when a bare reference had been taken for the payee', async () => {
+    const { send } = await newLedger();
+    const file = 'Date,Payee,Ref,Amount\n2026-03-01,Vexley GmbH,DG4821482G0,-4.50';
+    await send(file, { description: '3' });
+    expect(await send(file, { description: '2' })).toMatchObject({ added: 0, duplicates: 1 });
+  });
+
   it('are known again after other letters were picked', async () => {
     const { send } = await newLedger();
     const file = Buffer.from(csv('2026-03-01,\xa3\xb9ka,-4.50'), 'latin1');
