@@ -65,8 +65,7 @@ export async function matchFile(rows: readonly IncomingRow[], history: History):
   await matcher.applyByAmount(
     [0],
     (row, transaction) =>
-      idsAllow(row, transaction) &&
-      (isSameLine(row.text, transaction.text) || isReadAgain(row, transaction)),
+      idsAllow(row, transaction) && (isSameLine(row.text, transaction.text) || isReadAgain(row, transaction)),
   );
   if ([rows, transactions].some((lines) => lines.some(({ fromApp }) => fromApp)))
     await matcher.applyAcrossApps();

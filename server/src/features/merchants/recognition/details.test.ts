@@ -42,6 +42,7 @@ describe('a German row whose party is not first', () => {
     ['Rechnungsnr. 482/2026\nVexley Quorn GmbH · Überweisung', 'Vexley Quorn'],
     ['PayPal Europe S.a.r.l. et Cie S.C.A . Vex ley Quorn, Ihr Einkauf bei Vexley Qu orn', 'Vexley Quorn'],
     ['Klarna Bank AB\nLastschrift · Vexley Quorn', 'Vexley Quorn'],
+    ['4821 VEXLEY QUORN\nTesco Retail Park · Denver CO', 'Vexley Quorn'],
     ['Xiu Zorblat\nÜberweisung · Netflix', 'Xiu Zorblat'],
   ])('%j names %s', (text, name) => {
     const { merchant, written } = german(text);

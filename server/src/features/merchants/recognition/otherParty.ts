@@ -1,6 +1,6 @@
 import { KEEPS_MONEY, namesFirm } from './people';
 import type { Seller, SellerReader } from './seller';
-import { anyOf } from './words';
+import { ANY_NUMBER, anyOf } from './words';
 
 // A row's first column may say only how the money went, or what it was for.
 
@@ -9,7 +9,7 @@ const PARTY_WITH_ADDRESS = /^\p{L}[\p{L} .-]{4,40} (?:ul\. ?\p{L}|s\.a\.|sp\.? ?
 
 /** A text that begins like this is what a payment was for. */
 const REFERENCE = new RegExp(
-  String.raw`^(?:\S{0,4}0000|(?:${anyOf(String.raw`
+  String.raw`^(?:[a-z]\S{0,3}0000|(?:${anyOf(String.raw`
     nr|ref|kd|kdnr|kn|rg|re|az|vers|(?:kunden|rechnungs?|vertrags?|beitrags?|versicherungs|bestell|beleg)-?(?:nr|nummer|konto)?|abschlag|miete
     faktura|fv|za|op[lł]ata|zam[oó]wienie|invoice|inv
   `)})\b)`,
@@ -35,7 +35,10 @@ function partyBesideTitle(title: Seller, columns: string[], read: SellerReader):
 
 /** A known firm, or one with a legal form, says more than a reference does. */
 function partyBesideReference({ way }: Seller, columns: string[], read: SellerReader): Seller | undefined {
-  return columns.map((column) => read(column, way)).find(({ merchant, isFirm }) => merchant ?? isFirm);
+  const column = columns.find(
+    (each) => read(each, way).merchant ?? (read(each, way).isFirm && namesFirm(each)),
+  );
+  return column === undefined ? undefined : read(column, way);
 }
 
 export function otherParty(
@@ -45,7 +48,9 @@ export function otherParty(
   read: SellerReader,
 ): Seller | undefined {
   if (first.isNameless) return partyIn(first, columns, read);
-  const isReference = REFERENCE.test(text) && !first.isNamedPerson && !namesFirm(text);
+  // On a card, a number at the start is a branch's.
+  const isNumbered = text.startsWith(ANY_NUMBER) && (first.way === 'bill' || first.way === 'transfer');
+  const isReference = (isNumbered || REFERENCE.test(text)) && !first.isNamedPerson && !namesFirm(text);
   return (
     (isReference ? partyBesideReference(first, columns, read) : undefined) ??
     partyBesideTitle(first, columns, read)
