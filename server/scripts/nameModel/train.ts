@@ -14,6 +14,8 @@ import { Learner } from './learner';
 const PASSES = 3;
 /** A feature that fewer names share is left out, so that the table holds no one place's name. */
 const FEWEST_NAMES = 5;
+/** Too few names are in other scripts to learn from. */
+const OTHER_SCRIPT = /[^ -~]/;
 const SMALLEST_WEIGHT = 0.15;
 
 const files = process.argv.slice(2);
@@ -42,7 +44,7 @@ for (const { list, trade, language, printings } of examples) {
     namesWith.set(feature, (namesWith.get(feature) ?? 0) + 1);
 }
 
-const features = [...namesWith.keys()].filter((feature) => namesWith.get(feature)! >= FEWEST_NAMES).sort();
+const features = [...namesWith.keys()].filter((feature) => namesWith.get(feature)! >= FEWEST_NAMES && !OTHER_SCRIPT.test(feature)).sort();
 const ids = new Map(features.map((feature, id) => [feature, id]));
 const learner = new Learner(features.length);
 for (let pass = 0; pass < PASSES; pass++) {

@@ -24,7 +24,7 @@ export const languageOf = (country = ''): string => LANGUAGE_OF.get(country) ?? 
 /**
  * What the model sees of a name. "Blue Mug" in Britain is `en:` for its language, `^_blue`, `blue_mug` and `mug_$`
  * for its pairs of words, `<mug>` and `en:mug` for a word, and `<mu`, `mug` and `ug>` for its runs of letters.
- * The last word of a long name is also `en:mug…`, since it may be the start of a longer one.
+ * The last word of a long name is also `en:mug+`, since it may be the start of a longer one.
  */
 export function featuresOf(name: string, language: string): string[] {
   const words = wordsOf(name).filter((word) => !isNumber(word) && !isSign(word));
@@ -37,7 +37,7 @@ export function featuresOf(name: string, language: string): string[] {
         features.push(marked.slice(start, start + length));
   });
   features.push(`${words.at(-1) ?? '^'}_$`);
-  if (name.length >= SHORTEST_CUT_NAME) features.push(`${language}:${words.at(-1) ?? ''}…`);
+  if (name.length >= SHORTEST_CUT_NAME) features.push(`${language}:${words.at(-1) ?? ''}+`);
   const possessive = POSSESSIVE.exec(name);
   if (possessive) features.push(`${language}:'s${possessive[1] ? '' : '_$'}`);
   return features;

@@ -77,10 +77,12 @@ export interface Till {
   isReader: boolean;
 }
 
-/** How many times likelier a place to eat is than `SHARES` says. Outside English, more shops bear a firm's name. */
-const [EATING_AT_READER, EATING_OUTSIDE_ENGLISH] = [1.5, 0.45];
-/** Guesses that pass this are right about five times in six, on labelled statements and in towns left out of training. */
-const LEAST_CHANCE = 0.72;
+/** How many times likelier a place to eat is than `SHARES` says. */
+const EATING_AT_READER = 2;
+/** Outside English-speaking countries, more shops bear only their owner's or their firm's name. */
+const EATING_OUTSIDE_ENGLISH = 0.45;
+/** Guesses that pass this are right about five times in six, in towns left out of training. */
+const LEAST_CHANCE = 0.75;
 
 function readWeights(): Map<string, string | number[]> {
   const lines = readFileSync(shippedPath(WEIGHTS_FILE), 'utf8').trimEnd().split('\n');

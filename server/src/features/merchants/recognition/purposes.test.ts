@@ -18,7 +18,7 @@ describe('an unknown shop', () => {
     ['OLLERTONRESTAURAN', 'restaurant'],
     ['OLLERTON NATURAL KITC', 'restaurant'],
     ['OLLERTON ANIMAL HOS', 'vet'],
-    ['OLLERTON HOSPITALITY', 'restaurant'],
+    ['OLLERTON HOSPITALITY', null],
     ['OLLERTON BIBIMBAP', 'restaurant'],
     ['OLLERTON THEATRE CAFE', 'cafe'],
     ['OLLERTON SP ZOO', null],
