@@ -44,7 +44,9 @@ for (const { list, trade, language, printings } of examples) {
     namesWith.set(feature, (namesWith.get(feature) ?? 0) + 1);
 }
 
-const features = [...namesWith.keys()].filter((feature) => namesWith.get(feature)! >= FEWEST_NAMES && !OTHER_SCRIPT.test(feature)).sort();
+const features = [...namesWith.keys()]
+  .filter((feature) => namesWith.get(feature)! >= FEWEST_NAMES && !OTHER_SCRIPT.test(feature))
+  .sort();
 const ids = new Map(features.map((feature, id) => [feature, id]));
 const learner = new Learner(features.length);
 for (let pass = 0; pass < PASSES; pass++) {

@@ -4,6 +4,7 @@ import { shippedPath } from '../../../paths';
 import { featuresOf, languageOf } from './nameFeatures';
 import { withoutTowns, type Region } from './regions';
 import { sectorOf } from './sectors';
+import { wordSet } from './words';
 
 // A logistic regression that guesses a shop's trade from its name. `server/scripts/nameModel` trains it.
 
@@ -84,6 +85,11 @@ const EATING_OUTSIDE_ENGLISH = 0.45;
 /** Guesses that pass this are right about five times in six, in towns left out of training. */
 const LEAST_CHANCE = 0.75;
 
+/** The model has seen all trades only in these. It would take any Turkish name in Turkey for a restaurant's. */
+const KNOWN_LANGUAGES = wordSet('en de pt pl');
+/** More words than this are a sentence, such as a bank's wording in a language that no list has. */
+const LONGEST_NAME = 4;
+
 function readWeights(): Map<string, string | number[]> {
   const lines = readFileSync(shippedPath(WEIGHTS_FILE), 'utf8').trimEnd().split('\n');
   return new Map(lines.map((line) => [line.slice(0, line.indexOf(' ')), line]));
@@ -109,9 +115,10 @@ function sharesAt({ isReader }: Till, language: string): number[] {
 /** The likeliest trade, if its group is likely enough. */
 export function guessTrade(name: string, till: Till): Purpose | undefined {
   const language = languageOf(till.region.countries[0]);
-  const own = withoutTowns(name.toLowerCase().split(' '), till.region).join(' ');
+  const words = withoutTowns(name.toLowerCase().split(' '), till.region);
+  if (!KNOWN_LANGUAGES.has(language) || words.length > LONGEST_NAME) return undefined;
   const sums = new Float64Array(COLUMNS.length);
-  for (const feature of featuresOf(own, language)) {
+  for (const feature of featuresOf(words.join(' '), language)) {
     const pairs = weightsOf(feature);
     for (let at = 0; at < pairs.length; at += 2) sums[pairs[at]!]! += pairs[at + 1]!;
   }

@@ -78,6 +78,11 @@ describe('a guess from the look of a name', () => {
     (text) => expect(recognisers.us(text).purpose).toBeNull(),
   );
 
+  it('is not made in a country whose language it would mistake for a cuisine', () => {
+    expect(recognisers.us('THANH HUONG').purpose).toBe('restaurant');
+    expect(recogniserOf(catalogue, 'VND')('THANH HUONG').purpose).toBeNull();
+  });
+
   it('gives way to a merchant category code', () =>
     expect(recognisers.us('EL OLLERTON', { bankCode: '5411' }).purpose).toBe('groceries'));
 
