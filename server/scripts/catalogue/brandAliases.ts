@@ -18,13 +18,6 @@ const SHORT = 4;
 const LONG = 7;
 const SMALL_WORDS = wordSet('the of de la le el les du des do da di der die das und y e s n co company');
 
-/** More independent shops have these names than the chains of the index do. */
-const SHARED_NAMES = wordSet(`
-  chinawok starmart global central coffeehouse coffeelab newstyle minimart foodplus qualitymart stopcafe kiosk xpress
-  gasplus faststop firststop 1ststop countrykitchen marylandchicken thestand salvatores valentinos rocket panasia
-  stationservice deliciouspho streetpizza springfield lincoln shetland arabica oldtown albertos tesoro
-`);
-
 const isGeneric = (word: string): boolean =>
   SMALL_WORDS.has(word) || FILLER.has(word) || anyTradeOfWord(word) !== undefined;
 
@@ -78,8 +71,7 @@ export function aliasesOf(brand: Brand, regions: Regions): string[] {
     const words = nameWords(name);
     const key = words.join('');
     const sign = SIGNS[Math.max(atLeast, strictnessOf(words, brand, regions) + penalty)];
-    if (sign !== undefined && !aliases.has(key) && !SHARED_NAMES.has(key))
-      aliases.set(key, sign + name.replace(/^[~=?]/, ''));
+    if (sign !== undefined && !aliases.has(key)) aliases.set(key, sign + name.replace(/^[~=?]/, ''));
   }
 
   const own = nameWords(brand.name);

@@ -18,6 +18,7 @@ import { assignImages } from './images';
 import { readLists, readLooks, readRegional } from './lists';
 import { ENGLISH } from './ordinaryWords';
 import { FIRST_NAMES, isPersonalName } from './personalNames';
+import { guarded } from './sharedNames';
 import { findStumps } from './stumps';
 import { withBrands } from './withBrands';
 import { promote, withRegional } from './withRegional';
@@ -36,9 +37,9 @@ const listed = rows.map(({ id, name, purpose, countries, aliases }) => ({
   countries,
   aliases,
 }));
-const merchants = withRegional(withBrands(listed, readBrands(), regions), readRegional(), regions);
+const known = withRegional(withBrands(listed, readBrands(), regions), readRegional(), regions);
 
-const byId = new Map(merchants.map((merchant) => [merchant.id, merchant]));
+const byId = new Map(known.map((merchant) => [merchant.id, merchant]));
 const looks = readLooks();
 for (const { id, aliases } of looks) {
   const merchant = byId.get(id);
@@ -50,6 +51,10 @@ for (const { id, aliases } of looks) {
   merchant.aliases = [...new Set([...aliases, ...merchant.aliases, (isLooser ? '~' : '=') + merchant.name])];
   promote(merchant);
 }
+
+const merchants = known
+  .map((merchant) => ({ ...merchant, aliases: merchant.aliases.flatMap(guarded) }))
+  .filter(({ aliases }) => aliases.length > 0);
 
 const { images, logos } = assignImages(merchants, [...rows, ...looks]);
 const turnOf = ({ isIndexed, isRegional }: Merchant): number => (isIndexed ? 2 : Number(!!isRegional));

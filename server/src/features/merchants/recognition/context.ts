@@ -39,10 +39,12 @@ const UNSPEAKABLE = /^(?:[a-f]+|[^aeiouy]+)$/;
 
 export const endsPlace = (word = ''): boolean => PLACE_ENDINGS.has(word) || SITES.has(word);
 
-export function townBeginsAt({ words, region }: Scene, at: number): boolean {
+export function townBeginsAt({ words, region, commonWords }: Scene, at: number): boolean {
   for (let length = 1; length <= LONGEST_TOWN && at + length <= words.length; length++) {
     const name = words.slice(at, at + length).join('');
-    if (region.beginsTown(name) || (length > 1 && region.isTown(name.replace(/^st/, 'saint')))) return true;
+    // CHRISTIAN is a word, and not Christiansburg cut off.
+    const isTown = hasKey(commonWords, name) ? region.isTown(name) : region.beginsTown(name);
+    if (isTown || (length > 1 && region.isTown(name.replace(/^st/, 'saint')))) return true;
   }
   return false;
 }

@@ -1,6 +1,6 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
-import { isListed, type Merchant } from '../merchantList';
-import { namesOwnCompany, nameStops } from './context';
+import { isListed } from '../merchantList';
+import { namesOwnCompany, namesOwnTrade, nameStops } from './context';
 import {
   billerAtStart,
   isBiller,
@@ -15,10 +15,11 @@ import {
 import { merchantAtAddress, merchantCutOff, merchantWithin } from './matchWithin';
 import { COLLECTOR } from './processors';
 import { isNearSector, sectorOf } from './sectors';
-import { isWord, sightingsAt, type Scene, type Sighting } from './sightings';
+import { sells, type Seller } from './seller';
+import { isWord, sightingsAt, tradesIn, type Scene, type Sighting } from './sightings';
 import type { TradeGuesser } from './tradeGuesser';
 import { sureTrades } from './trades';
-import { COMPANY_FORMS, FUEL_WORDS } from './vocabulary';
+import { COMPANY_FORMS, DIVISIONS, FILLER, FUEL_WORDS } from './vocabulary';
 import { withHumpsApart, wordsOf } from './words';
 import type { Unwrapped } from './wrapping';
 
@@ -144,13 +145,14 @@ function purposeAt({ alias: { merchant, sector }, end }: Sighting, { words }: Sc
   return isAnyBank && OWN_TRANSFER.test(said) ? 'own_account' : merchant.purpose;
 }
 
-/** "Lakeland Windscreens" only shares a word with a chain. The main lists say for themselves where that can be. */
+/** "Lakeland Windscreens" only shares a word with a chain. */
 function isNamesake({ alias, end }: Sighting, scene: Scene, trades: TradeGuesser): boolean {
-  const { words, region } = scene;
-  if (namesOwnCompany(scene, alias, end)) return false;
-  if (isListed(alias.merchant) || alias.wordCount > 1 || alias.sector === 'finance') return false;
-  const trade = trades.ofWords(words.slice(end, end + 2), region);
-  return trade !== undefined && !isNearSector(sectorOf(trade), alias.sector);
+  const { merchant, wordCount, sector, strictness } = alias;
+  if (wordCount > 1 || sector === 'finance' || namesOwnCompany(scene, alias, end)) return false;
+  // At home, the main lists say for themselves where that can be.
+  if (isListed(merchant) && (strictness === 'distinctive' || tradesIn(scene.region, merchant))) return false;
+  const trade = trades.ofWords(scene.words.slice(end, end + NEARBY), scene.region);
+  return trade !== undefined && !isNearSector(sectorOf(trade), sector);
 }
 
 /** The shop that follows the name of a firm that collected for it, or of its campus: "KLARNA SHEIN.COM". */
@@ -209,12 +211,20 @@ export function knownMerchant(
   scene: Scene,
   given: Given,
   trades: TradeGuesser,
-): { merchant: Merchant; purpose: Purpose | null } | undefined {
+): Pick<Seller, 'merchant' | 'purpose' | 'goesOn'> | undefined {
   // The bank of "ANZ INTERNET BANKING" only carried the money.
   if (given.unwrapped.payee === 'nobody' && scene.words.includes('banking')) return undefined;
   const paid =
     merchantPaid(scene, given) ?? merchantUnderWording(scene, given) ?? merchantInHumps(scene, given);
   const sighting = paid && (shopAfter(scene, paid) ?? branchAfter(scene, paid) ?? paid);
   if (!sighting || isNamesake(sighting, scene, trades)) return undefined;
-  return { merchant: sighting.alias.merchant, purpose: purposeAt(sighting, scene) };
+  const { alias, end } = sighting;
+  const next = scene.words[end] ?? '';
+  const goesOn =
+    !nameStops(scene, end) && !FILLER.has(next) && !DIVISIONS.has(next) && !namesOwnTrade(scene, alias, end);
+  const purpose = purposeAt(sighting, scene);
+  // A bank that stands before the sender's name only carried the money.
+  if (goesOn && purpose === 'own_account' && given.unwrapped.way === 'transfer' && hasLegalForm(scene))
+    return undefined;
+  return { merchant: alias.merchant, purpose, goesOn: goesOn && alias.wordCount === 1 && sells(purpose) };
 }

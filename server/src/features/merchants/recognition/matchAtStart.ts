@@ -70,7 +70,9 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
   const isSplit = alias.length <= SHORT_WORD && end !== alias.wordCount;
   const isState = COUNTRY_OF_STATE.get(words[0]!)?.includes(scene.region.countries[0]!);
   if (isSplit && (isNumber(words[0]) || isState)) return false;
-  if (isSpacedOut(scene, sighting)) return false;
+  const hasOwnSign =
+    words.slice(0, end).includes('&') && alias.wordCount === 1 && !alias.merchant.name.includes('&');
+  if (hasOwnSign || isSpacedOut(scene, sighting)) return false;
   // "POINTS" is not Point S.
   if (end === 1 && alias.wordCount > 1 && !isListed(alias.merchant) && hasKey(scene.commonWords, words[0]!))
     return false;
@@ -139,6 +141,7 @@ export function billerAtStart(scene: Scene): Sighting | undefined {
       alias.strictness !== 'qualified' &&
       tradesIn(scene.region, alias.merchant) &&
       PAID_BY_TRANSFER.has(alias.sector) &&
+      alias.sector !== 'subscriptions' &&
       !namesOtherTrade(scene, alias, end) &&
       !namesPerson(scene.words, end),
   );
@@ -184,7 +187,10 @@ export function merchantAfterCode(scene: Scene): Sighting | undefined {
     const name = scene.words[0]?.slice(codeLength) ?? '';
     const alias = name.length >= LONG_ENOUGH ? scene.index.withKey(name)[0] : undefined;
     const isSure = alias?.strictness === 'distinctive' && !alias.merchant.isIndexed;
-    if (isSure && nameStops(scene, 1)) return { alias, end: 1, isPartial: true };
+    // "PHO" is a word, and PHOLICIOUS is not Licious.
+    const isCode = !/[aeiou]/.test(scene.words[0]!.slice(1, codeLength));
+    if (isSure && (isCode || isListed(alias.merchant)) && nameStops(scene, 1))
+      return { alias, end: 1, isPartial: true };
   }
   return undefined;
 }

@@ -4,7 +4,15 @@ import { LONG_ENOUGH, merchantAtStart, SHORT_WORD } from './matchAtStart';
 import { isBankWordAt } from './opening';
 import { COUNTRY_CODES, PLACE_ENDINGS, STOPOVERS } from './places';
 import { sectorOf, type Sector } from './sectors';
-import { FULL_FIELD, isWord, nearlyWholeAlias, sightingsAt, type Scene, type Sighting } from './sightings';
+import {
+  FULL_FIELD,
+  isWord,
+  nearlyWholeAlias,
+  sightingsAt,
+  tradesIn,
+  type Scene,
+  type Sighting,
+} from './sightings';
 import { hasKey, someKeyBegins } from './sortedKeys';
 import { anyTradeOfWord, tradeOfWord } from './trades';
 import { ASIDES, FILLER, GIVEN_NAMES, HAS_BRANCHES, OUTLET_WORDS, sectorNamed } from './vocabulary';
@@ -115,12 +123,16 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
   // An unmistakable name is itself after any wording. After a person's name, it is a memo.
   const followsPerson =
     (start > 1 && previous.length === 1) || before.some((word) => scene.firstNames.has(word));
-  if (isOwnName && !followsPerson && (alias.length >= LONG_ENOUGH || nameStops(scene, end))) return true;
+  const isAtHome = scene.region.countries.length === 0 || tradesIn(scene.region, merchant);
+  if (isOwnName && isAtHome && !followsPerson && (alias.length >= LONG_ENOUGH || nameStops(scene, end)))
+    return true;
   if (words[end] === 'com' && isOwnName) return true;
   if (isNumber(previous) || previous === '*' || (start === 1 && previous === 'the')) return true;
   if (start === 1 && CODE.test(previous)) return true;
   // A franchise is itself after any owner's name: "SMITHS ACE HARDWARE", "CANOPY BY HILTON".
-  return alias.wordCount > 1 && (sectorNamed(words[end - 1]!) === sector || words[start] === 'by');
+  const saysTrade =
+    sectorNamed(words[end - 1]!) === sector && (sector !== 'eating_out' || isListed(merchant));
+  return alias.wordCount > 1 && (saysTrade || words[start] === 'by');
 }
 
 function holdsWithin(scene: Scene, sighting: Sighting, start: number): boolean {
@@ -171,7 +183,9 @@ function cutOffAt(scene: Scene, start: number, end: number): Sighting | undefine
   if (!alias || hasKey(commonWords, words[end - 1]!) || FILLER.has(words[end] ?? '')) return undefined;
   const isFull = words.slice(0, end).join(' ').length >= (start > 0 ? FULL_FIELD : LONG_ENOUGH);
   const sighting = { alias, end, isPartial: false };
-  return isFull && nameStops(scene, end) && (start === 0 || holdsWithin(scene, sighting, start))
+  return isFull &&
+    nameStops(scene, end) &&
+    (start === 0 || (isListed(alias.merchant) && holdsWithin(scene, sighting, start)))
     ? sighting
     : undefined;
 }

@@ -45,8 +45,7 @@ export function readSeller(knowledge: Knowledge, home: Home, text: string, hinte
   const known = knownMerchant(scene, { text, unwrapped }, trades);
   if (!known) return unknownPayee(scene, { text, unwrapped, leading }, trades);
   return {
-    merchant: known.merchant,
-    purpose: known.purpose,
+    ...known,
     written: writtenAs(tidyName(leading, scene, way)),
     isGuess: false,
     way,

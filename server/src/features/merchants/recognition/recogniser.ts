@@ -76,7 +76,11 @@ export function createRecogniser(
   function recognise(texts: Line, line: BankLine): Recognition {
     const seller = partyOf(texts, line.bankCode);
     const written = payees.nameOf(seller);
-    if (!written || seller.merchant) return conclude({ ...seller, written }, texts, line);
+    if (!written || seller.merchant) {
+      const known = conclude({ ...seller, written }, texts, line);
+      // An employer whose name only begins like a brand's is another firm.
+      return known.purpose === 'pay' && seller.goesOn ? { ...known, merchant: null } : known;
+    }
     if (seller.isPerson)
       return conclude({ ...seller, written }, texts, line, payees.holderNamed(written.name));
     // The fuller spelling of a cut-off name may say its trade.

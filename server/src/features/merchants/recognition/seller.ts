@@ -36,6 +36,8 @@ export interface Seller {
   /** The purpose comes from a loose word, so a merchant category code is better. */
   isGuess: boolean;
   way: Way | null;
+  /** The name goes on after a brand's one word. */
+  goesOn?: boolean;
   isPerson?: boolean;
   /** A first name or an initial shows it, and not only the way of paying. */
   isNamedPerson?: boolean;

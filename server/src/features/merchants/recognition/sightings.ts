@@ -80,9 +80,17 @@ const soleAlias = (aliases: Alias[]): Alias | undefined =>
   aliases.every(({ merchant }) => merchant === aliases[0]!.merchant) ? aliases[0] : undefined;
 
 /** A merchant that does not trade where the text is from is held to a stricter rule, or left out. */
-function seenFrom(region: Region, alias: Alias): Alias | undefined {
+function seenFrom(scene: Scene, alias: Alias): Alias | undefined {
+  const { region } = scene;
   const { merchant, strictness, length } = alias;
-  if (tradesIn(region, merchant)) return alias;
+  if (tradesIn(region, merchant)) {
+    // Metro is a Canadian supermarket only for those who live in Canada.
+    const isVisited =
+      !region.isStated && merchant.countries.length > 0 && !merchant.countries.includes(region.countries[0]!);
+    return isVisited && strictness === 'alone' && isWord(scene, alias.words.join(''))
+      ? { ...alias, strictness: 'qualified' }
+      : alias;
+  }
   if (region.isStated && !isListed(merchant)) return undefined;
   if (merchant.isIndexed) {
     return strictness === 'distinctive' && length >= LONG_NAME
@@ -90,18 +98,25 @@ function seenFrom(region: Region, alias: Alias): Alias | undefined {
       : undefined;
   }
   if (merchant.isRegional) {
-    const isNamed = strictness === 'distinctive' && length >= MIDDLING_NAME;
+    // Travellers pay no insurer or utility.
+    const isNamed =
+      strictness === 'distinctive' &&
+      length >= MIDDLING_NAME &&
+      (alias.sector !== 'bills' || alias.wordCount > 1);
     return isNamed ? { ...alias, strictness: alias.wordCount > 1 ? 'leading' : 'alone' } : undefined;
   }
-  if (region.countries.length === 0 || strictness === 'distinctive') return alias;
+  if (region.countries.length === 0) return alias;
+  if (strictness === 'distinctive')
+    return length >= MIDDLING_NAME ? alias : { ...alias, strictness: 'leading' };
   return { ...alias, strictness: strictness === 'leading' ? 'alone' : 'qualified' };
 }
 
 /** Of merchants that share a key, those of the likeliest country come first, then those spaced like the text. */
-function aliasesWithKey({ index, region }: Scene, key: string, wordCount?: number): Alias[] {
+function aliasesWithKey(scene: Scene, key: string, wordCount?: number): Alias[] {
+  const { index, region } = scene;
   const all = index.withKey(key);
   if (all.length === 0) return [];
-  const aliases = all.flatMap((alias) => seenFrom(region, alias) ?? []);
+  const aliases = all.flatMap((alias) => seenFrom(scene, alias) ?? []);
   if (aliases.length < 2) return aliases;
   const far = region.countries.length + 1;
   // A firm of the text's own country comes before a worldwide one, unless only the index knows it.

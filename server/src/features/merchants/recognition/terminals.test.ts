@@ -26,11 +26,22 @@ describe('a name as card terminals spell it', () => {
     ['USD', 'PAYPAL *PARKWAYCONS'],
     ['USD', 'CHINA WOK DAYTON OH'],
     ['USD', 'WITHDRAWAL - CA SAN FRANCISCO'],
+    ['USD', 'A & H FOOD MART'],
+    ['USD', 'THALIA SURF SHOP'],
+    ['USD', 'ENTERPRISE SECURITY IN DAYTON OH'],
+    ['USD', 'BETHESDA COMMUNITY GARDEN'],
     ['BRL', 'FARMACIA MI'],
     ['AUD', 'ANZ INTERNET BANKING FUNDS TFER TRANSFER 482148 TO 482148214'],
   ])('is not seen by a ledger in %s in %s', (currency, text) =>
     expect(read(currency, text).merchant?.name).toBeUndefined(),
   );
+
+  it('is not the brand’s when an employer’s name only begins with it', () => {
+    const paidBy = (name: string) =>
+      recogniserOf(catalogue, 'USD')(`${name} DES:DIRECT DEP`, { type: 'income' });
+    expect(paidBy('MEDIACOM VEXLEY')).toMatchObject({ merchant: null, purpose: 'pay' });
+    expect(paidBy('MEDIACOM')).toMatchObject({ merchant: { name: 'Mediacom' }, purpose: 'pay' });
+  });
 
   it.each([
     ['USD', 'VEXLEY QUORN VIRGINIA BEACVA', 'Vexley Quorn'],

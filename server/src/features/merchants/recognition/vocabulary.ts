@@ -7,7 +7,7 @@ export const FILLER = wordSet(`
   com co net org uk us usa gb gbr de fr es it nl be ie at ch pl eu europe intl
   plc ltd limited inc corp gmbh ag se sa sas sarl bv nv ab spa srl
   store stores superstore kiosk online web internet app fil filiale sagt danke dankt
-  purchase card payment payments pmt pmts pymt pymts bill billing billpay withdrawal debit subscription recurring refund order autopay
+  purchase card payment payments pmt pmts pymt pymts bill billing billpay withdrawal debit subscription recurring refund order autopay payroll
   topup des ppd id ref on cd dd clp cpm bcc bpy pac pty ltda llc ca au aus nz br canada australia kg ohg sp nr no
   crd ach ct qps qp ecomm ecom mktp sco as asa oy aps sl sau nordic norge sverige polska nederland brasil
 `);
