@@ -102,7 +102,7 @@ const PORTUGUESE: BankWords = {
     dinamico estatico no_credito energia_eletrica de_proventos de_convenio com_cartao no_cartao cartao cartao_credito cart elo vista a_vista deb mc master nacionais nacional internacional
     brasil via_nupay des rem remet cp eletron elet eletr dispon disponiv outra_inst dif_tit outros_bancos tit titulo
     de_titulo conta_luz conta_agua conta_gas conta_telefone telefone_celular em_canais_internet
-    agendamento agendada periodico devolvido devolvida emitido emitida autoriz eletronico eletronica disponivel on_line internet
+    emit receb electro int fav contas_dif_titularidade dif_titularidade agendamento agendada periodico devolvido devolvida emitido emitida autoriz eletronico eletronica disponivel on_line internet
     via_open_banking via_open_finance saldo_compartilhado diferente_titularidade outra_if cip str compe efetivado csal_p_ccor
     de_assinatura de_parcela chave qr_cod autorizada aprovada de_servicos em_conta tit_banco tit_banc`,
   links: 'de para em',
@@ -166,5 +166,5 @@ export const BANK_WORDS = [ENGLISH, GERMAN, POLISH, PORTUGUESE, FRENCH, SPANISH,
 export const CLOSING_WORDS = `ppd ccd eref mref web_id ref reference with_reference conf confirmation receipt cd bpy msp
   ddr bcc clp cpm sto bgc null on_line iat_paypal value_date date_# card_no card_used trace_# seq_# digital_account_number amount_in vrate card_ending_in ending_in qps credit_to_account to_payid
   from_commbank commbank via_mobile via_online sagt_danke iban datum kurs kundennr kd_nr end_to_end mandatsref eref
-  betalingskenm concepto motif ech_# fact_# google_# parcela data_transakcji via_mollie via_adyen via_stripe via_multisafepay
+  betalingskenm concepto motif ech_# fact_# google_# parcela data_transakcji nr_karty via_mollie via_adyen via_stripe via_multisafepay
   by_buckaroo by_adyen by_mollie`;

@@ -31,7 +31,7 @@ export const LEADING_FEE = phrases(String.raw`
   ^(?:fees?(?! dues)|charges?|\w*entgelt\w*|gebue?hr\w*|kontof\w+|(?:rechnungs)?abschluss|saldo der abschlussposten|balance of settlement|abrechnung(?: \d+)* (?:siehe|information)|siehe anlage|n 26 gebue?hr|rechnung entg|(?:karten|grund|jahres|monats)preis|jahresbeitrag \w*karte)
   ^(?:frais|(?:f )?cotis\w*(?! assur| club| annuelle asso)|comm?ission\w*|costo bonifico|solde prix prestations|canone (?:mensile|conto|carta)|imposta (?:di )?bollo)
   ^(?:membership fee$|(?:government )?stamp duty|sc (?:\w+ ){1,2}plan|interac sc|check or supply order|(?:visa )?int\w*l service assessment|foreign exchange rate adj\w*|safe deposit box|loan service fee|cash adv\w*(?: \w+){0,3} fee|wise charges|monzo (?:plus|premium|extra|perks|max))
-  ^(?:comision\w*|cuota de (?:manejo|mantenimiento)|tarifas?|tar|anuidade|iof|cobranca de i o f|(?:de?b )?cesta?(?! basica)|(?:mensalidade )?pacote (?:de )?servicos|multa (?:de|por) atraso)
+  ^(?:comision\w*|cuota de (?:manejo|mantenimiento)|tarifas?|tar|anuidade|manut cta|(?:deb )?iof|cobranca de i o f|(?:de?b )?cesta?(?! basica)|(?:mensalidade |deb )?pacote (?:de )?servicos|multa (?:de|por) atraso)
   ^(?:pobranie oplaty|prowizj[ae]|prow|przewalutowanie|oplata (?:za (?:kart|wyslan|uzytkow|prowadz|przelew|rachun|obslug|wyplat|pakiet|konto|sms|powiadom)\w*|miesieczna|roczna|przelew)|gebyr|neposchg\w*|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
   fu?e?r auslandseinsatz|auslandseinsatzentgelt|wechselkursgebue?hr
 `);
@@ -75,7 +75,7 @@ export const REFUND = phrases(String.raw`
 `);
 /** Cash or a cheque that was paid in. */
 export const PAID_IN = phrases(String.raw`
-  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^gc \d+ deposit|deposit (?:atm|mobile)|(?:deposito|dinheiro) recebido|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|^counter credit$|atm|abm|mb dep|paid in(?: at|$)|^cash in at|rdc deposit
+  (?:atm|abm|image|mobile|cash|che(?:ck|que)|chq|branch|counter|remote(?: online)?|teller)(?: \d+)* (?:dep|deposit)|e ?deposit|^gc \d+ deposit|deposit (?:atm|mobile)|(?:deposito|dinheiro) recebido|^cred te[dv]$|deposit (?:\w+ )?che(?:ck|que)s?|^deposit(?= \d|$| made| id)|^counter credit$|atm|abm|mb dep|paid in(?: at|$)|^cash in at|rdc deposit
   \w*einzahlung(?! vielen)|remise (?:de )?(?:cheques?|chq)|(?:versement|depot) (?:d )?especes|ingreso (?:en )?efectivo|versamento contanti
   dep(?:osito)? (?:em )?(?:dinheiro|cheque|online|atm)|wplata (?:gotowk\w+|we wplatomacie)|wplatomat\w*
 `);

@@ -3,7 +3,7 @@ import { anyOf } from './words';
 // Layouts in which the other party is not first, but has a marked place further in.
 
 const LABEL = anyOf(String.raw`
-  naam|auftraggeber|empf(?:ä|ae)nger|orig co name|(?<=^|^zelle.*)name|(?<=transfer.*)from|(?<=^wire type.*)(?:bnf|orig)|(?<=wire transfer.*)a\/c|nazwa (?:odbiorcy|nadawcy)|adres|nome|de|til|forretning
+  naam|auftraggeber|empf(?:ä|ae)nger|orig co name|(?<=^|^zelle.*)name|(?<=transfer.*)from|(?<=^wire type.*)(?:bnf|orig)|(?<=wire transfer.*)a\/c|nazwa (?:odbiorcy|nadawcy)|odbiorca|nadawca|adres|nome|de|til|forretning
 `);
 const NEXT_LABEL = anyOf(String.raw`
   \/[a-z]{3,5}[/ ]| ?kto\/iban| mandato\b

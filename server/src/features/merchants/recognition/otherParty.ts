@@ -4,8 +4,9 @@ import { ANY_NUMBER, anyOf } from './words';
 
 // A row's first column may say only how the money went, or what it was for.
 
-/** As Polish banks write it. */
-const PARTY_WITH_ADDRESS = /^\p{L}[\p{L} .-]{4,40} (?:ul\. ?\p{L}|s\.a\.|sp\.? ?z ?o)/iu;
+/** Polish banks give the other party with an address or a legal form, and Brazilian ones say that it is. */
+const PARTY =
+  /^\p{L}[\p{L} .-]{4,40} (?:ul\. ?\p{L}|s\.a\.|sp\.? ?z ?o)|^pix (?:enviado para|recebido de) /iu;
 
 /** A text that begins like this is what a payment was for. */
 const REFERENCE = new RegExp(
@@ -24,10 +25,10 @@ function partyIn({ way }: Seller, columns: string[], read: SellerReader): Seller
   return parties.find(({ merchant, isNamedPerson }) => merchant || isNamedPerson) ?? parties[0];
 }
 
-/** Where a transfer's title comes first, the other party is the column with an address or a legal form. */
+/** Where a transfer's title comes first, the other party is in a later column. */
 function partyBesideTitle(title: Seller, columns: string[], read: SellerReader): Seller | undefined {
   if (title.way === 'card' || title.isNamedPerson || namesFirm(title.written?.name ?? '')) return undefined;
-  const column = columns.find((each) => PARTY_WITH_ADDRESS.test(each) && !KEEPS_MONEY.test(each));
+  const column = columns.find((each) => PARTY.test(each) && !KEEPS_MONEY.test(each));
   const party = column === undefined ? undefined : read(column, 'transfer');
   if (party?.merchant || party?.purpose) return party;
   return party?.isNamedPerson || party?.isFirm ? { ...party, purpose: title.purpose } : undefined;

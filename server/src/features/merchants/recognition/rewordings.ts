@@ -30,6 +30,7 @@ const EURO: Rewording[] = [
 
 const ZLOTY: Rewording[] = [
   [/^(Zakup BLIK) (?:PayU|PayPro|Tpay) (?!S\.?A|Sp)/i, '$1 '],
+  [/^(Operacja kart\S) .*? na kwot\S [\d ,.]+[A-Z]{3} w /, '$1 '],
   // ING leaves out the full stops of a web address.
   [/^(?:www)?([a-z]{3,}?)(?:com)?pl(?= )/, '$1.pl'],
 ];

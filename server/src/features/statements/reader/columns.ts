@@ -215,7 +215,8 @@ export function findColumns(
   const { note, category } = given;
   const wordiest = likeliestPayee(unnamed().filter(({ wording, ranks }) => wording > 0 && !ranks.noName));
   // A bank's "Memo" is all the description that it gives.
-  const isOnlyText = note && !choices.note && (!note.ranks.ownNote || (!category && !wordiest));
+  const isOnlyText =
+    note && !choices.note && (!note.ranks.ownNote || (!category && (!wordiest || wordiest.ranks.type)));
   if (!given.description && !choices.description && isOnlyText) {
     given.description = note;
     delete given.note;

@@ -35,7 +35,7 @@ const HEADINGS: Record<ColumnRole, string[]> = {
     dien giai, mo ta, detalii, descriere, kozlemeny, περιγραφή, รายละเอียด, البيان, الوصف, التفاصيل,
     שם בית העסק, שם בית עסק, תיאור, הפעולה, назначение платежа, призначення платежу, основание, 가맹점명, 이용가맹점,
     내용, 거래내용, 利用店名・商品名, ご利用店名, お取引内容, 說明, estabelecimento, establecimiento, comercio, detalle, glosa,
-    action`),
+    destino, action`),
   amount: list(`amount, net, net amount, netto, neto, billed amount, billing amount, buchungsbetrag, 入账金额,
     transaction amount, source amount, betrag, umsatz, montant, importe, importo, bedrag, montante, valor,
     kwota, kwota operacji, belopp, belop, belob, maara, castka, zauctovana castka, summa, suma, osszeg,
@@ -111,8 +111,9 @@ const KEYWORDS: Partial<Record<Meaning, RegExp>> = {
   amount: /\b(amount|amt|montant|importe|importo|kwota|belopp|tutari)\b|(betrag|bedrag)\b|^сумм?а /,
   description:
     /^(?!.*\b(id|no|number|code|iban|bic|address|adres|account|city|state|country)\b).*\b(description|payee|merchant|libelle|concepto|descrizione|omschrijving|empfae?nger)\d?\b/,
-  payee: /^(to|payee( name)?|target name|nazwa odbiorcy|odbiorca|zahlungsempfanger( in)?|empfanger)$/,
-  payer: /^(from|payer( name)?|source name|nazwa nadawcy|nadawca|zahlungspflichtige( r)?|auftraggeber)$/,
+  payee: /^(to|payee( name)?|target name|nazwa odbiorcy|odbiorca|destino|zahlungsempfanger( in)?|empfanger)$/,
+  payer:
+    /^(from|payer( name)?|source name|nazwa nadawcy|nadawca|origem|zahlungspflichtige( r)?|auftraggeber)$/,
   type: /^((transaction )?type?|transaktionstyp|umsatzart|buchungsart|vorgang|mutatiesoort|typ (operacji|transakcji|transakce)|type d operation)$/,
   noName:
     /\b(id|sector|secteur|settore|branche|industry|(card ?)?holder|titulaire|titular|karteninhaber|account)\b|zone|[ck]ategor|категор/,
