@@ -26,8 +26,6 @@ export interface Alias {
 
 const STRICTNESS_SIGNS: Record<string, Strictness> = { '~': 'leading', '=': 'alone', '?': 'qualified' };
 
-const SHORT_NAME = 6;
-
 const TWO_LETTERS: Record<string, string> = { ä: 'ae', ö: 'oe', ø: 'oe', ü: 'ue', å: 'aa' };
 
 /** Card terminals write Mömax as MOMAX or as MOEMAX. */
@@ -42,9 +40,6 @@ function aliasesOf(merchant: Merchant): [key: string, alias: Alias][] {
     const whole = wordsOf(levelText(written));
     const keepsMeaning = strictness === 'distinctive' || (strictness === 'leading' && whole.length > 2);
     const spellings = whole[0] === 'the' && keepsMeaning ? [whole, whole.slice(1)] : [whole];
-    // A web address spells the sign out: frankandoak.com.
-    if (whole.includes('&') && whole.join('').length > SHORT_NAME)
-      spellings.push(whole.map((word) => (word === '&' ? 'and' : word)));
     return spellings.map((spelling): [string, Alias] => {
       const words = spelling.filter((word) => !isSign(word));
       const key = words.join('');

@@ -1,8 +1,6 @@
 import type { Alias } from './aliasIndex';
 import { isBankWordAt } from './opening';
 import {
-  BRANCH_SITES,
-  CAMPUSES,
   COUNTRY_CODES,
   COUNTRY_OF_STATE,
   LANDMARKS,
@@ -23,7 +21,6 @@ import {
   FILLER,
   FORMATS,
   GIVEN_NAMES,
-  HAS_BRANCHES,
   isCutFiller,
   sectorNamed,
 } from './vocabulary';
@@ -49,7 +46,7 @@ export function townBeginsAt({ words, region, commonWords }: Scene, at: number):
   return false;
 }
 
-/** A suburb that the text names twice, a street, a station, a shopping centre, or a place where the ledger's other chains have shops. */
+/** A suburb that the text names twice, a street, a shopping centre, or a place where the ledger's other chains have shops. */
 function namesBranch({ words, places }: Scene, at: number): boolean {
   const word = words[at]!;
   if (STREET_WORD.test(word)) return true;
@@ -58,7 +55,6 @@ function namesBranch({ words, places }: Scene, at: number): boolean {
     places.has(word) ||
     MALLS.has(word) ||
     STREETS.has(words[at + 1] ?? '') ||
-    BRANCH_SITES.has(words[at + 1] ?? '') ||
     words.some((later, place) => place > at && later.startsWith(word))
   );
 }
@@ -117,11 +113,9 @@ function restOfName(words: string[], end: number): string[] {
 }
 
 /** A trade that this merchant is not in. "Church Road" and "College Station" are places, not trades. */
-export function isOtherTrade({ merchant, sector, wordCount }: Alias, words: string[], at: number): boolean {
+export function isOtherTrade({ merchant, sector }: Alias, words: string[], at: number): boolean {
   const word = words[at] ?? '';
   const named = sectorNamed(word);
-  // A café on a campus or in a hospital is named after it.
-  if (HAS_BRANCHES.has(sector) && CAMPUSES.has(word) && wordCount > 1) return false;
   if (named === undefined || named === sector || anyTradeOfWord(word) === merchant.purpose) return false;
   if (
     words[at + 1] === 'pay' ||

@@ -155,16 +155,14 @@ function isNamesake({ alias, end }: Sighting, scene: Scene, trades: TradeGuesser
   return trade !== undefined && !isNearSector(sectorOf(trade), sector);
 }
 
-/** The shop that follows the name of a firm that collected for it, or of its campus: "KLARNA SHEIN.COM". */
+/** The shop that follows the name of a firm that collected for it: "KLARNA SHEIN.COM". */
 function shopAfter(scene: Scene, { alias, end }: Sighting): Sighting | undefined {
-  const isCampus = alias.merchant.purpose === 'education';
-  if (!isCampus && !COLLECTOR.test(alias.merchant.name)) return undefined;
+  if (!COLLECTOR.test(alias.merchant.name)) return undefined;
   const start = Math.max(end, scene.words.indexOf('*') + 1);
   const rest = { ...scene, words: scene.words.slice(start) };
   const shop = merchantAtStart(
     rest,
-    ({ alias: { sector, merchant } }) =>
-      (isCampus ? sector === 'eating_out' : sector !== 'finance') && !merchant.isIndexed,
+    ({ alias: { sector, merchant } }) => sector !== 'finance' && !merchant.isIndexed,
   );
   return shop && { ...shop, end: shop.end + start };
 }

@@ -1,4 +1,5 @@
 import { isListed } from '../merchantList';
+import { abbreviationAtStart } from './abbreviations';
 import {
   endsPlace,
   isOtherTrade,
@@ -12,14 +13,7 @@ import {
 } from './context';
 import { COUNTRY_OF_STATE, PLACE_ENDINGS } from './places';
 import type { Sector } from './sectors';
-import {
-  abbreviationAtStart,
-  FULL_FIELD,
-  sightingsAt,
-  tradesIn,
-  type Scene,
-  type Sighting,
-} from './sightings';
+import { FULL_FIELD, sightingsAt, tradesIn, type Scene, type Sighting } from './sightings';
 import { hasKey } from './sortedKeys';
 import { anyTradeOfWord, memos, sureTrades } from './trades';
 import { FILLING_STATIONS, FUEL_WORDS, GIVEN_NAMES, sectorNamed } from './vocabulary';

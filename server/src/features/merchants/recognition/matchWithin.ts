@@ -24,7 +24,6 @@ import { ANY_NUMBER, isNumber, isSign, wordsOf } from './words';
 const ON_THE_WAY: ReadonlySet<Sector> = new Set(['fuel', 'transport']);
 /** A processor's code. One with a vowel could be a word, such as "la". */
 const CODE = /^[^aeiouy]{2,3}$/;
-const SITE_CODE = /^[a-z]{3}$|^u[a-z]{1,3}$|^[a-z]{1,3}u$/;
 /** As in "ROB & TINA'S". */
 const OWNERS_WORDS = 3;
 const FRANCHISED: ReadonlySet<Sector> = new Set(['groceries', 'fuel']);
@@ -111,10 +110,6 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
   if (followsCountry && strictness === 'distinctive') return true;
   if (before.some((word) => sectorNamed(word) && !STOPOVERS.has(word))) return false;
   if (isBranch(scene, sighting, before)) return true;
-  // An airport or a campus puts its initials first: "ORD CHIPOTLE".
-  const isSite = start === 1 && SITE_CODE.test(previous) && !isWord(scene, previous);
-  if (isSite && isWellKnown && sector === 'eating_out' && alias.length > SHORT_WORD && nameStops(scene, end))
-    return true;
 
   if (isWellKnown && scene.regulars.has(merchant) && alias.length > SHORT_WORD && nameStops(scene, end))
     return true;

@@ -9,14 +9,9 @@ export const PLACE_ENDINGS = wordSet(`
 /** These end a place's name too, but may also come straight after a brand: Shell Station, Hilton Park Lane. */
 export const SITES = wordSet('st station stn park square sq green airport');
 
-/** The word before one of these is a place's name: Bloor Stn, Fairview Mall. */
-export const BRANCH_SITES = wordSet('stn mall airport arpt outlets galleria hbf');
-
 export const MALLS = wordSet(
   'westfield stockland mall dfo downtown uptown midtown cbd hbf hauptbahnhof gare centraal galleria passeio',
 );
-
-export const CAMPUSES = wordSet('college university hospital');
 
 /** Trades that streets and towns are named after. */
 export const LANDMARKS = wordSet('church school college university hospital county farm lodge');

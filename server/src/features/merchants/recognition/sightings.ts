@@ -2,7 +2,7 @@ import { isListed, type Merchant } from '../merchantList';
 import type { Alias, AliasIndex } from './aliasIndex';
 import type { FirstNames } from './people';
 import type { Region } from './regions';
-import { hasKey, keysBeginning, keysWithVowelsAdded, someKeyBegins } from './sortedKeys';
+import { hasKey, keysBeginning, someKeyBegins } from './sortedKeys';
 import { anyTradeOfWord } from './trades';
 import {
   DIVISIONS,
@@ -58,15 +58,8 @@ export const FULL_FIELD = 15;
 /** PayPal runs a company's whole name together and cuts it off: "TARGETCORPO". */
 const COMPANY_GLUED =
   /^(?:com?)?(?:inc(?![aeilor])|corp|ltd|llc|us[am]|gmbh|pty|limite)|^com(?:l|lt|i|in|au|us|uk\w*)?$|^couk/;
-
+/** What its 11 letters leave of a legal form. */
 const COMPANY_CUT = /^(?:in?|l[ilt]?|co?|pt?|gm?)$/;
-
-const FEWEST_CONSONANTS = 5;
-const LONGEST_ABBREVIATION = 3;
-/** The share of a name's letters that an abbreviation keeps. */
-const LEAST_KEPT = 0.55;
-/** A word that cannot be said as it stands. */
-const CLIPPED = /^[^aeiouy\d]{3,}$|^[^aeiouy\d]{4}|[^aeiouy\d]{5}|[^aeiouy\d]{2}[^aeiouy\dsht]$/;
 
 export const tradesIn = (region: Region, { countries }: Merchant): boolean =>
   countries.length === 0 || countries.some((each) => region.countries.includes(each));
@@ -76,7 +69,7 @@ export const isWord = ({ commonWords, firstNames }: Scene, word: string): boolea
   hasKey(commonWords, word) || firstNames.has(word);
 
 /** The first of the aliases, if they are all one merchant's. */
-const soleAlias = (aliases: Alias[]): Alias | undefined =>
+export const soleAlias = (aliases: Alias[]): Alias | undefined =>
   aliases.every(({ merchant }) => merchant === aliases[0]!.merchant) ? aliases[0] : undefined;
 
 /** A merchant that does not trade where the text is from is held to a stricter rule, or left out. */
@@ -112,7 +105,7 @@ function seenFrom(scene: Scene, alias: Alias): Alias | undefined {
 }
 
 /** Of merchants that share a key, those of the likeliest country come first, then those spaced like the text. */
-function aliasesWithKey(scene: Scene, key: string, wordCount?: number): Alias[] {
+export function aliasesWithKey(scene: Scene, key: string, wordCount?: number): Alias[] {
   const { index, region } = scene;
   const all = index.withKey(key);
   if (all.length === 0) return [];
@@ -241,60 +234,6 @@ export function nearlyWholeAlias(scene: Scene, stump: string): Alias | undefined
         !merchant.isIndexed && (strictness === 'distinctive' || scene.regulars.has(merchant)),
     );
   return soleAlias(aliases);
-}
-
-/** The one well-known name that gives these letters when vowels are left out: "SHPRTE", "BUFFALO WILD WNGS". */
-function abbreviatedAlias(scene: Scene, letters: string): Alias | undefined {
-  if (letters.replace(/[aeiou]/g, '').length < FEWEST_CONSONANTS) return undefined;
-  const aliases = keysWithVowelsAdded(scene.index.sortedKeys, letters)
-    .filter((key) => key.length > letters.length)
-    .flatMap((key) => aliasesWithKey(scene, key))
-    .filter(
-      ({ strictness, merchant }) =>
-        !merchant.isIndexed && (strictness === 'distinctive' || strictness === 'leading'),
-    );
-  return soleAlias(aliases);
-}
-
-/** Whether a word is the other with letters left out after its first: "WAREHS", "BRO". */
-function shortens(short = '', whole: string): boolean {
-  let at = 0;
-  return short[0] === whole[0] && [...short].every((letter) => (at = whole.indexOf(letter, at) + 1) > 0);
-}
-
-/** The one well-known name whose words were each shortened: "CHEM WAREHS", "PATEL BRO". */
-function shortenedAtStart(scene: Scene): Sighting | undefined {
-  const { words, region } = scene;
-  const [first = '', second = ''] = words;
-  if (first.length < SHORT_NAME || !/^\p{L}{2}/u.test(second)) return undefined;
-  const isNoWord = (word: string): boolean =>
-    /^...|^[^aeiou]{2}/.test(word) && !isWord(scene, word) && !anyTradeOfWord(word);
-  const isShortened = ({ words: wholes, length, strictness, merchant }: Alias): boolean =>
-    !merchant.isIndexed &&
-    (strictness === 'distinctive' || strictness === 'leading') &&
-    tradesIn(region, merchant) &&
-    wholes.length > 1 &&
-    // A longer first word is one of its own: Stadt is not short for Stadtwerke.
-    (first === wholes[0] || first.length === SHORT_NAME) &&
-    wholes.every((whole, at) => shortens(words[at], whole)) &&
-    wholes.some((whole, at) => words[at] !== whole && isNoWord(words[at]!)) &&
-    words.slice(0, wholes.length).join('').length >= Math.max(SHORTEST_STUMP, length * LEAST_KEPT);
-  const aliases = keysBeginning(scene.index.sortedKeys, first)
-    .filter((key) => shortens(first + second, key))
-    .flatMap((key) => aliasesWithKey(scene, key))
-    .filter(isShortened);
-  const alias = soleAlias(aliases);
-  return alias && { alias, end: alias.words.length, isPartial: true };
-}
-
-export function abbreviationAtStart(scene: Scene): Sighting | undefined {
-  const first = scene.words.slice(0, LONGEST_ABBREVIATION);
-  const clipped = first.findIndex((word) => CLIPPED.test(word) && !FILLER.has(word));
-  for (let end = first.length; clipped >= 0 && end > clipped; end--) {
-    const alias = abbreviatedAlias(scene, first.slice(0, end).join('').replace(/[*&]/g, ''));
-    if (alias) return { alias, end, isPartial: true };
-  }
-  return shortenedAtStart(scene);
 }
 
 /** Every alias that begins at `start`, longest first. */
