@@ -5,7 +5,6 @@ import path from 'node:path';
 import type { BuiltCatalogue } from '../../src/features/merchants/catalogue';
 import { isListed, type Merchant } from '../../src/features/merchants/merchantList';
 import { aliasTableOf } from '../../src/features/merchants/recognition/aliasIndex';
-import { WEIGHTS_FILE } from '../../src/features/merchants/recognition/nameModel';
 import { Regions } from '../../src/features/merchants/recognition/regions';
 import { WORD_FILES, wordListsIn } from '../../src/features/merchants/recognition/tradeWords';
 import { shippedPath } from '../../src/paths';
@@ -68,7 +67,6 @@ const catalogue: BuiltCatalogue = {
   trades: {
     digest: createHash('sha1')
       .update(JSON.stringify(WORD_FILES.map(wordListsIn)))
-      .update(readFileSync(shippedPath(WEIGHTS_FILE)))
       .digest('hex'),
     stumps: findStumps(Object.keys(gazetteer.countryOfCity)),
     commonNames: readCommonNames(),

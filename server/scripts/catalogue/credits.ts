@@ -43,21 +43,6 @@ export const SOURCES: SourceCredit[] = [
     gives: 'Words that tell a shop’s trade',
   },
   {
-    title: 'Calgary Business Licences',
-    author: 'The City of Calgary',
-    url: 'https://data.calgary.ca',
-    licence: 'Open Government Licence – City of Calgary',
-    licenceUrl: 'https://data.calgary.ca/stories/s/Open-Calgary-Terms-of-Use/u45n-7awa',
-    gives: 'Words that tell a shop’s trade',
-  },
-  {
-    title: 'Census of Land Use and Employment',
-    author: 'City of Melbourne',
-    url: 'https://data.melbourne.vic.gov.au',
-    ...licenceOf('CC-BY-4.0'),
-    gives: 'Words that tell a shop’s trade',
-  },
-  {
     title: 'GeoNames',
     author: 'GeoNames',
     url: 'https://www.geonames.org',

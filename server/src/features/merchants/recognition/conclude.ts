@@ -4,7 +4,6 @@ import type { Merchant } from '../merchantList';
 import { isVagueCode, purposeOfCode } from './bankCodes';
 import type { Holder } from './holder';
 import type { Line } from './lines';
-import { guessTrade } from './nameModel';
 import { businessOf } from './rowBusiness';
 import { sells, type Seller } from './seller';
 import { writtenAs, type Written } from './spellings';
@@ -60,9 +59,7 @@ export function conclude(seller: Seller, texts: Line, line: BankLine, holder?: H
   if (seller.isPerson && seller.purpose === 'loan') return { merchant, purpose: null, written };
   const coded = (line.bankCode && purposeOfCode(line.bankCode)) || null;
   const isCodeBetter = sells(coded) && (!seller.purpose || (seller.isGuess && !isVagueCode(line.bankCode!)));
-  if (isCodeBetter) return { merchant, purpose: coded, written };
-  const purpose = seller.purpose ?? (written && seller.till && guessTrade(written.name, seller.till));
-  return { merchant, purpose: purpose ?? null, written };
+  return { merchant, purpose: isCodeBetter ? coded : seller.purpose, written };
 }
 
 const ACCOUNT_NAMES: Partial<Record<Purpose, string>> = {

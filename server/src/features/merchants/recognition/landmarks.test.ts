@@ -12,7 +12,7 @@ it.each([
   ['USD', 'CAVE OF THE WIN', 'entertainment'],
   ['USD', 'CAVE OF THE WINDS CAFE', 'cafe'],
   ['USD', 'CAVE OF THE', null],
-  ['GBP', 'PAYPAL *CAVE OF THE WINDS', null],
+  ['GBP', 'CAVE OF THE WINDS', null],
 ])('in %s, the landmark in %j is for %s, and has no image', (currency, text, purpose) =>
   expect(recogniserOf(catalogue, currency)(text)).toMatchObject({ merchant: null, purpose }),
 );

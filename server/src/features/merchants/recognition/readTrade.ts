@@ -1,6 +1,5 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { Lexicon } from './lexicon';
-import type { Till } from './nameModel';
 import type { Region } from './regions';
 import { isNearSector, sectorOf } from './sectors';
 import type { TradeGuesser } from './tradeGuesser';
@@ -11,8 +10,7 @@ import type { Unwrapped } from './wrapping';
 /** A trade that is named after this many words is part of an address. */
 const LONGEST_NAME = 5;
 const CODE_BEFORE_STAR = /\b[a-z]+(?=_? ?\*)/i;
-/** A seller who did not see the card gives a web address or a phone number in place of a town. */
-const REMOTE = /paypal|http|\w\.(?:com?|org|net|io|de|pl|ca)\b|\d{3}-\d{3}-\d{4}/i;
+const POSSESSIVE = /^(?:\S+ )?\p{L}{3,}['’]s\b/iu;
 const CAPITAL_WITHIN = /(?<=\p{Ll})(?=\p{Lu})/gu;
 
 const tills = new Lexicon(['tills']);
@@ -55,12 +53,11 @@ function tradeAroundName(
   );
 }
 
-/** Names are learnt from places on the street, so they say little of who takes a debit or sells on the web. */
-export function tillOf(text: string, { payee, processor, way }: Unwrapped, region: Region): Till | undefined {
-  const isReader = payee === 'seldom a chain';
-  const isInPerson = payee === 'anyone' && way !== 'bill' && !processor && !REMOTE.test(text);
-  return isReader || isInPerson ? { region, isReader } : undefined;
-}
+/** A name that is only "Lou's" or "Big Lou's" is nine times in ten a place to eat. */
+const isSomeonesPlace = ({ name, unwrapped }: UnknownPayee): boolean =>
+  name.length > 0 &&
+  name.length <= 2 &&
+  wordsOf(POSSESSIVE.exec(unwrapped.seller)?.[0] ?? '').join() === name.join();
 
 /** What a payment to an unknown shop or a person was for. */
 export function readTrade(trades: TradeGuesser, payee: UnknownPayee): Trade {
@@ -79,6 +76,10 @@ export function readTrade(trades: TradeGuesser, payee: UnknownPayee): Trade {
   if (till === 'restaurant' && !(sure && isNearSector(sectorOf(sure), 'eating_out')))
     return { purpose: till, isGuess: true };
   if (sure) return { purpose: sure, isGuess: false };
-  const guess = named?.purpose ?? (name.length > 0 ? tradeAroundName(trades, payee) : undefined) ?? till;
+  const guess =
+    named?.purpose ??
+    (name.length > 0 ? tradeAroundName(trades, payee) : undefined) ??
+    till ??
+    (isSomeonesPlace(payee) ? 'restaurant' : undefined);
   return { purpose: guess ?? null, isGuess: true };
 }

@@ -32,12 +32,6 @@ export function countriesOfLedger({ currency, timeZone }: { currency: string; ti
 
 export const isEuroCountry = (country: string): boolean => EURO_COUNTRIES.has(country);
 
-/** A town of two words says nothing of the shops in it: Market Drayton, Breakfast Point. */
-export function withoutTowns(name: string[], { isTown }: Region): string[] {
-  const endsTown = name.map((word, at) => at > 0 && isTown(name[at - 1] + word));
-  return name.filter((_, at) => !endsTown[at] && !endsTown[at + 1]);
-}
-
 export class Regions {
   private readonly towns = new Map<string, string[]>();
 

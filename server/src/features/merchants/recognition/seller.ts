@@ -2,7 +2,6 @@ import { PURPOSES, type Purpose } from '@cashflow/core/purposes/purposes';
 import type { Merchant } from '../merchantList';
 import type { AliasIndex } from './aliasIndex';
 import type { Wording } from './learnWording';
-import type { Till } from './nameModel';
 import type { Way } from './opening';
 import type { FirstNames } from './people';
 import type { Regions } from './regions';
@@ -45,8 +44,6 @@ export interface Seller {
   isFirm?: boolean;
   /** The text has nothing but the bank's words. */
   isNameless?: boolean;
-  /** An unknown shop was paid in person. */
-  till?: Till;
 }
 
 /** `way` is how the row's other columns say that the money went. */

@@ -1,15 +1,14 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { Landmarks } from './landmarks';
 import { Lexicon, mainOf, type Meaning } from './lexicon';
-import { SHORTEST_CUT_NAME } from './nameFeatures';
-import { withoutTowns, type Region } from './regions';
+import type { Region } from './regions';
 import { sectorOf } from './sectors';
 import { StumpReader, type Stumps } from './stumpReader';
 import { EVERYWHERE, wordListsFor, type WordFile } from './tradeWords';
 
 /** What the build works out from the trade words and the index. */
 export interface TradeKnowledge {
-  /** Changes with any trade word or weight, and so changes the catalogue's version. */
+  /** Changes with any trade word, and so changes the catalogue's version. */
   digest: string;
   /** For each group of countries that has words of its own, joined by spaces. */
   stumps: Record<string, Stumps>;
@@ -26,7 +25,11 @@ interface Vocabulary {
   landmarks: Landmarks;
 }
 
+/** A shorter name was not cut off by its bank. */
+const SHORTEST_CUT_NAME = 12;
 const NOT_GLUED = /hospitali|marketi|marketp|dental|collection/;
+/** Where English is spoken, it is restaurants that begin so: El Faro, Il Molo. */
+const FOREIGN_NAME = /^(?:el|los|il|chez) \p{L}{3}/u;
 const SPEAKS_ENGLISH = /^(?:gb|ie|us|ca|au|nz|za|sg|in)$/;
 
 const speaksEnglish = ({ countries }: Region): boolean => SPEAKS_ENGLISH.test(countries[0] ?? '');
@@ -40,6 +43,12 @@ function firstOf<T>(items: readonly T[], read: (item: T) => Purpose | undefined)
     if (purpose) return purpose;
   }
   return undefined;
+}
+
+/** A town of two words says nothing of the shops in it: Market Drayton, Breakfast Point. */
+function withoutTowns(name: string[], { isTown }: Region): string[] {
+  const endsTown = name.map((word, at) => at > 0 && isTown(name[at - 1] + word));
+  return name.filter((_, at) => !endsTown[at] && !endsTown[at + 1]);
 }
 
 function ofLandmark(name: string[], vocabularies: Vocabulary[], { isTown }: Region): Purpose | undefined {
@@ -85,7 +94,7 @@ export class TradeGuesser {
         words.map((name) => [name.replaceAll('_', ''), purpose] as const),
       );
       vocabulary = {
-        lexicon: new Lexicon(['sure', 'likely', 'heads', 'loose'], country),
+        lexicon: new Lexicon(['sure', 'likely', 'heads', 'loose', 'hints'], country),
         cuts: new Lexicon(['cuts'], country),
         stumps: stumps.map(([, each]) => new StumpReader(each)),
         names: new Map(names),
@@ -116,7 +125,8 @@ export class TradeGuesser {
   /** The trade by the best sign that the name gives, and whether that leaves no doubt. */
   ofName(name: string[], region: Region): { purpose: Purpose; isSure: boolean } | undefined {
     const vocabularies = this.vocabulariesIn(region);
-    const meanings = this.meaningsIn(withoutTowns(name, region), region);
+    const own = withoutTowns(name, region);
+    const meanings = this.meaningsIn(own, region);
     const isEnglish = speaksEnglish(region);
     const common = this.ofCommonName(name, vocabularies);
     const strong =
@@ -131,7 +141,8 @@ export class TradeGuesser {
       ofCutEnd(name, vocabularies) ??
       mainOf(from(meanings, 'loose'), isEnglish)?.purpose ??
       (name[0] === 'dr' ? 'doctor' : undefined) ??
-      ofGluedWord(name, vocabularies, region);
+      ofGluedWord(name, vocabularies, region) ??
+      this.ofHints(own, region);
     return purpose && { purpose, isSure: false };
   }
 
@@ -144,5 +155,24 @@ export class TradeGuesser {
       firstOf(keys, (each) => firstOf(vocabularies, ({ names }) => names.get(each))) ??
       this.commonNames.get(bare)
     );
+  }
+
+  /**
+   * Hints count only when they agree, and a common name with a branch after it is one more. Those of the ledger's
+   * country do not travel: "Mumbai" names a restaurant in Leeds, but any shop in Mumbai.
+   */
+  private ofHints(name: string[], region: Region): Purpose | undefined {
+    const there = { ...region, countries: region.countries.slice(0, 1) };
+    const vocabularies = this.vocabulariesIn(there);
+    const hints = from(this.meaningsIn(name, there), 'hints');
+    const beginnings = [3, 2].filter((length) => length < name.length).map((length) => name.slice(0, length));
+    const common = firstOf(beginnings, (words) => this.ofCommonName(words, vocabularies));
+    const foreign = speaksEnglish(region) && FOREIGN_NAME.test(name.join(' '));
+    const [first, ...others] = [
+      common ?? (foreign ? ('restaurant' as const) : []),
+      hints.map(({ purpose }) => purpose),
+    ].flat();
+    const isAgreed = first && others.every((purpose) => sectorOf(purpose) === sectorOf(first));
+    return isAgreed && first !== 'other' ? first : undefined;
   }
 }

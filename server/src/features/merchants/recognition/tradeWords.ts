@@ -11,6 +11,7 @@ export const WORD_FILES = [
   'heads',
   'cuts',
   'loose',
+  'hints',
   'names',
   'landmarks',
   'memos',

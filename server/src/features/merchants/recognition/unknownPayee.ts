@@ -1,5 +1,5 @@
 import { KEEPS_MONEY, memoAfter, namesFirm, PEOPLES_SERVICE, personsName } from './people';
-import { readTrade, tillOf, type Trade } from './readTrade';
+import { readTrade, type Trade } from './readTrade';
 import { hasSeveralSurnames } from './samePerson';
 import { sectorOf } from './sectors';
 import type { Seller } from './seller';
@@ -120,6 +120,5 @@ function business(scene: Scene, given: Given, trades: TradeGuesser): Seller {
 export function unknownPayee(scene: Scene, given: Given, trades: TradeGuesser): Seller {
   const seller = (isPerson(scene, given, trades) ? person : business)(scene, given, trades);
   seller.isNameless = given.unwrapped.payee === 'nobody';
-  if (!seller.isNamedPerson) seller.till = tillOf(given.text, given.unwrapped, scene.region);
   return seller;
 }
