@@ -16,7 +16,7 @@ import { studyHome, type LedgerPlace } from './studyHome';
 export type { BankLine, Recognition };
 
 /** Raise this when a change to these files should reach the transactions that are already stored. */
-export const RECOGNISER_VERSION = 8;
+export const RECOGNISER_VERSION = 9;
 
 const MEMO_SIZE = 20_000;
 
