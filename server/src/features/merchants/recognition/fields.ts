@@ -2,8 +2,9 @@ import { anyOf } from './words';
 
 // Layouts in which the other party is not first, but has a marked place further in.
 
+// A look-behind follows its word, or it would scan the text again from every letter.
 const LABEL = anyOf(String.raw`
-  naam|auftraggeber|empf(?:ä|ae)nger|orig co name|(?<=^|^zelle.*)name|(?<=transfer.*)from|(?<=^wire type.*)(?:bnf|orig)|(?<=wire transfer.*)a\/c|nazwa (?:odbiorcy|nadawcy)|odbiorca|nadawca|adres|nome|de|til|forretning
+  naam|auftraggeber|empf(?:ä|ae)nger|orig co name|name(?<=^name|^zelle.*)|from(?<=transfer.*)|(?:bnf|orig)(?<=^wire type.*)|a\/c(?<=wire transfer.*)|nazwa (?:odbiorcy|nadawcy)|odbiorca|nadawca|adres|nome|de|til|forretning
 `);
 const NEXT_LABEL = anyOf(String.raw`
   \/[a-z]{3,5}[/ ]| ?kto\/iban| mandato\b
@@ -11,7 +12,7 @@ const NEXT_LABEL = anyOf(String.raw`
 `);
 const FIELD = new RegExp(
   String.raw`(?:${anyOf(String.raw`
-    \b(?:${LABEL}) ?: ?(?!adres ?:)|\/NAME\/|(?<=^vir.* )\/(?:de|ben) |\babw[ae]\+
+    \b(?:${LABEL}) ?: ?(?!adres ?:)|\/NAME\/|\/(?<=^vir.* \/)(?:de|ben) |\babw[ae]\+
     \b(?:presso|c\/o(?<=^pagament.*)|a favore di|no estabelecimento|t\/a|dba) (?=\S)|^pag(?:amento|to)(?: \p{L}+){1,3} - (?!data\b)
   `)})(.+?)(?=${NEXT_LABEL}|$)`,
   'iu',

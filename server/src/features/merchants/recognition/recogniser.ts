@@ -1,11 +1,11 @@
 import { catalogueIdOf } from '@cashflow/core/merchants/keys';
-import QuickLRU from 'quick-lru';
 import { learnCodesInText, wayOfCode } from './bankCodes';
 import { learnBankName } from './bankName';
 import { conclude, withAccount, type BankLine, type Recognition } from './conclude';
 import { wayInDetails, withDetails } from './details';
 import { shopIn } from './fields';
 import { linesOf, type Line } from './lines';
+import { memoised } from './memoised';
 import { learnMisspellings } from './misspellings';
 import { learnPayees } from './payees';
 import { readSeller } from './readSeller';
@@ -28,15 +28,6 @@ export interface SampleText extends Partial<BankLine> {
   merchantKey?: string | null;
 }
 
-function memoised<T>(): (key: string, find: () => T) => T {
-  const memo = new QuickLRU<string, T>({ maxSize: MEMO_SIZE });
-  return (key, find) => {
-    let found = memo.get(key);
-    if (found === undefined) memo.set(key, (found = find()));
-    return found;
-  };
-}
-
 /** A recogniser for one ledger, which learns the country, the bank's wording and the spellings from `sample`. */
 export function createRecogniser(
   knowledge: Knowledge,
@@ -45,10 +36,11 @@ export function createRecogniser(
 ): Recogniser {
   const bankTexts = sample.map(({ bankText }) => bankText);
   const [respelt, codeInText] = [learnMisspellings(bankTexts), learnCodesInText(bankTexts)];
-  const lineOf = (bankText: string): Line => linesOf(respelt(bankText), ledger.currency);
-  const lines = bankTexts.map(lineOf);
+  const readLine = (bankText: string): Line => linesOf(respelt(bankText), ledger.currency);
+  const lines = bankTexts.map(readLine);
+  const sampled = new Map(bankTexts.map((bankText, at) => [bankText, lines[at]!]));
   const home = studyHome(knowledge, ledger, new Set(lines.map(([text]) => text)));
-  const [sellers, parties] = [memoised<Seller>(), memoised<Seller>()];
+  const [sellers, parties] = [memoised<Seller>(MEMO_SIZE), memoised<Seller>(MEMO_SIZE)];
   const read: SellerReader = (text, way) =>
     sellers(`${way ?? ''} ${text}`, () => readSeller(knowledge, home, text, way));
   const behindBankName = learnBankName(lines, read);
@@ -89,10 +81,10 @@ export function createRecogniser(
     return conclude({ ...seller, written, purpose }, texts, line);
   }
 
-  const recognitions = memoised<Recognition>();
+  const recognitions = memoised<Recognition>(MEMO_SIZE);
   return (given) => {
     const line = { ...given, bankCode: codeInText(given.bankText) ?? given.bankCode };
-    const texts = lineOf(line.bankText);
+    const texts = sampled.get(line.bankText) ?? readLine(line.bankText);
     const account = accountEndIn(line.bankText);
     return recognitions(`${line.type} ${line.bankCode ?? ''} ${account ?? ''} ${texts.join('\n')}`, () =>
       withAccount(recognise(texts, line), line, account),
