@@ -10,6 +10,7 @@ import {
   FORMATS,
   HAS_BRANCHES,
   isCutFiller,
+  OUTLET_WORDS,
   sectorNamed,
   SMALL_WORDS,
 } from './vocabulary';
@@ -208,11 +209,16 @@ function stumpAlias(scene: Scene, written: string[]): Alias | undefined {
     stump.length >= alias.length - alias.words.at(-1)!.length + 2 ||
     (stump.length >= LONG_STUMP && stump.length / alias.length >= leastShare(written, alias));
   // "SUPERMERCADO" and "FARMACIA MI" begin many names, and are none.
-  const ownLetters = written.filter((word) => !anyTradeOfWord(word) && !SMALL_WORDS.has(word)).join('');
+  const isGeneric = (word: string): boolean =>
+    !!anyTradeOfWord(word) || SMALL_WORDS.has(word) || OUTLET_WORDS.get('fuel')!.has(word);
+  const ownLetters = written.filter((word) => !isGeneric(word)).join('');
   if (ownLetters.length < SHORT_NAME && aliases.some(({ wordCount }) => wordCount > 1)) return undefined;
   // The start of one word is often another word, unless it is long.
   if (stump.length === SHORTEST_STUMP && aliases.some(({ wordCount }) => wordCount === 1)) return undefined;
   const listed = aliases.filter((alias) => !alias.merchant.isIndexed && reaches(alias));
+  // A firm comes before the stadium that is named after it.
+  const first = written.length > 1 || scene.isRunTogether ? listed[0]?.words.join('') : undefined;
+  if (first && listed.every(({ words }) => words.join('').startsWith(first))) return listed[0];
   const rivals = listed.length > 0 ? listed : aliases;
   return soleAlias(rivals) && rivals.find(reaches);
 }

@@ -11,6 +11,7 @@ describe('a name as card terminals spell it', () => {
     ['with its domain and legal form', 'GBP', 'PAYPAL *BOOHOOCOMUK', 'boohoo'],
     ['with each word shortened', 'GBP', 'CARPHONE WHOUSE', 'Carphone Warehouse'],
     ['without its last word', 'USD', 'CALIFORNIA PIZZ', 'California Pizza Kitchen'],
+    ['cut off, though a stadium bears it too', 'USD', 'DICKS SPORTING GO', "Dick's Sporting Goods"],
     ['before a district', 'CAD', 'EARLS YALETOWN', 'Earls'],
     ['before a town that begins like a landmark', 'AUD', 'AMPOL LANE COVE 4821', 'Ampol'],
     ['after its franchisee', 'CAD', "KORN'S NF #4821", 'No Frills'],
