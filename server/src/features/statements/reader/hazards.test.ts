@@ -182,6 +182,8 @@ it('takes the year from the title, across New Year too, and asks where the file 
   expect([question?.choice, question?.options[0]?.value]).toEqual(['year', '2025']);
   const answered = await transactionsOf(lines(...rows), { choices: { year: '2026' } });
   expect(answered.map(([date]) => date)).toEqual(dates);
+  const named = lines('Date,Description,Amount', 'Jun. 12,Shop,-1.00');
+  expect(await transactionsOf(named, { choices: { year: '2025' } })).toEqual([['2025-06-12', -100, 'Shop']]);
 });
 
 it("dates an instalment with no year before the bill's own purchases", async () => {
