@@ -33,8 +33,8 @@ function feeName(text: string): string {
 }
 
 function moneyIn(text: string, { coded, namesSeller, namesPerson }: Clues): BankBusiness | undefined {
+  if (coded !== 'pay' && words.DIVIDEND.test(text)) return { purpose: 'interest', name: 'Dividend' };
   if (coded === 'pay' || words.PAY.test(text)) return { purpose: 'pay' };
-  if (words.DIVIDEND.test(text)) return { purpose: 'interest' };
   if (coded === 'interest' || (!namesPerson && words.INTEREST.test(text)))
     return { purpose: 'interest', name: 'Interest' };
   if (coded === 'benefits' || words.BENEFITS.test(text)) return { purpose: 'benefits' };
@@ -91,6 +91,7 @@ function otherMove(text: string, { namesPerson }: Clues): BankBusiness | undefin
 
 /** What a line is when it is no purchase. */
 export function bankBusinessOf(text: string, clues: Clues): BankBusiness | undefined {
+  if (words.NAMED_POT.test(text)) return { purpose: 'savings' };
   const repaid = repayment(text, clues);
   return (
     (repaid ? undefined : ownMoney(text, clues)) ??

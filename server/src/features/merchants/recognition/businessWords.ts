@@ -8,7 +8,7 @@ const phrases = (patterns: string): RegExp => new RegExp(`(?:^| )(?:${anyOf(patt
 export const CASH = phrases(String.raw`
   atm(?! (?:milano|deposit|rebate|refund))|ab?m (?:withdrawal|w d)|withdrwl|^(?:cash )?lnk|^dda withdraw|^loyd|^vda|cash ?(?:machine|e?withdrawal|wdl|advance|disbursed)s?|cash(?:point|zone)
   ^cash(?= \d|$| (?:at|out|rb|barclay|hsbc|lloyds|natwest|nwide|halifax|tesco|sainsbury|asda|bnkm|notemac)\w*)|notemachine|cardtronics|euronet|yourcash|allpoint|^pai iso|moneypass
-  (?:autobank|branch|teller|counter|customer|otc) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|cash$|at handybank)|cardless cash|^withdrawal(?: \d\d \d\d)?$|^cpt|^atw|^nwd|ptb wd|(?:nab|anz|cba|redi|wbc)atm|atmx|\w*bank atm\w+
+  (?:autobank|branch|teller|counter|customer|otc) (?:cash )?withdrawal|withdrawal (?:made in a branch|by cash|cash$|at handybank)|cardless cash|^withdrawal(?: \d\d \d\d)?$|^cpt|^atw|^nwd|ptb wd|(?:nab|anz|cba|redi|wbc|dc)atm|atmx|\w*bank atm\w+
   geldautomat\w*|bargeld\w*|barauszahlung|barabhebung|(?:sb|karte) auszahlung|auszahlung (?:girocard|gaa?|maestro)|gaa auszahlung|uhr ga \d+|ga nr \d+|ban[ck]omat\w*|bankomacie|planet cash|cash ?back wyplata|wyplata (?:gotowk\w+|blik)
   retrait(?: au)? (?:dab|gab|ga|distributeur|especes|carte|cb)|^retrait(?! direct)|ret dab|cajero|reintegro|retirada (?:de )?efectivo|saque|^sq c c|levantamento|(?:banco|bco|b) ?24 ?h(?:oras)?
   prelievo|prelevamento|^gea|geldmaat|geldopname|kontantuttag|minibank|uttag
@@ -42,7 +42,7 @@ export const WHOLE_ROW_CHARGED = phrases(
   String.raw`^fee|uhr ga \d+|rahmenkredit|sollzinsen|^(?!.*kaufumsatz).*(?:wechselkursgebue?hr|auslandseinsatzentgelt)|bargeldauszahlung(?! \d+ \d+ eur)`,
 );
 /** A purchase abroad, with a note of the fee that is part of it. */
-export const INCLUDES_FEE = phrases('inc o s|incl|includes|including|inkl|final gbp');
+export const INCLUDES_FEE = phrases('inc o s|incl|includes|including|inkl|final gbp|^cash at');
 export const ABROAD = phrases(String.raw`
   non (?:gbp|sterling|stg)|foreign|international|intn?l|overseas|currency|conversion|fx|cross border|ausland\w*|fremdwa\w+|wechselkurs\w+|internacional|exterior|iof de|przewalutowanie
 `);
@@ -53,7 +53,7 @@ export const INTEREST = phrases(String.raw`
   juros|encargos|rendimentos?|rend pago|rent inv|rem basica|remuneracao (?:aplicacao|basica)|^in$
 `);
 export const DIVIDEND = phrases(
-  String.raw`dividend\w*|dywidend\w*|ertragsgutschrift|\w*ausschue?tt\w*|\w*ertrae?gnis\w*|jscp|jcp|^cor (?:rend|divid)\w*`,
+  String.raw`dividend\w*|(?:cash|qualified|ord) div|div on \d+|dywidend\w*|ertragsgutschrift|\w*ausschue?tt\w*|\w*ertrae?gnis\w*|jscp|jcp|^cor (?:rend|divid)\w*`,
 );
 export const PAY = phrases(String.raw`
   payroll|payrll|payrl|salary|salaries|wages?|paycheck|paycheque|net pay|(?<!(?:apple|google|samsung|bill|auto|and) )pay$|pay (?:\d+|for \d+|ppd|pay)|pr payment|dir ?dep|direct dep(?:osit)?|reg salary|quickbooks|fed sal
@@ -89,7 +89,7 @@ export const INVOICE = phrases(
 const OWN = String.raw`(?:(?:acct )?(?:chk|ck|ch|sv|dda)|checking|chequing|shares?|spending|everyday|current|deposit account|main account|self)`;
 /** Says so outright, which outweighs a memo such as "rent" or "loan". */
 export const BETWEEN_OWN_ACCOUNTS = phrases(String.raw`
-  own accounts?|between (?:my |your )?accounts|(?:self(?: service)?|internal|inter account|mb) transfer|^customer transfer|linked acc|overdraft (?:protection|transfer)(?: xfer)? (?:from|to)|^exchanged? to [a-z]{3}|^converted(?: \d+)* [a-z]{3} to|entre folios|linked account
+  own accounts?|between (?:my |your )?accounts|(?:self(?: service)?|internal|inter account|mb) transfer|^customer transfer|linked acc|overdraft (?:protection|transfer)(?: xfer)? (?:from|to)|^exchanged? (?:[a-z]{3} )?(?:to|from) (?:[a-z]{3}|fx)|^converted(?: \d+)* [a-z]{3} to|entre folios|linked account
   (?:transfer|tfr|xfer)(?: \d+)* (?:to|from) (?:${OWN}|(?:\w+ ){1,3}checking|\d+ (?:netbank|commbank))|^(?:eb )?(?:to|from) ${OWN}
   (?:deposit from|withdrawal to) (?:\w+ ){0,2}che(?:ck|qu)ing|transfer ${OWN} x?(?: ?\d+) to|^pts (?:to|frm)|^sweep (?:into|from)
   (?:online|mobile) banking transfer(?: withdrawal| deposit)?(?: \d+)?$|internet transfer \d+$|www (?:trf|tfr)|tfr (?:to|fr) \d+$|^br to br|^cw tf|funds tfer transfer \d+ (?:to|from) \d+|\d+ tfr westpac|usaa funds transfer|mobile xfer|mobile channel
@@ -126,8 +126,12 @@ export const REPAYMENT_ARRIVING = phrases(String.raw`
   ^zahlung (?:ue?berweisung )?erhalten|^einzahlung vielen dank|^ihre zahlung|^(?:gutschrift )?(?:manuelle )?lastschrift\w*(?: kreditkarte)?$
   ^pagamento (?:recebido|efetuado|em)|^inclusao de pagamento|^pa?gto(?: por)? deb\w*
 `);
+/** A pot that is named for what is being saved for, and so reads as a purchase of that. */
+export const NAMED_POT = phrases(String.raw`
+  ^(?:transfer )?(?:to|from) (?:my )?(?:holidays?|hols|vacation|travel(?:ling)?|rainy day|emergenc(?:y|ies)|wedding|christmas|xmas|new (?:car|house|home|phone)|house deposit)(?: funds?)?$
+`);
 export const SAVINGS = phrases(String.raw`
-  (?:in)?to space|(?:to|from) (?:\w+ ){0,3}(?:way 2 save|savings?|sav|saver|isa(?! [a-z])|tfsa|rrsp|fhsa|pot|pocket|vault|money market|find save)|pot transfer|^ssv (?:to|fr\w*)|keep the change|save ?the ?change|save as you go|round ?ups?|autosave|spare change|529 .*contrib\w*
+  (?:in)?to space|(?:to|from) (?:\w+ ){0,3}(?:way 2 save|savings?|sav|saver|isa(?! [a-z])|tfsa|rrsp|fhsa|pot|pocket|vault|money market|mma|find save)|pot transfer|^ssv (?:to|fr\w*)|keep the change|save ?the ?change|save as you go|round ?ups?|autosave|spare change|529 .*contrib\w*
   ^(?:inet|mobi) savings?|savings maximiser|smart saver|(?:tfsa|rr?sp|resp|fhsa|ira|hsa) contrib\w*
   tagesgeld\w*|sparkonto|sparplan|sparen|\w*sparrate|extra konto|rue?cklagen?|livret|epargne|spaarrekening|sparekonto|sparing
   poupanca|^aplic(?:acao)?|^apl (?:invest|aplic)|^res aplic|^resg(?:ate)?|rende facil|dinheiro (?:guardado|reservado|retirado|resgatado)|cofrinho|caixinha|porquinho|^reserva (?:por|programada)|twoje cele|\w*oszczed\w+|lokat[ay]

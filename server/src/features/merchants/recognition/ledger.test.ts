@@ -122,3 +122,31 @@ describe('an unknown merchant is one merchant', () => {
     ]);
   });
 });
+
+describe('"ATM" before a name', () => {
+  const purposes = (texts: string[]) =>
+    texts.map((text) => recogniserOf(catalogue, 'USD', texts)(text)).map(({ purpose }) => purpose);
+
+  it('is a card where it stands before many places to eat, and cash where the text says so', () => {
+    const places = ['Vexley Pizza', 'Quorn Sushi', 'Korn Burger', 'Vogt Restaurant'].map(
+      (name) => `ATM ${name}`,
+    );
+    expect(purposes([...places, 'ATM Vexley Pharmacy', 'ATM Withdrawal Main St']).slice(-2)).toEqual([
+      'pharmacy',
+      'cash',
+    ]);
+  });
+
+  it('is cash otherwise', () => {
+    expect(purposes(['ATM Vexley Pizza', 'ATM Vexley Pharmacy'])).toEqual(['cash', 'cash']);
+  });
+});
+
+it.each([
+  ['EUR', 'LUBECK DE'],
+  ['USD', 'BAKERSFIELD CA'],
+  ['AUD', 'COFFS HARBOU AUS'],
+  ['BRL', 'PETROPOLIS BRA'],
+])('in %s, the town %s gives its shops no trade', (currency, town) => {
+  expect(recogniserOf(catalogue, currency, [], 'Europe/Berlin')(`VEXLEY QUORN ${town}`).purpose).toBeNull();
+});

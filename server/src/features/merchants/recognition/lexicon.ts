@@ -75,6 +75,11 @@ export class Lexicon {
     void this.entries;
   }
 
+  /** The word is an entry of its own, and not only one with a listed start or ending. */
+  has(word: string): boolean {
+    return this.entries.whole.has(word);
+  }
+
   /** A plural in -s needs no entry. */
   private listed(text: string): Meaning | undefined {
     const { whole } = this.entries;

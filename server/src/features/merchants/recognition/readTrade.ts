@@ -42,7 +42,7 @@ function tradeAroundName(
   trades: TradeGuesser,
   { unwrapped, words, region }: UnknownPayee,
 ): Purpose | undefined {
-  const early = words.slice(0, LONGEST_NAME);
+  const early = trades.withoutTowns(words, region).slice(0, LONGEST_NAME);
   const end = early.findIndex((word, at) => at > 0 && isNumber(word));
   const [first = ''] = unwrapped.seller.split(' ', 1);
   const parted = first.replace(CAPITAL_WITHIN, ' ');

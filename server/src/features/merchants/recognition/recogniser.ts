@@ -1,6 +1,7 @@
 import { catalogueIdOf } from '@cashflow/core/merchants/keys';
 import { learnCodesInText, wayOfCode } from './bankCodes';
 import { learnBankName } from './bankName';
+import { learnCardLabel } from './cardLabel';
 import { conclude, withAccount, type BankLine, type Recognition } from './conclude';
 import { wayInDetails, withDetails } from './details';
 import { shopIn } from './fields';
@@ -36,7 +37,8 @@ export function createRecogniser(
 ): Recogniser {
   const bankTexts = sample.map(({ bankText }) => bankText);
   const [respelt, codeInText] = [learnMisspellings(bankTexts), learnCodesInText(bankTexts)];
-  const readLine = (bankText: string): Line => linesOf(respelt(bankText), ledger.currency);
+  const relabelled = learnCardLabel(bankTexts);
+  const readLine = (bankText: string): Line => linesOf(relabelled(respelt(bankText)), ledger.currency);
   const lines = bankTexts.map(readLine);
   const sampled = new Map(bankTexts.map((bankText, at) => [bankText, lines[at]!]));
   const home = studyHome(knowledge, ledger, new Set(lines.map(([text]) => text)));

@@ -45,12 +45,6 @@ function firstOf<T>(items: readonly T[], read: (item: T) => Purpose | undefined)
   return undefined;
 }
 
-/** A town of two words says nothing of the shops in it: Market Drayton, Breakfast Point. */
-function withoutTowns(name: string[], { isTown }: Region): string[] {
-  const endsTown = name.map((word, at) => at > 0 && isTown(name[at - 1] + word));
-  return name.filter((_, at) => !endsTown[at] && !endsTown[at + 1]);
-}
-
 function ofLandmark(name: string[], vocabularies: Vocabulary[], { isTown }: Region): Purpose | undefined {
   const key = name.slice(name[0] === 'the' ? 1 : 0).join('');
   return isTown(key) ? undefined : firstOf(vocabularies, ({ landmarks }) => landmarks.ofKey(key));
@@ -68,9 +62,9 @@ function ofCutEnd(name: string[], vocabularies: Vocabulary[]): Purpose | undefin
 }
 
 /** A trade that was run into another word. */
-function ofGluedWord(name: string[], vocabularies: Vocabulary[], region: Region): Purpose | undefined {
+function ofGluedWord(name: string[], vocabularies: Vocabulary[]): Purpose | undefined {
   const stumps = vocabularies.flatMap((each) => each.stumps);
-  const words = name.filter((word) => !region.isTown(word) && !NOT_GLUED.test(word));
+  const words = name.filter((word) => !NOT_GLUED.test(word));
   return firstOf(words, (word) => firstOf(stumps, (each) => each.ofGlued(word)));
 }
 
@@ -116,16 +110,28 @@ export class TradeGuesser {
     );
   }
 
+  /** A town says nothing of the shops in it: Lübeck, Market Drayton, or Breakfast Poi cut off. Sandwich may. */
+  withoutTowns(words: string[], region: Region): string[] {
+    const isTownAt = (key: string, at: number): boolean =>
+      at === words.length - 1 ? region.beginsTown(key) : region.isTown(key);
+    const endsPair = words.map((word, at) => at > 0 && isTownAt(words[at - 1] + word, at));
+    const isTrade = (word: string): boolean =>
+      this.vocabulariesIn(region).some(({ lexicon }) => lexicon.has(word));
+    return words.filter(
+      (word, at) => !endsPair[at] && !endsPair[at + 1] && (!region.isTown(word) || isTrade(word)),
+    );
+  }
+
   /** From a word that leaves little doubt, everywhere or in the language of the place. */
   ofWords(words: string[], region: Region): Purpose | undefined {
-    const meanings = this.meaningsIn(withoutTowns(words, region), region);
+    const meanings = this.meaningsIn(this.withoutTowns(words, region), region);
     return mainOf(from(meanings, 'sure', 'likely').filter(({ letters }) => !region.isTown(letters)))?.purpose;
   }
 
   /** The trade by the best sign that the name gives, and whether that leaves no doubt. */
   ofName(name: string[], region: Region): { purpose: Purpose; isSure: boolean } | undefined {
     const vocabularies = this.vocabulariesIn(region);
-    const own = withoutTowns(name, region);
+    const own = this.withoutTowns(name, region);
     const meanings = this.meaningsIn(own, region);
     const isEnglish = speaksEnglish(region);
     const common = this.ofCommonName(name, vocabularies);
@@ -138,10 +144,10 @@ export class TradeGuesser {
     const purpose =
       common ??
       ofLandmark(name, vocabularies, region) ??
-      ofCutEnd(name, vocabularies) ??
+      (own.at(-1) === name.at(-1) ? ofCutEnd(name, vocabularies) : undefined) ??
       mainOf(from(meanings, 'loose'), isEnglish)?.purpose ??
       (name[0] === 'dr' ? 'doctor' : undefined) ??
-      ofGluedWord(name, vocabularies, region) ??
+      ofGluedWord(own, vocabularies) ??
       this.ofHints(own, region);
     return purpose && { purpose, isSure: false };
   }

@@ -51,7 +51,8 @@ const BESIDE_DAY = new RegExp(
 const ERAS: Partial<Record<string, number>> = { r: 2018, 令和: 2018, h: 1988, 平成: 1988 };
 const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4})([-/. ]|(?<=\d{4}):) ?(\d{1,2})\2 ?(\d{1,4})\.?$/u;
 const EAST_ASIAN = /^(\d{4})\p{L}+ ?(\d\d?)\p{L}+ ?(\d\d?)\p{L}+$/u;
-export const YEARLESS = /^'?(\d\d?[-/. ](\d\d?|\p{L}{3,9})\.?|\p{L}{3,9}\.? \d\d?|\d\d?[月월] ?\d\d?[日일])'?$/u;
+export const YEARLESS =
+  /^'?(\d\d?[-/. ](\d\d?|\p{L}{3,9})\.?|\p{L}{3,9}\.? \d\d?|\d\d?[月월] ?\d\d?[日일])'?$/u;
 const SERIAL = /^[2-7]\d{4}(?:[.,]\d+)?$/;
 
 /** Thailand counts years from 543 BC, so 2568 and 68 are 2025. Taiwan counts from 1912, so 114 is too. */
