@@ -22,6 +22,8 @@ export interface Clues {
   namesFirm: boolean;
   /** It was sent to or by a person, so any further words are a memo. */
   namesPerson: boolean;
+  /** The other party reads as a person, though no first name may show it. */
+  mayBePerson: boolean;
   /** Nothing shows a shop, a trade or a way of paying. */
   isBare: boolean;
 }
@@ -81,9 +83,9 @@ function ownMoney(text: string, { namesSeller, namesFirm }: Clues): BankBusiness
   return { purpose: words.SAVINGS.test(text) ? 'savings' : 'own_account', isOwnMoney: true };
 }
 
-function otherMove(text: string, { namesPerson }: Clues): BankBusiness | undefined {
+function otherMove(text: string, { mayBePerson }: Clues): BankBusiness | undefined {
   // Some apps call a friend's payment a top-up.
-  if (!namesPerson && words.TOP_UP.test(text)) return { purpose: 'own_account', name: 'Top-up' };
+  if (!mayBePerson && words.TOP_UP.test(text)) return { purpose: 'own_account', name: 'Top-up' };
   if (words.INVESTING.test(text)) return { purpose: 'broker' };
   if (words.SAVINGS.test(text)) return { purpose: 'savings' };
   return words.OWN_ACCOUNT.test(text) ? { purpose: 'own_account' } : undefined;

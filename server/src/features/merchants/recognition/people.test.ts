@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { serverForFile } from '../../../testing/serverForFile';
 import { importingLedger } from '../../statements/testing/importingLedger';
-import { builtInCatalogue } from '../testing/builtInCatalogue';
+import { builtInCatalogue, recogniserOf } from '../testing/builtInCatalogue';
 import type { BankLine } from './recogniser';
 
 const server = await serverForFile({ now: '2027-01-10T12:00:00Z' });
@@ -124,4 +124,14 @@ describe('an import', () => {
     ]);
     expect(stored[0]!.note).toBe('Miete März');
   });
+});
+
+it('takes a payment that an app calls a top-up for the sender’s, whatever their first name', () => {
+  const recognise = recogniserOf(catalogue, 'GBP');
+  const purposeOf = (text: string) =>
+    recognise(`${text}\nTOPUP`, { type: 'income', bankCode: 'TOPUP' }).purpose;
+  expect(['Payment from Vexley Quorn', 'Top-Up by *1234'].map(purposeOf)).toEqual([
+    'contributions',
+    'own_account',
+  ]);
 });

@@ -39,6 +39,7 @@ export function businessOf(
     namesSeller: sells(purpose) && !seller.isGuess && !seller.isPerson,
     namesFirm: merchant !== null && way !== 'transfer',
     namesPerson: !!seller.isNamedPerson && (way === 'transfer' || way === 'person'),
+    mayBePerson: !!seller.isPerson && !seller.isNameless,
     isBare: !purpose && way !== 'card' && way !== 'transfer',
   };
   const isOnlyPart = !details && (seller.isNameless || BARE_LABEL.test(text));
