@@ -29,7 +29,7 @@ const CUES = {
   ownAccount: anyOf(
     `own accounts?, (my|between) accounts?, internal (transfer|xfer), (to|from) (checking|chequing|chk|current),
      umbuchung, eigen\\w* konto, kontoubertrag, virement interne, compte a compte, traspaso, cuenta propia,
-     entre (mis )?c[ou]e?ntas, giroconto, eigen rekening, przelew (wlasny|wewnetrzny), eg(en|et) konto`,
+     entre (mis )?c[ou]e?ntas, giroconto, eigen rekening, przelew (wewnetrzny )?wlasny, eg(en|et) konto`,
     'между (своими )?счетами',
   ),
   savings: anyOf(

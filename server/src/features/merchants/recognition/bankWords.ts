@@ -75,7 +75,7 @@ const POLISH: BankWords = {
   card: `zakup platnosc platnosci transakcja transakcji blik dop tr_kart przy_uzyciu_karty fiz_uzycie_karty platba_kartou nakup
     fiz_uzycia_karty operacja_karta operacja_kartowa blokada_kartowa`,
   bill: 'polecenie_zaplaty',
-  transfer: 'przelew zlecenie_stale blik_p2p przelew_na_telefon',
+  transfer: 'przelew zlecenie_stale blik_p2p przelew_na_telefon przelew_blik',
   any: `zwrot mtransfer obciazenie uznanie phu puh fpuh pphu fhu fhup pph fph fuh zph zphu fphu p_h_u p_p_h_u f_h_u p_p_h
     f_p_h_u f_u_h p_u_h firma_handlowa firma_handlowo_uslugowa przedsiebiorstwo_handlowe przedsiebiorstwo_handlowo_uslugowe`,
   before: 'sel plat mc bez realizacja',

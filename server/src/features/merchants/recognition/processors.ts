@@ -32,7 +32,7 @@ export const COLLECTOR = new RegExp(
   anyOf(String.raw`
     paypal|klarna|clearpay|afterpay|^(?:zip|affirm|sezzle|zilch)\b|adyen|mollie|buckaroo|stripe|payone|concardis|telecash|first data|ingenico|worldline
     nexi|unzer|payu|paypro|landesbank|dz bank|derdengelden|pay\.nl|worldpay|heidelpay|omnikassa|multisafepay|globalcollect
-    cardprocess|intercard|easycash|hobex|ppro|computop|novalnet|przelewy2|platnosci\.pl|tpay|dotpay|blue ?media|autopay s|cashbill
+    cardprocess|intercard|easycash|hobex|ppro|computop|novalnet|przelewy2|platnosci\.pl|tpay|dotpay|blue ?media|autopay s|cashbill|^kip\b|idopay|^iai s|espago|paylane|hotpay|paybylink|online payments? (?:found|plat)
     checkout\.com|krajowy integrator|ecard s|elavon|gocardless|ratepay|riverty|vr payment|secupay|payback pay|eservice|polskie ep[lł]atno|imoje|melements|paynow|^issuer$
   `),
   'i',

@@ -14,12 +14,21 @@ const REAL: Rewording[] = [
   [/^PARC=\d{3}| (?:PARC )?\d\d DE \d\d\b/g, '   '],
   // Nubank adds a firm's number or a person's masked one, and then their bank.
   [/(?<=\/\d{4}-\d\d) - .*/, ''],
+  [/ via Open (?:Banking|Finance) - Iniciada por: .*?(?= - .*\/\d{4}-\d\d)| - NuPay\b/i, ''],
   [/^(.*) - \D{3,9}\.\d{3}\.\d{3}-.*/, 'Pessoa física $1'],
 ];
 
 const EURO: Rewording[] = [
   [/(?<=\S)(?=SEPA-[A-ZÜ])/, ' '],
-  [/ (?:[A-Z]{4}DE[A-Z\d]{2}(?:[A-Z\d]{3})? )?(?=DE\d{20}\b)/, ' IBAN '],
+  [/ (?:[A-Z]{4}([A-Z]{2})[A-Z\d]{2}(?:[A-Z\d]{3})? (?=\1\d\d[A-Z\d]{12})|(?=DE\d{20}\b))/, ' IBAN '],
+  // Commerzbank cuts a terminal's NAME/STREET/TOWN/COUNTRY short, so the street may be all that shows the country.
+  [/^([^/\n]+)\/(?:VIA|VIALE|V\.LE|STRADA|CORSO|C\.SO|PIAZZA|P\.ZZA)\b.*(?= \S+ KFN )/i, '$1   IT'],
+  [/^([^/\n]+)\/(?:C\. |CL |CALLE |PSO\.|AVDA|CTRA).*(?= \S+ KFN )/i, '$1   ES'],
+  [/^([^/\n]{3,})\/(?!.*\/[A-Z]{2} \S+ KFN )[^/\n].*(?= \S+ KFN )/, '$1  '],
+  // It says only at the end that a card was used, and calls a card's refund a transfer from "ISSUER".
+  [/^(?=.* KFN .*Kartenzahlung)|^ISSUER (?=.* KURS )/, 'Kartenzahlung '],
+  [/ GIR \d{8}\b/g, ' '],
+  [/^(?:AUSZ\.? ?FRMD|KBS \d+ KRT)/, 'Bargeldauszahlung $&'],
   // A purchase abroad may begin with its price there, or with the fee that is part of it.
   [/^(?:Entgelt|Original) \d.*?(?=Kartenzahlung)/, ''],
   // ING gives a card payment's town and country in its remark.
@@ -31,6 +40,11 @@ const EURO: Rewording[] = [
 const ZLOTY: Rewording[] = [
   [/^(Zakup BLIK) (?:PayU|PayPro|Tpay) (?!S\.?A|Sp)/i, '$1 '],
   [/^(Operacja kart\S) .*? na kwot\S [\d ,.]+[A-Z]{3} w /, '$1 '],
+  // Pekao settles some card payments as transfers to itself.
+  [/^BANK .*\n.*ROZLICZENIE TRANSAKCJI.*WYKONANEJ: ?([^\\\n]+).*/, 'Płatność kartą $1'],
+  [/^BANK .*\n.*ZWROT \S* ?TRANSAKCJI ?NA KART.*WYKONANEJ DN.*/, 'Zwrot płatności kartą'],
+  // A street without its "ul." would be taken for a part of the name.
+  [/^(\p{L}+ [\p{L}-]+) (?=\p{L}+ \d+\p{L}?(?:\/\d+| \d\d-\d{3}) .*\n.*przelew)/iu, '$1 ul. '],
   // ING leaves out the full stops of a web address.
   [/^(?:www)?([a-z]{3,}?)(?:com)?pl(?= )/, '$1.pl'],
 ];

@@ -26,6 +26,8 @@ export interface TextColumns {
   type?: number;
   mcc?: number;
   instalment?: number;
+  /** A broker's number for the security that a row is about. */
+  isin?: number;
 }
 
 /** A bank's code, such as COBADEFF, looks like a word. */
@@ -92,6 +94,7 @@ export function textColumnsOf(profiles: Profile[], columns: Columns): TextColumn
     remark: bankNote[0]?.index,
     type: profiles.find((column) => column.ranks.type && isAboutRow(column))?.index,
     mcc: free.find(({ ranks }) => ranks.mcc)?.index,
+    isin: free.find(({ heading }) => /\bisin\b/i.test(heading))?.index,
     instalment: free.find(({ heading, looksPriced }) => !looksPriced && isInstalmentHeading(heading))?.index,
   };
 }

@@ -122,6 +122,8 @@ export function rowReader(
     // A note can be edited, so the bank's remark and an instalment's number are kept with its other words too.
     if (instalmentOf({ text: note }) !== undefined) others.unshift(note);
     else if (texts.remark !== undefined) others.push(note);
+    const isin = cellAt(cells, texts.isin);
+    if (isin) others.unshift(`ISIN ${isin}`);
     const [category, isTransfer] = [categoryOf(cells), isMoved(cells) || undefined];
     return {
       row: row.row,
