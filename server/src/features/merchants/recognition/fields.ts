@@ -66,7 +66,8 @@ export function shopIn(text: string): string | undefined {
 
 export const namesShop = (text: string): boolean => SHOP.test(text) || TERMINAL_LINE.test(text);
 
-const WEB_ADDRESS = /(?<![\w@.-])(?:[a-z\d-]+\.)+(?:pl|de|com|eu|nl|net|org|io|app|shop|store|online|care)\b/i;
+const WEB_ADDRESS =
+  /(?<![\w@.-])(?:[a-z\d-]+\.)+(?:pl|de|com|eu|nl|net|org|io|app|shop|store|online|care)\b/i;
 
 /** The address of the web shop that a gateway's remark gives. */
 export const webShopIn = (text: string): string | undefined => WEB_ADDRESS.exec(text)?.[0];

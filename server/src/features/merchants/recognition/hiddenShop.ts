@@ -15,7 +15,10 @@ function shopBehind(collector: Seller, columns: string[], read: SellerReader): S
     at === 0 && collector.way === 'bill' && /^\D{3,30}$/.test(column) && !read(column).isNameless;
   const shops = columns
     .toReversed()
-    .map((column, at) => ({ ...read(column.replace(GATEWAY_CODES, '')), isNamed: namesShop(column) || isBareName(column, at) }));
+    .map((column, at) => ({
+      ...read(column.replace(GATEWAY_CODES, '')),
+      isNamed: namesShop(column) || isBareName(column, at),
+    }));
   return (
     shops.find((shop) => isKnownShop(shop) && shop.merchant !== collector.merchant) ??
     // Beside a card payment, a trade word may be part of the address.

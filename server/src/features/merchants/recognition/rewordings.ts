@@ -14,7 +14,7 @@ const REAL: Rewording[] = [
   [/^PARC=\d{3}| (?:PARC )?\d\d DE \d\d\b/g, '   '],
   // Nubank adds a firm's number or a person's masked one, and then their bank.
   [/(?<=\/\d{4}-\d\d) - .*/, ''],
-  [/ via Open (?:Banking|Finance) - Iniciada por: .*?(?= - .*\/\d{4}-\d\d)| - NuPay\b/i, ''],
+  [/ via Open (?:Banking|Finance) - Iniciada por: .*?(?= - .*\/\d{4}-\d\d)|(?<=[a-z]) - NuPay\b/i, ''],
   [/^(.*) - \D{3,9}\.\d{3}\.\d{3}-.*/, 'Pessoa física $1'],
 ];
 
@@ -24,9 +24,9 @@ const EURO: Rewording[] = [
   // Commerzbank cuts a terminal's NAME/STREET/TOWN/COUNTRY short, so the street may be all that shows the country.
   [/^([^/\n]+)\/(?:VIA|VIALE|V\.LE|STRADA|CORSO|C\.SO|PIAZZA|P\.ZZA)\b.*(?= \S+ KFN )/i, '$1   IT'],
   [/^([^/\n]+)\/(?:C\. |CL |CALLE |PSO\.|AVDA|CTRA).*(?= \S+ KFN )/i, '$1   ES'],
-  [/^([^/\n]{3,})\/(?!.*\/[A-Z]{2} \S+ KFN )[^/\n].*(?= \S+ KFN )/, '$1  '],
+  [/^([^:/\n]{3,})\/(?!.*\/[A-Z]{2} \S+ KFN )[^/\n].*(?= \S+ KFN )/, '$1  '],
   // It says only at the end that a card was used, and calls a card's refund a transfer from "ISSUER".
-  [/^(?=.* KFN .*Kartenzahlung)|^ISSUER (?=.* KURS )/, 'Kartenzahlung '],
+  [/^(?!\w+:)(?=.* KFN .*Kartenzahlung)|^ISSUER (?=.* KURS )/, 'Kartenzahlung '],
   [/ GIR \d{8}\b/g, ' '],
   [/^(?:AUSZ\.? ?FRMD|KBS \d+ KRT)/, 'Bargeldauszahlung $&'],
   // A purchase abroad may begin with its price there, or with the fee that is part of it.
