@@ -30,7 +30,9 @@ function withMemo(seller: Seller, columns: string[]): Seller {
   const words = wordsOf(columns.filter((column) => readOpening(column).rest !== '').join(' '));
   // A row that does not say how the money went may be a card's, with the shop's address in a column.
   const trade = seller.way ? sureTrades.ofName(words) : tradeNamed(columns.at(-1)!);
-  const purpose = memos.ofName(words) ?? seller.purpose ?? notes.ofName(words) ?? trade;
+  // People save their own accounts as "Anna Nowak mBank", and note what they move the money for.
+  const noted = /bank\b/i.test(seller.written?.name ?? '') ? undefined : (notes.ofName(words) ?? trade);
+  const purpose = memos.ofName(words) ?? seller.purpose ?? noted;
   return { ...seller, purpose: purpose ?? purposeOfEmoji(columns.join('')) ?? null };
 }
 

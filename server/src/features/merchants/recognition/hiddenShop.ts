@@ -13,12 +13,10 @@ function shopBehind(collector: Seller, columns: string[], read: SellerReader): S
   // Klarna's direct debits have nothing but the shop's name for a remark.
   const isBareName = (column: string, at: number): boolean =>
     at === 0 && collector.way === 'bill' && /^\D{3,30}$/.test(column) && !read(column).isNameless;
-  const shops = columns
-    .toReversed()
-    .map((column, at) => ({
-      ...read(column.replace(GATEWAY_CODES, '')),
-      isNamed: namesShop(column) || isBareName(column, at),
-    }));
+  const shops = columns.toReversed().map((column, at) => ({
+    ...read(column.replace(GATEWAY_CODES, '')),
+    isNamed: namesShop(column) || isBareName(column, at),
+  }));
   return (
     shops.find((shop) => isKnownShop(shop) && shop.merchant !== collector.merchant) ??
     // Beside a card payment, a trade word may be part of the address.
@@ -29,6 +27,8 @@ function shopBehind(collector: Seller, columns: string[], read: SellerReader): S
   );
 }
 
+/** Whoever stands before such a remark only collected the money, even a bank. */
+const BLIK_ON_WEB = /\bBLIK .*transakcji \d+ \S+\.[a-z]{2}/i;
 const SAYS_SHOP = /sklep|shop|store/i;
 const SUBDOMAIN = /^(?:www|app|m|sklep|shop|store|panel|moje?)\.(?=.+\.)/i;
 
@@ -40,7 +40,7 @@ function shopAt(address: string, read: SellerReader): Seller {
 
 function shopOfCollector(collector: Seller, columns: string[], read: SellerReader): Seller | undefined {
   const address = columns.map(webShopIn).find((each) => each && !COLLECTOR.test(each));
-  const addressed = address && !collector.merchant ? shopAt(address, read) : undefined;
+  const addressed = address && !isKnownShop(collector) ? shopAt(address, read) : undefined;
   const behind = shopBehind(collector, columns, read);
   const shop = behind?.merchant || !addressed?.purpose ? (behind ?? addressed) : addressed;
   // Whatever Klarna collects for was bought in a shop.
@@ -54,7 +54,8 @@ export function hiddenShop(
   columns: string[],
   read: SellerReader,
 ): Seller | undefined {
-  if (COLLECTOR.test(text)) return shopOfCollector(first, columns, read);
+  const isOnWeb = !isKnownShop(first) && columns.some((column) => BLIK_ON_WEB.test(column));
+  if (isOnWeb || COLLECTOR.test(text)) return shopOfCollector(first, columns, read);
   const shop = !isKnownShop(first) && columns.some(namesShop) ? shopBehind(first, columns, read) : undefined;
   // A shop's account may be in its owner's name, and the terminal then has the name over the door.
   if (shop?.purpose) return shop;

@@ -22,8 +22,8 @@ const EURO: Rewording[] = [
   [/(?<=\S)(?=SEPA-[A-ZÜ])/, ' '],
   [/ (?:[A-Z]{4}([A-Z]{2})[A-Z\d]{2}(?:[A-Z\d]{3})? (?=\1\d\d[A-Z\d]{12})|(?=DE\d{20}\b))/, ' IBAN '],
   // Commerzbank cuts a terminal's NAME/STREET/TOWN/COUNTRY short, so the street may be all that shows the country.
-  [/^([^/\n]+)\/(?:VIA|VIALE|V\.LE|STRADA|CORSO|C\.SO|PIAZZA|P\.ZZA)\b.*(?= \S+ KFN )/i, '$1   IT'],
-  [/^([^/\n]+)\/(?:C\. |CL |CALLE |PSO\.|AVDA|CTRA).*(?= \S+ KFN )/i, '$1   ES'],
+  [/^([^/\n]+)\/(?:VIA|VIALE|V\.LE|STRADA|CORSO|C\.SO|PIAZZA|P\.ZZA)\b.*(?= \S+ KFN )/i, '$1   ITA'],
+  [/^([^/\n]+)\/(?:C\. |CL |CALLE |PSO\.|AVDA|CTRA).*(?= \S+ KFN )/i, '$1   ESP'],
   [/^([^:/\n]{3,})\/(?!.*\/[A-Z]{2} \S+ KFN )[^/\n].*(?= \S+ KFN )/, '$1  '],
   // It says only at the end that a card was used, and calls a card's refund a transfer from "ISSUER".
   [/^(?!\w+:)(?=.* KFN .*Kartenzahlung)|^ISSUER (?=.* KURS )/, 'Kartenzahlung '],
@@ -45,6 +45,7 @@ const ZLOTY: Rewording[] = [
   [/^BANK .*\n.*ZWROT \S* ?TRANSAKCJI ?NA KART.*WYKONANEJ DN.*/, 'Zwrot płatności kartą'],
   // A street without its "ul." would be taken for a part of the name.
   [/^(\p{L}+ [\p{L}-]+) (?=\p{L}+ \d+\p{L}?(?:\/\d+| \d\d-\d{3}) .*\n.*przelew)/iu, '$1 ul. '],
+  [/^(PayU|Tpay|KIP|IdoPay)\d? (?:Grunwaldzka|plac|Aleja) .*/, '$1 S.A.'],
   // ING leaves out the full stops of a web address.
   [/^(?:www)?([a-z]{3,}?)(?:com)?pl(?= )/, '$1.pl'],
 ];
