@@ -112,8 +112,15 @@ function restOfName(words: string[], end: number): string[] {
   return words.slice(end, stop < 0 ? undefined : stop);
 }
 
+/** The word is one of a town's two, which may be cut off: "FALLS CHURCH", "COFFS HARBOU". */
+export const isOfTown = ({ words, region }: Scene, at: number, from: number): boolean =>
+  [at - 1, at].some(
+    (start) => start >= from && start + 1 < words.length && region.beginsTown(words[start]! + words[start + 1]!),
+  );
+
 /** A trade that this merchant is not in. "Church Road" and "College Station" are places, not trades. */
-export function isOtherTrade({ merchant, sector }: Alias, words: string[], at: number): boolean {
+export function isOtherTrade(scene: Scene, { merchant, sector }: Alias, end: number, at = end): boolean {
+  const { words } = scene;
   const word = words[at] ?? '';
   const named = sectorNamed(word);
   if (named === undefined || named === sector || anyTradeOfWord(word) === merchant.purpose) return false;
@@ -123,7 +130,7 @@ export function isOtherTrade({ merchant, sector }: Alias, words: string[], at: n
   )
     return false;
   const isForecourt = [named, sector].includes('fuel') && named !== 'other' && isNearSector(named, sector);
-  return !isForecourt && (!LANDMARKS.has(word) || !endsPlace(words[at + 1]));
+  return !isForecourt && !isOfTown(scene, at, end) && (!LANDMARKS.has(word) || !endsPlace(words[at + 1]));
 }
 
 /** A made-up name is still the brand's before a word like "Labs". */
@@ -133,17 +140,9 @@ export const namesOwnCompany = (scene: Scene, { words, length, merchant }: Alias
   length >= SHORTEST_PLACE &&
   !isWord(scene, words.join(''));
 
-/** The "church" of "FALLS CHURCH" is the town's. */
 export function namesOtherTrade(scene: Scene, alias: Alias, end: number): boolean {
-  const { words, region } = scene;
   if (namesOwnCompany(scene, alias, end)) return false;
-  const isOfTown = (at: number): boolean =>
-    [at - 1, at].some(
-      (start) => start >= end && start + 1 < words.length && region.isTown(words[start]! + words[start + 1]!),
-    );
-  return restOfName(words, end).some(
-    (_, offset) => isOtherTrade(alias, words, end + offset) && !isOfTown(end + offset),
-  );
+  return restOfName(scene.words, end).some((_, offset) => isOtherTrade(scene, alias, end, end + offset));
 }
 
 /** A company whose name only begins alike, such as "Uber Prints Ltd". */

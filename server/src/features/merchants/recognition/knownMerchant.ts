@@ -1,6 +1,6 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import { isListed } from '../merchantList';
-import { namesOwnCompany, namesOwnTrade, nameStops } from './context';
+import { isOfTown, namesOwnCompany, namesOwnTrade, nameStops } from './context';
 import {
   billerAtStart,
   isBiller,
@@ -151,7 +151,8 @@ function isNamesake({ alias, end }: Sighting, scene: Scene, trades: TradeGuesser
   if (wordCount > 1 || sector === 'finance' || namesOwnCompany(scene, alias, end)) return false;
   // At home, the main lists say for themselves where that can be.
   if (isListed(merchant) && (strictness === 'distinctive' || tradesIn(scene.region, merchant))) return false;
-  const trade = trades.ofWords(scene.words.slice(end, end + NEARBY), scene.region);
+  const next = scene.words.slice(end, end + NEARBY).filter((_, offset) => !isOfTown(scene, end + offset, end));
+  const trade = trades.ofWords(next, scene.region);
   return trade !== undefined && !isNearSector(sectorOf(trade), sector);
 }
 

@@ -79,7 +79,7 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
   if (strictness === 'distinctive' && !isPartial) {
     const trade = sectorNamed(next);
     const isSuspect = trade === 'none' || trade === 'finance' || !isListed(alias.merchant);
-    return !isSuspect || !isOtherTrade(alias, words, end);
+    return !isSuspect || !isOtherTrade(scene, alias, end);
   }
   if ((next === '&' && alias.wordCount === 1) || namesOtherTrade(scene, alias, end)) return false;
   if (namesOwnTrade(scene, alias, end)) return true;
@@ -99,8 +99,8 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
     )
       return false;
   }
-  // Shell Beach is a place, but Lane Cove is where the Ampol is.
-  const isPlaceLike = alias.wordCount === 1 || alias.words.every((word) => hasKey(scene.commonWords, word));
+  // Shell Beach is a place, but Lane Cove is where the Ampol is, and AMC River East is a cinema.
+  const isPlaceLike = (alias.wordCount === 1 && alias.length > SHORT_WORD) || alias.words.every((word) => hasKey(scene.commonWords, word));
   if (PLACE_ENDINGS.has(next) && isPlaceLike && !townBeginsAt(scene, end)) return false;
   return alias.wordCount > 1 || !(namesPerson(words, end) || namesOtherCompany(scene, alias, end));
 }

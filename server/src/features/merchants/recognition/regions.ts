@@ -21,6 +21,7 @@ export interface Region {
 }
 
 const SHORTEST_CUT_TOWN = 8;
+const SHORTEST_TOWN_ABROAD = 5;
 const EURO_COUNTRIES = wordSet('de fr es it nl be at pt ie fi gr sk si hr lt lv ee lu cy mt bg');
 
 /** Where a ledger's owner probably lives. The euro names no one country, so the time zone has to. */
@@ -54,6 +55,17 @@ export class Regions {
     };
   }
 
+  /** The one of these countries that has the town that the words end with, unless there is one at home too. */
+  countryOfTown(words: string[], countries: readonly string[], home: readonly string[]): string | undefined {
+    for (const length of [2, 1]) {
+      const town = words.length > length ? words.slice(-length).join('') : '';
+      if (town.length < SHORTEST_TOWN_ABROAD) continue;
+      const found = [...home, ...countries].find((country) => hasKey(this.townsOf(country), town));
+      if (found) return home.includes(found) ? undefined : found;
+    }
+    return undefined;
+  }
+
   /** A country's code, a state or a large city that a text ends with, or has just before its references. */
   private countryNamed(words: string[], home: readonly string[]): string | undefined {
     const { countryOfCity } = this.gazetteer;
@@ -78,7 +90,9 @@ export class Regions {
       const city = Object.hasOwn(countryOfCity, words[at - 1]!) ? countryOfCity[words[at - 1]!] : undefined;
       const meanings = [COUNTRY_CODES.get(word), ...(COUNTRY_OF_STATE.get(word) ?? [])].filter(Boolean);
       const meant =
-        meanings.find((country) => country === city) ?? meanings.find((country) => home.includes(country!));
+        meanings.find((country) => country === city) ??
+        meanings.find((country) => home.includes(country!)) ??
+        this.countryOfTown(words.slice(0, at), COUNTRY_OF_STATE.get(word) ?? [], home);
       if (meant ?? COUNTRY_CODES.has(word)) return meant ?? COUNTRY_CODES.get(word);
       // London is in Ontario too.
       const isAtHome = home.some((country) => hasKey(this.townsOf(country), word));

@@ -32,7 +32,7 @@ export const FORMATS = wordSet(`
 const OFTEN_CUT = [
   ...wordSet(`
     online limited ptyltd corporation company australia america international ireland deutschland stores services
-    holdings industries payments subscription membership marketplace enterprises
+    holdings industries payments subscription membership marketplace enterprises canada entertainment
   `),
 ];
 

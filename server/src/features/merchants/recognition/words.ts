@@ -31,6 +31,7 @@ export function levelText(text: string): string {
     .replace(/(?:\bxx+|\bXX)?\d{4,}|X{3,}|\bXX\b/g, ANY_NUMBER)
     .replace(/\d\d\/\d\d(?!\d)/g, levelledDay)
     .replace(CHANGING, (part) => part.replace(/\d/g, '0').replace(/[a-z]{3}/i, 'JAN'))
+    .replace(/(?<=[a-z])(?=000-000-0000)/gi, ' ')
     .replace(GLUED_TAG, ' ')
     .replace(GLUED_WORDING, '$1 $2 ')
     .replaceAll('&amp;', '&')

@@ -7,7 +7,7 @@ import { anyOf } from './words';
 const GLUED_PREFIX = new RegExp(
   `^(?:${anyOf(String.raw`
     (?:https?:?\/*)?www(?:\.|(?=[a-z]{4}))|https?:\/\/
-    debit card purchase-pin \S+ .*? 0000 |chkcard(?!pos)(?=[a-z])|(?:sig|pin|hold|sale) ?[:-] +|card \d\d, |gc c1 |bgc (?=[a-z])
+    debit card purchase-pin \S+ .*? 0000 |chkcard(?!pos)(?=[a-z])|(?:sig|pin|hold|sale|offline) ?[:-] +|card \d\d, |gc c1 |ach \S+ bill #\w+ |bgc (?=[a-z])
     [a-z]{2}\d{3} (?=tfr)|\[[a-z]{2}\]\s*|\*(?:inet|mobi) |offer: *|[a-z]+ (?=(?:m-|(?:mobile|internet|phone) )banking )|0000-[\d*-]+ [di]f |mb-(?!bill|transfer|credit)|0000 \d\d[a-z]{3}\d\d (?:c|d|cd) ?, *|(?:pay|credit) +- *|(?:da|int)  +
   `)})`,
   'i',
