@@ -112,11 +112,14 @@ function restOfName(words: string[], end: number): string[] {
   return words.slice(end, stop < 0 ? undefined : stop);
 }
 
-/** The word is one of a town's two, which may be cut off: "FALLS CHURCH", "COFFS HARBOU". */
-export const isOfTown = ({ words, region }: Scene, at: number, from: number): boolean =>
-  [at - 1, at].some(
-    (start) => start >= from && start + 1 < words.length && region.beginsTown(words[start]! + words[start + 1]!),
+/** The word is a town's name, or one of its two words: "PETROLIA", "FALLS CHURCH", "COFFS HARBOU". */
+export function isOfTown({ words, region, commonWords }: Scene, at: number, from: number): boolean {
+  const beginsPair = (start: number): boolean =>
+    start >= from && start + 1 < words.length && region.beginsTown(words[start]! + words[start + 1]!);
+  return (
+    beginsPair(at - 1) || beginsPair(at) || (region.isTown(words[at]!) && !hasKey(commonWords, words[at]!))
   );
+}
 
 /** A trade that this merchant is not in. "Church Road" and "College Station" are places, not trades. */
 export function isOtherTrade(scene: Scene, { merchant, sector }: Alias, end: number, at = end): boolean {

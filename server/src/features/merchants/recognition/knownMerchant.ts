@@ -36,7 +36,10 @@ const PAYMENT_REQUEST = /betaalverzoek|payment request/;
 const BANK_PRODUCTS: [RegExp, Purpose][] = [
   [/^(?:\w+ ){0,3}(?:mortg\w*|mtg\w*|home (?:loan|lending))\b/, 'mortgage'],
   [/^(?:\w+ ){0,3}(?:loans?|ln|auto (?:fin\w*|carpay|directpay)|pl pymt)\b/, 'loan'],
-  [/^(?:\w+ ){0,3}(?:credit ?)?(?:cards?|crd|cc|visa|mc|masterc\w+|platin\w*)\b(?! \d)/, 'card_issuer'],
+  [
+    /^(?:\w+ ){0,3}(?:credit ?)?(?:cards?|crd|cc|visa|mc|masterc\w+|platin\w*)\b(?! \d)|\bvsa\b/,
+    'card_issuer',
+  ],
 ];
 const OWN_TRANSFER = /\b(?:\w*transfer|\w*trnsfr|xfer|acctverify|top ?up|cash ?out|add cash)\b/;
 /** How far from a name its other words are looked for. */
@@ -151,7 +154,9 @@ function isNamesake({ alias, end }: Sighting, scene: Scene, trades: TradeGuesser
   if (wordCount > 1 || sector === 'finance' || namesOwnCompany(scene, alias, end)) return false;
   // At home, the main lists say for themselves where that can be.
   if (isListed(merchant) && (strictness === 'distinctive' || tradesIn(scene.region, merchant))) return false;
-  const next = scene.words.slice(end, end + NEARBY).filter((_, offset) => !isOfTown(scene, end + offset, end));
+  const next = scene.words
+    .slice(end, end + NEARBY)
+    .filter((_, offset) => !isOfTown(scene, end + offset, end));
   const trade = trades.ofWords(next, scene.region);
   return trade !== undefined && !isNearSector(sectorOf(trade), sector);
 }

@@ -2,7 +2,7 @@ import { isListed } from '../merchantList';
 import { namesOtherTrade, nameStops } from './context';
 import { LONG_ENOUGH, merchantAtStart, SHORT_WORD } from './matchAtStart';
 import { isBankWordAt } from './opening';
-import { COUNTRY_CODES, PLACE_ENDINGS, STOPOVERS } from './places';
+import { COUNTRY_CODES, COUNTRY_OF_STATE, PLACE_ENDINGS, STOPOVERS } from './places';
 import { sectorOf, type Sector } from './sectors';
 import {
   FULL_FIELD,
@@ -26,6 +26,7 @@ const ON_THE_WAY: ReadonlySet<Sector> = new Set(['fuel', 'transport']);
 const CODE = /^[^aeiouy]{2,3}$/;
 /** As in "ROB & TINA'S". */
 const OWNERS_WORDS = 3;
+const SHORT_MAKE = 5;
 const FRANCHISED: ReadonlySet<Sector> = new Set(['groceries', 'fuel']);
 
 const isTownName = ({ region }: Scene, words: string[]): boolean =>
@@ -92,6 +93,10 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
   const isOwnName = strictness === 'distinctive' && !merchant.isIndexed;
   if (start === 1 && isOwnName && sectorNamed(previous) === sector) return true;
   if (start === 1 && previous === 'the' && merchant.isRegional && strictness === 'leading') return true;
+  // A dealer puts its own name before the make: "CAPITOL TOYOTA". Short makes, such as Honda, are surnames too.
+  const isMake = merchant.purpose === 'car' && merchant.countries.length === 0 && !merchant.isIndexed;
+  const isDealer = isMake && alias.wordCount === 1 && alias.length > SHORT_MAKE && start <= OWNERS_WORDS;
+  if (isDealer && nameStops(scene, end)) return true;
   if (GIVEN_NAMES.has(previous) && !(alias.wordCount > 1 && FRANCHISED.has(sector))) return false;
   const isWellKnown = !merchant.isIndexed && (strictness === 'distinctive' || strictness === 'leading');
   const trade = anyTradeOfWord(previous);
@@ -105,6 +110,9 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
     nameStops(scene, end)
   )
     return true;
+  // An airport or a campus puts its initials first: "OSU PANDA EXPRESS".
+  const followsInitials = start === 1 && previous.length === SHORT_WORD && !isWord(scene, previous) && !trade;
+  if (followsInitials && isWellKnown && isListed(merchant) && sector === 'eating_out') return true;
   // A chain's company may be named after its country: "PL KFC".
   const followsCountry = start === 1 && scene.region.countries.includes(COUNTRY_CODES.get(previous) ?? '');
   if (followsCountry && strictness === 'distinctive') return true;
@@ -150,6 +158,9 @@ function holdsWithin(scene: Scene, sighting: Sighting, start: number): boolean {
     !hasKey(scene.commonWords, word)
   )
     return false;
+  // Every shop in Hollister has that name before its state.
+  const isLast = COUNTRY_OF_STATE.has(words[end] ?? '') || COUNTRY_CODES.has(words[end] ?? '');
+  if (isLast && !HAS_BRANCHES.has(alias.sector) && isTownName(scene, words.slice(start, end))) return false;
   // A bank or payment service named here only carried the payment.
   if (alias.sector === 'finance' || namesOtherTrade(scene, alias, end)) return false;
   return isIntroduced(scene, sighting, start);

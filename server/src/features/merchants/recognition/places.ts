@@ -56,7 +56,9 @@ const CODES = `us usa, gb uk gbr eng lnd, ie irl, de deu, fr fra, es esp, it ita
   rs srb, cn chn, hk hkg, tw twn, kr kor, in ind, id idn, my mys, ph phl, vn vnm, ae are, il isr, eg egy, ma mar,
   ar arg, cl chl, co col, pe per, uy ury, cr cri, np npl, lk lka, kh khm, fj fji, pk pak, bd bgd, qa qat, mv mdv, ng nga,
   tz tza, ec ecu, gt gtm, bb brb, bs bhs`;
-const WORDS = wordSet('it be at no is in id my si ee co ma il ar pe sk mt lt rs cr np lk kh fj pk bd qa mv ng tz ec gt bb bs est are mar per col');
+const WORDS = wordSet(
+  'it be at no is in id my si ee co ma il ar pe sk mt lt rs cr np lk kh fj pk bd qa mv ng tz ec gt bb bs est are mar per col',
+);
 
 /** The currencies of one country, which a payment abroad names beside its amount. */
 export const CURRENCIES = wordSet(

@@ -25,7 +25,7 @@ const PROCESSOR = new RegExp(
 const SHORT_CODE = /^(?!e\*trade)(?:[a-z\d]{1,3}|[a-z] [a-z])(?:[+ ]aff)? ?\*[\s*]*/i;
 /** What follows a processor's name when no seller does. */
 const NO_SELLER =
-  /^(?:\W*$|[#,]|0000|\d+\b(?![ -]*[a-z]{3})|(?:transfer|payment|credit(?! one)|australia|\(?europe|inc|des:|inst|msp|cashout|add to|\.com|s\.?a(?=\.?$))\b)/i;
+  /^(?:\W*$|[#,]|0000|\d+\b(?![ -]*[a-z]{3})|(?:transfer|payment|pay (?:g\.co|visa)|credit(?! one)|australia|\(?europe|inc|des:|inst|msp|cashout|add to|\.com|s\.?a(?=\.?$))\b)/i;
 
 /** Firms that collect card payments and debits in their own name, and leave the shop's to the rest of the row. */
 export const COLLECTOR = new RegExp(

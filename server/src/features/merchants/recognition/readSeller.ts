@@ -17,10 +17,16 @@ const WALLET = /^(?:paypal|vipps|swish|mobilepay)/i;
 const RUNS_TOGETHER = /^(?:paypal|pp|pypl)\b/i;
 
 /** A chain abroad is known by a town of its own country, where the bank gives no more: "CONTINENTE OBIDOS". */
-function regionOf({ index, regions, commonWords }: Knowledge, words: string[], home: readonly string[]): Region {
+function regionOf(
+  { index, regions, commonWords }: Knowledge,
+  words: string[],
+  home: readonly string[],
+): Region {
   const region = regions.around(words, home);
   if (region.isStated || hasKey(commonWords, words.at(-1) ?? '')) return region;
-  const chains = [1, 2, 3].flatMap((end) => (end < words.length ? index.withKey(words.slice(0, end).join('')) : []));
+  const chains = [1, 2, 3].flatMap((end) =>
+    end < words.length ? index.withKey(words.slice(0, end).join('')) : [],
+  );
   if (chains.some(({ merchant }) => tradesIn(region, merchant))) return region;
   const theirs = chains.flatMap(({ merchant }) => merchant.countries);
   const country = theirs.length > 0 ? regions.countryOfTown(words, theirs, home) : undefined;
@@ -31,7 +37,8 @@ function regionOf({ index, regions, commonWords }: Knowledge, words: string[], h
 export function readSeller(knowledge: Knowledge, home: Home, text: string, hinted?: Way | null): Seller {
   const { index, regions, trades, firstNames, commonWords } = knowledge;
   const { countries, wording, places, regulars } = home;
-  const read = unwrap(withPlaceApart(text, regions.of(countries), commonWords), {
+  const spaced = withPlaceApart(text, regions.of(countries), commonWords);
+  const read = unwrap(spaced, {
     strip: wording.strip,
     way: hinted,
   });
@@ -55,7 +62,7 @@ export function readSeller(knowledge: Knowledge, home: Home, text: string, hinte
     regulars,
   };
   const leading = leadingWords(way === 'card' ? seller : firstNames.turnedRound(seller), payee === 'nobody');
-  const known = knownMerchant(scene, { text, unwrapped }, trades);
+  const known = knownMerchant(scene, { text: spaced, unwrapped }, trades);
   if (!known) return unknownPayee(scene, { text, unwrapped, leading }, trades);
   return {
     ...known,

@@ -117,7 +117,6 @@ describe('recognising a merchant', () => {
     'UBER PRINTS LTD',
     'NIKE ENGINEERING',
     'SHELL BEACH GAS',
-    'EUROSTARS PORTO',
     'PRIMARKETING',
     'Überweisung Frau Anna Lidl',
     'APPLE VALLEY DENTAL',

@@ -168,6 +168,8 @@ function survivesGlue(scene: Scene, alias: Alias, glued: string): boolean {
 }
 
 function gluedAlias(scene: Scene, key: string, from: number): Alias | undefined {
+  // Redditch is not Reddit.
+  if (scene.region.isTown(key)) return undefined;
   let found: Alias | undefined;
   for (let length = Math.max(from + 1, SHORT_NAME - 1); length < key.length; length++) {
     const name = key.slice(0, length);
@@ -207,7 +209,9 @@ function stumpAlias(scene: Scene, written: string[]): Alias | undefined {
     );
   const reaches = (alias: Alias): boolean =>
     stump.length >= alias.length - alias.words.at(-1)!.length + 2 ||
-    (stump.length >= LONG_STUMP && stump.length / alias.length >= leastShare(written, alias));
+    (stump.length >= LONG_STUMP &&
+      !scene.region.isTown(stump) &&
+      stump.length / alias.length >= leastShare(written, alias));
   // "SUPERMERCADO" and "FARMACIA MI" begin many names, and are none.
   const isGeneric = (word: string): boolean =>
     !!anyTradeOfWord(word) || SMALL_WORDS.has(word) || OUTLET_WORDS.get('fuel')!.has(word);

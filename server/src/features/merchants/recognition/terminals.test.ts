@@ -16,6 +16,11 @@ describe('a name as card terminals spell it', () => {
     ['before a town that begins like a landmark', 'AUD', 'AMPOL LANE COVE 4821', 'Ampol'],
     ['after its franchisee', 'CAD', "KORN'S NF #4821", 'No Frills'],
     ['behind Shopify', 'USD', 'SP WYZE LABS, INC.', 'Wyze'],
+    ['before a cut-off town that begins like a trade', 'AUD', 'PETBARN COFFS HARBOU AUS', 'Petbarn'],
+    ['abroad, by a town of its country', 'CAD', 'CONTINENTE BOM DIA ALBUFEIRA', 'Continente'],
+    ['abroad, beside a name like it at home', 'GBP', 'EUROSTARS PORTO', 'Eurostars'],
+    ['after a campus’s initials', 'USD', 'OSU PANDA EXPRESS', 'Panda Express'],
+    ['after its dealer', 'USD', 'OLLERTON TOYOTA DAYTON OH', 'Toyota'],
     ['as a number before a dash', 'USD', '76 - OLLERTON', '76'],
   ])('is known %s', (_, currency, text, name) => expect(read(currency, text).merchant?.name).toBe(name));
 
@@ -29,6 +34,8 @@ describe('a name as card terminals spell it', () => {
     ['USD', 'THALIA SURF SHOP'],
     ['USD', 'ENTERPRISE SECURITY IN DAYTON OH'],
     ['USD', 'BETHESDA COMMUNITY GARDEN'],
+    ['USD', 'VEXLEY QUORN HOLLISTER CA'],
+    ['GBP', 'REDDITCH SERVICE S'],
     ['BRL', 'FARMACIA MI'],
     ['AUD', 'ANZ INTERNET BANKING FUNDS TFER TRANSFER 482148 TO 482148214'],
   ])('is not seen by a ledger in %s in %s', (currency, text) =>
