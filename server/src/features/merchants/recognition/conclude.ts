@@ -1,10 +1,9 @@
 import type { Direction } from '@cashflow/core/model/rows';
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import type { Merchant } from '../merchantList';
+import type { BankBusiness } from './bankBusiness';
 import { isVagueCode, purposeOfCode } from './bankCodes';
 import type { Holder } from './holder';
-import type { Line } from './lines';
-import { businessOf } from './rowBusiness';
 import { sells, type Seller } from './seller';
 import { writtenAs, type Written } from './spellings';
 
@@ -38,9 +37,13 @@ function purposeOfMoneyIn({ merchant, purpose, isPerson, isFirm, way }: Seller):
   return purpose === 'tax' ? 'benefits' : 'refund';
 }
 
-export function conclude(seller: Seller, texts: Line, line: BankLine, holder?: Holder): Recognition {
+export function conclude(
+  seller: Seller,
+  business: BankBusiness | undefined,
+  line: BankLine,
+  holder?: Holder,
+): Recognition {
   const { merchant, written } = seller;
-  const business = businessOf(seller, texts, line);
   // People also write "own transfer" to their partners, and some banks write it on every transfer.
   const isOthers = business?.isOwnMoney && !holder && (seller.isNamedPerson || seller.isFirm);
   if (business && !isOthers) {

@@ -150,3 +150,19 @@ it.each([
 ])('in %s, the town %s gives its shops no trade', (currency, town) => {
   expect(recogniserOf(catalogue, currency, [], 'Europe/Berlin')(`VEXLEY QUORN ${town}`).purpose).toBeNull();
 });
+
+describe('a word for cash or a fee beside a chain', () => {
+  const chains = ['WALMART 12', 'TARGET 0012', 'KROGER 55', 'WALGREENS 1', 'STARBUCKS 44'];
+  const purposeOfLast = (texts: string[]) => recogniserOf(catalogue, 'USD', texts)(texts.at(-1)!).purpose;
+
+  it.each(['ATM Card', 'Charge Card', 'Interest Checking'])(
+    'is only the name %s when most rows have it',
+    (name) => {
+      expect(purposeOfLast([...chains, 'VEXLEY QUORN'].map((text) => `${text}\n${name}`))).toBeNull();
+    },
+  );
+
+  it('is meant when half the payments to chains lack it', () => {
+    expect(purposeOfLast([...chains, ...chains.map((text) => `${text}\nATM`)])).toBe('cash');
+  });
+});

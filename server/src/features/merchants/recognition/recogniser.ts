@@ -5,12 +5,13 @@ import { learnCardLabel } from './cardLabel';
 import { conclude, withAccount, type BankLine, type Recognition } from './conclude';
 import { wayInDetails, withDetails } from './details';
 import { shopIn } from './fields';
+import { learnIdlePurpose } from './idleWords';
 import { linesOf, type Line } from './lines';
 import { memoised } from './memoised';
 import { learnMisspellings } from './misspellings';
 import { learnPayees } from './payees';
 import { readSeller } from './readSeller';
-import { accountEndIn } from './rowBusiness';
+import { accountEndIn, businessOf } from './rowBusiness';
 import type { Knowledge, Seller, SellerReader } from './seller';
 import { studyHome, type LedgerPlace } from './studyHome';
 
@@ -66,21 +67,28 @@ export function createRecogniser(
     return { line, seller: partyOf(line, bankCode), type, storedKey: merchantKey };
   });
   const payees = learnPayees(knowledge, ledger, home, rows);
+  const idlePurpose = learnIdlePurpose(
+    lines.filter((_, at) => sample[at]!.type !== 'income'),
+    partyOf,
+  );
 
   function recognise(texts: Line, line: BankLine): Recognition {
     const seller = partyOf(texts, line.bankCode);
     const written = payees.nameOf(seller);
+    const said = businessOf(seller, texts, line);
+    const isIdle = said?.purpose === idlePurpose && line.type === 'expense' && !seller.isNameless;
+    const business = isIdle ? undefined : said;
     if (!written || seller.merchant) {
-      const known = conclude({ ...seller, written }, texts, line);
+      const known = conclude({ ...seller, written }, business, line);
       // An employer whose name only begins like a brand's is another firm.
       return known.purpose === 'pay' && seller.goesOn ? { ...known, merchant: null } : known;
     }
     if (seller.isPerson)
-      return conclude({ ...seller, written }, texts, line, payees.holderNamed(written.name));
+      return conclude({ ...seller, written }, business, line, payees.holderNamed(written.name));
     // The fuller spelling of a cut-off name may say its trade.
     const fuller = !seller.purpose && written.name !== seller.written?.name ? read(written.name) : undefined;
     const purpose = fuller && !fuller.merchant ? fuller.purpose : seller.purpose;
-    return conclude({ ...seller, written, purpose }, texts, line);
+    return conclude({ ...seller, written, purpose }, business, line);
   }
 
   const recognitions = memoised<Recognition>(MEMO_SIZE);
