@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: 'e2e/browser',
   globalSetup: './scripts/testSetup.js',
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   // The second try only tells a flaky test from a broken one. Either fails the run.
   retries: process.env.CI ? 1 : 0,
