@@ -47,12 +47,16 @@ describe('a name with two trades', () =>
     ['us', 'OLLERTON PANCAKE PHARMACY', 'pharmacy'],
     ['us', 'OLLERTON BURGER TOWING', 'car'],
     ['br', 'LIVRARIA TAVERNA OLLERTON', 'books'],
+    ['gb', 'OLLERTON TREE SURGERY', 'repairs'],
+    ['us', 'OLLERTON DAILY NEWS', 'news'],
   ]));
 
 describe('an ordinary word', () =>
   expectPurposes([
     ['us', 'OLLERTON CONCRETE', 'repairs'],
     ['us', 'CONCRETE OLLERTON', null],
+    ['us', 'OLLERTON SUBS', 'takeaway'],
+    ['gb', 'OLLERTON SUBS', null],
     ['gb', 'OLLERTON MARKET DRAYTON', null],
   ]));
 
@@ -60,6 +64,7 @@ describe('a hint', () =>
   expectPurposes([
     ['gb', 'OLLERTON MUMBAI HOUSE LEEDS', 'restaurant'],
     ['gb', 'OLLERTON MUMBAI IND', null],
+    ['gb', 'OLLERTON TOKYO JPN', null],
     ['us', 'OLLERTON SPICE', 'restaurant'],
     ['us', 'OLLERTON SPICE CONSULTING', null],
     ['us', 'EL OLLERTON', 'restaurant'],
