@@ -63,7 +63,8 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
   // "H M" and "HM" begin many names besides H&M, the number 11 is not 1&1, and California is not C&A.
   const isSplit = alias.length <= SHORT_WORD && end !== alias.wordCount;
   const isState = COUNTRY_OF_STATE.get(words[0]!)?.includes(scene.region.countries[0]!);
-  if (isSplit && (isNumber(words[0]) || isState)) return false;
+  const isAbroad = !words.includes('&') && !tradesIn(scene.region, alias.merchant);
+  if (isSplit && (isNumber(words[0]) || isState || isAbroad)) return false;
   const hasOwnSign =
     words.slice(0, end).includes('&') && alias.wordCount === 1 && !alias.merchant.name.includes('&');
   if (hasOwnSign || isSpacedOut(scene, sighting)) return false;
