@@ -39,7 +39,7 @@ export const LEADING_FEE = phrases(String.raw`
 export const PLAIN_FEE = phrases(String.raw`^(?:[a-z]+ ){1,3}fee|cobranca referente`);
 /** A remark that makes the whole row the bank's charge or cash, whichever shop it names. */
 export const WHOLE_ROW_CHARGED = phrases(
-  String.raw`^fee|uhr ga \d+|rahmenkredit|sollzinsen|^(?!.*kaufumsatz).*(?:wechselkursgebue?hr|auslandseinsatzentgelt)|bargeldauszahlung(?! \d+ \d+ eur)`,
+  String.raw`^fee|^prowizja za|^oplata za (?:przewalut|transakcj)\w+|^iof (?:de|sobre|s)|^entgelt (?:\w+ )?(?:ausland|fremdwa)\w+|uhr ga \d+|rahmenkredit|sollzinsen|^(?!.*kaufumsatz).*(?:wechselkursgebue?hr|auslandseinsatzentgelt)|bargeldauszahlung(?! \d+ \d+ eur)`,
 );
 /** A purchase abroad, with a note of the fee that is part of it. */
 export const INCLUDES_FEE = phrases('inc o s|incl|includes|including|inkl|final gbp|^cash at');
@@ -69,6 +69,7 @@ export const BENEFITS = phrases(String.raw`
   bolsa familia|nota fiscal paulista|abono salarial|pis pasep|inss|fgts|restituicao (?:de )?ir(?:pf)?|seguro desemprego|auxilio (?:brasil|emergencial)|emerytura|zus|swiadczenie|zasilek|stypendium|zwrot (?:podatku|nadplaty)
 `);
 export const REFUND = phrases(String.raw`
+  gutschrift (?:\w+ ){0,2}(?:bestellung|auftrag)|rue?ckzahlung (?:\w+ )?(?:bestellung|auftrag)|(?:jahres|schluss|nebenkosten|betriebskosten)abrechnung|rue?cksendung|reklamacj\w+
   refund|reversal|return|rebate|reimburse\w*|cash ?back|\w*erstattung|retoure|rue?ck(?:buchung|lastschrift)|guthaben|fahrgastrechte|nadplat[ay]|amzn mktp|saveback|devolvid[oa]|iof de volta|^dev pix|^credito de(?! salario| atraso| rotativo)|remboursement|avoir|devolucion|devolucao|reembolso|estorno|rimborso|storno|terugbetaling|zwrot|aterkop
   rewards?|(?:referral|cash|welcome|promotional) bonus|^points for|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn|moneyback|rev \d+|ajuste a credito|desconto antecipacao|e transfer cancel\w*
   (?:travel|entertainment|dining|hotel|airline|promo\w*|courtesy|payyourselfback) credit|daily cash|waived|dispute
@@ -149,5 +150,5 @@ export const LOAN = phrases(String.raw`
   financ(?:iamento)? (?:de )?veic\w*|consignado|crediario|bb credito|prest de emprest|kapital(?: \d+)+ odsetki|darlehens(?:tilgung|rate)|finanzierungs(?:nr|rate)|consumer bank|kreditrate|ratenkredit
 `);
 export const TAX = phrases(String.raw`
-  dept? of rev\w*|^cra rev|tax (?:pmt|pymt|paymn?t)|\w*taxpy?mt|ccra|withholding tax|kapitalertrags?steuer|solidaritae?tszuschlag|kest|podatek od odset\w*|tax tax|darf|irrf|de impostos?|tributos?|arrecadacao|przelew podatkowy
+  dept? of rev\w*|^cra rev|tax (?:pmt|pymt|paymn?t)|\w*taxpy?mt|ccra|withholding tax|kapitalertrags?steuer|vorabpauschale|^steuern$|solidaritae?tszuschlag|kest|podatek od odset\w*|tax tax|darf|irrf|de impostos?|tributos?|arrecadacao|przelew podatkowy
 `);

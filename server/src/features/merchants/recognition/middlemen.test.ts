@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { readStatement } from '../../statements/reader/readStatement';
 import { builtInCatalogue, recogniserOf } from '../testing/builtInCatalogue';
 
 const catalogue = builtInCatalogue();
@@ -35,3 +36,28 @@ it.each([
 ])('two firms with one name are told apart in %s: %s', (currency, text, id) =>
   expect(read(currency, text).merchant?.id).toBe(id),
 );
+
+it('files a fee for changing currency as a fee, whichever shop it names', () =>
+  expect(read('PLN', 'SPOTIFY\nProwizja za przewalutowanie Płatność kartą 12.03.2025')).toMatchObject({
+    merchant: null,
+    purpose: 'fees',
+  }));
+
+it('takes a shop in a broker’s export for its shares only where the row has an ISIN', async () => {
+  const file = `Datum;Typ;Wert;Notiz;ISIN
+13.03.2025;Kauf;-100,50;Amazon.com;US0231351067
+14.03.2025;Dividende;2,50;Starbucks;US8552441094
+15.03.2025;Entnahme;-20,50;Amazon;`;
+  const { rows } = await readStatement(Buffer.from(file), { currency: 'EUR', timeZone: 'Europe/Berlin' });
+  const recognitions = rows.map(({ text, details, typeCode, amountMinor }) =>
+    recogniserOf(catalogue, 'EUR')(`${text}\n${details}`, {
+      type: amountMinor > 0 ? 'income' : 'expense',
+      bankCode: typeCode,
+    }),
+  );
+  expect(recognitions.map(({ merchant, purpose }) => [merchant?.id, purpose])).toEqual([
+    [undefined, 'broker'],
+    [undefined, 'interest'],
+    ['amazon', 'marketplace'],
+  ]);
+});

@@ -57,11 +57,11 @@ export function businessOf(
       !WHOLE_ROW_CHARGED.test(spelledOut(column));
     return isTheirs && CHARGED_BY_BANK.has(business.purpose) ? undefined : business;
   };
-  return (
-    businessIn(text) ??
-    businessIn(bankCode === 'IN' ? null : bankCode, { ...clues, namesSeller: false }) ??
-    details.split(COLUMN_MARK).map(businessInColumn).find(Boolean)
-  );
+  const stated = businessIn(bankCode === 'IN' ? null : bankCode, { ...clues, namesSeller: false });
+  // Buying a shop's shares is no purchase at that shop.
+  if (details.startsWith('ISIN '))
+    return { purpose: 'broker', name: 'Securities', ...(stated ?? businessIn(text)) };
+  return businessIn(text) ?? stated ?? details.split(COLUMN_MARK).map(businessInColumn).find(Boolean);
 }
 
 const ACCOUNT_NUMBER =
