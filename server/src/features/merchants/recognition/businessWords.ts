@@ -32,7 +32,7 @@ export const LEADING_FEE = phrases(String.raw`
   ^(?:frais|(?:f )?cotis\w*(?! assur| club| annuelle asso)|comm?ission\w*|costo bonifico|solde prix prestations|canone (?:mensile|conto|carta)|imposta (?:di )?bollo)
   ^(?:membership fee$|(?:government )?stamp duty|sc (?:\w+ ){1,2}plan|interac sc|check or supply order|(?:visa )?int\w*l service assessment|foreign exchange rate adj\w*|safe deposit box|loan service fee|cash adv\w*(?: \w+){0,3} fee|wise charges|monzo (?:plus|premium|extra|perks|max))
   ^(?:comision\w*|cuota de (?:manejo|mantenimiento)|tarifas?|tar|anuidade|manut cta|(?:deb )?iof|cobranca de i o f|(?:de?b )?cesta?(?! basica)|(?:mensalidade |deb )?pacote (?:de )?servicos|multa (?:de|por) atraso)
-  ^(?:pobranie oplaty|prowizj[ae]|prow|przewalutowanie|oplata (?:za (?:kart|wyslan|uzytkow|prowadz|przelew|rachun|obslug|wyplat|pakiet|konto|sms|powiadom)\w*|miesieczna|roczna|przelew)|gebyr|neposchg\w*|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
+  ^(?:pobranie oplaty|prowizj[ae]|prow|przewalutowanie|oplata (?:za (?:przewalut|kart|wyslan|uzytkow|prowadz|przelew|rachun|obslug|wyplat|pakiet|konto|sms|powiadom)\w*|miesieczna|roczna|przelew)|gebyr|neposchg\w*|\w+pakket|\w+savgift|kostnad pappersfaktura|aviavgift|arspris)
   fu?e?r auslandseinsatz|auslandseinsatzentgelt|wechselkursgebue?hr
 `);
 /** A short text that ends its name with the word, and names no trade: "LOW BALANCE FEE". */
@@ -69,7 +69,7 @@ export const BENEFITS = phrases(String.raw`
   bolsa familia|nota fiscal paulista|abono salarial|pis pasep|inss|fgts|restituicao (?:de )?ir(?:pf)?|seguro desemprego|auxilio (?:brasil|emergencial)|emerytura|zus|swiadczenie|zasilek|stypendium|zwrot (?:podatku|nadplaty)
 `);
 export const REFUND = phrases(String.raw`
-  gutschrift (?:\w+ ){0,2}(?:bestellung|auftrag)|rue?ckzahlung (?:\w+ )?(?:bestellung|auftrag)|(?:jahres|schluss|nebenkosten|betriebskosten)abrechnung|rue?cksendung|reklamacj\w+
+  gutschrift (?:\w+ ){0,2}(?:bestellung|auftrag)|rue?ckzahlung (?:\w+ )?(?:bestellung|auftrag)|(?:jahres|schluss|nebenkosten|betriebskosten)abrechnung|reklamacj\w+
   refund|reversal|return|rebate|reimburse\w*|cash ?back|\w*erstattung|retoure|rue?ck(?:buchung|lastschrift)|guthaben|fahrgastrechte|nadplat[ay]|amzn mktp|saveback|devolvid[oa]|iof de volta|^dev pix|^credito de(?! salario| atraso| rotativo)|remboursement|avoir|devolucion|devolucao|reembolso|estorno|rimborso|storno|terugbetaling|zwrot|aterkop
   rewards?|(?:referral|cash|welcome|promotional) bonus|^points for|redemption|statement credit|^offer|(?:final|provisional) credit|rfnd|rtrn|moneyback|rev \d+|ajuste a credito|desconto antecipacao|e transfer cancel\w*
   (?:travel|entertainment|dining|hotel|airline|promo\w*|courtesy|payyourselfback) credit|daily cash|waived|dispute

@@ -46,6 +46,8 @@ const ZLOTY: Rewording[] = [
   // A street without its "ul." would be taken for a part of the name.
   [/^(\p{L}+ [\p{L}-]+) (?=\p{L}+ \d+\p{L}?(?:\/\d+| \d\d-\d{3}) .*\n.*przelew)/iu, '$1 ul. '],
   [/^(PayU|Tpay|KIP|IdoPay)\d? (?:Grunwaldzka|plac|Aleja) .*/, '$1 S.A.'],
+  // A "sklep" on a street sells food, but one in a web address may sell anything.
+  [/^(?:www\.)?(?:sklep\.(\S+\.pl)|(\S*sklep\S*\.pl))\b/i, '$1$2   sklep internetowy'],
   // ING leaves out the full stops of a web address.
   [/^(?:www)?([a-z]{3,}?)(?:com)?pl(?= )/, '$1.pl'],
 ];
