@@ -110,9 +110,11 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
     nameStops(scene, end)
   )
     return true;
-  // An airport or a campus puts its initials first: "OSU PANDA EXPRESS".
-  const followsInitials = start === 1 && previous.length === SHORT_WORD && !isWord(scene, previous) && !trade;
-  if (followsInitials && isWellKnown && isListed(merchant) && sector === 'eating_out') return true;
+  // An airport, a campus or a card network puts its initials first: "OSU PANDA EXPRESS", "ADBL*AUDIBLE".
+  const isInitials = start === 1 && previous.length === SHORT_WORD && !isWord(scene, previous) && !trade;
+  const followsCode = isInitials || (start === 2 && previous === '*');
+  const isLongName = sector !== 'bills' && alias.length >= LONG_ENOUGH && nameStops(scene, end);
+  if (followsCode && isWellKnown && isListed(merchant) && (sector === 'eating_out' || isLongName)) return true;
   // A chain's company may be named after its country: "PL KFC".
   const followsCountry = start === 1 && scene.region.countries.includes(COUNTRY_CODES.get(previous) ?? '');
   if (followsCountry && strictness === 'distinctive') return true;
