@@ -114,7 +114,8 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
   const isInitials = start === 1 && previous.length === SHORT_WORD && !isWord(scene, previous) && !trade;
   const followsCode = isInitials || (start === 2 && previous === '*');
   const isLongName = sector !== 'bills' && alias.length >= LONG_ENOUGH && nameStops(scene, end);
-  if (followsCode && isWellKnown && isListed(merchant) && (sector === 'eating_out' || isLongName)) return true;
+  if (followsCode && isWellKnown && isListed(merchant) && (sector === 'eating_out' || isLongName))
+    return true;
   // A chain's company may be named after its country: "PL KFC".
   const followsCountry = start === 1 && scene.region.countries.includes(COUNTRY_CODES.get(previous) ?? '');
   if (followsCountry && strictness === 'distinctive') return true;
