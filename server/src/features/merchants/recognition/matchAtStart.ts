@@ -101,10 +101,9 @@ function holdsAtStart(scene: Scene, sighting: Sighting): boolean {
       return false;
   }
   // Shell Beach is a place, but Lane Cove is where the Ampol is, and AMC River East is a cinema.
-  const isPlaceLike =
-    alias.length > SHORT_WORD &&
-    (alias.wordCount === 1 || alias.words.every((word) => hasKey(scene.commonWords, word)));
-  if (PLACE_ENDINGS.has(next) && isPlaceLike && !townBeginsAt(scene, end)) return false;
+  const isPlaceLike = alias.wordCount === 1 || alias.words.every((word) => hasKey(scene.commonWords, word));
+  if (PLACE_ENDINGS.has(next) && alias.length > SHORT_WORD && isPlaceLike && !townBeginsAt(scene, end))
+    return false;
   return alias.wordCount > 1 || !(namesPerson(words, end) || namesOtherCompany(scene, alias, end));
 }
 

@@ -26,7 +26,6 @@ const ON_THE_WAY: ReadonlySet<Sector> = new Set(['fuel', 'transport']);
 const CODE = /^[^aeiouy]{2,3}$/;
 /** As in "ROB & TINA'S". */
 const OWNERS_WORDS = 3;
-const SHORT_MAKE = 5;
 const FRANCHISED: ReadonlySet<Sector> = new Set(['groceries', 'fuel']);
 
 const isTownName = ({ region }: Scene, words: string[]): boolean =>
@@ -93,10 +92,6 @@ function isIntroduced(scene: Scene, sighting: Sighting, start: number): boolean 
   const isOwnName = strictness === 'distinctive' && !merchant.isIndexed;
   if (start === 1 && isOwnName && sectorNamed(previous) === sector) return true;
   if (start === 1 && previous === 'the' && merchant.isRegional && strictness === 'leading') return true;
-  // A dealer puts its own name before the make: "CAPITOL TOYOTA". Short makes, such as Honda, are surnames too.
-  const isMake = merchant.purpose === 'car' && merchant.countries.length === 0 && !merchant.isIndexed;
-  const isDealer = isMake && alias.wordCount === 1 && alias.length > SHORT_MAKE && start <= OWNERS_WORDS;
-  if (isDealer && nameStops(scene, end)) return true;
   if (GIVEN_NAMES.has(previous) && !(alias.wordCount > 1 && FRANCHISED.has(sector))) return false;
   const isWellKnown = !merchant.isIndexed && (strictness === 'distinctive' || strictness === 'leading');
   const trade = anyTradeOfWord(previous);

@@ -20,7 +20,6 @@ describe('a name as card terminals spell it', () => {
     ['abroad, by a town of its country', 'CAD', 'CONTINENTE BOM DIA ALBUFEIRA', 'Continente'],
     ['abroad, beside a name like it at home', 'GBP', 'EUROSTARS PORTO', 'Eurostars'],
     ['after a campus’s initials', 'USD', 'OSU PANDA EXPRESS', 'Panda Express'],
-    ['after its dealer', 'USD', 'OLLERTON TOYOTA DAYTON OH', 'Toyota'],
     ['as a number before a dash', 'USD', '76 - OLLERTON', '76'],
   ])('is known %s', (_, currency, text, name) => expect(read(currency, text).merchant?.name).toBe(name));
 
