@@ -52,7 +52,9 @@ const ZLOTY: Rewording[] = [
   [/^(?:www)?([a-z]{3,}?)(?:com)?pl(?= )/, '$1.pl'],
 ];
 
-const CHEQUES: Rewording[] = [
+const OTHERS: Rewording[] = [
+  // TD's masked reference would read as a card processor's code and a shop.
+  [/(?<=E-T(?:RANSFER|FR) )CA(?=\*{3})/i, ''],
   [/^(?:SHR DRAFT - )?SHARE DRAFT/i, 'Check'],
   [/^CHQ ?#? ?(?=\d)/i, 'Cheque '],
 ];
@@ -60,4 +62,4 @@ const CHEQUES: Rewording[] = [
 const BY_CURRENCY: Partial<Record<string, Rewording[]>> = { BRL: REAL, EUR: EURO, PLN: ZLOTY };
 
 export const reworded = (text: string, currency: string): string =>
-  (BY_CURRENCY[currency] ?? CHEQUES).reduce((result, [code, words]) => result.replace(code, words), text);
+  (BY_CURRENCY[currency] ?? OTHERS).reduce((result, [code, words]) => result.replace(code, words), text);
