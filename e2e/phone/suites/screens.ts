@@ -77,7 +77,7 @@ const VISITS: Record<string, Visit> = {
   'recurring/[id]': { href: () => `/recurring/${seeded.ids.rule}`, texts: ['Apr 1, 2026'], values: ['Rent'] },
   offers: { texts: ['Nothing to correct'] },
   review: { ledger: 'Banked', texts: ['Netflix', '−€12.99'] },
-  sort: { texts: [/of spending sorted/] },
+  sort: { texts: ['All sorted', 'Nothing here is uncategorised.'] },
   settings: { texts: ['owner@example.com', 'All sent'] },
   transactions: { texts: ['+€1,896.50', 'Bakery', '−€61.00'] },
   unsynced: { texts: ['Everything is synced'] },
