@@ -9,7 +9,7 @@ test('uncategorised spending is sorted offline, one merchant even for a double t
   ledger,
   openApp,
 }) => {
-  const quuxly = { bankText: 'SQ *QUUXLY', amountMinor: 6000 };
+  const quuxly = { bankText: `SQ *QUUXLY${' 4821482'.repeat(8)}`, amountMinor: 6000 };
   await importTexts(server.services, ledger.id, ['SQ *ZORBLAT', 'SQ *ZORBLAT', quuxly, 'LIDL GB', 'LIDL GB']);
   await openApp();
   await expect(transactionLine(page, 'Quuxly').getByTestId('merchant-initials')).toHaveText('Q');
@@ -18,8 +18,10 @@ test('uncategorised spending is sorted offline, one merchant even for a double t
   const merchant = page.getByTestId('unsorted-merchant');
 
   await expect(merchant).toContainText('Quuxly');
+  const withLongText = await merchant.boundingBox();
   await doubleTap(page, button(page, 'Transfer'));
   await expect(merchant).toContainText('Zorblat');
+  expect((await merchant.boundingBox())?.height).toBe(withLongText?.height);
   await button(page, 'Undo').click();
   await expect(merchant).toContainText('Quuxly');
   await doubleTap(page, radio(page, 'Housing'));

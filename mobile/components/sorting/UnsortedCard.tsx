@@ -13,7 +13,7 @@ import { useMerchantName } from '@/hooks/useMerchants';
 import type { UnsortedMerchant } from '@/lib/db/sortingQueries';
 import { dateLabel } from '@/lib/locale/dates';
 import { moneyLabel } from '@/lib/locale/money';
-import { hasLargeText, TYPE } from '@/lib/theme/typography';
+import { captionHeight, hasLargeText } from '@/lib/theme/typography';
 import { SPACE } from '@/lib/theme/tokens';
 import { transactionsHref } from '@/lib/transactions/filterParams';
 
@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.between },
   words: { flex: 1 },
   details: { gap: 2 },
-  bankText: { minHeight: BANK_TEXT_LINES * (TYPE.caption.lineHeight ?? 0) },
+  bankText: { minHeight: captionHeight(BANK_TEXT_LINES) },
 });

@@ -29,6 +29,10 @@ function face(size: number, lineHeight: number, weight: Weight, letterSpacing = 
 }
 
 const HERO_SIZE = 36;
+const CAPTION_LINE = 18;
+
+/** A style's own line height cannot be multiplied, since in a browser it has a unit. */
+export const captionHeight = (lines: number): number => scalable(lines * CAPTION_LINE);
 
 export const TYPE = StyleSheet.create({
   hero: face(HERO_SIZE, 44, 'bold', -1),
@@ -39,7 +43,7 @@ export const TYPE = StyleSheet.create({
   strong: face(15, 20, 'semibold', -0.1),
   body: face(15, 21, 'regular', -0.1),
   label: face(13, 18, 'medium'),
-  caption: face(13, 18, 'regular'),
+  caption: face(13, CAPTION_LINE, 'regular'),
   micro: face(11, 14, 'medium'),
 });
 export type TextVariant = keyof typeof TYPE;
