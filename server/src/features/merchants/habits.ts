@@ -60,8 +60,8 @@ export function habitAmong(filings: readonly Filing[]): string | null {
 /** One cheque for a gift says nothing of the next, but this many for the rent do, if none was for anything else. */
 const STEADY_HABIT = 3;
 
-export function steadyHabitAmong(filings: readonly Filing[]): string | null {
+export function isSteady(filings: readonly Filing[]): boolean {
   const chosen = filings.reduce((sum, filing) => sum + filing.chosen, 0);
   const isUnanimous = new Set(filings.map(({ categoryId }) => categoryId)).size === 1;
-  return isUnanimous && chosen >= STEADY_HABIT ? habitAmong(filings) : null;
+  return isUnanimous && chosen >= STEADY_HABIT;
 }

@@ -9,8 +9,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { categories } from '../categories/tables';
 import { isGoBetween } from './goBetweens';
-import { filingsIn, habitAmong, steadyHabitAmong, type Filing } from './habits';
-import type { Merchant } from './merchantList';
+import { filingsIn, habitAmong, isSteady, type Filing } from './habits';
 import type { Recognition } from './recognition/recogniser';
 import { catalogueOf } from './serverCatalogue';
 import { merchantChoices } from './tables';
@@ -87,17 +86,9 @@ export async function ledgerMerchants(reader: LedgerReader, onlyKeys?: string[])
     if (!filings.has(group)) filings.set(group, []);
     if (inUse(filing.categoryId)) filings.get(group)?.push(filing);
   }
-
-  function habitOf(
-    key: string,
-    type: Direction,
-    merchant: Merchant | undefined,
-    name: string | null,
-  ): string | null {
-    const own = filings.get(`${type} ${book.mainKey(key)}`) ?? [];
-    const habit = habitAmong(own);
-    return habit && isGoBetween(merchant, name) ? steadyHabitAmong(own) : habit;
-  }
+  const habits = new Map(
+    [...filings].map(([group, own]) => [group, { categoryId: habitAmong(own), isSteady: isSteady(own) }]),
+  );
 
   return {
     book,
@@ -130,7 +121,9 @@ export async function ledgerMerchants(reader: LedgerReader, onlyKeys?: string[])
         purpose !== merchant?.purpose;
       const usual = inUse(correction.categoryId);
       const isUsualCategory = usual?.kind === type && !(isUnusual && purpose === 'cash');
-      const habit = key === null || isUnusual ? null : habitOf(key, type, merchant, name);
+      const learnt = key === null || isUnusual ? undefined : habits.get(`${type} ${book.mainKey(key)}`);
+      const habit =
+        learnt?.categoryId && (learnt.isSteady || !isGoBetween(merchant, name)) ? learnt.categoryId : null;
       return {
         merchantKey: key,
         merchantName: correction.name ?? picked?.name ?? name,

@@ -76,14 +76,11 @@ function mentionedIn(rows: Mention[], dealings: Dealing[]): string[] {
   const texts = payers.size > 0 ? rows.map(({ text, party }) => ({ text: foldText(text), party })) : [];
   return [...payers].filter((name) => {
     const words = nameWords(name).filter((word) => word.length > 2);
+    if (words.length < 2 || words.length > LONGEST_NAME) return false;
     const mentions = texts.filter(
       ({ text, party }) => text.includes(words[0]!) && text.includes(words.at(-1)!) && !isAlike(party, name),
     );
-    return (
-      words.length > 1 &&
-      words.length <= LONGEST_NAME &&
-      new Set(mentions.map(({ party }) => party)).size >= ENOUGH_MENTIONS
-    );
+    return new Set(mentions.map(({ party }) => party)).size >= ENOUGH_MENTIONS;
   });
 }
 
