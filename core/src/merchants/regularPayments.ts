@@ -172,17 +172,15 @@ function priceRuns(payments: readonly Payment[]): Payment[][] {
   const runs: Payment[][] = [];
   for (const run of byPrice.values()) {
     const [first] = run as [Payment];
+    const isAlike = ({ amountMinor }: Payment): boolean =>
+      isWithin(amountMinor, first.amountMinor, LARGEST_PRICE_STEP);
     const continued = runs.find((earlier) => {
       const last = earlier.at(-1) as Payment;
       const usualGap = median(steps(earlier).map(([a, b]) => daysBetween(a.date, b.date)));
       const isOnTime = Math.abs(daysBetween(last.date, first.date) - usualGap) <= 4;
-      return (
-        isOnTime && isWithin(last.amountMinor, first.amountMinor, LARGEST_PRICE_STEP) && rhythmOf(earlier)
-      );
+      return isOnTime && isAlike(last) && rhythmOf(earlier);
     });
     // One purchase on the right day may be chance, unless it is the merchant's newest of that size.
-    const isAlike = ({ amountMinor }: Payment): boolean =>
-      isWithin(amountMinor, first.amountMinor, LARGEST_PRICE_STEP);
     if (continued && (run.length > 1 || first === payments.findLast(isAlike))) continued.push(...run);
     else if (run.length >= 3) runs.push(run);
   }

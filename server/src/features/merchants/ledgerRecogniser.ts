@@ -5,6 +5,7 @@ import type { Db } from '../../platform/db/database';
 import type { LedgerWrite } from '../../writes/ledgerWrite';
 import { transactions } from '../transactions/tables';
 import type { BankLine, Recogniser } from './recognition/recogniser';
+import { spreadOver } from './recognition/spread';
 import type { LedgerPlace } from './recognition/studyHome';
 import { catalogueOf } from './serverCatalogue';
 
@@ -14,8 +15,7 @@ const INCOMING_SAMPLE = 2_000;
 
 /** Rows from all parts of a long list, as many as recognition learns from. */
 export function sampleOf<Row>(rows: readonly Row[]): Row[] {
-  const step = Math.ceil(rows.length / INCOMING_SAMPLE);
-  return rows.filter((_, at) => at % step === 0);
+  return spreadOver(rows, INCOMING_SAMPLE);
 }
 
 async function holderOf(tx: Db, ledgerId: string): Promise<Pick<LedgerPlace, 'holder' | 'isShared'>> {

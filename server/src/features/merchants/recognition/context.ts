@@ -11,7 +11,7 @@ import {
   STREETS,
 } from './places';
 import { isNearSector, sectorOf } from './sectors';
-import { isWord, type Scene } from './sightings';
+import { isOrdinaryName, type Scene } from './sightings';
 import { hasKey } from './sortedKeys';
 import { anyTradeOfWord, tradeOfWord } from './trades';
 import {
@@ -137,11 +137,11 @@ export function isOtherTrade(scene: Scene, { merchant, sector }: Alias, end: num
 }
 
 /** A made-up name is still the brand's before a word like "Labs". */
-export const namesOwnCompany = (scene: Scene, { words, length, merchant }: Alias, end: number): boolean =>
+export const namesOwnCompany = (scene: Scene, alias: Alias, end: number): boolean =>
   CORPORATE.has(scene.words[end] ?? '') &&
-  !merchant.isIndexed &&
-  length >= SHORTEST_PLACE &&
-  !isWord(scene, words.join(''));
+  !alias.merchant.isIndexed &&
+  alias.length >= SHORTEST_PLACE &&
+  !isOrdinaryName(scene, alias);
 
 export function namesOtherTrade(scene: Scene, alias: Alias, end: number): boolean {
   if (namesOwnCompany(scene, alias, end)) return false;

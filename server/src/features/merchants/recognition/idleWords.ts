@@ -1,7 +1,8 @@
 import type { Purpose } from '@cashflow/core/purposes/purposes';
 import type { Line } from './lines';
 import { businessOf } from './rowBusiness';
-import { sells, type Seller } from './seller';
+import { isKnownShop, type Seller } from './seller';
+import { spreadOver } from './spread';
 
 // A card or an account can have a name such as "ATM Card" or "Fee Free", which its bank then prints on every row.
 
@@ -12,17 +13,16 @@ const MOST = 3 / 4;
 
 /** The purpose that the bank's words would give to most payments at chains, and that they therefore cannot mean. */
 export function learnIdlePurpose(lines: Line[], partyOf: (line: Line) => Seller): Purpose | undefined {
-  const step = Math.ceil(lines.length / LINES_READ);
-  const chainsOf = new Map<Purpose | undefined, string[]>();
-  for (const line of lines.filter((_, at) => at % step === 0)) {
+  const chainsOf = new Map<Purpose | undefined, Seller['merchant'][]>();
+  for (const line of spreadOver(lines, LINES_READ)) {
     const seller = partyOf(line);
-    if (!seller.merchant || !sells(seller.purpose)) continue;
+    if (!isKnownShop(seller)) continue;
     const asUnknown = { ...seller, merchant: null, purpose: null };
     const purpose = businessOf(asUnknown, line, { type: 'expense' })?.purpose;
-    chainsOf.set(purpose, [...(chainsOf.get(purpose) ?? []), seller.merchant.id]);
+    chainsOf.set(purpose, [...(chainsOf.get(purpose) ?? []), seller.merchant]);
   }
   const payments = [...chainsOf.values()].flat().length;
-  const isIdle = (chains: string[]): boolean =>
+  const isIdle = (chains: Seller['merchant'][]): boolean =>
     chains.length > payments * MOST && new Set(chains).size >= ENOUGH_CHAINS;
   return [...chainsOf].find(([, chains]) => isIdle(chains))?.[0];
 }

@@ -16,7 +16,7 @@ import { merchantAtAddress, merchantCutOff, merchantWithin } from './matchWithin
 import { COLLECTOR } from './processors';
 import { isNearSector, sectorOf } from './sectors';
 import { sells, type Seller } from './seller';
-import { isWord, sightingsAt, tradesIn, type Scene, type Sighting } from './sightings';
+import { isOrdinaryName, sightingsAt, tradesIn, type Scene, type Sighting } from './sightings';
 import type { TradeGuesser } from './tradeGuesser';
 import { sureTrades } from './trades';
 import { COMPANY_FORMS, DIVISIONS, FILLER, FUEL_WORDS } from './vocabulary';
@@ -57,7 +57,7 @@ const isWebShop = (scene: Scene, { alias, end }: Sighting, processor: string | n
   /^sp\b/i.test(processor ?? '') &&
   !alias.merchant.isIndexed &&
   alias.length > SHORT_WORD &&
-  !isWord(scene, alias.words.join('')) &&
+  !isOrdinaryName(scene, alias) &&
   (nameStops(scene, end) || namesOwnCompany(scene, alias, end));
 
 /** Brazil's readers also take payments on the web, and then the firm's name is all that the text has. */
@@ -143,7 +143,8 @@ function purposeAt({ alias: { merchant, sector }, end }: Sighting, { words }: Sc
   const said = words.slice(1).join(' ');
   if (PAYMENT_REQUEST.test(said)) return null;
   const named = BANK_PRODUCTS.find(([pattern]) => pattern.test(said))?.[1];
-  if (named ?? LENT_OR_INSURED.has(product)) return named ?? product!;
+  if (named) return named;
+  if (LENT_OR_INSURED.has(product)) return product!;
   const isAnyBank = merchant.purpose === null || merchant.purpose === 'card_issuer';
   return isAnyBank && OWN_TRANSFER.test(said) ? 'own_account' : merchant.purpose;
 }

@@ -6,6 +6,7 @@ import { COUNTRY_CODES, COUNTRY_OF_STATE, PLACE_ENDINGS, STOPOVERS } from './pla
 import { sectorOf, type Sector } from './sectors';
 import {
   FULL_FIELD,
+  isOrdinaryName,
   isWord,
   nearlyWholeAlias,
   sightingsAt,
@@ -54,7 +55,7 @@ function isBranch(scene: Scene, { alias, end }: Sighting, before: string[]): boo
   const isFranchise = FRANCHISED.has(sector) && !alias.merchant.isIndexed && strictness !== 'qualified';
   const isPlaced = followsTown || scene.places.has(before.at(-1)!) || scene.words.includes(before[0]!, end);
   const isSited = (isDistinctive || strictness === 'leading') && end < scene.words.length;
-  const isOwned = before.at(-1)!.endsWith('s') && !isWord(scene, alias.words.join(''));
+  const isOwned = before.at(-1)!.endsWith('s') && !isOrdinaryName(scene, alias);
   if (
     isFranchise &&
     isOwned &&

@@ -1,4 +1,5 @@
 import { catalogueIdOf } from '@cashflow/core/merchants/keys';
+import QuickLRU from 'quick-lru';
 import { learnCodesInText, wayOfCode } from './bankCodes';
 import { learnBankName } from './bankName';
 import { learnCardLabel } from './cardLabel';
@@ -7,7 +8,6 @@ import { wayInDetails, withDetails } from './details';
 import { shopIn } from './fields';
 import { learnIdlePurpose } from './idleWords';
 import { linesOf, type Line } from './lines';
-import { memoised } from './memoised';
 import { learnMisspellings } from './misspellings';
 import { learnPayees } from './payees';
 import { readSeller } from './readSeller';
@@ -30,6 +30,15 @@ export interface SampleText extends Partial<BankLine> {
   merchantKey?: string | null;
 }
 
+function memoised<T>(): (key: string, find: () => T) => T {
+  const memo = new QuickLRU<string, T>({ maxSize: MEMO_SIZE });
+  return (key, find) => {
+    let found = memo.get(key);
+    if (found === undefined) memo.set(key, (found = find()));
+    return found;
+  };
+}
+
 /** A recogniser for one ledger, which learns the country, the bank's wording and the spellings from `sample`. */
 export function createRecogniser(
   knowledge: Knowledge,
@@ -43,7 +52,7 @@ export function createRecogniser(
   const lines = bankTexts.map(readLine);
   const sampled = new Map(bankTexts.map((bankText, at) => [bankText, lines[at]!]));
   const home = studyHome(knowledge, ledger, new Set(lines.map(([text]) => text)));
-  const [sellers, parties] = [memoised<Seller>(MEMO_SIZE), memoised<Seller>(MEMO_SIZE)];
+  const [sellers, parties] = [memoised<Seller>(), memoised<Seller>()];
   const read: SellerReader = (text, way) =>
     sellers(`${way ?? ''} ${text}`, () => readSeller(knowledge, home, text, way));
   const behindBankName = learnBankName(lines, read);
@@ -91,7 +100,7 @@ export function createRecogniser(
     return conclude({ ...seller, written, purpose }, business, line);
   }
 
-  const recognitions = memoised<Recognition>(MEMO_SIZE);
+  const recognitions = memoised<Recognition>();
   return (given) => {
     const line = { ...given, bankCode: codeInText(given.bankText) ?? given.bankCode };
     const texts = sampled.get(line.bankText) ?? readLine(line.bankText);

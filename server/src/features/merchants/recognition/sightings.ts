@@ -69,6 +69,8 @@ export const tradesIn = (region: Region, { countries }: Merchant): boolean =>
 export const isWord = ({ commonWords, firstNames }: Scene, word: string): boolean =>
   hasKey(commonWords, word) || firstNames.has(word);
 
+export const isOrdinaryName = (scene: Scene, { words }: Alias): boolean => isWord(scene, words.join(''));
+
 /** The first of the aliases, if they are all one merchant's. */
 export const soleAlias = (aliases: Alias[]): Alias | undefined =>
   aliases.every(({ merchant }) => merchant === aliases[0]!.merchant) ? aliases[0] : undefined;
@@ -81,7 +83,7 @@ function seenFrom(scene: Scene, alias: Alias): Alias | undefined {
     // Metro is a Canadian supermarket only for those who live in Canada.
     const isVisited =
       !region.isStated && merchant.countries.length > 0 && !merchant.countries.includes(region.countries[0]!);
-    return isVisited && strictness === 'alone' && isWord(scene, alias.words.join(''))
+    return isVisited && strictness === 'alone' && isOrdinaryName(scene, alias)
       ? { ...alias, strictness: 'qualified' }
       : alias;
   }
@@ -135,9 +137,10 @@ function isWordOrCode({ commonWords }: Scene, glued: string): boolean {
 }
 
 /** "GRUBHUBFOOD" is Grubhub, since nothing else begins with a name that is made up. */
-function isCoinedName(scene: Scene, { words, strictness, length, merchant }: Alias): boolean {
+function isCoinedName(scene: Scene, alias: Alias): boolean {
+  const { words, strictness, length, merchant } = alias;
   const { isRunTogether } = scene;
-  if (merchant.isIndexed || words.at(-1)!.length < 2 || isWord(scene, words.join(''))) return false;
+  if (merchant.isIndexed || words.at(-1)!.length < 2 || isOrdinaryName(scene, alias)) return false;
   if (strictness === 'distinctive') return length >= (isRunTogether ? SHORT_NAME : WHOLE_WORD);
   return !!isRunTogether && length > (isListed(merchant) ? SHORT_NAME : MIDDLING_NAME);
 }
